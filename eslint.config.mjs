@@ -1,0 +1,126 @@
+import { readdirSync } from 'node:fs';
+
+import js from '@eslint/js';
+import { defineConfig, globalIgnores } from 'eslint/config';
+import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
+import { importX } from 'eslint-plugin-import-x';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import typescript from 'typescript-eslint';
+
+const testFiles = ['**/*.test.{ts,tsx}'];
+
+/** The app's layers, lowest first. A layer imports only the layers before it. */
+const appLayers = ['src/domain', 'src/data', 'src/ui/shared', 'src/ui/features', 'src/ui/app'];
+
+const importZones = [
+  ...appLayers.map((layer, index) => ({
+    target: layer,
+    from: [...appLayers.slice(index + 1), 'src/native'],
+  })),
+  ...readdirSync(new URL('src/ui/features', import.meta.url)).map(featureName => ({
+    target: `src/ui/features/${featureName}`,
+    from: 'src/ui/features',
+    except: [featureName],
+    message: 'Move what two features use to src/ui/shared.',
+  })),
+  { target: 'src/native', from: ['src/data', 'src/ui'] },
+  { target: ['src', 'packages'], from: 'server' },
+  { target: ['server', 'packages'], from: 'src' },
+  { target: ['index.js', 'src', 'server', 'packages'], from: ['dev', 'e2e', 'bench', 'scripts'] },
+];
+
+const hermesMessage = 'Hermes does not provide it.';
+
+const hermesRules = {
+  'no-restricted-globals': [
+    'error',
+    ...['structuredClone', 'crypto', 'TextDecoder'].map(name => ({ name, message: hermesMessage })),
+    { name: 'URL', message: "React Native's URL is not a standard parser." },
+  ],
+  'no-restricted-properties': [
+    'error',
+    ...[
+      { object: 'AbortSignal', property: 'timeout' },
+      { object: 'AbortSignal', property: 'any' },
+      { object: 'Array', property: 'fromAsync' },
+      { object: 'Map', property: 'groupBy' },
+      { object: 'Object', property: 'groupBy' },
+      { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
+      { property: 'toSorted' },
+    ].map(restriction => ({ ...restriction, message: hermesMessage })),
+    { object: 'z', property: 'url', message: 'Use webUrlSchema.' },
+    { object: 'z', property: 'httpUrl', message: 'Use webUrlSchema.' },
+  ],
+};
+
+function assignProject(files, project) {
+  return {
+    files,
+    languageOptions: { parserOptions: { project, tsconfigRootDir: import.meta.dirname } },
+  };
+}
+
+export default defineConfig(
+  globalIgnores(['android', 'ios', 'build', 'vendor', 'importAliases.d.ts']),
+  js.configs.recommended,
+  {
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx', '.js'],
+      'import-x/ignore': ['node_modules'],
+      'import-x/resolver-next': [createTypeScriptImportResolver({ project: 'tsconfig.base.json' })],
+    },
+    rules: {
+      eqeqeq: 'error',
+      'no-nested-ternary': 'error',
+      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-duplicates': ['error', { 'prefer-inline': true }],
+      'import-x/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
+          pathGroups: [{ pattern: '@{stickside,domain,data,ui,server,dev}/**', group: 'internal' }],
+          pathGroupsExcludedImportTypes: [],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+          'newlines-between': 'always',
+        },
+      ],
+    },
+  },
+  {
+    ignores: testFiles,
+    rules: { 'import-x/no-restricted-paths': ['error', { zones: importZones }] },
+  },
+  { files: ['*.{js,mjs}'], languageOptions: { globals: globals.node } },
+  {
+    files: ['**/*.{ts,tsx,mts}'],
+    extends: [typescript.configs.strictTypeChecked],
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      '@typescript-eslint/no-confusing-void-expression': ['error', { ignoreArrowShorthand: true }],
+      '@typescript-eslint/no-import-type-side-effects': 'error',
+      '@typescript-eslint/restrict-template-expressions': ['error', { allowNumber: true }],
+    },
+  },
+  assignProject(['src/**/*.{ts,tsx}'], 'tsconfig.json'),
+  assignProject(['{server,packages}/**/*.ts'], 'server/tsconfig.json'),
+  assignProject(['{dev,e2e,bench,scripts}/**/*.{ts,tsx}', '*.mts'], 'dev/tsconfig.json'),
+  {
+    files: ['src/**/*.{ts,tsx}', 'dev/**/*.tsx'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  { files: ['index.js', '{src,packages}/**/*.{ts,tsx}'], ignores: testFiles, rules: hermesRules },
+  {
+    // Tests carry no type annotations, so their values are often `any`.
+    files: testFiles,
+    rules: {
+      '@typescript-eslint/no-unsafe-argument': 'off',
+      '@typescript-eslint/no-unsafe-assignment': 'off',
+      '@typescript-eslint/no-unsafe-call': 'off',
+      '@typescript-eslint/no-unsafe-member-access': 'off',
+      '@typescript-eslint/no-unsafe-return': 'off',
+    },
+  },
+);

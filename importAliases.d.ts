@@ -1,0 +1,2 @@
+declare const importAliases: Record<string, string>;
+export = importAliases;

@@ -1,0 +1,31 @@
+import { defineConfig } from 'vitest/config';
+
+import importAliases from './importAliases.js';
+
+export default defineConfig({
+  resolve: { alias: importAliases },
+  test: {
+    hookTimeout: 120_000,
+    projects: [
+      {
+        extends: true,
+        test: {
+          name: 'server',
+          include: ['{server,packages/contract}/src/**/*.test.ts', 'dev/**/*.test.ts'],
+          globalSetup: ['dev/testing/setUpTemplateDatabase.ts'],
+          testTimeout: 60_000,
+        },
+      },
+      {
+        extends: true,
+        test: {
+          name: 'e2e',
+          include: ['e2e/**/*.test.ts'],
+          globalSetup: ['dev/testing/setUpTemplateDatabase.ts', 'e2e/support/setUpPreviewBuild.ts'],
+          testTimeout: 120_000,
+          expect: { poll: { timeout: 30_000 } },
+        },
+      },
+    ],
+  },
+});
