@@ -1,0 +1,54 @@
+import type { z } from 'zod';
+
+/**
+ * Who reaches a route's handler. The handler checks the rights that depend on the row.
+ * - `public`: anyone; no club is selected.
+ * - `club`: a member, or a guest who sends `?clubId=`.
+ * - `member`: a signed-in member.
+ * - `admin`: a signed-in admin.
+ */
+export type AccessRule = 'public' | 'club' | 'member' | 'admin';
+
+export type ModuleName = 'chat' | 'hours' | 'food';
+
+export interface RouteDefinition {
+  method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
+  path: string;
+  summary: string;
+  access: AccessRule;
+  /** The route answers 404 while the caller's club has this module switched off. */
+  module?: ModuleName;
+  params?: z.ZodObject;
+  query?: z.ZodObject;
+  body?: z.ZodType;
+  /** The request is multipart, with one field `file` of at most this size. */
+  maxUploadBytes?: number;
+  /** The JSON response. A route with neither this nor `responseMediaType` answers 204. */
+  response?: z.ZodType;
+  /** The media type of a response that is not JSON. */
+  responseMediaType?: string;
+}
+
+/** Checks `route` and keeps its literal type, from which the client and handler types derive. */
+export function defineRoute<const Route extends RouteDefinition>(route: Route): Route {
+  return route;
+}
+
+type RequestPart = 'params' | 'query' | 'body';
+
+/** The parts of `Route` that have a required field. */
+type RequiredPart<Route> = {
+  [Part in keyof Route & RequestPart]: object extends z.input<Route[Part]> ? never : Part;
+}[keyof Route & RequestPart];
+
+/** What a client sends. A part without required fields can be omitted. */
+export type RequestInput<Route> = { [Part in RequiredPart<Route>]: z.input<Route[Part]> } & {
+  [Part in keyof Route & RequestPart]?: z.input<Route[Part]>;
+};
+
+/** What a handler receives after validation. */
+export type ParsedRequest<Route> = { [Part in keyof Route & RequestPart]: z.output<Route[Part]> };
+
+export type ResponseBody<Route> = Route extends { response: infer Schema }
+  ? z.output<Schema>
+  : undefined;

@@ -1,0 +1,68 @@
+import { z } from 'zod';
+
+/** NUL and unpaired surrogates, which PostgreSQL cannot store. */
+const unstorableCharacterPattern = /[\0\uD800-\uDFFF]/u;
+
+/** React Native's `URL` is not a standard parser, so app and server share this pattern. */
+const webUrlPattern = /^https?:\/\/[^\s/?#@\\:]+(:\d{1,5})?([/?#]\S*)?$/i;
+
+const phonePattern = /^\+?(?:[ ().-]{0,2}\d){7,15}$/;
+
+function isSupportedYear(isoText: string): boolean {
+  return isoText.startsWith('20');
+}
+
+/** Trimmed text of 1 to `maxLength` characters. */
+export function createTextSchema(maxLength: number): z.ZodString {
+  return createOptionalTextSchema(maxLength).min(1);
+}
+
+function createOptionalTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .max(maxLength)
+    .refine(text => !unstorableCharacterPattern.test(text), 'invalidCharacters');
+}
+
+/** Makes a text field clearable: `null` and blank text both parse to `null`. */
+export function allowBlank(
+  schema: z.ZodType<string, string>,
+): z.ZodType<string | null, string | null> {
+  return z
+    .string()
+    .nullable()
+    .transform(text => (text?.trim() ? text : null))
+    .pipe(schema.nullable());
+}
+
+export const idSchema = z.guid().toLowerCase();
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+/** An ISO 8601 instant in the years 2000 to 2099. */
+export const instantSchema = z.iso
+  .datetime({ offset: true, error: 'invalidDate' })
+  .refine(isSupportedYear, 'invalidDate');
+
+/** A calendar day as `YYYY-MM-DD`, in the years 2000 to 2099. */
+export const dateSchema = z.iso.date('invalidDate').refine(isSupportedYear, 'invalidDate');
+
+export const emailSchema = createTextSchema(254)
+  .toLowerCase()
+  .regex(z.regexes.email, 'invalidEmail');
+
+export const phoneSchema = createTextSchema(30).regex(phonePattern, 'invalidPhone');
+
+export const webUrlSchema = createTextSchema(2000).regex(webUrlPattern, 'invalidUrl');
+
+export const nameSchema = createTextSchema(100);
+
+export const languageSchema = z.enum(['nl', 'en']);
+export type Language = z.infer<typeof languageSchema>;
+
+export function createListSchema<Item extends z.ZodType>(
+  itemSchema: Item,
+): z.ZodObject<{ items: z.ZodArray<Item> }> {
+  return z.object({ items: z.array(itemSchema) });
+}

@@ -1,0 +1,22 @@
+const naturalCollator = new Intl.Collator('nl', { numeric: true, sensitivity: 'base' });
+
+/** Orders names as people do: "Heren 2" before "Heren 10", ignoring case and accents. */
+export function compareNames(first: string, second: string): number {
+  return naturalCollator.compare(first, second);
+}
+
+/** Removes case, accents, whitespace, hyphens and apostrophes, so that searches ignore them. */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]|[\s'’–-]/g, '')
+    .toLowerCase();
+}
+
+export function matchesSearch(text: string, searchText: string): boolean {
+  return normalizeSearchText(text).includes(normalizeSearchText(searchText));
+}
+
+export function getFirstName(fullName: string): string {
+  return fullName.split(' ')[0] ?? fullName;
+}

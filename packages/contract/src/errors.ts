@@ -1,0 +1,57 @@
+import { accountErrors } from './routes/account';
+import { activityErrors } from './routes/activities';
+import { adminErrors } from './routes/admin';
+import { attendanceErrors } from './routes/attendance';
+import { authErrors, type MemberChoice } from './routes/auth';
+import { fileErrors } from './routes/files';
+import { hoursErrors } from './routes/hours';
+import { importErrors } from './routes/imports';
+import { matchErrors } from './routes/matches';
+import { memberErrors } from './routes/members';
+import { messageErrors } from './routes/messages';
+import { potErrors } from './routes/pot';
+import { taskErrors } from './routes/tasks';
+import { teamErrors } from './routes/teams';
+
+/** The HTTP status of each error code. The app has a translated text for each code. */
+export const errorStatuses = {
+  unauthenticated: 401,
+  forbidden: 403,
+  notFound: 404,
+  moduleDisabled: 404,
+  conflict: 409,
+  stillInUse: 409,
+  tooLarge: 413,
+  fileTooLarge: 413,
+  invalidInput: 422,
+  rateLimited: 429,
+  internal: 500,
+  unavailable: 503,
+  ...accountErrors,
+  ...activityErrors,
+  ...adminErrors,
+  ...attendanceErrors,
+  ...authErrors,
+  ...fileErrors,
+  ...hoursErrors,
+  ...importErrors,
+  ...matchErrors,
+  ...memberErrors,
+  ...messageErrors,
+  ...potErrors,
+  ...taskErrors,
+  ...teamErrors,
+};
+
+export type ErrorCode = keyof typeof errorStatuses;
+
+export interface ErrorBody {
+  code: ErrorCode;
+  /** Technical English, for developers. */
+  message: string;
+  /** A validation code for each invalid field. */
+  fieldErrors?: Record<string, string>;
+  /** The limit that the request exceeded, for the translated text. */
+  limit?: number;
+  members?: MemberChoice[];
+}

@@ -1,0 +1,47 @@
+import { z } from 'zod';
+
+import { idSchema } from '../core/fields';
+import { teamRoleSchema } from './team';
+
+export const attendanceStateSchema = z.enum(['unknown', 'present', 'absent']);
+export type AttendanceState = z.infer<typeof attendanceStateSchema>;
+
+/** Counts players, substitutes and invited parents. Staff are left out. */
+export const attendanceCountsSchema = z.object({
+  present: z.int(),
+  absent: z.int(),
+  unknown: z.int(),
+});
+export type AttendanceCounts = z.infer<typeof attendanceCountsSchema>;
+
+const participantGroupSchema = z.enum(['player', 'parent', 'staff']);
+export type ParticipantGroup = z.infer<typeof participantGroupSchema>;
+
+/** One person's answer to one activity. */
+export const attendanceEntrySchema = z.object({
+  memberId: idSchema,
+  name: z.string(),
+  /** The team on whose attendance list the person is. */
+  teamId: idSchema,
+  group: participantGroupSchema,
+  state: attendanceStateSchema,
+  /** Readable by the member, their parents and the team's staff. */
+  reason: z.string().optional(),
+});
+export type AttendanceEntry = z.infer<typeof attendanceEntrySchema>;
+
+/** A row of an attendance list. */
+export const participantSchema = attendanceEntrySchema.extend({
+  photoUrl: z.string().nullable(),
+  roles: z.array(teamRoleSchema),
+  isSubstitute: z.boolean(),
+  /** The names of this person's children who play in the team. */
+  childNames: z.array(z.string()),
+  /** Whether the caller may change this answer now. */
+  canAnswer: z.boolean(),
+});
+export type Participant = z.infer<typeof participantSchema>;
+
+export function isCountedGroup(group: ParticipantGroup): boolean {
+  return group !== 'staff';
+}

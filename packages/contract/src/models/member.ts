@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { idSchema, languageSchema } from '../core/fields';
+import { teamRoleSchema } from './team';
+
+export const memberReferenceSchema = z.object({ id: idSchema, name: z.string() });
+export type MemberReference = z.infer<typeof memberReferenceSchema>;
+
+export const memberSummarySchema = memberReferenceSchema.extend({
+  photoUrl: z.string().nullable(),
+});
+export type MemberSummary = z.infer<typeof memberSummarySchema>;
+
+const familyRoleSchema = z.object({
+  teamId: idSchema,
+  teamName: z.string(),
+  memberId: idSchema,
+  role: teamRoleSchema,
+});
+export type FamilyRole = z.infer<typeof familyRoleSchema>;
+
+/** The signed-in member, as only they may read it. */
+export const currentMemberSchema = memberSummarySchema.extend({
+  clubId: idSchema,
+  email: z.string().nullable(),
+  phone: z.string().nullable(),
+  contactHidden: z.boolean(),
+  isAdmin: z.boolean(),
+  language: languageSchema,
+  children: z.array(memberSummarySchema.extend({ contactHidden: z.boolean() })),
+  /** The roles of the member and their children. These teams are the member's personal teams. */
+  familyRoles: z.array(familyRoleSchema),
+});
+export type CurrentMember = z.infer<typeof currentMemberSchema>;

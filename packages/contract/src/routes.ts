@@ -1,0 +1,62 @@
+import type { RequestInput, ResponseBody } from './core/defineRoute';
+import { accountRoutes } from './routes/account';
+import { activityRoutes } from './routes/activities';
+import { adminRoutes } from './routes/admin';
+import { attendanceRoutes } from './routes/attendance';
+import { authRoutes } from './routes/auth';
+import { clubRoutes } from './routes/clubs';
+import { eventRoutes } from './routes/events';
+import { fileRoutes } from './routes/files';
+import { foodRoutes } from './routes/food';
+import { healthRoutes } from './routes/health';
+import { homeRoutes } from './routes/home';
+import { hoursRoutes } from './routes/hours';
+import { importRoutes } from './routes/imports';
+import { locationRoutes } from './routes/locations';
+import { matchRoutes } from './routes/matches';
+import { memberRoutes } from './routes/members';
+import { messageRoutes } from './routes/messages';
+import { nationalNewsRoutes } from './routes/nationalNews';
+import { newsRoutes } from './routes/news';
+import { notificationRoutes } from './routes/notifications';
+import { potRoutes } from './routes/pot';
+import { pouleRoutes } from './routes/poules';
+import { sponsorRoutes } from './routes/sponsors';
+import { taskRoutes } from './routes/tasks';
+import { teamRoutes } from './routes/teams';
+import { trainingRoutes } from './routes/trainings';
+
+/** Every route of the API, by name. */
+export const routes = {
+  ...accountRoutes,
+  ...activityRoutes,
+  ...adminRoutes,
+  ...attendanceRoutes,
+  ...authRoutes,
+  ...clubRoutes,
+  ...eventRoutes,
+  ...fileRoutes,
+  ...foodRoutes,
+  ...healthRoutes,
+  ...homeRoutes,
+  ...hoursRoutes,
+  ...importRoutes,
+  ...locationRoutes,
+  ...matchRoutes,
+  ...memberRoutes,
+  ...messageRoutes,
+  ...nationalNewsRoutes,
+  ...newsRoutes,
+  ...notificationRoutes,
+  ...potRoutes,
+  ...pouleRoutes,
+  ...sponsorRoutes,
+  ...taskRoutes,
+  ...teamRoutes,
+  ...trainingRoutes,
+};
+
+export type Routes = typeof routes;
+export type RouteName = keyof Routes;
+export type RouteInput<Name extends RouteName> = RequestInput<Routes[Name]>;
+export type RouteOutput<Name extends RouteName> = ResponseBody<Routes[Name]>;

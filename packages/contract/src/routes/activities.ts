@@ -1,0 +1,3 @@
+export const activityErrors = {};
+
+export const activityRoutes = {};

@@ -1,0 +1,3 @@
+export const adminErrors = {};
+
+export const adminRoutes = {};

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+
+import { defineRoute } from '../core/defineRoute';
+import {
+  allowBlank,
+  createListSchema,
+  createTextSchema,
+  idSchema,
+  instantSchema,
+} from '../core/fields';
+import { activityTypeSchema } from '../models/activity';
+import {
+  attendanceCountsSchema,
+  attendanceStateSchema,
+  participantSchema,
+} from '../models/attendance';
+
+export const maxQueueDurationMs = 400 * 24 * 60 * 60 * 1000;
+
+export const absenceReasonSchema = allowBlank(createTextSchema(140));
+
+const attendanceListKeySchema = z.object({
+  itemType: activityTypeSchema,
+  itemId: idSchema,
+  /** Selects the side when two of the club's teams meet. */
+  teamId: idSchema.optional(),
+});
+
+const savedAttendanceSchema = z.object({
+  id: idSchema,
+  itemType: activityTypeSchema,
+  itemId: idSchema,
+  memberId: idSchema,
+  state: attendanceStateSchema,
+  reason: z.string().optional(),
+  updatedAt: instantSchema,
+  /** True when a newer answer stands instead of the one that was sent. */
+  isSuperseded: z.boolean(),
+});
+export type SavedAttendance = z.infer<typeof savedAttendanceSchema>;
+
+export const attendanceErrors = {
+  activityCancelled: 409,
+  activityEnded: 403,
+  activityMoved: 409,
+  notParticipant: 403,
+};
+
+export const attendanceRoutes = {
+  getAttendance: defineRoute({
+    method: 'GET',
+    path: '/attendance',
+    summary: "Read a team's attendance list for an activity",
+    access: 'member',
+    query: attendanceListKeySchema,
+    response: createListSchema(participantSchema).extend({
+      attendanceCounts: attendanceCountsSchema.optional(),
+    }),
+  }),
+  setAttendance: defineRoute({
+    method: 'PUT',
+    path: '/attendance',
+    summary: "Set one person's answer and return the answer that now stands",
+    access: 'member',
+    body: attendanceListKeySchema.extend({
+      memberId: idSchema,
+      state: attendanceStateSchema,
+      reason: absenceReasonSchema.optional(),
+      /** Send time minus tap time. The server subtracts it from its own clock. */
+      queueDurationMs: z.int().min(0).max(maxQueueDurationMs).optional(),
+      /** Increases with each tap on a device, so that a delayed request cannot undo a later one. */
+      sequenceNumber: z.int().min(0).optional(),
+      /** The start that the user saw. The answer is refused when the day has changed since. */
+      expectedStartsAt: instantSchema.optional(),
+    }),
+    response: savedAttendanceSchema,
+  }),
+};

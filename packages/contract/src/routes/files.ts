@@ -1,0 +1,3 @@
+export const fileErrors = {};
+
+export const fileRoutes = {};

@@ -1,0 +1,3 @@
+export const hoursErrors = {};
+
+export const hoursRoutes = {};

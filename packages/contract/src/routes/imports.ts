@@ -1,0 +1,3 @@
+export const importErrors = {};
+
+export const importRoutes = {};

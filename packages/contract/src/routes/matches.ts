@@ -1,0 +1,3 @@
+export const matchErrors = {};
+
+export const matchRoutes = {};

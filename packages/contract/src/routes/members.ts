@@ -1,0 +1,3 @@
+export const memberErrors = {};
+
+export const memberRoutes = {};

@@ -1,0 +1,3 @@
+export const potErrors = {};
+
+export const potRoutes = {};

@@ -1,0 +1,3 @@
+export const taskErrors = {};
+
+export const taskRoutes = {};

@@ -1,0 +1,3 @@
+export const teamErrors = {};
+
+export const teamRoutes = {};

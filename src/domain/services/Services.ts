@@ -1,0 +1,36 @@
+import type { CalendarService } from './CalendarService';
+import type {
+  AppLifecycle,
+  Clipboard,
+  Clock,
+  DeviceLocale,
+  Dialogs,
+  LinkOpener,
+  NetworkMonitor,
+} from './deviceServices';
+import type { FilePicker, FileUploader } from './fileServices';
+import type { NativeViews } from './NativeViews';
+import type { PushService } from './PushService';
+import type { KeyValueStorage, TokenStorage } from './storageServices';
+
+/** Everything that only a phone provides. The entry point creates it and passes it to `App`. */
+export interface Services {
+  /** The server's origin, without a trailing slash. */
+  apiBaseUrl: string;
+  appVersion: string;
+  fetch: (url: string, init: RequestInit) => Promise<Response>;
+  appLifecycle: AppLifecycle;
+  calendar: CalendarService;
+  clipboard: Clipboard;
+  clock: Clock;
+  dialogs: Dialogs;
+  filePicker: FilePicker;
+  fileUploader: FileUploader;
+  keyValueStorage: KeyValueStorage;
+  linkOpener: LinkOpener;
+  locale: DeviceLocale;
+  network: NetworkMonitor;
+  push: PushService;
+  tokenStorage: TokenStorage;
+  views: NativeViews;
+}

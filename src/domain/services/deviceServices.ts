@@ -1,0 +1,55 @@
+export type Unsubscribe = () => void;
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface AppLifecycle {
+  /** Calls `listener` when the app enters or leaves the foreground. */
+  onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
+  hideLaunchScreen(): void;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current status and then on every change. */
+  onStatusChange(listener: (isConnected: boolean) => void): Unsubscribe;
+}
+
+export interface DeviceLocale {
+  /** Returns the user's ISO 639-1 language codes, most preferred first. */
+  getLanguageCodes(): string[];
+  /** Returns the device's current IANA time zone. */
+  getTimeZone(): string;
+}
+
+export interface Confirmation {
+  title: string;
+  message?: string;
+  confirmLabel: string;
+  cancelLabel: string;
+  isDestructive?: boolean;
+}
+
+export interface Dialogs {
+  /** Resolves `true` when the user confirms, and `false` on cancel or dismissal. */
+  confirm(confirmation: Confirmation): Promise<boolean>;
+}
+
+export interface Clipboard {
+  copyText(text: string): void;
+}
+
+export interface MapDestination {
+  name: string;
+  address: string | null;
+  lat: number | null;
+  lng: number | null;
+}
+
+/** Each method rejects when no installed app handles the target. */
+export interface LinkOpener {
+  openUrl(url: string): Promise<void>;
+  /** Opens the coordinates, or searches for the address or name when there are none. */
+  openMaps(destination: MapDestination): Promise<void>;
+  openAppSettings(): Promise<void>;
+}
