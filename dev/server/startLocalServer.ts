@@ -1,0 +1,53 @@
+import { buildServer } from '@server/buildServer';
+import { createDatabase, type Database } from '@server/db/database';
+import type { Clock, FeedReader, ServerConfig } from '@server/dependencies';
+
+import { FakeMailer } from './FakeMailer';
+import { FakePushSender } from './FakePushSender';
+
+/** Every local client shares one address, so the per-IP limits are raised. */
+const localConfig: ServerConfig = {
+  secret: 'local-secret-for-development-and-tests',
+  logLevel: 'error',
+  trustedProxies: [],
+  requestsPerMinutePerIp: 1_000_000,
+  signInRequestsPerHourPerIp: 1_000_000,
+};
+
+export interface LocalServerOptions {
+  databaseUrl: string;
+  clock: Clock;
+  feedReader: FeedReader;
+  config?: Partial<ServerConfig>;
+  host?: string;
+  /** Defaults to a free port. */
+  port?: number;
+}
+
+export interface LocalServer {
+  url: string;
+  db: Database;
+  mailer: FakeMailer;
+  pushSender: FakePushSender;
+  stop: () => Promise<void>;
+}
+
+/** Starts the real server with fake mail and push, which it lists at /dev/mail and /dev/push. */
+export async function startLocalServer(options: LocalServerOptions): Promise<LocalServer> {
+  const { databaseUrl, clock, feedReader, host = '127.0.0.1', port = 0 } = options;
+  const db = createDatabase(databaseUrl);
+  const mailer = new FakeMailer();
+  const pushSender = new FakePushSender();
+  const config = { ...localConfig, ...options.config };
+  const server = await buildServer({ config, db, clock, mailer, pushSender, feedReader });
+  const hidden = { schema: { hide: true } };
+  server.get('/dev/mail', hidden, () => ({ items: mailer.sentMail }));
+  server.get('/dev/push', hidden, () => ({ items: pushSender.sentMessages }));
+  const url = await server.listen({ host, port });
+
+  async function stop(): Promise<void> {
+    await server.close();
+    await db.destroy();
+  }
+  return { url, db, mailer, pushSender, stop };
+}

@@ -1,0 +1,88 @@
+import type { Insertable, Selectable } from 'kysely';
+
+import type { Activities, ActivitySides, AssignmentRole, Tasks } from '@server/db/tables';
+
+import type { TestTeam } from './clubs';
+import type { TestMember } from './members';
+
+const dayMs = 24 * 60 * 60 * 1000;
+const defaultDurationMs = 90 * 60 * 1000;
+
+type ActivityOverrides = Partial<Insertable<Activities>> & { locationIds?: string[] };
+
+export interface TestActivity extends Selectable<Activities> {
+  team: TestTeam;
+}
+
+/** By default the activity starts 24 hours from now and lasts 90 minutes. */
+async function createActivity(
+  team: TestTeam,
+  { locationIds = [], ...values }: ActivityOverrides & Pick<Activities, 'type'>,
+): Promise<TestActivity> {
+  const { db, clock, id: clubId } = team.club;
+  const startsAt = new Date(values.startsAt ?? clock.now().getTime() + dayMs);
+  const endsAt = new Date(startsAt.getTime() + defaultDurationMs);
+  const activity = await db
+    .insertInto('activities')
+    .values({ clubId, teamId: team.id, startsAt, endsAt, ...values })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  for (const [position, locationId] of locationIds.entries()) {
+    await db
+      .insertInto('activityLocations')
+      .values({ clubId, activityId: activity.id, locationId, position })
+      .execute();
+  }
+  return { ...activity, team };
+}
+
+export function createTraining(
+  team: TestTeam,
+  overrides?: ActivityOverrides,
+): Promise<TestActivity> {
+  return createActivity(team, { type: 'training', ...overrides });
+}
+
+export function createMatch(team: TestTeam, overrides?: ActivityOverrides): Promise<TestActivity> {
+  return createActivity(team, { type: 'match', opponent: 'Zwaluwen MO14-2', ...overrides });
+}
+
+export function createEvent(team: TestTeam, overrides?: ActivityOverrides): Promise<TestActivity> {
+  return createActivity(team, { type: 'event', title: 'Pancake dinner', ...overrides });
+}
+
+/** Makes `member` a referee, trainer or substitute of `activity`. */
+export async function assignMember(
+  { id: activityId, clubId, team }: TestActivity,
+  member: TestMember,
+  role: AssignmentRole,
+): Promise<void> {
+  const teamId = role === 'referee' ? null : team.id;
+  await team.club.db
+    .insertInto('activityAssignments')
+    .values({ clubId, activityId, memberId: member.id, role, teamId })
+    .execute();
+}
+
+/** Stores a team's meeting time, note or codes for `activity`. */
+export async function createActivitySide(
+  { id: activityId, clubId, team }: TestActivity,
+  values: Partial<Insertable<ActivitySides>>,
+): Promise<void> {
+  await team.club.db
+    .insertInto('activitySides')
+    .values({ clubId, activityId, teamId: team.id, ...values })
+    .execute();
+}
+
+export function createTask(
+  { id: activityId, clubId, team }: TestActivity,
+  overrides: Partial<Insertable<Tasks>> = {},
+): Promise<Selectable<Tasks>> {
+  const state = overrides.assigneeId ? 'assigned' : 'open';
+  return team.club.db
+    .insertInto('tasks')
+    .values({ clubId, activityId, teamId: team.id, title: 'Driver', state, ...overrides })
+    .returningAll()
+    .executeTakeFirstOrThrow();
+}

@@ -1,0 +1,52 @@
+import compress from '@fastify/compress';
+import etag from '@fastify/etag';
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import rateLimit from '@fastify/rate-limit';
+import swagger from '@fastify/swagger';
+import { fastify, type FastifyInstance } from 'fastify';
+
+import type { ServerDependencies } from './dependencies';
+import { handlers } from './handlers';
+import { registerErrorHandlers } from './http/registerErrorHandlers';
+import { registerRoutes } from './http/registerRoutes';
+
+const maxJsonBodyBytes = 1024 * 1024;
+
+/** Creates the server with its plugins and without routes. */
+export async function buildBaseServer({ config }: ServerDependencies): Promise<FastifyInstance> {
+  const server = fastify({
+    bodyLimit: maxJsonBodyBytes,
+    trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    logger: {
+      level: config.logLevel,
+      // A query string can hold a search for a member or a file's signature.
+      serializers: { req: ({ method, url }) => ({ method, url: url.split('?')[0] }) },
+    },
+  });
+  await server.register(helmet);
+  await server.register(rateLimit, { max: config.requestsPerMinutePerIp, timeWindow: '1 minute' });
+  await server.register(multipart);
+  await server.register(etag, { weak: true });
+  await server.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    syncThreshold: 128 * 1024,
+    globalDecompression: false,
+  });
+  await server.register(swagger, {
+    openapi: {
+      info: { title: 'Stickside API', version: '1.0.0' },
+      components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  registerErrorHandlers(server);
+  return server;
+}
+
+export async function buildServer(dependencies: ServerDependencies): Promise<FastifyInstance> {
+  const server = await buildBaseServer(dependencies);
+  registerRoutes(server, dependencies, handlers);
+  server.get('/openapi.json', { schema: { hide: true } }, () => server.swagger());
+  return server;
+}

@@ -1,0 +1,87 @@
+import {
+  CamelCasePlugin,
+  CompiledQuery,
+  Kysely,
+  PostgresDialect,
+  type PostgresPoolClient,
+} from 'kysely';
+import pg from 'pg';
+
+import type { DB } from './tables';
+
+/** A connection pool or a transaction. */
+export type Database = Kysely<DB>;
+
+const connectionTimeoutMs = 3_000;
+const queryTimeoutMs = 30_000;
+
+// By default pg reads `date` as local midnight, and `bigint` and `numeric` as strings.
+pg.types.setTypeParser(pg.types.builtins.DATE, String);
+pg.types.setTypeParser(pg.types.builtins.INT8, Number);
+pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+const statementNamesByText = new Map<string, string>();
+
+export type PreparedQuery<Parameters extends unknown[], Row> = (
+  db: Database,
+  ...parameters: Parameters
+) => Promise<Row[]>;
+
+/**
+ * Defines a named prepared statement, which PostgreSQL plans once per connection. It is for busy
+ * routes. Rows are returned as selected, so `text` aliases its columns in camel case.
+ */
+export function definePreparedQuery<Parameters extends unknown[], Row>(
+  name: string,
+  text: string,
+): PreparedQuery<Parameters, Row> {
+  statementNamesByText.set(text, name);
+  return async (db, ...parameters) => {
+    const result = await db.withoutPlugins().executeQuery<Row>(CompiledQuery.raw(text, parameters));
+    return result.rows;
+  };
+}
+
+/** Kysely has no statement names, so its connections add those of `definePreparedQuery`. */
+async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
+  const client = await pool.connect();
+  const query = (text: string, values?: unknown[]): Promise<pg.QueryResult> =>
+    client.query({ name: statementNamesByText.get(text), text, values });
+  // The cast leaves out Kysely's cursor overload, which only streaming uses.
+  return {
+    query: query as unknown as PostgresPoolClient['query'],
+    release: () => client.release(),
+  };
+}
+
+export function createPool(databaseUrl: string): pg.Pool {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: connectionTimeoutMs,
+    query_timeout: queryTimeoutMs,
+  });
+  // A dropped connection rejects its query and leaves the pool. It also emits 'error', which
+  // would end the process without a listener.
+  const ignoreError = (): void => undefined;
+  pool.on('error', ignoreError);
+  pool.on('connect', client => client.on('error', ignoreError));
+  return pool;
+}
+
+export function createDatabase(databaseUrl: string): Database {
+  const pool = createPool(databaseUrl);
+  return new Kysely<DB>({
+    dialect: new PostgresDialect({
+      pool: { connect: () => acquireClient(pool), end: () => pool.end() },
+    }),
+    plugins: [new CamelCasePlugin()],
+  });
+}
+
+/** Runs `callback` with a copy of `context` whose `db` is a transaction. */
+export function runInTransaction<Context extends { db: Database }, Result>(
+  context: Context,
+  callback: (transactionContext: Context) => Promise<Result>,
+): Promise<Result> {
+  return context.db.transaction().execute(db => callback({ ...context, db }));
+}

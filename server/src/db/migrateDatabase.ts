@@ -1,0 +1,32 @@
+import { runMigrations } from 'graphile-worker';
+import { Migrator, sql, type Migration } from 'kysely';
+
+import { createDatabase } from './database';
+import { migrationScripts } from './migrations';
+
+function createMigration(script: string): Migration {
+  return {
+    async up(db) {
+      await sql.raw(script).execute(db);
+    },
+  };
+}
+
+/** Applies pending migrations, the job queue's too. Both migrators lock out other instances. */
+export async function migrateDatabase(databaseUrl: string): Promise<void> {
+  const db = createDatabase(databaseUrl);
+  const migrations = Object.fromEntries(
+    Object.entries(migrationScripts).map(([name, script]) => [name, createMigration(script)]),
+  );
+  try {
+    const migrator = new Migrator({
+      db: db.withoutPlugins(),
+      provider: { getMigrations: () => Promise.resolve(migrations) },
+    });
+    const { error } = await migrator.migrateToLatest();
+    if (error instanceof Error) throw error;
+    await runMigrations({ connectionString: databaseUrl });
+  } finally {
+    await db.destroy();
+  }
+}

@@ -1,0 +1,64 @@
+// Tables reference (club_id, id), so that no row can point at another club's row.
+export const clubsAndMembers = `
+create type language as enum ('nl', 'en');
+create type member_status as enum ('active', 'deactivated', 'deleted');
+
+create table clubs (
+  id uuid primary key default gen_random_uuid(),
+  name text not null,
+  short_name text,
+  address text,
+  time_zone text not null default 'Europe/Amsterdam',
+  logo_file_id uuid,
+  privacy_policy_url text,
+  has_chat_module boolean not null default false,
+  has_hours_module boolean not null default false,
+  has_food_module boolean not null default false,
+  food_ordering_url text,
+  food_video_id text
+);
+
+create table files (
+  id uuid primary key default gen_random_uuid(),
+  club_id uuid not null references clubs,
+  name text not null,
+  media_type text not null,
+  is_public boolean not null,
+  content bytea not null,
+  list_size_content bytea,
+  created_at timestamptz not null,
+  unique (club_id, id)
+);
+
+alter table clubs add foreign key (id, logo_file_id) references files (club_id, id);
+
+create table members (
+  id uuid primary key default gen_random_uuid(),
+  club_id uuid not null references clubs,
+  member_number text,
+  name text not null,
+  email text check (email = lower(email)),
+  phone text,
+  contact_hidden boolean not null default false,
+  -- Set when the member or a parent edits the contact details; an import then keeps them.
+  is_contact_self_edited boolean not null default false,
+  photo_file_id uuid,
+  is_admin boolean not null default false,
+  language language not null default 'nl',
+  status member_status not null default 'active',
+  unique (club_id, id),
+  unique (club_id, member_number),
+  foreign key (club_id, photo_file_id) references files (club_id, id)
+);
+create index on members (email);
+
+create table parent_links (
+  club_id uuid not null,
+  parent_id uuid not null,
+  child_id uuid not null check (child_id <> parent_id),
+  primary key (parent_id, child_id),
+  foreign key (club_id, parent_id) references members (club_id, id) on delete cascade,
+  foreign key (club_id, child_id) references members (club_id, id) on delete cascade
+);
+create index on parent_links (child_id, parent_id);
+`;

@@ -1,0 +1,30 @@
+import { clubsAndMembers } from './001-clubs-and-members';
+import { signIn } from './002-sign-in';
+import { poules } from './003-poules';
+import { teams } from './004-teams';
+import { activities } from './005-activities';
+import { attendance } from './006-attendance';
+import { tasks } from './007-tasks';
+import { standings } from './008-standings';
+import { notifications } from './009-notifications';
+import { news } from './010-news';
+import { pot } from './011-pot';
+import { hours } from './012-hours';
+import { messages } from './013-messages';
+
+/** SQL scripts by name, applied in name order. A released script never changes. */
+export const migrationScripts: Record<string, string> = {
+  '001-clubs-and-members': clubsAndMembers,
+  '002-sign-in': signIn,
+  '003-poules': poules,
+  '004-teams': teams,
+  '005-activities': activities,
+  '006-attendance': attendance,
+  '007-tasks': tasks,
+  '008-standings': standings,
+  '009-notifications': notifications,
+  '010-news': news,
+  '011-pot': pot,
+  '012-hours': hours,
+  '013-messages': messages,
+};

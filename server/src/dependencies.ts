@@ -1,0 +1,68 @@
+import type { DevicePlatform, NotificationTarget } from '@stickside/contract';
+
+import type { Database } from './db/database';
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface Mail {
+  to: string;
+  subject: string;
+  text: string;
+}
+
+export interface Mailer {
+  sendMail(mail: Mail): Promise<void>;
+}
+
+export interface PushMessage {
+  platform: DevicePlatform;
+  token: string;
+  title: string;
+  body: string;
+  data: NotificationTarget;
+}
+
+/**
+ * - `unregistered`: the token is gone for good.
+ * - `rejected`: the platform does not accept the token, which a misconfiguration also causes.
+ * - `failed`: the platform is unreachable or its sender is not configured.
+ */
+export type PushResult = 'delivered' | 'unregistered' | 'rejected' | 'failed';
+
+export interface PushSender {
+  sendPush(message: PushMessage): Promise<PushResult>;
+}
+
+export interface FeedItem {
+  title: string;
+  url: string;
+  publishedAt: string | null;
+}
+
+export interface FeedReader {
+  /** Rejects when the feed is slow, unreachable or malformed. */
+  readFeed(feedUrl: string): Promise<FeedItem[]>;
+}
+
+export interface ServerConfig {
+  /** Keys the hashes of e-mail codes and the signatures of file URLs. */
+  secret: string;
+  logLevel: string;
+  /** Addresses or CIDR ranges of the proxies whose `X-Forwarded-For` is trusted. */
+  trustedProxies: string[];
+  requestsPerMinutePerIp: number;
+  signInRequestsPerHourPerIp: number;
+  nationalNewsFeedUrl?: string;
+  vapidPublicKey?: string;
+}
+
+export interface ServerDependencies {
+  config: ServerConfig;
+  db: Database;
+  clock: Clock;
+  mailer: Mailer;
+  pushSender: PushSender;
+  feedReader: FeedReader;
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+
+export const databaseUrlSchema = z.url({
+  protocol: /^postgres(ql)?$/,
+  error: 'must be a URL such as postgres://user:password@host:5432/database',
+});
+
+const portError = 'must be an integer from 1 to 65535';
+export const portSchema = z.coerce.number(portError).int(portError).min(1).max(65535);
+
+const environmentSchema = z.object({
+  DATABASE_URL: databaseUrlSchema,
+  SERVER_SECRET: z.string('must be random text of at least 32 characters').min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
+  MAIL_FROM: z.string('must be the sender address of sign-in mail').includes('@'),
+  HOST: z.string().default('0.0.0.0'),
+  PORT: portSchema.default(3000),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  TRUSTED_PROXIES: z
+    .string()
+    .transform(text => text.split(',').map(address => address.trim()))
+    .default([]),
+  REQUESTS_PER_MINUTE_PER_IP: z.coerce.number().int().positive().default(12_000),
+  SIGN_IN_REQUESTS_PER_HOUR_PER_IP: z.coerce.number().int().positive().default(1_000),
+  NATIONAL_NEWS_FEED_URL: z.url({ protocol: /^https?$/ }).optional(),
+});
+
+export type Environment = z.infer<typeof environmentSchema>;
+
+/**
+ * Validates `variables`, treating an empty one as unset. The error names each invalid variable
+ * but not its value, which can be a secret.
+ */
+export function parseVariables<Schema extends z.ZodType>(
+  schema: Schema,
+  variables: NodeJS.ProcessEnv,
+): z.output<Schema> {
+  const result = schema.safeParse(
+    Object.fromEntries(Object.entries(variables).filter(([, value]) => value !== '')),
+  );
+  if (result.success) return result.data;
+  throw new Error(
+    result.error.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`).join('\n'),
+  );
+}
+
+export function readEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  return parseVariables(environmentSchema, variables);
+}

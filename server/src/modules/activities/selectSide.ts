@@ -1,0 +1,26 @@
+import { requireFound } from '../../http/HttpError';
+import { isInFamily, isInTeamAudience, isTeamStaff, type Caller } from '../auth/caller';
+import type { ActivityRecord, ActivitySide } from './activityRecord';
+
+/**
+ * Returns the side of `requestedTeamId`, or else the side to which the caller is closest.
+ * A match between other clubs has none.
+ */
+export function selectSide(
+  caller: Caller,
+  { id, sides, assignments }: ActivityRecord,
+  requestedTeamId?: string,
+): ActivitySide | undefined {
+  if (requestedTeamId) {
+    const side = sides.find(({ teamId }) => teamId === requestedTeamId);
+    return requireFound(side, `team ${requestedTeamId} of activity ${id}`);
+  }
+  const hasSubstituteInFamily = ({ teamId }: ActivitySide): boolean =>
+    assignments.some(entry => entry.teamId === teamId && isInFamily(caller, entry.memberId));
+  return (
+    sides.find(side => isTeamStaff(caller, side.teamId)) ??
+    sides.find(side => isInTeamAudience(caller, side.teamId)) ??
+    sides.find(hasSubstituteInFamily) ??
+    sides[0]
+  );
+}

@@ -1,0 +1,5 @@
+import type { foodRoutes } from '@stickside/contract';
+
+import type { RouteHandlers } from '../../http/context';
+
+export const foodHandlers: RouteHandlers<typeof foodRoutes> = {};

@@ -1,0 +1,5 @@
+import type { memberRoutes } from '@stickside/contract';
+
+import type { RouteHandlers } from '../../http/context';
+
+export const memberHandlers: RouteHandlers<typeof memberRoutes> = {};

@@ -1,0 +1,5 @@
+import type { messageRoutes } from '@stickside/contract';
+
+import type { RouteHandlers } from '../../http/context';
+
+export const messageHandlers: RouteHandlers<typeof messageRoutes> = {};

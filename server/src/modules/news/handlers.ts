@@ -1,0 +1,5 @@
+import type { newsRoutes } from '@stickside/contract';
+
+import type { RouteHandlers } from '../../http/context';
+
+export const newsHandlers: RouteHandlers<typeof newsRoutes> = {};

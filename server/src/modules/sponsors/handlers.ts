@@ -1,0 +1,5 @@
+import type { sponsorRoutes } from '@stickside/contract';
+
+import type { RouteHandlers } from '../../http/context';
+
+export const sponsorHandlers: RouteHandlers<typeof sponsorRoutes> = {};

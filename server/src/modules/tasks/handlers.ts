@@ -1,0 +1,5 @@
+import type { taskRoutes } from '@stickside/contract';
+
+import type { RouteHandlers } from '../../http/context';
+
+export const taskHandlers: RouteHandlers<typeof taskRoutes> = {};
