@@ -1,0 +1,32 @@
+import moment from 'moment-timezone';
+
+import type { Database } from '@server/db/database';
+
+import type { Random } from './createRandom';
+
+export const demoTimeZone = 'Europe/Amsterdam';
+
+/** The demo club while it is being seeded. */
+export interface DemoClub {
+  db: Database;
+  now: Date;
+  random: Random;
+  clubId: string;
+  /** Returns the id of the team, member or location with this name; the same on every call. */
+  getId: (name: string) => string;
+}
+
+/** Returns `time` (HH:mm) in the club's zone, `dayOffset` days from today. */
+export function getLocalTime({ now }: DemoClub, dayOffset: number, time: string): Date {
+  const day = moment.tz(now, demoTimeZone).add(dayOffset, 'days').format('YYYY-MM-DD');
+  return moment.tz(`${day}T${time}`, demoTimeZone).toDate();
+}
+
+/** Returns the days from today, 1 to 7, until the next `isoWeekday` (Monday is 1). */
+export function getDaysUntilWeekday({ now }: DemoClub, isoWeekday: number): number {
+  return ((isoWeekday - moment.tz(now, demoTimeZone).isoWeekday() + 6) % 7) + 1;
+}
+
+export function addMinutes(instant: Date, minuteCount: number): Date {
+  return new Date(instant.getTime() + minuteCount * 60_000);
+}

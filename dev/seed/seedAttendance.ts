@@ -1,0 +1,42 @@
+import { playerRoles, type AttendanceState } from '@stickside/contract';
+
+import { getLocalTime, type DemoClub } from './DemoClub';
+
+const stateDistribution: AttendanceState[] = [
+  ...Array<AttendanceState>(7).fill('present'),
+  'absent',
+  'unknown',
+  'unknown',
+];
+
+/** Gives most players an answer for the past two weeks and the coming ten days. */
+export async function seedAttendance(demo: DemoClub): Promise<void> {
+  const { db, clubId, random, now } = demo;
+  const participations = await db
+    .selectFrom('activities')
+    .innerJoin('teamRoles', 'teamRoles.teamId', 'activities.teamId')
+    .innerJoin('members', 'members.id', 'teamRoles.memberId')
+    .select(['activities.id as activityId', 'localDate', 'memberId', 'teamRoles.teamId'])
+    .where('activities.clubId', '=', clubId)
+    .where('role', 'in', playerRoles)
+    .where('startsAt', '>', getLocalTime(demo, -14, '00:00'))
+    .where('startsAt', '<', getLocalTime(demo, 10, '00:00'))
+    .orderBy('members.name')
+    .orderBy('startsAt')
+    .execute();
+  const answers = participations.map(participation => {
+    const state = random.pickItem(stateDistribution);
+    const reason = state === 'absent' ? random.pickItem(['Injured', 'On holiday', null]) : null;
+    return {
+      ...participation,
+      participantGroup: 'player' as const,
+      state,
+      reason,
+      answeredAt: now,
+    };
+  });
+  await db
+    .insertInto('attendance')
+    .values(answers.filter(answer => answer.state !== 'unknown'))
+    .execute();
+}

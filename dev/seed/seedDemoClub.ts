@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Database } from '@server/db/database';
+
+import { createRandom } from './createRandom';
+import type { DemoClub } from './DemoClub';
+import { demoTeams } from './demoTeams';
+import { seedAttendance } from './seedAttendance';
+import { seedDuties } from './seedDuties';
+import { seedEvents } from './seedEvents';
+import { homeGroundAddress, seedLocations } from './seedLocations';
+import { seedMatches } from './seedMatches';
+import { seedMembers } from './seedMembers';
+import { seedModules } from './seedModules';
+import { seedNews } from './seedNews';
+import { seedPots } from './seedPots';
+import { seedStandings } from './seedStandings';
+import { seedTrainings } from './seedTrainings';
+
+async function seedClubAndTeams({ db, clubId, getId }: DemoClub): Promise<void> {
+  await db
+    .insertInto('clubs')
+    .values({
+      id: clubId,
+      name: 'HC Duinrand',
+      shortName: 'Duinrand',
+      address: homeGroundAddress,
+      privacyPolicyUrl: 'https://example.org/privacy',
+    })
+    .execute();
+  await db
+    .insertInto('teams')
+    .values(
+      demoTeams.map(({ name, shortName, category }) => ({
+        id: getId(name),
+        clubId,
+        name,
+        shortName,
+        category,
+      })),
+    )
+    .execute();
+}
+
+const seedSteps = [
+  seedClubAndTeams,
+  seedMembers,
+  seedLocations,
+  seedMatches,
+  seedDuties,
+  seedTrainings,
+  seedEvents,
+  seedAttendance,
+  seedStandings,
+  seedNews,
+  seedPots,
+  seedModules,
+];
+
+/** Creates HC Duinrand, a fictional club halfway through its season at `now`. */
+export async function seedDemoClub(db: Database, now: Date): Promise<DemoClub> {
+  const idsByName = new Map<string, string>();
+  function getId(name: string): string {
+    const id = idsByName.get(name) ?? randomUUID();
+    idsByName.set(name, id);
+    return id;
+  }
+  const demo = { db, now, getId, clubId: randomUUID(), random: createRandom(1927) };
+  await db.transaction().execute(async transaction => {
+    for (const seedStep of seedSteps) await seedStep({ ...demo, db: transaction });
+  });
+  return demo;
+}

@@ -1,0 +1,3 @@
+import type { DemoClub } from './DemoClub';
+
+export const seedNews: (demo: DemoClub) => Promise<void> = () => Promise.resolve();

@@ -1,0 +1,9 @@
+import { registerShutdownHandler, runCommand } from '@server/runCommand';
+
+import { startDevServer } from './startDevServer';
+
+runCommand(async () => {
+  const server = await startDevServer();
+  registerShutdownHandler(server.stop);
+  console.log(`The dev server listens on ${server.url}. Sign-in codes: ${server.url}/dev/mail`);
+});
