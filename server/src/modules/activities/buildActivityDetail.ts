@@ -6,7 +6,7 @@ import { listParticipants } from '../attendance/participants';
 import { canSendReminder } from '../attendance/permissions';
 import { loadRosters } from '../attendance/rosters';
 import { isInTeamAudience } from '../auth/caller';
-import type { ActivityRecord, ActivitySide } from './activityRecord';
+import type { ActivityRecord } from './activityRecord';
 import { buildAgendaItem } from './buildAgendaItem';
 import { canEditActivity, canManageActivity, canReadActivity } from './permissions';
 import { selectSide } from './selectSide';

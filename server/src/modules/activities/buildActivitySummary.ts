@@ -1,7 +1,7 @@
 import type { ActivitySummary, MemberReference } from '@stickside/contract';
 
 import type { Caller } from '../auth/caller';
-import type { ActivityRecord, ActivitySide } from './activityRecord';
+import type { ActivityRecord } from './activityRecord';
 import { buildFixture } from './buildFixture';
 import { groupLocations } from './groupLocations';
 import { canReadPrivateDetails } from './permissions';
