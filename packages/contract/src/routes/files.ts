@@ -1,3 +1,69 @@
-export const fileErrors = {};
+import { z } from 'zod';
 
-export const fileRoutes = {};
+import { defineRoute } from '../core/defineRoute';
+import { idParamsSchema, idSchema } from '../core/fields';
+
+export const maxFileBytes = 20 * 1024 * 1024;
+
+/** What a file is uploaded for. It sets who may upload and read it, and which types it accepts. */
+const filePurposeSchema = z.enum([
+  'newsImage',
+  'newsAttachment',
+  'logo',
+  'sponsor',
+  'contract',
+  'memberPhoto',
+]);
+export type FilePurpose = z.infer<typeof filePurposeSchema>;
+
+/** A file as the app opens it. URLs are relative to the server's origin, and signed when private. */
+export const storedFileSchema = z.object({
+  id: idSchema,
+  name: z.string(),
+  /** `image/webp` or `application/pdf`. */
+  mediaType: z.string(),
+  url: z.string(),
+  /** Images only: the list size. */
+  thumbnailUrl: z.string().optional(),
+  /** PDFs only: a page that shows the document in a web view. */
+  viewerUrl: z.string().optional(),
+});
+export type StoredFile = z.infer<typeof storedFileSchema>;
+
+const signatureQuerySchema = z.object({
+  /** Milliseconds since the epoch. */
+  expiresAt: z.coerce.number<number>().int().optional(),
+  signature: z.string().max(100).optional(),
+});
+export type FileSignature = z.infer<typeof signatureQuerySchema>;
+
+export const fileErrors = {
+  /** The content is not JPEG, PNG, WebP or PDF. */
+  fileTypeUnsupported: 422,
+  /** The purpose takes only images, and the content is not JPEG, PNG or WebP. */
+  imageRequired: 422,
+  imageUnreadable: 422,
+  /** `limit` is in megapixels. */
+  imageTooLarge: 413,
+};
+
+export const fileRoutes = {
+  uploadFile: defineRoute({
+    method: 'POST',
+    path: '/files',
+    summary: 'Upload a file, to attach within a day. Only `memberPhoto` is open to non-admins.',
+    access: 'member',
+    query: z.object({ purpose: filePurposeSchema }),
+    maxUploadBytes: maxFileBytes,
+    response: storedFileSchema,
+  }),
+  getFile: defineRoute({
+    method: 'GET',
+    path: '/files/:id',
+    summary: 'Download a file. A private one needs a signature, or a session that may read it.',
+    access: 'public',
+    params: idParamsSchema,
+    query: signatureQuerySchema.extend({ size: z.enum(['list', 'full']).default('full') }),
+    responseMediaType: 'application/octet-stream',
+  }),
+};

@@ -1,0 +1,25 @@
+import type { FilePurpose } from '@stickside/contract';
+
+import type { MemberContext } from '../../http/context';
+import { assertAllowed, requireFound } from '../../http/HttpError';
+
+/**
+ * Throws 404 unless `fileId` was uploaded in the caller's club for `purpose`, so that a private
+ * file never becomes a public one. An absent or null `fileId` passes.
+ */
+export async function assertUsableFile(
+  { db, caller }: Pick<MemberContext, 'db' | 'caller'>,
+  fileId: string | null | undefined,
+  purpose: FilePurpose,
+): Promise<void> {
+  if (!fileId) return;
+  const file = await db
+    .selectFrom('files')
+    .select('uploaderId')
+    .where(eb => eb.and({ id: fileId, clubId: caller.club.id, purpose }))
+    .executeTakeFirst();
+  const { uploaderId } = requireFound(file, `${purpose} file ${fileId}`);
+  // A photo's id is visible in its URL, so knowing the id does not make it the caller's.
+  const isOtherMembersUpload = uploaderId !== null && uploaderId !== caller.memberId;
+  assertAllowed(caller.isAdmin || !isOtherMembersUpload, `attach another member's file ${fileId}`);
+}

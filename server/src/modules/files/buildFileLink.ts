@@ -1,0 +1,33 @@
+import { buildRequestPath, type FileSignature, type StoredFile } from '@stickside/contract';
+
+import { pdfMediaType } from './convertContent';
+import { signFileAccess, type SigningContext } from './fileUrls';
+
+const signatureLifetimeMs = 60 * 60 * 1000;
+
+/** The columns of `files` that a link is built from. */
+export interface FileRow {
+  id: string;
+  name: string;
+  mediaType: string;
+  isPublic: boolean;
+}
+
+function createSignature({ config, now }: SigningContext, fileId: string): FileSignature {
+  const expiresAt = now.getTime() + signatureLifetimeMs;
+  return { expiresAt, signature: signFileAccess(config.secret, fileId, expiresAt) };
+}
+
+/** Returns the URLs of a file that the caller may read. A private file's are valid for an hour. */
+export function buildFileLink(
+  context: SigningContext,
+  { id, name, mediaType, isPublic }: FileRow,
+): StoredFile {
+  const signature = isPublic ? {} : createSignature(context, id);
+  const buildUrl = (pathPattern: string, size?: 'list' | 'full'): string =>
+    buildRequestPath(pathPattern, { params: { id }, query: { size, ...signature } });
+  const link = { id, name, mediaType, url: buildUrl('/files/:id', 'full') };
+  return mediaType === pdfMediaType
+    ? { ...link, viewerUrl: buildUrl('/files/:id/viewer') }
+    : { ...link, thumbnailUrl: buildUrl('/files/:id', 'list') };
+}
