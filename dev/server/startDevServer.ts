@@ -43,5 +43,6 @@ export async function startDevServer(): Promise<LocalServer> {
     config: { nationalNewsFeedUrl: feedUrl },
     host: HOST,
     port: PORT,
+    hasWorker: true,
   });
 }

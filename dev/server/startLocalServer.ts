@@ -1,6 +1,10 @@
+import { runOnce } from 'graphile-worker';
+
 import { buildServer } from '@server/buildServer';
-import { createDatabase, type Database } from '@server/db/database';
-import type { Clock, FeedReader, ServerConfig } from '@server/dependencies';
+import { createDatabase, createPool, type Database } from '@server/db/database';
+import type { Clock, FeedReader, PushMessage, ServerConfig } from '@server/dependencies';
+import { buildRunnerOptions } from '@server/jobs/buildRunnerOptions';
+import { startWorker } from '@server/jobs/startWorker';
 
 import { FakeMailer } from './FakeMailer';
 import { FakePushSender } from './FakePushSender';
@@ -22,6 +26,8 @@ export interface LocalServerOptions {
   host?: string;
   /** Defaults to a free port. */
   port?: number;
+  /** Runs jobs continuously. Without it they wait for `deliverNotifications`. */
+  hasWorker?: boolean;
 }
 
 export interface LocalServer {
@@ -29,6 +35,8 @@ export interface LocalServer {
   db: Database;
   mailer: FakeMailer;
   pushSender: FakePushSender;
+  /** Runs the pending jobs, and returns the messages that `pushSender` has recorded. */
+  deliverNotifications: () => Promise<PushMessage[]>;
   stop: () => Promise<void>;
 }
 
@@ -44,10 +52,22 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
   server.get('/dev/mail', hidden, () => ({ items: mailer.sentMail }));
   server.get('/dev/push', hidden, () => ({ items: pushSender.sentMessages }));
   const url = await server.listen({ host, port });
+  const jobDependencies = { clock, pushSender, log: server.log };
+  const worker = options.hasWorker ? startWorker(databaseUrl, jobDependencies) : undefined;
+
+  async function deliverNotifications(): Promise<PushMessage[]> {
+    const pool = createPool(databaseUrl);
+    try {
+      await runOnce(buildRunnerOptions(pool, { ...jobDependencies, db }));
+    } finally {
+      await pool.end();
+    }
+    return [...pushSender.sentMessages];
+  }
 
   async function stop(): Promise<void> {
-    await server.close();
+    await Promise.all([server.close(), worker?.stop()]);
     await db.destroy();
   }
-  return { url, db, mailer, pushSender, stop };
+  return { url, db, mailer, pushSender, deliverNotifications, stop };
 }

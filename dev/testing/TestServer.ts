@@ -1,5 +1,5 @@
 import type { Database } from '@server/db/database';
-import type { ServerConfig } from '@server/dependencies';
+import type { PushMessage, ServerConfig } from '@server/dependencies';
 import {
   buildRequestPath,
   routes,
@@ -14,7 +14,7 @@ import { FakeClock } from '../FakeClock';
 import { FakeFeedReader } from '../server/FakeFeedReader';
 import type { FakeMailer } from '../server/FakeMailer';
 import type { FakePushSender } from '../server/FakePushSender';
-import { startLocalServer } from '../server/startLocalServer';
+import { startLocalServer, type LocalServerOptions } from '../server/startLocalServer';
 
 interface RequestOptions {
   /** The member whose session the request carries. */
@@ -45,6 +45,8 @@ export interface TestServer {
     routeName: Name,
     input: RouteInput<Name> & RequestOptions,
   ) => Promise<TestResponse<RouteOutput<Name> extends undefined ? object : RouteOutput<Name>>>;
+  /** Runs the pending jobs, and returns every message sent since the test began. */
+  deliverNotifications: () => Promise<PushMessage[]>;
   stop: () => Promise<void>;
 }
 
@@ -78,9 +80,10 @@ export function createRequester(serverUrl: string): TestServer['request'] {
 export async function startTestServer(
   databaseUrl: string,
   config?: Partial<ServerConfig>,
+  { hasWorker }: Pick<LocalServerOptions, 'hasWorker'> = {},
 ): Promise<TestServer> {
   const clock = new FakeClock();
   const feedReader = new FakeFeedReader();
-  const server = await startLocalServer({ databaseUrl, clock, feedReader, config });
+  const server = await startLocalServer({ databaseUrl, clock, feedReader, config, hasWorker });
   return { ...server, databaseUrl, clock, feedReader, request: createRequester(server.url) };
 }

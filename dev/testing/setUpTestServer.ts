@@ -28,10 +28,12 @@ export function setUpTestServer(config?: Partial<ServerConfig>): TestServer {
     };
   });
 
-  beforeEach(() => {
+  beforeEach(async () => {
     server.clock.setTime(new FakeClock().now());
     server.mailer.sentMail.length = 0;
     server.pushSender.sentMessages.length = 0;
+    await server.db.deleteFrom('pendingNotifications').execute();
+    await server.db.deleteFrom('pendingPushes').execute();
   });
 
   return server;

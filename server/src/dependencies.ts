@@ -1,3 +1,5 @@
+import type { FastifyBaseLogger } from 'fastify';
+
 import type { DevicePlatform, NotificationTarget } from '@stickside/contract';
 
 import type { Database } from './db/database';
@@ -17,6 +19,8 @@ export interface Mailer {
 }
 
 export interface PushMessage {
+  /** Unique per notification and device. A push that is repeated after a crash keeps its id. */
+  id: string;
   platform: DevicePlatform;
   token: string;
   title: string;
@@ -27,11 +31,12 @@ export interface PushMessage {
 /**
  * - `unregistered`: the token is gone for good.
  * - `rejected`: the platform does not accept the token, which a misconfiguration also causes.
- * - `failed`: the platform is unreachable or its sender is not configured.
+ * - `failed`: nothing was sent, and the token is not at fault.
  */
 export type PushResult = 'delivered' | 'unregistered' | 'rejected' | 'failed';
 
 export interface PushSender {
+  /** Rejects when the platform is unreachable, times out or refuses the request itself. */
   sendPush(message: PushMessage): Promise<PushResult>;
 }
 
@@ -56,6 +61,13 @@ export interface ServerConfig {
   signInRequestsPerHourPerIp: number;
   nationalNewsFeedUrl?: string;
   vapidPublicKey?: string;
+}
+
+export interface JobDependencies {
+  db: Database;
+  clock: Clock;
+  pushSender: PushSender;
+  log: FastifyBaseLogger;
 }
 
 export interface ServerDependencies {

@@ -14,3 +14,16 @@ export const notificationTargetSchema = z.object({
   id: idSchema,
 });
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
+
+/** Whether each kind of notification is switched on. */
+export const notificationSettingsSchema = z.object({
+  news: z.boolean(),
+  activityChange: z.boolean(),
+  duty: z.boolean(),
+  reminder: z.boolean(),
+  message: z.boolean(),
+});
+export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
+
+export type NotificationKind = keyof NotificationSettings;
+export const notificationKinds: NotificationKind[] = notificationSettingsSchema.keyof().options;

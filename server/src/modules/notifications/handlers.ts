@@ -1,5 +1,12 @@
 import type { notificationRoutes } from '@stickside/contract';
 
 import type { RouteHandlers } from '../../http/context';
+import { getNotificationSettings, updateNotificationSettings } from './notificationSettings';
+import { registerDevice } from './registerDevice';
 
-export const notificationHandlers: RouteHandlers<typeof notificationRoutes> = {};
+export const notificationHandlers: RouteHandlers<typeof notificationRoutes> = {
+  registerDevice,
+  getPushConfig: ({ config }) => Promise.resolve({ vapidPublicKey: config.vapidPublicKey ?? null }),
+  getNotificationSettings,
+  updateNotificationSettings,
+};

@@ -1,0 +1,47 @@
+import { Logger, type RunnerOptions } from 'graphile-worker';
+import type pg from 'pg';
+import { z } from 'zod';
+
+import { devicePlatformSchema, type DevicePlatform } from '@stickside/contract';
+
+import type { JobDependencies } from '../dependencies';
+import { fanOutNotifications } from '../modules/notifications/fanOutNotifications';
+import { sendPendingPushes } from '../modules/notifications/sendPendingPushes';
+import { addFanOutJob, addSendJob } from './addJobs';
+import { deleteExpiredRows } from './deleteExpiredRows';
+
+const sendPayloadSchema = z.object({ platform: devicePlatformSchema });
+
+// graphile-worker logs every completed job as info.
+const logLevels = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
+
+/** Returns the tasks and settings of a graphile-worker runner on `pgPool`. */
+export function buildRunnerOptions(pgPool: pg.Pool, dependencies: JobDependencies): RunnerOptions {
+  const { db, clock, log } = dependencies;
+  const busyPlatforms = new Set<DevicePlatform>();
+  return {
+    pgPool,
+    noHandleSignals: true,
+    logger: new Logger(() => (level, message) => log[logLevels[level]](message)),
+    // Keeps a push service that hangs from occupying every job slot.
+    forbiddenFlags: () => [...busyPlatforms],
+    // Without batching, a connection lost while a job is released is an unhandled rejection.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
+    taskList: {
+      async fanOutNotifications() {
+        if (await fanOutNotifications(db)) await addFanOutJob(db);
+        for (const platform of devicePlatformSchema.options) await addSendJob(db, platform);
+      },
+      async sendPushes(payload) {
+        const { platform } = sendPayloadSchema.parse(payload);
+        busyPlatforms.add(platform);
+        try {
+          if (await sendPendingPushes(dependencies, platform)) await addSendJob(db, platform);
+        } finally {
+          busyPlatforms.delete(platform);
+        }
+      },
+      deleteExpiredRows: () => deleteExpiredRows(db, clock.now()),
+    },
+  };
+}

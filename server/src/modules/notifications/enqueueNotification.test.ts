@@ -1,0 +1,166 @@
+import { describe, expect, it } from 'vitest';
+
+import { buildNotification, enqueueTestNotification } from '@dev/testing/enqueueTestNotification';
+import { createClub, createClubTeam, createTeam } from '@dev/testing/factories/clubs';
+import { createDevice, createGuestDevice } from '@dev/testing/factories/devices';
+import {
+  addTeamRole,
+  createMember,
+  createParent,
+  createTeamMember,
+} from '@dev/testing/factories/members';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+import { runInTransaction } from '../../db/database';
+import { enqueueNotifications } from './enqueueNotification';
+
+const server = setUpTestServer();
+
+async function getNotifiedTokens() {
+  return (await server.deliverNotifications()).map(message => message.token).sort();
+}
+
+describe('enqueueNotification', () => {
+  it("reaches the club's members and guests, and no other club", async () => {
+    const club = await createClub(server);
+    const expectedTokens = [
+      await createDevice(await createMember(club)),
+      await createGuestDevice(club),
+    ];
+    await createGuestDevice(await createClub(server));
+
+    await enqueueTestNotification(club);
+
+    expect(await getNotifiedTokens()).toEqual(expectedTokens.sort());
+  });
+
+  it("reaches only a team's members and their parents", async () => {
+    const team = await createClubTeam(server);
+    const player = await createTeamMember(team, 'player');
+    const expectedTokens = [
+      await createDevice(player),
+      await createDevice(await createParent(player)),
+    ];
+    await createDevice(await createMember(team.club));
+    await createGuestDevice(team.club);
+
+    await enqueueTestNotification(team.club, { audience: { teamIds: [team.id] } });
+
+    expect(await getNotifiedTokens()).toEqual(expectedTokens.sort());
+  });
+
+  it('notifies a member who is in the audience several times once', async () => {
+    const team = await createClubTeam(server);
+    const otherTeam = await createTeam(team.club, { name: 'MO14-2' });
+    const parent = await createParent(await createTeamMember(team, 'player'));
+    await addTeamRole(team, parent, 'coach');
+    await addTeamRole(otherTeam, parent, 'manager');
+    const token = await createDevice(parent);
+
+    await enqueueTestNotification(team.club, {
+      audience: { teamIds: [team.id, otherTeam.id], memberIds: [parent.id] },
+    });
+
+    expect(await getNotifiedTokens()).toEqual([token]);
+  });
+
+  it.each([true, false])('follows includesParents: %s', async includesParents => {
+    const child = await createMember(await createClub(server));
+    const token = await createDevice(await createParent(child));
+
+    await enqueueTestNotification(child.club, {
+      audience: { memberIds: [child.id], includesParents },
+    });
+
+    expect(await getNotifiedTokens()).toEqual(includesParents ? [token] : []);
+  });
+
+  it('leaves out the actor, excluded members and deactivated members', async () => {
+    const club = await createClub(server);
+    const actor = await createMember(club);
+    const excludedMember = await createMember(club);
+    const members = [actor, excludedMember, await createMember(club, { status: 'deactivated' })];
+    for (const member of members) await createDevice(member);
+
+    await enqueueTestNotification(club, {
+      actorId: actor.id,
+      audience: {
+        memberIds: members.map(member => member.id),
+        excludedMemberIds: [excludedMember.id],
+      },
+    });
+
+    expect(await getNotifiedTokens()).toEqual([]);
+  });
+
+  it("ignores another club's member id", async () => {
+    const outsider = await createMember(await createClub(server));
+    await createDevice(outsider);
+
+    await enqueueTestNotification(await createClub(server), {
+      audience: { memberIds: [outsider.id] },
+    });
+
+    expect(await getNotifiedTokens()).toEqual([]);
+  });
+
+  it("uses the member's language, and the device's for a guest", async () => {
+    const club = await createClub(server);
+    const memberToken = await createDevice(await createMember(club, { language: 'nl' }), {
+      language: 'en',
+    });
+    const guestToken = await createGuestDevice(club, { language: 'en' });
+
+    await enqueueTestNotification(club);
+
+    const messages = await server.deliverNotifications();
+    expect(Object.fromEntries(messages.map(({ token, title }) => [token, title]))).toEqual({
+      [memberToken]: 'Veld gesloten',
+      [guestToken]: 'Pitch closed',
+    });
+  });
+
+  it('accepts text that was cut inside an emoji', async () => {
+    const club = await createClub(server);
+    await createGuestDevice(club);
+    const text = { title: 'Won', body: '3-1 🏑'.slice(0, -1) };
+
+    await enqueueTestNotification(club, { texts: { en: text, nl: text } });
+
+    expect(await server.deliverNotifications()).toMatchObject([{ body: '3-1 \uFFFD' }]);
+  });
+
+  it('sends nothing when the change is rolled back', async () => {
+    const club = await createClub(server);
+    await createGuestDevice(club);
+
+    const change = runInTransaction(club, async clubInTransaction => {
+      await enqueueTestNotification(clubInTransaction);
+      throw new Error('The change failed');
+    });
+
+    await expect(change).rejects.toThrow('The change failed');
+    expect(await getNotifiedTokens()).toEqual([]);
+  });
+});
+
+describe('enqueueNotifications', () => {
+  it('delivers 2,000 notifications in order', async () => {
+    const member = await createMember(await createClub(server));
+    await createDevice(member);
+    const titles = Array.from({ length: 2_000 }, (_, index) => `Match ${index}`);
+    const notifications = titles.map(title =>
+      buildNotification(member.club, {
+        audience: { memberIds: [member.id] },
+        texts: { en: { title, body: '' }, nl: { title, body: '' } },
+      }),
+    );
+
+    await enqueueNotifications(
+      { db: server.db, caller: { club: member.club, memberId: null } },
+      notifications,
+    );
+
+    expect((await server.deliverNotifications()).map(message => message.title)).toEqual(titles);
+  });
+});
