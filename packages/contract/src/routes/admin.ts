@@ -1,3 +1,89 @@
+import { z } from 'zod';
+
+import { defineRoute } from '../core/defineRoute';
+import { idParamsSchema } from '../core/fields';
+
+/** The steps of setting up a club, in the suggested order. */
+export const setupStepSchema = z.enum([
+  'address',
+  'logo',
+  'members',
+  'teams',
+  'locations',
+  'matches',
+  'trainings',
+  'news',
+]);
+export type SetupStep = z.infer<typeof setupStepSchema>;
+
+const adminOverviewSchema = z.object({
+  remainingSteps: z.array(setupStepSchema),
+  teamCount: z.int(),
+  memberCount: z.int(),
+  locationCount: z.int(),
+});
+export type AdminOverview = z.infer<typeof adminOverviewSchema>;
+
+const dependentKindSchema = z.enum([
+  'matches',
+  'trainings',
+  'events',
+  'roles',
+  'parentLinks',
+  'answers',
+  'duties',
+  'messages',
+  'contracts',
+  'subLocations',
+  /** Activities that stay and lose the location. */
+  'activityLinks',
+  'potEntries',
+  'hourEntries',
+]);
+export type DependentKind = z.infer<typeof dependentKindSchema>;
+
+/** Kinds without rows are left out. */
+const dependentCountsSchema = z.array(z.object({ kind: dependentKindSchema, count: z.int() }));
+
+const deletionImpactSchema = z.object({
+  canDelete: z.boolean(),
+  /** What is deleted along with the row. */
+  dependents: dependentCountsSchema,
+  /** The history that prevents the deletion. */
+  blockers: dependentCountsSchema,
+});
+export type DeletionImpact = z.infer<typeof deletionImpactSchema>;
+
+const deletionImpactRoute = {
+  method: 'GET',
+  access: 'admin',
+  params: idParamsSchema,
+  response: deletionImpactSchema,
+} as const;
+
 export const adminErrors = {};
 
-export const adminRoutes = {};
+export const adminRoutes = {
+  getAdminOverview: defineRoute({
+    method: 'GET',
+    path: '/admin/overview',
+    summary: "Read the club's size and the set-up steps that are left",
+    access: 'admin',
+    response: adminOverviewSchema,
+  }),
+  getTeamDeletionImpact: defineRoute({
+    ...deletionImpactRoute,
+    path: '/teams/:id/deletion-impact',
+    summary: 'Count what deleting a team removes, and what prevents it',
+  }),
+  getMemberDeletionImpact: defineRoute({
+    ...deletionImpactRoute,
+    path: '/members/:id/deletion-impact',
+    summary: 'Count what deleting a member removes, and what prevents it',
+  }),
+  getLocationDeletionImpact: defineRoute({
+    ...deletionImpactRoute,
+    path: '/locations/:id/deletion-impact',
+    summary: 'Count what deleting a location removes',
+  }),
+};

@@ -1,6 +1,56 @@
+import { z } from 'zod';
+
 import { defineRoute } from '../core/defineRoute';
-import { createListSchema, idParamsSchema } from '../core/fields';
-import { clubSchema } from '../models/club';
+import {
+  allowBlank,
+  createListSchema,
+  createTextSchema,
+  idParamsSchema,
+  idSchema,
+  nameSchema,
+  webUrlSchema,
+} from '../core/fields';
+import { clubModulesSchema, clubSchema } from '../models/club';
+import { addressSchema, locationTreeSchema } from './locations';
+import { shortNameSchema } from './teams';
+
+const youTubeVideoPatterns = [
+  /^([\w-]{11})$/,
+  /^(?:https?:\/\/)?youtu\.be\/([\w-]{11})(?:[/?#&]|$)/i,
+  /^(?:https?:\/\/)?(?:\w+\.)?youtube\.com\/watch\/?\?(?:[^#]*&)?v=([\w-]{11})(?:[#&]|$)/i,
+  /^(?:https?:\/\/)?(?:\w+\.)?youtube(?:-nocookie)?\.com\/(?:embed|shorts|live|v)\/([\w-]{11})(?:[/?#]|$)/i,
+];
+
+function findYouTubeVideoId(linkOrId: string): string | undefined {
+  return youTubeVideoPatterns.map(pattern => pattern.exec(linkOrId)?.[1]).find(Boolean);
+}
+
+const youTubeVideoSchema = createTextSchema(2000)
+  .transform(findYouTubeVideoId)
+  .pipe(z.string('invalidVideo'));
+
+export const clubBodySchema = z
+  .object({
+    name: nameSchema,
+    shortName: shortNameSchema,
+    address: addressSchema,
+    logoFileId: idSchema.nullable(),
+    /** An IANA name, such as `Europe/Amsterdam`. */
+    timeZone: createTextSchema(64),
+    privacyPolicyUrl: allowBlank(webUrlSchema),
+    modules: clubModulesSchema.partial(),
+    foodOrderingUrl: allowBlank(webUrlSchema),
+    /** A YouTube link or video id; the id is stored. */
+    foodVideoId: allowBlank(youTubeVideoSchema),
+  })
+  .partial();
+
+const clubSettingsSchema = clubSchema.extend({
+  logoFileId: idSchema.nullable(),
+  foodOrderingUrl: z.string().nullable(),
+  foodVideoId: z.string().nullable(),
+});
+export type ClubSettings = z.infer<typeof clubSettingsSchema>;
 
 export const clubRoutes = {
   listClubs: defineRoute({
@@ -17,5 +67,32 @@ export const clubRoutes = {
     access: 'public',
     params: idParamsSchema,
     response: clubSchema,
+  }),
+  getClubInfo: defineRoute({
+    method: 'GET',
+    path: '/club-info',
+    summary: "Read the caller's club with its locations and sponsors",
+    access: 'club',
+    response: z.object({
+      club: clubSchema,
+      locations: z.array(locationTreeSchema),
+    }),
+  }),
+  getClubSettings: defineRoute({
+    method: 'GET',
+    path: '/clubs/:id/settings',
+    summary: "Read a club's editable settings",
+    access: 'admin',
+    params: idParamsSchema,
+    response: clubSettingsSchema,
+  }),
+  updateClub: defineRoute({
+    method: 'PATCH',
+    path: '/clubs/:id',
+    summary: "Edit a club's settings",
+    access: 'admin',
+    params: idParamsSchema,
+    body: clubBodySchema,
+    response: clubSettingsSchema,
   }),
 };

@@ -1,3 +1,149 @@
-export const memberErrors = {};
+import { z } from 'zod';
 
-export const memberRoutes = {};
+import { defineRoute } from '../core/defineRoute';
+import {
+  allowBlank,
+  createTextSchema,
+  emailSchema,
+  idParamsSchema,
+  idSchema,
+  nameSchema,
+  phoneSchema,
+} from '../core/fields';
+import { createPageSchema } from '../core/paging';
+import { memberSummarySchema } from '../models/member';
+import { teamReferenceSchema, teamRoleSchema } from '../models/team';
+
+export const memberBodySchema = z.object({
+  name: nameSchema,
+  email: allowBlank(emailSchema).optional(),
+  phone: allowBlank(phoneSchema).optional(),
+  isAdmin: z.boolean().optional(),
+  memberNumber: allowBlank(createTextSchema(50)).optional(),
+  photoFileId: idSchema.nullable().optional(),
+});
+
+const memberListItemSchema = memberSummarySchema.extend({
+  teams: z.array(teamReferenceSchema.extend({ roles: z.array(teamRoleSchema) })),
+  // Only for admins
+  isAdmin: z.boolean().optional(),
+  status: z.enum(['active', 'deactivated']).optional(),
+  memberNumber: z.string().nullable().optional(),
+});
+export type MemberListItem = z.infer<typeof memberListItemSchema>;
+
+const memberProfileSchema = memberListItemSchema.extend({
+  clubId: idSchema,
+  contactHidden: z.boolean(),
+  /** Like `phone`, omitted for everyone but the member while `contactHidden` is set. */
+  email: z.string().nullable().optional(),
+  phone: z.string().nullable().optional(),
+  /** Whether the caller may replace the contact details and the photo. */
+  canEditContact: z.boolean(),
+  /** Whether the caller may change `contactHidden`. */
+  canHideContact: z.boolean(),
+  /** Whether the caller may change the other fields, the status and the parent links. */
+  canEdit: z.boolean(),
+  // Only for admins
+  parents: z.array(memberSummarySchema).optional(),
+  children: z.array(memberSummarySchema).optional(),
+});
+export type MemberProfile = z.infer<typeof memberProfileSchema>;
+
+const parentLinkSchema = z.object({ parentId: idSchema, childId: idSchema });
+export type ParentLink = z.infer<typeof parentLinkSchema>;
+
+export const memberErrors = {
+  lastAdmin: 409,
+  memberDeactivated: 409,
+  memberHasHistory: 409,
+  circularParentLink: 422,
+  ownEmailNeedsCode: 422,
+};
+
+export const memberRoutes = {
+  listMembers: defineRoute({
+    method: 'GET',
+    path: '/members',
+    summary: 'List the active members by name; admins can include the deactivated ones',
+    access: 'member',
+    query: z.object({
+      /** Part of a name. Case, accents, spaces and hyphens are ignored. */
+      search: createTextSchema(100).or(z.string().trim().max(0)).optional(),
+      includeDeactivated: z.stringbool().optional(),
+      /** The previous page's `nextCursor`, which contains a name. */
+      cursor: createTextSchema(500).optional(),
+    }),
+    response: createPageSchema(memberListItemSchema),
+  }),
+  getMember: defineRoute({
+    method: 'GET',
+    path: '/members/:id',
+    summary: "Read a member's profile",
+    access: 'member',
+    params: idParamsSchema,
+    response: memberProfileSchema,
+  }),
+  createMember: defineRoute({
+    method: 'POST',
+    path: '/members',
+    summary: 'Create a member',
+    access: 'admin',
+    body: memberBodySchema.extend({ id: idSchema.optional() }),
+    response: memberProfileSchema,
+  }),
+  updateMember: defineRoute({
+    method: 'PATCH',
+    path: '/members/:id',
+    summary: 'Edit a member, as admin or parent. A blank email or phone keeps a hidden value.',
+    access: 'member',
+    params: idParamsSchema,
+    body: memberBodySchema.extend({ contactHidden: z.boolean() }).partial(),
+    response: memberProfileSchema,
+  }),
+  deactivateMember: defineRoute({
+    method: 'POST',
+    path: '/members/:id/deactivate',
+    summary: "End a member's sessions, devices, roles, parent links and coming duties",
+    access: 'admin',
+    params: idParamsSchema,
+    response: memberProfileSchema,
+  }),
+  reactivateMember: defineRoute({
+    method: 'POST',
+    path: '/members/:id/reactivate',
+    summary: 'Let a deactivated member sign in again',
+    access: 'admin',
+    params: idParamsSchema,
+    response: memberProfileSchema,
+  }),
+  anonymizeMember: defineRoute({
+    method: 'POST',
+    path: '/members/:id/anonymize',
+    summary: "Delete an account at its member's request, as DELETE /me does",
+    access: 'admin',
+    params: idParamsSchema,
+  }),
+  deleteMember: defineRoute({
+    method: 'DELETE',
+    path: '/members/:id',
+    summary: 'Delete a member, unless they have pot entries or hour entries',
+    access: 'admin',
+    params: idParamsSchema,
+  }),
+  createParentLink: defineRoute({
+    method: 'POST',
+    path: '/parent-links',
+    summary: "Link a parent to a child, which hides the child's contact details",
+    access: 'admin',
+    body: parentLinkSchema,
+    response: parentLinkSchema,
+  }),
+  deleteParentLink: defineRoute({
+    method: 'DELETE',
+    path: '/parent-links/:parentId/:childId',
+    summary: 'Unlink a parent from a child',
+    access: 'admin',
+    params: parentLinkSchema,
+  }),
+};

@@ -1,3 +1,144 @@
-export const teamErrors = {};
+import { z } from 'zod';
 
-export const teamRoutes = {};
+import { defineRoute } from '../core/defineRoute';
+import {
+  allowBlank,
+  createListSchema,
+  createTextSchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+  nameSchema,
+} from '../core/fields';
+import { activitySummarySchema } from '../models/activity';
+import { memberSummarySchema } from '../models/member';
+import { teamRoleSchema, teamSchema } from '../models/team';
+
+export const shortNameSchema = allowBlank(createTextSchema(30));
+
+export const teamBodySchema = z.object({
+  name: nameSchema,
+  category: createTextSchema(60),
+  shortName: shortNameSchema.optional(),
+  pouleId: idSchema.nullable().optional(),
+});
+
+const personalizedTeamSchema = teamSchema.extend({
+  /** The roles of the caller and their children in this team. Empty unless it is personal. */
+  familyRoles: z.array(z.object({ memberId: idSchema, name: z.string(), role: teamRoleSchema })),
+});
+
+const teamListItemSchema = personalizedTeamSchema.extend({
+  /** The first scheduled match that has not ended. */
+  nextMatch: z.object({ startsAt: instantSchema, isTimeKnown: z.boolean() }).optional(),
+});
+export type TeamListItem = z.infer<typeof teamListItemSchema>;
+
+/** The header of the team page, which the response of each tab carries as `team`. */
+export const teamDetailSchema = personalizedTeamSchema.extend({
+  pouleName: z.string().nullable(),
+  canEdit: z.boolean(),
+  canAddEvent: z.boolean(),
+  canAddPracticeMatch: z.boolean(),
+  canAddTraining: z.boolean(),
+  canOpenPot: z.boolean(),
+});
+export type TeamDetail = z.infer<typeof teamDetailSchema>;
+
+const teamMemberSchema = memberSummarySchema.extend({
+  /** Equal to `id`, under the name that the role routes use. */
+  memberId: idSchema,
+  roles: z.array(teamRoleSchema),
+});
+export type TeamMember = z.infer<typeof teamMemberSchema>;
+
+const teamActivitiesSchema = createListSchema(activitySummarySchema).extend({
+  team: teamDetailSchema,
+});
+
+const teamRoleBodySchema = z.object({ memberId: idSchema, role: teamRoleSchema });
+
+export const teamErrors = { teamArchived: 409, teamHasHistory: 409 };
+
+export const teamRoutes = {
+  listTeams: defineRoute({
+    method: 'GET',
+    path: '/teams',
+    summary: 'List the active teams in natural order; admins can include the archived ones',
+    access: 'club',
+    query: z.object({ includeArchived: z.stringbool().optional() }),
+    response: createListSchema(teamListItemSchema),
+  }),
+  getTeam: defineRoute({
+    method: 'GET',
+    path: '/teams/:id',
+    summary: 'Read a team',
+    access: 'club',
+    params: idParamsSchema,
+    response: teamDetailSchema,
+  }),
+  getTeamSchedule: defineRoute({
+    method: 'GET',
+    path: '/teams/:id/schedule',
+    summary: "List a team's coming matches and, for its own people, its events",
+    access: 'club',
+    params: idParamsSchema,
+    response: teamActivitiesSchema,
+  }),
+  getTeamResults: defineRoute({
+    method: 'GET',
+    path: '/teams/:id/results',
+    summary: "List a team's past matches of this season, newest first",
+    access: 'club',
+    params: idParamsSchema,
+    response: teamActivitiesSchema,
+  }),
+  getTeamPlayers: defineRoute({
+    method: 'GET',
+    path: '/teams/:id/players',
+    summary: 'List everyone with a role in a team',
+    access: 'member',
+    params: idParamsSchema,
+    response: createListSchema(teamMemberSchema).extend({ team: teamDetailSchema }),
+  }),
+  createTeam: defineRoute({
+    method: 'POST',
+    path: '/teams',
+    summary: 'Create a team',
+    access: 'admin',
+    body: teamBodySchema.extend({ id: idSchema.optional() }),
+    response: teamDetailSchema,
+  }),
+  updateTeam: defineRoute({
+    method: 'PATCH',
+    path: '/teams/:id',
+    summary: 'Edit a team. Archiving suspends its roles, and unarchiving restores them.',
+    access: 'admin',
+    params: idParamsSchema,
+    body: teamBodySchema.extend({ isArchived: z.boolean() }).partial(),
+    response: teamDetailSchema,
+  }),
+  deleteTeam: defineRoute({
+    method: 'DELETE',
+    path: '/teams/:id',
+    summary: 'Delete a team with its activities, unless it has pot entries',
+    access: 'admin',
+    params: idParamsSchema,
+  }),
+  addTeamRole: defineRoute({
+    method: 'POST',
+    path: '/teams/:id/roles',
+    summary: 'Give a member a role in a team',
+    access: 'admin',
+    params: idParamsSchema,
+    body: teamRoleBodySchema,
+    response: teamRoleBodySchema.extend({ teamId: idSchema }),
+  }),
+  removeTeamRole: defineRoute({
+    method: 'DELETE',
+    path: '/teams/:id/roles/:memberId/:role',
+    summary: 'End one role of a member in a team',
+    access: 'admin',
+    params: idParamsSchema.extend(teamRoleBodySchema.shape),
+  }),
+};

@@ -32,11 +32,19 @@ create table files (
 
 alter table clubs add foreign key (id, logo_file_id) references files (club_id, id);
 
+-- Removes case, accents, whitespace, hyphens and apostrophes. NFD does not decompose the letters
+-- that translate() replaces.
+create function normalize_search_text(value text) returns text language sql immutable
+return lower(translate(
+  regexp_replace(normalize(value, nfd), '[\\u0300-\\u036f\\s''’–-]', '', 'g'),
+  'ıøØłŁđĐ', 'ioolldd'));
+
 create table members (
   id uuid primary key default gen_random_uuid(),
   club_id uuid not null references clubs,
   member_number text,
   name text not null,
+  search_name text collate "C" not null generated always as (normalize_search_text(name)) stored,
   email text check (email = lower(email)),
   phone text,
   contact_hidden boolean not null default false,
@@ -51,6 +59,7 @@ create table members (
   foreign key (club_id, photo_file_id) references files (club_id, id)
 );
 create index on members (email);
+create index on members (club_id, search_name, id);
 
 create table parent_links (
   club_id uuid not null,

@@ -24,6 +24,13 @@ create table team_roles (
 );
 create index on team_roles (member_id);
 
+-- Archiving a team moves its roles here, so that team_roles holds only roles that give rights.
+create table archived_team_roles (
+  like team_roles including indexes,
+  foreign key (club_id, team_id) references teams (club_id, id) on delete cascade,
+  foreign key (club_id, member_id) references members (club_id, id) on delete cascade
+);
+
 -- A team's members, plus its players' parents with the role 'parent'. One row per role.
 create view team_audience as
   select team_id, member_id, role from team_roles

@@ -1,8 +1,28 @@
 import type { accountRoutes } from '@stickside/contract';
 
+import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/context';
+import { runWithAdminGuard } from '../members/adminGuard';
+import { anonymizeMember } from '../members/deleteMember';
+import { updateMember } from '../members/saveMember';
+import { accountDeletionPage } from './accountDeletionPage';
 import { getCurrentMember } from './currentMember';
+import { confirmEmailChange, requestEmailChange } from './emailChange';
 
 export const accountHandlers: RouteHandlers<typeof accountRoutes> = {
   getMe: context => getCurrentMember(context, context.caller.memberId),
+
+  async updateMe({ body, ...context }) {
+    const { memberId } = context.caller;
+    await runInTransaction(context, transaction => updateMember(transaction, memberId, body));
+    return getCurrentMember(context, memberId);
+  },
+
+  requestEmailChange,
+  confirmEmailChange,
+  deleteMe: context =>
+    runWithAdminGuard(context, transaction =>
+      anonymizeMember(transaction, context.caller.memberId),
+    ),
+  getAccountDeletionPage: () => Promise.resolve(accountDeletionPage),
 };

@@ -1,5 +1,19 @@
 import type { locationRoutes } from '@stickside/contract';
 
 import type { RouteHandlers } from '../../http/context';
+import { listLocationTrees } from './locationQueries';
+import { canCreateLocation } from './permissions';
+import { createLocation, deleteLocation, updateLocation } from './saveLocation';
 
-export const locationHandlers: RouteHandlers<typeof locationRoutes> = {};
+export const locationHandlers: RouteHandlers<typeof locationRoutes> = {
+  async listLocations(context) {
+    const trees = await listLocationTrees(context);
+    return {
+      items: trees.flatMap(({ subLocations, ...location }) => [location, ...subLocations]),
+      canCreate: canCreateLocation(context.caller),
+    };
+  },
+  createLocation,
+  updateLocation,
+  deleteLocation,
+};

@@ -1,0 +1,52 @@
+import type { ClubSettings } from '@stickside/contract';
+
+import { runInTransaction } from '../../db/database';
+import type { MemberContext, RouteContext } from '../../http/context';
+import { HttpError } from '../../http/HttpError';
+import { assertUsableFile } from '../files/assertUsableFile';
+import { getClub } from './clubQueries';
+import { lockClub } from './lockClub';
+import { recomputeLocalDates, resolveTimeZone } from './timeZone';
+
+function assertOwnClub({ caller }: MemberContext, clubId: string): void {
+  if (clubId !== caller.club.id) {
+    throw new HttpError('notFound', `club ${clubId} is not the caller's club`);
+  }
+}
+
+export async function getClubSettings(
+  context: RouteContext<'getClubSettings'>,
+): Promise<ClubSettings> {
+  const { db, params } = context;
+  assertOwnClub(context, params.id);
+  const adminFields = await db
+    .selectFrom('clubs')
+    .select(['logoFileId', 'foodOrderingUrl', 'foodVideoId'])
+    .where('id', '=', params.id)
+    .executeTakeFirstOrThrow();
+  return { ...(await getClub(db, params.id)), ...adminFields };
+}
+
+export function updateClub(context: RouteContext<'updateClub'>): Promise<ClubSettings> {
+  return runInTransaction(context, async transactionContext => {
+    const { db, params, body } = transactionContext;
+    const { modules, ...fields } = body;
+    assertOwnClub(context, params.id);
+    const { id: clubId, timeZone: oldZone } = await lockClub(transactionContext);
+    await assertUsableFile(transactionContext, fields.logoFileId, 'logo');
+    const newZone = fields.timeZone ? await resolveTimeZone(db, fields.timeZone) : oldZone;
+    await db
+      .updateTable('clubs')
+      .set({
+        ...fields,
+        timeZone: newZone,
+        hasChatModule: modules?.chat,
+        hasHoursModule: modules?.hours,
+        hasFoodModule: modules?.food,
+      })
+      .where('id', '=', clubId)
+      .execute();
+    if (newZone !== oldZone) await recomputeLocalDates(db, { clubId, oldZone, newZone });
+    return getClubSettings(transactionContext);
+  });
+}

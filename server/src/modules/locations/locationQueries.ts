@@ -1,0 +1,29 @@
+import { compareNames, groupBy, type ClubLocation, type LocationTree } from '@stickside/contract';
+
+import type { ClubContext } from '../../http/context';
+import { requireFound } from '../../http/HttpError';
+
+/** Returns a location of the caller's club, or throws 404. */
+export async function getLocation({ db, caller }: ClubContext, id: string): Promise<ClubLocation> {
+  const location = await db
+    .selectFrom('locations')
+    .selectAll()
+    .where(eb => eb.and({ id, clubId: caller.club.id }))
+    .executeTakeFirst();
+  return requireFound(location, `location ${id}`);
+}
+
+/** Returns the club's top-level locations with their sub-locations, both in natural order. */
+export async function listLocationTrees({ db, caller }: ClubContext): Promise<LocationTree[]> {
+  const locations = await db
+    .selectFrom('locations')
+    .selectAll()
+    .where('clubId', '=', caller.club.id)
+    .execute();
+  locations.sort((first, second) => compareNames(first.name, second.name));
+  const locationsByParentId = groupBy(locations, location => location.parentId);
+  return (locationsByParentId.get(null) ?? []).map(location => ({
+    ...location,
+    subLocations: locationsByParentId.get(location.id) ?? [],
+  }));
+}

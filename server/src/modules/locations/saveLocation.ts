@@ -1,0 +1,64 @@
+import type { ClubLocation } from '@stickside/contract';
+
+import { runInTransaction } from '../../db/database';
+import type { MemberContext, RouteContext } from '../../http/context';
+import { assertAllowed, createFieldError } from '../../http/HttpError';
+import { insertIdempotently } from '../admin/insertIdempotently';
+import { lockClub } from '../clubs/lockClub';
+import { getLocation } from './locationQueries';
+import { canCreateLocation } from './permissions';
+
+async function hasSubLocations({ db }: MemberContext, locationId: string): Promise<boolean> {
+  const rows = await db
+    .selectFrom('locations')
+    .select('id')
+    .where('parentId', '=', locationId)
+    .execute();
+  return rows.length > 0;
+}
+
+/** Requires both coordinates or neither, and at most one level of sub-locations. */
+async function assertValidLocation(
+  context: MemberContext,
+  { id, parentId, lat = null, lng = null }: Partial<ClubLocation>,
+): Promise<void> {
+  if ((lat === null) !== (lng === null)) {
+    throw createFieldError(lat === null ? 'lat' : 'lng', 'required');
+  }
+  if (!parentId) return;
+  // Without the lock, two concurrent requests could each add one level.
+  await lockClub(context);
+  const parent = await getLocation(context, parentId);
+  if (parent.parentId || parentId === id || (id && (await hasSubLocations(context, id)))) {
+    throw createFieldError('parentId', 'nestedLocation');
+  }
+}
+
+export function createLocation(context: RouteContext<'createLocation'>): Promise<ClubLocation> {
+  return runInTransaction(context, async transactionContext => {
+    const { db, caller, body } = transactionContext;
+    assertAllowed(canCreateLocation(caller), 'create a location');
+    await assertValidLocation(transactionContext, body);
+    const id = await insertIdempotently(db, 'locations', { ...body, clubId: caller.club.id });
+    return getLocation(transactionContext, id);
+  });
+}
+
+export function updateLocation(context: RouteContext<'updateLocation'>): Promise<ClubLocation> {
+  return runInTransaction(context, async transactionContext => {
+    const { db, params, body } = transactionContext;
+    const location = await getLocation(transactionContext, params.id);
+    await assertValidLocation(transactionContext, { ...location, ...body });
+    await db
+      .updateTable('locations')
+      .set({ name: location.name, ...body })
+      .where('id', '=', location.id)
+      .execute();
+    return getLocation(transactionContext, location.id);
+  });
+}
+
+export async function deleteLocation(context: RouteContext<'deleteLocation'>): Promise<void> {
+  const { id } = await getLocation(context, context.params.id);
+  await context.db.deleteFrom('locations').where('id', '=', id).execute();
+}

@@ -1,0 +1,65 @@
+import { sql } from 'kysely';
+
+import type { Language } from '@stickside/contract';
+
+import type { Database } from '../../db/database';
+import type { MemberContext } from '../../http/context';
+import { HttpError } from '../../http/HttpError';
+import { getDeletionImpact } from '../admin/deletionImpact';
+import { lockMember } from './lockMember';
+import { deactivateMember } from './memberStatus';
+import { reopenTasks } from './releaseDuties';
+
+const anonymousNames: Record<Language, string> = { en: 'Former member', nl: 'Oud-lid' };
+
+async function deleteUnusedPhoto(db: Database, fileId: string): Promise<void> {
+  const owners = db.selectFrom('members').select('id').where('photoFileId', '=', fileId);
+  await db
+    .deleteFrom('files')
+    .where('id', '=', fileId)
+    .where(eb => eb.not(eb.exists(owners)))
+    .execute();
+}
+
+/**
+ * Deletes a member's personal data. The row stays, so that pot entries and hours keep adding up.
+ * `context.db` is a transaction.
+ */
+export async function anonymizeMember(context: MemberContext, memberId: string): Promise<void> {
+  const { db } = context;
+  const { language, photoFileId } = await lockMember(context, memberId);
+  await deactivateMember(context, memberId);
+  await db
+    .updateTable('members')
+    .set({
+      status: 'deleted',
+      name: anonymousNames[language],
+      email: null,
+      phone: null,
+      memberNumber: null,
+      photoFileId: null,
+    })
+    .where('id', '=', memberId)
+    .execute();
+  await db
+    .updateTable('attendance')
+    .set({ reason: null })
+    .where('memberId', '=', memberId)
+    .execute();
+  await db.deleteFrom('messages').where('authorId', '=', memberId).execute();
+  await db.deleteFrom('notificationSettings').where('memberId', '=', memberId).execute();
+  if (photoFileId) await deleteUnusedPhoto(db, photoFileId);
+}
+
+/** Deletes a member's row, or throws 409 when history needs it. `context.db` is a transaction. */
+export async function deleteMember(context: MemberContext, memberId: string): Promise<void> {
+  const { db } = context;
+  const { canDelete } = await getDeletionImpact(context, 'member', memberId);
+  if (!canDelete) {
+    throw new HttpError('memberHasHistory', `member ${memberId} has pot entries or hour entries`);
+  }
+  await anonymizeMember(context, memberId);
+  await reopenTasks(db, sql`assignee_id = ${memberId}`);
+  await db.deleteFrom('contracts').where('memberId', '=', memberId).execute();
+  await db.deleteFrom('members').where('id', '=', memberId).execute();
+}

@@ -1,0 +1,46 @@
+import { idSchema } from '@stickside/contract';
+
+import { definePreparedQuery } from '../../db/database';
+import type { RouteContext, RouteResult } from '../../http/context';
+import { assertAllowed, createFieldError } from '../../http/HttpError';
+import { buildMemberListItem, memberColumnsSql, type MemberRecord } from './memberRecord';
+
+const pageSize = 50;
+const nilUuid = '00000000-0000-0000-0000-000000000000';
+
+type SortKey = [searchName: string, id: string];
+
+const selectMemberPage = definePreparedQuery<
+  [clubId: string, includeDeactivated: boolean, search: string, ...previousKey: SortKey],
+  MemberRecord & { cursor: string }
+>(
+  'selectMemberPage',
+  `select ${memberColumnsSql}, id || search_name as cursor
+  from members
+  where club_id = $1 and (status = 'active' or ($2 and status = 'deactivated'))
+    and strpos(search_name, (select normalize_search_text($3))) > 0
+    and (search_name, id) > ($4, $5)
+  order by search_name, id
+  limit ${pageSize + 1}`,
+);
+
+/** A cursor is the id of a page's last member, followed by their `search_name`. */
+function parseSortKey(cursor = nilUuid): SortKey {
+  const idResult = idSchema.safeParse(cursor.slice(0, nilUuid.length));
+  if (!idResult.success) throw createFieldError('cursor', 'invalid');
+  return [cursor.slice(nilUuid.length), idResult.data];
+}
+
+export async function listMembers(
+  context: RouteContext<'listMembers'>,
+): Promise<RouteResult<'listMembers'>> {
+  const { db, caller, query } = context;
+  const { search = '', includeDeactivated = false } = query;
+  assertAllowed(caller.isAdmin || !includeDeactivated, 'list deactivated members');
+  const sortKey = parseSortKey(query.cursor);
+  const rows = await selectMemberPage(db, caller.club.id, includeDeactivated, search, ...sortKey);
+  return {
+    items: rows.slice(0, pageSize).map(row => buildMemberListItem(context, row)),
+    nextCursor: rows.length > pageSize ? rows[pageSize - 1]?.cursor : undefined,
+  };
+}

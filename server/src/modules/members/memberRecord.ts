@@ -1,0 +1,30 @@
+import { compareNames, type MemberListItem } from '@stickside/contract';
+
+import type { MemberContext } from '../../http/context';
+import { getMemberPhotoUrl } from '../files/fileUrls';
+
+export type MemberRecord = Required<Omit<MemberListItem, 'photoUrl'>> & {
+  photoFileId: string | null;
+};
+
+/** Selects the fields of `MemberRecord` from the table `members`. */
+export const memberColumnsSql = `
+  id, name, status, photo_file_id as "photoFileId", is_admin as "isAdmin",
+  member_number as "memberNumber",
+  (select coalesce(json_agg(member_teams), '[]') from (
+    select teams.id, teams.name, array_agg(role order by role) as roles
+    from team_roles join teams on teams.id = team_id
+    where member_id = members.id group by teams.id
+  ) member_teams) as teams`;
+
+/** Returns what the caller may read of `record`. */
+export function buildMemberListItem(context: MemberContext, record: MemberRecord): MemberListItem {
+  const { id, name, photoFileId, teams, isAdmin, status, memberNumber } = record;
+  return {
+    id,
+    name,
+    photoUrl: getMemberPhotoUrl(context, photoFileId),
+    teams: [...teams].sort((first, second) => compareNames(first.name, second.name)),
+    ...(context.caller.isAdmin && { isAdmin, status, memberNumber }),
+  };
+}

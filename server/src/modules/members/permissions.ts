@@ -1,0 +1,50 @@
+import type { Selectable } from 'kysely';
+
+import type { Members } from '../../db/tables';
+import type { RouteContext } from '../../http/context';
+import { assertAllowed, HttpError } from '../../http/HttpError';
+import { isInFamily, type Caller } from '../auth/caller';
+
+export type MemberChanges = RouteContext<'updateMember'>['body'] & RouteContext<'updateMe'>['body'];
+
+export function canReadContact(
+  caller: Caller,
+  member: { id: string; contactHidden: boolean },
+): boolean {
+  return !member.contactHidden || member.id === caller.memberId;
+}
+
+/** Covers replacing the e-mail address, the phone number and the photo. */
+export function canEditContact(caller: Caller, memberId: string): boolean {
+  return caller.isAdmin || isInFamily(caller, memberId);
+}
+
+/** Whether `changes` gives one of `fieldNames` another value than `member` has. */
+export function hasChangedField(
+  member: Selectable<Members>,
+  changes: MemberChanges,
+  fieldNames: (keyof MemberChanges)[],
+): boolean {
+  return fieldNames.some(name => changes[name] !== undefined && changes[name] !== member[name]);
+}
+
+export function assertChangesAllowed(
+  caller: Caller,
+  member: Selectable<Members>,
+  changes: MemberChanges,
+): void {
+  assertAllowed(canEditContact(caller, member.id), `edit member ${member.id}`);
+  if (hasChangedField(member, changes, ['name', 'isAdmin', 'memberNumber'])) {
+    assertAllowed(caller.isAdmin, 'change name, isAdmin or memberNumber');
+  }
+  if (hasChangedField(member, changes, ['contactHidden'])) {
+    assertAllowed(isInFamily(caller, member.id), `change contactHidden of member ${member.id}`);
+  }
+  if (member.id === caller.memberId && hasChangedField(member, changes, ['email'])) {
+    throw new HttpError('ownEmailNeedsCode', "Change the caller's own email through /me/email");
+  }
+  // Whoever sets a member's address can sign in as that member.
+  if (member.isAdmin && changes.email !== undefined) {
+    assertAllowed(caller.isAdmin, 'set the email of an admin');
+  }
+}

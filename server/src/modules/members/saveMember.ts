@@ -1,0 +1,67 @@
+import type { MemberProfile } from '@stickside/contract';
+
+import type { MemberContext, RouteContext } from '../../http/context';
+import { createFieldError } from '../../http/HttpError';
+import { insertIdempotently } from '../admin/insertIdempotently';
+import { isInFamily } from '../auth/caller';
+import { assertUsableFile } from '../files/assertUsableFile';
+import { lockMember } from './lockMember';
+import { getMemberProfile } from './memberProfile';
+import {
+  assertChangesAllowed,
+  canReadContact,
+  hasChangedField,
+  type MemberChanges,
+} from './permissions';
+
+async function assertMemberNumberAvailable(
+  { db, caller }: MemberContext,
+  { id, memberNumber }: { id?: string; memberNumber?: string | null },
+): Promise<void> {
+  if (!memberNumber) return;
+  const owner = await db
+    .selectFrom('members')
+    .select('id')
+    .where(eb => eb.and({ clubId: caller.club.id, memberNumber }))
+    .executeTakeFirst();
+  if (owner && owner.id !== id) throw createFieldError('memberNumber', 'duplicate');
+}
+
+export async function createMember(context: RouteContext<'createMember'>): Promise<MemberProfile> {
+  const { db, caller, body } = context;
+  await assertMemberNumberAvailable(context, body);
+  await assertUsableFile(context, body.photoFileId, 'memberPhoto');
+  const memberId = await insertIdempotently(db, 'members', { ...body, clubId: caller.club.id });
+  return getMemberProfile(context, memberId);
+}
+
+/** A form shows hidden contact details as empty fields, so saving it must not clear them. */
+function omitBlankContact(changes: MemberChanges): MemberChanges {
+  return { ...changes, email: changes.email ?? undefined, phone: changes.phone ?? undefined };
+}
+
+/** Checks the caller's right to each changed field and saves it. `context.db` is a transaction. */
+export async function updateMember(
+  context: MemberContext,
+  memberId: string,
+  requestedChanges: MemberChanges,
+): Promise<void> {
+  const { db, caller } = context;
+  const member = await lockMember(context, memberId);
+  const changes = canReadContact(caller, member)
+    ? requestedChanges
+    : omitBlankContact(requestedChanges);
+  assertChangesAllowed(caller, member, changes);
+  await assertMemberNumberAvailable(context, { ...changes, id: memberId });
+  if (changes.photoFileId !== member.photoFileId) {
+    await assertUsableFile(context, changes.photoFileId, 'memberPhoto');
+  }
+  const isContactSelfEdited =
+    member.isContactSelfEdited ||
+    (isInFamily(caller, memberId) && hasChangedField(member, changes, ['email', 'phone']));
+  await db
+    .updateTable('members')
+    .set({ ...changes, isContactSelfEdited })
+    .where('id', '=', memberId)
+    .execute();
+}
