@@ -8,6 +8,7 @@ import { fastify, type FastifyInstance } from 'fastify';
 
 import type { ServerDependencies } from './dependencies';
 import { handlers } from './handlers';
+import { compressionOptions } from './http/compressionOptions';
 import { registerErrorHandlers } from './http/registerErrorHandlers';
 import { registerRoutes } from './http/registerRoutes';
 
@@ -28,12 +29,7 @@ export async function buildBaseServer({ config }: ServerDependencies): Promise<F
   await server.register(rateLimit, { max: config.requestsPerMinutePerIp, timeWindow: '1 minute' });
   await server.register(multipart);
   await server.register(etag, { weak: true });
-  await server.register(compress, {
-    encodings: ['gzip'],
-    zlibOptions: { level: 1 },
-    syncThreshold: 128 * 1024,
-    globalDecompression: false,
-  });
+  await server.register(compress, compressionOptions);
   await server.register(swagger, {
     openapi: {
       info: { title: 'Stickside API', version: '1.0.0' },

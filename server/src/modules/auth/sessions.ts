@@ -27,7 +27,7 @@ const selectSession = definePreparedQuery<[tokenHash: string], SessionRow>(
   where sessions.token_hash = $1`,
 );
 
-function hashToken(token: string): string {
+export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 
