@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
+import { createApnsVariables, createVapidVariables } from '@dev/testing/pushFixtures';
+
 import { readEnvironment } from './environment';
 
 const requiredVariables = {
@@ -8,6 +10,10 @@ const requiredVariables = {
   SMTP_URL: 'smtp://localhost:25',
   MAIL_FROM: 'Stickside <app@example.org>',
 };
+
+const apns = createApnsVariables();
+const vapid = createVapidVariables();
+const allVariables = { ...requiredVariables, ...apns, ...vapid };
 
 describe('readEnvironment', () => {
   it.each(Object.keys(requiredVariables))('has no default for %s', name => {
@@ -18,6 +24,24 @@ describe('readEnvironment', () => {
     expect(() => readEnvironment({ ...requiredVariables, PORT: 'http' })).toThrow(
       'PORT: must be an integer from 1 to 65535',
     );
+  });
+
+  it('reads the APNs and VAPID variables', () => {
+    expect(readEnvironment(allVariables)).toMatchObject({ apns, vapid });
+  });
+
+  it('needs no push variables', () => {
+    expect(readEnvironment(requiredVariables)).toMatchObject({ apns: undefined, vapid: undefined });
+  });
+
+  it.each([
+    ['APNS_TEAM_ID', undefined],
+    ['APNS_KEY', 'AuthKey.p8'],
+    ['VAPID_PRIVATE_KEY', undefined],
+    ['VAPID_PUBLIC_KEY', 'short'],
+    ['VAPID_SUBJECT', 'app@example.org'],
+  ])('refuses a push configuration whose %s is %s', (name, value) => {
+    expect(() => readEnvironment({ ...allVariables, [name]: value })).toThrow(`${name}: must be`);
   });
 
   it('treats an empty variable as unset', () => {

@@ -1,3 +1,5 @@
+import { createPrivateKey } from 'node:crypto';
+
 import { z } from 'zod';
 
 export const databaseUrlSchema = z.url({
@@ -25,7 +27,34 @@ const environmentSchema = z.object({
   NATIONAL_NEWS_FEED_URL: z.url({ protocol: /^https?$/ }).optional(),
 });
 
-export type Environment = z.infer<typeof environmentSchema>;
+function isEllipticCurveKey(pem: string): boolean {
+  try {
+    return createPrivateKey(pem).asymmetricKeyType === 'ec';
+  } catch {
+    return false;
+  }
+}
+
+const apnsSchema = z.object({
+  APNS_KEY: z.string('must be the PEM text of a .p8 key file').refine(isEllipticCurveKey),
+  APNS_KEY_ID: z.string('must be the 10-character id of APNS_KEY').length(10),
+  APNS_TEAM_ID: z.string('must be the 10-character Apple team id').length(10),
+  APNS_TOPIC: z.string('must be the bundle id of the iOS app').regex(/^[\w.-]+$/),
+  APNS_ENVIRONMENT: z.enum(['production', 'sandbox']).default('production'),
+});
+export type ApnsVariables = z.infer<typeof apnsSchema>;
+
+const vapidSchema = z.object({
+  VAPID_SUBJECT: z.url({ protocol: /^(https|mailto)$/, error: 'must be a mailto: or https: URL' }),
+  VAPID_PUBLIC_KEY: z.string('must be 87 characters of base64url').regex(/^[\w-]{87}$/),
+  VAPID_PRIVATE_KEY: z.string('must be 43 characters of base64url').regex(/^[\w-]{43}$/),
+});
+export type VapidVariables = z.infer<typeof vapidSchema>;
+
+export interface Environment extends z.infer<typeof environmentSchema> {
+  apns?: ApnsVariables;
+  vapid?: VapidVariables;
+}
 
 /**
  * Validates `variables`, treating an empty one as unset. The error names each invalid variable
@@ -44,6 +73,19 @@ export function parseVariables<Schema extends z.ZodType>(
   );
 }
 
+/** Returns undefined when no variable of `schema` is set. A group that is partly set is an error. */
+function parseOptionalGroup<Schema extends z.ZodObject>(
+  schema: Schema,
+  variables: NodeJS.ProcessEnv,
+): z.output<Schema> | undefined {
+  const isAnySet = Object.keys(schema.shape).some(name => variables[name]);
+  return isAnySet ? parseVariables(schema, variables) : undefined;
+}
+
 export function readEnvironment(variables: NodeJS.ProcessEnv): Environment {
-  return parseVariables(environmentSchema, variables);
+  return {
+    ...parseVariables(environmentSchema, variables),
+    apns: parseOptionalGroup(apnsSchema, variables),
+    vapid: parseOptionalGroup(vapidSchema, variables),
+  };
 }

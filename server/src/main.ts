@@ -1,15 +1,20 @@
 import { createFeedReader } from './adapters/feedReader';
+import { createPlatformPushSender, listPushWarnings } from './adapters/platformPushSender';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { buildServer } from './buildServer';
 import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
+import type { Clock } from './dependencies';
 import { readEnvironment } from './environment';
+import { startWorker } from './jobs/startWorker';
 import { registerShutdownHandler, runCommand } from './runCommand';
 
 runCommand(async () => {
   const environment = readEnvironment(process.env);
   await migrateDatabase(environment.DATABASE_URL);
   const db = createDatabase(environment.DATABASE_URL);
+  const clock: Clock = { now: () => new Date() };
+  const pushSender = createPlatformPushSender(environment, clock);
   const server = await buildServer({
     config: {
       secret: environment.SERVER_SECRET,
@@ -18,16 +23,19 @@ runCommand(async () => {
       requestsPerMinutePerIp: environment.REQUESTS_PER_MINUTE_PER_IP,
       signInRequestsPerHourPerIp: environment.SIGN_IN_REQUESTS_PER_HOUR_PER_IP,
       nationalNewsFeedUrl: environment.NATIONAL_NEWS_FEED_URL,
+      vapidPublicKey: environment.vapid?.VAPID_PUBLIC_KEY,
     },
     db,
-    clock: { now: () => new Date() },
+    clock,
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
-    pushSender: { sendPush: () => Promise.resolve('failed') },
+    pushSender,
     feedReader: createFeedReader(),
   });
   await server.listen({ host: environment.HOST, port: environment.PORT });
+  for (const warning of listPushWarnings(environment)) server.log.warn(warning);
+  const worker = startWorker(environment.DATABASE_URL, { clock, pushSender, log: server.log });
   registerShutdownHandler(async () => {
-    await server.close();
+    await Promise.all([server.close(), worker.stop()]);
     await db.destroy();
   });
 });

@@ -40,3 +40,13 @@ export async function createDevice(
     .executeTakeFirstOrThrow();
   return createGuestDevice(member.club, { sessionId: session.id, ...overrides });
 }
+
+/** Registers `count` guests' iOS devices with one insert, and returns their push tokens. */
+export async function createGuestDevices(club: TestClub, count: number): Promise<string[]> {
+  const tokens = Array.from({ length: count }, () => `device-${randomUUID()}`);
+  await club.db
+    .insertInto('devices')
+    .values(tokens.map(token => ({ clubId: club.id, platform: 'ios', token })))
+    .execute();
+  return tokens;
+}

@@ -1,0 +1,22 @@
+import type { PushMessage } from '../dependencies';
+
+export const pushTimeoutMs = 10_000;
+
+/** How long a platform keeps a push for a phone that is offline. */
+export const pushTtlSeconds = 24 * 60 * 60;
+
+// A code point takes at most 6 bytes of JSON, which keeps a payload under both platforms' 4 KB.
+const maxTitleLength = 100;
+const maxBodyLength = 500;
+
+function truncateText(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  return codePoints.length > maxLength ? `${codePoints.slice(0, maxLength - 1).join('')}…` : text;
+}
+
+export function truncatePushText({
+  title,
+  body,
+}: PushMessage): Pick<PushMessage, 'title' | 'body'> {
+  return { title: truncateText(title, maxTitleLength), body: truncateText(body, maxBodyLength) };
+}

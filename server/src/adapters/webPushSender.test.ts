@@ -1,0 +1,158 @@
+import { createDecipheriv, createECDH, hkdfSync, randomBytes } from 'node:crypto';
+import type { IncomingHttpHeaders, ServerResponse } from 'node:http';
+import { Agent, createServer } from 'node:https';
+import { buffer } from 'node:stream/consumers';
+
+import { describe, expect, it } from 'vitest';
+
+import {
+  buildPushMessage,
+  createLoopbackCertificate,
+  createVapidVariables,
+  listenOnLoopback,
+} from '@dev/testing/pushFixtures';
+
+import { createWebPushSender } from './webPushSender';
+
+const certificate = await createLoopbackCertificate();
+const variables = createVapidVariables();
+const deviceKey = createECDH('prime256v1');
+const authSecret = randomBytes(16);
+const keys = {
+  p256dh: deviceKey.generateKeys('base64url'),
+  auth: authSecret.toString('base64url'),
+};
+
+/** Decrypts a request body as a phone does (RFC 8291). */
+function decryptPayload(body: Buffer): unknown {
+  const salt = body.subarray(0, 16);
+  const senderKey = body.subarray(21, 86);
+  const keyInfo = Buffer.concat([
+    Buffer.from('WebPush: info\0'),
+    deviceKey.getPublicKey(),
+    senderKey,
+  ]);
+  const secret = hkdfSync('sha256', deviceKey.computeSecret(senderKey), authSecret, keyInfo, 32);
+  const deriveBytes = (label: string, length: number) =>
+    Buffer.from(
+      hkdfSync('sha256', Buffer.from(secret), salt, `Content-Encoding: ${label}\0`, length),
+    );
+  const decipher = createDecipheriv(
+    'aes-128-gcm',
+    deriveBytes('aes128gcm', 16),
+    deriveBytes('nonce', 12),
+  );
+  decipher.setAuthTag(body.subarray(-16));
+  const record = Buffer.concat([decipher.update(body.subarray(86, -16)), decipher.final()]);
+  return JSON.parse(record.subarray(0, -1).toString());
+}
+
+async function startWebPushMock(
+  respond: (response: ServerResponse) => unknown,
+  timeoutMs = 30_000,
+) {
+  const requests: { headers: IncomingHttpHeaders; payload: unknown; byteCount: number }[] = [];
+  const server = createServer(certificate, (request, response) => {
+    void buffer(request).then(body => {
+      requests.push({
+        headers: request.headers,
+        payload: decryptPayload(body),
+        byteCount: body.length,
+      });
+      respond(response);
+    });
+  });
+  const allowedOrigin = `https://127.0.0.1:${await listenOnLoopback(server)}`;
+  const agent = new Agent({ ca: certificate.cert });
+  return {
+    requests,
+    sender: createWebPushSender(variables, { allowedOrigin, agent, timeoutMs }),
+    message: buildPushMessage(
+      'android',
+      JSON.stringify({ endpoint: `${allowedOrigin}/wp/1`, keys }),
+    ),
+  };
+}
+
+function respondWith(status: number) {
+  return (response: ServerResponse) => response.writeHead(status).end();
+}
+
+describe('createWebPushSender', () => {
+  it('delivers a payload that the device can decrypt', async () => {
+    const { sender, message, requests } = await startWebPushMock(respondWith(201));
+
+    const result = await sender.sendPush(message);
+
+    const { id, title, body, data } = message;
+    expect(result).toBe('delivered');
+    expect(requests[0]?.payload).toEqual({ id, title, body, data });
+  });
+
+  it('sends the VAPID key, high urgency and a TTL', async () => {
+    const { sender, message, requests } = await startWebPushMock(respondWith(201));
+
+    await sender.sendPush(message);
+
+    expect(requests[0]?.headers).toMatchObject({ urgency: 'high', ttl: '86400' });
+    expect(requests[0]?.headers.authorization).toContain(`k=${variables.VAPID_PUBLIC_KEY}`);
+  });
+
+  it.each([404, 410])('reports %i as unregistered', async status => {
+    const { sender, message } = await startWebPushMock(respondWith(status));
+
+    expect(await sender.sendPush(message)).toBe('unregistered');
+  });
+
+  it('throws the status of an outage', async () => {
+    const { sender, message } = await startWebPushMock(respondWith(503));
+
+    await expect(sender.sendPush(message)).rejects.toThrow('status 503');
+  });
+
+  it.each([
+    ['never starts', () => undefined],
+    ['is cut off', (response: ServerResponse) => response.write('x', () => response.socket?.end())],
+  ])('times out when the response %s', async (_description, respond) => {
+    const { sender, message } = await startWebPushMock(respond, 300);
+
+    await expect(sender.sendPush(message)).rejects.toThrow('timeout');
+  });
+
+  it.each(['🏑', '\u0001'])('keeps oversized text of %j within 4,096 bytes', async character => {
+    const { sender, message, requests } = await startWebPushMock(respondWith(201));
+    const longText = character.repeat(5_000);
+
+    await sender.sendPush({ ...message, title: longText, body: longText });
+
+    expect(requests[0]?.byteCount).toBeLessThanOrEqual(4_096);
+  });
+
+  it('rejects an endpoint on another origin without a request', async () => {
+    const { sender } = await startWebPushMock(respondWith(201));
+    const { message, requests } = await startWebPushMock(respondWith(201));
+
+    const result = await sender.sendPush(message);
+
+    expect({ result, requests }).toEqual({ result: 'rejected', requests: [] });
+  });
+
+  it('rejects an HTTP endpoint on the allowed host', async () => {
+    const { sender, message } = await startWebPushMock(respondWith(201));
+    const token = message.token.replace('https:', 'http:');
+
+    expect(await sender.sendPush({ ...message, token })).toBe('rejected');
+  });
+
+  it('rejects a loopback endpoint by default', async () => {
+    const { message } = await startWebPushMock(respondWith(201));
+
+    expect(await createWebPushSender(variables).sendPush(message)).toBe('rejected');
+  });
+
+  it.each(['plain token', 'null', '{}'])('rejects the malformed token %s', async token => {
+    const { sender, message } = await startWebPushMock(respondWith(201));
+
+    expect(await sender.sendPush({ ...message, token })).toBe('rejected');
+  });
+});

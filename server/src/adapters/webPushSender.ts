@@ -1,0 +1,77 @@
+import type { Agent } from 'node:https';
+import { setTimeout } from 'node:timers/promises';
+
+import { sendNotification, WebPushError, type PushSubscription } from 'web-push';
+import { z } from 'zod';
+
+import type { PushResult, PushSender } from '../dependencies';
+import type { VapidVariables } from '../environment';
+import { pushTimeoutMs, pushTtlSeconds, truncatePushText } from './pushLimits';
+
+const subscriptionSchema = z.object({
+  endpoint: z.string(),
+  keys: z.object({ p256dh: z.string(), auth: z.string() }),
+});
+
+interface WebPushConnection {
+  /** A client supplies the endpoint, so the sender contacts this origin and no other. */
+  allowedOrigin?: string;
+  agent?: Agent;
+  timeoutMs?: number;
+}
+
+function parseSubscription(token: string, allowedOrigin: string): PushSubscription | undefined {
+  try {
+    const subscription = subscriptionSchema.parse(JSON.parse(token));
+    return subscription.endpoint.startsWith(`${allowedOrigin}/`) ? subscription : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+/** web-push's own timeout covers an idle socket, but not a response that is cut off. */
+async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
+  await setTimeout(timeoutMs, undefined, { ref: false });
+  throw new Error(`The Web Push request exceeded its timeout of ${timeoutMs} ms`);
+}
+
+function classifyError(error: unknown): PushResult {
+  if (!(error instanceof WebPushError)) throw error;
+  if (error.statusCode === 404 || error.statusCode === 410) return 'unregistered';
+  throw new Error(`The Web Push request failed with status ${error.statusCode}`);
+}
+
+export function createWebPushSender(
+  variables: VapidVariables,
+  {
+    allowedOrigin = 'https://fcm.googleapis.com',
+    agent,
+    timeoutMs = pushTimeoutMs,
+  }: WebPushConnection = {},
+): PushSender {
+  const vapidDetails = {
+    subject: variables.VAPID_SUBJECT,
+    publicKey: variables.VAPID_PUBLIC_KEY,
+    privateKey: variables.VAPID_PRIVATE_KEY,
+  };
+  return {
+    async sendPush(message) {
+      const subscription = parseSubscription(message.token, allowedOrigin);
+      if (!subscription) return 'rejected';
+      const payload = { id: message.id, ...truncatePushText(message), data: message.data };
+      const request = sendNotification(subscription, JSON.stringify(payload), {
+        vapidDetails,
+        agent,
+        timeout: timeoutMs,
+        TTL: pushTtlSeconds,
+        urgency: 'high',
+      });
+      try {
+        await Promise.race([request, rejectAfterTimeout(timeoutMs)]);
+        return 'delivered';
+      } catch (error) {
+        return classifyError(error);
+      }
+    },
+  };
+}
