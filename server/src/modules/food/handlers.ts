@@ -2,4 +2,11 @@ import type { foodRoutes } from '@stickside/contract';
 
 import type { RouteHandlers } from '../../http/context';
 
-export const foodHandlers: RouteHandlers<typeof foodRoutes> = {};
+export const foodHandlers: RouteHandlers<typeof foodRoutes> = {
+  getFoodOrdering: ({ db, caller }) =>
+    db
+      .selectFrom('clubs')
+      .select(['foodOrderingUrl as orderingUrl', 'foodVideoId as videoId'])
+      .where('id', '=', caller.club.id)
+      .executeTakeFirstOrThrow(),
+};

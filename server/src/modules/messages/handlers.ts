@@ -1,5 +1,34 @@
 import type { messageRoutes } from '@stickside/contract';
 
 import type { RouteHandlers } from '../../http/context';
+import { parseCursor } from '../../http/paging';
+import { getAudienceTeam } from '../teams/getAudienceTeam';
+import { blockMember, listBlockedMembers, unblockMember } from './blocks';
+import { listConversations, markMessagesRead } from './conversations';
+import { deleteMessage } from './deleteMessage';
+import { getMessage, loadMessagePage } from './messageQueries';
+import { closeReports, listReportedMessages, reportMessage } from './reports';
+import { sendMessage } from './sendMessage';
 
-export const messageHandlers: RouteHandlers<typeof messageRoutes> = {};
+export const messageHandlers: RouteHandlers<typeof messageRoutes> = {
+  listConversations,
+  sendMessage,
+  markMessagesRead,
+  deleteMessage,
+  reportMessage,
+  listReportedMessages,
+  listBlockedMembers,
+  blockMember,
+  unblockMember,
+
+  async listMessages(context) {
+    const team = await getAudienceTeam(context, context.params.id);
+    const page = await loadMessagePage(context, team.id, parseCursor(context.query.cursor));
+    return { ...page, team };
+  },
+
+  async dismissMessageReports(context) {
+    const message = await getMessage(context, context.params.id);
+    await closeReports(context, message.id);
+  },
+};

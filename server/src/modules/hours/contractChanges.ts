@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+
+import type { Contract } from '@stickside/contract';
+
+import { runInTransaction } from '../../db/database';
+import type { MemberContext, RouteContext } from '../../http/context';
+import { HttpError } from '../../http/HttpError';
+import { assertUsableFile } from '../files/assertUsableFile';
+import { getContract, loadContracts, lockContract } from './contractQueries';
+
+async function assertNoHours(context: MemberContext, contractId: string): Promise<void> {
+  const { hasHours } = await getContract(context, contractId);
+  if (hasHours) throw new HttpError('contractHasHours', `contract ${contractId} has hour entries`);
+}
+
+export async function createContract(context: RouteContext<'createContract'>): Promise<Contract> {
+  const { db, caller, body } = context;
+  const id = body.id ?? randomUUID();
+  await assertUsableFile(context, body.fileId, 'contract');
+  await db
+    .insertInto('contracts')
+    .values({ ...body, id, clubId: caller.club.id })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  const [contract] = await loadContracts(context, { id, memberId: body.memberId });
+  if (!contract) throw new HttpError('conflict', `id ${id} belongs to another contract`);
+  return contract;
+}
+
+export function updateContract(requestContext: RouteContext<'updateContract'>): Promise<Contract> {
+  return runInTransaction(requestContext, async context => {
+    const { db, params, body } = context;
+    const contract = await lockContract(context, params.id);
+    const { memberId = contract.memberId } = body;
+    if (memberId !== contract.memberId) await assertNoHours(context, params.id);
+    await assertUsableFile(context, body.fileId, 'contract');
+    await db
+      .updateTable('contracts')
+      .set({ ...body, memberId })
+      .where('id', '=', params.id)
+      .execute();
+    return getContract(context, params.id);
+  });
+}
+
+export function deleteContract(requestContext: RouteContext<'deleteContract'>): Promise<void> {
+  return runInTransaction(requestContext, async context => {
+    const { db, params } = context;
+    await lockContract(context, params.id);
+    await assertNoHours(context, params.id);
+    await db.deleteFrom('contracts').where('id', '=', params.id).execute();
+  });
+}

@@ -1,0 +1,46 @@
+import { compareNames, type MemberSummary } from '@stickside/contract';
+
+import type { MemberContext, RouteContext } from '../../http/context';
+import { getMemberPhotoUrl } from '../files/fileUrls';
+import { assertOtherMember } from './permissions';
+
+export async function listBlockedMembers(
+  context: MemberContext,
+): Promise<{ items: MemberSummary[] }> {
+  const rows = await context.db
+    .selectFrom('memberBlocks')
+    .innerJoin('members', 'members.id', 'blockedId')
+    .select(['id', 'name', 'photoFileId'])
+    .where('blockerId', '=', context.caller.memberId)
+    .where('status', '<>', 'deleted')
+    .execute();
+  const items = rows
+    .map(row => ({ ...row, photoUrl: getMemberPhotoUrl(context, row.photoFileId) }))
+    .sort((first, second) => compareNames(first.name, second.name));
+  return { items };
+}
+
+/** The foreign key turns a member of another club into 404. */
+export async function blockMember({
+  db,
+  caller,
+  params,
+}: RouteContext<'blockMember'>): Promise<void> {
+  assertOtherMember(caller, params.id);
+  await db
+    .insertInto('memberBlocks')
+    .values({ clubId: caller.club.id, blockerId: caller.memberId, blockedId: params.id })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+export async function unblockMember({
+  db,
+  caller,
+  params,
+}: RouteContext<'unblockMember'>): Promise<void> {
+  await db
+    .deleteFrom('memberBlocks')
+    .where(eb => eb.and({ blockerId: caller.memberId, blockedId: params.id }))
+    .execute();
+}

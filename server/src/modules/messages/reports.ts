@@ -1,0 +1,81 @@
+import { groupBy, type ReportedMessage } from '@stickside/contract';
+
+import type { MemberContext, RouteContext } from '../../http/context';
+import { HttpError } from '../../http/HttpError';
+import { getAudienceTeam } from '../teams/getAudienceTeam';
+import { getMessage } from './messageQueries';
+import { assertOtherMember } from './permissions';
+
+/** Older reports appear as the admins close newer ones. */
+const maxListedReportCount = 500;
+
+export async function reportMessage(context: RouteContext<'reportMessage'>): Promise<void> {
+  const { db, caller, now, params, body } = context;
+  const message = await getMessage(context, params.id);
+  await getAudienceTeam(context, message.teamId);
+  assertOtherMember(caller, message.authorId);
+  if (message.isDeleted) throw new HttpError('notFound', `message ${message.id} is deleted`);
+  await db
+    .insertInto('messageReports')
+    .values({
+      clubId: caller.club.id,
+      messageId: message.id,
+      reporterId: caller.memberId,
+      messageBody: message.body,
+      reason: body.reason,
+      createdAt: now,
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+/** Deletes the reports of `messageId` and returns their count. */
+export async function closeReports(
+  { db, caller }: MemberContext,
+  messageId: string,
+): Promise<number> {
+  const { numDeletedRows } = await db
+    .deleteFrom('messageReports')
+    .where(eb => eb.and({ clubId: caller.club.id, messageId }))
+    .executeTakeFirstOrThrow();
+  return Number(numDeletedRows);
+}
+
+export async function listReportedMessages({
+  db,
+  caller,
+}: MemberContext): Promise<{ items: ReportedMessage[] }> {
+  const rows = await db
+    .selectFrom('messageReports as reports')
+    .innerJoin('messages', 'messages.id', 'reports.messageId')
+    .innerJoin('teams', 'teams.id', 'messages.teamId')
+    .innerJoin('members as authors', 'authors.id', 'messages.authorId')
+    .innerJoin('members as reporters', 'reporters.id', 'reports.reporterId')
+    .selectAll('reports')
+    .select(['teamId', 'authorId', 'isDeleted', 'messages.createdAt as sentAt'])
+    .select(['teams.name as teamName', 'authors.name as authorName'])
+    .select('reporters.name as reporterName')
+    .where('reports.clubId', '=', caller.club.id)
+    .orderBy('reports.createdAt', 'desc')
+    .orderBy('messages.createdAt', 'desc')
+    .limit(maxListedReportCount)
+    .execute();
+  const items = [...groupBy(rows, row => row.messageId).values()].flatMap(reportRows => {
+    const [row] = reportRows;
+    if (!row) return [];
+    return {
+      id: row.messageId,
+      team: { id: row.teamId, name: row.teamName },
+      author: { id: row.authorId, name: row.authorName },
+      body: row.messageBody,
+      createdAt: row.sentAt.toISOString(),
+      isDeleted: row.isDeleted,
+      reports: reportRows.map(({ reporterId, reporterName, reason, createdAt }) => ({
+        reporter: { id: reporterId, name: reporterName },
+        reason,
+        createdAt: createdAt.toISOString(),
+      })),
+    };
+  });
+  return { items };
+}

@@ -1,0 +1,81 @@
+import type { PotEntry } from '@stickside/contract';
+
+import type { RouteContext } from '../../http/context';
+import { assertAllowed, HttpError, requireFound } from '../../http/HttpError';
+import { isTeamManager } from '../auth/caller';
+import { getAudienceTeam } from '../teams/getAudienceTeam';
+import { isPotMember } from './permissions';
+import { buildPotEntry, findPotEntry } from './potEntries';
+import { listPotMembers } from './potMembers';
+import { getPotPrices } from './potPrices';
+
+type Context = RouteContext<'createPotEntry'>;
+
+/** A member who has left takes deposits only, so that their balance can be settled. */
+async function assertPotMember(context: Context, memberId: string): Promise<void> {
+  const { db, caller, body } = context;
+  const potMembers = await listPotMembers(context, body.teamId);
+  const potMember = potMembers.find(member => member.memberId === memberId);
+  if (potMember && (!potMember.hasLeft || body.kind === 'deposit')) return;
+  const clubMember = await db
+    .selectFrom('members')
+    .select('id')
+    .where(eb => eb.and({ clubId: caller.club.id, id: memberId }))
+    .executeTakeFirst();
+  requireFound(clubMember, `member ${memberId}`);
+  throw new HttpError('notPotMember', `member ${memberId} is not in team ${body.teamId}`);
+}
+
+async function authorizeEntry(context: Context, memberId: string): Promise<void> {
+  const { caller, body } = context;
+  await getAudienceTeam(context, body.teamId);
+  const isOwnDrink = memberId === caller.memberId && body.kind !== 'deposit';
+  assertAllowed(
+    isOwnDrink ? isPotMember(caller, body.teamId) : isTeamManager(caller, body.teamId),
+    `log kind ${body.kind} for member ${memberId}`,
+  );
+  if (memberId !== caller.memberId) await assertPotMember(context, memberId);
+}
+
+async function calculateAmount(context: Context): Promise<Pick<PotEntry, 'units' | 'amountCents'>> {
+  const { teamId, kind, units = 1, amountCents = 0 } = context.body;
+  if (kind === 'deposit') return { units: 1, amountCents };
+  const prices = await getPotPrices(context, teamId);
+  const priceCents = prices[`${kind}Cents`];
+  if (priceCents === null) {
+    throw new HttpError('drinkPriceMissing', `team ${teamId} has no price for kind ${kind}`);
+  }
+  return { units, amountCents: units * priceCents };
+}
+
+async function insertPotEntry(context: Context): Promise<void> {
+  const { db, caller, now, body } = context;
+  const { id, teamId, kind, note, memberId = caller.memberId } = body;
+  await authorizeEntry(context, memberId);
+  await db
+    .insertInto('potEntries')
+    .values({
+      ...(await calculateAmount(context)),
+      id,
+      clubId: caller.club.id,
+      teamId,
+      memberId,
+      loggedById: memberId === caller.memberId ? null : caller.memberId,
+      kind,
+      note,
+      createdAt: now,
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
+/** A retry returns the stored entry, also when its price or its member has gone since. */
+export async function createPotEntry(context: Context): Promise<PotEntry> {
+  const { caller, body } = context;
+  if (!(await findPotEntry(context, body.id))) await insertPotEntry(context);
+  const row = await findPotEntry(context, body.id);
+  if (row?.creatorId !== caller.memberId || row.teamId !== body.teamId) {
+    throw new HttpError('conflict', `id ${body.id} belongs to another pot entry`);
+  }
+  return buildPotEntry(context, row);
+}

@@ -1,0 +1,35 @@
+import type { Pot } from '@stickside/contract';
+
+import type { RouteContext } from '../../http/context';
+import { isTeamManager } from '../auth/caller';
+import { getAudienceTeam } from '../teams/getAudienceTeam';
+import { isPotMember } from './permissions';
+import { loadPotEntryPage } from './potEntries';
+import { listPotMembers } from './potMembers';
+import { getPotPrices } from './potPrices';
+
+const latestEntryCount = 5;
+
+export async function getPot(context: RouteContext<'getPot'>): Promise<Pot> {
+  const { caller, params } = context;
+  const team = await getAudienceTeam(context, params.id);
+  const [prices, allMembers, latestPage] = await Promise.all([
+    getPotPrices(context, team.id),
+    listPotMembers(context, team.id),
+    loadPotEntryPage(context, team.id, latestEntryCount),
+  ]);
+  const members = allMembers.filter(member => !member.hasLeft || member.balanceCents !== 0);
+  const ownMember = members.find(member => member.memberId === caller.memberId);
+  return {
+    team,
+    prices,
+    members,
+    // Summed from the same snapshot as the members' balances, so that they always add up.
+    balanceCents: members.reduce((totalCents, member) => totalCents + member.balanceCents, 0),
+    ownBalanceCents: ownMember?.balanceCents ?? null,
+    latestEntries: latestPage.items,
+    hasMoreEntries: latestPage.nextCursor !== undefined,
+    canLogDrink: isPotMember(caller, team.id),
+    canManage: isTeamManager(caller, team.id),
+  };
+}

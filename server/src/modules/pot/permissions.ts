@@ -1,0 +1,22 @@
+import { playerRoles, staffRoles, type TeamRole } from '@stickside/contract';
+
+import { hasTeamRole, isTeamManager, type Caller } from '../auth/caller';
+
+const voidPeriodMs = 24 * 60 * 60 * 1000;
+
+/** The roles that have a balance. Parents only read the pot. */
+export const potMemberRoles: readonly TeamRole[] = [...playerRoles, ...staffRoles];
+
+export function isPotMember(caller: Caller, teamId: string): boolean {
+  return hasTeamRole(caller, teamId, potMemberRoles);
+}
+
+/** The entry's member and the team's managers, regardless of the entry's age. */
+export function hasVoidRight(caller: Caller, entry: { teamId: string; memberId: string }): boolean {
+  return entry.memberId === caller.memberId || isTeamManager(caller, entry.teamId);
+}
+
+/** Returns the last instant at which `entry` can be voided. */
+export function getVoidDeadline(entry: { createdAt: Date }): Date {
+  return new Date(entry.createdAt.getTime() + voidPeriodMs);
+}
