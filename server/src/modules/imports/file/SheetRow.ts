@@ -1,0 +1,10 @@
+/** The header is among this many leading non-empty rows. */
+export const headerSearchRowCount = 30;
+
+/** A row that is not empty. */
+export interface SheetRow {
+  /** The number that a spreadsheet shows, so empty rows count. */
+  rowNumber: number;
+  cells: string[];
+  hasUnclosedQuote?: boolean;
+}

@@ -1,0 +1,32 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+
+import { assertRowCount } from './fileErrors';
+import { headerSearchRowCount, type SheetRow } from './SheetRow';
+
+function countLineBreaks(text: string): number {
+  return text.length - text.replaceAll('\n', '').length;
+}
+
+export function readCsvRows(content: Buffer): SheetRow[] {
+  const text = iconv.decode(content, chardet.detect(content) ?? 'utf8').replace(/\r\n?/g, '\n');
+  const rows: SheetRow[] = [];
+  let rowNumber = 0;
+  let offset = 0;
+  Papa.parse<string[]>(text, {
+    delimitersToGuess: [';', '\t', ',', '|'],
+    skipEmptyLines: 'greedy',
+    step({ data: cells, errors, meta }) {
+      // Papa skips empty rows without counting them. They are the line breaks outside the cells.
+      const skippedRowCount =
+        countLineBreaks(text.slice(offset, meta.cursor - 1)) - countLineBreaks(cells.join(''));
+      rowNumber += 1 + Math.max(skippedRowCount, 0);
+      offset = meta.cursor;
+      const hasUnclosedQuote = errors.some(error => error.type === 'Quotes');
+      rows.push({ rowNumber, cells, hasUnclosedQuote });
+      assertRowCount(rows.length - headerSearchRowCount);
+    },
+  });
+  return rows;
+}

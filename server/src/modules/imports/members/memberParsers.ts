@@ -1,0 +1,45 @@
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import moment from 'moment-timezone';
+
+import { emailSchema, teamRoleSchema, type TeamRole } from '@stickside/contract';
+
+import { createListParser, parseName } from '../table/cellParsers';
+import { createSpellingLookup } from '../table/cellText';
+import { CellError, type CellParser } from '../table/ImportRow';
+
+const maxTeamsPerRow = 10;
+
+const listRoleMeanings = createSpellingLookup<TeamRole>({
+  player: ['player', 'speler', 'speelster', 'teamspeler', 'keeper', 'keepster', 'goalkeeper'],
+  captain: ['captain', 'aanvoerder', 'aanvoerster'],
+  trainer: ['trainer', 'trainster', 'hoofdtrainer', 'assistent-trainer', 'assistant trainer'],
+  coach: ['coach', 'head coach', 'hoofdcoach', 'assistent-coach', 'assistant coach'],
+  manager: ['manager', 'teammanager', 'teamleider', 'leider', 'teambegeleider', 'begeleider'],
+  parent: ['parent', 'ouder', 'teamouder'],
+});
+
+const parseRole: CellParser<TeamRole> = text =>
+  listRoleMeanings(text)[0]?.key ?? new CellError('unknownRole');
+
+export const parseRoles = createListParser(/[,;/&+\n]/, parseRole, teamRoleSchema.options.length);
+
+export const parseTeamNames = createListParser(/[,;\n]/, parseName, maxTeamsPerRow);
+
+export const parseEmail: CellParser<string> = text =>
+  emailSchema.safeParse(text).data ?? new CellError('invalidEmail');
+
+/** Reads a phone number as E.164. One without a country code belongs to the country of `timeZone`. */
+export function createPhoneParser(timeZone: string): (text: string) => string | CellError {
+  const defaultCountry = moment.tz
+    .countries()
+    .filter(isSupportedCountry)
+    .find(country => moment.tz.zonesForCountry(country).includes(timeZone));
+  return text => {
+    // Exports put an apostrophe before "+", so that spreadsheets do not see a formula.
+    const phone = parsePhoneNumberFromString(text.replace(/^'/, ''), {
+      defaultCountry,
+      extract: false,
+    });
+    return phone?.isValid() ? phone.number : new CellError('invalidPhone');
+  };
+}

@@ -1,0 +1,70 @@
+import { compareNames, type Language } from '@stickside/contract';
+
+import type { RouteContext } from '../../../http/context';
+import { listChangedFields, type ImportPlan } from '../runImport';
+import type { ImportTable } from '../table/buildTable';
+import { loadTeamDirectory } from '../teamNames';
+import { identifyPeople } from './identifyPeople';
+import type { MemberField } from './memberFormat';
+import { createPhoneParser } from './memberParsers';
+import { listStoredParentLinks, listStoredRoles, lockStoredMembers } from './memberQueries';
+import { mergeMember } from './mergeMember';
+import { isActive, planParentLinks } from './planParentLinks';
+import { planMemberships, planRoles } from './planRoles';
+import { readMemberEntries } from './readMemberEntries';
+import { saveMembers } from './saveMembers';
+
+export async function planMemberImport(
+  context: RouteContext<'importMembers'>,
+  table: ImportTable<MemberField>,
+  language: Language,
+): Promise<ImportPlan> {
+  const parsePhone = createPhoneParser(context.caller.club.timeZone);
+  const entries = readMemberEntries(table, parsePhone);
+  const personByEntry = identifyPeople(entries, await lockStoredMembers(context));
+  const listedPeople = [...new Set(entries.flatMap(entry => personByEntry.get(entry) ?? []))];
+  const activePeople = listedPeople.filter(isActive);
+
+  const storedLinks = await listStoredParentLinks(context);
+  const { parents, newLinks } = planParentLinks(activePeople, personByEntry, storedLinks);
+  const directory = await loadTeamDirectory(context);
+  const { memberships, newTeams } = planMemberships(activePeople, directory, language);
+  // A file that names no team says nothing about roles.
+  const storedRoles = memberships.length > 0 ? await listStoredRoles(context) : [];
+  const { newRoles, missingRoles } = planRoles(memberships, storedRoles);
+
+  const memberIdsWithNewRole = new Set(newRoles.map(role => role.memberId));
+  const memberIdsWithNewParent = new Set(newLinks.map(link => link.childId));
+  const outcomes = [...new Set([...activePeople, ...parents])].map(person => {
+    const { id, stored, memberEntries, parentEntries } = person;
+    const values = mergeMember(person, parsePhone);
+    const changedFields = listChangedFields({
+      memberNumber: values.memberNumber !== stored?.memberNumber,
+      name: values.name !== stored?.name,
+      contactDetails: values.email !== stored?.email || values.phone !== stored.phone,
+      roles: memberIdsWithNewRole.has(id),
+      parents: memberIdsWithNewParent.has(id),
+    });
+    const rowNumber = (memberEntries[0] ?? parentEntries[0])?.row.rowNumber ?? 0;
+    return { values, rowNumber, title: values.name, isNew: !stored, changedFields };
+  });
+
+  return {
+    outcomes: outcomes.toSorted((first, second) => first.rowNumber - second.rowNumber),
+    missingRoles,
+    newTeamNames: newTeams.map(team => team.name).sort(compareNames),
+    deactivatedMemberNames: listedPeople.flatMap(({ stored }) =>
+      stored?.status === 'deactivated' ? stored.name : [],
+    ),
+    save: () =>
+      saveMembers(context, {
+        members: outcomes.flatMap(outcome =>
+          outcome.changedFields.length > 0 ? outcome.values : [],
+        ),
+        newTeams,
+        newRoles,
+        newLinks,
+        endedRoles: context.query.endMissingRoles ? missingRoles : [],
+      }),
+  };
+}

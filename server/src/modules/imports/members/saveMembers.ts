@@ -1,0 +1,61 @@
+import type { ClubContext } from '../../../http/context';
+import type { ClubTeam } from '../teamNames';
+import { writeInBatches } from '../writeInBatches';
+import type { MemberValues, ParentLinkKey, RoleKey } from './memberQueries';
+
+interface MemberChanges {
+  members: MemberValues[];
+  newTeams: ClubTeam[];
+  newRoles: RoleKey[];
+  endedRoles: RoleKey[];
+  newLinks: ParentLinkKey[];
+}
+
+export async function saveMembers(
+  { db, caller }: ClubContext,
+  { members, newTeams, newRoles, endedRoles, newLinks }: MemberChanges,
+): Promise<void> {
+  const addClubId = <Row>(row: Row): Row & { clubId: string } => ({
+    ...row,
+    clubId: caller.club.id,
+  });
+  await writeInBatches(members.map(addClubId), batch =>
+    db
+      .insertInto('members')
+      .values(batch)
+      .onConflict(conflict =>
+        conflict.column('id').doUpdateSet(eb => ({
+          memberNumber: eb.ref('excluded.memberNumber'),
+          name: eb.ref('excluded.name'),
+          email: eb.ref('excluded.email'),
+          phone: eb.ref('excluded.phone'),
+        })),
+      ),
+  );
+  await writeInBatches(newTeams.map(addClubId), batch => db.insertInto('teams').values(batch));
+  await writeInBatches(newRoles.map(addClubId), batch =>
+    db
+      .insertInto('teamRoles')
+      .values(batch)
+      .onConflict(conflict => conflict.doNothing()),
+  );
+  await writeInBatches(endedRoles, batch =>
+    db.deleteFrom('teamRoles').where(eb =>
+      eb(
+        eb.refTuple('teamId', 'memberId', 'role'),
+        'in',
+        batch.map(({ teamId, memberId, role }) => eb.tuple(teamId, memberId, role)),
+      ),
+    ),
+  );
+  await writeInBatches(newLinks.map(addClubId), batch =>
+    db
+      .insertInto('parentLinks')
+      .values(batch)
+      .onConflict(conflict => conflict.doNothing()),
+  );
+  await writeInBatches(
+    newLinks.map(link => link.childId),
+    childIds => db.updateTable('members').set({ contactHidden: true }).where('id', 'in', childIds),
+  );
+}

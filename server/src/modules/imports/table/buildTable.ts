@@ -1,0 +1,83 @@
+import type { ImportRowError, Language } from '@stickside/contract';
+
+import { assertRowCount } from '../file/fileErrors';
+import type { SheetRow } from '../file/SheetRow';
+import { cleanCellText, createTextKey } from './cellText';
+import { findHeader, type Header, type HeadersByField } from './findHeader';
+import { ImportRow } from './ImportRow';
+
+export interface TableFormat<Field extends string> {
+  headersByField: HeadersByField<Field>;
+  /** Returns the fields that need a column, given those that have one. */
+  listRequiredFields: (hasColumn: (field: Field) => boolean) => Field[];
+}
+
+export interface ImportTable<Field extends string> {
+  rows: ImportRow<Field>[];
+  hasColumn: (field: Field) => boolean;
+  ignoredColumns: string[];
+  /** Grows while the rows are read. */
+  errors: ImportRowError[];
+}
+
+function listHeaderErrors<Field extends string>(
+  { row: { rowNumber }, columnsByField }: Header<Field>,
+  format: TableFormat<Field>,
+  language: Language,
+): ImportRowError[] {
+  const errors: ImportRowError[] = [];
+  for (const field of format.listRequiredFields(field => columnsByField.has(field))) {
+    const column = format.headersByField[field][language === 'en' ? 0 : 1];
+    if (!columnsByField.has(field)) errors.push({ rowNumber, column, code: 'missingColumn' });
+  }
+  for (const [field, [first, second]] of columnsByField) {
+    if (field && first && second && createTextKey(first.header) === createTextKey(second.header)) {
+      errors.push({ rowNumber, column: second.header, code: 'duplicateColumn' });
+    }
+  }
+  return errors;
+}
+
+/** Whether the row's cells have shifted, as after a separator in an unquoted name. */
+function isMalformed(row: SheetRow, headerWidth: number, minRowWidth: number): boolean {
+  return (
+    row.hasUnclosedQuote === true ||
+    row.cells.length > Math.max(headerWidth, minRowWidth) ||
+    row.cells.slice(headerWidth).some(cell => cell.trim() !== '')
+  );
+}
+
+/** Finds the header in `sheetRows`, and returns the data rows below it. */
+export function buildTable<Field extends string>(
+  sheetRows: SheetRow[],
+  format: TableFormat<Field>,
+  language: Language,
+): ImportTable<Field> {
+  const header = findHeader(sheetRows, format.headersByField);
+  const { rowNumber: headerRowNumber, cells: headerCells } = header.row;
+  const headerText = headerCells.join();
+  const dataRows = sheetRows.filter(
+    ({ rowNumber, cells }) =>
+      rowNumber > headerRowNumber && cells.join() !== headerText && cells.some(cleanCellText),
+  );
+  assertRowCount(dataRows.length);
+
+  const errors = listHeaderErrors(header, format, language);
+  if (errors.length === 0 && dataRows.length === 0) {
+    errors.push({ rowNumber: headerRowNumber + 1, column: '', code: 'noRows' });
+  }
+  const minRowWidth = Math.min(...dataRows.map(row => row.cells.length));
+  const rows = (errors.length > 0 ? [] : dataRows).flatMap(row => {
+    if (!isMalformed(row, headerCells.length, minRowWidth)) {
+      return new ImportRow<Field>(row, header, errors);
+    }
+    errors.push({ rowNumber: row.rowNumber, column: '', code: 'malformedRow' });
+    return [];
+  });
+  return {
+    rows,
+    errors,
+    hasColumn: field => header.columnsByField.has(field),
+    ignoredColumns: (header.columnsByField.get(undefined) ?? []).map(column => column.header),
+  };
+}

@@ -1,0 +1,40 @@
+/** What people and spreadsheets write in a cell that has no value. */
+const placeholderPattern = /^([-–—?]+|n\/a|n\.?v\.?t\.?|null|#(n\/[ab]|[a-z/0]+[!?]))$/i;
+
+/** Returns a cell's text with single spaces, or '' for a placeholder. */
+export function cleanCellText(cell: string): string {
+  const text = cell
+    .normalize('NFC')
+    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e]/g, '')
+    .replace(/[\s\0]+/g, ' ')
+    .trim();
+  return placeholderPattern.test(text) ? '' : text;
+}
+
+/** Returns the runs of letters and of digits in `text`, in lower case and without accents. */
+export function splitWords(text: string): string[] {
+  const plainText = text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
+  return plainText.toLowerCase().match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
+}
+
+/** Returns a key that is equal for texts that differ in case, accents, spaces or punctuation. */
+export function createTextKey(text: string): string {
+  return splitWords(text).join('');
+}
+
+/** Returns a function that lists the keys of `spellingsByKey` that a text can stand for. */
+export function createSpellingLookup<Key extends string>(
+  spellingsByKey: Record<Key, readonly string[]>,
+): (text: string) => { key: Key; spellingIndex: number }[] {
+  const entries = Object.entries<readonly string[]>(spellingsByKey).flatMap(([key, spellings]) =>
+    spellings.map((spelling, spellingIndex) => ({
+      key: key as Key,
+      spellingIndex,
+      textKey: createTextKey(spelling),
+    })),
+  );
+  return text => {
+    const textKey = createTextKey(text);
+    return entries.filter(entry => entry.textKey === textKey);
+  };
+}
