@@ -1,3 +1,108 @@
-export const matchErrors = {};
+import { z } from 'zod';
 
-export const matchRoutes = {};
+import { defineRoute } from '../core/defineRoute';
+import { createListSchema, idParamsSchema, instantSchema } from '../core/fields';
+import { createPageSchema, pageQuerySchema } from '../core/paging';
+import { activitySummarySchema } from '../models/activity';
+import { cancelActivityBodySchema, sideSelectionSchema } from './activityFields';
+import { createMatchBodySchema, updateMatchBodySchema } from './matchBodies';
+import { matchCandidateSchema, matchDetailSchema } from './matchDetail';
+
+export * from './matchBodies';
+export type { MatchCandidate, MatchDetail, MatchMember } from './matchDetail';
+
+/**
+ * - `all`: the matches of the club's teams.
+ * - `home`: those that are played at home.
+ * - `withoutReferee`: the scheduled home matches that have no referee.
+ * - `otherClubs`: the matches between other clubs, which members referee.
+ */
+const matchFilterSchema = z.enum(['all', 'home', 'withoutReferee', 'otherClubs']);
+export type MatchFilter = z.infer<typeof matchFilterSchema>;
+
+const detailRouteSchemas = {
+  params: idParamsSchema,
+  query: sideSelectionSchema,
+  response: matchDetailSchema,
+};
+
+export const matchErrors = { matchAlreadyPlayed: 409 };
+
+export const matchRoutes = {
+  listMatches: defineRoute({
+    method: 'GET',
+    path: '/matches',
+    summary: "List the club's coming matches, earliest first",
+    access: 'club',
+    query: pageQuerySchema.extend({
+      filter: matchFilterSchema.optional(),
+      /** The start of today on the device. Defaults to the start of today in the club's zone. */
+      from: instantSchema.optional(),
+    }),
+    response: createPageSchema(activitySummarySchema),
+  }),
+  listResults: defineRoute({
+    method: 'GET',
+    path: '/results',
+    summary: "List the club's played matches, latest first",
+    access: 'club',
+    query: pageQuerySchema,
+    response: createPageSchema(activitySummarySchema),
+  }),
+  createMatch: defineRoute({
+    method: 'POST',
+    path: '/matches',
+    summary: 'Create a match',
+    access: 'member',
+    body: createMatchBodySchema,
+    response: matchDetailSchema,
+  }),
+  getMatch: defineRoute({
+    method: 'GET',
+    path: '/matches/:id',
+    summary: 'Read the part of a match that the caller may read',
+    access: 'club',
+    ...detailRouteSchemas,
+  }),
+  updateMatch: defineRoute({
+    method: 'PATCH',
+    path: '/matches/:id',
+    summary: 'Change a match; the caller needs the right to each field that is sent',
+    access: 'member',
+    body: updateMatchBodySchema,
+    ...detailRouteSchemas,
+  }),
+  deleteMatch: defineRoute({
+    method: 'DELETE',
+    path: '/matches/:id',
+    summary: 'Delete a match with its answers and tasks',
+    access: 'member',
+    params: idParamsSchema,
+  }),
+  cancelMatch: defineRoute({
+    method: 'POST',
+    path: '/matches/:id/cancel',
+    summary: 'Cancel a match',
+    access: 'member',
+    body: cancelActivityBodySchema.extend(sideSelectionSchema.shape),
+    ...detailRouteSchemas,
+  }),
+  restoreMatch: defineRoute({
+    method: 'POST',
+    path: '/matches/:id/restore',
+    summary: 'Restore a cancelled match',
+    access: 'member',
+    body: sideSelectionSchema,
+    ...detailRouteSchemas,
+  }),
+  listMatchCandidates: defineRoute({
+    method: 'GET',
+    path: '/matches/:id/candidates',
+    summary: "Search the club's members for a referee or substitute, by their name or team",
+    access: 'member',
+    params: idParamsSchema,
+    query: z.object({ search: z.string().max(100).optional() }),
+    /** `hasMore` is true when more members match than `items` holds. */
+    response: createListSchema(matchCandidateSchema).extend({ hasMore: z.boolean() }),
+  }),
+};

@@ -1,1 +1,132 @@
-export const trainingRoutes = {};
+import { z } from 'zod';
+
+import { defineRoute } from '../core/defineRoute';
+import {
+  createListSchema,
+  dateSchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+} from '../core/fields';
+import { createPageSchema, pageQuerySchema } from '../core/paging';
+import { activityDetailSchema, activitySummarySchema } from '../models/activity';
+import { memberSummarySchema } from '../models/member';
+import {
+  activityLocationIdsSchema,
+  cancelActivityBodySchema,
+  checkTimeOrder,
+  createIdListSchema,
+  createInstantRangeSchema,
+} from './activityFields';
+
+export const maxSeriesLength = 60;
+
+const trainingSummarySchema = activitySummarySchema.extend({
+  teamId: idSchema,
+  locationIds: z.array(idSchema),
+  /** Omitted for guests, as `trainers` is. */
+  trainerIds: z.array(idSchema).optional(),
+});
+export type TrainingSummary = z.infer<typeof trainingSummarySchema>;
+
+const trainingDetailSchema = activityDetailSchema.extend({
+  ...trainingSummarySchema.shape,
+  /** `role` is `coach` for a coach of the team, and `trainer` for anyone else. */
+  trainers: z.array(memberSummarySchema.extend({ role: z.enum(['trainer', 'coach']) })).optional(),
+  /** The number of later trainings in the same weekly series. */
+  followingCount: z.int(),
+});
+export type TrainingDetail = z.infer<typeof trainingDetailSchema>;
+
+/** `single` (the default) is this training; `following` adds the later ones of its series. */
+const seriesScopeSchema = z.enum(['single', 'following']);
+export type SeriesScope = z.infer<typeof seriesScopeSchema>;
+
+const trainingFieldsSchema = z.object({
+  teamId: idSchema,
+  startsAt: instantSchema,
+  endsAt: instantSchema,
+  locationIds: activityLocationIdsSchema.optional(),
+  trainerIds: createIdListSchema(20).optional(),
+});
+
+export const createTrainingBodySchema = trainingFieldsSchema
+  .extend({ id: idSchema.optional() })
+  .superRefine(checkTimeOrder);
+
+/** `id` becomes the id of the first training. `repeatUntil` is inclusive. */
+export const createTrainingSeriesBodySchema = createTrainingBodySchema.safeExtend({
+  repeatUntil: dateSchema,
+});
+
+export const updateTrainingBodySchema = trainingFieldsSchema
+  .extend({ scope: seriesScopeSchema })
+  .partial()
+  .superRefine(checkTimeOrder);
+
+const detailRouteSchemas = { params: idParamsSchema, response: trainingDetailSchema };
+
+export const trainingRoutes = {
+  listTrainings: defineRoute({
+    method: 'GET',
+    path: '/trainings',
+    summary: 'List the trainings that start at or after `from` and before `to`, 1,000 a page',
+    access: 'club',
+    query: createInstantRangeSchema(400).safeExtend(pageQuerySchema.shape),
+    response: createPageSchema(trainingSummarySchema),
+  }),
+  createTraining: defineRoute({
+    method: 'POST',
+    path: '/trainings',
+    summary: 'Create a training',
+    access: 'member',
+    body: createTrainingBodySchema,
+    response: trainingDetailSchema,
+  }),
+  createTrainingSeries: defineRoute({
+    method: 'POST',
+    path: '/training-series',
+    summary: "Create weekly trainings at one wall-clock time in the club's time zone",
+    access: 'member',
+    body: createTrainingSeriesBodySchema,
+    response: createListSchema(trainingSummarySchema),
+  }),
+  getTraining: defineRoute({
+    method: 'GET',
+    path: '/trainings/:id',
+    summary: 'Read the part of a training that the caller may read',
+    access: 'club',
+    ...detailRouteSchemas,
+  }),
+  updateTraining: defineRoute({
+    method: 'PATCH',
+    path: '/trainings/:id',
+    summary: 'Change a training, or with `scope` also the following ones',
+    access: 'member',
+    body: updateTrainingBodySchema,
+    ...detailRouteSchemas,
+  }),
+  deleteTraining: defineRoute({
+    method: 'DELETE',
+    path: '/trainings/:id',
+    summary: 'Delete a training, or with `scope` also the following ones',
+    access: 'member',
+    params: idParamsSchema,
+    query: z.object({ scope: seriesScopeSchema.optional() }),
+  }),
+  cancelTraining: defineRoute({
+    method: 'POST',
+    path: '/trainings/:id/cancel',
+    summary: 'Cancel a training',
+    access: 'member',
+    body: cancelActivityBodySchema,
+    ...detailRouteSchemas,
+  }),
+  restoreTraining: defineRoute({
+    method: 'POST',
+    path: '/trainings/:id/restore',
+    summary: 'Restore a cancelled training',
+    access: 'member',
+    ...detailRouteSchemas,
+  }),
+};

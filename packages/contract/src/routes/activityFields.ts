@@ -1,0 +1,54 @@
+import { z } from 'zod';
+
+import { allowBlank, createTextSchema, idSchema, instantSchema } from '../core/fields';
+
+const dayMs = 24 * 60 * 60 * 1000;
+
+/** At most `maxCount` ids. A repeated id counts once. */
+export function createIdListSchema(maxCount: number): z.ZodArray<typeof idSchema> {
+  return z
+    .array(idSchema)
+    .max(maxCount)
+    .overwrite(ids => [...new Set(ids)]);
+}
+
+export const activityLocationIdsSchema = createIdListSchema(50);
+
+export const cancelActivityBodySchema = z.object({
+  reason: allowBlank(createTextSchema(140)).optional(),
+});
+
+/** Selects the side when two of the club's teams meet. Defaults to the caller's side. */
+export const sideSelectionSchema = z.object({ teamId: idSchema.optional() });
+
+/** A refinement that refuses an `endsAt` at or before `startsAt`, when both are present. */
+export function checkTimeOrder(
+  { startsAt, endsAt }: { startsAt?: string; endsAt?: string },
+  context: z.RefinementCtx,
+): void {
+  if (startsAt && endsAt && Date.parse(endsAt) <= Date.parse(startsAt)) {
+    context.addIssue({ code: 'custom', path: ['endsAt'], message: 'endBeforeStart' });
+  }
+}
+
+/** The instants from `from` up to, not including, `to`: at most `maxDayCount` days. */
+export function createInstantRangeSchema(
+  maxDayCount: number,
+): z.ZodObject<{ from: typeof instantSchema; to: typeof instantSchema }> {
+  // A range of whole local days is an hour longer when daylight saving time ends within it.
+  const maxDurationMs = maxDayCount * dayMs + 60 * 60 * 1000;
+  return z.object({ from: instantSchema, to: instantSchema }).superRefine((range, context) => {
+    const durationMs = Date.parse(range.to) - Date.parse(range.from);
+    if (durationMs < 0 || durationMs > maxDurationMs) {
+      const message = durationMs < 0 ? 'endBeforeStart' : `rangeTooLong:${maxDayCount}`;
+      context.addIssue({ code: 'custom', path: ['to'], message });
+    }
+  });
+}
+
+/** What a member is already doing at an overlapping time. */
+export const clashSchema = z.object({
+  type: z.enum(['plays', 'trains', 'referees']),
+  startsAt: instantSchema,
+});
+export type Clash = z.infer<typeof clashSchema>;

@@ -1,0 +1,62 @@
+import { z } from 'zod';
+
+import { allowBlank, createTextSchema, idSchema, instantSchema, nameSchema } from '../core/fields';
+import {
+  activityLocationIdsSchema,
+  checkTimeOrder,
+  createIdListSchema,
+  sideSelectionSchema,
+} from './activityFields';
+
+export const maxRefereeCount = 6;
+export const maxSubstituteCount = 20;
+export const maxMatchCodeCount = 10;
+export const maxScore = 99;
+
+const codesSchema = z.array(createTextSchema(60)).max(maxMatchCodeCount);
+const scoreSchema = z.int().min(0).max(maxScore).nullable();
+
+/** Who plays whom, when and where. Changing these takes `canEdit`. */
+export const matchFactsSchema = z.object({
+  /** The club's own team, wherever it plays. Null for a match between other clubs. */
+  homeTeamId: idSchema.nullable().optional(),
+  /** Names that side when `homeTeamId` is null. */
+  homeTeamName: allowBlank(nameSchema).optional(),
+  opponent: nameSchema,
+  opponentTeamId: idSchema.nullable().optional(),
+  isHome: z.boolean(),
+  isPractice: z.boolean().optional(),
+  startsAt: instantSchema,
+  /** Defaults to 90 minutes after the start. A moved match keeps its duration. */
+  endsAt: instantSchema.optional(),
+  /** When false, only the day of `startsAt` in the club's time zone counts. */
+  isTimeKnown: z.boolean().optional(),
+  locationIds: activityLocationIdsSchema.optional(),
+});
+
+/** What each of the club's teams keeps for itself. Changing these takes `canEditSide`. */
+export const matchSideFieldsSchema = z.object({
+  meetAt: instantSchema.nullable().optional(),
+  note: allowBlank(createTextSchema(500)).optional(),
+  codes: codesSchema.optional(),
+  substituteIds: createIdListSchema(maxSubstituteCount).optional(),
+});
+
+const matchFieldsSchema = z.object({
+  ...matchFactsSchema.shape,
+  ...matchSideFieldsSchema.shape,
+  ...sideSelectionSchema.shape,
+  referees: z.array(nameSchema).max(maxRefereeCount).optional(),
+  refereeMemberIds: createIdListSchema(maxRefereeCount).optional(),
+  refereeCodes: codesSchema.optional(),
+  /** The goals of the team that plays at home. Null in both scores clears the result. */
+  scoreHome: scoreSchema.optional(),
+  scoreAway: scoreSchema.optional(),
+});
+
+export const createMatchBodySchema = matchFieldsSchema
+  .extend({ id: idSchema.optional() })
+  .superRefine(checkTimeOrder);
+
+export const updateMatchBodySchema = matchFieldsSchema.partial().superRefine(checkTimeOrder);
+export type MatchChanges = z.infer<typeof updateMatchBodySchema>;

@@ -1,0 +1,48 @@
+import { z } from 'zod';
+
+import { idSchema } from '../core/fields';
+import { activityDetailSchema } from '../models/activity';
+import { memberSummarySchema } from '../models/member';
+import { teamReferenceSchema } from '../models/team';
+import { clashSchema } from './activityFields';
+import { taskSchema } from './tasks';
+
+const matchMemberSchema = memberSummarySchema.extend({
+  /** The team in which the member plays, or else one of which they are staff. */
+  team: teamReferenceSchema.nullable(),
+});
+export type MatchMember = z.infer<typeof matchMemberSchema>;
+
+export const matchCandidateSchema = matchMemberSchema.extend({ clash: clashSchema.optional() });
+export type MatchCandidate = z.infer<typeof matchCandidateSchema>;
+
+/** An optional field is omitted when it has no value or the caller may not read it. */
+export const matchDetailSchema = activityDetailSchema
+  .required({ fixture: true, isPractice: true })
+  .extend({
+    homeTeamId: idSchema.nullable(),
+    homeTeamName: z.string().nullable(),
+    opponent: z.string(),
+    opponentTeamId: idSchema.nullable(),
+    isHome: z.boolean(),
+    /** The sides whose private part the caller may read. With two, the app offers a switch. */
+    sides: z.array(teamReferenceSchema),
+    /** The referees who are not members. */
+    referees: z.array(z.string()).optional(),
+    refereeMemberIds: z.array(idSchema).optional(),
+    refereeMembers: z.array(matchMemberSchema).optional(),
+    refereeCodes: z.array(z.string()).optional(),
+    // Of the side in `team`
+    note: z.string().optional(),
+    codes: z.array(z.string()).optional(),
+    substituteIds: z.array(idSchema).optional(),
+    substitutes: z.array(matchMemberSchema).optional(),
+    tasks: z.array(taskSchema).optional(),
+    /** Covers the meeting time, note, codes and substitutes. `canEdit` also covers deleting. */
+    canEditSide: z.boolean(),
+    canSetReferees: z.boolean(),
+    canSetRefereeCodes: z.boolean(),
+    canSetScore: z.boolean(),
+    canAddTask: z.boolean(),
+  });
+export type MatchDetail = z.infer<typeof matchDetailSchema>;
