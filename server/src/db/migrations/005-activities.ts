@@ -28,6 +28,8 @@ create table activities (
   local_date date not null default 'epoch',
   is_time_known boolean not null default true,
   cancel_reason text,
+  -- Tells a retried create from another caller's use of the same id.
+  created_by uuid,
   -- Matches
   match_number text,
   opponent text check (opponent is not null or type <> 'match'),
@@ -48,6 +50,7 @@ create table activities (
   check ((score_home is null) = (score_away is null)),
   unique (id, club_id),
   unique (club_id, match_number),
+  foreign key (club_id, created_by) references members (club_id, id) on delete set null (created_by),
   foreign key (club_id, team_id) references teams (club_id, id) on delete cascade,
   foreign key (club_id, opponent_team_id) references teams (club_id, id)
     on delete set null (opponent_team_id)
@@ -55,6 +58,7 @@ create table activities (
 create index on activities (team_id, ends_at, starts_at);
 create index on activities (opponent_team_id, ends_at) where opponent_team_id is not null;
 create index on activities (club_id, type, starts_at, id);
+create index on activities (club_id, starts_at, id) where status = 'played';
 create index on activities (series_id) where series_id is not null;
 
 create function set_activity_local_date() returns trigger language plpgsql as $$

@@ -1,5 +1,46 @@
 import type { activityRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/context';
+import { runInTransaction } from '../../db/database';
+import type { RouteContext, RouteHandlers, RouteResult } from '../../http/context';
+import { requireFound } from '../../http/HttpError';
+import { defineActivityQuery } from './activityQueries';
+import { buildActivitySummary } from './buildActivitySummary';
+import { cancelScheduledActivities } from './cancellation';
+import { lockActivities } from './lockActivities';
+import { sendReminder } from './sendReminder';
 
-export const activityHandlers: RouteHandlers<typeof activityRoutes> = {};
+const selectDayActivities = defineActivityQuery<[clubId: string, from: Date, to: Date]>(
+  'selectDayActivities',
+  `where club_id = $1 and type in ('match', 'training') and starts_at >= $2 and starts_at < $3
+  order by starts_at, id`,
+);
+
+async function cancelActivities(
+  context: RouteContext<'cancelActivities'>,
+): Promise<RouteResult<'cancelActivities'>> {
+  const { ids, reason } = context.body;
+  const activities = await lockActivities(context, ids);
+  for (const id of ids) {
+    const activity = activities.find(
+      candidate => candidate.id === id && candidate.itemType !== 'event',
+    );
+    requireFound(activity, `match or training ${id}`);
+  }
+  const cancelledActivities = await cancelScheduledActivities(context, activities, reason);
+  return { cancelledCount: cancelledActivities.length };
+}
+
+export const activityHandlers: RouteHandlers<typeof activityRoutes> = {
+  sendReminder: context => runInTransaction(context, sendReminder),
+  cancelActivities: context => runInTransaction(context, cancelActivities),
+
+  async listDayActivities({ db, caller, query }) {
+    const activities = await selectDayActivities(
+      db,
+      caller.club.id,
+      new Date(query.from),
+      new Date(query.to),
+    );
+    return { items: activities.map(activity => buildActivitySummary(caller, activity)) };
+  },
+};

@@ -1,5 +1,6 @@
 import { trainerRoles } from '@stickside/contract';
 
+import { assertAllowed } from '../../http/HttpError';
 import {
   hasTeamRole,
   isInFamily,
@@ -53,6 +54,13 @@ export function canEditActivity(caller: Caller, activity: ActivityRecord): boole
       );
     case 'event':
       return activity.sides.some(side => isTeamManager(caller, side.teamId));
+  }
+}
+
+/** Throws 403 unless the caller may edit and delete each of `activities`. */
+export function assertEditable(caller: Caller, activities: ActivityRecord[]): void {
+  for (const activity of activities) {
+    assertAllowed(canEditActivity(caller, activity), `edit ${activity.itemType} ${activity.id}`);
   }
 }
 

@@ -1,5 +1,11 @@
 import { requireFound } from '../../http/HttpError';
-import { isInFamily, isInTeamAudience, isTeamStaff, type Caller } from '../auth/caller';
+import {
+  isInFamily,
+  isInTeamAudience,
+  isTeamManager,
+  isTeamStaff,
+  type Caller,
+} from '../auth/caller';
 import type { ActivityRecord, ActivitySide } from './activityRecord';
 
 /**
@@ -15,12 +21,28 @@ export function selectSide(
     const side = sides.find(({ teamId }) => teamId === requestedTeamId);
     return requireFound(side, `team ${requestedTeamId} of activity ${id}`);
   }
+  if (sides.length <= 1) return sides[0];
   const hasSubstituteInFamily = ({ teamId }: ActivitySide): boolean =>
     assignments.some(entry => entry.teamId === teamId && isInFamily(caller, entry.memberId));
   return (
+    sides.find(side => isTeamManager(caller, side.teamId)) ??
     sides.find(side => isTeamStaff(caller, side.teamId)) ??
     sides.find(side => isInTeamAudience(caller, side.teamId)) ??
     sides.find(hasSubstituteInFamily) ??
     sides[0]
   );
+}
+
+/** A request that can name a side with `teamId`, in its body or its query. */
+export interface SideRequest {
+  caller: Caller;
+  body?: { teamId?: string };
+  query?: { teamId?: string };
+}
+
+export function selectRequestedSide(
+  { caller, body, query }: SideRequest,
+  activity: ActivityRecord,
+): ActivitySide | undefined {
+  return selectSide(caller, activity, body?.teamId ?? query?.teamId);
 }

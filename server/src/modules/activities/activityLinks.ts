@@ -1,0 +1,85 @@
+import type { MemberContext } from '../../http/context';
+import { createFieldError, requireFound } from '../../http/HttpError';
+import type { Assignment } from './activityRecord';
+
+/** Throws 404 unless `teamId` is the club's, and 422 for `fieldName` when the team is archived. */
+export async function assertActiveTeam(
+  { db, caller }: MemberContext,
+  teamId: string,
+  fieldName = 'teamId',
+): Promise<void> {
+  const team = await db
+    .selectFrom('teams')
+    .select('isArchived')
+    .where(eb => eb.and({ id: teamId, clubId: caller.club.id }))
+    .executeTakeFirst();
+  if (requireFound(team, `team ${teamId}`).isArchived) throw createFieldError(fieldName, 'invalid');
+}
+
+/** Replaces the locations of each activity. An undefined `locationIds` changes nothing. */
+export async function replaceLocations(
+  { db, caller }: MemberContext,
+  activityIds: string[],
+  locationIds: string[] | undefined,
+): Promise<void> {
+  if (!locationIds) return;
+  await db.deleteFrom('activityLocations').where('activityId', 'in', activityIds).execute();
+  const rows = activityIds.flatMap(activityId =>
+    locationIds.map((locationId, position) => ({
+      clubId: caller.club.id,
+      activityId,
+      locationId,
+      position,
+    })),
+  );
+  if (rows.length > 0) await db.insertInto('activityLocations').values(rows).execute();
+}
+
+/** Throws 404 unless each of `memberIds` is an active member of the club. */
+export async function assertActiveMembers(
+  { db, caller }: MemberContext,
+  memberIds: string[],
+): Promise<void> {
+  if (memberIds.length === 0) return;
+  const members = await db
+    .selectFrom('members')
+    .select('id')
+    .where(eb => eb.and({ clubId: caller.club.id, status: 'active' }))
+    .where('id', 'in', memberIds)
+    .execute();
+  for (const memberId of memberIds) {
+    requireFound(
+      members.find(({ id }) => id === memberId),
+      `member ${memberId}`,
+    );
+  }
+}
+
+/**
+ * Replaces the members who have `role` for `teamId` in each activity. An undefined `memberIds`
+ * changes nothing. A member who has left the club can stay assigned, but cannot be added.
+ */
+export async function replaceAssignments(
+  context: MemberContext,
+  activityIds: string[],
+  { role, teamId }: Pick<Assignment, 'role' | 'teamId'>,
+  memberIds: string[] | undefined,
+): Promise<void> {
+  if (!memberIds) return;
+  const { db, caller } = context;
+  const previousRows = await db
+    .deleteFrom('activityAssignments')
+    .where('activityId', 'in', activityIds)
+    .where('role', '=', role)
+    .where('teamId', 'is not distinct from', teamId)
+    .returning('memberId')
+    .execute();
+  await assertActiveMembers(
+    context,
+    memberIds.filter(memberId => !previousRows.some(row => row.memberId === memberId)),
+  );
+  const rows = activityIds.flatMap(activityId =>
+    memberIds.map(memberId => ({ clubId: caller.club.id, activityId, memberId, role, teamId })),
+  );
+  if (rows.length > 0) await db.insertInto('activityAssignments').values(rows).execute();
+}

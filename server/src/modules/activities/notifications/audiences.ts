@@ -1,0 +1,78 @@
+import { groupBy } from '@stickside/contract';
+
+import type { Database } from '../../../db/database';
+import type { MemberContext } from '../../../http/context';
+import {
+  enqueueNotifications,
+  type MemberAudience,
+  type Notification,
+} from '../../notifications/enqueueNotification';
+import type { ActivityRecord } from '../activityRecord';
+
+export type Audience = Omit<MemberAudience, 'excludedMemberIds'>;
+
+export interface ActivityNotification extends Notification {
+  audience: Audience;
+}
+
+/** The teams, and the referees, substitutes, trainers and task assignees, all with their parents. */
+export function getActivityAudience(...activities: ActivityRecord[]): Audience {
+  const teamIds = activities.flatMap(({ sides }) => sides.map(side => side.teamId));
+  const memberIds = activities.flatMap(({ assignments, assignedTasks }) => [
+    ...assignments.map(assignment => assignment.memberId),
+    ...assignedTasks.map(task => task.assigneeId),
+  ]);
+  return {
+    teamIds: [...new Set(teamIds)],
+    memberIds: [...new Set(memberIds)],
+    includesParents: true,
+  };
+}
+
+/** Loads what `audiences` refer to, and returns a function that lists the member ids of one. */
+export async function loadAudienceResolver(
+  db: Database,
+  audiences: Audience[],
+): Promise<(audience: Audience) => string[]> {
+  const teamRows = await db
+    .selectFrom('teamAudience')
+    .select(['teamId', 'memberId'])
+    .where(eb =>
+      eb('teamId', '=', eb.fn.any(eb.val(audiences.flatMap(({ teamIds = [] }) => teamIds)))),
+    )
+    .execute();
+  const parentRows = await db
+    .selectFrom('parentLinks')
+    .select(['childId', 'parentId as memberId'])
+    .where(eb =>
+      eb('childId', '=', eb.fn.any(eb.val(audiences.flatMap(({ memberIds = [] }) => memberIds)))),
+    )
+    .execute();
+  const rowsByTeamId = groupBy(teamRows, row => row.teamId);
+  const rowsByChildId = groupBy(parentRows, row => row.childId);
+
+  return ({ teamIds = [], memberIds = [], includesParents }) => {
+    const rows = [
+      ...teamIds.flatMap(teamId => rowsByTeamId.get(teamId) ?? []),
+      ...(includesParents ? memberIds.flatMap(childId => rowsByChildId.get(childId) ?? []) : []),
+    ];
+    return [...new Set([...memberIds, ...rows.flatMap(row => row.memberId ?? [])])];
+  };
+}
+
+/** Sends each member only the first of `notifications` that has them in its audience. */
+export async function notifyOncePerMember(
+  context: MemberContext,
+  notifications: ActivityNotification[],
+): Promise<void> {
+  if (notifications.length <= 1) return enqueueNotifications(context, notifications);
+  const audiences = notifications.map(notification => notification.audience);
+  const listMemberIds = await loadAudienceResolver(context.db, audiences);
+  const notifiedIds = new Set<string>();
+  const disjointNotifications = notifications.flatMap(notification => {
+    const memberIds = listMemberIds(notification.audience).filter(id => !notifiedIds.has(id));
+    for (const memberId of memberIds) notifiedIds.add(memberId);
+    return memberIds.length > 0 ? { ...notification, audience: { memberIds } } : [];
+  });
+  return enqueueNotifications(context, disjointNotifications);
+}

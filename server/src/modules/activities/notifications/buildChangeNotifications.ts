@@ -1,0 +1,62 @@
+import type { ClubContext } from '../../../http/context';
+import type { ActivityRecord } from '../activityRecord';
+import { isUpcoming } from '../activityStatus';
+import type { ActivityNotification } from './audiences';
+import { buildActivityNotification, type ScheduleChange } from './buildNotification';
+
+function getTimeKey({ startsAt, endsAt, isTimeKnown }: ActivityRecord): string {
+  return [startsAt.getTime(), endsAt.getTime(), isTimeKnown].join();
+}
+
+function getLocationKey({ locations }: ActivityRecord): string {
+  return locations
+    .map(({ id }) => id)
+    .sort()
+    .join();
+}
+
+function detectScheduleChange(
+  before: ActivityRecord,
+  after: ActivityRecord,
+): ScheduleChange | undefined {
+  if (before.localDate !== after.localDate) return 'moved';
+  const hasNewLocation = getLocationKey(before) !== getLocationKey(after);
+  if (getTimeKey(before) !== getTimeKey(after))
+    return hasNewLocation ? 'newTimeAndLocation' : 'newTime';
+  return hasNewLocation ? 'newLocation' : undefined;
+}
+
+/** Returns the ids of the teams that are in `activity` and not in `other`. */
+function subtractTeams(activity: ActivityRecord, other: ActivityRecord): string[] {
+  return activity.sides
+    .map(side => side.teamId)
+    .filter(teamId => !other.sides.some(side => side.teamId === teamId));
+}
+
+/**
+ * Builds what an edit announces, in order of priority: the activity to an added team, a new time
+ * or location to everyone, and its removal to a team that no longer takes part.
+ */
+export function buildChangeNotifications(
+  { caller: { club }, now }: ClubContext,
+  before: ActivityRecord,
+  after: ActivityRecord,
+  { isSeries = false } = {},
+): ActivityNotification[] {
+  if (!isUpcoming(before, now) && !isUpcoming(after, now)) return [];
+  const addedTeamIds = subtractTeams(after, before);
+  const removedTeamIds = subtractTeams(before, after);
+  const change = detectScheduleChange(before, after);
+
+  const notifications: ActivityNotification[] = [];
+  if (addedTeamIds.length > 0) {
+    const audience = { teamIds: addedTeamIds };
+    notifications.push(buildActivityNotification(club, after, 'created', { audience, isSeries }));
+  }
+  if (change) notifications.push(buildActivityNotification(club, after, change, { isSeries }));
+  if (removedTeamIds.length > 0) {
+    const audience = { teamIds: removedTeamIds };
+    notifications.push(buildActivityNotification(club, before, 'deleted', { audience, isSeries }));
+  }
+  return notifications;
+}

@@ -1,0 +1,45 @@
+import type { Club } from '@stickside/contract';
+
+import type { ActivityRecord } from '../activityRecord';
+import { buildFixture } from '../buildFixture';
+import { groupLocations } from '../groupLocations';
+import type { Messages } from './messages';
+
+/** Returns a name such as "Training MO14-1", which reads the same in Dutch and English. */
+export function formatActivityName(club: Club, activity: ActivityRecord): string {
+  if (activity.itemType === 'match') {
+    const { home, away } = buildFixture(club, activity);
+    return `${home.name} – ${away.name}`;
+  }
+  const teamName = activity.sides.map(side => side.teamName).join();
+  return activity.title === null ? `Training ${teamName}` : `${activity.title} (${teamName})`;
+}
+
+/** Returns the start in the club's time zone, such as "Saturday 13 March, 10:15". */
+export function formatStart(
+  { timeZone }: Club,
+  { startsAt, isTimeKnown }: ActivityRecord,
+  { locale, timeUnknown }: Messages,
+): string {
+  const day = startsAt.toLocaleDateString(locale, {
+    timeZone,
+    weekday: 'long',
+    day: 'numeric',
+    month: 'long',
+  });
+  const time = isTimeKnown
+    ? startsAt.toLocaleTimeString(locale, { timeZone, timeStyle: 'short' })
+    : timeUnknown;
+  return `${day}, ${time}`;
+}
+
+export function formatLocations({ locations }: ActivityRecord): string {
+  return groupLocations(locations)
+    .map(location => [location, ...location.subLocations].map(({ name }) => name).join(', '))
+    .join(' · ');
+}
+
+/** Joins the lines that have text. */
+export function joinLines(lines: (string | null | false)[]): string {
+  return lines.filter(Boolean).join('\n');
+}

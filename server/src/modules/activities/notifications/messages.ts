@@ -1,0 +1,52 @@
+import type { Language } from '@stickside/contract';
+
+const english = {
+  locale: 'en-GB',
+  timeUnknown: 'time to be announced',
+  answerAgain: 'Please answer again for the new day.',
+  created: 'New',
+  cancelled: 'Cancelled',
+  restored: 'Back on',
+  deleted: 'Removed',
+  moved: 'Moved',
+  newTime: 'New time',
+  newLocation: 'New location',
+  newTimeAndLocation: 'New time and location',
+  reminder: 'Please answer',
+  formatSeriesStart: (start: string): string => `Every week from ${start}`,
+  formatCancelledCount: (count: number): string => `${count} activities cancelled`,
+  formatRefereeDuty: (names: string): string => `Referee duty for ${names}`,
+  formatSubstituteDuty: (names: string): string => `Called up to play: ${names}`,
+  formatTaskDuty: (name: string, task: string): string => `Task for ${name}: ${task}`,
+  formatDeclinedTask: (name: string, task: string): string => `${name} declined: ${task}`,
+};
+
+export type Messages = typeof english;
+
+const dutch: Messages = {
+  locale: 'nl-NL',
+  timeUnknown: 'tijd volgt nog',
+  answerAgain: 'Geef je aanwezigheid opnieuw door voor de nieuwe dag.',
+  created: 'Nieuw',
+  cancelled: 'Afgelast',
+  restored: 'Gaat toch door',
+  deleted: 'Verwijderd',
+  moved: 'Verplaatst',
+  newTime: 'Nieuwe tijd',
+  newLocation: 'Nieuwe locatie',
+  newTimeAndLocation: 'Nieuwe tijd en locatie',
+  reminder: 'Geef je aanwezigheid door',
+  formatSeriesStart: start => `Elke week vanaf ${start}`,
+  formatCancelledCount: count => `${count} activiteiten afgelast`,
+  formatRefereeDuty: names => `Fluitbeurt voor ${names}`,
+  formatSubstituteDuty: names => `Invalbeurt voor ${names}`,
+  formatTaskDuty: (name, task) => `Taak voor ${name}: ${task}`,
+  formatDeclinedTask: (name, task) => `${name} kan niet: ${task}`,
+};
+
+/** Calls `translate` with the messages of each language. */
+export function mapLanguages<Result>(
+  translate: (messages: Messages) => Result,
+): Record<Language, Result> {
+  return { nl: translate(dutch), en: translate(english) };
+}

@@ -1,0 +1,79 @@
+import moment from 'moment-timezone';
+
+import type { MatchFilter } from '@stickside/contract';
+
+import type { PreparedQuery } from '../../db/database';
+import type { RouteContext, RouteResult } from '../../http/context';
+import { assertAllowed } from '../../http/HttpError';
+import { slicePage } from '../../http/paging';
+import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
+import { defineActivityQuery } from '../activities/activityQueries';
+import type { ActivityRecord } from '../activities/activityRecord';
+import { buildActivitySummary } from '../activities/buildActivitySummary';
+
+const pageSize = 40;
+
+/** Later than every instant that `instantSchema` accepts. */
+const maxInstant = new Date('2101-01-01T00:00:00Z');
+
+type MatchPage = RouteResult<'listMatches'>;
+type PageQuery = PreparedQuery<
+  [clubId: string, cursorStart: Date, cursorId: string],
+  ActivityRecord
+>;
+
+function defineComingMatchesQuery(filter: MatchFilter, condition: string): PageQuery {
+  return defineActivityQuery(
+    `selectComingMatches:${filter}`,
+    `where club_id = $1 and type = 'match' and (starts_at, id) > ($2, $3)
+      and status <> 'played' and ${condition}
+    order by starts_at, id limit ${pageSize + 1}`,
+  );
+}
+
+const isHomeMatchSql = 'team_id is not null and (is_home or opponent_team_id is not null)';
+
+const comingMatchQueries: Record<MatchFilter, PageQuery> = {
+  all: defineComingMatchesQuery('all', 'team_id is not null'),
+  home: defineComingMatchesQuery('home', isHomeMatchSql),
+  otherClubs: defineComingMatchesQuery('otherClubs', 'team_id is null'),
+  withoutReferee: defineComingMatchesQuery(
+    'withoutReferee',
+    `${isHomeMatchSql} and status = 'scheduled' and referee_names = '{}' and not exists (
+      select from activity_assignments where activity_id = activities.id and role = 'referee')`,
+  ),
+};
+
+const selectClubResults: PageQuery = defineActivityQuery(
+  'selectClubResults',
+  `where club_id = $1 and status = 'played' and (starts_at, id) < ($2, $3) and team_id is not null
+  order by starts_at desc, id desc limit ${pageSize + 1}`,
+);
+
+async function loadMatchPage(
+  { db, caller, query }: RouteContext<'listResults'>,
+  selectMatches: PageQuery,
+  firstInstant: Date,
+): Promise<MatchPage> {
+  const { instant, id } = parseStartCursor(query.cursor, firstInstant);
+  const matches = await selectMatches(db, caller.club.id, instant, id);
+  const { rows, nextCursor } = slicePage(matches, pageSize, getActivityCursor);
+  return { items: rows.map(match => buildActivitySummary(caller, match)), nextCursor };
+}
+
+export function listMatches(context: RouteContext<'listMatches'>): Promise<MatchPage> {
+  const { caller, now, query } = context;
+  const { filter = 'all' } = query;
+  assertAllowed(
+    filter !== 'withoutReferee' || caller.memberId !== null,
+    'filter on referees as a guest',
+  );
+  const from = query.from
+    ? new Date(query.from)
+    : moment.tz(now, caller.club.timeZone).startOf('day').toDate();
+  return loadMatchPage(context, comingMatchQueries[filter], from);
+}
+
+export function listResults(context: RouteContext<'listResults'>): Promise<MatchPage> {
+  return loadMatchPage(context, selectClubResults, maxInstant);
+}

@@ -1,0 +1,45 @@
+import type { MatchChanges } from '@stickside/contract';
+
+import type { MemberContext } from '../../http/context';
+import { createFieldError } from '../../http/HttpError';
+import { assertActiveTeam } from '../activities/activityLinks';
+import type { ActivityRecord } from '../activities/activityRecord';
+import { assertNotCancelled } from '../activities/activityStatus';
+
+type MatchTeams = Pick<ActivityRecord, 'teamId' | 'opponentTeamId' | 'homeTeamName'>;
+type MatchResult = Pick<ActivityRecord, 'status' | 'scoreHome' | 'scoreAway'>;
+
+/** Applies the defined team fields of `changes`, and throws when the result is not a fixture. */
+export async function mergeMatchTeams(
+  context: MemberContext,
+  changes: MatchChanges,
+  current: MatchTeams = { teamId: null, opponentTeamId: null, homeTeamName: null },
+): Promise<MatchTeams> {
+  const {
+    homeTeamId = current.teamId,
+    opponentTeamId = current.opponentTeamId,
+    homeTeamName = current.homeTeamName,
+  } = changes;
+  if (!homeTeamId && opponentTeamId) throw createFieldError('homeTeamId', 'required');
+  if (!homeTeamId && !homeTeamName) throw createFieldError('homeTeamName', 'required');
+  if (homeTeamId && homeTeamId === opponentTeamId)
+    throw createFieldError('opponentTeamId', 'invalid');
+
+  for (const [fieldName, teamId] of Object.entries({ homeTeamId, opponentTeamId })) {
+    const isAdded = teamId !== current.teamId && teamId !== current.opponentTeamId;
+    if (teamId && isAdded) await assertActiveTeam(context, teamId, fieldName);
+  }
+  return { teamId: homeTeamId, opponentTeamId, homeTeamName: homeTeamId ? null : homeTeamName };
+}
+
+/** Applies the defined scores of `changes`. A match is played exactly while it has a score. */
+export function mergeMatchResult(match: ActivityRecord, changes: MatchChanges): MatchResult {
+  const { scoreHome = match.scoreHome, scoreAway = match.scoreAway } = changes;
+  if (scoreHome === null && scoreAway === null) {
+    return { scoreHome, scoreAway, status: match.status === 'played' ? 'scheduled' : match.status };
+  }
+  assertNotCancelled(match);
+  if (scoreHome === null) throw createFieldError('scoreHome', 'required');
+  if (scoreAway === null) throw createFieldError('scoreAway', 'required');
+  return { scoreHome, scoreAway, status: 'played' };
+}

@@ -1,0 +1,34 @@
+import { compareNames, type MatchMember } from '@stickside/contract';
+
+import { definePreparedQuery } from '../../db/database';
+import type { ClubContext } from '../../http/context';
+import { getMemberPhotoUrl } from '../files/fileUrls';
+
+type MatchMemberRow = Omit<MatchMember, 'photoUrl'> & { photoFileId: string | null };
+
+// The team_role enum sorts the playing roles before the staff roles.
+const selectMatchMembers = definePreparedQuery<[clubId: string, ids: string[]], MatchMemberRow>(
+  'selectMatchMembers',
+  `select id, name, photo_file_id as "photoFileId",
+    (select json_build_object('id', teams.id, 'name', teams.name)
+      from team_roles join teams on teams.id = team_id
+      where member_id = members.id and role <> 'parent' and not is_archived
+      order by role, teams.name limit 1
+    ) as team
+  from members where club_id = $1 and id = any($2)`,
+);
+
+/** Returns the members in `memberIds` with their photo and team, ordered by name. */
+export async function loadMatchMembers(
+  context: ClubContext,
+  memberIds: string[],
+): Promise<MatchMember[]> {
+  if (memberIds.length === 0) return [];
+  const rows = await selectMatchMembers(context.db, context.caller.club.id, memberIds);
+  return rows
+    .map(({ photoFileId, ...member }) => ({
+      ...member,
+      photoUrl: getMemberPhotoUrl(context, photoFileId),
+    }))
+    .sort((first, second) => compareNames(first.name, second.name));
+}

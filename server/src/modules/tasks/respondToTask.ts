@@ -1,0 +1,64 @@
+import type { Task } from '@stickside/contract';
+
+import type { RouteContext } from '../../http/context';
+import { assertAllowed, HttpError } from '../../http/HttpError';
+import { assertNotCancelled } from '../activities/activityStatus';
+import { buildDutyNotification } from '../activities/notifications/buildNotification';
+import { isInFamily } from '../auth/caller';
+import { enqueueNotification } from '../notifications/enqueueNotification';
+import { buildTask, type TaskRecord } from './buildTask';
+import { getTask, lockTask } from './taskQueries';
+
+type Context = RouteContext<'acceptTask'>;
+
+/** Locks the task in the path. Throws 403 unless the caller is its assignee or their parent. */
+async function lockOwnTask(context: Context): ReturnType<typeof lockTask> {
+  const { task, match } = await lockTask(context, context.params.id);
+  assertAllowed(isInFamily(context.caller, task.assigneeId), `respond to task ${task.id}`);
+  return { task, match };
+}
+
+function assertNotDone({ id, state }: TaskRecord): void {
+  if (state === 'done') throw new HttpError('taskAlreadyDone', `task ${id} is already done`);
+}
+
+async function advanceTask(context: Context, state: 'accepted' | 'done'): Promise<Task> {
+  const { task, match } = await lockOwnTask(context);
+  if (task.state !== state) {
+    assertNotDone(task);
+    assertNotCancelled(match);
+    await context.db.updateTable('tasks').set({ state }).where('id', '=', task.id).execute();
+  }
+  return buildTask(context.caller, match, { ...task, state });
+}
+
+export function acceptTask(context: Context): Promise<Task> {
+  return advanceTask(context, 'accepted');
+}
+
+export function completeTask(context: Context): Promise<Task> {
+  return advanceTask(context, 'done');
+}
+
+export async function declineTask(context: Context): Promise<Task> {
+  const { db, caller } = context;
+  const { task, match } = await lockOwnTask(context);
+  assertNotDone(task);
+  await db
+    .updateTable('tasks')
+    .set({ state: 'open', assigneeId: null })
+    .where('id', '=', task.id)
+    .execute();
+
+  const managers = await db
+    .selectFrom('teamRoles')
+    .select('memberId')
+    .where(eb => eb.and({ teamId: task.teamId, role: 'manager' }))
+    .execute();
+  const audience = { memberIds: managers.map(({ memberId }) => memberId) };
+  const notification = buildDutyNotification(caller.club, match, audience, messages =>
+    messages.formatDeclinedTask(task.assigneeName ?? '', task.title),
+  );
+  await enqueueNotification(context, notification);
+  return buildTask(caller, match, await getTask(context, task.id));
+}

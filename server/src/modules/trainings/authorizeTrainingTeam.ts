@@ -1,0 +1,10 @@
+import type { MemberContext } from '../../http/context';
+import { assertAllowed } from '../../http/HttpError';
+import { assertActiveTeam } from '../activities/activityLinks';
+import { canPlanTrainings } from '../activities/permissions';
+
+/** Throws unless the caller may add a training to the schedule of `teamId`. */
+export async function authorizeTrainingTeam(context: MemberContext, teamId: string): Promise<void> {
+  await assertActiveTeam(context, teamId);
+  assertAllowed(canPlanTrainings(context.caller, teamId), `plan trainings for team ${teamId}`);
+}

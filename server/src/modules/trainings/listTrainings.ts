@@ -1,0 +1,26 @@
+import type { RouteContext, RouteResult } from '../../http/context';
+import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
+import { defineActivityQuery } from '../activities/activityQueries';
+import { slicePage } from '../../http/paging';
+import { buildTrainingSummary } from './buildTraining';
+
+const pageSize = 1000;
+
+const selectTrainings = defineActivityQuery<
+  [clubId: string, afterStart: Date, afterId: string, to: Date]
+>(
+  'selectTrainings',
+  `where club_id = $1 and type = 'training' and (starts_at, id) > ($2, $3) and starts_at < $4
+  order by starts_at, id limit ${pageSize + 1}`,
+);
+
+export async function listTrainings({
+  db,
+  caller,
+  query,
+}: RouteContext<'listTrainings'>): Promise<RouteResult<'listTrainings'>> {
+  const { instant, id } = parseStartCursor(query.cursor, new Date(query.from));
+  const trainings = await selectTrainings(db, caller.club.id, instant, id, new Date(query.to));
+  const { rows, nextCursor } = slicePage(trainings, pageSize, getActivityCursor);
+  return { items: rows.map(training => buildTrainingSummary(caller, training)), nextCursor };
+}
