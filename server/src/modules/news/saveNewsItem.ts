@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+
+import type { NewsItem } from '@stickside/contract';
+
+import type { MemberContext, RouteContext } from '../../http/context';
+import { HttpError, requireFound } from '../../http/HttpError';
+import { assertUsableFile } from '../files/assertUsableFile';
+import { enqueueNotification } from '../notifications/enqueueNotification';
+import { buildExcerpt } from './buildExcerpt';
+import { getNewsItem } from './newsQueries';
+
+async function replaceAttachments(
+  context: MemberContext,
+  newsItemId: string,
+  fileIds: string[],
+): Promise<void> {
+  const { db, caller } = context;
+  await db.deleteFrom('newsAttachments').where('newsItemId', '=', newsItemId).execute();
+  for (const [sortIndex, fileId] of [...new Set(fileIds)].entries()) {
+    await assertUsableFile(context, fileId, 'newsAttachment');
+    await db
+      .insertInto('newsAttachments')
+      .values({ clubId: caller.club.id, newsItemId, fileId, sortIndex })
+      .execute();
+  }
+}
+
+/** Saves the attachments and pushes at most once. The transaction holds the lock on row `id`. */
+async function completeSave(
+  context: RouteContext<'createNewsItem'> | RouteContext<'updateNewsItem'>,
+  id: string,
+): Promise<NewsItem> {
+  const { attachmentFileIds, sendPush } = context.body;
+  if (attachmentFileIds) await replaceAttachments(context, id, attachmentFileIds);
+  const item = await getNewsItem(context, id);
+  if (!sendPush || item.pushSent) return item;
+
+  await context.db.updateTable('newsItems').set({ pushSent: true }).where('id', '=', id).execute();
+  const text = { title: item.title, body: buildExcerpt(item.body) || context.caller.club.name };
+  await enqueueNotification(context, {
+    kind: 'news',
+    audience: 'club',
+    target: { type: 'news', id },
+    texts: { en: text, nl: text },
+  });
+  return { ...item, pushSent: true };
+}
+
+/** Returns the item that an earlier request of the caller created with `id`. */
+async function getPreviouslyCreatedItem(context: MemberContext, id: string): Promise<NewsItem> {
+  const item = await getNewsItem(context, id);
+  const ownRow = await context.db
+    .selectFrom('newsItems')
+    .select('id')
+    .where(eb => eb.and({ id, authorId: context.caller.memberId }))
+    .executeTakeFirst();
+  if (!ownRow) throw new HttpError('conflict', `news item ${id} has another author`);
+  return item;
+}
+
+/** `context.db` must be a transaction. */
+export async function createNewsItem(context: RouteContext<'createNewsItem'>): Promise<NewsItem> {
+  const { db, caller, now } = context;
+  const { id = randomUUID(), title, body, imageFileId } = context.body;
+  await assertUsableFile(context, imageFileId, 'newsImage');
+  const origin = { clubId: caller.club.id, authorId: caller.memberId, publishedAt: now };
+  const insertedRow = await db
+    .insertInto('newsItems')
+    .values({ id, title, body, imageFileId, ...origin })
+    .onConflict(conflict => conflict.doNothing())
+    .returning('id')
+    .executeTakeFirst();
+  return insertedRow ? completeSave(context, id) : getPreviouslyCreatedItem(context, id);
+}
+
+/** `context.db` must be a transaction. */
+export async function updateNewsItem(context: RouteContext<'updateNewsItem'>): Promise<NewsItem> {
+  const { db, caller, params } = context;
+  const { title, body, imageFileId } = context.body;
+  await assertUsableFile(context, imageFileId, 'newsImage');
+  const updatedRow = await db
+    .updateTable('newsItems')
+    // `title` is always assigned, so that the statement is valid and locks the row for any body.
+    .set(eb => ({ title: title ?? eb.ref('title'), body, imageFileId }))
+    .where(eb => eb.and({ id: params.id, clubId: caller.club.id }))
+    .returning('id')
+    .executeTakeFirst();
+  return completeSave(context, requireFound(updatedRow, `news item ${params.id}`).id);
+}
