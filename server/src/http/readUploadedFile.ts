@@ -8,6 +8,19 @@ import { createFieldError, HttpError } from './HttpError';
 const maxFileNameLength = 200;
 const multipartOverheadBytes = 16 * 1024;
 
+/** The multipart parser's errors carry no status, and would otherwise answer 500. */
+function throwMalformedBody(error: Error): never {
+  throw new HttpError('invalidInput', `The multipart body is unreadable: ${error.message}`, {
+    fieldErrors: { file: 'invalid' },
+  });
+}
+
+/** Undoes React Native's percent-encoding, and removes control characters and lone surrogates. */
+function normalizeFileName(encodedName = ''): string {
+  const name = encodedName.replace(/(%[\da-f]{2})+/gi, sequence => unescape(sequence));
+  return name.slice(-maxFileNameLength).replace(/\p{C}/gu, '').trim() || 'file';
+}
+
 /** Reads the multipart field `file`, and refuses one above `maxBytes`. */
 export async function readUploadedFile(
   request: FastifyRequest,
@@ -18,14 +31,14 @@ export async function readUploadedFile(
   if (Number(request.headers['content-length']) > maxBytes + multipartOverheadBytes) {
     throw tooLargeError;
   }
-  const part = await request.file({
-    limits: { fileSize: maxBytes, files: 1 },
-    throwFileSizeLimit: false,
-  });
+  const part = await request
+    .file({
+      limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 },
+      throwFileSizeLimit: false,
+    })
+    .catch(throwMalformedBody);
   if (!part) throw createFieldError('file', 'required');
-  const content = await part.toBuffer();
+  const content = await part.toBuffer().catch(throwMalformedBody);
   if (part.file.truncated) throw tooLargeError;
-  // React Native percent-encodes file names.
-  const name = unescape(part.filename).replace(/\p{C}/gu, '').slice(-maxFileNameLength);
-  return { name, content };
+  return { name: normalizeFileName(part.filename), content };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
-import { idParamsSchema, idSchema } from '../core/fields';
+import { idParamsSchema, idSchema, languageSchema } from '../core/fields';
 
 export const maxFileBytes = 20 * 1024 * 1024;
 
@@ -64,6 +64,24 @@ export const fileRoutes = {
     access: 'public',
     params: idParamsSchema,
     query: signatureQuerySchema.extend({ size: z.enum(['list', 'full']).default('full') }),
+    responseMediaType: 'application/octet-stream',
+  }),
+  getPdfViewer: defineRoute({
+    method: 'GET',
+    path: '/files/:id/viewer',
+    summary: 'Read the page that shows a PDF. It downloads the file with the same signature.',
+    access: 'public',
+    params: idParamsSchema,
+    /** `language` defaults to the first language of `Accept-Language`. */
+    query: signatureQuerySchema.extend({ language: languageSchema.optional() }),
+    responseMediaType: 'text/html',
+  }),
+  getPdfViewerAsset: defineRoute({
+    method: 'GET',
+    path: '/pdfjs/:version/:name',
+    summary: 'Download a script, font or decoder of the PDF viewer',
+    access: 'public',
+    params: z.object({ version: z.string().max(20), name: z.string().max(100) }),
     responseMediaType: 'application/octet-stream',
   }),
 };

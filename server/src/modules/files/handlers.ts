@@ -5,6 +5,8 @@ import { assertAllowed } from '../../http/HttpError';
 import { enforceHourlyLimit } from '../auth/rateLimits';
 import { buildFileLink } from './buildFileLink';
 import { getFile } from './getFile';
+import { getPdfViewer } from './pdfViewer/getPdfViewer';
+import { getPdfViewerAsset } from './pdfViewer/pdfjsAssets';
 import { canUploadFile } from './permissions';
 import { storeFile } from './storeFile';
 
@@ -22,4 +24,6 @@ export const fileHandlers: RouteHandlers<typeof fileRoutes> = {
     return buildFileLink(context, await storeFile(context, newFile));
   },
   getFile,
+  getPdfViewer,
+  getPdfViewerAsset,
 };

@@ -1,0 +1,64 @@
+import { describe, expect, it } from 'vitest';
+
+import { createClub, type TestClub } from '@dev/testing/factories/clubs';
+import { createFile } from '@dev/testing/factories/files';
+import { createMember } from '@dev/testing/factories/members';
+import { createNewsItem, createSponsor } from '@dev/testing/factories/news';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+import { deleteUnusedFiles } from './deleteUnusedFiles';
+
+const server = setUpTestServer();
+
+function listFiles(club: TestClub) {
+  return server.db.selectFrom('files').select('id').where('clubId', '=', club.id).execute();
+}
+
+describe('deleteUnusedFiles', () => {
+  it('deletes an unreferenced file only once it is a day old', async () => {
+    const club = await createClub(server);
+    await createFile(club, 'newsImage');
+    server.clock.advanceMinutes(2 * 60);
+    const recentFile = await createFile(club, 'newsImage');
+    server.clock.advanceMinutes(23 * 60);
+
+    await deleteUnusedFiles(server.db, server.clock.now());
+
+    expect(await listFiles(club)).toEqual([{ id: recentFile.id }]);
+  });
+
+  it('keeps a referenced file of each purpose', async () => {
+    const { db } = server;
+    const club = await createClub(server);
+    const member = await createMember(club, {
+      photoFileId: (await createFile(club, 'memberPhoto')).id,
+    });
+    const item = await createNewsItem(club, {
+      imageFileId: (await createFile(club, 'newsImage')).id,
+    });
+    const logo = await createFile(club, 'logo');
+    const attachment = await createFile(club, 'newsAttachment');
+    const document = await createFile(club, 'contract');
+    await createSponsor(club);
+    await db.updateTable('clubs').set({ logoFileId: logo.id }).where('id', '=', club.id).execute();
+    await db
+      .insertInto('newsAttachments')
+      .values({ clubId: club.id, newsItemId: item.id, fileId: attachment.id, sortIndex: 0 })
+      .execute();
+    await db
+      .insertInto('contracts')
+      .values({
+        clubId: club.id,
+        memberId: member.id,
+        fileId: document.id,
+        title: 'Trainer',
+        hoursPerWeek: 8,
+      })
+      .execute();
+    server.clock.advanceMinutes(25 * 60);
+
+    await deleteUnusedFiles(db, server.clock.now());
+
+    expect(await listFiles(club)).toHaveLength(6);
+  });
+});

@@ -1,0 +1,127 @@
+import { describe, expect, it } from 'vitest';
+
+import { createClub } from '@dev/testing/factories/clubs';
+import { createFile, samplePdf } from '@dev/testing/factories/files';
+import { createMember } from '@dev/testing/factories/members';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+const server = setUpTestServer();
+
+async function setUpPrivateFile(purpose: 'contract' | 'memberPhoto') {
+  const club = await createClub(server);
+  const file = await createFile(club, purpose);
+  const owner = await createMember(club);
+  if (purpose === 'contract') {
+    await server.db
+      .insertInto('contracts')
+      .values({
+        clubId: club.id,
+        memberId: owner.id,
+        fileId: file.id,
+        title: 'Trainer',
+        hoursPerWeek: 8,
+      })
+      .execute();
+  }
+  const callers = {
+    guest: undefined,
+    owner,
+    member: await createMember(club),
+    admin: await createMember(club, { isAdmin: true }),
+    otherClubAdmin: await createMember(await createClub(server), { isAdmin: true }),
+  };
+  return { file, callers };
+}
+
+async function createSignedUrl() {
+  const { body } = await server.request('uploadFile', {
+    as: await createMember(await createClub(server), { isAdmin: true }),
+    query: { purpose: 'contract' },
+    file: { name: 'contract.pdf', content: samplePdf },
+  });
+  return new URL(body.url, server.url);
+}
+
+describe('GET /files/:id', () => {
+  it('serves a public file to a guest, cached for good', async () => {
+    const { id } = await createFile(await createClub(server), 'newsAttachment');
+
+    const response = await server.request('getFile', { params: { id } });
+
+    expect(response.bytes).toEqual(samplePdf);
+    expect(Object.fromEntries(response.headers)).toMatchObject({
+      'cache-control': 'public, max-age=31536000, immutable',
+      'content-type': 'application/pdf',
+      'cross-origin-resource-policy': 'cross-origin',
+      'x-content-type-options': 'nosniff',
+    });
+  });
+
+  it("encodes the download's name and gives it the content's extension", async () => {
+    const { id } = await createFile(await createClub(server), 'newsAttachment', {
+      name: 'Café"; a/b.html',
+    });
+
+    const { headers } = await server.request('getFile', { params: { id } });
+
+    expect(headers.get('content-disposition')).toBe(
+      "inline; filename*=UTF-8''Caf%C3%A9__%20a_b.pdf",
+    );
+  });
+
+  it.each([
+    ['memberPhoto', 'guest', 401],
+    ['memberPhoto', 'member', 200],
+    ['memberPhoto', 'otherClubAdmin', 404],
+    ['contract', 'guest', 401],
+    ['contract', 'member', 403],
+    ['contract', 'owner', 200],
+    ['contract', 'admin', 200],
+    ['contract', 'otherClubAdmin', 404],
+  ] as const)(
+    'answers a %s request of the %s with %i',
+    async (purpose, callerName, expectedStatus) => {
+      const { file, callers } = await setUpPrivateFile(purpose);
+
+      const response = await server.request('getFile', {
+        as: callers[callerName],
+        params: { id: file.id },
+      });
+
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
+
+  it('serves a contract by its signed URL, uncached', async () => {
+    const response = await fetch(await createSignedUrl());
+
+    expect([response.status, response.headers.get('cache-control')]).toEqual([200, 'no-store']);
+  });
+
+  it('refuses a signed URL after an hour', async () => {
+    const url = await createSignedUrl();
+    server.clock.advanceMinutes(60);
+
+    const response = await fetch(url);
+
+    expect(response.status).toBe(401);
+  });
+
+  it.each(['expiresAt', 'signature'])('refuses a signed URL with a changed %s', async name => {
+    const url = await createSignedUrl();
+    url.searchParams.set(name, '9000000000000');
+
+    const response = await fetch(url);
+
+    expect(response.status).toBe(401);
+  });
+
+  it("refuses another file's signature", async () => {
+    const url = await createSignedUrl();
+    url.search = (await createSignedUrl()).search;
+
+    const response = await fetch(url);
+
+    expect(response.status).toBe(401);
+  });
+});

@@ -1,0 +1,73 @@
+import { pdfjsVersion } from './pdfjsAssets';
+
+/**
+ * The module script of the viewer page. It draws to canvases only: no text layer, links, forms or
+ * PDF scripts. Only pages near the viewport hold pixels, which bounds a long document's memory.
+ */
+export const viewerScript = `
+const assetBaseUrl = location.origin + '/pdfjs/${pdfjsVersion}/';
+// About 200 dpi for A4, which stays sharp when zoomed and is within iOS's canvas limit.
+const pixelsPerPage = 4000000;
+const stopCallbacks = new Map();
+
+function showError(error) {
+  console.error(error);
+  document.body.className = error?.name === 'PasswordException' ? 'encrypted' : 'failed';
+}
+
+function drawPage(page, container) {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const viewport = page.getViewport({ scale: Math.sqrt(pixelsPerPage / (width * height)) });
+  const canvas = container.appendChild(document.createElement('canvas'));
+  canvas.width = viewport.width;
+  canvas.height = viewport.height;
+  const renderTask = page.render({ canvas, viewport });
+  renderTask.promise.then(
+    () => container.setAttribute('aria-busy', 'false'),
+    error => error.name === 'RenderingCancelledException' || showError(error),
+  );
+  stopCallbacks.set(page, () => {
+    renderTask.cancel();
+    canvas.width = canvas.height = 0;
+    canvas.remove();
+    page.cleanup();
+  });
+}
+
+function addPage(page, pageCount) {
+  const { width, height } = page.getViewport({ scale: 1 });
+  const container = document.querySelector('main').appendChild(document.createElement('div'));
+  container.style.aspectRatio = width + ' / ' + height;
+  container.setAttribute('role', 'img');
+  container.setAttribute('aria-label', page.pageNumber + ' / ' + pageCount);
+  const updatePage = entries => {
+    stopCallbacks.get(page)?.();
+    stopCallbacks.delete(page);
+    container.setAttribute('aria-busy', 'true');
+    if (entries[entries.length - 1].isIntersecting) drawPage(page, container);
+  };
+  new IntersectionObserver(updatePage, { rootMargin: '50%' }).observe(container);
+}
+
+async function showDocument() {
+  const pdfjs = await import(assetBaseUrl + 'pdf.min.mjs');
+  pdfjs.GlobalWorkerOptions.workerSrc = assetBaseUrl + 'pdf.worker.min.mjs';
+  const pdf = await pdfjs.getDocument({
+    url: location.href.replace('/viewer', ''),
+    disableRange: true,
+    enableXfa: false,
+    useSystemFonts: false,
+    cMapUrl: assetBaseUrl,
+    iccUrl: assetBaseUrl,
+    standardFontDataUrl: assetBaseUrl,
+    wasmUrl: assetBaseUrl,
+  }).promise;
+  document.body.className = 'ready';
+  for (let pageNumber = 1; pageNumber <= pdf.numPages; pageNumber++) {
+    addPage(await pdf.getPage(pageNumber), pdf.numPages);
+  }
+}
+
+document.querySelector('button').addEventListener('click', () => location.reload());
+showDocument().catch(showError);
+`;

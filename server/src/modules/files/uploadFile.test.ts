@@ -1,0 +1,153 @@
+import sharp from 'sharp';
+import { describe, expect, it } from 'vitest';
+
+import { createClub } from '@dev/testing/factories/clubs';
+import { createImage, samplePdf } from '@dev/testing/factories/files';
+import { createMember } from '@dev/testing/factories/members';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+import { maxFileBytes, type FilePurpose } from '@stickside/contract';
+
+const server = setUpTestServer();
+const smallPng = await createImage().png().toBuffer();
+
+async function createUploader(isAdmin: boolean) {
+  const member = await createMember(await createClub(server), { isAdmin });
+  return (purpose: FilePurpose, content: Buffer | string, name = 'upload.png') =>
+    server.request('uploadFile', { as: member, query: { purpose }, file: { name, content } });
+}
+
+async function uploadAsAdmin(purpose: FilePurpose, content: Buffer | string, name?: string) {
+  return (await createUploader(true))(purpose, content, name);
+}
+
+async function downloadMetadata(url = '') {
+  const response = await fetch(server.url + url);
+  return sharp(await response.arrayBuffer()).metadata();
+}
+
+describe('POST /files', () => {
+  it('gives an image a list size and a full size', async () => {
+    const { body } = await uploadAsAdmin(
+      'newsImage',
+      await createImage(3000, 1500).jpeg().toBuffer(),
+    );
+
+    expect(await downloadMetadata(body.thumbnailUrl)).toMatchObject({ width: 960, height: 480 });
+    expect(await downloadMetadata(body.url)).toMatchObject({ width: 2400, height: 1200 });
+  });
+
+  it('turns a photo upright and strips its EXIF', async () => {
+    const photo = createImage(40, 20)
+      .withMetadata({ orientation: 6 })
+      .withExifMerge({ IFD0: { Artist: 'Noor' } });
+
+    const { body } = await uploadAsAdmin('memberPhoto', await photo.jpeg().toBuffer());
+
+    const { width, height, exif } = await downloadMetadata(body.url);
+    expect({ width, height, exif }).toEqual({ width: 20, height: 40, exif: undefined });
+  });
+
+  it('keeps transparency', async () => {
+    const { body } = await uploadAsAdmin(
+      'logo',
+      await createImage(500, 500, '#00000000').png().toBuffer(),
+    );
+
+    expect(await downloadMetadata(body.thumbnailUrl)).toMatchObject({ hasAlpha: true });
+  });
+
+  it('takes the type from the content, not from the name', async () => {
+    const { body } = await uploadAsAdmin('newsAttachment', samplePdf, 'photo.jpg');
+
+    expect(body).toMatchObject({
+      mediaType: 'application/pdf',
+      viewerUrl: `/files/${body.id}/viewer`,
+    });
+  });
+
+  it.each([
+    ['Caf%C3%A9%20menu.pdf', 'Café menu.pdf'],
+    ['100% Zoë.pdf', '100% Zoë.pdf'],
+    ['a%00%0D%0Ab.pdf', 'ab.pdf'],
+    ['%00', 'file'],
+  ])('stores the name %s as %s', async (name, expectedName) => {
+    const { body } = await uploadAsAdmin('contract', samplePdf, name);
+
+    expect(body.name).toBe(expectedName);
+  });
+
+  it.each([
+    ['HTML', 'fileTypeUnsupported', 'newsAttachment', '<html></html>'],
+    ['an empty file', 'fileTypeUnsupported', 'newsAttachment', ''],
+    ['SVG', 'imageRequired', 'logo', '<svg xmlns="http://www.w3.org/2000/svg"/>'],
+    ['a PDF as an image', 'imageRequired', 'newsImage', samplePdf],
+    ['a truncated image', 'imageUnreadable', 'newsImage', smallPng.subarray(0, -24)],
+  ] as const)('refuses %s with %s', async (_description, code, purpose, content) => {
+    const response = await uploadAsAdmin(purpose, content);
+
+    expect(response).toMatchObject({ status: 422, body: { code } });
+  });
+
+  it('refuses a file above 20 MB', async () => {
+    const response = await uploadAsAdmin('contract', Buffer.alloc(maxFileBytes + 1));
+
+    expect(response).toMatchObject({ status: 413, body: { code: 'fileTooLarge', limit: 20 } });
+  });
+
+  it('refuses an image whose header declares more than 65 megapixels', async () => {
+    const jpeg = await createImage().jpeg().toBuffer();
+    const frameHeaderIndex = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
+    jpeg.writeUInt16BE(30_000, frameHeaderIndex + 5);
+    jpeg.writeUInt16BE(30_000, frameHeaderIndex + 7);
+
+    const response = await uploadAsAdmin('newsImage', jpeg);
+
+    expect(response).toMatchObject({ status: 413, body: { code: 'imageTooLarge', limit: 65 } });
+  });
+
+  it.each([
+    ['JSON', 'application/json', '{}'],
+    ['multipart without a boundary', 'multipart/form-data', 'text'],
+    ['multipart without a file', 'multipart/form-data; boundary=b', '--b--\r\n'],
+    [
+      'truncated multipart',
+      'multipart/form-data; boundary=b',
+      '--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-1.4',
+    ],
+  ])('returns 422 for %s', async (_description, contentType, body) => {
+    const { token } = await createMember(await createClub(server), { isAdmin: true });
+    const headers = { authorization: `Bearer ${token}`, 'content-type': contentType };
+
+    const response = await fetch(`${server.url}/files?purpose=contract`, {
+      method: 'POST',
+      headers,
+      body,
+    });
+
+    expect(response.status).toBe(422);
+  });
+
+  it.each([
+    ['memberPhoto', 200],
+    ['newsImage', 403],
+    ['newsAttachment', 403],
+    ['logo', 403],
+    ['sponsor', 403],
+    ['contract', 403],
+  ] as const)("answers a non-admin's %s with %i", async (purpose, expectedStatus) => {
+    const uploadFile = await createUploader(false);
+
+    const response = await uploadFile(purpose, smallPng);
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it("refuses a member's 21st upload in an hour", async () => {
+    const uploadFile = await createUploader(false);
+    await Promise.all(Array.from({ length: 20 }, () => uploadFile('memberPhoto', smallPng)));
+
+    const response = await uploadFile('memberPhoto', smallPng);
+
+    expect(response.status).toBe(429);
+  });
+});
