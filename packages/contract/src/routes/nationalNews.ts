@@ -1,1 +1,25 @@
-export const nationalNewsRoutes = {};
+import { z } from 'zod';
+
+import { defineRoute } from '../core/defineRoute';
+import { createListSchema } from '../core/fields';
+
+const nationalNewsItemSchema = z.object({
+  title: z.string(),
+  url: z.string(),
+  publishedAt: z.string().nullable(),
+});
+export type NationalNewsItem = z.infer<typeof nationalNewsItemSchema>;
+
+export const nationalNewsRoutes = {
+  listNationalNews: defineRoute({
+    method: 'GET',
+    path: '/national-news',
+    summary: 'List the last good copy of the national news feed',
+    access: 'public',
+    response: createListSchema(nationalNewsItemSchema).extend({
+      isConfigured: z.boolean(),
+      /** When the copy was read. Null while no read of the feed has succeeded. */
+      fetchedAt: z.string().nullable(),
+    }),
+  }),
+};

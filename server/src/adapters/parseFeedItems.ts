@@ -1,0 +1,84 @@
+import { parseFeed } from 'feedsmith';
+import { compile } from 'html-to-text';
+
+import { webUrlSchema } from '@stickside/contract';
+
+import type { FeedItem } from '../dependencies';
+
+const maxItemCount = 50;
+const maxTitleLength = 300;
+const maxTitleMarkupLength = 2_000;
+
+interface FeedEntry {
+  title?: string;
+  link?: string;
+  date?: string;
+}
+
+const extractText = compile({
+  wordwrap: false,
+  selectors: [
+    { selector: 'a', format: 'inline' },
+    { selector: 'img', format: 'skip' },
+  ],
+});
+
+function convertHtmlToText(html = ''): string {
+  return extractText(html.slice(0, maxTitleMarkupLength));
+}
+
+function parseEntries(feedText: string): FeedEntry[] {
+  const { format, feed } = parseFeed(feedText, { maxItems: maxItemCount });
+  if (format === 'rss') {
+    return (feed.items ?? []).map(({ title, link, guid, pubDate, dc }) => ({
+      title: convertHtmlToText(title),
+      link:
+        link ??
+        (guid?.isPermaLink === false ? undefined : webUrlSchema.safeParse(guid?.value).data),
+      date: pubDate ?? dc?.dates?.[0],
+    }));
+  }
+  if (format === 'rdf') {
+    return (feed.items ?? []).map(({ title, link, dc }) => ({
+      title: convertHtmlToText(title),
+      link,
+      date: dc?.dates?.[0],
+    }));
+  }
+  if (format === 'atom') {
+    return (feed.entries ?? []).map(({ title, links, published, updated }) => ({
+      title: title?.type?.includes('html') ? convertHtmlToText(title.value) : title?.value,
+      link: links?.find(({ rel = 'alternate' }) => rel === 'alternate')?.href,
+      date: published ?? updated,
+    }));
+  }
+  throw new Error(`The feed must be RSS or Atom, received ${format}`);
+}
+
+/** Collapses whitespace, and removes the characters that PostgreSQL cannot store. */
+function normalizeTitle(title = ''): string {
+  return title
+    .slice(0, maxTitleLength)
+    .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
+    .trim();
+}
+
+function resolveWebUrl(link: string | undefined, baseUrl: string): string | undefined {
+  if (!link || !URL.canParse(link, baseUrl)) return undefined;
+  return webUrlSchema.safeParse(new URL(link, baseUrl).href).data;
+}
+
+function parseInstant(dateText = ''): string | null {
+  // Dutch feeds use these two zone names, which RFC 822 and `Date` lack.
+  const date = new Date(dateText.replace(/ CET$/, ' +0100').replace(/ CEST$/, ' +0200'));
+  return Number.isNaN(date.getTime()) ? null : date.toISOString();
+}
+
+/** Returns the entries that have a title and an http(s) link. Throws when `feedText` is no feed. */
+export function parseFeedItems(feedText: string, baseUrl: string): FeedItem[] {
+  return parseEntries(feedText).flatMap(entry => {
+    const title = normalizeTitle(entry.title);
+    const url = resolveWebUrl(entry.link, baseUrl);
+    return title && url ? { title, url, publishedAt: parseInstant(entry.date) } : [];
+  });
+}

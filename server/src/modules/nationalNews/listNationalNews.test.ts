@@ -1,0 +1,87 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { createClub } from '@dev/testing/factories/clubs';
+import { createMember } from '@dev/testing/factories/members';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+const items = [{ title: 'Zoë scores', url: 'https://example.org/1', publishedAt: null }];
+const newerItems = [{ title: 'Final', url: 'https://example.org/2', publishedAt: null }];
+const pendingRead = new Promise<never>(() => undefined);
+
+describe('GET /national-news with a feed', () => {
+  const server = setUpTestServer({ nationalNewsFeedUrl: 'https://example.org/feed.xml' });
+
+  async function readNews(options = {}) {
+    return (await server.request('listNationalNews', options)).body;
+  }
+
+  beforeEach(async () => {
+    await server.db.deleteFrom('feedSnapshots').execute();
+    server.feedReader.result = items;
+    server.feedReader.readCount = 0;
+  });
+
+  it('answers a member and a guest, with or without a club, from one read', async () => {
+    const member = await createMember(await createClub(server));
+
+    const bodies = [
+      await readNews(),
+      await readNews({ asGuestOf: member.club }),
+      await readNews({ as: member }),
+    ];
+
+    const expectedBody = { items, isConfigured: true, fetchedAt: server.clock.now().toISOString() };
+    expect(bodies).toEqual([expectedBody, expectedBody, expectedBody]);
+    expect(server.feedReader.readCount).toBe(1);
+  });
+
+  it('refreshes a stale copy once for concurrent requests', async () => {
+    await readNews();
+    server.feedReader.result = newerItems;
+    server.clock.advanceMinutes(15);
+
+    await Promise.all([readNews(), readNews(), readNews()]);
+
+    await expect.poll(readNews, { timeout: 30_000 }).toMatchObject({ items: newerItems });
+    expect(server.feedReader.readCount).toBe(2);
+  });
+
+  it.each([
+    ['fails', new Error('The feed answered with status 500')],
+    ['hangs', pendingRead],
+  ])('serves the last good copy while the feed %s', async (_description, result) => {
+    await readNews();
+    server.feedReader.result = result;
+    server.clock.advanceMinutes(15);
+
+    await readNews();
+    await expect.poll(() => server.feedReader.readCount, { timeout: 30_000 }).toBe(2);
+
+    expect(await readNews()).toMatchObject({ items });
+  });
+
+  it('answers without items when the first read hangs', async () => {
+    server.feedReader.result = pendingRead;
+
+    expect(await readNews()).toEqual({ items: [], isConfigured: true, fetchedAt: null });
+  });
+
+  it('retries within a minute of a failed read', async () => {
+    server.feedReader.result = new Error('The feed answered with status 500');
+    await readNews();
+    server.feedReader.result = items;
+    server.clock.advanceMinutes(1);
+
+    expect(await readNews()).toMatchObject({ items });
+  });
+});
+
+describe('GET /national-news without a feed', () => {
+  const server = setUpTestServer();
+
+  it('says that no feed is configured', async () => {
+    const { body } = await server.request('listNationalNews', {});
+
+    expect(body).toEqual({ items: [], isConfigured: false, fetchedAt: null });
+  });
+});
