@@ -98,6 +98,18 @@ describe('GET /files/:id', () => {
     expect([response.status, response.headers.get('cache-control')]).toEqual([200, 'no-store']);
   });
 
+  it("serves a member's photoUrl without a session", async () => {
+    const club = await createClub(server);
+    const photo = await createFile(club, 'memberPhoto');
+    const member = await createMember(club, { photoFileId: photo.id });
+    const { body } = await server.request('getHome', { as: member });
+
+    const response = await fetch(server.url + (body.member?.photoUrl ?? ''));
+
+    expect(response.status).toBe(200);
+    expect(response.headers.get('cache-control')).toMatch(/^private/);
+  });
+
   it('refuses a signed URL after an hour', async () => {
     const url = await createSignedUrl();
     server.clock.advanceMinutes(60);

@@ -5,7 +5,8 @@ import { pdfjsVersion } from './pdfjsAssets';
  * PDF scripts. Only pages near the viewport hold pixels, which bounds a long document's memory.
  */
 export const viewerScript = `
-const assetBaseUrl = location.origin + '/pdfjs/${pdfjsVersion}/';
+// Relative, so that the page also works behind a proxy that adds a path prefix.
+const assetBaseUrl = new URL('../../pdfjs/${pdfjsVersion}/', location.href).href;
 // About 200 dpi for A4, which stays sharp when zoomed and is within iOS's canvas limit.
 const pixelsPerPage = 4000000;
 const stopCallbacks = new Map();
@@ -53,7 +54,7 @@ async function showDocument() {
   const pdfjs = await import(assetBaseUrl + 'pdf.min.mjs');
   pdfjs.GlobalWorkerOptions.workerSrc = assetBaseUrl + 'pdf.worker.min.mjs';
   const pdf = await pdfjs.getDocument({
-    url: location.href.replace('/viewer', ''),
+    url: location.pathname.slice(0, -'/viewer'.length) + location.search,
     disableRange: true,
     enableXfa: false,
     useSystemFonts: false,
