@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
-import { instantSchema } from '../core/fields';
+import { idParamsSchema, instantSchema } from '../core/fields';
 import { teamRoleSchema } from '../models/team';
 
 export const maxImportFileBytes = 5 * 1024 * 1024;
@@ -39,7 +39,7 @@ export const importRowErrorCodeSchema = z.enum([
   'ambiguousTeam',
   /** The row fits several members; a member number tells them apart. */
   'ambiguousMember',
-  /** The number belongs to a stored match of other teams. */
+  /** The number or code belongs to another team's match, or to another played match. */
   'matchNumberInUse',
   /** A team plays itself. */
   'sameTeam',
@@ -80,7 +80,7 @@ export const importChangedFieldSchema = z.enum([
   'referees',
   'codes',
   'score',
-  /** A cancelled match is scheduled again, because it has a new date. */
+  /** A cancelled match is on again, or a match changes between league and practice. */
   'status',
   'standing',
 ]);
@@ -156,5 +156,18 @@ export const importRoutes = {
     summary: 'Import members with their teams, roles and parents from CSV or xlsx',
     access: 'admin',
     query: importQuerySchema.extend({ endMissingRoles: z.stringbool().optional() }),
+  }),
+  importMatches: defineRoute({
+    ...sharedDefinition,
+    path: '/imports/matches',
+    summary: 'Import matches with their locations, referees and codes from CSV or xlsx',
+    access: 'admin',
+  }),
+  importPoule: defineRoute({
+    ...sharedDefinition,
+    path: '/poules/:id/import',
+    summary: "Import a poule's results or table (admins and the staff of its teams)",
+    access: 'member',
+    params: idParamsSchema,
   }),
 };

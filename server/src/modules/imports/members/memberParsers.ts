@@ -1,7 +1,7 @@
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import moment from 'moment-timezone';
 
-import { emailSchema, teamRoleSchema, type TeamRole } from '@stickside/contract';
+import { emailSchema, phoneSchema, teamRoleSchema, type TeamRole } from '@stickside/contract';
 
 import { createListParser, parseName } from '../table/cellParsers';
 import { createSpellingLookup } from '../table/cellText';
@@ -32,7 +32,7 @@ export const parseEmail: CellParser<string> = text =>
 export function createPhoneParser(timeZone: string): (text: string) => string | CellError {
   const defaultCountry = moment.tz
     .countries()
-    .filter(isSupportedCountry)
+    .filter(country => isSupportedCountry(country))
     .find(country => moment.tz.zonesForCountry(country).includes(timeZone));
   return text => {
     // Exports put an apostrophe before "+", so that spreadsheets do not see a formula.
@@ -40,6 +40,7 @@ export function createPhoneParser(timeZone: string): (text: string) => string | 
       defaultCountry,
       extract: false,
     });
-    return phone?.isValid() ? phone.number : new CellError('invalidPhone');
+    const isValid = phone?.isPossible() && phoneSchema.safeParse(phone.number).success;
+    return phone && isValid ? phone.number : new CellError('invalidPhone');
   };
 }

@@ -1,4 +1,5 @@
-import type { ClubContext } from '../../../http/context';
+import type { MemberContext } from '../../../http/context';
+import { reopenOrphanedTasks } from '../../members/releaseDuties';
 import type { ClubTeam } from '../teamNames';
 import { writeInBatches } from '../writeInBatches';
 import type { MemberValues, ParentLinkKey, RoleKey } from './memberQueries';
@@ -11,10 +12,36 @@ interface MemberChanges {
   newLinks: ParentLinkKey[];
 }
 
+/** Deletes `endedRoles`, and reopens the coming tasks of those who thereby leave a team. */
+async function endRoles(context: MemberContext, endedRoles: RoleKey[]): Promise<void> {
+  const { db, caller, now } = context;
+  await writeInBatches(endedRoles, batch =>
+    db.deleteFrom('teamRoles').where(eb =>
+      eb(
+        eb.refTuple('teamId', 'memberId', 'role'),
+        'in',
+        batch.map(({ teamId, memberId, role }) => eb.tuple(teamId, memberId, role)),
+      ),
+    ),
+  );
+  const assignees = await db
+    .selectFrom('tasks')
+    .innerJoin('activities', 'activities.id', 'tasks.activityId')
+    .select('assigneeId')
+    .distinct()
+    .where('activities.clubId', '=', caller.club.id)
+    .where('endsAt', '>', now)
+    .execute();
+  for (const { assigneeId } of assignees) {
+    if (assigneeId) await reopenOrphanedTasks(context, assigneeId);
+  }
+}
+
 export async function saveMembers(
-  { db, caller }: ClubContext,
+  context: MemberContext,
   { members, newTeams, newRoles, endedRoles, newLinks }: MemberChanges,
 ): Promise<void> {
+  const { db, caller } = context;
   const addClubId = <Row>(row: Row): Row & { clubId: string } => ({
     ...row,
     clubId: caller.club.id,
@@ -39,15 +66,6 @@ export async function saveMembers(
       .values(batch)
       .onConflict(conflict => conflict.doNothing()),
   );
-  await writeInBatches(endedRoles, batch =>
-    db.deleteFrom('teamRoles').where(eb =>
-      eb(
-        eb.refTuple('teamId', 'memberId', 'role'),
-        'in',
-        batch.map(({ teamId, memberId, role }) => eb.tuple(teamId, memberId, role)),
-      ),
-    ),
-  );
   await writeInBatches(newLinks.map(addClubId), batch =>
     db
       .insertInto('parentLinks')
@@ -58,4 +76,5 @@ export async function saveMembers(
     newLinks.map(link => link.childId),
     childIds => db.updateTable('members').set({ contactHidden: true }).where('id', 'in', childIds),
   );
+  if (endedRoles.length > 0) await endRoles(context, endedRoles);
 }

@@ -1,14 +1,17 @@
-import { nameSchema } from '@stickside/contract';
-
 import { cleanCellText, createTextKey } from './cellText';
 import { CellError, type CellParser } from './ImportRow';
 
 const zeroDecimalsPattern = /[.,]00?$/;
 
-export const parseName: CellParser<string> = text => {
-  if (!createTextKey(text)) return new CellError('invalidCharacters');
-  return nameSchema.safeParse(text).success ? text : new CellError('tooLong');
-};
+/** Reads text that has at least one letter or digit. */
+export function createTextParser(maxLength: number): CellParser<string> {
+  return text => {
+    if (!createTextKey(text)) return new CellError('invalidCharacters');
+    return text.length > maxLength ? new CellError('tooLong') : text;
+  };
+}
+
+export const parseName = createTextParser(100);
 
 /** Reads a member or match number, without the formatting that a spreadsheet gives numbers. */
 export const parseIdentifier: CellParser<string> = (text, rawText) => {

@@ -1,0 +1,37 @@
+import { groupBy } from '@stickside/contract';
+
+import type { ClubContext } from '../../../http/context';
+import { createTextKey } from '../table/cellText';
+
+export interface Referees {
+  refereeMemberIds: string[];
+  refereeNames: string[];
+}
+
+/** Returns the referees that a match has after the import. Without `names` they stay. */
+export type RefereeResolver = (names: string[], stored?: Referees) => Referees;
+
+/** A name stands for a member when exactly one has it, or when that member is already assigned. */
+export async function loadRefereeResolver({ db, caller }: ClubContext): Promise<RefereeResolver> {
+  const members = await db
+    .selectFrom('members')
+    .select(['id', 'name'])
+    .where(eb => eb.and({ clubId: caller.club.id, status: 'active' }))
+    .execute();
+  const membersByName = groupBy(members, member => createTextKey(member.name));
+
+  return (names, stored) => {
+    if (names.length === 0 && stored) return stored;
+    const memberIds = new Set<string>();
+    const otherNames = new Set<string>();
+    for (const name of names) {
+      const namesakes = membersByName.get(createTextKey(name)) ?? [];
+      const member = namesakes.find(
+        ({ id }) => namesakes.length === 1 || stored?.refereeMemberIds.includes(id),
+      );
+      if (member) memberIds.add(member.id);
+      else otherNames.add(name);
+    }
+    return { refereeMemberIds: [...memberIds], refereeNames: [...otherNames] };
+  };
+}

@@ -1,0 +1,69 @@
+import type { MemberContext } from '../../../http/context';
+import type { ImportPlan } from '../runImport';
+import type { ImportTable } from '../table/buildTable';
+import { loadTeamDirectory } from '../teamNames';
+import { getSeasonYear, identifyMatches } from './identifyMatches';
+import { loadRefereeResolver } from './loadRefereeResolver';
+import { LocationResolver } from './LocationResolver';
+import type { MatchField } from './matchFormat';
+import { lockStoredMatches, type StoredMatch } from './matchQueries';
+import { hasSameTeams, mergeMatch } from './mergeMatch';
+import { loadAnnouncedMatches, notifyMatchChanges } from './notifyMatchChanges';
+import { describeMatch } from './plannedMatch';
+import { readMatchEntries, type MatchEntry } from './readMatchEntries';
+import { saveMatches } from './saveMatches';
+
+/** Whether the update would overwrite an earlier result, or take the match away from its team. */
+function isOtherMatch(entry: MatchEntry, stored: StoredMatch): boolean {
+  if (stored.status === 'played') {
+    return !hasSameTeams(entry, stored) || getSeasonYear(entry.date) !== getSeasonYear(stored.date);
+  }
+  return [stored.teamId, stored.opponentTeamId].some(
+    teamId => teamId !== null && teamId !== entry.home.teamId && teamId !== entry.away.teamId,
+  );
+}
+
+export async function planMatchImport(
+  context: MemberContext,
+  table: ImportTable<MatchField>,
+): Promise<ImportPlan> {
+  const { timeZone } = context.caller.club;
+  const directory = await loadTeamDirectory(context);
+  const locations = await LocationResolver.load(context);
+  const resolveReferees = await loadRefereeResolver(context);
+  const entries = readMatchEntries(table.rows, directory, timeZone);
+  const storedByEntry = identifyMatches(entries, await lockStoredMatches(context, directory));
+
+  const outcomes = entries.flatMap(entry => {
+    const { row, home, away } = entry;
+    const stored = storedByEntry.get(entry);
+    const { refereeMemberIds, refereeNames } = resolveReferees(entry.refereeNames, stored);
+    if (!home.teamId && !away.teamId && refereeMemberIds.length === 0) {
+      row.addError('homeTeam', 'unknownTeam');
+    } else if (stored && isOtherMatch(entry, stored)) {
+      row.addError('matchNumber', 'matchNumberInUse');
+    }
+    if (row.hasErrors) return [];
+    return describeMatch({
+      entry,
+      stored,
+      refereeMemberIds,
+      columns: { ...mergeMatch(entry, stored, timeZone), refereeNames },
+      locationIds: locations.resolveIds(entry, stored?.locationIds ?? []),
+    });
+  });
+
+  return {
+    outcomes,
+    newLocationNames: locations.newLocations.map(({ id }) => locations.getFullName(id)),
+    async save() {
+      const matchesBefore = await loadAnnouncedMatches(context, outcomes);
+      await saveMatches(context, outcomes, locations.newLocations);
+      await notifyMatchChanges(
+        context,
+        matchesBefore,
+        await loadAnnouncedMatches(context, outcomes),
+      );
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { parseName } from '../table/cellParsers';
+import { createTextKey } from '../table/cellText';
+import type { ImportRow } from '../table/ImportRow';
+import { shortenClubName, type TeamDirectory } from '../teamNames';
+import type { MatchField } from './matchFormat';
+
+export interface MatchSide {
+  name: string;
+  /** Set for one of the club's own teams. */
+  teamId: string | null;
+  /** `teamId`, or else the key of `name`. */
+  key: string;
+}
+
+/** Puts another club's name before a bare "MO14-2", which would read as the club's own team. */
+function qualifyTeamName(teamName: string, clubName: string): string {
+  const shortClubName = shortenClubName(clubName);
+  const hasClubName = createTextKey(teamName).includes(createTextKey(shortClubName));
+  return hasClubName ? teamName : `${shortClubName} ${teamName}`;
+}
+
+export function readMatchSide(
+  row: ImportRow<MatchField>,
+  side: 'home' | 'away',
+  directory: TeamDirectory,
+): MatchSide | undefined {
+  const clubName = row.read(`${side}Club`, parseName);
+  const isOtherClub = clubName !== undefined && !directory.isOwnClub(clubName);
+  const name = row.readRequired(`${side}Team`, (text, rawText) =>
+    parseName(isOtherClub ? qualifyTeamName(text, clubName) : text, rawText),
+  );
+  if (name === undefined) return undefined;
+  const [team, otherTeam] = directory.findTeams(name);
+  if (otherTeam) row.addError(`${side}Team`, 'ambiguousTeam');
+  return team
+    ? { name: team.name, teamId: team.id, key: team.id }
+    : { name, teamId: null, key: directory.createKey(name) };
+}

@@ -1,0 +1,111 @@
+import type { ImportChangedField } from '@stickside/contract';
+
+import type { ClubContext } from '../../../http/context';
+import { moveMeetingTime } from '../../matches/matchSchedule';
+import { writeInBatches } from '../writeInBatches';
+import type { LocationValues } from './LocationResolver';
+import { matchColumns } from './matchQueries';
+import type { MatchOutcome } from './plannedMatch';
+
+function saveActivities({ db, caller }: ClubContext, matches: MatchOutcome[]): Promise<void> {
+  const rows = matches.map(({ columns }) => ({
+    ...columns,
+    clubId: caller.club.id,
+    type: 'match' as const,
+  }));
+  return writeInBatches(rows, batch =>
+    db
+      .insertInto('activities')
+      .values(batch)
+      .onConflict(conflict =>
+        conflict
+          .column('id')
+          .doUpdateSet(eb =>
+            Object.fromEntries(matchColumns.map(name => [name, eb.ref(`excluded.${name}`)])),
+          ),
+      ),
+  );
+}
+
+/** Saves each side's codes, and moves its meeting time along with the start. */
+function saveSides({ db, caller: { club } }: ClubContext, matches: MatchOutcome[]): Promise<void> {
+  const rows = matches.flatMap(({ entry, stored, columns }) =>
+    [columns.teamId, columns.opponentTeamId].flatMap(teamId => {
+      const storedSide = stored?.clubSides.find(side => side.teamId === teamId);
+      const side = entry.clubSides.find(side => side.teamId === teamId) ?? storedSide;
+      const meetAt =
+        stored && storedSide?.meetAt
+          ? moveMeetingTime(new Date(storedSide.meetAt), stored, columns, club.timeZone)
+          : null;
+      return side ? { ...side, meetAt, clubId: club.id, activityId: columns.id } : [];
+    }),
+  );
+  return writeInBatches(rows, batch =>
+    db
+      .insertInto('activitySides')
+      .values(batch)
+      .onConflict(conflict =>
+        conflict.columns(['activityId', 'teamId']).doUpdateSet(eb => ({
+          codes: eb.ref('excluded.codes'),
+          meetAt: eb.ref('excluded.meetAt'),
+        })),
+      ),
+  );
+}
+
+function listStoredIds(matches: MatchOutcome[]): string[] {
+  return matches.flatMap(match => match.stored?.id ?? []);
+}
+
+async function saveLocationLinks(
+  { db, caller }: ClubContext,
+  matches: MatchOutcome[],
+): Promise<void> {
+  const rows = matches.flatMap(({ columns, locationIds }) =>
+    locationIds.map((locationId, position) => ({
+      clubId: caller.club.id,
+      activityId: columns.id,
+      locationId,
+      position,
+    })),
+  );
+  await writeInBatches(listStoredIds(matches), ids =>
+    db.deleteFrom('activityLocations').where('activityId', 'in', ids),
+  );
+  await writeInBatches(rows, batch => db.insertInto('activityLocations').values(batch));
+}
+
+async function saveReferees({ db, caller }: ClubContext, matches: MatchOutcome[]): Promise<void> {
+  const role = 'referee' as const;
+  const rows = matches.flatMap(({ columns, refereeMemberIds }) =>
+    refereeMemberIds.map(memberId => ({
+      clubId: caller.club.id,
+      activityId: columns.id,
+      memberId,
+      role,
+    })),
+  );
+  await writeInBatches(listStoredIds(matches), ids =>
+    db.deleteFrom('activityAssignments').where('activityId', 'in', ids).where('role', '=', role),
+  );
+  await writeInBatches(rows, batch => db.insertInto('activityAssignments').values(batch));
+}
+
+export async function saveMatches(
+  context: ClubContext,
+  matches: MatchOutcome[],
+  newLocations: LocationValues[],
+): Promise<void> {
+  const { db, caller } = context;
+  const changedMatches = matches.filter(match => match.isNew || match.changedFields.length > 0);
+  const selectByField = (field: ImportChangedField): MatchOutcome[] =>
+    matches.filter(match => match.isNew || match.changedFields.includes(field));
+  await writeInBatches(
+    newLocations.map(location => ({ ...location, clubId: caller.club.id })),
+    batch => db.insertInto('locations').values(batch),
+  );
+  await saveActivities(context, changedMatches);
+  await saveSides(context, changedMatches);
+  await saveLocationLinks(context, selectByField('location'));
+  await saveReferees(context, selectByField('referees'));
+}

@@ -1,0 +1,45 @@
+import { fixtureHeaders } from '../fixtureColumns';
+import type { TableFormat } from '../table/buildTable';
+
+// "P", "G" and "V" each have two meanings. The order of the fields decides which comes first.
+const headersByField = {
+  ...fixtureHeaders,
+  position: ['Position', 'Positie', 'Pos', 'Rank', 'Plaats', 'Nr'],
+  team: ['Team', 'Teamnaam', 'Team name', 'Ploeg', 'Name', 'Naam', 'Club'],
+  points: ['Points', 'Punten', 'Pts', 'Pnt', 'Ptn', 'Pt', 'P'],
+  played: ['Played', 'Gespeeld', 'Wedstrijden', 'Pld', 'GS', 'P', 'G'],
+  won: ['Won', 'Gewonnen', 'Wins', 'Winst', 'GW', 'W'],
+  drawn: ['Drawn', 'Gelijk', 'Draws', 'Gelijkspel', 'GL', 'D', 'G'],
+  lost: ['Lost', 'Verloren', 'Losses', 'Verlies', 'VL', 'L', 'V'],
+  goalsFor: ['Goals for', 'Doelpunten voor', 'For', 'Voor', 'GF', 'DV', 'DPV', 'F', 'V'],
+  goalsAgainst: [
+    'Goals against',
+    'Doelpunten tegen',
+    'Against',
+    'Tegen',
+    'GA',
+    'DT',
+    'DPT',
+    'A',
+    'T',
+  ],
+  goalDifference: ['Goal difference', 'Doelsaldo', 'Saldo', 'GD', 'DS'],
+} as const;
+
+export type PouleField = keyof typeof headersByField;
+
+export function hasResultColumns(hasColumn: (field: PouleField) => boolean): boolean {
+  return !hasColumn('won') && (hasColumn('homeTeam') || hasColumn('awayTeam'));
+}
+
+export const pouleFormat: TableFormat<PouleField> = {
+  headersByField,
+  listRequiredFields(hasColumn) {
+    if (!hasResultColumns(hasColumn)) {
+      return ['team', 'won', 'drawn', 'lost', 'goalsFor', 'goalsAgainst'];
+    }
+    return hasColumn('scoreHome') || hasColumn('scoreAway')
+      ? ['homeTeam', 'awayTeam', 'scoreHome', 'scoreAway']
+      : ['homeTeam', 'awayTeam', 'score'];
+  },
+};

@@ -1,0 +1,76 @@
+import {
+  calculatePoints,
+  maxStandingGoalCount,
+  maxStandingMatchCount,
+  maxStandingRowCount,
+  minStandingPoints,
+  type RankingRule,
+} from '@stickside/contract';
+
+import { rankRows, type TeamTotals } from '../../poules/ranking';
+import { createIntegerParser, parseName } from '../table/cellParsers';
+import type { CellParser, ImportRow } from '../table/ImportRow';
+import { removeDuplicates } from '../table/removeDuplicates';
+import type { TeamDirectory } from '../teamNames';
+import type { PouleField } from './pouleFormat';
+import type { StandingEntry } from './StandingEntry';
+
+type Row = ImportRow<PouleField>;
+
+const parseMatchCount = createIntegerParser(0, maxStandingMatchCount);
+const parseGoalCount = createIntegerParser(0, maxStandingGoalCount);
+const parseGoalDifference = createIntegerParser(-maxStandingGoalCount, maxStandingGoalCount);
+const parsePoints = createIntegerParser(minStandingPoints, Infinity);
+const parsePositiveInteger = createIntegerParser(1, Infinity);
+/** Accepts "3." and, for a shared position, "3=". */
+const parsePosition: CellParser<number> = (text, rawText) =>
+  parsePositiveInteger(text.replace(/[.=]$/, ''), rawText);
+
+/** The columns that follow from the others are checked, which exposes a misread header. */
+function readTotals(row: Row): TeamTotals {
+  const counts = {
+    teamName: row.readRequired('team', parseName) ?? '',
+    won: row.readRequired('won', parseMatchCount) ?? 0,
+    drawn: row.readRequired('drawn', parseMatchCount) ?? 0,
+    lost: row.readRequired('lost', parseMatchCount) ?? 0,
+    goalsFor: row.readRequired('goalsFor', parseGoalCount) ?? 0,
+    goalsAgainst: row.readRequired('goalsAgainst', parseGoalCount) ?? 0,
+  };
+  const expectedPlayed = counts.won + counts.drawn + counts.lost;
+  const expectedDifference = counts.goalsFor - counts.goalsAgainst;
+  const played = row.read('played', parseMatchCount) ?? expectedPlayed;
+  const difference = row.read('goalDifference', parseGoalDifference) ?? expectedDifference;
+  const points = row.read('points', parsePoints) ?? calculatePoints(counts);
+  if (!row.hasErrors) {
+    if (played !== expectedPlayed) row.addError('played', 'inconsistentTotal');
+    if (difference !== expectedDifference) row.addError('goalDifference', 'inconsistentTotal');
+    if (points > calculatePoints(counts)) row.addError('points', 'inconsistentTotal');
+  }
+  return { ...counts, played, points };
+}
+
+/** Reads a published table. Its own positions stand; `rule` ranks it when one is missing. */
+export function readStandings(
+  rows: Row[],
+  directory: TeamDirectory,
+  rule: RankingRule,
+): StandingEntry[] {
+  const validEntries = rows
+    .map(row => ({ row, totals: readTotals(row), position: row.read('position', parsePosition) }))
+    .filter(entry => !entry.row.hasErrors);
+  const entries = removeDuplicates(
+    validEntries,
+    'team',
+    entry => directory.createKey(entry.totals.teamName),
+    entry => entry.totals,
+  );
+  entries[maxStandingRowCount]?.row.addError('team', 'tooManyTeams');
+
+  const rankedEntries = entries.every(entry => entry.position)
+    ? entries.toSorted((first, second) => Number(first.position) - Number(second.position))
+    : rankRows(
+        entries.map(entry => ({ ...entry, ...entry.totals })),
+        rule,
+      );
+  return rankedEntries.map(({ row, totals }) => ({ rowNumber: row.rowNumber, totals }));
+}
