@@ -1,0 +1,51 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+
+import { parseAmountCents, parseDecimal } from './amounts';
+
+describe('parseDecimal', () => {
+  it.each([
+    ['1,5', 1.5],
+    ['1.5', 1.5],
+    [' 8 ', 8],
+    [',25', 0.25],
+    ['3,', 3],
+    ['-2,5', -2.5],
+  ])('reads "%s" as %d', (text, expectedNumber) => {
+    expect(parseDecimal(text)).toBe(expectedNumber);
+  });
+
+  it.each(['', ' ', ',', '-', 'abc', '1e3', '0x10', '1,2,3', '1 5', '1:30', 'Infinity'])(
+    'refuses "%s"',
+    text => {
+      expect(parseDecimal(text)).toBeUndefined();
+    },
+  );
+});
+
+describe('parseAmountCents', () => {
+  it.each([
+    ['15,38', 1538],
+    ['15.38', 1538],
+    ['1,5', 150],
+    ['10', 1000],
+    ['1.15', 115],
+    ['-4,35', -435],
+  ])('reads "%s" as %d cents', (text, expectedCents) => {
+    expect(parseAmountCents(text)).toBe(expectedCents);
+  });
+
+  it.each(['1.000', '1,000', '1.000,50'])('refuses the thousands separator in "%s"', text => {
+    expect(parseAmountCents(text)).toBeUndefined();
+  });
+
+  it('reads every amount without a rounding error', () => {
+    const property = fc.property(fc.nat(100_000_000), fc.constantFrom(',', '.'), (cents, mark) => {
+      const text = `${Math.floor(cents / 100)}${mark}${String(cents % 100).padStart(2, '0')}`;
+
+      expect(parseAmountCents(text)).toBe(cents);
+    });
+
+    fc.assert(property, { seed: 1, numRuns: 1000 });
+  });
+});

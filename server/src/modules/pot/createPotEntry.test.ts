@@ -1,0 +1,161 @@
+import { randomUUID } from 'node:crypto';
+
+import { describe, expect, it } from 'vitest';
+
+import type { TestTeam } from '@dev/testing/factories/clubs';
+import {
+  createMember,
+  createParent,
+  createTeamMember,
+  removeTeamRoles,
+  type TestMember,
+} from '@dev/testing/factories/members';
+import { createPotEntry, createPotTeam } from '@dev/testing/factories/pot';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+const server = setUpTestServer();
+
+function postEntry(as: TestMember, team: TestTeam, fields = {}) {
+  const body = { id: randomUUID(), teamId: team.id, kind: 'beer' as const, ...fields };
+  return server.request('createPotEntry', { as, body });
+}
+
+function setBeerPrice(as: TestMember, team: TestTeam, beerCents: number | null) {
+  const body = { beerCents, lemonadeCents: 100 };
+  return server.request('setPotPrices', { as, params: { id: team.id }, body });
+}
+
+async function getPot(as: TestMember, team: TestTeam) {
+  return (await server.request('getPot', { as, params: { id: team.id } })).body;
+}
+
+describe('POST /pot/entries', () => {
+  it('leaves 550 cents after a deposit of 1000 and 3 beers of 150', async () => {
+    const { team, manager, player } = await createPotTeam(server);
+    await postEntry(manager, team, { kind: 'deposit', amountCents: 1000, memberId: player.id });
+
+    const { body } = await postEntry(player, team, { units: 3 });
+
+    expect(body).toMatchObject({ memberId: player.id, units: 3, amountCents: 450, voided: false });
+    expect(await getPot(player, team)).toMatchObject({ balanceCents: 550, ownBalanceCents: 550 });
+  });
+
+  it('ignores a price sent by the client', async () => {
+    const { team, player } = await createPotTeam(server);
+
+    const { body } = await postEntry(player, team, { kind: 'lemonade', amountCents: -5 });
+
+    expect(body).toMatchObject({ units: 1, amountCents: 100 });
+  });
+
+  it.each([
+    [{ units: 0 }, { units: 'tooSmall:1' }],
+    [{ units: 25 }, { units: 'tooLarge:24' }],
+    [{ units: 1.5 }, { units: 'invalid' }],
+    [{ kind: 'deposit' }, { amountCents: 'required' }],
+    [{ kind: 'deposit', amountCents: 0 }, { amountCents: 'required' }],
+    [{ kind: 'deposit', amountCents: -500, note: ' ' }, { note: 'required' }],
+  ])('refuses %j', async (fields, fieldErrors) => {
+    const { team, manager } = await createPotTeam(server);
+
+    const response = await postEntry(manager, team, fields);
+
+    expect(response).toMatchObject({ status: 422, body: { fieldErrors } });
+  });
+
+  it('refuses a drink without a price', async () => {
+    const { team, player } = await createPotTeam(server, { beerCents: null });
+
+    const response = await postEntry(player, team);
+
+    expect(response.body.code).toBe('drinkPriceMissing');
+  });
+
+  it('names the manager who logs for someone else', async () => {
+    const { team, manager, player } = await createPotTeam(server);
+
+    const { body } = await postEntry(manager, team, { memberId: player.id });
+
+    expect(body).toMatchObject({ memberName: player.name, loggedByName: manager.name });
+  });
+
+  it.each(['player', 'coach'] as const)('limits a %s to their own drinks', async role => {
+    const { team, player } = await createPotTeam(server);
+    const caller = await createTeamMember(team, role, { isAdmin: true });
+
+    const responses = await Promise.all([
+      postEntry(caller, team),
+      postEntry(caller, team, { memberId: player.id }),
+      postEntry(caller, team, { kind: 'deposit', amountCents: 1000 }),
+      setBeerPrice(caller, team, 1),
+    ]);
+
+    expect(responses.map(response => response.status)).toEqual([200, 403, 403, 403]);
+  });
+
+  it('returns 403 to parents and outsiders', async () => {
+    const { team, player } = await createPotTeam(server);
+    const callers = [
+      await createParent(player),
+      await createTeamMember(team, 'parent'),
+      await createMember(team.club),
+    ];
+
+    const responses = await Promise.all(callers.map(caller => postEntry(caller, team)));
+
+    expect(responses.map(response => response.status)).toEqual([403, 403, 403]);
+  });
+
+  it("returns 404 for another club's team or member", async () => {
+    const { team, manager } = await createPotTeam(server);
+    const other = await createPotTeam(server);
+
+    const teamResponse = await postEntry(manager, other.team);
+    const memberResponse = await postEntry(manager, team, { memberId: other.player.id });
+
+    expect([teamResponse.status, memberResponse.status]).toEqual([404, 404]);
+  });
+
+  it('takes a refund but no drink for a member who has left', async () => {
+    const { team, manager, player } = await createPotTeam(server);
+    await createPotEntry(team, player, { kind: 'deposit', amountCents: 500 });
+    await removeTeamRoles(team, player);
+    const refund = { memberId: player.id, kind: 'deposit', amountCents: -500, note: 'Paid back' };
+
+    const drinkResponse = await postEntry(manager, team, { memberId: player.id });
+    const refundResponse = await postEntry(manager, team, refund);
+
+    expect(drinkResponse.body.code).toBe('notPotMember');
+    expect(refundResponse.body).toMatchObject(refund);
+  });
+
+  it('answers a retry with the stored entry after its price was removed', async () => {
+    const { team, manager, player } = await createPotTeam(server);
+    const first = await postEntry(player, team);
+    await setBeerPrice(manager, team, null);
+
+    const retry = await postEntry(player, team, { id: first.body.id });
+
+    expect(retry.body).toEqual(first.body);
+  });
+
+  it("returns 409 for the id of another caller's entry", async () => {
+    const { team, manager, player } = await createPotTeam(server);
+    const { id } = await createPotEntry(team, manager);
+
+    const response = await postEntry(player, team, { id });
+
+    expect(response.status).toBe(409);
+  });
+
+  it('applies a price change to later entries only', async () => {
+    const { team, manager, player } = await createPotTeam(server);
+    await postEntry(player, team);
+
+    await setBeerPrice(manager, team, 200);
+    await postEntry(player, team);
+
+    const { latestEntries } = await getPot(player, team);
+    expect(latestEntries.map(entry => entry.amountCents)).toEqual([200, 150]);
+  });
+});

@@ -1,0 +1,62 @@
+import { describe, expect, it } from 'vitest';
+
+import { createParent, createTeamMember } from '@dev/testing/factories/members';
+import { createPotEntry, createPotTeam } from '@dev/testing/factories/pot';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+const server = setUpTestServer();
+
+describe('POST /pot/entries/:id/void', () => {
+  it.each(['player', 'manager'] as const)('lets the %s void, keeping the history', async role => {
+    const pot = await createPotTeam(server);
+    const { id } = await createPotEntry(pot.team, pot.player);
+
+    await server.request('voidPotEntry', { as: pot[role], params: { id } });
+
+    const { body } = await server.request('getPot', { as: pot[role], params: { id: pot.team.id } });
+    expect(body.balanceCents).toBe(0);
+    expect(body.latestEntries).toMatchObject([{ id, voided: true, canVoid: false }]);
+  });
+
+  it.each([
+    { ageMinutes: 1440, status: 200, canVoid: true, voidableUntil: '2027-03-12T12:00:00.000Z' },
+    { ageMinutes: 1441, status: 403, canVoid: false, voidableUntil: null },
+  ])('returns $status after $ageMinutes minutes, as canVoid predicts', async testCase => {
+    const { ageMinutes, status, ...expectedFlags } = testCase;
+    const { team, manager, player } = await createPotTeam(server);
+    const { id } = await createPotEntry(team, player);
+    server.clock.advanceMinutes(ageMinutes);
+
+    const pot = await server.request('getPot', { as: manager, params: { id: team.id } });
+    const response = await server.request('voidPotEntry', { as: manager, params: { id } });
+
+    expect(pot.body.latestEntries).toMatchObject([expectedFlags]);
+    expect(response.status).toBe(status);
+  });
+
+  it('accepts a retry after the 24 hours', async () => {
+    const { team, player } = await createPotTeam(server);
+    const { id } = await createPotEntry(team, player, { voided: true });
+    server.clock.advanceMinutes(1441);
+
+    const response = await server.request('voidPotEntry', { as: player, params: { id } });
+
+    expect(response).toMatchObject({ status: 200, body: { voided: true } });
+  });
+
+  it("refuses a coach, a parent and another club's manager", async () => {
+    const { team, player } = await createPotTeam(server);
+    const { id } = await createPotEntry(team, player);
+    const callers = [
+      await createTeamMember(team, 'coach'),
+      await createParent(player),
+      (await createPotTeam(server)).manager,
+    ];
+
+    const responses = await Promise.all(
+      callers.map(as => server.request('voidPotEntry', { as, params: { id } })),
+    );
+
+    expect(responses.map(response => response.status)).toEqual([403, 403, 404]);
+  });
+});
