@@ -1,0 +1,105 @@
+import { describe, expect, it } from 'vitest';
+
+import { deliverTitles } from '@dev/testing/deliverTitles';
+import { createMatch, createTraining, type TestActivity } from '@dev/testing/factories/activities';
+import { createActor } from '@dev/testing/factories/actors';
+import { createClubTeam, createTeam } from '@dev/testing/factories/clubs';
+import { createDevice } from '@dev/testing/factories/devices';
+import { createParent, createTeamMember, type TestMember } from '@dev/testing/factories/members';
+import { sendAnswer } from '@dev/testing/sendAnswer';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+const server = setUpTestServer();
+
+async function setUpTraining() {
+  const team = await createClubTeam(server);
+  const coach = await createTeamMember(team, 'coach');
+  const player = await createTeamMember(team, 'player');
+  return { team, coach, player, training: await createTraining(team) };
+}
+
+function sendReminder({ type, id }: TestActivity, as: TestMember) {
+  return server.request('sendReminder', { as, body: { itemType: type, itemId: id } });
+}
+
+describe('POST /reminders', () => {
+  it.each([
+    ['trainer', 200],
+    ['manager', 200],
+    ['captain', 403],
+    ['admin', 403],
+    ['otherTeamCoach', 403],
+    ['otherClubAdmin', 404],
+  ] as const)('answers %s with %i', async (actorType, expectedStatus) => {
+    const { team, training } = await setUpTraining();
+
+    const response = await sendReminder(training, await createActor(team, actorType));
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it('reaches only those who have not answered, and their parents', async () => {
+    const { team, training, coach, player } = await setUpTraining();
+    const presentPlayer = await createTeamMember(team, 'player');
+    await sendAnswer(server, training, presentPlayer);
+    const members = [
+      player,
+      await createParent(player),
+      presentPlayer,
+      await createParent(presentPlayer),
+    ];
+    const devices = await Promise.all(members.map(member => createDevice(member)));
+
+    const { body } = await sendReminder(training, coach);
+
+    const expectedTitle = 'Please answer: Training MO14-1';
+    expect(body).toEqual({ remindedCount: 1 });
+    expect(await deliverTitles(server, devices)).toEqual([
+      [expectedTitle],
+      [expectedTitle],
+      [],
+      [],
+    ]);
+  });
+
+  it('accepts one of several concurrent requests', async () => {
+    const { training, coach } = await setUpTraining();
+
+    const responses = await Promise.all([1, 2, 3].map(() => sendReminder(training, coach)));
+
+    expect(responses.map(({ status }) => status).sort()).toEqual([200, 429, 429]);
+  });
+
+  it.each([
+    [59, 429],
+    [60, 200],
+  ])('answers a second reminder after %i minutes with %i', async (minuteCount, expectedStatus) => {
+    const { training, coach } = await setUpTraining();
+    await sendReminder(training, coach);
+    server.clock.advanceMinutes(minuteCount);
+
+    expect((await sendReminder(training, coach)).status).toBe(expectedStatus);
+  });
+
+  it('limits each side of a match separately', async () => {
+    const { team, coach } = await setUpTraining();
+    const opponentTeam = await createTeam(team.club, { name: 'MO14-2' });
+    const match = await createMatch(team, { opponentTeamId: opponentTeam.id });
+    await sendReminder(match, coach);
+
+    const response = await sendReminder(match, await createTeamMember(opponentTeam, 'coach'));
+
+    expect(response.status).toBe(200);
+  });
+
+  it.each([
+    ['activityCancelled', { status: 'cancelled' }],
+    ['activityEnded', { startsAt: '2027-03-01T18:00:00Z' }],
+  ] as const)('refuses with %s', async (expectedCode, overrides) => {
+    const { team, coach } = await setUpTraining();
+
+    const { body } = await sendReminder(await createTraining(team, overrides), coach);
+
+    expect(body.code).toBe(expectedCode);
+  });
+});

@@ -1,0 +1,86 @@
+import { describe, expect, it } from 'vitest';
+
+import { assignMember, createMatch } from '@dev/testing/factories/activities';
+import { createClubTeam, createTeam } from '@dev/testing/factories/clubs';
+import { createMember } from '@dev/testing/factories/members';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+const server = setUpTestServer();
+const result = { status: 'played', scoreHome: 2, scoreAway: 1 } as const;
+
+describe('GET /matches', () => {
+  it.each([
+    ['all', ['away', 'cancelled', 'home', 'internal', 'memberReferee', 'namedReferee']],
+    ['home', ['cancelled', 'home', 'internal', 'memberReferee', 'namedReferee']],
+    ['withoutReferee', ['home', 'internal']],
+    ['otherClubs', ['otherClubs']],
+  ] as const)('lists for the filter %s the matches %j', async (filter, expectedNames) => {
+    const team = await createClubTeam(server);
+    const member = await createMember(team.club);
+    const opponentTeam = await createTeam(team.club, { name: 'MO14-2' });
+    const matches = {
+      away: await createMatch(team, { isHome: false }),
+      cancelled: await createMatch(team, { status: 'cancelled' }),
+      home: await createMatch(team),
+      internal: await createMatch(team, { isHome: false, opponentTeamId: opponentTeam.id }),
+      memberReferee: await createMatch(team),
+      namedReferee: await createMatch(team, { refereeNames: ['Jan'] }),
+      otherClubs: await createMatch(team, { teamId: null, homeTeamName: 'Kievit H3' }),
+      played: await createMatch(team, result),
+      yesterday: await createMatch(team, { startsAt: '2027-03-10T19:00:00Z' }),
+    };
+    await assignMember(matches.memberReferee, member, 'referee');
+
+    const { body } = await server.request('listMatches', { as: member, query: { filter } });
+
+    expect(body.items.map(({ id }) => id)).toEqual(
+      expectedNames.map(name => matches[name].id).sort(),
+    );
+  });
+
+  it('returns 403 when a guest filters on referees', async () => {
+    const { club } = await createClubTeam(server);
+
+    const response = await server.request('listMatches', {
+      asGuestOf: club,
+      query: { filter: 'withoutReferee' },
+    });
+
+    expect(response.status).toBe(403);
+  });
+});
+
+describe('GET /results', () => {
+  it('lists played matches, latest first', async () => {
+    const team = await createClubTeam(server);
+    const olderMatch = await createMatch(team, { ...result, startsAt: '2027-02-27T10:00:00Z' });
+    const newerMatch = await createMatch(team, { ...result, startsAt: '2027-03-06T10:00:00Z' });
+    await createMatch(team, { startsAt: '2027-03-07T10:00:00Z' });
+
+    const { body } = await server.request('listResults', { asGuestOf: team.club });
+
+    expect(body.items).toMatchObject([{ id: newerMatch.id, ...result }, { id: olderMatch.id }]);
+  });
+});
+
+describe('paging', () => {
+  it.each([
+    ['listMatches', {}],
+    ['listResults', result],
+  ] as const)('%s returns each of 45 simultaneous matches once', async (routeName, overrides) => {
+    const team = await createClubTeam(server);
+    const matches = await Promise.all(
+      Array.from({ length: 45 }, () => createMatch(team, overrides)),
+    );
+
+    const { body: firstPage } = await server.request(routeName, { asGuestOf: team.club });
+    const { body: lastPage } = await server.request(routeName, {
+      asGuestOf: team.club,
+      query: { cursor: firstPage.nextCursor },
+    });
+
+    const ids = [...firstPage.items, ...lastPage.items].map(({ id }) => id);
+    expect(ids.sort()).toEqual(matches.map(({ id }) => id).sort());
+    expect(lastPage.nextCursor).toBeUndefined();
+  });
+});

@@ -1,0 +1,211 @@
+import { describe, expect, it } from 'vitest';
+
+import { deliverTitles } from '@dev/testing/deliverTitles';
+import { assignMember, createActivitySide, createMatch } from '@dev/testing/factories/activities';
+import { createActor, type ActorType } from '@dev/testing/factories/actors';
+import { createClubTeam, createLocation, createTeam } from '@dev/testing/factories/clubs';
+import { createDevice } from '@dev/testing/factories/devices';
+import { createMember, createParent, createTeamMember } from '@dev/testing/factories/members';
+import { sendAnswer } from '@dev/testing/sendAnswer';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+import type { MatchChanges } from '@stickside/contract';
+
+const server = setUpTestServer();
+const fixtureName = 'Duinrand MO14-1 – Zwaluwen MO14-2';
+
+/** The match starts on Saturday at 10:15 club time, and the team meets at 09:30. */
+async function setUpMatch(overrides: Parameters<typeof createMatch>[1] = {}) {
+  const team = await createClubTeam(server);
+  const match = await createMatch(team, { startsAt: '2027-03-13T09:15:00Z', ...overrides });
+  await createActivitySide(match, { meetAt: '2027-03-13T08:30:00Z', codes: ['5936YG'] });
+  const admin = await createActor(team, 'admin');
+  const player = await createTeamMember(team, 'player');
+  const updateMatch = (body: MatchChanges, as = admin) =>
+    server.request('updateMatch', { as, params: { id: match.id }, body });
+  return { team, match, player, updateMatch, device: await createDevice(player) };
+}
+
+describe('match field permissions', () => {
+  it.each<[ActorType, MatchChanges, number]>([
+    ['admin', { opponent: 'Kievit', refereeCodes: ['R77'] }, 200],
+    ['coach', { referees: ['Jan'], refereeMemberIds: [], scoreHome: 1, scoreAway: 0 }, 200],
+    ['manager', { meetAt: null, note: 'Both shirts', codes: [], substituteIds: [] }, 200],
+    ['manager', { startsAt: '2027-03-13T10:00:00Z' }, 403],
+    ['manager', { locationIds: [] }, 403],
+    ['manager', { isPractice: true }, 403],
+    ['manager', { refereeCodes: [] }, 403],
+    ['captain', { note: 'Both shirts' }, 403],
+    ['playerParent', { scoreHome: 1, scoreAway: 0 }, 403],
+    ['otherTeamCoach', { referees: ['Jan'] }, 403],
+    ['otherClubAdmin', { note: 'Both shirts' }, 404],
+  ])('answers %s sending %j with %i', async (actorType, changes, expectedStatus) => {
+    const { team, updateMatch } = await setUpMatch();
+
+    const response = await updateMatch(changes, await createActor(team, actorType));
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it.each([
+    [{ opponent: 'Kievit' }, 200],
+    [{ isPractice: false }, 403],
+  ])('answers staff sending %j for a practice match with %i', async (changes, expectedStatus) => {
+    const { team, updateMatch } = await setUpMatch({ isPractice: true });
+
+    expect((await updateMatch(changes, await createActor(team, 'coach'))).status).toBe(
+      expectedStatus,
+    );
+  });
+
+  it('returns 403 when staff give their practice match to another team', async () => {
+    const { team, updateMatch } = await setUpMatch({ isPractice: true });
+    const homeTeamId = (await createTeam(team.club, { name: 'MO14-2' })).id;
+
+    expect((await updateMatch({ homeTeamId }, await createActor(team, 'coach'))).status).toBe(403);
+  });
+
+  it.each([
+    ['admin', false, 204],
+    ['coach', true, 204],
+    ['coach', false, 403],
+    ['captain', true, 403],
+  ] as const)(
+    'answers a deletion by %s, for isPractice %s, with %i',
+    async (actorType, isPractice, expectedStatus) => {
+      const { team, match } = await setUpMatch({ isPractice });
+
+      const response = await server.request('deleteMatch', {
+        as: await createActor(team, actorType),
+        params: { id: match.id },
+      });
+
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
+});
+
+describe('the score', () => {
+  it('makes the match played, also at 0-0, without a notification', async () => {
+    const { updateMatch } = await setUpMatch();
+
+    const { body } = await updateMatch({ scoreHome: 0, scoreAway: 0 });
+
+    expect(body).toMatchObject({ status: 'played', scoreHome: 0, scoreAway: 0, canCancel: false });
+    expect(await server.deliverNotifications()).toEqual([]);
+  });
+
+  it('makes the match scheduled again when it is cleared', async () => {
+    const { updateMatch } = await setUpMatch({ status: 'played', scoreHome: 3, scoreAway: 1 });
+
+    const { body } = await updateMatch({ scoreHome: null, scoreAway: null });
+
+    expect([body.status, body.scoreHome]).toEqual(['scheduled', undefined]);
+  });
+
+  it('is refused for a cancelled match', async () => {
+    const { updateMatch } = await setUpMatch({ status: 'cancelled' });
+
+    expect((await updateMatch({ scoreHome: 1, scoreAway: 0 })).body.code).toBe('activityCancelled');
+  });
+});
+
+describe('moving a match', () => {
+  it('moves the end and the meeting time along, and keeps the answers and codes', async () => {
+    const { match, player, device, updateMatch } = await setUpMatch();
+    await sendAnswer(server, match, player);
+
+    const { body } = await updateMatch({ startsAt: '2027-03-13T13:15:00Z' });
+
+    expect(body).toMatchObject({
+      meetAt: '2027-03-13T12:30:00.000Z',
+      endsAt: '2027-03-13T14:45:00.000Z',
+      codes: ['5936YG'],
+    });
+    expect((await server.request('getHome', { as: player })).body.items).toMatchObject([
+      { attendanceCounts: { present: 1 } },
+    ]);
+    expect(await deliverTitles(server, [device])).toEqual([[`New time: ${fixtureName}`]]);
+  });
+
+  it('asks again after a move to another day', async () => {
+    const { updateMatch } = await setUpMatch();
+
+    await updateMatch({ startsAt: '2027-04-03T10:15:00+02:00' });
+
+    expect(await server.deliverNotifications()).toMatchObject([
+      {
+        title: `Moved: ${fixtureName}`,
+        body: 'Saturday 3 April, 10:15\nPlease answer again for the new day.',
+      },
+    ]);
+  });
+
+  it("keeps the meeting's wall-clock time when the start becomes unknown", async () => {
+    const { updateMatch } = await setUpMatch();
+
+    const { body } = await updateMatch({ startsAt: '2027-04-03T10:00:00Z', isTimeKnown: false });
+
+    expect(body.meetAt).toBe('2027-04-03T07:30:00.000Z');
+  });
+
+  it('drops a meeting time that is after the newly announced start', async () => {
+    const { updateMatch } = await setUpMatch({
+      isTimeKnown: false,
+      endsAt: '2027-03-13T23:00:00Z',
+    });
+
+    const { body } = await updateMatch({ startsAt: '2027-03-13T08:00:00Z', isTimeKnown: true });
+
+    expect([body.meetAt, body.endsAt]).toEqual([undefined, '2027-03-13T09:30:00.000Z']);
+  });
+
+  it('notifies nobody when the same values are saved', async () => {
+    const { updateMatch } = await setUpMatch();
+
+    const response = await updateMatch({ startsAt: '2027-03-13T10:15:00+01:00', locationIds: [] });
+
+    expect(response.status).toBe(200);
+    expect(await server.deliverNotifications()).toEqual([]);
+  });
+});
+
+describe('referees and substitutes', () => {
+  it('sends each person one notification for a new time, location and referee together', async () => {
+    const { team, match, device, updateMatch } = await setUpMatch();
+    const currentReferee = await createMember(team.club);
+    await assignMember(match, currentReferee, 'referee');
+    const newReferee = await createTeamMember(team, 'parent', { name: 'Daan de Wit' });
+    const devices = [device, await createDevice(currentReferee), await createDevice(newReferee)];
+
+    await updateMatch({
+      startsAt: '2027-03-13T13:15:00Z',
+      locationIds: [(await createLocation(team.club)).id],
+      refereeMemberIds: [currentReferee.id, newReferee.id],
+    });
+
+    const changeTitle = `New time and location: ${fixtureName}`;
+    expect(await deliverTitles(server, devices)).toEqual([
+      [changeTitle],
+      [changeTitle],
+      ['Referee duty for Daan'],
+    ]);
+  });
+
+  it('puts a substitute on the attendance list and notifies their parent', async () => {
+    const { team, updateMatch } = await setUpMatch();
+    const substitute = await createMember(team.club, { name: 'Fleur Visser' });
+    const token = await createDevice(await createParent(substitute));
+
+    const { body } = await updateMatch(
+      { substituteIds: [substitute.id] },
+      await createActor(team, 'coach'),
+    );
+
+    expect(body.participants?.filter(({ isSubstitute }) => isSubstitute)).toMatchObject([
+      { memberId: substitute.id },
+    ]);
+    expect(await server.deliverNotifications()).toMatchObject([
+      { token, title: 'Called up to play: Fleur' },
+    ]);
+  });
+});
