@@ -15,6 +15,10 @@ export type Database = Kysely<DB>;
 const connectionTimeoutMs = 3_000;
 const queryTimeoutMs = 30_000;
 
+// Queries are short and their rows are cached. PostgreSQL's defaults assume a spinning disk, and
+// so scan whole tables for each row of a list. An `options` parameter in the URL replaces these.
+const plannerOptions = '-c random_page_cost=1.1 -c jit=off';
+
 // By default pg reads `date` as local midnight, and `bigint` and `numeric` as strings.
 pg.types.setTypeParser(pg.types.builtins.DATE, String);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
@@ -59,6 +63,7 @@ export function createPool(databaseUrl: string): pg.Pool {
     connectionString: databaseUrl,
     connectionTimeoutMillis: connectionTimeoutMs,
     query_timeout: queryTimeoutMs,
+    options: plannerOptions,
   });
   // A dropped connection rejects its query and leaves the pool. It also emits 'error', which
   // would end the process without a listener.

@@ -1,8 +1,15 @@
 import type { ActivityType } from '@stickside/contract';
 
+import { buildJsonListSql } from '../../db/sqlFragments';
 import { definePreparedQuery, type PreparedQuery } from '../../db/database';
 import type { ClubContext } from '../../http/context';
 import { requireFound } from '../../http/HttpError';
+import {
+  answerGroupsSql,
+  currentAnswersSql,
+  expandAnswerGroups,
+  type AnswerGroup,
+} from '../attendance/answerGroups';
 import type { ActivityRecord } from './activityRecord';
 
 /** Selects the `Assignment` list of `activities`; a caller may append conditions. */
@@ -19,32 +26,33 @@ export const answersSql = `
     'memberId', member_id, 'teamId', team_id, 'group', participant_group,
     'state', state, 'reason', reason
   )), '[]')
-  from attendance where activity_id = activities.id and local_date = activities.local_date`;
+  ${currentAnswersSql}`;
 
-const sidesSql = `
-  select coalesce(json_agg(json_build_object(
-    'teamId', teams.id, 'teamName', teams.name, 'teamShortName', teams.short_name,
-    'meetAt', meet_at, 'note', note, 'codes', coalesce(codes, '{}'), 'remindedAt', reminded_at
-  ) order by teams.id <> activities.team_id), '[]')
+const sidesSql = buildJsonListSql(`
+  select teams.id as "teamId", name as "teamName", short_name as "teamShortName",
+    meet_at as "meetAt", note, coalesce(codes, '{}') as codes, reminded_at as "remindedAt"
   from teams
   left join activity_sides sides on sides.activity_id = activities.id and sides.team_id = teams.id
-  where teams.id in (activities.team_id, activities.opponent_team_id)`;
+  where teams.id in (activities.team_id, activities.opponent_team_id)
+  order by teams.id <> activities.team_id`);
 
-const locationsSql = `
-  select coalesce(json_agg(json_build_object(
-    'id', id, 'name', name, 'address', address, 'lat', lat, 'lng', lng,
-    'parent', (
-      select json_build_object('id', id, 'name', name, 'address', address, 'lat', lat, 'lng', lng)
-      from locations parents where parents.id = locations.parent_id)
-  ) order by position), '[]')
+const locationColumnsSql = 'id, name, address, lat, lng';
+
+const locationsSql = buildJsonListSql(`
+  select ${locationColumnsSql}, (
+    select parent from (select ${locationColumnsSql} from locations) parent
+    where parent.id = locations.parent_id
+  )
   from activity_locations join locations on locations.id = location_id
-  where activity_id = activities.id`;
+  where activity_id = activities.id
+  order by position`);
 
-const assignedTasksSql = `
-  select coalesce(json_agg(json_build_object(
-    'teamId', team_id, 'assigneeId', assignee_id, 'title', title, 'state', state
-  ) order by position), '[]')
-  from tasks where activity_id = activities.id and assignee_id is not null`;
+const assignedTasksSql = buildJsonListSql(`
+  select team_id as "teamId", assignee_id as "assigneeId", title, state
+  from tasks where activity_id = activities.id and assignee_id is not null
+  order by position`);
+
+type ActivityRow = Omit<ActivityRecord, 'answers'> & { answers: AnswerGroup[] };
 
 /**
  * Defines a prepared query for `ActivityRecord` rows. `clauses` follows `from activities` and
@@ -54,7 +62,7 @@ export function defineActivityQuery<Parameters extends unknown[]>(
   name: string,
   clauses: string,
 ): PreparedQuery<Parameters, ActivityRecord> {
-  return definePreparedQuery(
+  const selectRows = definePreparedQuery<Parameters, ActivityRow>(
     name,
     `select
       id, type as "itemType", status, starts_at as "startsAt", ends_at as "endsAt",
@@ -63,14 +71,18 @@ export function defineActivityQuery<Parameters extends unknown[]>(
       home_team_name as "homeTeamName", is_home as "isHome", is_practice as "isPractice",
       score_home as "scoreHome", score_away as "scoreAway", title,
       invites_parents as "invitesParents",
-      (${sidesSql}) as sides,
-      (${locationsSql}) as locations,
+      ${sidesSql} as sides,
+      ${locationsSql} as locations,
       (${assignmentsSql}) as assignments,
-      (${assignedTasksSql}) as "assignedTasks",
-      (${answersSql}) as answers
+      ${assignedTasksSql} as "assignedTasks",
+      ${answerGroupsSql} as answers
     from activities
     ${clauses}`,
   );
+  return async (db, ...parameters) => {
+    const rows = await selectRows(db, ...parameters);
+    return rows.map(row => Object.assign(row, { answers: expandAnswerGroups(row.answers) }));
+  };
 }
 
 const selectActivity = defineActivityQuery<[id: string, clubId: string, itemType: ActivityType]>(

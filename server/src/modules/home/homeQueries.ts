@@ -1,4 +1,5 @@
 import { definePreparedQuery, type Database } from '../../db/database';
+import { buildAnyIdSql } from '../../db/sqlFragments';
 import { defineActivityQuery } from '../activities/activityQueries';
 
 /** Selects what overlaps the range: the family's teams and duties, and the favourites' matches. */
@@ -15,14 +16,14 @@ export const selectAgendaActivities = defineActivityQuery<
   'selectAgendaActivities',
   `where id = any(array(
     select id from activities
-    where team_id = any($5) and ends_at > $2 and starts_at < $3
-      and (type = 'match' or team_id = any($4))
+    where team_id = ${buildAnyIdSql('$5')} and ends_at > $2 and starts_at < $3
+      and (type = 'match' or team_id = ${buildAnyIdSql('$4')})
     union all
-    select id from activities where opponent_team_id = any($5) and ends_at > $2
+    select id from activities where opponent_team_id = ${buildAnyIdSql('$5')} and ends_at > $2
     union all
-    select activity_id from activity_assignments where member_id = any($6)
+    select activity_id from activity_assignments where member_id = ${buildAnyIdSql('$6')}
     union all
-    select activity_id from tasks where assignee_id = any($6)
+    select activity_id from tasks where assignee_id = ${buildAnyIdSql('$6')}
   ))
   and club_id = $1 and ends_at > $2 and starts_at < $3
   order by starts_at, id`,
