@@ -18,6 +18,15 @@ describe('the server', () => {
     expect(response.status).toBe(204);
   });
 
+  it('forbids a browser to sniff, run or frame a response', async () => {
+    const response = await fetch(`${server.url}/clubs`);
+
+    expect(Object.fromEntries(response.headers)).toMatchObject({
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+      'x-content-type-options': 'nosniff',
+    });
+  });
+
   it('returns 422 for malformed JSON', async () => {
     const response = await postText('/auth/request-code', '{"email":');
 

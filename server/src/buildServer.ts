@@ -9,8 +9,10 @@ import { fastify, type FastifyInstance } from 'fastify';
 import type { ServerDependencies } from './dependencies';
 import { handlers } from './handlers';
 import { compressionOptions } from './http/compressionOptions';
+import { helmetOptions } from './http/helmetOptions';
 import { registerErrorHandlers } from './http/registerErrorHandlers';
 import { registerRoutes } from './http/registerRoutes';
+import { RequestLogController } from './http/RequestLogController';
 
 const maxJsonBodyBytes = 1024 * 1024;
 
@@ -19,14 +21,23 @@ export async function buildBaseServer({ config }: ServerDependencies): Promise<F
   const server = fastify({
     bodyLimit: maxJsonBodyBytes,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
+    logController: new RequestLogController(),
     logger: {
       level: config.logLevel,
       // A query string can hold a search for a member or a file's signature.
       serializers: { req: ({ method, url }) => ({ method, url: url.split('?')[0] }) },
     },
   });
-  await server.register(helmet);
-  await server.register(rateLimit, { max: config.requestsPerMinutePerIp, timeWindow: '1 minute' });
+  await server.register(helmet, helmetOptions);
+  await server.register(rateLimit, {
+    max: config.requestsPerMinutePerIp,
+    timeWindow: '1 minute',
+    addHeadersOnExceeding: {
+      'x-ratelimit-limit': false,
+      'x-ratelimit-remaining': false,
+      'x-ratelimit-reset': false,
+    },
+  });
   await server.register(multipart);
   await server.register(etag, { weak: true });
   await server.register(compress, compressionOptions);
