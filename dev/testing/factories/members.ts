@@ -38,6 +38,10 @@ export async function createMember(
   return { ...member, club, token: await createSession(club.db, member.id, club.clock.now()) };
 }
 
+export function createAdmin(club: TestClub, overrides?: MemberOverrides): Promise<TestMember> {
+  return createMember(club, { name: 'Willem Smit', isAdmin: true, ...overrides });
+}
+
 export async function addTeamRole(
   team: TestTeam,
   member: TestMember,
@@ -80,4 +84,9 @@ export async function createParent(
   const parent = await createMember(child.club, { name: 'Anouk Bakker', ...overrides });
   await linkParent(parent, child);
   return parent;
+}
+
+/** Reads the member's row as it is stored now, hidden fields included. */
+export function reloadMember({ id, club }: TestMember): Promise<Selectable<Members> | undefined> {
+  return club.db.selectFrom('members').selectAll().where('id', '=', id).executeTakeFirst();
 }

@@ -23,7 +23,7 @@ const selectTeamResults = defineActivityQuery<
 >(
   'selectTeamResults',
   `where ${teamConditionSql} and type = 'match' and (ends_at <= $3 or status = 'played')
-    and ends_at > $4
+    and ends_at > $4 and starts_at >= $4
   order by starts_at desc, id`,
 );
 

@@ -1,0 +1,50 @@
+import { execFile } from 'node:child_process';
+import { promisify } from 'node:util';
+
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { createTemporaryDatabase } from '@dev/database/temporaryDatabase';
+import { startTestServer } from '@dev/testing/TestServer';
+
+const clubOptions = ['--name', 'HC Zeewind', '--admin-name', 'Willem Smit'];
+const email = 'willem@example.org';
+
+function runCreateClub(databaseUrl: string, options: string[]) {
+  return promisify(execFile)('npm', ['run', '--silent', 'club:create', '--', ...options], {
+    env: { ...process.env, DATABASE_URL: databaseUrl },
+  });
+}
+
+describe('club:create', () => {
+  it('migrates an empty database, creates an admin who can sign in, and prints the id last', async () => {
+    const database = await createTemporaryDatabase();
+    onTestFinished(database.drop);
+
+    const { stdout } = await runCreateClub(database.url, [...clubOptions, '--admin-email', email.toUpperCase()]);
+
+    const server = await startTestServer(database.url);
+    onTestFinished(server.stop);
+    await server.request('requestCode', { body: { email } });
+    const code = server.mailer.getLatestCode(email);
+    const { body } = await server.request('verifyCode', { body: { email, code } });
+    expect(body).toMatchObject({
+      club: { id: stdout.trim().split('\n').at(-1), name: 'HC Zeewind' },
+      member: { name: 'Willem Smit', isAdmin: true },
+    });
+  });
+
+  it('names each missing or invalid option and exits with 1', async () => {
+    const result = runCreateClub('', ['--name', 'HC Zeewind', '--admin-email', 'willem']);
+
+    await expect(result).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('Missing or invalid: --admin-name, --admin-email'),
+    });
+  });
+
+  it('names DATABASE_URL when it is not set', async () => {
+    const result = runCreateClub('', [...clubOptions, '--admin-email', email]);
+
+    await expect(result).rejects.toMatchObject({ code: 1, stderr: expect.stringContaining('DATABASE_URL') });
+  });
+});

@@ -1,0 +1,162 @@
+import { describe, expect, it } from 'vitest';
+
+import { createMatch } from '@dev/testing/factories/activities';
+import { createClub, createClubTeam } from '@dev/testing/factories/clubs';
+import { createFile } from '@dev/testing/factories/files';
+import { createEmailAddress, createMember, createParent, createTeamMember, reloadMember } from '@dev/testing/factories/members';
+import { createMessage } from '@dev/testing/factories/messages';
+import { createPotEntry } from '@dev/testing/factories/pot';
+import { sendAnswer } from '@dev/testing/sendAnswer';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+const server = setUpTestServer();
+const phone = '+31 6 12345678';
+
+describe('PATCH /me', () => {
+  it('saves the fields and returns the member', async () => {
+    const as = await createMember(await createClub(server));
+    const body = { phone, contactHidden: true, language: 'nl' } as const;
+
+    const response = await server.request('updateMe', { as, body });
+
+    expect(response.body).toMatchObject({ id: as.id, email: as.email, ...body });
+  });
+
+  it.each([
+    [{ phone: '' }, true],
+    [{ phone, contactHidden: true }, false],
+    [{}, false],
+  ])('sets, for %j, isContactSelfEdited to %s', async (body, expectedFlag) => {
+    const as = await createMember(await createClub(server), { phone });
+
+    const response = await server.request('updateMe', { as, body });
+
+    expect(response.status).toBe(200);
+    expect((await reloadMember(as))?.isContactSelfEdited).toBe(expectedFlag);
+  });
+
+  it('changes neither the admin flag nor the e-mail address', async () => {
+    const as = await createMember(await createClub(server));
+    const body = { phone, isAdmin: true, email: createEmailAddress() };
+
+    const response = await server.request('updateMe', { as, body });
+
+    expect(response.body).toMatchObject({ isAdmin: false, email: as.email });
+  });
+
+  it.each([['memberPhoto', 200], ['contract', 404]] as const)('answers a %s file as photo with %i', async (purpose, expectedStatus) => {
+    const as = await createMember(await createClub(server));
+    const file = await createFile(as.club, purpose);
+
+    const response = await server.request('updateMe', { as, body: { photoFileId: file.id } });
+
+    expect(response.status).toBe(expectedStatus);
+  });
+});
+
+describe('e-mail change', () => {
+  async function requestEmailChange() {
+    const as = await createMember(await createClub(server));
+    const email = createEmailAddress();
+    await server.request('requestEmailChange', { as, body: { email } });
+    return { as, body: { email, code: server.mailer.getLatestCode(email) } };
+  }
+
+  it('changes the address with the code that was sent to it', async () => {
+    const { as, body } = await requestEmailChange();
+
+    const response = await server.request('confirmEmailChange', { as, body });
+
+    expect(response.body.email).toBe(body.email);
+    expect((await reloadMember(as))?.isContactSelfEdited).toBe(true);
+  });
+
+  it('keeps the address after a wrong code', async () => {
+    const { as, body } = await requestEmailChange();
+    const code = body.code === '000000' ? '000001' : '000000';
+
+    const response = await server.request('confirmEmailChange', { as, body: { ...body, code } });
+
+    expect(response.body.code).toBe('codeIncorrect');
+    expect((await reloadMember(as))?.email).toBe(as.email);
+  });
+
+  it('accepts the code for no other member, address or purpose', async () => {
+    const { as, body } = await requestEmailChange();
+
+    const responses = await Promise.all([
+      server.request('confirmEmailChange', { as: await createMember(as.club), body }),
+      server.request('confirmEmailChange', { as, body: { ...body, email: createEmailAddress() } }),
+      server.request('verifyCode', { body }),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([422, 422, 422]);
+  });
+
+  it('sends at most 10 codes an hour for one member', async () => {
+    const { as } = await requestEmailChange();
+
+    for (let index = 0; index < 11; index += 1) {
+      await server.request('requestEmailChange', { as, body: { email: createEmailAddress() } });
+    }
+
+    expect(server.mailer.sentMail).toHaveLength(10);
+  });
+});
+
+describe('DELETE /me', () => {
+  it.each([['en', 'Former member'], ['nl', 'Oud-lid']] as const)('leaves an anonymous row (%s)', async (language, name) => {
+    const as = await createMember(await createClub(server), { language, phone, memberNumber: 'A1' });
+
+    await server.request('deleteMe', { as });
+
+    expect(await reloadMember(as)).toMatchObject({ name, status: 'deleted', email: null, phone: null, memberNumber: null });
+    expect((await server.request('getMe', { as })).status).toBe(401);
+  });
+
+  it('deletes the photo at once', async () => {
+    const club = await createClub(server);
+    const as = await createMember(club, { photoFileId: (await createFile(club, 'memberPhoto')).id });
+    const photoUrl = server.url + String((await server.request('getMe', { as })).body.photoUrl);
+    const statusBefore = (await fetch(photoUrl)).status;
+
+    await server.request('deleteMe', { as });
+
+    expect([statusBefore, (await fetch(photoUrl)).status]).toEqual([200, 404]);
+  });
+
+  it('deletes links, roles, absence reasons and messages', async () => {
+    const team = await createClubTeam(server);
+    const as = await createTeamMember(team, 'player');
+    const parent = await createParent(as);
+    await sendAnswer(server, await createMatch(team), as, { state: 'absent', reason: 'Dentist' });
+    await createMessage(team, as);
+
+    await server.request('deleteMe', { as });
+
+    const answers = server.db.selectFrom('attendance').select('reason').where('memberId', '=', as.id);
+    const messages = server.db.selectFrom('messages').select('id').where('teamId', '=', team.id);
+    expect((await server.request('getMe', { as: parent })).body).toMatchObject({ children: [], familyRoles: [] });
+    expect(await answers.execute()).toEqual([{ reason: null }]);
+    expect(await messages.execute()).toEqual([]);
+  });
+
+  it("keeps the pot's balance", async () => {
+    const team = await createClubTeam(server);
+    const as = await createTeamMember(team, 'player');
+    await createPotEntry(team, as, { kind: 'deposit', amountCents: 1000 });
+
+    await server.request('deleteMe', { as });
+
+    const { body } = await server.request('getPot', { as: await createTeamMember(team, 'manager'), params: { id: team.id } });
+    expect(body.balanceCents).toBe(1000);
+    expect(body.members).toContainEqual(expect.objectContaining({ name: 'Former member', balanceCents: 1000 }));
+  });
+});
+
+it('explains account deletion on a public page in Dutch and English', async () => {
+  const response = await server.request('getAccountDeletionPage', {});
+
+  expect(response.headers.get('content-type')).toBe('text/html; charset=utf-8');
+  expect(response.bytes.toString()).toMatch(/Je account verwijderen.*Delete your account/s);
+});

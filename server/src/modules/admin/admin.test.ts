@@ -1,0 +1,77 @@
+import { describe, expect, it } from 'vitest';
+
+import { createMatch, createTask, createTraining } from '@dev/testing/factories/activities';
+import { createClub, createClubTeam, createLocation, createTeam } from '@dev/testing/factories/clubs';
+import { createAdmin, createParent, createTeamMember } from '@dev/testing/factories/members';
+import { createPotEntry } from '@dev/testing/factories/pot';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+import { setupStepSchema } from '@stickside/contract';
+
+const server = setUpTestServer();
+
+describe('GET /admin/overview', () => {
+  it('lists every step for a new club', async () => {
+    const as = await createAdmin(await createClub(server));
+
+    const { body } = await server.request('getAdminOverview', { as });
+
+    expect(body.remainingSteps).toEqual(setupStepSchema.options);
+  });
+
+  it('omits the steps that are done', async () => {
+    const team = await createTeam(await createClub(server, { address: 'Duinweg 1' }));
+    await createTeamMember(team, 'player');
+    await createTraining(team);
+
+    const { body } = await server.request('getAdminOverview', { as: await createAdmin(team.club) });
+
+    expect(body).toEqual({ remainingSteps: ['logo', 'locations', 'matches', 'news'], teamCount: 1, memberCount: 2, locationCount: 0 });
+  });
+});
+
+describe('deletion impact', () => {
+  it("counts a team's rows, without the matches that another team keeps", async () => {
+    const team = await createClubTeam(server);
+    await createTeamMember(team, 'player');
+    await createMatch(team);
+    await createMatch(team, { opponentTeamId: (await createTeam(team.club)).id });
+
+    const { body } = await server.request('getTeamDeletionImpact', { as: await createAdmin(team.club), params: { id: team.id } });
+
+    expect(body).toEqual({ canDelete: true, dependents: [{ kind: 'roles', count: 1 }, { kind: 'matches', count: 1 }], blockers: [] });
+  });
+
+  it('names the history that prevents deleting a member', async () => {
+    const team = await createClubTeam(server);
+    const player = await createTeamMember(team, 'player');
+    await createParent(player);
+    await createTask(await createMatch(team), { assigneeId: player.id });
+    await createPotEntry(team, player);
+
+    const { body } = await server.request('getMemberDeletionImpact', { as: await createAdmin(team.club), params: { id: player.id } });
+
+    expect(body).toMatchObject({
+      canDelete: false,
+      dependents: [{ kind: 'roles' }, { kind: 'parentLinks' }, { kind: 'duties' }],
+      blockers: [{ kind: 'potEntries', count: 1 }],
+    });
+  });
+
+  it('counts an activity once when it uses a location and its sub-location', async () => {
+    const team = await createClubTeam(server);
+    const { id } = await createLocation(team.club);
+    const pitch = await createLocation(team.club, { parentId: id });
+    await createMatch(team, { locationIds: [id, pitch.id] });
+
+    const { body } = await server.request('getLocationDeletionImpact', { as: await createAdmin(team.club), params: { id } });
+
+    expect(body.dependents).toEqual([{ kind: 'subLocations', count: 1 }, { kind: 'activityLinks', count: 1 }]);
+  });
+
+  it("answers 404 for another club's row", async () => {
+    const { id } = await createClubTeam(server);
+    const as = await createAdmin(await createClub(server));
+
+    expect((await server.request('getTeamDeletionImpact', { as, params: { id } })).status).toBe(404);
+  });
+});

@@ -1,0 +1,137 @@
+import { describe, expect, it } from 'vitest';
+
+import { createMatch } from '@dev/testing/factories/activities';
+import { createClub, createClubTeam, createLocation, type TestClub } from '@dev/testing/factories/clubs';
+import { createFile } from '@dev/testing/factories/files';
+import { createAdmin, createMember, createTeamMember } from '@dev/testing/factories/members';
+import { createSponsor } from '@dev/testing/factories/news';
+import { sendAnswer } from '@dev/testing/sendAnswer';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+import type { RouteInput } from '@stickside/contract';
+
+const server = setUpTestServer();
+const videoId = 'aB3_dE6-hI9';
+
+async function updateClub(club: TestClub, body: RouteInput<'updateClub'>['body']) {
+  return server.request('updateClub', { as: await createAdmin(club), params: { id: club.id }, body });
+}
+
+describe('PATCH /clubs/:id', () => {
+  it('saves the settings that the admin form reads', async () => {
+    const club = await createClub(server);
+    const settings = {
+      name: 'HC Zeewind',
+      shortName: null,
+      address: 'Duinweg 1',
+      logoFileId: (await createFile(club, 'logo')).id,
+      timeZone: 'Europe/London',
+      privacyPolicyUrl: 'https://example.org/privacy',
+      foodOrderingUrl: 'https://example.org/menu',
+    };
+
+    await updateClub(club, settings);
+
+    const { body } = await server.request('getClubSettings', { as: await createAdmin(club), params: { id: club.id } });
+    expect(body).toMatchObject({ ...settings, logoUrl: expect.stringContaining(settings.logoFileId) });
+  });
+
+  it('keeps the modules that are not sent', async () => {
+    const club = await createClub(server, { hasChatModule: true, hasHoursModule: true });
+
+    const { body } = await updateClub(club, { modules: { hours: false, food: true } });
+
+    expect(body.modules).toEqual({ chat: true, hours: false, food: true });
+  });
+
+  it.each([
+    videoId,
+    `https://www.youtube.com/watch?v=${videoId}`,
+    `https://m.youtube.com/watch?feature=share&v=${videoId}&t=5s`,
+    ` https://youtu.be/${videoId}?si=abc `,
+    `youtube.com/shorts/${videoId}`,
+    `https://www.youtube-nocookie.com/embed/${videoId}`,
+  ])('stores the video id of "%s"', async foodVideoId => {
+    const { body } = await updateClub(await createClub(server), { foodVideoId });
+
+    expect(body.foodVideoId).toBe(videoId);
+  });
+
+  it('clears the video with blank text', async () => {
+    const club = await createClub(server, { foodVideoId: videoId });
+
+    expect((await updateClub(club, { foodVideoId: '' })).body.foodVideoId).toBeNull();
+  });
+
+  it.each([
+    ['foodVideoId', `https://example.org/watch?v=${videoId}`, 'invalidVideo'],
+    ['foodVideoId', `https://youtu.be/${videoId}x`, 'invalidVideo'],
+    ['foodOrderingUrl', 'javascript:alert(1)', 'invalidUrl'],
+    ['timeZone', 'Europe/Duinrand', 'invalidTimeZone'],
+    ['name', ' ', 'required'],
+  ])('refuses %s "%s"', async (fieldName, value, expectedCode) => {
+    const { body } = await updateClub(await createClub(server), { [fieldName]: value });
+
+    expect(body.fieldErrors).toEqual({ [fieldName]: expectedCode });
+  });
+
+  it('refuses a private file as logo', async () => {
+    const club = await createClub(server);
+    const photo = await createFile(club, 'memberPhoto');
+
+    expect((await updateClub(club, { logoFileId: photo.id })).status).toBe(404);
+  });
+
+  it.each(['getClubSettings', 'updateClub'] as const)("answers %s with 403 for a member and 404 for another club's admin", async routeName => {
+    const member = await createMember(await createClub(server));
+    const otherAdmin = await createAdmin(await createClub(server));
+    const params = { id: member.clubId };
+
+    expect((await server.request(routeName, { as: member, params })).status).toBe(403);
+    expect((await server.request(routeName, { as: otherAdmin, params })).status).toBe(404);
+  });
+});
+
+describe('a change of time zone', () => {
+  function selectActivity(id: string) {
+    return server.db.selectFrom('activities').select(['startsAt', 'localDate']).where('id', '=', id).executeTakeFirst();
+  }
+
+  it('keeps the answers of an activity whose local date changes', async () => {
+    const team = await createClubTeam(server);
+    const player = await createTeamMember(team, 'player');
+    const match = await createMatch(team, { startsAt: '2027-03-13T01:00:00Z' });
+    await sendAnswer(server, match, player);
+
+    await updateClub(team.club, { timeZone: 'America/New_York' });
+
+    const home = await server.request('getHome', { as: player });
+    expect(await selectActivity(match.id)).toEqual({ startsAt: match.startsAt, localDate: '2027-03-12' });
+    expect(home.body.items).toMatchObject([{ attendance: [{ state: 'present' }] }]);
+  });
+
+  it('keeps the date of a match without a known time', async () => {
+    const team = await createClubTeam(server);
+    const match = await createMatch(team, { startsAt: '2027-03-13T00:00:00+01:00', isTimeKnown: false });
+
+    await updateClub(team.club, { timeZone: 'europe/london' });
+
+    expect(await selectActivity(match.id)).toEqual({ startsAt: new Date('2027-03-13T00:00:00Z'), localDate: '2027-03-13' });
+  });
+});
+
+describe('GET /club-info', () => {
+  it('gives a guest the club, its nested locations and its sponsors', async () => {
+    const club = await createClub(server, { address: 'Duinweg 1' });
+    const location = await createLocation(club);
+    await createLocation(club, { name: 'Veld 1', parentId: location.id });
+    const sponsor = await createSponsor(club);
+
+    const { body } = await server.request('getClubInfo', { asGuestOf: club });
+
+    expect(body).toMatchObject({
+      club: { address: 'Duinweg 1' },
+      locations: [{ id: location.id, subLocations: [{ name: 'Veld 1' }] }],
+      sponsors: [{ id: sponsor.id }],
+    });
+  });
+});

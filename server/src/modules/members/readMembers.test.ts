@@ -1,0 +1,121 @@
+import { describe, expect, it } from 'vitest';
+
+import { createClub, createClubTeam } from '@dev/testing/factories/clubs';
+import { addTeamRole, createAdmin, createMember, createParent, createTeamMember } from '@dev/testing/factories/members';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+const server = setUpTestServer();
+const phone = '06 12345678';
+
+describe('GET /members', () => {
+  it.each([
+    ['Zoë van ’t Hof', "ZOE van 't"],
+    ['Anne-Marie Smit', 'anne marie'],
+    ['Özge Yılmaz', 'ozge yilmaz'],
+    ['Søren Łukasz', 'soren luk'],
+    ['Rene Smit', 'René'],
+  ])('finds %s by "%s"', async (name, search) => {
+    const as = await createMember(await createClub(server));
+    await createMember(as.club, { name });
+
+    const { body } = await server.request('listMembers', { as, query: { search } });
+
+    expect(body.items).toMatchObject([{ name }]);
+  });
+
+  it.each([['%', 0], ['_', 0], ['example.org', 0], ['', 1], [' ', 1]])('finds, for "%s", %i members', async (search, expectedCount) => {
+    const as = await createMember(await createClub(server));
+
+    const { body } = await server.request('listMembers', { as, query: { search } });
+
+    expect(body.items).toHaveLength(expectedCount);
+  });
+
+  it('pages through members with equal names without gaps or repeats', async () => {
+    const as = await createMember(await createClub(server));
+    const rows = Array.from({ length: 99 }, (_, index) => ({ clubId: as.clubId, name: `Daniël ${index % 3}` }));
+    await server.db.insertInto('members').values(rows).execute();
+
+    const firstPage = await server.request('listMembers', { as });
+    const lastPage = await server.request('listMembers', { as, query: { cursor: firstPage.body.nextCursor } });
+
+    const ids = [...firstPage.body.items, ...lastPage.body.items].map(({ id }) => id);
+    expect(new Set(ids).size).toBe(100);
+    expect(lastPage.body.nextCursor).toBeUndefined();
+  });
+
+  it('refuses a malformed cursor', async () => {
+    const as = await createMember(await createClub(server));
+
+    const { body } = await server.request('listMembers', { as, query: { cursor: 'page-2' } });
+
+    expect(body.fieldErrors).toEqual({ cursor: 'invalid' });
+  });
+
+  it('includes deactivated members only when an admin asks, and never deleted ones', async () => {
+    const club = await createClub(server);
+    const [admin, member] = [await createAdmin(club), await createMember(club)];
+    await createMember(club, { status: 'deactivated' });
+    await createMember(club, { status: 'deleted' });
+    const query = { includeDeactivated: 'true' };
+
+    expect((await server.request('listMembers', { as: admin })).body.items).toHaveLength(2);
+    expect((await server.request('listMembers', { as: admin, query })).body.items).toHaveLength(3);
+    expect((await server.request('listMembers', { as: member, query })).status).toBe(403);
+  });
+});
+
+describe('GET /members/:id', () => {
+  it('shows a club member the teams, roles and contact details, and no admin fields', async () => {
+    const team = await createClubTeam(server);
+    const player = await createTeamMember(team, 'captain', { phone, memberNumber: 'A1' });
+    await addTeamRole(team, player, 'player');
+    const { id, name, clubId, email } = player;
+
+    const { body } = await server.request('getMember', { as: await createMember(team.club), params: { id } });
+
+    expect(body).toEqual({
+      id, name, clubId, email, phone,
+      photoUrl: null,
+      teams: [{ id: team.id, name: team.name, roles: ['player', 'captain'] }],
+      contactHidden: false,
+      canEdit: false,
+      canEditContact: false,
+      canHideContact: false,
+    });
+  });
+
+  it('shows an admin the parents, children, status and member number', async () => {
+    const child = await createMember(await createClub(server));
+    const member = await createParent(child, { memberNumber: 'A1' });
+    const parent = await createParent(member);
+
+    const { body } = await server.request('getMember', { as: await createAdmin(child.club), params: { id: member.id } });
+
+    expect(body).toMatchObject({ parents: [{ id: parent.id }], children: [{ id: child.id }], isAdmin: false, status: 'active', memberNumber: 'A1' });
+  });
+
+  it('sends hidden contact details to the member alone', async () => {
+    const club = await createClub(server);
+    const member = await createMember(club, { phone, contactHidden: true });
+    const readers = [member, await createParent(member), await createAdmin(club), await createMember(club)];
+
+    const [ownResponse, ...otherResponses] = await Promise.all(
+      readers.map(as => server.request('getMember', { as, params: { id: member.id } })),
+    );
+
+    expect(ownResponse?.body).toMatchObject({ phone, email: member.email });
+    for (const { body } of otherResponses) {
+      expect([body.contactHidden, body.phone, body.email]).toEqual([true, undefined, undefined]);
+    }
+  });
+
+  it('shows a deactivated member to admins only', async () => {
+    const { id, club } = await createMember(await createClub(server), { status: 'deactivated' });
+
+    const adminResponse = await server.request('getMember', { as: await createAdmin(club), params: { id } });
+    const memberResponse = await server.request('getMember', { as: await createMember(club), params: { id } });
+
+    expect([adminResponse.status, memberResponse.status]).toEqual([200, 404]);
+  });
+});
