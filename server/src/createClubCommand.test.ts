@@ -20,7 +20,11 @@ describe('club:create', () => {
     const database = await createTemporaryDatabase();
     onTestFinished(database.drop);
 
-    const { stdout } = await runCreateClub(database.url, [...clubOptions, '--admin-email', email.toUpperCase()]);
+    const { stdout } = await runCreateClub(database.url, [
+      ...clubOptions,
+      '--admin-email',
+      email.toUpperCase(),
+    ]);
 
     const server = await startTestServer(database.url);
     onTestFinished(server.stop);
@@ -45,6 +49,9 @@ describe('club:create', () => {
   it('names DATABASE_URL when it is not set', async () => {
     const result = runCreateClub('', [...clubOptions, '--admin-email', email]);
 
-    await expect(result).rejects.toMatchObject({ code: 1, stderr: expect.stringContaining('DATABASE_URL') });
+    await expect(result).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringContaining('DATABASE_URL'),
+    });
   });
 });

@@ -12,6 +12,7 @@ import {
 } from '../core/fields';
 import { clubModulesSchema, clubSchema } from '../models/club';
 import { addressSchema, locationTreeSchema } from './locations';
+import { sponsorSchema } from './sponsors';
 import { shortNameSchema } from './teams';
 
 const youTubeVideoPatterns = [
@@ -76,6 +77,7 @@ export const clubRoutes = {
     response: z.object({
       club: clubSchema,
       locations: z.array(locationTreeSchema),
+      sponsors: z.array(sponsorSchema),
     }),
   }),
   getClubSettings: defineRoute({

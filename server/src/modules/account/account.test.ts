@@ -3,7 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { createMatch } from '@dev/testing/factories/activities';
 import { createClub, createClubTeam } from '@dev/testing/factories/clubs';
 import { createFile } from '@dev/testing/factories/files';
-import { createEmailAddress, createMember, createParent, createTeamMember, reloadMember } from '@dev/testing/factories/members';
+import {
+  createEmailAddress,
+  createMember,
+  createParent,
+  createTeamMember,
+  reloadMember,
+} from '@dev/testing/factories/members';
 import { createMessage } from '@dev/testing/factories/messages';
 import { createPotEntry } from '@dev/testing/factories/pot';
 import { sendAnswer } from '@dev/testing/sendAnswer';
@@ -44,7 +50,10 @@ describe('PATCH /me', () => {
     expect(response.body).toMatchObject({ isAdmin: false, email: as.email });
   });
 
-  it.each([['memberPhoto', 200], ['contract', 404]] as const)('answers a %s file as photo with %i', async (purpose, expectedStatus) => {
+  it.each([
+    ['memberPhoto', 200],
+    ['contract', 404],
+  ] as const)('answers a %s file as photo with %i', async (purpose, expectedStatus) => {
     const as = await createMember(await createClub(server));
     const file = await createFile(as.club, purpose);
 
@@ -105,18 +114,33 @@ describe('e-mail change', () => {
 });
 
 describe('DELETE /me', () => {
-  it.each([['en', 'Former member'], ['nl', 'Oud-lid']] as const)('leaves an anonymous row (%s)', async (language, name) => {
-    const as = await createMember(await createClub(server), { language, phone, memberNumber: 'A1' });
+  it.each([
+    ['en', 'Former member'],
+    ['nl', 'Oud-lid'],
+  ] as const)('leaves an anonymous row (%s)', async (language, name) => {
+    const as = await createMember(await createClub(server), {
+      language,
+      phone,
+      memberNumber: 'A1',
+    });
 
     await server.request('deleteMe', { as });
 
-    expect(await reloadMember(as)).toMatchObject({ name, status: 'deleted', email: null, phone: null, memberNumber: null });
+    expect(await reloadMember(as)).toMatchObject({
+      name,
+      status: 'deleted',
+      email: null,
+      phone: null,
+      memberNumber: null,
+    });
     expect((await server.request('getMe', { as })).status).toBe(401);
   });
 
   it('deletes the photo at once', async () => {
     const club = await createClub(server);
-    const as = await createMember(club, { photoFileId: (await createFile(club, 'memberPhoto')).id });
+    const as = await createMember(club, {
+      photoFileId: (await createFile(club, 'memberPhoto')).id,
+    });
     const photoUrl = server.url + String((await server.request('getMe', { as })).body.photoUrl);
     const statusBefore = (await fetch(photoUrl)).status;
 
@@ -134,9 +158,15 @@ describe('DELETE /me', () => {
 
     await server.request('deleteMe', { as });
 
-    const answers = server.db.selectFrom('attendance').select('reason').where('memberId', '=', as.id);
+    const answers = server.db
+      .selectFrom('attendance')
+      .select('reason')
+      .where('memberId', '=', as.id);
     const messages = server.db.selectFrom('messages').select('id').where('teamId', '=', team.id);
-    expect((await server.request('getMe', { as: parent })).body).toMatchObject({ children: [], familyRoles: [] });
+    expect((await server.request('getMe', { as: parent })).body).toMatchObject({
+      children: [],
+      familyRoles: [],
+    });
     expect(await answers.execute()).toEqual([{ reason: null }]);
     expect(await messages.execute()).toEqual([]);
   });
@@ -148,9 +178,14 @@ describe('DELETE /me', () => {
 
     await server.request('deleteMe', { as });
 
-    const { body } = await server.request('getPot', { as: await createTeamMember(team, 'manager'), params: { id: team.id } });
+    const { body } = await server.request('getPot', {
+      as: await createTeamMember(team, 'manager'),
+      params: { id: team.id },
+    });
     expect(body.balanceCents).toBe(1000);
-    expect(body.members).toContainEqual(expect.objectContaining({ name: 'Former member', balanceCents: 1000 }));
+    expect(body.members).toContainEqual(
+      expect.objectContaining({ memberId: as.id, balanceCents: 1000 }),
+    );
   });
 });
 

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { createMatch, createTask, createTraining } from '@dev/testing/factories/activities';
-import { createClub, createClubTeam, createLocation, createTeam } from '@dev/testing/factories/clubs';
+import {
+  createClub,
+  createClubTeam,
+  createLocation,
+  createTeam,
+} from '@dev/testing/factories/clubs';
 import { createAdmin, createParent, createTeamMember } from '@dev/testing/factories/members';
 import { createPotEntry } from '@dev/testing/factories/pot';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
@@ -25,7 +30,12 @@ describe('GET /admin/overview', () => {
 
     const { body } = await server.request('getAdminOverview', { as: await createAdmin(team.club) });
 
-    expect(body).toEqual({ remainingSteps: ['logo', 'locations', 'matches', 'news'], teamCount: 1, memberCount: 2, locationCount: 0 });
+    expect(body).toEqual({
+      remainingSteps: ['logo', 'locations', 'matches', 'news'],
+      teamCount: 1,
+      memberCount: 2,
+      locationCount: 0,
+    });
   });
 });
 
@@ -36,9 +46,19 @@ describe('deletion impact', () => {
     await createMatch(team);
     await createMatch(team, { opponentTeamId: (await createTeam(team.club)).id });
 
-    const { body } = await server.request('getTeamDeletionImpact', { as: await createAdmin(team.club), params: { id: team.id } });
+    const { body } = await server.request('getTeamDeletionImpact', {
+      as: await createAdmin(team.club),
+      params: { id: team.id },
+    });
 
-    expect(body).toEqual({ canDelete: true, dependents: [{ kind: 'roles', count: 1 }, { kind: 'matches', count: 1 }], blockers: [] });
+    expect(body).toEqual({
+      canDelete: true,
+      dependents: [
+        { kind: 'roles', count: 1 },
+        { kind: 'matches', count: 1 },
+      ],
+      blockers: [],
+    });
   });
 
   it('names the history that prevents deleting a member', async () => {
@@ -48,7 +68,10 @@ describe('deletion impact', () => {
     await createTask(await createMatch(team), { assigneeId: player.id });
     await createPotEntry(team, player);
 
-    const { body } = await server.request('getMemberDeletionImpact', { as: await createAdmin(team.club), params: { id: player.id } });
+    const { body } = await server.request('getMemberDeletionImpact', {
+      as: await createAdmin(team.club),
+      params: { id: player.id },
+    });
 
     expect(body).toMatchObject({
       canDelete: false,
@@ -63,15 +86,23 @@ describe('deletion impact', () => {
     const pitch = await createLocation(team.club, { parentId: id });
     await createMatch(team, { locationIds: [id, pitch.id] });
 
-    const { body } = await server.request('getLocationDeletionImpact', { as: await createAdmin(team.club), params: { id } });
+    const { body } = await server.request('getLocationDeletionImpact', {
+      as: await createAdmin(team.club),
+      params: { id },
+    });
 
-    expect(body.dependents).toEqual([{ kind: 'subLocations', count: 1 }, { kind: 'activityLinks', count: 1 }]);
+    expect(body.dependents).toEqual([
+      { kind: 'subLocations', count: 1 },
+      { kind: 'activityLinks', count: 1 },
+    ]);
   });
 
   it("answers 404 for another club's row", async () => {
     const { id } = await createClubTeam(server);
     const as = await createAdmin(await createClub(server));
 
-    expect((await server.request('getTeamDeletionImpact', { as, params: { id } })).status).toBe(404);
+    expect((await server.request('getTeamDeletionImpact', { as, params: { id } })).status).toBe(
+      404,
+    );
   });
 });

@@ -4,7 +4,7 @@ import { definePreparedQuery, type PreparedQuery } from '../../db/database';
 import type { MemberContext } from '../../http/context';
 import { requireFound } from '../../http/HttpError';
 
-/** The SQL after `from` that selects the rows of each kind. `$1` is the id of the row to delete. */
+/** The SQL after `from` that selects the rows of each kind. `$1` is the row's id, `$2` its club. */
 type RowSources = Partial<Record<DependentKind, string>>;
 
 function buildCountsSql(rowSources: RowSources): string {
@@ -33,7 +33,7 @@ const impactQueries = {
       matches: "activities where team_id = $1 and type = 'match' and opponent_team_id is null",
       trainings: "activities where team_id = $1 and type = 'training'",
       events: "activities where team_id = $1 and type = 'event'",
-      messages: 'messages where team_id = $1',
+      messages: 'messages where team_id = $1 and not is_deleted',
     },
     blockers: { potEntries: 'pot_entries where team_id = $1' },
   }),
@@ -44,11 +44,11 @@ const impactQueries = {
       answers: 'attendance where member_id = $1',
       duties: `(select from tasks where assignee_id = $1
         union all select from activity_assignments where member_id = $1) duties`,
-      messages: 'messages where author_id = $1',
+      messages: 'messages where author_id = $1 and not is_deleted',
       contracts: 'contracts where member_id = $1',
     },
     blockers: {
-      potEntries: 'pot_entries where member_id = $1',
+      potEntries: 'pot_entries where club_id = $2 and $1 in (member_id, logged_by_id)',
       hourEntries:
         'hour_entries where contract_id in (select id from contracts where member_id = $1)',
     },

@@ -1,7 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
 import { createMatch } from '@dev/testing/factories/activities';
-import { createClub, createClubTeam, createLocation, type TestClub } from '@dev/testing/factories/clubs';
+import {
+  createClub,
+  createClubTeam,
+  createLocation,
+  type TestClub,
+} from '@dev/testing/factories/clubs';
 import { createFile } from '@dev/testing/factories/files';
 import { createAdmin, createMember, createTeamMember } from '@dev/testing/factories/members';
 import { createSponsor } from '@dev/testing/factories/news';
@@ -13,7 +18,11 @@ const server = setUpTestServer();
 const videoId = 'aB3_dE6-hI9';
 
 async function updateClub(club: TestClub, body: RouteInput<'updateClub'>['body']) {
-  return server.request('updateClub', { as: await createAdmin(club), params: { id: club.id }, body });
+  return server.request('updateClub', {
+    as: await createAdmin(club),
+    params: { id: club.id },
+    body,
+  });
 }
 
 describe('PATCH /clubs/:id', () => {
@@ -31,8 +40,14 @@ describe('PATCH /clubs/:id', () => {
 
     await updateClub(club, settings);
 
-    const { body } = await server.request('getClubSettings', { as: await createAdmin(club), params: { id: club.id } });
-    expect(body).toMatchObject({ ...settings, logoUrl: expect.stringContaining(settings.logoFileId) });
+    const { body } = await server.request('getClubSettings', {
+      as: await createAdmin(club),
+      params: { id: club.id },
+    });
+    expect(body).toMatchObject({
+      ...settings,
+      logoUrl: expect.stringContaining(settings.logoFileId),
+    });
   });
 
   it('keeps the modules that are not sent', async () => {
@@ -81,19 +96,26 @@ describe('PATCH /clubs/:id', () => {
     expect((await updateClub(club, { logoFileId: photo.id })).status).toBe(404);
   });
 
-  it.each(['getClubSettings', 'updateClub'] as const)("answers %s with 403 for a member and 404 for another club's admin", async routeName => {
-    const member = await createMember(await createClub(server));
-    const otherAdmin = await createAdmin(await createClub(server));
-    const params = { id: member.clubId };
+  it.each(['getClubSettings', 'updateClub'] as const)(
+    "answers %s with 403 for a member and 404 for another club's admin",
+    async routeName => {
+      const member = await createMember(await createClub(server));
+      const otherAdmin = await createAdmin(await createClub(server));
+      const params = { id: member.clubId };
 
-    expect((await server.request(routeName, { as: member, params })).status).toBe(403);
-    expect((await server.request(routeName, { as: otherAdmin, params })).status).toBe(404);
-  });
+      expect((await server.request(routeName, { as: member, params })).status).toBe(403);
+      expect((await server.request(routeName, { as: otherAdmin, params })).status).toBe(404);
+    },
+  );
 });
 
 describe('a change of time zone', () => {
   function selectActivity(id: string) {
-    return server.db.selectFrom('activities').select(['startsAt', 'localDate']).where('id', '=', id).executeTakeFirst();
+    return server.db
+      .selectFrom('activities')
+      .select(['startsAt', 'localDate'])
+      .where('id', '=', id)
+      .executeTakeFirst();
   }
 
   it('keeps the answers of an activity whose local date changes', async () => {
@@ -105,17 +127,26 @@ describe('a change of time zone', () => {
     await updateClub(team.club, { timeZone: 'America/New_York' });
 
     const home = await server.request('getHome', { as: player });
-    expect(await selectActivity(match.id)).toEqual({ startsAt: match.startsAt, localDate: '2027-03-12' });
+    expect(await selectActivity(match.id)).toEqual({
+      startsAt: match.startsAt,
+      localDate: '2027-03-12',
+    });
     expect(home.body.items).toMatchObject([{ attendance: [{ state: 'present' }] }]);
   });
 
   it('keeps the date of a match without a known time', async () => {
     const team = await createClubTeam(server);
-    const match = await createMatch(team, { startsAt: '2027-03-13T00:00:00+01:00', isTimeKnown: false });
+    const match = await createMatch(team, {
+      startsAt: '2027-03-13T00:00:00+01:00',
+      isTimeKnown: false,
+    });
 
     await updateClub(team.club, { timeZone: 'europe/london' });
 
-    expect(await selectActivity(match.id)).toEqual({ startsAt: new Date('2027-03-13T00:00:00Z'), localDate: '2027-03-13' });
+    expect(await selectActivity(match.id)).toEqual({
+      startsAt: new Date('2027-03-13T00:00:00Z'),
+      localDate: '2027-03-13',
+    });
   });
 });
 

@@ -2,6 +2,7 @@ import type { clubRoutes } from '@stickside/contract';
 
 import type { RouteHandlers } from '../../http/context';
 import { listLocationTrees } from '../locations/locationQueries';
+import { listSponsors } from '../sponsors/sponsorQueries';
 import { getClub, listClubs } from './clubQueries';
 import { getClubSettings, updateClub } from './clubSettings';
 
@@ -10,8 +11,11 @@ export const clubHandlers: RouteHandlers<typeof clubRoutes> = {
   getClub: ({ db, params }) => getClub(db, params.id),
   async getClubInfo(context) {
     const { club } = context.caller;
-    const [locations] = await Promise.all([listLocationTrees(context)]);
-    return { club, locations };
+    const [locations, sponsors] = await Promise.all([
+      listLocationTrees(context),
+      listSponsors(context),
+    ]);
+    return { club, locations, sponsors };
   },
   getClubSettings,
   updateClub,

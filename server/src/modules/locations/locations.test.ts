@@ -3,7 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { createMatch } from '@dev/testing/factories/activities';
-import { createClub, createClubTeam, createLocation, createTeam } from '@dev/testing/factories/clubs';
+import {
+  createClub,
+  createClubTeam,
+  createLocation,
+  createTeam,
+} from '@dev/testing/factories/clubs';
 import { createAdmin, createParent, createTeamMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
@@ -25,13 +30,24 @@ describe('GET /locations', () => {
 
     const { body } = await server.request('listLocations', { asGuestOf: club });
 
-    expect(body.items.map(({ name }) => name)).toEqual([location.name, 'Veld 2', 'Veld 10', 'Turnhal']);
+    expect(body.items.map(({ name }) => name)).toEqual([
+      location.name,
+      'Veld 2',
+      'Veld 10',
+      'Turnhal',
+    ]);
     expect(body.canCreate).toBe(false);
   });
 });
 
 describe('POST /locations', () => {
-  it.each([['trainer', 200], ['coach', 200], ['manager', 200], ['captain', 403], ['parent', 403]] as const)('answers a %s with %i', async (role, expectedStatus) => {
+  it.each([
+    ['trainer', 200],
+    ['coach', 200],
+    ['manager', 200],
+    ['captain', 403],
+    ['parent', 403],
+  ] as const)('answers a %s with %i', async (role, expectedStatus) => {
     const as = await createTeamMember(await createClubTeam(server), role);
 
     const response = await server.request('createLocation', { as, body: locationBody });
@@ -62,7 +78,10 @@ describe('POST /locations', () => {
   ])('refuses the coordinates %j', async (coordinates, expectedErrors) => {
     const as = await createAdmin(await createClub(server));
 
-    const response = await server.request('createLocation', { as, body: { name: 'Veld', ...coordinates } });
+    const response = await server.request('createLocation', {
+      as,
+      body: { name: 'Veld', ...coordinates },
+    });
 
     expect(response.body.fieldErrors).toEqual(expectedErrors);
   });
@@ -70,7 +89,10 @@ describe('POST /locations', () => {
   it('refuses a sub-location of a sub-location', async () => {
     const { as, pitch } = await createLocationWithPitch();
 
-    const response = await server.request('createLocation', { as, body: { name: 'Dug-out', parentId: pitch.id } });
+    const response = await server.request('createLocation', {
+      as,
+      body: { name: 'Dug-out', parentId: pitch.id },
+    });
 
     expect(response.body.fieldErrors).toEqual({ parentId: 'nestedLocation' });
   });
@@ -79,7 +101,10 @@ describe('POST /locations', () => {
     const { location } = await createLocationWithPitch();
     const as = await createAdmin(await createClub(server));
 
-    const response = await server.request('createLocation', { as, body: { name: 'Veld', parentId: location.id } });
+    const response = await server.request('createLocation', {
+      as,
+      body: { name: 'Veld', parentId: location.id },
+    });
 
     expect(response.status).toBe(404);
   });
@@ -89,7 +114,11 @@ describe('PATCH /locations/:id', () => {
   it('changes only the fields that are sent', async () => {
     const { as, location } = await createLocationWithPitch();
 
-    const { body } = await server.request('updateLocation', { as, params: { id: location.id }, body: { lat: 53 } });
+    const { body } = await server.request('updateLocation', {
+      as,
+      params: { id: location.id },
+      body: { lat: 53 },
+    });
 
     expect(body).toMatchObject({ name: location.name, lat: 53, lng: 4.3 });
   });
@@ -98,7 +127,11 @@ describe('PATCH /locations/:id', () => {
     const { as, club, location } = await createLocationWithPitch();
     const parentId = (await createLocation(club)).id;
 
-    const { body } = await server.request('updateLocation', { as, params: { id: location.id }, body: { parentId } });
+    const { body } = await server.request('updateLocation', {
+      as,
+      params: { id: location.id },
+      body: { parentId },
+    });
 
     expect(body.fieldErrors).toEqual({ parentId: 'nestedLocation' });
   });
@@ -117,12 +150,15 @@ describe('DELETE /locations/:id', () => {
   });
 });
 
-it.each(['updateLocation', 'deleteLocation'] as const)("answers %s with 403 for staff and 404 for another club's admin", async routeName => {
-  const { club, location } = await createLocationWithPitch();
-  const params = { id: location.id };
-  const manager = await createTeamMember(await createTeam(club), 'manager');
-  const otherAdmin = await createAdmin(await createClub(server));
+it.each(['updateLocation', 'deleteLocation'] as const)(
+  "answers %s with 403 for staff and 404 for another club's admin",
+  async routeName => {
+    const { club, location } = await createLocationWithPitch();
+    const params = { id: location.id };
+    const manager = await createTeamMember(await createTeam(club), 'manager');
+    const otherAdmin = await createAdmin(await createClub(server));
 
-  expect((await server.request(routeName, { as: manager, params })).status).toBe(403);
-  expect((await server.request(routeName, { as: otherAdmin, params })).status).toBe(404);
-});
+    expect((await server.request(routeName, { as: manager, params })).status).toBe(403);
+    expect((await server.request(routeName, { as: otherAdmin, params })).status).toBe(404);
+  },
+);

@@ -21,6 +21,21 @@ async function deleteUnusedPhoto(db: Database, fileId: string): Promise<void> {
     .execute();
 }
 
+/** Deletes what a member wrote and their preferences. */
+async function deletePersonalContent(db: Database, memberId: string): Promise<void> {
+  const contractIds = db.selectFrom('contracts').select('id').where('memberId', '=', memberId);
+  const statements = [
+    db.updateTable('attendance').set({ reason: null }).where('memberId', '=', memberId),
+    db.updateTable('hourEntries').set({ note: null }).where('contractId', 'in', contractIds),
+    db.updateTable('messageReports').set({ reason: null }).where('reporterId', '=', memberId),
+    db.deleteFrom('messages').where('authorId', '=', memberId),
+    db.deleteFrom('conversationReads').where('memberId', '=', memberId),
+    db.deleteFrom('memberBlocks').where(eb => eb.or({ blockerId: memberId, blockedId: memberId })),
+    db.deleteFrom('notificationSettings').where('memberId', '=', memberId),
+  ];
+  for (const statement of statements) await statement.execute();
+}
+
 /**
  * Deletes a member's personal data. The row stays, so that pot entries and hours keep adding up.
  * `context.db` is a transaction.
@@ -41,13 +56,7 @@ export async function anonymizeMember(context: MemberContext, memberId: string):
     })
     .where('id', '=', memberId)
     .execute();
-  await db
-    .updateTable('attendance')
-    .set({ reason: null })
-    .where('memberId', '=', memberId)
-    .execute();
-  await db.deleteFrom('messages').where('authorId', '=', memberId).execute();
-  await db.deleteFrom('notificationSettings').where('memberId', '=', memberId).execute();
+  await deletePersonalContent(db, memberId);
   if (photoFileId) await deleteUnusedPhoto(db, photoFileId);
 }
 

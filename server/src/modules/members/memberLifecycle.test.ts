@@ -4,7 +4,12 @@ import { assignMember, createMatch, createTask } from '@dev/testing/factories/ac
 import { createClub, createClubTeam } from '@dev/testing/factories/clubs';
 import { createDevice } from '@dev/testing/factories/devices';
 import { createContract, createHourEntry } from '@dev/testing/factories/hours';
-import { createAdmin, createParent, createTeamMember, reloadMember } from '@dev/testing/factories/members';
+import {
+  createAdmin,
+  createParent,
+  createTeamMember,
+  reloadMember,
+} from '@dev/testing/factories/members';
 import { createPotEntry } from '@dev/testing/factories/pot';
 import { sendAnswer } from '@dev/testing/sendAnswer';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
@@ -27,7 +32,10 @@ describe('POST /members/:id/deactivate', () => {
 
     const { body } = await server.request('deactivateMember', adminRequest);
 
-    const devices = server.db.selectFrom('devices').select('id').where('clubId', '=', player.clubId);
+    const devices = server.db
+      .selectFrom('devices')
+      .select('id')
+      .where('clubId', '=', player.clubId);
     expect(body).toMatchObject({ status: 'deactivated', teams: [], parents: [] });
     expect((await server.request('getMe', { as: player })).status).toBe(401);
     expect(await devices.execute()).toEqual([]);
@@ -44,9 +52,13 @@ describe('POST /members/:id/deactivate', () => {
     await server.request('deactivateMember', adminRequest);
 
     const tasks = server.db.selectFrom('tasks').where('assigneeId', '=', player.id);
-    const assignments = server.db.selectFrom('activityAssignments').where('memberId', '=', player.id);
+    const assignments = server.db
+      .selectFrom('activityAssignments')
+      .where('memberId', '=', player.id);
     expect(await tasks.select('activityId').execute()).toEqual([{ activityId: pastMatch.id }]);
-    expect(await assignments.select('activityId').execute()).toEqual([{ activityId: pastMatch.id }]);
+    expect(await assignments.select('activityId').execute()).toEqual([
+      { activityId: pastMatch.id },
+    ]);
   });
 
   it('restores neither the old session nor the admin flag on reactivation', async () => {
@@ -54,7 +66,10 @@ describe('POST /members/:id/deactivate', () => {
     const formerAdmin = await createAdmin(as.club);
     await server.request('deactivateMember', { as, params: { id: formerAdmin.id } });
 
-    const { body } = await server.request('reactivateMember', { as, params: { id: formerAdmin.id } });
+    const { body } = await server.request('reactivateMember', {
+      as,
+      params: { id: formerAdmin.id },
+    });
 
     expect(body).toMatchObject({ status: 'active', isAdmin: false });
     expect((await server.request('getMe', { as: formerAdmin })).status).toBe(401);
@@ -108,32 +123,44 @@ describe('DELETE /members/:id', () => {
   });
 });
 
-describe.each(['deactivateMember', 'reactivateMember', 'anonymizeMember', 'deleteMember'] as const)('%s', routeName => {
-  it("answers 403 to a manager and 404 to another club's admin", async () => {
-    const { team, adminRequest } = await createPlayerWithAdmin();
-    const manager = await createTeamMember(team, 'manager');
-    const otherAdmin = await createAdmin(await createClub(server));
+describe.each(['deactivateMember', 'reactivateMember', 'anonymizeMember', 'deleteMember'] as const)(
+  '%s',
+  routeName => {
+    it("answers 403 to a manager and 404 to another club's admin", async () => {
+      const { team, adminRequest } = await createPlayerWithAdmin();
+      const manager = await createTeamMember(team, 'manager');
+      const otherAdmin = await createAdmin(await createClub(server));
 
-    expect((await server.request(routeName, { ...adminRequest, as: manager })).status).toBe(403);
-    expect((await server.request(routeName, { ...adminRequest, as: otherAdmin })).status).toBe(404);
-  });
-});
+      expect((await server.request(routeName, { ...adminRequest, as: manager })).status).toBe(403);
+      expect((await server.request(routeName, { ...adminRequest, as: otherAdmin })).status).toBe(
+        404,
+      );
+    });
+  },
+);
 
 describe('the last active admin', () => {
-  it.each(['deactivateMember', 'anonymizeMember', 'deleteMember'] as const)('is protected from %s', async routeName => {
-    const as = await createAdmin(await createClub(server));
+  it.each(['deactivateMember', 'anonymizeMember', 'deleteMember'] as const)(
+    'is protected from %s',
+    async routeName => {
+      const as = await createAdmin(await createClub(server));
 
-    const response = await server.request(routeName, { as, params: { id: as.id } });
+      const response = await server.request(routeName, { as, params: { id: as.id } });
 
-    expect(response).toMatchObject({ status: 409, body: { code: 'lastAdmin' } });
-    expect((await server.request('getMe', { as })).body.isAdmin).toBe(true);
-  });
+      expect(response).toMatchObject({ status: 409, body: { code: 'lastAdmin' } });
+      expect((await server.request('getMe', { as })).body.isAdmin).toBe(true);
+    },
+  );
 
   it('cannot leave the club to an admin without an e-mail address', async () => {
     const as = await createAdmin(await createClub(server));
     await createAdmin(as.club, { email: null });
 
-    const response = await server.request('updateMember', { as, params: { id: as.id }, body: { isAdmin: false } });
+    const response = await server.request('updateMember', {
+      as,
+      params: { id: as.id },
+      body: { isAdmin: false },
+    });
 
     expect(response.body.code).toBe('lastAdmin');
   });

@@ -1,7 +1,13 @@
 import { describe, expect, it } from 'vitest';
 
 import { createClub, createClubTeam } from '@dev/testing/factories/clubs';
-import { addTeamRole, createAdmin, createMember, createParent, createTeamMember } from '@dev/testing/factories/members';
+import {
+  addTeamRole,
+  createAdmin,
+  createMember,
+  createParent,
+  createTeamMember,
+} from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
@@ -23,7 +29,13 @@ describe('GET /members', () => {
     expect(body.items).toMatchObject([{ name }]);
   });
 
-  it.each([['%', 0], ['_', 0], ['example.org', 0], ['', 1], [' ', 1]])('finds, for "%s", %i members', async (search, expectedCount) => {
+  it.each([
+    ['%', 0],
+    ['_', 0],
+    ['example.org', 0],
+    ['', 1],
+    [' ', 1],
+  ])('finds, for "%s", %i members', async (search, expectedCount) => {
     const as = await createMember(await createClub(server));
 
     const { body } = await server.request('listMembers', { as, query: { search } });
@@ -33,11 +45,17 @@ describe('GET /members', () => {
 
   it('pages through members with equal names without gaps or repeats', async () => {
     const as = await createMember(await createClub(server));
-    const rows = Array.from({ length: 99 }, (_, index) => ({ clubId: as.clubId, name: `Daniël ${index % 3}` }));
+    const rows = Array.from({ length: 99 }, (_, index) => ({
+      clubId: as.clubId,
+      name: `Daniël ${index % 3}`,
+    }));
     await server.db.insertInto('members').values(rows).execute();
 
     const firstPage = await server.request('listMembers', { as });
-    const lastPage = await server.request('listMembers', { as, query: { cursor: firstPage.body.nextCursor } });
+    const lastPage = await server.request('listMembers', {
+      as,
+      query: { cursor: firstPage.body.nextCursor },
+    });
 
     const ids = [...firstPage.body.items, ...lastPage.body.items].map(({ id }) => id);
     expect(new Set(ids).size).toBe(100);
@@ -72,10 +90,17 @@ describe('GET /members/:id', () => {
     await addTeamRole(team, player, 'player');
     const { id, name, clubId, email } = player;
 
-    const { body } = await server.request('getMember', { as: await createMember(team.club), params: { id } });
+    const { body } = await server.request('getMember', {
+      as: await createMember(team.club),
+      params: { id },
+    });
 
     expect(body).toEqual({
-      id, name, clubId, email, phone,
+      id,
+      name,
+      clubId,
+      email,
+      phone,
       photoUrl: null,
       teams: [{ id: team.id, name: team.name, roles: ['player', 'captain'] }],
       contactHidden: false,
@@ -90,15 +115,29 @@ describe('GET /members/:id', () => {
     const member = await createParent(child, { memberNumber: 'A1' });
     const parent = await createParent(member);
 
-    const { body } = await server.request('getMember', { as: await createAdmin(child.club), params: { id: member.id } });
+    const { body } = await server.request('getMember', {
+      as: await createAdmin(child.club),
+      params: { id: member.id },
+    });
 
-    expect(body).toMatchObject({ parents: [{ id: parent.id }], children: [{ id: child.id }], isAdmin: false, status: 'active', memberNumber: 'A1' });
+    expect(body).toMatchObject({
+      parents: [{ id: parent.id }],
+      children: [{ id: child.id }],
+      isAdmin: false,
+      status: 'active',
+      memberNumber: 'A1',
+    });
   });
 
   it('sends hidden contact details to the member alone', async () => {
     const club = await createClub(server);
     const member = await createMember(club, { phone, contactHidden: true });
-    const readers = [member, await createParent(member), await createAdmin(club), await createMember(club)];
+    const readers = [
+      member,
+      await createParent(member),
+      await createAdmin(club),
+      await createMember(club),
+    ];
 
     const [ownResponse, ...otherResponses] = await Promise.all(
       readers.map(as => server.request('getMember', { as, params: { id: member.id } })),
@@ -113,8 +152,14 @@ describe('GET /members/:id', () => {
   it('shows a deactivated member to admins only', async () => {
     const { id, club } = await createMember(await createClub(server), { status: 'deactivated' });
 
-    const adminResponse = await server.request('getMember', { as: await createAdmin(club), params: { id } });
-    const memberResponse = await server.request('getMember', { as: await createMember(club), params: { id } });
+    const adminResponse = await server.request('getMember', {
+      as: await createAdmin(club),
+      params: { id },
+    });
+    const memberResponse = await server.request('getMember', {
+      as: await createMember(club),
+      params: { id },
+    });
 
     expect([adminResponse.status, memberResponse.status]).toEqual([200, 404]);
   });

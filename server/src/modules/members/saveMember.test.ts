@@ -4,14 +4,24 @@ import { describe, expect, it } from 'vitest';
 
 import { createClub } from '@dev/testing/factories/clubs';
 import { createFile } from '@dev/testing/factories/files';
-import { createAdmin, createMember, createParent, reloadMember, type TestMember } from '@dev/testing/factories/members';
+import {
+  createAdmin,
+  createMember,
+  createParent,
+  reloadMember,
+  type TestMember,
+} from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import type { RouteInput } from '@stickside/contract';
 
 const server = setUpTestServer();
 const contact = { email: 'noor@example.org', phone: '06 12345678' };
 
-function updateMember(as: TestMember, { id }: TestMember, body: RouteInput<'updateMember'>['body']) {
+function updateMember(
+  as: TestMember,
+  { id }: TestMember,
+  body: RouteInput<'updateMember'>['body'],
+) {
   return server.request('updateMember', { as, params: { id }, body });
 }
 
@@ -34,7 +44,10 @@ describe('POST /members', () => {
   ])('refuses %j', async (fields, expectedErrors) => {
     const as = await createAdmin(await createClub(server), { memberNumber: 'A1' });
 
-    const response = await server.request('createMember', { as, body: { name: 'Tijn', ...fields } });
+    const response = await server.request('createMember', {
+      as,
+      body: { name: 'Tijn', ...fields },
+    });
 
     expect(response.body.fieldErrors).toEqual(expectedErrors);
   });
@@ -44,18 +57,31 @@ describe('PATCH /members/:id', () => {
   it.each([
     ['keeps hidden', true, contact],
     ['clears visible', false, { email: null, phone: null }],
-  ])('%s contact details when an admin saves blank fields', async (_, contactHidden, expectedContact) => {
-    const member = await createMember(await createClub(server), { ...contact, contactHidden });
+  ])(
+    '%s contact details when an admin saves blank fields',
+    async (_, contactHidden, expectedContact) => {
+      const member = await createMember(await createClub(server), { ...contact, contactHidden });
 
-    await updateMember(await createAdmin(member.club), member, { name: 'Noor Smit', email: '', phone: null });
+      await updateMember(await createAdmin(member.club), member, {
+        name: 'Noor Smit',
+        email: '',
+        phone: null,
+      });
 
-    expect(await reloadMember(member)).toMatchObject({ name: 'Noor Smit', isContactSelfEdited: false, ...expectedContact });
-  });
+      expect(await reloadMember(member)).toMatchObject({
+        name: 'Noor Smit',
+        isContactSelfEdited: false,
+        ...expectedContact,
+      });
+    },
+  );
 
   it('does not let an admin unhide contact details', async () => {
     const member = await createMember(await createClub(server), { contactHidden: true });
 
-    const response = await updateMember(await createAdmin(member.club), member, { contactHidden: false });
+    const response = await updateMember(await createAdmin(member.club), member, {
+      contactHidden: false,
+    });
 
     expect(response.status).toBe(403);
   });
@@ -78,12 +104,15 @@ describe('PATCH /members/:id', () => {
     expect(body).toMatchObject({ ...contact, contactHidden: false });
   });
 
-  it.each([{ isAdmin: true }, { name: 'Tijn' }, { memberNumber: 'A1' }])('refuses %j from the member and from a parent', async body => {
-    const child = await createMember(await createClub(server));
+  it.each([{ isAdmin: true }, { name: 'Tijn' }, { memberNumber: 'A1' }])(
+    'refuses %j from the member and from a parent',
+    async body => {
+      const child = await createMember(await createClub(server));
 
-    expect((await updateMember(child, child, body)).status).toBe(403);
-    expect((await updateMember(await createParent(child), child, body)).status).toBe(403);
-  });
+      expect((await updateMember(child, child, body)).status).toBe(403);
+      expect((await updateMember(await createParent(child), child, body)).status).toBe(403);
+    },
+  );
 
   it('does not let a child edit a parent', async () => {
     const child = await createMember(await createClub(server));
@@ -114,7 +143,11 @@ describe('PATCH /members/:id', () => {
 describe('parent links', () => {
   async function createLinkedFamily() {
     const club = await createClub(server);
-    const [as, parent, child] = [await createAdmin(club), await createMember(club), await createMember(club)];
+    const [as, parent, child] = [
+      await createAdmin(club),
+      await createMember(club),
+      await createMember(club),
+    ];
     const link = { parentId: parent.id, childId: child.id };
     await server.request('createParentLink', { as, body: link });
     return { as, parent, child, link };
@@ -125,7 +158,10 @@ describe('parent links', () => {
 
     const { body } = await server.request('getMe', { as: parent });
 
-    expect(body).toMatchObject({ contactHidden: false, children: [{ id: child.id, contactHidden: true }] });
+    expect(body).toMatchObject({
+      contactHidden: false,
+      children: [{ id: child.id, contactHidden: true }],
+    });
   });
 
   it("keeps the family's choice when an existing link is sent again", async () => {
@@ -138,13 +174,19 @@ describe('parent links', () => {
     expect((await reloadMember(child))?.contactHidden).toBe(false);
   });
 
-  it.each(['parentId', 'childId'] as const)('refuses to make the child a parent of the %s', async key => {
-    const { as, link } = await createLinkedFamily();
+  it.each(['parentId', 'childId'] as const)(
+    'refuses to make the child a parent of the %s',
+    async key => {
+      const { as, link } = await createLinkedFamily();
 
-    const response = await server.request('createParentLink', { as, body: { parentId: link.childId, childId: link[key] } });
+      const response = await server.request('createParentLink', {
+        as,
+        body: { parentId: link.childId, childId: link[key] },
+      });
 
-    expect(response.body.code).toBe('circularParentLink');
-  });
+      expect(response.body.code).toBe('circularParentLink');
+    },
+  );
 
   it("ends the parent's rights on unlinking", async () => {
     const { as, parent, child, link } = await createLinkedFamily();

@@ -2,9 +2,20 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
-import { assignMember, createMatch, createTask, createTraining } from '@dev/testing/factories/activities';
+import {
+  assignMember,
+  createMatch,
+  createTask,
+  createTraining,
+} from '@dev/testing/factories/activities';
 import { createClub, createClubTeam, createTeam } from '@dev/testing/factories/clubs';
-import { addTeamRole, createAdmin, createMember, createParent, createTeamMember } from '@dev/testing/factories/members';
+import {
+  addTeamRole,
+  createAdmin,
+  createMember,
+  createParent,
+  createTeamMember,
+} from '@dev/testing/factories/members';
 import { createPotEntry } from '@dev/testing/factories/pot';
 import { createPoule } from '@dev/testing/factories/poules';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
@@ -23,7 +34,9 @@ describe('POST /teams', () => {
     const as = await createAdmin(await createClub(server));
     const body = { ...teamBody, id: randomUUID() };
 
-    const responses = await Promise.all([1, 2].map(() => server.request('createTeam', { as, body })));
+    const responses = await Promise.all(
+      [1, 2].map(() => server.request('createTeam', { as, body })),
+    );
 
     expect(responses).toMatchObject([{ body }, { body }]);
     expect((await server.request('listTeams', { as })).body.items).toHaveLength(1);
@@ -33,16 +46,22 @@ describe('POST /teams', () => {
     const { admin } = await createTeamWithAdmin();
     const { id, name, category } = await createClubTeam(server);
 
-    const response = await server.request('createTeam', { as: admin, body: { id, name, category } });
+    const response = await server.request('createTeam', {
+      as: admin,
+      body: { id, name, category },
+    });
 
     expect(response.status).toBe(409);
   });
 
   it("answers 404 for another club's poule", async () => {
     const { admin } = await createTeamWithAdmin();
-    const poule = await createPoule(await createClub(server));
+    const poule = await createPoule(await createClubTeam(server));
 
-    const response = await server.request('createTeam', { as: admin, body: { ...teamBody, pouleId: poule.id } });
+    const response = await server.request('createTeam', {
+      as: admin,
+      body: { ...teamBody, pouleId: poule.id },
+    });
 
     expect(response.status).toBe(404);
   });
@@ -97,7 +116,10 @@ describe('PATCH /teams/:id', () => {
     await server.request('updateTeam', { ...adminRequest, body: { isArchived: false } });
 
     const { body } = await server.request('getTeamPlayers', { ...adminRequest, as: captain });
-    expect(body).toMatchObject({ team: { familyRoles: [{ role: 'captain' }] }, items: [{ id: captain.id }] });
+    expect(body).toMatchObject({
+      team: { familyRoles: [{ role: 'captain' }] },
+      items: [{ id: captain.id }],
+    });
   });
 });
 
@@ -118,7 +140,10 @@ describe('team roles', () => {
     const { adminRequest } = await createTeamWithAdmin();
     const { id } = await createMember(await createClub(server));
 
-    const response = await server.request('addTeamRole', { ...adminRequest, body: { memberId: id, role: 'player' } });
+    const response = await server.request('addTeamRole', {
+      ...adminRequest,
+      body: { memberId: id, role: 'player' },
+    });
 
     expect(response.status).toBe(404);
   });
@@ -130,7 +155,11 @@ describe('team roles', () => {
     const { id, club } = await createTeam(await createClub(server), { isArchived });
     const member = await createMember(club, { status });
 
-    const response = await server.request('addTeamRole', { as: await createAdmin(club), params: { id }, body: { memberId: member.id, role: 'player' } });
+    const response = await server.request('addTeamRole', {
+      as: await createAdmin(club),
+      params: { id },
+      body: { memberId: member.id, role: 'player' },
+    });
 
     expect(response.body.code).toBe(expectedCode);
   });
@@ -144,7 +173,10 @@ describe('team roles', () => {
     await addTeamRole(team, child, 'manager');
     await createTask(await createMatch(team), { assigneeId: (await createParent(child)).id });
 
-    await server.request('removeTeamRole', { as: admin, params: { id: team.id, memberId: child.id, role } });
+    await server.request('removeTeamRole', {
+      as: admin,
+      params: { id: team.id, memberId: child.id, role },
+    });
 
     const tasks = server.db.selectFrom('tasks').select('state').where('teamId', '=', team.id);
     expect((await server.request('getMe', { as: child })).body.familyRoles).toHaveLength(1);
@@ -155,7 +187,9 @@ describe('team roles', () => {
 describe('DELETE /teams/:id', () => {
   it('deletes a team with its roles and activities', async () => {
     const { team, adminRequest } = await createTeamWithAdmin();
-    await createTask(await createMatch(team), { assigneeId: (await createTeamMember(team, 'player')).id });
+    await createTask(await createMatch(team), {
+      assigneeId: (await createTeamMember(team, 'player')).id,
+    });
 
     const response = await server.request('deleteTeam', adminRequest);
 
@@ -171,7 +205,10 @@ describe('DELETE /teams/:id', () => {
 
     await server.request('deleteTeam', adminRequest);
 
-    const { body } = await server.request('getTeamSchedule', { as: admin, params: { id: otherTeam.id } });
+    const { body } = await server.request('getTeamSchedule', {
+      as: admin,
+      params: { id: otherTeam.id },
+    });
     const deletedSide = { teamId: null, name: 'Duinrand MO14-1' };
     const remainingSide = { teamId: otherTeam.id, name: 'Duinrand MO14-2' };
     expect(body.items.map(match => match.fixture)).toEqual([

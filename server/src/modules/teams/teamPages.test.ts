@@ -1,14 +1,39 @@
 import { describe, expect, it } from 'vitest';
 
-import { createActivitySide, createEvent, createMatch, createTraining } from '@dev/testing/factories/activities';
-import { createClub, createClubTeam, createTeam, type TestTeam } from '@dev/testing/factories/clubs';
-import { addTeamRole, createAdmin, createMember, createParent, createTeamMember, type TestMember } from '@dev/testing/factories/members';
+import {
+  createActivitySide,
+  createEvent,
+  createMatch,
+  createTraining,
+} from '@dev/testing/factories/activities';
+import {
+  createClub,
+  createClubTeam,
+  createTeam,
+  type TestTeam,
+} from '@dev/testing/factories/clubs';
+import {
+  addTeamRole,
+  createAdmin,
+  createMember,
+  createParent,
+  createTeamMember,
+  type TestMember,
+} from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
 
-async function listItems(routeName: 'getTeamSchedule' | 'getTeamResults', team: TestTeam, as?: TestMember) {
-  const { body } = await server.request(routeName, { as, asGuestOf: team.club, params: { id: team.id } });
+async function listItems(
+  routeName: 'getTeamSchedule' | 'getTeamResults',
+  team: TestTeam,
+  as?: TestMember,
+) {
+  const { body } = await server.request(routeName, {
+    as,
+    asGuestOf: team.club,
+    params: { id: team.id },
+  });
   return body.items;
 }
 
@@ -28,7 +53,10 @@ describe('GET /teams', () => {
     const query = { includeArchived: 'true' };
 
     const adminResponse = await server.request('listTeams', { as: await createAdmin(club), query });
-    const memberResponse = await server.request('listTeams', { as: await createMember(club), query });
+    const memberResponse = await server.request('listTeams', {
+      as: await createMember(club),
+      query,
+    });
 
     expect(adminResponse.body.items).toMatchObject([{ isArchived: true }]);
     expect(memberResponse.status).toBe(403);
@@ -65,8 +93,14 @@ describe('GET /teams', () => {
 
 describe('GET /teams/:id', () => {
   async function listGrantedFlags(team: TestTeam, as?: TestMember) {
-    const { body } = await server.request('getTeam', { as, asGuestOf: team.club, params: { id: team.id } });
-    return Object.entries(body).flatMap(([name, value]) => (name.startsWith('can') && value ? name : []));
+    const { body } = await server.request('getTeam', {
+      as,
+      asGuestOf: team.club,
+      params: { id: team.id },
+    });
+    return Object.entries(body).flatMap(([name, value]) =>
+      name.startsWith('can') && value ? name : [],
+    );
   }
 
   it.each([
@@ -111,7 +145,10 @@ describe('GET /teams/:id/schedule', () => {
     await createMatch(team, { startsAt: '2027-03-06T10:00:00Z' });
     await createTraining(team);
 
-    expect(await listItems('getTeamSchedule', team)).toMatchObject([{ isPractice: true }, { status: 'cancelled' }]);
+    expect(await listItems('getTeamSchedule', team)).toMatchObject([
+      { isPractice: true },
+      { status: 'cancelled' },
+    ]);
   });
 
   it("lists events only for the team's own people", async () => {
@@ -130,7 +167,11 @@ describe('GET /teams/:id/schedule', () => {
     const match = await createMatch(team, { opponentTeamId: opponent.id });
     await createActivitySide(match, { teamId: opponent.id, meetAt: '2027-03-12T11:00:00Z' });
 
-    const items = await listItems('getTeamSchedule', opponent, await createTeamMember(team, 'coach'));
+    const items = await listItems(
+      'getTeamSchedule',
+      opponent,
+      await createTeamMember(team, 'coach'),
+    );
 
     expect(items).toMatchObject([{ id: match.id, team: { id: opponent.id } }]);
     expect(items[0]).not.toHaveProperty('meetAt');
@@ -143,7 +184,12 @@ describe('GET /teams/:id/results', () => {
     const otherTeam = await createTeam(team.club);
     await createMatch(team, { startsAt: '2026-11-14T10:00:00Z', status: 'cancelled' });
     await createMatch(otherTeam, { startsAt: '2027-03-06T10:00:00Z', opponentTeamId: team.id });
-    await createMatch(team, { startsAt: '2027-02-27T10:00:00Z', status: 'played', scoreHome: 3, scoreAway: 0 });
+    await createMatch(team, {
+      startsAt: '2027-02-27T10:00:00Z',
+      status: 'played',
+      scoreHome: 3,
+      scoreAway: 0,
+    });
     await createMatch(team);
 
     expect(await listItems('getTeamResults', team)).toMatchObject([
@@ -163,7 +209,12 @@ describe('GET /teams/:id/results', () => {
 
   it('takes a match from the schedule as soon as it has a score', async () => {
     const team = await createClubTeam(server);
-    const { id } = await createMatch(team, { startsAt: '2027-03-11T11:00:00Z', status: 'played', scoreHome: 1, scoreAway: 1 });
+    const { id } = await createMatch(team, {
+      startsAt: '2027-03-11T11:00:00Z',
+      status: 'played',
+      scoreHome: 1,
+      scoreAway: 1,
+    });
 
     expect(await listItems('getTeamResults', team)).toMatchObject([{ id }]);
     expect(await listItems('getTeamSchedule', team)).toEqual([]);
@@ -176,11 +227,17 @@ describe('GET /teams/:id/players', () => {
     await createTeamMember(team, 'coach', { name: 'Femke' });
     await addTeamRole(team, await createTeamMember(team, 'captain', { name: 'Émilie' }), 'player');
 
-    const { body } = await server.request('getTeamPlayers', { as: await createMember(team.club), params: { id: team.id } });
+    const { body } = await server.request('getTeamPlayers', {
+      as: await createMember(team.club),
+      params: { id: team.id },
+    });
 
     expect(body).toMatchObject({
       team: { id: team.id },
-      items: [{ name: 'Émilie', roles: ['player', 'captain'] }, { name: 'Femke', roles: ['coach'] }],
+      items: [
+        { name: 'Émilie', roles: ['player', 'captain'] },
+        { name: 'Femke', roles: ['coach'] },
+      ],
     });
   });
 
