@@ -18,11 +18,12 @@ describe('the server', () => {
     expect(response.status).toBe(204);
   });
 
-  it('forbids a browser to sniff, run or frame a response', async () => {
-    const response = await fetch(`${server.url}/clubs`);
+  it('allows a page its inline styles, and no scripts, framing or sniffing', async () => {
+    const response = await fetch(`${server.url}/account-deletion`);
 
     expect(Object.fromEntries(response.headers)).toMatchObject({
-      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
+      'content-security-policy':
+        "default-src 'none';style-src 'unsafe-inline';frame-ancestors 'none'",
       'x-content-type-options': 'nosniff',
     });
   });

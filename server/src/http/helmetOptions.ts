@@ -1,10 +1,14 @@
 import type { FastifyHelmetOptions } from '@fastify/helmet';
 
-/** The server has no pages, so it omits the headers for pages and for obsolete browsers. */
+/** Every response carries these headers, so they are few. A page with scripts sets its own policy. */
 export const helmetOptions: FastifyHelmetOptions = {
   contentSecurityPolicy: {
     useDefaults: false,
-    directives: { 'default-src': "'none'", 'frame-ancestors': "'none'" },
+    directives: {
+      'default-src': "'none'",
+      'style-src': "'unsafe-inline'",
+      'frame-ancestors': "'none'",
+    },
   },
   crossOriginOpenerPolicy: false,
   originAgentCluster: false,
