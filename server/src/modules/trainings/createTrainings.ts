@@ -7,8 +7,8 @@ import { createFieldError } from '../../http/HttpError';
 import { replaceAssignments, replaceLocations } from '../activities/activityLinks';
 import { defineActivityQuery, getActivity } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';
-import { insertActivity } from '../activities/insertActivity';
 import { isUpcoming } from '../activities/activityStatus';
+import { insertActivity } from '../activities/insertActivity';
 import { addLocalDays, countDaysBetween, getLocalDate } from '../activities/localDays';
 import { buildActivityNotification } from '../activities/notifications/buildNotification';
 import {

@@ -1,7 +1,7 @@
 import type { RouteContext, RouteResult } from '../../http/context';
+import { slicePage } from '../../http/paging';
 import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
 import { defineActivityQuery } from '../activities/activityQueries';
-import { slicePage } from '../../http/paging';
 import { buildTrainingSummary } from './buildTraining';
 
 const pageSize = 1000;
