@@ -1,3 +1,5 @@
+import { randomBytes } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { createClub } from '@dev/testing/factories/clubs';
@@ -55,6 +57,27 @@ describe('GET /files/:id', () => {
       'cross-origin-resource-policy': 'cross-origin',
       'x-content-type-options': 'nosniff',
     });
+  });
+
+  it('serves a file of several chunks intact', async () => {
+    const content = Buffer.concat([samplePdf, randomBytes(1_000_000)]);
+    const { id } = await createFile(await createClub(server), 'newsAttachment', { content });
+
+    const { bytes } = await server.request('getFile', { params: { id } });
+
+    expect(bytes.equals(content)).toBe(true);
+  });
+
+  it('returns 304 for a matching ETag', async () => {
+    const params = { id: (await createFile(await createClub(server), 'logo')).id };
+    const etag = (await server.request('getFile', { params })).headers.get('etag') ?? '';
+
+    const response = await server.request('getFile', {
+      params,
+      headers: { 'if-none-match': etag },
+    });
+
+    expect(response.status).toBe(304);
   });
 
   it("encodes the download's name and gives it the content's extension", async () => {

@@ -2,6 +2,7 @@ import type { FilePurpose } from '@stickside/contract';
 
 import type { RouteContext } from '../../http/context';
 import { requireFound } from '../../http/HttpError';
+import { openContentStream } from './openContentStream';
 import { assertCanReadPrivateFile } from './permissions';
 import { buildContentDisposition, immutableCacheControl } from './responseHeaders';
 
@@ -12,31 +13,24 @@ function getCacheControl(file: { isPublic: boolean; purpose: FilePurpose }): str
 
 export async function getFile(context: RouteContext<'getFile'>): Promise<Buffer> {
   const { db, params, query, reply } = context;
-  const description = `file ${params.id}`;
-  const fileQuery = db.selectFrom('files').where('id', '=', params.id);
-  const file = requireFound(
-    await fileQuery
-      .select(['clubId', 'name', 'mediaType', 'isPublic', 'purpose'])
-      .executeTakeFirst(),
-    description,
-  );
+  const row = await db
+    .selectFrom('files')
+    .select(['clubId', 'name', 'mediaType', 'isPublic', 'purpose'])
+    .where('id', '=', params.id)
+    .executeTakeFirst();
+  const file = requireFound(row, `file ${params.id}`);
   if (!file.isPublic) await assertCanReadPrivateFile(context, file);
 
-  // The content is selected last, so that a refused request never loads up to 20 MB.
-  const contentColumn = query.size === 'list' ? 'listSizeContent' : 'content';
-  const { bytes } = requireFound(
-    await fileQuery
-      .select(eb => eb.fn.coalesce(contentColumn, 'content').as('bytes'))
-      .executeTakeFirst(),
-    description,
-  );
+  const { stream, byteCount } = await openContentStream(db, params.id, query.size);
   reply.headers({
     'content-type': file.mediaType,
+    'content-length': byteCount,
     'content-disposition': buildContentDisposition(file),
     'cache-control': getCacheControl(file),
     'cross-origin-resource-policy': 'cross-origin',
-    // A file never changes, which saves hashing its content.
+    // A file never changes, so its id identifies the content.
     etag: `"${params.id}-${query.size}"`,
   });
-  return bytes;
+  // Fastify sends streams too, but `RouteResult` declares only buffers and strings.
+  return stream as unknown as Buffer;
 }
