@@ -1,0 +1,158 @@
+import { EventChannel } from '@domain/EventChannel';
+import type { PickedFile } from '@domain/services/fileServices';
+import type { Services } from '@domain/services/Services';
+import {
+  buildRequestPath,
+  routes,
+  type RequestParts,
+  type RouteDefinition,
+  type RouteInput,
+  type RouteName,
+  type RouteOutput,
+} from '@stickside/contract';
+
+import { parseJson } from '../parseJson';
+import { ApiError, createResponseError, hasErrorCode } from './ApiError';
+import { runWithTimeout } from './runWithTimeout';
+
+/** The time that the server gets to process an upload after its last byte. */
+const uploadProcessingTimeoutMs = 60_000;
+
+export interface Credentials {
+  token: string | null;
+  /** Sent as `?clubId=` when there is no token. */
+  clubId: string | undefined;
+}
+
+interface ApiClientOptions extends Pick<Services, 'apiBaseUrl' | 'fetch' | 'fileUploader'> {
+  getCredentials: () => Credentials;
+  isOnline: () => boolean;
+}
+
+interface HttpRequest {
+  method: string;
+  url: string;
+  headers: Record<string, string>;
+}
+
+interface HttpResponse {
+  status: number;
+  bodyText: string;
+}
+
+/** Sends the contract's routes. Every failure is an `ApiError`. */
+export class ApiClient {
+  /** The server no longer accepts the current token. */
+  readonly sessionRejected = new EventChannel();
+  /** A request got no response from the server. */
+  readonly serverUnreachable = new EventChannel();
+  /** The latest response of each GET route, which a 304 stands for. */
+  private readonly latestResponses = new Map<RouteName, HttpResponse & { etag: string }>();
+
+  constructor(private readonly options: ApiClientOptions) {}
+
+  request<Name extends RouteName>(name: Name, input: RouteInput<Name>): Promise<RouteOutput<Name>> {
+    const { body } = input as RequestParts;
+    return this.execute(name, input, request => this.fetchJson(name, request, body));
+  }
+
+  /** Sends `file` to a multipart route. The timeout restarts whenever the upload progresses. */
+  upload<Name extends RouteName>(
+    name: Name,
+    input: RouteInput<Name>,
+    file: PickedFile,
+    onProgress?: (fraction: number) => void,
+  ): Promise<RouteOutput<Name>> {
+    return this.execute(name, input, request =>
+      runWithTimeout(({ signal, restartTimeout }) =>
+        this.options.fileUploader.uploadFile({
+          ...request,
+          file,
+          signal,
+          onProgress(fraction) {
+            restartTimeout(fraction < 1 ? undefined : uploadProcessingTimeoutMs);
+            onProgress?.(fraction);
+          },
+        }),
+      ),
+    );
+  }
+
+  /** Returns the absolute form of a URL that the server gave relative to its origin. */
+  resolveUrl(relativeUrl: string): string {
+    return this.options.apiBaseUrl + relativeUrl;
+  }
+
+  clearResponses(): void {
+    this.latestResponses.clear();
+  }
+
+  private async execute<Name extends RouteName>(
+    name: Name,
+    input: RouteInput<Name>,
+    send: (request: HttpRequest) => Promise<HttpResponse>,
+  ): Promise<RouteOutput<Name>> {
+    const route: RouteDefinition = routes[name];
+    if (route.method !== 'GET' && !this.options.isOnline()) {
+      throw new ApiError('offline', `${name} is blocked while offline`);
+    }
+    const credentials = this.options.getCredentials();
+    try {
+      const { status, bodyText } = await send(this.buildRequest(route, input, credentials));
+      const body = parseJson(bodyText);
+      const isSuccess = status < 300 && (route.response ? body !== undefined : status === 204);
+      if (!isSuccess) throw createResponseError(status, body);
+      return body as RouteOutput<Name>;
+    } catch (error) {
+      this.reportFailure(error, credentials);
+      throw error;
+    }
+  }
+
+  private buildRequest(
+    route: RouteDefinition,
+    parts: RequestParts,
+    { token, clubId }: Credentials,
+  ): HttpRequest {
+    const isGuestRequest = token === null && route.access === 'club';
+    const query = { ...parts.query, ...(isGuestRequest && { clubId }) };
+    return {
+      method: route.method,
+      url: this.resolveUrl(buildRequestPath(route.path, { ...parts, query })),
+      headers: token === null ? {} : { authorization: `Bearer ${token}` },
+    };
+  }
+
+  private fetchJson(
+    name: RouteName,
+    { method, url, headers }: HttpRequest,
+    body: unknown,
+  ): Promise<HttpResponse> {
+    const latestResponse = this.latestResponses.get(name);
+    return runWithTimeout(async ({ signal }) => {
+      const response = await this.options.fetch(url, {
+        method,
+        signal,
+        body: body === undefined ? undefined : JSON.stringify(body),
+        headers: {
+          ...headers,
+          ...(body !== undefined && { 'content-type': 'application/json' }),
+          ...(latestResponse && { 'if-none-match': latestResponse.etag }),
+        },
+      });
+      if (response.status === 304 && latestResponse) return latestResponse;
+      const result = { status: response.status, bodyText: await response.text() };
+      const etag = response.headers.get('etag');
+      if (method === 'GET' && response.ok && etag)
+        this.latestResponses.set(name, { ...result, etag });
+      return result;
+    });
+  }
+
+  private reportFailure(error: unknown, { token }: Credentials): void {
+    const isCurrentSession = token !== null && token === this.options.getCredentials().token;
+    if (hasErrorCode(error, 'unauthenticated') && isCurrentSession) this.sessionRejected.emit();
+    const unreachableCodes = ['timeout', 'networkFailure', 'unavailable'] as const;
+    if (unreachableCodes.some(code => hasErrorCode(error, code))) this.serverUnreachable.emit();
+  }
+}

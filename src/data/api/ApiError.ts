@@ -1,0 +1,45 @@
+import { errorStatuses, type ErrorBody, type ErrorCode } from '@stickside/contract';
+
+/** `offline` is a write that was not sent; the other two are requests without a response. */
+export type ApiErrorCode = ErrorCode | 'offline' | 'timeout' | 'networkFailure';
+
+const transientCodes: readonly ApiErrorCode[] = [
+  'offline',
+  'timeout',
+  'networkFailure',
+  'rateLimited',
+  'internal',
+  'unavailable',
+];
+
+export class ApiError extends Error {
+  constructor(
+    readonly code: ApiErrorCode,
+    message: string,
+    readonly details: Partial<ErrorBody> = {},
+  ) {
+    super(message);
+  }
+}
+
+export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiError {
+  return error instanceof ApiError && error.code === code;
+}
+
+/** Whether the server refused the request, so that sending it again would not help. */
+export function isRefusal(error: unknown): error is ApiError {
+  return error instanceof ApiError && !transientCodes.includes(error.code);
+}
+
+function isErrorBody(body: unknown): body is ErrorBody {
+  return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
+}
+
+/** Converts an error response. One in another format comes from a proxy or a captive portal. */
+export function createResponseError(status: number, body: unknown): ApiError {
+  if (!isErrorBody(body))
+    return new ApiError('unavailable', `Unexpected response, status ${status}`);
+  // A newer server can send a code that this version does not know.
+  const fallbackCode = status < 500 ? 'conflict' : 'internal';
+  return new ApiError(body.code in errorStatuses ? body.code : fallbackCode, body.message, body);
+}

@@ -1,0 +1,151 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { EventChannel } from '@domain/EventChannel';
+import type { Clock } from '@domain/services/deviceServices';
+import {
+  maxQueueDurationMs,
+  type AttendanceState,
+  type SavedAttendance,
+} from '@stickside/contract';
+
+import type { ApiClient } from '../api/ApiClient';
+import { isRefusal, type ApiError } from '../api/ApiError';
+import type { DeviceStorage } from '../storage/DeviceStorage';
+import { storedOutbox, type OutboxState, type QueuedAnswer } from './storedOutbox';
+
+const firstRetryDelayMs = 1_000;
+const maxRetryDelayMs = 60_000;
+
+interface OutboxDependencies {
+  storage: DeviceStorage;
+  api: Pick<ApiClient, 'request'>;
+  clock: Clock;
+  getMemberId: () => string | undefined;
+}
+
+type AnswerKey = Pick<QueuedAnswer, 'ownerId' | 'itemId' | 'memberId'>;
+
+function hasSameKey(first: AnswerKey, second: AnswerKey): boolean {
+  return (
+    first.ownerId === second.ownerId &&
+    first.itemId === second.itemId &&
+    first.memberId === second.memberId
+  );
+}
+
+/** Stores each attendance tap until the server has saved or refused it, and sends them in order. */
+export class AttendanceOutbox {
+  readonly store: StoreApi<OutboxState>;
+  /** Counts the failed attempts since the last answer went through. */
+  readonly retryStore = createStore(() => ({ failureCount: 0 }));
+  readonly answerSaved = new EventChannel<{ answer: QueuedAnswer; saved: SavedAttendance }>();
+  readonly answerRefused = new EventChannel<{ answer: QueuedAnswer; error: ApiError }>();
+  private isReplaying = false;
+  private isStopped = false;
+  private retryTimer: ReturnType<typeof setTimeout> | undefined;
+
+  constructor(private readonly dependencies: OutboxDependencies) {
+    this.store = dependencies.storage.getStore(storedOutbox);
+  }
+
+  /** Returns the signed-in member's unsent answers, oldest first. */
+  getWaitingAnswers(): QueuedAnswer[] {
+    const memberId = this.dependencies.getMemberId();
+    return this.store.getState().answers.filter(answer => answer.ownerId === memberId);
+  }
+
+  /** Queues `tap` in place of an unsent answer for the same person and activity. */
+  enqueueAnswer(tap: Omit<QueuedAnswer, 'ownerId' | 'tappedAtMs' | 'sequenceNumber'>): void {
+    const ownerId = this.dependencies.getMemberId();
+    if (!ownerId) throw new Error('enqueueAnswer requires a signed-in member');
+    const { answers, lastSequenceNumber } = this.store.getState();
+    const tappedAtMs = this.dependencies.clock.now().getTime();
+    // Derived from the time, so that it keeps increasing after the storage has been reset.
+    const sequenceNumber = Math.max(tappedAtMs, lastSequenceNumber + 1);
+    const replacedAnswer = answers.find(answer => hasSameKey(answer, { ...tap, ownerId }));
+    const { previousState } = replacedAnswer ?? tap;
+    this.store.setState({
+      lastSequenceNumber: sequenceNumber,
+      answers: [
+        ...answers.filter(answer => answer !== replacedAnswer),
+        { ...tap, previousState, ownerId, tappedAtMs, sequenceNumber },
+      ],
+    });
+    void this.replay();
+  }
+
+  /** Sends the waiting answers one by one. A failure keeps them and retries with backoff. */
+  async replay(): Promise<void> {
+    if (this.isReplaying) return;
+    this.isReplaying = true;
+    clearTimeout(this.retryTimer);
+    try {
+      for (let answer = this.getNextAnswer(); answer; answer = this.getNextAnswer()) {
+        await this.sendAnswer(answer);
+        this.retryStore.setState({ failureCount: 0 });
+      }
+    } catch {
+      this.scheduleRetry();
+    } finally {
+      this.isReplaying = false;
+    }
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    clearTimeout(this.retryTimer);
+  }
+
+  private getNextAnswer(): QueuedAnswer | undefined {
+    return this.isStopped ? undefined : this.getWaitingAnswers()[0];
+  }
+
+  private async sendAnswer(answer: QueuedAnswer): Promise<void> {
+    const { api, clock } = this.dependencies;
+    const { itemType, itemId, memberId, teamId, state, reason, sequenceNumber, expectedStartsAt } =
+      answer;
+    const elapsedMs = clock.now().getTime() - answer.tappedAtMs;
+    const queueDurationMs = Math.min(Math.max(elapsedMs, 0), maxQueueDurationMs);
+    try {
+      const saved = await api.request('setAttendance', {
+        body: {
+          itemType,
+          itemId,
+          memberId,
+          teamId,
+          state,
+          reason,
+          sequenceNumber,
+          expectedStartsAt,
+          queueDurationMs,
+        },
+      });
+      this.answerSaved.emit({ answer, saved });
+      this.removeAnswer(answer, saved.state);
+    } catch (error) {
+      // After a 401 the answer waits for its owner's next session.
+      if (!isRefusal(error) || error.code === 'unauthenticated') throw error;
+      this.removeAnswer(answer, answer.previousState);
+      this.answerRefused.emit({ answer, error });
+    }
+  }
+
+  /** Removes `sentAnswer`. A tap that replaced it in mid-request now starts from `serverState`. */
+  private removeAnswer(sentAnswer: QueuedAnswer, serverState: AttendanceState): void {
+    this.store.setState(({ answers }) => ({
+      answers: answers
+        .filter(answer => answer.sequenceNumber !== sentAnswer.sequenceNumber)
+        .map(answer =>
+          hasSameKey(answer, sentAnswer) ? { ...answer, previousState: serverState } : answer,
+        ),
+    }));
+  }
+
+  private scheduleRetry(): void {
+    if (this.isStopped) return;
+    const { failureCount } = this.retryStore.getState();
+    this.retryStore.setState({ failureCount: failureCount + 1 });
+    const delayMs = Math.min(firstRetryDelayMs * 2 ** failureCount, maxRetryDelayMs);
+    this.retryTimer = setTimeout(() => void this.replay(), delayMs);
+  }
+}

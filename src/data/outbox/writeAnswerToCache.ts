@@ -1,0 +1,36 @@
+import type { QueryClient, QueryFilters } from '@tanstack/react-query';
+
+import { applyAnswer, type Answer } from '@domain/attendance';
+import type { ActivityDetail, RouteOutput } from '@stickside/contract';
+
+import { detailRouteNames } from '../query/activityQueries';
+import { homeQueryKey } from '../query/homeQuery';
+import type { QueuedAnswer } from './storedOutbox';
+
+/** A request that is under way may have read the state before the answer. */
+async function restartFetches(queryClient: QueryClient, filter: QueryFilters): Promise<void> {
+  if (queryClient.isFetching(filter) === 0) return;
+  await queryClient.cancelQueries(filter);
+  await queryClient.refetchQueries(filter);
+}
+
+/** Writes an answer that the server has confirmed to Home and to the activity's detail. */
+export function writeAnswerToCache(
+  queryClient: QueryClient,
+  answer: Answer & Pick<QueuedAnswer, 'itemType'>,
+): void {
+  const homeFilter = { queryKey: homeQueryKey };
+  const detailFilter = {
+    queryKey: [detailRouteNames[answer.itemType], { params: { id: answer.itemId } }],
+  };
+  queryClient.setQueriesData<RouteOutput<'getHome'>>(
+    homeFilter,
+    home => home && { ...home, items: home.items.map(item => applyAnswer(item, answer)) },
+  );
+  queryClient.setQueriesData<ActivityDetail>(
+    detailFilter,
+    detail => detail && applyAnswer(detail, answer),
+  );
+  void restartFetches(queryClient, homeFilter);
+  void restartFetches(queryClient, detailFilter);
+}

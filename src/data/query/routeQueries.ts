@@ -1,0 +1,59 @@
+import type { Query, QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
+
+import type { RouteInput, RouteName, RouteOutput } from '@stickside/contract';
+
+import type { ApiClient } from '../api/ApiClient';
+
+export interface RouteQueryOptions<Name extends RouteName> {
+  queryKey: QueryKey;
+  queryFn: () => Promise<RouteOutput<Name>>;
+}
+
+/** The last element of the key of a query whose data is `{ pages, pageParams }`. */
+export const pagedKeySuffix = 'paged';
+
+/** Every query key starts with the name of its route. */
+export function getRouteQueryKey<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+): QueryKey {
+  return [name, input];
+}
+
+export function getRouteQueryOptions<Name extends RouteName>(
+  api: ApiClient,
+  name: Name,
+  input: RouteInput<Name>,
+): RouteQueryOptions<Name> {
+  return { queryKey: getRouteQueryKey(name, input), queryFn: () => api.request(name, input) };
+}
+
+export function isRouteQuery(
+  { queryKey }: Pick<Query, 'queryKey'>,
+  routeNames: readonly RouteName[],
+): boolean {
+  return routeNames.some(routeName => routeName === queryKey[0]);
+}
+
+export function createRouteFilter(routeNames: readonly RouteName[]): QueryFilters {
+  return { predicate: query => isRouteQuery(query, routeNames) };
+}
+
+/**
+ * Marks the queries of `routeNames`, or all queries, as stale. Those on screen refetch now, and
+ * the others when their screen returns.
+ */
+export function invalidateRoutes(
+  queryClient: QueryClient,
+  routeNames?: readonly RouteName[],
+): void {
+  void queryClient.invalidateQueries(routeNames && createRouteFilter(routeNames));
+}
+
+/** Fills the cache unless it is fresh. The screen that reads the query reports a failure. */
+export async function prefetchRoute<Name extends RouteName>(
+  queryClient: QueryClient,
+  options: RouteQueryOptions<Name> & { staleTime?: number },
+): Promise<void> {
+  await queryClient.query(options).catch(() => undefined);
+}

@@ -1,0 +1,17 @@
+import type { Unsubscribe } from './services/deviceServices';
+
+/** Delivers one kind of event to its listeners. */
+export class EventChannel<Event = void> {
+  private readonly listeners = new Set<(event: Event) => void>();
+
+  subscribe(listener: (event: Event) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => {
+      this.listeners.delete(listener);
+    };
+  }
+
+  emit(event: Event): void {
+    for (const listener of this.listeners) listener(event);
+  }
+}
