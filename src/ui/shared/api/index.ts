@@ -1,0 +1,4 @@
+export * from './useHomeQuery';
+export * from './usePagedRouteQuery';
+export * from './useRouteMutation';
+export * from './useRouteQuery';

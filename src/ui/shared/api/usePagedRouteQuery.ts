@@ -1,0 +1,49 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+
+import { getRouteQueryKey, pagedKeySuffix } from '@data/query/routeQueries';
+import type { RequestParts, RouteInput, RouteName, RouteOutput } from '@stickside/contract';
+
+import { useRuntime } from '../runtime';
+
+interface Page {
+  items: unknown[];
+  nextCursor?: string;
+}
+
+interface PagedQueryOptions {
+  refetchInterval?: number;
+  /** Shows the previous result while a new `input`, such as a search text, loads. */
+  keepsPreviousData?: boolean;
+}
+
+function mergePages<Data>({ pages }: InfiniteData<Data & Page>): Data {
+  return { ...pages[0], items: pages.flatMap(page => page.items) } as Data;
+}
+
+/** Reads a paged GET route. `data` is the first page with the `items` of all loaded pages. */
+export function usePagedRouteQuery<Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+  { refetchInterval, keepsPreviousData }: PagedQueryOptions = {},
+): UseInfiniteQueryResult<RouteOutput<Name>> {
+  const { api } = useRuntime();
+  return useInfiniteQuery({
+    queryKey: [...getRouteQueryKey(name, input), pagedKeySuffix],
+    async queryFn({ pageParam }) {
+      const query = { ...(input as RequestParts).query, cursor: pageParam ?? undefined };
+      return (await api.request(name, { ...input, query })) as RouteOutput<Name> & Page;
+    },
+    initialPageParam: null as string | null,
+    getNextPageParam: page => page.nextCursor,
+    select: mergePages<RouteOutput<Name>>,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    subscribed: useIsFocused(),
+    refetchInterval,
+  });
+}

@@ -1,0 +1,32 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+
+import { invalidateRoutes } from '@data/query/routeQueries';
+import type { RouteInput, RouteName, RouteOutput } from '@stickside/contract';
+
+import { useToast } from '../feedback/useToast';
+import { useRuntime } from '../runtime';
+
+interface MutationOptions<Name extends RouteName> {
+  /** The routes whose data the write changes. By default all cached data becomes stale. */
+  invalidates?: readonly RouteName[];
+  onSuccess?: (result: RouteOutput<Name>, input: RouteInput<Name>) => unknown;
+  /** Replaces the default toast. */
+  onError?: (error: Error, input: RouteInput<Name>) => void;
+}
+
+/** Sends a write. A failure, being offline included, shows a toast in the user's language. */
+export function useRouteMutation<Name extends RouteName>(
+  name: Name,
+  { invalidates, onSuccess, onError }: MutationOptions<Name> = {},
+): UseMutationResult<RouteOutput<Name>, Error, RouteInput<Name>> {
+  const { api, queryClient } = useRuntime();
+  const { showErrorToast } = useToast();
+  return useMutation({
+    mutationFn: (input: RouteInput<Name>) => api.request(name, input),
+    async onSuccess(result, input) {
+      await onSuccess?.(result, input);
+      invalidateRoutes(queryClient, invalidates);
+    },
+    onError: onError ?? showErrorToast,
+  });
+}

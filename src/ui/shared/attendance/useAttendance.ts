@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
+
+import type { QueuedAnswer } from '@data/outbox/storedOutbox';
+import { applyAnswer, type AnswerableActivity } from '@domain/attendance';
+import type { AgendaItem, AttendanceEntry } from '@stickside/contract';
+
+import { useRuntime } from '../runtime';
+
+/** Returns the unsent answers to `itemId`, or to all activities. */
+export function useWaitingAnswers(itemId?: string): QueuedAnswer[] {
+  const { outbox } = useRuntime();
+  return useStore(
+    outbox.store,
+    useShallow(() =>
+      outbox.getWaitingAnswers().filter(answer => answer.itemId === (itemId ?? answer.itemId)),
+    ),
+  );
+}
+
+/** Returns `activity` with its unsent answers applied, so that a refetch cannot hide them. */
+export function useAnsweredActivity<Activity extends AnswerableActivity>(
+  activity: Activity,
+): Activity {
+  const waitingAnswers = useWaitingAnswers(activity.itemId);
+  return useMemo(
+    () => waitingAnswers.reduce(applyAnswer<Activity>, activity),
+    [activity, waitingAnswers],
+  );
+}
+
+/** Whether an answer to `itemId` is unsent after a failed attempt, rather than just under way. */
+export function useHasDelayedAnswer(itemId: string): boolean {
+  const { outbox } = useRuntime();
+  const hasWaitingAnswer = useWaitingAnswers(itemId).length > 0;
+  return useStore(outbox.retryStore, state => hasWaitingAnswer && state.failureCount > 0);
+}
+
+type SetAttendance = (
+  activity: AgendaItem,
+  entry: AttendanceEntry,
+  change: Pick<AttendanceEntry, 'state' | 'reason'>,
+) => void;
+
+/** Returns the function that changes an answer. It works offline, through the outbox. */
+export function useSetAttendance(): SetAttendance {
+  const { outbox } = useRuntime();
+  return ({ itemType, itemId, startsAt }, { memberId, name, teamId, group, state }, change) =>
+    outbox.enqueueAnswer({
+      ...change,
+      itemType,
+      itemId,
+      memberId,
+      name,
+      teamId,
+      group,
+      previousState: state,
+      expectedStartsAt: startsAt,
+    });
+}

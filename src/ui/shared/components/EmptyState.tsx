@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { spacing } from '../theme';
+import { Button } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Stack } from './Stack';
+import { Typography } from './Typography';
+
+interface EmptyStateProps {
+  icon: IconName;
+  title?: string;
+  message?: string;
+  /** The next step. */
+  action?: { label: string; onPress: () => void };
+}
+
+/** Says why there is nothing to show, for a whole screen or inside a card. */
+export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <Stack style={styles.container}>
+      <Icon name={icon} size={36} color="outline" />
+      {title ? (
+        <Typography variant="subheading" align="center">
+          {title}
+        </Typography>
+      ) : null}
+      {message ? (
+        <Typography color="textMuted" align="center">
+          {message}
+        </Typography>
+      ) : null}
+      {action && <Button variant="soft" size="small" {...action} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { alignItems: 'center', paddingHorizontal: spacing.xl, paddingVertical: spacing.xxl },
+});

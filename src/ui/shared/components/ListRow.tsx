@@ -1,0 +1,106 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
+
+import { spacing } from '../theme';
+import { Icon, type IconName } from './Icon';
+import { Inline } from './Stack';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+export interface ListRowProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'aria-label'
+> {
+  title: ReactNode;
+  subtitle?: ReactNode;
+  icon?: IconName;
+  /** An avatar or a tile, instead of `icon`. */
+  leading?: ReactNode;
+  /** A value or a tag, which is part of the pressable area. */
+  trailing?: ReactNode;
+  /** A control of its own, beside the pressable area. */
+  action?: ReactNode;
+  onPress?: () => void;
+  /** By default a pressable row without an `action` has a chevron. */
+  hasChevron?: boolean;
+  isDestructive?: boolean;
+}
+
+/** The one row of every card, menu and picker. Text props take a string or an element. */
+export function ListRow({
+  title,
+  subtitle,
+  icon,
+  leading,
+  trailing,
+  action,
+  onPress,
+  hasChevron = onPress !== undefined && !action,
+  isDestructive,
+  ...accessibilityProps
+}: ListRowProps): ReactNode {
+  const content = (
+    <>
+      {icon ? <Icon name={icon} color={isDestructive ? 'absent' : 'textMuted'} /> : leading}
+      <View style={styles.texts}>
+        {typeof title === 'string' ? (
+          <Typography weight="medium" color={isDestructive ? 'absent' : 'text'}>
+            {title}
+          </Typography>
+        ) : (
+          title
+        )}
+        <MutedText variant="caption" content={subtitle} />
+      </View>
+      <MutedText variant="body" content={trailing} />
+      {hasChevron && <Icon name="chevron-right" size={20} />}
+    </>
+  );
+  return (
+    <View style={styles.row}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.content} {...accessibilityProps}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action ? (
+        <Inline gap="xs" style={styles.action}>
+          {action}
+        </Inline>
+      ) : null}
+    </View>
+  );
+}
+
+function MutedText({
+  variant,
+  content,
+}: {
+  variant: 'body' | 'caption';
+  content: ReactNode;
+}): ReactNode {
+  if (typeof content !== 'string') return content;
+  if (content === '') return null;
+  return (
+    <Typography variant={variant} color="textMuted">
+      {content}
+    </Typography>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: 52,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+  action: { paddingRight: spacing.sm },
+});

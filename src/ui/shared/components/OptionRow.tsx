@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+
+import { Icon } from './Icon';
+import { ListRow, type ListRowProps } from './ListRow';
+
+const icons = {
+  radio: { selected: 'check-circle', unselected: 'circle-outline' },
+  checkbox: { selected: 'checkbox-marked', unselected: 'checkbox-blank-outline' },
+} as const;
+
+interface OptionRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'icon'> {
+  role: 'radio' | 'checkbox';
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+/** A selectable row of a picker. */
+export function OptionRow({ role, isSelected, ...rowProps }: OptionRowProps): ReactNode {
+  const indicator = isSelected ? (
+    <Icon name={icons[role].selected} color="primary" />
+  ) : (
+    <Icon name={icons[role].unselected} color="outline" />
+  );
+  return (
+    <ListRow
+      {...rowProps}
+      role={role}
+      aria-checked={isSelected}
+      hasChevron={false}
+      trailing={indicator}
+    />
+  );
+}

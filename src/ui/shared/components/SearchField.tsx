@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput } from 'react-native';
+
+import {
+  defineThemedStyles,
+  radii,
+  spacing,
+  textStyles,
+  touchTargetSize,
+  usePalette,
+} from '../theme';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { Inline } from './Stack';
+
+interface SearchFieldProps {
+  label: string;
+  value: string;
+  onChange: (value: string) => void;
+}
+
+export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <Inline style={styles.field}>
+      <Icon name="magnify" size={20} />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={usePalette().textMuted}
+        value={value}
+        onChangeText={onChange}
+        maxLength={100}
+        autoCapitalize="none"
+        autoCorrect={false}
+        enterKeyHint="search"
+        style={styles.input}
+      />
+      {value !== '' && (
+        <IconButton
+          icon="close"
+          color="textMuted"
+          label={t('common.clearSearch')}
+          onPress={() => onChange('')}
+        />
+      )}
+    </Inline>
+  );
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  field: { paddingLeft: spacing.md, borderRadius: radii.control, backgroundColor: palette.subtle },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: touchTargetSize,
+    fontSize: textStyles.body.fontSize,
+    fontFamily: textStyles.body.fontFamily,
+    color: palette.text,
+  },
+}));

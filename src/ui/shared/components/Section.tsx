@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '../theme';
+import { Inline, Stack } from './Stack';
+import { Typography } from './Typography';
+
+export interface SectionHeaderProps {
+  title: string;
+  /** Muted text after the title, such as a date or a count. */
+  detail?: string;
+  /** `large` is for detail screens, and `small` for lists and menus. */
+  size?: 'large' | 'small';
+  action?: ReactNode;
+}
+
+export function SectionHeader({
+  title,
+  detail,
+  size = 'small',
+  action,
+}: SectionHeaderProps): ReactNode {
+  return (
+    <Inline style={styles.header}>
+      <View style={styles.texts}>
+        <Typography role="heading" variant={size === 'large' ? 'heading' : 'subheading'}>
+          {title}
+        </Typography>
+        {detail ? (
+          <Typography variant="caption" color="textMuted">
+            {detail}
+          </Typography>
+        ) : null}
+      </View>
+      {action}
+    </Inline>
+  );
+}
+
+export function Section({
+  children,
+  ...headerProps
+}: SectionHeaderProps & { children: ReactNode }): ReactNode {
+  return (
+    <Stack>
+      <SectionHeader {...headerProps} />
+      {children}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingTop: spacing.md },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: spacing.sm,
+  },
+});

@@ -1,0 +1,70 @@
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { defineThemedStyles, spacing } from '../theme';
+import type { Choice } from './ChipGroup';
+import { Touchable } from './Touchable';
+import { Typography } from './Typography';
+
+interface TabStripProps<Value> {
+  tabs: readonly Choice<Value>[];
+  value: Value;
+  onChange: (value: Value) => void;
+}
+
+/** Underlined tabs. They share the width, and scroll when large text does not fit. */
+export function TabStrip<Value extends string>({
+  tabs,
+  value,
+  onChange,
+}: TabStripProps<Value>): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      style={styles.scrollView}
+      contentContainerStyle={styles.content}
+    >
+      <View role="tablist" style={styles.tabList}>
+        {tabs.map(tab => {
+          const isSelected = tab.value === value;
+          return (
+            <Touchable
+              key={tab.value}
+              role="tab"
+              aria-selected={isSelected}
+              onPress={() => onChange(tab.value)}
+              style={[styles.tab, isSelected && styles.selectedTab]}
+            >
+              <Typography weight="semiBold" color={isSelected ? 'primary' : 'textMuted'}>
+                {tab.label}
+              </Typography>
+            </Touchable>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  scrollView: {
+    flexGrow: 0,
+    flexShrink: 0,
+    backgroundColor: palette.surface,
+    borderBottomWidth: 1,
+    borderColor: palette.border,
+  },
+  content: { flexGrow: 1 },
+  tabList: { flexGrow: 1, flexDirection: 'row' },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+    borderBottomWidth: 3,
+    borderColor: palette.surface,
+  },
+  selectedTab: { borderColor: palette.primary },
+}));

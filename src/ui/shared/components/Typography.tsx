@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Text, type TextProps } from 'react-native';
+
+import {
+  fontFamilies,
+  textStyles,
+  usePalette,
+  type ColorName,
+  type FontWeight,
+  type TextVariant,
+} from '../theme';
+
+/** Large styles scale less with the system's text size, so that a title's words stay whole. */
+const maxFontScales: Partial<Record<TextVariant, number>> = {
+  display: 1.2,
+  title: 1.3,
+  heading: 1.6,
+};
+
+interface TypographyProps extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  weight?: FontWeight;
+  align?: 'left' | 'center' | 'right';
+}
+
+export function Typography({
+  variant = 'body',
+  color = 'text',
+  weight,
+  align,
+  style,
+  ...textProps
+}: TypographyProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Text
+      maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
+      style={[
+        textStyles[variant],
+        { color: palette[color], textAlign: align },
+        weight && { fontFamily: fontFamilies[weight] },
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { emailCodeLength } from '@stickside/contract';
+
+import { Button, Stack, Typography } from '../components';
+import { useToast } from '../feedback';
+import { translateError } from '../i18n';
+import { CodeInput } from './CodeInput';
+import { useCountdown } from './useCountdown';
+
+const resendDelaySeconds = 30;
+
+interface CodeEntryProps {
+  /** The state of the mutation that `onSubmit` starts. */
+  verification: { error: Error | null; isPending: boolean; reset: () => void };
+  onSubmit: (code: string) => void;
+  /** Requests a new code, and calls `onSuccess` once it has been sent. */
+  onResend: (callbacks: { onSuccess: () => void }) => void;
+}
+
+/** Takes an e-mailed code, submits it at the last digit, and offers a new one after a countdown. */
+export function CodeEntry({ verification, onSubmit, onResend }: CodeEntryProps): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const { remainingSeconds, restartCountdown } = useCountdown(resendDelaySeconds);
+  const [code, setCode] = useState('');
+
+  function changeCode(digits: string): void {
+    if (digits === code || verification.isPending) return;
+    setCode(digits);
+    if (digits.length === emailCodeLength) onSubmit(digits);
+    else verification.reset();
+  }
+
+  function handleResent(): void {
+    changeCode('');
+    restartCountdown();
+    showToast({ message: t('signIn.codeResent') });
+  }
+
+  return (
+    <Stack gap="md">
+      <CodeInput value={code} isInvalid={verification.error !== null} onChange={changeCode} />
+      {verification.error && (
+        <Typography role="alert" aria-live="polite" color="absent">
+          {translateError(t, verification.error)}
+        </Typography>
+      )}
+      <Button
+        label={t('common.continue')}
+        isDisabled={code.length < emailCodeLength}
+        isLoading={verification.isPending}
+        onPress={() => onSubmit(code)}
+      />
+      <Button
+        variant={remainingSeconds > 0 ? 'plain' : 'soft'}
+        size="small"
+        label={
+          remainingSeconds > 0
+            ? t('signIn.resendIn', { seconds: remainingSeconds })
+            : t('signIn.resend')
+        }
+        isDisabled={remainingSeconds > 0}
+        onPress={() => onResend({ onSuccess: handleResent })}
+      />
+    </Stack>
+  );
+}

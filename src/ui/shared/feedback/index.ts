@@ -1,0 +1,3 @@
+export * from './useConfirm';
+export * from './useLinkOpener';
+export * from './useToast';

@@ -1,0 +1,72 @@
+import moment from 'moment';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useFormatters } from '../i18n';
+import { useServices } from '../runtime';
+import { usePalette } from '../theme';
+import { FieldButton } from './FieldButton';
+
+interface DateTimeButtonProps {
+  /** The part of `value` that the button shows and changes. */
+  mode: 'date' | 'time';
+  label: string;
+  value: Date;
+  isInvalid?: boolean;
+  onChange: (value: Date) => void;
+}
+
+function combineDateAndTime(date: Date, time: Date): Date {
+  return moment(date)
+    .startOf('day')
+    .set({ hour: time.getHours(), minute: time.getMinutes() })
+    .toDate();
+}
+
+/** Opens the platform's date or time picker. */
+export function DateTimeButton({
+  mode,
+  label,
+  value,
+  isInvalid,
+  onChange,
+}: DateTimeButtonProps): ReactNode {
+  const { t, i18n } = useTranslation();
+  const { DateTimeDialog } = useServices().views;
+  const { formatWeekdayAndDate, formatTime } = useFormatters();
+  const palette = usePalette();
+  const [isOpen, setIsOpen] = useState(false);
+  const isDate = mode === 'date';
+
+  function applyPickedValue(pickedValue: Date): void {
+    setIsOpen(false);
+    onChange(
+      isDate ? combineDateAndTime(pickedValue, value) : combineDateAndTime(value, pickedValue),
+    );
+  }
+
+  return (
+    <>
+      <FieldButton
+        label={label}
+        valueText={isDate ? formatWeekdayAndDate(value) : formatTime(value)}
+        icon={isDate ? 'calendar-blank-outline' : 'clock-outline'}
+        isInvalid={isInvalid}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <DateTimeDialog
+          mode={mode}
+          value={value}
+          title={label}
+          confirmLabel={t('common.done')}
+          cancelLabel={t('common.cancel')}
+          languageCode={i18n.language}
+          colors={palette}
+          onConfirm={applyPickedValue}
+          onCancel={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

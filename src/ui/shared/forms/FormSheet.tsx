@@ -1,0 +1,50 @@
+import type { ReactNode } from 'react';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../components';
+import { ScrollContent, Sheet } from '../layout';
+import { useConfirmDiscard } from './useConfirmDiscard';
+import { useFormSubmit, type FormSubmitOptions } from './useFormSubmit';
+
+interface FormSheetProps<Input extends FieldValues, Output> extends Pick<
+  FormSubmitOptions<Input, Output, unknown>,
+  'form' | 'onSubmit' | 'getConfirmation'
+> {
+  title: string;
+  submitLabel?: string;
+  isDestructive?: boolean;
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A short form as a sheet. It asks before edits are discarded, and closes once saved. */
+export function FormSheet<Input extends FieldValues, Output>({
+  title,
+  submitLabel,
+  isDestructive,
+  onClose,
+  children,
+  ...submitOptions
+}: FormSheetProps<Input, Output>): ReactNode {
+  const { t } = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
+  const { isDirty, isSubmitting } = useFormState({ control: submitOptions.form.control });
+  const submitForm = useFormSubmit({ ...submitOptions, onSaved: onClose });
+  return (
+    <Sheet
+      title={title}
+      onClose={isDirty ? () => confirmDiscard(onClose) : onClose}
+      footer={
+        <Button
+          label={submitLabel ?? t('common.save')}
+          variant={isDestructive ? 'danger' : 'primary'}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScrollContent gap="lg">{children}</ScrollContent>
+    </Sheet>
+  );
+}

@@ -1,0 +1,81 @@
+import { useState, type ReactNode } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { TextInput, type TextInputProps } from 'react-native';
+
+import { defineThemedStyles, textStyles, usePalette } from '../theme';
+import { FieldFrame, useFieldBoxStyles, type FieldProps } from './FieldFrame';
+
+const verbatimInput = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+/** The keyboard and autofill of each kind of text. */
+const inputKinds = {
+  text: {},
+  multiline: { multiline: true, textAlignVertical: 'top' },
+  name: { autoCapitalize: 'words', autoCorrect: false },
+  email: { ...verbatimInput, inputMode: 'email', autoComplete: 'email' },
+  phone: { inputMode: 'tel', autoComplete: 'tel' },
+  url: { ...verbatimInput, inputMode: 'url' },
+  integer: { inputMode: 'numeric' },
+  decimal: { inputMode: 'decimal' },
+} as const satisfies Record<string, TextInputProps>;
+
+interface TextFieldProps<Values extends FieldValues>
+  extends
+    FieldProps<Values, string | null | undefined>,
+    Pick<
+      TextInputProps,
+      | 'placeholder'
+      | 'autoFocus'
+      | 'autoCapitalize'
+      | 'autoComplete'
+      | 'enterKeyHint'
+      | 'onSubmitEditing'
+    > {
+  kind?: keyof typeof inputKinds;
+}
+
+export function TextField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  kind = 'text',
+  ...inputProps
+}: TextFieldProps<Values>): ReactNode {
+  const styles = useStyles();
+  const boxStyles = useFieldBoxStyles();
+  const { field, fieldState } = useController({ control, name });
+  const [isFocused, setIsFocused] = useState(false);
+  const value: string | null | undefined = field.value;
+  return (
+    <FieldFrame label={label} hint={hint} error={fieldState.error}>
+      <TextInput
+        ref={field.ref}
+        aria-label={label}
+        value={value ?? ''}
+        onChangeText={field.onChange}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        placeholderTextColor={usePalette().textMuted}
+        style={[
+          boxStyles.box,
+          styles.input,
+          kind === 'multiline' && styles.multiline,
+          isFocused && boxStyles.focused,
+          fieldState.invalid && boxStyles.invalid,
+        ]}
+        {...inputKinds[kind]}
+        {...inputProps}
+      />
+    </FieldFrame>
+  );
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  input: {
+    fontSize: textStyles.body.fontSize,
+    fontFamily: textStyles.body.fontFamily,
+    color: palette.text,
+  },
+  multiline: { minHeight: 112 },
+}));

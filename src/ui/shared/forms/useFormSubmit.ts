@@ -1,0 +1,52 @@
+import { useRef } from 'react';
+import type { FieldValues, Path } from 'react-hook-form';
+
+import { ApiError } from '@data/api/ApiError';
+
+import { useAskQuestion, type Question } from '../feedback';
+import type { ZodForm } from './useZodForm';
+
+export interface FormSubmitOptions<Input extends FieldValues, Output, Result> {
+  form: ZodForm<Input, Output>;
+  /** Usually a mutation's `mutateAsync`, which also shows the toast when the request fails. */
+  onSubmit: (values: Output) => Promise<Result> | Result;
+  /** Returns the question to ask first, for a save that notifies people. */
+  getConfirmation?: (values: Output) => Question | undefined;
+  onSaved?: (result: Result) => void;
+  onInvalid?: () => void;
+}
+
+/** Returns the submit handler. It ignores a double tap, and shows the server's field errors. */
+export function useFormSubmit<Input extends FieldValues, Output, Result>({
+  form,
+  onSubmit,
+  getConfirmation,
+  onSaved,
+  onInvalid,
+}: FormSubmitOptions<Input, Output, Result>): () => void {
+  const askQuestion = useAskQuestion();
+  const isSubmitting = useRef(false);
+
+  async function saveValues(values: Output): Promise<void> {
+    const question = getConfirmation?.(values);
+    if (question && !(await askQuestion(question))) return;
+    try {
+      const result = await onSubmit(values);
+      onSaved?.(result);
+    } catch (error) {
+      if (!(error instanceof ApiError)) throw error;
+      for (const [fieldName, message] of Object.entries(error.details.fieldErrors ?? {})) {
+        form.setError(fieldName as Path<Input>, { message });
+      }
+    }
+  }
+
+  return () => {
+    if (isSubmitting.current) return;
+    isSubmitting.current = true;
+    const submitForm = form.handleSubmit(saveValues, onInvalid);
+    void submitForm().finally(() => {
+      isSubmitting.current = false;
+    });
+  };
+}

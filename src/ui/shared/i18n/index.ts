@@ -1,0 +1,4 @@
+export * from './joinDetails';
+export * from './translateError';
+export * from './useFormatters';
+export * from './useLanguage';

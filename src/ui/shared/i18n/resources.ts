@@ -1,0 +1,72 @@
+import type { Language } from '@stickside/contract';
+
+import { activityTexts } from './texts/activities';
+import { activityDetailTexts } from './texts/activityDetail';
+import { adminTexts } from './texts/admin';
+import { attendanceTexts } from './texts/attendance';
+import { calendarTexts } from './texts/calendar';
+import { clubTexts } from './texts/club';
+import { commonTexts } from './texts/common';
+import { errorTexts } from './texts/errors';
+import { eventTexts } from './texts/events';
+import { fileTexts } from './texts/files';
+import { foodTexts } from './texts/food';
+import { homeTexts } from './texts/home';
+import { hoursTexts } from './texts/hours';
+import { importTexts } from './texts/imports';
+import { matchTexts } from './texts/matches';
+import { messageTexts } from './texts/messages';
+import { moreTexts } from './texts/more';
+import { newsTexts } from './texts/news';
+import { notificationTexts } from './texts/notifications';
+import { pickerTexts } from './texts/pickers';
+import { potTexts } from './texts/pot';
+import { profileTexts } from './texts/profile';
+import { signInTexts } from './texts/signIn';
+import { sponsorTexts } from './texts/sponsors';
+import { standingsTexts } from './texts/standings';
+import { teamTexts } from './texts/teams';
+import { trainingTexts } from './texts/trainings';
+import { validationTexts } from './texts/validation';
+import { welcomeTexts } from './texts/welcome';
+
+const textsByTopic = {
+  activities: activityTexts,
+  activityDetail: activityDetailTexts,
+  admin: adminTexts,
+  attendance: attendanceTexts,
+  calendar: calendarTexts,
+  club: clubTexts,
+  common: commonTexts,
+  errors: errorTexts,
+  events: eventTexts,
+  files: fileTexts,
+  food: foodTexts,
+  home: homeTexts,
+  hours: hoursTexts,
+  imports: importTexts,
+  matches: matchTexts,
+  messages: messageTexts,
+  more: moreTexts,
+  news: newsTexts,
+  notifications: notificationTexts,
+  pickers: pickerTexts,
+  pot: potTexts,
+  profile: profileTexts,
+  signIn: signInTexts,
+  sponsors: sponsorTexts,
+  standings: standingsTexts,
+  teams: teamTexts,
+  trainings: trainingTexts,
+  validation: validationTexts,
+  welcome: welcomeTexts,
+};
+
+type Translation = { [Topic in keyof typeof textsByTopic]: (typeof textsByTopic)[Topic]['en'] };
+
+function selectLanguage(language: Language): { translation: Translation } {
+  const entries = Object.entries(textsByTopic).map(([topic, texts]) => [topic, texts[language]]);
+  return { translation: Object.fromEntries(entries) as Translation };
+}
+
+export const resources = { en: selectLanguage('en'), nl: selectLanguage('nl') };

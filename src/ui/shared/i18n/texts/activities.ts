@@ -1,0 +1,30 @@
+import { defineTexts } from '../defineTexts';
+
+export const activityTexts = defineTexts({
+  en: {
+    types: {
+      match: 'Match',
+      training: 'Training',
+      event: 'Team event',
+    },
+    cancelled: 'Cancelled',
+    finalScore: 'Final score {{scoreHome}}–{{scoreAway}}',
+    meetTime: 'Meet {{time}}',
+    practiceMatch: 'Practice match',
+    timeUnknown: 'Time to be announced',
+    until: 'until {{end}}',
+  },
+  nl: {
+    types: {
+      match: 'Wedstrijd',
+      training: 'Training',
+      event: 'Teamactiviteit',
+    },
+    cancelled: 'Afgelast',
+    finalScore: 'Uitslag {{scoreHome}}–{{scoreAway}}',
+    meetTime: 'Verzamelen {{time}}',
+    practiceMatch: 'Oefenwedstrijd',
+    timeUnknown: 'Tijd volgt nog',
+    until: 'tot {{end}}',
+  },
+});

@@ -1,0 +1,6 @@
+import { defineTexts } from '../defineTexts';
+
+export const eventTexts = defineTexts({
+  en: {},
+  nl: {},
+});

@@ -1,0 +1,6 @@
+import { defineTexts } from '../defineTexts';
+
+export const trainingTexts = defineTexts({
+  en: {},
+  nl: {},
+});

@@ -1,0 +1,70 @@
+import type { TFunction } from 'i18next';
+import moment from 'moment';
+import 'moment/locale/nl';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { addDays, getLocalDay } from '@domain/dates';
+
+import { useTimeZone, useToday } from '../runtime';
+
+/** An instant, or a day as `YYYY-MM-DD`. */
+type DateInput = Date | string;
+
+export interface Formatters {
+  /** The zone that the results are in. A new zone gives a new `Formatters` object. */
+  timeZone: string;
+  /** Applies a moment pattern, and capitalises the result. */
+  formatPattern: (date: DateInput, pattern: string) => string;
+  /** "10:15" */
+  formatTime: (instant: DateInput) => string;
+  /** "13 March", with the year when it is not this year. */
+  formatDate: (date: DateInput) => string;
+  /** "Sat 13 March" */
+  formatWeekdayAndDate: (date: DateInput) => string;
+  /** "Today", "Tomorrow" or "Yesterday"; undefined on other days. */
+  formatRelativeDay: (date: DateInput) => string | undefined;
+}
+
+function capitalize(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+function createFormatters(
+  t: TFunction,
+  language: string,
+  today: string,
+  timeZone: string,
+): Formatters {
+  const format = (date: DateInput, pattern: string): string =>
+    moment(date).locale(language).format(pattern);
+  const formatDate = (date: DateInput): string =>
+    format(date, moment(date).isSame(today, 'year') ? 'D MMMM' : 'D MMMM YYYY');
+  // Dutch abbreviations end in a full stop ("za."), which labels leave out.
+  const formatPattern = (date: DateInput, pattern: string): string =>
+    capitalize(format(date, pattern).replaceAll('.', ''));
+  return {
+    timeZone,
+    formatPattern,
+    formatDate,
+    formatTime: instant => format(instant, 'HH:mm'),
+    formatWeekdayAndDate: date => `${formatPattern(date, 'ddd')} ${formatDate(date)}`,
+    formatRelativeDay(date) {
+      const day = getLocalDay(date);
+      if (day === today) return t('common.today');
+      if (day === addDays(today, 1)) return t('common.tomorrow');
+      return day === addDays(today, -1) ? t('common.yesterday') : undefined;
+    },
+  };
+}
+
+/** Formats dates in the user's language and the device's time zone. */
+export function useFormatters(): Formatters {
+  const { t, i18n } = useTranslation();
+  const today = useToday();
+  const timeZone = useTimeZone();
+  return useMemo(
+    () => createFormatters(t, i18n.language, today, timeZone),
+    [t, i18n.language, today, timeZone],
+  );
+}

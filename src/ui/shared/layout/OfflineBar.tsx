@@ -1,0 +1,36 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { Icon, Inline, Typography } from '../components';
+import { joinDetails } from '../i18n';
+import { useIsOnline, useRuntime } from '../runtime';
+import { defineThemedStyles, spacing } from '../theme';
+
+export function OfflineBar(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { outbox } = useRuntime();
+  const waitingCount = useStore(outbox.store, () => outbox.getWaitingAnswers().length);
+  if (useIsOnline()) return null;
+  return (
+    <Inline role="status" aria-live="polite" style={styles.bar}>
+      <Icon name="cloud-off-outline" size={18} color="duty" />
+      <Typography variant="caption" weight="semiBold" color="duty" style={styles.text}>
+        {joinDetails(
+          t('common.offline'),
+          waitingCount > 0 && t('attendance.sentLater', { count: waitingCount }),
+        )}
+      </Typography>
+    </Inline>
+  );
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  bar: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+    backgroundColor: palette.dutySoft,
+  },
+  text: { flex: 1 },
+}));

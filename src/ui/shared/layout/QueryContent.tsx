@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isRefusal } from '@data/api/ApiError';
+
+import { EmptyState, Skeleton } from '../components';
+import { translateError } from '../i18n';
+import { useIsOnline } from '../runtime';
+import type { RefreshableQuery } from './usePullToRefresh';
+
+interface QueryContentProps<Data> {
+  query: RefreshableQuery & { data: Data | undefined; error: Error | null };
+  children: (data: Data) => ReactNode;
+}
+
+/** Shows the data of `query`, or why there is none: loading, offline, or an error with Retry. */
+export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  // Cached data outlives a failed refetch, unless the server says that it is gone or private.
+  if (query.data !== undefined && !isRefusal(query.error)) return children(query.data);
+  if (!isOnline) {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        title={t('common.needsConnection')}
+        message={t('common.needsConnectionHint')}
+      />
+    );
+  }
+  if (!query.error) return <Skeleton />;
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      title={t('common.loadFailed')}
+      message={translateError(t, query.error)}
+      action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+    />
+  );
+}

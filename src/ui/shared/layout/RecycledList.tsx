@@ -1,0 +1,54 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
+
+import { spacing, usePalette } from '../theme';
+import { ContentInsetContext } from './bottomInset';
+import { usePullToRefresh, type RefreshableQuery } from './usePullToRefresh';
+
+interface ListQuery extends RefreshableQuery {
+  hasNextPage?: boolean;
+  isFetchingNextPage?: boolean;
+  fetchNextPage?: () => Promise<unknown>;
+}
+
+export interface RecycledListProps<Item> extends FlashListProps<Item> {
+  /** Adds pull to refresh, and for a paged query loads the next page at the end. */
+  query?: ListQuery;
+}
+
+/** By default FlashList keeps the visible row in position, which hides rows added above it. */
+const fixedScrollOffset = { disabled: true };
+
+/** The list for anything that can grow long. Do not put it inside a scroll view. */
+export function RecycledList<Item>({ query, ...listProps }: RecycledListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const refreshProps = usePullToRefresh(query);
+  const paddingBottom = useContext(ContentInsetContext) + spacing.lg;
+  function loadNextPage(): void {
+    if (query?.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
+  }
+  return (
+    <FlashList
+      contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
+      keyboardShouldPersistTaps="handled"
+      maintainVisibleContentPosition={fixedScrollOffset}
+      refreshControl={query && <RefreshControl {...refreshProps} />}
+      onEndReached={loadNextPage}
+      ListFooterComponent={
+        query?.isFetchingNextPage ? (
+          <ActivityIndicator
+            aria-label={t('common.loading')}
+            color={palette.primary}
+            style={styles.spinner}
+          />
+        ) : null
+      }
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { padding: spacing.lg } });

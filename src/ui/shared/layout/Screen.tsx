@@ -1,0 +1,61 @@
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { useIsFocused } from '@react-navigation/native';
+import { useContext, type ReactNode } from 'react';
+import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+
+import { defineThemedStyles, spacing, useIsDarkTheme } from '../theme';
+import { ContentInsetContext, useBottomInset } from './bottomInset';
+import { OfflineBar } from './OfflineBar';
+import { ToastHost } from './ToastHost';
+
+interface ScreenProps {
+  /** A `TitleHeader` or a `HeroHeader`, and what stays under it, such as tabs. The Offline bar follows it. */
+  header?: ReactNode;
+  /** Makes the status bar light, for a `HeroHeader`. */
+  hasHero?: boolean;
+  /** Stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of every screen: status bar, Offline bar, keyboard, safe areas and toasts. */
+export function Screen({ header, hasHero = false, footer, children }: ScreenProps): ReactNode {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const isDarkTheme = useIsDarkTheme();
+  const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
+  const homeBarInset = useBottomInset();
+  const bottomInset = isAboveTabBar ? 0 : homeBarInset;
+  const contentInset = footer ? 0 : bottomInset;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused && (
+        <StatusBar barStyle={hasHero || isDarkTheme ? 'light-content' : 'dark-content'} />
+      )}
+      {header}
+      {header ? <OfflineBar /> : null}
+      <View style={styles.content}>
+        <ContentInsetContext value={contentInset}>{children}</ContentInsetContext>
+        {isFocused && <ToastHost bottomInset={contentInset} />}
+      </View>
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: Math.max(bottomInset, spacing.md) }]}>
+          {footer}
+        </View>
+      ) : null}
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  screen: { flex: 1, backgroundColor: palette.background },
+  content: { flex: 1 },
+  footer: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: palette.border,
+    backgroundColor: palette.surface,
+  },
+}));

@@ -1,0 +1,102 @@
+import type { ListRenderItemInfo } from '@shopify/flash-list';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { CardSegment, SectionHeader } from '../components';
+import { defineThemedStyles, spacing } from '../theme';
+import { RecycledList, type RecycledListProps } from './RecycledList';
+
+export interface ListSection<Item> {
+  key: string;
+  /** A section without a title has no header. */
+  title?: string;
+  detail?: string;
+  items: readonly Item[];
+}
+
+type Row<Item> =
+  | { type: 'header'; key: string; title: string; detail?: string }
+  | { type: 'item'; key: string; item: Item; isFirst: boolean; isLast: boolean };
+
+interface SectionedListProps<Item> extends Pick<
+  RecycledListProps<unknown>,
+  'query' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent'
+> {
+  sections: readonly ListSection<Item>[];
+  renderItem: (item: Item) => ReactNode;
+  /** `rows` joins a section's items in one card; with `cards` each item draws its own. */
+  layout?: 'rows' | 'cards';
+  hasStickyHeaders?: boolean;
+}
+
+function flattenSection<Item extends { id: string }>({
+  key,
+  title,
+  detail,
+  items,
+}: ListSection<Item>): Row<Item>[] {
+  const itemRows = items.map((item, index) => ({
+    type: 'item' as const,
+    key: `${key}/${item.id}`,
+    item,
+    isFirst: index === 0,
+    isLast: index === items.length - 1,
+  }));
+  return title && items.length > 0
+    ? [{ type: 'header', key, title, detail }, ...itemRows]
+    : itemRows;
+}
+
+/** A recycled list of items under headers. Empty sections are left out. */
+export function SectionedList<Item extends { id: string }>({
+  sections,
+  renderItem,
+  layout = 'rows',
+  hasStickyHeaders,
+  ...listProps
+}: SectionedListProps<Item>): ReactNode {
+  const styles = useStyles();
+  const rows = useMemo(() => sections.flatMap(flattenSection), [sections]);
+  const headerIndices = useMemo(
+    () => rows.flatMap((row, index) => (row.type === 'header' ? index : [])),
+    [rows],
+  );
+  const renderRow = useCallback(
+    ({ item: row, target }: ListRenderItemInfo<Row<Item>>): ReactElement => {
+      if (row.type === 'header') {
+        // The sticky header is a copy, drawn outside the list's padding.
+        const isCopy = target === 'StickyHeader';
+        return (
+          <View aria-hidden={isCopy} style={[styles.header, isCopy && styles.stickyHeader]}>
+            <SectionHeader title={row.title} detail={row.detail} />
+          </View>
+        );
+      }
+      if (layout === 'cards') return <View style={styles.spaced}>{renderItem(row.item)}</View>;
+      return (
+        <View style={row.isLast && styles.spaced}>
+          <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
+            {renderItem(row.item)}
+          </CardSegment>
+        </View>
+      );
+    },
+    [layout, renderItem, styles],
+  );
+  return (
+    <RecycledList
+      data={rows}
+      keyExtractor={row => row.key}
+      getItemType={row => row.type}
+      renderItem={renderRow}
+      stickyHeaderIndices={hasStickyHeaders ? headerIndices : undefined}
+      {...listProps}
+    />
+  );
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  header: { paddingBottom: spacing.sm },
+  stickyHeader: { paddingHorizontal: spacing.lg, backgroundColor: palette.background },
+  spaced: { paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,73 @@
+import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { useContext, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Inline, Stack, Typography } from '../components';
+import { spacing, touchTargetSize, usePalette } from '../theme';
+import { BackButton } from './BackButton';
+
+interface TitleHeaderProps {
+  title: string;
+  /** A small line above the title. */
+  overline?: string;
+  subtitle?: string;
+  action?: ReactNode;
+  /** Matches the colour of a `TabStrip` that follows. */
+  isOnSurface?: boolean;
+  /** Goes under the title, such as a search field or a `TeamName`. */
+  children?: ReactNode;
+}
+
+/** A large title. Outside the tabs it has a back button above it. */
+export function TitleHeader({
+  title,
+  overline,
+  subtitle,
+  action,
+  isOnSurface,
+  children,
+}: TitleHeaderProps): ReactNode {
+  const palette = usePalette();
+  const { top } = useSafeAreaInsets();
+  const isTab = useContext(TabBarLayoutContext) !== undefined;
+  return (
+    <View
+      style={{
+        paddingTop: top,
+        backgroundColor: isOnSurface ? palette.surface : palette.background,
+      }}
+    >
+      {!isTab && (
+        <Inline style={styles.bar}>
+          <BackButton />
+          {action}
+        </Inline>
+      )}
+      <Stack style={styles.content}>
+        <Inline style={isTab && styles.tabTitleRow}>
+          <View style={styles.texts}>
+            {overline ? (
+              <Typography variant="caption" color="textMuted">
+                {overline}
+              </Typography>
+            ) : null}
+            <Typography role="heading" variant="title" numberOfLines={2}>
+              {title}
+            </Typography>
+            {subtitle ? <Typography color="textMuted">{subtitle}</Typography> : null}
+          </View>
+          {isTab && action}
+        </Inline>
+        {children}
+      </Stack>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { justifyContent: 'space-between', paddingLeft: spacing.xs, paddingRight: spacing.md },
+  content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+  tabTitleRow: { marginTop: spacing.sm, minHeight: touchTargetSize },
+  texts: { flex: 1 },
+});

@@ -1,0 +1,74 @@
+import { useContext, useEffect, useId, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Icon, Inline, Touchable, Typography } from '../components';
+import { ToastStoreContext } from '../feedback/toastStore';
+import { defineThemedStyles, radii, spacing } from '../theme';
+
+const successDurationMs = 3_000;
+const longDurationMs = 7_000;
+
+/** Shows the current toast at the bottom of its parent. Each screen and sheet has one. */
+export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactNode {
+  const styles = useStyles();
+  const hostId = useId();
+  const store = useContext(ToastStoreContext);
+  const toast = useStore(store, state => (state.hostIds.at(-1) === hostId ? state.toast : null));
+
+  useEffect(() => {
+    store.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+    return () =>
+      store.setState(({ hostIds }) => ({ hostIds: hostIds.filter(id => id !== hostId) }));
+  }, [store, hostId]);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const durationMs = toast.kind === 'error' || toast.action ? longDurationMs : successDurationMs;
+    const timer = setTimeout(() => store.setState({ toast: null }), durationMs);
+    return () => clearTimeout(timer);
+  }, [store, toast]);
+
+  if (!toast) return null;
+  const { message, kind, action } = toast;
+  function runAction(): void {
+    store.setState({ toast: null });
+    action?.onPress();
+  }
+  return (
+    <View style={[styles.toast, { bottom: bottomInset + spacing.md }, !action && styles.passive]}>
+      <Inline>
+        <Icon
+          name={kind === 'error' ? 'alert-circle' : 'check-circle'}
+          size={20}
+          color="background"
+        />
+        <Typography role="alert" weight="medium" color="background" style={styles.message}>
+          {message}
+        </Typography>
+        {action && (
+          <Touchable onPress={runAction} style={styles.action}>
+            <Typography weight="extraBold" color="background">
+              {action.label}
+            </Typography>
+          </Touchable>
+        )}
+      </Inline>
+    </View>
+  );
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  toast: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: palette.text,
+  },
+  passive: { pointerEvents: 'none' },
+  message: { flex: 1, paddingVertical: spacing.md },
+  action: { justifyContent: 'center', paddingHorizontal: spacing.xs },
+}));

@@ -1,0 +1,34 @@
+import { useState } from 'react';
+import type { RefreshControlProps } from 'react-native';
+
+import { useToast } from '../feedback';
+import { useIsOnline } from '../runtime';
+import { usePalette } from '../theme';
+
+export interface RefreshableQuery {
+  refetch: () => Promise<{ error: Error | null }>;
+}
+
+/** Returns the props of a `RefreshControl` that spins for a pull, and not for background refetches. */
+export function usePullToRefresh(query: RefreshableQuery | undefined): RefreshControlProps {
+  const palette = usePalette();
+  const isOnline = useIsOnline();
+  const { showErrorToast } = useToast();
+  const [isRefreshing, setIsRefreshing] = useState(false);
+
+  async function refresh(): Promise<void> {
+    setIsRefreshing(true);
+    const result = await query?.refetch();
+    setIsRefreshing(false);
+    if (result?.error) showErrorToast(result.error);
+  }
+
+  return {
+    // Offline, the refetch waits for the connection; the Offline bar says so.
+    refreshing: isRefreshing && isOnline,
+    onRefresh: () => void refresh(),
+    tintColor: palette.textMuted,
+    colors: [palette.primary],
+    progressBackgroundColor: palette.surface,
+  };
+}

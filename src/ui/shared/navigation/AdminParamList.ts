@@ -1,0 +1,4 @@
+/** The screens under More, Admin. */
+export type AdminParamList = {
+  Admin: undefined;
+};

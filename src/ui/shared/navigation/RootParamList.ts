@@ -1,0 +1,73 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type {
+  ActivitySummary,
+  Club,
+  StoredFile,
+  MemberChoice,
+  TeamReference,
+} from '@stickside/contract';
+
+import type { AdminParamList } from './AdminParamList';
+
+export type TabParamList = {
+  Home: undefined;
+  News: undefined;
+  Teams: undefined;
+  Club: { tab: 'trainings' } | undefined;
+  More: undefined;
+};
+
+/** `summary` fills the header while the detail loads. */
+interface ActivityParams {
+  id: string;
+  summary?: ActivitySummary;
+}
+
+/** With `id` the form edits that activity; otherwise it creates one, for `teamId` and on `day` when given. */
+interface ActivityFormParams {
+  id?: string;
+  teamId?: string;
+  day?: string;
+}
+
+export type RootParamList = AdminParamList & {
+  Welcome: undefined;
+  ClubPicker: undefined;
+  SignInEmail: undefined;
+  SignInCode: { email: string };
+  SignInMember: { email: string; code: string; members: MemberChoice[] };
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  /** With `guestClub`, Continue starts a guest session in that club. */
+  Favourites: { guestClub: Club } | undefined;
+  Team: { team: TeamReference };
+  StandingsForm: { pouleId: string };
+  PlayerProfile: { id: string; name?: string };
+  Profile: undefined;
+  MatchDetail: ActivityParams;
+  MatchForm: ActivityFormParams;
+  TrainingDetail: ActivityParams;
+  TrainingForm: ActivityFormParams;
+  EventDetail: ActivityParams;
+  EventForm: ActivityFormParams;
+  NewsDetail: { id: string };
+  NewsForm: { id?: string };
+  NationalNews: undefined;
+  AttachmentViewer: { files: StoredFile[]; initialFileId: string };
+  NotificationSettings: undefined;
+  /** Without `team` the screen lets the user pick one of their teams. */
+  Pot: { team: TeamReference } | undefined;
+  PotHistory: { team: TeamReference };
+  /** `all` is the admins' list. */
+  Contracts: { scope: 'own' | 'all' };
+  Contract: { id: string };
+  ContractForm: { id?: string };
+  Conversations: undefined;
+  Conversation: { teamId: string };
+  ReportedMessages: undefined;
+  Food: undefined;
+  Sponsors: undefined;
+  SponsorForm: { id?: string };
+  Poules: undefined;
+  Import: { kind: 'members' | 'matches' } | { kind: 'poule'; pouleId: string };
+};

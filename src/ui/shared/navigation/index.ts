@@ -1,0 +1,2 @@
+export type * from './RootParamList';
+export * from './screens';

@@ -1,0 +1,3 @@
+export * from './RuntimeContext';
+export * from './useDeviceState';
+export * from './useSession';
