@@ -1,0 +1,66 @@
+import type { Services } from '@domain/services/Services';
+
+import { FakeCalendarService } from './FakeCalendarService';
+import { FakeClock } from './FakeClock';
+import {
+  FakeAppLifecycle,
+  FakeClipboard,
+  FakeDialogs,
+  FakeFilePicker,
+  FakeLinkOpener,
+  FakeLocale,
+  FakeNetworkMonitor,
+} from './fakeDeviceServices';
+import { FakeKeyValueStorage } from './FakeKeyValueStorage';
+import { fakeNativeViews } from './fakeNativeViews';
+import { FakePushService } from './FakePushService';
+import { fakeTokenKey } from './sessionItems';
+
+export interface FakeServices extends Services {
+  appLifecycle: FakeAppLifecycle;
+  calendar: FakeCalendarService;
+  clipboard: FakeClipboard;
+  clock: FakeClock;
+  dialogs: FakeDialogs;
+  filePicker: FakeFilePicker;
+  keyValueStorage: FakeKeyValueStorage;
+  linkOpener: FakeLinkOpener;
+  locale: FakeLocale;
+  network: FakeNetworkMonitor;
+  push: FakePushService;
+}
+
+/** Creates a fake phone. Its requests go to `transport`, and fail while `network` is disconnected. */
+export function createFakeServices(
+  transport: Pick<Services, 'apiBaseUrl' | 'fetch' | 'fileUploader'>,
+  storedItems?: Record<string, string>,
+): FakeServices {
+  const keyValueStorage = new FakeKeyValueStorage(storedItems);
+  const network = new FakeNetworkMonitor();
+  return {
+    apiBaseUrl: transport.apiBaseUrl,
+    appVersion: '1.0.0',
+    fetch: (url, init) =>
+      network.isConnected
+        ? transport.fetch(url, init)
+        : Promise.reject(new TypeError('Network request failed')),
+    fileUploader: transport.fileUploader,
+    appLifecycle: new FakeAppLifecycle(),
+    calendar: new FakeCalendarService(),
+    clipboard: new FakeClipboard(),
+    clock: new FakeClock(),
+    dialogs: new FakeDialogs(),
+    filePicker: new FakeFilePicker(),
+    keyValueStorage,
+    linkOpener: new FakeLinkOpener(),
+    locale: new FakeLocale(),
+    network,
+    push: new FakePushService(),
+    tokenStorage: {
+      readToken: () => keyValueStorage.getItem(fakeTokenKey),
+      writeToken: token => keyValueStorage.setItem(fakeTokenKey, token),
+      clearToken: () => keyValueStorage.removeItem(fakeTokenKey),
+    },
+    views: fakeNativeViews,
+  };
+}

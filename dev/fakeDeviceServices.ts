@@ -1,0 +1,105 @@
+import { EventChannel } from '@domain/EventChannel';
+import type {
+  AppLifecycle,
+  Clipboard,
+  Confirmation,
+  DeviceLocale,
+  Dialogs,
+  LinkOpener,
+  MapDestination,
+  NetworkMonitor,
+  Unsubscribe,
+} from '@domain/services/deviceServices';
+import type { FilePicker, PickedFile } from '@domain/services/fileServices';
+
+export class FakeAppLifecycle implements AppLifecycle {
+  readonly foregroundChanged = new EventChannel<boolean>();
+  isLaunchScreenVisible = true;
+
+  onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe {
+    return this.foregroundChanged.subscribe(listener);
+  }
+
+  hideLaunchScreen(): void {
+    this.isLaunchScreenVisible = false;
+  }
+}
+
+export class FakeNetworkMonitor implements NetworkMonitor {
+  isConnected = true;
+  private readonly statusChanged = new EventChannel<boolean>();
+
+  onStatusChange(listener: (isConnected: boolean) => void): Unsubscribe {
+    listener(this.isConnected);
+    return this.statusChanged.subscribe(listener);
+  }
+
+  setConnected(isConnected: boolean): void {
+    this.isConnected = isConnected;
+    this.statusChanged.emit(isConnected);
+  }
+}
+
+export class FakeLocale implements DeviceLocale {
+  languageCodes = ['en'];
+  timeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+
+  getLanguageCodes(): string[] {
+    return this.languageCodes;
+  }
+
+  getTimeZone(): string {
+    return this.timeZone;
+  }
+}
+
+export class FakeDialogs implements Dialogs {
+  readonly confirmations: Confirmation[] = [];
+  /** What the user answers. */
+  isConfirmed = true;
+
+  confirm(confirmation: Confirmation): Promise<boolean> {
+    this.confirmations.push(confirmation);
+    return Promise.resolve(this.isConfirmed);
+  }
+}
+
+export class FakeClipboard implements Clipboard {
+  text = '';
+
+  copyText(text: string): void {
+    this.text = text;
+  }
+}
+
+export class FakeLinkOpener implements LinkOpener {
+  readonly openedUrls: string[] = [];
+  readonly openedDestinations: MapDestination[] = [];
+
+  openUrl(url: string): Promise<void> {
+    this.openedUrls.push(url);
+    return Promise.resolve();
+  }
+
+  openMaps(destination: MapDestination): Promise<void> {
+    this.openedDestinations.push(destination);
+    return Promise.resolve();
+  }
+
+  openAppSettings(): Promise<void> {
+    return this.openUrl('app-settings:');
+  }
+}
+
+export class FakeFilePicker implements FilePicker {
+  /** What the user picks. Null cancels the picker. */
+  pickedFile: PickedFile | null = null;
+
+  pickDocument(): Promise<PickedFile | null> {
+    return Promise.resolve(this.pickedFile);
+  }
+
+  pickPhoto(): Promise<PickedFile | null> {
+    return Promise.resolve(this.pickedFile);
+  }
+}

@@ -1,0 +1,91 @@
+import moment from 'moment';
+import { useEffect, useState, type ReactNode } from 'react';
+import { Button, Image, Modal, StyleSheet, Text, TextInput, View } from 'react-native';
+
+import type {
+  DateTimeDialogProps,
+  ImageGalleryProps,
+  NativeViews,
+  VideoPlayerProps,
+  WebPageProps,
+} from '@domain/services/NativeViews';
+
+/** Loads at once. A test makes it fail with `fireEvent(element, 'error')`. */
+function WebPage({ url, accessibilityLabel, onLoad }: WebPageProps): ReactNode {
+  const [reportLoad] = useState(() => onLoad);
+  useEffect(() => reportLoad(), [reportLoad]);
+  return (
+    <View role="region" aria-label={accessibilityLabel} style={styles.page}>
+      <Text style={styles.pageText}>{url}</Text>
+    </View>
+  );
+}
+
+function VideoPlayer({ videoId, height, ...pageProps }: VideoPlayerProps): ReactNode {
+  return (
+    <View style={{ height }}>
+      <WebPage url={`https://youtu.be/${videoId}`} {...pageProps} />
+    </View>
+  );
+}
+
+function ImageGallery({ images, initialIndex }: ImageGalleryProps): ReactNode {
+  const image = images[initialIndex];
+  return (
+    <Image
+      accessible
+      aria-label={image?.name}
+      source={{ uri: image?.url }}
+      resizeMode="contain"
+      style={styles.image}
+    />
+  );
+}
+
+/** Takes the date as YYYY-MM-DD, or the time as HH:mm, in a field named "Picked value". */
+function DateTimeDialog({
+  mode,
+  value,
+  title,
+  colors,
+  confirmLabel,
+  cancelLabel,
+  onConfirm,
+  onCancel,
+}: DateTimeDialogProps): ReactNode {
+  const format = mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm';
+  const [text, setText] = useState(moment(value).format(format));
+  const pickedValue = moment(text, format, true);
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onCancel}>
+      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+        <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+          <TextInput
+            aria-label="Picked value"
+            placeholder={format}
+            value={text}
+            onChangeText={setText}
+            style={[styles.input, { color: colors.text }]}
+          />
+          <Button
+            title={confirmLabel}
+            disabled={!pickedValue.isValid()}
+            onPress={() => onConfirm(pickedValue.toDate())}
+          />
+          <Button title={cancelLabel} onPress={onCancel} />
+        </View>
+      </View>
+    </Modal>
+  );
+}
+
+export const fakeNativeViews: NativeViews = { WebPage, VideoPlayer, ImageGallery, DateTimeDialog };
+
+const styles = StyleSheet.create({
+  page: { flex: 1, justifyContent: 'center', padding: 24, backgroundColor: '#1E293B' },
+  pageText: { color: 'white', textAlign: 'center' },
+  image: { flex: 1 },
+  backdrop: { flex: 1, justifyContent: 'center', padding: 32 },
+  dialog: { gap: 8, padding: 16, borderRadius: 12 },
+  input: { padding: 8, fontSize: 20, textAlign: 'center' },
+});

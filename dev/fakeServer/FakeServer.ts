@@ -1,0 +1,81 @@
+import type { FileUploader, PickedFile } from '@domain/services/fileServices';
+import {
+  errorStatuses,
+  type ErrorBody,
+  type ErrorCode,
+  type ParsedRequest,
+  type RouteName,
+  type RouteOutput,
+  type Routes,
+} from '@stickside/contract';
+
+import { parseRequest } from './parseRequest';
+
+type ReceivedRequest<Name extends RouteName> = ParsedRequest<Routes[Name]> & { file?: PickedFile };
+
+type Responder<Name extends RouteName> = (
+  request: ReceivedRequest<Name>,
+) => RouteOutput<Name> | Promise<RouteOutput<Name>>;
+
+type Script = (request: unknown, signal: RequestInit['signal']) => Response | Promise<Response>;
+
+function createErrorResponse(code: ErrorCode, details?: object): Response {
+  return Response.json({ code, message: code, ...details }, { status: errorStatuses[code] });
+}
+
+/** Serves scripted responses, typed by the contract. It validates requests and has no business rules. */
+export class FakeServer {
+  readonly apiBaseUrl = 'https://stickside.test';
+  /** The name of each route that was requested, in order. */
+  readonly requestedRouteNames: RouteName[] = [];
+  private readonly requests: unknown[] = [];
+  private readonly scripts = new Map<RouteName, Script>();
+
+  /** Answers `name` with a fixture, or with what a function makes of the request. */
+  respond<Name extends RouteName>(name: Name, response: RouteOutput<Name> | Responder<Name>): void {
+    this.scripts.set(name, async request => {
+      const body =
+        typeof response === 'function'
+          ? await response(request as ReceivedRequest<Name>)
+          : response;
+      return body === undefined ? new Response(null, { status: 204 }) : Response.json(body);
+    });
+  }
+
+  fail(name: RouteName, code: ErrorCode, details?: Partial<ErrorBody>): void {
+    this.scripts.set(name, () => createErrorResponse(code, details));
+  }
+
+  /** Leaves requests to `name` unanswered until the client aborts them. */
+  hang(name: RouteName): void {
+    this.scripts.set(
+      name,
+      (_request, signal) =>
+        new Promise((_resolve, reject) =>
+          signal?.addEventListener('abort', () => reject(new Error('Aborted'))),
+        ),
+    );
+  }
+
+  getRequests<Name extends RouteName>(name: Name): ReceivedRequest<Name>[] {
+    return this.requests.filter(
+      (_request, index) => this.requestedRouteNames[index] === name,
+    ) as ReceivedRequest<Name>[];
+  }
+
+  readonly fetch = async (url: string, init: RequestInit, file?: PickedFile): Promise<Response> => {
+    const { routeName, ...request } = parseRequest(url, init);
+    this.requestedRouteNames.push(routeName);
+    this.requests.push({ ...request, file });
+    const script = this.scripts.get(routeName);
+    return script ? script({ ...request, file }, init.signal) : createErrorResponse('notFound');
+  };
+
+  readonly fileUploader: FileUploader = {
+    uploadFile: async ({ url, method, signal, file, onProgress }) => {
+      onProgress(0.5);
+      const response = await this.fetch(url, { method, signal }, file);
+      return { status: response.status, bodyText: await response.text() };
+    },
+  };
+}

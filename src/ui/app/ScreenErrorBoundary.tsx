@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Stack } from '@ui/shared/components';
+import { defineThemedStyles, spacing } from '@ui/shared/theme';
+
+function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const navigation = useNavigation();
+  return (
+    <Stack style={styles.screen}>
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('common.screenFailed')}
+        message={t('common.screenFailedHint')}
+      />
+      <Button label={t('common.retry')} onPress={resetErrorBoundary} />
+      {navigation.canGoBack() && (
+        <Button variant="soft" label={t('common.back')} onPress={() => navigation.goBack()} />
+      )}
+    </Stack>
+  );
+}
+
+/** A navigator's `screenLayout`: an error in one screen leaves the others working. */
+export function renderInErrorBoundary({ children }: { children: ReactNode }): ReactElement {
+  return <ErrorBoundary FallbackComponent={ErrorScreen}>{children}</ErrorBoundary>;
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  screen: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: spacing.xl,
+    backgroundColor: palette.background,
+  },
+}));

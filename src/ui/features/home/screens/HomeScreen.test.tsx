@@ -1,0 +1,119 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildAttendanceEntry,
+  buildMatchItem,
+  buildTrainingItem,
+  getLocalInstant,
+} from '@dev/fakeServer/fixtures/activities';
+import { childFixture, memberFixture } from '@dev/fakeServer/fixtures/session';
+import { press, pullToRefresh, TestApp } from '@dev/testing/TestApp';
+
+async function launchWithAgenda(agenda = [buildTrainingItem()]) {
+  const app = new TestApp({ agenda });
+  await app.launch();
+  return app;
+}
+
+describe('the agenda', () => {
+  it('shows a skeleton while it loads', async () => {
+    const app = new TestApp();
+    app.server.hang('getHome');
+
+    await app.launch();
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+  });
+
+  it('says so when there are no activities', async () => {
+    await launchWithAgenda([]);
+
+    expect(await screen.findByText('No activities in the next weeks')).toBeVisible();
+  });
+
+  it('groups activities under day headers', async () => {
+    await launchWithAgenda(
+      ['11', '12', '13'].map(day =>
+        buildTrainingItem({ startsAt: getLocalInstant(`2027-03-${day}T19:00`) }),
+      ),
+    );
+
+    expect(
+      await screen.findAllByRole('heading', { name: /^(Today|Tomorrow|Saturday)$/ }),
+    ).toHaveLength(3);
+  });
+
+  it('labels a cancelled activity and takes no answer for it', async () => {
+    await launchWithAgenda([buildTrainingItem({ status: 'cancelled', canAnswer: false })]);
+
+    expect(await screen.findByText('Cancelled')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^Sanne Visser:/ })).toBeNull();
+  });
+
+  it("shows the user's duty", async () => {
+    await launchWithAgenda([
+      buildMatchItem({ duties: [{ type: 'task', memberId: memberFixture.id, title: 'Driver' }] }),
+    ]);
+
+    expect(await screen.findByText('You: Driver')).toBeVisible();
+  });
+
+  it('refetches on pull to refresh', async () => {
+    const { server } = await launchWithAgenda();
+
+    await pullToRefresh();
+
+    expect(server.getRequests('getHome')).toHaveLength(2);
+  });
+});
+
+describe('attendance on Home', () => {
+  it('cycles through present, absent and present', async () => {
+    const { server } = await launchWithAgenda();
+
+    await press('Sanne Visser: Not answered');
+    await press('Sanne Visser: Present');
+    await press('Sanne Visser: Absent');
+
+    expect(server.getRequests('setAttendance').map(({ body }) => body.state)).toEqual([
+      'present',
+      'absent',
+      'present',
+    ]);
+  });
+
+  it('shows the answer and the new count before the server responds', async () => {
+    const { server } = await launchWithAgenda();
+    server.hang('setAttendance');
+
+    await press('Sanne Visser: Not answered');
+
+    expect(screen.getByRole('button', { name: 'Sanne Visser: Present' })).toBeVisible();
+    expect(screen.getByText(/1 present/)).toBeVisible();
+  });
+
+  it('reverts a refused answer with a toast', async () => {
+    const { server } = await launchWithAgenda();
+    server.fail('setAttendance', 'activityCancelled');
+
+    await press('Sanne Visser: Not answered');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      /wasn't saved. This activity has been cancelled/,
+    );
+    expect(screen.getByRole('button', { name: 'Sanne Visser: Not answered' })).toBeVisible();
+  });
+
+  it('answers for a child', async () => {
+    const childEntry = buildAttendanceEntry({ memberId: childFixture.id, name: childFixture.name });
+    const { server } = await launchWithAgenda([
+      buildTrainingItem({ attendance: [buildAttendanceEntry(), childEntry] }),
+    ]);
+
+    await press('Fleur Visser: Not answered');
+
+    expect(server.getRequests('setAttendance')).toMatchObject([
+      { body: { memberId: childFixture.id } },
+    ]);
+  });
+});

@@ -1,0 +1,5 @@
+import type { Feature } from '@ui/shared/navigation';
+
+import { MoreScreen } from './screens/MoreScreen';
+
+export const moreFeature: Feature = { tabs: { More: () => MoreScreen } };

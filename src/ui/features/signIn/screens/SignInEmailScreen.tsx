@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { routes } from '@stickside/contract';
+import { useRouteMutation } from '@ui/shared/api';
+import { Button } from '@ui/shared/components';
+import { TextField, useFormSubmit, useZodForm } from '@ui/shared/forms';
+import { useLanguage } from '@ui/shared/i18n';
+import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
+import type { ScreenProps } from '@ui/shared/navigation';
+
+export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): ReactNode {
+  const { t } = useTranslation();
+  const form = useZodForm(routes.requestCode.body, { email: '', language: useLanguage() });
+  const requestCode = useRouteMutation('requestCode', {
+    invalidates: [],
+    onSuccess: (_result, { body }) => navigation.navigate('SignInCode', { email: body.email }),
+  });
+  const submitForm = useFormSubmit({ form, onSubmit: body => requestCode.mutateAsync({ body }) });
+  return (
+    <Screen
+      header={<TitleHeader title={t('common.signIn')} subtitle={t('signIn.emailIntro')} />}
+      footer={
+        <Button
+          label={t('signIn.sendCode')}
+          isLoading={requestCode.isPending}
+          onPress={submitForm}
+        />
+      }
+    >
+      <ScrollContent>
+        <TextField
+          control={form.control}
+          name="email"
+          kind="email"
+          label={t('common.email')}
+          autoFocus
+          enterKeyHint="send"
+          onSubmitEditing={submitForm}
+        />
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRouteMutation } from '@ui/shared/api';
+import { Avatar, ListRow, RowGroup } from '@ui/shared/components';
+import { useLanguage } from '@ui/shared/i18n';
+import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
+import type { ScreenProps } from '@ui/shared/navigation';
+import { useRuntime } from '@ui/shared/runtime';
+
+export function SignInMemberScreen({ route }: ScreenProps<'SignInMember'>): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const { email, code, members } = route.params;
+  const language = useLanguage();
+  const verifyCode = useRouteMutation('verifyCode', {
+    invalidates: [],
+    onSuccess: result => session.startMemberSession(result),
+  });
+  function selectMember(memberId: string): void {
+    if (!verifyCode.isPending) verifyCode.mutate({ body: { email, code, language, memberId } });
+  }
+  return (
+    <Screen
+      header={<TitleHeader title={t('signIn.memberTitle')} subtitle={t('signIn.memberIntro')} />}
+    >
+      <ScrollContent>
+        <RowGroup>
+          {members.map(({ id, name, clubName }) => (
+            <ListRow
+              key={id}
+              leading={<Avatar name={name} />}
+              title={name}
+              subtitle={clubName}
+              onPress={() => selectMember(id)}
+            />
+          ))}
+        </RowGroup>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { screen } from '@testing-library/react-native';
+
+import { childFixture, clubFixture, memberFixture } from '@dev/fakeServer/fixtures/session';
+import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
+
+const session = { token: 'new-token', member: memberFixture, club: clubFixture };
+
+async function submitEmail(email = 'sanne@example.org') {
+  const app = new TestApp({ user: 'none' });
+  app.server.respond('requestCode', undefined);
+  app.server.respond('verifyCode', session);
+  await app.launch();
+  await press('Sign in');
+  await enterText('E-mail address', email);
+  await press('Send code');
+  return app;
+}
+
+describe('signing in', () => {
+  it('shows an error beside a malformed address', async () => {
+    await submitEmail('sanne@');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/like name@example.org/);
+  });
+
+  it('opens Home after the sixth digit', async () => {
+    await submitEmail();
+
+    await enterText('Six-digit code', '123456');
+
+    expect(await screen.findByRole('heading', { name: 'Your agenda' })).toBeVisible();
+  });
+
+  it('keeps the token in secure storage', async () => {
+    const { services } = await submitEmail();
+
+    await enterText('Six-digit code', '123456');
+
+    expect(await services.tokenStorage.readToken()).toBe('new-token');
+  });
+
+  it('takes the digits from pasted text', async () => {
+    const { server } = await submitEmail();
+
+    await enterText('Six-digit code', 'Your code is 123 456');
+
+    expect(server.getRequests('verifyCode')).toMatchObject([{ body: { code: '123456' } }]);
+  });
+
+  it('explains a wrong code', async () => {
+    const { server } = await submitEmail();
+    server.fail('verifyCode', 'codeIncorrect');
+
+    await enterText('Six-digit code', '000000');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/That code isn't right/);
+  });
+
+  it('offers no new code during the countdown', async () => {
+    await submitEmail();
+
+    expect(screen.getByRole('button', { name: 'New code possible in 30 s' })).toBeDisabled();
+  });
+
+  it('sends a new code after the countdown', async () => {
+    const { server, services } = await submitEmail();
+    services.clock.advanceMinutes(1);
+    await advanceTimers(1_000);
+
+    await press('Send a new code');
+
+    expect(server.getRequests('requestCode')).toHaveLength(2);
+  });
+
+  it('signs in as the chosen member of a shared address', async () => {
+    const { server } = await submitEmail();
+    const members = [memberFixture, childFixture].map(({ id, name }) => ({
+      id,
+      name,
+      clubName: 'HC Duinrand',
+    }));
+    server.fail('verifyCode', 'memberChoiceRequired', { members });
+    await enterText('Six-digit code', '123456');
+    server.respond('verifyCode', session);
+
+    await press(/Fleur Visser/);
+
+    expect(server.getRequests('verifyCode')[1]?.body).toMatchObject({
+      code: '123456',
+      memberId: childFixture.id,
+    });
+  });
+});

@@ -1,0 +1,3 @@
+import type { Feature } from '@ui/shared/navigation';
+
+export const teamsFeature: Feature = {};
