@@ -113,6 +113,11 @@ export default defineConfig(
   },
   { files: ['index.js', '{src,packages}/**/*.{ts,tsx}'], ignores: testFiles, rules: hermesRules },
   {
+    // The rule does not see that `Scene[]` types the methods of its elements.
+    files: ['e2e/screenshots/scenes/*.ts'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
+  {
     // Tests carry no type annotations, so their values are often `any`.
     files: testFiles,
     rules: {

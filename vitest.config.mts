@@ -1,3 +1,5 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from 'vitest/config';
 
 import importAliases from './importAliases.js';
@@ -6,6 +8,8 @@ export default defineConfig({
   resolve: { alias: importAliases },
   test: {
     hookTimeout: 120_000,
+    // Each file has its own connection pool, and PostgreSQL allows 100 connections by default.
+    maxWorkers: Math.min(4, availableParallelism()),
     projects: [
       {
         extends: true,

@@ -1,0 +1,95 @@
+import type { Locator, Page } from 'playwright-core';
+
+import type { NotificationTarget } from '@stickside/contract';
+
+type Role = Parameters<Page['getByRole']>[0];
+
+/** The preview in one browser context, operated as a user would. Locators skip covered screens. */
+export class Phone {
+  /** Uncaught errors and React's warnings. */
+  readonly pageErrors: string[] = [];
+
+  constructor(
+    readonly page: Page,
+    readonly pushToken: string,
+  ) {
+    page.on('pageerror', error => this.pageErrors.push(error.message));
+    page.on('console', message => {
+      const isFailedRequest = message.text().startsWith('Failed to load resource');
+      if (message.type() === 'error' && !isFailedRequest) this.pageErrors.push(message.text());
+    });
+  }
+
+  /** A string matches the whole accessible name. */
+  getControl(name: string | RegExp, role: Role = 'button'): Locator {
+    return this.page.getByRole(role, { name, exact: true });
+  }
+
+  getText(text: string | RegExp): Locator {
+    const uncoveredElements = this.page.locator(':not([aria-hidden="true"] *):visible');
+    return this.page.getByText(text, { exact: true }).and(uncoveredElements);
+  }
+
+  async waitForText(text: string | RegExp): Promise<void> {
+    await this.getText(text).first().waitFor();
+  }
+
+  /** Presses the first matching control, looking only in the open sheet when there is one. */
+  async press(name: string | RegExp, role: Role = 'button'): Promise<void> {
+    const frontElements = this.page.locator('body:not(:has([aria-modal])) *, [role="dialog"] *');
+    await this.getControl(name, role).and(frontElements).first().click();
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.press(name, 'tab');
+  }
+
+  async enterText(label: string | RegExp, text: string): Promise<void> {
+    await this.getControl(label, 'textbox')
+      .or(this.getControl(label, 'searchbox'))
+      .last()
+      .fill(text);
+  }
+
+  /** Sets a date (YYYY-MM-DD) or a time (HH:mm) through the button with `name`. */
+  async pickDateTime(name: string | RegExp, text: string): Promise<void> {
+    await this.press(name);
+    await this.enterText('Picked value', text);
+    await this.page.getByRole('dialog').last().getByRole('button').first().click();
+  }
+
+  /** Presses the button with `name`, and picks `file` in the picker that opens. */
+  async pickFile(
+    name: string | RegExp,
+    file: { name: string; mimeType: string; buffer: Buffer },
+  ): Promise<void> {
+    const [fileChooser] = await Promise.all([
+      this.page.waitForEvent('filechooser'),
+      this.press(name),
+    ]);
+    await fileChooser.setFiles(file);
+  }
+
+  async confirmDialog(): Promise<void> {
+    await this.page.getByRole('alertdialog').getByRole('button').last().click();
+  }
+
+  async setConnected(isConnected: boolean): Promise<void> {
+    await this.page.evaluate(
+      value => window.previewServices.network.setConnected(value),
+      isConnected,
+    );
+  }
+
+  async openNotification(target: NotificationTarget): Promise<void> {
+    await this.page.evaluate(value => window.previewServices.push.openNotification(value), target);
+  }
+
+  /** Waits until the stored query cache contains `text`; the cache is written at most once a second. */
+  async waitForCachedText(text: string): Promise<void> {
+    await this.page.waitForFunction(
+      value => localStorage.getItem('stickside-query-cache')?.includes(value),
+      text,
+    );
+  }
+}

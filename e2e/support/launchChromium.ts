@@ -1,0 +1,24 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+import { chromium, type Browser } from 'playwright-core';
+
+const executableNames = ['chromium', 'chromium-browser', 'google-chrome'];
+
+function findChromium(): string {
+  const { CHROMIUM_PATH, PATH = '' } = process.env;
+  const candidates = PATH.split(path.delimiter).flatMap(directory =>
+    executableNames.map(name => path.join(directory, name)),
+  );
+  const executablePath = CHROMIUM_PATH ?? candidates.find(candidate => existsSync(candidate));
+  if (!executablePath)
+    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  return executablePath;
+}
+
+export function launchChromium(): Promise<Browser> {
+  return chromium.launch({
+    executablePath: findChromium(),
+    args: ['--disable-gpu', '--font-render-hinting=none'],
+  });
+}
