@@ -1,0 +1,61 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage';
+import Clipboard from '@react-native-clipboard/clipboard';
+import NetInfo from '@react-native-community/netinfo';
+import { pick } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
+import { launchImageLibrary } from 'react-native-image-picker';
+
+import type { DevicePlatform } from '@stickside/contract';
+import type { Services } from '@domain/services/Services';
+
+import { version } from '../../package.json';
+import { getApiBaseUrl } from './apiBaseUrl';
+import { calendarAccess } from './calendar/calendarAccess';
+import { createCalendarService } from './calendar/createCalendarService';
+import { appLifecycle } from './device/appLifecycle';
+import { createLinkOpener } from './device/createLinkOpener';
+import { createNetworkMonitor } from './device/createNetworkMonitor';
+import { deviceLocale } from './device/deviceLocale';
+import { dialogs } from './device/dialogs';
+import { createFileUploader } from './files/createFileUploader';
+import { pickDocument } from './files/pickDocument';
+import { pickPhoto } from './files/pickPhoto';
+import { startPushService } from './push/startPushService';
+import { createTokenStorage } from './storage/createTokenStorage';
+import { keychainStorage } from './storage/keychainStorage';
+import { nativeViews } from './views/nativeViews';
+
+/** Creates the phone's services and registers their notification handlers. Call it once. */
+export function createNativeServices(): Services {
+  const platform: DevicePlatform = Platform.OS === 'ios' ? 'ios' : 'android';
+  const apiBaseUrl = getApiBaseUrl();
+  // A separate database, so that clearing the app's keys leaves the adapters' flags intact.
+  const installStorage = createAsyncStorage('install');
+
+  return {
+    apiBaseUrl,
+    appVersion: version,
+    fetch: (url, init) => fetch(url, init),
+    appLifecycle,
+    calendar: createCalendarService({
+      platform,
+      access: calendarAccess,
+      loadLibrary: async () => (await import('react-native-calendar-events')).default,
+    }),
+    clipboard: { copyText: text => Clipboard.setString(text) },
+    clock: { now: () => new Date() },
+    dialogs,
+    filePicker: {
+      pickDocument: kind => pickDocument(pick, platform, kind),
+      pickPhoto: () => pickPhoto(launchImageLibrary),
+    },
+    fileUploader: createFileUploader(() => new XMLHttpRequest()),
+    keyValueStorage: createAsyncStorage('app'),
+    linkOpener: createLinkOpener(platform),
+    locale: deviceLocale,
+    network: createNetworkMonitor(NetInfo, apiBaseUrl),
+    push: startPushService(platform, installStorage),
+    tokenStorage: createTokenStorage(keychainStorage, installStorage),
+    views: nativeViews,
+  };
+}

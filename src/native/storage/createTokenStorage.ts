@@ -1,0 +1,25 @@
+import type { KeyValueStorage, TokenStorage } from '@domain/services/storageServices';
+
+const installMarkerKey = 'ownsKeychainToken';
+
+/**
+ * The iOS keychain survives an uninstall and `installStorage` does not. A token without the
+ * install marker therefore belongs to an earlier installation, and is discarded.
+ */
+export function createTokenStorage(
+  keychain: TokenStorage,
+  installStorage: KeyValueStorage,
+): TokenStorage {
+  return {
+    async readToken() {
+      if ((await installStorage.getItem(installMarkerKey)) !== null) return keychain.readToken();
+      await keychain.clearToken();
+      return null;
+    },
+    async writeToken(token) {
+      await keychain.writeToken(token);
+      await installStorage.setItem(installMarkerKey, 'true');
+    },
+    clearToken: () => keychain.clearToken(),
+  };
+}
