@@ -5,8 +5,8 @@ import { pick } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
-import type { DevicePlatform } from '@stickside/contract';
 import type { Services } from '@domain/services/Services';
+import type { DevicePlatform } from '@stickside/contract';
 
 import { version } from '../../package.json';
 import { getApiBaseUrl } from './apiBaseUrl';

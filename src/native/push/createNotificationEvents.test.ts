@@ -1,4 +1,4 @@
-import '@dev/testing/native/stubNotifeeModule';
+import '@dev/testing/native/stubNativeModules';
 
 import { EventType } from '@notifee/react-native';
 

@@ -1,4 +1,4 @@
-import '@dev/testing/native/stubNotifeeModule';
+import '@dev/testing/native/stubNativeModules';
 
 import { displayWebPush } from './displayWebPush';
 

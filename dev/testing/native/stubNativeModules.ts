@@ -1,4 +1,5 @@
 import { NativeModules } from 'react-native';
 
-// Notifee throws on import without its native module. Tests need the import for its enums.
+// These libraries throw on import when their native module is missing.
 NativeModules.NotifeeApiModule = { addListener: () => undefined, removeListeners: () => undefined };
+NativeModules.RNCWebViewModule = {};
