@@ -23,10 +23,6 @@ function setUpEvents(initialNotification: object | null = null) {
   };
 }
 
-function flushPromises() {
-  return new Promise<void>(resolve => setImmediate(resolve));
-}
-
 describe('createNotificationEvents', () => {
   it('reports a tap in the foreground', () => {
     const { events, emitInForeground, listener } = setUpEvents();
@@ -50,7 +46,7 @@ describe('createNotificationEvents', () => {
     const { events, listener } = setUpEvents({ notification });
 
     events.onOpen(listener);
-    await flushPromises();
+    await jest.runAllTimersAsync();
 
     expect(listener.mock.calls).toEqual([[target]]);
   });
@@ -60,7 +56,7 @@ describe('createNotificationEvents', () => {
     await emitInBackground(pressEvent);
 
     events.onOpen(listener);
-    await flushPromises();
+    await jest.runAllTimersAsync();
 
     expect(listener).toHaveBeenCalledTimes(1);
   });

@@ -1,8 +1,5 @@
 import { getApnsToken, getWebPushToken } from './deviceTokens';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function createUserDefaults(token?: string) {
   return {
     get: jest.fn().mockReturnValue(token),

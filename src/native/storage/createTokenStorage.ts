@@ -12,8 +12,12 @@ export function createTokenStorage(
 ): TokenStorage {
   return {
     async readToken() {
-      if ((await installStorage.getItem(installMarkerKey)) !== null) return keychain.readToken();
-      await keychain.clearToken();
+      try {
+        if (await installStorage.getItem(installMarkerKey)) return await keychain.readToken();
+        await keychain.clearToken();
+      } catch {
+        // Android can lose the decryption key. The app then starts signed out instead of failing.
+      }
       return null;
     },
     async writeToken(token) {

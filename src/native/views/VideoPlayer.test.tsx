@@ -5,9 +5,6 @@ import { WebView } from 'react-native-webview';
 
 import { VideoPlayer } from './VideoPlayer';
 
-beforeEach(() => jest.useFakeTimers());
-afterEach(() => jest.useRealTimers());
-
 function renderPlayer(videoId = 'abcDEF123_-') {
   const callbacks = { onLoad: jest.fn(), onError: jest.fn() };
   render(<VideoPlayer videoId={videoId} height={200} accessibilityLabel="Video" {...callbacks} />);
