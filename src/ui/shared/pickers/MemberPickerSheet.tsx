@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+
+import type { MemberListItem } from '@stickside/contract';
+
+import { usePagedRouteQuery } from '../api';
+import { Avatar, Inline } from '../components';
+import { TeamName } from '../teams/TeamName';
+import { PickerSheet, type PickerSheetProps } from './PickerSheet';
+import { useDebouncedValue } from './useDebouncedValue';
+
+interface MemberPickerSheetProps extends Pick<
+  PickerSheetProps<MemberListItem>,
+  'title' | 'selectedIds' | 'isMultiple' | 'onSelect' | 'onClose'
+> {
+  /** Members who cannot be chosen, and are left out of the list. */
+  excludedIds?: readonly string[];
+}
+
+/** Searches the club's active members on the server, a page at a time. */
+export function MemberPickerSheet({
+  excludedIds = [],
+  ...sheetProps
+}: MemberPickerSheetProps): ReactNode {
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const query = usePagedRouteQuery(
+    'listMembers',
+    { query: { search } },
+    { keepsPreviousData: true },
+  );
+  return (
+    <PickerSheet
+      {...sheetProps}
+      query={query}
+      options={query.data?.items.filter(member => !excludedIds.includes(member.id)) ?? []}
+      onSearch={setSearchText}
+      getRowProps={({ name, photoUrl, teams }) => ({
+        leading: <Avatar name={name} photoUrl={photoUrl} />,
+        subtitle: teams.length > 0 && (
+          <Inline wraps>
+            {teams.map(team => (
+              <TeamName key={team.id} teamId={team.id} name={team.name} variant="caption" />
+            ))}
+          </Inline>
+        ),
+      })}
+    />
+  );
+}

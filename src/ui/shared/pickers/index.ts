@@ -1,0 +1,6 @@
+export * from './LocationsField';
+export * from './MemberFields';
+export * from './MemberPickerSheet';
+export * from './PickerSheet';
+export * from './SelectField';
+export * from './TeamField';
