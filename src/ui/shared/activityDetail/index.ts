@@ -1,0 +1,5 @@
+export * from './ActivityDetailScreen';
+export * from './AttendanceSection';
+export * from './LocationRow';
+export * from './useCacheDetail';
+export * from './useParentLabel';
