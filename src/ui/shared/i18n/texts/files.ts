@@ -1,6 +1,30 @@
 import { defineTexts } from '../defineTexts';
 
 export const fileTexts = defineTexts({
-  en: {},
-  nl: {},
+  en: {
+    addDocument: 'Add a document',
+    addPhoto: 'Add a photo',
+    chooseImage: 'Choose an image',
+    image: 'Image',
+    imagePosition: '{{position}} of {{total}}',
+    pdf: 'PDF document',
+    pickFailed: "That file couldn't be opened. Choose another one.",
+    remove: 'Remove {{name}}',
+    replaceDocument: 'Replace document',
+    replaceImage: 'Replace image',
+    uploading: 'Uploading {{name}}',
+  },
+  nl: {
+    addDocument: 'Document toevoegen',
+    addPhoto: 'Foto toevoegen',
+    chooseImage: 'Afbeelding kiezen',
+    image: 'Afbeelding',
+    imagePosition: '{{position}} van {{total}}',
+    pdf: 'Pdf-document',
+    pickFailed: 'Dat bestand kon niet worden geopend. Kies een ander.',
+    remove: '{{name}} verwijderen',
+    replaceDocument: 'Document vervangen',
+    replaceImage: 'Afbeelding vervangen',
+    uploading: '{{name}} wordt geüpload',
+  },
 });

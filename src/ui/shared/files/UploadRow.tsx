@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { IconTile, ListRow, Typography, type IconName } from '../components';
+import { defineThemedStyles, radii, spacing } from '../theme';
+import type { FileUpload } from './useFileUpload';
+
+interface UploadRowProps extends Pick<FileUpload, 'progress'> {
+  label: string;
+  icon: IconName;
+  onPress: () => void;
+  action?: ReactNode;
+}
+
+/** The row that starts an upload, and shows its progress while it runs. */
+export function UploadRow({ label, icon, progress, ...rowProps }: UploadRowProps): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  if (!progress) {
+    return (
+      <ListRow leading={<IconTile icon={icon} />} title={label} hasChevron={false} {...rowProps} />
+    );
+  }
+  const percentage = Math.round(progress.fraction * 100);
+  return (
+    <ListRow
+      leading={<IconTile icon="tray-arrow-up" />}
+      title={
+        <Typography weight="medium" numberOfLines={1}>
+          {progress.fileName}
+        </Typography>
+      }
+      subtitle={
+        <View
+          accessible
+          role="progressbar"
+          aria-label={t('files.uploading', { name: progress.fileName })}
+          aria-valuemin={0}
+          aria-valuemax={100}
+          aria-valuenow={percentage}
+          style={styles.track}
+        >
+          <View style={[styles.bar, { width: `${percentage}%` }]} />
+        </View>
+      }
+      trailing={`${percentage}%`}
+    />
+  );
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  track: { marginTop: spacing.xs, borderRadius: radii.full, backgroundColor: palette.subtle },
+  bar: { height: 6, borderRadius: radii.full, backgroundColor: palette.primary },
+}));

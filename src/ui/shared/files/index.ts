@@ -1,0 +1,6 @@
+export * from './DocumentField';
+export * from './FileRow';
+export * from './ImageField';
+export * from './UploadRow';
+export * from './useFileUpload';
+export * from './WebPageContent';

@@ -1,0 +1,47 @@
+import { useMemo, type ComponentProps, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Typography } from '../components';
+import { useLinkOpener } from '../feedback';
+import type { ColorName } from '../theme';
+import { splitLinks } from './splitLinks';
+
+interface LinkedTextProps extends Omit<ComponentProps<typeof Typography>, 'children'> {
+  text: string;
+  /** On a coloured background, pass the same value as `color`. */
+  linkColor?: ColorName;
+}
+
+/** Selectable text in which web addresses, e-mail addresses and phone numbers are tappable. */
+export function LinkedText({
+  text,
+  linkColor = 'primary',
+  ...textProps
+}: LinkedTextProps): ReactNode {
+  const { openUrl } = useLinkOpener();
+  const segments = useMemo(() => splitLinks(text), [text]);
+  return (
+    <Typography selectable {...textProps}>
+      {segments.map(({ text: segmentText, url }, index) =>
+        url ? (
+          <Typography
+            key={index}
+            role="link"
+            variant={textProps.variant}
+            weight="medium"
+            color={linkColor}
+            onPress={() => openUrl(url)}
+            onLongPress={textProps.onLongPress}
+            style={[textProps.style, styles.link]}
+          >
+            {segmentText}
+          </Typography>
+        ) : (
+          segmentText
+        ),
+      )}
+    </Typography>
+  );
+}
+
+const styles = StyleSheet.create({ link: { textDecorationLine: 'underline' } });
