@@ -1,10 +1,4 @@
-import {
-  compareNames,
-  matchesSearch,
-  playerRoles,
-  type MemberReference,
-} from '@stickside/contract';
-
+import { definePreparedQuery } from '../../db/database';
 import type { MemberContext, RouteContext, RouteResult } from '../../http/context';
 import { assertAllowed } from '../../http/HttpError';
 import { getActivity } from '../activities/activityQueries';
@@ -14,35 +8,32 @@ import { loadMatchMembers } from './matchMembers';
 
 const maxCandidateCount = 50;
 
-async function searchPlayerIdsByTeamName(
-  { db, caller }: MemberContext,
-  search: string,
-): Promise<Set<string>> {
-  const teams = await db
-    .selectFrom('teams')
-    .innerJoin('teamRoles', 'teamRoles.teamId', 'teams.id')
-    .select(eb => ['name', eb.fn.agg<string[]>('array_agg', ['memberId']).as('playerIds')])
-    .where('teams.clubId', '=', caller.club.id)
-    .where('isArchived', '=', false)
-    .where('role', 'in', playerRoles)
-    .groupBy('teams.id')
-    .execute();
-  return new Set(
-    teams.filter(team => matchesSearch(team.name, search)).flatMap(team => team.playerIds),
-  );
+type SearchParameters = [clubId: string, search: string];
+
+function buildSearchSql(condition: string): string {
+  return `select id from members where club_id = $1 and status = 'active' and ${condition}
+    order by search_name, id limit ${maxCandidateCount + 1}`;
 }
 
+const selectCandidatesByName = definePreparedQuery<SearchParameters, { id: string }>(
+  'selectCandidatesByName',
+  buildSearchSql('strpos(search_name, (select normalize_search_text($2))) > 0'),
+);
+
+const selectCandidatesByTeam = definePreparedQuery<SearchParameters, { id: string }>(
+  'selectCandidatesByTeam',
+  buildSearchSql(`id = any(array(
+    select member_id from teams join team_roles on team_id = teams.id
+    where teams.club_id = $1 and not is_archived and role in ('player', 'captain')
+      and strpos(normalize_search_text(teams.name), (select normalize_search_text($2))) > 0))`),
+);
+
 /** Returns the members whose name matches `search`, or else the players of the teams that do. */
-async function searchMembers(context: MemberContext, search: string): Promise<MemberReference[]> {
-  const members = await context.db
-    .selectFrom('members')
-    .select(['id', 'name'])
-    .where(eb => eb.and({ clubId: context.caller.club.id, status: 'active' }))
-    .execute();
-  const matchingMembers = members.filter(member => matchesSearch(member.name, search));
-  if (matchingMembers.length > 0) return matchingMembers;
-  const playerIds = await searchPlayerIdsByTeamName(context, search);
-  return members.filter(member => playerIds.has(member.id));
+async function searchMemberIds({ db, caller }: MemberContext, search = ''): Promise<string[]> {
+  const nameMatches = await selectCandidatesByName(db, caller.club.id, search);
+  const rows =
+    nameMatches.length > 0 ? nameMatches : await selectCandidatesByTeam(db, caller.club.id, search);
+  return rows.map(({ id }) => id);
 }
 
 export async function listMatchCandidates(
@@ -52,17 +43,13 @@ export async function listMatchCandidates(
   const match = await getActivity(context, 'match', params.id);
   assertAllowed(canManageActivity(caller, match), `assign members to match ${match.id}`);
 
-  const [members, clashes] = await Promise.all([
-    searchMembers(context, query.search ?? ''),
+  const [memberIds, clashes] = await Promise.all([
+    searchMemberIds(context, query.search),
     findClashes(context, match, 'referees'),
   ]);
-  const memberIds = members
-    .sort((first, second) => compareNames(first.name, second.name))
-    .slice(0, maxCandidateCount)
-    .map(({ id }) => id);
-  const candidates = await loadMatchMembers(context, memberIds);
+  const candidates = await loadMatchMembers(context, memberIds.slice(0, maxCandidateCount));
   return {
     items: candidates.map(candidate => ({ ...candidate, clash: clashes.get(candidate.id) })),
-    hasMore: members.length > maxCandidateCount,
+    hasMore: memberIds.length > maxCandidateCount,
   };
 }
