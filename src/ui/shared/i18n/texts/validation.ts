@@ -20,6 +20,13 @@ export const validationTexts = defineTexts({
     meetingAfterStart: 'Meet before the match starts.',
     nestedLocation: "A sub-location can't have sub-locations.",
     notInTeam: "Choose a team member or a player's parent.",
+    invalidVideo: 'Paste a link to a YouTube video.',
+    rangeTooLong: 'Choose a period of at most {{limit}} days.',
+    invalidCoordinates:
+      'Enter coordinates like 52.1012, 4.2805, or paste a maps link that contains them.',
+    invalidAmount: 'Enter an amount like 12.50.',
+    invalidNumber: 'Enter a number like 1.5.',
+    invalidInteger: 'Enter a whole number.',
   },
   nl: {
     required: 'Vul dit in.',
@@ -40,5 +47,12 @@ export const validationTexts = defineTexts({
     meetingAfterStart: 'Verzamel voordat de wedstrijd begint.',
     nestedLocation: 'Een sublocatie kan geen sublocaties hebben.',
     notInTeam: 'Kies een teamlid of een ouder van een speler.',
+    invalidVideo: 'Plak een link naar een YouTube-video.',
+    rangeTooLong: 'Kies een periode van maximaal {{limit}} dagen.',
+    invalidCoordinates:
+      'Vul coördinaten in zoals 52.1012, 4.2805 of plak een kaartlink waar ze in staan.',
+    invalidAmount: 'Vul een bedrag in zoals 12,50.',
+    invalidNumber: 'Vul een getal in zoals 1,5.',
+    invalidInteger: 'Vul een heel getal in.',
   },
 });
