@@ -22,4 +22,5 @@ export const persistedRouteNames: readonly RouteName[] = [
   'listTrainings',
   'getNewsItem',
   'listMessages',
+  'listNationalNews',
 ];

@@ -22,8 +22,12 @@ export const activityTiles = {
 interface ActivityCardProps {
   activity: ActivitySummary;
   tile?: keyof typeof activityTiles;
+  /** Replaces the default `ActivityTitle`. */
+  title?: ReactNode;
   /** Ends the line under the title. */
   extraDetail?: string;
+  /** A second line under the title. */
+  note?: string;
   /** Keyed `Tag` elements, which follow the Cancelled and practice tags. */
   tags?: ReactElement[];
   /** Controls beside the pressable area. */
@@ -34,7 +38,9 @@ interface ActivityCardProps {
 export function ActivityCard({
   activity,
   tile = activity.itemType,
+  title = <ActivityTitle activity={activity} />,
   extraDetail,
+  note,
   tags = [],
   action,
 }: ActivityCardProps): ReactNode {
@@ -62,12 +68,12 @@ export function ActivityCard({
           )}
         </Stack>
         <View style={styles.texts}>
-          <ActivityTitle activity={activity} />
-          {details !== '' && (
-            <Typography variant="caption" color="textMuted">
-              {details}
+          {title}
+          {[details, note].filter(Boolean).map((line, index) => (
+            <Typography key={index} variant="caption" color="textMuted">
+              {line}
             </Typography>
-          )}
+          ))}
           {hasTags && (
             <Inline gap="xs" wraps style={styles.tags}>
               {isCancelled && <CancelledTag />}

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components';
 import { useToast } from '../feedback';
+import { useIsUploading } from '../files/useIsUploading';
 import { Screen, ScrollContent, TitleHeader } from '../layout';
 import { useConfirmDiscard } from './useConfirmDiscard';
 import { useFormSubmit, type FormSubmitOptions } from './useFormSubmit';
@@ -36,6 +37,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
   const confirmDiscard = useConfirmDiscard();
   const { showToast } = useToast();
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const isUploading = useIsUploading();
   const isSaved = useRef(false);
 
   usePreventRemove(isDirty, ({ data }) => {
@@ -64,6 +66,7 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
         <Button
           label={submitLabel ?? t('common.save')}
           isLoading={isSubmitting}
+          isDisabled={isUploading}
           onPress={submitForm}
         />
       }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
@@ -25,6 +26,8 @@ export interface SheetProps {
 export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // A tapped notification can open a screen while the sheet is open, and a modal would cover it.
+  const isFocused = useIsFocused();
   const marginTop = useSafeAreaInsets().top + spacing.xl;
   const paddingBottom = Math.max(useBottomInset(), spacing.md);
   const [translateY] = useState(() => new Animated.Value(entranceDistance));
@@ -41,6 +44,7 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
   return (
     // iOS cannot present a modal while another one animates out, so the modal itself has no animation.
     <Modal
+      visible={isFocused}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   ActivitySummary,
   Club,
+  NewsSummary,
   StoredFile,
   MemberChoice,
   TeamReference,
@@ -10,11 +11,13 @@ import type {
 
 import type { AdminParamList } from './AdminParamList';
 
+export type ClubTab = 'agenda' | 'results' | 'trainings' | 'info';
+
 export type TabParamList = {
   Home: undefined;
   News: undefined;
   Teams: undefined;
-  Club: { tab: 'trainings' } | undefined;
+  Club: { tab: ClubTab } | undefined;
   More: undefined;
 };
 
@@ -50,7 +53,7 @@ export type RootParamList = AdminParamList & {
   TrainingForm: ActivityFormParams;
   EventDetail: ActivityParams;
   EventForm: ActivityFormParams;
-  NewsDetail: { id: string };
+  NewsDetail: { id: string; summary?: NewsSummary };
   NewsForm: { id?: string };
   NationalNews: undefined;
   AttachmentViewer: { files: StoredFile[]; initialFileId: string };
