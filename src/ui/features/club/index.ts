@@ -1,3 +1,5 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const clubFeature: Feature = {};
+import { ClubScreen } from './screens/ClubScreen';
+
+export const clubFeature: Feature = { tabs: { Club: () => ClubScreen } };

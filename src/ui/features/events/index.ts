@@ -1,3 +1,8 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const eventsFeature: Feature = {};
+import { EventDetailScreen } from './screens/EventDetailScreen';
+import { EventFormScreen } from './screens/EventFormScreen';
+
+export const eventsFeature: Feature = {
+  screens: { EventDetail: () => EventDetailScreen, EventForm: () => EventFormScreen },
+};

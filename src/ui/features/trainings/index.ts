@@ -1,3 +1,8 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const trainingsFeature: Feature = {};
+import { TrainingDetailScreen } from './screens/TrainingDetailScreen';
+import { TrainingFormScreen } from './screens/TrainingFormScreen';
+
+export const trainingsFeature: Feature = {
+  screens: { TrainingDetail: () => TrainingDetailScreen, TrainingForm: () => TrainingFormScreen },
+};

@@ -1,6 +1,36 @@
 import { defineTexts } from '../defineTexts';
 
 export const trainingTexts = defineTexts({
-  en: {},
-  nl: {},
+  en: {
+    add: 'Add a training',
+    new: 'New training',
+    edit: 'Edit training',
+    trainers: 'Trainers',
+    chooseTrainers: 'Choose trainers',
+    noTrainers: 'No trainer yet',
+    repeatWeekly: 'Repeat every week',
+    lastDay: 'Last day',
+    seriesLength_one: 'That makes {{count}} training.',
+    seriesLength_other: 'That makes {{count}} trainings.',
+    scopeLabel: 'Which trainings?',
+    scopes: { single: 'Only this one', following: 'This and the following' },
+    followingCount_one: '{{count}} more training follows in this weekly series.',
+    followingCount_other: '{{count}} more trainings follow in this weekly series.',
+  },
+  nl: {
+    add: 'Training toevoegen',
+    new: 'Nieuwe training',
+    edit: 'Training bewerken',
+    trainers: 'Trainers',
+    chooseTrainers: 'Kies trainers',
+    noTrainers: 'Nog geen trainer',
+    repeatWeekly: 'Elke week herhalen',
+    lastDay: 'Laatste dag',
+    seriesLength_one: 'Dat is {{count}} training.',
+    seriesLength_other: 'Dat zijn {{count}} trainingen.',
+    scopeLabel: 'Welke trainingen?',
+    scopes: { single: 'Alleen deze', following: 'Deze en de volgende' },
+    followingCount_one: 'Er volgt nog {{count}} training in deze wekelijkse reeks.',
+    followingCount_other: 'Er volgen nog {{count}} trainingen in deze wekelijkse reeks.',
+  },
 });

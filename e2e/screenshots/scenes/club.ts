@@ -1,0 +1,48 @@
+import { demoLogins } from '@dev/demoLogins';
+
+import { openClubTab } from '../openClubTab';
+import type { Scene } from '../Scene';
+
+export const scenes: Scene[] = [
+  {
+    name: 'club-agenda',
+    user: demoLogins.parent.name,
+    async open(context) {
+      await openClubTab(context, 'agenda');
+      await context.phone.waitForText('Duinrand MO14-1');
+    },
+  },
+  {
+    name: 'club-results',
+    user: demoLogins.parent.name,
+    async open(context) {
+      await openClubTab(context, 'results');
+      await context.phone.waitForText(context.t('teams.outcomes.won'));
+    },
+  },
+  {
+    name: 'club-trainings',
+    user: demoLogins.trainer.name,
+    async open(context) {
+      await openClubTab(context, 'trainings');
+      await context.phone.waitForText('JO10-2');
+    },
+  },
+  {
+    name: 'club-trainings-empty',
+    user: 'guest',
+    async open(context) {
+      await openClubTab(context, 'trainings');
+      await context.phone.press(/ 14 /, 'radio');
+      await context.phone.waitForText(context.t('club.noTrainings'));
+    },
+  },
+  {
+    name: 'club-info',
+    user: 'guest',
+    async open(context) {
+      await openClubTab(context, 'info');
+      await context.phone.waitForText('Sportpark Duinrand');
+    },
+  },
+];

@@ -1,0 +1,51 @@
+import { demoLogins } from '@dev/demoLogins';
+
+import type { Scene, SceneContext } from '../Scene';
+
+async function openEvent({ phone, t }: SceneContext): Promise<void> {
+  await phone.press(/Pancake dinner/);
+  await phone.waitForText(t('activityDetail.attendance'));
+}
+
+async function openEventForm(context: SceneContext): Promise<void> {
+  const { phone, t } = context;
+  await openEvent(context);
+  await phone.press(t('common.moreActions'));
+  await phone.press(t('activityDetail.event.edit'));
+  await phone.waitForText(/\(Terrace\)/);
+}
+
+async function openLocationPicker(context: SceneContext): Promise<void> {
+  await openEventForm(context);
+  await context.phone.press(/\(Terrace\)/);
+  await context.phone.waitForText(context.t('pickers.addLocation'));
+}
+
+const user = demoLogins.parent.name;
+
+export const scenes: Scene[] = [
+  { name: 'events-detail', user, open: openEvent },
+  { name: 'events-form', user, open: openEventForm },
+  {
+    name: 'events-form-errors',
+    user,
+    async open(context) {
+      const { phone, t } = context;
+      await openEventForm(context);
+      await phone.enterText(t('events.title'), '');
+      await phone.pickDateTime(/: 20:30$/, '17:00');
+      await phone.press(t('common.save'));
+      await phone.waitForText(t('validation.endBeforeStart'));
+    },
+  },
+  { name: 'events-locations', user, open: openLocationPicker },
+  {
+    name: 'events-new-location',
+    user,
+    async open(context) {
+      await openLocationPicker(context);
+      await context.phone.press(context.t('pickers.addLocation'));
+      await context.phone.waitForText(context.t('pickers.addressHint'));
+    },
+  },
+];

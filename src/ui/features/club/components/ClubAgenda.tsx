@@ -1,0 +1,64 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getDayStart } from '@domain/dates';
+import type { ActivitySummary } from '@stickside/contract';
+import { ActivityCard } from '@ui/shared/activities/ActivityCard';
+import { useDaySections } from '@ui/shared/activities/useDaySections';
+import { usePagedRouteQuery } from '@ui/shared/api';
+import { ChipGroup, EmptyState } from '@ui/shared/components';
+import { QueryContent, SectionedList } from '@ui/shared/layout';
+import { useToday } from '@ui/shared/runtime';
+import { spacing } from '@ui/shared/theme';
+
+const filters = ['all', 'home'] as const;
+
+function renderMatch(match: ActivitySummary): ReactNode {
+  return <ActivityCard activity={match} />;
+}
+
+/** The club's coming matches by day. */
+export function ClubAgenda(): ReactNode {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<(typeof filters)[number]>('all');
+  const from = getDayStart(useToday());
+  const query = usePagedRouteQuery('listMatches', { query: { filter, from } });
+  const sections = useDaySections(query.data?.items ?? []);
+  const showAllAction = { label: t('club.showAllMatches'), onPress: () => setFilter('all') };
+  return (
+    <>
+      <View style={styles.filters}>
+        <ChipGroup
+          isScrollable
+          label={t('club.filterLabel')}
+          choices={filters.map(value => ({ value, label: t(`club.filters.${value}`) }))}
+          value={filter}
+          onChange={setFilter}
+        />
+      </View>
+      <QueryContent query={query}>
+        {() => (
+          <SectionedList
+            key={filter}
+            layout="cards"
+            hasStickyHeaders
+            query={query}
+            sections={sections}
+            renderItem={renderMatch}
+            ListEmptyComponent={
+              <EmptyState
+                icon="calendar-blank-outline"
+                title={t(`club.noMatches.${filter}`)}
+                message={t('club.noMatchesHint')}
+                action={filter === 'home' ? showAllAction : undefined}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ filters: { paddingTop: spacing.sm } });

@@ -1,0 +1,77 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { LocationTree } from '@stickside/contract';
+import { LocationRow } from '@ui/shared/activityDetail';
+import { useRouteQuery } from '@ui/shared/api';
+import { Button, Section } from '@ui/shared/components';
+import { QueryContent, SectionedList } from '@ui/shared/layout';
+import { SponsorBanner } from '@ui/shared/sponsors/SponsorBanner';
+import { spacing } from '@ui/shared/theme';
+
+import { ClubCard } from './ClubCard';
+
+/** Imported fixtures add every opponent's ground, which would push the sponsors out of reach. */
+const collapsedLocationCount = 3;
+
+/** The club's own grounds come first: they are the ones with pitches and changing rooms. */
+function sortLocations(locations: readonly LocationTree[]): LocationTree[] {
+  return [...locations].sort(
+    (first, second) => second.subLocations.length - first.subLocations.length,
+  );
+}
+
+function renderLocation(location: LocationTree): ReactNode {
+  return <LocationRow location={location} />;
+}
+
+export function ClubInfo(): ReactNode {
+  const { t } = useTranslation();
+  const query = useRouteQuery('getClubInfo', {});
+  const [visibleCount, setVisibleCount] = useState(collapsedLocationCount);
+  return (
+    <QueryContent query={query}>
+      {({ club, locations, sponsors }) => (
+        <SectionedList
+          query={query}
+          sections={[
+            {
+              key: 'locations',
+              title: t('club.locations'),
+              items: sortLocations(locations).slice(0, visibleCount),
+            },
+          ]}
+          renderItem={renderLocation}
+          ListHeaderComponent={
+            <View style={styles.header}>
+              <ClubCard club={club} />
+            </View>
+          }
+          ListFooterComponent={
+            <>
+              {locations.length > visibleCount && (
+                <Button
+                  label={t('club.showAllLocations', { count: locations.length })}
+                  icon="chevron-down"
+                  variant="plain"
+                  size="small"
+                  onPress={() => setVisibleCount(Infinity)}
+                />
+              )}
+              {sponsors.length > 0 && (
+                <Section title={t('club.sponsors')}>
+                  {sponsors.map(sponsor => (
+                    <SponsorBanner key={sponsor.id} sponsor={sponsor} />
+                  ))}
+                </Section>
+              )}
+            </>
+          }
+        />
+      )}
+    </QueryContent>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingTop: spacing.md } });

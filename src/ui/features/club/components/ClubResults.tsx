@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ActivitySummary } from '@stickside/contract';
+import { useDaySections } from '@ui/shared/activities/useDaySections';
+import { usePagedRouteQuery } from '@ui/shared/api';
+import { EmptyState } from '@ui/shared/components';
+import { ResultRow } from '@ui/shared/fixtures/ResultRow';
+import { QueryContent, SectionedList } from '@ui/shared/layout';
+
+function renderResult(match: ActivitySummary): ReactNode {
+  return <ResultRow match={match} />;
+}
+
+/** The scores of all teams by day, latest first. */
+export function ClubResults(): ReactNode {
+  const { t } = useTranslation();
+  const query = usePagedRouteQuery('listResults', {});
+  const sections = useDaySections(query.data?.items ?? []);
+  return (
+    <QueryContent query={query}>
+      {() => (
+        <SectionedList
+          hasStickyHeaders
+          query={query}
+          sections={sections}
+          renderItem={renderResult}
+          ListEmptyComponent={
+            <EmptyState
+              icon="scoreboard-outline"
+              title={t('club.noResults')}
+              message={t('club.noResultsHint')}
+            />
+          }
+        />
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,82 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { listTeamsByRole } from '@domain/activityPlanning';
+import { trainerRoles, type TrainingSummary } from '@stickside/contract';
+import { ActivityCard } from '@ui/shared/activities/ActivityCard';
+import { Button, EmptyState, SectionHeader } from '@ui/shared/components';
+import { useFormatters } from '@ui/shared/i18n';
+import { QueryContent, SectionedList } from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
+import { useSession, useToday } from '@ui/shared/runtime';
+import { spacing } from '@ui/shared/theme';
+
+import { useDayTrainings } from '../hooks/useDayTrainings';
+import { WeekPicker } from './WeekPicker';
+
+function renderTraining(training: TrainingSummary): ReactNode {
+  const trainerNames = training.trainers?.map(trainer => trainer.name).join(', ');
+  return <ActivityCard activity={training} extraDetail={trainerNames} />;
+}
+
+/** The trainings of all teams on one local day. */
+export function TrainingSchedule(): ReactNode {
+  const { t } = useTranslation();
+  const { formatPattern } = useFormatters();
+  const { member } = useSession();
+  const navigation = useRootNavigation();
+  const today = useToday();
+  // Until the user picks a day, the selection follows today over midnight.
+  const [day = today, setDay] = useState<string>();
+  const { query, trainings } = useDayTrainings(day);
+  const canAdd = member && (member.isAdmin || listTeamsByRole(member, trainerRoles).length > 0);
+
+  const header = (
+    <View style={styles.header}>
+      <SectionHeader
+        title={formatPattern(day, 'dddd')}
+        detail={trainings.length > 0 ? t('club.trainingCount', { count: trainings.length }) : ''}
+        action={
+          canAdd && (
+            <Button
+              label={t('common.add')}
+              accessibilityLabel={t('trainings.add')}
+              icon="plus"
+              variant="soft"
+              size="small"
+              onPress={() => navigation.navigate('TrainingForm', { day })}
+            />
+          )
+        }
+      />
+    </View>
+  );
+
+  return (
+    <>
+      <WeekPicker selectedDay={day} onChange={setDay} />
+      <QueryContent query={query}>
+        {() => (
+          <SectionedList
+            key={day}
+            layout="cards"
+            query={query}
+            sections={[{ key: day, items: trainings }]}
+            renderItem={renderTraining}
+            ListHeaderComponent={header}
+            ListEmptyComponent={
+              <EmptyState
+                icon="traffic-cone"
+                title={t('club.noTrainings')}
+                message={t('club.noTrainingsHint')}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

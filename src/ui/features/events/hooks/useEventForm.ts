@@ -1,0 +1,56 @@
+import { useState } from 'react';
+import type { z } from 'zod';
+
+import { pickChangedFields } from '@domain/activityPlanning';
+import { getDefaultTimeRange } from '@domain/activityTimes';
+import { createEventBodySchema, type EventDetail } from '@stickside/contract';
+import { useCacheDetail } from '@ui/shared/activityDetail';
+import { useActivitySaving } from '@ui/shared/activityForm/useActivitySaving';
+import { useRouteMutation } from '@ui/shared/api';
+import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
+import { useServices } from '@ui/shared/runtime';
+
+const defaultDurationMinutes = 120;
+
+type EventInput = z.input<typeof createEventBodySchema>;
+type EventValues = z.output<typeof createEventBodySchema>;
+
+export interface EventFormOptions {
+  /** The event to edit. Without it the form creates one, for `teamId` and on `day`. */
+  event?: EventDetail;
+  teamId?: string;
+  day?: string;
+}
+
+export function useEventForm({
+  event,
+  teamId,
+  day,
+}: EventFormOptions): FormSubmitOptions<EventInput, EventValues, EventDetail> {
+  const { clock } = useServices();
+  // A refetch during editing must not turn someone else's change into one of this form.
+  const [original] = useState(event);
+  const { id, getConfirmation, showSavedActivity } = useActivitySaving(original);
+  const creation = useRouteMutation('createEvent');
+  const update = useRouteMutation('updateEvent', { onSuccess: useCacheDetail() });
+  const form = useZodForm(
+    createEventBodySchema,
+    original ?? {
+      teamId,
+      title: '',
+      description: '',
+      locationIds: [],
+      invitesParents: false,
+      ...getDefaultTimeRange(clock.now(), defaultDurationMinutes, day),
+    },
+  );
+  return {
+    form,
+    getConfirmation: values => getConfirmation(pickChangedFields(original ?? {}, values)),
+    onSubmit: values =>
+      original
+        ? update.mutateAsync({ params: { id }, body: pickChangedFields(original, values) })
+        : creation.mutateAsync({ body: { ...values, id } }),
+    onSaved: showSavedActivity,
+  };
+}

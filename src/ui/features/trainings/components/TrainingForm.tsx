@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listTeamsByRole } from '@domain/activityPlanning';
+import { trainerRoles } from '@stickside/contract';
+import { TimeRangeFields } from '@ui/shared/activityForm/TimeRangeFields';
+import { ChoiceField, FormScreen } from '@ui/shared/forms';
+import { LocationsField, TeamField } from '@ui/shared/pickers';
+import { useCurrentMember } from '@ui/shared/runtime';
+import { TeamName } from '@ui/shared/teams/TeamName';
+
+import { useTrainingForm, type TrainingFormOptions } from '../hooks/useTrainingForm';
+import { RepeatFields } from './RepeatFields';
+import { TrainersField } from './TrainersField';
+
+export function TrainingForm({ training, teamId, day }: TrainingFormOptions): ReactNode {
+  const { t } = useTranslation();
+  const member = useCurrentMember();
+  const teams = member.isAdmin ? undefined : listTeamsByRole(member, trainerRoles);
+  const onlyTeamId = teams?.length === 1 ? teams[0]?.id : undefined;
+  const submitOptions = useTrainingForm({ training, day, teamId: teamId ?? onlyTeamId });
+  const { control } = submitOptions.form;
+
+  return (
+    <FormScreen title={t(training ? 'trainings.edit' : 'trainings.new')} {...submitOptions}>
+      {training?.team ? (
+        <TeamName teamId={training.team.id} name={training.team.name} variant="subheading" />
+      ) : (
+        <TeamField control={control} name="teamId" label={t('events.team')} teams={teams} />
+      )}
+      {training && training.followingCount > 0 && (
+        <ChoiceField
+          control={control}
+          name="scope"
+          label={t('trainings.scopeLabel')}
+          hint={t('trainings.followingCount', { count: training.followingCount })}
+          choices={[
+            { value: 'single', label: t('trainings.scopes.single') },
+            { value: 'following', label: t('trainings.scopes.following') },
+          ]}
+        />
+      )}
+      <TimeRangeFields control={control} startName="startsAt" endName="endsAt" />
+      {!training && <RepeatFields control={control} />}
+      <LocationsField control={control} name="locationIds" label={t('events.locations')} />
+      <TrainersField form={submitOptions.form} savedTrainers={training?.trainers} />
+    </FormScreen>
+  );
+}
