@@ -1,7 +1,7 @@
 import { Unzip, UnzipInflate } from 'fflate';
 
 import { HttpError } from '../../../http/HttpError';
-import { assertRowCount } from './fileErrors';
+import { assertRowCount } from './assertRowCount';
 
 const maxUnpackedMegabytes = 50;
 /** Deflate expands at most 1,032 times, so one step yields at most about 4 MB. */

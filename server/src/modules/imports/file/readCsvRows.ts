@@ -2,7 +2,7 @@ import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
 
-import { assertRowCount } from './fileErrors';
+import { assertRowCount } from './assertRowCount';
 import { headerSearchRowCount, type SheetRow } from './SheetRow';
 
 function countLineBreaks(text: string): number {

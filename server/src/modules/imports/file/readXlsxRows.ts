@@ -1,8 +1,6 @@
 import { readSheet, type Row } from 'read-excel-file/node';
 
-import { HttpError } from '../../../http/HttpError';
 import { assertXlsxSize } from './assertXlsxSize';
-import { createUnreadableError } from './fileErrors';
 import type { SheetRow } from './SheetRow';
 
 const minuteMs = 60_000;
@@ -20,15 +18,9 @@ function formatCell(cell: Row[number]): string {
 
 /** Reads the first sheet. */
 export async function readXlsxRows(content: Buffer): Promise<SheetRow[]> {
-  try {
-    assertXlsxSize(content);
-    const rows = await readSheet(content);
-    return rows.flatMap((cells, index) =>
-      cells.some(cell => cell !== null)
-        ? { rowNumber: index + 1, cells: cells.map(formatCell) }
-        : [],
-    );
-  } catch (error) {
-    throw error instanceof HttpError ? error : createUnreadableError(String(error));
-  }
+  assertXlsxSize(content);
+  const rows = await readSheet(content);
+  return rows.flatMap((cells, index) =>
+    cells.some(cell => cell !== null) ? { rowNumber: index + 1, cells: cells.map(formatCell) } : [],
+  );
 }

@@ -13,6 +13,8 @@ import { describeMatch } from './plannedMatch';
 import { readMatchEntries, type MatchEntry } from './readMatchEntries';
 import { saveMatches } from './saveMatches';
 
+const bareTeamKeyPattern = /^[a-z]{1,2}\d[\d ]*$/;
+
 /** Whether the update would overwrite an earlier result, or take the match away from its team. */
 function isOtherMatch(entry: MatchEntry, stored: StoredMatch): boolean {
   if (stored.status === 'played') {
@@ -21,6 +23,19 @@ function isOtherMatch(entry: MatchEntry, stored: StoredMatch): boolean {
   return [stored.teamId, stored.opponentTeamId].some(
     teamId => teamId !== null && teamId !== entry.home.teamId && teamId !== entry.away.teamId,
   );
+}
+
+/**
+ * A match without a team of the club needs a member as referee. A name without a club, such as
+ * "MO14-9", is then still taken for a team that the club should have.
+ */
+function findUnknownTeamField(
+  { home, away }: MatchEntry,
+  hasMemberReferee: boolean,
+): MatchField | undefined {
+  if (home.teamId || away.teamId) return undefined;
+  if (bareTeamKeyPattern.test(away.key)) return 'awayTeam';
+  return bareTeamKeyPattern.test(home.key) || !hasMemberReferee ? 'homeTeam' : undefined;
 }
 
 export async function planMatchImport(
@@ -35,11 +50,12 @@ export async function planMatchImport(
   const storedByEntry = identifyMatches(entries, await lockStoredMatches(context, directory));
 
   const outcomes = entries.flatMap(entry => {
-    const { row, home, away } = entry;
+    const { row } = entry;
     const stored = storedByEntry.get(entry);
     const { refereeMemberIds, refereeNames } = resolveReferees(entry.refereeNames, stored);
-    if (!home.teamId && !away.teamId && refereeMemberIds.length === 0) {
-      row.addError('homeTeam', 'unknownTeam');
+    const unknownTeamField = findUnknownTeamField(entry, refereeMemberIds.length > 0);
+    if (unknownTeamField) {
+      row.addError(unknownTeamField, 'unknownTeam');
     } else if (stored && isOtherMatch(entry, stored)) {
       row.addError('matchNumber', 'matchNumberInUse');
     }

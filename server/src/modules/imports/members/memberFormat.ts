@@ -64,8 +64,11 @@ export type MemberField = keyof typeof headersByField;
 
 export const memberFormat: TableFormat<MemberField> = {
   headersByField,
-  listRequiredFields: hasColumn =>
-    !hasColumn('name') && (hasColumn('firstName') || hasColumn('lastName'))
-      ? ['firstName', 'lastName']
-      : ['name'],
+  listRequiredFields(hasColumn) {
+    const hasSplitName = !hasColumn('name') && (hasColumn('firstName') || hasColumn('lastName'));
+    const fields: MemberField[] = hasSplitName ? ['firstName', 'lastName'] : ['name'];
+    if (hasColumn('parentEmail')) fields.push('parentName');
+    if (hasColumn('secondParentEmail')) fields.push('secondParentName');
+    return fields;
+  },
 };

@@ -49,7 +49,7 @@ function readTotals(row: Row): TeamTotals {
   return { ...counts, played, points };
 }
 
-/** Reads a published table. Its own positions stand; `rule` ranks it when one is missing. */
+/** Reads a published table. Its own positions stand; `rule` ranks it when it has none. */
 export function readStandings(
   rows: Row[],
   directory: TeamDirectory,
@@ -66,8 +66,10 @@ export function readStandings(
   );
   entries[maxStandingRowCount]?.row.addError('team', 'tooManyTeams');
 
-  const rankedEntries = entries.every(entry => entry.position)
-    ? entries.toSorted((first, second) => Number(first.position) - Number(second.position))
+  // Teams that share a position have it printed once.
+  for (const [index, entry] of entries.entries()) entry.position ??= entries[index - 1]?.position;
+  const rankedEntries = entries.some(entry => entry.position)
+    ? entries.toSorted((first, second) => (first.position ?? 0) - (second.position ?? 0))
     : rankRows(
         entries.map(entry => ({ ...entry, ...entry.totals })),
         rule,

@@ -1,10 +1,13 @@
 import type { ImportRowError, Language } from '@stickside/contract';
 
-import { assertRowCount } from '../file/fileErrors';
+import { assertRowCount } from '../file/assertRowCount';
 import type { SheetRow } from '../file/SheetRow';
 import { cleanCellText, createTextKey } from './cellText';
 import { findHeader, type Header, type HeadersByField } from './findHeader';
 import { ImportRow } from './ImportRow';
+
+const totalLabelPattern =
+  /^(totaa?l|aantal)( aantal)?( leden| members)?:?( \d+)?( leden| members)?$/i;
 
 export interface TableFormat<Field extends string> {
   headersByField: HeadersByField<Field>;
@@ -38,6 +41,18 @@ function listHeaderErrors<Field extends string>(
   return errors;
 }
 
+/** Leaves out a repeated header, a total, and a row that has values only in ignored columns. */
+function listDataRows(sheetRows: SheetRow[], header: Header<string>): SheetRow[] {
+  const headerText = header.row.cells.join();
+  const columns = [...header.columnsByField].flatMap(([field, columns]) => (field ? columns : []));
+  return sheetRows.filter(({ rowNumber, cells, hasUnclosedQuote }) => {
+    if (rowNumber <= header.row.rowNumber || cells.join() === headerText) return false;
+    if (totalLabelPattern.test(cells.find(cell => cell.trim())?.trim() ?? '')) return false;
+    const hasValue = columns.some(({ index }) => createTextKey(cleanCellText(cells[index] ?? '')));
+    return hasValue || hasUnclosedQuote;
+  });
+}
+
 /** Whether the row's cells have shifted, as after a separator in an unquoted name. */
 function isMalformed(row: SheetRow, headerWidth: number, minRowWidth: number): boolean {
   return (
@@ -55,11 +70,7 @@ export function buildTable<Field extends string>(
 ): ImportTable<Field> {
   const header = findHeader(sheetRows, format.headersByField);
   const { rowNumber: headerRowNumber, cells: headerCells } = header.row;
-  const headerText = headerCells.join();
-  const dataRows = sheetRows.filter(
-    ({ rowNumber, cells }) =>
-      rowNumber > headerRowNumber && cells.join() !== headerText && cells.some(cleanCellText),
-  );
+  const dataRows = listDataRows(sheetRows, header);
   assertRowCount(dataRows.length);
 
   const errors = listHeaderErrors(header, format, language);

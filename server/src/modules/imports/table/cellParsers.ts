@@ -1,7 +1,15 @@
 import { cleanCellText, createTextKey } from './cellText';
 import { CellError, type CellParser } from './ImportRow';
 
-const zeroDecimalsPattern = /[.,]00?$/;
+const exponentPattern = /^-?\d(?:[.,](\d+))?e\+(\d+)$/i;
+const wholeNumberPattern = /^([+-]?(?:\d+|\d{1,3}(?:[., ]\d{3})+))(?:[.,]00?)?$/;
+
+/** Removes what a spreadsheet's format adds to a whole number. Other text is `undefined`. */
+function unformatNumber(formattedText: string): string | undefined {
+  const text = formattedText.normalize('NFKC').replace(/^[−–]/, '-');
+  if (exponentPattern.test(text)) return String(Number(text.replace(',', '.')));
+  return wholeNumberPattern.exec(text)?.[1]?.replace(/[., ]/g, '');
+}
 
 /** Reads text that has at least one letter or digit. */
 export function createTextParser(maxLength: number): CellParser<string> {
@@ -13,12 +21,11 @@ export function createTextParser(maxLength: number): CellParser<string> {
 
 export const parseName = createTextParser(100);
 
-/** Reads a member or match number, without the formatting that a spreadsheet gives numbers. */
+/** Reads a member or match number. One that has lost digits, as 1.23E+11 has, is refused. */
 export const parseIdentifier: CellParser<string> = (text, rawText) => {
-  if (/^\d([.,]\d+)?e\+\d+$/i.test(text)) return new CellError('invalidNumber');
-  const wholeNumber = text.replace(zeroDecimalsPattern, '');
-  const isNumber = /^(\d+|\d{1,3}([., ]\d{3})+)$/.test(wholeNumber);
-  return parseName(isNumber ? wholeNumber.replace(/\D/g, '') : text, rawText);
+  const [, decimals = '', exponent = 0] = exponentPattern.exec(text) ?? [];
+  if (Number(exponent) > decimals.length) return new CellError('invalidNumber');
+  return parseName(unformatNumber(text) ?? text, rawText);
 };
 
 /** Ignores case, and the leading zeros that a spreadsheet drops. */
@@ -31,9 +38,10 @@ export function createIdentifierKey(identifier: string): string {
 
 export function createIntegerParser(min: number, max: number): CellParser<number> {
   return text => {
-    const digits = text.normalize('NFKC').replace(zeroDecimalsPattern, '').replace(/^[−–]/, '-');
-    const value = /^[+-]?\d+$/.test(digits) ? Number(digits) : NaN;
-    return value >= min && value <= max ? value : new CellError('invalidNumber');
+    const value = Number(unformatNumber(text));
+    return Number.isInteger(value) && value >= min && value <= max
+      ? value
+      : new CellError('invalidNumber');
   };
 }
 

@@ -1,5 +1,5 @@
 /** What people and spreadsheets write in a cell that has no value. */
-const placeholderPattern = /^([-–—?]+|n\/a|n\.?v\.?t\.?|null|#(n\/[ab]|[a-z/0]+[!?]))$/i;
+const placeholderPattern = /^([-–—?]+|n\/a|n\.?v\.?t\.?|#(n\/[ab]|[a-z/0]+[!?]))$/i;
 
 /** Returns a cell's text with single spaces, or '' for a placeholder. */
 export function cleanCellText(cell: string): string {
@@ -8,7 +8,7 @@ export function cleanCellText(cell: string): string {
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e]/g, '')
     .replace(/[\s\0]+/g, ' ')
     .trim();
-  return placeholderPattern.test(text) ? '' : text;
+  return ['NaN', 'NULL'].includes(text) || placeholderPattern.test(text) ? '' : text;
 }
 
 /** Returns the runs of letters and of digits in `text`, in lower case and without accents. */

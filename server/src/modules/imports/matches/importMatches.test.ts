@@ -1,0 +1,258 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { createActivitySide, createMatch } from '@dev/testing/factories/activities';
+import {
+  createClubTeam,
+  createLocation,
+  createTeam,
+  type TestTeam,
+} from '@dev/testing/factories/clubs';
+import { createDevice } from '@dev/testing/factories/devices';
+import { buildCsvFile, buildXlsxFile } from '@dev/testing/factories/importFiles';
+import {
+  createMember,
+  createParent,
+  createTeamMember,
+  type TestMember,
+} from '@dev/testing/factories/members';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+import { defineActivityQuery } from '../../activities/activityQueries';
+
+const server = setUpTestServer();
+const header = 'Date,Time,Home,Away';
+const storedFixture = {
+  opponent: 'Kievit MO14-3',
+  startsAt: new Date('2027-03-20T10:00:00+01:00'),
+};
+const selectClubMatches = defineActivityQuery<[string]>(
+  'selectTestMatches',
+  'where club_id = $1 order by starts_at',
+);
+let team: TestTeam;
+let admin: TestMember;
+
+beforeEach(async () => {
+  team = await createClubTeam(server);
+  admin = await createMember(team.club, { isAdmin: true });
+});
+
+async function importLines(...lines: string[]) {
+  return (await server.request('importMatches', { as: admin, file: buildCsvFile(...lines) })).body;
+}
+
+function listMatches() {
+  return selectClubMatches(server.db, team.clubId);
+}
+
+describe('new matches', () => {
+  const lines = [
+    'Datum;Aanvang;Thuisteam;Uitteam;Locatie;Veld;Scheidsrechters;Code thuis;Code uit',
+    '10-04-2027;9.30;Kievit MO14-3;Duinrand MO14-1;De Wei;Veld 4;Bram Kok en J. Visser;1111AA;2222BB',
+  ];
+
+  it("stores an away match with its pitch, its referees and the club's own code", async () => {
+    const referee = await createMember(team.club, { name: 'Bram Kok' });
+
+    const result = await importLines(...lines);
+
+    expect(result.newLocationNames).toEqual(['De Wei', 'De Wei, Veld 4']);
+    expect(await listMatches()).toMatchObject([
+      {
+        teamId: team.id,
+        isHome: false,
+        opponent: 'Kievit MO14-3',
+        startsAt: new Date('2027-04-10T07:30:00Z'),
+        locations: [{ name: 'Veld 4', parent: { name: 'De Wei' } }],
+        assignments: [{ memberId: referee.id, role: 'referee' }],
+        sides: [{ codes: ['2222BB'] }],
+      },
+    ]);
+  });
+
+  it('changes nothing when the file is imported again', async () => {
+    await importLines(...lines);
+
+    expect(await importLines(...lines)).toMatchObject({ unchangedCount: 1, newLocationCount: 0 });
+  });
+
+  it('reads date and time cells from xlsx, and a date without a time', async () => {
+    const file = await buildXlsxFile(
+      header.split(','),
+      [new Date('2027-03-20Z'), new Date('1899-12-30T10:15Z'), 'MO14-1', 'Kievit MO14-3'],
+      [new Date('2027-03-27Z'), null, 'MO14-1', 'Rijnoever MO14-1'],
+    );
+
+    await server.request('importMatches', { as: admin, file });
+
+    expect(await listMatches()).toMatchObject([
+      { isTimeKnown: true, startsAt: new Date('2027-03-20T09:15Z') },
+      {
+        isTimeKnown: false,
+        startsAt: new Date('2027-03-27T11:00Z'),
+        endsAt: new Date('2027-03-27T23:00Z'),
+      },
+    ]);
+  });
+
+  it("tells the club's own second team from another club's team of that name", async () => {
+    const secondTeam = await createTeam(team.club, { name: 'MO14-2' });
+
+    await importLines(
+      `${header},Away club`,
+      '20-3-2027,,MO14-1,MO14-2,HC Duinrand',
+      '27-3-2027,,MO14-1,MO14-2,M.H.C. Kievit',
+    );
+
+    expect(await listMatches()).toMatchObject([
+      { opponentTeamId: secondTeam.id },
+      { opponentTeamId: null, opponent: 'Kievit MO14-2' },
+    ]);
+  });
+
+  it('stores a match of other clubs that a member referees', async () => {
+    await importLines(`${header},Referee`, `20-3-2027,,Kievit H1,Rijnoever H1,${admin.name}`);
+
+    expect(await listMatches()).toMatchObject([{ teamId: null, homeTeamName: 'Kievit H1' }]);
+  });
+
+  it.each([
+    ['unknownTeam', [header, '20-3-2027,,Kievit H1,Rijnoever H1']],
+    ['unknownTeam', [`${header},Referee`, '20-3-2027,,MO14-9,Kievit MO14-3,Noor Bakker']],
+    ['sameTeam', [header, '20-3-2027,,MO14-1,Duinrand MO14-1']],
+    ['monthFirstDate', [header, '4/3/2027,,MO14-1,Kievit', '4/17/2027,,MO14-1,Rijnoever']],
+    ['endBeforeStart', [`${header},End time`, '20-3-2027,10:00,MO14-1,Kievit,9:00']],
+    ['invalidScore', [`${header},Score`, '20-3-2027,,MO14-1,Kievit,3-jan']],
+    [
+      'duplicateRow',
+      [`${header},Match number`, '20-3-2027,,MO14-1,Kievit,5', '27-3-2027,,MO14-1,Kievit,5'],
+    ],
+  ])('reports %s', async (code, lines) => {
+    expect((await importLines(...lines)).errors).toMatchObject([{ code, rowNumber: lines.length }]);
+  });
+});
+
+describe('stored matches', () => {
+  const postponedLine = '17-4-2027,12:00,MO14-1,Kievit MO14-3';
+
+  it.each([
+    ['Match number', '88'],
+    ['Match code', '1111aa'],
+  ])('recognises a match by its %s alone', async (column, value) => {
+    const match = await createMatch(team, { matchNumber: '88' });
+    await createActivitySide(match, { codes: ['1111AA'] });
+
+    await importLines(`${header},${column}`, `${postponedLine},${value}`);
+
+    expect(await listMatches()).toMatchObject([{ id: match.id, opponent: 'Kievit MO14-3' }]);
+  });
+
+  it('moves a postponed match with its meeting time, and ends its cancellation', async () => {
+    const match = await createMatch(team, { ...storedFixture, status: 'cancelled' });
+    await createActivitySide(match, { meetAt: new Date('2027-03-20T09:30+01:00') });
+
+    const result = await importLines(header, postponedLine);
+
+    const [movedMatch] = await listMatches();
+    expect(result.updatedSamples).toMatchObject([
+      {
+        changedFields: ['time', 'status'],
+        previousStartsAt: '2027-03-20T09:00:00.000Z',
+        startsAt: '2027-04-17T10:00:00.000Z',
+      },
+    ]);
+    expect(movedMatch).toMatchObject({ id: match.id, status: 'scheduled' });
+    expect(new Date(movedMatch?.sides[0]?.meetAt ?? 0)).toEqual(new Date('2027-04-17T11:30+02:00'));
+  });
+
+  it.each([
+    ['a played match', { status: 'played', scoreHome: 1, scoreAway: 0 }],
+    ['a practice match', { isPractice: true }],
+    ["last season's match", { startsAt: new Date('2026-03-21T09:00Z') }],
+  ] as const)('does not take %s for the postponed one', async (_description, overrides) => {
+    await createMatch(team, { ...storedFixture, ...overrides });
+
+    expect(await importLines(header, postponedLine)).toMatchObject({
+      createdCount: 1,
+      updatedCount: 0,
+    });
+  });
+
+  it('does not move a match that another row claims', async () => {
+    await createMatch(team, storedFixture);
+
+    const result = await importLines(header, postponedLine, '20-3-2027,10:00,MO14-1,Kievit MO14-3');
+
+    expect(result).toMatchObject({ createdCount: 1, unchangedCount: 1 });
+  });
+
+  it('erases nothing for empty cells', async () => {
+    const locationIds = [(await createLocation(team.club)).id];
+    await createMatch(team, {
+      ...storedFixture,
+      locationIds,
+      refereeNames: ['J. Visser'],
+      status: 'played',
+      scoreHome: 2,
+      scoreAway: 2,
+    });
+
+    const result = await importLines(
+      `${header},Location,Referees,Score`,
+      '20-3-2027,,MO14-1,Kievit MO14-3,,,',
+    );
+
+    expect(result.unchangedCount).toBe(1);
+  });
+
+  it('marks a match with a score as played', async () => {
+    await createMatch(team, storedFixture);
+
+    await importLines(`${header},Uitslag`, '20-3-2027,,MO14-1,Kievit MO14-3,0 - 3');
+
+    expect(await listMatches()).toMatchObject([{ status: 'played', scoreHome: 0, scoreAway: 3 }]);
+  });
+
+  it("refuses the number of another team's match", async () => {
+    await createMatch(await createTeam(team.club, { name: 'Heren 1' }), { matchNumber: '88' });
+
+    const result = await importLines(`${header},Match number`, `${postponedLine},88`);
+
+    expect(result.errors).toMatchObject([{ code: 'matchNumberInUse', value: '88' }]);
+  });
+});
+
+describe('notifications', () => {
+  async function listDeliveredMessages(token: string) {
+    await server.deliverNotifications();
+    return server.pushSender.sentMessages.filter(message => message.token === token);
+  }
+
+  it('sends a parent the notification of the one match that moved', async () => {
+    const token = await createDevice(await createParent(await createTeamMember(team, 'player')));
+    const { id } = await createMatch(team, storedFixture);
+
+    await importLines(header, '17-4-2027,,MO14-1,Kievit MO14-3', '24-4-2027,,MO14-1,Rijnoever');
+
+    expect(await listDeliveredMessages(token)).toMatchObject([{ data: { type: 'match', id } }]);
+  });
+
+  it('combines a moved match and a referee duty into one notification', async () => {
+    const token = await createDevice(await createTeamMember(team, 'coach', { name: 'Bram Kok' }));
+    await createMatch(team, storedFixture);
+
+    await importLines(
+      `${header},Referee`,
+      '17-4-2027,,MO14-1,Kievit MO14-3,',
+      '24-4-2027,,MO14-1,Rijnoever,Bram Kok',
+    );
+
+    expect(await listDeliveredMessages(token)).toMatchObject([
+      {
+        title: 'Match schedule updated',
+        body: 'Moved: Duinrand MO14-1 – Kievit MO14-3\nReferee duty for Bram',
+        data: { type: 'agenda' },
+      },
+    ]);
+  });
+});

@@ -1,0 +1,240 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+
+import { createMatch, createTask } from '@dev/testing/factories/activities';
+import { createClub, createTeam, type TestClub } from '@dev/testing/factories/clubs';
+import { buildCsvFile, buildXlsxFile } from '@dev/testing/factories/importFiles';
+import { createMember, createTeamMember, type TestMember } from '@dev/testing/factories/members';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+const server = setUpTestServer();
+const fleur = { name: 'Fleur Smit', email: 'fleur@example.org' };
+let club: TestClub;
+let admin: TestMember;
+
+beforeEach(async () => {
+  club = await createClub(server, { shortName: null });
+  admin = await createMember(club, { isAdmin: true });
+});
+
+async function importLines(...lines: string[]) {
+  return (await server.request('importMembers', { as: admin, file: buildCsvFile(...lines) })).body;
+}
+
+function listMembers() {
+  return server.db
+    .selectFrom('members')
+    .selectAll()
+    .where(eb => eb.and({ clubId: club.id, isAdmin: false }))
+    .orderBy('name')
+    .execute();
+}
+
+async function listRoles() {
+  const rows = await server.db
+    .selectFrom('teamRoles')
+    .innerJoin('teams', 'teams.id', 'teamId')
+    .select(['name', 'role'])
+    .where('teams.clubId', '=', club.id)
+    .execute();
+  return rows.map(({ name, role }) => `${name} ${role}`).sort();
+}
+
+describe('new members', () => {
+  const familyLines = [
+    'Name,Email,Team,Role,Parent name,Parent email',
+    'Isa Smit,,MO12-1,,Fleur Smit,FLEUR@example.org',
+    'Mees Smit,fleur@example.org,JO8-1,Aanvoerder,Fleur Smit,fleur@example.org',
+    'Fleur Smit,fleur@example.org,mo 12-01,trainer/coach,,',
+  ];
+
+  it('creates each person and team once, with their roles', async () => {
+    const result = await importLines(...familyLines);
+
+    expect(result).toMatchObject({ createdCount: 3, newTeamNames: ['JO8-1', 'MO12-1'] });
+    expect(await listRoles()).toEqual([
+      'JO8-1 captain',
+      'MO12-1 coach',
+      'MO12-1 player',
+      'MO12-1 trainer',
+    ]);
+  });
+
+  it("links children to their parent and hides the children's contact details", async () => {
+    await importLines(...familyLines);
+
+    const members = await listMembers();
+    const links = await server.db
+      .selectFrom('parentLinks')
+      .select('parentId')
+      .where('clubId', '=', club.id)
+      .execute();
+    expect(members.map(member => member.contactHidden)).toEqual([false, true, true]);
+    expect(links).toEqual([{ parentId: members[0]?.id }, { parentId: members[0]?.id }]);
+  });
+
+  it('changes nothing when the file is imported again', async () => {
+    await importLines(...familyLines);
+
+    const result = await importLines(...familyLines);
+
+    expect(result).toMatchObject({
+      createdCount: 0,
+      updatedCount: 0,
+      unchangedCount: 3,
+      missingRoleCount: 0,
+    });
+  });
+
+  it('reads split names and numeric cells from xlsx', async () => {
+    const file = await buildXlsxFile(
+      ['Lidnummer', 'Voornaam', 'Tussenvoegsel', 'Achternaam', 'Mobiel'],
+      [417, 'Bram', 'van der', 'Berg', 687654321],
+    );
+
+    await server.request('importMembers', { as: admin, file });
+
+    expect(await listMembers()).toMatchObject([
+      { memberNumber: '417', name: 'Bram van der Berg', phone: '+31687654321' },
+    ]);
+  });
+
+  it.each(['dames03', 'HC Duinrand Dames 3', 'Duinrand D3'])(
+    'finds Dames 3 as "%s"',
+    async teamName => {
+      await createTeam(club, { name: 'Dames 3' });
+
+      await importLines('Name,Team', `Fleur Smit,${teamName}`);
+
+      expect(await listRoles()).toEqual(['Dames 3 player']);
+    },
+  );
+
+  it('gives a new team the category that similar teams have', async () => {
+    await createTeam(club, { name: 'MO14-1', category: 'Junior girls' });
+
+    await importLines('Name,Team', 'Isa Smit,MO12-1', 'Mees Smit,JO8-1');
+
+    const teams = await server.db
+      .selectFrom('teams')
+      .select('category')
+      .where('clubId', '=', club.id)
+      .orderBy('name')
+      .execute();
+    expect(teams.map(team => team.category)).toEqual(['Boys', 'Junior girls', 'Junior girls']);
+  });
+
+  it.each([
+    ['unknownRole', ['Name,Team,Role', 'Fleur Smit,D3,mascot']],
+    ['ambiguousRole', ['Name,Team,Role', 'Fleur Smit,"D3, MO12-1","player, coach"']],
+    ['conflictingValue', ['Member number,Name', '7,Fleur Smit', '7,Bram Kok']],
+    ['invalidNumber', ['Member number,Name', '1.23E+11,Fleur Smit']],
+    ['ownParent', ['Name,Parent', 'Fleur Smit,Fleur Smit']],
+    ['required', ['Name,Parent,Parent email', 'Isa Smit,,fleur@example.org']],
+  ])('reports %s', async (code, lines) => {
+    expect((await importLines(...lines)).errors).toMatchObject([{ code, rowNumber: lines.length }]);
+  });
+});
+
+describe('stored members', () => {
+  it('recognises a member by number, and keeps what an empty cell leaves out', async () => {
+    await createMember(club, { ...fleur, memberNumber: '007', phone: '06 8765 4321' });
+
+    const result = await importLines('Member number,Name,Email,Phone', '7,Fleur Kok,,+31687654321');
+
+    expect(result.updatedSamples).toMatchObject([{ changedFields: ['name'] }]);
+    expect(await listMembers()).toMatchObject([{ name: 'Fleur Kok', email: fleur.email }]);
+  });
+
+  it.each([
+    ['another address', ',Fleur Smit,other@example.org'],
+    ['another member number', '8,Fleur Smit,fleur@example.org'],
+  ])('takes a namesake with %s for a new member', async (_difference, line) => {
+    await createMember(club, { ...fleur, memberNumber: '7' });
+
+    expect((await importLines('Member number,Name,Email', line)).createdCount).toBe(1);
+  });
+
+  it('reports a name that fits two members', async () => {
+    await createMember(club, { name: fleur.name });
+    await createMember(club, { name: fleur.name });
+
+    expect((await importLines('Name', 'Fleur Smit')).errors).toMatchObject([
+      { code: 'ambiguousMember' },
+    ]);
+  });
+
+  it("does not recognise another club's member", async () => {
+    await createMember(await createClub(server), fleur);
+
+    expect((await importLines('Name,Email', 'Fleur Smit,fleur@example.org')).createdCount).toBe(1);
+  });
+
+  it('keeps the contact details that a member edited', async () => {
+    await createMember(club, { ...fleur, isContactSelfEdited: true });
+
+    await importLines('Name,Email,Phone', 'Fleur Smit,old@example.org,0687654321');
+
+    expect(await listMembers()).toMatchObject([{ email: fleur.email, phone: null }]);
+  });
+
+  it('leaves hidden contact details out of the preview', async () => {
+    await createMember(club, { ...fleur, memberNumber: '7', contactHidden: true });
+    const file = buildCsvFile('Member number,Name,Email', '7,Fleur Smit,new@example.org');
+
+    const { body } = await server.request('importMembers', {
+      as: admin,
+      file,
+      query: { dryRun: 'true' },
+    });
+
+    expect(body.updatedSamples).toEqual([
+      { rowNumber: 2, title: fleur.name, changedFields: ['contactDetails'] },
+    ]);
+    expect(JSON.stringify(body)).not.toContain('@');
+  });
+
+  it('gives a deactivated member no role', async () => {
+    await createMember(club, { ...fleur, status: 'deactivated' });
+
+    const result = await importLines('Name,Email,Team', 'Fleur Smit,fleur@example.org,D3');
+
+    expect(result).toMatchObject({ createdCount: 0, deactivatedMemberNames: [fleur.name] });
+    expect(await listRoles()).toEqual([]);
+  });
+});
+
+describe('roles that the file no longer has', () => {
+  const file = buildCsvFile('Name,Team', 'Fleur Smit,MO16-1');
+
+  it('lists them and keeps them by default', async () => {
+    await createTeamMember(await createTeam(club), 'captain', fleur);
+
+    const { body } = await server.request('importMembers', { as: admin, file });
+
+    expect(body.missingRoles).toEqual([
+      { memberName: fleur.name, teamName: 'MO14-1', role: 'captain' },
+    ]);
+    expect(await listRoles()).toEqual(['MO14-1 captain', 'MO16-1 player']);
+  });
+
+  it('ends them on request, and reopens the coming tasks in that team', async () => {
+    const team = await createTeam(club);
+    const member = await createTeamMember(team, 'captain', fleur);
+    const { id } = await createTask(await createMatch(team), { assigneeId: member.id });
+
+    await server.request('importMembers', { as: admin, file, query: { endMissingRoles: 'true' } });
+
+    expect(await listRoles()).toEqual(['MO16-1 player']);
+    expect(
+      await server.db.selectFrom('tasks').select('state').where('id', '=', id).execute(),
+    ).toEqual([{ state: 'open' }]);
+  });
+
+  it("keeps a member's role in a team when the role cell is empty", async () => {
+    await createTeamMember(await createTeam(club), 'coach', fleur);
+
+    const result = await importLines('Name,Team,Role', 'Fleur Smit,MO14-1,');
+
+    expect(result).toMatchObject({ unchangedCount: 1, missingRoleCount: 0 });
+  });
+});

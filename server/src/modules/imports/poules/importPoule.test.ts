@@ -1,0 +1,102 @@
+import { beforeEach, expect, it } from 'vitest';
+
+import { createClub, createClubTeam, type TestTeam } from '@dev/testing/factories/clubs';
+import { buildCsvFile, buildXlsxFile } from '@dev/testing/factories/importFiles';
+import { createMember, createTeamMember, type TestMember } from '@dev/testing/factories/members';
+import { buildStandingRow, createStandings } from '@dev/testing/factories/poules';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+const server = setUpTestServer();
+const tableHeader = 'Pos,Team,P,W,D,L,F,A,Pts';
+const resultLines = [
+  'Datum;Thuis;Uit;Uitslag',
+  '6-3-2027;Duinrand MO14-1;Kievit MO14-3;2-1',
+  '6-3-2027;Duinrand MO14-1;Kievit MO14-3;2-1',
+  '7-3-2027;kievit mo14-03;Rijnoever MO14-1;0-0',
+  '20-3-2027;Rijnoever MO14-1;Duinrand MO14-1;',
+];
+let team: TestTeam;
+let request: { as: TestMember; params: { id: string } };
+
+beforeEach(async () => {
+  team = await createClubTeam(server);
+  const { id } = await createStandings(team, [buildStandingRow('Withdrawn MO14-1')]);
+  request = { as: await createTeamMember(team, 'coach'), params: { id } };
+});
+
+async function importLines(...lines: string[]) {
+  return (await server.request('importPoule', { ...request, file: buildCsvFile(...lines) })).body;
+}
+
+async function listRows() {
+  return (await server.request('getPouleStandings', request)).body.items;
+}
+
+it('computes the table from results, without repeated rows and unplayed fixtures', async () => {
+  const result = await importLines(...resultLines);
+
+  expect(result).toMatchObject({ createdCount: 3, removedTeamNames: ['Withdrawn MO14-1'] });
+  expect(await listRows()).toMatchObject([
+    { teamName: 'Duinrand MO14-1', teamId: team.id, played: 1, points: 3 },
+    { teamName: 'Rijnoever MO14-1', teamId: null, played: 1, points: 1 },
+    { teamName: 'Kievit MO14-3', teamId: null, played: 2, points: 1 },
+  ]);
+});
+
+it('changes nothing when the file is imported again', async () => {
+  await importLines(...resultLines);
+
+  expect((await importLines(...resultLines)).unchangedCount).toBe(3);
+});
+
+it("keeps a table's own positions and deducted points", async () => {
+  await importLines(tableHeader, '2,Kievit,2,2,0,0,9,0,3', '1.,Rijnoever,2,1,0,1,1,1,3');
+
+  expect(await listRows()).toMatchObject([
+    { teamName: 'Rijnoever' },
+    { teamName: 'Kievit', points: 3 },
+  ]);
+});
+
+it('ranks an xlsx table without positions, whose Dutch abbreviations repeat', async () => {
+  const file = await buildXlsxFile(
+    ['Team', 'G', 'W', 'G', 'V', 'P', 'V', 'T'],
+    ['Kievit', 6, 1, 2, 3, 5, 7, 8],
+    ['Rijnoever', 6, 6, 0, 0, 18, 20, 4],
+  );
+
+  await server.request('importPoule', { ...request, file });
+
+  expect(await listRows()).toMatchObject([
+    { teamName: 'Rijnoever' },
+    { played: 6, won: 1, drawn: 2, lost: 3, points: 5, goalsFor: 7, goalsAgainst: 8 },
+  ]);
+});
+
+it.each([
+  ['inconsistentTotal', 'P', [tableHeader, '1,Kievit,3,2,0,0,9,0,6']],
+  ['inconsistentTotal', 'Pts', [tableHeader, '1,Kievit,2,2,0,0,9,0,7']],
+  ['invalidNumber', 'W', [tableHeader, '1,Kievit,2,1.5,0,0,9,0,3']],
+  ['required', 'Away score', ['Home,Away,Home score,Away score', 'Kievit,Rijnoever,1,']],
+  [
+    'tooManyTeams',
+    'Away',
+    ['Home,Away,Score', ...Array.from({ length: 40 }, (_, index) => `Kievit,Club ${index},`)],
+  ],
+])('reports %s in column %s', async (code, column, lines) => {
+  expect((await importLines(...lines)).errors).toMatchObject([{ code, column }]);
+});
+
+it("returns 403 for a player and 404 for another club's admin", async () => {
+  const file = buildCsvFile(...resultLines);
+  const callers = [
+    await createTeamMember(team, 'player'),
+    await createMember(await createClub(server), { isAdmin: true }),
+  ];
+
+  const responses = await Promise.all(
+    callers.map(as => server.request('importPoule', { ...request, as, file })),
+  );
+
+  expect(responses.map(response => response.status)).toEqual([403, 404]);
+});
