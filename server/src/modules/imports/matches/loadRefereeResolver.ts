@@ -9,7 +9,7 @@ export interface Referees {
 }
 
 /** Returns the referees that a match has after the import. Without `names` they stay. */
-export type RefereeResolver = (names: string[], stored?: Referees) => Referees;
+type RefereeResolver = (names: string[], stored?: Referees) => Referees;
 
 /** A name stands for a member when exactly one has it, or when that member is already assigned. */
 export async function loadRefereeResolver({ db, caller }: ClubContext): Promise<RefereeResolver> {

@@ -6,7 +6,7 @@ import { hasSameTeams } from './mergeMatch';
 import type { MatchEntry } from './readMatchEntries';
 
 /** A row, its stored match if it has one, and the values after the import. */
-export interface PlannedMatch {
+interface PlannedMatch {
   entry: MatchEntry;
   stored: StoredMatch | undefined;
   columns: MatchColumns;

@@ -1,5 +1,5 @@
-import type { CellError } from '../table/ImportRow';
 import { createTextKey } from '../table/cellText';
+import type { CellError } from '../table/ImportRow';
 import type { Person } from './identifyPeople';
 import type { MemberValues } from './memberQueries';
 

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 import type { MemberContext } from '../../../http/context';
 import { reopenOrphanedTasks } from '../../members/releaseDuties';
 import type { ClubTeam } from '../teamNames';
@@ -15,15 +17,12 @@ interface MemberChanges {
 /** Deletes `endedRoles`, and reopens the coming tasks of those who thereby leave a team. */
 async function endRoles(context: MemberContext, endedRoles: RoleKey[]): Promise<void> {
   const { db, caller, now } = context;
-  await writeInBatches(endedRoles, batch =>
-    db.deleteFrom('teamRoles').where(eb =>
-      eb(
-        eb.refTuple('teamId', 'memberId', 'role'),
-        'in',
-        batch.map(({ teamId, memberId, role }) => eb.tuple(teamId, memberId, role)),
-      ),
-    ),
-  );
+  await sql`
+    delete from team_roles
+    using jsonb_to_recordset(${JSON.stringify(endedRoles)})
+      as ended ("teamId" uuid, "memberId" uuid, role team_role)
+    where (team_id, member_id, team_roles.role) = ("teamId", "memberId", ended.role)
+  `.execute(db);
   const assignees = await db
     .selectFrom('tasks')
     .innerJoin('activities', 'activities.id', 'tasks.activityId')

@@ -12,7 +12,7 @@ export type HeadersByField<Field extends string> = Record<
   readonly [english: string, dutch: string, ...string[]]
 >;
 
-export interface Column {
+interface Column {
   index: number;
   header: string;
 }
