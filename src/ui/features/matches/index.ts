@@ -1,3 +1,8 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const matchesFeature: Feature = {};
+import { MatchDetailScreen } from './screens/MatchDetailScreen';
+import { MatchFormScreen } from './screens/MatchFormScreen';
+
+export const matchesFeature: Feature = {
+  screens: { MatchDetail: () => MatchDetailScreen, MatchForm: () => MatchFormScreen },
+};

@@ -1,0 +1,62 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { splitFixtureName } from '@domain/fixtureNames';
+import type { FixtureSide } from '@stickside/contract';
+import { Avatar, ClubLogo, Touchable, Typography } from '@ui/shared/components';
+import { useRootNavigation } from '@ui/shared/navigation';
+import { useSession } from '@ui/shared/runtime';
+import { TeamName } from '@ui/shared/teams/TeamName';
+import { useTeamMarker } from '@ui/shared/teams/useTeamMarker';
+import { spacing } from '@ui/shared/theme';
+
+/** A crest or initials above a team's name. One of the club's own teams opens its page. */
+export function HeroSide({ side }: { side: FixtureSide }): ReactNode {
+  const navigation = useRootNavigation();
+  const { club } = useSession();
+  const { teamId } = side;
+  const marker = useTeamMarker(teamId);
+  const { clubName, teamName } = splitFixtureName(side, club);
+  const content = (
+    <>
+      <View aria-hidden style={styles.crest}>
+        {teamId ? (
+          <ClubLogo club={club} size={52} />
+        ) : (
+          <Avatar name={clubName} size="medium" tone="hero" />
+        )}
+      </View>
+      <Typography
+        color="onHero"
+        weight={marker ? 'extraBold' : 'regular'}
+        align="center"
+        numberOfLines={2}
+      >
+        {clubName}
+      </Typography>
+      {teamName ? <TeamName teamId={teamId} name={teamName} isOnHero /> : null}
+    </>
+  );
+  if (!teamId) {
+    return (
+      <View accessible style={styles.side}>
+        {content}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      onPress={() =>
+        navigation.navigate('Team', { team: { id: teamId, name: teamName ?? side.name } })
+      }
+      style={styles.side}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  side: { flex: 1, alignItems: 'center', alignSelf: 'flex-start' },
+  crest: { marginBottom: spacing.sm },
+});

@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+
+import { AttendanceSection } from '@ui/shared/activityDetail';
+import { Button, IconTile, ListRow, RowGroup } from '@ui/shared/components';
+import { useNow } from '@ui/shared/runtime';
+
+import type { MatchSectionProps } from '../hooks/useMatchActions';
+import { CodeSections } from './CodeSections';
+import { MatchFacts } from './MatchFacts';
+import { RefereeSection, SubstituteSection } from './MemberSections';
+import { SpectatorSection } from './SpectatorSection';
+import { TaskRow } from './tasks/TaskRow';
+import { TaskSection } from './tasks/TaskSection';
+
+/** The body of the match screen. Each section hides itself from a user who may not read it. */
+export function MatchSections(sectionProps: MatchSectionProps): ReactNode {
+  const { match, actions } = sectionProps;
+  const hasStarted = Date.parse(match.startsAt) <= useNow().getTime();
+  return (
+    <>
+      {hasStarted && match.status === 'scheduled' && actions.score && <Button {...actions.score} />}
+      {/* A task that awaits the user's answer is repeated here, above the long attendance list. */}
+      <RowGroup>
+        {match.tasks?.map(
+          task => task.canAccept && <TaskRow key={task.id} match={match} task={task} />,
+        )}
+      </RowGroup>
+      <MatchFacts {...sectionProps} />
+      <RefereeSection {...sectionProps} />
+      <AttendanceSection activity={match}>
+        {actions.substitutes && (
+          <ListRow
+            leading={<IconTile icon={actions.substitutes.icon} />}
+            title={actions.substitutes.label}
+            onPress={actions.substitutes.onPress}
+          />
+        )}
+      </AttendanceSection>
+      {!match.participants && <SubstituteSection {...sectionProps} />}
+      <TaskSection match={match} />
+      {match.sides.length === 0 && <SpectatorSection match={match} />}
+      <CodeSections {...sectionProps} />
+    </>
+  );
+}

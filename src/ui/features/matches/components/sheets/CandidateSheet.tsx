@@ -1,0 +1,134 @@
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { MatchChanges } from '@stickside/contract';
+import { Button, EmptyState, SearchField, Stack, Typography } from '@ui/shared/components';
+import { useFormSubmit } from '@ui/shared/forms';
+import { useConfirmDiscard } from '@ui/shared/forms/useConfirmDiscard';
+import { joinDetails } from '@ui/shared/i18n';
+import { QueryContent, SectionedList, Sheet } from '@ui/shared/layout';
+import { TeamName } from '@ui/shared/teams/TeamName';
+import { spacing } from '@ui/shared/theme';
+
+import { useAssignmentQuestion } from '../../hooks/useAssignmentQuestion';
+import {
+  createExternalCandidate,
+  includesCandidate,
+  useCandidateSelection,
+  type Candidate,
+  type CandidateSelectionOptions,
+} from '../../hooks/useCandidateSelection';
+import { useUpdateMatch } from '../../hooks/useUpdateMatch';
+import { CandidateRow } from '../CandidateRow';
+import type { MatchSheetProps } from './MatchSheetProps';
+
+interface CandidateSheetProps extends MatchSheetProps, CandidateSelectionOptions {
+  title: string;
+  /** Offers to add the search text as the name of someone who is not a member. */
+  allowsExternalNames?: boolean;
+  buildChanges: (selection: Candidate[]) => MatchChanges;
+}
+
+/** Picks the referees or substitutes of a match from the whole club, with clash warnings. */
+export function CandidateSheet({
+  title,
+  allowsExternalNames,
+  buildChanges,
+  onClose,
+  ...options
+}: CandidateSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const confirmDiscard = useConfirmDiscard();
+  const getAssignmentQuestion = useAssignmentQuestion();
+  const updateMatch = useUpdateMatch(options.match);
+  const { form, query, sections, selection, searchText, changeSearchText, toggleCandidate } =
+    useCandidateSelection(options);
+  const { isDirty, isSubmitting } = useFormState({ control: form.control });
+  const addedMembers = selection.filter(
+    candidate => !candidate.isExternal && !includesCandidate(options.initialSelection, candidate),
+  );
+  const submitForm = useFormSubmit({
+    form,
+    getConfirmation: () => getAssignmentQuestion(addedMembers),
+    onSubmit: () => updateMatch(buildChanges(selection)),
+    onSaved: onClose,
+  });
+  const typedName = searchText.trim();
+
+  function addTypedName(): void {
+    const candidate = createExternalCandidate(typedName);
+    if (!includesCandidate(selection, candidate)) toggleCandidate(candidate);
+    changeSearchText('');
+  }
+
+  function renderCandidate(candidate: Candidate): ReactNode {
+    const { team, isExternal } = candidate;
+    return (
+      <CandidateRow
+        role="checkbox"
+        candidate={candidate}
+        isSelected={includesCandidate(selection, candidate)}
+        onPress={() => toggleCandidate(candidate)}
+      >
+        {team && <TeamName teamId={team.id} name={team.name} variant="caption" />}
+        {isExternal && (
+          <Typography variant="caption" color="textMuted">
+            {t('matches.externalReferee')}
+          </Typography>
+        )}
+      </CandidateRow>
+    );
+  }
+
+  const saveLabel = joinDetails(
+    t('common.save'),
+    t('pickers.selectedCount', { count: selection.length }),
+  );
+  return (
+    <Sheet
+      title={title}
+      isFullHeight
+      onClose={isDirty ? () => confirmDiscard(onClose) : onClose}
+      footer={<Button label={saveLabel} isLoading={isSubmitting} onPress={submitForm} />}
+    >
+      <Stack gap="xs" style={styles.toolbar}>
+        <SearchField
+          label={t(allowsExternalNames ? 'matches.searchOrType' : 'matches.searchMembers')}
+          value={searchText}
+          onChange={changeSearchText}
+        />
+        {allowsExternalNames && typedName !== '' && (
+          <Button
+            variant="soft"
+            size="small"
+            icon="plus"
+            label={t('matches.addExternalReferee', { name: typedName })}
+            onPress={addTypedName}
+          />
+        )}
+      </Stack>
+      <SectionedList
+        sections={sections}
+        renderItem={renderCandidate}
+        ListFooterComponent={
+          <QueryContent query={query}>
+            {({ items, hasMore }) =>
+              (hasMore || items.length === 0) && (
+                <EmptyState
+                  icon="magnify"
+                  message={t(hasMore ? 'matches.moreMembers' : 'matches.noMembers')}
+                />
+              )
+            }
+          </QueryContent>
+        }
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+});

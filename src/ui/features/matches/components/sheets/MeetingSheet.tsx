@@ -1,0 +1,62 @@
+import moment from 'moment';
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { instantSchema, matchSideFieldsSchema } from '@stickside/contract';
+import { DateTimeField, FormSheet, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
+import { useFormatters } from '@ui/shared/i18n';
+
+import { useUpdateMatch } from '../../hooks/useUpdateMatch';
+import type { MatchSheetProps } from './MatchSheetProps';
+
+const defaultLeadMinutes = 45;
+
+const meetingFormSchema = matchSideFieldsSchema
+  .pick({ note: true })
+  .extend({ hasMeetingTime: z.boolean(), meetAt: instantSchema });
+
+export function MeetingSheet({ match, onClose }: MatchSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const updateMatch = useUpdateMatch(match);
+  const form = useZodForm(meetingFormSchema, {
+    hasMeetingTime: match.meetAt !== undefined || (match.isTimeKnown && !match.note),
+    meetAt:
+      match.meetAt ?? moment(match.startsAt).subtract(defaultLeadMinutes, 'minutes').toISOString(),
+    note: match.note ?? '',
+  });
+  const { control } = form;
+  const hasMeetingTime = useWatch({ control, name: 'hasMeetingTime' });
+  return (
+    <FormSheet
+      form={form}
+      title={t('matches.actions.meeting')}
+      onSubmit={({ meetAt, note }) => updateMatch({ meetAt: hasMeetingTime ? meetAt : null, note })}
+      onClose={onClose}
+    >
+      <ToggleField control={control} name="hasMeetingTime" label={t('matches.hasMeetingTime')} />
+      {hasMeetingTime && (
+        <DateTimeField
+          control={control}
+          name="meetAt"
+          parts={['time']}
+          label={t('matches.meeting')}
+          hint={
+            match.isTimeKnown
+              ? t('matches.startsAt', { time: formatTime(match.startsAt) })
+              : undefined
+          }
+        />
+      )}
+      <TextField
+        control={control}
+        name="note"
+        kind="multiline"
+        label={t('matches.note')}
+        placeholder={t('matches.notePlaceholder')}
+      />
+    </FormSheet>
+  );
+}

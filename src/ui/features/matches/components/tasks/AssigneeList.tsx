@@ -1,0 +1,70 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { matchesSearch, type TaskCandidate } from '@stickside/contract';
+import { useParentLabel } from '@ui/shared/activityDetail';
+import {
+  Avatar,
+  OptionRow,
+  RowGroup,
+  SearchField,
+  Section,
+  Typography,
+} from '@ui/shared/components';
+import { joinDetails } from '@ui/shared/i18n';
+
+import { CandidateRow } from '../CandidateRow';
+
+const minSearchableCount = 9;
+
+interface AssigneeListProps {
+  /** In the server's order: fewest tasks first. */
+  candidates: readonly TaskCandidate[];
+  selectedId: string | null;
+  onSelect: (memberId: string | null) => void;
+}
+
+export function AssigneeList({ candidates, selectedId, onSelect }: AssigneeListProps): ReactNode {
+  const { t } = useTranslation();
+  const getParentLabel = useParentLabel();
+  const [searchText, setSearchText] = useState('');
+  const matchingCandidates = candidates.filter(({ name, childNames }) =>
+    [name, ...childNames].some(text => matchesSearch(text, searchText)),
+  );
+  return (
+    <Section title={t('matches.tasks.who')} detail={t('matches.tasks.fewestFirst')}>
+      {candidates.length >= minSearchableCount && (
+        <SearchField
+          label={t('matches.tasks.search')}
+          value={searchText}
+          onChange={setSearchText}
+        />
+      )}
+      <RowGroup>
+        <OptionRow
+          role="radio"
+          leading={<Avatar name="?" />}
+          title={t('matches.tasks.nobody')}
+          isSelected={selectedId === null}
+          onPress={() => onSelect(null)}
+        />
+        {matchingCandidates.map(candidate => (
+          <CandidateRow
+            key={candidate.id}
+            role="radio"
+            candidate={candidate}
+            isSelected={candidate.id === selectedId}
+            onPress={() => onSelect(candidate.id)}
+          >
+            <Typography variant="caption" color="textMuted">
+              {joinDetails(
+                getParentLabel(candidate.childNames),
+                t('matches.tasks.taskCount', { count: candidate.taskCount }),
+              )}
+            </Typography>
+          </CandidateRow>
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}

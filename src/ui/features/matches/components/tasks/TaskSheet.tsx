@@ -1,0 +1,91 @@
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { createId } from '@data/createId';
+import { getFirstName, taskBodySchema, type Task } from '@stickside/contract';
+import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
+import { ChipGroup } from '@ui/shared/components';
+import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
+import { QueryContent } from '@ui/shared/layout';
+
+import { useAssignmentQuestion } from '../../hooks/useAssignmentQuestion';
+import { useTaskCache } from '../../hooks/useTaskCache';
+import type { MatchSheetProps } from '../sheets/MatchSheetProps';
+import { AssigneeList } from './AssigneeList';
+
+const suggestionKeys = ['driver', 'snacks', 'laundry'] as const;
+
+/** Adds a task, or with `task` renames or reassigns it. */
+export function TaskSheet({ match, task, onClose }: MatchSheetProps & { task?: Task }): ReactNode {
+  const { t } = useTranslation();
+  const getAssignmentQuestion = useAssignmentQuestion();
+  const sideInput = { params: { id: match.id }, query: { teamId: match.team?.id } };
+  const query = useRouteQuery('listTaskCandidates', sideInput);
+  const { storeTask } = useTaskCache();
+  const creation = useRouteMutation('createTask', { onSuccess: storeTask });
+  const update = useRouteMutation('updateTask', { onSuccess: storeTask });
+  const [newTaskId] = useState(createId);
+
+  const form = useZodForm(taskBodySchema, {
+    title: task?.title ?? t('matches.tasks.suggestions.driver'),
+    assigneeId: task?.assigneeId ?? null,
+  });
+  const [title, assigneeId] = useWatch({ control: form.control, name: ['title', 'assigneeId'] });
+  const suggestions: string[] = suggestionKeys.map(key => t(`matches.tasks.suggestions.${key}`));
+  const [hasCustomTitle, setHasCustomTitle] = useState(!suggestions.includes(title));
+  const newAssignee = query.data?.items.find(
+    ({ id }) => id === assigneeId && id !== task?.assigneeId,
+  );
+
+  function selectTitle(suggestion: string): void {
+    setHasCustomTitle(suggestion === '');
+    form.setValue('title', suggestion, { shouldDirty: true });
+  }
+
+  return (
+    <FormSheet
+      form={form}
+      title={t(task ? 'matches.tasks.edit' : 'matches.tasks.new')}
+      submitLabel={
+        newAssignee
+          ? t('matches.tasks.assignTo', { name: getFirstName(newAssignee.name) })
+          : t(task ? 'common.save' : 'matches.tasks.add')
+      }
+      getConfirmation={() => newAssignee && getAssignmentQuestion([newAssignee])}
+      onSubmit={body =>
+        task
+          ? update.mutateAsync({ params: { id: task.id }, body })
+          : creation.mutateAsync({ ...sideInput, body: { ...body, id: newTaskId } })
+      }
+      onClose={onClose}
+    >
+      <ChipGroup
+        label={t('matches.tasks.suggestedTitles')}
+        choices={[
+          ...suggestions.map(label => ({ value: label, label })),
+          { value: '', label: t('matches.tasks.other') },
+        ]}
+        value={hasCustomTitle ? '' : title}
+        onChange={selectTitle}
+      />
+      {hasCustomTitle && (
+        <TextField
+          control={form.control}
+          name="title"
+          label={t('matches.tasks.title')}
+          autoFocus={title === ''}
+        />
+      )}
+      <QueryContent query={query}>
+        {({ items }) => (
+          <AssigneeList
+            candidates={items}
+            selectedId={assigneeId ?? null}
+            onSelect={id => form.setValue('assigneeId', id, { shouldDirty: true })}
+          />
+        )}
+      </QueryContent>
+    </FormSheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatShortFixture } from '@domain/fixtureNames';
+import { ActivityDetailScreen } from '@ui/shared/activityDetail';
+import type { ScreenProps } from '@ui/shared/navigation';
+import { useSession } from '@ui/shared/runtime';
+
+import { MatchHero } from '../components/MatchHero';
+import { MatchSections } from '../components/MatchSections';
+import { MatchSheet } from '../components/sheets/MatchSheet';
+import { SideSwitch } from '../components/SideSwitch';
+import { useMatchActions, type MatchSheetName } from '../hooks/useMatchActions';
+import { useMatchQuery } from '../hooks/useMatchQuery';
+
+export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>): ReactNode {
+  // A notification can replace the params of the open screen, which must reset its state.
+  return <MatchDetail key={route.params.id} {...route.params} />;
+}
+
+function MatchDetail(params: ScreenProps<'MatchDetail'>['route']['params']): ReactNode {
+  const { t } = useTranslation();
+  const { club } = useSession();
+  const { query, selectSide } = useMatchQuery(params.id);
+  const [sheetName, setSheetName] = useState<MatchSheetName>();
+  const actions = useMatchActions(query.data, setSheetName);
+  const summary = query.data ?? params.summary;
+  const titleKey = summary?.isPractice ? 'activities.practiceMatch' : 'matches.leagueMatch';
+  return (
+    <>
+      <ActivityDetailScreen
+        title={t(summary ? titleKey : 'activities.types.match')}
+        scrolledTitle={summary?.fixture && formatShortFixture(summary.fixture, club)}
+        hero={summary?.fixture && <MatchHero match={summary} fixture={summary.fixture} />}
+        query={query}
+        menuActions={Object.values(actions)}
+      >
+        {match => (
+          <>
+            <SideSwitch match={match} isLoading={query.isPlaceholderData} onChange={selectSide} />
+            <MatchSections match={match} actions={actions} />
+          </>
+        )}
+      </ActivityDetailScreen>
+      {query.data && sheetName && (
+        <MatchSheet name={sheetName} match={query.data} onClose={() => setSheetName(undefined)} />
+      )}
+    </>
+  );
+}

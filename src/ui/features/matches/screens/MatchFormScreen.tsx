@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRouteQuery } from '@ui/shared/api';
+import { QueryContent, Screen, TitleHeader } from '@ui/shared/layout';
+import type { ScreenProps } from '@ui/shared/navigation';
+
+import { MatchForm } from '../components/form/MatchForm';
+
+function MatchEditor({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useRouteQuery('getMatch', { params: { id } });
+  if (query.data) return <MatchForm match={query.data} />;
+  return (
+    <Screen header={<TitleHeader title={t('activityDetail.match.edit')} />}>
+      <QueryContent query={query}>{() => null}</QueryContent>
+    </Screen>
+  );
+}
+
+export function MatchFormScreen({ route }: ScreenProps<'MatchForm'>): ReactNode {
+  const { id, ...defaults } = route.params;
+  return id ? <MatchEditor id={id} /> : <MatchForm {...defaults} />;
+}
