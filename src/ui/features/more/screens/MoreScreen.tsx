@@ -1,38 +1,40 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, RowGroup } from '@ui/shared/components';
+import { useHomeQuery } from '@ui/shared/api';
+import { Typography } from '@ui/shared/components';
 import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
-import { useRootNavigation } from '@ui/shared/navigation';
-import { useSession } from '@ui/shared/runtime';
+import { useRuntime, useSession } from '@ui/shared/runtime';
+import { invalidateRoutes } from '@data/query/routeQueries';
 
-import { useSignOut } from '../hooks/useSignOut';
+import { AppSection } from '../components/AppSection';
+import { ClubSection } from '../components/ClubSection';
+import { GuestCard } from '../components/GuestCard';
+import { PersonalSection } from '../components/PersonalSection';
+import { ProfileCard } from '../components/ProfileCard';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
-  const { member } = useSession();
-  const signOut = useSignOut();
+  const { services, queryClient } = useRuntime();
+  const { club, member } = useSession();
+  const homeQuery = useHomeQuery();
+
+  /** Home's response refreshes the profile, the modules and the calendar. */
+  function refetchRows(): Promise<{ error: Error | null }> {
+    invalidateRoutes(queryClient, ['listConversations']);
+    return homeQuery.refetch();
+  }
+
   return (
     <Screen header={<TitleHeader title={t('common.tabs.More')} />}>
-      <ScrollContent>
-        <RowGroup>
-          {member ? (
-            <ListRow
-              icon="logout"
-              title={t('more.signOut')}
-              isDestructive
-              hasChevron={false}
-              onPress={signOut}
-            />
-          ) : (
-            <ListRow
-              icon="login"
-              title={t('common.signIn')}
-              onPress={() => navigation.navigate('SignInEmail')}
-            />
-          )}
-        </RowGroup>
+      <ScrollContent query={{ refetch: refetchRows }} gap="md">
+        {member ? <ProfileCard member={member} /> : <GuestCard club={club} />}
+        <PersonalSection />
+        <ClubSection />
+        <AppSection />
+        <Typography variant="caption" color="textMuted" align="center">
+          {t('more.version', { version: services.appVersion })}
+        </Typography>
       </ScrollContent>
     </Screen>
   );

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListRow, RowGroup, Section } from '@ui/shared/components';
+import { useLinkOpener } from '@ui/shared/feedback';
+import { useRuntime, useSession } from '@ui/shared/runtime';
+
+import { useSignOut } from '../hooks/useSignOut';
+import { LanguageRow } from './LanguageRow';
+
+export function AppSection(): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const { club, member } = useSession();
+  const { privacyPolicyUrl } = club;
+  const { openUrl } = useLinkOpener();
+  const signOut = useSignOut();
+  return (
+    <Section title={t('more.app')}>
+      <RowGroup>
+        <LanguageRow />
+        {privacyPolicyUrl !== null && (
+          <ListRow
+            role="link"
+            icon="shield-lock-outline"
+            title={t('more.privacyPolicy')}
+            onPress={() => openUrl(privacyPolicyUrl)}
+          />
+        )}
+      </RowGroup>
+      <RowGroup>
+        {member ? (
+          <ListRow
+            icon="logout"
+            title={t('more.signOut')}
+            isDestructive
+            hasChevron={false}
+            onPress={signOut}
+          />
+        ) : (
+          <ListRow
+            icon="logout"
+            title={t('more.leaveGuestMode')}
+            subtitle={t('more.leaveGuestModeHint')}
+            hasChevron={false}
+            onPress={() => void session.end('signedOut')}
+          />
+        )}
+      </RowGroup>
+    </Section>
+  );
+}

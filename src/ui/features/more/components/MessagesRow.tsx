@@ -1,0 +1,22 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRouteQuery } from '@ui/shared/api';
+import { ListRow, Tag } from '@ui/shared/components';
+import { useRootNavigation } from '@ui/shared/navigation';
+
+export function MessagesRow(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const unreadCount = useRouteQuery('listConversations', {}).data?.totalUnreadCount ?? 0;
+  return (
+    <ListRow
+      icon="message-outline"
+      title={t('more.messages')}
+      trailing={
+        unreadCount > 0 && <Tag tone="primary" label={t('more.unread', { count: unreadCount })} />
+      }
+      onPress={() => navigation.navigate('Conversations')}
+    />
+  );
+}

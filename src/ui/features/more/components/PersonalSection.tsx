@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { ListRow, RowGroup, Section } from '@ui/shared/components';
+import { useRootNavigation } from '@ui/shared/navigation';
+import { useRuntime, useSession } from '@ui/shared/runtime';
+
+export function PersonalSection(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { member } = useSession();
+  const { favourites } = useRuntime();
+  const favouriteCount = useStore(favourites.store, () => favourites.getTeamIds().length);
+  return (
+    <Section title={t('more.yourHockey')}>
+      <RowGroup>
+        <ListRow
+          icon="star-outline"
+          title={t('more.favouriteTeams')}
+          trailing={favouriteCount > 0 && String(favouriteCount)}
+          onPress={() => navigation.navigate('Favourites')}
+        />
+        {member && member.familyRoles.length > 0 && (
+          <ListRow
+            icon="glass-mug-variant"
+            title={t('more.pot')}
+            onPress={() => navigation.navigate('Pot')}
+          />
+        )}
+        <ListRow
+          icon="bell-outline"
+          title={t('more.notifications')}
+          onPress={() => navigation.navigate('NotificationSettings')}
+        />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { CurrentMember } from '@stickside/contract';
+import { Avatar, Card, Icon, Inline, ListRow, Typography } from '@ui/shared/components';
+import { useRootNavigation } from '@ui/shared/navigation';
+import { spacing } from '@ui/shared/theme';
+
+export function ProfileCard({ member }: { member: CurrentMember }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const contactStatus = t(member.contactHidden ? 'more.contactHidden' : 'more.contactVisible');
+  return (
+    <Card>
+      <ListRow
+        aria-label={`${t('more.profile')}, ${member.name}, ${contactStatus}`}
+        leading={
+          <View style={styles.avatar}>
+            <Avatar name={member.name} photoUrl={member.photoUrl} size="medium" tone="primary" />
+          </View>
+        }
+        title={<Typography variant="subheading">{member.name}</Typography>}
+        subtitle={
+          <Inline gap="xs">
+            <Icon name={member.contactHidden ? 'eye-off-outline' : 'eye-outline'} size={16} />
+            <Typography variant="caption" color="textMuted" style={styles.contactStatus}>
+              {contactStatus}
+            </Typography>
+          </Inline>
+        }
+        onPress={() => navigation.navigate('Profile')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  avatar: { paddingVertical: spacing.xs },
+  contactStatus: { flexShrink: 1 },
+});
