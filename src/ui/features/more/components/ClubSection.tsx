@@ -27,7 +27,7 @@ export function ClubSection(): ReactNode {
             onPress={() => navigation.navigate('Contracts', { scope: 'own' })}
           />
         )}
-        {club.modules.food && (
+        {member && club.modules.food && (
           <ListRow
             icon="silverware-fork-knife"
             title={t('more.food')}
