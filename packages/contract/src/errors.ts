@@ -53,5 +53,6 @@ export interface ErrorBody {
   fieldErrors?: Record<string, string>;
   /** The limit that the request exceeded, for the translated text. */
   limit?: number;
+  /** With `memberChoiceRequired`. */
   members?: MemberChoice[];
 }

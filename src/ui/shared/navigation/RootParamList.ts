@@ -4,6 +4,7 @@ import type {
   ActivitySummary,
   Club,
   NewsSummary,
+  Sponsor,
   StoredFile,
   MemberChoice,
   TeamReference,
@@ -70,7 +71,7 @@ export type RootParamList = AdminParamList & {
   ReportedMessages: undefined;
   Food: undefined;
   Sponsors: undefined;
-  SponsorForm: { id?: string };
+  SponsorForm: { sponsor?: Sponsor };
   Poules: undefined;
   Import: { kind: 'members' | 'matches' } | { kind: 'poule'; pouleId: string };
 };
