@@ -1,7 +1,7 @@
 import type { ActivityType } from '@stickside/contract';
 
-import { buildJsonListSql } from '../../db/sqlFragments';
 import { definePreparedQuery, type PreparedQuery } from '../../db/database';
+import { buildJsonListSql } from '../../db/sqlFragments';
 import type { ClubContext } from '../../http/context';
 import { requireFound } from '../../http/HttpError';
 import {
