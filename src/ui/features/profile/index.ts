@@ -1,3 +1,8 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const profileFeature: Feature = {};
+import { PlayerProfileScreen } from './screens/PlayerProfileScreen';
+import { ProfileScreen } from './screens/ProfileScreen';
+
+export const profileFeature: Feature = {
+  screens: { PlayerProfile: () => PlayerProfileScreen, Profile: () => ProfileScreen },
+};

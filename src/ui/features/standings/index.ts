@@ -1,3 +1,8 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const standingsFeature: Feature = {};
+import { PoulesScreen } from './screens/PoulesScreen';
+import { StandingsFormScreen } from './screens/StandingsFormScreen';
+
+export const standingsFeature: Feature = {
+  screens: { Poules: () => PoulesScreen, StandingsForm: () => StandingsFormScreen },
+};

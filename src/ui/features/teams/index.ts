@@ -1,3 +1,10 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const teamsFeature: Feature = {};
+import { FavouritesScreen } from './screens/FavouritesScreen';
+import { TeamScreen } from './screens/TeamScreen';
+import { TeamsScreen } from './screens/TeamsScreen';
+
+export const teamsFeature: Feature = {
+  tabs: { Teams: () => TeamsScreen },
+  screens: { Favourites: () => FavouritesScreen, Team: () => TeamScreen },
+};

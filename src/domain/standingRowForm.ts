@@ -1,0 +1,65 @@
+import { z } from 'zod';
+
+import {
+  calculatePoints,
+  minStandingPoints,
+  standingRowBodySchema,
+  type StandingRow,
+} from '@stickside/contract';
+
+export type StandingCountName = 'won' | 'drawn' | 'lost' | 'goalsFor' | 'goalsAgainst';
+
+type StandingRowBody = z.output<typeof standingRowBodySchema>;
+
+type StandingRowValues = Pick<StandingRowBody, 'teamName' | 'teamId'> &
+  Record<StandingCountName | 'deductedPoints', string>;
+
+/** An empty field counts as 0. */
+const countTextSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{0,9}$/)
+  .transform(Number);
+
+/** Parses the typed values to a row whose name and club team are not among `otherRows`. */
+export function createStandingRowSchema(
+  otherRows: readonly StandingRow[],
+): z.ZodType<StandingRowBody, StandingRowValues> {
+  const { shape } = standingRowBodySchema;
+  return z
+    .object({
+      teamName: shape.teamName.refine(
+        name => otherRows.every(row => row.teamName.toLowerCase() !== name.toLowerCase()),
+        'duplicate',
+      ),
+      teamId: shape.teamId.refine(
+        id => !id || otherRows.every(row => row.teamId !== id),
+        'duplicate',
+      ),
+      won: countTextSchema.pipe(shape.won),
+      drawn: countTextSchema.pipe(shape.drawn),
+      lost: countTextSchema.pipe(shape.lost),
+      goalsFor: countTextSchema.pipe(shape.goalsFor),
+      goalsAgainst: countTextSchema.pipe(shape.goalsAgainst),
+      deductedPoints: countTextSchema.pipe(z.int().max(-minStandingPoints)),
+    })
+    .transform(({ deductedPoints, ...row }) => ({
+      ...row,
+      points: calculatePoints(row) - deductedPoints,
+    }));
+}
+
+/** The form edits the deduction instead of the points, so a new win keeps an earlier deduction. */
+export function getStandingRowValues(row: StandingRow | undefined): StandingRowValues {
+  const formatCount = (count = 0): string => (count === 0 ? '' : String(count));
+  return {
+    teamName: row?.teamName ?? '',
+    teamId: row?.teamId ?? null,
+    won: formatCount(row?.won),
+    drawn: formatCount(row?.drawn),
+    lost: formatCount(row?.lost),
+    goalsFor: formatCount(row?.goalsFor),
+    goalsAgainst: formatCount(row?.goalsAgainst),
+    deductedPoints: formatCount(row && calculatePoints(row) - row.points),
+  };
+}

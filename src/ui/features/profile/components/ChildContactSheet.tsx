@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { memberBodySchema, type MemberProfile } from '@stickside/contract';
+import { Typography } from '@ui/shared/components';
+import { useToast } from '@ui/shared/feedback';
+import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
+
+import { useFamilyMemberUpdate } from '../hooks/useFamilyMemberUpdate';
+import type { FamilyMember } from './FamilyMemberCard';
+
+const contactSchema = memberBodySchema.pick({ email: true, phone: true });
+
+interface ChildContactSheetProps {
+  title: string;
+  child: FamilyMember;
+  /** Undefined while the details are hidden or have not loaded. */
+  profile: MemberProfile | undefined;
+  onClose: () => void;
+}
+
+/** Sends only the edited fields, so an empty field never clears a value that was not shown. */
+export function ChildContactSheet({
+  title,
+  child,
+  profile,
+  onClose,
+}: ChildContactSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { showToast } = useToast();
+  const update = useFamilyMemberUpdate();
+  const form = useZodForm(contactSchema, {
+    email: profile?.email ?? '',
+    phone: profile?.phone ?? '',
+  });
+  const { dirtyFields } = useFormState({ control: form.control });
+  return (
+    <FormSheet
+      title={title}
+      form={form}
+      onSubmit={async ({ email, phone }) => {
+        const body = { ...(dirtyFields.email && { email }), ...(dirtyFields.phone && { phone }) };
+        await update.mutateAsync({ params: { id: child.id }, body });
+        showToast({ message: t('common.saved') });
+      }}
+      onClose={onClose}
+    >
+      {child.contactHidden && (
+        <Typography color="textMuted">{t('profile.childHiddenHint')}</Typography>
+      )}
+      {(['email', 'phone'] as const).map(name => (
+        <TextField
+          key={name}
+          control={form.control}
+          name={name}
+          kind={name}
+          label={t(`common.${name}`)}
+          autoComplete="off"
+        />
+      ))}
+    </FormSheet>
+  );
+}

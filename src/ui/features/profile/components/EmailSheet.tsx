@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { routes } from '@stickside/contract';
+import { useRouteMutation } from '@ui/shared/api';
+import { Button, Typography } from '@ui/shared/components';
+import { CodeEntry } from '@ui/shared/emailCode/CodeEntry';
+import { useToast } from '@ui/shared/feedback';
+import { TextField, useFormSubmit, useZodForm } from '@ui/shared/forms';
+import { useConfirmDiscard } from '@ui/shared/forms/useConfirmDiscard';
+import { ScrollContent, Sheet } from '@ui/shared/layout';
+import { useRuntime } from '@ui/shared/runtime';
+
+/** Asks for a new address, and then for the code that was sent to it. */
+export function EmailSheet({ onClose }: { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const { showToast } = useToast();
+  const confirmDiscard = useConfirmDiscard();
+  const form = useZodForm(routes.requestEmailChange.body, { email: '' });
+  const { isDirty } = useFormState({ control: form.control });
+  const [email, setEmail] = useState<string>();
+  const requestCode = useRouteMutation('requestEmailChange', {
+    invalidates: [],
+    onSuccess: (_result, { body }) => setEmail(body.email),
+  });
+  const confirmCode = useRouteMutation('confirmEmailChange', {
+    onSuccess(member) {
+      session.refresh({ member });
+      showToast({ message: t('profile.emailChanged') });
+      onClose();
+    },
+    // `CodeEntry` shows the error under the field.
+    onError: () => undefined,
+  });
+  const submitForm = useFormSubmit({ form, onSubmit: body => requestCode.mutateAsync({ body }) });
+  return (
+    <Sheet
+      title={t('profile.changeEmail')}
+      onClose={isDirty ? () => confirmDiscard(onClose) : onClose}
+      footer={
+        email === undefined && (
+          <Button
+            label={t('signIn.sendCode')}
+            isLoading={requestCode.isPending}
+            onPress={submitForm}
+          />
+        )
+      }
+    >
+      <ScrollContent gap="md">
+        {email === undefined ? (
+          <TextField
+            control={form.control}
+            name="email"
+            kind="email"
+            label={t('profile.newEmail')}
+            hint={t('profile.newEmailHint')}
+            autoFocus
+            enterKeyHint="send"
+            onSubmitEditing={submitForm}
+          />
+        ) : (
+          <>
+            <Typography color="textMuted">{t('profile.codeIntro', { email })}</Typography>
+            <CodeEntry
+              verification={confirmCode}
+              onSubmit={code => confirmCode.mutate({ body: { email, code } })}
+              onResend={callbacks => requestCode.mutate({ body: { email } }, callbacks)}
+            />
+            <Button
+              variant="soft"
+              size="small"
+              label={t('profile.otherEmail')}
+              onPress={() => setEmail(undefined)}
+            />
+          </>
+        )}
+      </ScrollContent>
+    </Sheet>
+  );
+}

@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+
+import { useRouteMutation } from '@ui/shared/api';
+import { useConfirm } from '@ui/shared/feedback';
+import { useRuntime } from '@ui/shared/runtime';
+
+export function useDeleteAccount(): { confirmDeletion: () => void; isDeleting: boolean } {
+  const { t } = useTranslation();
+  const { session } = useRuntime();
+  const confirm = useConfirm();
+  const deleteMe = useRouteMutation('deleteMe', {
+    invalidates: [],
+    onSuccess: () => session.end('signedOut'),
+  });
+  return {
+    isDeleting: deleteMe.isPending,
+    confirmDeletion: () =>
+      confirm({
+        title: t('profile.deleteTitle'),
+        message: t('profile.deleteMessage'),
+        confirmLabel: t('profile.deleteAccount'),
+        isDestructive: true,
+        onConfirm: () => deleteMe.mutate({}),
+      }),
+  };
+}

@@ -1,0 +1,57 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useHomeQuery } from '@ui/shared/api';
+import { Button, ListRow, Section } from '@ui/shared/components';
+import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
+import { useCurrentMember } from '@ui/shared/runtime';
+
+import { ChildCard } from '../components/ChildCard';
+import { EmailSheet } from '../components/EmailSheet';
+import { FamilyMemberCard } from '../components/FamilyMemberCard';
+import { PhoneSheet } from '../components/PhoneSheet';
+import { useDeleteAccount } from '../hooks/useDeleteAccount';
+
+/** Shows the session's member, so it opens at once and offline. Home's response refreshes it. */
+export function ProfileScreen(): ReactNode {
+  const { t } = useTranslation();
+  const member = useCurrentMember();
+  const homeQuery = useHomeQuery();
+  const { confirmDeletion, isDeleting } = useDeleteAccount();
+  const [editedField, setEditedField] = useState<'email' | 'phone'>();
+  const closeSheet = (): void => setEditedField(undefined);
+  return (
+    <Screen header={<TitleHeader title={t('profile.title')} />}>
+      <ScrollContent query={homeQuery}>
+        <FamilyMemberCard member={member} relation="own">
+          {(['email', 'phone'] as const).map(field => (
+            <ListRow
+              key={field}
+              icon={`${field}-outline`}
+              title={t(`common.${field}`)}
+              subtitle={member[field] ?? t('profile.notSet')}
+              onPress={() => setEditedField(field)}
+            />
+          ))}
+        </FamilyMemberCard>
+        {member.children.length > 0 && (
+          <Section title={t('profile.children', { count: member.children.length })}>
+            {member.children.map(child => (
+              <ChildCard key={child.id} child={child} />
+            ))}
+          </Section>
+        )}
+        <Section title={t('profile.account')}>
+          <Button
+            variant="danger"
+            label={t('profile.deleteAccount')}
+            isLoading={isDeleting}
+            onPress={confirmDeletion}
+          />
+        </Section>
+      </ScrollContent>
+      {editedField === 'email' && <EmailSheet onClose={closeSheet} />}
+      {editedField === 'phone' && <PhoneSheet onClose={closeSheet} />}
+    </Screen>
+  );
+}

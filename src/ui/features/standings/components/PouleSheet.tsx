@@ -1,0 +1,53 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createId } from '@data/createId';
+import { pouleBodySchema, rankingRuleSchema, type Poule } from '@stickside/contract';
+import { useRouteMutation } from '@ui/shared/api';
+import { ChoiceField, FormSheet, TextField, useZodForm } from '@ui/shared/forms';
+
+interface PouleSheetProps {
+  /** Undefined creates a poule. */
+  poule: Poule | undefined;
+  onClose: () => void;
+}
+
+export function PouleSheet({ poule, onClose }: PouleSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const [newPouleId] = useState(createId);
+  const form = useZodForm(pouleBodySchema, {
+    name: poule?.name ?? '',
+    rankingRule: poule?.rankingRule ?? 'wins',
+  });
+  const createPoule = useRouteMutation('createPoule');
+  const updatePoule = useRouteMutation('updatePoule');
+  return (
+    <FormSheet
+      title={t(poule ? 'standings.editPoule' : 'standings.addPoule')}
+      form={form}
+      onSubmit={body =>
+        poule
+          ? updatePoule.mutateAsync({ params: { id: poule.id }, body })
+          : createPoule.mutateAsync({ body: { ...body, id: newPouleId } })
+      }
+      onClose={onClose}
+    >
+      <TextField
+        control={form.control}
+        name="name"
+        label={t('common.name')}
+        placeholder={t('standings.pouleNameExample')}
+      />
+      <ChoiceField
+        control={form.control}
+        name="rankingRule"
+        label={t('standings.rankingRule')}
+        hint={t('standings.rankingRuleHint')}
+        choices={rankingRuleSchema.options.map(value => ({
+          value,
+          label: t(`standings.rankingRules.${value}`),
+        }))}
+      />
+    </FormSheet>
+  );
+}

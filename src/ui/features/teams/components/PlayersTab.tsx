@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getRosterGroup, rosterGroups } from '@domain/teamLists';
+import type { TeamMember } from '@stickside/contract';
+import { useRouteQuery } from '@ui/shared/api';
+import { Avatar, EmptyState, ListRow } from '@ui/shared/components';
+import { QueryContent, SectionedList, type ListSection } from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
+import { formatRoles } from '@ui/shared/teams/formatRoles';
+
+export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const query = useRouteQuery('getTeamPlayers', { params: { id: teamId } });
+
+  function buildSections(members: TeamMember[]): ListSection<TeamMember>[] {
+    return rosterGroups.map(key => {
+      const items = members.filter(member => getRosterGroup(member.roles) === key);
+      return { key, title: t(`teams.rosterGroups.${key}`), detail: String(items.length), items };
+    });
+  }
+
+  return (
+    <QueryContent query={query}>
+      {({ items }) => (
+        <SectionedList
+          query={query}
+          sections={buildSections(items)}
+          renderItem={({ id, name, photoUrl, roles }) => (
+            <ListRow
+              leading={<Avatar name={name} photoUrl={photoUrl} />}
+              title={name}
+              subtitle={formatRoles(t, roles)}
+              onPress={() => navigation.navigate('PlayerProfile', { id, name })}
+            />
+          )}
+          ListEmptyComponent={
+            <EmptyState
+              icon="account-group-outline"
+              title={t('teams.noPlayers')}
+              message={t('teams.noPlayersHint')}
+            />
+          }
+        />
+      )}
+    </QueryContent>
+  );
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ActivitySummary } from '@stickside/contract';
+import { useActivityDetails } from '@ui/shared/activities/useActivityDetails';
+import { useRouteQuery } from '@ui/shared/api';
+import { EmptyState, Tag, Typography } from '@ui/shared/components';
+import { FixtureRow } from '@ui/shared/fixtures/FixtureRow';
+import { useFormatters } from '@ui/shared/i18n';
+import { QueryContent, SectionedList } from '@ui/shared/layout';
+
+import { useMonthSections } from '../hooks/useMonthSections';
+
+function ScheduleRow({ activity }: { activity: ActivitySummary }): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const showsTime = activity.isTimeKnown && activity.status !== 'cancelled';
+  return (
+    <FixtureRow
+      activity={activity}
+      hasDate
+      details={useActivityDetails(activity)}
+      tag={activity.itemType === 'event' && <Tag tone="event" label={t('teams.event')} />}
+      trailing={
+        showsTime && <Typography weight="semiBold">{formatTime(activity.startsAt)}</Typography>
+      }
+    />
+  );
+}
+
+export function ScheduleTab({ teamId }: { teamId: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useRouteQuery('getTeamSchedule', { params: { id: teamId } });
+  const sections = useMonthSections(query.data?.items);
+  return (
+    <QueryContent query={query}>
+      {() => (
+        <SectionedList
+          query={query}
+          sections={sections}
+          renderItem={activity => <ScheduleRow activity={activity} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="calendar-blank-outline"
+              title={t('teams.noSchedule')}
+              message={t('teams.noScheduleHint')}
+            />
+          }
+        />
+      )}
+    </QueryContent>
+  );
+}

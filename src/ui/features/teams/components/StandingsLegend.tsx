@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TeamMarker } from '@domain/teamMarkers';
+import type { RankingRule } from '@stickside/contract';
+import { Inline, Stack, Typography } from '@ui/shared/components';
+import { useSession } from '@ui/shared/runtime';
+import { TeamMarkerIcon } from '@ui/shared/teams/TeamName';
+
+export function StandingsLegend({ rankingRule }: { rankingRule: RankingRule }): ReactNode {
+  const { t } = useTranslation();
+  const markers: TeamMarker[] = useSession().member ? ['personal', 'favourite'] : ['favourite'];
+  return (
+    <Stack gap="xs">
+      <Inline aria-hidden gap="md" wraps>
+        {markers.map(marker => (
+          <Inline key={marker} gap="xs">
+            <TeamMarkerIcon marker={marker} size={16} />
+            <Typography variant="caption" color="textMuted">
+              {t(`common.teamMarkers.${marker}`)}
+            </Typography>
+          </Inline>
+        ))}
+      </Inline>
+      <Typography variant="caption" color="textMuted">
+        {t(`standings.rankingNotes.${rankingRule}`)}
+      </Typography>
+    </Stack>
+  );
+}

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { getFirstName, type TeamDetail, type TeamReference } from '@stickside/contract';
+import { Button, Inline, Typography } from '@ui/shared/components';
+import { joinDetails } from '@ui/shared/i18n';
+import { HeroHeader, MenuButton, type MenuActions } from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
+import { useSession } from '@ui/shared/runtime';
+import { TeamName } from '@ui/shared/teams/TeamName';
+import { textStyles } from '@ui/shared/theme';
+
+import { StarButton } from './StarButton';
+
+/** "Fleur's team" when a child has a role, and "Your team" when only the user has one. */
+function useFamilyText(familyRoles: TeamDetail['familyRoles']): string | undefined {
+  const { t } = useTranslation();
+  const { member } = useSession();
+  if (!member || familyRoles.length === 0) return undefined;
+  const names = member.children
+    .filter(child => familyRoles.some(({ memberId }) => memberId === child.id))
+    .map(child => getFirstName(child.name))
+    .join(' & ');
+  return names ? t('teams.childTeam', { names }) : t('common.teamMarkers.personal');
+}
+
+interface TeamHeaderProps {
+  team: TeamReference;
+  /** Undefined until a tab has loaded. */
+  detail: TeamDetail | undefined;
+}
+
+export function TeamHeader({ team: { id: teamId, name }, detail }: TeamHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const familyText = useFamilyText(detail?.familyRoles ?? []);
+  const team = { id: teamId, name };
+  const menuActions: MenuActions = [
+    detail?.canAddEvent && {
+      label: t('teams.addEvent'),
+      icon: 'party-popper',
+      onPress: () => navigation.navigate('EventForm', { teamId }),
+    },
+    detail?.canAddPracticeMatch && {
+      label: t('teams.addPracticeMatch'),
+      icon: 'stick-and-ball',
+      onPress: () => navigation.navigate('MatchForm', { teamId }),
+    },
+    detail?.canAddTraining && {
+      label: t('teams.addTraining'),
+      icon: 'traffic-cone',
+      onPress: () => navigation.navigate('TrainingForm', { teamId }),
+    },
+  ];
+  return (
+    <HeroHeader
+      action={
+        <Inline gap="xs">
+          {detail?.canOpenPot && (
+            <Button
+              variant="hero"
+              size="small"
+              icon="glass-mug-variant"
+              label={t('teams.pot')}
+              onPress={() => navigation.navigate('Pot', { team })}
+            />
+          )}
+          <StarButton team={team} isOnHero />
+          <MenuButton title={name} color="onHero" actions={menuActions} />
+        </Inline>
+      }
+    >
+      <View accessible role="heading">
+        <TeamName teamId={teamId} name={name} variant="title" isOnHero />
+      </View>
+      <Typography color="onHeroMuted" style={styles.subtitle}>
+        {joinDetails(detail?.category, familyText, detail?.isArchived && t('teams.archived'))}
+      </Typography>
+    </HeroHeader>
+  );
+}
+
+// The line keeps its height while it loads, so the tabs do not move.
+const styles = StyleSheet.create({ subtitle: { minHeight: textStyles.body.lineHeight } });

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { addDays, getLocalDay } from '@domain/dates';
+import { getFirstName, teamRoleSchema, type TeamListItem } from '@stickside/contract';
+import { Typography } from '@ui/shared/components';
+import { joinDetails, useFormatters } from '@ui/shared/i18n';
+import { useSession, useToday } from '@ui/shared/runtime';
+
+/** "Fleur plays, you manage" */
+function useRolesText(familyRoles: TeamListItem['familyRoles']): string {
+  const { t } = useTranslation();
+  const { member } = useSession();
+  const phrases = teamRoleSchema.options
+    .flatMap(role => familyRoles.filter(familyRole => familyRole.role === role))
+    .map(({ memberId, name, role }) => {
+      const subject = memberId === member?.id ? 'ownRoles' : 'childRoles';
+      return t(`teams.${subject}.${role === 'captain' ? 'player' : role}`, {
+        name: getFirstName(name),
+      });
+    });
+  return [...new Set(phrases)].join(', ');
+}
+
+/** "next Sat 10:15" within a week, and otherwise "next Sat 20 March". */
+function useNextMatchText(nextMatch: TeamListItem['nextMatch']): string | undefined {
+  const { t } = useTranslation();
+  const { formatPattern, formatWeekdayAndDate } = useFormatters();
+  const today = useToday();
+  if (!nextMatch) return undefined;
+  const { startsAt, isTimeKnown } = nextMatch;
+  const showsTime = isTimeKnown && getLocalDay(startsAt) < addDays(today, 7);
+  return t('teams.nextMatch', {
+    start: showsTime ? formatPattern(startsAt, 'ddd HH:mm') : formatWeekdayAndDate(startsAt),
+  });
+}
+
+/** The line under a personal or favourite team. */
+export function TeamSummary({ team }: { team: TeamListItem }): ReactNode {
+  const summary = joinDetails(useRolesText(team.familyRoles), useNextMatchText(team.nextMatch));
+  return (
+    <Typography variant="caption" color="textMuted">
+      {summary.replace(/^./, initial => initial.toUpperCase()) || team.category}
+    </Typography>
+  );
+}
