@@ -1,3 +1,4 @@
+import { tz } from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import { createStore, type StoreApi } from 'zustand';
 
 import { getLocalDay } from '@domain/dates';
@@ -21,13 +22,22 @@ export class DeviceTime {
   }
 
   start(): Unsubscribe {
-    const updateStore = (): void => this.store.setState(this.readClock());
+    const updateStore = (): void => {
+      this.applyTimeZoneChange();
+      this.store.setState(this.readClock());
+    };
     const timer = setInterval(updateStore, tickIntervalMs);
     const unsubscribe = this.services.appLifecycle.onForegroundChange(updateStore);
     return () => {
       clearInterval(timer);
       unsubscribe();
     };
+  }
+
+  /** Hermes keeps the zone that it was launched in, so moment is given a new zone explicitly. */
+  private applyTimeZoneChange(): void {
+    const timeZone = this.services.locale.getTimeZone();
+    if (timeZone !== this.store.getState().timeZone) tz.setDefault(timeZone);
   }
 
   private readClock(): TimeReading {

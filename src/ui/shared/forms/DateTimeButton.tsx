@@ -19,7 +19,7 @@ interface DateTimeButtonProps {
 function combineDateAndTime(date: Date, time: Date): Date {
   return moment(date)
     .startOf('day')
-    .set({ hour: time.getHours(), minute: time.getMinutes() })
+    .set({ hour: moment(time).hour(), minute: moment(time).minute() })
     .toDate();
 }
 
