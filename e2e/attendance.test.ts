@@ -18,6 +18,11 @@ function getIconColor(phone: Phone, controlName: string) {
   return icon.evaluate(element => getComputedStyle(element).backgroundColor);
 }
 
+async function getSavedState(player: { token: string }) {
+  const response = await server.request('getHome', { as: player });
+  return response.body.items[0]?.attendance[0]?.state;
+}
+
 it('acceptance check 2, attendance tap: present, then absent, and the same after a reload', async () => {
   const team = await createClubTeam(server);
   const email = createEmailAddress();
@@ -33,7 +38,38 @@ it('acceptance check 2, attendance tap: present, then absent, and the same after
   await phone.page.reload();
 
   expect(await getIconColor(phone, 'Noor Bakker: Absent')).toBe(red);
-  await expect
-    .poll(() => server.request('getHome', { as: player }))
-    .toMatchObject({ body: { items: [{ attendance: [{ state: 'absent' }] }] } });
+  await expect.poll(() => getSavedState(player)).toBe('absent');
+});
+
+it('acceptance check 11, offline: the cached agenda shows, and a queued tap is sent after reconnecting', async () => {
+  const team = await createClubTeam(server);
+  const player = await createTeamMember(team, 'player');
+  const training = await createTraining(team);
+  const phone = await openPhone({ as: player });
+  await phone.waitForCachedText(training.id);
+  await phone.setConnected(false);
+
+  await phone.page.reload();
+  await phone.waitForText('Offline');
+  await phone.press('Noor Bakker: Not answered');
+  await phone.page.reload();
+  await phone.waitForText('Offline · 1 answer will be sent later');
+  expect(await getSavedState(player)).toBe('unknown');
+  await phone.setConnected(true);
+
+  await expect.poll(() => getSavedState(player)).toBe('present');
+});
+
+it("opens the coming week's details offline, without having visited them", async () => {
+  const team = await createClubTeam(server);
+  await createTeamMember(team, 'captain', { name: 'Isa Smit' });
+  await createTraining(team);
+  const phone = await openPhone({ as: await createTeamMember(team, 'player') });
+  await phone.waitForCachedText('Isa Smit');
+  await phone.setConnected(false);
+  await phone.page.reload();
+
+  await phone.press(/Training/);
+
+  await expect.poll(() => phone.getText('Isa Smit').count()).toBe(1);
 });

@@ -7,5 +7,5 @@ import { useRuntime } from '../runtime';
 
 /** Stays subscribed under other screens, because its response also refreshes the session. */
 export function useHomeQuery(): UseQueryResult<RouteOutput<'getHome'>> {
-  return useQuery(getHomeQueryOptions(useRuntime()));
+  return useQuery({ ...getHomeQueryOptions(useRuntime()), refetchOnWindowFocus: 'always' });
 }

@@ -9,15 +9,25 @@ import { Tag } from '@ui/shared/components';
 import { DutyTag } from './DutyTag';
 import { FamilyAttendance } from './FamilyAttendance';
 
+interface AgendaRowProps {
+  item: AgendaItem;
+  /** Says who has another activity at the same time. */
+  overlapLabel?: string;
+}
+
 /** Subscribes to its own answers, so that a tap renders one row. */
-export const AgendaRow = memo(function AgendaRow(props: { item: AgendaItem }): ReactNode {
+export const AgendaRow = memo(function AgendaRow(props: AgendaRowProps): ReactNode {
   const { t } = useTranslation();
   const item = useAnsweredActivity(props.item);
   const hasDelayedAnswer = useHasDelayedAnswer(item.itemId);
   const presentCount = item.attendanceCounts?.present ?? 0;
   const isOnlyRefereeing =
     item.attendance.length === 0 && item.duties.some(duty => duty.type === 'referee');
-  const tags = item.duties.map((duty, index) => <DutyTag key={index} duty={duty} />);
+  const duties = item.status === 'cancelled' ? [] : item.duties;
+  const tags = duties.map((duty, index) => <DutyTag key={index} duty={duty} />);
+  if (props.overlapLabel) {
+    tags.push(<Tag key="overlap" tone="danger" icon="alert" label={props.overlapLabel} />);
+  }
   if (hasDelayedAnswer)
     tags.push(<Tag key="waiting" icon="clock-outline" label={t('attendance.waiting')} />);
   return (

@@ -8,7 +8,7 @@ export const attendanceTexts = defineTexts({
       absent: 'Absent',
     },
     counts: {
-      present: '{{count}} present',
+      present: '{{count}}\u00a0present',
       absent: '{{count}} absent',
       unknown: '{{count}} not answered',
     },
@@ -26,7 +26,7 @@ export const attendanceTexts = defineTexts({
       absent: 'Afwezig',
     },
     counts: {
-      present: '{{count}} aanwezig',
+      present: '{{count}}\u00a0aanwezig',
       absent: '{{count}} afwezig',
       unknown: '{{count}} zonder antwoord',
     },

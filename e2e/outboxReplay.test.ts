@@ -1,0 +1,144 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+
+import type { ApiClient } from '@data/api/ApiClient';
+import { ApiError } from '@data/api/ApiError';
+import { AttendanceOutbox } from '@data/outbox/AttendanceOutbox';
+import { DeviceStorage } from '@data/storage/DeviceStorage';
+import { getNextAttendanceState } from '@domain/attendance';
+import type { AttendanceEntry } from '@stickside/contract';
+
+import { FakeKeyValueStorage } from '@dev/FakeKeyValueStorage';
+import { createTraining } from '@dev/testing/factories/activities';
+import { createClubTeam } from '@dev/testing/factories/clubs';
+import { createTeamMember } from '@dev/testing/factories/members';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+const server = setUpTestServer();
+
+const actionArbitrary = fc.record({
+  name: fc.constantFrom(
+    'tap',
+    'tap',
+    'tap',
+    'restart',
+    'respond',
+    'dropResponse',
+    'timeOut',
+    'arriveLate',
+    'toggleNetwork',
+  ),
+  personIndex: fc.nat(2),
+});
+
+function flushPromises() {
+  return new Promise(resolve => setImmediate(resolve));
+}
+
+/** A coach's phone with the real outbox and server, and a network that the test operates by hand. */
+async function createSimulation() {
+  const team = await createClubTeam(server);
+  const training = await createTraining(team);
+  const coach = await createTeamMember(team, 'coach', { name: 'C' });
+  for (const name of ['A', 'B']) await createTeamMember(team, 'player', { name });
+  const item = { itemType: training.type, itemId: training.id };
+  const readEntries = async () =>
+    (await server.request('getAttendance', { as: coach, query: item })).body.items;
+  const lastTaps: AttendanceEntry[] = await readEntries();
+
+  let isOnline = true;
+  let openRequest:
+    { send: () => Promise<unknown>; resolve: (body: never) => void; fail: () => void } | undefined;
+  const delayedRequests: (() => Promise<unknown>)[] = [];
+  const api: Pick<ApiClient, 'request'> = {
+    request: (name, input) =>
+      new Promise((resolve, reject) => {
+        const fail = () => reject(new ApiError('networkFailure', 'The connection dropped'));
+        const send = async () => (await server.request(name, { ...input, as: coach })).body;
+        if (isOnline) openRequest = { send, resolve, fail };
+        else fail();
+      }),
+  };
+  function takeOpenRequest() {
+    const request = openRequest;
+    openRequest = undefined;
+    return request;
+  }
+
+  const keyValueStorage = new FakeKeyValueStorage();
+  const launchOutbox = async () =>
+    new AttendanceOutbox({
+      storage: await DeviceStorage.open(keyValueStorage),
+      api,
+      clock: server.clock,
+      getMemberId: () => coach.id,
+    });
+  let outbox = await launchOutbox();
+
+  const actions = {
+    tap(personIndex: number) {
+      const entry = lastTaps[personIndex] as AttendanceEntry;
+      const previousState = entry.state;
+      entry.state = getNextAttendanceState(previousState);
+      outbox.enqueueAnswer({
+        ...entry,
+        ...item,
+        previousState,
+        expectedStartsAt: training.startsAt.toISOString(),
+      });
+    },
+    async restart() {
+      outbox.stop();
+      actions.timeOut();
+      outbox = await launchOutbox();
+    },
+    async respond() {
+      const request = takeOpenRequest();
+      request?.resolve((await request.send()) as never);
+    },
+    async dropResponse() {
+      const request = takeOpenRequest();
+      await request?.send();
+      request?.fail();
+    },
+    timeOut() {
+      const request = takeOpenRequest();
+      if (request) delayedRequests.push(request.send);
+      request?.fail();
+    },
+    arriveLate: () => delayedRequests.pop()?.(),
+    toggleNetwork: () => (isOnline = !isOnline),
+  };
+
+  async function runAction(name: keyof typeof actions, personIndex = 0) {
+    await actions[name](personIndex);
+    await flushPromises();
+    void outbox.replay();
+    await flushPromises();
+  }
+
+  async function drainNetwork() {
+    isOnline = true;
+    while (outbox.getWaitingAnswers().length > 0) await runAction('respond');
+    while (delayedRequests.length > 0) await runAction('arriveLate');
+    outbox.stop();
+  }
+
+  return { runAction, drainNetwork, readEntries, lastTaps };
+}
+
+it("ends with the server holding each person's last tap, whatever the network and restarts do", async () => {
+  const property = fc.asyncProperty(
+    fc.array(actionArbitrary, { minLength: 5, maxLength: 40, size: 'max' }),
+    async actions => {
+      const simulation = await createSimulation();
+
+      for (const { name, personIndex } of actions) await simulation.runAction(name, personIndex);
+      await simulation.drainNetwork();
+
+      expect(await simulation.readEntries()).toEqual(simulation.lastTaps);
+    },
+  );
+
+  await fc.assert(property, { seed: 20270311, numRuns: 60 });
+});

@@ -1,0 +1,50 @@
+import { clubFixture } from '@dev/fakeServer/fixtures/session';
+
+import { ApiClient } from './ApiClient';
+
+function createClient(token: string | null = 'token') {
+  const fetch = jest.fn();
+  const client = new ApiClient({
+    apiBaseUrl: 'https://stickside.test',
+    fetch,
+    fileUploader: { uploadFile: jest.fn() },
+    getCredentials: () => ({ token, clubId: clubFixture.id }),
+    isOnline: () => true,
+  });
+  return { client, fetch };
+}
+
+describe('ApiClient', () => {
+  it("adds the club to a guest's request", async () => {
+    const { client, fetch } = createClient(null);
+    fetch.mockResolvedValue(new Response('{"items":[]}'));
+
+    await client.request('listTeams', {});
+
+    expect(fetch.mock.calls[0][0]).toBe(`https://stickside.test/teams?clubId=${clubFixture.id}`);
+  });
+
+  it('revalidates with the ETag and reuses the body after a 304', async () => {
+    const { client, fetch } = createClient();
+    fetch.mockImplementation((_url, { headers }) =>
+      Promise.resolve(
+        headers['if-none-match'] === '"a"'
+          ? new Response(null, { status: 304 })
+          : new Response(`{"items":[${fetch.mock.calls.length}]}`, { headers: { etag: '"a"' } }),
+      ),
+    );
+    await client.request('listTeams', {});
+
+    await expect(client.request('listTeams', {})).resolves.toEqual({ items: [1] });
+  });
+
+  it.each([200, 401, 403])(
+    "treats a captive portal's page with status %i as no response",
+    async status => {
+      const { client, fetch } = createClient();
+      fetch.mockResolvedValue(new Response('<html>Log in to the Wi-Fi</html>', { status }));
+
+      await expect(client.request('listTeams', {})).rejects.toMatchObject({ code: 'unavailable' });
+    },
+  );
+});

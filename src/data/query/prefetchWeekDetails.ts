@@ -1,0 +1,42 @@
+import type { QueryState } from '@tanstack/react-query';
+
+import type { ActivityDetail, AgendaItem } from '@stickside/contract';
+
+import type { Runtime } from '../Runtime';
+import { detailRouteNames } from './activityQueries';
+import { getRouteQueryOptions, prefetchRoute } from './routeQueries';
+
+const hourMs = 60 * 60 * 1000;
+const prefetchRangeMs = 8 * 24 * hourMs;
+const maxDetailAgeMs = 12 * hourMs;
+
+function serializeKeyFacts({ status, startsAt, meetAt, locations, duties }: AgendaItem): string {
+  return JSON.stringify([status, startsAt, meetAt, locations, duties]);
+}
+
+function isUpToDate(cached: QueryState<ActivityDetail> | undefined, item: AgendaItem): boolean {
+  return (
+    cached?.data !== undefined &&
+    // TanStack Query stamps its data with the system's clock.
+    Date.now() - cached.dataUpdatedAt < maxDetailAgeMs &&
+    serializeKeyFacts(cached.data) === serializeKeyFacts(item)
+  );
+}
+
+/** Caches the missing or outdated details of the coming week for offline use, one request at a time. */
+export async function prefetchWeekDetails(
+  { api, queryClient, connectivity, services }: Runtime,
+  items: AgendaItem[],
+  signal: AbortSignal,
+): Promise<void> {
+  const rangeEndMs = services.clock.now().getTime() + prefetchRangeMs;
+  for (const item of items.filter(({ startsAt }) => Date.parse(startsAt) < rangeEndMs)) {
+    if (signal.aborted || !connectivity.isOnline()) return;
+    const options = getRouteQueryOptions(api, detailRouteNames[item.itemType], {
+      params: { id: item.id },
+    });
+    if (!isUpToDate(queryClient.getQueryState(options.queryKey), item)) {
+      await prefetchRoute(queryClient, { ...options, staleTime: 0 });
+    }
+  }
+}

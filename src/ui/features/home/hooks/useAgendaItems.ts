@@ -1,0 +1,31 @@
+import { useMemo } from 'react';
+
+import { isOnAgenda } from '@domain/agenda';
+import { applyAnswer } from '@domain/attendance';
+import { getDayStart } from '@domain/dates';
+import type { AgendaItem } from '@stickside/contract';
+import { useWaitingAnswers } from '@ui/shared/attendance/useAttendance';
+import { useToday } from '@ui/shared/runtime';
+import { useFavouriteTeamIds } from '@ui/shared/teams/useTeamMarker';
+
+interface AgendaItems {
+  /** As the server last sent them. They keep their identity while an answer waits. */
+  items: AgendaItem[];
+  /** The same items with the unsent answers applied. */
+  answeredItems: AgendaItem[];
+}
+
+export function useAgendaItems(cachedItems: AgendaItem[]): AgendaItems {
+  const todayStart = getDayStart(useToday());
+  const favouriteTeamIds = useFavouriteTeamIds();
+  const waitingAnswers = useWaitingAnswers();
+  const items = useMemo(
+    () => cachedItems.filter(item => isOnAgenda(item, todayStart, favouriteTeamIds)),
+    [cachedItems, todayStart, favouriteTeamIds],
+  );
+  const answeredItems = useMemo(
+    () => items.map(item => waitingAnswers.reduce(applyAnswer<AgendaItem>, item)),
+    [items, waitingAnswers],
+  );
+  return { items, answeredItems };
+}

@@ -1,0 +1,30 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+
+import { homeQueryKey } from '@data/query/homeQuery';
+import { invalidateRoutes } from '@data/query/routeQueries';
+import { useRuntime } from '@ui/shared/runtime';
+
+/** Refetches the agenda when the day or time zone changes, and when a stale Home comes back into view. */
+export function useAgendaRefresh(): void {
+  const { queryClient, time } = useRuntime();
+
+  useEffect(
+    () =>
+      time.store.subscribe(({ today, timeZone }, previous) => {
+        if (today !== previous.today || timeZone !== previous.timeZone) {
+          invalidateRoutes(queryClient, ['getHome']);
+        }
+      }),
+    [queryClient, time],
+  );
+
+  useFocusEffect(
+    useCallback(() => {
+      void queryClient.refetchQueries(
+        { queryKey: homeQueryKey, stale: true },
+        { cancelRefetch: false },
+      );
+    }, [queryClient]),
+  );
+}
