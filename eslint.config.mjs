@@ -49,6 +49,10 @@ const hermesRules = {
       { object: 'Intl', allowProperties: ['Collator', 'DateTimeFormat', 'NumberFormat'] },
       { property: 'toSorted' },
     ].map(restriction => ({ ...restriction, message: hermesMessage })),
+    ...['getHours', 'getMinutes', 'getDay', 'getDate'].map(property => ({
+      property,
+      message: 'Use moment: Hermes does not follow a change of time zone.',
+    })),
     { object: 'z', property: 'url', message: 'Use webUrlSchema.' },
     { object: 'z', property: 'httpUrl', message: 'Use webUrlSchema.' },
   ],

@@ -22,5 +22,8 @@ export const persistedRouteNames: readonly RouteName[] = [
   'listTrainings',
   'getNewsItem',
   'listMessages',
+  'listPotEntries',
+  'listContracts',
+  'getContract',
   'listNationalNews',
 ];

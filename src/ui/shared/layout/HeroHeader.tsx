@@ -7,7 +7,8 @@ import { defineThemedStyles, spacing, touchTargetSize } from '../theme';
 import { BackButton } from './BackButton';
 
 export interface HeroBarProps {
-  title?: string;
+  /** Text, or an element such as a `TeamName`. */
+  title?: ReactNode;
   /** An `IconButton` or a `MenuButton`, in the colour `onHero`. */
   action?: ReactNode;
 }
@@ -19,17 +20,20 @@ export function HeroBar({ title, action }: HeroBarProps): ReactNode {
     <Inline style={[styles.bar, { marginTop: useSafeAreaInsets().top }]}>
       <BackButton color="onHero" />
       <View style={styles.title}>
-        {title ? (
+        {typeof title === 'string' ? (
           <Typography
             role="heading"
             variant="subheading"
             color="onHero"
             align="center"
             numberOfLines={1}
+            style={styles.titleText}
           >
             {title}
           </Typography>
-        ) : null}
+        ) : (
+          title
+        )}
       </View>
       <View style={styles.action}>{action}</View>
     </Inline>
@@ -71,7 +75,8 @@ export const heroBarHeight = 48;
 const useStyles = defineThemedStyles(palette => ({
   background: { backgroundColor: palette.hero },
   bar: { height: heroBarHeight, paddingHorizontal: spacing.xs },
-  title: { flex: 1 },
+  title: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  titleText: { flexShrink: 1 },
   action: { minWidth: touchTargetSize, flexDirection: 'row' },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
 }));

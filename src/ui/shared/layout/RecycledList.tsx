@@ -1,5 +1,5 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useContext, type ReactNode } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import { useContext, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
 
@@ -14,6 +14,7 @@ interface ListQuery extends RefreshableQuery {
 }
 
 export interface RecycledListProps<Item> extends FlashListProps<Item> {
+  ref?: Ref<FlashListRef<Item>>;
   /** Adds pull to refresh, and for a paged query loads the next page at the end. */
   query?: ListQuery;
 }

@@ -20,7 +20,11 @@ type Row<Item> =
 
 interface SectionedListProps<Item> extends Pick<
   RecycledListProps<unknown>,
-  'query' | 'ListHeaderComponent' | 'ListEmptyComponent' | 'ListFooterComponent'
+  | 'query'
+  | 'ListHeaderComponent'
+  | 'ListEmptyComponent'
+  | 'ListFooterComponent'
+  | 'maintainVisibleContentPosition'
 > {
   sections: readonly ListSection<Item>[];
   renderItem: (item: Item) => ReactNode;
