@@ -1,6 +1,8 @@
+import { overlapsRange } from '@domain/calendar/calendarEntries';
 import type {
   CalendarEntry,
   CalendarEvent,
+  CalendarRange,
   CalendarService,
 } from '@domain/services/CalendarService';
 
@@ -11,6 +13,10 @@ export class FakeCalendarService implements CalendarService {
   events: Map<string, CalendarEvent> | null = null;
   private nextEventNumber = 1;
 
+  getAllEvents(): CalendarEvent[] {
+    return [...(this.events?.values() ?? [])];
+  }
+
   hasAccess(): Promise<boolean> {
     return Promise.resolve(this.isAccessAllowed);
   }
@@ -19,44 +25,46 @@ export class FakeCalendarService implements CalendarService {
     return this.hasAccess();
   }
 
-  ensureCalendar(): Promise<string> {
+  async ensureCalendar(): Promise<string> {
+    await this.assertAccess();
     this.events ??= new Map();
-    return Promise.resolve('fake-calendar');
+    return 'fake-calendar';
   }
 
-  removeCalendar(): Promise<void> {
+  async removeCalendar(): Promise<void> {
+    await this.assertAccess();
     this.events = null;
-    return Promise.resolve();
   }
 
-  getAllEvents(): CalendarEvent[] {
-    return [...(this.events?.values() ?? [])];
+  async listEvents(_calendarId: string, range: CalendarRange): Promise<CalendarEvent[]> {
+    await this.assertAccess();
+    return this.getAllEvents().filter(event => overlapsRange(event, range));
   }
 
-  listEvents(
-    _calendarId: string,
-    { from, to }: { from: string; to: string },
-  ): Promise<CalendarEvent[]> {
-    return Promise.resolve(
-      this.getAllEvents().filter(
-        event =>
-          Date.parse(event.endsAt) > Date.parse(from) &&
-          Date.parse(event.startsAt) < Date.parse(to),
-      ),
-    );
-  }
-
-  saveEvent(_calendarId: string, entry: CalendarEntry, knownEventId = ''): Promise<string> {
-    if (!this.events) return Promise.reject(new Error('The calendar does not exist'));
+  async saveEvent(calendarId: string, entry: CalendarEntry, knownEventId = ''): Promise<string> {
+    await this.assertAccess();
+    if (!this.events) throw new Error(`Calendar "${calendarId}" does not exist`);
+    // As in the native adapter, an event whose `isAllDay` changes gets a new id.
+    if (this.events.get(knownEventId)?.isAllDay !== entry.isAllDay)
+      this.events.delete(knownEventId);
     const eventId = this.events.has(knownEventId)
       ? knownEventId
       : `event-${this.nextEventNumber++}`;
-    this.events.set(eventId, { ...entry, eventId });
-    return Promise.resolve(eventId);
+    this.events.set(eventId, {
+      ...entry,
+      eventId,
+      startsAt: new Date(entry.startsAt).toISOString(),
+      endsAt: new Date(entry.endsAt).toISOString(),
+    });
+    return eventId;
   }
 
-  removeEvent(_calendarId: string, eventId: string): Promise<void> {
+  async removeEvent(_calendarId: string, eventId: string): Promise<void> {
+    await this.assertAccess();
     this.events?.delete(eventId);
-    return Promise.resolve();
+  }
+
+  private async assertAccess(): Promise<void> {
+    if (!(await this.hasAccess())) throw new Error('Calendar access is not granted');
   }
 }

@@ -15,7 +15,13 @@ export interface CalendarEvent extends CalendarEntry {
   eventId: string;
 }
 
-/** Reads and writes the app's dedicated calendar, and no other. */
+/** ISO 8601 instants. `to` is exclusive. */
+export interface CalendarRange {
+  from: string;
+  to: string;
+}
+
+/** Reads and writes the app's dedicated calendar, and no other. Without access, both reject. */
 export interface CalendarService {
   hasAccess(): Promise<boolean>;
   /** Shows the system prompt when the platform still allows one, and resolves `hasAccess`. */
@@ -30,7 +36,7 @@ export interface CalendarService {
    */
   listEvents(
     calendarId: string,
-    range: { from: string; to: string },
+    range: CalendarRange,
     knownEventIds: string[],
   ): Promise<CalendarEvent[]>;
   /** Updates `eventId`, or creates an event when it is omitted or deleted. Returns the event's id. */

@@ -189,8 +189,7 @@ describe.each(['ios', 'android'] as const)('createCalendarService on %s', platfo
   it('does not load the library without access', async () => {
     const { service, loadLibrary } = createService(new FakeCalendarLibrary(platform), false);
 
-    await service.removeCalendar();
-
+    await expect(service.removeCalendar()).rejects.toThrow('not granted');
     await expect(service.ensureCalendar()).rejects.toThrow('not granted');
     expect(loadLibrary).not.toHaveBeenCalled();
   });

@@ -5,6 +5,7 @@ import type {
   default as CalendarEvents,
 } from 'react-native-calendar-events';
 
+import { overlapsRange } from '@domain/calendar/calendarEntries';
 import type { CalendarService } from '@domain/services/CalendarService';
 import type { DevicePlatform } from '@stickside/contract';
 
@@ -77,20 +78,19 @@ export function createCalendarService({
     },
 
     async removeCalendar() {
-      if (!(await access.hasAccess())) return;
-      const library = await loadLibrary();
+      const library = await getLibrary();
       const calendarId = await findAppCalendarId(library);
       if (calendarId !== undefined && !(await library.removeCalendar(calendarId))) {
         throw new Error(`Calendar "${calendarId}" was not removed`);
       }
     },
 
-    async listEvents(calendarId, { from, to }, knownEventIds) {
+    async listEvents(calendarId, range, knownEventIds) {
       const library = await getLibrary();
       // One day wider, because Android compares all-day events in UTC.
       const listedEvents = await library.fetchAllEvents(
-        moment(from).subtract(1, 'day').toISOString(),
-        moment(to).add(1, 'day').toISOString(),
+        moment(range.from).subtract(1, 'day').toISOString(),
+        moment(range.to).add(1, 'day').toISOString(),
         [calendarId],
       );
       // iOS lists every calendar when `calendarId` is deleted.
@@ -102,7 +102,7 @@ export function createCalendarService({
       }
       return [...eventsById.values()]
         .flatMap(event => parseEvent(platform, event) ?? [])
-        .filter(event => moment(event.startsAt).isBefore(to) && moment(event.endsAt).isAfter(from));
+        .filter(event => overlapsRange(event, range));
     },
 
     async saveEvent(calendarId, entry, eventId) {
