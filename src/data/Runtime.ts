@@ -4,6 +4,7 @@ import type { Unsubscribe } from '@domain/services/deviceServices';
 import type { Services } from '@domain/services/Services';
 
 import { ApiClient } from './api/ApiClient';
+import { CalendarSync } from './calendar/CalendarSync';
 import { Connectivity } from './Connectivity';
 import { DeviceTime } from './DeviceTime';
 import { Favourites } from './Favourites';
@@ -27,6 +28,7 @@ export interface Runtime {
   favourites: Favourites;
   outbox: AttendanceOutbox;
   time: DeviceTime;
+  calendarSync: CalendarSync;
 }
 
 /** Restores the session, the outbox and the query cache from the device. It uses no network. */
@@ -58,6 +60,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
       getMemberId: () => session.getMemberId(),
     }),
     time: new DeviceTime(services),
+    calendarSync: new CalendarSync(services, storage, session),
   };
 }
 
@@ -71,6 +74,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
   const subscriptions = [
     cacheStorage.startPersisting(),
     runtime.time.start(),
+    runtime.calendarSync.start(queryClient),
     connectivity.start(services.network, api),
     connectivity.store.subscribe(applyConnectivity),
     services.appLifecycle.onForegroundChange(isForeground => {
