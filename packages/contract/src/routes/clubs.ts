@@ -83,10 +83,10 @@ export const clubRoutes = {
   getClubSettings: defineRoute({
     method: 'GET',
     path: '/clubs/:id/settings',
-    summary: "Read a club's editable settings",
+    summary: "Read a club's editable settings, and the time zones to choose from",
     access: 'admin',
     params: idParamsSchema,
-    response: clubSettingsSchema,
+    response: clubSettingsSchema.extend({ timeZones: z.array(z.string()) }),
   }),
   updateClub: defineRoute({
     method: 'PATCH',

@@ -5,6 +5,7 @@ import { listLocationTrees } from '../locations/locationQueries';
 import { listSponsors } from '../sponsors/sponsorQueries';
 import { getClub, listClubs } from './clubQueries';
 import { getClubSettings, updateClub } from './clubSettings';
+import { listTimeZones } from './timeZone';
 
 export const clubHandlers: RouteHandlers<typeof clubRoutes> = {
   listClubs: async ({ db }) => ({ items: await listClubs(db) }),
@@ -17,6 +18,9 @@ export const clubHandlers: RouteHandlers<typeof clubRoutes> = {
     ]);
     return { club, locations, sponsors };
   },
-  getClubSettings,
+  getClubSettings: async context => ({
+    ...(await getClubSettings(context)),
+    timeZones: await listTimeZones(context.db),
+  }),
   updateClub,
 };

@@ -13,6 +13,14 @@ export async function resolveTimeZone(db: Database, text: string): Promise<strin
   return rows[0].name;
 }
 
+/** Lists the zones of all countries that `resolveTimeZone` accepts, without legacy aliases. */
+export async function listTimeZones(db: Database): Promise<string[]> {
+  const zoneNames = moment.tz.countries().flatMap(country => moment.tz.zonesForCountry(country));
+  const { rows } = await sql<{ name: string }>`
+    select name from pg_timezone_names where name = any(${zoneNames}) order by name`.execute(db);
+  return rows.map(row => row.name);
+}
+
 /**
  * Recomputes `local_date` after the club's zone has changed. A timed activity keeps its instant and
  * its answers; one without a known time keeps its day.

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { Button, EmptyState, Inline, SearchField, type IconName } from '@ui/shared/components';
+import { QueryContent, Screen, SectionedList, TitleHeader, type ListSection } from '@ui/shared/layout';
+import type { RefreshableQuery } from '@ui/shared/layout/usePullToRefresh';
+import { useRootNavigation } from '@ui/shared/navigation';
+import { spacing } from '@ui/shared/theme';
+
+import { AddButton, type AddAction } from './AddButton';
+
+interface AdminListProps<Item> {
+  title: string;
+  addAction?: AddAction;
+  importKind?: 'members' | 'matches';
+  search?: { value: string; onChange: (searchText: string) => void };
+  /** The control stays under the title. A new `value` scrolls the list back to its start. */
+  filter?: { value: string; control: ReactNode };
+  query: RefreshableQuery & { data: unknown; error: Error | null };
+  sections: readonly ListSection<Item>[];
+  layout?: 'rows' | 'cards';
+  renderItem: (item: Item) => ReactNode;
+  /** Omitted for a list that only a search can empty. */
+  emptyState?: { icon: IconName; title: string; message: string };
+  footer?: ReactNode;
+}
+
+/** The screen of every admin list: Import and Add, a search field or a filter, and the rows. */
+export function AdminList<Item extends { id: string }>({
+  title,
+  addAction,
+  importKind,
+  search,
+  filter,
+  emptyState,
+  footer,
+  ...listProps
+}: AdminListProps<Item>): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+
+  const actions = (
+    <Inline style={styles.actions}>
+      {importKind && (
+        <Button
+          label={t('imports.import')}
+          accessibilityLabel={t(`imports.${importKind}.title`)}
+          icon="tray-arrow-up"
+          variant="soft"
+          size="small"
+          onPress={() => navigation.navigate('Import', { kind: importKind })}
+        />
+      )}
+      {addAction && <AddButton {...addAction} />}
+    </Inline>
+  );
+  const emptyContent = search?.value ? (
+    <EmptyState icon="magnify" message={t('pickers.noMatches', { searchText: search.value })} />
+  ) : (
+    emptyState && <EmptyState {...emptyState} action={addAction} />
+  );
+
+  return (
+    <Screen
+      footer={footer}
+      header={
+        <TitleHeader title={title} action={actions}>
+          {search && <SearchField label={t('pickers.search')} {...search} />}
+          {filter?.control}
+        </TitleHeader>
+      }
+    >
+      <QueryContent query={listProps.query}>
+        {() => (
+          <SectionedList
+            key={filter?.value ?? String(Boolean(search?.value))}
+            {...listProps}
+            ListEmptyComponent={emptyContent}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { flexShrink: 1, paddingRight: spacing.md } });

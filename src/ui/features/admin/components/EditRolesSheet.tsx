@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { teamRoleSchema, type MemberSummary, type TeamReference, type TeamRole } from '@stickside/contract';
+import { ListRow, OptionRow, RowGroup } from '@ui/shared/components';
+import { useConfirm } from '@ui/shared/feedback';
+import { FormSheet, useZodForm } from '@ui/shared/forms';
+import { toggleId } from '@ui/shared/pickers/toggleId';
+import { TeamName } from '@ui/shared/teams/TeamName';
+
+import { useRoleChanges } from '../hooks/useRoleChanges';
+
+export interface Membership {
+  team: TeamReference;
+  member: MemberSummary;
+  roles: TeamRole[];
+}
+
+const formSchema = z.object({ roles: z.array(teamRoleSchema) });
+
+export function EditRolesSheet({ team, member, roles: savedRoles, onClose }: Membership & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const form = useZodForm(formSchema, { roles: savedRoles });
+  const { field } = useController({ control: form.control, name: 'roles' });
+  const roleChanges = useRoleChanges();
+  const ids = { teamId: team.id, memberIds: [member.id] };
+  const removalQuestion = {
+    title: t('admin.roles.removeTitle', { name: member.name, teamName: team.name }),
+    message: t('admin.roles.removeMessage'),
+    confirmLabel: t('common.remove'),
+    isDestructive: true,
+  };
+
+  function removeFromTeam(): void {
+    roleChanges.mutate({ ...ids, addedRoles: [], removedRoles: savedRoles }, { onSuccess: onClose });
+  }
+
+  return (
+    <FormSheet
+      title={member.name}
+      form={form}
+      getConfirmation={({ roles }) => (roles.length === 0 ? removalQuestion : undefined)}
+      onSubmit={({ roles }) =>
+        roleChanges.mutateAsync({
+          ...ids,
+          addedRoles: roles.filter(role => !savedRoles.includes(role)),
+          removedRoles: savedRoles.filter(role => !roles.includes(role)),
+        })
+      }
+      onClose={onClose}
+    >
+      <TeamName teamId={team.id} name={team.name} variant="subheading" />
+      <RowGroup>
+        {teamRoleSchema.options.map(role => (
+          <OptionRow key={role} role="checkbox" title={t(`common.roles.${role}`)} isSelected={field.value.includes(role)} onPress={() => field.onChange(toggleId(field.value, role))} />
+        ))}
+        <ListRow icon="account-minus-outline" title={t('admin.roles.remove')} isDestructive hasChevron={false} onPress={() => confirm({ ...removalQuestion, onConfirm: removeFromTeam })} />
+      </RowGroup>
+    </FormSheet>
+  );
+}

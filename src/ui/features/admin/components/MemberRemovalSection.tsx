@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { MemberProfile } from '@stickside/contract';
+import { useRouteMutation } from '@ui/shared/api';
+import { ListRow, RowGroup, Section, type IconName } from '@ui/shared/components';
+import { useConfirm, useToast } from '@ui/shared/feedback';
+import { useRootNavigation } from '@ui/shared/navigation';
+
+import { useCacheMember } from '../hooks/useCacheMember';
+import { DeleteRow } from './DeleteRow';
+
+/** The three ways to remove a member, from the one that keeps most to the one that keeps nothing. */
+export function MemberRemovalSection({ member }: { member: MemberProfile }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+  const { id, name } = member;
+  const mutations = {
+    deactivate: useRouteMutation('deactivateMember', { onSuccess: useCacheMember() }),
+    anonymize: useRouteMutation('anonymizeMember', {
+      onSuccess() {
+        navigation.goBack();
+        showToast({ message: t('admin.member.anonymized', { name }) });
+      },
+    }),
+  };
+
+  function renderAction(action: keyof typeof mutations, icon: IconName, hint: string): ReactNode {
+    const label = t(`admin.member.${action}`);
+    const confirmAction = (): void =>
+      confirm({
+        title: t(`admin.member.${action}Title`, { name }),
+        message: t(`admin.member.${action}Message`),
+        confirmLabel: label,
+        isDestructive: true,
+        onConfirm: () => mutations[action].mutate({ params: { id } }),
+      });
+    return <ListRow icon={icon} title={label} subtitle={hint} hasChevron={false} onPress={confirmAction} />;
+  }
+
+  return (
+    <Section title={t('admin.member.ending')}>
+      <RowGroup>
+        {member.status === 'active' && renderAction('deactivate', 'account-off-outline', t('admin.keepsHistory'))}
+        {renderAction('anonymize', 'incognito', t('admin.member.anonymizeHint'))}
+        <DeleteRow kind="member" target={member} />
+      </RowGroup>
+    </Section>
+  );
+}

@@ -1,0 +1,83 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { idSchema, type MemberProfile, type MemberSummary, type ParentLink } from '@stickside/contract';
+import { useRouteMutation } from '@ui/shared/api';
+import { Avatar, IconButton, ListRow } from '@ui/shared/components';
+import { useConfirm } from '@ui/shared/feedback';
+import { FormSheet, useZodForm } from '@ui/shared/forms';
+import { useRootNavigation } from '@ui/shared/navigation';
+import { MemberField } from '@ui/shared/pickers';
+
+import { EditableSection } from './EditableSection';
+
+interface RelativesProps {
+  member: MemberProfile;
+  relation: 'parents' | 'children';
+}
+
+const formSchema = z.object({ relativeId: idSchema });
+
+function buildParentLink({ member, relation }: RelativesProps, relativeId: string): ParentLink {
+  return relation === 'parents' ? { parentId: relativeId, childId: member.id } : { parentId: member.id, childId: relativeId };
+}
+
+function LinkRelativeSheet({ onClose, ...props }: RelativesProps & { onClose: () => void }): ReactNode {
+  const { t } = useTranslation();
+  const form = useZodForm(formSchema, { relativeId: '' });
+  const creation = useRouteMutation('createParentLink');
+  return (
+    <FormSheet
+      title={t(`admin.${props.relation}.add`)}
+      form={form}
+      onSubmit={({ relativeId }) => creation.mutateAsync({ body: buildParentLink(props, relativeId) })}
+      onClose={onClose}
+    >
+      <MemberField control={form.control} name="relativeId" label={t(`admin.${props.relation}.field`, { name: props.member.name })} hint={t('admin.member.linkHint')} />
+    </FormSheet>
+  );
+}
+
+/** The parents or the children of a member. */
+export function RelativesSection(props: RelativesProps): ReactNode {
+  const { member, relation } = props;
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const confirm = useConfirm();
+  const [isAdding, setIsAdding] = useState(false);
+  const deletion = useRouteMutation('deleteParentLink');
+
+  function renderRelative(relative: MemberSummary): ReactNode {
+    const unlinkLabel = t('admin.member.unlinkName', { name: relative.name });
+    const unlinkRelative = (): void =>
+      confirm({
+        title: `${unlinkLabel}?`,
+        message: t('admin.member.unlinkMessage'),
+        confirmLabel: t('admin.member.unlink'),
+        isDestructive: true,
+        onConfirm: () => deletion.mutate({ params: buildParentLink(props, relative.id) }),
+      });
+    return (
+      <ListRow
+        key={relative.id}
+        leading={<Avatar name={relative.name} photoUrl={relative.photoUrl} />}
+        title={relative.name}
+        onPress={() => navigation.push('AdminMember', { member: relative })}
+        action={<IconButton icon="link-variant-off" color="textMuted" label={unlinkLabel} onPress={unlinkRelative} />}
+      />
+    );
+  }
+
+  return (
+    <>
+      <EditableSection
+        title={t(`admin.${relation}.title`)}
+        emptyMessage={t(`admin.${relation}.empty`)}
+        addAction={{ label: t(`admin.${relation}.add`), onPress: () => setIsAdding(true) }}
+        rows={member[relation]?.map(renderRelative) ?? []}
+      />
+      {isAdding && <LinkRelativeSheet {...props} onClose={() => setIsAdding(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getDayStart } from '@domain/dates';
+import type { MatchFilter } from '@stickside/contract';
+import { ActivityCard } from '@ui/shared/activities/ActivityCard';
+import { useDaySections } from '@ui/shared/activities/useDaySections';
+import { usePagedRouteQuery } from '@ui/shared/api';
+import { ChipGroup } from '@ui/shared/components';
+import type { ScreenProps } from '@ui/shared/navigation';
+import { useToday } from '@ui/shared/runtime';
+
+import { AdminList } from '../components/AdminList';
+
+const filters: MatchFilter[] = ['all', 'home', 'withoutReferee', 'otherClubs'];
+
+export function AdminMatchesScreen({ navigation }: ScreenProps<'AdminMatches'>): ReactNode {
+  const { t } = useTranslation();
+  const [filter, setFilter] = useState<MatchFilter>('all');
+  const query = usePagedRouteQuery('listMatches', { query: { filter, from: getDayStart(useToday()) } });
+  const sections = useDaySections(query.data?.items ?? []);
+  const chips = (
+    <ChipGroup
+      label={t('admin.match.filter')}
+      choices={filters.map(value => ({ value, label: t(`admin.match.filters.${value}`) }))}
+      value={filter}
+      onChange={setFilter}
+    />
+  );
+  const emptyKey = filter === 'home' ? 'all' : filter;
+
+  return (
+    <AdminList
+      title={t('admin.match.list')}
+      importKind="matches"
+      addAction={{ label: t('admin.match.add'), onPress: () => navigation.navigate('MatchForm', {}) }}
+      filter={{ value: filter, control: chips }}
+      query={query}
+      sections={sections}
+      layout="cards"
+      renderItem={match => <ActivityCard activity={match} />}
+      emptyState={{
+        icon: emptyKey === 'all' ? 'stick-and-ball' : 'whistle',
+        title: t(`admin.match.empty.${emptyKey}`),
+        message: t(`admin.match.empty.${emptyKey}Hint`),
+      }}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
+import { IconButton, ListRow, RowGroup, Section, Typography } from '@ui/shared/components';
+import { useConfirm } from '@ui/shared/feedback';
+import { joinDetails } from '@ui/shared/i18n';
+import { DetailScreen } from '@ui/shared/layout';
+import type { ScreenProps } from '@ui/shared/navigation';
+import { TeamName } from '@ui/shared/teams/TeamName';
+
+import { DeleteRow } from '../components/DeleteRow';
+import { InactiveNotice } from '../components/InactiveNotice';
+import { RolesSection } from '../components/RolesSection';
+
+export function AdminTeamScreen({ navigation, route }: ScreenProps<'AdminTeam'>): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const params = { id: route.params.team.id };
+  const query = useRouteQuery('getTeamPlayers', { params });
+  const update = useRouteMutation('updateTeam');
+  const detail = query.data?.team;
+  const { id, name } = detail ?? route.params.team;
+
+  function archiveTeam(): void {
+    confirm({
+      title: t('admin.team.archiveTitle', { name }),
+      message: t('admin.team.archiveMessage'),
+      confirmLabel: t('admin.team.archive'),
+      isDestructive: true,
+      onConfirm: () => update.mutate({ params, body: { isArchived: true } }),
+    });
+  }
+
+  return (
+    <DetailScreen
+      title={t('admin.team.title')}
+      scrolledTitle={name}
+      query={query}
+      action={
+        detail && <IconButton icon="pencil-outline" color="onHero" label={t('admin.team.edit')} onPress={() => navigation.navigate('TeamForm', { team: detail })} />
+      }
+      hero={
+        <>
+          <TeamName teamId={id} name={name} variant="title" isOnHero />
+          <Typography color="onHeroMuted">{joinDetails(detail?.category, detail?.pouleName)}</Typography>
+        </>
+      }
+    >
+      {({ team, items }) => (
+        <>
+          {team.isArchived && (
+            <InactiveNotice kind="team" isLoading={update.isPending} onRestore={() => update.mutate({ params, body: { isArchived: false } })} />
+          )}
+          <RolesSection
+            owner={{ teamId: id }}
+            memberships={items.map(member => ({ team, member, roles: member.roles }))}
+            isReadOnly={team.isArchived}
+          />
+          <Section title={t('admin.team.ending')}>
+            <RowGroup>
+              {!team.isArchived && (
+                <ListRow icon="archive-outline" title={t('admin.team.archive')} subtitle={t('admin.keepsHistory')} hasChevron={false} onPress={archiveTeam} />
+              )}
+              <DeleteRow kind="team" target={team} />
+            </RowGroup>
+          </Section>
+        </>
+      )}
+    </DetailScreen>
+  );
+}

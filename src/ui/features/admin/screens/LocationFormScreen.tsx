@@ -1,0 +1,105 @@
+import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { createId } from '@data/createId';
+import { parseCoordinates } from '@domain/coordinates';
+import { locationBodySchema, type ClubLocation } from '@stickside/contract';
+import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
+import { Button, RowGroup } from '@ui/shared/components';
+import { useLinkOpener } from '@ui/shared/feedback';
+import { FormScreen, TextField, useZodForm } from '@ui/shared/forms';
+import type { ScreenProps } from '@ui/shared/navigation';
+import { SelectField } from '@ui/shared/pickers';
+
+import { AdminLocationRow } from '../components/AdminLocationRow';
+import { DeleteRow } from '../components/DeleteRow';
+import { EditableSection } from '../components/EditableSection';
+import { FormLoader } from '../components/FormLoader';
+
+const formSchema = locationBodySchema.omit({ lat: true, lng: true }).extend({
+  coordinates: z
+    .string()
+    .trim()
+    .max(2000, { abort: true })
+    .refine(text => text === '' || parseCoordinates(text), 'invalidCoordinates'),
+});
+
+interface LocationFormProps extends ScreenProps<'LocationForm'> {
+  title: string;
+  locations: ClubLocation[];
+}
+
+function LocationForm({ title, locations, navigation, route }: LocationFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { openMaps } = useLinkOpener();
+  const [id] = useState(route.params.id ?? createId);
+  const location = locations.find(item => item.id === route.params.id);
+  const subLocations = locations.filter(item => item.parentId === id);
+  const parentChoices = locations
+    .filter(item => !item.parentId && item.id !== id)
+    .map(item => ({ value: item.id, label: item.name }));
+  const form = useZodForm(formSchema, {
+    name: location?.name ?? '',
+    address: location?.address ?? '',
+    parentId: location?.parentId ?? route.params.parentId ?? null,
+    coordinates: typeof location?.lat === 'number' ? [location.lat, location.lng].join(', ') : '',
+  });
+  const { control } = form;
+  const [parentId, coordinatesText] = useWatch({ control, name: ['parentId', 'coordinates'] });
+  const enteredCoordinates = parseCoordinates(coordinatesText);
+  const creation = useRouteMutation('createLocation');
+  const update = useRouteMutation('updateLocation');
+
+  function saveLocation({ coordinates, ...fields }: z.output<typeof formSchema>): Promise<ClubLocation> {
+    const body = { ...fields, lat: null, lng: null, ...parseCoordinates(coordinates) };
+    return route.params.id ? update.mutateAsync({ params: { id }, body }) : creation.mutateAsync({ body: { ...body, id } });
+  }
+
+  return (
+    <FormScreen title={title} form={form} onSubmit={saveLocation}>
+      <TextField control={control} name="name" label={t('common.name')} kind="name" />
+      {subLocations.length === 0 && parentChoices.length > 0 && (
+        <SelectField control={control} name="parentId" label={t('admin.location.parent')} choices={[{ value: null, label: t('admin.location.noParent') }, ...parentChoices]} />
+      )}
+      {!parentId && <TextField control={control} name="address" label={t('pickers.address')} kind="name" />}
+      <TextField
+        control={control}
+        name="coordinates"
+        label={t('admin.location.coordinates')}
+        hint={t(parentId ? 'admin.location.subCoordinatesHint' : 'admin.location.coordinatesHint')}
+        kind="name"
+        autoCapitalize="none"
+      />
+      {enteredCoordinates && (
+        <Button
+          label={t('admin.location.checkOnMap', { ...enteredCoordinates })}
+          icon="map-outline"
+          variant="soft"
+          size="small"
+          onPress={() => openMaps({ name: form.getValues('name'), address: null, ...enteredCoordinates })}
+        />
+      )}
+      {location && !location.parentId && !parentId && (
+        <EditableSection
+          title={t('admin.deletion.kinds.subLocations')}
+          emptyMessage={t('admin.location.noSubLocations')}
+          addAction={{ label: t('admin.location.addSubLocation'), onPress: () => navigation.push('LocationForm', { parentId: id }) }}
+          rows={subLocations.map(item => <AdminLocationRow key={item.id} location={item} />)}
+        />
+      )}
+      <RowGroup>{location && <DeleteRow kind="location" target={location} />}</RowGroup>
+    </FormScreen>
+  );
+}
+
+export function LocationFormScreen(props: ScreenProps<'LocationForm'>): ReactNode {
+  const { t } = useTranslation();
+  const title = t(props.route.params.id ? 'admin.location.edit' : 'pickers.newLocation');
+  return (
+    <FormLoader title={title} query={useRouteQuery('listLocations', {})}>
+      {({ items }) => <LocationForm {...props} title={title} locations={items} />}
+    </FormLoader>
+  );
+}

@@ -1,0 +1,69 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createId } from '@data/createId';
+import { memberBodySchema, type MemberProfile } from '@stickside/contract';
+import { useRouteMutation } from '@ui/shared/api';
+import { Card, ListRow } from '@ui/shared/components';
+import { FormScreen, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
+import type { ScreenProps } from '@ui/shared/navigation';
+import { useCurrentMember } from '@ui/shared/runtime';
+
+import { useCacheMember } from '../hooks/useCacheMember';
+
+const blankMember = { name: '', email: '', phone: '', memberNumber: '', isAdmin: false };
+
+export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'>): ReactNode {
+  const { t } = useTranslation();
+  const { member } = route.params;
+  const [id] = useState(member?.id ?? createId);
+  const isCurrentMember = useCurrentMember().id === id;
+  const form = useZodForm(memberBodySchema, { ...blankMember, ...member });
+  const { control } = form;
+  const cacheMember = useCacheMember();
+  const creation = useRouteMutation('createMember', { onSuccess: cacheMember });
+  const update = useRouteMutation('updateMember', { onSuccess: cacheMember });
+
+  const contactProps = {
+    control,
+    // Autofill would offer the admin's own details.
+    autoComplete: 'off' as const,
+    ...(member?.contactHidden && !isCurrentMember && { placeholder: t('admin.member.hidden'), hint: t('admin.member.hiddenHint') }),
+  };
+  const ownAdminQuestion = {
+    title: t('admin.member.ownAdminTitle'),
+    message: t('admin.member.ownAdminMessage'),
+    confirmLabel: t('common.continue'),
+    isDestructive: true,
+  };
+
+  function leaveForm(savedMember: MemberProfile): void {
+    if (!member) navigation.replace('AdminMember', { member: savedMember });
+    else if (isCurrentMember && !savedMember.isAdmin) navigation.popToTop();
+    else navigation.goBack();
+  }
+
+  return (
+    <FormScreen
+      title={t(member ? 'admin.member.edit' : 'admin.member.new')}
+      form={form}
+      getConfirmation={({ isAdmin }) => (isCurrentMember && !isAdmin ? ownAdminQuestion : undefined)}
+      onSubmit={body => member ? update.mutateAsync({ params: { id }, body }) : creation.mutateAsync({ body: { ...body, id } })}
+      onSaved={leaveForm}
+    >
+      <TextField control={control} name="name" label={t('common.name')} kind="name" />
+      {isCurrentMember ? (
+        <Card>
+          <ListRow icon="email-outline" title={member?.email} subtitle={t('errors.ownEmailNeedsCode')} />
+        </Card>
+      ) : (
+        <TextField name="email" label={t('common.email')} kind="email" hint={t('admin.member.emailHint')} {...contactProps} />
+      )}
+      <TextField name="phone" label={t('common.phone')} kind="phone" {...contactProps} />
+      <TextField control={control} name="memberNumber" label={t('admin.member.number')} hint={t('admin.member.numberHint')} kind="name" autoCapitalize="characters" />
+      {member?.status !== 'deactivated' && (
+        <ToggleField control={control} name="isAdmin" label={t('admin.member.admin')} hint={t('admin.member.adminHint')} />
+      )}
+    </FormScreen>
+  );
+}
