@@ -1,3 +1,5 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const importsFeature: Feature = {};
+import { ImportScreen } from './screens/ImportScreen';
+
+export const importsFeature: Feature = { screens: { Import: () => ImportScreen } };

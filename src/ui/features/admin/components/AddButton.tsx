@@ -12,6 +12,13 @@ export interface AddAction {
 export function AddButton({ label, onPress }: AddAction): ReactNode {
   const { t } = useTranslation();
   return (
-    <Button label={t('common.add')} accessibilityLabel={label} icon="plus" variant="soft" size="small" onPress={onPress} />
+    <Button
+      label={t('common.add')}
+      accessibilityLabel={label}
+      icon="plus"
+      variant="soft"
+      size="small"
+      onPress={onPress}
+    />
   );
 }

@@ -11,7 +11,11 @@ import { useRoleChanges } from '../hooks/useRoleChanges';
 /** The team or the member whose screen is open. */
 export type RoleOwner = { teamId: string; memberId?: never } | { teamId?: never; memberId: string };
 
-const formSchema = z.object({ teamId: idSchema, memberIds: z.array(idSchema).min(1), role: teamRoleSchema });
+const formSchema = z.object({
+  teamId: idSchema,
+  memberIds: z.array(idSchema).min(1),
+  role: teamRoleSchema,
+});
 
 interface AddRoleSheetProps {
   title: string;
@@ -20,9 +24,16 @@ interface AddRoleSheetProps {
 }
 
 /** Adds members to the owning team, or the owning member to a team. */
-export function AddRoleSheet({ owner: { teamId, memberId }, ...sheetProps }: AddRoleSheetProps): ReactNode {
+export function AddRoleSheet({
+  owner: { teamId, memberId },
+  ...sheetProps
+}: AddRoleSheetProps): ReactNode {
   const { t } = useTranslation();
-  const form = useZodForm(formSchema, { teamId, memberIds: memberId ? [memberId] : [], role: 'player' });
+  const form = useZodForm(formSchema, {
+    teamId,
+    memberIds: memberId ? [memberId] : [],
+    role: 'player',
+  });
   const roleChanges = useRoleChanges();
   return (
     <FormSheet
@@ -40,7 +51,10 @@ export function AddRoleSheet({ owner: { teamId, memberId }, ...sheetProps }: Add
         control={form.control}
         name="role"
         label={t('admin.roles.role')}
-        choices={teamRoleSchema.options.map(value => ({ value, label: t(`common.roles.${value}`) }))}
+        choices={teamRoleSchema.options.map(value => ({
+          value,
+          label: t(`common.roles.${value}`),
+        }))}
       />
     </FormSheet>
   );

@@ -3,7 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { Button, EmptyState, Inline, SearchField, type IconName } from '@ui/shared/components';
-import { QueryContent, Screen, SectionedList, TitleHeader, type ListSection } from '@ui/shared/layout';
+import {
+  QueryContent,
+  Screen,
+  SectionedList,
+  TitleHeader,
+  type ListSection,
+} from '@ui/shared/layout';
 import type { RefreshableQuery } from '@ui/shared/layout/usePullToRefresh';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { spacing } from '@ui/shared/theme';

@@ -15,7 +15,10 @@ export function AdminLocationRow({ location }: { location: ClubLocation }): Reac
       icon={parentId ? 'subdirectory-arrow-right' : undefined}
       leading={<IconTile icon="map-marker-outline" />}
       title={name}
-      subtitle={joinDetails(address, !parentId && lat === null && t('admin.location.noCoordinates'))}
+      subtitle={joinDetails(
+        address,
+        !parentId && lat === null && t('admin.location.noCoordinates'),
+      )}
       onPress={() => navigation.push('LocationForm', { id })}
     />
   );

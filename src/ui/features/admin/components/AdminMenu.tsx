@@ -14,27 +14,67 @@ export function AdminMenu({ overview }: { overview: AdminOverview }): ReactNode 
     <>
       <Section title={t('admin.menu.people')}>
         <RowGroup>
-          <ListRow icon="account-outline" title={t('admin.member.list')} trailing={String(overview.memberCount)} onPress={() => navigation.navigate('AdminMembers')} />
-          <ListRow icon="account-group-outline" title={t('admin.team.list')} trailing={String(overview.teamCount)} onPress={() => navigation.navigate('AdminTeams')} />
+          <ListRow
+            icon="account-outline"
+            title={t('admin.member.list')}
+            trailing={String(overview.memberCount)}
+            onPress={() => navigation.navigate('AdminMembers')}
+          />
+          <ListRow
+            icon="account-group-outline"
+            title={t('admin.team.list')}
+            trailing={String(overview.teamCount)}
+            onPress={() => navigation.navigate('AdminTeams')}
+          />
           {modules.hours && (
-            <ListRow icon="file-document-outline" title={t('admin.menu.contracts')} onPress={() => navigation.navigate('Contracts', { scope: 'all' })} />
+            <ListRow
+              icon="file-document-outline"
+              title={t('admin.menu.contracts')}
+              onPress={() => navigation.navigate('Contracts', { scope: 'all' })}
+            />
           )}
           {modules.chat && (
-            <ListRow icon="message-alert-outline" title={t('admin.menu.reportedMessages')} onPress={() => navigation.navigate('ReportedMessages')} />
+            <ListRow
+              icon="message-alert-outline"
+              title={t('admin.menu.reportedMessages')}
+              onPress={() => navigation.navigate('ReportedMessages')}
+            />
           )}
         </RowGroup>
       </Section>
       <Section title={t('admin.menu.schedule')}>
         <RowGroup>
-          <ListRow icon="stick-and-ball" title={t('admin.match.list')} onPress={() => navigation.navigate('AdminMatches')} />
+          <ListRow
+            icon="stick-and-ball"
+            title={t('admin.match.list')}
+            onPress={() => navigation.navigate('AdminMatches')}
+          />
           <ListRow
             icon="traffic-cone"
             title={t('admin.menu.trainings')}
-            onPress={() => navigation.popTo('Tabs', { screen: 'Club', params: { tab: 'trainings' } })}
-            action={<IconButton icon="plus" color="primary" label={t('admin.menu.addTraining')} onPress={() => navigation.navigate('TrainingForm', {})} />}
+            onPress={() =>
+              navigation.popTo('Tabs', { screen: 'Club', params: { tab: 'trainings' } })
+            }
+            action={
+              <IconButton
+                icon="plus"
+                color="primary"
+                label={t('admin.menu.addTraining')}
+                onPress={() => navigation.navigate('TrainingForm', {})}
+              />
+            }
           />
-          <ListRow icon="snowflake" title={t('admin.cancellation.title')} subtitle={t('admin.cancellation.hint')} onPress={() => navigation.navigate('CancelActivities')} />
-          <ListRow icon="format-list-numbered" title={t('admin.menu.poules')} onPress={() => navigation.navigate('Poules')} />
+          <ListRow
+            icon="snowflake"
+            title={t('admin.cancellation.title')}
+            subtitle={t('admin.cancellation.hint')}
+            onPress={() => navigation.navigate('CancelActivities')}
+          />
+          <ListRow
+            icon="format-list-numbered"
+            title={t('admin.menu.poules')}
+            onPress={() => navigation.navigate('Poules')}
+          />
         </RowGroup>
       </Section>
       <Section title={t('common.tabs.Club')}>
@@ -43,11 +83,31 @@ export function AdminMenu({ overview }: { overview: AdminOverview }): ReactNode 
             icon="newspaper-variant-outline"
             title={t('common.tabs.News')}
             onPress={() => navigation.popTo('Tabs', { screen: 'News' })}
-            action={<IconButton icon="plus" color="primary" label={t('admin.menu.addNews')} onPress={() => navigation.navigate('NewsForm', {})} />}
+            action={
+              <IconButton
+                icon="plus"
+                color="primary"
+                label={t('admin.menu.addNews')}
+                onPress={() => navigation.navigate('NewsForm', {})}
+              />
+            }
           />
-          <ListRow icon="handshake-outline" title={t('admin.menu.sponsors')} onPress={() => navigation.navigate('Sponsors')} />
-          <ListRow icon="map-marker-outline" title={t('admin.location.list')} trailing={String(overview.locationCount)} onPress={() => navigation.navigate('AdminLocations')} />
-          <ListRow icon="cog-outline" title={t('admin.club.title')} onPress={() => navigation.navigate('ClubSettings')} />
+          <ListRow
+            icon="handshake-outline"
+            title={t('admin.menu.sponsors')}
+            onPress={() => navigation.navigate('Sponsors')}
+          />
+          <ListRow
+            icon="map-marker-outline"
+            title={t('admin.location.list')}
+            trailing={String(overview.locationCount)}
+            onPress={() => navigation.navigate('AdminLocations')}
+          />
+          <ListRow
+            icon="cog-outline"
+            title={t('admin.club.title')}
+            onPress={() => navigation.navigate('ClubSettings')}
+          />
         </RowGroup>
       </Section>
     </>

@@ -13,7 +13,10 @@ interface CancelActivitiesButtonProps {
 }
 
 /** Asks for one reason, and cancels the activities `ids` with it. */
-export function CancelActivitiesButton({ ids, onCancelled }: CancelActivitiesButtonProps): ReactNode {
+export function CancelActivitiesButton({
+  ids,
+  onCancelled,
+}: CancelActivitiesButtonProps): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const [isOpen, setIsOpen] = useState(false);
@@ -24,7 +27,10 @@ export function CancelActivitiesButton({ ids, onCancelled }: CancelActivitiesBut
       showToast({ message: t('admin.cancellation.done', { count: cancelledCount }) });
     },
   });
-  const label = ids.length > 0 ? t('admin.cancellation.submit', { count: ids.length }) : t('admin.cancellation.select');
+  const label =
+    ids.length > 0
+      ? t('admin.cancellation.submit', { count: ids.length })
+      : t('admin.cancellation.select');
 
   function closeSheet(): void {
     setIsOpen(false);
@@ -33,7 +39,12 @@ export function CancelActivitiesButton({ ids, onCancelled }: CancelActivitiesBut
 
   return (
     <>
-      <Button label={label} variant="danger" isDisabled={ids.length === 0} onPress={() => setIsOpen(true)} />
+      <Button
+        label={label}
+        variant="danger"
+        isDisabled={ids.length === 0}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <FormSheet
           title={`${label}?`}
@@ -43,7 +54,12 @@ export function CancelActivitiesButton({ ids, onCancelled }: CancelActivitiesBut
           onSubmit={({ reason }) => cancellation.mutateAsync({ body: { ids, reason } })}
           onClose={closeSheet}
         >
-          <TextField control={form.control} name="reason" label={t('activityDetail.optionalReason')} hint={t('activityDetail.notifiesEveryone')} />
+          <TextField
+            control={form.control}
+            name="reason"
+            label={t('activityDetail.optionalReason')}
+            hint={t('activityDetail.notifiesEveryone')}
+          />
         </FormSheet>
       )}
     </>

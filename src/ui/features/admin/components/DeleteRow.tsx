@@ -19,7 +19,11 @@ interface DeleteRowProps {
   target: { id: string; name: string };
 }
 
-function DeleteSheet({ kind, target: { id, name }, onClose }: DeleteRowProps & { onClose: () => void }): ReactNode {
+function DeleteSheet({
+  kind,
+  target: { id, name },
+  onClose,
+}: DeleteRowProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { showToast } = useToast();
@@ -40,7 +44,11 @@ function DeleteSheet({ kind, target: { id, name }, onClose }: DeleteRowProps & {
         <Typography>{t(`admin.deletion.${canDelete ? warning : refusal}`)}</Typography>
         <RowGroup>
           {(canDelete ? dependents : blockers).map(entry => (
-            <ListRow key={entry.kind} title={t(`admin.deletion.kinds.${entry.kind}`)} trailing={String(entry.count)} />
+            <ListRow
+              key={entry.kind}
+              title={t(`admin.deletion.kinds.${entry.kind}`)}
+              trailing={String(entry.count)}
+            />
           ))}
         </RowGroup>
       </ScrollContent>
@@ -73,7 +81,13 @@ export function DeleteRow(props: DeleteRowProps): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <ListRow icon="trash-can-outline" title={t(`admin.${props.kind}.delete`)} isDestructive hasChevron={false} onPress={() => setIsOpen(true)} />
+      <ListRow
+        icon="trash-can-outline"
+        title={t(`admin.${props.kind}.delete`)}
+        isDestructive
+        hasChevron={false}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <DeleteSheet {...props} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -3,7 +3,12 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { teamRoleSchema, type MemberSummary, type TeamReference, type TeamRole } from '@stickside/contract';
+import {
+  teamRoleSchema,
+  type MemberSummary,
+  type TeamReference,
+  type TeamRole,
+} from '@stickside/contract';
 import { ListRow, OptionRow, RowGroup } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
 import { FormSheet, useZodForm } from '@ui/shared/forms';
@@ -20,7 +25,12 @@ export interface Membership {
 
 const formSchema = z.object({ roles: z.array(teamRoleSchema) });
 
-export function EditRolesSheet({ team, member, roles: savedRoles, onClose }: Membership & { onClose: () => void }): ReactNode {
+export function EditRolesSheet({
+  team,
+  member,
+  roles: savedRoles,
+  onClose,
+}: Membership & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const form = useZodForm(formSchema, { roles: savedRoles });
@@ -35,7 +45,10 @@ export function EditRolesSheet({ team, member, roles: savedRoles, onClose }: Mem
   };
 
   function removeFromTeam(): void {
-    roleChanges.mutate({ ...ids, addedRoles: [], removedRoles: savedRoles }, { onSuccess: onClose });
+    roleChanges.mutate(
+      { ...ids, addedRoles: [], removedRoles: savedRoles },
+      { onSuccess: onClose },
+    );
   }
 
   return (
@@ -55,9 +68,21 @@ export function EditRolesSheet({ team, member, roles: savedRoles, onClose }: Mem
       <TeamName teamId={team.id} name={team.name} variant="subheading" />
       <RowGroup>
         {teamRoleSchema.options.map(role => (
-          <OptionRow key={role} role="checkbox" title={t(`common.roles.${role}`)} isSelected={field.value.includes(role)} onPress={() => field.onChange(toggleId(field.value, role))} />
+          <OptionRow
+            key={role}
+            role="checkbox"
+            title={t(`common.roles.${role}`)}
+            isSelected={field.value.includes(role)}
+            onPress={() => field.onChange(toggleId(field.value, role))}
+          />
         ))}
-        <ListRow icon="account-minus-outline" title={t('admin.roles.remove')} isDestructive hasChevron={false} onPress={() => confirm({ ...removalQuestion, onConfirm: removeFromTeam })} />
+        <ListRow
+          icon="account-minus-outline"
+          title={t('admin.roles.remove')}
+          isDestructive
+          hasChevron={false}
+          onPress={() => confirm({ ...removalQuestion, onConfirm: removeFromTeam })}
+        />
       </RowGroup>
     </FormSheet>
   );

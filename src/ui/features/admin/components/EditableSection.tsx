@@ -12,7 +12,12 @@ interface EditableSectionProps {
 }
 
 /** A short list within a screen, with an Add button beside its heading. */
-export function EditableSection({ title, addAction, rows, emptyMessage }: EditableSectionProps): ReactNode {
+export function EditableSection({
+  title,
+  addAction,
+  rows,
+  emptyMessage,
+}: EditableSectionProps): ReactNode {
   return (
     <Section title={title} action={addAction && <AddButton {...addAction} />}>
       {rows.length > 0 ? (

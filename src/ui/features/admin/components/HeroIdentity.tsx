@@ -15,7 +15,9 @@ export function HeroIdentity({ image, name, details }: HeroIdentityProps): React
     <Inline gap="md">
       {image}
       <View style={styles.texts}>
-        <Typography variant="title" color="onHero">{name}</Typography>
+        <Typography variant="title" color="onHero">
+          {name}
+        </Typography>
         {details ? <Typography color="onHeroMuted">{details}</Typography> : null}
       </View>
     </Inline>

@@ -17,9 +17,19 @@ export function InactiveNotice({ kind, isLoading, onRestore }: InactiveNoticePro
   return (
     <>
       <Card>
-        <ListRow leading={<IconTile icon={icons[kind]} tone="duty" />} title={t(`admin.${kind}.inactive`)} subtitle={t(`admin.${kind}.inactiveHint`)} />
+        <ListRow
+          leading={<IconTile icon={icons[kind]} tone="duty" />}
+          title={t(`admin.${kind}.inactive`)}
+          subtitle={t(`admin.${kind}.inactiveHint`)}
+        />
       </Card>
-      <Button label={t(`admin.${kind}.restore`)} icon="restore" variant="soft" isLoading={isLoading} onPress={onRestore} />
+      <Button
+        label={t(`admin.${kind}.restore`)}
+        icon="restore"
+        variant="soft"
+        isLoading={isLoading}
+        onPress={onRestore}
+      />
     </>
   );
 }

@@ -37,13 +37,22 @@ export function MemberRemovalSection({ member }: { member: MemberProfile }): Rea
         isDestructive: true,
         onConfirm: () => mutations[action].mutate({ params: { id } }),
       });
-    return <ListRow icon={icon} title={label} subtitle={hint} hasChevron={false} onPress={confirmAction} />;
+    return (
+      <ListRow
+        icon={icon}
+        title={label}
+        subtitle={hint}
+        hasChevron={false}
+        onPress={confirmAction}
+      />
+    );
   }
 
   return (
     <Section title={t('admin.member.ending')}>
       <RowGroup>
-        {member.status === 'active' && renderAction('deactivate', 'account-off-outline', t('admin.keepsHistory'))}
+        {member.status === 'active' &&
+          renderAction('deactivate', 'account-off-outline', t('admin.keepsHistory'))}
         {renderAction('anonymize', 'incognito', t('admin.member.anonymizeHint'))}
         <DeleteRow kind="member" target={member} />
       </RowGroup>

@@ -2,7 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { idSchema, type MemberProfile, type MemberSummary, type ParentLink } from '@stickside/contract';
+import {
+  idSchema,
+  type MemberProfile,
+  type MemberSummary,
+  type ParentLink,
+} from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
 import { Avatar, IconButton, ListRow } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
@@ -20,10 +25,15 @@ interface RelativesProps {
 const formSchema = z.object({ relativeId: idSchema });
 
 function buildParentLink({ member, relation }: RelativesProps, relativeId: string): ParentLink {
-  return relation === 'parents' ? { parentId: relativeId, childId: member.id } : { parentId: member.id, childId: relativeId };
+  return relation === 'parents'
+    ? { parentId: relativeId, childId: member.id }
+    : { parentId: member.id, childId: relativeId };
 }
 
-function LinkRelativeSheet({ onClose, ...props }: RelativesProps & { onClose: () => void }): ReactNode {
+function LinkRelativeSheet({
+  onClose,
+  ...props
+}: RelativesProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(formSchema, { relativeId: '' });
   const creation = useRouteMutation('createParentLink');
@@ -31,10 +41,17 @@ function LinkRelativeSheet({ onClose, ...props }: RelativesProps & { onClose: ()
     <FormSheet
       title={t(`admin.${props.relation}.add`)}
       form={form}
-      onSubmit={({ relativeId }) => creation.mutateAsync({ body: buildParentLink(props, relativeId) })}
+      onSubmit={({ relativeId }) =>
+        creation.mutateAsync({ body: buildParentLink(props, relativeId) })
+      }
       onClose={onClose}
     >
-      <MemberField control={form.control} name="relativeId" label={t(`admin.${props.relation}.field`, { name: props.member.name })} hint={t('admin.member.linkHint')} />
+      <MemberField
+        control={form.control}
+        name="relativeId"
+        label={t(`admin.${props.relation}.field`, { name: props.member.name })}
+        hint={t('admin.member.linkHint')}
+      />
     </FormSheet>
   );
 }
@@ -64,7 +81,14 @@ export function RelativesSection(props: RelativesProps): ReactNode {
         leading={<Avatar name={relative.name} photoUrl={relative.photoUrl} />}
         title={relative.name}
         onPress={() => navigation.push('AdminMember', { member: relative })}
-        action={<IconButton icon="link-variant-off" color="textMuted" label={unlinkLabel} onPress={unlinkRelative} />}
+        action={
+          <IconButton
+            icon="link-variant-off"
+            color="textMuted"
+            label={unlinkLabel}
+            onPress={unlinkRelative}
+          />
+        }
       />
     );
   }

@@ -43,8 +43,12 @@ export function RolesSection({ owner, memberships, isReadOnly }: RolesSectionPro
         addAction={isReadOnly ? undefined : { label: addLabel, onPress: () => setIsAdding(true) }}
         rows={memberships.map(renderMembership)}
       />
-      {isAdding && <AddRoleSheet title={addLabel} owner={owner} onClose={() => setIsAdding(false)} />}
-      {editedMembership && <EditRolesSheet {...editedMembership} onClose={() => setEditedMembership(undefined)} />}
+      {isAdding && (
+        <AddRoleSheet title={addLabel} owner={owner} onClose={() => setIsAdding(false)} />
+      )}
+      {editedMembership && (
+        <EditRolesSheet {...editedMembership} onClose={() => setEditedMembership(undefined)} />
+      )}
     </>
   );
 }

@@ -14,10 +14,16 @@ export function SetupSteps({ remainingSteps }: { remainingSteps: SetupStep[] }):
   const steps: Record<SetupStep, { icon: IconName; onPress: () => void }> = {
     address: { icon: 'home-outline', onPress: () => navigation.navigate('ClubSettings') },
     logo: { icon: 'image-outline', onPress: () => navigation.navigate('ClubSettings') },
-    members: { icon: 'account-plus-outline', onPress: () => navigation.navigate('Import', { kind: 'members' }) },
+    members: {
+      icon: 'account-plus-outline',
+      onPress: () => navigation.navigate('Import', { kind: 'members' }),
+    },
     teams: { icon: 'account-group-outline', onPress: () => navigation.navigate('AdminTeams') },
     locations: { icon: 'map-marker-outline', onPress: () => navigation.navigate('AdminLocations') },
-    matches: { icon: 'stick-and-ball', onPress: () => navigation.navigate('Import', { kind: 'matches' }) },
+    matches: {
+      icon: 'stick-and-ball',
+      onPress: () => navigation.navigate('Import', { kind: 'matches' }),
+    },
     trainings: { icon: 'traffic-cone', onPress: () => navigation.navigate('TrainingForm', {}) },
     news: { icon: 'newspaper-variant-outline', onPress: () => navigation.navigate('NewsForm', {}) },
   };

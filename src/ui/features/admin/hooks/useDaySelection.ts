@@ -21,11 +21,14 @@ interface DaySelection {
 export function useDaySelection(): DaySelection {
   const [day, setDay] = useState(useToday());
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
-  const query = useRouteQuery('listDayActivities', { query: { from: getDayStart(day), to: getDayStart(addDays(day, 1)) } });
+  const query = useRouteQuery('listDayActivities', {
+    query: { from: getDayStart(day), to: getDayStart(addDays(day, 1)) },
+  });
   const selectedIds = (query.data?.items ?? [])
     .filter(({ id, status }) => status === 'scheduled' && checkedIds.includes(id))
     .map(({ id }) => id);
-  const areSelected = (activities: ActivitySummary[]): boolean => activities.every(({ id }) => selectedIds.includes(id));
+  const areSelected = (activities: ActivitySummary[]): boolean =>
+    activities.every(({ id }) => selectedIds.includes(id));
 
   return {
     day,

@@ -17,7 +17,10 @@ export function useRoleChanges(): UseMutationResult<unknown, Error, RoleChanges>
   const { api, queryClient } = useRuntime();
   const { showErrorToast } = useToast();
 
-  async function changeMemberRoles(memberId: string, { teamId: id, addedRoles, removedRoles = [] }: RoleChanges): Promise<void> {
+  async function changeMemberRoles(
+    memberId: string,
+    { teamId: id, addedRoles, removedRoles = [] }: RoleChanges,
+  ): Promise<void> {
     // Additions go first: a member who is briefly without a role would lose their tasks.
     for (const role of addedRoles) {
       await api.request('addTeamRole', { params: { id }, body: { memberId, role } });
@@ -27,8 +30,9 @@ export function useRoleChanges(): UseMutationResult<unknown, Error, RoleChanges>
     }
   }
 
-  return useMutation({
-    mutationFn: (changes: RoleChanges) => Promise.all(changes.memberIds.map(memberId => changeMemberRoles(memberId, changes))),
+  return useMutation<unknown, Error, RoleChanges>({
+    mutationFn: changes =>
+      Promise.all(changes.memberIds.map(memberId => changeMemberRoles(memberId, changes))),
     onError: showErrorToast,
     onSettled: () => invalidateRoutes(queryClient),
   });

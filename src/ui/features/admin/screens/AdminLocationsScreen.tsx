@@ -15,17 +15,26 @@ export function AdminLocationsScreen({ navigation }: ScreenProps<'AdminLocations
   const query = useRouteQuery('listLocations', {});
   const sections = [...groupBy(query.data?.items ?? [], ({ id, parentId }) => parentId ?? id)]
     .map(([key, items]) => ({ key, items }))
-    .filter(({ items }) => items.some(({ name, address }) => matchesSearch(joinDetails(name, address), searchText)));
+    .filter(({ items }) =>
+      items.some(({ name, address }) => matchesSearch(joinDetails(name, address), searchText)),
+    );
 
   return (
     <AdminList
       title={t('admin.location.list')}
-      addAction={{ label: t('admin.location.add'), onPress: () => navigation.navigate('LocationForm', {}) }}
+      addAction={{
+        label: t('admin.location.add'),
+        onPress: () => navigation.navigate('LocationForm', {}),
+      }}
       search={{ value: searchText, onChange: setSearchText }}
       query={query}
       sections={sections}
       renderItem={location => <AdminLocationRow location={location} />}
-      emptyState={{ icon: 'map-marker-outline', title: t('admin.location.empty'), message: t('admin.location.emptyHint') }}
+      emptyState={{
+        icon: 'map-marker-outline',
+        title: t('admin.location.empty'),
+        message: t('admin.location.emptyHint'),
+      }}
     />
   );
 }

@@ -17,7 +17,9 @@ const filters: MatchFilter[] = ['all', 'home', 'withoutReferee', 'otherClubs'];
 export function AdminMatchesScreen({ navigation }: ScreenProps<'AdminMatches'>): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<MatchFilter>('all');
-  const query = usePagedRouteQuery('listMatches', { query: { filter, from: getDayStart(useToday()) } });
+  const query = usePagedRouteQuery('listMatches', {
+    query: { filter, from: getDayStart(useToday()) },
+  });
   const sections = useDaySections(query.data?.items ?? []);
   const chips = (
     <ChipGroup
@@ -33,7 +35,10 @@ export function AdminMatchesScreen({ navigation }: ScreenProps<'AdminMatches'>):
     <AdminList
       title={t('admin.match.list')}
       importKind="matches"
-      addAction={{ label: t('admin.match.add'), onPress: () => navigation.navigate('MatchForm', {}) }}
+      addAction={{
+        label: t('admin.match.add'),
+        onPress: () => navigation.navigate('MatchForm', {}),
+      }}
       filter={{ value: filter, control: chips }}
       query={query}
       sections={sections}

@@ -22,9 +22,17 @@ function ContactDetails({ email, phone }: Pick<MemberProfile, 'email' | 'phone'>
   return (
     <RowGroup>
       {isHidden ? (
-        <ListRow icon="eye-off-outline" title={t('admin.member.contactHidden')} subtitle={t('admin.member.contactHiddenHint')} />
+        <ListRow
+          icon="eye-off-outline"
+          title={t('admin.member.contactHidden')}
+          subtitle={t('admin.member.contactHiddenHint')}
+        />
       ) : (
-        <ListRow icon="email-outline" title={email ?? t('admin.member.noEmail')} subtitle={t(email ? 'common.email' : 'admin.member.emailHint')} />
+        <ListRow
+          icon="email-outline"
+          title={email ?? t('admin.member.noEmail')}
+          subtitle={t(email ? 'common.email' : 'admin.member.emailHint')}
+        />
       )}
       {phone ? <ListRow icon="phone-outline" title={phone} subtitle={t('common.phone')} /> : null}
     </RowGroup>
@@ -50,18 +58,38 @@ export function AdminMemberScreen({ navigation, route }: ScreenProps<'AdminMembe
       scrolledTitle={name}
       query={query}
       action={
-        profile?.canEdit && <IconButton icon="pencil-outline" color="onHero" label={t('admin.member.edit')} onPress={() => navigation.navigate('MemberForm', { member: profile })} />
+        profile?.canEdit && (
+          <IconButton
+            icon="pencil-outline"
+            color="onHero"
+            label={t('admin.member.edit')}
+            onPress={() => navigation.navigate('MemberForm', { member: profile })}
+          />
+        )
       }
-      hero={<HeroIdentity image={<Avatar name={name} photoUrl={photoUrl} size="medium" tone="hero" />} name={name} details={details} />}
+      hero={
+        <HeroIdentity
+          image={<Avatar name={name} photoUrl={photoUrl} size="medium" tone="hero" />}
+          name={name}
+          details={details}
+        />
+      }
     >
       {member => (
         <>
           <ContactDetails email={member.email} phone={member.phone} />
           {member.status === 'deactivated' ? (
-            <InactiveNotice kind="member" isLoading={reactivation.isPending} onRestore={() => reactivation.mutate({ params: { id } })} />
+            <InactiveNotice
+              kind="member"
+              isLoading={reactivation.isPending}
+              onRestore={() => reactivation.mutate({ params: { id } })}
+            />
           ) : (
             <>
-              <RolesSection owner={{ memberId: id }} memberships={member.teams.map(team => ({ team, member, roles: team.roles }))} />
+              <RolesSection
+                owner={{ memberId: id }}
+                memberships={member.teams.map(team => ({ team, member, roles: team.roles }))}
+              />
               <RelativesSection member={member} relation="parents" />
               <RelativesSection member={member} relation="children" />
             </>

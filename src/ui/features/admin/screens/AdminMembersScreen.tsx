@@ -15,10 +15,16 @@ export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>):
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
-  const query = usePagedRouteQuery('listMembers', { query: { search, includeDeactivated: 'true' } }, { keepsPreviousData: true });
+  const query = usePagedRouteQuery(
+    'listMembers',
+    { query: { search, includeDeactivated: 'true' } },
+    { keepsPreviousData: true },
+  );
 
   function renderMember(member: MemberListItem): ReactNode {
-    const teamNames = member.teams.map(({ id, name }) => <TeamName key={id} teamId={id} name={name} variant="caption" />);
+    const teamNames = member.teams.map(({ id, name }) => (
+      <TeamName key={id} teamId={id} name={name} variant="caption" />
+    ));
     return (
       <ListRow
         leading={<Avatar name={member.name} photoUrl={member.photoUrl} />}
@@ -39,7 +45,10 @@ export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>):
     <AdminList
       title={t('admin.member.list')}
       importKind="members"
-      addAction={{ label: t('admin.member.add'), onPress: () => navigation.navigate('MemberForm', {}) }}
+      addAction={{
+        label: t('admin.member.add'),
+        onPress: () => navigation.navigate('MemberForm', {}),
+      }}
       search={{ value: searchText, onChange: setSearchText }}
       query={query}
       sections={[{ key: 'members', items: query.data?.items ?? [] }]}

@@ -25,7 +25,13 @@ export function AdminScreen(): ReactNode {
     <DetailScreen
       title={t('admin.title')}
       query={query}
-      hero={<HeroIdentity image={<ClubLogo club={club} size={52} />} name={club.name} details={details} />}
+      hero={
+        <HeroIdentity
+          image={<ClubLogo club={club} size={52} />}
+          name={club.name}
+          details={details}
+        />
+      }
     >
       {overview => (
         <>

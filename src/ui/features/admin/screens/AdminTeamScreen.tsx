@@ -38,19 +38,32 @@ export function AdminTeamScreen({ navigation, route }: ScreenProps<'AdminTeam'>)
       scrolledTitle={name}
       query={query}
       action={
-        detail && <IconButton icon="pencil-outline" color="onHero" label={t('admin.team.edit')} onPress={() => navigation.navigate('TeamForm', { team: detail })} />
+        detail && (
+          <IconButton
+            icon="pencil-outline"
+            color="onHero"
+            label={t('admin.team.edit')}
+            onPress={() => navigation.navigate('TeamForm', { team: detail })}
+          />
+        )
       }
       hero={
         <>
           <TeamName teamId={id} name={name} variant="title" isOnHero />
-          <Typography color="onHeroMuted">{joinDetails(detail?.category, detail?.pouleName)}</Typography>
+          <Typography color="onHeroMuted">
+            {joinDetails(detail?.category, detail?.pouleName)}
+          </Typography>
         </>
       }
     >
       {({ team, items }) => (
         <>
           {team.isArchived && (
-            <InactiveNotice kind="team" isLoading={update.isPending} onRestore={() => update.mutate({ params, body: { isArchived: false } })} />
+            <InactiveNotice
+              kind="team"
+              isLoading={update.isPending}
+              onRestore={() => update.mutate({ params, body: { isArchived: false } })}
+            />
           )}
           <RolesSection
             owner={{ teamId: id }}
@@ -60,7 +73,13 @@ export function AdminTeamScreen({ navigation, route }: ScreenProps<'AdminTeam'>)
           <Section title={t('admin.team.ending')}>
             <RowGroup>
               {!team.isArchived && (
-                <ListRow icon="archive-outline" title={t('admin.team.archive')} subtitle={t('admin.keepsHistory')} hasChevron={false} onPress={archiveTeam} />
+                <ListRow
+                  icon="archive-outline"
+                  title={t('admin.team.archive')}
+                  subtitle={t('admin.keepsHistory')}
+                  hasChevron={false}
+                  onPress={archiveTeam}
+                />
               )}
               <DeleteRow kind="team" target={team} />
             </RowGroup>

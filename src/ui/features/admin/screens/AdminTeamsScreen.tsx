@@ -17,7 +17,10 @@ export function AdminTeamsScreen({ navigation }: ScreenProps<'AdminTeams'>): Rea
   const teams = (query.data?.items ?? []).filter(team =>
     matchesSearch(joinDetails(team.name, team.shortName, team.category), searchText),
   );
-  const teamsByCategory = groupBy(teams.filter(team => !team.isArchived), team => team.category);
+  const teamsByCategory = groupBy(
+    teams.filter(team => !team.isArchived),
+    team => team.category,
+  );
 
   return (
     <AdminList
@@ -26,8 +29,16 @@ export function AdminTeamsScreen({ navigation }: ScreenProps<'AdminTeams'>): Rea
       search={{ value: searchText, onChange: setSearchText }}
       query={query}
       sections={[
-        ...[...teamsByCategory].map(([title, items]) => ({ key: `category:${title}`, title, items })),
-        { key: 'archived', title: t('admin.team.inactive'), items: teams.filter(team => team.isArchived) },
+        ...[...teamsByCategory].map(([title, items]) => ({
+          key: `category:${title}`,
+          title,
+          items,
+        })),
+        {
+          key: 'archived',
+          title: t('admin.team.inactive'),
+          items: teams.filter(team => team.isArchived),
+        },
       ]}
       renderItem={team => (
         <ListRow
@@ -36,7 +47,11 @@ export function AdminTeamsScreen({ navigation }: ScreenProps<'AdminTeams'>): Rea
           onPress={() => navigation.navigate('AdminTeam', { team })}
         />
       )}
-      emptyState={{ icon: 'account-group-outline', title: t('admin.team.empty'), message: t('admin.team.emptyHint') }}
+      emptyState={{
+        icon: 'account-group-outline',
+        title: t('admin.team.empty'),
+        message: t('admin.team.emptyHint'),
+      }}
     />
   );
 }

@@ -51,7 +51,12 @@ export function CancelActivitiesScreen(): ReactNode {
       onPress: () => selection.toggleActivities(activities),
     };
     if ('activities' in row) {
-      return <OptionRow {...checkboxProps} title={t(`admin.cancellation.all.${row.id}`, { count: activities.length })} />;
+      return (
+        <OptionRow
+          {...checkboxProps}
+          title={t(`admin.cancellation.all.${row.id}`, { count: activities.length })}
+        />
+      );
     }
     const [location] = row.locations;
     const rowProps = {
@@ -62,11 +67,20 @@ export function CancelActivitiesScreen(): ReactNode {
         row.cancelReason ?? (location?.subLocations[0] ?? location)?.name,
       ),
     };
-    return row.status === 'cancelled' ? <ListRow {...rowProps} onPress={() => openActivity(row)} /> : <OptionRow {...rowProps} {...checkboxProps} />;
+    return row.status === 'cancelled' ? (
+      <ListRow {...rowProps} onPress={() => openActivity(row)} />
+    ) : (
+      <OptionRow {...rowProps} {...checkboxProps} />
+    );
   }
 
   const dayButton = (
-    <DateTimeButton mode="date" label={t('admin.cancellation.day')} value={new Date(getDayStart(day))} onChange={date => setDay(getLocalDay(date))} />
+    <DateTimeButton
+      mode="date"
+      label={t('admin.cancellation.day')}
+      value={new Date(getDayStart(day))}
+      onChange={date => setDay(getLocalDay(date))}
+    />
   );
 
   return (
@@ -76,11 +90,24 @@ export function CancelActivitiesScreen(): ReactNode {
       query={query}
       sections={[
         ...selectableGroups.map(buildSection),
-        { key: 'cancelled', title: t('activities.cancelled'), items: activitiesByGroup.get('cancelled') ?? [] },
+        {
+          key: 'cancelled',
+          title: t('activities.cancelled'),
+          items: activitiesByGroup.get('cancelled') ?? [],
+        },
       ]}
       renderItem={renderRow}
-      emptyState={{ icon: 'calendar-blank-outline', title: t('admin.cancellation.empty'), message: t('admin.cancellation.emptyHint') }}
-      footer={<CancelActivitiesButton ids={selection.selectedIds} onCancelled={selection.clearSelection} />}
+      emptyState={{
+        icon: 'calendar-blank-outline',
+        title: t('admin.cancellation.empty'),
+        message: t('admin.cancellation.emptyHint'),
+      }}
+      footer={
+        <CancelActivitiesButton
+          ids={selection.selectedIds}
+          onCancelled={selection.clearSelection}
+        />
+      }
     />
   );
 }

@@ -33,7 +33,10 @@ function ClubSettingsForm({ timeZones, ...settings }: RouteOutput<'getClubSettin
   const update = useRouteMutation('updateClub', {
     onSuccess(club) {
       session.refresh({ club: clubSchema.parse(club) });
-      queryClient.setQueryData(getRouteQueryKey('getClubSettings', { params }), { ...club, timeZones });
+      queryClient.setQueryData(getRouteQueryKey('getClubSettings', { params }), {
+        ...club,
+        timeZones,
+      });
       showToast({ message: t('common.saved') });
     },
   });
@@ -43,21 +46,62 @@ function ClubSettingsForm({ timeZones, ...settings }: RouteOutput<'getClubSettin
   }));
 
   return (
-    <FormScreen title={t('admin.club.title')} form={form} onSubmit={body => update.mutateAsync({ params, body })}>
+    <FormScreen
+      title={t('admin.club.title')}
+      form={form}
+      onSubmit={body => update.mutateAsync({ params, body })}
+    >
       <TextField control={control} name="name" label={t('common.name')} kind="name" />
-      <TextField control={control} name="shortName" label={t('admin.shortName')} hint={t('admin.club.shortNameHint')} kind="name" />
+      <TextField
+        control={control}
+        name="shortName"
+        label={t('admin.shortName')}
+        hint={t('admin.club.shortNameHint')}
+        kind="name"
+      />
       <TextField control={control} name="address" label={t('pickers.address')} kind="name" />
-      <ImageField control={control} name="logoFileId" label={t('admin.club.logo')} purpose="logo" initialUrl={settings.logoUrl} />
-      <SelectField control={control} name="timeZone" label={t('admin.club.timeZone')} hint={t('admin.club.timeZoneHint')} choices={timeZoneChoices} />
-      <TextField control={control} name="privacyPolicyUrl" label={t('admin.club.privacyPolicy')} placeholder="https://" kind="url" />
+      <ImageField
+        control={control}
+        name="logoFileId"
+        label={t('admin.club.logo')}
+        purpose="logo"
+        initialUrl={settings.logoUrl}
+      />
+      <SelectField
+        control={control}
+        name="timeZone"
+        label={t('admin.club.timeZone')}
+        hint={t('admin.club.timeZoneHint')}
+        choices={timeZoneChoices}
+      />
+      <TextField
+        control={control}
+        name="privacyPolicyUrl"
+        label={t('admin.club.privacyPolicy')}
+        placeholder="https://"
+        kind="url"
+      />
       <Section title={t('admin.club.modules')}>
         {moduleNames.map(name => (
-          <ToggleField key={name} control={control} name={`modules.${name}`} label={t(`admin.club.${name}`)} hint={t(`admin.club.${name}Hint`)} />
+          <ToggleField
+            key={name}
+            control={control}
+            name={`modules.${name}`}
+            label={t(`admin.club.${name}`)}
+            hint={t(`admin.club.${name}Hint`)}
+          />
         ))}
       </Section>
       {showsFoodFields &&
         (['foodOrderingUrl', 'foodVideoId'] as const).map(name => (
-          <TextField key={name} control={control} name={name} label={t(`admin.club.${name}`)} placeholder="https://" kind="url" />
+          <TextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`admin.club.${name}`)}
+            placeholder="https://"
+            kind="url"
+          />
         ))}
     </FormScreen>
   );

@@ -52,18 +52,30 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
   const creation = useRouteMutation('createLocation');
   const update = useRouteMutation('updateLocation');
 
-  function saveLocation({ coordinates, ...fields }: z.output<typeof formSchema>): Promise<ClubLocation> {
+  function saveLocation({
+    coordinates,
+    ...fields
+  }: z.output<typeof formSchema>): Promise<ClubLocation> {
     const body = { ...fields, lat: null, lng: null, ...parseCoordinates(coordinates) };
-    return route.params.id ? update.mutateAsync({ params: { id }, body }) : creation.mutateAsync({ body: { ...body, id } });
+    return route.params.id
+      ? update.mutateAsync({ params: { id }, body })
+      : creation.mutateAsync({ body: { ...body, id } });
   }
 
   return (
     <FormScreen title={title} form={form} onSubmit={saveLocation}>
       <TextField control={control} name="name" label={t('common.name')} kind="name" />
       {subLocations.length === 0 && parentChoices.length > 0 && (
-        <SelectField control={control} name="parentId" label={t('admin.location.parent')} choices={[{ value: null, label: t('admin.location.noParent') }, ...parentChoices]} />
+        <SelectField
+          control={control}
+          name="parentId"
+          label={t('admin.location.parent')}
+          choices={[{ value: null, label: t('admin.location.noParent') }, ...parentChoices]}
+        />
       )}
-      {!parentId && <TextField control={control} name="address" label={t('pickers.address')} kind="name" />}
+      {!parentId && (
+        <TextField control={control} name="address" label={t('pickers.address')} kind="name" />
+      )}
       <TextField
         control={control}
         name="coordinates"
@@ -78,15 +90,22 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
           icon="map-outline"
           variant="soft"
           size="small"
-          onPress={() => openMaps({ name: form.getValues('name'), address: null, ...enteredCoordinates })}
+          onPress={() =>
+            openMaps({ name: form.getValues('name'), address: null, ...enteredCoordinates })
+          }
         />
       )}
       {location && !location.parentId && !parentId && (
         <EditableSection
           title={t('admin.deletion.kinds.subLocations')}
           emptyMessage={t('admin.location.noSubLocations')}
-          addAction={{ label: t('admin.location.addSubLocation'), onPress: () => navigation.push('LocationForm', { parentId: id }) }}
-          rows={subLocations.map(item => <AdminLocationRow key={item.id} location={item} />)}
+          addAction={{
+            label: t('admin.location.addSubLocation'),
+            onPress: () => navigation.push('LocationForm', { parentId: id }),
+          }}
+          rows={subLocations.map(item => (
+            <AdminLocationRow key={item.id} location={item} />
+          ))}
         />
       )}
       <RowGroup>{location && <DeleteRow kind="location" target={location} />}</RowGroup>

@@ -28,7 +28,11 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
     control,
     // Autofill would offer the admin's own details.
     autoComplete: 'off' as const,
-    ...(member?.contactHidden && !isCurrentMember && { placeholder: t('admin.member.hidden'), hint: t('admin.member.hiddenHint') }),
+    ...(member?.contactHidden &&
+      !isCurrentMember && {
+        placeholder: t('admin.member.hidden'),
+        hint: t('admin.member.hiddenHint'),
+      }),
   };
   const ownAdminQuestion = {
     title: t('admin.member.ownAdminTitle'),
@@ -47,22 +51,50 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
     <FormScreen
       title={t(member ? 'admin.member.edit' : 'admin.member.new')}
       form={form}
-      getConfirmation={({ isAdmin }) => (isCurrentMember && !isAdmin ? ownAdminQuestion : undefined)}
-      onSubmit={body => member ? update.mutateAsync({ params: { id }, body }) : creation.mutateAsync({ body: { ...body, id } })}
+      getConfirmation={({ isAdmin }) =>
+        isCurrentMember && !isAdmin ? ownAdminQuestion : undefined
+      }
+      onSubmit={body =>
+        member
+          ? update.mutateAsync({ params: { id }, body })
+          : creation.mutateAsync({ body: { ...body, id } })
+      }
       onSaved={leaveForm}
     >
       <TextField control={control} name="name" label={t('common.name')} kind="name" />
       {isCurrentMember ? (
         <Card>
-          <ListRow icon="email-outline" title={member?.email} subtitle={t('errors.ownEmailNeedsCode')} />
+          <ListRow
+            icon="email-outline"
+            title={member?.email}
+            subtitle={t('errors.ownEmailNeedsCode')}
+          />
         </Card>
       ) : (
-        <TextField name="email" label={t('common.email')} kind="email" hint={t('admin.member.emailHint')} {...contactProps} />
+        <TextField
+          name="email"
+          label={t('common.email')}
+          kind="email"
+          hint={t('admin.member.emailHint')}
+          {...contactProps}
+        />
       )}
       <TextField name="phone" label={t('common.phone')} kind="phone" {...contactProps} />
-      <TextField control={control} name="memberNumber" label={t('admin.member.number')} hint={t('admin.member.numberHint')} kind="name" autoCapitalize="characters" />
+      <TextField
+        control={control}
+        name="memberNumber"
+        label={t('admin.member.number')}
+        hint={t('admin.member.numberHint')}
+        kind="name"
+        autoCapitalize="characters"
+      />
       {member?.status !== 'deactivated' && (
-        <ToggleField control={control} name="isAdmin" label={t('admin.member.admin')} hint={t('admin.member.adminHint')} />
+        <ToggleField
+          control={control}
+          name="isAdmin"
+          label={t('admin.member.admin')}
+          hint={t('admin.member.adminHint')}
+        />
       )}
     </FormScreen>
   );

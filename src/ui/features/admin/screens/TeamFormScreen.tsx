@@ -29,7 +29,8 @@ export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>): 
   const update = useRouteMutation('updateTeam', { onSuccess: cacheTeam });
 
   const usedCategories = [...new Set(useAllTeams().data?.items.map(item => item.category))];
-  const categories = usedCategories.length > 0 ? usedCategories : t('admin.team.defaultCategories').split(', ');
+  const categories =
+    usedCategories.length > 0 ? usedCategories : t('admin.team.defaultCategories').split(', ');
   const poulesQuery = useRouteQuery('listPoules', {});
   const pouleChoices =
     poulesQuery.data?.items.map(poule => ({ value: poule.id, label: poule.name })) ??
@@ -46,11 +47,21 @@ export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>): 
     <FormScreen
       title={t(team ? 'admin.team.edit' : 'admin.team.new')}
       form={form}
-      onSubmit={body => team ? update.mutateAsync({ params: { id }, body }) : creation.mutateAsync({ body: { ...body, id } })}
+      onSubmit={body =>
+        team
+          ? update.mutateAsync({ params: { id }, body })
+          : creation.mutateAsync({ body: { ...body, id } })
+      }
       onSaved={team ? undefined : newTeam => navigation.replace('AdminTeam', { team: newTeam })}
     >
       <TextField control={control} name="name" label={t('common.name')} kind="name" />
-      <TextField control={control} name="shortName" label={t('admin.shortName')} hint={t('admin.team.shortNameHint')} kind="name" />
+      <TextField
+        control={control}
+        name="shortName"
+        label={t('admin.shortName')}
+        hint={t('admin.team.shortNameHint')}
+        kind="name"
+      />
       <Stack gap="xs">
         <TextField control={control} name="category" label={t('admin.team.category')} />
         <ChipGroup
