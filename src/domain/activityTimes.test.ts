@@ -6,6 +6,7 @@ import {
   getDefaultTimeRange,
   getShiftedEnd,
   getWeekStart,
+  spansSeveralDays,
 } from './activityTimes';
 
 function buildRange(start: string, end: string) {
@@ -55,4 +56,12 @@ it.each([
 
 it.each(['2027-03-08', '2027-03-11', '2027-03-14'])('starts the week of %s on Monday', day => {
   expect(getWeekStart(day)).toBe('2027-03-08');
+});
+
+it.each([
+  ['2027-03-13T08:00', '2027-03-13T23:00', false],
+  ['2027-03-13T21:00', '2027-03-14T01:00', false],
+  ['2027-03-13T17:00', '2027-03-14T10:00', true],
+])('from %s to %s, spansSeveralDays is %s', (start, end, expected) => {
+  expect(spansSeveralDays(buildRange(start, end))).toBe(expected);
 });

@@ -25,7 +25,8 @@ export const scenes: Scene[] = [
     user: demoLogins.trainer.name,
     async open(context) {
       await openClubTab(context, 'trainings');
-      await context.phone.waitForText('JO10-2');
+      await context.phone.press(context.t('club.nextWeek'));
+      await context.phone.waitForText(context.t('activities.cancelled'));
     },
   },
   {

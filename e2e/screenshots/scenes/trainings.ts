@@ -5,6 +5,7 @@ import type { Scene, SceneContext } from '../Scene';
 
 async function openTraining(context: SceneContext, teamName: RegExp): Promise<void> {
   await openClubTab(context, 'trainings');
+  await context.phone.press(context.t('club.nextWeek'));
   await context.phone.press(teamName);
   await context.phone.waitForText(context.t('activityDetail.navigate'));
 }

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { describeLocationSelection } from '@domain/locationSelection';
+import { buildLocationTrees, describeLocationSelection } from '@domain/locations';
 
 import { useRouteQuery } from '../api';
 import type { FieldProps } from '../forms';
@@ -24,12 +24,13 @@ export function LocationsField<Values extends FieldValues>({
   const [newLocationName, setNewLocationName] = useState<string>();
   const locationIds: string[] = field.value ?? [];
   const query = useRouteQuery('listLocations', {}, { enabled: isOpen || locationIds.length > 0 });
-  const locations = query.data?.items ?? [];
-  const namesById = new Map(locations.map(location => [location.id, location.name]));
-  const options = locations.map(location => {
-    const subtitle = location.parentId ? namesById.get(location.parentId) : location.address;
-    return { ...location, subtitle, keywords: joinDetails(location.name, subtitle) };
-  });
+  const trees = buildLocationTrees(query.data?.items ?? []);
+  const options = trees
+    .flatMap(tree => [
+      { ...tree, subtitle: tree.address },
+      ...tree.subLocations.map(subLocation => ({ ...subLocation, subtitle: tree.name })),
+    ])
+    .map(option => ({ ...option, keywords: joinDetails(option.name, option.subtitle) }));
   const createAction = { label: t('pickers.addLocation'), onPress: setNewLocationName };
 
   return (
@@ -40,7 +41,7 @@ export function LocationsField<Values extends FieldValues>({
         placeholder={t('pickers.chooseLocations')}
         selectedNames={
           query.data
-            ? describeLocationSelection(locations, locationIds)
+            ? describeLocationSelection(trees, locationIds)
             : locationIds.map(() => undefined)
         }
         onPress={() => setIsOpen(true)}

@@ -30,9 +30,11 @@ function MemberSelector({
   onSelect,
   ...buttonProps
 }: MemberSelectorProps): ReactNode {
-  const [isOpen, setIsOpen] = useState(false);
+  // The selection when the sheet opened, so that its rows stay in position; undefined while closed.
+  const [pinnedMembers, setPinnedMembers] = useState<MemberReference[]>();
   const [pickedMembers, setPickedMembers] = useState<MemberReference[]>([]);
   const members = [...pickedMembers, ...knownMembers];
+  const selectedMembers = selectedIds.map(id => members.find(member => member.id === id));
 
   function selectMember(member: MemberReference): void {
     setPickedMembers([member, ...pickedMembers]);
@@ -43,16 +45,17 @@ function MemberSelector({
     <>
       <PickerButton
         {...buttonProps}
-        selectedNames={selectedIds.map(id => members.find(member => member.id === id)?.name)}
-        onPress={() => setIsOpen(true)}
+        selectedNames={selectedMembers.map(member => member?.name)}
+        onPress={() => setPinnedMembers(selectedMembers.filter(member => member !== undefined))}
       />
-      {isOpen && (
+      {pinnedMembers && (
         <MemberPickerSheet
           title={buttonProps.label}
           selectedIds={selectedIds}
+          pinnedMembers={pinnedMembers}
           isMultiple={isMultiple}
           onSelect={selectMember}
-          onClose={() => setIsOpen(false)}
+          onClose={() => setPinnedMembers(undefined)}
         />
       )}
     </>

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 
-import type { MemberListItem } from '@stickside/contract';
+import type { MemberListItem, MemberReference } from '@stickside/contract';
 
 import { usePagedRouteQuery } from '../api';
 import { Avatar, Inline } from '../components';
@@ -14,11 +14,14 @@ interface MemberPickerSheetProps extends Pick<
 > {
   /** Members who cannot be chosen, and are left out of the list. */
   excludedIds?: readonly string[];
+  /** Listed first until the user searches, so that they are easy to deselect. */
+  pinnedMembers?: readonly MemberReference[];
 }
 
 /** Searches the club's active members on the server, a page at a time. */
 export function MemberPickerSheet({
   excludedIds = [],
+  pinnedMembers = [],
   ...sheetProps
 }: MemberPickerSheetProps): ReactNode {
   const [searchText, setSearchText] = useState('');
@@ -28,11 +31,16 @@ export function MemberPickerSheet({
     { query: { search } },
     { keepsPreviousData: true },
   );
+  const pinnedOptions = search
+    ? []
+    : pinnedMembers.map(member => ({ photoUrl: null, teams: [], ...member }));
+  const omittedIds = [...excludedIds, ...pinnedOptions.map(member => member.id)];
+  const listedOptions = query.data?.items.filter(member => !omittedIds.includes(member.id)) ?? [];
   return (
-    <PickerSheet
+    <PickerSheet<MemberListItem>
       {...sheetProps}
       query={query}
-      options={query.data?.items.filter(member => !excludedIds.includes(member.id)) ?? []}
+      options={[...pinnedOptions, ...listedOptions]}
       onSearch={setSearchText}
       getRowProps={({ name, photoUrl, teams }) => ({
         leading: <Avatar name={name} photoUrl={photoUrl} />,

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { sortLocationTrees } from '@domain/locations';
 import type { LocationTree } from '@stickside/contract';
 import { LocationRow } from '@ui/shared/activityDetail';
 import { useRouteQuery } from '@ui/shared/api';
@@ -14,13 +15,6 @@ import { ClubCard } from './ClubCard';
 
 /** Imported fixtures add every opponent's ground, which would push the sponsors out of reach. */
 const collapsedLocationCount = 3;
-
-/** The club's own grounds come first: they are the ones with pitches and changing rooms. */
-function sortLocations(locations: readonly LocationTree[]): LocationTree[] {
-  return [...locations].sort(
-    (first, second) => second.subLocations.length - first.subLocations.length,
-  );
-}
 
 function renderLocation(location: LocationTree): ReactNode {
   return <LocationRow location={location} />;
@@ -39,7 +33,7 @@ export function ClubInfo(): ReactNode {
             {
               key: 'locations',
               title: t('club.locations'),
-              items: sortLocations(locations).slice(0, visibleCount),
+              items: sortLocationTrees(locations).slice(0, visibleCount),
             },
           ]}
           renderItem={renderLocation}

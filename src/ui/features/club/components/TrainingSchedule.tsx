@@ -10,14 +10,21 @@ import { useFormatters } from '@ui/shared/i18n';
 import { QueryContent, SectionedList } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession, useToday } from '@ui/shared/runtime';
+import { TeamName } from '@ui/shared/teams/TeamName';
 import { spacing } from '@ui/shared/theme';
 
 import { useDayTrainings } from '../hooks/useDayTrainings';
 import { WeekPicker } from './WeekPicker';
 
 function renderTraining(training: TrainingSummary): ReactNode {
-  const trainerNames = training.trainers?.map(trainer => trainer.name).join(', ');
-  return <ActivityCard activity={training} extraDetail={trainerNames} />;
+  const { team, trainers } = training;
+  return (
+    <ActivityCard
+      activity={training}
+      title={team && <TeamName teamId={team.id} name={team.name} />}
+      note={trainers?.map(trainer => trainer.name).join(', ')}
+    />
+  );
 }
 
 /** The trainings of all teams on one local day. */

@@ -9,15 +9,13 @@ import { useTranslation } from 'react-i18next';
 
 import { TabStrip } from '@ui/shared/components';
 import { Screen, TitleHeader } from '@ui/shared/layout';
+import type { ClubTab, TabParamList } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
 
 import { ClubAgenda } from '../components/ClubAgenda';
 import { ClubInfo } from '../components/ClubInfo';
 import { ClubResults } from '../components/ClubResults';
 import { TrainingSchedule } from '../components/TrainingSchedule';
-
-type ClubTab = 'agenda' | 'results' | 'trainings' | 'info';
-type ClubParamList = Record<'Club', { tab: ClubTab } | undefined>;
 
 const tabComponents: Record<ClubTab, ComponentType> = {
   agenda: ClubAgenda,
@@ -31,8 +29,8 @@ const tabs = Object.keys(tabComponents) as ClubTab[];
 export function ClubScreen(): ReactNode {
   const { t } = useTranslation();
   const { club } = useSession();
-  const navigation = useNavigation<NavigationProp<ClubParamList, 'Club'>>();
-  const selectedTab = useRoute<RouteProp<ClubParamList, 'Club'>>().params?.tab ?? 'agenda';
+  const navigation = useNavigation<NavigationProp<TabParamList, 'Club'>>();
+  const selectedTab = useRoute<RouteProp<TabParamList, 'Club'>>().params?.tab ?? 'agenda';
   const TabContent = tabComponents[selectedTab];
   return (
     <Screen

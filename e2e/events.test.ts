@@ -1,0 +1,43 @@
+import { expect, it } from 'vitest';
+
+import { createClubTeam } from '@dev/testing/factories/clubs';
+import { createDevice } from '@dev/testing/factories/devices';
+import { createParent, createTeamMember } from '@dev/testing/factories/members';
+
+import { setUpEndToEnd } from './support/setUpEndToEnd';
+
+const { server, openPhone } = setUpEndToEnd();
+
+it('lets a manager create an event at a new location, which a parent answers on Home', async () => {
+  const team = await createClubTeam(server);
+  const manager = await createTeamMember(team, 'manager', { name: 'Sanne Visser' });
+  const parent = await createParent(await createTeamMember(team, 'player'));
+  const pushToken = await createDevice(parent);
+  const managerPhone = await openPhone({ as: manager });
+
+  await managerPhone.openTab('Teams');
+  await managerPhone.press(/MO14-1/);
+  await managerPhone.press('More actions');
+  await managerPhone.press('Add a team event');
+  await managerPhone.enterText('Title', 'Pizza night');
+  await managerPhone.press(/^Locations: /);
+  await managerPhone.press('Add a new location');
+  await managerPhone.enterText('Name', 'Da Mario');
+  await managerPhone.enterText('Address', 'Dorpsstraat 1, Duinrand');
+  await managerPhone.press('Add');
+  await managerPhone.press('Done');
+  await managerPhone.press('Invite parents', 'switch');
+  await managerPhone.press('Save');
+  await managerPhone.confirmDialog();
+  await managerPhone.getControl('Navigate to Da Mario').waitFor();
+  expect(await server.deliverNotifications()).toMatchObject([{ token: pushToken }]);
+
+  const parentPhone = await openPhone({ as: parent });
+  await parentPhone.getControl(/Pizza night.*Da Mario/).waitFor();
+  await parentPhone.press('Noor Bakker: Not answered');
+  await parentPhone.press('Anouk Bakker: Not answered');
+
+  await expect
+    .poll(() => server.request('getHome', { as: manager }))
+    .toMatchObject({ body: { items: [{ attendanceCounts: { present: 2, unknown: 0 } }] } });
+});

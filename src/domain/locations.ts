@@ -1,0 +1,27 @@
+import { groupBy, type ClubLocation, type LocationTree } from '@stickside/contract';
+
+/** Puts the club's own grounds first: they are the ones with pitches and changing rooms. */
+export function sortLocationTrees(trees: readonly LocationTree[]): LocationTree[] {
+  return [...trees].sort((first, second) => second.subLocations.length - first.subLocations.length);
+}
+
+export function buildLocationTrees(locations: readonly ClubLocation[]): LocationTree[] {
+  const locationsByParentId = groupBy(locations, location => location.parentId);
+  const roots = locationsByParentId.get(null) ?? [];
+  return sortLocationTrees(
+    roots.map(root => ({ ...root, subLocations: locationsByParentId.get(root.id) ?? [] })),
+  );
+}
+
+/** Returns one text per selected top-level location: "Sportpark Duinrand (Pitch 1, Clubhouse)". */
+export function describeLocationSelection(
+  trees: readonly LocationTree[],
+  selectedIds: readonly string[],
+): string[] {
+  const isSelected = ({ id }: ClubLocation): boolean => selectedIds.includes(id);
+  return trees.flatMap(tree => {
+    const subLocationNames = tree.subLocations.filter(isSelected).map(({ name }) => name);
+    if (subLocationNames.length > 0) return `${tree.name} (${subLocationNames.join(', ')})`;
+    return isSelected(tree) ? tree.name : [];
+  });
+}

@@ -1,0 +1,224 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { FlashList } from '@shopify/flash-list';
+
+import { buildMatchItem, getLocalInstant } from '@dev/fakeServer/fixtures/activities';
+import {
+  buildLocation,
+  buildOwnRole,
+  buildTrainingDetail,
+} from '@dev/fakeServer/fixtures/planning';
+import { clubFixture, createFixtureId } from '@dev/fakeServer/fixtures/session';
+import { advanceTimers, press, pullToRefresh, TestApp } from '@dev/testing/TestApp';
+
+async function openClubTab(app: TestApp, tabName: string) {
+  await app.launch();
+  await press('Club');
+  await press(tabName, 'tab');
+}
+
+describe.each([
+  ['Agenda', 'listMatches', 'No matches coming up'],
+  ['Results', 'listResults', 'No results yet'],
+] as const)('the %s tab', (tabName, routeName, emptyText) => {
+  it('says so when there are no matches', async () => {
+    const app = new TestApp();
+    app.server.respond(routeName, { items: [] });
+
+    await openClubTab(app, tabName);
+
+    expect(screen.getByText(emptyText)).toBeVisible();
+  });
+
+  it('opens a match', async () => {
+    const app = new TestApp({ user: 'guest' });
+    const match = buildMatchItem();
+    app.server.respond(routeName, { items: [match] });
+    await openClubTab(app, tabName);
+
+    await press(/Zwaluwen D3/);
+
+    expect(app.server.getRequests('getMatch')[0]).toMatchObject({ params: { id: match.id } });
+  });
+
+  it('shows new matches after pull to refresh', async () => {
+    const app = new TestApp();
+    app.server.respond(routeName, { items: [] });
+    await openClubTab(app, tabName);
+    app.server.respond(routeName, { items: [buildMatchItem()] });
+
+    await pullToRefresh();
+
+    expect(screen.getByText('Zwaluwen D3')).toBeVisible();
+  });
+
+  it('appends the next page at the end of the list', async () => {
+    const app = new TestApp();
+    app.server.respond(routeName, ({ query }) => ({
+      items: [buildMatchItem()],
+      nextCursor: query.cursor ? undefined : 'second-page',
+    }));
+    await openClubTab(app, tabName);
+
+    fireEvent(screen.UNSAFE_getAllByType(FlashList).at(-1), 'endReached');
+    await advanceTimers(50);
+
+    expect(screen.getAllByText('Zwaluwen D3')).toHaveLength(2);
+  });
+});
+
+it("requests home matches from the start of the device's day", async () => {
+  const app = new TestApp();
+  app.server.respond('listMatches', { items: [] });
+  await openClubTab(app, 'Agenda');
+
+  await press('Home matches', 'radio');
+
+  expect(app.server.getRequests('listMatches').at(-1)?.query).toEqual({
+    filter: 'home',
+    from: getLocalInstant('2027-03-11T00:00'),
+  });
+});
+
+describe('the training schedule', () => {
+  async function openSchedule(app = new TestApp()) {
+    const trainings = Object.entries({
+      'Heren 10': '2027-03-11T19:00',
+      'Heren 2': '2027-03-11T19:00',
+      'Heren 3': '2027-03-12T00:00',
+      'Heren 4': '2027-03-18T19:00',
+    }).map(([name, time]) =>
+      buildTrainingDetail({
+        team: { id: createFixtureId(), name },
+        startsAt: getLocalInstant(time),
+      }),
+    );
+    app.server.respond('listTrainings', ({ query: { from, to } }) => ({
+      items: trainings.filter(({ startsAt }) => startsAt >= from && startsAt < to),
+    }));
+    await openClubTab(app, 'Trainings');
+    return app;
+  }
+
+  function getListedTeamNames() {
+    return screen.queryAllByText(/^Heren \d+$/).map(element => element.children[0]);
+  }
+
+  it("starts on today, with equal times in the teams' natural order", async () => {
+    await openSchedule();
+
+    expect(screen.getByRole('radio', { name: 'Thursday 11 March · Today' })).toBeChecked();
+    expect(getListedTeamNames()).toEqual(['Heren 2', 'Heren 10']);
+  });
+
+  it('names the trainers', async () => {
+    await openSchedule();
+
+    expect(screen.getAllByText(/Pieter Mulder/)).toHaveLength(2);
+  });
+
+  it('switches to another day of the week without a request', async () => {
+    const { server } = await openSchedule();
+
+    await press('Friday 12 March', 'radio');
+
+    expect(getListedTeamNames()).toEqual(['Heren 3']);
+    expect(server.getRequests('listTrainings')).toHaveLength(1);
+  });
+
+  it('keeps the weekday in the next week', async () => {
+    await openSchedule();
+
+    await press('Next week');
+
+    expect(getListedTeamNames()).toEqual(['Heren 4']);
+  });
+
+  it('returns to today from an empty week', async () => {
+    await openSchedule();
+    await press('Previous week');
+    await screen.findByText('No trainings on this day');
+
+    await press('Today');
+
+    expect(getListedTeamNames()).toEqual(['Heren 2', 'Heren 10']);
+  });
+
+  it('follows today over midnight', async () => {
+    const { services } = await openSchedule();
+
+    services.clock.setTime(getLocalInstant('2027-03-12T00:01'));
+    await advanceTimers(20_000);
+
+    expect(getListedTeamNames()).toEqual(['Heren 3']);
+  });
+
+  it.each([
+    ['a coach', 1, { familyRoles: [buildOwnRole('coach')] }],
+    ['an admin', 1, { isAdmin: true }],
+    ['a manager', 0, { familyRoles: [buildOwnRole('manager')] }],
+  ])('shows %s %i Add button', async (_name, expectedCount, member) => {
+    await openSchedule(new TestApp({ member }));
+
+    expect(screen.queryAllByRole('button', { name: 'Add a training' })).toHaveLength(expectedCount);
+  });
+});
+
+describe('the club info', () => {
+  async function openInfo() {
+    const app = new TestApp({ user: 'guest' });
+    const awayGrounds = ['Kievit', 'Meeuwen', 'Reigers'].map(name => ({
+      ...buildLocation(name),
+      subLocations: [],
+    }));
+    const subLocations = [buildLocation('Clubhouse'), buildLocation('Pitch 1')];
+    app.server.respond('getClubInfo', {
+      club: clubFixture,
+      locations: [...awayGrounds, { ...buildLocation('Sportpark Duinrand'), subLocations }],
+      sponsors: [
+        {
+          id: createFixtureId(),
+          clubId: clubFixture.id,
+          name: 'Fietsen van Dijk',
+          imageFileId: createFixtureId(),
+          imageUrl: '/files/banner',
+          linkUrl: 'https://fietsen.example.org',
+        },
+      ],
+    });
+    await openClubTab(app, 'Info');
+    return app;
+  }
+
+  it("navigates to the club's address", async () => {
+    const { services } = await openInfo();
+
+    await press('Navigate to HC Duinrand');
+
+    expect(services.linkOpener.openedDestinations).toMatchObject([
+      { address: clubFixture.address },
+    ]);
+  });
+
+  it('lists the ground with sub-locations before the others', async () => {
+    await openInfo();
+
+    expect(screen.getByText('Clubhouse · Pitch 1')).toBeVisible();
+    expect(screen.queryByText('Reigers')).toBeNull();
+  });
+
+  it('expands to all locations', async () => {
+    await openInfo();
+
+    await press('Show all 4 locations');
+
+    expect(screen.getByText('Reigers')).toBeVisible();
+  });
+
+  it("opens a sponsor's link", async () => {
+    const { services } = await openInfo();
+
+    await press(/Fietsen van Dijk/, 'link');
+
+    expect(services.linkOpener.openedUrls).toEqual(['https://fietsen.example.org']);
+  });
+});

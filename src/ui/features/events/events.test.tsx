@@ -1,0 +1,266 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
+import {
+  buildClubTeam,
+  buildEventDetail,
+  buildLocation,
+  buildOwnRole,
+  buildRosterWithCoach,
+} from '@dev/fakeServer/fixtures/planning';
+import { createFixtureId, teamFixture } from '@dev/fakeServer/fixtures/session';
+import { enterText, pickDateTime, press, setSwitch, TestApp } from '@dev/testing/TestApp';
+
+const youthTeam = { id: createFixtureId(), name: 'MO14-1' };
+const pavilion = buildLocation('Beach pavilion', { address: 'Strandslag 1' });
+const ground = buildLocation('Sportpark Duinrand');
+const pitch = buildLocation('Pitch 1', { parentId: ground.id });
+
+async function launchAsManager(event = buildEventDetail()) {
+  const familyRoles = [
+    buildOwnRole('manager', youthTeam),
+    buildOwnRole('manager'),
+    buildOwnRole('player', { id: createFixtureId(), name: 'Veterinnen A' }),
+  ];
+  const app = new TestApp({ agenda: [event], member: { familyRoles } });
+  app.server.respond('getEvent', event);
+  app.server.respond('createEvent', event);
+  app.server.respond('updateEvent', event);
+  app.server.respond('listLocations', { items: [pavilion, ground, pitch], canCreate: true });
+  await app.launch();
+  return app;
+}
+
+async function openEvent(event = buildEventDetail()) {
+  const app = await launchAsManager(event);
+  await press(/Pancake dinner/);
+  return app;
+}
+
+async function openEditForm() {
+  const app = await openEvent();
+  await press('More actions');
+  await press('Edit event');
+  return app;
+}
+
+async function openNewForm() {
+  const app = await launchAsManager();
+  const team = { ...buildRosterWithCoach().team, canAddEvent: true };
+  app.server.respond('listTeams', { items: [buildClubTeam(teamFixture)] });
+  app.server.respond('getTeamSchedule', { team, items: [] });
+  await press(/Pancake dinner/);
+  await press(/Dames 2/);
+  await press('More actions');
+  await press('Add a team event');
+  await enterText('Title', 'Team weekend');
+  return app;
+}
+
+describe('the event detail', () => {
+  it('fills its header from the list while it loads', async () => {
+    const event = buildEventDetail({ startsAt: getLocalInstant('2027-04-10T18:00') });
+    const { server } = await launchAsManager(event);
+    server.hang('getEvent');
+
+    await press(/Pancake dinner/);
+
+    expect(screen.getByRole('heading', { name: 'Pancake dinner' })).toBeVisible();
+    expect(screen.getByText('Sat 10 April · 18:00–19:30')).toBeVisible();
+    expect(screen.getByRole('progressbar')).toBeVisible();
+    expect(server.getRequests('getEvent')).toHaveLength(1);
+  });
+
+  it('shows both dates of an event over several days', async () => {
+    await openEvent(buildEventDetail({ endsAt: getLocalInstant('2027-03-14T10:00') }));
+
+    expect(screen.getByText('Fri 12 March 19:00 – Sun 14 March 10:00')).toBeVisible();
+  });
+
+  it('gives each location its sub-locations and its own Navigate button', async () => {
+    const locations = [{ ...ground, subLocations: [pitch] }, pavilion];
+    const { services } = await openEvent(buildEventDetail({ locations }));
+
+    await press('Navigate to Beach pavilion');
+
+    expect(screen.getByText('Pitch 1')).toBeVisible();
+    expect(services.linkOpener.openedDestinations).toMatchObject([{ address: 'Strandslag 1' }]);
+  });
+
+  it('opens a link in the description', async () => {
+    const description = 'Menu: https://pancakes.example.org/menu';
+    const { services } = await openEvent(buildEventDetail({ description }));
+
+    await press(/pancakes/, 'link');
+
+    expect(services.linkOpener.openedUrls).toEqual(['https://pancakes.example.org/menu']);
+  });
+
+  it('cancels the event with a reason', async () => {
+    const { server } = await openEvent();
+    await press('More actions');
+    await press('Cancel event');
+
+    await enterText('Reason (optional)', 'Kitchen closed');
+    await press('Cancel event');
+
+    expect(server.getRequests('cancelEvent')).toMatchObject([
+      { body: { reason: 'Kitchen closed' } },
+    ]);
+  });
+});
+
+describe('a new event', () => {
+  it('needs only a title', async () => {
+    const { server } = await openNewForm();
+
+    await press('Save');
+
+    expect(server.getRequests('createEvent')[0]?.body).toMatchObject({
+      teamId: teamFixture.id,
+      title: 'Team weekend',
+      startsAt: getLocalInstant('2027-03-12T19:00'),
+      endsAt: getLocalInstant('2027-03-12T21:00'),
+      invitesParents: false,
+    });
+    expect(screen.getByRole('heading', { name: 'Attendance' })).toBeVisible();
+  });
+
+  it('offers only the teams that the user manages', async () => {
+    await openNewForm();
+
+    await press(/^Team: /);
+
+    expect(screen.getAllByRole('radio')).toHaveLength(2);
+    expect(screen.getByRole('radio', { name: /MO14-1/ })).not.toBeChecked();
+  });
+
+  it('invites parents', async () => {
+    const { server } = await openNewForm();
+
+    await setSwitch('Invite parents', true);
+    await press('Save');
+
+    expect(server.getRequests('createEvent')[0]?.body.invitesParents).toBe(true);
+  });
+
+  it('moves an end several days later along with the start', async () => {
+    await openNewForm();
+    await pickDateTime(/^End, date/, '2027-03-14');
+
+    await pickDateTime(/^Start, date/, '2027-05-07');
+
+    expect(screen.getByRole('button', { name: 'End, date: Sun 9 May' })).toBeVisible();
+  });
+
+  it('refuses an end before the start', async () => {
+    const { server } = await openNewForm();
+
+    await pickDateTime(/^End, time/, '18:00');
+    await press('Save');
+
+    expect(screen.getByText('The end must be after the start.')).toBeVisible();
+    expect(server.getRequests('createEvent')).toEqual([]);
+  });
+
+  it('is not saved when the user declines to notify the team', async () => {
+    const { server, services } = await openNewForm();
+    services.dialogs.isConfirmed = false;
+
+    await press('Save');
+
+    expect(services.dialogs.confirmations).toMatchObject([{ title: 'Save and notify the team?' }]);
+    expect(server.getRequests('createEvent')).toEqual([]);
+  });
+
+  it('keeps what was typed when the phone is offline', async () => {
+    const { server, services } = await openNewForm();
+    act(() => services.network.setConnected(false));
+
+    await press('Save');
+
+    expect(server.getRequests('createEvent')).toEqual([]);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Team weekend');
+  });
+
+  it('sends the same id again after a failed save', async () => {
+    const { server } = await openNewForm();
+    server.fail('createEvent', 'internal');
+
+    await press('Save');
+    await press('Save');
+
+    const ids = server.getRequests('createEvent').map(({ body }) => body.id);
+    expect(ids).toEqual([expect.any(String), ids[0]]);
+  });
+});
+
+describe('editing an event', () => {
+  it('sends only a new title, without a question', async () => {
+    const { server, services } = await openEditForm();
+
+    await enterText('Title', 'Pizza night');
+    await press('Save');
+
+    expect(server.getRequests('updateEvent')[0]?.body).toEqual({ title: 'Pizza night' });
+    expect(services.dialogs.confirmations).toEqual([]);
+  });
+
+  it('warns that everyone answers again after a move to another day', async () => {
+    const { services } = await openEditForm();
+
+    await pickDateTime(/^Start, date/, '2027-03-19');
+    await press('Save');
+
+    expect(services.dialogs.confirmations[0]?.message).toMatch(/asked to answer again/);
+  });
+});
+
+describe('the location picker', () => {
+  async function openPicker() {
+    const app = await openEditForm();
+    await press(/^Locations: /);
+    return app;
+  }
+
+  it('selects a location and the sub-location of another', async () => {
+    await openPicker();
+
+    await press(/Beach pavilion/, 'checkbox');
+    await press(/Pitch 1/, 'checkbox');
+    await press('Done');
+
+    expect(screen.getByText('Sportpark Duinrand (Pitch 1), Beach pavilion')).toBeVisible();
+  });
+
+  it('deselects on a second tap', async () => {
+    await openPicker();
+
+    await press(/Pitch 1/, 'checkbox');
+    await press(/Pitch 1/, 'checkbox');
+
+    expect(screen.queryAllByRole('checkbox', { checked: true })).toEqual([]);
+  });
+
+  it("finds sub-locations by their location's name", async () => {
+    await openPicker();
+
+    await enterText('Search', 'duinrand');
+
+    expect(screen.getByText('Pitch 1')).toBeVisible();
+    expect(screen.queryByText('Beach pavilion')).toBeNull();
+  });
+
+  it('adds the searched name as a location and selects it before the list refetches', async () => {
+    const { server } = await openPicker();
+    server.respond('createLocation', ({ body }) => buildLocation(body.name, body));
+    server.hang('listLocations');
+    await enterText('Search', 'Da Mario');
+
+    await press('Add a new location');
+    await enterText('Address', 'Dorpsstraat 1');
+    await press('Add');
+
+    expect(screen.getByRole('checkbox', { name: /Da Mario.*Dorpsstraat 1/ })).toBeChecked();
+  });
+});

@@ -1,0 +1,248 @@
+import { screen } from '@testing-library/react-native';
+
+import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
+import {
+  buildClubTeam,
+  buildLocation,
+  buildOwnRole,
+  buildRosterWithCoach,
+  buildTrainingDetail,
+  trainerFixture,
+} from '@dev/fakeServer/fixtures/planning';
+import { createFixtureId, teamFixture } from '@dev/fakeServer/fixtures/session';
+import {
+  advanceTimers,
+  enterText,
+  pickDateTime,
+  press,
+  setSwitch,
+  TestApp,
+} from '@dev/testing/TestApp';
+
+const otherTeam = { id: createFixtureId(), name: 'Heren 1' };
+const otherCoach = { id: createFixtureId(), name: 'Bram Kok', photoUrl: null };
+
+async function openSchedule(app: TestApp, training = buildTrainingDetail()) {
+  const { server } = app;
+  server.respond('listTrainings', { items: [training] });
+  server.respond('createTrainingSeries', { items: [training] });
+  server.respond('getTraining', training);
+  server.respond('createTraining', training);
+  server.respond('updateTraining', training);
+  server.respond('deleteTraining', undefined);
+  server.respond('listTeams', { items: [teamFixture, otherTeam].map(buildClubTeam) });
+  server.respond('getTeamPlayers', ({ params }) =>
+    buildRosterWithCoach(params.id === otherTeam.id ? otherCoach : trainerFixture),
+  );
+  await app.launch();
+  await press('Club');
+  await press('Trainings', 'tab');
+  await press('Friday 12 March', 'radio');
+}
+
+async function openTraining(training = buildTrainingDetail(), app = new TestApp()) {
+  await openSchedule(app, training);
+  await press(/Dames 2/);
+  return app;
+}
+
+async function openEditForm(training = buildTrainingDetail()) {
+  const app = await openTraining(training);
+  await press('More actions');
+  await press('Edit training');
+  return app;
+}
+
+async function openNewForm({ isAdmin = false } = {}) {
+  const app = new TestApp({ member: { isAdmin, familyRoles: [buildOwnRole('trainer')] } });
+  await openSchedule(app);
+  await press('Add a training');
+  return app;
+}
+
+describe('the training detail', () => {
+  it("navigates to the location's coordinates", async () => {
+    const location = buildLocation('Sportpark Duinrand', { lat: 52.15, lng: 4.38 });
+    const { services } = await openTraining(buildTrainingDetail({ locations: [location] }));
+
+    await press('Navigate to Sportpark Duinrand');
+
+    expect(services.linkOpener.openedDestinations).toMatchObject([{ lat: 52.15, lng: 4.38 }]);
+  });
+
+  it("opens a trainer's profile", async () => {
+    const { server } = await openTraining();
+
+    await press(/Pieter Mulder/);
+
+    expect(server.getRequests('getMember')).toMatchObject([{ params: { id: trainerFixture.id } }]);
+  });
+
+  it('shows a guest the time, without trainers, attendance or actions', async () => {
+    const training = buildTrainingDetail({
+      trainers: undefined,
+      participants: undefined,
+      canEdit: false,
+      canCancel: false,
+    });
+
+    await openTraining(training, new TestApp({ user: 'guest' }));
+
+    expect(screen.getByText('Fri 12 March · 19:00–20:30')).toBeVisible();
+    expect(screen.queryByRole('heading', { name: /Trainers|Attendance/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
+  });
+
+  it('deletes this and the following trainings', async () => {
+    const { server } = await openTraining(buildTrainingDetail({ followingCount: 4 }));
+
+    await press('More actions');
+    await press('Delete this and the next 4 trainings');
+
+    expect(server.getRequests('deleteTraining')).toMatchObject([{ query: { scope: 'following' } }]);
+  });
+});
+
+describe('a new training', () => {
+  it("defaults to the trainer's only team, its coach and the selected day", async () => {
+    const { server } = await openNewForm();
+
+    await press('Save');
+
+    expect(server.getRequests('createTraining')[0]?.body).toMatchObject({
+      teamId: teamFixture.id,
+      trainerIds: [trainerFixture.id],
+      startsAt: getLocalInstant('2027-03-12T19:00'),
+      endsAt: getLocalInstant('2027-03-12T20:30'),
+    });
+  });
+
+  it('loads no list of a picker that stays closed', async () => {
+    const { server } = await openNewForm();
+
+    expect(server.requestedRouteNames.join()).not.toMatch(/listTeams|listMembers|listLocations/);
+  });
+
+  it('closes without a question when only its defaults are filled in', async () => {
+    const { services } = await openNewForm();
+
+    await press('Back');
+
+    expect(services.dialogs.confirmations).toEqual([]);
+  });
+
+  it('ends after midnight when the end time is', async () => {
+    const { server } = await openNewForm();
+
+    await pickDateTime(/^Start, time/, '22:00');
+    await pickDateTime(/^End, time/, '00:15');
+    await press('Save');
+
+    expect(server.getRequests('createTraining')[0]?.body.endsAt).toBe(
+      getLocalInstant('2027-03-13T00:15'),
+    );
+  });
+
+  it('requires an admin to choose a team', async () => {
+    const { server } = await openNewForm({ isAdmin: true });
+
+    await press('Save');
+
+    expect(screen.getByText('Please fill this in.')).toBeVisible();
+    expect(server.getRequests('createTraining')).toEqual([]);
+  });
+
+  it('replaces the default trainers when the team changes', async () => {
+    await openNewForm({ isAdmin: true });
+    await press(/^Team: /);
+    await press(/Dames 2/, 'radio');
+    await screen.findByRole('button', { name: 'Trainers: Pieter Mulder' });
+
+    await press(/^Team: /);
+    await press('Heren 1', 'radio');
+
+    expect(await screen.findByRole('button', { name: 'Trainers: Bram Kok' })).toBeVisible();
+  });
+
+  it('keeps a trainer from the member search when the team changes', async () => {
+    const { server } = await openNewForm({ isAdmin: true });
+    server.respond('listMembers', ({ query }) => ({
+      items: query.search === 'piet' ? [{ ...trainerFixture, teams: [] }] : [],
+    }));
+    await press(/^Trainers: /);
+    await enterText('Search', 'piet');
+    await advanceTimers(300);
+    await press(/Pieter Mulder/, 'checkbox');
+    await press('Done');
+
+    await press(/^Team: /);
+    await press('Heren 1', 'radio');
+    await press('Save');
+
+    expect(server.getRequests('createTraining')[0]?.body.trainerIds).toEqual([trainerFixture.id]);
+  });
+});
+
+describe('a new weekly series', () => {
+  async function enterSeries(lastDay: string) {
+    const app = await openNewForm();
+    await setSwitch('Repeat every week', true);
+    await pickDateTime(/^Last day/, lastDay);
+    return app;
+  }
+
+  it('counts its trainings', async () => {
+    await enterSeries('2027-04-02');
+
+    expect(screen.getByText('That makes 4 trainings.')).toBeVisible();
+  });
+
+  it('is saved after one question', async () => {
+    const { server, services } = await enterSeries('2027-04-02');
+
+    await press('Save');
+
+    expect(services.dialogs.confirmations).toMatchObject([{ title: 'Save and notify the team?' }]);
+    expect(server.getRequests('createTrainingSeries')).toMatchObject([
+      { body: { repeatUntil: '2027-04-02' } },
+    ]);
+  });
+
+  it.each([
+    ['2027-03-11', 'The end must be after the start.'],
+    ['2028-05-05', 'At most 60 are allowed.'],
+  ])('refuses the last day %s', async (lastDay, expectedMessage) => {
+    const { server } = await enterSeries(lastDay);
+
+    await press('Save');
+
+    expect(screen.getByRole('alert', { name: expectedMessage })).toBeVisible();
+    expect(server.getRequests('createTrainingSeries')).toEqual([]);
+  });
+});
+
+describe('editing a training', () => {
+  it('offers no scope for the last training of a series', async () => {
+    await openEditForm();
+
+    expect(screen.getByRole('heading', { name: 'Edit training' })).toBeVisible();
+    expect(screen.queryByRole('radio', { name: 'This and the following' })).toBeNull();
+  });
+
+  it.each([
+    ['Only this one', 'single'],
+    ['This and the following', 'following'],
+  ])('sends only the new time for "%s"', async (label, scope) => {
+    const { server } = await openEditForm(buildTrainingDetail({ followingCount: 4 }));
+
+    await press(label, 'radio');
+    await pickDateTime(/^Start, time/, '18:00');
+    await press('Save');
+
+    expect(server.getRequests('updateTraining')[0]?.body).toEqual({
+      scope,
+      startsAt: getLocalInstant('2027-03-12T18:00'),
+      endsAt: getLocalInstant('2027-03-12T19:30'),
+    });
+  });
+});
