@@ -15,17 +15,13 @@ it('lets a manager create an event at a new location, which a parent answers on 
   const pushToken = await createDevice(parent);
   const managerPhone = await openPhone({ as: manager });
 
-  await managerPhone.openTab('Teams');
-  await managerPhone.press(/MO14-1/);
-  await managerPhone.press('More actions');
-  await managerPhone.press('Add a team event');
+  await managerPhone.press('New team event');
   await managerPhone.enterText('Title', 'Pizza night');
   await managerPhone.press(/^Locations: /);
   await managerPhone.press('Add a new location');
   await managerPhone.enterText('Name', 'Da Mario');
   await managerPhone.enterText('Address', 'Dorpsstraat 1, Duinrand');
   await managerPhone.press('Add');
-  await managerPhone.press('Done');
   await managerPhone.press('Invite parents', 'switch');
   await managerPhone.press('Save');
   await managerPhone.confirmDialog();

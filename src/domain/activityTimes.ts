@@ -15,7 +15,7 @@ export interface TimeRange {
 /** Proposes the evening of `day`, or of tomorrow. Later this evening it proposes the next hour. */
 export function getDefaultTimeRange(now: Date, durationMinutes: number, day?: string): TimeRange {
   const today = getLocalDay(now);
-  const earliestHour = day === today ? Math.min(now.getHours() + 1, 23) : 0;
+  const earliestHour = day === today ? Math.min(moment(now).hour() + 1, 23) : 0;
   const start = moment(day ?? addDays(today, 1)).hour(Math.max(defaultStartHour, earliestHour));
   return {
     startsAt: start.toISOString(),

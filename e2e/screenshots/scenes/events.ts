@@ -25,6 +25,28 @@ const user = demoLogins.parent.name;
 
 export const scenes: Scene[] = [
   { name: 'events-detail', user, open: openEvent },
+  {
+    name: 'events-several-days',
+    user: demoLogins.player.name,
+    async open({ phone, t, demo }) {
+      const { id } = await demo.db
+        .selectFrom('activities')
+        .select('id')
+        .where(eb => eb.and({ clubId: demo.clubId, title: 'Team weekend' }))
+        .executeTakeFirstOrThrow();
+      await phone.waitForText('Heren 2');
+      await phone.openNotification({ type: 'event', id });
+      await phone.waitForText(t('activityDetail.attendance'));
+    },
+  },
+  {
+    name: 'events-new',
+    user,
+    async open({ phone, t }) {
+      await phone.press(t('home.addEvent'));
+      await phone.waitForText(t('events.inviteParents'));
+    },
+  },
   { name: 'events-form', user, open: openEventForm },
   {
     name: 'events-form-errors',

@@ -1,5 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
 import { FlashList } from '@shopify/flash-list';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { buildMatchItem, getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import {

@@ -222,6 +222,18 @@ describe('a new weekly series', () => {
 });
 
 describe('editing a training', () => {
+  it('removes a trainer who is not on the first page of members', async () => {
+    const { server } = await openEditForm();
+    server.respond('listMembers', { items: [{ ...otherCoach, teams: [] }] });
+    await press('Trainers: Pieter Mulder');
+
+    await press(/Pieter Mulder/, 'checkbox');
+    await press('Done');
+    await press('Save');
+
+    expect(server.getRequests('updateTraining')[0]?.body.trainerIds).toEqual([]);
+  });
+
   it('offers no scope for the last training of a series', async () => {
     await openEditForm();
 

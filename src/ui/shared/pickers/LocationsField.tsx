@@ -60,15 +60,14 @@ export function LocationsField<Values extends FieldValues>({
           createAction={query.data?.canCreate ? createAction : undefined}
           onSelect={location => field.onChange(toggleId(locationIds, location.id))}
           onClose={() => setIsOpen(false)}
-        >
-          {newLocationName !== undefined && (
-            <NewLocationSheet
-              initialName={newLocationName}
-              onCreated={location => field.onChange([...locationIds, location.id])}
-              onClose={() => setNewLocationName(undefined)}
-            />
-          )}
-        </PickerSheet>
+        />
+      )}
+      {newLocationName !== undefined && (
+        <NewLocationSheet
+          initialName={newLocationName}
+          onCreated={location => field.onChange([...locationIds, location.id])}
+          onClose={() => setNewLocationName(undefined)}
+        />
       )}
     </>
   );

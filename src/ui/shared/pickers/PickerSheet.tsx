@@ -41,13 +41,11 @@ export interface PickerSheetProps<Option extends PickerOption> {
   ) => Partial<Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'icon'>>;
   /** For a search on the server. Without it the sheet filters `options` itself. */
   onSearch?: (searchText: string) => void;
-  /** Adds a button that creates an option which is not in the list. */
+  /** Adds a button that closes the sheet, to create an option which is not in the list. */
   createAction?: { label: string; onPress: (searchText: string) => void };
   /** Called for every tap, also on an option that is already selected. */
   onSelect: (option: Option) => void;
   onClose: () => void;
-  /** A sheet that opens on top of this one. */
-  children?: ReactNode;
 }
 
 /** A searchable list of options in a sheet, for a single or a multiple choice. */
@@ -62,7 +60,6 @@ export function PickerSheet<Option extends PickerOption>({
   createAction,
   onSelect,
   onClose,
-  children,
 }: PickerSheetProps<Option>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
@@ -74,6 +71,12 @@ export function PickerSheet<Option extends PickerOption>({
   function changeSearchText(text: string): void {
     setSearchText(text);
     onSearch?.(text);
+  }
+
+  function startCreation(): void {
+    onClose();
+    // iOS presents the next sheet only after this one has gone.
+    requestAnimationFrame(() => createAction?.onPress(searchText));
   }
 
   function renderOption(option: Option): ReactNode {
@@ -131,14 +134,13 @@ export function PickerSheet<Option extends PickerOption>({
                 icon="plus"
                 variant="soft"
                 size="small"
-                onPress={() => createAction.onPress(searchText)}
+                onPress={startCreation}
               />
             )}
           </Stack>
           {query ? <QueryContent query={query}>{() => list}</QueryContent> : list}
         </>
       )}
-      {children}
     </Sheet>
   );
 }
