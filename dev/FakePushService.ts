@@ -1,11 +1,15 @@
 import { EventChannel } from '@domain/EventChannel';
 import type { Unsubscribe } from '@domain/services/deviceServices';
 import type { PushPermission, PushService } from '@domain/services/PushService';
-import type { NotificationTarget } from '@stickside/contract';
+import type { DevicePlatform, NotificationTarget } from '@stickside/contract';
 
 export class FakePushService implements PushService {
-  readonly platform = 'ios';
+  platform: DevicePlatform = 'ios';
   token = 'fake-push-token';
+  /** False for a phone that cannot receive notifications. */
+  canRegister = true;
+  /** The key of the latest `register` call. */
+  vapidPublicKey: string | undefined;
   permission: PushPermission = 'granted';
   /** What the user answers to the system prompt. */
   promptResult: PushPermission = 'granted';
@@ -23,8 +27,11 @@ export class FakePushService implements PushService {
     return this.getPermission();
   }
 
-  register(): Promise<string> {
-    return Promise.resolve(this.token);
+  register(vapidPublicKey?: string): Promise<string> {
+    this.vapidPublicKey = vapidPublicKey;
+    return this.canRegister
+      ? Promise.resolve(this.token)
+      : Promise.reject(new Error('canRegister is false'));
   }
 
   onOpen(listener: (target: NotificationTarget) => void): Unsubscribe {

@@ -1,3 +1,7 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const attachmentsFeature: Feature = {};
+import { AttachmentViewerScreen } from './screens/AttachmentViewerScreen';
+
+export const attachmentsFeature: Feature = {
+  screens: { AttachmentViewer: () => AttachmentViewerScreen },
+};

@@ -1,3 +1,9 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const notificationsFeature: Feature = {};
+import { PushTask } from './components/PushTask';
+import { NotificationSettingsScreen } from './screens/NotificationSettingsScreen';
+
+export const notificationsFeature: Feature = {
+  screens: { NotificationSettings: () => NotificationSettingsScreen },
+  SessionTask: PushTask,
+};

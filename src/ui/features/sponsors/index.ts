@@ -1,3 +1,8 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const sponsorsFeature: Feature = {};
+import { SponsorFormScreen } from './screens/SponsorFormScreen';
+import { SponsorsScreen } from './screens/SponsorsScreen';
+
+export const sponsorsFeature: Feature = {
+  screens: { Sponsors: () => SponsorsScreen, SponsorForm: () => SponsorFormScreen },
+};

@@ -8,9 +8,9 @@ import { maxFileBytes, type FilePurpose, type StoredFile } from '@stickside/cont
 
 import { useToast } from '../feedback';
 import { useRuntime } from '../runtime';
-import { uploadMutationKey } from './useIsUploading';
+import { useUploadMutationKey } from './useIsUploading';
 
-const bytesPerMegabyte = 1024 * 1024;
+export const maxFileMegabytes = maxFileBytes / 1024 / 1024;
 
 export interface FileUpload {
   /** Opens the photo library, and uploads the chosen photo. */
@@ -18,7 +18,7 @@ export interface FileUpload {
   /** Opens the document picker, and uploads the chosen PDF or image. */
   uploadDocument: () => void;
   /** The running upload, with `fraction` from 0 to 1. */
-  progress: { fileName: string; fraction: number } | undefined;
+  progress?: { fileName: string; fraction: number };
 }
 
 /** Picks and uploads one file at a time. A failure shows a toast. */
@@ -31,11 +31,11 @@ export function useFileUpload(
   const { showToast, showErrorToast } = useToast();
   const [fraction, setFraction] = useState(0);
   const upload = useMutation({
-    mutationKey: uploadMutationKey,
+    mutationKey: useUploadMutationKey(),
     mutationFn(file: PickedFile) {
       if ((file.sizeBytes ?? 0) > maxFileBytes) {
         throw new ApiError('fileTooLarge', `sizeBytes exceeds ${maxFileBytes}`, {
-          limit: maxFileBytes / bytesPerMegabyte,
+          limit: maxFileMegabytes,
         });
       }
       return api.upload('uploadFile', { query: { purpose } }, file, setFraction);

@@ -1,8 +1,12 @@
-import { useIsMutating } from '@tanstack/react-query';
+import { useRoute } from '@react-navigation/native';
+import { useIsMutating, type MutationKey } from '@tanstack/react-query';
 
-export const uploadMutationKey = ['uploadFile'];
+/** The key names the screen, so that an upload from a closed form does not block the next one. */
+export function useUploadMutationKey(): MutationKey {
+  return ['uploadFile', useRoute().key];
+}
 
-/** Whether `useFileUpload` is sending a file, which a form would lose by saving now. */
+/** Whether this screen is sending a file, which its form would lose by saving now. */
 export function useIsUploading(): boolean {
-  return useIsMutating({ mutationKey: uploadMutationKey }) > 0;
+  return useIsMutating({ mutationKey: useUploadMutationKey() }) > 0;
 }

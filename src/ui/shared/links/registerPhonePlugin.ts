@@ -8,8 +8,8 @@ import {
 
 export const phoneTokenType = 'phone';
 
-const digits = [...'0123456789'];
-const separators = [...' -()'];
+const digits = '0123456789'.split('');
+const separators = [' ', '-', '(', ')'];
 
 /** The counts are of the digits after `prefix`. */
 const phoneFormats = [

@@ -1,0 +1,71 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { newsBodySchema, type NewsItem } from '@stickside/contract';
+import { Typography } from '@ui/shared/components';
+import { ImageField } from '@ui/shared/files';
+import { FormScreen, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
+
+import { useSaveNewsItem } from '../hooks/useSaveNewsItem';
+import { AttachmentsField } from './AttachmentsField';
+
+/** Edits `item`, or publishes a new one. */
+export function NewsForm({ item }: { item?: NewsItem }): ReactNode {
+  const { t } = useTranslation();
+  const saveItem = useSaveNewsItem(item?.id);
+  const form = useZodForm(newsBodySchema, {
+    title: item?.title ?? '',
+    body: item?.body ?? '',
+    imageFileId: item?.imageFileId ?? null,
+    attachmentFileIds: item?.attachments.map(file => file.id) ?? [],
+    sendPush: !item,
+  });
+  const { control } = form;
+  const pushQuestion = {
+    title: t('news.pushTitle'),
+    message: t('news.pushMessage'),
+    confirmLabel: t('news.pushConfirm'),
+  };
+  return (
+    <FormScreen
+      form={form}
+      title={t(item ? 'news.editTitle' : 'news.newTitle')}
+      submitLabel={t(item ? 'common.save' : 'news.publish')}
+      getConfirmation={({ sendPush }) => (sendPush ? pushQuestion : undefined)}
+      onSubmit={saveItem}
+    >
+      <TextField control={control} name="title" label={t('news.title')} />
+      <TextField
+        control={control}
+        name="body"
+        kind="multiline"
+        label={t('news.body')}
+        hint={t('news.bodyHint')}
+      />
+      <ImageField
+        control={control}
+        name="imageFileId"
+        purpose="newsImage"
+        initialUrl={item?.imageUrl}
+        label={t('files.image')}
+        hint={t('news.imageHint')}
+      />
+      <AttachmentsField
+        initialFiles={item?.attachments ?? []}
+        onChange={fileIds => form.setValue('attachmentFileIds', fileIds, { shouldDirty: true })}
+      />
+      {item?.pushSent ? (
+        <Typography variant="caption" color="textMuted">
+          {t('news.pushAlreadySent')}
+        </Typography>
+      ) : (
+        <ToggleField
+          control={control}
+          name="sendPush"
+          label={t('news.sendPush')}
+          hint={t('news.sendPushHint')}
+        />
+      )}
+    </FormScreen>
+  );
+}

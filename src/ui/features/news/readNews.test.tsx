@@ -1,0 +1,237 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'react-native';
+
+import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
+import {
+  buildNewsItem,
+  buildNewsItems,
+  buildSponsor,
+  buildStoredImage,
+  buildStoredPdf,
+} from '@dev/fakeServer/fixtures/news';
+import { advanceTimers, press, pullToRefresh, TestApp } from '@dev/testing/TestApp';
+import type { NewsItem, RouteOutput } from '@stickside/contract';
+
+const emptyPage = { items: [], sponsors: [], canCreate: false };
+
+async function openNews(page: Partial<RouteOutput<'listNews'>>) {
+  const app = new TestApp({ user: 'guest' });
+  app.server.respond('listNews', { ...emptyPage, ...page });
+  await app.launch();
+  await press('News');
+  return app;
+}
+
+async function openItem(overrides: Partial<NewsItem>) {
+  const item = buildNewsItem(overrides);
+  const app = await openNews({ items: [item] });
+  app.server.respond('getNewsItem', item);
+  await press(/New turf/);
+  return app;
+}
+
+async function setConnected(app: TestApp, isConnected: boolean) {
+  act(() => app.services.network.setConnected(isConnected));
+  await advanceTimers(50);
+}
+
+describe('the news list', () => {
+  it('says so when there is no news, and offers a guest no form', async () => {
+    await openNews({});
+
+    expect(screen.getByText('No news yet')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Write' })).toBeNull();
+  });
+
+  it('dates items by their age, and counts their attachments', async () => {
+    await openNews({
+      items: [
+        buildNewsItem({ publishedAt: getLocalInstant('2027-03-10T23:30') }),
+        buildNewsItem({
+          publishedAt: getLocalInstant('2027-03-05T09:00'),
+          attachments: [buildStoredPdf()],
+        }),
+        buildNewsItem({ publishedAt: getLocalInstant('2027-03-04T09:00') }),
+      ],
+    });
+
+    expect(screen.getAllByText(/^(Yesterday|Friday · 1 attachment|4 March)$/)).toHaveLength(3);
+  });
+
+  it('shows the club logo for each item without an image', async () => {
+    await openNews({ items: buildNewsItems(2) });
+
+    expect(screen.getAllByRole('img', { name: 'Logo of HC Duinrand' })).toHaveLength(2);
+  });
+
+  it('shows the club logo for an image that fails to load', async () => {
+    await openNews({ items: [buildNewsItem({ imageUrl: '/files/missing' })] });
+    expect(screen.queryByRole('img', { name: 'Logo of HC Duinrand' })).toBeNull();
+
+    fireEvent(screen.UNSAFE_getByType(Image), 'error');
+
+    expect(screen.getByRole('img', { name: 'Logo of HC Duinrand' })).toBeVisible();
+  });
+
+  it("opens a sponsor's link from the banner after five items", async () => {
+    const app = await openNews({ items: buildNewsItems(5), sponsors: [buildSponsor()] });
+
+    await press('Sponsor: Fietsen van Dijk', 'link');
+
+    expect(app.services.linkOpener.openedUrls).toEqual(['https://www.example.org/bikes']);
+  });
+
+  it('loads the next page at the end of the list', async () => {
+    const app = new TestApp();
+    app.server.respond('listNews', ({ query }) =>
+      query.cursor === 'page-2'
+        ? { ...emptyPage, items: [buildNewsItem({ title: 'Older item' })] }
+        : { ...emptyPage, items: [buildNewsItem()], nextCursor: 'page-2' },
+    );
+    await app.launch();
+    await press('News');
+
+    fireEvent(screen.getByText('New turf'), 'endReached');
+
+    expect(await screen.findByText('Older item')).toBeVisible();
+  });
+
+  it('shows new items after a pull', async () => {
+    const app = await openNews({});
+    app.server.respond('listNews', { ...emptyPage, items: [buildNewsItem()] });
+
+    await pullToRefresh();
+
+    expect(screen.getByText('New turf')).toBeVisible();
+  });
+});
+
+describe('a news item', () => {
+  it('opens its web, e-mail and phone links', async () => {
+    const app = await openItem({
+      body: 'See example.org/turf, mail bar@example.org or call 06 12345678.',
+    });
+
+    for (const name of ['example.org/turf', 'bar@example.org', '06 12345678'])
+      await press(name, 'link');
+
+    expect(app.services.linkOpener.openedUrls).toEqual([
+      'https://example.org/turf',
+      'mailto:bar@example.org',
+      'tel:0612345678',
+    ]);
+  });
+
+  it('says so when it has been deleted', async () => {
+    const app = await openNews({ items: [buildNewsItem()] });
+    app.server.fail('getNewsItem', 'notFound');
+
+    await press(/New turf/);
+
+    expect(screen.getByText('This no longer exists.')).toBeVisible();
+  });
+
+  it('is readable offline after a restart', async () => {
+    const app = await openItem({});
+    await setConnected(app, false);
+
+    await app.restart();
+    await press('News');
+    await press(/New turf/);
+
+    expect(screen.getByText('Pitch 1 is closed for two weeks.')).toBeVisible();
+  });
+
+  it('enlarges its image in the gallery', async () => {
+    await openItem({ imageUrl: '/files/turf' });
+
+    await press('Enlarge the image');
+
+    expect(screen.getByLabelText('New turf')).toHaveProp('source', {
+      uri: 'https://stickside.test/files/turf',
+    });
+  });
+});
+
+describe('the attachment viewer', () => {
+  it.each([
+    ['/files/1/viewer', 'https://stickside.test/files/1/viewer?language=en'],
+    [
+      '/files/1/viewer?signature=a',
+      'https://stickside.test/files/1/viewer?signature=a&language=en',
+    ],
+  ])("opens %s in the web view, in the user's language", async (viewerUrl, expectedUrl) => {
+    await openItem({ attachments: [{ ...buildStoredPdf(), viewerUrl }] });
+
+    await press(/Schedule\.pdf/);
+
+    expect(screen.getByText(expectedUrl)).toBeVisible();
+  });
+
+  it('loads a PDF again with Retry after a failure', async () => {
+    await openItem({ attachments: [buildStoredPdf()] });
+    await press(/Schedule\.pdf/);
+    fireEvent(screen.getByLabelText('Schedule.pdf'), 'error');
+
+    await press('Retry');
+
+    expect(screen.getByLabelText('Schedule.pdf')).toBeVisible();
+    expect(screen.queryByText("This didn't load")).toBeNull();
+  });
+
+  it('loads a PDF when the connection returns', async () => {
+    const app = await openItem({ attachments: [buildStoredPdf()] });
+    await setConnected(app, false);
+    await press(/Schedule\.pdf/);
+    expect(screen.getByText('This screen needs a connection')).toBeVisible();
+
+    await setConnected(app, true);
+
+    expect(screen.getByLabelText('Schedule.pdf')).toBeVisible();
+  });
+
+  it('swipes from the tapped image through the other images only', async () => {
+    await openItem({
+      attachments: [buildStoredPdf(), buildStoredImage('Day.png'), buildStoredImage('Night.png')],
+    });
+    await press(/Night\.png/);
+    expect(screen.getByText('2 of 2')).toBeVisible();
+
+    fireEvent(screen.getByLabelText('Night.png'), 'indexChange', 0);
+
+    expect(screen.getByRole('heading', { name: 'Day.png' })).toBeVisible();
+  });
+});
+
+describe('national news', () => {
+  async function openNationalNews(feed: Partial<RouteOutput<'listNationalNews'>>) {
+    const app = await openNews({});
+    app.server.respond('listNationalNews', {
+      items: [],
+      isConfigured: true,
+      fetchedAt: null,
+      ...feed,
+    });
+    await press('Read national news');
+    return app;
+  }
+
+  it('opens an article in the browser', async () => {
+    const url = 'https://www.example.org/keeper';
+    const app = await openNationalNews({ items: [{ title: 'Zoë wins', url, publishedAt: null }] });
+
+    await press('Zoë wins', 'link');
+
+    expect(app.services.linkOpener.openedUrls).toEqual([url]);
+    expect(screen.getByText('example.org')).toBeVisible();
+  });
+
+  it.each([
+    [false, "National news isn't set up"],
+    [true, 'No national news right now'],
+  ])('explains an empty list when isConfigured is %s', async (isConfigured, expectedText) => {
+    await openNationalNews({ isConfigured });
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+});

@@ -1,0 +1,237 @@
+import { act, screen } from '@testing-library/react-native';
+
+import {
+  buildNewsItem,
+  buildStoredImage,
+  buildStoredPdf,
+  pickedFileFixture,
+} from '@dev/fakeServer/fixtures/news';
+import { advanceTimers, enterText, press, setSwitch, TestApp } from '@dev/testing/TestApp';
+import { maxFileBytes, type NewsItem } from '@stickside/contract';
+
+async function openNewsAsAdmin(overrides?: Partial<NewsItem>) {
+  let item = buildNewsItem({ canEdit: true, ...overrides });
+  const app = new TestApp({ member: { isAdmin: true } });
+  const saveItem = ({ body }: { body: { title?: string } }) => (item = { ...item, ...body });
+  app.server.respond('listNews', () => ({ items: [item], sponsors: [], canCreate: true }));
+  app.server.respond('getNewsItem', () => item);
+  app.server.respond('createNewsItem', saveItem);
+  app.server.respond('updateNewsItem', saveItem);
+  app.services.filePicker.pickedFile = pickedFileFixture;
+  await app.launch();
+  await press('News');
+  return app;
+}
+
+async function startDraft() {
+  const app = await openNewsAsAdmin();
+  await press('Write');
+  await enterText('Title', 'Bar is open');
+  return app;
+}
+
+async function pressMenuAction(name: string) {
+  await press(/New turf/);
+  await press('More actions');
+  await press(name);
+}
+
+describe('publishing', () => {
+  it('sends the text, the image and the attachments, and lists the item', async () => {
+    const app = await startDraft();
+    const image = buildStoredImage();
+    const pdf = buildStoredPdf();
+    app.server.respond('uploadFile', ({ query }) => (query.purpose === 'newsImage' ? image : pdf));
+    await enterText('Text', 'From noon.');
+    await press('Choose an image');
+    await press('Add a document');
+
+    await press('Publish');
+
+    expect(app.server.getRequests('createNewsItem')).toMatchObject([
+      {
+        body: {
+          title: 'Bar is open',
+          body: 'From noon.',
+          imageFileId: image.id,
+          attachmentFileIds: [pdf.id],
+          sendPush: true,
+        },
+      },
+    ]);
+    expect(await screen.findByText('Bar is open')).toBeVisible();
+  });
+
+  it('sends nothing when the admin declines to notify the club', async () => {
+    const app = await startDraft();
+    app.services.dialogs.isConfirmed = false;
+
+    await press('Publish');
+
+    expect(app.services.dialogs.confirmations).toMatchObject([{ title: 'Notify the whole club?' }]);
+    expect(app.server.getRequests('createNewsItem')).toEqual([]);
+  });
+
+  it('does not ask with push switched off', async () => {
+    const app = await startDraft();
+    await setSwitch('Send push notification', false);
+
+    await press('Publish');
+
+    expect(app.services.dialogs.confirmations).toEqual([]);
+    expect(app.server.getRequests('createNewsItem')).toMatchObject([{ body: { sendPush: false } }]);
+  });
+
+  it('refuses a title of 121 characters', async () => {
+    await startDraft();
+    await enterText('Title', 'a'.repeat(121));
+
+    await press('Publish');
+
+    expect(screen.getByText('Use at most 120 characters.')).toBeVisible();
+  });
+
+  it('repeats a failed request with the same id', async () => {
+    const app = await startDraft();
+    app.server.fail('createNewsItem', 'internal');
+
+    await press('Publish');
+    await press('Publish');
+
+    const ids = app.server.getRequests('createNewsItem').map(request => request.body.id);
+    expect(ids).toEqual([expect.any(String), ids[0]]);
+  });
+
+  it('keeps the draft while offline', async () => {
+    const app = await startDraft();
+    act(() => app.services.network.setConnected(false));
+
+    await press('Publish');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bar is open');
+  });
+});
+
+describe('uploading', () => {
+  it('shows the progress, and blocks publishing until the upload ends', async () => {
+    const app = await startDraft();
+    app.server.hang('uploadFile');
+
+    await press('Add a photo');
+
+    expect(
+      screen.getByRole('progressbar', { name: 'Uploading Picked file' }),
+    ).toHaveAccessibilityValue({ now: 50 });
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+  });
+
+  it('keeps the draft when the upload fails', async () => {
+    const app = await startDraft();
+    app.server.fail('uploadFile', 'fileTypeUnsupported');
+
+    await press('Add a document');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Choose a JPEG, PNG, WebP or PDF file.');
+    expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bar is open');
+  });
+
+  it('refuses an oversized file without sending it', async () => {
+    const app = await startDraft();
+    app.services.filePicker.pickedFile = { ...pickedFileFixture, sizeBytes: maxFileBytes + 1 };
+
+    await press('Add a document');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/The limit is 20 MB/);
+    expect(app.server.getRequests('uploadFile')).toEqual([]);
+  });
+
+  it('sends nothing when the picker is cancelled', async () => {
+    const app = await startDraft();
+    app.services.filePicker.pickedFile = null;
+
+    await press('Choose an image');
+
+    expect(app.server.getRequests('uploadFile')).toEqual([]);
+  });
+
+  it('does not block the next form with an abandoned upload', async () => {
+    const app = await startDraft();
+    app.server.hang('uploadFile');
+    await press('Add a document');
+
+    await press('Back');
+    await press('Write');
+
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeEnabled();
+  });
+
+  it('does not restore an attachment that was removed during the upload', async () => {
+    const app = await openNewsAsAdmin({ attachments: [buildStoredPdf('Old.pdf')] });
+    app.server.respond(
+      'uploadFile',
+      () => new Promise(resolve => setTimeout(() => resolve(buildStoredPdf('New.pdf')), 5_000)),
+    );
+    await pressMenuAction('Edit');
+    await press('Add a document');
+
+    await press('Remove Old.pdf');
+    await advanceTimers(5_000);
+
+    expect(await screen.findByText('New.pdf')).toBeVisible();
+    expect(screen.queryByText('Old.pdf')).toBeNull();
+  });
+
+  it('offers no eleventh attachment', async () => {
+    await openNewsAsAdmin({ attachments: Array.from({ length: 10 }, () => buildStoredPdf()) });
+
+    await pressMenuAction('Edit');
+
+    expect(screen.getAllByRole('button', { name: 'Remove Schedule.pdf' })).toHaveLength(10);
+    expect(screen.queryByRole('button', { name: /^Add a/ })).toBeNull();
+  });
+});
+
+describe('editing', () => {
+  it('shows the saved item, and does not push it a second time', async () => {
+    const app = await openNewsAsAdmin({ pushSent: true });
+    await pressMenuAction('Edit');
+    await enterText('Title', 'New turf in May');
+    expect(screen.queryByRole('switch')).toBeNull();
+
+    await press('Save');
+
+    expect(app.server.getRequests('updateNewsItem')).toMatchObject([{ body: { sendPush: false } }]);
+    expect(screen.getByRole('heading', { name: 'New turf in May' })).toBeVisible();
+  });
+
+  it('removes the image and an attachment', async () => {
+    const image = buildStoredImage();
+    const keptFile = buildStoredPdf('Kept.pdf');
+    const app = await openNewsAsAdmin({
+      imageFileId: image.id,
+      imageUrl: image.url,
+      attachments: [buildStoredPdf(), keptFile],
+    });
+    await pressMenuAction('Edit');
+    await press('Remove Image');
+    await press('Remove Schedule.pdf');
+
+    await press('Save');
+
+    expect(app.server.getRequests('updateNewsItem')).toMatchObject([
+      { body: { imageFileId: null, attachmentFileIds: [keptFile.id] } },
+    ]);
+  });
+
+  it('deletes an item after asking, and returns to the list without it', async () => {
+    const app = await openNewsAsAdmin();
+    app.server.respond('deleteNewsItem', undefined);
+    app.server.respond('listNews', { items: [], sponsors: [], canCreate: true });
+
+    await pressMenuAction('Delete');
+
+    expect(app.services.dialogs.confirmations).toMatchObject([{ isDestructive: true }]);
+    expect(await screen.findByText('No news yet')).toBeVisible();
+  });
+});

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, IconTile, ListRow, RowGroup, Typography } from '@ui/shared/components';
+import { ScrollContent, Sheet } from '@ui/shared/layout';
+
+import { useNotificationKinds } from '../hooks/useNotificationKinds';
+
+const exampleCount = 3;
+
+interface PermissionSheetProps {
+  onAccept: () => void;
+  onClose: () => void;
+}
+
+/** Says what notifications are for, before the system prompt, which can be shown only once. */
+export function PermissionSheet({ onAccept, onClose }: PermissionSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const examples = useNotificationKinds().slice(0, exampleCount);
+  return (
+    <Sheet
+      title={t('notifications.askTitle')}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label={t('notifications.allow')} onPress={onAccept} />
+          <Button variant="plain" label={t('notifications.notNow')} onPress={onClose} />
+        </>
+      }
+    >
+      <ScrollContent gap="md">
+        <RowGroup>
+          {examples.map(({ kind, label, hint, ...tileProps }) => (
+            <ListRow
+              key={kind}
+              leading={<IconTile {...tileProps} />}
+              title={label}
+              subtitle={hint}
+            />
+          ))}
+        </RowGroup>
+        <Typography variant="caption" color="textMuted">
+          {t('notifications.askHint')}
+        </Typography>
+      </ScrollContent>
+    </Sheet>
+  );
+}

@@ -1,0 +1,29 @@
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+
+import { useStoredValue } from '@ui/shared/runtime';
+
+import { useDeviceRegistration } from '../hooks/useDeviceRegistration';
+import { useNotificationEvents } from '../hooks/useNotificationEvents';
+import { usePushPermission } from '../hooks/usePushPermission';
+import { storedIsPermissionSheetAnswered } from '../storedValues';
+import { PermissionSheet } from './PermissionSheet';
+
+/** Registers the device, handles its notifications, and asks for permission once. */
+export function PushTask(): ReactNode {
+  useDeviceRegistration();
+  useNotificationEvents();
+  const isFocused = useIsFocused();
+  const { permission, requestPermission } = usePushPermission();
+  const [isAnswered, setIsAnswered] = useStoredValue(storedIsPermissionSheetAnswered);
+  if (permission !== 'undetermined' || isAnswered || !isFocused) return null;
+  return (
+    <PermissionSheet
+      onClose={() => setIsAnswered(true)}
+      onAccept={() => {
+        setIsAnswered(true);
+        requestPermission();
+      }}
+    />
+  );
+}

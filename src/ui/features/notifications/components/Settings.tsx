@@ -1,0 +1,92 @@
+import type { ReactNode } from 'react';
+
+import { getRouteQueryKey } from '@data/query/routeQueries';
+import type { NotificationSettings } from '@stickside/contract';
+import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
+import { IconTile, RowGroup, ToggleRow } from '@ui/shared/components';
+import { QueryContent, ScrollContent } from '@ui/shared/layout';
+import { useRuntime, useStoredValue } from '@ui/shared/runtime';
+
+import { useNotificationKinds, type KindDescription } from '../hooks/useNotificationKinds';
+import { storedIsGuestNewsEnabled } from '../storedValues';
+import { PermissionCard } from './PermissionCard';
+
+interface KindSwitchProps {
+  description: KindDescription;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+function KindSwitch({
+  description: { icon, tone, label, hint },
+  ...toggleProps
+}: KindSwitchProps): ReactNode {
+  return (
+    <ToggleRow
+      leading={<IconTile icon={icon} tone={tone} />}
+      label={label}
+      subtitle={hint}
+      {...toggleProps}
+    />
+  );
+}
+
+/** Shows the new value while it is being saved, and the stored one again after a failure. */
+function MemberSwitch({ description, isOn }: Omit<KindSwitchProps, 'onChange'>): ReactNode {
+  const { kind } = description;
+  const { queryClient } = useRuntime();
+  const update = useRouteMutation('updateNotificationSettings', {
+    invalidates: [],
+    // Only `kind` is copied: responses for two switches can arrive out of order.
+    onSuccess: saved =>
+      queryClient.setQueryData<NotificationSettings>(
+        getRouteQueryKey('getNotificationSettings', {}),
+        (settings = saved) => ({ ...settings, [kind]: saved[kind] }),
+      ),
+  });
+  return (
+    <KindSwitch
+      description={description}
+      isOn={update.isPending ? update.variables.body?.[kind] === true : isOn}
+      onChange={isEnabled => update.mutate({ body: { [kind]: isEnabled } })}
+    />
+  );
+}
+
+export function MemberSettings(): ReactNode {
+  const descriptions = useNotificationKinds();
+  const settingsQuery = useRouteQuery('getNotificationSettings', {});
+  return (
+    <QueryContent query={settingsQuery}>
+      {settings => (
+        <ScrollContent query={settingsQuery} gap="md">
+          <PermissionCard />
+          <RowGroup>
+            {descriptions.map(description => (
+              <MemberSwitch
+                key={description.kind}
+                description={description}
+                isOn={settings[description.kind]}
+              />
+            ))}
+          </RowGroup>
+        </ScrollContent>
+      )}
+    </QueryContent>
+  );
+}
+
+export function GuestSettings(): ReactNode {
+  const [newsDescription] = useNotificationKinds();
+  const [isOn, setIsOn] = useStoredValue(storedIsGuestNewsEnabled);
+  return (
+    <ScrollContent gap="md">
+      <PermissionCard />
+      <RowGroup>
+        {newsDescription && (
+          <KindSwitch description={newsDescription} isOn={isOn} onChange={setIsOn} />
+        )}
+      </RowGroup>
+    </ScrollContent>
+  );
+}

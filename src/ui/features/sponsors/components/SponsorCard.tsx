@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Sponsor } from '@stickside/contract';
+import { useRouteMutation } from '@ui/shared/api';
+import { Card, IconButton, ListRow } from '@ui/shared/components';
+import { useConfirm, useToast } from '@ui/shared/feedback';
+import { getHostName } from '@ui/shared/links/getHostName';
+import { useRootNavigation } from '@ui/shared/navigation';
+import { SponsorBanner } from '@ui/shared/sponsors/SponsorBanner';
+import { spacing } from '@ui/shared/theme';
+
+export function SponsorCard({ sponsor }: { sponsor: Sponsor }): ReactNode {
+  const { id, name, linkUrl } = sponsor;
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+  const deleteSponsor = useRouteMutation('deleteSponsor', {
+    onSuccess: () => showToast({ message: t('sponsors.deleted') }),
+  });
+
+  function confirmDelete(): void {
+    confirm({
+      title: t('sponsors.deleteTitle', { name }),
+      message: t('sponsors.deleteMessage'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      onConfirm: () => deleteSponsor.mutate({ params: { id } }),
+    });
+  }
+
+  return (
+    <Card>
+      <View style={styles.banner}>
+        <SponsorBanner sponsor={sponsor} />
+      </View>
+      <ListRow
+        title={name}
+        subtitle={getHostName(linkUrl)}
+        action={
+          <>
+            <IconButton
+              icon="pencil-outline"
+              color="textMuted"
+              label={`${t('common.edit')}: ${name}`}
+              onPress={() => navigation.navigate('SponsorForm', { sponsor })}
+            />
+            <IconButton
+              icon="trash-can-outline"
+              color="textMuted"
+              label={`${t('common.delete')}: ${name}`}
+              onPress={confirmDelete}
+            />
+          </>
+        }
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ banner: { padding: spacing.sm, paddingBottom: 0 } });
