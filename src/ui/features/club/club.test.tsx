@@ -59,7 +59,7 @@ describe.each([
     }));
     await openClubTab(app, tabName);
 
-    fireEvent(screen.UNSAFE_getAllByType(FlashList).at(-1), 'endReached');
+    fireEvent(screen.UNSAFE_getAllByType(FlashList).at(-1)!, 'endReached');
     await advanceTimers(50);
 
     expect(screen.getAllByText('Zwaluwen D3')).toHaveLength(2);
