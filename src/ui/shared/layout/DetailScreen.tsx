@@ -13,7 +13,7 @@ import { usePullToRefresh } from './usePullToRefresh';
 
 interface DetailScreenProps<Data> extends HeroBarProps {
   /** Replaces `title` once the hero has scrolled under the bar. */
-  scrolledTitle?: string;
+  scrolledTitle?: ReactNode;
   /** Shown while `query` loads too, so fill it from the list's data where there is any. */
   hero: ReactNode;
   query: UseQueryResult<Data>;
