@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
+import { isRefusal } from '@data/api/ApiError';
 import type { ActivityDetail } from '@stickside/contract';
 
 import { useAnsweredActivity } from '../attendance/useAttendance';
@@ -52,7 +53,10 @@ export function ActivityDetailScreen<Activity extends ActivityDetail>({
     <DetailScreen
       {...screenProps}
       action={
-        query.data && <ActivityMenu activity={query.data} title={title} actions={menuActions} />
+        query.data &&
+        !isRefusal(query.error) && (
+          <ActivityMenu activity={query.data} title={title} actions={menuActions} />
+        )
       }
     >
       {activity => <ActivityContent activity={activity}>{children}</ActivityContent>}

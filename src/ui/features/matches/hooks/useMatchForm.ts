@@ -1,8 +1,6 @@
 import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import { createId } from '@data/createId';
-import { getAnnouncement, listTeamsByRole, pickChangedFields } from '@domain/activityPlanning';
+import { listTeamsByRole, pickChangedFields } from '@domain/activityPlanning';
 import { getDefaultTimeRange } from '@domain/activityTimes';
 import {
   createMatchFormValues,
@@ -13,10 +11,20 @@ import {
 } from '@domain/matchForm';
 import { staffRoles, type MatchDetail, type TeamReference } from '@stickside/contract';
 import { useCacheDetail } from '@ui/shared/activityDetail';
+import { useActivitySaving } from '@ui/shared/activityForm/useActivitySaving';
 import { useRouteMutation } from '@ui/shared/api';
+import type { Question } from '@ui/shared/feedback';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
-import { useRootNavigation } from '@ui/shared/navigation';
 import { useCurrentMember, useNow } from '@ui/shared/runtime';
+
+/** The server notifies the people involved when one of these fields changes. */
+const announcedFieldNames = [
+  'startsAt',
+  'isTimeKnown',
+  'locationIds',
+  'homeTeamId',
+  'opponentTeamId',
+];
 
 /** With `match` the form edits it; otherwise it creates a match for `teamId` on `day`. */
 export interface MatchFormOptions {
@@ -31,15 +39,13 @@ interface MatchFormState extends FormSubmitOptions<MatchFormValues, MatchFormBod
 }
 
 export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFormState {
-  const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const member = useCurrentMember();
   const now = useNow();
   const creation = useRouteMutation('createMatch');
   const update = useRouteMutation('updateMatch', { onSuccess: useCacheDetail() });
-  const [newMatchId] = useState(createId);
   // Changes are relative to what the form started from, not to a later refetch.
   const [original] = useState(match);
+  const { id, getConfirmation, showSavedActivity } = useActivitySaving(original);
   const teams = member.isAdmin ? undefined : listTeamsByRole(member, staffRoles);
   const onlyTeam = teams?.length === 1 ? teams[0] : undefined;
   const form = useZodForm(
@@ -54,37 +60,29 @@ export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFor
         }),
   );
 
-  if (!original) {
-    return {
-      form,
-      teams,
-      onSubmit: body =>
-        creation.mutateAsync({
-          body: { ...body, id: newMatchId, teamId: body.homeTeamId ?? undefined },
-        }),
-      onSaved: summary => navigation.replace('MatchDetail', { id: summary.id, summary }),
-    };
+  function saveMatch(body: MatchFormBody): Promise<MatchDetail> {
+    return original
+      ? update.mutateAsync({ params: { id }, body: pickChangedFields(original, body) })
+      : creation.mutateAsync({ body: { ...body, id, teamId: body.homeTeamId ?? undefined } });
   }
+
+  function getSaveQuestion(body: MatchFormBody): Question | undefined {
+    if (!original)
+      return body.isPractice && body.homeTeamId
+        ? getConfirmation({ endsAt: body.startsAt })
+        : undefined;
+    const changes = pickChangedFields(original, body);
+    const isAnnounced = announcedFieldNames.some(fieldName => fieldName in changes);
+    return isAnnounced
+      ? getConfirmation({ startsAt: body.startsAt, endsAt: body.startsAt })
+      : undefined;
+  }
+
   return {
     form,
     teams,
-    onSubmit: body =>
-      update.mutateAsync({ params: { id: original.id }, body: pickChangedFields(original, body) }),
-    getConfirmation(body) {
-      const changes = pickChangedFields(original, body);
-      const startsAt = 'isTimeKnown' in changes ? body.startsAt : changes.startsAt;
-      const announcement = getAnnouncement(original, { ...changes, startsAt }, now);
-      return (
-        announcement && {
-          title: t('matches.form.confirmTitle'),
-          message: t(
-            announcement === 'moved'
-              ? 'matches.form.movedMessage'
-              : 'activityDetail.notifiesEveryone',
-          ),
-          confirmLabel: t('common.save'),
-        }
-      );
-    },
+    onSubmit: saveMatch,
+    getConfirmation: getSaveQuestion,
+    onSaved: showSavedActivity,
   };
 }

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { PendingFormScreen } from '@ui/shared/activityForm/PendingFormScreen';
 import { useRouteQuery } from '@ui/shared/api';
-import { QueryContent, Screen, TitleHeader } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { MatchForm } from '../components/form/MatchForm';
@@ -11,11 +11,7 @@ function MatchEditor({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useRouteQuery('getMatch', { params: { id } });
   if (query.data) return <MatchForm match={query.data} />;
-  return (
-    <Screen header={<TitleHeader title={t('activityDetail.match.edit')} />}>
-      <QueryContent query={query}>{() => null}</QueryContent>
-    </Screen>
-  );
+  return <PendingFormScreen title={t('activityDetail.match.edit')} query={query} />;
 }
 
 export function MatchFormScreen({ route }: ScreenProps<'MatchForm'>): ReactNode {

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createId } from '@data/createId';
+import { pickChangedFields } from '@domain/activityPlanning';
 import { getFirstName, taskBodySchema, type Task } from '@stickside/contract';
 import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import { ChipGroup } from '@ui/shared/components';
@@ -55,7 +56,7 @@ export function TaskSheet({ match, task, onClose }: MatchSheetProps & { task?: T
       getConfirmation={() => newAssignee && getAssignmentQuestion([newAssignee])}
       onSubmit={body =>
         task
-          ? update.mutateAsync({ params: { id: task.id }, body })
+          ? update.mutateAsync({ params: { id: task.id }, body: pickChangedFields(task, body) })
           : creation.mutateAsync({ ...sideInput, body: { ...body, id: newTaskId } })
       }
       onClose={onClose}

@@ -1,0 +1,54 @@
+import { buildMatchDetail } from '@dev/fakeServer/fixtures/matches';
+import { createFixtureId } from '@dev/fakeServer/fixtures/session';
+import { getFieldErrors, getValidationCode } from '@stickside/contract';
+
+import { getMatchFormValues, matchFormSchema, type MatchFormValues } from './matchForm';
+
+function parseForm(overrides: Partial<MatchFormValues>, match = buildMatchDetail()) {
+  const values = { ...getMatchFormValues(match), ...overrides };
+  const { data, error } = matchFormSchema.safeParse(values, { error: getValidationCode });
+  return { body: data, fieldErrors: error && getFieldErrors(error) };
+}
+
+it("names the opponent after the picked team when two of the club's teams meet", () => {
+  const opponentTeamId = createFixtureId();
+
+  const { body } = parseForm({ pairing: 'internal', opponentTeamId, opponentTeamName: 'Dames 3' });
+
+  expect(body).toMatchObject({ opponentTeamId, opponent: 'Dames 3' });
+});
+
+it('drops the values of fields that the pairing hides', () => {
+  const { body } = parseForm({ opponentTeamId: createFixtureId(), homeTeamName: 'Kievit D1' });
+
+  expect(body).toMatchObject({ opponentTeamId: null, homeTeamName: null });
+});
+
+it("keeps the home and away order of other clubs' match that was stored as an away match", () => {
+  const match = buildMatchDetail({
+    homeTeamId: null,
+    homeTeamName: 'Kievit D1',
+    isHome: false,
+    fixture: {
+      home: { teamId: null, name: 'Zwaluwen D3' },
+      away: { teamId: null, name: 'Kievit D1' },
+    },
+  });
+
+  const { body } = parseForm({}, match);
+
+  expect(body).toMatchObject({ homeTeamName: 'Zwaluwen D3', opponent: 'Kievit D1', isHome: true });
+});
+
+it.each<[Partial<MatchFormValues>, object]>([
+  [
+    { homeTeamId: null, opponent: ' ' },
+    { homeTeamId: 'required', opponent: 'required' },
+  ],
+  [{ pairing: 'internal' }, { opponentTeamId: 'required' }],
+  [{ opponent: 'x'.repeat(101) }, { opponent: 'tooLong:100' }],
+  [{ codes: `5936YG\n${'x'.repeat(61)}` }, { codes: 'tooLong:60' }],
+  [{ codes: Array.from('ABCDEFGHIJK').join('\n') }, { codes: 'tooMany:10' }],
+])('reports invalid values on their fields, case %#', (overrides, expectedErrors) => {
+  expect(parseForm(overrides).fieldErrors).toEqual(expectedErrors);
+});

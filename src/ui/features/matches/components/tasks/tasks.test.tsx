@@ -1,0 +1,167 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { buildCandidate, buildTask } from '@dev/fakeServer/fixtures/matches';
+import { memberFixture } from '@dev/fakeServer/fixtures/session';
+import { openMatch } from '@dev/testing/openMatch';
+import { advanceTimers, enterText, press } from '@dev/testing/TestApp';
+import type { Task } from '@stickside/contract';
+
+describe('a manager', () => {
+  const candidate = buildCandidate({ name: 'Marieke Smit', childNames: ['Isa Smit'] });
+  const assignment = {
+    state: 'assigned',
+    assigneeId: candidate.id,
+    assigneeName: candidate.name,
+  } as const;
+
+  async function openAsManager(tasks: Task[] = []) {
+    const { app } = await openMatch({ canAddTask: true, tasks });
+    app.server.respond('listTaskCandidates', { items: [candidate] });
+    return app;
+  }
+
+  it('adds a suggested task and assigns it', async () => {
+    const app = await openAsManager();
+    app.server.respond('createTask', buildTask({ title: 'Snacks', ...assignment }));
+
+    await press('Tasks: Add');
+    await press('Snacks', 'radio');
+    await press(/Parent of Isa · no tasks yet/, 'radio');
+    await press('Assign to Marieke');
+
+    expect(app.server.getRequests('createTask')).toMatchObject([
+      { body: { title: 'Snacks', assigneeId: candidate.id } },
+    ]);
+    expect(screen.getByText('Asked')).toBeVisible();
+  });
+
+  it('must name a task that is not a suggested one', async () => {
+    const app = await openAsManager();
+
+    await press('Tasks: Add');
+    await press('Other…', 'radio');
+    await press('Add task');
+
+    expect(screen.getByText('Please fill this in.')).toBeVisible();
+    expect(app.server.getRequests('createTask')).toEqual([]);
+  });
+
+  it('retries a failed save with the same id and title', async () => {
+    const app = await openAsManager();
+    app.server.fail('createTask', 'internal');
+
+    await press('Tasks: Add');
+    await press('Other…', 'radio');
+    await enterText('What needs doing?', 'Bar duty');
+    await press('Add task');
+    await press('Add task');
+
+    const [firstRequest, secondRequest] = app.server.getRequests('createTask');
+    expect(firstRequest?.body.id).toBeDefined();
+    expect(secondRequest?.body).toEqual({
+      id: firstRequest?.body.id,
+      title: 'Bar duty',
+      assigneeId: null,
+    });
+  });
+
+  it('assigns an open task from its row', async () => {
+    const task = buildTask({ canEdit: true });
+    const app = await openAsManager([task]);
+    app.server.respond('updateTask', { ...task, ...assignment });
+
+    await press('Assign: Driver');
+    await press(/Marieke/, 'radio');
+    await press('Assign to Marieke');
+
+    expect(screen.getByText('Asked')).toBeVisible();
+  });
+
+  it('unassigns a task', async () => {
+    const task = buildTask({ canEdit: true, ...assignment });
+    const app = await openAsManager([task]);
+    app.server.respond('updateTask', task);
+
+    await press(/Marieke/);
+    await press('Edit or reassign');
+    await press('Nobody yet', 'radio');
+    await press('Save');
+
+    expect(app.server.getRequests('updateTask').map(({ body }) => body)).toEqual([
+      { assigneeId: null },
+    ]);
+  });
+
+  it('removes a task after confirming', async () => {
+    const app = await openAsManager([buildTask({ canEdit: true })]);
+    app.server.respond('deleteTask', undefined);
+
+    await press(/Nobody yet/);
+    await press('Remove task');
+
+    expect(app.services.dialogs.confirmations).toMatchObject([{ title: 'Remove “Driver”?' }]);
+    expect(screen.queryByText('Driver')).toBeNull();
+  });
+});
+
+describe('an assignee', () => {
+  const assignedTask = buildTask({
+    state: 'assigned',
+    assigneeId: memberFixture.id,
+    assigneeName: memberFixture.name,
+    canAccept: true,
+    canDecline: true,
+  });
+  const acceptedTask: Task = {
+    ...assignedTask,
+    state: 'accepted',
+    canAccept: false,
+    canComplete: true,
+  };
+
+  /** An unanswered task has its buttons twice: on top of the screen and in the task list. */
+  async function answerTask(label: string) {
+    const [topButton] = screen.getAllByRole('button', { name: `${label}: Driver` });
+    if (topButton) fireEvent.press(topButton);
+    await advanceTimers(50);
+  }
+
+  it('accepts a task', async () => {
+    const { app } = await openMatch({ tasks: [assignedTask] });
+    app.server.respond('acceptTask', acceptedTask);
+
+    await answerTask('Accept');
+
+    expect(screen.getByText('Accepted')).toBeVisible();
+  });
+
+  it('declines a task after confirming, which reopens it', async () => {
+    const { app } = await openMatch({ tasks: [assignedTask] });
+    app.server.respond('declineTask', buildTask({ id: assignedTask.id }));
+
+    await answerTask('Decline');
+
+    expect(app.services.dialogs.confirmations).toMatchObject([{ title: 'Decline “Driver”?' }]);
+    expect(screen.getByText('Nobody yet')).toBeVisible();
+  });
+
+  it('completes an accepted task', async () => {
+    const { app } = await openMatch({ tasks: [acceptedTask] });
+    app.server.respond('completeTask', { ...acceptedTask, state: 'done' });
+
+    await press(/Assigned to you/);
+    await press('Mark as done');
+
+    expect(screen.getByText('Done')).toBeVisible();
+  });
+
+  it('is told that accepting needs a connection', async () => {
+    const { app } = await openMatch({ tasks: [assignedTask] });
+    act(() => app.services.network.setConnected(false));
+
+    await answerTask('Accept');
+
+    expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+    expect(app.server.getRequests('acceptTask')).toEqual([]);
+  });
+});

@@ -1,0 +1,277 @@
+import { screen } from '@testing-library/react-native';
+
+import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
+import {
+  buildCandidate,
+  buildMatchDetail,
+  managerPermissions,
+} from '@dev/fakeServer/fixtures/matches';
+import { createFixtureId, teamFixture } from '@dev/fakeServer/fixtures/session';
+import { openMatch, pressMenuAction } from '@dev/testing/openMatch';
+import {
+  advanceTimers,
+  enterText,
+  pickDateTime,
+  press,
+  setSwitch,
+  TestApp,
+} from '@dev/testing/TestApp';
+
+function getUpdateBodies(app: TestApp) {
+  return app.server.getRequests('updateMatch').map(({ body }) => body);
+}
+
+describe('the header', () => {
+  it("is filled from the list's data while the only request is under way", async () => {
+    const app = new TestApp({ agenda: [buildMatchDetail()] });
+    app.server.hang('getMatch');
+    await app.launch();
+
+    await press(/Zwaluwen D3/);
+
+    expect(screen.getByText('Zwaluwen')).toBeVisible();
+    expect(screen.getByText('10:15')).toBeVisible();
+    expect(screen.getByRole('progressbar')).toBeVisible();
+    expect(app.server.getRequests('getMatch')).toHaveLength(1);
+  });
+
+  it('shows the score of a played match, zero included', async () => {
+    await openMatch({ status: 'played', scoreHome: 0, scoreAway: 3 });
+
+    expect(screen.getByText('0–3')).toBeVisible();
+  });
+
+  it('shows no time while it is unknown', async () => {
+    await openMatch({ isTimeKnown: false });
+
+    expect(screen.getByText('Time to be announced')).toBeVisible();
+    expect(screen.queryByText(/10:15/)).toBeNull();
+  });
+
+  it('labels a practice match', async () => {
+    await openMatch({ isPractice: true });
+
+    expect(screen.getByRole('heading', { name: 'Practice match' })).toBeVisible();
+  });
+});
+
+describe('permissions', () => {
+  it('gives a player no staff actions', async () => {
+    await openMatch();
+
+    expect(screen.getByText('No referees assigned yet')).toBeVisible();
+    expect(
+      screen.queryByRole('button', { name: /More actions|Add|Remind|substitutes/ }),
+    ).toBeNull();
+  });
+
+  it('shows a guest the public part and a way to sign in', async () => {
+    const publicPart = {
+      sides: [],
+      attendance: [],
+      participants: undefined,
+      refereeMembers: undefined,
+      tasks: undefined,
+    };
+
+    await openMatch(publicPart, { user: 'guest', favouriteTeamIds: [teamFixture.id] });
+
+    expect(screen.queryByRole('heading', { name: /Referees|Attendance|Tasks|codes/ })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  });
+
+  it('switches to the other side of a match between two club teams, and saves for that side', async () => {
+    const otherTeam = { id: createFixtureId(), name: 'Dames 3' };
+    const { app, match } = await openMatch({
+      ...managerPermissions,
+      sides: [teamFixture, otherTeam],
+    });
+    app.server.respond('getMatch', { ...match, team: otherTeam, note: 'Wear white' });
+
+    await press('Dames 3', 'radio');
+    await press('Wear white');
+    await press('Save');
+
+    expect(app.server.getRequests('getMatch')[1]?.query).toEqual({ teamId: otherTeam.id });
+    expect(app.server.getRequests('updateMatch')[0]?.query).toEqual({ teamId: otherTeam.id });
+  });
+});
+
+describe('codes', () => {
+  it('copies a code with one tap', async () => {
+    const { app } = await openMatch({ codes: ['5936YG'], refereeCodes: ['902 318'] });
+
+    await press('Copy 902 318');
+
+    expect(app.services.clipboard.text).toBe('902 318');
+    expect(screen.getByText('Code copied')).toBeOnTheScreen();
+    expect(screen.getByText('5936YG')).toHaveProp('selectable', true);
+  });
+
+  it("saves one code per line, without the referees' codes that staff may not set", async () => {
+    const { app } = await openMatch(managerPermissions);
+
+    await press('Match codes: Add');
+    await enterText('Match codes', ' 5936YG\n\n902 318');
+    await press('Save');
+
+    expect(getUpdateBodies(app)).toEqual([{ codes: ['5936YG', '902 318'] }]);
+  });
+});
+
+describe('the meeting time', () => {
+  const meetAt = getLocalInstant('2027-03-13T09:00');
+
+  it('is saved with a note and shown at once', async () => {
+    const { app, match } = await openMatch(managerPermissions);
+    app.server.respond('updateMatch', { ...match, meetAt, note: 'Both shirts' });
+
+    await press('Add a meeting time or note');
+    await pickDateTime('Meet at, time: 09:30', '09:00');
+    await enterText('Note for the team', 'Both shirts');
+    await press('Save');
+
+    expect(getUpdateBodies(app)).toEqual([{ meetAt, note: 'Both shirts' }]);
+    expect(screen.getByText('Meet at 09:00')).toBeVisible();
+  });
+
+  it('can be removed', async () => {
+    const { app } = await openMatch({ ...managerPermissions, meetAt });
+
+    await press('Meet at 09:00');
+    await setSwitch('Meet before the match', false);
+    await press('Save');
+
+    expect(getUpdateBodies(app)).toEqual([{ meetAt: null, note: null }]);
+  });
+
+  it("shows the server's refusal beside the field and keeps the note", async () => {
+    const { app } = await openMatch(managerPermissions);
+    app.server.fail('updateMatch', 'invalidInput', {
+      fieldErrors: { meetAt: 'meetingAfterStart' },
+    });
+
+    await pressMenuAction('Meeting time and note');
+    await enterText('Note for the team', 'Both shirts');
+    await press('Save');
+
+    expect(screen.getByText('Meet before the match starts.')).toBeVisible();
+    expect(screen.getByDisplayValue('Both shirts')).toBeVisible();
+  });
+});
+
+describe('the score', () => {
+  it('is one tap away once the match has started', async () => {
+    const { app } = await openMatch({
+      ...managerPermissions,
+      startsAt: getLocalInstant('2027-03-11T11:00'),
+    });
+
+    await press('Enter the score');
+    await press('Add a goal for Zwaluwen D3');
+    await press('Remove a goal for Duinrand D2');
+    await press('Save');
+
+    expect(getUpdateBodies(app)).toEqual([{ scoreHome: 0, scoreAway: 1 }]);
+    expect(app.services.dialogs.confirmations).toEqual([]);
+  });
+
+  it('needs a confirmation before the match has started', async () => {
+    const { app } = await openMatch(managerPermissions);
+    app.services.dialogs.isConfirmed = false;
+
+    await pressMenuAction('Enter the score');
+    await press('Save');
+
+    expect(app.services.dialogs.confirmations).toHaveLength(1);
+    expect(getUpdateBodies(app)).toEqual([]);
+  });
+
+  it('can be removed', async () => {
+    const { app } = await openMatch({
+      canSetScore: true,
+      status: 'played',
+      scoreHome: 2,
+      scoreAway: 1,
+    });
+
+    await pressMenuAction('Enter the score');
+    await press('Remove the score');
+
+    expect(getUpdateBodies(app)).toEqual([{ scoreHome: null, scoreAway: null }]);
+  });
+});
+
+describe('referees and substitutes', () => {
+  const availableMember = buildCandidate({ name: 'Daan de Wit' });
+  const clashingMember = buildCandidate({
+    name: 'Joost Hendriks',
+    clash: { type: 'plays', startsAt: getLocalInstant('2027-03-13T10:30') },
+  });
+
+  async function openPicker(buttonName: string, overrides = {}) {
+    const { app } = await openMatch({ ...managerPermissions, ...overrides });
+    app.server.respond('listMatchCandidates', ({ query: { search = '' } }) => ({
+      items: [availableMember, clashingMember].filter(({ name }) => name.includes(search)),
+      hasMore: false,
+    }));
+    await press(buttonName);
+    return app;
+  }
+
+  it('warns of a clash in the list and in the confirmation', async () => {
+    const app = await openPicker('Referees: Add');
+
+    await press(/Plays at 10:30/, 'checkbox');
+    await press(/^Save/);
+
+    expect(app.services.dialogs.confirmations[0]?.message).toContain('Joost: Plays at 10:30');
+    expect(getUpdateBodies(app)).toEqual([{ refereeMemberIds: [clashingMember.id], referees: [] }]);
+  });
+
+  it('keeps the selection across searches', async () => {
+    const app = await openPicker('Referees: Add');
+
+    await press(/Joost/, 'checkbox');
+    await enterText('Search, or type any name', 'Daan');
+    await advanceTimers(300);
+    await press(/Daan/, 'checkbox');
+    await press('Save · 2 selected');
+
+    expect(getUpdateBodies(app)[0]?.refereeMemberIds).toEqual([
+      clashingMember.id,
+      availableMember.id,
+    ]);
+  });
+
+  it('replaces a member with a free-text name, which notifies no new referee', async () => {
+    const app = await openPicker('Referees: Edit', { refereeMembers: [availableMember] });
+
+    await press(/Daan/, 'checkbox');
+    await enterText('Search, or type any name', 'M. el Amrani');
+    await press(/as a non-member/);
+    await press(/^Save/);
+
+    expect(getUpdateBodies(app)).toEqual([{ refereeMemberIds: [], referees: ['M. el Amrani'] }]);
+    expect(app.services.dialogs.confirmations).toEqual([]);
+  });
+
+  it('refuses a seventh referee', async () => {
+    await openPicker('Referees: Edit', { referees: ['A', 'B', 'C', 'D', 'E', 'F'] });
+
+    await enterText('Search, or type any name', 'Daan');
+    await press(/Daan/, 'checkbox');
+
+    expect(screen.getByText('At most 6 are allowed.')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: /Daan/ })).not.toBeChecked();
+  });
+
+  it('adds a substitute', async () => {
+    const app = await openPicker('Choose substitutes');
+
+    await press(/Daan/, 'checkbox');
+    await press(/^Save/);
+
+    expect(getUpdateBodies(app)).toEqual([{ substituteIds: [availableMember.id] }]);
+  });
+});

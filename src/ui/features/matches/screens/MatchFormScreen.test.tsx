@@ -1,0 +1,65 @@
+import { screen } from '@testing-library/react-native';
+
+import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
+import { openMatch, pressMenuAction } from '@dev/testing/openMatch';
+import { enterText, pickDateTime, press, setSwitch } from '@dev/testing/TestApp';
+
+async function openEditForm({ isAdmin }: { isAdmin: boolean }) {
+  const adminFields = { canSetRefereeCodes: true, refereeCodes: [] };
+  const { app } = await openMatch(
+    { canEdit: true, isPractice: !isAdmin, ...(isAdmin && adminFields) },
+    { member: { isAdmin } },
+  );
+  await pressMenuAction('Edit match');
+  const getBodies = () => app.server.getRequests('updateMatch').map(({ body }) => body);
+  return { confirmations: app.services.dialogs.confirmations, getBodies };
+}
+
+describe('editing', () => {
+  it('sends only the changed field, and asks nothing when nobody is notified', async () => {
+    const { confirmations, getBodies } = await openEditForm({ isAdmin: false });
+
+    await enterText('Opponent', 'Kievit D1');
+    await press('Save');
+
+    expect(getBodies()).toEqual([{ opponent: 'Kievit D1' }]);
+    expect(confirmations).toEqual([]);
+  });
+
+  it('warns that a move to another day asks everyone again', async () => {
+    const { confirmations, getBodies } = await openEditForm({ isAdmin: false });
+
+    await pickDateTime(/Start, date/, '2027-03-20');
+    await press('Save');
+
+    expect(confirmations[0]?.message).toMatch(/again/);
+    expect(getBodies()).toEqual([{ startsAt: getLocalInstant('2027-03-20T10:15') }]);
+  });
+
+  it('marks the time as unknown after a confirmation', async () => {
+    const { confirmations, getBodies } = await openEditForm({ isAdmin: true });
+
+    await setSwitch('Time to be announced', true);
+    await press('Save');
+
+    expect(confirmations).toHaveLength(1);
+    expect(getBodies()).toMatchObject([{ isTimeKnown: false }]);
+  });
+
+  it("hides the admins' fields from staff", async () => {
+    await openEditForm({ isAdmin: false });
+
+    expect(screen.queryByRole('radio', { name: /League match|Two other clubs/ })).toBeNull();
+    expect(screen.queryByLabelText('Referee codes')).toBeNull();
+  });
+
+  it('requires the home team of a match between other clubs', async () => {
+    const { getBodies } = await openEditForm({ isAdmin: true });
+
+    await press('Two other clubs', 'radio');
+    await press('Save');
+
+    expect(screen.getByText('Please fill this in.')).toBeVisible();
+    expect(getBodies()).toEqual([]);
+  });
+});

@@ -1,0 +1,180 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { buildAttendanceEntry } from '@dev/fakeServer/fixtures/activities';
+import { buildParticipant, managerPermissions } from '@dev/fakeServer/fixtures/matches';
+import { childFixture, createFixtureId, teamFixture } from '@dev/fakeServer/fixtures/session';
+import { openMatch, pressMenuAction } from '@dev/testing/openMatch';
+import { enterText, press, pullToRefresh } from '@dev/testing/TestApp';
+import type { Participant } from '@stickside/contract';
+
+function buildTeammate(name: string, overrides?: Partial<Participant>) {
+  return buildParticipant({ memberId: createFixtureId(), name, ...overrides });
+}
+
+describe("the family's answers", () => {
+  it('asks a coach whether they come and whether their child plays', async () => {
+    const childEntry = buildAttendanceEntry({ memberId: childFixture.id, name: childFixture.name });
+
+    await openMatch({ attendance: [buildAttendanceEntry({ group: 'staff' }), childEntry] });
+
+    expect(screen.getByText('Are you coming?')).toBeVisible();
+    expect(screen.getByText('Is Fleur playing?')).toBeVisible();
+  });
+
+  it('updates the list and the counts before the server responds', async () => {
+    const { app } = await openMatch();
+    app.server.hang('setAttendance');
+
+    await press(/Are you playing/);
+
+    expect(screen.getAllByRole('button', { name: 'Sanne Visser: Present' })).toHaveLength(2);
+    expect(screen.getByText('1 present')).toBeVisible();
+    expect(screen.getByText('11 not answered')).toBeVisible();
+  });
+
+  it('marks an answer that waits for a connection', async () => {
+    const { app } = await openMatch({ participants: undefined });
+    act(() => app.services.network.setConnected(false));
+
+    await press(/Are you playing/);
+
+    expect(screen.getByText('Waiting to send')).toBeVisible();
+  });
+
+  it('adds a reason to an absent answer', async () => {
+    const attendance = [buildAttendanceEntry({ state: 'absent' })];
+    const { app } = await openMatch({ attendance, participants: undefined });
+
+    await press('Reason for Sanne Visser');
+    await enterText('Reason (optional)', 'Injured');
+    await press('Save');
+
+    expect(app.server.getRequests('setAttendance')).toMatchObject([
+      { body: { state: 'absent', reason: 'Injured' } },
+    ]);
+    expect(screen.getByText('Absent · Injured')).toBeVisible();
+  });
+});
+
+describe('the attendance list', () => {
+  it('describes captains, substitutes, parents and staff', async () => {
+    await openMatch({
+      participants: [
+        buildTeammate('Noor Bakker', {
+          roles: ['player', 'captain'],
+          state: 'absent',
+          reason: 'Ill',
+        }),
+        buildTeammate('Isa Smit', { roles: [], isSubstitute: true }),
+        buildTeammate('Emre Öztürk', { roles: [], group: 'parent', childNames: ['Yara Öztürk'] }),
+        buildTeammate('Pieter Mulder', { roles: ['coach'], group: 'staff' }),
+      ],
+    });
+
+    for (const text of ['Captain · Ill', 'Substitute', 'Parent of Yara', 'Staff', 'Coach']) {
+      expect(screen.getByText(text)).toBeVisible();
+    }
+  });
+
+  it('keeps its order when staff answer for a player', async () => {
+    await openMatch({ participants: [buildTeammate('Isa Smit'), buildTeammate('Zoë Smit')] });
+
+    await press('Zoë Smit: Not answered');
+
+    const [firstButton, secondButton] = screen.getAllByRole('button', { name: /Smit: / });
+    expect(firstButton).toHaveAccessibleName('Isa Smit: Not answered');
+    expect(secondButton).toHaveAccessibleName('Zoë Smit: Present');
+  });
+
+  it("does not let a player change a teammate's answer or reason", async () => {
+    await openMatch({
+      participants: [buildTeammate('Isa Smit', { state: 'absent', canAnswer: false })],
+    });
+
+    expect(screen.getByRole('button', { name: 'Isa Smit: Absent' })).toBeDisabled();
+    expect(screen.queryByRole('button', { name: /Reason/ })).toBeNull();
+  });
+
+  it('says so when the team has no players', async () => {
+    await openMatch({ participants: [] });
+
+    expect(screen.getByText(/no players yet/)).toBeVisible();
+  });
+
+  it('reminds those who have not answered, after a confirmation', async () => {
+    const { app, match } = await openMatch({ canRemind: true });
+    app.server.respond('sendReminder', { remindedCount: 12 });
+
+    await press('Remind 12');
+
+    expect(app.services.dialogs.confirmations).toMatchObject([{ title: 'Remind 12 people?' }]);
+    expect(app.server.getRequests('sendReminder')).toMatchObject([
+      { body: { itemId: match.id, teamId: teamFixture.id } },
+    ]);
+    expect(screen.getByText('Reminder sent to 12 people')).toBeOnTheScreen();
+  });
+});
+
+it('navigates to the location whose button is pressed', async () => {
+  const destination = { name: 'Sportpark Kievit', address: null, lat: 52.1, lng: 4.3 };
+  const subLocations = ['Pitch 2', 'Room 5'].map(name => ({ id: createFixtureId(), name }));
+  const { app } = await openMatch({
+    locations: [
+      { ...destination, id: createFixtureId(), name: 'Car park', lat: 53, subLocations: [] },
+      { ...destination, id: createFixtureId(), subLocations },
+    ],
+  });
+
+  await press('Navigate to Sportpark Kievit');
+
+  expect(screen.getByText('Pitch 2 · Room 5')).toBeVisible();
+  expect(app.services.linkOpener.openedDestinations).toEqual([destination]);
+});
+
+describe('the menu', () => {
+  it('cancels with a reason, after which no answers are taken', async () => {
+    const { app, match } = await openMatch(managerPermissions);
+    app.server.respond('cancelMatch', { ...match, status: 'cancelled', cancelReason: 'Frost' });
+
+    await pressMenuAction('Cancel match');
+    await enterText('Reason (optional)', 'Frost');
+    await press('Cancel match');
+
+    expect(app.server.getRequests('cancelMatch')).toMatchObject([{ body: { reason: 'Frost' } }]);
+    expect(screen.getByText('Frost')).toBeVisible();
+    expect(screen.getByText(/Answers are kept/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Sanne Visser/ })).toBeNull();
+  });
+
+  it('restores after a confirmation', async () => {
+    const { app, match } = await openMatch({ status: 'cancelled', canCancel: true });
+    app.server.respond('restoreMatch', { ...match, status: 'scheduled' });
+
+    await pressMenuAction('Restore match');
+
+    expect(app.services.dialogs.confirmations).toMatchObject([{ title: 'Restore match?' }]);
+    expect(screen.getByText('Are you playing?')).toBeVisible();
+  });
+
+  it('deletes after a confirmation and goes back without requesting the match again', async () => {
+    const { app } = await openMatch({ canEdit: true });
+    app.server.respond('deleteMatch', undefined);
+    app.server.hang('getHome');
+
+    await pressMenuAction('Delete match');
+
+    expect(app.services.dialogs.confirmations).toMatchObject([{ isDestructive: true }]);
+    expect(screen.queryByRole('heading', { name: 'League match' })).toBeNull();
+    expect(app.server.getRequests('getMatch')).toHaveLength(1);
+  });
+
+  it('disappears when someone else has deleted the activity', async () => {
+    const { app } = await openMatch(managerPermissions);
+    app.server.fail('getMatch', 'notFound');
+
+    await pullToRefresh();
+
+    expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
+  });
+});
