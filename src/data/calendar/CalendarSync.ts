@@ -7,7 +7,6 @@ import {
   type EntryTexts,
 } from '@domain/calendar/calendarEntries';
 import { EventChannel } from '@domain/EventChannel';
-import type { CalendarRange } from '@domain/services/CalendarService';
 import type { Unsubscribe } from '@domain/services/deviceServices';
 import type { Services } from '@domain/services/Services';
 import type { AgendaItem, CurrentMember } from '@stickside/contract';
@@ -23,7 +22,7 @@ type ItemDescriber = (item: AgendaItem, member: CurrentMember) => EntryTexts;
 interface FetchedAgenda {
   items: AgendaItem[];
   member: CurrentMember;
-  range: CalendarRange;
+  fetchedAt: Date;
 }
 
 /** Keeps the app's device calendar equal to the agenda that Home fetches. It sends no requests. */
@@ -36,6 +35,7 @@ export class CalendarSync {
   private agenda: FetchedAgenda | null = null;
   private describeItem: ItemDescriber | undefined;
   private isRunQueued = false;
+  /** Without it a run only checks access and completes a pending removal. */
   private isWriteDue = false;
 
   constructor(
@@ -49,7 +49,7 @@ export class CalendarSync {
   start(queryClient: QueryClient): Unsubscribe {
     const subscriptions = [
       onHomeFetched(queryClient, ({ items, member }) => {
-        this.agenda = member && { items, member, range: getSyncRange(this.services.clock.now()) };
+        this.agenda = member && { items, member, fetchedAt: this.services.clock.now() };
         this.requestWrite();
       }),
       this.session.identityChanged.subscribe(() => {
@@ -80,7 +80,7 @@ export class CalendarSync {
     const hasAccess = await this.services.calendar.requestAccess().catch(() => false);
     const memberId = this.session.getMemberId();
     if (memberId === undefined) return;
-    if (!hasAccess) return this.store.setState({ lastResult: { status: 'accessDenied' } });
+    if (!hasAccess) { this.store.setState({ lastResult: { status: 'accessDenied' } }); return; }
     this.store.setState({ enabled: true, memberId, lastResult: null });
     this.requestWrite();
   }
@@ -124,7 +124,7 @@ export class CalendarSync {
     const { calendar } = this.services;
     const { enabled, isRemovalPending } = this.store.getState();
     if (!enabled && !isRemovalPending) return;
-    if (!(await calendar.hasAccess())) return this.handleMissingAccess();
+    if (!(await calendar.hasAccess())) { this.handleMissingAccess(); return; }
     if (this.store.getState().isRemovalPending) {
       await calendar.removeCalendar();
       this.store.setState({ isRemovalPending: false, eventMap: {}, lastResult: null });
@@ -143,10 +143,12 @@ export class CalendarSync {
     const { enabled, memberId } = store.getState();
     if (!enabled || !this.isWriteDue || !describeItem || agenda?.member.id !== memberId) return;
     this.isWriteDue = false;
-    const { items, member, range } = agenda;
+    const { items, member, fetchedAt } = agenda;
+    const range = getSyncRange(fetchedAt);
     const entries = buildCalendarEntries(items, range, item => describeItem(item, member));
     await writeEntries(services.calendar, store, entries, range);
-    const syncedAt = services.clock.now().toISOString();
+    // The calendar is only as recent as the agenda, however late it is written.
+    const syncedAt = fetchedAt.toISOString();
     store.setState({ lastResult: { status: 'synced', itemCount: entries.length, syncedAt } });
   }
 }

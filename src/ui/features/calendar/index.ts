@@ -1,3 +1,5 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const calendarFeature: Feature = {};
+import { CalendarSyncTask } from './components/CalendarSyncTask';
+
+export const calendarFeature: Feature = { SessionTask: CalendarSyncTask };

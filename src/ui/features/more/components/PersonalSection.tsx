@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
+import { CalendarSyncRow } from '@ui/shared/calendar/CalendarSyncRow';
 import { ListRow, RowGroup, Section } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useRuntime, useSession } from '@ui/shared/runtime';
@@ -15,6 +16,7 @@ export function PersonalSection(): ReactNode {
   return (
     <Section title={t('more.yourHockey')}>
       <RowGroup>
+        {member && <CalendarSyncRow />}
         <ListRow
           icon="star-outline"
           title={t('more.favouriteTeams')}

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { invalidateRoutes } from '@data/query/routeQueries';
 import { useHomeQuery } from '@ui/shared/api';
 import { Typography } from '@ui/shared/components';
 import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
 import { useRuntime, useSession } from '@ui/shared/runtime';
-import { invalidateRoutes } from '@data/query/routeQueries';
 
 import { AppSection } from '../components/AppSection';
 import { ClubSection } from '../components/ClubSection';

@@ -1,0 +1,84 @@
+import {
+  buildAttendanceEntry,
+  buildMatchItem,
+  buildTrainingItem,
+  getLocalInstant,
+} from '@dev/fakeServer/fixtures/activities';
+import { childFixture, createFixtureId, memberFixture } from '@dev/fakeServer/fixtures/session';
+import { createI18n } from '@ui/shared/i18n/createI18n';
+
+import { describeAgendaItem } from './describeAgendaItem';
+
+const context = {
+  t: createI18n('en').t,
+  member: { ...memberFixture, children: [childFixture] },
+};
+
+const meetAt = getLocalInstant('2027-03-13T09:30');
+
+const location = {
+  id: createFixtureId(),
+  name: 'Sportpark Duinrand',
+  address: 'Duinweg 12',
+  lat: null,
+  lng: null,
+  subLocations: [{ id: createFixtureId(), name: 'Pitch 2' }],
+};
+
+it.each([
+  ['Training Dames 2', buildTrainingItem()],
+  ['Duinrand D2 – Zwaluwen D3', buildMatchItem()],
+  ['Fish & chips · Dames 2', buildTrainingItem({ itemType: 'event', title: 'Fish & chips' })],
+  [
+    'Training Dames 2 (Fleur)',
+    buildTrainingItem({
+      attendance: [buildAttendanceEntry({ memberId: childFixture.id, name: childFixture.name })],
+    }),
+  ],
+  [
+    'Fleur referees: Duinrand D2 – Zwaluwen D3',
+    buildMatchItem({ duties: [{ type: 'referee', memberId: childFixture.id }] }),
+  ],
+  [
+    'Cancelled: You referee: Duinrand D2 – Zwaluwen D3',
+    buildMatchItem({
+      status: 'cancelled',
+      duties: [{ type: 'referee', memberId: memberFixture.id }],
+    }),
+  ],
+])('builds the title "%s"', (expectedTitle, item) => {
+  expect(describeAgendaItem(item, context).title).toBe(expectedTitle);
+});
+
+it('uses the name and address as the location', () => {
+  const item = buildMatchItem({ locations: [location] });
+
+  expect(describeAgendaItem(item, context).location).toBe('Sportpark Duinrand, Duinweg 12');
+});
+
+it("lists the meeting time, the family's duties and the pitch in the notes", () => {
+  const item = buildMatchItem({
+    meetAt,
+    locations: [location],
+    duties: [
+      { type: 'task', memberId: memberFixture.id, title: 'Driver' },
+      { type: 'task', memberId: childFixture.id, title: 'Fruit' },
+    ],
+  });
+
+  expect(describeAgendaItem(item, context).notes).toBe(
+    'Meet 09:30\nYou: Driver\nFleur: Fruit\nSportpark Duinrand: Pitch 2',
+  );
+});
+
+it('notes that the time of a date-only match is to be announced', () => {
+  const item = buildMatchItem({ isTimeKnown: false });
+
+  expect(describeAgendaItem(item, context).notes).toBe('Time to be announced');
+});
+
+it('replaces the meeting time of a cancelled match with the reason', () => {
+  const item = buildMatchItem({ meetAt, status: 'cancelled', cancelReason: 'Frost' });
+
+  expect(describeAgendaItem(item, context).notes).toBe('Frost');
+});

@@ -1,0 +1,190 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { clubFixture, createFixtureId, memberFixture } from '@dev/fakeServer/fixtures/session';
+import { advanceTimers, press, pullToRefresh, TestApp } from '@dev/testing/TestApp';
+
+const allModules = { chat: true, hours: true, food: true };
+const moduleRowPattern = /^(Messages|Hours registration|Food ordering)/;
+const privacyPolicyUrl = 'https://example.org/privacy';
+
+const rowTitles = [
+  'Calendar sync',
+  'Favourite teams',
+  'Pot',
+  'Notifications',
+  'National news',
+  'Messages',
+  'Hours registration',
+  'Food ordering',
+  'Admin',
+  'Language',
+  'Privacy policy',
+  'Sign out',
+];
+
+function getRowTitles() {
+  return screen
+    .getAllByText(new RegExp(`^(${rowTitles.join('|')})$`))
+    .map(text => text.props.children);
+}
+
+async function launchMore(options?: ConstructorParameters<typeof TestApp>[0]) {
+  const app = new TestApp(options);
+  app.server.respond('listConversations', { items: [], totalUnreadCount: 3 });
+  app.server.respond('updateMe', ({ body }) => ({ ...memberFixture, ...body }));
+  await app.launch();
+  await press('More');
+  return app;
+}
+
+async function selectLanguage(name: string) {
+  await press(/^(Language|Taal)/);
+  await press(name, 'radio');
+}
+
+describe('the rows', () => {
+  it('are all shown, in order, to an admin of a club with every module', async () => {
+    await launchMore({
+      member: { isAdmin: true },
+      club: { modules: allModules, privacyPolicyUrl },
+    });
+
+    expect(getRowTitles()).toEqual(rowTitles);
+    expect(screen.getByText('Stickside version 1.0.0')).toBeVisible();
+  });
+
+  it('omit what a member without a team, modules or admin rights cannot open', async () => {
+    await launchMore({ member: { familyRoles: [] } });
+
+    expect(getRowTitles()).toEqual([
+      'Calendar sync',
+      'Favourite teams',
+      'Notifications',
+      'National news',
+      'Language',
+      'Sign out',
+    ]);
+  });
+
+  it("follow the club's modules at the next refresh", async () => {
+    const app = await launchMore();
+    const club = { ...clubFixture, modules: allModules };
+    app.server.respond('getHome', { club, member: memberFixture, items: [], unknownTeamIds: [] });
+
+    await pullToRefresh();
+
+    expect(screen.getAllByRole('button', { name: moduleRowPattern })).toHaveLength(3);
+  });
+
+  it.each([
+    [true, 'Contact details hidden'],
+    [false, 'Contact details visible'],
+  ])('show contactHidden %s as "%s"', async (contactHidden, expectedText) => {
+    await launchMore({ member: { contactHidden } });
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  it('count the favourite teams', async () => {
+    await launchMore({ favouriteTeamIds: [createFixtureId(), createFixtureId()] });
+
+    expect(screen.getByRole('button', { name: /^Favourite teams/ })).toHaveTextContent(/2/);
+  });
+
+  it('count the unread messages, again after a refresh', async () => {
+    const app = await launchMore({ club: { modules: allModules } });
+    expect(screen.getByText('3 new')).toBeVisible();
+    app.server.respond('listConversations', { items: [], totalUnreadCount: 0 });
+
+    await pullToRefresh();
+
+    expect(screen.queryByText(/^\d+ new$/)).toBeNull();
+  });
+
+  it("open the club's privacy policy", async () => {
+    const app = await launchMore({ club: { privacyPolicyUrl } });
+
+    await press('Privacy policy', 'link');
+
+    expect(app.services.linkOpener.openedUrls).toEqual([privacyPolicyUrl]);
+  });
+});
+
+describe('a guest', () => {
+  it('sees only the rows that need no account', async () => {
+    await launchMore({ user: 'guest', club: { modules: allModules } });
+
+    expect(getRowTitles()).toEqual([
+      'Favourite teams',
+      'Notifications',
+      'National news',
+      'Language',
+    ]);
+  });
+
+  it('can sign in', async () => {
+    await launchMore({ user: 'guest' });
+
+    await press('Sign in');
+
+    expect(screen.getByLabelText('E-mail address')).toBeVisible();
+  });
+
+  it('can return to Welcome', async () => {
+    await launchMore({ user: 'guest' });
+
+    await press(/^Leave guest mode/);
+
+    expect(screen.getByRole('button', { name: 'Continue as guest' })).toBeVisible();
+  });
+});
+
+describe('the language', () => {
+  it('stays as chosen after a restart', async () => {
+    const app = await launchMore();
+    await selectLanguage('Nederlands');
+
+    await app.restart();
+
+    expect(screen.getByRole('heading', { name: 'Jouw agenda' })).toBeVisible();
+  });
+
+  it('can follow the device again', async () => {
+    await launchMore();
+    await selectLanguage('Nederlands');
+
+    await selectLanguage('Zelfde als deze telefoon');
+
+    expect(screen.getByRole('heading', { name: 'More' })).toBeVisible();
+  });
+
+  it("is sent to the server only when it differs from the member's", async () => {
+    const app = await launchMore();
+
+    await selectLanguage('English');
+    await selectLanguage('Nederlands');
+
+    expect(app.server.getRequests('updateMe')).toMatchObject([{ body: { language: 'nl' } }]);
+  });
+
+  it('is sent when the connection returns', async () => {
+    const app = await launchMore();
+    act(() => app.services.network.setConnected(false));
+    await selectLanguage('Nederlands');
+
+    act(() => app.services.network.setConnected(true));
+    await advanceTimers(50);
+
+    expect(app.server.getRequests('updateMe')[0]).toMatchObject({ body: { language: 'nl' } });
+  });
+
+  it('shows no error, and does not loop, when the server refuses it', async () => {
+    const app = await launchMore();
+    app.server.fail('updateMe', 'forbidden');
+
+    await selectLanguage('Nederlands');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+    expect(app.server.getRequests('updateMe')).toHaveLength(1);
+  });
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Inline, Stack, Typography } from '../components';
+import { useLinkOpener } from '../feedback';
+import { useRuntime } from '../runtime';
+import { defineThemedStyles, radii, spacing } from '../theme';
+
+export function CalendarAccessNotice(): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { calendarSync } = useRuntime();
+  const { openAppSettings } = useLinkOpener();
+  return (
+    <Stack gap="xs" role="alert" aria-live="polite" style={styles.notice}>
+      <Typography weight="semiBold" color="duty">
+        {t('calendar.noAccess')}
+      </Typography>
+      <Typography variant="caption">{t('calendar.noAccessHint')}</Typography>
+      <Inline wraps>
+        <Button size="small" label={t('calendar.openSettings')} onPress={openAppSettings} />
+        <Button
+          size="small"
+          variant="surface"
+          label={t('calendar.notNow')}
+          onPress={() => calendarSync.clearLastResult()}
+        />
+      </Inline>
+    </Stack>
+  );
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  notice: {
+    marginHorizontal: spacing.md,
+    marginBottom: spacing.md,
+    padding: spacing.md,
+    paddingBottom: spacing.sm,
+    borderRadius: radii.control,
+    backgroundColor: palette.dutySoft,
+  },
+}));

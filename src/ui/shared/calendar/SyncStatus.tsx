@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { getLocalDay } from '@domain/dates';
+
+import { Typography } from '../components';
+import { useFormatters } from '../i18n';
+import { useNow, useRuntime } from '../runtime';
+
+const justNowDurationMs = 60_000;
+
+/** The progress or the last result of calendar sync, while it is switched on. */
+export function SyncStatus(): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime, formatDate } = useFormatters();
+  const now = useNow();
+  const { calendarSync } = useRuntime();
+  const lastResult = useStore(calendarSync.store, state => state.lastResult);
+  const isRunning = useStore(calendarSync.progressStore, state => state.isRunning);
+  const hasFailed = !isRunning && lastResult?.status === 'failed';
+
+  function formatSyncTime(syncedAt: string): string {
+    if (now.getTime() - Date.parse(syncedAt) < justNowDurationMs) return t('calendar.justNow');
+    return getLocalDay(syncedAt) === getLocalDay(now)
+      ? t('calendar.atTime', { time: formatTime(syncedAt) })
+      : t('calendar.onDate', { date: formatDate(syncedAt) });
+  }
+
+  function getStatusText(): string {
+    if (isRunning) return t('calendar.running');
+    if (hasFailed) return t('calendar.failed');
+    if (lastResult?.status !== 'synced') return t('calendar.waiting');
+    return t('calendar.synced', {
+      count: lastResult.itemCount,
+      when: formatSyncTime(lastResult.syncedAt),
+    });
+  }
+
+  return (
+    <Typography variant="caption" color={hasFailed ? 'absent' : 'textMuted'}>
+      {getStatusText()}
+    </Typography>
+  );
+}
