@@ -26,9 +26,9 @@ function createOptionalTextSchema(maxLength: number): z.ZodString {
 }
 
 /** Makes a text field clearable: `null` and blank text both parse to `null`. */
-export function allowBlank(
-  schema: z.ZodType<string, string>,
-): z.ZodType<string | null, string | null> {
+export function allowBlank<Value>(
+  schema: z.ZodType<Value, string>,
+): z.ZodType<Value | null, string | null> {
   return z
     .string()
     .nullable()

@@ -55,10 +55,14 @@ const useStyles = defineThemedStyles(palette => ({
     backgroundColor: palette.surface,
     borderColor: palette.border,
     borderWidth: 1,
-    borderTopWidth: 0,
+    borderBottomWidth: 0,
   },
-  top: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  bottom: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  top: { borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  bottom: {
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: radii.card,
+    borderBottomRightRadius: radii.card,
+  },
   padded: { padding: spacing.md },
   divider: { height: 1, backgroundColor: palette.border },
 }));

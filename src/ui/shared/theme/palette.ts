@@ -8,7 +8,6 @@ const brandColors = {
   brand: '#34D399',
   onBrand: '#04231A',
   favouriteOnHero: '#FBBF24',
-  backdrop: 'rgba(15, 23, 42, 0.62)',
 };
 
 export const lightPalette = {
@@ -33,6 +32,7 @@ export const lightPalette = {
   event: '#6D28D9',
   eventSoft: '#EFE9FD',
   favourite: '#C27803',
+  backdrop: 'rgba(15, 23, 42, 0.62)',
 };
 
 export type Palette = typeof lightPalette;
@@ -60,6 +60,7 @@ export const darkPalette: Palette = {
   event: '#C0ABFC',
   eventSoft: '#36305C',
   favourite: '#FBBF24',
+  backdrop: 'rgba(0, 0, 0, 0.72)',
 };
 
 /** Foreground and background pairs for tags, icon tiles and banners. */
