@@ -125,6 +125,18 @@ describe('the training schedule', () => {
     expect(server.getRequests('listTrainings')).toHaveLength(1);
   });
 
+  it("finds the day's trainings on a later page of the week", async () => {
+    const app = new TestApp();
+    const training = buildTrainingDetail({ startsAt: getLocalInstant('2027-03-11T19:00') });
+    app.server.respond('listTrainings', ({ query: { cursor = '1' } }) =>
+      cursor === '3' ? { items: [training] } : { items: [], nextCursor: `${Number(cursor) + 1}` },
+    );
+
+    await openClubTab(app, 'Trainings');
+
+    expect(await screen.findByText('1 training')).toBeVisible();
+  });
+
   it('keeps the weekday in the next week', async () => {
     await openSchedule();
 

@@ -1,4 +1,5 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 import { getWeekStart } from '@domain/activityTimes';
 import { addDays, getDayStart, getLocalDay } from '@domain/dates';
@@ -26,6 +27,11 @@ export function useDayTrainings(day: string): DayTrainings {
   const query = usePagedRouteQuery('listTrainings', {
     query: { from: getDayStart(weekStart), to: getDayStart(addDays(weekStart, 7)) },
   });
+  const { hasNextPage, isFetching, isError, fetchNextPage, dataUpdatedAt } = query;
+  // `day` may be on any page of the week, so paging does not wait for a scroll.
+  useEffect(() => {
+    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
+  }, [hasNextPage, isFetching, isError, fetchNextPage, dataUpdatedAt]);
   const trainings = (query.data?.items ?? [])
     .filter(training => getLocalDay(training.startsAt) === day)
     .sort(compareTrainings);
