@@ -5,6 +5,20 @@ import { chromium, type Browser } from 'playwright-core';
 
 const executableNames = ['chromium', 'chromium-browser', 'google-chrome'];
 
+/** This list replaces Playwright's, so it also names the features that would contact other hosts. */
+const disabledFeatures = [
+  // Two extra renderer processes for each browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  'AimEnabled',
+  'DestroyProfileOnBrowserClose',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = process.env;
   const candidates = PATH.split(path.delimiter).flatMap(directory =>
@@ -19,6 +33,10 @@ function findChromium(): string {
 export function launchChromium(): Promise<Browser> {
   return chromium.launch({
     executablePath: findChromium(),
-    args: ['--disable-gpu', '--font-render-hinting=none'],
+    args: [
+      '--disable-gpu',
+      '--font-render-hinting=none',
+      `--disable-features=${disabledFeatures.join()}`,
+    ],
   });
 }
