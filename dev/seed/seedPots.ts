@@ -56,7 +56,7 @@ async function buildHistory(
   const deposits = playerIds.map(memberId => ({
     ...deposit,
     memberId,
-    amountCents: random.pickItem(team.isYouth ? [500, 1000] : [1000, 2000, 2500, 3000]),
+    amountCents: random.pickItem(team.isYouth ? [500, 1000] : [500, 1000, 2000, 2500]),
     createdAt: getLocalTime(demo, -7 * historyWeekCount - random.pickInteger(4), '19:30'),
   }));
   const correction = {

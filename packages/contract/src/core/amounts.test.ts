@@ -1,7 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { parseAmountCents, parseDecimal } from './amounts';
+import {
+  createAmountTextSchema,
+  decimalTextSchema,
+  parseAmountCents,
+  parseDecimal,
+} from './amounts';
+import { getValidationCode } from './validation';
 
 describe('parseDecimal', () => {
   it.each([
@@ -47,5 +53,21 @@ describe('parseAmountCents', () => {
     });
 
     fc.assert(property, { seed: 1, numRuns: 1000 });
+  });
+});
+
+describe('the text schemas', () => {
+  const amountSchema = createAmountTextSchema(1, 10_000);
+
+  it.each([
+    [' ', 'required', amountSchema],
+    ['1.000,50', 'invalidAmount', amountSchema],
+    ['0', 'tooSmall:0.01', amountSchema],
+    ['100,01', 'tooLarge:100', amountSchema],
+    ['1:30', 'invalidNumber', decimalTextSchema],
+  ])('refuse "%s" with %s', (text, expectedCode, schema) => {
+    const { error } = schema.safeParse(text, { error: getValidationCode });
+
+    expect(error?.issues[0]?.message).toBe(expectedCode);
   });
 });

@@ -1,3 +1,5 @@
+import { z } from 'zod';
+
 /** Parses a number typed with a comma or a point and at most two decimals, such as "1,5". */
 export function parseDecimal(text: string): number | undefined {
   const normalizedText = text.trim().replace(',', '.');
@@ -8,4 +10,27 @@ export function parseDecimal(text: string): number | undefined {
 export function parseAmountCents(text: string): number | undefined {
   const amount = parseDecimal(text);
   return amount === undefined ? undefined : Math.round(amount * 100);
+}
+
+function createNumberTextSchema(
+  parseText: (text: string) => number | undefined,
+  validationCode: string,
+): z.ZodType<number, string> {
+  return z.string().trim().min(1).transform(parseText).pipe(z.number(validationCode));
+}
+
+/** The text of a form field, parsed by `parseDecimal`. Pipe it into the number's own schema. */
+export const decimalTextSchema = createNumberTextSchema(parseDecimal, 'invalidNumber');
+
+/** The text of a form field, parsed to cents. Its validation codes give the limits in euros. */
+export function createAmountTextSchema(
+  minCents: number,
+  maxCents: number,
+): z.ZodType<number, string> {
+  return createNumberTextSchema(parseAmountCents, 'invalidAmount').pipe(
+    z
+      .number()
+      .min(minCents, `tooSmall:${minCents / 100}`)
+      .max(maxCents, `tooLarge:${maxCents / 100}`),
+  );
 }

@@ -1,3 +1,8 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const potFeature: Feature = {};
+import { PotHistoryScreen } from './screens/PotHistoryScreen';
+import { PotScreen } from './screens/PotScreen';
+
+export const potFeature: Feature = {
+  screens: { Pot: () => PotScreen, PotHistory: () => PotHistoryScreen },
+};

@@ -1,0 +1,56 @@
+import { expect, it } from 'vitest';
+
+import { createPotTeam } from '@dev/testing/factories/pot';
+
+import { setUpEndToEnd } from './support/setUpEndToEnd';
+
+const { server, openPhone } = setUpEndToEnd();
+
+async function openPot(member: { token: string }) {
+  const phone = await openPhone({ as: member });
+  await phone.openTab('More');
+  await phone.press('Pot');
+  return phone;
+}
+
+it('acceptance check 7, pot balance: 3 beers at 150 cents after a deposit of 1000 leave 550', async () => {
+  const { team, manager } = await createPotTeam(server, { beerCents: null, lemonadeCents: null });
+  const phone = await openPot(manager);
+  await phone.press('Set prices');
+  await phone.enterText('Beer price in euros', '1,50');
+  await phone.press('Save');
+  await phone.press(/^Sofía García/);
+  await phone.enterText('Amount in euros', '10.00');
+  await phone.press('Save');
+
+  await phone.press(/^Log a round/);
+  await phone.press('One more');
+  await phone.press('One more');
+  await phone.press(/^Log 3 beers/);
+
+  await phone.waitForText('Your balance € 5.50');
+  const { body } = await server.request('getPot', { as: manager, params: { id: team.id } });
+  expect(body.balanceCents).toBe(550);
+});
+
+it('counts a drink once when its response is lost and the player tries again', async () => {
+  const { team, player } = await createPotTeam(server);
+  const phone = await openPot(player);
+  await phone.page.route(
+    url => url.pathname.endsWith('/pot/entries'),
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await phone.press(/^Log 1 beer/);
+  await phone.waitForText(/can't be reached/);
+  await phone.setConnected(true);
+
+  await phone.press(/^Log 1 beer/);
+
+  await phone.waitForText('1 beer logged. Your tries count as one.');
+  const { body } = await server.request('getPot', { as: player, params: { id: team.id } });
+  expect(body.balanceCents).toBe(-150);
+});

@@ -1,0 +1,19 @@
+import { routes, type RouteName, type RouteOutput } from '@stickside/contract';
+
+import type { Phone } from '../support/Phone';
+
+/** Changes what `phone` receives from a GET route, and leaves the server's data as it is. */
+export async function rewriteResponse<Name extends RouteName>(
+  phone: Phone,
+  name: Name,
+  rewriteBody: (body: RouteOutput<Name>) => RouteOutput<Name>,
+): Promise<void> {
+  const pathPattern = new RegExp(`${routes[name].path.replace(/:\w+/g, '[^/]+')}$`);
+  await phone.page.route(
+    url => pathPattern.test(url.pathname),
+    async route => {
+      const response = await route.fetch();
+      await route.fulfill({ json: rewriteBody((await response.json()) as RouteOutput<Name>) });
+    },
+  );
+}

@@ -1,0 +1,113 @@
+import { demoLogins } from '@dev/demoLogins';
+import type { Pot } from '@stickside/contract';
+
+import { rewriteResponse } from '../rewriteResponse';
+import type { Scene, SceneContext } from '../Scene';
+
+const { parent, player, manager } = demoLogins;
+
+async function openPot({ phone, t }: SceneContext): Promise<void> {
+  await phone.openTab(t('common.tabs.More'));
+  await phone.press(t('more.pot'));
+  await phone.waitForText(/^€\s\d/);
+}
+
+async function openManagedPot(context: SceneContext): Promise<void> {
+  await openPot(context);
+  await context.phone.press(/Heren 2/);
+  await context.phone.waitForText(context.t('pot.latest'));
+}
+
+/** Makes the newest entry voidable and the next one voided. */
+function addVoidStates(pot: Pot, now: Date): Pot {
+  const createdAt = now.toISOString();
+  const overrides = [
+    { createdAt, voided: false, canVoid: true, voidableUntil: '2099-01-01T00:00:00Z' },
+    { createdAt, voided: true },
+  ];
+  return {
+    ...pot,
+    latestEntries: pot.latestEntries.map((entry, index) => ({ ...entry, ...overrides[index] })),
+  };
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'pot-manager',
+    user: manager.name,
+    async open(context) {
+      await rewriteResponse(context.phone, 'getPot', pot => addVoidStates(pot, context.demo.now));
+      await openManagedPot(context);
+    },
+  },
+  {
+    name: 'pot-balances',
+    user: player.name,
+    async open(context) {
+      await openPot(context);
+      await context.phone
+        .getText(context.t('pot.fullHistory'))
+        .evaluate(element => element.scrollIntoView());
+    },
+  },
+  { name: 'pot-teams', user: parent.name, open: openPot },
+  {
+    name: 'pot-no-prices',
+    user: player.name,
+    async open(context) {
+      await rewriteResponse(context.phone, 'getPot', pot => ({
+        ...pot,
+        balanceCents: 0,
+        ownBalanceCents: 0,
+        prices: { beerCents: null, lemonadeCents: null },
+        members: pot.members.map(member => ({ ...member, balanceCents: 0 })),
+        latestEntries: [],
+        hasMoreEntries: false,
+      }));
+      await openPot(context);
+    },
+  },
+  {
+    name: 'pot-round',
+    user: manager.name,
+    async open(context) {
+      await openManagedPot(context);
+      await context.phone.press(new RegExp(context.t('pot.round')));
+      await context.phone.press('12', 'radio');
+    },
+  },
+  {
+    name: 'pot-refund',
+    user: manager.name,
+    async open(context) {
+      const { phone, t } = context;
+      await openManagedPot(context);
+      await phone.press(new RegExp(`^${player.name}`));
+      await phone.press(t('pot.refund'), 'radio');
+      await phone.enterText(t('pot.amount'), '15,38');
+      await phone.press(t('common.save'));
+      await phone.waitForText(t('validation.required'));
+    },
+  },
+  {
+    name: 'pot-prices',
+    user: manager.name,
+    async open(context) {
+      const { phone, t } = context;
+      await openManagedPot(context);
+      await phone.press(t('common.moreActions'));
+      await phone.press(t('pot.setPrices'));
+      await phone.waitForText(t('pot.pricesHint'));
+    },
+  },
+  {
+    name: 'pot-history',
+    user: player.name,
+    async open(context) {
+      const { phone, t } = context;
+      await openPot(context);
+      await phone.press(t('pot.fullHistory'));
+      await phone.waitForText(/ · \d\d:\d\d$/);
+    },
+  },
+];

@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { Drink } from '@domain/pot';
+import { Card, Touchable, Typography } from '@ui/shared/components';
+import { spacing, usePalette } from '@ui/shared/theme';
+
+import { useLogEntry } from '../hooks/useLogEntry';
+import { usePotFormatters } from '../hooks/usePotFormatters';
+import { EntryTile } from './EntryTile';
+
+/** At the default text size. With large text the buttons wrap to a row each. */
+const minWidth = 130;
+
+/** Logs one unit. It ignores taps while its request is pending, so a slow response adds no second unit. */
+export function DrinkButton({ teamId, drink }: { teamId: string; drink: Drink }): ReactNode {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const { formatAmount, formatLogAction } = usePotFormatters();
+  const { mutate, isPending } = useLogEntry(teamId);
+  return (
+    <Touchable
+      aria-label={formatLogAction(drink, 1)}
+      aria-busy={isPending}
+      disabled={isPending}
+      onPress={() => mutate({ kind: drink.kind, units: 1 })}
+      style={{ flexGrow: 1, flexBasis: minWidth * Math.min(fontScale, 2) }}
+    >
+      <Card style={styles.card}>
+        <EntryTile kind={drink.kind} />
+        <Typography variant="subheading">+ {t(`pot.${drink.kind}`)}</Typography>
+        <Typography variant="caption" color="textMuted">
+          {formatAmount(drink.priceCents)}
+        </Typography>
+        {isPending && (
+          <ActivityIndicator aria-hidden color={palette.primary} style={styles.spinner} />
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { alignItems: 'center', gap: spacing.xs, paddingVertical: spacing.lg },
+  spinner: { position: 'absolute', top: spacing.md, right: spacing.md },
+});

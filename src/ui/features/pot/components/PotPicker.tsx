@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { listDrinks } from '@domain/pot';
+import { useRouteQuery } from '@ui/shared/api';
+import { EmptyState, ListRow, RowGroup, Typography } from '@ui/shared/components';
+import { DetailScreen } from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
+import { TeamName } from '@ui/shared/teams/TeamName';
+
+import { usePotFormatters } from '../hooks/usePotFormatters';
+import { Balance } from './Balance';
+import { EntryTile } from './EntryTile';
+import { TeamPot } from './TeamPot';
+
+/** Lists the user's pots, or shows the only one. */
+export function PotPicker(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const { formatOwnBalance } = usePotFormatters();
+  const query = useRouteQuery('listPots', {});
+  const [firstPot, secondPot] = query.data?.items ?? [];
+  if (firstPot && !secondPot) return <TeamPot team={firstPot.team} />;
+  return (
+    <DetailScreen
+      title={t('pot.title')}
+      query={query}
+      hero={
+        secondPot && (
+          <Typography variant="title" color="onHero">
+            {t('pot.chooseTeam')}
+          </Typography>
+        )
+      }
+    >
+      {({ items }) =>
+        items.length === 0 ? (
+          <EmptyState
+            icon="glass-mug-variant"
+            title={t('pot.noPots')}
+            message={t('pot.noPotsHint')}
+          />
+        ) : (
+          <RowGroup>
+            {items.map(({ team, prices, balanceCents, ownBalanceCents }) => (
+              <ListRow
+                key={team.id}
+                leading={<EntryTile kind={listDrinks(prices)[0]?.kind ?? 'lemonade'} />}
+                title={<TeamName teamId={team.id} name={team.name} />}
+                subtitle={formatOwnBalance(ownBalanceCents)}
+                trailing={<Balance cents={balanceCents} />}
+                onPress={() => navigation.push('Pot', { team })}
+              />
+            ))}
+          </RowGroup>
+        )
+      }
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,101 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { TeamReference } from '@stickside/contract';
+import { useRouteQuery } from '@ui/shared/api';
+import { Button, ListRow, RowGroup, Section } from '@ui/shared/components';
+import { joinDetails } from '@ui/shared/i18n';
+import { DetailScreen, MenuButton } from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
+
+import { BalanceRow } from './BalanceRow';
+import { DepositSheet } from './DepositSheet';
+import { DrinkControls } from './DrinkControls';
+import { EntryRow, NoEntries } from './EntryRow';
+import { PotHero } from './PotHero';
+import { PricesSheet } from './PricesSheet';
+
+/** Picks up teammates' entries, and the end of a void period by the server's clock. */
+const refetchIntervalMs = 30_000;
+
+export function TeamPot({ team }: { team: TeamReference }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const query = useRouteQuery(
+    'getPot',
+    { params: { id: team.id } },
+    { refetchInterval: refetchIntervalMs },
+  );
+  const [sheet, setSheet] = useState<{ name: 'prices' | 'deposit'; memberId?: string }>();
+  const closeSheet = (): void => setSheet(undefined);
+  const openPrices = (): void => setSheet({ name: 'prices' });
+  const openDeposit = (memberId?: string): void => setSheet({ name: 'deposit', memberId });
+  const openHistory = (): void => navigation.navigate('PotHistory', { team });
+
+  return (
+    <DetailScreen
+      title={t('pot.title')}
+      scrolledTitle={joinDetails(t('pot.title'), team.name)}
+      query={query}
+      hero={<PotHero team={team} pot={query.data} />}
+      action={
+        <MenuButton
+          color="onHero"
+          title={t('pot.title')}
+          actions={[
+            { label: t('pot.history'), icon: 'history', onPress: openHistory },
+            query.data?.canManage && {
+              label: t('pot.setPrices'),
+              icon: 'tag-outline',
+              onPress: openPrices,
+            },
+          ]}
+        />
+      }
+    >
+      {pot => (
+        <>
+          <DrinkControls pot={pot} onSetPrices={openPrices} />
+          <Section
+            title={t('pot.latest')}
+            size="large"
+            action={
+              pot.canManage && (
+                <Button
+                  label={t('pot.deposit')}
+                  icon="plus"
+                  variant="soft"
+                  size="small"
+                  onPress={openDeposit}
+                />
+              )
+            }
+          >
+            <RowGroup>
+              {pot.latestEntries.map(entry => (
+                <EntryRow key={entry.id} entry={entry} />
+              ))}
+              {pot.latestEntries.length === 0 && <NoEntries />}
+              {pot.hasMoreEntries && <ListRow title={t('pot.fullHistory')} onPress={openHistory} />}
+            </RowGroup>
+          </Section>
+          <Section title={t('pot.balances')} size="large">
+            <RowGroup>
+              {pot.members.map(member => (
+                <BalanceRow
+                  key={member.memberId}
+                  member={member}
+                  onPress={pot.canManage ? () => openDeposit(member.memberId) : undefined}
+                />
+              ))}
+            </RowGroup>
+          </Section>
+          {sheet?.name === 'prices' && <PricesSheet pot={pot} onClose={closeSheet} />}
+          {sheet?.name === 'deposit' && (
+            <DepositSheet pot={pot} memberId={sheet.memberId} onClose={closeSheet} />
+          )}
+        </>
+      )}
+    </DetailScreen>
+  );
+}

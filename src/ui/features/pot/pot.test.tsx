@@ -1,0 +1,301 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { requestTimeoutMs } from '@data/api/runWithTimeout';
+import { probeIntervalMs } from '@data/Connectivity';
+import { buildPot, buildPotEntry, potManagerFixture } from '@dev/fakeServer/fixtures/pot';
+import { createFixtureId } from '@dev/fakeServer/fixtures/session';
+import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
+
+function acceptEntries({ server }: TestApp) {
+  server.respond('createPotEntry', ({ body }) => buildPotEntry(body));
+}
+
+async function navigateToPot() {
+  await press('More');
+  await press('Pot');
+  await advanceTimers(50);
+}
+
+async function openPot(pot = buildPot(), listedPots = [pot]) {
+  const app = new TestApp();
+  app.server.respond('listPots', { items: listedPots });
+  app.server.respond('getPot', pot);
+  app.server.respond('voidPotEntry', ({ params }) => buildPotEntry({ ...params, voided: true }));
+  acceptEntries(app);
+  await app.launch();
+  await navigateToPot();
+  return app;
+}
+
+function getSentEntries({ server }: TestApp) {
+  return server.getRequests('createPotEntry').map(({ body }) => body);
+}
+
+describe('opening the pot from More', () => {
+  it('goes straight to the only pot', async () => {
+    await openPot();
+
+    expect(screen.getByText('− € 6.50')).toBeVisible();
+    expect(screen.getByText('Your balance € 5.50')).toBeVisible();
+    expect(screen.getByText('− € 12.00')).toBeVisible();
+  });
+
+  it('offers a choice between several pots', async () => {
+    const otherPot = buildPot({ team: { id: createFixtureId(), name: 'MO14-1' } });
+    const { server } = await openPot(otherPot, [buildPot(), otherPot]);
+
+    await press(/MO14-1/);
+
+    expect(server.getRequests('getPot')).toMatchObject([{ params: { id: otherPot.team.id } }]);
+  });
+
+  it("shows a player none of the manager's controls", async () => {
+    await openPot();
+
+    await press('More actions');
+
+    expect(screen.queryByText('Set prices')).toBeNull();
+    expect(screen.queryByText('Deposit')).toBeNull();
+  });
+
+  it('shows a parent no drink controls', async () => {
+    await openPot(buildPot({ canLogDrink: false, ownBalanceCents: null }));
+
+    expect(screen.getByText('Balances')).toBeVisible();
+    expect(screen.queryByRole('button', { name: /^Log/ })).toBeNull();
+  });
+});
+
+describe('logging drinks', () => {
+  it('logs one unit for each tap, without a price', async () => {
+    const app = await openPot();
+
+    await press(/^Log 1 beer/);
+    await press(/^Log 1 beer/);
+
+    const [firstEntry, secondEntry] = getSentEntries(app);
+    expect(secondEntry).toEqual({
+      id: expect.any(String),
+      teamId: expect.any(String),
+      kind: 'beer',
+      units: 1,
+    });
+    expect(secondEntry?.id).not.toBe(firstEntry?.id);
+  });
+
+  it('voids the entry with Undo in the toast', async () => {
+    const app = await openPot();
+    await press(/^Log 1 lemonade/);
+
+    await press('Undo');
+
+    expect(app.server.getRequests('voidPotEntry')).toMatchObject([
+      { params: { id: getSentEntries(app)[0]?.id } },
+    ]);
+  });
+
+  it('ignores a tap while the previous one has no response', async () => {
+    const app = await openPot();
+    app.server.hang('createPotEntry');
+
+    await press(/^Log 1 beer/);
+    await press(/^Log 1 beer/);
+
+    expect(getSentEntries(app)).toHaveLength(1);
+  });
+
+  it('refuses a drink offline', async () => {
+    const { services } = await openPot();
+    act(() => services.network.setConnected(false));
+
+    await press(/^Log 1 beer/);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
+  });
+
+  it('limits a round to between 1 and 24 units', async () => {
+    await openPot();
+    await press(/^Log a round/);
+    expect(screen.getByRole('button', { name: 'One fewer' })).toBeDisabled();
+
+    await press('24', 'radio');
+
+    expect(screen.getByRole('button', { name: 'One more' })).toBeDisabled();
+  });
+
+  it('lets a manager log a round for someone else', async () => {
+    const app = await openPot(buildPot({ canManage: true }));
+
+    await press(/^Log a round/);
+    await press('Lemonade', 'radio');
+    await press('One more');
+    await press(/^Who pays/);
+    await press('Sofía García', 'radio');
+    await press('Log 2 lemonades · € 2.00');
+
+    expect(getSentEntries(app)).toMatchObject([
+      { kind: 'lemonade', units: 2, memberId: potManagerFixture.memberId },
+    ]);
+  });
+});
+
+describe('after a timeout', () => {
+  async function openWithTimedOutBeer() {
+    const app = await openPot();
+    app.server.hang('createPotEntry');
+    await press(/^Log 1 beer/);
+    await advanceTimers(requestTimeoutMs + probeIntervalMs);
+    acceptEntries(app);
+    return app;
+  }
+
+  function countEntryIds(app: TestApp) {
+    return new Set(getSentEntries(app).map(entry => entry.id)).size;
+  }
+
+  it('retries with the same id, also after a restart', async () => {
+    const app = await openWithTimedOutBeer();
+    await app.restart();
+    await navigateToPot();
+
+    await press(/^Log 1 beer/);
+
+    expect(screen.getByRole('alert')).toHaveTextContent('1 beer logged. Your tries count as one.');
+    expect(countEntryIds(app)).toBe(1);
+  });
+
+  it('gives another drink its own id', async () => {
+    const app = await openWithTimedOutBeer();
+
+    await press(/^Log 1 lemonade/);
+
+    expect(countEntryIds(app)).toBe(2);
+  });
+
+  it('counts the same drink as new after an hour', async () => {
+    const app = await openWithTimedOutBeer();
+    app.services.clock.advanceMinutes(60);
+
+    await press(/^Log 1 beer/);
+
+    expect(countEntryIds(app)).toBe(2);
+  });
+
+  it('logs a new entry when the first one was saved and then voided', async () => {
+    const app = await openWithTimedOutBeer();
+    const voidedId = getSentEntries(app)[0]?.id;
+    app.server.respond('createPotEntry', ({ body }) =>
+      buildPotEntry({ ...body, voided: body.id === voidedId }),
+    );
+
+    await press(/^Log 1 beer/);
+
+    expect(countEntryIds(app)).toBe(2);
+  });
+});
+
+describe('deposits', () => {
+  async function enterDeposit(direction: string, amountText: string) {
+    const app = await openPot(buildPot({ canManage: true }));
+    await press(/Sofía García/);
+    await press(direction, 'radio');
+    await enterText('Amount in euros', amountText);
+    return app;
+  }
+
+  it.each(['15,38', '15.38'])('sends "%s" as 1538 cents', async amountText => {
+    const app = await enterDeposit('Deposit', amountText);
+
+    await press('Save');
+
+    expect(getSentEntries(app)).toMatchObject([
+      { kind: 'deposit', amountCents: 1538, memberId: potManagerFixture.memberId },
+    ]);
+  });
+
+  it.each([
+    ['Deposit', '1.000,50', 'Enter an amount like 12.50.'],
+    ['Refund', '5', 'Please fill this in.'],
+  ])('refuses a %s of "%s" without a note', async (direction, amountText, expectedError) => {
+    const app = await enterDeposit(direction, amountText);
+
+    await press('Save');
+
+    expect(screen.getByText(expectedError)).toBeVisible();
+    expect(getSentEntries(app)).toEqual([]);
+  });
+
+  it('sends a refund as a negative amount', async () => {
+    const app = await enterDeposit('Refund', '5');
+    await enterText('What is it for?', 'Flowers');
+
+    await press('Save');
+
+    expect(getSentEntries(app)).toMatchObject([{ amountCents: -500, note: 'Flowers' }]);
+  });
+});
+
+describe('prices', () => {
+  const prices = { beerCents: null, lemonadeCents: null };
+
+  it('names who can set them', async () => {
+    await openPot(buildPot({ prices }));
+
+    expect(screen.getByText('A team manager can set them: Sofía García.')).toBeVisible();
+  });
+
+  it('saves an empty price as null', async () => {
+    const { server } = await openPot(buildPot({ prices, canManage: true }));
+
+    await press('Set prices');
+    await enterText('Lemonade price in euros', '0,75');
+    await press('Save');
+
+    expect(server.getRequests('setPotPrices')).toMatchObject([
+      { body: { beerCents: null, lemonadeCents: 75 } },
+    ]);
+  });
+});
+
+describe('entries', () => {
+  it('voids an entry after a confirmation', async () => {
+    const entry = buildPotEntry();
+    const { server, services } = await openPot(buildPot({ latestEntries: [entry] }));
+
+    await press(/^Void: 1 beer/);
+
+    expect(services.dialogs.confirmations).toMatchObject([{ title: 'Void this entry?' }]);
+    expect(server.getRequests('voidPotEntry')).toMatchObject([{ params: { id: entry.id } }]);
+  });
+
+  it('removes the void button when the 24 hours end', async () => {
+    const { services } = await openPot(buildPot({ latestEntries: [buildPotEntry()] }));
+
+    services.clock.advanceMinutes(23 * 60);
+    await advanceTimers(20_000);
+
+    expect(screen.queryByRole('button', { name: /^Void/ })).toBeNull();
+  });
+
+  it('strikes through a voided entry', async () => {
+    const entry = buildPotEntry({ voided: true, canVoid: false, voidableUntil: null });
+
+    await openPot(buildPot({ latestEntries: [entry] }));
+
+    expect(screen.getByText('1 beer')).toHaveStyle({ textDecorationLine: 'line-through' });
+    expect(screen.getByText(/^Voided/)).toBeVisible();
+  });
+
+  it('loads the next page at the end of the history', async () => {
+    const { server } = await openPot(buildPot({ hasMoreEntries: true }));
+    server.respond('listPotEntries', ({ query }) =>
+      query.cursor
+        ? { items: [buildPotEntry({ units: 7 })] }
+        : { items: [buildPotEntry()], nextCursor: 'older' },
+    );
+
+    await press('Full history');
+
+    expect(await screen.findByText('7 beers')).toBeVisible();
+  });
+});

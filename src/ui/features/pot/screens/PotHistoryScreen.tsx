@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getLocalDay } from '@domain/dates';
+import { groupBy, type PotEntry } from '@stickside/contract';
+import { usePagedRouteQuery } from '@ui/shared/api';
+import { useFormatters } from '@ui/shared/i18n';
+import {
+  QueryContent,
+  Screen,
+  SectionedList,
+  TitleHeader,
+  type ListSection,
+} from '@ui/shared/layout';
+import type { ScreenProps } from '@ui/shared/navigation';
+import { TeamName } from '@ui/shared/teams/TeamName';
+
+import { EntryRow, NoEntries } from '../components/EntryRow';
+
+export function PotHistoryScreen({ route }: ScreenProps<'PotHistory'>): ReactNode {
+  const { t } = useTranslation();
+  const { team } = route.params;
+  const { formatRelativeDay, formatWeekdayAndDate } = useFormatters();
+  const query = usePagedRouteQuery('listPotEntries', { params: { id: team.id }, query: {} });
+
+  function buildSections(entries: PotEntry[]): ListSection<PotEntry>[] {
+    return [...groupBy(entries, entry => getLocalDay(entry.createdAt))].map(([day, items]) => ({
+      key: day,
+      title: formatRelativeDay(day) ?? formatWeekdayAndDate(day),
+      items,
+    }));
+  }
+
+  return (
+    <Screen
+      header={
+        <TitleHeader title={t('pot.history')}>
+          <TeamName teamId={team.id} name={team.name} />
+        </TitleHeader>
+      }
+    >
+      <QueryContent query={query}>
+        {({ items }) => (
+          <SectionedList
+            query={query}
+            sections={buildSections(items)}
+            hasStickyHeaders
+            renderItem={entry => <EntryRow entry={entry} isUnderDayHeader />}
+            ListEmptyComponent={NoEntries}
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
