@@ -80,7 +80,7 @@ export type ContractWeek = z.infer<typeof contractWeekSchema>;
 
 const contractDetailSchema = contractSchema.extend({
   /** One page of the weeks that have entries, newest first. */
-  weeks: z.array(contractWeekSchema),
+  items: z.array(contractWeekSchema),
   nextCursor: z.string().optional(),
 });
 export type ContractDetail = z.infer<typeof contractDetailSchema>;

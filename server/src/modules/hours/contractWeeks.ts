@@ -29,8 +29,8 @@ export async function loadContractWeeks(
   { db, caller }: MemberContext,
   contractId: string,
   cursor: string | undefined,
-): Promise<Pick<ContractDetail, 'weeks' | 'nextCursor'>> {
+): Promise<Pick<ContractDetail, 'items' | 'nextCursor'>> {
   const rows = await selectContractWeeks(db, caller.club.id, contractId, cursor);
-  const weeks = rows.slice(0, weeksPerPage);
-  return { weeks, nextCursor: rows.length > weeksPerPage ? weeks.at(-1)?.startDate : undefined };
+  const items = rows.slice(0, weeksPerPage);
+  return { items, nextCursor: rows.length > weeksPerPage ? items.at(-1)?.startDate : undefined };
 }

@@ -53,7 +53,7 @@ describe('reading contracts', () => {
     const { body } = await server.request('getContract', { as, params: { id: contract.id } });
 
     expect(body.currentWeekHours).toBe(4);
-    expect(body.weeks).toMatchObject([
+    expect(body.items).toMatchObject([
       { startDate: '2027-01-04', weekNumber: 1, totalHours: 4, entries: [{ date: '2027-01-04' }] },
       { startDate: '2026-12-28', weekNumber: 53, totalHours: 0.3 },
     ]);
@@ -70,8 +70,8 @@ describe('reading contracts', () => {
     const query = { cursor: firstPage.nextCursor };
     const { body: lastPage } = await server.request('getContract', { ...request, query });
 
-    expect(firstPage.weeks).toHaveLength(12);
-    expect(lastPage.weeks).toMatchObject([{ entries: [{ date: '2010-03-10' }] }]);
+    expect(firstPage.items).toHaveLength(12);
+    expect(lastPage.items).toMatchObject([{ entries: [{ date: '2010-03-10' }] }]);
     expect(lastPage.nextCursor).toBeUndefined();
   });
 });

@@ -19,7 +19,7 @@ function patchHours(as: TestMember, { id }: { id: string }, body: object) {
 
 async function listEntries(as: TestMember, { id }: { id: string }) {
   const { body } = await server.request('getContract', { as, params: { id } });
-  return body.weeks.flatMap(week => week.entries);
+  return body.items.flatMap(week => week.entries);
 }
 
 describe('hour entries', () => {

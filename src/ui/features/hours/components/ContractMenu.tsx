@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { Contract } from '@stickside/contract';
+import { useRouteMutation } from '@ui/shared/api';
+import { useConfirm, useToast } from '@ui/shared/feedback';
+import { MenuButton } from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
+
+export function ContractMenu({ contract }: { contract: Contract }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+  const { id, title, memberName, hasHours } = contract;
+  const deleteContract = useRouteMutation('deleteContract', {
+    invalidates: ['listContracts'],
+    onSuccess: () => navigation.goBack(),
+  });
+
+  function confirmDelete(): void {
+    if (hasHours) {
+      showToast({ kind: 'error', message: t('errors.contractHasHours') });
+      return;
+    }
+    confirm({
+      title: t('hours.deleteContractTitle'),
+      message: t('hours.deleteContractMessage', { name: memberName, title }),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      onConfirm: () => deleteContract.mutate({ params: { id } }),
+    });
+  }
+
+  return (
+    <MenuButton
+      color="onHero"
+      title={title}
+      actions={[
+        {
+          label: t('hours.editContract'),
+          icon: 'pencil-outline',
+          onPress: () => navigation.navigate('ContractForm', { id }),
+        },
+        {
+          label: t('hours.deleteContract'),
+          icon: 'trash-can-outline',
+          isDestructive: true,
+          onPress: confirmDelete,
+        },
+      ]}
+    />
+  );
+}

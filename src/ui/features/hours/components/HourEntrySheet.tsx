@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { createId } from '@data/createId';
+import { formatDecimal } from '@domain/numberFormats';
+import { decimalTextSchema, hourEntryBodySchema, type HourEntry } from '@stickside/contract';
+import { useRouteMutation } from '@ui/shared/api';
+import { Button } from '@ui/shared/components';
+import { useConfirm, useToast } from '@ui/shared/feedback';
+import { DayField, FormSheet, TextField, useZodForm } from '@ui/shared/forms';
+import { useLanguage } from '@ui/shared/i18n';
+import { useToday } from '@ui/shared/runtime';
+
+const entrySchema = hourEntryBodySchema.extend({
+  hours: decimalTextSchema.pipe(hourEntryBodySchema.shape.hours),
+});
+
+const invalidates = ['getContract', 'listContracts'] as const;
+
+interface HourEntrySheetProps {
+  contractId: string;
+  /** Without it the sheet adds an entry. */
+  entry: HourEntry | undefined;
+  onClose: () => void;
+}
+
+export function HourEntrySheet({ contractId, entry, onClose }: HourEntrySheetProps): ReactNode {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const today = useToday();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+  const [id] = useState(() => entry?.id ?? createId());
+  const saveOptions = {
+    invalidates,
+    onSuccess: () => showToast({ message: t('hours.entrySaved') }),
+  };
+  const createEntry = useRouteMutation('createHourEntry', saveOptions);
+  const updateEntry = useRouteMutation('updateHourEntry', saveOptions);
+  const deleteEntry = useRouteMutation('deleteHourEntry', { invalidates, onSuccess: onClose });
+  const form = useZodForm(entrySchema, {
+    date: entry?.date ?? today,
+    hours: entry ? formatDecimal(entry.hours, language) : '',
+    note: entry?.note ?? '',
+  });
+
+  function confirmDelete(): void {
+    confirm({
+      title: t('hours.deleteEntryTitle'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+      onConfirm: () => deleteEntry.mutate({ params: { id } }),
+    });
+  }
+
+  return (
+    <FormSheet
+      title={t(entry ? 'hours.editEntry' : 'hours.addEntry')}
+      form={form}
+      onSubmit={body =>
+        entry
+          ? updateEntry.mutateAsync({ params: { id }, body })
+          : createEntry.mutateAsync({ params: { id: contractId }, body: { ...body, id } })
+      }
+      onClose={onClose}
+    >
+      <DayField control={form.control} name="date" label={t('hours.date')} />
+      <TextField
+        control={form.control}
+        name="hours"
+        kind="decimal"
+        label={t('hours.hours')}
+        hint={t('hours.hoursHint')}
+      />
+      <TextField control={form.control} name="note" label={t('hours.note')} />
+      {entry && (
+        <Button
+          label={t('hours.deleteEntry')}
+          icon="trash-can-outline"
+          variant="danger"
+          size="small"
+          isLoading={deleteEntry.isPending}
+          onPress={confirmDelete}
+        />
+      )}
+    </FormSheet>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRouteQuery } from '@ui/shared/api';
+import { Button, EmptyState } from '@ui/shared/components';
+import { QueryContent, Screen, SectionedList, TitleHeader } from '@ui/shared/layout';
+import type { ScreenProps } from '@ui/shared/navigation';
+
+import { ContractCard } from '../components/ContractCard';
+import { ExportCard } from '../components/ExportCard';
+
+export function ContractsScreen({ navigation, route }: ScreenProps<'Contracts'>): ReactNode {
+  const { t } = useTranslation();
+  const { scope } = route.params;
+  const isAdminList = scope === 'all';
+  const query = useRouteQuery('listContracts', { query: { scope: isAdminList ? 'club' : 'own' } });
+  return (
+    <Screen
+      header={
+        <TitleHeader
+          title={t(`hours.${scope}.title`)}
+          subtitle={t(`hours.${scope}.intro`)}
+          action={
+            isAdminList && (
+              <Button
+                label={t('common.add')}
+                accessibilityLabel={t('hours.addContract')}
+                icon="plus"
+                variant="soft"
+                size="small"
+                onPress={() => navigation.navigate('ContractForm', {})}
+              />
+            )
+          }
+        />
+      }
+    >
+      <QueryContent query={query}>
+        {({ items }) => (
+          <SectionedList
+            query={query}
+            layout="cards"
+            sections={[{ key: 'contracts', items }]}
+            renderItem={contract => <ContractCard contract={contract} showsMember={isAdminList} />}
+            ListHeaderComponent={isAdminList && items.length > 0 ? ExportCard : null}
+            ListEmptyComponent={
+              <EmptyState
+                icon="briefcase-clock-outline"
+                title={t(`hours.${scope}.empty`)}
+                message={t(`hours.${scope}.emptyHint`)}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
