@@ -1,3 +1,13 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const messagesFeature: Feature = {};
+import { ConversationScreen } from './screens/ConversationScreen';
+import { ConversationsScreen } from './screens/ConversationsScreen';
+import { ReportedMessagesScreen } from './screens/ReportedMessagesScreen';
+
+export const messagesFeature: Feature = {
+  screens: {
+    Conversations: () => ConversationsScreen,
+    Conversation: () => ConversationScreen,
+    ReportedMessages: () => ReportedMessagesScreen,
+  },
+};

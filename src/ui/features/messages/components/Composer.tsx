@@ -1,0 +1,75 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, TextInput } from 'react-native';
+
+import { maxMessageLength } from '@stickside/contract';
+import { Icon, Inline, Touchable, Typography } from '@ui/shared/components';
+import { useFieldBoxStyles } from '@ui/shared/forms';
+import { defineThemedStyles, radii, spacing, textStyles, usePalette } from '@ui/shared/theme';
+
+import { useComposer } from '../hooks/useComposer';
+
+/** The length from which the character count is shown. */
+const counterThreshold = 0.9 * maxMessageLength;
+
+export function Composer({ teamId }: { teamId: string }): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const boxStyles = useFieldBoxStyles();
+  const palette = usePalette();
+  const { text, setText, isSending, canSend, sendText } = useComposer(teamId);
+  return (
+    <>
+      {text.length >= counterThreshold && (
+        <Typography variant="caption" color="textMuted">
+          {t('messages.characterCount', { characterCount: text.length, limit: maxMessageLength })}
+        </Typography>
+      )}
+      <Inline>
+        <TextInput
+          multiline
+          aria-label={t('messages.composer')}
+          placeholder={t('messages.composer')}
+          placeholderTextColor={palette.textMuted}
+          value={text}
+          onChangeText={setText}
+          maxLength={maxMessageLength}
+          style={[boxStyles.box, styles.input]}
+        />
+        <Touchable
+          aria-label={t('messages.send')}
+          aria-busy={isSending}
+          disabled={!canSend}
+          onPress={sendText}
+          style={[styles.button, canSend && styles.enabledButton]}
+        >
+          {isSending ? (
+            <ActivityIndicator aria-hidden color={palette.primary} />
+          ) : (
+            <Icon name="send" size={22} color={canSend ? 'onPrimary' : 'outline'} />
+          )}
+        </Touchable>
+      </Inline>
+    </>
+  );
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  input: {
+    flex: 1,
+    maxHeight: 128,
+    paddingVertical: spacing.md,
+    fontSize: textStyles.body.fontSize,
+    fontFamily: textStyles.body.fontFamily,
+    color: palette.text,
+  },
+  button: {
+    width: 48,
+    height: 48,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    backgroundColor: palette.subtle,
+  },
+  enabledButton: { backgroundColor: palette.primary },
+}));

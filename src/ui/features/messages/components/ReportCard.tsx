@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import type { ReportedMessage } from '@stickside/contract';
+import { useRouteMutation } from '@ui/shared/api';
+import {
+  Button,
+  IconTile,
+  Inline,
+  ListRow,
+  RowGroup,
+  Stack,
+  Tag,
+  Typography,
+} from '@ui/shared/components';
+import { useConfirm, useToast } from '@ui/shared/feedback';
+import { joinDetails, useFormatters } from '@ui/shared/i18n';
+import { TeamName } from '@ui/shared/teams/TeamName';
+import { spacing } from '@ui/shared/theme';
+
+import { useDeleteMessage } from '../hooks/useDeleteMessage';
+
+export function ReportCard({ message }: { message: ReportedMessage }): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const { showToast } = useToast();
+  const { formatDate, formatTime } = useFormatters();
+  const { id, team, author, body, createdAt, isDeleted, reports } = message;
+  const confirmDelete = useDeleteMessage(() => showToast({ message: t('messages.deleted') }));
+  const dismissReports = useRouteMutation('dismissMessageReports', {
+    onSuccess: () => showToast({ message: t('messages.reports.closed') }),
+  });
+
+  function confirmDismiss(): void {
+    confirm({
+      title: t('messages.reports.closeTitle'),
+      message: t('messages.reports.closeMessage'),
+      confirmLabel: t('messages.reports.close'),
+      onConfirm: () => dismissReports.mutate({ params: { id } }),
+    });
+  }
+
+  return (
+    <RowGroup>
+      <Stack style={styles.message}>
+        <Inline wraps>
+          <TeamName teamId={team.id} name={team.name} variant="caption" />
+          <Typography variant="caption" color="textMuted">
+            {joinDetails(author.name, formatDate(createdAt), formatTime(createdAt))}
+          </Typography>
+          {isDeleted && <Tag label={t('messages.deleted')} />}
+        </Inline>
+        <Typography selectable weight="medium">
+          {body}
+        </Typography>
+      </Stack>
+      {reports.map(({ reporter, reason }) => (
+        <ListRow
+          key={reporter.id}
+          leading={<IconTile icon="flag" tone="danger" />}
+          title={t('messages.reports.reportedBy', { name: reporter.name })}
+          subtitle={reason}
+        />
+      ))}
+      <Inline wraps style={styles.actions}>
+        <Button
+          label={t(isDeleted ? 'messages.reports.close' : 'messages.reports.keep')}
+          variant="soft"
+          size="small"
+          onPress={confirmDismiss}
+        />
+        {!isDeleted && (
+          <Button
+            label={t('messages.delete')}
+            variant="danger"
+            size="small"
+            onPress={() => confirmDelete(id)}
+          />
+        )}
+      </Inline>
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { padding: spacing.md },
+  actions: {
+    justifyContent: 'flex-end',
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+});

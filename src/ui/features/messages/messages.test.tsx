@@ -1,0 +1,294 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
+import {
+  authorFixture,
+  buildMessage,
+  buildOwnMessage,
+  reportedMessageFixture,
+} from '@dev/fakeServer/fixtures/messages';
+import { clubFixture, teamFixture as team } from '@dev/fakeServer/fixtures/session';
+import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
+
+const club = { modules: { ...clubFixture.modules, chat: true } };
+const pollIntervalMs = 3_000;
+
+async function openConversations(items = [buildMessage()]) {
+  const app = new TestApp({ club });
+  app.server.respond('listConversations', {
+    items: [{ team, lastMessage: items[0] ?? null, unreadCount: 2 }],
+    totalUnreadCount: 2,
+  });
+  app.server.respond('listMessages', { team, items });
+  for (const name of [
+    'markMessagesRead',
+    'deleteMessage',
+    'reportMessage',
+    'blockMember',
+  ] as const) {
+    app.server.respond(name, undefined);
+  }
+  await app.launch();
+  await press('More');
+  await press(/^Messages/);
+  return app;
+}
+
+async function openConversation(items = [buildMessage()]) {
+  const app = await openConversations(items);
+  await press(/Dames 2/);
+  await advanceTimers(50);
+  return app;
+}
+
+async function openWithOlderPage(olderMessage = buildMessage({ body: 'Older' })) {
+  const app = await openConversations();
+  const latestPage = { team, items: [buildOwnMessage()], nextCursor: 'older' };
+  app.server.respond('listMessages', ({ query }) =>
+    query.cursor ? { team, items: [olderMessage] } : latestPage,
+  );
+  await press(/Dames 2/);
+  await screen.findByText(olderMessage.body);
+  return app;
+}
+
+async function sendText(text: string) {
+  await enterText('Message your team', text);
+  await press('Send');
+}
+
+describe('the conversations', () => {
+  it('show the last message and the unread count', async () => {
+    await openConversations();
+
+    expect(await screen.findByText('Noor: See you on Saturday')).toBeVisible();
+    expect(screen.getByText('2 new')).toBeVisible();
+  });
+
+  it('let the user unblock a member', async () => {
+    const { server } = await openConversations();
+    server.respond('listBlockedMembers', { items: [authorFixture] });
+
+    await press('Blocked members');
+    await press('Unblock Noor Bakker');
+
+    expect(server.getRequests('unblockMember')).toMatchObject([
+      { params: { id: authorFixture.id } },
+    ]);
+  });
+});
+
+describe('reading', () => {
+  it('separates days', async () => {
+    await openConversation([
+      buildMessage(),
+      buildMessage(),
+      buildMessage({ createdAt: getLocalInstant('2027-03-10T20:00') }),
+    ]);
+
+    expect(screen.getAllByRole('heading', { name: /^(Yesterday|Today)$/ })).toHaveLength(2);
+  });
+
+  it('opens a link', async () => {
+    const { services } = await openConversation([
+      buildMessage({ body: 'Menu: https://example.org/menu.' }),
+    ]);
+
+    await press('https://example.org/menu', 'link');
+
+    expect(services.linkOpener.openedUrls).toEqual(['https://example.org/menu']);
+  });
+
+  it('shows a new message after a poll, and marks each newest message as read once', async () => {
+    const [oldMessage, newMessage] = [buildMessage(), buildMessage({ body: 'Just in' })];
+    const { server } = await openConversation([oldMessage]);
+    server.respond('listMessages', { team, items: [newMessage, oldMessage] });
+
+    await advanceTimers(pollIntervalMs);
+    await advanceTimers(pollIntervalMs);
+
+    expect(screen.getByText('Just in')).toBeVisible();
+    expect(server.getRequests('markMessagesRead').map(({ params }) => params.id)).toEqual([
+      oldMessage.id,
+      newMessage.id,
+    ]);
+  });
+
+  it('polls without refetching older pages', async () => {
+    const { server } = await openWithOlderPage();
+
+    await advanceTimers(2 * pollIntervalMs);
+
+    expect(server.getRequests('listMessages').map(({ query }) => query.cursor)).toEqual([
+      undefined,
+      'older',
+      undefined,
+      undefined,
+    ]);
+    expect(screen.getByText('Older')).toBeVisible();
+  });
+
+  it('pauses polling in the background and catches up on return', async () => {
+    const { server, services } = await openConversation();
+
+    act(() => services.appLifecycle.foregroundChanged.emit(false));
+    await advanceTimers(3 * pollIntervalMs);
+    act(() => services.appLifecycle.foregroundChanged.emit(true));
+    await advanceTimers(50);
+
+    expect(server.getRequests('listMessages')).toHaveLength(2);
+  });
+
+  it('keeps the messages readable offline', async () => {
+    const { services } = await openConversation();
+
+    act(() => services.network.setConnected(false));
+    await advanceTimers(pollIntervalMs);
+
+    expect(screen.getByText('Offline')).toBeVisible();
+    expect(screen.getByText('See you on Saturday')).toBeVisible();
+  });
+
+  it('removes the messages and the composer when the module is switched off', async () => {
+    const { server } = await openConversation();
+    server.fail('listMessages', 'moduleDisabled');
+
+    await advanceTimers(pollIntervalMs);
+
+    expect(screen.getByText('Your club has switched this off.')).toBeVisible();
+    expect(screen.queryByLabelText('Message your team')).toBeNull();
+  });
+});
+
+describe('sending', () => {
+  it('shows the saved message before the next poll and clears the composer', async () => {
+    const { server } = await openConversation([]);
+    server.respond('sendMessage', ({ body }) => buildOwnMessage(body));
+    server.hang('listMessages');
+
+    await sendText(' On my way ');
+
+    expect(await screen.findByText('On my way')).toBeVisible();
+    expect(screen.getByLabelText('Message your team')).toHaveDisplayValue('');
+  });
+
+  it('sends no blank text', async () => {
+    const { server } = await openConversation();
+
+    await sendText(' \n');
+
+    expect(server.getRequests('sendMessage')).toEqual([]);
+  });
+
+  describe('after a failure', () => {
+    async function openWithFailedSend() {
+      const app = await openConversation();
+      app.server.fail('sendMessage', 'internal');
+      await sendText('On my way');
+      return app;
+    }
+
+    it('keeps the text', async () => {
+      await openWithFailedSend();
+
+      expect(screen.getByRole('alert')).toHaveTextContent(/^Not sent/);
+      expect(screen.getByLabelText('Message your team')).toHaveDisplayValue('On my way');
+    });
+
+    it.each([
+      ['On my way', 1],
+      ['Running late', 2],
+    ])('sends "%s" with %d distinct ids in total', async (text, expectedIdCount) => {
+      const { server } = await openWithFailedSend();
+
+      await sendText(text);
+
+      const ids = server.getRequests('sendMessage').map(({ body }) => body.id);
+      expect(ids).toHaveLength(2);
+      expect(new Set(ids).size).toBe(expectedIdCount);
+    });
+
+    it('asks before leaving discards the text', async () => {
+      const { services } = await openWithFailedSend();
+
+      await press('Back');
+
+      expect(services.dialogs.confirmations).toMatchObject([{ confirmLabel: 'Discard' }]);
+    });
+  });
+});
+
+describe("a message's menu", () => {
+  it("offers no deletion of a teammate's message", async () => {
+    await openConversation();
+
+    await press(/Message from Noor Bakker/);
+
+    expect(screen.getByText('Copy text')).toBeVisible();
+    expect(screen.queryByText('Delete message')).toBeNull();
+  });
+
+  it('deletes a message on an older page', async () => {
+    await openWithOlderPage(buildMessage({ body: 'Older', canDelete: true }));
+
+    await press(/Message from Noor Bakker/);
+    await press('Delete message');
+
+    expect(await screen.findByText('Message deleted')).toBeVisible();
+    expect(screen.queryByText('Older')).toBeNull();
+  });
+
+  it("removes a blocked author's messages from older pages", async () => {
+    await openWithOlderPage();
+
+    await press(/Message from Noor Bakker/);
+    await press('Block Noor Bakker');
+
+    expect(await screen.findByText('Noor Bakker is blocked')).toBeVisible();
+    expect(screen.queryByText('Older')).toBeNull();
+  });
+
+  it('reports a message with a reason', async () => {
+    const message = buildMessage();
+    const { server } = await openConversation([message]);
+
+    await press(/Message from Noor Bakker/);
+    await press('Report to the admins');
+    await enterText(/^What is wrong/, 'Unkind');
+    await press('Report');
+
+    expect(server.getRequests('reportMessage')).toMatchObject([
+      { params: { id: message.id }, body: { reason: 'Unkind' } },
+    ]);
+  });
+});
+
+describe('reported messages', () => {
+  it.each([
+    ['Keep message', 'dismissMessageReports'],
+    ['Delete message', 'deleteMessage'],
+  ] as const)('sends "%s" as %s and refreshes the list', async (label, routeName) => {
+    const app = new TestApp({ club, member: { isAdmin: true } });
+    const { server } = app;
+    server.respond('getAdminOverview', {
+      remainingSteps: [],
+      teamCount: 1,
+      memberCount: 1,
+      locationCount: 1,
+    });
+    server.respond('listReportedMessages', { items: [reportedMessageFixture] });
+    server.respond(routeName, undefined);
+    await app.launch();
+    await press('More');
+    await press('Admin');
+    await press(/^Reported messages/);
+    server.respond('listReportedMessages', { items: [] });
+
+    await press(label);
+
+    expect(server.getRequests(routeName)).toMatchObject([
+      { params: { id: reportedMessageFixture.id } },
+    ]);
+    expect(await screen.findByText('Nothing to review')).toBeVisible();
+  });
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRouteQuery } from '@ui/shared/api';
+import { EmptyState } from '@ui/shared/components';
+import { QueryContent, Screen, SectionedList, TitleHeader } from '@ui/shared/layout';
+
+import { ReportCard } from '../components/ReportCard';
+
+export function ReportedMessagesScreen(): ReactNode {
+  const { t } = useTranslation();
+  const query = useRouteQuery('listReportedMessages', {});
+  return (
+    <Screen
+      header={
+        <TitleHeader title={t('messages.reports.title')} subtitle={t('messages.reports.intro')} />
+      }
+    >
+      <QueryContent query={query}>
+        {({ items }) => (
+          <SectionedList
+            query={query}
+            layout="cards"
+            sections={[{ key: 'reports', items }]}
+            renderItem={message => <ReportCard message={message} />}
+            ListEmptyComponent={
+              <EmptyState
+                icon="shield-check-outline"
+                title={t('messages.reports.empty')}
+                message={t('messages.reports.emptyHint')}
+              />
+            }
+          />
+        )}
+      </QueryContent>
+    </Screen>
+  );
+}
