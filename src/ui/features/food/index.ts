@@ -1,3 +1,5 @@
 import type { Feature } from '@ui/shared/navigation';
 
-export const foodFeature: Feature = {};
+import { FoodScreen } from './screens/FoodScreen';
+
+export const foodFeature: Feature = { screens: { Food: () => FoodScreen } };

@@ -1,0 +1,29 @@
+import { demoLogins } from '@dev/demoLogins';
+
+import { rewriteResponse } from '../rewriteResponse';
+import type { Scene, SceneContext } from '../Scene';
+
+async function openFood({ phone, t }: SceneContext, expectedText: string): Promise<void> {
+  await phone.openTab(t('common.tabs.More'));
+  await phone.press(t('more.food'));
+  await phone.waitForText(expectedText);
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'food-ordering',
+    user: demoLogins.player.name,
+    open: context => openFood(context, context.t('food.video')),
+  },
+  {
+    name: 'food-not-configured',
+    user: demoLogins.admin.name,
+    async open(context) {
+      await rewriteResponse(context.phone, 'getFoodOrdering', () => ({
+        orderingUrl: null,
+        videoId: null,
+      }));
+      await openFood(context, context.t('food.notConfigured'));
+    },
+  },
+];
