@@ -102,6 +102,18 @@ describe('publishing', () => {
     expect(ids).toEqual([expect.any(String), ids[0]]);
   });
 
+  it('saves an edit made after a request whose response was lost', async () => {
+    const app = await startDraft();
+    app.server.fail('createNewsItem', 'internal');
+    await press('Publish');
+    app.server.respond('createNewsItem', buildNewsItem({ title: 'Bar is open' }));
+    await enterText('Title', 'Bar opens at noon');
+
+    await press('Publish');
+
+    expect(await screen.findByText('Bar opens at noon')).toBeVisible();
+  });
+
   it('keeps the draft while offline', async () => {
     const app = await startDraft();
     act(() => app.services.network.setConnected(false));

@@ -24,8 +24,11 @@ export function useSaveNewsItem(
   };
   const createItem = useRouteMutation('createNewsItem', options);
   const updateItem = useRouteMutation('updateNewsItem', options);
-  return body =>
-    id
-      ? updateItem.mutateAsync({ params: { id }, body })
-      : createItem.mutateAsync({ body: { ...body, id: newId } });
+  return async body => {
+    if (id) return updateItem.mutateAsync({ params: { id }, body });
+    const isRetry = createItem.isError;
+    const item = await createItem.mutateAsync({ body: { ...body, id: newId } });
+    // If only the first response was lost, the server has kept the draft as it was then.
+    return isRetry ? updateItem.mutateAsync({ params: { id: newId }, body }) : item;
+  };
 }

@@ -22,7 +22,7 @@ export const notificationTexts = defineTexts({
       message: 'Team messages',
     },
     kindHints: {
-      activityChange: 'A cancellation, or a new time or location',
+      activityChange: 'Cancelled and moved activities',
       duty: 'When it is your turn',
       news: 'Announcements from the club',
       reminder: 'When the team needs your answer',
@@ -32,7 +32,7 @@ export const notificationTexts = defineTexts({
   nl: {
     title: 'Meldingen',
     memberIntro: 'Je keuzes gelden op al je telefoons.',
-    guestIntro: 'Log in om ook over je eigen teams te horen.',
+    guestIntro: 'Log in voor meldingen over je teams.',
     askTitle: 'Hoor het als eerste',
     askHint: 'Onder Meer kies je altijd zelf welke meldingen je krijgt.',
     allow: 'Meldingen aanzetten',

@@ -1,0 +1,83 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildSponsor, buildStoredImage, pickedFileFixture } from '@dev/fakeServer/fixtures/news';
+import { enterText, press, TestApp } from '@dev/testing/TestApp';
+import type { Sponsor } from '@stickside/contract';
+
+async function openSponsors(items: Sponsor[]) {
+  const app = new TestApp({ member: { isAdmin: true } });
+  app.server.respond('listSponsors', { items });
+  app.server.respond('getAdminOverview', {
+    remainingSteps: [],
+    teamCount: 1,
+    memberCount: 1,
+    locationCount: 1,
+  });
+  await app.launch();
+  await press('More');
+  await press(/^Admin/);
+  await press(/^Sponsors/);
+  return app;
+}
+
+describe('sponsors', () => {
+  it('adds a sponsor with its banner, and lists it', async () => {
+    const app = await openSponsors([]);
+    const banner = buildStoredImage();
+    const sponsor = buildSponsor('Bakkerij Smit');
+    app.services.filePicker.pickedFile = pickedFileFixture;
+    app.server.respond('uploadFile', banner);
+    app.server.respond('createSponsor', sponsor);
+    app.server.respond('listSponsors', { items: [sponsor] });
+    await press('Add sponsor');
+    await enterText('Name', sponsor.name);
+    await enterText('Website', sponsor.linkUrl);
+    await press('Choose an image');
+
+    await press('Save');
+
+    expect(app.server.getRequests('createSponsor')).toMatchObject([
+      { body: { name: sponsor.name, linkUrl: sponsor.linkUrl, imageFileId: banner.id } },
+    ]);
+    expect(await screen.findByText('Bakkerij Smit')).toBeVisible();
+  });
+
+  it('requires a banner and a web link', async () => {
+    await openSponsors([]);
+    await press('Add');
+    await enterText('Name', 'Bakkerij Smit');
+    await enterText('Website', 'bakery');
+
+    await press('Save');
+
+    expect(screen.getByText('Enter a link that starts with https://.')).toBeVisible();
+    expect(screen.getByText('Please fill this in.')).toBeVisible();
+  });
+
+  it('keeps the banner when the name is edited', async () => {
+    const sponsor = buildSponsor();
+    const app = await openSponsors([sponsor]);
+    app.server.respond('updateSponsor', sponsor);
+    await press('Edit: Fietsen van Dijk');
+    await enterText('Name', 'Van Dijk');
+
+    await press('Save');
+
+    expect(app.server.getRequests('updateSponsor')).toMatchObject([
+      { params: { id: sponsor.id }, body: { name: 'Van Dijk', imageFileId: sponsor.imageFileId } },
+    ]);
+  });
+
+  it('deletes a sponsor after asking', async () => {
+    const app = await openSponsors([buildSponsor()]);
+    app.server.respond('deleteSponsor', undefined);
+    app.server.respond('listSponsors', { items: [] });
+
+    await press('Delete: Fietsen van Dijk');
+
+    expect(app.services.dialogs.confirmations).toMatchObject([
+      { title: 'Delete Fietsen van Dijk?' },
+    ]);
+    expect(await screen.findByText('No sponsors yet')).toBeVisible();
+  });
+});
