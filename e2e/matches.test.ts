@@ -1,0 +1,71 @@
+import { expect, it } from 'vitest';
+
+import { createMatch } from '@dev/testing/factories/activities';
+import { createClubTeam } from '@dev/testing/factories/clubs';
+import { createTeamMember } from '@dev/testing/factories/members';
+
+import { setUpEndToEnd } from './support/setUpEndToEnd';
+
+const { server, openPhone } = setUpEndToEnd();
+
+it('acceptance check 6, task assignment: the assignee sees the duty on Home and accepts it', async () => {
+  const team = await createClubTeam(server);
+  const manager = await createTeamMember(team, 'manager', { name: 'Sanne Visser' });
+  const assignee = await createTeamMember(team, 'player', { name: 'Noor Bakker' });
+  const { id } = await createMatch(team);
+  const managerPhone = await openPhone({ as: manager });
+
+  await managerPhone.press(/Zwaluwen/);
+  await managerPhone.press('Tasks: Add');
+  await managerPhone.press('Driver', 'radio');
+  await managerPhone.press(/Noor Bakker/, 'radio');
+  await managerPhone.press('Assign to Noor');
+  await managerPhone.confirmDialog();
+  await managerPhone.waitForText('Asked');
+  const assigneePhone = await openPhone({ as: assignee });
+  await assigneePhone.press(/Zwaluwen.*You: Driver/);
+  await assigneePhone.press('Accept: Driver');
+  await assigneePhone.waitForText('Accepted');
+
+  const { body } = await server.request('getMatch', { as: manager, params: { id } });
+  expect(body.tasks).toMatchObject([
+    { title: 'Driver', assigneeId: assignee.id, state: 'accepted' },
+  ]);
+});
+
+it('shows an answer given on the detail on Home, and the other way round, with the counts', async () => {
+  const team = await createClubTeam(server);
+  await createMatch(team);
+  const phone = await openPhone({ as: await createTeamMember(team, 'player') });
+
+  await phone.press(/Zwaluwen/);
+  await phone.press(/Are you playing/);
+  await phone.press('Back');
+  await phone.waitForText(/1 present/);
+  await phone.press('Noor Bakker: Present');
+  await phone.press(/Zwaluwen/);
+  await phone.waitForText('1 absent');
+
+  expect(await phone.getControl('Noor Bakker: Absent').count()).toBe(2);
+});
+
+it("lets a coach add a practice match from the team's page", async () => {
+  const team = await createClubTeam(server);
+  const coach = await createTeamMember(team, 'coach');
+  await createMatch(team);
+  const phone = await openPhone({ as: coach });
+
+  await phone.press(/Zwaluwen/);
+  await phone.press(/^Duinrand.*MO14-1$/);
+  await phone.press(/practice match/i);
+  await phone.enterText('Opponent', 'Kievit MO14-1');
+  await phone.press('Away', 'radio');
+  await phone.press('Save');
+  await phone.confirmDialog();
+  await phone.waitForText('Kievit');
+
+  const { body } = await server.request('listMatches', { as: coach });
+  expect(body.items.filter(match => match.isPractice)).toMatchObject([
+    { fixture: { home: { name: 'Kievit MO14-1' }, away: { teamId: team.id } } },
+  ]);
+});
