@@ -5,7 +5,7 @@ import { describe, expect, it } from 'vitest';
 import { createActor } from '@dev/testing/factories/actors';
 import { createClubTeam, createLocation } from '@dev/testing/factories/clubs';
 import { createDevice } from '@dev/testing/factories/devices';
-import { createMember } from '@dev/testing/factories/members';
+import { createMember, createTeamMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
@@ -101,6 +101,19 @@ describe('POST /matches', () => {
     expect((await server.request('getHome', { as: referee })).body.items).toMatchObject([
       { team: null, fixture: { home: { name: 'Kievit H3' } }, duties: [{ type: 'referee' }] },
     ]);
+  });
+
+  it.each([
+    ['a coming practice match', { isPractice: true }, 1],
+    ['a past practice match', { isPractice: true, startsAt: '2027-03-06T09:15:00.000Z' }, 0],
+    ['a league match', { isPractice: false }, 0],
+  ])('notifies a player of %s with %o, %i times', async (_description, fields, expectedCount) => {
+    const { team, as, body } = await setUpTeam();
+    await createDevice(await createTeamMember(team, 'player'));
+
+    await server.request('createMatch', { as, body: { ...body, ...fields } });
+
+    expect(await server.deliverNotifications()).toHaveLength(expectedCount);
   });
 
   it('notifies the referee once when the request is sent twice', async () => {

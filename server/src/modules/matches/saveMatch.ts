@@ -6,10 +6,12 @@ import type { MemberContext, RouteContext } from '../../http/context';
 import { replaceAssignments, replaceLocations } from '../activities/activityLinks';
 import { getActivity } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';
+import { isUpcoming } from '../activities/activityStatus';
 import { insertActivity } from '../activities/insertActivity';
 import { lockActivity } from '../activities/lockActivities';
 import { notifyOncePerMember } from '../activities/notifications/audiences';
 import { buildChangeNotifications } from '../activities/notifications/buildChangeNotifications';
+import { buildActivityNotification } from '../activities/notifications/buildNotification';
 import { selectRequestedSide, type SideRequest } from '../activities/selectSide';
 import { buildAssignmentNotifications } from './buildAssignmentNotifications';
 import { mergeMatchResult, mergeMatchTeams } from './matchColumns';
@@ -69,7 +71,12 @@ export async function createMatch(context: RouteContext<'createMatch'>): Promise
   if (!isInserted) return storedMatch;
 
   const match = await applyMatchChanges(context, storedMatch);
-  await notifyOncePerMember(context, buildAssignmentNotifications(context, storedMatch, match));
+  // League matches are entered a season at a time, so only a practice match is announced.
+  const isAnnounced = match.isPractice && isUpcoming(match, context.now);
+  await notifyOncePerMember(context, [
+    ...buildAssignmentNotifications(context, storedMatch, match),
+    ...(isAnnounced ? [buildActivityNotification(caller.club, match, 'created')] : []),
+  ]);
   return match;
 }
 
