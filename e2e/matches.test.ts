@@ -57,6 +57,8 @@ it("lets a coach add a practice match from the team's page", async () => {
 
   await phone.press(/Zwaluwen/);
   await phone.press(/^Duinrand.*MO14-1$/);
+  await phone.getControl('Schedule', 'tab').waitFor();
+  await phone.press('More actions');
   await phone.press(/practice match/i);
   await phone.enterText('Opponent', 'Kievit MO14-1');
   await phone.press('Away', 'radio');

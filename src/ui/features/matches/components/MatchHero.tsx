@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getMatchOutcome } from '@domain/matchOutcome';
 import type { ActivitySummary, Fixture } from '@stickside/contract';
 import { Inline, Stack, Typography } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
@@ -20,7 +21,9 @@ export function MatchHero({
   const { formatTime, formatRelativeDay, formatWeekdayAndDate } = useFormatters();
   const { status, startsAt, scoreHome, scoreAway } = match;
   const isPlayed = status === 'played';
-  const overline = isPlayed ? t('matches.finalScore') : formatRelativeDay(startsAt);
+  const outcome = getMatchOutcome(match);
+  const resultLabel = t(outcome ? `teams.outcomes.${outcome}` : 'matches.finalScore');
+  const overline = isPlayed ? resultLabel : formatRelativeDay(startsAt);
   return (
     <Inline gap="xs">
       <HeroSide side={fixture.home} />
@@ -39,7 +42,13 @@ export function MatchHero({
             {isPlayed ? t('matches.score', { scoreHome, scoreAway }) : formatTime(startsAt)}
           </Typography>
         ) : (
-          <Typography variant="subheading" color="onHero" align="center">
+          <Typography
+            weight="semiBold"
+            color="onHero"
+            align="center"
+            maxFontSizeMultiplier={1.2}
+            style={styles.timeUnknown}
+          >
             {t('activities.timeUnknown')}
           </Typography>
         )}
@@ -54,5 +63,6 @@ export function MatchHero({
 
 const styles = StyleSheet.create({
   centre: { alignItems: 'center', maxWidth: '42%' },
+  timeUnknown: { maxWidth: 100 },
   struck: { textDecorationLine: 'line-through' },
 });

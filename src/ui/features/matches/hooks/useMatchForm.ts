@@ -34,7 +34,7 @@ export interface MatchFormOptions {
 }
 
 interface MatchFormState extends FormSubmitOptions<MatchFormValues, MatchFormBody, MatchDetail> {
-  /** The teams for which the user may plan a match; undefined for an admin, who may for all. */
+  /** The choices for `homeTeamId`; undefined when the user may choose any team. */
   teams: TeamReference[] | undefined;
 }
 
@@ -46,7 +46,9 @@ export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFor
   // Changes are relative to what the form started from, not to a later refetch.
   const [original] = useState(match);
   const { id, getConfirmation, showSavedActivity } = useActivitySaving(original);
-  const teams = member.isAdmin ? undefined : listTeamsByRole(member, staffRoles);
+  const staffTeams = listTeamsByRole(member, staffRoles);
+  const isOpponentStaff = staffTeams.some(team => team.id === original?.opponentTeamId);
+  const teams = member.isAdmin || isOpponentStaff ? undefined : staffTeams;
   const onlyTeam = teams?.length === 1 ? teams[0] : undefined;
   const form = useZodForm(
     matchFormSchema,

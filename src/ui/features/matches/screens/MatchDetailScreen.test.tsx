@@ -35,10 +35,11 @@ describe('the header', () => {
     expect(app.server.getRequests('getMatch')).toHaveLength(1);
   });
 
-  it('shows the score of a played match, zero included', async () => {
+  it('shows the score and outcome of a played match', async () => {
     await openMatch({ status: 'played', scoreHome: 0, scoreAway: 3 });
 
     expect(screen.getByText('0–3')).toBeVisible();
+    expect(screen.getByText('Lost')).toBeVisible();
   });
 
   it('shows no time while it is unknown', async () => {

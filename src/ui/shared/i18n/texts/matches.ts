@@ -213,7 +213,7 @@ export const matchTexts = defineTexts({
       heading: 'Taken',
       new: 'Nieuwe taak',
       nobody: 'Nog niemand',
-      other: 'Anders…',
+      other: 'Anders',
       remove: 'Taak verwijderen',
       removeTitle: '‘{{title}}’ verwijderen?',
       search: 'Zoek op naam of kind',

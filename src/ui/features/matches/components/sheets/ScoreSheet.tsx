@@ -1,57 +1,16 @@
 import type { ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
-import { maxScore, type FixtureSide } from '@stickside/contract';
-import { Button, IconButton, ListRow, RowGroup, Typography } from '@ui/shared/components';
+import { Button, Inline } from '@ui/shared/components';
 import { FormSheet, useFormSubmit, useZodForm } from '@ui/shared/forms';
 import { useNow } from '@ui/shared/runtime';
-import { TeamName } from '@ui/shared/teams/TeamName';
 
 import { useUpdateMatch } from '../../hooks/useUpdateMatch';
+import { GoalStepper } from './GoalStepper';
 import type { MatchSheetProps } from './MatchSheetProps';
 
 const scoreFormSchema = z.object({ scoreHome: z.int(), scoreAway: z.int() });
-type Score = z.infer<typeof scoreFormSchema>;
-
-interface GoalStepperProps {
-  control: Control<Score>;
-  name: keyof Score;
-  side: FixtureSide;
-}
-
-function GoalStepper({ control, name, side }: GoalStepperProps): ReactNode {
-  const { t } = useTranslation();
-  const { value, onChange } = useController({ control, name }).field;
-  return (
-    <ListRow
-      title={<TeamName {...side} />}
-      action={
-        <>
-          <IconButton
-            icon="minus-circle-outline"
-            color="primary"
-            label={t('matches.removeGoal', { name: side.name })}
-            isDisabled={value <= 0}
-            onPress={() => onChange(value - 1)}
-          />
-          <Typography aria-live="polite" variant="heading" align="center" style={styles.goalCount}>
-            {value}
-          </Typography>
-          <IconButton
-            icon="plus-circle"
-            color="primary"
-            label={t('matches.addGoal', { name: side.name })}
-            isDisabled={value >= maxScore}
-            onPress={() => onChange(value + 1)}
-          />
-        </>
-      }
-    />
-  );
-}
 
 export function ScoreSheet({ match, onClose }: MatchSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -83,10 +42,10 @@ export function ScoreSheet({ match, onClose }: MatchSheetProps): ReactNode {
       onSubmit={updateMatch}
       onClose={onClose}
     >
-      <RowGroup>
+      <Inline>
         <GoalStepper control={form.control} name="scoreHome" side={fixture.home} />
         <GoalStepper control={form.control} name="scoreAway" side={fixture.away} />
-      </RowGroup>
+      </Inline>
       {isPlayed && (
         <Button
           variant="plain"
@@ -99,5 +58,3 @@ export function ScoreSheet({ match, onClose }: MatchSheetProps): ReactNode {
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ goalCount: { minWidth: 26 } });

@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { matchesSearch, type TaskCandidate } from '@stickside/contract';
 import { useParentLabel } from '@ui/shared/activityDetail';
@@ -56,7 +57,7 @@ export function AssigneeList({ candidates, selectedId, onSelect }: AssigneeListP
             isSelected={candidate.id === selectedId}
             onPress={() => onSelect(candidate.id)}
           >
-            <Typography variant="caption" color="textMuted">
+            <Typography variant="caption" color="textMuted" style={styles.caption}>
               {joinDetails(
                 getParentLabel(candidate.childNames),
                 t('matches.tasks.taskCount', { count: candidate.taskCount }),
@@ -68,3 +69,5 @@ export function AssigneeList({ candidates, selectedId, onSelect }: AssigneeListP
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ caption: { flexShrink: 1 } });
