@@ -41,7 +41,7 @@ it('shows an answer given on the detail on Home, and the other way round, with t
   await phone.press(/Zwaluwen/);
   await phone.press(/Are you playing/);
   await phone.press('Back');
-  await phone.waitForText(/1 present/);
+  await phone.waitForText(/1\spresent/);
   await phone.press('Noor Bakker: Present');
   await phone.press(/Zwaluwen/);
   await phone.waitForText('1 absent');
