@@ -18,7 +18,7 @@ type StandingRowValues = Pick<StandingRowBody, 'teamName' | 'teamId'> &
 const countTextSchema = z
   .string()
   .trim()
-  .regex(/^\d{0,9}$/)
+  .regex(/^\d{0,9}$/, 'invalidInteger')
   .transform(Number);
 
 /** Parses the typed values to a row whose name and club team are not among `otherRows`. */

@@ -1,0 +1,120 @@
+import { demoLogins } from '@dev/demoLogins';
+import { createClub } from '@dev/testing/factories/clubs';
+
+import { continueAsGuest } from '../../support/continueAsGuest';
+import type { Scene, SceneContext } from '../Scene';
+
+const parent = demoLogins.parent.name;
+
+async function openTeamTab(
+  { phone, t }: SceneContext,
+  teamName: string,
+  tabName: 'schedule' | 'results' | 'standings' | 'players',
+): Promise<void> {
+  await phone.openTab(t('common.tabs.Teams'));
+  await phone.waitForText(t('teams.sections.favourite'));
+  await phone.getText(teamName).first().click();
+  await phone.openTab(t(`teams.tabs.${tabName}`));
+}
+
+async function openStandingsForm(context: SceneContext): Promise<void> {
+  const { phone, t } = context;
+  await openTeamTab(context, 'MO14-1', 'standings');
+  await phone.press(t('standings.update'));
+  await phone.waitForText(t('standings.addRow'));
+}
+
+export const scenes: Scene[] = [
+  {
+    name: 'teams-guest-picker',
+    async open({ phone, t }) {
+      await continueAsGuest(phone, t, 'HC Duinrand');
+      await phone.press('Dames 1', 'checkbox');
+      await phone.press('Heren 2', 'checkbox');
+    },
+  },
+  {
+    name: 'teams-guest-clubs',
+    async open({ phone, server, t }) {
+      await createClub(server, { name: 'HV Kievit', address: 'Polderlaan 4, Kievit' });
+      await phone.press(t('welcome.continueAsGuest'));
+      await phone.waitForText('HV Kievit');
+    },
+  },
+  {
+    name: 'teams-list',
+    user: parent,
+    async open({ phone, t }) {
+      await phone.openTab(t('common.tabs.Teams'));
+      await phone.waitForText(t('teams.sections.favourite'));
+    },
+  },
+  ...(['schedule', 'results', 'standings'] as const).map(tabName => ({
+    name: `teams-${tabName}`,
+    user: parent,
+    async open(context: SceneContext) {
+      await openTeamTab(context, 'MO14-1', tabName);
+      await context.phone.waitForText('Duinrand MO14-1');
+    },
+  })),
+  {
+    name: 'teams-standings-details',
+    user: parent,
+    async open(context) {
+      await openTeamTab(context, 'MO14-1', 'standings');
+      await context.phone.press(context.t('standings.details'), 'switch');
+    },
+  },
+  {
+    name: 'teams-standings-no-poule',
+    user: parent,
+    async open(context) {
+      await openTeamTab(context, 'JO10-2', 'standings');
+      await context.phone.waitForText(context.t('standings.noPoule'));
+    },
+  },
+  { name: 'teams-standings-form', user: parent, open: openStandingsForm },
+  {
+    name: 'teams-standings-row',
+    user: parent,
+    async open(context) {
+      await openStandingsForm(context);
+      await context.phone.press(/Duinrand MO14-1/);
+      await context.phone.waitForText(context.t('standings.editRow'));
+    },
+  },
+  {
+    name: 'teams-guest-favourite',
+    user: 'guest',
+    async open(context) {
+      await openTeamTab(context, 'Dames 1', 'schedule');
+      await context.phone.waitForText('Duinrand D1');
+    },
+  },
+  {
+    name: 'teams-players',
+    user: parent,
+    async open(context) {
+      await openTeamTab(context, 'MO14-1', 'players');
+      await context.phone.waitForText('Fleur Visser');
+    },
+  },
+  {
+    name: 'teams-player-profile',
+    user: demoLogins.player.name,
+    async open(context) {
+      await openTeamTab(context, 'Heren 2', 'players');
+      await context.phone.press(/^Daan de Wit/);
+      await context.phone.waitForText(context.t('profile.call'));
+    },
+  },
+  {
+    name: 'teams-player-hidden',
+    user: parent,
+    async open(context) {
+      await openTeamTab(context, 'MO14-1', 'players');
+      await context.phone.press(/^Fleur Visser/);
+      await context.phone.waitForText(context.t('profile.contactHidden'));
+    },
+  },
+];

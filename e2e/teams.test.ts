@@ -1,0 +1,71 @@
+import { expect, it } from 'vitest';
+
+import { createMatch } from '@dev/testing/factories/activities';
+import { createClub, createClubTeam, createTeam } from '@dev/testing/factories/clubs';
+import { createTeamMember } from '@dev/testing/factories/members';
+import { createI18n } from '@ui/shared/i18n/createI18n';
+
+import { continueAsGuest } from './support/continueAsGuest';
+import type { Phone } from './support/Phone';
+import { setUpEndToEnd } from './support/setUpEndToEnd';
+
+const { server, openPhone } = setUpEndToEnd();
+
+async function openProfileOfNoor(phone: Phone) {
+  await phone.openTab('Teams');
+  await phone.press(/MO14-1/);
+  await phone.openTab('Players');
+  await phone.press(/^Noor Bakker/);
+  await phone.getControl('Teams', 'heading').waitFor();
+}
+
+it("acceptance check 1, guest favourites: Home lists the team's matches without attendance", async () => {
+  const club = await createClub(server, { name: 'HV Westerduin' });
+  await createMatch(await createTeam(club, { name: 'Dames 1' }), { opponent: 'Kievit D1' });
+  await createMatch(await createTeam(club, { name: 'Heren 1' }), { opponent: 'Kievit H1' });
+  const phone = await openPhone();
+
+  await continueAsGuest(phone, createI18n('en').t, club.name);
+  await phone.press('Dames 1', 'checkbox');
+  await phone.press('Continue');
+
+  await phone.getControl(/Favourite .*Dames 1/).waitFor();
+  expect(await phone.getText(/^Kievit/).allTextContents()).toEqual(['Kievit D1']);
+  expect(await phone.getControl(/Not answered|Present|Absent/).count()).toBe(0);
+});
+
+it('acceptance check 8, hidden contact: others lose the buttons, and the own profile says so', async () => {
+  const team = await createClubTeam(server);
+  const noor = await createTeamMember(team, 'player', { phone: '06 12345678' });
+  const teammate = await createTeamMember(team, 'player', { name: 'Isa Smit' });
+  const phoneBeforeHiding = await openPhone({ as: teammate });
+  await openProfileOfNoor(phoneBeforeHiding);
+  expect(await phoneBeforeHiding.getControl(/^(Call|E-mail)/).count()).toBe(2);
+
+  const ownPhone = await openPhone({ as: noor });
+  await ownPhone.openTab('More');
+  await ownPhone.press(/Noor Bakker/);
+  await ownPhone.press('Hide contact details', 'switch');
+  await ownPhone.waitForText('Contact details hidden');
+
+  const phoneAfterHiding = await openPhone({ as: teammate });
+  await openProfileOfNoor(phoneAfterHiding);
+  expect(await phoneAfterHiding.getControl(/^(Call|E-mail)/).count()).toBe(0);
+});
+
+it('truncates a long team name at 320 pt and keeps its symbol whole', async () => {
+  const name = 'Veterinnen Trimhockey Dinsdagochtend Gevorderden B';
+  const team = await createTeam(await createClub(server), { name });
+  const phone = await openPhone({
+    as: await createTeamMember(team, 'player'),
+    viewport: { width: 320, height: 693 },
+  });
+
+  await phone.openTab('Teams');
+
+  const text = phone.getText(name).first();
+  expect(await text.evaluate(element => element.scrollWidth > element.clientWidth)).toBe(true);
+  expect(await phone.getControl('Your team', 'img').first().boundingBox()).toMatchObject({
+    width: 16,
+  });
+});

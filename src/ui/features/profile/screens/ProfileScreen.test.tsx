@@ -1,0 +1,199 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { childFixture, createFixtureId, memberFixture } from '@dev/fakeServer/fixtures/session';
+import { buildPlayerProfile } from '@dev/fakeServer/fixtures/teams';
+import { enterText, press, setSwitch, TestApp } from '@dev/testing/TestApp';
+
+async function openProfile(member = {}) {
+  const app = new TestApp({ member: { children: [childFixture], ...member } });
+  await app.launch();
+  // Whatever changes on screen then comes from a write's response.
+  app.server.hang('getHome');
+  app.server.respond('updateMember', ({ params, body }) =>
+    buildPlayerProfile({ ...params, ...body }),
+  );
+  app.server.respond('updateMe', ({ body }) => ({ ...memberFixture, ...body }));
+  await press(/^More/);
+  await press(/Sanne Visser/);
+  return app;
+}
+
+describe('hiding contact details', () => {
+  it('shows "Contact details hidden"', async () => {
+    await openProfile({ children: [] });
+
+    await setSwitch('Hide contact details', true);
+
+    expect(screen.getByText('Contact details hidden')).toBeVisible();
+  });
+
+  it('moves the switch at once, and claims nothing before the server confirms', async () => {
+    const { server } = await openProfile({ children: [] });
+    server.hang('updateMember');
+
+    await setSwitch('Hide contact details', true);
+
+    expect(screen.getByRole('switch')).toBeChecked();
+    expect(screen.queryByText('Contact details hidden')).toBeNull();
+  });
+
+  it('reverts with a message when offline', async () => {
+    const { services } = await openProfile({ children: [] });
+    act(() => services.network.setConnected(false));
+
+    await setSwitch('Hide contact details', true);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/offline/i);
+    expect(screen.getByRole('switch')).not.toBeChecked();
+  });
+
+  it("changes a child's switch without the parent's", async () => {
+    await openProfile({ contactHidden: true });
+
+    await setSwitch("Hide Fleur's details", false);
+
+    expect(screen.getByRole('switch', { name: "Hide Fleur's details" })).not.toBeChecked();
+    expect(screen.getByRole('switch', { name: 'Hide contact details' })).toBeChecked();
+  });
+});
+
+describe('the phone number', () => {
+  it.each([
+    ['06 8765 4321', '06 8765 4321'],
+    ['', 'Not filled in'],
+    ['call me', 'Enter a phone number like 06 12345678.'],
+  ])('"%s" gives "%s"', async (phone, expectedText) => {
+    await openProfile();
+    await press(/Phone number/);
+
+    await enterText('Phone number', phone);
+    await press('Save');
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+});
+
+describe('a new e-mail address', () => {
+  async function submitEmail(email = 'new@example.org') {
+    const app = await openProfile();
+    app.server.respond('requestEmailChange', undefined);
+    app.server.respond('confirmEmailChange', ({ body }) => ({
+      ...memberFixture,
+      email: body.email,
+    }));
+    await press(/E-mail address/);
+    await enterText('New e-mail address', email);
+    await press('Send code');
+    return app;
+  }
+
+  it('must be well-formed', async () => {
+    await submitEmail('new@');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/like name@example.org/);
+  });
+
+  it('replaces the old one after the code', async () => {
+    await submitEmail();
+
+    await enterText('Six-digit code', '123456');
+
+    expect(screen.getByText('new@example.org')).toBeVisible();
+    expect(screen.queryByLabelText('Six-digit code')).toBeNull();
+  });
+
+  it('explains a wrong code', async () => {
+    const { server } = await submitEmail();
+    server.fail('confirmEmailChange', 'codeIncorrect');
+
+    await enterText('Six-digit code', '000000');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/That code isn't right/);
+  });
+
+  it('can be corrected after the code was sent', async () => {
+    await submitEmail('typo@example.org');
+
+    await press('Use another address');
+
+    expect(screen.getByLabelText('New e-mail address')).toHaveDisplayValue('typo@example.org');
+  });
+});
+
+describe("a child's details", () => {
+  it('are sent only where they were edited', async () => {
+    const { server } = await openProfile();
+    await press(/Fleur's contact details/);
+
+    await enterText('Phone number', '06 1111 2222');
+    await press('Save');
+
+    const [{ params, body }] = server.getRequests('updateMember');
+    expect([params.id, body]).toEqual([childFixture.id, { phone: '06 1111 2222' }]);
+  });
+
+  it('are shown once they are no longer hidden', async () => {
+    const { server } = await openProfile();
+    server.respond('getMember', buildPlayerProfile({ email: 'fleur@example.org', phone: null }));
+
+    await setSwitch("Hide Fleur's details", false);
+
+    expect(await screen.findByText('fleur@example.org')).toBeVisible();
+  });
+});
+
+describe('a photo', () => {
+  it.each([
+    ['Choose a photo', memberFixture.id],
+    ['Choose a photo of Fleur', childFixture.id],
+  ])('is uploaded and saved by "%s"', async (label, expectedMemberId) => {
+    const { server, services } = await openProfile();
+    const file = { id: createFixtureId(), name: 'photo.jpg', mediaType: 'image/jpeg' };
+    services.filePicker.pickedFile = { ...file, uri: 'file:///photo.jpg', sizeBytes: 1000 };
+    server.respond('uploadFile', { ...file, url: '/files/photo' });
+
+    await press(label);
+
+    expect(server.getRequests('updateMember')).toMatchObject([
+      { params: { id: expectedMemberId }, body: { photoFileId: file.id } },
+    ]);
+  });
+
+  it('can be removed', async () => {
+    const { server } = await openProfile({ photoUrl: '/files/photo' });
+
+    await press('Remove the photo of Sanne Visser');
+
+    expect(server.getRequests('updateMember')).toMatchObject([{ body: { photoFileId: null } }]);
+  });
+});
+
+describe('deleting the account', () => {
+  it('ends the session', async () => {
+    const { server, services } = await openProfile();
+    server.respond('deleteMe', undefined);
+
+    await press('Delete account');
+
+    expect(await screen.findByRole('button', { name: 'Continue as guest' })).toBeVisible();
+    expect(await services.tokenStorage.readToken()).toBeNull();
+  });
+
+  it('needs a confirmation', async () => {
+    const { server, services } = await openProfile();
+    services.dialogs.isConfirmed = false;
+
+    await press('Delete account');
+
+    expect(server.getRequests('deleteMe')).toEqual([]);
+  });
+
+  it('tells the last admin why it is refused', async () => {
+    const { server } = await openProfile({ isAdmin: true });
+    server.fail('deleteMe', 'lastAdmin');
+
+    await press('Delete account');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/admin/);
+  });
+});

@@ -1,0 +1,247 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  buildMatchItem,
+  buildTrainingItem,
+  getLocalInstant,
+} from '@dev/fakeServer/fixtures/activities';
+import {
+  buildPlayerProfile,
+  buildStandingRow,
+  buildTeam,
+  buildTeamMember,
+  personalTeamFixture,
+  pouleFixture,
+} from '@dev/fakeServer/fixtures/teams';
+import { openTeamPage } from '@dev/testing/openTeamPage';
+import { press, pullToRefresh, setSwitch, TestApp } from '@dev/testing/TestApp';
+
+const team = personalTeamFixture;
+
+async function openTab(tabName, response) {
+  const app = new TestApp();
+  app.server.respond('getTeamSchedule', { team, items: [] });
+  app.server.respond(`getTeam${tabName}`, { team, ...response });
+  await openTeamPage(app);
+  await press(tabName, 'tab');
+  return app;
+}
+
+async function openPage(pageTeam, options) {
+  const app = new TestApp(options);
+  app.server.respond('getTeamSchedule', { team: pageTeam, items: [] });
+  await openTeamPage(app, pageTeam);
+  return app;
+}
+
+describe('the team page', () => {
+  it('makes one request for each opened tab', async () => {
+    const { server } = await openTab('Results', { items: [] });
+
+    expect(server.requestedRouteNames.filter(name => name.startsWith('getTeam'))).toEqual([
+      'getTeamSchedule',
+      'getTeamResults',
+    ]);
+  });
+
+  it('keeps its header while a tab loads', async () => {
+    const { server } = await openPage(team);
+    server.hang('getTeamResults');
+
+    await press('Results', 'tab');
+
+    expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+    expect(screen.getByText('Seniors · Your team')).toBeVisible();
+  });
+
+  it('offers a guest no players, pot or menu', async () => {
+    await openPage(buildTeam(), { user: 'guest' });
+
+    expect(screen.getByRole('tab', { name: 'Standings' })).toBeVisible();
+    expect(screen.queryByRole('tab', { name: 'Players' })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^(Pot|More actions)$/ })).toBeNull();
+  });
+
+  it("opens the team's pot", async () => {
+    const { server } = await openPage(team);
+
+    await press('Pot');
+
+    expect(JSON.stringify(server.getRequests('getPot'))).toContain(team.id);
+  });
+
+  it.each([
+    ['canAddEvent', 'Add a team event'],
+    ['canAddPracticeMatch', 'Add a practice match'],
+    ['canAddTraining', 'Add a training'],
+  ])('has one menu action with %s', async (flagName, expectedLabel) => {
+    await openPage({ ...team, [flagName]: true });
+
+    await press('More actions');
+
+    expect(screen.getByText(/^Add a/)).toHaveTextContent(expectedLabel);
+  });
+});
+
+describe('the schedule', () => {
+  it.each([
+    ['a practice match', buildMatchItem({ isPractice: true }), 'Practice'],
+    ['a cancelled match', buildMatchItem({ status: 'cancelled' }), 'Cancelled'],
+    ['an event', buildTrainingItem({ itemType: 'event', title: 'Team dinner' }), 'Team dinner'],
+    [
+      'the year of a later month',
+      buildMatchItem({ startsAt: getLocalInstant('2028-01-09T12:00') }),
+      'January 2028',
+    ],
+  ])('shows %s', async (_name, activity, expectedText) => {
+    await openTab('Schedule', { items: [activity] });
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  it('shows no time for a match that has only a date', async () => {
+    await openTab('Schedule', { items: [buildMatchItem({ isTimeKnown: false })] });
+
+    expect(await screen.findByText('Time to be announced')).toBeVisible();
+    expect(screen.queryByText(/\d:\d\d/)).toBeNull();
+  });
+});
+
+describe('the results', () => {
+  const match = buildMatchItem({ status: 'played', scoreHome: 3, scoreAway: 0 });
+
+  it("show the score and the outcome for the page's team when two club teams met", async () => {
+    const fixture = {
+      home: { teamId: buildTeam().id, name: 'Duinrand D1' },
+      away: match.fixture.home,
+    };
+
+    await openTab('Results', { items: [{ ...match, fixture }] });
+
+    expect(await screen.findByRole('button', { name: /Duinrand D1/ })).toHaveTextContent(/Lost30$/);
+  });
+
+  it('show a new score after a pull to refresh', async () => {
+    const { server } = await openTab('Results', { items: [buildMatchItem()] });
+    await screen.findByText('No score yet');
+    server.respond('getTeamResults', { team, items: [match] });
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('Won')).toBeVisible();
+  });
+
+  it('open the match', async () => {
+    const { server } = await openTab('Results', { items: [match] });
+
+    await press(/Zwaluwen D3/);
+
+    expect(server.getRequests('getMatch')[0].params).toEqual({ id: match.id });
+  });
+});
+
+describe('the standings', () => {
+  const standings = {
+    poule: pouleFixture,
+    canEdit: false,
+    items: [buildStandingRow({ teamName: 'Duinrand D2', teamId: team.id })],
+  };
+
+  it('read a row with its marker and the names of its columns', async () => {
+    await openTab('Standings', standings);
+
+    expect(screen.getByRole('listitem')).toHaveAccessibleName(
+      'Position 1, Your team, Duinrand D2, Points 20, Played 9, Goal difference +14',
+    );
+  });
+
+  it('add won, drawn, lost and the goals with Details', async () => {
+    await openTab('Standings', standings);
+
+    await setSwitch('Details', true);
+
+    expect(screen.getByRole('listitem')).toHaveAccessibleName(/Won 6, Drawn 2, Lost 1/);
+    expect(screen.getByText('25–11')).toBeVisible();
+  });
+
+  it('remember Details after a restart', async () => {
+    const app = await openTab('Standings', standings);
+    await setSwitch('Details', true);
+
+    screen.unmount();
+    await openTeamPage(app);
+    await press('Standings', 'tab');
+
+    expect(screen.getByRole('switch', { name: 'Details' })).toBeChecked();
+  });
+
+  it('say so for a team without a poule', async () => {
+    await openTab('Standings', { poule: null, canEdit: false, items: [] });
+
+    expect(screen.getByText('No standings for this team')).toBeVisible();
+  });
+
+  it('offer no update without the permission', async () => {
+    await openTab('Standings', standings);
+
+    expect(screen.queryByRole('button', { name: 'Update standings' })).toBeNull();
+  });
+});
+
+describe('the players', () => {
+  const items = [
+    buildTeamMember('Anouk Smit', ['parent']),
+    buildTeamMember('Bram Kok', ['coach', 'parent']),
+    buildTeamMember('Noor Bakker', ['captain', 'manager']),
+  ];
+
+  async function openProfile(overrides) {
+    const app = await openTab('Players', { items });
+    app.server.respond('getMember', buildPlayerProfile(overrides));
+    await press(/Noor Bakker/);
+    return app;
+  }
+
+  it('come before the staff and the parents, each with every role', async () => {
+    await openTab('Players', { items });
+
+    const texts = screen.getAllByText(/^(Staff|Parents|Anouk|Bram|Noor|Captain)/);
+
+    expect(texts.map(text => text.props.children)).toEqual([
+      'Noor Bakker',
+      'Captain · Manager',
+      'Staff',
+      'Bram Kok',
+      'Parents',
+      'Anouk Smit',
+    ]);
+  });
+
+  it('have a profile that calls and e-mails', async () => {
+    const { services } = await openProfile();
+
+    await press(/Call/);
+    await press(/E-mail/);
+
+    expect(services.linkOpener.openedUrls).toEqual(['tel:0612345678', 'mailto:noor@example.org']);
+  });
+
+  it.each([
+    [{ contactHidden: true }, 'Contact details hidden'],
+    [{ email: null, phone: null }, 'No contact details'],
+  ])('have no call or e-mail button with %j', async (overrides, expectedText) => {
+    await openProfile(overrides);
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Call|E-mail/ })).toBeNull();
+  });
+
+  it('have a profile that opens their other teams', async () => {
+    const { id, name } = buildTeam({ name: 'MO10-1' });
+    const { server } = await openProfile({ teams: [{ id, name, roles: ['trainer'] }] });
+
+    await press(/MO10-1/);
+
+    expect(server.getRequests('getTeamSchedule').at(-1).params).toEqual({ id });
+  });
+});
