@@ -69,3 +69,20 @@ it('truncates a long team name at 320 pt and keeps its symbol whole', async () =
     width: 16,
   });
 });
+
+it('keeps a row in position when its star adds it to the favourites above', async () => {
+  const club = await createClub(server);
+  for (let index = 1; index <= 200; index += 1) await createTeam(club, { name: `Heren ${index}` });
+  const phone = await openPhone({ asGuestOf: club });
+  await phone.openTab('Teams');
+  await phone.getText('Heren 5').hover();
+  await phone.page.mouse.wheel(0, 5000);
+  const star = phone.getControl('Follow Heren 100', 'checkbox');
+  await star.hover();
+  const expectedBox = await star.boundingBox();
+
+  await star.click();
+
+  await phone.getControl('Favourite Heren 100').waitFor();
+  await expect.poll(() => star.boundingBox()).toEqual(expectedBox);
+});

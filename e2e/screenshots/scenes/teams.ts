@@ -24,6 +24,13 @@ async function openStandingsForm(context: SceneContext): Promise<void> {
   await phone.waitForText(t('standings.addRow'));
 }
 
+async function openPoules({ phone, t }: SceneContext): Promise<void> {
+  await phone.openTab(t('common.tabs.More'));
+  await phone.press(t('more.admin'));
+  await phone.getText(t('admin.menu.poules')).click();
+  await phone.waitForText('Dames 1');
+}
+
 export const scenes: Scene[] = [
   {
     name: 'teams-guest-picker',
@@ -83,8 +90,27 @@ export const scenes: Scene[] = [
       await context.phone.waitForText(context.t('standings.editRow'));
     },
   },
+  { name: 'teams-poules', user: demoLogins.admin.name, open: openPoules },
   {
-    name: 'teams-guest-favourite',
+    name: 'teams-poules-add',
+    user: demoLogins.admin.name,
+    async open(context) {
+      await openPoules(context);
+      await context.phone.press(context.t('standings.addPoule'));
+      await context.phone.waitForText(context.t('standings.rankingRule'));
+    },
+  },
+  {
+    name: 'teams-favourites',
+    user: parent,
+    async open({ phone, t }) {
+      await phone.openTab(t('common.tabs.More'));
+      await phone.getText(t('more.favouriteTeams')).click();
+      await phone.waitForText(t('teams.sections.favourite'));
+    },
+  },
+  {
+    name: 'teams-guest-team',
     user: 'guest',
     async open(context) {
       await openTeamTab(context, 'Dames 1', 'schedule');

@@ -6,6 +6,7 @@ import {
   personalTeamFixture as team,
   pouleFixture as poule,
 } from '@dev/fakeServer/fixtures/teams';
+import { openAdmin } from '@dev/testing/openAdmin';
 import { openTeamPage } from '@dev/testing/openTeamPage';
 import { enterText, press, TestApp } from '@dev/testing/TestApp';
 
@@ -112,9 +113,7 @@ describe('the poules', () => {
     app.server.respond('listPoules', { items: [{ ...poule, teams: [teamFixture], rowCount: 6 }] });
     app.server.respond('updatePoule', poule);
     app.server.respond('deletePoule', undefined);
-    await app.launch();
-    await press(/^More/);
-    await press(/Admin/);
+    await openAdmin(app);
     await press(/Poules/);
     return app;
   }

@@ -52,6 +52,11 @@ export function TeamHeader({ team: { id: teamId, name }, detail }: TeamHeaderPro
       icon: 'traffic-cone',
       onPress: () => navigation.navigate('TrainingForm', { teamId }),
     },
+    detail?.canEdit && {
+      label: t('teams.manage'),
+      icon: 'cog-outline',
+      onPress: () => navigation.navigate('AdminTeam', { team }),
+    },
   ];
   return (
     <HeroHeader

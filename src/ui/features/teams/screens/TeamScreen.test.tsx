@@ -67,19 +67,20 @@ describe('the team page', () => {
 
     await press('Pot');
 
-    expect(JSON.stringify(server.getRequests('getPot'))).toContain(team.id);
+    expect(server.getRequests('getPot')).toMatchObject([{ params: { id: team.id } }]);
   });
 
   it.each([
     ['canAddEvent', 'Add a team event'],
     ['canAddPracticeMatch', 'Add a practice match'],
     ['canAddTraining', 'Add a training'],
+    ['canEdit', 'Manage team'],
   ])('has one menu action with %s', async (flagName, expectedLabel) => {
     await openPage({ ...team, [flagName]: true });
 
     await press('More actions');
 
-    expect(screen.getByText(/^Add a/)).toHaveTextContent(expectedLabel);
+    expect(screen.getByText(/^(Add a|Manage)/)).toHaveTextContent(expectedLabel);
   });
 });
 

@@ -9,6 +9,9 @@ import { TeamRow } from '../components/TeamRow';
 import { useTeamSections, type ListedTeam } from '../hooks/useTeamSections';
 import { useTeamsQuery } from '../hooks/useTeamsQuery';
 
+/** A star adds a row to Favourites, which must not move the rows that are on screen. */
+const anchoredScrollPosition = { disabled: false };
+
 function renderTeam(team: ListedTeam): ReactNode {
   return <TeamRow team={team} />;
 }
@@ -33,6 +36,7 @@ export function TeamsScreen(): ReactNode {
             key={searchText}
             query={query}
             sections={sections}
+            maintainVisibleContentPosition={anchoredScrollPosition}
             renderItem={renderTeam}
             ListEmptyComponent={<NoTeamsState isSearching={searchText !== ''} />}
           />

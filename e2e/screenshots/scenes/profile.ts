@@ -1,0 +1,46 @@
+import { demoLogins } from '@dev/demoLogins';
+
+import type { Scene, SceneContext } from '../Scene';
+
+const user = demoLogins.parent.name;
+
+async function openProfile({ phone, t }: SceneContext): Promise<void> {
+  await phone.openTab(t('common.tabs.More'));
+  await phone.getText(user).click();
+  await phone.waitForText(t('profile.own.hideContact'));
+}
+
+export const scenes: Scene[] = [
+  { name: 'profile-parent', user, open: openProfile },
+  {
+    name: 'profile-children',
+    user,
+    async open(context) {
+      await openProfile(context);
+      await context.phone.getControl(context.t('profile.deleteAccount')).scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'profile-child-contact',
+    user,
+    async open(context) {
+      const { phone, t } = context;
+      await openProfile(context);
+      await phone.press(t('profile.childContact', { name: 'Fleur' }));
+      await phone.waitForText(t('profile.childHiddenHint'));
+    },
+  },
+  {
+    name: 'profile-email-code',
+    user,
+    async open(context) {
+      const { phone, t } = context;
+      await phone.page.route('**/me/email/request-code', route => route.fulfill({ status: 204 }));
+      await openProfile(context);
+      await phone.getText(t('common.email')).click();
+      await phone.enterText(t('profile.newEmail'), 'sanne.visser@example.org');
+      await phone.press(t('signIn.sendCode'));
+      await phone.enterText(t('signIn.code'), '418');
+    },
+  },
+];
