@@ -7,7 +7,7 @@ const user = demoLogins.parent.name;
 async function openProfile({ phone, t }: SceneContext): Promise<void> {
   await phone.openTab(t('common.tabs.More'));
   await phone.getText(user).click();
-  await phone.waitForText(t('profile.own.hideContact'));
+  await phone.waitForText(t('profile.hideContact'));
 }
 
 export const scenes: Scene[] = [

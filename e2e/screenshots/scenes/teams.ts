@@ -1,5 +1,6 @@
+import { randomUUID } from 'node:crypto';
+
 import { demoLogins } from '@dev/demoLogins';
-import { createClub } from '@dev/testing/factories/clubs';
 
 import { continueAsGuest } from '../../support/continueAsGuest';
 import type { Scene, SceneContext } from '../Scene';
@@ -42,8 +43,18 @@ export const scenes: Scene[] = [
   },
   {
     name: 'teams-guest-clubs',
-    async open({ phone, server, t }) {
-      await createClub(server, { name: 'HV Kievit', address: 'Polderlaan 4, Kievit' });
+    async open({ phone, server, demo, t }) {
+      const { body: club } = await server.request('getClub', { params: { id: demo.clubId } });
+      const otherClub = {
+        ...club,
+        id: randomUUID(),
+        name: 'HV Kievit',
+        address: 'Polderlaan 4, Kievit',
+        logoUrl: null,
+      };
+      await phone.page.route('**/clubs', route =>
+        route.fulfill({ json: { items: [club, otherClub] } }),
+      );
       await phone.press(t('welcome.continueAsGuest'));
       await phone.waitForText('HV Kievit');
     },

@@ -3,11 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { getFirstName } from '@stickside/contract';
 import { useRouteQuery } from '@ui/shared/api';
-import { ListRow } from '@ui/shared/components';
+import { ListRow, RowGroup } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
 
+import type { FamilyMember } from '../hooks/useFamilyMemberUpdate';
 import { ChildContactSheet } from './ChildContactSheet';
-import { FamilyMemberCard, type FamilyMember } from './FamilyMemberCard';
+import { HideContactRow } from './HideContactRow';
+import { IdentityRow } from './IdentityRow';
 
 export function ChildCard({ child }: { child: FamilyMember }): ReactNode {
   const { t } = useTranslation();
@@ -19,14 +21,20 @@ export function ChildCard({ child }: { child: FamilyMember }): ReactNode {
   const title = t('profile.childContact', { name: getFirstName(name) });
   return (
     <>
-      <FamilyMemberCard member={child} relation="child">
+      <RowGroup>
+        <IdentityRow member={child} />
         <ListRow
           icon="card-account-phone-outline"
           title={title}
           subtitle={joinDetails(profile?.email, profile?.phone)}
           onPress={() => setIsEditing(true)}
         />
-      </FamilyMemberCard>
+        <HideContactRow
+          member={child}
+          label={t('profile.hideChildContact', { name: getFirstName(name) })}
+          subtitle={t('profile.hideChildContactHint')}
+        />
+      </RowGroup>
       {isEditing && (
         <ChildContactSheet
           title={title}

@@ -7,8 +7,7 @@ import { Typography } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 
-import { useFamilyMemberUpdate } from '../hooks/useFamilyMemberUpdate';
-import type { FamilyMember } from './FamilyMemberCard';
+import { useFamilyMemberUpdate, type FamilyMember } from '../hooks/useFamilyMemberUpdate';
 
 const contactSchema = memberBodySchema.pick({ email: true, phone: true });
 

@@ -2,6 +2,9 @@ import type { CurrentMember, MemberProfile } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
 import { useRuntime } from '@ui/shared/runtime';
 
+/** The user or one of their children. */
+export type FamilyMember = CurrentMember['children'][number];
+
 function applyProfile(
   member: CurrentMember,
   { id, photoUrl, contactHidden }: MemberProfile,

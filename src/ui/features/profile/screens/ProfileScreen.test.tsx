@@ -144,8 +144,8 @@ describe("a child's details", () => {
 
 describe('a photo', () => {
   it.each([
-    ['Choose a photo', memberFixture.id],
-    ['Choose a photo of Fleur', childFixture.id],
+    ['Change the photo of Sanne Visser', memberFixture.id],
+    ['Change the photo of Fleur Visser', childFixture.id],
   ])('is uploaded and saved by "%s"', async (label, expectedMemberId) => {
     const { server, services } = await openProfile();
     const file = { id: createFixtureId(), name: 'photo.jpg', mediaType: 'image/jpeg' };
@@ -162,7 +162,8 @@ describe('a photo', () => {
   it('can be removed', async () => {
     const { server } = await openProfile({ photoUrl: '/files/photo' });
 
-    await press('Remove the photo of Sanne Visser');
+    await press('Change the photo of Sanne Visser');
+    await press('Remove');
 
     expect(server.getRequests('updateMember')).toMatchObject([{ body: { photoFileId: null } }]);
   });

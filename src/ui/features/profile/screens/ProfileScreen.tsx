@@ -2,13 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useHomeQuery } from '@ui/shared/api';
-import { Button, ListRow, Section } from '@ui/shared/components';
+import { Button, ListRow, RowGroup, Section } from '@ui/shared/components';
 import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
 import { useCurrentMember } from '@ui/shared/runtime';
 
 import { ChildCard } from '../components/ChildCard';
 import { EmailSheet } from '../components/EmailSheet';
-import { FamilyMemberCard } from '../components/FamilyMemberCard';
+import { HideContactRow } from '../components/HideContactRow';
+import { IdentityRow } from '../components/IdentityRow';
 import { PhoneSheet } from '../components/PhoneSheet';
 import { useDeleteAccount } from '../hooks/useDeleteAccount';
 
@@ -23,7 +24,8 @@ export function ProfileScreen(): ReactNode {
   return (
     <Screen header={<TitleHeader title={t('profile.title')} />}>
       <ScrollContent query={homeQuery}>
-        <FamilyMemberCard member={member} relation="own">
+        <RowGroup>
+          <IdentityRow member={member} />
           {(['email', 'phone'] as const).map(field => (
             <ListRow
               key={field}
@@ -33,7 +35,12 @@ export function ProfileScreen(): ReactNode {
               onPress={() => setEditedField(field)}
             />
           ))}
-        </FamilyMemberCard>
+          <HideContactRow
+            member={member}
+            label={t('profile.hideContact')}
+            subtitle={t('profile.hideContactHint')}
+          />
+        </RowGroup>
         {member.children.length > 0 && (
           <Section title={t('profile.children', { count: member.children.length })}>
             {member.children.map(child => (
