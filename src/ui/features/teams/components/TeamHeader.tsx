@@ -43,7 +43,7 @@ export function TeamHeader({ team: { id: teamId, name }, detail }: TeamHeaderPro
       onPress: () => navigation.navigate('EventForm', { teamId }),
     },
     detail?.canAddPracticeMatch && {
-      label: t('teams.addPracticeMatch'),
+      label: t(detail.canEdit ? 'teams.addMatch' : 'teams.addPracticeMatch'),
       icon: 'stick-and-ball',
       onPress: () => navigation.navigate('MatchForm', { teamId }),
     },
