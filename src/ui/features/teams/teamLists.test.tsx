@@ -8,7 +8,7 @@ import {
   memberFixture,
 } from '@dev/fakeServer/fixtures/session';
 import { buildTeam, personalTeamFixture } from '@dev/fakeServer/fixtures/teams';
-import { enterText, press, TestApp } from '@dev/testing/TestApp';
+import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
 
 const seniorTeam = buildTeam({ name: 'Heren 1', shortName: 'H1' });
 const youthTeam = buildTeam({ name: 'MO14-1', category: 'Girls' });
@@ -154,6 +154,7 @@ describe('the favourites under More', () => {
     await press(/Favourite teams/);
 
     fireEvent.press(screen.getAllByRole('checkbox')[0]);
+    await advanceTimers(50);
 
     expect(screen.getByText(/0 of 10 picked/)).toBeVisible();
     expect(screen.getAllByRole('checkbox')[0]).toHaveTextContent(/MO14-1/);

@@ -3,13 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { ActivitySummary } from '@stickside/contract';
 import { useActivityDetails } from '@ui/shared/activities/useActivityDetails';
-import { useRouteQuery } from '@ui/shared/api';
 import { EmptyState, Tag, Typography } from '@ui/shared/components';
 import { FixtureRow } from '@ui/shared/fixtures/FixtureRow';
 import { useFormatters } from '@ui/shared/i18n';
-import { QueryContent, SectionedList } from '@ui/shared/layout';
 
-import { useMonthSections } from '../hooks/useMonthSections';
+import { TeamActivityList } from './TeamActivityList';
 
 function ScheduleRow({ activity }: { activity: ActivitySummary }): ReactNode {
   const { t } = useTranslation();
@@ -30,24 +28,18 @@ function ScheduleRow({ activity }: { activity: ActivitySummary }): ReactNode {
 
 export function ScheduleTab({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation();
-  const query = useRouteQuery('getTeamSchedule', { params: { id: teamId } });
-  const sections = useMonthSections(query.data?.items);
   return (
-    <QueryContent query={query}>
-      {() => (
-        <SectionedList
-          query={query}
-          sections={sections}
-          renderItem={activity => <ScheduleRow activity={activity} />}
-          ListEmptyComponent={
-            <EmptyState
-              icon="calendar-blank-outline"
-              title={t('teams.noSchedule')}
-              message={t('teams.noScheduleHint')}
-            />
-          }
+    <TeamActivityList
+      routeName="getTeamSchedule"
+      teamId={teamId}
+      renderItem={activity => <ScheduleRow activity={activity} />}
+      emptyState={
+        <EmptyState
+          icon="calendar-blank-outline"
+          title={t('teams.noSchedule')}
+          message={t('teams.noScheduleHint')}
         />
-      )}
-    </QueryContent>
+      }
+    />
   );
 }

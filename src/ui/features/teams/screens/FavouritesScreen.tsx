@@ -4,13 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { buildCategorySections } from '@domain/teamLists';
 import { maxFavouriteTeamCount, type TeamReference } from '@stickside/contract';
 import { Button, SearchField } from '@ui/shared/components';
-import { QueryContent, Screen, SectionedList, TitleHeader } from '@ui/shared/layout';
+import { Screen, TitleHeader } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useRuntime } from '@ui/shared/runtime';
 import { useFavouriteTeamIds } from '@ui/shared/teams/useTeamMarker';
 
 import { FavouriteRow } from '../components/FavouriteRow';
-import { NoTeamsState } from '../components/NoTeamsState';
+import { TeamList } from '../components/TeamList';
 import { useTeamsQuery } from '../hooks/useTeamsQuery';
 
 function renderTeam(team: TeamReference): ReactNode {
@@ -60,17 +60,7 @@ export function FavouritesScreen({ navigation, route }: ScreenProps<'Favourites'
         )
       }
     >
-      <QueryContent query={query}>
-        {() => (
-          <SectionedList
-            key={searchText}
-            query={query}
-            sections={sections}
-            renderItem={renderTeam}
-            ListEmptyComponent={<NoTeamsState isSearching={searchText !== ''} />}
-          />
-        )}
-      </QueryContent>
+      <TeamList query={query} sections={sections} searchText={searchText} renderItem={renderTeam} />
     </Screen>
   );
 }

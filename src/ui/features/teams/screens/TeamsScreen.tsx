@@ -2,15 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SearchField } from '@ui/shared/components';
-import { QueryContent, Screen, SectionedList, TitleHeader } from '@ui/shared/layout';
+import { Screen, TitleHeader } from '@ui/shared/layout';
 
-import { NoTeamsState } from '../components/NoTeamsState';
+import { TeamList } from '../components/TeamList';
 import { TeamRow } from '../components/TeamRow';
 import { useTeamSections, type ListedTeam } from '../hooks/useTeamSections';
 import { useTeamsQuery } from '../hooks/useTeamsQuery';
-
-/** A star adds a row to Favourites, which must not move the rows that are on screen. */
-const anchoredScrollPosition = { disabled: false };
 
 function renderTeam(team: ListedTeam): ReactNode {
   return <TeamRow team={team} />;
@@ -29,19 +26,7 @@ export function TeamsScreen(): ReactNode {
         </TitleHeader>
       }
     >
-      <QueryContent query={query}>
-        {() => (
-          <SectionedList
-            // Each search starts at the top.
-            key={searchText}
-            query={query}
-            sections={sections}
-            maintainVisibleContentPosition={anchoredScrollPosition}
-            renderItem={renderTeam}
-            ListEmptyComponent={<NoTeamsState isSearching={searchText !== ''} />}
-          />
-        )}
-      </QueryContent>
+      <TeamList query={query} sections={sections} searchText={searchText} renderItem={renderTeam} />
     </Screen>
   );
 }
