@@ -6,7 +6,6 @@ import {
   personalTeamFixture as team,
   pouleFixture as poule,
 } from '@dev/fakeServer/fixtures/teams';
-import { openAdmin } from '@dev/testing/openAdmin';
 import { openTeamPage } from '@dev/testing/openTeamPage';
 import { enterText, press, TestApp } from '@dev/testing/TestApp';
 
@@ -113,7 +112,15 @@ describe('the poules', () => {
     app.server.respond('listPoules', { items: [{ ...poule, teams: [teamFixture], rowCount: 6 }] });
     app.server.respond('updatePoule', poule);
     app.server.respond('deletePoule', undefined);
-    await openAdmin(app);
+    app.server.respond('getAdminOverview', {
+      remainingSteps: [],
+      teamCount: 1,
+      memberCount: 1,
+      locationCount: 1,
+    });
+    await app.launch();
+    await press(/^More/);
+    await press('Admin');
     await press(/Poules/);
     return app;
   }
