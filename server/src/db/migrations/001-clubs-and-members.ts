@@ -2,6 +2,8 @@
 export const clubsAndMembers = `
 create type language as enum ('nl', 'en');
 create type member_status as enum ('active', 'deactivated', 'deleted');
+create type file_purpose as enum
+  ('newsImage', 'newsAttachment', 'logo', 'sponsor', 'contract', 'memberPhoto');
 
 create table clubs (
   id uuid primary key default gen_random_uuid(),
@@ -22,6 +24,8 @@ create table files (
   id uuid primary key default gen_random_uuid(),
   club_id uuid not null references clubs,
   name text not null,
+  purpose file_purpose not null,
+  uploader_id uuid,
   media_type text not null,
   is_public boolean not null,
   content bytea not null,
@@ -30,6 +34,10 @@ create table files (
   unique (club_id, id)
 );
 
+-- Uncompressed, so that a download reads one chunk without decompressing those before it.
+alter table files
+  alter column content set storage external,
+  alter column list_size_content set storage external;
 alter table clubs add foreign key (id, logo_file_id) references files (club_id, id);
 
 -- Removes case, accents, whitespace, hyphens and apostrophes. NFD does not decompose the letters
@@ -60,6 +68,7 @@ create table members (
 );
 create index on members (email);
 create index on members (club_id, search_name, id);
+alter table files add foreign key (uploader_id) references members on delete set null;
 
 create table parent_links (
   club_id uuid not null,

@@ -12,6 +12,7 @@ create table teams (
   unique (club_id, id),
   foreign key (club_id, poule_id) references poules (club_id, id) on delete set null (poule_id)
 );
+create index on teams (poule_id);
 
 create table team_roles (
   club_id uuid not null,

@@ -19,6 +19,4 @@ create table attendance (
   primary key (activity_id, local_date, member_id)
 ) with (fillfactor = 90);
 create index on attendance (member_id);
-
-create index on teams (poule_id);
 `;

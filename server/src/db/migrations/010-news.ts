@@ -1,14 +1,4 @@
 export const news = `
-create type file_purpose as enum
-  ('newsImage', 'newsAttachment', 'logo', 'sponsor', 'contract', 'memberPhoto');
-
-alter table files
-  add column purpose file_purpose not null,
-  add column uploader_id uuid references members on delete set null,
-  -- Uncompressed, so that a download reads one chunk without decompressing those before it.
-  alter column content set storage external,
-  alter column list_size_content set storage external;
-
 create table news_items (
   id uuid primary key default gen_random_uuid(),
   club_id uuid not null references clubs,
