@@ -57,6 +57,7 @@ export const phoneSchema = createTextSchema(30).regex(phonePattern, 'invalidPhon
 export const webUrlSchema = createTextSchema(2000).regex(webUrlPattern, 'invalidUrl');
 
 export const nameSchema = createTextSchema(100);
+export const searchTextSchema = createOptionalTextSchema(100);
 
 export const languageSchema = z.enum(['nl', 'en']);
 export type Language = z.infer<typeof languageSchema>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
-import { createListSchema, idParamsSchema, instantSchema } from '../core/fields';
+import { createListSchema, idParamsSchema, instantSchema, searchTextSchema } from '../core/fields';
 import { createPageSchema, pageQuerySchema } from '../core/paging';
 import { activitySummarySchema } from '../models/activity';
 import { cancelActivityBodySchema, sideSelectionSchema } from './activityFields';
@@ -101,7 +101,7 @@ export const matchRoutes = {
     summary: "Search the club's members for a referee or substitute, by their name or team",
     access: 'member',
     params: idParamsSchema,
-    query: z.object({ search: z.string().max(100).optional() }),
+    query: z.object({ search: searchTextSchema.optional() }),
     /** `hasMore` is true when more members match than `items` holds. */
     response: createListSchema(matchCandidateSchema).extend({ hasMore: z.boolean() }),
   }),

@@ -9,6 +9,7 @@ import {
   idSchema,
   nameSchema,
   phoneSchema,
+  searchTextSchema,
 } from '../core/fields';
 import { createPageSchema } from '../core/paging';
 import { memberSummarySchema } from '../models/member';
@@ -69,7 +70,7 @@ export const memberRoutes = {
     access: 'member',
     query: z.object({
       /** Part of a name. Case, accents, spaces and hyphens are ignored. */
-      search: createTextSchema(100).or(z.string().trim().max(0)).optional(),
+      search: searchTextSchema.optional(),
       includeDeactivated: z.stringbool().optional(),
       /** The previous page's `nextCursor`, which contains a name. */
       cursor: createTextSchema(500).optional(),

@@ -6,6 +6,9 @@ import { taskStateSchema } from '../models/activity';
 import { memberSummarySchema } from '../models/member';
 import { clashSchema, sideSelectionSchema } from './activityFields';
 
+/** For each team in a match. */
+export const maxTaskCount = 50;
+
 export const taskSchema = z.object({
   id: idSchema,
   matchId: idSchema,

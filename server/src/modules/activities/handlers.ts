@@ -4,14 +4,16 @@ import { runInTransaction } from '../../db/database';
 import type { RouteContext, RouteHandlers, RouteResult } from '../../http/context';
 import { requireFound } from '../../http/HttpError';
 import { defineActivityQuery } from './activityQueries';
+import { hasOnlyArchivedTeamsSql } from './archivedTeams';
 import { buildActivitySummary } from './buildActivitySummary';
 import { cancelScheduledActivities } from './cancellation';
 import { lockActivities } from './lockActivities';
 import { sendReminder } from './sendReminder';
 
-const selectDayActivities = defineActivityQuery<[clubId: string, from: Date, to: Date]>(
+const selectDayActivities = defineActivityQuery<[clubId: string, from: Date, to: Date, now: Date]>(
   'selectDayActivities',
   `where club_id = $1 and type in ('match', 'training') and starts_at >= $2 and starts_at < $3
+    and (ends_at <= $4 or not ${hasOnlyArchivedTeamsSql})
   order by starts_at, id`,
 );
 
@@ -34,12 +36,13 @@ export const activityHandlers: RouteHandlers<typeof activityRoutes> = {
   sendReminder: context => runInTransaction(context, sendReminder),
   cancelActivities: context => runInTransaction(context, cancelActivities),
 
-  async listDayActivities({ db, caller, query }) {
+  async listDayActivities({ db, caller, now, query }) {
     const activities = await selectDayActivities(
       db,
       caller.club.id,
       new Date(query.from),
       new Date(query.to),
+      now,
     );
     return { items: activities.map(activity => buildActivitySummary(caller, activity)) };
   },

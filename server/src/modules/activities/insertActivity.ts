@@ -1,8 +1,8 @@
 import type { Insertable } from 'kysely';
 
+import { insertIdempotently } from '../../db/insertIdempotently';
 import type { Activities } from '../../db/tables';
 import type { MemberContext } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
 
 type NewActivity = Omit<Insertable<Activities>, 'clubId' | 'createdBy'> & { id: string };
 
@@ -14,19 +14,7 @@ export async function insertActivity(
   { db, caller }: MemberContext,
   values: NewActivity,
 ): Promise<boolean> {
-  const owner = { clubId: caller.club.id, createdBy: caller.memberId };
-  const insertedRow = await db
-    .insertInto('activities')
-    .values({ ...values, ...owner })
-    .onConflict(conflict => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  if (insertedRow) return true;
-
-  await db
-    .selectFrom('activities')
-    .select('id')
-    .where(eb => eb.and({ ...owner, id: values.id, type: values.type }))
-    .executeTakeFirstOrThrow(() => new HttpError('conflict', `id ${values.id} is already in use`));
-  return false;
+  const row = { ...values, clubId: caller.club.id, createdBy: caller.memberId };
+  const { isInserted } = await insertIdempotently(db, 'activities', row, ['createdBy', 'type']);
+  return isInserted;
 }

@@ -4,6 +4,7 @@ import type { SavedAttendance } from '@stickside/contract';
 
 import type { RouteContext } from '../../http/context';
 import { assertAllowed, HttpError, requireFound } from '../../http/HttpError';
+import { assertClubMember } from '../members/assertClubMember';
 import {
   selectAnswer,
   selectAttendanceSubject,
@@ -23,6 +24,7 @@ function authorizeAnswer(
 ): Participation {
   const { memberId, itemType, itemId } = body;
   const teamIds = activity.teamIds.filter(teamId => teamId === (body.teamId ?? teamId));
+  if (body.teamId) requireFound(teamIds[0], `team ${body.teamId} of ${itemType} ${itemId}`);
   assertAllowed(
     teamIds.some(teamId => canAnswerFor(caller, { memberId, teamId })),
     `set attendance for member ${memberId}`,
@@ -57,6 +59,8 @@ export async function setAttendance(context: Context): Promise<SavedAttendance> 
   const { itemType, itemId, memberId, state } = body;
   const [subject] = await selectAttendanceSubject(db, itemId, caller.club.id, itemType, memberId);
   const activity = requireFound(subject, `${itemType} ${itemId}`);
+  const isOnRoster = activity.rosterEntries.some(entry => activity.teamIds.includes(entry.teamId));
+  if (!isOnRoster) await assertClubMember(context, memberId);
   const { teamId, group } = authorizeAnswer(context, activity);
   assertSameDay(context, activity);
 

@@ -1,3 +1,5 @@
+import { normalizeIP } from '@fastify/rate-limit';
+
 import type { authRoutes, Language, MemberChoice } from '@stickside/contract';
 
 import type { Database } from '../../db/database';
@@ -19,7 +21,9 @@ interface Candidate extends MemberChoice {
 
 function enforceIpLimit(context: PublicContext): Promise<void> {
   const { ipAddress, config } = context;
-  return enforceHourlyLimit(context, `sign-in:${ipAddress}`, config.signInRequestsPerHourPerIp);
+  // An IPv6 client has a whole network of addresses, which count as one.
+  const key = `sign-in:${normalizeIP(ipAddress)}`;
+  return enforceHourlyLimit(context, key, config.signInRequestsPerHourPerIp);
 }
 
 function listCandidates(db: Database, email: string): Promise<Candidate[]> {

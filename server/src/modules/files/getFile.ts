@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type { FilePurpose } from '@stickside/contract';
 
 import type { RouteContext } from '../../http/context';
@@ -11,7 +13,7 @@ function getCacheControl(file: { isPublic: boolean; purpose: FilePurpose }): str
   return file.purpose === 'memberPhoto' ? 'private, max-age=604800' : 'no-store';
 }
 
-export async function getFile(context: RouteContext<'getFile'>): Promise<Buffer> {
+export async function getFile(context: RouteContext<'getFile'>): Promise<Readable> {
   const { db, params, query, reply } = context;
   const row = await db
     .selectFrom('files')
@@ -31,6 +33,5 @@ export async function getFile(context: RouteContext<'getFile'>): Promise<Buffer>
     // A file never changes, so its id identifies the content.
     etag: `"${params.id}-${query.size}"`,
   });
-  // Fastify sends streams too, but `RouteResult` declares only buffers and strings.
-  return stream as unknown as Buffer;
+  return stream;
 }

@@ -2,6 +2,9 @@ import { definePreparedQuery, type Database } from '../../db/database';
 import { buildAnyIdSql } from '../../db/sqlFragments';
 import { defineActivityQuery } from '../activities/activityQueries';
 
+const anyActiveTeamIdSql = `any(array(
+  select id from teams where id = ${buildAnyIdSql('$5')} and not is_archived))`;
+
 /** Selects what overlaps the range: the family's teams and duties, and the favourites' matches. */
 export const selectAgendaActivities = defineActivityQuery<
   [
@@ -16,10 +19,10 @@ export const selectAgendaActivities = defineActivityQuery<
   'selectAgendaActivities',
   `where id = any(array(
     select id from activities
-    where team_id = ${buildAnyIdSql('$5')} and ends_at > $2 and starts_at < $3
+    where team_id = ${anyActiveTeamIdSql} and ends_at > $2 and starts_at < $3
       and (type = 'match' or team_id = ${buildAnyIdSql('$4')})
     union all
-    select id from activities where opponent_team_id = ${buildAnyIdSql('$5')} and ends_at > $2
+    select id from activities where opponent_team_id = ${anyActiveTeamIdSql} and ends_at > $2
     union all
     select activity_id from activity_assignments where member_id = ${buildAnyIdSql('$6')}
     union all

@@ -1,12 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Contract } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
+import { insertIdempotently } from '../../db/insertIdempotently';
 import type { MemberContext, RouteContext } from '../../http/context';
 import { HttpError } from '../../http/HttpError';
 import { assertUsableFile } from '../files/assertUsableFile';
-import { getContract, loadContracts, lockContract } from './contractQueries';
+import { getContract, lockContract } from './contractQueries';
 
 async function assertNoHours(context: MemberContext, contractId: string): Promise<void> {
   const { hasHours } = await getContract(context, contractId);
@@ -15,16 +14,10 @@ async function assertNoHours(context: MemberContext, contractId: string): Promis
 
 export async function createContract(context: RouteContext<'createContract'>): Promise<Contract> {
   const { db, caller, body } = context;
-  const id = body.id ?? randomUUID();
   await assertUsableFile(context, body.fileId, 'contract');
-  await db
-    .insertInto('contracts')
-    .values({ ...body, id, clubId: caller.club.id })
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
-  const [contract] = await loadContracts(context, { id, memberId: body.memberId });
-  if (!contract) throw new HttpError('conflict', `id ${id} belongs to another contract`);
-  return contract;
+  const values = { ...body, clubId: caller.club.id };
+  const { id } = await insertIdempotently(db, 'contracts', values, ['memberId']);
+  return getContract(context, id);
 }
 
 export function updateContract(requestContext: RouteContext<'updateContract'>): Promise<Contract> {

@@ -1,32 +1,15 @@
-import { timingSafeEqual } from 'node:crypto';
-
 import { buildRequestPath, hoursRoutes, type RouteOutput } from '@stickside/contract';
 
 import type { RouteContext } from '../../http/context';
 import { assertAllowed, HttpError } from '../../http/HttpError';
-import { signFileAccess } from '../files/fileUrls';
+import { isValidSignature, signFileAccess } from '../files/fileUrls';
 import { exportHours, resolveExportOptions, type ExportOptions } from './exportHours';
 
 const linkLifetimeMs = 5 * 60 * 1000;
 
-interface ExportClaims extends ExportOptions {
-  adminId: string;
-  /** Milliseconds since the epoch. */
-  expiresAt: number;
-}
-
-function signClaims(secret: string, { adminId, month, language, expiresAt }: ExportClaims): string {
-  return signFileAccess(secret, `hours-export/${adminId}/${month}/${language}`, expiresAt);
-}
-
-function isLinkValid({ config, now, query }: RouteContext<'downloadHoursExport'>): boolean {
-  const expectedSignature = Buffer.from(signClaims(config.secret, query));
-  const signature = Buffer.from(query.signature);
-  return (
-    now.getTime() < query.expiresAt &&
-    signature.length === expectedSignature.length &&
-    timingSafeEqual(signature, expectedSignature)
-  );
+/** Returns what stands for the export's file id in a signature. */
+function getExportId({ adminId, month, language }: ExportOptions & { adminId: string }): string {
+  return `hours-export/${adminId}/${month}/${language}`;
 }
 
 export async function createHoursExportLink(
@@ -38,7 +21,8 @@ export async function createHoursExportLink(
     adminId: caller.memberId,
     expiresAt: now.getTime() + linkLifetimeMs,
   };
-  const query = { ...claims, signature: signClaims(config.secret, claims) };
+  const signature = signFileAccess(config.secret, getExportId(claims), claims.expiresAt);
+  const query = { ...claims, signature };
   return {
     url: buildRequestPath(hoursRoutes.downloadHoursExport.path, { query }),
     expiresAt: new Date(claims.expiresAt).toISOString(),
@@ -50,7 +34,10 @@ export async function downloadHoursExport(
   context: RouteContext<'downloadHoursExport'>,
 ): Promise<string> {
   const { db, query } = context;
-  assertAllowed(isLinkValid(context), 'use an expired or altered export URL');
+  assertAllowed(
+    isValidSignature(context, getExportId(query), query),
+    'use an expired or altered export URL',
+  );
   const club = await db
     .selectFrom('members')
     .innerJoin('clubs', 'clubs.id', 'clubId')

@@ -1,19 +1,19 @@
-import { randomUUID } from 'node:crypto';
-
 import type { HourEntry } from '@stickside/contract';
 
+import { insertIdempotently } from '../../db/insertIdempotently';
 import type { MemberContext, RouteContext } from '../../http/context';
-import { assertAllowed, HttpError, requireFound } from '../../http/HttpError';
+import { assertAllowed, requireFound } from '../../http/HttpError';
 import { lockContract } from './contractQueries';
 import { saveWithinDayLimits } from './dayLimits';
 import { canLogHours } from './permissions';
 
-function findHourEntry({ db, caller }: MemberContext, id: string): Promise<HourEntry | undefined> {
-  return db
+async function getHourEntry({ db, caller }: MemberContext, id: string): Promise<HourEntry> {
+  const entry = await db
     .selectFrom('hourEntries')
     .selectAll()
     .where(eb => eb.and({ clubId: caller.club.id, id }))
     .executeTakeFirst();
+  return requireFound(entry, `hour entry ${id}`);
 }
 
 async function authorizeHourChange(context: MemberContext, contractId: string): Promise<void> {
@@ -22,7 +22,7 @@ async function authorizeHourChange(context: MemberContext, contractId: string): 
 }
 
 async function getOwnHourEntry(context: MemberContext, id: string): Promise<HourEntry> {
-  const entry = requireFound(await findHourEntry(context, id), `hour entry ${id}`);
+  const entry = await getHourEntry(context, id);
   await authorizeHourChange(context, entry.contractId);
   return entry;
 }
@@ -31,19 +31,11 @@ export function createHourEntry(
   requestContext: RouteContext<'createHourEntry'>,
 ): Promise<HourEntry> {
   const { caller, params, body } = requestContext;
-  const id = body.id ?? randomUUID();
+  const values = { ...body, clubId: caller.club.id, contractId: params.id };
   return saveWithinDayLimits(requestContext, async context => {
     await authorizeHourChange(context, params.id);
-    await context.db
-      .insertInto('hourEntries')
-      .values({ ...body, id, clubId: caller.club.id, contractId: params.id })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
-    const entry = await findHourEntry(context, id);
-    if (entry?.contractId !== params.id) {
-      throw new HttpError('conflict', `id ${id} belongs to another hour entry`);
-    }
-    return entry;
+    const { id } = await insertIdempotently(context.db, 'hourEntries', values, ['contractId']);
+    return getHourEntry(context, id);
   });
 }
 

@@ -1,9 +1,9 @@
 import type { ClubLocation } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
+import { insertIdempotently } from '../../db/insertIdempotently';
 import type { MemberContext, RouteContext } from '../../http/context';
 import { assertAllowed, createFieldError } from '../../http/HttpError';
-import { insertIdempotently } from '../admin/insertIdempotently';
 import { lockClub } from '../clubs/lockClub';
 import { getLocation } from './locationQueries';
 import { canCreateLocation } from './permissions';
@@ -39,7 +39,8 @@ export function createLocation(context: RouteContext<'createLocation'>): Promise
     const { db, caller, body } = transactionContext;
     assertAllowed(canCreateLocation(caller), 'create a location');
     await assertValidLocation(transactionContext, body);
-    const id = await insertIdempotently(db, 'locations', { ...body, clubId: caller.club.id });
+    const values = { ...body, clubId: caller.club.id };
+    const { id } = await insertIdempotently(db, 'locations', values, ['name']);
     return getLocation(transactionContext, id);
   });
 }

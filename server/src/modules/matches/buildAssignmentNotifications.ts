@@ -1,35 +1,49 @@
-import { getFirstName, groupBy } from '@stickside/contract';
+import { getFirstName, groupBy, type Club } from '@stickside/contract';
 
 import type { ClubContext } from '../../http/context';
-import type { ActivityRecord } from '../activities/activityRecord';
+import type { ActivityRecord, Assignment } from '../activities/activityRecord';
 import { isUpcoming } from '../activities/activityStatus';
 import type { ActivityNotification } from '../activities/notifications/audiences';
 import { buildDutyNotification } from '../activities/notifications/buildNotification';
+import type { DutyChange } from '../activities/notifications/messages';
 
-/** Builds the notifications for the referees and substitutes whom `after` has and `before` has not. */
-export function buildAssignmentNotifications(
-  { caller, now }: ClubContext,
-  before: ActivityRecord,
-  after: ActivityRecord,
-): ActivityNotification[] {
-  if (!isUpcoming(after, now)) return [];
-  const addedAssignments = after.assignments.filter(
+/** Returns the assignments that `match` has and `other` has not. */
+function subtractAssignments(match: ActivityRecord, other: ActivityRecord): Assignment[] {
+  return match.assignments.filter(
     ({ memberId, role }) =>
-      !before.assignments.some(
-        previous => previous.memberId === memberId && previous.role === role,
-      ),
+      !other.assignments.some(entry => entry.memberId === memberId && entry.role === role),
   );
-  return [...groupBy(addedAssignments, ({ role }) => role)].map(([role, assignments]) => {
+}
+
+function buildRoleNotifications(
+  club: Club,
+  match: ActivityRecord,
+  changedAssignments: Assignment[],
+  change: DutyChange,
+): ActivityNotification[] {
+  return [...groupBy(changedAssignments, ({ role }) => role)].map(([role, assignments]) => {
     const audience = {
       memberIds: assignments.map(({ memberId }) => memberId),
       includesParents: true,
     };
     const firstNames = assignments.map(({ name }) => getFirstName(name));
-    return buildDutyNotification(caller.club, after, audience, messages => {
-      const names = new Intl.ListFormat(messages.locale).format(firstNames);
-      return role === 'referee'
-        ? messages.formatRefereeDuty(names)
-        : messages.formatSubstituteDuty(names);
+    return buildDutyNotification(club, match, audience, messages => {
+      const formatDuty =
+        role === 'referee' ? messages.formatRefereeDuty : messages.formatSubstituteDuty;
+      return messages.dutyPrefixes[change] + formatDuty(messages.listFormat.format(firstNames));
     });
   });
+}
+
+/** Builds the notifications for the referees and substitutes who were added or removed. */
+export function buildAssignmentNotifications(
+  { caller: { club }, now }: ClubContext,
+  before: ActivityRecord,
+  after: ActivityRecord,
+): ActivityNotification[] {
+  if (!isUpcoming(after, now)) return [];
+  return [
+    ...buildRoleNotifications(club, after, subtractAssignments(after, before), 'assigned'),
+    ...buildRoleNotifications(club, after, subtractAssignments(before, after), 'released'),
+  ];
 }

@@ -9,6 +9,7 @@ import { slicePage } from '../../http/paging';
 import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
 import { defineActivityQuery } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';
+import { hasOnlyArchivedTeamsSql } from '../activities/archivedTeams';
 import { buildActivitySummary } from '../activities/buildActivitySummary';
 
 const pageSize = 40;
@@ -26,7 +27,7 @@ function defineComingMatchesQuery(filter: MatchFilter, condition: string): PageQ
   return defineActivityQuery(
     `selectComingMatches:${filter}`,
     `where club_id = $1 and type = 'match' and (starts_at, id) > ($2, $3)
-      and status <> 'played' and ${condition}
+      and status <> 'played' and not ${hasOnlyArchivedTeamsSql} and ${condition}
     order by starts_at, id limit ${pageSize + 1}`,
   );
 }

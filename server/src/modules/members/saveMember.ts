@@ -1,8 +1,8 @@
 import type { MemberProfile } from '@stickside/contract';
 
+import { insertIdempotently } from '../../db/insertIdempotently';
 import type { MemberContext, RouteContext } from '../../http/context';
 import { createFieldError } from '../../http/HttpError';
-import { insertIdempotently } from '../admin/insertIdempotently';
 import { isInFamily } from '../auth/caller';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { lockMember } from './lockMember';
@@ -31,8 +31,9 @@ export async function createMember(context: RouteContext<'createMember'>): Promi
   const { db, caller, body } = context;
   await assertMemberNumberAvailable(context, body);
   await assertUsableFile(context, body.photoFileId, 'memberPhoto');
-  const memberId = await insertIdempotently(db, 'members', { ...body, clubId: caller.club.id });
-  return getMemberProfile(context, memberId);
+  const values = { ...body, clubId: caller.club.id };
+  const { id } = await insertIdempotently(db, 'members', values, ['name']);
+  return getMemberProfile(context, id);
 }
 
 /** A form shows hidden contact details as empty fields, so saving it must not clear them. */

@@ -2,6 +2,7 @@ import { compareNames, type MemberSummary } from '@stickside/contract';
 
 import type { MemberContext, RouteContext } from '../../http/context';
 import { getMemberPhotoUrl } from '../files/fileUrls';
+import { assertClubMember } from '../members/assertClubMember';
 import { assertOtherMember } from './permissions';
 
 export async function listBlockedMembers(
@@ -34,11 +35,9 @@ export async function blockMember({
     .execute();
 }
 
-export async function unblockMember({
-  db,
-  caller,
-  params,
-}: RouteContext<'unblockMember'>): Promise<void> {
+export async function unblockMember(context: RouteContext<'unblockMember'>): Promise<void> {
+  const { db, caller, params } = context;
+  await assertClubMember(context, params.id);
   await db
     .deleteFrom('memberBlocks')
     .where(eb => eb.and({ blockerId: caller.memberId, blockedId: params.id }))

@@ -1,9 +1,8 @@
-import { randomUUID } from 'node:crypto';
-
 import type { NewsItem } from '@stickside/contract';
 
+import { insertIdempotently } from '../../db/insertIdempotently';
 import type { MemberContext, RouteContext } from '../../http/context';
-import { HttpError, requireFound } from '../../http/HttpError';
+import { requireFound } from '../../http/HttpError';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import { buildExcerpt } from './buildExcerpt';
@@ -46,31 +45,15 @@ async function completeSave(
   return { ...item, pushSent: true };
 }
 
-/** Returns the item that an earlier request of the caller created with `id`. */
-async function getPreviouslyCreatedItem(context: MemberContext, id: string): Promise<NewsItem> {
-  const item = await getNewsItem(context, id);
-  const ownRow = await context.db
-    .selectFrom('newsItems')
-    .select('id')
-    .where(eb => eb.and({ id, authorId: context.caller.memberId }))
-    .executeTakeFirst();
-  if (!ownRow) throw new HttpError('conflict', `news item ${id} has another author`);
-  return item;
-}
-
 /** `context.db` must be a transaction. */
 export async function createNewsItem(context: RouteContext<'createNewsItem'>): Promise<NewsItem> {
   const { db, caller, now } = context;
-  const { id = randomUUID(), title, body, imageFileId } = context.body;
+  const { id, title, body, imageFileId } = context.body;
   await assertUsableFile(context, imageFileId, 'newsImage');
   const origin = { clubId: caller.club.id, authorId: caller.memberId, publishedAt: now };
-  const insertedRow = await db
-    .insertInto('newsItems')
-    .values({ id, title, body, imageFileId, ...origin })
-    .onConflict(conflict => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirst();
-  return insertedRow ? completeSave(context, id) : getPreviouslyCreatedItem(context, id);
+  const values = { id, title, body, imageFileId, ...origin };
+  const row = await insertIdempotently(db, 'newsItems', values, ['authorId']);
+  return row.isInserted ? completeSave(context, row.id) : getNewsItem(context, row.id);
 }
 
 /** `context.db` must be a transaction. */

@@ -1,6 +1,6 @@
 import type { RouteContext, RouteResult } from '../../http/context';
 import { HttpError } from '../../http/HttpError';
-import { findSessionCaller } from '../auth/sessions';
+import { authenticateMember } from '../auth/authorizeRequest';
 import { getClub } from '../clubs/clubQueries';
 
 type Context = RouteContext<'registerDevice'>;
@@ -11,34 +11,21 @@ interface DeviceOwner {
 }
 
 /** Applies the `club` access rule, except that a guest's `clubId` can also be in the body. */
-async function findDeviceOwner({
-  db,
-  reply,
-  query,
-  body,
-}: Context): Promise<DeviceOwner | undefined> {
-  const { authorization } = reply.request.headers;
-  if (!authorization) {
-    const clubId = body.clubId ?? query.clubId;
-    return clubId ? { clubId: (await getClub(db, clubId)).id, sessionId: null } : undefined;
+async function authenticateOwner({ db, reply, query, body }: Context): Promise<DeviceOwner> {
+  const clubId = body.clubId ?? query.clubId;
+  if (clubId && !reply.request.headers.authorization) {
+    return { clubId: (await getClub(db, clubId)).id, sessionId: null };
   }
-  const caller = await findSessionCaller(db, authorization.replace(/^Bearer /i, ''));
-  if (!caller) return undefined;
-  if (body.clubId && body.clubId !== caller.club.id) {
-    throw new HttpError('notFound', `club ${body.clubId} is not the club of the session`);
+  const caller = await authenticateMember(db, reply.request);
+  if (clubId && clubId !== caller.club.id) {
+    throw new HttpError('notFound', `club ${clubId} is not the club of the session`);
   }
   return { clubId: caller.club.id, sessionId: caller.sessionId };
 }
 
 /** Stores the token for the caller, replacing the member or guest who registered it before. */
 export async function registerDevice(context: Context): Promise<RouteResult<'registerDevice'>> {
-  const owner = await findDeviceOwner(context);
-  if (!owner) {
-    throw new HttpError(
-      'unauthenticated',
-      'The request needs a valid session token, or clubId alone',
-    );
-  }
+  const owner = await authenticateOwner(context);
   const values = { ...context.body, ...owner, isRejected: false };
   return context.db
     .insertInto('devices')

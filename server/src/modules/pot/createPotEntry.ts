@@ -1,8 +1,9 @@
 import type { PotEntry } from '@stickside/contract';
 
 import type { RouteContext } from '../../http/context';
-import { assertAllowed, HttpError, requireFound } from '../../http/HttpError';
+import { assertAllowed, HttpError } from '../../http/HttpError';
 import { isTeamManager } from '../auth/caller';
+import { assertClubMember } from '../members/assertClubMember';
 import { getAudienceTeam } from '../teams/getAudienceTeam';
 import { isPotMember } from './permissions';
 import { buildPotEntry, findPotEntry } from './potEntries';
@@ -13,16 +14,11 @@ type Context = RouteContext<'createPotEntry'>;
 
 /** A member who has left takes deposits only, so that their balance can be settled. */
 async function assertPotMember(context: Context, memberId: string): Promise<void> {
-  const { db, caller, body } = context;
+  const { body } = context;
   const potMembers = await listPotMembers(context, body.teamId);
   const potMember = potMembers.find(member => member.memberId === memberId);
   if (potMember && (!potMember.hasLeft || body.kind === 'deposit')) return;
-  const clubMember = await db
-    .selectFrom('members')
-    .select('id')
-    .where(eb => eb.and({ clubId: caller.club.id, id: memberId }))
-    .executeTakeFirst();
-  requireFound(clubMember, `member ${memberId}`);
+  await assertClubMember(context, memberId);
   throw new HttpError('notPotMember', `member ${memberId} is not in team ${body.teamId}`);
 }
 

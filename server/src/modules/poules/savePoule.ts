@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { calculatePoints, type Poule, type PouleStandings } from '@stickside/contract';
 
+import { insertIdempotently } from '../../db/insertIdempotently';
 import type { RouteContext } from '../../http/context';
 import { assertCanEditStandings } from './permissions';
 import { getPoule, lockPoule } from './pouleQueries';
@@ -10,12 +9,8 @@ import { listStandingRows, replaceStandingRows } from './standingQueries';
 
 export async function createPoule(context: RouteContext<'createPoule'>): Promise<Poule> {
   const { db, caller, body } = context;
-  const id = body.id ?? randomUUID();
-  await db
-    .insertInto('poules')
-    .values({ ...body, id, clubId: caller.club.id })
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
+  const values = { ...body, clubId: caller.club.id };
+  const { id } = await insertIdempotently(db, 'poules', values, []);
   return getPoule(context, id);
 }
 

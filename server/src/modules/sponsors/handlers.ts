@@ -1,7 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import type { sponsorRoutes } from '@stickside/contract';
 
+import { insertIdempotently } from '../../db/insertIdempotently';
 import type { RouteHandlers } from '../../http/context';
 import { requireFound } from '../../http/HttpError';
 import { assertUsableFile } from '../files/assertUsableFile';
@@ -12,13 +11,9 @@ export const sponsorHandlers: RouteHandlers<typeof sponsorRoutes> = {
 
   async createSponsor(context) {
     const { db, caller, body } = context;
-    const { id = randomUUID() } = body;
     await assertUsableFile(context, body.imageFileId, 'sponsor');
-    await db
-      .insertInto('sponsors')
-      .values({ ...body, id, clubId: caller.club.id })
-      .onConflict(conflict => conflict.doNothing())
-      .execute();
+    const values = { ...body, clubId: caller.club.id };
+    const { id } = await insertIdempotently(db, 'sponsors', values, []);
     return getSponsor(context, id);
   },
 

@@ -10,7 +10,7 @@ export const taskHandlers: RouteHandlers<typeof taskRoutes> = {
   listTaskCandidates,
   createTask: context => runInTransaction(context, createTask),
   updateTask: context => runInTransaction(context, updateTask),
-  deleteTask,
+  deleteTask: context => runInTransaction(context, deleteTask),
   acceptTask: context => runInTransaction(context, acceptTask),
   declineTask: context => runInTransaction(context, declineTask),
   completeTask: context => runInTransaction(context, completeTask),

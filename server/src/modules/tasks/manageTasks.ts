@@ -1,17 +1,16 @@
-import { randomUUID } from 'node:crypto';
+import { maxTaskCount, type Task } from '@stickside/contract';
 
-import { getFirstName, type Task } from '@stickside/contract';
-
+import { insertIdempotently } from '../../db/insertIdempotently';
 import type { MemberContext, RouteContext } from '../../http/context';
-import { assertAllowed, createFieldError, HttpError } from '../../http/HttpError';
+import { assertAllowed, createFieldError } from '../../http/HttpError';
 import { assertActiveMembers } from '../activities/activityLinks';
 import type { ActivityRecord } from '../activities/activityRecord';
-import { assertNotCancelled, isUpcoming } from '../activities/activityStatus';
+import { assertNotCancelled } from '../activities/activityStatus';
 import { lockActivity } from '../activities/lockActivities';
-import { buildDutyNotification } from '../activities/notifications/buildNotification';
+import { notifyOncePerMember } from '../activities/notifications/audiences';
 import { isTeamManager } from '../auth/caller';
-import { enqueueNotification } from '../notifications/enqueueNotification';
 import { buildTask, type TaskRecord } from './buildTask';
+import { buildTaskNotifications } from './buildTaskNotifications';
 import { getManagedTeamId } from './permissions';
 import { getTask, lockTask } from './taskQueries';
 
@@ -28,6 +27,15 @@ async function assertAssignable(
     .executeTakeFirstOrThrow(() => createFieldError('assigneeId', 'notInTeam'));
 }
 
+async function assertTaskCount({ db }: MemberContext, task: TaskRecord): Promise<void> {
+  const { taskCount } = await db
+    .selectFrom('tasks')
+    .select(({ fn }) => fn.countAll<number>().as('taskCount'))
+    .where(eb => eb.and({ activityId: task.matchId, teamId: task.teamId }))
+    .executeTakeFirstOrThrow();
+  if (taskCount > maxTaskCount) throw createFieldError('title', `tooMany:${maxTaskCount}`);
+}
+
 /** Gives `task` to `assigneeId`, or reopens it for null. The same assignee keeps the task's state. */
 async function assignTask(
   context: MemberContext,
@@ -35,53 +43,39 @@ async function assignTask(
   task: TaskRecord,
   assigneeId = task.assigneeId,
 ): Promise<TaskRecord> {
-  const { db, caller, now } = context;
+  const { db } = context;
   if (assigneeId === task.assigneeId) return task;
   if (assigneeId) await assertAssignable(context, task.teamId, assigneeId);
   const state = assigneeId ? 'assigned' : 'open';
   await db.updateTable('tasks').set({ assigneeId, state }).where('id', '=', task.id).execute();
 
   const savedTask = await getTask(context, task.id);
-  const { assigneeName, title } = savedTask;
-  if (assigneeId && assigneeName && isUpcoming(match, now)) {
-    const audience = { memberIds: [assigneeId], includesParents: true };
-    const notification = buildDutyNotification(caller.club, match, audience, messages =>
-      messages.formatTaskDuty(getFirstName(assigneeName), title),
-    );
-    await enqueueNotification(context, notification);
-  }
+  await notifyOncePerMember(context, [
+    ...buildTaskNotifications(context, match, savedTask, 'assigned'),
+    ...buildTaskNotifications(context, match, task, 'released'),
+  ]);
   return savedTask;
 }
 
+/** A refusal relies on the transaction's rollback. */
 export async function createTask(context: RouteContext<'createTask'>): Promise<Task> {
   const { db, caller, params } = context;
-  const { id = randomUUID(), title, assigneeId } = context.body;
+  const { id, title, assigneeId } = context.body;
   const match = await lockActivity(context, 'match', params.id);
   const teamId = getManagedTeamId(context, match);
-  const identity = {
-    id,
-    clubId: caller.club.id,
-    activityId: match.id,
-    teamId,
-    createdBy: caller.memberId,
-  };
-
-  const retriedRow = await db
-    .selectFrom('tasks')
-    .select('id')
-    .where(eb => eb.and(identity))
-    .executeTakeFirst();
-  if (retriedRow) return buildTask(caller, match, await getTask(context, id));
+  const identity = { activityId: match.id, teamId, createdBy: caller.memberId };
+  const row = await insertIdempotently(
+    db,
+    'tasks',
+    { ...identity, id, clubId: caller.club.id, title, state: 'open' },
+    ['activityId', 'teamId', 'createdBy'],
+  );
+  const task = await getTask(context, row.id);
+  if (!row.isInserted) return buildTask(caller, match, task);
 
   assertNotCancelled(match);
-  await db
-    .insertInto('tasks')
-    .values({ ...identity, title, state: 'open' })
-    .onConflict(conflict => conflict.doNothing())
-    .returning('id')
-    .executeTakeFirstOrThrow(() => new HttpError('conflict', `id ${id} is already in use`));
-  const task = await assignTask(context, match, await getTask(context, id), assigneeId);
-  return buildTask(caller, match, task);
+  await assertTaskCount(context, task);
+  return buildTask(caller, match, await assignTask(context, match, task, assigneeId));
 }
 
 export async function updateTask(context: RouteContext<'updateTask'>): Promise<Task> {
@@ -94,7 +88,8 @@ export async function updateTask(context: RouteContext<'updateTask'>): Promise<T
 }
 
 export async function deleteTask(context: RouteContext<'deleteTask'>): Promise<void> {
-  const { id, teamId } = await getTask(context, context.params.id);
-  assertAllowed(isTeamManager(context.caller, teamId), `delete task ${id}`);
-  await context.db.deleteFrom('tasks').where('id', '=', id).execute();
+  const { task, match } = await lockTask(context, context.params.id);
+  assertAllowed(isTeamManager(context.caller, task.teamId), `delete task ${task.id}`);
+  await context.db.deleteFrom('tasks').where('id', '=', task.id).execute();
+  await notifyOncePerMember(context, buildTaskNotifications(context, match, task, 'released'));
 }

@@ -1,8 +1,8 @@
 import type { TeamDetail } from '@stickside/contract';
 
 import { runInTransaction, type Database } from '../../db/database';
+import { insertIdempotently } from '../../db/insertIdempotently';
 import type { RouteContext } from '../../http/context';
-import { insertIdempotently } from '../admin/insertIdempotently';
 import { releaseTeamDuties } from '../members/releaseDuties';
 import { lockTeam } from './lockTeam';
 import { getTeamDetail } from './teamDetail';
@@ -30,8 +30,9 @@ async function moveRoles(
 
 export async function createTeam(context: RouteContext<'createTeam'>): Promise<TeamDetail> {
   const { db, caller, body } = context;
-  const teamId = await insertIdempotently(db, 'teams', { ...body, clubId: caller.club.id });
-  return getTeamDetail(context, teamId);
+  const values = { ...body, clubId: caller.club.id };
+  const { id } = await insertIdempotently(db, 'teams', values, ['name']);
+  return getTeamDetail(context, id);
 }
 
 export function updateTeam(context: RouteContext<'updateTeam'>): Promise<TeamDetail> {

@@ -5,6 +5,26 @@ import { buildFixture } from '../buildFixture';
 import { groupLocations } from '../groupLocations';
 import type { Messages } from './messages';
 
+type StartFormats = Record<'day' | 'time', Intl.DateTimeFormat>;
+
+const startFormatsByKey = new Map<string, StartFormats>();
+
+/** Creating a format is far slower than using one, and an import describes thousands of matches. */
+function getStartFormats(locale: string, timeZone: string): StartFormats {
+  const key = `${locale} ${timeZone}`;
+  const formats = startFormatsByKey.get(key) ?? {
+    day: new Intl.DateTimeFormat(locale, {
+      timeZone,
+      weekday: 'long',
+      day: 'numeric',
+      month: 'long',
+    }),
+    time: new Intl.DateTimeFormat(locale, { timeZone, timeStyle: 'short' }),
+  };
+  startFormatsByKey.set(key, formats);
+  return formats;
+}
+
 /** Returns a name such as "Training MO14-1", which reads the same in Dutch and English. */
 export function formatActivityName(club: Club, activity: ActivityRecord): string {
   if (activity.itemType === 'match') {
@@ -21,16 +41,8 @@ export function formatStart(
   { startsAt, isTimeKnown }: ActivityRecord,
   { locale, timeUnknown }: Messages,
 ): string {
-  const day = startsAt.toLocaleDateString(locale, {
-    timeZone,
-    weekday: 'long',
-    day: 'numeric',
-    month: 'long',
-  });
-  const time = isTimeKnown
-    ? startsAt.toLocaleTimeString(locale, { timeZone, timeStyle: 'short' })
-    : timeUnknown;
-  return `${day}, ${time}`;
+  const { day, time } = getStartFormats(locale, timeZone);
+  return `${day.format(startsAt)}, ${isTimeKnown ? time.format(startsAt) : timeUnknown}`;
 }
 
 export function formatLocations({ locations }: ActivityRecord): string {

@@ -2,6 +2,7 @@ import type { Language } from '@stickside/contract';
 
 const english = {
   locale: 'en-GB',
+  listFormat: new Intl.ListFormat('en-GB'),
   timeUnknown: 'time to be announced',
   answerAgain: 'Please answer again for the new day.',
   created: 'New',
@@ -13,6 +14,7 @@ const english = {
   newLocation: 'New location',
   newTimeAndLocation: 'New time and location',
   reminder: 'Please answer',
+  dutyPrefixes: { assigned: '', released: 'No longer needed – ' },
   formatSeriesStart: (start: string): string => `Every week from ${start}`,
   formatCancelledCount: (count: number): string => `${count} activities cancelled`,
   formatRefereeDuty: (names: string): string => `Referee duty for ${names}`,
@@ -22,9 +24,11 @@ const english = {
 };
 
 export type Messages = typeof english;
+export type DutyChange = keyof Messages['dutyPrefixes'];
 
 const dutch: Messages = {
   locale: 'nl-NL',
+  listFormat: new Intl.ListFormat('nl-NL'),
   timeUnknown: 'tijd volgt nog',
   answerAgain: 'Geef je aanwezigheid opnieuw door voor de nieuwe dag.',
   created: 'Nieuw',
@@ -36,6 +40,7 @@ const dutch: Messages = {
   newLocation: 'Nieuwe locatie',
   newTimeAndLocation: 'Nieuwe tijd en locatie',
   reminder: 'Geef je aanwezigheid door',
+  dutyPrefixes: { assigned: '', released: 'Vervalt – ' },
   formatSeriesStart: start => `Elke week vanaf ${start}`,
   formatCancelledCount: count => `${count} activiteiten afgelast`,
   formatRefereeDuty: names => `Fluitbeurt voor ${names}`,
