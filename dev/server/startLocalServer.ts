@@ -1,7 +1,12 @@
 import { runOnce } from 'graphile-worker';
 
 import { buildServer } from '@server/buildServer';
-import { createDatabase, createPool, type Database } from '@server/db/database';
+import {
+  createDatabase,
+  createPool,
+  requestQueryTimeouts,
+  type Database,
+} from '@server/db/database';
 import type { Clock, FeedReader, PushMessage, ServerConfig } from '@server/dependencies';
 import { buildRunnerOptions } from '@server/jobs/buildRunnerOptions';
 import { startWorker } from '@server/jobs/startWorker';
@@ -43,7 +48,7 @@ export interface LocalServer {
 /** Starts the real server with fake mail and push, which it lists at /dev/mail and /dev/push. */
 export async function startLocalServer(options: LocalServerOptions): Promise<LocalServer> {
   const { databaseUrl, clock, feedReader, host = '127.0.0.1', port = 0 } = options;
-  const db = createDatabase(databaseUrl);
+  const db = createDatabase(databaseUrl, requestQueryTimeouts);
   const mailer = new FakeMailer();
   const pushSender = new FakePushSender();
   const config = { ...localConfig, ...options.config };

@@ -10,16 +10,24 @@ import type { ServerDependencies } from './dependencies';
 import { handlers } from './handlers';
 import { compressionOptions } from './http/compressionOptions';
 import { helmetOptions } from './http/helmetOptions';
-import { registerErrorHandlers } from './http/registerErrorHandlers';
+import { registerBodyHooks } from './http/registerBodyHooks';
+import { registerDrainHook } from './http/registerDrainHook';
+import { registerErrorHandlers, sendError } from './http/registerErrorHandlers';
 import { registerRoutes } from './http/registerRoutes';
 import { RequestLogController } from './http/RequestLogController';
 
 const maxJsonBodyBytes = 1024 * 1024;
+/** Ends a request whose body has stalled. The largest upload fits at 300 kbit/s. */
+const requestTimeoutMs = 10 * 60 * 1000;
 
 /** Creates the server with its plugins and without routes. */
 export async function buildBaseServer({ config }: ServerDependencies): Promise<FastifyInstance> {
   const server = fastify({
     bodyLimit: maxJsonBodyBytes,
+    requestTimeout: requestTimeoutMs,
+    frameworkErrors: sendError,
+    // The database closes after the server, so a request on an open connection can still be served.
+    return503OnClosing: false,
     trustProxy: config.trustedProxies.length > 0 && config.trustedProxies,
     logController: new RequestLogController(),
     logger: {
@@ -47,6 +55,8 @@ export async function buildBaseServer({ config }: ServerDependencies): Promise<F
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
   });
+  registerBodyHooks(server);
+  registerDrainHook(server);
   registerErrorHandlers(server);
   return server;
 }

@@ -23,7 +23,7 @@ const environmentSchema = z.object({
     .transform(text => text.split(',').map(address => address.trim()))
     .default([]),
   REQUESTS_PER_MINUTE_PER_IP: z.coerce.number().int().positive().default(12_000),
-  SIGN_IN_REQUESTS_PER_HOUR_PER_IP: z.coerce.number().int().positive().default(1_000),
+  SIGN_IN_REQUESTS_PER_HOUR_PER_IP: z.coerce.number().int().positive().default(2_000),
   NATIONAL_NEWS_FEED_URL: z.url({ protocol: /^https?$/ }).optional(),
 });
 

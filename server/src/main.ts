@@ -2,7 +2,7 @@ import { createFeedReader } from './adapters/feedReader';
 import { createPlatformPushSender, listPushWarnings } from './adapters/platformPushSender';
 import { createSmtpMailer } from './adapters/smtpMailer';
 import { buildServer } from './buildServer';
-import { createDatabase } from './db/database';
+import { createDatabase, requestQueryTimeouts } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
 import type { Clock } from './dependencies';
 import { readEnvironment } from './environment';
@@ -12,7 +12,8 @@ import { registerShutdownHandler, runCommand } from './runCommand';
 runCommand(async () => {
   const environment = readEnvironment(process.env);
   await migrateDatabase(environment.DATABASE_URL);
-  const db = createDatabase(environment.DATABASE_URL);
+  const db = createDatabase(environment.DATABASE_URL, requestQueryTimeouts);
+  const mailer = createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM);
   const clock: Clock = { now: () => new Date() };
   const pushSender = createPlatformPushSender(environment, clock);
   const server = await buildServer({
@@ -27,7 +28,7 @@ runCommand(async () => {
     },
     db,
     clock,
-    mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
+    mailer,
     pushSender,
     feedReader: createFeedReader(),
   });
@@ -36,6 +37,6 @@ runCommand(async () => {
   const worker = startWorker(environment.DATABASE_URL, { clock, pushSender, log: server.log });
   registerShutdownHandler(async () => {
     await Promise.all([server.close(), worker.stop()]);
-    await db.destroy();
+    await Promise.all([mailer.drain(), db.destroy()]);
   });
 });

@@ -1,12 +1,28 @@
+import { setTimeout } from 'node:timers/promises';
+
 import { createTransport } from 'nodemailer';
 
 import type { Mailer } from '../dependencies';
 
-export function createSmtpMailer(smtpUrl: string, fromAddress: string): Mailer {
+const drainTimeoutMs = 5_000;
+
+interface SmtpMailer extends Mailer {
+  /** Waits for the mail that is being sent, which outlives the request that caused it. */
+  drain: () => Promise<void>;
+}
+
+export function createSmtpMailer(smtpUrl: string, fromAddress: string): SmtpMailer {
   const transport = createTransport(smtpUrl, { from: fromAddress });
+  const pendingDeliveries = new Set<Promise<unknown>>();
   return {
     async sendMail(mail) {
-      await transport.sendMail(mail);
+      const delivery = transport.sendMail(mail);
+      pendingDeliveries.add(delivery);
+      await delivery.finally(() => pendingDeliveries.delete(delivery));
+    },
+    async drain() {
+      const timeout = setTimeout(drainTimeoutMs, undefined, { ref: false });
+      await Promise.race([Promise.allSettled(pendingDeliveries), timeout]);
     },
   };
 }

@@ -13,7 +13,19 @@ import type { DB } from './tables';
 export type Database = Kysely<DB>;
 
 const connectionTimeoutMs = 3_000;
-const queryTimeoutMs = 30_000;
+const defaultQueryTimeoutMs = 30_000;
+/** Frees the locks of an instance that has lost the network in the middle of a transaction. */
+const idleTransactionTimeoutMs = 60_000;
+
+/** A timeout of 0 never expires. */
+interface QueryTimeouts {
+  queryTimeoutMs?: number;
+  /** For the first query after a connection is acquired: `begin`, or one outside a transaction. */
+  firstQueryTimeoutMs?: number;
+}
+
+/** A database that hangs fails a request's first query, well before the app's own timeout. */
+export const requestQueryTimeouts: QueryTimeouts = { firstQueryTimeoutMs: 5_000 };
 
 // Queries are short and their rows are cached. PostgreSQL's defaults assume a spinning disk, and
 // so scan whole tables for each row of a list. An `options` parameter in the URL replaces these.
@@ -46,23 +58,48 @@ export function definePreparedQuery<Parameters extends unknown[], Row>(
   };
 }
 
-/** Kysely has no statement names, so its connections add those of `definePreparedQuery`. */
-async function acquireClient(pool: pg.Pool): Promise<PostgresPoolClient> {
+/** Whether PostgreSQL has refused the statement and awaits the next one. */
+function isStatementError(error: unknown): boolean {
+  return error instanceof pg.DatabaseError && error.severity !== 'FATAL';
+}
+
+/**
+ * Adds the names of `definePreparedQuery`, which Kysely lacks, and discards a failed connection.
+ * After a timeout it can still be in its transaction, where a later write would never commit.
+ */
+async function acquireClient(
+  pool: pg.Pool,
+  firstQueryTimeoutMs: number | undefined,
+): Promise<PostgresPoolClient> {
   const client = await pool.connect();
-  const query = (text: string, values?: unknown[]): Promise<pg.QueryResult> =>
-    client.query({ name: statementNamesByText.get(text), text, values });
+  let timeoutMs = firstQueryTimeoutMs;
+  let connectionError: Error | undefined;
+
+  async function query(text: string, values?: unknown[]): Promise<pg.QueryResult> {
+    if (connectionError) throw connectionError;
+    const config = { name: statementNamesByText.get(text), text, values, query_timeout: timeoutMs };
+    timeoutMs = undefined;
+    try {
+      return await client.query(config);
+    } catch (error) {
+      if (!isStatementError(error)) connectionError = error as Error;
+      throw error;
+    }
+  }
+
   // The cast leaves out Kysely's cursor overload, which only streaming uses.
   return {
     query: query as unknown as PostgresPoolClient['query'],
-    release: () => client.release(),
+    release: () => client.release(connectionError),
   };
 }
 
-export function createPool(databaseUrl: string): pg.Pool {
+export function createPool(databaseUrl: string, queryTimeoutMs = defaultQueryTimeoutMs): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: connectionTimeoutMs,
     query_timeout: queryTimeoutMs,
+    idle_in_transaction_session_timeout: idleTransactionTimeoutMs,
     options: plannerOptions,
   });
   // A dropped connection rejects its query and leaves the pool. It also emits 'error', which
@@ -73,11 +110,14 @@ export function createPool(databaseUrl: string): pg.Pool {
   return pool;
 }
 
-export function createDatabase(databaseUrl: string): Database {
-  const pool = createPool(databaseUrl);
+export function createDatabase(
+  databaseUrl: string,
+  { queryTimeoutMs, firstQueryTimeoutMs }: QueryTimeouts = {},
+): Database {
+  const pool = createPool(databaseUrl, queryTimeoutMs);
   return new Kysely<DB>({
     dialect: new PostgresDialect({
-      pool: { connect: () => acquireClient(pool), end: () => pool.end() },
+      pool: { connect: () => acquireClient(pool, firstQueryTimeoutMs), end: () => pool.end() },
     }),
     plugins: [new CamelCasePlugin()],
   });

@@ -14,7 +14,8 @@ function createMigration(script: string): Migration {
 
 /** Applies pending migrations, the job queue's too. Both migrators lock out other instances. */
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
-  const db = createDatabase(databaseUrl);
+  // A migration of a large table, or the wait for another instance's, has no upper bound.
+  const db = createDatabase(databaseUrl, { queryTimeoutMs: 0 });
   const migrations = Object.fromEntries(
     Object.entries(migrationScripts).map(([name, script]) => [name, createMigration(script)]),
   );

@@ -1,3 +1,5 @@
+import type { Readable } from 'node:stream';
+
 import type { FastifyBaseLogger, FastifyReply } from 'fastify';
 
 import type { ParsedRequest, ResponseBody, RouteName, Routes } from '@stickside/contract';
@@ -39,7 +41,7 @@ export type RouteContext<Name extends RouteName> = ContextByAccess[Routes[Name][
   (Routes[Name] extends { maxUploadBytes: number } ? { file: UploadedFile } : unknown);
 
 export type RouteResult<Name extends RouteName> = Routes[Name] extends { responseMediaType: string }
-  ? Buffer | string
+  ? Buffer | Readable | string
   : ResponseBody<Routes[Name]>;
 
 /** One handler for each route of a contract file, as in `RouteHandlers<typeof homeRoutes>`. */

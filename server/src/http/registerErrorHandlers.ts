@@ -1,4 +1,4 @@
-import type { FastifyError, FastifyInstance } from 'fastify';
+import type { FastifyError, FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import pg from 'pg';
 import { ZodError } from 'zod';
 
@@ -49,15 +49,17 @@ function convertError(error: Error & Partial<FastifyError>): HttpError {
   return new HttpError('internal', 'Internal server error');
 }
 
-/** Answers every failure with `{ code, message, fieldErrors? }`. */
+/** Answers `error` with `{ code, message, fieldErrors? }`. */
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { statusCode, code, message, details } = convertError(error);
+  // A database error's other properties can hold row values, such as contact details.
+  if (statusCode >= 500) request.log.error({ code: error.code, stack: error.stack }, message);
+  reply.status(statusCode).send({ ...details, code, message });
+}
+
 export function registerErrorHandlers(server: FastifyInstance): void {
   server.setNotFoundHandler(request => {
     throw new HttpError('notFound', `No route matches ${request.method} ${request.url}`);
   });
-  server.setErrorHandler<FastifyError>((error, request, reply) => {
-    const { statusCode, code, message, details } = convertError(error);
-    // A database error's other properties can hold row values, such as contact details.
-    if (statusCode >= 500) request.log.error({ code: error.code, stack: error.stack }, message);
-    return reply.status(statusCode).send({ ...details, code, message });
-  });
+  server.setErrorHandler(sendError);
 }
