@@ -16,7 +16,7 @@ import type { FakeMailer } from '../server/FakeMailer';
 import type { FakePushSender } from '../server/FakePushSender';
 import { startLocalServer, type LocalServerOptions } from '../server/startLocalServer';
 
-interface RequestOptions {
+export interface RequestOptions {
   /** The member whose session the request carries. */
   as?: { token: string };
   /** The club that a guest selects. */

@@ -1,0 +1,54 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer, type AddressInfo } from 'node:net';
+
+import { onTestFinished, vi } from 'vitest';
+
+import { createRequester, type TestServer } from '../TestServer';
+
+interface ServerProcess {
+  request: TestServer['request'];
+  sendSignal: (signal: NodeJS.Signals) => void;
+  /** `output` is everything that the process wrote to stdout and stderr. */
+  exit: Promise<{ exitCode: number | null; output: string }>;
+}
+
+async function findFreePort(): Promise<number> {
+  const listener = createServer().listen(0, '127.0.0.1');
+  await once(listener, 'listening');
+  const { port } = listener.address() as AddressInfo;
+  await once(listener.close(), 'close');
+  return port;
+}
+
+/** Runs the production entry point in a child process, until the end of the test. */
+export async function startServerProcess(
+  variables: Record<'DATABASE_URL' | 'SMTP_URL', string> & NodeJS.ProcessEnv,
+): Promise<ServerProcess> {
+  const port = await findFreePort();
+  const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
+    env: {
+      ...variables,
+      HOST: '127.0.0.1',
+      PORT: String(port),
+      SERVER_SECRET: 's'.repeat(32),
+      MAIL_FROM: 'app@example.org',
+    },
+  });
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) {
+    stream.on('data', data => (output += String(data)));
+  }
+  const exit = once(child, 'close').then(() => ({ exitCode: child.exitCode, output }));
+  onTestFinished(async () => {
+    child.kill('SIGKILL');
+    await exit;
+  });
+  await vi.waitUntil(() => output.includes('Server listening') || child.exitCode !== null, 50_000);
+  if (child.exitCode !== null) throw new Error(`The server did not start: ${output}`);
+  return {
+    request: createRequester(`http://127.0.0.1:${port}`),
+    sendSignal: signal => child.kill(signal),
+    exit,
+  };
+}

@@ -1,0 +1,89 @@
+import type {
+  activityRoutes,
+  attendanceRoutes,
+  eventRoutes,
+  homeRoutes,
+  matchRoutes,
+  taskRoutes,
+  trainingRoutes,
+} from '@stickside/contract';
+
+import type { SampleClub } from './createSampleClub';
+import type { Samples } from './SampleRequest';
+
+type ActivityRoutes = typeof activityRoutes &
+  typeof attendanceRoutes &
+  typeof eventRoutes &
+  typeof homeRoutes &
+  typeof matchRoutes &
+  typeof taskRoutes &
+  typeof trainingRoutes;
+
+const day = { from: '2027-03-12T00:00:00Z', to: '2027-03-13T00:00:00Z' };
+const times = { startsAt: '2027-03-20T09:00:00Z', endsAt: '2027-03-20T10:30:00Z' };
+
+export function buildActivitySamples({ ids, members }: SampleClub): Samples<ActivityRoutes> {
+  const id = ids.unused;
+  const side = { teamId: ids.team };
+  const item = { ...side, itemType: 'match', itemId: ids.match } as const;
+  const schedule = { ...side, ...times, locationIds: [ids.location] };
+  const match = { params: { id: ids.match }, query: side };
+  const training = { params: { id: ids.training } };
+  const event = { params: { id: ids.event } };
+  const task = { params: { id: ids.task } };
+  const matchBody = {
+    ...schedule,
+    homeTeamId: ids.team,
+    opponentTeamId: ids.opponentTeam,
+    opponent: 'MO14-2',
+    isHome: true,
+    isPractice: true,
+    refereeMemberIds: [members.admin.id],
+    substituteIds: [members.otherTeamPlayer.id],
+  };
+  const trainingBody = { ...schedule, trainerIds: [members.staff.id] };
+  const eventBody = { ...schedule, title: 'Barbecue' };
+  const taskBody = { title: 'Fruit', assigneeId: members.parent.id };
+  return {
+    getHome: { query: { teamIds: ids.team } },
+    getAttendance: { query: item },
+    setAttendance: { body: { ...item, memberId: members.player.id, state: 'absent' } },
+    sendReminder: { body: item },
+    listDayActivities: { query: day },
+    cancelActivities: { body: { ids: [ids.match, ids.training] } },
+
+    listMatches: {},
+    listResults: {},
+    createMatch: { body: { ...matchBody, id } },
+    getMatch: match,
+    updateMatch: { ...match, body: matchBody },
+    deleteMatch: match,
+    cancelMatch: { ...match, body: side },
+    restoreMatch: { ...match, body: side },
+    listMatchCandidates: { params: match.params },
+
+    listTrainings: { query: day },
+    createTraining: { body: { ...trainingBody, id } },
+    createTrainingSeries: { body: { ...trainingBody, id, repeatUntil: '2027-04-03' } },
+    getTraining: training,
+    updateTraining: { ...training, body: trainingBody },
+    deleteTraining: training,
+    cancelTraining: training,
+    restoreTraining: training,
+
+    createEvent: { body: { ...eventBody, id } },
+    getEvent: event,
+    updateEvent: { ...event, body: eventBody },
+    deleteEvent: event,
+    cancelEvent: event,
+    restoreEvent: event,
+
+    createTask: { ...match, body: { ...taskBody, ...side, id } },
+    listTaskCandidates: match,
+    updateTask: { ...task, body: taskBody },
+    deleteTask: task,
+    acceptTask: task,
+    declineTask: task,
+    completeTask: task,
+  };
+}

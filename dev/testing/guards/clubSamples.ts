@@ -1,0 +1,87 @@
+import type {
+  adminRoutes,
+  clubRoutes,
+  importRoutes,
+  locationRoutes,
+  memberRoutes,
+  pouleRoutes,
+  teamRoutes,
+} from '@stickside/contract';
+
+import { buildCsvFile } from '../factories/importFiles';
+import type { SampleClub } from './createSampleClub';
+import type { Samples } from './SampleRequest';
+
+type ClubRoutes = typeof adminRoutes &
+  typeof clubRoutes &
+  typeof importRoutes &
+  typeof locationRoutes &
+  typeof memberRoutes &
+  typeof pouleRoutes &
+  typeof teamRoutes;
+
+const totals = { teamName: 'MO14-1', won: 1, drawn: 0, lost: 0, goalsFor: 2, goalsAgainst: 1 };
+
+export function buildClubSamples({ ids, fileIds, members }: SampleClub): Samples<ClubRoutes> {
+  const id = ids.unused;
+  const club = { params: { id: ids.club } };
+  const team = { params: { id: ids.team } };
+  const member = { params: { id: members.player.id } };
+  const location = { params: { id: ids.location } };
+  const poule = { params: { id: ids.poule } };
+  const teamBody = { name: 'MO16-1', category: 'Girls', pouleId: ids.poule };
+  const role = { memberId: members.player.id, role: 'player' } as const;
+  const parentLink = { parentId: members.parent.id, childId: members.player.id };
+  const contactBody = { phone: '+31687654321', photoFileId: fileIds.memberPhoto };
+  const locationBody = { name: 'Pitch 2', parentId: ids.parentLocation, lat: 52, lng: 4 };
+  return {
+    listClubs: {},
+    getClub: club,
+    getClubInfo: {},
+    getClubSettings: club,
+    updateClub: { ...club, body: { logoFileId: fileIds.logo } },
+    getAdminOverview: {},
+
+    listTeams: {},
+    getTeam: team,
+    getTeamSchedule: team,
+    getTeamResults: team,
+    getTeamStandings: team,
+    getTeamPlayers: team,
+    getTeamDeletionImpact: team,
+    createTeam: { body: { ...teamBody, id } },
+    updateTeam: { ...team, body: teamBody },
+    deleteTeam: { params: { id: ids.opponentTeam } },
+    addTeamRole: { ...team, body: role },
+    removeTeamRole: { params: { ...team.params, ...role } },
+
+    listMembers: {},
+    getMember: member,
+    getMemberDeletionImpact: member,
+    createMember: { body: { ...contactBody, id, name: 'Isa Smit' } },
+    updateMember: { ...member, body: contactBody },
+    deactivateMember: member,
+    reactivateMember: member,
+    anonymizeMember: member,
+    deleteMember: { params: { id: members.teammate.id } },
+    createParentLink: { body: parentLink },
+    deleteParentLink: { params: parentLink },
+
+    listLocations: {},
+    getLocationDeletionImpact: location,
+    createLocation: { body: { ...locationBody, id } },
+    updateLocation: { ...location, body: locationBody },
+    deleteLocation: location,
+
+    listPoules: {},
+    createPoule: { body: { id, name: 'Poule D' } },
+    updatePoule: { ...poule, body: { name: 'Poule D' } },
+    deletePoule: poule,
+    getPouleStandings: poule,
+    replacePouleStandings: { ...poule, body: { items: [{ ...totals, teamId: ids.team }] } },
+
+    importMembers: { file: buildCsvFile('Name,Team', 'Isa Smit,MO14-1') },
+    importMatches: { file: buildCsvFile('Date,Home,Away', '2027-04-10,MO14-1,Zwaluwen MO14-3') },
+    importPoule: { ...poule, file: buildCsvFile('Home,Away,Score', 'MO14-1,Zwaluwen MO14-3,2-1') },
+  };
+}

@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+
+import type { FilePurpose } from '@stickside/contract';
+
+import {
+  assignMember,
+  createActivitySide,
+  createEvent,
+  createMatch,
+  createTask,
+  createTraining,
+} from '../factories/activities';
+import {
+  createClub,
+  createLocation,
+  createTeam,
+  type TestClub,
+  type TestTeam,
+} from '../factories/clubs';
+import { createFile } from '../factories/files';
+import { createContract, createHourEntry } from '../factories/hours';
+import {
+  addTeamRole,
+  createAdmin,
+  createParent,
+  createTeamMember,
+  type TestMember,
+} from '../factories/members';
+import { createMessage } from '../factories/messages';
+import { createNewsItem, createSponsor } from '../factories/news';
+import { createPotEntry, createPotPrices } from '../factories/pot';
+import { createPoule } from '../factories/poules';
+import type { TestServer } from '../TestServer';
+
+export const allModules = { hasChatModule: true, hasHoursModule: true, hasFoodModule: true };
+export const sampleMatchCodes = { team: '5936YG', referee: '7741QZ' };
+
+type MemberName = 'player' | 'teammate' | 'parent' | 'staff' | 'otherTeamPlayer' | 'admin';
+type ActivityRowName = 'match' | 'training' | 'event' | 'task';
+type RowName =
+  | ActivityRowName
+  | 'club'
+  | 'team'
+  | 'opponentTeam'
+  | 'poule'
+  | 'location'
+  | 'parentLocation'
+  | 'newsItem'
+  | 'sponsor'
+  | 'potEntry'
+  | 'contract'
+  | 'emptyContract'
+  | 'hourEntry'
+  | 'message'
+  | 'unused';
+type Members = Record<MemberName, TestMember>;
+
+/**
+ * A club with every module and a row of every kind. `player` hides their contact details and owns
+ * the task, contract, pot entry and message. `staff` is the team's coach and manager.
+ */
+export interface SampleClub {
+  members: Members;
+  ids: Record<RowName, string>;
+  fileIds: Record<FilePurpose, string>;
+}
+
+async function createMembers(team: TestTeam): Promise<Members> {
+  const hiddenContact = { phone: '+31612345678', contactHidden: true };
+  const player = await createTeamMember(team, 'player', {
+    name: 'Fenna Oosterhuis',
+    ...hiddenContact,
+  });
+  const staff = await createTeamMember(team, 'manager', { name: 'Marieke Terpstra' });
+  await addTeamRole(team, staff, 'coach');
+  const otherTeam = await createTeam(team.club, { name: 'Heren 2' });
+  return {
+    player,
+    staff,
+    teammate: await createTeamMember(team, 'player', { name: 'Yasmina Haddad' }),
+    parent: await createParent(player, { name: 'Roelof Oosterhuis' }),
+    otherTeamPlayer: await createTeamMember(otherTeam, 'player', { name: 'Thijmen Kuipers' }),
+    admin: await createAdmin(team.club, { name: 'Willem Zijlstra' }),
+  };
+}
+
+async function createActivities(
+  team: TestTeam,
+  { player, staff, parent }: Members,
+): Promise<Record<ActivityRowName, string>> {
+  const match = await createMatch(team, {
+    isPractice: true,
+    refereeCodes: [sampleMatchCodes.referee],
+  });
+  const playedMatch = await createMatch(team, { status: 'played', scoreHome: 2, scoreAway: 1 });
+  for (const activity of [match, playedMatch]) {
+    await createActivitySide(activity, {
+      codes: [sampleMatchCodes.team],
+      note: `Ask ${staff.name}`,
+    });
+    await assignMember(activity, parent, 'referee');
+  }
+  const training = await createTraining(team);
+  await assignMember(training, staff, 'trainer');
+  await createTraining(team, { status: 'cancelled', cancelReason: `${staff.name} is ill` });
+  const event = await createEvent(team, { title: `Dinner with ${parent.name}` });
+  const task = await createTask(match, { assigneeId: player.id });
+  return { match: match.id, training: training.id, event: event.id, task: task.id };
+}
+
+async function populateClub(club: TestClub): Promise<SampleClub> {
+  const team = await createTeam(club);
+  const members = await createMembers(team);
+  const sponsor = await createSponsor(club);
+  const fileIds = {
+    sponsor: sponsor.imageFileId,
+    logo: (await createFile(club, 'logo')).id,
+    contract: (await createFile(club, 'contract')).id,
+    memberPhoto: (await createFile(club, 'memberPhoto')).id,
+    newsImage: (await createFile(club, 'newsImage')).id,
+    newsAttachment: (await createFile(club, 'newsAttachment')).id,
+  };
+  const contract = await createContract(members.player, { fileId: fileIds.contract });
+  await createPotPrices(team);
+  const ids = {
+    ...(await createActivities(team, members)),
+    club: club.id,
+    team: team.id,
+    sponsor: sponsor.id,
+    contract: contract.id,
+    emptyContract: (await createContract(members.player)).id,
+    opponentTeam: (await createTeam(club, { name: 'MO14-2' })).id,
+    poule: (await createPoule(team)).id,
+    location: (await createLocation(club)).id,
+    parentLocation: (await createLocation(club)).id,
+    newsItem: (await createNewsItem(club, { authorId: members.admin.id })).id,
+    potEntry: (await createPotEntry(team, members.player)).id,
+    hourEntry: (await createHourEntry(contract)).id,
+    message: (await createMessage(team, members.player)).id,
+    unused: randomUUID(),
+  };
+  return { members, ids, fileIds };
+}
+
+export function createSampleClub({ db, clock }: TestServer): Promise<SampleClub> {
+  return db
+    .transaction()
+    .execute(async transaction =>
+      populateClub(await createClub({ db: transaction, clock }, allModules)),
+    );
+}

@@ -1,0 +1,186 @@
+import type { RouteName } from '@stickside/contract';
+
+export const actorNames = [
+  'guest',
+  'otherTeamPlayer',
+  'player',
+  'staff',
+  'admin',
+  'otherClubAdmin',
+] as const;
+export type ActorName = (typeof actorNames)[number];
+type Statuses = Record<ActorName, number>;
+
+/** Also stands for the 204 of a route without a response. */
+export const success = 200;
+
+/** `statuses` is in the order of `actorNames`. */
+function defineStatuses(...statuses: number[]): Statuses {
+  return Object.fromEntries(actorNames.map((name, index) => [name, statuses[index]])) as Statuses;
+}
+
+const anyone = defineStatuses(200, 200, 200, 200, 200, 200);
+const guestsAndClub = defineStatuses(200, 200, 200, 200, 200, 404);
+const anyMember = defineStatuses(401, 200, 200, 200, 200, 200);
+const clubMembers = defineStatuses(401, 200, 200, 200, 200, 404);
+const team = defineStatuses(401, 403, 200, 200, 403, 404);
+const owner = defineStatuses(401, 403, 200, 403, 403, 404);
+const ownerAndAdmin = defineStatuses(401, 403, 200, 403, 200, 404);
+const staff = defineStatuses(401, 403, 403, 200, 403, 404);
+const staffAndAdmin = defineStatuses(401, 403, 403, 200, 200, 404);
+const anyAdmin = defineStatuses(401, 403, 403, 403, 200, 200);
+const clubAdmin = defineStatuses(401, 403, 403, 403, 200, 404);
+
+/** The status that each actor gets for the route's sample request about a `SampleClub`. */
+export const expectedStatuses: Record<RouteName, Statuses> = {
+  getHealth: anyone,
+  requestCode: anyone,
+  verifyCode: anyone,
+  getAccountDeletionPage: anyone,
+  getPushConfig: anyone,
+  listClubs: anyone,
+  getClub: anyone,
+  getClubInfo: anyone,
+  getHome: anyone,
+  listMatches: anyone,
+  listResults: anyone,
+  listTrainings: anyone,
+  listTeams: anyone,
+  listLocations: anyone,
+  listPoules: anyone,
+  listNews: anyone,
+  listNationalNews: anyone,
+  listSponsors: anyone,
+  getPdfViewer: anyone,
+  getPdfViewerAsset: anyone,
+  downloadHoursExport: anyone,
+
+  registerDevice: guestsAndClub,
+  getMatch: guestsAndClub,
+  getTraining: guestsAndClub,
+  getTeam: guestsAndClub,
+  getTeamSchedule: guestsAndClub,
+  getTeamResults: guestsAndClub,
+  getTeamStandings: guestsAndClub,
+  getNewsItem: guestsAndClub,
+
+  signOut: anyMember,
+  getMe: anyMember,
+  requestEmailChange: anyMember,
+  getNotificationSettings: anyMember,
+  updateNotificationSettings: anyMember,
+  listMembers: anyMember,
+  getFoodOrdering: anyMember,
+  listPots: anyMember,
+  listContracts: anyMember,
+  listConversations: anyMember,
+  listBlockedMembers: anyMember,
+
+  updateMe: clubMembers,
+  getTeamPlayers: clubMembers,
+  getMember: clubMembers,
+  blockMember: clubMembers,
+  unblockMember: clubMembers,
+
+  getAttendance: team,
+  setAttendance: team,
+  getEvent: team,
+  getPot: team,
+  listPotEntries: team,
+  createPotEntry: team,
+  voidPotEntry: team,
+  listMessages: team,
+  sendMessage: team,
+  markMessagesRead: team,
+  deleteMessage: team,
+
+  acceptTask: owner,
+  declineTask: owner,
+  completeTask: owner,
+  createHourEntry: owner,
+  updateHourEntry: owner,
+  deleteHourEntry: owner,
+
+  updateMember: ownerAndAdmin,
+  getContract: ownerAndAdmin,
+  getFile: ownerAndAdmin,
+
+  sendReminder: staff,
+  createEvent: staff,
+  updateEvent: staff,
+  deleteEvent: staff,
+  cancelEvent: staff,
+  restoreEvent: staff,
+  createTask: staff,
+  listTaskCandidates: staff,
+  updateTask: staff,
+  deleteTask: staff,
+  setPotPrices: staff,
+
+  createMatch: staffAndAdmin,
+  updateMatch: staffAndAdmin,
+  deleteMatch: staffAndAdmin,
+  cancelMatch: staffAndAdmin,
+  restoreMatch: staffAndAdmin,
+  listMatchCandidates: staffAndAdmin,
+  createTraining: staffAndAdmin,
+  createTrainingSeries: staffAndAdmin,
+  updateTraining: staffAndAdmin,
+  deleteTraining: staffAndAdmin,
+  cancelTraining: staffAndAdmin,
+  restoreTraining: staffAndAdmin,
+  createLocation: staffAndAdmin,
+  getPouleStandings: staffAndAdmin,
+  replacePouleStandings: staffAndAdmin,
+  importPoule: staffAndAdmin,
+
+  getAdminOverview: anyAdmin,
+  listDayActivities: anyAdmin,
+  createPoule: anyAdmin,
+  importMembers: anyAdmin,
+  importMatches: anyAdmin,
+  uploadFile: anyAdmin,
+  exportHours: anyAdmin,
+  createHoursExportLink: anyAdmin,
+  listReportedMessages: anyAdmin,
+
+  cancelActivities: clubAdmin,
+  getClubSettings: clubAdmin,
+  updateClub: clubAdmin,
+  getTeamDeletionImpact: clubAdmin,
+  createTeam: clubAdmin,
+  updateTeam: clubAdmin,
+  deleteTeam: clubAdmin,
+  addTeamRole: clubAdmin,
+  removeTeamRole: clubAdmin,
+  getMemberDeletionImpact: clubAdmin,
+  createMember: clubAdmin,
+  deactivateMember: clubAdmin,
+  reactivateMember: clubAdmin,
+  anonymizeMember: clubAdmin,
+  deleteMember: clubAdmin,
+  createParentLink: clubAdmin,
+  deleteParentLink: clubAdmin,
+  getLocationDeletionImpact: clubAdmin,
+  updateLocation: clubAdmin,
+  deleteLocation: clubAdmin,
+  updatePoule: clubAdmin,
+  deletePoule: clubAdmin,
+  createNewsItem: clubAdmin,
+  updateNewsItem: clubAdmin,
+  deleteNewsItem: clubAdmin,
+  createSponsor: clubAdmin,
+  updateSponsor: clubAdmin,
+  deleteSponsor: clubAdmin,
+  createContract: clubAdmin,
+  updateContract: clubAdmin,
+  deleteContract: clubAdmin,
+  dismissMessageReports: clubAdmin,
+
+  // The code is bound to the player, who requested it.
+  confirmEmailChange: defineStatuses(401, 422, 200, 422, 422, 422),
+  // Each admin is their club's last.
+  deleteMe: defineStatuses(401, 200, 200, 200, 409, 409),
+  // The player wrote the message.
+  reportMessage: defineStatuses(401, 403, 422, 200, 403, 404),
+};

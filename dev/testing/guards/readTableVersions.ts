@@ -1,0 +1,17 @@
+import { sql } from 'kysely';
+
+import type { Database } from '@server/db/database';
+
+/** Returns a value for each table that changes with every committed insert, update and delete. */
+export async function readTableVersions(db: Database): Promise<unknown[]> {
+  // A refused request still counts towards its rate limit.
+  const { rows: tables } = await sql<{ name: string }>`
+    select tablename as name from pg_tables
+    where schemaname = 'public' and tablename <> 'rate_limits'`.execute(db);
+  const selects = tables.map(
+    ({ name }) => sql`
+      select ${name} as name, count(*), sum(xmin::text::bigint) from ${sql.table(name)}`,
+  );
+  const { rows } = await sql`${sql.join(selects, sql` union all `)} order by name`.execute(db);
+  return rows;
+}

@@ -1,0 +1,73 @@
+import { beforeAll, describe, expect, it } from 'vitest';
+
+import { createSampleClub, type SampleClub } from '@dev/testing/guards/createSampleClub';
+import { readTableVersions } from '@dev/testing/guards/readTableVersions';
+import { getFieldValue, listRequestFields, replaceField } from '@dev/testing/guards/requestFields';
+import { createSampleRequest, routeNames, sendRequest } from '@dev/testing/guards/sampleRequests';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+import { routes, type RouteName } from '@stickside/contract';
+
+const server = setUpTestServer();
+let ownClub: SampleClub;
+let otherClub: SampleClub;
+
+beforeAll(async () => {
+  ownClub = await createSampleClub(server);
+  otherClub = await createSampleClub(server);
+});
+
+/** These routes have no session, and so no club of the caller. */
+const publicRouteStatuses: Partial<Record<RouteName, number>> = {
+  getClub: 200,
+  getPdfViewer: 200,
+  verifyCode: 403,
+  downloadHoursExport: 403,
+};
+
+const idFields = routeNames.flatMap(routeName =>
+  listRequestFields(routeName)
+    .filter(({ format }) => format === 'uuid')
+    .map(({ path }) => ({ routeName, path, fieldName: path.join('.') }))
+    .filter(({ fieldName }) => routes[routeName].access !== 'club' || fieldName !== 'query.clubId'),
+);
+
+describe("another club's id", () => {
+  it.each(idFields)(
+    'in $fieldName of $routeName changes nothing',
+    async ({ routeName, path, fieldName }) => {
+      const isClientMadeId = fieldName === 'body.id';
+      const otherRequest = await createSampleRequest(server, otherClub, routeName);
+      if (isClientMadeId) await sendRequest(server, routeName, otherRequest);
+      const otherId = getFieldValue(otherRequest, path);
+      let request = replaceField(
+        await createSampleRequest(server, ownClub, routeName),
+        path,
+        otherId,
+      );
+      // A field of the body takes precedence over the query's field of that name.
+      if (path[0] === 'query' && request.body)
+        request = replaceField(request, path.with(0, 'body'), undefined);
+      const tableVersions = await readTableVersions(server.db);
+
+      const { status } = await sendRequest(server, routeName, request);
+
+      expect(otherId, 'The sample request must fill this field').toBeTypeOf('string');
+      expect(status).toBe(publicRouteStatuses[routeName] ?? (isClientMadeId ? 409 : 404));
+      expect(await readTableVersions(server.db)).toEqual(tableVersions);
+    },
+  );
+
+  it('as a favourite or as clubId gives a member nothing of that club', async () => {
+    const { body } = await server.request('getHome', {
+      as: ownClub.members.admin,
+      asGuestOf: { id: otherClub.ids.club },
+      query: { teamIds: otherClub.ids.team },
+    });
+
+    expect(body).toMatchObject({
+      items: [],
+      club: { id: ownClub.ids.club },
+      unknownTeamIds: [otherClub.ids.team],
+    });
+  });
+});

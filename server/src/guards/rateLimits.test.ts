@@ -1,0 +1,84 @@
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { createEmailAddress } from '@dev/testing/factories/members';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+import { startTestServer, type TestServer } from '@dev/testing/TestServer';
+
+import { readEnvironment } from '../environment';
+
+const limits = { requestsPerMinutePerIp: 4, signInRequestsPerHourPerIp: 2 };
+const server = setUpTestServer({ ...limits, trustedProxies: ['127.0.0.1'] });
+
+/** Sends one request for each `X-Forwarded-For` value in turn, and returns the statuses. */
+async function sendFrom(
+  { request }: TestServer,
+  routeName: 'getHealth' | 'requestCode',
+  forwardedValues: string[],
+) {
+  const statuses = [];
+  for (const value of forwardedValues) {
+    const headers = { 'x-forwarded-for': value };
+    const response = await (routeName === 'getHealth'
+      ? request(routeName, { headers })
+      : request(routeName, { headers, body: { email: createEmailAddress() } }));
+    statuses.push(response.status);
+  }
+  return statuses;
+}
+
+describe('behind a trusted proxy', () => {
+  it("limits one client's requests, and not the next client's", async () => {
+    const addresses = [...Array.from({ length: 5 }, () => '192.0.2.1'), '192.0.2.2'];
+
+    expect(await sendFrom(server, 'getHealth', addresses)).toEqual([204, 204, 204, 204, 429, 204]);
+  });
+
+  it.each([
+    ['its address', ['192.0.2.3', '192.0.2.3', '192.0.2.3', '192.0.2.4']],
+    [
+      'the address that the proxy appended',
+      ['192.0.2.5', '192.0.2.6, 192.0.2.5', '192.0.2.7, 192.0.2.5', '192.0.2.6'],
+    ],
+    ['its IPv6 network', ['2001:db8::1', '2001:db8::2', '2001:db8::3', '2001:db8:1::1']],
+  ])("limits a client's sign-in requests by %s", async (_description, addresses) => {
+    expect(await sendFrom(server, 'requestCode', addresses)).toEqual([204, 204, 429, 204]);
+  });
+});
+
+describe('behind an untrusted proxy', () => {
+  it('ignores X-Forwarded-For', async () => {
+    const instance = await startTestServer(server.databaseUrl, {
+      ...limits,
+      trustedProxies: ['192.0.2.0/24'],
+    });
+    onTestFinished(instance.stop);
+
+    const statuses = await sendFrom(instance, 'requestCode', [
+      '192.0.2.8',
+      '192.0.2.9',
+      '192.0.2.10',
+    ]);
+
+    expect(statuses).toEqual([204, 204, 429]);
+  });
+});
+
+describe('the default limits', () => {
+  it('let 400 people behind one address each sign in and send 20 requests a minute', () => {
+    const personCount = 400;
+    // The code request, a mistyped code, the right one, and the choice among a family's members.
+    const requestsPerSignIn = 4;
+
+    const environment = readEnvironment({
+      DATABASE_URL: server.databaseUrl,
+      SERVER_SECRET: 's'.repeat(32),
+      SMTP_URL: 'smtp://mail.invalid',
+      MAIL_FROM: 'app@example.org',
+    });
+
+    expect(environment.REQUESTS_PER_MINUTE_PER_IP).toBeGreaterThanOrEqual(personCount * 20);
+    expect(environment.SIGN_IN_REQUESTS_PER_HOUR_PER_IP).toBeGreaterThanOrEqual(
+      personCount * requestsPerSignIn,
+    );
+  });
+});
