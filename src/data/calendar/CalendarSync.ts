@@ -80,7 +80,10 @@ export class CalendarSync {
     const hasAccess = await this.services.calendar.requestAccess().catch(() => false);
     const memberId = this.session.getMemberId();
     if (memberId === undefined) return;
-    if (!hasAccess) { this.store.setState({ lastResult: { status: 'accessDenied' } }); return; }
+    if (!hasAccess) {
+      this.store.setState({ lastResult: { status: 'accessDenied' } });
+      return;
+    }
     this.store.setState({ enabled: true, memberId, lastResult: null });
     this.requestWrite();
   }
@@ -124,7 +127,10 @@ export class CalendarSync {
     const { calendar } = this.services;
     const { enabled, isRemovalPending } = this.store.getState();
     if (!enabled && !isRemovalPending) return;
-    if (!(await calendar.hasAccess())) { this.handleMissingAccess(); return; }
+    if (!(await calendar.hasAccess())) {
+      this.handleMissingAccess();
+      return;
+    }
     if (this.store.getState().isRemovalPending) {
       await calendar.removeCalendar();
       this.store.setState({ isRemovalPending: false, eventMap: {}, lastResult: null });

@@ -201,13 +201,11 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
     it("a sync leaves the user's own calendar alone, even with copies of the app's events", () =>
       assertAfterAnySteps(async simulation => {
         const { events, calendars, defaultCalendarId } = simulation.library;
-        const copies = simulation
-          .getNativeEvents(simulation.getAppCalendarIds())
-          .map(event => ({
-            ...event,
-            id: `copy-${event.id}`,
-            calendar: calendars.get(defaultCalendarId),
-          }));
+        const copies = simulation.getNativeEvents(simulation.getAppCalendarIds()).map(event => ({
+          ...event,
+          id: `copy-${event.id}`,
+          calendar: calendars.get(defaultCalendarId),
+        }));
         for (const copy of copies) events.set(copy.id, { ...copy });
 
         await simulation.runSync();

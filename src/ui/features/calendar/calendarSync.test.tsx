@@ -274,9 +274,11 @@ describe('without calendar access', () => {
     app.services.calendar.isAccessAllowed = false;
 
     await resumeApp(app);
-    expect(screen.getByText(/^Calendar sync is off/)).toBeVisible();
     await openMore();
 
+    expect(app.services.dialogs.confirmations).toMatchObject([
+      { title: 'Calendar sync has stopped', confirmLabel: 'Open settings' },
+    ]);
     expect(getSwitch()).not.toBeChecked();
     expect(screen.getByText(accessMessage)).toBeVisible();
   });

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
 
 import { Button, Inline, Stack, Typography } from '../components';
 import { useLinkOpener } from '../feedback';
@@ -11,8 +12,11 @@ export function CalendarAccessNotice(): ReactNode {
   const styles = useStyles();
   const { calendarSync } = useRuntime();
   const { openAppSettings } = useLinkOpener();
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(t('calendar.noAccess'));
+  }, [t]);
   return (
-    <Stack gap="xs" role="alert" aria-live="polite" style={styles.notice}>
+    <Stack gap="xs" role="alert" style={styles.notice}>
       <Typography weight="semiBold" color="duty">
         {t('calendar.noAccess')}
       </Typography>

@@ -18,7 +18,10 @@ export function CalendarSyncRow(): ReactNode {
   const [isRequestingAccess, setIsRequestingAccess] = useState(false);
 
   function setEnabled(isOn: boolean): void {
-    if (!isOn) { calendarSync.disable(); return; }
+    if (!isOn) {
+      calendarSync.disable();
+      return;
+    }
     setIsRequestingAccess(true);
     void calendarSync.enable().finally(() => setIsRequestingAccess(false));
   }

@@ -1,28 +1,30 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useLinkOpener, useToast } from '@ui/shared/feedback';
+import { useConfirm, useLinkOpener } from '@ui/shared/feedback';
 import { useRuntime } from '@ui/shared/runtime';
 
 import { describeAgendaItem } from '../describeAgendaItem';
 
-/** Gives calendar sync the user's language, and tells the user when it switches itself off. */
+/** Gives calendar sync the user's language, and alerts the user when it switches itself off. */
 export function CalendarSyncTask(): null {
   const { t } = useTranslation();
   const { calendarSync } = useRuntime();
-  const { showToast } = useToast();
+  const confirm = useConfirm();
   const { openAppSettings } = useLinkOpener();
 
   useEffect(
     () =>
       calendarSync.accessWithdrawn.subscribe(() =>
-        showToast({
-          kind: 'error',
-          message: t('calendar.accessWithdrawn'),
-          action: { label: t('calendar.openSettings'), onPress: openAppSettings },
+        confirm({
+          title: t('calendar.accessWithdrawn'),
+          message: t('calendar.noAccessHint'),
+          confirmLabel: t('calendar.openSettings'),
+          cancelLabel: t('calendar.notNow'),
+          onConfirm: openAppSettings,
         }),
       ),
-    [calendarSync, showToast, openAppSettings, t],
+    [calendarSync, confirm, openAppSettings, t],
   );
 
   useEffect(() => {

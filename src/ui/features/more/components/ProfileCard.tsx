@@ -10,11 +10,12 @@ import { spacing } from '@ui/shared/theme';
 export function ProfileCard({ member }: { member: CurrentMember }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const contactStatus = t(member.contactHidden ? 'more.contactHidden' : 'more.contactVisible');
+  const contactStatus = t(
+    member.contactHidden ? 'profile.contactHidden' : 'profile.contactVisible',
+  );
   return (
     <Card>
       <ListRow
-        aria-label={`${t('more.profile')}, ${member.name}, ${contactStatus}`}
         leading={
           <View style={styles.avatar}>
             <Avatar name={member.name} photoUrl={member.photoUrl} size="medium" tone="primary" />

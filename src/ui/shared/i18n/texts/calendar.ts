@@ -15,8 +15,7 @@ export const calendarTexts = defineTexts({
     noAccess: 'Stickside has no access to your calendar',
     noAccessHint:
       "Give Stickside full calendar access in your phone's settings, then switch sync on again.",
-    accessWithdrawn:
-      'Calendar sync is off. Allow calendar access in your settings to use it again.',
+    accessWithdrawn: 'Calendar sync has stopped',
     openSettings: 'Open settings',
     notNow: 'Not now',
   },
@@ -33,9 +32,8 @@ export const calendarTexts = defineTexts({
     onDate: 'op {{date}}',
     noAccess: 'Stickside heeft geen toegang tot je agenda',
     noAccessHint:
-      'Geef Stickside volledige toegang in de instellingen van je telefoon en zet de koppeling daarna weer aan.',
-    accessWithdrawn:
-      'De agendakoppeling staat uit. Geef in je instellingen weer toegang tot je agenda.',
+      'Geef Stickside in je instellingen volledige toegang tot je agenda en zet de koppeling daarna weer aan.',
+    accessWithdrawn: 'De agendakoppeling is gestopt',
     openSettings: 'Open instellingen',
     notNow: 'Niet nu',
   },

@@ -2,9 +2,6 @@ import { defineTexts } from '../defineTexts';
 
 export const moreTexts = defineTexts({
   en: {
-    profile: 'Profile',
-    contactHidden: 'Contact details hidden',
-    contactVisible: 'Contact details visible',
     guestAt: 'Guest at {{clubName}}',
     guestHint: 'Are you a member? Sign in for your own agenda, attendance and calendar sync.',
     yourHockey: 'Your hockey',
@@ -34,9 +31,6 @@ export const moreTexts = defineTexts({
       "{{count}} answers haven't been sent yet. They wait on this phone until you sign in again.",
   },
   nl: {
-    profile: 'Profiel',
-    contactHidden: 'Contactgegevens verborgen',
-    contactVisible: 'Contactgegevens zichtbaar',
     guestAt: 'Te gast bij {{clubName}}',
     guestHint: 'Ben je lid? Log in voor je eigen agenda, aanwezigheid en agendakoppeling.',
     yourHockey: 'Jouw hockey',
