@@ -50,6 +50,18 @@ describe('PATCH /clubs/:id', () => {
     });
   });
 
+  it('offers the time zones of all countries, without legacy aliases', async () => {
+    const admin = await createAdmin(await createClub(server));
+
+    const { body } = await server.request('getClubSettings', {
+      as: admin,
+      params: { id: admin.clubId },
+    });
+
+    expect(body.timeZones).toEqual(expect.arrayContaining(['Europe/Amsterdam', 'Asia/Kolkata']));
+    expect(body.timeZones).not.toContain('US/Eastern');
+  });
+
   it('keeps the modules that are not sent', async () => {
     const club = await createClub(server, { hasChatModule: true, hasHoursModule: true });
 

@@ -1,0 +1,189 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
+import { buildImportResult } from '@dev/fakeServer/fixtures/admin';
+import { pouleFixture } from '@dev/fakeServer/fixtures/teams';
+import { openAdmin } from '@dev/testing/openAdmin';
+import { press, setSwitch } from '@dev/testing/TestApp';
+
+const file = { uri: 'file:///club.csv', name: 'club.csv', mimeType: 'text/csv', sizeBytes: 900 };
+const missingRoleResult = buildImportResult({
+  missingRoleCount: 1,
+  missingRoles: [{ memberName: 'Thijs Vos', teamName: 'Heren 2', role: 'captain' }],
+});
+
+async function openImport(stepName = /^Import members/, result = buildImportResult()) {
+  const app = await openAdmin(undefined, { remainingSteps: ['members', 'matches'] });
+  app.services.filePicker.pickedFile = file;
+  app.server.respond('importMembers', result);
+  app.server.respond('importMatches', result);
+  await press(stepName);
+  return app;
+}
+
+async function previewMembers(result = buildImportResult()) {
+  const app = await openImport(/^Import members/, result);
+  await press('Choose a file');
+  return app;
+}
+
+describe('the preview', () => {
+  it('comes from a dry run', async () => {
+    const { server } = await previewMembers();
+
+    expect(server.getRequests('importMembers')).toMatchObject([{ query: { dryRun: true }, file }]);
+  });
+
+  it('shows the counts, the new teams and the ignored columns', async () => {
+    await previewMembers(buildImportResult({
+      createdCount: 150,
+      createdSamples: [{ rowNumber: 2, title: 'Mila Dekker', changedFields: [] }],
+      unchangedCount: 7,
+      newTeamCount: 2,
+      newTeamNames: ['MO12-1', 'MO12-2'],
+      ignoredColumns: ['Geboortedatum'],
+    }));
+
+    expect(screen.getByLabelText('Unchanged: 7')).toBeVisible();
+    for (const text of ['first 1 of 150', 'Mila Dekker', 'MO12-1, MO12-2', 'Geboortedatum']) {
+      expect(screen.getByText(text)).toBeVisible();
+    }
+  });
+
+  it('spells out the old and the new date of a postponed match', async () => {
+    const sample = {
+      rowNumber: 2,
+      title: 'Duinrand H2 – Kievit H3',
+      changedFields: [],
+      startsAt: getLocalInstant('2027-04-03T12:45'),
+      isTimeKnown: true,
+      previousStartsAt: getLocalInstant('2027-03-14T00:00'),
+      wasTimeKnown: false,
+    };
+    await openImport(/^Import matches/, buildImportResult({ updatedCount: 1, updatedSamples: [sample] }));
+
+    await press('Choose a file');
+
+    expect(screen.getByText('Saturday 3 April 2027 · 12:45 Was: Sunday 14 March 2027 · Time to be announced')).toBeVisible();
+  });
+
+  it('lists errors by row number, and offers no import', async () => {
+    await previewMembers(buildImportResult({ errorCount: 1, errors: [{ rowNumber: 14, column: 'Email', code: 'invalidEmail', value: 'mila@' }] }));
+
+    expect(screen.getByText('Row 14 · Email: mila@')).toBeVisible();
+    expect(screen.getByText(/^Use an e-mail address/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
+  });
+
+  it('stays when the picker is cancelled', async () => {
+    const { services } = await previewMembers();
+    services.filePicker.pickedFile = null;
+
+    await press('Choose another file');
+
+    expect(screen.getByText('Preview of club.csv')).toBeVisible();
+  });
+
+  it('names the size limit without uploading a file that exceeds it', async () => {
+    const { server, services } = await openImport();
+    services.filePicker.pickedFile = { ...file, sizeBytes: 6_000_000 };
+
+    await press('Choose a file');
+
+    expect(screen.getByText(/The limit is 5 MB/)).toBeVisible();
+    expect(server.getRequests('importMembers')).toEqual([]);
+  });
+
+  it('can be retried once the connection is back', async () => {
+    const { services } = await openImport();
+    act(() => services.network.setConnected(false));
+    await press('Choose a file');
+    act(() => services.network.setConnected(true));
+
+    await press('Retry');
+
+    expect(screen.getByText('Preview of club.csv')).toBeVisible();
+  });
+
+  it("shows the positions in a poule's new table", async () => {
+    const { server, services } = await openAdmin();
+    services.filePicker.pickedFile = file;
+    server.respond('listPoules', { items: [{ ...pouleFixture, teams: [], rowCount: 0 }] });
+    server.respond('getPouleStandings', { poule: pouleFixture, teams: [], items: [] });
+    server.respond('importPoule', buildImportResult({ createdCount: 1, createdSamples: [{ rowNumber: 2, title: 'Kievit D1', changedFields: [], position: 1, points: 22 }] }));
+    await press('Poules and standings');
+    await press(/^1st class/);
+    await press('Import');
+
+    await press('Choose a file');
+
+    expect(screen.getByText('Position 1 · 22 points')).toBeVisible();
+  });
+});
+
+describe('confirming an import', () => {
+  it('saves the file and keeps the missing roles by default', async () => {
+    const { server } = await previewMembers(missingRoleResult);
+
+    await press('Import');
+
+    expect(server.getRequests('importMembers')[1]?.query).toEqual({});
+    expect(screen.getByText('The import is complete')).toBeVisible();
+  });
+
+  it('ends the missing roles on request', async () => {
+    const { server } = await previewMembers(missingRoleResult);
+
+    await setSwitch('End 1 role that is not in the file', true);
+    await press('Import');
+
+    expect(server.getRequests('importMembers')[1]?.query).toEqual({ endMissingRoles: true });
+  });
+
+  it('does not carry the choice to end roles to another file', async () => {
+    await previewMembers(missingRoleResult);
+    await setSwitch(/^End 1 role/, true);
+
+    await press('Choose another file');
+
+    expect(screen.getByRole('switch')).not.toBeChecked();
+  });
+
+  it('asks first when people get a notification', async () => {
+    const { server, services } = await openImport(/^Import matches/);
+    services.dialogs.isConfirmed = false;
+    await press('Choose a file');
+
+    await press('Import');
+
+    expect(server.getRequests('importMatches')).toMatchObject([{ query: { dryRun: true } }]);
+  });
+
+  it('shows the progress', async () => {
+    const { server } = await previewMembers();
+    server.hang('importMembers');
+
+    await press('Import');
+
+    expect(screen.getByRole('progressbar')).toHaveAccessibilityValue({ now: 50 });
+  });
+
+  it('returns to the preview when saving fails', async () => {
+    const { server } = await previewMembers();
+    server.fail('importMembers', 'internal');
+
+    await press('Import');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Something went wrong/);
+    expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled();
+  });
+
+  it('checks the file again when errors have appeared since the preview', async () => {
+    const { server } = await previewMembers();
+    server.fail('importMembers', 'importHasErrors');
+
+    await press('Import');
+
+    expect(server.getRequests('importMembers')[2]?.query).toEqual({ dryRun: true });
+  });
+});
