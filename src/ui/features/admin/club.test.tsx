@@ -26,7 +26,7 @@ describe('the Admin screen', () => {
   it("opens the Club tab's training schedule", async () => {
     await openAdmin();
 
-    await press('Trainings');
+    await press(/^Trainings/);
 
     expect(screen.getByRole('tab', { name: 'Trainings' })).toBeSelected();
   });
@@ -44,12 +44,12 @@ describe('club settings', () => {
   it('saves a time zone that was found by search', async () => {
     const server = await openSettings();
 
-    await press(/^Time zone/);
+await press(/^Time zone/);
     await enterText('Search', 'new york');
     await press('America/New York', 'radio');
     await press('Save');
 
-    expect(server.getRequests('updateClub')).toMatchObject([{ body: { name: 'HC Duinrand', timeZone: 'America/New_York' } }]);
+    expect(server.getRequests('updateClub')).toMatchObject([{ body: { timeZone: 'America/New_York' } }]);
   });
 
   it('shows the menu item of a module as soon as it is saved', async () => {

@@ -39,7 +39,7 @@ export function AddRoleSheet({
     <FormSheet
       {...sheetProps}
       form={form}
-      submitLabel={t('common.add')}
+      submitLabel={t('admin.roles.add')}
       onSubmit={({ role, ...ids }) => roleChanges.mutateAsync({ ...ids, addedRoles: [role] })}
     >
       {teamId ? (

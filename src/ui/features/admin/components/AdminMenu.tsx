@@ -1,8 +1,9 @@
+import { AddButton } from './AddButton';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AdminOverview } from '@stickside/contract';
-import { IconButton, ListRow, RowGroup, Section } from '@ui/shared/components';
+import { ListRow, RowGroup, Section } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
 
@@ -51,14 +52,12 @@ export function AdminMenu({ overview }: { overview: AdminOverview }): ReactNode 
           />
           <ListRow
             icon="traffic-cone"
-            title={t('admin.menu.trainings')}
+            title={t('admin.menu.trainings')} subtitle={t('admin.menu.trainingsHint')}
             onPress={() =>
               navigation.popTo('Tabs', { screen: 'Club', params: { tab: 'trainings' } })
             }
             action={
-              <IconButton
-                icon="plus"
-                color="primary"
+              <AddButton
                 label={t('admin.menu.addTraining')}
                 onPress={() => navigation.navigate('TrainingForm', {})}
               />
@@ -81,12 +80,10 @@ export function AdminMenu({ overview }: { overview: AdminOverview }): ReactNode 
         <RowGroup>
           <ListRow
             icon="newspaper-variant-outline"
-            title={t('common.tabs.News')}
+            title={t('common.tabs.News')} subtitle={t('admin.menu.newsHint')}
             onPress={() => navigation.popTo('Tabs', { screen: 'News' })}
             action={
-              <IconButton
-                icon="plus"
-                color="primary"
+              <AddButton
                 label={t('admin.menu.addNews')}
                 onPress={() => navigation.navigate('NewsForm', {})}
               />

@@ -17,12 +17,13 @@ const routeNames = {
 interface DeleteRowProps {
   kind: keyof typeof routeNames;
   target: { id: string; name: string };
+/** Runs before the screen is left, so that a form can discard its edits. */
+onDeleted?: () => void;
 }
 
 function DeleteSheet({
   kind,
-  target: { id, name },
-  onClose,
+  target: { id, name }, onDeleted, onClose,
 }: DeleteRowProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -31,7 +32,9 @@ function DeleteSheet({
   const deletion = useRouteMutation(routeNames[kind].deletion, {
     onSuccess() {
       onClose();
-      navigation.goBack();
+      onDeleted?.();
+// The sheet has to close, and a form has to drop its discard guard, before the screen goes.
+requestAnimationFrame(() => navigation.goBack());
       showToast({ message: t('admin.deletion.done', { name }) });
     },
   });

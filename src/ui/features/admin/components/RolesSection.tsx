@@ -1,3 +1,4 @@
+import { formatRoles } from '@ui/shared/teams/formatRoles';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -29,7 +30,7 @@ export function RolesSection({ owner, memberships, isReadOnly }: RolesSectionPro
         key={team.id + member.id}
         leading={listsMembers && <Avatar name={member.name} photoUrl={member.photoUrl} />}
         title={listsMembers ? member.name : <TeamName teamId={team.id} name={team.name} />}
-        subtitle={roles.map(role => t(`common.roles.${role}`)).join(', ')}
+        subtitle={formatRoles(t, roles)}
         onPress={isReadOnly ? undefined : () => setEditedMembership(membership)}
       />
     );

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -12,15 +12,18 @@ import { FormScreen, TextField, ToggleField, useZodForm } from '@ui/shared/forms
 import { SelectField } from '@ui/shared/pickers';
 import { useRuntime, useSession } from '@ui/shared/runtime';
 
-import { FormLoader } from '../components/FormLoader';
+import { PendingFormScreen } from '@ui/shared/activityForm/PendingFormScreen';
+import { pickChangedFields } from '@domain/activityPlanning';
 
 const moduleNames = ['chat', 'hours', 'food'] as const;
 
-function ClubSettingsForm({ timeZones, ...settings }: RouteOutput<'getClubSettings'>): ReactNode {
+function ClubSettingsForm({ timeZones, ...loadedSettings }: RouteOutput<'getClubSettings'>): ReactNode {
   const { t } = useTranslation();
   const { session, queryClient } = useRuntime();
   const { showToast } = useToast();
-  const params = { id: settings.id };
+  // A refetch during editing must not turn another admin's change into one of this form.
+const [settings] = useState(loadedSettings);
+const params = { id: settings.id };
   const form = useZodForm(clubBodySchema, {
     ...settings,
     foodVideoId: settings.foodVideoId && `https://youtu.be/${settings.foodVideoId}`,
@@ -49,7 +52,7 @@ function ClubSettingsForm({ timeZones, ...settings }: RouteOutput<'getClubSettin
     <FormScreen
       title={t('admin.club.title')}
       form={form}
-      onSubmit={body => update.mutateAsync({ params, body })}
+      onSubmit={values => update.mutateAsync({ params, body: pickChangedFields(settings, values) })}
     >
       <TextField control={control} name="name" label={t('common.name')} kind="name" />
       <TextField
@@ -110,9 +113,6 @@ function ClubSettingsForm({ timeZones, ...settings }: RouteOutput<'getClubSettin
 export function ClubSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useRouteQuery('getClubSettings', { params: { id: useSession().club.id } });
-  return (
-    <FormLoader title={t('admin.club.title')} query={query}>
-      {settings => <ClubSettingsForm {...settings} />}
-    </FormLoader>
-  );
+  if (!query.data) return <PendingFormScreen title={t('admin.club.title')} query={query} />;
+return <ClubSettingsForm {...query.data} />;
 }

@@ -16,7 +16,7 @@ import { SelectField } from '@ui/shared/pickers';
 import { AdminLocationRow } from '../components/AdminLocationRow';
 import { DeleteRow } from '../components/DeleteRow';
 import { EditableSection } from '../components/EditableSection';
-import { FormLoader } from '../components/FormLoader';
+import { PendingFormScreen } from '@ui/shared/activityForm/PendingFormScreen';
 
 const formSchema = locationBodySchema.omit({ lat: true, lng: true }).extend({
   coordinates: z
@@ -108,7 +108,7 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
           ))}
         />
       )}
-      <RowGroup>{location && <DeleteRow kind="location" target={location} />}</RowGroup>
+      <RowGroup>{location && <DeleteRow kind="location" target={location} onDeleted={() => form.reset()} />}</RowGroup>
     </FormScreen>
   );
 }
@@ -116,9 +116,7 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
 export function LocationFormScreen(props: ScreenProps<'LocationForm'>): ReactNode {
   const { t } = useTranslation();
   const title = t(props.route.params.id ? 'admin.location.edit' : 'pickers.newLocation');
-  return (
-    <FormLoader title={title} query={useRouteQuery('listLocations', {})}>
-      {({ items }) => <LocationForm {...props} title={title} locations={items} />}
-    </FormLoader>
-  );
+  const query = useRouteQuery('listLocations', {});
+if (!query.data) return <PendingFormScreen title={title} query={query} />;
+return <LocationForm {...props} title={title} locations={query.data.items} />;
 }

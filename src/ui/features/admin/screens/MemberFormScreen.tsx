@@ -1,3 +1,4 @@
+import { pickChangedFields } from '@domain/activityPlanning';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,14 +12,15 @@ import { useCurrentMember } from '@ui/shared/runtime';
 
 import { useCacheMember } from '../hooks/useCacheMember';
 
-const blankMember = { name: '', email: '', phone: '', memberNumber: '', isAdmin: false };
+const blankMember = { name: '', email: null, phone: null, memberNumber: null, isAdmin: false };
 
 export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'>): ReactNode {
   const { t } = useTranslation();
   const { member } = route.params;
   const [id] = useState(member?.id ?? createId);
   const isCurrentMember = useCurrentMember().id === id;
-  const form = useZodForm(memberBodySchema, { ...blankMember, ...member });
+  const defaultValues = { ...blankMember, ...member };
+const form = useZodForm(memberBodySchema, defaultValues);
   const { control } = form;
   const cacheMember = useCacheMember();
   const creation = useRouteMutation('createMember', { onSuccess: cacheMember });
@@ -56,7 +58,7 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
       }
       onSubmit={body =>
         member
-          ? update.mutateAsync({ params: { id }, body })
+          ? update.mutateAsync({ params: { id }, body: pickChangedFields(defaultValues, body) })
           : creation.mutateAsync({ body: { ...body, id } })
       }
       onSaved={leaveForm}

@@ -1,3 +1,4 @@
+import { pickChangedFields } from '@domain/activityPlanning';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -49,7 +50,7 @@ export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>): 
       form={form}
       onSubmit={body =>
         team
-          ? update.mutateAsync({ params: { id }, body })
+          ? update.mutateAsync({ params: { id }, body: pickChangedFields(team, body) })
           : creation.mutateAsync({ body: { ...body, id } })
       }
       onSaved={team ? undefined : newTeam => navigation.replace('AdminTeam', { team: newTeam })}
