@@ -11,7 +11,14 @@ import { signIn } from './support/signIn';
 const { server, openPhone } = setUpEndToEnd();
 
 function runCreateClub(adminEmail: string) {
-  const options = ['--name', 'HC Zeewind', '--admin-name', 'Willem Smit', '--admin-email', adminEmail];
+  const options = [
+    '--name',
+    'HC Zeewind',
+    '--admin-name',
+    'Willem Smit',
+    '--admin-email',
+    adminEmail,
+  ];
   return promisify(execFile)('npm', ['run', '--silent', 'club:create', '--', ...options], {
     env: { ...process.env, DATABASE_URL: server.databaseUrl },
   });
@@ -37,19 +44,25 @@ it('sets up a new club through the app, after which an imported parent answers f
   await adminPhone.waitForText('0 of 8 done');
 
   await adminPhone.press(/^Import members/);
-  await adminPhone.pickFile('Choose a file', buildCsvFile('leden.csv', [
-    'Naam;Team;Rol;Naam ouder;E-mailadres ouder',
-    'Mila Dekker;MO12-1;speler;Karin Dekker;karin@example.org',
-    'Ruben Postma;MO12-1;trainer;;',
-  ]));
+  await adminPhone.pickFile(
+    'Choose a file',
+    buildCsvFile('leden.csv', [
+      'Naam;Team;Rol;Naam ouder;E-mailadres ouder',
+      'Mila Dekker;MO12-1;speler;Karin Dekker;karin@example.org',
+      'Ruben Postma;MO12-1;trainer;;',
+    ]),
+  );
   await adminPhone.press('Import');
   await adminPhone.press('Done');
 
   await adminPhone.press(/^Import matches/);
-  await adminPhone.pickFile('Choose a file', buildCsvFile('matches.csv', [
-    'Date,Time,Home team,Away team,Location,Pitch',
-    `${matchDate},10:15,HC Zeewind MO12-1,Kievit MO12-2,Sportpark De Branding,Pitch 1`,
-  ]));
+  await adminPhone.pickFile(
+    'Choose a file',
+    buildCsvFile('matches.csv', [
+      'Date,Time,Home team,Away team,Location,Pitch',
+      `${matchDate},10:15,HC Zeewind MO12-1,Kievit MO12-2,Sportpark De Branding,Pitch 1`,
+    ]),
+  );
   await adminPhone.press('Import');
   await adminPhone.confirmDialog();
   await adminPhone.press('Done');

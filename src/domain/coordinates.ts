@@ -1,4 +1,6 @@
-export interface Coordinates {
+import type { ClubLocation } from '@stickside/contract';
+
+interface Coordinates {
   lat: number;
   lng: number;
 }
@@ -70,4 +72,9 @@ export function parseCoordinates(text: string): Coordinates | undefined {
   const isInRange = Math.abs(lat) <= 90 && Math.abs(lng) <= 180;
   // `geo:0,0?q=address` uses 0,0 for "no coordinates".
   return isInRange && (lat !== 0 || lng !== 0) ? { lat, lng } : undefined;
+}
+
+/** Returns "52.1025, 4.2805", or an empty string for a location without coordinates. */
+export function formatCoordinates({ lat, lng }: Pick<ClubLocation, 'lat' | 'lng'>): string {
+  return lat === null || lng === null ? '' : `${lat}, ${lng}`;
 }

@@ -44,7 +44,10 @@ function defineEmptyClubScene(name: string, open: Scene['open']): Scene {
       const { phone, server } = context;
       const admin = await createAdmin(await createClub(server, { name: 'HC Zeewind' }));
       const { club, member } = (await server.request('getHome', { as: admin })).body;
-      await phone.page.evaluate(items => Object.assign(localStorage, items), buildSessionItems({ club, member }, admin.token));
+      await phone.page.evaluate(
+        items => Object.assign(localStorage, items),
+        buildSessionItems({ club, member }, admin.token),
+      );
       await phone.page.reload();
       await openAdmin(context);
       await open(context);
@@ -65,7 +68,11 @@ async function openMember(context: SceneContext, name: string): Promise<void> {
   await phone.waitForText(t('admin.member.ending'));
 }
 
-async function previewFile(context: SceneContext, kind: 'members' | 'matches', file = membersFile): Promise<void> {
+async function previewFile(
+  context: SceneContext,
+  kind: 'members' | 'matches',
+  file = membersFile,
+): Promise<void> {
   const { phone, t } = context;
   await pressRows(context, t(kind === 'members' ? 'admin.member.list' : 'admin.match.list'));
   await phone.press(t(`imports.${kind}.title`));
@@ -88,7 +95,9 @@ export const scenes: Scene[] = [
     await pressRows(context, context.t('admin.club.title'));
     await context.phone.waitForText(context.t('admin.club.modules'));
   }),
-  defineDemoScene('modules', context => pressRows(context, context.t('admin.club.title'), context.t('admin.club.foodVideoId'))),
+  defineDemoScene('modules', context =>
+    pressRows(context, context.t('admin.club.title'), context.t('admin.club.foodVideoId')),
+  ),
   ...(
     [
       ['teams', 'team', 'Heren 2'],
@@ -134,7 +143,11 @@ export const scenes: Scene[] = [
     await context.phone.waitForText(context.t('admin.location.edit'));
   }),
   defineDemoScene('matches', async context => {
-    await pressRows(context, context.t('admin.match.list'), context.t('admin.match.filters.withoutReferee'));
+    await pressRows(
+      context,
+      context.t('admin.match.list'),
+      context.t('admin.match.filters.withoutReferee'),
+    );
     await context.phone.waitForText(/^Duinrand /);
   }),
   defineDemoScene('cancel', selectSaturdayMatches),
@@ -145,32 +158,45 @@ export const scenes: Scene[] = [
   }),
   defineDemoScene('import-members', context => previewFile(context, 'members')),
   defineDemoScene('import-matches', context =>
-    previewFile(context, 'matches', buildCsvFile('programma.csv', [
-      'Datum;Tijd;Thuisteam;Uitteam;Locatie',
-      '03-04-2032;12:45;Duinrand H2;Zeewind H3;Sportpark Duinrand',
-      '04-05-2032;;Zeewind MO14-1;Duinrand MO14-1;Sportpark De Branding',
-    ])),
+    previewFile(
+      context,
+      'matches',
+      buildCsvFile('programma.csv', [
+        'Datum;Tijd;Thuisteam;Uitteam;Locatie',
+        '03-04-2032;12:45;Duinrand H2;Zeewind H3;Sportpark Duinrand',
+        '04-05-2032;;Zeewind MO14-1;Duinrand MO14-1;Sportpark De Branding',
+      ]),
+    ),
   ),
   defineDemoScene('import-errors', context =>
-    previewFile(context, 'matches', buildCsvFile('programma.csv', [
-      'Datum;Tijd;Thuisteam;Uitteam;Kleedkamer',
-      '04-27-2032;12:45;Duinrand H2;Zeewind H3;4',
-      '04-05-2032;25:00;Zeewind MO14-1;Duinrand MO14-1;',
-      '11-05-2032;10:00;Zeewind H1;Kievit H1;',
-    ])),
+    previewFile(
+      context,
+      'matches',
+      buildCsvFile('programma.csv', [
+        'Datum;Tijd;Thuisteam;Uitteam;Kleedkamer',
+        '04-27-2032;12:45;Duinrand H2;Zeewind H3;4',
+        '04-05-2032;25:00;Zeewind MO14-1;Duinrand MO14-1;',
+        '11-05-2032;10:00;Zeewind H1;Kievit H1;',
+      ]),
+    ),
   ),
   defineEmptyClubScene('menu', ({ phone, t }) => phone.waitForText(t('admin.setup'))),
   ...(['team', 'location', 'match'] as const).map(kind =>
     defineEmptyClubScene(`${kind}-list`, async context => {
       await pressRows(context, context.t(`admin.${kind}.list`));
-      await context.phone.getControl(context.t(`admin.${kind}.add`)).nth(1).waitFor();
+      await context.phone
+        .getControl(context.t(`admin.${kind}.add`))
+        .nth(1)
+        .waitFor();
     }),
   ),
   defineEmptyClubScene('member-list', async context => {
     await pressRows(context, context.t('admin.member.list'));
     await context.phone.waitForText(context.t('admin.member.admin'));
   }),
-  defineEmptyClubScene('import-columns', context => pressRows(context, context.t('admin.steps.members.title'))),
+  defineEmptyClubScene('import-columns', context =>
+    pressRows(context, context.t('admin.steps.members.title')),
+  ),
   defineEmptyClubScene('import-progress', async context => {
     const { phone, t } = context;
     await previewFile(context, 'members');

@@ -18,6 +18,8 @@ describe.each(['en', 'nl'] as const)('the headers that the app lists in %s', lan
   ] as const)('are understood for %s', (groupName, format) => {
     const listedHeaders = importTexts[language].headers[groupName].split(', ');
 
-    expect(Object.values(format.headersByField).flat()).toEqual(expect.arrayContaining(listedHeaders));
+    expect(Object.values(format.headersByField).flat()).toEqual(
+      expect.arrayContaining(listedHeaders),
+    );
   });
 });

@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildMatchItem, buildTrainingItem, getLocalInstant } from '@dev/fakeServer/fixtures/activities';
+import {
+  buildMatchItem,
+  buildTrainingItem,
+  getLocalInstant,
+} from '@dev/fakeServer/fixtures/activities';
 import { buildClubLocation, clubSettingsFixture } from '@dev/fakeServer/fixtures/admin';
 import { openAdmin } from '@dev/testing/openAdmin';
 import { enterText, pickDateTime, press, setSwitch, TestApp } from '@dev/testing/TestApp';
@@ -44,18 +48,23 @@ describe('club settings', () => {
   it('saves a time zone that was found by search', async () => {
     const server = await openSettings();
 
-await press(/^Time zone/);
+    await press(/^Time zone/);
     await enterText('Search', 'new york');
     await press('America/New York', 'radio');
     await press('Save');
 
-    expect(server.getRequests('updateClub')).toMatchObject([{ body: { timeZone: 'America/New_York' } }]);
+    expect(server.getRequests('updateClub')).toMatchObject([
+      { body: { timeZone: 'America/New_York' } },
+    ]);
   });
 
   it('shows the menu item of a module as soon as it is saved', async () => {
     const server = await openSettings();
     server.hang('getHome');
-    server.respond('updateClub', ({ body }) => ({ ...clubSettingsFixture, modules: { ...clubSettingsFixture.modules, ...body.modules } }));
+    server.respond('updateClub', ({ body }) => ({
+      ...clubSettingsFixture,
+      modules: { ...clubSettingsFixture.modules, ...body.modules },
+    }));
 
     await setSwitch('Messages', true);
     await press('Save');
@@ -106,7 +115,9 @@ describe('locations', () => {
     await enterText(/^Coordinates/, 'https://maps.apple.com/?ll=52.16,4.49');
     await press('Save');
 
-    expect(server.getRequests('createLocation')).toMatchObject([{ body: { name: 'Sporthal Noord', lat: 52.16, lng: 4.49, parentId: null } }]);
+    expect(server.getRequests('createLocation')).toMatchObject([
+      { body: { name: 'Sporthal Noord', lat: 52.16, lng: 4.49, parentId: null } },
+    ]);
   });
 
   it('refuses a link without coordinates', async () => {
@@ -126,7 +137,9 @@ describe('locations', () => {
     await enterText(/^Coordinates/, '');
     await press('Save');
 
-    expect(server.getRequests('updateLocation')).toMatchObject([{ body: { lat: null, lng: null } }]);
+    expect(server.getRequests('updateLocation')).toMatchObject([
+      { body: { lat: null, lng: null } },
+    ]);
   });
 
   it('adds a sub-location from its parent', async () => {
@@ -137,14 +150,20 @@ describe('locations', () => {
     await enterText('Name', 'Pitch 1');
     await press('Save');
 
-    expect(server.getRequests('createLocation')).toMatchObject([{ body: { name: 'Pitch 1', parentId: ground.id } }]);
+    expect(server.getRequests('createLocation')).toMatchObject([
+      { body: { name: 'Pitch 1', parentId: ground.id } },
+    ]);
   });
 
   it('returns to the list after deleting an edited location', async () => {
     const app = await openAdmin();
     app.services.dialogs.isConfirmed = false;
     app.server.respond('listLocations', { items: [ground], canCreate: true });
-    app.server.respond('getLocationDeletionImpact', { canDelete: true, dependents: [], blockers: [] });
+    app.server.respond('getLocationDeletionImpact', {
+      canDelete: true,
+      dependents: [],
+      blockers: [],
+    });
     app.server.respond('deleteLocation', undefined);
     await press(/^Locations/);
     await press(ground.name);
@@ -160,7 +179,9 @@ describe('locations', () => {
 describe('matches', () => {
   it('filters on home matches that lack a referee', async () => {
     const { server } = await openAdmin();
-    server.respond('listMatches', ({ query }) => ({ items: query.filter === 'withoutReferee' ? [buildMatchItem()] : [] }));
+    server.respond('listMatches', ({ query }) => ({
+      items: query.filter === 'withoutReferee' ? [buildMatchItem()] : [],
+    }));
     await press('Matches');
 
     await press('No referee', 'radio');
@@ -186,7 +207,9 @@ describe("cancelling a day's activities", () => {
 
   async function selectTrainings() {
     const { server } = await openAdmin();
-    server.respond('listDayActivities', ({ query }) => ({ items: query.from === getLocalInstant('2027-03-12T00:00') ? items : [] }));
+    server.respond('listDayActivities', ({ query }) => ({
+      items: query.from === getLocalInstant('2027-03-12T00:00') ? items : [],
+    }));
     server.respond('cancelActivities', { cancelledCount: 2 });
     await press(/^Cancel activities/);
     await pickDateTime(/^Day/, '2027-03-12');
@@ -201,7 +224,9 @@ describe("cancelling a day's activities", () => {
     await enterText(/^Reason/, 'Frost');
     await press('Cancel and notify');
 
-    expect(server.getRequests('cancelActivities')).toMatchObject([{ body: { ids: trainings.map(({ id }) => id), reason: 'Frost' } }]);
+    expect(server.getRequests('cancelActivities')).toMatchObject([
+      { body: { ids: trainings.map(({ id }) => id), reason: 'Frost' } },
+    ]);
     expect(screen.getByRole('alert')).toHaveTextContent('2 activities cancelled');
   });
 

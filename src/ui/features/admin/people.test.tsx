@@ -1,7 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { childFixture, memberFixture, teamFixture } from '@dev/fakeServer/fixtures/session';
-import { buildPlayerProfile, buildTeam, buildTeamMember, pouleFixture } from '@dev/fakeServer/fixtures/teams';
+import {
+  buildPlayerProfile,
+  buildTeam,
+  buildTeamMember,
+  pouleFixture,
+} from '@dev/fakeServer/fixtures/teams';
 import { openAdmin } from '@dev/testing/openAdmin';
 import { advanceTimers, enterText, press, setSwitch } from '@dev/testing/TestApp';
 
@@ -12,7 +17,9 @@ describe('teams', () => {
   async function openTeams(listedTeam = team) {
     const app = await openAdmin();
     const { server } = app;
-    server.respond('listTeams', { items: [listedTeam, buildTeam({ name: 'MO14-1', category: 'Girls' })] });
+    server.respond('listTeams', {
+      items: [listedTeam, buildTeam({ name: 'MO14-1', category: 'Girls' })],
+    });
     server.respond('listPoules', { items: [{ ...pouleFixture, teams: [], rowCount: 0 }] });
     server.respond('getTeamPlayers', { team: listedTeam, items: [player] });
     server.respond('updateTeam', listedTeam);
@@ -48,7 +55,9 @@ describe('teams', () => {
     await press(pouleFixture.name, 'radio');
     await press('Save');
 
-    expect(server.getRequests('createTeam')).toMatchObject([{ body: { name: 'MO14-2', category: 'Girls', pouleId: pouleFixture.id } }]);
+    expect(server.getRequests('createTeam')).toMatchObject([
+      { body: { name: 'MO14-2', category: 'Girls', pouleId: pouleFixture.id } },
+    ]);
     expect(screen.getByRole('button', { name: 'Add members' })).toBeVisible();
   });
 
@@ -64,7 +73,9 @@ describe('teams', () => {
     await press('Coach', 'radio');
     await press(/^Add to team$/);
 
-    expect(server.getRequests('addTeamRole')).toMatchObject(members.map(({ id }) => ({ params: { id: team.id }, body: { memberId: id, role: 'coach' } })));
+    expect(server.getRequests('addTeamRole')).toMatchObject(
+      members.map(({ id }) => ({ params: { id: team.id }, body: { memberId: id, role: 'coach' } })),
+    );
   });
 
   it('adds a new role before it ends the old one', async () => {
@@ -75,7 +86,10 @@ describe('teams', () => {
     await press('Captain', 'checkbox');
     await press('Save');
 
-    expect(server.requestedRouteNames.filter(name => name.endsWith('TeamRole'))).toEqual(['addTeamRole', 'removeTeamRole']);
+    expect(server.requestedRouteNames.filter(name => name.endsWith('TeamRole'))).toEqual([
+      'addTeamRole',
+      'removeTeamRole',
+    ]);
   });
 
   it('asks before it removes a member from the team', async () => {
@@ -84,8 +98,12 @@ describe('teams', () => {
 
     await press('Remove from team');
 
-    expect(services.dialogs.confirmations).toMatchObject([{ title: 'Remove Thijs Vos from Heren 1?' }]);
-    expect(server.getRequests('removeTeamRole')).toMatchObject([{ params: { memberId: player.id, role: 'player' } }]);
+    expect(services.dialogs.confirmations).toMatchObject([
+      { title: 'Remove Thijs Vos from Heren 1?' },
+    ]);
+    expect(server.getRequests('removeTeamRole')).toMatchObject([
+      { params: { memberId: player.id, role: 'player' } },
+    ]);
   });
 
   it.each([
@@ -101,7 +119,11 @@ describe('teams', () => {
 
   it('says what is deleted along with the team', async () => {
     const { server } = await openTeam();
-    server.respond('getTeamDeletionImpact', { canDelete: true, dependents: [{ kind: 'trainings', count: 31 }], blockers: [] });
+    server.respond('getTeamDeletionImpact', {
+      canDelete: true,
+      dependents: [{ kind: 'trainings', count: 31 }],
+      blockers: [],
+    });
 
     await press('Delete team');
 
@@ -110,7 +132,11 @@ describe('teams', () => {
 
   it('gives the reason when history prevents deleting', async () => {
     const { server } = await openTeam();
-    server.respond('getTeamDeletionImpact', { canDelete: false, dependents: [], blockers: [{ kind: 'potEntries', count: 12 }] });
+    server.respond('getTeamDeletionImpact', {
+      canDelete: false,
+      dependents: [],
+      blockers: [{ kind: 'potEntries', count: 12 }],
+    });
 
     await press('Delete team');
 
@@ -120,7 +146,13 @@ describe('teams', () => {
 });
 
 describe('members', () => {
-  const member = buildPlayerProfile({ status: 'active', isAdmin: false, canEdit: true, parents: [], children: [childFixture] });
+  const member = buildPlayerProfile({
+    status: 'active',
+    isAdmin: false,
+    canEdit: true,
+    parents: [],
+    children: [childFixture],
+  });
 
   async function openMembers(profile = member) {
     const app = await openAdmin();
@@ -173,7 +205,12 @@ describe('members', () => {
   });
 
   it('sends no contact details when hidden ones are left empty', async () => {
-    const { server } = await openMember({ ...member, contactHidden: true, email: undefined, phone: undefined });
+    const { server } = await openMember({
+      ...member,
+      contactHidden: true,
+      email: undefined,
+      phone: undefined,
+    });
     await press('Edit member');
 
     await enterText('Name', 'Noor de Bakker');
@@ -202,7 +239,9 @@ describe('members', () => {
     await press(/Dames 2/, 'radio');
     await press('Add to team');
 
-    expect(server.getRequests('addTeamRole')).toMatchObject([{ params: { id: teamFixture.id }, body: { memberId: member.id, role: 'player' } }]);
+    expect(server.getRequests('addTeamRole')).toMatchObject([
+      { params: { id: teamFixture.id }, body: { memberId: member.id, role: 'player' } },
+    ]);
   });
 
   it('links a parent', async () => {
@@ -215,7 +254,9 @@ describe('members', () => {
     await press(/Anouk Bakker/, 'radio');
     await press('Save');
 
-    expect(server.getRequests('createParentLink')).toMatchObject([{ body: { parentId: parent.id, childId: member.id } }]);
+    expect(server.getRequests('createParentLink')).toMatchObject([
+      { body: { parentId: parent.id, childId: member.id } },
+    ]);
   });
 
   it('unlinks a child', async () => {
@@ -223,7 +264,9 @@ describe('members', () => {
 
     await press('Unlink Fleur Visser');
 
-    expect(server.getRequests('deleteParentLink')).toMatchObject([{ params: { parentId: member.id, childId: childFixture.id } }]);
+    expect(server.getRequests('deleteParentLink')).toMatchObject([
+      { params: { parentId: member.id, childId: childFixture.id } },
+    ]);
   });
 
   it('offers to reactivate a member who was deactivated', async () => {

@@ -35,14 +35,16 @@ describe('the preview', () => {
   });
 
   it('shows the counts, the new teams and the ignored columns', async () => {
-    await previewMembers(buildImportResult({
-      createdCount: 150,
-      createdSamples: [{ rowNumber: 2, title: 'Mila Dekker', changedFields: [] }],
-      unchangedCount: 7,
-      newTeamCount: 2,
-      newTeamNames: ['MO12-1', 'MO12-2'],
-      ignoredColumns: ['Geboortedatum'],
-    }));
+    await previewMembers(
+      buildImportResult({
+        createdCount: 150,
+        createdSamples: [{ rowNumber: 2, title: 'Mila Dekker', changedFields: [] }],
+        unchangedCount: 7,
+        newTeamCount: 2,
+        newTeamNames: ['MO12-1', 'MO12-2'],
+        ignoredColumns: ['Geboortedatum'],
+      }),
+    );
 
     expect(screen.getByLabelText('Unchanged: 7')).toBeVisible();
     for (const text of ['first 1 of 150', 'Mila Dekker', 'MO12-1, MO12-2', 'Geboortedatum']) {
@@ -60,15 +62,27 @@ describe('the preview', () => {
       previousStartsAt: getLocalInstant('2027-03-14T00:00'),
       wasTimeKnown: false,
     };
-    await openImport(/^Import matches/, buildImportResult({ updatedCount: 1, updatedSamples: [sample] }));
+    await openImport(
+      /^Import matches/,
+      buildImportResult({ updatedCount: 1, updatedSamples: [sample] }),
+    );
 
     await press('Choose a file');
 
-    expect(screen.getByText('Saturday 3 April 2027 · 12:45 Was: Sunday 14 March 2027 · Time to be announced')).toBeVisible();
+    expect(
+      screen.getByText(
+        'Saturday 3 April 2027 · 12:45 Was: Sunday 14 March 2027 · Time to be announced',
+      ),
+    ).toBeVisible();
   });
 
   it('lists errors by row number, and offers no import', async () => {
-    await previewMembers(buildImportResult({ errorCount: 1, errors: [{ rowNumber: 14, column: 'Email', code: 'invalidEmail', value: 'mila@' }] }));
+    await previewMembers(
+      buildImportResult({
+        errorCount: 1,
+        errors: [{ rowNumber: 14, column: 'Email', code: 'invalidEmail', value: 'mila@' }],
+      }),
+    );
 
     expect(screen.getByText('Row 14 · Email: mila@')).toBeVisible();
     expect(screen.getByText(/^Use an e-mail address/)).toBeVisible();
@@ -110,7 +124,15 @@ describe('the preview', () => {
     services.filePicker.pickedFile = file;
     server.respond('listPoules', { items: [{ ...pouleFixture, teams: [], rowCount: 0 }] });
     server.respond('getPouleStandings', { poule: pouleFixture, teams: [], items: [] });
-    server.respond('importPoule', buildImportResult({ createdCount: 1, createdSamples: [{ rowNumber: 2, title: 'Kievit D1', changedFields: [], position: 1, points: 22 }] }));
+    server.respond(
+      'importPoule',
+      buildImportResult({
+        createdCount: 1,
+        createdSamples: [
+          { rowNumber: 2, title: 'Kievit D1', changedFields: [], position: 1, points: 22 },
+        ],
+      }),
+    );
     await press('Poules and standings');
     await press(/^1st class/);
     await press('Import');

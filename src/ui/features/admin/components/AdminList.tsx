@@ -13,7 +13,6 @@ import {
 import type { RefreshableQuery } from '@ui/shared/layout/usePullToRefresh';
 import { useRootNavigation } from '@ui/shared/navigation';
 
-
 import { AddButton, type AddAction } from './AddButton';
 
 interface AdminListProps<Item> {

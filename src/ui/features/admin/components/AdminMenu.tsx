@@ -52,7 +52,8 @@ export function AdminMenu({ overview }: { overview: AdminOverview }): ReactNode 
           />
           <ListRow
             icon="traffic-cone"
-            title={t('admin.menu.trainings')} subtitle={t('admin.menu.trainingsHint')}
+            title={t('admin.menu.trainings')}
+            subtitle={t('admin.menu.trainingsHint')}
             onPress={() =>
               navigation.popTo('Tabs', { screen: 'Club', params: { tab: 'trainings' } })
             }
@@ -80,7 +81,8 @@ export function AdminMenu({ overview }: { overview: AdminOverview }): ReactNode 
         <RowGroup>
           <ListRow
             icon="newspaper-variant-outline"
-            title={t('common.tabs.News')} subtitle={t('admin.menu.newsHint')}
+            title={t('common.tabs.News')}
+            subtitle={t('admin.menu.newsHint')}
             onPress={() => navigation.popTo('Tabs', { screen: 'News' })}
             action={
               <AddButton

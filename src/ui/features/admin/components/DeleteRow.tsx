@@ -17,13 +17,15 @@ const routeNames = {
 interface DeleteRowProps {
   kind: keyof typeof routeNames;
   target: { id: string; name: string };
-/** Runs before the screen is left, so that a form can discard its edits. */
-onDeleted?: () => void;
+  /** Runs before the screen is left, so that a form can discard its edits. */
+  onDeleted?: () => void;
 }
 
 function DeleteSheet({
   kind,
-  target: { id, name }, onDeleted, onClose,
+  target: { id, name },
+  onDeleted,
+  onClose,
 }: DeleteRowProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -33,8 +35,8 @@ function DeleteSheet({
     onSuccess() {
       onClose();
       onDeleted?.();
-// The sheet has to close, and a form has to drop its discard guard, before the screen goes.
-requestAnimationFrame(() => navigation.goBack());
+      // The sheet has to close, and a form has to drop its discard guard, before the screen goes.
+      requestAnimationFrame(() => navigation.goBack());
       showToast({ message: t('admin.deletion.done', { name }) });
     },
   });

@@ -17,13 +17,16 @@ import { pickChangedFields } from '@domain/activityPlanning';
 
 const moduleNames = ['chat', 'hours', 'food'] as const;
 
-function ClubSettingsForm({ timeZones, ...loadedSettings }: RouteOutput<'getClubSettings'>): ReactNode {
+function ClubSettingsForm({
+  timeZones,
+  ...loadedSettings
+}: RouteOutput<'getClubSettings'>): ReactNode {
   const { t } = useTranslation();
   const { session, queryClient } = useRuntime();
   const { showToast } = useToast();
   // A refetch during editing must not turn another admin's change into one of this form.
-const [settings] = useState(loadedSettings);
-const params = { id: settings.id };
+  const [settings] = useState(loadedSettings);
+  const params = { id: settings.id };
   const form = useZodForm(clubBodySchema, {
     ...settings,
     foodVideoId: settings.foodVideoId && `https://youtu.be/${settings.foodVideoId}`,
@@ -114,5 +117,5 @@ export function ClubSettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useRouteQuery('getClubSettings', { params: { id: useSession().club.id } });
   if (!query.data) return <PendingFormScreen title={t('admin.club.title')} query={query} />;
-return <ClubSettingsForm {...query.data} />;
+  return <ClubSettingsForm {...query.data} />;
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { createId } from '@data/createId';
-import { parseCoordinates } from '@domain/coordinates';
+import { formatCoordinates, parseCoordinates } from '@domain/coordinates';
 import { locationBodySchema, type ClubLocation } from '@stickside/contract';
 import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import { Button, RowGroup } from '@ui/shared/components';
@@ -44,7 +44,7 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
     name: location?.name ?? '',
     address: location?.address ?? '',
     parentId: location?.parentId ?? route.params.parentId ?? null,
-    coordinates: typeof location?.lat === 'number' ? [location.lat, location.lng].join(', ') : '',
+    coordinates: location ? formatCoordinates(location) : '',
   });
   const { control } = form;
   const [parentId, coordinatesText] = useWatch({ control, name: ['parentId', 'coordinates'] });
@@ -86,7 +86,9 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
       />
       {enteredCoordinates && (
         <Button
-          label={t('admin.location.checkOnMap', { ...enteredCoordinates })}
+          label={t('admin.location.checkOnMap', {
+            coordinates: formatCoordinates(enteredCoordinates),
+          })}
           icon="map-outline"
           variant="soft"
           size="small"
@@ -108,7 +110,9 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
           ))}
         />
       )}
-      <RowGroup>{location && <DeleteRow kind="location" target={location} onDeleted={() => form.reset()} />}</RowGroup>
+      <RowGroup>
+        {location && <DeleteRow kind="location" target={location} onDeleted={() => form.reset()} />}
+      </RowGroup>
     </FormScreen>
   );
 }
@@ -117,6 +121,6 @@ export function LocationFormScreen(props: ScreenProps<'LocationForm'>): ReactNod
   const { t } = useTranslation();
   const title = t(props.route.params.id ? 'admin.location.edit' : 'pickers.newLocation');
   const query = useRouteQuery('listLocations', {});
-if (!query.data) return <PendingFormScreen title={title} query={query} />;
-return <LocationForm {...props} title={title} locations={query.data.items} />;
+  if (!query.data) return <PendingFormScreen title={title} query={query} />;
+  return <LocationForm {...props} title={title} locations={query.data.items} />;
 }

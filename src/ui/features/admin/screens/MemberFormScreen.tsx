@@ -20,7 +20,7 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
   const [id] = useState(member?.id ?? createId);
   const isCurrentMember = useCurrentMember().id === id;
   const defaultValues = { ...blankMember, ...member };
-const form = useZodForm(memberBodySchema, defaultValues);
+  const form = useZodForm(memberBodySchema, defaultValues);
   const { control } = form;
   const cacheMember = useCacheMember();
   const creation = useRouteMutation('createMember', { onSuccess: cacheMember });
