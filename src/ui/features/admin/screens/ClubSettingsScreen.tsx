@@ -3,7 +3,9 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getRouteQueryKey } from '@data/query/routeQueries';
+import { pickChangedFields } from '@domain/activityPlanning';
 import { clubBodySchema, clubSchema, type RouteOutput } from '@stickside/contract';
+import { PendingFormScreen } from '@ui/shared/activityForm/PendingFormScreen';
 import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import { Section } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
@@ -11,9 +13,6 @@ import { ImageField } from '@ui/shared/files';
 import { FormScreen, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
 import { SelectField } from '@ui/shared/pickers';
 import { useRuntime, useSession } from '@ui/shared/runtime';
-
-import { PendingFormScreen } from '@ui/shared/activityForm/PendingFormScreen';
-import { pickChangedFields } from '@domain/activityPlanning';
 
 const moduleNames = ['chat', 'hours', 'food'] as const;
 

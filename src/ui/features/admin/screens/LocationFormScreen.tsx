@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { createId } from '@data/createId';
 import { formatCoordinates, parseCoordinates } from '@domain/coordinates';
 import { locationBodySchema, type ClubLocation } from '@stickside/contract';
+import { PendingFormScreen } from '@ui/shared/activityForm/PendingFormScreen';
 import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import { Button, RowGroup } from '@ui/shared/components';
 import { useLinkOpener } from '@ui/shared/feedback';
@@ -16,7 +17,6 @@ import { SelectField } from '@ui/shared/pickers';
 import { AdminLocationRow } from '../components/AdminLocationRow';
 import { DeleteRow } from '../components/DeleteRow';
 import { EditableSection } from '../components/EditableSection';
-import { PendingFormScreen } from '@ui/shared/activityForm/PendingFormScreen';
 
 const formSchema = locationBodySchema.omit({ lat: true, lng: true }).extend({
   coordinates: z

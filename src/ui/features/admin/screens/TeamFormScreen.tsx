@@ -1,10 +1,10 @@
-import { pickChangedFields } from '@domain/activityPlanning';
 import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createId } from '@data/createId';
 import { getRouteQueryKey } from '@data/query/routeQueries';
+import { pickChangedFields } from '@domain/activityPlanning';
 import { teamBodySchema, type RouteOutput, type TeamDetail } from '@stickside/contract';
 import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import { ChipGroup, Stack } from '@ui/shared/components';
