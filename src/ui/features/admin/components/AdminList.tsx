@@ -12,6 +12,7 @@ import {
 } from '@ui/shared/layout';
 import type { RefreshableQuery } from '@ui/shared/layout/usePullToRefresh';
 import { useRootNavigation } from '@ui/shared/navigation';
+import { spacing } from '@ui/shared/theme';
 
 import { AddButton, type AddAction } from './AddButton';
 
@@ -89,4 +90,4 @@ export function AdminList<Item extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({ actions: { flexShrink: 1 } });
+const styles = StyleSheet.create({ actions: { flexShrink: 1, paddingRight: spacing.xs } });

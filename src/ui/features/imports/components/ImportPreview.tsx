@@ -57,7 +57,7 @@ function PreviewHeader({
 export function ImportPreview(props: ImportPreviewProps): ReactNode {
   return (
     <SectionedList
-      sections={usePreviewSections(props.result)}
+      sections={usePreviewSections(props.result, props.endsMissingRoles)}
       renderItem={({ title, subtitle, trailing }) => (
         <ListRow title={title} subtitle={subtitle} trailing={trailing} />
       )}

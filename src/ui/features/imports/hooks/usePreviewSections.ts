@@ -18,7 +18,10 @@ interface RowTexts {
 type PreviewSection = ListSection<RowTexts & { id: string }>;
 
 /** Returns the errors of a dry run, or without errors the rows that it would change. */
-export function usePreviewSections(result: ImportResult): PreviewSection[] {
+export function usePreviewSections(
+  result: ImportResult,
+  endsMissingRoles: boolean,
+): PreviewSection[] {
   const { t } = useTranslation();
   const { formatPattern, formatTime } = useFormatters();
 
@@ -78,9 +81,10 @@ export function usePreviewSections(result: ImportResult): PreviewSection[] {
     title: memberName,
     subtitle: joinDetails(t(`common.roles.${role}`), teamName),
   }));
-  return [
-    buildSection('missingRoles', result.missingRoleCount, missingRoles),
+  const rolesSection = buildSection('missingRoles', result.missingRoleCount, missingRoles);
+  const rowSections = [
     buildSection('updated', result.updatedCount, result.updatedSamples.map(describeSample)),
     buildSection('created', result.createdCount, result.createdSamples.map(describeSample)),
   ];
+  return endsMissingRoles ? [rolesSection, ...rowSections] : [...rowSections, rolesSection];
 }

@@ -4,7 +4,7 @@ export const importTexts = defineTexts({
   en: {
     members: {
       title: 'Import members',
-      doneHint: 'Members and parents can sign in with their e-mail address.',
+      doneHint: 'Everyone with an e-mail address can sign in.',
     },
     matches: { title: 'Import matches', doneHint: "The matches are on their teams' agendas." },
     poule: { title: 'Import standings', doneHint: 'Everyone sees the new table.' },
