@@ -9,6 +9,7 @@ import {
 } from '@dev/fakeServer/fixtures/planning';
 import { clubFixture, createFixtureId } from '@dev/fakeServer/fixtures/session';
 import { advanceTimers, press, pullToRefresh, TestApp } from '@dev/testing/TestApp';
+import { addDays } from '@domain/dates';
 
 async function openClubTab(app: TestApp, tabName: string) {
   await app.launch();
@@ -59,7 +60,7 @@ describe.each([
     }));
     await openClubTab(app, tabName);
 
-    fireEvent(screen.UNSAFE_getAllByType(FlashList).at(-1)!, 'endReached');
+    for (const list of screen.UNSAFE_getAllByType(FlashList)) fireEvent(list, 'endReached');
     await advanceTimers(50);
 
     expect(screen.getAllByText('Zwaluwen D3')).toHaveLength(2);
@@ -127,14 +128,17 @@ describe('the training schedule', () => {
 
   it("finds the day's trainings on a later page of the week", async () => {
     const app = new TestApp();
-    const training = buildTrainingDetail({ startsAt: getLocalInstant('2027-03-11T19:00') });
-    app.server.respond('listTrainings', ({ query: { cursor = '1' } }) =>
-      cursor === '3' ? { items: [training] } : { items: [], nextCursor: `${Number(cursor) + 1}` },
-    );
+    app.server.respond('listTrainings', ({ query: { cursor: day = '2027-03-09' } }) => ({
+      items: [buildTrainingDetail({ startsAt: getLocalInstant(`${day}T19:00`) })],
+      nextCursor: day < '2027-03-11' ? addDays(day, 1) : undefined,
+    }));
 
     await openClubTab(app, 'Trainings');
+    // Each page is requested after the previous one has rendered.
+    await advanceTimers(50);
+    await advanceTimers(50);
 
-    expect(await screen.findByText('1 training')).toBeVisible();
+    expect(screen.getByText('1 training')).toBeVisible();
   });
 
   it('keeps the weekday in the next week', async () => {

@@ -89,6 +89,7 @@ describe('the training detail', () => {
     await openTraining(training, new TestApp({ user: 'guest' }));
 
     expect(screen.getByText('Fri 12 March · 19:00–20:30')).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
     expect(screen.queryByRole('heading', { name: /Trainers|Attendance/ })).toBeNull();
     expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
   });

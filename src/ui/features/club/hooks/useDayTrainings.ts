@@ -27,12 +27,12 @@ export function useDayTrainings(day: string): DayTrainings {
   const query = usePagedRouteQuery('listTrainings', {
     query: { from: getDayStart(weekStart), to: getDayStart(addDays(weekStart, 7)) },
   });
-  const { hasNextPage, isFetching, isError, fetchNextPage, dataUpdatedAt } = query;
+  const { hasNextPage, isFetching, isError, fetchNextPage, data } = query;
   // `day` may be on any page of the week, so paging does not wait for a scroll.
   useEffect(() => {
     if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage, dataUpdatedAt]);
-  const trainings = (query.data?.items ?? [])
+  }, [hasNextPage, isFetching, isError, fetchNextPage, data]);
+  const trainings = (data?.items ?? [])
     .filter(training => getLocalDay(training.startsAt) === day)
     .sort(compareTrainings);
   return { query, trainings };

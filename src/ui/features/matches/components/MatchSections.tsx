@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { AttendanceSection } from '@ui/shared/activityDetail';
+import { AttendanceSection, SpectatorSection } from '@ui/shared/activityDetail';
 import { Button, IconTile, ListRow, RowGroup } from '@ui/shared/components';
 import { useNow } from '@ui/shared/runtime';
 
@@ -8,14 +9,15 @@ import type { MatchSectionProps } from '../hooks/useMatchActions';
 import { CodeSections } from './CodeSections';
 import { MatchFacts } from './MatchFacts';
 import { RefereeSection, SubstituteSection } from './MemberSections';
-import { SpectatorSection } from './SpectatorSection';
 import { TaskRow } from './tasks/TaskRow';
 import { TaskSection } from './tasks/TaskSection';
 
 /** The body of the match screen. Each section hides itself from a user who may not read it. */
 export function MatchSections(sectionProps: MatchSectionProps): ReactNode {
+  const { t } = useTranslation();
   const { match, actions } = sectionProps;
   const hasStarted = Date.parse(match.startsAt) <= useNow().getTime();
+  const { team, opponentTeamId, opponent } = match;
   return (
     <>
       {hasStarted && match.status === 'scheduled' && actions.score && <Button {...actions.score} />}
@@ -38,7 +40,13 @@ export function MatchSections(sectionProps: MatchSectionProps): ReactNode {
       </AttendanceSection>
       {!match.participants && <SubstituteSection {...sectionProps} />}
       <TaskSection match={match} />
-      {match.sides.length === 0 && <SpectatorSection match={match} />}
+      {match.sides.length === 0 && team && (
+        <SpectatorSection
+          teams={opponentTeamId ? [team, { id: opponentTeamId, name: opponent }] : [team]}
+          guestMessage={t('matches.privateForGuest')}
+          memberMessage={t('matches.privateForMember')}
+        />
+      )}
       <CodeSections {...sectionProps} />
     </>
   );

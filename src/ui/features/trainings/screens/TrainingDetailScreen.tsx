@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActivityDetailScreen, AttendanceSection, LocationRow } from '@ui/shared/activityDetail';
+import {
+  ActivityDetailScreen,
+  AttendanceSection,
+  LocationRow,
+  SpectatorSection,
+} from '@ui/shared/activityDetail';
 import { HeroTeamLink } from '@ui/shared/activityHero/HeroTeamLink';
 import { HeroTimeRange } from '@ui/shared/activityHero/HeroTimeRange';
 import { useRouteQuery } from '@ui/shared/api';
@@ -39,6 +44,13 @@ export function TrainingDetailScreen({ route }: ScreenProps<'TrainingDetail'>): 
           </RowGroup>
           <TrainersSection trainers={training.trainers} />
           <AttendanceSection activity={training} />
+          {!training.participants && training.team && (
+            <SpectatorSection
+              teams={[training.team]}
+              guestMessage={t('trainings.privateForGuest')}
+              memberMessage={t('trainings.privateForMember')}
+            />
+          )}
         </>
       )}
     </ActivityDetailScreen>
