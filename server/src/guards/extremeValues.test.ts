@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import fc from 'fast-check';
-import { describe, expect, it } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
-import { createSampleClub } from '@dev/testing/guards/createSampleClub';
+import { createSampleClub, type SampleClub } from '@dev/testing/guards/createSampleClub';
 import { findResponseFault } from '@dev/testing/guards/findResponseFault';
 import {
   listRequestFields,
@@ -17,6 +17,11 @@ import { routes } from '@stickside/contract';
 const server = setUpTestServer();
 const seed = 20270311;
 const randomRunCount = 8;
+let readOnlyClub: SampleClub;
+
+beforeAll(async () => {
+  readOnlyClub = await createSampleClub(server);
+});
 
 const extremeTexts = ['a\0b', '\ud800', ' ', `'"\\%_{$1}`, '🏑'.repeat(600)];
 const extremeValuesByFormat: Partial<Record<string, unknown[]>> = {
@@ -61,7 +66,8 @@ describe('a valid request with one field changed', () => {
     .filter(({ fields }) => fields.length > 0);
 
   it.each(routesWithFields)('is served or refused by $routeName', async ({ routeName, fields }) => {
-    const sample = await createSampleRequest(server, await createSampleClub(server), routeName);
+    const club = routes[routeName].method === 'GET' ? readOnlyClub : await createSampleClub(server);
+    const sample = await createSampleRequest(server, club, routeName);
     const examples = fields.flatMap(field =>
       [null, ...listExtremeValues(field)].map((value): [RequestField['path'], unknown] => [
         field.path,
