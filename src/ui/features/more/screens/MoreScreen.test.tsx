@@ -78,7 +78,7 @@ describe('the rows', () => {
 
   it.each([
     [true, 'Contact details hidden'],
-    [false, 'Contact details visible to members'],
+    [false, 'Contact details visible'],
   ])('show contactHidden %s as "%s"', async (contactHidden, expectedText) => {
     await launchMore({ member: { contactHidden } });
 
