@@ -277,6 +277,18 @@ describe('entries', () => {
     expect(screen.queryByRole('button', { name: /^Void/ })).toBeNull();
   });
 
+  it("removes the void button when the server's clock is past the deadline", async () => {
+    const { server } = await openPot(buildPot({ latestEntries: [buildPotEntry()] }));
+    const expiredEntry = buildPotEntry({ canVoid: false, voidableUntil: null });
+    server.respond('getPot', buildPot({ latestEntries: [expiredEntry] }));
+    server.fail('voidPotEntry', 'voidPeriodEnded');
+
+    await press(/^Void/);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/within 24 hours/);
+    expect(screen.queryByRole('button', { name: /^Void/ })).toBeNull();
+  });
+
   it('strikes through a voided entry', async () => {
     const entry = buildPotEntry({ voided: true, canVoid: false, voidableUntil: null });
 

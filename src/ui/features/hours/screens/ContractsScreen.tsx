@@ -19,7 +19,7 @@ export function ContractsScreen({ navigation, route }: ScreenProps<'Contracts'>)
       header={
         <TitleHeader
           title={t(`hours.${scope}.title`)}
-          subtitle={t(`hours.${scope}.intro`)}
+          subtitle={query.data?.items.length === 0 ? undefined : t(`hours.${scope}.intro`)}
           action={
             isAdminList && (
               <Button

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
+import { invalidateRoutes } from '@data/query/routeQueries';
 import { useRouteMutation } from '@ui/shared/api';
 import { useToast } from '@ui/shared/feedback';
+import { useRuntime } from '@ui/shared/runtime';
 
 import { usePotFormatters } from './usePotFormatters';
 
@@ -9,11 +11,17 @@ export const potRouteNames = ['getPot', 'listPots', 'listPotEntries'] as const;
 
 export function useVoidEntry(): (entryId: string) => void {
   const { t } = useTranslation();
-  const { showToast } = useToast();
+  const { queryClient } = useRuntime();
+  const { showToast, showErrorToast } = useToast();
   const { formatEntry } = usePotFormatters();
   const { mutate } = useRouteMutation('voidPotEntry', {
     invalidates: potRouteNames,
     onSuccess: entry => showToast({ message: t('pot.entryVoided', { entry: formatEntry(entry) }) }),
+    onError(error) {
+      showErrorToast(error);
+      // The refetch removes the button of an entry whose void period has ended.
+      invalidateRoutes(queryClient, potRouteNames);
+    },
   });
   return id => mutate({ params: { id } });
 }
