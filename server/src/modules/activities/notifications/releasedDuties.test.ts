@@ -4,7 +4,7 @@ import { deliverTitles } from '@dev/testing/deliverTitles';
 import { assignMember, createMatch, createTask } from '@dev/testing/factories/activities';
 import { createClubTeam } from '@dev/testing/factories/clubs';
 import { createDevice } from '@dev/testing/factories/devices';
-import { createTeamMember } from '@dev/testing/factories/members';
+import { createAdmin, createTeamMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
@@ -32,6 +32,18 @@ describe('a member who is released from a duty', () => {
       expect(await deliverTitles(server, [device])).toEqual([[expectedTitle]]);
     },
   );
+
+  it('is notified as the referee of a team that is archived', async () => {
+    const { team, member, device, match } = await arrangeMatch();
+    await assignMember(match, member, 'referee');
+    const as = await createAdmin(team.club);
+
+    await server.request('updateTeam', { as, params: { id: team.id }, body: { isArchived: true } });
+
+    expect(await deliverTitles(server, [device])).toEqual([
+      ['No longer needed – Referee duty for Noor'],
+    ]);
+  });
 
   it('is notified when their task is reassigned', async () => {
     const { team, member, as, device, match } = await arrangeMatch();

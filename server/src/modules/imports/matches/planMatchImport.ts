@@ -1,14 +1,15 @@
 import type { MemberContext } from '../../../http/context';
+import { notifyMatchChanges } from '../../matches/notifyMatchChanges';
 import type { ImportPlan } from '../runImport';
 import type { ImportTable } from '../table/buildTable';
 import { loadTeamDirectory } from '../teamNames';
 import { getSeasonYear, identifyMatches } from './identifyMatches';
+import { loadAnnouncedMatches } from './loadAnnouncedMatches';
 import { loadRefereeResolver } from './loadRefereeResolver';
 import { LocationResolver } from './LocationResolver';
 import type { MatchField } from './matchFormat';
 import { lockStoredMatches, type StoredMatch } from './matchQueries';
 import { hasSameTeams, mergeMatch } from './mergeMatch';
-import { loadAnnouncedMatches, notifyMatchChanges } from './notifyMatchChanges';
 import { describeMatch } from './plannedMatch';
 import { readMatchEntries, type MatchEntry } from './readMatchEntries';
 import { saveMatches } from './saveMatches';

@@ -1,43 +1,18 @@
-import { groupBy, type Club, type ImportChangedField, type Language } from '@stickside/contract';
+import { groupBy, type Club, type Language } from '@stickside/contract';
 
-import type { MemberContext } from '../../../http/context';
-import { defineActivityQuery } from '../../activities/activityQueries';
-import type { ActivityRecord } from '../../activities/activityRecord';
-import { loadAudienceResolver } from '../../activities/notifications/audiences';
-import { buildChangeNotifications } from '../../activities/notifications/buildChangeNotifications';
-import { buildAssignmentNotifications } from '../../matches/buildAssignmentNotifications';
+import type { MemberContext } from '../../http/context';
+import type { ActivityRecord } from '../activities/activityRecord';
+import { loadAudienceResolver } from '../activities/notifications/audiences';
+import { buildChangeNotifications } from '../activities/notifications/buildChangeNotifications';
 import {
   enqueueNotifications,
   type Notification,
   type NotificationText,
-} from '../../notifications/enqueueNotification';
-import type { MatchOutcome } from './plannedMatch';
+} from '../notifications/enqueueNotification';
+import { buildAssignmentNotifications } from './buildAssignmentNotifications';
 
-const announcedFields: ImportChangedField[] = ['teams', 'time', 'location', 'referees'];
 const maxSummaryLineCount = 4;
 const summaryTitles = { en: 'Match schedule updated', nl: 'Wedstrijdprogramma bijgewerkt' };
-
-// The ids are the club's own. A condition on club_id would make the plan quadratic, because the
-// planner's statistics do not have the rows that the import has just inserted.
-const selectImportedMatches = defineActivityQuery<[ids: string[]]>(
-  'selectImportedMatches',
-  'where id = any($1) order by starts_at',
-);
-
-/** Loads the matches whose change can cause a notification. */
-export function loadAnnouncedMatches(
-  { db }: MemberContext,
-  matches: MatchOutcome[],
-): Promise<ActivityRecord[]> {
-  const ids = matches
-    .filter(({ isNew, refereeMemberIds, changedFields }) =>
-      isNew
-        ? refereeMemberIds.length > 0
-        : changedFields.some(field => announcedFields.includes(field)),
-    )
-    .map(match => match.columns.id);
-  return selectImportedMatches(db, ids);
-}
 
 /** Returns the first notification when all concern one match, and otherwise a list of their titles. */
 function combineNotifications(
