@@ -21,11 +21,11 @@ export async function createSponsor(
   club: TestClub,
   overrides: Partial<Insertable<Sponsors>> = {},
 ): Promise<Selectable<Sponsors>> {
-  const banner = await createFile(club, 'sponsor');
+  const imageFileId = overrides.imageFileId ?? (await createFile(club, 'sponsor')).id;
   const defaults = { name: 'Fietsen van Dijk', linkUrl: 'https://example.org/bikes' };
   return club.db
     .insertInto('sponsors')
-    .values({ clubId: club.id, imageFileId: banner.id, ...defaults, ...overrides })
+    .values({ clubId: club.id, imageFileId, ...defaults, ...overrides })
     .returningAll()
     .executeTakeFirstOrThrow();
 }

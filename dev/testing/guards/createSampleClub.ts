@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { purposeRules } from '@server/modules/files/purposeRules';
 import type { FilePurpose } from '@stickside/contract';
 
 import {
@@ -17,7 +18,7 @@ import {
   type TestClub,
   type TestTeam,
 } from '../factories/clubs';
-import { createFile } from '../factories/files';
+import { samplePdf } from '../factories/files';
 import { createContract, createHourEntry } from '../factories/hours';
 import {
   addTeamRole,
@@ -108,18 +109,30 @@ async function createActivities(
   return { match: match.id, training: training.id, event: event.id, task: task.id };
 }
 
+/** Inserts the rows directly, because converting images would dominate the cost of a club. */
+async function createFiles({ db, clock, id: clubId }: TestClub): Promise<SampleClub['fileIds']> {
+  const file = { name: 'sample.pdf', mediaType: 'application/pdf', content: samplePdf };
+  const rows = await db
+    .insertInto('files')
+    .values(
+      Object.entries(purposeRules).map(([purpose, { isPublic }]) => ({
+        ...file,
+        clubId,
+        isPublic,
+        purpose: purpose as FilePurpose,
+        createdAt: clock.now(),
+      })),
+    )
+    .returning(['id', 'purpose'])
+    .execute();
+  return Object.fromEntries(rows.map(({ id, purpose }) => [purpose, id])) as SampleClub['fileIds'];
+}
+
 async function populateClub(club: TestClub): Promise<SampleClub> {
   const team = await createTeam(club);
   const members = await createMembers(team);
-  const sponsor = await createSponsor(club);
-  const fileIds = {
-    sponsor: sponsor.imageFileId,
-    logo: (await createFile(club, 'logo')).id,
-    contract: (await createFile(club, 'contract')).id,
-    memberPhoto: (await createFile(club, 'memberPhoto')).id,
-    newsImage: (await createFile(club, 'newsImage')).id,
-    newsAttachment: (await createFile(club, 'newsAttachment')).id,
-  };
+  const fileIds = await createFiles(club);
+  const sponsor = await createSponsor(club, { imageFileId: fileIds.sponsor });
   const contract = await createContract(members.player, { fileId: fileIds.contract });
   await createPotPrices(team);
   const ids = {
