@@ -1,13 +1,17 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
 import type { ReactNode } from 'react';
 
 import { usePalette, type ColorName } from '../theme';
+import { iconGlyphs } from './iconGlyphs';
 import { StickAndBall } from './StickAndBall';
 
-export type IconName = MaterialDesignIconsIconName | 'stick-and-ball';
+// The native builds get this font from `@react-native-vector-icons/material-design-icons`.
+const FontIcon = createIconSet(iconGlyphs, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
+
+export type IconName = keyof typeof iconGlyphs | 'stick-and-ball';
 
 interface IconProps {
   name: IconName;
@@ -24,5 +28,5 @@ export function Icon({ name, size = 24, color = 'textMuted', label }: IconProps)
   const accessibilityProps = label
     ? ({ role: 'img', 'aria-label': label } as const)
     : { 'aria-hidden': true };
-  return <MaterialDesignIcons name={name} size={size} color={colorValue} {...accessibilityProps} />;
+  return <FontIcon name={name} size={size} color={colorValue} {...accessibilityProps} />;
 }
