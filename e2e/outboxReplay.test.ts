@@ -5,14 +5,13 @@ import type { ApiClient } from '@data/api/ApiClient';
 import { ApiError } from '@data/api/ApiError';
 import { AttendanceOutbox } from '@data/outbox/AttendanceOutbox';
 import { DeviceStorage } from '@data/storage/DeviceStorage';
-import { getNextAttendanceState } from '@domain/attendance';
-import type { AttendanceEntry } from '@stickside/contract';
-
 import { FakeKeyValueStorage } from '@dev/FakeKeyValueStorage';
 import { createTraining } from '@dev/testing/factories/activities';
 import { createClubTeam } from '@dev/testing/factories/clubs';
 import { createTeamMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
+import { getNextAttendanceState } from '@domain/activities/attendance';
+import type { AttendanceEntry } from '@stickside/contract';
 
 const server = setUpTestServer();
 

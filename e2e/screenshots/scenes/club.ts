@@ -17,7 +17,7 @@ export const scenes: Scene[] = [
     user: demoLogins.parent.name,
     async open(context) {
       await openClubTab(context, 'results');
-      await context.phone.waitForText(context.t('teams.outcomes.won'));
+      await context.phone.waitForText(context.t('activities.outcomes.won'));
     },
   },
   {

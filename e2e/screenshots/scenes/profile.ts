@@ -39,8 +39,8 @@ export const scenes: Scene[] = [
       await openProfile(context);
       await phone.getText(t('common.email')).click();
       await phone.enterText(t('profile.newEmail'), 'sanne.visser@example.org');
-      await phone.press(t('signIn.sendCode'));
-      await phone.enterText(t('signIn.code'), '418');
+      await phone.press(t('emailCode.sendCode'));
+      await phone.enterText(t('emailCode.code'), '418');
     },
   },
 ];

@@ -7,7 +7,7 @@ import type { Scene, SceneContext } from '../Scene';
 async function submitEmail({ phone, t }: SceneContext, email: string): Promise<void> {
   await phone.press(t('common.signIn'));
   await phone.enterText(t('common.email'), email);
-  await phone.press(t('signIn.sendCode'));
+  await phone.press(t('emailCode.sendCode'));
 }
 
 export const scenes: Scene[] = [
@@ -23,7 +23,7 @@ export const scenes: Scene[] = [
     name: 'sign-in-code',
     async open(context) {
       await submitEmail(context, demoLogins.parent.email);
-      await context.phone.enterText(context.t('signIn.code'), '418');
+      await context.phone.enterText(context.t('emailCode.code'), '418');
     },
   },
   {
@@ -35,7 +35,7 @@ export const scenes: Scene[] = [
       for (const name of ['Emre Öztürk', 'Yara Öztürk']) await createMember(club, { name, email });
       await submitEmail(context, email);
       await phone.waitForText(t('signIn.codeTitle'));
-      await phone.enterText(t('signIn.code'), server.mailer.getLatestCode(email));
+      await phone.enterText(t('emailCode.code'), server.mailer.getLatestCode(email));
       await phone.waitForText(t('signIn.memberTitle'));
     },
   },

@@ -1,6 +1,6 @@
 import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 
-import { applyAnswer, type Answer } from '@domain/attendance';
+import { applyAnswer, type Answer } from '@domain/activities/attendance';
 import type { ActivityDetail, RouteOutput } from '@stickside/contract';
 
 import { detailRouteNames } from '../query/activityQueries';

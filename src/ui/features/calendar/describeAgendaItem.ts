@@ -3,7 +3,7 @@ import moment from 'moment';
 
 import type { EntryTexts } from '@domain/calendar/calendarEntries';
 import { getFirstName, type AgendaItem, type CurrentMember } from '@stickside/contract';
-import { getDutyLabel } from '@ui/shared/calendar/getDutyLabel';
+import { getDutyLabel } from '@ui/shared/activities/getDutyLabel';
 
 interface DescriptionContext {
   t: TFunction;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { getNextAttendanceState } from '@domain/attendance';
+import { getNextAttendanceState } from '@domain/activities/attendance';
 import type { AgendaItem, AttendanceEntry } from '@stickside/contract';
 
 import { Icon, Touchable, Typography } from '../components';

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { QueuedAnswer } from '@data/outbox/storedOutbox';
-import { applyAnswer, type AnswerableActivity } from '@domain/attendance';
+import { applyAnswer, type AnswerableActivity } from '@domain/activities/attendance';
 import type { AgendaItem, AttendanceEntry } from '@stickside/contract';
 
 import { useRuntime } from '../runtime';

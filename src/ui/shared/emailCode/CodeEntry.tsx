@@ -36,7 +36,7 @@ export function CodeEntry({ verification, onSubmit, onResend }: CodeEntryProps):
   function handleResent(): void {
     changeCode('');
     restartCountdown();
-    showToast({ message: t('signIn.codeResent') });
+    showToast({ message: t('emailCode.codeResent') });
   }
 
   return (
@@ -58,8 +58,8 @@ export function CodeEntry({ verification, onSubmit, onResend }: CodeEntryProps):
         size="small"
         label={
           remainingSeconds > 0
-            ? t('signIn.resendIn', { seconds: remainingSeconds })
-            : t('signIn.resend')
+            ? t('emailCode.resendIn', { seconds: remainingSeconds })
+            : t('emailCode.resend')
         }
         isDisabled={remainingSeconds > 0}
         onPress={() => onResend({ onSuccess: handleResent })}

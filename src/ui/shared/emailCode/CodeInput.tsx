@@ -34,7 +34,7 @@ export function CodeInput({ value, isInvalid, onChange }: CodeInputProps): React
         ))}
       </Inline>
       <TextInput
-        aria-label={t('signIn.code')}
+        aria-label={t('emailCode.code')}
         value={value}
         // `maxLength` would cut a pasted "123 456" before its space is removed.
         onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, emailCodeLength))}

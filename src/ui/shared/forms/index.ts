@@ -4,6 +4,7 @@ export * from './FieldButton';
 export * from './FieldFrame';
 export * from './FormScreen';
 export * from './FormSheet';
+export * from './PendingFormScreen';
 export * from './TextField';
 export * from './ToggleField';
 export * from './useFormSubmit';

@@ -2,11 +2,13 @@ import type { Language } from '@stickside/contract';
 
 import { activityTexts } from './texts/activities';
 import { activityDetailTexts } from './texts/activityDetail';
+import { activityFormTexts } from './texts/activityForm';
 import { adminTexts } from './texts/admin';
 import { attendanceTexts } from './texts/attendance';
 import { calendarTexts } from './texts/calendar';
 import { clubTexts } from './texts/club';
 import { commonTexts } from './texts/common';
+import { emailCodeTexts } from './texts/emailCode';
 import { errorTexts } from './texts/errors';
 import { eventTexts } from './texts/events';
 import { fileTexts } from './texts/files';
@@ -33,11 +35,13 @@ import { welcomeTexts } from './texts/welcome';
 const textsByTopic = {
   activities: activityTexts,
   activityDetail: activityDetailTexts,
+  activityForm: activityFormTexts,
   admin: adminTexts,
   attendance: attendanceTexts,
   calendar: calendarTexts,
   club: clubTexts,
   common: commonTexts,
+  emailCode: emailCodeTexts,
   errors: errorTexts,
   events: eventTexts,
   files: fileTexts,

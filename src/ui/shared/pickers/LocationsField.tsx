@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { buildLocationTrees, describeLocationSelection } from '@domain/locations';
+import { buildLocationTrees, describeLocationSelection } from '@domain/locations/locationTrees';
 
 import { useRouteQuery } from '../api';
 import type { FieldProps } from '../forms';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { TeamMarker } from '@domain/teamMarkers';
+import type { TeamMarker } from '@domain/teams/teamMarkers';
 
 import { Icon, Inline, Typography } from '../components';
 import { textStyles, type TextVariant } from '../theme';

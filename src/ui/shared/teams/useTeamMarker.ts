@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 
-import { isPersonalTeam, type TeamMarker } from '@domain/teamMarkers';
+import { isPersonalTeam, type TeamMarker } from '@domain/teams/teamMarkers';
 
 import { useRuntime } from '../runtime';
 

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { getDayStart } from '@domain/dates';
 import type { MatchFilter } from '@stickside/contract';
-import { ActivityCard } from '@ui/shared/activities/ActivityCard';
-import { useDaySections } from '@ui/shared/activities/useDaySections';
+import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
+import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { usePagedRouteQuery } from '@ui/shared/api';
 import { ChipGroup } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation';

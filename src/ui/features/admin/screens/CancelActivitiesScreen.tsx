@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { getDayStart, getLocalDay } from '@domain/dates';
 import { groupBy, type ActivitySummary } from '@stickside/contract';
-import { activityTiles } from '@ui/shared/activities/ActivityCard';
-import { ActivityTitle } from '@ui/shared/activities/ActivityTitle';
-import { useOpenActivity } from '@ui/shared/activities/useOpenActivity';
+import { activityTiles } from '@ui/shared/activities/list/ActivityCard';
+import { ActivityTitle } from '@ui/shared/activities/list/ActivityTitle';
+import { useOpenActivity } from '@ui/shared/activities/list/useOpenActivity';
 import { IconTile, ListRow, OptionRow } from '@ui/shared/components';
 import { DateTimeButton } from '@ui/shared/forms/DateTimeButton';
 import { joinDetails, useFormatters } from '@ui/shared/i18n';

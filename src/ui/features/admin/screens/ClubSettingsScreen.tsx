@@ -3,14 +3,19 @@ import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getRouteQueryKey } from '@data/query/routeQueries';
-import { pickChangedFields } from '@domain/activityPlanning';
+import { pickChangedFields } from '@domain/activities/activityPlanning';
 import { clubBodySchema, clubSchema, type RouteOutput } from '@stickside/contract';
-import { PendingFormScreen } from '@ui/shared/activityForm/PendingFormScreen';
 import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import { Section } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
 import { ImageField } from '@ui/shared/files';
-import { FormScreen, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
+import {
+  FormScreen,
+  PendingFormScreen,
+  TextField,
+  ToggleField,
+  useZodForm,
+} from '@ui/shared/forms';
 import { SelectField } from '@ui/shared/pickers';
 import { useRuntime, useSession } from '@ui/shared/runtime';
 

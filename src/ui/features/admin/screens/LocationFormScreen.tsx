@@ -4,13 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { createId } from '@data/createId';
-import { formatCoordinates, parseCoordinates } from '@domain/coordinates';
+import { formatCoordinates, parseCoordinates } from '@domain/locations/coordinates';
 import { locationBodySchema, type ClubLocation } from '@stickside/contract';
-import { PendingFormScreen } from '@ui/shared/activityForm/PendingFormScreen';
 import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import { Button, RowGroup } from '@ui/shared/components';
 import { useLinkOpener } from '@ui/shared/feedback';
-import { FormScreen, TextField, useZodForm } from '@ui/shared/forms';
+import { FormScreen, PendingFormScreen, TextField, useZodForm } from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { SelectField } from '@ui/shared/pickers';
 

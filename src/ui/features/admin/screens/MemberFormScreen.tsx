@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createId } from '@data/createId';
-import { pickChangedFields } from '@domain/activityPlanning';
+import { pickChangedFields } from '@domain/activities/activityPlanning';
 import { memberBodySchema, type MemberProfile } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
 import { Card, ListRow } from '@ui/shared/components';

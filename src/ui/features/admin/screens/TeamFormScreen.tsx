@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { createId } from '@data/createId';
 import { getRouteQueryKey } from '@data/query/routeQueries';
-import { pickChangedFields } from '@domain/activityPlanning';
+import { pickChangedFields } from '@domain/activities/activityPlanning';
 import { teamBodySchema, type RouteOutput, type TeamDetail } from '@stickside/contract';
 import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import { ChipGroup, Stack } from '@ui/shared/components';

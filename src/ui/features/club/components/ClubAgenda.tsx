@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { getDayStart } from '@domain/dates';
 import type { ActivitySummary } from '@stickside/contract';
-import { ActivityCard } from '@ui/shared/activities/ActivityCard';
-import { useDaySections } from '@ui/shared/activities/useDaySections';
+import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
+import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { usePagedRouteQuery } from '@ui/shared/api';
 import { ChipGroup, EmptyState } from '@ui/shared/components';
 import { QueryContent, SectionedList } from '@ui/shared/layout';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Club } from '@stickside/contract';
-import { LocationRow } from '@ui/shared/activityDetail';
+import { LocationRow } from '@ui/shared/activities/detail';
 import { Card, ClubLogo, PitchLines } from '@ui/shared/components';
 import { defineThemedStyles, spacing } from '@ui/shared/theme';
 

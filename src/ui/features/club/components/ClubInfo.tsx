@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { sortLocationTrees } from '@domain/locations';
+import { sortLocationTrees } from '@domain/locations/locationTrees';
 import type { LocationTree } from '@stickside/contract';
-import { LocationRow } from '@ui/shared/activityDetail';
+import { LocationRow } from '@ui/shared/activities/detail';
 import { useRouteQuery } from '@ui/shared/api';
 import { Button, Section } from '@ui/shared/components';
 import { QueryContent, SectionedList } from '@ui/shared/layout';

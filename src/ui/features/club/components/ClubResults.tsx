@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ActivitySummary } from '@stickside/contract';
-import { useDaySections } from '@ui/shared/activities/useDaySections';
+import { ResultRow } from '@ui/shared/activities/list/ResultRow';
+import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { usePagedRouteQuery } from '@ui/shared/api';
 import { EmptyState } from '@ui/shared/components';
-import { ResultRow } from '@ui/shared/fixtures/ResultRow';
 import { QueryContent, SectionedList } from '@ui/shared/layout';
 
 function renderResult(match: ActivitySummary): ReactNode {

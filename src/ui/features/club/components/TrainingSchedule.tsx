@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listTeamsByRole } from '@domain/activityPlanning';
+import { listTeamsByRole } from '@domain/activities/activityPlanning';
 import { trainerRoles, type TrainingSummary } from '@stickside/contract';
-import { ActivityCard } from '@ui/shared/activities/ActivityCard';
+import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { Button, EmptyState, SectionHeader } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
 import { QueryContent, SectionedList } from '@ui/shared/layout';

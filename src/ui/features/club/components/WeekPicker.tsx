@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getWeekStart } from '@domain/activityTimes';
+import { getWeekStart } from '@domain/activities/activityTimes';
 import { addDays } from '@domain/dates';
 import { Button, IconButton, Inline, Typography } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';

@@ -1,7 +1,7 @@
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { getWeekStart } from '@domain/activityTimes';
+import { getWeekStart } from '@domain/activities/activityTimes';
 import { addDays, getDayStart, getLocalDay } from '@domain/dates';
 import { compareNames, type RouteOutput, type TrainingSummary } from '@stickside/contract';
 import { usePagedRouteQuery } from '@ui/shared/api';

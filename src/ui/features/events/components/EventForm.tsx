@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listTeamsByRole } from '@domain/activityPlanning';
-import { TimeRangeFields } from '@ui/shared/activityForm/TimeRangeFields';
+import { listTeamsByRole } from '@domain/activities/activityPlanning';
+import { TimeRangeFields } from '@ui/shared/activities/form/TimeRangeFields';
 import { FormScreen, TextField, ToggleField } from '@ui/shared/forms';
 import { LocationsField, TeamField } from '@ui/shared/pickers';
 import { useCurrentMember } from '@ui/shared/runtime';
@@ -22,7 +22,7 @@ export function EventForm({ event, teamId, day }: EventFormOptions): ReactNode {
       {event?.team ? (
         <TeamName teamId={event.team.id} name={event.team.name} variant="subheading" />
       ) : (
-        <TeamField control={control} name="teamId" label={t('events.team')} teams={teams} />
+        <TeamField control={control} name="teamId" label={t('activityForm.team')} teams={teams} />
       )}
       <TextField
         control={control}
@@ -31,7 +31,7 @@ export function EventForm({ event, teamId, day }: EventFormOptions): ReactNode {
         placeholder={t('events.titlePlaceholder')}
       />
       <TimeRangeFields control={control} startName="startsAt" endName="endsAt" canSpanDays />
-      <LocationsField control={control} name="locationIds" label={t('events.locations')} />
+      <LocationsField control={control} name="locationIds" label={t('activityForm.locations')} />
       <ToggleField
         control={control}
         name="invitesParents"

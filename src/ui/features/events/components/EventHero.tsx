@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { ActivitySummary } from '@stickside/contract';
-import { HeroTeamLink } from '@ui/shared/activityHero/HeroTeamLink';
-import { HeroTimeRange } from '@ui/shared/activityHero/HeroTimeRange';
+import { HeroTeamLink, HeroTimeRange } from '@ui/shared/activities/detail';
 import { Inline, Typography } from '@ui/shared/components';
 
 export function EventHero({ event }: { event: ActivitySummary }): ReactNode {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import type { z } from 'zod';
 
-import { pickChangedFields } from '@domain/activityPlanning';
-import { getDefaultTimeRange } from '@domain/activityTimes';
+import { pickChangedFields } from '@domain/activities/activityPlanning';
+import { getDefaultTimeRange } from '@domain/activities/activityTimes';
 import { createEventBodySchema, type EventDetail } from '@stickside/contract';
-import { useCacheDetail } from '@ui/shared/activityDetail';
-import { useActivitySaving } from '@ui/shared/activityForm/useActivitySaving';
+import { useCacheDetail } from '@ui/shared/activities/detail';
+import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
 import { useRouteMutation } from '@ui/shared/api';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
 import { useServices } from '@ui/shared/runtime';

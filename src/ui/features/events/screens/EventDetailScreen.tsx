@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActivityDetailScreen, AttendanceSection, LocationRow } from '@ui/shared/activityDetail';
+import { ActivityDetailScreen, AttendanceSection, LocationRow } from '@ui/shared/activities/detail';
 import { useRouteQuery } from '@ui/shared/api';
 import { Card, RowGroup, Section } from '@ui/shared/components';
 import { LinkedText } from '@ui/shared/links/LinkedText';

@@ -2,7 +2,7 @@ import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AgendaItem } from '@stickside/contract';
-import { useDaySections } from '@ui/shared/activities/useDaySections';
+import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { ChipGroup } from '@ui/shared/components';
 import { SectionedList } from '@ui/shared/layout';
 import type { RefreshableQuery } from '@ui/shared/layout/usePullToRefresh';

@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AgendaItem } from '@stickside/contract';
-import { ActivityCard } from '@ui/shared/activities/ActivityCard';
+import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { useAnsweredActivity, useHasDelayedAnswer } from '@ui/shared/attendance/useAttendance';
 import { Tag } from '@ui/shared/components';
 

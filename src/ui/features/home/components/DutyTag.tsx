@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Duty } from '@stickside/contract';
-import { getDutyLabel } from '@ui/shared/calendar/getDutyLabel';
+import { getDutyLabel } from '@ui/shared/activities/getDutyLabel';
 import { Tag } from '@ui/shared/components';
 import { useSession } from '@ui/shared/runtime';
 

@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { involvesMember, needsAnswer } from '@domain/agenda';
+import { involvesMember, needsAnswer } from '@domain/activities/agenda';
 import { getFirstName, type AgendaItem } from '@stickside/contract';
 import type { Choice } from '@ui/shared/components';
 import { useNow, useSession } from '@ui/shared/runtime';

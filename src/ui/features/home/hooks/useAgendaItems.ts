@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
-import { isOnAgenda } from '@domain/agenda';
-import { applyAnswer } from '@domain/attendance';
+import { isOnAgenda } from '@domain/activities/agenda';
+import { applyAnswer } from '@domain/activities/attendance';
 import { getDayStart } from '@domain/dates';
 import type { AgendaItem } from '@stickside/contract';
 import { useWaitingAnswers } from '@ui/shared/attendance/useAttendance';

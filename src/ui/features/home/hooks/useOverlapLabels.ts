@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { findOverlaps, type Overlap } from '@domain/agenda';
+import { findOverlaps, type Overlap } from '@domain/activities/agenda';
 import { getFirstName, type AgendaItem } from '@stickside/contract';
 import { useSession } from '@ui/shared/runtime';
 

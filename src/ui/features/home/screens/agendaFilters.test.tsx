@@ -8,7 +8,7 @@ import {
 } from '@dev/fakeServer/fixtures/activities';
 import { childFixture, createFixtureId } from '@dev/fakeServer/fixtures/session';
 import { press, TestApp } from '@dev/testing/TestApp';
-import { ActivityCard } from '@ui/shared/activities/ActivityCard';
+import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 
 const favouriteTeamId = createFixtureId();
 

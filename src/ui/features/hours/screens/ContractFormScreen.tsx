@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PendingFormScreen } from '@ui/shared/activityForm/PendingFormScreen';
+import { PendingFormScreen } from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { ContractForm } from '../components/ContractForm';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { splitFixtureName } from '@domain/fixtureNames';
+import { splitFixtureName } from '@domain/matches/fixtureNames';
 import type { FixtureSide } from '@stickside/contract';
 import { Avatar, ClubLogo, Touchable, Typography } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';

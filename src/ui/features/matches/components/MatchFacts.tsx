@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getLocalDay } from '@domain/dates';
-import { LocationRow } from '@ui/shared/activityDetail';
+import { LocationRow } from '@ui/shared/activities/detail';
 import { ListRow, RowGroup } from '@ui/shared/components';
 import { joinDetails, useFormatters } from '@ui/shared/i18n';
 

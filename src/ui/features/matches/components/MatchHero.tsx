@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getMatchOutcome } from '@domain/matchOutcome';
+import { getMatchOutcome } from '@domain/matches/matchOutcome';
 import type { ActivitySummary, Fixture } from '@stickside/contract';
 import { Inline, Stack, Typography } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
@@ -22,7 +22,7 @@ export function MatchHero({
   const { status, startsAt, scoreHome, scoreAway } = match;
   const isPlayed = status === 'played';
   const outcome = getMatchOutcome(match);
-  const resultLabel = t(outcome ? `teams.outcomes.${outcome}` : 'matches.finalScore');
+  const resultLabel = t(outcome ? `activities.outcomes.${outcome}` : 'matches.finalScore');
   const overline = isPlayed ? resultLabel : formatRelativeDay(startsAt);
   return (
     <Inline gap="xs">

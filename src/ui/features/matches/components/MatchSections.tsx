@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AttendanceSection, SpectatorSection } from '@ui/shared/activityDetail';
+import { AttendanceSection, SpectatorSection } from '@ui/shared/activities/detail';
 import { Button, IconTile, ListRow, RowGroup } from '@ui/shared/components';
 import { useNow } from '@ui/shared/runtime';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MatchMember } from '@stickside/contract';
-import { activityTiles } from '@ui/shared/activities/ActivityCard';
+import { activityTiles } from '@ui/shared/activities/list/ActivityCard';
 import { Avatar, IconTile, ListRow, Tag } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';

@@ -1,17 +1,17 @@
 import { useState } from 'react';
 
-import { listTeamsByRole, pickChangedFields } from '@domain/activityPlanning';
-import { getDefaultTimeRange } from '@domain/activityTimes';
+import { listTeamsByRole, pickChangedFields } from '@domain/activities/activityPlanning';
+import { getDefaultTimeRange } from '@domain/activities/activityTimes';
 import {
   createMatchFormValues,
   getMatchFormValues,
   matchFormSchema,
   type MatchFormBody,
   type MatchFormValues,
-} from '@domain/matchForm';
+} from '@domain/matches/matchForm';
 import { staffRoles, type MatchDetail, type TeamReference } from '@stickside/contract';
-import { useCacheDetail } from '@ui/shared/activityDetail';
-import { useActivitySaving } from '@ui/shared/activityForm/useActivitySaving';
+import { useCacheDetail } from '@ui/shared/activities/detail';
+import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
 import { useRouteMutation } from '@ui/shared/api';
 import type { Question } from '@ui/shared/feedback';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';

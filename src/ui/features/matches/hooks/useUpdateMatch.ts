@@ -1,5 +1,5 @@
 import type { MatchChanges, MatchDetail } from '@stickside/contract';
-import { useCacheDetail } from '@ui/shared/activityDetail';
+import { useCacheDetail } from '@ui/shared/activities/detail';
 import { useRouteMutation } from '@ui/shared/api';
 
 /** Returns a function that saves changes to `match`, for the side that it shows. */

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatShortFixture } from '@domain/fixtureNames';
-import { ActivityDetailScreen } from '@ui/shared/activityDetail';
+import { formatShortFixture } from '@domain/matches/fixtureNames';
+import { ActivityDetailScreen } from '@ui/shared/activities/detail';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
 

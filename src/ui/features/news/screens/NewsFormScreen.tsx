@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { PendingFormScreen } from '@ui/shared/activityForm/PendingFormScreen';
 import { useRouteQuery } from '@ui/shared/api';
+import { PendingFormScreen } from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { NewsForm } from '../components/NewsForm';

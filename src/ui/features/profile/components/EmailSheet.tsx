@@ -42,7 +42,7 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactNode {
       footer={
         email === undefined && (
           <Button
-            label={t('signIn.sendCode')}
+            label={t('emailCode.sendCode')}
             isLoading={requestCode.isPending}
             onPress={submitForm}
           />

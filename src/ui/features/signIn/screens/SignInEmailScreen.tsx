@@ -22,7 +22,7 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): R
       header={<TitleHeader title={t('common.signIn')} subtitle={t('signIn.emailIntro')} />}
       footer={
         <Button
-          label={t('signIn.sendCode')}
+          label={t('emailCode.sendCode')}
           isLoading={requestCode.isPending}
           onPress={submitForm}
         />

@@ -7,7 +7,7 @@ import {
   createStandingRowSchema,
   getStandingRowValues,
   type StandingCountName,
-} from '@domain/standingRowForm';
+} from '@domain/teams/standingRowForm';
 import type { PouleStandings, StandingRow } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
 import { Button, Inline } from '@ui/shared/components';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRosterGroup, rosterGroups } from '@domain/teamLists';
+import { getRosterGroup, rosterGroups } from '@domain/teams/teamLists';
 import type { TeamMember } from '@stickside/contract';
 import { useRouteQuery } from '@ui/shared/api';
 import { Avatar, EmptyState, ListRow } from '@ui/shared/components';

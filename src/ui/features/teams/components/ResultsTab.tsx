@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { ResultRow } from '@ui/shared/activities/list/ResultRow';
 import { EmptyState } from '@ui/shared/components';
-import { ResultRow } from '@ui/shared/fixtures/ResultRow';
 
 import { TeamActivityList } from './TeamActivityList';
 

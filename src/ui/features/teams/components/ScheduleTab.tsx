@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ActivitySummary } from '@stickside/contract';
-import { useActivityDetails } from '@ui/shared/activities/useActivityDetails';
+import { FixtureRow } from '@ui/shared/activities/list/FixtureRow';
+import { useActivityDetails } from '@ui/shared/activities/list/useActivityDetails';
 import { EmptyState, Tag, Typography } from '@ui/shared/components';
-import { FixtureRow } from '@ui/shared/fixtures/FixtureRow';
 import { useFormatters } from '@ui/shared/i18n';
 
 import { TeamActivityList } from './TeamActivityList';

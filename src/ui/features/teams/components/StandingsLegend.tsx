@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { TeamMarker } from '@domain/teamMarkers';
+import type { TeamMarker } from '@domain/teams/teamMarkers';
 import type { RankingRule } from '@stickside/contract';
 import { Inline, Stack, Typography } from '@ui/shared/components';
 import { useSession } from '@ui/shared/runtime';

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildCategorySections } from '@domain/teamLists';
-import { isPersonalTeam, type TeamMarker } from '@domain/teamMarkers';
+import { buildCategorySections } from '@domain/teams/teamLists';
+import { isPersonalTeam, type TeamMarker } from '@domain/teams/teamMarkers';
 import type { TeamListItem } from '@stickside/contract';
 import type { ListSection } from '@ui/shared/layout';
 import { useSession } from '@ui/shared/runtime';

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { hasRoleMismatch } from '@domain/teamMarkers';
+import { hasRoleMismatch } from '@domain/teams/teamMarkers';
 import type { RouteOutput } from '@stickside/contract';
 import { useRouteQuery } from '@ui/shared/api';
 import { useOptionalSession } from '@ui/shared/runtime';

@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { buildCategorySections } from '@domain/teamLists';
+import { buildCategorySections } from '@domain/teams/teamLists';
 import { maxFavouriteTeamCount, type TeamReference } from '@stickside/contract';
 import { Button, SearchField } from '@ui/shared/components';
 import { Screen, TitleHeader } from '@ui/shared/layout';

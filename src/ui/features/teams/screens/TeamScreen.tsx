@@ -2,7 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasRoleMismatch } from '@domain/teamMarkers';
+import { hasRoleMismatch } from '@domain/teams/teamMarkers';
 import { useRouteQuery } from '@ui/shared/api';
 import { TabStrip } from '@ui/shared/components';
 import { Screen } from '@ui/shared/layout';

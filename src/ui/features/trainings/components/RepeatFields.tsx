@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { countWeeklyOccurrences } from '@domain/activityTimes';
-import type { TrainingFormValues } from '@domain/trainingFormSchema';
+import { countWeeklyOccurrences } from '@domain/activities/activityTimes';
+import type { TrainingFormValues } from '@domain/activities/trainingFormSchema';
 import { DayField, ToggleField } from '@ui/shared/forms';
 
 /** Turns a new training into a weekly series, and says how many trainings that makes. */

@@ -2,7 +2,7 @@ import { useEffect, useMemo, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { TrainingFormValues } from '@domain/trainingFormSchema';
+import type { TrainingFormValues } from '@domain/activities/trainingFormSchema';
 import { trainerRoles, type MemberReference } from '@stickside/contract';
 import { useRouteQuery } from '@ui/shared/api';
 import type { ZodForm } from '@ui/shared/forms';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listTeamsByRole } from '@domain/activityPlanning';
+import { listTeamsByRole } from '@domain/activities/activityPlanning';
 import { trainerRoles } from '@stickside/contract';
-import { TimeRangeFields } from '@ui/shared/activityForm/TimeRangeFields';
+import { TimeRangeFields } from '@ui/shared/activities/form/TimeRangeFields';
 import { ChoiceField, FormScreen } from '@ui/shared/forms';
 import { LocationsField, TeamField } from '@ui/shared/pickers';
 import { useCurrentMember } from '@ui/shared/runtime';
@@ -26,7 +26,7 @@ export function TrainingForm({ training, teamId, day }: TrainingFormOptions): Re
       {training?.team ? (
         <TeamName teamId={training.team.id} name={training.team.name} variant="subheading" />
       ) : (
-        <TeamField control={control} name="teamId" label={t('events.team')} teams={teams} />
+        <TeamField control={control} name="teamId" label={t('activityForm.team')} teams={teams} />
       )}
       {training && training.followingCount > 0 && (
         <ChoiceField
@@ -42,7 +42,7 @@ export function TrainingForm({ training, teamId, day }: TrainingFormOptions): Re
       )}
       <TimeRangeFields control={control} startName="startsAt" endName="endsAt" />
       {!training && <RepeatFields control={control} />}
-      <LocationsField control={control} name="locationIds" label={t('events.locations')} />
+      <LocationsField control={control} name="locationIds" label={t('activityForm.locations')} />
       <TrainersField form={submitOptions.form} savedTrainers={training?.trainers} />
     </FormScreen>
   );

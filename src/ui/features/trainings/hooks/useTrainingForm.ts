@@ -1,12 +1,12 @@
 import { useState } from 'react';
 
-import { pickChangedFields } from '@domain/activityPlanning';
-import { getDefaultTimeRange } from '@domain/activityTimes';
+import { pickChangedFields } from '@domain/activities/activityPlanning';
+import { getDefaultTimeRange } from '@domain/activities/activityTimes';
+import { trainingFormSchema, type TrainingFormValues } from '@domain/activities/trainingFormSchema';
 import { addDays, getLocalDay } from '@domain/dates';
-import { trainingFormSchema, type TrainingFormValues } from '@domain/trainingFormSchema';
 import type { ActivitySummary, TrainingDetail } from '@stickside/contract';
-import { useCacheDetail } from '@ui/shared/activityDetail';
-import { useActivitySaving } from '@ui/shared/activityForm/useActivitySaving';
+import { useCacheDetail } from '@ui/shared/activities/detail';
+import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
 import { useRouteMutation } from '@ui/shared/api';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
 import { useServices } from '@ui/shared/runtime';

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import {
   ActivityDetailScreen,
   AttendanceSection,
+  HeroTeamLink,
+  HeroTimeRange,
   LocationRow,
   SpectatorSection,
-} from '@ui/shared/activityDetail';
-import { HeroTeamLink } from '@ui/shared/activityHero/HeroTeamLink';
-import { HeroTimeRange } from '@ui/shared/activityHero/HeroTimeRange';
+} from '@ui/shared/activities/detail';
 import { useRouteQuery } from '@ui/shared/api';
 import { RowGroup } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';

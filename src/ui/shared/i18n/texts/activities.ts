@@ -13,6 +13,12 @@ export const activityTexts = defineTexts({
     practiceMatch: 'Practice match',
     timeUnknown: 'Time to be announced',
     until: 'until {{end}}',
+    task: '{{name}}: {{title}}',
+    youReferee: 'You referee',
+    childReferees: '{{name}} referees',
+    outcomes: { won: 'Won', drawn: 'Drawn', lost: 'Lost' },
+    practice: 'Practice',
+    noScore: 'No score yet',
   },
   nl: {
     types: {
@@ -26,5 +32,11 @@ export const activityTexts = defineTexts({
     practiceMatch: 'Oefenwedstrijd',
     timeUnknown: 'Tijd volgt nog',
     until: 'tot {{end}}',
+    task: '{{name}}: {{title}}',
+    youReferee: 'Jij fluit',
+    childReferees: '{{name}} fluit',
+    outcomes: { won: 'Winst', drawn: 'Gelijk', lost: 'Verlies' },
+    practice: 'Oefen',
+    noScore: 'Nog geen uitslag',
   },
 });

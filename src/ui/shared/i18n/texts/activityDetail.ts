@@ -54,6 +54,9 @@ export const activityDetailTexts = defineTexts({
     sendReminder: 'Send reminder',
     substitute: 'Substitute',
     tapToChange: 'tap to change',
+    clubTeams_one: 'Team',
+    clubTeams_other: 'Teams',
+    teamPageHint: 'Schedule, results and standings',
   },
   nl: {
     match: {
@@ -108,5 +111,8 @@ export const activityDetailTexts = defineTexts({
     sendReminder: 'Stuur herinnering',
     substitute: 'Invaller',
     tapToChange: 'tik voor afwezig',
+    clubTeams_one: 'Team',
+    clubTeams_other: 'Teams',
+    teamPageHint: 'Programma, uitslagen en stand',
   },
 });

@@ -26,8 +26,6 @@ export const matchTexts = defineTexts({
     chosen: 'Chosen',
     clearScore: 'Remove the score',
     clubMembers: 'Club members',
-    clubTeams_one: 'Team',
-    clubTeams_other: 'Teams',
     codeCopied: 'Code copied',
     codes: 'Match codes',
     codesHint: 'For the official match form. One code per line.',
@@ -61,7 +59,6 @@ export const matchTexts = defineTexts({
     searchOrType: 'Search, or type any name',
     startsAt: 'The match starts at {{time}}.',
     substitutes: 'Substitutes',
-    teamPageHint: 'Schedule, results and standings',
     tasks: {
       states: {
         open: 'Open',
@@ -149,8 +146,6 @@ export const matchTexts = defineTexts({
     chosen: 'Gekozen',
     clearScore: 'Uitslag verwijderen',
     clubMembers: 'Clubleden',
-    clubTeams_one: 'Team',
-    clubTeams_other: 'Teams',
     codeCopied: 'Code gekopieerd',
     codes: 'Wedstrijdcodes',
     codesHint: 'Voor het wedstrijdformulier. Eén code per regel.',
@@ -184,7 +179,6 @@ export const matchTexts = defineTexts({
     searchOrType: 'Zoek, of typ een naam',
     startsAt: 'De wedstrijd begint om {{time}}.',
     substitutes: 'Invallers',
-    teamPageHint: 'Programma, uitslagen en stand',
     tasks: {
       states: {
         open: 'Open',

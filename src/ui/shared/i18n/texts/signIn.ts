@@ -4,14 +4,9 @@ export const signInTexts = defineTexts({
   en: {
     emailIntro:
       "Use the address that your club has for you. We e-mail you a code, so there's no password.",
-    sendCode: 'Send code',
     codeTitle: 'Check your e-mail',
     codeIntro:
       'If your club knows {{email}}, a six-digit code is on its way. It works for 10 minutes.',
-    code: 'Six-digit code',
-    resend: 'Send a new code',
-    resendIn: 'New code possible in {{seconds}} s',
-    codeResent: 'A new code is on its way',
     noCodeHint: 'No e-mail? Look in your spam folder, or ask your club which address it has.',
     memberTitle: 'Who are you?',
     memberIntro: 'Several members use this e-mail address.',
@@ -19,14 +14,9 @@ export const signInTexts = defineTexts({
   nl: {
     emailIntro:
       'Gebruik het adres dat bij je club bekend is. Je krijgt een code per e-mail, dus je hebt geen wachtwoord nodig.',
-    sendCode: 'Stuur code',
     codeTitle: 'Bekijk je e-mail',
     codeIntro:
       'Als {{email}} bij je club bekend is, is er een code van zes cijfers onderweg. Die is 10 minuten geldig.',
-    code: 'Code van zes cijfers',
-    resend: 'Stuur een nieuwe code',
-    resendIn: 'Nieuwe code mogelijk over {{seconds}} s',
-    codeResent: 'Er is een nieuwe code onderweg',
     noCodeHint: 'Geen e-mail? Kijk bij je spam of vraag je club welk adres er bekend is.',
     memberTitle: 'Wie ben je?',
     memberIntro: 'Meerdere leden gebruiken dit e-mailadres.',

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { MatchFormBody, MatchFormValues } from '@domain/matchForm';
+import type { MatchFormBody, MatchFormValues } from '@domain/matches/matchForm';
 import type { TeamReference } from '@stickside/contract';
 import { ChoiceField, TextField, type ZodForm } from '@ui/shared/forms';
 import { TeamField } from '@ui/shared/pickers';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { codeLinesSchema, getMatchFormValues } from '@domain/matchForm';
+import { codeLinesSchema, getMatchFormValues } from '@domain/matches/matchForm';
 import { FormSheet, useZodForm } from '@ui/shared/forms';
 
 import { useUpdateMatch } from '../../hooks/useUpdateMatch';

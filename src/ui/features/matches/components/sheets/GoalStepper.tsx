@@ -3,7 +3,7 @@ import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { splitFixtureName } from '@domain/fixtureNames';
+import { splitFixtureName } from '@domain/matches/fixtureNames';
 import { maxScore, type FixtureSide } from '@stickside/contract';
 import { Card, IconButton, Inline, Typography } from '@ui/shared/components';
 import { useSession } from '@ui/shared/runtime';

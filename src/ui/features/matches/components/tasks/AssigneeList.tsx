@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { matchesSearch, type TaskCandidate } from '@stickside/contract';
-import { useParentLabel } from '@ui/shared/activityDetail';
+import { useParentLabel } from '@ui/shared/activities/detail';
 import {
   Avatar,
   OptionRow,

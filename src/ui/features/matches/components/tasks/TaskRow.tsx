@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { getTaskCategory, type TaskCategory } from '@domain/taskCategories';
+import { getTaskCategory, type TaskCategory } from '@domain/matches/taskCategories';
 import type { MatchDetail, Task } from '@stickside/contract';
 import { IconTile, Inline, ListRow, Tag, type IconName } from '@ui/shared/components';
 import { MenuSheet, type MenuActions } from '@ui/shared/layout';

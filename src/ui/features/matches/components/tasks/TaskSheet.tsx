@@ -3,7 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { createId } from '@data/createId';
-import { pickChangedFields } from '@domain/activityPlanning';
+import { pickChangedFields } from '@domain/activities/activityPlanning';
 import { getFirstName, taskBodySchema, type Task } from '@stickside/contract';
 import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import { ChipGroup } from '@ui/shared/components';

@@ -1,0 +1,47 @@
+import type { ActivitySummary, CurrentMember, TeamReference, TeamRole } from '@stickside/contract';
+
+import { getLocalDay } from '../dates';
+import type { TimeRange } from './activityTimes';
+
+export type ScheduleFields = Partial<TimeRange> & { locationIds?: string[] };
+
+/** `moved` is a change to another day, after which everyone answers again. */
+export type Announcement = 'created' | 'changed' | 'moved';
+
+/** Returns the teams in which the member, and not just their child, has one of `roles`. */
+export function listTeamsByRole(
+  { id, familyRoles }: CurrentMember,
+  roles: readonly TeamRole[],
+): TeamReference[] {
+  const entries = familyRoles
+    .filter(({ memberId, role }) => memberId === id && roles.includes(role))
+    .map(({ teamId, teamName }) => [teamId, { id: teamId, name: teamName }] as const);
+  return [...new Map(entries).values()];
+}
+
+/** Returns the entries of `values` that differ from `original`, so a save overwrites nothing else. */
+export function pickChangedFields<Values extends object>(
+  original: NoInfer<Partial<Values>>,
+  values: Values,
+): Partial<Values> {
+  const changedEntries = Object.entries(values).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(original[key as keyof Values]),
+  );
+  return Object.fromEntries(changedEntries) as Partial<Values>;
+}
+
+/**
+ * Returns what the server tells the team when `changes` are saved, or undefined when it stays
+ * silent. `original` is undefined for a new activity.
+ */
+export function getAnnouncement(
+  original: Pick<ActivitySummary, 'status' | 'startsAt' | 'endsAt'> | undefined,
+  { startsAt, endsAt, locationIds }: ScheduleFields,
+  now: Date,
+): Announcement | undefined {
+  const isUpcoming = [original?.endsAt, endsAt].some(end => end && new Date(end) > now);
+  if (!isUpcoming || original?.status === 'cancelled') return undefined;
+  if (!original) return 'created';
+  if (startsAt && getLocalDay(startsAt) !== getLocalDay(original.startsAt)) return 'moved';
+  return (startsAt ?? endsAt ?? locationIds) ? 'changed' : undefined;
+}

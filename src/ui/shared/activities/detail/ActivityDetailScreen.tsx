@@ -1,0 +1,65 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import type { ReactNode } from 'react';
+
+import { isRefusal } from '@data/api/ApiError';
+import type { ActivityDetail } from '@stickside/contract';
+
+import { useAnsweredActivity } from '../../attendance/useAttendance';
+import { DetailScreen, type MenuActions } from '../../layout';
+import { ActivityMenu } from './ActivityMenu';
+import { CancelledBanner } from './CancelledBanner';
+import { FamilyAnswers } from './FamilyAnswers';
+
+interface ActivityContentProps<Activity> {
+  activity: Activity;
+  /** Receives the activity with its unsent answers applied. */
+  children: (activity: Activity) => ReactNode;
+}
+
+function ActivityContent<Activity extends ActivityDetail>({
+  activity,
+  children,
+}: ActivityContentProps<Activity>): ReactNode {
+  const answeredActivity = useAnsweredActivity(activity);
+  return (
+    <>
+      {activity.status === 'cancelled' && <CancelledBanner activity={activity} />}
+      <FamilyAnswers activity={answeredActivity} />
+      {children(answeredActivity)}
+    </>
+  );
+}
+
+interface ActivityDetailScreenProps<Activity> extends Pick<
+  ActivityContentProps<Activity>,
+  'children'
+> {
+  title: string;
+  scrolledTitle?: string;
+  hero: ReactNode;
+  query: UseQueryResult<Activity>;
+  /** Listed before Edit, Cancel, Restore and Delete, which every activity has. */
+  menuActions?: MenuActions;
+}
+
+/** The frame of a match, training or event: its menu, cancelled banner and the family's answers. */
+export function ActivityDetailScreen<Activity extends ActivityDetail>({
+  menuActions = [],
+  children,
+  ...screenProps
+}: ActivityDetailScreenProps<Activity>): ReactNode {
+  const { query, title } = screenProps;
+  return (
+    <DetailScreen
+      {...screenProps}
+      action={
+        query.data &&
+        !isRefusal(query.error) && (
+          <ActivityMenu activity={query.data} title={title} actions={menuActions} />
+        )
+      }
+    >
+      {activity => <ActivityContent activity={activity}>{children}</ActivityContent>}
+    </DetailScreen>
+  );
+}

@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { ActivityDetail, AttendanceEntry } from '@stickside/contract';
+
+import { AttendanceButton } from '../../attendance/AttendanceButton';
+import { useHasDelayedAnswer, useWaitingAnswers } from '../../attendance/useAttendance';
+import { Avatar, IconButton, ListRow, Typography } from '../../components';
+import { textStyles } from '../../theme';
+import { AbsenceReasonSheet } from './AbsenceReasonSheet';
+
+const twoLineHeight = textStyles.body.lineHeight + textStyles.caption.lineHeight;
+
+interface AnswerRowProps {
+  activity: ActivityDetail;
+  entry: AttendanceEntry;
+  canAnswer: boolean;
+  photoUrl: string | null | undefined;
+  title: string;
+  subtitle: string;
+  onPress: () => void;
+}
+
+/** One person's answer. Its height is constant, so that a tap never moves the rows under it. */
+export function AnswerRow({
+  photoUrl,
+  title,
+  subtitle,
+  onPress,
+  ...buttonProps
+}: AnswerRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { activity, entry, canAnswer } = buttonProps;
+  const minHeight = twoLineHeight * Math.min(useWindowDimensions().fontScale, 2);
+  const [isEditingReason, setIsEditingReason] = useState(false);
+  const isUnsent = useWaitingAnswers(activity.id).some(
+    ({ memberId }) => memberId === entry.memberId,
+  );
+  const isDelayed = useHasDelayedAnswer(activity.id) && isUnsent;
+  const caption = isDelayed ? t('attendance.waiting') : subtitle;
+  return (
+    <>
+      <ListRow
+        leading={<Avatar name={entry.name} photoUrl={photoUrl} />}
+        title={
+          <View style={[styles.texts, { minHeight }]}>
+            <Typography weight="medium" numberOfLines={1}>
+              {title}
+            </Typography>
+            {caption !== '' && (
+              <Typography
+                variant="caption"
+                color={isDelayed ? 'duty' : 'textMuted'}
+                numberOfLines={1}
+              >
+                {caption}
+              </Typography>
+            )}
+          </View>
+        }
+        onPress={onPress}
+        action={
+          <>
+            {canAnswer && entry.state === 'absent' && (
+              <IconButton
+                icon={entry.reason ? 'comment-text-outline' : 'comment-plus-outline'}
+                color="textMuted"
+                label={t('activityDetail.reasonFor', { name: entry.name })}
+                onPress={() => setIsEditingReason(true)}
+              />
+            )}
+            <AttendanceButton {...buttonProps} />
+          </>
+        }
+      />
+      {isEditingReason && (
+        <AbsenceReasonSheet
+          activity={activity}
+          entry={entry}
+          onClose={() => setIsEditingReason(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ texts: { justifyContent: 'center' } });

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { TeamReference } from '@stickside/contract';
+
+import { Touchable } from '../../components';
+import { useRootNavigation } from '../../navigation';
+import { TeamName } from '../../teams/TeamName';
+import { textStyles, touchTargetSize, type TextVariant } from '../../theme';
+
+interface HeroTeamLinkProps {
+  team: TeamReference;
+  variant?: TextVariant;
+}
+
+/** A team's name in a green header, which opens the team's page. */
+export function HeroTeamLink({ team, variant = 'body' }: HeroTeamLinkProps): ReactNode {
+  const navigation = useRootNavigation();
+  // The target has its full size, while the layout counts only the line of text.
+  const marginVertical = (textStyles[variant].lineHeight - touchTargetSize) / 2;
+  return (
+    <Touchable
+      onPress={() => navigation.navigate('Team', { team })}
+      style={[styles.link, { marginVertical }]}
+    >
+      <TeamName teamId={team.id} name={team.name} variant={variant} isOnHero />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  link: { alignSelf: 'flex-start', justifyContent: 'center', maxWidth: '100%' },
+});

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { ActivityDetail, Participant } from '@stickside/contract';
+
+import { joinDetails } from '../../i18n';
+import { useRootNavigation } from '../../navigation';
+import { AnswerRow } from './AnswerRow';
+import { useParentLabel } from './useParentLabel';
+
+interface ParticipantRowProps {
+  activity: ActivityDetail;
+  participant: Participant;
+}
+
+export function ParticipantRow({ activity, participant }: ParticipantRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const getParentLabel = useParentLabel();
+  const { memberId, name, group, roles, isSubstitute, childNames, reason } = participant;
+  const notableRoles = roles.filter(role => role !== 'player' && role !== 'parent');
+  return (
+    <AnswerRow
+      activity={activity}
+      entry={participant}
+      canAnswer={participant.canAnswer}
+      photoUrl={participant.photoUrl}
+      title={name}
+      subtitle={joinDetails(
+        ...notableRoles.map(role => t(`common.roles.${role}`)),
+        isSubstitute && t('activityDetail.substitute'),
+        group === 'parent' && getParentLabel(childNames),
+        reason,
+      )}
+      onPress={() => navigation.navigate('PlayerProfile', { id: memberId, name })}
+    />
+  );
+}

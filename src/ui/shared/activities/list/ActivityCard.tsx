@@ -1,0 +1,104 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ActivitySummary } from '@stickside/contract';
+
+import { Card, IconTile, Inline, Stack, Tag, Touchable, Typography } from '../../components';
+import { joinDetails, useFormatters } from '../../i18n';
+import { spacing } from '../../theme';
+import { ActivityTitle } from './ActivityTitle';
+import { CancelledTag } from './CancelledTag';
+import { useActivityDetails } from './useActivityDetails';
+import { useOpenActivity } from './useOpenActivity';
+
+export const activityTiles = {
+  match: { icon: 'stick-and-ball', tone: 'primary' },
+  training: { icon: 'traffic-cone', tone: 'training' },
+  event: { icon: 'party-popper', tone: 'event' },
+  refereeing: { icon: 'whistle', tone: 'duty' },
+} as const;
+
+interface ActivityCardProps {
+  activity: ActivitySummary;
+  tile?: keyof typeof activityTiles;
+  /** Replaces the default `ActivityTitle`. */
+  title?: ReactNode;
+  /** Ends the line under the title. */
+  extraDetail?: string;
+  /** A second line under the title. */
+  note?: string;
+  /** Keyed `Tag` elements, which follow the Cancelled and practice tags. */
+  tags?: ReactElement[];
+  /** Controls beside the pressable area. */
+  action?: ReactNode;
+}
+
+/** An activity in a list. A tap opens its detail. */
+export function ActivityCard({
+  activity,
+  tile = activity.itemType,
+  title = <ActivityTitle activity={activity} />,
+  extraDetail,
+  note,
+  tags = [],
+  action,
+}: ActivityCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const openActivity = useOpenActivity();
+  const details = joinDetails(useActivityDetails(activity), extraDetail);
+  const isCancelled = activity.status === 'cancelled';
+  const hasTags = isCancelled || activity.isPractice === true || tags.length > 0;
+  return (
+    <Card style={styles.card}>
+      <Touchable onPress={() => openActivity(activity)} style={styles.content}>
+        <Stack gap="xs" style={styles.timeColumn}>
+          <IconTile {...activityTiles[tile]} />
+          {activity.isTimeKnown && (
+            <Typography
+              variant="caption"
+              weight="semiBold"
+              color={isCancelled ? 'textMuted' : 'text'}
+              maxFontSizeMultiplier={1.4}
+              style={isCancelled && styles.struck}
+            >
+              {formatTime(activity.startsAt)}
+            </Typography>
+          )}
+        </Stack>
+        <View style={styles.texts}>
+          {title}
+          {[details, note].filter(Boolean).map((line, index) => (
+            <Typography key={index} variant="caption" color="textMuted">
+              {line}
+            </Typography>
+          ))}
+          {hasTags && (
+            <Inline gap="xs" wraps style={styles.tags}>
+              {isCancelled && <CancelledTag />}
+              {activity.isPractice && <Tag label={t('activities.practiceMatch')} />}
+              {tags}
+            </Inline>
+          )}
+        </View>
+      </Touchable>
+      {action}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.sm },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    gap: spacing.md,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+  },
+  timeColumn: { alignItems: 'center' },
+  struck: { textDecorationLine: 'line-through' },
+  texts: { flex: 1, gap: 2 },
+  tags: { marginTop: 2 },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ActivitySummary } from '@stickside/contract';
+
+import { Inline, Tag, Touchable, Typography } from '../../components';
+import { spacing } from '../../theme';
+import { ActivityTitle } from './ActivityTitle';
+import { CancelledTag } from './CancelledTag';
+import { DateBlock } from './DateBlock';
+import { useOpenActivity } from './useOpenActivity';
+
+interface FixtureRowProps {
+  activity: ActivitySummary;
+  hasDate?: boolean;
+  /** A line under the names. With it the tags always get a line of their own. */
+  details?: string;
+  /** Follows the Practice and Cancelled tags. */
+  tag?: ReactNode;
+  /** The score or the time. */
+  trailing?: ReactNode;
+}
+
+/** A match or an event as a row of a card. A tap opens its detail. */
+export function FixtureRow({
+  activity,
+  hasDate,
+  details,
+  tag,
+  trailing,
+}: FixtureRowProps): ReactNode {
+  const { t } = useTranslation();
+  const openActivity = useOpenActivity();
+  const isCancelled = activity.status === 'cancelled';
+  return (
+    <Touchable onPress={() => openActivity(activity)} style={styles.row}>
+      {hasDate && <DateBlock date={activity.startsAt} />}
+      <Inline gap="xs" wraps style={styles.texts}>
+        <View style={[styles.names, details !== undefined && styles.fullWidth]}>
+          <ActivityTitle activity={activity} />
+          {details ? (
+            <Typography variant="caption" color="textMuted">
+              {details}
+            </Typography>
+          ) : null}
+        </View>
+        {[activity.isPractice, isCancelled, tag].some(Boolean) && (
+          <Inline gap="xs" wraps style={styles.tags}>
+            {activity.isPractice && <Tag label={t('activities.practice')} />}
+            {isCancelled && <CancelledTag />}
+            {tag}
+          </Inline>
+        )}
+      </Inline>
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  texts: { flex: 1 },
+  // The tags move under the names when less than `flexBasis` would be left beside them.
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+  fullWidth: { flexBasis: '100%' },
+  tags: { flexShrink: 1 },
+  trailing: { minWidth: spacing.lg, alignItems: 'flex-end', gap: 2 },
+});

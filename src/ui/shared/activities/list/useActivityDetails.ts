@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { getLocalDay } from '@domain/dates';
+import type { ActivitySummary } from '@stickside/contract';
+
+import { joinDetails, useFormatters } from '../../i18n';
+
+/** Returns the most specific name of the activity's first location, such as "Pitch 2". */
+function getLocationLabel({ locations: [location] }: ActivitySummary): string | undefined {
+  return location?.subLocations[0]?.name ?? location?.name;
+}
+
+/** Returns the line under an activity's title in a list. */
+export function useActivityDetails(activity: ActivitySummary): string {
+  const { t } = useTranslation();
+  const { formatTime, formatWeekdayAndDate } = useFormatters();
+  const { startsAt, endsAt, meetAt, scoreHome, scoreAway } = activity;
+  const location = getLocationLabel(activity);
+  if (activity.status === 'cancelled') return activity.cancelReason ?? location ?? '';
+  if (activity.status === 'played') return t('activities.finalScore', { scoreHome, scoreAway });
+  if (!activity.isTimeKnown) return joinDetails(t('activities.timeUnknown'), location);
+  if (meetAt) return t('activities.meetTime', { time: formatTime(meetAt) });
+  if (activity.itemType === 'training')
+    return joinDetails(location, t('activities.until', { end: formatTime(endsAt) }));
+  const spansDays = activity.itemType === 'event' && getLocalDay(endsAt) > getLocalDay(startsAt);
+  return joinDetails(
+    location,
+    spansDays && t('activities.until', { end: formatWeekdayAndDate(endsAt) }),
+  );
+}

@@ -1,0 +1,30 @@
+import { useMemo } from 'react';
+
+import { getLocalDay } from '@domain/dates';
+import { groupBy, type ActivitySummary } from '@stickside/contract';
+
+import { useFormatters } from '../../i18n';
+import type { ListSection } from '../../layout';
+
+/**
+ * Groups `activities` by their local day, under headers such as "Today 11 March". Those that
+ * started before `firstDay` are listed under that day.
+ */
+export function useDaySections<Activity extends ActivitySummary>(
+  activities: readonly Activity[],
+  firstDay = '',
+): ListSection<Activity>[] {
+  const formatters = useFormatters();
+  return useMemo(() => {
+    const activitiesByDay = groupBy(activities, ({ startsAt }) => {
+      const day = getLocalDay(startsAt);
+      return day < firstDay ? firstDay : day;
+    });
+    return [...activitiesByDay].map(([day, items]) => ({
+      key: day,
+      title: formatters.formatRelativeDay(day) ?? formatters.formatPattern(day, 'dddd'),
+      detail: formatters.formatDate(day),
+      items,
+    }));
+  }, [activities, firstDay, formatters]);
+}

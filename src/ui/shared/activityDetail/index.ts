@@ -1,6 +1,0 @@
-export * from './ActivityDetailScreen';
-export * from './AttendanceSection';
-export * from './LocationRow';
-export * from './SpectatorSection';
-export * from './useCacheDetail';
-export * from './useParentLabel';
