@@ -1,8 +1,13 @@
 import { getMatchOutcome } from './matchOutcome';
 
-function buildMatch(homeTeamId, awayTeamId, scoreHome, scoreAway) {
+function buildMatch(
+  homeTeamId: string | null,
+  awayTeamId: string | null,
+  scoreHome: number,
+  scoreAway: number,
+) {
   return {
-    status: 'played',
+    status: 'played' as const,
     fixture: {
       home: { teamId: homeTeamId, name: 'Home' },
       away: { teamId: awayTeamId, name: 'Away' },
@@ -21,7 +26,12 @@ it.each([
   ['a match of two club teams, for the away side', buildMatch('a', 'b', 3, 0), 'b', 'lost'],
   ['a match of two club teams, for the club', buildMatch('a', 'b', 3, 0), undefined, undefined],
   ['a match of other clubs', buildMatch(null, null, 3, 0), undefined, undefined],
-  ['a cancelled match', { ...buildMatch('a', null, 3, 0), status: 'cancelled' }, 'a', undefined],
+  [
+    'a cancelled match',
+    { ...buildMatch('a', null, 3, 0), status: 'cancelled' as const },
+    'a',
+    undefined,
+  ],
 ])('returns the outcome of %s', (_name, match, teamId, expectedOutcome) => {
   expect(getMatchOutcome(match, teamId)).toBe(expectedOutcome);
 });

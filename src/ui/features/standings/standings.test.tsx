@@ -30,7 +30,7 @@ describe('updating standings', () => {
     return app;
   }
 
-  function getSavedRows(server) {
+  function getSavedRows(server: TestApp['server']) {
     return server.getRequests('replacePouleStandings').at(-1)?.body.items;
   }
 
@@ -56,7 +56,7 @@ describe('updating standings', () => {
     await press(/Dames 2/, 'radio');
     await press('Save');
 
-    expect(getSavedRows(server)[2]).toMatchObject({
+    expect(getSavedRows(server)?.[2]).toMatchObject({
       teamName: 'Duinrand D2',
       teamId: team.id,
       won: 0,
@@ -136,8 +136,8 @@ describe('the poules', () => {
     await press('Save');
 
     const [first, second] = server.getRequests('createPoule');
-    expect(first.body).toEqual({ id: expect.any(String), name: '2nd class', rankingRule: 'wins' });
-    expect(second.body).toEqual(first.body);
+    expect(first?.body).toEqual({ id: expect.any(String), name: '2nd class', rankingRule: 'wins' });
+    expect(second?.body).toEqual(first?.body);
   });
 
   it('changes the ranking rule', async () => {

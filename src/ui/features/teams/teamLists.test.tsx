@@ -9,12 +9,13 @@ import {
 } from '@dev/fakeServer/fixtures/session';
 import { buildTeam, personalTeamFixture } from '@dev/fakeServer/fixtures/teams';
 import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
+import type { TeamListItem } from '@stickside/contract';
 
 const seniorTeam = buildTeam({ name: 'Heren 1', shortName: 'H1' });
 const youthTeam = buildTeam({ name: 'MO14-1', category: 'Girls' });
 
 describe('the Teams tab', () => {
-  async function openTeams(teams, options) {
+  async function openTeams(teams: TeamListItem[], options = {}) {
     const app = new TestApp(options);
     app.server.respond('listTeams', { items: teams });
     await app.launch();
@@ -35,7 +36,7 @@ describe('the Teams tab', () => {
     ['2027-03-18T10:15', true, 'next Thu 18 March'],
     ['2027-03-13T00:00', false, 'next Sat 13 March'],
   ])("names the family's roles and a match at %s", async (start, isTimeKnown, expectedText) => {
-    const familyRoles = [
+    const familyRoles: TeamListItem['familyRoles'] = [
       { memberId: memberFixture.id, name: memberFixture.name, role: 'manager' },
       { memberId: childFixture.id, name: childFixture.name, role: 'player' },
       { memberId: childFixture.id, name: childFixture.name, role: 'captain' },
@@ -153,7 +154,8 @@ describe('the favourites under More', () => {
     await press(/^More/);
     await press(/Favourite teams/);
 
-    fireEvent.press(screen.getAllByRole('checkbox')[0]);
+    const [firstRow] = screen.getAllByRole('checkbox');
+    if (firstRow) fireEvent.press(firstRow);
     await advanceTimers(50);
 
     expect(screen.getByText(/0 of 10 picked/)).toBeVisible();

@@ -11,6 +11,7 @@ import {
 } from '@dev/fakeServer/fixtures/session';
 import { buildTeam, personalTeamFixture } from '@dev/fakeServer/fixtures/teams';
 import { enterText, press, pullToRefresh, TestApp } from '@dev/testing/TestApp';
+import type { FixtureSide } from '@stickside/contract';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 const otherTeam = buildTeam({ name: 'Heren 1' });
@@ -23,7 +24,7 @@ const personal = { label: 'Your team', fontFamily: 'Figtree-ExtraBold' };
 const favourite = { label: 'Favourite', fontFamily: 'Figtree-ExtraBold' };
 const unmarked = { label: undefined, fontFamily: 'Figtree-Regular' };
 
-function buildMatch(home, away) {
+function buildMatch(home: FixtureSide, away: FixtureSide) {
   return buildMatchItem({ fixture: { home, away } });
 }
 
@@ -33,14 +34,14 @@ const derby = buildMatch(
 );
 
 /** Returns the symbol's label and the font of the first visible team name that reads `name`. */
-function getMarker(name) {
+function getMarker(name: string) {
   const [text] = screen.getAllByText(name);
   const teamName = screen
     .UNSAFE_getAllByType(TeamName)
     .find(element => within(element).queryByText(name) === text);
   return {
-    label: within(teamName).queryByRole('img')?.props['aria-label'],
-    fontFamily: StyleSheet.flatten(text.props.style).fontFamily,
+    label: teamName && within(teamName).queryByRole('img')?.props['aria-label'],
+    fontFamily: StyleSheet.flatten(text?.props.style).fontFamily,
   };
 }
 
@@ -53,7 +54,7 @@ async function launchApp(options = {}, teams = [personalTeamFixture, otherTeam])
   return app;
 }
 
-function respondWithHome(server, overrides) {
+function respondWithHome(server: TestApp['server'], overrides: object) {
   server.respond('getHome', {
     club: clubFixture,
     member: memberFixture,
@@ -116,7 +117,7 @@ describe('starring a team', () => {
 
     await press('Follow Heren 1', 'checkbox');
 
-    expect(server.getRequests('getHome').at(-1).query.teamIds).toEqual([otherTeam.id]);
+    expect(server.getRequests('getHome').at(-1)?.query.teamIds).toEqual([otherTeam.id]);
   });
 
   it('marks the header and the schedule of its page', async () => {
@@ -223,7 +224,7 @@ describe('a favourite', () => {
 });
 
 describe('a change of role', () => {
-  function transferToOtherTeam(server) {
+  function transferToOtherTeam(server: TestApp['server']) {
     const team = { ...otherTeam, familyRoles: personalTeamFixture.familyRoles };
     const familyRoles = [{ ...memberFixture.familyRoles[0], teamId: team.id }];
     respondWithHome(server, { member: { ...memberFixture, familyRoles } });

@@ -128,8 +128,11 @@ describe("a child's details", () => {
     await enterText('Phone number', '06 1111 2222');
     await press('Save');
 
-    const [{ params, body }] = server.getRequests('updateMember');
-    expect([params.id, body]).toEqual([childFixture.id, { phone: '06 1111 2222' }]);
+    const [request] = server.getRequests('updateMember');
+    expect([request?.params.id, request?.body]).toEqual([
+      childFixture.id,
+      { phone: '06 1111 2222' },
+    ]);
   });
 
   it('are shown once they are no longer hidden', async () => {
@@ -149,7 +152,12 @@ describe('a photo', () => {
   ])('is uploaded and saved by "%s"', async (label, expectedMemberId) => {
     const { server, services } = await openProfile();
     const file = { id: createFixtureId(), name: 'photo.jpg', mediaType: 'image/jpeg' };
-    services.filePicker.pickedFile = { ...file, uri: 'file:///photo.jpg', sizeBytes: 1000 };
+    services.filePicker.pickedFile = {
+      name: file.name,
+      mimeType: 'image/jpeg',
+      uri: 'file:///photo.jpg',
+      sizeBytes: 1000,
+    };
     server.respond('uploadFile', { ...file, url: '/files/photo' });
 
     await press(label);

@@ -18,16 +18,19 @@ import { press, pullToRefresh, setSwitch, TestApp } from '@dev/testing/TestApp';
 
 const team = personalTeamFixture;
 
-async function openTab(tabName, response) {
+async function openTab(
+  tabName: 'Schedule' | 'Results' | 'Standings' | 'Players',
+  response: object,
+) {
   const app = new TestApp();
   app.server.respond('getTeamSchedule', { team, items: [] });
-  app.server.respond(`getTeam${tabName}`, { team, ...response });
+  app.server.respond(`getTeam${tabName}`, { team, items: [], ...response });
   await openTeamPage(app);
   await press(tabName, 'tab');
   return app;
 }
 
-async function openPage(pageTeam, options) {
+async function openPage(pageTeam: typeof team, options = {}) {
   const app = new TestApp(options);
   app.server.respond('getTeamSchedule', { team: pageTeam, items: [] });
   await openTeamPage(app, pageTeam);
@@ -114,7 +117,7 @@ describe('the results', () => {
   it("show the score and the outcome for the page's team when two club teams met", async () => {
     const fixture = {
       home: { teamId: buildTeam().id, name: 'Duinrand D1' },
-      away: match.fixture.home,
+      away: { teamId: team.id, name: 'Duinrand D2' },
     };
 
     await openTab('Results', { items: [{ ...match, fixture }] });
@@ -137,7 +140,7 @@ describe('the results', () => {
 
     await press(/Zwaluwen D3/);
 
-    expect(server.getRequests('getMatch')[0].params).toEqual({ id: match.id });
+    expect(server.getRequests('getMatch')[0]?.params).toEqual({ id: match.id });
   });
 });
 
@@ -196,7 +199,7 @@ describe('the players', () => {
     buildTeamMember('Noor Bakker', ['captain', 'manager']),
   ];
 
-  async function openProfile(overrides) {
+  async function openProfile(overrides = {}) {
     const app = await openTab('Players', { items });
     app.server.respond('getMember', buildPlayerProfile(overrides));
     await press(/Noor Bakker/);
@@ -243,6 +246,6 @@ describe('the players', () => {
 
     await press(/MO10-1/);
 
-    expect(server.getRequests('getTeamSchedule').at(-1).params).toEqual({ id });
+    expect(server.getRequests('getTeamSchedule').at(-1)?.params).toEqual({ id });
   });
 });
