@@ -30,6 +30,7 @@ export async function startServerProcess(
     env: {
       ...variables,
       HOST: '127.0.0.1',
+      LOG_LEVEL: 'debug',
       PORT: String(port),
       SERVER_SECRET: 's'.repeat(32),
       MAIL_FROM: 'app@example.org',

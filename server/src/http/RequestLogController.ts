@@ -1,6 +1,15 @@
 import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 
-/** Logs a request in one line when it completes, where Fastify's default writes two. */
+const slowResponseMs = 1_000;
+
+function isQuickSuccess({ statusCode, elapsedTime }: FastifyReply): boolean {
+  return statusCode < 400 && elapsedTime < slowResponseMs;
+}
+
+/**
+ * Logs a request in one line when it completes, where Fastify's default writes two. A quick
+ * success is logged at the debug level, because its line costs a tenth of a small request.
+ */
 export class RequestLogController extends LogController {
   override incomingRequest(): void {
     // The line of `requestCompleted` names the request.
@@ -13,6 +22,7 @@ export class RequestLogController extends LogController {
   ): void {
     const entry = { req: request, res: reply, responseTime: reply.elapsedTime };
     if (error) reply.log.error({ ...entry, err: error }, 'request errored');
+    else if (isQuickSuccess(reply)) reply.log.debug(entry, 'request completed');
     else reply.log.info(entry, 'request completed');
   }
 }
