@@ -134,6 +134,13 @@ export const scenes: Scene[] = [
     await context.phone.waitForText(context.t('admin.deletion.withDependents'));
   }),
   defineDemoScene('member', context => openMember(context, demoLogins.parent.name)),
+  defineDemoScene('member-deactivated', async context => {
+    await context.phone.page.route('**/members/*', async route => {
+      const member = (await (await route.fetch()).json()) as object;
+      await route.fulfill({ json: { ...member, status: 'deactivated' } });
+    });
+    await openMember(context, demoLogins.player.name);
+  }),
   defineDemoScene('member-form', async context => {
     await openMember(context, 'Tijn Visser');
     await context.phone.press(context.t('admin.member.edit'));

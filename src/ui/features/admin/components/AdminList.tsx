@@ -47,7 +47,7 @@ export function AdminList<Item extends { id: string }>({
   const navigation = useRootNavigation();
 
   const actions = (
-    <Inline style={styles.actions}>
+    <Inline wraps style={styles.actions}>
       {importKind && (
         <Button
           label={t('imports.import')}
@@ -90,4 +90,6 @@ export function AdminList<Item extends { id: string }>({
   );
 }
 
-const styles = StyleSheet.create({ actions: { flexShrink: 1, paddingRight: spacing.xs } });
+const styles = StyleSheet.create({
+  actions: { flex: 1, justifyContent: 'flex-end', paddingRight: spacing.xs },
+});
