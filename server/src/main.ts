@@ -1,10 +1,10 @@
 import { createFeedReader } from './adapters/feedReader';
 import { createPlatformPushSender, listPushWarnings } from './adapters/platformPushSender';
 import { createSmtpMailer } from './adapters/smtpMailer';
+import { systemClock } from './adapters/systemClock';
 import { buildServer } from './buildServer';
 import { createDatabase, requestQueryTimeouts } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
-import type { Clock } from './dependencies';
 import { readEnvironment } from './environment';
 import { startWorker } from './jobs/startWorker';
 import { registerShutdownHandler, runCommand } from './runCommand';
@@ -14,8 +14,8 @@ runCommand(async () => {
   await migrateDatabase(environment.DATABASE_URL);
   const db = createDatabase(environment.DATABASE_URL, requestQueryTimeouts);
   const mailer = createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM);
-  const clock: Clock = { now: () => new Date() };
-  const pushSender = createPlatformPushSender(environment, clock);
+  const clock = systemClock;
+  const pushSender = await createPlatformPushSender(environment, clock);
   const server = await buildServer({
     config: {
       secret: environment.SERVER_SECRET,

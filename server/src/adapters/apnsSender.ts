@@ -1,9 +1,4 @@
-import {
-  Notification,
-  Provider,
-  type ProviderOptions,
-  type ResponseFailure,
-} from '@parse/node-apn';
+import type { ProviderOptions, ResponseFailure } from '@parse/node-apn';
 
 import type { Clock, PushMessage, PushResult, PushSender } from '../dependencies';
 import type { ApnsVariables } from '../environment';
@@ -14,10 +9,10 @@ const tokenPattern = /^[\da-f]+$/i;
 
 const tokenRejectionReasons = ['BadDeviceToken', 'DeviceTokenNotForTopic'];
 
-function buildNotification(message: PushMessage, topic: string, now: Date): Notification {
+function buildNotificationFields(message: PushMessage, topic: string, now: Date): object {
   const { id, data } = message;
   const foregroundPresentationOptions = { banner: true, list: true, sound: true };
-  return new Notification({
+  return {
     topic,
     pushType: 'alert',
     expiry: Math.floor(now.getTime() / 1000) + pushTtlSeconds,
@@ -27,7 +22,7 @@ function buildNotification(message: PushMessage, topic: string, now: Date): Noti
     sound: 'default',
     // Notifee needs this key to show a banner in the foreground, and passes it to the tap handler.
     payload: { __notifee_notification: { id, data, ios: { foregroundPresentationOptions } } },
-  });
+  };
 }
 
 function classifyFailure({ status, response, error }: ResponseFailure): PushResult {
@@ -37,11 +32,12 @@ function classifyFailure({ status, response, error }: ResponseFailure): PushResu
   throw new Error(`The APNs request failed: ${reason}`);
 }
 
-export function createApnsSender(
+export async function createApnsSender(
   variables: ApnsVariables,
   clock: Clock,
   connection: Pick<ProviderOptions, 'address' | 'port' | 'ca' | 'requestTimeout'> = {},
-): PushSender {
+): Promise<PushSender> {
+  const { Notification, Provider } = await import('@parse/node-apn');
   const provider = new Provider({
     token: {
       key: variables.APNS_KEY,
@@ -56,8 +52,8 @@ export function createApnsSender(
   return {
     async sendPush(message) {
       if (!tokenPattern.test(message.token)) return 'rejected';
-      const notification = buildNotification(message, variables.APNS_TOPIC, clock.now());
-      const [failure] = (await provider.send(notification, message.token)).failed;
+      const fields = buildNotificationFields(message, variables.APNS_TOPIC, clock.now());
+      const [failure] = (await provider.send(new Notification(fields), message.token)).failed;
       return failure ? classifyFailure(failure) : 'delivered';
     },
   };

@@ -1,8 +1,5 @@
 import { isUtf8 } from 'node:buffer';
 
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
-
 import type { FeedReader } from '../dependencies';
 import { parseFeedItems } from './parseFeedItems';
 
@@ -21,17 +18,19 @@ async function readLimitedBody(body: AsyncIterable<Uint8Array>): Promise<Buffer>
 }
 
 /** Feeds often declare the wrong encoding, so the bytes alone decide whether it is UTF-8. */
-function detectEncoding(bytes: Buffer, contentType: string): string {
+async function detectEncoding(bytes: Buffer, contentType: string): Promise<string> {
   if (isUtf8(bytes)) return 'utf-8';
+  const { default: chardet } = await import('chardet');
   const declarations = `${contentType} ${bytes.toString('latin1', 0, 100)}`;
   const declaredEncoding = /(?:charset|encoding)=["']?(?!utf-?8)([\w-]+)/i.exec(declarations)?.[1];
   return declaredEncoding ?? chardet.detect(bytes) ?? 'windows-1252';
 }
 
-function decodeFeed(bytes: Buffer, contentType: string): string {
+async function decodeFeed(bytes: Buffer, contentType: string): Promise<string> {
+  const { default: iconv } = await import('iconv-lite');
+  const encoding = await detectEncoding(bytes, contentType);
   // As in browsers, ISO-8859-1 means its superset Windows-1252, which has `€` and curly quotes.
-  const encoding = detectEncoding(bytes, contentType).replace(/^iso-8859-1$/i, 'windows-1252');
-  return iconv.decode(bytes, encoding);
+  return iconv.decode(bytes, encoding.replace(/^iso-8859-1$/i, 'windows-1252'));
 }
 
 /** Reads RSS and Atom over HTTP. `timeoutMs` covers the whole download. */
@@ -44,8 +43,8 @@ export function createFeedReader(timeoutMs = defaultTimeoutMs): FeedReader {
         throw new Error(`The feed answered with status ${response.status}`);
       }
       const bytes = await readLimitedBody(response.body);
-      const feedText = decodeFeed(bytes, response.headers.get('content-type') ?? '');
-      const items = parseFeedItems(feedText, response.url);
+      const feedText = await decodeFeed(bytes, response.headers.get('content-type') ?? '');
+      const items = await parseFeedItems(feedText, response.url);
       // The parser is lenient, so a damaged feed can parse as an empty one.
       if (items.length === 0) throw new Error('The feed has no item with a title and a link');
       return items;

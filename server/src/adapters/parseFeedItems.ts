@@ -1,6 +1,3 @@
-import { parseFeed } from 'feedsmith';
-import { compile } from 'html-to-text';
-
 import { webUrlSchema } from '@stickside/contract';
 
 import type { FeedItem } from '../dependencies';
@@ -15,19 +12,20 @@ interface FeedEntry {
   date?: string;
 }
 
-const extractText = compile({
-  wordwrap: false,
+const plainTextOptions = {
+  wordwrap: null,
   selectors: [
     { selector: 'a', format: 'inline' },
     { selector: 'img', format: 'skip' },
   ],
-});
+};
 
-function convertHtmlToText(html = ''): string {
-  return extractText(html.slice(0, maxTitleMarkupLength));
-}
+async function parseEntries(feedText: string): Promise<FeedEntry[]> {
+  const { parseFeed } = await import('feedsmith');
+  const { compile } = await import('html-to-text');
+  const extractText = compile(plainTextOptions);
+  const convertHtmlToText = (html = ''): string => extractText(html.slice(0, maxTitleMarkupLength));
 
-function parseEntries(feedText: string): FeedEntry[] {
   const { format, feed } = parseFeed(feedText, { maxItems: maxItemCount });
   if (format === 'rss') {
     return (feed.items ?? []).map(({ title, link, guid, pubDate, dc }) => ({
@@ -75,8 +73,9 @@ function parseInstant(dateText = ''): string | null {
 }
 
 /** Returns the entries that have a title and an http(s) link. Throws when `feedText` is no feed. */
-export function parseFeedItems(feedText: string, baseUrl: string): FeedItem[] {
-  return parseEntries(feedText).flatMap(entry => {
+export async function parseFeedItems(feedText: string, baseUrl: string): Promise<FeedItem[]> {
+  const entries = await parseEntries(feedText);
+  return entries.flatMap(entry => {
     const title = normalizeTitle(entry.title);
     const url = resolveWebUrl(entry.link, baseUrl);
     return title && url ? { title, url, publishedAt: parseInstant(entry.date) } : [];

@@ -6,15 +6,14 @@ import { buildPushMessage, createVapidVariables } from '@dev/testing/pushFixture
 import { createPlatformPushSender, listPushWarnings } from './platformPushSender';
 
 const androidOnly = { vapid: createVapidVariables() };
+const sender = await createPlatformPushSender(androidOnly, new FakeClock());
 
 describe('createPlatformPushSender', () => {
-  const sender = createPlatformPushSender(androidOnly, new FakeClock());
-
   it('drops a message for a platform that is not configured', async () => {
     expect(await sender.sendPush(buildPushMessage('ios', 'malformed'))).toBe('failed');
   });
 
-  it('lets the sender of a configured platform judge the token', async () => {
+  it('returns the result of the sender of a configured platform', async () => {
     expect(await sender.sendPush(buildPushMessage('android', 'malformed'))).toBe('rejected');
   });
 });

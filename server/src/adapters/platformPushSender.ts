@@ -6,12 +6,12 @@ import { createWebPushSender } from './webPushSender';
 type PushEnvironment = Pick<Environment, 'apns' | 'vapid'>;
 
 /** Passes each message to the sender of its platform, and drops it when there is none. */
-export function createPlatformPushSender(
+export async function createPlatformPushSender(
   { apns, vapid }: PushEnvironment,
   clock: Clock,
-): PushSender {
+): Promise<PushSender> {
   const senders = {
-    ios: apns && createApnsSender(apns, clock),
+    ios: apns && (await createApnsSender(apns, clock)),
     android: vapid && createWebPushSender(vapid),
   };
   return {

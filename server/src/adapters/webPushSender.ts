@@ -1,7 +1,7 @@
 import type { Agent } from 'node:https';
 import { setTimeout } from 'node:timers/promises';
 
-import { sendNotification, WebPushError, type PushSubscription } from 'web-push';
+import type { PushSubscription } from 'web-push';
 import { z } from 'zod';
 
 import type { PushResult, PushSender } from '../dependencies';
@@ -35,10 +35,9 @@ async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
   throw new Error(`The Web Push request exceeded its timeout of ${timeoutMs} ms`);
 }
 
-function classifyError(error: unknown): PushResult {
-  if (!(error instanceof WebPushError)) throw error;
-  if (error.statusCode === 404 || error.statusCode === 410) return 'unregistered';
-  throw new Error(`The Web Push request failed with status ${error.statusCode}`);
+function classifyStatus(statusCode: number): PushResult {
+  if (statusCode === 404 || statusCode === 410) return 'unregistered';
+  throw new Error(`The Web Push request failed with status ${statusCode}`);
 }
 
 export function createWebPushSender(
@@ -58,6 +57,7 @@ export function createWebPushSender(
     async sendPush(message) {
       const subscription = parseSubscription(message.token, allowedOrigin);
       if (!subscription) return 'rejected';
+      const { sendNotification, WebPushError } = await import('web-push');
       const payload = { id: message.id, ...truncatePushText(message), data: message.data };
       const request = sendNotification(subscription, JSON.stringify(payload), {
         vapidDetails,
@@ -70,7 +70,8 @@ export function createWebPushSender(
         await Promise.race([request, rejectAfterTimeout(timeoutMs)]);
         return 'delivered';
       } catch (error) {
-        return classifyError(error);
+        if (error instanceof WebPushError) return classifyStatus(error.statusCode);
+        throw error;
       }
     },
   };

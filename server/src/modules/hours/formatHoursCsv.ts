@@ -1,5 +1,3 @@
-import Papa from 'papaparse';
-
 import type { Language } from '@stickside/contract';
 
 interface HoursExportRow {
@@ -31,7 +29,8 @@ const byteOrderMark = '\uFEFF';
 /** Papa Parse's default pattern misses a formula that spans lines. */
 const formulaPattern = /^[=+\-@\t\r]/;
 
-export function formatHoursCsv(rows: HoursExportRow[], language: Language): string {
+export async function formatHoursCsv(rows: HoursExportRow[], language: Language): Promise<string> {
+  const { default: Papa } = await import('papaparse');
   const { delimiter, decimalMark, headers } = formatsByLanguage[language];
   const records = rows.map(row => [
     row.date,

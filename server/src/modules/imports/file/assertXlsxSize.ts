@@ -1,5 +1,3 @@
-import { Unzip, UnzipInflate } from 'fflate';
-
 import { HttpError } from '../../../http/HttpError';
 import { assertRowCount } from './assertRowCount';
 
@@ -24,7 +22,8 @@ function assertUnpackedSize(byteCount: number): void {
 }
 
 /** Counts the bytes as they are inflated, because the sizes that an archive declares can be false. */
-function unpackEntries(content: Buffer): Buffer {
+async function unpackEntries(content: Buffer): Promise<Buffer> {
+  const { Unzip, UnzipInflate } = await import('fflate');
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
   const archive = new Unzip(entry => {
@@ -53,8 +52,8 @@ function parseColumnNumber(letters: string): number {
 }
 
 /** Refuses an xlsx file that is small itself, but whose XML or grid of cells would fill memory. */
-export function assertXlsxSize(content: Buffer): void {
-  const xml = unpackEntries(content).toString('latin1');
+export async function assertXlsxSize(content: Buffer): Promise<void> {
+  const xml = (await unpackEntries(content)).toString('latin1');
   let rowCount = 0;
   let columnCount = 0;
   for (const [, tagName, attributes = ''] of xml.matchAll(rowOrCellTagPattern)) {

@@ -1,7 +1,3 @@
-import chardet from 'chardet';
-import iconv from 'iconv-lite';
-import Papa from 'papaparse';
-
 import { assertRowCount } from './assertRowCount';
 import { headerSearchRowCount, type SheetRow } from './SheetRow';
 
@@ -9,7 +5,10 @@ function countLineBreaks(text: string): number {
   return text.length - text.replaceAll('\n', '').length;
 }
 
-export function readCsvRows(content: Buffer): SheetRow[] {
+export async function readCsvRows(content: Buffer): Promise<SheetRow[]> {
+  const { default: chardet } = await import('chardet');
+  const { default: iconv } = await import('iconv-lite');
+  const { default: Papa } = await import('papaparse');
   const text = iconv.decode(content, chardet.detect(content) ?? 'utf8').replace(/\r\n?/g, '\n');
   const rows: SheetRow[] = [];
   let rowNumber = 0;

@@ -16,7 +16,7 @@ export async function readSheetRows({ name, content }: UploadedFile): Promise<Sh
   const isZip = content.toString('latin1', 0, 4) === zipSignature;
   if (!isZip && otherFormatPattern.test(name)) throw createUnreadableError(`its name is "${name}"`);
   try {
-    return isZip ? await readXlsxRows(content) : readCsvRows(content);
+    return isZip ? await readXlsxRows(content) : await readCsvRows(content);
   } catch (error) {
     throw error instanceof HttpError ? error : createUnreadableError(String(error));
   }

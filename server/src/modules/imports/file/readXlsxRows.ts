@@ -1,4 +1,4 @@
-import { readSheet, type Row } from 'read-excel-file/node';
+import type { Row } from 'read-excel-file/node';
 
 import { assertXlsxSize } from './assertXlsxSize';
 import type { SheetRow } from './SheetRow';
@@ -18,7 +18,8 @@ function formatCell(cell: Row[number]): string {
 
 /** Reads the first sheet. */
 export async function readXlsxRows(content: Buffer): Promise<SheetRow[]> {
-  assertXlsxSize(content);
+  await assertXlsxSize(content);
+  const { readSheet } = await import('read-excel-file/node');
   const rows = await readSheet(content);
   return rows.flatMap((cells, index) =>
     cells.some(cell => cell !== null) ? { rowNumber: index + 1, cells: cells.map(formatCell) } : [],

@@ -1,4 +1,3 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 import moment from 'moment-timezone';
 
 import { emailSchema, phoneSchema, teamRoleSchema, type TeamRole } from '@stickside/contract';
@@ -29,7 +28,10 @@ export const parseEmail: CellParser<string> = text =>
   emailSchema.safeParse(text).data ?? new CellError('invalidEmail');
 
 /** Reads a phone number as E.164. One without a country code belongs to the country of `timeZone`. */
-export function createPhoneParser(timeZone: string): (text: string) => string | CellError {
+export async function createPhoneParser(
+  timeZone: string,
+): Promise<(text: string) => string | CellError> {
+  const { isSupportedCountry, parsePhoneNumberFromString } = await import('libphonenumber-js');
   const defaultCountry = moment.tz
     .countries()
     .filter(country => isSupportedCountry(country))

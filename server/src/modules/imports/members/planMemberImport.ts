@@ -19,7 +19,7 @@ export async function planMemberImport(
   table: ImportTable<MemberField>,
   language: Language,
 ): Promise<ImportPlan> {
-  const parsePhone = createPhoneParser(context.caller.club.timeZone);
+  const parsePhone = await createPhoneParser(context.caller.club.timeZone);
   const entries = readMemberEntries(table, parsePhone);
   const personByEntry = identifyPeople(entries, await lockStoredMembers(context));
   const listedPeople = [...new Set(entries.flatMap(entry => personByEntry.get(entry) ?? []))];
