@@ -192,6 +192,21 @@ describe('a new event', () => {
     const ids = server.getRequests('createEvent').map(({ body }) => body.id);
     expect(ids).toEqual([expect.any(String), ids[0]]);
   });
+
+  it('updates the event with a title edited after a failed save', async () => {
+    const { server } = await openNewForm();
+    server.fail('createEvent', 'internal');
+    await press('Save');
+    server.respond('createEvent', buildEventDetail());
+    await enterText('Title', 'Pizza night');
+
+    await press('Save');
+
+    const id = server.getRequests('createEvent')[0]?.body.id;
+    expect(server.getRequests('updateEvent')).toMatchObject([
+      { params: { id }, body: { title: 'Pizza night' } },
+    ]);
+  });
 });
 
 describe('editing an event', () => {

@@ -198,6 +198,38 @@ describe('a new weekly series', () => {
     expect(screen.getByText('That makes 4 trainings.')).toBeVisible();
   });
 
+  async function failToSaveFourTrainings() {
+    const app = await enterSeries('2027-04-02');
+    app.server.fail('createTrainingSeries', 'internal');
+    await press('Save');
+    const training = buildTrainingDetail({ followingCount: 3 });
+    app.server.respond('createTrainingSeries', { items: [training] });
+    app.server.respond('updateTraining', training);
+    return app;
+  }
+
+  it('is updated with a time edited after a failed save', async () => {
+    const { server } = await failToSaveFourTrainings();
+    await pickDateTime(/^Start, time/, '18:00');
+
+    await press('Save');
+
+    expect(server.getRequests('updateTraining')).toMatchObject([
+      { body: { scope: 'following', startsAt: getLocalInstant('2027-03-12T18:00') } },
+    ]);
+    expect(server.getRequests('deleteTraining')).toEqual([]);
+  });
+
+  it('is replaced when its last day is edited after a failed save', async () => {
+    const { server } = await failToSaveFourTrainings();
+    await pickDateTime(/^Last day/, '2027-04-09');
+
+    await press('Save');
+
+    expect(server.getRequests('deleteTraining')).toMatchObject([{ query: { scope: 'following' } }]);
+    expect(server.getRequests('createTrainingSeries')[2]?.body.repeatUntil).toBe('2027-04-09');
+  });
+
   it('is saved after one question', async () => {
     const { server, services } = await enterSeries('2027-04-02');
 

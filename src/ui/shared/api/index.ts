@@ -1,4 +1,6 @@
+export * from './useCreateOrUpdate';
 export * from './useHomeQuery';
 export * from './usePagedRouteQuery';
 export * from './useRouteMutation';
 export * from './useRouteQuery';
+export * from './useSetRouteData';

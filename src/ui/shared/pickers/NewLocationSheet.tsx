@@ -1,13 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createId } from '@data/createId';
-import { getRouteQueryKey } from '@data/query/routeQueries';
-import { locationBodySchema, type ClubLocation, type RouteOutput } from '@stickside/contract';
+import { locationBodySchema, type ClubLocation, type RouteInput } from '@stickside/contract';
 
-import { useRouteMutation } from '../api';
+import { useRouteMutation, useSetRouteData } from '../api';
 import { FormSheet, TextField, useZodForm } from '../forms';
-import { useRuntime } from '../runtime';
 
 interface NewLocationSheetProps {
   initialName: string;
@@ -22,27 +20,36 @@ export function NewLocationSheet({
   onClose,
 }: NewLocationSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { queryClient } = useRuntime();
-  const [id] = useState(createId);
+  const setRouteData = useSetRouteData();
   const form = useZodForm(locationBodySchema, { name: initialName, address: '' });
   const creation = useRouteMutation('createLocation', {
     invalidates: ['listLocations', 'getClubInfo'],
     onSuccess(location) {
-      // The picker shows the location without waiting for the refetch.
-      queryClient.setQueryData<RouteOutput<'listLocations'>>(
-        getRouteQueryKey('listLocations', {}),
+      setRouteData(
+        'listLocations',
+        {},
         list =>
-          list && { ...list, items: [location, ...list.items.filter(item => item.id !== id)] },
+          list && {
+            ...list,
+            items: [location, ...list.items.filter(item => item.id !== location.id)],
+          },
       );
       onCreated(location);
     },
   });
+  /** Only an admin may update a location, so a retry keeps its id only for the same `values`. */
+  function saveLocation(values: RouteInput<'createLocation'>['body']): Promise<ClubLocation> {
+    const previousBody = creation.variables?.body;
+    const isRetry = previousBody?.name === values.name && previousBody.address === values.address;
+    return creation.mutateAsync({ body: isRetry ? previousBody : { ...values, id: createId() } });
+  }
+
   return (
     <FormSheet
       title={t('pickers.newLocation')}
       submitLabel={t('common.add')}
       form={form}
-      onSubmit={values => creation.mutateAsync({ body: { ...values, id } })}
+      onSubmit={saveLocation}
       onClose={onClose}
     >
       <TextField

@@ -1,11 +1,10 @@
-import { getRouteQueryKey } from '@data/query/routeQueries';
 import type { MemberProfile } from '@stickside/contract';
-import { useRuntime } from '@ui/shared/runtime';
+import { useSetRouteData } from '@ui/shared/api';
 
 /** Returns a function that shows a saved member on their screen without waiting for a refetch. */
 export function useCacheMember(): (member: MemberProfile) => void {
-  const { queryClient } = useRuntime();
+  const setRouteData = useSetRouteData();
   return member => {
-    queryClient.setQueryData(getRouteQueryKey('getMember', { params: { id: member.id } }), member);
+    setRouteData('getMember', { params: { id: member.id } }, member);
   };
 }

@@ -2,10 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { getRouteQueryKey } from '@data/query/routeQueries';
-import { pickChangedFields } from '@domain/activities/activityPlanning';
+import { pickChangedFields } from '@domain/pickChangedFields';
 import { clubBodySchema, clubSchema, type RouteOutput } from '@stickside/contract';
-import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
+import { useRouteMutation, useRouteQuery, useSetRouteData } from '@ui/shared/api';
 import { Section } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
 import { ImageField } from '@ui/shared/files';
@@ -26,7 +25,8 @@ function ClubSettingsForm({
   ...loadedSettings
 }: RouteOutput<'getClubSettings'>): ReactNode {
   const { t } = useTranslation();
-  const { session, queryClient } = useRuntime();
+  const { session } = useRuntime();
+  const setRouteData = useSetRouteData();
   const { showToast } = useToast();
   // A refetch during editing must not turn another admin's change into one of this form.
   const [settings] = useState(loadedSettings);
@@ -43,10 +43,14 @@ function ClubSettingsForm({
   const update = useRouteMutation('updateClub', {
     onSuccess(club) {
       session.refresh({ club: clubSchema.parse(club) });
-      queryClient.setQueryData(getRouteQueryKey('getClubSettings', { params }), {
-        ...club,
-        timeZones,
-      });
+      setRouteData(
+        'getClubSettings',
+        { params },
+        {
+          ...club,
+          timeZones,
+        },
+      );
       showToast({ message: t('common.saved') });
     },
   });

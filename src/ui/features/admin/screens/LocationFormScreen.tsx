@@ -1,12 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { createId } from '@data/createId';
 import { formatCoordinates, parseCoordinates } from '@domain/locations/coordinates';
 import { locationBodySchema, type ClubLocation } from '@stickside/contract';
-import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
+import { useCreateOrUpdate, useRouteQuery } from '@ui/shared/api';
 import { Button, RowGroup } from '@ui/shared/components';
 import { useLinkOpener } from '@ui/shared/feedback';
 import { FormScreen, PendingFormScreen, TextField, useZodForm } from '@ui/shared/forms';
@@ -33,8 +32,8 @@ interface LocationFormProps extends ScreenProps<'LocationForm'> {
 function LocationForm({ title, locations, navigation, route }: LocationFormProps): ReactNode {
   const { t } = useTranslation();
   const { openMaps } = useLinkOpener();
-  const [id] = useState(route.params.id ?? createId);
-  const location = locations.find(item => item.id === route.params.id);
+  const { id } = route.params;
+  const location = locations.find(item => item.id === id);
   const subLocations = locations.filter(item => item.parentId === id);
   const parentChoices = locations
     .filter(item => !item.parentId && item.id !== id)
@@ -48,21 +47,17 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
   const { control } = form;
   const [parentId, coordinatesText] = useWatch({ control, name: ['parentId', 'coordinates'] });
   const enteredCoordinates = parseCoordinates(coordinatesText);
-  const creation = useRouteMutation('createLocation');
-  const update = useRouteMutation('updateLocation');
+  const saveLocation = useCreateOrUpdate('createLocation', { id });
 
-  function saveLocation({
+  function saveValues({
     coordinates,
     ...fields
   }: z.output<typeof formSchema>): Promise<ClubLocation> {
-    const body = { ...fields, lat: null, lng: null, ...parseCoordinates(coordinates) };
-    return route.params.id
-      ? update.mutateAsync({ params: { id }, body })
-      : creation.mutateAsync({ body: { ...body, id } });
+    return saveLocation({ ...fields, lat: null, lng: null, ...parseCoordinates(coordinates) });
   }
 
   return (
-    <FormScreen title={title} form={form} onSubmit={saveLocation}>
+    <FormScreen title={title} form={form} onSubmit={saveValues}>
       <TextField control={control} name="name" label={t('common.name')} kind="name" />
       {subLocations.length === 0 && parentChoices.length > 0 && (
         <SelectField

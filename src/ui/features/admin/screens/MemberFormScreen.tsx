@@ -1,10 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createId } from '@data/createId';
-import { pickChangedFields } from '@domain/activities/activityPlanning';
 import { memberBodySchema, type MemberProfile } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
+import { useCreateOrUpdate } from '@ui/shared/api';
 import { Card, ListRow } from '@ui/shared/components';
 import { FormScreen, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
@@ -17,14 +15,15 @@ const blankMember = { name: '', email: null, phone: null, memberNumber: null, is
 export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'>): ReactNode {
   const { t } = useTranslation();
   const { member } = route.params;
-  const [id] = useState(member?.id ?? createId);
-  const isCurrentMember = useCurrentMember().id === id;
-  const defaultValues = { ...blankMember, ...member };
-  const form = useZodForm(memberBodySchema, defaultValues);
+  const isCurrentMember = useCurrentMember().id === member?.id;
+  const initialValues = { ...blankMember, ...member };
+  const form = useZodForm(memberBodySchema, initialValues);
   const { control } = form;
-  const cacheMember = useCacheMember();
-  const creation = useRouteMutation('createMember', { onSuccess: cacheMember });
-  const update = useRouteMutation('updateMember', { onSuccess: cacheMember });
+  const saveMember = useCreateOrUpdate('createMember', {
+    id: member?.id,
+    initialValues,
+    onSuccess: useCacheMember(),
+  });
 
   const contactProps = {
     control,
@@ -56,11 +55,7 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
       getConfirmation={({ isAdmin }) =>
         isCurrentMember && !isAdmin ? ownAdminQuestion : undefined
       }
-      onSubmit={body =>
-        member
-          ? update.mutateAsync({ params: { id }, body: pickChangedFields(defaultValues, body) })
-          : creation.mutateAsync({ body: { ...body, id } })
-      }
+      onSubmit={saveMember}
       onSaved={leaveForm}
     >
       <TextField control={control} name="name" label={t('common.name')} kind="name" />

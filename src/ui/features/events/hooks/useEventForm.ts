@@ -1,12 +1,11 @@
-import { useState } from 'react';
 import type { z } from 'zod';
 
-import { pickChangedFields } from '@domain/activities/activityPlanning';
 import { getDefaultTimeRange } from '@domain/activities/activityTimes';
+import { pickChangedFields } from '@domain/pickChangedFields';
 import { createEventBodySchema, type EventDetail } from '@stickside/contract';
 import { useCacheDetail } from '@ui/shared/activities/detail';
 import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
-import { useRouteMutation } from '@ui/shared/api';
+import { useCreateOrUpdate } from '@ui/shared/api';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
 import { useServices } from '@ui/shared/runtime';
 
@@ -28,11 +27,12 @@ export function useEventForm({
   day,
 }: EventFormOptions): FormSubmitOptions<EventInput, EventValues, EventDetail> {
   const { clock } = useServices();
-  // A refetch during editing must not turn someone else's change into one of this form.
-  const [original] = useState(event);
-  const { id, getConfirmation, showSavedActivity } = useActivitySaving(original);
-  const creation = useRouteMutation('createEvent');
-  const update = useRouteMutation('updateEvent', { onSuccess: useCacheDetail() });
+  const { original, getConfirmation, showSavedActivity } = useActivitySaving(event);
+  const saveEvent = useCreateOrUpdate('createEvent', {
+    id: original?.id,
+    initialValues: original,
+    onSuccess: useCacheDetail(),
+  });
   const form = useZodForm(
     createEventBodySchema,
     original ?? {
@@ -47,10 +47,7 @@ export function useEventForm({
   return {
     form,
     getConfirmation: values => getConfirmation(pickChangedFields(original ?? {}, values)),
-    onSubmit: values =>
-      original
-        ? update.mutateAsync({ params: { id }, body: pickChangedFields(original, values) })
-        : creation.mutateAsync({ body: { ...values, id } }),
+    onSubmit: saveEvent,
     onSaved: showSavedActivity,
   };
 }

@@ -1,10 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createId } from '@data/createId';
 import { formatDecimal } from '@domain/numberFormats';
 import { contractBodySchema, decimalTextSchema, type Contract } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
+import { useCreateOrUpdate } from '@ui/shared/api';
 import { DocumentField } from '@ui/shared/files';
 import { FormScreen, TextField, useZodForm } from '@ui/shared/forms';
 import { useLanguage } from '@ui/shared/i18n';
@@ -17,9 +16,7 @@ const contractFormSchema = contractBodySchema.extend({
 export function ContractForm({ contract }: { contract?: Contract }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [id] = useState(() => contract?.id ?? createId());
-  const createContract = useRouteMutation('createContract');
-  const updateContract = useRouteMutation('updateContract');
+  const saveContract = useCreateOrUpdate('createContract', { id: contract?.id });
   const form = useZodForm(contractFormSchema, {
     memberId: contract?.memberId ?? '',
     title: contract?.title ?? '',
@@ -32,11 +29,7 @@ export function ContractForm({ contract }: { contract?: Contract }): ReactNode {
       title={t(contract ? 'hours.editContract' : 'hours.addContract')}
       subtitle={contract?.hasHours ? contract.memberName : undefined}
       form={form}
-      onSubmit={body =>
-        contract
-          ? updateContract.mutateAsync({ params: { id }, body })
-          : createContract.mutateAsync({ body: { ...body, id } })
-      }
+      onSubmit={saveContract}
     >
       {!contract?.hasHours && (
         <MemberField

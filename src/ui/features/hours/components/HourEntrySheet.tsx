@@ -1,10 +1,9 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createId } from '@data/createId';
 import { formatDecimal } from '@domain/numberFormats';
 import { decimalTextSchema, hourEntryBodySchema, type HourEntry } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
+import { useCreateOrUpdate, useRouteMutation } from '@ui/shared/api';
 import { Button } from '@ui/shared/components';
 import { useConfirm, useToast } from '@ui/shared/feedback';
 import { DayField, FormSheet, TextField, useZodForm } from '@ui/shared/forms';
@@ -30,26 +29,25 @@ export function HourEntrySheet({ contractId, entry, onClose }: HourEntrySheetPro
   const today = useToday();
   const confirm = useConfirm();
   const { showToast } = useToast();
-  const [id] = useState(() => entry?.id ?? createId());
-  const saveOptions = {
+  const saveEntry = useCreateOrUpdate('createHourEntry', {
+    id: entry?.id,
+    createInput: { params: { id: contractId } },
     invalidates,
     onSuccess: () => showToast({ message: t('hours.entrySaved') }),
-  };
-  const createEntry = useRouteMutation('createHourEntry', saveOptions);
-  const updateEntry = useRouteMutation('updateHourEntry', saveOptions);
-  const deleteEntry = useRouteMutation('deleteHourEntry', { invalidates, onSuccess: onClose });
+  });
+  const deletion = useRouteMutation('deleteHourEntry', { invalidates, onSuccess: onClose });
   const form = useZodForm(entrySchema, {
     date: entry?.date ?? today,
     hours: entry ? formatDecimal(entry.hours, language) : '',
     note: entry?.note ?? '',
   });
 
-  function confirmDelete(): void {
+  function deleteEntry(id: string): void {
     confirm({
       title: t('hours.deleteEntryTitle'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
-      onConfirm: () => deleteEntry.mutate({ params: { id } }),
+      onConfirm: () => deletion.mutate({ params: { id } }),
     });
   }
 
@@ -57,11 +55,7 @@ export function HourEntrySheet({ contractId, entry, onClose }: HourEntrySheetPro
     <FormSheet
       title={t(entry ? 'hours.editEntry' : 'hours.addEntry')}
       form={form}
-      onSubmit={body =>
-        entry
-          ? updateEntry.mutateAsync({ params: { id }, body })
-          : createEntry.mutateAsync({ params: { id: contractId }, body: { ...body, id } })
-      }
+      onSubmit={saveEntry}
       onClose={onClose}
     >
       <DayField control={form.control} name="date" label={t('hours.date')} />
@@ -79,8 +73,8 @@ export function HourEntrySheet({ contractId, entry, onClose }: HourEntrySheetPro
           icon="trash-can-outline"
           variant="danger"
           size="small"
-          isLoading={deleteEntry.isPending}
-          onPress={confirmDelete}
+          isLoading={deletion.isPending}
+          onPress={() => deleteEntry(entry.id)}
         />
       )}
     </FormSheet>

@@ -1,6 +1,4 @@
-import { useState } from 'react';
-
-import { listTeamsByRole, pickChangedFields } from '@domain/activities/activityPlanning';
+import { listTeamsByRole } from '@domain/activities/activityPlanning';
 import { getDefaultTimeRange } from '@domain/activities/activityTimes';
 import {
   createMatchFormValues,
@@ -9,10 +7,11 @@ import {
   type MatchFormBody,
   type MatchFormValues,
 } from '@domain/matches/matchForm';
+import { pickChangedFields } from '@domain/pickChangedFields';
 import { staffRoles, type MatchDetail, type TeamReference } from '@stickside/contract';
 import { useCacheDetail } from '@ui/shared/activities/detail';
 import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
-import { useRouteMutation } from '@ui/shared/api';
+import { useCreateOrUpdate } from '@ui/shared/api';
 import type { Question } from '@ui/shared/feedback';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
 import { useCurrentMember, useNow } from '@ui/shared/runtime';
@@ -41,11 +40,12 @@ interface MatchFormState extends FormSubmitOptions<MatchFormValues, MatchFormBod
 export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFormState {
   const member = useCurrentMember();
   const now = useNow();
-  const creation = useRouteMutation('createMatch');
-  const update = useRouteMutation('updateMatch', { onSuccess: useCacheDetail() });
-  // Changes are relative to what the form started from, not to a later refetch.
-  const [original] = useState(match);
-  const { id, getConfirmation, showSavedActivity } = useActivitySaving(original);
+  const { original, getConfirmation, showSavedActivity } = useActivitySaving(match);
+  const saveMatch = useCreateOrUpdate('createMatch', {
+    id: original?.id,
+    initialValues: original,
+    onSuccess: useCacheDetail(),
+  });
   const staffTeams = listTeamsByRole(member, staffRoles);
   const isOpponentStaff = staffTeams.some(team => team.id === original?.opponentTeamId);
   const teams = member.isAdmin || isOpponentStaff ? undefined : staffTeams;
@@ -62,12 +62,6 @@ export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFor
         }),
   );
 
-  function saveMatch(body: MatchFormBody): Promise<MatchDetail> {
-    return original
-      ? update.mutateAsync({ params: { id }, body: pickChangedFields(original, body) })
-      : creation.mutateAsync({ body: { ...body, id, teamId: body.homeTeamId ?? undefined } });
-  }
-
   function getSaveQuestion(body: MatchFormBody): Question | undefined {
     if (!original)
       return body.isPractice && body.homeTeamId
@@ -83,7 +77,8 @@ export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFor
   return {
     form,
     teams,
-    onSubmit: saveMatch,
+    onSubmit: body =>
+      saveMatch(original ? body : { ...body, teamId: body.homeTeamId ?? undefined }),
     getConfirmation: getSaveQuestion,
     onSaved: showSavedActivity,
   };

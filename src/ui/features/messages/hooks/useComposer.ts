@@ -3,13 +3,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { createId } from '@data/createId';
-import { getRouteQueryKey } from '@data/query/routeQueries';
-import type { Message, RouteOutput } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
+import type { Message } from '@stickside/contract';
+import { useRouteMutation, useSetRouteData } from '@ui/shared/api';
 import { useToast } from '@ui/shared/feedback';
 import { useConfirmDiscard } from '@ui/shared/forms/useConfirmDiscard';
 import { translateError } from '@ui/shared/i18n';
-import { useRuntime } from '@ui/shared/runtime';
 
 interface ComposerState {
   text: string;
@@ -23,7 +21,7 @@ interface ComposerState {
 export function useComposer(teamId: string): ComposerState {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { queryClient } = useRuntime();
+  const setRouteData = useSetRouteData();
   const { showToast } = useToast();
   const confirmDiscard = useConfirmDiscard();
   const [text, setText] = useState('');
@@ -31,12 +29,10 @@ export function useComposer(teamId: string): ComposerState {
   const body = text.trim();
 
   function cacheMessage(message: Message): void {
-    queryClient.setQueryData<RouteOutput<'listMessages'>>(
-      getRouteQueryKey('listMessages', { params, query: {} }),
-      page =>
-        page?.items.every(({ id }) => id !== message.id)
-          ? { ...page, items: [message, ...page.items] }
-          : page,
+    setRouteData('listMessages', { params, query: {} }, page =>
+      page?.items.every(({ id }) => id !== message.id)
+        ? { ...page, items: [message, ...page.items] }
+        : page,
     );
   }
 

@@ -2,17 +2,26 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { newsBodySchema, type NewsItem } from '@stickside/contract';
+import { useCreateOrUpdate, useSetRouteData } from '@ui/shared/api';
 import { Typography } from '@ui/shared/components';
+import { useToast } from '@ui/shared/feedback';
 import { ImageField } from '@ui/shared/files';
 import { FormScreen, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
 
-import { useSaveNewsItem } from '../hooks/useSaveNewsItem';
 import { AttachmentsField } from './AttachmentsField';
 
 /** Edits `item`, or publishes a new one. */
 export function NewsForm({ item }: { item?: NewsItem }): ReactNode {
   const { t } = useTranslation();
-  const saveItem = useSaveNewsItem(item?.id);
+  const { showToast } = useToast();
+  const setRouteData = useSetRouteData();
+  const saveItem = useCreateOrUpdate('createNewsItem', {
+    id: item?.id,
+    onSuccess(savedItem) {
+      setRouteData('getNewsItem', { params: { id: savedItem.id } }, savedItem);
+      showToast({ message: t(item ? 'common.saved' : 'news.published') });
+    },
+  });
   const form = useZodForm(newsBodySchema, {
     title: item?.title ?? '',
     body: item?.body ?? '',

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { getRouteQueryKey } from '@data/query/routeQueries';
-import type { NotificationSettings } from '@stickside/contract';
-import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
+import { useRouteMutation, useRouteQuery, useSetRouteData } from '@ui/shared/api';
 import { IconTile, RowGroup, ToggleRow } from '@ui/shared/components';
 import { QueryContent, ScrollContent } from '@ui/shared/layout';
-import { useRuntime, useStoredValue } from '@ui/shared/runtime';
+import { useStoredValue } from '@ui/shared/runtime';
 
 import { useNotificationKinds, type KindDescription } from '../hooks/useNotificationKinds';
 import { storedIsGuestNewsEnabled } from '../storedValues';
@@ -34,15 +32,15 @@ function KindSwitch({
 /** Shows the new value while it is being saved, and the stored one again after a failure. */
 function MemberSwitch({ description, isOn }: Omit<KindSwitchProps, 'onChange'>): ReactNode {
   const { kind } = description;
-  const { queryClient } = useRuntime();
+  const setRouteData = useSetRouteData();
   const update = useRouteMutation('updateNotificationSettings', {
     invalidates: [],
     // Only `kind` is copied: responses for two switches can arrive out of order.
     onSuccess: saved =>
-      queryClient.setQueryData<NotificationSettings>(
-        getRouteQueryKey('getNotificationSettings', {}),
-        (settings = saved) => ({ ...settings, [kind]: saved[kind] }),
-      ),
+      setRouteData('getNotificationSettings', {}, (settings = saved) => ({
+        ...settings,
+        [kind]: saved[kind],
+      })),
   });
   return (
     <KindSwitch

@@ -1,9 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createId } from '@data/createId';
 import { sponsorBodySchema } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
+import { useCreateOrUpdate } from '@ui/shared/api';
 import { ImageField } from '@ui/shared/files';
 import { FormScreen, TextField, useZodForm } from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
@@ -11,19 +10,13 @@ import type { ScreenProps } from '@ui/shared/navigation';
 export function SponsorFormScreen({ route }: ScreenProps<'SponsorForm'>): ReactNode {
   const { sponsor } = route.params;
   const { t } = useTranslation();
-  const [newId] = useState(createId);
-  const createSponsor = useRouteMutation('createSponsor');
-  const updateSponsor = useRouteMutation('updateSponsor');
+  const saveSponsor = useCreateOrUpdate('createSponsor', { id: sponsor?.id });
   const form = useZodForm(sponsorBodySchema, sponsor ?? { name: '', linkUrl: '', imageFileId: '' });
   return (
     <FormScreen
       form={form}
       title={t(sponsor ? 'sponsors.editTitle' : 'sponsors.newTitle')}
-      onSubmit={body =>
-        sponsor
-          ? updateSponsor.mutateAsync({ params: { id: sponsor.id }, body })
-          : createSponsor.mutateAsync({ body: { ...body, id: newId } })
-      }
+      onSubmit={saveSponsor}
     >
       <TextField control={form.control} name="name" kind="name" label={t('common.name')} />
       <TextField

@@ -1,9 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createId } from '@data/createId';
 import { pouleBodySchema, rankingRuleSchema, type Poule } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
+import { useCreateOrUpdate } from '@ui/shared/api';
 import { ChoiceField, FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 
 interface PouleSheetProps {
@@ -14,22 +13,16 @@ interface PouleSheetProps {
 
 export function PouleSheet({ poule, onClose }: PouleSheetProps): ReactNode {
   const { t } = useTranslation();
-  const [newPouleId] = useState(createId);
   const form = useZodForm(pouleBodySchema, {
     name: poule?.name ?? '',
     rankingRule: poule?.rankingRule ?? 'wins',
   });
-  const createPoule = useRouteMutation('createPoule');
-  const updatePoule = useRouteMutation('updatePoule');
+  const savePoule = useCreateOrUpdate('createPoule', { id: poule?.id });
   return (
     <FormSheet
       title={t(poule ? 'standings.editPoule' : 'standings.addPoule')}
       form={form}
-      onSubmit={body =>
-        poule
-          ? updatePoule.mutateAsync({ params: { id: poule.id }, body })
-          : createPoule.mutateAsync({ body: { ...body, id: newPouleId } })
-      }
+      onSubmit={savePoule}
       onClose={onClose}
     >
       <TextField

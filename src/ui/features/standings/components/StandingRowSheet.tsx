@@ -2,19 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getRouteQueryKey } from '@data/query/routeQueries';
 import {
   createStandingRowSchema,
   getStandingRowValues,
   type StandingCountName,
 } from '@domain/teams/standingRowForm';
 import type { PouleStandings, StandingRow } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
+import { useRouteMutation, useSetRouteData } from '@ui/shared/api';
 import { Button, Inline } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 import { TeamField } from '@ui/shared/pickers';
-import { useRuntime } from '@ui/shared/runtime';
 
 const countFieldLines: StandingCountName[][] = [
   ['won', 'drawn', 'lost'],
@@ -31,7 +29,7 @@ interface StandingRowSheetProps {
 /** Saving sends the whole table with this row replaced, and the server ranks it. */
 export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetProps): ReactNode {
   const { t } = useTranslation();
-  const { queryClient } = useRuntime();
+  const setRouteData = useSetRouteData();
   const confirm = useConfirm();
   const params = { id: standings.poule.id };
   const otherRows = standings.items.filter(({ teamName }) => teamName !== row?.teamName);
@@ -41,8 +39,7 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
   const replaceStandings = useRouteMutation('replacePouleStandings', {
     invalidates: ['getTeamStandings', 'listPoules'],
     // The next edit must start from this table, also when a refetch would be slow.
-    onSuccess: saved =>
-      queryClient.setQueryData(getRouteQueryKey('getPouleStandings', { params }), saved),
+    onSuccess: saved => setRouteData('getPouleStandings', { params }, saved),
   });
 
   function confirmRemoval(name: string): void {

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createId } from '@data/createId';
 import { getAnnouncement, type ScheduleFields } from '@domain/activities/activityPlanning';
 import type { ActivitySummary } from '@stickside/contract';
 
@@ -9,24 +8,26 @@ import { useToast, type Question } from '../../feedback';
 import { detailScreenNames, useRootNavigation } from '../../navigation';
 import { useServices } from '../../runtime';
 
-interface ActivitySaving {
-  /** The activity's id. A new activity keeps it over retries, so that it is created once. */
-  id: string;
+interface ActivitySaving<Activity> {
+  /** The activity as the form opened with it, so that a refetch adds no changes to the form. */
+  original: Activity | undefined;
   /** Returns the question to ask when saving `changes` notifies the team. */
   getConfirmation: (changes: ScheduleFields) => Question | undefined;
   /** Leaves the form for the detail of the saved activity. */
   showSavedActivity: (activity: ActivitySummary | undefined) => void;
 }
 
-/** The steps around saving an event or a training. `original` is undefined for a new one. */
-export function useActivitySaving(original: ActivitySummary | undefined): ActivitySaving {
+/** The steps around saving a match, a training or an event. `activity` is undefined for a new one. */
+export function useActivitySaving<Activity extends ActivitySummary>(
+  activity: Activity | undefined,
+): ActivitySaving<Activity> {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { showToast } = useToast();
   const navigation = useRootNavigation();
-  const [id] = useState(() => original?.id ?? createId());
+  const [original] = useState(activity);
   return {
-    id,
+    original,
     getConfirmation(changes) {
       const announcement = getAnnouncement(original, changes, clock.now());
       return (
@@ -39,7 +40,7 @@ export function useActivitySaving(original: ActivitySummary | undefined): Activi
     },
     showSavedActivity(summary) {
       if (original ?? !summary) navigation.goBack();
-      else navigation.replace(detailScreenNames[summary.itemType], { id, summary });
+      else navigation.replace(detailScreenNames[summary.itemType], { id: summary.id, summary });
       showToast({ message: t('common.saved') });
     },
   };

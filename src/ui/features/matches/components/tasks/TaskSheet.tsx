@@ -2,10 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { createId } from '@data/createId';
-import { pickChangedFields } from '@domain/activities/activityPlanning';
 import { getFirstName, taskBodySchema, type Task } from '@stickside/contract';
-import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
+import { useCreateOrUpdate, useRouteQuery } from '@ui/shared/api';
 import { ChipGroup } from '@ui/shared/components';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 import { QueryContent } from '@ui/shared/layout';
@@ -24,9 +22,12 @@ export function TaskSheet({ match, task, onClose }: MatchSheetProps & { task?: T
   const sideInput = { params: { id: match.id }, query: { teamId: match.team?.id } };
   const query = useRouteQuery('listTaskCandidates', sideInput);
   const { storeTask } = useTaskCache();
-  const creation = useRouteMutation('createTask', { onSuccess: storeTask });
-  const update = useRouteMutation('updateTask', { onSuccess: storeTask });
-  const [newTaskId] = useState(createId);
+  const saveTask = useCreateOrUpdate('createTask', {
+    id: task?.id,
+    initialValues: task,
+    createInput: sideInput,
+    onSuccess: storeTask,
+  });
 
   const form = useZodForm(taskBodySchema, {
     title: task?.title ?? t('matches.tasks.suggestions.driver'),
@@ -54,11 +55,7 @@ export function TaskSheet({ match, task, onClose }: MatchSheetProps & { task?: T
           : t(task ? 'common.save' : 'matches.tasks.add')
       }
       getConfirmation={() => newAssignee && getAssignmentQuestion([newAssignee])}
-      onSubmit={body =>
-        task
-          ? update.mutateAsync({ params: { id: task.id }, body: pickChangedFields(task, body) })
-          : creation.mutateAsync({ ...sideInput, body: { ...body, id: newTaskId } })
-      }
+      onSubmit={saveTask}
       onClose={onClose}
     >
       <ChipGroup
