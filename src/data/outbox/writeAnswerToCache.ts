@@ -3,7 +3,7 @@ import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 import { applyAnswer, type Answer } from '@domain/activities/attendance';
 import type { ActivityDetail, RouteOutput } from '@stickside/contract';
 
-import { detailRouteNames } from '../query/activityQueries';
+import { createDetailFilter } from '../query/activityQueries';
 import { homeQueryKey } from '../query/homeQuery';
 import type { QueuedAnswer } from './storedOutbox';
 
@@ -20,9 +20,7 @@ export function writeAnswerToCache(
   answer: Answer & Pick<QueuedAnswer, 'itemType'>,
 ): void {
   const homeFilter = { queryKey: homeQueryKey };
-  const detailFilter = {
-    queryKey: [detailRouteNames[answer.itemType], { params: { id: answer.itemId } }],
-  };
+  const detailFilter = createDetailFilter({ id: answer.itemId, itemType: answer.itemType });
   queryClient.setQueriesData<RouteOutput<'getHome'>>(
     homeFilter,
     home => home && { ...home, items: home.items.map(item => applyAnswer(item, answer)) },

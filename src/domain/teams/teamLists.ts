@@ -18,7 +18,7 @@ export function getRosterGroup(roles: readonly TeamRole[]): (typeof rosterGroups
 /** Groups the teams whose name, short name or category contains `searchText`, keeping their order. */
 export function buildCategorySections<Item extends Pick<Team, 'name' | 'shortName' | 'category'>>(
   teams: readonly Item[],
-  searchText: string,
+  searchText = '',
 ): { key: string; title: string; items: Item[] }[] {
   const matchingTeams = teams.filter(
     ({ name, shortName, category }) =>

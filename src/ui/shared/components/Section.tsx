@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { spacing } from '../theme';
 import { Inline, Stack } from './Stack';
-import { Typography } from './Typography';
+import { Caption, Typography } from './Typography';
 
 export interface SectionHeaderProps {
   title: string;
@@ -26,11 +26,7 @@ export function SectionHeader({
         <Typography role="heading" variant={size === 'large' ? 'heading' : 'subheading'}>
           {title}
         </Typography>
-        {detail ? (
-          <Typography variant="caption" color="textMuted">
-            {detail}
-          </Typography>
-        ) : null}
+        {detail ? <Caption>{detail}</Caption> : null}
       </View>
       {action}
     </Inline>

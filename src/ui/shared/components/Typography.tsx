@@ -46,3 +46,8 @@ export function Typography({
     />
   );
 }
+
+/** Small muted text: a hint, a date or a second line. */
+export function Caption(props: Omit<TypographyProps, 'variant'>): ReactNode {
+  return <Typography variant="caption" color="textMuted" {...props} />;
+}

@@ -58,7 +58,6 @@ export const iconGlyphs = {
   'comment-text-outline': 983433,
   'content-copy': 983439,
   cup: 983466,
-  'delete-outline': 985575,
   'dots-horizontal': 983512,
   'dots-horizontal-circle': 985027,
   'dots-horizontal-circle-outline': 985997,

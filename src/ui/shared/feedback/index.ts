@@ -1,3 +1,5 @@
 export * from './useConfirm';
+export * from './useConfirmDelete';
+export * from './useCopyText';
 export * from './useLinkOpener';
 export * from './useToast';

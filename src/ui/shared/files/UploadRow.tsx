@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { IconTile, ListRow, Typography, type IconName } from '../components';
-import { defineThemedStyles, radii, spacing } from '../theme';
+import { IconTile, ListRow, SegmentedBar, Typography, type IconName } from '../components';
+import { spacing } from '../theme';
 import type { FileUpload } from './useFileUpload';
 
 interface UploadRowProps extends Pick<FileUpload, 'progress'> {
@@ -16,7 +16,6 @@ interface UploadRowProps extends Pick<FileUpload, 'progress'> {
 /** The row that starts an upload, and shows its progress while it runs. */
 export function UploadRow({ label, icon, progress, ...rowProps }: UploadRowProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   if (!progress) {
     return (
       <ListRow leading={<IconTile icon={icon} />} title={label} hasChevron={false} {...rowProps} />
@@ -32,24 +31,23 @@ export function UploadRow({ label, icon, progress, ...rowProps }: UploadRowProps
         </Typography>
       }
       subtitle={
-        <View
+        <SegmentedBar
+          segments={[
+            { color: 'primary', value: percentage },
+            { color: 'subtle', value: 100 - percentage },
+          ]}
           accessible
           role="progressbar"
           aria-label={t('files.uploading', { name: progress.fileName })}
           aria-valuemin={0}
           aria-valuemax={100}
           aria-valuenow={percentage}
-          style={styles.track}
-        >
-          <View style={[styles.bar, { width: `${percentage}%` }]} />
-        </View>
+          style={styles.bar}
+        />
       }
       trailing={`${percentage}%`}
     />
   );
 }
 
-const useStyles = defineThemedStyles(palette => ({
-  track: { marginTop: spacing.xs, borderRadius: radii.full, backgroundColor: palette.subtle },
-  bar: { height: 6, borderRadius: radii.full, backgroundColor: palette.primary },
-}));
+const styles = StyleSheet.create({ bar: { marginTop: spacing.xs } });

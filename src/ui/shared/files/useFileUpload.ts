@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError } from '@data/api/ApiError';
+import { assertFileSize } from '@data/api/assertFileSize';
 import type { PickedFile } from '@domain/services/fileServices';
 import { maxFileBytes, type FilePurpose, type StoredFile } from '@stickside/contract';
 
@@ -33,11 +33,7 @@ export function useFileUpload(
   const upload = useMutation({
     mutationKey: useUploadMutationKey(),
     mutationFn(file: PickedFile) {
-      if ((file.sizeBytes ?? 0) > maxFileBytes) {
-        throw new ApiError('fileTooLarge', `sizeBytes exceeds ${maxFileBytes}`, {
-          limit: maxFileMegabytes,
-        });
-      }
+      assertFileSize(file, maxFileBytes);
       return api.upload('uploadFile', { query: { purpose } }, file, setFraction);
     },
     onMutate: () => setFraction(0),

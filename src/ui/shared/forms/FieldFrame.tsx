@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Control, FieldError, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Stack, Typography } from '../components';
+import { Caption, Stack, Typography } from '../components';
 import { translateValidationCode } from '../i18n';
 import { defineThemedStyles, radii, spacing } from '../theme';
 
@@ -35,11 +35,7 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
           {translateValidationCode(t, error.message ?? 'invalid')}
         </Typography>
       )}
-      {hint && !error ? (
-        <Typography variant="caption" color="textMuted">
-          {hint}
-        </Typography>
-      ) : null}
+      {hint && !error ? <Caption>{hint}</Caption> : null}
     </Stack>
   );
 }

@@ -2,6 +2,7 @@ export * from './ChoiceField';
 export * from './DateTimeField';
 export * from './FieldButton';
 export * from './FieldFrame';
+export * from './FormLoader';
 export * from './FormScreen';
 export * from './FormSheet';
 export * from './PendingFormScreen';

@@ -24,6 +24,8 @@ export interface Formatters {
   formatWeekdayAndDate: (date: DateInput) => string;
   /** "Today", "Tomorrow" or "Yesterday"; undefined on other days. */
   formatRelativeDay: (date: DateInput) => string | undefined;
+  /** The relative day, or else "Sat 13 March". */
+  formatDayHeading: (date: DateInput) => string;
 }
 
 function capitalize(text: string): string {
@@ -43,18 +45,23 @@ function createFormatters(
   // Dutch abbreviations end in a full stop ("za."), which labels leave out.
   const formatPattern = (date: DateInput, pattern: string): string =>
     capitalize(format(date, pattern).replaceAll('.', ''));
+  const formatWeekdayAndDate = (date: DateInput): string =>
+    `${formatPattern(date, 'ddd')} ${formatDate(date)}`;
+  function formatRelativeDay(date: DateInput): string | undefined {
+    const day = getLocalDay(date);
+    if (day === today) return t('common.today');
+    if (day === addDays(today, 1)) return t('common.tomorrow');
+    return day === addDays(today, -1) ? t('common.yesterday') : undefined;
+  }
+
   return {
     timeZone,
     formatPattern,
     formatDate,
     formatTime: instant => format(instant, 'HH:mm'),
-    formatWeekdayAndDate: date => `${formatPattern(date, 'ddd')} ${formatDate(date)}`,
-    formatRelativeDay(date) {
-      const day = getLocalDay(date);
-      if (day === today) return t('common.today');
-      if (day === addDays(today, 1)) return t('common.tomorrow');
-      return day === addDays(today, -1) ? t('common.yesterday') : undefined;
-    },
+    formatRelativeDay,
+    formatWeekdayAndDate,
+    formatDayHeading: date => formatRelativeDay(date) ?? formatWeekdayAndDate(date),
   };
 }
 

@@ -1,5 +1,7 @@
 import { tokenize, type MultiToken } from 'linkifyjs';
 
+import { buildPhoneUrl } from '@domain/buildPhoneUrl';
+
 import { phoneTokenType, registerPhonePlugin } from './registerPhonePlugin';
 
 registerPhonePlugin();
@@ -23,7 +25,7 @@ function getPhoneUrl(token: MultiToken, text: string): string | undefined {
     datePattern.test(token.v) ||
     ibanPrefixPattern.test(text.substring(startIndex - ibanPrefixLength, startIndex)) ||
     continuedNumberPattern.test(text.substring(endIndex, endIndex + 2));
-  return isOtherNumber ? undefined : `tel:${token.v.replace(/\(0\)|[^\d+]/g, '')}`;
+  return isOtherNumber ? undefined : buildPhoneUrl(token.v);
 }
 
 function getLinkUrl(token: MultiToken, text: string): string | undefined {

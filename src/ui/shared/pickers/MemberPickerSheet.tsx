@@ -3,10 +3,10 @@ import { useState, type ReactNode } from 'react';
 import type { MemberListItem, MemberReference } from '@stickside/contract';
 
 import { usePagedRouteQuery } from '../api';
-import { Avatar, Inline } from '../components';
-import { TeamName } from '../teams/TeamName';
+import { Avatar } from '../components';
+import { TeamNameList } from '../teams/TeamNameList';
 import { PickerSheet, type PickerSheetProps } from './PickerSheet';
-import { useDebouncedValue } from './useDebouncedValue';
+import { useDebouncedSearch } from './useDebouncedSearch';
 
 interface MemberPickerSheetProps extends Pick<
   PickerSheetProps<MemberListItem>,
@@ -25,7 +25,7 @@ export function MemberPickerSheet({
   ...sheetProps
 }: MemberPickerSheetProps): ReactNode {
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const search = useDebouncedSearch(searchText);
   const query = usePagedRouteQuery(
     'listMembers',
     { query: { search } },
@@ -44,13 +44,7 @@ export function MemberPickerSheet({
       onSearch={setSearchText}
       getRowProps={({ name, photoUrl, teams }) => ({
         leading: <Avatar name={name} photoUrl={photoUrl} />,
-        subtitle: teams.length > 0 && (
-          <Inline wraps>
-            {teams.map(team => (
-              <TeamName key={team.id} teamId={team.id} name={team.name} variant="caption" />
-            ))}
-          </Inline>
-        ),
+        subtitle: <TeamNameList teams={teams} />,
       })}
     />
   );

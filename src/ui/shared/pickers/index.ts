@@ -4,3 +4,4 @@ export * from './MemberPickerSheet';
 export * from './PickerSheet';
 export * from './SelectField';
 export * from './TeamField';
+export * from './useDebouncedSearch';

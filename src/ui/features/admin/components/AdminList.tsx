@@ -2,7 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Button, EmptyState, Inline, SearchField, type IconName } from '@ui/shared/components';
+import {
+  AddButton,
+  Button,
+  EmptyState,
+  Inline,
+  SearchField,
+  type AddAction,
+  type IconName,
+} from '@ui/shared/components';
 import {
   QueryContent,
   Screen,
@@ -13,8 +21,6 @@ import {
 import type { RefreshableQuery } from '@ui/shared/layout/usePullToRefresh';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { spacing } from '@ui/shared/theme';
-
-import { AddButton, type AddAction } from './AddButton';
 
 interface AdminListProps<Item> {
   title: string;

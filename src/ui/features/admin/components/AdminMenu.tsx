@@ -2,11 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AdminOverview } from '@stickside/contract';
-import { ListRow, RowGroup, Section } from '@ui/shared/components';
+import { AddButton, ListRow, RowGroup, Section } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
-
-import { AddButton } from './AddButton';
 
 export function AdminMenu({ overview }: { overview: AdminOverview }): ReactNode {
   const { t } = useTranslation();

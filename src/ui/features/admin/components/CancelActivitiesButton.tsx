@@ -1,11 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { cancelActivityBodySchema } from '@stickside/contract';
+import { CancelSheet } from '@ui/shared/activities/detail';
 import { useRouteMutation } from '@ui/shared/api';
 import { Button } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
-import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 
 interface CancelActivitiesButtonProps {
   ids: string[];
@@ -20,7 +19,6 @@ export function CancelActivitiesButton({
   const { t } = useTranslation();
   const { showToast } = useToast();
   const [isOpen, setIsOpen] = useState(false);
-  const form = useZodForm(cancelActivityBodySchema, { reason: '' });
   const cancellation = useRouteMutation('cancelActivities', {
     onSuccess({ cancelledCount }) {
       onCancelled();
@@ -32,11 +30,6 @@ export function CancelActivitiesButton({
       ? t('admin.cancellation.submit', { count: ids.length })
       : t('admin.cancellation.select');
 
-  function closeSheet(): void {
-    setIsOpen(false);
-    form.reset();
-  }
-
   return (
     <>
       <Button
@@ -46,21 +39,12 @@ export function CancelActivitiesButton({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <FormSheet
+        <CancelSheet
           title={`${label}?`}
           submitLabel={t('admin.cancellation.confirm')}
-          isDestructive
-          form={form}
           onSubmit={({ reason }) => cancellation.mutateAsync({ body: { ids, reason } })}
-          onClose={closeSheet}
-        >
-          <TextField
-            control={form.control}
-            name="reason"
-            label={t('activityDetail.optionalReason')}
-            hint={t('activityDetail.notifiesEveryone')}
-          />
-        </FormSheet>
+          onClose={() => setIsOpen(false)}
+        />
       )}
     </>
   );

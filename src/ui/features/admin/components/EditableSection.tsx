@@ -1,8 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { Card, RowGroup, Section, Typography } from '@ui/shared/components';
-
-import { AddButton, type AddAction } from './AddButton';
+import {
+  AddButton,
+  Card,
+  RowGroup,
+  Section,
+  Typography,
+  type AddAction,
+} from '@ui/shared/components';
 
 interface EditableSectionProps {
   title: string;

@@ -9,7 +9,7 @@ import {
   type ParentLink,
 } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
-import { Avatar, IconButton, ListRow } from '@ui/shared/components';
+import { IconButton, PersonRow } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
 import { FormSheet, useZodForm } from '@ui/shared/forms';
 import { useRootNavigation } from '@ui/shared/navigation';
@@ -76,10 +76,9 @@ export function RelativesSection(props: RelativesProps): ReactNode {
         onConfirm: () => deletion.mutate({ params: buildParentLink(props, relative.id) }),
       });
     return (
-      <ListRow
+      <PersonRow
         key={relative.id}
-        leading={<Avatar name={relative.name} photoUrl={relative.photoUrl} />}
-        title={relative.name}
+        person={relative}
         onPress={() => navigation.push('AdminMember', { member: relative })}
         action={
           <IconButton

@@ -4,17 +4,17 @@ import { View } from 'react-native';
 
 import type { MemberListItem } from '@stickside/contract';
 import { usePagedRouteQuery } from '@ui/shared/api';
-import { Avatar, Inline, ListRow, Tag } from '@ui/shared/components';
+import { PersonRow, Tag } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation';
-import { useDebouncedValue } from '@ui/shared/pickers/useDebouncedValue';
-import { TeamName } from '@ui/shared/teams/TeamName';
+import { useDebouncedSearch } from '@ui/shared/pickers';
+import { TeamNameList } from '@ui/shared/teams/TeamNameList';
 
 import { AdminList } from '../components/AdminList';
 
 export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const search = useDebouncedSearch(searchText);
   const query = usePagedRouteQuery(
     'listMembers',
     { query: { search, includeDeactivated: 'true' } },
@@ -22,14 +22,10 @@ export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>):
   );
 
   function renderMember(member: MemberListItem): ReactNode {
-    const teamNames = member.teams.map(({ id, name }) => (
-      <TeamName key={id} teamId={id} name={name} variant="caption" />
-    ));
     return (
-      <ListRow
-        leading={<Avatar name={member.name} photoUrl={member.photoUrl} />}
-        title={member.name}
-        subtitle={teamNames.length > 0 && <Inline wraps>{teamNames}</Inline>}
+      <PersonRow
+        person={member}
+        subtitle={<TeamNameList teams={member.teams} />}
         trailing={
           <View>
             {member.isAdmin && <Tag label={t('admin.member.admin')} tone="primary" />}

@@ -1,7 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { groupBy, matchesSearch } from '@stickside/contract';
+import { buildCategorySections } from '@domain/teams/teamLists';
+import { matchesSearch } from '@stickside/contract';
 import { ListRow } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation';
@@ -17,10 +18,7 @@ export function AdminTeamsScreen({ navigation }: ScreenProps<'AdminTeams'>): Rea
   const teams = (query.data?.items ?? []).filter(team =>
     matchesSearch(joinDetails(team.name, team.shortName, team.category), searchText),
   );
-  const teamsByCategory = groupBy(
-    teams.filter(team => !team.isArchived),
-    team => team.category,
-  );
+  const activeTeams = teams.filter(team => !team.isArchived);
 
   return (
     <AdminList
@@ -29,11 +27,7 @@ export function AdminTeamsScreen({ navigation }: ScreenProps<'AdminTeams'>): Rea
       search={{ value: searchText, onChange: setSearchText }}
       query={query}
       sections={[
-        ...[...teamsByCategory].map(([title, items]) => ({
-          key: `category:${title}`,
-          title,
-          items,
-        })),
+        ...buildCategorySections(activeTeams),
         {
           key: 'archived',
           title: t('admin.team.inactive'),

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDayStart, getLocalDay } from '@domain/dates';
+import { getLocationLabel } from '@domain/locations/getLocationLabel';
 import { groupBy, type ActivitySummary } from '@stickside/contract';
 import { activityTiles } from '@ui/shared/activities/list/ActivityCard';
 import { ActivityTitle } from '@ui/shared/activities/list/ActivityTitle';
@@ -58,13 +59,12 @@ export function CancelActivitiesScreen(): ReactNode {
         />
       );
     }
-    const [location] = row.locations;
     const rowProps = {
       leading: <IconTile {...activityTiles[row.itemType]} />,
       title: <ActivityTitle activity={row} />,
       subtitle: joinDetails(
         row.isTimeKnown ? formatTime(row.startsAt) : t('activities.timeUnknown'),
-        row.cancelReason ?? (location?.subLocations[0] ?? location)?.name,
+        row.cancelReason ?? getLocationLabel(row),
       ),
     };
     return row.status === 'cancelled' ? (

@@ -8,7 +8,7 @@ import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { usePagedRouteQuery } from '@ui/shared/api';
 import { ChipGroup, EmptyState } from '@ui/shared/components';
-import { QueryContent, SectionedList } from '@ui/shared/layout';
+import { QueryList } from '@ui/shared/lists/QueryList';
 import { useToday } from '@ui/shared/runtime';
 import { spacing } from '@ui/shared/theme';
 
@@ -37,26 +37,22 @@ export function ClubAgenda(): ReactNode {
           onChange={setFilter}
         />
       </View>
-      <QueryContent query={query}>
-        {() => (
-          <SectionedList
-            key={filter}
-            layout="cards"
-            hasStickyHeaders
-            query={query}
-            sections={sections}
-            renderItem={renderMatch}
-            ListEmptyComponent={
-              <EmptyState
-                icon="calendar-blank-outline"
-                title={t(`club.noMatches.${filter}`)}
-                message={t('club.noMatchesHint')}
-                action={filter === 'home' ? showAllAction : undefined}
-              />
-            }
+      <QueryList
+        key={filter}
+        layout="cards"
+        hasStickyHeaders
+        query={query}
+        sections={sections}
+        renderItem={renderMatch}
+        ListEmptyComponent={
+          <EmptyState
+            icon="calendar-blank-outline"
+            title={t(`club.noMatches.${filter}`)}
+            message={t('club.noMatchesHint')}
+            action={filter === 'home' ? showAllAction : undefined}
           />
-        )}
-      </QueryContent>
+        }
+      />
     </>
   );
 }

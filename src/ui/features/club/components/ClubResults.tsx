@@ -6,7 +6,7 @@ import { ResultRow } from '@ui/shared/activities/list/ResultRow';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { usePagedRouteQuery } from '@ui/shared/api';
 import { EmptyState } from '@ui/shared/components';
-import { QueryContent, SectionedList } from '@ui/shared/layout';
+import { QueryList } from '@ui/shared/lists/QueryList';
 
 function renderResult(match: ActivitySummary): ReactNode {
   return <ResultRow match={match} />;
@@ -18,22 +18,18 @@ export function ClubResults(): ReactNode {
   const query = usePagedRouteQuery('listResults', {});
   const sections = useDaySections(query.data?.items ?? []);
   return (
-    <QueryContent query={query}>
-      {() => (
-        <SectionedList
-          hasStickyHeaders
-          query={query}
-          sections={sections}
-          renderItem={renderResult}
-          ListEmptyComponent={
-            <EmptyState
-              icon="scoreboard-outline"
-              title={t('club.noResults')}
-              message={t('club.noResultsHint')}
-            />
-          }
+    <QueryList
+      hasStickyHeaders
+      query={query}
+      sections={sections}
+      renderItem={renderResult}
+      ListEmptyComponent={
+        <EmptyState
+          icon="scoreboard-outline"
+          title={t('club.noResults')}
+          message={t('club.noResultsHint')}
         />
-      )}
-    </QueryContent>
+      }
+    />
   );
 }

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { listTeamsByRole } from '@domain/activities/activityPlanning';
 import { trainerRoles, type TrainingSummary } from '@stickside/contract';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
-import { Button, EmptyState, SectionHeader } from '@ui/shared/components';
+import { AddButton, EmptyState, SectionHeader } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
-import { QueryContent, SectionedList } from '@ui/shared/layout';
+import { QueryList } from '@ui/shared/lists/QueryList';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession, useToday } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
@@ -46,12 +46,8 @@ export function TrainingSchedule(): ReactNode {
         detail={trainings.length > 0 ? t('club.trainingCount', { count: trainings.length }) : ''}
         action={
           canAdd && (
-            <Button
-              label={t('common.add')}
-              accessibilityLabel={t('trainings.add')}
-              icon="plus"
-              variant="soft"
-              size="small"
+            <AddButton
+              label={t('trainings.add')}
               onPress={() => navigation.navigate('TrainingForm', { day })}
             />
           )
@@ -63,25 +59,21 @@ export function TrainingSchedule(): ReactNode {
   return (
     <>
       <WeekPicker selectedDay={day} onChange={setDay} />
-      <QueryContent query={query}>
-        {() => (
-          <SectionedList
-            key={day}
-            layout="cards"
-            query={query}
-            sections={[{ key: day, items: trainings }]}
-            renderItem={renderTraining}
-            ListHeaderComponent={header}
-            ListEmptyComponent={
-              <EmptyState
-                icon="traffic-cone"
-                title={t('club.noTrainings')}
-                message={t('club.noTrainingsHint')}
-              />
-            }
+      <QueryList
+        key={day}
+        layout="cards"
+        query={query}
+        sections={[{ key: day, items: trainings }]}
+        renderItem={renderTraining}
+        ListHeaderComponent={header}
+        ListEmptyComponent={
+          <EmptyState
+            icon="traffic-cone"
+            title={t('club.noTrainings')}
+            message={t('club.noTrainingsHint')}
           />
-        )}
-      </QueryContent>
+        }
+      />
     </>
   );
 }

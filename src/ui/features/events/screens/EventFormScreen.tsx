@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRouteQuery } from '@ui/shared/api';
-import { PendingFormScreen } from '@ui/shared/forms';
+import { FormLoader } from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { EventForm } from '../components/EventForm';
 
-function EventEditor({ id }: { id: string }): ReactNode {
+export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactNode {
   const { t } = useTranslation();
-  const query = useRouteQuery('getEvent', { params: { id } });
-  if (!query.data) return <PendingFormScreen title={t('events.edit')} query={query} />;
-  return <EventForm event={query.data} />;
-}
+  const { id, ...defaults } = route.params;
+  if (!id) return <EventForm {...defaults} />;
 
-export function EventFormScreen({ route: { params } }: ScreenProps<'EventForm'>): ReactNode {
-  return params.id ? <EventEditor id={params.id} /> : <EventForm {...params} />;
+  return (
+    <FormLoader title={t('events.edit')} routeName="getEvent" input={{ params: { id } }}>
+      {event => <EventForm event={event} />}
+    </FormLoader>
+  );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listTeamsByRole } from '@domain/activities/activityPlanning';
 import { ClubLogoTile, IconButton, Inline } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
 import { TitleHeader } from '@ui/shared/layout';
@@ -13,9 +14,7 @@ export function HomeHeader(): ReactNode {
   const { formatPattern } = useFormatters();
   const { club, member } = useSession();
   const today = useToday();
-  const isManager = member?.familyRoles.some(
-    ({ memberId, role }) => memberId === member.id && role === 'manager',
-  );
+  const isManager = member && listTeamsByRole(member, ['manager']).length > 0;
   return (
     <TitleHeader
       overline={formatPattern(today, 'dddd D MMMM')}

@@ -3,32 +3,30 @@ import { useTranslation } from 'react-i18next';
 
 import type { Contract } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
-import { useConfirm, useToast } from '@ui/shared/feedback';
+import { useConfirmDelete, useToast } from '@ui/shared/feedback';
 import { MenuButton } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 
 export function ContractMenu({ contract }: { contract: Contract }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const { showToast } = useToast();
   const { id, title, memberName, hasHours } = contract;
-  const deleteContract = useRouteMutation('deleteContract', {
+  const deletion = useRouteMutation('deleteContract', {
     invalidates: ['listContracts'],
     onSuccess: () => navigation.goBack(),
   });
 
-  function confirmDelete(): void {
+  function deleteContract(): void {
     if (hasHours) {
       showToast({ kind: 'error', message: t('errors.contractHasHours') });
       return;
     }
-    confirm({
+    confirmDelete({
       title: t('hours.deleteContractTitle'),
       message: t('hours.deleteContractMessage', { name: memberName, title }),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: () => deleteContract.mutate({ params: { id } }),
+      onConfirm: () => deletion.mutate({ params: { id } }),
     });
   }
 
@@ -46,7 +44,7 @@ export function ContractMenu({ contract }: { contract: Contract }): ReactNode {
           label: t('hours.deleteContract'),
           icon: 'trash-can-outline',
           isDestructive: true,
-          onPress: confirmDelete,
+          onPress: deleteContract,
         },
       ]}
     />

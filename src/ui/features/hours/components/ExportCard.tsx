@@ -42,7 +42,7 @@ function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
     month: months[0],
     language: useLanguage(),
   });
-  const createLink = useRouteMutation('createHoursExportLink', {
+  const linkCreation = useRouteMutation('createHoursExportLink', {
     invalidates: [],
     onSuccess: ({ url }) => openUrl(api.resolveUrl(url)),
   });
@@ -51,7 +51,7 @@ function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
       title={t('hours.export')}
       form={form}
       submitLabel={t('hours.download')}
-      onSubmit={body => createLink.mutateAsync({ body })}
+      onSubmit={body => linkCreation.mutateAsync({ body })}
       onClose={onClose}
     >
       <SelectField

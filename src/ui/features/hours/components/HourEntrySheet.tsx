@@ -5,7 +5,7 @@ import { formatDecimal } from '@domain/numberFormats';
 import { decimalTextSchema, hourEntryBodySchema, type HourEntry } from '@stickside/contract';
 import { useCreateOrUpdate, useRouteMutation } from '@ui/shared/api';
 import { Button } from '@ui/shared/components';
-import { useConfirm, useToast } from '@ui/shared/feedback';
+import { useConfirmDelete, useToast } from '@ui/shared/feedback';
 import { DayField, FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 import { useLanguage } from '@ui/shared/i18n';
 import { useToday } from '@ui/shared/runtime';
@@ -27,7 +27,7 @@ export function HourEntrySheet({ contractId, entry, onClose }: HourEntrySheetPro
   const { t } = useTranslation();
   const language = useLanguage();
   const today = useToday();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const { showToast } = useToast();
   const saveEntry = useCreateOrUpdate('createHourEntry', {
     id: entry?.id,
@@ -43,10 +43,8 @@ export function HourEntrySheet({ contractId, entry, onClose }: HourEntrySheetPro
   });
 
   function deleteEntry(id: string): void {
-    confirm({
+    confirmDelete({
       title: t('hours.deleteEntryTitle'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
       onConfirm: () => deletion.mutate({ params: { id } }),
     });
   }

@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRouteQuery } from '@ui/shared/api';
-import { Button, EmptyState } from '@ui/shared/components';
-import { QueryContent, Screen, SectionedList, TitleHeader } from '@ui/shared/layout';
+import { AddButton, EmptyState } from '@ui/shared/components';
+import { Screen, TitleHeader } from '@ui/shared/layout';
+import { QueryList } from '@ui/shared/lists/QueryList';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { ContractCard } from '../components/ContractCard';
@@ -14,6 +15,7 @@ export function ContractsScreen({ navigation, route }: ScreenProps<'Contracts'>)
   const { scope } = route.params;
   const isAdminList = scope === 'all';
   const query = useRouteQuery('listContracts', { query: { scope: isAdminList ? 'club' : 'own' } });
+  const items = query.data?.items ?? [];
   return (
     <Screen
       header={
@@ -22,12 +24,8 @@ export function ContractsScreen({ navigation, route }: ScreenProps<'Contracts'>)
           subtitle={query.data?.items.length === 0 ? undefined : t(`hours.${scope}.intro`)}
           action={
             isAdminList && (
-              <Button
-                label={t('common.add')}
-                accessibilityLabel={t('hours.addContract')}
-                icon="plus"
-                variant="soft"
-                size="small"
+              <AddButton
+                label={t('hours.addContract')}
                 onPress={() => navigation.navigate('ContractForm', {})}
               />
             )
@@ -35,24 +33,20 @@ export function ContractsScreen({ navigation, route }: ScreenProps<'Contracts'>)
         />
       }
     >
-      <QueryContent query={query}>
-        {({ items }) => (
-          <SectionedList
-            query={query}
-            layout="cards"
-            sections={[{ key: 'contracts', items }]}
-            renderItem={contract => <ContractCard contract={contract} showsMember={isAdminList} />}
-            ListHeaderComponent={isAdminList && items.length > 0 ? ExportCard : null}
-            ListEmptyComponent={
-              <EmptyState
-                icon="briefcase-clock-outline"
-                title={t(`hours.${scope}.empty`)}
-                message={t(`hours.${scope}.emptyHint`)}
-              />
-            }
+      <QueryList
+        query={query}
+        layout="cards"
+        sections={[{ key: 'contracts', items }]}
+        renderItem={contract => <ContractCard contract={contract} showsMember={isAdminList} />}
+        ListHeaderComponent={isAdminList && items.length > 0 ? ExportCard : null}
+        ListEmptyComponent={
+          <EmptyState
+            icon="briefcase-clock-outline"
+            title={t(`hours.${scope}.empty`)}
+            message={t(`hours.${scope}.emptyHint`)}
           />
-        )}
-      </QueryContent>
+        }
+      />
     </Screen>
   );
 }

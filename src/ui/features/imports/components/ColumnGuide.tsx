@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Card, Inline, Section, Stack, Tag, Typography } from '@ui/shared/components';
+import { Caption, Card, Inline, Section, Stack, Tag, Typography } from '@ui/shared/components';
 import { ScrollContent } from '@ui/shared/layout';
 
 import type { ImportKind } from '../hooks/useImport';
@@ -39,9 +39,7 @@ export function ColumnGuide({ kind }: { kind: ImportKind }): ReactNode {
                     <Tag key={header} label={header} tone="primary" />
                   ))}
               </Inline>
-              <Typography variant="caption" color="textMuted">
-                {t(`imports.headerHints.${key}`)}
-              </Typography>
+              <Caption>{t(`imports.headerHints.${key}`)}</Caption>
             </Stack>
           </Card>
         </Section>

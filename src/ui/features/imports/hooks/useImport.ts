@@ -2,7 +2,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ApiError, hasErrorCode } from '@data/api/ApiError';
+import { hasErrorCode } from '@data/api/ApiError';
+import { assertFileSize } from '@data/api/assertFileSize';
 import { invalidateRoutes } from '@data/query/routeQueries';
 import type { PickedFile } from '@domain/services/fileServices';
 import { maxImportFileBytes, type ImportResult } from '@stickside/contract';
@@ -41,10 +42,7 @@ export function useImport(target: ImportTarget): ImportFlow {
     file: PickedFile,
     query: { dryRun?: string; endMissingRoles?: string },
   ): Promise<ImportResult> {
-    if ((file.sizeBytes ?? 0) > maxImportFileBytes) {
-      const limit = maxImportFileBytes / 1024 ** 2;
-      throw new ApiError('fileTooLarge', `sizeBytes exceeds ${maxImportFileBytes}`, { limit });
-    }
+    assertFileSize(file, maxImportFileBytes);
     setFraction(0);
     return target.kind === 'poule'
       ? api.upload('importPoule', { params: { id: target.pouleId }, query }, file, setFraction)

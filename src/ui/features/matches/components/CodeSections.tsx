@@ -2,20 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListRow, Typography } from '@ui/shared/components';
-import { useToast } from '@ui/shared/feedback';
-import { useServices } from '@ui/shared/runtime';
+import { useCopyText } from '@ui/shared/feedback';
 
 import type { MatchSectionProps } from '../hooks/useMatchActions';
 import { RowSection } from './RowSection';
 
 function CodeRow({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();
-  const { clipboard } = useServices();
-  const { showToast } = useToast();
-  function copyCode(): void {
-    clipboard.copyText(code);
-    showToast({ message: t('matches.codeCopied') });
-  }
+  const copyText = useCopyText(t('matches.codeCopied'));
   return (
     <ListRow
       title={
@@ -30,7 +24,7 @@ function CodeRow({ code }: { code: string }): ReactNode {
           icon="content-copy"
           label={t('matches.copy')}
           accessibilityLabel={`${t('matches.copy')} ${code}`}
-          onPress={copyCode}
+          onPress={() => copyText(code)}
         />
       }
     />

@@ -9,7 +9,7 @@ import { useRouteQuery } from '@ui/shared/api';
 import { useToast } from '@ui/shared/feedback';
 import { useZodForm, type ZodForm } from '@ui/shared/forms';
 import type { ListSection } from '@ui/shared/layout';
-import { useDebouncedValue } from '@ui/shared/pickers/useDebouncedValue';
+import { useDebouncedSearch } from '@ui/shared/pickers';
 
 /** `isExternal` marks a free-text name, which has no member behind it. */
 export type Candidate = MatchCandidate & { isExternal?: boolean };
@@ -56,7 +56,7 @@ export function useCandidateSelection({
   // The selection is pinned on top only when the search changes, so that a tapped row stays in position.
   const [pinnedCandidates, setPinnedCandidates] = useState(initialSelection);
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const search = useDebouncedSearch(searchText);
   const query = useRouteQuery(
     'listMatchCandidates',
     { params: { id: match.id }, query: { search } },

@@ -1,5 +1,5 @@
+import { createDetailFilter } from '@data/query/activityQueries';
 import type { MatchDetail, Task } from '@stickside/contract';
-import { createDetailFilter } from '@ui/shared/activities/detail';
 import { useRuntime } from '@ui/shared/runtime';
 
 interface TaskCache {

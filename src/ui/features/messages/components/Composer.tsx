@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, TextInput } from 'react-native';
 
 import { maxMessageLength } from '@stickside/contract';
-import { Icon, Inline, Touchable, Typography } from '@ui/shared/components';
+import { Caption, Icon, Inline, Touchable } from '@ui/shared/components';
 import { useFieldBoxStyles } from '@ui/shared/forms';
 import { defineThemedStyles, radii, spacing, textStyles, usePalette } from '@ui/shared/theme';
 
@@ -21,9 +21,9 @@ export function Composer({ teamId }: { teamId: string }): ReactNode {
   return (
     <>
       {text.length >= counterThreshold && (
-        <Typography variant="caption" color="textMuted">
+        <Caption>
           {t('messages.characterCount', { characterCount: text.length, limit: maxMessageLength })}
-        </Typography>
+        </Caption>
       )}
       <Inline>
         <TextInput

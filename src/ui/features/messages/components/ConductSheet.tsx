@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import {
-  Avatar,
   Button,
   Card,
   EmptyState,
   IconTile,
   ListRow,
+  PersonRow,
   RowGroup,
   Section,
 } from '@ui/shared/components';
@@ -34,7 +34,7 @@ interface ConductSheetProps {
 export function ConductSheet({ onUnblocked, onClose }: ConductSheetProps): ReactNode {
   const { t } = useTranslation();
   const query = useRouteQuery('listBlockedMembers', {});
-  const unblockMember = useRouteMutation('unblockMember', { onSuccess: onUnblocked });
+  const unblocking = useRouteMutation('unblockMember', { onSuccess: onUnblocked });
   return (
     <Sheet title={t('messages.conductAndBlocks')} onClose={onClose}>
       <ScrollContent>
@@ -46,17 +46,16 @@ export function ConductSheet({ onUnblocked, onClose }: ConductSheetProps): React
             {({ items }) => (
               <RowGroup>
                 {items.map(({ id, name, photoUrl }) => (
-                  <ListRow
+                  <PersonRow
                     key={id}
-                    leading={<Avatar name={name} photoUrl={photoUrl} />}
-                    title={name}
+                    person={{ name, photoUrl }}
                     action={
                       <Button
                         label={t('messages.unblock')}
                         accessibilityLabel={t('messages.unblockMember', { name })}
                         variant="soft"
                         size="small"
-                        onPress={() => unblockMember.mutate({ params: { id } })}
+                        onPress={() => unblocking.mutate({ params: { id } })}
                       />
                     }
                   />

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { getLocalDay } from '@domain/dates';
 import { getFirstName, type Conversation, type Message } from '@stickside/contract';
-import { IconTile, Inline, ListRow, Tag, Typography } from '@ui/shared/components';
+import { Caption, IconTile, Inline, ListRow, Tag, Typography } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useToday } from '@ui/shared/runtime';
@@ -31,12 +31,12 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
         <Inline style={styles.titleRow}>
           <TeamName teamId={team.id} name={team.name} />
           {lastMessage && (
-            <Typography variant="caption" color="textMuted">
+            <Caption>
               {formatPattern(
                 lastMessage.createdAt,
                 getLocalDay(lastMessage.createdAt) === today ? 'HH:mm' : 'D MMM',
               )}
-            </Typography>
+            </Caption>
           )}
         </Inline>
       }

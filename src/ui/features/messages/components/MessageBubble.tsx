@@ -22,7 +22,7 @@ export function MessageBubble({
 }: MessageRow & { onOpenMenu: (message: Message) => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { formatTime, formatRelativeDay, formatWeekdayAndDate } = useFormatters();
+  const { formatTime, formatDayHeading } = useFormatters();
   const { author, body, createdAt, isOwn, isDeleted } = message;
   const isFilled = isOwn && !isDeleted;
   const filledTextColor = isFilled ? 'onPrimary' : undefined;
@@ -38,7 +38,7 @@ export function MessageBubble({
     <View>
       {isFirstOfDay && (
         <Typography role="heading" variant="label" color="textMuted" style={styles.day}>
-          {formatRelativeDay(createdAt) ?? formatWeekdayAndDate(createdAt)}
+          {formatDayHeading(createdAt)}
         </Typography>
       )}
       <View style={[styles.row, isOwn && styles.ownRow, isFirstOfGroup && styles.firstRow]}>

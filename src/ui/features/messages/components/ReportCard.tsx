@@ -6,6 +6,7 @@ import type { ReportedMessage } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
 import {
   Button,
+  Caption,
   IconTile,
   Inline,
   ListRow,
@@ -28,7 +29,7 @@ export function ReportCard({ message }: { message: ReportedMessage }): ReactNode
   const { formatDate, formatTime } = useFormatters();
   const { id, team, author, body, createdAt, isDeleted, reports } = message;
   const confirmDelete = useDeleteMessage(() => showToast({ message: t('messages.deleted') }));
-  const dismissReports = useRouteMutation('dismissMessageReports', {
+  const dismissal = useRouteMutation('dismissMessageReports', {
     onSuccess: () => showToast({ message: t('messages.reports.closed') }),
   });
 
@@ -37,7 +38,7 @@ export function ReportCard({ message }: { message: ReportedMessage }): ReactNode
       title: t('messages.reports.closeTitle'),
       message: t('messages.reports.closeMessage'),
       confirmLabel: t('messages.reports.close'),
-      onConfirm: () => dismissReports.mutate({ params: { id } }),
+      onConfirm: () => dismissal.mutate({ params: { id } }),
     });
   }
 
@@ -46,9 +47,9 @@ export function ReportCard({ message }: { message: ReportedMessage }): ReactNode
       <Stack style={styles.message}>
         <Inline wraps>
           <TeamName teamId={team.id} name={team.name} variant="caption" />
-          <Typography variant="caption" color="textMuted">
+          <Caption>
             {joinDetails(author.name, formatDate(createdAt), formatTime(createdAt))}
-          </Typography>
+          </Caption>
           {isDeleted && <Tag label={t('messages.deleted')} />}
         </Inline>
         <Typography selectable weight="medium">

@@ -17,7 +17,7 @@ export function ReportSheet({
   const { t } = useTranslation();
   const { showToast } = useToast();
   const form = useZodForm(messageReportBodySchema, { reason: '' });
-  const reportMessage = useRouteMutation('reportMessage', {
+  const reporting = useRouteMutation('reportMessage', {
     onSuccess: () => showToast({ message: t('messages.reported') }),
   });
   return (
@@ -25,7 +25,7 @@ export function ReportSheet({
       title={t('messages.report')}
       form={form}
       submitLabel={t('messages.sendReport')}
-      onSubmit={body => reportMessage.mutateAsync({ params: { id: message.id }, body })}
+      onSubmit={body => reporting.mutateAsync({ params: { id: message.id }, body })}
       onClose={onClose}
     >
       <Card isPadded>

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Message } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
-import { useConfirm, useToast } from '@ui/shared/feedback';
+import { useConfirm, useCopyText, useToast } from '@ui/shared/feedback';
 import type { MenuActions } from '@ui/shared/layout';
-import { useServices } from '@ui/shared/runtime';
 
 import { useDeleteMessage } from './useDeleteMessage';
 import type { LoadedHistory } from './useMessageHistory';
@@ -15,7 +14,7 @@ export function useMessageActions(
   onReport: (message: Message) => void,
 ): (message: Message) => MenuActions {
   const { t } = useTranslation();
-  const { clipboard } = useServices();
+  const copyText = useCopyText(t('messages.copied'));
   const { showToast } = useToast();
   const confirm = useConfirm();
   const confirmDelete = useDeleteMessage(id =>
@@ -25,15 +24,10 @@ export function useMessageActions(
       ),
     ),
   );
-  const blockMember = useRouteMutation('blockMember', {
+  const blocking = useRouteMutation('blockMember', {
     onSuccess: (_result, { params }) =>
       updateMessages(messages => messages.filter(({ author }) => author.id !== params.id)),
   });
-
-  function copyText(text: string): void {
-    clipboard.copyText(text);
-    showToast({ message: t('messages.copied') });
-  }
 
   function confirmBlock({ id, name }: Message['author']): void {
     const onSuccess = (): void => showToast({ message: t('messages.blocked', { name }) });
@@ -42,7 +36,7 @@ export function useMessageActions(
       message: t('messages.blockMessage'),
       confirmLabel: t('messages.confirmBlock'),
       isDestructive: true,
-      onConfirm: () => blockMember.mutate({ params: { id } }, { onSuccess }),
+      onConfirm: () => blocking.mutate({ params: { id } }, { onSuccess }),
     });
   }
 

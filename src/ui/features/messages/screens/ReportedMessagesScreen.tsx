@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useRouteQuery } from '@ui/shared/api';
 import { EmptyState } from '@ui/shared/components';
-import { QueryContent, Screen, SectionedList, TitleHeader } from '@ui/shared/layout';
+import { Screen, TitleHeader } from '@ui/shared/layout';
+import { QueryList } from '@ui/shared/lists/QueryList';
 
 import { ReportCard } from '../components/ReportCard';
 
@@ -16,23 +17,19 @@ export function ReportedMessagesScreen(): ReactNode {
         <TitleHeader title={t('messages.reports.title')} subtitle={t('messages.reports.intro')} />
       }
     >
-      <QueryContent query={query}>
-        {({ items }) => (
-          <SectionedList
-            query={query}
-            layout="cards"
-            sections={[{ key: 'reports', items }]}
-            renderItem={message => <ReportCard message={message} />}
-            ListEmptyComponent={
-              <EmptyState
-                icon="shield-check-outline"
-                title={t('messages.reports.empty')}
-                message={t('messages.reports.emptyHint')}
-              />
-            }
+      <QueryList
+        query={query}
+        layout="cards"
+        sections={[{ key: 'reports', items: query.data?.items ?? [] }]}
+        renderItem={message => <ReportCard message={message} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="shield-check-outline"
+            title={t('messages.reports.empty')}
+            message={t('messages.reports.emptyHint')}
           />
-        )}
-      </QueryContent>
+        }
+      />
     </Screen>
   );
 }

@@ -3,7 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Club } from '@stickside/contract';
-import { Button, Card, ClubLogoTile, Inline, Stack, Typography } from '@ui/shared/components';
+import {
+  Button,
+  Caption,
+  Card,
+  ClubLogoTile,
+  Inline,
+  Stack,
+  Typography,
+} from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
 
 export function GuestCard({ club }: { club: Club }): ReactNode {
@@ -18,9 +26,7 @@ export function GuestCard({ club }: { club: Club }): ReactNode {
             <Typography variant="subheading">
               {t('more.guestAt', { clubName: club.name })}
             </Typography>
-            <Typography variant="caption" color="textMuted">
-              {t('more.guestHint')}
-            </Typography>
+            <Caption>{t('more.guestHint')}</Caption>
           </View>
         </Inline>
         <Button label={t('common.signIn')} onPress={() => navigation.navigate('SignInEmail')} />

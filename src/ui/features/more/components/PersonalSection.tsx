@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 
-import { CalendarSyncRow } from '@ui/shared/calendar/CalendarSyncRow';
 import { ListRow, RowGroup, Section } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
-import { useRuntime, useSession } from '@ui/shared/runtime';
+import { useSession } from '@ui/shared/runtime';
+import { useFavouriteTeamIds } from '@ui/shared/teams/useTeamMarker';
+
+import { CalendarSyncRow } from './CalendarSyncRow';
 
 export function PersonalSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { member } = useSession();
-  const { favourites } = useRuntime();
-  const favouriteCount = useStore(favourites.store, () => favourites.getTeamIds().length);
+  const favouriteCount = useFavouriteTeamIds().length;
   return (
     <Section title={t('more.yourHockey')}>
       <RowGroup>

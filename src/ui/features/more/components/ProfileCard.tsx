@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { CurrentMember } from '@stickside/contract';
-import { Avatar, Card, Icon, Inline, ListRow, Typography } from '@ui/shared/components';
+import { Avatar, Caption, Card, Icon, Inline, ListRow, Typography } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { spacing } from '@ui/shared/theme';
 
@@ -25,9 +25,7 @@ export function ProfileCard({ member }: { member: CurrentMember }): ReactNode {
         subtitle={
           <Inline gap="xs">
             <Icon name={member.contactHidden ? 'eye-off-outline' : 'eye-outline'} size={16} />
-            <Typography variant="caption" color="textMuted" style={styles.contactStatus}>
-              {contactStatus}
-            </Typography>
+            <Caption style={styles.contactStatus}>{contactStatus}</Caption>
           </Inline>
         }
         onPress={() => navigation.navigate('Profile')}

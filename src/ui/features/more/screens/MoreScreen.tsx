@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { invalidateRoutes } from '@data/query/routeQueries';
 import { useHomeQuery } from '@ui/shared/api';
-import { Typography } from '@ui/shared/components';
+import { Caption } from '@ui/shared/components';
 import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
 import { useRuntime, useSession } from '@ui/shared/runtime';
 
@@ -32,9 +32,7 @@ export function MoreScreen(): ReactNode {
         <PersonalSection />
         <ClubSection />
         <AppSection />
-        <Typography variant="caption" color="textMuted" align="center">
-          {t('more.version', { version: services.appVersion })}
-        </Typography>
+        <Caption align="center">{t('more.version', { version: services.appVersion })}</Caption>
       </ScrollContent>
     </Screen>
   );

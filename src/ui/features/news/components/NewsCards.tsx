@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { NewsSummary } from '@stickside/contract';
 import {
+  Caption,
   Card,
   ClubLogo,
   ClubLogoTile,
@@ -56,9 +57,7 @@ export function FeaturedNewsCard({ item }: { item: NewsSummary }): ReactNode {
           />
         </View>
         <Stack gap="xs" style={styles.texts}>
-          <Typography variant="caption" color="textMuted">
-            {details}
-          </Typography>
+          <Caption>{details}</Caption>
           <Typography variant="subheading">{item.title}</Typography>
           {item.excerpt === '' ? null : (
             <Typography color="textMuted" numberOfLines={2}>

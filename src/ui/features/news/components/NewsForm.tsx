@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { newsBodySchema, type NewsItem } from '@stickside/contract';
 import { useCreateOrUpdate, useSetRouteData } from '@ui/shared/api';
-import { Typography } from '@ui/shared/components';
+import { Caption } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
 import { ImageField } from '@ui/shared/files';
 import { FormScreen, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
@@ -64,9 +64,7 @@ export function NewsForm({ item }: { item?: NewsItem }): ReactNode {
         onChange={fileIds => form.setValue('attachmentFileIds', fileIds, { shouldDirty: true })}
       />
       {item?.pushSent ? (
-        <Typography variant="caption" color="textMuted">
-          {t('news.pushAlreadySent')}
-        </Typography>
+        <Caption>{t('news.pushAlreadySent')}</Caption>
       ) : (
         <ToggleField
           control={control}

@@ -3,29 +3,27 @@ import { useTranslation } from 'react-i18next';
 
 import type { NewsItem } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
-import { useConfirm, useToast } from '@ui/shared/feedback';
+import { useConfirmDelete, useToast } from '@ui/shared/feedback';
 import { MenuButton } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 
 export function NewsMenu({ item: { id } }: { item: NewsItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const { showToast } = useToast();
-  const deleteItem = useRouteMutation('deleteNewsItem', {
+  const deletion = useRouteMutation('deleteNewsItem', {
     onSuccess() {
       if (navigation.isFocused()) navigation.goBack();
       showToast({ message: t('news.deleted') });
     },
   });
 
-  function confirmDelete(): void {
-    confirm({
+  function deleteItem(): void {
+    confirmDelete({
       title: t('news.deleteTitle'),
       message: t('news.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: () => deleteItem.mutate({ params: { id } }),
+      onConfirm: () => deletion.mutate({ params: { id } }),
     });
   }
 
@@ -43,7 +41,7 @@ export function NewsMenu({ item: { id } }: { item: NewsItem }): ReactNode {
           label: t('common.delete'),
           icon: 'trash-can-outline',
           isDestructive: true,
-          onPress: confirmDelete,
+          onPress: deleteItem,
         },
       ]}
     />

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, IconTile, ListRow, RowGroup, Typography } from '@ui/shared/components';
+import { Button, Caption, IconTile, ListRow, RowGroup } from '@ui/shared/components';
 import { ScrollContent, Sheet } from '@ui/shared/layout';
 
 import { useNotificationKinds } from '../hooks/useNotificationKinds';
@@ -39,9 +39,7 @@ export function PermissionSheet({ onAccept, onClose }: PermissionSheetProps): Re
             />
           ))}
         </RowGroup>
-        <Typography variant="caption" color="textMuted">
-          {t('notifications.askHint')}
-        </Typography>
+        <Caption>{t('notifications.askHint')}</Caption>
       </ScrollContent>
     </Sheet>
   );

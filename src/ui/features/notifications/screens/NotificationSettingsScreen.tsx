@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Screen, TitleHeader } from '@ui/shared/layout';
 import { useSession } from '@ui/shared/runtime';
 
-import { GuestSettings, MemberSettings } from '../components/Settings';
+import { GuestSettings, MemberSettings } from '../components/NotificationSwitches';
 
 export function NotificationSettingsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PotMember } from '@stickside/contract';
-import { Avatar, ListRow } from '@ui/shared/components';
+import { PersonRow } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
 import { useCurrentMember } from '@ui/shared/runtime';
 
@@ -18,9 +18,8 @@ export function BalanceRow({ member, onPress }: BalanceRowProps): ReactNode {
   const isCurrentMember = useCurrentMember().id === member.memberId;
   const name = member.name ?? t('pot.deletedMember');
   return (
-    <ListRow
-      leading={<Avatar name={name} photoUrl={member.photoUrl} />}
-      title={name}
+    <PersonRow
+      person={{ name, photoUrl: member.photoUrl }}
       subtitle={joinDetails(
         isCurrentMember && t('common.you'),
         member.isManager && t('common.roles.manager'),

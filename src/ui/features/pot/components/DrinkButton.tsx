@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Drink } from '@domain/pot';
-import { Card, Touchable, Typography } from '@ui/shared/components';
+import { Caption, Card, Touchable, Typography } from '@ui/shared/components';
 import { spacing, usePalette } from '@ui/shared/theme';
 
 import { useLogEntry } from '../hooks/useLogEntry';
@@ -31,9 +31,7 @@ export function DrinkButton({ teamId, drink }: { teamId: string; drink: Drink })
       <Card style={styles.card}>
         <EntryTile kind={drink.kind} />
         <Typography variant="subheading">+ {t(`pot.${drink.kind}`)}</Typography>
-        <Typography variant="caption" color="textMuted">
-          {formatAmount(drink.priceCents)}
-        </Typography>
+        <Caption>{formatAmount(drink.priceCents)}</Caption>
         {isPending && (
           <ActivityIndicator aria-hidden color={palette.primary} style={styles.spinner} />
         )}

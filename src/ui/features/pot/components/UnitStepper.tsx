@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { maxDrinkUnits } from '@stickside/contract';
-import { Card, ChipGroup, IconButton, Inline, Typography } from '@ui/shared/components';
+import { Card, ChipGroup, Stepper } from '@ui/shared/components';
 import { FieldFrame } from '@ui/shared/forms';
 
 const presets = [4, 8, 12, 16, maxDrinkUnits].map(value => ({ value, label: String(value) }));
@@ -19,32 +19,19 @@ export function UnitStepper({ value, onChange }: UnitStepperProps): ReactNode {
   return (
     <FieldFrame label={label}>
       <Card isPadded>
-        <Inline style={styles.controls}>
-          <IconButton
-            icon="minus"
-            color="primary"
-            label={t('pot.decrease')}
-            isDisabled={value <= 1}
-            onPress={() => onChange(value - 1)}
-          />
-          <Typography aria-live="polite" variant="display" align="center" style={styles.value}>
-            {value}
-          </Typography>
-          <IconButton
-            icon="plus"
-            color="primary"
-            label={t('pot.increase')}
-            isDisabled={value >= maxDrinkUnits}
-            onPress={() => onChange(value + 1)}
-          />
-        </Inline>
+        <Stepper
+          value={value}
+          minValue={1}
+          maxValue={maxDrinkUnits}
+          decreaseLabel={t('pot.decrease')}
+          increaseLabel={t('pot.increase')}
+          onChange={onChange}
+          style={styles.stepper}
+        />
       </Card>
       <ChipGroup label={label} choices={presets} value={value} onChange={onChange} />
     </FieldFrame>
   );
 }
 
-const styles = StyleSheet.create({
-  controls: { justifyContent: 'space-evenly' },
-  value: { minWidth: 64 },
-});
+const styles = StyleSheet.create({ stepper: { justifyContent: 'space-evenly' } });

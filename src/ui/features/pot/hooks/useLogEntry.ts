@@ -7,9 +7,10 @@ import type { PotEntry, RouteInput } from '@stickside/contract';
 import { useToast } from '@ui/shared/feedback';
 import { useCurrentMember, useRuntime } from '@ui/shared/runtime';
 
+import { potRouteNames } from '../potRouteNames';
 import { useEntryIds } from './useEntryIds';
 import { usePotFormatters } from './usePotFormatters';
-import { potRouteNames, useVoidEntry } from './useVoidEntry';
+import { useVoidEntry } from './useVoidEntry';
 
 type NewEntry = Omit<RouteInput<'createPotEntry'>['body'], 'id' | 'teamId'>;
 

@@ -5,9 +5,8 @@ import { useRouteMutation } from '@ui/shared/api';
 import { useToast } from '@ui/shared/feedback';
 import { useRuntime } from '@ui/shared/runtime';
 
+import { potRouteNames } from '../potRouteNames';
 import { usePotFormatters } from './usePotFormatters';
-
-export const potRouteNames = ['getPot', 'listPots', 'listPotEntries'] as const;
 
 export function useVoidEntry(): (entryId: string) => void {
   const { t } = useTranslation();

@@ -5,13 +5,8 @@ import { getLocalDay } from '@domain/dates';
 import { groupBy, type PotEntry } from '@stickside/contract';
 import { usePagedRouteQuery } from '@ui/shared/api';
 import { useFormatters } from '@ui/shared/i18n';
-import {
-  QueryContent,
-  Screen,
-  SectionedList,
-  TitleHeader,
-  type ListSection,
-} from '@ui/shared/layout';
+import { Screen, TitleHeader, type ListSection } from '@ui/shared/layout';
+import { QueryList } from '@ui/shared/lists/QueryList';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
@@ -20,13 +15,13 @@ import { EntryRow, NoEntries } from '../components/EntryRow';
 export function PotHistoryScreen({ route }: ScreenProps<'PotHistory'>): ReactNode {
   const { t } = useTranslation();
   const { team } = route.params;
-  const { formatRelativeDay, formatWeekdayAndDate } = useFormatters();
+  const { formatDayHeading } = useFormatters();
   const query = usePagedRouteQuery('listPotEntries', { params: { id: team.id }, query: {} });
 
   function buildSections(entries: PotEntry[]): ListSection<PotEntry>[] {
     return [...groupBy(entries, entry => getLocalDay(entry.createdAt))].map(([day, items]) => ({
       key: day,
-      title: formatRelativeDay(day) ?? formatWeekdayAndDate(day),
+      title: formatDayHeading(day),
       items,
     }));
   }
@@ -39,17 +34,13 @@ export function PotHistoryScreen({ route }: ScreenProps<'PotHistory'>): ReactNod
         </TitleHeader>
       }
     >
-      <QueryContent query={query}>
-        {({ items }) => (
-          <SectionedList
-            query={query}
-            sections={buildSections(items)}
-            hasStickyHeaders
-            renderItem={entry => <EntryRow entry={entry} isUnderDayHeader />}
-            ListEmptyComponent={NoEntries}
-          />
-        )}
-      </QueryContent>
+      <QueryList
+        query={query}
+        sections={buildSections(query.data?.items ?? [])}
+        hasStickyHeaders
+        renderItem={entry => <EntryRow entry={entry} isUnderDayHeader />}
+        ListEmptyComponent={NoEntries}
+      />
     </Screen>
   );
 }

@@ -21,11 +21,11 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactNode {
   const form = useZodForm(routes.requestEmailChange.body, { email: '' });
   const { isDirty } = useFormState({ control: form.control });
   const [email, setEmail] = useState<string>();
-  const requestCode = useRouteMutation('requestEmailChange', {
+  const codeRequest = useRouteMutation('requestEmailChange', {
     invalidates: [],
     onSuccess: (_result, { body }) => setEmail(body.email),
   });
-  const confirmCode = useRouteMutation('confirmEmailChange', {
+  const verification = useRouteMutation('confirmEmailChange', {
     onSuccess(member) {
       session.refresh({ member });
       showToast({ message: t('profile.emailChanged') });
@@ -34,7 +34,7 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactNode {
     // `CodeEntry` shows the error under the field.
     onError: () => undefined,
   });
-  const submitForm = useFormSubmit({ form, onSubmit: body => requestCode.mutateAsync({ body }) });
+  const submitForm = useFormSubmit({ form, onSubmit: body => codeRequest.mutateAsync({ body }) });
   return (
     <Sheet
       title={t('profile.changeEmail')}
@@ -43,7 +43,7 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactNode {
         email === undefined && (
           <Button
             label={t('emailCode.sendCode')}
-            isLoading={requestCode.isPending}
+            isLoading={codeRequest.isPending}
             onPress={submitForm}
           />
         )
@@ -65,9 +65,9 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactNode {
           <>
             <Typography color="textMuted">{t('profile.codeIntro', { email })}</Typography>
             <CodeEntry
-              verification={confirmCode}
-              onSubmit={code => confirmCode.mutate({ body: { email, code } })}
-              onResend={callbacks => requestCode.mutate({ body: { email } }, callbacks)}
+              verification={verification}
+              onSubmit={code => verification.mutate({ body: { email, code } })}
+              onResend={callbacks => codeRequest.mutate({ body: { email } }, callbacks)}
             />
             <Button
               variant="soft"

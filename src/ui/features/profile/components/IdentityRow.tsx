@@ -28,7 +28,7 @@ export function IdentityRow({ member }: { member: FamilyMember }): ReactNode {
   };
   const removeAction: MenuAction = {
     label: t('common.remove'),
-    icon: 'delete-outline',
+    icon: 'trash-can-outline',
     isDestructive: true,
     onPress: () =>
       confirm({

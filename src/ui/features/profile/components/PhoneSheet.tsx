@@ -10,14 +10,14 @@ export function PhoneSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const form = useZodForm(accountBodySchema, { phone: useCurrentMember().phone ?? '' });
-  const updateMe = useRouteMutation('updateMe', {
+  const update = useRouteMutation('updateMe', {
     onSuccess: member => session.refresh({ member }),
   });
   return (
     <FormSheet
       title={t('profile.changePhone')}
       form={form}
-      onSubmit={body => updateMe.mutateAsync({ body })}
+      onSubmit={body => update.mutateAsync({ body })}
       onClose={onClose}
     >
       <TextField

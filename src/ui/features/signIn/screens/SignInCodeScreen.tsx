@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { hasErrorCode } from '@data/api/ApiError';
 import { useRouteMutation } from '@ui/shared/api';
-import { Typography } from '@ui/shared/components';
+import { Caption, Typography } from '@ui/shared/components';
 import { CodeEntry } from '@ui/shared/emailCode/CodeEntry';
 import { useLanguage } from '@ui/shared/i18n';
 import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
@@ -15,8 +15,8 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
   const { session } = useRuntime();
   const { email } = route.params;
   const language = useLanguage();
-  const requestCode = useRouteMutation('requestCode', { invalidates: [] });
-  const verifyCode = useRouteMutation('verifyCode', {
+  const codeRequest = useRouteMutation('requestCode', { invalidates: [] });
+  const verification = useRouteMutation('verifyCode', {
     invalidates: [],
     onSuccess: result => session.startMemberSession(result),
     // `CodeEntry` shows every other error under the field.
@@ -34,13 +34,11 @@ export function SignInCodeScreen({ navigation, route }: ScreenProps<'SignInCode'
       <ScrollContent gap="lg">
         <Typography color="textMuted">{t('signIn.codeIntro', { email })}</Typography>
         <CodeEntry
-          verification={verifyCode}
-          onSubmit={code => verifyCode.mutate({ body: { email, code, language } })}
-          onResend={callbacks => requestCode.mutate({ body: { email, language } }, callbacks)}
+          verification={verification}
+          onSubmit={code => verification.mutate({ body: { email, code, language } })}
+          onResend={callbacks => codeRequest.mutate({ body: { email, language } }, callbacks)}
         />
-        <Typography variant="caption" color="textMuted" align="center">
-          {t('signIn.noCodeHint')}
-        </Typography>
+        <Caption align="center">{t('signIn.noCodeHint')}</Caption>
       </ScrollContent>
     </Screen>
   );

@@ -12,18 +12,18 @@ import type { ScreenProps } from '@ui/shared/navigation';
 export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(routes.requestCode.body, { email: '', language: useLanguage() });
-  const requestCode = useRouteMutation('requestCode', {
+  const codeRequest = useRouteMutation('requestCode', {
     invalidates: [],
     onSuccess: (_result, { body }) => navigation.navigate('SignInCode', { email: body.email }),
   });
-  const submitForm = useFormSubmit({ form, onSubmit: body => requestCode.mutateAsync({ body }) });
+  const submitForm = useFormSubmit({ form, onSubmit: body => codeRequest.mutateAsync({ body }) });
   return (
     <Screen
       header={<TitleHeader title={t('common.signIn')} subtitle={t('signIn.emailIntro')} />}
       footer={
         <Button
           label={t('emailCode.sendCode')}
-          isLoading={requestCode.isPending}
+          isLoading={codeRequest.isPending}
           onPress={submitForm}
         />
       }

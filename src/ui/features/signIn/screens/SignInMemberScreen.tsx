@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRouteMutation } from '@ui/shared/api';
-import { Avatar, ListRow, RowGroup } from '@ui/shared/components';
+import { PersonRow, RowGroup } from '@ui/shared/components';
 import { useLanguage } from '@ui/shared/i18n';
 import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
@@ -13,12 +13,12 @@ export function SignInMemberScreen({ route }: ScreenProps<'SignInMember'>): Reac
   const { session } = useRuntime();
   const { email, code, members } = route.params;
   const language = useLanguage();
-  const verifyCode = useRouteMutation('verifyCode', {
+  const verification = useRouteMutation('verifyCode', {
     invalidates: [],
     onSuccess: result => session.startMemberSession(result),
   });
   function selectMember(memberId: string): void {
-    if (!verifyCode.isPending) verifyCode.mutate({ body: { email, code, language, memberId } });
+    if (!verification.isPending) verification.mutate({ body: { email, code, language, memberId } });
   }
   return (
     <Screen
@@ -27,10 +27,9 @@ export function SignInMemberScreen({ route }: ScreenProps<'SignInMember'>): Reac
       <ScrollContent>
         <RowGroup>
           {members.map(({ id, name, clubName }) => (
-            <ListRow
+            <PersonRow
               key={id}
-              leading={<Avatar name={name} />}
-              title={name}
+              person={{ name }}
               subtitle={clubName}
               onPress={() => selectMember(id)}
             />

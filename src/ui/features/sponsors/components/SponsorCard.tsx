@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Sponsor } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
 import { Card, IconButton, ListRow } from '@ui/shared/components';
-import { useConfirm, useToast } from '@ui/shared/feedback';
+import { useConfirmDelete, useToast } from '@ui/shared/feedback';
 import { getHostName } from '@ui/shared/links/getHostName';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { SponsorBanner } from '@ui/shared/sponsors/SponsorBanner';
@@ -15,19 +15,17 @@ export function SponsorCard({ sponsor }: { sponsor: Sponsor }): ReactNode {
   const { id, name, linkUrl } = sponsor;
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const confirm = useConfirm();
+  const confirmDelete = useConfirmDelete();
   const { showToast } = useToast();
-  const deleteSponsor = useRouteMutation('deleteSponsor', {
+  const deletion = useRouteMutation('deleteSponsor', {
     onSuccess: () => showToast({ message: t('sponsors.deleted') }),
   });
 
-  function confirmDelete(): void {
-    confirm({
+  function deleteSponsor(): void {
+    confirmDelete({
       title: t('sponsors.deleteTitle', { name }),
       message: t('sponsors.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: () => deleteSponsor.mutate({ params: { id } }),
+      onConfirm: () => deletion.mutate({ params: { id } }),
     });
   }
 
@@ -51,7 +49,7 @@ export function SponsorCard({ sponsor }: { sponsor: Sponsor }): ReactNode {
               icon="trash-can-outline"
               color="textMuted"
               label={`${t('common.delete')}: ${name}`}
-              onPress={confirmDelete}
+              onPress={deleteSponsor}
             />
           </>
         }

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { useRouteQuery } from '@ui/shared/api';
 import { Button, EmptyState } from '@ui/shared/components';
-import { QueryContent, Screen, SectionedList, TitleHeader } from '@ui/shared/layout';
+import { Screen, TitleHeader } from '@ui/shared/layout';
+import { QueryList } from '@ui/shared/lists/QueryList';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { SponsorCard } from '../components/SponsorCard';
@@ -30,24 +31,20 @@ export function SponsorsScreen({ navigation }: ScreenProps<'Sponsors'>): ReactNo
         />
       }
     >
-      <QueryContent query={sponsorsQuery}>
-        {({ items }) => (
-          <SectionedList
-            layout="cards"
-            query={sponsorsQuery}
-            sections={[{ key: 'sponsors', items }]}
-            renderItem={sponsor => <SponsorCard sponsor={sponsor} />}
-            ListEmptyComponent={
-              <EmptyState
-                icon="handshake-outline"
-                title={t('sponsors.empty')}
-                message={t('sponsors.emptyHint')}
-                action={{ label: t('sponsors.add'), onPress: openForm }}
-              />
-            }
+      <QueryList
+        layout="cards"
+        query={sponsorsQuery}
+        sections={[{ key: 'sponsors', items: sponsorsQuery.data?.items ?? [] }]}
+        renderItem={sponsor => <SponsorCard sponsor={sponsor} />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="handshake-outline"
+            title={t('sponsors.empty')}
+            message={t('sponsors.emptyHint')}
+            action={{ label: t('sponsors.add'), onPress: openForm }}
           />
-        )}
-      </QueryContent>
+        }
+      />
     </Screen>
   );
 }

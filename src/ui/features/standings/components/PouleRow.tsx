@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { PouleSummary } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
-import { Inline, ListRow } from '@ui/shared/components';
-import { useConfirm } from '@ui/shared/feedback';
+import { ListRow } from '@ui/shared/components';
+import { useConfirmDelete } from '@ui/shared/feedback';
 import { MenuButton } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
-import { TeamName } from '@ui/shared/teams/TeamName';
+import { TeamNameList } from '@ui/shared/teams/TeamNameList';
 
 export function PouleRow({
   poule,
@@ -18,31 +18,22 @@ export function PouleRow({
 }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const confirm = useConfirm();
-  const deletePoule = useRouteMutation('deletePoule');
+  const confirmDelete = useConfirmDelete();
+  const deletion = useRouteMutation('deletePoule');
   const { id, name, teams } = poule;
 
-  function confirmDeletion(): void {
-    confirm({
+  function deletePoule(): void {
+    confirmDelete({
       title: t('standings.deletePouleTitle', { name }),
       message: t('standings.deletePouleMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-      onConfirm: () => deletePoule.mutate({ params: { id } }),
+      onConfirm: () => deletion.mutate({ params: { id } }),
     });
   }
 
-  const teamNames = (
-    <Inline wraps>
-      {teams.map(team => (
-        <TeamName key={team.id} teamId={team.id} name={team.name} variant="caption" />
-      ))}
-    </Inline>
-  );
   return (
     <ListRow
       title={name}
-      subtitle={teams.length > 0 ? teamNames : t('standings.noPouleTeams')}
+      subtitle={teams.length > 0 ? <TeamNameList teams={teams} /> : t('standings.noPouleTeams')}
       onPress={() => navigation.navigate('StandingsForm', { pouleId: id })}
       action={
         <MenuButton
@@ -53,9 +44,9 @@ export function PouleRow({
             { label: t('common.edit'), icon: 'pencil-outline', onPress: onEdit },
             {
               label: t('common.delete'),
-              icon: 'delete-outline',
+              icon: 'trash-can-outline',
               isDestructive: true,
-              onPress: confirmDeletion,
+              onPress: deletePoule,
             },
           ]}
         />

@@ -36,7 +36,7 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
   const rowIndex = row ? row.position - 1 : otherRows.length;
   const form = useZodForm(createStandingRowSchema(otherRows), getStandingRowValues(row));
   const countFieldProps = { control: form.control, kind: 'integer', placeholder: '0' } as const;
-  const replaceStandings = useRouteMutation('replacePouleStandings', {
+  const replacement = useRouteMutation('replacePouleStandings', {
     invalidates: ['getTeamStandings', 'listPoules'],
     // The next edit must start from this table, also when a refetch would be slow.
     onSuccess: saved => setRouteData('getPouleStandings', { params }, saved),
@@ -49,7 +49,7 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
       confirmLabel: t('common.remove'),
       isDestructive: true,
       onConfirm: () =>
-        replaceStandings.mutate({ params, body: { items: otherRows } }, { onSuccess: onClose }),
+        replacement.mutate({ params, body: { items: otherRows } }, { onSuccess: onClose }),
     });
   }
 
@@ -59,7 +59,7 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
       form={form}
       onSubmit={editedRow => {
         const items = [...otherRows.slice(0, rowIndex), editedRow, ...otherRows.slice(rowIndex)];
-        return replaceStandings.mutateAsync({ params, body: { items } });
+        return replacement.mutateAsync({ params, body: { items } });
       }}
       onClose={onClose}
     >
@@ -99,7 +99,7 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
           variant="danger"
           size="small"
           label={t('standings.removeRow')}
-          isDisabled={replaceStandings.isPending}
+          isDisabled={replacement.isPending}
           onPress={() => confirmRemoval(row.teamName)}
         />
       )}

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { getRosterGroup, rosterGroups } from '@domain/teams/teamLists';
 import type { TeamMember } from '@stickside/contract';
 import { useRouteQuery } from '@ui/shared/api';
-import { Avatar, EmptyState, ListRow } from '@ui/shared/components';
-import { QueryContent, SectionedList, type ListSection } from '@ui/shared/layout';
+import { EmptyState, PersonRow } from '@ui/shared/components';
+import type { ListSection } from '@ui/shared/layout';
+import { QueryList } from '@ui/shared/lists/QueryList';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { formatRoles } from '@ui/shared/teams/formatRoles';
 
@@ -22,28 +23,23 @@ export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
   }
 
   return (
-    <QueryContent query={query}>
-      {({ items }) => (
-        <SectionedList
-          query={query}
-          sections={buildSections(items)}
-          renderItem={({ id, name, photoUrl, roles }) => (
-            <ListRow
-              leading={<Avatar name={name} photoUrl={photoUrl} />}
-              title={name}
-              subtitle={formatRoles(t, roles)}
-              onPress={() => navigation.navigate('PlayerProfile', { id, name })}
-            />
-          )}
-          ListEmptyComponent={
-            <EmptyState
-              icon="account-group-outline"
-              title={t('teams.noPlayers')}
-              message={t('teams.noPlayersHint')}
-            />
-          }
+    <QueryList
+      query={query}
+      sections={buildSections(query.data?.items ?? [])}
+      renderItem={({ id, name, photoUrl, roles }) => (
+        <PersonRow
+          person={{ name, photoUrl }}
+          subtitle={formatRoles(t, roles)}
+          onPress={() => navigation.navigate('PlayerProfile', { id, name })}
         />
       )}
-    </QueryContent>
+      ListEmptyComponent={
+        <EmptyState
+          icon="account-group-outline"
+          title={t('teams.noPlayers')}
+          message={t('teams.noPlayersHint')}
+        />
+      }
+    />
   );
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { TeamMarker } from '@domain/teams/teamMarkers';
 import type { RankingRule } from '@stickside/contract';
-import { Inline, Stack, Typography } from '@ui/shared/components';
+import { Caption, Inline, Stack } from '@ui/shared/components';
 import { useSession } from '@ui/shared/runtime';
 import { TeamMarkerIcon } from '@ui/shared/teams/TeamName';
 
@@ -16,15 +16,11 @@ export function StandingsLegend({ rankingRule }: { rankingRule: RankingRule }): 
         {markers.map(marker => (
           <Inline key={marker} gap="xs">
             <TeamMarkerIcon marker={marker} size={16} />
-            <Typography variant="caption" color="textMuted">
-              {t(`common.teamMarkers.${marker}`)}
-            </Typography>
+            <Caption>{t(`common.teamMarkers.${marker}`)}</Caption>
           </Inline>
         ))}
       </Inline>
-      <Typography variant="caption" color="textMuted">
-        {t(`standings.rankingNotes.${rankingRule}`)}
-      </Typography>
+      <Caption>{t(`standings.rankingNotes.${rankingRule}`)}</Caption>
     </Stack>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { ActivitySummary } from '@stickside/contract';
 import { useRouteQuery } from '@ui/shared/api';
-import { QueryContent, SectionedList } from '@ui/shared/layout';
+import { QueryList } from '@ui/shared/lists/QueryList';
 
 import { useMonthSections } from '../hooks/useMonthSections';
 
@@ -23,15 +23,11 @@ export function TeamActivityList({
   const query = useRouteQuery(routeName, { params: { id: teamId } });
   const sections = useMonthSections(query.data?.items);
   return (
-    <QueryContent query={query}>
-      {() => (
-        <SectionedList
-          query={query}
-          sections={sections}
-          renderItem={renderItem}
-          ListEmptyComponent={emptyState}
-        />
-      )}
-    </QueryContent>
+    <QueryList
+      query={query}
+      sections={sections}
+      renderItem={renderItem}
+      ListEmptyComponent={emptyState}
+    />
   );
 }

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@ui/shared/components';
-import { QueryContent, SectionedList, type ListSection } from '@ui/shared/layout';
+import type { ListSection } from '@ui/shared/layout';
+import { QueryList } from '@ui/shared/lists/QueryList';
 
 import type { ListedTeam } from '../hooks/useTeamSections';
 
@@ -30,16 +31,12 @@ export function TeamList({ searchText, ...listProps }: TeamListProps): ReactNode
       <EmptyState icon="magnify" title={t('teams.noneFound')} message={t('teams.noneFoundHint')} />
     );
   return (
-    <QueryContent query={listProps.query}>
-      {() => (
-        <SectionedList
-          // Each search starts at the top.
-          key={searchText}
-          {...listProps}
-          maintainVisibleContentPosition={anchoredScrollPosition}
-          ListEmptyComponent={emptyState}
-        />
-      )}
-    </QueryContent>
+    <QueryList
+      // Each search starts at the top.
+      key={searchText}
+      {...listProps}
+      maintainVisibleContentPosition={anchoredScrollPosition}
+      ListEmptyComponent={emptyState}
+    />
   );
 }

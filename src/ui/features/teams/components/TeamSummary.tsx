@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { addDays, getLocalDay } from '@domain/dates';
 import { getFirstName, teamRoleSchema, type TeamListItem } from '@stickside/contract';
-import { Typography } from '@ui/shared/components';
+import { Caption } from '@ui/shared/components';
 import { joinDetails, useFormatters } from '@ui/shared/i18n';
 import { useSession, useToday } from '@ui/shared/runtime';
 
@@ -39,8 +39,6 @@ function useNextMatchText(nextMatch: TeamListItem['nextMatch']): string | undefi
 export function TeamSummary({ team }: { team: TeamListItem }): ReactNode {
   const summary = joinDetails(useRolesText(team.familyRoles), useNextMatchText(team.nextMatch));
   return (
-    <Typography variant="caption" color="textMuted">
-      {summary.replace(/^./, initial => initial.toUpperCase()) || team.category}
-    </Typography>
+    <Caption>{summary.replace(/^./, initial => initial.toUpperCase()) || team.category}</Caption>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TrainingDetail } from '@stickside/contract';
-import { Avatar, ListRow, RowGroup, Section } from '@ui/shared/components';
+import { ListRow, PersonRow, RowGroup, Section } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
 
 /** It renders nothing for a guest, from whom the server omits `trainers`. */
@@ -14,10 +14,9 @@ export function TrainersSection({ trainers }: Pick<TrainingDetail, 'trainers'>):
     <Section size="large" title={t('trainings.trainers')}>
       <RowGroup>
         {trainers.map(({ id, name, photoUrl, role }) => (
-          <ListRow
+          <PersonRow
             key={id}
-            leading={<Avatar name={name} photoUrl={photoUrl} />}
-            title={name}
+            person={{ name, photoUrl }}
             subtitle={t(`common.roles.${role}`)}
             onPress={() => navigation.navigate('PlayerProfile', { id, name })}
           />

@@ -4,7 +4,8 @@ import { useTranslation } from 'react-i18next';
 import type { Club } from '@stickside/contract';
 import { useRouteQuery } from '@ui/shared/api';
 import { ClubLogoTile, EmptyState, ListRow } from '@ui/shared/components';
-import { QueryContent, Screen, SectionedList, TitleHeader } from '@ui/shared/layout';
+import { Screen, TitleHeader } from '@ui/shared/layout';
+import { QueryList } from '@ui/shared/lists/QueryList';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useRuntime } from '@ui/shared/runtime';
 
@@ -28,29 +29,25 @@ export function ClubPickerScreen({ navigation }: ScreenProps<'ClubPicker'>): Rea
 
   return (
     <Screen header={<TitleHeader title={t('welcome.pickClub')} />}>
-      <QueryContent query={clubsQuery}>
-        {({ items }) => (
-          <SectionedList
-            query={clubsQuery}
-            sections={[{ key: 'clubs', items }]}
-            renderItem={club => (
-              <ListRow
-                leading={<ClubLogoTile club={club} size={40} />}
-                title={club.name}
-                subtitle={club.address}
-                onPress={() => selectClub(club)}
-              />
-            )}
-            ListEmptyComponent={
-              <EmptyState
-                icon="flag-variant-outline"
-                title={t('welcome.noClubs')}
-                message={t('welcome.noClubsHint')}
-              />
-            }
+      <QueryList
+        query={clubsQuery}
+        sections={[{ key: 'clubs', items: clubsQuery.data?.items ?? [] }]}
+        renderItem={club => (
+          <ListRow
+            leading={<ClubLogoTile club={club} size={40} />}
+            title={club.name}
+            subtitle={club.address}
+            onPress={() => selectClub(club)}
           />
         )}
-      </QueryContent>
+        ListEmptyComponent={
+          <EmptyState
+            icon="flag-variant-outline"
+            title={t('welcome.noClubs')}
+            message={t('welcome.noClubsHint')}
+          />
+        }
+      />
     </Screen>
   );
 }

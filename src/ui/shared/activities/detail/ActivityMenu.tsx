@@ -27,6 +27,7 @@ export function ActivityMenu({ activity, title, actions }: ActivityMenuProps): R
   const { cancelActivity, confirmRestore, confirmDelete } = useActivityActions(activity);
   const [isCancelling, setIsCancelling] = useState(false);
   const { id, itemType, status, canEdit, canCancel, followingCount = 0 } = activity;
+  const cancelLabel = t(`activityDetail.${itemType}.cancel`);
   return (
     <>
       <MenuButton
@@ -47,7 +48,7 @@ export function ActivityMenu({ activity, title, actions }: ActivityMenuProps): R
             },
           canCancel &&
             status === 'scheduled' && {
-              label: t(`activityDetail.${itemType}.cancel`),
+              label: cancelLabel,
               icon: 'cancel',
               isDestructive: true,
               onPress: () => setIsCancelling(true),
@@ -69,7 +70,8 @@ export function ActivityMenu({ activity, title, actions }: ActivityMenuProps): R
       />
       {isCancelling && (
         <CancelSheet
-          itemType={itemType}
+          title={`${cancelLabel}?`}
+          submitLabel={cancelLabel}
           onSubmit={cancelActivity}
           onClose={() => setIsCancelling(false)}
         />

@@ -1,27 +1,25 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { AttendanceCounts } from '@stickside/contract';
 
-import { Inline, Stack, Typography } from '../../components';
-import { defineThemedStyles, radii, spacing } from '../../theme';
+import { Inline, SegmentedBar, Stack, Typography } from '../../components';
+import { spacing } from '../../theme';
 
 const states = ['present', 'absent', 'unknown'] as const;
 
 export function AttendanceSummary({ counts }: { counts: AttendanceCounts }): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   return (
     <Stack accessible style={styles.summary}>
-      <View style={styles.bar}>
-        {states.map(
-          state =>
-            counts[state] > 0 && (
-              <View key={state} style={[styles[state], { flex: counts[state] }]} />
-            ),
-        )}
-      </View>
+      <SegmentedBar
+        segments={states.map(state => ({
+          color: state === 'unknown' ? 'border' : state,
+          value: counts[state],
+        }))}
+        style={styles.bar}
+      />
       <Inline wraps style={styles.legend}>
         {states.map(state => (
           <Typography key={state} variant="label" color={state === 'unknown' ? 'textMuted' : state}>
@@ -33,11 +31,8 @@ export function AttendanceSummary({ counts }: { counts: AttendanceCounts }): Rea
   );
 }
 
-const useStyles = defineThemedStyles(palette => ({
+const styles = StyleSheet.create({
   summary: { padding: spacing.md },
-  bar: { flexDirection: 'row', gap: 2, height: 8, overflow: 'hidden', borderRadius: radii.full },
+  bar: { gap: 2 },
   legend: { columnGap: spacing.md, rowGap: 0 },
-  present: { backgroundColor: palette.present },
-  absent: { backgroundColor: palette.absent },
-  unknown: { backgroundColor: palette.border },
-}));
+});

@@ -1,22 +1,23 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { cancelActivityBodySchema, type ActivityType } from '@stickside/contract';
+import { cancelActivityBodySchema } from '@stickside/contract';
 
 import { FormSheet, TextField, useZodForm } from '../../forms';
 
 interface CancelSheetProps {
-  itemType: ActivityType;
+  title: string;
+  submitLabel: string;
   onSubmit: (body: { reason?: string | null }) => Promise<unknown>;
   onClose: () => void;
 }
 
-export function CancelSheet({ itemType, ...sheetProps }: CancelSheetProps): ReactNode {
+/** Asks for the optional reason of a cancellation. */
+export function CancelSheet(sheetProps: CancelSheetProps): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(cancelActivityBodySchema, { reason: '' });
-  const label = t(`activityDetail.${itemType}.cancel`);
   return (
-    <FormSheet {...sheetProps} form={form} title={`${label}?`} submitLabel={label} isDestructive>
+    <FormSheet {...sheetProps} form={form} isDestructive>
       <TextField
         control={form.control}
         name="reason"

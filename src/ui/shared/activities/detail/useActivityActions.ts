@@ -1,12 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
+import { createDetailFilter } from '@data/query/activityQueries';
 import type { ActivityDetail } from '@stickside/contract';
 
 import { useRouteMutation } from '../../api';
 import { useConfirm, useToast } from '../../feedback';
 import { useRootNavigation } from '../../navigation';
 import { useRuntime } from '../../runtime';
-import { createDetailFilter, useCacheDetail } from './useCacheDetail';
+import { useCacheDetail } from './useCacheDetail';
 
 const routeNames = {
   match: { cancel: 'cancelMatch', restore: 'restoreMatch', delete: 'deleteMatch' },

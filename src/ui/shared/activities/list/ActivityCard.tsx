@@ -4,7 +4,16 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ActivitySummary } from '@stickside/contract';
 
-import { Card, IconTile, Inline, Stack, Tag, Touchable, Typography } from '../../components';
+import {
+  Caption,
+  Card,
+  IconTile,
+  Inline,
+  Stack,
+  Tag,
+  Touchable,
+  Typography,
+} from '../../components';
 import { joinDetails, useFormatters } from '../../i18n';
 import { spacing } from '../../theme';
 import { ActivityTitle } from './ActivityTitle';
@@ -70,9 +79,7 @@ export function ActivityCard({
         <View style={styles.texts}>
           {title}
           {[details, note].filter(Boolean).map((line, index) => (
-            <Typography key={index} variant="caption" color="textMuted">
-              {line}
-            </Typography>
+            <Caption key={index}>{line}</Caption>
           ))}
           {hasTags && (
             <Inline gap="xs" wraps style={styles.tags}>

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ActivitySummary } from '@stickside/contract';
 
-import { Inline, Tag, Touchable, Typography } from '../../components';
+import { Caption, Inline, Tag, Touchable } from '../../components';
 import { spacing } from '../../theme';
 import { ActivityTitle } from './ActivityTitle';
 import { CancelledTag } from './CancelledTag';
@@ -39,11 +39,7 @@ export function FixtureRow({
       <Inline gap="xs" wraps style={styles.texts}>
         <View style={[styles.names, details !== undefined && styles.fullWidth]}>
           <ActivityTitle activity={activity} />
-          {details ? (
-            <Typography variant="caption" color="textMuted">
-              {details}
-            </Typography>
-          ) : null}
+          {details ? <Caption>{details}</Caption> : null}
         </View>
         {[activity.isPractice, isCancelled, tag].some(Boolean) && (
           <Inline gap="xs" wraps style={styles.tags}>

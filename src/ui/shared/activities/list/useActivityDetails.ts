@@ -1,14 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
 import { getLocalDay } from '@domain/dates';
+import { getLocationLabel } from '@domain/locations/getLocationLabel';
 import type { ActivitySummary } from '@stickside/contract';
 
 import { joinDetails, useFormatters } from '../../i18n';
-
-/** Returns the most specific name of the activity's first location, such as "Pitch 2". */
-function getLocationLabel({ locations: [location] }: ActivitySummary): string | undefined {
-  return location?.subLocations[0]?.name ?? location?.name;
-}
 
 /** Returns the line under an activity's title in a list. */
 export function useActivityDetails(activity: ActivitySummary): string {

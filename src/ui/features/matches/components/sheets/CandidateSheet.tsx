@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { MatchChanges } from '@stickside/contract';
-import { Button, EmptyState, SearchField, Stack, Typography } from '@ui/shared/components';
+import { Button, Caption, EmptyState, SearchField, Stack } from '@ui/shared/components';
 import { useFormSubmit } from '@ui/shared/forms';
 import { useConfirmDiscard } from '@ui/shared/forms/useConfirmDiscard';
 import { joinDetails } from '@ui/shared/i18n';
@@ -73,11 +73,7 @@ export function CandidateSheet({
         onPress={() => toggleCandidate(candidate)}
       >
         {team && <TeamName teamId={team.id} name={team.name} variant="caption" />}
-        {isExternal && (
-          <Typography variant="caption" color="textMuted">
-            {t('matches.externalReferee')}
-          </Typography>
-        )}
+        {isExternal && <Caption>{t('matches.externalReferee')}</Caption>}
       </CandidateRow>
     );
   }

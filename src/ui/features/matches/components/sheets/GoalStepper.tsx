@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 
 import { splitFixtureName } from '@domain/matches/fixtureNames';
 import { maxScore, type FixtureSide } from '@stickside/contract';
-import { Card, IconButton, Inline, Typography } from '@ui/shared/components';
+import { Card, Stepper, Typography } from '@ui/shared/components';
 import { useSession } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { spacing } from '@ui/shared/theme';
@@ -29,31 +29,15 @@ export function GoalStepper({ control, name, side }: GoalStepperProps): ReactNod
         {clubName}
       </Typography>
       {teamName ? <TeamName teamId={side.teamId} name={teamName} /> : null}
-      <Inline style={styles.stepper}>
-        <IconButton
-          icon="minus-circle-outline"
-          color="primary"
-          label={t('matches.removeGoal', { name: side.name })}
-          isDisabled={goalCount <= 0}
-          onPress={() => onChange(goalCount - 1)}
-        />
-        <Typography
-          aria-live="polite"
-          variant="display"
-          align="center"
-          allowFontScaling={false}
-          style={styles.goalCount}
-        >
-          {goalCount}
-        </Typography>
-        <IconButton
-          icon="plus-circle"
-          color="primary"
-          label={t('matches.addGoal', { name: side.name })}
-          isDisabled={goalCount >= maxScore}
-          onPress={() => onChange(goalCount + 1)}
-        />
-      </Inline>
+      <Stepper
+        value={goalCount}
+        minValue={0}
+        maxValue={maxScore}
+        decreaseLabel={t('matches.removeGoal', { name: side.name })}
+        increaseLabel={t('matches.addGoal', { name: side.name })}
+        onChange={onChange}
+        style={styles.stepper}
+      />
     </Card>
   );
 }
@@ -61,5 +45,4 @@ export function GoalStepper({ control, name, side }: GoalStepperProps): ReactNod
 const styles = StyleSheet.create({
   card: { flex: 1, alignSelf: 'stretch', alignItems: 'center', paddingVertical: spacing.md },
   stepper: { gap: 0, marginTop: 'auto', paddingTop: spacing.sm },
-  goalCount: { minWidth: 48 },
 });

@@ -4,14 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { matchesSearch, type TaskCandidate } from '@stickside/contract';
 import { useParentLabel } from '@ui/shared/activities/detail';
-import {
-  Avatar,
-  OptionRow,
-  RowGroup,
-  SearchField,
-  Section,
-  Typography,
-} from '@ui/shared/components';
+import { Avatar, Caption, OptionRow, RowGroup, SearchField, Section } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
 
 import { CandidateRow } from '../CandidateRow';
@@ -57,12 +50,12 @@ export function AssigneeList({ candidates, selectedId, onSelect }: AssigneeListP
             isSelected={candidate.id === selectedId}
             onPress={() => onSelect(candidate.id)}
           >
-            <Typography variant="caption" color="textMuted" style={styles.caption}>
+            <Caption style={styles.caption}>
               {joinDetails(
                 getParentLabel(candidate.childNames),
                 t('matches.tasks.taskCount', { count: candidate.taskCount }),
               )}
-            </Typography>
+            </Caption>
           </CandidateRow>
         ))}
       </RowGroup>

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { agendaDayCount } from '@stickside/contract';
+import { ToggleRow } from '@ui/shared/components';
+import { useRuntime } from '@ui/shared/runtime';
 
-import { ToggleRow } from '../components';
-import { useRuntime } from '../runtime';
 import { CalendarAccessNotice } from './CalendarAccessNotice';
-import { SyncStatus } from './SyncStatus';
+import { CalendarSyncStatus } from './CalendarSyncStatus';
 
 export function CalendarSyncRow(): ReactNode {
   const { t } = useTranslation();
@@ -31,7 +31,9 @@ export function CalendarSyncRow(): ReactNode {
       <ToggleRow
         icon="calendar-sync-outline"
         label={t('calendar.title')}
-        subtitle={isEnabled ? <SyncStatus /> : t('calendar.hint', { dayCount: agendaDayCount })}
+        subtitle={
+          isEnabled ? <CalendarSyncStatus /> : t('calendar.hint', { dayCount: agendaDayCount })
+        }
         isOn={isEnabled || isRequestingAccess}
         onChange={setEnabled}
       />

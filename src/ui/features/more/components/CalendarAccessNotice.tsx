@@ -2,10 +2,10 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 
-import { Button, Inline, Stack, Typography } from '../components';
-import { useLinkOpener } from '../feedback';
-import { useRuntime } from '../runtime';
-import { defineThemedStyles, radii, spacing } from '../theme';
+import { Button, Inline, Stack, Typography } from '@ui/shared/components';
+import { useLinkOpener } from '@ui/shared/feedback';
+import { useRuntime } from '@ui/shared/runtime';
+import { defineThemedStyles, radii, spacing } from '@ui/shared/theme';
 
 export function CalendarAccessNotice(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@ui/shared/components';
+import { Button } from './Button';
 
 export interface AddAction {
   /** Says what is added, as in "Add a team". */

@@ -3,15 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { getLocalDay } from '@domain/dates';
-
-import { Typography } from '../components';
-import { useFormatters } from '../i18n';
-import { useNow, useRuntime } from '../runtime';
+import { Typography } from '@ui/shared/components';
+import { useFormatters } from '@ui/shared/i18n';
+import { useNow, useRuntime } from '@ui/shared/runtime';
 
 const justNowDurationMs = 60_000;
 
 /** The progress or the last result of calendar sync, while it is switched on. */
-export function SyncStatus(): ReactNode {
+export function CalendarSyncStatus(): ReactNode {
   const { t } = useTranslation();
   const { formatTime, formatDate } = useFormatters();
   const now = useNow();

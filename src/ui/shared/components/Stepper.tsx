@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+
+import { IconButton } from './IconButton';
+import { Inline } from './Stack';
+import { Typography } from './Typography';
+
+interface StepperProps extends Pick<ViewProps, 'style'> {
+  value: number;
+  minValue: number;
+  maxValue: number;
+  decreaseLabel: string;
+  increaseLabel: string;
+  onChange: (value: number) => void;
+}
+
+/** Edits a small integer without a keyboard. */
+export function Stepper({
+  value,
+  minValue,
+  maxValue,
+  decreaseLabel,
+  increaseLabel,
+  onChange,
+  style,
+}: StepperProps): ReactNode {
+  return (
+    <Inline style={style}>
+      <IconButton
+        icon="minus-circle-outline"
+        color="primary"
+        label={decreaseLabel}
+        isDisabled={value <= minValue}
+        onPress={() => onChange(value - 1)}
+      />
+      <Typography
+        aria-live="polite"
+        variant="display"
+        align="center"
+        allowFontScaling={false}
+        style={styles.value}
+      >
+        {value}
+      </Typography>
+      <IconButton
+        icon="plus-circle"
+        color="primary"
+        label={increaseLabel}
+        isDisabled={value >= maxValue}
+        onPress={() => onChange(value + 1)}
+      />
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ value: { minWidth: 48 } });
