@@ -35,7 +35,7 @@ export function isRouteQuery(
   return routeNames.some(routeName => routeName === queryKey[0]);
 }
 
-export function createRouteFilter(routeNames: readonly RouteName[]): QueryFilters {
+function createRouteFilter(routeNames: readonly RouteName[]): QueryFilters {
   return { predicate: query => isRouteQuery(query, routeNames) };
 }
 

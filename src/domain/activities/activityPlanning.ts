@@ -6,7 +6,7 @@ import type { TimeRange } from './activityTimes';
 export type ScheduleFields = Partial<TimeRange> & { locationIds?: string[] };
 
 /** `moved` is a change to another day, after which everyone answers again. */
-export type Announcement = 'created' | 'changed' | 'moved';
+type Announcement = 'created' | 'changed' | 'moved';
 
 /** Returns the teams in which the member, and not just their child, has one of `roles`. */
 export function listTeamsByRole(

@@ -1,6 +1,6 @@
 import type { ActivitySummary } from '@stickside/contract';
 
-export type MatchOutcome = 'won' | 'drawn' | 'lost';
+type MatchOutcome = 'won' | 'drawn' | 'lost';
 
 type ScoredMatch = Pick<ActivitySummary, 'status' | 'fixture' | 'scoreHome' | 'scoreAway'>;
 

@@ -5,7 +5,7 @@ import { spacing } from '../theme';
 import { Inline, Stack } from './Stack';
 import { Caption, Typography } from './Typography';
 
-export interface SectionHeaderProps {
+interface SectionHeaderProps {
   title: string;
   /** Muted text after the title, such as a date or a count. */
   detail?: string;

@@ -20,7 +20,7 @@ import { spacing } from '../theme';
 /** A fixed list up to this length gets a sheet that fits it, without a search field. */
 const maxCompactOptionCount = 8;
 
-export interface PickerOption {
+interface PickerOption {
   id: string;
   name: string;
   /** What the search looks in. Defaults to `name`. */

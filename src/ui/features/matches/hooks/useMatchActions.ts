@@ -7,7 +7,7 @@ import type { MenuAction } from '@ui/shared/layout';
 export type MatchSheetName = 'meeting' | 'score' | 'referees' | 'substitutes' | 'codes';
 
 /** The action that opens each sheet; undefined when it is not available to the user now. */
-export type MatchActions = Partial<Record<MatchSheetName, MenuAction>>;
+type MatchActions = Partial<Record<MatchSheetName, MenuAction>>;
 
 export interface MatchSectionProps {
   match: MatchDetail;

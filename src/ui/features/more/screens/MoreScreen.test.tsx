@@ -91,9 +91,14 @@ describe('the rows', () => {
     expect(screen.getByRole('button', { name: /^Favourite teams/ })).toHaveTextContent(/2/);
   });
 
-  it('count the unread messages, again after a refresh', async () => {
-    const app = await launchMore({ club: { modules: allModules } });
+  it('count the unread messages', async () => {
+    await launchMore({ club: { modules: allModules } });
+
     expect(screen.getByText('3 new')).toBeVisible();
+  });
+
+  it('count the unread messages again after a refresh', async () => {
+    const app = await launchMore({ club: { modules: allModules } });
     app.server.respond('listConversations', { items: [], totalUnreadCount: 0 });
 
     await pullToRefresh();
