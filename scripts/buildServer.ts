@@ -23,7 +23,8 @@ const manifest = {
   version: serverManifest.version,
   private: true,
   type: 'module',
-  scripts: { 'server:start': 'node main.js', 'club:create': 'node createClubCommand.js' },
+  // Without `exec`, a shell stays between npm and the server and does not pass SIGTERM on.
+  scripts: { 'server:start': 'exec node main.js', 'club:create': 'node createClubCommand.js' },
   dependencies,
   overrides: { 'light-my-request': rootManifest.overrides['light-my-request'] },
   engines: serverManifest.engines,

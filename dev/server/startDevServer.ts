@@ -1,12 +1,9 @@
 import { z } from 'zod';
 
-import { createDatabase } from '@server/db/database';
-import { migrateDatabase } from '@server/db/migrateDatabase';
 import { parseVariables, portSchema } from '@server/environment';
 
 import { assertPortFree } from '../assertPortFree';
-import { ensureLocalDatabase, getDatabaseUrl } from '../database/localDatabases';
-import { seedDemoClub } from '../seed/seedDemoClub';
+import { prepareDevDatabase } from '../database/prepareDevDatabase';
 import { selectDevFeed } from './selectDevFeed';
 import { startLocalServer, type LocalServer } from './startLocalServer';
 
@@ -17,24 +14,10 @@ const variablesSchema = z.object({
   NATIONAL_NEWS_FEED_URL: z.url().optional(),
 });
 
-/** Creates, migrates and seeds the database, each only when needed. */
-async function prepareDatabase(databaseUrl: string): Promise<void> {
-  await ensureLocalDatabase(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
-  await migrateDatabase(databaseUrl);
-  const db = createDatabase(databaseUrl);
-  try {
-    const existingClub = await db.selectFrom('clubs').select('id').executeTakeFirst();
-    if (!existingClub) await seedDemoClub(db, new Date());
-  } finally {
-    await db.destroy();
-  }
-}
-
 export async function startDevServer(): Promise<LocalServer> {
   const { HOST, PORT, NATIONAL_NEWS_FEED_URL } = parseVariables(variablesSchema, process.env);
   await assertPortFree(PORT, 'PORT');
-  const databaseUrl = getDatabaseUrl();
-  await prepareDatabase(databaseUrl);
+  const databaseUrl = await prepareDevDatabase();
   const { feedUrl, feedReader } = selectDevFeed(NATIONAL_NEWS_FEED_URL);
   return startLocalServer({
     databaseUrl,

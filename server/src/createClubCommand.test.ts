@@ -46,8 +46,26 @@ describe('club:create', () => {
     });
   });
 
-  it('names DATABASE_URL when it is not set', async () => {
-    const result = runCreateClub('', [...clubOptions, '--admin-email', email]);
+  it('names DATABASE_URL and the cause when the database does not exist', async () => {
+    const database = await createTemporaryDatabase();
+    await database.drop();
+
+    const result = runCreateClub(database.url, [...clubOptions, '--admin-email', email]);
+
+    await expect(result).rejects.toMatchObject({
+      code: 1,
+      stderr: expect.stringMatching(`DATABASE_URL: .*${database.name}`),
+    });
+  });
+
+  it('has no default for DATABASE_URL in its production entry point', async () => {
+    const command = ['--import', 'tsx', 'server/src/createClubCommand.ts'];
+
+    const result = promisify(execFile)(
+      process.execPath,
+      [...command, ...clubOptions, '--admin-email', email],
+      { env: {} },
+    );
 
     await expect(result).rejects.toMatchObject({
       code: 1,

@@ -16,6 +16,21 @@ const vapid = createVapidVariables();
 const allVariables = { ...requiredVariables, ...apns, ...vapid };
 
 describe('readEnvironment', () => {
+  it('reads TRUSTED_PROXIES as a list of addresses and ranges', () => {
+    const environment = readEnvironment({
+      ...requiredVariables,
+      TRUSTED_PROXIES: '::1, 10.0.0.0/8',
+    });
+
+    expect(environment.TRUSTED_PROXIES).toEqual(['::1', '10.0.0.0/8']);
+  });
+
+  it('names TRUSTED_PROXIES when it holds a host name', () => {
+    const variables = { ...requiredVariables, TRUSTED_PROXIES: 'proxy' };
+
+    expect(() => readEnvironment(variables)).toThrow('TRUSTED_PROXIES');
+  });
+
   it.each(Object.keys(requiredVariables))('has no default for %s', name => {
     expect(() => readEnvironment({ ...requiredVariables, [name]: undefined })).toThrow(name);
   });

@@ -10,6 +10,8 @@ export const databaseUrlSchema = z.url({
 const portError = 'must be an integer from 1 to 65535';
 export const portSchema = z.coerce.number(portError).int(portError).min(1).max(65535);
 
+const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
 const environmentSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
   SERVER_SECRET: z.string('must be random text of at least 32 characters').min(32),
@@ -21,6 +23,10 @@ const environmentSchema = z.object({
   TRUSTED_PROXIES: z
     .string()
     .transform(text => text.split(',').map(address => address.trim()))
+    .refine(
+      addresses => addresses.every(address => proxyAddressSchema.safeParse(address).success),
+      'must be IP addresses or CIDR ranges, separated by commas',
+    )
     .default([]),
   REQUESTS_PER_MINUTE_PER_IP: z.coerce.number().int().positive().default(12_000),
   SIGN_IN_REQUESTS_PER_HOUR_PER_IP: z.coerce.number().int().positive().default(2_000),

@@ -32,7 +32,11 @@ runCommand(async () => {
     pushSender,
     feedReader: createFeedReader(),
   });
-  await server.listen({ host: environment.HOST, port: environment.PORT });
+  await server
+    .listen({ host: environment.HOST, port: environment.PORT })
+    .catch((cause: unknown) => {
+      throw new Error('Cannot listen on HOST and PORT', { cause });
+    });
   for (const warning of listPushWarnings(environment)) server.log.warn(warning);
   const worker = startWorker(environment.DATABASE_URL, { clock, pushSender, log: server.log });
   registerShutdownHandler(async () => {

@@ -1,7 +1,8 @@
 function describeError(error: unknown): string {
   // A refused connection to a dual-stack host is an AggregateError with an empty message.
   if (error instanceof AggregateError) return error.errors.map(describeError).join('\n');
-  return error instanceof Error ? error.message : String(error);
+  if (!(error instanceof Error)) return String(error);
+  return error.cause ? `${error.message}: ${describeError(error.cause)}` : error.message;
 }
 
 /** Runs a command-line entry point. A failure prints its message and exits with status 1. */

@@ -27,6 +27,8 @@ export async function migrateDatabase(databaseUrl: string): Promise<void> {
     const { error } = await migrator.migrateToLatest();
     if (error instanceof Error) throw error;
     await runMigrations({ connectionString: databaseUrl });
+  } catch (cause) {
+    throw new Error('Cannot open or migrate the database of DATABASE_URL', { cause });
   } finally {
     await db.destroy();
   }
