@@ -1,0 +1,120 @@
+import { screen } from '@testing-library/react-native';
+
+import { listReleaseVersions, readFixture } from '@dev/compatibility/releaseFixtures';
+import { buildPotEntry } from '@dev/fakeServer/fixtures/pot';
+import { enterText, press, TestApp } from '@dev/testing/TestApp';
+
+describe.each(listReleaseVersions())('the device storage of release %s', version => {
+  /** Home never responds, so that everything on screen comes from the storage. */
+  function createApp() {
+    const app = new TestApp({ user: 'none' });
+    const storedItems = JSON.parse(readFixture(version, 'deviceStorage.json'));
+    Object.assign(app.services.keyValueStorage.items, storedItems);
+    app.services.clock.setTime('2027-03-11T12:05:00Z');
+    app.server.hang('getHome');
+    return app;
+  }
+
+  it('keeps the session', async () => {
+    await createApp().launch();
+
+    await press('Meer');
+
+    expect(screen.getByText('Sanne Visser')).toBeVisible();
+  });
+
+  it('keeps the chosen language', async () => {
+    await createApp().launch();
+
+    expect(screen.getByRole('heading', { name: 'Jouw agenda' })).toBeVisible();
+  });
+
+  it('keeps the favourite teams', async () => {
+    const app = createApp();
+
+    await app.launch();
+
+    expect(app.server.getRequests('getHome')[0].query.teamIds).toEqual([
+      '00000000-0000-4000-8000-000000000002',
+    ]);
+  });
+
+  it('replays the outbox with the time of the tap', async () => {
+    const app = createApp();
+
+    await app.launch();
+
+    expect(app.server.getRequests('setAttendance')).toMatchObject([
+      { body: { itemType: 'match', state: 'present', queueDurationMs: 5 * 60_000 } },
+    ]);
+  });
+
+  it('shows the cached agenda', async () => {
+    await createApp().launch();
+
+    expect(screen.getByText('Zwaluwen D3')).toBeVisible();
+  });
+
+  it('shows the cached first page of the news', async () => {
+    const app = createApp();
+    app.server.hang('listNews');
+    await app.launch();
+
+    await press('Nieuws');
+
+    expect(screen.getByText('New turf')).toBeVisible();
+  });
+
+  it('keeps calendar sync on', async () => {
+    await createApp().launch();
+
+    await press('Meer');
+
+    expect(screen.getByRole('switch')).toBeChecked();
+  });
+
+  it('does not ask for notification permission again', async () => {
+    const app = createApp();
+    app.services.push.permission = 'undetermined';
+
+    await app.launch();
+
+    expect(screen.queryByRole('button', { name: 'Niet nu' })).toBeNull();
+  });
+
+  it('registers the device with guest news switched off', async () => {
+    const app = createApp();
+
+    await app.launch();
+
+    expect(app.server.getRequests('registerDevice')[0].body.isNewsEnabled).toBe(false);
+  });
+
+  it("keeps the standings' details expanded", async () => {
+    const app = createApp();
+    app.services.network.setConnected(false);
+    await app.launch();
+    await press('Teams');
+    await enterText(/zoek/i, 'Dames 2');
+    await press(/Dames 2/);
+
+    await press('Stand', 'tab');
+
+    expect(screen.getByRole('switch', { name: 'Details' })).toBeChecked();
+  });
+
+  it('retries an unconfirmed pot entry with its stored id', async () => {
+    const app = createApp();
+    app.server.hang('listPots');
+    app.server.hang('getPot');
+    app.server.respond('createPotEntry', ({ body }) => buildPotEntry(body));
+    await app.launch();
+    await press('Meer');
+    await press('Pot');
+
+    await press(/^Streep 1 biertje/);
+
+    const [{ body }] = app.server.getRequests('createPotEntry');
+    expect(readFixture(version, 'deviceStorage.json')).toContain(body.id);
+  });
+});
