@@ -53,6 +53,7 @@ export function DetailScreen<Data>({
             {...refreshProps}
             tintColor={palette.onHero}
             progressViewOffset={barHeight}
+            style={styles.refreshControl}
           />
         }
       >
@@ -78,5 +79,7 @@ const useStyles = defineThemedStyles(palette => ({
     height: '50%',
     backgroundColor: palette.hero,
   },
+  // iOS draws the spinner behind the content, and `progressViewOffset` moves it under the hero.
+  refreshControl: { zIndex: 1 },
   scrollContent: { flexGrow: 1, backgroundColor: palette.background },
 }));

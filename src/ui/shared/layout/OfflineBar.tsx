@@ -14,7 +14,7 @@ export function OfflineBar(): ReactNode {
   const waitingCount = useStore(outbox.store, () => outbox.getWaitingAnswers().length);
   if (useIsOnline()) return null;
   return (
-    <Inline role="status" aria-live="polite" style={styles.bar}>
+    <Inline accessible role="status" aria-live="polite" style={styles.bar}>
       <Icon name="cloud-off-outline" size={18} color="duty" />
       <Typography variant="caption" weight="semiBold" color="duty" style={styles.text}>
         {joinDetails(

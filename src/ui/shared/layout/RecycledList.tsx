@@ -41,7 +41,8 @@ export function RecycledList<Item>({ query, ...listProps }: RecycledListProps<It
       ListFooterComponent={
         query?.isFetchingNextPage ? (
           <ActivityIndicator
-            aria-label={t('common.loading')}
+            accessible
+            accessibilityLabel={t('common.loading')}
             color={palette.primary}
             style={styles.spinner}
           />

@@ -1,9 +1,10 @@
 import { useContext, type ReactNode } from 'react';
-import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 
 import { Stack } from '../components';
 import { spacing } from '../theme';
 import { ContentInsetContext } from './bottomInset';
+import { useFocusedFieldScroll } from './useFocusedFieldScroll';
 import { usePullToRefresh, type RefreshableQuery } from './usePullToRefresh';
 
 interface ContentProps {
@@ -27,12 +28,16 @@ export function ScrollContent({
   ...contentProps
 }: ContentProps & { query?: RefreshableQuery }): ReactNode {
   const refreshProps = usePullToRefresh(query);
+  const { scrollViewProps, contentViewProps } = useFocusedFieldScroll();
   return (
     <ScrollView
+      {...scrollViewProps}
       keyboardShouldPersistTaps="handled"
       refreshControl={query && <RefreshControl {...refreshProps} />}
     >
-      <PaddedContent {...contentProps} />
+      <View {...contentViewProps}>
+        <PaddedContent {...contentProps} />
+      </View>
     </ScrollView>
   );
 }

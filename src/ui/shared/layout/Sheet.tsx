@@ -13,7 +13,7 @@ const entranceDistance = 48;
 
 export interface SheetProps {
   title: string;
-  /** Called by the close button, the backdrop and Android's back button. */
+  /** Called by the close button, the backdrop, Android's back button and VoiceOver's escape. */
   onClose: () => void;
   /** Takes the full height, which a `RecycledList` needs. By default the sheet fits its content. */
   isFullHeight?: boolean;
@@ -52,8 +52,17 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
       onRequestClose={onClose}
     >
       <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          accessible={false}
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View
+          onAccessibilityEscape={onClose}
+          // Focus events bubble through a modal, and would scroll the `ScrollContent` behind it.
+          onFocus={event => event.stopPropagation()}
           style={[
             styles.sheet,
             isFullHeight && styles.fullHeight,

@@ -38,7 +38,7 @@ export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactN
   }
   return (
     <View style={[styles.toast, { bottom: bottomInset + spacing.md }, !action && styles.passive]}>
-      <Inline>
+      <Inline style={styles.content}>
         <Icon
           name={kind === 'error' ? 'alert-circle' : 'check-circle'}
           size={20}
@@ -47,14 +47,14 @@ export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactN
         <Typography role="alert" weight="medium" color="background" style={styles.message}>
           {message}
         </Typography>
-        {action && (
-          <Touchable onPress={runAction} style={styles.action}>
-            <Typography weight="extraBold" color="background">
-              {action.label}
-            </Typography>
-          </Touchable>
-        )}
       </Inline>
+      {action && (
+        <Touchable onPress={runAction} style={styles.action}>
+          <Typography weight="extraBold" color="background">
+            {action.label}
+          </Typography>
+        </Touchable>
+      )}
     </View>
   );
 }
@@ -64,11 +64,18 @@ const useStyles = defineThemedStyles(palette => ({
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,
     backgroundColor: palette.text,
   },
   passive: { pointerEvents: 'none' },
+  // The action moves under the message when less than `flexBasis` would be left beside it.
+  content: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   message: { flex: 1, paddingVertical: spacing.md },
-  action: { justifyContent: 'center', paddingHorizontal: spacing.xs },
+  action: { justifyContent: 'center', maxWidth: '100%', paddingHorizontal: spacing.xs },
 }));
