@@ -1,26 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { Image, StyleSheet, type LayoutRectangle } from 'react-native';
-import Gallery, { type RenderItemInfo } from 'react-native-awesome-gallery';
+import { StyleSheet, type LayoutRectangle } from 'react-native';
+import Gallery from 'react-native-awesome-gallery';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import type { ImageGalleryProps } from '@domain/services/NativeViews';
 
-type GalleryImage = ImageGalleryProps['images'][number];
-
-/** The library's default image has no size: it uses the removed `absoluteFillObject`. */
-function renderImage({ item, setImageDimensions }: RenderItemInfo<GalleryImage>): ReactElement {
-  return (
-    <Image
-      source={{ uri: item.url }}
-      alt={item.name}
-      resizeMode="contain"
-      style={StyleSheet.absoluteFill}
-      onLoad={({ nativeEvent: { source } }) =>
-        setImageDimensions({ width: source.width, height: source.height })
-      }
-    />
-  );
-}
+import { GalleryImage } from './GalleryImage';
 
 export function ImageGallery({
   images,
@@ -43,7 +28,9 @@ export function ImageGallery({
           initialIndex={initialIndex}
           numToRender={3}
           keyExtractor={(_image, index) => index}
-          renderItem={renderImage}
+          renderItem={({ item, setImageDimensions }) => (
+            <GalleryImage key={item.url} {...item} onLoad={setImageDimensions} />
+          )}
           onIndexChange={onIndexChange}
           onSwipeToClose={onSwipeToClose}
         />

@@ -45,6 +45,8 @@ export function IosDateTimeDialog({
     <Modal transparent animationType="fade" onRequestClose={onCancel}>
       <View
         style={[styles.container, { backgroundColor: colors.backdrop }]}
+        // A flattened view is not the native parent of its children, and receives no escape gesture.
+        collapsable={false}
         onAccessibilityEscape={onCancel}
       >
         <Pressable accessible={false} style={styles.container} onPress={onCancel} />

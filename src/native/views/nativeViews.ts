@@ -1,21 +1,8 @@
-import { lazy, Suspense, type ComponentType, type FunctionComponent } from 'react';
 import { Platform } from 'react-native';
 
 import type { NativeViews } from '@domain/services/NativeViews';
 
-/** Returns a view whose module, and so its native library, is evaluated on the first render. */
-function createLazyView<Props extends object>(
-  loadView: () => Promise<FunctionComponent<Props>>,
-): ComponentType<Props> {
-  const LoadedView = lazy(async () => ({ default: await loadView() }));
-  return function LazyView(props: Props) {
-    return (
-      <Suspense>
-        <LoadedView {...props} />
-      </Suspense>
-    );
-  };
-}
+import { createLazyView } from './createLazyView';
 
 export const nativeViews: NativeViews = {
   WebPage: createLazyView(async () => (await import('./WebPage')).WebPage),
