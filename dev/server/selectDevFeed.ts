@@ -1,7 +1,9 @@
 import { createFeedReader } from '@server/adapters/feedReader';
-import type { FeedReader } from '@server/dependencies';
+import type { Clock, FeedReader } from '@server/dependencies';
 
 import { FakeFeedReader } from './FakeFeedReader';
+
+export const fakeFeedUrl = 'https://example.org/hockey.xml';
 
 const itemIntervalMs = 17 * 60 * 60 * 1000;
 
@@ -17,13 +19,16 @@ const fakeTitles = [
 ];
 
 /** Reads the real feed when `feedUrl` is set, and a fake one otherwise. */
-export function selectDevFeed(feedUrl?: string): { feedUrl: string; feedReader: FeedReader } {
+export function selectDevFeed(
+  clock: Clock,
+  feedUrl?: string,
+): { feedUrl: string; feedReader: FeedReader } {
   if (feedUrl) return { feedUrl, feedReader: createFeedReader() };
   const feedReader = new FakeFeedReader();
   feedReader.result = fakeTitles.map((title, index) => ({
     title,
     url: `https://example.org/hockey/${index + 1}`,
-    publishedAt: new Date(Date.now() - index * itemIntervalMs).toISOString(),
+    publishedAt: new Date(clock.now().getTime() - index * itemIntervalMs).toISOString(),
   }));
-  return { feedUrl: 'https://example.org/hockey.xml', feedReader };
+  return { feedUrl: fakeFeedUrl, feedReader };
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { systemClock } from '@server/adapters/systemClock';
 import { parseVariables, portSchema } from '@server/environment';
 
 import { assertPortFree } from '../assertPortFree';
@@ -18,10 +19,10 @@ export async function startDevServer(): Promise<LocalServer> {
   const { HOST, PORT, NATIONAL_NEWS_FEED_URL } = parseVariables(variablesSchema, process.env);
   await assertPortFree(PORT, 'PORT');
   const databaseUrl = await prepareDevDatabase();
-  const { feedUrl, feedReader } = selectDevFeed(NATIONAL_NEWS_FEED_URL);
+  const { feedUrl, feedReader } = selectDevFeed(systemClock, NATIONAL_NEWS_FEED_URL);
   return startLocalServer({
     databaseUrl,
-    clock: { now: () => new Date() },
+    clock: systemClock,
     feedReader,
     config: { nationalNewsFeedUrl: feedUrl },
     host: HOST,

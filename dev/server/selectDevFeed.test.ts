@@ -1,0 +1,15 @@
+import { describe, expect, it } from 'vitest';
+
+import { FakeClock } from '../FakeClock';
+import { selectDevFeed } from './selectDevFeed';
+
+describe('selectDevFeed', () => {
+  it('dates the fake items from the clock', async () => {
+    const clock = new FakeClock();
+    const { feedUrl, feedReader } = selectDevFeed(clock);
+
+    const [newestItem] = await feedReader.readFeed(feedUrl);
+
+    expect(newestItem?.publishedAt).toBe(clock.now().toISOString());
+  });
+});
