@@ -5,16 +5,14 @@ import { assertAllowed } from '../../http/HttpError';
 import { assertActiveTeam, replaceLocations } from '../activities/activityLinks';
 import { getActivity } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';
-import { isUpcoming } from '../activities/activityStatus';
 import { insertActivity } from '../activities/insertActivity';
 import { lockActivity } from '../activities/lockActivities';
 import { notifyOncePerMember } from '../activities/notifications/audiences';
 import { buildChangeNotifications } from '../activities/notifications/buildChangeNotifications';
-import { buildActivityNotification } from '../activities/notifications/buildNotification';
+import { notifyUpcoming } from '../activities/notifications/notifyUpcoming';
 import { assertEditable } from '../activities/permissions';
 import { mergeTimeRange, parseTimeRange } from '../activities/timeRange';
 import { isTeamManager } from '../auth/caller';
-import { enqueueNotification } from '../notifications/enqueueNotification';
 
 async function authorizeEventTeam(context: MemberContext, teamId: string): Promise<void> {
   await assertActiveTeam(context, teamId);
@@ -29,12 +27,7 @@ export async function createEvent(context: RouteContext<'createEvent'>): Promise
   if (isInserted) await replaceLocations(context, [id], locationIds);
 
   const event = await getActivity(context, 'event', id);
-  if (isInserted && isUpcoming(event, context.now)) {
-    await enqueueNotification(
-      context,
-      buildActivityNotification(context.caller.club, event, 'created'),
-    );
-  }
+  if (isInserted) await notifyUpcoming(context, [event], 'created');
   return event;
 }
 

@@ -7,17 +7,15 @@ import { createFieldError } from '../../http/HttpError';
 import { replaceAssignments, replaceLocations } from '../activities/activityLinks';
 import { defineActivityQuery, getActivity } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';
-import { isUpcoming } from '../activities/activityStatus';
 import { insertActivity } from '../activities/insertActivity';
 import { addLocalDays, countDaysBetween, getLocalDate } from '../activities/localDays';
-import { buildActivityNotification } from '../activities/notifications/buildNotification';
+import { notifyUpcoming } from '../activities/notifications/notifyUpcoming';
 import {
   createTimeRange,
   getDurationMs,
   parseTimeRange,
   type TimeRange,
 } from '../activities/timeRange';
-import { enqueueNotification } from '../notifications/enqueueNotification';
 import { authorizeTrainingTeam } from './authorizeTrainingTeam';
 
 const selectSeries = defineActivityQuery<[clubId: string, seriesId: string]>(
@@ -51,23 +49,19 @@ export async function createTraining(
 ): Promise<ActivityRecord> {
   const { id = randomUUID(), teamId } = context.body;
   await authorizeTrainingTeam(context, teamId);
-  if (
-    await insertActivity(context, { id, type: 'training', teamId, ...parseTimeRange(context.body) })
-  ) {
-    await saveTrainingLinks(context, [id]);
-  }
-  return getActivity(context, 'training', id);
+  const values = { id, type: 'training', teamId, ...parseTimeRange(context.body) } as const;
+  const isInserted = await insertActivity(context, values);
+  if (isInserted) await saveTrainingLinks(context, [id]);
+  const training = await getActivity(context, 'training', id);
+  if (isInserted) await notifyUpcoming(context, [training], 'created');
+  return training;
 }
 
 export async function createTrainingSeries(
   context: RouteContext<'createTrainingSeries'>,
 ): Promise<ActivityRecord[]> {
-  const {
-    db,
-    now,
-    body,
-    caller: { club, memberId },
-  } = context;
+  const { db, caller, body } = context;
+  const { club, memberId } = caller;
   const { id = randomUUID(), teamId } = body;
   await authorizeTrainingTeam(context, teamId);
   const firstRange = parseTimeRange(body);
@@ -86,13 +80,6 @@ export async function createTrainingSeries(
   await saveTrainingLinks(context, [id, ...repetitions.map(repetition => repetition.id)]);
 
   const trainings = await selectSeries(db, club.id, id);
-  const [nextTraining, ...laterTrainings] = trainings.filter(training => isUpcoming(training, now));
-  if (nextTraining) {
-    const isSeries = laterTrainings.length > 0;
-    await enqueueNotification(
-      context,
-      buildActivityNotification(club, nextTraining, 'created', { isSeries }),
-    );
-  }
+  await notifyUpcoming(context, trainings, 'created');
   return trainings;
 }

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { describe, expect, it } from 'vitest';
 
 import { deliverTitles } from '@dev/testing/deliverTitles';
@@ -75,6 +77,33 @@ describe('POST /trainings', () => {
         { name: 'Sofía', role: 'coach' },
       ],
     });
+  });
+
+  it('notifies the team of an upcoming training once, also when the request is retried', async () => {
+    const team = await createClubTeam(server);
+    const as = await createActor(team, 'trainer');
+    const device = await createDevice(await createActor(team, 'player'));
+    const body = { id: randomUUID(), teamId: team.id, ...times };
+
+    await server.request('createTraining', { as, body });
+    await server.request('createTraining', { as, body });
+
+    expect(await deliverTitles(server, [device])).toEqual([['New: Training MO14-1']]);
+  });
+
+  it('notifies nobody of a training that has ended', async () => {
+    const team = await createClubTeam(server);
+    const as = await createActor(team, 'trainer');
+    const device = await createDevice(await createActor(team, 'player'));
+    server.clock.setTime(times.endsAt);
+
+    const response = await server.request('createTraining', {
+      as,
+      body: { teamId: team.id, ...times },
+    });
+
+    expect(response.status).toBe(200);
+    expect(await deliverTitles(server, [device])).toEqual([[]]);
   });
 
   it('returns 404 for a deactivated trainer', async () => {
