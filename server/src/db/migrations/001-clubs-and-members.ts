@@ -67,7 +67,7 @@ create table members (
   foreign key (club_id, photo_file_id) references files (club_id, id)
 );
 create index on members (email);
-create index on members (club_id, search_name, id);
+create index on members (club_id, search_name, id) include (status);
 alter table files add foreign key (uploader_id) references members on delete set null;
 
 create table parent_links (

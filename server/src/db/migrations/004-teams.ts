@@ -23,7 +23,7 @@ create table team_roles (
   foreign key (club_id, team_id) references teams (club_id, id) on delete cascade,
   foreign key (club_id, member_id) references members (club_id, id) on delete cascade
 );
-create index on team_roles (member_id);
+create index on team_roles (member_id) include (team_id, role);
 
 -- Archiving a team moves its roles here, so that team_roles holds only roles that give rights.
 create table archived_team_roles (

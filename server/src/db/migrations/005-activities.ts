@@ -56,6 +56,8 @@ create table activities (
     on delete set null (opponent_team_id)
 );
 create index on activities (team_id, ends_at, starts_at);
+create index on activities (team_id, ends_at) include (starts_at, is_time_known)
+  where type = 'match' and status = 'scheduled';
 create index on activities (opponent_team_id, ends_at) where opponent_team_id is not null;
 create index on activities (club_id, type, starts_at, id);
 create index on activities (club_id, starts_at, id) where status = 'played';
@@ -90,11 +92,11 @@ create table activity_locations (
   activity_id uuid not null,
   location_id uuid not null,
   position smallint not null,
-  primary key (activity_id, location_id),
+  primary key (activity_id, location_id) include (position),
   foreign key (activity_id, club_id) references activities (id, club_id) on delete cascade,
   foreign key (club_id, location_id) references locations (club_id, id) on delete cascade
 );
-create index on activity_locations (location_id);
+create index on activity_locations (location_id) include (activity_id);
 
 -- Members who take part in one activity, whatever their teams.
 create table activity_assignments (
@@ -103,7 +105,7 @@ create table activity_assignments (
   member_id uuid not null,
   role assignment_role not null,
   team_id uuid check ((team_id is null) = (role = 'referee')),
-  primary key (activity_id, member_id, role),
+  primary key (activity_id, member_id, role) include (team_id),
   foreign key (activity_id, club_id) references activities (id, club_id) on delete cascade,
   foreign key (club_id, member_id) references members (club_id, id) on delete cascade,
   foreign key (club_id, team_id) references teams (club_id, id) on delete cascade

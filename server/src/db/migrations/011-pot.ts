@@ -35,4 +35,5 @@ create table pot_entries (
 create index on pot_entries (team_id, created_at, sequence_number);
 create index on pot_entries (team_id, member_id) include (balance_change_cents);
 create index on pot_entries (member_id);
+create index on pot_entries (logged_by_id) where logged_by_id is not null;
 `;

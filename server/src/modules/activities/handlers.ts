@@ -3,14 +3,14 @@ import type { activityRoutes } from '@stickside/contract';
 import { runInTransaction } from '../../db/database';
 import type { RouteContext, RouteHandlers, RouteResult } from '../../http/context';
 import { requireFound } from '../../http/HttpError';
-import { defineActivityQuery } from './activityQueries';
 import { hasOnlyArchivedTeamsSql } from './archivedTeams';
 import { buildActivitySummary } from './buildActivitySummary';
 import { cancelScheduledActivities } from './cancellation';
+import { defineActivityListQuery } from './defineActivityListQuery';
 import { lockActivities } from './lockActivities';
 import { sendReminder } from './sendReminder';
 
-const selectDayActivities = defineActivityQuery<[clubId: string, from: Date, to: Date, now: Date]>(
+const selectDayActivities = defineActivityListQuery<[from: Date, to: Date, now: Date]>(
   'selectDayActivities',
   `where club_id = $1 and type in ('match', 'training') and starts_at >= $2 and starts_at < $3
     and (ends_at <= $4 or not ${hasOnlyArchivedTeamsSql})
@@ -36,10 +36,10 @@ export const activityHandlers: RouteHandlers<typeof activityRoutes> = {
   sendReminder: context => runInTransaction(context, sendReminder),
   cancelActivities: context => runInTransaction(context, cancelActivities),
 
-  async listDayActivities({ db, caller, now, query }) {
+  async listDayActivities(context) {
+    const { caller, now, query } = context;
     const activities = await selectDayActivities(
-      db,
-      caller.club.id,
+      context,
       new Date(query.from),
       new Date(query.to),
       now,

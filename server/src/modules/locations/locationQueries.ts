@@ -1,7 +1,13 @@
 import { compareNames, groupBy, type ClubLocation, type LocationTree } from '@stickside/contract';
 
+import { definePreparedQuery } from '../../db/database';
 import type { ClubContext } from '../../http/context';
 import { requireFound } from '../../http/HttpError';
+
+const selectLocations = definePreparedQuery<[clubId: string], ClubLocation>(
+  'selectLocations',
+  'select id, name, address, lat, lng, parent_id as "parentId" from locations where club_id = $1',
+);
 
 /** Returns a location of the caller's club, or throws 404. */
 export async function getLocation({ db, caller }: ClubContext, id: string): Promise<ClubLocation> {
@@ -15,11 +21,7 @@ export async function getLocation({ db, caller }: ClubContext, id: string): Prom
 
 /** Returns the club's top-level locations with their sub-locations, both in natural order. */
 export async function listLocationTrees({ db, caller }: ClubContext): Promise<LocationTree[]> {
-  const locations = await db
-    .selectFrom('locations')
-    .selectAll()
-    .where('clubId', '=', caller.club.id)
-    .execute();
+  const locations = await selectLocations(db, caller.club.id);
   locations.sort((first, second) => compareNames(first.name, second.name));
   const locationsByParentId = groupBy(locations, location => location.parentId);
   return (locationsByParentId.get(null) ?? []).map(location => ({

@@ -43,11 +43,12 @@ export async function listMatchCandidates(
   const match = await getActivity(context, 'match', params.id);
   assertAllowed(canManageActivity(caller, match), `assign members to match ${match.id}`);
 
-  const [memberIds, clashes] = await Promise.all([
-    searchMemberIds(context, query.search),
-    findClashes(context, match, 'referees'),
+  const memberIds = await searchMemberIds(context, query.search);
+  const listedIds = memberIds.slice(0, maxCandidateCount);
+  const [candidates, clashes] = await Promise.all([
+    loadMatchMembers(context, listedIds),
+    findClashes(context, match, listedIds, 'referees'),
   ]);
-  const candidates = await loadMatchMembers(context, memberIds.slice(0, maxCandidateCount));
   return {
     items: candidates.map(candidate => ({ ...candidate, clash: clashes.get(candidate.id) })),
     hasMore: memberIds.length > maxCandidateCount,

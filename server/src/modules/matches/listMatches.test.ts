@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
-import { assignMember, createMatch } from '@dev/testing/factories/activities';
-import { createClubTeam, createTeam } from '@dev/testing/factories/clubs';
-import { createMember } from '@dev/testing/factories/members';
+import { assignMember, createActivitySide, createMatch } from '@dev/testing/factories/activities';
+import { createClubTeam, createLocation, createTeam } from '@dev/testing/factories/clubs';
+import { createMember, createTeamMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
@@ -36,6 +36,28 @@ describe('GET /matches', () => {
     expect(body.items.map(({ id }) => id)).toEqual(
       expectedNames.map(name => matches[name].id).sort(),
     );
+  });
+
+  it('gives a match the same summary as the schedule of its team does', async () => {
+    const homeTeam = await createClubTeam(server);
+    const awayTeam = await createTeam(homeTeam.club, { name: 'Heren 2', shortName: 'H2' });
+    const park = await createLocation(homeTeam.club, { address: 'Duinweg 1', lat: 52.1, lng: 4.3 });
+    const pitch = await createLocation(homeTeam.club, { name: 'Pitch 2', parentId: park.id });
+    const hall = await createLocation(homeTeam.club, { name: 'Sporthal' });
+    const match = await createMatch(homeTeam, {
+      opponentTeamId: awayTeam.id,
+      locationIds: [hall.id, pitch.id],
+    });
+    const meetAt = '2027-03-12T11:30:00.000Z';
+    await createActivitySide(match, { meetAt: '2027-03-12T11:00:00Z' });
+    await createActivitySide(match, { meetAt, teamId: awayTeam.id });
+    const as = await createTeamMember(awayTeam, 'player');
+
+    const list = await server.request('listMatches', { as });
+    const schedule = await server.request('getTeamSchedule', { as, params: { id: awayTeam.id } });
+
+    expect(list.body.items).toMatchObject([{ meetAt }]);
+    expect(list.body.items).toEqual(schedule.body.items);
   });
 
   it('returns 403 when a guest filters on referees', async () => {

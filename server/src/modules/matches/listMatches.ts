@@ -2,15 +2,16 @@ import moment from 'moment-timezone';
 
 import type { MatchFilter } from '@stickside/contract';
 
-import type { PreparedQuery } from '../../db/database';
 import type { RouteContext, RouteResult } from '../../http/context';
 import { assertAllowed } from '../../http/HttpError';
 import { slicePage } from '../../http/paging';
 import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
-import { defineActivityQuery } from '../activities/activityQueries';
-import type { ActivityRecord } from '../activities/activityRecord';
 import { hasOnlyArchivedTeamsSql } from '../activities/archivedTeams';
 import { buildActivitySummary } from '../activities/buildActivitySummary';
+import {
+  defineActivityListQuery,
+  type ActivityListQuery,
+} from '../activities/defineActivityListQuery';
 
 const pageSize = 40;
 
@@ -18,13 +19,10 @@ const pageSize = 40;
 const maxInstant = new Date('2101-01-01T00:00:00Z');
 
 type MatchPage = RouteResult<'listMatches'>;
-type PageQuery = PreparedQuery<
-  [clubId: string, cursorStart: Date, cursorId: string],
-  ActivityRecord
->;
+type PageQuery = ActivityListQuery<[cursorStart: Date, cursorId: string]>;
 
 function defineComingMatchesQuery(filter: MatchFilter, condition: string): PageQuery {
-  return defineActivityQuery(
+  return defineActivityListQuery(
     `selectComingMatches:${filter}`,
     `where club_id = $1 and type = 'match' and (starts_at, id) > ($2, $3)
       and status <> 'played' and not ${hasOnlyArchivedTeamsSql} and ${condition}
@@ -45,19 +43,20 @@ const comingMatchQueries: Record<MatchFilter, PageQuery> = {
   ),
 };
 
-const selectClubResults: PageQuery = defineActivityQuery(
+const selectClubResults: PageQuery = defineActivityListQuery(
   'selectClubResults',
   `where club_id = $1 and status = 'played' and (starts_at, id) < ($2, $3) and team_id is not null
   order by starts_at desc, id desc limit ${pageSize + 1}`,
 );
 
 async function loadMatchPage(
-  { db, caller, query }: RouteContext<'listResults'>,
+  context: RouteContext<'listResults'>,
   selectMatches: PageQuery,
   firstInstant: Date,
 ): Promise<MatchPage> {
+  const { caller, query } = context;
   const { instant, id } = parseStartCursor(query.cursor, firstInstant);
-  const matches = await selectMatches(db, caller.club.id, instant, id);
+  const matches = await selectMatches(context, instant, id);
   const { rows, nextCursor } = slicePage(matches, pageSize, getActivityCursor);
   return { items: rows.map(match => buildActivitySummary(caller, match)), nextCursor };
 }

@@ -1,6 +1,7 @@
 import { compareNames, type MatchMember } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
+import { buildAnyIdSql } from '../../db/sqlFragments';
 import type { ClubContext } from '../../http/context';
 import { getMemberPhotoUrl } from '../files/fileUrls';
 
@@ -15,7 +16,7 @@ const selectMatchMembers = definePreparedQuery<[clubId: string, ids: string[]], 
       where member_id = members.id and role <> 'parent' and not is_archived
       order by role, teams.name limit 1
     ) as team
-  from members where club_id = $1 and id = any($2)`,
+  from members where club_id = $1 and id = ${buildAnyIdSql('$2')}`,
 );
 
 /** Returns the members in `memberIds` with their photo and team, ordered by name. */

@@ -1,45 +1,40 @@
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
-
 import { compareNames, type PouleSummary } from '@stickside/contract';
 
+import { definePreparedQuery } from '../../db/database';
+import { buildJsonListSql } from '../../db/sqlFragments';
 import type { ClubContext } from '../../http/context';
 import { requireFound } from '../../http/HttpError';
 
-/** Returns the club's poules in natural order, or only the one with `pouleId`. */
-export async function listPoules(
-  { db, caller }: ClubContext,
-  pouleId?: string,
-): Promise<PouleSummary[]> {
-  const poules = await db
-    .selectFrom('poules')
-    .select(eb => [
-      'id',
-      'name',
-      'rankingRule',
-      jsonArrayFrom(
-        eb
-          .selectFrom('teams')
-          .select(['teams.id', 'teams.name'])
-          .whereRef('teams.clubId', '=', 'poules.clubId')
-          .whereRef('teams.pouleId', '=', 'poules.id')
-          .where('teams.isArchived', '=', false)
-          .orderBy('teams.name'),
-      ).as('teams'),
-      eb
-        .selectFrom('standingRows')
-        .select(eb.fn.countAll<number>().as('rowCount'))
-        .whereRef('standingRows.pouleId', '=', 'poules.id')
-        .$asScalar()
-        .$notNull()
-        .as('rowCount'),
-    ])
-    .where(eb => eb.and({ clubId: caller.club.id, id: pouleId }))
-    .execute();
+const teamsSql = buildJsonListSql(
+  'select id, name from teams where poule_id = poules.id and not is_archived order by name',
+);
+
+const clubPoulesSql = `
+  select id, name, ranking_rule as "rankingRule", ${teamsSql} as teams,
+    (select count(*) from standing_rows where poule_id = poules.id) as "rowCount"
+  from poules where club_id = $1`;
+
+const selectPoules = definePreparedQuery<[clubId: string], PouleSummary>(
+  'selectPoules',
+  clubPoulesSql,
+);
+
+const selectPoule = definePreparedQuery<[clubId: string, pouleId: string], PouleSummary>(
+  'selectPoule',
+  `${clubPoulesSql} and id = $2`,
+);
+
+/** Returns the club's poules in natural order. */
+export async function listPoules({ db, caller }: ClubContext): Promise<PouleSummary[]> {
+  const poules = await selectPoules(db, caller.club.id);
   return poules.sort((first, second) => compareNames(first.name, second.name));
 }
 
-export async function getPoule(context: ClubContext, pouleId: string): Promise<PouleSummary> {
-  const [poule] = await listPoules(context, pouleId);
+export async function getPoule(
+  { db, caller }: ClubContext,
+  pouleId: string,
+): Promise<PouleSummary> {
+  const [poule] = await selectPoule(db, caller.club.id, pouleId);
   return requireFound(poule, `poule ${pouleId}`);
 }
 

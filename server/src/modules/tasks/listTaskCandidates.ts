@@ -45,10 +45,9 @@ export async function listTaskCandidates(
   const match = await getActivity(context, 'match', context.params.id);
   const teamId = getManagedTeamId(context, match);
   const seasonStart = getSeasonStart(match.startsAt, context.caller.club.timeZone);
-  const [rows, clashes] = await Promise.all([
-    selectTaskCandidates(context.db, teamId, playerRoles, seasonStart),
-    findClashes(context, match, 'plays'),
-  ]);
+  const rows = await selectTaskCandidates(context.db, teamId, playerRoles, seasonStart);
+  const memberIds = rows.map(({ id }) => id);
+  const clashes = await findClashes(context, match, memberIds, 'plays');
   const items = rows.sort(compareCandidates).map(({ photoFileId, ...candidate }) => ({
     ...candidate,
     photoUrl: getMemberPhotoUrl(context, photoFileId),

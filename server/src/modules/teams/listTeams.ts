@@ -33,11 +33,12 @@ export async function listTeams(context: RouteContext<'listTeams'>): Promise<Tea
   const rows = await selectTeamList(db, caller.club.id, now, includeArchived);
   return rows
     .sort((first, second) => compareNames(first.name, second.name))
-    .map(row => ({
-      ...row,
-      familyRoles: listFamilyRoles(caller, row.id),
-      nextMatch: row.startsAt
-        ? { startsAt: row.startsAt.toISOString(), isTimeKnown: row.isTimeKnown }
-        : undefined,
-    }));
+    .map(row =>
+      Object.assign(row, {
+        familyRoles: listFamilyRoles(caller, row.id),
+        nextMatch: row.startsAt
+          ? { startsAt: row.startsAt.toISOString(), isTimeKnown: row.isTimeKnown }
+          : undefined,
+      }),
+    );
 }

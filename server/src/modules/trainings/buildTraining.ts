@@ -39,12 +39,11 @@ export function getTrainingTeamId(training: ActivityRecord): string {
 
 export function buildTrainingSummary(caller: Caller, training: ActivityRecord): TrainingSummary {
   const summary = buildActivitySummary(caller, training);
-  return {
-    ...summary,
+  return Object.assign(summary, {
     teamId: getTrainingTeamId(training),
     locationIds: training.locations.map(({ id }) => id),
     trainerIds: summary.trainers?.map(({ id }) => id),
-  };
+  });
 }
 
 export async function buildTrainingDetail(

@@ -1,14 +1,14 @@
 import type { RouteContext, RouteResult } from '../../http/context';
 import { slicePage } from '../../http/paging';
 import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
-import { defineActivityQuery } from '../activities/activityQueries';
 import { hasOnlyArchivedTeamsSql } from '../activities/archivedTeams';
+import { defineActivityListQuery } from '../activities/defineActivityListQuery';
 import { buildTrainingSummary } from './buildTraining';
 
 const pageSize = 1000;
 
-const selectTrainings = defineActivityQuery<
-  [clubId: string, afterStart: Date, afterId: string, to: Date, now: Date]
+const selectTrainings = defineActivityListQuery<
+  [afterStart: Date, afterId: string, to: Date, now: Date]
 >(
   'selectTrainings',
   `where club_id = $1 and type = 'training' and (starts_at, id) > ($2, $3) and starts_at < $4
@@ -16,14 +16,12 @@ const selectTrainings = defineActivityQuery<
   order by starts_at, id limit ${pageSize + 1}`,
 );
 
-export async function listTrainings({
-  db,
-  caller,
-  now,
-  query,
-}: RouteContext<'listTrainings'>): Promise<RouteResult<'listTrainings'>> {
+export async function listTrainings(
+  context: RouteContext<'listTrainings'>,
+): Promise<RouteResult<'listTrainings'>> {
+  const { caller, now, query } = context;
   const { instant, id } = parseStartCursor(query.cursor, new Date(query.from));
-  const trainings = await selectTrainings(db, caller.club.id, instant, id, new Date(query.to), now);
+  const trainings = await selectTrainings(context, instant, id, new Date(query.to), now);
   const { rows, nextCursor } = slicePage(trainings, pageSize, getActivityCursor);
   return { items: rows.map(training => buildTrainingSummary(caller, training)), nextCursor };
 }
