@@ -44,7 +44,7 @@ interface HttpResponse {
 export class ApiClient {
   /** The server no longer accepts the current token. */
   readonly sessionRejected = new EventChannel();
-  /** A request got no response from the server. */
+  /** A request received no response from the server. */
   readonly serverUnreachable = new EventChannel();
   /** The latest response of each GET route, which a 304 stands for. */
   private readonly latestResponses = new Map<RouteName, HttpResponse & { etag: string }>();

@@ -54,7 +54,7 @@ export class AttendanceOutbox {
     return this.store.getState().answers.filter(answer => answer.ownerId === memberId);
   }
 
-  /** Queues `tap` in place of an unsent answer for the same person and activity. */
+  /** Queues `tap`, which replaces an unsent answer for the same person and activity. */
   enqueueAnswer(tap: Omit<QueuedAnswer, 'ownerId' | 'tappedAtMs' | 'sequenceNumber'>): void {
     const ownerId = this.dependencies.getMemberId();
     if (!ownerId) throw new Error('enqueueAnswer requires a signed-in member');

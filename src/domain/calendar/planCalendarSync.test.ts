@@ -36,7 +36,7 @@ it.each([
   expect(planCalendarSync([entry], [{ ...event, ...difference }], rangeStart)).toEqual(updatePlan);
 });
 
-it('removes an event whose item is gone', () => {
+it('removes an event whose item was deleted', () => {
   expect(planCalendarSync([], [event], rangeStart)).toEqual({
     ...emptyPlan,
     removedEventIds: ['event-1'],

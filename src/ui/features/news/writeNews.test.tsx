@@ -205,7 +205,17 @@ describe('uploading', () => {
 });
 
 describe('editing', () => {
-  it('shows the saved item, and does not push it a second time', async () => {
+  it('shows the saved item', async () => {
+    await openNewsAsAdmin({ pushSent: true });
+    await pressMenuAction('Edit');
+    await enterText('Title', 'New turf in May');
+
+    await press('Save');
+
+    expect(screen.getByRole('heading', { name: 'New turf in May' })).toBeVisible();
+  });
+
+  it('does not push an item a second time', async () => {
     const app = await openNewsAsAdmin({ pushSent: true });
     await pressMenuAction('Edit');
     await enterText('Title', 'New turf in May');
@@ -214,7 +224,6 @@ describe('editing', () => {
     await press('Save');
 
     expect(app.server.getRequests('updateNewsItem')).toMatchObject([{ body: { sendPush: false } }]);
-    expect(screen.getByRole('heading', { name: 'New turf in May' })).toBeVisible();
   });
 
   it('removes the image and an attachment', async () => {

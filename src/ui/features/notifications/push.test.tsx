@@ -94,8 +94,13 @@ describe('the permission sheet', () => {
 
   it('says what notifications are for before the system prompt', async () => {
     const { services } = await launchWithoutPermission();
+
     expect(screen.getByText('Cancelled and moved activities')).toBeVisible();
     expect(services.push.permission).toBe('undetermined');
+  });
+
+  it('opens the system prompt once the user agrees', async () => {
+    const { services } = await launchWithoutPermission();
 
     await press('Turn on notifications');
 

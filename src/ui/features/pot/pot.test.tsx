@@ -32,7 +32,7 @@ function getSentEntries({ server }: TestApp) {
 }
 
 describe('opening the pot from More', () => {
-  it('goes straight to the only pot', async () => {
+  it('opens the only pot without a picker', async () => {
     await openPot();
 
     expect(screen.getByText('− € 6.50')).toBeVisible();
@@ -113,10 +113,16 @@ describe('logging drinks', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
   });
 
-  it('limits a round to between 1 and 24 units', async () => {
+  it('limits a round to at least 1 unit', async () => {
     await openPot();
     await press(/^Log a round/);
+
     expect(screen.getByRole('button', { name: 'One fewer' })).toBeDisabled();
+  });
+
+  it('limits a round to at most 24 units', async () => {
+    await openPot();
+    await press(/^Log a round/);
 
     await press('24', 'radio');
 

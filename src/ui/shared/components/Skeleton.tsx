@@ -6,7 +6,7 @@ import { defineThemedStyles, radii, spacing } from '../theme';
 import { Card } from './Card';
 import { Inline, Stack } from './Stack';
 
-/** Grey cards in place of content that is loading. */
+/** Placeholder cards for content that is loading. */
 export function Skeleton({ rowCount = 5 }: { rowCount?: number }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { QueryContent, Screen, TitleHeader } from '../layout';
 
-/** Stands in for an edit form until `query` has loaded what it edits. */
+/** Replaces an edit form until `query` has loaded what it edits. */
 export function PendingFormScreen({
   title,
   query,

@@ -75,7 +75,7 @@ export function PickerSheet<Option extends PickerOption>({
 
   function startCreation(): void {
     onClose();
-    // iOS presents the next sheet only after this one has gone.
+    // iOS presents the next sheet only after this one has closed.
     requestAnimationFrame(() => createAction?.onPress(searchText));
   }
 

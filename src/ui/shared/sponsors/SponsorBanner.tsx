@@ -10,7 +10,7 @@ import { defineThemedStyles, radii } from '../theme';
 
 export const sponsorBannerAspectRatio = 5;
 
-/** Opens the sponsor's link. The name stands in for an image that does not load. */
+/** Opens the sponsor's link. The name is the fallback for an image that does not load. */
 export function SponsorBanner({ sponsor }: { sponsor: Sponsor }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -35,7 +35,7 @@ function DeleteSheet({
     onSuccess() {
       onClose();
       onDeleted?.();
-      // The sheet has to close, and a form has to drop its discard guard, before the screen goes.
+      // The sheet has to close, and a form has to drop its discard guard, before `goBack`.
       requestAnimationFrame(() => navigation.goBack());
       showToast({ message: t('admin.deletion.done', { name }) });
     },

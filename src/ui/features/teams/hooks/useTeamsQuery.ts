@@ -8,7 +8,7 @@ import { useFavouriteTeamIds } from '@ui/shared/teams/useTeamMarker';
 
 import { useMarkerRefresh } from './useMarkerRefresh';
 
-/** Reads the club's teams, and refreshes the markers when a role has changed or a favourite is gone. */
+/** Reads the club's teams, and refreshes the markers after a role change or a deleted favourite. */
 export function useTeamsQuery(): UseQueryResult<RouteOutput<'listTeams'>> {
   const query = useRouteQuery('listTeams', {});
   const member = useOptionalSession()?.member ?? null;
