@@ -14,7 +14,7 @@ type SetRouteData = <Name extends RouteName>(
 /** Returns a function that edits a cached response, so that a write shows before the refetch. */
 export function useSetRouteData(): SetRouteData {
   const { queryClient } = useRuntime();
-  return (name, input, updater) => {
-    queryClient.setQueryData<unknown>(getRouteQueryKey(name, input), updater);
+  return (name, input, updater: unknown) => {
+    queryClient.setQueryData(getRouteQueryKey(name, input), updater);
   };
 }

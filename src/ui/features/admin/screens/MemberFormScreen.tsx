@@ -63,7 +63,7 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
         <Card>
           <ListRow
             icon="email-outline"
-            title={member?.email}
+            title={member.email}
             subtitle={t('errors.ownEmailNeedsCode')}
           />
         </Card>
