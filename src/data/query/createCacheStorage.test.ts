@@ -9,7 +9,7 @@ it('stores only the listed routes', async () => {
   createCacheStorage(queryClient, storage).startPersisting();
 
   queryClient.setQueryData(['listTeams', {}], { items: [] });
-  queryClient.setQueryData(['listContracts', {}], { items: [] });
+  queryClient.setQueryData(['listReportedMessages', {}], { items: [] });
   await jest.advanceTimersByTimeAsync(2_000);
 
   expect(JSON.parse(String(storage.items[queryCacheKey])).clientState.queries).toMatchObject([
