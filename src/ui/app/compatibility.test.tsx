@@ -1,3 +1,4 @@
+/// <reference types="node" />
 import { screen } from '@testing-library/react-native';
 
 import { listReleaseVersions, readFixture } from '@dev/compatibility/releaseFixtures';
@@ -34,7 +35,7 @@ describe.each(listReleaseVersions())('the device storage of release %s', version
 
     await app.launch();
 
-    expect(app.server.getRequests('getHome')[0].query.teamIds).toEqual([
+    expect(app.server.getRequests('getHome')[0]?.query.teamIds).toEqual([
       '00000000-0000-4000-8000-000000000002',
     ]);
   });
@@ -87,7 +88,7 @@ describe.each(listReleaseVersions())('the device storage of release %s', version
 
     await app.launch();
 
-    expect(app.server.getRequests('registerDevice')[0].body.isNewsEnabled).toBe(false);
+    expect(app.server.getRequests('registerDevice')[0]?.body.isNewsEnabled).toBe(false);
   });
 
   it("keeps the standings' details expanded", async () => {
@@ -114,7 +115,7 @@ describe.each(listReleaseVersions())('the device storage of release %s', version
 
     await press(/^Streep 1 biertje/);
 
-    const [{ body }] = app.server.getRequests('createPotEntry');
-    expect(readFixture(version, 'deviceStorage.json')).toContain(body.id);
+    const [request] = app.server.getRequests('createPotEntry');
+    expect(readFixture(version, 'deviceStorage.json')).toContain(request?.body.id);
   });
 });
