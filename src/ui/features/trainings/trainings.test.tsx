@@ -118,6 +118,14 @@ describe('a new training', () => {
     });
   });
 
+  it('asks before it notifies the team', async () => {
+    const { services } = await openNewForm();
+
+    await press('Save');
+
+    expect(services.dialogs.confirmations).toMatchObject([{ title: 'Save and notify the team?' }]);
+  });
+
   it('loads no list of a picker that stays closed', async () => {
     const { server } = await openNewForm();
 

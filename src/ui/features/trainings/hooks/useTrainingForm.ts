@@ -41,11 +41,7 @@ export function useTrainingForm({
 
   return {
     form,
-    getConfirmation(values) {
-      if (original) return getConfirmation(pickChangedFields(original, values));
-      // The server announces a new series, and not a single new training.
-      return values.isWeekly ? getConfirmation(values) : undefined;
-    },
+    getConfirmation: values => getConfirmation(pickChangedFields(original ?? {}, values)),
     onSubmit: saveTraining,
     onSaved: showSavedActivity,
   };
