@@ -61,7 +61,7 @@ async function seedMatch(demo: DemoClub, team: DemoTeam, round: number): Promise
 }
 
 /** MO14-1 and MO14-2 meet each other in `round`. */
-async function seedClubDerby(demo: DemoClub, round: number): Promise<void> {
+async function seedIntraClubMatch(demo: DemoClub, round: number): Promise<void> {
   const { db, getId } = demo;
   await db
     .deleteFrom('activities')
@@ -80,8 +80,8 @@ export async function seedMatches(demo: DemoClub): Promise<void> {
       await seedMatch(demo, team, round);
     }
   }
-  await seedClubDerby(demo, -4);
-  await seedClubDerby(demo, 2);
+  await seedIntraClubMatch(demo, -4);
+  await seedIntraClubMatch(demo, 2);
   await demo.db
     .updateTable('activities')
     .set({

@@ -26,7 +26,7 @@ const pricesByTeamName: Record<string, DemoPrices> = {
 const historyWeekCount = 7;
 
 /** Returns the end of each of the team's past trainings, oldest first. */
-function listRoundTimes(demo: DemoClub, team: DemoTeam): Date[] {
+function listTrainingEndTimes(demo: DemoClub, team: DemoTeam): Date[] {
   const firstDayOffset = getDaysUntilWeekday(demo, team.trainingWeekday) - 7 * historyWeekCount;
   return Array.from({ length: historyWeekCount }, (_, weekIndex) =>
     addMinutes(getLocalTime(demo, firstDayOffset + 7 * weekIndex, team.trainingTime), 95),
@@ -66,13 +66,13 @@ async function buildHistory(
     note: 'Share of the flowers for the bar volunteers',
     createdAt: getLocalTime(demo, -9, '12:15'),
   };
-  const drinks = listRoundTimes(demo, team).flatMap(roundTime =>
+  const drinks = listTrainingEndTimes(demo, team).flatMap(trainingEndTime =>
     playerIds
       .filter(() => random.pickInteger(10) < 7)
       .map(memberId => ({
         ...buildDrink(demo, prices),
         memberId,
-        createdAt: addMinutes(roundTime, random.pickInteger(team.isYouth ? 10 : 60)),
+        createdAt: addMinutes(trainingEndTime, random.pickInteger(team.isYouth ? 10 : 60)),
         voided: random.pickInteger(20) === 0,
       })),
   );

@@ -1,9 +1,9 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createServer, type AddressInfo } from 'node:net';
 
 import { onTestFinished, vi } from 'vitest';
 
+import { findUnusedPort } from '../findUnusedPort';
 import { createRequester, type TestServer } from '../TestServer';
 
 interface ServerProcess {
@@ -13,19 +13,11 @@ interface ServerProcess {
   exit: Promise<{ exitCode: number | null; output: string }>;
 }
 
-async function findFreePort(): Promise<number> {
-  const listener = createServer().listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  const { port } = listener.address() as AddressInfo;
-  await once(listener.close(), 'close');
-  return port;
-}
-
 /** Runs the production entry point in a child process, until the end of the test. */
 export async function startServerProcess(
   variables: Record<'DATABASE_URL' | 'SMTP_URL', string> & NodeJS.ProcessEnv,
 ): Promise<ServerProcess> {
-  const port = await findFreePort();
+  const port = await findUnusedPort();
   const child = spawn(process.execPath, ['--import', 'tsx', 'server/src/main.ts'], {
     env: {
       ...variables,

@@ -6,7 +6,7 @@ import { onTestFinished } from 'vitest';
 /** `down` closes every connection. `hanging` keeps them open and discards what they carry. */
 type ProxyMode = 'forwarding' | 'down' | 'hanging';
 
-export interface TcpProxy {
+interface TcpProxy {
   /** `targetUrl` with the proxy's address. */
   url: string;
   setMode: (mode: ProxyMode) => void;

@@ -1,6 +1,4 @@
-import { accountErrors } from './routes/account';
 import { activityErrors } from './routes/activities';
-import { adminErrors } from './routes/admin';
 import { attendanceErrors } from './routes/attendance';
 import { authErrors, type MemberChoice } from './routes/auth';
 import { fileErrors } from './routes/files';
@@ -27,9 +25,7 @@ export const errorStatuses = {
   rateLimited: 429,
   internal: 500,
   unavailable: 503,
-  ...accountErrors,
   ...activityErrors,
-  ...adminErrors,
   ...attendanceErrors,
   ...authErrors,
   ...fileErrors,

@@ -19,7 +19,7 @@ const crontab = `
 17 * * * * deleteExpiredRows ?max=3
 `;
 
-export interface Worker {
+interface Worker {
   /** Resolves when the running jobs have finished. Pending work stays in the database. */
   stop: () => Promise<void>;
 }

@@ -7,9 +7,9 @@ import type { z } from 'zod';
  * - `member`: a signed-in member.
  * - `admin`: a signed-in admin.
  */
-export type AccessRule = 'public' | 'club' | 'member' | 'admin';
+type AccessRule = 'public' | 'club' | 'member' | 'admin';
 
-export type ModuleName = 'chat' | 'hours' | 'food';
+type ModuleName = 'chat' | 'hours' | 'food';
 
 export interface RouteDefinition {
   method: 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';

@@ -38,6 +38,9 @@ export function allowBlank<Value>(
 
 export const idSchema = z.guid().toLowerCase();
 
+/** Sorts before every other id. */
+export const nilUuid = '00000000-0000-0000-0000-000000000000';
+
 export const idParamsSchema = z.object({ id: idSchema });
 
 /** An ISO 8601 instant in the years 2000 to 2099. */

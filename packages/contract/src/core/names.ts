@@ -5,6 +5,10 @@ export function compareNames(first: string, second: string): number {
   return naturalCollator.compare(first, second);
 }
 
+export function compareByName(first: { name: string }, second: { name: string }): number {
+  return compareNames(first.name, second.name);
+}
+
 /** Removes case, accents, whitespace, hyphens and apostrophes, so that searches ignore them. */
 export function normalizeSearchText(text: string): string {
   return text

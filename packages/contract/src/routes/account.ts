@@ -14,8 +14,6 @@ export const accountBodySchema = z
   })
   .partial();
 
-export const accountErrors = {};
-
 export const accountRoutes = {
   getMe: defineRoute({
     method: 'GET',

@@ -12,7 +12,7 @@ import {
 
 export { cancelActivityBodySchema, type Clash } from './activityFields';
 
-export const cancelActivitiesBodySchema = cancelActivityBodySchema.extend({
+const cancelActivitiesBodySchema = cancelActivityBodySchema.extend({
   ids: createIdListSchema(500).min(1),
 });
 

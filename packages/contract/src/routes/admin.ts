@@ -61,8 +61,6 @@ const deletionImpactRoute = {
   response: deletionImpactSchema,
 } as const;
 
-export const adminErrors = {};
-
 export const adminRoutes = {
   getAdminOverview: defineRoute({
     method: 'GET',

@@ -9,7 +9,7 @@ export const maxImportRowCount = 20_000;
 /** The most entries in each list of an `ImportResult`. */
 export const maxImportListLength = 100;
 
-export const importRowErrorCodeSchema = z.enum([
+const importRowErrorCodeSchema = z.enum([
   /** The header lacks a column. `column` is a header that would do, in the caller's language. */
   'missingColumn',
   /** Two columns have the same header. */
@@ -67,7 +67,7 @@ const importRowErrorSchema = z.object({
 });
 export type ImportRowError = z.infer<typeof importRowErrorSchema>;
 
-export const importChangedFieldSchema = z.enum([
+const importChangedFieldSchema = z.enum([
   'memberNumber',
   'name',
   'contactDetails',

@@ -15,7 +15,7 @@ import { teamReferenceSchema } from '../models/team';
 
 export const maxMessageLength = 2000;
 
-export const messageBodySchema = z.object({
+const messageBodySchema = z.object({
   /** Made by the client, so that a retried request posts once. */
   id: idSchema.optional(),
   body: createTextSchema(maxMessageLength),

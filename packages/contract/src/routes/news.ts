@@ -6,8 +6,8 @@ import { createPageSchema, pageQuerySchema } from '../core/paging';
 import { storedFileSchema } from './files';
 import { sponsorSchema } from './sponsors';
 
-export const maxNewsTitleLength = 120;
-export const maxNewsBodyLength = 20_000;
+const maxNewsTitleLength = 120;
+const maxNewsBodyLength = 20_000;
 export const maxNewsAttachmentCount = 10;
 
 const commonFieldsSchema = z.object({

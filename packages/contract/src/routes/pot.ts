@@ -23,7 +23,7 @@ export type DrinkKind = Exclude<PotEntryKind, 'deposit'>;
 const drinkPriceSchema = z.int().min(0).max(maxDrinkPriceCents).nullable();
 
 /** A drink whose price is null cannot be logged and has no button. */
-export const potPricesSchema = z.object({
+const potPricesSchema = z.object({
   beerCents: drinkPriceSchema,
   lemonadeCents: drinkPriceSchema,
 });

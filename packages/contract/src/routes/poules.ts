@@ -74,7 +74,7 @@ export const standingRowBodySchema = z
     }
   });
 
-export const standingsBodySchema = z.object({
+const standingsBodySchema = z.object({
   items: z
     .array(standingRowBodySchema)
     .max(maxStandingRowCount, { abort: true })

@@ -50,7 +50,7 @@ const trainingFieldsSchema = z.object({
   trainerIds: createIdListSchema(20).optional(),
 });
 
-export const createTrainingBodySchema = trainingFieldsSchema
+const createTrainingBodySchema = trainingFieldsSchema
   .extend({ id: idSchema.optional() })
   .superRefine(checkTimeOrder);
 

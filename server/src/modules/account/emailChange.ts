@@ -5,6 +5,7 @@ import type { MemberCaller } from '../auth/caller';
 import { sendCodeMail } from '../auth/codeMail';
 import { issueEmailCode, redeemEmailCode } from '../auth/emailCodes';
 import { enforceHourlyLimit } from '../auth/rateLimits';
+import { getCallerLanguage } from '../members/memberQueries';
 import { getCurrentMember } from './currentMember';
 
 const maxRequestsPerHour = 10;
@@ -21,7 +22,7 @@ export async function requestEmailChange(
   const purpose = getCodePurpose(context.caller);
   await enforceHourlyLimit(context, purpose, maxRequestsPerHour);
   const code = await issueEmailCode(context, { email, purpose });
-  const { language } = await getCurrentMember(context, context.caller.memberId);
+  const language = await getCallerLanguage(context);
   sendCodeMail(context, { email, code, language });
 }
 

@@ -1,20 +1,6 @@
 import type { MemberContext } from '../../http/context';
-import { createFieldError, requireFound } from '../../http/HttpError';
+import { assertActiveMembers } from '../members/memberQueries';
 import type { Assignment } from './activityRecord';
-
-/** Throws 404 unless `teamId` is the club's, and 422 for `fieldName` when the team is archived. */
-export async function assertActiveTeam(
-  { db, caller }: MemberContext,
-  teamId: string,
-  fieldName = 'teamId',
-): Promise<void> {
-  const team = await db
-    .selectFrom('teams')
-    .select('isArchived')
-    .where(eb => eb.and({ id: teamId, clubId: caller.club.id }))
-    .executeTakeFirst();
-  if (requireFound(team, `team ${teamId}`).isArchived) throw createFieldError(fieldName, 'invalid');
-}
 
 /** Replaces the locations of each activity. An undefined `locationIds` changes nothing. */
 export async function replaceLocations(
@@ -33,26 +19,6 @@ export async function replaceLocations(
     })),
   );
   if (rows.length > 0) await db.insertInto('activityLocations').values(rows).execute();
-}
-
-/** Throws 404 unless each of `memberIds` is an active member of the club. */
-export async function assertActiveMembers(
-  { db, caller }: MemberContext,
-  memberIds: string[],
-): Promise<void> {
-  if (memberIds.length === 0) return;
-  const members = await db
-    .selectFrom('members')
-    .select('id')
-    .where(eb => eb.and({ clubId: caller.club.id, status: 'active' }))
-    .where('id', 'in', memberIds)
-    .execute();
-  for (const memberId of memberIds) {
-    requireFound(
-      members.find(({ id }) => id === memberId),
-      `member ${memberId}`,
-    );
-  }
 }
 
 /**

@@ -1,7 +1,7 @@
+import { nilUuid } from '@stickside/contract';
+
 import { parseCursor, type PageCursor } from '../../http/paging';
 import type { ActivityRecord } from './activityRecord';
-
-const nilUuid = '00000000-0000-0000-0000-000000000000';
 
 /** Parses `cursor`. The first page has none, and begins at `firstInstant`. */
 export function parseStartCursor(cursor: string | undefined, firstInstant: Date): PageCursor {

@@ -30,7 +30,6 @@ function authorizeReminder({ caller, now, body }: Context, activity: ActivityRec
   return side;
 }
 
-/** `context.db` must be a transaction. */
 export async function sendReminder(context: Context): Promise<RouteResult<'sendReminder'>> {
   const { db, caller, now, body } = context;
   const activity = await lockActivity(context, body.itemType, body.itemId);

@@ -90,7 +90,7 @@ export async function redeemEmailCode<Context extends PublicContext, Result>(
       .deleteFrom('emailCodes')
       .where(eb => eb.and(key))
       .execute();
-    // The limit protects a mailbox from unwanted codes; its owner has just used one.
+    // The limit protects a mailbox from unsolicited codes; its owner has just used one.
     await db.deleteFrom('rateLimits').where('key', '=', `code-requests:${key.email}`).execute();
     return onVerified(transactionContext);
   });

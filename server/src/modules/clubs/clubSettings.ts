@@ -1,12 +1,12 @@
 import type { ClubSettings } from '@stickside/contract';
 
-import { runInTransaction } from '../../db/database';
 import type { MemberContext, RouteContext } from '../../http/context';
 import { HttpError } from '../../http/HttpError';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { getClub } from './clubQueries';
 import { lockClub } from './lockClub';
-import { recomputeLocalDates, resolveTimeZone } from './timeZone';
+import { recomputeLocalDates } from './recomputeLocalDates';
+import { resolveTimeZone } from './timeZones';
 
 function assertOwnClub({ caller }: MemberContext, clubId: string): void {
   if (clubId !== caller.club.id) {
@@ -27,26 +27,24 @@ export async function getClubSettings(
   return { ...(await getClub(db, params.id)), ...adminFields };
 }
 
-export function updateClub(context: RouteContext<'updateClub'>): Promise<ClubSettings> {
-  return runInTransaction(context, async transactionContext => {
-    const { db, params, body } = transactionContext;
-    const { modules, ...fields } = body;
-    assertOwnClub(context, params.id);
-    const { id: clubId, timeZone: oldZone } = await lockClub(transactionContext);
-    await assertUsableFile(transactionContext, fields.logoFileId, 'logo');
-    const newZone = fields.timeZone ? await resolveTimeZone(db, fields.timeZone) : oldZone;
-    await db
-      .updateTable('clubs')
-      .set({
-        ...fields,
-        timeZone: newZone,
-        hasChatModule: modules?.chat,
-        hasHoursModule: modules?.hours,
-        hasFoodModule: modules?.food,
-      })
-      .where('id', '=', clubId)
-      .execute();
-    if (newZone !== oldZone) await recomputeLocalDates(db, { clubId, oldZone, newZone });
-    return getClubSettings(transactionContext);
-  });
+export async function updateClub(context: RouteContext<'updateClub'>): Promise<ClubSettings> {
+  const { db, params, body } = context;
+  const { modules, ...fields } = body;
+  assertOwnClub(context, params.id);
+  const { id: clubId, timeZone: oldZone } = await lockClub(context);
+  await assertUsableFile(context, fields.logoFileId, 'logo');
+  const newZone = fields.timeZone ? await resolveTimeZone(db, fields.timeZone) : oldZone;
+  await db
+    .updateTable('clubs')
+    .set({
+      ...fields,
+      timeZone: newZone,
+      hasChatModule: modules?.chat,
+      hasHoursModule: modules?.hours,
+      hasFoodModule: modules?.food,
+    })
+    .where('id', '=', clubId)
+    .execute();
+  if (newZone !== oldZone) await recomputeLocalDates(db, { clubId, oldZone, newZone });
+  return getClubSettings(context);
 }

@@ -1,11 +1,12 @@
 import type { clubRoutes } from '@stickside/contract';
 
+import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/context';
 import { listLocationTrees } from '../locations/locationQueries';
 import { listSponsors } from '../sponsors/sponsorQueries';
 import { getClub, listClubs } from './clubQueries';
 import { getClubSettings, updateClub } from './clubSettings';
-import { listTimeZones } from './timeZone';
+import { listTimeZones } from './timeZones';
 
 export const clubHandlers: RouteHandlers<typeof clubRoutes> = {
   listClubs: async ({ db }) => ({ items: await listClubs(db) }),
@@ -22,5 +23,5 @@ export const clubHandlers: RouteHandlers<typeof clubRoutes> = {
     ...(await getClubSettings(context)),
     timeZones: await listTimeZones(context.db),
   }),
-  updateClub,
+  updateClub: context => runInTransaction(context, updateClub),
 };

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { MemberContext, RouteContext } from '../../http/context';
 import { assertAllowed } from '../../http/HttpError';
-import { assertActiveTeam, replaceLocations } from '../activities/activityLinks';
+import { replaceLocations } from '../activities/activityLinks';
 import { getActivity } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { insertActivity } from '../activities/insertActivity';
@@ -13,6 +13,7 @@ import { notifyUpcoming } from '../activities/notifications/notifyUpcoming';
 import { assertEditable } from '../activities/permissions';
 import { mergeTimeRange, parseTimeRange } from '../activities/timeRange';
 import { isTeamManager } from '../auth/caller';
+import { assertActiveTeam } from '../teams/teamQueries';
 
 async function authorizeEventTeam(context: MemberContext, teamId: string): Promise<void> {
   await assertActiveTeam(context, teamId);

@@ -1,7 +1,7 @@
-import { buildRequestPath, type FileSignature, type StoredFile } from '@stickside/contract';
+import { buildRequestPath, type StoredFile } from '@stickside/contract';
 
+import { signResource, type SigningContext } from '../auth/urlSignatures';
 import { pdfMediaType } from './convertContent';
-import { signFileAccess, type SigningContext } from './fileUrls';
 
 const signatureLifetimeMs = 60 * 60 * 1000;
 
@@ -13,17 +13,13 @@ export interface FileRow {
   isPublic: boolean;
 }
 
-function createSignature({ config, now }: SigningContext, fileId: string): FileSignature {
-  const expiresAt = now.getTime() + signatureLifetimeMs;
-  return { expiresAt, signature: signFileAccess(config.secret, fileId, expiresAt) };
-}
-
 /** Returns the URLs of a file that the caller may read. A private file's are valid for an hour. */
 export function buildFileLink(
   context: SigningContext,
   { id, name, mediaType, isPublic }: FileRow,
 ): StoredFile {
-  const signature = isPublic ? {} : createSignature(context, id);
+  const expiresAtMs = context.now.getTime() + signatureLifetimeMs;
+  const signature = isPublic ? {} : signResource(context, id, expiresAtMs);
   const buildUrl = (pathPattern: string, size?: 'list' | 'full'): string =>
     buildRequestPath(pathPattern, { params: { id }, query: { size, ...signature } });
   const link = { id, name, mediaType, url: buildUrl('/files/:id', 'full') };

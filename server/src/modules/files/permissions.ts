@@ -4,7 +4,7 @@ import type { RouteContext } from '../../http/context';
 import { assertAllowed, HttpError } from '../../http/HttpError';
 import { authenticateMember } from '../auth/authorizeRequest';
 import type { Caller } from '../auth/caller';
-import { isValidSignature } from './fileUrls';
+import { isValidSignature } from '../auth/urlSignatures';
 
 export function canUploadFile(caller: Caller, purpose: FilePurpose): boolean {
   return caller.isAdmin || purpose === 'memberPhoto';

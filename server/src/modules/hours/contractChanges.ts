@@ -1,6 +1,5 @@
 import type { Contract } from '@stickside/contract';
 
-import { runInTransaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import type { MemberContext, RouteContext } from '../../http/context';
 import { HttpError } from '../../http/HttpError';
@@ -20,27 +19,23 @@ export async function createContract(context: RouteContext<'createContract'>): P
   return getContract(context, id);
 }
 
-export function updateContract(requestContext: RouteContext<'updateContract'>): Promise<Contract> {
-  return runInTransaction(requestContext, async context => {
-    const { db, params, body } = context;
-    const contract = await lockContract(context, params.id);
-    const { memberId = contract.memberId } = body;
-    if (memberId !== contract.memberId) await assertNoHours(context, params.id);
-    await assertUsableFile(context, body.fileId, 'contract');
-    await db
-      .updateTable('contracts')
-      .set({ ...body, memberId })
-      .where('id', '=', params.id)
-      .execute();
-    return getContract(context, params.id);
-  });
+export async function updateContract(context: RouteContext<'updateContract'>): Promise<Contract> {
+  const { db, params, body } = context;
+  const contract = await lockContract(context, params.id);
+  const { memberId = contract.memberId } = body;
+  if (memberId !== contract.memberId) await assertNoHours(context, params.id);
+  await assertUsableFile(context, body.fileId, 'contract');
+  await db
+    .updateTable('contracts')
+    .set({ ...body, memberId })
+    .where('id', '=', params.id)
+    .execute();
+  return getContract(context, params.id);
 }
 
-export function deleteContract(requestContext: RouteContext<'deleteContract'>): Promise<void> {
-  return runInTransaction(requestContext, async context => {
-    const { db, params } = context;
-    await lockContract(context, params.id);
-    await assertNoHours(context, params.id);
-    await db.deleteFrom('contracts').where('id', '=', params.id).execute();
-  });
+export async function deleteContract(context: RouteContext<'deleteContract'>): Promise<void> {
+  const { db, params } = context;
+  await lockContract(context, params.id);
+  await assertNoHours(context, params.id);
+  await db.deleteFrom('contracts').where('id', '=', params.id).execute();
 }

@@ -1,10 +1,9 @@
-import moment from 'moment-timezone';
-
 import { compareNames, type Contract } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
 import type { MemberContext } from '../../http/context';
 import { requireFound } from '../../http/HttpError';
+import { getWeekStartDate } from '../../localDates';
 import { buildFileLink, type FileRow } from '../files/buildFileLink';
 import { canLogHours } from './permissions';
 
@@ -36,7 +35,7 @@ export async function loadContracts(
   filter: { id?: string; memberId?: string },
 ): Promise<Contract[]> {
   const { db, caller, now } = context;
-  const weekStartDate = moment.tz(now, caller.club.timeZone).isoWeekday(1).format('YYYY-MM-DD');
+  const weekStartDate = getWeekStartDate(now, caller.club.timeZone);
   const rows = await selectContracts(db, caller.club.id, weekStartDate, filter.id, filter.memberId);
   return rows
     .map(row => {

@@ -3,6 +3,7 @@ import { maxHoursPerDay } from '@stickside/contract';
 import { runInTransaction } from '../../db/database';
 import type { MemberContext } from '../../http/context';
 import { createFieldError, HttpError } from '../../http/HttpError';
+import { lockMember } from '../members/memberQueries';
 
 /** Bounds a week's size, since entries of 0 hours never reach `maxHoursPerDay`. */
 const maxEntriesPerDay = 50;
@@ -36,12 +37,7 @@ export function saveWithinDayLimits<Entry extends { date: string }>(
   saveEntry: (context: MemberContext) => Promise<Entry>,
 ): Promise<Entry> {
   return runInTransaction(requestContext, async context => {
-    await context.db
-      .selectFrom('members')
-      .select('id')
-      .where('id', '=', context.caller.memberId)
-      .forNoKeyUpdate()
-      .execute();
+    await lockMember(context, context.caller.memberId);
     const entry = await saveEntry(context);
     await assertWithinDayLimits(context, entry.date);
     return entry;

@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 import { compareNames, type Language } from '@stickside/contract';
 
 import type { MemberContext, PublicContext } from '../../http/context';
+import { getCallerLanguage } from '../members/memberQueries';
 import { formatHoursCsv } from './formatHoursCsv';
 
 export interface ExportOptions {
@@ -15,16 +16,10 @@ const fileNamePrefixes = { nl: 'uren', en: 'hours' };
 
 /** Defaults `language` to the caller's. */
 export async function resolveExportOptions(
-  { db, caller }: MemberContext,
+  context: MemberContext,
   { month, language }: { month: string; language?: Language },
 ): Promise<ExportOptions> {
-  if (language) return { month, language };
-  const member = await db
-    .selectFrom('members')
-    .select('language')
-    .where('id', '=', caller.memberId)
-    .executeTakeFirstOrThrow();
-  return { month, language: member.language };
+  return { month, language: language ?? (await getCallerLanguage(context)) };
 }
 
 /** Returns the month's entries as CSV, by member and date, and sets the download's headers. */

@@ -2,30 +2,25 @@ import { buildRequestPath, hoursRoutes, type RouteOutput } from '@stickside/cont
 
 import type { RouteContext } from '../../http/context';
 import { assertAllowed, HttpError } from '../../http/HttpError';
-import { isValidSignature, signFileAccess } from '../files/fileUrls';
+import { isValidSignature, signResource } from '../auth/urlSignatures';
 import { exportHours, resolveExportOptions, type ExportOptions } from './exportHours';
 
 const linkLifetimeMs = 5 * 60 * 1000;
 
-/** Returns what stands for the export's file id in a signature. */
-function getExportId({ adminId, month, language }: ExportOptions & { adminId: string }): string {
+function getResourceId({ adminId, month, language }: ExportOptions & { adminId: string }): string {
   return `hours-export/${adminId}/${month}/${language}`;
 }
 
 export async function createHoursExportLink(
   context: RouteContext<'createHoursExportLink'>,
 ): Promise<RouteOutput<'createHoursExportLink'>> {
-  const { config, caller, now, body } = context;
-  const claims = {
-    ...(await resolveExportOptions(context, body)),
-    adminId: caller.memberId,
-    expiresAt: now.getTime() + linkLifetimeMs,
-  };
-  const signature = signFileAccess(config.secret, getExportId(claims), claims.expiresAt);
-  const query = { ...claims, signature };
+  const { caller, now, body } = context;
+  const claims = { ...(await resolveExportOptions(context, body)), adminId: caller.memberId };
+  const expiresAtMs = now.getTime() + linkLifetimeMs;
+  const query = { ...claims, ...signResource(context, getResourceId(claims), expiresAtMs) };
   return {
     url: buildRequestPath(hoursRoutes.downloadHoursExport.path, { query }),
-    expiresAt: new Date(claims.expiresAt).toISOString(),
+    expiresAt: new Date(expiresAtMs).toISOString(),
   };
 }
 
@@ -35,7 +30,7 @@ export async function downloadHoursExport(
 ): Promise<string> {
   const { db, query } = context;
   assertAllowed(
-    isValidSignature(context, getExportId(query), query),
+    isValidSignature(context, getResourceId(query), query),
     'use an expired or altered export URL',
   );
   const club = await db

@@ -1,5 +1,6 @@
 import type { hoursRoutes } from '@stickside/contract';
 
+import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/context';
 import { assertAllowed } from '../../http/HttpError';
 import { createContract, deleteContract, updateContract } from './contractChanges';
@@ -12,8 +13,8 @@ import { canReadContract } from './permissions';
 
 export const hoursHandlers: RouteHandlers<typeof hoursRoutes> = {
   createContract,
-  updateContract,
-  deleteContract,
+  updateContract: context => runInTransaction(context, updateContract),
+  deleteContract: context => runInTransaction(context, deleteContract),
   createHourEntry,
   updateHourEntry,
   deleteHourEntry,

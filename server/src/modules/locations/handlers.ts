@@ -1,5 +1,6 @@
 import type { locationRoutes } from '@stickside/contract';
 
+import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/context';
 import { listLocationTrees } from './locationQueries';
 import { canCreateLocation } from './permissions';
@@ -13,7 +14,7 @@ export const locationHandlers: RouteHandlers<typeof locationRoutes> = {
       canCreate: canCreateLocation(context.caller),
     };
   },
-  createLocation,
-  updateLocation,
+  createLocation: context => runInTransaction(context, createLocation),
+  updateLocation: context => runInTransaction(context, updateLocation),
   deleteLocation,
 };

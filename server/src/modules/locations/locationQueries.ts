@@ -1,4 +1,4 @@
-import { compareNames, groupBy, type ClubLocation, type LocationTree } from '@stickside/contract';
+import { compareByName, groupBy, type ClubLocation, type LocationTree } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
 import type { ClubContext } from '../../http/context';
@@ -22,7 +22,7 @@ export async function getLocation({ db, caller }: ClubContext, id: string): Prom
 /** Returns the club's top-level locations with their sub-locations, both in natural order. */
 export async function listLocationTrees({ db, caller }: ClubContext): Promise<LocationTree[]> {
   const locations = await selectLocations(db, caller.club.id);
-  locations.sort((first, second) => compareNames(first.name, second.name));
+  locations.sort(compareByName);
   const locationsByParentId = groupBy(locations, location => location.parentId);
   return (locationsByParentId.get(null) ?? []).map(location => ({
     ...location,

@@ -1,6 +1,5 @@
 import type { ClubLocation } from '@stickside/contract';
 
-import { runInTransaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import type { MemberContext, RouteContext } from '../../http/context';
 import { assertAllowed, createFieldError } from '../../http/HttpError';
@@ -34,29 +33,29 @@ async function assertValidLocation(
   }
 }
 
-export function createLocation(context: RouteContext<'createLocation'>): Promise<ClubLocation> {
-  return runInTransaction(context, async transactionContext => {
-    const { db, caller, body } = transactionContext;
-    assertAllowed(canCreateLocation(caller), 'create a location');
-    await assertValidLocation(transactionContext, body);
-    const values = { ...body, clubId: caller.club.id };
-    const { id } = await insertIdempotently(db, 'locations', values, ['name']);
-    return getLocation(transactionContext, id);
-  });
+export async function createLocation(
+  context: RouteContext<'createLocation'>,
+): Promise<ClubLocation> {
+  const { db, caller, body } = context;
+  assertAllowed(canCreateLocation(caller), 'create a location');
+  await assertValidLocation(context, body);
+  const values = { ...body, clubId: caller.club.id };
+  const { id } = await insertIdempotently(db, 'locations', values, ['name']);
+  return getLocation(context, id);
 }
 
-export function updateLocation(context: RouteContext<'updateLocation'>): Promise<ClubLocation> {
-  return runInTransaction(context, async transactionContext => {
-    const { db, params, body } = transactionContext;
-    const location = await getLocation(transactionContext, params.id);
-    await assertValidLocation(transactionContext, { ...location, ...body });
-    await db
-      .updateTable('locations')
-      .set({ name: location.name, ...body })
-      .where('id', '=', location.id)
-      .execute();
-    return getLocation(transactionContext, location.id);
-  });
+export async function updateLocation(
+  context: RouteContext<'updateLocation'>,
+): Promise<ClubLocation> {
+  const { db, params, body } = context;
+  const location = await getLocation(context, params.id);
+  await assertValidLocation(context, { ...location, ...body });
+  await db
+    .updateTable('locations')
+    .set({ name: location.name, ...body })
+    .where('id', '=', location.id)
+    .execute();
+  return getLocation(context, location.id);
 }
 
 export async function deleteLocation(context: RouteContext<'deleteLocation'>): Promise<void> {

@@ -5,7 +5,7 @@ import type { ActivityRecord, Assignment } from '../activities/activityRecord';
 import { isUpcoming } from '../activities/activityStatus';
 import type { ActivityNotification } from '../activities/notifications/audiences';
 import { buildDutyNotification } from '../activities/notifications/buildNotification';
-import type { DutyChange } from '../activities/notifications/messages';
+import type { DutyChange } from '../activities/notifications/translations';
 
 /** Returns the assignments that `match` has and `other` has not. */
 function subtractAssignments(match: ActivityRecord, other: ActivityRecord): Assignment[] {
@@ -27,10 +27,12 @@ function buildRoleNotifications(
       includesParents: true,
     };
     const firstNames = assignments.map(({ name }) => getFirstName(name));
-    return buildDutyNotification(club, match, audience, messages => {
+    return buildDutyNotification(club, match, audience, translation => {
       const formatDuty =
-        role === 'referee' ? messages.formatRefereeDuty : messages.formatSubstituteDuty;
-      return messages.dutyPrefixes[change] + formatDuty(messages.listFormat.format(firstNames));
+        role === 'referee' ? translation.formatRefereeDuty : translation.formatSubstituteDuty;
+      return (
+        translation.dutyPrefixes[change] + formatDuty(translation.listFormat.format(firstNames))
+      );
     });
   });
 }

@@ -1,10 +1,9 @@
-import moment from 'moment-timezone';
-
 import type { MatchFilter } from '@stickside/contract';
 
 import type { RouteContext, RouteResult } from '../../http/context';
 import { assertAllowed } from '../../http/HttpError';
 import { slicePage } from '../../http/paging';
+import { getDayStart } from '../../localDates';
 import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
 import { hasOnlyArchivedTeamsSql } from '../activities/archivedTeams';
 import { buildActivitySummary } from '../activities/buildActivitySummary';
@@ -68,9 +67,7 @@ export function listMatches(context: RouteContext<'listMatches'>): Promise<Match
     filter !== 'withoutReferee' || caller.memberId !== null,
     'filter on referees as a guest',
   );
-  const from = query.from
-    ? new Date(query.from)
-    : moment.tz(now, caller.club.timeZone).startOf('day').toDate();
+  const from = query.from ? new Date(query.from) : getDayStart(now, caller.club.timeZone);
   return loadMatchPage(context, comingMatchQueries[filter], from);
 }
 

@@ -2,9 +2,9 @@ import type { MatchChanges } from '@stickside/contract';
 
 import type { MemberContext } from '../../http/context';
 import { createFieldError } from '../../http/HttpError';
-import { assertActiveTeam } from '../activities/activityLinks';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { assertNotCancelled } from '../activities/activityStatus';
+import { assertActiveTeam } from '../teams/teamQueries';
 
 type MatchTeams = Pick<ActivityRecord, 'teamId' | 'opponentTeamId' | 'homeTeamName'>;
 type MatchResult = Pick<ActivityRecord, 'status' | 'scoreHome' | 'scoreAway'>;

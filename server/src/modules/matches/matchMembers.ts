@@ -1,14 +1,15 @@
-import { compareNames, type MatchMember } from '@stickside/contract';
+import { compareByName, type MatchMember } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
 import { buildAnyIdSql } from '../../db/sqlFragments';
 import type { ClubContext } from '../../http/context';
-import { getMemberPhotoUrl } from '../files/fileUrls';
-
-type MatchMemberRow = Omit<MatchMember, 'photoUrl'> & { photoFileId: string | null };
+import { addPhotoUrl, type PhotoRow } from '../files/fileUrls';
 
 // The team_role enum sorts the playing roles before the staff roles.
-const selectMatchMembers = definePreparedQuery<[clubId: string, ids: string[]], MatchMemberRow>(
+const selectMatchMembers = definePreparedQuery<
+  [clubId: string, ids: string[]],
+  PhotoRow<MatchMember>
+>(
   'selectMatchMembers',
   `select id, name, photo_file_id as "photoFileId",
     (select json_build_object('id', teams.id, 'name', teams.name)
@@ -26,10 +27,5 @@ export async function loadMatchMembers(
 ): Promise<MatchMember[]> {
   if (memberIds.length === 0) return [];
   const rows = await selectMatchMembers(context.db, context.caller.club.id, memberIds);
-  return rows
-    .map(({ photoFileId, ...member }) => ({
-      ...member,
-      photoUrl: getMemberPhotoUrl(context, photoFileId),
-    }))
-    .sort((first, second) => compareNames(first.name, second.name));
+  return rows.map(row => addPhotoUrl(context, row)).sort(compareByName);
 }

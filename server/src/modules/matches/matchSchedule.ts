@@ -2,7 +2,7 @@ import moment from 'moment-timezone';
 
 import type { MatchChanges } from '@stickside/contract';
 
-import { addLocalDays, countDaysBetween, getLocalDate } from '../activities/localDays';
+import { addLocalDays, countDaysBetween, getLocalDate } from '../../localDates';
 import {
   createTimeRange,
   getDurationMs,

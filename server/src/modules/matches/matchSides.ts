@@ -8,7 +8,7 @@ import { saveSide } from '../activities/saveSide';
 import { isValidMeetingTime, moveMeetingTime } from './matchSchedule';
 import { canEditSide } from './permissions';
 
-/** Moves each remaining side's meeting time along, and deletes the rows of a removed side. */
+/** Shifts each remaining side's meeting time, and deletes the rows of a removed side. */
 export async function reconcileSides(
   context: MemberContext,
   before: ActivityRecord,

@@ -1,9 +1,11 @@
-import { groupBy, type Club, type Language } from '@stickside/contract';
+import type { Club, Language } from '@stickside/contract';
 
 import type { MemberContext } from '../../http/context';
 import type { ActivityRecord } from '../activities/activityRecord';
-import { loadAudienceResolver } from '../activities/notifications/audiences';
+import { groupRecipients } from '../activities/notifications/audiences';
 import { buildChangeNotifications } from '../activities/notifications/buildChangeNotifications';
+import { truncateLines } from '../activities/notifications/describeActivity';
+import { mapLanguages } from '../activities/notifications/translations';
 import {
   enqueueNotifications,
   type Notification,
@@ -11,8 +13,7 @@ import {
 } from '../notifications/enqueueNotification';
 import { buildAssignmentNotifications } from './buildAssignmentNotifications';
 
-const maxSummaryLineCount = 4;
-const summaryTitles = { en: 'Match schedule updated', nl: 'Wedstrijdprogramma bijgewerkt' };
+const summaryTitles = mapLanguages(translation => translation.scheduleUpdated);
 
 /** Returns the first notification when all concern one match, and otherwise a list of their titles. */
 function combineNotifications(
@@ -23,8 +24,7 @@ function combineNotifications(
   if (first && notifications.every(({ target }) => target.id === first.target.id)) return first;
   function buildText(language: Language): NotificationText {
     const lines = [...new Set(notifications.map(({ texts }) => texts[language].title))];
-    if (lines.length > maxSummaryLineCount) lines.splice(maxSummaryLineCount, Infinity, '…');
-    return { title: summaryTitles[language], body: lines.join('\n') };
+    return { title: summaryTitles[language], body: truncateLines(lines).join('\n') };
   }
   return {
     kind: notifications.every(({ kind }) => kind === 'duty') ? 'duty' : 'activityChange',
@@ -47,19 +47,12 @@ export async function notifyMatchChanges(
       ...buildChangeNotifications(context, before, after),
     ];
   });
-  const audiences = notifications.map(notification => notification.audience);
-  const listMemberIds = await loadAudienceResolver(context.db, audiences);
-  const deliveries = notifications.flatMap(notification =>
-    listMemberIds(notification.audience).map(memberId => ({ memberId, notification })),
-  );
+  const groups = await groupRecipients(context.db, notifications, ({ audience }) => audience);
   await enqueueNotifications(
     context,
-    [...groupBy(deliveries, delivery => delivery.memberId)].map(([memberId, group]) => ({
-      ...combineNotifications(
-        context.caller.club,
-        group.map(delivery => delivery.notification),
-      ),
-      audience: { memberIds: [memberId] },
+    groups.map(({ items, memberIds }) => ({
+      ...combineNotifications(context.caller.club, items),
+      audience: { memberIds },
     })),
   );
 }

@@ -5,10 +5,10 @@ import type { Language } from '@stickside/contract';
 import type { Database } from '../../db/database';
 import type { MemberContext } from '../../http/context';
 import { HttpError } from '../../http/HttpError';
+import { reopenTasks } from '../activities/releaseDuties';
 import { getDeletionImpact } from '../admin/deletionImpact';
-import { lockMember } from './lockMember';
+import { lockMember } from './memberQueries';
 import { deactivateMember } from './memberStatus';
-import { reopenTasks } from './releaseDuties';
 
 const anonymousNames: Record<Language, string> = { en: 'Former member', nl: 'Oud-lid' };
 

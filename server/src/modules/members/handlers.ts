@@ -1,5 +1,6 @@
 import type { memberRoutes } from '@stickside/contract';
 
+import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/context';
 import { runWithAdminGuard } from './adminGuard';
 import { anonymizeMember, deleteMember } from './deleteMember';
@@ -33,6 +34,6 @@ export const memberHandlers: RouteHandlers<typeof memberRoutes> = {
     runWithAdminGuard(context, transaction => anonymizeMember(transaction, context.params.id)),
   deleteMember: context =>
     runWithAdminGuard(context, transaction => deleteMember(transaction, context.params.id)),
-  createParentLink: context => createParentLink(context, context.body),
-  deleteParentLink: context => deleteParentLink(context, context.params),
+  createParentLink: context => runInTransaction(context, createParentLink),
+  deleteParentLink: context => runInTransaction(context, deleteParentLink),
 };

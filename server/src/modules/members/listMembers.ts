@@ -1,12 +1,10 @@
-import { idSchema } from '@stickside/contract';
+import { idSchema, nilUuid } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
 import type { RouteContext, RouteResult } from '../../http/context';
 import { assertAllowed, createFieldError } from '../../http/HttpError';
 import { buildMemberListItem, memberColumnsSql, type MemberRecord } from './memberRecord';
-
-const pageSize = 50;
-const nilUuid = '00000000-0000-0000-0000-000000000000';
+import { buildSearchConditionSql, memberPageSize } from './searchMembers';
 
 type SortKey = [searchName: string, id: string];
 
@@ -18,10 +16,10 @@ const selectMemberPage = definePreparedQuery<
   `select ${memberColumnsSql}, id || search_name as cursor
   from members
   where club_id = $1 and (status = 'active' or ($2 and status = 'deactivated'))
-    and strpos(search_name, (select normalize_search_text($3))) > 0
+    and ${buildSearchConditionSql('search_name', '$3')}
     and (search_name, id) > ($4, $5)
   order by search_name, id
-  limit ${pageSize + 1}`,
+  limit ${memberPageSize + 1}`,
 );
 
 /** A cursor is the id of a page's last member, followed by their `search_name`. */
@@ -40,7 +38,7 @@ export async function listMembers(
   const sortKey = parseSortKey(query.cursor);
   const rows = await selectMemberPage(db, caller.club.id, includeDeactivated, search, ...sortKey);
   return {
-    items: rows.slice(0, pageSize).map(row => buildMemberListItem(context, row)),
-    nextCursor: rows.length > pageSize ? rows[pageSize - 1]?.cursor : undefined,
+    items: rows.slice(0, memberPageSize).map(row => buildMemberListItem(context, row)),
+    nextCursor: rows.length > memberPageSize ? rows[memberPageSize - 1]?.cursor : undefined,
   };
 }

@@ -4,11 +4,11 @@ import { definePreparedQuery } from '../../db/database';
 import type { MemberContext } from '../../http/context';
 import { requireFound } from '../../http/HttpError';
 import { isInFamily } from '../auth/caller';
-import { getMemberPhotoUrl } from '../files/fileUrls';
+import { addPhotoUrl, type PhotoRow } from '../files/fileUrls';
 import { buildMemberListItem, memberColumnsSql, type MemberRecord } from './memberRecord';
 import { canEditContact, canReadContact } from './permissions';
 
-type Relative = Pick<MemberRecord, 'id' | 'name' | 'photoFileId'>;
+type Relative = PhotoRow<MemberSummary>;
 
 interface ProfileRecord extends MemberRecord {
   email: string | null;
@@ -46,10 +46,7 @@ export async function getMemberProfile(
   const { db, caller } = context;
   const [row] = await selectMemberProfile(db, memberId, caller.club.id, caller.isAdmin);
   const member = requireFound(row, `member ${memberId}`);
-  const buildSummary = ({ photoFileId, ...relative }: Relative): MemberSummary => ({
-    ...relative,
-    photoUrl: getMemberPhotoUrl(context, photoFileId),
-  });
+
   return {
     ...buildMemberListItem(context, member),
     clubId: caller.club.id,
@@ -59,8 +56,8 @@ export async function getMemberProfile(
     canHideContact: isInFamily(caller, memberId),
     ...(canReadContact(caller, member) && { email: member.email, phone: member.phone }),
     ...(caller.isAdmin && {
-      parents: member.parents.map(buildSummary),
-      children: member.children.map(buildSummary),
+      parents: member.parents.map(relative => addPhotoUrl(context, relative)),
+      children: member.children.map(relative => addPhotoUrl(context, relative)),
     }),
   };
 }

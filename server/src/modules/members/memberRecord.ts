@@ -1,11 +1,9 @@
-import { compareNames, type MemberListItem } from '@stickside/contract';
+import { compareByName, type MemberListItem } from '@stickside/contract';
 
 import type { MemberContext } from '../../http/context';
-import { getMemberPhotoUrl } from '../files/fileUrls';
+import { getMemberPhotoUrl, type PhotoRow } from '../files/fileUrls';
 
-export type MemberRecord = Required<Omit<MemberListItem, 'photoUrl'>> & {
-  photoFileId: string | null;
-};
+export type MemberRecord = PhotoRow<Required<MemberListItem>>;
 
 /** Selects the fields of `MemberRecord` from the table `members`. */
 export const memberColumnsSql = `
@@ -24,7 +22,7 @@ export function buildMemberListItem(context: MemberContext, record: MemberRecord
     id,
     name,
     photoUrl: getMemberPhotoUrl(context, photoFileId),
-    teams: [...teams].sort((first, second) => compareNames(first.name, second.name)),
+    teams: [...teams].sort(compareByName),
     ...(context.caller.isAdmin && { isAdmin, status, memberNumber }),
   };
 }

@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database';
 import type { MemberContext } from '../../http/context';
-import { lockMember } from './lockMember';
-import { releaseMemberDuties, reopenOrphanedTasks } from './releaseDuties';
+import { releaseMemberDuties, reopenOrphanedTasks } from '../activities/releaseDuties';
+import { lockMember } from './memberQueries';
 
 async function deleteSessionsAndDevices(db: Database, memberId: string): Promise<void> {
   const sessionIds = db.selectFrom('sessions').select('id').where('memberId', '=', memberId);

@@ -1,53 +1,51 @@
 import type { ParentLink } from '@stickside/contract';
 
-import { runInTransaction } from '../../db/database';
-import type { MemberContext } from '../../http/context';
+import type { RouteContext } from '../../http/context';
 import { HttpError } from '../../http/HttpError';
-import { lockActiveMember, lockMember } from './lockMember';
-import { reopenOrphanedTasks } from './releaseDuties';
+import { reopenOrphanedTasks } from '../activities/releaseDuties';
+import { lockActiveMember, lockMember } from './memberQueries';
 
 /** Locking members in id order prevents a deadlock between concurrent requests. */
 function sortMemberIds({ parentId, childId }: ParentLink): string[] {
   return [parentId, childId].sort();
 }
 
-export function createParentLink(context: MemberContext, link: ParentLink): Promise<ParentLink> {
-  return runInTransaction(context, async transactionContext => {
-    const { db, caller } = transactionContext;
-    const { parentId, childId } = link;
-    for (const id of sortMemberIds(link)) await lockActiveMember(transactionContext, id);
-    const reverseLink = await db
-      .selectFrom('parentLinks')
-      .select('parentId')
-      .where(eb => eb.and({ parentId: childId, childId: parentId }))
-      .executeTakeFirst();
-    if (reverseLink || parentId === childId) {
-      throw new HttpError('circularParentLink', `childId ${childId} is parentId or their parent`);
-    }
-    const insertedLink = await db
-      .insertInto('parentLinks')
-      .values({ ...link, clubId: caller.club.id })
-      .onConflict(conflict => conflict.doNothing())
-      .returning('childId')
-      .executeTakeFirst();
-    if (insertedLink) {
-      await db
-        .updateTable('members')
-        .set({ contactHidden: true })
-        .where('id', '=', childId)
-        .execute();
-    }
-    return link;
-  });
+export async function createParentLink(
+  context: RouteContext<'createParentLink'>,
+): Promise<ParentLink> {
+  const { db, caller, body: link } = context;
+  const { parentId, childId } = link;
+  for (const id of sortMemberIds(link)) await lockActiveMember(context, id);
+  const reverseLink = await db
+    .selectFrom('parentLinks')
+    .select('parentId')
+    .where(eb => eb.and({ parentId: childId, childId: parentId }))
+    .executeTakeFirst();
+  if (reverseLink || parentId === childId) {
+    throw new HttpError('circularParentLink', `childId ${childId} is parentId or their parent`);
+  }
+  const insertedLink = await db
+    .insertInto('parentLinks')
+    .values({ ...link, clubId: caller.club.id })
+    .onConflict(conflict => conflict.doNothing())
+    .returning('childId')
+    .executeTakeFirst();
+  if (insertedLink) {
+    await db
+      .updateTable('members')
+      .set({ contactHidden: true })
+      .where('id', '=', childId)
+      .execute();
+  }
+  return link;
 }
 
-export function deleteParentLink(context: MemberContext, link: ParentLink): Promise<void> {
-  return runInTransaction(context, async transactionContext => {
-    for (const id of sortMemberIds(link)) await lockMember(transactionContext, id);
-    await transactionContext.db
-      .deleteFrom('parentLinks')
-      .where(eb => eb.and(link))
-      .execute();
-    await reopenOrphanedTasks(transactionContext, link.parentId);
-  });
+export async function deleteParentLink(context: RouteContext<'deleteParentLink'>): Promise<void> {
+  const { db, params: link } = context;
+  for (const id of sortMemberIds(link)) await lockMember(context, id);
+  await db
+    .deleteFrom('parentLinks')
+    .where(eb => eb.and(link))
+    .execute();
+  await reopenOrphanedTasks(context, link.parentId);
 }

@@ -5,8 +5,8 @@ import type { MemberContext, RouteContext } from '../../http/context';
 import { createFieldError } from '../../http/HttpError';
 import { isInFamily } from '../auth/caller';
 import { assertUsableFile } from '../files/assertUsableFile';
-import { lockMember } from './lockMember';
 import { getMemberProfile } from './memberProfile';
+import { lockMember } from './memberQueries';
 import {
   assertChangesAllowed,
   canReadContact,

@@ -1,7 +1,7 @@
-import { compareNames, type MemberSummary } from '@stickside/contract';
+import { compareByName, type MemberSummary } from '@stickside/contract';
 
 import type { MemberContext, RouteContext } from '../../http/context';
-import { getMemberPhotoUrl } from '../files/fileUrls';
+import { addPhotoUrl } from '../files/fileUrls';
 import { assertClubMember } from '../members/assertClubMember';
 import { assertOtherMember } from './permissions';
 
@@ -15,9 +15,7 @@ export async function listBlockedMembers(
     .where('blockerId', '=', context.caller.memberId)
     .where('status', '<>', 'deleted')
     .execute();
-  const items = rows
-    .map(row => ({ ...row, photoUrl: getMemberPhotoUrl(context, row.photoFileId) }))
-    .sort((first, second) => compareNames(first.name, second.name));
+  const items = rows.map(row => addPhotoUrl(context, row)).sort(compareByName);
   return { items };
 }
 

@@ -2,7 +2,7 @@ import { compareNames, type RouteOutput, type TeamReference } from '@stickside/c
 
 import { definePreparedQuery } from '../../db/database';
 import type { MemberContext, RouteContext } from '../../http/context';
-import { getAudienceTeam } from '../teams/getAudienceTeam';
+import { getAudienceTeam } from '../teams/teamQueries';
 import {
   buildMessage,
   getMessage,

@@ -1,24 +1,21 @@
-import { runInTransaction } from '../../db/database';
 import type { RouteContext } from '../../http/context';
 import { assertAllowed } from '../../http/HttpError';
 import { getMessage } from './messageQueries';
 import { canDeleteMessage } from './permissions';
 import { closeReports } from './reports';
 
-export function deleteMessage(requestContext: RouteContext<'deleteMessage'>): Promise<void> {
-  return runInTransaction(requestContext, async context => {
-    const { db, caller, params } = context;
-    const message = await getMessage(context, params.id);
-    const closedReportCount = caller.isAdmin ? await closeReports(context, message.id) : 0;
-    const isAdminRetry = caller.isAdmin && message.isDeleted;
-    assertAllowed(
-      canDeleteMessage(caller, message) || closedReportCount > 0 || isAdminRetry,
-      `delete message ${message.id}`,
-    );
-    await db
-      .updateTable('messages')
-      .set({ body: '', isDeleted: true })
-      .where('id', '=', message.id)
-      .execute();
-  });
+export async function deleteMessage(context: RouteContext<'deleteMessage'>): Promise<void> {
+  const { db, caller, params } = context;
+  const message = await getMessage(context, params.id);
+  const closedReportCount = caller.isAdmin ? await closeReports(context, message.id) : 0;
+  const isAdminRetry = caller.isAdmin && message.isDeleted;
+  assertAllowed(
+    canDeleteMessage(caller, message) || closedReportCount > 0 || isAdminRetry,
+    `delete message ${message.id}`,
+  );
+  await db
+    .updateTable('messages')
+    .set({ body: '', isDeleted: true })
+    .where('id', '=', message.id)
+    .execute();
 }

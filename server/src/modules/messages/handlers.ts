@@ -1,8 +1,9 @@
 import type { messageRoutes } from '@stickside/contract';
 
+import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/context';
 import { parseCursor } from '../../http/paging';
-import { getAudienceTeam } from '../teams/getAudienceTeam';
+import { getAudienceTeam } from '../teams/teamQueries';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks';
 import { listConversations, markMessagesRead } from './conversations';
 import { deleteMessage } from './deleteMessage';
@@ -12,9 +13,9 @@ import { sendMessage } from './sendMessage';
 
 export const messageHandlers: RouteHandlers<typeof messageRoutes> = {
   listConversations,
-  sendMessage,
+  sendMessage: context => runInTransaction(context, sendMessage),
   markMessagesRead,
-  deleteMessage,
+  deleteMessage: context => runInTransaction(context, deleteMessage),
   reportMessage,
   listReportedMessages,
   listBlockedMembers,

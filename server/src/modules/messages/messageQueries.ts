@@ -66,16 +66,12 @@ export function buildMessage(context: MemberContext, row: MessageRow): Message {
   };
 }
 
-export async function findMessage(
+export async function getMessage(
   { db, caller }: MemberContext,
   messageId: string,
-): Promise<MessageRow | undefined> {
+): Promise<MessageRow> {
   const [row] = await selectMessage(db, caller.club.id, messageId);
-  return row;
-}
-
-export async function getMessage(context: MemberContext, messageId: string): Promise<MessageRow> {
-  return requireFound(await findMessage(context, messageId), `message ${messageId}`);
+  return requireFound(row, `message ${messageId}`);
 }
 
 /** Returns the messages that precede `cursor`, newest first. */

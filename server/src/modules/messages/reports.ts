@@ -2,7 +2,7 @@ import { groupBy, type ReportedMessage } from '@stickside/contract';
 
 import type { MemberContext, RouteContext } from '../../http/context';
 import { HttpError } from '../../http/HttpError';
-import { getAudienceTeam } from '../teams/getAudienceTeam';
+import { getAudienceTeam } from '../teams/teamQueries';
 import { getMessage } from './messageQueries';
 import { assertOtherMember } from './permissions';
 

@@ -2,11 +2,10 @@ import { sql } from 'kysely';
 
 import type { Message, TeamReference } from '@stickside/contract';
 
-import { runInTransaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import type { RouteContext } from '../../http/context';
 import { enqueueNotification } from '../notifications/enqueueNotification';
-import { getAudienceTeam } from '../teams/getAudienceTeam';
+import { getAudienceTeam, lockTeam } from '../teams/teamQueries';
 import { buildMessage, getMessage, type MessageRow } from './messageQueries';
 
 type Context = RouteContext<'sendMessage'>;
@@ -20,7 +19,7 @@ async function insertMessage(
   teamId: string,
 ): ReturnType<typeof insertIdempotently> {
   const { db, caller, now, body } = context;
-  await db.selectFrom('teams').select('id').where('id', '=', teamId).forNoKeyUpdate().execute();
+  await lockTeam(context, teamId);
   const values = {
     id: body.id,
     clubId: caller.club.id,
@@ -53,12 +52,10 @@ async function notifyTeam(
   });
 }
 
-export async function sendMessage(requestContext: Context): Promise<Message> {
-  const team = await getAudienceTeam(requestContext, requestContext.params.id);
-  return runInTransaction(requestContext, async context => {
-    const { id, isInserted } = await insertMessage(context, team.id);
-    const row = await getMessage(context, id);
-    if (isInserted) await notifyTeam(context, team, row);
-    return buildMessage(context, row);
-  });
+export async function sendMessage(context: Context): Promise<Message> {
+  const team = await getAudienceTeam(context, context.params.id);
+  const { id, isInserted } = await insertMessage(context, team.id);
+  const row = await getMessage(context, id);
+  if (isInserted) await notifyTeam(context, team, row);
+  return buildMessage(context, row);
 }

@@ -45,7 +45,6 @@ async function completeSave(
   return { ...item, pushSent: true };
 }
 
-/** `context.db` must be a transaction. */
 export async function createNewsItem(context: RouteContext<'createNewsItem'>): Promise<NewsItem> {
   const { db, caller, now } = context;
   const { id, title, body, imageFileId } = context.body;
@@ -56,7 +55,6 @@ export async function createNewsItem(context: RouteContext<'createNewsItem'>): P
   return row.isInserted ? completeSave(context, row.id) : getNewsItem(context, row.id);
 }
 
-/** `context.db` must be a transaction. */
 export async function updateNewsItem(context: RouteContext<'updateNewsItem'>): Promise<NewsItem> {
   const { db, caller, params } = context;
   const { title, body, imageFileId } = context.body;

@@ -38,7 +38,7 @@ async function claimPushes(db: Database, platform: DevicePlatform): Promise<Clai
   return rows;
 }
 
-async function sendMessage(
+async function deliverPush(
   { pushSender }: JobDependencies,
   message: PushMessage,
 ): Promise<Delivery> {
@@ -89,7 +89,7 @@ export async function sendPendingPushes(
     );
     return {
       claimedCount: pushes.length,
-      deliveries: await Promise.all(messages.map(message => sendMessage(dependencies, message))),
+      deliveries: await Promise.all(messages.map(message => deliverPush(dependencies, message))),
     };
   });
   await recordResults({ ...dependencies, log: dependencies.log.child({ platform }) }, deliveries);

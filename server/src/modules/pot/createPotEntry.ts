@@ -4,7 +4,7 @@ import type { RouteContext } from '../../http/context';
 import { assertAllowed, HttpError } from '../../http/HttpError';
 import { isTeamManager } from '../auth/caller';
 import { assertClubMember } from '../members/assertClubMember';
-import { getAudienceTeam } from '../teams/getAudienceTeam';
+import { getAudienceTeam } from '../teams/teamQueries';
 import { isPotMember } from './permissions';
 import { buildPotEntry, findPotEntry } from './potEntries';
 import { listPotMembers } from './potMembers';

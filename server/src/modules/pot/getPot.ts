@@ -2,7 +2,7 @@ import type { Pot } from '@stickside/contract';
 
 import type { RouteContext } from '../../http/context';
 import { isTeamManager } from '../auth/caller';
-import { getAudienceTeam } from '../teams/getAudienceTeam';
+import { getAudienceTeam } from '../teams/teamQueries';
 import { isPotMember } from './permissions';
 import { loadPotEntryPage } from './potEntries';
 import { listPotMembers } from './potMembers';

@@ -4,7 +4,7 @@ import type { RouteHandlers } from '../../http/context';
 import { assertAllowed } from '../../http/HttpError';
 import { parseCursor } from '../../http/paging';
 import { isTeamManager } from '../auth/caller';
-import { getAudienceTeam } from '../teams/getAudienceTeam';
+import { getAudienceTeam } from '../teams/teamQueries';
 import { createPotEntry } from './createPotEntry';
 import { getPot } from './getPot';
 import { listPots } from './listPots';

@@ -2,12 +2,12 @@ import { compareNames, type PotMember, type TeamRole } from '@stickside/contract
 
 import { definePreparedQuery } from '../../db/database';
 import type { MemberContext } from '../../http/context';
-import { getMemberPhotoUrl } from '../files/fileUrls';
+import { addPhotoUrl, type PhotoRow } from '../files/fileUrls';
 import { potMemberRoles } from './permissions';
 
 const selectPotMembers = definePreparedQuery<
   [clubId: string, teamId: string, roles: readonly TeamRole[]],
-  Omit<PotMember, 'photoUrl'> & { photoFileId: string | null }
+  PhotoRow<PotMember>
 >(
   'selectPotMembers',
   `select
@@ -32,7 +32,7 @@ const selectPotMembers = definePreparedQuery<
 export async function listPotMembers(context: MemberContext, teamId: string): Promise<PotMember[]> {
   const rows = await selectPotMembers(context.db, context.caller.club.id, teamId, potMemberRoles);
   return rows
-    .map(row => ({ ...row, photoUrl: getMemberPhotoUrl(context, row.photoFileId) }))
+    .map(row => addPhotoUrl(context, row))
     .sort(
       (first, second) =>
         first.balanceCents - second.balanceCents ||

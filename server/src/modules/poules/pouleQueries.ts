@@ -1,4 +1,4 @@
-import { compareNames, type PouleSummary } from '@stickside/contract';
+import { compareByName, type PouleSummary } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
 import { buildJsonListSql } from '../../db/sqlFragments';
@@ -27,7 +27,7 @@ const selectPoule = definePreparedQuery<[clubId: string, pouleId: string], Poule
 /** Returns the club's poules in natural order. */
 export async function listPoules({ db, caller }: ClubContext): Promise<PouleSummary[]> {
   const poules = await selectPoules(db, caller.club.id);
-  return poules.sort((first, second) => compareNames(first.name, second.name));
+  return poules.sort(compareByName);
 }
 
 export async function getPoule(

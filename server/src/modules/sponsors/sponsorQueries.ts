@@ -1,6 +1,6 @@
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 
-import type { Sponsor } from '@stickside/contract';
+import { compareByName, type Sponsor } from '@stickside/contract';
 
 import type { Sponsors } from '../../db/tables';
 import type { ClubContext } from '../../http/context';
@@ -16,10 +16,9 @@ export async function listSponsors({ db, caller }: ClubContext): Promise<Sponsor
     .selectFrom('sponsors')
     .selectAll()
     .where('clubId', '=', caller.club.id)
-    .orderBy(sql`lower(name)`)
     .orderBy('id')
     .execute();
-  return rows.map(buildSponsor);
+  return rows.sort(compareByName).map(buildSponsor);
 }
 
 export async function getSponsor({ db, caller }: ClubContext, id: string): Promise<Sponsor> {

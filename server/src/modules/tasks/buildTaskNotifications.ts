@@ -5,7 +5,7 @@ import type { ActivityRecord } from '../activities/activityRecord';
 import { isUpcoming } from '../activities/activityStatus';
 import type { ActivityNotification } from '../activities/notifications/audiences';
 import { buildDutyNotification } from '../activities/notifications/buildNotification';
-import type { DutyChange } from '../activities/notifications/messages';
+import type { DutyChange } from '../activities/notifications/translations';
 import type { TaskRecord } from './buildTask';
 
 /** Builds the notification for the assignee of `task`, if it has one and is still to be done. */
@@ -22,8 +22,9 @@ export function buildTaskNotifications(
       caller.club,
       match,
       audience,
-      messages =>
-        messages.dutyPrefixes[change] + messages.formatTaskDuty(getFirstName(assigneeName), title),
+      translation =>
+        translation.dutyPrefixes[change] +
+        translation.formatTaskDuty(getFirstName(assigneeName), title),
     ),
   ];
 }

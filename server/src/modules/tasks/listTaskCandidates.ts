@@ -2,13 +2,13 @@ import { compareNames, playerRoles, type TaskCandidate } from '@stickside/contra
 
 import { definePreparedQuery } from '../../db/database';
 import type { RouteContext, RouteResult } from '../../http/context';
+import { getSeasonStart } from '../../localDates';
 import { getActivity } from '../activities/activityQueries';
 import { findClashes } from '../activities/findClashes';
-import { getSeasonStart } from '../clubs/season';
-import { getMemberPhotoUrl } from '../files/fileUrls';
+import { addPhotoUrl, type PhotoRow } from '../files/fileUrls';
 import { getManagedTeamId } from './permissions';
 
-type CandidateRow = Omit<TaskCandidate, 'photoUrl' | 'clash'> & { photoFileId: string | null };
+type CandidateRow = PhotoRow<TaskCandidate>;
 
 const selectTaskCandidates = definePreparedQuery<
   [teamId: string, childRoles: readonly string[], seasonStart: Date],
@@ -48,10 +48,9 @@ export async function listTaskCandidates(
   const rows = await selectTaskCandidates(context.db, teamId, playerRoles, seasonStart);
   const memberIds = rows.map(({ id }) => id);
   const clashes = await findClashes(context, match, memberIds, 'plays');
-  const items = rows.sort(compareCandidates).map(({ photoFileId, ...candidate }) => ({
-    ...candidate,
-    photoUrl: getMemberPhotoUrl(context, photoFileId),
-    clash: clashes.get(candidate.id),
+  const items = rows.sort(compareCandidates).map(row => ({
+    ...addPhotoUrl(context, row),
+    clash: clashes.get(row.id),
   }));
   return { items };
 }

@@ -1,9 +1,12 @@
+import { sql } from 'kysely';
+
 import type { Task } from '@stickside/contract';
 
 import type { RouteContext } from '../../http/context';
 import { assertAllowed, HttpError } from '../../http/HttpError';
 import { assertNotCancelled } from '../activities/activityStatus';
 import { buildDutyNotification } from '../activities/notifications/buildNotification';
+import { reopenTasks } from '../activities/releaseDuties';
 import { isInFamily } from '../auth/caller';
 import { enqueueNotification } from '../notifications/enqueueNotification';
 import { buildTask, type TaskRecord } from './buildTask';
@@ -44,11 +47,7 @@ export async function declineTask(context: Context): Promise<Task> {
   const { db, caller } = context;
   const { task, match } = await lockOwnTask(context);
   assertNotDone(task);
-  await db
-    .updateTable('tasks')
-    .set({ state: 'open', assigneeId: null })
-    .where('id', '=', task.id)
-    .execute();
+  await reopenTasks(db, sql`id = ${task.id}`);
 
   const managers = await db
     .selectFrom('teamRoles')
@@ -56,8 +55,8 @@ export async function declineTask(context: Context): Promise<Task> {
     .where(eb => eb.and({ teamId: task.teamId, role: 'manager' }))
     .execute();
   const audience = { memberIds: managers.map(({ memberId }) => memberId) };
-  const notification = buildDutyNotification(caller.club, match, audience, messages =>
-    messages.formatDeclinedTask(task.assigneeName ?? '', task.title),
+  const notification = buildDutyNotification(caller.club, match, audience, translation =>
+    translation.formatDeclinedTask(task.assigneeName ?? '', task.title),
   );
   await enqueueNotification(context, notification);
   return buildTask(caller, match, await getTask(context, task.id));

@@ -1,11 +1,10 @@
 import type { Team } from '@stickside/contract';
 
-import { runInTransaction } from '../../db/database';
 import type { MemberContext, RouteContext } from '../../http/context';
 import { HttpError } from '../../http/HttpError';
 import { getFixtureName } from '../activities/buildFixture';
 import { getDeletionImpact } from '../admin/deletionImpact';
-import { lockTeam } from './lockTeam';
+import { lockTeam } from './teamQueries';
 
 /** Leaves each match between `team` and another of the club's teams to that other team. */
 async function detachSharedMatches({ db, caller }: MemberContext, team: Team): Promise<void> {
@@ -27,14 +26,12 @@ async function detachSharedMatches({ db, caller }: MemberContext, team: Team): P
     .execute();
 }
 
-export function deleteTeam(context: RouteContext<'deleteTeam'>): Promise<void> {
-  return runInTransaction(context, async transactionContext => {
-    const team = await lockTeam(transactionContext, context.params.id);
-    const { canDelete } = await getDeletionImpact(transactionContext, 'team', team.id);
-    if (!canDelete) {
-      throw new HttpError('teamHasHistory', `team ${team.id} has pot entries; archive it instead`);
-    }
-    await detachSharedMatches(transactionContext, team);
-    await transactionContext.db.deleteFrom('teams').where('id', '=', team.id).execute();
-  });
+export async function deleteTeam(context: RouteContext<'deleteTeam'>): Promise<void> {
+  const team = await lockTeam(context, context.params.id);
+  const { canDelete } = await getDeletionImpact(context, 'team', team.id);
+  if (!canDelete) {
+    throw new HttpError('teamHasHistory', `team ${team.id} has pot entries; archive it instead`);
+  }
+  await detachSharedMatches(context, team);
+  await context.db.deleteFrom('teams').where('id', '=', team.id).execute();
 }

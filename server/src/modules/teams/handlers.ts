@@ -1,12 +1,14 @@
 import type { teamRoutes } from '@stickside/contract';
 
+import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/context';
 import { deleteTeam } from './deleteTeam';
+import { listTeamMembers } from './listTeamMembers';
 import { listTeams } from './listTeams';
 import { createTeam, updateTeam } from './saveTeam';
 import { getTeamResults, getTeamSchedule } from './teamActivities';
 import { getTeamDetail } from './teamDetail';
-import { addTeamRole, listTeamMembers, removeTeamRole } from './teamRoles';
+import { addTeamRole, removeTeamRole } from './teamRoles';
 
 export const teamHandlers: RouteHandlers<typeof teamRoutes> = {
   listTeams: async context => ({ items: await listTeams(context) }),
@@ -21,8 +23,8 @@ export const teamHandlers: RouteHandlers<typeof teamRoutes> = {
     return { team, items };
   },
   createTeam,
-  updateTeam,
-  deleteTeam,
-  addTeamRole,
-  removeTeamRole,
+  updateTeam: context => runInTransaction(context, updateTeam),
+  deleteTeam: context => runInTransaction(context, deleteTeam),
+  addTeamRole: context => runInTransaction(context, addTeamRole),
+  removeTeamRole: context => runInTransaction(context, removeTeamRole),
 };

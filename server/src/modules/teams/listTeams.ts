@@ -1,9 +1,10 @@
-import { compareNames, type Team, type TeamListItem } from '@stickside/contract';
+import { compareByName, type Team, type TeamListItem } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
 import type { RouteContext } from '../../http/context';
 import { assertAllowed } from '../../http/HttpError';
-import { listFamilyRoles, teamColumnsSql } from './teamDetail';
+import { listFamilyRoles } from './teamDetail';
+import { teamColumnsSql } from './teamQueries';
 
 function buildNextMatchSql(teamColumn: 'team_id' | 'opponent_team_id'): string {
   return `select starts_at, is_time_known from activities
@@ -31,14 +32,12 @@ export async function listTeams(context: RouteContext<'listTeams'>): Promise<Tea
   const { includeArchived = false } = query;
   assertAllowed(caller.isAdmin || !includeArchived, 'list archived teams');
   const rows = await selectTeamList(db, caller.club.id, now, includeArchived);
-  return rows
-    .sort((first, second) => compareNames(first.name, second.name))
-    .map(row =>
-      Object.assign(row, {
-        familyRoles: listFamilyRoles(caller, row.id),
-        nextMatch: row.startsAt
-          ? { startsAt: row.startsAt.toISOString(), isTimeKnown: row.isTimeKnown }
-          : undefined,
-      }),
-    );
+  return rows.sort(compareByName).map(row =>
+    Object.assign(row, {
+      familyRoles: listFamilyRoles(caller, row.id),
+      nextMatch: row.startsAt
+        ? { startsAt: row.startsAt.toISOString(), isTimeKnown: row.isTimeKnown }
+        : undefined,
+    }),
+  );
 }

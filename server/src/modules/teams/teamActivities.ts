@@ -1,10 +1,10 @@
 import type { ClubContext, RouteResult } from '../../http/context';
+import { getSeasonStart } from '../../localDates';
 import { defineActivityQuery } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { buildActivitySummary } from '../activities/buildActivitySummary';
 import { canReadActivity } from '../activities/permissions';
 import { selectSide } from '../activities/selectSide';
-import { getSeasonStart } from '../clubs/season';
 import { getTeamDetail } from './teamDetail';
 
 type TeamActivities = RouteResult<'getTeamSchedule'>;

@@ -7,7 +7,7 @@ import type { ActivityRecord } from '../activities/activityRecord';
 import { buildActivityDetail } from '../activities/buildActivityDetail';
 import { buildActivitySummary } from '../activities/buildActivitySummary';
 import type { Caller } from '../auth/caller';
-import { getMemberPhotoUrl } from '../files/fileUrls';
+import { addPhotoUrl } from '../files/fileUrls';
 
 interface TrainingFields {
   followingCount: number;
@@ -61,11 +61,9 @@ export async function buildTrainingDetail(
     teamId: getTrainingTeamId(training),
     followingCount,
     trainerIds: readableTrainers?.map(({ id }) => id),
-    trainers: readableTrainers?.map(({ id, name, photoFileId, isCoach }) => ({
-      id,
-      name,
-      photoUrl: getMemberPhotoUrl(context, photoFileId),
-      role: isCoach ? 'coach' : 'trainer',
+    trainers: readableTrainers?.map(trainer => ({
+      ...addPhotoUrl(context, trainer),
+      role: trainer.isCoach ? 'coach' : 'trainer',
     })),
   };
 }

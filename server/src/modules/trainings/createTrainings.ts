@@ -4,11 +4,11 @@ import { maxSeriesLength } from '@stickside/contract';
 
 import type { RouteContext } from '../../http/context';
 import { createFieldError } from '../../http/HttpError';
+import { addLocalDays, countDaysBetween, getLocalDate } from '../../localDates';
 import { replaceAssignments, replaceLocations } from '../activities/activityLinks';
 import { defineActivityQuery, getActivity } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { insertActivity } from '../activities/insertActivity';
-import { addLocalDays, countDaysBetween, getLocalDate } from '../activities/localDays';
 import { notifyUpcoming } from '../activities/notifications/notifyUpcoming';
 import {
   createTimeRange,

@@ -1,8 +1,8 @@
 import type { RouteContext } from '../../http/context';
+import { addLocalDays, countDaysBetween } from '../../localDates';
 import { replaceAssignments, replaceLocations } from '../activities/activityLinks';
 import { getActivity } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';
-import { addLocalDays, countDaysBetween } from '../activities/localDays';
 import { selectActivitiesById } from '../activities/lockActivities';
 import { notifyOncePerMember } from '../activities/notifications/audiences';
 import { buildChangeNotifications } from '../activities/notifications/buildChangeNotifications';

@@ -15,6 +15,11 @@ export interface ActivityNotification extends Notification {
   audience: Audience;
 }
 
+export interface RecipientGroup<Item> {
+  items: Item[];
+  memberIds: string[];
+}
+
 /** The teams, and the referees, substitutes, trainers and task assignees, all with their parents. */
 export function getActivityAudience(...activities: ActivityRecord[]): Audience {
   const teamIds = activities.flatMap(({ sides }) => sides.map(side => side.teamId));
@@ -30,7 +35,7 @@ export function getActivityAudience(...activities: ActivityRecord[]): Audience {
 }
 
 /** Loads what `audiences` refer to, and returns a function that lists the member ids of one. */
-export async function loadAudienceResolver(
+async function loadAudienceResolver(
   db: Database,
   audiences: Audience[],
 ): Promise<(audience: Audience) => string[]> {
@@ -60,19 +65,41 @@ export async function loadAudienceResolver(
   };
 }
 
+/** Groups the members who are in the audiences of exactly the same `items`, kept in order. */
+export async function groupRecipients<Item>(
+  db: Database,
+  items: Item[],
+  getAudience: (item: Item) => Audience,
+): Promise<RecipientGroup<Item>[]> {
+  const listMemberIds = await loadAudienceResolver(
+    db,
+    items.map(item => getAudience(item)),
+  );
+  const entries = items.flatMap((item, itemIndex) =>
+    listMemberIds(getAudience(item)).map(memberId => ({ memberId, item, itemIndex })),
+  );
+  const groupsByKey = new Map<string, RecipientGroup<Item>>();
+  for (const [memberId, memberEntries] of groupBy(entries, entry => entry.memberId)) {
+    const key = memberEntries.map(entry => entry.itemIndex).join();
+    const group = groupsByKey.get(key) ?? {
+      items: memberEntries.map(entry => entry.item),
+      memberIds: [],
+    };
+    group.memberIds.push(memberId);
+    groupsByKey.set(key, group);
+  }
+  return [...groupsByKey.values()];
+}
+
 /** Sends each member only the first of `notifications` that has them in its audience. */
 export async function notifyOncePerMember(
   context: MemberContext,
   notifications: ActivityNotification[],
 ): Promise<void> {
   if (notifications.length <= 1) return enqueueNotifications(context, notifications);
-  const audiences = notifications.map(notification => notification.audience);
-  const listMemberIds = await loadAudienceResolver(context.db, audiences);
-  const notifiedIds = new Set<string>();
-  const disjointNotifications = notifications.flatMap(notification => {
-    const memberIds = listMemberIds(notification.audience).filter(id => !notifiedIds.has(id));
-    for (const memberId of memberIds) notifiedIds.add(memberId);
-    return memberIds.length > 0 ? { ...notification, audience: { memberIds } } : [];
-  });
+  const groups = await groupRecipients(context.db, notifications, ({ audience }) => audience);
+  const disjointNotifications = groups.flatMap(({ items: [first], memberIds }) =>
+    first ? { ...first, audience: { memberIds } } : [],
+  );
   return enqueueNotifications(context, disjointNotifications);
 }

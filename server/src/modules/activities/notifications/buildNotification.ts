@@ -3,7 +3,7 @@ import type { Club } from '@stickside/contract';
 import type { ActivityRecord } from '../activityRecord';
 import { getActivityAudience, type ActivityNotification, type Audience } from './audiences';
 import { formatActivityName, formatLocations, formatStart, joinLines } from './describeActivity';
-import { mapLanguages, type Messages } from './messages';
+import { mapLanguages, type Translation } from './translations';
 
 export type ScheduleChange = 'moved' | 'newTime' | 'newLocation' | 'newTimeAndLocation';
 
@@ -31,13 +31,13 @@ export function buildActivityNotification(
       headline === 'deleted'
         ? { type: 'agenda', id: club.id }
         : { type: activity.itemType, id: activity.id },
-    texts: mapLanguages(messages => {
-      const start = formatStart(club, activity, messages);
+    texts: mapLanguages(translation => {
+      const start = formatStart(club, activity, translation);
       return {
-        title: `${messages[headline]}: ${formatActivityName(club, activity)}`,
+        title: `${translation[headline]}: ${formatActivityName(club, activity)}`,
         body: joinLines([
-          isSeries ? messages.formatSeriesStart(start) : start,
-          headline === 'moved' && messages.answerAgain,
+          isSeries ? translation.formatSeriesStart(start) : start,
+          headline === 'moved' && translation.answerAgain,
           showsLocations ? formatLocations(activity) : activity.cancelReason,
         ]),
       };
@@ -50,15 +50,15 @@ export function buildDutyNotification(
   club: Club,
   match: ActivityRecord,
   audience: Audience,
-  formatTitle: (messages: Messages) => string,
+  formatTitle: (translation: Translation) => string,
 ): ActivityNotification {
   return {
     kind: 'duty',
     audience,
     target: { type: 'match', id: match.id },
-    texts: mapLanguages(messages => ({
-      title: formatTitle(messages),
-      body: joinLines([formatActivityName(club, match), formatStart(club, match, messages)]),
+    texts: mapLanguages(translation => ({
+      title: formatTitle(translation),
+      body: joinLines([formatActivityName(club, match), formatStart(club, match, translation)]),
     })),
   };
 }

@@ -4,7 +4,7 @@ import type { Club } from '@stickside/contract';
 
 import type { ActivityRecord } from '../activityRecord';
 import { formatStart } from './describeActivity';
-import { mapLanguages } from './messages';
+import { mapLanguages } from './translations';
 
 const activity = {
   startsAt: new Date('2027-03-13T09:15:00Z'),
@@ -12,7 +12,7 @@ const activity = {
 } as ActivityRecord;
 
 function formatStarts(timeZone: string) {
-  return mapLanguages(messages => formatStart({ timeZone } as Club, activity, messages));
+  return mapLanguages(translation => formatStart({ timeZone } as Club, activity, translation));
 }
 
 describe('formatStart', () => {

@@ -3,9 +3,11 @@ import type { Club } from '@stickside/contract';
 import type { ActivityRecord } from '../activityRecord';
 import { buildFixture } from '../buildFixture';
 import { groupLocations } from '../groupLocations';
-import type { Messages } from './messages';
+import type { Translation } from './translations';
 
 type StartFormats = Record<'day' | 'time', Intl.DateTimeFormat>;
+
+const maxListedLineCount = 4;
 
 const startFormatsByKey = new Map<string, StartFormats>();
 
@@ -39,7 +41,7 @@ export function formatActivityName(club: Club, activity: ActivityRecord): string
 export function formatStart(
   { timeZone }: Club,
   { startsAt, isTimeKnown }: ActivityRecord,
-  { locale, timeUnknown }: Messages,
+  { locale, timeUnknown }: Translation,
 ): string {
   const { day, time } = getStartFormats(locale, timeZone);
   return `${day.format(startsAt)}, ${isTimeKnown ? time.format(startsAt) : timeUnknown}`;
@@ -54,4 +56,9 @@ export function formatLocations({ locations }: ActivityRecord): string {
 /** Joins the lines that have text. */
 export function joinLines(lines: (string | null | false)[]): string {
   return lines.filter(Boolean).join('\n');
+}
+
+/** Replaces the lines after `maxListedLineCount` with "…". */
+export function truncateLines(lines: string[]): string[] {
+  return lines.length > maxListedLineCount ? [...lines.slice(0, maxListedLineCount), '…'] : lines;
 }

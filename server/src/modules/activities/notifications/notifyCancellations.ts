@@ -1,43 +1,21 @@
-import { groupBy, type Club } from '@stickside/contract';
+import type { Club } from '@stickside/contract';
 
 import type { MemberContext } from '../../../http/context';
 import { enqueueNotifications } from '../../notifications/enqueueNotification';
 import type { ActivityRecord } from '../activityRecord';
-import { getActivityAudience, loadAudienceResolver, type ActivityNotification } from './audiences';
+import {
+  getActivityAudience,
+  groupRecipients,
+  type ActivityNotification,
+  type RecipientGroup,
+} from './audiences';
 import { buildActivityNotification } from './buildNotification';
-import { formatActivityName, formatStart, joinLines } from './describeActivity';
-import { mapLanguages } from './messages';
-
-const maxListedActivityCount = 4;
-
-/** Members who are concerned by exactly the same activities. */
-interface RecipientGroup {
-  activities: ActivityRecord[];
-  memberIds: string[];
-}
-
-async function groupRecipients(
-  { db }: MemberContext,
-  activities: ActivityRecord[],
-): Promise<RecipientGroup[]> {
-  const listMemberIds = await loadAudienceResolver(db, [getActivityAudience(...activities)]);
-  const pairs = activities.flatMap(activity =>
-    listMemberIds(getActivityAudience(activity)).map(memberId => ({ memberId, activity })),
-  );
-  const groups = new Map<string, RecipientGroup>();
-  for (const [memberId, memberPairs] of groupBy(pairs, pair => pair.memberId)) {
-    const memberActivities = memberPairs.map(pair => pair.activity);
-    const key = memberActivities.map(({ id }) => id).join();
-    const group = groups.get(key) ?? { activities: memberActivities, memberIds: [] };
-    group.memberIds.push(memberId);
-    groups.set(key, group);
-  }
-  return [...groups.values()];
-}
+import { formatActivityName, formatStart, joinLines, truncateLines } from './describeActivity';
+import { mapLanguages } from './translations';
 
 function buildGroupNotification(
   club: Club,
-  { activities, memberIds }: RecipientGroup,
+  { items: activities, memberIds }: RecipientGroup<ActivityRecord>,
 ): ActivityNotification {
   const audience = { memberIds };
   const [firstActivity] = activities;
@@ -48,17 +26,16 @@ function buildGroupNotification(
     kind: 'activityChange',
     audience,
     target: { type: 'agenda', id: club.id },
-    texts: mapLanguages(messages => ({
-      title: messages.formatCancelledCount(activities.length),
+    texts: mapLanguages(translation => ({
+      title: translation.formatCancelledCount(activities.length),
       body: joinLines([
         ...new Set(activities.map(activity => activity.cancelReason)),
-        ...activities
-          .slice(0, maxListedActivityCount)
-          .map(
+        ...truncateLines(
+          activities.map(
             activity =>
-              `${formatActivityName(club, activity)} · ${formatStart(club, activity, messages)}`,
+              `${formatActivityName(club, activity)} · ${formatStart(club, activity, translation)}`,
           ),
-        activities.length > maxListedActivityCount && '…',
+        ),
       ]),
     })),
   };
@@ -69,7 +46,7 @@ export async function notifyCancellations(
   context: MemberContext,
   activities: ActivityRecord[],
 ): Promise<void> {
-  const groups = await groupRecipients(context, activities);
+  const groups = await groupRecipients(context.db, activities, getActivityAudience);
   await enqueueNotifications(
     context,
     groups.map(group => buildGroupNotification(context.caller.club, group)),

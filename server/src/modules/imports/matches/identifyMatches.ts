@@ -1,6 +1,6 @@
 import { groupBy } from '@stickside/contract';
 
-import { getSeasonStart } from '../../clubs/season';
+import { getSeasonStart } from '../../../localDates';
 import { createIdentifierKey } from '../table/cellParsers';
 import type { StoredMatch } from './matchQueries';
 import type { MatchEntry } from './readMatchEntries';
@@ -57,28 +57,28 @@ export function identifyMatches(
   storedMatches: StoredMatch[],
 ): Map<MatchEntry, StoredMatch> {
   const storedByEntry = new Map<MatchEntry, StoredMatch>();
-  const unmatchedEntries = new Set(entries);
-  const unclaimedMatches = new Set(storedMatches);
+  const unpairedEntries = new Set(entries);
+  const unpairedMatches = new Set(storedMatches);
 
-  function claimMatch(entry: MatchEntry, stored: StoredMatch): void {
+  function pairMatch(entry: MatchEntry, stored: StoredMatch): void {
     const [entryNumber, storedNumber] = [entry, stored].map(
       ({ matchNumber }) => matchNumber && createIdentifierKey(matchNumber),
     );
     if (entryNumber && storedNumber && entryNumber !== storedNumber) return;
-    if (!unmatchedEntries.has(entry) || !unclaimedMatches.has(stored)) return;
+    if (!unpairedEntries.has(entry) || !unpairedMatches.has(stored)) return;
     storedByEntry.set(entry, stored);
-    unmatchedEntries.delete(entry);
-    unclaimedMatches.delete(stored);
+    unpairedEntries.delete(entry);
+    unpairedMatches.delete(stored);
   }
 
   for (const rule of recognitionRules) {
-    const candidatesByKey = groupByKeys(unclaimedMatches, rule);
-    for (const [key, claimants] of groupByKeys(unmatchedEntries, rule)) {
+    const candidatesByKey = groupByKeys(unpairedMatches, rule);
+    for (const [key, keyedEntries] of groupByKeys(unpairedEntries, rule)) {
       const candidates = candidatesByKey.get(key) ?? [];
-      if (rule.requiresUniqueKey && (claimants.length > 1 || candidates.length > 1)) continue;
-      claimants.forEach((claimant, index) => {
+      if (rule.requiresUniqueKey && (keyedEntries.length > 1 || candidates.length > 1)) continue;
+      keyedEntries.forEach((keyedEntry, index) => {
         const candidate = candidates[index];
-        if (candidate) claimMatch(claimant.match, candidate.match);
+        if (candidate) pairMatch(keyedEntry.match, candidate.match);
       });
     }
   }

@@ -3,7 +3,7 @@ import type { ImportChangedField } from '@stickside/contract';
 import type { MemberContext } from '../../../http/context';
 import { defineActivityQuery } from '../../activities/activityQueries';
 import type { ActivityRecord } from '../../activities/activityRecord';
-import type { MatchOutcome } from './plannedMatch';
+import type { MatchOutcome } from './buildMatchOutcome';
 
 const announcedFields: ImportChangedField[] = ['teams', 'time', 'location', 'referees'];
 

@@ -25,9 +25,9 @@ export async function loadRefereeResolver({ db, caller }: ClubContext): Promise<
     const memberIds = new Set<string>();
     const otherNames = new Set<string>();
     for (const name of names) {
-      const namesakes = membersByName.get(createTextKey(name)) ?? [];
-      const member = namesakes.find(
-        ({ id }) => namesakes.length === 1 || stored?.refereeMemberIds.includes(id),
+      const sameNameMembers = membersByName.get(createTextKey(name)) ?? [];
+      const member = sameNameMembers.find(
+        ({ id }) => sameNameMembers.length === 1 || stored?.refereeMemberIds.includes(id),
       );
       if (member) memberIds.add(member.id);
       else otherNames.add(name);

@@ -3,7 +3,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Activities } from '../../../db/tables';
 import type { ClubContext } from '../../../http/context';
-import type { TeamDirectory } from '../teamNames';
+import type { TeamDirectory } from '../loadTeamDirectory';
 import type { MatchSide } from './readMatchSide';
 
 /** The columns of `activities` that an import sets. */

@@ -26,12 +26,12 @@ function mergeSchedule(
   stored: StoredMatch | undefined,
   timeZone: string,
 ): MatchSchedule {
-  const toInstant = (localTime: string): string =>
+  const convertToInstant = (localTime: string): string =>
     moment.tz(`${date}T${localTime}`, timeZone).toISOString();
   const startTime = time ?? (stored?.date === date ? stored.time : null);
   const isTimeKnown = startTime !== null;
-  const startsAt = toInstant(startTime ?? '12:00');
-  const endsAt = time && endTime && toInstant(endTime);
+  const startsAt = convertToInstant(startTime ?? '12:00');
+  const endsAt = time && endTime && convertToInstant(endTime);
   const current = stored ?? createMatchSchedule(new Date(startsAt), isTimeKnown, timeZone);
   return mergeMatchSchedule(current, { startsAt, endsAt, isTimeKnown }, timeZone);
 }

@@ -1,8 +1,9 @@
 import type { MemberContext } from '../../../http/context';
 import { notifyMatchChanges } from '../../matches/notifyMatchChanges';
-import type { ImportPlan } from '../runImport';
+import type { ImportPlan } from '../ImportPlan';
+import { loadTeamDirectory } from '../loadTeamDirectory';
 import type { ImportTable } from '../table/buildTable';
-import { loadTeamDirectory } from '../teamNames';
+import { buildMatchOutcome } from './buildMatchOutcome';
 import { getSeasonYear, identifyMatches } from './identifyMatches';
 import { loadAnnouncedMatches } from './loadAnnouncedMatches';
 import { loadRefereeResolver } from './loadRefereeResolver';
@@ -10,7 +11,6 @@ import { LocationResolver } from './LocationResolver';
 import type { MatchField } from './matchFormat';
 import { lockStoredMatches, type StoredMatch } from './matchQueries';
 import { hasSameTeams, mergeMatch } from './mergeMatch';
-import { describeMatch } from './plannedMatch';
 import { readMatchEntries, type MatchEntry } from './readMatchEntries';
 import { saveMatches } from './saveMatches';
 
@@ -61,7 +61,7 @@ export async function planMatchImport(
       row.addError('matchNumber', 'matchNumberInUse');
     }
     if (row.hasErrors) return [];
-    return describeMatch({
+    return buildMatchOutcome({
       entry,
       stored,
       refereeMemberIds,

@@ -1,6 +1,7 @@
 import { maxMatchCodeCount, maxRefereeCount } from '@stickside/contract';
 
 import { readIsPractice, readScore, type Score } from '../fixtureColumns';
+import type { TeamDirectory } from '../loadTeamDirectory';
 import {
   createIdentifierKey,
   createListParser,
@@ -10,7 +11,6 @@ import {
 } from '../table/cellParsers';
 import type { ImportRow } from '../table/ImportRow';
 import { removeDuplicates } from '../table/removeDuplicates';
-import type { TeamDirectory } from '../teamNames';
 import { parseDateTime, parseTime, type LocalDateTime } from './dateParsers';
 import type { MatchField } from './matchFormat';
 import { readMatchSide, type MatchSide } from './readMatchSide';

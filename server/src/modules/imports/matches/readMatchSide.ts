@@ -1,7 +1,7 @@
+import { shortenClubName, type TeamDirectory } from '../loadTeamDirectory';
 import { parseName } from '../table/cellParsers';
 import { createTextKey } from '../table/cellText';
 import type { ImportRow } from '../table/ImportRow';
-import { shortenClubName, type TeamDirectory } from '../teamNames';
 import type { MatchField } from './matchFormat';
 
 export interface MatchSide {

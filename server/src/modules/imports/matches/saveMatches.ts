@@ -3,9 +3,9 @@ import type { ImportChangedField } from '@stickside/contract';
 import type { ClubContext } from '../../../http/context';
 import { moveMeetingTime } from '../../matches/matchSchedule';
 import { writeInBatches } from '../writeInBatches';
+import type { MatchOutcome } from './buildMatchOutcome';
 import type { LocationValues } from './LocationResolver';
 import { matchColumns } from './matchQueries';
-import type { MatchOutcome } from './plannedMatch';
 
 function saveActivities({ db, caller }: ClubContext, matches: MatchOutcome[]): Promise<void> {
   const rows = matches.map(({ columns }) => ({
@@ -27,7 +27,7 @@ function saveActivities({ db, caller }: ClubContext, matches: MatchOutcome[]): P
   );
 }
 
-/** Saves each side's codes, and moves its meeting time along with the start. */
+/** Saves each side's codes, and shifts its meeting time with the start. */
 function saveSides({ db, caller: { club } }: ClubContext, matches: MatchOutcome[]): Promise<void> {
   const rows = matches.flatMap(({ entry, stored, columns }) =>
     [columns.teamId, columns.opponentTeamId].flatMap(teamId => {

@@ -43,7 +43,7 @@ function createKeys({ name, email, memberNumber }: Identity): {
   };
 }
 
-/** Whether a namesake can be the person of `entry`, although their e-mail addresses differ. */
+/** Whether `entry` can describe `person`, who has the same name and another e-mail address. */
 function canDifferInEmail(entry: PersonEntry, person: Person): boolean {
   if (!entry.email) return !isMemberEntry(entry) || !isInFile(person);
   const { stored } = person;
@@ -61,19 +61,21 @@ class PersonIndex {
   }
 
   /** Two different member numbers are two people, whatever their names. */
-  private findNamesakes(entry: PersonEntry, key: string): Person[] {
+  private findSameNamePeople(entry: PersonEntry, key: string): Person[] {
     const people = [...(this.peopleByKey.get(key) ?? [])];
     return entry.memberNumber ? people.filter(person => !person.hasNumber) : people;
   }
 
   findByNumberOrEmail(entry: PersonEntry): Person[] {
     const keys = createKeys(entry);
-    return [...(this.peopleByKey.get(keys.number) ?? this.findNamesakes(entry, keys.nameAndEmail))];
+    return [
+      ...(this.peopleByKey.get(keys.number) ?? this.findSameNamePeople(entry, keys.nameAndEmail)),
+    ];
   }
 
   findByName(entry: PersonEntry): Person[] {
-    const namesakes = this.findNamesakes(entry, createKeys(entry).name);
-    return namesakes.filter(person => canDifferInEmail(entry, person));
+    const sameNamePeople = this.findSameNamePeople(entry, createKeys(entry).name);
+    return sameNamePeople.filter(person => canDifferInEmail(entry, person));
   }
 }
 

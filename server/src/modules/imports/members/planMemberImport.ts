@@ -1,9 +1,9 @@
 import { compareNames, type Language } from '@stickside/contract';
 
 import type { RouteContext } from '../../../http/context';
-import { listChangedFields, type ImportPlan } from '../runImport';
+import { listChangedFields, type ImportPlan } from '../ImportPlan';
+import { loadTeamDirectory } from '../loadTeamDirectory';
 import type { ImportTable } from '../table/buildTable';
-import { loadTeamDirectory } from '../teamNames';
 import { identifyPeople } from './identifyPeople';
 import type { MemberField } from './memberFormat';
 import { createPhoneParser } from './memberParsers';

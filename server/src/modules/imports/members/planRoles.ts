@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import { groupBy, type Language, type TeamRole } from '@stickside/contract';
 
-import type { ClubTeam, TeamDirectory } from '../teamNames';
+import type { ClubTeam, TeamDirectory } from '../loadTeamDirectory';
 import type { Person } from './identifyPeople';
 import { createCategoryInferrer } from './inferCategory';
 import type { RoleKey, StoredRole } from './memberQueries';
 import type { MemberEntry } from './readMemberEntries';
 
-/** A member's place in a team as one row gives it. `roles` is empty for an empty cell. */
+/** A team membership as one row gives it. `roles` is empty for an empty cell. */
 interface Membership {
   memberId: string;
   teamId: string;
@@ -57,7 +57,7 @@ export function planMemberships(
   return { memberships, newTeams: [...newTeamsByKey.values()] };
 }
 
-/** A row without a role keeps the member's roles in that team, and makes a newcomer a player. */
+/** A row without a role keeps the member's roles in that team, and defaults to `player`. */
 export function planRoles(
   memberships: Membership[],
   storedRoles: StoredRole[],

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
 
 import type { MemberContext } from '../../../http/context';
-import { reopenOrphanedTasks } from '../../members/releaseDuties';
-import type { ClubTeam } from '../teamNames';
+import { reopenOrphanedTasks } from '../../activities/releaseDuties';
+import type { ClubTeam } from '../loadTeamDirectory';
 import { writeInBatches } from '../writeInBatches';
 import type { MemberValues, ParentLinkKey, RoleKey } from './memberQueries';
 

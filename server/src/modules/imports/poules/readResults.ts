@@ -2,10 +2,10 @@ import { maxStandingRowCount, type RankingRule } from '@stickside/contract';
 
 import { calculateStandings } from '../../poules/ranking';
 import { readIsPractice, readScore } from '../fixtureColumns';
+import type { TeamDirectory } from '../loadTeamDirectory';
 import { parseName } from '../table/cellParsers';
 import type { ImportRow } from '../table/ImportRow';
 import { removeDuplicates } from '../table/removeDuplicates';
-import type { TeamDirectory } from '../teamNames';
 import type { PouleField } from './pouleFormat';
 import type { StandingEntry } from './StandingEntry';
 

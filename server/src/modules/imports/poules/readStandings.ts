@@ -8,10 +8,10 @@ import {
 } from '@stickside/contract';
 
 import { rankRows, type TeamTotals } from '../../poules/ranking';
+import type { TeamDirectory } from '../loadTeamDirectory';
 import { createIntegerParser, parseName } from '../table/cellParsers';
 import type { CellParser, ImportRow } from '../table/ImportRow';
 import { removeDuplicates } from '../table/removeDuplicates';
-import type { TeamDirectory } from '../teamNames';
 import type { PouleField } from './pouleFormat';
 import type { StandingEntry } from './StandingEntry';
 

@@ -1,5 +1,7 @@
 import moment from 'moment-timezone';
 
+const augustMonthIndex = 7;
+
 /** Returns the calendar day of `instant` in `timeZone`, as `YYYY-MM-DD`. */
 export function getLocalDate(instant: Date, timeZone: string): string {
   return moment.tz(instant, timeZone).format('YYYY-MM-DD');
@@ -13,4 +15,19 @@ export function countDaysBetween(fromDate: string, toDate: string): number {
 /** Adds calendar days, keeping the wall-clock time over a daylight saving change. */
 export function addLocalDays(instant: Date, dayCount: number, timeZone: string): Date {
   return moment.tz(instant, timeZone).add(dayCount, 'days').toDate();
+}
+
+export function getDayStart(instant: Date, timeZone: string): Date {
+  return moment.tz(instant, timeZone).startOf('day').toDate();
+}
+
+/** Returns the Monday of the week of `instant` in `timeZone`, as `YYYY-MM-DD`. */
+export function getWeekStartDate(instant: Date, timeZone: string): string {
+  return moment.tz(instant, timeZone).isoWeekday(1).format('YYYY-MM-DD');
+}
+
+/** Returns the latest 1 August, 00:00 in `timeZone`, that is not after `now`. */
+export function getSeasonStart(now: Date, timeZone: string): Date {
+  const start = moment.tz(now, timeZone).month(augustMonthIndex).startOf('month');
+  return (start.isAfter(now) ? start.subtract(1, 'year') : start).toDate();
 }

@@ -1,6 +1,6 @@
 import type { ImportChangedField } from '@stickside/contract';
 
-import { listChangedFields, type ImportOutcome } from '../runImport';
+import { listChangedFields, type ImportOutcome } from '../ImportPlan';
 import type { MatchColumns, StoredMatch } from './matchQueries';
 import { hasSameTeams } from './mergeMatch';
 import type { MatchEntry } from './readMatchEntries';
@@ -41,7 +41,7 @@ function listMatchChanges(match: PlannedMatch, stored: StoredMatch): ImportChang
   });
 }
 
-export function describeMatch(match: PlannedMatch): MatchOutcome {
+export function buildMatchOutcome(match: PlannedMatch): MatchOutcome {
   const { entry, stored, columns } = match;
   const changedFields = stored ? listMatchChanges(match, stored) : [];
   return {

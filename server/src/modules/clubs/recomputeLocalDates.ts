@@ -1,39 +1,6 @@
 import { sql } from 'kysely';
-import moment from 'moment-timezone';
 
 import type { Database } from '../../db/database';
-import { createFieldError } from '../../http/HttpError';
-
-const countryZoneNames = new Set(
-  moment.tz.countries().flatMap(country => moment.tz.zonesForCountry(country)),
-);
-
-let supportedZoneNames: string[] | undefined;
-
-/** Lists the zones that both moment and PostgreSQL know. The query reads every zone's file. */
-async function listSupportedZoneNames(db: Database): Promise<string[]> {
-  if (!supportedZoneNames) {
-    const { rows } = await sql<{ name: string }>`
-      select name from pg_timezone_names where name = any(${moment.tz.names()}) order by name
-    `.execute(db);
-    supportedZoneNames = rows.map(row => row.name);
-  }
-  return supportedZoneNames;
-}
-
-/** Returns the IANA spelling of `text`, or throws 422. */
-export async function resolveTimeZone(db: Database, text: string): Promise<string> {
-  const zoneNames = await listSupportedZoneNames(db);
-  const zoneName = zoneNames.find(name => name.toLowerCase() === text.toLowerCase());
-  if (!zoneName) throw createFieldError('timeZone', 'invalidTimeZone');
-  return zoneName;
-}
-
-/** Lists the zones of all countries that `resolveTimeZone` accepts, without legacy aliases. */
-export async function listTimeZones(db: Database): Promise<string[]> {
-  const zoneNames = await listSupportedZoneNames(db);
-  return zoneNames.filter(name => countryZoneNames.has(name));
-}
 
 /**
  * Recomputes `local_date` after the club's zone has changed. A timed activity keeps its instant and

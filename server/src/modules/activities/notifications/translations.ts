@@ -14,6 +14,7 @@ const english = {
   newLocation: 'New location',
   newTimeAndLocation: 'New time and location',
   reminder: 'Please answer',
+  scheduleUpdated: 'Match schedule updated',
   dutyPrefixes: { assigned: '', released: 'No longer needed – ' },
   formatSeriesStart: (start: string): string => `Every week from ${start}`,
   formatCancelledCount: (count: number): string => `${count} activities cancelled`,
@@ -23,10 +24,10 @@ const english = {
   formatDeclinedTask: (name: string, task: string): string => `${name} declined: ${task}`,
 };
 
-export type Messages = typeof english;
-export type DutyChange = keyof Messages['dutyPrefixes'];
+export type Translation = typeof english;
+export type DutyChange = keyof Translation['dutyPrefixes'];
 
-const dutch: Messages = {
+const dutch: Translation = {
   locale: 'nl-NL',
   listFormat: new Intl.ListFormat('nl-NL'),
   timeUnknown: 'tijd volgt nog',
@@ -40,6 +41,7 @@ const dutch: Messages = {
   newLocation: 'Nieuwe locatie',
   newTimeAndLocation: 'Nieuwe tijd en locatie',
   reminder: 'Geef je aanwezigheid door',
+  scheduleUpdated: 'Wedstrijdprogramma bijgewerkt',
   dutyPrefixes: { assigned: '', released: 'Vervalt – ' },
   formatSeriesStart: start => `Elke week vanaf ${start}`,
   formatCancelledCount: count => `${count} activiteiten afgelast`,
@@ -49,9 +51,9 @@ const dutch: Messages = {
   formatDeclinedTask: (name, task) => `${name} kan niet: ${task}`,
 };
 
-/** Calls `translate` with the messages of each language. */
+/** Calls `translate` with the translation of each language. */
 export function mapLanguages<Result>(
-  translate: (messages: Messages) => Result,
+  translate: (translation: Translation) => Result,
 ): Record<Language, Result> {
   return { nl: translate(dutch), en: translate(english) };
 }
