@@ -11,7 +11,7 @@ import { startTestServer } from '@dev/testing/TestServer';
 import { createDatabase } from '../db/database';
 
 const server = setUpTestServer();
-const complete = [seriesLength, seriesLength, seriesLength];
+const completeCounts = [seriesLength, seriesLength, seriesLength];
 
 async function startProxiedInstance() {
   const proxy = await startTcpProxy(server.databaseUrl);
@@ -28,14 +28,14 @@ describe('when PostgreSQL drops its connections in the middle of writes', () => 
 
     expect(writes.statuses).toEqual([503, 503, 503]);
     expect(await writes.countTrainings()).toEqual({
-      acknowledged: complete,
+      acknowledged: completeCounts,
       interrupted: [0, 0, 0],
     });
     proxy.setMode('forwarding');
     await writes.retryWrites(request);
     expect(await writes.countTrainings()).toEqual({
-      acknowledged: complete,
-      interrupted: complete,
+      acknowledged: completeCounts,
+      interrupted: completeCounts,
     });
   });
 });

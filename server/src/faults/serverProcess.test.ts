@@ -10,7 +10,7 @@ import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import type { TestServer } from '@dev/testing/TestServer';
 
 const server = setUpTestServer();
-const complete = [seriesLength, seriesLength, seriesLength];
+const completeCounts = [seriesLength, seriesLength, seriesLength];
 const waitTimeoutMs = 20_000;
 
 async function startProcessWithSmtp(smtpOptions?: Parameters<typeof startSmtpServer>[0]) {
@@ -42,13 +42,13 @@ describe('SIGKILL in the middle of writes', () => {
 
     expect(writes.statuses).toEqual([undefined, undefined, undefined]);
     expect(await writes.countTrainings()).toEqual({
-      acknowledged: complete,
+      acknowledged: completeCounts,
       interrupted: [0, 0, 0],
     });
     await writes.retryWrites(server.request);
     expect(await writes.countTrainings()).toEqual({
-      acknowledged: complete,
-      interrupted: complete,
+      acknowledged: completeCounts,
+      interrupted: completeCounts,
     });
   });
 });

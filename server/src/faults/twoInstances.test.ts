@@ -24,7 +24,7 @@ beforeAll(async () => {
 });
 
 /** Spreads concurrent requests over both instances, and counts those that were not rate-limited. */
-async function countAdmitted(
+async function countAcceptedRequests(
   requestCount: number,
   send: (instance: TestServer) => Promise<{ status: number }>,
 ) {
@@ -55,11 +55,11 @@ describe('instances that share a database', () => {
     await server.request('requestCode', { headers, body: { email } });
     await server.db.updateTable('emailCodes').set({ codeHash: 'matches no code' }).execute();
 
-    const admittedCount = await countAdmitted(12, ({ request }) =>
+    const acceptedCount = await countAcceptedRequests(12, ({ request }) =>
       request('verifyCode', { headers, body: { email, code: '123456' } }),
     );
 
-    expect(admittedCount).toBe(5);
+    expect(acceptedCount).toBe(5);
   });
 
   it('share the ten codes an hour of an e-mail address', async () => {
@@ -68,17 +68,19 @@ describe('instances that share a database', () => {
       body: { email: createEmailAddress() },
     };
 
-    expect(await countAdmitted(14, ({ request }) => request('requestCode', input))).toBe(10);
+    expect(await countAcceptedRequests(14, ({ request }) => request('requestCode', input))).toBe(
+      10,
+    );
   });
 
   it('share the sign-in limit of an IP address', async () => {
     const headers = { 'x-forwarded-for': '192.0.2.3' };
 
-    const admittedCount = await countAdmitted(20, ({ request }) =>
+    const acceptedCount = await countAcceptedRequests(20, ({ request }) =>
       request('requestCode', { headers, body: { email: createEmailAddress() } }),
     );
 
-    expect(admittedCount).toBe(config.signInRequestsPerHourPerIp);
+    expect(acceptedCount).toBe(config.signInRequestsPerHourPerIp);
   });
 
   const createRouteNames = routeNames.filter(routeName =>

@@ -66,9 +66,11 @@ describe('names, contact details and match codes', () => {
   });
 
   it.each([false, true])("never reach another club's member (isAdmin: %s)", async isAdmin => {
-    const outsider = await createMember(await createClub(server, allModules), { isAdmin });
+    const otherClubMember = await createMember(await createClub(server, allModules), { isAdmin });
 
-    expect(await findRoutesExposing([...hiddenContact, ...namesAndCodes], outsider)).toEqual([]);
+    expect(await findRoutesExposing([...hiddenContact, ...namesAndCodes], otherClubMember)).toEqual(
+      [],
+    );
   });
 });
 

@@ -10,7 +10,7 @@ const limits = { requestsPerMinutePerIp: 4, signInRequestsPerHourPerIp: 2 };
 const server = setUpTestServer({ ...limits, trustedProxies: ['127.0.0.1'] });
 
 /** Sends one request for each `X-Forwarded-For` value in turn, and returns the statuses. */
-async function sendFrom(
+async function sendForwardedRequests(
   { request }: TestServer,
   routeName: 'getHealth' | 'requestCode',
   forwardedValues: string[],
@@ -30,7 +30,9 @@ describe('behind a trusted proxy', () => {
   it("limits one client's requests, and not the next client's", async () => {
     const addresses = [...Array.from({ length: 5 }, () => '192.0.2.1'), '192.0.2.2'];
 
-    expect(await sendFrom(server, 'getHealth', addresses)).toEqual([204, 204, 204, 204, 429, 204]);
+    expect(await sendForwardedRequests(server, 'getHealth', addresses)).toEqual([
+      204, 204, 204, 204, 429, 204,
+    ]);
   });
 
   it.each([
@@ -41,7 +43,9 @@ describe('behind a trusted proxy', () => {
     ],
     ['its IPv6 network', ['2001:db8::1', '2001:db8::2', '2001:db8::3', '2001:db8:1::1']],
   ])("limits a client's sign-in requests by %s", async (_description, addresses) => {
-    expect(await sendFrom(server, 'requestCode', addresses)).toEqual([204, 204, 429, 204]);
+    expect(await sendForwardedRequests(server, 'requestCode', addresses)).toEqual([
+      204, 204, 429, 204,
+    ]);
   });
 });
 
@@ -53,7 +57,7 @@ describe('behind an untrusted proxy', () => {
     });
     onTestFinished(instance.stop);
 
-    const statuses = await sendFrom(instance, 'requestCode', [
+    const statuses = await sendForwardedRequests(instance, 'requestCode', [
       '192.0.2.8',
       '192.0.2.9',
       '192.0.2.10',

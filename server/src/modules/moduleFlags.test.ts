@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { createClub } from '@dev/testing/factories/clubs';
-import { createMember } from '@dev/testing/factories/members';
+import { createAdmin } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { foodRoutes, hoursRoutes, messageRoutes } from '@stickside/contract';
 
@@ -20,7 +20,7 @@ const cases = [
 describe('a module that is switched off', () => {
   it.each(cases)('answers $method $path with 404', async ({ method, path, flag }) => {
     const club = await createClub(server, { ...allModules, [flag]: false });
-    const admin = await createMember(club, { isAdmin: true });
+    const admin = await createAdmin(club);
 
     const response = await fetch(server.url + path.replace(':id', randomUUID()), {
       method,

@@ -189,7 +189,7 @@ describe('cancelling', () => {
 });
 
 describe('restoring', () => {
-  it('brings the answers back and drops the reason', async () => {
+  it('restores the answers and clears the reason', async () => {
     const { training, player, request } = await setUpTraining();
     await sendAnswer(server, training, player);
     await server.request('cancelTraining', { ...request, body: { reason: 'Frost' } });

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createMatch } from '@dev/testing/factories/activities';
+import { createActor } from '@dev/testing/factories/actors';
 import {
   createClub,
   createClubTeam,
@@ -8,7 +9,7 @@ import {
   type TestClub,
 } from '@dev/testing/factories/clubs';
 import { createFile } from '@dev/testing/factories/files';
-import { createAdmin, createMember, createTeamMember } from '@dev/testing/factories/members';
+import { createAdmin, createTeamMember } from '@dev/testing/factories/members';
 import { createSponsor } from '@dev/testing/factories/news';
 import { sendAnswer } from '@dev/testing/sendAnswer';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
@@ -108,17 +109,19 @@ describe('PATCH /clubs/:id', () => {
     expect((await updateClub(club, { logoFileId: photo.id })).status).toBe(404);
   });
 
-  it.each(['getClubSettings', 'updateClub'] as const)(
-    "answers %s with 403 for a member and 404 for another club's admin",
-    async routeName => {
-      const member = await createMember(await createClub(server));
-      const otherAdmin = await createAdmin(await createClub(server));
-      const params = { id: member.clubId };
+  it.each([
+    ['getClubSettings', 'clubMember', 403],
+    ['getClubSettings', 'otherClubAdmin', 404],
+    ['updateClub', 'clubMember', 403],
+    ['updateClub', 'otherClubAdmin', 404],
+  ] as const)('answers %s by %s with %i', async (routeName, actorType, expectedStatus) => {
+    const team = await createClubTeam(server);
+    const as = await createActor(team, actorType);
 
-      expect((await server.request(routeName, { as: member, params })).status).toBe(403);
-      expect((await server.request(routeName, { as: otherAdmin, params })).status).toBe(404);
-    },
-  );
+    const response = await server.request(routeName, { as, params: { id: team.clubId } });
+
+    expect(response.status).toBe(expectedStatus);
+  });
 });
 
 describe('a change of time zone', () => {

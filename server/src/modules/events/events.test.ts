@@ -186,7 +186,7 @@ describe('PATCH /events/:id', () => {
 });
 
 describe('DELETE /events/:id', () => {
-  it('notifies the team of a coming event, and leads to the agenda', async () => {
+  it('notifies the team of a coming event, with the agenda as target', async () => {
     const { team, as } = await setUpTeam();
     const { id } = await createEvent(team);
 

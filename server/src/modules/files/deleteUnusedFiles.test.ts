@@ -2,6 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createClub, type TestClub } from '@dev/testing/factories/clubs';
 import { createFile } from '@dev/testing/factories/files';
+import { createContract } from '@dev/testing/factories/hours';
 import { createMember } from '@dev/testing/factories/members';
 import { createNewsItem, createSponsor } from '@dev/testing/factories/news';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
@@ -45,16 +46,7 @@ describe('deleteUnusedFiles', () => {
       .insertInto('newsAttachments')
       .values({ clubId: club.id, newsItemId: item.id, fileId: attachment.id, sortIndex: 0 })
       .execute();
-    await db
-      .insertInto('contracts')
-      .values({
-        clubId: club.id,
-        memberId: member.id,
-        fileId: document.id,
-        title: 'Trainer',
-        hoursPerWeek: 8,
-      })
-      .execute();
+    await createContract(member, { fileId: document.id });
     server.clock.advanceMinutes(25 * 60);
 
     await deleteUnusedFiles(db, server.clock.now());

@@ -4,7 +4,8 @@ import { describe, expect, it } from 'vitest';
 
 import { createClub } from '@dev/testing/factories/clubs';
 import { createFile, samplePdf } from '@dev/testing/factories/files';
-import { createMember } from '@dev/testing/factories/members';
+import { createContract } from '@dev/testing/factories/hours';
+import { createAdmin, createMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
@@ -13,31 +14,20 @@ async function setUpPrivateFile(purpose: 'contract' | 'memberPhoto') {
   const club = await createClub(server);
   const file = await createFile(club, purpose);
   const owner = await createMember(club);
-  if (purpose === 'contract') {
-    await server.db
-      .insertInto('contracts')
-      .values({
-        clubId: club.id,
-        memberId: owner.id,
-        fileId: file.id,
-        title: 'Trainer',
-        hoursPerWeek: 8,
-      })
-      .execute();
-  }
+  if (purpose === 'contract') await createContract(owner, { fileId: file.id });
   const callers = {
     guest: undefined,
     owner,
     member: await createMember(club),
-    admin: await createMember(club, { isAdmin: true }),
-    otherClubAdmin: await createMember(await createClub(server), { isAdmin: true }),
+    admin: await createAdmin(club),
+    otherClubAdmin: await createAdmin(await createClub(server)),
   };
   return { file, callers };
 }
 
 async function createSignedUrl() {
   const { body } = await server.request('uploadFile', {
-    as: await createMember(await createClub(server), { isAdmin: true }),
+    as: await createAdmin(await createClub(server)),
     query: { purpose: 'contract' },
     file: { name: 'contract.pdf', content: samplePdf },
   });
@@ -45,7 +35,7 @@ async function createSignedUrl() {
 }
 
 describe('GET /files/:id', () => {
-  it('serves a public file to a guest, cached for good', async () => {
+  it('serves a public file to a guest, as immutable', async () => {
     const { id } = await createFile(await createClub(server), 'newsAttachment');
 
     const response = await server.request('getFile', { params: { id } });

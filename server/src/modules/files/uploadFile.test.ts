@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createClub } from '@dev/testing/factories/clubs';
 import { createImage, samplePdf } from '@dev/testing/factories/files';
-import { createMember } from '@dev/testing/factories/members';
+import { createAdmin, createMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { maxFileBytes, type FilePurpose } from '@stickside/contract';
 
@@ -115,7 +115,7 @@ describe('POST /files', () => {
       '--b\r\nContent-Disposition: form-data; name="file"; filename="a.pdf"\r\n\r\n%PDF-1.4',
     ],
   ])('returns 422 for %s', async (_description, contentType, body) => {
-    const { token } = await createMember(await createClub(server), { isAdmin: true });
+    const { token } = await createAdmin(await createClub(server));
     const headers = { authorization: `Bearer ${token}`, 'content-type': contentType };
 
     const response = await fetch(`${server.url}/files?purpose=contract`, {

@@ -10,12 +10,12 @@ import { setUpTestServer } from '@dev/testing/setUpTestServer';
 const server = setUpTestServer();
 const dryRun = { dryRun: 'true' };
 
-async function createAdmin(language: 'nl' | 'en' = 'en') {
+async function createClubAdmin(language: 'nl' | 'en' = 'en') {
   return createMember(await createClub(server), { isAdmin: true, language });
 }
 
 async function previewFile(file: { name: string; content: Uint8Array | string }) {
-  return server.request('importMembers', { as: await createAdmin(), query: dryRun, file });
+  return server.request('importMembers', { as: await createClubAdmin(), query: dryRun, file });
 }
 
 async function buildEditedXlsxFile(editSheet: (xml: string) => string) {
@@ -30,7 +30,7 @@ describe('saving', () => {
   const file = buildCsvFile('Name,Email', 'Fleur Smit,');
 
   it('saves nothing in a dry run', async () => {
-    const as = await createAdmin();
+    const as = await createClubAdmin();
 
     await server.request('importMembers', { as, file, query: dryRun });
 
@@ -39,7 +39,7 @@ describe('saving', () => {
 
   it("returns 422 with the preview's errors and saves no row when one row is invalid", async () => {
     const request = {
-      as: await createAdmin(),
+      as: await createClubAdmin(),
       file: buildCsvFile('Name,Email', 'Fleur Smit,', 'Bram Kok,bram@'),
     };
     const errors = [{ rowNumber: 3, column: 'Email', code: 'invalidEmail', value: 'bram@' }];
@@ -52,7 +52,7 @@ describe('saving', () => {
   });
 
   it('creates a member once when two imports run at the same time', async () => {
-    const as = await createAdmin();
+    const as = await createClubAdmin();
 
     const responses = await Promise.all(
       [1, 2].map(() => server.request('importMembers', { as, file })),
@@ -138,7 +138,10 @@ describe('file layouts', () => {
   it("names a missing column in the caller's language", async () => {
     const file = buildCsvFile('Team', 'Dames 3');
 
-    const { body } = await server.request('importMembers', { as: await createAdmin('nl'), file });
+    const { body } = await server.request('importMembers', {
+      as: await createClubAdmin('nl'),
+      file,
+    });
 
     expect(body.errors).toEqual([{ rowNumber: 1, column: 'Naam', code: 'missingColumn' }]);
   });

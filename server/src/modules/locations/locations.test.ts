@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { createMatch } from '@dev/testing/factories/activities';
+import { createActor } from '@dev/testing/factories/actors';
 import {
   createClub,
   createClubTeam,
@@ -150,15 +151,16 @@ describe('DELETE /locations/:id', () => {
   });
 });
 
-it.each(['updateLocation', 'deleteLocation'] as const)(
-  "answers %s with 403 for staff and 404 for another club's admin",
-  async routeName => {
-    const { club, location } = await createLocationWithPitch();
-    const params = { id: location.id };
-    const manager = await createTeamMember(await createTeam(club), 'manager');
-    const otherAdmin = await createAdmin(await createClub(server));
+it.each([
+  ['updateLocation', 'manager', 403],
+  ['updateLocation', 'otherClubAdmin', 404],
+  ['deleteLocation', 'manager', 403],
+  ['deleteLocation', 'otherClubAdmin', 404],
+] as const)('answers %s by %s with %i', async (routeName, actorType, expectedStatus) => {
+  const { club, location } = await createLocationWithPitch();
+  const as = await createActor(await createTeam(club), actorType);
 
-    expect((await server.request(routeName, { as: manager, params })).status).toBe(403);
-    expect((await server.request(routeName, { as: otherAdmin, params })).status).toBe(404);
-  },
-);
+  const response = await server.request(routeName, { as, params: { id: location.id } });
+
+  expect(response.status).toBe(expectedStatus);
+});

@@ -110,9 +110,8 @@ describe('the score', () => {
 });
 
 describe('moving a match', () => {
-  it('moves the end and the meeting time along, and keeps the answers and codes', async () => {
-    const { match, player, device, updateMatch } = await setUpMatch();
-    await sendAnswer(server, match, player);
+  it('shifts the end and the meeting time, and keeps the codes', async () => {
+    const { updateMatch } = await setUpMatch();
 
     const { body } = await updateMatch({ startsAt: '2027-03-13T13:15:00Z' });
 
@@ -121,9 +120,24 @@ describe('moving a match', () => {
       endsAt: '2027-03-13T14:45:00.000Z',
       codes: ['5936YG'],
     });
+  });
+
+  it('keeps the answers at a new time on the same day', async () => {
+    const { match, player, updateMatch } = await setUpMatch();
+    await sendAnswer(server, match, player);
+
+    await updateMatch({ startsAt: '2027-03-13T13:15:00Z' });
+
     expect((await server.request('getHome', { as: player })).body.items).toMatchObject([
       { attendanceCounts: { present: 1 } },
     ]);
+  });
+
+  it('notifies the team of a new time', async () => {
+    const { device, updateMatch } = await setUpMatch();
+
+    await updateMatch({ startsAt: '2027-03-13T13:15:00Z' });
+
     expect(await deliverTitles(server, [device])).toEqual([[`New time: ${fixtureName}`]]);
   });
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { assignMember, createMatch, createTask } from '@dev/testing/factories/activities';
+import { createActor } from '@dev/testing/factories/actors';
 import { createClub, createClubTeam } from '@dev/testing/factories/clubs';
 import { createDevice } from '@dev/testing/factories/devices';
 import { createContract, createHourEntry } from '@dev/testing/factories/hours';
@@ -126,15 +127,16 @@ describe('DELETE /members/:id', () => {
 describe.each(['deactivateMember', 'reactivateMember', 'anonymizeMember', 'deleteMember'] as const)(
   '%s',
   routeName => {
-    it("answers 403 to a manager and 404 to another club's admin", async () => {
+    it.each([
+      ['manager', 403],
+      ['otherClubAdmin', 404],
+    ] as const)('answers %s with %i', async (actorType, expectedStatus) => {
       const { team, adminRequest } = await createPlayerWithAdmin();
-      const manager = await createTeamMember(team, 'manager');
-      const otherAdmin = await createAdmin(await createClub(server));
+      const as = await createActor(team, actorType);
 
-      expect((await server.request(routeName, { ...adminRequest, as: manager })).status).toBe(403);
-      expect((await server.request(routeName, { ...adminRequest, as: otherAdmin })).status).toBe(
-        404,
-      );
+      const response = await server.request(routeName, { ...adminRequest, as });
+
+      expect(response.status).toBe(expectedStatus);
     });
   },
 );

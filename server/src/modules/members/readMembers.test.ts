@@ -70,16 +70,28 @@ describe('GET /members', () => {
     expect(body.fieldErrors).toEqual({ cursor: 'invalid' });
   });
 
-  it('includes deactivated members only when an admin asks, and never deleted ones', async () => {
-    const club = await createClub(server);
-    const [admin, member] = [await createAdmin(club), await createMember(club)];
-    await createMember(club, { status: 'deactivated' });
-    await createMember(club, { status: 'deleted' });
+  it.each([
+    ['the active members', {}, 2],
+    ['deactivated members too, but no deleted ones', { includeDeactivated: 'true' }, 3],
+  ] as const)(
+    'lists for an admin %s, for the query %j',
+    async (_description, query, expectedCount) => {
+      const club = await createClub(server);
+      for (const status of ['active', 'deactivated', 'deleted'] as const) {
+        await createMember(club, { status });
+      }
+
+      const { body } = await server.request('listMembers', { as: await createAdmin(club), query });
+
+      expect(body.items).toHaveLength(expectedCount);
+    },
+  );
+
+  it('returns 403 when a member includes deactivated members', async () => {
+    const as = await createMember(await createClub(server));
     const query = { includeDeactivated: 'true' };
 
-    expect((await server.request('listMembers', { as: admin })).body.items).toHaveLength(2);
-    expect((await server.request('listMembers', { as: admin, query })).body.items).toHaveLength(3);
-    expect((await server.request('listMembers', { as: member, query })).status).toBe(403);
+    expect((await server.request('listMembers', { as, query })).status).toBe(403);
   });
 });
 

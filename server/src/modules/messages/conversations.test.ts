@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createTeam } from '@dev/testing/factories/clubs';
-import { addTeamRole, createMember } from '@dev/testing/factories/members';
+import { addTeamRole, createAdmin } from '@dev/testing/factories/members';
 import { createChatTeam, createMessage } from '@dev/testing/factories/messages';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
@@ -81,7 +81,7 @@ describe('GET /teams/:id/messages', () => {
 
   it('returns 403 to an admin outside the team', async () => {
     const { team } = await createChatTeam(server);
-    const admin = await createMember(team.club, { isAdmin: true });
+    const admin = await createAdmin(team.club);
 
     const response = await server.request('listMessages', { as: admin, params: { id: team.id } });
 

@@ -1,24 +1,24 @@
 import { describe, expect, it } from 'vitest';
 
-import { createMember, createTeamMember, type TestMember } from '@dev/testing/factories/members';
+import { createAdmin, createTeamMember, type TestMember } from '@dev/testing/factories/members';
 import { createChatTeam, createMessage } from '@dev/testing/factories/messages';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
 
-async function createFixture() {
+async function setUpMessage() {
   const chat = await createChatTeam(server);
-  const admin = await createMember(chat.team.club, { isAdmin: true });
+  const admin = await createAdmin(chat.team.club);
   const { id } = await createMessage(chat.team, chat.author, { body: 'Rude' });
   const params = { id };
   return {
     ...chat,
     admin,
-    reportAs: (as: TestMember) =>
+    reportMessage: (as: TestMember) =>
       server.request('reportMessage', { as, params, body: { reason: 'Unkind' } }),
-    deleteAs: (as: TestMember) => server.request('deleteMessage', { as, params }),
-    dismissAs: (as: TestMember) => server.request('dismissMessageReports', { as, params }),
-    listMessagesAs: async (as: TestMember) =>
+    deleteMessage: (as: TestMember) => server.request('deleteMessage', { as, params }),
+    dismissReports: (as: TestMember) => server.request('dismissMessageReports', { as, params }),
+    listMessages: async (as: TestMember) =>
       (await server.request('listMessages', { as, params: { id: chat.team.id } })).body.items,
   };
 }
@@ -35,39 +35,39 @@ describe('deleting a message', () => {
     ['captain', false, 403],
     ['parent', false, 403],
   ] as const)('gives a %s canDelete %s and status %d', async (role, canDelete, expectedStatus) => {
-    const { team, deleteAs, listMessagesAs } = await createFixture();
+    const { team, deleteMessage, listMessages } = await setUpMessage();
     const caller = await createTeamMember(team, role);
 
-    const messages = await listMessagesAs(caller);
-    const response = await deleteAs(caller);
+    const messages = await listMessages(caller);
+    const response = await deleteMessage(caller);
 
     expect(messages).toMatchObject([{ canDelete }]);
     expect(response.status).toBe(expectedStatus);
   });
 
   it('refuses an admin while the message has no report', async () => {
-    const { admin, deleteAs } = await createFixture();
+    const { admin, deleteMessage } = await setUpMessage();
 
-    expect((await deleteAs(admin)).status).toBe(403);
+    expect((await deleteMessage(admin)).status).toBe(403);
   });
 
   it('lets an admin delete a reported message, which closes its reports', async () => {
-    const { admin, reader, reportAs, deleteAs, listMessagesAs } = await createFixture();
-    await reportAs(reader);
+    const { admin, reader, reportMessage, deleteMessage, listMessages } = await setUpMessage();
+    await reportMessage(reader);
 
-    await deleteAs(admin);
+    await deleteMessage(admin);
 
-    expect(await listMessagesAs(reader)).toMatchObject([{ isDeleted: true }]);
+    expect(await listMessages(reader)).toMatchObject([{ isDeleted: true }]);
     expect((await listReports(admin)).items).toEqual([]);
   });
 });
 
 describe('reporting a message', () => {
   it('lists a repeated report once', async () => {
-    const { admin, author, reader, reportAs } = await createFixture();
+    const { admin, author, reader, reportMessage } = await setUpMessage();
 
-    await reportAs(reader);
-    await reportAs(reader);
+    await reportMessage(reader);
+    await reportMessage(reader);
 
     const reports = [{ reporter: { name: reader.name }, reason: 'Unkind' }];
     expect((await listReports(admin)).items).toMatchObject([
@@ -76,60 +76,69 @@ describe('reporting a message', () => {
   });
 
   it('keeps the reported text after the author deletes the message', async () => {
-    const { admin, author, reader, reportAs, deleteAs } = await createFixture();
-    await reportAs(reader);
+    const { admin, author, reader, reportMessage, deleteMessage } = await setUpMessage();
+    await reportMessage(reader);
 
-    await deleteAs(author);
+    await deleteMessage(author);
 
     expect((await listReports(admin)).items).toMatchObject([{ body: 'Rude', isDeleted: true }]);
   });
 
   it('keeps the message when an admin dismisses its reports', async () => {
-    const { admin, reader, reportAs, dismissAs, listMessagesAs } = await createFixture();
-    await reportAs(reader);
+    const { admin, reader, reportMessage, dismissReports, listMessages } = await setUpMessage();
+    await reportMessage(reader);
 
-    await dismissAs(admin);
+    await dismissReports(admin);
 
     expect((await listReports(admin)).items).toEqual([]);
-    expect(await listMessagesAs(reader)).toMatchObject([{ body: 'Rude' }]);
+    expect(await listMessages(reader)).toMatchObject([{ body: 'Rude' }]);
   });
 
-  it('refuses the author and members outside the conversation', async () => {
-    const { admin, author, reportAs } = await createFixture();
+  it('refuses the author', async () => {
+    const { author, reportMessage } = await setUpMessage();
 
-    const responses = await Promise.all([reportAs(author), reportAs(admin)]);
-
-    expect(responses.map(response => response.body.code)).toEqual(['selfModeration', 'forbidden']);
+    expect((await reportMessage(author)).body.code).toBe('selfModeration');
   });
 
-  it('withholds reports from members and from other clubs', async () => {
-    const { reader, reportAs, deleteAs, dismissAs } = await createFixture();
-    const { admin: otherAdmin } = await createFixture();
+  it('refuses a member outside the conversation', async () => {
+    const { admin, reportMessage } = await setUpMessage();
 
-    await reportAs(reader);
+    expect((await reportMessage(admin)).body.code).toBe('forbidden');
+  });
+
+  it('withholds reports from members', async () => {
+    const { reader, reportMessage, dismissReports } = await setUpMessage();
+    await reportMessage(reader);
 
     expect((await listReports(reader)).code).toBe('forbidden');
-    expect((await dismissAs(reader)).status).toBe(403);
+    expect((await dismissReports(reader)).status).toBe(403);
+  });
+
+  it("withholds reports from another club's admin", async () => {
+    const { reader, reportMessage, deleteMessage, dismissReports } = await setUpMessage();
+    const { admin: otherAdmin } = await setUpMessage();
+    await reportMessage(reader);
+
     expect((await listReports(otherAdmin)).items).toEqual([]);
-    expect((await dismissAs(otherAdmin)).status).toBe(404);
-    expect((await deleteAs(otherAdmin)).status).toBe(404);
+    expect((await dismissReports(otherAdmin)).status).toBe(404);
+    expect((await deleteMessage(otherAdmin)).status).toBe(404);
   });
 });
 
 describe('blocking an author', () => {
   it('withholds their messages and unread count from the blocker only', async () => {
-    const { author, reader, listMessagesAs } = await createFixture();
+    const { author, reader, listMessages } = await setUpMessage();
 
     await server.request('blockMember', { as: reader, params: { id: author.id } });
 
     const { body } = await server.request('listConversations', { as: reader });
     expect(body.items).toMatchObject([{ lastMessage: null, unreadCount: 0 }]);
-    expect(await listMessagesAs(reader)).toEqual([]);
-    expect(await listMessagesAs(author)).toHaveLength(1);
+    expect(await listMessages(reader)).toEqual([]);
+    expect(await listMessages(author)).toHaveLength(1);
   });
 
   it('lists the author until they are unblocked', async () => {
-    const { author, reader } = await createFixture();
+    const { author, reader } = await setUpMessage();
     const request = { as: reader, params: { id: author.id } };
     await server.request('blockMember', request);
 
@@ -141,16 +150,20 @@ describe('blocking an author', () => {
     expect(unblockedList.body.items).toEqual([]);
   });
 
-  it("refuses the caller's own id and another club's member", async () => {
+  it("refuses the caller's own id", async () => {
     const { reader } = await createChatTeam(server);
-    const other = await createChatTeam(server);
 
-    const responses = await Promise.all(
-      [reader, other.author].map(({ id }) =>
-        server.request('blockMember', { as: reader, params: { id } }),
-      ),
-    );
+    const { body } = await server.request('blockMember', { as: reader, params: { id: reader.id } });
 
-    expect(responses.map(response => response.body.code)).toEqual(['selfModeration', 'notFound']);
+    expect(body.code).toBe('selfModeration');
+  });
+
+  it("refuses another club's member", async () => {
+    const { reader } = await createChatTeam(server);
+    const { author } = await createChatTeam(server);
+
+    const { body } = await server.request('blockMember', { as: reader, params: { id: author.id } });
+
+    expect(body.code).toBe('notFound');
   });
 });

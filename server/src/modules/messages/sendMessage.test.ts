@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { describe, expect, it } from 'vitest';
 
+import { createActor } from '@dev/testing/factories/actors';
 import type { TestTeam } from '@dev/testing/factories/clubs';
 import { createDevice } from '@dev/testing/factories/devices';
-import { createMember, createParent, type TestMember } from '@dev/testing/factories/members';
+import { createParent, type TestMember } from '@dev/testing/factories/members';
 import { createChatTeam, createMessage } from '@dev/testing/factories/messages';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
@@ -105,16 +106,21 @@ describe('POST /teams/:id/messages', () => {
     expect(response.body.fieldErrors).toEqual({ body: expectedCode });
   });
 
-  it("accepts a player's parent, and refuses an outside admin and another club", async () => {
-    const { team, author } = await createChatTeam(server);
-    const callers = [
-      await createParent(author),
-      await createMember(team.club, { isAdmin: true }),
-      (await createChatTeam(server)).author,
-    ];
+  it.each([
+    ['playerParent', 200],
+    ['admin', 403],
+  ] as const)('answers %s with %i', async (actorType, expectedStatus) => {
+    const { team } = await createChatTeam(server);
 
-    const responses = await Promise.all(callers.map(caller => postMessage(caller, team)));
+    const response = await postMessage(await createActor(team, actorType), team);
 
-    expect(responses.map(response => response.status)).toEqual([200, 403, 404]);
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it("returns 404 to another club's member", async () => {
+    const { team } = await createChatTeam(server);
+    const { author } = await createChatTeam(server);
+
+    expect((await postMessage(author, team)).status).toBe(404);
   });
 });

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createClub } from '@dev/testing/factories/clubs';
 import { createFile } from '@dev/testing/factories/files';
-import { createMember } from '@dev/testing/factories/members';
+import { createAdmin } from '@dev/testing/factories/members';
 import { createNewsItem, createSponsor } from '@dev/testing/factories/news';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
@@ -27,7 +27,7 @@ describe('GET /news', () => {
   });
 
   it('summarises an item with its excerpt, list image and attachment count', async () => {
-    const admin = await createMember(await createClub(server), { isAdmin: true });
+    const admin = await createAdmin(await createClub(server));
     const image = await createFile(admin.club, 'newsImage');
     const attachment = await createFile(admin.club, 'newsAttachment');
     await server.request('createNewsItem', {

@@ -5,7 +5,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createClub } from '@dev/testing/factories/clubs';
 import { createGuestDevice } from '@dev/testing/factories/devices';
 import { createFile } from '@dev/testing/factories/files';
-import { createMember, type TestMember } from '@dev/testing/factories/members';
+import { createAdmin, createMember, type TestMember } from '@dev/testing/factories/members';
 import { createNewsItem } from '@dev/testing/factories/news';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
@@ -15,7 +15,7 @@ let admin: TestMember;
 let deviceToken: string;
 
 beforeEach(async () => {
-  admin = await createMember(await createClub(server), { isAdmin: true });
+  admin = await createAdmin(await createClub(server));
   deviceToken = await createGuestDevice(admin.club);
 });
 
@@ -64,7 +64,7 @@ describe('POST /news', () => {
   });
 
   it("returns 409 for the id of another author's item", async () => {
-    const { body } = await publishItem({}, await createMember(admin.club, { isAdmin: true }));
+    const { body } = await publishItem({}, await createAdmin(admin.club));
 
     const response = await publishItem({ id: body.id });
 
@@ -165,11 +165,7 @@ describe('DELETE /news/:id', () => {
 describe('news permissions', () => {
   it.each([
     ['a member', 403, () => createMember(admin.club)],
-    [
-      "another club's admin",
-      404,
-      async () => createMember(await createClub(server), { isAdmin: true }),
-    ],
+    ["another club's admin", 404, async () => createAdmin(await createClub(server))],
   ])('answers an edit and a deletion by %s with %i', async (_description, status, createCaller) => {
     const { id } = await createNewsItem(admin.club);
     const caller = await createCaller();

@@ -94,11 +94,11 @@ describe('enqueueNotification', () => {
   });
 
   it("ignores another club's member id", async () => {
-    const outsider = await createMember(await createClub(server));
-    await createDevice(outsider);
+    const otherClubMember = await createMember(await createClub(server));
+    await createDevice(otherClubMember);
 
     await enqueueTestNotification(await createClub(server), {
-      audience: { memberIds: [outsider.id] },
+      audience: { memberIds: [otherClubMember.id] },
     });
 
     expect(await getNotifiedTokens()).toEqual([]);

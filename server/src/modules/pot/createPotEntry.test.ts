@@ -93,7 +93,7 @@ describe('POST /pot/entries', () => {
     expect(responses.map(response => response.status)).toEqual([200, 403, 403, 403]);
   });
 
-  it('returns 403 to parents and outsiders', async () => {
+  it('returns 403 to parents and to members outside the team', async () => {
     const { team, player } = await createPotTeam(server);
     const callers = [
       await createParent(player),

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createTeam } from '@dev/testing/factories/clubs';
 import {
   addTeamRole,
-  createMember,
+  createAdmin,
   createParent,
   removeTeamRoles,
 } from '@dev/testing/factories/members';
@@ -51,7 +51,7 @@ describe('GET /teams/:id/pot', () => {
     '%s returns 403 to an outside admin',
     async name => {
       const { team } = await createPotTeam(server);
-      const admin = await createMember(team.club, { isAdmin: true });
+      const admin = await createAdmin(team.club);
 
       const response = await server.request(name, { as: admin, params: { id: team.id } });
 

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
-import { createParent, createTeamMember } from '@dev/testing/factories/members';
+import { createActor } from '@dev/testing/factories/actors';
+import { createParent } from '@dev/testing/factories/members';
 import { createPotEntry, createPotTeam } from '@dev/testing/factories/pot';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
@@ -44,19 +45,32 @@ describe('POST /pot/entries/:id/void', () => {
     expect(response).toMatchObject({ status: 200, body: { voided: true } });
   });
 
-  it("refuses a coach, a parent and another club's manager", async () => {
+  it.each([
+    ['coach', 403],
+    ['otherClubAdmin', 404],
+  ] as const)('answers %s with %i', async (actorType, expectedStatus) => {
     const { team, player } = await createPotTeam(server);
     const { id } = await createPotEntry(team, player);
-    const callers = [
-      await createTeamMember(team, 'coach'),
-      await createParent(player),
-      (await createPotTeam(server)).manager,
-    ];
+    const as = await createActor(team, actorType);
 
-    const responses = await Promise.all(
-      callers.map(as => server.request('voidPotEntry', { as, params: { id } })),
-    );
+    const response = await server.request('voidPotEntry', { as, params: { id } });
 
-    expect(responses.map(response => response.status)).toEqual([403, 403, 404]);
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it("returns 403 to the member's parent", async () => {
+    const { team, player } = await createPotTeam(server);
+    const { id } = await createPotEntry(team, player);
+    const as = await createParent(player);
+
+    expect((await server.request('voidPotEntry', { as, params: { id } })).status).toBe(403);
+  });
+
+  it("returns 404 to another club's manager", async () => {
+    const { team, player } = await createPotTeam(server);
+    const { id } = await createPotEntry(team, player);
+    const { manager: as } = await createPotTeam(server);
+
+    expect((await server.request('voidPotEntry', { as, params: { id } })).status).toBe(404);
   });
 });

@@ -3,14 +3,14 @@ import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
 
 import { createClub, createClubTeam } from '@dev/testing/factories/clubs';
-import { createMember, createTeamMember } from '@dev/testing/factories/members';
+import { createAdmin, createTeamMember } from '@dev/testing/factories/members';
 import { buildStandingRow, createPoule, createStandings } from '@dev/testing/factories/poules';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
 
 it('creates one poule, ranked by wins, when a request is sent twice', async () => {
-  const as = await createMember(await createClub(server), { isAdmin: true });
+  const as = await createAdmin(await createClub(server));
   const body = { id: randomUUID(), name: 'Poule A' };
 
   await server.request('createPoule', { as, body });
@@ -34,7 +34,7 @@ it("lists the club's own poules with their teams and row counts", async () => {
 
 it('ranks the table again when the ranking rule changes', async () => {
   const team = await createClubTeam(server);
-  const as = await createMember(team.club, { isAdmin: true });
+  const as = await createAdmin(team.club);
   const { id } = await createStandings(team, [
     buildStandingRow('More wins', { won: 1, lost: 2, goalsFor: 1, goalsAgainst: 5 }),
     buildStandingRow('Better goal difference', { drawn: 3 }),
@@ -52,7 +52,7 @@ it('ranks the table again when the ranking rule changes', async () => {
 
 it('keeps the teams of a deleted poule', async () => {
   const team = await createClubTeam(server);
-  const as = await createMember(team.club, { isAdmin: true });
+  const as = await createAdmin(team.club);
   const { id } = await createStandings(team, [buildStandingRow('Kievit')]);
 
   await server.request('deletePoule', { as, params: { id } });
@@ -77,7 +77,7 @@ it('returns 403 when a manager creates, edits or deletes a poule', async () => {
 
 it("returns 404 for another club's poule", async () => {
   const params = { id: (await createPoule(await createClubTeam(server))).id };
-  const as = await createMember(await createClub(server), { isAdmin: true });
+  const as = await createAdmin(await createClub(server));
 
   const responses = [
     await server.request('updatePoule', { as, params, body: { name: 'Poule A' } }),

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createClubTeam, createTeam } from '@dev/testing/factories/clubs';
-import { createMember, createTeamMember } from '@dev/testing/factories/members';
+import { createAdmin, createTeamMember } from '@dev/testing/factories/members';
 import { buildStandingRow, createPoule, createStandings } from '@dev/testing/factories/poules';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
@@ -96,14 +96,14 @@ describe('permission to edit standings', () => {
 });
 
 describe('PUT /poules/:id/standings', () => {
-  async function arrangeRequest() {
+  async function setUpRequest() {
     const team = await createClubTeam(server);
     const poule = await createStandings(team, [buildStandingRow('Stored team')]);
-    return { as: await createMember(team.club, { isAdmin: true }), params: { id: poule.id } };
+    return { as: await createAdmin(team.club), params: { id: poule.id } };
   }
 
   it('derives played and points, keeps a deduction, and ranks the rows', async () => {
-    const request = await arrangeRequest();
+    const request = await setUpRequest();
     const items = [
       { teamName: 'Deducted', won: 2, drawn: 0, lost: 0, goalsFor: 9, goalsAgainst: 0, points: 3 },
       { teamName: 'Leader', won: 1, drawn: 1, lost: 1, goalsFor: 2, goalsAgainst: 2 },
@@ -121,7 +121,7 @@ describe('PUT /poules/:id/standings', () => {
     [{ 'items.0.points': 'tooLarge:3' }, [buildStandingRow('Kievit', { won: 1, points: 4 })]],
     [{ 'items.1.teamName': 'duplicate' }, [buildStandingRow('Kievit'), buildStandingRow('kievit')]],
   ])('refuses rows with %j', async (expectedErrors, items) => {
-    const request = await arrangeRequest();
+    const request = await setUpRequest();
 
     const { body } = await server.request('replacePouleStandings', { ...request, body: { items } });
 
@@ -129,7 +129,7 @@ describe('PUT /poules/:id/standings', () => {
   });
 
   it("keeps the table when a row links to another club's team", async () => {
-    const request = await arrangeRequest();
+    const request = await setUpRequest();
     const items = [buildStandingRow('Kievit', { teamId: (await createClubTeam(server)).id })];
 
     const { status } = await server.request('replacePouleStandings', {

@@ -4,7 +4,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createClub } from '@dev/testing/factories/clubs';
 import { createFile } from '@dev/testing/factories/files';
-import { createMember, type TestMember } from '@dev/testing/factories/members';
+import { createAdmin, createMember, type TestMember } from '@dev/testing/factories/members';
 import { createSponsor } from '@dev/testing/factories/news';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
@@ -12,7 +12,7 @@ const server = setUpTestServer();
 let admin: TestMember;
 
 beforeEach(async () => {
-  admin = await createMember(await createClub(server), { isAdmin: true });
+  admin = await createAdmin(await createClub(server));
 });
 
 async function postSponsor(overrides = {}, as = admin) {
@@ -85,11 +85,7 @@ describe('sponsors', () => {
 
   it.each([
     ['a member', 403, () => createMember(admin.club)],
-    [
-      "another club's admin",
-      404,
-      async () => createMember(await createClub(server), { isAdmin: true }),
-    ],
+    ["another club's admin", 404, async () => createAdmin(await createClub(server))],
   ])('answers an edit and a deletion by %s with %i', async (_description, status, createCaller) => {
     const params = { id: (await createSponsor(admin.club)).id };
     const as = await createCaller();

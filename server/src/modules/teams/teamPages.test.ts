@@ -151,7 +151,7 @@ describe('GET /teams/:id/schedule', () => {
     ]);
   });
 
-  it("lists events only for the team's own people", async () => {
+  it("lists events only for the team's audience", async () => {
     const team = await createClubTeam(server);
     const parent = await createParent(await createTeamMember(team, 'player'));
     const { id } = await createEvent(team);

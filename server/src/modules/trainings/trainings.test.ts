@@ -121,7 +121,7 @@ describe('POST /trainings', () => {
 });
 
 describe('PATCH /trainings/:id', () => {
-  it('tells both teams when a training goes to another team', async () => {
+  it('notifies both teams when a training moves to another team', async () => {
     const team = await createClubTeam(server);
     const newTeam = await createTeam(team.club, { name: 'MO14-2' });
     const { id } = await createTraining(team);

@@ -43,7 +43,7 @@ async function transferToTeam(context: Context, ids: string[], teamId: string): 
     .execute();
 }
 
-/** Tells each person about the earliest changed training that concerns them. */
+/** Notifies each person of the earliest changed training that concerns them. */
 async function notifyChanges(context: Context, previousTrainings: ActivityRecord[]): Promise<void> {
   const ids = previousTrainings.map(({ id }) => id);
   const savedTrainings = await selectActivitiesById(context.db, context.caller.club.id, ids);

@@ -10,7 +10,7 @@ import { setUpTestServer } from '@dev/testing/setUpTestServer';
 const server = setUpTestServer();
 const releasedTaskTitle = 'No longer needed – Task for Noor: Driver';
 
-async function arrangeMatch() {
+async function setUpMatch() {
   const team = await createClubTeam(server);
   const member = await createTeamMember(team, 'parent');
   const as = await createTeamMember(team, 'manager');
@@ -24,7 +24,7 @@ describe('a member who is released from a duty', () => {
   ] satisfies ['referee' | 'substitute', object, string][])(
     'is notified as a former %s',
     async (role, body, expectedTitle) => {
-      const { member, as, device, match } = await arrangeMatch();
+      const { member, as, device, match } = await setUpMatch();
       await assignMember(match, member, role);
 
       await server.request('updateMatch', { as, params: { id: match.id }, body });
@@ -34,7 +34,7 @@ describe('a member who is released from a duty', () => {
   );
 
   it('is notified as the referee of a team that is archived', async () => {
-    const { team, member, device, match } = await arrangeMatch();
+    const { team, member, device, match } = await setUpMatch();
     await assignMember(match, member, 'referee');
     const as = await createAdmin(team.club);
 
@@ -46,12 +46,16 @@ describe('a member who is released from a duty', () => {
   });
 
   it('is notified when their task is reassigned', async () => {
-    const { team, member, as, device, match } = await arrangeMatch();
+    const { team, member, as, device, match } = await setUpMatch();
     const { id } = await createTask(match, { assigneeId: member.id });
-    const successor = await createTeamMember(team, 'parent', { name: 'Isa Smit' });
-    const devices = [device, await createDevice(successor)];
+    const newAssignee = await createTeamMember(team, 'parent', { name: 'Isa Smit' });
+    const devices = [device, await createDevice(newAssignee)];
 
-    await server.request('updateTask', { as, params: { id }, body: { assigneeId: successor.id } });
+    await server.request('updateTask', {
+      as,
+      params: { id },
+      body: { assigneeId: newAssignee.id },
+    });
 
     expect(await deliverTitles(server, devices)).toEqual([
       [releasedTaskTitle],
@@ -63,7 +67,7 @@ describe('a member who is released from a duty', () => {
     ['accepted', [releasedTaskTitle]],
     ['done', []],
   ] as const)('whose %s task is deleted receives %j', async (state, expectedTitles) => {
-    const { member, as, device, match } = await arrangeMatch();
+    const { member, as, device, match } = await setUpMatch();
     const { id } = await createTask(match, { assigneeId: member.id, state });
 
     await server.request('deleteTask', { as, params: { id } });

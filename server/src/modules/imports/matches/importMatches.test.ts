@@ -169,7 +169,7 @@ describe('stored matches', () => {
     ['a played match', { status: 'played', scoreHome: 1, scoreAway: 0 }],
     ['a practice match', { isPractice: true }],
     ["last season's match", { startsAt: new Date('2026-03-21T09:00Z') }],
-  ] as const)('does not take %s for the postponed one', async (_description, overrides) => {
+  ] as const)('does not identify %s as the postponed match', async (_description, overrides) => {
     await createMatch(team, { ...storedFixture, ...overrides });
 
     expect(await importLines(header, postponedLine)).toMatchObject({
@@ -178,7 +178,7 @@ describe('stored matches', () => {
     });
   });
 
-  it('does not move a match that another row claims', async () => {
+  it('does not move a match that another row identifies', async () => {
     await createMatch(team, storedFixture);
 
     const result = await importLines(header, postponedLine, '20-3-2027,10:00,MO14-1,Kievit MO14-3');

@@ -3,7 +3,12 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createMatch, createTask } from '@dev/testing/factories/activities';
 import { createClub, createTeam, type TestClub } from '@dev/testing/factories/clubs';
 import { buildCsvFile, buildXlsxFile } from '@dev/testing/factories/importFiles';
-import { createMember, createTeamMember, type TestMember } from '@dev/testing/factories/members';
+import {
+  createAdmin,
+  createMember,
+  createTeamMember,
+  type TestMember,
+} from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
@@ -13,7 +18,7 @@ let admin: TestMember;
 
 beforeEach(async () => {
   club = await createClub(server, { shortName: null });
-  admin = await createMember(club, { isAdmin: true });
+  admin = await createAdmin(club);
 });
 
 async function importLines(...lines: string[]) {
@@ -148,7 +153,7 @@ describe('stored members', () => {
   it.each([
     ['another address', ',Fleur Smit,other@example.org'],
     ['another member number', '8,Fleur Smit,fleur@example.org'],
-  ])('takes a namesake with %s for a new member', async (_difference, line) => {
+  ])('creates a member for the same name with %s', async (_difference, line) => {
     await createMember(club, { ...fleur, memberNumber: '7' });
 
     expect((await importLines('Member number,Name,Email', line)).createdCount).toBe(1);

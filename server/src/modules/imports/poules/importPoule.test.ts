@@ -1,8 +1,9 @@
 import { beforeEach, expect, it } from 'vitest';
 
-import { createClub, createClubTeam, type TestTeam } from '@dev/testing/factories/clubs';
+import { createActor } from '@dev/testing/factories/actors';
+import { createClubTeam, type TestTeam } from '@dev/testing/factories/clubs';
 import { buildCsvFile, buildXlsxFile } from '@dev/testing/factories/importFiles';
-import { createMember, createTeamMember, type TestMember } from '@dev/testing/factories/members';
+import { createTeamMember, type TestMember } from '@dev/testing/factories/members';
 import { buildStandingRow, createStandings } from '@dev/testing/factories/poules';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
@@ -87,16 +88,14 @@ it.each([
   expect((await importLines(...lines)).errors).toMatchObject([{ code, column }]);
 });
 
-it("returns 403 for a player and 404 for another club's admin", async () => {
+it.each([
+  ['player', 403],
+  ['otherClubAdmin', 404],
+] as const)('answers %s with %i', async (actorType, expectedStatus) => {
+  const as = await createActor(team, actorType);
   const file = buildCsvFile(...resultLines);
-  const callers = [
-    await createTeamMember(team, 'player'),
-    await createMember(await createClub(server), { isAdmin: true }),
-  ];
 
-  const responses = await Promise.all(
-    callers.map(as => server.request('importPoule', { ...request, as, file })),
-  );
+  const response = await server.request('importPoule', { ...request, as, file });
 
-  expect(responses.map(response => response.status)).toEqual([403, 404]);
+  expect(response.status).toBe(expectedStatus);
 });
