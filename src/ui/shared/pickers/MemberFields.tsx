@@ -11,6 +11,8 @@ import { toggleId } from './toggleId';
 interface MemberOptions {
   /** Names the ids that the user did not pick here, such as the form's initial value. */
   knownMembers?: readonly MemberReference[];
+  /** Members who cannot be chosen, and are left out of the list. */
+  excludedIds?: readonly string[];
   placeholder?: string;
 }
 
@@ -25,6 +27,7 @@ interface MemberSelectorProps extends MemberOptions {
 
 function MemberSelector({
   knownMembers = [],
+  excludedIds,
   selectedIds,
   isMultiple,
   onSelect,
@@ -52,6 +55,7 @@ function MemberSelector({
         <MemberPickerSheet
           title={buttonProps.label}
           selectedIds={selectedIds}
+          excludedIds={excludedIds}
           pinnedMembers={pinnedMembers}
           isMultiple={isMultiple}
           onSelect={selectMember}
