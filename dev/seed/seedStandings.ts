@@ -2,6 +2,7 @@ import { calculateStandings, type MatchResult } from '@server/modules/poules/ran
 import { replaceStandingRows } from '@server/modules/poules/standingQueries';
 
 import type { DemoClub } from './DemoClub';
+import { demoTeams } from './demoTeams';
 
 const teamNamesByPouleName = {
   'Dames 1st class, poule B': ['Dames 1'],
@@ -18,7 +19,8 @@ const teamNamesByPouleName = {
 };
 
 function prefixClubName(teamName: string): string {
-  return `Duinrand ${teamName}`;
+  const shortName = demoTeams.find(team => team.name === teamName)?.shortName;
+  return `Duinrand ${shortName ?? teamName}`;
 }
 
 async function listLeagueResults(

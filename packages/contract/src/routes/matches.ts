@@ -39,7 +39,12 @@ export const matchRoutes = {
       /** The start of today on the device. Defaults to the start of today in the club's zone. */
       from: instantSchema.optional(),
     }),
-    response: createPageSchema(activitySummarySchema),
+    response: createPageSchema(
+      activitySummarySchema.extend({
+        /** True for a scheduled home match without a referee. Only admins get it. */
+        needsReferee: z.boolean().optional(),
+      }),
+    ),
   }),
   listResults: defineRoute({
     method: 'GET',

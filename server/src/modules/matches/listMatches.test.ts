@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { assignMember, createActivitySide, createMatch } from '@dev/testing/factories/activities';
 import { createClubTeam, createLocation, createTeam } from '@dev/testing/factories/clubs';
-import { createMember, createTeamMember } from '@dev/testing/factories/members';
+import { createAdmin, createMember, createTeamMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
@@ -58,6 +58,19 @@ describe('GET /matches', () => {
 
     expect(list.body.items).toMatchObject([{ meetAt }]);
     expect(list.body.items).toEqual(schedule.body.items);
+  });
+
+  it.each([
+    [{}, true],
+    [{ isHome: false }, false],
+    [{ refereeNames: ['Jan'] }, false],
+  ])('gives an admin a match with %j and needsReferee %s', async (overrides, needsReferee) => {
+    const team = await createClubTeam(server);
+    await createMatch(team, overrides);
+
+    const { body } = await server.request('listMatches', { as: await createAdmin(team.club) });
+
+    expect(body.items).toMatchObject([{ needsReferee }]);
   });
 
   it('returns 403 when a guest filters on referees', async () => {

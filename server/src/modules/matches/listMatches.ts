@@ -1,5 +1,7 @@
 import type { MatchFilter } from '@stickside/contract';
 
+import { definePreparedQuery } from '../../db/database';
+import { buildAnyIdSql } from '../../db/sqlFragments';
 import type { RouteContext, RouteResult } from '../../http/context';
 import { assertAllowed } from '../../http/HttpError';
 import { slicePage } from '../../http/paging';
@@ -30,16 +32,24 @@ function defineComingMatchesQuery(filter: MatchFilter, condition: string): PageQ
 }
 
 const isHomeMatchSql = 'team_id is not null and (is_home or opponent_team_id is not null)';
+const needsRefereeSql = `${isHomeMatchSql} and status = 'scheduled' and referee_names = '{}'
+  and not exists (
+    select from activity_assignments where activity_id = activities.id and role = 'referee')`;
+
+const selectMatchesWithoutReferee = definePreparedQuery<
+  [clubId: string, matchIds: string[]],
+  { id: string }
+>(
+  'selectMatchesWithoutReferee',
+  `select id from activities
+  where club_id = $1 and id = ${buildAnyIdSql('$2')} and ${needsRefereeSql}`,
+);
 
 const comingMatchQueries: Record<MatchFilter, PageQuery> = {
   all: defineComingMatchesQuery('all', 'team_id is not null'),
   home: defineComingMatchesQuery('home', isHomeMatchSql),
   otherClubs: defineComingMatchesQuery('otherClubs', 'team_id is null'),
-  withoutReferee: defineComingMatchesQuery(
-    'withoutReferee',
-    `${isHomeMatchSql} and status = 'scheduled' and referee_names = '{}' and not exists (
-      select from activity_assignments where activity_id = activities.id and role = 'referee')`,
-  ),
+  withoutReferee: defineComingMatchesQuery('withoutReferee', needsRefereeSql),
 };
 
 const selectClubResults: PageQuery = defineActivityListQuery(
@@ -60,15 +70,24 @@ async function loadMatchPage(
   return { items: rows.map(match => buildActivitySummary(caller, match)), nextCursor };
 }
 
-export function listMatches(context: RouteContext<'listMatches'>): Promise<MatchPage> {
-  const { caller, now, query } = context;
+export async function listMatches(context: RouteContext<'listMatches'>): Promise<MatchPage> {
+  const { db, caller, now, query } = context;
   const { filter = 'all' } = query;
   assertAllowed(
     filter !== 'withoutReferee' || caller.memberId !== null,
     'filter on referees as a guest',
   );
   const from = query.from ? new Date(query.from) : getDayStart(now, caller.club.timeZone);
-  return loadMatchPage(context, comingMatchQueries[filter], from);
+  const page = await loadMatchPage(context, comingMatchQueries[filter], from);
+  if (!caller.isAdmin) return page;
+
+  const matchIds = page.items.map(({ id }) => id);
+  const matchesWithoutReferee = await selectMatchesWithoutReferee(db, caller.club.id, matchIds);
+  const items = page.items.map(match => ({
+    ...match,
+    needsReferee: matchesWithoutReferee.some(({ id }) => id === match.id),
+  }));
+  return { ...page, items };
 }
 
 export function listResults(context: RouteContext<'listResults'>): Promise<MatchPage> {

@@ -139,6 +139,24 @@ describe('POST /pot/entries', () => {
     expect(retry.body).toEqual(first.body);
   });
 
+  it.each([
+    { amountCents: 1000, expectedNote: 'Bank transfer' },
+    { amountCents: 500, expectedNote: 'Cash' },
+  ])(
+    'has the note $expectedNote after a retry of a 1000 cent deposit with $amountCents',
+    async ({ amountCents, expectedNote }) => {
+      const { team, manager } = await createPotTeam(server);
+      const deposit = { id: randomUUID(), kind: 'deposit', amountCents: 1000, note: 'Cash' };
+      await postEntry(manager, team, deposit);
+
+      await postEntry(manager, team, { ...deposit, amountCents, note: 'Bank transfer' });
+
+      expect((await getPot(manager, team)).latestEntries).toMatchObject([
+        { amountCents: 1000, note: expectedNote },
+      ]);
+    },
+  );
+
   it("returns 409 for the id of another caller's entry", async () => {
     const { team, manager, player } = await createPotTeam(server);
     const { id } = await createPotEntry(team, manager);

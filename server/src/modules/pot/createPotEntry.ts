@@ -65,6 +65,22 @@ async function insertPotEntry(context: Context): Promise<void> {
     .execute();
 }
 
+/** Stores the edited `note` of a retried deposit, for as long as the caller can void `entry`. */
+async function updateDepositNote(
+  { db, caller, body }: Context,
+  entry: PotEntry,
+): Promise<PotEntry> {
+  const note = body.note ?? null;
+  const isSameDeposit = entry.kind === 'deposit' && entry.amountCents === body.amountCents;
+  if (!isSameDeposit || !entry.canVoid || note === entry.note) return entry;
+  await db
+    .updateTable('potEntries')
+    .set({ note })
+    .where(eb => eb.and({ clubId: caller.club.id, id: entry.id }))
+    .execute();
+  return { ...entry, note };
+}
+
 /** A retry returns the stored entry, also when its price or its member has gone since. */
 export async function createPotEntry(context: Context): Promise<PotEntry> {
   const { caller, body } = context;
@@ -73,5 +89,5 @@ export async function createPotEntry(context: Context): Promise<PotEntry> {
   if (row?.creatorId !== caller.memberId || row.teamId !== body.teamId) {
     throw new HttpError('conflict', `id ${body.id} belongs to another pot entry`);
   }
-  return buildPotEntry(context, row);
+  return updateDepositNote(context, buildPotEntry(context, row));
 }

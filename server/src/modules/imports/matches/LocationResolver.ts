@@ -53,10 +53,10 @@ export class LocationResolver {
     return this.locationsById.get(location?.parentId) ?? location;
   }
 
-  /** Returns "Sportpark Duinrand, Veld 2" for a pitch. */
-  getFullName(locationId: string): string {
-    const locations = new Set([this.findRoot(locationId), this.locationsById.get(locationId)]);
-    return [...locations].map(location => location?.name).join(', ');
+  /** Returns "Veld 2 (Sportpark Duinrand)" for a pitch. */
+  getFullName({ name, parentId }: LocationValues): string {
+    const parent = this.locationsById.get(parentId);
+    return parent ? `${name} (${parent.name})` : name;
   }
 
   /** Returns the locations that a match has after the import. */

@@ -56,7 +56,7 @@ describe('new matches', () => {
 
     const result = await importLines(...lines);
 
-    expect(result.newLocationNames).toEqual(['De Wei', 'De Wei, Veld 4']);
+    expect(result.newLocationNames).toEqual(['De Wei', 'Veld 4 (De Wei)']);
     expect(await listMatches()).toMatchObject([
       {
         teamId: team.id,
@@ -114,6 +114,18 @@ describe('new matches', () => {
     await importLines(`${header},Referee`, `20-3-2027,,Kievit H1,Rijnoever H1,${admin.name}`);
 
     expect(await listMatches()).toMatchObject([{ teamId: null, homeTeamName: 'Kievit H1' }]);
+  });
+
+  it('reports both sides when neither is a team of the club', async () => {
+    const { body } = await server.request('importMatches', {
+      as: admin,
+      query: { dryRun: 'true' },
+      file: buildCsvFile(header, '20-3-2027,,Kievit MO14-1,Duinrant MO14-1'),
+    });
+
+    expect(body.errors).toEqual([
+      { rowNumber: 2, column: '', code: 'unknownTeam', value: 'Kievit MO14-1 – Duinrant MO14-1' },
+    ]);
   });
 
   it.each([

@@ -30,13 +30,11 @@ function isOtherMatch(entry: MatchEntry, stored: StoredMatch): boolean {
  * A match without a team of the club needs a member as referee. A name without a club, such as
  * "MO14-9", is then still taken for a team that the club should have.
  */
-function findUnknownTeamField(
-  { home, away }: MatchEntry,
-  hasMemberReferee: boolean,
-): MatchField | undefined {
-  if (home.teamId || away.teamId) return undefined;
-  if (bareTeamKeyPattern.test(away.key)) return 'awayTeam';
-  return bareTeamKeyPattern.test(home.key) || !hasMemberReferee ? 'homeTeam' : undefined;
+function validateClubTeam({ row, home, away }: MatchEntry, hasMemberReferee: boolean): void {
+  if (home.teamId || away.teamId) return;
+  if (bareTeamKeyPattern.test(away.key)) row.addError('awayTeam', 'unknownTeam');
+  else if (bareTeamKeyPattern.test(home.key)) row.addError('homeTeam', 'unknownTeam');
+  else if (!hasMemberReferee) row.addTextError(`${home.name} – ${away.name}`, 'unknownTeam');
 }
 
 export async function planMatchImport(
@@ -54,10 +52,8 @@ export async function planMatchImport(
     const { row } = entry;
     const stored = storedByEntry.get(entry);
     const { refereeMemberIds, refereeNames } = resolveReferees(entry.refereeNames, stored);
-    const unknownTeamField = findUnknownTeamField(entry, refereeMemberIds.length > 0);
-    if (unknownTeamField) {
-      row.addError(unknownTeamField, 'unknownTeam');
-    } else if (stored && isOtherMatch(entry, stored)) {
+    validateClubTeam(entry, refereeMemberIds.length > 0);
+    if (!row.hasErrors && stored && isOtherMatch(entry, stored)) {
       row.addError('matchNumber', 'matchNumberInUse');
     }
     if (row.hasErrors) return [];
@@ -72,7 +68,7 @@ export async function planMatchImport(
 
   return {
     outcomes,
-    newLocationNames: locations.newLocations.map(({ id }) => locations.getFullName(id)),
+    newLocationNames: locations.newLocations.map(location => locations.getFullName(location)),
     async save() {
       const matchesBefore = await loadAnnouncedMatches(context, outcomes);
       await saveMatches(context, outcomes, locations.newLocations);

@@ -45,8 +45,13 @@ export class ImportRow<Field extends string> {
 
   addError(field: Field, code: ImportRowErrorCode): void {
     const { header, text } = this.findCell(field);
+    this.addTextError(text, code, header);
+  }
+
+  /** Without `column` the error concerns the whole row. */
+  addTextError(text: string, code: ImportRowErrorCode, column = ''): void {
     const value = text.slice(0, maxReportedValueLength) || undefined;
-    this.errors.push({ rowNumber: this.rowNumber, column: header, code, value });
+    this.errors.push({ rowNumber: this.rowNumber, column, code, value });
     this.hasErrors = true;
   }
 
