@@ -30,7 +30,7 @@ it('takes a contract from an admin, hours from its member, and exports them', as
     await createAdmin(club),
     'Admin',
     'Contracts',
-    'Add contract',
+    'Add a contract',
   );
   await adminPhone.press(/^Member:/);
   await adminPhone.press(/Pieter Mulder/, 'radio');

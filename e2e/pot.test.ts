@@ -50,7 +50,7 @@ it('counts a drink once when its response is lost and the player tries again', a
 
   await phone.press(/^Log 1 beer/);
 
-  await phone.waitForText('1 beer logged. Your tries count as one.');
+  await phone.waitForText('1 beer logged once');
   const { body } = await server.request('getPot', { as: player, params: { id: team.id } });
   expect(body.balanceCents).toBe(-150);
 });

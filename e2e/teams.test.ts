@@ -3,8 +3,10 @@ import { expect, it } from 'vitest';
 import { createMatch } from '@dev/testing/factories/activities';
 import { createClub, createClubTeam, createTeam } from '@dev/testing/factories/clubs';
 import { createTeamMember } from '@dev/testing/factories/members';
+import { createPoule } from '@dev/testing/factories/poules';
 import { createI18n } from '@ui/shared/i18n/createI18n';
 
+import { buildCsvFile } from './support/buildCsvFile';
 import { continueAsGuest } from './support/continueAsGuest';
 import type { Phone } from './support/Phone';
 import { setUpEndToEnd } from './support/setUpEndToEnd';
@@ -85,4 +87,36 @@ it('keeps a row in position when its star adds it to the favourites above', asyn
 
   await phone.getControl('Favourite Heren 100').waitFor();
   await expect.poll(() => star.boundingBox()).toEqual(expectedBox);
+});
+
+it("shows the standings that follow from a poule's imported results", async () => {
+  const team = await createClubTeam(server);
+  await createPoule(team);
+  const phone = await openPhone({ as: await createTeamMember(team, 'manager') });
+  await phone.openTab('Teams');
+  await phone.press(/MO14-1/);
+  await phone.openTab('Standings');
+  await phone.press('Update standings');
+  await phone.press('Import');
+
+  await phone.pickFile(
+    'Choose a file',
+    buildCsvFile('uitslagen.csv', [
+      'Thuisteam;Uitteam;Uitslag',
+      'Kievit MO14-3;MO14-1;1-3',
+      'Kievit MO14-3;Zeewind MO14-2;2-2',
+      'MO14-1;Zeewind MO14-2;',
+    ]),
+  );
+  await phone.waitForText('Position 1 · 3 points');
+  await phone.press('Import');
+  await phone.press('Done');
+  await phone.waitForText('1 won · 0 drawn · 0 lost');
+  await phone.press('Back');
+
+  await phone.waitForText('On equal points, most wins ranks first.');
+  expect(await phone.getText(/^(Kievit|Zeewind)/).allTextContents()).toEqual([
+    'Zeewind MO14-2',
+    'Kievit MO14-3',
+  ]);
 });

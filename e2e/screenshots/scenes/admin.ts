@@ -65,7 +65,7 @@ async function openMember(context: SceneContext, name: string): Promise<void> {
   await pressRows(context, t('admin.member.list'));
   await phone.enterText(t('pickers.search'), name);
   await pressRows(context, name);
-  await phone.waitForText(t('admin.member.ending'));
+  await phone.waitForText(t('admin.member.delete'));
 }
 
 async function previewFile(

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { demoLogins } from '@dev/demoLogins';
 
+import { buildCsvFile } from '../../support/buildCsvFile';
 import { continueAsGuest } from '../../support/continueAsGuest';
 import type { Scene, SceneContext } from '../Scene';
 
@@ -99,6 +100,24 @@ export const scenes: Scene[] = [
       await openStandingsForm(context);
       await context.phone.press(/Duinrand MO14-1/);
       await context.phone.waitForText(context.t('standings.editRow'));
+    },
+  },
+  {
+    name: 'teams-standings-import',
+    user: parent,
+    async open(context) {
+      const { phone, t } = context;
+      await openStandingsForm(context);
+      await phone.press(t('standings.import'));
+      await phone.pickFile(
+        t('imports.chooseFile'),
+        buildCsvFile('uitslagen.csv', [
+          'Thuisteam;Uitteam;Uitslag',
+          'Duinrand MO14-1;Zeewind MO14-1;3-1',
+          'Zeewind MO14-1;Duinrand MO14-2;2-2',
+        ]),
+      );
+      await phone.getControl(t('imports.chooseOtherFile')).waitFor();
     },
   },
   { name: 'teams-poules', user: demoLogins.admin.name, open: openPoules },

@@ -18,6 +18,13 @@ describe('the Admin screen', () => {
     expect(screen.queryByText('Import matches')).toBeNull();
   });
 
+  it('blocks the steps that need a team until the club has one', async () => {
+    await openAdmin(undefined, { remainingSteps: ['teams', 'matches', 'trainings'] });
+
+    expect(screen.getAllByText('Add teams first')).toHaveLength(2);
+    expect(screen.queryByRole('button', { name: /^(Import matches|Plan trainings)/ })).toBeNull();
+  });
+
   it('leaves out the modules that are off', async () => {
     const modules = { chat: false, hours: true, food: false };
 
@@ -155,6 +162,21 @@ describe('locations', () => {
     ]);
   });
 
+  it('says that the activities at a deleted location stay', async () => {
+    const server = await openLocations();
+    server.respond('getLocationDeletionImpact', {
+      canDelete: true,
+      dependents: [{ kind: 'activityLinks', count: 4 }],
+      blockers: [],
+    });
+    await press(ground.name);
+
+    await press('Delete location');
+
+    expect(screen.getByText(/Nothing else goes with it/)).toBeVisible();
+    expect(screen.getByText('4 activities stay, but lose this location.')).toBeVisible();
+  });
+
   it('returns to the list after deleting an edited location', async () => {
     const app = await openAdmin();
     app.services.dialogs.isConfirmed = false;
@@ -189,6 +211,16 @@ describe('matches', () => {
     expect(screen.getByText('Zwaluwen D3')).toBeVisible();
   });
 
+  it('tags only the matches that need a referee', async () => {
+    const { server } = await openAdmin();
+    const items = [{ ...buildMatchItem(), needsReferee: true }, buildMatchItem()];
+    server.respond('listMatches', { items });
+
+    await press('Matches');
+
+    expect(screen.getAllByRole('button', { name: /No referee/ })).toHaveLength(1);
+  });
+
   it('loads the list on Retry', async () => {
     const { server } = await openAdmin();
     server.fail('listMatches', 'conflict');
@@ -197,7 +229,7 @@ describe('matches', () => {
 
     await press('Retry');
 
-    expect(screen.getByText('No coming matches')).toBeVisible();
+    expect(screen.getByText('No upcoming matches')).toBeVisible();
   });
 });
 

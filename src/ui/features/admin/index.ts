@@ -11,6 +11,7 @@ import { CancelActivitiesScreen } from './screens/CancelActivitiesScreen';
 import { ClubSettingsScreen } from './screens/ClubSettingsScreen';
 import { LocationFormScreen } from './screens/LocationFormScreen';
 import { MemberFormScreen } from './screens/MemberFormScreen';
+import { PoulesScreen } from './screens/PoulesScreen';
 import { TeamFormScreen } from './screens/TeamFormScreen';
 
 export const adminFeature: Feature = {
@@ -19,6 +20,7 @@ export const adminFeature: Feature = {
     ClubSettings: () => ClubSettingsScreen,
     AdminTeams: () => AdminTeamsScreen,
     AdminTeam: () => AdminTeamScreen,
+    Poules: () => PoulesScreen,
     TeamForm: () => TeamFormScreen,
     AdminMembers: () => AdminMembersScreen,
     AdminMember: () => AdminMemberScreen,

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { childFixture, memberFixture, teamFixture } from '@dev/fakeServer/fixtures/session';
 import {
@@ -59,6 +59,28 @@ describe('teams', () => {
       { body: { name: 'MO14-2', category: 'Girls', pouleId: pouleFixture.id } },
     ]);
     expect(screen.getByRole('button', { name: 'Add members' })).toBeVisible();
+  });
+
+  it('selects a poule that is added from the team form', async () => {
+    const { server } = await openTeam();
+    server.respond('createPoule', ({ body }) => ({ ...pouleFixture, ...body }));
+    await press('Edit team');
+    server.hang('listPoules');
+    await press('Add a poule');
+    const sheet = within(screen.getByLabelText('Add a poule'));
+
+    fireEvent.changeText(sheet.getByLabelText('Name'), 'Poule F');
+    fireEvent.press(sheet.getByRole('button', { name: 'Save' }));
+    await advanceTimers(50);
+
+    expect(screen.getByRole('button', { name: 'Poule: Poule F' })).toBeVisible();
+  });
+
+  it('does not ask whether an archived team is still playing', async () => {
+    await openTeam({ ...team, isArchived: true });
+
+    expect(screen.getByText('Delete team')).toBeVisible();
+    expect(screen.queryByText('No longer playing?')).toBeNull();
   });
 
   it('adds several members with one role', async () => {
@@ -257,6 +279,36 @@ describe('members', () => {
     expect(server.getRequests('createParentLink')).toMatchObject([
       { body: { parentId: parent.id, childId: member.id } },
     ]);
+  });
+
+  it('offers neither the member nor a linked relative as a relative', async () => {
+    const { server } = await openMember();
+    const candidates = [childFixture, { name: 'Anouk Bakker' }].map(buildPlayerProfile);
+    server.respond('listMembers', { items: [member, ...candidates] });
+    await press('Add a child');
+
+    await press(/^Child of Noor Bakker/);
+
+    expect(screen.getByRole('radio')).toHaveTextContent(/Anouk Bakker/);
+  });
+
+  it('does not request a member after deleting them', async () => {
+    const { server } = await openMember();
+    server.respond('getMemberDeletionImpact', { canDelete: true, dependents: [], blockers: [] });
+    server.respond('deleteMember', undefined);
+    await press('Delete member');
+
+    await press('Delete for good');
+
+    expect(screen.getByRole('heading', { name: 'Members' })).toBeVisible();
+    expect(server.getRequests('getMember')).toHaveLength(1);
+  });
+
+  it('does not ask whether a deactivated member is leaving', async () => {
+    await openMember({ ...member, status: 'deactivated' });
+
+    expect(screen.getByText('Delete member')).toBeVisible();
+    expect(screen.queryByText('Leaving the club?')).toBeNull();
   });
 
   it('unlinks a child', async () => {

@@ -172,7 +172,7 @@ describe("the club's contracts", () => {
     const { server } = await openAllContracts();
     server.respond('listMembers', { items: [{ ...memberFixture, teams: [] }] });
 
-    await press('Add contract');
+    await press('Add a contract');
     await press(/^Member:/);
     await press(/Sanne Visser/, 'radio');
     await enterText('Position', 'Bar');

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import { buildImportResult } from '@dev/fakeServer/fixtures/admin';
+import { clubFixture } from '@dev/fakeServer/fixtures/session';
 import { pouleFixture } from '@dev/fakeServer/fixtures/teams';
 import { openAdmin } from '@dev/testing/openAdmin';
 import { press, setSwitch } from '@dev/testing/TestApp';
@@ -108,6 +109,15 @@ describe('the preview', () => {
     expect(server.getRequests('importMembers')).toEqual([]);
   });
 
+  it('names the club when neither team belongs to it', async () => {
+    const error = { rowNumber: 2, column: '', code: 'unknownTeam' as const };
+    await openImport(/^Import matches/, buildImportResult({ errorCount: 1, errors: [error] }));
+
+    await press('Choose a file');
+
+    expect(screen.getByText(new RegExp(`belongs to ${clubFixture.name}`))).toBeVisible();
+  });
+
   it('can be retried once the connection is back', async () => {
     const { services } = await openImport();
     act(() => services.network.setConnected(false));
@@ -119,7 +129,7 @@ describe('the preview', () => {
     expect(screen.getByText('Preview of club.csv')).toBeVisible();
   });
 
-  it("shows the positions in a poule's new table", async () => {
+  it("shows the positions in a poule's new table instead of row numbers", async () => {
     const { server, services } = await openAdmin();
     services.filePicker.pickedFile = file;
     server.respond('listPoules', { items: [{ ...pouleFixture, teams: [], rowCount: 0 }] });
@@ -140,6 +150,7 @@ describe('the preview', () => {
     await press('Choose a file');
 
     expect(screen.getByText('Position 1 · 22 points')).toBeVisible();
+    expect(screen.queryByText('Row 2')).toBeNull();
   });
 });
 

@@ -37,7 +37,7 @@ async function pressMenuAction(name: string) {
 }
 
 describe('publishing', () => {
-  it('sends the text, the image and the attachments, and lists the item', async () => {
+  it('sends the text, the image and the attachments', async () => {
     const app = await startDraft();
     const image = buildStoredImage();
     const pdf = buildStoredPdf();
@@ -59,7 +59,15 @@ describe('publishing', () => {
         },
       },
     ]);
-    expect(await screen.findByText('Bar is open')).toBeVisible();
+  });
+
+  it('opens the published item', async () => {
+    await startDraft();
+
+    await press('Publish');
+
+    expect(await screen.findByRole('heading', { name: 'Bar is open' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'More actions' })).toBeVisible();
   });
 
   it('sends nothing when the admin declines to notify the club', async () => {

@@ -40,6 +40,15 @@ describe('opening the pot from More', () => {
     expect(screen.getByText('− € 12.00')).toBeVisible();
   });
 
+  it('shows a deleted member without initials or a subtitle', async () => {
+    const deletedMember = { ...potManagerFixture, name: null, hasLeft: true, isManager: false };
+
+    await openPot(buildPot({ members: [deletedMember] }));
+
+    expect(screen.getByText('Former member')).toBeVisible();
+    expect(screen.queryByText(/^FM$|Left the team/, { includeHiddenElements: true })).toBeNull();
+  });
+
   it('offers a choice between several pots', async () => {
     const otherPot = buildPot({ team: { id: createFixtureId(), name: 'MO14-1' } });
     const { server } = await openPot(otherPot, [buildPot(), otherPot]);
@@ -166,7 +175,7 @@ describe('after a timeout', () => {
 
     await press(/^Log 1 beer/);
 
-    expect(screen.getByRole('alert')).toHaveTextContent('1 beer logged. Your tries count as one.');
+    expect(screen.getByRole('alert')).toHaveTextContent('1 beer logged once');
     expect(countEntryIds(app)).toBe(1);
   });
 
@@ -268,9 +277,9 @@ describe('entries', () => {
     const entry = buildPotEntry();
     const { server, services } = await openPot(buildPot({ latestEntries: [entry] }));
 
-    await press(/^Void: 1 beer/);
+    await press(/^Undo: 1 beer/);
 
-    expect(services.dialogs.confirmations).toMatchObject([{ title: 'Void this entry?' }]);
+    expect(services.dialogs.confirmations).toMatchObject([{ title: 'Undo this entry?' }]);
     expect(server.getRequests('voidPotEntry')).toMatchObject([{ params: { id: entry.id } }]);
   });
 
@@ -280,7 +289,7 @@ describe('entries', () => {
     services.clock.advanceMinutes(23 * 60);
     await advanceTimers(20_000);
 
-    expect(screen.queryByRole('button', { name: /^Void/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Undo:/ })).toBeNull();
   });
 
   it("removes the void button when the server's clock is past the deadline", async () => {
@@ -289,10 +298,10 @@ describe('entries', () => {
     server.respond('getPot', buildPot({ latestEntries: [expiredEntry] }));
     server.fail('voidPotEntry', 'voidPeriodEnded');
 
-    await press(/^Void/);
+    await press(/^Undo:/);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/within 24 hours/);
-    expect(screen.queryByRole('button', { name: /^Void/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /^Undo:/ })).toBeNull();
   });
 
   it('strikes through a voided entry', async () => {
@@ -301,7 +310,7 @@ describe('entries', () => {
     await openPot(buildPot({ latestEntries: [entry] }));
 
     expect(screen.getByText('1 beer')).toHaveStyle({ textDecorationLine: 'line-through' });
-    expect(screen.getByText(/^Voided/)).toBeVisible();
+    expect(screen.getByText(/^Undone/)).toBeVisible();
   });
 
   it('loads the next page at the end of the history', async () => {

@@ -29,7 +29,7 @@ describe('sponsors', () => {
     app.server.respond('uploadFile', banner);
     app.server.respond('createSponsor', sponsor);
     app.server.respond('listSponsors', { items: [sponsor] });
-    await press('Add sponsor');
+    await press('Add a sponsor');
     await enterText('Name', sponsor.name);
     await enterText('Website', sponsor.linkUrl);
     await press('Choose an image');

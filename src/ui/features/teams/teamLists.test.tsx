@@ -48,6 +48,18 @@ describe('the Teams tab', () => {
     expect(await screen.findByText(`Fleur plays, you manage · ${expectedText}`)).toBeVisible();
   });
 
+  it('writes the weekday of the next match in lower case in Dutch', async () => {
+    const app = new TestApp();
+    const nextMatch = { startsAt: getLocalInstant('2027-03-27T10:15'), isTimeKnown: true };
+    app.services.locale.languageCodes = ['nl'];
+    app.server.respond('listTeams', { items: [{ ...personalTeamFixture, nextMatch }] });
+    await app.launch();
+
+    await press('Teams');
+
+    expect(await screen.findByText(/: za 27 maart$/)).toBeVisible();
+  });
+
   it.each([
     ['mo 141', 'MO14-1'],
     ['HÉREN1', 'Heren 1'],

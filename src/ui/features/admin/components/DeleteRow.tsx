@@ -1,18 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { getRouteQueryKey } from '@data/query/routeQueries';
 import type { DeletionImpact } from '@stickside/contract';
 import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import { Button, ListRow, RowGroup, Typography } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
 import { QueryContent, ScrollContent, Sheet } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
+import { useRuntime } from '@ui/shared/runtime';
 
 const routeNames = {
   team: { impact: 'getTeamDeletionImpact', deletion: 'deleteTeam' },
   member: { impact: 'getMemberDeletionImpact', deletion: 'deleteMember' },
   location: { impact: 'getLocationDeletionImpact', deletion: 'deleteLocation' },
 } as const;
+
+const detailRouteNames = { team: 'getTeamPlayers', member: 'getMember' } as const;
 
 interface DeleteRowProps {
   kind: keyof typeof routeNames;
@@ -29,33 +33,49 @@ function DeleteSheet({
 }: DeleteRowProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const { queryClient } = useRuntime();
   const { showToast } = useToast();
   const query = useRouteQuery(routeNames[kind].impact, { params: { id } }, { staleTime: 0 });
   const deletion = useRouteMutation(routeNames[kind].deletion, {
-    onSuccess() {
+    async onSuccess() {
       onClose();
       onDeleted?.();
       // The sheet has to close, and a form has to drop its discard guard, before `goBack`.
-      requestAnimationFrame(() => navigation.goBack());
+      await new Promise(resolve => requestAnimationFrame(resolve));
+      navigation.goBack();
+      if (kind !== 'location') {
+        const queryKey = getRouteQueryKey(detailRouteNames[kind], { params: { id } });
+        queryClient.removeQueries({ queryKey });
+      }
       showToast({ message: t('admin.deletion.done', { name }) });
     },
   });
 
   function renderImpact({ canDelete, dependents, blockers }: DeletionImpact): ReactNode {
-    const warning = dependents.length > 0 ? 'withDependents' : 'withoutDependents';
+    const activityLinks = dependents.find(entry => entry.kind === 'activityLinks');
+    const hasDependents = dependents.some(entry => entry !== activityLinks);
+    const warning = hasDependents ? 'withDependents' : 'withoutDependents';
     const refusal = kind === 'team' ? 'teamRefusal' : 'memberRefusal';
     return (
       <ScrollContent gap="md">
         <Typography>{t(`admin.deletion.${canDelete ? warning : refusal}`)}</Typography>
         <RowGroup>
-          {(canDelete ? dependents : blockers).map(entry => (
-            <ListRow
-              key={entry.kind}
-              title={t(`admin.deletion.kinds.${entry.kind}`)}
-              trailing={String(entry.count)}
-            />
-          ))}
+          {(canDelete ? dependents : blockers).map(
+            entry =>
+              entry.kind !== 'activityLinks' && (
+                <ListRow
+                  key={entry.kind}
+                  title={t(`admin.deletion.kinds.${entry.kind}`)}
+                  trailing={String(entry.count)}
+                />
+              ),
+          )}
         </RowGroup>
+        {activityLinks && (
+          <Typography>
+            {t('admin.deletion.activityLinks', { count: activityLinks.count })}
+          </Typography>
+        )}
       </ScrollContent>
     );
   }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { MemberProfile } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
-import { ListRow, RowGroup, Section, type IconName } from '@ui/shared/components';
+import { ListRow, RowGroup, SectionHeader, Stack, type IconName } from '@ui/shared/components';
 import { useConfirm, useToast } from '@ui/shared/feedback';
 import { useRootNavigation } from '@ui/shared/navigation';
 
@@ -17,6 +17,7 @@ export function MemberRemovalSection({ member }: { member: MemberProfile }): Rea
   const confirm = useConfirm();
   const { showToast } = useToast();
   const { id, name } = member;
+  const isActive = member.status === 'active';
   const mutations = {
     deactivate: useRouteMutation('deactivateMember', { onSuccess: useCacheMember() }),
     anonymize: useRouteMutation('anonymizeMember', {
@@ -49,13 +50,13 @@ export function MemberRemovalSection({ member }: { member: MemberProfile }): Rea
   }
 
   return (
-    <Section title={t('admin.member.ending')}>
+    <Stack>
+      {isActive && <SectionHeader title={t('admin.member.ending')} />}
       <RowGroup>
-        {member.status === 'active' &&
-          renderAction('deactivate', 'account-off-outline', t('admin.keepsHistory'))}
+        {isActive && renderAction('deactivate', 'account-off-outline', t('admin.keepsHistory'))}
         {renderAction('anonymize', 'incognito', t('admin.member.anonymizeHint'))}
         <DeleteRow kind="member" target={member} />
       </RowGroup>
-    </Section>
+    </Stack>
   );
 }

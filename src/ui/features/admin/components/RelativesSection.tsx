@@ -37,6 +37,7 @@ function LinkRelativeSheet({
   const { t } = useTranslation();
   const form = useZodForm(formSchema, { relativeId: '' });
   const creation = useRouteMutation('createParentLink');
+  const { parents = [], children = [] } = props.member;
   return (
     <FormSheet
       title={t(`admin.${props.relation}.add`)}
@@ -51,6 +52,7 @@ function LinkRelativeSheet({
         name="relativeId"
         label={t(`admin.${props.relation}.field`, { name: props.member.name })}
         hint={t('admin.member.linkHint')}
+        excludedIds={[props.member, ...parents, ...children].map(({ id }) => id)}
       />
     </FormSheet>
   );

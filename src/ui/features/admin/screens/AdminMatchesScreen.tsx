@@ -6,7 +6,7 @@ import type { MatchFilter } from '@stickside/contract';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { usePagedRouteQuery } from '@ui/shared/api';
-import { ChipGroup } from '@ui/shared/components';
+import { ChipGroup, Tag } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useToday } from '@ui/shared/runtime';
 
@@ -29,6 +29,9 @@ export function AdminMatchesScreen({ navigation }: ScreenProps<'AdminMatches'>):
       onChange={setFilter}
     />
   );
+  const refereeTag = (
+    <Tag key="referee" tone="duty" icon="whistle" label={t('admin.match.filters.withoutReferee')} />
+  );
   const emptyKey = filter === 'home' ? 'all' : filter;
 
   return (
@@ -43,7 +46,12 @@ export function AdminMatchesScreen({ navigation }: ScreenProps<'AdminMatches'>):
       query={query}
       sections={sections}
       layout="cards"
-      renderItem={match => <ActivityCard activity={match} />}
+      renderItem={match => (
+        <ActivityCard
+          activity={match}
+          tags={match.needsReferee && filter !== 'withoutReferee' ? [refereeTag] : []}
+        />
+      )}
       emptyState={{
         icon: emptyKey === 'all' ? 'stick-and-ball' : 'whistle',
         title: t(`admin.match.empty.${emptyKey}`),

@@ -2,7 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
-import { IconButton, ListRow, RowGroup, Section, Typography } from '@ui/shared/components';
+import {
+  IconButton,
+  ListRow,
+  RowGroup,
+  SectionHeader,
+  Stack,
+  Typography,
+} from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
 import { joinDetails } from '@ui/shared/i18n';
 import { DetailScreen } from '@ui/shared/layout';
@@ -70,7 +77,8 @@ export function AdminTeamScreen({ navigation, route }: ScreenProps<'AdminTeam'>)
             memberships={items.map(member => ({ team, member, roles: member.roles }))}
             isReadOnly={team.isArchived}
           />
-          <Section title={t('admin.team.ending')}>
+          <Stack>
+            {!team.isArchived && <SectionHeader title={t('admin.team.ending')} />}
             <RowGroup>
               {!team.isArchived && (
                 <ListRow
@@ -83,7 +91,7 @@ export function AdminTeamScreen({ navigation, route }: ScreenProps<'AdminTeam'>)
               )}
               <DeleteRow kind="team" target={team} />
             </RowGroup>
-          </Section>
+          </Stack>
         </>
       )}
     </DetailScreen>

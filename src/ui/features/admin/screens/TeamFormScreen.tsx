@@ -1,15 +1,16 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { teamBodySchema } from '@stickside/contract';
+import { teamBodySchema, type Poule } from '@stickside/contract';
 import { useCreateOrUpdate, useRouteQuery, useSetRouteData } from '@ui/shared/api';
-import { ChipGroup, Stack } from '@ui/shared/components';
+import { Button, ChipGroup, Stack } from '@ui/shared/components';
 import { FormScreen, TextField, useZodForm } from '@ui/shared/forms';
 import { translateError } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { SelectField } from '@ui/shared/pickers';
 
+import { PouleSheet } from '../components/PouleSheet';
 import { useAllTeams } from '../hooks/useAllTeams';
 
 const blankTeam = { name: '', shortName: '', category: '', pouleId: null };
@@ -18,6 +19,7 @@ export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>): 
   const { t } = useTranslation();
   const setRouteData = useSetRouteData();
   const { team } = route.params;
+  const [isAddingPoule, setIsAddingPoule] = useState(false);
   const form = useZodForm(teamBodySchema, team ?? blankTeam);
   const { control } = form;
   const categoryField = useController({ control, name: 'category' }).field;
@@ -38,6 +40,13 @@ export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>): 
   const pouleChoices =
     poulesQuery.data?.items.map(poule => ({ value: poule.id, label: poule.name })) ??
     (team?.pouleName ? [{ value: team.pouleId, label: team.pouleName }] : []);
+
+  function selectNewPoule(poule: Poule): void {
+    setRouteData('listPoules', {}, list => ({
+      items: [...(list?.items ?? []), { ...poule, teams: [], rowCount: 0 }],
+    }));
+    form.setValue('pouleId', poule.id, { shouldDirty: true });
+  }
 
   return (
     <FormScreen
@@ -63,13 +72,25 @@ export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>): 
           onChange={categoryField.onChange}
         />
       </Stack>
-      <SelectField
-        control={control}
-        name="pouleId"
-        label={t('admin.team.poule')}
-        hint={poulesQuery.error ? translateError(t, poulesQuery.error) : t('admin.team.pouleHint')}
-        choices={[{ value: null, label: t('admin.team.noPoule') }, ...pouleChoices]}
-      />
+      <Stack gap="xs">
+        <SelectField
+          control={control}
+          name="pouleId"
+          label={t('admin.team.poule')}
+          hint={poulesQuery.error ? translateError(t, poulesQuery.error) : undefined}
+          choices={[{ value: null, label: t('admin.team.noPoule') }, ...pouleChoices]}
+        />
+        <Button
+          label={t('standings.addPoule')}
+          icon="plus"
+          variant="plain"
+          size="small"
+          onPress={() => setIsAddingPoule(true)}
+        />
+      </Stack>
+      {isAddingPoule && (
+        <PouleSheet onSaved={selectNewPoule} onClose={() => setIsAddingPoule(false)} />
+      )}
     </FormScreen>
   );
 }

@@ -34,7 +34,8 @@ export function Video({ videoId }: { videoId: string }): ReactNode {
       )}
       {status === 'loading' && (
         <ActivityIndicator
-          aria-label={t('common.loading')}
+          accessible
+          accessibilityLabel={t('common.loading')}
           color={palette.primary}
           style={[StyleSheet.absoluteFill, styles.overlay]}
         />

@@ -8,6 +8,7 @@ import {
 } from '@stickside/contract';
 import { joinDetails, useFormatters } from '@ui/shared/i18n';
 import type { ListSection } from '@ui/shared/layout';
+import { useSession } from '@ui/shared/runtime';
 
 interface RowTexts {
   title: string;
@@ -23,6 +24,7 @@ export function usePreviewSections(
   endsMissingRoles: boolean,
 ): PreviewSection[] {
   const { t } = useTranslation();
+  const { club } = useSession();
   const { formatPattern, formatTime } = useFormatters();
 
   /** Spells out the weekday, the month and the year, so that a swapped day and month is visible. */
@@ -45,7 +47,8 @@ export function usePreviewSections(
     return {
       title: sample.title,
       subtitle: lines.filter(Boolean).join('\n'),
-      trailing: t('imports.row', { rowNumber }),
+      // A standing can be computed from many rows.
+      trailing: position === undefined ? t('imports.row', { rowNumber }) : undefined,
     };
   }
 
@@ -55,7 +58,7 @@ export function usePreviewSections(
         t('imports.row', { rowNumber }),
         [column, value].filter(Boolean).join(': '),
       ),
-      subtitle: t(`imports.rowErrors.${code}`, { limit: maxStandingRowCount }),
+      subtitle: t(`imports.rowErrors.${code}`, { limit: maxStandingRowCount, clubName: club.name }),
     };
   }
 

@@ -34,6 +34,7 @@ export function Composer({ teamId }: { teamId: string }): ReactNode {
           value={text}
           onChangeText={setText}
           maxLength={maxMessageLength}
+          maxFontSizeMultiplier={2}
           style={[boxStyles.box, styles.input]}
         />
         <Touchable

@@ -7,12 +7,14 @@ import { Caption } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
 import { ImageField } from '@ui/shared/files';
 import { FormScreen, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
+import { useRootNavigation } from '@ui/shared/navigation';
 
 import { AttachmentsField } from './AttachmentsField';
 
 /** Edits `item`, or publishes a new one. */
 export function NewsForm({ item }: { item?: NewsItem }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const { showToast } = useToast();
   const setRouteData = useSetRouteData();
   const saveItem = useCreateOrUpdate('createNewsItem', {
@@ -42,6 +44,7 @@ export function NewsForm({ item }: { item?: NewsItem }): ReactNode {
       submitLabel={t(item ? 'common.save' : 'news.publish')}
       getConfirmation={({ sendPush }) => (sendPush ? pushQuestion : undefined)}
       onSubmit={saveItem}
+      onSaved={item ? undefined : ({ id }) => navigation.replace('NewsDetail', { id })}
     >
       <TextField control={control} name="title" label={t('news.title')} />
       <TextField

@@ -82,7 +82,7 @@ function VoidButton({ entryId, description }: { entryId: string; description: st
         confirm({
           title: t('pot.voidTitle'),
           message: t('pot.voidMessage', { entry: description }),
-          confirmLabel: t('pot.void'),
+          confirmLabel: t('pot.undo'),
           isDestructive: true,
           onConfirm: () => voidEntry(entryId),
         })

@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
 import { useRouteMutation } from '@ui/shared/api';
-import { useConfirm } from '@ui/shared/feedback';
+import { useConfirm, useToast } from '@ui/shared/feedback';
 import { useRuntime } from '@ui/shared/runtime';
 
 export function useDeleteAccount(): { confirmDeletion: () => void; isDeleting: boolean } {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const confirm = useConfirm();
+  const { showToast } = useToast();
   const deleteMe = useRouteMutation('deleteMe', {
     invalidates: [],
-    onSuccess: () => session.end('signedOut'),
+    async onSuccess() {
+      await session.end('signedOut');
+      showToast({ message: t('profile.deleted') });
+    },
   });
   return {
     isDeleting: deleteMe.isPending,

@@ -60,7 +60,7 @@ describe('hiding contact details', () => {
 describe('the phone number', () => {
   it.each([
     ['06 8765 4321', '06 8765 4321'],
-    ['', 'Not filled in'],
+    ['', 'Not set'],
     ['call me', 'Enter a phone number like 06 12345678.'],
   ])('"%s" gives "%s"', async (phone, expectedText) => {
     await openProfile();
@@ -186,6 +186,15 @@ describe('deleting the account', () => {
 
     expect(await screen.findByRole('button', { name: 'Continue as guest' })).toBeVisible();
     expect(await services.tokenStorage.readToken()).toBeNull();
+  });
+
+  it('confirms the deletion on Welcome', async () => {
+    const { server } = await openProfile();
+    server.respond('deleteMe', undefined);
+
+    await press('Delete account');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent('Your account has been deleted');
   });
 
   it('needs a confirmation', async () => {

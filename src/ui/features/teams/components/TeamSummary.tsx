@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { addDays, getLocalDay } from '@domain/dates';
 import { getFirstName, teamRoleSchema, type TeamListItem } from '@stickside/contract';
 import { Caption } from '@ui/shared/components';
-import { joinDetails, useFormatters } from '@ui/shared/i18n';
+import { joinDetails, useFormatters, useLanguage } from '@ui/shared/i18n';
 import { useSession, useToday } from '@ui/shared/runtime';
 
 /** "Fleur plays, you manage" */
@@ -26,13 +26,14 @@ function useRolesText(familyRoles: TeamListItem['familyRoles']): string {
 function useNextMatchText(nextMatch: TeamListItem['nextMatch']): string | undefined {
   const { t } = useTranslation();
   const { formatPattern, formatWeekdayAndDate } = useFormatters();
+  const language = useLanguage();
   const today = useToday();
   if (!nextMatch) return undefined;
   const { startsAt, isTimeKnown } = nextMatch;
   const showsTime = isTimeKnown && getLocalDay(startsAt) < addDays(today, 7);
-  return t('teams.nextMatch', {
-    start: showsTime ? formatPattern(startsAt, 'ddd HH:mm') : formatWeekdayAndDate(startsAt),
-  });
+  const start = showsTime ? formatPattern(startsAt, 'ddd HH:mm') : formatWeekdayAndDate(startsAt);
+  // Dutch weekdays are lower case inside a sentence.
+  return t('teams.nextMatch', { start: language === 'nl' ? start.toLowerCase() : start });
 }
 
 /** The line under a personal or favourite team. */

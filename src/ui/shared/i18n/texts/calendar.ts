@@ -34,7 +34,7 @@ export const calendarTexts = defineTexts({
     noAccessHint:
       'Geef Stickside in je instellingen volledige toegang tot je agenda en zet de koppeling daarna weer aan.',
     accessWithdrawn: 'De agendakoppeling is gestopt',
-    openSettings: 'Open instellingen',
+    openSettings: 'Instellingen openen',
     notNow: 'Niet nu',
   },
 });

@@ -40,7 +40,7 @@ export const moreTexts = defineTexts({
     nationalNews: 'Landelijk nieuws',
     messages: 'Berichten',
     unread_one: '{{count}} nieuw',
-    unread_other: '{{count}} nieuwe',
+    unread_other: '{{count}} nieuw',
     hours: 'Urenregistratie',
     food: 'Eten bestellen',
     admin: 'Beheer',

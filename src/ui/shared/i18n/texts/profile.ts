@@ -9,7 +9,7 @@ export const profileTexts = defineTexts({
     contactVisible: 'Contact details visible',
     noContact: 'No contact details',
     noTeams: 'Not in a team',
-    notSet: 'Not filled in',
+    notSet: 'Not set',
     choosePhoto: 'Choose a photo',
     hideContact: 'Hide contact details',
     hideContactHint: 'From everyone, admins too',
@@ -34,6 +34,7 @@ export const profileTexts = defineTexts({
       "Hidden details aren't shown here. What you enter replaces them, and an empty field keeps what is there.",
     account: 'Account',
     deleteAccount: 'Delete account',
+    deleted: 'Your account has been deleted',
     deleteTitle: 'Delete your account?',
     deleteMessage:
       "Your name, contact details, photo and roles are removed. Pot entries and hours stay, without your name. This can't be undone.",
@@ -71,6 +72,7 @@ export const profileTexts = defineTexts({
       'Verborgen gegevens zie je hier niet. Wat je invult vervangt ze; bij een leeg veld blijft staan wat er stond.',
     account: 'Account',
     deleteAccount: 'Account verwijderen',
+    deleted: 'Je account is verwijderd',
     deleteTitle: 'Je account verwijderen?',
     deleteMessage:
       'Je naam, contactgegevens, foto en rollen worden verwijderd. Wat in de pot staat en je uren blijven bewaard, zonder je naam. Dit kun je niet ongedaan maken.',

@@ -8,7 +8,7 @@ export const sponsorTexts = defineTexts({
     bannerLabel: 'Sponsor: {{name}}',
     empty: 'No sponsors yet',
     emptyHint: 'Add a banner and a link, and everyone who reads the news sees it.',
-    add: 'Add sponsor',
+    add: 'Add a sponsor',
     newTitle: 'New sponsor',
     editTitle: 'Edit sponsor',
     link: 'Website',

@@ -7,17 +7,18 @@ import { ChoiceField, FormSheet, TextField, useZodForm } from '@ui/shared/forms'
 
 interface PouleSheetProps {
   /** Undefined creates a poule. */
-  poule: Poule | undefined;
+  poule?: Poule;
+  onSaved?: (poule: Poule) => void;
   onClose: () => void;
 }
 
-export function PouleSheet({ poule, onClose }: PouleSheetProps): ReactNode {
+export function PouleSheet({ poule, onSaved, onClose }: PouleSheetProps): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(pouleBodySchema, {
     name: poule?.name ?? '',
     rankingRule: poule?.rankingRule ?? 'wins',
   });
-  const savePoule = useCreateOrUpdate('createPoule', { id: poule?.id });
+  const savePoule = useCreateOrUpdate('createPoule', { id: poule?.id, onSuccess: onSaved });
   return (
     <FormSheet
       title={t(poule ? 'standings.editPoule' : 'standings.addPoule')}
