@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -60,6 +61,8 @@ export function SectionedList<Item extends { id: string }>({
   ...listProps
 }: SectionedListProps<Item>): ReactNode {
   const styles = useStyles();
+  // A covered list can measure its rows as 0, which leaves the wrong section's header on top.
+  const isFocused = useIsFocused();
   const rows = useMemo(() => sections.flatMap(flattenSection), [sections]);
   const headerIndices = useMemo(
     () => rows.flatMap((row, index) => (row.type === 'header' ? index : [])),
@@ -93,7 +96,7 @@ export function SectionedList<Item extends { id: string }>({
       keyExtractor={row => row.key}
       getItemType={row => row.type}
       renderItem={renderRow}
-      stickyHeaderIndices={hasStickyHeaders ? headerIndices : undefined}
+      stickyHeaderIndices={hasStickyHeaders && isFocused ? headerIndices : undefined}
       {...listProps}
     />
   );
