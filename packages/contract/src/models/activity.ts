@@ -95,5 +95,7 @@ export const activityDetailSchema = agendaItemSchema.extend({
   canCancel: z.boolean(),
   /** Whether the caller may send a reminder now. */
   canRemind: z.boolean(),
+  /** For staff: the last reminder, for as long as it prevents another. */
+  remindedAt: instantSchema.optional(),
 });
 export type ActivityDetail = z.infer<typeof activityDetailSchema>;

@@ -44,5 +44,7 @@ export const matchDetailSchema = activityDetailSchema
     canSetRefereeCodes: z.boolean(),
     canSetScore: z.boolean(),
     canAddTask: z.boolean(),
+    /** For a played league match: the poule of `team`, when the caller may update its standings. */
+    editablePouleId: idSchema.optional(),
   });
 export type MatchDetail = z.infer<typeof matchDetailSchema>;

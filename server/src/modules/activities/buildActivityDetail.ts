@@ -5,8 +5,9 @@ import { assertAllowed } from '../../http/HttpError';
 import { listParticipants } from '../attendance/participants';
 import { canSendReminder } from '../attendance/permissions';
 import { loadRosters } from '../attendance/rosters';
-import { isInTeamAudience } from '../auth/caller';
+import { isInTeamAudience, isTeamStaff } from '../auth/caller';
 import type { ActivityRecord } from './activityRecord';
+import { isUpcoming } from './activityStatus';
 import { buildAgendaItem } from './buildAgendaItem';
 import { canEditActivity, canManageActivity, canReadActivity } from './permissions';
 import { selectSide } from './selectSide';
@@ -24,6 +25,9 @@ export async function buildActivityDetail(
     activity.sides.map(({ teamId }) => teamId),
   );
   const showsParticipants = side !== undefined && isInTeamAudience(caller, side.teamId);
+  const canRemind = side !== undefined && canSendReminder(caller, activity, side, now);
+  const showsReminder =
+    side && isTeamStaff(caller, side.teamId) && isUpcoming(activity, now) && !canRemind;
   return {
     ...buildAgendaItem(context, activity, rosters, side),
     locationIds: activity.locations.map(location => location.id),
@@ -32,6 +36,8 @@ export async function buildActivityDetail(
       : undefined,
     canEdit: canEditActivity(caller, activity),
     canCancel: canManageActivity(caller, activity) && activity.status !== 'played',
-    canRemind: side !== undefined && canSendReminder(caller, activity, side, now),
+    canRemind,
+    remindedAt:
+      showsReminder && side.remindedAt ? new Date(side.remindedAt).toISOString() : undefined,
   };
 }

@@ -2,6 +2,7 @@ import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Database } from '../../db/database';
 import type { MemberContext } from '../../http/context';
+import { notifyVacatedDuties } from './notifications/notifyVacatedDuties';
 
 /** Matches the rows whose `activity_id` is an activity that has not ended. */
 function buildComingCondition(now: Date): Expression<SqlBool> {
@@ -33,6 +34,7 @@ async function deleteComingAssignments(
 
 /** Ends a member's coming tasks and their assignments as referee, trainer or substitute. */
 export async function releaseMemberDuties(context: MemberContext, memberId: string): Promise<void> {
+  await notifyVacatedDuties(context, memberId);
   await reopenComingTasks(context, sql`assignee_id = ${memberId}`);
   await deleteComingAssignments(context, sql`member_id = ${memberId}`);
 }

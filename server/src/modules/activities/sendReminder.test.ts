@@ -103,3 +103,20 @@ describe('POST /reminders', () => {
     expect(body.code).toBe(expectedCode);
   });
 });
+
+describe('remindedAt', () => {
+  it.each([
+    ['coach', true],
+    ['player', false],
+  ] as const)('after a reminder is readable by the %s: %s', async (role, isReadable) => {
+    const { training, ...members } = await setUpTraining();
+    await sendReminder(training, members.coach);
+
+    const { body } = await server.request('getTraining', {
+      as: members[role],
+      params: { id: training.id },
+    });
+
+    expect('remindedAt' in body).toBe(isReadable);
+  });
+});

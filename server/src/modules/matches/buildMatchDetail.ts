@@ -71,6 +71,20 @@ async function loadSideFields(
   };
 }
 
+async function findEditablePouleId(
+  { db, caller }: ClubContext,
+  match: ActivityRecord,
+  side: ActivitySide,
+): Promise<string | undefined> {
+  if (match.status !== 'played' || match.isPractice || !canEditSide(caller, side)) return undefined;
+  const team = await db
+    .selectFrom('teams')
+    .select('pouleId')
+    .where('id', '=', side.teamId)
+    .executeTakeFirst();
+  return team?.pouleId ?? undefined;
+}
+
 /** Returns what the caller may read of `match` and do to it, seen from the requested side. */
 export async function buildMatchDetail(
   context: ClubContext & SideRequest,
@@ -78,11 +92,12 @@ export async function buildMatchDetail(
 ): Promise<MatchDetail> {
   const { caller } = context;
   const side = selectRequestedSide(context, match);
-  const [detail, refereeFields, sideFields, tasks] = await Promise.all([
+  const [detail, refereeFields, sideFields, tasks, editablePouleId] = await Promise.all([
     buildActivityDetail(context, match, side),
     loadRefereeFields(context, match),
     side && loadSideFields(context, match, side),
     side && listReadableTasks(context, match, side.teamId),
+    side && findEditablePouleId(context, match, side),
   ]);
   const canManage = canManageActivity(caller, match);
   const isCancelled = match.status === 'cancelled';
@@ -91,6 +106,7 @@ export async function buildMatchDetail(
     ...refereeFields,
     ...sideFields,
     tasks,
+    editablePouleId,
     fixture: buildFixture(caller.club, match),
     homeTeamId: match.teamId,
     homeTeamName: match.homeTeamName,

@@ -6,6 +6,7 @@ import { createActor, type ActorType } from '@dev/testing/factories/actors';
 import { createClubTeam, createLocation, createTeam } from '@dev/testing/factories/clubs';
 import { createDevice } from '@dev/testing/factories/devices';
 import { createMember, createParent, createTeamMember } from '@dev/testing/factories/members';
+import { createPoule } from '@dev/testing/factories/poules';
 import { sendAnswer } from '@dev/testing/sendAnswer';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import type { MatchChanges } from '@stickside/contract';
@@ -221,5 +222,51 @@ describe('referees and substitutes', () => {
     expect(await server.deliverNotifications()).toMatchObject([
       { token, title: 'Called up to play: Fleur' },
     ]);
+  });
+});
+
+describe('a changed meeting time', () => {
+  it('is sent to the team in club time', async () => {
+    const { updateMatch, device } = await setUpMatch();
+
+    await updateMatch({ meetAt: '2027-03-13T08:00:00Z' });
+
+    const messages = await server.deliverNotifications();
+    expect(messages.filter(({ token }) => token === device)).toMatchObject([
+      { title: `New meeting time: ${fixtureName}`, body: expect.stringContaining('Meet at 09:00') },
+    ]);
+  });
+
+  it.each([
+    ['substitute', 1],
+    ['referee', 0],
+  ] as const)('sends a %s %i notifications', async (role, expectedCount) => {
+    const { team, match, updateMatch } = await setUpMatch();
+    const member = await createMember(team.club);
+    await assignMember(match, member, role);
+    const device = await createDevice(member);
+
+    await updateMatch({ meetAt: '2027-03-13T08:00:00Z' });
+
+    expect((await deliverTitles(server, [device])).flat()).toHaveLength(expectedCount);
+  });
+
+  it('is not announced when the same time is saved with a note', async () => {
+    const { updateMatch, device } = await setUpMatch();
+
+    await updateMatch({ meetAt: '2027-03-13T08:30:00Z', note: 'Both shirts' });
+
+    expect(await deliverTitles(server, [device])).toEqual([[]]);
+  });
+});
+
+describe('editablePouleId', () => {
+  it.each([false, true])('follows a score unless isPractice (%s)', async isPractice => {
+    const { team, updateMatch } = await setUpMatch({ isPractice });
+    const poule = await createPoule(team);
+
+    const { body } = await updateMatch({ scoreHome: 2, scoreAway: 1 });
+
+    expect(body.editablePouleId).toBe(isPractice ? undefined : poule.id);
   });
 });

@@ -1,3 +1,5 @@
+import type { Club } from '@stickside/contract';
+
 import type { ClubContext } from '../../../http/context';
 import type { ActivityRecord } from '../activityRecord';
 import { isUpcoming } from '../activityStatus';
@@ -33,9 +35,26 @@ function subtractTeams(activity: ActivityRecord, other: ActivityRecord): string[
     .filter(teamId => !other.sides.some(side => side.teamId === teamId));
 }
 
+/** Builds one notification for each side whose existing meeting time changed. */
+function buildMeetingNotifications(
+  club: Club,
+  before: ActivityRecord,
+  after: ActivityRecord,
+): ActivityNotification[] {
+  return after.sides.flatMap(({ teamId, meetAt }) => {
+    const previousMeetAt = before.sides.find(side => side.teamId === teamId)?.meetAt;
+    if (!meetAt || !previousMeetAt || meetAt === previousMeetAt) return [];
+    const substitutes = after.assignments.filter(assignment => assignment.teamId === teamId);
+    const memberIds = substitutes.map(({ memberId }) => memberId);
+    const audience = { teamIds: [teamId], memberIds, includesParents: true };
+    return buildActivityNotification(club, after, 'newMeetingTime', { audience, meetAt });
+  });
+}
+
 /**
  * Builds what an edit announces, in order of priority: the activity to an added team, a new time
- * or location to everyone, and its removal to a team that no longer takes part.
+ * or location to everyone (or else a new meeting time to its side), and its removal to a team that
+ * no longer takes part.
  */
 export function buildChangeNotifications(
   { caller: { club }, now }: ClubContext,
@@ -54,6 +73,7 @@ export function buildChangeNotifications(
     notifications.push(buildActivityNotification(club, after, 'created', { audience, isSeries }));
   }
   if (change) notifications.push(buildActivityNotification(club, after, change, { isSeries }));
+  else notifications.push(...buildMeetingNotifications(club, before, after));
   if (removedTeamIds.length > 0) {
     const audience = { teamIds: removedTeamIds };
     notifications.push(buildActivityNotification(club, before, 'deleted', { audience, isSeries }));

@@ -2,18 +2,36 @@ import type { Club } from '@stickside/contract';
 
 import type { ActivityRecord } from '../activityRecord';
 import { getActivityAudience, type ActivityNotification, type Audience } from './audiences';
-import { formatActivityName, formatLocations, formatStart, joinLines } from './describeActivity';
+import {
+  formatActivityName,
+  formatLocations,
+  formatMeeting,
+  formatStart,
+  joinLines,
+} from './describeActivity';
 import { mapLanguages, type Translation } from './translations';
 
 export type ScheduleChange = 'moved' | 'newTime' | 'newLocation' | 'newTimeAndLocation';
 
-type Headline = ScheduleChange | 'created' | 'cancelled' | 'restored' | 'deleted' | 'reminder';
+export type Vacancy = 'refereeUnavailable' | 'substituteUnavailable' | 'taskReopened';
+
+type Headline =
+  | ScheduleChange
+  | Vacancy
+  | 'newMeetingTime'
+  | 'created'
+  | 'cancelled'
+  | 'restored'
+  | 'deleted'
+  | 'reminder';
 
 interface NotificationOptions {
   /** Defaults to everyone whom the activity concerns. */
   audience?: Audience;
   /** Whether the activity also stands for the following trainings of its series. */
   isSeries?: boolean;
+  /** A meeting time, which becomes the body's first line. */
+  meetAt?: string;
 }
 
 /** Builds a notification such as "Cancelled: Training MO14-1", with the start and location or reason. */
@@ -21,7 +39,7 @@ export function buildActivityNotification(
   club: Club,
   activity: ActivityRecord,
   headline: Headline,
-  { audience = getActivityAudience(activity), isSeries = false }: NotificationOptions = {},
+  { audience = getActivityAudience(activity), isSeries = false, meetAt }: NotificationOptions = {},
 ): ActivityNotification {
   const showsLocations = headline !== 'cancelled' && headline !== 'deleted';
   return {
@@ -36,6 +54,7 @@ export function buildActivityNotification(
       return {
         title: `${translation[headline]}: ${formatActivityName(club, activity)}`,
         body: joinLines([
+          meetAt !== undefined && formatMeeting(club, meetAt, translation),
           isSeries ? translation.formatSeriesStart(start) : start,
           headline === 'moved' && translation.answerAgain,
           showsLocations ? formatLocations(activity) : activity.cancelReason,

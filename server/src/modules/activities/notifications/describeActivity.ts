@@ -47,6 +47,16 @@ export function formatStart(
   return `${day.format(startsAt)}, ${isTimeKnown ? time.format(startsAt) : timeUnknown}`;
 }
 
+/** Returns a line such as "Meet at 09:30", in the club's time zone. */
+export function formatMeeting(
+  { timeZone }: Club,
+  meetAt: string,
+  translation: Translation,
+): string {
+  const { time } = getStartFormats(translation.locale, timeZone);
+  return translation.formatMeetingTime(time.format(new Date(meetAt)));
+}
+
 export function formatLocations({ locations }: ActivityRecord): string {
   return groupLocations(locations)
     .map(location => [location, ...location.subLocations].map(({ name }) => name).join(', '))
