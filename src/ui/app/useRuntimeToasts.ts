@@ -7,11 +7,14 @@ import { useToast } from '@ui/shared/feedback';
 import { translateError } from '@ui/shared/i18n';
 import { useRuntime } from '@ui/shared/runtime';
 
-/** Tells the user what happened in the background: an answer that did not stand, or an expired session. */
+/**
+ * Reports background events (a refused or superseded answer, an expired session), and dismisses
+ * a toast that no longer applies.
+ */
 export function useRuntimeToasts(): void {
   const { t } = useTranslation();
-  const { outbox, session, queryClient } = useRuntime();
-  const { showToast } = useToast();
+  const { outbox, session, queryClient, connectivity } = useRuntime();
+  const { showToast, dismissToast } = useToast();
   useEffect(() => {
     const showError = (message: string): void => showToast({ kind: 'error', message });
     const subscriptions = [
@@ -31,7 +34,12 @@ export function useRuntimeToasts(): void {
       session.ended.subscribe(reason => {
         if (reason === 'expired') showError(t('errors.unauthenticated'));
       }),
+      // An action, such as Undo, belongs to the previous user.
+      session.identityChanged.subscribe(() => dismissToast(toast => toast.action !== undefined)),
+      connectivity.store.subscribe(() => {
+        if (connectivity.isOnline()) dismissToast(toast => toast.message === t('errors.offline'));
+      }),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [outbox, session, queryClient, showToast, t]);
+  }, [outbox, session, queryClient, connectivity, showToast, dismissToast, t]);
 }

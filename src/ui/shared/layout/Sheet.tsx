@@ -5,6 +5,7 @@ import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } fr
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Inline, Stack, Typography } from '../components';
+import { useToast } from '../feedback';
 import { defineThemedStyles, radii, spacing } from '../theme';
 import { ContentInsetContext, useBottomInset } from './bottomInset';
 import { ToastHost } from './ToastHost';
@@ -30,6 +31,9 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
   const isFocused = useIsFocused();
   const marginTop = useSafeAreaInsets().top + spacing.xl;
   const paddingBottom = Math.max(useBottomInset(), spacing.md);
+  // The toast of the screen behind would cover the sheet's last row.
+  const { dismissToast } = useToast();
+  useEffect(() => dismissToast(), [dismissToast]);
   const [translateY] = useState(() => new Animated.Value(entranceDistance));
   useEffect(() => {
     const animation = Animated.timing(translateY, {

@@ -1,13 +1,10 @@
 import { useContext, useEffect, useId, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon, Inline, Touchable, Typography } from '../components';
 import { ToastStoreContext } from '../feedback/toastStore';
 import { defineThemedStyles, radii, spacing } from '../theme';
-
-const successDurationMs = 3_000;
-const longDurationMs = 7_000;
 
 /** Shows the current toast at the bottom of its parent. Each screen and sheet has one. */
 export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactNode {
@@ -21,14 +18,6 @@ export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactN
     return () =>
       store.setState(({ hostIds }) => ({ hostIds: hostIds.filter(id => id !== hostId) }));
   }, [store, hostId]);
-
-  useEffect(() => {
-    if (!toast) return undefined;
-    AccessibilityInfo.announceForAccessibility(toast.message);
-    const durationMs = toast.kind === 'error' || toast.action ? longDurationMs : successDurationMs;
-    const timer = setTimeout(() => store.setState({ toast: null }), durationMs);
-    return () => clearTimeout(timer);
-  }, [store, toast]);
 
   if (!toast) return null;
   const { message, kind, action } = toast;
