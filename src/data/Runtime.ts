@@ -71,6 +71,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     onlineManager.setOnline(connectivity.isOnline());
     void outbox.replay();
   }
+  outbox.start();
   const subscriptions = [
     cacheStorage.startPersisting(),
     runtime.time.start(),

@@ -57,7 +57,7 @@ export const scenes: Scene[] = [
     phone.press(t('common.moreActions')),
   ),
   defineMatchScene('task-sheet', 'manager', 'scheduled', async ({ phone, t }) => {
-    await phone.press(`${t('matches.tasks.heading')}: ${t('matches.add')}`);
+    await phone.press(`${t('matches.tasks.heading')}: ${t('common.add')}`);
     await phone.press(/Anouk Bakker/, 'radio');
   }),
   defineMatchScene('referee-sheet', 'manager', 'scheduled', async context => {
@@ -65,7 +65,7 @@ export const scenes: Scene[] = [
     await context.phone.waitForText(context.t('matches.clubMembers'));
   }),
   defineMatchScene('score-sheet', 'manager', 'played', async context => {
-    await pressMenuAction(context, context.t('matches.actions.score'));
+    await pressMenuAction(context, context.t('matches.actions.editScore'));
     await context.phone.waitForText(context.t('matches.clearScore'));
   }),
   defineMatchScene('meeting-sheet', 'manager', 'scheduled', ({ phone }) => phone.press(/09:30/)),

@@ -56,6 +56,16 @@ describe('AttendanceOutbox', () => {
     },
   );
 
+  it('sends again after it is stopped and started', async () => {
+    const { outbox, request } = await openOutbox();
+    outbox.stop();
+    outbox.start();
+
+    await tapActivities(outbox);
+
+    expect(request).toHaveBeenCalledTimes(1);
+  });
+
   it('retries after 1, 2 and 4 seconds', async () => {
     const { outbox, request } = await openOutbox();
     request.mockRejectedValue(new ApiError('internal', 'internal'));

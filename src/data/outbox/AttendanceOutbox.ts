@@ -91,6 +91,11 @@ export class AttendanceOutbox {
     }
   }
 
+  /** Allows sending again after `stop`. */
+  start(): void {
+    this.isStopped = false;
+  }
+
   stop(): void {
     this.isStopped = true;
     clearTimeout(this.retryTimer);

@@ -1,4 +1,17 @@
-import { groupBy, type AgendaItem } from '@stickside/contract';
+import { groupBy, type ActivitySummary, type AgendaItem } from '@stickside/contract';
+
+/** Whether `activity` is scheduled and has not ended. A change to any other notifies nobody. */
+export function isUpcoming({ status, endsAt }: ActivitySummary, now: Date): boolean {
+  return status === 'scheduled' && Date.parse(endsAt) > now.getTime();
+}
+
+/** Returns `meetAt` for a family in the team or substituting; referees and admins also receive it. */
+export function getFamilyMeetingTime(
+  { meetAt, attendance = [] }: Partial<AgendaItem>,
+  isPersonalTeam: boolean,
+): string | undefined {
+  return isPersonalTeam || attendance.length > 0 ? meetAt : undefined;
+}
 
 /** Whether `item` belongs on Home. A cached item may have passed, or lost its favourite team. */
 export function isOnAgenda(

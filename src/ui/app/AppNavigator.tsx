@@ -49,7 +49,13 @@ export function AppNavigator(): ReactNode {
       >
         <RootStack.Screen name="Tabs" component={TabsScreen} />
         {screenEntries.map(([name, getComponent]) => (
-          <RootStack.Screen key={name} name={name} getComponent={getComponent} />
+          <RootStack.Screen
+            key={name}
+            name={name}
+            getComponent={getComponent}
+            // From iOS 26 a swipe anywhere goes back, which would compete with the gallery's paging.
+            options={name === 'AttachmentViewer' ? { fullScreenGestureEnabled: false } : undefined}
+          />
         ))}
       </RootStack.Navigator>
     </NavigationContainer>

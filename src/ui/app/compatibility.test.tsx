@@ -99,7 +99,7 @@ describe.each(listReleaseVersions())('the device storage of release %s', version
     await enterText(/zoek/i, 'Dames 2');
     await press(/Dames 2/);
 
-    await press('Stand', 'tab');
+    await press('Stand');
 
     expect(screen.getByRole('switch', { name: 'Details' })).toBeChecked();
   });

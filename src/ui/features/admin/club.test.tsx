@@ -39,7 +39,7 @@ describe('the Admin screen', () => {
 
     await press(/^Trainings/);
 
-    expect(screen.getByRole('tab', { name: 'Trainings' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Trainings' })).toBeSelected();
   });
 });
 

@@ -14,7 +14,7 @@ import { addDays } from '@domain/dates';
 async function openClubTab(app: TestApp, tabName: string) {
   await app.launch();
   await press('Club');
-  await press(tabName, 'tab');
+  await press(tabName);
 }
 
 describe.each([

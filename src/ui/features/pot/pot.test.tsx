@@ -230,7 +230,7 @@ describe('deposits', () => {
 
   it.each([
     ['Deposit', '1.000,50', 'Enter an amount like 12.50.'],
-    ['Refund', '5', 'Please fill this in.'],
+    ['Refund', '5', 'This is required.'],
   ])('refuses a %s of "%s" without a note', async (direction, amountText, expectedError) => {
     const app = await enterDeposit(direction, amountText);
 

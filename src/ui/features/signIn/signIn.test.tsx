@@ -59,7 +59,7 @@ describe('signing in', () => {
   it('offers no new code during the countdown', async () => {
     await submitEmail();
 
-    expect(screen.getByRole('button', { name: 'New code possible in 30 s' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Resend in 30 s' })).toBeDisabled();
   });
 
   it('sends a new code after the countdown', async () => {

@@ -51,7 +51,7 @@ describe('sponsors', () => {
     await press('Save');
 
     expect(screen.getByText('Enter a link that starts with https://.')).toBeVisible();
-    expect(screen.getByText('Please fill this in.')).toBeVisible();
+    expect(screen.getByText('This is required.')).toBeVisible();
   });
 
   it('keeps the banner when the name is edited', async () => {

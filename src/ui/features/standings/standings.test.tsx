@@ -25,7 +25,7 @@ describe('updating standings', () => {
       items: body.items.map((row, index) => buildStandingRow({ ...row, position: index + 1 })),
     }));
     await openTeamPage(app);
-    await press('Standings', 'tab');
+    await press('Standings');
     await press('Update standings');
     return app;
   }

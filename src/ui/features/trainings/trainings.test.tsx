@@ -36,7 +36,7 @@ async function openSchedule(app: TestApp, training = buildTrainingDetail()) {
   );
   await app.launch();
   await press('Club');
-  await press('Trainings', 'tab');
+  await press('Trainings');
   await press('Friday 12 March', 'radio');
 }
 
@@ -102,6 +102,24 @@ describe('the training detail', () => {
 
     expect(server.getRequests('deleteTraining')).toMatchObject([{ query: { scope: 'following' } }]);
   });
+
+  it.each([
+    ['upcoming', '2027-03-12T20:30', true],
+    ['past', '2027-03-10T20:30', false],
+  ])('says whether deleting the %s training notifies people', async (_name, end, isAnnounced) => {
+    const training = buildTrainingDetail();
+    const app = new TestApp();
+    await openSchedule(app, training);
+    app.server.respond('getTraining', { ...training, endsAt: getLocalInstant(end) });
+    await press(/Dames 2/);
+
+    await press('More actions');
+    await press('Delete training');
+
+    expect(app.services.dialogs.confirmations[0]?.message?.includes('notification')).toBe(
+      isAnnounced,
+    );
+  });
 });
 
 describe('a new training', () => {
@@ -157,7 +175,7 @@ describe('a new training', () => {
 
     await press('Save');
 
-    expect(screen.getByText('Please fill this in.')).toBeVisible();
+    expect(screen.getByText('This is required.')).toBeVisible();
     expect(server.getRequests('createTraining')).toEqual([]);
   });
 

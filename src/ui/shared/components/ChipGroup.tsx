@@ -18,6 +18,16 @@ interface ChipGroupProps<Value> {
   onChange: (value: Value) => void;
   /** One scrolling line from screen edge to screen edge. By default the chips wrap. */
   isScrollable?: boolean;
+  /** Draws a chip's content instead of its `label`. A selected chip needs the colour `onPrimary`. */
+  renderLabel?: (choice: Choice<Value>, isSelected: boolean) => ReactNode;
+}
+
+function renderTextLabel({ label }: Choice<unknown>, isSelected: boolean): ReactNode {
+  return (
+    <Typography variant="caption" weight="semiBold" color={isSelected ? 'onPrimary' : 'text'}>
+      {label}
+    </Typography>
+  );
 }
 
 /** A single choice among a few short options. */
@@ -27,6 +37,7 @@ export function ChipGroup<Value>({
   value,
   onChange,
   isScrollable,
+  renderLabel = renderTextLabel,
 }: ChipGroupProps<Value>): ReactNode {
   const styles = useStyles();
   const chips = (
@@ -46,13 +57,7 @@ export function ChipGroup<Value>({
             style={styles.target}
           >
             <View style={[styles.chip, isSelected && styles.selectedChip]}>
-              <Typography
-                variant="caption"
-                weight="semiBold"
-                color={isSelected ? 'onPrimary' : 'text'}
-              >
-                {choice.label}
-              </Typography>
+              {renderLabel(choice, isSelected)}
             </View>
           </Touchable>
         );

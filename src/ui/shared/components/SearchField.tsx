@@ -4,6 +4,7 @@ import { TextInput } from 'react-native';
 
 import {
   defineThemedStyles,
+  maxFontScale,
   radii,
   spacing,
   textStyles,
@@ -33,6 +34,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         placeholderTextColor={usePalette().textMuted}
         value={value}
         onChangeText={onChange}
+        maxFontSizeMultiplier={maxFontScale}
         maxLength={100}
         autoCapitalize="none"
         autoCorrect={false}

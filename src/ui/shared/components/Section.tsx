@@ -23,7 +23,11 @@ export function SectionHeader({
   return (
     <Inline style={styles.header}>
       <View style={styles.texts}>
-        <Typography role="heading" variant={size === 'large' ? 'heading' : 'subheading'}>
+        <Typography
+          role="heading"
+          variant={size === 'large' ? 'heading' : 'subheading'}
+          style={styles.title}
+        >
           {title}
         </Typography>
         {detail ? <Caption>{detail}</Caption> : null}
@@ -47,6 +51,7 @@ export function Section({
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.md },
+  title: { flexShrink: 1 },
   texts: {
     flex: 1,
     flexDirection: 'row',

@@ -20,6 +20,8 @@ export function ServerImage({ url, fallback, label, ...imageProps }: ServerImage
   if (!url || attemptKey === failedAttemptKey) return fallback;
   return (
     <Image
+      // Without the key, iOS shows a recycled row's previous image until the new one has loaded.
+      key={url}
       source={{ uri: api.resolveUrl(url) }}
       accessible={label !== undefined}
       aria-label={label}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { AccessibilityInfo, StyleSheet, type ViewProps } from 'react-native';
 
 import { IconButton } from './IconButton';
 import { Inline } from './Stack';
@@ -24,6 +24,10 @@ export function Stepper({
   onChange,
   style,
 }: StepperProps): ReactNode {
+  function changeValue(newValue: number): void {
+    onChange(newValue);
+    AccessibilityInfo.announceForAccessibility(String(newValue));
+  }
   return (
     <Inline style={style}>
       <IconButton
@@ -31,15 +35,9 @@ export function Stepper({
         color="primary"
         label={decreaseLabel}
         isDisabled={value <= minValue}
-        onPress={() => onChange(value - 1)}
+        onPress={() => changeValue(value - 1)}
       />
-      <Typography
-        aria-live="polite"
-        variant="display"
-        align="center"
-        allowFontScaling={false}
-        style={styles.value}
-      >
+      <Typography variant="display" align="center" allowFontScaling={false} style={styles.value}>
         {value}
       </Typography>
       <IconButton
@@ -47,7 +45,7 @@ export function Stepper({
         color="primary"
         label={increaseLabel}
         isDisabled={value >= maxValue}
-        onPress={() => onChange(value + 1)}
+        onPress={() => changeValue(value + 1)}
       />
     </Inline>
   );

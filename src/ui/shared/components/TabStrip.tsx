@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { Platform, ScrollView, View } from 'react-native';
 
 import { defineThemedStyles, spacing } from '../theme';
 import type { Choice } from './ChipGroup';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
+
+/** iOS has no trait for `tab`, so VoiceOver would read it as plain text. */
+const tabRole = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabStripProps<Value> {
   tabs: readonly Choice<Value>[];
@@ -32,7 +35,7 @@ export function TabStrip<Value extends string>({
           return (
             <Touchable
               key={tab.value}
-              role="tab"
+              role={tabRole}
               aria-selected={isSelected}
               onPress={() => onChange(tab.value)}
               style={[styles.tab, isSelected && styles.selectedTab]}

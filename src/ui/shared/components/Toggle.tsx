@@ -16,7 +16,8 @@ export function Toggle({ label, isOn, onChange, isDisabled }: ToggleProps): Reac
   const palette = usePalette();
   return (
     <Switch
-      aria-label={label}
+      // `Switch` does not translate `aria-label` for the native view.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       disabled={isDisabled}

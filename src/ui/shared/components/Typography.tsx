@@ -3,6 +3,7 @@ import { Text, type TextProps } from 'react-native';
 
 import {
   fontFamilies,
+  maxFontScale,
   textStyles,
   usePalette,
   type ColorName,
@@ -16,6 +17,14 @@ const maxFontScales: Partial<Record<TextVariant, number>> = {
   title: 1.3,
   heading: 1.6,
 };
+
+const maxTitleLength = 24;
+
+/** Returns `heading` for a `title` whose `text` would take more than two lines on a narrow phone. */
+export function getFittingVariant(variant: TextVariant, text: ReactNode): TextVariant {
+  const isLong = typeof text === 'string' && text.length > maxTitleLength;
+  return variant === 'title' && isLong ? 'heading' : variant;
+}
 
 interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -33,11 +42,12 @@ export function Typography({
   ...textProps
 }: TypographyProps): ReactNode {
   const palette = usePalette();
+  const fittingVariant = getFittingVariant(variant, textProps.children);
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScales[variant] ?? 2}
+      maxFontSizeMultiplier={maxFontScales[fittingVariant] ?? maxFontScale}
       style={[
-        textStyles[variant],
+        textStyles[fittingVariant],
         { color: palette[color], textAlign: align },
         weight && { fontFamily: fontFamilies[weight] },
         style,

@@ -5,6 +5,7 @@ export * from './Card';
 export * from './ChipGroup';
 export * from './ClubLogo';
 export * from './EmptyState';
+export * from './ErrorText';
 export * from './Icon';
 export * from './IconButton';
 export * from './IconTile';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { emailCodeLength } from '@stickside/contract';
 
-import { Button, Stack, Typography } from '../components';
+import { Button, ErrorText, Stack } from '../components';
 import { useToast } from '../feedback';
 import { translateError } from '../i18n';
 import { CodeInput } from './CodeInput';
@@ -42,11 +42,7 @@ export function CodeEntry({ verification, onSubmit, onResend }: CodeEntryProps):
   return (
     <Stack gap="md">
       <CodeInput value={code} isInvalid={verification.error !== null} onChange={changeCode} />
-      {verification.error && (
-        <Typography role="alert" aria-live="polite" color="absent">
-          {translateError(t, verification.error)}
-        </Typography>
-      )}
+      {verification.error && <ErrorText message={translateError(t, verification.error)} />}
       <Button
         label={t('common.continue')}
         isDisabled={code.length < emailCodeLength}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import type { Control, FieldError, FieldPathByValue, FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Caption, Stack, Typography } from '../components';
+import { Caption, ErrorText, Stack, Typography } from '../components';
 import { translateValidationCode } from '../i18n';
 import { defineThemedStyles, radii, spacing } from '../theme';
 
@@ -31,9 +31,10 @@ export function FieldFrame({ label, hint, error, children }: FieldFrameProps): R
       </Typography>
       {children}
       {error && (
-        <Typography role="alert" aria-live="polite" variant="caption" color="absent">
-          {translateValidationCode(t, error.message ?? 'invalid')}
-        </Typography>
+        <ErrorText
+          variant="caption"
+          message={translateValidationCode(t, error.message ?? 'invalid')}
+        />
       )}
       {hint && !error ? <Caption>{hint}</Caption> : null}
     </Stack>

@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { defineThemedStyles, textStyles, usePalette } from '../theme';
+import { defineThemedStyles, maxFontScale, textStyles, usePalette } from '../theme';
 import { FieldFrame, useFieldBoxStyles, type FieldProps } from './FieldFrame';
 
 const verbatimInput = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -56,6 +56,7 @@ export function TextField<Values extends FieldValues>({
         onChangeText={field.onChange}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
+        maxFontSizeMultiplier={maxFontScale}
         placeholderTextColor={usePalette().textMuted}
         style={[
           boxStyles.box,
@@ -77,5 +78,6 @@ const useStyles = defineThemedStyles(palette => ({
     fontFamily: textStyles.body.fontFamily,
     color: palette.text,
   },
-  multiline: { minHeight: 112 },
+  // Past `maxHeight` the field scrolls to its caret, which stays above the keyboard.
+  multiline: { minHeight: 112, maxHeight: 180 },
 }));

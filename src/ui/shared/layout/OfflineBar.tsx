@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { ViewProps } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon, Inline, Typography } from '../components';
@@ -7,14 +8,14 @@ import { joinDetails } from '../i18n';
 import { useIsOnline, useRuntime } from '../runtime';
 import { defineThemedStyles, spacing } from '../theme';
 
-export function OfflineBar(): ReactNode {
+export function OfflineBar({ style }: Pick<ViewProps, 'style'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { outbox } = useRuntime();
   const waitingCount = useStore(outbox.store, () => outbox.getWaitingAnswers().length);
   if (useIsOnline()) return null;
   return (
-    <Inline accessible role="status" aria-live="polite" style={styles.bar}>
+    <Inline accessible role="status" aria-live="polite" style={[styles.bar, style]}>
       <Icon name="cloud-off-outline" size={18} color="duty" />
       <Typography variant="caption" weight="semiBold" color="duty" style={styles.text}>
         {joinDetails(

@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isRefusal } from '@data/api/ApiError';
+import { hasErrorCode, isRefusal } from '@data/api/ApiError';
 
 import { EmptyState, Skeleton } from '../components';
 import { translateError } from '../i18n';
@@ -13,9 +14,10 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Shows the data of `query`, or why there is none: loading, offline, or an error with Retry. */
+/** Shows the data of `query`, or why there is none: loading, offline, gone, or an error. */
 export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOnline = useIsOnline();
   // Cached data outlives a failed refetch, unless the server says that it is gone or private.
   if (query.data !== undefined && !isRefusal(query.error)) return children(query.data);
@@ -29,11 +31,17 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
     );
   }
   if (!query.error) return <Skeleton />;
+  const message = translateError(t, query.error);
+  const isGone = hasErrorCode(query.error, 'notFound') || hasErrorCode(query.error, 'forbidden');
+  if (isGone && navigation.canGoBack()) {
+    const action = { label: t('common.goBack'), onPress: () => navigation.goBack() };
+    return <EmptyState icon="alert-circle-outline" title={message} action={action} />;
+  }
   return (
     <EmptyState
       icon="alert-circle-outline"
       title={t('common.loadFailed')}
-      message={translateError(t, query.error)}
+      message={message}
       action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
     />
   );

@@ -33,7 +33,7 @@ export function Screen({ header, hasHero = false, footer, children }: ScreenProp
         <StatusBar barStyle={hasHero || isDarkTheme ? 'light-content' : 'dark-content'} />
       )}
       {header}
-      {header ? <OfflineBar /> : null}
+      {header ? <OfflineBar style={styles.offlineBar} /> : null}
       <View style={styles.content}>
         <ContentInsetContext value={contentInset}>{children}</ContentInsetContext>
         {isFocused && <ToastHost bottomInset={contentInset} />}
@@ -49,6 +49,7 @@ export function Screen({ header, hasHero = false, footer, children }: ScreenProp
 
 const useStyles = defineThemedStyles(palette => ({
   screen: { flex: 1, backgroundColor: palette.background },
+  offlineBar: { marginBottom: spacing.sm },
   content: { flex: 1 },
   footer: {
     gap: spacing.sm,

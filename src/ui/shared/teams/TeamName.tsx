@@ -4,8 +4,8 @@ import { StyleSheet } from 'react-native';
 
 import type { TeamMarker } from '@domain/teams/teamMarkers';
 
-import { Icon, Inline, Typography } from '../components';
-import { textStyles, type TextVariant } from '../theme';
+import { getFittingVariant, Icon, Inline, Typography } from '../components';
+import { textStyles, type ColorName, type TextVariant } from '../theme';
 import { useTeamMarker } from './useTeamMarker';
 
 const markerIcons = {
@@ -17,16 +17,17 @@ interface TeamMarkerIconProps {
   marker: TeamMarker;
   size: number;
   isOnHero?: boolean;
+  color?: ColorName;
 }
 
-export function TeamMarkerIcon({ marker, size, isOnHero }: TeamMarkerIconProps): ReactNode {
+export function TeamMarkerIcon({ marker, size, isOnHero, color }: TeamMarkerIconProps): ReactNode {
   const { t } = useTranslation();
-  const { name, color, heroColor } = markerIcons[marker];
+  const icon = markerIcons[marker];
   return (
     <Icon
-      name={name}
+      name={icon.name}
       size={size}
-      color={isOnHero ? heroColor : color}
+      color={color ?? (isOnHero ? icon.heroColor : icon.color)}
       label={t(`common.teamMarkers.${marker}`)}
     />
   );
@@ -38,25 +39,36 @@ interface TeamNameProps {
   name: string;
   variant?: TextVariant;
   isOnHero?: boolean;
+  /** Overrides the colour of the name and the marker, on a filled background. */
+  color?: ColorName;
 }
 
 /** Draws every team name: bold with a shield or a star for a personal or favourite team. */
-export function TeamName({ teamId, name, variant = 'body', isOnHero }: TeamNameProps): ReactNode {
+export function TeamName({
+  teamId,
+  name,
+  variant = 'body',
+  isOnHero,
+  color,
+}: TeamNameProps): ReactNode {
   const marker = useTeamMarker(teamId);
+  const isTitle = variant === 'title';
+  const unmarkedWeight = isTitle ? 'semiBold' : 'regular';
   return (
     <Inline gap="xs" style={styles.shrinking}>
       {marker && (
         <TeamMarkerIcon
           marker={marker}
-          size={textStyles[variant].fontSize + 1}
+          size={textStyles[getFittingVariant(variant, name)].fontSize + 1}
           isOnHero={isOnHero}
+          color={color}
         />
       )}
       <Typography
         variant={variant}
-        weight={marker ? 'extraBold' : 'regular'}
-        color={isOnHero ? 'onHero' : 'text'}
-        numberOfLines={1}
+        weight={marker ? 'extraBold' : unmarkedWeight}
+        color={color ?? (isOnHero ? 'onHero' : 'text')}
+        numberOfLines={isTitle ? 2 : 1}
         style={styles.shrinking}
       >
         {name}

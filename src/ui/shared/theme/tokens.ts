@@ -23,3 +23,6 @@ export const textStyles = {
   label: { fontSize: 12, lineHeight: 16, fontFamily: fontFamilies.semiBold },
 };
 export type TextVariant = keyof typeof textStyles;
+
+/** Text and inputs follow the system's text size up to this multiplier. */
+export const maxFontScale = 2;

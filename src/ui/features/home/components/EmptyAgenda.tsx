@@ -22,6 +22,8 @@ export function EmptyAgenda({
     label: t('home.pickFavourites'),
     onPress: () => navigation.navigate('Favourites'),
   };
+  const setUpClub = { label: t('admin.setup'), onPress: () => navigation.navigate('Admin') };
+  const nextStep = member?.isAdmin ? setUpClub : pickFavourites;
 
   if (filterValue === 'toAnswer') {
     return <EmptyState icon="check-all" title={t('home.allAnswered')} action={showAll} />;
@@ -41,7 +43,7 @@ export function EmptyAgenda({
       icon="calendar-blank-outline"
       title={t('home.empty')}
       message={t('home.emptyHint')}
-      action={filterValue === 'all' ? pickFavourites : showAll}
+      action={filterValue === 'all' ? nextStep : showAll}
     />
   );
 }

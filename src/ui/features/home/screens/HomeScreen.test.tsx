@@ -6,7 +6,7 @@ import {
   buildTrainingItem,
   getLocalInstant,
 } from '@dev/fakeServer/fixtures/activities';
-import { childFixture, memberFixture } from '@dev/fakeServer/fixtures/session';
+import { childFixture, createFixtureId, memberFixture } from '@dev/fakeServer/fixtures/session';
 import { press, pullToRefresh, TestApp } from '@dev/testing/TestApp';
 
 async function launchWithAgenda(agenda = [buildTrainingItem()]) {
@@ -116,4 +116,30 @@ describe('attendance on Home', () => {
       { body: { memberId: childFixture.id } },
     ]);
   });
+});
+
+describe("a match's meeting time", () => {
+  const team = { id: createFixtureId(), name: 'Heren 4' };
+
+  it.each([
+    ['the team', { attendance: [] }, 1],
+    ['a substitute', { team }, 1],
+    ['a referee', { team, attendance: [] }, 0],
+  ])('is shown to %s only if they join the meeting', async (_name, overrides, expectedCount) => {
+    const meetAt = getLocalInstant('2027-03-12T18:15');
+
+    await launchWithAgenda([buildMatchItem({ meetAt, ...overrides })]);
+
+    expect(screen.queryAllByText('Meet 18:15')).toHaveLength(expectedCount);
+  });
+});
+
+it("leads an admin from an empty agenda to the club's setup", async () => {
+  const app = new TestApp({ member: { isAdmin: true } });
+  app.server.hang('getAdminOverview');
+  await app.launch();
+
+  await press('Set up your club');
+
+  expect(screen.getByRole('heading', { name: 'Admin' })).toBeVisible();
 });

@@ -30,7 +30,7 @@ export function RowSection({
   const { t } = useTranslation();
   const isEmpty = rows.length === 0;
   const isAdding = isEmpty || action?.isAdditive;
-  const label = t(isAdding ? 'matches.add' : 'matches.edit');
+  const label = t(isAdding ? 'common.add' : 'common.edit');
   return (
     <Section
       size="large"

@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 
 import type { MatchDetail } from '@stickside/contract';
 import { ChipGroup, Inline, Typography } from '@ui/shared/components';
+import { TeamName } from '@ui/shared/teams/TeamName';
 import { usePalette } from '@ui/shared/theme';
 
 interface SideSwitchProps {
@@ -27,8 +28,22 @@ export function SideSwitch({ match, isLoading, onChange }: SideSwitchProps): Rea
         choices={match.sides.map(({ id, name }) => ({ value: id, label: name }))}
         value={match.team?.id}
         onChange={onChange}
+        renderLabel={({ value, label }, isSelected) => (
+          <TeamName
+            teamId={value}
+            name={label}
+            variant="caption"
+            color={isSelected ? 'onPrimary' : undefined}
+          />
+        )}
       />
-      {isLoading && <ActivityIndicator aria-label={t('common.loading')} color={palette.primary} />}
+      {isLoading && (
+        <ActivityIndicator
+          accessible
+          accessibilityLabel={t('common.loading')}
+          color={palette.primary}
+        />
+      )}
     </Inline>
   );
 }

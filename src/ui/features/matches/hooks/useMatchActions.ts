@@ -29,7 +29,8 @@ export function useMatchActions(
     isAllowed: boolean,
   ): MenuAction | undefined {
     if (!isAllowed) return undefined;
-    return { label: t(`matches.actions.${name}`), icon, onPress: () => openSheet(name) };
+    const labelKey = name === 'score' && status === 'played' ? 'editScore' : name;
+    return { label: t(`matches.actions.${labelKey}`), icon, onPress: () => openSheet(name) };
   }
 
   return {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import {
@@ -81,6 +81,13 @@ describe('permissions', () => {
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
   });
 
+  it('marks the personal team in the side switch', async () => {
+    await openMatch({ sides: [teamFixture, { id: createFixtureId(), name: 'Dames 3' }] });
+
+    const chip = screen.getByRole('radio', { name: /Dames 2/ });
+    expect(within(chip).getByLabelText(/team/i)).toBeVisible();
+  });
+
   it('switches to the other side of a match between two club teams, and saves for that side', async () => {
     const otherTeam = { id: createFixtureId(), name: 'Dames 3' };
     const { app, match } = await openMatch({
@@ -136,6 +143,19 @@ describe('the meeting time', () => {
     expect(screen.getByText('Meet at 09:00')).toBeVisible();
   });
 
+  it.each([
+    ['08:30', ['Save and notify the team?']],
+    ['09:00', []],
+  ])('saved as %s instead of 09:00 asks %j', async (time, expectedTitles) => {
+    const { app } = await openMatch({ ...managerPermissions, meetAt });
+
+    await press('Meet at 09:00');
+    await pickDateTime('Meet at, time: 09:00', time);
+    await press('Save');
+
+    expect(app.services.dialogs.confirmations.map(({ title }) => title)).toEqual(expectedTitles);
+  });
+
   it('can be removed', async () => {
     const { app } = await openMatch({ ...managerPermissions, meetAt });
 
@@ -156,7 +176,7 @@ describe('the meeting time', () => {
     await enterText('Note for the team', 'Both shirts');
     await press('Save');
 
-    expect(screen.getByText('Meet before the match starts.')).toBeVisible();
+    expect(screen.getByText('The meeting time must be before the start.')).toBeVisible();
     expect(screen.getByDisplayValue('Both shirts')).toBeVisible();
   });
 });
@@ -175,6 +195,17 @@ describe('the score', () => {
 
     expect(getUpdateBodies(app)).toEqual([{ scoreHome: 0, scoreAway: 1 }]);
     expect(app.services.dialogs.confirmations).toEqual([]);
+  });
+
+  it("offers to update the standings of the team's poule", async () => {
+    const { app, match } = await openMatch(managerPermissions);
+    app.server.respond('updateMatch', { ...match, editablePouleId: createFixtureId() });
+
+    await pressMenuAction('Enter the score');
+    await press('Save');
+    await press('Update standings');
+
+    expect(screen.getByRole('heading', { name: /standings/i })).toBeVisible();
   });
 
   it('needs a confirmation before the match has started', async () => {
@@ -196,7 +227,7 @@ describe('the score', () => {
       scoreAway: 1,
     });
 
-    await pressMenuAction('Enter the score');
+    await pressMenuAction('Edit the score');
     await press('Remove the score');
 
     expect(getUpdateBodies(app)).toEqual([{ scoreHome: null, scoreAway: null }]);
@@ -255,6 +286,18 @@ describe('referees and substitutes', () => {
 
     expect(getUpdateBodies(app)).toEqual([{ refereeMemberIds: [], referees: ['M. el Amrani'] }]);
     expect(app.services.dialogs.confirmations).toEqual([]);
+  });
+
+  it('lists the matching members before the offer to add a non-member', async () => {
+    await openPicker('Referees: Add');
+
+    await enterText('Search, or type any name', 'Daan');
+    await advanceTimers(300);
+
+    expect(screen.getAllByText(/Daan/).map(text => text.props.children)).toEqual([
+      'Daan de Wit',
+      'Add “Daan” as a non-member',
+    ]);
   });
 
   it('refuses a seventh referee', async () => {

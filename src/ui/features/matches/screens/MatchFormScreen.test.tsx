@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
 import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
+import { buildMatchDetail } from '@dev/fakeServer/fixtures/matches';
+import { buildClubTeam } from '@dev/fakeServer/fixtures/planning';
+import { teamFixture } from '@dev/fakeServer/fixtures/session';
+import { openAdmin } from '@dev/testing/openAdmin';
 import { openMatch, pressMenuAction } from '@dev/testing/openMatch';
 import { enterText, pickDateTime, press, setSwitch } from '@dev/testing/TestApp';
 
@@ -14,6 +18,49 @@ async function openEditForm({ isAdmin }: { isAdmin: boolean }) {
   const getBodies = () => app.server.getRequests('updateMatch').map(({ body }) => body);
   return { confirmations: app.services.dialogs.confirmations, getBodies };
 }
+
+async function createLeagueMatch() {
+  const app = await openAdmin();
+  app.server.hang('listMatches');
+  app.server.respond('listTeams', { items: [buildClubTeam(teamFixture)] });
+  app.server.respond('createMatch', buildMatchDetail());
+  app.server.respond('getMatch', buildMatchDetail());
+  await press(/^Matches/);
+  await press('Add a match');
+  await press(/^Team: /);
+  await press(/Dames 2/, 'radio');
+  await enterText('Opponent', 'Zwaluwen D3');
+  await press('Away', 'radio');
+  await pickDateTime(/Start, date/, '2027-03-13');
+  await pickDateTime(/Start, time/, '10:15');
+  await press('Save');
+  return app;
+}
+
+describe("an admin's new league match", () => {
+  it('is sent with its team, opponent, venue and start', async () => {
+    const { server } = await createLeagueMatch();
+
+    expect(server.getRequests('createMatch')).toMatchObject([
+      {
+        body: {
+          homeTeamId: teamFixture.id,
+          opponent: 'Zwaluwen D3',
+          isHome: false,
+          isPractice: false,
+          startsAt: getLocalInstant('2027-03-13T10:15'),
+        },
+      },
+    ]);
+  });
+
+  it('opens its detail without a confirmation', async () => {
+    const { services } = await createLeagueMatch();
+
+    expect(screen.getByRole('heading', { name: 'Attendance' })).toBeVisible();
+    expect(services.dialogs.confirmations).toEqual([]);
+  });
+});
 
 describe('editing', () => {
   it('sends only the changed field, and asks nothing when nobody is notified', async () => {
@@ -59,7 +106,7 @@ describe('editing', () => {
     await press('Two other clubs', 'radio');
     await press('Save');
 
-    expect(screen.getByText('Please fill this in.')).toBeVisible();
+    expect(screen.getByText('This is required.')).toBeVisible();
     expect(getBodies()).toEqual([]);
   });
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
 
 import { routes } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
@@ -16,7 +17,14 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): R
     invalidates: [],
     onSuccess: (_result, { body }) => navigation.navigate('SignInCode', { email: body.email }),
   });
-  const submitForm = useFormSubmit({ form, onSubmit: body => codeRequest.mutateAsync({ body }) });
+  const submitForm = useFormSubmit({
+    form,
+    onSubmit(body) {
+      // On Android the code screen would not avoid a keyboard that is open when it mounts.
+      Keyboard.dismiss();
+      return codeRequest.mutateAsync({ body });
+    },
+  });
   return (
     <Screen
       header={<TitleHeader title={t('common.signIn')} subtitle={t('signIn.emailIntro')} />}

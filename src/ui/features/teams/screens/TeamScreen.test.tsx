@@ -26,7 +26,7 @@ async function openTab(
   app.server.respond('getTeamSchedule', { team, items: [] });
   app.server.respond(`getTeam${tabName}`, { team, items: [], ...response });
   await openTeamPage(app);
-  await press(tabName, 'tab');
+  await press(tabName);
   return app;
 }
 
@@ -51,7 +51,7 @@ describe('the team page', () => {
     const { server } = await openPage(team);
     server.hang('getTeamResults');
 
-    await press('Results', 'tab');
+    await press('Results');
 
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
     expect(screen.getByText('Seniors · Your team')).toBeVisible();
@@ -60,8 +60,8 @@ describe('the team page', () => {
   it('offers a guest no players, pot or menu', async () => {
     await openPage(buildTeam(), { user: 'guest' });
 
-    expect(screen.getByRole('tab', { name: 'Standings' })).toBeVisible();
-    expect(screen.queryByRole('tab', { name: 'Players' })).toBeNull();
+    expect(screen.getByRole('button', { name: 'Standings' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Players' })).toBeNull();
     expect(screen.queryByRole('button', { name: /^(Pot|More actions)$/ })).toBeNull();
   });
 
@@ -174,7 +174,7 @@ describe('the standings', () => {
 
     screen.unmount();
     await openTeamPage(app);
-    await press('Standings', 'tab');
+    await press('Standings');
 
     expect(screen.getByRole('switch', { name: 'Details' })).toBeChecked();
   });

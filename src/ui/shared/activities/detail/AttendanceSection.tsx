@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { ActivityDetail, Participant, ParticipantGroup } from '@stickside/contract';
 
 import { EmptyState, RowGroup, Section, Typography } from '../../components';
+import { useFormatters } from '../../i18n';
 import { defineThemedStyles, spacing } from '../../theme';
 import { AttendanceSummary } from './AttendanceSummary';
 import { ParticipantRow } from './ParticipantRow';
@@ -21,8 +22,9 @@ interface AttendanceSectionProps {
 /** The team's attendance list. It renders nothing for a user who may not read it. */
 export function AttendanceSection({ activity, children }: AttendanceSectionProps): ReactNode {
   const { t } = useTranslation();
+  const { formatTime } = useFormatters();
   const styles = useStyles();
-  const { participants, attendanceCounts, itemType, status } = activity;
+  const { participants, attendanceCounts, itemType, status, remindedAt } = activity;
   if (!participants) return null;
 
   function renderGroup(group: ParticipantGroup, members: Participant[]): ReactNode[] {
@@ -55,6 +57,7 @@ export function AttendanceSection({ activity, children }: AttendanceSectionProps
     <Section
       size="large"
       title={t('activityDetail.attendance')}
+      detail={remindedAt && t('activityDetail.remindedAt', { time: formatTime(remindedAt) })}
       action={<RemindButton activity={activity} />}
     >
       {status === 'cancelled' ? (

@@ -16,12 +16,12 @@ interface HeroTeamLinkProps {
 /** A team's name in a green header, which opens the team's page. */
 export function HeroTeamLink({ team, variant = 'body' }: HeroTeamLinkProps): ReactNode {
   const navigation = useRootNavigation();
-  // The target has its full size, while the layout counts only the line of text.
+  // The target has its full size, while the layout counts only the text.
   const marginVertical = (textStyles[variant].lineHeight - touchTargetSize) / 2;
   return (
     <Touchable
       onPress={() => navigation.navigate('Team', { team })}
-      style={[styles.link, { marginVertical }]}
+      style={[styles.link, { marginVertical, paddingVertical: -marginVertical }]}
     >
       <TeamName teamId={team.id} name={team.name} variant={variant} isOnHero />
     </Touchable>

@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { buildAttendanceEntry } from '@dev/fakeServer/fixtures/activities';
+import { buildAttendanceEntry, getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import { buildParticipant, managerPermissions } from '@dev/fakeServer/fixtures/matches';
 import { childFixture, createFixtureId, teamFixture } from '@dev/fakeServer/fixtures/session';
+import { buildPlayerProfile } from '@dev/fakeServer/fixtures/teams';
 import { openMatch, pressMenuAction } from '@dev/testing/openMatch';
 import { enterText, press, pullToRefresh } from '@dev/testing/TestApp';
 import type { Participant } from '@stickside/contract';
@@ -101,6 +102,28 @@ describe('the attendance list', () => {
     expect(screen.getByText(/no players yet/)).toBeVisible();
   });
 
+  it("opens a teammate's profile from their name", async () => {
+    const teammate = buildTeammate('Isa Smit');
+    const { app } = await openMatch({ participants: [teammate] });
+    app.server.respond(
+      'getMember',
+      buildPlayerProfile({ id: teammate.memberId, email: 'isa@example.com' }),
+    );
+
+    fireEvent.press(screen.getByText('Isa Smit'));
+
+    expect(await screen.findByText('isa@example.com')).toBeVisible();
+    expect(app.server.getRequests('getMember')).toMatchObject([
+      { params: { id: teammate.memberId } },
+    ]);
+  });
+
+  it('shows the time of a recent reminder', async () => {
+    await openMatch({ remindedAt: getLocalInstant('2027-03-11T11:20') });
+
+    expect(screen.getByText('Reminded at 11:20')).toBeVisible();
+  });
+
   it('reminds those who have not answered, after a confirmation', async () => {
     const { app, match } = await openMatch({ canRemind: true });
     app.server.respond('sendReminder', { remindedCount: 12 });
@@ -174,7 +197,7 @@ describe('the menu', () => {
 
     await pullToRefresh();
 
-    expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Go back' })).toBeVisible();
     expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
   });
 });

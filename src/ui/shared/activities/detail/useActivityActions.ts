@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { createDetailFilter } from '@data/query/activityQueries';
+import { isUpcoming } from '@domain/activities/agenda';
 import type { ActivityDetail } from '@stickside/contract';
 
 import { useRouteMutation } from '../../api';
@@ -25,7 +26,7 @@ interface ActivityActions {
 
 export function useActivityActions(activity: ActivityDetail): ActivityActions {
   const { t } = useTranslation();
-  const { queryClient } = useRuntime();
+  const { queryClient, services } = useRuntime();
   const navigation = useRootNavigation();
   const confirm = useConfirm();
   const { showToast } = useToast();
@@ -61,9 +62,11 @@ export function useActivityActions(activity: ActivityDetail): ActivityActions {
         followingCount > 0
           ? t('activityDetail.deleteFollowing', { count: followingCount })
           : t(`activityDetail.${itemType}.delete`);
+      const notifiesTeam = followingCount > 0 || isUpcoming(activity, services.clock.now());
+      const notice = notifiesTeam ? ` ${t('activityDetail.notifiesEveryone')}` : '';
       confirm({
         title: `${label}?`,
-        message: t('activityDetail.deleteMessage'),
+        message: t('activityDetail.deleteMessage') + notice,
         confirmLabel: t('common.delete'),
         isDestructive: true,
         onConfirm: () =>

@@ -1,16 +1,20 @@
 import { useTranslation } from 'react-i18next';
 
+import { getFamilyMeetingTime } from '@domain/activities/agenda';
 import { getLocalDay } from '@domain/dates';
 import { getLocationLabel } from '@domain/locations/getLocationLabel';
 import type { ActivitySummary } from '@stickside/contract';
 
 import { joinDetails, useFormatters } from '../../i18n';
+import { useTeamMarker } from '../../teams/useTeamMarker';
 
 /** Returns the line under an activity's title in a list. */
 export function useActivityDetails(activity: ActivitySummary): string {
   const { t } = useTranslation();
   const { formatTime, formatWeekdayAndDate } = useFormatters();
-  const { startsAt, endsAt, meetAt, scoreHome, scoreAway } = activity;
+  const isPersonalTeam = useTeamMarker(activity.team?.id ?? null) === 'personal';
+  const meetAt = getFamilyMeetingTime(activity, isPersonalTeam);
+  const { startsAt, endsAt, scoreHome, scoreAway } = activity;
   const location = getLocationLabel(activity);
   if (activity.status === 'cancelled') return activity.cancelReason ?? location ?? '';
   if (activity.status === 'played') return t('activities.finalScore', { scoreHome, scoreAway });

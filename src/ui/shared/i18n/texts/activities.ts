@@ -36,7 +36,7 @@ export const activityTexts = defineTexts({
     youReferee: 'Jij fluit',
     childReferees: '{{name}} fluit',
     outcomes: { won: 'Winst', drawn: 'Gelijk', lost: 'Verlies' },
-    practice: 'Oefen',
+    practice: 'Oefenduel',
     noScore: 'Nog geen uitslag',
   },
 });

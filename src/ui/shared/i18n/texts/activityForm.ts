@@ -21,13 +21,13 @@ export const activityFormTexts = defineTexts({
     end: 'Einde',
     locations: 'Locaties',
     notify: {
-      title: 'Opslaan en het team inlichten?',
-      confirm: 'Opslaan en melden',
+      title: 'Opslaan en het team een melding sturen?',
+      confirm: 'Opslaan en melding sturen',
       created: 'Het team en de ouders van de spelers krijgen één melding.',
       changed:
         'Het team en de ouders van de spelers horen wat er is gewijzigd. Hun antwoorden blijven staan.',
       moved:
-        'Het team en de ouders van de spelers krijgen de nieuwe dag door, met de vraag om opnieuw te reageren.',
+        'Het team en de ouders van de spelers krijgen de nieuwe dag door, met de vraag om opnieuw te antwoorden.',
     },
   },
 });

@@ -5,14 +5,14 @@ export const emailCodeTexts = defineTexts({
     sendCode: 'Send code',
     code: 'Six-digit code',
     resend: 'Send a new code',
-    resendIn: 'New code possible in {{seconds}} s',
+    resendIn: 'Resend in {{seconds}} s',
     codeResent: 'A new code is on its way',
   },
   nl: {
     sendCode: 'Stuur code',
     code: 'Code van zes cijfers',
     resend: 'Stuur een nieuwe code',
-    resendIn: 'Nieuwe code mogelijk over {{seconds}} s',
+    resendIn: 'Opnieuw sturen over {{seconds}} s',
     codeResent: 'Er is een nieuwe code onderweg',
   },
 });

@@ -14,8 +14,8 @@ export const eventTexts = defineTexts({
     descriptionPlaceholder: 'What is the plan, and what should people bring?',
   },
   nl: {
-    new: 'Nieuwe activiteit',
-    edit: 'Activiteit bewerken',
+    new: 'Nieuwe teamactiviteit',
+    edit: 'Teamactiviteit bewerken',
     title: 'Titel',
     titlePlaceholder: 'Teametentje, teamweekend, …',
     inviteParents: 'Ouders uitnodigen',

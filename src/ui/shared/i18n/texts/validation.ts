@@ -2,7 +2,7 @@ import { defineTexts } from '../defineTexts';
 
 export const validationTexts = defineTexts({
   en: {
-    required: 'Please fill this in.',
+    required: 'This is required.',
     invalid: "This isn't valid.",
     duplicate: 'This is already in use.',
     tooLong: 'Use at most {{limit}} characters.',
@@ -17,7 +17,7 @@ export const validationTexts = defineTexts({
     invalidTimeZone: 'Enter a time zone like Europe/Amsterdam.',
     invalidUrl: 'Enter a link that starts with https://.',
     endBeforeStart: 'The end must be after the start.',
-    meetingAfterStart: 'Meet before the match starts.',
+    meetingAfterStart: 'The meeting time must be before the start.',
     nestedLocation: "A sub-location can't have sub-locations.",
     notInTeam: "Choose a team member or a player's parent.",
     invalidVideo: 'Paste a link to a YouTube video.',
@@ -29,7 +29,7 @@ export const validationTexts = defineTexts({
     invalidInteger: 'Enter a whole number.',
   },
   nl: {
-    required: 'Vul dit in.',
+    required: 'Dit is verplicht.',
     invalid: 'Dit is niet geldig.',
     duplicate: 'Dit is al in gebruik.',
     tooLong: 'Gebruik maximaal {{limit}} tekens.',
@@ -44,7 +44,7 @@ export const validationTexts = defineTexts({
     invalidTimeZone: 'Vul een tijdzone in zoals Europe/Amsterdam.',
     invalidUrl: 'Vul een link in die begint met https://.',
     endBeforeStart: 'Het einde moet na het begin liggen.',
-    meetingAfterStart: 'Verzamel voordat de wedstrijd begint.',
+    meetingAfterStart: 'De verzameltijd moet voor de aanvang liggen.',
     nestedLocation: 'Een sublocatie kan geen sublocaties hebben.',
     notInTeam: 'Kies een teamlid of een ouder van een speler.',
     invalidVideo: 'Plak een link naar een YouTube-video.',
@@ -53,6 +53,6 @@ export const validationTexts = defineTexts({
       'Vul coördinaten in zoals 52.1012, 4.2805 of plak een kaartlink waar ze in staan.',
     invalidAmount: 'Vul een bedrag in zoals 12,50.',
     invalidNumber: 'Vul een getal in zoals 1,5.',
-    invalidInteger: 'Vul een heel getal in.',
+    invalidInteger: 'Vul een geheel getal in.',
   },
 });

@@ -89,36 +89,38 @@ export function CandidateSheet({
       onClose={isDirty ? () => confirmDiscard(onClose) : onClose}
       footer={<Button label={saveLabel} isLoading={isSubmitting} onPress={submitForm} />}
     >
-      <Stack gap="xs" style={styles.toolbar}>
+      <Stack style={styles.toolbar}>
         <SearchField
           label={t(allowsExternalNames ? 'matches.searchOrType' : 'matches.searchMembers')}
           value={searchText}
           onChange={changeSearchText}
         />
-        {allowsExternalNames && typedName !== '' && (
-          <Button
-            variant="soft"
-            size="small"
-            icon="plus"
-            label={t('matches.addExternalReferee', { name: typedName })}
-            onPress={addTypedName}
-          />
-        )}
       </Stack>
       <SectionedList
         sections={sections}
         renderItem={renderCandidate}
         ListFooterComponent={
-          <QueryContent query={query}>
-            {({ items, hasMore }) =>
-              (hasMore || items.length === 0) && (
-                <EmptyState
-                  icon="magnify"
-                  message={t(hasMore ? 'matches.moreMembers' : 'matches.noMembers')}
-                />
-              )
-            }
-          </QueryContent>
+          <>
+            {allowsExternalNames && typedName !== '' && (
+              <Button
+                variant="soft"
+                size="small"
+                icon="plus"
+                label={t('matches.addExternalReferee', { name: typedName })}
+                onPress={addTypedName}
+              />
+            )}
+            <QueryContent query={query}>
+              {({ items, hasMore }) =>
+                (hasMore || items.length === 0) && (
+                  <EmptyState
+                    icon="magnify"
+                    message={t(hasMore ? 'matches.moreMembers' : 'matches.noMembers')}
+                  />
+                )
+              }
+            </QueryContent>
+          </>
         }
       />
     </Sheet>

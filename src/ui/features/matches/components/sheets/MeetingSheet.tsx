@@ -4,9 +4,12 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { isUpcoming } from '@domain/activities/agenda';
 import { instantSchema, matchSideFieldsSchema } from '@stickside/contract';
+import type { Question } from '@ui/shared/feedback';
 import { DateTimeField, FormSheet, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
 import { useFormatters } from '@ui/shared/i18n';
+import { useNow } from '@ui/shared/runtime';
 
 import { useUpdateMatch } from '../../hooks/useUpdateMatch';
 import type { MatchSheetProps } from './MatchSheetProps';
@@ -20,6 +23,7 @@ const meetingFormSchema = matchSideFieldsSchema
 export function MeetingSheet({ match, onClose }: MatchSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
+  const now = useNow();
   const updateMatch = useUpdateMatch(match);
   const form = useZodForm(meetingFormSchema, {
     hasMeetingTime: match.meetAt !== undefined || (match.isTimeKnown && !match.note),
@@ -29,10 +33,23 @@ export function MeetingSheet({ match, onClose }: MatchSheetProps): ReactNode {
   });
   const { control } = form;
   const hasMeetingTime = useWatch({ control, name: 'hasMeetingTime' });
+
+  /** The server notifies the team when an existing meeting time changes. */
+  function getConfirmation({ meetAt }: { meetAt: string }): Question | undefined {
+    const isChanged = hasMeetingTime && match.meetAt && !moment(meetAt).isSame(match.meetAt);
+    if (!isChanged || !isUpcoming(match, now)) return undefined;
+    return {
+      title: t('activityForm.notify.title'),
+      message: t('activityForm.notify.changed'),
+      confirmLabel: t('activityForm.notify.confirm'),
+    };
+  }
+
   return (
     <FormSheet
       form={form}
       title={t('matches.actions.meeting')}
+      getConfirmation={getConfirmation}
       onSubmit={({ meetAt, note }) => updateMatch({ meetAt: hasMeetingTime ? meetAt : null, note })}
       onClose={onClose}
     >

@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { Button, Inline } from '@ui/shared/components';
+import { useToast } from '@ui/shared/feedback';
 import { FormSheet, useFormSubmit, useZodForm } from '@ui/shared/forms';
+import { useRootNavigation } from '@ui/shared/navigation';
 import { useNow } from '@ui/shared/runtime';
 
 import { useUpdateMatch } from '../../hooks/useUpdateMatch';
@@ -14,6 +16,8 @@ const scoreFormSchema = z.object({ scoreHome: z.int(), scoreAway: z.int() });
 
 export function ScoreSheet({ match, onClose }: MatchSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { showToast } = useToast();
+  const navigation = useRootNavigation();
   const updateMatch = useUpdateMatch(match);
   const { fixture, scoreHome = 0, scoreAway = 0 } = match;
   const isPlayed = match.status === 'played';
@@ -34,12 +38,21 @@ export function ScoreSheet({ match, onClose }: MatchSheetProps): ReactNode {
     message: t('matches.earlyScoreMessage'),
     confirmLabel: t('common.save'),
   };
+
+  /** Standings are stored rows, so a saved score offers to update them. */
+  async function saveScore(score: z.infer<typeof scoreFormSchema>): Promise<void> {
+    const { editablePouleId: pouleId } = await updateMatch(score);
+    if (!pouleId) return;
+    const onPress = (): void => navigation.navigate('StandingsForm', { pouleId });
+    showToast({ message: t('common.saved'), action: { label: t('standings.update'), onPress } });
+  }
+
   return (
     <FormSheet
       form={form}
       title={t('matches.finalScore')}
       getConfirmation={() => (isEarly ? earlyQuestion : undefined)}
-      onSubmit={updateMatch}
+      onSubmit={saveScore}
       onClose={onClose}
     >
       <Inline>

@@ -40,9 +40,9 @@ describe('a manager', () => {
 
     await press('Tasks: Add');
     await press('Other…', 'radio');
-    await press('Add task');
+    await press('Add a task');
 
-    expect(screen.getByText('Please fill this in.')).toBeVisible();
+    expect(screen.getByText('This is required.')).toBeVisible();
     expect(app.server.getRequests('createTask')).toEqual([]);
   });
 
@@ -53,8 +53,8 @@ describe('a manager', () => {
     await press('Tasks: Add');
     await press('Other…', 'radio');
     await enterText('What needs doing?', 'Bar duty');
-    await press('Add task');
-    await press('Add task');
+    await press('Add a task');
+    await press('Add a task');
 
     const [firstRequest, secondRequest] = app.server.getRequests('createTask');
     expect(firstRequest?.body.id).toBeDefined();
