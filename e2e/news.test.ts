@@ -67,7 +67,6 @@ it('renders an uploaded PDF in the attachment viewer', async () => {
   await phone.waitForText('PDF document');
   await publishDraft(phone);
 
-  await phone.press(/New turf/);
   await phone.press(/^Schedule\.pdf/);
 
   const drawnPage = phone.page.frameLocator('iframe').locator('[aria-busy="false"] canvas');

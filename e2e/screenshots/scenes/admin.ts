@@ -150,11 +150,7 @@ export const scenes: Scene[] = [
     await context.phone.waitForText(context.t('admin.location.edit'));
   }),
   defineDemoScene('matches', async context => {
-    await pressRows(
-      context,
-      context.t('admin.match.list'),
-      context.t('admin.match.filters.withoutReferee'),
-    );
+    await pressRows(context, context.t('admin.match.list'), context.t('admin.match.filters.home'));
     await context.phone.waitForText(/^Duinrand /);
   }),
   defineDemoScene('cancel', selectSaturdayMatches),

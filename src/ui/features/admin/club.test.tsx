@@ -6,6 +6,8 @@ import {
   getLocalInstant,
 } from '@dev/fakeServer/fixtures/activities';
 import { buildClubLocation, clubSettingsFixture } from '@dev/fakeServer/fixtures/admin';
+import { teamFixture } from '@dev/fakeServer/fixtures/session';
+import { pouleFixture as poule } from '@dev/fakeServer/fixtures/teams';
 import { openAdmin } from '@dev/testing/openAdmin';
 import { enterText, pickDateTime, press, setSwitch, TestApp } from '@dev/testing/TestApp';
 
@@ -268,5 +270,57 @@ describe("cancelling a day's activities", () => {
     await pickDateTime(/^Day/, '2027-03-13');
 
     expect(screen.getByRole('button', { name: 'Select what to cancel' })).toBeDisabled();
+  });
+});
+
+describe('poules', () => {
+  async function openPoules() {
+    const app = await openAdmin();
+    app.server.respond('listPoules', { items: [{ ...poule, teams: [teamFixture], rowCount: 6 }] });
+    app.server.respond('updatePoule', poule);
+    app.server.respond('deletePoule', undefined);
+    await press(/Poules/);
+    return app;
+  }
+
+  it('retries a create with the same id', async () => {
+    const { server } = await openPoules();
+    server.fail('createPoule', 'internal');
+    await press('Add a poule');
+    await enterText('Name', '2nd class');
+    await press('Save');
+    server.respond('createPoule', poule);
+
+    await press('Save');
+
+    const [first, second] = server.getRequests('createPoule');
+    expect(first?.body).toEqual({ id: expect.any(String), name: '2nd class', rankingRule: 'wins' });
+    expect(second?.body).toEqual(first?.body);
+  });
+
+  it('changes the ranking rule', async () => {
+    const { server } = await openPoules();
+    await press(`Actions for ${poule.name}`);
+    await press('Edit');
+
+    await press('Goal difference', 'radio');
+    await press('Save');
+
+    expect(server.getRequests('updatePoule')).toMatchObject([
+      { params: { id: poule.id }, body: { rankingRule: 'goalDifference' } },
+    ]);
+  });
+
+  it.each([
+    [true, 1],
+    [false, 0],
+  ])('deletes a poule only after confirmation (%s)', async (isConfirmed, expectedRequestCount) => {
+    const { server, services } = await openPoules();
+    services.dialogs.isConfirmed = isConfirmed;
+    await press(`Actions for ${poule.name}`);
+
+    await press('Delete');
+
+    expect(server.getRequests('deletePoule')).toHaveLength(expectedRequestCount);
   });
 });

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { Modal } from 'react-native';
 
 import { childFixture, memberFixture, teamFixture } from '@dev/fakeServer/fixtures/session';
 import {
@@ -67,7 +68,7 @@ describe('teams', () => {
     await press('Edit team');
     server.hang('listPoules');
     await press('Add a poule');
-    const sheet = within(screen.getByLabelText('Add a poule'));
+    const sheet = within(screen.UNSAFE_getByType(Modal));
 
     fireEvent.changeText(sheet.getByLabelText('Name'), 'Poule F');
     fireEvent.press(sheet.getByRole('button', { name: 'Save' }));

@@ -77,7 +77,7 @@ export const messageTexts = defineTexts({
     delete: 'Bericht verwijderen',
     deleteTitle: 'Dit bericht verwijderen?',
     deleteMessage: 'Het verdwijnt voor het hele team.',
-    report: 'Rapporteren aan de beheerders',
+    report: 'Bericht rapporteren',
     reportHint: 'De beheerders van de club zien dit bericht, je naam en je reden.',
     reportReason: 'Wat is er mis mee? (optioneel)',
     sendReport: 'Rapporteren',

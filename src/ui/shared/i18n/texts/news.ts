@@ -38,7 +38,7 @@ export const newsTexts = defineTexts({
   nl: {
     empty: 'Nog geen nieuws',
     emptyHint: 'Wat de club publiceert, verschijnt hier.',
-    readNational: 'Lees landelijk nieuws',
+    readNational: 'Landelijk nieuws lezen',
     write: 'Schrijven',
     item: 'Nieuwsbericht',
     enlargeImage: 'Afbeelding vergroten',
