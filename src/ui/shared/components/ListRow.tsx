@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
-import { spacing } from '../theme';
+import { spacing, useHasLargeText } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Stack';
 import { Touchable } from './Touchable';
@@ -39,6 +39,8 @@ export function ListRow({
   isDestructive,
   ...accessibilityProps
 }: ListRowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
+  const contentStyle = [styles.content, hasLargeText && styles.wideContent];
   const content = (
     <>
       {icon ? <Icon name={icon} color={isDestructive ? 'absent' : 'textMuted'} /> : leading}
@@ -57,13 +59,13 @@ export function ListRow({
     </>
   );
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, hasLargeText && styles.wrappingRow]}>
       {onPress ? (
-        <Touchable onPress={() => onPress()} style={styles.content} {...accessibilityProps}>
+        <Touchable onPress={() => onPress()} style={contentStyle} {...accessibilityProps}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {action ? (
         <Inline gap="xs" style={styles.action}>
@@ -101,6 +103,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,
   },
+  // With large text, an action that is wider than the remaining 40% moves under the content.
+  wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
+  wideContent: { minWidth: '60%' },
   texts: { flex: 1 },
   action: { paddingRight: spacing.sm },
 });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '../theme';
+import { spacing, useHasLargeText } from '../theme';
 import { Inline, Stack } from './Stack';
 import { Caption, Typography } from './Typography';
 
@@ -20,9 +20,10 @@ export function SectionHeader({
   size = 'small',
   action,
 }: SectionHeaderProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <Inline style={styles.header}>
-      <View style={styles.texts}>
+    <Inline wraps={hasLargeText} style={styles.header}>
+      <View style={[styles.texts, hasLargeText && styles.wideTexts]}>
         <Typography
           role="heading"
           variant={size === 'large' ? 'heading' : 'subheading'}
@@ -51,6 +52,7 @@ export function Section({
 
 const styles = StyleSheet.create({
   header: { paddingTop: spacing.md },
+  wideTexts: { minWidth: '55%' },
   title: { flexShrink: 1 },
   texts: {
     flex: 1,

@@ -39,13 +39,14 @@ export function Typography({
   weight,
   align,
   style,
+  maxFontSizeMultiplier,
   ...textProps
 }: TypographyProps): ReactNode {
   const palette = usePalette();
   const fittingVariant = getFittingVariant(variant, textProps.children);
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScales[fittingVariant] ?? maxFontScale}
+      maxFontSizeMultiplier={maxFontSizeMultiplier ?? maxFontScales[fittingVariant] ?? maxFontScale}
       style={[
         textStyles[fittingVariant],
         { color: palette[color], textAlign: align },

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import type { TeamMarker } from '@domain/teams/teamMarkers';
 
 import { getFittingVariant, Icon, Inline, Typography } from '../components';
-import { textStyles, type ColorName, type TextVariant } from '../theme';
+import { textStyles, useHasLargeText, type ColorName, type TextVariant } from '../theme';
 import { useTeamMarker } from './useTeamMarker';
 
 const markerIcons = {
@@ -41,6 +41,7 @@ interface TeamNameProps {
   isOnHero?: boolean;
   /** Overrides the colour of the name and the marker, on a filled background. */
   color?: ColorName;
+  maxFontSizeMultiplier?: number;
 }
 
 /** Draws every team name: bold with a shield or a star for a personal or favourite team. */
@@ -50,8 +51,10 @@ export function TeamName({
   variant = 'body',
   isOnHero,
   color,
+  maxFontSizeMultiplier,
 }: TeamNameProps): ReactNode {
   const marker = useTeamMarker(teamId);
+  const hasLargeText = useHasLargeText();
   const isTitle = variant === 'title';
   const unmarkedWeight = isTitle ? 'semiBold' : 'regular';
   return (
@@ -68,7 +71,8 @@ export function TeamName({
         variant={variant}
         weight={marker ? 'extraBold' : unmarkedWeight}
         color={color ?? (isOnHero ? 'onHero' : 'text')}
-        numberOfLines={isTitle ? 2 : 1}
+        numberOfLines={isTitle || hasLargeText ? 2 : 1}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
         style={styles.shrinking}
       >
         {name}

@@ -1,3 +1,4 @@
 export * from './palette';
 export * from './tokens';
+export * from './useHasLargeText';
 export * from './usePalette';

@@ -10,6 +10,9 @@ import { TeamName } from '@ui/shared/teams/TeamName';
 import { useTeamMarker } from '@ui/shared/teams/useTeamMarker';
 import { spacing } from '@ui/shared/theme';
 
+/** A side has under a third of the width, so a larger name would break inside a word. */
+const maxNameScale = 1.3;
+
 /** A crest or initials above a team's name. One of the club's own teams opens its page. */
 export function HeroSide({ side }: { side: FixtureSide }): ReactNode {
   const navigation = useRootNavigation();
@@ -31,10 +34,13 @@ export function HeroSide({ side }: { side: FixtureSide }): ReactNode {
         weight={marker ? 'extraBold' : 'regular'}
         align="center"
         numberOfLines={2}
+        maxFontSizeMultiplier={maxNameScale}
       >
         {clubName}
       </Typography>
-      {teamName ? <TeamName teamId={teamId} name={teamName} isOnHero /> : null}
+      {teamName ? (
+        <TeamName teamId={teamId} name={teamName} isOnHero maxFontSizeMultiplier={maxNameScale} />
+      ) : null}
     </>
   );
   if (!teamId) {

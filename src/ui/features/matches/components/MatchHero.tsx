@@ -52,7 +52,12 @@ export function MatchHero({
             {t('activities.timeUnknown')}
           </Typography>
         )}
-        <Typography variant="caption" color="onHeroMuted" align="center">
+        <Typography
+          variant="caption"
+          color="onHeroMuted"
+          align="center"
+          maxFontSizeMultiplier={1.4}
+        >
           {formatWeekdayAndDate(startsAt)}
         </Typography>
       </Stack>
