@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { defineThemedStyles, spacing } from '../theme';
 import type { Choice } from './ChipGroup';
@@ -15,7 +15,7 @@ interface TabStripProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Underlined tabs. They share the width, and scroll when large text does not fit. */
+/** Underlined tabs. They share the width, and wrap when large text does not fit. */
 export function TabStrip<Value extends string>({
   tabs,
   value,
@@ -23,44 +23,35 @@ export function TabStrip<Value extends string>({
 }: TabStripProps<Value>): ReactNode {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      style={styles.scrollView}
-      contentContainerStyle={styles.content}
-    >
-      <View role="tablist" style={styles.tabList}>
-        {tabs.map(tab => {
-          const isSelected = tab.value === value;
-          return (
-            <Touchable
-              key={tab.value}
-              role={tabRole}
-              aria-selected={isSelected}
-              onPress={() => onChange(tab.value)}
-              style={[styles.tab, isSelected && styles.selectedTab]}
-            >
-              <Typography weight="semiBold" color={isSelected ? 'primary' : 'textMuted'}>
-                {tab.label}
-              </Typography>
-            </Touchable>
-          );
-        })}
-      </View>
-    </ScrollView>
+    <View role="tablist" style={styles.tabList}>
+      {tabs.map(tab => {
+        const isSelected = tab.value === value;
+        return (
+          <Touchable
+            key={tab.value}
+            role={tabRole}
+            aria-selected={isSelected}
+            onPress={() => onChange(tab.value)}
+            style={[styles.tab, isSelected && styles.selectedTab]}
+          >
+            <Typography weight="semiBold" color={isSelected ? 'primary' : 'textMuted'}>
+              {tab.label}
+            </Typography>
+          </Touchable>
+        );
+      })}
+    </View>
   );
 }
 
 const useStyles = defineThemedStyles(palette => ({
-  scrollView: {
-    flexGrow: 0,
-    flexShrink: 0,
+  tabList: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
     backgroundColor: palette.surface,
     borderBottomWidth: 1,
     borderColor: palette.border,
   },
-  content: { flexGrow: 1 },
-  tabList: { flexGrow: 1, flexDirection: 'row' },
   tab: {
     flexGrow: 1,
     alignItems: 'center',

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { getLocalDay } from '@domain/dates';
 
 import { Inline } from '../components';
+import { useHasLargeText } from '../theme';
 import { DateTimeButton } from './DateTimeButton';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 
@@ -26,6 +27,7 @@ export function DateTimeField<Values extends FieldValues>({
   onChanged,
 }: DateTimeFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   const { field, fieldState } = useController({ control, name });
   const instant: string = field.value;
   function changeValue(value: Date): void {
@@ -36,7 +38,7 @@ export function DateTimeField<Values extends FieldValues>({
     <FieldFrame label={label} hint={hint} error={fieldState.error}>
       <Inline wraps>
         {parts.map(part => (
-          <View key={part} style={styles[part]}>
+          <View key={part} style={hasLargeText ? styles.fullWidth : styles[part]}>
             <DateTimeButton
               mode={part}
               label={t(`common.${part}Of`, { label })}
@@ -74,6 +76,7 @@ export function DayField<Values extends FieldValues>({
 }
 
 const styles = StyleSheet.create({
+  fullWidth: { width: '100%' },
   date: { flexGrow: 3, flexBasis: 164 },
   time: { flexGrow: 1, flexBasis: 112 },
 });

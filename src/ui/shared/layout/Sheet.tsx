@@ -105,7 +105,7 @@ const useStyles = defineThemedStyles(palette => ({
   },
   fullHeight: { flex: 1 },
   header: { paddingLeft: spacing.lg, paddingRight: spacing.xs, paddingTop: spacing.sm },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.sm },
   content: { flexShrink: 1 },
   footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -55,7 +55,11 @@ export function TitleHeader({
             <Typography role="heading" variant="title" numberOfLines={2}>
               {title}
             </Typography>
-            {subtitle ? <Typography color="textMuted">{subtitle}</Typography> : null}
+            {subtitle ? (
+              <Typography color="textMuted" style={styles.subtitle}>
+                {subtitle}
+              </Typography>
+            ) : null}
           </View>
           {isTab && action}
         </Inline>
@@ -69,5 +73,6 @@ const styles = StyleSheet.create({
   bar: { justifyContent: 'space-between', paddingLeft: spacing.xs, paddingRight: spacing.md },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   tabTitleRow: { marginTop: spacing.sm, minHeight: touchTargetSize },
+  subtitle: { paddingBottom: spacing.xs },
   texts: { flex: 1 },
 });

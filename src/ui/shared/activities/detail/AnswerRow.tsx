@@ -7,7 +7,7 @@ import type { ActivityDetail, AttendanceEntry } from '@stickside/contract';
 import { AttendanceButton } from '../../attendance/AttendanceButton';
 import { useHasDelayedAnswer, useWaitingAnswers } from '../../attendance/useAttendance';
 import { Avatar, IconButton, ListRow, Typography } from '../../components';
-import { textStyles } from '../../theme';
+import { maxFontScale, textStyles, useHasLargeText } from '../../theme';
 import { AbsenceReasonSheet } from './AbsenceReasonSheet';
 
 const twoLineHeight = textStyles.body.lineHeight + textStyles.caption.lineHeight;
@@ -32,7 +32,8 @@ export function AnswerRow({
 }: AnswerRowProps): ReactNode {
   const { t } = useTranslation();
   const { activity, entry, canAnswer } = buttonProps;
-  const minHeight = twoLineHeight * Math.min(useWindowDimensions().fontScale, 2);
+  const minHeight = twoLineHeight * Math.min(useWindowDimensions().fontScale, maxFontScale);
+  const hasLargeText = useHasLargeText();
   const [isEditingReason, setIsEditingReason] = useState(false);
   const isUnsent = useWaitingAnswers(activity.id).some(
     ({ memberId }) => memberId === entry.memberId,
@@ -45,7 +46,7 @@ export function AnswerRow({
         leading={<Avatar name={entry.name} photoUrl={photoUrl} />}
         title={
           <View style={[styles.texts, { minHeight }]}>
-            <Typography weight="medium" numberOfLines={1}>
+            <Typography weight="medium" numberOfLines={hasLargeText ? 2 : 1}>
               {title}
             </Typography>
             {caption !== '' && (
