@@ -61,7 +61,7 @@ async function addTeamsAndLocations(db: Database, rows: ListRow[]): Promise<Acti
 }
 
 /**
- * Like `defineActivityQuery`, for the summaries of a club-wide list; `$1` is the caller's club.
+ * Like `defineActivityQuery`, for a list of summaries; `$1` is the caller's club.
  * It reads each team and location once, and leaves out the answers, tasks, notes and codes.
  */
 export function defineActivityListQuery<Parameters extends unknown[]>(

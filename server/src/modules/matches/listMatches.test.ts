@@ -4,6 +4,7 @@ import { assignMember, createActivitySide, createMatch } from '@dev/testing/fact
 import { createClubTeam, createLocation, createTeam } from '@dev/testing/factories/clubs';
 import { createAdmin, createMember, createTeamMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
+import { activitySummarySchema } from '@stickside/contract';
 
 const server = setUpTestServer();
 const result = { status: 'played', scoreHome: 2, scoreAway: 1 } as const;
@@ -38,7 +39,7 @@ describe('GET /matches', () => {
     );
   });
 
-  it('gives a match the same summary as the schedule of its team does', async () => {
+  it('gives a match the same summary as Home does', async () => {
     const homeTeam = await createClubTeam(server);
     const awayTeam = await createTeam(homeTeam.club, { name: 'Heren 2', shortName: 'H2' });
     const park = await createLocation(homeTeam.club, { address: 'Duinweg 1', lat: 52.1, lng: 4.3 });
@@ -54,10 +55,10 @@ describe('GET /matches', () => {
     const as = await createTeamMember(awayTeam, 'player');
 
     const list = await server.request('listMatches', { as });
-    const schedule = await server.request('getTeamSchedule', { as, params: { id: awayTeam.id } });
+    const home = await server.request('getHome', { as });
 
     expect(list.body.items).toMatchObject([{ meetAt }]);
-    expect(list.body.items).toEqual(schedule.body.items);
+    expect(list.body.items).toEqual(activitySummarySchema.array().parse(home.body.items));
   });
 
   it.each([

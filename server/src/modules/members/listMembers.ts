@@ -8,6 +8,7 @@ import { buildSearchConditionSql, memberPageSize } from './searchMembers';
 
 type SortKey = [searchName: string, id: string];
 
+// The subquery searches the index alone, so only the page's rows are read from the table.
 const selectMemberPage = definePreparedQuery<
   [clubId: string, includeDeactivated: boolean, search: string, ...previousKey: SortKey],
   MemberRecord & { cursor: string }
@@ -15,11 +16,14 @@ const selectMemberPage = definePreparedQuery<
   'selectMemberPage',
   `select ${memberColumnsSql}, id || search_name as cursor
   from members
-  where club_id = $1 and (status = 'active' or ($2 and status = 'deactivated'))
-    and ${buildSearchConditionSql('search_name', '$3')}
-    and (search_name, id) > ($4, $5)
-  order by search_name, id
-  limit ${memberPageSize + 1}`,
+  where id = any(array(
+    select id from members
+    where club_id = $1 and (status = 'active' or ($2 and status = 'deactivated'))
+      and ${buildSearchConditionSql('search_name', '$3')}
+      and (search_name, id) > ($4, $5)
+    order by search_name, id limit ${memberPageSize + 1}
+  ))
+  order by search_name, id`,
 );
 
 /** A cursor is the id of a page's last member, followed by their `search_name`. */

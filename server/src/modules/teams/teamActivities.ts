@@ -1,8 +1,8 @@
 import type { ClubContext, RouteResult } from '../../http/context';
 import { getSeasonStart } from '../../localDates';
-import { defineActivityQuery } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { buildActivitySummary } from '../activities/buildActivitySummary';
+import { defineActivityListQuery } from '../activities/defineActivityListQuery';
 import { canReadActivity } from '../activities/permissions';
 import { selectSide } from '../activities/selectSide';
 import { getTeamDetail } from './teamDetail';
@@ -12,15 +12,13 @@ type TeamActivities = RouteResult<'getTeamSchedule'>;
 const teamConditionSql = 'club_id = $1 and (team_id = $2 or opponent_team_id = $2)';
 
 // A match moves from the schedule to the results when it ends or gets a score.
-const selectTeamSchedule = defineActivityQuery<[clubId: string, teamId: string, now: Date]>(
+const selectTeamSchedule = defineActivityListQuery<[teamId: string, now: Date]>(
   'selectTeamSchedule',
   `where ${teamConditionSql} and type <> 'training' and ends_at > $3 and status <> 'played'
   order by starts_at, id`,
 );
 
-const selectTeamResults = defineActivityQuery<
-  [clubId: string, teamId: string, now: Date, seasonStart: Date]
->(
+const selectTeamResults = defineActivityListQuery<[teamId: string, now: Date, seasonStart: Date]>(
   'selectTeamResults',
   `where ${teamConditionSql} and type = 'match' and (ends_at <= $3 or status = 'played')
     and ends_at > $4 and starts_at >= $4
@@ -41,13 +39,12 @@ async function buildTeamActivities(
 }
 
 export function getTeamSchedule(context: ClubContext, teamId: string): Promise<TeamActivities> {
-  const { db, caller, now } = context;
-  return buildTeamActivities(context, teamId, selectTeamSchedule(db, caller.club.id, teamId, now));
+  return buildTeamActivities(context, teamId, selectTeamSchedule(context, teamId, context.now));
 }
 
 export function getTeamResults(context: ClubContext, teamId: string): Promise<TeamActivities> {
-  const { db, caller, now } = context;
+  const { caller, now } = context;
   const seasonStart = getSeasonStart(now, caller.club.timeZone);
-  const matchesPromise = selectTeamResults(db, caller.club.id, teamId, now, seasonStart);
+  const matchesPromise = selectTeamResults(context, teamId, now, seasonStart);
   return buildTeamActivities(context, teamId, matchesPromise);
 }
