@@ -71,6 +71,17 @@ it("lists the meeting time, the family's duties and the pitch in the notes", () 
   );
 });
 
+it("omits the team's meeting time for a referee", () => {
+  const item = buildMatchItem({
+    meetAt,
+    team: { id: createFixtureId(), name: 'JO16-1' },
+    attendance: [],
+    duties: [{ type: 'referee', memberId: memberFixture.id }],
+  });
+
+  expect(describeAgendaItem(item, context).notes).toBe('You referee');
+});
+
 it('notes that the time of a date-only match is to be announced', () => {
   const item = buildMatchItem({ isTimeKnown: false });
 

@@ -1,7 +1,9 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 
+import { getFamilyMeetingTime } from '@domain/activities/agenda';
 import type { EntryTexts } from '@domain/calendar/calendarEntries';
+import { isPersonalTeam } from '@domain/teams/teamMarkers';
 import { getFirstName, type AgendaItem, type CurrentMember } from '@stickside/contract';
 import { getDutyLabel } from '@ui/shared/activities/getDutyLabel';
 
@@ -38,10 +40,11 @@ function buildTitle(item: AgendaItem, { t, member }: DescriptionContext): string
 
 function buildNotes(item: AgendaItem, { t, member }: DescriptionContext): string {
   if (item.status === 'cancelled') return item.cancelReason ?? '';
+  const meetAt = getFamilyMeetingTime(item, isPersonalTeam(member, item.team?.id ?? null));
   return joinTexts('\n', [
     item.isPractice && t('activities.practiceMatch'),
     !item.isTimeKnown && t('activities.timeUnknown'),
-    item.meetAt && t('activities.meetTime', { time: moment(item.meetAt).format('HH:mm') }),
+    meetAt && t('activities.meetTime', { time: moment(meetAt).format('HH:mm') }),
     ...item.duties.map(duty => getDutyLabel(t, duty, member)),
     ...item.locations.map(({ name, subLocations }) =>
       joinTexts(': ', [name, subLocations.map(subLocation => subLocation.name).join(', ')]),
