@@ -83,7 +83,7 @@ export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>): 
         <Button
           label={t('standings.addPoule')}
           icon="plus"
-          variant="plain"
+          variant="soft"
           size="small"
           onPress={() => setIsAddingPoule(true)}
         />

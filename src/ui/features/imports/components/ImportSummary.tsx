@@ -30,7 +30,7 @@ export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
             <Typography variant="title" color={count > 0 ? color : 'textMuted'}>
               {count}
             </Typography>
-            <Typography variant="label" color="textMuted">
+            <Typography variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
               {label}
             </Typography>
           </Card>

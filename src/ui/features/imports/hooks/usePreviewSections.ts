@@ -36,19 +36,21 @@ export function usePreviewSections(
   }
 
   function describeSample(sample: ImportSample): RowTexts {
-    const { rowNumber, startsAt, previousStartsAt, position, points } = sample;
+    const { title, rowNumber, startsAt, previousStartsAt, position, points } = sample;
+    // A standing can be computed from many rows, so `rowNumber` is omitted.
+    if (position !== undefined) {
+      return { title, subtitle: t('imports.standing', { position, count: points }) };
+    }
     const lines = [
       startsAt && formatStart(startsAt, sample.isTimeKnown),
       previousStartsAt &&
         t('imports.previousStart', { start: formatStart(previousStartsAt, sample.wasTimeKnown) }),
-      position !== undefined && t('imports.standing', { position, count: points }),
       joinDetails(...sample.changedFields.map(field => t(`imports.fields.${field}`))),
     ];
     return {
-      title: sample.title,
+      title,
       subtitle: lines.filter(Boolean).join('\n'),
-      // A standing can be computed from many rows.
-      trailing: position === undefined ? t('imports.row', { rowNumber }) : undefined,
+      trailing: t('imports.row', { rowNumber }),
     };
   }
 
