@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 
 import { childFixture, clubFixture, memberFixture } from '@dev/fakeServer/fixtures/session';
 import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
@@ -21,6 +22,14 @@ describe('signing in', () => {
     await submitEmail('sanne@');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/like name@example.org/);
+  });
+
+  it('closes the keyboard for the code screen', async () => {
+    const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
+
+    await submitEmail();
+
+    expect(dismissKeyboard).toHaveBeenCalledTimes(1);
   });
 
   it('opens Home after the sixth digit', async () => {

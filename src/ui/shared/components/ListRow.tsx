@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
   wrappingRow: { flexWrap: 'wrap', justifyContent: 'flex-end' },
   wideContent: { minWidth: '60%' },
   texts: { flex: 1 },
-  action: { paddingRight: spacing.sm },
+  action: { paddingRight: spacing.sm, paddingVertical: spacing.xs },
 });
