@@ -21,7 +21,7 @@ const maxJsonBodyBytes = 1024 * 1024;
 const requestTimeoutMs = 10 * 60 * 1000;
 
 /** Creates the server with its plugins and without routes. */
-export async function buildBaseServer({ config }: ServerDependencies): Promise<FastifyInstance> {
+async function buildBaseServer({ config }: ServerDependencies): Promise<FastifyInstance> {
   const server = fastify({
     bodyLimit: maxJsonBodyBytes,
     requestTimeout: requestTimeoutMs,

@@ -80,7 +80,7 @@ describe.each(listReleaseVersions())('a database of release %s, after migration'
 
   it("serves a contract's private file", async () => {
     const contracts = await server.request('listContracts', { as: player });
-    const params = { id: contracts.body.items[0].id };
+    const params = { id: String(contracts.body.items[0]?.id) };
     const contract = await server.request('getContract', { as: player, params });
 
     const response = await fetch(`${server.url}${contract.body.fileUrl}`);

@@ -18,7 +18,7 @@ export interface ActivitySide {
   remindedAt: string | null;
 }
 
-export interface LocationRecord {
+interface LocationRecord {
   id: string;
   name: string;
   address: string | null;

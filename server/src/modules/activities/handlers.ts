@@ -6,7 +6,7 @@ import { requireFound } from '../../http/HttpError';
 import { hasOnlyArchivedTeamsSql } from './archivedTeams';
 import { buildActivitySummary } from './buildActivitySummary';
 import { cancelScheduledActivities } from './cancellation';
-import { defineActivityListQuery } from './defineActivityListQuery';
+import { defineActivityListQuery } from './activityQueries';
 import { lockActivities } from './lockActivities';
 import { sendReminder } from './sendReminder';
 

@@ -1,7 +1,9 @@
 import type { ActivityType, AttendanceState, ParticipantGroup } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import { answersSql, assignmentsSql } from '../activities/activityQueries';
+import { buildJsonListSql } from '../../db/sqlFragments';
+import { buildAssignmentsSql } from '../activities/activityRows';
+import { currentAnswersSql } from './answerGroups';
 import type { AttendanceSubject } from './participations';
 import { buildRosterSql, type RosterEntry } from './rosters';
 
@@ -12,6 +14,10 @@ export interface MemberAttendanceSubject extends AttendanceSubject {
   rosterEntries: RosterEntry[];
 }
 
+const memberAnswersSql = buildJsonListSql(`
+  select member_id as "memberId", team_id as "teamId", participant_group as "group", state, reason
+  ${currentAnswersSql} and member_id = $4`);
+
 export const selectAttendanceSubject = definePreparedQuery<
   [activityId: string, clubId: string, itemType: ActivityType, memberId: string],
   MemberAttendanceSubject
@@ -20,8 +26,8 @@ export const selectAttendanceSubject = definePreparedQuery<
   `select
     status, ends_at as "endsAt", local_date as "localDate", invites_parents as "invitesParents",
     to_json(array_remove(array[team_id, opponent_team_id], null)) as "teamIds",
-    (${assignmentsSql} and member_id = $4) as assignments,
-    (${answersSql} and member_id = $4) as answers,
+    ${buildAssignmentsSql('member_id = $4')} as assignments,
+    ${memberAnswersSql} as answers,
     (${buildRosterSql('member_id = $4')}) as "rosterEntries"
   from activities where id = $1 and club_id = $2 and type = $3`,
 );

@@ -2,7 +2,7 @@ import type { ActivityRecord, ActivitySide } from '../activities/activityRecord'
 import { isInFamily, isTeamStaff, type Caller } from '../auth/caller';
 import { hasEnded, type AttendanceSubject, type Participation } from './participations';
 
-export const reminderIntervalMs = 60 * 60 * 1000;
+const reminderIntervalMs = 60 * 60 * 1000;
 
 type AttendanceRefusal = 'forbidden' | 'activityCancelled' | 'activityEnded';
 

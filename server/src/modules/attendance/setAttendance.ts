@@ -1,9 +1,8 @@
-import moment from 'moment-timezone';
-
 import type { SavedAttendance } from '@stickside/contract';
 
 import type { RouteContext } from '../../http/context';
 import { assertAllowed, HttpError, requireFound } from '../../http/HttpError';
+import { getLocalDate } from '../../localDates';
 import { assertClubMember } from '../members/assertClubMember';
 import {
   selectAnswer,
@@ -47,8 +46,7 @@ function authorizeAnswer(
 
 function assertSameDay({ caller, body }: Context, { localDate }: MemberAttendanceSubject): void {
   if (!body.expectedStartsAt) return;
-  const expectedStart = moment.tz(Date.parse(body.expectedStartsAt), caller.club.timeZone);
-  const expectedDate = expectedStart.format('YYYY-MM-DD');
+  const expectedDate = getLocalDate(new Date(body.expectedStartsAt), caller.club.timeZone);
   if (expectedDate !== localDate) {
     throw new HttpError('activityMoved', `The activity moved from ${expectedDate} to ${localDate}`);
   }

@@ -9,10 +9,7 @@ import { getDayStart } from '../../localDates';
 import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
 import { hasOnlyArchivedTeamsSql } from '../activities/archivedTeams';
 import { buildActivitySummary } from '../activities/buildActivitySummary';
-import {
-  defineActivityListQuery,
-  type ActivityListQuery,
-} from '../activities/defineActivityListQuery';
+import { defineActivityListQuery, type ActivityListQuery } from '../activities/activityQueries';
 
 const pageSize = 40;
 

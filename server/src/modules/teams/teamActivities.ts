@@ -2,7 +2,7 @@ import type { ClubContext, RouteResult } from '../../http/context';
 import { getSeasonStart } from '../../localDates';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { buildActivitySummary } from '../activities/buildActivitySummary';
-import { defineActivityListQuery } from '../activities/defineActivityListQuery';
+import { defineActivityListQuery } from '../activities/activityQueries';
 import { canReadActivity } from '../activities/permissions';
 import { selectSide } from '../activities/selectSide';
 import { getTeamDetail } from './teamDetail';

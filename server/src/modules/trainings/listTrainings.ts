@@ -2,7 +2,7 @@ import type { RouteContext, RouteResult } from '../../http/context';
 import { slicePage } from '../../http/paging';
 import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
 import { hasOnlyArchivedTeamsSql } from '../activities/archivedTeams';
-import { defineActivityListQuery } from '../activities/defineActivityListQuery';
+import { defineActivityListQuery } from '../activities/activityQueries';
 import { buildTrainingSummary } from './buildTraining';
 
 const pageSize = 1000;
