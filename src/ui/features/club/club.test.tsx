@@ -9,7 +9,6 @@ import {
 } from '@dev/fakeServer/fixtures/planning';
 import { clubFixture, createFixtureId } from '@dev/fakeServer/fixtures/session';
 import { advanceTimers, press, pullToRefresh, TestApp } from '@dev/testing/TestApp';
-import { addDays } from '@domain/dates';
 
 async function openClubTab(app: TestApp, tabName: string) {
   await app.launch();
@@ -117,28 +116,16 @@ describe('the training schedule', () => {
     expect(screen.getAllByText(/Pieter Mulder/)).toHaveLength(2);
   });
 
-  it('switches to another day of the week without a request', async () => {
+  it('requests and lists only the selected local day', async () => {
     const { server } = await openSchedule();
 
     await press('Friday 12 March', 'radio');
 
     expect(getListedTeamNames()).toEqual(['Heren 3']);
-    expect(server.getRequests('listTrainings')).toHaveLength(1);
-  });
-
-  it("finds the day's trainings on a later page of the week", async () => {
-    const app = new TestApp();
-    app.server.respond('listTrainings', ({ query: { cursor: day = '2027-03-09' } }) => ({
-      items: [buildTrainingDetail({ startsAt: getLocalInstant(`${day}T19:00`) })],
-      nextCursor: day < '2027-03-11' ? addDays(day, 1) : undefined,
-    }));
-
-    await openClubTab(app, 'Trainings');
-    // Each page is requested after the previous one has rendered.
-    await advanceTimers(50);
-    await advanceTimers(50);
-
-    expect(screen.getByText('1 training')).toBeVisible();
+    expect(server.getRequests('listTrainings')[1]?.query).toMatchObject({
+      from: getLocalInstant('2027-03-12T00:00'),
+      to: getLocalInstant('2027-03-13T00:00'),
+    });
   });
 
   it('keeps the weekday in the next week', async () => {
