@@ -30,7 +30,6 @@ function createApp(): TestApp {
   server.respond('getTeamSchedule', { team, items: [] });
   const standings = { team, poule: pouleFixture, canEdit: false, items: [buildStandingRow()] };
   server.respond('getTeamStandings', standings);
-  server.respond('listPots', { items: [buildPot()] });
   server.respond('getPot', buildPot());
   server.hang('createPotEntry');
   return app;

@@ -106,7 +106,6 @@ describe.each(listReleaseVersions())('the device storage of release %s', version
 
   it('retries an unconfirmed pot entry with its stored id', async () => {
     const app = createApp();
-    app.server.hang('listPots');
     app.server.hang('getPot');
     app.server.respond('createPotEntry', ({ body }) => buildPotEntry(body));
     await app.launch();

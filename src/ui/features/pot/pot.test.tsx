@@ -3,7 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { requestTimeoutMs } from '@data/api/runWithTimeout';
 import { probeIntervalMs } from '@data/Connectivity';
 import { buildPot, buildPotEntry, potManagerFixture } from '@dev/fakeServer/fixtures/pot';
-import { createFixtureId } from '@dev/fakeServer/fixtures/session';
+import { createFixtureId, memberFixture } from '@dev/fakeServer/fixtures/session';
 import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
 
 function acceptEntries({ server }: TestApp) {
@@ -17,7 +17,13 @@ async function navigateToPot() {
 }
 
 async function openPot(pot = buildPot(), listedPots = [pot]) {
-  const app = new TestApp();
+  const familyRoles = listedPots.map(({ team }) => ({
+    teamId: team.id,
+    teamName: team.name,
+    memberId: memberFixture.id,
+    role: 'player' as const,
+  }));
+  const app = new TestApp({ member: { familyRoles } });
   app.server.respond('listPots', { items: listedPots });
   app.server.respond('getPot', pot);
   app.server.respond('voidPotEntry', ({ params }) => buildPotEntry({ ...params, voided: true }));
@@ -38,6 +44,12 @@ describe('opening the pot from More', () => {
     expect(screen.getByText('− € 6.50')).toBeVisible();
     expect(screen.getByText('Your balance € 5.50')).toBeVisible();
     expect(screen.getByText('− € 12.00')).toBeVisible();
+  });
+
+  it('opens the only pot with one request', async () => {
+    const { server } = await openPot();
+
+    expect(server.requestedRouteNames.filter(name => name.includes('Pot'))).toEqual(['getPot']);
   });
 
   it('shows a deleted member without initials or a subtitle', async () => {

@@ -11,26 +11,20 @@ import { TeamName } from '@ui/shared/teams/TeamName';
 import { usePotFormatters } from '../hooks/usePotFormatters';
 import { Balance } from './Balance';
 import { EntryTile } from './EntryTile';
-import { TeamPot } from './TeamPot';
 
-/** Lists the user's pots, or shows the only one. */
 export function PotPicker(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { formatOwnBalance } = usePotFormatters();
   const query = useRouteQuery('listPots', {});
-  const [firstPot, secondPot] = query.data?.items ?? [];
-  if (firstPot && !secondPot) return <TeamPot team={firstPot.team} />;
   return (
     <DetailScreen
       title={t('pot.title')}
       query={query}
       hero={
-        secondPot && (
-          <Typography variant="title" color="onHero">
-            {t('pot.chooseTeam')}
-          </Typography>
-        )
+        <Typography variant="title" color="onHero">
+          {t('pot.chooseTeam')}
+        </Typography>
       }
     >
       {({ items }) =>
