@@ -15,7 +15,10 @@ export default defineConfig({
         extends: true,
         test: {
           name: 'server',
-          include: ['{server,packages/contract}/src/**/*.test.ts', '{dev,bench,scripts}/**/*.test.ts'],
+          include: [
+            '{server,packages/contract}/src/**/*.test.ts',
+            '{dev,bench,scripts}/**/*.test.ts',
+          ],
           globalSetup: ['dev/testing/setUpTemplateDatabase.ts'],
           testTimeout: 60_000,
         },

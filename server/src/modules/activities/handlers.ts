@@ -3,10 +3,10 @@ import type { activityRoutes } from '@stickside/contract';
 import { runInTransaction } from '../../db/database';
 import type { RouteContext, RouteHandlers, RouteResult } from '../../http/context';
 import { requireFound } from '../../http/HttpError';
+import { defineActivityListQuery } from './activityQueries';
 import { hasOnlyArchivedTeamsSql } from './archivedTeams';
 import { buildActivitySummary } from './buildActivitySummary';
 import { cancelScheduledActivities } from './cancellation';
-import { defineActivityListQuery } from './activityQueries';
 import { lockActivities } from './lockActivities';
 import { sendReminder } from './sendReminder';
 

@@ -7,9 +7,9 @@ import { assertAllowed } from '../../http/HttpError';
 import { slicePage } from '../../http/paging';
 import { getDayStart } from '../../localDates';
 import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
+import { defineActivityListQuery, type ActivityListQuery } from '../activities/activityQueries';
 import { hasOnlyArchivedTeamsSql } from '../activities/archivedTeams';
 import { buildActivitySummary } from '../activities/buildActivitySummary';
-import { defineActivityListQuery, type ActivityListQuery } from '../activities/activityQueries';
 
 const pageSize = 40;
 

@@ -1,8 +1,8 @@
 import type { ClubContext, RouteResult } from '../../http/context';
 import { getSeasonStart } from '../../localDates';
+import { defineActivityListQuery } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { buildActivitySummary } from '../activities/buildActivitySummary';
-import { defineActivityListQuery } from '../activities/activityQueries';
 import { canReadActivity } from '../activities/permissions';
 import { selectSide } from '../activities/selectSide';
 import { getTeamDetail } from './teamDetail';

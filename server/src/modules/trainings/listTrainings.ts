@@ -1,8 +1,8 @@
 import type { RouteContext, RouteResult } from '../../http/context';
 import { slicePage } from '../../http/paging';
 import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
-import { hasOnlyArchivedTeamsSql } from '../activities/archivedTeams';
 import { defineActivityListQuery } from '../activities/activityQueries';
+import { hasOnlyArchivedTeamsSql } from '../activities/archivedTeams';
 import { buildTrainingSummary } from './buildTraining';
 
 const pageSize = 1000;
