@@ -4,12 +4,15 @@ import { defineConfig } from 'vitest/config';
 
 import importAliases from './importAliases.js';
 
+// Each file has its own connection pool, and PostgreSQL allows 100 connections by default.
+const workerCount = Math.min(4, availableParallelism());
+
 export default defineConfig({
   resolve: { alias: importAliases },
   test: {
     hookTimeout: 120_000,
-    // Each file has its own connection pool, and PostgreSQL allows 100 connections by default.
-    maxWorkers: Math.min(4, availableParallelism()),
+    maxWorkers: workerCount,
+    maxConcurrency: workerCount,
     projects: [
       {
         extends: true,

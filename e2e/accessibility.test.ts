@@ -1,36 +1,40 @@
 import axe from 'axe-core';
-import { beforeAll, expect, it } from 'vitest';
+import { beforeAll, inject, it } from 'vitest';
 
-import type { DemoClub } from '@dev/seed/DemoClub';
-
-import { demoServerConfig, seedDemoServer } from './screenshots/demoServer';
 import { loadScenes } from './screenshots/loadScenes';
-import { openScene, sceneVariants } from './screenshots/openScene';
-import { setUpEndToEnd } from './support/setUpEndToEnd';
-
-const { server, openPhone } = setUpEndToEnd(demoServerConfig);
-let demo: DemoClub;
+import { openScene, sceneVariants, type SceneEnvironment } from './screenshots/openScene';
+import { startSceneEnvironment } from './screenshots/startSceneEnvironment';
 
 const axeOptions: axe.RunOptions = {
   runOnly: ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'],
+  resultTypes: ['violations'],
   iframes: false,
   // A phone scrolls by touch and by screen reader gestures, without keyboard focus.
   rules: { 'scrollable-region-focusable': { enabled: false } },
 };
 
+let environment: SceneEnvironment;
+
 beforeAll(async () => {
-  demo = await seedDemoServer(server);
+  const startedEnvironment = await startSceneEnvironment(inject('previewDirectory'));
+  environment = startedEnvironment;
+  return startedEnvironment.stop;
 });
 
-it.each(await loadScenes())('finds no WCAG A or AA violation in $name', async scene => {
-  const { page } = await openScene({ openPhone, server, demo }, scene, sceneVariants.light);
-  await page.evaluate(axe.source);
+it.concurrent.for(await loadScenes())(
+  'shows $name without a WCAG A or AA violation',
+  async (scene, { expect, onTestFinished }) => {
+    const { page, pageErrors } = await openScene(environment, scene, sceneVariants.light);
+    onTestFinished(() => page.context().close());
+    await page.addScriptTag({ content: axe.source });
 
-  const { violations } = await page.evaluate<axe.AxeResults>(
-    `axe.run(${JSON.stringify(axeOptions)})`,
-  );
+    const violations = await page.evaluate<axe.Result[]>(
+      `axe.run(${JSON.stringify(axeOptions)}).then(results => results.violations)`,
+    );
 
-  expect(violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`))).toEqual(
-    [],
-  );
-});
+    expect(violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`))).toEqual(
+      [],
+    );
+    expect(pageErrors).toEqual([]);
+  },
+);

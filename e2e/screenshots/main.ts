@@ -1,15 +1,11 @@
 import { parseArgs } from 'node:util';
 
-import { createTemporaryDatabase } from '@dev/database/temporaryDatabase';
-import { startTestServer } from '@dev/testing/TestServer';
-import { migrateDatabase } from '@server/db/migrateDatabase';
 import { runCommand } from '@server/runCommand';
 
 import { buildPreview } from '../support/previewBuild';
-import { startPhoneHost } from '../support/startPhoneHost';
-import { demoServerConfig, seedDemoServer } from './demoServer';
 import { loadScenes } from './loadScenes';
 import { openScene, sceneVariants, type SceneEnvironment } from './openScene';
+import { startSceneEnvironment } from './startSceneEnvironment';
 
 /** Usage: `npm run screenshots -- [--variant light] [scene name prefix ...]` */
 async function captureScenes(environment: SceneEnvironment): Promise<void> {
@@ -41,19 +37,11 @@ async function captureScenes(environment: SceneEnvironment): Promise<void> {
 }
 
 runCommand(async () => {
-  const cleanups: (() => Promise<void>)[] = [];
+  const previewBuild = await buildPreview();
   try {
-    const database = await createTemporaryDatabase();
-    cleanups.push(database.drop);
-    await migrateDatabase(database.url);
-    const server = await startTestServer(database.url, demoServerConfig);
-    cleanups.push(server.stop);
-    const [previewBuild, demo] = await Promise.all([buildPreview(), seedDemoServer(server)]);
-    cleanups.push(previewBuild.remove);
-    const { openPhone, stop } = await startPhoneHost(server, previewBuild.directory);
-    cleanups.push(stop);
-    await captureScenes({ openPhone, server, demo });
+    const environment = await startSceneEnvironment(previewBuild.directory);
+    await captureScenes(environment).finally(environment.stop);
   } finally {
-    for (const cleanUp of cleanups.reverse()) await cleanUp();
+    await previewBuild.remove();
   }
 });

@@ -2,7 +2,6 @@ import { beforeAll, expect, inject, onTestFinished } from 'vitest';
 
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import type { TestServer } from '@dev/testing/TestServer';
-import type { ServerConfig } from '@server/dependencies';
 
 import { startPhoneHost, type PhoneHost } from './startPhoneHost';
 
@@ -13,11 +12,11 @@ declare module 'vitest' {
 }
 
 /** Gives the test file a real server, and phones in Chromium. An error on a phone's page fails the test. */
-export function setUpEndToEnd(config?: Partial<ServerConfig>): {
+export function setUpEndToEnd(): {
   server: TestServer;
   openPhone: PhoneHost['openPhone'];
 } {
-  const server = setUpTestServer(config);
+  const server = setUpTestServer();
   let host: PhoneHost;
 
   beforeAll(async () => {
