@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { createLocalDatabase, dropLocalDatabase, getDatabaseUrl } from './localDatabases';
 
-export interface TemporaryDatabase {
+interface TemporaryDatabase {
   name: string;
   url: string;
   drop: () => Promise<void>;

@@ -14,7 +14,7 @@ export interface FilePicker {
   pickPhoto(): Promise<PickedFile | null>;
 }
 
-export interface UploadRequest {
+interface UploadRequest {
   method: string;
   url: string;
   headers: Record<string, string>;
@@ -24,7 +24,7 @@ export interface UploadRequest {
   onProgress: (fraction: number) => void;
 }
 
-export interface UploadResponse {
+interface UploadResponse {
   status: number;
   bodyText: string;
 }

@@ -12,7 +12,7 @@ import { ToastHost } from './ToastHost';
 
 const entranceDistance = 48;
 
-export interface SheetProps {
+interface SheetProps {
   title: string;
   /** Called by the close button, the backdrop, Android's back button and VoiceOver's escape. */
   onClose: () => void;
