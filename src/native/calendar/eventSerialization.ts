@@ -31,6 +31,11 @@ function serializePeriod(platform: DevicePlatform, entry: CalendarEntry): Calend
   };
 }
 
+/** Returns local midnight of the same day. `local(true)` would use the offset of another instant. */
+function convertUtcMidnight(utcMidnight: moment.Moment): moment.Moment {
+  return moment(utcMidnight.utc().format('YYYY-MM-DD'));
+}
+
 function parsePeriod(
   platform: DevicePlatform,
   event: CalendarEventReadable,
@@ -40,7 +45,7 @@ function parsePeriod(
   const end = moment(event.endDate || event.startDate);
   if (!event.allDay) return [start, end];
   if (platform === 'ios') return [start, end.subtract(1, 'second').add(1, 'day').startOf('day')];
-  return [start.utc().local(true), end.utc().local(true)];
+  return [convertUtcMidnight(start), convertUtcMidnight(end)];
 }
 
 export function serializeEntry(
