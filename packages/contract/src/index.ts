@@ -40,3 +40,5 @@ export * from './routes/sponsors';
 export * from './routes/tasks';
 export * from './routes/teams';
 export * from './routes/trainings';
+export * from './rules/activityChanges';
+export * from './rules/teamPermissions';
