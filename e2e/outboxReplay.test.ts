@@ -118,7 +118,7 @@ async function createSimulation() {
 
   async function drainNetwork() {
     isOnline = true;
-    while (outbox.getWaitingAnswers().length > 0) await runAction('respond');
+    while (outbox.getPendingAnswers().length > 0) await runAction('respond');
     while (delayedRequests.length > 0) await runAction('arriveLate');
     outbox.stop();
   }

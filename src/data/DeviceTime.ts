@@ -1,7 +1,7 @@
 import { tz } from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 import { createStore, type StoreApi } from 'zustand';
 
-import { getLocalDay } from '@domain/dates';
+import { getLocalDate } from '@domain/dates';
 import type { Unsubscribe } from '@domain/services/deviceServices';
 import type { Services } from '@domain/services/Services';
 
@@ -42,6 +42,6 @@ export class DeviceTime {
 
   private readClock(): TimeReading {
     const now = this.services.clock.now();
-    return { now, today: getLocalDay(now), timeZone: this.services.locale.getTimeZone() };
+    return { now, today: getLocalDate(now), timeZone: this.services.locale.getTimeZone() };
   }
 }

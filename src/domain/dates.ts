@@ -3,7 +3,7 @@ import moment from 'moment';
 const dayFormat = 'YYYY-MM-DD';
 
 /** Returns the calendar day of `instant` in the device's time zone, as `YYYY-MM-DD`. */
-export function getLocalDay(instant: Date | string): string {
+export function getLocalDate(instant: Date | string): string {
   return moment(instant).format(dayFormat);
 }
 

@@ -1,6 +1,6 @@
 import type { Message } from '@stickside/contract';
 
-import { getLocalDay } from './dates';
+import { getLocalDate } from './dates';
 
 /** Consecutive messages, newest first. `nextCursor` addresses the older ones. */
 export interface MessageHistory {
@@ -45,7 +45,7 @@ export function buildMessageRows(messages: readonly Message[]): MessageRow[] {
     .map((message, index) => {
       const previous = messages[index + 1];
       const isFirstOfDay =
-        !previous || getLocalDay(previous.createdAt) !== getLocalDay(message.createdAt);
+        !previous || getLocalDate(previous.createdAt) !== getLocalDate(message.createdAt);
       const isFirstOfGroup = isFirstOfDay || previous.author.id !== message.author.id;
       return { message, isFirstOfDay, isFirstOfGroup };
     })

@@ -27,7 +27,7 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiEr
 }
 
 /** Whether the server refused the request, so that sending it again would not help. */
-export function isRefusal(error: unknown): error is ApiError {
+export function isNonRetryableError(error: unknown): error is ApiError {
   return error instanceof ApiError && !transientCodes.includes(error.code);
 }
 

@@ -1,5 +1,5 @@
 import { createId } from '../createId';
-import { hasErrorCode, isRefusal } from './ApiError';
+import { hasErrorCode, isNonRetryableError } from './ApiError';
 
 interface CreationRequests<Row> {
   createRow: () => Promise<Row>;
@@ -21,7 +21,7 @@ export class RowCreation {
   ): Promise<Row> {
     const serializedValues = JSON.stringify(values);
     const row = await createRow().catch((error: unknown) => {
-      if (!isRefusal(error) && !hasErrorCode(error, 'offline'))
+      if (!isNonRetryableError(error) && !hasErrorCode(error, 'offline'))
         this.sentValues.add(serializedValues);
       throw error;
     });

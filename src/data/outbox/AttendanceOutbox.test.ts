@@ -52,7 +52,7 @@ describe('AttendanceOutbox', () => {
 
       await tapActivities(outbox);
 
-      expect(outbox.getWaitingAnswers()).toHaveLength(1);
+      expect(outbox.getPendingAnswers()).toHaveLength(1);
     },
   );
 
@@ -83,7 +83,7 @@ describe('AttendanceOutbox', () => {
     await tapActivities(outbox, 2);
 
     expect(request).toHaveBeenCalledTimes(2);
-    expect(outbox.getWaitingAnswers()).toEqual([]);
+    expect(outbox.getPendingAnswers()).toEqual([]);
   });
 
   it("does not send another member's answers", async () => {
@@ -103,6 +103,6 @@ describe('AttendanceOutbox', () => {
 
     const { outbox } = await openOutbox(storage);
 
-    expect(outbox.getWaitingAnswers()).toHaveLength(2);
+    expect(outbox.getPendingAnswers()).toHaveLength(2);
   });
 });

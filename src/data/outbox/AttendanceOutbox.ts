@@ -9,7 +9,7 @@ import {
 } from '@stickside/contract';
 
 import type { ApiClient } from '../api/ApiClient';
-import { isRefusal, type ApiError } from '../api/ApiError';
+import { isNonRetryableError, type ApiError } from '../api/ApiError';
 import type { DeviceStorage } from '../storage/DeviceStorage';
 import { storedOutbox, type OutboxState, type QueuedAnswer } from './storedOutbox';
 
@@ -49,7 +49,7 @@ export class AttendanceOutbox {
   }
 
   /** Returns the signed-in member's unsent answers, oldest first. */
-  getWaitingAnswers(): QueuedAnswer[] {
+  getPendingAnswers(): QueuedAnswer[] {
     const memberId = this.dependencies.getMemberId();
     return this.store.getState().answers.filter(answer => answer.ownerId === memberId);
   }
@@ -102,7 +102,7 @@ export class AttendanceOutbox {
   }
 
   private getNextAnswer(): QueuedAnswer | undefined {
-    return this.isStopped ? undefined : this.getWaitingAnswers()[0];
+    return this.isStopped ? undefined : this.getPendingAnswers()[0];
   }
 
   private async sendAnswer(answer: QueuedAnswer): Promise<void> {
@@ -129,7 +129,7 @@ export class AttendanceOutbox {
       this.removeAnswer(answer, saved.state);
     } catch (error) {
       // After a 401 the answer waits for its owner's next session.
-      if (!isRefusal(error) || error.code === 'unauthenticated') throw error;
+      if (!isNonRetryableError(error) || error.code === 'unauthenticated') throw error;
       this.removeAnswer(answer, answer.previousState);
       this.answerRefused.emit({ answer, error });
     }

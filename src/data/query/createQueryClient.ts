@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { isRefusal } from '../api/ApiError';
+import { isNonRetryableError } from '../api/ApiError';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -9,7 +9,7 @@ export function createQueryClient(): QueryClient {
         staleTime: 30_000,
         // Data stays available offline for as long as the session lasts.
         gcTime: Infinity,
-        retry: (failureCount, error) => failureCount < 1 && !isRefusal(error),
+        retry: (failureCount, error) => failureCount < 1 && !isNonRetryableError(error),
       },
       // By default a mutation pauses offline and is sent later; the API client refuses it instead.
       mutations: { networkMode: 'always', gcTime: Infinity },

@@ -1,4 +1,4 @@
-import { getDayStart, getLocalDay } from '@domain/dates';
+import { getDayStart, getLocalDate } from '@domain/dates';
 import type { Services } from '@domain/services/Services';
 
 import type { ApiClient } from '../api/ApiClient';
@@ -29,7 +29,7 @@ export function getHomeQueryOptions({
       const home = await api.request('getHome', {
         query: {
           teamIds: favourites.getTeamIds().join(',') || undefined,
-          from: getDayStart(getLocalDay(services.clock.now())),
+          from: getDayStart(getLocalDate(services.clock.now())),
         },
       });
       session.refresh(home);

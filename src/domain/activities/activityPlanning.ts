@@ -1,6 +1,6 @@
 import type { ActivitySummary, CurrentMember, TeamReference, TeamRole } from '@stickside/contract';
 
-import { getLocalDay } from '../dates';
+import { getLocalDate } from '../dates';
 import type { TimeRange } from './activityTimes';
 
 export type ScheduleFields = Partial<TimeRange> & { locationIds?: string[] };
@@ -31,6 +31,6 @@ export function getAnnouncement(
   const isUpcoming = [original?.endsAt, endsAt].some(end => end && new Date(end) > now);
   if (!isUpcoming || original?.status === 'cancelled') return undefined;
   if (!original) return 'created';
-  if (startsAt && getLocalDay(startsAt) !== getLocalDay(original.startsAt)) return 'moved';
+  if (startsAt && getLocalDate(startsAt) !== getLocalDate(original.startsAt)) return 'moved';
   return (startsAt ?? endsAt ?? locationIds) ? 'changed' : undefined;
 }

@@ -1,6 +1,6 @@
 import moment from 'moment';
 
-import { addDays, getLocalDay } from '../dates';
+import { addDays, getLocalDate } from '../dates';
 
 const defaultStartHour = 19;
 
@@ -14,7 +14,7 @@ export interface TimeRange {
 
 /** Proposes the evening of `day`, or of tomorrow. Later this evening it proposes the next hour. */
 export function getDefaultTimeRange(now: Date, durationMinutes: number, day?: string): TimeRange {
-  const today = getLocalDay(now);
+  const today = getLocalDate(now);
   const earliestHour = day === today ? Math.min(moment(now).hour() + 1, 23) : 0;
   const start = moment(day ?? addDays(today, 1)).hour(Math.max(defaultStartHour, earliestHour));
   return {
@@ -40,12 +40,12 @@ export function alignEndWithStart({ startsAt, endsAt }: TimeRange): string {
 /** Whether the end needs a date of its own. An evening that runs past midnight does not. */
 export function spansSeveralDays({ startsAt, endsAt }: TimeRange): boolean {
   const hourCount = moment(endsAt).diff(startsAt, 'hours', true);
-  return hourCount > maxOvernightHourCount && getLocalDay(endsAt) !== getLocalDay(startsAt);
+  return hourCount > maxOvernightHourCount && getLocalDate(endsAt) !== getLocalDate(startsAt);
 }
 
 /** Counts the weekly occurrences from `startsAt` up to and including the day `lastDay`. */
 export function countWeeklyOccurrences(startsAt: string, lastDay: string): number {
-  const dayCount = moment.utc(lastDay).diff(moment.utc(getLocalDay(startsAt)), 'days');
+  const dayCount = moment.utc(lastDay).diff(moment.utc(getLocalDate(startsAt)), 'days');
   return Math.max(0, Math.floor(dayCount / 7) + 1);
 }
 

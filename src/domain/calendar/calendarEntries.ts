@@ -2,7 +2,7 @@ import moment from 'moment';
 
 import { agendaDayCount, type AgendaItem } from '@stickside/contract';
 
-import { addDays, getDayStart, getLocalDay } from '../dates';
+import { addDays, getDayStart, getLocalDate } from '../dates';
 import type { CalendarEntry, CalendarRange } from '../services/CalendarService';
 
 export type EntryTexts = Pick<CalendarEntry, 'title' | 'location' | 'notes'>;
@@ -11,7 +11,7 @@ type EntryPeriod = Pick<CalendarEntry, 'startsAt' | 'endsAt' | 'isAllDay'>;
 
 /** Returns the range from the start of the day of `now` to the end of the agenda's last day. */
 export function getSyncRange(now: Date): CalendarRange {
-  const today = getLocalDay(now);
+  const today = getLocalDate(now);
   return { from: getDayStart(today), to: getDayStart(addDays(today, agendaDayCount + 1)) };
 }
 
@@ -32,7 +32,7 @@ function getEntryPeriod({ startsAt, endsAt, isTimeKnown }: AgendaItem): EntryPer
       isAllDay: false,
     };
   }
-  const day = getLocalDay(startsAt);
+  const day = getLocalDate(startsAt);
   return { startsAt: getDayStart(day), endsAt: getDayStart(addDays(day, 1)), isAllDay: true };
 }
 

@@ -3,4 +3,5 @@ export * from './useHomeQuery';
 export * from './usePagedRouteQuery';
 export * from './useRouteMutation';
 export * from './useRouteQuery';
+export * from './useSaveMutation';
 export * from './useSetRouteData';

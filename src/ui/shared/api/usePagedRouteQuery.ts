@@ -11,6 +11,8 @@ import type { RequestParts, RouteInput, RouteName, RouteOutput } from '@sticksid
 
 import { useRuntime } from '../runtime';
 
+export type PagedRouteQuery<Name extends RouteName> = UseInfiniteQueryResult<RouteOutput<Name>>;
+
 interface Page {
   items: unknown[];
   nextCursor?: string;
@@ -31,7 +33,7 @@ export function usePagedRouteQuery<Name extends RouteName>(
   name: Name,
   input: RouteInput<Name>,
   { refetchInterval, keepsPreviousData }: PagedQueryOptions = {},
-): UseInfiniteQueryResult<RouteOutput<Name>> {
+): PagedRouteQuery<Name> {
   const { api } = useRuntime();
   return useInfiniteQuery({
     queryKey: [...getRouteQueryKey(name, input), pagedKeySuffix],

@@ -6,6 +6,12 @@ import type { RouteInput, RouteName, RouteOutput } from '@stickside/contract';
 import { useToast } from '../feedback/useToast';
 import { useRuntime } from '../runtime';
 
+export type RouteMutation<Name extends RouteName> = UseMutationResult<
+  RouteOutput<Name>,
+  Error,
+  RouteInput<Name>
+>;
+
 interface MutationOptions<Name extends RouteName> {
   /** The routes whose data the write changes. By default all cached data becomes stale. */
   invalidates?: readonly RouteName[];
@@ -18,7 +24,7 @@ interface MutationOptions<Name extends RouteName> {
 export function useRouteMutation<Name extends RouteName>(
   name: Name,
   { invalidates, onSuccess, onError }: MutationOptions<Name> = {},
-): UseMutationResult<RouteOutput<Name>, Error, RouteInput<Name>> {
+): RouteMutation<Name> {
   const { api, queryClient } = useRuntime();
   const { showErrorToast } = useToast();
   return useMutation({

@@ -6,6 +6,8 @@ import type { RouteInput, RouteName, RouteOutput } from '@stickside/contract';
 
 import { useRuntime } from '../runtime';
 
+export type RouteQuery<Name extends RouteName> = UseQueryResult<RouteOutput<Name>>;
+
 type QueryOptions<Data> = Pick<
   UseQueryOptions<Data>,
   'enabled' | 'staleTime' | 'refetchInterval' | 'placeholderData'
@@ -16,7 +18,7 @@ export function useRouteQuery<Name extends RouteName>(
   name: Name,
   input: RouteInput<Name>,
   options?: QueryOptions<RouteOutput<Name>>,
-): UseQueryResult<RouteOutput<Name>> {
+): RouteQuery<Name> {
   const { api } = useRuntime();
   return useQuery({
     ...getRouteQueryOptions(api, name, input),

@@ -14,7 +14,7 @@ export function useWaitingAnswers(itemId?: string): QueuedAnswer[] {
   return useStore(
     outbox.store,
     useShallow(() =>
-      outbox.getWaitingAnswers().filter(answer => answer.itemId === (itemId ?? answer.itemId)),
+      outbox.getPendingAnswers().filter(answer => answer.itemId === (itemId ?? answer.itemId)),
     ),
   );
 }

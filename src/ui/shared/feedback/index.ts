@@ -1,5 +1,4 @@
 export * from './useConfirm';
-export * from './useConfirmDelete';
 export * from './useCopyText';
 export * from './useLinkOpener';
 export * from './useToast';

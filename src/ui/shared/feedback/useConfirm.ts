@@ -4,21 +4,32 @@ import type { Confirmation } from '@domain/services/deviceServices';
 
 import { useServices } from '../runtime';
 
-export type Question = Omit<Confirmation, 'cancelLabel'> & { cancelLabel?: string };
+export type ConfirmationOptions = Omit<Confirmation, 'cancelLabel'> & { cancelLabel?: string };
 
-/** Returns a function that asks with the platform's alert, and resolves whether the user confirmed. */
-export function useAskQuestion(): (question: Question) => Promise<boolean> {
+type ConfirmOptions = ConfirmationOptions & { onConfirm: () => void };
+
+/** Returns a function that shows the platform's alert, and resolves whether the user confirmed. */
+export function useConfirmationDialog(): (options: ConfirmationOptions) => Promise<boolean> {
   const { t } = useTranslation();
   const { dialogs } = useServices();
-  return question => dialogs.confirm({ cancelLabel: t('common.cancel'), ...question });
+  return options => dialogs.confirm({ cancelLabel: t('common.cancel'), ...options });
 }
 
-/** Like `useAskQuestion`, for press handlers: it calls `onConfirm` when the user confirms. */
-export function useConfirm(): (question: Question & { onConfirm: () => void }) => void {
-  const askQuestion = useAskQuestion();
-  return ({ onConfirm, ...question }) => {
-    void askQuestion(question).then(isConfirmed => {
+/** Like `useConfirmationDialog`, for press handlers: it calls `onConfirm` when the user confirms. */
+export function useConfirm(): (options: ConfirmOptions) => void {
+  const showConfirmationDialog = useConfirmationDialog();
+  return ({ onConfirm, ...options }) => {
+    void showConfirmationDialog(options).then(isConfirmed => {
       if (isConfirmed) onConfirm();
     });
   };
+}
+
+/** Like `useConfirm`, with a destructive Delete button. */
+export function useConfirmDelete(): (
+  options: Pick<ConfirmOptions, 'title' | 'message' | 'onConfirm'>,
+) => void {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return options => confirm({ ...options, confirmLabel: t('common.delete'), isDestructive: true });
 }

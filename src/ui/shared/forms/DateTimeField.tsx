@@ -4,7 +4,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getLocalDay } from '@domain/dates';
+import { getLocalDate } from '@domain/dates';
 
 import { Inline } from '../components';
 import { useHasLargeText } from '../theme';
@@ -69,7 +69,7 @@ export function DayField<Values extends FieldValues>({
         label={label}
         value={moment(day).toDate()}
         isInvalid={fieldState.invalid}
-        onChange={value => field.onChange(getLocalDay(value))}
+        onChange={value => field.onChange(getLocalDate(value))}
       />
     </FieldFrame>
   );

@@ -3,15 +3,15 @@ import type { FieldValues, Path } from 'react-hook-form';
 
 import { ApiError } from '@data/api/ApiError';
 
-import { useAskQuestion, type Question } from '../feedback';
+import { useConfirmationDialog, type ConfirmationOptions } from '../feedback';
 import type { ZodForm } from './useZodForm';
 
 export interface FormSubmitOptions<Input extends FieldValues, Output, Result> {
   form: ZodForm<Input, Output>;
   /** Usually a mutation's `mutateAsync`, which also shows the toast when the request fails. */
   onSubmit: (values: Output) => Promise<Result> | Result;
-  /** Returns the question to ask first, for a save that notifies people. */
-  getConfirmation?: (values: Output) => Question | undefined;
+  /** Returns the dialog to show first, for a save that notifies people. */
+  getConfirmation?: (values: Output) => ConfirmationOptions | undefined;
   onSaved?: (result: Result) => void;
   onInvalid?: () => void;
 }
@@ -24,12 +24,12 @@ export function useFormSubmit<Input extends FieldValues, Output, Result>({
   onSaved,
   onInvalid,
 }: FormSubmitOptions<Input, Output, Result>): () => void {
-  const askQuestion = useAskQuestion();
+  const showConfirmationDialog = useConfirmationDialog();
   const isSubmitting = useRef(false);
 
   async function saveValues(values: Output): Promise<void> {
-    const question = getConfirmation?.(values);
-    if (question && !(await askQuestion(question))) return;
+    const confirmation = getConfirmation?.(values);
+    if (confirmation && !(await showConfirmationDialog(confirmation))) return;
     try {
       const result = await onSubmit(values);
       onSaved?.(result);

@@ -4,7 +4,7 @@ import 'moment/locale/nl';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addDays, getLocalDay } from '@domain/dates';
+import { addDays, getLocalDate } from '@domain/dates';
 
 import { useTimeZone, useToday } from '../runtime';
 
@@ -48,7 +48,7 @@ function createFormatters(
   const formatWeekdayAndDate = (date: DateInput): string =>
     `${formatPattern(date, 'ddd')} ${formatDate(date)}`;
   function formatRelativeDay(date: DateInput): string | undefined {
-    const day = getLocalDay(date);
+    const day = getLocalDate(date);
     if (day === today) return t('common.today');
     if (day === addDays(today, 1)) return t('common.tomorrow');
     return day === addDays(today, -1) ? t('common.yesterday') : undefined;

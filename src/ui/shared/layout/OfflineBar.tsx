@@ -12,7 +12,7 @@ export function OfflineBar({ style }: Pick<ViewProps, 'style'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { outbox } = useRuntime();
-  const waitingCount = useStore(outbox.store, () => outbox.getWaitingAnswers().length);
+  const pendingCount = useStore(outbox.store, () => outbox.getPendingAnswers().length);
   if (useIsOnline()) return null;
   return (
     <Inline accessible role="status" aria-live="polite" style={[styles.bar, style]}>
@@ -20,7 +20,7 @@ export function OfflineBar({ style }: Pick<ViewProps, 'style'>): ReactNode {
       <Typography variant="caption" weight="semiBold" color="duty" style={styles.text}>
         {joinDetails(
           t('common.offline'),
-          waitingCount > 0 && t('attendance.sentLater', { count: waitingCount }),
+          pendingCount > 0 && t('attendance.sentLater', { count: pendingCount }),
         )}
       </Typography>
     </Inline>

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, isRefusal } from '@data/api/ApiError';
+import { hasErrorCode, isNonRetryableError } from '@data/api/ApiError';
 
 import { EmptyState, Skeleton } from '../components';
 import { translateError } from '../i18n';
@@ -20,7 +20,7 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   // Cached data outlives a failed refetch, unless the server says that it is gone or private.
-  if (query.data !== undefined && !isRefusal(query.error)) return children(query.data);
+  if (query.data !== undefined && !isNonRetryableError(query.error)) return children(query.data);
   if (!isOnline) {
     return (
       <EmptyState
@@ -32,8 +32,9 @@ export function QueryContent<Data>({ query, children }: QueryContentProps<Data>)
   }
   if (!query.error) return <Skeleton />;
   const message = translateError(t, query.error);
-  const isGone = hasErrorCode(query.error, 'notFound') || hasErrorCode(query.error, 'forbidden');
-  if (isGone && navigation.canGoBack()) {
+  const isInaccessible =
+    hasErrorCode(query.error, 'notFound') || hasErrorCode(query.error, 'forbidden');
+  if (isInaccessible && navigation.canGoBack()) {
     const action = { label: t('common.goBack'), onPress: () => navigation.goBack() };
     return <EmptyState icon="alert-circle-outline" title={message} action={action} />;
   }

@@ -37,7 +37,7 @@ export function EditRolesSheet({
   const { field } = useController({ control: form.control, name: 'roles' });
   const roleChanges = useRoleChanges();
   const ids = { teamId: team.id, memberIds: [member.id] };
-  const removalQuestion = {
+  const removalConfirmation = {
     title: t('admin.roles.removeTitle', { name: member.name, teamName: team.name }),
     message: t('admin.roles.removeMessage'),
     confirmLabel: t('common.remove'),
@@ -55,7 +55,7 @@ export function EditRolesSheet({
     <FormSheet
       title={member.name}
       form={form}
-      getConfirmation={({ roles }) => (roles.length === 0 ? removalQuestion : undefined)}
+      getConfirmation={({ roles }) => (roles.length === 0 ? removalConfirmation : undefined)}
       onSubmit={({ roles }) =>
         roleChanges.mutateAsync({
           ...ids,
@@ -81,7 +81,7 @@ export function EditRolesSheet({
           title={t('admin.roles.remove')}
           isDestructive
           hasChevron={false}
-          onPress={() => confirm({ ...removalQuestion, onConfirm: removeFromTeam })}
+          onPress={() => confirm({ ...removalConfirmation, onConfirm: removeFromTeam })}
         />
       </RowGroup>
     </FormSheet>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDayStart, getLocalDay } from '@domain/dates';
+import { getDayStart, getLocalDate } from '@domain/dates';
 import { getLocationLabel } from '@domain/locations/getLocationLabel';
 import { groupBy, type ActivitySummary } from '@stickside/contract';
 import { activityTiles } from '@ui/shared/activities/list/ActivityCard';
@@ -79,7 +79,7 @@ export function CancelActivitiesScreen(): ReactNode {
       mode="date"
       label={t('admin.cancellation.day')}
       value={new Date(getDayStart(day))}
-      onChange={date => setDay(getLocalDay(date))}
+      onChange={date => setDay(getLocalDate(date))}
     />
   );
 

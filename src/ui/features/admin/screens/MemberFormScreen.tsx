@@ -35,7 +35,7 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
         hint: t('admin.member.hiddenHint'),
       }),
   };
-  const ownAdminQuestion = {
+  const ownAdminConfirmation = {
     title: t('admin.member.ownAdminTitle'),
     message: t('admin.member.ownAdminMessage'),
     confirmLabel: t('common.continue'),
@@ -53,7 +53,7 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
       title={t(member ? 'admin.member.edit' : 'admin.member.new')}
       form={form}
       getConfirmation={({ isAdmin }) =>
-        isCurrentMember && !isAdmin ? ownAdminQuestion : undefined
+        isCurrentMember && !isAdmin ? ownAdminConfirmation : undefined
       }
       onSubmit={saveMember}
       onSaved={leaveForm}

@@ -3,16 +3,15 @@ import type { z } from 'zod';
 import { getDefaultTimeRange } from '@domain/activities/activityTimes';
 import { pickChangedFields } from '@domain/pickChangedFields';
 import { createEventBodySchema, type EventDetail } from '@stickside/contract';
-import { useCacheDetail } from '@ui/shared/activities/detail';
 import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
-import { useCreateOrUpdate } from '@ui/shared/api';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
 import { useServices } from '@ui/shared/runtime';
+
+import { useSaveEventMutation, type EventValues } from './eventQueries';
 
 const defaultDurationMinutes = 120;
 
 type EventInput = z.input<typeof createEventBodySchema>;
-type EventValues = z.output<typeof createEventBodySchema>;
 
 export interface EventFormOptions {
   /** The event to edit. Without it the form creates one, for `teamId` and on `day`. */
@@ -28,11 +27,7 @@ export function useEventForm({
 }: EventFormOptions): FormSubmitOptions<EventInput, EventValues, EventDetail> {
   const { clock } = useServices();
   const { original, getConfirmation, showSavedActivity } = useActivitySaving(event);
-  const saveEvent = useCreateOrUpdate('createEvent', {
-    id: original?.id,
-    initialValues: original,
-    onSuccess: useCacheDetail(),
-  });
+  const saveMutation = useSaveEventMutation(original);
   const form = useZodForm(
     createEventBodySchema,
     original ?? {
@@ -47,7 +42,7 @@ export function useEventForm({
   return {
     form,
     getConfirmation: values => getConfirmation(pickChangedFields(original ?? {}, values)),
-    onSubmit: saveEvent,
+    onSubmit: saveMutation.mutateAsync,
     onSaved: showSavedActivity,
   };
 }

@@ -2,16 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ActivityDetailScreen, AttendanceSection, LocationRow } from '@ui/shared/activities/detail';
-import { useRouteQuery } from '@ui/shared/api';
 import { Card, RowGroup, Section } from '@ui/shared/components';
 import { LinkedText } from '@ui/shared/links/LinkedText';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { EventHero } from '../components/EventHero';
+import { useEventQuery } from '../hooks/eventQueries';
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactNode {
   const { t } = useTranslation();
-  const query = useRouteQuery('getEvent', { params: { id: route.params.id } });
+  const query = useEventQuery(route.params.id);
   const summary = query.data ?? route.params.summary;
   return (
     <ActivityDetailScreen

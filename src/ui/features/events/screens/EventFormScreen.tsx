@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader } from '@ui/shared/forms';
+import { PendingFormScreen } from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { EventForm } from '../components/EventForm';
+import { useEventQuery } from '../hooks/eventQueries';
+
+function EventEditor({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useEventQuery(id);
+  if (!query.data) return <PendingFormScreen title={t('events.edit')} query={query} />;
+  return <EventForm event={query.data} />;
+}
 
 export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactNode {
-  const { t } = useTranslation();
   const { id, ...defaults } = route.params;
-  if (!id) return <EventForm {...defaults} />;
-
-  return (
-    <FormLoader title={t('events.edit')} routeName="getEvent" input={{ params: { id } }}>
-      {event => <EventForm event={event} />}
-    </FormLoader>
-  );
+  return id ? <EventEditor id={id} /> : <EventForm {...defaults} />;
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isRefusal } from '@data/api/ApiError';
+import { isNonRetryableError } from '@data/api/ApiError';
 import type { ImportResult } from '@stickside/contract';
 import { Button, Card, EmptyState, IconTile, ListRow, RowGroup } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
@@ -70,7 +70,7 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
               title={t('imports.failed')}
               message={translateError(t, state.error)}
               action={
-                isRefusal(state.error)
+                isNonRetryableError(state.error)
                   ? undefined
                   : { label: t('common.retry'), onPress: state.retryPreview }
               }

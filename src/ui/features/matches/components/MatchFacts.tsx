@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLocalDay } from '@domain/dates';
+import { getLocalDate } from '@domain/dates';
 import { LocationRow } from '@ui/shared/activities/detail';
 import { ListRow, RowGroup } from '@ui/shared/components';
 import { joinDetails, useFormatters } from '@ui/shared/i18n';
@@ -24,7 +24,7 @@ export function MatchFacts({ match, actions }: MatchSectionProps): ReactNode {
           icon="clock-outline"
           title={joinDetails(
             t('matches.meetAt', { time: formatTime(meetAt) }),
-            getLocalDay(meetAt) !== getLocalDay(startsAt) && formatWeekdayAndDate(meetAt),
+            getLocalDate(meetAt) !== getLocalDate(startsAt) && formatWeekdayAndDate(meetAt),
           )}
           subtitle={note}
           onPress={editMeeting}

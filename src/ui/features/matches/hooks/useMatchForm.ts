@@ -12,7 +12,7 @@ import { staffRoles, type MatchDetail, type TeamReference } from '@stickside/con
 import { useCacheDetail } from '@ui/shared/activities/detail';
 import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
 import { useCreateOrUpdate } from '@ui/shared/api';
-import type { Question } from '@ui/shared/feedback';
+import type { ConfirmationOptions } from '@ui/shared/feedback';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
 import { useCurrentMember, useNow } from '@ui/shared/runtime';
 
@@ -62,7 +62,7 @@ export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFor
         }),
   );
 
-  function getSaveQuestion(body: MatchFormBody): Question | undefined {
+  function getSaveConfirmation(body: MatchFormBody): ConfirmationOptions | undefined {
     if (!original)
       return body.isPractice && body.homeTeamId
         ? getConfirmation({ endsAt: body.startsAt })
@@ -79,7 +79,7 @@ export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFor
     teams,
     onSubmit: body =>
       saveMatch(original ? body : { ...body, teamId: body.homeTeamId ?? undefined }),
-    getConfirmation: getSaveQuestion,
+    getConfirmation: getSaveConfirmation,
     onSaved: showSavedActivity,
   };
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getLocalDay } from '@domain/dates';
+import { getLocalDate } from '@domain/dates';
 import { getFirstName, type Conversation, type Message } from '@stickside/contract';
 import { Caption, IconTile, Inline, ListRow, Tag, Typography } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
@@ -34,7 +34,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
             <Caption>
               {formatPattern(
                 lastMessage.createdAt,
-                getLocalDay(lastMessage.createdAt) === today ? 'HH:mm' : 'D MMM',
+                getLocalDate(lastMessage.createdAt) === today ? 'HH:mm' : 'D MMM',
               )}
             </Caption>
           )}

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isRefusal } from '@data/api/ApiError';
+import { isNonRetryableError } from '@data/api/ApiError';
 import { useRouteQuery } from '@ui/shared/api';
 import { IconButton } from '@ui/shared/components';
 import { HeroHeader, QueryContent, Screen } from '@ui/shared/layout';
@@ -23,7 +23,7 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
     { params: { id: teamId }, query: {} },
     { staleTime: 0, refetchInterval: pollIntervalMs },
   );
-  const team = isRefusal(query.error) ? undefined : query.data?.team;
+  const team = isNonRetryableError(query.error) ? undefined : query.data?.team;
   const [isConductOpen, setIsConductOpen] = useState(false);
   // An unblock discards the loaded older pages, which lack that member's messages.
   const [unblockCount, setUnblockCount] = useState(0);

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
-import { getLocalDay } from '@domain/dates';
+import { getLocalDate } from '@domain/dates';
 import { Typography } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
 import { useNow, useRuntime } from '@ui/shared/runtime';
@@ -21,7 +21,7 @@ export function CalendarSyncStatus(): ReactNode {
 
   function formatSyncTime(syncedAt: string): string {
     if (now.getTime() - Date.parse(syncedAt) < justNowDurationMs) return t('calendar.justNow');
-    return getLocalDay(syncedAt) === getLocalDay(now)
+    return getLocalDate(syncedAt) === getLocalDate(now)
       ? t('calendar.atTime', { time: formatTime(syncedAt) })
       : t('calendar.onDate', { date: formatDate(syncedAt) });
   }

@@ -14,12 +14,12 @@ export function useSignOut(): () => void {
     onSuccess: () => session.end('signedOut'),
   });
   return () => {
-    const waitingCount = outbox.getWaitingAnswers().length;
+    const pendingCount = outbox.getPendingAnswers().length;
     confirm({
       title: t('more.signOutTitle'),
       message:
-        waitingCount > 0
-          ? t('more.signOutUnsent', { count: waitingCount })
+        pendingCount > 0
+          ? t('more.signOutUnsent', { count: pendingCount })
           : t('more.signOutMessage'),
       confirmLabel: t('more.signOut'),
       isDestructive: true,

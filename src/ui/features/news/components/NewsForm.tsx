@@ -32,7 +32,7 @@ export function NewsForm({ item }: { item?: NewsItem }): ReactNode {
     sendPush: !item,
   });
   const { control } = form;
-  const pushQuestion = {
+  const pushConfirmation = {
     title: t('news.pushTitle'),
     message: t('news.pushMessage'),
     confirmLabel: t('news.pushConfirm'),
@@ -42,7 +42,7 @@ export function NewsForm({ item }: { item?: NewsItem }): ReactNode {
       form={form}
       title={t(item ? 'news.editTitle' : 'news.newTitle')}
       submitLabel={t(item ? 'common.save' : 'news.publish')}
-      getConfirmation={({ sendPush }) => (sendPush ? pushQuestion : undefined)}
+      getConfirmation={({ sendPush }) => (sendPush ? pushConfirmation : undefined)}
       onSubmit={saveItem}
       onSaved={item ? undefined : ({ id }) => navigation.replace('NewsDetail', { id })}
     >

@@ -1,4 +1,4 @@
-import { addDays, getLocalDay } from '@domain/dates';
+import { addDays, getLocalDate } from '@domain/dates';
 import { useFormatters } from '@ui/shared/i18n';
 import { useToday } from '@ui/shared/runtime';
 
@@ -7,7 +7,7 @@ export function useFormatPublicationDay(): (publishedAt: string) => string {
   const { formatRelativeDay, formatPattern, formatDate } = useFormatters();
   const today = useToday();
   return publishedAt => {
-    const day = getLocalDay(publishedAt);
+    const day = getLocalDate(publishedAt);
     const isInPastWeek = day > addDays(today, -7) && day < today;
     return formatRelativeDay(day) ?? (isInPastWeek ? formatPattern(day, 'dddd') : formatDate(day));
   };

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { getLocalDay } from '@domain/dates';
+import { getLocalDate } from '@domain/dates';
 import { isVoidable } from '@domain/pot';
 import { getFirstName, type PotEntry } from '@stickside/contract';
 import { EmptyState, IconButton, Inline, ListRow, Typography } from '@ui/shared/components';
@@ -33,7 +33,7 @@ export function EntryRow({ entry, isUnderDayHeader = false }: EntryRowProps): Re
   const amountText = isCredit
     ? `+\u00a0${formatAmount(amountCents)}`
     : formatAmount(-Math.abs(amountCents));
-  const showsTime = isUnderDayHeader || getLocalDay(createdAt) === getLocalDay(now);
+  const showsTime = isUnderDayHeader || getLocalDate(createdAt) === getLocalDate(now);
   const voidedProps = voided && ({ color: 'textMuted', style: styles.voided } as const);
 
   return (

@@ -1,7 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
-import { isRefusal } from '@data/api/ApiError';
+import { isNonRetryableError } from '@data/api/ApiError';
 import { invalidateRoutes } from '@data/query/routeQueries';
 import type { PotEntry, RouteInput } from '@stickside/contract';
 import { useToast } from '@ui/shared/feedback';
@@ -40,7 +40,7 @@ export function useLogEntry(teamId: string): UseMutationResult<PotEntry, Error, 
       });
       return entry;
     } catch (error) {
-      if (isRefusal(error)) releaseId(id);
+      if (isNonRetryableError(error)) releaseId(id);
       throw error;
     } finally {
       // A request without a response may have been saved too.

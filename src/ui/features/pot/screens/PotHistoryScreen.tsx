@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getLocalDay } from '@domain/dates';
+import { getLocalDate } from '@domain/dates';
 import { groupBy, type PotEntry } from '@stickside/contract';
 import { usePagedRouteQuery } from '@ui/shared/api';
 import { useFormatters } from '@ui/shared/i18n';
@@ -19,7 +19,7 @@ export function PotHistoryScreen({ route }: ScreenProps<'PotHistory'>): ReactNod
   const query = usePagedRouteQuery('listPotEntries', { params: { id: team.id }, query: {} });
 
   function buildSections(entries: PotEntry[]): ListSection<PotEntry>[] {
-    return [...groupBy(entries, entry => getLocalDay(entry.createdAt))].map(([day, items]) => ({
+    return [...groupBy(entries, entry => getLocalDate(entry.createdAt))].map(([day, items]) => ({
       key: day,
       title: formatDayHeading(day),
       items,

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { addDays, getLocalDay } from '@domain/dates';
+import { addDays, getLocalDate } from '@domain/dates';
 import { getFirstName, teamRoleSchema, type TeamListItem } from '@stickside/contract';
 import { Caption } from '@ui/shared/components';
 import { joinDetails, useFormatters, useLanguage } from '@ui/shared/i18n';
@@ -30,7 +30,7 @@ function useNextMatchText(nextMatch: TeamListItem['nextMatch']): string | undefi
   const today = useToday();
   if (!nextMatch) return undefined;
   const { startsAt, isTimeKnown } = nextMatch;
-  const showsTime = isTimeKnown && getLocalDay(startsAt) < addDays(today, 7);
+  const showsTime = isTimeKnown && getLocalDate(startsAt) < addDays(today, 7);
   const start = showsTime ? formatPattern(startsAt, 'ddd HH:mm') : formatWeekdayAndDate(startsAt);
   // Dutch weekdays are lower case inside a sentence.
   return t('teams.nextMatch', { start: language === 'nl' ? start.toLowerCase() : start });

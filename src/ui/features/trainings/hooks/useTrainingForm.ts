@@ -1,6 +1,6 @@
 import { getDefaultTimeRange } from '@domain/activities/activityTimes';
 import { trainingFormSchema, type TrainingFormValues } from '@domain/activities/trainingFormSchema';
-import { addDays, getLocalDay } from '@domain/dates';
+import { addDays, getLocalDate } from '@domain/dates';
 import { pickChangedFields } from '@domain/pickChangedFields';
 import type { ActivitySummary, TrainingDetail } from '@stickside/contract';
 import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
@@ -35,7 +35,7 @@ export function useTrainingForm({
   const form = useZodForm(trainingFormSchema, {
     ...(original ?? { teamId, locationIds: [], trainerIds: [], ...defaultRange }),
     isWeekly: false,
-    repeatUntil: addDays(getLocalDay(defaultRange.startsAt), 7 * (defaultSeriesLength - 1)),
+    repeatUntil: addDays(getLocalDate(defaultRange.startsAt), 7 * (defaultSeriesLength - 1)),
     scope: 'single',
   });
 

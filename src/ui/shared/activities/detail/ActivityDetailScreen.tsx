@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 
-import { isRefusal } from '@data/api/ApiError';
+import { isNonRetryableError } from '@data/api/ApiError';
 import type { ActivityDetail } from '@stickside/contract';
 
 import { useAnsweredActivity } from '../../attendance/useAttendance';
@@ -54,7 +54,7 @@ export function ActivityDetailScreen<Activity extends ActivityDetail>({
       {...screenProps}
       action={
         query.data &&
-        !isRefusal(query.error) && (
+        !isNonRetryableError(query.error) && (
           <ActivityMenu activity={query.data} title={title} actions={menuActions} />
         )
       }

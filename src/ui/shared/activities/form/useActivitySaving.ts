@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getAnnouncement, type ScheduleFields } from '@domain/activities/activityPlanning';
 import type { ActivitySummary } from '@stickside/contract';
 
-import { useToast, type Question } from '../../feedback';
+import { useToast, type ConfirmationOptions } from '../../feedback';
 import { detailScreenNames, useRootNavigation } from '../../navigation';
 import { useServices } from '../../runtime';
 
@@ -12,7 +12,7 @@ interface ActivitySaving<Activity> {
   /** The activity as the form opened with it, so that a refetch adds no changes to the form. */
   original: Activity | undefined;
   /** Returns the question to ask when saving `changes` notifies the team. */
-  getConfirmation: (changes: ScheduleFields) => Question | undefined;
+  getConfirmation: (changes: ScheduleFields) => ConfirmationOptions | undefined;
   /** Leaves the form for the detail of the saved activity. */
   showSavedActivity: (activity: ActivitySummary | undefined) => void;
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getFamilyMeetingTime } from '@domain/activities/agenda';
-import { getLocalDay } from '@domain/dates';
+import { getLocalDate } from '@domain/dates';
 import { getLocationLabel } from '@domain/locations/getLocationLabel';
 import type { ActivitySummary } from '@stickside/contract';
 
@@ -22,7 +22,7 @@ export function useActivityDetails(activity: ActivitySummary): string {
   if (meetAt) return t('activities.meetTime', { time: formatTime(meetAt) });
   if (activity.itemType === 'training')
     return joinDetails(location, t('activities.until', { end: formatTime(endsAt) }));
-  const spansDays = activity.itemType === 'event' && getLocalDay(endsAt) > getLocalDay(startsAt);
+  const spansDays = activity.itemType === 'event' && getLocalDate(endsAt) > getLocalDate(startsAt);
   return joinDetails(
     location,
     spansDays && t('activities.until', { end: formatWeekdayAndDate(endsAt) }),

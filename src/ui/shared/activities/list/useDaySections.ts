@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { getLocalDay } from '@domain/dates';
+import { getLocalDate } from '@domain/dates';
 import { groupBy, type ActivitySummary } from '@stickside/contract';
 
 import { useFormatters } from '../../i18n';
@@ -17,7 +17,7 @@ export function useDaySections<Activity extends ActivitySummary>(
   const formatters = useFormatters();
   return useMemo(() => {
     const activitiesByDay = groupBy(activities, ({ startsAt }) => {
-      const day = getLocalDay(startsAt);
+      const day = getLocalDate(startsAt);
       return day < firstDay ? firstDay : day;
     });
     return [...activitiesByDay].map(([day, items]) => ({

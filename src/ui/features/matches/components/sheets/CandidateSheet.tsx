@@ -12,7 +12,7 @@ import { QueryContent, SectionedList, Sheet } from '@ui/shared/layout';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { spacing } from '@ui/shared/theme';
 
-import { useAssignmentQuestion } from '../../hooks/useAssignmentQuestion';
+import { useAssignmentConfirmation } from '../../hooks/useAssignmentConfirmation';
 import {
   createExternalCandidate,
   includesCandidate,
@@ -41,7 +41,7 @@ export function CandidateSheet({
 }: CandidateSheetProps): ReactNode {
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
-  const getAssignmentQuestion = useAssignmentQuestion();
+  const getAssignmentConfirmation = useAssignmentConfirmation();
   const updateMatch = useUpdateMatch(options.match);
   const { form, query, sections, selection, searchText, changeSearchText, toggleCandidate } =
     useCandidateSelection(options);
@@ -51,7 +51,7 @@ export function CandidateSheet({
   );
   const submitForm = useFormSubmit({
     form,
-    getConfirmation: () => getAssignmentQuestion(addedMembers),
+    getConfirmation: () => getAssignmentConfirmation(addedMembers),
     onSubmit: () => updateMatch(buildChanges(selection)),
     onSaved: onClose,
   });

@@ -6,7 +6,7 @@ import { z } from 'zod';
 
 import { isUpcoming } from '@domain/activities/agenda';
 import { instantSchema, matchSideFieldsSchema } from '@stickside/contract';
-import type { Question } from '@ui/shared/feedback';
+import type { ConfirmationOptions } from '@ui/shared/feedback';
 import { DateTimeField, FormSheet, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
 import { useFormatters } from '@ui/shared/i18n';
 import { useNow } from '@ui/shared/runtime';
@@ -35,7 +35,7 @@ export function MeetingSheet({ match, onClose }: MatchSheetProps): ReactNode {
   const hasMeetingTime = useWatch({ control, name: 'hasMeetingTime' });
 
   /** The server notifies the team when an existing meeting time changes. */
-  function getConfirmation({ meetAt }: { meetAt: string }): Question | undefined {
+  function getConfirmation({ meetAt }: { meetAt: string }): ConfirmationOptions | undefined {
     const isChanged = hasMeetingTime && match.meetAt && !moment(meetAt).isSame(match.meetAt);
     if (!isChanged || !isUpcoming(match, now)) return undefined;
     return {

@@ -33,7 +33,7 @@ export function ScoreSheet({ match, onClose }: MatchSheetProps): ReactNode {
     onSubmit: () => updateMatch({ scoreHome: null, scoreAway: null }),
     onSaved: onClose,
   });
-  const earlyQuestion = {
+  const earlyConfirmation = {
     title: t('matches.earlyScoreTitle'),
     message: t('matches.earlyScoreMessage'),
     confirmLabel: t('common.save'),
@@ -51,7 +51,7 @@ export function ScoreSheet({ match, onClose }: MatchSheetProps): ReactNode {
     <FormSheet
       form={form}
       title={t('matches.finalScore')}
-      getConfirmation={() => (isEarly ? earlyQuestion : undefined)}
+      getConfirmation={() => (isEarly ? earlyConfirmation : undefined)}
       onSubmit={saveScore}
       onClose={onClose}
     >

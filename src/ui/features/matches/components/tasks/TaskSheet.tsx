@@ -8,7 +8,7 @@ import { ChipGroup } from '@ui/shared/components';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 import { QueryContent } from '@ui/shared/layout';
 
-import { useAssignmentQuestion } from '../../hooks/useAssignmentQuestion';
+import { useAssignmentConfirmation } from '../../hooks/useAssignmentConfirmation';
 import { useTaskCache } from '../../hooks/useTaskCache';
 import type { MatchSheetProps } from '../sheets/MatchSheetProps';
 import { AssigneeList } from './AssigneeList';
@@ -18,7 +18,7 @@ const suggestionKeys = ['driver', 'snacks', 'laundry'] as const;
 /** Adds a task, or with `task` renames or reassigns it. */
 export function TaskSheet({ match, task, onClose }: MatchSheetProps & { task?: Task }): ReactNode {
   const { t } = useTranslation();
-  const getAssignmentQuestion = useAssignmentQuestion();
+  const getAssignmentConfirmation = useAssignmentConfirmation();
   const sideInput = { params: { id: match.id }, query: { teamId: match.team?.id } };
   const query = useRouteQuery('listTaskCandidates', sideInput);
   const { storeTask } = useTaskCache();
@@ -54,7 +54,7 @@ export function TaskSheet({ match, task, onClose }: MatchSheetProps & { task?: T
           ? t('matches.tasks.assignTo', { name: getFirstName(newAssignee.name) })
           : t(task ? 'common.save' : 'matches.tasks.add')
       }
-      getConfirmation={() => newAssignee && getAssignmentQuestion([newAssignee])}
+      getConfirmation={() => newAssignee && getAssignmentConfirmation([newAssignee])}
       onSubmit={saveTask}
       onClose={onClose}
     >

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { getFirstName, type Clash } from '@stickside/contract';
-import type { Question } from '@ui/shared/feedback';
+import type { ConfirmationOptions } from '@ui/shared/feedback';
 import { useFormatters } from '@ui/shared/i18n';
 
 /** Returns a function that formats "Plays at 10:30". */
@@ -12,9 +12,9 @@ export function useClashLabel(): (clash: Clash) => string {
 }
 
 /** Returns a function that builds the question to ask before `assignees` are notified of a duty. */
-export function useAssignmentQuestion(): (
+export function useAssignmentConfirmation(): (
   assignees: readonly { name: string; clash?: Clash }[],
-) => Question | undefined {
+) => ConfirmationOptions | undefined {
   const { t } = useTranslation();
   const getClashLabel = useClashLabel();
   return assignees => {

@@ -1,0 +1,97 @@
+import type { RouteName } from '@stickside/contract';
+
+// Each group lists the GET routes whose responses contain, count or derive from one kind of row.
+// A mutation passes the groups of the rows that it changes as `invalidates`.
+
+type RouteGroup = readonly RouteName[];
+
+/** Row counts: the admin's overview, and what a deletion would remove. */
+export const rowCountRouteNames: RouteGroup = [
+  'getAdminOverview',
+  'getLocationDeletionImpact',
+  'getMemberDeletionImpact',
+  'getTeamDeletionImpact',
+];
+
+/** Matches, trainings and events, with their answers, assignments and tasks. */
+export const activityRouteNames: RouteGroup = [
+  ...rowCountRouteNames,
+  'getHome',
+  'getMatch',
+  'getTraining',
+  'getEvent',
+  'getTeamSchedule',
+  'getTeamResults',
+  'listDayActivities',
+  'listMatches',
+  'listResults',
+  'listTrainings',
+  'listMatchCandidates',
+  'listTaskCandidates',
+  // For `nextMatch`.
+  'listTeams',
+];
+
+export const locationRouteNames: RouteGroup = [
+  ...activityRouteNames,
+  'getClubInfo',
+  'listLocations',
+];
+
+/** Poules and standings. Every tab of the team page has the name of the team's poule. */
+export const pouleRouteNames: RouteGroup = [
+  // For `editablePouleId`.
+  'getMatch',
+  'getPouleStandings',
+  'getTeam',
+  'getTeamPlayers',
+  'getTeamResults',
+  'getTeamSchedule',
+  'getTeamStandings',
+  'listPoules',
+  'listTeams',
+];
+
+export const messageRouteNames: RouteGroup = [
+  ...rowCountRouteNames,
+  'listBlockedMembers',
+  'listConversations',
+  'listMessages',
+  'listReportedMessages',
+];
+
+export const potRouteNames: RouteGroup = [
+  ...rowCountRouteNames,
+  'getPot',
+  'listPotEntries',
+  'listPots',
+];
+
+export const contractRouteNames: RouteGroup = [
+  ...rowCountRouteNames,
+  'getContract',
+  'listContracts',
+];
+
+export const newsRouteNames: RouteGroup = ['getAdminOverview', 'getNewsItem', 'listNews'];
+
+export const sponsorRouteNames: RouteGroup = ['getClubInfo', 'listNews', 'listSponsors'];
+
+/** A team's name, its archived state and its roles. */
+export const teamRouteNames: RouteGroup = [
+  ...activityRouteNames,
+  ...messageRouteNames,
+  ...potRouteNames,
+  ...pouleRouteNames,
+  'getMember',
+  'listMembers',
+  // For `canCreate`, which depends on the caller's roles.
+  'listLocations',
+];
+
+/** A member's profile, status, roles and parent links, and the permissions that follow from them. */
+export const memberRouteNames: RouteGroup = [
+  ...teamRouteNames,
+  ...contractRouteNames,
+  ...newsRouteNames,
+];

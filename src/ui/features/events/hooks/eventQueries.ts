@@ -1,0 +1,28 @@
+import type { z } from 'zod';
+
+import { activityRouteNames } from '@data/query/routeGroups';
+import type { createEventBodySchema, EventDetail } from '@stickside/contract';
+import { useCacheDetail } from '@ui/shared/activities/detail';
+import { useRouteQuery, useSaveMutation, type RouteQuery, type SaveMutation } from '@ui/shared/api';
+import { useRuntime } from '@ui/shared/runtime';
+
+export type EventValues = z.output<typeof createEventBodySchema>;
+
+export function useEventQuery(id: string): RouteQuery<'getEvent'> {
+  return useRouteQuery('getEvent', { params: { id } });
+}
+
+/** Updates `original`, or creates an event when it is undefined. */
+export function useSaveEventMutation(
+  original: EventDetail | undefined,
+): SaveMutation<EventValues, EventDetail> {
+  const { api } = useRuntime();
+  return useSaveMutation({
+    id: original?.id,
+    initialValues: original,
+    create: body => api.request('createEvent', { body }),
+    update: (id, body) => api.request('updateEvent', { params: { id }, body }),
+    invalidates: activityRouteNames,
+    onSuccess: useCacheDetail(),
+  });
+}
