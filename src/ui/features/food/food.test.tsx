@@ -20,7 +20,7 @@ async function openFood(ordering: FoodOrdering = { orderingUrl, videoId }, isAdm
   return app;
 }
 
-it('gives the views their address and never the session token', async () => {
+it('passes the views only their URL or video id, without the session token', async () => {
   const commonProps = {
     accessibilityLabel: expect.any(String),
     onLoad: expect.any(Function),
@@ -43,7 +43,7 @@ it('gives the views their address and never the session token', async () => {
 it.each([
   ['Ordering page', "This didn't load"],
   ['Video from your club', "The video didn't load."],
-])('loads "%s" again after a failure', async (label, expectedError) => {
+])('reloads "%s" on Retry', async (label, expectedError) => {
   await openFood();
   fireEvent(screen.getByLabelText(label), 'error');
   expect(screen.getByText(expectedError)).toBeVisible();
@@ -54,7 +54,7 @@ it.each([
   expect(screen.queryByText(expectedError)).toBeNull();
 });
 
-it('removes the player when the video is hidden', async () => {
+it('unmounts the player when the video is hidden', async () => {
   await openFood();
 
   await press(/Hide video/);
@@ -74,7 +74,7 @@ it.each([
   [false, 'Ask a club admin to add the ordering page.'],
   [true, 'Open club settings'],
 ])(
-  'names the next step without an ordering page when isAdmin is %s',
+  'shows the empty state for isAdmin=%s when `orderingUrl` is null',
   async (isAdmin, expectedText) => {
     await openFood({ orderingUrl: null, videoId: null }, isAdmin);
 

@@ -24,7 +24,7 @@ async function openOwnContract(contract = buildContract()) {
 }
 
 describe("a member's contracts", () => {
-  it('says who to ask when there is none', async () => {
+  it('shows the empty state without a contract', async () => {
     await openMore([]);
 
     await press('Hours registration');
@@ -40,7 +40,7 @@ describe("a member's contracts", () => {
     expect(screen.getByText('1.5 h extra')).toBeVisible();
   });
 
-  it('shows no extra hours on a zero-hours contract', async () => {
+  it('shows no overtime when `hoursPerWeek` is 0', async () => {
     await openOwnContract(buildContract({ hoursPerWeek: 0 }));
 
     expect(await screen.findByText('Total')).toBeVisible();
@@ -73,7 +73,7 @@ describe('hour entries', () => {
   it.each([
     ['25', 'Enter at most 24.'],
     ['1:30', 'Enter a number like 1.5.'],
-  ])('refuses "%s" hours', async (text, expectedError) => {
+  ])('rejects "%s" hours', async (text, expectedError) => {
     await openOwnContract();
 
     await press('Add hours');
@@ -144,7 +144,7 @@ describe("the club's contracts", () => {
     await press(name);
   }
 
-  it("shows someone else's hours without controls", async () => {
+  it('shows no entry controls when `canLogHours` is false', async () => {
     await openAllContracts();
 
     await press(/Trainer MO14-1/);
@@ -207,7 +207,7 @@ describe("the club's contracts", () => {
     expect(await screen.findByText('No contracts yet')).toBeVisible();
   });
 
-  it('says why a contract with hours cannot be deleted', async () => {
+  it('shows an error instead of deleting when `hasHours` is true', async () => {
     const { server } = await openAllContracts();
 
     await pressContractAction('Delete contract');

@@ -12,6 +12,10 @@ const missingRoleResult = buildImportResult({
   missingRoleCount: 1,
   missingRoles: [{ memberName: 'Thijs Vos', teamName: 'Heren 2', role: 'captain' }],
 });
+const invalidRowResult = buildImportResult({
+  errorCount: 1,
+  errors: [{ rowNumber: 14, column: 'Email', code: 'invalidEmail', value: 'mila@' }],
+});
 
 async function openImport(stepName = /^Import members/, result = buildImportResult()) {
   const app = await openAdmin(undefined, { remainingSteps: ['members', 'matches'] });
@@ -29,7 +33,7 @@ async function previewMembers(result = buildImportResult()) {
 }
 
 describe('the preview', () => {
-  it('comes from a dry run', async () => {
+  it('is requested with `dryRun`', async () => {
     const { server } = await previewMembers();
 
     expect(server.getRequests('importMembers')).toMatchObject([{ query: { dryRun: true }, file }]);
@@ -53,7 +57,7 @@ describe('the preview', () => {
     }
   });
 
-  it('spells out the old and the new date of a postponed match', async () => {
+  it('shows the previous and the new start of a rescheduled match in full', async () => {
     const sample = {
       rowNumber: 2,
       title: 'Duinrand H2 – Kievit H3',
@@ -77,20 +81,20 @@ describe('the preview', () => {
     ).toBeVisible();
   });
 
-  it('lists errors by row number, and offers no import', async () => {
-    await previewMembers(
-      buildImportResult({
-        errorCount: 1,
-        errors: [{ rowNumber: 14, column: 'Email', code: 'invalidEmail', value: 'mila@' }],
-      }),
-    );
+  it('lists errors by row number', async () => {
+    await previewMembers(invalidRowResult);
 
     expect(screen.getByText('Row 14 · Email: mila@')).toBeVisible();
     expect(screen.getByText(/^Use an e-mail address/)).toBeVisible();
+  });
+
+  it('has no Import button when `errorCount` is above 0', async () => {
+    await previewMembers(invalidRowResult);
+
     expect(screen.queryByRole('button', { name: 'Import' })).toBeNull();
   });
 
-  it('stays when the picker is cancelled', async () => {
+  it('is kept when the picker is cancelled', async () => {
     const { services } = await previewMembers();
     services.filePicker.pickedFile = null;
 
@@ -99,7 +103,7 @@ describe('the preview', () => {
     expect(screen.getByText('Preview of club.csv')).toBeVisible();
   });
 
-  it('names the size limit without uploading a file that exceeds it', async () => {
+  it('rejects a file above the size limit without uploading it', async () => {
     const { server, services } = await openImport();
     services.filePicker.pickedFile = { ...file, sizeBytes: 6_000_000 };
 
@@ -109,7 +113,7 @@ describe('the preview', () => {
     expect(server.getRequests('importMembers')).toEqual([]);
   });
 
-  it('names the club when neither team belongs to it', async () => {
+  it("includes the club's name in an `unknownTeam` error", async () => {
     const error = { rowNumber: 2, column: '', code: 'unknownTeam' as const };
     await openImport(/^Import matches/, buildImportResult({ errorCount: 1, errors: [error] }));
 
@@ -118,7 +122,7 @@ describe('the preview', () => {
     expect(screen.getByText(new RegExp(`belongs to ${clubFixture.name}`))).toBeVisible();
   });
 
-  it('can be retried once the connection is back', async () => {
+  it('can be retried after reconnecting', async () => {
     const { services } = await openImport();
     act(() => services.network.setConnected(false));
     await press('Choose a file');
@@ -164,7 +168,7 @@ describe('confirming an import', () => {
     expect(screen.getByText('The import is complete')).toBeVisible();
   });
 
-  it('ends the missing roles on request', async () => {
+  it('sends `endMissingRoles` when its switch is on', async () => {
     const { server } = await previewMembers(missingRoleResult);
 
     await setSwitch('End 1 role that is not in the file', true);
@@ -173,7 +177,7 @@ describe('confirming an import', () => {
     expect(server.getRequests('importMembers')[1]?.query).toEqual({ endMissingRoles: true });
   });
 
-  it('does not carry the choice to end roles to another file', async () => {
+  it('resets `endsMissingRoles` when another file is picked', async () => {
     await previewMembers(missingRoleResult);
     await setSwitch(/^End 1 role/, true);
 
@@ -182,7 +186,7 @@ describe('confirming an import', () => {
     expect(screen.getByRole('switch')).not.toBeChecked();
   });
 
-  it('asks first when people get a notification', async () => {
+  it('saves no matches when the confirmation is declined', async () => {
     const { server, services } = await openImport(/^Import matches/);
     services.dialogs.isConfirmed = false;
     await press('Choose a file');
@@ -211,7 +215,7 @@ describe('confirming an import', () => {
     expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled();
   });
 
-  it('checks the file again when errors have appeared since the preview', async () => {
+  it('repeats the dry run after an `importHasErrors` response', async () => {
     const { server } = await previewMembers();
     server.fail('importMembers', 'importHasErrors');
 

@@ -8,6 +8,7 @@ import {
   reportedMessageFixture,
 } from '@dev/fakeServer/fixtures/messages';
 import { clubFixture, teamFixture as team } from '@dev/fakeServer/fixtures/session';
+import { openAdmin } from '@dev/testing/openAdmin';
 import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
 
 const club = { modules: { ...clubFixture.modules, chat: true } };
@@ -57,15 +58,15 @@ async function sendText(text: string) {
   await press('Send');
 }
 
-describe('the conversations', () => {
-  it('show the last message and the unread count', async () => {
+describe('the conversation list', () => {
+  it('shows the last message and the unread count', async () => {
     await openConversations();
 
     expect(await screen.findByText('Noor: See you on Saturday')).toBeVisible();
     expect(screen.getByText('2 new')).toBeVisible();
   });
 
-  it('let the user unblock a member', async () => {
+  it('unblocks a member', async () => {
     const { server } = await openConversations();
     server.respond('listBlockedMembers', { items: [authorFixture] });
 
@@ -79,7 +80,7 @@ describe('the conversations', () => {
 });
 
 describe('reading', () => {
-  it('separates days', async () => {
+  it('shows one heading for each day', async () => {
     await openConversation([
       buildMessage(),
       buildMessage(),
@@ -99,15 +100,27 @@ describe('reading', () => {
     expect(services.linkOpener.openedUrls).toEqual(['https://example.org/menu']);
   });
 
-  it('shows a new message after a poll, and marks each newest message as read once', async () => {
-    const [oldMessage, newMessage] = [buildMessage(), buildMessage({ body: 'Just in' })];
+  it('shows a new message after a poll', async () => {
+    const oldMessage = buildMessage();
+    const { server } = await openConversation([oldMessage]);
+    server.respond('listMessages', {
+      team,
+      items: [buildMessage({ body: 'Just in' }), oldMessage],
+    });
+
+    await advanceTimers(2 * pollIntervalMs);
+
+    expect(screen.getByText('Just in')).toBeVisible();
+  });
+
+  it('marks each newest message as read once', async () => {
+    const [oldMessage, newMessage] = [buildMessage(), buildMessage()];
     const { server } = await openConversation([oldMessage]);
     server.respond('listMessages', { team, items: [newMessage, oldMessage] });
 
     await advanceTimers(pollIntervalMs);
     await advanceTimers(pollIntervalMs);
 
-    expect(screen.getByText('Just in')).toBeVisible();
     expect(server.getRequests('markMessagesRead').map(({ params }) => params.id)).toEqual([
       oldMessage.id,
       newMessage.id,
@@ -128,7 +141,7 @@ describe('reading', () => {
     expect(screen.getByText('Older')).toBeVisible();
   });
 
-  it('pauses polling in the background and catches up on return', async () => {
+  it('pauses polling in the background and refetches in the foreground', async () => {
     const { server, services } = await openConversation();
 
     act(() => services.appLifecycle.foregroundChanged.emit(false));
@@ -149,7 +162,7 @@ describe('reading', () => {
     expect(screen.getByText('See you on Saturday')).toBeVisible();
   });
 
-  it('removes the messages and the composer when the module is switched off', async () => {
+  it('removes the messages and the composer after a `moduleDisabled` response', async () => {
     const { server } = await openConversation();
     server.fail('listMessages', 'moduleDisabled');
 
@@ -161,7 +174,7 @@ describe('reading', () => {
 });
 
 describe('sending', () => {
-  it('shows the saved message before the next poll and clears the composer', async () => {
+  it('shows the saved message before the next poll', async () => {
     const { server } = await openConversation([]);
     server.respond('sendMessage', ({ body }) => buildOwnMessage(body));
     server.hang('listMessages');
@@ -169,6 +182,14 @@ describe('sending', () => {
     await sendText(' On my way ');
 
     expect(await screen.findByText('On my way')).toBeVisible();
+  });
+
+  it('clears the composer', async () => {
+    const { server } = await openConversation([]);
+    server.respond('sendMessage', ({ body }) => buildOwnMessage(body));
+
+    await sendText(' On my way ');
+
     expect(screen.getByLabelText('Message your team')).toHaveDisplayValue('');
   });
 
@@ -208,7 +229,7 @@ describe('sending', () => {
       expect(new Set(ids).size).toBe(expectedIdCount);
     });
 
-    it('asks before leaving discards the text', async () => {
+    it('asks for confirmation before Back discards the text', async () => {
       const { services } = await openWithFailedSend();
 
       await press('Back');
@@ -219,7 +240,7 @@ describe('sending', () => {
 });
 
 describe("a message's menu", () => {
-  it("offers no deletion of a teammate's message", async () => {
+  it('has no Delete action when `canDelete` is false', async () => {
     await openConversation();
 
     await press(/Message from Noor Bakker/);
@@ -263,32 +284,34 @@ describe("a message's menu", () => {
   });
 });
 
-describe('reported messages', () => {
-  it.each([
-    ['Keep message', 'dismissMessageReports'],
-    ['Delete message', 'deleteMessage'],
-  ] as const)('sends "%s" as %s and refreshes the list', async (label, routeName) => {
-    const app = new TestApp({ club, member: { isAdmin: true } });
-    const { server } = app;
-    server.respond('getAdminOverview', {
-      remainingSteps: [],
-      teamCount: 1,
-      memberCount: 1,
-      locationCount: 1,
-    });
+describe.each([
+  ['Keep message', 'dismissMessageReports'],
+  ['Delete message', 'deleteMessage'],
+] as const)('"%s" on a reported message', (label, routeName) => {
+  async function openReportedMessages() {
+    const { server } = await openAdmin(new TestApp({ club, member: { isAdmin: true } }));
     server.respond('listReportedMessages', { items: [reportedMessageFixture] });
     server.respond(routeName, undefined);
-    await app.launch();
-    await press('More');
-    await press('Admin');
     await press(/^Reported messages/);
-    server.respond('listReportedMessages', { items: [] });
+    return server;
+  }
+
+  it(`sends ${routeName}`, async () => {
+    const server = await openReportedMessages();
 
     await press(label);
 
     expect(server.getRequests(routeName)).toMatchObject([
       { params: { id: reportedMessageFixture.id } },
     ]);
+  });
+
+  it('refetches the list', async () => {
+    const server = await openReportedMessages();
+    server.respond('listReportedMessages', { items: [] });
+
+    await press(label);
+
     expect(await screen.findByText('Nothing to review')).toBeVisible();
   });
 });

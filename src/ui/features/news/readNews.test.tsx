@@ -36,26 +36,37 @@ async function setConnected(app: TestApp, isConnected: boolean) {
 }
 
 describe('the news list', () => {
-  it('says so when there is no news, and offers a guest no form', async () => {
+  it('shows the empty state without items', async () => {
     await openNews({});
 
     expect(screen.getByText('No news yet')).toBeVisible();
+  });
+
+  it('has no Write button when `canCreate` is false', async () => {
+    await openNews({ canCreate: false });
+
     expect(screen.queryByRole('button', { name: 'Write' })).toBeNull();
   });
 
-  it('dates items by their age, and counts their attachments', async () => {
-    await openNews({
-      items: [
-        buildNewsItem({ publishedAt: getLocalInstant('2027-03-10T23:30') }),
-        buildNewsItem({
-          publishedAt: getLocalInstant('2027-03-05T09:00'),
-          attachments: [buildStoredPdf()],
-        }),
-        buildNewsItem({ publishedAt: getLocalInstant('2027-03-04T09:00') }),
-      ],
+  it.each([
+    ['2027-03-10T23:30', 'Yesterday'],
+    ['2027-03-05T09:00', 'Friday'],
+    ['2027-03-04T09:00', '4 March'],
+  ])('formats publishedAt %s as "%s"', async (localTime, expectedText) => {
+    await openNews({ items: [buildNewsItem({ publishedAt: getLocalInstant(localTime) })] });
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  it("shows an item's attachment count", async () => {
+    const item = buildNewsItem({
+      publishedAt: getLocalInstant('2027-03-05T09:00'),
+      attachments: [buildStoredPdf()],
     });
 
-    expect(screen.getAllByText(/^(Yesterday|Friday · 1 attachment|4 March)$/)).toHaveLength(3);
+    await openNews({ items: [buildNewsItem(), item] });
+
+    expect(screen.getByText('Friday · 1 attachment')).toBeVisible();
   });
 
   it('shows the club logo for each item without an image', async () => {
@@ -64,9 +75,14 @@ describe('the news list', () => {
     expect(screen.getAllByRole('img', { name: 'Logo of HC Duinrand' })).toHaveLength(2);
   });
 
+  it('shows no club logo for an item with an image', async () => {
+    await openNews({ items: [buildNewsItem({ imageUrl: '/files/turf' })] });
+
+    expect(screen.queryByRole('img', { name: 'Logo of HC Duinrand' })).toBeNull();
+  });
+
   it('shows the club logo for an image that fails to load', async () => {
     await openNews({ items: [buildNewsItem({ imageUrl: '/files/missing' })] });
-    expect(screen.queryByRole('img', { name: 'Logo of HC Duinrand' })).toBeNull();
 
     fireEvent(screen.UNSAFE_getByType(Image), 'error');
 
@@ -96,7 +112,7 @@ describe('the news list', () => {
     expect(await screen.findByText('Older item')).toBeVisible();
   });
 
-  it('shows new items after a pull', async () => {
+  it('shows new items after pull-to-refresh', async () => {
     const app = await openNews({});
     app.server.respond('listNews', { ...emptyPage, items: [buildNewsItem()] });
 
@@ -107,22 +123,21 @@ describe('the news list', () => {
 });
 
 describe('a news item', () => {
-  it('opens its web, e-mail and phone links', async () => {
+  it.each([
+    ['example.org/turf', 'https://example.org/turf'],
+    ['bar@example.org', 'mailto:bar@example.org'],
+    ['06 12345678', 'tel:0612345678'],
+  ])('opens the link "%s" as %s', async (linkText, expectedUrl) => {
     const app = await openItem({
       body: 'See example.org/turf, mail bar@example.org or call 06 12345678.',
     });
 
-    for (const name of ['example.org/turf', 'bar@example.org', '06 12345678'])
-      await press(name, 'link');
+    await press(linkText, 'link');
 
-    expect(app.services.linkOpener.openedUrls).toEqual([
-      'https://example.org/turf',
-      'mailto:bar@example.org',
-      'tel:0612345678',
-    ]);
+    expect(app.services.linkOpener.openedUrls).toEqual([expectedUrl]);
   });
 
-  it('says so when it has been deleted', async () => {
+  it('shows the not-found message after a 404', async () => {
     const app = await openNews({ items: [buildNewsItem()] });
     app.server.fail('getNewsItem', 'notFound');
 
@@ -168,7 +183,7 @@ describe('the attachment viewer', () => {
     expect(screen.getByText(expectedUrl)).toBeVisible();
   });
 
-  it('loads a PDF again with Retry after a failure', async () => {
+  it('reloads a PDF on Retry', async () => {
     await openItem({ attachments: [buildStoredPdf()] });
     await press(/Schedule\.pdf/);
     fireEvent(screen.getByLabelText('Schedule.pdf'), 'error');
@@ -179,23 +194,40 @@ describe('the attachment viewer', () => {
     expect(screen.queryByText("This didn't load")).toBeNull();
   });
 
-  it('loads a PDF when the connection returns', async () => {
+  it('shows the offline state instead of a PDF', async () => {
+    const app = await openItem({ attachments: [buildStoredPdf()] });
+    await setConnected(app, false);
+
+    await press(/Schedule\.pdf/);
+
+    expect(screen.getByText('This screen needs a connection')).toBeVisible();
+  });
+
+  it('loads a PDF after reconnecting', async () => {
     const app = await openItem({ attachments: [buildStoredPdf()] });
     await setConnected(app, false);
     await press(/Schedule\.pdf/);
-    expect(screen.getByText('This screen needs a connection')).toBeVisible();
 
     await setConnected(app, true);
 
     expect(screen.getByLabelText('Schedule.pdf')).toBeVisible();
   });
 
-  it('swipes from the tapped image through the other images only', async () => {
+  async function openSecondImage() {
     await openItem({
       attachments: [buildStoredPdf(), buildStoredImage('Day.png'), buildStoredImage('Night.png')],
     });
     await press(/Night\.png/);
+  }
+
+  it("shows the tapped image's position among the images only", async () => {
+    await openSecondImage();
+
     expect(screen.getByText('2 of 2')).toBeVisible();
+  });
+
+  it("updates the title when the gallery's index changes", async () => {
+    await openSecondImage();
 
     fireEvent(screen.getByLabelText('Night.png'), 'indexChange', 0);
 
@@ -204,6 +236,8 @@ describe('the attachment viewer', () => {
 });
 
 describe('national news', () => {
+  const article = { title: 'Zoë wins', url: 'https://www.example.org/keeper', publishedAt: null };
+
   async function openNationalNews(feed: Partial<RouteOutput<'listNationalNews'>>) {
     const app = await openNews({});
     app.server.respond('listNationalNews', {
@@ -217,19 +251,23 @@ describe('national news', () => {
   }
 
   it('opens an article in the browser', async () => {
-    const url = 'https://www.example.org/keeper';
-    const app = await openNationalNews({ items: [{ title: 'Zoë wins', url, publishedAt: null }] });
+    const app = await openNationalNews({ items: [article] });
 
     await press('Zoë wins', 'link');
 
-    expect(app.services.linkOpener.openedUrls).toEqual([url]);
+    expect(app.services.linkOpener.openedUrls).toEqual([article.url]);
+  });
+
+  it("shows an article's host name", async () => {
+    await openNationalNews({ items: [article] });
+
     expect(screen.getByText('example.org')).toBeVisible();
   });
 
   it.each([
     [false, "National news isn't set up"],
     [true, 'No national news right now'],
-  ])('explains an empty list when isConfigured is %s', async (isConfigured, expectedText) => {
+  ])('shows the empty state for isConfigured=%s', async (isConfigured, expectedText) => {
     await openNationalNews({ isConfigured });
 
     expect(screen.getByText(expectedText)).toBeVisible();

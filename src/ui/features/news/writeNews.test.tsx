@@ -70,7 +70,7 @@ describe('publishing', () => {
     expect(screen.getByRole('button', { name: 'More actions' })).toBeVisible();
   });
 
-  it('sends nothing when the admin declines to notify the club', async () => {
+  it('sends no request when the push confirmation is declined', async () => {
     const app = await startDraft();
     app.services.dialogs.isConfirmed = false;
 
@@ -80,7 +80,7 @@ describe('publishing', () => {
     expect(app.server.getRequests('createNewsItem')).toEqual([]);
   });
 
-  it('does not ask with push switched off', async () => {
+  it('publishes without a confirmation when `sendPush` is false', async () => {
     const app = await startDraft();
     await setSwitch('Send push notification', false);
 
@@ -90,7 +90,7 @@ describe('publishing', () => {
     expect(app.server.getRequests('createNewsItem')).toMatchObject([{ body: { sendPush: false } }]);
   });
 
-  it('refuses a title of 121 characters', async () => {
+  it('rejects a title of 121 characters', async () => {
     await startDraft();
     await enterText('Title', 'a'.repeat(121));
 
@@ -99,7 +99,7 @@ describe('publishing', () => {
     expect(screen.getByText('Use at most 120 characters.')).toBeVisible();
   });
 
-  it('repeats a failed request with the same id', async () => {
+  it('retries a create with the same id', async () => {
     const app = await startDraft();
     app.server.fail('createNewsItem', 'internal');
 
@@ -134,7 +134,7 @@ describe('publishing', () => {
 });
 
 describe('uploading', () => {
-  it('shows the progress, and blocks publishing until the upload ends', async () => {
+  it('shows the progress', async () => {
     const app = await startDraft();
     app.server.hang('uploadFile');
 
@@ -143,6 +143,14 @@ describe('uploading', () => {
     expect(
       screen.getByRole('progressbar', { name: 'Uploading Picked file' }),
     ).toHaveAccessibilityValue({ now: 50 });
+  });
+
+  it('disables Publish while the upload is pending', async () => {
+    const app = await startDraft();
+    app.server.hang('uploadFile');
+
+    await press('Add a photo');
+
     expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
   });
 
@@ -156,7 +164,7 @@ describe('uploading', () => {
     expect(screen.getByLabelText('Title')).toHaveDisplayValue('Bar is open');
   });
 
-  it('refuses an oversized file without sending it', async () => {
+  it('rejects a file above `maxFileBytes` without uploading it', async () => {
     const app = await startDraft();
     app.services.filePicker.pickedFile = { ...pickedFileFixture, sizeBytes: maxFileBytes + 1 };
 
@@ -175,7 +183,7 @@ describe('uploading', () => {
     expect(app.server.getRequests('uploadFile')).toEqual([]);
   });
 
-  it('does not block the next form with an abandoned upload', async () => {
+  it('enables Publish while the upload of a closed form is pending', async () => {
     const app = await startDraft();
     app.server.hang('uploadFile');
     await press('Add a document');
@@ -202,7 +210,7 @@ describe('uploading', () => {
     expect(screen.queryByText('Old.pdf')).toBeNull();
   });
 
-  it('offers no eleventh attachment', async () => {
+  it('hides the Add rows at 10 attachments', async () => {
     await openNewsAsAdmin({ attachments: Array.from({ length: 10 }, () => buildStoredPdf()) });
 
     await pressMenuAction('Edit');
@@ -223,11 +231,18 @@ describe('editing', () => {
     expect(screen.getByRole('heading', { name: 'New turf in May' })).toBeVisible();
   });
 
-  it('does not push an item a second time', async () => {
+  it('has no push switch when `pushSent` is true', async () => {
+    await openNewsAsAdmin({ pushSent: true });
+
+    await pressMenuAction('Edit');
+
+    expect(screen.queryByRole('switch')).toBeNull();
+  });
+
+  it('sends sendPush=false when `pushSent` is true', async () => {
     const app = await openNewsAsAdmin({ pushSent: true });
     await pressMenuAction('Edit');
     await enterText('Title', 'New turf in May');
-    expect(screen.queryByRole('switch')).toBeNull();
 
     await press('Save');
 
@@ -253,14 +268,21 @@ describe('editing', () => {
     ]);
   });
 
-  it('deletes an item after asking, and returns to the list without it', async () => {
+  it('asks for confirmation before deleting an item', async () => {
+    const app = await openNewsAsAdmin();
+
+    await pressMenuAction('Delete');
+
+    expect(app.services.dialogs.confirmations).toMatchObject([{ isDestructive: true }]);
+  });
+
+  it('returns to the refetched list after deleting an item', async () => {
     const app = await openNewsAsAdmin();
     app.server.respond('deleteNewsItem', undefined);
     app.server.respond('listNews', { items: [], sponsors: [], canCreate: true });
 
     await pressMenuAction('Delete');
 
-    expect(app.services.dialogs.confirmations).toMatchObject([{ isDestructive: true }]);
     expect(await screen.findByText('No news yet')).toBeVisible();
   });
 });

@@ -61,7 +61,7 @@ describe('opening the pot from More', () => {
     expect(screen.queryByText(/^FM$|Left the team/, { includeHiddenElements: true })).toBeNull();
   });
 
-  it('offers a choice between several pots', async () => {
+  it('opens the pot selected from several', async () => {
     const otherPot = buildPot({ team: { id: createFixtureId(), name: 'MO14-1' } });
     const { server } = await openPot(otherPot, [buildPot(), otherPot]);
 
@@ -70,7 +70,7 @@ describe('opening the pot from More', () => {
     expect(server.getRequests('getPot')).toMatchObject([{ params: { id: otherPot.team.id } }]);
   });
 
-  it("shows a player none of the manager's controls", async () => {
+  it("hides the manager's controls when `canManage` is false", async () => {
     await openPot();
 
     await press('More actions');
@@ -79,7 +79,7 @@ describe('opening the pot from More', () => {
     expect(screen.queryByText('Deposit')).toBeNull();
   });
 
-  it('shows a parent no drink controls', async () => {
+  it('hides the drink controls when `canLogDrink` is false', async () => {
     await openPot(buildPot({ canLogDrink: false, ownBalanceCents: null }));
 
     expect(screen.getByText('Balances')).toBeVisible();
@@ -115,7 +115,7 @@ describe('logging drinks', () => {
     ]);
   });
 
-  it('ignores a tap while the previous one has no response', async () => {
+  it('ignores a tap while the previous request is pending', async () => {
     const app = await openPot();
     app.server.hang('createPotEntry');
 
@@ -125,7 +125,7 @@ describe('logging drinks', () => {
     expect(getSentEntries(app)).toHaveLength(1);
   });
 
-  it('refuses a drink offline', async () => {
+  it('shows an error for a drink while offline', async () => {
     const { services } = await openPot();
     act(() => services.network.setConnected(false));
 
@@ -150,7 +150,7 @@ describe('logging drinks', () => {
     expect(screen.getByRole('button', { name: 'One more' })).toBeDisabled();
   });
 
-  it('lets a manager log a round for someone else', async () => {
+  it('lets a manager log a round for another member', async () => {
     const app = await openPot(buildPot({ canManage: true }));
 
     await press(/^Log a round/);
@@ -191,7 +191,7 @@ describe('after a timeout', () => {
     expect(countEntryIds(app)).toBe(1);
   });
 
-  it('gives another drink its own id', async () => {
+  it('uses a new id for another drink', async () => {
     const app = await openWithTimedOutBeer();
 
     await press(/^Log 1 lemonade/);
@@ -199,7 +199,7 @@ describe('after a timeout', () => {
     expect(countEntryIds(app)).toBe(2);
   });
 
-  it('counts the same drink as new after an hour', async () => {
+  it('uses a new id for the same drink after an hour', async () => {
     const app = await openWithTimedOutBeer();
     app.services.clock.advanceMinutes(60);
 
@@ -243,7 +243,7 @@ describe('deposits', () => {
   it.each([
     ['Deposit', '1.000,50', 'Enter an amount like 12.50.'],
     ['Refund', '5', 'This is required.'],
-  ])('refuses a %s of "%s" without a note', async (direction, amountText, expectedError) => {
+  ])('rejects a %s of "%s" without a note', async (direction, amountText, expectedError) => {
     const app = await enterDeposit(direction, amountText);
 
     await press('Save');
@@ -265,7 +265,7 @@ describe('deposits', () => {
 describe('prices', () => {
   const prices = { beerCents: null, lemonadeCents: null };
 
-  it('names who can set them', async () => {
+  it('lists the managers while no price is set', async () => {
     await openPot(buildPot({ prices }));
 
     expect(screen.getByText('A team manager can set them: Sofía García.')).toBeVisible();
@@ -295,7 +295,7 @@ describe('entries', () => {
     expect(server.getRequests('voidPotEntry')).toMatchObject([{ params: { id: entry.id } }]);
   });
 
-  it('removes the void button when the 24 hours end', async () => {
+  it('removes the void button at `voidableUntil`', async () => {
     const { services } = await openPot(buildPot({ latestEntries: [buildPotEntry()] }));
 
     services.clock.advanceMinutes(23 * 60);
@@ -304,7 +304,7 @@ describe('entries', () => {
     expect(screen.queryByRole('button', { name: /^Undo:/ })).toBeNull();
   });
 
-  it("removes the void button when the server's clock is past the deadline", async () => {
+  it('removes the void button after a `voidPeriodEnded` response', async () => {
     const { server } = await openPot(buildPot({ latestEntries: [buildPotEntry()] }));
     const expiredEntry = buildPotEntry({ canVoid: false, voidableUntil: null });
     server.respond('getPot', buildPot({ latestEntries: [expiredEntry] }));

@@ -24,7 +24,7 @@ describe('signing in', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/like name@example.org/);
   });
 
-  it('closes the keyboard for the code screen', async () => {
+  it('dismisses the keyboard before the code screen opens', async () => {
     const dismissKeyboard = jest.spyOn(Keyboard, 'dismiss');
 
     await submitEmail();
@@ -40,7 +40,7 @@ describe('signing in', () => {
     expect(await screen.findByRole('heading', { name: 'Your agenda' })).toBeVisible();
   });
 
-  it('keeps the token in secure storage', async () => {
+  it('writes the token to secure storage', async () => {
     const { services } = await submitEmail();
 
     await enterText('Six-digit code', '123456');
@@ -48,7 +48,7 @@ describe('signing in', () => {
     expect(await services.tokenStorage.readToken()).toBe('new-token');
   });
 
-  it('takes the digits from pasted text', async () => {
+  it('extracts the digits from pasted text', async () => {
     const { server } = await submitEmail();
 
     await enterText('Six-digit code', 'Your code is 123 456');
@@ -56,7 +56,7 @@ describe('signing in', () => {
     expect(server.getRequests('verifyCode')).toMatchObject([{ body: { code: '123456' } }]);
   });
 
-  it('explains a wrong code', async () => {
+  it('shows the error for `codeIncorrect`', async () => {
     const { server } = await submitEmail();
     server.fail('verifyCode', 'codeIncorrect');
 
@@ -65,7 +65,7 @@ describe('signing in', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/That code isn't right/);
   });
 
-  it('offers no new code during the countdown', async () => {
+  it('disables Resend during the countdown', async () => {
     await submitEmail();
 
     expect(screen.getByRole('button', { name: 'Resend in 30 s' })).toBeDisabled();
@@ -81,7 +81,7 @@ describe('signing in', () => {
     expect(server.getRequests('requestCode')).toHaveLength(2);
   });
 
-  it('signs in as the chosen member of a shared address', async () => {
+  it('signs in as the selected member of a shared address', async () => {
     const { server } = await submitEmail();
     const members = [memberFixture, childFixture].map(({ id, name }) => ({
       id,

@@ -1,44 +1,49 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildSponsor, buildStoredImage, pickedFileFixture } from '@dev/fakeServer/fixtures/news';
-import { enterText, press, TestApp } from '@dev/testing/TestApp';
+import { openAdmin } from '@dev/testing/openAdmin';
+import { enterText, press } from '@dev/testing/TestApp';
 import type { Sponsor } from '@stickside/contract';
 
 async function openSponsors(items: Sponsor[]) {
-  const app = new TestApp({ member: { isAdmin: true } });
+  const app = await openAdmin();
   app.server.respond('listSponsors', { items });
-  app.server.respond('getAdminOverview', {
-    remainingSteps: [],
-    teamCount: 1,
-    memberCount: 1,
-    locationCount: 1,
-  });
-  await app.launch();
-  await press('More');
-  await press(/^Admin/);
   await press(/^Sponsors/);
   return app;
 }
 
+async function fillNewSponsorForm(sponsor: Sponsor, banner = buildStoredImage()) {
+  const app = await openSponsors([]);
+  app.services.filePicker.pickedFile = pickedFileFixture;
+  app.server.respond('uploadFile', banner);
+  app.server.respond('createSponsor', sponsor);
+  await press('Add a sponsor');
+  await enterText('Name', sponsor.name);
+  await enterText('Website', sponsor.linkUrl);
+  await press('Choose an image');
+  return app;
+}
+
 describe('sponsors', () => {
-  it('adds a sponsor with its banner, and lists it', async () => {
-    const app = await openSponsors([]);
+  it('creates a sponsor with its banner', async () => {
     const banner = buildStoredImage();
     const sponsor = buildSponsor('Bakkerij Smit');
-    app.services.filePicker.pickedFile = pickedFileFixture;
-    app.server.respond('uploadFile', banner);
-    app.server.respond('createSponsor', sponsor);
-    app.server.respond('listSponsors', { items: [sponsor] });
-    await press('Add a sponsor');
-    await enterText('Name', sponsor.name);
-    await enterText('Website', sponsor.linkUrl);
-    await press('Choose an image');
+    const app = await fillNewSponsorForm(sponsor, banner);
 
     await press('Save');
 
     expect(app.server.getRequests('createSponsor')).toMatchObject([
       { body: { name: sponsor.name, linkUrl: sponsor.linkUrl, imageFileId: banner.id } },
     ]);
+  });
+
+  it('lists a created sponsor', async () => {
+    const sponsor = buildSponsor('Bakkerij Smit');
+    const app = await fillNewSponsorForm(sponsor);
+    app.server.respond('listSponsors', { items: [sponsor] });
+
+    await press('Save');
+
     expect(await screen.findByText('Bakkerij Smit')).toBeVisible();
   });
 
@@ -68,7 +73,7 @@ describe('sponsors', () => {
     ]);
   });
 
-  it('deletes a sponsor after asking', async () => {
+  it('deletes a sponsor after a confirmation', async () => {
     const app = await openSponsors([buildSponsor()]);
     app.server.respond('deleteSponsor', undefined);
     app.server.respond('listSponsors', { items: [] });

@@ -82,7 +82,7 @@ describe('updating standings', () => {
     ['Won', '201', /at most 200/],
     ['Goals for', '2,5', /whole number/],
     ['Points deducted', '1000', /at most 999/],
-  ])('refuses %s "%s"', async (label, text, expectedError) => {
+  ])('rejects %s "%s"', async (label, text, expectedError) => {
     const { server } = await openForm();
     await press(/Kievit D1/);
 
@@ -93,7 +93,7 @@ describe('updating standings', () => {
     expect(getSavedRows(server)).toBeUndefined();
   });
 
-  it('keeps the typed values when offline', async () => {
+  it('keeps the field values when offline', async () => {
     const { services } = await openForm();
     await press(/Kievit D1/);
     await enterText('Won', '7');

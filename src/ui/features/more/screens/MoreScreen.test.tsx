@@ -42,6 +42,12 @@ async function selectLanguage(name: string) {
   await press(name, 'radio');
 }
 
+it('shows the app version', async () => {
+  await launchMore();
+
+  expect(screen.getByText('Stickside version 1.0.0')).toBeVisible();
+});
+
 describe('the rows', () => {
   it('are all shown, in order, to an admin of a club with every module', async () => {
     await launchMore({
@@ -50,10 +56,9 @@ describe('the rows', () => {
     });
 
     expect(getRowTitles()).toEqual(rowTitles);
-    expect(screen.getByText('Stickside version 1.0.0')).toBeVisible();
   });
 
-  it('omit what a member without a team, modules or admin rights cannot open', async () => {
+  it('exclude those that need a team, a module or `isAdmin`', async () => {
     await launchMore({ member: { familyRoles: [] } });
 
     expect(getRowTitles()).toEqual([
@@ -66,7 +71,7 @@ describe('the rows', () => {
     ]);
   });
 
-  it("follow the club's modules at the next refresh", async () => {
+  it('include newly enabled modules after a refresh', async () => {
     const app = await launchMore();
     const club = { ...clubFixture, modules: allModules };
     app.server.respond('getHome', { club, member: memberFixture, items: [], unknownTeamIds: [] });
@@ -97,7 +102,7 @@ describe('the rows', () => {
     expect(screen.getByText('3 new')).toBeVisible();
   });
 
-  it('count the unread messages again after a refresh', async () => {
+  it('update the unread count after a refresh', async () => {
     const app = await launchMore({ club: { modules: allModules } });
     app.server.respond('listConversations', { items: [], totalUnreadCount: 0 });
 
@@ -145,7 +150,7 @@ describe('a guest', () => {
 });
 
 describe('the language', () => {
-  it('stays as chosen after a restart', async () => {
+  it('persists across a restart', async () => {
     const app = await launchMore();
     await selectLanguage('Nederlands');
 
@@ -154,7 +159,7 @@ describe('the language', () => {
     expect(screen.getByRole('heading', { name: 'Jouw agenda' })).toBeVisible();
   });
 
-  it('can follow the device again', async () => {
+  it("can be reset to the device's language", async () => {
     await launchMore();
     await selectLanguage('Nederlands');
 
@@ -172,7 +177,7 @@ describe('the language', () => {
     expect(app.server.getRequests('updateMe')).toMatchObject([{ body: { language: 'nl' } }]);
   });
 
-  it('is sent when the connection returns', async () => {
+  it('is sent after reconnecting', async () => {
     const app = await launchMore();
     act(() => app.services.network.setConnected(false));
     await selectLanguage('Nederlands');
@@ -183,7 +188,7 @@ describe('the language', () => {
     expect(app.server.getRequests('updateMe')[0]).toMatchObject({ body: { language: 'nl' } });
   });
 
-  it('shows no error, and does not loop, when the server refuses it', async () => {
+  it('is dropped without an error or a retry after a 403', async () => {
     const app = await launchMore();
     app.server.fail('updateMe', 'forbidden');
 

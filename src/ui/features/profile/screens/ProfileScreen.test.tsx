@@ -7,7 +7,7 @@ import { enterText, press, setSwitch, TestApp } from '@dev/testing/TestApp';
 async function openProfile(member = {}) {
   const app = new TestApp({ member: { children: [childFixture], ...member } });
   await app.launch();
-  // Whatever changes on screen then comes from a write's response.
+  // With `getHome` pending, only a mutation's response can update the session.
   app.server.hang('getHome');
   app.server.respond('updateMember', ({ params, body }) =>
     buildPlayerProfile({ ...params, ...body }),
@@ -27,7 +27,7 @@ describe('hiding contact details', () => {
     expect(screen.getByText('Contact details hidden')).toBeVisible();
   });
 
-  it('moves the switch at once, and claims nothing before the server confirms', async () => {
+  it('updates only the switch while the request is pending', async () => {
     const { server } = await openProfile({ children: [] });
     server.hang('updateMember');
 
@@ -62,7 +62,7 @@ describe('the phone number', () => {
     ['06 8765 4321', '06 8765 4321'],
     ['', 'Not set'],
     ['call me', 'Enter a phone number like 06 12345678.'],
-  ])('"%s" gives "%s"', async (phone, expectedText) => {
+  ])('saving "%s" shows "%s"', async (phone, expectedText) => {
     await openProfile();
     await press(/Phone number/);
 
@@ -93,7 +93,7 @@ describe('a new e-mail address', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/like name@example.org/);
   });
 
-  it('replaces the old one after the code', async () => {
+  it('is saved after the code is verified', async () => {
     await submitEmail();
 
     await enterText('Six-digit code', '123456');
@@ -102,7 +102,7 @@ describe('a new e-mail address', () => {
     expect(screen.queryByLabelText('Six-digit code')).toBeNull();
   });
 
-  it('explains a wrong code', async () => {
+  it('shows the error for `codeIncorrect`', async () => {
     const { server } = await submitEmail();
     server.fail('confirmEmailChange', 'codeIncorrect');
 
@@ -121,7 +121,7 @@ describe('a new e-mail address', () => {
 });
 
 describe("a child's details", () => {
-  it('are sent only where they were edited', async () => {
+  it('are sent without the unchanged fields', async () => {
     const { server } = await openProfile();
     await press(/Fleur's contact details/);
 
@@ -135,7 +135,7 @@ describe("a child's details", () => {
     ]);
   });
 
-  it('are shown once they are no longer hidden', async () => {
+  it('are fetched when `contactHidden` becomes false', async () => {
     const { server } = await openProfile();
     server.respond('getMember', buildPlayerProfile({ email: 'fleur@example.org', phone: null }));
 
@@ -188,7 +188,7 @@ describe('deleting the account', () => {
     expect(await services.tokenStorage.readToken()).toBeNull();
   });
 
-  it('confirms the deletion on Welcome', async () => {
+  it('shows a toast on Welcome', async () => {
     const { server } = await openProfile();
     server.respond('deleteMe', undefined);
 
@@ -197,7 +197,7 @@ describe('deleting the account', () => {
     expect(await screen.findByRole('alert')).toHaveTextContent('Your account has been deleted');
   });
 
-  it('needs a confirmation', async () => {
+  it('sends no request when the confirmation is declined', async () => {
     const { server, services } = await openProfile();
     services.dialogs.isConfirmed = false;
 
@@ -206,7 +206,7 @@ describe('deleting the account', () => {
     expect(server.getRequests('deleteMe')).toEqual([]);
   });
 
-  it('tells the last admin why it is refused', async () => {
+  it('shows the error for `lastAdmin`', async () => {
     const { server } = await openProfile({ isAdmin: true });
     server.fail('deleteMe', 'lastAdmin');
 

@@ -1,0 +1,97 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildClubLocation } from '@dev/fakeServer/fixtures/admin';
+import { openAdmin } from '@dev/testing/openAdmin';
+import { enterText, press } from '@dev/testing/TestApp';
+
+const location = buildClubLocation({ lat: 52.1, lng: 4.28 });
+
+async function openLocations() {
+  const { server } = await openAdmin();
+  server.respond('listLocations', { items: [location], canCreate: true });
+  server.respond('createLocation', location);
+  server.respond('updateLocation', location);
+  await press(/^Locations/);
+  return server;
+}
+
+it('parses the coordinates from a map link', async () => {
+  const server = await openLocations();
+  await press('Add a location');
+  await enterText('Name', 'Sporthal Noord');
+
+  await enterText(/^Coordinates/, 'https://maps.apple.com/?ll=52.16,4.49');
+  await press('Save');
+
+  expect(server.getRequests('createLocation')).toMatchObject([
+    { body: { name: 'Sporthal Noord', lat: 52.16, lng: 4.49, parentId: null } },
+  ]);
+});
+
+it('rejects a link without coordinates', async () => {
+  await openLocations();
+  await press(location.name);
+
+  await enterText(/^Coordinates/, 'https://maps.app.goo.gl/aB3dE6');
+  await press('Save');
+
+  expect(screen.getByText(/^Enter coordinates like/)).toBeVisible();
+});
+
+it('clears both coordinates when the field is emptied', async () => {
+  const server = await openLocations();
+  await press(location.name);
+
+  await enterText(/^Coordinates/, '');
+  await press('Save');
+
+  expect(server.getRequests('updateLocation')).toMatchObject([{ body: { lat: null, lng: null } }]);
+});
+
+it('adds a sub-location from its parent', async () => {
+  const server = await openLocations();
+  await press(location.name);
+
+  await press('Add a sub-location');
+  await enterText('Name', 'Pitch 1');
+  await press('Save');
+
+  expect(server.getRequests('createLocation')).toMatchObject([
+    { body: { name: 'Pitch 1', parentId: location.id } },
+  ]);
+});
+
+it('shows `activityLinks` as kept, not as deleted dependents', async () => {
+  const server = await openLocations();
+  server.respond('getLocationDeletionImpact', {
+    canDelete: true,
+    dependents: [{ kind: 'activityLinks', count: 4 }],
+    blockers: [],
+  });
+  await press(location.name);
+
+  await press('Delete location');
+
+  expect(screen.getByText(/Nothing else goes with it/)).toBeVisible();
+  expect(screen.getByText('4 activities stay, but lose this location.')).toBeVisible();
+});
+
+it('returns to the list after deleting an edited location', async () => {
+  const app = await openAdmin();
+  app.services.dialogs.isConfirmed = false;
+  app.server.respond('listLocations', { items: [location], canCreate: true });
+  app.server.respond('getLocationDeletionImpact', {
+    canDelete: true,
+    dependents: [],
+    blockers: [],
+  });
+  app.server.respond('deleteLocation', undefined);
+  await press(/^Locations/);
+  await press(location.name);
+  await enterText('Name', 'Sportpark');
+
+  await press('Delete location');
+  await press('Delete for good');
+
+  expect(screen.getByRole('heading', { name: 'Locations' })).toBeVisible();
+});

@@ -1,0 +1,201 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { childFixture, memberFixture, teamFixture } from '@dev/fakeServer/fixtures/session';
+import { buildPlayerProfile, buildTeam } from '@dev/fakeServer/fixtures/teams';
+import { openAdmin } from '@dev/testing/openAdmin';
+import { advanceTimers, enterText, press, setSwitch } from '@dev/testing/TestApp';
+
+const member = buildPlayerProfile({
+  status: 'active',
+  isAdmin: false,
+  canEdit: true,
+  parents: [],
+  children: [childFixture],
+});
+
+async function openMembers(profile = member) {
+  const app = await openAdmin();
+  app.server.respond('listMembers', ({ query }) => ({ items: query.search ? [] : [profile] }));
+  app.server.respond('getMember', profile);
+  app.server.respond('updateMember', ({ body }) => ({ ...profile, ...body }));
+  await press(/^Members/);
+  return app;
+}
+
+async function openMember(profile = member) {
+  const app = await openMembers(profile);
+  await press(new RegExp(profile.name));
+  return app;
+}
+
+it('searches on the server', async () => {
+  await openMembers();
+
+  await enterText('Search', 'Zoë');
+  await advanceTimers(300);
+
+  expect(await screen.findByText(/Nothing found for “Zoë”/)).toBeVisible();
+});
+
+it('retries a create with the same id', async () => {
+  const { server } = await openMembers();
+  server.fail('createMember', 'internal');
+  await press('Add a member');
+  await enterText('Name', 'Isa Smit');
+  await setSwitch('Club admin', true);
+
+  await press('Save');
+  await press('Save');
+
+  const [firstRequest, secondRequest] = server.getRequests('createMember');
+  expect(firstRequest?.body).toMatchObject({
+    id: expect.any(String),
+    name: 'Isa Smit',
+    isAdmin: true,
+  });
+  expect(secondRequest).toEqual(firstRequest);
+});
+
+it('shows a field error for a duplicate member number', async () => {
+  const { server } = await openMember();
+  server.fail('updateMember', 'invalidInput', { fieldErrors: { memberNumber: 'duplicate' } });
+  await press('Edit member');
+
+  await enterText('Member number', '1001');
+  await press('Save');
+
+  expect(screen.getByText('This is already in use.')).toBeVisible();
+});
+
+it('sends no contact details when hidden ones are left empty', async () => {
+  const { server } = await openMember({
+    ...member,
+    contactHidden: true,
+    email: undefined,
+    phone: undefined,
+  });
+  await press('Edit member');
+
+  await enterText('Name', 'Noor de Bakker');
+  await press('Save');
+
+  expect(server.getRequests('updateMember')[0]?.body).toEqual({ name: 'Noor de Bakker' });
+});
+
+it('closes the admin screens when the user clears their own `isAdmin`', async () => {
+  const { services } = await openMember({ ...member, id: memberFixture.id, isAdmin: true });
+  await press('Edit member');
+
+  await setSwitch('Club admin', false);
+  await press('Save');
+
+  expect(services.dialogs.confirmations).toMatchObject([{ title: 'Stop being an admin?' }]);
+  expect(screen.getByRole('heading', { name: 'More' })).toBeVisible();
+});
+
+it('adds the member to a team', async () => {
+  const { server } = await openMember({ ...member, teams: [] });
+  server.respond('listTeams', { items: [buildTeam(teamFixture)] });
+  await press('Add to a team');
+
+  await press(/^Team:/);
+  await press(/Dames 2/, 'radio');
+  await press('Add to team');
+
+  expect(server.getRequests('addTeamRole')).toMatchObject([
+    { params: { id: teamFixture.id }, body: { memberId: member.id, role: 'player' } },
+  ]);
+});
+
+it('links a parent', async () => {
+  const { server } = await openMember();
+  const parent = buildPlayerProfile({ name: 'Anouk Bakker' });
+  server.respond('listMembers', { items: [parent] });
+  await press('Add a parent');
+
+  await press(/^Parent of Noor Bakker/);
+  await press(/Anouk Bakker/, 'radio');
+  await press('Save');
+
+  expect(server.getRequests('createParentLink')).toMatchObject([
+    { body: { parentId: parent.id, childId: member.id } },
+  ]);
+});
+
+it('excludes the member and linked relatives from the relative picker', async () => {
+  const { server } = await openMember();
+  const candidates = [childFixture, { name: 'Anouk Bakker' }].map(buildPlayerProfile);
+  server.respond('listMembers', { items: [member, ...candidates] });
+  await press('Add a child');
+
+  await press(/^Child of Noor Bakker/);
+
+  expect(screen.getByRole('radio')).toHaveTextContent(/Anouk Bakker/);
+});
+
+it('does not request a member after deleting them', async () => {
+  const { server } = await openMember();
+  server.respond('getMemberDeletionImpact', { canDelete: true, dependents: [], blockers: [] });
+  server.respond('deleteMember', undefined);
+  await press('Delete member');
+
+  await press('Delete for good');
+
+  expect(screen.getByRole('heading', { name: 'Members' })).toBeVisible();
+  expect(server.getRequests('getMember')).toHaveLength(1);
+});
+
+it('omits the deactivation section for a deactivated member', async () => {
+  await openMember({ ...member, status: 'deactivated' });
+
+  expect(screen.getByText('Delete member')).toBeVisible();
+  expect(screen.queryByText('Leaving the club?')).toBeNull();
+});
+
+it('unlinks a child', async () => {
+  const { server } = await openMember();
+
+  await press('Unlink Fleur Visser');
+
+  expect(server.getRequests('deleteParentLink')).toMatchObject([
+    { params: { parentId: member.id, childId: childFixture.id } },
+  ]);
+});
+
+it('reactivates a deactivated member before `getMember` is refetched', async () => {
+  const { server } = await openMember();
+  server.hang('getMember');
+  server.respond('deactivateMember', { ...member, status: 'deactivated' });
+
+  await press(/^Deactivate/);
+  await press('Reactivate');
+
+  expect(server.getRequests('reactivateMember')).toMatchObject([{ params: { id: member.id } }]);
+});
+
+it('returns to the list after anonymising', async () => {
+  const { server } = await openMember();
+  server.respond('anonymizeMember', undefined);
+
+  await press(/^Anonymise/);
+
+  expect(screen.getByRole('heading', { name: 'Members' })).toBeVisible();
+});
+
+it('sends no `anonymizeMember` when the confirmation is declined', async () => {
+  const { server, services } = await openMember();
+  services.dialogs.isConfirmed = false;
+
+  await press(/^Anonymise/);
+
+  expect(server.getRequests('anonymizeMember')).toEqual([]);
+});
+
+it('shows an error for a change while offline', async () => {
+  const { services } = await openMember();
+  act(() => services.network.setConnected(false));
+
+  await press(/^Deactivate/);
+
+  expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
+});
