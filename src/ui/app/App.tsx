@@ -4,7 +4,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { loadRuntime, type Runtime } from '@data/Runtime';
 import type { Services } from '@domain/services/Services';
 
-import { AppNavigator } from './AppNavigator';
+import { AppNavigation } from './AppNavigation';
 import { RuntimeProviders } from './RuntimeProviders';
 
 /** The launch screen covers the app until the device's storage has been read. */
@@ -17,7 +17,7 @@ export function App({ services }: { services: Services }): ReactNode {
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {runtime && (
         <RuntimeProviders runtime={runtime}>
-          <AppNavigator />
+          <AppNavigation />
         </RuntimeProviders>
       )}
     </SafeAreaProvider>

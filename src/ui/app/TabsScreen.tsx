@@ -3,32 +3,60 @@ import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { CalendarSyncTask } from '@ui/features/calendar/components/CalendarSyncTask';
+import { ClubScreen } from '@ui/features/club/screens/ClubScreen';
+import { HomeScreen } from '@ui/features/home/screens/HomeScreen';
+import { LanguageSyncTask } from '@ui/features/more/components/LanguageSyncTask';
+import { MoreScreen } from '@ui/features/more/screens/MoreScreen';
+import { NewsScreen } from '@ui/features/news/screens/NewsScreen';
+import { PushTask } from '@ui/features/notifications/components/PushTask';
+import { TeamsScreen } from '@ui/features/teams/screens/TeamsScreen';
 import { Icon, type IconName } from '@ui/shared/components';
-import type { TabParamList } from '@ui/shared/navigation';
+import { listScreenNames, type TabParamList } from '@ui/shared/navigation';
 import { textStyles, usePalette } from '@ui/shared/theme';
 
-import { features } from './features';
 import { renderInErrorBoundary } from './ScreenErrorBoundary';
 
-type TabName = keyof TabParamList;
+interface TabDefinition {
+  getComponent: () => ComponentType;
+  activeIcon: IconName;
+  icon: IconName;
+}
 
 const tabBarHeight = 56;
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
-const tabIcons: Record<TabName, { active: IconName; inactive: IconName }> = {
-  Home: { active: 'home-variant', inactive: 'home-variant-outline' },
-  News: { active: 'newspaper-variant', inactive: 'newspaper-variant-outline' },
-  Teams: { active: 'account-group', inactive: 'account-group-outline' },
-  Club: { active: 'flag-variant', inactive: 'flag-variant-outline' },
-  More: { active: 'dots-horizontal-circle', inactive: 'dots-horizontal-circle-outline' },
+/** In the order of the tab bar. */
+const tabs: Record<keyof TabParamList, TabDefinition> = {
+  Home: {
+    getComponent: () => HomeScreen,
+    activeIcon: 'home-variant',
+    icon: 'home-variant-outline',
+  },
+  News: {
+    getComponent: () => NewsScreen,
+    activeIcon: 'newspaper-variant',
+    icon: 'newspaper-variant-outline',
+  },
+  Teams: {
+    getComponent: () => TeamsScreen,
+    activeIcon: 'account-group',
+    icon: 'account-group-outline',
+  },
+  Club: {
+    getComponent: () => ClubScreen,
+    activeIcon: 'flag-variant',
+    icon: 'flag-variant-outline',
+  },
+  More: {
+    getComponent: () => MoreScreen,
+    activeIcon: 'dots-horizontal-circle',
+    icon: 'dots-horizontal-circle-outline',
+  },
 };
 
-const tabEntries = features.flatMap(feature => Object.entries(feature.tabs ?? {})) as [
-  TabName,
-  () => ComponentType,
-][];
-
+/** Stays mounted for the whole member or guest session, so it also mounts the session's tasks. */
 export function TabsScreen(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
@@ -48,17 +76,19 @@ export function TabsScreen(): ReactNode {
           tabBarStyle: { height: tabBarHeight + bottom },
           tabBarIcon: ({ focused }) =>
             focused ? (
-              <Icon name={tabIcons[route.name].active} color="primary" />
+              <Icon name={tabs[route.name].activeIcon} color="primary" />
             ) : (
-              <Icon name={tabIcons[route.name].inactive} />
+              <Icon name={tabs[route.name].icon} />
             ),
         })}
       >
-        {tabEntries.map(([name, getComponent]) => (
-          <Tabs.Screen key={name} name={name} getComponent={getComponent} />
+        {listScreenNames(tabs).map(name => (
+          <Tabs.Screen key={name} name={name} getComponent={tabs[name].getComponent} />
         ))}
       </Tabs.Navigator>
-      {features.map(({ SessionTask }, index) => SessionTask && <SessionTask key={index} />)}
+      <LanguageSyncTask />
+      <PushTask />
+      <CalendarSyncTask />
     </>
   );
 }

@@ -177,6 +177,21 @@ describe('a tapped notification', () => {
     expect(screen.getByRole('heading', { name: 'Your agenda' })).toBeVisible();
   });
 
+  it('pushes a second screen for another item of the same type', async () => {
+    const { services, server } = await launchApp();
+    const otherItem = buildNewsItem({ body: 'Other text' });
+    server.respond('getNewsItem', ({ params }) =>
+      params.id === otherItem.id ? otherItem : newsItem,
+    );
+    await emitEvent(() => services.push.openNotification(newsTarget));
+
+    await emitEvent(() => services.push.openNotification({ type: 'news', id: otherItem.id }));
+    await screen.findByText(otherItem.body);
+    await press('Back');
+
+    expect(screen.getByText(newsItem.body)).toBeVisible();
+  });
+
   it.each(['event', 'conversation'] as const)('opens no %s for a guest', async type => {
     const { services } = await launchApp({ user: 'guest' });
 

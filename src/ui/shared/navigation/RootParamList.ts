@@ -3,14 +3,15 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   ActivitySummary,
   Club,
+  MemberChoice,
+  MemberProfile,
+  MemberSummary,
   NewsSummary,
   Sponsor,
   StoredFile,
-  MemberChoice,
+  TeamDetail,
   TeamReference,
 } from '@stickside/contract';
-
-import type { AdminParamList } from './AdminParamList';
 
 export type ClubTab = 'agenda' | 'results' | 'trainings' | 'info';
 
@@ -35,7 +36,8 @@ interface ActivityFormParams {
   day?: string;
 }
 
-export type RootParamList = AdminParamList & {
+/** A form without its row or `id` creates one. */
+export type RootParamList = {
   Welcome: undefined;
   ClubPicker: undefined;
   SignInEmail: undefined;
@@ -72,6 +74,19 @@ export type RootParamList = AdminParamList & {
   Food: undefined;
   Sponsors: undefined;
   SponsorForm: { sponsor?: Sponsor };
+  Admin: undefined;
+  ClubSettings: undefined;
+  AdminTeams: undefined;
+  /** `team` fills the header while the members load. */
+  AdminTeam: { team: TeamReference };
+  TeamForm: { team?: TeamDetail };
+  AdminMembers: undefined;
+  AdminMember: { member: MemberSummary };
+  MemberForm: { member?: MemberProfile };
+  AdminLocations: undefined;
+  LocationForm: { id?: string; parentId?: string };
+  AdminMatches: undefined;
+  CancelActivities: undefined;
   Poules: undefined;
   Import: { kind: 'members' | 'matches' } | { kind: 'poule'; pouleId: string };
 };

@@ -1,2 +1,3 @@
 export type * from './RootParamList';
 export * from './screens';
+export * from './useOpenPath';

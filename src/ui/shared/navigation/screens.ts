@@ -3,26 +3,14 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 
 import type { ActivityType } from '@stickside/contract';
 
-import type { RootParamList, TabParamList } from './RootParamList';
+import type { RootParamList } from './RootParamList';
 
 export type ScreenName = keyof RootParamList;
 
 export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<RootParamList, Name>;
-
-/**
- * What a feature adds to the app. Screens are given as getters: Metro inlines imports, so a
- * screen's code is evaluated when it first opens.
- */
-export interface Feature {
-  screens?: { [Name in ScreenName]?: () => ComponentType<ScreenProps<Name>> };
-  tabs?: { [Name in keyof TabParamList]?: () => ComponentType };
-  /** Mounted for as long as a member or guest session lasts. */
-  SessionTask?: ComponentType;
-}
 
 export const detailScreenNames = {
   match: 'MatchDetail',
@@ -32,4 +20,11 @@ export const detailScreenNames = {
 
 export function useRootNavigation(): NativeStackNavigationProp<RootParamList> {
   return useNavigation();
+}
+
+/** Returns the keys of a navigator's `screens` with their type, which `Object.keys` widens to string. */
+export function listScreenNames<Name extends string>(screens: Record<Name, unknown>): Name[] {
+  const names: Name[] = [];
+  for (const name in screens) names.push(name);
+  return names;
 }

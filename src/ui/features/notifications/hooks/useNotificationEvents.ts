@@ -1,20 +1,13 @@
-import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { invalidateRoutes } from '@data/query/routeQueries';
 import type { NotificationTarget, RouteName } from '@stickside/contract';
 import { useToast } from '@ui/shared/feedback';
-import { detailScreenNames, useRootNavigation } from '@ui/shared/navigation';
+import { useOpenPath } from '@ui/shared/navigation';
 import { useRuntime, useSession } from '@ui/shared/runtime';
 
 type TargetType = NotificationTarget['type'];
-
-const screenNames = {
-  ...detailScreenNames,
-  news: 'NewsDetail',
-  conversation: 'Conversation',
-} as const;
 
 const memberOnlyTypes: TargetType[] = ['event', 'conversation'];
 
@@ -27,26 +20,17 @@ const affectedRouteNames: Partial<Record<TargetType, RouteName[]>> = {
 /** Refreshes the data that a notification concerns, and opens its screen when it is tapped. */
 export function useNotificationEvents(): void {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const openPath = useOpenPath();
   const { services, queryClient } = useRuntime();
   const { member } = useSession();
   const { showToast } = useToast();
 
   const openTarget = useEffectEvent(({ type, id }: NotificationTarget) => {
-    if (type === 'agenda') {
-      navigation.popTo('Tabs', { screen: 'Home' });
-      return;
-    }
     if (!member && memberOnlyTypes.includes(type)) {
       showToast({ kind: 'error', message: t('notifications.signInToOpen') });
       return;
     }
-    const idParamName = type === 'conversation' ? 'teamId' : 'id';
-    const topRoute = navigation.getState().routes.at(-1);
-    const topParams: Record<string, unknown> = { ...topRoute?.params };
-    if (topRoute?.name === screenNames[type] && topParams[idParamName] === id) return;
-    // `navigate` would reuse a screen of the same name, with another item's draft in it.
-    navigation.dispatch(StackActions.push(screenNames[type], { [idParamName]: id }));
+    openPath(type === 'agenda' ? '/agenda' : `/${type}/${id}`);
   });
 
   useEffect(() => {

@@ -1,0 +1,141 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ComponentType, ReactNode } from 'react';
+
+import { AdminLocationsScreen } from '@ui/features/admin/screens/AdminLocationsScreen';
+import { AdminMatchesScreen } from '@ui/features/admin/screens/AdminMatchesScreen';
+import { AdminMemberScreen } from '@ui/features/admin/screens/AdminMemberScreen';
+import { AdminMembersScreen } from '@ui/features/admin/screens/AdminMembersScreen';
+import { AdminScreen } from '@ui/features/admin/screens/AdminScreen';
+import { AdminTeamScreen } from '@ui/features/admin/screens/AdminTeamScreen';
+import { AdminTeamsScreen } from '@ui/features/admin/screens/AdminTeamsScreen';
+import { CancelActivitiesScreen } from '@ui/features/admin/screens/CancelActivitiesScreen';
+import { ClubSettingsScreen } from '@ui/features/admin/screens/ClubSettingsScreen';
+import { LocationFormScreen } from '@ui/features/admin/screens/LocationFormScreen';
+import { MemberFormScreen } from '@ui/features/admin/screens/MemberFormScreen';
+import { PoulesScreen } from '@ui/features/admin/screens/PoulesScreen';
+import { TeamFormScreen } from '@ui/features/admin/screens/TeamFormScreen';
+import { AttachmentViewerScreen } from '@ui/features/attachments/screens/AttachmentViewerScreen';
+import { EventDetailScreen } from '@ui/features/events/screens/EventDetailScreen';
+import { EventFormScreen } from '@ui/features/events/screens/EventFormScreen';
+import { FoodScreen } from '@ui/features/food/screens/FoodScreen';
+import { ContractFormScreen } from '@ui/features/hours/screens/ContractFormScreen';
+import { ContractScreen } from '@ui/features/hours/screens/ContractScreen';
+import { ContractsScreen } from '@ui/features/hours/screens/ContractsScreen';
+import { ImportScreen } from '@ui/features/imports/screens/ImportScreen';
+import { MatchDetailScreen } from '@ui/features/matches/screens/MatchDetailScreen';
+import { MatchFormScreen } from '@ui/features/matches/screens/MatchFormScreen';
+import { ConversationScreen } from '@ui/features/messages/screens/ConversationScreen';
+import { ConversationsScreen } from '@ui/features/messages/screens/ConversationsScreen';
+import { ReportedMessagesScreen } from '@ui/features/messages/screens/ReportedMessagesScreen';
+import { NationalNewsScreen } from '@ui/features/news/screens/NationalNewsScreen';
+import { NewsDetailScreen } from '@ui/features/news/screens/NewsDetailScreen';
+import { NewsFormScreen } from '@ui/features/news/screens/NewsFormScreen';
+import { NotificationSettingsScreen } from '@ui/features/notifications/screens/NotificationSettingsScreen';
+import { PotHistoryScreen } from '@ui/features/pot/screens/PotHistoryScreen';
+import { PotScreen } from '@ui/features/pot/screens/PotScreen';
+import { PlayerProfileScreen } from '@ui/features/profile/screens/PlayerProfileScreen';
+import { ProfileScreen } from '@ui/features/profile/screens/ProfileScreen';
+import { SignInCodeScreen } from '@ui/features/signIn/screens/SignInCodeScreen';
+import { SignInEmailScreen } from '@ui/features/signIn/screens/SignInEmailScreen';
+import { SignInMemberScreen } from '@ui/features/signIn/screens/SignInMemberScreen';
+import { SponsorFormScreen } from '@ui/features/sponsors/screens/SponsorFormScreen';
+import { SponsorsScreen } from '@ui/features/sponsors/screens/SponsorsScreen';
+import { StandingsFormScreen } from '@ui/features/standings/screens/StandingsFormScreen';
+import { FavouritesScreen } from '@ui/features/teams/screens/FavouritesScreen';
+import { TeamScreen } from '@ui/features/teams/screens/TeamScreen';
+import { TrainingDetailScreen } from '@ui/features/trainings/screens/TrainingDetailScreen';
+import { TrainingFormScreen } from '@ui/features/trainings/screens/TrainingFormScreen';
+import { ClubPickerScreen } from '@ui/features/welcome/screens/ClubPickerScreen';
+import { WelcomeScreen } from '@ui/features/welcome/screens/WelcomeScreen';
+import {
+  listScreenNames,
+  type RootParamList,
+  type ScreenName,
+  type ScreenProps,
+} from '@ui/shared/navigation';
+
+import { renderInErrorBoundary } from './ScreenErrorBoundary';
+import { TabsScreen } from './TabsScreen';
+
+const RootStack = createNativeStackNavigator<RootParamList>();
+
+/**
+ * The type requires a component with matching params for each name in `RootParamList`. Metro
+ * inlines imports, so a getter evaluates its screen's module when that screen first opens.
+ */
+const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Name>> } = {
+  Tabs: () => TabsScreen,
+  Welcome: () => WelcomeScreen,
+  ClubPicker: () => ClubPickerScreen,
+  SignInEmail: () => SignInEmailScreen,
+  SignInCode: () => SignInCodeScreen,
+  SignInMember: () => SignInMemberScreen,
+  Favourites: () => FavouritesScreen,
+  Team: () => TeamScreen,
+  StandingsForm: () => StandingsFormScreen,
+  PlayerProfile: () => PlayerProfileScreen,
+  Profile: () => ProfileScreen,
+  MatchDetail: () => MatchDetailScreen,
+  MatchForm: () => MatchFormScreen,
+  TrainingDetail: () => TrainingDetailScreen,
+  TrainingForm: () => TrainingFormScreen,
+  EventDetail: () => EventDetailScreen,
+  EventForm: () => EventFormScreen,
+  NewsDetail: () => NewsDetailScreen,
+  NewsForm: () => NewsFormScreen,
+  NationalNews: () => NationalNewsScreen,
+  AttachmentViewer: () => AttachmentViewerScreen,
+  NotificationSettings: () => NotificationSettingsScreen,
+  Pot: () => PotScreen,
+  PotHistory: () => PotHistoryScreen,
+  Contracts: () => ContractsScreen,
+  Contract: () => ContractScreen,
+  ContractForm: () => ContractFormScreen,
+  Conversations: () => ConversationsScreen,
+  Conversation: () => ConversationScreen,
+  ReportedMessages: () => ReportedMessagesScreen,
+  Food: () => FoodScreen,
+  Sponsors: () => SponsorsScreen,
+  SponsorForm: () => SponsorFormScreen,
+  Admin: () => AdminScreen,
+  ClubSettings: () => ClubSettingsScreen,
+  AdminTeams: () => AdminTeamsScreen,
+  AdminTeam: () => AdminTeamScreen,
+  Poules: () => PoulesScreen,
+  TeamForm: () => TeamFormScreen,
+  AdminMembers: () => AdminMembersScreen,
+  AdminMember: () => AdminMemberScreen,
+  MemberForm: () => MemberFormScreen,
+  AdminLocations: () => AdminLocationsScreen,
+  LocationForm: () => LocationFormScreen,
+  AdminMatches: () => AdminMatchesScreen,
+  CancelActivities: () => CancelActivitiesScreen,
+  Import: () => ImportScreen,
+};
+
+function renderScreen<Name extends ScreenName>(
+  name: Name,
+  getComponent: (typeof screenGetters)[Name],
+): ReactNode {
+  return (
+    <RootStack.Screen
+      key={name}
+      name={name}
+      getComponent={getComponent}
+      // From iOS 26 a swipe anywhere goes back, which conflicts with the gallery's paging gesture.
+      options={name === 'AttachmentViewer' ? { fullScreenGestureEnabled: false } : undefined}
+    />
+  );
+}
+
+export function RootNavigator({ hasSession }: { hasSession: boolean }): ReactNode {
+  return (
+    <RootStack.Navigator
+      initialRouteName={hasSession ? 'Tabs' : 'Welcome'}
+      screenOptions={{ headerShown: false }}
+      screenLayout={renderInErrorBoundary}
+    >
+      {listScreenNames(screenGetters).map(name => renderScreen(name, screenGetters[name]))}
+    </RootStack.Navigator>
+  );
+}

@@ -1,7 +1,0 @@
-import type { Feature } from '@ui/shared/navigation';
-
-import { AttachmentViewerScreen } from './screens/AttachmentViewerScreen';
-
-export const attachmentsFeature: Feature = {
-  screens: { AttachmentViewer: () => AttachmentViewerScreen },
-};

@@ -1,8 +1,0 @@
-import type { Feature } from '@ui/shared/navigation';
-
-import { TrainingDetailScreen } from './screens/TrainingDetailScreen';
-import { TrainingFormScreen } from './screens/TrainingFormScreen';
-
-export const trainingsFeature: Feature = {
-  screens: { TrainingDetail: () => TrainingDetailScreen, TrainingForm: () => TrainingFormScreen },
-};

@@ -1,8 +1,0 @@
-import type { Feature } from '@ui/shared/navigation';
-
-import { ClubPickerScreen } from './screens/ClubPickerScreen';
-import { WelcomeScreen } from './screens/WelcomeScreen';
-
-export const welcomeFeature: Feature = {
-  screens: { Welcome: () => WelcomeScreen, ClubPicker: () => ClubPickerScreen },
-};
