@@ -5,7 +5,7 @@ import path from 'node:path';
 
 const projectDirectory = path.resolve(import.meta.dirname, '..');
 const outputDirectory = path.join(projectDirectory, 'build');
-const bytecodeTargetBytes = 5_000_000;
+const bytecodeTargetBytes = 5_600_000;
 
 function resolvePackageFile(packageName: string, filePath: string): string {
   const manifestPath = createRequire(import.meta.url).resolve(`${packageName}/package.json`);

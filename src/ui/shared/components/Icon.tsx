@@ -1,17 +1,14 @@
-import { createIconSet } from '@react-native-vector-icons/common';
+// The `static` entry uses the font that the native builds link, and bundles no second copy.
+import {
+  MaterialDesignIcons,
+  type MaterialDesignIconsIconName,
+} from '@react-native-vector-icons/material-design-icons/static';
 import type { ReactNode } from 'react';
 
 import { usePalette, type ColorName } from '../theme';
-import { iconGlyphs } from './iconGlyphs';
 import { StickAndBall } from './StickAndBall';
 
-// The native builds get this font from `@react-native-vector-icons/material-design-icons`.
-const FontIcon = createIconSet(iconGlyphs, {
-  postScriptName: 'MaterialDesignIcons',
-  fontFileName: 'MaterialDesignIcons.ttf',
-});
-
-export type IconName = keyof typeof iconGlyphs | 'stick-and-ball';
+export type IconName = MaterialDesignIconsIconName | 'stick-and-ball';
 
 interface IconProps {
   name: IconName;
@@ -28,5 +25,5 @@ export function Icon({ name, size = 24, color = 'textMuted', label }: IconProps)
   const accessibilityProps = label
     ? ({ role: 'img', 'aria-label': label } as const)
     : { 'aria-hidden': true };
-  return <FontIcon name={name} size={size} color={colorValue} {...accessibilityProps} />;
+  return <MaterialDesignIcons name={name} size={size} color={colorValue} {...accessibilityProps} />;
 }
