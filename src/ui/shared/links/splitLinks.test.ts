@@ -30,11 +30,18 @@ describe('splitLinks', () => {
     'file:///photos/team.jpg',
     'We won 0-3 on 07-03-2027 10:30',
     'From 07-03-2027 10 teams play',
+    'Closed 07-03-2027 - 09-03-2027',
+    'Code A0612345678',
     'Pay to NL91 ABNA 0417 1643 00',
+    'Pay to NL91 ABNA 0417 1643 00 (07-03-2027)',
     'Order 012345678901234',
     'Member 1234567890',
   ])('finds no link in %s', text => {
     expect(getUrls(text)).toEqual([]);
+  });
+
+  it('finds each of several phone numbers', () => {
+    expect(getUrls('0612345678 or 020-1234567')).toEqual(['tel:0612345678', 'tel:0201234567']);
   });
 
   it('keeps every character of the text', () => {

@@ -1,40 +1,39 @@
-import { tokenize, type MultiToken } from 'linkifyjs';
+import { tokenize } from 'linkifyjs';
 
 import { buildPhoneUrl } from '@domain/buildPhoneUrl';
 
-import { phoneTokenType, registerPhonePlugin } from './registerPhonePlugin';
-
-registerPhonePlugin();
-
 const allowedUrlPattern = /^(https?:\/\/|mailto:)\S+$/i;
-const datePattern = /^\d\d-\d\d?-\d{4}\b/;
-const ibanPrefixPattern = /[A-Z]{2}\d\d ?[A-Z]{4} $/i;
-const ibanPrefixLength = 10;
-const continuedNumberPattern = /^(\w|[:.,]\d)/;
+
+/** "0" and 9 or 10 digits. */
+const nationalNumber = /\b0\d(?:[ ()-]*\d){8}\d?/.source;
+/** "+" and 10 to 15 digits. */
+const internationalNumber = /\+\d(?:[ ()-]*\d){9,10}\d{0,4}/.source;
+const notInDate = /(?<!\d-)(?!\d\d-\d\d?-\d{4}\b)/.source;
+const notInIban = /(?<![A-Z]{2}\d\d ?[A-Z]{4} (?:\d{4} )*)/.source;
+const notContinued = /(?!\w|[:.,]\d)/.source;
+
+const phonePattern = new RegExp(
+  `(${notInDate}${notInIban}${nationalNumber}|${internationalNumber})${notContinued}`,
+  'i',
+);
 
 interface TextSegment {
   text: string;
   url?: string;
 }
 
-/** Returns undefined for digits that are part of a date, a bank account or a longer number. */
-function getPhoneUrl(token: MultiToken, text: string): string | undefined {
-  const startIndex = token.startIndex();
-  const endIndex = token.endIndex();
-  const isOtherNumber =
-    datePattern.test(token.v) ||
-    ibanPrefixPattern.test(text.substring(startIndex - ibanPrefixLength, startIndex)) ||
-    continuedNumberPattern.test(text.substring(endIndex, endIndex + 2));
-  return isOtherNumber ? undefined : buildPhoneUrl(token.v);
-}
-
-function getLinkUrl(token: MultiToken, text: string): string | undefined {
-  if (token.t === phoneTokenType) return getPhoneUrl(token, text);
-  const url = token.toHref('https');
-  return token.isLink && allowedUrlPattern.test(url) ? url : undefined;
+function splitPhoneNumbers(plainText: string): TextSegment[] {
+  // `split` returns the pattern's capture group at the odd indices.
+  return plainText
+    .split(phonePattern)
+    .map((text, index) => ({ text, url: index % 2 === 1 ? buildPhoneUrl(text) : undefined }));
 }
 
 /** Splits `text` into segments. Only `http`, `https`, `mailto` and `tel` links get a `url`. */
 export function splitLinks(text: string): TextSegment[] {
-  return tokenize(text).map(token => ({ text: token.v, url: getLinkUrl(token, text) }));
+  return tokenize(text).flatMap(token => {
+    if (!token.isLink) return splitPhoneNumbers(token.toString());
+    const url = token.toHref('https');
+    return { text: token.toString(), url: allowedUrlPattern.test(url) ? url : undefined };
+  });
 }
