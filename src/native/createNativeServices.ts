@@ -28,12 +28,11 @@ import { nativeViews } from './views/nativeViews';
 /** Creates the phone's services and registers their notification handlers. Call it once. */
 export function createNativeServices(): Services {
   const platform: DevicePlatform = Platform.OS === 'ios' ? 'ios' : 'android';
-  const apiBaseUrl = getApiBaseUrl();
   // A separate database, so that clearing the app's keys leaves the adapters' flags intact.
   const installStorage = createAsyncStorage('install');
 
   return {
-    apiBaseUrl,
+    apiBaseUrl: getApiBaseUrl(),
     appVersion: version,
     fetch: (url, init) => fetch(url, init),
     appLifecycle,
@@ -53,7 +52,7 @@ export function createNativeServices(): Services {
     keyValueStorage: createAsyncStorage('app'),
     linkOpener: createLinkOpener(platform),
     locale: deviceLocale,
-    network: createNetworkMonitor(NetInfo, apiBaseUrl),
+    network: createNetworkMonitor(NetInfo),
     push: startPushService(platform, installStorage),
     tokenStorage: createTokenStorage(keychainStorage, installStorage),
     views: nativeViews,

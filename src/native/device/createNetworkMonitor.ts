@@ -2,25 +2,27 @@ import type { NetInfoConfiguration } from '@react-native-community/netinfo';
 
 import type { NetworkMonitor, Unsubscribe } from '@domain/services/deviceServices';
 
-/** `null` means that the value is not known yet. */
-interface NetworkState {
-  isConnected: boolean | null;
-  isInternetReachable: boolean | null;
-}
-
 interface NetworkLibrary {
   configure(configuration: Partial<NetInfoConfiguration>): void;
-  addEventListener(listener: (state: NetworkState) => void): Unsubscribe;
+  /** `isConnected` is null until the platform has reported it. */
+  addEventListener(listener: (state: { isConnected: boolean | null }) => void): Unsubscribe;
 }
 
-export function createNetworkMonitor(library: NetworkLibrary, apiBaseUrl: string): NetworkMonitor {
-  // By default NetInfo probes Google, which says nothing about the app's own server.
-  library.configure({ reachabilityUrl: `${apiBaseUrl}/health`, useNativeReachability: false });
+/** Reports whether the device has a network. `Connectivity` probes the server. */
+export function createNetworkMonitor(library: NetworkLibrary): NetworkMonitor {
+  // Disables NetInfo's own probe, whose default `reachabilityUrl` is Google's.
+  library.configure({ reachabilityShouldRun: () => false });
 
   return {
-    onStatusChange: listener =>
-      library.addEventListener(state =>
-        listener(state.isConnected !== false && state.isInternetReachable !== false),
-      ),
+    onStatusChange(listener) {
+      // NetInfo also emits when only a detail changes, such as the signal strength.
+      let wasConnected: boolean | undefined;
+      return library.addEventListener(state => {
+        const isConnected = state.isConnected !== false;
+        if (isConnected === wasConnected) return;
+        wasConnected = isConnected;
+        listener(isConnected);
+      });
+    },
   };
 }
