@@ -31,7 +31,7 @@ export default defineConfig({
         test: {
           name: 'e2e',
           include: ['e2e/**/*.test.ts'],
-          globalSetup: ['dev/testing/setUpTemplateDatabase.ts', 'e2e/support/setUpPreviewBuild.ts'],
+          globalSetup: ['dev/testing/setUpTemplateDatabase.ts', 'e2e/support/previewBuild.ts'],
           testTimeout: 120_000,
           expect: { poll: { timeout: 30_000 } },
         },

@@ -14,7 +14,7 @@ import {
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { fakeNativeViews } from './fakeNativeViews';
 import { FakePushService } from './FakePushService';
-import { fakeTokenKey } from './sessionItems';
+import { fakeTokenKey } from './storageItems';
 
 export interface FakeServices extends Services {
   appLifecycle: FakeAppLifecycle;

@@ -4,9 +4,9 @@ import { promisify } from 'node:util';
 import moment from 'moment-timezone';
 import { expect, it } from 'vitest';
 
-import { buildCsvFile } from './support/buildCsvFile';
+import { buildCsvFile } from './support/Phone';
 import { setUpEndToEnd } from './support/setUpEndToEnd';
-import { signIn } from './support/signIn';
+import { signIn } from './support/startSession';
 
 const { server, openPhone } = setUpEndToEnd();
 

@@ -6,7 +6,7 @@ import { createEmailAddress, createTeamMember } from '@dev/testing/factories/mem
 
 import type { Phone } from './support/Phone';
 import { setUpEndToEnd } from './support/setUpEndToEnd';
-import { signIn } from './support/signIn';
+import { signIn } from './support/startSession';
 
 const { server, openPhone } = setUpEndToEnd();
 

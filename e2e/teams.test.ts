@@ -4,12 +4,11 @@ import { createMatch } from '@dev/testing/factories/activities';
 import { createClub, createClubTeam, createTeam } from '@dev/testing/factories/clubs';
 import { createTeamMember } from '@dev/testing/factories/members';
 import { createPoule } from '@dev/testing/factories/poules';
-import { createI18n } from '@ui/shared/i18n/createI18n';
+import { createI18n } from '@ui/shared/i18n/resources';
 
-import { buildCsvFile } from './support/buildCsvFile';
-import { continueAsGuest } from './support/continueAsGuest';
-import type { Phone } from './support/Phone';
+import { buildCsvFile, type Phone } from './support/Phone';
 import { setUpEndToEnd } from './support/setUpEndToEnd';
+import { continueAsGuest } from './support/startSession';
 
 const { server, openPhone } = setUpEndToEnd();
 

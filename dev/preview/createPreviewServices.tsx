@@ -5,9 +5,9 @@ import type { Services } from '@domain/services/Services';
 
 import { createFakeServices, type FakeServices } from '../createFakeServices';
 import { fakeNativeViews } from '../fakeNativeViews';
+import { offlineKey, pushTokenKey } from '../storageItems';
 import { browserDialogs } from './browserDialogs';
 import { browserFilePicker, browserFileUploader } from './browserFiles';
-import { offlineKey, pushTokenKey } from './storageKeys';
 
 type BrowserServiceName = 'clock' | 'dialogs' | 'filePicker';
 export type PreviewServices = Omit<FakeServices, BrowserServiceName> &

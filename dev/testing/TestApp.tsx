@@ -9,7 +9,7 @@ import { createFakeServices, type FakeServices } from '../createFakeServices';
 import { FakeServer } from '../fakeServer/FakeServer';
 import { getLocalInstant } from '../fakeServer/fixtures/activities';
 import { clubFixture, memberFixture } from '../fakeServer/fixtures/session';
-import { buildSessionItems } from '../sessionItems';
+import { buildSessionItems } from '../storageItems';
 
 const safeAreaMetrics = {
   frame: { x: 0, y: 0, width: 390, height: 844 },

@@ -2,7 +2,7 @@ import type { DemoClub } from '@dev/seed/DemoClub';
 import type { TestServer } from '@dev/testing/TestServer';
 import { createSession } from '@server/modules/auth/sessions';
 import type { Language } from '@stickside/contract';
-import { createI18n } from '@ui/shared/i18n/createI18n';
+import { createI18n } from '@ui/shared/i18n/resources';
 
 import type { PhoneOptions } from '../support/openPhone';
 import type { Phone } from '../support/Phone';

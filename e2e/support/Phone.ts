@@ -4,6 +4,12 @@ import type { NotificationTarget } from '@stickside/contract';
 
 type Role = Parameters<Page['getByRole']>[0];
 
+interface FilePayload {
+  name: string;
+  mimeType: string;
+  buffer: Buffer;
+}
+
 /** The preview in one browser context, operated as a user would. Locators skip covered screens. */
 export class Phone {
   /** Uncaught errors and React's warnings. */
@@ -59,10 +65,7 @@ export class Phone {
   }
 
   /** Presses the button with `name`, and picks `file` in the picker that opens. */
-  async pickFile(
-    name: string | RegExp,
-    file: { name: string; mimeType: string; buffer: Buffer },
-  ): Promise<void> {
+  async pickFile(name: string | RegExp, file: FilePayload): Promise<void> {
     const [fileChooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
       this.press(name),
@@ -92,4 +95,9 @@ export class Phone {
       text,
     );
   }
+}
+
+/** Returns a file for `Phone.pickFile`. */
+export function buildCsvFile(name: string, lines: string[]): FilePayload {
+  return { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\r\n')) };
 }

@@ -2,8 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Browser, BrowserContextOptions } from 'playwright-core';
 
-import { pushTokenKey } from '@dev/preview/storageKeys';
-import { buildSessionItems } from '@dev/sessionItems';
+import { pushTokenKey, buildSessionItems } from '@dev/storageItems';
 import type { TestServer } from '@dev/testing/TestServer';
 
 import { Phone } from './Phone';

@@ -9,14 +9,12 @@ import type { Services } from '@domain/services/Services';
 import type { DevicePlatform } from '@stickside/contract';
 
 import { version } from '../../package.json';
-import { getApiBaseUrl } from './apiBaseUrl';
 import { calendarAccess } from './calendar/calendarAccess';
 import { createCalendarService } from './calendar/createCalendarService';
-import { appLifecycle } from './device/appLifecycle';
+import { getApiBaseUrl } from './config';
 import { createLinkOpener } from './device/createLinkOpener';
 import { createNetworkMonitor } from './device/createNetworkMonitor';
-import { deviceLocale } from './device/deviceLocale';
-import { dialogs } from './device/dialogs';
+import { appLifecycle, deviceLocale, dialogs } from './device/systemServices';
 import { createFileUploader } from './files/createFileUploader';
 import { pickDocument } from './files/pickDocument';
 import { pickPhoto } from './files/pickPhoto';

@@ -1,11 +1,11 @@
 import moment from 'moment-timezone';
 
 import { demoLogins } from '@dev/demoLogins';
-import { buildSessionItems } from '@dev/sessionItems';
+import { buildSessionItems } from '@dev/storageItems';
 import { createClub } from '@dev/testing/factories/clubs';
 import { createAdmin } from '@dev/testing/factories/members';
 
-import { buildCsvFile } from '../../support/buildCsvFile';
+import { buildCsvFile } from '../../support/Phone';
 import type { Scene, SceneContext } from '../Scene';
 
 const membersFile = buildCsvFile('leden.csv', [

@@ -1,7 +1,7 @@
 import { demoLogins } from '@dev/demoLogins';
 
-import { openClubTab } from '../openClubTab';
 import type { Scene } from '../Scene';
+import { openClubTab } from '../sceneSteps';
 
 export const scenes: Scene[] = [
   {

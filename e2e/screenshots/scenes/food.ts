@@ -1,7 +1,7 @@
 import { demoLogins } from '@dev/demoLogins';
 
-import { rewriteResponse } from '../rewriteResponse';
 import type { Scene, SceneContext } from '../Scene';
+import { rewriteResponse } from '../sceneSteps';
 
 async function openFood({ phone, t }: SceneContext, expectedText: string): Promise<void> {
   await phone.openTab(t('common.tabs.More'));

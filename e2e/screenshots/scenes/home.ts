@@ -1,10 +1,10 @@
 import { demoLogins } from '@dev/demoLogins';
 import type { AgendaItem } from '@stickside/contract';
 
-import { continueAsGuest } from '../../support/continueAsGuest';
 import type { Phone } from '../../support/Phone';
-import { rewriteResponse } from '../rewriteResponse';
+import { continueAsGuest } from '../../support/startSession';
 import type { Scene } from '../Scene';
+import { rewriteResponse } from '../sceneSteps';
 
 async function reloadAgenda(
   phone: Phone,

@@ -1,8 +1,8 @@
 import { demoLogins } from '@dev/demoLogins';
 import type { Pot } from '@stickside/contract';
 
-import { rewriteResponse } from '../rewriteResponse';
 import type { Scene, SceneContext } from '../Scene';
+import { rewriteResponse } from '../sceneSteps';
 
 const { parent, player, manager } = demoLogins;
 

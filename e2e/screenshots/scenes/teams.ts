@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { demoLogins } from '@dev/demoLogins';
 
-import { buildCsvFile } from '../../support/buildCsvFile';
-import { continueAsGuest } from '../../support/continueAsGuest';
+import { buildCsvFile } from '../../support/Phone';
+import { continueAsGuest } from '../../support/startSession';
 import type { Scene, SceneContext } from '../Scene';
 
 const parent = demoLogins.parent.name;

@@ -1,7 +1,7 @@
 import { demoLogins } from '@dev/demoLogins';
 
-import { openClubTab } from '../openClubTab';
 import type { Scene, SceneContext } from '../Scene';
+import { openClubTab } from '../sceneSteps';
 
 async function openTraining(context: SceneContext, teamName: RegExp): Promise<void> {
   await openClubTab(context, 'trainings');

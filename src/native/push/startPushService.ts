@@ -5,7 +5,7 @@ import type { PushService } from '@domain/services/PushService';
 import type { KeyValueStorage } from '@domain/services/storageServices';
 import type { DevicePlatform } from '@stickside/contract';
 
-import { deviceLocale } from '../device/deviceLocale';
+import { deviceLocale } from '../device/systemServices';
 import { createNotificationEvents } from './createNotificationEvents';
 import { createPushPermission } from './createPushPermission';
 import { getApnsToken, getWebPushToken, type WebPushModule } from './deviceTokens';

@@ -5,7 +5,7 @@ import { I18nextProvider } from 'react-i18next';
 import { startRuntime, type Runtime } from '@data/Runtime';
 import { createToastStore, ToastStoreContext } from '@ui/shared/feedback/toastStore';
 import { useLanguage } from '@ui/shared/i18n';
-import { createI18n } from '@ui/shared/i18n/createI18n';
+import { createI18n } from '@ui/shared/i18n/resources';
 import { RuntimeContext } from '@ui/shared/runtime';
 
 function TranslationProvider({ children }: { children: ReactNode }): ReactNode {

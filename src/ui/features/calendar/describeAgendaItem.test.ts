@@ -5,7 +5,7 @@ import {
   getLocalInstant,
 } from '@dev/fakeServer/fixtures/activities';
 import { childFixture, createFixtureId, memberFixture } from '@dev/fakeServer/fixtures/session';
-import { createI18n } from '@ui/shared/i18n/createI18n';
+import { createI18n } from '@ui/shared/i18n/resources';
 
 import { describeAgendaItem } from './describeAgendaItem';
 

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { spacing, useHasLargeText } from '../theme';
+import { Avatar } from './Avatar';
 import { Icon, type IconName } from './Icon';
 import { Inline } from './Stack';
 import { Touchable } from './Touchable';
@@ -89,6 +90,16 @@ function MutedText({
     <Typography variant={variant} color="textMuted">
       {content}
     </Typography>
+  );
+}
+
+interface PersonRowProps extends Omit<ListRowProps, 'title' | 'leading' | 'icon'> {
+  person: { name: string; photoUrl?: string | null };
+}
+
+export function PersonRow({ person: { name, photoUrl }, ...rowProps }: PersonRowProps): ReactNode {
+  return (
+    <ListRow leading={<Avatar name={name} photoUrl={photoUrl} />} title={name} {...rowProps} />
   );
 }
 

@@ -11,7 +11,6 @@ export * from './IconButton';
 export * from './IconTile';
 export * from './ListRow';
 export * from './OptionRow';
-export * from './PersonRow';
 export * from './PitchLines';
 export * from './SearchField';
 export * from './Section';

@@ -1,4 +1,3 @@
-export * from './joinDetails';
 export * from './translateError';
 export * from './useFormatters';
 export * from './useLanguage';

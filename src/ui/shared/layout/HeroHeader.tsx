@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Inline, PitchLines, Stack, Typography } from '../components';
 import { defineThemedStyles, spacing, touchTargetSize } from '../theme';
-import { BackButton } from './BackButton';
+import { BackButton } from './TitleHeader';
 
 export interface HeroBarProps {
   /** Text, or an element such as a `TeamName`. */

@@ -1,10 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ListRenderItemInfo } from '@shopify/flash-list';
-import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
+import {
+  useCallback,
+  useMemo,
+  type ComponentProps,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 
 import { CardSegment, SectionHeader } from '../components';
 import { defineThemedStyles, spacing } from '../theme';
+import { QueryContent } from './QueryContent';
 import { RecycledList, type RecycledListProps } from './RecycledList';
 
 export interface ListSection<Item> {
@@ -100,6 +107,15 @@ export function SectionedList<Item extends { id: string }>({
       {...listProps}
     />
   );
+}
+
+interface QueryListProps<Item> extends SectionedListProps<Item> {
+  query: ComponentProps<typeof QueryContent>['query'];
+}
+
+/** A `SectionedList` with the loading, offline and error states of `query`. */
+export function QueryList<Item extends { id: string }>(props: QueryListProps<Item>): ReactNode {
+  return <QueryContent query={props.query}>{() => <SectionedList {...props} />}</QueryContent>;
 }
 
 const useStyles = defineThemedStyles(palette => ({

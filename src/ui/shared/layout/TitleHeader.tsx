@@ -1,11 +1,25 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
+import { useNavigation } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Inline, Stack, Typography } from '../components';
-import { spacing, touchTargetSize, usePalette } from '../theme';
-import { BackButton } from './BackButton';
+import { IconButton, Inline, Stack, Typography } from '../components';
+import { type ColorName, spacing, touchTargetSize, usePalette } from '../theme';
+
+export function BackButton({ color }: { color?: ColorName }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <IconButton
+      icon="chevron-left"
+      label={t('common.back')}
+      color={color}
+      onPress={() => navigation.goBack()}
+    />
+  );
+}
 
 interface TitleHeaderProps {
   title: string;

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Typography } from '../components';
 import { useLinkOpener } from '../feedback';
 import type { ColorName } from '../theme';
-import { splitLinks } from './splitLinks';
+import { splitLinks } from './linkParsing';
 
 interface LinkedTextProps extends Omit<ComponentProps<typeof Typography>, 'children'> {
   text: string;

@@ -1,4 +1,3 @@
 export * from './palette';
+export * from './themeHooks';
 export * from './tokens';
-export * from './useHasLargeText';
-export * from './usePalette';

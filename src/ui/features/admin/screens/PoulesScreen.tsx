@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Poule } from '@stickside/contract';
 import { useRouteQuery } from '@ui/shared/api';
 import { AddButton, EmptyState } from '@ui/shared/components';
-import { Screen, TitleHeader } from '@ui/shared/layout';
-import { QueryList } from '@ui/shared/lists/QueryList';
+import { Screen, TitleHeader, QueryList } from '@ui/shared/layout';
 
 import { PouleRow } from '../components/PouleRow';
 import { PouleSheet } from '../components/PouleSheet';

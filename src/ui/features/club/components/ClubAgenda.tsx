@@ -8,7 +8,7 @@ import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { usePagedRouteQuery } from '@ui/shared/api';
 import { ChipGroup, EmptyState } from '@ui/shared/components';
-import { QueryList } from '@ui/shared/lists/QueryList';
+import { QueryList } from '@ui/shared/layout';
 import { useToday } from '@ui/shared/runtime';
 import { spacing } from '@ui/shared/theme';
 

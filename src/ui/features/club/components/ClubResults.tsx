@@ -6,7 +6,7 @@ import { ResultRow } from '@ui/shared/activities/list/ResultRow';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { usePagedRouteQuery } from '@ui/shared/api';
 import { EmptyState } from '@ui/shared/components';
-import { QueryList } from '@ui/shared/lists/QueryList';
+import { QueryList } from '@ui/shared/layout';
 
 function renderResult(match: ActivitySummary): ReactNode {
   return <ResultRow match={match} />;

@@ -7,7 +7,7 @@ import { trainerRoles, type TrainingSummary } from '@stickside/contract';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { AddButton, EmptyState, SectionHeader } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
-import { QueryList } from '@ui/shared/lists/QueryList';
+import { QueryList } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession, useToday } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';

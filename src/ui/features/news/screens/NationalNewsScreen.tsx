@@ -7,7 +7,7 @@ import { CardSegment, EmptyState, Icon, ListRow } from '@ui/shared/components';
 import { useLinkOpener } from '@ui/shared/feedback';
 import { joinDetails } from '@ui/shared/i18n';
 import { QueryContent, RecycledList, Screen, TitleHeader } from '@ui/shared/layout';
-import { getHostName } from '@ui/shared/links/getHostName';
+import { getHostName } from '@ui/shared/links/linkParsing';
 
 import { useFormatPublicationDay } from '../hooks/useFormatPublicationDay';
 

@@ -5,8 +5,8 @@ import { IconTile, RowGroup, ToggleRow } from '@ui/shared/components';
 import { QueryContent, ScrollContent } from '@ui/shared/layout';
 import { useStoredValue } from '@ui/shared/runtime';
 
+import { storedIsGuestNewsEnabled } from '../hooks/useDeviceRegistration';
 import { useNotificationKinds, type KindDescription } from '../hooks/useNotificationKinds';
-import { storedIsGuestNewsEnabled } from '../storedValues';
 import { PermissionCard } from './PermissionCard';
 
 interface KindSwitchProps {

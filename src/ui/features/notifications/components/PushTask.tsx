@@ -1,13 +1,20 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
+import { z } from 'zod';
 
+import { defineStoredValue } from '@data/storage/DeviceStorage';
 import { useStoredValue } from '@ui/shared/runtime';
 
 import { useDeviceRegistration } from '../hooks/useDeviceRegistration';
 import { useNotificationEvents } from '../hooks/useNotificationEvents';
 import { usePushPermission } from '../hooks/usePushPermission';
-import { storedIsPermissionSheetAnswered } from '../storedValues';
 import { PermissionSheet } from './PermissionSheet';
+
+const storedIsPermissionSheetAnswered = defineStoredValue({
+  key: 'isPermissionSheetAnswered',
+  schema: z.boolean(),
+  defaultValue: false,
+});
 
 /** Registers the device, handles its notifications, and asks for permission once. */
 export function PushTask(): ReactNode {

@@ -1,12 +1,19 @@
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
+import { z } from 'zod';
 
 import type { Runtime } from '@data/Runtime';
+import { defineStoredValue } from '@data/storage/DeviceStorage';
 import type { RouteInput } from '@stickside/contract';
 import { useLanguage } from '@ui/shared/i18n';
 import { useIsOnline, useRuntime, useSession, useStoredValue } from '@ui/shared/runtime';
 
-import { storedIsGuestNewsEnabled } from '../storedValues';
+/** A guest's only setting. The device's registration carries it to the server. */
+export const storedIsGuestNewsEnabled = defineStoredValue({
+  key: 'isGuestNewsEnabled',
+  schema: z.boolean(),
+  defaultValue: true,
+});
 
 type DeviceSettings = Omit<RouteInput<'registerDevice'>['body'], 'platform' | 'token'>;
 

@@ -5,8 +5,7 @@ import { getLocalDate } from '@domain/dates';
 import { groupBy, type PotEntry } from '@stickside/contract';
 import { usePagedRouteQuery } from '@ui/shared/api';
 import { useFormatters } from '@ui/shared/i18n';
-import { Screen, TitleHeader, type ListSection } from '@ui/shared/layout';
-import { QueryList } from '@ui/shared/lists/QueryList';
+import { Screen, TitleHeader, type ListSection, QueryList } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { TeamName } from '@ui/shared/teams/TeamName';
 

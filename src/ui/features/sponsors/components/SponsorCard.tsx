@@ -6,7 +6,7 @@ import type { Sponsor } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
 import { Card, IconButton, ListRow } from '@ui/shared/components';
 import { useConfirmDelete, useToast } from '@ui/shared/feedback';
-import { getHostName } from '@ui/shared/links/getHostName';
+import { getHostName } from '@ui/shared/links/linkParsing';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { SponsorBanner } from '@ui/shared/sponsors/SponsorBanner';
 import { spacing } from '@ui/shared/theme';

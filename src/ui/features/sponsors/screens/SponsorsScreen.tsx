@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useRouteQuery } from '@ui/shared/api';
 import { Button, EmptyState } from '@ui/shared/components';
-import { Screen, TitleHeader } from '@ui/shared/layout';
-import { QueryList } from '@ui/shared/lists/QueryList';
+import { Screen, TitleHeader, QueryList } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { SponsorCard } from '../components/SponsorCard';

@@ -5,8 +5,7 @@ import { getRosterGroup, rosterGroups } from '@domain/teams/teamLists';
 import type { TeamMember } from '@stickside/contract';
 import { useRouteQuery } from '@ui/shared/api';
 import { EmptyState, PersonRow } from '@ui/shared/components';
-import type { ListSection } from '@ui/shared/layout';
-import { QueryList } from '@ui/shared/lists/QueryList';
+import { type ListSection, QueryList } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { formatRoles } from '@ui/shared/teams/formatRoles';
 

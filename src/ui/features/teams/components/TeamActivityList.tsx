@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 
 import type { ActivitySummary } from '@stickside/contract';
 import { useRouteQuery } from '@ui/shared/api';
-import { QueryList } from '@ui/shared/lists/QueryList';
+import { QueryList } from '@ui/shared/layout';
 
 import { useMonthSections } from '../hooks/useMonthSections';
 

@@ -3,8 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@ui/shared/components';
-import type { ListSection } from '@ui/shared/layout';
-import { QueryList } from '@ui/shared/lists/QueryList';
+import { type ListSection, QueryList } from '@ui/shared/layout';
 
 import type { ListedTeam } from '../hooks/useTeamSections';
 

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Club } from '@stickside/contract';
 import { useRouteQuery } from '@ui/shared/api';
 import { ClubLogoTile, EmptyState, ListRow } from '@ui/shared/components';
-import { Screen, TitleHeader } from '@ui/shared/layout';
-import { QueryList } from '@ui/shared/lists/QueryList';
+import { Screen, TitleHeader, QueryList } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useRuntime } from '@ui/shared/runtime';
 

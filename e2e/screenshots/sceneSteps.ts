@@ -1,6 +1,15 @@
 import { routes, type RouteName, type RouteOutput } from '@stickside/contract';
 
 import type { Phone } from '../support/Phone';
+import type { SceneContext } from './Scene';
+
+export async function openClubTab(
+  { phone, t }: SceneContext,
+  tab: 'agenda' | 'results' | 'trainings' | 'info',
+): Promise<void> {
+  await phone.openTab(t('common.tabs.Club'));
+  await phone.openTab(t(`club.tabs.${tab}`));
+}
 
 /** Changes what `phone` receives from a GET route, and leaves the server's data as it is. */
 export async function rewriteResponse<Name extends RouteName>(

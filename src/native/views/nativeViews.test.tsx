@@ -1,7 +1,7 @@
 import { render, screen } from '@testing-library/react-native';
 import { Text } from 'react-native';
 
-import { createLazyView } from './createLazyView';
+import { createLazyView } from './nativeViews';
 
 function Label({ text }: { text: string }) {
   return <Text>{text}</Text>;

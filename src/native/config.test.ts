@@ -1,5 +1,4 @@
-import { getDevServerUrl } from './apiBaseUrl';
-import { releaseServerUrl } from './config';
+import { getDevServerUrl, releaseServerUrl } from './config';
 
 describe('getDevServerUrl', () => {
   it.each([

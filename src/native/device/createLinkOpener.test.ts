@@ -1,4 +1,4 @@
-import { buildMapsUrl } from './buildMapsUrl';
+import { buildMapsUrl } from './createLinkOpener';
 
 const destination = { name: 'Veld (1) & 2', address: 'Duinweg 5', lat: 52.1, lng: 4.3 };
 const withoutCoordinates = { ...destination, lat: null, lng: null };

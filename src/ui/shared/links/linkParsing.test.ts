@@ -1,4 +1,4 @@
-import { splitLinks } from './splitLinks';
+import { splitLinks } from './linkParsing';
 
 function getUrls(text: string) {
   return splitLinks(text).flatMap(segment => segment.url ?? []);

@@ -1,5 +1,10 @@
 import type { Session } from '@data/SessionManager';
 
+export const offlineKey = 'preview-offline';
+
+/** Overrides the fake push token, so that two browser contexts are two devices. */
+export const pushTokenKey = 'preview-push-token';
+
 export const fakeTokenKey = 'fake-keychain-token';
 
 /** Returns the storage items of a fake phone on which `session` has already started. */

@@ -1,4 +1,4 @@
-import { useColorScheme, type StyleSheet } from 'react-native';
+import { useColorScheme, useWindowDimensions, type StyleSheet } from 'react-native';
 
 import { darkPalette, lightPalette, type Palette } from './palette';
 
@@ -19,4 +19,9 @@ export function defineThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   return function useStyles() {
     return useIsDarkTheme() ? darkStyles : lightStyles;
   };
+}
+
+/** Whether the system's text size is above 130%, where a text and a button rarely fit one line. */
+export function useHasLargeText(): boolean {
+  return useWindowDimensions().fontScale > 1.3;
 }

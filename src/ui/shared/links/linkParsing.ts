@@ -37,3 +37,8 @@ export function splitLinks(text: string): TextSegment[] {
     return { text: token.toString(), url: allowedUrlPattern.test(url) ? url : undefined };
   });
 }
+
+/** "https://www.example.org/news" gives "example.org". */
+export function getHostName(url: string): string | undefined {
+  return /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#:]+)/i.exec(url)?.[1];
+}

@@ -1,0 +1,46 @@
+import { Alert, AppState } from 'react-native';
+import BootSplash from 'react-native-bootsplash';
+import { getLocales, getTimeZone } from 'react-native-localize';
+
+import type { AppLifecycle, DeviceLocale, Dialogs } from '@domain/services/deviceServices';
+
+export const appLifecycle: AppLifecycle = {
+  onForegroundChange(listener) {
+    // iOS is `inactive` under a system prompt, which still counts as the foreground.
+    let wasForeground = AppState.currentState !== 'background';
+    const subscription = AppState.addEventListener('change', state => {
+      const isForeground = state !== 'background';
+      if (isForeground === wasForeground) return;
+      wasForeground = isForeground;
+      listener(isForeground);
+    });
+    return () => subscription.remove();
+  },
+  hideLaunchScreen() {
+    void BootSplash.hide({ fade: true });
+  },
+};
+
+export const deviceLocale: DeviceLocale = {
+  getLanguageCodes: () => getLocales().map(locale => locale.languageCode),
+  getTimeZone,
+};
+
+export const dialogs: Dialogs = {
+  confirm: ({ title, message, confirmLabel, cancelLabel, isDestructive }) =>
+    new Promise(resolve => {
+      Alert.alert(
+        title,
+        message,
+        [
+          { text: cancelLabel, style: 'cancel', onPress: () => resolve(false) },
+          {
+            text: confirmLabel,
+            style: isDestructive ? 'destructive' : 'default',
+            onPress: () => resolve(true),
+          },
+        ],
+        { cancelable: true, onDismiss: () => resolve(false) },
+      );
+    }),
+};
