@@ -10,8 +10,8 @@ import { signIn } from './support/startSession';
 
 const { server, openPhone } = setUpEndToEnd();
 
-const green = 'rgb(21, 128, 61)';
-const red = 'rgb(200, 30, 30)';
+const presentColor = 'rgb(21, 128, 61)';
+const absentColor = 'rgb(200, 30, 30)';
 
 function getIconColor(phone: Phone, controlName: string) {
   const icon = phone.getControl(controlName).locator('div').first();
@@ -32,12 +32,12 @@ it('acceptance check 2, attendance tap: present, then absent, and the same after
   await signIn(phone, server, email);
 
   await phone.press('Noor Bakker: Not answered');
-  expect(await getIconColor(phone, 'Noor Bakker: Present')).toBe(green);
+  expect(await getIconColor(phone, 'Noor Bakker: Present')).toBe(presentColor);
   await phone.press('Noor Bakker: Present');
-  expect(await getIconColor(phone, 'Noor Bakker: Absent')).toBe(red);
+  expect(await getIconColor(phone, 'Noor Bakker: Absent')).toBe(absentColor);
   await phone.page.reload();
 
-  expect(await getIconColor(phone, 'Noor Bakker: Absent')).toBe(red);
+  expect(await getIconColor(phone, 'Noor Bakker: Absent')).toBe(absentColor);
   await expect.poll(() => getSavedState(player)).toBe('absent');
 });
 
@@ -60,7 +60,7 @@ it('acceptance check 11, offline: the cached agenda shows, and a queued tap is s
   await expect.poll(() => getSavedState(player)).toBe('present');
 });
 
-it("opens the coming week's details offline, without having visited them", async () => {
+it("opens an upcoming activity's prefetched detail offline", async () => {
   const team = await createClubTeam(server);
   await createTeamMember(team, 'captain', { name: 'Isa Smit' });
   await createTraining(team);

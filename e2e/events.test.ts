@@ -8,7 +8,8 @@ import { setUpEndToEnd } from './support/setUpEndToEnd';
 
 const { server, openPhone } = setUpEndToEnd();
 
-it('lets a manager create an event at a new location, which a parent answers on Home', async () => {
+/** A manager creates an event at a new location, and invites the parents. */
+async function createEventInApp() {
   const team = await createClubTeam(server);
   const manager = await createTeamMember(team, 'manager', { name: 'Sanne Visser' });
   const parent = await createParent(await createTeamMember(team, 'player'));
@@ -26,10 +27,20 @@ it('lets a manager create an event at a new location, which a parent answers on 
   await managerPhone.press('Save');
   await managerPhone.confirmDialog();
   await managerPhone.getControl('Navigate to Da Mario').waitFor();
-  expect(await server.deliverNotifications()).toMatchObject([{ token: pushToken }]);
+  return { manager, parent, pushToken };
+}
 
+it("notifies an invited parent of a manager's new event", async () => {
+  const { pushToken } = await createEventInApp();
+
+  expect(await server.deliverNotifications()).toMatchObject([{ token: pushToken }]);
+});
+
+it('lets an invited parent answer for the family on Home', async () => {
+  const { manager, parent } = await createEventInApp();
   const parentPhone = await openPhone({ as: parent });
   await parentPhone.getControl(/Pizza night.*Da Mario/).waitFor();
+
   await parentPhone.press('Noor Bakker: Not answered');
   await parentPhone.press('Anouk Bakker: Not answered');
 

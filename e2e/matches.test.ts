@@ -33,19 +33,35 @@ it('acceptance check 6, task assignment: the assignee sees the duty on Home and 
   ]);
 });
 
-it('shows an answer given on the detail on Home, and the other way round, with the counts', async () => {
+async function openHomeWithMatch() {
   const team = await createClubTeam(server);
   await createMatch(team);
-  const phone = await openPhone({ as: await createTeamMember(team, 'player') });
+  return openPhone({ as: await createTeamMember(team, 'player') });
+}
 
+async function answerOnDetail(phone: Phone) {
   await phone.press(/Zwaluwen/);
   await phone.press(/Are you playing/);
   await phone.press('Back');
+}
+
+it('shows an answer from the detail on Home', async () => {
+  const phone = await openHomeWithMatch();
+
+  await answerOnDetail(phone);
+
   await phone.waitForText(/1\spresent/);
+  expect(await phone.getControl('Noor Bakker: Present').count()).toBe(1);
+});
+
+it('shows an answer from Home on the cached detail', async () => {
+  const phone = await openHomeWithMatch();
+  await answerOnDetail(phone);
+
   await phone.press('Noor Bakker: Present');
   await phone.press(/Zwaluwen/);
-  await phone.waitForText('1 absent');
 
+  await phone.waitForText('1 absent');
   expect(await phone.getControl('Noor Bakker: Absent').count()).toBe(2);
 });
 

@@ -69,8 +69,8 @@ it('renders an uploaded PDF in the attachment viewer', async () => {
 
   await phone.press(/^Schedule\.pdf/);
 
-  const drawnPage = phone.page.frameLocator('iframe').locator('[aria-busy="false"] canvas');
-  const hasDarkPixels = await drawnPage.evaluate((canvas: HTMLCanvasElement) => {
+  const renderedPage = phone.page.frameLocator('iframe').locator('[aria-busy="false"] canvas');
+  const hasDarkPixels = await renderedPage.evaluate((canvas: HTMLCanvasElement) => {
     const pixels = canvas.getContext('2d')?.getImageData(0, 0, canvas.width, canvas.height).data;
     return pixels?.some((red, index) => index % 4 === 0 && red < 128 && pixels[index + 3] === 255);
   });

@@ -17,24 +17,24 @@ const server = setUpTestServer();
 
 const actionArbitrary = fc.record({
   name: fc.constantFrom(
-    'tap',
-    'tap',
-    'tap',
-    'restart',
-    'respond',
+    'tapAnswer',
+    'tapAnswer',
+    'tapAnswer',
+    'restartApp',
+    'deliverResponse',
     'dropResponse',
-    'timeOut',
-    'arriveLate',
+    'timeOutRequest',
+    'deliverDelayedRequest',
     'toggleNetwork',
   ),
-  personIndex: fc.nat(2),
+  memberIndex: fc.nat(2),
 });
 
 function flushPromises() {
   return new Promise(resolve => setImmediate(resolve));
 }
 
-/** A coach's phone with the real outbox and server, and a network that the test operates by hand. */
+/** A coach's phone with the real outbox and server, and a simulated network. */
 async function createSimulation() {
   const team = await createClubTeam(server);
   const training = await createTraining(team);
@@ -43,24 +43,25 @@ async function createSimulation() {
   const item = { itemType: training.type, itemId: training.id };
   const readEntries = async () =>
     (await server.request('getAttendance', { as: coach, query: item })).body.items;
-  const lastTaps: AttendanceEntry[] = await readEntries();
+  const expectedEntries: AttendanceEntry[] = await readEntries();
 
   let isOnline = true;
-  let openRequest:
+  let pendingRequest:
     { send: () => Promise<unknown>; resolve: (body: never) => void; fail: () => void } | undefined;
   const delayedRequests: (() => Promise<unknown>)[] = [];
   const api: Pick<ApiClient, 'request'> = {
     request: (name, input) =>
       new Promise((resolve, reject) => {
-        const fail = () => reject(new ApiError('networkFailure', 'The connection dropped'));
+        const fail = () =>
+          reject(new ApiError('networkFailure', `Simulated network failure of "${name}"`));
         const send = async () => (await server.request(name, { ...input, as: coach })).body;
-        if (isOnline) openRequest = { send, resolve, fail };
+        if (isOnline) pendingRequest = { send, resolve, fail };
         else fail();
       }),
   };
-  function takeOpenRequest() {
-    const request = openRequest;
-    openRequest = undefined;
+  function takePendingRequest() {
+    const request = pendingRequest;
+    pendingRequest = undefined;
     return request;
   }
 
@@ -75,8 +76,8 @@ async function createSimulation() {
   let outbox = await launchOutbox();
 
   const actions = {
-    tap(personIndex: number) {
-      const entry = lastTaps[personIndex] as AttendanceEntry;
+    tapAnswer(memberIndex: number) {
+      const entry = expectedEntries[memberIndex] as AttendanceEntry;
       const previousState = entry.state;
       entry.state = getNextAttendanceState(previousState);
       outbox.enqueueAnswer({
@@ -86,31 +87,31 @@ async function createSimulation() {
         expectedStartsAt: training.startsAt.toISOString(),
       });
     },
-    async restart() {
+    async restartApp() {
       outbox.stop();
-      actions.timeOut();
+      actions.timeOutRequest();
       outbox = await launchOutbox();
     },
-    async respond() {
-      const request = takeOpenRequest();
+    async deliverResponse() {
+      const request = takePendingRequest();
       request?.resolve((await request.send()) as never);
     },
     async dropResponse() {
-      const request = takeOpenRequest();
+      const request = takePendingRequest();
       await request?.send();
       request?.fail();
     },
-    timeOut() {
-      const request = takeOpenRequest();
+    timeOutRequest() {
+      const request = takePendingRequest();
       if (request) delayedRequests.push(request.send);
       request?.fail();
     },
-    arriveLate: () => delayedRequests.pop()?.(),
+    deliverDelayedRequest: () => delayedRequests.pop()?.(),
     toggleNetwork: () => (isOnline = !isOnline),
   };
 
-  async function runAction(name: keyof typeof actions, personIndex = 0) {
-    await actions[name](personIndex);
+  async function runAction(name: keyof typeof actions, memberIndex = 0) {
+    await actions[name](memberIndex);
     await flushPromises();
     void outbox.replay();
     await flushPromises();
@@ -118,24 +119,24 @@ async function createSimulation() {
 
   async function drainNetwork() {
     isOnline = true;
-    while (outbox.getPendingAnswers().length > 0) await runAction('respond');
-    while (delayedRequests.length > 0) await runAction('arriveLate');
+    while (outbox.getPendingAnswers().length > 0) await runAction('deliverResponse');
+    while (delayedRequests.length > 0) await runAction('deliverDelayedRequest');
     outbox.stop();
   }
 
-  return { runAction, drainNetwork, readEntries, lastTaps };
+  return { runAction, drainNetwork, readEntries, expectedEntries };
 }
 
-it("ends with the server holding each person's last tap, whatever the network and restarts do", async () => {
+it("stores each member's last answer for any sequence of network failures and restarts", async () => {
   const property = fc.asyncProperty(
     fc.array(actionArbitrary, { minLength: 5, maxLength: 40, size: 'max' }),
     async actions => {
       const simulation = await createSimulation();
 
-      for (const { name, personIndex } of actions) await simulation.runAction(name, personIndex);
+      for (const { name, memberIndex } of actions) await simulation.runAction(name, memberIndex);
       await simulation.drainNetwork();
 
-      expect(await simulation.readEntries()).toEqual(simulation.lastTaps);
+      expect(await simulation.readEntries()).toEqual(simulation.expectedEntries);
     },
   );
 

@@ -33,7 +33,7 @@ it('acceptance check 7, pot balance: 3 beers at 150 cents after a deposit of 100
   expect(body.balanceCents).toBe(550);
 });
 
-it('counts a drink once when its response is lost and the player tries again', async () => {
+it('counts a drink once when the player retries after a dropped response', async () => {
   const { team, player } = await createPotTeam(server);
   const phone = await openPot(player);
   await phone.page.route(

@@ -12,7 +12,7 @@ import { continueAsGuest } from './support/startSession';
 
 const { server, openPhone } = setUpEndToEnd();
 
-async function openProfileOfNoor(phone: Phone) {
+async function openPlayerProfile(phone: Phone) {
   await phone.openTab('Teams');
   await phone.press(/MO14-1/);
   await phone.openTab('Players');
@@ -37,24 +37,24 @@ it("acceptance check 1, guest favourites: Home lists the team's matches without 
 
 it('acceptance check 8, hidden contact: others lose the buttons, and the own profile says so', async () => {
   const team = await createClubTeam(server);
-  const noor = await createTeamMember(team, 'player', { phone: '06 12345678' });
+  const player = await createTeamMember(team, 'player', { phone: '06 12345678' });
   const teammate = await createTeamMember(team, 'player', { name: 'Isa Smit' });
   const phoneBeforeHiding = await openPhone({ as: teammate });
-  await openProfileOfNoor(phoneBeforeHiding);
+  await openPlayerProfile(phoneBeforeHiding);
   expect(await phoneBeforeHiding.getControl(/^(Call|E-mail)/).count()).toBe(2);
 
-  const ownPhone = await openPhone({ as: noor });
+  const ownPhone = await openPhone({ as: player });
   await ownPhone.openTab('More');
   await ownPhone.press(/Noor Bakker/);
   await ownPhone.press('Hide contact details', 'switch');
   await ownPhone.waitForText('Contact details hidden');
 
   const phoneAfterHiding = await openPhone({ as: teammate });
-  await openProfileOfNoor(phoneAfterHiding);
+  await openPlayerProfile(phoneAfterHiding);
   expect(await phoneAfterHiding.getControl(/^(Call|E-mail)/).count()).toBe(0);
 });
 
-it('truncates a long team name at 320 pt and keeps its symbol whole', async () => {
+it('truncates a long team name at 320 pt without shrinking its marker', async () => {
   const name = 'Veterinnen Trimhockey Dinsdagochtend Gevorderden B';
   const team = await createTeam(await createClub(server), { name });
   const phone = await openPhone({
@@ -88,7 +88,7 @@ it('keeps a row in position when its star adds it to the favourites above', asyn
   await expect.poll(() => star.boundingBox()).toEqual(expectedBox);
 });
 
-it("shows the standings that follow from a poule's imported results", async () => {
+it("shows the standings calculated from a poule's imported results", async () => {
   const team = await createClubTeam(server);
   await createPoule(team);
   const phone = await openPhone({ as: await createTeamMember(team, 'manager') });

@@ -11,7 +11,7 @@ export async function openClubTab(
   await phone.openTab(t(`club.tabs.${tab}`));
 }
 
-/** Changes what `phone` receives from a GET route, and leaves the server's data as it is. */
+/** Applies `rewriteBody` to each response of the GET route `name` that `phone` receives. */
 export async function rewriteResponse<Name extends RouteName>(
   phone: Phone,
   name: Name,

@@ -10,7 +10,7 @@ interface FilePayload {
   buffer: Buffer;
 }
 
-/** The preview in one browser context, operated as a user would. Locators skip covered screens. */
+/** The preview in one browser context, operated as a user would. Locators skip unfocused screens. */
 export class Phone {
   /** Uncaught errors and React's warnings. */
   readonly pageErrors: string[] = [];
@@ -32,8 +32,8 @@ export class Phone {
   }
 
   getText(text: string | RegExp): Locator {
-    const uncoveredElements = this.page.locator(':not([aria-hidden="true"] *):visible');
-    return this.page.getByText(text, { exact: true }).and(uncoveredElements);
+    const visibleElements = this.page.locator(':not([aria-hidden="true"] *):visible');
+    return this.page.getByText(text, { exact: true }).and(visibleElements);
   }
 
   async waitForText(text: string | RegExp): Promise<void> {
@@ -42,8 +42,10 @@ export class Phone {
 
   /** Presses the first matching control, looking only in the open sheet when there is one. */
   async press(name: string | RegExp, role: Role = 'button'): Promise<void> {
-    const frontElements = this.page.locator('body:not(:has([aria-modal])) *, [role="dialog"] *');
-    await this.getControl(name, role).and(frontElements).first().click();
+    const interactiveElements = this.page.locator(
+      'body:not(:has([aria-modal])) *, [role="dialog"] *',
+    );
+    await this.getControl(name, role).and(interactiveElements).first().click();
   }
 
   async openTab(name: string): Promise<void> {

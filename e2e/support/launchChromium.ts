@@ -26,7 +26,9 @@ function findChromium(): string {
   );
   const executablePath = CHROMIUM_PATH ?? candidates.find(candidate => existsSync(candidate));
   if (!executablePath)
-    throw new Error('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+    throw new Error(
+      `PATH has none of ${executableNames.join(', ')}. Install Chromium, or set CHROMIUM_PATH.`,
+    );
   return executablePath;
 }
 

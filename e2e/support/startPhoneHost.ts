@@ -12,7 +12,7 @@ export interface PhoneHost {
   stop: () => Promise<void>;
 }
 
-/** Serves the built preview in front of `server`, and starts the browser that runs the phones. */
+/** Serves the built preview with a proxy to `server`, and starts the browser that runs the phones. */
 export async function startPhoneHost(
   server: TestServer,
   previewDirectory: string,
@@ -23,7 +23,8 @@ export async function startPhoneHost(
     build: { outDir: previewDirectory },
   });
   const previewUrl = previewServer.resolvedUrls?.local[0];
-  if (!previewUrl) throw new Error('The preview server has no local URL');
+  if (!previewUrl)
+    throw new Error(`Vite resolved no local URL for previewDirectory "${previewDirectory}"`);
   return {
     openPhone: (options = {}) => openPhone(browser, previewUrl, server, options),
     async stop() {

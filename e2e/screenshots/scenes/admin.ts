@@ -123,7 +123,7 @@ export const scenes: Scene[] = [
     await openTeam(context, 'Heren 2');
     await pressRows(context, demoLogins.player.name);
   }),
-  defineDemoScene('delete-refused', async context => {
+  defineDemoScene('delete-blocked', async context => {
     await openTeam(context, 'Heren 2');
     await context.phone.press(context.t('admin.team.delete'));
     await context.phone.waitForText(context.t('admin.deletion.kinds.potEntries'));

@@ -40,13 +40,18 @@ export const scenes: Scene[] = [
     user: demoLogins.player.name,
     async open({ phone, t }) {
       await reloadAgenda(phone, items => {
-        const [first, second] = items.filter(
+        const [firstItem, secondItem] = items.filter(
           item => item.canAnswer && item.attendance.some(({ state }) => state !== 'absent'),
         );
-        return first && second
+        return firstItem && secondItem
           ? [
-              first,
-              { ...second, startsAt: first.startsAt, endsAt: first.endsAt, meetAt: undefined },
+              firstItem,
+              {
+                ...secondItem,
+                startsAt: firstItem.startsAt,
+                endsAt: firstItem.endsAt,
+                meetAt: undefined,
+              },
             ]
           : [];
       });

@@ -54,7 +54,7 @@ export const scenes: Scene[] = [
     },
   },
   {
-    name: 'more-calendar-withdrawn',
+    name: 'more-calendar-revoked',
     user: demoLogins.player.name,
     async open(context) {
       const { phone, t } = context;
