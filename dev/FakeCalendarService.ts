@@ -7,7 +7,7 @@ import type {
 } from '@domain/services/CalendarService';
 
 export class FakeCalendarService implements CalendarService {
-  /** Whether the user grants access. Switching it off also withdraws access. */
+  /** Whether the user grants access. Setting it to false also revokes access. */
   isAccessAllowed = true;
   /** The events of the app's calendar by event id, or null while that calendar does not exist. */
   events: Map<string, CalendarEvent> | null = null;
@@ -43,7 +43,7 @@ export class FakeCalendarService implements CalendarService {
 
   async saveEvent(calendarId: string, entry: CalendarEntry, knownEventId = ''): Promise<string> {
     await this.assertAccess();
-    if (!this.events) throw new Error(`Calendar "${calendarId}" does not exist`);
+    if (!this.events) throw new Error(`calendarId "${calendarId}" does not exist`);
     // As in the native adapter, an event whose `isAllDay` changes gets a new id.
     if (this.events.get(knownEventId)?.isAllDay !== entry.isAllDay)
       this.events.delete(knownEventId);
@@ -65,6 +65,7 @@ export class FakeCalendarService implements CalendarService {
   }
 
   private async assertAccess(): Promise<void> {
-    if (!(await this.hasAccess())) throw new Error('Calendar access is not granted');
+    if (!(await this.hasAccess()))
+      throw new Error('Calendar access is not granted: isAccessAllowed=false');
   }
 }

@@ -1,4 +1,4 @@
-/** A clock that moves only when a test moves it. It starts on Thursday 11 March 2027. */
+/** A clock that changes only through `setTime` and `advanceMinutes`. It starts on Thursday 11 March 2027. */
 export class FakeClock {
   private timeMs = Date.parse('2027-03-11T12:00:00Z');
 

@@ -11,7 +11,7 @@ export class FakePushService implements PushService {
   /** The key of the latest `register` call. */
   vapidPublicKey: string | undefined;
   permission: PushPermission = 'granted';
-  /** What the user answers to the system prompt. */
+  /** The result of `requestPermission` while `permission` is `undetermined`. */
   promptResult: PushPermission = 'granted';
   private readonly opened = new EventChannel<NotificationTarget>();
   private readonly received = new EventChannel<NotificationTarget>();

@@ -55,7 +55,7 @@ export class FakeLocale implements DeviceLocale {
 
 export class FakeDialogs implements Dialogs {
   readonly confirmations: Confirmation[] = [];
-  /** What the user answers. */
+  /** The result of `confirm`. */
   isConfirmed = true;
 
   confirm(confirmation: Confirmation): Promise<boolean> {
@@ -92,7 +92,7 @@ export class FakeLinkOpener implements LinkOpener {
 }
 
 export class FakeFilePicker implements FilePicker {
-  /** What the user picks. Null cancels the picker. */
+  /** The result of both pickers. Null simulates a cancellation. */
   pickedFile: PickedFile | null = null;
 
   pickDocument(): Promise<PickedFile | null> {

@@ -10,7 +10,7 @@ import type {
   WebPageProps,
 } from '@domain/services/NativeViews';
 
-/** Loads at once. A test makes it fail with `fireEvent(element, 'error')`. */
+/** Calls `onLoad` on mount. A test makes it fail with `fireEvent(element, 'error')`. */
 function WebPage({ url, accessibilityLabel, onLoad }: WebPageProps): ReactNode {
   const [reportLoad] = useState(() => onLoad);
   useEffect(() => reportLoad(), [reportLoad]);

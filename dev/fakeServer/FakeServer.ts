@@ -17,23 +17,26 @@ type Responder<Name extends RouteName> = (
   request: ReceivedRequest<Name>,
 ) => RouteOutput<Name> | Promise<RouteOutput<Name>>;
 
-type Script = (request: unknown, signal: RequestInit['signal']) => Response | Promise<Response>;
+type RouteHandler = (
+  request: unknown,
+  signal: RequestInit['signal'],
+) => Response | Promise<Response>;
 
 function createErrorResponse(code: ErrorCode, details?: object): Response {
   return Response.json({ code, message: code, ...details }, { status: errorStatuses[code] });
 }
 
-/** Serves scripted responses, typed by the contract. It validates requests and has no business rules. */
+/** Serves configured responses, typed by the contract. It validates requests and has no business rules. */
 export class FakeServer {
   readonly apiBaseUrl = 'https://stickside.test';
   /** The name of each route that was requested, in order. */
   readonly requestedRouteNames: RouteName[] = [];
   private readonly requests: unknown[] = [];
-  private readonly scripts = new Map<RouteName, Script>();
+  private readonly handlers = new Map<RouteName, RouteHandler>();
 
-  /** Answers `name` with a fixture, or with what a function makes of the request. */
+  /** Responds to `name` with `response`, or with its return value when it is a function. */
   respond<Name extends RouteName>(name: Name, response: RouteOutput<Name> | Responder<Name>): void {
-    this.scripts.set(name, async request => {
+    this.handlers.set(name, async request => {
       const body =
         typeof response === 'function'
           ? await response(request as ReceivedRequest<Name>)
@@ -43,16 +46,18 @@ export class FakeServer {
   }
 
   fail(name: RouteName, code: ErrorCode, details?: Partial<ErrorBody>): void {
-    this.scripts.set(name, () => createErrorResponse(code, details));
+    this.handlers.set(name, () => createErrorResponse(code, details));
   }
 
-  /** Leaves requests to `name` unanswered until the client aborts them. */
+  /** Leaves requests to `name` pending until the client aborts them. */
   hang(name: RouteName): void {
-    this.scripts.set(
+    this.handlers.set(
       name,
       (_request, signal) =>
         new Promise((_resolve, reject) =>
-          signal?.addEventListener('abort', () => reject(new Error('Aborted'))),
+          signal?.addEventListener('abort', () =>
+            reject(new Error(`Request to "${name}" was aborted`)),
+          ),
         ),
     );
   }
@@ -67,8 +72,8 @@ export class FakeServer {
     const { routeName, ...request } = parseRequest(url, init);
     this.requestedRouteNames.push(routeName);
     this.requests.push({ ...request, file });
-    const script = this.scripts.get(routeName);
-    return script ? script({ ...request, file }, init.signal) : createErrorResponse('notFound');
+    const handler = this.handlers.get(routeName);
+    return handler ? handler({ ...request, file }, init.signal) : createErrorResponse('notFound');
   };
 
   readonly fileUploader: FileUploader = {

@@ -15,12 +15,12 @@ export type PreviewServices = Omit<FakeServices, BrowserServiceName> &
 
 declare global {
   interface Window {
-    /** Lets end-to-end tests operate the fake phone. */
+    /** Lets end-to-end tests control the fake services. */
     previewServices: PreviewServices;
   }
 }
 
-/** Shows the server's own pages, such as the PDF viewer. Other sites refuse to be framed. */
+/** Shows the server's own pages, such as the PDF viewer. Other sites block framing. */
 function WebPage(props: WebPageProps): ReactNode {
   const { url, accessibilityLabel, onLoad } = props;
   if (!url.startsWith(location.origin)) return <fakeNativeViews.WebPage {...props} />;
@@ -29,7 +29,7 @@ function WebPage(props: WebPageProps): ReactNode {
   );
 }
 
-/** A fake phone whose storage, and whose Offline switch, survive a reload. */
+/** A fake phone whose storage, and whose Offline switch, persist across a reload. */
 export function createPreviewServices(): PreviewServices {
   const fakes = createFakeServices(
     {

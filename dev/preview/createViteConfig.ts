@@ -7,9 +7,13 @@ import importAliases from '../../importAliases.js';
 /** The libraries' own browser versions come first. The app has none. */
 const extensions = ['.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'];
 
-/** Serves the preview under /preview/, and passes every other path on to `serverUrl`. */
+/** Serves the preview under /preview/, and proxies every other path to `serverUrl`. */
 export function createViteConfig(serverUrl?: string, port = 0): InlineConfig {
-  const http = { host: '127.0.0.1', port, proxy: { '^/(?!preview/|$)': { target: serverUrl } } };
+  const serverOptions = {
+    host: '127.0.0.1',
+    port,
+    proxy: { '^/(?!preview/|$)': { target: serverUrl } },
+  };
   return {
     configFile: false,
     root: import.meta.dirname,
@@ -24,7 +28,7 @@ export function createViteConfig(serverUrl?: string, port = 0): InlineConfig {
       mainFields: ['browser', 'module', 'main'],
     },
     optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
-    server: http,
-    preview: http,
+    server: serverOptions,
+    preview: serverOptions,
   };
 }

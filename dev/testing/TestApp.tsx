@@ -17,7 +17,7 @@ const safeAreaMetrics = {
 };
 
 interface TestAppOptions {
-  /** Who is using the phone. Defaults to the signed-in `memberFixture`. */
+  /** The kind of stored session. Defaults to the signed-in `memberFixture`. */
   user?: 'member' | 'guest' | 'none';
   member?: Partial<CurrentMember>;
   club?: Partial<Club>;
@@ -67,7 +67,7 @@ export class TestApp {
     await advanceTimers(50);
   }
 
-  /** Ends the app after its cache has been written, and launches it on the same storage. */
+  /** Unmounts the app after its cache has been written, and launches it on the same storage. */
   async restart(): Promise<void> {
     await advanceTimers(2_000);
     screen.unmount();
@@ -104,7 +104,7 @@ export async function pickDateTime(name: string | RegExp, text: string): Promise
 }
 
 export async function pullToRefresh(): Promise<void> {
-  // Covered screens stay mounted, so the last control is the visible one.
+  // Unfocused screens stay mounted, so the last control is the visible one.
   const [refreshControl] = screen.UNSAFE_getAllByType(RefreshControl).slice(-1);
   if (refreshControl) fireEvent(refreshControl, 'refresh');
   await advanceTimers(50);

@@ -4,8 +4,8 @@ import { buildMatchDetail } from '../fakeServer/fixtures/matches';
 import { press, TestApp } from './TestApp';
 
 /**
- * Opens a match from Home. Refetches hang afterwards, so the screen shows only what the app
- * itself makes of a write's response.
+ * Opens a match from Home. Refetches hang afterwards, so the screen changes only through the
+ * app's own cache updates.
  */
 export async function openMatch(
   overrides?: Partial<MatchDetail>,

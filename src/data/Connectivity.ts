@@ -16,7 +16,7 @@ export class Connectivity {
     return this.store.getState().isOnline;
   }
 
-  /** Follows `network`, and after a failed request probes the server until it responds again. */
+  /** Subscribes to `network`. After `serverUnreachable`, requests `getHealth` until it gets a response. */
   start(network: NetworkMonitor, api: ApiClient): Unsubscribe {
     const unsubscribeNetwork = network.onStatusChange(isConnected => {
       this.isConnected = isConnected;

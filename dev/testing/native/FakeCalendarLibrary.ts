@@ -11,7 +11,7 @@ type Calendar = NonNullable<CalendarEventReadable['calendar']>;
 
 const androidDatePattern = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
-/** react-native-calendar-events in memory, with each platform's faults. */
+/** react-native-calendar-events in memory, with each platform's failure modes. */
 export class FakeCalendarLibrary {
   readonly calendars = new Map<string, Calendar>();
   readonly events = new Map<string, CalendarEventReadable>();
@@ -85,19 +85,19 @@ export class FakeCalendarLibrary {
       return Promise.reject(new Error('NumberFormatException'));
     }
     const id = details.id ?? String(++this.lastId);
-    const previous = this.events.get(id);
-    if (details.id && !previous) {
+    const previousEvent = this.events.get(id);
+    if (details.id && !previousEvent) {
       return this.isAndroid ? Promise.resolve(id) : Promise.reject(new Error('No event'));
     }
     // iOS applies the dates while the event still has its previous `allDay`.
-    const isTruncated = allDay || (!this.isAndroid && previous?.allDay);
+    const isTruncated = allDay || (!this.isAndroid && previousEvent?.allDay);
     this.events.set(id, {
       id,
       title,
       allDay,
       location,
       calendar:
-        previous?.calendar ??
+        previousEvent?.calendar ??
         this.calendars.get(calendarId) ??
         this.calendars.get(this.defaultCalendarId),
       ...(isTruncated ? this.truncateToDays(startDate, endDate) : { startDate, endDate }),

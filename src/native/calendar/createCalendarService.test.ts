@@ -68,9 +68,9 @@ describe.each(['ios', 'android'] as const)('createCalendarService on %s', platfo
   it('rejects an entry that ends before it starts', async () => {
     const { service, calendarId } = await setUpCalendar();
 
-    const saving = service.saveEvent(calendarId, { ...entry, endsAt: range.from });
+    const savePromise = service.saveEvent(calendarId, { ...entry, endsAt: range.from });
 
-    await expect(saving).rejects.toThrow('Invalid period');
+    await expect(savePromise).rejects.toThrow('Invalid period');
   });
 
   it('omits a known all-day event that ends where the range starts', async () => {
@@ -103,7 +103,7 @@ describe.each(['ios', 'android'] as const)('createCalendarService on %s', platfo
     expect(await service.listEvents(calendarId, range, [copiedEventId])).toEqual([]);
   });
 
-  it('updates an event in place', async () => {
+  it('keeps the eventId of an updated event', async () => {
     const { service, calendarId, eventId } = await setUpSavedEvent();
     const changedEntry = { ...entry, title: 'Cancelled', location: '' };
 

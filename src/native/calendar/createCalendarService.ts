@@ -46,7 +46,9 @@ async function findEvent(
 
 /** Android resolves `false` instead of rejecting. */
 async function removeExistingEvent(library: CalendarLibrary, eventId: string): Promise<void> {
-  if (!(await library.removeEvent(eventId))) throw new Error(`Event "${eventId}" was not removed`);
+  if (!(await library.removeEvent(eventId))) {
+    throw new Error(`removeEvent resolved false for eventId "${eventId}"`);
+  }
 }
 
 export function createCalendarService({
@@ -56,11 +58,12 @@ export function createCalendarService({
 }: CalendarDependencies): CalendarService {
   /** The import creates the iOS event store, which is stale when it predates the grant. */
   async function getLibrary(): Promise<CalendarLibrary> {
-    if (!(await access.hasAccess())) throw new Error('Calendar access is not granted');
+    if (!(await access.hasAccess()))
+      throw new Error(`Calendar access is not granted on platform "${platform}"`);
     return loadLibrary();
   }
 
-  /** Searches by name, because the calendar outlives an installation. */
+  /** Searches by name, because the calendar persists after an uninstall. */
   async function findAppCalendarId(library: CalendarLibrary): Promise<string | undefined> {
     const calendars = await library.findCalendars();
     return calendars.find(
@@ -81,7 +84,7 @@ export function createCalendarService({
       const library = await getLibrary();
       const calendarId = await findAppCalendarId(library);
       if (calendarId !== undefined && !(await library.removeCalendar(calendarId))) {
-        throw new Error(`Calendar "${calendarId}" was not removed`);
+        throw new Error(`removeCalendar resolved false for calendarId "${calendarId}"`);
       }
     },
 
@@ -117,7 +120,7 @@ export function createCalendarService({
       // With a deleted `calendarId`, the library writes to the user's default calendar.
       const calendars = await library.findCalendars();
       if (!calendars.some(calendar => calendar.id === calendarId)) {
-        throw new Error(`Calendar "${calendarId}" does not exist`);
+        throw new Error(`calendarId "${calendarId}" does not exist`);
       }
       return library.saveEvent(entry.title, details);
     },

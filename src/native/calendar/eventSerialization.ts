@@ -16,7 +16,7 @@ const markedNotesPattern = /^([\s\S]*)\[Stickside (\S+)\]/;
 function serializePeriod(platform: DevicePlatform, entry: CalendarEntry): CalendarEventWritable {
   const start = moment(entry.startsAt);
   const end = moment(entry.endsAt);
-  // An invalid period throws on an Android thread, which ends the process.
+  // An invalid period throws on an Android thread, which crashes the process.
   if (!end.isSameOrAfter(start)) {
     throw new Error(`Invalid period: startsAt "${entry.startsAt}", endsAt "${entry.endsAt}"`);
   }

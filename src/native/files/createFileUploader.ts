@@ -5,8 +5,9 @@ export function createFileUploader(createRequest: () => XMLHttpRequest): FileUpl
   return {
     uploadFile: ({ method, url, headers, file, signal, onProgress }) =>
       new Promise((resolve, reject) => {
-        const rejectAsAborted = (): void => reject(new Error(`Upload to ${url} was aborted`));
-        const rejectAsFailed = (): void => reject(new Error(`Upload to ${url} failed`));
+        const rejectAsAborted = (): void => reject(new Error(`${method} ${url} was aborted`));
+        const rejectAsFailed = (): void =>
+          reject(new Error(`${method} ${url} failed without a response`));
         if (signal.aborted) {
           rejectAsAborted();
           return;

@@ -25,9 +25,9 @@ describe('pickDocument', () => {
   });
 
   it('rejects a file of another type', async () => {
-    const picking = pickFile({ type: 'video/mp4', hasRequestedType: false });
+    const pickPromise = pickFile({ type: 'video/mp4', hasRequestedType: false });
 
-    await expect(picking).rejects.toThrow('video/mp4');
+    await expect(pickPromise).rejects.toThrow('video/mp4');
   });
 
   it.each(['OPERATION_CANCELED', 'ASYNC_OP_IN_PROGRESS'])('resolves null on %s', async code => {

@@ -12,14 +12,17 @@ export async function pickPhoto(
     selectionLimit: 1,
     maxWidth: maxDimensionPx,
     maxHeight: maxDimensionPx,
-    // These two convert HEIC, which the server refuses, to JPEG.
+    // `quality` and `assetRepresentationMode` convert HEIC, which the server rejects, to JPEG.
     quality: 0.8,
     assetRepresentationMode: 'compatible',
   });
   if (didCancel) return null;
 
   const { uri, fileName = 'photo.jpg', type = 'image/jpeg', fileSize = null } = assets?.[0] ?? {};
-  if (!uri) throw new Error(`The photo picker failed: ${errorMessage ?? errorCode ?? 'no asset'}`);
+  if (!uri)
+    throw new Error(
+      `openPhotoLibrary returned no uri: ${JSON.stringify({ errorCode, errorMessage })}`,
+    );
   // iOS reports the unregistered type image/jpg.
   const mimeType = type === 'image/jpg' ? 'image/jpeg' : type;
   return { uri, name: fileName, mimeType, sizeBytes: fileSize };

@@ -10,7 +10,7 @@ type EventLibrary = Pick<
 >;
 type TargetListener = (target: NotificationTarget) => void;
 
-/** Ignores a notification whose target this version of the app does not know. */
+/** Ignores a notification whose `data` does not match `notificationTargetSchema`. */
 function emitTarget(listeners: Set<TargetListener>, notification: Notification): void {
   const result = notificationTargetSchema.safeParse(notification.data);
   if (result.success) listeners.forEach(listener => listener(result.data));
@@ -45,8 +45,8 @@ export function createNotificationEvents(
   }
 
   async function readInitialNotification(): Promise<void> {
-    const initial = await library.getInitialNotification().catch(() => null);
-    if (initial) handleOpen(initial.notification);
+    const initialOpen = await library.getInitialNotification().catch(() => null);
+    if (initialOpen) handleOpen(initialOpen.notification);
   }
 
   library.onForegroundEvent(event => {

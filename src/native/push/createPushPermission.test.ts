@@ -19,11 +19,14 @@ describe('createPushPermission', () => {
     ['ios', 'PROVISIONAL', 'granted'],
     ['android', 'DENIED', 'undetermined'],
     ['android', 'AUTHORIZED', 'granted'],
-  ] as const)('on %s reads %s as %s before any request', async (platform, status, expected) => {
-    expect(await setUpPermission(platform, status).getPermission()).toBe(expected);
-  });
+  ] as const)(
+    'on %s reads %s as %s before any request',
+    async (platform, status, expectedPermission) => {
+      expect(await setUpPermission(platform, status).getPermission()).toBe(expectedPermission);
+    },
+  );
 
-  it('reports denied on Android after a refused request', async () => {
+  it('reports denied on Android after a denied request', async () => {
     const permission = setUpPermission('android', 'DENIED');
 
     await permission.requestPermission();

@@ -23,7 +23,7 @@ describe('getApnsToken', () => {
     expect(await token).toBe('0a1b');
   });
 
-  it('rejects and stops watching when no token arrives', async () => {
+  it('clears the watch when the registration times out', async () => {
     const userDefaults = createUserDefaults();
     const token = getApnsToken(userDefaults);
 

@@ -15,7 +15,10 @@ const registrationTimeoutMs = 30_000;
 function rejectOnTimeout<Result>(registration: Promise<Result>): Promise<Result> {
   return new Promise((resolve, reject) => {
     const timer = setTimeout(
-      () => reject(new Error(`Push registration timed out after ${registrationTimeoutMs} ms`)),
+      () =>
+        reject(
+          new Error(`Push registration timed out: registrationTimeoutMs=${registrationTimeoutMs}`),
+        ),
       registrationTimeoutMs,
     );
     void registration.then(resolve, reject).finally(() => clearTimeout(timer));

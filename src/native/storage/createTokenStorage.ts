@@ -3,7 +3,7 @@ import type { KeyValueStorage, TokenStorage } from '@domain/services/storageServ
 const installMarkerKey = 'ownsKeychainToken';
 
 /**
- * The iOS keychain survives an uninstall and `installStorage` does not. A token without the
+ * The iOS keychain persists after an uninstall and `installStorage` does not. A token without the
  * install marker therefore belongs to an earlier installation, and is discarded.
  */
 export function createTokenStorage(

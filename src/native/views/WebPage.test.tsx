@@ -17,12 +17,12 @@ describe('WebPage', () => {
     ['about:blank', true],
     ['tel:0612345678', false],
     ['file:///rules.html', false],
-  ])('answers a navigation to %s with %s', (url, expectedAnswer) => {
+  ])('resolves onShouldStartLoadWithRequest for %s to %s', (url, expectedResult) => {
     renderPage();
 
     const { onShouldStartLoadWithRequest } = screen.UNSAFE_getByType(WebView).props;
 
-    expect(onShouldStartLoadWithRequest({ url })).toBe(expectedAnswer);
+    expect(onShouldStartLoadWithRequest({ url })).toBe(expectedResult);
   });
 
   it('reports an error instead of loading a URL with another scheme', () => {

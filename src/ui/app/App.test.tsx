@@ -67,7 +67,7 @@ describe('the app', () => {
     expect(screen.getByText('Offline')).toBeVisible();
   });
 
-  it('blocks a write while offline, with a message', async () => {
+  it('shows the offline error for a write while offline', async () => {
     const app = new TestApp({ user: 'none' });
     await app.launch();
     await press('Sign in');

@@ -25,7 +25,7 @@ function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
-/** A navigator's `screenLayout`: an error in one screen leaves the others working. */
+/** A navigator's `screenLayout`: isolates a render error to the screen that threw it. */
 export function renderInErrorBoundary({ children }: { children: ReactNode }): ReactElement {
   return <ErrorBoundary FallbackComponent={ErrorScreen}>{children}</ErrorBoundary>;
 }

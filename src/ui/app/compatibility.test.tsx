@@ -6,7 +6,7 @@ import { buildPotEntry } from '@dev/fakeServer/fixtures/pot';
 import { enterText, press, TestApp } from '@dev/testing/TestApp';
 
 describe.each(listReleaseVersions())('the device storage of release %s', version => {
-  /** Home never responds, so that everything on screen comes from the storage. */
+  /** `getHome` never responds, so all rendered data comes from the device storage. */
   function createApp() {
     const app = new TestApp({ user: 'none' });
     const storedItems = JSON.parse(readFixture(version, 'deviceStorage.json'));
@@ -24,7 +24,7 @@ describe.each(listReleaseVersions())('the device storage of release %s', version
     expect(screen.getByText('Sanne Visser')).toBeVisible();
   });
 
-  it('keeps the chosen language', async () => {
+  it('keeps the selected language', async () => {
     await createApp().launch();
 
     expect(screen.getByRole('heading', { name: 'Jouw agenda' })).toBeVisible();
@@ -74,7 +74,7 @@ describe.each(listReleaseVersions())('the device storage of release %s', version
     expect(screen.getByRole('switch')).toBeChecked();
   });
 
-  it('does not ask for notification permission again', async () => {
+  it('keeps the permission sheet dismissed', async () => {
     const app = createApp();
     app.services.push.permission = 'undetermined';
 
@@ -83,7 +83,7 @@ describe.each(listReleaseVersions())('the device storage of release %s', version
     expect(screen.queryByRole('button', { name: 'Niet nu' })).toBeNull();
   });
 
-  it('registers the device with guest news switched off', async () => {
+  it('registers the device with the stored isNewsEnabled', async () => {
     const app = createApp();
 
     await app.launch();

@@ -51,7 +51,7 @@ describe('registration', () => {
     expect(app.services.push.vapidPublicKey).toBe('public-key');
   });
 
-  it('registers when the connection returns', async () => {
+  it('registers after reconnecting', async () => {
     const app = createApp();
     app.services.network.setConnected(false);
     await app.launch();
@@ -71,7 +71,7 @@ describe('registration', () => {
     expect(app.server.getRequests('registerDevice').at(-1)?.body.language).toBe('nl');
   });
 
-  it('shows nothing after a failure, and tries again in the foreground', async () => {
+  it('retries a failed registration silently on return to the foreground', async () => {
     const app = createApp();
     app.services.push.canRegister = false;
     await app.launch();
@@ -92,14 +92,14 @@ describe('the permission sheet', () => {
     return app;
   }
 
-  it('says what notifications are for before the system prompt', async () => {
+  it('lists the notification kinds before the system prompt', async () => {
     const { services } = await launchWithoutPermission();
 
     expect(screen.getByText('Cancelled and moved activities')).toBeVisible();
     expect(services.push.permission).toBe('undetermined');
   });
 
-  it('opens the system prompt once the user agrees', async () => {
+  it('opens the system prompt on accept', async () => {
     const { services } = await launchWithoutPermission();
 
     await press('Turn on notifications');
@@ -108,7 +108,7 @@ describe('the permission sheet', () => {
   });
 
   it.each(['Not now', 'Turn on notifications'])(
-    'stays away after a refusal through "%s"',
+    'is not shown again when permission is not granted after "%s"',
     async name => {
       const app = await launchWithoutPermission();
       app.services.push.promptResult = 'denied';
@@ -202,7 +202,7 @@ describe('a tapped notification', () => {
   });
 });
 
-describe('a notification that arrives', () => {
+describe('a received notification', () => {
   it('refreshes the news list', async () => {
     const { services, server } = await launchApp();
     await press('News');

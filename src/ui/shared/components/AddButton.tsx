@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from './Button';
 
 export interface AddAction {
-  /** Says what is added, as in "Add a team". */
+  /** The accessibility label, such as "Add a team". */
   label: string;
   onPress: () => void;
 }

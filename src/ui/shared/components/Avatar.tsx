@@ -18,7 +18,7 @@ interface AvatarProps {
   tone?: Tone;
 }
 
-/** "Lotte van den Berg" gives "LB", and "Zwaluwen" gives "ZW". */
+/** Returns "LB" for "Lotte van den Berg", and "ZW" for "Zwaluwen". */
 function getInitials(name: string): string {
   const [firstWord = [], ...otherWords] = name
     .trim()

@@ -20,12 +20,12 @@ interface ButtonProps {
   label: string;
   onPress: () => void;
   variant?: keyof typeof variants;
-  /** `large` fills its parent's width; `small` sits in a row or beside a heading. */
+  /** `large` fills its parent's width; `small` is for a row or a section header. */
   size?: 'large' | 'small';
   icon?: IconName;
   isLoading?: boolean;
   isDisabled?: boolean;
-  /** Tells apart buttons with the same `label`, as in "Navigate to Sportpark Duinrand". */
+  /** Distinguishes buttons with the same `label`, as in "Navigate to Sportpark Duinrand". */
   accessibilityLabel?: string;
 }
 
@@ -52,7 +52,11 @@ export function Button({
       style={styles.target}
     >
       <View
-        style={[styles.face, styles[size], background && { backgroundColor: palette[background] }]}
+        style={[
+          styles.content,
+          styles[size],
+          background && { backgroundColor: palette[background] },
+        ]}
       >
         {isLoading && <ActivityIndicator aria-hidden color={palette[foreground]} />}
         {icon && !isLoading && <Icon name={icon} size={isLarge ? 20 : 16} color={foreground} />}
@@ -72,7 +76,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   target: { justifyContent: 'center' },
-  face: {
+  content: {
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

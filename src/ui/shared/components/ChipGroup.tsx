@@ -11,14 +11,14 @@ export interface Choice<Value> {
 }
 
 interface ChipGroupProps<Value> {
-  /** Names the group for screen readers. */
+  /** The group's accessibility label. */
   label: string;
   choices: readonly Choice<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  /** One scrolling line from screen edge to screen edge. By default the chips wrap. */
+  /** Renders the chips in a full-width horizontal scroll view. By default the chips wrap. */
   isScrollable?: boolean;
-  /** Draws a chip's content instead of its `label`. A selected chip needs the colour `onPrimary`. */
+  /** Renders a chip's content instead of its `label`. A selected chip needs the colour `onPrimary`. */
   renderLabel?: (choice: Choice<Value>, isSelected: boolean) => ReactNode;
 }
 

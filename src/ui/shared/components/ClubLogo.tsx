@@ -13,7 +13,7 @@ interface ClubLogoProps {
   size: number;
 }
 
-/** The club's logo, for a green background. A club without one gets the stick and ball. */
+/** The club's logo, for a `hero` background. A null `logoUrl` falls back to the app's icon. */
 export function ClubLogo({ club, size }: ClubLogoProps): ReactNode {
   const { t } = useTranslation();
   return (
@@ -28,7 +28,7 @@ export function ClubLogo({ club, size }: ClubLogoProps): ReactNode {
   );
 }
 
-/** The logo on its own green square. */
+/** The logo on a tile in the colour `hero`. */
 export function ClubLogoTile({ club, size }: ClubLogoProps): ReactNode {
   const styles = useStyles();
   return (

@@ -11,11 +11,10 @@ interface EmptyStateProps {
   icon: IconName;
   title?: string;
   message?: string;
-  /** The next step. */
   action?: { label: string; onPress: () => void };
 }
 
-/** Says why there is nothing to show, for a whole screen or inside a card. */
+/** The empty or error state of a screen or a card. */
 export function EmptyState({ icon, title, message, action }: EmptyStateProps): ReactNode {
   return (
     <Stack style={styles.container}>

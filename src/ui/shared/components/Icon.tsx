@@ -14,7 +14,7 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
-  /** What a screen reader says. Without it the icon is decorative. */
+  /** The accessibility label. Without it the icon is decorative. */
   label?: string;
 }
 

@@ -19,7 +19,7 @@ export interface ListRowProps extends Pick<
   leading?: ReactNode;
   /** A value or a tag, which is part of the pressable area. */
   trailing?: ReactNode;
-  /** A control of its own, beside the pressable area. */
+  /** A separate control, outside the pressable area. */
   action?: ReactNode;
   onPress?: () => void;
   /** By default a pressable row without an `action` has a chevron. */

@@ -4,7 +4,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { usePalette } from '../theme';
 
-/** A pitch seen from the side line, as the background of its green parent. */
+/** A pitch seen from the side line, as the background of a `hero` parent. */
 export function PitchLines(): ReactNode {
   return (
     <View aria-hidden style={StyleSheet.absoluteFill}>

@@ -4,17 +4,17 @@ import { Image, type ImageProps } from 'react-native';
 import { useIsOnline, useRuntime } from '../runtime';
 
 interface ServerImageProps extends Pick<ImageProps, 'style' | 'resizeMode'> {
-  /** As the server gave it, relative to its origin. */
+  /** Relative to the server's origin. */
   url: string | null | undefined;
-  /** Shown when there is no image or it fails to load. */
+  /** Rendered when `url` is empty or fails to load. */
   fallback: ReactNode;
-  /** What a screen reader says. Without it the image is decorative. */
+  /** The accessibility label. Without it the image is decorative. */
   label?: string;
 }
 
 export function ServerImage({ url, fallback, label, ...imageProps }: ServerImageProps): ReactNode {
   const { api } = useRuntime();
-  // A recycled row with another URL, or a connection that returns, gets a new attempt.
+  // A failed load is retried when `url` or the online state changes.
   const attemptKey = [url, useIsOnline()].join();
   const [failedAttemptKey, setFailedAttemptKey] = useState<string>();
   if (!url || attemptKey === failedAttemptKey) return fallback;

@@ -11,7 +11,7 @@ import {
   type TextVariant,
 } from '../theme';
 
-/** Large styles scale less with the system's text size, so that a title's words stay whole. */
+/** Large styles scale less with the system's text size, so that a line does not break inside a word. */
 const maxFontScales: Partial<Record<TextVariant, number>> = {
   display: 1.2,
   title: 1.3,

@@ -9,13 +9,13 @@ import { Typography } from './Typography';
 it.each([
   ['HC Duinrand', 28],
   ['Koninklijke Hockeyclub Duinrand', 20],
-])('draws the title %s at %i points', (title, fontSize) => {
+])('renders the title %s with fontSize %i', (title, fontSize) => {
   render(<Typography variant="title">{title}</Typography>);
 
   expect(screen.getByText(title)).toHaveStyle({ fontSize });
 });
 
-it('names a switch with the prop that the native view reads', () => {
+it('passes a switch its label as accessibilityLabel', () => {
   render(<Toggle label="News" isOn onChange={jest.fn()} />);
 
   expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'News');

@@ -36,7 +36,7 @@ export function CodeInput({ value, isInvalid, onChange }: CodeInputProps): React
       <TextInput
         aria-label={t('emailCode.code')}
         value={value}
-        // `maxLength` would cut a pasted "123 456" before its space is removed.
+        // `maxLength` would truncate a pasted "123 456" before its space is removed.
         onChangeText={text => onChange(text.replace(/\D/g, '').slice(0, emailCodeLength))}
         inputMode="numeric"
         autoComplete="one-time-code"

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 
 import { useServices } from '../runtime';
 
-/** Counts down from `durationSeconds` by the clock, so it also runs while the user reads their mail. */
+/** Counts down from `durationSeconds` by `clock`, so time in the background counts too. */
 export function useCountdown(durationSeconds: number): {
   remainingSeconds: number;
   restartCountdown: () => void;

@@ -85,7 +85,7 @@ export function createI18n(language: Language): i18n {
     lng: language,
     fallbackLng: 'en',
     initAsync: false,
-    // React Native renders text as text, so HTML escaping would show up as entities.
+    // React Native does not parse HTML, so an escaped value would render as entities.
     interpolation: { escapeValue: false },
   });
   return instance;

@@ -28,7 +28,7 @@ interface Formatters {
   formatDayHeading: (date: DateInput) => string;
 }
 
-function capitalize(text: string): string {
+function capitalizeFirstLetter(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
 
@@ -38,13 +38,13 @@ function createFormatters(
   today: string,
   timeZone: string,
 ): Formatters {
-  const format = (date: DateInput, pattern: string): string =>
+  const formatInLanguage = (date: DateInput, pattern: string): string =>
     moment(date).locale(language).format(pattern);
   const formatDate = (date: DateInput): string =>
-    format(date, moment(date).isSame(today, 'year') ? 'D MMMM' : 'D MMMM YYYY');
-  // Dutch abbreviations end in a full stop ("za."), which labels leave out.
+    formatInLanguage(date, moment(date).isSame(today, 'year') ? 'D MMMM' : 'D MMMM YYYY');
+  // Dutch abbreviations end in a full stop ("za."), which labels omit.
   const formatPattern = (date: DateInput, pattern: string): string =>
-    capitalize(format(date, pattern).replaceAll('.', ''));
+    capitalizeFirstLetter(formatInLanguage(date, pattern).replaceAll('.', ''));
   const formatWeekdayAndDate = (date: DateInput): string =>
     `${formatPattern(date, 'ddd')} ${formatDate(date)}`;
   function formatRelativeDay(date: DateInput): string | undefined {
@@ -58,7 +58,7 @@ function createFormatters(
     timeZone,
     formatPattern,
     formatDate,
-    formatTime: instant => format(instant, 'HH:mm'),
+    formatTime: instant => formatInLanguage(instant, 'HH:mm'),
     formatRelativeDay,
     formatWeekdayAndDate,
     formatDayHeading: date => formatRelativeDay(date) ?? formatWeekdayAndDate(date),

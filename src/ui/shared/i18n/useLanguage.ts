@@ -3,7 +3,7 @@ import { languageSchema, type Language } from '@stickside/contract';
 
 import { useServices, useStoredValue } from '../runtime';
 
-/** The language chosen under More. Null follows the device. */
+/** The language selected under More. Null selects the device's language. */
 export const storedLanguage = defineStoredValue({
   key: 'language',
   schema: languageSchema.nullable(),
@@ -16,6 +16,6 @@ function isLanguage(code: string): code is Language {
 
 export function useLanguage(): Language {
   const { locale } = useServices();
-  const [chosenLanguage] = useStoredValue(storedLanguage);
-  return chosenLanguage ?? locale.getLanguageCodes().find(isLanguage) ?? 'en';
+  const [selectedLanguage] = useStoredValue(storedLanguage);
+  return selectedLanguage ?? locale.getLanguageCodes().find(isLanguage) ?? 'en';
 }

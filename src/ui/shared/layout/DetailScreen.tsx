@@ -14,14 +14,14 @@ import { usePullToRefresh } from './usePullToRefresh';
 interface DetailScreenProps<Data> extends HeroBarProps {
   /** Replaces `title` once the hero has scrolled under the bar. */
   scrolledTitle?: ReactNode;
-  /** Shown while `query` loads too, so fill it from the list's data where there is any. */
+  /** Also rendered while `query` loads, so pass the list's summary when it is available. */
   hero: ReactNode;
   query: UseQueryResult<Data>;
   footer?: ReactNode;
   children: (data: Data) => ReactNode;
 }
 
-/** A screen whose green header scrolls away under a title bar that stays. */
+/** A screen whose `hero` scrolls under a fixed title bar. */
 export function DetailScreen<Data>({
   title,
   scrolledTitle = title,

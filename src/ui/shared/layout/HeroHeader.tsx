@@ -40,7 +40,7 @@ export function HeroBar({ title, action }: HeroBarProps): ReactNode {
   );
 }
 
-/** A green block with pitch lines. `bar` goes above its padded children. */
+/** A `hero` background with pitch lines. `bar` goes above its padded children. */
 export function HeroBackground({
   bar,
   children,
@@ -62,7 +62,7 @@ export function HeroBackground({
   );
 }
 
-/** A green header that does not scroll. `DetailScreen` has one that does. */
+/** A fixed hero header. `DetailScreen` has a scrolling one. */
 export function HeroHeader({
   children,
   ...barProps

@@ -13,7 +13,7 @@ export interface MenuAction {
   isDestructive?: boolean;
 }
 
-/** Entries that are `false` or undefined are left out, as in `[canEdit && editAction]`. */
+/** Entries that are `false` or undefined are omitted, as in `[canEdit && editAction]`. */
 export type MenuActions = (MenuAction | false | undefined)[];
 
 interface MenuProps {
@@ -28,7 +28,7 @@ export function MenuSheet({
 }: MenuProps & { onClose: () => void }): ReactNode {
   function runAction(action: MenuAction): void {
     onClose();
-    // The action may open another sheet, which iOS presents only after this one has gone.
+    // The action may open another sheet, which iOS presents only after this one has unmounted.
     requestAnimationFrame(() => action.onPress());
   }
   return (
@@ -54,7 +54,7 @@ export function MenuSheet({
   );
 }
 
-/** The three dots that open a menu. It renders nothing when there is no action. */
+/** The overflow button that opens a `MenuSheet`. It renders nothing when there is no action. */
 export function MenuButton({
   color,
   label,

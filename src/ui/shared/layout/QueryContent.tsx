@@ -14,12 +14,12 @@ interface QueryContentProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Shows the data of `query`, or why there is none: loading, offline, gone, or an error. */
+/** Renders `query.data`, or the loading, offline, inaccessible or error state. */
 export function QueryContent<Data>({ query, children }: QueryContentProps<Data>): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
-  // Cached data outlives a failed refetch, unless the server says that it is gone or private.
+  // Cached data is still rendered after a failed refetch, unless the error is non-retryable.
   if (query.data !== undefined && !isNonRetryableError(query.error)) return children(query.data);
   if (!isOnline) {
     return (

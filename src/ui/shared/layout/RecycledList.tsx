@@ -22,7 +22,7 @@ export interface RecycledListProps<Item> extends FlashListProps<Item> {
 /** By default FlashList keeps the visible row in position, which hides rows added above it. */
 const fixedScrollOffset = { disabled: true };
 
-/** The list for anything that can grow long. Do not put it inside a scroll view. */
+/** A virtualised list for unbounded data. Do not nest it in a scroll view. */
 export function RecycledList<Item>({ query, ...listProps }: RecycledListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();

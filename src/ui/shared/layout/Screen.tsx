@@ -9,16 +9,16 @@ import { OfflineBar } from './OfflineBar';
 import { ToastHost } from './ToastHost';
 
 interface ScreenProps {
-  /** A `TitleHeader` or a `HeroHeader`, and what stays under it, such as tabs. The Offline bar follows it. */
+  /** A `TitleHeader` or a `HeroHeader`, and any fixed content under it, such as tabs. The Offline bar follows it. */
   header?: ReactNode;
   /** Makes the status bar light, for a `HeroHeader`. */
   hasHero?: boolean;
-  /** Stays above the keyboard and the home bar. */
+  /** Fixed above the keyboard and the home bar. */
   footer?: ReactNode;
   children: ReactNode;
 }
 
-/** The frame of every screen: status bar, Offline bar, keyboard, safe areas and toasts. */
+/** The root layout of every screen: status bar, Offline bar, keyboard, safe areas and toasts. */
 export function Screen({ header, hasHero = false, footer, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();

@@ -36,7 +36,7 @@ interface SectionedListProps<Item> extends Pick<
 > {
   sections: readonly ListSection<Item>[];
   renderItem: (item: Item) => ReactNode;
-  /** `rows` joins a section's items in one card; with `cards` each item draws its own. */
+  /** `rows` joins a section's items in one card; with `cards` each item renders its own. */
   layout?: 'rows' | 'cards';
   hasStickyHeaders?: boolean;
 }
@@ -59,7 +59,7 @@ function flattenSection<Item extends { id: string }>({
     : itemRows;
 }
 
-/** A recycled list of items under headers. Empty sections are left out. */
+/** A recycled list of items under headers. Empty sections are omitted. */
 export function SectionedList<Item extends { id: string }>({
   sections,
   renderItem,
@@ -68,7 +68,7 @@ export function SectionedList<Item extends { id: string }>({
   ...listProps
 }: SectionedListProps<Item>): ReactNode {
   const styles = useStyles();
-  // A covered list can measure its rows as 0, which leaves the wrong section's header on top.
+  // An unfocused list can measure its rows as 0, which leaves the wrong section's header on top.
   const isFocused = useIsFocused();
   const rows = useMemo(() => sections.flatMap(flattenSection), [sections]);
   const headerIndices = useMemo(
@@ -78,7 +78,7 @@ export function SectionedList<Item extends { id: string }>({
   const renderRow = useCallback(
     ({ item: row, target }: ListRenderItemInfo<Row<Item>>): ReactElement => {
       if (row.type === 'header') {
-        // The sticky header is a copy, drawn outside the list's padding.
+        // The sticky header is a copy, rendered outside the list's padding.
         const isCopy = target === 'StickyHeader';
         return (
           <View aria-hidden={isCopy} style={[styles.header, isCopy && styles.stickyHeader]}>
@@ -86,9 +86,9 @@ export function SectionedList<Item extends { id: string }>({
           </View>
         );
       }
-      if (layout === 'cards') return <View style={styles.spaced}>{renderItem(row.item)}</View>;
+      if (layout === 'cards') return <View style={styles.bottomGap}>{renderItem(row.item)}</View>;
       return (
-        <View style={row.isLast && styles.spaced}>
+        <View style={row.isLast && styles.bottomGap}>
           <CardSegment isFirst={row.isFirst} isLast={row.isLast}>
             {renderItem(row.item)}
           </CardSegment>
@@ -121,5 +121,5 @@ export function QueryList<Item extends { id: string }>(props: QueryListProps<Ite
 const useStyles = defineThemedStyles(palette => ({
   header: { paddingBottom: spacing.sm },
   stickyHeader: { paddingHorizontal: spacing.lg, backgroundColor: palette.background },
-  spaced: { paddingBottom: spacing.sm },
+  bottomGap: { paddingBottom: spacing.sm },
 }));

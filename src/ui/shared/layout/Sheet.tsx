@@ -10,7 +10,7 @@ import { defineThemedStyles, radii, spacing } from '../theme';
 import { ContentInsetContext, useBottomInset } from './bottomInset';
 import { ToastHost } from './ToastHost';
 
-const entranceDistance = 48;
+const initialTranslateY = 48;
 
 interface SheetProps {
   title: string;
@@ -34,7 +34,7 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
   // The toast of the screen behind would cover the sheet's last row.
   const { dismissToast } = useToast();
   useEffect(() => dismissToast(), [dismissToast]);
-  const [translateY] = useState(() => new Animated.Value(entranceDistance));
+  const [translateY] = useState(() => new Animated.Value(initialTranslateY));
   useEffect(() => {
     const animation = Animated.timing(translateY, {
       toValue: 0,

@@ -26,7 +26,9 @@ export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactN
     action?.onPress();
   }
   return (
-    <View style={[styles.toast, { bottom: bottomInset + spacing.md }, !action && styles.passive]}>
+    <View
+      style={[styles.toast, { bottom: bottomInset + spacing.md }, !action && styles.nonInteractive]}
+    >
       <Inline style={styles.content}>
         <Icon
           name={kind === 'error' ? 'alert-circle' : 'check-circle'}
@@ -62,7 +64,7 @@ const useStyles = defineThemedStyles(palette => ({
     borderRadius: radii.control,
     backgroundColor: palette.text,
   },
-  passive: { pointerEvents: 'none' },
+  nonInteractive: { pointerEvents: 'none' },
   // The action moves under the message when less than `flexBasis` would be left beside it.
   content: { flexGrow: 1, flexShrink: 1, flexBasis: 180 },
   message: { flex: 1, paddingVertical: spacing.md },

@@ -11,11 +11,11 @@ function getStickyHeaderIndices() {
 
 it('has sticky headers only while its screen is focused', async () => {
   await openMatch();
-  const coveredIndices = getStickyHeaderIndices();
+  const unfocusedIndices = getStickyHeaderIndices();
 
   await press('Back');
 
-  expect([coveredIndices, getStickyHeaderIndices()]).toEqual([undefined, [0]]);
+  expect([unfocusedIndices, getStickyHeaderIndices()]).toEqual([undefined, [0]]);
 });
 
 it('ignores a layout event from a removed row, with the patch in patches/', async () => {

@@ -9,14 +9,14 @@ export interface RefreshableQuery {
   refetch: () => Promise<{ error: Error | null }>;
 }
 
-/** Returns the props of a `RefreshControl` that spins for a pull, and not for background refetches. */
+/** Returns the props of a `RefreshControl` whose `refreshing` ignores background refetches. */
 export function usePullToRefresh(query: RefreshableQuery | undefined): RefreshControlProps {
   const palette = usePalette();
   const isOnline = useIsOnline();
   const { showErrorToast } = useToast();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
-  async function refresh(): Promise<void> {
+  async function refetchQuery(): Promise<void> {
     setIsRefreshing(true);
     const result = await query?.refetch();
     setIsRefreshing(false);
@@ -24,9 +24,9 @@ export function usePullToRefresh(query: RefreshableQuery | undefined): RefreshCo
   }
 
   return {
-    // Offline, the refetch waits for the connection; the Offline bar says so.
+    // While `isOnline` is false the refetch is paused, and its promise stays pending.
     refreshing: isRefreshing && isOnline,
-    onRefresh: () => void refresh(),
+    onRefresh: () => void refetchQuery(),
     tintColor: palette.textMuted,
     colors: [palette.primary],
     progressBackgroundColor: palette.surface,

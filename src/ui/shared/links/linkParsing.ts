@@ -38,7 +38,7 @@ export function splitLinks(text: string): TextSegment[] {
   });
 }
 
-/** "https://www.example.org/news" gives "example.org". */
+/** Returns "example.org" for "https://www.example.org/news". */
 export function getHostName(url: string): string | undefined {
   return /^https?:\/\/(?:[^/?#]*@)?(?:www\.)?([^/?#:]+)/i.exec(url)?.[1];
 }

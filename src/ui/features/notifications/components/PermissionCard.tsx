@@ -6,7 +6,7 @@ import { defineThemedStyles } from '@ui/shared/theme';
 
 import { usePushPermission } from '../hooks/usePushPermission';
 
-/** Explains that the phone blocks notifications. It renders nothing when they are allowed. */
+/** Rendered only while `permission` is `undetermined` or `denied`. */
 export function PermissionCard(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();

@@ -13,7 +13,7 @@ interface PermissionSheetProps {
   onClose: () => void;
 }
 
-/** Says what notifications are for, before the system prompt, which can be shown only once. */
+/** The permission rationale. It precedes the system prompt, which can be shown only once. */
 export function PermissionSheet({ onAccept, onClose }: PermissionSheetProps): ReactNode {
   const { t } = useTranslation();
   const examples = useNotificationKinds().slice(0, exampleCount);

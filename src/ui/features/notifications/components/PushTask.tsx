@@ -16,7 +16,7 @@ const storedIsPermissionSheetAnswered = defineStoredValue({
   defaultValue: false,
 });
 
-/** Registers the device, handles its notifications, and asks for permission once. */
+/** Registers the device, handles its notifications, and requests permission once. */
 export function PushTask(): ReactNode {
   useDeviceRegistration();
   useNotificationEvents();

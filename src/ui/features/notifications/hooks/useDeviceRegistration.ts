@@ -27,8 +27,8 @@ async function registerDevice(
 }
 
 /**
- * Keeps the server's record of this device current, and shows nothing when that fails. It does not
- * wait for permission: registering also takes the token away from the phone's former user.
+ * Registers the device whenever its settings change, and shows no error on failure. It does not
+ * wait for permission: registering also unlinks the push token from the device's previous user.
  */
 export function useDeviceRegistration(): void {
   const runtime = useRuntime();

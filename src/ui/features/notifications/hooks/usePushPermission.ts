@@ -5,9 +5,9 @@ import { useLinkOpener } from '@ui/shared/feedback';
 import { useServices } from '@ui/shared/runtime';
 
 interface PushPermissionState {
-  /** Undefined until the platform has answered. */
+  /** Undefined until `getPermission` has settled. */
   permission: PushPermission | undefined;
-  /** Shows the system prompt or, after a refusal, the app's page in the system settings. */
+  /** Shows the system prompt or, when `permission` is `denied`, the app's page in the system settings. */
   requestPermission: () => void;
 }
 

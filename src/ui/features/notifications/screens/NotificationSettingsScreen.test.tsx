@@ -19,13 +19,16 @@ describe('notification settings', () => {
     ['member', true, 5],
     ['member', false, 4],
     ['guest', true, 1],
-  ] as const)('gives a %s, with chat %s, %i switches', async (user, chat, expectedCount) => {
-    await openSettings(
-      new TestApp({ user, club: { modules: { chat, hours: false, food: false } } }),
-    );
+  ] as const)(
+    'renders for a %s with modules.chat=%s a switch count of %i',
+    async (user, chat, expectedCount) => {
+      await openSettings(
+        new TestApp({ user, club: { modules: { chat, hours: false, food: false } } }),
+      );
 
-    expect(screen.getAllByRole('switch')).toHaveLength(expectedCount);
-  });
+      expect(screen.getAllByRole('switch')).toHaveLength(expectedCount);
+    },
+  );
 
   it("saves only the member's changed kind", async () => {
     const app = await openSettings();
@@ -37,7 +40,7 @@ describe('notification settings', () => {
     expect(screen.getByRole('switch', { name: 'Reminders' })).not.toBeChecked();
   });
 
-  it('reverts a switch that could not be saved, and says why', async () => {
+  it('reverts a switch with an error when saving fails', async () => {
     const app = await openSettings();
     act(() => app.services.network.setConnected(false));
 
@@ -47,7 +50,7 @@ describe('notification settings', () => {
     expect(screen.getByRole('switch', { name: 'Reminders' })).toBeChecked();
   });
 
-  it("registers a guest's choice now and at the next launch", async () => {
+  it("registers a guest's isNewsEnabled on change and at the next launch", async () => {
     const app = await openSettings(new TestApp({ user: 'guest' }));
 
     await setSwitch('Club news', false);
@@ -68,17 +71,25 @@ describe('notification settings', () => {
     expect(screen.queryByText('Off on this phone')).toBeNull();
   });
 
-  it('opens the system settings after a refusal, and notices the new permission', async () => {
+  it('opens the system settings when permission is denied', async () => {
     const app = new TestApp();
     app.services.push.permission = 'denied';
     await openSettings(app);
 
     await press('Open settings');
+
+    expect(app.services.linkOpener.openedUrls).toEqual(['app-settings:']);
+  });
+
+  it('reads the permission again on return to the foreground', async () => {
+    const app = new TestApp();
+    app.services.push.permission = 'denied';
+    await openSettings(app);
+
     app.services.push.permission = 'granted';
     act(() => app.services.appLifecycle.foregroundChanged.emit(true));
     await advanceTimers(50);
 
-    expect(app.services.linkOpener.openedUrls).toEqual(['app-settings:']);
     expect(screen.queryByText('Off on this phone')).toBeNull();
   });
 });
