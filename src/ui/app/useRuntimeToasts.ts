@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { activityRouteNames } from '@data/query/routeGroups';
 import { invalidateRoutes } from '@data/query/routeQueries';
 import { getFirstName } from '@stickside/contract';
 import { useToast } from '@ui/shared/feedback';
@@ -25,7 +26,7 @@ export function useRuntimeToasts(): void {
             reason: translateError(t, error),
           }),
         );
-        invalidateRoutes(queryClient);
+        invalidateRoutes(queryClient, activityRouteNames);
       }),
       outbox.answerSaved.subscribe(({ answer, saved }) => {
         if (saved.state !== answer.state)

@@ -1,10 +1,13 @@
 import type { ReactNode } from 'react';
 
-import { useRouteMutation, useRouteQuery, useSetRouteData } from '@ui/shared/api';
 import { IconTile, RowGroup, ToggleRow } from '@ui/shared/components';
 import { QueryContent, ScrollContent } from '@ui/shared/layout';
 import { useStoredValue } from '@ui/shared/runtime';
 
+import {
+  useNotificationSettingsQuery,
+  useUpdateSettingMutation,
+} from '../hooks/notificationQueries';
 import { storedIsGuestNewsEnabled } from '../hooks/useDeviceRegistration';
 import { useNotificationKinds, type KindDescription } from '../hooks/useNotificationKinds';
 import { PermissionCard } from './PermissionCard';
@@ -32,28 +35,19 @@ function KindSwitch({
 /** Shows the new value while it is being saved, and the stored one again after a failure. */
 function MemberSwitch({ description, isOn }: Omit<KindSwitchProps, 'onChange'>): ReactNode {
   const { kind } = description;
-  const setRouteData = useSetRouteData();
-  const update = useRouteMutation('updateNotificationSettings', {
-    invalidates: [],
-    // Only `kind` is copied: responses for two switches can arrive out of order.
-    onSuccess: saved =>
-      setRouteData('getNotificationSettings', {}, (settings = saved) => ({
-        ...settings,
-        [kind]: saved[kind],
-      })),
-  });
+  const updateMutation = useUpdateSettingMutation(kind);
   return (
     <KindSwitch
       description={description}
-      isOn={update.isPending ? update.variables.body?.[kind] === true : isOn}
-      onChange={isEnabled => update.mutate({ body: { [kind]: isEnabled } })}
+      isOn={updateMutation.isPending ? updateMutation.variables.body?.[kind] === true : isOn}
+      onChange={isEnabled => updateMutation.mutate({ body: { [kind]: isEnabled } })}
     />
   );
 }
 
 export function MemberSettings(): ReactNode {
   const descriptions = useNotificationKinds();
-  const settingsQuery = useRouteQuery('getNotificationSettings', {});
+  const settingsQuery = useNotificationSettingsQuery();
   return (
     <QueryContent query={settingsQuery}>
       {settings => (

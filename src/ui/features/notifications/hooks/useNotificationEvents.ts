@@ -1,23 +1,16 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { invalidateRoutes } from '@data/query/routeQueries';
-import type { NotificationTarget, RouteName } from '@stickside/contract';
+import type { NotificationTarget } from '@stickside/contract';
 import { useToast } from '@ui/shared/feedback';
 import { useOpenPath } from '@ui/shared/navigation';
 import { useRuntime, useSession } from '@ui/shared/runtime';
 
-type TargetType = NotificationTarget['type'];
+import { invalidateTarget } from './notificationQueries';
 
-const memberOnlyTypes: TargetType[] = ['event', 'conversation'];
+const memberOnlyTypes: NotificationTarget['type'][] = ['event', 'conversation'];
 
-/** A change to an activity shows on most screens, so those types make all cached data stale. */
-const affectedRouteNames: Partial<Record<TargetType, RouteName[]>> = {
-  news: ['listNews', 'getNewsItem'],
-  conversation: ['listConversations', 'listMessages'],
-};
-
-/** Refreshes the data that a notification concerns, and opens its screen when it is tapped. */
+/** Invalidates the queries of each notification's target, and opens the target on a tap. */
 export function useNotificationEvents(): void {
   const { t } = useTranslation();
   const openPath = useOpenPath();
@@ -34,11 +27,11 @@ export function useNotificationEvents(): void {
   });
 
   useEffect(() => {
-    const refreshTarget = ({ type }: NotificationTarget): void =>
-      invalidateRoutes(queryClient, affectedRouteNames[type]);
-    const unsubscribeReceive = services.push.onReceive(refreshTarget);
+    const unsubscribeReceive = services.push.onReceive(target =>
+      invalidateTarget(queryClient, target),
+    );
     const unsubscribeOpen = services.push.onOpen(target => {
-      refreshTarget(target);
+      invalidateTarget(queryClient, target);
       openTarget(target);
     });
     return () => {

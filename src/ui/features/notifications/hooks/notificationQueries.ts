@@ -1,0 +1,69 @@
+import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
+
+import { activityRouteNames, newsRouteNames } from '@data/query/routeGroups';
+import { invalidateRoutes } from '@data/query/routeQueries';
+import type {
+  NotificationKind,
+  NotificationTarget,
+  RouteInput,
+  RouteName,
+} from '@stickside/contract';
+import {
+  useRouteMutation,
+  useRouteQuery,
+  useSetRouteData,
+  type RouteMutation,
+  type RouteQuery,
+} from '@ui/shared/api';
+import { useRuntime } from '@ui/shared/runtime';
+
+type DeviceSettings = Omit<RouteInput<'registerDevice'>['body'], 'platform' | 'token'>;
+
+const routeNamesByTargetType: Record<NotificationTarget['type'], readonly RouteName[]> = {
+  agenda: activityRouteNames,
+  match: activityRouteNames,
+  training: activityRouteNames,
+  event: activityRouteNames,
+  news: newsRouteNames,
+  conversation: ['listConversations', 'listMessages'],
+};
+
+export function invalidateTarget(queryClient: QueryClient, { type }: NotificationTarget): void {
+  invalidateRoutes(queryClient, routeNamesByTargetType[type]);
+}
+
+export function useNotificationSettingsQuery(): RouteQuery<'getNotificationSettings'> {
+  return useRouteQuery('getNotificationSettings', {});
+}
+
+export function useUpdateSettingMutation(
+  kind: NotificationKind,
+): RouteMutation<'updateNotificationSettings'> {
+  const setRouteData = useSetRouteData();
+  return useRouteMutation('updateNotificationSettings', {
+    invalidates: [],
+    // Only `kind` is copied: responses for two switches can arrive out of order.
+    onSuccess: savedSettings =>
+      setRouteData('getNotificationSettings', {}, (settings = savedSettings) => ({
+        ...settings,
+        [kind]: savedSettings[kind],
+      })),
+  });
+}
+
+export function useRegisterDeviceMutation(): UseMutationResult<void, Error, DeviceSettings> {
+  const { api, services } = useRuntime();
+  const { push } = services;
+  return useMutation({
+    async mutationFn(settings) {
+      const config =
+        push.platform === 'android' ? await api.request('getPushConfig', {}) : undefined;
+      const token = await push.register(config?.vapidPublicKey ?? undefined);
+      await api.request('registerDevice', {
+        body: { platform: push.platform, token, ...settings },
+      });
+    },
+    // Mutations in one scope run in order, so the latest settings are stored last.
+    scope: { id: 'registerDevice' },
+  });
+}
