@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@domain/services/storageServices';
+import type { KeyValueStorage } from '@domain/services/deviceServices';
 
 /** Keeps its items as the properties of `items`. The preview passes `localStorage`. */
 export class FakeKeyValueStorage implements KeyValueStorage {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 
 import { EventChannel } from '@domain/EventChannel';
-import type { TokenStorage } from '@domain/services/storageServices';
+import type { TokenStorage } from '@domain/services/deviceServices';
 import { clubSchema, currentMemberSchema, type Club, type RouteOutput } from '@stickside/contract';
 
 import type { Credentials } from './api/ApiClient';

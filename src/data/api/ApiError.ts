@@ -1,3 +1,4 @@
+import type { PickedFile } from '@domain/services/fileServices';
 import { errorStatuses, type ErrorBody, type ErrorCode } from '@stickside/contract';
 
 /** `offline` is a write that was not sent; the other two are requests without a response. */
@@ -42,4 +43,12 @@ export function createResponseError(status: number, body: unknown): ApiError {
   // A newer server can send a code that this version does not know.
   const fallbackCode = status < 500 ? 'conflict' : 'internal';
   return new ApiError(body.code in errorStatuses ? body.code : fallbackCode, body.message, body);
+}
+
+/** Throws `fileTooLarge` before the upload, when `sizeBytes` exceeds `maxBytes`. */
+export function assertFileSize({ sizeBytes }: PickedFile, maxBytes: number): void {
+  if (sizeBytes === null || sizeBytes <= maxBytes) return;
+  throw new ApiError('fileTooLarge', `sizeBytes=${sizeBytes} exceeds maxBytes=${maxBytes}`, {
+    limit: maxBytes / 1024 ** 2,
+  });
 }

@@ -5,8 +5,7 @@ import {
   persistQueryClientSubscribe,
 } from '@tanstack/react-query-persist-client';
 
-import type { Unsubscribe } from '@domain/services/deviceServices';
-import type { KeyValueStorage } from '@domain/services/storageServices';
+import type { Unsubscribe, KeyValueStorage } from '@domain/services/deviceServices';
 
 import { deserializeCache, serializeCache } from './cacheSerialization';
 import { persistedRouteNames } from './persistedRoutes';

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
-import type { KeyValueStorage } from '@domain/services/storageServices';
+import type { KeyValueStorage } from '@domain/services/deviceServices';
 
 import { parseJson } from '../parseJson';
 

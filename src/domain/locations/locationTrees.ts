@@ -1,6 +1,11 @@
-import { groupBy, type ClubLocation, type LocationTree } from '@stickside/contract';
+import {
+  groupBy,
+  type ActivitySummary,
+  type ClubLocation,
+  type LocationTree,
+} from '@stickside/contract';
 
-/** Puts the club's own grounds first: they are the ones with pitches and changing rooms. */
+/** Sorts by sub-location count, descending, which lists the club's own locations first. */
 export function sortLocationTrees(trees: readonly LocationTree[]): LocationTree[] {
   return [...trees].sort((first, second) => second.subLocations.length - first.subLocations.length);
 }
@@ -24,4 +29,9 @@ export function describeLocationSelection(
     if (subLocationNames.length > 0) return `${tree.name} (${subLocationNames.join(', ')})`;
     return isSelected(tree) ? tree.name : [];
   });
+}
+
+/** Returns the most specific name of the activity's first location, such as "Pitch 2". */
+export function getLocationLabel({ locations: [location] }: ActivitySummary): string | undefined {
+  return location?.subLocations[0]?.name ?? location?.name;
 }

@@ -7,11 +7,12 @@ import type {
   Dialogs,
   LinkOpener,
   NetworkMonitor,
+  KeyValueStorage,
+  TokenStorage,
 } from './deviceServices';
 import type { FilePicker, FileUploader } from './fileServices';
 import type { NativeViews } from './NativeViews';
 import type { PushService } from './PushService';
-import type { KeyValueStorage, TokenStorage } from './storageServices';
 
 /** Everything that only a phone provides. The entry point creates it and passes it to `App`. */
 export interface Services {

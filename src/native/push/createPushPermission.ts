@@ -1,7 +1,7 @@
 import { AuthorizationStatus } from '@notifee/react-native';
 
+import type { KeyValueStorage } from '@domain/services/deviceServices';
 import type { PushPermission, PushService } from '@domain/services/PushService';
-import type { KeyValueStorage } from '@domain/services/storageServices';
 import type { DevicePlatform } from '@stickside/contract';
 
 interface PermissionSettings {

@@ -1,8 +1,8 @@
 import notifee from '@notifee/react-native';
 import { AppRegistry, NativeModules, Settings } from 'react-native';
 
+import type { KeyValueStorage } from '@domain/services/deviceServices';
 import type { PushService } from '@domain/services/PushService';
-import type { KeyValueStorage } from '@domain/services/storageServices';
 import type { DevicePlatform } from '@stickside/contract';
 
 import { deviceLocale } from '../device/systemServices';

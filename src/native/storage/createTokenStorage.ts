@@ -1,4 +1,4 @@
-import type { KeyValueStorage, TokenStorage } from '@domain/services/storageServices';
+import type { KeyValueStorage, TokenStorage } from '@domain/services/deviceServices';
 
 const installMarkerKey = 'ownsKeychainToken';
 

@@ -6,7 +6,7 @@ import {
   STORAGE_TYPE,
 } from 'react-native-keychain';
 
-import type { TokenStorage } from '@domain/services/storageServices';
+import type { TokenStorage } from '@domain/services/deviceServices';
 
 const service = 'app.stickside.session';
 

@@ -5,7 +5,7 @@ import { getFamilyMeetingTime } from '@domain/activities/agenda';
 import type { EntryTexts } from '@domain/calendar/calendarEntries';
 import { isPersonalTeam } from '@domain/teams/teamMarkers';
 import { getFirstName, type AgendaItem, type CurrentMember } from '@stickside/contract';
-import { getDutyLabel } from '@ui/shared/activities/getDutyLabel';
+import { getDutyLabel } from '@ui/shared/teams/memberLabels';
 
 interface DescriptionContext {
   t: TFunction;

@@ -1,7 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useQuery, type UseQueryOptions, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type Updater,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
-import { getRouteQueryOptions } from '@data/query/routeQueries';
+import { getHomeQueryOptions } from '@data/query/homeQuery';
+import { getRouteQueryKey, getRouteQueryOptions } from '@data/query/routeQueries';
 import type { RouteInput, RouteName, RouteOutput } from '@stickside/contract';
 
 import { useRuntime } from '../runtime';
@@ -13,7 +19,7 @@ type QueryOptions<Data> = Pick<
   'enabled' | 'staleTime' | 'refetchInterval' | 'placeholderData'
 >;
 
-/** Reads a GET route for a screen. A covered screen makes no request until it returns. */
+/** Reads a GET route for a screen. An unfocused screen sends no request. */
 export function useRouteQuery<Name extends RouteName>(
   name: Name,
   input: RouteInput<Name>,
@@ -25,4 +31,23 @@ export function useRouteQuery<Name extends RouteName>(
     subscribed: useIsFocused(),
     ...options,
   });
+}
+
+/** Stays subscribed while its screen is unfocused, because its response also refreshes the session. */
+export function useHomeQuery(): RouteQuery<'getHome'> {
+  return useQuery({ ...getHomeQueryOptions(useRuntime()), refetchOnWindowFocus: 'always' });
+}
+
+type SetRouteData = <Name extends RouteName>(
+  name: Name,
+  input: RouteInput<Name>,
+  updater: Updater<RouteOutput<Name> | undefined, RouteOutput<Name> | undefined>,
+) => void;
+
+/** Returns a function that edits a cached response, so that a write shows before the refetch. */
+export function useSetRouteData(): SetRouteData {
+  const { queryClient } = useRuntime();
+  return (name, input, updater: unknown) => {
+    queryClient.setQueryData(getRouteQueryKey(name, input), updater);
+  };
 }

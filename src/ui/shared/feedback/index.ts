@@ -1,4 +1,3 @@
+export * from './deviceActions';
 export * from './useConfirm';
-export * from './useCopyText';
-export * from './useLinkOpener';
 export * from './useToast';

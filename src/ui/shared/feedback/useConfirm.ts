@@ -33,3 +33,18 @@ export function useConfirmDelete(): (
   const confirm = useConfirm();
   return options => confirm({ ...options, confirmLabel: t('common.delete'), isDestructive: true });
 }
+
+/** Like `useConfirm`, for discarding the unsaved changes of a form. */
+export function useConfirmDiscard(): (onDiscard: () => void) => void {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  return onDiscard =>
+    confirm({
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      confirmLabel: t('common.discard'),
+      cancelLabel: t('common.keepEditing'),
+      isDestructive: true,
+      onConfirm: onDiscard,
+    });
+}

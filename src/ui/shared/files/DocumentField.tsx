@@ -6,9 +6,9 @@ import type { FilePurpose, StoredFile } from '@stickside/contract';
 
 import { RowGroup } from '../components';
 import { FieldFrame, type FieldProps } from '../forms';
+import { useFileUpload } from './fileQueries';
 import { FileRow } from './FileRow';
 import { UploadRow } from './UploadRow';
-import { useFileUpload } from './useFileUpload';
 
 interface DocumentFieldProps<Values extends FieldValues> extends FieldProps<
   Values,

@@ -7,9 +7,9 @@ import { RowGroup, ServerImage } from '../components';
 import { FieldFrame, type FieldProps } from '../forms';
 import { sponsorBannerAspectRatio } from '../sponsors/SponsorBanner';
 import { defineThemedStyles, spacing } from '../theme';
+import { useFileUpload } from './fileQueries';
 import { RemoveFileButton } from './FileRow';
 import { UploadRow } from './UploadRow';
-import { useFileUpload } from './useFileUpload';
 
 interface ImageFieldProps<Values extends FieldValues> extends FieldProps<
   Values,

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { IconTile, ListRow, SegmentedBar, Typography, type IconName } from '../components';
 import { spacing } from '../theme';
-import type { FileUpload } from './useFileUpload';
+import type { FileUpload } from './fileQueries';
 
 interface UploadRowProps extends Pick<FileUpload, 'progress'> {
   label: string;

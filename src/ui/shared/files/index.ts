@@ -2,5 +2,5 @@ export * from './DocumentField';
 export * from './FileRow';
 export * from './ImageField';
 export * from './UploadRow';
-export * from './useFileUpload';
+export * from './fileQueries';
 export * from './WebPageContent';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import type { RouteInput, RouteName, RouteOutput } from '@stickside/contract';
 
 import { useRouteQuery } from '../api';
-import { PendingFormScreen } from './PendingFormScreen';
+import { PendingFormScreen } from './FormScreen';
 
 interface FormLoaderProps<Name extends RouteName> {
   title: string;

@@ -1,14 +1,14 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useRef, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components';
-import { useToast } from '../feedback';
-import { useIsUploading } from '../files/useIsUploading';
-import { Screen, ScrollContent, TitleHeader } from '../layout';
-import { useConfirmDiscard } from './useConfirmDiscard';
-import { useFormSubmit, type FormSubmitOptions } from './useFormSubmit';
+import { useToast, useConfirmDiscard } from '../feedback';
+import { useIsUploading } from '../files/fileQueries';
+import { QueryContent, Screen, ScrollContent, TitleHeader } from '../layout';
+import { useFormSubmit, type FormSubmitOptions } from './formHooks';
 
 interface FormScreenProps<Input extends FieldValues, Output, Result> extends Omit<
   FormSubmitOptions<Input, Output, Result>,
@@ -72,6 +72,21 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
       }
     >
       <ScrollContent gap="lg">{children}</ScrollContent>
+    </Screen>
+  );
+}
+
+/** Replaces an edit form while `query.data` is undefined. */
+export function PendingFormScreen({
+  title,
+  query,
+}: {
+  title: string;
+  query: UseQueryResult;
+}): ReactNode {
+  return (
+    <Screen header={<TitleHeader title={title} />}>
+      <QueryContent query={query}>{() => null}</QueryContent>
     </Screen>
   );
 }

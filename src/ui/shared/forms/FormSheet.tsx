@@ -3,9 +3,9 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../components';
+import { useConfirmDiscard } from '../feedback';
 import { ScrollContent, Sheet } from '../layout';
-import { useConfirmDiscard } from './useConfirmDiscard';
-import { useFormSubmit, type FormSubmitOptions } from './useFormSubmit';
+import { useFormSubmit, type FormSubmitOptions } from './formHooks';
 
 interface FormSheetProps<Input extends FieldValues, Output> extends Pick<
   FormSubmitOptions<Input, Output, unknown>,

@@ -10,7 +10,7 @@ import { joinDetails } from '../i18n';
 import { NewLocationSheet } from './NewLocationSheet';
 import { PickerButton } from './PickerButton';
 import { PickerSheet } from './PickerSheet';
-import { toggleId } from './toggleId';
+import { toggleId } from './pickerState';
 
 /** Edits the ids of any number of locations and sub-locations. Staff can add a new location. */
 export function LocationsField<Values extends FieldValues>({

@@ -6,7 +6,7 @@ import type { MemberReference } from '@stickside/contract';
 import type { FieldProps } from '../forms';
 import { MemberPickerSheet } from './MemberPickerSheet';
 import { PickerButton } from './PickerButton';
-import { toggleId } from './toggleId';
+import { toggleId } from './pickerState';
 
 interface MemberOptions {
   /** Names the ids that the user did not pick here, such as the form's initial value. */

@@ -4,9 +4,9 @@ import type { MemberListItem, MemberReference } from '@stickside/contract';
 
 import { usePagedRouteQuery } from '../api';
 import { Avatar } from '../components';
-import { TeamNameList } from '../teams/TeamNameList';
+import { TeamNameList } from '../teams/TeamName';
 import { PickerSheet, type PickerSheetProps } from './PickerSheet';
-import { useDebouncedSearch } from './useDebouncedSearch';
+import { useDebouncedSearch } from './pickerState';
 
 interface MemberPickerSheetProps extends Pick<
   PickerSheetProps<MemberListItem>,

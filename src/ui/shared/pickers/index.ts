@@ -4,4 +4,4 @@ export * from './MemberPickerSheet';
 export * from './PickerSheet';
 export * from './SelectField';
 export * from './TeamField';
-export * from './useDebouncedSearch';
+export * from './pickerState';

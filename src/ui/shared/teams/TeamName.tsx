@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { TeamMarker } from '@domain/teams/teamMarkers';
+import type { TeamReference } from '@stickside/contract';
 
 import { getFittingVariant, Icon, Inline, Typography } from '../components';
 import { textStyles, useHasLargeText, type ColorName, type TextVariant } from '../theme';
@@ -77,6 +78,17 @@ export function TeamName({
       >
         {name}
       </Typography>
+    </Inline>
+  );
+}
+
+/** Small team names that wrap, as the subtitle of a row. */
+export function TeamNameList({ teams }: { teams: readonly TeamReference[] }): ReactNode {
+  return (
+    <Inline wraps>
+      {teams.map(({ id, name }) => (
+        <TeamName key={id} teamId={id} name={name} variant="caption" />
+      ))}
     </Inline>
   );
 }

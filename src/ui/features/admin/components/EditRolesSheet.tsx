@@ -12,7 +12,7 @@ import {
 import { ListRow, OptionRow, RowGroup } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
 import { FormSheet, useZodForm } from '@ui/shared/forms';
-import { toggleId } from '@ui/shared/pickers/toggleId';
+import { toggleId } from '@ui/shared/pickers';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import { useRoleChanges } from '../hooks/useRoleChanges';

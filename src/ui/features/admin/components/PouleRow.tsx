@@ -7,7 +7,7 @@ import { ListRow } from '@ui/shared/components';
 import { useConfirmDelete } from '@ui/shared/feedback';
 import { MenuButton } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
-import { TeamNameList } from '@ui/shared/teams/TeamNameList';
+import { TeamNameList } from '@ui/shared/teams/TeamName';
 
 export function PouleRow({
   poule,

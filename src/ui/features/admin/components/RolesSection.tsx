@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Avatar, ListRow } from '@ui/shared/components';
-import { formatRoles } from '@ui/shared/teams/formatRoles';
+import { formatRoles } from '@ui/shared/teams/memberLabels';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import { AddRoleSheet, type RoleOwner } from './AddRoleSheet';

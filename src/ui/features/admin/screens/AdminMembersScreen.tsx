@@ -7,7 +7,7 @@ import { usePagedRouteQuery } from '@ui/shared/api';
 import { PersonRow, Tag } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useDebouncedSearch } from '@ui/shared/pickers';
-import { TeamNameList } from '@ui/shared/teams/TeamNameList';
+import { TeamNameList } from '@ui/shared/teams/TeamName';
 
 import { AdminList } from '../components/AdminList';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getDayStart, getLocalDate } from '@domain/dates';
-import { getLocationLabel } from '@domain/locations/getLocationLabel';
+import { getLocationLabel } from '@domain/locations/locationTrees';
 import { groupBy, type ActivitySummary } from '@stickside/contract';
 import { activityTiles } from '@ui/shared/activities/list/ActivityCard';
 import { ActivityTitle } from '@ui/shared/activities/list/ActivityTitle';

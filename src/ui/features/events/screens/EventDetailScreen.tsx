@@ -1,13 +1,33 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ActivityDetailScreen, AttendanceSection, LocationRow } from '@ui/shared/activities/detail';
-import { Card, RowGroup, Section } from '@ui/shared/components';
+import type { ActivitySummary } from '@stickside/contract';
+import {
+  ActivityDetailScreen,
+  AttendanceSection,
+  HeroTeamLink,
+  HeroTimeRange,
+  LocationRow,
+} from '@ui/shared/activities/detail';
+import { Card, Inline, RowGroup, Section, Typography } from '@ui/shared/components';
 import { LinkedText } from '@ui/shared/links/LinkedText';
 import type { ScreenProps } from '@ui/shared/navigation';
 
-import { EventHero } from '../components/EventHero';
 import { useEventQuery } from '../hooks/eventQueries';
+
+function EventHero({ event }: { event: ActivitySummary }): ReactNode {
+  return (
+    <>
+      <Typography role="heading" variant="title" color="onHero">
+        {event.title}
+      </Typography>
+      <Inline wraps>
+        {event.team && <HeroTeamLink team={event.team} />}
+        <HeroTimeRange range={event} />
+      </Inline>
+    </>
+  );
+}
 
 export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactNode {
   const { t } = useTranslation();

@@ -1,17 +1,26 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AgendaItem } from '@stickside/contract';
+import type { AgendaItem, Duty } from '@stickside/contract';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { useAnsweredActivity, useHasDelayedAnswer } from '@ui/shared/attendance/useAttendance';
 import { Tag } from '@ui/shared/components';
+import { useSession } from '@ui/shared/runtime';
+import { getDutyLabel } from '@ui/shared/teams/memberLabels';
 
-import { DutyTag } from './DutyTag';
 import { FamilyAttendance } from './FamilyAttendance';
+
+const dutyIcons = { task: 'clipboard-account', referee: 'whistle' } as const;
+
+function DutyTag({ duty }: { duty: Duty }): ReactNode {
+  const { t } = useTranslation();
+  const { member } = useSession();
+  return <Tag tone="duty" icon={dutyIcons[duty.type]} label={getDutyLabel(t, duty, member)} />;
+}
 
 interface AgendaRowProps {
   item: AgendaItem;
-  /** Says who has another activity at the same time. */
+  /** Names the family members who have an overlapping activity. */
   overlapLabel?: string;
 }
 
@@ -29,7 +38,7 @@ export const AgendaRow = memo(function AgendaRow(props: AgendaRowProps): ReactNo
     tags.push(<Tag key="overlap" tone="danger" icon="alert" label={props.overlapLabel} />);
   }
   if (hasDelayedAnswer)
-    tags.push(<Tag key="waiting" icon="clock-outline" label={t('attendance.waiting')} />);
+    tags.push(<Tag key="pending" icon="clock-outline" label={t('attendance.waiting')} />);
   return (
     <ActivityCard
       activity={item}

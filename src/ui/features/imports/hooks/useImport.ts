@@ -2,8 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode } from '@data/api/ApiError';
-import { assertFileSize } from '@data/api/assertFileSize';
+import { hasErrorCode, assertFileSize } from '@data/api/ApiError';
 import { invalidateRoutes } from '@data/query/routeQueries';
 import type { PickedFile } from '@domain/services/fileServices';
 import { maxImportFileBytes, type ImportResult } from '@stickside/contract';

@@ -14,6 +14,11 @@ export interface MatchSectionProps {
   actions: MatchActions;
 }
 
+export interface MatchSheetProps {
+  match: MatchDetail;
+  onClose: () => void;
+}
+
 export function useMatchActions(
   match: MatchDetail | undefined,
   openSheet: (name: MatchSheetName) => void,

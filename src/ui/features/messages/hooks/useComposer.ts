@@ -5,8 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { createId } from '@data/createId';
 import type { Message } from '@stickside/contract';
 import { useRouteMutation, useSetRouteData } from '@ui/shared/api';
-import { useToast } from '@ui/shared/feedback';
-import { useConfirmDiscard } from '@ui/shared/forms/useConfirmDiscard';
+import { useToast, useConfirmDiscard } from '@ui/shared/feedback';
 import { translateError } from '@ui/shared/i18n';
 
 interface ComposerState {

@@ -6,9 +6,8 @@ import { routes } from '@stickside/contract';
 import { useRouteMutation } from '@ui/shared/api';
 import { Button, Typography } from '@ui/shared/components';
 import { CodeEntry } from '@ui/shared/emailCode/CodeEntry';
-import { useToast } from '@ui/shared/feedback';
+import { useToast, useConfirmDiscard } from '@ui/shared/feedback';
 import { TextField, useFormSubmit, useZodForm } from '@ui/shared/forms';
-import { useConfirmDiscard } from '@ui/shared/forms/useConfirmDiscard';
 import { ScrollContent, Sheet } from '@ui/shared/layout';
 import { useRuntime } from '@ui/shared/runtime';
 

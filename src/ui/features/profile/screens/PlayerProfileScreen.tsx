@@ -6,7 +6,7 @@ import { useRouteQuery } from '@ui/shared/api';
 import { Avatar, ListRow, RowGroup, Section, Stack, Typography } from '@ui/shared/components';
 import { DetailScreen } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
-import { formatRoles } from '@ui/shared/teams/formatRoles';
+import { formatRoles } from '@ui/shared/teams/memberLabels';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import { ContactActions } from '../components/ContactActions';

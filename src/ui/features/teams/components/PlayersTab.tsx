@@ -7,7 +7,7 @@ import { useRouteQuery } from '@ui/shared/api';
 import { EmptyState, PersonRow } from '@ui/shared/components';
 import { type ListSection, QueryList } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
-import { formatRoles } from '@ui/shared/teams/formatRoles';
+import { formatRoles } from '@ui/shared/teams/memberLabels';
 
 export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import type { ActivityDetail, Participant } from '@stickside/contract';
 
 import { joinDetails } from '../../i18n';
 import { useRootNavigation } from '../../navigation';
+import { getParentLabel } from '../../teams/memberLabels';
 import { AnswerRow } from './AnswerRow';
-import { useParentLabel } from './useParentLabel';
 
 interface ParticipantRowProps {
   activity: ActivityDetail;
@@ -16,7 +16,6 @@ interface ParticipantRowProps {
 export function ParticipantRow({ activity, participant }: ParticipantRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const getParentLabel = useParentLabel();
   const { memberId, name, group, roles, isSubstitute, childNames, reason } = participant;
   const notableRoles = roles.filter(role => role !== 'player' && role !== 'parent');
   return (
@@ -29,7 +28,7 @@ export function ParticipantRow({ activity, participant }: ParticipantRowProps): 
       subtitle={joinDetails(
         ...notableRoles.map(role => t(`common.roles.${role}`)),
         isSubstitute && t('activityDetail.substitute'),
-        group === 'parent' && getParentLabel(childNames),
+        group === 'parent' && getParentLabel(t, childNames),
         reason,
       )}
       onPress={() => navigation.navigate('PlayerProfile', { id: memberId, name })}

@@ -6,4 +6,3 @@ export * from './HeroTimeRange';
 export * from './LocationRow';
 export * from './SpectatorSection';
 export * from './useCacheDetail';
-export * from './useParentLabel';

@@ -17,7 +17,6 @@ import {
 import { joinDetails, useFormatters } from '../../i18n';
 import { spacing } from '../../theme';
 import { ActivityTitle } from './ActivityTitle';
-import { CancelledTag } from './CancelledTag';
 import { useActivityDetails } from './useActivityDetails';
 import { useOpenActivity } from './useOpenActivity';
 
@@ -27,6 +26,11 @@ export const activityTiles = {
   event: { icon: 'party-popper', tone: 'event' },
   refereeing: { icon: 'whistle', tone: 'duty' },
 } as const;
+
+export function CancelledTag(): ReactNode {
+  const { t } = useTranslation();
+  return <Tag tone="danger" icon="cancel" label={t('activities.cancelled')} />;
+}
 
 interface ActivityCardProps {
   activity: ActivitySummary;

@@ -4,12 +4,25 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ActivitySummary } from '@stickside/contract';
 
-import { Caption, Inline, Tag, Touchable } from '../../components';
+import { Caption, Inline, Tag, Touchable, Typography } from '../../components';
+import { useFormatters } from '../../i18n';
 import { spacing } from '../../theme';
+import { CancelledTag } from './ActivityCard';
 import { ActivityTitle } from './ActivityTitle';
-import { CancelledTag } from './CancelledTag';
-import { DateBlock } from './DateBlock';
 import { useOpenActivity } from './useOpenActivity';
+
+/** The day of the month above the weekday, for a row under a month's header. */
+function DateBlock({ date }: { date: string }): ReactNode {
+  const { formatPattern } = useFormatters();
+  return (
+    <View style={styles.dateBlock}>
+      <Typography variant="subheading">{formatPattern(date, 'D')}</Typography>
+      <Typography variant="label" color="textMuted">
+        {formatPattern(date, 'ddd')}
+      </Typography>
+    </View>
+  );
+}
 
 interface FixtureRowProps {
   activity: ActivitySummary;
@@ -56,6 +69,7 @@ export function FixtureRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  dateBlock: { minWidth: spacing.xxl, alignItems: 'center' },
   texts: { flex: 1 },
   // The tags move under the names when less than `flexBasis` would be left beside them.
   names: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { getFamilyMeetingTime } from '@domain/activities/agenda';
 import { getLocalDate } from '@domain/dates';
-import { getLocationLabel } from '@domain/locations/getLocationLabel';
+import { getLocationLabel } from '@domain/locations/locationTrees';
 import type { ActivitySummary } from '@stickside/contract';
 
 import { joinDetails, useFormatters } from '../../i18n';

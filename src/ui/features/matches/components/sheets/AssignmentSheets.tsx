@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { maxRefereeCount, maxSubstituteCount } from '@stickside/contract';
 
 import { createExternalCandidate } from '../../hooks/useCandidateSelection';
+import type { MatchSheetProps } from '../../hooks/useMatchActions';
 import { CandidateSheet } from './CandidateSheet';
-import type { MatchSheetProps } from './MatchSheetProps';
 
 export function RefereeSheet(sheetProps: MatchSheetProps): ReactNode {
   const { t } = useTranslation();

@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 
 import type { MatchChanges } from '@stickside/contract';
 import { Button, Caption, EmptyState, SearchField, Stack } from '@ui/shared/components';
+import { useConfirmDiscard } from '@ui/shared/feedback';
 import { useFormSubmit } from '@ui/shared/forms';
-import { useConfirmDiscard } from '@ui/shared/forms/useConfirmDiscard';
 import { joinDetails } from '@ui/shared/i18n';
 import { QueryContent, SectionedList, Sheet } from '@ui/shared/layout';
 import { TeamName } from '@ui/shared/teams/TeamName';
@@ -20,9 +20,9 @@ import {
   type Candidate,
   type CandidateSelectionOptions,
 } from '../../hooks/useCandidateSelection';
+import type { MatchSheetProps } from '../../hooks/useMatchActions';
 import { useUpdateMatch } from '../../hooks/useUpdateMatch';
 import { CandidateRow } from '../CandidateRow';
-import type { MatchSheetProps } from './MatchSheetProps';
 
 interface CandidateSheetProps extends MatchSheetProps, CandidateSelectionOptions {
   title: string;

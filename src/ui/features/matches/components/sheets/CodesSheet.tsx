@@ -5,9 +5,9 @@ import { z } from 'zod';
 import { codeLinesSchema, getMatchFormValues } from '@domain/matches/matchForm';
 import { FormSheet, useZodForm } from '@ui/shared/forms';
 
+import type { MatchSheetProps } from '../../hooks/useMatchActions';
 import { useUpdateMatch } from '../../hooks/useUpdateMatch';
 import { CodesField } from '../CodesField';
-import type { MatchSheetProps } from './MatchSheetProps';
 
 const codesFormSchema = z.object({
   codes: codeLinesSchema,

@@ -1,9 +1,8 @@
 import type { ComponentType, ReactNode } from 'react';
 
-import type { MatchSheetName } from '../../hooks/useMatchActions';
+import type { MatchSheetName, MatchSheetProps } from '../../hooks/useMatchActions';
 import { RefereeSheet, SubstituteSheet } from './AssignmentSheets';
 import { CodesSheet } from './CodesSheet';
-import type { MatchSheetProps } from './MatchSheetProps';
 import { MeetingSheet } from './MeetingSheet';
 import { ScoreSheet } from './ScoreSheet';
 

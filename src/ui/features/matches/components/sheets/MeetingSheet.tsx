@@ -11,8 +11,8 @@ import { DateTimeField, FormSheet, TextField, ToggleField, useZodForm } from '@u
 import { useFormatters } from '@ui/shared/i18n';
 import { useNow } from '@ui/shared/runtime';
 
+import type { MatchSheetProps } from '../../hooks/useMatchActions';
 import { useUpdateMatch } from '../../hooks/useUpdateMatch';
-import type { MatchSheetProps } from './MatchSheetProps';
 
 const defaultLeadMinutes = 45;
 

@@ -8,9 +8,9 @@ import { FormSheet, useFormSubmit, useZodForm } from '@ui/shared/forms';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useNow } from '@ui/shared/runtime';
 
+import type { MatchSheetProps } from '../../hooks/useMatchActions';
 import { useUpdateMatch } from '../../hooks/useUpdateMatch';
 import { GoalStepper } from './GoalStepper';
-import type { MatchSheetProps } from './MatchSheetProps';
 
 const scoreFormSchema = z.object({ scoreHome: z.int(), scoreAway: z.int() });
 

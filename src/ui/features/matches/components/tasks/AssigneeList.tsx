@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { matchesSearch, type TaskCandidate } from '@stickside/contract';
-import { useParentLabel } from '@ui/shared/activities/detail';
 import { Avatar, Caption, OptionRow, RowGroup, SearchField, Section } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
+import { getParentLabel } from '@ui/shared/teams/memberLabels';
 
 import { CandidateRow } from '../CandidateRow';
 
@@ -20,7 +20,6 @@ interface AssigneeListProps {
 
 export function AssigneeList({ candidates, selectedId, onSelect }: AssigneeListProps): ReactNode {
   const { t } = useTranslation();
-  const getParentLabel = useParentLabel();
   const [searchText, setSearchText] = useState('');
   const matchingCandidates = candidates.filter(({ name, childNames }) =>
     [name, ...childNames].some(text => matchesSearch(text, searchText)),
@@ -52,7 +51,7 @@ export function AssigneeList({ candidates, selectedId, onSelect }: AssigneeListP
           >
             <Caption style={styles.caption}>
               {joinDetails(
-                getParentLabel(candidate.childNames),
+                getParentLabel(t, candidate.childNames),
                 t('matches.tasks.taskCount', { count: candidate.taskCount }),
               )}
             </Caption>

@@ -1,16 +1,15 @@
-import { useState, type ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getTaskCategory, type TaskCategory } from '@domain/matches/taskCategories';
 import type { MatchDetail, Task } from '@stickside/contract';
-import { IconTile, Inline, ListRow, Tag, type IconName } from '@ui/shared/components';
+import { Button, IconTile, Inline, ListRow, Tag, type IconName } from '@ui/shared/components';
 import { MenuSheet, type MenuActions } from '@ui/shared/layout';
 import { useSession } from '@ui/shared/runtime';
 import { spacing } from '@ui/shared/theme';
 
 import { useTaskActions } from '../../hooks/useTaskActions';
-import { TaskButton } from './TaskButton';
 import { TaskSheet } from './TaskSheet';
 
 /** Below this window width, at normal text size, Decline and Accept go under the title. */
@@ -32,6 +31,20 @@ const stateTags = {
   accepted: { tone: 'primary', icon: 'check' },
   done: { tone: 'primary', icon: 'check-all' },
 } as const;
+
+/** A small button whose accessible name includes the task's title. */
+function TaskButton({
+  task,
+  ...buttonProps
+}: ComponentProps<typeof Button> & { task: Task }): ReactNode {
+  return (
+    <Button
+      size="small"
+      accessibilityLabel={`${buttonProps.label}: ${task.title}`}
+      {...buttonProps}
+    />
+  );
+}
 
 /** A task with its next step as a button. A tap on the row lists the other actions. */
 export function TaskRow({ match, task }: { match: MatchDetail; task: Task }): ReactNode {

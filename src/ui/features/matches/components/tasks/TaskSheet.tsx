@@ -9,8 +9,8 @@ import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 import { QueryContent } from '@ui/shared/layout';
 
 import { useAssignmentConfirmation } from '../../hooks/useAssignmentConfirmation';
+import type { MatchSheetProps } from '../../hooks/useMatchActions';
 import { useTaskCache } from '../../hooks/useTaskCache';
-import type { MatchSheetProps } from '../sheets/MatchSheetProps';
 import { AssigneeList } from './AssigneeList';
 
 const suggestionKeys = ['driver', 'snacks', 'laundry'] as const;

@@ -1,10 +1,28 @@
+import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef } from 'react';
-import type { FieldValues, Path } from 'react-hook-form';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { z } from 'zod';
 
 import { ApiError } from '@data/api/ApiError';
+import { getValidationCode } from '@stickside/contract';
 
 import { useConfirmationDialog, type ConfirmationOptions } from '../feedback';
-import type { ZodForm } from './useZodForm';
+
+export type ZodForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output>;
+
+/** Creates a form that `schema` validates, normally a schema from the contract. */
+export function useZodForm<Input extends FieldValues, Output>(
+  schema: z.ZodType<Output, Input>,
+  defaultValues: NoInfer<DefaultValues<Input>>,
+): ZodForm<Input, Output> {
+  return useForm({ resolver: zodResolver(schema, { error: getValidationCode }), defaultValues });
+}
 
 export interface FormSubmitOptions<Input extends FieldValues, Output, Result> {
   form: ZodForm<Input, Output>;

@@ -1,14 +1,14 @@
-import { useMutation } from '@tanstack/react-query';
+import { useRoute } from '@react-navigation/native';
+import { useIsMutating, useMutation, type MutationKey } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { assertFileSize } from '@data/api/assertFileSize';
+import { assertFileSize } from '@data/api/ApiError';
 import type { PickedFile } from '@domain/services/fileServices';
 import { maxFileBytes, type FilePurpose, type StoredFile } from '@stickside/contract';
 
 import { useToast } from '../feedback';
 import { useRuntime } from '../runtime';
-import { useUploadMutationKey } from './useIsUploading';
 
 export const maxFileMegabytes = maxFileBytes / 1024 / 1024;
 
@@ -21,6 +21,16 @@ export interface FileUpload {
   progress?: { fileName: string; fraction: number };
 }
 
+/** The key names the screen, so that an upload from a closed form does not block the next one. */
+function useUploadMutationKey(): MutationKey {
+  return ['uploadFile', useRoute().key];
+}
+
+/** Whether this screen is sending a file, which its form would lose by saving now. */
+export function useIsUploading(): boolean {
+  return useIsMutating({ mutationKey: useUploadMutationKey() }) > 0;
+}
+
 /** Picks and uploads one file at a time. A failure shows a toast. */
 export function useFileUpload(
   purpose: FilePurpose,
@@ -30,7 +40,7 @@ export function useFileUpload(
   const { api, services } = useRuntime();
   const { showToast, showErrorToast } = useToast();
   const [fraction, setFraction] = useState(0);
-  const upload = useMutation({
+  const uploadMutation = useMutation({
     mutationKey: useUploadMutationKey(),
     mutationFn(file: PickedFile) {
       assertFileSize(file, maxFileBytes);
@@ -43,7 +53,7 @@ export function useFileUpload(
 
   function uploadSelection(selection: Promise<PickedFile | null>): void {
     selection.then(
-      file => file && upload.mutate(file),
+      file => file && uploadMutation.mutate(file),
       () => showToast({ kind: 'error', message: t('files.pickFailed') }),
     );
   }
@@ -51,6 +61,8 @@ export function useFileUpload(
   return {
     uploadPhoto: () => uploadSelection(services.filePicker.pickPhoto()),
     uploadDocument: () => uploadSelection(services.filePicker.pickDocument('attachment')),
-    progress: upload.isPending ? { fileName: upload.variables.name, fraction } : undefined,
+    progress: uploadMutation.isPending
+      ? { fileName: uploadMutation.variables.name, fraction }
+      : undefined,
   };
 }

@@ -14,3 +14,8 @@ export function useDebouncedSearch(searchText: string): string | undefined {
 
   return debouncedSearch;
 }
+
+/** Returns `ids` without `id` when it is present, and with `id` appended otherwise. */
+export function toggleId(ids: readonly string[], id: string): string[] {
+  return ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id];
+}

@@ -1,4 +1,0 @@
-/** Returns `ids` without `id` when it is present, and with `id` appended otherwise. */
-export function toggleId(ids: readonly string[], id: string): string[] {
-  return ids.includes(id) ? ids.filter(otherId => otherId !== id) : [...ids, id];
-}

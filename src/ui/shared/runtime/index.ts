@@ -1,3 +1,0 @@
-export * from './RuntimeContext';
-export * from './useDeviceState';
-export * from './useSession';
