@@ -2,7 +2,7 @@ import { randomBytes } from 'node:crypto';
 
 import { createLocalDatabase, dropLocalDatabase, getDatabaseUrl } from './localDatabases';
 
-interface TemporaryDatabase {
+export interface TemporaryDatabase {
   name: string;
   url: string;
   drop: () => Promise<void>;
