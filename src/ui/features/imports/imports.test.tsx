@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
-import { buildImportResult } from '@dev/fakeServer/fixtures/admin';
+import { adminOverviewFixture, buildImportResult } from '@dev/fakeServer/fixtures/admin';
 import { clubFixture } from '@dev/fakeServer/fixtures/session';
 import { pouleFixture } from '@dev/fakeServer/fixtures/teams';
 import { openAdmin } from '@dev/testing/openAdmin';
@@ -195,6 +195,20 @@ describe('confirming an import', () => {
 
     expect(server.getRequests('importMatches')).toMatchObject([{ query: { dryRun: true } }]);
   });
+
+  it.each(['Import members', 'Import matches'])(
+    'refetches the setup steps after "%s"',
+    async stepName => {
+      const { server } = await openImport(new RegExp(`^${stepName}`));
+      await press('Choose a file');
+      server.respond('getAdminOverview', { ...adminOverviewFixture, remainingSteps: ['news'] });
+
+      await press('Import');
+      await press('Done');
+
+      expect(await screen.findByText('7 of 8 done')).toBeVisible();
+    },
+  );
 
   it('shows the progress', async () => {
     const { server } = await previewMembers();

@@ -1,8 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildSponsor, buildStoredImage, pickedFileFixture } from '@dev/fakeServer/fixtures/news';
+import { adminOverviewFixture } from '@dev/fakeServer/fixtures/admin';
+import {
+  buildNewsItems,
+  buildSponsor,
+  buildStoredImage,
+  pickedFileFixture,
+} from '@dev/fakeServer/fixtures/news';
 import { openAdmin } from '@dev/testing/openAdmin';
-import { enterText, press } from '@dev/testing/TestApp';
+import { enterText, press, TestApp } from '@dev/testing/TestApp';
 import type { Sponsor } from '@stickside/contract';
 
 async function openSponsors(items: Sponsor[]) {
@@ -84,5 +90,24 @@ describe('sponsors', () => {
       { title: 'Delete Fietsen van Dijk?' },
     ]);
     expect(await screen.findByText('No sponsors yet')).toBeVisible();
+  });
+
+  it("removes a deleted sponsor's banner from the cached news list", async () => {
+    const app = new TestApp({ member: { isAdmin: true } });
+    const newsPage = { items: buildNewsItems(5), sponsors: [buildSponsor()], canCreate: true };
+    app.server.respond('listNews', newsPage);
+    app.server.respond('getAdminOverview', adminOverviewFixture);
+    app.server.respond('listSponsors', { items: newsPage.sponsors });
+    app.server.respond('deleteSponsor', undefined);
+    await app.launch();
+    for (const label of ['News', 'More', 'Admin', /^Sponsors/]) await press(label);
+    app.server.respond('listNews', { ...newsPage, sponsors: [] });
+
+    await press('Delete: Fietsen van Dijk');
+    await press('Back');
+    await press(/^News/);
+
+    expect(screen.getByRole('heading', { name: 'News' })).toBeVisible();
+    expect(screen.queryByRole('link', { name: 'Sponsor: Fietsen van Dijk' })).toBeNull();
   });
 });

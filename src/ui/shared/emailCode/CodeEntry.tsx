@@ -13,24 +13,24 @@ const resendDelaySeconds = 30;
 
 interface CodeEntryProps {
   /** The state of the mutation that `onSubmit` starts. */
-  verification: { error: Error | null; isPending: boolean; reset: () => void };
+  verifyMutation: { error: Error | null; isPending: boolean; reset: () => void };
   onSubmit: (code: string) => void;
   /** Requests a new code, and calls `onSuccess` once it has been sent. */
   onResend: (callbacks: { onSuccess: () => void }) => void;
 }
 
 /** Takes an e-mailed code, submits it at the last digit, and offers a new one after a countdown. */
-export function CodeEntry({ verification, onSubmit, onResend }: CodeEntryProps): ReactNode {
+export function CodeEntry({ verifyMutation, onSubmit, onResend }: CodeEntryProps): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useToast();
   const { remainingSeconds, restartCountdown } = useCountdown(resendDelaySeconds);
   const [code, setCode] = useState('');
 
   function changeCode(digits: string): void {
-    if (digits === code || verification.isPending) return;
+    if (digits === code || verifyMutation.isPending) return;
     setCode(digits);
     if (digits.length === emailCodeLength) onSubmit(digits);
-    else verification.reset();
+    else verifyMutation.reset();
   }
 
   function handleResent(): void {
@@ -41,12 +41,12 @@ export function CodeEntry({ verification, onSubmit, onResend }: CodeEntryProps):
 
   return (
     <Stack gap="md">
-      <CodeInput value={code} isInvalid={verification.error !== null} onChange={changeCode} />
-      {verification.error && <ErrorText message={translateError(t, verification.error)} />}
+      <CodeInput value={code} isInvalid={verifyMutation.error !== null} onChange={changeCode} />
+      {verifyMutation.error && <ErrorText message={translateError(t, verifyMutation.error)} />}
       <Button
         label={t('common.continue')}
         isDisabled={code.length < emailCodeLength}
-        isLoading={verification.isPending}
+        isLoading={verifyMutation.isPending}
         onPress={() => onSubmit(code)}
       />
       <Button

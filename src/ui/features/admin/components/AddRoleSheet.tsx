@@ -6,7 +6,7 @@ import { idSchema, teamRoleSchema } from '@stickside/contract';
 import { ChoiceField, FormSheet, useZodForm } from '@ui/shared/forms';
 import { MembersField, TeamField } from '@ui/shared/pickers';
 
-import { useRoleChanges } from '../hooks/useRoleChanges';
+import { useChangeRolesMutation } from '../hooks/teamQueries';
 
 /** The team or the member whose screen is open. */
 export type RoleOwner = { teamId: string; memberId?: never } | { teamId?: never; memberId: string };
@@ -23,7 +23,7 @@ interface AddRoleSheetProps {
   onClose: () => void;
 }
 
-/** Adds members to the owning team, or the owning member to a team. */
+/** Adds members to team `owner.teamId`, or member `owner.memberId` to a team. */
 export function AddRoleSheet({
   owner: { teamId, memberId },
   ...sheetProps
@@ -34,13 +34,15 @@ export function AddRoleSheet({
     memberIds: memberId ? [memberId] : [],
     role: 'player',
   });
-  const roleChanges = useRoleChanges();
+  const changeRolesMutation = useChangeRolesMutation();
   return (
     <FormSheet
       {...sheetProps}
       form={form}
       submitLabel={t('admin.roles.add')}
-      onSubmit={({ role, ...ids }) => roleChanges.mutateAsync({ ...ids, addedRoles: [role] })}
+      onSubmit={({ role, ...ids }) =>
+        changeRolesMutation.mutateAsync({ ...ids, addedRoles: [role] })
+      }
     >
       {teamId ? (
         <MembersField control={form.control} name="memberIds" label={t('admin.member.list')} />

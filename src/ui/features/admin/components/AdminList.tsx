@@ -27,13 +27,13 @@ interface AdminListProps<Item> {
   addAction?: AddAction;
   importKind?: 'members' | 'matches';
   search?: { value: string; onChange: (searchText: string) => void };
-  /** The control stays under the title. A new `value` scrolls the list back to its start. */
+  /** `control` is fixed under the title. A change of `value` resets the scroll offset. */
   filter?: { value: string; control: ReactNode };
   query: RefreshableQuery & { data: unknown; error: Error | null };
   sections: readonly ListSection<Item>[];
   layout?: 'rows' | 'cards';
   renderItem: (item: Item) => ReactNode;
-  /** Omitted for a list that only a search can empty. */
+  /** Omitted for a list that is empty only when `search` has no result. */
   emptyState?: { icon: IconName; title: string; message: string };
   footer?: ReactNode;
 }

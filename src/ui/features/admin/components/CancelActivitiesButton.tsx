@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CancelSheet } from '@ui/shared/activities/detail';
-import { useRouteMutation } from '@ui/shared/api';
 import { Button } from '@ui/shared/components';
-import { useToast } from '@ui/shared/feedback';
+
+import { useCancelActivitiesMutation } from '../hooks/activityQueries';
 
 interface CancelActivitiesButtonProps {
   ids: string[];
@@ -17,14 +17,8 @@ export function CancelActivitiesButton({
   onCancelled,
 }: CancelActivitiesButtonProps): ReactNode {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const [isOpen, setIsOpen] = useState(false);
-  const cancellation = useRouteMutation('cancelActivities', {
-    onSuccess({ cancelledCount }) {
-      onCancelled();
-      showToast({ message: t('admin.cancellation.done', { count: cancelledCount }) });
-    },
-  });
+  const cancelMutation = useCancelActivitiesMutation(onCancelled);
   const label =
     ids.length > 0
       ? t('admin.cancellation.submit', { count: ids.length })
@@ -42,7 +36,7 @@ export function CancelActivitiesButton({
         <CancelSheet
           title={`${label}?`}
           submitLabel={t('admin.cancellation.confirm')}
-          onSubmit={({ reason }) => cancellation.mutateAsync({ body: { ids, reason } })}
+          onSubmit={({ reason }) => cancelMutation.mutateAsync({ body: { ids, reason } })}
           onClose={() => setIsOpen(false)}
         />
       )}

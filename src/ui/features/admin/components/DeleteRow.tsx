@@ -1,27 +1,22 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRouteQueryKey } from '@data/query/routeQueries';
 import type { DeletionImpact } from '@stickside/contract';
-import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import { Button, ListRow, RowGroup, Typography } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
 import { QueryContent, ScrollContent, Sheet } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
-import { useRuntime } from '@ui/shared/runtime';
 
-const routeNames = {
-  team: { impact: 'getTeamDeletionImpact', deletion: 'deleteTeam' },
-  member: { impact: 'getMemberDeletionImpact', deletion: 'deleteMember' },
-  location: { impact: 'getLocationDeletionImpact', deletion: 'deleteLocation' },
-} as const;
-
-const detailRouteNames = { team: 'getTeamPlayers', member: 'getMember' } as const;
+import {
+  useDeleteMutation,
+  useDeletionImpactQuery,
+  type DeletableKind,
+} from '../hooks/deletionQueries';
 
 interface DeleteRowProps {
-  kind: keyof typeof routeNames;
+  kind: DeletableKind;
   target: { id: string; name: string };
-  /** Runs before the screen is left, so that a form can discard its edits. */
+  /** Runs before `goBack`, so that a form can reset its dirty state. */
   onDeleted?: () => void;
 }
 
@@ -33,32 +28,27 @@ function DeleteSheet({
 }: DeleteRowProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { queryClient } = useRuntime();
   const { showToast } = useToast();
-  const query = useRouteQuery(routeNames[kind].impact, { params: { id } }, { staleTime: 0 });
-  const deletion = useRouteMutation(routeNames[kind].deletion, {
-    async onSuccess() {
-      onClose();
-      onDeleted?.();
-      // The sheet has to close, and a form has to drop its discard guard, before `goBack`.
-      await new Promise(resolve => requestAnimationFrame(resolve));
-      navigation.goBack();
-      if (kind !== 'location') {
-        const queryKey = getRouteQueryKey(detailRouteNames[kind], { params: { id } });
-        queryClient.removeQueries({ queryKey });
-      }
-      showToast({ message: t('admin.deletion.done', { name }) });
-    },
+  const query = useDeletionImpactQuery(kind, id);
+  const deleteMutation = useDeleteMutation(kind, async () => {
+    onClose();
+    onDeleted?.();
+    // The sheet must unmount, and a form must remove its discard guard, before `goBack`.
+    await new Promise(resolve => requestAnimationFrame(resolve));
+    navigation.goBack();
+    showToast({ message: t('admin.deletion.done', { name }) });
   });
 
   function renderImpact({ canDelete, dependents, blockers }: DeletionImpact): ReactNode {
     const activityLinks = dependents.find(entry => entry.kind === 'activityLinks');
     const hasDependents = dependents.some(entry => entry !== activityLinks);
-    const warning = hasDependents ? 'withDependents' : 'withoutDependents';
-    const refusal = kind === 'team' ? 'teamRefusal' : 'memberRefusal';
+    const dependentsTextKey = hasDependents ? 'withDependents' : 'withoutDependents';
+    const blockersTextKey = kind === 'team' ? 'teamRefusal' : 'memberRefusal';
     return (
       <ScrollContent gap="md">
-        <Typography>{t(`admin.deletion.${canDelete ? warning : refusal}`)}</Typography>
+        <Typography>
+          {t(`admin.deletion.${canDelete ? dependentsTextKey : blockersTextKey}`)}
+        </Typography>
         <RowGroup>
           {(canDelete ? dependents : blockers).map(
             entry =>
@@ -89,8 +79,8 @@ function DeleteSheet({
           <Button
             label={t('admin.deletion.confirm')}
             variant="danger"
-            isLoading={query.isFetching || deletion.isPending}
-            onPress={() => deletion.mutate({ params: { id } })}
+            isLoading={query.isFetching || deleteMutation.isPending}
+            onPress={() => deleteMutation.mutate({ params: { id } })}
           />
         )
       }
@@ -100,7 +90,7 @@ function DeleteSheet({
   );
 }
 
-/** Shows what is deleted along with `target`, or what prevents it. Deleting leaves the screen. */
+/** Opens a sheet with the dependents or the blockers of `target`. A deletion closes the screen. */
 export function DeleteRow(props: DeleteRowProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);

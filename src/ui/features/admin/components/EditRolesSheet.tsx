@@ -15,7 +15,7 @@ import { FormSheet, useZodForm } from '@ui/shared/forms';
 import { toggleId } from '@ui/shared/pickers';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
-import { useRoleChanges } from '../hooks/useRoleChanges';
+import { useChangeRolesMutation } from '../hooks/teamQueries';
 
 export interface Membership {
   team: TeamReference;
@@ -35,7 +35,7 @@ export function EditRolesSheet({
   const confirm = useConfirm();
   const form = useZodForm(formSchema, { roles: savedRoles });
   const { field } = useController({ control: form.control, name: 'roles' });
-  const roleChanges = useRoleChanges();
+  const changeRolesMutation = useChangeRolesMutation();
   const ids = { teamId: team.id, memberIds: [member.id] };
   const removalConfirmation = {
     title: t('admin.roles.removeTitle', { name: member.name, teamName: team.name }),
@@ -45,7 +45,7 @@ export function EditRolesSheet({
   };
 
   function removeFromTeam(): void {
-    roleChanges.mutate(
+    changeRolesMutation.mutate(
       { ...ids, addedRoles: [], removedRoles: savedRoles },
       { onSuccess: onClose },
     );
@@ -57,7 +57,7 @@ export function EditRolesSheet({
       form={form}
       getConfirmation={({ roles }) => (roles.length === 0 ? removalConfirmation : undefined)}
       onSubmit={({ roles }) =>
-        roleChanges.mutateAsync({
+        changeRolesMutation.mutateAsync({
           ...ids,
           addedRoles: roles.filter(role => !savedRoles.includes(role)),
           removedRoles: savedRoles.filter(role => !roles.includes(role)),

@@ -9,7 +9,7 @@ interface HeroIdentityProps {
   details?: string;
 }
 
-/** A logo or an avatar beside a name, on the green header. */
+/** A logo or an avatar beside a name, in the hero header. */
 export function HeroIdentity({ image, name, details }: HeroIdentityProps): ReactNode {
   return (
     <Inline gap="md">

@@ -11,7 +11,7 @@ interface InactiveNoticeProps {
   onRestore: () => void;
 }
 
-/** Says that a team is archived or a member is deactivated, and offers to undo that. */
+/** The notice of an archived team or a deactivated member, with a button for `onRestore`. */
 export function InactiveNotice({ kind, isLoading, onRestore }: InactiveNoticeProps): ReactNode {
   const { t } = useTranslation();
   return (

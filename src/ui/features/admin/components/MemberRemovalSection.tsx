@@ -2,15 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MemberProfile } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
 import { ListRow, RowGroup, SectionHeader, Stack, type IconName } from '@ui/shared/components';
 import { useConfirm, useToast } from '@ui/shared/feedback';
 import { useRootNavigation } from '@ui/shared/navigation';
 
-import { useCacheMember } from '../hooks/useCacheMember';
+import { useAnonymizeMemberMutation, useDeactivateMemberMutation } from '../hooks/memberQueries';
 import { DeleteRow } from './DeleteRow';
 
-/** The three ways to remove a member, from the one that keeps most to the one that keeps nothing. */
+/** Deactivate, anonymise and delete, in order of increasing data loss. */
 export function MemberRemovalSection({ member }: { member: MemberProfile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
@@ -19,12 +18,10 @@ export function MemberRemovalSection({ member }: { member: MemberProfile }): Rea
   const { id, name } = member;
   const isActive = member.status === 'active';
   const mutations = {
-    deactivate: useRouteMutation('deactivateMember', { onSuccess: useCacheMember() }),
-    anonymize: useRouteMutation('anonymizeMember', {
-      onSuccess() {
-        navigation.goBack();
-        showToast({ message: t('admin.member.anonymized', { name }) });
-      },
+    deactivate: useDeactivateMemberMutation(),
+    anonymize: useAnonymizeMemberMutation(() => {
+      navigation.goBack();
+      showToast({ message: t('admin.member.anonymized', { name }) });
     }),
   };
 

@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PouleSummary } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
 import { ListRow } from '@ui/shared/components';
 import { useConfirmDelete } from '@ui/shared/feedback';
 import { MenuButton } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { TeamNameList } from '@ui/shared/teams/TeamName';
+
+import { useDeletePouleMutation } from '../hooks/pouleQueries';
 
 export function PouleRow({
   poule,
@@ -19,14 +20,14 @@ export function PouleRow({
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const confirmDelete = useConfirmDelete();
-  const deletion = useRouteMutation('deletePoule');
+  const deleteMutation = useDeletePouleMutation();
   const { id, name, teams } = poule;
 
   function deletePoule(): void {
     confirmDelete({
       title: t('standings.deletePouleTitle', { name }),
       message: t('standings.deletePouleMessage'),
-      onConfirm: () => deletion.mutate({ params: { id } }),
+      onConfirm: () => deleteMutation.mutate({ params: { id } }),
     });
   }
 

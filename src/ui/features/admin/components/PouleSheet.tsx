@@ -2,8 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { pouleBodySchema, rankingRuleSchema, type Poule } from '@stickside/contract';
-import { useCreateOrUpdate } from '@ui/shared/api';
 import { ChoiceField, FormSheet, TextField, useZodForm } from '@ui/shared/forms';
+
+import { useSavePouleMutation } from '../hooks/pouleQueries';
 
 interface PouleSheetProps {
   /** Undefined creates a poule. */
@@ -18,12 +19,12 @@ export function PouleSheet({ poule, onSaved, onClose }: PouleSheetProps): ReactN
     name: poule?.name ?? '',
     rankingRule: poule?.rankingRule ?? 'wins',
   });
-  const savePoule = useCreateOrUpdate('createPoule', { id: poule?.id, onSuccess: onSaved });
+  const saveMutation = useSavePouleMutation(poule?.id, onSaved);
   return (
     <FormSheet
       title={t(poule ? 'standings.editPoule' : 'standings.addPoule')}
       form={form}
-      onSubmit={savePoule}
+      onSubmit={saveMutation.mutateAsync}
       onClose={onClose}
     >
       <TextField

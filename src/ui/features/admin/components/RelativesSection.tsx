@@ -8,13 +8,13 @@ import {
   type MemberSummary,
   type ParentLink,
 } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
 import { IconButton, PersonRow } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
 import { FormSheet, useZodForm } from '@ui/shared/forms';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { MemberField } from '@ui/shared/pickers';
 
+import { useCreateParentLinkMutation, useDeleteParentLinkMutation } from '../hooks/memberQueries';
 import { EditableSection } from './EditableSection';
 
 interface RelativesProps {
@@ -36,14 +36,14 @@ function LinkRelativeSheet({
 }: RelativesProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(formSchema, { relativeId: '' });
-  const creation = useRouteMutation('createParentLink');
+  const createMutation = useCreateParentLinkMutation();
   const { parents = [], children = [] } = props.member;
   return (
     <FormSheet
       title={t(`admin.${props.relation}.add`)}
       form={form}
       onSubmit={({ relativeId }) =>
-        creation.mutateAsync({ body: buildParentLink(props, relativeId) })
+        createMutation.mutateAsync({ body: buildParentLink(props, relativeId) })
       }
       onClose={onClose}
     >
@@ -65,7 +65,7 @@ export function RelativesSection(props: RelativesProps): ReactNode {
   const navigation = useRootNavigation();
   const confirm = useConfirm();
   const [isAdding, setIsAdding] = useState(false);
-  const deletion = useRouteMutation('deleteParentLink');
+  const deleteMutation = useDeleteParentLinkMutation();
 
   function renderRelative(relative: MemberSummary): ReactNode {
     const unlinkLabel = t('admin.member.unlinkName', { name: relative.name });
@@ -75,7 +75,7 @@ export function RelativesSection(props: RelativesProps): ReactNode {
         message: t('admin.member.unlinkMessage'),
         confirmLabel: t('admin.member.unlink'),
         isDestructive: true,
-        onConfirm: () => deletion.mutate({ params: buildParentLink(props, relative.id) }),
+        onConfirm: () => deleteMutation.mutate({ params: buildParentLink(props, relative.id) }),
       });
     return (
       <PersonRow

@@ -1,15 +1,15 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 
-import { addDays, getDayStart } from '@domain/dates';
-import type { ActivitySummary, RouteOutput } from '@stickside/contract';
-import { useRouteQuery } from '@ui/shared/api';
+import type { ActivitySummary } from '@stickside/contract';
+import type { RouteQuery } from '@ui/shared/api';
 import { useToday } from '@ui/shared/runtime';
+
+import { useDayActivitiesQuery } from './activityQueries';
 
 interface DaySelection {
   day: string;
   setDay: (day: string) => void;
-  query: UseQueryResult<RouteOutput<'listDayActivities'>>;
+  query: RouteQuery<'listDayActivities'>;
   /** Only activities that are on `day` and still scheduled. */
   selectedIds: string[];
   areSelected: (activities: ActivitySummary[]) => boolean;
@@ -21,9 +21,7 @@ interface DaySelection {
 export function useDaySelection(): DaySelection {
   const [day, setDay] = useState(useToday());
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
-  const query = useRouteQuery('listDayActivities', {
-    query: { from: getDayStart(day), to: getDayStart(addDays(day, 1)) },
-  });
+  const query = useDayActivitiesQuery(day);
   const selectedIds = (query.data?.items ?? [])
     .filter(({ id, status }) => status === 'scheduled' && checkedIds.includes(id))
     .map(({ id }) => id);

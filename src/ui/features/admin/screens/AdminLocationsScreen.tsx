@@ -2,17 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { groupBy, matchesSearch } from '@stickside/contract';
-import { useRouteQuery } from '@ui/shared/api';
 import { joinDetails } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { AdminList } from '../components/AdminList';
 import { AdminLocationRow } from '../components/AdminLocationRow';
+import { useLocationsQuery } from '../hooks/locationQueries';
 
 export function AdminLocationsScreen({ navigation }: ScreenProps<'AdminLocations'>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const query = useRouteQuery('listLocations', {});
+  const query = useLocationsQuery();
   const sections = [...groupBy(query.data?.items ?? [], ({ id, parentId }) => parentId ?? id)]
     .map(([key, items]) => ({ key, items }))
     .filter(({ items }) =>

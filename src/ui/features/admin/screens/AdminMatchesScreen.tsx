@@ -1,25 +1,21 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getDayStart } from '@domain/dates';
 import type { MatchFilter } from '@stickside/contract';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
-import { usePagedRouteQuery } from '@ui/shared/api';
 import { ChipGroup, Tag } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation';
-import { useToday } from '@ui/shared/runtime';
 
 import { AdminList } from '../components/AdminList';
+import { useUpcomingMatchesQuery } from '../hooks/activityQueries';
 
 const filters: MatchFilter[] = ['all', 'home', 'withoutReferee', 'otherClubs'];
 
 export function AdminMatchesScreen({ navigation }: ScreenProps<'AdminMatches'>): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<MatchFilter>('all');
-  const query = usePagedRouteQuery('listMatches', {
-    query: { filter, from: getDayStart(useToday()) },
-  });
+  const query = useUpcomingMatchesQuery(filter);
   const sections = useDaySections(query.data?.items ?? []);
   const chips = (
     <ChipGroup

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MemberProfile } from '@stickside/contract';
-import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import { Avatar, IconButton, ListRow, RowGroup } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
 import { DetailScreen } from '@ui/shared/layout';
@@ -14,7 +13,7 @@ import { InactiveNotice } from '../components/InactiveNotice';
 import { MemberRemovalSection } from '../components/MemberRemovalSection';
 import { RelativesSection } from '../components/RelativesSection';
 import { RolesSection } from '../components/RolesSection';
-import { useCacheMember } from '../hooks/useCacheMember';
+import { useMemberQuery, useReactivateMemberMutation } from '../hooks/memberQueries';
 
 function ContactDetails({ email, phone }: Pick<MemberProfile, 'email' | 'phone'>): ReactNode {
   const { t } = useTranslation();
@@ -43,8 +42,8 @@ export function AdminMemberScreen({ navigation, route }: ScreenProps<'AdminMembe
   const { t } = useTranslation();
   const { id } = route.params.member;
   const isCurrentMember = useCurrentMember().id === id;
-  const query = useRouteQuery('getMember', { params: { id } });
-  const reactivation = useRouteMutation('reactivateMember', { onSuccess: useCacheMember() });
+  const query = useMemberQuery(id);
+  const reactivateMutation = useReactivateMemberMutation();
   const profile = query.data;
   const { name, photoUrl } = profile ?? route.params.member;
   const details = joinDetails(
@@ -81,8 +80,8 @@ export function AdminMemberScreen({ navigation, route }: ScreenProps<'AdminMembe
           {member.status === 'deactivated' ? (
             <InactiveNotice
               kind="member"
-              isLoading={reactivation.isPending}
-              onRestore={() => reactivation.mutate({ params: { id } })}
+              isLoading={reactivateMutation.isPending}
+              onRestore={() => reactivateMutation.mutate({ params: { id } })}
             />
           ) : (
             <>

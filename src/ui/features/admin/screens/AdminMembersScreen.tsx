@@ -3,23 +3,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { MemberListItem } from '@stickside/contract';
-import { usePagedRouteQuery } from '@ui/shared/api';
 import { PersonRow, Tag } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useDebouncedSearch } from '@ui/shared/pickers';
 import { TeamNameList } from '@ui/shared/teams/TeamName';
 
 import { AdminList } from '../components/AdminList';
+import { useAllMembersQuery } from '../hooks/memberQueries';
 
 export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
-  const query = usePagedRouteQuery(
-    'listMembers',
-    { query: { search, includeDeactivated: 'true' } },
-    { keepsPreviousData: true },
-  );
+  const query = useAllMembersQuery(search);
 
   function renderMember(member: MemberListItem): ReactNode {
     return (

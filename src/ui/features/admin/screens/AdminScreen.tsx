@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRouteQuery } from '@ui/shared/api';
 import { ClubLogo } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
 import { DetailScreen } from '@ui/shared/layout';
@@ -10,11 +9,12 @@ import { useSession } from '@ui/shared/runtime';
 import { AdminMenu } from '../components/AdminMenu';
 import { HeroIdentity } from '../components/HeroIdentity';
 import { SetupSteps } from '../components/SetupSteps';
+import { useAdminOverviewQuery } from '../hooks/clubQueries';
 
 export function AdminScreen(): ReactNode {
   const { t } = useTranslation();
   const { club } = useSession();
-  const query = useRouteQuery('getAdminOverview', {});
+  const query = useAdminOverviewQuery();
   const details =
     query.data &&
     joinDetails(

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import {
   IconButton,
   ListRow,
@@ -19,13 +18,14 @@ import { TeamName } from '@ui/shared/teams/TeamName';
 import { DeleteRow } from '../components/DeleteRow';
 import { InactiveNotice } from '../components/InactiveNotice';
 import { RolesSection } from '../components/RolesSection';
+import { useTeamPlayersQuery, useUpdateTeamMutation } from '../hooks/teamQueries';
 
 export function AdminTeamScreen({ navigation, route }: ScreenProps<'AdminTeam'>): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const params = { id: route.params.team.id };
-  const query = useRouteQuery('getTeamPlayers', { params });
-  const update = useRouteMutation('updateTeam');
+  const query = useTeamPlayersQuery(params.id);
+  const updateMutation = useUpdateTeamMutation();
   const detail = query.data?.team;
   const { id, name } = detail ?? route.params.team;
 
@@ -35,7 +35,7 @@ export function AdminTeamScreen({ navigation, route }: ScreenProps<'AdminTeam'>)
       message: t('admin.team.archiveMessage'),
       confirmLabel: t('admin.team.archive'),
       isDestructive: true,
-      onConfirm: () => update.mutate({ params, body: { isArchived: true } }),
+      onConfirm: () => updateMutation.mutate({ params, body: { isArchived: true } }),
     });
   }
 
@@ -68,8 +68,8 @@ export function AdminTeamScreen({ navigation, route }: ScreenProps<'AdminTeam'>)
           {team.isArchived && (
             <InactiveNotice
               kind="team"
-              isLoading={update.isPending}
-              onRestore={() => update.mutate({ params, body: { isArchived: false } })}
+              isLoading={updateMutation.isPending}
+              onRestore={() => updateMutation.mutate({ params, body: { isArchived: false } })}
             />
           )}
           <RolesSection

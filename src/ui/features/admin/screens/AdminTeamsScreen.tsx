@@ -9,12 +9,12 @@ import type { ScreenProps } from '@ui/shared/navigation';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import { AdminList } from '../components/AdminList';
-import { useAllTeams } from '../hooks/useAllTeams';
+import { useAllTeamsQuery } from '../hooks/teamQueries';
 
 export function AdminTeamsScreen({ navigation }: ScreenProps<'AdminTeams'>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
-  const query = useAllTeams();
+  const query = useAllTeamsQuery();
   const teams = (query.data?.items ?? []).filter(team =>
     matchesSearch(joinDetails(team.name, team.shortName, team.category), searchText),
   );

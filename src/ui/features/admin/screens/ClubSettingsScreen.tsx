@@ -1,21 +1,114 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader } from '@ui/shared/forms';
-import { useSession } from '@ui/shared/runtime';
+import { pickChangedFields } from '@domain/pickChangedFields';
+import { clubBodySchema, type RouteOutput } from '@stickside/contract';
+import { Section } from '@ui/shared/components';
+import { ImageField } from '@ui/shared/files';
+import {
+  FormScreen,
+  PendingFormScreen,
+  TextField,
+  ToggleField,
+  useZodForm,
+} from '@ui/shared/forms';
+import { SelectField } from '@ui/shared/pickers';
 
-import { ClubSettingsForm } from '../components/ClubSettingsForm';
+import { useClubSettingsQuery, useUpdateClubMutation } from '../hooks/clubQueries';
+
+const moduleNames = ['chat', 'hours', 'food'] as const;
+
+function ClubSettingsForm({
+  timeZones,
+  ...loadedSettings
+}: RouteOutput<'getClubSettings'>): ReactNode {
+  const { t } = useTranslation();
+  // Fixed at mount: against refetched settings, another admin's edit would count as a changed field.
+  const [settings] = useState(loadedSettings);
+  const params = { id: settings.id };
+  const form = useZodForm(clubBodySchema, {
+    ...settings,
+    foodVideoId: settings.foodVideoId && `https://youtu.be/${settings.foodVideoId}`,
+  });
+  const { control } = form;
+  const { errors } = useFormState({ control });
+  const hasFoodModule = useWatch({ control, name: 'modules.food' });
+  // An invalid field stays visible while its module is off, because it prevents saving.
+  const showsFoodFields = [hasFoodModule, errors.foodOrderingUrl, errors.foodVideoId].some(Boolean);
+  const updateMutation = useUpdateClubMutation();
+  const timeZoneChoices = [...new Set([settings.timeZone, ...timeZones])].map(value => ({
+    value,
+    label: value.replaceAll('_', ' '),
+  }));
+
+  return (
+    <FormScreen
+      title={t('admin.club.title')}
+      form={form}
+      onSubmit={values =>
+        updateMutation.mutateAsync({ params, body: pickChangedFields(settings, values) })
+      }
+    >
+      <TextField control={control} name="name" label={t('common.name')} kind="name" />
+      <TextField
+        control={control}
+        name="shortName"
+        label={t('admin.shortName')}
+        hint={t('admin.club.shortNameHint')}
+        kind="name"
+      />
+      <TextField control={control} name="address" label={t('pickers.address')} kind="name" />
+      <ImageField
+        control={control}
+        name="logoFileId"
+        label={t('admin.club.logo')}
+        purpose="logo"
+        initialUrl={settings.logoUrl}
+      />
+      <SelectField
+        control={control}
+        name="timeZone"
+        label={t('admin.club.timeZone')}
+        hint={t('admin.club.timeZoneHint')}
+        choices={timeZoneChoices}
+      />
+      <TextField
+        control={control}
+        name="privacyPolicyUrl"
+        label={t('admin.club.privacyPolicy')}
+        placeholder="https://"
+        kind="url"
+      />
+      <Section title={t('admin.club.modules')}>
+        {moduleNames.map(name => (
+          <ToggleField
+            key={name}
+            control={control}
+            name={`modules.${name}`}
+            label={t(`admin.club.${name}`)}
+            hint={t(`admin.club.${name}Hint`)}
+          />
+        ))}
+      </Section>
+      {showsFoodFields &&
+        (['foodOrderingUrl', 'foodVideoId'] as const).map(name => (
+          <TextField
+            key={name}
+            control={control}
+            name={name}
+            label={t(`admin.club.${name}`)}
+            placeholder="https://"
+            kind="url"
+          />
+        ))}
+    </FormScreen>
+  );
+}
 
 export function ClubSettingsScreen(): ReactNode {
   const { t } = useTranslation();
-  const { id } = useSession().club;
-  return (
-    <FormLoader
-      title={t('admin.club.title')}
-      routeName="getClubSettings"
-      input={{ params: { id } }}
-    >
-      {settings => <ClubSettingsForm {...settings} />}
-    </FormLoader>
-  );
+  const query = useClubSettingsQuery();
+  if (!query.data) return <PendingFormScreen title={t('admin.club.title')} query={query} />;
+  return <ClubSettingsForm {...query.data} />;
 }

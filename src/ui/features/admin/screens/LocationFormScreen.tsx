@@ -1,16 +1,125 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
 
-import { useRouteQuery } from '@ui/shared/api';
-import { PendingFormScreen } from '@ui/shared/forms';
+import { formatCoordinates, parseCoordinates } from '@domain/locations/coordinates';
+import { locationBodySchema, type ClubLocation } from '@stickside/contract';
+import { Button, RowGroup } from '@ui/shared/components';
+import { useLinkOpener } from '@ui/shared/feedback';
+import { FormScreen, PendingFormScreen, TextField, useZodForm } from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
+import { SelectField } from '@ui/shared/pickers';
 
-import { LocationForm } from '../components/LocationForm';
+import { AdminLocationRow } from '../components/AdminLocationRow';
+import { DeleteRow } from '../components/DeleteRow';
+import { EditableSection } from '../components/EditableSection';
+import { useLocationsQuery, useSaveLocationMutation } from '../hooks/locationQueries';
+
+const formSchema = locationBodySchema.omit({ lat: true, lng: true }).extend({
+  coordinates: z
+    .string()
+    .trim()
+    .max(2000, { abort: true })
+    .refine(text => text === '' || parseCoordinates(text), 'invalidCoordinates'),
+});
+
+interface LocationFormProps extends ScreenProps<'LocationForm'> {
+  title: string;
+  locations: ClubLocation[];
+}
+
+function LocationForm({ title, locations, navigation, route }: LocationFormProps): ReactNode {
+  const { t } = useTranslation();
+  const { openMaps } = useLinkOpener();
+  const { id } = route.params;
+  const location = locations.find(item => item.id === id);
+  const subLocations = locations.filter(item => item.parentId === id);
+  const parentChoices = locations
+    .filter(item => !item.parentId && item.id !== id)
+    .map(item => ({ value: item.id, label: item.name }));
+  const form = useZodForm(formSchema, {
+    name: location?.name ?? '',
+    address: location?.address ?? '',
+    parentId: location?.parentId ?? route.params.parentId ?? null,
+    coordinates: location ? formatCoordinates(location) : '',
+  });
+  const { control } = form;
+  const [parentId, coordinatesText] = useWatch({ control, name: ['parentId', 'coordinates'] });
+  const enteredCoordinates = parseCoordinates(coordinatesText);
+  const saveMutation = useSaveLocationMutation(id);
+
+  function saveValues({
+    coordinates,
+    ...fields
+  }: z.output<typeof formSchema>): Promise<ClubLocation> {
+    return saveMutation.mutateAsync({
+      ...fields,
+      lat: null,
+      lng: null,
+      ...parseCoordinates(coordinates),
+    });
+  }
+
+  return (
+    <FormScreen title={title} form={form} onSubmit={saveValues}>
+      <TextField control={control} name="name" label={t('common.name')} kind="name" />
+      {subLocations.length === 0 && parentChoices.length > 0 && (
+        <SelectField
+          control={control}
+          name="parentId"
+          label={t('admin.location.parent')}
+          choices={[{ value: null, label: t('admin.location.noParent') }, ...parentChoices]}
+        />
+      )}
+      {!parentId && (
+        <TextField control={control} name="address" label={t('pickers.address')} kind="name" />
+      )}
+      <TextField
+        control={control}
+        name="coordinates"
+        label={t('admin.location.coordinates')}
+        hint={t(parentId ? 'admin.location.subCoordinatesHint' : 'admin.location.coordinatesHint')}
+        kind="name"
+        autoCapitalize="none"
+      />
+      {enteredCoordinates && (
+        <Button
+          label={t('admin.location.checkOnMap', {
+            coordinates: formatCoordinates(enteredCoordinates),
+          })}
+          icon="map-outline"
+          variant="soft"
+          size="small"
+          onPress={() =>
+            openMaps({ name: form.getValues('name'), address: null, ...enteredCoordinates })
+          }
+        />
+      )}
+      {location && !location.parentId && !parentId && (
+        <EditableSection
+          title={t('admin.deletion.kinds.subLocations')}
+          emptyMessage={t('admin.location.noSubLocations')}
+          addAction={{
+            label: t('admin.location.addSubLocation'),
+            onPress: () => navigation.push('LocationForm', { parentId: id }),
+          }}
+          rows={subLocations.map(item => (
+            <AdminLocationRow key={item.id} location={item} />
+          ))}
+        />
+      )}
+      <RowGroup>
+        {location && <DeleteRow kind="location" target={location} onDeleted={() => form.reset()} />}
+      </RowGroup>
+    </FormScreen>
+  );
+}
 
 export function LocationFormScreen(props: ScreenProps<'LocationForm'>): ReactNode {
   const { t } = useTranslation();
   const title = t(props.route.params.id ? 'admin.location.edit' : 'pickers.newLocation');
-  const query = useRouteQuery('listLocations', {});
+  const query = useLocationsQuery();
   if (!query.data) return <PendingFormScreen title={title} query={query} />;
   return <LocationForm {...props} title={title} locations={query.data.items} />;
 }

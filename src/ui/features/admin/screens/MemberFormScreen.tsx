@@ -2,28 +2,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { memberBodySchema, type MemberProfile } from '@stickside/contract';
-import { useCreateOrUpdate } from '@ui/shared/api';
 import { Card, ListRow } from '@ui/shared/components';
 import { FormScreen, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useCurrentMember } from '@ui/shared/runtime';
 
-import { useCacheMember } from '../hooks/useCacheMember';
+import { useSaveMemberMutation } from '../hooks/memberQueries';
 
-const blankMember = { name: '', email: null, phone: null, memberNumber: null, isAdmin: false };
+const defaultValues = { name: '', email: null, phone: null, memberNumber: null, isAdmin: false };
 
 export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'>): ReactNode {
   const { t } = useTranslation();
   const { member } = route.params;
   const isCurrentMember = useCurrentMember().id === member?.id;
-  const initialValues = { ...blankMember, ...member };
+  const initialValues = { ...defaultValues, ...member };
   const form = useZodForm(memberBodySchema, initialValues);
   const { control } = form;
-  const saveMember = useCreateOrUpdate('createMember', {
-    id: member?.id,
-    initialValues,
-    onSuccess: useCacheMember(),
-  });
+  const saveMutation = useSaveMemberMutation(member?.id, initialValues);
 
   const contactProps = {
     control,
@@ -42,7 +37,7 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
     isDestructive: true,
   };
 
-  function leaveForm(savedMember: MemberProfile): void {
+  function navigateAfterSave(savedMember: MemberProfile): void {
     if (!member) navigation.replace('AdminMember', { member: savedMember });
     else if (isCurrentMember && !savedMember.isAdmin) navigation.popToTop();
     else navigation.goBack();
@@ -55,8 +50,8 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
       getConfirmation={({ isAdmin }) =>
         isCurrentMember && !isAdmin ? ownAdminConfirmation : undefined
       }
-      onSubmit={saveMember}
-      onSaved={leaveForm}
+      onSubmit={saveMutation.mutateAsync}
+      onSaved={navigateAfterSave}
     >
       <TextField control={control} name="name" label={t('common.name')} kind="name" />
       {isCurrentMember ? (

@@ -2,16 +2,16 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Poule } from '@stickside/contract';
-import { useRouteQuery } from '@ui/shared/api';
 import { AddButton, EmptyState } from '@ui/shared/components';
 import { Screen, TitleHeader, QueryList } from '@ui/shared/layout';
 
 import { PouleRow } from '../components/PouleRow';
 import { PouleSheet } from '../components/PouleSheet';
+import { usePoulesQuery } from '../hooks/pouleQueries';
 
 export function PoulesScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useRouteQuery('listPoules', {});
+  const query = usePoulesQuery();
   const [sheet, setSheet] = useState<{ poule?: Poule }>();
   const addButton = <AddButton label={t('standings.addPoule')} onPress={() => setSheet({})} />;
   return (

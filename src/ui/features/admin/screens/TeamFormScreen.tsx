@@ -3,7 +3,6 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { teamBodySchema, type Poule } from '@stickside/contract';
-import { useCreateOrUpdate, useRouteQuery, useSetRouteData } from '@ui/shared/api';
 import { Button, ChipGroup, Stack } from '@ui/shared/components';
 import { FormScreen, TextField, useZodForm } from '@ui/shared/forms';
 import { translateError } from '@ui/shared/i18n';
@@ -11,40 +10,31 @@ import type { ScreenProps } from '@ui/shared/navigation';
 import { SelectField } from '@ui/shared/pickers';
 
 import { PouleSheet } from '../components/PouleSheet';
-import { useAllTeams } from '../hooks/useAllTeams';
+import { useCacheNewPoule, usePoulesQuery } from '../hooks/pouleQueries';
+import { useAllTeamsQuery, useSaveTeamMutation } from '../hooks/teamQueries';
 
-const blankTeam = { name: '', shortName: '', category: '', pouleId: null };
+const defaultValues = { name: '', shortName: '', category: '', pouleId: null };
 
 export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>): ReactNode {
   const { t } = useTranslation();
-  const setRouteData = useSetRouteData();
+  const cacheNewPoule = useCacheNewPoule();
   const { team } = route.params;
   const [isAddingPoule, setIsAddingPoule] = useState(false);
-  const form = useZodForm(teamBodySchema, team ?? blankTeam);
+  const form = useZodForm(teamBodySchema, team ?? defaultValues);
   const { control } = form;
   const categoryField = useController({ control, name: 'category' }).field;
-  const saveTeam = useCreateOrUpdate('createTeam', {
-    id: team?.id,
-    initialValues: team,
-    onSuccess: savedTeam =>
-      setRouteData('getTeamPlayers', { params: { id: savedTeam.id } }, players => ({
-        team: savedTeam,
-        items: players?.items ?? [],
-      })),
-  });
+  const saveMutation = useSaveTeamMutation(team);
 
-  const usedCategories = [...new Set(useAllTeams().data?.items.map(item => item.category))];
+  const usedCategories = [...new Set(useAllTeamsQuery().data?.items.map(item => item.category))];
   const categories =
     usedCategories.length > 0 ? usedCategories : t('admin.team.defaultCategories').split(', ');
-  const poulesQuery = useRouteQuery('listPoules', {});
+  const poulesQuery = usePoulesQuery();
   const pouleChoices =
     poulesQuery.data?.items.map(poule => ({ value: poule.id, label: poule.name })) ??
     (team?.pouleName ? [{ value: team.pouleId, label: team.pouleName }] : []);
 
   function selectNewPoule(poule: Poule): void {
-    setRouteData('listPoules', {}, list => ({
-      items: [...(list?.items ?? []), { ...poule, teams: [], rowCount: 0 }],
-    }));
+    cacheNewPoule(poule);
     form.setValue('pouleId', poule.id, { shouldDirty: true });
   }
 
@@ -52,7 +42,7 @@ export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>): 
     <FormScreen
       title={t(team ? 'admin.team.edit' : 'admin.team.new')}
       form={form}
-      onSubmit={saveTeam}
+      onSubmit={saveMutation.mutateAsync}
       onSaved={team ? undefined : newTeam => navigation.replace('AdminTeam', { team: newTeam })}
     >
       <TextField control={control} name="name" label={t('common.name')} kind="name" />

@@ -13,12 +13,12 @@ import { Video } from './Video';
 export function VideoPanel({ videoId }: { videoId: string }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  // Unmounting the player stops its sound under another screen.
+  // The player is unmounted while `isFocused` is false, which stops its audio.
   const isFocused = useIsFocused();
   const isOnline = useIsOnline();
   const [isExpanded, setIsExpanded] = useState(true);
 
-  // The video and the keyboard together leave no room for the page's field.
+  // With the player and the keyboard both visible, the web view is too short for its focused input.
   useEffect(() => {
     const subscription = Keyboard.addListener('keyboardDidShow', () => setIsExpanded(false));
     return () => subscription.remove();

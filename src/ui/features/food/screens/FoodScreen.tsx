@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useRouteQuery } from '@ui/shared/api';
 import { EmptyState, IconButton } from '@ui/shared/components';
 import { useLinkOpener } from '@ui/shared/feedback';
 import { WebPageContent } from '@ui/shared/files';
@@ -12,13 +11,14 @@ import type { ScreenProps } from '@ui/shared/navigation';
 import { useCurrentMember } from '@ui/shared/runtime';
 
 import { VideoPanel } from '../components/VideoPanel';
+import { useFoodOrderingQuery } from '../hooks/foodQueries';
 
 export function FoodScreen({ navigation }: ScreenProps<'Food'>): ReactNode {
   const { t } = useTranslation();
   const { isAdmin } = useCurrentMember();
   const { openUrl } = useLinkOpener();
   const paddingBottom = useBottomInset();
-  const query = useRouteQuery('getFoodOrdering', {});
+  const query = useFoodOrderingQuery();
   const orderingUrl = query.data?.orderingUrl;
   const adminAction = {
     label: t('food.openSettings'),

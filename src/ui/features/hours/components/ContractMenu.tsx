@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Contract } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
 import { useConfirmDelete, useToast } from '@ui/shared/feedback';
 import { MenuButton } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
+
+import { useDeleteContractMutation } from '../hooks/contractQueries';
 
 export function ContractMenu({ contract }: { contract: Contract }): ReactNode {
   const { t } = useTranslation();
@@ -13,10 +14,7 @@ export function ContractMenu({ contract }: { contract: Contract }): ReactNode {
   const confirmDelete = useConfirmDelete();
   const { showToast } = useToast();
   const { id, title, memberName, hasHours } = contract;
-  const deletion = useRouteMutation('deleteContract', {
-    invalidates: ['listContracts'],
-    onSuccess: () => navigation.goBack(),
-  });
+  const deleteMutation = useDeleteContractMutation(() => navigation.goBack());
 
   function deleteContract(): void {
     if (hasHours) {
@@ -26,7 +24,7 @@ export function ContractMenu({ contract }: { contract: Contract }): ReactNode {
     confirmDelete({
       title: t('hours.deleteContractTitle'),
       message: t('hours.deleteContractMessage', { name: memberName, title }),
-      onConfirm: () => deletion.mutate({ params: { id } }),
+      onConfirm: () => deleteMutation.mutate({ params: { id } }),
     });
   }
 

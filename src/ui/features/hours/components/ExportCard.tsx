@@ -4,14 +4,14 @@ import { StyleSheet } from 'react-native';
 
 import { listRecentMonths } from '@domain/hours';
 import { routes } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
 import { Card, IconTile, ListRow } from '@ui/shared/components';
-import { useLinkOpener } from '@ui/shared/feedback';
 import { FormSheet, useZodForm } from '@ui/shared/forms';
 import { useFormatters, useLanguage } from '@ui/shared/i18n';
 import { SelectField } from '@ui/shared/pickers';
-import { useRuntime, useToday } from '@ui/shared/runtime';
+import { useToday } from '@ui/shared/runtime';
 import { spacing } from '@ui/shared/theme';
+
+import { useExportHoursMutation } from '../hooks/contractQueries';
 
 const selectableMonthCount = 24;
 
@@ -31,27 +31,21 @@ export function ExportCard(): ReactNode {
   );
 }
 
-/** The browser downloads the file from a signed link, so it never gets the session token. */
 function ExportSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const { api } = useRuntime();
-  const { openUrl } = useLinkOpener();
   const { formatPattern } = useFormatters();
   const months = listRecentMonths(useToday(), selectableMonthCount);
   const form = useZodForm(routes.createHoursExportLink.body, {
     month: months[0],
     language: useLanguage(),
   });
-  const linkCreation = useRouteMutation('createHoursExportLink', {
-    invalidates: [],
-    onSuccess: ({ url }) => openUrl(api.resolveUrl(url)),
-  });
+  const exportMutation = useExportHoursMutation();
   return (
     <FormSheet
       title={t('hours.export')}
       form={form}
       submitLabel={t('hours.download')}
-      onSubmit={body => linkCreation.mutateAsync({ body })}
+      onSubmit={body => exportMutation.mutateAsync({ body })}
       onClose={onClose}
     >
       <SelectField

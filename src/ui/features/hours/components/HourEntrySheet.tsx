@@ -3,18 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { formatDecimal } from '@domain/numberFormats';
 import { decimalTextSchema, hourEntryBodySchema, type HourEntry } from '@stickside/contract';
-import { useCreateOrUpdate, useRouteMutation } from '@ui/shared/api';
 import { Button } from '@ui/shared/components';
-import { useConfirmDelete, useToast } from '@ui/shared/feedback';
+import { useConfirmDelete } from '@ui/shared/feedback';
 import { DayField, FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 import { useLanguage } from '@ui/shared/i18n';
 import { useToday } from '@ui/shared/runtime';
 
+import { useDeleteHourEntryMutation, useSaveHourEntryMutation } from '../hooks/contractQueries';
+
 const entrySchema = hourEntryBodySchema.extend({
   hours: decimalTextSchema.pipe(hourEntryBodySchema.shape.hours),
 });
-
-const invalidates = ['getContract', 'listContracts'] as const;
 
 interface HourEntrySheetProps {
   contractId: string;
@@ -28,14 +27,8 @@ export function HourEntrySheet({ contractId, entry, onClose }: HourEntrySheetPro
   const language = useLanguage();
   const today = useToday();
   const confirmDelete = useConfirmDelete();
-  const { showToast } = useToast();
-  const saveEntry = useCreateOrUpdate('createHourEntry', {
-    id: entry?.id,
-    createInput: { params: { id: contractId } },
-    invalidates,
-    onSuccess: () => showToast({ message: t('hours.entrySaved') }),
-  });
-  const deletion = useRouteMutation('deleteHourEntry', { invalidates, onSuccess: onClose });
+  const saveMutation = useSaveHourEntryMutation({ contractId, entryId: entry?.id });
+  const deleteMutation = useDeleteHourEntryMutation(onClose);
   const form = useZodForm(entrySchema, {
     date: entry?.date ?? today,
     hours: entry ? formatDecimal(entry.hours, language) : '',
@@ -45,7 +38,7 @@ export function HourEntrySheet({ contractId, entry, onClose }: HourEntrySheetPro
   function deleteEntry(id: string): void {
     confirmDelete({
       title: t('hours.deleteEntryTitle'),
-      onConfirm: () => deletion.mutate({ params: { id } }),
+      onConfirm: () => deleteMutation.mutate({ params: { id } }),
     });
   }
 
@@ -53,7 +46,7 @@ export function HourEntrySheet({ contractId, entry, onClose }: HourEntrySheetPro
     <FormSheet
       title={t(entry ? 'hours.editEntry' : 'hours.addEntry')}
       form={form}
-      onSubmit={saveEntry}
+      onSubmit={saveMutation.mutateAsync}
       onClose={onClose}
     >
       <DayField control={form.control} name="date" label={t('hours.date')} />
@@ -71,7 +64,7 @@ export function HourEntrySheet({ contractId, entry, onClose }: HourEntrySheetPro
           icon="trash-can-outline"
           variant="danger"
           size="small"
-          isLoading={deletion.isPending}
+          isLoading={deleteMutation.isPending}
           onPress={() => deleteEntry(entry.id)}
         />
       )}

@@ -12,7 +12,7 @@ import { useCurrentMember } from '@ui/shared/runtime';
 import { ContractMenu } from '../components/ContractMenu';
 import { HourEntrySheet } from '../components/HourEntrySheet';
 import { WeekList } from '../components/WeekList';
-import { useContractQuery } from '../hooks/useContractQuery';
+import { useContractQuery } from '../hooks/contractQueries';
 
 export function ContractScreen({ route }: ScreenProps<'Contract'>): ReactNode {
   const { t } = useTranslation();

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRouteQuery } from '@ui/shared/api';
 import { AddButton, EmptyState } from '@ui/shared/components';
 import { Screen, TitleHeader, QueryList } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { ContractCard } from '../components/ContractCard';
 import { ExportCard } from '../components/ExportCard';
+import { useContractsQuery } from '../hooks/contractQueries';
 
 export function ContractsScreen({ navigation, route }: ScreenProps<'Contracts'>): ReactNode {
   const { t } = useTranslation();
   const { scope } = route.params;
   const isAdminList = scope === 'all';
-  const query = useRouteQuery('listContracts', { query: { scope: isAdminList ? 'club' : 'own' } });
+  const query = useContractsQuery(isAdminList ? 'club' : 'own');
   const items = query.data?.items ?? [];
   return (
     <Screen

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Caption, Card, Inline, Section, Stack, Tag, Typography } from '@ui/shared/components';
 import { ScrollContent } from '@ui/shared/layout';
 
-import type { ImportKind } from '../hooks/useImport';
+import type { ImportKind } from '../hooks/importQueries';
 
 const columnGroups = {
   members: [
@@ -22,7 +22,7 @@ const columnGroups = {
   ],
 } as const;
 
-/** Says which columns the server understands. */
+/** Lists the column headers that an import of `kind` accepts. */
 export function ColumnGuide({ kind }: { kind: ImportKind }): ReactNode {
   const { t } = useTranslation();
   return (

@@ -40,7 +40,7 @@ export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
   );
 }
 
-/** What an import does besides its rows, and what it leaves out. */
+/** The new teams and locations, removed teams, deactivated members and ignored columns of `result`. */
 export function ImportNotes({ result }: { result: Partial<ImportResult> }): ReactNode {
   const { t } = useTranslation();
   const notes = [

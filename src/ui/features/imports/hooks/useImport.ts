@@ -1,19 +1,17 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasErrorCode, assertFileSize } from '@data/api/ApiError';
-import { invalidateRoutes } from '@data/query/routeQueries';
+import { hasErrorCode } from '@data/api/ApiError';
 import type { PickedFile } from '@domain/services/fileServices';
-import { maxImportFileBytes, type ImportResult } from '@stickside/contract';
+import type { ImportResult } from '@stickside/contract';
 import { useToast } from '@ui/shared/feedback';
-import type { RootParamList } from '@ui/shared/navigation';
 import { useRuntime } from '@ui/shared/runtime';
 
-type ImportTarget = RootParamList['Import'];
-export type ImportKind = ImportTarget['kind'];
-
-const routeNames = { members: 'importMembers', matches: 'importMatches' } as const;
+import {
+  usePreviewImportMutation,
+  useSaveImportMutation,
+  type ImportTarget,
+} from './importQueries';
 
 type ImportState =
   | { step: 'start' }
@@ -32,41 +30,27 @@ interface ImportFlow {
 /** Uploads the picked file twice: as a dry run for the preview, and again to save it. */
 export function useImport(target: ImportTarget): ImportFlow {
   const { t } = useTranslation();
-  const { api, services, queryClient } = useRuntime();
+  const { services } = useRuntime();
   const { showToast, showErrorToast } = useToast();
   const [fraction, setFraction] = useState(0);
   const [endsMissingRoles, setEndsMissingRoles] = useState(false);
 
-  function uploadFile(
-    file: PickedFile,
-    query: { dryRun?: string; endMissingRoles?: string },
-  ): Promise<ImportResult> {
-    assertFileSize(file, maxImportFileBytes);
-    setFraction(0);
-    return target.kind === 'poule'
-      ? api.upload('importPoule', { params: { id: target.pouleId }, query }, file, setFraction)
-      : api.upload(routeNames[target.kind], { query }, file, setFraction);
-  }
-
-  const preview = useMutation({
-    mutationFn: (file: PickedFile) => uploadFile(file, { dryRun: 'true' }),
-  });
-  const saving = useMutation({
-    mutationFn: (file: PickedFile) =>
-      uploadFile(file, endsMissingRoles ? { endMissingRoles: 'true' } : {}),
+  const uploadOptions = { target, onProgress: setFraction };
+  const previewMutation = usePreviewImportMutation(uploadOptions);
+  const saveMutation = useSaveImportMutation({
+    ...uploadOptions,
+    endsMissingRoles,
     onError(error, file) {
       showErrorToast(error);
       // The club's data has changed since the dry run.
-      if (hasErrorCode(error, 'importHasErrors')) preview.mutate(file);
+      if (hasErrorCode(error, 'importHasErrors')) previewMutation.mutate(file);
     },
-    // After a timeout the server may still have saved the file.
-    onSettled: () => invalidateRoutes(queryClient),
   });
 
   function previewFile(file: PickedFile | null): void {
     if (!file) return;
     setEndsMissingRoles(false);
-    preview.mutate(file);
+    previewMutation.mutate(file);
   }
 
   function pickFile(): void {
@@ -76,25 +60,25 @@ export function useImport(target: ImportTarget): ImportFlow {
   }
 
   function getState(): ImportState {
-    if (preview.isIdle) return { step: 'start' };
-    const file = preview.variables;
+    if (previewMutation.isIdle) return { step: 'start' };
+    const file = previewMutation.variables;
     const fileName = file.name;
-    if (preview.isPending) return { step: 'checking', fileName, fraction };
-    if (preview.isError) {
+    if (previewMutation.isPending) return { step: 'checking', fileName, fraction };
+    if (previewMutation.isError) {
       return {
         step: 'failed',
         fileName,
-        error: preview.error,
-        retryPreview: () => preview.mutate(file),
+        error: previewMutation.error,
+        retryPreview: () => previewMutation.mutate(file),
       };
     }
-    if (saving.isPending) return { step: 'saving', fileName, fraction };
-    if (saving.isSuccess) return { step: 'done', fileName, result: saving.data };
+    if (saveMutation.isPending) return { step: 'saving', fileName, fraction };
+    if (saveMutation.isSuccess) return { step: 'done', fileName, result: saveMutation.data };
     return {
       step: 'preview',
       fileName,
-      result: preview.data,
-      saveImport: () => saving.mutate(file),
+      result: previewMutation.data,
+      saveImport: () => saveMutation.mutate(file),
     };
   }
 

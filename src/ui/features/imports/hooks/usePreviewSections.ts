@@ -27,7 +27,7 @@ export function usePreviewSections(
   const { club } = useSession();
   const { formatPattern, formatTime } = useFormatters();
 
-  /** Spells out the weekday, the month and the year, so that a swapped day and month is visible. */
+  /** Formats `instant` with weekday and month names, so that a swapped day and month is visible. */
   function formatStart(instant: string, isTimeKnown = true): string {
     return joinDetails(
       formatPattern(instant, 'dddd D MMMM YYYY'),

@@ -29,13 +29,17 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
   const title = t(`imports.${kind}.title`);
   const otherFileProps = { label: t('imports.chooseOtherFile'), onPress: pickFile };
 
-  /** Asks first when the import ends roles or notifies people. */
+  /** Calls `onConfirm`, after a confirmation dialog if the import ends roles or sends notifications. */
   function confirmImport({ missingRoleCount: count }: ImportResult, onConfirm: () => void): void {
-    const question = { confirmLabel: t('imports.import'), onConfirm };
+    const confirmation = { confirmLabel: t('imports.import'), onConfirm };
     if (endsMissingRoles)
-      confirm({ ...question, title: `${t('imports.endRoles', { count })}?`, isDestructive: true });
+      confirm({
+        ...confirmation,
+        title: `${t('imports.endRoles', { count })}?`,
+        isDestructive: true,
+      });
     else if (kind === 'matches')
-      confirm({ ...question, title: `${title}?`, message: t('imports.notifies') });
+      confirm({ ...confirmation, title: `${title}?`, message: t('imports.notifies') });
     else onConfirm();
   }
 

@@ -10,7 +10,7 @@ import { defineThemedStyles, radii, spacing, textStyles, usePalette } from '@ui/
 import { useComposer } from '../hooks/useComposer';
 
 /** The length from which the character count is shown. */
-const counterThreshold = 0.9 * maxMessageLength;
+const characterCountThreshold = 0.9 * maxMessageLength;
 
 export function Composer({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation();
@@ -20,7 +20,7 @@ export function Composer({ teamId }: { teamId: string }): ReactNode {
   const { text, setText, isSending, canSend, sendText } = useComposer(teamId);
   return (
     <>
-      {text.length >= counterThreshold && (
+      {text.length >= characterCountThreshold && (
         <Caption>
           {t('messages.characterCount', { characterCount: text.length, limit: maxMessageLength })}
         </Caption>

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRouteMutation, useRouteQuery } from '@ui/shared/api';
 import {
   Button,
   Card,
@@ -13,6 +12,8 @@ import {
   Section,
 } from '@ui/shared/components';
 import { QueryContent, ScrollContent, Sheet } from '@ui/shared/layout';
+
+import { useBlockedMembersQuery, useUnblockMemberMutation } from '../hooks/moderationQueries';
 
 export function ConductNote(): ReactNode {
   const { t } = useTranslation();
@@ -33,8 +34,8 @@ interface ConductSheetProps {
 /** The note on conduct, and the members whom the user has blocked. */
 export function ConductSheet({ onUnblocked, onClose }: ConductSheetProps): ReactNode {
   const { t } = useTranslation();
-  const query = useRouteQuery('listBlockedMembers', {});
-  const unblocking = useRouteMutation('unblockMember', { onSuccess: onUnblocked });
+  const query = useBlockedMembersQuery();
+  const unblockMutation = useUnblockMemberMutation(onUnblocked);
   return (
     <Sheet title={t('messages.conductAndBlocks')} onClose={onClose}>
       <ScrollContent>
@@ -55,7 +56,7 @@ export function ConductSheet({ onUnblocked, onClose }: ConductSheetProps): React
                         accessibilityLabel={t('messages.unblockMember', { name })}
                         variant="soft"
                         size="small"
-                        onPress={() => unblocking.mutate({ params: { id } })}
+                        onPress={() => unblockMutation.mutate({ params: { id } })}
                       />
                     }
                   />

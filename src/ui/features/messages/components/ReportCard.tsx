@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ReportedMessage } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
 import {
   Button,
   Caption,
@@ -20,7 +19,8 @@ import { joinDetails, useFormatters } from '@ui/shared/i18n';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { spacing } from '@ui/shared/theme';
 
-import { useDeleteMessage } from '../hooks/useDeleteMessage';
+import { useDismissReportsMutation } from '../hooks/moderationQueries';
+import { useConfirmDeleteMessage } from '../hooks/useMessageActions';
 
 export function ReportCard({ message }: { message: ReportedMessage }): ReactNode {
   const { t } = useTranslation();
@@ -28,17 +28,17 @@ export function ReportCard({ message }: { message: ReportedMessage }): ReactNode
   const { showToast } = useToast();
   const { formatDate, formatTime } = useFormatters();
   const { id, team, author, body, createdAt, isDeleted, reports } = message;
-  const confirmDelete = useDeleteMessage(() => showToast({ message: t('messages.deleted') }));
-  const dismissal = useRouteMutation('dismissMessageReports', {
-    onSuccess: () => showToast({ message: t('messages.reports.closed') }),
-  });
+  const confirmDelete = useConfirmDeleteMessage(() =>
+    showToast({ message: t('messages.deleted') }),
+  );
+  const dismissMutation = useDismissReportsMutation();
 
   function confirmDismiss(): void {
     confirm({
       title: t('messages.reports.closeTitle'),
       message: t('messages.reports.closeMessage'),
       confirmLabel: t('messages.reports.close'),
-      onConfirm: () => dismissal.mutate({ params: { id } }),
+      onConfirm: () => dismissMutation.mutate({ params: { id } }),
     });
   }
 

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { messageReportBodySchema, type Message } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
 import { Card, Typography } from '@ui/shared/components';
-import { useToast } from '@ui/shared/feedback';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
+
+import { useReportMessageMutation } from '../hooks/moderationQueries';
 
 export function ReportSheet({
   message,
@@ -15,17 +15,14 @@ export function ReportSheet({
   onClose: () => void;
 }): ReactNode {
   const { t } = useTranslation();
-  const { showToast } = useToast();
   const form = useZodForm(messageReportBodySchema, { reason: '' });
-  const reporting = useRouteMutation('reportMessage', {
-    onSuccess: () => showToast({ message: t('messages.reported') }),
-  });
+  const reportMutation = useReportMessageMutation();
   return (
     <FormSheet
       title={t('messages.report')}
       form={form}
       submitLabel={t('messages.sendReport')}
-      onSubmit={body => reporting.mutateAsync({ params: { id: message.id }, body })}
+      onSubmit={body => reportMutation.mutateAsync({ params: { id: message.id }, body })}
       onClose={onClose}
     >
       <Card isPadded>

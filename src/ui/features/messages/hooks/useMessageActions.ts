@@ -1,12 +1,25 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Message } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
-import { useConfirm, useCopyText, useToast } from '@ui/shared/feedback';
+import { useConfirm, useConfirmDelete, useCopyText, useToast } from '@ui/shared/feedback';
 import type { MenuActions } from '@ui/shared/layout';
 
-import { useDeleteMessage } from './useDeleteMessage';
+import { useDeleteMessageMutation } from './messageQueries';
+import { useBlockMemberMutation } from './moderationQueries';
 import type { LoadedHistory } from './useMessageHistory';
+
+/** Returns the function that asks for confirmation and then deletes a message. */
+export function useConfirmDeleteMessage(onDeleted: (id: string) => void): (id: string) => void {
+  const { t } = useTranslation();
+  const confirmDelete = useConfirmDelete();
+  const { mutate } = useDeleteMessageMutation(onDeleted);
+  return id =>
+    confirmDelete({
+      title: t('messages.deleteTitle'),
+      message: t('messages.deleteMessage'),
+      onConfirm: () => mutate({ params: { id } }),
+    });
+}
 
 /** Returns the function that lists the menu actions of a message. */
 export function useMessageActions(
@@ -17,17 +30,16 @@ export function useMessageActions(
   const copyText = useCopyText(t('messages.copied'));
   const { showToast } = useToast();
   const confirm = useConfirm();
-  const confirmDelete = useDeleteMessage(id =>
+  const confirmDelete = useConfirmDeleteMessage(id =>
     updateMessages(messages =>
       messages.map(message =>
         message.id === id ? { ...message, body: '', isDeleted: true } : message,
       ),
     ),
   );
-  const blocking = useRouteMutation('blockMember', {
-    onSuccess: (_result, { params }) =>
-      updateMessages(messages => messages.filter(({ author }) => author.id !== params.id)),
-  });
+  const blockMutation = useBlockMemberMutation(memberId =>
+    updateMessages(messages => messages.filter(({ author }) => author.id !== memberId)),
+  );
 
   function confirmBlock({ id, name }: Message['author']): void {
     const onSuccess = (): void => showToast({ message: t('messages.blocked', { name }) });
@@ -36,7 +48,7 @@ export function useMessageActions(
       message: t('messages.blockMessage'),
       confirmLabel: t('messages.confirmBlock'),
       isDestructive: true,
-      onConfirm: () => blocking.mutate({ params: { id } }, { onSuccess }),
+      onConfirm: () => blockMutation.mutate({ params: { id } }, { onSuccess }),
     });
   }
 

@@ -2,7 +2,6 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isNonRetryableError } from '@data/api/ApiError';
-import { useRouteQuery } from '@ui/shared/api';
 import { IconButton } from '@ui/shared/components';
 import { HeroHeader, QueryContent, Screen } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
@@ -11,18 +10,12 @@ import { TeamName } from '@ui/shared/teams/TeamName';
 import { Composer } from '../components/Composer';
 import { ConductSheet } from '../components/ConductSheet';
 import { MessageThread } from '../components/MessageThread';
-
-/** Only the latest page is polled, and only while the screen is focused and the app is active. */
-const pollIntervalMs = 3_000;
+import { useLatestMessagesQuery } from '../hooks/messageQueries';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
   const { t } = useTranslation();
   const { teamId } = route.params;
-  const query = useRouteQuery(
-    'listMessages',
-    { params: { id: teamId }, query: {} },
-    { staleTime: 0, refetchInterval: pollIntervalMs },
-  );
+  const query = useLatestMessagesQuery(teamId);
   const team = isNonRetryableError(query.error) ? undefined : query.data?.team;
   const [isConductOpen, setIsConductOpen] = useState(false);
   // An unblock discards the loaded older pages, which lack that member's messages.

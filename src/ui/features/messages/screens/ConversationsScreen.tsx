@@ -1,22 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRouteQuery } from '@ui/shared/api';
 import { EmptyState, IconTile, ListRow, RowGroup } from '@ui/shared/components';
 import { QueryContent, Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
 
 import { ConductNote, ConductSheet } from '../components/ConductSheet';
 import { ConversationRow } from '../components/ConversationRow';
-
-const pollIntervalMs = 15_000;
+import { useConversationsQuery } from '../hooks/messageQueries';
 
 export function ConversationsScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useRouteQuery(
-    'listConversations',
-    {},
-    { staleTime: 0, refetchInterval: pollIntervalMs },
-  );
+  const query = useConversationsQuery();
   const [isConductOpen, setIsConductOpen] = useState(false);
   return (
     <Screen header={<TitleHeader title={t('messages.title')} />}>

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRouteQuery } from '@ui/shared/api';
 import { EmptyState } from '@ui/shared/components';
 import { Screen, TitleHeader, QueryList } from '@ui/shared/layout';
 
 import { ReportCard } from '../components/ReportCard';
+import { useReportedMessagesQuery } from '../hooks/moderationQueries';
 
 export function ReportedMessagesScreen(): ReactNode {
   const { t } = useTranslation();
-  const query = useRouteQuery('listReportedMessages', {});
+  const query = useReportedMessagesQuery();
   return (
     <Screen
       header={

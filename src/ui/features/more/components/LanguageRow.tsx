@@ -15,11 +15,11 @@ const languageOptions: (Language | null)[] = [null, 'nl', 'en'];
 export function LanguageRow(): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const [chosenLanguage, setChosenLanguage] = useStoredValue(storedLanguage);
+  const [selectedLanguage, setSelectedLanguage] = useStoredValue(storedLanguage);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 
   function selectLanguage(option: Language | null): void {
-    setChosenLanguage(option);
+    setSelectedLanguage(option);
     setIsSheetOpen(false);
   }
 
@@ -40,7 +40,7 @@ export function LanguageRow(): ReactNode {
                   key={option ?? 'device'}
                   role="radio"
                   title={option ? languageNames[option] : t('more.deviceLanguage')}
-                  isSelected={option === chosenLanguage}
+                  isSelected={option === selectedLanguage}
                   onPress={() => selectLanguage(option)}
                 />
               ))}

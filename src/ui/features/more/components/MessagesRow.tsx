@@ -1,14 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRouteQuery } from '@ui/shared/api';
 import { ListRow, Tag } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
+
+import { useUnreadMessageCount } from '../hooks/moreQueries';
 
 export function MessagesRow(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const unreadCount = useRouteQuery('listConversations', {}).data?.totalUnreadCount ?? 0;
+  const unreadCount = useUnreadMessageCount();
   return (
     <ListRow
       icon="message-outline"

@@ -1,18 +1,16 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRouteMutation } from '@ui/shared/api';
 import { useConfirm } from '@ui/shared/feedback';
 import { useRuntime } from '@ui/shared/runtime';
 
-/** Signing out needs the server, which unlinks the device from the member's notifications. */
+import { useSignOutMutation } from './moreQueries';
+
+/** Returns a function that signs out after a confirmation, which counts the pending answers. */
 export function useSignOut(): () => void {
   const { t } = useTranslation();
-  const { session, outbox } = useRuntime();
+  const { outbox } = useRuntime();
   const confirm = useConfirm();
-  const signOut = useRouteMutation('signOut', {
-    invalidates: [],
-    onSuccess: () => session.end('signedOut'),
-  });
+  const signOutMutation = useSignOutMutation();
   return () => {
     const pendingCount = outbox.getPendingAnswers().length;
     confirm({
@@ -23,7 +21,7 @@ export function useSignOut(): () => void {
           : t('more.signOutMessage'),
       confirmLabel: t('more.signOut'),
       isDestructive: true,
-      onConfirm: () => signOut.mutate({}),
+      onConfirm: () => signOutMutation.mutate({}),
     });
   };
 }

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { invalidateRoutes } from '@data/query/routeQueries';
-import { useHomeQuery } from '@ui/shared/api';
 import { Caption } from '@ui/shared/components';
 import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
 import { useRuntime, useSession } from '@ui/shared/runtime';
@@ -12,22 +10,16 @@ import { ClubSection } from '../components/ClubSection';
 import { GuestCard } from '../components/GuestCard';
 import { PersonalSection } from '../components/PersonalSection';
 import { ProfileCard } from '../components/ProfileCard';
+import { useRefetchMoreScreen } from '../hooks/moreQueries';
 
 export function MoreScreen(): ReactNode {
   const { t } = useTranslation();
-  const { services, queryClient } = useRuntime();
+  const { services } = useRuntime();
   const { club, member } = useSession();
-  const homeQuery = useHomeQuery();
-
-  /** Home's response refreshes the profile, the modules and the calendar. */
-  function refetchRows(): Promise<{ error: Error | null }> {
-    invalidateRoutes(queryClient, ['listConversations']);
-    return homeQuery.refetch();
-  }
-
+  const refetch = useRefetchMoreScreen();
   return (
     <Screen header={<TitleHeader title={t('common.tabs.More')} />}>
-      <ScrollContent query={{ refetch: refetchRows }} gap="md">
+      <ScrollContent query={{ refetch }} gap="md">
         {member ? <ProfileCard member={member} /> : <GuestCard club={club} />}
         <PersonalSection />
         <ClubSection />

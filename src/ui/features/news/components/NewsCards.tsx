@@ -2,12 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { NewsSummary } from '@stickside/contract';
+import { addDays, getLocalDate } from '@domain/dates';
+import type { NationalNewsItem, NewsSummary } from '@stickside/contract';
 import {
   Caption,
   Card,
   ClubLogo,
   ClubLogoTile,
+  Icon,
   ListRow,
   PitchLines,
   ServerImage,
@@ -15,14 +17,25 @@ import {
   Touchable,
   Typography,
 } from '@ui/shared/components';
-import { joinDetails } from '@ui/shared/i18n';
+import { useLinkOpener } from '@ui/shared/feedback';
+import { joinDetails, useFormatters } from '@ui/shared/i18n';
+import { getHostName } from '@ui/shared/links/linkParsing';
 import { useRootNavigation } from '@ui/shared/navigation';
-import { useSession } from '@ui/shared/runtime';
+import { useSession, useToday } from '@ui/shared/runtime';
 import { defineThemedStyles, radii, spacing } from '@ui/shared/theme';
 
-import { useFormatPublicationDay } from '../hooks/useFormatPublicationDay';
-
 const thumbnailSize = 56;
+
+/** Returns a formatter of `publishedAt`: "Today", "Yesterday", a weekday within 7 days, or a date. */
+function useFormatPublicationDay(): (publishedAt: string) => string {
+  const { formatRelativeDay, formatPattern, formatDate } = useFormatters();
+  const today = useToday();
+  return publishedAt => {
+    const day = getLocalDate(publishedAt);
+    const isInPastWeek = day > addDays(today, -7) && day < today;
+    return formatRelativeDay(day) ?? (isInPastWeek ? formatPattern(day, 'dddd') : formatDate(day));
+  };
+}
 
 function useNewsCard(item: NewsSummary): { details: string; openItem: () => void } {
   const { t } = useTranslation();
@@ -88,6 +101,21 @@ export function CompactNewsRow({ item }: { item: NewsSummary }): ReactNode {
       subtitle={details}
       hasChevron={false}
       onPress={openItem}
+    />
+  );
+}
+
+export function NationalNewsRow({ title, url, publishedAt }: NationalNewsItem): ReactNode {
+  const { openUrl } = useLinkOpener();
+  const formatPublicationDay = useFormatPublicationDay();
+  return (
+    <ListRow
+      role="link"
+      title={title}
+      subtitle={joinDetails(publishedAt && formatPublicationDay(publishedAt), getHostName(url))}
+      trailing={<Icon name="open-in-new" size={18} />}
+      hasChevron={false}
+      onPress={() => openUrl(url)}
     />
   );
 }

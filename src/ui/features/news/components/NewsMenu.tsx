@@ -2,28 +2,27 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { NewsItem } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
 import { useConfirmDelete, useToast } from '@ui/shared/feedback';
 import { MenuButton } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
+
+import { useDeleteNewsItemMutation } from '../hooks/newsQueries';
 
 export function NewsMenu({ item: { id } }: { item: NewsItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const confirmDelete = useConfirmDelete();
   const { showToast } = useToast();
-  const deletion = useRouteMutation('deleteNewsItem', {
-    onSuccess() {
-      if (navigation.isFocused()) navigation.goBack();
-      showToast({ message: t('news.deleted') });
-    },
+  const deleteMutation = useDeleteNewsItemMutation(() => {
+    if (navigation.isFocused()) navigation.goBack();
+    showToast({ message: t('news.deleted') });
   });
 
   function deleteItem(): void {
     confirmDelete({
       title: t('news.deleteTitle'),
       message: t('news.deleteMessage'),
-      onConfirm: () => deletion.mutate({ params: { id } }),
+      onConfirm: () => deleteMutation.mutate({ params: { id } }),
     });
   }
 

@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useRouteQuery } from '@ui/shared/api';
 import { RowGroup, Section } from '@ui/shared/components';
 import { FileRow } from '@ui/shared/files';
 import { DetailScreen } from '@ui/shared/layout';
@@ -12,10 +11,11 @@ import { spacing, textStyles } from '@ui/shared/theme';
 
 import { NewsHero } from '../components/NewsHero';
 import { NewsMenu } from '../components/NewsMenu';
+import { useNewsItemQuery } from '../hooks/newsQueries';
 
 export function NewsDetailScreen({ route }: ScreenProps<'NewsDetail'>): ReactNode {
   const { t } = useTranslation();
-  const itemQuery = useRouteQuery('getNewsItem', { params: { id: route.params.id } });
+  const itemQuery = useNewsItemQuery(route.params.id);
   const summary = itemQuery.data ?? route.params.summary;
   return (
     <DetailScreen

@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePagedRouteQuery } from '@ui/shared/api';
 import { Button, EmptyState } from '@ui/shared/components';
 import { QueryContent, Screen, TitleHeader } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 
 import { NewsList } from '../components/NewsList';
+import { useNewsQuery } from '../hooks/newsQueries';
 
 export function NewsScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const newsQuery = usePagedRouteQuery('listNews', { query: {} });
+  const newsQuery = useNewsQuery();
   const createAction = newsQuery.data?.canCreate
     ? { label: t('news.write'), onPress: () => navigation.navigate('NewsForm', {}) }
     : undefined;

@@ -2,11 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PotMember } from '@stickside/contract';
-import { Avatar, ListRow } from '@ui/shared/components';
+import { Avatar, ListRow, Typography } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
 import { useCurrentMember } from '@ui/shared/runtime';
 
-import { Balance } from './Balance';
+import { usePotFormatters } from '../hooks/usePotFormatters';
+
+export function Balance({ cents }: { cents: number }): ReactNode {
+  const { formatAmount } = usePotFormatters();
+  const signColor = cents < 0 ? 'absent' : 'present';
+  return (
+    <Typography weight="medium" color={cents === 0 ? 'textMuted' : signColor}>
+      {formatAmount(cents)}
+    </Typography>
+  );
+}
 
 interface BalanceRowProps {
   member: PotMember;

@@ -12,10 +12,10 @@ import {
 } from '@stickside/contract';
 import { ChoiceField, FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 
-import { useLogEntry } from '../hooks/useLogEntry';
-import { PotMemberField } from './PotMemberField';
+import { useCreateEntryMutation } from '../hooks/potQueries';
+import { PotMemberField } from './PotFields';
 
-/** The sign is a choice, because the decimal keypad has no minus. */
+/** Sets the sign of `amountCents`, because the decimal keypad has no minus key. */
 const directions = ['deposit', 'refund'] as const;
 
 const depositSchema = z
@@ -43,7 +43,7 @@ interface DepositSheetProps {
 
 export function DepositSheet({ pot, memberId = '', onClose }: DepositSheetProps): ReactNode {
   const { t } = useTranslation();
-  const logEntry = useLogEntry(pot.team.id);
+  const createMutation = useCreateEntryMutation(pot.team.id);
   const form = useZodForm(depositSchema, {
     direction: 'deposit',
     memberId,
@@ -56,7 +56,7 @@ export function DepositSheet({ pot, memberId = '', onClose }: DepositSheetProps)
     <FormSheet
       title={t('pot.depositTitle')}
       form={form}
-      onSubmit={logEntry.mutateAsync}
+      onSubmit={createMutation.mutateAsync}
       onClose={onClose}
     >
       <ChoiceField

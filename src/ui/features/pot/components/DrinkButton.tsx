@@ -6,11 +6,11 @@ import type { Drink } from '@domain/pot';
 import { Caption, Card, Touchable, Typography } from '@ui/shared/components';
 import { spacing, usePalette } from '@ui/shared/theme';
 
-import { useLogEntry } from '../hooks/useLogEntry';
+import { useCreateEntryMutation } from '../hooks/potQueries';
 import { usePotFormatters } from '../hooks/usePotFormatters';
-import { EntryTile } from './EntryTile';
+import { EntryTile } from './EntryRow';
 
-/** At the default text size. With large text the buttons wrap to a row each. */
+/** The width at a `fontScale` of 1. At larger scales each button wraps to its own row. */
 const minWidth = 130;
 
 /** Logs one unit. It ignores taps while its request is pending, so a slow response adds no second unit. */
@@ -19,7 +19,7 @@ export function DrinkButton({ teamId, drink }: { teamId: string; drink: Drink })
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const { formatAmount, formatLogAction } = usePotFormatters();
-  const { mutate, isPending } = useLogEntry(teamId);
+  const { mutate, isPending } = useCreateEntryMutation(teamId);
   return (
     <Touchable
       aria-label={formatLogAction(drink, 1)}

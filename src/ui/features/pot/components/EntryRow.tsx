@@ -5,14 +5,37 @@ import { StyleSheet } from 'react-native';
 import { getLocalDate } from '@domain/dates';
 import { isVoidable } from '@domain/pot';
 import { getFirstName, type PotEntry } from '@stickside/contract';
-import { EmptyState, IconButton, Inline, ListRow, Typography } from '@ui/shared/components';
+import {
+  EmptyState,
+  IconButton,
+  IconTile,
+  Inline,
+  ListRow,
+  Typography,
+} from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
 import { joinDetails, useFormatters } from '@ui/shared/i18n';
 import { useCurrentMember, useIsOnline, useNow } from '@ui/shared/runtime';
 
+import { useVoidEntryMutation } from '../hooks/potQueries';
 import { usePotFormatters } from '../hooks/usePotFormatters';
-import { useVoidEntry } from '../hooks/useVoidEntry';
-import { EntryTile } from './EntryTile';
+
+const tiles = {
+  beer: { icon: 'glass-mug-variant', tone: 'duty' },
+  lemonade: { icon: 'cup', tone: 'primary' },
+  deposit: { icon: 'cash-plus', tone: 'primary' },
+  refund: { icon: 'cash-minus', tone: 'danger' },
+} as const;
+
+interface EntryTileProps {
+  kind: keyof typeof tiles;
+  isVoided?: boolean;
+}
+
+export function EntryTile({ kind, isVoided }: EntryTileProps): ReactNode {
+  const { icon, tone } = tiles[kind];
+  return <IconTile icon={icon} tone={isVoided ? 'neutral' : tone} />;
+}
 
 interface EntryRowProps {
   entry: PotEntry;
@@ -72,7 +95,7 @@ export function EntryRow({ entry, isUnderDayHeader = false }: EntryRowProps): Re
 function VoidButton({ entryId, description }: { entryId: string; description: string }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const voidEntry = useVoidEntry();
+  const voidMutation = useVoidEntryMutation();
   return (
     <IconButton
       icon="undo-variant"
@@ -84,7 +107,7 @@ function VoidButton({ entryId, description }: { entryId: string; description: st
           message: t('pot.voidMessage', { entry: description }),
           confirmLabel: t('pot.undo'),
           isDestructive: true,
-          onConfirm: () => voidEntry(entryId),
+          onConfirm: () => voidMutation.mutate({ params: { id: entryId } }),
         })
       }
     />

@@ -2,21 +2,21 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { listDrinks } from '@domain/pot';
-import { useRouteQuery } from '@ui/shared/api';
 import { EmptyState, ListRow, RowGroup, Typography } from '@ui/shared/components';
 import { DetailScreen } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
+import { usePotsQuery } from '../hooks/potQueries';
 import { usePotFormatters } from '../hooks/usePotFormatters';
-import { Balance } from './Balance';
-import { EntryTile } from './EntryTile';
+import { Balance } from './BalanceRow';
+import { EntryTile } from './EntryRow';
 
 export function PotPicker(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { formatOwnBalance } = usePotFormatters();
-  const query = useRouteQuery('listPots', {});
+  const query = usePotsQuery();
   return (
     <DetailScreen
       title={t('pot.title')}

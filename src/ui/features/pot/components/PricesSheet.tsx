@@ -9,12 +9,11 @@ import {
   maxDrinkPriceCents,
   type Pot,
 } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
 import { Typography } from '@ui/shared/components';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 import { useLanguage } from '@ui/shared/i18n';
 
-import { potRouteNames } from '../potRouteNames';
+import { useSetPricesMutation } from '../hooks/potQueries';
 
 const priceSchema = allowBlank(createAmountTextSchema(0, maxDrinkPriceCents));
 const pricesSchema = z.object({ beerCents: priceSchema, lemonadeCents: priceSchema });
@@ -22,7 +21,7 @@ const pricesSchema = z.object({ beerCents: priceSchema, lemonadeCents: priceSche
 export function PricesSheet({ pot, onClose }: { pot: Pot; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
-  const update = useRouteMutation('setPotPrices', { invalidates: potRouteNames });
+  const setPricesMutation = useSetPricesMutation();
   const formatPrice = (cents: number | null): string =>
     cents === null ? '' : formatDecimal(cents / 100, language, 2);
   const form = useZodForm(pricesSchema, {
@@ -33,7 +32,7 @@ export function PricesSheet({ pot, onClose }: { pot: Pot; onClose: () => void })
     <FormSheet
       title={t('pot.setPrices')}
       form={form}
-      onSubmit={body => update.mutateAsync({ params: { id: pot.team.id }, body })}
+      onSubmit={body => setPricesMutation.mutateAsync({ params: { id: pot.team.id }, body })}
       onClose={onClose}
     >
       <Typography color="textMuted">{t('pot.pricesHint')}</Typography>

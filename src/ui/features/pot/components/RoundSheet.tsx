@@ -8,10 +8,9 @@ import { potEntryBodySchema, type Pot } from '@stickside/contract';
 import { ChoiceField, FormSheet, useZodForm } from '@ui/shared/forms';
 import { useCurrentMember } from '@ui/shared/runtime';
 
-import { useLogEntry } from '../hooks/useLogEntry';
+import { useCreateEntryMutation } from '../hooks/potQueries';
 import { usePotFormatters } from '../hooks/usePotFormatters';
-import { PotMemberField } from './PotMemberField';
-import { UnitStepper } from './UnitStepper';
+import { PotMemberField, UnitStepper } from './PotFields';
 
 const roundSchema = z
   .object(potEntryBodySchema.shape)
@@ -27,7 +26,7 @@ interface RoundSheetProps {
 export function RoundSheet({ pot, defaultDrink, onClose }: RoundSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatLogAction } = usePotFormatters();
-  const logEntry = useLogEntry(pot.team.id);
+  const createMutation = useCreateEntryMutation(pot.team.id);
   const memberId = useCurrentMember().id;
   const form = useZodForm(roundSchema, { kind: defaultDrink.kind, units: 1, memberId });
   const { control } = form;
@@ -41,7 +40,7 @@ export function RoundSheet({ pot, defaultDrink, onClose }: RoundSheetProps): Rea
       title={t('pot.round')}
       form={form}
       submitLabel={formatLogAction(selectedDrink, unitsField.value)}
-      onSubmit={logEntry.mutateAsync}
+      onSubmit={createMutation.mutateAsync}
       onClose={onClose}
     >
       <ChoiceField

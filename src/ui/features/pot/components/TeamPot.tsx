@@ -2,12 +2,12 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { TeamReference } from '@stickside/contract';
-import { useRouteQuery } from '@ui/shared/api';
 import { Button, ListRow, RowGroup, Section } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
 import { DetailScreen, MenuButton } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 
+import { usePotQuery } from '../hooks/potQueries';
 import { BalanceRow } from './BalanceRow';
 import { DepositSheet } from './DepositSheet';
 import { DrinkControls } from './DrinkControls';
@@ -15,17 +15,10 @@ import { EntryRow, NoEntries } from './EntryRow';
 import { PotHero } from './PotHero';
 import { PricesSheet } from './PricesSheet';
 
-/** Picks up teammates' entries, and the end of a void period by the server's clock. */
-const refetchIntervalMs = 30_000;
-
 export function TeamPot({ team }: { team: TeamReference }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const query = useRouteQuery(
-    'getPot',
-    { params: { id: team.id } },
-    { refetchInterval: refetchIntervalMs },
-  );
+  const query = usePotQuery(team.id);
   const [sheet, setSheet] = useState<{ name: 'prices' | 'deposit'; memberId?: string }>();
   const closeSheet = (): void => setSheet(undefined);
   const openPrices = (): void => setSheet({ name: 'prices' });

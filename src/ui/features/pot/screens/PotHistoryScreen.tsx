@@ -3,19 +3,19 @@ import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '@domain/dates';
 import { groupBy, type PotEntry } from '@stickside/contract';
-import { usePagedRouteQuery } from '@ui/shared/api';
 import { useFormatters } from '@ui/shared/i18n';
 import { Screen, TitleHeader, type ListSection, QueryList } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import { EntryRow, NoEntries } from '../components/EntryRow';
+import { usePotEntriesQuery } from '../hooks/potQueries';
 
 export function PotHistoryScreen({ route }: ScreenProps<'PotHistory'>): ReactNode {
   const { t } = useTranslation();
   const { team } = route.params;
   const { formatDayHeading } = useFormatters();
-  const query = usePagedRouteQuery('listPotEntries', { params: { id: team.id }, query: {} });
+  const query = usePotEntriesQuery(team.id);
 
   function buildSections(entries: PotEntry[]): ListSection<PotEntry>[] {
     return [...groupBy(entries, entry => getLocalDate(entry.createdAt))].map(([day, items]) => ({

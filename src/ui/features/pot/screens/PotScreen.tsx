@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { playerRoles, type CurrentMember, type TeamReference } from '@stickside/contract';
+import { isInTeamAudience, type CurrentMember, type TeamReference } from '@stickside/contract';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useCurrentMember } from '@ui/shared/runtime';
 
@@ -8,12 +8,13 @@ import { PotPicker } from '../components/PotPicker';
 import { TeamPot } from '../components/TeamPot';
 
 /** Returns the team whose pot `member` may read, when there is exactly one. */
-function findOnlyPotTeam({ id, familyRoles }: CurrentMember): TeamReference | undefined {
-  const [first, ...others] = familyRoles.filter(
-    ({ memberId, role }) => memberId === id || playerRoles.includes(role),
+function findOnlyPotTeam(member: CurrentMember): TeamReference | undefined {
+  const principal = { ...member, memberId: member.id };
+  const [firstRole, ...otherRoles] = member.familyRoles.filter(({ teamId }) =>
+    isInTeamAudience(principal, teamId),
   );
-  if (!first || others.some(({ teamId }) => teamId !== first.teamId)) return undefined;
-  return { id: first.teamId, name: first.teamName };
+  if (!firstRole || otherRoles.some(({ teamId }) => teamId !== firstRole.teamId)) return undefined;
+  return { id: firstRole.teamId, name: firstRole.teamName };
 }
 
 export function PotScreen({ route }: ScreenProps<'Pot'>): ReactNode {

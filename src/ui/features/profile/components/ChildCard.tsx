@@ -2,11 +2,10 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getFirstName } from '@stickside/contract';
-import { useRouteQuery } from '@ui/shared/api';
 import { ListRow, RowGroup } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
 
-import type { FamilyMember } from '../hooks/useFamilyMemberUpdate';
+import { useChildProfile, type FamilyMember } from '../hooks/profileQueries';
 import { ChildContactSheet } from './ChildContactSheet';
 import { HideContactRow } from './HideContactRow';
 import { IdentityRow } from './IdentityRow';
@@ -14,11 +13,9 @@ import { IdentityRow } from './IdentityRow';
 export function ChildCard({ child }: { child: FamilyMember }): ReactNode {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
-  const { id, name, contactHidden } = child;
-  // The server sends hidden details to nobody else, parents included.
-  const query = useRouteQuery('getMember', { params: { id } }, { enabled: !contactHidden });
-  const profile = contactHidden ? undefined : query.data;
-  const title = t('profile.childContact', { name: getFirstName(name) });
+  const profile = useChildProfile(child);
+  const name = getFirstName(child.name);
+  const title = t('profile.childContact', { name });
   return (
     <>
       <RowGroup>
@@ -31,7 +28,7 @@ export function ChildCard({ child }: { child: FamilyMember }): ReactNode {
         />
         <HideContactRow
           member={child}
-          label={t('profile.hideChildContact', { name: getFirstName(name) })}
+          label={t('profile.hideChildContact', { name })}
           subtitle={t('profile.hideChildContactHint')}
         />
       </RowGroup>

@@ -7,7 +7,7 @@ import { Typography } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 
-import { useFamilyMemberUpdate, type FamilyMember } from '../hooks/useFamilyMemberUpdate';
+import { useUpdateFamilyMemberMutation, type FamilyMember } from '../hooks/profileQueries';
 
 const contactSchema = memberBodySchema.pick({ email: true, phone: true });
 
@@ -28,7 +28,7 @@ export function ChildContactSheet({
 }: ChildContactSheetProps): ReactNode {
   const { t } = useTranslation();
   const { showToast } = useToast();
-  const update = useFamilyMemberUpdate();
+  const updateMutation = useUpdateFamilyMemberMutation();
   const form = useZodForm(contactSchema, {
     email: profile?.email ?? '',
     phone: profile?.phone ?? '',
@@ -40,7 +40,7 @@ export function ChildContactSheet({
       form={form}
       onSubmit={async ({ email, phone }) => {
         const body = { ...(dirtyFields.email && { email }), ...(dirtyFields.phone && { phone }) };
-        await update.mutateAsync({ params: { id: child.id }, body });
+        await updateMutation.mutateAsync({ params: { id: child.id }, body });
         showToast({ message: t('common.saved') });
       }}
       onClose={onClose}

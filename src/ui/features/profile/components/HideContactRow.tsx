@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { ToggleRow } from '@ui/shared/components';
 
-import { useFamilyMemberUpdate, type FamilyMember } from '../hooks/useFamilyMemberUpdate';
+import { useUpdateFamilyMemberMutation, type FamilyMember } from '../hooks/profileQueries';
 
 interface HideContactRowProps {
   member: FamilyMember;
@@ -10,18 +10,18 @@ interface HideContactRowProps {
   subtitle: string;
 }
 
-/** The switch moves at once, and moves back when the save fails. */
+/** Shows the new `contactHidden` optimistically, and reverts it when the mutation fails. */
 export function HideContactRow({ member, ...textProps }: HideContactRowProps): ReactNode {
-  const update = useFamilyMemberUpdate();
-  const pendingChanges = update.isPending ? update.variables.body : undefined;
+  const updateMutation = useUpdateFamilyMemberMutation();
+  const pendingChanges = updateMutation.isPending ? updateMutation.variables.body : undefined;
   return (
     <ToggleRow
       {...textProps}
       icon="eye-off-outline"
       isOn={pendingChanges?.contactHidden ?? member.contactHidden}
-      isDisabled={update.isPending}
+      isDisabled={updateMutation.isPending}
       onChange={contactHidden =>
-        update.mutate({ params: { id: member.id }, body: { contactHidden } })
+        updateMutation.mutate({ params: { id: member.id }, body: { contactHidden } })
       }
     />
   );

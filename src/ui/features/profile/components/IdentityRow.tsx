@@ -7,17 +7,17 @@ import { UploadRow, useFileUpload } from '@ui/shared/files';
 import { MenuButton, type MenuAction } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 
-import { useFamilyMemberUpdate, type FamilyMember } from '../hooks/useFamilyMemberUpdate';
+import { useUpdateFamilyMemberMutation, type FamilyMember } from '../hooks/profileQueries';
 
 /** Opens the profile that other members see. Its button replaces or removes the photo. */
 export function IdentityRow({ member }: { member: FamilyMember }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const confirm = useConfirm();
-  const update = useFamilyMemberUpdate();
+  const updateMutation = useUpdateFamilyMemberMutation();
   const { id, name, photoUrl, contactHidden } = member;
   const savePhoto = (photoFileId: string | null): void =>
-    update.mutate({ params: { id }, body: { photoFileId } });
+    updateMutation.mutate({ params: { id }, body: { photoFileId } });
   const { uploadPhoto, progress } = useFileUpload('memberPhoto', file => savePhoto(file.id));
 
   const label = t('profile.changePhoto', { name });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useHomeQuery } from '@ui/shared/api';
 import { Button, ListRow, RowGroup, Section } from '@ui/shared/components';
+import { useConfirm } from '@ui/shared/feedback';
 import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
 import { useCurrentMember } from '@ui/shared/runtime';
 
@@ -11,14 +12,39 @@ import { EmailSheet } from '../components/EmailSheet';
 import { HideContactRow } from '../components/HideContactRow';
 import { IdentityRow } from '../components/IdentityRow';
 import { PhoneSheet } from '../components/PhoneSheet';
-import { useDeleteAccount } from '../hooks/useDeleteAccount';
+import { useDeleteAccountMutation } from '../hooks/accountQueries';
 
-/** Shows the session's member, so it opens at once and offline. Home's response refreshes it. */
+function DeleteAccountButton(): ReactNode {
+  const { t } = useTranslation();
+  const confirm = useConfirm();
+  const deleteMutation = useDeleteAccountMutation();
+  const label = t('profile.deleteAccount');
+
+  function confirmDeletion(): void {
+    confirm({
+      title: t('profile.deleteTitle'),
+      message: t('profile.deleteMessage'),
+      confirmLabel: label,
+      isDestructive: true,
+      onConfirm: () => deleteMutation.mutate({}),
+    });
+  }
+
+  return (
+    <Button
+      variant="danger"
+      label={label}
+      isLoading={deleteMutation.isPending}
+      onPress={confirmDeletion}
+    />
+  );
+}
+
+/** Renders the session's member, which needs no request. A `getHome` response refreshes it. */
 export function ProfileScreen(): ReactNode {
   const { t } = useTranslation();
   const member = useCurrentMember();
   const homeQuery = useHomeQuery();
-  const { confirmDeletion, isDeleting } = useDeleteAccount();
   const [editedField, setEditedField] = useState<'email' | 'phone'>();
   const closeSheet = (): void => setEditedField(undefined);
   return (
@@ -49,12 +75,7 @@ export function ProfileScreen(): ReactNode {
           </Section>
         )}
         <Section title={t('profile.account')}>
-          <Button
-            variant="danger"
-            label={t('profile.deleteAccount')}
-            isLoading={isDeleting}
-            onPress={confirmDeletion}
-          />
+          <DeleteAccountButton />
         </Section>
       </ScrollContent>
       {editedField === 'email' && <EmailSheet onClose={closeSheet} />}

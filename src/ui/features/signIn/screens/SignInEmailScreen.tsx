@@ -3,26 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { routes } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
 import { Button } from '@ui/shared/components';
 import { TextField, useFormSubmit, useZodForm } from '@ui/shared/forms';
 import { useLanguage } from '@ui/shared/i18n';
 import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 
+import { useRequestCodeMutation } from '../hooks/signInQueries';
+
 export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(routes.requestCode.body, { email: '', language: useLanguage() });
-  const codeRequest = useRouteMutation('requestCode', {
-    invalidates: [],
-    onSuccess: (_result, { body }) => navigation.navigate('SignInCode', { email: body.email }),
-  });
+  const requestCodeMutation = useRequestCodeMutation(email =>
+    navigation.navigate('SignInCode', { email }),
+  );
   const submitForm = useFormSubmit({
     form,
     onSubmit(body) {
       // On Android the code screen would not avoid a keyboard that is open when it mounts.
       Keyboard.dismiss();
-      return codeRequest.mutateAsync({ body });
+      return requestCodeMutation.mutateAsync({ body });
     },
   });
   return (
@@ -31,7 +31,7 @@ export function SignInEmailScreen({ navigation }: ScreenProps<'SignInEmail'>): R
       footer={
         <Button
           label={t('emailCode.sendCode')}
-          isLoading={codeRequest.isPending}
+          isLoading={requestCodeMutation.isPending}
           onPress={submitForm}
         />
       }

@@ -1,24 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRouteMutation } from '@ui/shared/api';
 import { PersonRow, RowGroup } from '@ui/shared/components';
 import { useLanguage } from '@ui/shared/i18n';
 import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
-import { useRuntime } from '@ui/shared/runtime';
+
+import { useVerifyCodeMutation } from '../hooks/signInQueries';
 
 export function SignInMemberScreen({ route }: ScreenProps<'SignInMember'>): ReactNode {
   const { t } = useTranslation();
-  const { session } = useRuntime();
   const { email, code, members } = route.params;
   const language = useLanguage();
-  const verification = useRouteMutation('verifyCode', {
-    invalidates: [],
-    onSuccess: result => session.startMemberSession(result),
-  });
+  const verifyMutation = useVerifyCodeMutation();
   function selectMember(memberId: string): void {
-    if (!verification.isPending) verification.mutate({ body: { email, code, language, memberId } });
+    if (!verifyMutation.isPending)
+      verifyMutation.mutate({ body: { email, code, language, memberId } });
   }
   return (
     <Screen

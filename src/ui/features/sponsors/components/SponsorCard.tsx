@@ -3,29 +3,27 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Sponsor } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
 import { Card, IconButton, ListRow } from '@ui/shared/components';
-import { useConfirmDelete, useToast } from '@ui/shared/feedback';
+import { useConfirmDelete } from '@ui/shared/feedback';
 import { getHostName } from '@ui/shared/links/linkParsing';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { SponsorBanner } from '@ui/shared/sponsors/SponsorBanner';
 import { spacing } from '@ui/shared/theme';
+
+import { useDeleteSponsorMutation } from '../hooks/sponsorQueries';
 
 export function SponsorCard({ sponsor }: { sponsor: Sponsor }): ReactNode {
   const { id, name, linkUrl } = sponsor;
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const confirmDelete = useConfirmDelete();
-  const { showToast } = useToast();
-  const deletion = useRouteMutation('deleteSponsor', {
-    onSuccess: () => showToast({ message: t('sponsors.deleted') }),
-  });
+  const deleteMutation = useDeleteSponsorMutation();
 
   function deleteSponsor(): void {
     confirmDelete({
       title: t('sponsors.deleteTitle', { name }),
       message: t('sponsors.deleteMessage'),
-      onConfirm: () => deletion.mutate({ params: { id } }),
+      onConfirm: () => deleteMutation.mutate({ params: { id } }),
     });
   }
 

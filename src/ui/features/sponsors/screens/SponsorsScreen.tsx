@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRouteQuery } from '@ui/shared/api';
 import { Button, EmptyState } from '@ui/shared/components';
 import { Screen, TitleHeader, QueryList } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { SponsorCard } from '../components/SponsorCard';
+import { useSponsorsQuery } from '../hooks/sponsorQueries';
 
 export function SponsorsScreen({ navigation }: ScreenProps<'Sponsors'>): ReactNode {
   const { t } = useTranslation();
-  const sponsorsQuery = useRouteQuery('listSponsors', {});
+  const sponsorsQuery = useSponsorsQuery();
   const openForm = (): void => navigation.navigate('SponsorForm', {});
   return (
     <Screen

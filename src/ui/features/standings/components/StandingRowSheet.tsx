@@ -8,11 +8,12 @@ import {
   type StandingCountName,
 } from '@domain/teams/standingRowForm';
 import type { PouleStandings, StandingRow } from '@stickside/contract';
-import { useRouteMutation, useSetRouteData } from '@ui/shared/api';
 import { Button, Inline } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 import { TeamField } from '@ui/shared/pickers';
+
+import { useReplaceStandingsMutation } from '../hooks/standingsQueries';
 
 const countFieldLines: StandingCountName[][] = [
   ['won', 'drawn', 'lost'],
@@ -29,18 +30,13 @@ interface StandingRowSheetProps {
 /** Saving sends the whole table with this row replaced, and the server ranks it. */
 export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetProps): ReactNode {
   const { t } = useTranslation();
-  const setRouteData = useSetRouteData();
   const confirm = useConfirm();
   const params = { id: standings.poule.id };
   const otherRows = standings.items.filter(({ teamName }) => teamName !== row?.teamName);
   const rowIndex = row ? row.position - 1 : otherRows.length;
   const form = useZodForm(createStandingRowSchema(otherRows), getStandingRowValues(row));
   const countFieldProps = { control: form.control, kind: 'integer', placeholder: '0' } as const;
-  const replacement = useRouteMutation('replacePouleStandings', {
-    invalidates: ['getTeamStandings', 'listPoules'],
-    // The next edit must start from this table, also when a refetch would be slow.
-    onSuccess: saved => setRouteData('getPouleStandings', { params }, saved),
-  });
+  const replaceMutation = useReplaceStandingsMutation();
 
   function confirmRemoval(name: string): void {
     confirm({
@@ -49,7 +45,7 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
       confirmLabel: t('common.remove'),
       isDestructive: true,
       onConfirm: () =>
-        replacement.mutate({ params, body: { items: otherRows } }, { onSuccess: onClose }),
+        replaceMutation.mutate({ params, body: { items: otherRows } }, { onSuccess: onClose }),
     });
   }
 
@@ -59,7 +55,7 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
       form={form}
       onSubmit={editedRow => {
         const items = [...otherRows.slice(0, rowIndex), editedRow, ...otherRows.slice(rowIndex)];
-        return replacement.mutateAsync({ params, body: { items } });
+        return replaceMutation.mutateAsync({ params, body: { items } });
       }}
       onClose={onClose}
     >
@@ -99,7 +95,7 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
           variant="danger"
           size="small"
           label={t('standings.removeRow')}
-          isDisabled={replacement.isPending}
+          isDisabled={replaceMutation.isPending}
           onPress={() => confirmRemoval(row.teamName)}
         />
       )}

@@ -2,13 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { maxStandingRowCount, type StandingRow } from '@stickside/contract';
-import { useRouteQuery } from '@ui/shared/api';
 import { Button, EmptyState, ListRow, RowGroup } from '@ui/shared/components';
 import { QueryContent, Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import { StandingRowSheet } from '../components/StandingRowSheet';
+import { usePouleStandingsQuery } from '../hooks/standingsQueries';
 
 export function StandingsFormScreen({
   navigation,
@@ -16,7 +16,7 @@ export function StandingsFormScreen({
 }: ScreenProps<'StandingsForm'>): ReactNode {
   const { t } = useTranslation();
   const { pouleId } = route.params;
-  const query = useRouteQuery('getPouleStandings', { params: { id: pouleId } }, { staleTime: 0 });
+  const query = usePouleStandingsQuery(pouleId);
   const standings = query.data;
   const [sheet, setSheet] = useState<{ row?: StandingRow }>();
   return (

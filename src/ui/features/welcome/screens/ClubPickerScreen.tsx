@@ -2,17 +2,18 @@ import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Club } from '@stickside/contract';
-import { useRouteQuery } from '@ui/shared/api';
 import { ClubLogoTile, EmptyState, ListRow } from '@ui/shared/components';
 import { Screen, TitleHeader, QueryList } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useRuntime } from '@ui/shared/runtime';
 
+import { useClubsQuery } from '../hooks/clubQueries';
+
 /** A guest's first step. It is skipped when the server has one club. */
 export function ClubPickerScreen({ navigation }: ScreenProps<'ClubPicker'>): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
-  const clubsQuery = useRouteQuery('listClubs', {});
+  const clubsQuery = useClubsQuery();
   const onlyClub = clubsQuery.data?.items.length === 1 ? clubsQuery.data.items[0] : undefined;
 
   useEffect(() => {

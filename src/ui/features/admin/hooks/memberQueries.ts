@@ -1,0 +1,81 @@
+import type { z } from 'zod';
+
+import { memberRouteNames } from '@data/query/routeGroups';
+import type { memberBodySchema, MemberProfile } from '@stickside/contract';
+import {
+  usePagedRouteQuery,
+  useRouteMutation,
+  useRouteQuery,
+  useSaveMutation,
+  useSetRouteData,
+  type PagedRouteQuery,
+  type RouteMutation,
+  type RouteQuery,
+  type SaveMutation,
+} from '@ui/shared/api';
+import { useRuntime } from '@ui/shared/runtime';
+
+type MemberValues = z.output<typeof memberBodySchema>;
+
+/** Includes deactivated members. */
+export function useAllMembersQuery(search: string | undefined): PagedRouteQuery<'listMembers'> {
+  return usePagedRouteQuery(
+    'listMembers',
+    { query: { search, includeDeactivated: 'true' } },
+    { keepsPreviousData: true },
+  );
+}
+
+export function useMemberQuery(id: string): RouteQuery<'getMember'> {
+  return useRouteQuery('getMember', { params: { id } });
+}
+
+/** Returns a function that writes a saved `member` to the `getMember` cache, ahead of the refetch. */
+function useCacheMember(): (member: MemberProfile) => void {
+  const setRouteData = useSetRouteData();
+  return member => setRouteData('getMember', { params: { id: member.id } }, member);
+}
+
+/** Updates member `memberId`, or creates one when it is undefined. */
+export function useSaveMemberMutation(
+  memberId: string | undefined,
+  initialValues: Partial<MemberValues>,
+): SaveMutation<MemberValues, MemberProfile> {
+  const { api } = useRuntime();
+  return useSaveMutation({
+    id: memberId,
+    initialValues,
+    create: body => api.request('createMember', { body }),
+    update: (id, body) => api.request('updateMember', { params: { id }, body }),
+    invalidates: memberRouteNames,
+    onSuccess: useCacheMember(),
+  });
+}
+
+export function useDeactivateMemberMutation(): RouteMutation<'deactivateMember'> {
+  return useRouteMutation('deactivateMember', {
+    invalidates: memberRouteNames,
+    onSuccess: useCacheMember(),
+  });
+}
+
+export function useReactivateMemberMutation(): RouteMutation<'reactivateMember'> {
+  return useRouteMutation('reactivateMember', {
+    invalidates: memberRouteNames,
+    onSuccess: useCacheMember(),
+  });
+}
+
+export function useAnonymizeMemberMutation(
+  onSuccess: () => void,
+): RouteMutation<'anonymizeMember'> {
+  return useRouteMutation('anonymizeMember', { invalidates: memberRouteNames, onSuccess });
+}
+
+export function useCreateParentLinkMutation(): RouteMutation<'createParentLink'> {
+  return useRouteMutation('createParentLink', { invalidates: memberRouteNames });
+}
+
+export function useDeleteParentLinkMutation(): RouteMutation<'deleteParentLink'> {
+  return useRouteMutation('deleteParentLink', { invalidates: memberRouteNames });
+}

@@ -1,0 +1,36 @@
+import { invalidateRoutes } from '@data/query/routeQueries';
+import { useHomeQuery, useRouteMutation, useRouteQuery, type RouteMutation } from '@ui/shared/api';
+import { useRuntime } from '@ui/shared/runtime';
+
+export function useUnreadMessageCount(): number {
+  return useRouteQuery('listConversations', {}).data?.totalUnreadCount ?? 0;
+}
+
+/** Returns a function that refetches the unread count, and Home for the profile, modules and calendar. */
+export function useRefetchMoreScreen(): () => Promise<{ error: Error | null }> {
+  const { queryClient } = useRuntime();
+  const homeQuery = useHomeQuery();
+  return () => {
+    invalidateRoutes(queryClient, ['listConversations']);
+    return homeQuery.refetch();
+  };
+}
+
+export function useUpdateLanguageMutation(): RouteMutation<'updateMe'> {
+  const { session } = useRuntime();
+  return useRouteMutation('updateMe', {
+    invalidates: [],
+    onSuccess: member => session.refresh({ member }),
+    // No toast: the next reconnection or launch repeats the request.
+    onError: () => undefined,
+  });
+}
+
+/** Signing out needs the server, which unlinks the device from the member's notifications. */
+export function useSignOutMutation(): RouteMutation<'signOut'> {
+  const { session } = useRuntime();
+  return useRouteMutation('signOut', {
+    invalidates: [],
+    onSuccess: () => session.end('signedOut'),
+  });
+}
