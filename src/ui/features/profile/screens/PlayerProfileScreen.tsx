@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useRouteQuery } from '@ui/shared/api';
 import { Avatar, ListRow, RowGroup, Section, Stack, Typography } from '@ui/shared/components';
 import { DetailScreen } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
@@ -10,13 +9,14 @@ import { formatRoles } from '@ui/shared/teams/memberLabels';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import { ContactActions } from '../components/ContactActions';
+import { useProfileQuery } from '../hooks/profileQueries';
 
 export function PlayerProfileScreen({
   navigation,
   route,
 }: ScreenProps<'PlayerProfile'>): ReactNode {
   const { t } = useTranslation();
-  const query = useRouteQuery('getMember', { params: { id: route.params.id } });
+  const query = useProfileQuery(route.params.id);
   const name = query.data?.name ?? route.params.name ?? '';
   return (
     <DetailScreen
