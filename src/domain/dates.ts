@@ -1,10 +1,16 @@
 import moment from 'moment';
+import { tz } from 'moment-timezone/builds/moment-timezone-with-data-10-year-range';
 
 const dayFormat = 'YYYY-MM-DD';
 
-/** Returns the calendar day of `instant` in the device's time zone, as `YYYY-MM-DD`. */
+/** Returns the date of `instant` in the device's time zone, as `YYYY-MM-DD`. */
 export function getLocalDate(instant: Date | string): string {
   return moment(instant).format(dayFormat);
+}
+
+/** Like `getLocalDate`, in the IANA zone `timeZone`. */
+export function getDateInZone(instant: string, timeZone: string): string {
+  return tz(instant, timeZone).format(dayFormat);
 }
 
 export function addDays(day: string, dayCount: number): string {

@@ -3,7 +3,7 @@ import type { QueryClient, QueryFilters } from '@tanstack/react-query';
 import { applyAnswer, type Answer } from '@domain/activities/attendance';
 import type { ActivityDetail, RouteOutput } from '@stickside/contract';
 
-import { createDetailFilter } from '../query/activityQueries';
+import { createDetailFilter } from '../query/activityCache';
 import { homeQueryKey } from '../query/homeQuery';
 import type { QueuedAnswer } from './storedOutbox';
 

@@ -3,7 +3,7 @@ import type { QueryState } from '@tanstack/react-query';
 import type { ActivityDetail, AgendaItem } from '@stickside/contract';
 
 import type { Runtime } from '../Runtime';
-import { detailRouteNames } from './activityQueries';
+import { detailRouteNames } from './activityCache';
 import { getRouteQueryOptions, prefetchRoute } from './routeQueries';
 
 const hourMs = 60 * 60 * 1000;

@@ -1,36 +1,72 @@
-import type { ActivitySummary, CurrentMember, TeamReference, TeamRole } from '@stickside/contract';
+import {
+  getActivityChangeType,
+  type ActivityChangeType,
+  type ActivityState,
+  type ActivityStatus,
+  type ActivityType,
+  type CurrentMember,
+  type Principal,
+  type TeamReference,
+} from '@stickside/contract';
 
-import { getLocalDate } from '../dates';
+import { getDateInZone } from '../dates';
 import type { TimeRange } from './activityTimes';
 
-export type ScheduleFields = Partial<TimeRange> & { locationIds?: string[] };
-
-/** `moved` is a change to another day, after which everyone answers again. */
-type Announcement = 'created' | 'changed' | 'moved';
-
-/** Returns the teams in which the member, and not just their child, has one of `roles`. */
-export function listTeamsByRole(
-  { id, familyRoles }: CurrentMember,
-  roles: readonly TeamRole[],
-): TeamReference[] {
-  const entries = familyRoles
-    .filter(({ memberId, role }) => memberId === id && roles.includes(role))
-    .map(({ teamId, teamName }) => [teamId, { id: teamId, name: teamName }] as const);
-  return [...new Map(entries).values()];
+/** The fields of a detail, or of a form's values, that decide whether a save sends notifications. */
+export interface ScheduleFields extends TimeRange {
+  status?: ActivityStatus;
+  locationIds?: string[];
+  // Matches
+  isTimeKnown?: boolean;
+  isPractice?: boolean;
+  homeTeamId?: string | null;
+  opponentTeamId?: string | null;
 }
 
-/**
- * Returns what the server tells the team when `changes` are saved, or undefined when it stays
- * silent. `original` is undefined for a new activity.
- */
-export function getAnnouncement(
-  original: Pick<ActivitySummary, 'status' | 'startsAt' | 'endsAt'> | undefined,
-  { startsAt, endsAt, locationIds }: ScheduleFields,
-  now: Date,
-): Announcement | undefined {
-  const isUpcoming = [original?.endsAt, endsAt].some(end => end && new Date(end) > now);
-  if (!isUpcoming || original?.status === 'cancelled') return undefined;
-  if (!original) return 'created';
-  if (startsAt && getLocalDate(startsAt) !== getLocalDate(original.startsAt)) return 'moved';
-  return (startsAt ?? endsAt ?? locationIds) ? 'changed' : undefined;
+interface ActivitySave {
+  itemType: ActivityType;
+  /** Undefined for a new activity. */
+  original: ScheduleFields | undefined;
+  values: ScheduleFields;
+  /** The club's IANA time zone. */
+  timeZone: string;
+  now: Date;
+}
+
+/** Returns the notification that the server sends for a save, or undefined for none. */
+export function getNotificationType({
+  itemType,
+  original,
+  values,
+  timeZone,
+  now,
+}: ActivitySave): ActivityChangeType | undefined {
+  function buildState({
+    status = 'scheduled',
+    isTimeKnown = true,
+    locationIds = [],
+    homeTeamId,
+    opponentTeamId,
+    ...fields
+  }: ScheduleFields): ActivityState {
+    const localDate = getDateInZone(fields.startsAt, timeZone);
+    const teamIds = [homeTeamId, opponentTeamId].flatMap(teamId => teamId ?? []);
+    return { ...fields, itemType, status, isTimeKnown, locationIds, localDate, teamIds };
+  }
+  return getActivityChangeType(
+    original && buildState(original),
+    buildState({ ...original, ...values }),
+    now,
+  );
+}
+
+/** Returns those of the member's personal teams for which `hasPermission` is true. */
+export function listPermittedTeams(
+  { id, isAdmin, familyRoles }: CurrentMember,
+  hasPermission: (principal: Principal, teamId: string) => boolean,
+): TeamReference[] {
+  const entries = familyRoles
+    .filter(({ teamId }) => hasPermission({ memberId: id, isAdmin, familyRoles }, teamId))
+    .map(({ teamId, teamName }) => [teamId, { id: teamId, name: teamName }] as const);
+  return [...new Map(entries).values()];
 }

@@ -1,9 +1,4 @@
-import { groupBy, type ActivitySummary, type AgendaItem } from '@stickside/contract';
-
-/** Whether `activity` is scheduled and has not ended. A change to any other notifies nobody. */
-export function isUpcoming({ status, endsAt }: ActivitySummary, now: Date): boolean {
-  return status === 'scheduled' && Date.parse(endsAt) > now.getTime();
-}
+import { groupBy, hasEnded, type AgendaItem } from '@stickside/contract';
 
 /** Returns `meetAt` for a family in the team or substituting; referees and admins also receive it. */
 export function getFamilyMeetingTime(
@@ -13,7 +8,7 @@ export function getFamilyMeetingTime(
   return isPersonalTeam || attendance.length > 0 ? meetAt : undefined;
 }
 
-/** Whether `item` belongs on Home. A cached item may have passed, or lost its favourite team. */
+/** Whether `item` belongs on Home. A cached item may have ended, or its team is no longer a favourite. */
 export function isOnAgenda(
   item: AgendaItem,
   todayStart: string,
@@ -22,13 +17,13 @@ export function isOnAgenda(
   const isFavourite = favouriteTeamIds.some(
     teamId => teamId === item.fixture?.home.teamId || teamId === item.fixture?.away.teamId,
   );
-  return (item.isPersonal || isFavourite) && Date.parse(item.endsAt) > Date.parse(todayStart);
+  return (item.isPersonal || isFavourite) && !hasEnded(item, new Date(todayStart));
 }
 
 export function needsAnswer(item: AgendaItem, now: Date): boolean {
   return (
     item.canAnswer &&
-    Date.parse(item.endsAt) > now.getTime() &&
+    !hasEnded(item, now) &&
     item.attendance.some(entry => entry.state === 'unknown')
   );
 }

@@ -9,6 +9,9 @@ import {
   type RouteInput,
 } from '@stickside/contract';
 
+import type { ScheduleFields } from '../activities/activityPlanning';
+import { getShiftedEnd } from '../activities/activityTimes';
+
 /** Parses one code per line. An error in any line is reported on the text as a whole. */
 export const codeLinesSchema = z.string().transform((text, context) => {
   const codes = [...new Set(text.split('\n').map(line => line.trim()))].filter(Boolean);
@@ -106,4 +109,12 @@ export function getMatchFormValues(match: MatchDetail): MatchFormValues {
     locationIds,
     codes: codes.join('\n'),
   };
+}
+
+/** The form has no end field: `original` keeps its duration, and a new match has none yet. */
+export function getMatchSchedule(
+  original: MatchDetail | undefined,
+  body: MatchFormBody,
+): ScheduleFields {
+  return { ...body, endsAt: original ? getShiftedEnd(original, body.startsAt) : body.startsAt };
 }

@@ -1,19 +1,4 @@
-import {
-  groupBy,
-  matchesSearch,
-  playerRoles,
-  staffRoles,
-  type Team,
-  type TeamRole,
-} from '@stickside/contract';
-
-export const rosterGroups = ['players', 'staff', 'parents'] as const;
-
-/** Returns the one group of the Players tab that lists someone with `roles`. */
-export function getRosterGroup(roles: readonly TeamRole[]): (typeof rosterGroups)[number] {
-  if (roles.some(role => playerRoles.includes(role))) return 'players';
-  return roles.some(role => staffRoles.includes(role)) ? 'staff' : 'parents';
-}
+import { groupBy, matchesSearch, type Team } from '@stickside/contract';
 
 /** Groups the teams whose name, short name or category contains `searchText`, keeping their order. */
 export function buildCategorySections<Item extends Pick<Team, 'name' | 'shortName' | 'category'>>(

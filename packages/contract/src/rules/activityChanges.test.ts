@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { getActivityChangeType } from './activityChanges';
+import { getActivityChangeType, isMeetingTimeChange } from './activityChanges';
 
 const now = new Date('2027-03-10T12:00:00Z');
 const afterEnd = new Date('2027-03-13T11:30:00Z');
@@ -51,5 +51,16 @@ describe('getActivityChangeType', () => {
 
   it('returns undefined for a change to an activity that has ended', () => {
     expect(getActivityChangeType(match, { ...match, locationIds: [] }, afterEnd)).toBeUndefined();
+  });
+});
+
+describe('isMeetingTimeChange', () => {
+  it.each([
+    [true, '2027-03-13T09:00:00Z', '2027-03-13T09:15:00Z'],
+    [false, '2027-03-13T09:00:00Z', '2027-03-13T10:00:00+01:00'],
+    [false, null, '2027-03-13T09:00:00Z'],
+    [false, '2027-03-13T09:00:00Z', null],
+  ])('returns %s from %s to %s', (expectedResult, before, after) => {
+    expect(isMeetingTimeChange(before, after)).toBe(expectedResult);
   });
 });

@@ -43,6 +43,15 @@ export function isUpcoming(activity: Pick<ActivityState, 'status' | 'endsAt'>, n
   return activity.status === 'scheduled' && !hasEnded(activity, now);
 }
 
+/** Whether a side is notified of its meeting time: setting the first or removing it is no change. */
+export function isMeetingTimeChange(
+  before: Instant | null | undefined,
+  after: Instant | null | undefined,
+): boolean {
+  if (!before || !after) return false;
+  return getTimeMs(before) !== getTimeMs(after);
+}
+
 function hasSameIds(first: readonly string[], second: readonly string[]): boolean {
   return first.length === second.length && first.every(id => second.includes(id));
 }

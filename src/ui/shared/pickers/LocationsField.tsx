@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import { buildLocationTrees, describeLocationSelection } from '@domain/locations/locationTrees';
 
-import { useRouteQuery } from '../api';
 import type { FieldProps } from '../forms';
 import { joinDetails } from '../i18n';
 import { NewLocationSheet } from './NewLocationSheet';
 import { PickerButton } from './PickerButton';
+import { useLocationOptionsQuery } from './pickerQueries';
 import { PickerSheet } from './PickerSheet';
 import { toggleId } from './pickerState';
 
@@ -23,7 +23,7 @@ export function LocationsField<Values extends FieldValues>({
   const [isOpen, setIsOpen] = useState(false);
   const [newLocationName, setNewLocationName] = useState<string>();
   const locationIds: string[] = field.value ?? [];
-  const query = useRouteQuery('listLocations', {}, { enabled: isOpen || locationIds.length > 0 });
+  const query = useLocationOptionsQuery({ enabled: isOpen || locationIds.length > 0 });
   const trees = buildLocationTrees(query.data?.items ?? []);
   const options = trees
     .flatMap(tree => [

@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 
 import type { MemberListItem, MemberReference } from '@stickside/contract';
 
-import { usePagedRouteQuery } from '../api';
 import { Avatar } from '../components';
 import { TeamNameList } from '../teams/TeamName';
+import { useMemberOptionsQuery } from './pickerQueries';
 import { PickerSheet, type PickerSheetProps } from './PickerSheet';
 import { useDebouncedSearch } from './pickerState';
 
@@ -26,11 +26,7 @@ export function MemberPickerSheet({
 }: MemberPickerSheetProps): ReactNode {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
-  const query = usePagedRouteQuery(
-    'listMembers',
-    { query: { search } },
-    { keepsPreviousData: true },
-  );
+  const query = useMemberOptionsQuery(search);
   const pinnedOptions = search
     ? []
     : pinnedMembers.map(member => ({ photoUrl: null, teams: [], ...member }));

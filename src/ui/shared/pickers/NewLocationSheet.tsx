@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { createId } from '@data/createId';
-import { locationBodySchema, type ClubLocation, type RouteInput } from '@stickside/contract';
+import { locationBodySchema, type ClubLocation } from '@stickside/contract';
 
-import { useRouteMutation, useSetRouteData } from '../api';
 import { FormSheet, TextField, useZodForm } from '../forms';
+import { useCreateLocationMutation } from './pickerQueries';
 
 interface NewLocationSheetProps {
   initialName: string;
@@ -20,36 +19,15 @@ export function NewLocationSheet({
   onClose,
 }: NewLocationSheetProps): ReactNode {
   const { t } = useTranslation();
-  const setRouteData = useSetRouteData();
   const form = useZodForm(locationBodySchema, { name: initialName, address: '' });
-  const creation = useRouteMutation('createLocation', {
-    invalidates: ['listLocations', 'getClubInfo'],
-    onSuccess(location) {
-      setRouteData(
-        'listLocations',
-        {},
-        list =>
-          list && {
-            ...list,
-            items: [location, ...list.items.filter(item => item.id !== location.id)],
-          },
-      );
-      onCreated(location);
-    },
-  });
-  /** Only an admin may update a location, so a retry keeps its id only for the same `values`. */
-  function saveLocation(values: RouteInput<'createLocation'>['body']): Promise<ClubLocation> {
-    const previousBody = creation.variables?.body;
-    const isRetry = previousBody?.name === values.name && previousBody.address === values.address;
-    return creation.mutateAsync({ body: isRetry ? previousBody : { ...values, id: createId() } });
-  }
+  const createMutation = useCreateLocationMutation(onCreated);
 
   return (
     <FormSheet
       title={t('pickers.newLocation')}
       submitLabel={t('common.add')}
       form={form}
-      onSubmit={saveLocation}
+      onSubmit={createMutation.mutateAsync}
       onClose={onClose}
     >
       <TextField

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { compareNames, type TeamReference } from '@stickside/contract';
 
-import { useRouteQuery } from '../api';
 import type { FieldProps } from '../forms';
 import { TeamName } from '../teams/TeamName';
 import { PickerButton } from './PickerButton';
+import { useTeamOptionsQuery } from './pickerQueries';
 import { PickerSheet } from './PickerSheet';
 
 const noTeamId = '';
@@ -41,7 +41,7 @@ export function TeamField<Values extends FieldValues>({
   const [isOpen, setIsOpen] = useState(false);
   const teamId: string = field.value ?? noTeamId;
   const hasTeam = teamId !== noTeamId;
-  const query = useRouteQuery('listTeams', {}, { enabled: !teams && (isOpen || hasTeam) });
+  const query = useTeamOptionsQuery({ enabled: !teams && (isOpen || hasTeam) });
   const options: TeamReference[] = teams
     ? [...teams].sort((first, second) => compareNames(first.name, second.name))
     : (query.data?.items ?? []);

@@ -2,15 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { getDayStart } from '@domain/dates';
 import type { ActivitySummary } from '@stickside/contract';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
-import { usePagedRouteQuery } from '@ui/shared/api';
 import { ChipGroup, EmptyState } from '@ui/shared/components';
 import { QueryList } from '@ui/shared/layout';
-import { useToday } from '@ui/shared/runtime';
 import { spacing } from '@ui/shared/theme';
+
+import { useClubMatchesQuery } from '../hooks/clubQueries';
 
 const filters = ['all', 'home'] as const;
 
@@ -18,12 +17,11 @@ function renderMatch(match: ActivitySummary): ReactNode {
   return <ActivityCard activity={match} />;
 }
 
-/** The club's coming matches by day. */
+/** The club's upcoming matches by day. */
 export function ClubAgenda(): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<(typeof filters)[number]>('all');
-  const from = getDayStart(useToday());
-  const query = usePagedRouteQuery('listMatches', { query: { filter, from } });
+  const query = useClubMatchesQuery(filter);
   const sections = useDaySections(query.data?.items ?? []);
   const showAllAction = { label: t('club.showAllMatches'), onPress: () => setFilter('all') };
   return (

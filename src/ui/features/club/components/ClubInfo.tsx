@@ -5,15 +5,15 @@ import { StyleSheet, View } from 'react-native';
 import { sortLocationTrees } from '@domain/locations/locationTrees';
 import type { LocationTree } from '@stickside/contract';
 import { LocationRow } from '@ui/shared/activities/detail';
-import { useRouteQuery } from '@ui/shared/api';
 import { Button, Section } from '@ui/shared/components';
 import { QueryContent, SectionedList } from '@ui/shared/layout';
 import { SponsorBanner } from '@ui/shared/sponsors/SponsorBanner';
 import { spacing } from '@ui/shared/theme';
 
+import { useClubInfoQuery } from '../hooks/clubQueries';
 import { ClubCard } from './ClubCard';
 
-/** Imported fixtures add every opponent's ground, which would push the sponsors out of reach. */
+/** A match import adds a location for each opponent, and the sponsors are below that list. */
 const collapsedLocationCount = 3;
 
 function renderLocation(location: LocationTree): ReactNode {
@@ -22,7 +22,7 @@ function renderLocation(location: LocationTree): ReactNode {
 
 export function ClubInfo(): ReactNode {
   const { t } = useTranslation();
-  const query = useRouteQuery('getClubInfo', {});
+  const query = useClubInfoQuery();
   const [visibleCount, setVisibleCount] = useState(collapsedLocationCount);
   return (
     <QueryContent query={query}>

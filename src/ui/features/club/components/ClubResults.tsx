@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { ActivitySummary } from '@stickside/contract';
 import { ResultRow } from '@ui/shared/activities/list/ResultRow';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
-import { usePagedRouteQuery } from '@ui/shared/api';
 import { EmptyState } from '@ui/shared/components';
 import { QueryList } from '@ui/shared/layout';
+
+import { useClubResultsQuery } from '../hooks/clubQueries';
 
 function renderResult(match: ActivitySummary): ReactNode {
   return <ResultRow match={match} />;
@@ -15,7 +16,7 @@ function renderResult(match: ActivitySummary): ReactNode {
 /** The scores of all teams by day, latest first. */
 export function ClubResults(): ReactNode {
   const { t } = useTranslation();
-  const query = usePagedRouteQuery('listResults', {});
+  const query = useClubResultsQuery();
   const sections = useDaySections(query.data?.items ?? []);
   return (
     <QueryList

@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listTeamsByRole } from '@domain/activities/activityPlanning';
-import { trainerRoles, type TrainingSummary } from '@stickside/contract';
+import { listPermittedTeams } from '@domain/activities/activityPlanning';
+import { canPlanTrainings, type TrainingSummary } from '@stickside/contract';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { AddButton, EmptyState, SectionHeader } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
@@ -13,7 +13,7 @@ import { useSession, useToday } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { spacing } from '@ui/shared/theme';
 
-import { useDayTrainings } from '../hooks/useDayTrainings';
+import { useDayTrainingsQuery } from '../hooks/clubQueries';
 import { WeekPicker } from './WeekPicker';
 
 function renderTraining(training: TrainingSummary): ReactNode {
@@ -36,8 +36,9 @@ export function TrainingSchedule(): ReactNode {
   const today = useToday();
   // Until the user picks a day, the selection follows today over midnight.
   const [day = today, setDay] = useState<string>();
-  const { query, trainings } = useDayTrainings(day);
-  const canAdd = member && (member.isAdmin || listTeamsByRole(member, trainerRoles).length > 0);
+  const { query, trainings } = useDayTrainingsQuery(day);
+  const canAdd =
+    member && (member.isAdmin || listPermittedTeams(member, canPlanTrainings).length > 0);
 
   const header = (
     <View style={styles.header}>

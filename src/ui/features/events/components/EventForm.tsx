@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listTeamsByRole } from '@domain/activities/activityPlanning';
+import { listPermittedTeams } from '@domain/activities/activityPlanning';
+import { canPlanEvents } from '@stickside/contract';
 import { TimeRangeFields } from '@ui/shared/activities/form/TimeRangeFields';
 import { FormScreen, TextField, ToggleField } from '@ui/shared/forms';
 import { LocationsField, TeamField } from '@ui/shared/pickers';
@@ -12,7 +13,7 @@ import { useEventForm, type EventFormOptions } from '../hooks/useEventForm';
 
 export function EventForm({ event, teamId, day }: EventFormOptions): ReactNode {
   const { t } = useTranslation();
-  const teams = listTeamsByRole(useCurrentMember(), ['manager']);
+  const teams = listPermittedTeams(useCurrentMember(), canPlanEvents);
   const onlyTeamId = teams.length === 1 ? teams[0]?.id : undefined;
   const submitOptions = useEventForm({ event, day, teamId: teamId ?? onlyTeamId });
   const { control } = submitOptions.form;

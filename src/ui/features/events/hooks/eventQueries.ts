@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 import { activityRouteNames } from '@data/query/routeGroups';
 import type { createEventBodySchema, EventDetail } from '@stickside/contract';
-import { useCacheDetail } from '@ui/shared/activities/detail';
+import { useCacheDetail } from '@ui/shared/activities/activityQueries';
 import { useRouteQuery, useSaveMutation, type RouteQuery, type SaveMutation } from '@ui/shared/api';
 import { useRuntime } from '@ui/shared/runtime';
 

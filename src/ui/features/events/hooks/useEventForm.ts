@@ -1,7 +1,6 @@
 import type { z } from 'zod';
 
 import { getDefaultTimeRange } from '@domain/activities/activityTimes';
-import { pickChangedFields } from '@domain/pickChangedFields';
 import { createEventBodySchema, type EventDetail } from '@stickside/contract';
 import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
@@ -26,7 +25,7 @@ export function useEventForm({
   day,
 }: EventFormOptions): FormSubmitOptions<EventInput, EventValues, EventDetail> {
   const { clock } = useServices();
-  const { original, getConfirmation, showSavedActivity } = useActivitySaving(event);
+  const { original, getConfirmation, showSavedActivity } = useActivitySaving('event', event);
   const saveMutation = useSaveEventMutation(original);
   const form = useZodForm(
     createEventBodySchema,
@@ -41,7 +40,7 @@ export function useEventForm({
   );
   return {
     form,
-    getConfirmation: values => getConfirmation(pickChangedFields(original ?? {}, values)),
+    getConfirmation,
     onSubmit: saveMutation.mutateAsync,
     onSaved: showSavedActivity,
   };

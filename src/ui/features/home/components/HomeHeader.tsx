@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listTeamsByRole } from '@domain/activities/activityPlanning';
+import { listPermittedTeams } from '@domain/activities/activityPlanning';
+import { canPlanEvents } from '@stickside/contract';
 import { ClubLogoTile, IconButton, Inline } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
 import { TitleHeader } from '@ui/shared/layout';
@@ -14,7 +15,7 @@ export function HomeHeader(): ReactNode {
   const { formatPattern } = useFormatters();
   const { club, member } = useSession();
   const today = useToday();
-  const isManager = member && listTeamsByRole(member, ['manager']).length > 0;
+  const isManager = member && listPermittedTeams(member, canPlanEvents).length > 0;
   return (
     <TitleHeader
       overline={formatPattern(today, 'dddd D MMMM')}

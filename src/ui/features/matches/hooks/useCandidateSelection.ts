@@ -1,17 +1,18 @@
-import { keepPreviousData, type UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { MatchCandidate, MatchDetail, RouteOutput } from '@stickside/contract';
-import { useRouteQuery } from '@ui/shared/api';
+import type { MatchCandidate, MatchDetail } from '@stickside/contract';
+import type { RouteQuery } from '@ui/shared/api';
 import { useToast } from '@ui/shared/feedback';
 import { useZodForm, type ZodForm } from '@ui/shared/forms';
 import type { ListSection } from '@ui/shared/layout';
 import { useDebouncedSearch } from '@ui/shared/pickers';
 
-/** `isExternal` marks a free-text name, which has no member behind it. */
+import { useMatchCandidatesQuery } from './matchQueries';
+
+/** `isExternal` marks a free-text name, whose `id` is not a member id. */
 export type Candidate = MatchCandidate & { isExternal?: boolean };
 
 const selectionFormSchema = z.object({ selection: z.array(z.custom<Candidate>()) });
@@ -26,7 +27,7 @@ export interface CandidateSelectionOptions {
 
 interface CandidateSelection {
   form: ZodForm<SelectionValues, SelectionValues>;
-  query: UseQueryResult<RouteOutput<'listMatchCandidates'>>;
+  query: RouteQuery<'listMatchCandidates'>;
   sections: ListSection<Candidate>[];
   selection: Candidate[];
   searchText: string;
@@ -57,11 +58,7 @@ export function useCandidateSelection({
   const [pinnedCandidates, setPinnedCandidates] = useState(initialSelection);
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
-  const query = useRouteQuery(
-    'listMatchCandidates',
-    { params: { id: match.id }, query: { search } },
-    { placeholderData: keepPreviousData },
-  );
+  const query = useMatchCandidatesQuery(match.id, search);
   const pinnedItems = searchText.trim() ? [] : pinnedCandidates;
   const resultItems = (query.data?.items ?? []).filter(
     candidate => !excludedIds.includes(candidate.id) && !includesCandidate(pinnedItems, candidate),

@@ -1,29 +1,19 @@
-import { listTeamsByRole } from '@domain/activities/activityPlanning';
+import { listPermittedTeams } from '@domain/activities/activityPlanning';
 import { getDefaultTimeRange } from '@domain/activities/activityTimes';
 import {
   createMatchFormValues,
   getMatchFormValues,
+  getMatchSchedule,
   matchFormSchema,
   type MatchFormBody,
   type MatchFormValues,
 } from '@domain/matches/matchForm';
-import { pickChangedFields } from '@domain/pickChangedFields';
-import { staffRoles, type MatchDetail, type TeamReference } from '@stickside/contract';
-import { useCacheDetail } from '@ui/shared/activities/detail';
+import { canPlanPracticeMatches, type MatchDetail, type TeamReference } from '@stickside/contract';
 import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
-import { useCreateOrUpdate } from '@ui/shared/api';
-import type { ConfirmationOptions } from '@ui/shared/feedback';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
 import { useCurrentMember, useNow } from '@ui/shared/runtime';
 
-/** The server notifies the people involved when one of these fields changes. */
-const announcedFieldNames = [
-  'startsAt',
-  'isTimeKnown',
-  'locationIds',
-  'homeTeamId',
-  'opponentTeamId',
-];
+import { useSaveMatchMutation } from './matchQueries';
 
 /** With `match` the form edits it; otherwise it creates a match for `teamId` on `day`. */
 export interface MatchFormOptions {
@@ -40,13 +30,9 @@ interface MatchFormState extends FormSubmitOptions<MatchFormValues, MatchFormBod
 export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFormState {
   const member = useCurrentMember();
   const now = useNow();
-  const { original, getConfirmation, showSavedActivity } = useActivitySaving(match);
-  const saveMatch = useCreateOrUpdate('createMatch', {
-    id: original?.id,
-    initialValues: original,
-    onSuccess: useCacheDetail(),
-  });
-  const staffTeams = listTeamsByRole(member, staffRoles);
+  const { original, getConfirmation, showSavedActivity } = useActivitySaving('match', match);
+  const saveMutation = useSaveMatchMutation(original);
+  const staffTeams = listPermittedTeams(member, canPlanPracticeMatches);
   const isOpponentStaff = staffTeams.some(team => team.id === original?.opponentTeamId);
   const teams = member.isAdmin || isOpponentStaff ? undefined : staffTeams;
   const onlyTeam = teams?.length === 1 ? teams[0] : undefined;
@@ -62,24 +48,12 @@ export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFor
         }),
   );
 
-  function getSaveConfirmation(body: MatchFormBody): ConfirmationOptions | undefined {
-    if (!original)
-      return body.isPractice && body.homeTeamId
-        ? getConfirmation({ endsAt: body.startsAt })
-        : undefined;
-    const changes = pickChangedFields(original, body);
-    const isAnnounced = announcedFieldNames.some(fieldName => fieldName in changes);
-    return isAnnounced
-      ? getConfirmation({ startsAt: body.startsAt, endsAt: body.startsAt })
-      : undefined;
-  }
-
   return {
     form,
     teams,
     onSubmit: body =>
-      saveMatch(original ? body : { ...body, teamId: body.homeTeamId ?? undefined }),
-    getConfirmation: getSaveConfirmation,
+      saveMutation.mutateAsync(original ? body : { ...body, teamId: body.homeTeamId ?? undefined }),
+    getConfirmation: body => getConfirmation(getMatchSchedule(original, body)),
     onSaved: showSavedActivity,
   };
 }

@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Task } from '@stickside/contract';
-import { useRouteMutation } from '@ui/shared/api';
 import { useConfirm, useToast } from '@ui/shared/feedback';
 
-import { useTaskCache } from './useTaskCache';
+import { useDeleteTaskMutation, useTaskStateMutation } from './taskQueries';
 
 interface TaskActions {
   acceptTask: () => void;
@@ -18,35 +17,33 @@ export function useTaskActions(task: Task): TaskActions {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { showToast } = useToast();
-  const { storeTask, removeTask } = useTaskCache();
-  const acceptance = useRouteMutation('acceptTask', {
-    onSuccess(acceptedTask) {
-      storeTask(acceptedTask);
-      showToast({ message: t('matches.tasks.acceptedToast') });
-    },
-  });
-  const completion = useRouteMutation('completeTask', { onSuccess: storeTask });
-  const refusal = useRouteMutation('declineTask', { onSuccess: storeTask });
-  const deletion = useRouteMutation('deleteTask', { onSuccess: () => removeTask(task) });
+  const acceptMutation = useTaskStateMutation('acceptTask', () =>
+    showToast({ message: t('matches.tasks.acceptedToast') }),
+  );
+  const completeMutation = useTaskStateMutation('completeTask');
+  const declineMutation = useTaskStateMutation('declineTask');
+  const deleteMutation = useDeleteTaskMutation(task);
   const input = { params: { id: task.id } };
   return {
-    isPending: [acceptance, completion, refusal, deletion].some(({ isPending }) => isPending),
-    acceptTask: () => acceptance.mutate(input),
-    completeTask: () => completion.mutate(input),
+    isPending: [acceptMutation, completeMutation, declineMutation, deleteMutation].some(
+      ({ isPending }) => isPending,
+    ),
+    acceptTask: () => acceptMutation.mutate(input),
+    completeTask: () => completeMutation.mutate(input),
     confirmDecline: () =>
       confirm({
         title: t('matches.tasks.declineTitle', { title: task.title }),
         message: t('matches.tasks.declineMessage'),
         confirmLabel: t('matches.tasks.decline'),
         isDestructive: true,
-        onConfirm: () => refusal.mutate(input),
+        onConfirm: () => declineMutation.mutate(input),
       }),
     confirmRemove: () =>
       confirm({
         title: t('matches.tasks.removeTitle', { title: task.title }),
         confirmLabel: t('common.remove'),
         isDestructive: true,
-        onConfirm: () => deletion.mutate(input),
+        onConfirm: () => deleteMutation.mutate(input),
       }),
   };
 }

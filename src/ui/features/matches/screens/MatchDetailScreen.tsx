@@ -10,8 +10,8 @@ import { MatchHero } from '../components/MatchHero';
 import { MatchSections } from '../components/MatchSections';
 import { MatchSheet } from '../components/sheets/MatchSheet';
 import { SideSwitch } from '../components/SideSwitch';
+import { useMatchQuery } from '../hooks/matchQueries';
 import { useMatchActions, type MatchSheetName } from '../hooks/useMatchActions';
-import { useMatchQuery } from '../hooks/useMatchQuery';
 
 export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>): ReactNode {
   // A notification can replace the params of the open screen, which must reset its state.
@@ -21,7 +21,8 @@ export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>): ReactN
 function MatchDetail(params: ScreenProps<'MatchDetail'>['route']['params']): ReactNode {
   const { t } = useTranslation();
   const { club } = useSession();
-  const { query, selectSide } = useMatchQuery(params.id);
+  const [sideTeamId, setSideTeamId] = useState<string>();
+  const query = useMatchQuery(params.id, sideTeamId);
   const [sheetName, setSheetName] = useState<MatchSheetName>();
   const actions = useMatchActions(query.data, setSheetName);
   const summary = query.data ?? params.summary;
@@ -37,7 +38,11 @@ function MatchDetail(params: ScreenProps<'MatchDetail'>['route']['params']): Rea
       >
         {match => (
           <>
-            <SideSwitch match={match} isLoading={query.isPlaceholderData} onChange={selectSide} />
+            <SideSwitch
+              match={match}
+              isLoading={query.isPlaceholderData}
+              onChange={setSideTeamId}
+            />
             <MatchSections match={match} actions={actions} />
           </>
         )}

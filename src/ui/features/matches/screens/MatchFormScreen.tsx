@@ -1,23 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader } from '@ui/shared/forms';
+import { PendingFormScreen } from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { MatchForm } from '../components/form/MatchForm';
+import { useMatchQuery } from '../hooks/matchQueries';
+
+function MatchEditor({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useMatchQuery(id);
+  if (!query.data)
+    return <PendingFormScreen title={t('activityDetail.match.edit')} query={query} />;
+  return <MatchForm match={query.data} />;
+}
 
 export function MatchFormScreen({ route }: ScreenProps<'MatchForm'>): ReactNode {
-  const { t } = useTranslation();
   const { id, ...defaults } = route.params;
-  if (!id) return <MatchForm {...defaults} />;
-
-  return (
-    <FormLoader
-      title={t('activityDetail.match.edit')}
-      routeName="getMatch"
-      input={{ params: { id } }}
-    >
-      {match => <MatchForm match={match} />}
-    </FormLoader>
-  );
+  return id ? <MatchEditor id={id} /> : <MatchForm {...defaults} />;
 }

@@ -1,18 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRosterGroup, rosterGroups } from '@domain/teams/teamLists';
-import type { TeamMember } from '@stickside/contract';
-import { useRouteQuery } from '@ui/shared/api';
+import { getRosterGroup, type TeamMember } from '@stickside/contract';
 import { EmptyState, PersonRow } from '@ui/shared/components';
 import { type ListSection, QueryList } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { formatRoles } from '@ui/shared/teams/memberLabels';
+import { useRosterQuery } from '@ui/shared/teams/rosterQueries';
+
+const rosterGroups = ['player', 'staff', 'parent'] as const;
 
 export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const query = useRouteQuery('getTeamPlayers', { params: { id: teamId } });
+  const query = useRosterQuery(teamId);
 
   function buildSections(members: TeamMember[]): ListSection<TeamMember>[] {
     return rosterGroups.map(key => {

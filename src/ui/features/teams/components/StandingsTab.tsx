@@ -4,12 +4,12 @@ import { z } from 'zod';
 
 import { defineStoredValue } from '@data/storage/DeviceStorage';
 import type { RouteOutput } from '@stickside/contract';
-import { useRouteQuery } from '@ui/shared/api';
 import { Button, EmptyState, Inline, Section, Toggle, Typography } from '@ui/shared/components';
 import { QueryContent, ScrollContent } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useStoredValue } from '@ui/shared/runtime';
 
+import { useTeamStandingsQuery } from '../hooks/teamQueries';
 import { StandingsLegend } from './StandingsLegend';
 import { StandingsTable } from './StandingsTable';
 
@@ -66,7 +66,7 @@ function Standings({ poule, items, canEdit }: RouteOutput<'getTeamStandings'>): 
 }
 
 export function StandingsTab({ teamId }: { teamId: string }): ReactNode {
-  const query = useRouteQuery('getTeamStandings', { params: { id: teamId } });
+  const query = useTeamStandingsQuery(teamId);
   return (
     <QueryContent query={query}>
       {standings => (

@@ -1,13 +1,13 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { ActivitySummary } from '@stickside/contract';
-import { useRouteQuery } from '@ui/shared/api';
 import { QueryList } from '@ui/shared/layout';
 
+import { useTeamActivitiesQuery, type TeamActivitiesRouteName } from '../hooks/teamQueries';
 import { useMonthSections } from '../hooks/useMonthSections';
 
 interface TeamActivityListProps {
-  routeName: 'getTeamSchedule' | 'getTeamResults';
+  routeName: TeamActivitiesRouteName;
   teamId: string;
   renderItem: (activity: ActivitySummary) => ReactNode;
   emptyState: ReactElement;
@@ -20,7 +20,7 @@ export function TeamActivityList({
   renderItem,
   emptyState,
 }: TeamActivityListProps): ReactNode {
-  const query = useRouteQuery(routeName, { params: { id: teamId } });
+  const query = useTeamActivitiesQuery(routeName, teamId);
   const sections = useMonthSections(query.data?.items);
   return (
     <QueryList

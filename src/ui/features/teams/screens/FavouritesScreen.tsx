@@ -11,7 +11,7 @@ import { useFavouriteTeamIds } from '@ui/shared/teams/useTeamMarker';
 
 import { FavouriteRow } from '../components/FavouriteRow';
 import { TeamList } from '../components/TeamList';
-import { useTeamsQuery } from '../hooks/useTeamsQuery';
+import { useTeamsQuery } from '../hooks/teamQueries';
 
 function renderTeam(team: TeamReference): ReactNode {
   return <FavouriteRow team={team} />;

@@ -1,9 +1,6 @@
-import { keepPreviousData } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { hasRoleMismatch } from '@domain/teams/teamMarkers';
-import { useRouteQuery } from '@ui/shared/api';
 import { TabStrip } from '@ui/shared/components';
 import { Screen } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
@@ -14,7 +11,7 @@ import { ResultsTab } from '../components/ResultsTab';
 import { ScheduleTab } from '../components/ScheduleTab';
 import { StandingsTab } from '../components/StandingsTab';
 import { TeamHeader } from '../components/TeamHeader';
-import { useMarkerRefresh } from '../hooks/useMarkerRefresh';
+import { useTeamDetail } from '../hooks/teamQueries';
 
 const tabs = {
   schedule: { routeName: 'getTeamSchedule', Content: ScheduleTab },
@@ -34,10 +31,7 @@ export function TeamScreen({ route }: ScreenProps<'Team'>): ReactNode {
   const [tabName, setTabName] = useState<TabName>('schedule');
   const { routeName, Content } = tabs[tabName];
   const { id } = route.params.team;
-  // Each tab's response carries the team, so the header shares the open tab's request.
-  const query = useRouteQuery(routeName, { params: { id } }, { placeholderData: keepPreviousData });
-  const detail = query.data?.team;
-  useMarkerRefresh(detail !== undefined && hasRoleMismatch(member, detail), query.dataUpdatedAt);
+  const detail = useTeamDetail(routeName, id);
   return (
     <Screen
       hasHero

@@ -6,8 +6,8 @@ import { Screen, TitleHeader } from '@ui/shared/layout';
 
 import { TeamList } from '../components/TeamList';
 import { TeamRow } from '../components/TeamRow';
+import { useTeamsQuery } from '../hooks/teamQueries';
 import { useTeamSections, type ListedTeam } from '../hooks/useTeamSections';
-import { useTeamsQuery } from '../hooks/useTeamsQuery';
 
 function renderTeam(team: ListedTeam): ReactNode {
   return <TeamRow team={team} />;

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 
 import type { TrainingFormValues } from '@domain/activities/trainingFormSchema';
 import { trainerRoles, type MemberReference } from '@stickside/contract';
-import { useRouteQuery } from '@ui/shared/api';
 import type { ZodForm } from '@ui/shared/forms';
 import { MembersField } from '@ui/shared/pickers';
+import { useRosterQuery } from '@ui/shared/teams/rosterQueries';
 
 interface TrainersFieldProps {
   form: ZodForm<TrainingFormValues, TrainingFormValues>;
@@ -20,11 +20,7 @@ export function TrainersField({ form, savedTrainers }: TrainersFieldProps): Reac
   const { control, getFieldState, resetField } = form;
   const teamId = useWatch({ control, name: 'teamId' });
   const followsTeam = !savedTrainers && Boolean(teamId);
-  const { data: roster } = useRouteQuery(
-    'getTeamPlayers',
-    { params: { id: teamId } },
-    { enabled: followsTeam },
-  );
+  const { data: roster } = useRosterQuery(teamId, { enabled: followsTeam });
   const teamTrainers = useMemo(
     () =>
       roster?.items.filter(({ roles }) => roles.some(role => trainerRoles.includes(role))) ?? [],

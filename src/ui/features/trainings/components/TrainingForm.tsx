@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listTeamsByRole } from '@domain/activities/activityPlanning';
-import { trainerRoles } from '@stickside/contract';
+import { listPermittedTeams } from '@domain/activities/activityPlanning';
+import { canPlanTrainings } from '@stickside/contract';
 import { TimeRangeFields } from '@ui/shared/activities/form/TimeRangeFields';
 import { ChoiceField, FormScreen } from '@ui/shared/forms';
 import { LocationsField, TeamField } from '@ui/shared/pickers';
@@ -16,7 +16,7 @@ import { TrainersField } from './TrainersField';
 export function TrainingForm({ training, teamId, day }: TrainingFormOptions): ReactNode {
   const { t } = useTranslation();
   const member = useCurrentMember();
-  const teams = member.isAdmin ? undefined : listTeamsByRole(member, trainerRoles);
+  const teams = member.isAdmin ? undefined : listPermittedTeams(member, canPlanTrainings);
   const onlyTeamId = teams?.length === 1 ? teams[0]?.id : undefined;
   const submitOptions = useTrainingForm({ training, day, teamId: teamId ?? onlyTeamId });
   const { control } = submitOptions.form;

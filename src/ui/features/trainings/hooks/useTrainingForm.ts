@@ -1,13 +1,12 @@
 import { getDefaultTimeRange } from '@domain/activities/activityTimes';
 import { trainingFormSchema, type TrainingFormValues } from '@domain/activities/trainingFormSchema';
 import { addDays, getLocalDate } from '@domain/dates';
-import { pickChangedFields } from '@domain/pickChangedFields';
 import type { ActivitySummary, TrainingDetail } from '@stickside/contract';
 import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
 import { useServices } from '@ui/shared/runtime';
 
-import { useSaveTraining } from './useSaveTraining';
+import { useSaveTrainingMutation } from './trainingQueries';
 
 const defaultDurationMinutes = 90;
 const defaultSeriesLength = 12;
@@ -29,8 +28,8 @@ export function useTrainingForm({
   ActivitySummary | undefined
 > {
   const { clock } = useServices();
-  const { original, getConfirmation, showSavedActivity } = useActivitySaving(training);
-  const saveTraining = useSaveTraining(original);
+  const { original, getConfirmation, showSavedActivity } = useActivitySaving('training', training);
+  const saveMutation = useSaveTrainingMutation(original);
   const defaultRange = getDefaultTimeRange(clock.now(), defaultDurationMinutes, day);
   const form = useZodForm(trainingFormSchema, {
     ...(original ?? { teamId, locationIds: [], trainerIds: [], ...defaultRange }),
@@ -41,8 +40,8 @@ export function useTrainingForm({
 
   return {
     form,
-    getConfirmation: values => getConfirmation(pickChangedFields(original ?? {}, values)),
-    onSubmit: saveTraining,
+    getConfirmation,
+    onSubmit: saveMutation.mutateAsync,
     onSaved: showSavedActivity,
   };
 }

@@ -9,16 +9,16 @@ import {
   LocationRow,
   SpectatorSection,
 } from '@ui/shared/activities/detail';
-import { useRouteQuery } from '@ui/shared/api';
 import { RowGroup } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { TrainersSection } from '../components/TrainersSection';
+import { useTrainingQuery } from '../hooks/trainingQueries';
 
 export function TrainingDetailScreen({ route }: ScreenProps<'TrainingDetail'>): ReactNode {
   const { t } = useTranslation();
-  const query = useRouteQuery('getTraining', { params: { id: route.params.id } });
+  const query = useTrainingQuery(route.params.id);
   const summary = query.data ?? route.params.summary;
   const title = t('activities.types.training');
   return (

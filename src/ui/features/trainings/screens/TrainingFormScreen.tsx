@@ -1,19 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { FormLoader } from '@ui/shared/forms';
+import { PendingFormScreen } from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { TrainingForm } from '../components/TrainingForm';
+import { useTrainingQuery } from '../hooks/trainingQueries';
+
+function TrainingEditor({ id }: { id: string }): ReactNode {
+  const { t } = useTranslation();
+  const query = useTrainingQuery(id);
+  if (!query.data) return <PendingFormScreen title={t('trainings.edit')} query={query} />;
+  return <TrainingForm training={query.data} />;
+}
 
 export function TrainingFormScreen({ route }: ScreenProps<'TrainingForm'>): ReactNode {
-  const { t } = useTranslation();
   const { id, ...defaults } = route.params;
-  if (!id) return <TrainingForm {...defaults} />;
-
-  return (
-    <FormLoader title={t('trainings.edit')} routeName="getTraining" input={{ params: { id } }}>
-      {training => <TrainingForm training={training} />}
-    </FormLoader>
-  );
+  return id ? <TrainingEditor id={id} /> : <TrainingForm {...defaults} />;
 }

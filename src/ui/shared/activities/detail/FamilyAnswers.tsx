@@ -2,7 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getNextAttendanceState } from '@domain/activities/attendance';
-import { getFirstName, type ActivityDetail, type AttendanceEntry } from '@stickside/contract';
+import {
+  getFirstName,
+  isUpcoming,
+  type ActivityDetail,
+  type AttendanceEntry,
+} from '@stickside/contract';
 
 import { useSetAttendance } from '../../attendance/useAttendance';
 import { RowGroup } from '../../components';
@@ -10,17 +15,17 @@ import { joinDetails } from '../../i18n';
 import { useNow, useSession } from '../../runtime';
 import { AnswerRow } from './AnswerRow';
 
-/** Asks the user and each of their children whether they are coming, until the activity ends. */
+/** The answer rows of the user and their children, while `activity` is upcoming. */
 export function FamilyAnswers({ activity }: { activity: ActivityDetail }): ReactNode {
   const { t } = useTranslation();
   const { member } = useSession();
   const setAttendance = useSetAttendance();
-  const hasEnded = Date.parse(activity.endsAt) < useNow().getTime();
-  if (!member || hasEnded || !activity.canAnswer || activity.status !== 'scheduled') return null;
+  const now = useNow();
+  if (!member || !activity.canAnswer || !isUpcoming(activity, now)) return null;
   const family = [member, ...member.children];
 
-  function getQuestion({ memberId, name, group }: AttendanceEntry): string {
-    const verb = activity.itemType === 'match' && group === 'player' ? 'playing' : 'coming';
+  function getRowTitle({ memberId, name, group }: AttendanceEntry): string {
+    const verb = activity.itemType === 'match' && group === 'player' ? 'playing' : 'attending';
     const subject = memberId === member?.id ? 'self' : 'child';
     return t(`activityDetail.questions.${verb}.${subject}`, { name: getFirstName(name) });
   }
@@ -42,7 +47,7 @@ export function FamilyAnswers({ activity }: { activity: ActivityDetail }): React
           entry={entry}
           canAnswer
           photoUrl={family.find(({ id }) => id === entry.memberId)?.photoUrl}
-          title={getQuestion(entry)}
+          title={getRowTitle(entry)}
           subtitle={getAnswerText(entry)}
           onPress={() =>
             setAttendance(activity, entry, { state: getNextAttendanceState(entry.state) })

@@ -4,19 +4,18 @@ import { View } from 'react-native';
 
 import type { ActivityDetail } from '@stickside/contract';
 
-import { useRouteMutation } from '../../api';
 import { Button } from '../../components';
 import { useConfirm, useToast } from '../../feedback';
 import { touchTargetSize } from '../../theme';
+import { useSendReminderMutation } from '../activityQueries';
 
 export function RemindButton({ activity }: { activity: ActivityDetail }): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { showToast } = useToast();
-  const reminder = useRouteMutation('sendReminder', {
-    onSuccess: ({ remindedCount }) =>
-      showToast({ message: t('activityDetail.reminded', { count: remindedCount }) }),
-  });
+  const reminderMutation = useSendReminderMutation(activity.itemType, remindedCount =>
+    showToast({ message: t('activityDetail.reminded', { count: remindedCount }) }),
+  );
   const { itemType, itemId, team, canRemind, attendanceCounts } = activity;
   const count = attendanceCounts?.unknown ?? 0;
   if (!canRemind) return null;
@@ -28,13 +27,14 @@ export function RemindButton({ activity }: { activity: ActivityDetail }): ReactN
       size="small"
       icon="bell-outline"
       label={t('activityDetail.remind', { count })}
-      isLoading={reminder.isPending}
+      isLoading={reminderMutation.isPending}
       onPress={() =>
         confirm({
           title: t('activityDetail.remindTitle', { count }),
           message: t('activityDetail.remindMessage'),
           confirmLabel: t('activityDetail.sendReminder'),
-          onConfirm: () => reminder.mutate({ body: { itemType, itemId, teamId: team?.id } }),
+          onConfirm: () =>
+            reminderMutation.mutate({ body: { itemType, itemId, teamId: team?.id } }),
         })
       }
     />

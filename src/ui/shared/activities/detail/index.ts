@@ -5,4 +5,3 @@ export * from './HeroTeamLink';
 export * from './HeroTimeRange';
 export * from './LocationRow';
 export * from './SpectatorSection';
-export * from './useCacheDetail';

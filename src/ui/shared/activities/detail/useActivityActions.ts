@@ -1,20 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { createDetailFilter } from '@data/query/activityQueries';
-import { isUpcoming } from '@domain/activities/agenda';
-import type { ActivityDetail } from '@stickside/contract';
+import { isUpcoming, type ActivityDetail } from '@stickside/contract';
 
-import { useRouteMutation } from '../../api';
 import { useConfirm, useToast } from '../../feedback';
 import { useRootNavigation } from '../../navigation';
-import { useRuntime } from '../../runtime';
-import { useCacheDetail } from './useCacheDetail';
-
-const routeNames = {
-  match: { cancel: 'cancelMatch', restore: 'restoreMatch', delete: 'deleteMatch' },
-  training: { cancel: 'cancelTraining', restore: 'restoreTraining', delete: 'deleteTraining' },
-  event: { cancel: 'cancelEvent', restore: 'restoreEvent', delete: 'deleteEvent' },
-} as const;
+import { useServices } from '../../runtime';
+import {
+  useCancelActivityMutation,
+  useDeleteActivityMutation,
+  useRestoreActivityMutation,
+} from '../activityQueries';
 
 interface ActivityActions {
   cancelActivity: (body: { reason?: string | null }) => Promise<unknown>;
@@ -26,43 +21,39 @@ interface ActivityActions {
 
 export function useActivityActions(activity: ActivityDetail): ActivityActions {
   const { t } = useTranslation();
-  const { queryClient, services } = useRuntime();
+  const { clock } = useServices();
   const navigation = useRootNavigation();
   const confirm = useConfirm();
   const { showToast } = useToast();
-  const cacheDetail = useCacheDetail();
   const { id, itemType, team } = activity;
   const params = { id };
   const sideSelection = itemType === 'match' ? { teamId: team?.id } : undefined;
 
-  const cancellation = useRouteMutation(routeNames[itemType].cancel, { onSuccess: cacheDetail });
-  const restoration = useRouteMutation(routeNames[itemType].restore, { onSuccess: cacheDetail });
-  const deletion = useRouteMutation(routeNames[itemType].delete, {
-    onSuccess() {
-      if (navigation.isFocused()) navigation.goBack();
-      queryClient.removeQueries(createDetailFilter(activity));
-      showToast({ message: t('activityDetail.deleted') });
-    },
+  const cancelMutation = useCancelActivityMutation(itemType);
+  const restoreMutation = useRestoreActivityMutation(itemType);
+  const deleteMutation = useDeleteActivityMutation(activity, () => {
+    if (navigation.isFocused()) navigation.goBack();
+    showToast({ message: t('activityDetail.deleted') });
   });
 
   return {
     cancelActivity: body =>
-      cancellation.mutateAsync({ params, body: { ...body, ...sideSelection } }),
-    isRestoring: restoration.isPending,
+      cancelMutation.mutateAsync({ params, body: { ...body, ...sideSelection } }),
+    isRestoring: restoreMutation.isPending,
     confirmRestore: () =>
       confirm({
         title: `${t(`activityDetail.${itemType}.restore`)}?`,
         message: t('activityDetail.notifiesEveryone'),
         confirmLabel: t('activityDetail.restore'),
         onConfirm: () =>
-          restoration.mutate({ params, ...(sideSelection && { body: sideSelection }) }),
+          restoreMutation.mutate({ params, ...(sideSelection && { body: sideSelection }) }),
       }),
     confirmDelete(followingCount) {
       const label =
         followingCount > 0
           ? t('activityDetail.deleteFollowing', { count: followingCount })
           : t(`activityDetail.${itemType}.delete`);
-      const notifiesTeam = followingCount > 0 || isUpcoming(activity, services.clock.now());
+      const notifiesTeam = followingCount > 0 || isUpcoming(activity, clock.now());
       const notice = notifiesTeam ? ` ${t('activityDetail.notifiesEveryone')}` : '';
       confirm({
         title: `${label}?`,
@@ -70,7 +61,10 @@ export function useActivityActions(activity: ActivityDetail): ActivityActions {
         confirmLabel: t('common.delete'),
         isDestructive: true,
         onConfirm: () =>
-          deletion.mutate({ params, ...(followingCount > 0 && { query: { scope: 'following' } }) }),
+          deleteMutation.mutate({
+            params,
+            ...(followingCount > 0 && { query: { scope: 'following' } }),
+          }),
       });
     },
   };

@@ -1,41 +1,52 @@
+import type { TFunction } from 'i18next';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getAnnouncement, type ScheduleFields } from '@domain/activities/activityPlanning';
-import type { ActivitySummary } from '@stickside/contract';
+import { getNotificationType, type ScheduleFields } from '@domain/activities/activityPlanning';
+import type { ActivityDetail, ActivitySummary, ActivityType } from '@stickside/contract';
 
 import { useToast, type ConfirmationOptions } from '../../feedback';
 import { detailScreenNames, useRootNavigation } from '../../navigation';
-import { useServices } from '../../runtime';
+import { useServices, useSession } from '../../runtime';
 
 interface ActivitySaving<Activity> {
   /** The activity as the form opened with it, so that a refetch adds no changes to the form. */
   original: Activity | undefined;
-  /** Returns the question to ask when saving `changes` notifies the team. */
-  getConfirmation: (changes: ScheduleFields) => ConfirmationOptions | undefined;
+  /** Returns the dialog to show first when saving `values` notifies the team. */
+  getConfirmation: (values: ScheduleFields) => ConfirmationOptions | undefined;
   /** Leaves the form for the detail of the saved activity. */
   showSavedActivity: (activity: ActivitySummary | undefined) => void;
 }
 
+export function buildNotifyConfirmation(
+  t: TFunction,
+  messageKey: 'created' | 'changed' | 'moved',
+): ConfirmationOptions {
+  return {
+    title: t('activityForm.notify.title'),
+    message: t(`activityForm.notify.${messageKey}`),
+    confirmLabel: t('activityForm.notify.confirm'),
+  };
+}
+
 /** The steps around saving a match, a training or an event. `activity` is undefined for a new one. */
-export function useActivitySaving<Activity extends ActivitySummary>(
+export function useActivitySaving<Activity extends ActivityDetail>(
+  itemType: ActivityType,
   activity: Activity | undefined,
 ): ActivitySaving<Activity> {
   const { t } = useTranslation();
   const { clock } = useServices();
+  const { timeZone } = useSession().club;
   const { showToast } = useToast();
   const navigation = useRootNavigation();
   const [original] = useState(activity);
   return {
     original,
-    getConfirmation(changes) {
-      const announcement = getAnnouncement(original, changes, clock.now());
+    getConfirmation(values) {
+      const type = getNotificationType({ itemType, original, values, timeZone, now: clock.now() });
       return (
-        announcement && {
-          title: t('activityForm.notify.title'),
-          message: t(`activityForm.notify.${announcement}`),
-          confirmLabel: t('activityForm.notify.confirm'),
-        }
+        type &&
+        buildNotifyConfirmation(t, type === 'created' || type === 'moved' ? type : 'changed')
       );
     },
     showSavedActivity(summary) {

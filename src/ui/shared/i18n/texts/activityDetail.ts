@@ -25,7 +25,7 @@ export const activityDetailTexts = defineTexts({
     },
     questions: {
       playing: { self: 'Are you playing?', child: 'Is {{name}} playing?' },
-      coming: { self: 'Are you coming?', child: 'Is {{name}} coming?' },
+      attending: { self: 'Are you coming?', child: 'Is {{name}} coming?' },
     },
     groups: { parent: 'Parents', staff: 'Staff' },
     attendance: 'Attendance',
@@ -84,7 +84,7 @@ export const activityDetailTexts = defineTexts({
     },
     questions: {
       playing: { self: 'Speel je mee?', child: 'Speelt {{name}}?' },
-      coming: { self: 'Kom je?', child: 'Komt {{name}}?' },
+      attending: { self: 'Kom je?', child: 'Komt {{name}}?' },
     },
     groups: { parent: 'Ouders', staff: 'Begeleiding' },
     attendance: 'Aanwezigheid',

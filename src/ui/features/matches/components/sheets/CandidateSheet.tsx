@@ -12,6 +12,7 @@ import { QueryContent, SectionedList, Sheet } from '@ui/shared/layout';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { spacing } from '@ui/shared/theme';
 
+import { useUpdateMatch } from '../../hooks/matchQueries';
 import { useAssignmentConfirmation } from '../../hooks/useAssignmentConfirmation';
 import {
   createExternalCandidate,
@@ -21,7 +22,6 @@ import {
   type CandidateSelectionOptions,
 } from '../../hooks/useCandidateSelection';
 import type { MatchSheetProps } from '../../hooks/useMatchActions';
-import { useUpdateMatch } from '../../hooks/useUpdateMatch';
 import { CandidateRow } from '../CandidateRow';
 
 interface CandidateSheetProps extends MatchSheetProps, CandidateSelectionOptions {

@@ -5,8 +5,8 @@ import { z } from 'zod';
 import { codeLinesSchema, getMatchFormValues } from '@domain/matches/matchForm';
 import { FormSheet, useZodForm } from '@ui/shared/forms';
 
+import { useUpdateMatch } from '../../hooks/matchQueries';
 import type { MatchSheetProps } from '../../hooks/useMatchActions';
-import { useUpdateMatch } from '../../hooks/useUpdateMatch';
 import { CodesField } from '../CodesField';
 
 const codesFormSchema = z.object({

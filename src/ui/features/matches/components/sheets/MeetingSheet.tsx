@@ -4,15 +4,20 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { isUpcoming } from '@domain/activities/agenda';
-import { instantSchema, matchSideFieldsSchema } from '@stickside/contract';
+import {
+  instantSchema,
+  isMeetingTimeChange,
+  isUpcoming,
+  matchSideFieldsSchema,
+} from '@stickside/contract';
+import { buildNotifyConfirmation } from '@ui/shared/activities/form/useActivitySaving';
 import type { ConfirmationOptions } from '@ui/shared/feedback';
 import { DateTimeField, FormSheet, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
 import { useFormatters } from '@ui/shared/i18n';
 import { useNow } from '@ui/shared/runtime';
 
+import { useUpdateMatch } from '../../hooks/matchQueries';
 import type { MatchSheetProps } from '../../hooks/useMatchActions';
-import { useUpdateMatch } from '../../hooks/useUpdateMatch';
 
 const defaultLeadMinutes = 45;
 
@@ -34,15 +39,10 @@ export function MeetingSheet({ match, onClose }: MatchSheetProps): ReactNode {
   const { control } = form;
   const hasMeetingTime = useWatch({ control, name: 'hasMeetingTime' });
 
-  /** The server notifies the team when an existing meeting time changes. */
   function getConfirmation({ meetAt }: { meetAt: string }): ConfirmationOptions | undefined {
-    const isChanged = hasMeetingTime && match.meetAt && !moment(meetAt).isSame(match.meetAt);
-    if (!isChanged || !isUpcoming(match, now)) return undefined;
-    return {
-      title: t('activityForm.notify.title'),
-      message: t('activityForm.notify.changed'),
-      confirmLabel: t('activityForm.notify.confirm'),
-    };
+    const notifiesTeam =
+      hasMeetingTime && isMeetingTimeChange(match.meetAt, meetAt) && isUpcoming(match, now);
+    return notifiesTeam ? buildNotifyConfirmation(t, 'changed') : undefined;
   }
 
   return (

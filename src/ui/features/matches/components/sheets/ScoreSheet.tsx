@@ -8,8 +8,8 @@ import { FormSheet, useFormSubmit, useZodForm } from '@ui/shared/forms';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useNow } from '@ui/shared/runtime';
 
+import { useUpdateMatch } from '../../hooks/matchQueries';
 import type { MatchSheetProps } from '../../hooks/useMatchActions';
-import { useUpdateMatch } from '../../hooks/useUpdateMatch';
 import { GoalStepper } from './GoalStepper';
 
 const scoreFormSchema = z.object({ scoreHome: z.int(), scoreAway: z.int() });

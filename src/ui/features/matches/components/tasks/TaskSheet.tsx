@@ -3,14 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getFirstName, taskBodySchema, type Task } from '@stickside/contract';
-import { useCreateOrUpdate, useRouteQuery } from '@ui/shared/api';
 import { ChipGroup } from '@ui/shared/components';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 import { QueryContent } from '@ui/shared/layout';
 
+import { useSaveTaskMutation, useTaskCandidatesQuery } from '../../hooks/taskQueries';
 import { useAssignmentConfirmation } from '../../hooks/useAssignmentConfirmation';
 import type { MatchSheetProps } from '../../hooks/useMatchActions';
-import { useTaskCache } from '../../hooks/useTaskCache';
 import { AssigneeList } from './AssigneeList';
 
 const suggestionKeys = ['driver', 'snacks', 'laundry'] as const;
@@ -19,15 +18,8 @@ const suggestionKeys = ['driver', 'snacks', 'laundry'] as const;
 export function TaskSheet({ match, task, onClose }: MatchSheetProps & { task?: Task }): ReactNode {
   const { t } = useTranslation();
   const getAssignmentConfirmation = useAssignmentConfirmation();
-  const sideInput = { params: { id: match.id }, query: { teamId: match.team?.id } };
-  const query = useRouteQuery('listTaskCandidates', sideInput);
-  const { storeTask } = useTaskCache();
-  const saveTask = useCreateOrUpdate('createTask', {
-    id: task?.id,
-    initialValues: task,
-    createInput: sideInput,
-    onSuccess: storeTask,
-  });
+  const query = useTaskCandidatesQuery(match);
+  const saveMutation = useSaveTaskMutation(match, task);
 
   const form = useZodForm(taskBodySchema, {
     title: task?.title ?? t('matches.tasks.suggestions.driver'),
@@ -55,7 +47,7 @@ export function TaskSheet({ match, task, onClose }: MatchSheetProps & { task?: T
           : t(task ? 'common.save' : 'matches.tasks.add')
       }
       getConfirmation={() => newAssignee && getAssignmentConfirmation([newAssignee])}
-      onSubmit={saveTask}
+      onSubmit={saveMutation.mutateAsync}
       onClose={onClose}
     >
       <ChipGroup

@@ -1,0 +1,77 @@
+import { createDetailFilter, detailRouteNames } from '@data/query/activityCache';
+import { activityRouteNames } from '@data/query/routeGroups';
+import { getRouteQueryOptions, prefetchRoute } from '@data/query/routeQueries';
+import type { ActivityDetail, ActivitySummary, ActivityType } from '@stickside/contract';
+
+import { useRouteMutation, type RouteMutation } from '../api';
+import { useRuntime } from '../runtime';
+
+const routeNames = {
+  match: { cancel: 'cancelMatch', restore: 'restoreMatch', delete: 'deleteMatch' },
+  training: { cancel: 'cancelTraining', restore: 'restoreTraining', delete: 'deleteTraining' },
+  event: { cancel: 'cancelEvent', restore: 'restoreEvent', delete: 'deleteEvent' },
+} as const;
+
+type ActivityRouteNames = (typeof routeNames)[ActivityType];
+
+/** Returns a function that writes a mutation's response to the cached detail of the same side. */
+export function useCacheDetail(): (detail: ActivityDetail) => void {
+  const { queryClient } = useRuntime();
+  return detail => {
+    queryClient.setQueriesData<ActivityDetail>(createDetailFilter(detail), cachedDetail =>
+      cachedDetail && cachedDetail.team?.id === detail.team?.id ? detail : undefined,
+    );
+  };
+}
+
+export function usePrefetchDetail(): (summary: ActivitySummary) => void {
+  const { api, queryClient } = useRuntime();
+  return ({ id, itemType }) => {
+    const options = getRouteQueryOptions(api, detailRouteNames[itemType], { params: { id } });
+    void prefetchRoute(queryClient, options);
+  };
+}
+
+export function useCancelActivityMutation(
+  itemType: ActivityType,
+): RouteMutation<ActivityRouteNames['cancel']> {
+  return useRouteMutation(routeNames[itemType].cancel, {
+    invalidates: activityRouteNames,
+    onSuccess: useCacheDetail(),
+  });
+}
+
+export function useRestoreActivityMutation(
+  itemType: ActivityType,
+): RouteMutation<ActivityRouteNames['restore']> {
+  return useRouteMutation(routeNames[itemType].restore, {
+    invalidates: activityRouteNames,
+    onSuccess: useCacheDetail(),
+  });
+}
+
+/** Removes the cached detail, whose refetch would fail with `notFound`. */
+export function useDeleteActivityMutation(
+  activity: ActivitySummary,
+  onDeleted: () => void,
+): RouteMutation<ActivityRouteNames['delete']> {
+  const { queryClient } = useRuntime();
+  return useRouteMutation(routeNames[activity.itemType].delete, {
+    invalidates: activityRouteNames,
+    onSuccess() {
+      onDeleted();
+      queryClient.removeQueries(createDetailFilter(activity));
+    },
+  });
+}
+
+/** A reminder changes only the detail's `canRemind` and `remindedAt`. */
+export function useSendReminderMutation(
+  itemType: ActivityType,
+  onSent: (remindedCount: number) => void,
+): RouteMutation<'sendReminder'> {
+  return useRouteMutation('sendReminder', {
+    invalidates: [detailRouteNames[itemType]],
+    onSuccess: ({ remindedCount }) => onSent(remindedCount),
+  });
+}
