@@ -12,7 +12,7 @@ import {
   personalTeamFixture as team,
   pouleFixture,
 } from '../fakeServer/fixtures/teams';
-import { openTeamPage } from '../testing/openTeamPage';
+import { openTeamPage } from '../testing/openScreens';
 import { advanceTimers, press, setSwitch, TestApp } from '../testing/TestApp';
 import { writeFixture } from './releaseFixtures';
 

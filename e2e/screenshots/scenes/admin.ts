@@ -57,7 +57,7 @@ function defineEmptyClubScene(name: string, open: Scene['open']): Scene {
 
 async function openTeam(context: SceneContext, name: string): Promise<void> {
   await pressRows(context, context.t('admin.team.list'), name);
-  await context.phone.waitForText(context.t('admin.team.ending'));
+  await context.phone.waitForText(context.t('admin.team.removal'));
 }
 
 async function openMember(context: SceneContext, name: string): Promise<void> {

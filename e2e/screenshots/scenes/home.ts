@@ -27,7 +27,7 @@ export const scenes: Scene[] = [
       await phone.waitForText(t('activities.cancelled'));
       await phone.setConnected(false);
       await phone.press(/^Daan de Wit: /);
-      await phone.waitForText(t('attendance.waiting'));
+      await phone.waitForText(t('attendance.pending'));
     },
   },
   {

@@ -64,7 +64,7 @@ export const scenes: Scene[] = [
         window.previewServices.calendar.isAccessAllowed = false;
         window.previewServices.appLifecycle.foregroundChanged.emit(true);
       });
-      await phone.waitForText(t('calendar.accessWithdrawn'));
+      await phone.waitForText(t('calendar.accessRevoked'));
     },
   },
   {

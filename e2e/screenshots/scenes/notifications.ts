@@ -29,7 +29,7 @@ export const scenes: Scene[] = [
     user,
     async open(context) {
       await setPermission(context, 'undetermined');
-      await context.phone.waitForText(context.t('notifications.askTitle'));
+      await context.phone.waitForText(context.t('notifications.rationaleTitle'));
     },
   },
   { name: 'notifications-settings', user, open: openSettings },

@@ -9,7 +9,7 @@ import { translateError } from '@ui/shared/i18n';
 import { useRuntime } from '@ui/shared/runtime';
 
 /**
- * Reports background events (a refused or superseded answer, an expired session), and dismisses
+ * Reports background events (a rejected or superseded answer, an expired session), and dismisses
  * a toast that no longer applies.
  */
 export function useRuntimeToasts(): void {
@@ -21,7 +21,7 @@ export function useRuntimeToasts(): void {
     const subscriptions = [
       outbox.answerRefused.subscribe(({ answer, error }) => {
         showError(
-          t('attendance.refused', {
+          t('attendance.rejected', {
             name: getFirstName(answer.name),
             reason: translateError(t, error),
           }),

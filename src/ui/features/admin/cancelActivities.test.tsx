@@ -5,7 +5,7 @@ import {
   buildTrainingItem,
   getLocalInstant,
 } from '@dev/fakeServer/fixtures/activities';
-import { openAdmin } from '@dev/testing/openAdmin';
+import { openAdmin } from '@dev/testing/openScreens';
 import { enterText, pickDateTime, press } from '@dev/testing/TestApp';
 
 const trainings = [buildTrainingItem(), buildTrainingItem()];

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { clubSettingsFixture } from '@dev/fakeServer/fixtures/admin';
-import { openAdmin } from '@dev/testing/openAdmin';
+import { openAdmin } from '@dev/testing/openScreens';
 import { enterText, press, setSwitch } from '@dev/testing/TestApp';
 
 async function openSettings() {

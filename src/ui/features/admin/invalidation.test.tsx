@@ -9,7 +9,7 @@ import {
   buildTeamMember,
   pouleFixture as poule,
 } from '@dev/fakeServer/fixtures/teams';
-import { openAdmin } from '@dev/testing/openAdmin';
+import { openAdmin } from '@dev/testing/openScreens';
 import { enterText, press, TestApp } from '@dev/testing/TestApp';
 
 const team = buildTeam();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildClubLocation } from '@dev/fakeServer/fixtures/admin';
-import { openAdmin } from '@dev/testing/openAdmin';
+import { openAdmin } from '@dev/testing/openScreens';
 import { enterText, press } from '@dev/testing/TestApp';
 
 const location = buildClubLocation({ lat: 52.1, lng: 4.28 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMatchItem } from '@dev/fakeServer/fixtures/activities';
-import { openAdmin } from '@dev/testing/openAdmin';
+import { openAdmin } from '@dev/testing/openScreens';
 import { press } from '@dev/testing/TestApp';
 
 it('filters on home matches that lack a referee', async () => {

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { childFixture, memberFixture, teamFixture } from '@dev/fakeServer/fixtures/session';
 import { buildPlayerProfile, buildTeam } from '@dev/fakeServer/fixtures/teams';
-import { openAdmin } from '@dev/testing/openAdmin';
+import { openAdmin } from '@dev/testing/openScreens';
 import { advanceTimers, enterText, press, setSwitch } from '@dev/testing/TestApp';
 
 const member = buildPlayerProfile({

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { openAdmin } from '@dev/testing/openAdmin';
+import { openAdmin } from '@dev/testing/openScreens';
 import { press, TestApp } from '@dev/testing/TestApp';
 
 it('lists only the setup steps in `remainingSteps`', async () => {

@@ -1,6 +1,6 @@
 import { teamFixture } from '@dev/fakeServer/fixtures/session';
 import { pouleFixture as poule } from '@dev/fakeServer/fixtures/teams';
-import { openAdmin } from '@dev/testing/openAdmin';
+import { openAdmin } from '@dev/testing/openScreens';
 import { enterText, press } from '@dev/testing/TestApp';
 
 async function openPoules() {

@@ -7,7 +7,7 @@ import {
   buildTeamMember,
   pouleFixture,
 } from '@dev/fakeServer/fixtures/teams';
-import { openAdmin } from '@dev/testing/openAdmin';
+import { openAdmin } from '@dev/testing/openScreens';
 import { advanceTimers, enterText, press } from '@dev/testing/TestApp';
 
 const team = buildTeam();

@@ -4,7 +4,7 @@ import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import { adminOverviewFixture, buildImportResult } from '@dev/fakeServer/fixtures/admin';
 import { clubFixture } from '@dev/fakeServer/fixtures/session';
 import { pouleFixture } from '@dev/fakeServer/fixtures/teams';
-import { openAdmin } from '@dev/testing/openAdmin';
+import { openAdmin } from '@dev/testing/openScreens';
 import { press, setSwitch } from '@dev/testing/TestApp';
 
 const file = { uri: 'file:///club.csv', name: 'club.csv', mimeType: 'text/csv', sizeBytes: 900 };

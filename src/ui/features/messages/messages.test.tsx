@@ -8,7 +8,7 @@ import {
   reportedMessageFixture,
 } from '@dev/fakeServer/fixtures/messages';
 import { clubFixture, teamFixture as team } from '@dev/fakeServer/fixtures/session';
-import { openAdmin } from '@dev/testing/openAdmin';
+import { openAdmin } from '@dev/testing/openScreens';
 import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
 
 const club = { modules: { ...clubFixture.modules, chat: true } };

@@ -7,7 +7,7 @@ import {
   buildStoredImage,
   pickedFileFixture,
 } from '@dev/fakeServer/fixtures/news';
-import { openAdmin } from '@dev/testing/openAdmin';
+import { openAdmin } from '@dev/testing/openScreens';
 import { enterText, press, TestApp } from '@dev/testing/TestApp';
 import type { Sponsor } from '@stickside/contract';
 

@@ -6,7 +6,7 @@ import {
   personalTeamFixture as team,
   pouleFixture as poule,
 } from '@dev/fakeServer/fixtures/teams';
-import { openTeamPage } from '@dev/testing/openTeamPage';
+import { openTeamPage } from '@dev/testing/openScreens';
 import { enterText, press, TestApp } from '@dev/testing/TestApp';
 
 describe('updating standings', () => {

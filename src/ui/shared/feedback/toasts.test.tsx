@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { managerPermissions } from '@dev/fakeServer/fixtures/matches';
 import { createFixtureId } from '@dev/fakeServer/fixtures/session';
-import { openMatch, pressMenuAction } from '@dev/testing/openMatch';
+import { openMatch, pressMenuAction } from '@dev/testing/openScreens';
 import { advanceTimers, press } from '@dev/testing/TestApp';
 
 async function showCopyToast() {

@@ -20,7 +20,7 @@ export function OfflineBar({ style }: Pick<ViewProps, 'style'>): ReactNode {
       <Typography variant="caption" weight="semiBold" color="duty" style={styles.text}>
         {joinDetails(
           t('common.offline'),
-          pendingCount > 0 && t('attendance.sentLater', { count: pendingCount }),
+          pendingCount > 0 && t('attendance.pendingCount', { count: pendingCount }),
         )}
       </Typography>
     </Inline>

@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import { render, screen } from '@testing-library/react-native';
 
-import { openMatch } from '@dev/testing/openMatch';
+import { openMatch } from '@dev/testing/openScreens';
 import { advanceTimers, press } from '@dev/testing/TestApp';
 
 function getStickyHeaderIndices() {

@@ -43,7 +43,7 @@ function DeleteSheet({
     const activityLinks = dependents.find(entry => entry.kind === 'activityLinks');
     const hasDependents = dependents.some(entry => entry !== activityLinks);
     const dependentsTextKey = hasDependents ? 'withDependents' : 'withoutDependents';
-    const blockersTextKey = kind === 'team' ? 'teamRefusal' : 'memberRefusal';
+    const blockersTextKey = kind === 'team' ? 'teamBlockers' : 'memberBlockers';
     return (
       <ScrollContent gap="md">
         <Typography>
@@ -72,7 +72,9 @@ function DeleteSheet({
 
   return (
     <Sheet
-      title={t(`admin.deletion.${query.data?.canDelete === false ? 'refused' : 'title'}`, { name })}
+      title={t(`admin.deletion.${query.data?.canDelete === false ? 'blockedTitle' : 'title'}`, {
+        name,
+      })}
       onClose={onClose}
       footer={
         query.data?.canDelete && (

@@ -48,7 +48,7 @@ export function MemberRemovalSection({ member }: { member: MemberProfile }): Rea
 
   return (
     <Stack>
-      {isActive && <SectionHeader title={t('admin.member.ending')} />}
+      {isActive && <SectionHeader title={t('admin.member.removal')} />}
       <RowGroup>
         {isActive && renderAction('deactivate', 'account-off-outline', t('admin.keepsHistory'))}
         {renderAction('anonymize', 'incognito', t('admin.member.anonymizeHint'))}

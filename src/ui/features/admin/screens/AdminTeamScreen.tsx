@@ -78,7 +78,7 @@ export function AdminTeamScreen({ navigation, route }: ScreenProps<'AdminTeam'>)
             isReadOnly={team.isArchived}
           />
           <Stack>
-            {!team.isArchived && <SectionHeader title={t('admin.team.ending')} />}
+            {!team.isArchived && <SectionHeader title={t('admin.team.removal')} />}
             <RowGroup>
               {!team.isArchived && (
                 <ListRow

@@ -17,7 +17,7 @@ export function CalendarSyncTask(): null {
     () =>
       calendarSync.accessWithdrawn.subscribe(() =>
         confirm({
-          title: t('calendar.accessWithdrawn'),
+          title: t('calendar.accessRevoked'),
           message: t('calendar.noAccessHint'),
           confirmLabel: t('calendar.openSettings'),
           cancelLabel: t('calendar.notNow'),

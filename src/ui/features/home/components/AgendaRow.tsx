@@ -38,7 +38,7 @@ export const AgendaRow = memo(function AgendaRow(props: AgendaRowProps): ReactNo
     tags.push(<Tag key="overlap" tone="danger" icon="alert" label={props.overlapLabel} />);
   }
   if (hasDelayedAnswer)
-    tags.push(<Tag key="pending" icon="clock-outline" label={t('attendance.waiting')} />);
+    tags.push(<Tag key="pending" icon="clock-outline" label={t('attendance.pending')} />);
   return (
     <ActivityCard
       activity={item}

@@ -81,7 +81,7 @@ export function useCandidateSelection({
   }
 
   const sections = [
-    { key: 'pinned', title: t('matches.chosen'), items: pinnedItems },
+    { key: 'pinned', title: t('matches.selected'), items: pinnedItems },
     { key: 'results', title: t('matches.clubMembers'), items: resultItems },
   ];
   return { form, query, sections, selection, searchText, changeSearchText, toggleCandidate };

@@ -7,7 +7,7 @@ import {
   managerPermissions,
 } from '@dev/fakeServer/fixtures/matches';
 import { createFixtureId, teamFixture } from '@dev/fakeServer/fixtures/session';
-import { openMatch, pressMenuAction } from '@dev/testing/openMatch';
+import { openMatch, pressMenuAction } from '@dev/testing/openScreens';
 import {
   advanceTimers,
   enterText,

@@ -4,8 +4,7 @@ import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import { buildMatchDetail } from '@dev/fakeServer/fixtures/matches';
 import { buildClubTeam } from '@dev/fakeServer/fixtures/planning';
 import { teamFixture } from '@dev/fakeServer/fixtures/session';
-import { openAdmin } from '@dev/testing/openAdmin';
-import { openMatch, pressMenuAction } from '@dev/testing/openMatch';
+import { openAdmin, openMatch, pressMenuAction } from '@dev/testing/openScreens';
 import { enterText, pickDateTime, press, setSwitch } from '@dev/testing/TestApp';
 
 async function openEditForm({ isAdmin }: { isAdmin: boolean }) {

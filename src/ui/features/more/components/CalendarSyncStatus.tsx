@@ -29,7 +29,7 @@ export function CalendarSyncStatus(): ReactNode {
   function getStatusText(): string {
     if (isRunning) return t('calendar.running');
     if (hasFailed) return t('calendar.failed');
-    if (lastResult?.status !== 'synced') return t('calendar.waiting');
+    if (lastResult?.status !== 'synced') return t('calendar.pending');
     return t('calendar.synced', {
       count: lastResult.itemCount,
       when: formatSyncTime(lastResult.syncedAt),

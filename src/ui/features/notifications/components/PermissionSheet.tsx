@@ -19,7 +19,7 @@ export function PermissionSheet({ onAccept, onClose }: PermissionSheetProps): Re
   const examples = useNotificationKinds().slice(0, exampleCount);
   return (
     <Sheet
-      title={t('notifications.askTitle')}
+      title={t('notifications.rationaleTitle')}
       onClose={onClose}
       footer={
         <>
@@ -39,7 +39,7 @@ export function PermissionSheet({ onAccept, onClose }: PermissionSheetProps): Re
             />
           ))}
         </RowGroup>
-        <Caption>{t('notifications.askHint')}</Caption>
+        <Caption>{t('notifications.rationaleHint')}</Caption>
       </ScrollContent>
     </Sheet>
   );

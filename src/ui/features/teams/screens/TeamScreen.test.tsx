@@ -13,7 +13,7 @@ import {
   personalTeamFixture,
   pouleFixture,
 } from '@dev/fakeServer/fixtures/teams';
-import { openTeamPage } from '@dev/testing/openTeamPage';
+import { openTeamPage } from '@dev/testing/openScreens';
 import { press, pullToRefresh, setSwitch, TestApp } from '@dev/testing/TestApp';
 
 const team = personalTeamFixture;

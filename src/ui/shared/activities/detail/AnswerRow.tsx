@@ -39,7 +39,7 @@ export function AnswerRow({
     ({ memberId }) => memberId === entry.memberId,
   );
   const isDelayed = useHasDelayedAnswer(activity.id) && isUnsent;
-  const caption = isDelayed ? t('attendance.waiting') : subtitle;
+  const caption = isDelayed ? t('attendance.pending') : subtitle;
   return (
     <>
       <ListRow

@@ -4,7 +4,7 @@ import { buildAttendanceEntry, getLocalInstant } from '@dev/fakeServer/fixtures/
 import { buildParticipant, managerPermissions } from '@dev/fakeServer/fixtures/matches';
 import { childFixture, createFixtureId, teamFixture } from '@dev/fakeServer/fixtures/session';
 import { buildPlayerProfile } from '@dev/fakeServer/fixtures/teams';
-import { openMatch, pressMenuAction } from '@dev/testing/openMatch';
+import { openMatch, pressMenuAction } from '@dev/testing/openScreens';
 import { enterText, press, pullToRefresh } from '@dev/testing/TestApp';
 import type { Participant } from '@stickside/contract';
 

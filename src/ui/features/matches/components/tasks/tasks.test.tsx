@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCandidate, buildTask } from '@dev/fakeServer/fixtures/matches';
 import { memberFixture } from '@dev/fakeServer/fixtures/session';
-import { openMatch } from '@dev/testing/openMatch';
+import { openMatch } from '@dev/testing/openScreens';
 import { advanceTimers, enterText, press } from '@dev/testing/TestApp';
 import type { Task } from '@stickside/contract';
 
