@@ -1,11 +1,27 @@
-import { sql } from 'kysely';
+import { trainerRoles } from '@stickside/contract';
 
 import { addMinutes, getDaysUntilWeekday, getLocalTime, type DemoClub } from './DemoClub';
 import { demoTeams } from './demoTeams';
 import { insertActivity } from './insertActivity';
 
+/** Assigns each team's trainers and coaches to all of its trainings. */
+async function assignTrainers({ db, clubId }: DemoClub): Promise<void> {
+  const trainers = await db
+    .selectFrom('activities')
+    .innerJoin('teamRoles', 'teamRoles.teamId', 'activities.teamId')
+    .select(['activities.id as activityId', 'teamRoles.memberId', 'teamRoles.teamId'])
+    .where('activities.clubId', '=', clubId)
+    .where('activities.type', '=', 'training')
+    .where('teamRoles.role', 'in', trainerRoles)
+    .execute();
+  await db
+    .insertInto('activityAssignments')
+    .values(trainers.map(trainer => ({ ...trainer, clubId, role: 'trainer' as const })))
+    .execute();
+}
+
 export async function seedTrainings(demo: DemoClub): Promise<void> {
-  const { db, clubId, getId } = demo;
+  const { getId } = demo;
   for (const [teamIndex, team] of demoTeams.entries()) {
     for (let week = -10; week < 12; week += 1) {
       const dayOffset = getDaysUntilWeekday(demo, team.trainingWeekday) + week * 7;
@@ -25,10 +41,5 @@ export async function seedTrainings(demo: DemoClub): Promise<void> {
       );
     }
   }
-  await sql`
-    insert into activity_assignments (club_id, activity_id, member_id, role, team_id)
-    select club_id, id, member_id, 'trainer', team_id
-    from activities join team_roles using (club_id, team_id)
-    where club_id = ${clubId} and type = 'training' and role in ('trainer', 'coach')
-  `.execute(db);
+  await assignTrainers(demo);
 }

@@ -30,7 +30,7 @@ async function countBlockedQueries(db: Database): Promise<number> {
   const { rows } = await sql`
     select from pg_stat_activity
     where datname = current_database() and wait_event_type = 'Lock'
-      and query like '%insert into pending_notifications%'`.execute(db);
+      and query ~ 'insert into "?pending_notifications'`.execute(db);
   return rows.length;
 }
 
