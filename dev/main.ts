@@ -7,10 +7,10 @@ import { z } from 'zod';
 import { parseVariables, portSchema } from '@server/environment';
 import { registerShutdownHandler, runCommand } from '@server/runCommand';
 
-import { assertPortFree } from './assertPortFree';
 import { demoLogins } from './demoLogins';
+import { assertPortFree } from './ports';
 import { createViteConfig } from './preview/createViteConfig';
-import { startDevServer } from './server/startDevServer';
+import { startDevServer } from './server/devServer';
 
 const variablesSchema = z.object({
   PREVIEW_PORT: portSchema.default(5173),

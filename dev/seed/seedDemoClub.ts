@@ -6,12 +6,13 @@ import { createRandom } from './createRandom';
 import type { DemoClub } from './DemoClub';
 import { demoTeams } from './demoTeams';
 import { seedAttendance } from './seedAttendance';
+import { seedContracts } from './seedContracts';
 import { seedDuties } from './seedDuties';
 import { seedEvents } from './seedEvents';
 import { homeGroundAddress, seedLocations } from './seedLocations';
 import { seedMatches } from './seedMatches';
 import { seedMembers } from './seedMembers';
-import { seedModules } from './seedModules';
+import { seedMessages } from './seedMessages';
 import { seedNews } from './seedNews';
 import { seedPots } from './seedPots';
 import { seedStandings } from './seedStandings';
@@ -26,6 +27,12 @@ async function seedClubAndTeams({ db, clubId, getId }: DemoClub): Promise<void> 
       shortName: 'Duinrand',
       address: homeGroundAddress,
       privacyPolicyUrl: 'https://example.org/privacy',
+      hasChatModule: true,
+      hasHoursModule: true,
+      hasFoodModule: true,
+      foodOrderingUrl: 'https://example.org/order',
+      // A placeholder id: the fictional club has no video.
+      foodVideoId: 'DuinrandBar',
     })
     .execute();
   await db
@@ -54,7 +61,8 @@ const seedSteps = [
   seedStandings,
   seedNews,
   seedPots,
-  seedModules,
+  seedContracts,
+  seedMessages,
 ];
 
 /** Creates HC Duinrand, a fictional club halfway through its season at `now`. */

@@ -6,7 +6,6 @@ import { normalizeSearchText, type TeamRole } from '@stickside/contract';
 import { demoLogins } from '../demoLogins';
 import type { Random } from './createRandom';
 import type { DemoClub } from './DemoClub';
-import { femaleFirstNames, lastNames, maleFirstNames } from './demoNames';
 import { demoTeams, type DemoTeam } from './demoTeams';
 
 interface Membership {
@@ -15,6 +14,22 @@ interface Membership {
   role: TeamRole;
   parentName?: string;
 }
+
+const femaleFirstNames = (
+  'Anouk Eva Femke Isa Julia Lieke Lotte Marieke Maud Mila Noor Roos Saar Tess Zoë Amira Chloé ' +
+  'Elif Inès Mei Nadia Olivia Priya Floor Hanna Liselotte'
+).split(' ');
+
+const maleFirstNames = (
+  'Bram Floris Gijs Jasper Joost Lars Luuk Mees Milan Pepijn Sem Stijn Teun Thijs Wouter Arjun ' +
+  'Björn Diego Kofi Liam Mehdi Noah Youssef Hidde Jan-Willem'
+).split(' ');
+
+const lastNames = (
+  "Bakker,de Boer,van den Berg,Bos,Dekker,van Dijk,de Graaf,Hendriks,van 't Hof,de Jong,Kok," +
+  'van Leeuwen,Meijer,Peters,Smit,Vos,de Vries,Willems,van der Heijden-Oosterhuis,Boateng,Chen,' +
+  "Demir,Jovanović,Kowalski,Müller,O'Brien,el Idrissi,Ramdin,da Silva"
+).split(',');
 
 const { parent, player, trainer, manager, admin, sharedAddress } = demoLogins;
 
@@ -119,4 +134,21 @@ export async function seedMembers(demo: DemoClub): Promise<void> {
   await db.insertInto('members').values(members).execute();
   await db.insertInto('teamRoles').values(roles).execute();
   await db.insertInto('parentLinks').values(links).execute();
+}
+
+/** Orders by name, because ids are random and the demo data must be deterministic. */
+export async function listTeamMemberIds(
+  { db, getId }: DemoClub,
+  teamName: string,
+  roles: readonly TeamRole[],
+): Promise<string[]> {
+  const members = await db
+    .selectFrom('teamRoles')
+    .innerJoin('members', 'members.id', 'memberId')
+    .select('id')
+    .where('teamId', '=', getId(teamName))
+    .where('role', 'in', roles)
+    .orderBy('name')
+    .execute();
+  return members.map(member => member.id);
 }

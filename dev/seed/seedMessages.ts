@@ -3,7 +3,7 @@ import { playerRoles } from '@stickside/contract';
 import { demoLogins } from '../demoLogins';
 import { addMinutes, type DemoClub } from './DemoClub';
 import { demoMessagesByTeamName, type DemoMessage } from './demoConversations';
-import { listTeamMemberIds } from './listTeamMemberIds';
+import { listTeamMemberIds } from './seedMembers';
 
 const unreadPeriodMinutes = 6 * 60;
 

@@ -7,7 +7,7 @@ import { playerRoles } from '@stickside/contract';
 
 import { addMinutes, getDaysUntilWeekday, getLocalTime, type DemoClub } from './DemoClub';
 import { demoTeams, type DemoTeam } from './demoTeams';
-import { listTeamMemberIds } from './listTeamMemberIds';
+import { listTeamMemberIds } from './seedMembers';
 
 interface DemoPrices {
   beerCents: number | null;

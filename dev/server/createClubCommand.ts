@@ -1,6 +1,6 @@
 import { runCommand } from '@server/runCommand';
 
-import { prepareDevDatabase } from '../database/prepareDevDatabase';
+import { prepareDevDatabase } from './devServer';
 
 // Runs the production command, on the dev database unless DATABASE_URL is set.
 runCommand(async () => {

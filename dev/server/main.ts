@@ -1,6 +1,6 @@
 import { registerShutdownHandler, runCommand } from '@server/runCommand';
 
-import { startDevServer } from './startDevServer';
+import { startDevServer } from './devServer';
 
 runCommand(async () => {
   const server = await startDevServer();

@@ -1,7 +1,7 @@
 import { createFeedReader } from '@server/adapters/feedReader';
 import type { Clock, FeedReader } from '@server/dependencies';
 
-import { FakeFeedReader } from './FakeFeedReader';
+import { FakeFeedReader } from './fakeAdapters';
 
 export const fakeFeedUrl = 'https://example.org/hockey.xml';
 

@@ -11,8 +11,7 @@ import type { Clock, FeedReader, PushMessage, ServerConfig } from '@server/depen
 import { buildRunnerOptions } from '@server/jobs/buildRunnerOptions';
 import { startWorker } from '@server/jobs/startWorker';
 
-import { FakeMailer } from './FakeMailer';
-import { FakePushSender } from './FakePushSender';
+import { FakeMailer, FakePushSender } from './fakeAdapters';
 
 /** Every local client shares one address, so the per-IP limits are raised. */
 const localConfig: ServerConfig = {

@@ -11,9 +11,7 @@ import {
 } from '@stickside/contract';
 
 import { FakeClock } from '../FakeClock';
-import { FakeFeedReader } from '../server/FakeFeedReader';
-import type { FakeMailer } from '../server/FakeMailer';
-import type { FakePushSender } from '../server/FakePushSender';
+import { FakeFeedReader, type FakeMailer, type FakePushSender } from '../server/fakeAdapters';
 import { startLocalServer, type LocalServerOptions } from '../server/startLocalServer';
 
 export interface RequestOptions {

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 
 import { onTestFinished, vi } from 'vitest';
 
-import { findUnusedPort } from '../findUnusedPort';
+import { findUnusedPort } from '../../ports';
 import { createRequester, type TestServer } from '../TestServer';
 
 interface ServerProcess {

@@ -6,8 +6,7 @@ import type {
 } from '@stickside/contract';
 
 import { createEmailAddress } from '../factories/members';
-import type { SampleClub } from './createSampleClub';
-import type { Samples } from './SampleRequest';
+import type { SampleClub, Samples } from './createSampleClub';
 
 type AccountRoutes = typeof accountRoutes &
   typeof authRoutes &

@@ -8,8 +8,7 @@ import type {
   trainingRoutes,
 } from '@stickside/contract';
 
-import type { SampleClub } from './createSampleClub';
-import type { Samples } from './SampleRequest';
+import type { SampleClub, Samples } from './createSampleClub';
 
 type ActivityRoutes = typeof activityRoutes &
   typeof attendanceRoutes &

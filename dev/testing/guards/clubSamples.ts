@@ -9,8 +9,7 @@ import type {
 } from '@stickside/contract';
 
 import { buildCsvFile } from '../factories/importFiles';
-import type { SampleClub } from './createSampleClub';
-import type { Samples } from './SampleRequest';
+import type { SampleClub, Samples } from './createSampleClub';
 
 type ClubRoutes = typeof adminRoutes &
   typeof clubRoutes &

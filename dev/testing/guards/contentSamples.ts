@@ -11,8 +11,7 @@ import {
 } from '@stickside/contract';
 
 import { samplePdf } from '../factories/files';
-import type { SampleClub } from './createSampleClub';
-import type { Samples } from './SampleRequest';
+import type { SampleClub, Samples } from './createSampleClub';
 
 type ContentRoutes = typeof fileRoutes &
   typeof foodRoutes &

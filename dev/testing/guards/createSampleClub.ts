@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { purposeRules } from '@server/modules/files/purposeRules';
-import type { FilePurpose } from '@stickside/contract';
+import type { FilePurpose, RouteInput, RouteName } from '@stickside/contract';
 
 import {
   assignMember,
@@ -31,7 +31,7 @@ import { createMessage } from '../factories/messages';
 import { createNewsItem, createSponsor } from '../factories/news';
 import { createPotEntry, createPotPrices } from '../factories/pot';
 import { createPoule } from '../factories/poules';
-import type { TestServer } from '../TestServer';
+import type { RequestOptions, TestServer } from '../TestServer';
 
 export const allModules = { hasChatModule: true, hasHoursModule: true, hasFoodModule: true };
 export const sampleMatchCodes = { team: '5936YG', referee: '7741QZ' };
@@ -65,6 +65,14 @@ export interface SampleClub {
   ids: Record<RowName, string>;
   fileIds: Record<FilePurpose, string>;
 }
+
+type Sample<Name extends RouteName> = RouteInput<Name> & Pick<RequestOptions, 'file'>;
+
+/** Valid input for each route, with every id field filled. A function prepares what it needs. */
+export type Samples<RouteGroup> = {
+  [Name in keyof RouteGroup & RouteName]:
+    Sample<Name> | ((server: TestServer) => Promise<Sample<Name>>);
+};
 
 async function createMembers(team: TestTeam): Promise<Members> {
   const hiddenContact = { phone: '+31612345678', contactHidden: true };

@@ -1,7 +1,7 @@
 import { buildRouteSchema } from '@server/http/buildRouteSchema';
 import { routes, type RouteName } from '@stickside/contract';
 
-import type { SampleRequest } from './SampleRequest';
+import type { SampleRequest } from './sampleRequests';
 
 type FieldPath = (string | number)[];
 

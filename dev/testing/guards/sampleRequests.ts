@@ -2,18 +2,20 @@ import {
   buildRequestPath,
   routes,
   type ErrorBody,
+  type RequestParts,
   type RouteName,
   type Routes,
 } from '@stickside/contract';
 
-import type { TestResponse, TestServer } from '../TestServer';
+import type { RequestOptions, TestResponse, TestServer } from '../TestServer';
 import { buildAccountSamples } from './accountSamples';
 import { buildActivitySamples } from './activitySamples';
 import { buildClubSamples } from './clubSamples';
 import { buildContentSamples } from './contentSamples';
-import type { SampleClub } from './createSampleClub';
+import type { SampleClub, Samples } from './createSampleClub';
 import { expectedStatuses, success } from './expectedStatuses';
-import type { SampleRequest, Samples } from './SampleRequest';
+
+export type SampleRequest = RequestParts & RequestOptions;
 
 export const routeNames = Object.keys(routes) as RouteName[];
 

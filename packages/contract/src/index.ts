@@ -4,7 +4,6 @@ export * from './core/defineRoute';
 export * from './core/fields';
 export * from './core/groupBy';
 export * from './core/names';
-export * from './core/paging';
 export * from './core/validation';
 export * from './errors';
 export * from './models/activity';

@@ -13,7 +13,7 @@ import {
   success,
   type ActorName,
 } from '@dev/testing/guards/expectedStatuses';
-import { readTableVersions } from '@dev/testing/guards/readTableVersions';
+import { readTableVersions } from '@dev/testing/guards/requestOutcomes';
 import { createSampleRequest, routeNames, sendRequest } from '@dev/testing/guards/sampleRequests';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { routes } from '@stickside/contract';

@@ -4,12 +4,12 @@ import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { createSampleClub, type SampleClub } from '@dev/testing/guards/createSampleClub';
-import { findResponseFault } from '@dev/testing/guards/findResponseFault';
 import {
   listRequestFields,
   replaceField,
   type RequestField,
 } from '@dev/testing/guards/requestFields';
+import { findResponseFault } from '@dev/testing/guards/requestOutcomes';
 import { createSampleRequest, routeNames, sendRequest } from '@dev/testing/guards/sampleRequests';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { routes } from '@stickside/contract';

@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 
 import { createSampleClub } from '@dev/testing/guards/createSampleClub';
-import { findResponseFault } from '@dev/testing/guards/findResponseFault';
 import { listRequestFields } from '@dev/testing/guards/requestFields';
+import { findResponseFault } from '@dev/testing/guards/requestOutcomes';
 import {
   createSampleRequest,
   routeNames,

@@ -1,8 +1,8 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { createSampleClub, type SampleClub } from '@dev/testing/guards/createSampleClub';
-import { readTableVersions } from '@dev/testing/guards/readTableVersions';
 import { getFieldValue, listRequestFields, replaceField } from '@dev/testing/guards/requestFields';
+import { readTableVersions } from '@dev/testing/guards/requestOutcomes';
 import { createSampleRequest, routeNames, sendRequest } from '@dev/testing/guards/sampleRequests';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { routes, type RouteName } from '@stickside/contract';

@@ -1,8 +1,14 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
-import { createListSchema, idParamsSchema, instantSchema, searchTextSchema } from '../core/fields';
-import { createPageSchema, pageQuerySchema } from '../core/paging';
+import {
+  createListSchema,
+  createPageSchema,
+  idParamsSchema,
+  instantSchema,
+  pageQuerySchema,
+  searchTextSchema,
+} from '../core/fields';
 import { activitySummarySchema } from '../models/activity';
 import { cancelActivityBodySchema, sideSelectionSchema } from './activityFields';
 import { createMatchBodySchema, updateMatchBodySchema } from './matchBodies';

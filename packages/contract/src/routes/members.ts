@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineRoute } from '../core/defineRoute';
 import {
   allowBlank,
+  createPageSchema,
   createTextSchema,
   emailSchema,
   idParamsSchema,
@@ -11,7 +12,6 @@ import {
   phoneSchema,
   searchTextSchema,
 } from '../core/fields';
-import { createPageSchema } from '../core/paging';
 import { memberSummarySchema } from '../models/member';
 import { teamReferenceSchema, teamRoleSchema } from '../models/team';
 

@@ -4,12 +4,13 @@ import { defineRoute } from '../core/defineRoute';
 import {
   allowBlank,
   createListSchema,
+  createPageSchema,
   createTextSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
+  pageQuerySchema,
 } from '../core/fields';
-import { createPageSchema, pageQuerySchema } from '../core/paging';
 import { memberReferenceSchema, memberSummarySchema } from '../models/member';
 import { teamReferenceSchema } from '../models/team';
 

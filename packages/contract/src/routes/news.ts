@@ -1,8 +1,14 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
-import { allowBlank, createTextSchema, idParamsSchema, idSchema } from '../core/fields';
-import { createPageSchema, pageQuerySchema } from '../core/paging';
+import {
+  allowBlank,
+  createPageSchema,
+  createTextSchema,
+  idParamsSchema,
+  idSchema,
+  pageQuerySchema,
+} from '../core/fields';
 import { storedFileSchema } from './files';
 import { sponsorSchema } from './sponsors';
 

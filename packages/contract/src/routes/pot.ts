@@ -4,12 +4,13 @@ import { defineRoute } from '../core/defineRoute';
 import {
   allowBlank,
   createListSchema,
+  createPageSchema,
   createTextSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
+  pageQuerySchema,
 } from '../core/fields';
-import { createPageSchema, pageQuerySchema } from '../core/paging';
 import { teamReferenceSchema } from '../models/team';
 
 export const maxDrinkUnits = 24;

@@ -3,12 +3,13 @@ import { z } from 'zod';
 import { defineRoute } from '../core/defineRoute';
 import {
   createListSchema,
+  createPageSchema,
   dateSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
+  pageQuerySchema,
 } from '../core/fields';
-import { createPageSchema, pageQuerySchema } from '../core/paging';
 import { activityDetailSchema, activitySummarySchema } from '../models/activity';
 import { memberSummarySchema } from '../models/member';
 import {

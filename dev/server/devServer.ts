@@ -1,10 +1,13 @@
 import { z } from 'zod';
 
 import { systemClock } from '@server/adapters/systemClock';
+import { createDatabase } from '@server/db/database';
+import { migrateDatabase } from '@server/db/migrateDatabase';
 import { parseVariables, portSchema } from '@server/environment';
 
-import { assertPortFree } from '../assertPortFree';
-import { prepareDevDatabase } from '../database/prepareDevDatabase';
+import { ensureLocalDatabase, getDatabaseUrl } from '../database/localDatabases';
+import { assertPortFree } from '../ports';
+import { seedDemoClub } from '../seed/seedDemoClub';
 import { selectDevFeed } from './selectDevFeed';
 import { startLocalServer, type LocalServer } from './startLocalServer';
 
@@ -14,6 +17,21 @@ const variablesSchema = z.object({
   PORT: portSchema.default(3000),
   NATIONAL_NEWS_FEED_URL: z.url().optional(),
 });
+
+/** Creates, migrates and seeds the dev database, each only when needed. Returns its URL. */
+export async function prepareDevDatabase(): Promise<string> {
+  const databaseUrl = getDatabaseUrl();
+  await ensureLocalDatabase(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+  await migrateDatabase(databaseUrl);
+  const db = createDatabase(databaseUrl);
+  try {
+    const existingClub = await db.selectFrom('clubs').select('id').executeTakeFirst();
+    if (!existingClub) await seedDemoClub(db, new Date());
+  } finally {
+    await db.destroy();
+  }
+  return databaseUrl;
+}
 
 export async function startDevServer(): Promise<LocalServer> {
   const { HOST, PORT, NATIONAL_NEWS_FEED_URL } = parseVariables(variablesSchema, process.env);

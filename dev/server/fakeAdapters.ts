@@ -1,0 +1,50 @@
+import type {
+  FeedItem,
+  FeedReader,
+  Mail,
+  Mailer,
+  PushMessage,
+  PushResult,
+  PushSender,
+} from '@server/dependencies';
+
+export class FakeMailer implements Mailer {
+  readonly sentMail: Mail[] = [];
+
+  sendMail(mail: Mail): Promise<void> {
+    this.sentMail.push(mail);
+    return Promise.resolve();
+  }
+
+  /** Returns the code in the latest mail to `email`. */
+  getLatestCode(email: string): string {
+    const code = this.sentMail.findLast(mail => mail.to === email)?.text.match(/\d{6}/)?.[0];
+    if (!code) throw new Error(`No code was mailed to ${email}`);
+    return code;
+  }
+}
+
+export class FakePushSender implements PushSender {
+  readonly sentMessages: PushMessage[] = [];
+  /** Tokens whose delivery does not succeed, with the result to report. */
+  readonly failuresByToken = new Map<string, PushResult>();
+
+  sendPush(message: PushMessage): Promise<PushResult> {
+    const failure = this.failuresByToken.get(message.token);
+    if (!failure) this.sentMessages.push(message);
+    return Promise.resolve(failure ?? 'delivered');
+  }
+}
+
+export class FakeFeedReader implements FeedReader {
+  /** What the next read resolves with, or rejects with when it is an error. */
+  result: FeedItem[] | Promise<FeedItem[]> | Error = [];
+  readCount = 0;
+
+  readFeed(): Promise<FeedItem[]> {
+    this.readCount += 1;
+    return this.result instanceof Error
+      ? Promise.reject(this.result)
+      : Promise.resolve(this.result);
+  }
+}
