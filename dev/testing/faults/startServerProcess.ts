@@ -38,7 +38,10 @@ export async function startServerProcess(
     await exit;
   });
   await vi.waitUntil(() => output.includes('Server listening') || child.exitCode !== null, 50_000);
-  if (child.exitCode !== null) throw new Error(`The server did not start: ${output}`);
+  if (child.exitCode !== null)
+    throw new Error(
+      `The server exited before listening, with exitCode=${child.exitCode}: ${output}`,
+    );
   return {
     request: createRequester(`http://127.0.0.1:${port}`),
     sendSignal: signal => child.kill(signal),

@@ -3,8 +3,8 @@ import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
 
 import { onTestFinished } from 'vitest';
 
-/** `down` closes every connection. `hanging` keeps them open and discards what they carry. */
-type ProxyMode = 'forwarding' | 'down' | 'hanging';
+/** `down` closes every connection. `unresponsive` keeps them open and discards their data. */
+type ProxyMode = 'forwarding' | 'down' | 'unresponsive';
 
 interface TcpProxy {
   /** `targetUrl` with the proxy's address. */

@@ -36,13 +36,27 @@ async function startApnsMock(status: number, reason?: string) {
 }
 
 describe('createApnsSender', () => {
-  it('sends an authorized alert that expires after a day', async () => {
-    const { sender, requests } = await startApnsMock(200);
+  it('reports 200 as delivered', async () => {
+    const { sender } = await startApnsMock(200);
 
     const result = await sender.sendPush(message);
 
     expect(result).toBe('delivered');
+  });
+
+  it('sends a provider token as authorization', async () => {
+    const { sender, requests } = await startApnsMock(200);
+
+    await sender.sendPush(message);
+
     expect(requests[0]?.headers.authorization).toMatch(/^bearer ey/);
+  });
+
+  it('sends the headers of an alert that expires after 24 hours', async () => {
+    const { sender, requests } = await startApnsMock(200);
+
+    await sender.sendPush(message);
+
     expect(requests[0]?.headers).toMatchObject({
       ':path': `/3/device/${message.token}`,
       'apns-topic': 'app.stickside',
@@ -88,21 +102,24 @@ describe('createApnsSender', () => {
   it.each([
     ['TLS handshake', () => createServer()],
     ['request', () => createSecureServer(certificate, () => undefined)],
-  ])('times out when the %s gets no response', async (_stage, createSilentServer) => {
-    const sender = await connectSender(createSilentServer(), 100);
+  ])('times out when the %s gets no response', async (_stage, createUnresponsiveServer) => {
+    const sender = await connectSender(createUnresponsiveServer(), 100);
 
     await expect(sender.sendPush(message)).rejects.toThrow('timeout');
   });
 
-  it.each(['🏑', '\u0001'])('keeps oversized text of %j within 4,096 bytes', async character => {
-    const { sender, requests } = await startApnsMock(200);
-    const longText = character.repeat(5_000);
+  it.each(['🏑', '\u0001'])(
+    'truncates oversized text of %j to a payload of at most 4,096 bytes',
+    async character => {
+      const { sender, requests } = await startApnsMock(200);
+      const longText = character.repeat(5_000);
 
-    await sender.sendPush({ ...message, title: longText, body: longText });
+      await sender.sendPush({ ...message, title: longText, body: longText });
 
-    expect(requests[0]?.body).toContain('…');
-    expect(Buffer.byteLength(requests[0]?.body ?? '')).toBeLessThanOrEqual(4_096);
-  });
+      expect(requests[0]?.body).toContain('…');
+      expect(Buffer.byteLength(requests[0]?.body ?? '')).toBeLessThanOrEqual(4_096);
+    },
+  );
 
   it('rejects a token that is not hexadecimal without a request', async () => {
     const { sender, requests } = await startApnsMock(200);

@@ -5,11 +5,11 @@ import { buildPushMessage, createVapidVariables } from '@dev/testing/pushFixture
 
 import { createPlatformPushSender, listPushWarnings } from './platformPushSender';
 
-const androidOnly = { vapid: createVapidVariables() };
-const sender = await createPlatformPushSender(androidOnly, new FakeClock());
+const androidOnlyEnvironment = { vapid: createVapidVariables() };
+const sender = await createPlatformPushSender(androidOnlyEnvironment, new FakeClock());
 
 describe('createPlatformPushSender', () => {
-  it('drops a message for a platform that is not configured', async () => {
+  it('returns failed for a platform that is not configured', async () => {
     expect(await sender.sendPush(buildPushMessage('ios', 'malformed'))).toBe('failed');
   });
 
@@ -19,7 +19,7 @@ describe('createPlatformPushSender', () => {
 });
 
 describe('listPushWarnings', () => {
-  it('names only the platform that is not configured', () => {
-    expect(listPushWarnings(androidOnly)).toEqual([expect.stringContaining('APNS_')]);
+  it('warns only about the platform that is not configured', () => {
+    expect(listPushWarnings(androidOnlyEnvironment)).toEqual([expect.stringContaining('APNS_')]);
   });
 });

@@ -74,23 +74,28 @@ async function startWebPushMock(
   };
 }
 
-function respondWith(status: number) {
+function createStatusResponder(status: number) {
   return (response: ServerResponse) => response.writeHead(status).end();
 }
 
 describe('createWebPushSender', () => {
-  it('delivers a payload that the device can decrypt', async () => {
-    const { sender, message, requests } = await startWebPushMock(respondWith(201));
+  it('reports 201 as delivered', async () => {
+    const { sender, message } = await startWebPushMock(createStatusResponder(201));
 
-    const result = await sender.sendPush(message);
+    expect(await sender.sendPush(message)).toBe('delivered');
+  });
+
+  it('sends a payload that the device can decrypt', async () => {
+    const { sender, message, requests } = await startWebPushMock(createStatusResponder(201));
+
+    await sender.sendPush(message);
 
     const { id, title, body, data } = message;
-    expect(result).toBe('delivered');
     expect(requests[0]?.payload).toEqual({ id, title, body, data });
   });
 
   it('sends the VAPID key, high urgency and a TTL', async () => {
-    const { sender, message, requests } = await startWebPushMock(respondWith(201));
+    const { sender, message, requests } = await startWebPushMock(createStatusResponder(201));
 
     await sender.sendPush(message);
 
@@ -99,38 +104,44 @@ describe('createWebPushSender', () => {
   });
 
   it.each([404, 410])('reports %i as unregistered', async status => {
-    const { sender, message } = await startWebPushMock(respondWith(status));
+    const { sender, message } = await startWebPushMock(createStatusResponder(status));
 
     expect(await sender.sendPush(message)).toBe('unregistered');
   });
 
-  it('throws the status of an outage', async () => {
-    const { sender, message } = await startWebPushMock(respondWith(503));
+  it('throws with the status of a 503 response', async () => {
+    const { sender, message } = await startWebPushMock(createStatusResponder(503));
 
     await expect(sender.sendPush(message)).rejects.toThrow('status 503');
   });
 
   it.each([
     ['never starts', () => undefined],
-    ['is cut off', (response: ServerResponse) => response.write('x', () => response.socket?.end())],
+    [
+      'is truncated',
+      (response: ServerResponse) => response.write('x', () => response.socket?.end()),
+    ],
   ])('times out when the response %s', async (_description, respond) => {
     const { sender, message } = await startWebPushMock(respond, 300);
 
     await expect(sender.sendPush(message)).rejects.toThrow('timeout');
   });
 
-  it.each(['🏑', '\u0001'])('keeps oversized text of %j within 4,096 bytes', async character => {
-    const { sender, message, requests } = await startWebPushMock(respondWith(201));
-    const longText = character.repeat(5_000);
+  it.each(['🏑', '\u0001'])(
+    'truncates oversized text of %j to a payload of at most 4,096 bytes',
+    async character => {
+      const { sender, message, requests } = await startWebPushMock(createStatusResponder(201));
+      const longText = character.repeat(5_000);
 
-    await sender.sendPush({ ...message, title: longText, body: longText });
+      await sender.sendPush({ ...message, title: longText, body: longText });
 
-    expect(requests[0]?.byteCount).toBeLessThanOrEqual(4_096);
-  });
+      expect(requests[0]?.byteCount).toBeLessThanOrEqual(4_096);
+    },
+  );
 
   it('rejects an endpoint on another origin without a request', async () => {
-    const { sender } = await startWebPushMock(respondWith(201));
-    const { message, requests } = await startWebPushMock(respondWith(201));
+    const { sender } = await startWebPushMock(createStatusResponder(201));
+    const { message, requests } = await startWebPushMock(createStatusResponder(201));
 
     const result = await sender.sendPush(message);
 
@@ -138,20 +149,20 @@ describe('createWebPushSender', () => {
   });
 
   it('rejects an HTTP endpoint on the allowed host', async () => {
-    const { sender, message } = await startWebPushMock(respondWith(201));
+    const { sender, message } = await startWebPushMock(createStatusResponder(201));
     const token = message.token.replace('https:', 'http:');
 
     expect(await sender.sendPush({ ...message, token })).toBe('rejected');
   });
 
   it('rejects a loopback endpoint by default', async () => {
-    const { message } = await startWebPushMock(respondWith(201));
+    const { message } = await startWebPushMock(createStatusResponder(201));
 
     expect(await createWebPushSender(variables).sendPush(message)).toBe('rejected');
   });
 
   it.each(['plain token', 'null', '{}'])('rejects the malformed token %s', async token => {
-    const { sender, message } = await startWebPushMock(respondWith(201));
+    const { sender, message } = await startWebPushMock(createStatusResponder(201));
 
     expect(await sender.sendPush({ ...message, token })).toBe('rejected');
   });

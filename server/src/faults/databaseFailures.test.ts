@@ -20,19 +20,34 @@ async function startProxiedInstance() {
   return { proxy, request };
 }
 
-describe('when PostgreSQL drops its connections in the middle of writes', () => {
-  it('keeps the acknowledged writes, applies no part of the others, and accepts their retry', async () => {
+describe('when PostgreSQL closes its connections during writes', () => {
+  async function disconnectDuringWrites() {
     const { proxy, request } = await startProxiedInstance();
-
     const writes = await interruptWrites(server, request, () => proxy.setMode('down'));
+    return { proxy, request, writes };
+  }
+
+  it('returns 503 for the interrupted writes', async () => {
+    const { writes } = await disconnectDuringWrites();
 
     expect(writes.statuses).toEqual([503, 503, 503]);
+  });
+
+  it('stores the rows of only the acknowledged writes', async () => {
+    const { writes } = await disconnectDuringWrites();
+
     expect(await writes.countTrainings()).toEqual({
       acknowledged: completeCounts,
       interrupted: [0, 0, 0],
     });
+  });
+
+  it('stores each write once when all are retried', async () => {
+    const { proxy, request, writes } = await disconnectDuringWrites();
     proxy.setMode('forwarding');
+
     await writes.retryWrites(request);
+
     expect(await writes.countTrainings()).toEqual({
       acknowledged: completeCounts,
       interrupted: completeCounts,
@@ -40,13 +55,14 @@ describe('when PostgreSQL drops its connections in the middle of writes', () => 
   });
 });
 
-describe.each(['down', 'hanging'] as const)('while PostgreSQL is %s', mode => {
-  // The timeout is below that of a query in a transaction, which a new request must not wait for.
-  it('answers 503, and accepts the same session afterwards', { timeout: 25_000 }, async () => {
+describe.each(['down', 'unresponsive'] as const)('while PostgreSQL is %s', mode => {
+  // Below `queryTimeoutMs`, because a new request must fail within `firstQueryTimeoutMs`.
+  const timeout = 25_000;
+
+  async function sendRequestsDuringOutage() {
     const { proxy, request } = await startProxiedInstance();
     const as = await createMember(await createClub(server));
     await request('getMe', { as });
-
     proxy.setMode(mode);
     const responses = await Promise.all([
       request('getHome', { as }),
@@ -56,10 +72,20 @@ describe.each(['down', 'hanging'] as const)('while PostgreSQL is %s', mode => {
       request('getHealth', {}),
     ]);
     proxy.setMode('forwarding');
+    return { request, as, responses };
+  }
+
+  it('returns 503 for reads and writes', { timeout }, async () => {
+    const { responses } = await sendRequestsDuringOutage();
 
     expect(responses).toMatchObject(
       responses.map(() => ({ status: 503, body: { code: 'unavailable' } })),
     );
+  });
+
+  it('returns the unmodified member to the same session after recovery', { timeout }, async () => {
+    const { request, as } = await sendRequestsDuringOutage();
+
     expect(await request('getMe', { as })).toMatchObject({
       status: 200,
       body: { contactHidden: false },
@@ -68,12 +94,12 @@ describe.each(['down', 'hanging'] as const)('while PostgreSQL is %s', mode => {
 });
 
 describe('after a query has timed out in a transaction', () => {
-  it('commits the next write, and nothing of that transaction', async () => {
+  it('commits the next write without the rows of that transaction', async () => {
     const { clock } = server;
     const db = createDatabase(server.databaseUrl, { queryTimeoutMs: 1_000 });
     onTestFinished(() => db.destroy());
-    await server.db.transaction().execute(async blocker => {
-      await sql`lock table members`.execute(blocker);
+    await server.db.transaction().execute(async lockingTransaction => {
+      await sql`lock table members`.execute(lockingTransaction);
       const blockedWrite = db
         .transaction()
         .execute(async transaction =>

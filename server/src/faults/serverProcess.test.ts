@@ -21,7 +21,7 @@ async function startProcessWithSmtp(smtpOptions?: Parameters<typeof startSmtpSer
   };
 }
 
-async function createMemberAddress() {
+async function createMemberEmail() {
   const email = createEmailAddress();
   await createMember(await createClub(server), { email });
   return email;
@@ -31,21 +31,30 @@ function waitUntilPortIsClosed(request: TestServer['request']) {
   return vi.waitFor(() => expect(request('getHealth', {})).rejects.toThrow(), waitTimeoutMs);
 }
 
-describe('SIGKILL in the middle of writes', () => {
-  it('keeps the acknowledged writes, applies no part of the others, and lets them be retried', async () => {
+describe('SIGKILL during writes', () => {
+  async function killProcessDuringWrites() {
     const { request, sendSignal, exit } = await startProcessWithSmtp();
-
-    const writes = await interruptWrites(server, request, () => {
+    return interruptWrites(server, request, () => {
       sendSignal('SIGKILL');
       return exit;
     });
+  }
+
+  it('stores no rows of the writes that got no response', async () => {
+    const writes = await killProcessDuringWrites();
 
     expect(writes.statuses).toEqual([undefined, undefined, undefined]);
     expect(await writes.countTrainings()).toEqual({
       acknowledged: completeCounts,
       interrupted: [0, 0, 0],
     });
+  });
+
+  it('stores each write once when all are retried on another instance', async () => {
+    const writes = await killProcessDuringWrites();
+
     await writes.retryWrites(server.request);
+
     expect(await writes.countTrainings()).toEqual({
       acknowledged: completeCounts,
       interrupted: completeCounts,
@@ -54,38 +63,47 @@ describe('SIGKILL in the middle of writes', () => {
 });
 
 describe('SIGTERM', () => {
-  it('finishes the running requests and the pending mail, and then exits', async () => {
-    const onConnect = vi.fn<(session: unknown, accept: () => void) => void>();
-    const { request, sendSignal, exit, messages } = await startProcessWithSmtp({ onConnect });
-    await request('requestCode', { body: { email: await createMemberAddress() } });
+  it('completes the running requests before it exits', async () => {
+    const { request, sendSignal, exit } = await startProcessWithSmtp();
 
     const writes = await interruptWrites(server, request, () => {
       sendSignal('SIGTERM');
       return waitUntilPortIsClosed(request);
     });
-    const [, acceptConnection] = await vi.waitUntil(() => onConnect.mock.lastCall, waitTimeoutMs);
-    acceptConnection();
 
     expect(writes.statuses).toEqual([200, 200, 200]);
+    expect(await exit).toMatchObject({ exitCode: 0 });
+  });
+
+  it('delivers the pending mail before it exits', async () => {
+    const onConnect = vi.fn<(session: unknown, accept: () => void) => void>();
+    const { request, sendSignal, exit, messages } = await startProcessWithSmtp({ onConnect });
+    await request('requestCode', { body: { email: await createMemberEmail() } });
+    const [, acceptConnection] = await vi.waitUntil(() => onConnect.mock.lastCall, waitTimeoutMs);
+
+    sendSignal('SIGTERM');
+    await waitUntilPortIsClosed(request);
+    acceptConnection();
+
     expect(await exit).toMatchObject({ exitCode: 0 });
     expect(messages).toHaveLength(1);
   });
 });
 
 describe('with failing services', () => {
-  it('serves requests while SMTP and the feed hang or are down', async () => {
+  it('serves requests while SMTP and the feed are unresponsive or down', async () => {
     const proxy = await startTcpProxy((await startSmtpServer()).url);
     const { request } = await startServerProcess({
       DATABASE_URL: server.databaseUrl,
       SMTP_URL: proxy.url,
       NATIONAL_NEWS_FEED_URL: proxy.url.replace('smtp:', 'http:'),
     });
-    // More than the pool has connections, so that holding one for each would block the others.
-    const emails = await Promise.all(Array.from({ length: 15 }, createMemberAddress));
-    proxy.setMode('hanging');
+    // Exceeds the pool size, so that a connection held during each delivery would exhaust the pool.
+    const emails = await Promise.all(Array.from({ length: 15 }, createMemberEmail));
+    proxy.setMode('unresponsive');
 
     const feedRequest = request('listNationalNews', {});
-    for (const mode of ['hanging', 'down'] as const) {
+    for (const mode of ['unresponsive', 'down'] as const) {
       proxy.setMode(mode);
       const responses = await Promise.all(
         emails.map(email => request('requestCode', { body: { email } })),
@@ -98,8 +116,8 @@ describe('with failing services', () => {
   });
 
   it('logs no token, code or contact detail', async () => {
-    const [email, refusedEmail, phone] = [
-      await createMemberAddress(),
+    const [email, rejectedEmail, phone] = [
+      await createMemberEmail(),
       createEmailAddress(),
       '+31612345678',
     ];
@@ -118,11 +136,11 @@ describe('with failing services', () => {
     await request('updateMe', { as, body: { phone } });
     await request('listMembers', { as, query: { search: 'Bakker' } });
     await request('registerDevice', { as, body: { platform: 'ios', token: deviceToken } });
-    await request('requestEmailChange', { as, body: { email: refusedEmail } });
+    await request('requestEmailChange', { as, body: { email: rejectedEmail } });
     sendSignal('SIGTERM');
 
     const { output } = await exit;
-    const secrets = [as.token, deviceToken, email, refusedEmail, phone, 'Bakker'];
+    const secrets = [as.token, deviceToken, email, rejectedEmail, phone, 'Bakker'];
     expect(output).toMatch(/\/auth\/verify.*Sending a code by e-mail failed/s);
     expect(secrets.filter(secret => output.includes(secret))).toEqual([]);
     expect(output).not.toMatch(new RegExp(`\\b${code}\\b`));

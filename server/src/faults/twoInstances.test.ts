@@ -23,7 +23,7 @@ beforeAll(async () => {
   return otherInstance.stop;
 });
 
-/** Spreads concurrent requests over both instances, and counts those that were not rate-limited. */
+/** Distributes concurrent requests over both instances, and counts the statuses other than 429. */
 async function countAcceptedRequests(
   requestCount: number,
   send: (instance: TestServer) => Promise<{ status: number }>,
@@ -37,7 +37,7 @@ async function countAcceptedRequests(
 }
 
 describe('instances that share a database', () => {
-  it('apply each migration once when they start together', async () => {
+  it('apply each migration once when they start concurrently', async () => {
     const database = await createTemporaryDatabase();
     onTestFinished(database.drop);
     const db = createDatabase(database.url);
@@ -49,7 +49,7 @@ describe('instances that share a database', () => {
     expect(rows).toEqual(Object.keys(migrationScripts).map(name => ({ name })));
   });
 
-  it('share the five attempts of a code', async () => {
+  it('share the limit of 5 verification attempts per code', async () => {
     const email = createEmailAddress();
     const headers = { 'x-forwarded-for': '192.0.2.1' };
     await server.request('requestCode', { headers, body: { email } });
@@ -62,7 +62,7 @@ describe('instances that share a database', () => {
     expect(acceptedCount).toBe(5);
   });
 
-  it('share the ten codes an hour of an e-mail address', async () => {
+  it('share the limit of 10 codes per hour and e-mail address', async () => {
     const input = {
       headers: { 'x-forwarded-for': '192.0.2.2' },
       body: { email: createEmailAddress() },
@@ -87,7 +87,7 @@ describe('instances that share a database', () => {
     listRequestFields(routeName).some(({ path }) => path.join('.') === 'body.id'),
   );
 
-  it.each(createRouteNames)('answer a doubled and a retried %s with one row', async routeName => {
+  it.each(createRouteNames)('create one row for concurrent and retried %s', async routeName => {
     const request = await createSampleRequest(server, await createSampleClub(server), routeName);
 
     const responses = await Promise.all(
