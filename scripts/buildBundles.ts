@@ -21,7 +21,7 @@ function getHermesCompilerPath(): string {
   return resolvePackageFile('hermes-compiler', `hermesc/${executable}`);
 }
 
-function runCommand(executable: string, commandArguments: string[]): void {
+function runExecutable(executable: string, commandArguments: string[]): void {
   execFileSync(executable, commandArguments, { cwd: projectDirectory, stdio: 'inherit' });
 }
 
@@ -45,7 +45,7 @@ function buildBundle(platform: string): string {
   const bytecodePath = path.join(outputDirectory, `${platform}.hbc`);
   const sourceMapPath = `${bundlePath}.map`;
 
-  runCommand(process.execPath, [
+  runExecutable(process.execPath, [
     resolvePackageFile('react-native', 'cli.js'),
     'bundle',
     '--entry-file=index.js',
@@ -56,7 +56,7 @@ function buildBundle(platform: string): string {
     `--sourcemap-output=${sourceMapPath}`,
   ]);
   assertNoDevModules(sourceMapPath);
-  runCommand(getHermesCompilerPath(), [
+  runExecutable(getHermesCompilerPath(), [
     '-w',
     '-O',
     '-emit-binary',

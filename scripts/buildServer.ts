@@ -23,7 +23,7 @@ const manifest = {
   version: serverManifest.version,
   private: true,
   type: 'module',
-  // Without `exec`, a shell stays between npm and the server and does not pass SIGTERM on.
+  // Without `exec`, the server's parent is a shell, which does not forward SIGTERM.
   scripts: { 'server:start': 'exec node main.js', 'club:create': 'node createClubCommand.js' },
   dependencies,
   overrides: { 'light-my-request': rootManifest.overrides['light-my-request'] },

@@ -49,7 +49,10 @@ export function extractLockfile(
       const targetPath = sourcePath.slice(sourcePath.indexOf('node_modules/'));
       const entry = lockfile.packages[sourcePath];
       if (!entry || packages[targetPath] === entry) continue;
-      if (targetPath in packages) throw new Error(`Two versions resolve to ${targetPath}`);
+      if (targetPath in packages)
+        throw new Error(
+          `Versions ${packages[targetPath]?.version} and ${entry.version} both resolve to ${targetPath}`,
+        );
       packages[targetPath] = entry;
       addDependencies(sourcePath, entry);
     }

@@ -12,12 +12,12 @@ export interface DemoClub {
   now: Date;
   random: Random;
   clubId: string;
-  /** Returns the id of the team, member or location with this name; the same on every call. */
+  /** Returns the memoized id of the team, member or location called `name`. */
   getId: (name: string) => string;
 }
 
-/** Returns `time` (HH:mm) in the club's zone, `dayOffset` days from today. */
-export function getLocalTime({ now }: DemoClub, dayOffset: number, time: string): Date {
+/** Returns the instant of `time` (HH:mm) in the club's zone, `dayOffset` days from today. */
+export function getLocalInstant({ now }: DemoClub, dayOffset: number, time: string): Date {
   const day = moment.tz(now, demoTimeZone).add(dayOffset, 'days').format('YYYY-MM-DD');
   return moment.tz(`${day}T${time}`, demoTimeZone).toDate();
 }

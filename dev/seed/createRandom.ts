@@ -14,7 +14,7 @@ export function createRandom(seed: number): Random {
   }
   function pickItem<Item>(items: readonly Item[]): Item {
     const item = items[pickInteger(items.length)];
-    if (item === undefined) throw new Error('items must not be empty');
+    if (item === undefined) throw new Error(`Cannot pick an item: items.length=${items.length}`);
     return item;
   }
   return { pickInteger, pickItem };

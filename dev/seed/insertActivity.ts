@@ -4,7 +4,7 @@ import type { Activities } from '@server/db/tables';
 
 import type { DemoClub } from './DemoClub';
 
-/** Inserts an activity at the named locations, and returns its id. */
+/** Inserts an activity at `locationNames`, and returns its id. */
 export async function insertActivity(
   { db, clubId, getId }: DemoClub,
   values: Omit<Insertable<Activities>, 'clubId'>,

@@ -1,6 +1,6 @@
 import { playerRoles, type AttendanceState } from '@stickside/contract';
 
-import { getLocalTime, type DemoClub } from './DemoClub';
+import { getLocalInstant, type DemoClub } from './DemoClub';
 
 const stateDistribution: AttendanceState[] = [
   ...Array<AttendanceState>(7).fill('present'),
@@ -9,7 +9,7 @@ const stateDistribution: AttendanceState[] = [
   'unknown',
 ];
 
-/** Gives most players an answer for the past two weeks and the coming ten days. */
+/** Inserts about 80% of the players' answers, from 14 days before today to 10 days after. */
 export async function seedAttendance(demo: DemoClub): Promise<void> {
   const { db, clubId, random, now } = demo;
   const participations = await db
@@ -19,8 +19,8 @@ export async function seedAttendance(demo: DemoClub): Promise<void> {
     .select(['activities.id as activityId', 'localDate', 'memberId', 'teamRoles.teamId'])
     .where('activities.clubId', '=', clubId)
     .where('role', 'in', playerRoles)
-    .where('startsAt', '>', getLocalTime(demo, -14, '00:00'))
-    .where('startsAt', '<', getLocalTime(demo, 10, '00:00'))
+    .where('startsAt', '>', getLocalInstant(demo, -14, '00:00'))
+    .where('startsAt', '<', getLocalInstant(demo, 10, '00:00'))
     .orderBy('members.name')
     .orderBy('startsAt')
     .execute();

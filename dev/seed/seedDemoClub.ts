@@ -9,7 +9,7 @@ import { seedAttendance } from './seedAttendance';
 import { seedContracts } from './seedContracts';
 import { seedDuties } from './seedDuties';
 import { seedEvents } from './seedEvents';
-import { homeGroundAddress, seedLocations } from './seedLocations';
+import { homeLocationAddress, seedLocations } from './seedLocations';
 import { seedMatches } from './seedMatches';
 import { seedMembers } from './seedMembers';
 import { seedMessages } from './seedMessages';
@@ -25,7 +25,7 @@ async function seedClubAndTeams({ db, clubId, getId }: DemoClub): Promise<void> 
       id: clubId,
       name: 'HC Duinrand',
       shortName: 'Duinrand',
-      address: homeGroundAddress,
+      address: homeLocationAddress,
       privacyPolicyUrl: 'https://example.org/privacy',
       hasChatModule: true,
       hasHoursModule: true,

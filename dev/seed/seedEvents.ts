@@ -1,4 +1,4 @@
-import { getDaysUntilWeekday, getLocalTime, type DemoClub } from './DemoClub';
+import { getDaysUntilWeekday, getLocalInstant, type DemoClub } from './DemoClub';
 import { insertActivity } from './insertActivity';
 
 export async function seedEvents(demo: DemoClub): Promise<void> {
@@ -12,8 +12,8 @@ export async function seedEvents(demo: DemoClub): Promise<void> {
       description:
         'We start with shoot-outs against the parents, then eat together. Tell us about allergies.',
       invitesParents: true,
-      startsAt: getLocalTime(demo, saturdayOffset, '18:00'),
-      endsAt: getLocalTime(demo, saturdayOffset, '20:30'),
+      startsAt: getLocalInstant(demo, saturdayOffset, '18:00'),
+      endsAt: getLocalInstant(demo, saturdayOffset, '20:30'),
     },
     ['Pitch 1', 'Clubhouse', 'Terrace'],
   );
@@ -24,8 +24,8 @@ export async function seedEvents(demo: DemoClub): Promise<void> {
       teamId: demo.getId('Heren 2'),
       title: 'Team weekend',
       description: 'Two nights by the sea. Bring a sleeping bag and your stick.',
-      startsAt: getLocalTime(demo, saturdayOffset + 13, '17:00'),
-      endsAt: getLocalTime(demo, saturdayOffset + 15, '10:00'),
+      startsAt: getLocalInstant(demo, saturdayOffset + 13, '17:00'),
+      endsAt: getLocalInstant(demo, saturdayOffset + 15, '10:00'),
     },
     ['Strandpaviljoen Noord'],
   );

@@ -1,12 +1,12 @@
 import type { DemoClub } from './DemoClub';
 import { opponentClubNames } from './demoTeams';
 
-export const homeGroundAddress = 'Duinweg 12, Duinrand';
+export const homeLocationAddress = 'Duinweg 12, Duinrand';
 
 const locations = [
   {
     name: 'Sportpark Duinrand',
-    address: homeGroundAddress,
+    address: homeLocationAddress,
     subLocationNames: ['Pitch 1', 'Pitch 2', 'Pitch 3', 'Clubhouse', 'Changing room 5'],
   },
   {

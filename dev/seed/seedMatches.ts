@@ -1,12 +1,12 @@
-import { addMinutes, getDaysUntilWeekday, getLocalTime, type DemoClub } from './DemoClub';
+import { addMinutes, getDaysUntilWeekday, getLocalInstant, type DemoClub } from './DemoClub';
 import { demoTeams, getOpponentName, opponentClubNames, type DemoTeam } from './demoTeams';
 import { insertActivity } from './insertActivity';
 
 const playedRoundCount = 10;
-const comingRoundCount = 10;
+const upcomingRoundCount = 10;
 const firstRoundWithoutTime = 7;
 
-/** Returns the id of a team's match. Round 0 is the coming weekend; played rounds are negative. */
+/** `round` is 0 for the upcoming weekend, and negative for played rounds. */
 export function getMatchId({ getId }: DemoClub, teamName: string, round: number): string {
   return getId(`${teamName} round ${round}`);
 }
@@ -21,10 +21,10 @@ async function seedMatch(demo: DemoClub, team: DemoTeam, round: number): Promise
   const teamIndex = demoTeams.indexOf(team);
   const dayOffset = getDaysUntilWeekday(demo, team.isYouth ? 6 : 7) + round * 7;
   const isTimeKnown = round < firstRoundWithoutTime;
-  const startsAt = getLocalTime(demo, dayOffset, isTimeKnown ? team.matchTime : '12:00');
+  const startsAt = getLocalInstant(demo, dayOffset, isTimeKnown ? team.matchTime : '12:00');
   const endsAt = isTimeKnown
     ? addMinutes(startsAt, 90)
-    : getLocalTime(demo, dayOffset + 1, '00:00');
+    : getLocalInstant(demo, dayOffset + 1, '00:00');
   const opponentIndex = (round + playedRoundCount + teamIndex + 3) % opponentClubNames.length;
   const opponentClubName = String(opponentClubNames[opponentIndex]);
   const isHome = (round + Math.floor(teamIndex / 3)) % 2 === 0;
@@ -60,8 +60,8 @@ async function seedMatch(demo: DemoClub, team: DemoTeam, round: number): Promise
     .execute();
 }
 
-/** MO14-1 and MO14-2 meet each other in `round`. */
-async function seedIntraClubMatch(demo: DemoClub, round: number): Promise<void> {
+/** Replaces the matches of MO14-1 and MO14-2 in `round` with one match between them. */
+async function seedInternalMatch(demo: DemoClub, round: number): Promise<void> {
   const { db, getId } = demo;
   await db
     .deleteFrom('activities')
@@ -76,12 +76,12 @@ async function seedIntraClubMatch(demo: DemoClub, round: number): Promise<void> 
 
 export async function seedMatches(demo: DemoClub): Promise<void> {
   for (const team of demoTeams) {
-    for (let round = -playedRoundCount; round < comingRoundCount; round += 1) {
+    for (let round = -playedRoundCount; round < upcomingRoundCount; round += 1) {
       await seedMatch(demo, team, round);
     }
   }
-  await seedIntraClubMatch(demo, -4);
-  await seedIntraClubMatch(demo, 2);
+  await seedInternalMatch(demo, -4);
+  await seedInternalMatch(demo, 2);
   await demo.db
     .updateTable('activities')
     .set({

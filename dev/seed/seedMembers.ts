@@ -64,13 +64,13 @@ function generateMemberships(random: Random): Membership[] {
     usedNames.add(name);
     return name;
   }
-  const isFilled = (team: DemoTeam, role: TeamRole): boolean =>
+  const isRoleAssigned = (team: DemoTeam, role: TeamRole): boolean =>
     role !== 'player' &&
     namedMemberships.some(row => row.teamName === team.name && row.role === role);
 
   return demoTeams.flatMap(team =>
     listRequiredRoles(team)
-      .filter(role => !isFilled(team, role))
+      .filter(role => !isRoleAssigned(team, role))
       .map((role, index) => {
         const lastName = random.pickItem(lastNames);
         const hasParent = team.isYouth && role === 'player' && index % 3 === 0;

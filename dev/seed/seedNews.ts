@@ -2,7 +2,7 @@ import { storeFile } from '@server/modules/files/storeFile';
 import type { FilePurpose } from '@stickside/contract';
 
 import { buildPdf } from './buildPdf';
-import { addMinutes, getLocalTime, type DemoClub } from './DemoClub';
+import { addMinutes, getLocalInstant, type DemoClub } from './DemoClub';
 import { demoDocuments } from './demoDocuments';
 import { demoNews, type DemoNewsItem } from './demoNews';
 import { renderScene } from './drawings/scenes';
@@ -73,7 +73,7 @@ async function seedNewsItem(demo: DemoClub, item: DemoNewsItem): Promise<void> {
       body: paragraphs.join('\n\n'),
       imageFileId: image && (await seedFile(demo, 'newsImage', `${image}.png`, renderScene(image))),
       publishedAt:
-        ageDays === 0 ? addMinutes(demo.now, -20) : getLocalTime(demo, -ageDays, '18:15'),
+        ageDays === 0 ? addMinutes(demo.now, -20) : getLocalInstant(demo, -ageDays, '18:15'),
       pushSent: true,
     })
     .execute();

@@ -90,7 +90,7 @@ async function seedPoule(demo: DemoClub, name: string, teamNames: string[]): Pro
   await replaceStandingRows(db, { clubId, pouleId }, rows);
 }
 
-/** Gives each team but the under-10s a poule whose table agrees with its league results. */
+/** Inserts the poules of `teamNamesByPouleName`, with standings from their league results. */
 export async function seedStandings(demo: DemoClub): Promise<void> {
   for (const [name, teamNames] of Object.entries(teamNamesByPouleName)) {
     await seedPoule(demo, name, teamNames);

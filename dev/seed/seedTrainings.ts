@@ -1,6 +1,6 @@
 import { trainerRoles } from '@stickside/contract';
 
-import { addMinutes, getDaysUntilWeekday, getLocalTime, type DemoClub } from './DemoClub';
+import { addMinutes, getDaysUntilWeekday, getLocalInstant, type DemoClub } from './DemoClub';
 import { demoTeams } from './demoTeams';
 import { insertActivity } from './insertActivity';
 
@@ -23,10 +23,10 @@ async function assignTrainers({ db, clubId }: DemoClub): Promise<void> {
 export async function seedTrainings(demo: DemoClub): Promise<void> {
   const { getId } = demo;
   for (const [teamIndex, team] of demoTeams.entries()) {
-    for (let week = -10; week < 12; week += 1) {
-      const dayOffset = getDaysUntilWeekday(demo, team.trainingWeekday) + week * 7;
-      const startsAt = getLocalTime(demo, dayOffset, team.trainingTime);
-      const isCancelled = team.name === 'Heren 2' && week === 0;
+    for (let weekOffset = -10; weekOffset < 12; weekOffset += 1) {
+      const dayOffset = getDaysUntilWeekday(demo, team.trainingWeekday) + weekOffset * 7;
+      const startsAt = getLocalInstant(demo, dayOffset, team.trainingTime);
+      const isCancelled = team.name === 'Heren 2' && weekOffset === 0;
       await insertActivity(
         demo,
         {

@@ -12,7 +12,7 @@ import { selectDevFeed } from './selectDevFeed';
 import { startLocalServer, type LocalServer } from './startLocalServer';
 
 const variablesSchema = z.object({
-  // The dev server shows sign-in codes, so only loopback reaches it unless HOST is set.
+  // The dev server exposes sign-in codes, so it binds to loopback unless HOST is set.
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
   NATIONAL_NEWS_FEED_URL: z.url().optional(),

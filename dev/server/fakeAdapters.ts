@@ -26,7 +26,7 @@ export class FakeMailer implements Mailer {
 
 export class FakePushSender implements PushSender {
   readonly sentMessages: PushMessage[] = [];
-  /** Tokens whose delivery does not succeed, with the result to report. */
+  /** The result of `sendPush` for each token whose delivery fails. */
   readonly failuresByToken = new Map<string, PushResult>();
 
   sendPush(message: PushMessage): Promise<PushResult> {
@@ -37,7 +37,7 @@ export class FakePushSender implements PushSender {
 }
 
 export class FakeFeedReader implements FeedReader {
-  /** What the next read resolves with, or rejects with when it is an error. */
+  /** The value that `readFeed` resolves with, or the error that it rejects with. */
   result: FeedItem[] | Promise<FeedItem[]> | Error = [];
   readCount = 0;
 

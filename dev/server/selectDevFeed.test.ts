@@ -4,7 +4,7 @@ import { FakeClock } from '../FakeClock';
 import { selectDevFeed } from './selectDevFeed';
 
 describe('selectDevFeed', () => {
-  it('dates the fake items from the clock', async () => {
+  it('sets publishedAt of the newest fake item to clock.now()', async () => {
     const clock = new FakeClock();
     const { feedUrl, feedReader } = selectDevFeed(clock);
 

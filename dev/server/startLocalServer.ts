@@ -52,9 +52,9 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
   const pushSender = new FakePushSender();
   const config = { ...localConfig, ...options.config };
   const server = await buildServer({ config, db, clock, mailer, pushSender, feedReader });
-  const hidden = { schema: { hide: true } };
-  server.get('/dev/mail', hidden, () => ({ items: mailer.sentMail }));
-  server.get('/dev/push', hidden, () => ({ items: pushSender.sentMessages }));
+  const undocumentedRoute = { schema: { hide: true } };
+  server.get('/dev/mail', undocumentedRoute, () => ({ items: mailer.sentMail }));
+  server.get('/dev/push', undocumentedRoute, () => ({ items: pushSender.sentMessages }));
   const url = await server.listen({ host, port });
   const jobDependencies = { clock, pushSender, log: server.log };
   const worker = options.hasWorker ? startWorker(databaseUrl, jobDependencies) : undefined;

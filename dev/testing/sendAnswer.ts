@@ -6,7 +6,7 @@ import type { TestResponse, TestServer } from './TestServer';
 
 type AnswerOptions = Partial<RouteInput<'setAttendance'>['body']> & { as?: TestMember };
 
-/** Sends `PUT /attendance` for `member`: as that member and "present", unless `options` differ. */
+/** Sends `PUT /attendance` for `member`. `as` defaults to `member`, and `state` to `present`. */
 export function sendAnswer(
   server: Pick<TestServer, 'request'>,
   activity: Pick<TestActivity, 'id' | 'type'>,

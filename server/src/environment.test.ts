@@ -25,7 +25,7 @@ describe('readEnvironment', () => {
     expect(environment.TRUSTED_PROXIES).toEqual(['::1', '10.0.0.0/8']);
   });
 
-  it('names TRUSTED_PROXIES when it holds a host name', () => {
+  it('throws for a host name in TRUSTED_PROXIES', () => {
     const variables = { ...requiredVariables, TRUSTED_PROXIES: 'proxy' };
 
     expect(() => readEnvironment(variables)).toThrow('TRUSTED_PROXIES');
@@ -35,7 +35,7 @@ describe('readEnvironment', () => {
     expect(() => readEnvironment({ ...requiredVariables, [name]: undefined })).toThrow(name);
   });
 
-  it('names a variable with an invalid value', () => {
+  it('throws with the name and the constraint of an invalid variable', () => {
     expect(() => readEnvironment({ ...requiredVariables, PORT: 'http' })).toThrow(
       'PORT: must be an integer from 1 to 65535',
     );
@@ -45,7 +45,7 @@ describe('readEnvironment', () => {
     expect(readEnvironment(allVariables)).toMatchObject({ apns, vapid });
   });
 
-  it('needs no push variables', () => {
+  it('leaves apns and vapid undefined when their variables are unset', () => {
     expect(readEnvironment(requiredVariables)).toMatchObject({ apns: undefined, vapid: undefined });
   });
 
@@ -55,7 +55,7 @@ describe('readEnvironment', () => {
     ['VAPID_PRIVATE_KEY', undefined],
     ['VAPID_PUBLIC_KEY', 'short'],
     ['VAPID_SUBJECT', 'app@example.org'],
-  ])('refuses a push configuration whose %s is %s', (name, value) => {
+  ])('rejects a push configuration whose %s is %s', (name, value) => {
     expect(() => readEnvironment({ ...allVariables, [name]: value })).toThrow(`${name}: must be`);
   });
 

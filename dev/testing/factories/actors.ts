@@ -3,11 +3,11 @@ import type { TeamRole } from '@stickside/contract';
 import { createClub, createTeam, type TestTeam } from './clubs';
 import { createMember, createParent, createTeamMember, type TestMember } from './members';
 
-/** How a member relates to a team: by a role in it, or from outside. */
+/** A member's relation to a team: a `TeamRole`, or a relation without a role in the team. */
 export type ActorType =
   TeamRole | 'playerParent' | 'clubMember' | 'admin' | 'otherTeamCoach' | 'otherClubAdmin';
 
-/** Creates the caller of a row in a permission test. */
+/** Creates a member with the relation `actorType` to `team`, as the caller in a permission test. */
 export async function createActor(team: TestTeam, actorType: ActorType): Promise<TestMember> {
   switch (actorType) {
     case 'playerParent':

@@ -4,7 +4,7 @@ import type { Database } from '@server/db/database';
 import type { Clubs, Locations, Teams } from '@server/db/tables';
 import type { Clock } from '@server/dependencies';
 
-/** A club's row, with what the other factories need to add rows to it. */
+/** A club's row, with the `db` and `clock` that the other factories use. */
 export interface TestClub extends Selectable<Clubs> {
   db: Database;
   clock: Clock;

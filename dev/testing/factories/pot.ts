@@ -34,7 +34,7 @@ export async function createPotTeam(
   };
 }
 
-/** Creates one beer of 150 cents, unless `overrides` says otherwise. */
+/** The entry defaults to one beer of 150 cents. */
 export function createPotEntry(
   team: TestTeam,
   member: TestMember,

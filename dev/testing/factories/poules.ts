@@ -21,7 +21,7 @@ export async function createPoule(
   return poule;
 }
 
-/** Returns a row whose `played` and `points` follow from its results. */
+/** Returns a row whose `played` and `points` are derived from `won`, `drawn` and `lost`. */
 export function buildStandingRow(
   teamName: string,
   overrides: Partial<UnrankedRow> = {},
@@ -31,7 +31,7 @@ export function buildStandingRow(
   return { teamName, teamId: null, played, points: calculatePoints(row), ...row };
 }
 
-/** Creates a poule in which `team` plays, with `rows` as its table. */
+/** Creates a poule in which `team` plays, with `rows` as its standings. */
 export async function createStandings(
   team: TestTeam,
   rows: UnrankedRow[],

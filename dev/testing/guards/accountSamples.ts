@@ -15,7 +15,7 @@ type AccountRoutes = typeof accountRoutes &
 
 export function buildAccountSamples({ ids, fileIds, members }: SampleClub): Samples<AccountRoutes> {
   const email = members.player.email ?? '';
-  const newAddress = { email: createEmailAddress() };
+  const emailChangeBody = { email: createEmailAddress() };
   const club = { clubId: ids.club };
   return {
     getHealth: {},
@@ -28,10 +28,10 @@ export function buildAccountSamples({ ids, fileIds, members }: SampleClub): Samp
 
     getMe: {},
     updateMe: { body: { photoFileId: fileIds.memberPhoto } },
-    requestEmailChange: { body: newAddress },
+    requestEmailChange: { body: emailChangeBody },
     async confirmEmailChange({ request, mailer }) {
-      await request('requestEmailChange', { as: members.player, body: newAddress });
-      return { body: { ...newAddress, code: mailer.getLatestCode(newAddress.email) } };
+      await request('requestEmailChange', { as: members.player, body: emailChangeBody });
+      return { body: { ...emailChangeBody, code: mailer.getLatestCode(emailChangeBody.email) } };
     },
     deleteMe: {},
     getAccountDeletionPage: {},

@@ -68,7 +68,7 @@ export interface SampleClub {
 
 type Sample<Name extends RouteName> = RouteInput<Name> & Pick<RequestOptions, 'file'>;
 
-/** Valid input for each route, with every id field filled. A function prepares what it needs. */
+/** Valid input for each route, with every id field set. A function creates its preconditions. */
 export type Samples<RouteGroup> = {
   [Name in keyof RouteGroup & RouteName]:
     Sample<Name> | ((server: TestServer) => Promise<Sample<Name>>);

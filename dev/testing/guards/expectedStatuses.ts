@@ -11,8 +11,8 @@ export const actorNames = [
 export type ActorName = (typeof actorNames)[number];
 type Statuses = Record<ActorName, number>;
 
-/** Also stands for the 204 of a route without a response. */
-export const success = 200;
+/** Also represents 204, for a route without a response body. */
+export const successStatus = 200;
 
 /** `statuses` is in the order of `actorNames`. */
 function defineStatuses(...statuses: number[]): Statuses {
@@ -179,7 +179,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
 
   // The code is bound to the player, who requested it.
   confirmEmailChange: defineStatuses(401, 422, 200, 422, 422, 422),
-  // Each admin is their club's last.
+  // Each admin is the only admin of their club.
   deleteMe: defineStatuses(401, 200, 200, 200, 409, 409),
   // The player wrote the message.
   reportMessage: defineStatuses(401, 403, 422, 200, 403, 404),

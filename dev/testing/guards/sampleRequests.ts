@@ -13,13 +13,13 @@ import { buildActivitySamples } from './activitySamples';
 import { buildClubSamples } from './clubSamples';
 import { buildContentSamples } from './contentSamples';
 import type { SampleClub, Samples } from './createSampleClub';
-import { expectedStatuses, success } from './expectedStatuses';
+import { expectedStatuses, successStatus } from './expectedStatuses';
 
 export type SampleRequest = RequestParts & RequestOptions;
 
 export const routeNames = Object.keys(routes) as RouteName[];
 
-/** Returns a valid request about the rows of `club`, from a member who may send it. */
+/** Returns a valid request for the rows of `club`, with the session of an authorized member. */
 export async function createSampleRequest(
   server: TestServer,
   club: SampleClub,
@@ -35,7 +35,7 @@ export async function createSampleRequest(
   const sample = samples[routeName];
   const input = typeof sample === 'function' ? await sample(server) : sample;
   const actorName = (['staff', 'player'] as const).find(
-    name => expectedStatuses[routeName][name] === success,
+    name => expectedStatuses[routeName][name] === successStatus,
   );
   return { ...(input as SampleRequest), as: { token: club.members[actorName ?? 'admin'].token } };
 }
@@ -55,7 +55,7 @@ interface RawContent {
   path?: string;
 }
 
-/** Sends `request` with content that no well-behaved client would encode. */
+/** Sends `request` with `contentType`, `body` and `path` as given, without encoding them. */
 export async function sendRawRequest(
   server: TestServer,
   routeName: RouteName,

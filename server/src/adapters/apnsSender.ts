@@ -4,7 +4,7 @@ import type { Clock, PushMessage, PushResult, PushSender } from '../dependencies
 import type { ApnsVariables } from '../environment';
 import { pushTimeoutMs, pushTtlSeconds, truncatePushText } from './pushLimits';
 
-/** A token becomes part of the request path, so nothing but hexadecimal is sent. */
+/** A token becomes part of the request path, so it must be hexadecimal. */
 const tokenPattern = /^[\da-f]+$/i;
 
 const tokenRejectionReasons = ['BadDeviceToken', 'DeviceTokenNotForTopic'];
@@ -29,7 +29,7 @@ function classifyFailure({ status, response, error }: ResponseFailure): PushResu
   if (status === 410) return 'unregistered';
   const reason = response?.reason ?? String(error);
   if (tokenRejectionReasons.includes(reason)) return 'rejected';
-  throw new Error(`The APNs request failed: ${reason}`);
+  throw new Error(`The APNs request failed with status ${status ?? 'none'}: ${reason}`);
 }
 
 export async function createApnsSender(

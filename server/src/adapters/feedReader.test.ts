@@ -65,7 +65,7 @@ describe('createFeedReader', () => {
     ['windows-1252', 'ISO-8859-1'],
     ['windows-1252', 'UTF-8'],
     ['utf-16', 'UTF-16'],
-  ])('keeps the accents of %s that is declared as %s', async (encoding, declaredEncoding) => {
+  ])('decodes %s that is declared as %s', async (encoding, declaredEncoding) => {
     const title = 'België’s één € 5';
     const xml = `<?xml version="1.0" encoding="${declaredEncoding}"?>${buildRss(buildItem(title))}`;
 
@@ -97,7 +97,7 @@ describe('createFeedReader', () => {
     await expect(read).rejects.toThrow('status 503');
   });
 
-  it('rejects a response that never ends', async () => {
+  it('times out when the response body does not end', async () => {
     const read = readLoopbackFeed((_request, response) => response.write('<rss>'), 100);
 
     await expect(read).rejects.toMatchObject({ name: 'TimeoutError' });

@@ -11,13 +11,13 @@ async function readLimitedBody(body: AsyncIterable<Uint8Array>): Promise<Buffer>
   let byteCount = 0;
   for await (const chunk of body) {
     byteCount += chunk.length;
-    if (byteCount > maxFeedBytes) throw new Error(`The feed exceeds ${maxFeedBytes} bytes`);
+    if (byteCount > maxFeedBytes) throw new Error(`The feed exceeds maxFeedBytes=${maxFeedBytes}`);
     chunks.push(chunk);
   }
   return Buffer.concat(chunks);
 }
 
-/** Feeds often declare the wrong encoding, so the bytes alone decide whether it is UTF-8. */
+/** Feeds often declare the wrong encoding, so valid UTF-8 in `bytes` overrides the declaration. */
 async function detectEncoding(bytes: Buffer, contentType: string): Promise<string> {
   if (isUtf8(bytes)) return 'utf-8';
   const { default: chardet } = await import('chardet');
@@ -40,13 +40,14 @@ export function createFeedReader(timeoutMs = defaultTimeoutMs): FeedReader {
       const response = await fetch(feedUrl, { signal: AbortSignal.timeout(timeoutMs) });
       if (!response.ok || !response.body) {
         await response.body?.cancel();
-        throw new Error(`The feed answered with status ${response.status}`);
+        throw new Error(`The feed request failed with status ${response.status}`);
       }
       const bytes = await readLimitedBody(response.body);
       const feedText = await decodeFeed(bytes, response.headers.get('content-type') ?? '');
       const items = await parseFeedItems(feedText, response.url);
-      // The parser is lenient, so a damaged feed can parse as an empty one.
-      if (items.length === 0) throw new Error('The feed has no item with a title and a link');
+      // The parser is lenient, so a corrupt feed can parse as an empty one.
+      if (items.length === 0)
+        throw new Error(`The feed of ${bytes.length} bytes has no item with a title and a link`);
       return items;
     },
   };

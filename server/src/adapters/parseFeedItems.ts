@@ -72,7 +72,7 @@ function parseInstant(dateText = ''): string | null {
   return Number.isNaN(date.getTime()) ? null : date.toISOString();
 }
 
-/** Returns the entries that have a title and an http(s) link. Throws when `feedText` is no feed. */
+/** Returns the entries that have a title and an http(s) link. Throws on an unknown format. */
 export async function parseFeedItems(feedText: string, baseUrl: string): Promise<FeedItem[]> {
   const entries = await parseEntries(feedText);
   return entries.flatMap(entry => {

@@ -2,7 +2,7 @@ import type { PushMessage } from '../dependencies';
 
 export const pushTimeoutMs = 10_000;
 
-/** How long a platform keeps a push for a phone that is offline. */
+/** The time for which a push service stores a message for an offline device. */
 export const pushTtlSeconds = 24 * 60 * 60;
 
 // A code point takes at most 6 bytes of JSON, which keeps a payload under both platforms' 4 KB.

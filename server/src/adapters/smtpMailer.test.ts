@@ -23,7 +23,7 @@ describe('createSmtpMailer', () => {
     );
   });
 
-  it('rejects when the server refuses the recipient', async () => {
+  it('rejects when the SMTP server returns an error for the recipient', async () => {
     const { url } = await startSmtpServer({
       onRcptTo: (_address, _session, respond) => respond(new Error('Mailbox unavailable')),
     });

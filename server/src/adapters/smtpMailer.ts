@@ -7,7 +7,7 @@ import type { Mailer } from '../dependencies';
 const drainTimeoutMs = 5_000;
 
 interface SmtpMailer extends Mailer {
-  /** Waits for the mail that is being sent, which outlives the request that caused it. */
+  /** Waits up to `drainTimeoutMs` for pending deliveries, which continue after the response. */
   drain: () => Promise<void>;
 }
 

@@ -14,7 +14,7 @@ const subscriptionSchema = z.object({
 });
 
 interface WebPushConnection {
-  /** A client supplies the endpoint, so the sender contacts this origin and no other. */
+  /** A client supplies the endpoint, so the sender rejects every other origin. */
   allowedOrigin?: string;
   agent?: Agent;
   timeoutMs?: number;
@@ -29,7 +29,7 @@ function parseSubscription(token: string, allowedOrigin: string): PushSubscripti
   }
 }
 
-/** web-push's own timeout covers an idle socket, but not a response that is cut off. */
+/** web-push's own timeout covers an idle socket, but not a truncated response. */
 async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
   await setTimeout(timeoutMs, undefined, { ref: false });
   throw new Error(`The Web Push request exceeded its timeout of ${timeoutMs} ms`);

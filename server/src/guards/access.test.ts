@@ -10,7 +10,7 @@ import {
 import {
   actorNames,
   expectedStatuses,
-  success,
+  successStatus,
   type ActorName,
 } from '@dev/testing/guards/expectedStatuses';
 import { readTableVersions } from '@dev/testing/guards/requestOutcomes';
@@ -19,7 +19,7 @@ import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { routes } from '@stickside/contract';
 
 const server = setUpTestServer();
-/** Serves the reads and the refused writes, which change nothing. */
+/** Shared by GET requests and rejected writes, which modify no rows. */
 let sharedClub: SampleClub;
 
 beforeAll(async () => {
@@ -33,17 +33,21 @@ async function createCredentials({ ids, members }: SampleClub, actorName: ActorN
   return { as: await createAdmin(otherClubTeam.club) };
 }
 
-it('has an access rule and expected statuses for every route', () => {
+it('declares one of the four access rules for every route', () => {
   const accessRules = new Set(routeNames.map(routeName => routes[routeName].access));
 
   expect(accessRules).toEqual(new Set(['public', 'club', 'member', 'admin']));
+});
+
+it('has expected statuses for every route', () => {
   expect(Object.keys(expectedStatuses).sort()).toEqual(routeNames.toSorted());
 });
 
 describe.each(routeNames)('%s', routeName => {
-  const isAllowed = (actorName: ActorName) => expectedStatuses[routeName][actorName] === success;
+  const isAllowed = (actorName: ActorName) =>
+    expectedStatuses[routeName][actorName] === successStatus;
 
-  it('serves those who may use it', async () => {
+  it('returns 200 or 204 to each authorized actor', async () => {
     for (const actorName of actorNames.filter(isAllowed)) {
       const club = routes[routeName].method === 'GET' ? sharedClub : await createSampleClub(server);
       const request = await createSampleRequest(server, club, routeName);
@@ -55,15 +59,15 @@ describe.each(routeNames)('%s', routeName => {
     }
   });
 
-  it('refuses everyone else, and changes nothing', async () => {
-    const refusedNames = actorNames.filter(actorName => !isAllowed(actorName));
+  it('returns the expected error to each unauthorized actor without a write', async () => {
+    const deniedActorNames = actorNames.filter(actorName => !isAllowed(actorName));
     const request = await createSampleRequest(server, sharedClub, routeName);
     const credentials = await Promise.all(
-      refusedNames.map(name => createCredentials(sharedClub, name)),
+      deniedActorNames.map(name => createCredentials(sharedClub, name)),
     );
     const tableVersions = await readTableVersions(server.db);
 
-    for (const [index, actorName] of refusedNames.entries()) {
+    for (const [index, actorName] of deniedActorNames.entries()) {
       const { status } = await sendRequest(server, routeName, {
         ...request,
         ...credentials[index],

@@ -9,7 +9,7 @@ import {
   replaceField,
   type RequestField,
 } from '@dev/testing/guards/requestFields';
-import { findResponseFault } from '@dev/testing/guards/requestOutcomes';
+import { describeInvalidResponse } from '@dev/testing/guards/requestOutcomes';
 import { createSampleRequest, routeNames, sendRequest } from '@dev/testing/guards/sampleRequests';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { routes } from '@stickside/contract';
@@ -55,7 +55,7 @@ function listExtremeValues({
   return extremeValuesByFormat[format] ?? [...extremeTexts, '\ufdfa'.repeat(maxLength)];
 }
 
-/** A URL holds only text, without lone surrogates. */
+/** Serializes `value` and replaces lone surrogates, which `encodeURIComponent` rejects. */
 function convertToUrlText(value: unknown) {
   return Buffer.from(typeof value === 'string' ? value : JSON.stringify(value)).toString();
 }
@@ -65,44 +65,48 @@ describe('a valid request with one field changed', () => {
     .map(routeName => ({ routeName, fields: listRequestFields(routeName) }))
     .filter(({ fields }) => fields.length > 0);
 
-  it.each(routesWithFields)('is served or refused by $routeName', async ({ routeName, fields }) => {
-    const club = routes[routeName].method === 'GET' ? readOnlyClub : await createSampleClub(server);
-    const sample = await createSampleRequest(server, club, routeName);
-    const examples = fields.flatMap(field =>
-      [null, ...listExtremeValues(field)].map((value): [RequestField['path'], unknown] => [
-        field.path,
-        value,
-      ]),
-    );
-    const anyPath = fc.constantFrom(...fields.map(({ path }) => path));
+  it.each(routesWithFields)(
+    'gets a success or a 4xx error from $routeName',
+    async ({ routeName, fields }) => {
+      const club =
+        routes[routeName].method === 'GET' ? readOnlyClub : await createSampleClub(server);
+      const sample = await createSampleRequest(server, club, routeName);
+      const examples = fields.flatMap(field =>
+        [null, ...listExtremeValues(field)].map((value): [RequestField['path'], unknown] => [
+          field.path,
+          value,
+        ]),
+      );
+      const anyPath = fc.constantFrom(...fields.map(({ path }) => path));
 
-    await fc.assert(
-      fc.asyncProperty(anyPath, anyValue, async (path, value) => {
-        // With a repeated id, a create would be a retry and ignore its other fields.
-        const request = sample.body ? replaceField(sample, ['body', 'id'], randomUUID()) : sample;
-        const fieldValue = path[0] === 'body' ? value : convertToUrlText(value);
+      await fc.assert(
+        fc.asyncProperty(anyPath, anyValue, async (path, value) => {
+          // With a repeated id, a create would be a retry and ignore its other fields.
+          const request = sample.body ? replaceField(sample, ['body', 'id'], randomUUID()) : sample;
+          const fieldValue = path[0] === 'body' ? value : convertToUrlText(value);
 
-        const response = await sendRequest(
-          server,
-          routeName,
-          replaceField(request, path, fieldValue),
-        );
+          const response = await sendRequest(
+            server,
+            routeName,
+            replaceField(request, path, fieldValue),
+          );
 
-        expect(findResponseFault(response)).toBeUndefined();
-      }),
-      {
-        seed: seed + routeNames.indexOf(routeName),
-        examples,
-        numRuns: examples.length + randomRunCount,
-        endOnFailure: true,
-      },
-    );
-  });
+          expect(describeInvalidResponse(response)).toBeUndefined();
+        }),
+        {
+          seed: seed + routeNames.indexOf(routeName),
+          examples,
+          numRuns: examples.length + randomRunCount,
+          endOnFailure: true,
+        },
+      );
+    },
+  );
 });
 
 describe('a valid upload with a changed name and changed bytes', () => {
   it.each(routeNames.filter(name => 'maxUploadBytes' in routes[name]))(
-    'is served or refused by %s',
+    'gets a success or a 4xx error from %s',
     async routeName => {
       const sample = await createSampleRequest(server, await createSampleClub(server), routeName);
       const bytes = Buffer.from(sample.file?.content ?? '');
@@ -125,7 +129,7 @@ describe('a valid upload with a changed name and changed bytes', () => {
               file: { name, content },
             });
 
-            expect(findResponseFault(response)).toBeUndefined();
+            expect(describeInvalidResponse(response)).toBeUndefined();
           },
         ),
         { seed, numRuns: 3 * randomRunCount },

@@ -16,8 +16,8 @@ beforeAll(async () => {
   club = await createSampleClub(server);
 });
 
-describe('input past a limit', () => {
-  it('is refused in every string and array of a body', async () => {
+describe('input that exceeds a limit', () => {
+  it('gets a field error for every string and array of a body', async () => {
     for (const routeName of routeNames) {
       const sample = await createSampleRequest(server, club, routeName);
       for (const { path, type } of listRequestFields(routeName)) {
@@ -33,7 +33,7 @@ describe('input past a limit', () => {
     }
   });
 
-  it('is refused as a whole when a body has a huge number of values', async () => {
+  it('gets 413 without field errors when a body has 300,000 values', async () => {
     const ids = Array.from({ length: 300_000 }, () => '');
 
     const { status, bytes } = await server.request('cancelActivities', {
@@ -49,7 +49,7 @@ describe('input past a limit', () => {
     ['/news', 'application/json'],
     ['/files?purpose=logo', 'multipart/form-data; boundary=x'],
     ['/imports/members', 'multipart/form-data; boundary=x'],
-  ])('is refused by %s before the body has arrived', async (path, contentType) => {
+  ])('gets 413 from %s before the body is sent', async (path, contentType) => {
     const headers = {
       authorization: `Bearer ${club.members.admin.token}`,
       'content-type': contentType,
@@ -64,7 +64,7 @@ describe('input past a limit', () => {
     expect(response.statusCode).toBe(413);
   });
 
-  it('is refused in a URL', async () => {
+  it('gets 431 for a URL of 20,000 characters', async () => {
     const query = { search: 'a'.repeat(20_000) };
 
     const response = await server.request('listMembers', { as: club.members.admin, query });
@@ -72,7 +72,7 @@ describe('input past a limit', () => {
     expect(response.status).toBe(431);
   });
 
-  it("is refused for a match's tasks, also when they arrive together", async () => {
+  it('gets 422 for the task above maxTaskCount among concurrent requests', async () => {
     const { ids, members } = await createSampleClub(server);
     const request = { as: members.staff, params: { id: ids.match }, body: { title: 'Driver' } };
 

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 
 import { createSampleClub } from '@dev/testing/guards/createSampleClub';
 import { listRequestFields } from '@dev/testing/guards/requestFields';
-import { findResponseFault } from '@dev/testing/guards/requestOutcomes';
+import { describeInvalidResponse } from '@dev/testing/guards/requestOutcomes';
 import {
   createSampleRequest,
   routeNames,
@@ -12,28 +12,31 @@ import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { buildRequestPath, routes, type RequestParts, type RouteName } from '@stickside/contract';
 
 const server = setUpTestServer();
-const json = 'application/json';
-const multipart = 'multipart/form-data; boundary=x';
+const jsonType = 'application/json';
+const multipartType = 'multipart/form-data; boundary=x';
 const partHeader = '--x\r\nContent-Disposition: form-data; name="file"';
 
 const malformedJson = [
-  { contentType: json, body: '{"name":' },
-  { contentType: json, body: `${'['.repeat(20_000)}${']'.repeat(20_000)}` },
-  { contentType: json, body: '{"__proto__":{"isAdmin":true}}' },
-  { contentType: json, body: '1e999' },
-  { contentType: json, body: Buffer.from([0xff, 0xfe, 0]) },
+  { contentType: jsonType, body: '{"name":' },
+  { contentType: jsonType, body: `${'['.repeat(20_000)}${']'.repeat(20_000)}` },
+  { contentType: jsonType, body: '{"__proto__":{"isAdmin":true}}' },
+  { contentType: jsonType, body: '1e999' },
+  { contentType: jsonType, body: Buffer.from([0xff, 0xfe, 0]) },
   { contentType: 'application/xml', body: '<name/>' },
 ];
 
 const malformedUploads = [
   {},
-  { contentType: json, body: '{}' },
+  { contentType: jsonType, body: '{}' },
   { contentType: 'multipart/form-data', body: 'no boundary' },
-  { contentType: multipart, body: '' },
-  { contentType: multipart, body: partHeader },
-  { contentType: multipart, body: `${partHeader}\r\n\r\nnot a file\r\n--x--` },
-  { contentType: multipart, body: `${partHeader}; filename="a.csv"\r\n\r\ntruncated` },
-  { contentType: multipart, body: `${partHeader}; filename*=utf-8''%ED%A0%00\r\n\r\n\r\n--x--` },
+  { contentType: multipartType, body: '' },
+  { contentType: multipartType, body: partHeader },
+  { contentType: multipartType, body: `${partHeader}\r\n\r\nnot a file\r\n--x--` },
+  { contentType: multipartType, body: `${partHeader}; filename="a.csv"\r\n\r\ntruncated` },
+  {
+    contentType: multipartType,
+    body: `${partHeader}; filename*=utf-8''%ED%A0%00\r\n\r\n\r\n--x--`,
+  },
 ];
 
 function listMalformedContents(routeName: RouteName, { params }: RequestParts) {
@@ -55,7 +58,7 @@ function listMalformedContents(routeName: RouteName, { params }: RequestParts) {
 }
 
 describe('a malformed URL, JSON body or upload', () => {
-  it('is refused in the error format by every route', async () => {
+  it('gets a 4xx error with code and message from every route', async () => {
     const club = await createSampleClub(server);
 
     for (const routeName of routeNames) {
@@ -65,7 +68,7 @@ describe('a malformed URL, JSON body or upload', () => {
 
         const description = `${routeName} ${JSON.stringify(content).slice(0, 150)}`;
         expect(response.status, description).toBeGreaterThanOrEqual(400);
-        expect(findResponseFault(response), description).toBeUndefined();
+        expect(describeInvalidResponse(response), description).toBeUndefined();
       }
     }
   });
@@ -73,13 +76,13 @@ describe('a malformed URL, JSON body or upload', () => {
 
 describe.each([
   ['no body', {}],
-  ['a JSON content type and an empty body', { contentType: json, body: '' }],
+  ['a JSON content type and an empty body', { contentType: jsonType, body: '' }],
   [
     'a form content type and an empty body',
     { contentType: 'application/x-www-form-urlencoded', body: '' },
   ],
 ])('a request with %s', (_description, content) => {
-  it('is served by the routes that need no body', async () => {
+  it('gets 200 or 204 from routes without a required body', async () => {
     const club = await createSampleClub(server);
     const orderedRouteNames = [
       'acceptTask',

@@ -16,7 +16,7 @@ beforeAll(async () => {
   otherClub = await createSampleClub(server);
 });
 
-/** These routes have no session, and so no club of the caller. */
+/** These routes ignore the session, so their queries are not scoped to a club. */
 const publicRouteStatuses: Partial<Record<RouteName, number>> = {
   getClub: 200,
   getPdfViewer: 200,
@@ -33,11 +33,11 @@ const idFields = routeNames.flatMap(routeName =>
 
 describe("another club's id", () => {
   it.each(idFields)(
-    'in $fieldName of $routeName changes nothing',
+    'in $fieldName of $routeName modifies no rows',
     async ({ routeName, path, fieldName }) => {
-      const isClientMadeId = fieldName === 'body.id';
+      const isClientGeneratedId = fieldName === 'body.id';
       const otherRequest = await createSampleRequest(server, otherClub, routeName);
-      if (isClientMadeId) await sendRequest(server, routeName, otherRequest);
+      if (isClientGeneratedId) await sendRequest(server, routeName, otherRequest);
       const otherId = getFieldValue(otherRequest, path);
       let request = replaceField(
         await createSampleRequest(server, ownClub, routeName),
@@ -51,13 +51,13 @@ describe("another club's id", () => {
 
       const { status } = await sendRequest(server, routeName, request);
 
-      expect(otherId, 'The sample request must fill this field').toBeTypeOf('string');
-      expect(status).toBe(publicRouteStatuses[routeName] ?? (isClientMadeId ? 409 : 404));
+      expect(otherId, `The sample of ${routeName} must set ${fieldName}`).toBeTypeOf('string');
+      expect(status).toBe(publicRouteStatuses[routeName] ?? (isClientGeneratedId ? 409 : 404));
       expect(await readTableVersions(server.db)).toEqual(tableVersions);
     },
   );
 
-  it('as a favourite or as clubId gives a member nothing of that club', async () => {
+  it('in teamIds or clubId of getHome returns no data of that club to a member', async () => {
     const { body } = await server.request('getHome', {
       as: ownClub.members.admin,
       asGuestOf: { id: otherClub.ids.club },

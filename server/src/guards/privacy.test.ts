@@ -48,12 +48,12 @@ async function findRoutesExposing(texts: string[], as?: { token: string }) {
 }
 
 describe('hidden contact details', () => {
-  it('reach the member themselves', async () => {
+  it('are returned to their owner', async () => {
     expect(await findRoutesExposing(hiddenContact, club.members.player)).toContain('getMember');
   });
 
   it.each(['teammate', 'staff', 'parent', 'admin'] as const)(
-    'never reach the %s',
+    'are in no response to the %s',
     async memberName => {
       expect(await findRoutesExposing(hiddenContact, club.members[memberName])).toEqual([]);
     },
@@ -61,17 +61,20 @@ describe('hidden contact details', () => {
 });
 
 describe('names, contact details and match codes', () => {
-  it('never reach a guest', async () => {
+  it('are in no response to a guest', async () => {
     expect(await findRoutesExposing([...hiddenContact, ...namesAndCodes])).toEqual([]);
   });
 
-  it.each([false, true])("never reach another club's member (isAdmin: %s)", async isAdmin => {
-    const otherClubMember = await createMember(await createClub(server, allModules), { isAdmin });
+  it.each([false, true])(
+    "are in no response to another club's member (isAdmin: %s)",
+    async isAdmin => {
+      const otherClubMember = await createMember(await createClub(server, allModules), { isAdmin });
 
-    expect(await findRoutesExposing([...hiddenContact, ...namesAndCodes], otherClubMember)).toEqual(
-      [],
-    );
-  });
+      expect(
+        await findRoutesExposing([...hiddenContact, ...namesAndCodes], otherClubMember),
+      ).toEqual([]);
+    },
+  );
 });
 
 describe('a match code', () => {
@@ -80,9 +83,12 @@ describe('a match code', () => {
     ['team', 'otherTeamPlayer', []],
     ['referee', 'admin', ['getMatch']],
     ['referee', 'staff', []],
-  ] as const)('of the %s reaches the %s through %j', async (owner, memberName, expectedNames) => {
-    expect(await findRoutesExposing([sampleMatchCodes[owner]], club.members[memberName])).toEqual(
-      expectedNames,
-    );
-  });
+  ] as const)(
+    'of the %s is returned to the %s by the routes %j',
+    async (owner, memberName, expectedNames) => {
+      expect(await findRoutesExposing([sampleMatchCodes[owner]], club.members[memberName])).toEqual(
+        expectedNames,
+      );
+    },
+  );
 });

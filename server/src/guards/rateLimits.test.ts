@@ -27,7 +27,7 @@ async function sendForwardedRequests(
 }
 
 describe('behind a trusted proxy', () => {
-  it("limits one client's requests, and not the next client's", async () => {
+  it('applies requestsPerMinutePerIp to each client address separately', async () => {
     const addresses = [...Array.from({ length: 5 }, () => '192.0.2.1'), '192.0.2.2'];
 
     expect(await sendForwardedRequests(server, 'getHealth', addresses)).toEqual([
@@ -68,9 +68,9 @@ describe('behind an untrusted proxy', () => {
 });
 
 describe('the default limits', () => {
-  it('let 400 people behind one address each sign in and send 20 requests a minute', () => {
-    const personCount = 400;
-    // The code request, a mistyped code, the right one, and the choice among a family's members.
+  it('allow a sign-in and 20 requests a minute for each of 400 users on one IP address', () => {
+    const userCount = 400;
+    // The code request, an incorrect code, the correct code, and the choice of a member.
     const requestsPerSignIn = 4;
 
     const environment = readEnvironment({
@@ -80,9 +80,9 @@ describe('the default limits', () => {
       MAIL_FROM: 'app@example.org',
     });
 
-    expect(environment.REQUESTS_PER_MINUTE_PER_IP).toBeGreaterThanOrEqual(personCount * 20);
+    expect(environment.REQUESTS_PER_MINUTE_PER_IP).toBeGreaterThanOrEqual(userCount * 20);
     expect(environment.SIGN_IN_REQUESTS_PER_HOUR_PER_IP).toBeGreaterThanOrEqual(
-      personCount * requestsPerSignIn,
+      userCount * requestsPerSignIn,
     );
   });
 });

@@ -17,12 +17,12 @@ describe('parseDecimal', () => {
     [',25', 0.25],
     ['3,', 3],
     ['-2,5', -2.5],
-  ])('reads "%s" as %d', (text, expectedNumber) => {
+  ])('parses "%s" as %d', (text, expectedNumber) => {
     expect(parseDecimal(text)).toBe(expectedNumber);
   });
 
   it.each(['', ' ', ',', '-', 'abc', '1e3', '0x10', '1,2,3', '1 5', '1:30', 'Infinity'])(
-    'refuses "%s"',
+    'rejects "%s"',
     text => {
       expect(parseDecimal(text)).toBeUndefined();
     },
@@ -37,20 +37,24 @@ describe('parseAmountCents', () => {
     ['10', 1000],
     ['1.15', 115],
     ['-4,35', -435],
-  ])('reads "%s" as %d cents', (text, expectedCents) => {
+  ])('parses "%s" as %d cents', (text, expectedCents) => {
     expect(parseAmountCents(text)).toBe(expectedCents);
   });
 
-  it.each(['1.000', '1,000', '1.000,50'])('refuses the thousands separator in "%s"', text => {
+  it.each(['1.000', '1,000', '1.000,50'])('rejects the thousands separator in "%s"', text => {
     expect(parseAmountCents(text)).toBeUndefined();
   });
 
-  it('reads every amount without a rounding error', () => {
-    const property = fc.property(fc.nat(100_000_000), fc.constantFrom(',', '.'), (cents, mark) => {
-      const text = `${Math.floor(cents / 100)}${mark}${String(cents % 100).padStart(2, '0')}`;
+  it('parses every amount without a rounding error', () => {
+    const property = fc.property(
+      fc.nat(100_000_000),
+      fc.constantFrom(',', '.'),
+      (cents, separator) => {
+        const text = `${Math.floor(cents / 100)}${separator}${String(cents % 100).padStart(2, '0')}`;
 
-      expect(parseAmountCents(text)).toBe(cents);
-    });
+        expect(parseAmountCents(text)).toBe(cents);
+      },
+    );
 
     fc.assert(property, { seed: 1, numRuns: 1000 });
   });
@@ -65,7 +69,7 @@ describe('the text schemas', () => {
     ['0', 'tooSmall:0.01', amountSchema],
     ['100,01', 'tooLarge:100', amountSchema],
     ['1:30', 'invalidNumber', decimalTextSchema],
-  ])('refuse "%s" with %s', (text, expectedCode, schema) => {
+  ])('reject "%s" with %s', (text, expectedCode, schema) => {
     const { error } = schema.safeParse(text, { error: getValidationCode });
 
     expect(error?.issues[0]?.message).toBe(expectedCode);

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 
 /**
- * Who reaches a route's handler. The handler checks the rights that depend on the row.
+ * The callers that pass authorization. The handler checks the permissions that depend on a row.
  * - `public`: anyone; no club is selected.
  * - `club`: a member, or a guest who sends `?clubId=`.
  * - `member`: a signed-in member.
@@ -16,14 +16,14 @@ export interface RouteDefinition {
   path: string;
   summary: string;
   access: AccessRule;
-  /** The route answers 404 while the caller's club has this module switched off. */
+  /** The route returns 404 while this module is disabled in the caller's club. */
   module?: ModuleName;
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodType;
   /** The request is multipart, with one field `file` of at most this size. */
   maxUploadBytes?: number;
-  /** The JSON response. A route with neither this nor `responseMediaType` answers 204. */
+  /** The JSON response. A route with neither this nor `responseMediaType` returns 204. */
   response?: z.ZodType;
   /** The media type of a response that is not JSON. */
   responseMediaType?: string;
@@ -41,12 +41,12 @@ type RequiredPart<Route> = {
   [Part in keyof Route & RequestPart]: object extends z.input<Route[Part]> ? never : Part;
 }[keyof Route & RequestPart];
 
-/** What a client sends. A part without required fields can be omitted. */
+/** The request as a client sends it. A part without required fields can be omitted. */
 export type RequestInput<Route> = { [Part in RequiredPart<Route>]: z.input<Route[Part]> } & {
   [Part in keyof Route & RequestPart]?: z.input<Route[Part]>;
 };
 
-/** What a handler receives after validation. */
+/** The request after validation, as a handler receives it. */
 export type ParsedRequest<Route> = { [Part in keyof Route & RequestPart]: z.output<Route[Part]> };
 
 export type ResponseBody<Route> = Route extends { response: infer Schema }

@@ -1,6 +1,6 @@
 const naturalCollator = new Intl.Collator('nl', { numeric: true, sensitivity: 'base' });
 
-/** Orders names as people do: "Heren 2" before "Heren 10", ignoring case and accents. */
+/** Compares in natural sort order: "Heren 2" before "Heren 10", ignoring case and accents. */
 export function compareNames(first: string, second: string): number {
   return naturalCollator.compare(first, second);
 }

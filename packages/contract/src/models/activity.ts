@@ -19,7 +19,7 @@ const activityLocationSchema = z.object({
   id: idSchema,
   name: z.string(),
   address: z.string().nullable(),
-  /** Where Navigate leads: the first sub-location with coordinates, else the location itself. */
+  /** The navigation target: the first sub-location with coordinates, else the location itself. */
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   subLocations: z.array(z.object({ id: idSchema, name: z.string() })),
@@ -44,7 +44,7 @@ export const activitySummarySchema = z.object({
   startsAt: instantSchema,
   endsAt: instantSchema,
   isTimeKnown: z.boolean(),
-  /** The club's team; the caller's side when two of them meet; null when neither is the club's. */
+  /** The club's team; the caller's side in an internal match; null when neither is the club's. */
   team: teamReferenceSchema.nullable(),
   locations: z.array(activityLocationSchema),
   cancelReason: z.string().optional(),
@@ -69,7 +69,7 @@ const dutySchema = z.object({
 });
 export type Duty = z.infer<typeof dutySchema>;
 
-/** An activity with what it means for the caller and their children. */
+/** An activity with the duties and answers of the caller and their children. */
 export const agendaItemSchema = activitySummarySchema.extend({
   /** Equal to `id`, under the name that the attendance routes use. */
   itemId: idSchema,
@@ -85,7 +85,7 @@ export const agendaItemSchema = activitySummarySchema.extend({
 });
 export type AgendaItem = z.infer<typeof agendaItemSchema>;
 
-/** What the details of a match, a training and an event have in common. */
+/** The fields shared by the details of a match, a training and an event. */
 export const activityDetailSchema = agendaItemSchema.extend({
   locationIds: z.array(idSchema),
   /** The attendance list of `team`. Omitted when the caller may not read it. */
@@ -95,7 +95,7 @@ export const activityDetailSchema = agendaItemSchema.extend({
   canCancel: z.boolean(),
   /** Whether the caller may send a reminder now. */
   canRemind: z.boolean(),
-  /** For staff: the last reminder, for as long as it prevents another. */
+  /** For staff: the time of the last reminder, while it blocks the next one. */
   remindedAt: instantSchema.optional(),
 });
 export type ActivityDetail = z.infer<typeof activityDetailSchema>;

@@ -6,7 +6,7 @@ import { teamRoleSchema } from './team';
 export const attendanceStateSchema = z.enum(['unknown', 'present', 'absent']);
 export type AttendanceState = z.infer<typeof attendanceStateSchema>;
 
-/** Counts players, substitutes and invited parents. Staff are left out. */
+/** Counts players, substitutes and invited parents. Excludes staff. */
 export const attendanceCountsSchema = z.object({
   present: z.int(),
   absent: z.int(),

@@ -6,8 +6,8 @@ export const devicePlatformSchema = z.enum(['ios', 'android']);
 export type DevicePlatform = z.infer<typeof devicePlatformSchema>;
 
 /**
- * A notification's `data`: what a tap opens. `id` is the team's for `conversation`, and the club's
- * for `agenda`, which stands for a change to several activities.
+ * A notification's `data`: the screen to open. `id` is the team's for `conversation`, and the
+ * club's for `agenda`, which represents a change to several activities.
  */
 export const notificationTargetSchema = z.object({
   type: z.enum(['news', 'match', 'training', 'event', 'conversation', 'agenda']),
@@ -15,7 +15,7 @@ export const notificationTargetSchema = z.object({
 });
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;
 
-/** Whether each kind of notification is switched on. */
+/** Whether each kind of notification is enabled. */
 export const notificationSettingsSchema = z.object({
   news: z.boolean(),
   activityChange: z.boolean(),

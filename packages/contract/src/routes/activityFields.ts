@@ -4,7 +4,7 @@ import { allowBlank, createTextSchema, idSchema, instantSchema } from '../core/f
 
 const dayMs = 24 * 60 * 60 * 1000;
 
-/** At most `maxCount` ids. A repeated id counts once. */
+/** At most `maxCount` ids. Duplicates are removed. */
 export function createIdListSchema(maxCount: number): z.ZodArray<typeof idSchema> {
   return z
     .array(idSchema)
@@ -18,10 +18,10 @@ export const cancelActivityBodySchema = z.object({
   reason: allowBlank(createTextSchema(140)).optional(),
 });
 
-/** Selects the side when two of the club's teams meet. Defaults to the caller's side. */
+/** Selects the side of an internal match. Defaults to the caller's side. */
 export const sideSelectionSchema = z.object({ teamId: idSchema.optional() });
 
-/** A refinement that refuses an `endsAt` at or before `startsAt`, when both are present. */
+/** A refinement that rejects an `endsAt` at or before `startsAt`, when both are present. */
 export function checkTimeOrder(
   { startsAt, endsAt }: { startsAt?: string; endsAt?: string },
   context: z.RefinementCtx,
@@ -46,7 +46,7 @@ export function createInstantRangeSchema(
   });
 }
 
-/** What a member is already doing at an overlapping time. */
+/** A member's participation in another activity that overlaps in time. */
 export const clashSchema = z.object({
   type: z.enum(['plays', 'trains', 'referees']),
   startsAt: instantSchema,

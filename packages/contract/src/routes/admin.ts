@@ -35,21 +35,21 @@ const dependentKindSchema = z.enum([
   'messages',
   'contracts',
   'subLocations',
-  /** Activities that stay and lose the location. */
+  /** Activities that are kept, and unlinked from the location. */
   'activityLinks',
   'potEntries',
   'hourEntries',
 ]);
 export type DependentKind = z.infer<typeof dependentKindSchema>;
 
-/** Kinds without rows are left out. */
+/** Kinds without rows are omitted. */
 const dependentCountsSchema = z.array(z.object({ kind: dependentKindSchema, count: z.int() }));
 
 const deletionImpactSchema = z.object({
   canDelete: z.boolean(),
-  /** What is deleted along with the row. */
+  /** The rows that the deletion cascades to. */
   dependents: dependentCountsSchema,
-  /** The history that prevents the deletion. */
+  /** The rows that prevent the deletion. */
   blockers: dependentCountsSchema,
 });
 export type DeletionImpact = z.infer<typeof deletionImpactSchema>;
@@ -65,7 +65,7 @@ export const adminRoutes = {
   getAdminOverview: defineRoute({
     method: 'GET',
     path: '/admin/overview',
-    summary: "Read the club's size and the set-up steps that are left",
+    summary: "Read the club's size and the remaining set-up steps",
     access: 'admin',
     response: adminOverviewSchema,
   }),

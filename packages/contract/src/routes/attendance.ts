@@ -22,7 +22,7 @@ export const absenceReasonSchema = allowBlank(createTextSchema(140));
 const attendanceListKeySchema = z.object({
   itemType: activityTypeSchema,
   itemId: idSchema,
-  /** Selects the side when two of the club's teams meet. */
+  /** Selects the side of an internal match. */
   teamId: idSchema.optional(),
 });
 
@@ -34,7 +34,7 @@ const savedAttendanceSchema = z.object({
   state: attendanceStateSchema,
   reason: z.string().optional(),
   updatedAt: instantSchema,
-  /** True when a newer answer stands instead of the one that was sent. */
+  /** True when the stored answer is newer than the request's, which was therefore not stored. */
   isSuperseded: z.boolean(),
 });
 export type SavedAttendance = z.infer<typeof savedAttendanceSchema>;
@@ -60,7 +60,7 @@ export const attendanceRoutes = {
   setAttendance: defineRoute({
     method: 'PUT',
     path: '/attendance',
-    summary: "Set one person's answer and return the answer that now stands",
+    summary: "Set one person's answer and return the stored answer",
     access: 'member',
     body: attendanceListKeySchema.extend({
       memberId: idSchema,
@@ -68,9 +68,9 @@ export const attendanceRoutes = {
       reason: absenceReasonSchema.optional(),
       /** Send time minus tap time. The server subtracts it from its own clock. */
       queueDurationMs: z.int().min(0).max(maxQueueDurationMs).optional(),
-      /** Increases with each tap on a device, so that a delayed request cannot undo a later one. */
+      /** Increases on each device, so that a delayed request cannot overwrite a later one. */
       sequenceNumber: z.int().min(0).optional(),
-      /** The start that the user saw. The answer is refused when the day has changed since. */
+      /** The client's `startsAt`. The answer is rejected when the activity's local date differs. */
       expectedStartsAt: instantSchema.optional(),
     }),
     response: savedAttendanceSchema,

@@ -5,7 +5,7 @@ import { idParamsSchema, idSchema, languageSchema } from '../core/fields';
 
 export const maxFileBytes = 20 * 1024 * 1024;
 
-/** What a file is uploaded for. It sets who may upload and read it, and which types it accepts. */
+/** Determines a file's upload and read permissions, and its accepted media types. */
 const filePurposeSchema = z.enum([
   'newsImage',
   'newsAttachment',
@@ -40,7 +40,7 @@ export type FileSignature = z.infer<typeof signatureQuerySchema>;
 export const fileErrors = {
   /** The content is not JPEG, PNG, WebP or PDF. */
   fileTypeUnsupported: 422,
-  /** The purpose takes only images, and the content is not JPEG, PNG or WebP. */
+  /** The purpose accepts only images, and the content is not JPEG, PNG or WebP. */
   imageRequired: 422,
   imageUnreadable: 422,
   /** `limit` is in megapixels. */

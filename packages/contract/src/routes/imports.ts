@@ -6,15 +6,15 @@ import { teamRoleSchema } from '../models/team';
 
 export const maxImportFileBytes = 5 * 1024 * 1024;
 export const maxImportRowCount = 20_000;
-/** The most entries in each list of an `ImportResult`. */
+/** The maximum number of entries in each list of an `ImportResult`. */
 export const maxImportListLength = 100;
 
 const importRowErrorCodeSchema = z.enum([
-  /** The header lacks a column. `column` is a header that would do, in the caller's language. */
+  /** The header lacks a column. `column` is an accepted header for it, in the caller's language. */
   'missingColumn',
   /** Two columns have the same header. */
   'duplicateColumn',
-  /** Nothing follows the header. */
+  /** The file has no rows after the header. */
   'noRows',
   /** A quotation mark is not closed, or the row has more cells than the header. */
   'malformedRow',
@@ -26,7 +26,7 @@ const importRowErrorCodeSchema = z.enum([
   'invalidNumber',
   'invalidScore',
   'invalidDate',
-  /** The date only exists with the month first, so the file's other dates cannot be trusted. */
+  /** The date is valid only in month-first order, which makes the file's other dates ambiguous. */
   'monthFirstDate',
   'invalidTime',
   'endBeforeStart',
@@ -35,13 +35,13 @@ const importRowErrorCodeSchema = z.enum([
   'ambiguousRole',
   /** Neither side is a team of the club, and no member referees the match. */
   'unknownTeam',
-  /** The name fits several of the club's teams. */
+  /** The name matches several of the club's teams. */
   'ambiguousTeam',
-  /** The row fits several members; a member number tells them apart. */
+  /** The row matches several members, and needs a member number. */
   'ambiguousMember',
   /** The number or code belongs to another team's match, or to another played match. */
   'matchNumberInUse',
-  /** A team plays itself. */
+  /** The home team equals the away team. */
   'sameTeam',
   /** The member is named as their own parent, or as their parent's. */
   'ownParent',
@@ -80,7 +80,7 @@ const importChangedFieldSchema = z.enum([
   'referees',
   'codes',
   'score',
-  /** A cancelled match is on again, or a match changes between league and practice. */
+  /** A cancelled match is restored, or a match changes between league and practice. */
   'status',
   'standing',
 ]);
@@ -115,7 +115,7 @@ const importResultSchema = z.object({
   newTeamNames: z.array(z.string()),
   newLocationCount: z.int(),
   newLocationNames: z.array(z.string()),
-  /** Deactivated members in the file. They stay as they are. */
+  /** Deactivated members in the file. The import does not modify them. */
   deactivatedMemberNames: z.array(z.string()),
   /** Teams in the poule's stored table that the new table no longer has. */
   removedTeamNames: z.array(z.string()),
@@ -139,7 +139,7 @@ export const importErrors = {
   importUnpackedTooLarge: 413,
 };
 
-/** A dry run saves nothing, and answers 200 also when the file has errors. */
+/** A dry run writes no rows, and returns 200 also when the file has errors. */
 const importQuerySchema = z.object({ dryRun: z.stringbool().optional() });
 
 const sharedDefinition = {

@@ -16,7 +16,7 @@ export const maxScore = 99;
 const codesSchema = z.array(createTextSchema(60)).max(maxMatchCodeCount);
 const scoreSchema = z.int().min(0).max(maxScore).nullable();
 
-/** Who plays whom, when and where. Changing these takes `canEdit`. */
+/** The teams, times and locations. Changing these requires `canEdit`. */
 export const matchFactsSchema = z.object({
   /** The club's own team, wherever it plays. Null for a match between other clubs. */
   homeTeamId: idSchema.nullable().optional(),
@@ -29,12 +29,12 @@ export const matchFactsSchema = z.object({
   startsAt: instantSchema,
   /** Defaults to 90 minutes after the start. A moved match keeps its duration. */
   endsAt: instantSchema.optional(),
-  /** When false, only the day of `startsAt` in the club's time zone counts. */
+  /** When false, only the day of `startsAt` in the club's time zone is used. */
   isTimeKnown: z.boolean().optional(),
   locationIds: activityLocationIdsSchema.optional(),
 });
 
-/** What each of the club's teams keeps for itself. Changing these takes `canEditSide`. */
+/** The fields that are stored for each side. Changing these requires `canEditSide`. */
 export const matchSideFieldsSchema = z.object({
   meetAt: instantSchema.nullable().optional(),
   note: allowBlank(createTextSchema(500)).optional(),

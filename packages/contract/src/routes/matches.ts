@@ -38,7 +38,7 @@ export const matchRoutes = {
   listMatches: defineRoute({
     method: 'GET',
     path: '/matches',
-    summary: "List the club's coming matches, earliest first",
+    summary: "List the club's upcoming matches, earliest first",
     access: 'club',
     query: pageQuerySchema.extend({
       filter: matchFilterSchema.optional(),

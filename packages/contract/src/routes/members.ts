@@ -105,7 +105,7 @@ export const memberRoutes = {
   deactivateMember: defineRoute({
     method: 'POST',
     path: '/members/:id/deactivate',
-    summary: "End a member's sessions, devices, roles, parent links and coming duties",
+    summary: "End a member's sessions, devices, roles, parent links and upcoming duties",
     access: 'admin',
     params: idParamsSchema,
     response: memberProfileSchema,

@@ -14,11 +14,11 @@ export const nationalNewsRoutes = {
   listNationalNews: defineRoute({
     method: 'GET',
     path: '/national-news',
-    summary: 'List the last good copy of the national news feed',
+    summary: 'List the latest snapshot of the national news feed',
     access: 'public',
     response: createListSchema(nationalNewsItemSchema).extend({
       isConfigured: z.boolean(),
-      /** When the copy was read. Null while no read of the feed has succeeded. */
+      /** The time of the last successful fetch. Null until a fetch succeeds. */
       fetchedAt: z.string().nullable(),
     }),
   }),

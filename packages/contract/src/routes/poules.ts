@@ -10,7 +10,7 @@ export const maxStandingMatchCount = 200;
 export const maxStandingGoalCount = 9999;
 export const minStandingPoints = -999;
 
-/** What separates teams on equal points first: the number of wins, or the goal difference. */
+/** The first tiebreaker for teams with equal points: the number of wins, or the goal difference. */
 export const rankingRuleSchema = z.enum(['wins', 'goalDifference']);
 export type RankingRule = z.infer<typeof rankingRuleSchema>;
 
@@ -34,7 +34,7 @@ const standingRowSchema = z.object({
   /** The rank, from 1. */
   position: z.int(),
   teamName: z.string(),
-  /** The club's team that the row stands for, which selects its marker. */
+  /** The club's team that the row represents, which selects its marker. */
   teamId: idSchema.nullable(),
   played: z.int(),
   won: z.int(),

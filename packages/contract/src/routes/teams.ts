@@ -80,7 +80,7 @@ export const teamRoutes = {
   getTeamSchedule: defineRoute({
     method: 'GET',
     path: '/teams/:id/schedule',
-    summary: "List a team's coming matches and, for its members and their parents, its events",
+    summary: "List a team's upcoming matches and, for its members and their parents, its events",
     access: 'club',
     params: idParamsSchema,
     response: teamActivitiesSchema,
