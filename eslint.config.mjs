@@ -30,6 +30,14 @@ const importZones = [
   { target: ['index.js', 'src', 'server', 'packages'], from: ['dev', 'e2e', 'bench', 'scripts'] },
 ];
 
+/** The hooks that read and write server data. */
+const queryHookImports = {
+  regex: '^@tanstack/react-query$|/api(/|$)',
+  importNamePattern:
+    '^use(RouteQuery|PagedRouteQuery|RouteMutation|SaveMutation|SetRouteData|Query|Queries|InfiniteQuery|Mutation|QueryClient)$',
+  message: "Call it in the feature's hooks/<topic>Queries.ts.",
+};
+
 const hermesMessage = 'Hermes does not provide it.';
 
 const hermesRules = {
@@ -114,6 +122,11 @@ export default defineConfig(
     files: ['src/**/*.{ts,tsx}', 'dev/**/*.tsx'],
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['src/ui/**/*.{ts,tsx}'],
+    ignores: ['**/*Queries.ts', 'src/ui/shared/api/**', ...testFiles],
+    rules: { 'no-restricted-imports': ['error', { patterns: [queryHookImports] }] },
   },
   { files: ['index.js', '{src,packages}/**/*.{ts,tsx}'], ignores: testFiles, rules: hermesRules },
   {

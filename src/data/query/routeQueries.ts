@@ -40,14 +40,11 @@ function createRouteFilter(routeNames: readonly RouteName[]): QueryFilters {
 }
 
 /**
- * Marks the queries of `routeNames`, or all queries, as stale. Those on screen refetch now, and
- * the others when their screen returns.
+ * Marks the queries of `routeNames` as stale. Those on screen refetch now, and the others when
+ * their screen returns.
  */
-export function invalidateRoutes(
-  queryClient: QueryClient,
-  routeNames?: readonly RouteName[],
-): void {
-  void queryClient.invalidateQueries(routeNames && createRouteFilter(routeNames));
+export function invalidateRoutes(queryClient: QueryClient, routeNames: readonly RouteName[]): void {
+  void queryClient.invalidateQueries(createRouteFilter(routeNames));
 }
 
 /** Fills the cache unless it is fresh. The screen that reads the query reports a failure. */

@@ -1,4 +1,3 @@
-export * from './useCreateOrUpdate';
 export * from './usePagedRouteQuery';
 export * from './useRouteMutation';
 export * from './useRouteQuery';

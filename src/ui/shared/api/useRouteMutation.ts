@@ -13,8 +13,8 @@ export type RouteMutation<Name extends RouteName> = UseMutationResult<
 >;
 
 interface MutationOptions<Name extends RouteName> {
-  /** The routes whose data the write changes. By default all cached data becomes stale. */
-  invalidates?: readonly RouteName[];
+  /** The routes whose data the write changes. `routeGroups.ts` has them for each kind of row. */
+  invalidates: readonly RouteName[];
   onSuccess?: (result: RouteOutput<Name>, input: RouteInput<Name>) => unknown;
   /** Replaces the default toast. */
   onError?: (error: Error, input: RouteInput<Name>) => void;
@@ -23,7 +23,7 @@ interface MutationOptions<Name extends RouteName> {
 /** Sends a write. A failure, being offline included, shows a toast in the user's language. */
 export function useRouteMutation<Name extends RouteName>(
   name: Name,
-  { invalidates, onSuccess, onError }: MutationOptions<Name> = {},
+  { invalidates, onSuccess, onError }: MutationOptions<Name>,
 ): RouteMutation<Name> {
   const { api, queryClient } = useRuntime();
   const { showErrorToast } = useToast();

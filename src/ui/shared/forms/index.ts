@@ -3,7 +3,6 @@ export * from './DateTimeField';
 export * from './FieldButton';
 export * from './FieldFrame';
 export * from './formHooks';
-export * from './FormLoader';
 export * from './FormScreen';
 export * from './FormSheet';
 export * from './TextField';

@@ -1,13 +1,25 @@
+import { createStore } from 'zustand';
+
 import { ApiError, type ApiErrorCode } from './ApiError';
-import { RowCreation } from './RowCreation';
+import { createRowOnce, type CreateAttempts } from './createRowOnce';
 
 function setUpCreation() {
-  const creation = new RowCreation();
+  const attemptStore = createStore<CreateAttempts>()(() => []);
   const requests = {
     createRow: jest.fn().mockResolvedValue('created'),
     updateRow: jest.fn().mockResolvedValue('updated'),
   };
-  const saveTitle = (title: string) => creation.saveValues({ title }, requests);
+
+  async function saveTitle(title: string) {
+    const { row } = await createRowOnce({
+      ...requests,
+      attemptStore,
+      requestKey: title,
+      nowMs: 0,
+      retryPeriodMs: Infinity,
+    });
+    return row;
+  }
 
   async function failToSaveTitle(title: string, request: jest.Mock, code: ApiErrorCode) {
     request.mockRejectedValueOnce(new ApiError(code, code));
@@ -17,7 +29,7 @@ function setUpCreation() {
   return { ...requests, saveTitle, failToSaveTitle };
 }
 
-describe('RowCreation', () => {
+describe('createRowOnce', () => {
   it('sends no update after a first attempt', async () => {
     const { saveTitle } = setUpCreation();
 
