@@ -11,7 +11,14 @@ export class EventChannel<Event = void> {
     };
   }
 
+  /** A listener's exception is logged, and reaches neither the caller nor the other listeners. */
   emit(event: Event): void {
-    for (const listener of this.listeners) listener(event);
+    for (const listener of this.listeners) {
+      try {
+        listener(event);
+      } catch (error) {
+        console.error('An EventChannel listener threw an exception', error);
+      }
+    }
   }
 }

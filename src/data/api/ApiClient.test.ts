@@ -1,6 +1,7 @@
 import { clubFixture } from '@dev/fakeServer/fixtures/session';
 
 import { ApiClient } from './ApiClient';
+import { requestTimeoutMs } from './runWithTimeout';
 
 function createClient(token: string | null = 'token') {
   const fetch = jest.fn();
@@ -36,6 +37,37 @@ describe('ApiClient', () => {
     await client.request('listTeams', {});
 
     await expect(client.request('listTeams', {})).resolves.toEqual({ items: [1] });
+  });
+
+  it('names the route and the timeout when a request times out', async () => {
+    const { client, fetch } = createClient();
+    fetch.mockImplementation(
+      (_url, { signal }) =>
+        new Promise((_resolve, reject) => signal.addEventListener('abort', reject)),
+    );
+
+    const result = client.request('getHome', {}).catch((error: unknown) => error);
+    await jest.advanceTimersByTimeAsync(requestTimeoutMs);
+
+    expect(await result).toMatchObject({
+      code: 'timeout',
+      message: 'GET /home exceeded timeoutMs=15000',
+    });
+  });
+
+  it('throws networkFailure when fetch rejects', async () => {
+    const { client, fetch } = createClient();
+    fetch.mockRejectedValue(new TypeError('Network request failed'));
+
+    await expect(client.request('getHome', {})).rejects.toMatchObject({ code: 'networkFailure' });
+  });
+
+  it('throws the original TypeError when the body cannot be serialized', async () => {
+    const { client } = createClient();
+
+    await expect(
+      client.request('updateMe', { body: { phone: BigInt(1) as never } }),
+    ).rejects.toMatchObject({ name: 'TypeError' });
   });
 
   it.each([200, 401, 403])(

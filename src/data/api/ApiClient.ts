@@ -15,7 +15,7 @@ import { parseJson } from '../parseJson';
 import { ApiError, createResponseError, hasErrorCode } from './ApiError';
 import { runWithTimeout } from './runWithTimeout';
 
-/** The time that the server gets to process an upload after its last byte. */
+/** The timeout from the last byte of an upload to the response. */
 const uploadProcessingTimeoutMs = 60_000;
 
 export interface Credentials {
@@ -40,13 +40,18 @@ interface HttpResponse {
   bodyText: string;
 }
 
-/** Sends the contract's routes. Every failure is an `ApiError`. */
+/** Returns "GET /home". */
+function getRouteLabel(name: RouteName): string {
+  return `${routes[name].method} ${routes[name].path}`;
+}
+
+/** Sends the contract's routes. A failure of the network or the server is an `ApiError`. */
 export class ApiClient {
   /** The server no longer accepts the current token. */
   readonly sessionRejected = new EventChannel();
   /** A request received no response from the server. */
   readonly serverUnreachable = new EventChannel();
-  /** The latest response of each GET route, which a 304 stands for. */
+  /** The latest response of each GET route, which is reused after a 304. */
   private readonly latestResponses = new Map<RouteName, HttpResponse & { etag: string }>();
 
   constructor(private readonly options: ApiClientOptions) {}
@@ -64,7 +69,7 @@ export class ApiClient {
     onProgress?: (fraction: number) => void,
   ): Promise<RouteOutput<Name>> {
     return this.execute(name, input, request =>
-      runWithTimeout(({ signal, restartTimeout }) =>
+      runWithTimeout(getRouteLabel(name), ({ signal, restartTimeout }) =>
         this.options.fileUploader.uploadFile({
           ...request,
           file,
@@ -129,17 +134,17 @@ export class ApiClient {
     body: unknown,
   ): Promise<HttpResponse> {
     const latestResponse = this.latestResponses.get(name);
-    return runWithTimeout(async ({ signal }) => {
-      const response = await this.options.fetch(url, {
-        method,
-        signal,
-        body: body === undefined ? undefined : JSON.stringify(body),
-        headers: {
-          ...headers,
-          ...(body !== undefined && { 'content-type': 'application/json' }),
-          ...(latestResponse && { 'if-none-match': latestResponse.etag }),
-        },
-      });
+    const init = {
+      method,
+      body: body === undefined ? undefined : JSON.stringify(body),
+      headers: {
+        ...headers,
+        ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...(latestResponse && { 'if-none-match': latestResponse.etag }),
+      },
+    };
+    return runWithTimeout(getRouteLabel(name), async ({ signal }) => {
+      const response = await this.options.fetch(url, { ...init, signal });
       if (response.status === 304 && latestResponse) return latestResponse;
       const result = { status: response.status, bodyText: await response.text() };
       const etag = response.headers.get('etag');

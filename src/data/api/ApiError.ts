@@ -4,7 +4,7 @@ import { errorStatuses, type ErrorBody, type ErrorCode } from '@stickside/contra
 /** `offline` is a write that was not sent; the other two are requests without a response. */
 export type ApiErrorCode = ErrorCode | 'offline' | 'timeout' | 'networkFailure';
 
-const transientCodes: readonly ApiErrorCode[] = [
+const retryableCodes: readonly ApiErrorCode[] = [
   'offline',
   'timeout',
   'networkFailure',
@@ -27,9 +27,14 @@ export function hasErrorCode(error: unknown, code: ApiErrorCode): error is ApiEr
   return error instanceof ApiError && error.code === code;
 }
 
-/** Whether the server refused the request, so that sending it again would not help. */
+/** Whether the same request can succeed later. It is false for an error that is not an `ApiError`. */
+export function isRetryableError(error: unknown): boolean {
+  return error instanceof ApiError && retryableCodes.includes(error.code);
+}
+
+/** Whether the server rejected the request itself, so that a retry would fail too. */
 export function isNonRetryableError(error: unknown): error is ApiError {
-  return error instanceof ApiError && !transientCodes.includes(error.code);
+  return error instanceof ApiError && !retryableCodes.includes(error.code);
 }
 
 function isErrorBody(body: unknown): body is ErrorBody {

@@ -7,13 +7,19 @@ interface TimeoutControl {
   restartTimeout: (timeoutMs?: number) => void;
 }
 
-/** Runs `send` and aborts it after 15 s. A rejection becomes `timeout` or `networkFailure`. */
+/**
+ * Runs `send` and aborts it after `requestTimeoutMs`. `send` must do only network I/O, because each
+ * rejection becomes a retryable `timeout` or `networkFailure`.
+ */
 export async function runWithTimeout<Result>(
+  requestLabel: string,
   send: (control: TimeoutControl) => Promise<Result>,
 ): Promise<Result> {
   const controller = new AbortController();
   let timer: ReturnType<typeof setTimeout> | undefined;
+  let currentTimeoutMs = requestTimeoutMs;
   function restartTimeout(timeoutMs = requestTimeoutMs): void {
+    currentTimeoutMs = timeoutMs;
     clearTimeout(timer);
     timer = setTimeout(() => controller.abort(), timeoutMs);
   }
@@ -22,8 +28,8 @@ export async function runWithTimeout<Result>(
     return await send({ signal: controller.signal, restartTimeout });
   } catch (error) {
     throw controller.signal.aborted
-      ? new ApiError('timeout', 'The request timed out')
-      : new ApiError('networkFailure', String(error));
+      ? new ApiError('timeout', `${requestLabel} exceeded timeoutMs=${currentTimeoutMs}`)
+      : new ApiError('networkFailure', `${requestLabel} failed: ${String(error)}`);
   } finally {
     clearTimeout(timer);
   }

@@ -9,7 +9,7 @@ import {
 } from '@stickside/contract';
 
 import type { ApiClient } from '../api/ApiClient';
-import { isNonRetryableError, type ApiError } from '../api/ApiError';
+import { ApiError, hasErrorCode, isRetryableError } from '../api/ApiError';
 import type { DeviceStorage } from '../storage/DeviceStorage';
 import { storedOutbox, type OutboxState, type QueuedAnswer } from './storedOutbox';
 
@@ -33,13 +33,14 @@ function hasSameKey(first: AnswerKey, second: AnswerKey): boolean {
   );
 }
 
-/** Stores each attendance tap until the server has saved or refused it, and sends them in order. */
+/** Stores each attendance tap until the server has saved or rejected it, and sends them in order. */
 export class AttendanceOutbox {
   readonly store: StoreApi<OutboxState>;
-  /** Counts the failed attempts since the last answer went through. */
+  /** Counts the failed attempts since an answer was last removed. */
   readonly retryStore = createStore(() => ({ failureCount: 0 }));
   readonly answerSaved = new EventChannel<{ answer: QueuedAnswer; saved: SavedAttendance }>();
-  readonly answerRefused = new EventChannel<{ answer: QueuedAnswer; error: ApiError }>();
+  /** The answer was removed unsaved, after a non-retryable `error`. */
+  readonly answerFailed = new EventChannel<{ answer: QueuedAnswer; error: unknown }>();
   private isReplaying = false;
   private isStopped = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -48,13 +49,13 @@ export class AttendanceOutbox {
     this.store = dependencies.storage.getStore(storedOutbox);
   }
 
-  /** Returns the signed-in member's unsent answers, oldest first. */
+  /** Returns the signed-in member's pending answers, oldest first. */
   getPendingAnswers(): QueuedAnswer[] {
     const memberId = this.dependencies.getMemberId();
     return this.store.getState().answers.filter(answer => answer.ownerId === memberId);
   }
 
-  /** Queues `tap`, which replaces an unsent answer for the same person and activity. */
+  /** Queues `tap`, which replaces a pending answer for the same person and activity. */
   enqueueAnswer(tap: Omit<QueuedAnswer, 'ownerId' | 'tappedAtMs' | 'sequenceNumber'>): void {
     const ownerId = this.dependencies.getMemberId();
     if (!ownerId) throw new Error('enqueueAnswer requires a signed-in member');
@@ -74,18 +75,19 @@ export class AttendanceOutbox {
     void this.replay();
   }
 
-  /** Sends the waiting answers one by one. A failure keeps them and retries with backoff. */
+  /** Sends the pending answers one by one. After a retryable error it retries with backoff. */
   async replay(): Promise<void> {
     if (this.isReplaying) return;
     this.isReplaying = true;
     clearTimeout(this.retryTimer);
     try {
       for (let answer = this.getNextAnswer(); answer; answer = this.getNextAnswer()) {
-        await this.sendAnswer(answer);
+        if ((await this.processAnswer(answer)) === 'retry') {
+          this.scheduleRetry();
+          return;
+        }
         this.retryStore.setState({ failureCount: 0 });
       }
-    } catch {
-      this.scheduleRetry();
     } finally {
       this.isReplaying = false;
     }
@@ -105,37 +107,44 @@ export class AttendanceOutbox {
     return this.isStopped ? undefined : this.getPendingAnswers()[0];
   }
 
-  private async sendAnswer(answer: QueuedAnswer): Promise<void> {
+  private async processAnswer(answer: QueuedAnswer): Promise<'removed' | 'retry'> {
+    try {
+      const saved = await this.sendAnswer(answer);
+      this.answerSaved.emit({ answer, saved });
+      this.removeAnswer(answer, saved.state);
+    } catch (error) {
+      // After a 401 the answer is sent in its owner's next session.
+      if (isRetryableError(error) || hasErrorCode(error, 'unauthenticated')) return 'retry';
+      if (!(error instanceof ApiError))
+        console.error(`setAttendance failed for itemId=${answer.itemId}`, error);
+      this.removeAnswer(answer, answer.previousState);
+      this.answerFailed.emit({ answer, error });
+    }
+    return 'removed';
+  }
+
+  private sendAnswer(answer: QueuedAnswer): Promise<SavedAttendance> {
     const { api, clock } = this.dependencies;
     const { itemType, itemId, memberId, teamId, state, reason, sequenceNumber, expectedStartsAt } =
       answer;
     const elapsedMs = clock.now().getTime() - answer.tappedAtMs;
     const queueDurationMs = Math.min(Math.max(elapsedMs, 0), maxQueueDurationMs);
-    try {
-      const saved = await api.request('setAttendance', {
-        body: {
-          itemType,
-          itemId,
-          memberId,
-          teamId,
-          state,
-          reason,
-          sequenceNumber,
-          expectedStartsAt,
-          queueDurationMs,
-        },
-      });
-      this.answerSaved.emit({ answer, saved });
-      this.removeAnswer(answer, saved.state);
-    } catch (error) {
-      // After a 401 the answer waits for its owner's next session.
-      if (!isNonRetryableError(error) || error.code === 'unauthenticated') throw error;
-      this.removeAnswer(answer, answer.previousState);
-      this.answerRefused.emit({ answer, error });
-    }
+    return api.request('setAttendance', {
+      body: {
+        itemType,
+        itemId,
+        memberId,
+        teamId,
+        state,
+        reason,
+        sequenceNumber,
+        expectedStartsAt,
+        queueDurationMs,
+      },
+    });
   }
 
-  /** Removes `sentAnswer`. A tap that replaced it in mid-request now starts from `serverState`. */
+  /** Removes `sentAnswer`. An answer that replaced it in flight gets `serverState` as `previousState`. */
   private removeAnswer(sentAnswer: QueuedAnswer, serverState: AttendanceState): void {
     this.store.setState(({ answers }) => ({
       answers: answers

@@ -24,7 +24,7 @@ export type QueuedAnswer = z.infer<typeof queuedAnswerSchema>;
 
 const outboxSchema = z.object({
   lastSequenceNumber: z.int().catch(0),
-  // One damaged answer must not take the others with it.
+  // An element that fails `queuedAnswerSchema` is dropped, and the valid ones are kept.
   answers: z
     .array(z.unknown())
     .transform(values => values.flatMap(value => queuedAnswerSchema.safeParse(value).data ?? [])),

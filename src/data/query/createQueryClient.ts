@@ -1,6 +1,6 @@
 import { QueryClient } from '@tanstack/react-query';
 
-import { isNonRetryableError } from '../api/ApiError';
+import { isRetryableError } from '../api/ApiError';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
@@ -9,9 +9,9 @@ export function createQueryClient(): QueryClient {
         staleTime: 30_000,
         // Data stays available offline for as long as the session lasts.
         gcTime: Infinity,
-        retry: (failureCount, error) => failureCount < 1 && !isNonRetryableError(error),
+        retry: (failureCount, error) => failureCount < 1 && isRetryableError(error),
       },
-      // By default a mutation pauses offline and is sent later; the API client refuses it instead.
+      // By default a mutation pauses offline and is sent later; the API client rejects it instead.
       mutations: { networkMode: 'always', gcTime: Infinity },
     },
   });

@@ -19,7 +19,7 @@ export function useRuntimeToasts(): void {
   useEffect(() => {
     const showError = (message: string): void => showToast({ kind: 'error', message });
     const subscriptions = [
-      outbox.answerRefused.subscribe(({ answer, error }) => {
+      outbox.answerFailed.subscribe(({ answer, error }) => {
         showError(
           t('attendance.rejected', {
             name: getFirstName(answer.name),

@@ -9,7 +9,7 @@ import type { AgendaItem, AttendanceEntry } from '@stickside/contract';
 import { useRuntime } from '../runtime';
 
 /** Returns the unsent answers to `itemId`, or to all activities. */
-export function useWaitingAnswers(itemId?: string): QueuedAnswer[] {
+export function usePendingAnswers(itemId?: string): QueuedAnswer[] {
   const { outbox } = useRuntime();
   return useStore(
     outbox.store,
@@ -23,18 +23,18 @@ export function useWaitingAnswers(itemId?: string): QueuedAnswer[] {
 export function useAnsweredActivity<Activity extends AnswerableActivity>(
   activity: Activity,
 ): Activity {
-  const waitingAnswers = useWaitingAnswers(activity.itemId);
+  const pendingAnswers = usePendingAnswers(activity.itemId);
   return useMemo(
-    () => waitingAnswers.reduce(applyAnswer<Activity>, activity),
-    [activity, waitingAnswers],
+    () => pendingAnswers.reduce(applyAnswer<Activity>, activity),
+    [activity, pendingAnswers],
   );
 }
 
 /** Whether an answer to `itemId` is unsent after a failed attempt, rather than just under way. */
 export function useHasDelayedAnswer(itemId: string): boolean {
   const { outbox } = useRuntime();
-  const hasWaitingAnswer = useWaitingAnswers(itemId).length > 0;
-  return useStore(outbox.retryStore, state => hasWaitingAnswer && state.failureCount > 0);
+  const hasPendingAnswer = usePendingAnswers(itemId).length > 0;
+  return useStore(outbox.retryStore, state => hasPendingAnswer && state.failureCount > 0);
 }
 
 type SetAttendance = (

@@ -4,7 +4,7 @@ import { isOnAgenda } from '@domain/activities/agenda';
 import { applyAnswer } from '@domain/activities/attendance';
 import { getDayStart } from '@domain/dates';
 import type { AgendaItem } from '@stickside/contract';
-import { useWaitingAnswers } from '@ui/shared/attendance/useAttendance';
+import { usePendingAnswers } from '@ui/shared/attendance/useAttendance';
 import { useToday } from '@ui/shared/runtime';
 import { useFavouriteTeamIds } from '@ui/shared/teams/useTeamMarker';
 
@@ -18,14 +18,14 @@ interface AgendaItems {
 export function useAgendaItems(cachedItems: AgendaItem[]): AgendaItems {
   const todayStart = getDayStart(useToday());
   const favouriteTeamIds = useFavouriteTeamIds();
-  const waitingAnswers = useWaitingAnswers();
+  const pendingAnswers = usePendingAnswers();
   const items = useMemo(
     () => cachedItems.filter(item => isOnAgenda(item, todayStart, favouriteTeamIds)),
     [cachedItems, todayStart, favouriteTeamIds],
   );
   const answeredItems = useMemo(
-    () => items.map(item => waitingAnswers.reduce(applyAnswer<AgendaItem>, item)),
-    [items, waitingAnswers],
+    () => items.map(item => pendingAnswers.reduce(applyAnswer<AgendaItem>, item)),
+    [items, pendingAnswers],
   );
   return { items, answeredItems };
 }

@@ -5,7 +5,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { ActivityDetail, AttendanceEntry } from '@stickside/contract';
 
 import { AttendanceButton } from '../../attendance/AttendanceButton';
-import { useHasDelayedAnswer, useWaitingAnswers } from '../../attendance/useAttendance';
+import { useHasDelayedAnswer, usePendingAnswers } from '../../attendance/useAttendance';
 import { Avatar, IconButton, ListRow, Typography } from '../../components';
 import { maxFontScale, textStyles, useHasLargeText } from '../../theme';
 import { AbsenceReasonSheet } from './AbsenceReasonSheet';
@@ -35,7 +35,7 @@ export function AnswerRow({
   const minHeight = twoLineHeight * Math.min(useWindowDimensions().fontScale, maxFontScale);
   const hasLargeText = useHasLargeText();
   const [isEditingReason, setIsEditingReason] = useState(false);
-  const isUnsent = useWaitingAnswers(activity.id).some(
+  const isUnsent = usePendingAnswers(activity.id).some(
     ({ memberId }) => memberId === entry.memberId,
   );
   const isDelayed = useHasDelayedAnswer(activity.id) && isUnsent;
