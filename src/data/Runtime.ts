@@ -10,6 +10,7 @@ import { DeviceTime } from './DeviceTime';
 import { Favourites } from './Favourites';
 import { AttendanceOutbox } from './outbox/AttendanceOutbox';
 import { writeAnswerToCache } from './outbox/writeAnswerToCache';
+import { startConflictInvalidation } from './query/activityCache';
 import { createCacheStorage, type CacheStorage } from './query/createCacheStorage';
 import { createQueryClient } from './query/createQueryClient';
 import { invalidateRoutes } from './query/routeQueries';
@@ -74,6 +75,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
   outbox.start();
   const subscriptions = [
     cacheStorage.startPersisting(),
+    startConflictInvalidation(queryClient),
     runtime.time.start(),
     runtime.calendarSync.start(queryClient),
     connectivity.start(services.network, api),

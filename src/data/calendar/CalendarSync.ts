@@ -11,9 +11,9 @@ import type { Unsubscribe } from '@domain/services/deviceServices';
 import type { Services } from '@domain/services/Services';
 import type { AgendaItem, CurrentMember } from '@stickside/contract';
 
+import { subscribeToHomeFetches } from '../query/homeQuery';
 import type { SessionManager } from '../SessionManager';
 import type { DeviceStorage } from '../storage/DeviceStorage';
-import { onHomeFetched } from './onHomeFetched';
 import { storedSyncState, type SyncState } from './syncState';
 import { writeEntries } from './writeEntries';
 
@@ -48,7 +48,7 @@ export class CalendarSync {
 
   start(queryClient: QueryClient): Unsubscribe {
     const subscriptions = [
-      onHomeFetched(queryClient, ({ items, member }) => {
+      subscribeToHomeFetches(queryClient, ({ items, member }) => {
         this.agenda = member && { items, member, fetchedAt: this.services.clock.now() };
         this.requestWrite();
       }),

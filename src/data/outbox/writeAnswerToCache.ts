@@ -7,11 +7,24 @@ import { createDetailFilter } from '../query/activityCache';
 import { homeQueryKey } from '../query/homeQuery';
 import type { QueuedAnswer } from './storedOutbox';
 
-/** A request that is under way may have read the state before the answer. */
+/** A request in flight may have read the state before the answer. */
 async function restartFetches(queryClient: QueryClient, filter: QueryFilters): Promise<void> {
   if (queryClient.isFetching(filter) === 0) return;
   await queryClient.cancelQueries(filter);
   await queryClient.refetchQueries(filter);
+}
+
+/** Like `setQueriesData`, which would also mark an invalidated query as fresh. */
+function updateCachedData<Data>(
+  queryClient: QueryClient,
+  filter: QueryFilters,
+  update: (data: Data | undefined) => Data | undefined,
+): void {
+  const invalidatedQueries = queryClient
+    .getQueryCache()
+    .findAll({ ...filter, predicate: query => query.state.isInvalidated });
+  queryClient.setQueriesData<Data>(filter, update);
+  for (const query of invalidatedQueries) query.invalidate();
 }
 
 /** Writes an answer that the server has confirmed to Home and to the activity's detail. */
@@ -21,11 +34,13 @@ export function writeAnswerToCache(
 ): void {
   const homeFilter = { queryKey: homeQueryKey };
   const detailFilter = createDetailFilter({ id: answer.itemId, itemType: answer.itemType });
-  queryClient.setQueriesData<RouteOutput<'getHome'>>(
+  updateCachedData<RouteOutput<'getHome'>>(
+    queryClient,
     homeFilter,
     home => home && { ...home, items: home.items.map(item => applyAnswer(item, answer)) },
   );
-  queryClient.setQueriesData<ActivityDetail>(
+  updateCachedData<ActivityDetail>(
+    queryClient,
     detailFilter,
     detail => detail && applyAnswer(detail, answer),
   );

@@ -5,19 +5,15 @@ import { z } from 'zod';
 import { routes, type RouteDefinition } from '@stickside/contract';
 
 import { persistedRouteNames } from './persistedRoutes';
-import { pagedKeySuffix } from './routeQueries';
+import { isPagedQuery } from './routeQueries';
 
 type StoredQuery = DehydratedState['queries'][number];
 
 /** The cache is one storage row, and Android cannot read a large row. */
 const maxQueryBytes = 950_000;
 
-function isPaged({ queryKey }: StoredQuery): boolean {
-  return queryKey.at(-1) === pagedKeySuffix;
-}
-
 function keepFirstPage(query: StoredQuery): StoredQuery {
-  if (!isPaged(query)) return query;
+  if (!isPagedQuery(query)) return query;
   const { pages, pageParams } = query.state.data as InfiniteData<unknown>;
   const data = { pages: pages.slice(0, 1), pageParams: pageParams.slice(0, 1) };
   return { ...query, state: { ...query.state, data } };
@@ -68,13 +64,13 @@ function matchesContract(query: StoredQuery): boolean {
   const routeName = persistedRouteNames[getRoutePriority(query)];
   if (!routeName) return false;
   const { response = z.never() }: RouteDefinition = routes[routeName];
-  const schema = isPaged(query)
+  const schema = isPagedQuery(query)
     ? z.object({ pages: z.array(response), pageParams: z.array(z.unknown()) })
     : response;
   return schema.safeParse(query.state.data).success;
 }
 
-/** Drops the queries whose data is damaged or has an outdated shape. Throws when `text` is not a cache. */
+/** Drops the queries whose data fails the route's response schema. Throws when `text` is not a cache. */
 export function deserializeCache(text: string): PersistedClient {
   const client = JSON.parse(text) as PersistedClient;
   return {

@@ -1,12 +1,16 @@
+import type { QueryClient } from '@tanstack/react-query';
+
 import { getDayStart, getLocalDate } from '@domain/dates';
+import type { Unsubscribe } from '@domain/services/deviceServices';
 import type { Services } from '@domain/services/Services';
+import type { RouteOutput } from '@stickside/contract';
 
 import type { ApiClient } from '../api/ApiClient';
 import type { Favourites } from '../Favourites';
 import type { SessionManager } from '../SessionManager';
-import type { RouteQueryOptions } from './routeQueries';
+import { isRouteQuery, subscribeToFetches, type RouteQueryOptions } from './routeQueries';
 
-/** Holds neither the day nor the favourites, so the cached agenda outlives a change of either. */
+/** Omits `from` and `teamIds`, so the cached agenda stays readable after either changes. */
 export const homeQueryKey = ['getHome'];
 
 interface HomeQueryDependencies {
@@ -37,4 +41,13 @@ export function getHomeQueryOptions({
       return home;
     },
   };
+}
+
+export function subscribeToHomeFetches(
+  queryClient: QueryClient,
+  listener: (home: RouteOutput<'getHome'>) => void,
+): Unsubscribe {
+  return subscribeToFetches(queryClient, query => {
+    if (isRouteQuery(query, ['getHome'])) listener(query.state.data as RouteOutput<'getHome'>);
+  });
 }

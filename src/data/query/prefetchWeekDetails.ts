@@ -1,5 +1,6 @@
 import type { QueryState } from '@tanstack/react-query';
 
+import { hasConflict } from '@domain/activities/activityConflicts';
 import type { ActivityDetail, AgendaItem } from '@stickside/contract';
 
 import type { Runtime } from '../Runtime';
@@ -10,20 +11,16 @@ const hourMs = 60 * 60 * 1000;
 const prefetchRangeMs = 8 * 24 * hourMs;
 const maxDetailAgeMs = 12 * hourMs;
 
-function serializeKeyFacts({ status, startsAt, meetAt, locations, duties }: AgendaItem): string {
-  return JSON.stringify([status, startsAt, meetAt, locations, duties]);
-}
-
 function isUpToDate(cached: QueryState<ActivityDetail> | undefined, item: AgendaItem): boolean {
   return (
     cached?.data !== undefined &&
-    // TanStack Query stamps its data with the system's clock.
+    // TanStack Query sets `dataUpdatedAt` from `Date.now`, not from `services.clock`.
     Date.now() - cached.dataUpdatedAt < maxDetailAgeMs &&
-    serializeKeyFacts(cached.data) === serializeKeyFacts(item)
+    !hasConflict(cached.data, item)
   );
 }
 
-/** Caches the missing or outdated details of the coming week for offline use, one request at a time. */
+/** Caches the missing or outdated details within `prefetchRangeMs` for offline use, one request at a time. */
 export async function prefetchWeekDetails(
   { api, queryClient, connectivity, services }: Runtime,
   items: AgendaItem[],

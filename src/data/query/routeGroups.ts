@@ -13,19 +13,24 @@ export const rowCountRouteNames: RouteGroup = [
   'getTeamDeletionImpact',
 ];
 
-/** Matches, trainings and events, with their answers, assignments and tasks. */
-export const activityRouteNames: RouteGroup = [
-  ...rowCountRouteNames,
+/** The routes whose `items` are activities. */
+export const activityListRouteNames: RouteGroup = [
   'getHome',
-  'getMatch',
-  'getTraining',
-  'getEvent',
   'getTeamSchedule',
   'getTeamResults',
   'listDayActivities',
   'listMatches',
   'listResults',
   'listTrainings',
+];
+
+/** Matches, trainings and events, with their answers, assignments and tasks. */
+export const activityRouteNames: RouteGroup = [
+  ...rowCountRouteNames,
+  ...activityListRouteNames,
+  'getMatch',
+  'getTraining',
+  'getEvent',
   'listMatchCandidates',
   'listTaskCandidates',
   // For `nextMatch`.

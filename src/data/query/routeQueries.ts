@@ -1,5 +1,6 @@
 import type { Query, QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
 
+import type { Unsubscribe } from '@domain/services/deviceServices';
 import type { RouteInput, RouteName, RouteOutput } from '@stickside/contract';
 
 import type { ApiClient } from '../api/ApiClient';
@@ -35,6 +36,10 @@ export function isRouteQuery(
   return routeNames.some(routeName => routeName === queryKey[0]);
 }
 
+export function isPagedQuery({ queryKey }: Pick<Query, 'queryKey'>): boolean {
+  return queryKey.at(-1) === pagedKeySuffix;
+}
+
 function createRouteFilter(routeNames: readonly RouteName[]): QueryFilters {
   return { predicate: query => isRouteQuery(query, routeNames) };
 }
@@ -53,4 +58,15 @@ export async function prefetchRoute<Name extends RouteName>(
   options: RouteQueryOptions<Name> & { staleTime?: number },
 ): Promise<void> {
   await queryClient.query(options).catch(() => undefined);
+}
+
+/** Calls `listener` after each response from the server, and not for restored or edited data. */
+export function subscribeToFetches(
+  queryClient: QueryClient,
+  listener: (query: Query) => void,
+): Unsubscribe {
+  return queryClient.getQueryCache().subscribe(event => {
+    if (event.type === 'updated' && event.action.type === 'success' && !event.action.manual)
+      listener(event.query as Query);
+  });
 }
