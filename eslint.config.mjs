@@ -13,12 +13,69 @@ const testFiles = ['**/*.test.{ts,tsx}'];
 /** The app's layers, lowest first. A layer imports only the layers before it. */
 const appLayers = ['src/domain', 'src/data', 'src/ui/shared', 'src/ui/features', 'src/ui/app'];
 
+/** The server's modules, lowest first. A module imports only the modules before it. */
+const serverModules = [
+  'directory',
+  'auth',
+  'notifications',
+  'files',
+  'sponsors',
+  'activities',
+  'memberships',
+  'locations',
+  'admin',
+  'tasks',
+  'matches',
+  'trainings',
+  'events',
+  'home',
+  'members',
+  'teams',
+  'poules',
+  'clubs',
+  'account',
+  'news',
+  'nationalNews',
+  'pot',
+  'hours',
+  'messages',
+  'food',
+  'health',
+  'imports',
+];
+
+function listDirectories(path) {
+  return readdirSync(new URL(path, import.meta.url), { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .map(entry => entry.name);
+}
+
+const serverImportZones = [
+  ...listDirectories('server/src/modules').map(moduleName => ({
+    target: `server/src/modules/${moduleName}`,
+    from: 'server/src/modules',
+    except: serverModules.slice(0, serverModules.indexOf(moduleName) + 1),
+    message: 'A module imports only those before it in serverModules.',
+  })),
+  {
+    target: ['server/src/access', 'server/src/db'],
+    from: ['server/src/modules', 'server/src/http'],
+  },
+  { target: ['server/src/access', 'server/src/db', 'server/src/modules'], from: 'server/src/jobs' },
+  {
+    target: 'server/src/modules/**/!(handlers).ts',
+    from: 'server/src/http',
+    message: "Only a module's handlers.ts depends on HTTP.",
+  },
+];
+
 const importZones = [
+  ...serverImportZones,
   ...appLayers.map((layer, index) => ({
     target: layer,
     from: [...appLayers.slice(index + 1), 'src/native'],
   })),
-  ...readdirSync(new URL('src/ui/features', import.meta.url)).map(featureName => ({
+  ...listDirectories('src/ui/features').map(featureName => ({
     target: `src/ui/features/${featureName}`,
     from: 'src/ui/features',
     except: [featureName],
@@ -63,6 +120,29 @@ const hermesRules = {
     })),
     { object: 'z', property: 'url', message: 'Use webUrlSchema.' },
     { object: 'z', property: 'httpUrl', message: 'Use webUrlSchema.' },
+  ],
+};
+
+const serverRules = {
+  'no-restricted-syntax': [
+    'error',
+    {
+      // An identifier with an underscore is a column or table, unless it is a function's name.
+      selector:
+        "TaggedTemplateExpression[tag.name='sql'] > TemplateLiteral > TemplateElement[value.raw=/\\b(from|into|update|where)\\b|\\b[a-z]+(_[a-z]+)+\\b(?![.(])/i]",
+      message:
+        'tsc cannot check names in SQL text. Use the query builder, or interpolate eb.ref().',
+    },
+    {
+      selector:
+        'MemberExpression[object.name=/^(sql|CompiledQuery)$/][property.name=/^(raw|ref|id|table)$/]',
+      message: 'tsc cannot check this name. Use the query builder, or eb.ref().',
+    },
+    {
+      selector:
+        'Program > *:not(:has(TSTypeReference[typeName.name=/^(Transaction|ChangeContext)$/])) MemberExpression[property.name=/^for(NoKeyUpdate|Update|KeyShare|Share)$/]',
+      message: 'A lock lasts until its transaction ends, so the function must take a Transaction.',
+    },
   ],
 };
 
@@ -129,6 +209,16 @@ export default defineConfig(
     rules: { 'no-restricted-imports': ['error', { patterns: [queryHookImports] }] },
   },
   { files: ['index.js', '{src,packages}/**/*.{ts,tsx}'], ignores: testFiles, rules: hermesRules },
+  {
+    files: ['server/src/**/*.ts'],
+    ignores: [...testFiles, 'server/src/db/migrateDatabase.ts'],
+    rules: serverRules,
+  },
+  {
+    // Kysely infers the types of queries and their rows.
+    files: ['server/src/**/*{Queries,Fragments}.ts'],
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'off' },
+  },
   {
     // The rule does not see that `Scene[]` types the methods of its elements.
     files: ['e2e/screenshots/scenes/*.ts'],

@@ -1,12 +1,14 @@
+import type { Transaction } from '@server/db/database';
+import { getClub } from '@server/modules/directory/clubQueries';
 import {
   enqueueNotification,
   type Notification,
-} from '@server/modules/notifications/enqueueNotification';
+} from '@server/modules/notifications/enqueueNotifications';
 
 import type { TestClub } from './factories/clubs';
 
 /** Returns news for the whole club, unless `overrides` differ. */
-export function buildNotification(club: TestClub, overrides?: Partial<Notification>): Notification {
+function buildNotification(club: TestClub, overrides?: Partial<Notification>): Notification {
   return {
     kind: 'news',
     audience: 'club',
@@ -19,10 +21,19 @@ export function buildNotification(club: TestClub, overrides?: Partial<Notificati
   };
 }
 
-export function enqueueTestNotification(
+/** Enqueues in `club.db` when that is a transaction, and otherwise in a new one. */
+export async function enqueueTestNotification(
   club: TestClub,
   { actorId, ...overrides }: Partial<Notification> & { actorId?: string } = {},
 ): Promise<void> {
-  const caller = { club, memberId: actorId ?? null };
-  return enqueueNotification({ db: club.db, caller }, buildNotification(club, overrides));
+  const context = {
+    club: await getClub(club.db, club.id),
+    now: club.clock.now(),
+    caller: actorId === undefined ? undefined : { memberId: actorId },
+  };
+  const enqueue = (db: Transaction): Promise<void> =>
+    enqueueNotification({ ...context, db }, buildNotification(club, overrides));
+  await (club.db.isTransaction
+    ? enqueue(club.db as Transaction)
+    : club.db.transaction().execute(enqueue));
 }

@@ -78,3 +78,8 @@ export interface ServerDependencies {
   pushSender: PushSender;
   feedReader: FeedReader;
 }
+
+export interface UploadedFile {
+  name: string;
+  content: Buffer;
+}

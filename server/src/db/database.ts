@@ -3,14 +3,23 @@ import {
   CompiledQuery,
   Kysely,
   PostgresDialect,
+  type Compilable,
+  type InferResult,
   type PostgresPoolClient,
+  type Transaction as KyselyTransaction,
 } from 'kysely';
 import pg from 'pg';
 
+import { getStatementName } from './statementNames';
 import type { DB } from './tables';
 
-/** A connection pool or a transaction. */
 export type Database = Kysely<DB>;
+export type Transaction = KyselyTransaction<DB>;
+
+/** The inferred row type of the query that the function `BuildQuery` returns. */
+export type QueryRow<BuildQuery extends (...parameters: never[]) => Compilable> = InferResult<
+  ReturnType<BuildQuery>
+>[number];
 
 const connectionTimeoutMs = 3_000;
 const defaultQueryTimeoutMs = 30_000;
@@ -36,8 +45,6 @@ pg.types.setTypeParser(pg.types.builtins.DATE, String);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-const statementNamesByText = new Map<string, string>();
-
 export type PreparedQuery<Parameters extends unknown[], Row> = (
   db: Database,
   ...parameters: Parameters
@@ -51,7 +58,6 @@ export function definePreparedQuery<Parameters extends unknown[], Row>(
   name: string,
   text: string,
 ): PreparedQuery<Parameters, Row> {
-  statementNamesByText.set(text, name);
   return async (db, ...parameters) => {
     const result = await db.withoutPlugins().executeQuery<Row>(CompiledQuery.raw(text, parameters));
     return result.rows;
@@ -77,7 +83,7 @@ async function acquireClient(
 
   async function query(text: string, values?: unknown[]): Promise<pg.QueryResult> {
     if (connectionError) throw connectionError;
-    const config = { name: statementNamesByText.get(text), text, values, query_timeout: timeoutMs };
+    const config = { name: getStatementName(text), text, values, query_timeout: timeoutMs };
     timeoutMs = undefined;
     try {
       return await client.query(config);
@@ -126,7 +132,7 @@ export function createDatabase(
 /** Runs `callback` with a copy of `context` whose `db` is a transaction. */
 export function runInTransaction<Context extends { db: Database }, Result>(
   context: Context,
-  callback: (transactionContext: Context) => Promise<Result>,
+  callback: (transaction: Omit<Context, 'db'> & { db: Transaction }) => Promise<Result>,
 ): Promise<Result> {
   return context.db.transaction().execute(db => callback({ ...context, db }));
 }

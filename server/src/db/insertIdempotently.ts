@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { InsertObject, Kysely } from 'kysely';
 
-import { HttpError } from '../http/HttpError';
+import { ApplicationError } from '../errors';
 import type { Database } from './database';
 import type { DB } from './tables';
 
@@ -37,7 +37,7 @@ export async function insertIdempotently<TableName extends keyof DB>(
     .select('id')
     .where(eb => eb.and(columns.map(column => eb(column, '=', row[column]))))
     .executeTakeFirstOrThrow(
-      () => new HttpError('conflict', `id ${id} conflicts with a row in ${tableName}`),
+      () => new ApplicationError('conflict', `id ${id} conflicts with a row in ${tableName}`),
     );
   return { id, isInserted: false };
 }

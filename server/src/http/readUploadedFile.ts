@@ -2,15 +2,15 @@ import { unescape } from 'node:querystring';
 
 import type { FastifyRequest } from 'fastify';
 
-import type { UploadedFile } from './context';
-import { createFieldError, HttpError } from './HttpError';
+import type { UploadedFile } from '../dependencies';
+import { ApplicationError, createFieldError } from '../errors';
 
 const maxFileNameLength = 200;
 const multipartOverheadBytes = 16 * 1024;
 
 /** The multipart parser's errors carry no status, and would otherwise answer 500. */
 function throwMalformedBody(error: Error): never {
-  throw new HttpError('invalidInput', `The multipart body is unreadable: ${error.message}`, {
+  throw new ApplicationError('invalidInput', `The multipart body is unreadable: ${error.message}`, {
     fieldErrors: { file: 'invalid' },
   });
 }
@@ -27,7 +27,7 @@ export async function readUploadedFile(
   maxBytes: number,
 ): Promise<UploadedFile> {
   const limit = maxBytes / (1024 * 1024);
-  const tooLargeError = new HttpError('fileTooLarge', `file exceeds ${limit} MB`, { limit });
+  const tooLargeError = new ApplicationError('fileTooLarge', `file exceeds ${limit} MB`, { limit });
   if (Number(request.headers['content-length']) > maxBytes + multipartOverheadBytes) {
     throw tooLargeError;
   }

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { HttpError } from './HttpError';
+import { ApplicationError } from '../errors';
 
 /** Ten times the largest valid body. zod checks each item of an array before the array's length. */
 const maxValueCount = 5_000;
@@ -26,7 +26,7 @@ export function registerBodyHooks(server: FastifyInstance): void {
   });
   server.addHook('preValidation', ({ body }, _reply, done) => {
     if (hasTooManyValues(body)) {
-      throw new HttpError('tooLarge', `The body has more than ${maxValueCount} values`);
+      throw new ApplicationError('tooLarge', `The body has more than ${maxValueCount} values`);
     }
     done();
   });

@@ -9,12 +9,16 @@ import {
 } from '@stickside/contract';
 
 import type { ServerDependencies } from '../dependencies';
-import { authorizeRequest } from '../modules/auth/authorizeRequest';
+import { authorizeRequest } from './authorizeRequest';
 import { buildRouteSchema, getRequestSchemas, type RequestSchemas } from './buildRouteSchema';
-import type { RouteHandlers } from './context';
 import { readUploadedFile } from './readUploadedFile';
+import type { RequestServices, RouteHandlers } from './routeHandlers';
 
-type UntypedHandler = (context: object) => Promise<unknown>;
+type UntypedHandler = (
+  context: object,
+  request: object,
+  services: RequestServices,
+) => Promise<unknown>;
 
 /** The JSON schemas of a request only document it: zod validates it, after authorization. */
 const skipValidation: FastifySchemaCompiler<unknown> = () => () => true;
@@ -38,19 +42,21 @@ function registerRoute(
     validatorCompiler: skipValidation,
     async handler(request, reply) {
       reply.header('cache-control', 'no-store');
-      const caller = await authorizeRequest(dependencies.db, route, request);
-      const result = await handler({
-        ...dependencies,
-        now: dependencies.clock.now(),
-        ipAddress: request.ip,
-        log: request.log,
-        reply,
-        caller,
+      const { db, clock, config, mailer, feedReader } = dependencies;
+      const identity = await authorizeRequest(db, route, request);
+      const context = { db, now: clock.now(), secret: config.secret, ...identity };
+      const parsedRequest = {
         params: parsePart(schemas.params, request.params),
         query: parsePart(schemas.querystring, request.query),
         body: parsePart(schemas.body, request.body),
         file: route.maxUploadBytes && (await readUploadedFile(request, route.maxUploadBytes)),
-      });
+        headers: request.headers,
+        ipAddress: request.ip,
+        reply,
+      };
+      const services = { config, mailer, feedReader, log: request.log };
+      const legacyContext = { ...dependencies, ...services, ...parsedRequest, ...context };
+      const result = await handler(legacyContext, parsedRequest, services);
       if (route.responseMediaType && !reply.hasHeader('content-type')) {
         reply.type(route.responseMediaType);
       }

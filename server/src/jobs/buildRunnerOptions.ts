@@ -6,8 +6,8 @@ import { devicePlatformSchema, type DevicePlatform } from '@stickside/contract';
 
 import type { JobDependencies } from '../dependencies';
 import { fanOutNotifications } from '../modules/notifications/fanOutNotifications';
+import { addFanOutJob, addSendJob } from '../modules/notifications/pushJobs';
 import { sendPendingPushes } from '../modules/notifications/sendPendingPushes';
-import { addFanOutJob, addSendJob } from './addJobs';
 import { deleteExpiredRows } from './deleteExpiredRows';
 
 const sendPayloadSchema = z.object({ platform: devicePlatformSchema });

@@ -6,7 +6,7 @@ import type pg from 'pg';
 
 import { createDatabase, createPool } from '../db/database';
 import type { JobDependencies } from '../dependencies';
-import { addFanOutJob } from './addJobs';
+import { addFanOutJob } from '../modules/notifications/pushJobs';
 import { buildRunnerOptions } from './buildRunnerOptions';
 
 /** One job per platform, and one for the other tasks. */

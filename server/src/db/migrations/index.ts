@@ -11,6 +11,7 @@ import { news } from './010-news';
 import { pot } from './011-pot';
 import { hours } from './012-hours';
 import { messages } from './013-messages';
+import { notificationRecipients } from './014-notification-recipients';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -27,4 +28,5 @@ export const migrationScripts: Record<string, string> = {
   '011-pot': pot,
   '012-hours': hours,
   '013-messages': messages,
+  '014-notification-recipients': notificationRecipients,
 };

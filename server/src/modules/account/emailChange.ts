@@ -1,12 +1,12 @@
 import type { CurrentMember } from '@stickside/contract';
 
-import type { RouteContext } from '../../http/context';
-import type { MemberCaller } from '../auth/caller';
+import type { MemberCaller } from '../../access/caller';
+import type { RouteContext } from '../../http/legacyContext';
 import { sendCodeMail } from '../auth/codeMail';
 import { issueEmailCode, redeemEmailCode } from '../auth/emailCodes';
 import { enforceHourlyLimit } from '../auth/rateLimits';
-import { getCallerLanguage } from '../members/memberQueries';
-import { getCurrentMember } from './currentMember';
+import { getCurrentMember } from '../directory/currentMember';
+import { getCallerLanguage } from '../directory/memberQueries';
 
 const maxRequestsPerHour = 10;
 

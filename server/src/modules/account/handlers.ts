@@ -1,12 +1,12 @@
 import type { accountRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
+import { getCurrentMember } from '../directory/currentMember';
 import { runWithAdminGuard } from '../members/adminGuard';
 import { anonymizeMember } from '../members/deleteMember';
 import { updateMember } from '../members/saveMember';
 import { accountDeletionPage } from './accountDeletionPage';
-import { getCurrentMember } from './currentMember';
 import { confirmEmailChange, requestEmailChange } from './emailChange';
 
 export const accountHandlers: RouteHandlers<typeof accountRoutes> = {

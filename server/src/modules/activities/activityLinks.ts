@@ -1,5 +1,5 @@
-import type { MemberContext } from '../../http/context';
-import { assertActiveMembers } from '../members/memberQueries';
+import type { MemberContext } from '../../http/legacyContext';
+import { assertActiveMembers } from '../directory/memberQueries';
 import type { Assignment } from './activityRecord';
 
 /** Replaces the locations of each activity. An undefined `locationIds` changes nothing. */

@@ -1,6 +1,6 @@
 import { nilUuid } from '@stickside/contract';
 
-import { parseCursor, type PageCursor } from '../../http/paging';
+import { parseCursor, type PageCursor } from '../../db/paging';
 import type { ActivityRecord } from './activityRecord';
 
 /** Parses `cursor`. The first page has none, and begins at `firstInstant`. */

@@ -2,8 +2,8 @@ import type { ActivityType } from '@stickside/contract';
 
 import { definePreparedQuery, type PreparedQuery } from '../../db/database';
 import { buildJsonListSql } from '../../db/sqlFragments';
-import type { ClubContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { ClubContext } from '../../http/legacyContext';
 import { answerGroupsSql } from '../attendance/answerGroups';
 import type { ActivityRecord } from './activityRecord';
 import { activityColumnsSql, buildActivityRecords, type ActivityRow } from './activityRows';

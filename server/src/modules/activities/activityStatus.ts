@@ -1,4 +1,4 @@
-import { HttpError } from '../../http/HttpError';
+import { ApplicationError } from '../../errors';
 import { hasEnded } from '../attendance/participations';
 import type { ActivityRecord } from './activityRecord';
 
@@ -9,5 +9,5 @@ export function isUpcoming(activity: ActivityRecord, now: Date): boolean {
 
 export function assertNotCancelled({ id, itemType, status }: ActivityRecord): void {
   if (status === 'cancelled')
-    throw new HttpError('activityCancelled', `${itemType} ${id} is cancelled`);
+    throw new ApplicationError('activityCancelled', `${itemType} ${id} is cancelled`);
 }

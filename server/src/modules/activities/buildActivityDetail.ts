@@ -1,11 +1,10 @@
-import type { ActivityDetail } from '@stickside/contract';
+import { isInTeamAudience, isTeamStaff, type ActivityDetail } from '@stickside/contract';
 
-import type { ClubContext } from '../../http/context';
-import { assertAllowed } from '../../http/HttpError';
+import { assertAllowed } from '../../errors';
+import type { ClubContext } from '../../http/legacyContext';
 import { listParticipants } from '../attendance/participants';
 import { canSendReminder } from '../attendance/permissions';
 import { loadRosters } from '../attendance/rosters';
-import { isInTeamAudience, isTeamStaff } from '../auth/caller';
 import type { ActivityRecord } from './activityRecord';
 import { isUpcoming } from './activityStatus';
 import { buildAgendaItem } from './buildAgendaItem';

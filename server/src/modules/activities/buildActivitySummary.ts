@@ -1,6 +1,6 @@
 import type { ActivitySummary, MemberReference } from '@stickside/contract';
 
-import type { Caller } from '../auth/caller';
+import type { Caller } from '../../access/caller';
 import type { ActivityRecord } from './activityRecord';
 import { buildFixture } from './buildFixture';
 import { groupLocations } from './groupLocations';

@@ -1,6 +1,12 @@
-import type { AgendaItem, AttendanceEntry, Duty } from '@stickside/contract';
+import {
+  isInTeamAudience,
+  type AgendaItem,
+  type AttendanceEntry,
+  type Duty,
+} from '@stickside/contract';
 
-import type { ClubContext } from '../../http/context';
+import { isInFamily, type Caller } from '../../access/caller';
+import type { ClubContext } from '../../http/legacyContext';
 import {
   countAttendance,
   listParticipations,
@@ -8,7 +14,6 @@ import {
 } from '../attendance/participations';
 import { canSetAttendance } from '../attendance/permissions';
 import type { Rosters } from '../attendance/rosters';
-import { isInFamily, isInTeamAudience, type Caller } from '../auth/caller';
 import type { ActivityRecord, ActivitySide } from './activityRecord';
 import { buildActivitySummary } from './buildActivitySummary';
 import { selectSide } from './selectSide';

@@ -1,9 +1,9 @@
 import type { ActivityType } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { assertAllowed, HttpError } from '../../http/HttpError';
-import { enqueueNotification } from '../notifications/enqueueNotification';
+import { ApplicationError, assertAllowed } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
+import { enqueueNotification } from '../notifications/enqueueNotifications';
 import type { ActivityRecord } from './activityRecord';
 import { lockActivity } from './lockActivities';
 import { buildActivityNotification } from './notifications/buildNotification';
@@ -56,7 +56,7 @@ export function cancelActivity(
   return runInTransaction(requestContext, async context => {
     const activity = await lockManagedActivity(context, itemType);
     if (activity.status === 'played') {
-      throw new HttpError(
+      throw new ApplicationError(
         'matchAlreadyPlayed',
         `match ${activity.id} has a score and cannot be cancelled`,
       );

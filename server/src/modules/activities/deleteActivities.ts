@@ -1,7 +1,7 @@
 import type { ActivityType } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 import type { ActivityRecord } from './activityRecord';
 import { lockActivity } from './lockActivities';
 import { notifyUpcoming } from './notifications/notifyUpcoming';

@@ -1,7 +1,7 @@
 import type { Clash } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 import type { ActivityRecord } from './activityRecord';
 
 interface ClashRow {

@@ -1,8 +1,8 @@
 import type { activityRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteContext, RouteHandlers, RouteResult } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { RouteContext, RouteHandlers, RouteResult } from '../../http/legacyContext';
 import { defineActivityListQuery } from './activityQueries';
 import { hasOnlyArchivedTeamsSql } from './archivedTeams';
 import { buildActivitySummary } from './buildActivitySummary';

@@ -2,7 +2,7 @@ import type { Insertable } from 'kysely';
 
 import { insertIdempotently } from '../../db/insertIdempotently';
 import type { Activities } from '../../db/tables';
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 
 type NewActivity = Omit<Insertable<Activities>, 'clubId' | 'createdBy'> & { id: string };
 

@@ -1,7 +1,7 @@
 import type { ActivityType } from '@stickside/contract';
 
-import type { MemberContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
 import { defineActivityQuery } from './activityQueries';
 import type { ActivityRecord } from './activityRecord';
 

@@ -1,14 +1,13 @@
-import { trainerRoles } from '@stickside/contract';
-
-import { assertAllowed } from '../../http/HttpError';
 import {
   hasTeamRole,
-  isInFamily,
   isInTeamAudience,
   isTeamManager,
   isTeamStaff,
-  type Caller,
-} from '../auth/caller';
+  trainerRoles,
+} from '@stickside/contract';
+
+import { isInFamily, type Caller } from '../../access/caller';
+import { assertAllowed } from '../../errors';
 import type { ActivityRecord, ActivitySide } from './activityRecord';
 
 function isStaffOfEitherSide(caller: Caller, activity: ActivityRecord): boolean {

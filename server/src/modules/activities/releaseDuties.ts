@@ -1,7 +1,7 @@
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 import type { Database } from '../../db/database';
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 import { notifyVacatedDuties } from './notifications/notifyVacatedDuties';
 
 /** Matches the rows whose `activity_id` is an activity that has not ended. */

@@ -1,7 +1,7 @@
 import type { Updateable } from 'kysely';
 
 import type { ActivitySides } from '../../db/tables';
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 
 type SideChanges = Pick<Updateable<ActivitySides>, 'meetAt' | 'note' | 'codes' | 'remindedAt'>;
 

@@ -1,11 +1,7 @@
-import { requireFound } from '../../http/HttpError';
-import {
-  isInFamily,
-  isInTeamAudience,
-  isTeamManager,
-  isTeamStaff,
-  type Caller,
-} from '../auth/caller';
+import { isInTeamAudience, isTeamManager, isTeamStaff } from '@stickside/contract';
+
+import { isInFamily, type Caller } from '../../access/caller';
+import { requireFound } from '../../errors';
 import type { ActivityRecord, ActivitySide } from './activityRecord';
 
 /**

@@ -1,10 +1,11 @@
-import type { RouteContext, RouteResult } from '../../http/context';
-import { assertAllowed, HttpError } from '../../http/HttpError';
+import { isTeamStaff } from '@stickside/contract';
+
+import { ApplicationError, assertAllowed } from '../../errors';
+import type { RouteContext, RouteResult } from '../../http/legacyContext';
 import { countAttendance, listParticipations } from '../attendance/participations';
 import { canSendReminder } from '../attendance/permissions';
 import { loadRosters } from '../attendance/rosters';
-import { isTeamStaff } from '../auth/caller';
-import { enqueueNotification } from '../notifications/enqueueNotification';
+import { enqueueNotification } from '../notifications/enqueueNotifications';
 import type { ActivityRecord, ActivitySide } from './activityRecord';
 import { assertNotCancelled, isUpcoming } from './activityStatus';
 import { lockActivity } from './lockActivities';
@@ -23,9 +24,13 @@ function authorizeReminder({ caller, now, body }: Context, activity: ActivityRec
     `send a reminder for ${description}`,
   );
   assertNotCancelled(activity);
-  if (!isUpcoming(activity, now)) throw new HttpError('activityEnded', `${description} has ended`);
+  if (!isUpcoming(activity, now))
+    throw new ApplicationError('activityEnded', `${description} has ended`);
   if (!canSendReminder(caller, activity, side, now)) {
-    throw new HttpError('reminderTooSoon', `${description} had a reminder less than an hour ago`);
+    throw new ApplicationError(
+      'reminderTooSoon',
+      `${description} had a reminder less than an hour ago`,
+    );
   }
   return side;
 }

@@ -1,4 +1,4 @@
-import { createFieldError } from '../../http/HttpError';
+import { createFieldError } from '../../errors';
 
 export interface TimeRange {
   startsAt: Date;

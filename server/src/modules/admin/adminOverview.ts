@@ -1,8 +1,8 @@
 import { setupStepSchema, type AdminOverview, type SetupStep } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
 
 interface ClubContents extends Omit<AdminOverview, 'remainingSteps'> {
   hasMatches: boolean;

@@ -1,8 +1,8 @@
 import type { DeletionImpact, DependentKind } from '@stickside/contract';
 
 import { definePreparedQuery, type PreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
 
 /** The SQL after `from` that selects the rows of each kind. `$1` is the row's id, `$2` its club. */
 type RowSources = Partial<Record<DependentKind, string>>;

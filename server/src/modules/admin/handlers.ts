@@ -1,6 +1,6 @@
 import type { adminRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { getAdminOverview } from './adminOverview';
 import { getDeletionImpact } from './deletionImpact';
 

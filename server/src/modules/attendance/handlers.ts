@@ -1,10 +1,9 @@
-import type { attendanceRoutes } from '@stickside/contract';
+import { isInTeamAudience, type attendanceRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/context';
-import { assertAllowed } from '../../http/HttpError';
+import { assertAllowed } from '../../errors';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { getActivity } from '../activities/activityQueries';
 import { selectSide } from '../activities/selectSide';
-import { isInTeamAudience } from '../auth/caller';
 import { listParticipants } from './participants';
 import { countAttendance } from './participations';
 import { loadRosters } from './rosters';

@@ -1,9 +1,9 @@
 import { compareNames, playerRoles, type Participant } from '@stickside/contract';
 
+import { getMemberPhotoUrl } from '../../access/fileUrls';
 import { definePreparedQuery } from '../../db/database';
-import type { ClubContext } from '../../http/context';
+import type { ClubContext } from '../../http/legacyContext';
 import type { ActivityRecord } from '../activities/activityRecord';
-import { getMemberPhotoUrl } from '../files/fileUrls';
 import { listParticipations } from './participations';
 import { canAnswerFor, canSetAttendance } from './permissions';
 import type { Rosters } from './rosters';

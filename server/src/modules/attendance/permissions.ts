@@ -1,5 +1,7 @@
+import { isTeamStaff } from '@stickside/contract';
+
+import { isInFamily, type Caller } from '../../access/caller';
 import type { ActivityRecord, ActivitySide } from '../activities/activityRecord';
-import { isInFamily, isTeamStaff, type Caller } from '../auth/caller';
 import { hasEnded, type AttendanceSubject, type Participation } from './participations';
 
 const reminderIntervalMs = 60 * 60 * 1000;

@@ -1,9 +1,9 @@
 import type { SavedAttendance } from '@stickside/contract';
 
-import type { RouteContext } from '../../http/context';
-import { assertAllowed, HttpError, requireFound } from '../../http/HttpError';
+import { ApplicationError, assertAllowed, requireFound } from '../../errors';
+import type { RouteContext } from '../../http/legacyContext';
 import { getLocalDate } from '../../localDates';
-import { assertClubMember } from '../members/assertClubMember';
+import { assertClubMember } from '../directory/memberQueries';
 import {
   selectAnswer,
   selectAttendanceSubject,
@@ -32,11 +32,14 @@ function authorizeAnswer(
   const rows = teamIds.flatMap(teamId => listParticipations(activity, teamId, rosters, now));
   const participation = rows.find(row => canSetAttendance(caller, activity, row, now)) ?? rows[0];
   if (!participation) {
-    throw new HttpError('notParticipant', `member ${memberId} is not in ${itemType} ${itemId}`);
+    throw new ApplicationError(
+      'notParticipant',
+      `member ${memberId} is not in ${itemType} ${itemId}`,
+    );
   }
   const refusal = findAttendanceRefusal(caller, activity, participation, now);
   if (refusal) {
-    throw new HttpError(
+    throw new ApplicationError(
       refusal,
       `${itemType} ${itemId} takes no answer from the caller: ${refusal}`,
     );
@@ -48,7 +51,10 @@ function assertSameDay({ caller, body }: Context, { localDate }: MemberAttendanc
   if (!body.expectedStartsAt) return;
   const expectedDate = getLocalDate(new Date(body.expectedStartsAt), caller.club.timeZone);
   if (expectedDate !== localDate) {
-    throw new HttpError('activityMoved', `The activity moved from ${expectedDate} to ${localDate}`);
+    throw new ApplicationError(
+      'activityMoved',
+      `The activity moved from ${expectedDate} to ${localDate}`,
+    );
   }
 }
 

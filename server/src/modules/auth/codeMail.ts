@@ -1,7 +1,7 @@
 import type { Language } from '@stickside/contract';
 
 import type { Mail } from '../../dependencies';
-import type { PublicContext } from '../../http/context';
+import type { PublicContext } from '../../http/legacyContext';
 import { codeLifetimeMinutes } from './emailCodes';
 
 const templates: Record<Language, (code: string) => Omit<Mail, 'to'>> = {

@@ -3,8 +3,8 @@ import { createHmac, randomInt } from 'node:crypto';
 import { emailCodeLength } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { PublicContext } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
+import { ApplicationError } from '../../errors';
+import type { PublicContext } from '../../http/legacyContext';
 import { enforceHourlyLimit, incrementHitCount } from './rateLimits';
 
 export const codeLifetimeMinutes = 10;
@@ -44,7 +44,7 @@ async function findRefusal(
   context: PublicContext,
   key: CodeKey,
   code: string,
-): Promise<HttpError | undefined> {
+): Promise<ApplicationError | undefined> {
   const { db, config, now } = context;
   const hourlyKey = `wrong-codes:${key.email}`;
   // The counter's lock makes concurrent attempts for one address run one at a time.
@@ -58,10 +58,13 @@ async function findRefusal(
     hourlyWrongAttemptCount >= maxWrongAttemptsPerHour ||
     (storedCode?.wrongAttemptCount ?? 0) >= maxWrongAttemptsPerCode
   ) {
-    return new HttpError('codeAttemptsExceeded', 'Too many wrong codes were sent for this address');
+    return new ApplicationError(
+      'codeAttemptsExceeded',
+      'Too many wrong codes were sent for this address',
+    );
   }
   if (!storedCode || storedCode.expiresAt <= now) {
-    return new HttpError('codeExpired', 'code has expired or was already used');
+    return new ApplicationError('codeExpired', 'code has expired or was already used');
   }
   if (storedCode.codeHash === hashCode(config.secret, key, code)) return undefined;
   await incrementHitCount(context, hourlyKey, 1);
@@ -70,7 +73,7 @@ async function findRefusal(
     .set({ wrongAttemptCount: storedCode.wrongAttemptCount + 1 })
     .where(eb => eb.and(key))
     .execute();
-  return new HttpError('codeIncorrect', 'code does not match');
+  return new ApplicationError('codeIncorrect', 'code does not match');
 }
 
 /**
@@ -94,6 +97,6 @@ export async function redeemEmailCode<Context extends PublicContext, Result>(
     await db.deleteFrom('rateLimits').where('key', '=', `code-requests:${key.email}`).execute();
     return onVerified(transactionContext);
   });
-  if (result instanceof HttpError) throw result;
+  if (result instanceof ApplicationError) throw result;
   return result;
 }

@@ -3,10 +3,15 @@ import { normalizeIP } from '@fastify/rate-limit';
 import type { authRoutes, Language, MemberChoice } from '@stickside/contract';
 
 import type { Database } from '../../db/database';
-import type { PublicContext, RouteContext, RouteHandlers, RouteResult } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
-import { getCurrentMember } from '../account/currentMember';
-import { getClub } from '../clubs/clubQueries';
+import { ApplicationError } from '../../errors';
+import type {
+  PublicContext,
+  RouteContext,
+  RouteHandlers,
+  RouteResult,
+} from '../../http/legacyContext';
+import { getClub } from '../directory/clubQueries';
+import { getCurrentMember } from '../directory/currentMember';
 import { sendCodeMail } from './codeMail';
 import { issueEmailCode, redeemEmailCode } from './emailCodes';
 import { enforceHourlyLimit } from './rateLimits';
@@ -39,9 +44,9 @@ function listCandidates(db: Database, email: string): Promise<Candidate[]> {
 
 function selectCandidate(candidates: Candidate[], memberId: string | undefined): Candidate {
   const [candidate, ...others] = candidates.filter(({ id }) => id === (memberId ?? id));
-  if (!candidate) throw new HttpError('forbidden', 'No such active member has this address');
+  if (!candidate) throw new ApplicationError('forbidden', 'No such active member has this address');
   if (others.length > 0) {
-    throw new HttpError('memberChoiceRequired', 'The address is shared; send memberId', {
+    throw new ApplicationError('memberChoiceRequired', 'The address is shared; send memberId', {
       members: candidates.map(({ id, name, clubName }) => ({ id, name, clubName })),
     });
   }

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 
-import type { PublicContext } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
+import { ApplicationError } from '../../errors';
+import type { PublicContext } from '../../http/legacyContext';
 
 const windowDurationMs = 60 * 60 * 1000;
 
@@ -36,6 +36,9 @@ export async function enforceHourlyLimit(
   maxPerHour: number,
 ): Promise<void> {
   if ((await incrementHitCount(context, key, 1)) > maxPerHour) {
-    throw new HttpError('rateLimited', `The limit of ${maxPerHour} requests an hour is reached`);
+    throw new ApplicationError(
+      'rateLimited',
+      `The limit of ${maxPerHour} requests an hour is reached`,
+    );
   }
 }

@@ -1,31 +1,11 @@
 import { hash, randomBytes } from 'node:crypto';
 
-import { definePreparedQuery, type Database } from '../../db/database';
-import { buildClub, clubRecordSql, type ClubRecord } from '../clubs/clubQueries';
-import type { MemberCaller } from './caller';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
-type SessionRow = Omit<MemberCaller, 'club'> & { club: ClubRecord };
-
-const selectSession = definePreparedQuery<[tokenHash: string], SessionRow>(
-  'selectSession',
-  `select
-    sessions.id as "sessionId",
-    members.id as "memberId",
-    members.is_admin as "isAdmin",
-    ${clubRecordSql} as club,
-    (select json_agg(json_build_object('id', id, 'name', name) order by id <> members.id, name)
-      from members relatives where id = any(family.ids)) as family,
-    (select coalesce(json_agg(
-        json_build_object('teamId', team_id, 'memberId', member_id, 'role', role)), '[]')
-      from team_roles where member_id = any(family.ids)) as "familyRoles"
-  from sessions
-  join members on members.id = sessions.member_id and members.status = 'active'
-  join clubs on clubs.id = members.club_id
-  cross join lateral (
-    select array_agg(child_id) || members.id as ids from parent_links where parent_id = members.id
-  ) family
-  where sessions.token_hash = $1`,
-);
+import type { MemberCaller } from '../../access/caller';
+import type { Database } from '../../db/database';
+import { buildClub, clubColumns } from '../directory/clubQueries';
+import { matchFamilyMember } from '../directory/currentMember';
 
 export function hashToken(token: string): string {
   return hash('sha256', token, 'base64url');
@@ -45,7 +25,34 @@ export async function findSessionCaller(
   db: Database,
   token: string,
 ): Promise<MemberCaller | undefined> {
-  const [row] = await selectSession(db, hashToken(token));
+  const row = await db
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.id', 'sessions.memberId')
+    .select(['sessions.id as sessionId', 'sessions.memberId', 'members.isAdmin'])
+    .select(eb => [
+      jsonObjectFrom(
+        eb.selectFrom('clubs').select(clubColumns).whereRef('clubs.id', '=', 'members.clubId'),
+      )
+        .$notNull()
+        .as('club'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('members as relatives')
+          .select(['relatives.id', 'relatives.name'])
+          .where('relatives.id', '=', matchFamilyMember(eb.ref('members.id')))
+          .orderBy(eb => eb('relatives.id', '<>', eb.ref('members.id')))
+          .orderBy('relatives.name'),
+      ).as('family'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('teamRoles')
+          .select(['teamRoles.teamId', 'teamRoles.memberId', 'teamRoles.role'])
+          .where('teamRoles.memberId', '=', matchFamilyMember(eb.ref('members.id'))),
+      ).as('familyRoles'),
+    ])
+    .where('sessions.tokenHash', '=', hashToken(token))
+    .where('members.status', '=', 'active')
+    .executeTakeFirst();
   return row && { ...row, club: buildClub(row.club) };
 }
 

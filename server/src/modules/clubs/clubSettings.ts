@@ -1,16 +1,15 @@
 import type { ClubSettings } from '@stickside/contract';
 
-import type { MemberContext, RouteContext } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
+import { ApplicationError } from '../../errors';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
+import { getClub, lockClub } from '../directory/clubQueries';
 import { assertUsableFile } from '../files/assertUsableFile';
-import { getClub } from './clubQueries';
-import { lockClub } from './lockClub';
 import { recomputeLocalDates } from './recomputeLocalDates';
 import { resolveTimeZone } from './timeZones';
 
 function assertOwnClub({ caller }: MemberContext, clubId: string): void {
   if (clubId !== caller.club.id) {
-    throw new HttpError('notFound', `club ${clubId} is not the caller's club`);
+    throw new ApplicationError('notFound', `club ${clubId} is not the caller's club`);
   }
 }
 

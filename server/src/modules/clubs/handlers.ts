@@ -1,10 +1,10 @@
 import type { clubRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
+import { getClub, listClubs } from '../directory/clubQueries';
 import { listLocationTrees } from '../locations/locationQueries';
 import { listSponsors } from '../sponsors/sponsorQueries';
-import { getClub, listClubs } from './clubQueries';
 import { getClubSettings, updateClub } from './clubSettings';
 import { listTimeZones } from './timeZones';
 

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import moment from 'moment-timezone';
 
 import type { Database } from '../../db/database';
-import { createFieldError } from '../../http/HttpError';
+import { createFieldError } from '../../errors';
 
 const countryZoneNames = new Set(
   moment.tz.countries().flatMap(country => moment.tz.zonesForCountry(country)),

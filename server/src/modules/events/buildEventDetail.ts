@@ -1,8 +1,8 @@
 import type { EventDetail } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { buildActivityDetail } from '../activities/buildActivityDetail';
 

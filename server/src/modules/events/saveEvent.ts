@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import type { MemberContext, RouteContext } from '../../http/context';
-import { assertAllowed } from '../../http/HttpError';
+import { isTeamManager } from '@stickside/contract';
+
+import { assertAllowed } from '../../errors';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
 import { replaceLocations } from '../activities/activityLinks';
 import { getActivity } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';
@@ -12,8 +14,7 @@ import { buildChangeNotifications } from '../activities/notifications/buildChang
 import { notifyUpcoming } from '../activities/notifications/notifyUpcoming';
 import { assertEditable } from '../activities/permissions';
 import { mergeTimeRange, parseTimeRange } from '../activities/timeRange';
-import { isTeamManager } from '../auth/caller';
-import { assertActiveTeam } from '../teams/teamQueries';
+import { assertActiveTeam } from '../directory/teamQueries';
 
 async function authorizeEventTeam(context: MemberContext, teamId: string): Promise<void> {
   await assertActiveTeam(context, teamId);

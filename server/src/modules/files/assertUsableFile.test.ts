@@ -5,7 +5,7 @@ import { createFile } from '@dev/testing/factories/files';
 import { createMember, type TestMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
 import { findSessionCaller } from '../auth/sessions';
 import { assertUsableFile } from './assertUsableFile';
 

@@ -1,14 +1,14 @@
 import type { FilePurpose } from '@stickside/contract';
 
-import type { MemberContext } from '../../http/context';
-import { assertAllowed, requireFound } from '../../http/HttpError';
+import type { MemberContext } from '../../context';
+import { assertAllowed, requireFound } from '../../errors';
 
 /**
  * Throws 404 unless `fileId` was uploaded in the caller's club for `purpose`, so that a private
  * file never becomes a public one. An absent or null `fileId` passes.
  */
 export async function assertUsableFile(
-  { db, caller }: Pick<MemberContext, 'db' | 'caller'>,
+  { db, club, caller }: Pick<MemberContext, 'db' | 'club' | 'caller'>,
   fileId: string | null | undefined,
   purpose: FilePurpose,
 ): Promise<void> {
@@ -16,7 +16,7 @@ export async function assertUsableFile(
   const file = await db
     .selectFrom('files')
     .select('uploaderId')
-    .where(eb => eb.and({ id: fileId, clubId: caller.club.id, purpose }))
+    .where(eb => eb.and({ id: fileId, clubId: club.id, purpose }))
     .executeTakeFirst();
   const { uploaderId } = requireFound(file, `${purpose} file ${fileId}`);
   // A photo's id is visible in its URL, so knowing the id does not make it the caller's.

@@ -1,6 +1,6 @@
 import { buildRequestPath, type StoredFile } from '@stickside/contract';
 
-import { signResource, type SigningContext } from '../auth/urlSignatures';
+import { signResource, type SigningContext } from '../../access/urlSignatures';
 import { pdfMediaType } from './convertContent';
 
 const signatureLifetimeMs = 60 * 60 * 1000;

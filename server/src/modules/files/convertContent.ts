@@ -1,4 +1,4 @@
-import { HttpError } from '../../http/HttpError';
+import { ApplicationError } from '../../errors';
 import { convertImage, type ConvertedContent } from './convertImage';
 import type { PurposeRule } from './purposeRules';
 
@@ -16,11 +16,14 @@ export async function convertContent(
   const mediaType = fileType?.mime ?? 'an unknown type';
   if (acceptedImageMediaTypes.includes(mediaType)) return convertImage(content, listSizePixels);
   if (!acceptsPdf) {
-    throw new HttpError('imageRequired', `file must be JPEG, PNG or WebP, received ${mediaType}`);
+    throw new ApplicationError(
+      'imageRequired',
+      `file must be JPEG, PNG or WebP, received ${mediaType}`,
+    );
   }
   if (mediaType !== pdfMediaType) {
     const message = `file must be JPEG, PNG, WebP or PDF, received ${mediaType}`;
-    throw new HttpError('fileTypeUnsupported', message);
+    throw new ApplicationError('fileTypeUnsupported', message);
   }
   return { mediaType, content, listSizeContent: null };
 }

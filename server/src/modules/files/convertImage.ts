@@ -1,4 +1,4 @@
-import { HttpError } from '../../http/HttpError';
+import { ApplicationError } from '../../errors';
 
 const fullSizePixels = 2400;
 /** Admits the photos of a 64-megapixel phone camera. */
@@ -11,7 +11,7 @@ export interface ConvertedContent {
 }
 
 function throwUnreadableImage(error: Error): never {
-  throw new HttpError('imageUnreadable', `file cannot be decoded: ${error.message}`);
+  throw new ApplicationError('imageUnreadable', `file cannot be decoded: ${error.message}`);
 }
 
 /** Returns upright WebP images that keep transparency. sharp omits EXIF and other metadata. */
@@ -38,7 +38,7 @@ export async function convertImage(
     .catch(throwUnreadableImage);
   if (width * height > maxMegapixels * 1_000_000) {
     const message = `file has ${width} x ${height} pixels, above ${maxMegapixels} megapixels`;
-    throw new HttpError('imageTooLarge', message, { limit: maxMegapixels });
+    throw new ApplicationError('imageTooLarge', message, { limit: maxMegapixels });
   }
   const content = await resizeImage(fullSizePixels);
   const exceedsListSize = Math.max(width, height) > listSizePixels;

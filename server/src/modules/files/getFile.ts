@@ -2,8 +2,8 @@ import type { Readable } from 'node:stream';
 
 import type { FilePurpose } from '@stickside/contract';
 
-import type { RouteContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { RouteContext } from '../../http/legacyContext';
 import { openContentStream } from './openContentStream';
 import { assertCanReadPrivateFile } from './permissions';
 import { buildContentDisposition, immutableCacheControl } from './responseHeaders';

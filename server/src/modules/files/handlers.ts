@@ -1,7 +1,7 @@
 import type { fileRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/context';
-import { assertAllowed } from '../../http/HttpError';
+import { assertAllowed } from '../../errors';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { enforceHourlyLimit } from '../auth/rateLimits';
 import { buildFileLink } from './buildFileLink';
 import { getFile } from './getFile';

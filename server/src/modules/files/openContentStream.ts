@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
 
 import { definePreparedQuery, type Database } from '../../db/database';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
 
 const chunkBytes = 256 * 1024;
 

@@ -1,10 +1,10 @@
 import type { FilePurpose } from '@stickside/contract';
 
-import type { RouteContext } from '../../http/context';
-import { assertAllowed, HttpError } from '../../http/HttpError';
-import { authenticateMember } from '../auth/authorizeRequest';
-import type { Caller } from '../auth/caller';
-import { isValidSignature } from '../auth/urlSignatures';
+import type { Caller } from '../../access/caller';
+import { isValidSignature } from '../../access/urlSignatures';
+import { ApplicationError, assertAllowed } from '../../errors';
+import { authenticateMember } from '../../http/authorizeRequest';
+import type { RouteContext } from '../../http/legacyContext';
 
 export function canUploadFile(caller: Caller, purpose: FilePurpose): boolean {
   return caller.isAdmin || purpose === 'memberPhoto';
@@ -17,9 +17,9 @@ export async function assertCanReadPrivateFile(
 ): Promise<void> {
   const { db, params, query, reply } = context;
   if (isValidSignature(context, params.id, query)) return;
-  const caller = await authenticateMember(db, reply.request);
+  const { caller } = await authenticateMember(db, reply.request);
   if (caller.club.id !== file.clubId) {
-    throw new HttpError('notFound', `file ${params.id} does not exist`);
+    throw new ApplicationError('notFound', `file ${params.id} does not exist`);
   }
   if (file.purpose === 'memberPhoto' || caller.isAdmin) return;
   const ownContract = await db

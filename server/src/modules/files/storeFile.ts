@@ -1,6 +1,6 @@
 import type { FilePurpose } from '@stickside/contract';
 
-import type { PublicContext, UploadedFile } from '../../http/context';
+import type { PublicContext, UploadedFile } from '../../http/legacyContext';
 import type { FileRow } from './buildFileLink';
 import { convertContent } from './convertContent';
 import { purposeRules } from './purposeRules';

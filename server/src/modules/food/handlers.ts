@@ -1,6 +1,6 @@
 import type { foodRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
 
 export const foodHandlers: RouteHandlers<typeof foodRoutes> = {
   getFoodOrdering: ({ db, caller }) =>

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { healthRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
 
 export const healthHandlers: RouteHandlers<typeof healthRoutes> = {
   async getHealth({ db }) {

@@ -2,12 +2,12 @@ import moment from 'moment-timezone';
 
 import { agendaDayCount, type homeRoutes } from '@stickside/contract';
 
-import type { RouteContext, RouteHandlers } from '../../http/context';
-import { getCurrentMember } from '../account/currentMember';
+import { getPersonalTeamIds } from '../../access/caller';
+import type { RouteContext, RouteHandlers } from '../../http/legacyContext';
 import { buildAgendaItem } from '../activities/buildAgendaItem';
 import { canReadActivity } from '../activities/permissions';
 import { loadRosters } from '../attendance/rosters';
-import { getPersonalTeamIds } from '../auth/caller';
+import { getCurrentMember } from '../directory/currentMember';
 import { findUnknownTeamIds, selectAgendaActivities } from './homeQueries';
 
 function getAgendaRange({ caller, now, query }: RouteContext<'getHome'>): [from: Date, to: Date] {

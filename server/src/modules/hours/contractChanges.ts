@@ -1,14 +1,15 @@
 import type { Contract } from '@stickside/contract';
 
 import { insertIdempotently } from '../../db/insertIdempotently';
-import type { MemberContext, RouteContext } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
+import { ApplicationError } from '../../errors';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { getContract, lockContract } from './contractQueries';
 
 async function assertNoHours(context: MemberContext, contractId: string): Promise<void> {
   const { hasHours } = await getContract(context, contractId);
-  if (hasHours) throw new HttpError('contractHasHours', `contract ${contractId} has hour entries`);
+  if (hasHours)
+    throw new ApplicationError('contractHasHours', `contract ${contractId} has hour entries`);
 }
 
 export async function createContract(context: RouteContext<'createContract'>): Promise<Contract> {

@@ -1,8 +1,8 @@
 import { compareNames, type Contract } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
 import { getWeekStartDate } from '../../localDates';
 import { buildFileLink, type FileRow } from '../files/buildFileLink';
 import { canLogHours } from './permissions';

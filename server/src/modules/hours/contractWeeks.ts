@@ -1,7 +1,7 @@
 import type { ContractDetail, ContractWeek } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 
 const weeksPerPage = 12;
 

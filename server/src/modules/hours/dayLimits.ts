@@ -1,9 +1,9 @@
 import { maxHoursPerDay } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { createFieldError, HttpError } from '../../http/HttpError';
-import { lockMember } from '../members/memberQueries';
+import { ApplicationError, createFieldError } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
+import { lockMember } from '../directory/memberQueries';
 
 /** Bounds a week's size, since entries of 0 hours never reach `maxHoursPerDay`. */
 const maxEntriesPerDay = 50;
@@ -19,7 +19,7 @@ async function assertWithinDayLimits({ db, caller }: MemberContext, date: string
     .where(eb => eb.and({ memberId: caller.memberId, date }))
     .executeTakeFirstOrThrow();
   if (totalHours > maxHoursPerDay) {
-    throw new HttpError(
+    throw new ApplicationError(
       'dayHoursExceeded',
       `date ${date} would total ${totalHours} hours; the limit is ${maxHoursPerDay}`,
       { limit: maxHoursPerDay },

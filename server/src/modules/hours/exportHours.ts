@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 
 import { compareNames, type Language } from '@stickside/contract';
 
-import type { MemberContext, PublicContext } from '../../http/context';
-import { getCallerLanguage } from '../members/memberQueries';
+import type { MemberContext, PublicContext } from '../../http/legacyContext';
+import { getCallerLanguage } from '../directory/memberQueries';
 import { formatHoursCsv } from './formatHoursCsv';
 
 export interface ExportOptions {

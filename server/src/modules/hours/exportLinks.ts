@@ -1,8 +1,8 @@
 import { buildRequestPath, hoursRoutes, type RouteOutput } from '@stickside/contract';
 
-import type { RouteContext } from '../../http/context';
-import { assertAllowed, HttpError } from '../../http/HttpError';
-import { isValidSignature, signResource } from '../auth/urlSignatures';
+import { isValidSignature, signResource } from '../../access/urlSignatures';
+import { ApplicationError, assertAllowed } from '../../errors';
+import type { RouteContext } from '../../http/legacyContext';
 import { exportHours, resolveExportOptions, type ExportOptions } from './exportHours';
 
 const linkLifetimeMs = 5 * 60 * 1000;
@@ -41,7 +41,7 @@ export async function downloadHoursExport(
     .executeTakeFirst();
   assertAllowed(club !== undefined, `export hours as the former admin ${query.adminId}`);
   if (!club.hasHoursModule) {
-    throw new HttpError('moduleDisabled', 'The hours module is switched off');
+    throw new ApplicationError('moduleDisabled', 'The hours module is switched off');
   }
   return exportHours(context, club.id, query);
 }

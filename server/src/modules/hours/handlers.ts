@@ -1,8 +1,8 @@
 import type { hoursRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/context';
-import { assertAllowed } from '../../http/HttpError';
+import { assertAllowed } from '../../errors';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { createContract, deleteContract, updateContract } from './contractChanges';
 import { getContract, loadContracts } from './contractQueries';
 import { loadContractWeeks } from './contractWeeks';

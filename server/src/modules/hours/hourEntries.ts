@@ -1,8 +1,8 @@
 import type { HourEntry } from '@stickside/contract';
 
 import { insertIdempotently } from '../../db/insertIdempotently';
-import type { MemberContext, RouteContext } from '../../http/context';
-import { assertAllowed, requireFound } from '../../http/HttpError';
+import { assertAllowed, requireFound } from '../../errors';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
 import { lockContract } from './contractQueries';
 import { saveWithinDayLimits } from './dayLimits';
 import { canLogHours } from './permissions';

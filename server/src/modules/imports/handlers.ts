@@ -1,6 +1,6 @@
 import type { importRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { assertCanEditStandings } from '../poules/permissions';
 import { getPoule } from '../poules/pouleQueries';
 import { matchFormat } from './matches/matchFormat';

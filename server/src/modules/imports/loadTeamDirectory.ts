@@ -1,6 +1,6 @@
 import { groupBy, type Club } from '@stickside/contract';
 
-import type { ClubContext } from '../../http/context';
+import type { ClubContext } from '../../http/legacyContext';
 import { createTextKey, splitWords } from './table/cellText';
 
 /** Words of a club's name that fixture lists leave out: "HC", "M.H.C.", "Hockeyclub". */

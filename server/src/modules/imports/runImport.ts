@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import type { ImportResult, Language } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { MemberContext, UploadedFile } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
-import { getCallerLanguage } from '../members/memberQueries';
+import { ApplicationError } from '../../errors';
+import type { MemberContext, UploadedFile } from '../../http/legacyContext';
+import { getCallerLanguage } from '../directory/memberQueries';
 import { readSheetRows } from './file/readSheetRows';
 import { buildImportResult, type ImportPlan } from './ImportPlan';
 import { buildTable, type ImportTable, type TableFormat } from './table/buildTable';
@@ -40,10 +40,14 @@ export async function runImport<Context extends ImportContext, Field extends str
     if (query.dryRun) return result;
     const { errors, errorCount } = result;
     if (errorCount > 0) {
-      throw new HttpError('importHasErrors', `file has ${errorCount} errors; nothing was saved`, {
-        errors,
-        errorCount,
-      });
+      throw new ApplicationError(
+        'importHasErrors',
+        `file has ${errorCount} errors; nothing was saved`,
+        {
+          errors,
+          errorCount,
+        },
+      );
     }
     await plan.save();
     return result;

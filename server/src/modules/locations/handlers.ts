@@ -1,7 +1,7 @@
 import type { locationRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { listLocationTrees } from './locationQueries';
 import { canCreateLocation } from './permissions';
 import { createLocation, deleteLocation, updateLocation } from './saveLocation';

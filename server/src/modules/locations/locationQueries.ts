@@ -1,8 +1,8 @@
 import { compareByName, groupBy, type ClubLocation, type LocationTree } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import type { ClubContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { ClubContext } from '../../http/legacyContext';
 
 const selectLocations = definePreparedQuery<[clubId: string], ClubLocation>(
   'selectLocations',

@@ -1,9 +1,9 @@
 import type { ClubLocation } from '@stickside/contract';
 
 import { insertIdempotently } from '../../db/insertIdempotently';
-import type { MemberContext, RouteContext } from '../../http/context';
-import { assertAllowed, createFieldError } from '../../http/HttpError';
-import { lockClub } from '../clubs/lockClub';
+import { assertAllowed, createFieldError } from '../../errors';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
+import { lockClub } from '../directory/clubQueries';
 import { getLocation } from './locationQueries';
 import { canCreateLocation } from './permissions';
 

@@ -1,6 +1,6 @@
 import { getFirstName, groupBy, type Club } from '@stickside/contract';
 
-import type { ClubContext } from '../../http/context';
+import type { ClubContext } from '../../http/legacyContext';
 import type { ActivityRecord, Assignment } from '../activities/activityRecord';
 import { isUpcoming } from '../activities/activityStatus';
 import type { ActivityNotification } from '../activities/notifications/audiences';

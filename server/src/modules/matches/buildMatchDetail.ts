@@ -1,13 +1,12 @@
-import type { MatchDetail, MatchMember } from '@stickside/contract';
+import { isTeamManager, type MatchDetail, type MatchMember } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import type { ClubContext } from '../../http/context';
+import type { ClubContext } from '../../http/legacyContext';
 import type { ActivityRecord, ActivitySide } from '../activities/activityRecord';
 import { buildActivityDetail } from '../activities/buildActivityDetail';
 import { buildFixture } from '../activities/buildFixture';
 import { canManageActivity, canReadPrivateDetails } from '../activities/permissions';
 import { selectRequestedSide, type SideRequest } from '../activities/selectSide';
-import { isTeamManager } from '../auth/caller';
 import { listReadableTasks } from '../tasks/taskQueries';
 import { loadMatchMembers } from './matchMembers';
 import { canEditSide, canReadRefereeCodes } from './permissions';

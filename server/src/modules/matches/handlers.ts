@@ -1,7 +1,7 @@
 import type { matchRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { getActivity } from '../activities/activityQueries';
 import { cancelActivity, restoreActivity } from '../activities/cancellation';
 import { deleteActivity } from '../activities/deleteActivities';

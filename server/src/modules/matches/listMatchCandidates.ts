@@ -1,9 +1,9 @@
-import type { RouteContext, RouteResult } from '../../http/context';
-import { assertAllowed } from '../../http/HttpError';
+import { assertAllowed } from '../../errors';
+import type { RouteContext, RouteResult } from '../../http/legacyContext';
 import { getActivity } from '../activities/activityQueries';
 import { findClashes } from '../activities/findClashes';
 import { canManageActivity } from '../activities/permissions';
-import { memberPageSize, searchMemberIds } from '../members/searchMembers';
+import { memberPageSize, searchMemberIds } from '../directory/searchMembers';
 import { loadMatchMembers } from './matchMembers';
 
 export async function listMatchCandidates(

@@ -1,10 +1,10 @@
 import type { MatchFilter } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
+import { slicePage } from '../../db/paging';
 import { buildAnyIdSql } from '../../db/sqlFragments';
-import type { RouteContext, RouteResult } from '../../http/context';
-import { assertAllowed } from '../../http/HttpError';
-import { slicePage } from '../../http/paging';
+import { assertAllowed } from '../../errors';
+import type { RouteContext, RouteResult } from '../../http/legacyContext';
 import { getDayStart } from '../../localDates';
 import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
 import { defineActivityListQuery, type ActivityListQuery } from '../activities/activityQueries';

@@ -1,10 +1,10 @@
 import type { MatchChanges } from '@stickside/contract';
 
-import type { MemberContext } from '../../http/context';
-import { createFieldError } from '../../http/HttpError';
+import { createFieldError } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { assertNotCancelled } from '../activities/activityStatus';
-import { assertActiveTeam } from '../teams/teamQueries';
+import { assertActiveTeam } from '../directory/teamQueries';
 
 type MatchTeams = Pick<ActivityRecord, 'teamId' | 'opponentTeamId' | 'homeTeamName'>;
 type MatchResult = Pick<ActivityRecord, 'status' | 'scoreHome' | 'scoreAway'>;

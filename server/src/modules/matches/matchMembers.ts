@@ -1,9 +1,9 @@
 import { compareByName, type MatchMember } from '@stickside/contract';
 
+import { addPhotoUrl, type PhotoRow } from '../../access/fileUrls';
 import { definePreparedQuery } from '../../db/database';
 import { buildAnyIdSql } from '../../db/sqlFragments';
-import type { ClubContext } from '../../http/context';
-import { addPhotoUrl, type PhotoRow } from '../files/fileUrls';
+import type { ClubContext } from '../../http/legacyContext';
 
 // The team_role enum sorts the playing roles before the staff roles.
 const selectMatchMembers = definePreparedQuery<

@@ -1,7 +1,7 @@
 import type { MatchChanges } from '@stickside/contract';
 
-import type { MemberContext } from '../../http/context';
-import { assertAllowed, createFieldError } from '../../http/HttpError';
+import { assertAllowed, createFieldError } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
 import { replaceAssignments } from '../activities/activityLinks';
 import type { ActivityRecord, ActivitySide } from '../activities/activityRecord';
 import { saveSide } from '../activities/saveSide';

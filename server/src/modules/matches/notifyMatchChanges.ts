@@ -1,4 +1,4 @@
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { buildChangeNotifications } from '../activities/notifications/buildChangeNotifications';
 import { enqueueCombinedNotifications } from '../activities/notifications/enqueueCombinedNotifications';

@@ -1,9 +1,14 @@
-import { matchFactsSchema, matchSideFieldsSchema, type MatchChanges } from '@stickside/contract';
+import {
+  isTeamStaff,
+  matchFactsSchema,
+  matchSideFieldsSchema,
+  type MatchChanges,
+} from '@stickside/contract';
 
-import { assertAllowed } from '../../http/HttpError';
+import { isInFamily, type Caller } from '../../access/caller';
+import { assertAllowed } from '../../errors';
 import type { ActivityRecord, ActivitySide } from '../activities/activityRecord';
 import { assertEditable, canManageActivity } from '../activities/permissions';
-import { isInFamily, isTeamStaff, type Caller } from '../auth/caller';
 
 /** Covers the meeting time, note, codes and substitutes of `side`. */
 export function canEditSide(caller: Caller, side: ActivitySide): boolean {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { MatchChanges } from '@stickside/contract';
 
-import type { MemberContext, RouteContext } from '../../http/context';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
 import { replaceAssignments, replaceLocations } from '../activities/activityLinks';
 import { getActivity } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';

@@ -1,7 +1,7 @@
 import { runInTransaction } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
-import { lockClub } from '../clubs/lockClub';
+import { ApplicationError } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
+import { lockClub } from '../directory/clubQueries';
 
 /** An admin without an e-mail address cannot sign in, and so does not count. */
 async function hasActiveAdmin({ db, caller }: MemberContext): Promise<boolean> {
@@ -28,7 +28,7 @@ export function runWithAdminGuard<Result>(
     const hadActiveAdmin = await hasActiveAdmin(transactionContext);
     const result = await applyChange(transactionContext);
     if (hadActiveAdmin && !(await hasActiveAdmin(transactionContext))) {
-      throw new HttpError(
+      throw new ApplicationError(
         'lastAdmin',
         'The club must keep one active admin with an e-mail address',
       );

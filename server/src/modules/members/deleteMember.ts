@@ -3,11 +3,11 @@ import { sql } from 'kysely';
 import type { Language } from '@stickside/contract';
 
 import type { Database } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
+import { ApplicationError } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
 import { reopenTasks } from '../activities/releaseDuties';
 import { getDeletionImpact } from '../admin/deletionImpact';
-import { lockMember } from './memberQueries';
+import { lockMember } from '../directory/memberQueries';
 import { deactivateMember } from './memberStatus';
 
 const anonymousNames: Record<Language, string> = { en: 'Former member', nl: 'Oud-lid' };
@@ -65,7 +65,10 @@ export async function deleteMember(context: MemberContext, memberId: string): Pr
   const { db } = context;
   const { canDelete } = await getDeletionImpact(context, 'member', memberId);
   if (!canDelete) {
-    throw new HttpError('memberHasHistory', `member ${memberId} has pot entries or hour entries`);
+    throw new ApplicationError(
+      'memberHasHistory',
+      `member ${memberId} has pot entries or hour entries`,
+    );
   }
   await anonymizeMember(context, memberId);
   await reopenTasks(db, sql`assignee_id = ${memberId}`);

@@ -1,7 +1,7 @@
 import type { memberRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { runWithAdminGuard } from './adminGuard';
 import { anonymizeMember, deleteMember } from './deleteMember';
 import { listMembers } from './listMembers';

@@ -1,10 +1,10 @@
 import { idSchema, nilUuid } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import type { RouteContext, RouteResult } from '../../http/context';
-import { assertAllowed, createFieldError } from '../../http/HttpError';
+import { assertAllowed, createFieldError } from '../../errors';
+import type { RouteContext, RouteResult } from '../../http/legacyContext';
+import { buildSearchConditionSql, memberPageSize } from '../directory/searchMembers';
 import { buildMemberListItem, memberColumnsSql, type MemberRecord } from './memberRecord';
-import { buildSearchConditionSql, memberPageSize } from './searchMembers';
 
 type SortKey = [searchName: string, id: string];
 

@@ -1,10 +1,10 @@
 import type { MemberProfile, MemberSummary } from '@stickside/contract';
 
+import { isInFamily } from '../../access/caller';
+import { addPhotoUrl, type PhotoRow } from '../../access/fileUrls';
 import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
-import { isInFamily } from '../auth/caller';
-import { addPhotoUrl, type PhotoRow } from '../files/fileUrls';
+import { requireFound } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
 import { buildMemberListItem, memberColumnsSql, type MemberRecord } from './memberRecord';
 import { canEditContact, canReadContact } from './permissions';
 

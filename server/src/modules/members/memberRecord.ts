@@ -1,7 +1,7 @@
 import { compareByName, type MemberListItem } from '@stickside/contract';
 
-import type { MemberContext } from '../../http/context';
-import { getMemberPhotoUrl, type PhotoRow } from '../files/fileUrls';
+import { getMemberPhotoUrl, type PhotoRow } from '../../access/fileUrls';
+import type { MemberContext } from '../../http/legacyContext';
 
 export type MemberRecord = PhotoRow<Required<MemberListItem>>;
 

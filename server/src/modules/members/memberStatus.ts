@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database';
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 import { releaseMemberDuties, reopenOrphanedTasks } from '../activities/releaseDuties';
-import { lockMember } from './memberQueries';
+import { lockMember } from '../directory/memberQueries';
 
 async function deleteSessionsAndDevices(db: Database, memberId: string): Promise<void> {
   const sessionIds = db.selectFrom('sessions').select('id').where('memberId', '=', memberId);

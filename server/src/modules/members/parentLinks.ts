@@ -1,9 +1,9 @@
 import type { ParentLink } from '@stickside/contract';
 
-import type { RouteContext } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
+import { ApplicationError } from '../../errors';
+import type { RouteContext } from '../../http/legacyContext';
 import { reopenOrphanedTasks } from '../activities/releaseDuties';
-import { lockActiveMember, lockMember } from './memberQueries';
+import { lockActiveMember, lockMember } from '../directory/memberQueries';
 
 /** Locking members in id order prevents a deadlock between concurrent requests. */
 function sortMemberIds({ parentId, childId }: ParentLink): string[] {
@@ -22,7 +22,10 @@ export async function createParentLink(
     .where(eb => eb.and({ parentId: childId, childId: parentId }))
     .executeTakeFirst();
   if (reverseLink || parentId === childId) {
-    throw new HttpError('circularParentLink', `childId ${childId} is parentId or their parent`);
+    throw new ApplicationError(
+      'circularParentLink',
+      `childId ${childId} is parentId or their parent`,
+    );
   }
   const insertedLink = await db
     .insertInto('parentLinks')

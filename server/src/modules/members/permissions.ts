@@ -1,9 +1,9 @@
 import type { Selectable } from 'kysely';
 
+import { isInFamily, type Caller } from '../../access/caller';
 import type { Members } from '../../db/tables';
-import type { RouteContext } from '../../http/context';
-import { assertAllowed, HttpError } from '../../http/HttpError';
-import { isInFamily, type Caller } from '../auth/caller';
+import { ApplicationError, assertAllowed } from '../../errors';
+import type { RouteContext } from '../../http/legacyContext';
 
 export type MemberChanges = RouteContext<'updateMember'>['body'] & RouteContext<'updateMe'>['body'];
 
@@ -41,7 +41,10 @@ export function assertChangesAllowed(
     assertAllowed(isInFamily(caller, member.id), `change contactHidden of member ${member.id}`);
   }
   if (member.id === caller.memberId && hasChangedField(member, changes, ['email'])) {
-    throw new HttpError('ownEmailNeedsCode', "Change the caller's own email through /me/email");
+    throw new ApplicationError(
+      'ownEmailNeedsCode',
+      "Change the caller's own email through /me/email",
+    );
   }
   // Whoever sets a member's address can sign in as that member.
   if (member.isAdmin && changes.email !== undefined) {

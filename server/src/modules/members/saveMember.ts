@@ -1,12 +1,12 @@
 import type { MemberProfile } from '@stickside/contract';
 
+import { isInFamily } from '../../access/caller';
 import { insertIdempotently } from '../../db/insertIdempotently';
-import type { MemberContext, RouteContext } from '../../http/context';
-import { createFieldError } from '../../http/HttpError';
-import { isInFamily } from '../auth/caller';
+import { createFieldError } from '../../errors';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
+import { lockMember } from '../directory/memberQueries';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { getMemberProfile } from './memberProfile';
-import { lockMember } from './memberQueries';
 import {
   assertChangesAllowed,
   canReadContact,

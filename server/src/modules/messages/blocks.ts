@@ -1,8 +1,8 @@
 import { compareByName, type MemberSummary } from '@stickside/contract';
 
-import type { MemberContext, RouteContext } from '../../http/context';
-import { addPhotoUrl } from '../files/fileUrls';
-import { assertClubMember } from '../members/assertClubMember';
+import { addPhotoUrl } from '../../access/fileUrls';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
+import { assertClubMember } from '../directory/memberQueries';
 import { assertOtherMember } from './permissions';
 
 export async function listBlockedMembers(

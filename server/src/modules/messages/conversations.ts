@@ -1,8 +1,8 @@
 import { compareNames, type RouteOutput, type TeamReference } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import type { MemberContext, RouteContext } from '../../http/context';
-import { getAudienceTeam } from '../teams/teamQueries';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
+import { getAudienceTeam } from '../directory/teamQueries';
 import {
   buildMessage,
   getMessage,

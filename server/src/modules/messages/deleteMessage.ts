@@ -1,5 +1,5 @@
-import type { RouteContext } from '../../http/context';
-import { assertAllowed } from '../../http/HttpError';
+import { assertAllowed } from '../../errors';
+import type { RouteContext } from '../../http/legacyContext';
 import { getMessage } from './messageQueries';
 import { canDeleteMessage } from './permissions';
 import { closeReports } from './reports';

@@ -1,9 +1,9 @@
 import type { messageRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/context';
-import { parseCursor } from '../../http/paging';
-import { getAudienceTeam } from '../teams/teamQueries';
+import { parseCursor } from '../../db/paging';
+import type { RouteHandlers } from '../../http/legacyContext';
+import { getAudienceTeam } from '../directory/teamQueries';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks';
 import { listConversations, markMessagesRead } from './conversations';
 import { deleteMessage } from './deleteMessage';

@@ -1,10 +1,10 @@
 import type { Message } from '@stickside/contract';
 
+import { getMemberPhotoUrl } from '../../access/fileUrls';
 import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
-import { slicePage, type PageCursor } from '../../http/paging';
-import { getMemberPhotoUrl } from '../files/fileUrls';
+import { slicePage, type PageCursor } from '../../db/paging';
+import { requireFound } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
 import { canDeleteMessage } from './permissions';
 
 const pageSize = 40;

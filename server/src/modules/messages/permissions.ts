@@ -1,5 +1,7 @@
-import { HttpError } from '../../http/HttpError';
-import { isTeamStaff, type Caller } from '../auth/caller';
+import { isTeamStaff } from '@stickside/contract';
+
+import type { Caller } from '../../access/caller';
+import { ApplicationError } from '../../errors';
 
 /** The author and the team's staff. An admin's right depends on a report: see `deleteMessage`. */
 export function canDeleteMessage(
@@ -11,6 +13,9 @@ export function canDeleteMessage(
 
 export function assertOtherMember(caller: Caller, memberId: string): void {
   if (memberId === caller.memberId) {
-    throw new HttpError('selfModeration', `member ${memberId} cannot report or block themselves`);
+    throw new ApplicationError(
+      'selfModeration',
+      `member ${memberId} cannot report or block themselves`,
+    );
   }
 }

@@ -1,8 +1,8 @@
 import { groupBy, type ReportedMessage } from '@stickside/contract';
 
-import type { MemberContext, RouteContext } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
-import { getAudienceTeam } from '../teams/teamQueries';
+import { ApplicationError } from '../../errors';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
+import { getAudienceTeam } from '../directory/teamQueries';
 import { getMessage } from './messageQueries';
 import { assertOtherMember } from './permissions';
 
@@ -14,7 +14,7 @@ export async function reportMessage(context: RouteContext<'reportMessage'>): Pro
   const message = await getMessage(context, params.id);
   await getAudienceTeam(context, message.teamId);
   assertOtherMember(caller, message.authorId);
-  if (message.isDeleted) throw new HttpError('notFound', `message ${message.id} is deleted`);
+  if (message.isDeleted) throw new ApplicationError('notFound', `message ${message.id} is deleted`);
   await db
     .insertInto('messageReports')
     .values({

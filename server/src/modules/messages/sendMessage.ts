@@ -3,9 +3,9 @@ import { sql } from 'kysely';
 import type { Message, TeamReference } from '@stickside/contract';
 
 import { insertIdempotently } from '../../db/insertIdempotently';
-import type { RouteContext } from '../../http/context';
-import { enqueueNotification } from '../notifications/enqueueNotification';
-import { getAudienceTeam, lockTeam } from '../teams/teamQueries';
+import type { RouteContext } from '../../http/legacyContext';
+import { getAudienceTeam, lockTeam } from '../directory/teamQueries';
+import { enqueueNotification } from '../notifications/enqueueNotifications';
 import { buildMessage, getMessage, type MessageRow } from './messageQueries';
 
 type Context = RouteContext<'sendMessage'>;

@@ -1,5 +1,5 @@
 import type { FeedItem } from '../../dependencies';
-import type { PublicContext } from '../../http/context';
+import type { PublicContext } from '../../http/legacyContext';
 
 const refreshIntervalMs = 15 * 60_000;
 const retryIntervalMs = 30_000;

@@ -2,7 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import type { nationalNewsRoutes } from '@stickside/contract';
 
-import type { PublicContext, RouteHandlers } from '../../http/context';
+import type { PublicContext, RouteHandlers } from '../../http/legacyContext';
 import { findSnapshot, refreshSnapshot, type FeedSnapshot } from './feedSnapshots';
 
 const firstReadTimeoutMs = 2_000;

@@ -1,9 +1,9 @@
 import type { newsRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
-import { parseCursor } from '../../http/paging';
+import { parseCursor } from '../../db/paging';
+import { requireFound } from '../../errors';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { listSponsors } from '../sponsors/sponsorQueries';
 import { getNewsItem, getNewsPage } from './newsQueries';
 import { createNewsItem, updateNewsItem } from './saveNewsItem';

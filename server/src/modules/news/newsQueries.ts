@@ -2,12 +2,12 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { NewsItem, NewsSummary } from '@stickside/contract';
 
+import { getPublicFileUrl } from '../../access/fileUrls';
 import { definePreparedQuery } from '../../db/database';
-import type { ClubContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
-import { slicePage, type PageCursor } from '../../http/paging';
+import { slicePage, type PageCursor } from '../../db/paging';
+import { requireFound } from '../../errors';
+import type { ClubContext } from '../../http/legacyContext';
 import { buildFileLink } from '../files/buildFileLink';
-import { getPublicFileUrl } from '../files/fileUrls';
 import { buildExcerpt } from './buildExcerpt';
 
 const pageSize = 20;

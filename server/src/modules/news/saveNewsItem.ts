@@ -1,10 +1,10 @@
 import type { NewsItem } from '@stickside/contract';
 
 import { insertIdempotently } from '../../db/insertIdempotently';
-import type { MemberContext, RouteContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
 import { assertUsableFile } from '../files/assertUsableFile';
-import { enqueueNotification } from '../notifications/enqueueNotification';
+import { enqueueNotification } from '../notifications/enqueueNotifications';
 import { buildExcerpt } from './buildExcerpt';
 import { getNewsItem } from './newsQueries';
 

@@ -11,12 +11,7 @@ const audienceDevicesSql = sql`
   union all
   select devices.*
   from (
-    select member_id from team_audience where team_id = any(notification.team_ids)
-    union
-    select unnest(notification.member_ids)
-    union
-    select parent_id from parent_links
-    where notification.includes_parents and child_id = any(notification.member_ids)
+    select unnest(notification.member_ids) as member_id
   ) audience
   join sessions using (member_id)
   join devices on devices.session_id = sessions.id and devices.club_id = notification.club_id`;

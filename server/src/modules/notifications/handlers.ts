@@ -1,6 +1,6 @@
 import type { notificationRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { getNotificationSettings, updateNotificationSettings } from './notificationSettings';
 import { registerDevice } from './registerDevice';
 

@@ -1,6 +1,6 @@
 import { notificationKinds, type NotificationSettings } from '@stickside/contract';
 
-import type { MemberContext, RouteContext } from '../../http/context';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
 
 const defaultSettings: NotificationSettings = {
   news: true,

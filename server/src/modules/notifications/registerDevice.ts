@@ -1,7 +1,7 @@
-import type { RouteContext, RouteResult } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
-import { authenticateMember } from '../auth/authorizeRequest';
-import { getClub } from '../clubs/clubQueries';
+import { ApplicationError } from '../../errors';
+import { authenticateMember } from '../../http/authorizeRequest';
+import type { RouteContext, RouteResult } from '../../http/legacyContext';
+import { getClub } from '../directory/clubQueries';
 
 type Context = RouteContext<'registerDevice'>;
 
@@ -16,9 +16,9 @@ async function authenticateOwner({ db, reply, query, body }: Context): Promise<D
   if (clubId && !reply.request.headers.authorization) {
     return { clubId: (await getClub(db, clubId)).id, sessionId: null };
   }
-  const caller = await authenticateMember(db, reply.request);
+  const { caller } = await authenticateMember(db, reply.request);
   if (clubId && clubId !== caller.club.id) {
-    throw new HttpError('notFound', `club ${clubId} is not the club of the session`);
+    throw new ApplicationError('notFound', `club ${clubId} is not the club of the session`);
   }
   return { clubId: caller.club.id, sessionId: caller.sessionId };
 }

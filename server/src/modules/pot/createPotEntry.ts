@@ -1,10 +1,9 @@
-import type { PotEntry } from '@stickside/contract';
+import { isTeamManager, type PotEntry } from '@stickside/contract';
 
-import type { RouteContext } from '../../http/context';
-import { assertAllowed, HttpError } from '../../http/HttpError';
-import { isTeamManager } from '../auth/caller';
-import { assertClubMember } from '../members/assertClubMember';
-import { getAudienceTeam } from '../teams/teamQueries';
+import { ApplicationError, assertAllowed } from '../../errors';
+import type { RouteContext } from '../../http/legacyContext';
+import { assertClubMember } from '../directory/memberQueries';
+import { getAudienceTeam } from '../directory/teamQueries';
 import { isPotMember } from './permissions';
 import { buildPotEntry, findPotEntry } from './potEntries';
 import { listPotMembers } from './potMembers';
@@ -19,7 +18,7 @@ async function assertPotMember(context: Context, memberId: string): Promise<void
   const potMember = potMembers.find(member => member.memberId === memberId);
   if (potMember && (!potMember.hasLeft || body.kind === 'deposit')) return;
   await assertClubMember(context, memberId);
-  throw new HttpError('notPotMember', `member ${memberId} is not in team ${body.teamId}`);
+  throw new ApplicationError('notPotMember', `member ${memberId} is not in team ${body.teamId}`);
 }
 
 async function authorizeEntry(context: Context, memberId: string): Promise<void> {
@@ -39,7 +38,7 @@ async function calculateAmount(context: Context): Promise<Pick<PotEntry, 'units'
   const prices = await getPotPrices(context, teamId);
   const priceCents = prices[`${kind}Cents`];
   if (priceCents === null) {
-    throw new HttpError('drinkPriceMissing', `team ${teamId} has no price for kind ${kind}`);
+    throw new ApplicationError('drinkPriceMissing', `team ${teamId} has no price for kind ${kind}`);
   }
   return { units, amountCents: units * priceCents };
 }
@@ -87,7 +86,7 @@ export async function createPotEntry(context: Context): Promise<PotEntry> {
   if (!(await findPotEntry(context, body.id))) await insertPotEntry(context);
   const row = await findPotEntry(context, body.id);
   if (row?.creatorId !== caller.memberId || row.teamId !== body.teamId) {
-    throw new HttpError('conflict', `id ${body.id} belongs to another pot entry`);
+    throw new ApplicationError('conflict', `id ${body.id} belongs to another pot entry`);
   }
   return updateDepositNote(context, buildPotEntry(context, row));
 }

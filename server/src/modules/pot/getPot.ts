@@ -1,8 +1,7 @@
-import type { Pot } from '@stickside/contract';
+import { isTeamManager, type Pot } from '@stickside/contract';
 
-import type { RouteContext } from '../../http/context';
-import { isTeamManager } from '../auth/caller';
-import { getAudienceTeam } from '../teams/teamQueries';
+import type { RouteContext } from '../../http/legacyContext';
+import { getAudienceTeam } from '../directory/teamQueries';
 import { isPotMember } from './permissions';
 import { loadPotEntryPage } from './potEntries';
 import { listPotMembers } from './potMembers';

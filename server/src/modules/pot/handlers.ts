@@ -1,10 +1,9 @@
-import type { potRoutes } from '@stickside/contract';
+import { isTeamManager, type potRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/context';
-import { assertAllowed } from '../../http/HttpError';
-import { parseCursor } from '../../http/paging';
-import { isTeamManager } from '../auth/caller';
-import { getAudienceTeam } from '../teams/teamQueries';
+import { parseCursor } from '../../db/paging';
+import { assertAllowed } from '../../errors';
+import type { RouteHandlers } from '../../http/legacyContext';
+import { getAudienceTeam } from '../directory/teamQueries';
 import { createPotEntry } from './createPotEntry';
 import { getPot } from './getPot';
 import { listPots } from './listPots';

@@ -1,7 +1,7 @@
 import { compareNames, type PotSummary } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 import { isPotMember } from './permissions';
 
 const selectPotSummaries = definePreparedQuery<[clubId: string, memberId: string], PotSummary>(

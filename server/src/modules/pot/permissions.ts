@@ -1,6 +1,12 @@
-import { playerRoles, staffRoles, type TeamRole } from '@stickside/contract';
+import {
+  hasTeamRole,
+  isTeamManager,
+  playerRoles,
+  staffRoles,
+  type TeamRole,
+} from '@stickside/contract';
 
-import { hasTeamRole, isTeamManager, type Caller } from '../auth/caller';
+import type { Caller } from '../../access/caller';
 
 const voidPeriodMs = 24 * 60 * 60 * 1000;
 

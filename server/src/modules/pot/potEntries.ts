@@ -1,8 +1,8 @@
 import type { PotEntry, RouteOutput } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { slicePage, type PageCursor } from '../../http/paging';
+import { slicePage, type PageCursor } from '../../db/paging';
+import type { MemberContext } from '../../http/legacyContext';
 import { getVoidDeadline, hasVoidRight } from './permissions';
 
 type PotEntryRow = Omit<PotEntry, 'createdAt' | 'canVoid' | 'voidableUntil'> & {

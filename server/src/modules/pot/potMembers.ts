@@ -1,8 +1,8 @@
 import { compareNames, type PotMember, type TeamRole } from '@stickside/contract';
 
+import { addPhotoUrl, type PhotoRow } from '../../access/fileUrls';
 import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { addPhotoUrl, type PhotoRow } from '../files/fileUrls';
+import type { MemberContext } from '../../http/legacyContext';
 import { potMemberRoles } from './permissions';
 
 const selectPotMembers = definePreparedQuery<

@@ -1,6 +1,6 @@
 import type { PotPrices } from '@stickside/contract';
 
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 
 export async function getPotPrices(
   { db, caller }: MemberContext,

@@ -1,7 +1,7 @@
 import type { PotEntry } from '@stickside/contract';
 
-import type { RouteContext } from '../../http/context';
-import { assertAllowed, HttpError, requireFound } from '../../http/HttpError';
+import { ApplicationError, assertAllowed, requireFound } from '../../errors';
+import type { RouteContext } from '../../http/legacyContext';
 import { getVoidDeadline, hasVoidRight } from './permissions';
 import { buildPotEntry, findPotEntry } from './potEntries';
 
@@ -11,7 +11,7 @@ export async function voidPotEntry(context: RouteContext<'voidPotEntry'>): Promi
   assertAllowed(hasVoidRight(caller, row), `void pot entry ${row.id}`);
   const voidDeadline = getVoidDeadline(row);
   if (!row.voided && now > voidDeadline) {
-    throw new HttpError(
+    throw new ApplicationError(
       'voidPeriodEnded',
       `pot entry ${row.id} could be voided until ${voidDeadline.toISOString()}`,
     );

@@ -1,7 +1,7 @@
 import type { pouleRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { getTeamDetail } from '../teams/teamDetail';
 import { assertCanEditStandings, canEditStandings } from './permissions';
 import { getPoule, listPoules } from './pouleQueries';

@@ -1,7 +1,7 @@
-import type { PouleSummary } from '@stickside/contract';
+import { isTeamStaff, type PouleSummary } from '@stickside/contract';
 
-import { assertAllowed } from '../../http/HttpError';
-import { isTeamStaff, type Caller } from '../auth/caller';
+import type { Caller } from '../../access/caller';
+import { assertAllowed } from '../../errors';
 
 export function canEditStandings(caller: Caller, poule: PouleSummary): boolean {
   return caller.isAdmin || poule.teams.some(team => isTeamStaff(caller, team.id));

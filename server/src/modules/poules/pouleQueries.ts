@@ -2,8 +2,8 @@ import { compareByName, type PouleSummary } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
 import { buildJsonListSql } from '../../db/sqlFragments';
-import type { ClubContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { ClubContext } from '../../http/legacyContext';
 
 const teamsSql = buildJsonListSql(
   'select id, name from teams where poule_id = poules.id and not is_archived order by name',

@@ -1,7 +1,7 @@
 import { calculatePoints, type Poule, type PouleStandings } from '@stickside/contract';
 
 import { insertIdempotently } from '../../db/insertIdempotently';
-import type { RouteContext } from '../../http/context';
+import type { RouteContext } from '../../http/legacyContext';
 import { assertCanEditStandings } from './permissions';
 import { getPoule, lockPoule } from './pouleQueries';
 import { rankRows } from './ranking';

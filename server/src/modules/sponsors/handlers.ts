@@ -1,8 +1,8 @@
 import type { sponsorRoutes } from '@stickside/contract';
 
 import { insertIdempotently } from '../../db/insertIdempotently';
-import type { RouteHandlers } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { getSponsor, listSponsors } from './sponsorQueries';
 

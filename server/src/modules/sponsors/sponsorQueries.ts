@@ -2,10 +2,10 @@ import type { Selectable } from 'kysely';
 
 import { compareByName, type Sponsor } from '@stickside/contract';
 
+import { getPublicFileUrl } from '../../access/fileUrls';
 import type { Sponsors } from '../../db/tables';
-import type { ClubContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
-import { getPublicFileUrl } from '../files/fileUrls';
+import { requireFound } from '../../errors';
+import type { ClubContext } from '../../http/legacyContext';
 
 function buildSponsor(row: Selectable<Sponsors>): Sponsor {
   return { ...row, imageUrl: getPublicFileUrl(row.imageFileId, 'list') };

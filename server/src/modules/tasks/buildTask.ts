@@ -1,7 +1,7 @@
-import type { Task } from '@stickside/contract';
+import { isTeamManager, type Task } from '@stickside/contract';
 
+import { isInFamily, type Caller } from '../../access/caller';
 import type { ActivityRecord } from '../activities/activityRecord';
-import { isInFamily, isTeamManager, type Caller } from '../auth/caller';
 
 export type TaskRecord = Omit<Task, `can${string}`>;
 

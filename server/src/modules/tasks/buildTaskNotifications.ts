@@ -1,6 +1,6 @@
 import { getFirstName } from '@stickside/contract';
 
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { isUpcoming } from '../activities/activityStatus';
 import type { ActivityNotification } from '../activities/notifications/audiences';

@@ -1,7 +1,7 @@
 import type { taskRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { listTaskCandidates } from './listTaskCandidates';
 import { createTask, deleteTask, updateTask } from './manageTasks';
 import { acceptTask, completeTask, declineTask } from './respondToTask';

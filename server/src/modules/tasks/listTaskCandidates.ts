@@ -1,11 +1,11 @@
 import { compareNames, playerRoles, type TaskCandidate } from '@stickside/contract';
 
+import { addPhotoUrl, type PhotoRow } from '../../access/fileUrls';
 import { definePreparedQuery } from '../../db/database';
-import type { RouteContext, RouteResult } from '../../http/context';
+import type { RouteContext, RouteResult } from '../../http/legacyContext';
 import { getSeasonStart } from '../../localDates';
 import { getActivity } from '../activities/activityQueries';
 import { findClashes } from '../activities/findClashes';
-import { addPhotoUrl, type PhotoRow } from '../files/fileUrls';
 import { getManagedTeamId } from './permissions';
 
 type CandidateRow = PhotoRow<TaskCandidate>;

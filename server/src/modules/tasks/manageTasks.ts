@@ -1,14 +1,13 @@
-import { maxTaskCount, type Task } from '@stickside/contract';
+import { isTeamManager, maxTaskCount, type Task } from '@stickside/contract';
 
 import { insertIdempotently } from '../../db/insertIdempotently';
-import type { MemberContext, RouteContext } from '../../http/context';
-import { assertAllowed, createFieldError } from '../../http/HttpError';
+import { assertAllowed, createFieldError } from '../../errors';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { assertNotCancelled } from '../activities/activityStatus';
 import { lockActivity } from '../activities/lockActivities';
 import { notifyOncePerMember } from '../activities/notifications/audiences';
-import { isTeamManager } from '../auth/caller';
-import { assertActiveMembers } from '../members/memberQueries';
+import { assertActiveMembers } from '../directory/memberQueries';
 import { buildTask, type TaskRecord } from './buildTask';
 import { buildTaskNotifications } from './buildTaskNotifications';
 import { getManagedTeamId } from './permissions';

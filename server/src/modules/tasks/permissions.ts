@@ -1,7 +1,8 @@
-import { assertAllowed } from '../../http/HttpError';
+import { isTeamManager } from '@stickside/contract';
+
+import { assertAllowed } from '../../errors';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { selectRequestedSide, type SideRequest } from '../activities/selectSide';
-import { isTeamManager } from '../auth/caller';
 
 /** Returns the team id of the requested side of `match`. Throws 403 unless the caller manages it. */
 export function getManagedTeamId(request: SideRequest, match: ActivityRecord): string {

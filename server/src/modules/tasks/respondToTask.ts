@@ -2,13 +2,13 @@ import { sql } from 'kysely';
 
 import type { Task } from '@stickside/contract';
 
-import type { RouteContext } from '../../http/context';
-import { assertAllowed, HttpError } from '../../http/HttpError';
+import { isInFamily } from '../../access/caller';
+import { ApplicationError, assertAllowed } from '../../errors';
+import type { RouteContext } from '../../http/legacyContext';
 import { assertNotCancelled } from '../activities/activityStatus';
 import { buildDutyNotification } from '../activities/notifications/buildNotification';
 import { reopenTasks } from '../activities/releaseDuties';
-import { isInFamily } from '../auth/caller';
-import { enqueueNotification } from '../notifications/enqueueNotification';
+import { enqueueNotification } from '../notifications/enqueueNotifications';
 import { buildTask, type TaskRecord } from './buildTask';
 import { getTask, lockTask } from './taskQueries';
 
@@ -22,7 +22,7 @@ async function lockOwnTask(context: Context): ReturnType<typeof lockTask> {
 }
 
 function assertNotDone({ id, state }: TaskRecord): void {
-  if (state === 'done') throw new HttpError('taskAlreadyDone', `task ${id} is already done`);
+  if (state === 'done') throw new ApplicationError('taskAlreadyDone', `task ${id} is already done`);
 }
 
 async function advanceTask(context: Context, state: 'accepted' | 'done'): Promise<Task> {

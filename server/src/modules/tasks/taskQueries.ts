@@ -1,11 +1,11 @@
-import type { Task } from '@stickside/contract';
+import { isInTeamAudience, type Task } from '@stickside/contract';
 
+import { isInFamily } from '../../access/caller';
 import { definePreparedQuery } from '../../db/database';
-import type { ClubContext, MemberContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { ClubContext, MemberContext } from '../../http/legacyContext';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { lockActivity } from '../activities/lockActivities';
-import { isInFamily, isInTeamAudience } from '../auth/caller';
 import { buildTask, type TaskRecord } from './buildTask';
 
 const clubTasksSql = `

@@ -1,5 +1,5 @@
 import type { Database } from '../../db/database';
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 import { defineActivityQuery } from '../activities/activityQueries';
 import { releaseTeamDuties } from '../activities/releaseDuties';
 import { notifyMatchChanges } from '../matches/notifyMatchChanges';

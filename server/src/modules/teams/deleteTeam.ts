@@ -1,10 +1,10 @@
 import type { Team } from '@stickside/contract';
 
-import type { MemberContext, RouteContext } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
+import { ApplicationError } from '../../errors';
+import type { MemberContext, RouteContext } from '../../http/legacyContext';
 import { getFixtureName } from '../activities/buildFixture';
 import { getDeletionImpact } from '../admin/deletionImpact';
-import { lockTeam } from './teamQueries';
+import { lockTeam } from '../directory/teamQueries';
 
 /** Leaves each match between `team` and another of the club's teams to that other team. */
 async function detachSharedMatches({ db, caller }: MemberContext, team: Team): Promise<void> {
@@ -30,7 +30,10 @@ export async function deleteTeam(context: RouteContext<'deleteTeam'>): Promise<v
   const team = await lockTeam(context, context.params.id);
   const { canDelete } = await getDeletionImpact(context, 'team', team.id);
   if (!canDelete) {
-    throw new HttpError('teamHasHistory', `team ${team.id} has pot entries; archive it instead`);
+    throw new ApplicationError(
+      'teamHasHistory',
+      `team ${team.id} has pot entries; archive it instead`,
+    );
   }
   await detachSharedMatches(context, team);
   await context.db.deleteFrom('teams').where('id', '=', team.id).execute();

@@ -1,7 +1,7 @@
 import type { teamRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/context';
+import type { RouteHandlers } from '../../http/legacyContext';
 import { deleteTeam } from './deleteTeam';
 import { listTeamMembers } from './listTeamMembers';
 import { listTeams } from './listTeams';

@@ -1,8 +1,8 @@
 import { compareByName, type TeamMember } from '@stickside/contract';
 
+import { addPhotoUrl, type PhotoRow } from '../../access/fileUrls';
 import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
-import { addPhotoUrl, type PhotoRow } from '../files/fileUrls';
+import type { MemberContext } from '../../http/legacyContext';
 
 const selectTeamMembers = definePreparedQuery<
   [teamId: string, clubId: string],

@@ -1,10 +1,9 @@
 import { compareByName, type Team, type TeamListItem } from '@stickside/contract';
 
 import { definePreparedQuery } from '../../db/database';
-import type { RouteContext } from '../../http/context';
-import { assertAllowed } from '../../http/HttpError';
+import { assertAllowed } from '../../errors';
+import type { RouteContext } from '../../http/legacyContext';
 import { listFamilyRoles } from './teamDetail';
-import { teamColumnsSql } from './teamQueries';
 
 function buildNextMatchSql(teamColumn: 'team_id' | 'opponent_team_id'): string {
   return `select starts_at, is_time_known from activities
@@ -17,7 +16,8 @@ const selectTeamList = definePreparedQuery<
   Team & ({ startsAt: Date; isTimeKnown: boolean } | { startsAt: null; isTimeKnown: null })
 >(
   'selectTeamList',
-  `select ${teamColumnsSql}, starts_at as "startsAt", is_time_known as "isTimeKnown"
+  `select id, club_id as "clubId", name, short_name as "shortName", category,
+    poule_id as "pouleId", is_archived as "isArchived", starts_at as "startsAt", is_time_known as "isTimeKnown"
   from teams
   left join lateral (
     (${buildNextMatchSql('team_id')}) union all (${buildNextMatchSql('opponent_team_id')})

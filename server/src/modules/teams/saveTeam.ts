@@ -1,10 +1,10 @@
 import type { TeamDetail } from '@stickside/contract';
 
 import { insertIdempotently } from '../../db/insertIdempotently';
-import type { RouteContext } from '../../http/context';
+import type { RouteContext } from '../../http/legacyContext';
+import { lockTeam } from '../directory/teamQueries';
 import { archiveTeam, unarchiveTeam } from './archiveTeam';
 import { getTeamDetail } from './teamDetail';
-import { lockTeam } from './teamQueries';
 
 export async function createTeam(context: RouteContext<'createTeam'>): Promise<TeamDetail> {
   const { db, caller, body } = context;

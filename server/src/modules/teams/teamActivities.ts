@@ -1,4 +1,4 @@
-import type { ClubContext, RouteResult } from '../../http/context';
+import type { ClubContext, RouteResult } from '../../http/legacyContext';
 import { getSeasonStart } from '../../localDates';
 import { defineActivityListQuery } from '../activities/activityQueries';
 import type { ActivityRecord } from '../activities/activityRecord';

@@ -1,9 +1,9 @@
-import type { TeamDetail } from '@stickside/contract';
+import { isInTeamAudience, isTeamManager, isTeamStaff, type TeamDetail } from '@stickside/contract';
 
-import type { ClubContext } from '../../http/context';
+import type { Caller } from '../../access/caller';
+import type { ClubContext } from '../../http/legacyContext';
 import { canPlanTrainings } from '../activities/permissions';
-import { isInTeamAudience, isTeamManager, isTeamStaff, type Caller } from '../auth/caller';
-import { getTeam } from './teamQueries';
+import { getTeam } from '../directory/teamQueries';
 
 export function listFamilyRoles(caller: Caller, teamId: string): TeamDetail['familyRoles'] {
   return caller.family.flatMap(({ id, name }) =>

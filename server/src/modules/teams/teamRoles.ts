@@ -1,8 +1,8 @@
-import type { RouteContext, RouteResult } from '../../http/context';
-import { HttpError } from '../../http/HttpError';
+import { ApplicationError } from '../../errors';
+import type { RouteContext, RouteResult } from '../../http/legacyContext';
 import { reopenOrphanedTasks } from '../activities/releaseDuties';
-import { lockActiveMember, lockMember } from '../members/memberQueries';
-import { lockTeam } from './teamQueries';
+import { lockActiveMember, lockMember } from '../directory/memberQueries';
+import { lockTeam } from '../directory/teamQueries';
 
 export async function addTeamRole(
   context: RouteContext<'addTeamRole'>,
@@ -10,7 +10,7 @@ export async function addTeamRole(
   const { db, params, body } = context;
   const team = await lockTeam(context, params.id);
   await lockActiveMember(context, body.memberId);
-  if (team.isArchived) throw new HttpError('teamArchived', `team ${team.id} is archived`);
+  if (team.isArchived) throw new ApplicationError('teamArchived', `team ${team.id} is archived`);
   const teamRole = { ...body, clubId: team.clubId, teamId: team.id };
   await db
     .insertInto('teamRoles')

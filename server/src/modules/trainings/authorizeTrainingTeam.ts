@@ -1,7 +1,7 @@
-import type { MemberContext } from '../../http/context';
-import { assertAllowed } from '../../http/HttpError';
+import { assertAllowed } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
 import { canPlanTrainings } from '../activities/permissions';
-import { assertActiveTeam } from '../teams/teamQueries';
+import { assertActiveTeam } from '../directory/teamQueries';
 
 /** Throws unless the caller may add a training to the schedule of `teamId`. */
 export async function authorizeTrainingTeam(context: MemberContext, teamId: string): Promise<void> {

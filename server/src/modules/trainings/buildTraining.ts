@@ -1,13 +1,13 @@
 import type { TrainingDetail, TrainingSummary } from '@stickside/contract';
 
+import type { Caller } from '../../access/caller';
+import { addPhotoUrl } from '../../access/fileUrls';
 import { definePreparedQuery } from '../../db/database';
-import type { ClubContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { ClubContext } from '../../http/legacyContext';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { buildActivityDetail } from '../activities/buildActivityDetail';
 import { buildActivitySummary } from '../activities/buildActivitySummary';
-import type { Caller } from '../auth/caller';
-import { addPhotoUrl } from '../files/fileUrls';
 
 interface TrainingFields {
   followingCount: number;

@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { maxSeriesLength } from '@stickside/contract';
 
-import type { RouteContext } from '../../http/context';
-import { createFieldError } from '../../http/HttpError';
+import { createFieldError } from '../../errors';
+import type { RouteContext } from '../../http/legacyContext';
 import { addLocalDays, countDaysBetween, getLocalDate } from '../../localDates';
 import { replaceAssignments, replaceLocations } from '../activities/activityLinks';
 import { defineActivityQuery, getActivity } from '../activities/activityQueries';

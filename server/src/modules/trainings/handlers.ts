@@ -1,7 +1,7 @@
 import type { trainingRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteContext, RouteHandlers } from '../../http/context';
+import type { RouteContext, RouteHandlers } from '../../http/legacyContext';
 import { getActivity } from '../activities/activityQueries';
 import { cancelActivity, restoreActivity } from '../activities/cancellation';
 import { deleteActivities } from '../activities/deleteActivities';

@@ -1,5 +1,5 @@
-import type { RouteContext, RouteResult } from '../../http/context';
-import { slicePage } from '../../http/paging';
+import { slicePage } from '../../db/paging';
+import type { RouteContext, RouteResult } from '../../http/legacyContext';
 import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
 import { defineActivityListQuery } from '../activities/activityQueries';
 import { hasOnlyArchivedTeamsSql } from '../activities/archivedTeams';

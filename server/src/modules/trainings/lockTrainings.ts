@@ -1,7 +1,7 @@
 import type { SeriesScope } from '@stickside/contract';
 
-import type { MemberContext } from '../../http/context';
-import { requireFound } from '../../http/HttpError';
+import { requireFound } from '../../errors';
+import type { MemberContext } from '../../http/legacyContext';
 import type { ActivityRecord } from '../activities/activityRecord';
 import { lockActivities } from '../activities/lockActivities';
 

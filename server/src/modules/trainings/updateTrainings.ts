@@ -1,4 +1,4 @@
-import type { RouteContext } from '../../http/context';
+import type { RouteContext } from '../../http/legacyContext';
 import { addLocalDays, countDaysBetween } from '../../localDates';
 import { replaceAssignments, replaceLocations } from '../activities/activityLinks';
 import { getActivity } from '../activities/activityQueries';

@@ -1,12 +1,9 @@
 import { groupBy } from '@stickside/contract';
 
 import type { Database } from '../../../db/database';
-import type { MemberContext } from '../../../http/context';
-import {
-  enqueueNotifications,
-  type MemberAudience,
-  type Notification,
-} from '../../notifications/enqueueNotification';
+import type { MemberContext } from '../../../http/legacyContext';
+import type { Audience as MemberAudience } from '../../notifications/audiences';
+import { enqueueNotifications, type Notification } from '../../notifications/enqueueNotifications';
 import type { ActivityRecord } from '../activityRecord';
 
 export type Audience = Omit<MemberAudience, 'excludedMemberIds'>;
@@ -96,10 +93,10 @@ export async function notifyOncePerMember(
   context: MemberContext,
   notifications: ActivityNotification[],
 ): Promise<void> {
-  if (notifications.length <= 1) return enqueueNotifications(context, notifications);
+  if (notifications.length <= 1) return enqueueNotifications(context, notifications, ([first]) => first);
   const groups = await groupRecipients(context.db, notifications, ({ audience }) => audience);
   const disjointNotifications = groups.flatMap(({ items: [first], memberIds }) =>
     first ? { ...first, audience: { memberIds } } : [],
   );
-  return enqueueNotifications(context, disjointNotifications);
+  return enqueueNotifications(context, disjointNotifications, ([first]) => first);
 }

@@ -1,6 +1,6 @@
 import type { Club } from '@stickside/contract';
 
-import type { ClubContext } from '../../../http/context';
+import type { ClubContext } from '../../../http/legacyContext';
 import type { ActivityRecord } from '../activityRecord';
 import { isUpcoming } from '../activityStatus';
 import type { ActivityNotification } from './audiences';

@@ -1,11 +1,11 @@
 import type { Club, Language } from '@stickside/contract';
 
-import type { MemberContext } from '../../../http/context';
+import type { MemberContext } from '../../../http/legacyContext';
 import {
   enqueueNotifications,
   type Notification,
   type NotificationText,
-} from '../../notifications/enqueueNotification';
+} from '../../notifications/enqueueNotifications';
 import { groupRecipients, type ActivityNotification } from './audiences';
 import { truncateLines } from './describeActivity';
 import { mapLanguages } from './translations';
@@ -42,5 +42,6 @@ export async function enqueueCombinedNotifications(
       ...combineNotifications(context.caller.club, items),
       audience: { memberIds },
     })),
+    ([first]) => first,
   );
 }

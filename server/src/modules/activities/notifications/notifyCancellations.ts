@@ -1,7 +1,7 @@
 import type { Club } from '@stickside/contract';
 
-import type { MemberContext } from '../../../http/context';
-import { enqueueNotifications } from '../../notifications/enqueueNotification';
+import type { MemberContext } from '../../../http/legacyContext';
+import { enqueueNotifications } from '../../notifications/enqueueNotifications';
 import type { ActivityRecord } from '../activityRecord';
 import {
   getActivityAudience,
@@ -50,5 +50,6 @@ export async function notifyCancellations(
   await enqueueNotifications(
     context,
     groups.map(group => buildGroupNotification(context.caller.club, group)),
+    ([first]) => first,
   );
 }

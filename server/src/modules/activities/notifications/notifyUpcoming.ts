@@ -1,5 +1,5 @@
-import type { MemberContext } from '../../../http/context';
-import { enqueueNotification } from '../../notifications/enqueueNotification';
+import type { MemberContext } from '../../../http/legacyContext';
+import { enqueueNotification } from '../../notifications/enqueueNotifications';
 import type { ActivityRecord } from '../activityRecord';
 import { isUpcoming } from '../activityStatus';
 import { getActivityAudience } from './audiences';

@@ -1,6 +1,6 @@
 import { staffRoles, type TeamRole } from '@stickside/contract';
 
-import type { MemberContext } from '../../../http/context';
+import type { MemberContext } from '../../../http/legacyContext';
 import { defineActivityQuery } from '../activityQueries';
 import type { ActivityRecord } from '../activityRecord';
 import type { ActivityNotification } from './audiences';

@@ -1,6 +1,6 @@
 import type { Language } from '@stickside/contract';
 
-import type { RouteContext } from '../../../http/context';
+import type { RouteContext } from '../../../http/legacyContext';
 import { buildContentSecurityPolicy } from './contentSecurityPolicy';
 import { viewerScript } from './viewerScript';
 

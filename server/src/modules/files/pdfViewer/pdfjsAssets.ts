@@ -3,8 +3,8 @@ import { readFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 
-import type { RouteContext } from '../../../http/context';
-import { requireFound } from '../../../http/HttpError';
+import { requireFound } from '../../../errors';
+import type { RouteContext } from '../../../http/legacyContext';
 import { immutableCacheControl } from '../responseHeaders';
 import { buildContentSecurityPolicy } from './contentSecurityPolicy';
 

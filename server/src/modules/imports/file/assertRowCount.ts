@@ -1,10 +1,10 @@
 import { maxImportRowCount } from '@stickside/contract';
 
-import { HttpError } from '../../../http/HttpError';
+import { ApplicationError } from '../../../errors';
 
 export function assertRowCount(rowCount: number): void {
   if (rowCount > maxImportRowCount) {
-    throw new HttpError('importTooManyRows', `file exceeds ${maxImportRowCount} rows`, {
+    throw new ApplicationError('importTooManyRows', `file exceeds ${maxImportRowCount} rows`, {
       limit: maxImportRowCount,
     });
   }

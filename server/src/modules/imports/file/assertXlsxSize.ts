@@ -1,4 +1,4 @@
-import { HttpError } from '../../../http/HttpError';
+import { ApplicationError } from '../../../errors';
 import { assertRowCount } from './assertRowCount';
 
 const maxUnpackedMegabytes = 50;
@@ -13,7 +13,7 @@ const referencePattern = /\sr\s*=\s*["']([A-Za-z]*)([^"']*)/;
 
 function assertUnpackedSize(byteCount: number): void {
   if (byteCount > maxUnpackedMegabytes * 1024 * 1024) {
-    throw new HttpError(
+    throw new ApplicationError(
       'importUnpackedTooLarge',
       `file unpacks to more than ${maxUnpackedMegabytes} MB`,
       { limit: maxUnpackedMegabytes },

@@ -1,5 +1,5 @@
-import type { UploadedFile } from '../../../http/context';
-import { HttpError } from '../../../http/HttpError';
+import { ApplicationError } from '../../../errors';
+import type { UploadedFile } from '../../../http/legacyContext';
 import { readCsvRows } from './readCsvRows';
 import { readXlsxRows } from './readXlsxRows';
 import type { SheetRow } from './SheetRow';
@@ -7,8 +7,8 @@ import type { SheetRow } from './SheetRow';
 const zipSignature = 'PK\x03\x04';
 const otherFormatPattern = /\.(xlsx?|ods|numbers|pdf|docx?|jpe?g|png|heic)$/i;
 
-function createUnreadableError(cause: string): HttpError {
-  return new HttpError('importFileUnreadable', `file is neither CSV nor xlsx: ${cause}`);
+function createUnreadableError(cause: string): ApplicationError {
+  return new ApplicationError('importFileUnreadable', `file is neither CSV nor xlsx: ${cause}`);
 }
 
 /** Returns the non-empty rows of a CSV or xlsx file, as text. */
@@ -18,6 +18,6 @@ export async function readSheetRows({ name, content }: UploadedFile): Promise<Sh
   try {
     return isZip ? await readXlsxRows(content) : await readCsvRows(content);
   } catch (error) {
-    throw error instanceof HttpError ? error : createUnreadableError(String(error));
+    throw error instanceof ApplicationError ? error : createUnreadableError(String(error));
   }
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ClubContext } from '../../../http/context';
+import type { ClubContext } from '../../../http/legacyContext';
 import { createTextKey } from '../table/cellText';
 import type { MatchEntry } from './readMatchEntries';
 

@@ -1,6 +1,6 @@
 import type { ImportChangedField } from '@stickside/contract';
 
-import type { MemberContext } from '../../../http/context';
+import type { MemberContext } from '../../../http/legacyContext';
 import { defineActivityQuery } from '../../activities/activityQueries';
 import type { ActivityRecord } from '../../activities/activityRecord';
 import type { MatchOutcome } from './buildMatchOutcome';

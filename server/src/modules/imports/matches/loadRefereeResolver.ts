@@ -1,6 +1,6 @@
 import { groupBy } from '@stickside/contract';
 
-import type { ClubContext } from '../../../http/context';
+import type { ClubContext } from '../../../http/legacyContext';
 import { createTextKey } from '../table/cellText';
 
 export interface Referees {

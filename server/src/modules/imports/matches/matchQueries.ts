@@ -2,7 +2,7 @@ import { sql, type Selectable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { Activities } from '../../../db/tables';
-import type { ClubContext } from '../../../http/context';
+import type { ClubContext } from '../../../http/legacyContext';
 import type { TeamDirectory } from '../loadTeamDirectory';
 import type { MatchSide } from './readMatchSide';
 

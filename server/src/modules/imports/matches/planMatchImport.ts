@@ -1,4 +1,4 @@
-import type { MemberContext } from '../../../http/context';
+import type { MemberContext } from '../../../http/legacyContext';
 import { notifyMatchChanges } from '../../matches/notifyMatchChanges';
 import type { ImportPlan } from '../ImportPlan';
 import { loadTeamDirectory } from '../loadTeamDirectory';

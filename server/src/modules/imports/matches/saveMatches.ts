@@ -1,8 +1,8 @@
 import type { ImportChangedField } from '@stickside/contract';
 
-import type { ClubContext } from '../../../http/context';
+import { writeInBatches } from '../../../db/writeInBatches';
+import type { ClubContext } from '../../../http/legacyContext';
 import { moveMeetingTime } from '../../matches/matchSchedule';
-import { writeInBatches } from '../writeInBatches';
 import type { MatchOutcome } from './buildMatchOutcome';
 import type { LocationValues } from './LocationResolver';
 import { matchColumns } from './matchQueries';

@@ -1,7 +1,7 @@
 import type { Selectable } from 'kysely';
 
 import type { Members, ParentLinks, TeamRoles } from '../../../db/tables';
-import type { ClubContext } from '../../../http/context';
+import type { ClubContext } from '../../../http/legacyContext';
 
 export type MemberValues = Pick<
   Selectable<Members>,

@@ -1,6 +1,6 @@
 import { compareNames, type Language } from '@stickside/contract';
 
-import type { RouteContext } from '../../../http/context';
+import type { RouteContext } from '../../../http/legacyContext';
 import { listChangedFields, type ImportPlan } from '../ImportPlan';
 import { loadTeamDirectory } from '../loadTeamDirectory';
 import type { ImportTable } from '../table/buildTable';

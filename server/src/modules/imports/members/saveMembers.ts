@@ -1,9 +1,9 @@
 import { sql } from 'kysely';
 
-import type { MemberContext } from '../../../http/context';
+import { writeInBatches } from '../../../db/writeInBatches';
+import type { MemberContext } from '../../../http/legacyContext';
 import { reopenOrphanedTasks } from '../../activities/releaseDuties';
 import type { ClubTeam } from '../loadTeamDirectory';
-import { writeInBatches } from '../writeInBatches';
 import type { MemberValues, ParentLinkKey, RoleKey } from './memberQueries';
 
 interface MemberChanges {

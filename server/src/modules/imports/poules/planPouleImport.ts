@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { RouteContext } from '../../../http/context';
+import type { RouteContext } from '../../../http/legacyContext';
 import { lockPoule } from '../../poules/pouleQueries';
 import { listStandingRows, replaceStandingRows } from '../../poules/standingQueries';
 import { listChangedFields, type ImportPlan } from '../ImportPlan';

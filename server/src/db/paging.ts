@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { idSchema, instantSchema } from '@stickside/contract';
 
-import { createFieldError } from './HttpError';
+import { createFieldError } from '../errors';
 
 /** The sort key of a page's last row, for lists ordered by an instant and then by id. */
 export interface PageCursor {

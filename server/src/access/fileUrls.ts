@@ -1,4 +1,4 @@
-import { signResource, type SigningContext } from '../auth/urlSignatures';
+import { signResource, type SigningContext } from './urlSignatures';
 
 const weekMs = 7 * 24 * 60 * 60 * 1000;
 

@@ -1,5 +1,5 @@
 import { definePreparedQuery, type PreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/context';
+import type { MemberContext } from '../../http/legacyContext';
 
 export const memberPageSize = 50;
 

@@ -2,17 +2,19 @@ import { createHmac, timingSafeEqual } from 'node:crypto';
 
 import type { FileSignature } from '@stickside/contract';
 
-import type { PublicContext } from '../../http/context';
-
-export type SigningContext = Pick<PublicContext, 'config' | 'now'>;
+export interface SigningContext {
+  /** The server's secret, which keys URL signatures and the hashes of e-mail codes. */
+  secret: string;
+  now: Date;
+}
 
 /** Returns the query parameters that give access to `resourceId` without a session. */
 export function signResource(
-  { config }: SigningContext,
+  { secret }: SigningContext,
   resourceId: string,
   expiresAtMs: number,
 ): Required<FileSignature> {
-  const hmac = createHmac('sha256', config.secret).update(`file\n${resourceId}\n${expiresAtMs}`);
+  const hmac = createHmac('sha256', secret).update(`file\n${resourceId}\n${expiresAtMs}`);
   return { expiresAt: expiresAtMs, signature: hmac.digest('base64url') };
 }
 

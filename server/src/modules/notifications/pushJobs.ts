@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import type { DevicePlatform } from '@stickside/contract';
 
-import type { Database } from '../db/database';
+import type { Database } from '../../db/database';
 
 // graphile-worker keeps the job of a crashed process locked for four hours. These jobs therefore
 // carry no notification: each processes whichever rows are pending, and can safely run twice.

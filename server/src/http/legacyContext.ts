@@ -4,22 +4,25 @@ import type { FastifyBaseLogger, FastifyReply } from 'fastify';
 
 import type { ParsedRequest, ResponseBody, RouteName, Routes } from '@stickside/contract';
 
+import type { Caller, MemberCaller } from '../access/caller';
 import type { ServerDependencies } from '../dependencies';
-import type { Caller, MemberCaller } from '../modules/auth/caller';
 
 export interface PublicContext extends ServerDependencies {
   /** The clock's reading when the request arrived. */
   now: Date;
+  secret: string;
   ipAddress: string;
   log: FastifyBaseLogger;
   reply: FastifyReply;
 }
 
 export interface ClubContext extends PublicContext {
+  club: Caller['club'];
   caller: Caller;
 }
 
 export interface MemberContext extends PublicContext {
+  club: Caller['club'];
   caller: MemberCaller;
 }
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { buildNotification, enqueueTestNotification } from '@dev/testing/enqueueTestNotification';
+import { enqueueTestNotification } from '@dev/testing/enqueueTestNotification';
 import { createClub, createClubTeam, createTeam } from '@dev/testing/factories/clubs';
 import { createDevice, createGuestDevice } from '@dev/testing/factories/devices';
 import {
@@ -12,7 +12,6 @@ import {
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 import { runInTransaction } from '../../db/database';
-import { enqueueNotifications } from './enqueueNotification';
 
 const server = setUpTestServer();
 
@@ -149,17 +148,15 @@ describe('enqueueNotifications', () => {
     const member = await createMember(await createClub(server));
     await createDevice(member);
     const titles = Array.from({ length: 2_000 }, (_, index) => `Match ${index}`);
-    const notifications = titles.map(title =>
-      buildNotification(member.club, {
-        audience: { memberIds: [member.id] },
-        texts: { en: { title, body: '' }, nl: { title, body: '' } },
-      }),
-    );
 
-    await enqueueNotifications(
-      { db: server.db, caller: { club: member.club, memberId: null } },
-      notifications,
-    );
+    await runInTransaction(member.club, async club => {
+      for (const title of titles) {
+        await enqueueTestNotification(club, {
+          audience: { memberIds: [member.id] },
+          texts: { en: { title, body: '' }, nl: { title, body: '' } },
+        });
+      }
+    });
 
     expect((await server.deliverNotifications()).map(message => message.title)).toEqual(titles);
   });

@@ -1,0 +1,31 @@
+import type { Club } from '@stickside/contract';
+
+import type { Caller, MemberCaller } from './access/caller';
+import type { SigningContext } from './access/urlSignatures';
+import type { Database, Transaction } from './db/database';
+
+/**
+ * What a request and a job can both provide. A function that locks rows, or whose statements must
+ * commit together, takes its context with `Transaction` as `Db`.
+ */
+export interface ClubContext<Db extends Database = Database> {
+  db: Db;
+  club: Club;
+  now: Date;
+}
+
+/** For a function whose result depends on the rights of a member or guest. */
+export interface CallerContext<Db extends Database = Database>
+  extends ClubContext<Db>, SigningContext {
+  caller: Caller;
+}
+
+/** For a function that checks the rights of a signed-in member. */
+export interface MemberContext<Db extends Database = Database> extends CallerContext<Db> {
+  caller: MemberCaller;
+}
+
+/** For the consequences of a change. `caller` made the change; a job has no caller. */
+export interface ChangeContext extends ClubContext<Transaction> {
+  caller?: Pick<MemberCaller, 'memberId'>;
+}

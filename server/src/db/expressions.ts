@@ -1,0 +1,22 @@
+import { sql, type Expression, type RawBuilder } from 'kysely';
+
+/**
+ * Returns the right operand of `column = any(ids)`, whose text is the same for any number of `ids`.
+ * The subquery hides their number, for which PostgreSQL would plan the statement on every execution.
+ */
+export function matchAnyId(ids: readonly string[]): RawBuilder<string> {
+  return sql<string>`any((select ${ids}::uuid[])::uuid[])`;
+}
+
+/** Returns the values of a one-column `subquery` as an array, in its order. */
+export function collectArray<Row>(subquery: Expression<Row>): RawBuilder<Row[keyof Row][]> {
+  return sql`array${subquery}`;
+}
+
+/**
+ * Returns the right operand of `column = any(subquery)`. Unlike with `in`, PostgreSQL runs the
+ * one-column `subquery` first, and then looks up each value in the index of `column`.
+ */
+export function matchAnyRow<Row>(subquery: Expression<Row>): RawBuilder<Row[keyof Row]> {
+  return sql`any(${collectArray(subquery)})`;
+}

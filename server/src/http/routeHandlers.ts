@@ -1,0 +1,47 @@
+import type { IncomingHttpHeaders } from 'node:http';
+import type { Readable } from 'node:stream';
+
+import type { FastifyBaseLogger, FastifyReply } from 'fastify';
+
+import type { ParsedRequest, RouteName, RouteOutput, Routes } from '@stickside/contract';
+
+import type { CallerContext, MemberContext } from '../context';
+import type { ServerDependencies, UploadedFile } from '../dependencies';
+
+interface ContextByAccess {
+  public: Omit<CallerContext, 'club' | 'caller'>;
+  club: CallerContext;
+  member: MemberContext;
+  admin: MemberContext;
+}
+
+interface HttpExchange {
+  headers: IncomingHttpHeaders;
+  ipAddress: string;
+  reply: FastifyReply;
+}
+
+/** The validated `params`, `query`, `body` and `file` of the route `Name`. */
+type RouteRequest<Name extends RouteName> = HttpExchange &
+  ParsedRequest<Routes[Name]> &
+  (Routes[Name] extends { maxUploadBytes: number } ? { file: UploadedFile } : unknown);
+
+export interface RequestServices extends Pick<
+  ServerDependencies,
+  'config' | 'mailer' | 'feedReader'
+> {
+  log: FastifyBaseLogger;
+}
+
+type RouteResult<Name extends RouteName> = Routes[Name] extends { responseMediaType: string }
+  ? Buffer | Readable | string
+  : RouteOutput<Name>;
+
+/** One handler for each route of a contract file, as in `RouteHandlers<typeof homeRoutes>`. */
+export type RouteHandlers<RouteGroup> = {
+  [Name in keyof RouteGroup & RouteName]: (
+    context: ContextByAccess[Routes[Name]['access']],
+    request: RouteRequest<Name>,
+    services: RequestServices,
+  ) => RouteResult<Name> extends undefined ? Promise<void> : Promise<RouteResult<Name>>;
+};

@@ -1,0 +1,61 @@
+import { expressionBuilder, sql, type Expression } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
+import type { CurrentMember } from '@stickside/contract';
+
+import { addPhotoUrl } from '../../access/fileUrls';
+import type { SigningContext } from '../../access/urlSignatures';
+import type { Database } from '../../db/database';
+import { collectArray } from '../../db/expressions';
+import type { DB } from '../../db/tables';
+import { requireFound } from '../../errors';
+
+/** Returns the right operand of `column = any(memberId and their children)`. */
+export function matchFamilyMember(memberId: Expression<string>): Expression<string> {
+  const childIds = expressionBuilder<DB>()
+    .selectFrom('parentLinks')
+    .select('childId')
+    .where('parentId', '=', memberId);
+  return sql`any(${collectArray(childIds)} || ${memberId}::uuid)`;
+}
+
+export async function getCurrentMember(
+  context: SigningContext & { db: Database },
+  memberId: string,
+): Promise<CurrentMember> {
+  const rows = await context.db
+    .selectFrom('members')
+    .select([
+      'id',
+      'clubId',
+      'name',
+      'email',
+      'phone',
+      'language',
+      'isAdmin',
+      'contactHidden',
+      'photoFileId',
+    ])
+    .select(eb =>
+      jsonArrayFrom(
+        eb
+          .selectFrom('teamRoles')
+          .innerJoin('teams', 'teams.id', 'teamRoles.teamId')
+          .select(['teamId', 'teams.name as teamName', 'memberId', 'role'])
+          .whereRef('memberId', '=', 'members.id')
+          .orderBy('teams.name')
+          .orderBy('role'),
+      ).as('roles'),
+    )
+    .where('id', '=', matchFamilyMember(sql.val(memberId)))
+    .orderBy('name')
+    .orderBy('id')
+    .execute();
+  const family = rows.map(row => addPhotoUrl(context, row));
+  const member = family.find(({ id }) => id === memberId);
+  return {
+    ...requireFound(member, `member ${memberId}`),
+    children: family.filter(({ id }) => id !== memberId),
+    familyRoles: family.flatMap(({ roles }) => roles),
+  };
+}

@@ -1,0 +1,113 @@
+import {
+  groupBy,
+  type Language,
+  type NonEmptyArray,
+  type NotificationKind,
+  type NotificationTarget,
+} from '@stickside/contract';
+
+import type { ChangeContext, ClubContext } from '../../context';
+import { writeInBatches } from '../../db/writeInBatches';
+import { loadAudienceResolver, type Audience } from './audiences';
+import { addFanOutJob } from './pushJobs';
+
+export interface NotificationText {
+  title: string;
+  body: string;
+}
+
+export interface NotificationContent {
+  kind: NotificationKind;
+  target: NotificationTarget;
+  texts: Record<Language, NotificationText>;
+}
+
+/** Something to notify `audience` of. The audience `club` is every device of the club, guests' too. */
+interface Subject {
+  audience: Audience | 'club';
+}
+
+export interface Notification extends NotificationContent, Subject {}
+
+/** The members who are in the audiences of exactly the same `subjects`. */
+interface RecipientGroup<Item> {
+  subjects: NonEmptyArray<Item>;
+  memberIds: string[];
+  isClubWide: boolean;
+}
+
+async function groupRecipients<Item extends Subject>(
+  context: ClubContext,
+  subjects: Item[],
+): Promise<RecipientGroup<Item>[]> {
+  const listMemberIds = await loadAudienceResolver(
+    context,
+    subjects.flatMap(({ audience }) => (audience === 'club' ? [] : audience)),
+  );
+  const entries = subjects.flatMap((subject, subjectIndex) =>
+    subject.audience === 'club'
+      ? []
+      : listMemberIds(subject.audience).map(memberId => ({ memberId, subject, subjectIndex })),
+  );
+  const groupsByKey = new Map<string, RecipientGroup<Item>>();
+  for (const [memberId, memberEntries] of groupBy(entries, entry => entry.memberId)) {
+    const key = memberEntries.map(entry => entry.subjectIndex).join();
+    const [firstEntry, ...otherEntries] = memberEntries;
+    const group: RecipientGroup<Item> = groupsByKey.get(key) ?? {
+      subjects: [firstEntry.subject, ...otherEntries.map(entry => entry.subject)],
+      memberIds: [],
+      isClubWide: false,
+    };
+    group.memberIds.push(memberId);
+    groupsByKey.set(key, group);
+  }
+  const clubGroups = subjects
+    .filter(subject => subject.audience === 'club')
+    .map((subject): RecipientGroup<Item> => ({
+      subjects: [subject],
+      memberIds: [],
+      isClubWide: true,
+    }));
+  return [...clubGroups, ...groupsByKey.values()];
+}
+
+/** Text that was cut inside an emoji has a lone surrogate, which jsonb refuses. UTF-8 encoding replaces it. */
+function replaceLoneSurrogates(_key: string, value: unknown): unknown {
+  return typeof value === 'string' ? Buffer.from(value).toString() : value;
+}
+
+/**
+ * Stores one notification for each member in the audiences of `subjects`, except the caller.
+ * `buildContent` receives the subjects that concern a member, in their order. The worker sends the
+ * notifications after the transaction commits.
+ */
+export async function enqueueNotifications<Item extends Subject>(
+  context: ChangeContext,
+  subjects: Item[],
+  buildContent: (memberSubjects: NonEmptyArray<Item>) => NotificationContent,
+): Promise<void> {
+  const { db, club, caller } = context;
+  if (subjects.length === 0) return;
+  const groups = await groupRecipients(context, subjects);
+  const rows = groups.map(({ memberIds, isClubWide, ...group }) => {
+    const { kind, target, texts } = buildContent(group.subjects);
+    return {
+      clubId: club.id,
+      kind,
+      isClubWide,
+      memberIds,
+      excludedMemberIds: caller ? [caller.memberId] : [],
+      target: JSON.stringify(target),
+      texts: JSON.stringify(texts, replaceLoneSurrogates),
+    };
+  });
+  await writeInBatches(rows, batch => db.insertInto('pendingNotifications').values(batch));
+  await addFanOutJob(db);
+}
+
+export function enqueueNotification(
+  context: ChangeContext,
+  notification: Notification,
+): Promise<void> {
+  return enqueueNotifications(context, [notification], () => notification);
+}
