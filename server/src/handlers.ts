@@ -4,7 +4,6 @@ import type { RouteHandlers } from './http/legacyContext';
 import { accountHandlers } from './modules/account/handlers';
 import { activityHandlers } from './modules/activities/handlers';
 import { adminHandlers } from './modules/admin/handlers';
-import { attendanceHandlers } from './modules/attendance/handlers';
 import { authHandlers } from './modules/auth/handlers';
 import { clubHandlers } from './modules/clubs/handlers';
 import { eventHandlers } from './modules/events/handlers';
@@ -32,7 +31,6 @@ export const handlers: RouteHandlers<Routes> = {
   ...accountHandlers,
   ...activityHandlers,
   ...adminHandlers,
-  ...attendanceHandlers,
   ...authHandlers,
   ...clubHandlers,
   ...eventHandlers,

@@ -59,3 +59,5 @@ export const accountRoutes = {
     responseMediaType: 'text/html; charset=utf-8',
   }),
 };
+
+export type AccountChanges = z.output<typeof accountRoutes.updateMe.body>;

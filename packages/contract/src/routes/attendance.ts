@@ -76,3 +76,5 @@ export const attendanceRoutes = {
     response: savedAttendanceSchema,
   }),
 };
+
+export type AttendanceInput = z.output<typeof attendanceRoutes.setAttendance.body>;

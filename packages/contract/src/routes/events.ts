@@ -85,3 +85,6 @@ export const eventRoutes = {
     ...detailRouteSchemas,
   }),
 };
+
+export type EventInput = z.output<typeof eventRoutes.createEvent.body>;
+export type EventChanges = z.output<typeof eventRoutes.updateEvent.body>;

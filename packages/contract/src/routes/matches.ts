@@ -117,3 +117,5 @@ export const matchRoutes = {
     response: createListSchema(matchCandidateSchema).extend({ hasMore: z.boolean() }),
   }),
 };
+
+export type MatchInput = z.output<typeof matchRoutes.createMatch.body>;

@@ -148,3 +148,6 @@ export const memberRoutes = {
     params: parentLinkSchema,
   }),
 };
+
+export type MemberInput = z.output<typeof memberRoutes.createMember.body>;
+export type ProfileChanges = z.output<typeof memberRoutes.updateMember.body>;

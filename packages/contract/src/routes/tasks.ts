@@ -101,3 +101,6 @@ export const taskRoutes = {
     summary: 'Mark a task as done',
   }),
 };
+
+export type TaskInput = z.output<typeof taskRoutes.createTask.body>;
+export type TaskChanges = z.output<typeof taskRoutes.updateTask.body>;

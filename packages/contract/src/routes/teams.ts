@@ -142,3 +142,6 @@ export const teamRoutes = {
     params: idParamsSchema.extend(teamRoleBodySchema.shape),
   }),
 };
+
+export type TeamInput = z.output<typeof teamRoutes.createTeam.body>;
+export type TeamChanges = z.output<typeof teamRoutes.updateTeam.body>;

@@ -131,3 +131,7 @@ export const trainingRoutes = {
     ...detailRouteSchemas,
   }),
 };
+
+export type TrainingInput = z.output<typeof trainingRoutes.createTraining.body>;
+export type TrainingSeriesInput = z.output<typeof trainingRoutes.createTrainingSeries.body>;
+export type TrainingChanges = z.output<typeof trainingRoutes.updateTraining.body>;

@@ -12,6 +12,7 @@ import { pot } from './011-pot';
 import { hours } from './012-hours';
 import { messages } from './013-messages';
 import { notificationRecipients } from './014-notification-recipients';
+import { participations } from './015-participations';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -29,4 +30,5 @@ export const migrationScripts: Record<string, string> = {
   '012-hours': hours,
   '013-messages': messages,
   '014-notification-recipients': notificationRecipients,
+  '015-participations': participations,
 };

@@ -1,21 +1,20 @@
 import {
-  hasTeamRole,
+  canPlanEvents,
+  canPlanTrainings,
   isInTeamAudience,
-  isTeamManager,
   isTeamStaff,
-  trainerRoles,
 } from '@stickside/contract';
 
 import { isInFamily, type Caller } from '../../access/caller';
-import { assertAllowed } from '../../errors';
-import type { ActivityRecord, ActivitySide } from './activityRecord';
+import { ApplicationError, assertAllowed } from '../../errors';
+import type { ActivitySide, ActivitySummaryRecord } from './records/activityQueries';
 
-function isStaffOfEitherSide(caller: Caller, activity: ActivityRecord): boolean {
+function isStaffOfEitherSide(caller: Caller, activity: ActivitySummaryRecord): boolean {
   return activity.sides.some(side => isTeamStaff(caller, side.teamId));
 }
 
 /** Events are private to their team. Anyone may read the public part of a match or training. */
-export function canReadActivity(caller: Caller, activity: ActivityRecord): boolean {
+export function canReadActivity(caller: Caller, activity: ActivitySummaryRecord): boolean {
   return (
     activity.itemType !== 'event' ||
     activity.sides.some(side => isInTeamAudience(caller, side.teamId))
@@ -25,7 +24,7 @@ export function canReadActivity(caller: Caller, activity: ActivityRecord): boole
 /** Covers the match codes, meeting time and note of `side`, and the reason for cancelling. */
 export function canReadPrivateDetails(
   caller: Caller,
-  activity: ActivityRecord,
+  activity: ActivitySummaryRecord,
   side: ActivitySide | undefined,
 ): boolean {
   return (
@@ -38,11 +37,7 @@ export function canReadPrivateDetails(
   );
 }
 
-export function canPlanTrainings(caller: Caller, teamId: string): boolean {
-  return caller.isAdmin || hasTeamRole(caller, teamId, trainerRoles);
-}
-
-export function canEditActivity(caller: Caller, activity: ActivityRecord): boolean {
+export function canEditActivity(caller: Caller, activity: ActivitySummaryRecord): boolean {
   switch (activity.itemType) {
     case 'match':
       return caller.isAdmin || (activity.isPractice && isStaffOfEitherSide(caller, activity));
@@ -52,20 +47,26 @@ export function canEditActivity(caller: Caller, activity: ActivityRecord): boole
         activity.assignments.some(assignment => assignment.memberId === caller.memberId)
       );
     case 'event':
-      return activity.sides.some(side => isTeamManager(caller, side.teamId));
+      return activity.sides.some(side => canPlanEvents(caller, side.teamId));
   }
 }
 
-/** Throws 403 unless the caller may edit and delete each of `activities`. */
-export function assertEditable(caller: Caller, activities: ActivityRecord[]): void {
+/** Throws `forbidden` unless the caller may edit and delete each of `activities`. */
+export function assertEditable(caller: Caller, activities: ActivitySummaryRecord[]): void {
   for (const activity of activities) {
     assertAllowed(canEditActivity(caller, activity), `edit ${activity.itemType} ${activity.id}`);
   }
 }
 
 /** Covers cancelling and restoring, and for a match also its referees and score. */
-export function canManageActivity(caller: Caller, activity: ActivityRecord): boolean {
+export function canManageActivity(caller: Caller, activity: ActivitySummaryRecord): boolean {
   return activity.itemType === 'match'
     ? caller.isAdmin || isStaffOfEitherSide(caller, activity)
     : canEditActivity(caller, activity);
+}
+
+export function assertNotCancelled({ id, itemType, status }: ActivitySummaryRecord): void {
+  if (status === 'cancelled') {
+    throw new ApplicationError('activityCancelled', `${itemType} ${id} is cancelled`);
+  }
 }

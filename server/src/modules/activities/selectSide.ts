@@ -2,7 +2,12 @@ import { isInTeamAudience, isTeamManager, isTeamStaff } from '@stickside/contrac
 
 import { isInFamily, type Caller } from '../../access/caller';
 import { requireFound } from '../../errors';
-import type { ActivityRecord, ActivitySide } from './activityRecord';
+import type {
+  ActivityKey,
+  ActivityRecord,
+  ActivitySide,
+  ActivitySummaryRecord,
+} from './records/activityQueries';
 
 /**
  * Returns the side of `requestedTeamId`, or else the side to which the caller is closest.
@@ -10,7 +15,7 @@ import type { ActivityRecord, ActivitySide } from './activityRecord';
  */
 export function selectSide(
   caller: Caller,
-  { id, sides, assignments }: ActivityRecord,
+  { id, sides, assignments }: ActivitySummaryRecord,
   requestedTeamId?: string,
 ): ActivitySide | undefined {
   if (requestedTeamId) {
@@ -29,16 +34,17 @@ export function selectSide(
   );
 }
 
-/** A request that can name a side with `teamId`, in its body or its query. */
-export interface SideRequest {
-  caller: Caller;
-  body?: { teamId?: string };
-  query?: { teamId?: string };
+/** Identifies one side of an activity. Without `teamId` it is the caller's side. */
+export interface SideKey extends ActivityKey {
+  teamId?: string;
 }
 
-export function selectRequestedSide(
-  { caller, body, query }: SideRequest,
-  activity: ActivityRecord,
-): ActivitySide | undefined {
-  return selectSide(caller, activity, body?.teamId ?? query?.teamId);
+export function getSideDetails(
+  { id, sideDetails }: ActivityRecord,
+  teamId: string,
+): ActivityRecord['sideDetails'][number] {
+  return requireFound(
+    sideDetails.find(side => side.teamId === teamId),
+    `team ${teamId} of activity ${id}`,
+  );
 }

@@ -1,47 +1,52 @@
-import { definePreparedQuery, type PreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/legacyContext';
+import { sql, type Expression, type SqlBool } from 'kysely';
+
+import { playerRoles } from '@stickside/contract';
+
+import type { ClubContext } from '../../context';
+import { matchAnyRow } from '../../db/expressions';
 
 export const memberPageSize = 50;
 
-/** Holds when `normalizedTextSql` contains the search text in `parameter`, such as `$2`. */
-export function buildSearchConditionSql(normalizedTextSql: string, parameter: string): string {
-  return `strpos(${normalizedTextSql}, (select normalize_search_text(${parameter}))) > 0`;
+function normalizeSearchText(text: Expression<string> | string): Expression<string> {
+  return sql`normalize_search_text(${text})`;
 }
 
-function defineSearchQuery(
-  name: string,
-  conditionSql: string,
-): PreparedQuery<[clubId: string, search: string], { id: string }> {
-  return definePreparedQuery(
-    name,
-    `select id from members where club_id = $1 and status = 'active' and ${conditionSql}
-    order by search_name, id limit ${memberPageSize + 1}`,
-  );
+/** Holds when `normalizedText` contains `search`. The subquery normalises `search` once for all rows. */
+export function containsSearchText(
+  normalizedText: Expression<string>,
+  search: string,
+): Expression<SqlBool> {
+  return sql`strpos(${normalizedText}, (select ${normalizeSearchText(search)})) > 0`;
 }
-
-const selectMemberIdsByName = defineSearchQuery(
-  'selectMemberIdsByName',
-  buildSearchConditionSql('search_name', '$2'),
-);
-
-const selectMemberIdsByTeam = defineSearchQuery(
-  'selectMemberIdsByTeam',
-  `id = any(array(
-    select member_id from teams join team_roles on team_id = teams.id
-    where teams.club_id = $1 and not is_archived and role in ('player', 'captain')
-      and ${buildSearchConditionSql('normalize_search_text(teams.name)', '$2')}))`,
-);
 
 /**
  * Returns up to `memberPageSize + 1` active members: those whose name matches `search`, or else the
  * players of the teams that do.
  */
 export async function searchMemberIds(
-  { db, caller }: MemberContext,
-  search = '',
+  { db, club }: ClubContext,
+  search: string,
 ): Promise<string[]> {
-  const nameMatches = await selectMemberIdsByName(db, caller.club.id, search);
-  const rows =
-    nameMatches.length > 0 ? nameMatches : await selectMemberIdsByTeam(db, caller.club.id, search);
-  return rows.map(({ id }) => id);
+  const members = db
+    .selectFrom('members')
+    .select('id')
+    .where(eb => eb.and({ clubId: club.id, status: 'active' }))
+    .orderBy('searchName')
+    .orderBy('id')
+    .limit(sql.lit(memberPageSize + 1));
+  const nameMatches = await members
+    .where(eb => containsSearchText(eb.ref('searchName'), search))
+    .execute();
+  if (nameMatches.length > 0) return nameMatches.map(({ id }) => id);
+
+  const playerIds = db
+    .selectFrom('teams')
+    .innerJoin('teamRoles', 'teamRoles.teamId', 'teams.id')
+    .select('memberId')
+    .where('teams.clubId', '=', club.id)
+    .where('isArchived', '=', false)
+    .where('role', 'in', playerRoles)
+    .where(eb => containsSearchText(normalizeSearchText(eb.ref('teams.name')), search));
+  const teamMatches = await members.where('id', '=', matchAnyRow(playerIds)).execute();
+  return teamMatches.map(({ id }) => id);
 }

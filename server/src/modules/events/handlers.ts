@@ -1,21 +1,34 @@
-import type { eventRoutes } from '@stickside/contract';
+import { eventRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/legacyContext';
-import { getActivity } from '../activities/activityQueries';
-import { cancelActivity, restoreActivity } from '../activities/cancellation';
-import { deleteActivity } from '../activities/deleteActivities';
-import { buildEventDetail } from './buildEventDetail';
+import type { RouteHandlers } from '../../http/routeHandlers';
+import { cancelActivity, restoreActivity } from '../activities/changes/cancellation';
+import { deleteActivity } from '../activities/changes/deleteActivities';
+import { getEventDetail } from './eventDetail';
 import { createEvent, updateEvent } from './saveEvent';
 
+const itemType = 'event';
+
 export const eventHandlers: RouteHandlers<typeof eventRoutes> = {
-  getEvent: async context =>
-    buildEventDetail(context, await getActivity(context, 'event', context.params.id)),
-  createEvent: async context =>
-    buildEventDetail(context, await runInTransaction(context, createEvent)),
-  updateEvent: async context =>
-    buildEventDetail(context, await runInTransaction(context, updateEvent)),
-  cancelEvent: async context => buildEventDetail(context, await cancelActivity(context, 'event')),
-  restoreEvent: async context => buildEventDetail(context, await restoreActivity(context, 'event')),
-  deleteEvent: context => deleteActivity(context, 'event', context.params.id),
+  getEvent: (context, { params }) => getEventDetail(context, params.id),
+  async createEvent(context, { body }) {
+    const id = await runInTransaction(context, transaction => createEvent(transaction, body));
+    return getEventDetail(context, id);
+  },
+  async updateEvent(context, { params: { id }, body }) {
+    await runInTransaction(context, transaction => updateEvent(transaction, id, body));
+    return getEventDetail(context, id);
+  },
+  async cancelEvent(context, { params: { id }, body }) {
+    await runInTransaction(context, transaction =>
+      cancelActivity(transaction, { ...body, itemType, id }),
+    );
+    return getEventDetail(context, id);
+  },
+  async restoreEvent(context, { params: { id } }) {
+    await runInTransaction(context, transaction => restoreActivity(transaction, { itemType, id }));
+    return getEventDetail(context, id);
+  },
+  deleteEvent: (context, { params: { id } }) =>
+    runInTransaction(context, transaction => deleteActivity(transaction, { itemType, id })),
 };

@@ -1,49 +1,64 @@
-import { definePreparedQuery, type Database } from '../../db/database';
-import { buildAnyIdSql } from '../../db/sqlFragments';
-import { defineActivityQuery } from '../activities/activityQueries';
+import { expressionBuilder } from 'kysely';
 
-const anyActiveTeamIdSql = `any(array(
-  select id from teams where id = ${buildAnyIdSql('$5')} and not is_archived))`;
+import { getFamilyMemberIds, getPersonalTeamIds } from '../../access/caller';
+import type { CallerContext, ClubContext } from '../../context';
+import { matchAnyId, matchAnyRow } from '../../db/expressions';
+import type { DB } from '../../db/tables';
+import type { TimeRange } from '../activities/records/timeRange';
+import { selectAgendaRecords, type AgendaRecord } from '../activities/responses/responseQueries';
 
-/** Selects what overlaps the range: the family's teams and duties, and the favourites' matches. */
-export const selectAgendaActivities = defineActivityQuery<
-  [
-    clubId: string,
-    from: Date,
-    to: Date,
-    personalTeamIds: string[],
-    personalAndFavouriteTeamIds: string[],
-    familyMemberIds: string[],
-  ]
->(
-  'selectAgendaActivities',
-  `where id = any(array(
-    select id from activities
-    where team_id = ${anyActiveTeamIdSql} and ends_at > $2 and starts_at < $3
-      and (type = 'match' or team_id = ${buildAnyIdSql('$4')})
-    union all
-    select id from activities where opponent_team_id = ${anyActiveTeamIdSql} and ends_at > $2
-    union all
-    select activity_id from activity_assignments where member_id = ${buildAnyIdSql('$6')}
-    union all
-    select activity_id from tasks where assignee_id = ${buildAnyIdSql('$6')}
-  ))
-  and club_id = $1 and ends_at > $2 and starts_at < $3
-  order by starts_at, id`,
-);
-
-const selectActiveTeams = definePreparedQuery<[clubId: string, teamIds: string[]], { id: string }>(
-  'selectActiveTeams',
-  'select id from teams where club_id = $1 and id = any($2) and not is_archived',
-);
+/** Lists what overlaps `range`: the family's teams and duties, and the matches of `favouriteTeamIds`. */
+export function listAgendaRecords(
+  context: CallerContext,
+  range: TimeRange,
+  favouriteTeamIds: string[],
+): Promise<AgendaRecord[]> {
+  const eb = expressionBuilder<DB>();
+  const personalTeamIds = getPersonalTeamIds(context.caller);
+  const anyFamilyMember = matchAnyId(getFamilyMemberIds(context.caller));
+  const anyActiveTeam = matchAnyRow(
+    eb
+      .selectFrom('teams')
+      .select('id')
+      .where('id', '=', matchAnyId([...personalTeamIds, ...favouriteTeamIds]))
+      .where('isArchived', '=', false),
+  );
+  const activityIdsInRange = eb
+    .selectFrom('activities')
+    .select('id')
+    .where('endsAt', '>', range.startsAt)
+    .where('startsAt', '<', range.endsAt);
+  const activityIds = activityIdsInRange
+    .where('teamId', '=', anyActiveTeam)
+    .where(({ eb }) => eb('type', '=', 'match').or('teamId', '=', matchAnyId(personalTeamIds)))
+    .unionAll([
+      activityIdsInRange.where('opponentTeamId', '=', anyActiveTeam),
+      eb
+        .selectFrom('activityAssignments')
+        .select('activityId as id')
+        .where('memberId', '=', anyFamilyMember),
+      eb.selectFrom('tasks').select('activityId as id').where('assigneeId', '=', anyFamilyMember),
+    ]);
+  return selectAgendaRecords(context)
+    .where('id', '=', matchAnyRow(activityIds))
+    .where('endsAt', '>', range.startsAt)
+    .where('startsAt', '<', range.endsAt)
+    .orderBy('startsAt')
+    .orderBy('id')
+    .execute();
+}
 
 /** Returns those of `teamIds` that are not active teams of the club. */
 export async function findUnknownTeamIds(
-  db: Database,
-  clubId: string,
+  { db, club }: ClubContext,
   teamIds: string[],
 ): Promise<string[]> {
   if (teamIds.length === 0) return [];
-  const activeTeams = await selectActiveTeams(db, clubId, teamIds);
+  const activeTeams = await db
+    .selectFrom('teams')
+    .select('id')
+    .where('id', '=', matchAnyId(teamIds))
+    .where(eb => eb.and({ clubId: club.id, isArchived: false }))
+    .execute();
   return teamIds.filter(teamId => !activeTeams.some(team => team.id === teamId));
 }

@@ -1,26 +1,47 @@
-import type { matchRoutes } from '@stickside/contract';
+import { matchRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/legacyContext';
-import { getActivity } from '../activities/activityQueries';
-import { cancelActivity, restoreActivity } from '../activities/cancellation';
-import { deleteActivity } from '../activities/deleteActivities';
-import { buildMatchDetail } from './buildMatchDetail';
+import type { RouteHandlers } from '../../http/routeHandlers';
+import { cancelActivity, restoreActivity } from '../activities/changes/cancellation';
+import { deleteActivity } from '../activities/changes/deleteActivities';
 import { listMatchCandidates } from './listMatchCandidates';
 import { listMatches, listResults } from './listMatches';
+import { getMatchDetail } from './matchDetail';
 import { createMatch, updateMatch } from './saveMatch';
 
+const itemType = 'match';
+
 export const matchHandlers: RouteHandlers<typeof matchRoutes> = {
-  listMatches,
-  listResults,
-  listMatchCandidates,
-  getMatch: async context =>
-    buildMatchDetail(context, await getActivity(context, 'match', context.params.id)),
-  createMatch: async context =>
-    buildMatchDetail(context, await runInTransaction(context, createMatch)),
-  updateMatch: async context =>
-    buildMatchDetail(context, await runInTransaction(context, updateMatch)),
-  cancelMatch: async context => buildMatchDetail(context, await cancelActivity(context, 'match')),
-  restoreMatch: async context => buildMatchDetail(context, await restoreActivity(context, 'match')),
-  deleteMatch: context => deleteActivity(context, 'match', context.params.id),
+  listMatches: (context, { query }) => listMatches(context, query),
+  listResults: (context, { query }) => listResults(context, query.cursor),
+  listMatchCandidates: (context, { params, query }) =>
+    listMatchCandidates(context, params.id, query.search),
+  getMatch: (context, { params, query }) => getMatchDetail(context, params.id, query.teamId),
+  async createMatch(context, { body }) {
+    const id = await runInTransaction(context, transaction => createMatch(transaction, body));
+    return getMatchDetail(context, id, body.teamId);
+  },
+  async updateMatch(context, { params: { id }, query, body }) {
+    const teamId = body.teamId ?? query.teamId;
+    await runInTransaction(context, transaction =>
+      updateMatch(transaction, id, { ...body, teamId }),
+    );
+    return getMatchDetail(context, id, teamId);
+  },
+  async cancelMatch(context, { params: { id }, query, body }) {
+    const teamId = body.teamId ?? query.teamId;
+    await runInTransaction(context, transaction =>
+      cancelActivity(transaction, { itemType, id, teamId, reason: body.reason }),
+    );
+    return getMatchDetail(context, id, teamId);
+  },
+  async restoreMatch(context, { params: { id }, query, body }) {
+    const teamId = body.teamId ?? query.teamId;
+    await runInTransaction(context, transaction =>
+      restoreActivity(transaction, { itemType, id, teamId }),
+    );
+    return getMatchDetail(context, id, teamId);
+  },
+  deleteMatch: (context, { params: { id } }) =>
+    runInTransaction(context, transaction => deleteActivity(transaction, { itemType, id })),
 };

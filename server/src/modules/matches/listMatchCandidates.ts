@@ -1,26 +1,51 @@
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import { compareByName, type MatchMember, type RouteOutput } from '@stickside/contract';
+
+import { addPhotoUrl } from '../../access/fileUrls';
+import type { CallerContext, MemberContext } from '../../context';
+import { matchAnyId } from '../../db/expressions';
 import { assertAllowed } from '../../errors';
-import type { RouteContext, RouteResult } from '../../http/legacyContext';
-import { getActivity } from '../activities/activityQueries';
-import { findClashes } from '../activities/findClashes';
+import { findClashes } from '../activities/attendance/findClashes';
 import { canManageActivity } from '../activities/permissions';
+import { getActivity } from '../activities/records/activityQueries';
+import { selectPrimaryTeam } from '../directory/memberFragments';
 import { memberPageSize, searchMemberIds } from '../directory/searchMembers';
-import { loadMatchMembers } from './matchMembers';
 
+async function listMatchMembers(
+  context: CallerContext,
+  memberIds: string[],
+): Promise<MatchMember[]> {
+  const rows = await context.db
+    .selectFrom('members')
+    .select(eb => [
+      'id',
+      'name',
+      'photoFileId',
+      jsonObjectFrom(selectPrimaryTeam(eb.ref('members.id'))).as('team'),
+    ])
+    .where('id', '=', matchAnyId(memberIds))
+    .execute();
+  return rows.map(row => addPhotoUrl(context, row)).sort(compareByName);
+}
+
+/** Searches the club's members for a referee or substitute of match `matchId`. */
 export async function listMatchCandidates(
-  context: RouteContext<'listMatchCandidates'>,
-): Promise<RouteResult<'listMatchCandidates'>> {
-  const { caller, params, query } = context;
-  const match = await getActivity(context, 'match', params.id);
-  assertAllowed(canManageActivity(caller, match), `assign members to match ${match.id}`);
+  context: MemberContext,
+  matchId: string,
+  search = '',
+): Promise<RouteOutput<'listMatchCandidates'>> {
+  const match = await getActivity(context, { itemType: 'match', id: matchId });
+  assertAllowed(canManageActivity(context.caller, match), `assign members to match ${match.id}`);
 
-  const memberIds = await searchMemberIds(context, query.search);
-  const listedIds = memberIds.slice(0, memberPageSize);
+  const matchingIds = await searchMemberIds(context, search);
+  const memberIds = matchingIds.slice(0, memberPageSize);
   const [candidates, clashes] = await Promise.all([
-    loadMatchMembers(context, listedIds),
-    findClashes(context, match, listedIds, 'referees'),
+    listMatchMembers(context, memberIds),
+    findClashes(context, match, { memberIds, compatibleType: 'referees' }),
   ]);
   return {
     items: candidates.map(candidate => ({ ...candidate, clash: clashes.get(candidate.id) })),
-    hasMore: memberIds.length > memberPageSize,
+    hasMore: matchingIds.length > memberPageSize,
   };
 }

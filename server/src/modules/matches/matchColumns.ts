@@ -1,9 +1,9 @@
 import type { MatchChanges } from '@stickside/contract';
 
+import type { ClubContext } from '../../context';
 import { createFieldError } from '../../errors';
-import type { MemberContext } from '../../http/legacyContext';
-import type { ActivityRecord } from '../activities/activityRecord';
-import { assertNotCancelled } from '../activities/activityStatus';
+import { assertNotCancelled } from '../activities/permissions';
+import type { ActivityRecord } from '../activities/records/activityQueries';
 import { assertActiveTeam } from '../directory/teamQueries';
 
 type MatchTeams = Pick<ActivityRecord, 'teamId' | 'opponentTeamId' | 'homeTeamName'>;
@@ -11,7 +11,7 @@ type MatchResult = Pick<ActivityRecord, 'status' | 'scoreHome' | 'scoreAway'>;
 
 /** Applies the defined team fields of `changes`, and throws when the result is not a fixture. */
 export async function mergeMatchTeams(
-  context: MemberContext,
+  context: ClubContext,
   changes: MatchChanges,
   current: MatchTeams = { teamId: null, opponentTeamId: null, homeTeamName: null },
 ): Promise<MatchTeams> {

@@ -8,7 +8,7 @@ import {
   getDurationMs,
   mergeTimeRange,
   type TimeRange,
-} from '../activities/timeRange';
+} from '../activities/records/timeRange';
 
 const defaultDurationMs = 90 * 60 * 1000;
 

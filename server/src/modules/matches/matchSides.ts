@@ -1,39 +1,29 @@
 import type { MatchChanges } from '@stickside/contract';
 
+import type { ClubContext, MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { assertAllowed, createFieldError } from '../../errors';
-import type { MemberContext } from '../../http/legacyContext';
-import { replaceAssignments } from '../activities/activityLinks';
-import type { ActivityRecord, ActivitySide } from '../activities/activityRecord';
-import { saveSide } from '../activities/saveSide';
-import { isValidMeetingTime, moveMeetingTime } from './matchSchedule';
+import { replaceAssignments, saveSide } from '../activities/changes/activityWrites';
+import type { ActivityRecord, ActivitySide } from '../activities/records/activityQueries';
+import { isValidMeetingTime, moveMeetingTime, type MatchSchedule } from './matchSchedule';
 import { canEditSide } from './permissions';
 
-/** Shifts each remaining side's meeting time, and deletes the rows of a removed side. */
-export async function reconcileSides(
-  context: MemberContext,
+/** Moves the meeting time of each side of `before` to the schedule `after`. */
+export async function moveMeetingTimes(
+  context: ClubContext<Transaction>,
   before: ActivityRecord,
-  after: ActivityRecord,
+  after: MatchSchedule,
 ): Promise<void> {
-  const { db, caller } = context;
-  for (const { teamId, meetAt } of before.sides) {
-    if (!after.sides.some(side => side.teamId === teamId)) {
-      for (const table of ['activitySides', 'activityAssignments', 'tasks'] as const) {
-        await db
-          .deleteFrom(table)
-          .where('activityId', '=', after.id)
-          .where('teamId', '=', teamId)
-          .execute();
-      }
-    } else if (meetAt) {
-      const movedMeetAt = moveMeetingTime(new Date(meetAt), before, after, caller.club.timeZone);
-      await saveSide(context, after.id, teamId, { meetAt: movedMeetAt });
-    }
+  for (const side of before.sides) {
+    if (!side.meetAt) continue;
+    const meetAt = moveMeetingTime(new Date(side.meetAt), before, after, context.club.timeZone);
+    await saveSide(context, { activityId: before.id, teamId: side.teamId, meetAt });
   }
 }
 
 /** Saves the defined meeting time, note, codes and substitutes of `side`. */
 export async function saveSideChanges(
-  context: MemberContext,
+  context: MemberContext<Transaction>,
   match: ActivityRecord,
   side: ActivitySide | undefined,
   changes: MatchChanges,
@@ -45,14 +35,16 @@ export async function saveSideChanges(
     if (hasValue) throw createFieldError('homeTeamId', 'required');
     return;
   }
+
   const { teamId } = side;
   assertAllowed(
     canEditSide(context.caller, side),
     `change the side of team ${teamId} in match ${match.id}`,
   );
   const meetAt = typeof changes.meetAt === 'string' ? new Date(changes.meetAt) : changes.meetAt;
-  if (meetAt && !isValidMeetingTime(meetAt, match))
+  if (meetAt && !isValidMeetingTime(meetAt, match)) {
     throw createFieldError('meetAt', 'meetingAfterStart');
-  await saveSide(context, match.id, teamId, { meetAt, note, codes });
+  }
+  await saveSide(context, { activityId: match.id, teamId, meetAt, note, codes });
   await replaceAssignments(context, [match.id], { role: 'substitute', teamId }, substituteIds);
 }

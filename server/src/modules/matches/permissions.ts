@@ -7,8 +7,8 @@ import {
 
 import { isInFamily, type Caller } from '../../access/caller';
 import { assertAllowed } from '../../errors';
-import type { ActivityRecord, ActivitySide } from '../activities/activityRecord';
 import { assertEditable, canManageActivity } from '../activities/permissions';
+import type { ActivityRecord, ActivitySide } from '../activities/records/activityQueries';
 
 /** Covers the meeting time, note, codes and substitutes of `side`. */
 export function canEditSide(caller: Caller, side: ActivitySide): boolean {
@@ -27,7 +27,7 @@ export function hasSideChanges(changes: MatchChanges): boolean {
   return Object.keys(changes).some(fieldName => fieldName in matchSideFieldsSchema.shape);
 }
 
-/** Throws 403 unless the caller may set each field of `changes` that both sides share. */
+/** Throws `forbidden` unless the caller may set each field of `changes` that both sides share. */
 export function authorizeMatchChanges(
   caller: Caller,
   match: ActivityRecord,

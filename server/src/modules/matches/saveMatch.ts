@@ -1,91 +1,97 @@
 import { randomUUID } from 'node:crypto';
 
-import type { MatchChanges } from '@stickside/contract';
+import type { MatchChanges, MatchInput } from '@stickside/contract';
 
-import type { MemberContext, RouteContext } from '../../http/legacyContext';
-import { replaceAssignments, replaceLocations } from '../activities/activityLinks';
-import { getActivity } from '../activities/activityQueries';
-import type { ActivityRecord } from '../activities/activityRecord';
-import { isUpcoming } from '../activities/activityStatus';
-import { insertActivity } from '../activities/insertActivity';
-import { lockActivity } from '../activities/lockActivities';
-import { notifyOncePerMember } from '../activities/notifications/audiences';
-import { buildChangeNotifications } from '../activities/notifications/buildChangeNotifications';
-import { buildActivityNotification } from '../activities/notifications/buildNotification';
-import { selectRequestedSide, type SideRequest } from '../activities/selectSide';
-import { buildAssignmentNotifications } from './buildAssignmentNotifications';
+import type { MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
+import {
+  insertActivity,
+  replaceAssignments,
+  replaceLocations,
+} from '../activities/changes/activityWrites';
+import {
+  applyActivityChanges,
+  applySavedChanges,
+} from '../activities/changes/applyActivityChanges';
+import {
+  getActivity,
+  lockActivity,
+  type ActivityRecord,
+} from '../activities/records/activityQueries';
+import { selectSide } from '../activities/selectSide';
 import { mergeMatchResult, mergeMatchTeams } from './matchColumns';
 import { createMatchSchedule, mergeMatchSchedule } from './matchSchedule';
-import { reconcileSides, saveSideChanges } from './matchSides';
+import { moveMeetingTimes, saveSideChanges } from './matchSides';
 import { authorizeMatchChanges, hasSideChanges } from './permissions';
 
-type Context = MemberContext & SideRequest & { body: MatchChanges };
-
-/** Authorizes and saves the request's body. A refusal relies on the transaction's rollback. */
-async function applyMatchChanges(
-  context: Context,
+/** Authorizes and saves `changes`. An error relies on the transaction's rollback. */
+async function saveMatchChanges(
+  context: MemberContext<Transaction>,
   before: ActivityRecord,
-): Promise<ActivityRecord> {
-  const { db, caller, body } = context;
+  changes: MatchChanges,
+): Promise<void> {
+  const { db, club, caller } = context;
   const { id } = before;
-  authorizeMatchChanges(caller, before, body);
+  authorizeMatchChanges(caller, before, changes);
   await db
     .updateTable('activities')
     .set({
-      ...(await mergeMatchTeams(context, body, before)),
-      ...mergeMatchSchedule(before, body, caller.club.timeZone),
-      ...mergeMatchResult(before, body),
-      opponent: body.opponent,
-      isHome: body.isHome,
-      isPractice: body.isPractice,
-      refereeNames: body.referees,
-      refereeCodes: body.refereeCodes,
+      ...(await mergeMatchTeams(context, changes, before)),
+      ...mergeMatchSchedule(before, changes, club.timeZone),
+      ...mergeMatchResult(before, changes),
+      opponent: changes.opponent,
+      isHome: changes.isHome,
+      isPractice: changes.isPractice,
+      refereeNames: changes.referees,
+      refereeCodes: changes.refereeCodes,
     })
     .where('id', '=', id)
     .execute();
 
   // The result needs the same rights, so that staff cannot make it a league match or another team's.
-  const match = await getActivity(context, 'match', id);
-  authorizeMatchChanges(caller, match, body);
+  const match = await getActivity(context, before);
+  authorizeMatchChanges(caller, match, changes);
+  const side = selectSide(caller, match, changes.teamId);
 
-  const side = selectRequestedSide(context, match);
-  await reconcileSides(context, before, match);
-  if (hasSideChanges(body)) await saveSideChanges(context, match, side, body);
-  await replaceLocations(context, [id], body.locationIds);
-  await replaceAssignments(context, [id], { role: 'referee', teamId: null }, body.refereeMemberIds);
-  return getActivity(context, 'match', id);
+  await moveMeetingTimes(context, before, match);
+  if (hasSideChanges(changes)) await saveSideChanges(context, match, side, changes);
+  await replaceLocations(context, [id], changes.locationIds);
+  await replaceAssignments(
+    context,
+    [id],
+    { role: 'referee', teamId: null },
+    changes.refereeMemberIds,
+  );
 }
 
-export async function createMatch(context: RouteContext<'createMatch'>): Promise<ActivityRecord> {
-  const { caller, body } = context;
-  const { id = randomUUID(), opponent, isPractice, isTimeKnown = true } = body;
+/** Creates a match and returns its id. A retry changes nothing. */
+export async function createMatch(
+  context: MemberContext<Transaction>,
+  input: MatchInput,
+): Promise<string> {
+  const { id = randomUUID(), opponent, isPractice, isTimeKnown = true } = input;
   const isInserted = await insertActivity(context, {
-    ...(await mergeMatchTeams(context, body)),
-    ...createMatchSchedule(new Date(body.startsAt), isTimeKnown, caller.club.timeZone),
+    ...(await mergeMatchTeams(context, input)),
+    ...createMatchSchedule(new Date(input.startsAt), isTimeKnown, context.club.timeZone),
     id,
     type: 'match',
     opponent,
     isPractice,
   });
-  const storedMatch = await getActivity(context, 'match', id);
-  if (!isInserted) return storedMatch;
-
-  const match = await applyMatchChanges(context, storedMatch);
-  // League matches are entered a season at a time, so only a practice match is announced.
-  const isAnnounced = match.isPractice && isUpcoming(match, context.now);
-  await notifyOncePerMember(context, [
-    ...buildAssignmentNotifications(context, storedMatch, match),
-    ...(isAnnounced ? [buildActivityNotification(caller.club, match, 'created')] : []),
-  ]);
-  return match;
+  if (isInserted) {
+    const key = { itemType: 'match', id } as const;
+    await saveMatchChanges(context, await getActivity(context, key), input);
+    await applyActivityChanges(context, [{ after: await getActivity(context, key) }]);
+  }
+  return id;
 }
 
-export async function updateMatch(context: RouteContext<'updateMatch'>): Promise<ActivityRecord> {
-  const before = await lockActivity(context, 'match', context.params.id);
-  const after = await applyMatchChanges(context, before);
-  await notifyOncePerMember(context, [
-    ...buildAssignmentNotifications(context, before, after),
-    ...buildChangeNotifications(context, before, after),
-  ]);
-  return after;
+export async function updateMatch(
+  context: MemberContext<Transaction>,
+  id: string,
+  changes: MatchChanges,
+): Promise<void> {
+  const before = await lockActivity(context, { itemType: 'match', id });
+  await saveMatchChanges(context, before, changes);
+  await applySavedChanges(context, [before]);
 }

@@ -1,18 +1,16 @@
-import { sql } from 'kysely';
-
 import type { Language } from '@stickside/contract';
 
-import type { Database } from '../../db/database';
+import type { ChangeContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { ApplicationError } from '../../errors';
-import type { MemberContext } from '../../http/legacyContext';
-import { reopenTasks } from '../activities/releaseDuties';
+import { openTaskValues } from '../activities/changes/activityWrites';
 import { getDeletionImpact } from '../admin/deletionImpact';
 import { lockMember } from '../directory/memberQueries';
 import { deactivateMember } from './memberStatus';
 
 const anonymousNames: Record<Language, string> = { en: 'Former member', nl: 'Oud-lid' };
 
-async function deleteUnusedPhoto(db: Database, fileId: string): Promise<void> {
+async function deleteUnusedPhoto(db: Transaction, fileId: string): Promise<void> {
   const owners = db.selectFrom('members').select('id').where('photoFileId', '=', fileId);
   await db
     .deleteFrom('files')
@@ -22,7 +20,7 @@ async function deleteUnusedPhoto(db: Database, fileId: string): Promise<void> {
 }
 
 /** Deletes what a member wrote and their preferences. */
-async function deletePersonalContent(db: Database, memberId: string): Promise<void> {
+async function deletePersonalContent(db: Transaction, memberId: string): Promise<void> {
   const contractIds = db.selectFrom('contracts').select('id').where('memberId', '=', memberId);
   const statements = [
     db.updateTable('attendance').set({ reason: null }).where('memberId', '=', memberId),
@@ -36,11 +34,8 @@ async function deletePersonalContent(db: Database, memberId: string): Promise<vo
   for (const statement of statements) await statement.execute();
 }
 
-/**
- * Deletes a member's personal data. The row stays, so that pot entries and hours keep adding up.
- * `context.db` is a transaction.
- */
-export async function anonymizeMember(context: MemberContext, memberId: string): Promise<void> {
+/** Deletes a member's personal data. The row stays, so that pot entries and hours keep their totals. */
+export async function anonymizeMember(context: ChangeContext, memberId: string): Promise<void> {
   const { db } = context;
   const { language, photoFileId } = await lockMember(context, memberId);
   await deactivateMember(context, memberId);
@@ -60,8 +55,8 @@ export async function anonymizeMember(context: MemberContext, memberId: string):
   if (photoFileId) await deleteUnusedPhoto(db, photoFileId);
 }
 
-/** Deletes a member's row, or throws 409 when history needs it. `context.db` is a transaction. */
-export async function deleteMember(context: MemberContext, memberId: string): Promise<void> {
+/** Deletes a member's row, or throws `memberHasHistory` when pot or hour entries reference it. */
+export async function deleteMember(context: ChangeContext, memberId: string): Promise<void> {
   const { db } = context;
   const { canDelete } = await getDeletionImpact(context, 'member', memberId);
   if (!canDelete) {
@@ -71,7 +66,7 @@ export async function deleteMember(context: MemberContext, memberId: string): Pr
     );
   }
   await anonymizeMember(context, memberId);
-  await reopenTasks(db, sql`assignee_id = ${memberId}`);
+  await db.updateTable('tasks').set(openTaskValues).where('assigneeId', '=', memberId).execute();
   await db.deleteFrom('contracts').where('memberId', '=', memberId).execute();
   await db.deleteFrom('members').where('id', '=', memberId).execute();
 }

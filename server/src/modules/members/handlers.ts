@@ -1,7 +1,7 @@
-import type { memberRoutes } from '@stickside/contract';
+import { memberRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/legacyContext';
+import type { RouteHandlers } from '../../http/routeHandlers';
 import { runWithAdminGuard } from './adminGuard';
 import { anonymizeMember, deleteMember } from './deleteMember';
 import { listMembers } from './listMembers';
@@ -11,29 +11,27 @@ import { createParentLink, deleteParentLink } from './parentLinks';
 import { createMember, updateMember } from './saveMember';
 
 export const memberHandlers: RouteHandlers<typeof memberRoutes> = {
-  listMembers,
-  getMember: context => getMemberProfile(context, context.params.id),
-  createMember,
-
-  async updateMember({ params, body, ...context }) {
+  listMembers: (context, { query }) => listMembers(context, query),
+  getMember: (context, { params }) => getMemberProfile(context, params.id),
+  createMember: (context, { body }) => createMember(context, body),
+  async updateMember(context, { params, body }) {
     await runWithAdminGuard(context, transaction => updateMember(transaction, params.id, body));
     return getMemberProfile(context, params.id);
   },
-
-  async deactivateMember({ params, ...context }) {
+  async deactivateMember(context, { params }) {
     await runWithAdminGuard(context, transaction => deactivateMember(transaction, params.id));
     return getMemberProfile(context, params.id);
   },
-
-  async reactivateMember({ params, ...context }) {
+  async reactivateMember(context, { params }) {
     await reactivateMember(context, params.id);
     return getMemberProfile(context, params.id);
   },
-
-  anonymizeMember: context =>
-    runWithAdminGuard(context, transaction => anonymizeMember(transaction, context.params.id)),
-  deleteMember: context =>
-    runWithAdminGuard(context, transaction => deleteMember(transaction, context.params.id)),
-  createParentLink: context => runInTransaction(context, createParentLink),
-  deleteParentLink: context => runInTransaction(context, deleteParentLink),
+  anonymizeMember: (context, { params }) =>
+    runWithAdminGuard(context, transaction => anonymizeMember(transaction, params.id)),
+  deleteMember: (context, { params }) =>
+    runWithAdminGuard(context, transaction => deleteMember(transaction, params.id)),
+  createParentLink: (context, { body }) =>
+    runInTransaction(context, transaction => createParentLink(transaction, body)),
+  deleteParentLink: (context, { params }) =>
+    runInTransaction(context, transaction => deleteParentLink(transaction, params)),
 };

@@ -1,48 +1,51 @@
-import { idSchema, nilUuid } from '@stickside/contract';
+import { sql } from 'kysely';
 
-import { definePreparedQuery } from '../../db/database';
+import { idSchema, nilUuid, type RouteOutput } from '@stickside/contract';
+
+import type { MemberContext } from '../../context';
+import { matchAnyRow } from '../../db/expressions';
 import { assertAllowed, createFieldError } from '../../errors';
-import type { RouteContext, RouteResult } from '../../http/legacyContext';
-import { buildSearchConditionSql, memberPageSize } from '../directory/searchMembers';
-import { buildMemberListItem, memberColumnsSql, type MemberRecord } from './memberRecord';
+import { containsSearchText, memberPageSize } from '../directory/searchMembers';
+import { buildMemberListItem, isListedMember, selectMemberRecords } from './memberListQueries';
 
-type SortKey = [searchName: string, id: string];
+interface MemberListOptions {
+  search?: string;
+  includeDeactivated?: boolean;
+  cursor?: string;
+}
 
-// The subquery searches the index alone, so only the page's rows are read from the table.
-const selectMemberPage = definePreparedQuery<
-  [clubId: string, includeDeactivated: boolean, search: string, ...previousKey: SortKey],
-  MemberRecord & { cursor: string }
->(
-  'selectMemberPage',
-  `select ${memberColumnsSql}, id || search_name as cursor
-  from members
-  where id = any(array(
-    select id from members
-    where club_id = $1 and (status = 'active' or ($2 and status = 'deactivated'))
-      and ${buildSearchConditionSql('search_name', '$3')}
-      and (search_name, id) > ($4, $5)
-    order by search_name, id limit ${memberPageSize + 1}
-  ))
-  order by search_name, id`,
-);
-
-/** A cursor is the id of a page's last member, followed by their `search_name`. */
-function parseSortKey(cursor = nilUuid): SortKey {
+/** A cursor is the `id` of a page's last member, followed by their `searchName`. */
+function parseSortKey(cursor = nilUuid): { searchName: string; id: string } {
   const idResult = idSchema.safeParse(cursor.slice(0, nilUuid.length));
   if (!idResult.success) throw createFieldError('cursor', 'invalid');
-  return [cursor.slice(nilUuid.length), idResult.data];
+  return { searchName: cursor.slice(nilUuid.length), id: idResult.data };
 }
 
 export async function listMembers(
-  context: RouteContext<'listMembers'>,
-): Promise<RouteResult<'listMembers'>> {
-  const { db, caller, query } = context;
-  const { search = '', includeDeactivated = false } = query;
+  context: MemberContext,
+  { search = '', includeDeactivated = false, cursor }: MemberListOptions,
+): Promise<RouteOutput<'listMembers'>> {
+  const { db, club, caller } = context;
   assertAllowed(caller.isAdmin || !includeDeactivated, 'list deactivated members');
-  const sortKey = parseSortKey(query.cursor);
-  const rows = await selectMemberPage(db, caller.club.id, includeDeactivated, search, ...sortKey);
+  const { searchName, id } = parseSortKey(cursor);
+  // This subquery searches the index alone, so only the page's rows are read from the table.
+  const pageIds = db
+    .selectFrom('members')
+    .select('id')
+    .where(isListedMember(club, includeDeactivated))
+    .where(eb => containsSearchText(eb.ref('searchName'), search))
+    .where(eb => eb(eb.refTuple('searchName', 'id'), '>', eb.tuple(searchName, id)))
+    .orderBy('searchName')
+    .orderBy('id')
+    .limit(sql.lit(memberPageSize + 1));
+  const rows = await selectMemberRecords(db)
+    .where('id', '=', matchAnyRow(pageIds))
+    .orderBy('searchName')
+    .orderBy('id')
+    .execute();
+  const lastRow = rows.length > memberPageSize ? rows[memberPageSize - 1] : undefined;
   return {
     items: rows.slice(0, memberPageSize).map(row => buildMemberListItem(context, row)),
-    nextCursor: rows.length > memberPageSize ? rows[memberPageSize - 1]?.cursor : undefined,
+    nextCursor: lastRow && lastRow.id + lastRow.searchName,
   };
 }

@@ -1,55 +1,49 @@
-import type { MemberProfile, MemberSummary } from '@stickside/contract';
+import { expressionBuilder } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
+import type { MemberProfile } from '@stickside/contract';
 
 import { isInFamily } from '../../access/caller';
-import { addPhotoUrl, type PhotoRow } from '../../access/fileUrls';
-import { definePreparedQuery } from '../../db/database';
+import { addPhotoUrl } from '../../access/fileUrls';
+import type { MemberContext } from '../../context';
+import type { DB } from '../../db/tables';
 import { requireFound } from '../../errors';
-import type { MemberContext } from '../../http/legacyContext';
-import { buildMemberListItem, memberColumnsSql, type MemberRecord } from './memberRecord';
+import { buildMemberListItem, isListedMember, selectMemberRecords } from './memberListQueries';
 import { canEditContact, canReadContact } from './permissions';
 
-type Relative = PhotoRow<MemberSummary>;
+type LinkColumn = 'parentId' | 'childId';
 
-interface ProfileRecord extends MemberRecord {
-  email: string | null;
-  phone: string | null;
-  contactHidden: boolean;
-  parents: Relative[];
-  children: Relative[];
+/** Selects the members in `relativeColumn` of the links that have the current row of `members` in `memberColumn`. */
+function selectRelatives(relativeColumn: LinkColumn, memberColumn: LinkColumn) {
+  return expressionBuilder<DB, 'members'>()
+    .selectFrom('parentLinks')
+    .innerJoin('members as relatives', 'relatives.id', relativeColumn)
+    .select(['relatives.id', 'relatives.name', 'relatives.photoFileId'])
+    .whereRef(memberColumn, '=', 'members.id')
+    .orderBy('relatives.searchName');
 }
 
-function buildRelativesSql(relativeColumn: string, memberColumn: string): string {
-  return `select coalesce(json_agg(
-      json_build_object('id', id, 'name', name, 'photoFileId', photo_file_id) order by search_name
-    ), '[]')
-    from parent_links join members relatives on relatives.id = ${relativeColumn}
-    where ${memberColumn} = members.id`;
-}
-
-const selectMemberProfile = definePreparedQuery<
-  [memberId: string, clubId: string, includeDeactivated: boolean],
-  ProfileRecord
->(
-  'selectMemberProfile',
-  `select ${memberColumnsSql}, email, phone, contact_hidden as "contactHidden",
-    (${buildRelativesSql('parent_id', 'child_id')}) as parents,
-    (${buildRelativesSql('child_id', 'parent_id')}) as children
-  from members
-  where id = $1 and club_id = $2 and (status = 'active' or ($3 and status = 'deactivated'))`,
-);
-
-/** Returns what the caller may read of a member of their club, or throws 404. */
+/** Returns what the caller may read of a member of the club, or throws `notFound`. */
 export async function getMemberProfile(
   context: MemberContext,
   memberId: string,
 ): Promise<MemberProfile> {
-  const { db, caller } = context;
-  const [row] = await selectMemberProfile(db, memberId, caller.club.id, caller.isAdmin);
+  const { db, club, caller } = context;
+  const row = await selectMemberRecords(db)
+    .select([
+      'email',
+      'phone',
+      'contactHidden',
+      jsonArrayFrom(selectRelatives('parentId', 'childId')).as('parents'),
+      jsonArrayFrom(selectRelatives('childId', 'parentId')).as('children'),
+    ])
+    .where('id', '=', memberId)
+    .where(isListedMember(club, caller.isAdmin))
+    .executeTakeFirst();
   const member = requireFound(row, `member ${memberId}`);
-
   return {
     ...buildMemberListItem(context, member),
-    clubId: caller.club.id,
+    clubId: club.id,
     contactHidden: member.contactHidden,
     canEdit: caller.isAdmin,
     canEditContact: canEditContact(caller, memberId),

@@ -1,16 +1,9 @@
-import type { Database } from '../../db/database';
-import type { MemberContext } from '../../http/legacyContext';
-import { releaseMemberDuties, reopenOrphanedTasks } from '../activities/releaseDuties';
+import type { ChangeContext, ClubContext } from '../../context';
 import { lockMember } from '../directory/memberQueries';
+import { reconcileMemberships } from '../memberships/reconcileMemberships';
 
-async function deleteSessionsAndDevices(db: Database, memberId: string): Promise<void> {
-  const sessionIds = db.selectFrom('sessions').select('id').where('memberId', '=', memberId);
-  await db.deleteFrom('devices').where('sessionId', 'in', sessionIds).execute();
-  await db.deleteFrom('sessions').where('memberId', '=', memberId).execute();
-}
-
-/** Ends a member's access, rights and coming duties. `context.db` is a transaction. */
-export async function deactivateMember(context: MemberContext, memberId: string): Promise<void> {
+/** Ends a member's admin rights, roles and parent links, and all that depends on them. */
+export async function deactivateMember(context: ChangeContext, memberId: string): Promise<void> {
   const { db } = context;
   await lockMember(context, memberId);
   await db
@@ -18,25 +11,20 @@ export async function deactivateMember(context: MemberContext, memberId: string)
     .set({ status: 'deactivated', isAdmin: false })
     .where('id', '=', memberId)
     .execute();
-  await deleteSessionsAndDevices(db, memberId);
   await db.deleteFrom('teamRoles').where('memberId', '=', memberId).execute();
   await db.deleteFrom('archivedTeamRoles').where('memberId', '=', memberId).execute();
-  await releaseMemberDuties(context, memberId);
-  // This finds the parents' tasks through the parent links, so it precedes their deletion.
-  await reopenOrphanedTasks(context, memberId);
-  await db
+  const links = await db
     .deleteFrom('parentLinks')
     .where(eb => eb.or({ parentId: memberId, childId: memberId }))
+    .returning('parentId')
     .execute();
+  await reconcileMemberships(context, [memberId, ...links.map(link => link.parentId)]);
 }
 
-export async function reactivateMember(
-  { db, caller }: MemberContext,
-  memberId: string,
-): Promise<void> {
+export async function reactivateMember({ db, club }: ClubContext, memberId: string): Promise<void> {
   await db
     .updateTable('members')
     .set({ status: 'active' })
-    .where(eb => eb.and({ id: memberId, clubId: caller.club.id, status: 'deactivated' }))
+    .where(eb => eb.and({ id: memberId, clubId: club.id, status: 'deactivated' }))
     .execute();
 }

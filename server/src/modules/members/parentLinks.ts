@@ -1,9 +1,10 @@
 import type { ParentLink } from '@stickside/contract';
 
+import type { ChangeContext, ClubContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { ApplicationError } from '../../errors';
-import type { RouteContext } from '../../http/legacyContext';
-import { reopenOrphanedTasks } from '../activities/releaseDuties';
 import { lockActiveMember, lockMember } from '../directory/memberQueries';
+import { reconcileMemberships } from '../memberships/reconcileMemberships';
 
 /** Locking members in id order prevents a deadlock between concurrent requests. */
 function sortMemberIds({ parentId, childId }: ParentLink): string[] {
@@ -11,9 +12,10 @@ function sortMemberIds({ parentId, childId }: ParentLink): string[] {
 }
 
 export async function createParentLink(
-  context: RouteContext<'createParentLink'>,
+  context: ClubContext<Transaction>,
+  link: ParentLink,
 ): Promise<ParentLink> {
-  const { db, caller, body: link } = context;
+  const { db, club } = context;
   const { parentId, childId } = link;
   for (const id of sortMemberIds(link)) await lockActiveMember(context, id);
   const reverseLink = await db
@@ -29,7 +31,7 @@ export async function createParentLink(
   }
   const insertedLink = await db
     .insertInto('parentLinks')
-    .values({ ...link, clubId: caller.club.id })
+    .values({ ...link, clubId: club.id })
     .onConflict(conflict => conflict.doNothing())
     .returning('childId')
     .executeTakeFirst();
@@ -43,12 +45,12 @@ export async function createParentLink(
   return link;
 }
 
-export async function deleteParentLink(context: RouteContext<'deleteParentLink'>): Promise<void> {
-  const { db, params: link } = context;
+export async function deleteParentLink(context: ChangeContext, link: ParentLink): Promise<void> {
+  const { db } = context;
   for (const id of sortMemberIds(link)) await lockMember(context, id);
   await db
     .deleteFrom('parentLinks')
     .where(eb => eb.and(link))
     .execute();
-  await reopenOrphanedTasks(context, link.parentId);
+  await reconcileMemberships(context, [link.parentId, link.childId]);
 }

@@ -1,11 +1,12 @@
 import type { Selectable } from 'kysely';
 
+import type { AccountChanges, ProfileChanges } from '@stickside/contract';
+
 import { isInFamily, type Caller } from '../../access/caller';
 import type { Members } from '../../db/tables';
 import { ApplicationError, assertAllowed } from '../../errors';
-import type { RouteContext } from '../../http/legacyContext';
 
-export type MemberChanges = RouteContext<'updateMember'>['body'] & RouteContext<'updateMe'>['body'];
+export type MemberChanges = ProfileChanges & AccountChanges;
 
 export function canReadContact(
   caller: Caller,

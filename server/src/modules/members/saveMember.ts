@@ -1,9 +1,10 @@
-import type { MemberProfile } from '@stickside/contract';
+import type { MemberInput, MemberProfile } from '@stickside/contract';
 
 import { isInFamily } from '../../access/caller';
+import type { ClubContext, MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import { createFieldError } from '../../errors';
-import type { MemberContext, RouteContext } from '../../http/legacyContext';
 import { lockMember } from '../directory/memberQueries';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { getMemberProfile } from './memberProfile';
@@ -15,23 +16,26 @@ import {
 } from './permissions';
 
 async function assertMemberNumberAvailable(
-  { db, caller }: MemberContext,
+  { db, club }: ClubContext,
   { id, memberNumber }: { id?: string; memberNumber?: string | null },
 ): Promise<void> {
   if (!memberNumber) return;
   const owner = await db
     .selectFrom('members')
     .select('id')
-    .where(eb => eb.and({ clubId: caller.club.id, memberNumber }))
+    .where(eb => eb.and({ clubId: club.id, memberNumber }))
     .executeTakeFirst();
   if (owner && owner.id !== id) throw createFieldError('memberNumber', 'duplicate');
 }
 
-export async function createMember(context: RouteContext<'createMember'>): Promise<MemberProfile> {
-  const { db, caller, body } = context;
-  await assertMemberNumberAvailable(context, body);
-  await assertUsableFile(context, body.photoFileId, 'memberPhoto');
-  const values = { ...body, clubId: caller.club.id };
+export async function createMember(
+  context: MemberContext,
+  input: MemberInput,
+): Promise<MemberProfile> {
+  const { db, club } = context;
+  await assertMemberNumberAvailable(context, input);
+  await assertUsableFile(context, input.photoFileId, 'memberPhoto');
+  const values = { ...input, clubId: club.id };
   const { id } = await insertIdempotently(db, 'members', values, ['name']);
   return getMemberProfile(context, id);
 }
@@ -41,9 +45,9 @@ function omitBlankContact(changes: MemberChanges): MemberChanges {
   return { ...changes, email: changes.email ?? undefined, phone: changes.phone ?? undefined };
 }
 
-/** Checks the caller's right to each changed field and saves it. `context.db` is a transaction. */
+/** Checks the caller's right to each changed field and saves it. */
 export async function updateMember(
-  context: MemberContext,
+  context: MemberContext<Transaction>,
   memberId: string,
   requestedChanges: MemberChanges,
 ): Promise<void> {

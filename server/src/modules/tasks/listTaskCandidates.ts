@@ -1,37 +1,46 @@
-import { compareNames, playerRoles, type TaskCandidate } from '@stickside/contract';
+import moment from 'moment-timezone';
 
-import { addPhotoUrl, type PhotoRow } from '../../access/fileUrls';
-import { definePreparedQuery } from '../../db/database';
-import type { RouteContext, RouteResult } from '../../http/legacyContext';
+import { compareNames, type TaskCandidate } from '@stickside/contract';
+
+import { addPhotoUrl } from '../../access/fileUrls';
+import type { ClubContext, MemberContext } from '../../context';
+import { matchAnyRow } from '../../db/expressions';
 import { getSeasonStart } from '../../localDates';
-import { getActivity } from '../activities/activityQueries';
-import { findClashes } from '../activities/findClashes';
+import { findClashes } from '../activities/attendance/findClashes';
+import { getActivity } from '../activities/records/activityQueries';
+import { withChildNames } from '../directory/memberFragments';
 import { getManagedTeamId } from './permissions';
 
-type CandidateRow = PhotoRow<TaskCandidate>;
-
-const selectTaskCandidates = definePreparedQuery<
-  [teamId: string, childRoles: readonly string[], seasonStart: Date],
-  CandidateRow
->(
-  'selectTaskCandidates',
-  `select id, name, photo_file_id as "photoFileId",
-    array(
-      select children.name from parent_links join members children on children.id = child_id
-      where parent_id = members.id
-        and child_id in (select member_id from team_roles where team_id = $1 and role = any($2))
-      order by children.name
-    ) as "childNames",
-    (select count(*) from tasks join activities on activities.id = activity_id
-      where assignee_id = members.id and tasks.team_id = $1 and activities.status <> 'cancelled'
-        and starts_at >= $3 and starts_at < $3::timestamptz + interval '1 year'
-    ) as "taskCount"
-  from members where id = any(array(select member_id from team_audience where team_id = $1))
-    and status = 'active'`,
-);
+/** Lists the audience of team `teamId`, with each member's task count in the season from `seasonStart`. */
+function listCandidateRows({ db }: ClubContext, teamId: string, seasonStart: Date) {
+  return db
+    .selectFrom('members')
+    .select(eb => [
+      'id',
+      'name',
+      'photoFileId',
+      withChildNames(eb.ref('members.id'), teamId),
+      eb
+        .selectFrom('tasks')
+        .innerJoin('activities', 'activities.id', 'tasks.activityId')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('tasks.assigneeId', '=', 'members.id')
+        .where('tasks.teamId', '=', teamId)
+        .where('activities.status', '<>', 'cancelled')
+        .where('activities.startsAt', '>=', seasonStart)
+        .where('activities.startsAt', '<', moment.utc(seasonStart).add(1, 'year').toDate())
+        .$asScalar()
+        .as('taskCount'),
+    ])
+    .where('id', '=', eb =>
+      matchAnyRow(eb.selectFrom('teamAudience').select('memberId').where('teamId', '=', teamId)),
+    )
+    .where('status', '=', 'active')
+    .execute();
+}
 
 /** Orders by task count. Among equals parents come first, since a youth team's tasks are theirs. */
-function compareCandidates(first: CandidateRow, second: CandidateRow): number {
+function compareCandidates(first: TaskCandidate, second: TaskCandidate): number {
   return (
     first.taskCount - second.taskCount ||
     Math.sign(second.childNames.length) - Math.sign(first.childNames.length) ||
@@ -40,17 +49,22 @@ function compareCandidates(first: CandidateRow, second: CandidateRow): number {
 }
 
 export async function listTaskCandidates(
-  context: RouteContext<'listTaskCandidates'>,
-): Promise<RouteResult<'listTaskCandidates'>> {
-  const match = await getActivity(context, 'match', context.params.id);
-  const teamId = getManagedTeamId(context, match);
-  const seasonStart = getSeasonStart(match.startsAt, context.caller.club.timeZone);
-  const rows = await selectTaskCandidates(context.db, teamId, playerRoles, seasonStart);
-  const memberIds = rows.map(({ id }) => id);
-  const clashes = await findClashes(context, match, memberIds, 'plays');
-  const items = rows.sort(compareCandidates).map(row => ({
-    ...addPhotoUrl(context, row),
-    clash: clashes.get(row.id),
-  }));
-  return { items };
+  context: MemberContext,
+  matchId: string,
+  requestedTeamId: string | undefined,
+): Promise<TaskCandidate[]> {
+  const match = await getActivity(context, { itemType: 'match', id: matchId });
+  const teamId = getManagedTeamId(context.caller, match, requestedTeamId);
+  const rows = await listCandidateRows(
+    context,
+    teamId,
+    getSeasonStart(match.startsAt, context.club.timeZone),
+  );
+  const clashes = await findClashes(context, match, {
+    memberIds: rows.map(({ id }) => id),
+    compatibleType: 'plays',
+  });
+  return rows
+    .map(row => ({ ...addPhotoUrl(context, row), clash: clashes.get(row.id) }))
+    .sort(compareCandidates);
 }

@@ -1,23 +1,20 @@
-import { sql } from 'kysely';
-
 import type { Task } from '@stickside/contract';
 
 import { isInFamily } from '../../access/caller';
+import type { MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { ApplicationError, assertAllowed } from '../../errors';
-import type { RouteContext } from '../../http/legacyContext';
-import { assertNotCancelled } from '../activities/activityStatus';
-import { buildDutyNotification } from '../activities/notifications/buildNotification';
-import { reopenTasks } from '../activities/releaseDuties';
-import { enqueueNotification } from '../notifications/enqueueNotifications';
-import { buildTask, type TaskRecord } from './buildTask';
-import { getTask, lockTask } from './taskQueries';
+import { openTaskValues } from '../activities/changes/activityWrites';
+import { applySavedChanges } from '../activities/changes/applyActivityChanges';
+import { assertNotCancelled } from '../activities/permissions';
+import type { TaskRecord } from '../activities/records/activityQueries';
+import { buildTask } from './permissions';
+import { getTask, lockTask, type MatchTask } from './taskQueries';
 
-type Context = RouteContext<'acceptTask'>;
-
-/** Locks the task in the path. Throws 403 unless the caller is its assignee or their parent. */
-async function lockOwnTask(context: Context): ReturnType<typeof lockTask> {
-  const { task, match } = await lockTask(context, context.params.id);
-  assertAllowed(isInFamily(context.caller, task.assigneeId), `respond to task ${task.id}`);
+/** Locks task `id`. Throws `forbidden` unless the caller is its assignee or their parent. */
+async function lockOwnTask(context: MemberContext<Transaction>, id: string): Promise<MatchTask> {
+  const { task, match } = await lockTask(context, id);
+  assertAllowed(isInFamily(context.caller, task.assigneeId), `respond to task ${id}`);
   return { task, match };
 }
 
@@ -25,39 +22,25 @@ function assertNotDone({ id, state }: TaskRecord): void {
   if (state === 'done') throw new ApplicationError('taskAlreadyDone', `task ${id} is already done`);
 }
 
-async function advanceTask(context: Context, state: 'accepted' | 'done'): Promise<Task> {
-  const { task, match } = await lockOwnTask(context);
+/** Sets the `state` of the caller's task. Setting it again changes nothing. */
+export async function advanceTask(
+  context: MemberContext<Transaction>,
+  id: string,
+  state: 'accepted' | 'done',
+): Promise<Task> {
+  const { task, match } = await lockOwnTask(context, id);
   if (task.state !== state) {
     assertNotDone(task);
     assertNotCancelled(match);
-    await context.db.updateTable('tasks').set({ state }).where('id', '=', task.id).execute();
+    await context.db.updateTable('tasks').set({ state }).where('id', '=', id).execute();
   }
   return buildTask(context.caller, match, { ...task, state });
 }
 
-export function acceptTask(context: Context): Promise<Task> {
-  return advanceTask(context, 'accepted');
-}
-
-export function completeTask(context: Context): Promise<Task> {
-  return advanceTask(context, 'done');
-}
-
-export async function declineTask(context: Context): Promise<Task> {
-  const { db, caller } = context;
-  const { task, match } = await lockOwnTask(context);
+export async function declineTask(context: MemberContext<Transaction>, id: string): Promise<Task> {
+  const { task, match } = await lockOwnTask(context, id);
   assertNotDone(task);
-  await reopenTasks(db, sql`id = ${task.id}`);
-
-  const managers = await db
-    .selectFrom('teamRoles')
-    .select('memberId')
-    .where(eb => eb.and({ teamId: task.teamId, role: 'manager' }))
-    .execute();
-  const audience = { memberIds: managers.map(({ memberId }) => memberId) };
-  const notification = buildDutyNotification(caller.club, match, audience, translation =>
-    translation.formatDeclinedTask(task.assigneeName ?? '', task.title),
-  );
-  await enqueueNotification(context, notification);
-  return buildTask(caller, match, await getTask(context, task.id));
+  await context.db.updateTable('tasks').set(openTaskValues).where('id', '=', id).execute();
+  await applySavedChanges(context, [match], 'declined');
+  return getTask(context, id);
 }

@@ -1,58 +1,46 @@
-import { isInTeamAudience, type Task } from '@stickside/contract';
+import type { Task } from '@stickside/contract';
 
-import { isInFamily } from '../../access/caller';
-import { definePreparedQuery } from '../../db/database';
+import type { CallerContext, ClubContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { requireFound } from '../../errors';
-import type { ClubContext, MemberContext } from '../../http/legacyContext';
-import type { ActivityRecord } from '../activities/activityRecord';
-import { lockActivity } from '../activities/lockActivities';
-import { buildTask, type TaskRecord } from './buildTask';
+import {
+  getActivity,
+  lockActivity,
+  type ActivityKey,
+  type ActivityRecord,
+  type TaskRecord,
+} from '../activities/records/activityQueries';
+import { buildTask } from './permissions';
 
-const clubTasksSql = `
-  select tasks.id, activity_id as "matchId", team_id as "teamId", title, state,
-    assignee_id as "assigneeId", members.name as "assigneeName"
-  from tasks left join members on members.id = assignee_id
-  where tasks.club_id = $1`;
+export interface MatchTask {
+  match: ActivityRecord;
+  task: TaskRecord;
+}
 
-const selectTask = definePreparedQuery<[clubId: string, id: string], TaskRecord>(
-  'selectTask',
-  `${clubTasksSql} and tasks.id = $2`,
-);
+async function getMatchKey({ db, club }: ClubContext, taskId: string): Promise<ActivityKey> {
+  const task = await db
+    .selectFrom('tasks')
+    .select('activityId')
+    .where(eb => eb.and({ id: taskId, clubId: club.id }))
+    .executeTakeFirst();
+  return { itemType: 'match', id: requireFound(task, `task ${taskId}`).activityId };
+}
 
-const selectSideTasks = definePreparedQuery<
-  [clubId: string, matchId: string, teamId: string],
-  TaskRecord
->('selectSideTasks', `${clubTasksSql} and activity_id = $2 and team_id = $3 order by position`);
+function findTask(match: ActivityRecord, id: string): TaskRecord {
+  return requireFound(
+    match.tasks.find(task => task.id === id),
+    `task ${id}`,
+  );
+}
 
-/** Returns a task of the caller's club, or throws 404. */
-export async function getTask({ db, caller }: MemberContext, id: string): Promise<TaskRecord> {
-  const [task] = await selectTask(db, caller.club.id, id);
-  return requireFound(task, `task ${id}`);
+/** Returns a task of the club, or throws `notFound`. */
+export async function getTask(context: CallerContext, id: string): Promise<Task> {
+  const match = await getActivity(context, await getMatchKey(context, id));
+  return buildTask(context.caller, match, findTask(match, id));
 }
 
 /** Locks the task's match, which serialises all changes to its tasks, and returns both. */
-export async function lockTask(
-  context: MemberContext,
-  id: string,
-): Promise<{ task: TaskRecord; match: ActivityRecord }> {
-  const { matchId } = await getTask(context, id);
-  const match = await lockActivity(context, 'match', matchId);
-  return { match, task: await getTask(context, id) };
-}
-
-/** Returns the tasks of one side. Outside the team, only an assignee's own tasks are readable. */
-export async function listReadableTasks(
-  { db, caller }: ClubContext,
-  match: ActivityRecord,
-  teamId: string,
-): Promise<Task[] | undefined> {
-  const canReadAll = isInTeamAudience(caller, teamId);
-  const hasOwnTask = match.assignedTasks.some(
-    task => task.teamId === teamId && isInFamily(caller, task.assigneeId),
-  );
-  if (!canReadAll && !hasOwnTask) return undefined;
-  const tasks = await selectSideTasks(db, caller.club.id, match.id, teamId);
-  return tasks
-    .filter(task => canReadAll || isInFamily(caller, task.assigneeId))
-    .map(task => buildTask(caller, match, task));
+export async function lockTask(context: ClubContext<Transaction>, id: string): Promise<MatchTask> {
+  const match = await lockActivity(context, await getMatchKey(context, id));
+  return { match, task: findTask(match, id) };
 }

@@ -1,19 +1,12 @@
-import type { Database } from '../../db/database';
-import type { MemberContext } from '../../http/legacyContext';
-import { defineActivityQuery } from '../activities/activityQueries';
-import { releaseTeamDuties } from '../activities/releaseDuties';
-import { notifyMatchChanges } from '../matches/notifyMatchChanges';
+import type { ChangeContext, ClubContext } from '../../context';
+import type { Database, Transaction } from '../../db/database';
+import { hasSide } from '../activities/records/activityFragments';
+import { reconcileMemberships } from '../memberships/reconcileMemberships';
 
 type RoleTable = 'teamRoles' | 'archivedTeamRoles';
 
-const selectTeamMatches = defineActivityQuery<[clubId: string, teamId: string, now: Date]>(
-  'selectTeamMatches',
-  `where club_id = $1 and type = 'match' and (team_id = $2 or opponent_team_id = $2) and ends_at > $3
-  order by starts_at, id`,
-);
-
 async function moveRoles(
-  db: Database,
+  db: Transaction,
   teamId: string,
   sourceTable: RoleTable,
   targetTable: RoleTable,
@@ -31,16 +24,31 @@ async function moveRoles(
     .execute();
 }
 
-/** Suspends the team's roles, and notifies the referees and substitutes whom that releases. */
-export async function archiveTeam(context: MemberContext, teamId: string): Promise<void> {
-  const { db, caller, now } = context;
-  const matchesBefore = await selectTeamMatches(db, caller.club.id, teamId, now);
-  await moveRoles(db, teamId, 'teamRoles', 'archivedTeamRoles');
-  await releaseTeamDuties(context, teamId);
-  const matchesAfter = await selectTeamMatches(db, caller.club.id, teamId, now);
-  await notifyMatchChanges(context, matchesBefore, matchesAfter);
+/** Lists the members who have a role in team `teamId`, or an assignment or task in its activities. */
+async function listAffectedMemberIds(db: Database, teamId: string): Promise<string[]> {
+  const activityIds = db.selectFrom('activities').select('id').where(hasSide(teamId));
+  const rows = await db
+    .selectFrom('tasks')
+    .select('assigneeId as memberId')
+    .where('teamId', '=', teamId)
+    .union(
+      db
+        .selectFrom('activityAssignments')
+        .select('memberId')
+        .where('activityId', 'in', activityIds),
+    )
+    .union(db.selectFrom('teamRoles').select('memberId').where('teamId', '=', teamId))
+    .execute();
+  return rows.flatMap(row => row.memberId ?? []);
 }
 
-export function unarchiveTeam({ db }: MemberContext, teamId: string): Promise<void> {
+/** Suspends the roles of a team whose `isArchived` is already saved. */
+export async function archiveTeam(context: ChangeContext, teamId: string): Promise<void> {
+  const memberIds = await listAffectedMemberIds(context.db, teamId);
+  await moveRoles(context.db, teamId, 'teamRoles', 'archivedTeamRoles');
+  await reconcileMemberships(context, memberIds);
+}
+
+export function unarchiveTeam({ db }: ClubContext<Transaction>, teamId: string): Promise<void> {
   return moveRoles(db, teamId, 'archivedTeamRoles', 'teamRoles');
 }

@@ -1,14 +1,21 @@
 import type { Team } from '@stickside/contract';
 
+import type { ChangeContext, ClubContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { ApplicationError } from '../../errors';
-import type { MemberContext, RouteContext } from '../../http/legacyContext';
-import { getFixtureName } from '../activities/buildFixture';
+import { applySavedChanges } from '../activities/changes/applyActivityChanges';
+import { hasSide } from '../activities/records/activityFragments';
+import { lockActivities } from '../activities/records/activityQueries';
+import { getFixtureName } from '../activities/responses/buildFixture';
 import { getDeletionImpact } from '../admin/deletionImpact';
 import { lockTeam } from '../directory/teamQueries';
 
 /** Leaves each match between `team` and another of the club's teams to that other team. */
-async function detachSharedMatches({ db, caller }: MemberContext, team: Team): Promise<void> {
-  const freeTextOpponent = { opponent: getFixtureName(caller.club, team), opponentTeamId: null };
+async function detachInternalMatches(
+  { db, club }: ClubContext<Transaction>,
+  team: Team,
+): Promise<void> {
+  const freeTextOpponent = { opponent: getFixtureName(club, team), opponentTeamId: null };
   await db
     .updateTable('activities')
     .set(freeTextOpponent)
@@ -26,15 +33,26 @@ async function detachSharedMatches({ db, caller }: MemberContext, team: Team): P
     .execute();
 }
 
-export async function deleteTeam(context: RouteContext<'deleteTeam'>): Promise<void> {
-  const team = await lockTeam(context, context.params.id);
-  const { canDelete } = await getDeletionImpact(context, 'team', team.id);
+export async function deleteTeam(context: ChangeContext, id: string): Promise<void> {
+  const { db, now } = context;
+  const team = await lockTeam(context, id);
+  const { canDelete } = await getDeletionImpact(context, 'team', id);
   if (!canDelete) {
-    throw new ApplicationError(
-      'teamHasHistory',
-      `team ${team.id} has pot entries; archive it instead`,
-    );
+    throw new ApplicationError('teamHasHistory', `team ${id} has pot entries; archive it instead`);
   }
-  await detachSharedMatches(context, team);
-  await context.db.deleteFrom('teams').where('id', '=', team.id).execute();
+  const rows = await db
+    .selectFrom('activities')
+    .select('id')
+    .where(hasSide(id))
+    .where('endsAt', '>', now)
+    .execute();
+  const activities = await lockActivities(
+    context,
+    rows.map(row => row.id),
+  );
+  await detachInternalMatches(context, team);
+  await db.deleteFrom('activities').where('teamId', '=', id).execute();
+  // The recipients are resolved from the team's roles, so this precedes the team's deletion.
+  await applySavedChanges(context, activities);
+  await db.deleteFrom('teams').where('id', '=', id).execute();
 }

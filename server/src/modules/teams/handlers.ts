@@ -1,30 +1,31 @@
-import type { teamRoutes } from '@stickside/contract';
+import { teamRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/legacyContext';
+import type { RouteHandlers } from '../../http/routeHandlers';
 import { deleteTeam } from './deleteTeam';
-import { listTeamMembers } from './listTeamMembers';
 import { listTeams } from './listTeams';
 import { createTeam, updateTeam } from './saveTeam';
-import { getTeamResults, getTeamSchedule } from './teamActivities';
-import { getTeamDetail } from './teamDetail';
-import { addTeamRole, removeTeamRole } from './teamRoles';
+import { listTeamResults, listTeamSchedule } from './teamActivities';
+import { getTeamDetail, getTeamPage } from './teamDetail';
+import { addTeamRole, listTeamMembers, removeTeamRole } from './teamRoles';
 
 export const teamHandlers: RouteHandlers<typeof teamRoutes> = {
-  listTeams: async context => ({ items: await listTeams(context) }),
-  getTeam: context => getTeamDetail(context, context.params.id),
-  getTeamSchedule: context => getTeamSchedule(context, context.params.id),
-  getTeamResults: context => getTeamResults(context, context.params.id),
-  async getTeamPlayers(context) {
-    const [team, items] = await Promise.all([
-      getTeamDetail(context, context.params.id),
-      listTeamMembers(context, context.params.id),
-    ]);
-    return { team, items };
-  },
-  createTeam,
-  updateTeam: context => runInTransaction(context, updateTeam),
-  deleteTeam: context => runInTransaction(context, deleteTeam),
-  addTeamRole: context => runInTransaction(context, addTeamRole),
-  removeTeamRole: context => runInTransaction(context, removeTeamRole),
+  listTeams: async (context, { query }) => ({ items: await listTeams(context, query) }),
+  getTeam: (context, { params }) => getTeamDetail(context, params.id),
+  getTeamSchedule: (context, { params }) => getTeamPage(context, params.id, listTeamSchedule),
+  getTeamResults: (context, { params }) => getTeamPage(context, params.id, listTeamResults),
+  getTeamPlayers: (context, { params }) => getTeamPage(context, params.id, listTeamMembers),
+  createTeam: (context, { body }) => createTeam(context, body),
+  updateTeam: (context, { params, body }) =>
+    runInTransaction(context, transaction => updateTeam(transaction, params.id, body)),
+  deleteTeam: (context, { params }) =>
+    runInTransaction(context, transaction => deleteTeam(transaction, params.id)),
+  addTeamRole: (context, { params, body }) =>
+    runInTransaction(context, transaction =>
+      addTeamRole(transaction, { ...body, teamId: params.id }),
+    ),
+  removeTeamRole: (context, { params: { id, memberId, role } }) =>
+    runInTransaction(context, transaction =>
+      removeTeamRole(transaction, { teamId: id, memberId, role }),
+    ),
 };

@@ -1,42 +1,53 @@
-import { compareByName, type Team, type TeamListItem } from '@stickside/contract';
+import { expressionBuilder, sql } from 'kysely';
 
-import { definePreparedQuery } from '../../db/database';
+import { compareByName, type TeamListItem } from '@stickside/contract';
+
+import type { CallerContext } from '../../context';
+import type { DB } from '../../db/tables';
 import { assertAllowed } from '../../errors';
-import type { RouteContext } from '../../http/legacyContext';
 import { listFamilyRoles } from './teamDetail';
 
-function buildNextMatchSql(teamColumn: 'team_id' | 'opponent_team_id'): string {
-  return `select starts_at, is_time_known from activities
-    where ${teamColumn} = teams.id and ends_at > $2 and type = 'match' and status = 'scheduled'
-    order by ends_at limit 1`;
+/** Selects the next match of the current row of `teams`, as the side in `teamColumn`. */
+function selectNextMatch(teamColumn: 'teamId' | 'opponentTeamId', now: Date) {
+  return expressionBuilder<DB, 'teams'>()
+    .selectFrom('activities')
+    .select(['startsAt', 'isTimeKnown'])
+    .whereRef(teamColumn, '=', 'teams.id')
+    .where('endsAt', '>', now)
+    .where('type', '=', sql.lit('match'))
+    .where('status', '=', sql.lit('scheduled'))
+    .orderBy('endsAt')
+    .limit(sql.lit(1));
 }
 
-const selectTeamList = definePreparedQuery<
-  [clubId: string, now: Date, includeArchived: boolean],
-  Team & ({ startsAt: Date; isTimeKnown: boolean } | { startsAt: null; isTimeKnown: null })
->(
-  'selectTeamList',
-  `select id, club_id as "clubId", name, short_name as "shortName", category,
-    poule_id as "pouleId", is_archived as "isArchived", starts_at as "startsAt", is_time_known as "isTimeKnown"
-  from teams
-  left join lateral (
-    (${buildNextMatchSql('team_id')}) union all (${buildNextMatchSql('opponent_team_id')})
-    order by starts_at limit 1
-  ) next_match on true
-  where club_id = $1 and ($3 or not is_archived)
-  order by id`,
-);
-
-export async function listTeams(context: RouteContext<'listTeams'>): Promise<TeamListItem[]> {
-  const { db, caller, now, query } = context;
-  const { includeArchived = false } = query;
+export async function listTeams(
+  { db, club, caller, now }: CallerContext,
+  { includeArchived = false }: { includeArchived?: boolean },
+): Promise<TeamListItem[]> {
   assertAllowed(caller.isAdmin || !includeArchived, 'list archived teams');
-  const rows = await selectTeamList(db, caller.club.id, now, includeArchived);
+  const rows = await db
+    .selectFrom('teams')
+    .leftJoinLateral(
+      eb =>
+        eb
+          .selectFrom(selectNextMatch('teamId', now).as('ownMatch'))
+          .selectAll('ownMatch')
+          .unionAll(eb.parens(selectNextMatch('opponentTeamId', now)))
+          .orderBy('startsAt')
+          .limit(sql.lit(1))
+          .as('nextMatch'),
+      join => join.onTrue(),
+    )
+    .selectAll()
+    .where('clubId', '=', club.id)
+    .$if(!includeArchived, query => query.where('isArchived', '=', false))
+    .orderBy('id')
+    .execute();
   return rows.sort(compareByName).map(row =>
     Object.assign(row, {
       familyRoles: listFamilyRoles(caller, row.id),
       nextMatch: row.startsAt
-        ? { startsAt: row.startsAt.toISOString(), isTimeKnown: row.isTimeKnown }
+        ? { startsAt: row.startsAt.toISOString(), isTimeKnown: row.isTimeKnown === true }
         : undefined,
     }),
   );

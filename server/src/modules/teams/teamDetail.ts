@@ -1,8 +1,13 @@
-import { isInTeamAudience, isTeamManager, isTeamStaff, type TeamDetail } from '@stickside/contract';
+import {
+  canPlanEvents,
+  canPlanPracticeMatches,
+  canPlanTrainings,
+  isInTeamAudience,
+  type TeamDetail,
+} from '@stickside/contract';
 
 import type { Caller } from '../../access/caller';
-import type { ClubContext } from '../../http/legacyContext';
-import { canPlanTrainings } from '../activities/permissions';
+import type { CallerContext } from '../../context';
 import { getTeam } from '../directory/teamQueries';
 
 export function listFamilyRoles(caller: Caller, teamId: string): TeamDetail['familyRoles'] {
@@ -13,17 +18,30 @@ export function listFamilyRoles(caller: Caller, teamId: string): TeamDetail['fam
   );
 }
 
-/** Returns a team of the caller's club with what the caller may do in it, or throws 404. */
-export async function getTeamDetail(context: ClubContext, teamId: string): Promise<TeamDetail> {
+/** Returns a team of the club with what the caller may do in it, or throws `notFound`. */
+export async function getTeamDetail(context: CallerContext, teamId: string): Promise<TeamDetail> {
   const { caller } = context;
   const team = await getTeam(context, teamId);
   return {
     ...team,
     familyRoles: listFamilyRoles(caller, teamId),
     canEdit: caller.isAdmin,
-    canAddEvent: isTeamManager(caller, teamId),
-    canAddPracticeMatch: !team.isArchived && (caller.isAdmin || isTeamStaff(caller, teamId)),
+    canAddEvent: canPlanEvents(caller, teamId),
+    canAddPracticeMatch: !team.isArchived && canPlanPracticeMatches(caller, teamId),
     canAddTraining: !team.isArchived && canPlanTrainings(caller, teamId),
     canOpenPot: isInTeamAudience(caller, teamId),
   };
+}
+
+/** Returns one tab of a team's page: the header, and the result of `listItems`. */
+export async function getTeamPage<Item>(
+  context: CallerContext,
+  teamId: string,
+  listItems: (context: CallerContext, teamId: string) => Promise<Item[]>,
+): Promise<{ team: TeamDetail; items: Item[] }> {
+  const [team, items] = await Promise.all([
+    getTeamDetail(context, teamId),
+    listItems(context, teamId),
+  ]);
+  return { team, items };
 }

@@ -1,32 +1,66 @@
+import type { Selectable } from 'kysely';
+
+import { compareByName, type TeamMember } from '@stickside/contract';
+
+import { addPhotoUrl } from '../../access/fileUrls';
+import type { CallerContext, ChangeContext, ClubContext } from '../../context';
+import type { Transaction } from '../../db/database';
+import type { TeamRoles } from '../../db/tables';
 import { ApplicationError } from '../../errors';
-import type { RouteContext, RouteResult } from '../../http/legacyContext';
-import { reopenOrphanedTasks } from '../activities/releaseDuties';
 import { lockActiveMember, lockMember } from '../directory/memberQueries';
 import { lockTeam } from '../directory/teamQueries';
+import { reconcileMemberships } from '../memberships/reconcileMemberships';
 
-export async function addTeamRole(
-  context: RouteContext<'addTeamRole'>,
-): Promise<RouteResult<'addTeamRole'>> {
-  const { db, params, body } = context;
-  const team = await lockTeam(context, params.id);
-  await lockActiveMember(context, body.memberId);
-  if (team.isArchived) throw new ApplicationError('teamArchived', `team ${team.id} is archived`);
-  const teamRole = { ...body, clubId: team.clubId, teamId: team.id };
-  await db
-    .insertInto('teamRoles')
-    .values(teamRole)
-    .onConflict(conflict => conflict.doNothing())
+type RoleKey = Omit<Selectable<TeamRoles>, 'clubId'>;
+
+/** Lists everyone with a role in team `teamId`, also when that is archived. */
+export async function listTeamMembers(
+  context: CallerContext,
+  teamId: string,
+): Promise<TeamMember[]> {
+  const { db, club } = context;
+  const allRoles = db
+    .selectFrom('teamRoles')
+    .selectAll()
+    .unionAll(db.selectFrom('archivedTeamRoles').selectAll());
+  const rows = await db
+    .selectFrom(allRoles.as('roles'))
+    .innerJoin('members', 'members.id', 'roles.memberId')
+    .select(eb => [
+      'id',
+      'id as memberId',
+      'name',
+      'photoFileId',
+      eb.fn.jsonAgg('roles.role').orderBy('roles.role').$notNull().as('roles'),
+    ])
+    .where('roles.teamId', '=', teamId)
+    .where('roles.clubId', '=', club.id)
+    .groupBy('members.id')
     .execute();
-  return teamRole;
+  return rows.map(row => addPhotoUrl(context, row)).sort(compareByName);
 }
 
-export async function removeTeamRole(context: RouteContext<'removeTeamRole'>): Promise<void> {
-  const { id: teamId, memberId, role } = context.params;
-  await lockTeam(context, teamId);
-  await lockMember(context, memberId);
+export async function addTeamRole(
+  context: ClubContext<Transaction>,
+  key: RoleKey,
+): Promise<RoleKey> {
+  const team = await lockTeam(context, key.teamId);
+  await lockActiveMember(context, key.memberId);
+  if (team.isArchived) throw new ApplicationError('teamArchived', `team ${team.id} is archived`);
+  await context.db
+    .insertInto('teamRoles')
+    .values({ ...key, clubId: team.clubId })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+  return key;
+}
+
+export async function removeTeamRole(context: ChangeContext, key: RoleKey): Promise<void> {
+  await lockTeam(context, key.teamId);
+  await lockMember(context, key.memberId);
   await context.db
     .deleteFrom('teamRoles')
-    .where(eb => eb.and({ teamId, memberId, role }))
+    .where(eb => eb.and(key))
     .execute();
-  await reopenOrphanedTasks(context, memberId);
+  await reconcileMemberships(context, [key.memberId]);
 }

@@ -1,85 +1,100 @@
 import { randomUUID } from 'node:crypto';
 
-import { maxSeriesLength } from '@stickside/contract';
+import {
+  canPlanTrainings,
+  maxSeriesLength,
+  type TrainingInput,
+  type TrainingSeriesInput,
+} from '@stickside/contract';
 
-import { createFieldError } from '../../errors';
-import type { RouteContext } from '../../http/legacyContext';
+import type { MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
+import { assertAllowed, createFieldError } from '../../errors';
 import { addLocalDays, countDaysBetween, getLocalDate } from '../../localDates';
-import { replaceAssignments, replaceLocations } from '../activities/activityLinks';
-import { defineActivityQuery, getActivity } from '../activities/activityQueries';
-import type { ActivityRecord } from '../activities/activityRecord';
-import { insertActivity } from '../activities/insertActivity';
-import { notifyUpcoming } from '../activities/notifications/notifyUpcoming';
+import {
+  insertActivity,
+  replaceAssignments,
+  replaceLocations,
+} from '../activities/changes/activityWrites';
+import { applyActivityChanges } from '../activities/changes/applyActivityChanges';
+import { pairActivities } from '../activities/records/ActivityChange';
+import { listActivitiesById } from '../activities/records/activityQueries';
 import {
   createTimeRange,
   getDurationMs,
   parseTimeRange,
   type TimeRange,
-} from '../activities/timeRange';
-import { authorizeTrainingTeam } from './authorizeTrainingTeam';
+} from '../activities/records/timeRange';
+import { assertActiveTeam } from '../directory/teamQueries';
 
-const selectSeries = defineActivityQuery<[clubId: string, seriesId: string]>(
-  'selectSeries',
-  'where club_id = $1 and series_id = $2 order by starts_at, id',
-);
+/** Throws unless the caller may add a training to the schedule of `teamId`. */
+export async function authorizeTrainingTeam(context: MemberContext, teamId: string): Promise<void> {
+  await assertActiveTeam(context, teamId);
+  assertAllowed(canPlanTrainings(context.caller, teamId), `plan trainings for team ${teamId}`);
+}
 
-/** Returns the weekly repetitions that follow `first`, up to and including the day `repeatUntil`. */
+/** Returns the weekly repetitions that follow `first`, up to and including the date `repeatUntil`. */
 function listRepetitions(first: TimeRange, repeatUntil: string, timeZone: string): TimeRange[] {
   const dayCount = countDaysBetween(getLocalDate(first.startsAt, timeZone), repeatUntil);
   const repetitionCount = Math.floor(dayCount / 7);
   if (dayCount < 0) throw createFieldError('repeatUntil', 'endBeforeStart');
-  if (repetitionCount >= maxSeriesLength)
+  if (repetitionCount >= maxSeriesLength) {
     throw createFieldError('repeatUntil', `tooMany:${maxSeriesLength}`);
+  }
   return Array.from({ length: repetitionCount }, (_item, index) =>
     createTimeRange(addLocalDays(first.startsAt, 7 * (index + 1), timeZone), getDurationMs(first)),
   );
 }
 
-async function saveTrainingLinks(
-  context: RouteContext<'createTraining'>,
+/** Links the locations and trainers of the inserted trainings `ids`, and applies their creation. */
+async function completeTrainings(
+  context: MemberContext<Transaction>,
   ids: string[],
+  { teamId, locationIds, trainerIds }: TrainingInput,
 ): Promise<void> {
-  const { teamId, locationIds, trainerIds } = context.body;
   await replaceLocations(context, ids, locationIds);
   await replaceAssignments(context, ids, { role: 'trainer', teamId }, trainerIds);
+  await applyActivityChanges(context, pairActivities([], await listActivitiesById(context, ids)));
 }
 
+/** Creates a training and returns its id. A retry changes nothing. */
 export async function createTraining(
-  context: RouteContext<'createTraining'>,
-): Promise<ActivityRecord> {
-  const { id = randomUUID(), teamId } = context.body;
+  context: MemberContext<Transaction>,
+  input: TrainingInput,
+): Promise<string> {
+  const { id = randomUUID(), teamId } = input;
   await authorizeTrainingTeam(context, teamId);
-  const values = { id, type: 'training', teamId, ...parseTimeRange(context.body) } as const;
-  const isInserted = await insertActivity(context, values);
-  if (isInserted) await saveTrainingLinks(context, [id]);
-  const training = await getActivity(context, 'training', id);
-  if (isInserted) await notifyUpcoming(context, [training], 'created');
-  return training;
+  const isInserted = await insertActivity(context, {
+    id,
+    type: 'training',
+    teamId,
+    ...parseTimeRange(input),
+  });
+  if (isInserted) await completeTrainings(context, [id], input);
+  return id;
 }
 
+/** Creates weekly trainings and returns their `seriesId`. A retry changes nothing. */
 export async function createTrainingSeries(
-  context: RouteContext<'createTrainingSeries'>,
-): Promise<ActivityRecord[]> {
-  const { db, caller, body } = context;
-  const { club, memberId } = caller;
-  const { id = randomUUID(), teamId } = body;
+  context: MemberContext<Transaction>,
+  input: TrainingSeriesInput,
+): Promise<string> {
+  const { db, club, caller } = context;
+  const { id = randomUUID(), teamId } = input;
   await authorizeTrainingTeam(context, teamId);
-  const firstRange = parseTimeRange(body);
+  const firstRange = parseTimeRange(input);
   const values = { type: 'training', teamId, seriesId: id } as const;
-  const repetitions = listRepetitions(firstRange, body.repeatUntil, club.timeZone).map(range => ({
+  const repetitions = listRepetitions(firstRange, input.repeatUntil, club.timeZone).map(range => ({
     ...values,
     ...range,
     id: randomUUID(),
     clubId: club.id,
-    createdBy: memberId,
+    createdBy: caller.memberId,
   }));
 
   const isInserted = await insertActivity(context, { ...values, ...firstRange, id });
-  if (!isInserted) return selectSeries(db, club.id, id);
+  if (!isInserted) return id;
   if (repetitions.length > 0) await db.insertInto('activities').values(repetitions).execute();
-  await saveTrainingLinks(context, [id, ...repetitions.map(repetition => repetition.id)]);
-
-  const trainings = await selectSeries(db, club.id, id);
-  await notifyUpcoming(context, trainings, 'created');
-  return trainings;
+  await completeTrainings(context, [id, ...repetitions.map(repetition => repetition.id)], input);
+  return id;
 }

@@ -1,39 +1,49 @@
-import type { trainingRoutes } from '@stickside/contract';
+import { trainingRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteContext, RouteHandlers } from '../../http/legacyContext';
-import { getActivity } from '../activities/activityQueries';
-import { cancelActivity, restoreActivity } from '../activities/cancellation';
-import { deleteActivities } from '../activities/deleteActivities';
-import { buildTrainingDetail, buildTrainingSummary } from './buildTraining';
+import type { RouteHandlers } from '../../http/routeHandlers';
+import { cancelActivity, restoreActivity } from '../activities/changes/cancellation';
+import { deleteActivities } from '../activities/changes/deleteActivities';
+import { getTrainingDetail } from './buildTraining';
 import { createTraining, createTrainingSeries } from './createTrainings';
-import { listTrainings } from './listTrainings';
-import { lockTrainings } from './lockTrainings';
+import { listSeriesTrainings, listTrainings } from './listTrainings';
+import { lockEditableTrainings } from './lockEditableTrainings';
 import { updateTrainings } from './updateTrainings';
 
-async function deleteTrainings(context: RouteContext<'deleteTraining'>): Promise<void> {
-  await deleteActivities(
-    context,
-    await lockTrainings(context, context.params.id, context.query.scope),
-  );
-}
+const itemType = 'training';
 
 export const trainingHandlers: RouteHandlers<typeof trainingRoutes> = {
-  listTrainings,
-  getTraining: async context =>
-    buildTrainingDetail(context, await getActivity(context, 'training', context.params.id)),
-  createTraining: async context =>
-    buildTrainingDetail(context, await runInTransaction(context, createTraining)),
-  updateTraining: async context =>
-    buildTrainingDetail(context, await runInTransaction(context, updateTrainings)),
-  cancelTraining: async context =>
-    buildTrainingDetail(context, await cancelActivity(context, 'training')),
-  restoreTraining: async context =>
-    buildTrainingDetail(context, await restoreActivity(context, 'training')),
-  deleteTraining: context => runInTransaction(context, deleteTrainings),
-
-  async createTrainingSeries(context) {
-    const trainings = await runInTransaction(context, createTrainingSeries);
-    return { items: trainings.map(training => buildTrainingSummary(context.caller, training)) };
+  listTrainings: (context, { query }) => listTrainings(context, query),
+  getTraining: (context, { params }) => getTrainingDetail(context, params.id),
+  async createTraining(context, { body }) {
+    const id = await runInTransaction(context, transaction => createTraining(transaction, body));
+    return getTrainingDetail(context, id);
   },
+  async createTrainingSeries(context, { body }) {
+    const seriesId = await runInTransaction(context, transaction =>
+      createTrainingSeries(transaction, body),
+    );
+    return { items: await listSeriesTrainings(context, seriesId) };
+  },
+  async updateTraining(context, { params: { id }, body }) {
+    await runInTransaction(context, transaction => updateTrainings(transaction, id, body));
+    return getTrainingDetail(context, id);
+  },
+  async cancelTraining(context, { params: { id }, body }) {
+    await runInTransaction(context, transaction =>
+      cancelActivity(transaction, { ...body, itemType, id }),
+    );
+    return getTrainingDetail(context, id);
+  },
+  async restoreTraining(context, { params: { id } }) {
+    await runInTransaction(context, transaction => restoreActivity(transaction, { itemType, id }));
+    return getTrainingDetail(context, id);
+  },
+  deleteTraining: (context, { params, query }) =>
+    runInTransaction(context, async transaction =>
+      deleteActivities(
+        transaction,
+        await lockEditableTrainings(transaction, params.id, query.scope),
+      ),
+    ),
 };

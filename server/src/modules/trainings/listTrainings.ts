@@ -1,27 +1,45 @@
+import { sql } from 'kysely';
+
+import type { RouteOutput, TrainingSummary } from '@stickside/contract';
+
+import type { CallerContext } from '../../context';
 import { slicePage } from '../../db/paging';
-import type { RouteContext, RouteResult } from '../../http/legacyContext';
-import { getActivityCursor, parseStartCursor } from '../activities/activityPaging';
-import { defineActivityListQuery } from '../activities/activityQueries';
-import { hasOnlyArchivedTeamsSql } from '../activities/archivedTeams';
+import { isUnarchived } from '../activities/records/activityFragments';
+import {
+  compareWithCursor,
+  getActivityCursor,
+  selectActivitySummaries,
+} from '../activities/records/activityQueries';
 import { buildTrainingSummary } from './buildTraining';
 
 const pageSize = 1000;
 
-const selectTrainings = defineActivityListQuery<
-  [afterStart: Date, afterId: string, to: Date, now: Date]
->(
-  'selectTrainings',
-  `where club_id = $1 and type = 'training' and (starts_at, id) > ($2, $3) and starts_at < $4
-    and (ends_at <= $5 or not ${hasOnlyArchivedTeamsSql})
-  order by starts_at, id limit ${pageSize + 1}`,
-);
-
+/** Lists the trainings that start from `from` up to, not including, `to`. */
 export async function listTrainings(
-  context: RouteContext<'listTrainings'>,
-): Promise<RouteResult<'listTrainings'>> {
-  const { caller, now, query } = context;
-  const { instant, id } = parseStartCursor(query.cursor, new Date(query.from));
-  const trainings = await selectTrainings(context, instant, id, new Date(query.to), now);
+  context: CallerContext,
+  { from, to, cursor }: { from: string; to: string; cursor?: string },
+): Promise<RouteOutput<'listTrainings'>> {
+  const trainings = await selectActivitySummaries(context)
+    .where('type', '=', 'training')
+    .where(compareWithCursor('>', cursor, new Date(from)))
+    .where('startsAt', '<', new Date(to))
+    .where(eb => eb('endsAt', '<=', context.now).or(isUnarchived))
+    .orderBy('startsAt')
+    .orderBy('id')
+    .limit(sql.lit(pageSize + 1))
+    .execute();
   const { rows, nextCursor } = slicePage(trainings, pageSize, getActivityCursor);
-  return { items: rows.map(training => buildTrainingSummary(caller, training)), nextCursor };
+  return { items: rows.map(training => buildTrainingSummary(context, training)), nextCursor };
+}
+
+export async function listSeriesTrainings(
+  context: CallerContext,
+  seriesId: string,
+): Promise<TrainingSummary[]> {
+  const trainings = await selectActivitySummaries(context)
+    .where('seriesId', '=', seriesId)
+    .orderBy('startsAt')
+    .orderBy('id')
+    .execute();
+  return trainings.map(training => buildTrainingSummary(context, training));
 }

@@ -1,29 +1,31 @@
-import type { RouteContext } from '../../http/legacyContext';
+import type { NonEmptyArray, TrainingChanges } from '@stickside/contract';
+
+import type { ClubContext, MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
+import { matchAnyId } from '../../db/expressions';
 import { addLocalDays, countDaysBetween } from '../../localDates';
-import { replaceAssignments, replaceLocations } from '../activities/activityLinks';
-import { getActivity } from '../activities/activityQueries';
-import type { ActivityRecord } from '../activities/activityRecord';
-import { selectActivitiesById } from '../activities/lockActivities';
-import { notifyOncePerMember } from '../activities/notifications/audiences';
-import { buildChangeNotifications } from '../activities/notifications/buildChangeNotifications';
-import { assertEditable } from '../activities/permissions';
-import { createTimeRange, getDurationMs, mergeTimeRange } from '../activities/timeRange';
-import { authorizeTrainingTeam } from './authorizeTrainingTeam';
+import { replaceAssignments, replaceLocations } from '../activities/changes/activityWrites';
+import { applySavedChanges } from '../activities/changes/applyActivityChanges';
+import type { ActivityRecord } from '../activities/records/activityQueries';
+import {
+  createTimeRange,
+  getDurationMs,
+  mergeTimeRange,
+  type TimeRange,
+} from '../activities/records/timeRange';
 import { getTrainingTeamId } from './buildTraining';
-import { lockTrainings } from './lockTrainings';
+import { authorizeTrainingTeam } from './createTrainings';
+import { lockEditableTrainings } from './lockEditableTrainings';
 
-type Context = RouteContext<'updateTraining'>;
-
-/** Gives each training the new wall-clock time of `selected`, at the same distance in days from it. */
+/** Gives each training the wall-clock times of `range`, at its own distance in days from the first. */
 async function saveTimes(
-  { db, caller, body }: Context,
-  selected: ActivityRecord,
-  trainings: ActivityRecord[],
+  { db, club }: ClubContext<Transaction>,
+  trainings: NonEmptyArray<ActivityRecord>,
+  range: TimeRange,
 ): Promise<void> {
-  const range = mergeTimeRange(selected, body);
   for (const { id, localDate } of trainings) {
-    const dayCount = countDaysBetween(selected.localDate, localDate);
-    const startsAt = addLocalDays(range.startsAt, dayCount, caller.club.timeZone);
+    const dayCount = countDaysBetween(trainings[0].localDate, localDate);
+    const startsAt = addLocalDays(range.startsAt, dayCount, club.timeZone);
     await db
       .updateTable('activities')
       .set(createTimeRange(startsAt, getDurationMs(range)))
@@ -32,40 +34,35 @@ async function saveTimes(
   }
 }
 
-async function transferToTeam(context: Context, ids: string[], teamId: string): Promise<void> {
+async function transferToTeam(
+  context: MemberContext<Transaction>,
+  ids: string[],
+  teamId: string,
+): Promise<void> {
   const { db } = context;
   await authorizeTrainingTeam(context, teamId);
-  await db.updateTable('activities').set({ teamId }).where('id', 'in', ids).execute();
+  await db.updateTable('activities').set({ teamId }).where('id', '=', matchAnyId(ids)).execute();
   await db
     .updateTable('activityAssignments')
     .set({ teamId })
-    .where('activityId', 'in', ids)
+    .where('activityId', '=', matchAnyId(ids))
     .execute();
 }
 
-/** Notifies each person of the earliest changed training that concerns them. */
-async function notifyChanges(context: Context, previousTrainings: ActivityRecord[]): Promise<void> {
-  const ids = previousTrainings.map(({ id }) => id);
-  const savedTrainings = await selectActivitiesById(context.db, context.caller.club.id, ids);
-  const notifications = previousTrainings.flatMap((before, index) => {
-    const after = savedTrainings.find(({ id }) => id === before.id) ?? before;
-    return buildChangeNotifications(context, before, after, { isSeries: index < ids.length - 1 });
-  });
-  await notifyOncePerMember(context, notifications);
-}
-
-export async function updateTrainings(context: Context): Promise<ActivityRecord> {
-  const { caller, params, body } = context;
-  const trainings = await lockTrainings(context, params.id, body.scope);
-  assertEditable(caller, trainings);
+export async function updateTrainings(
+  context: MemberContext<Transaction>,
+  id: string,
+  changes: TrainingChanges,
+): Promise<void> {
+  const trainings = await lockEditableTrainings(context, id, changes.scope);
   const [selected] = trainings;
-  const ids = trainings.map(({ id }) => id);
-  const teamId = body.teamId ?? getTrainingTeamId(selected);
+  const ids = trainings.map(training => training.id);
+  const teamId = changes.teamId ?? getTrainingTeamId(selected);
 
   if (teamId !== selected.teamId) await transferToTeam(context, ids, teamId);
-  if (body.startsAt ?? body.endsAt) await saveTimes(context, selected, trainings);
-  await replaceLocations(context, ids, body.locationIds);
-  await replaceAssignments(context, ids, { role: 'trainer', teamId }, body.trainerIds);
-  await notifyChanges(context, trainings);
-  return getActivity(context, 'training', selected.id);
+  if (changes.startsAt ?? changes.endsAt)
+    await saveTimes(context, trainings, mergeTimeRange(selected, changes));
+  await replaceLocations(context, ids, changes.locationIds);
+  await replaceAssignments(context, ids, { role: 'trainer', teamId }, changes.trainerIds);
+  await applySavedChanges(context, trainings);
 }

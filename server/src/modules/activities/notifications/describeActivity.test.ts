@@ -2,7 +2,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import type { Club } from '@stickside/contract';
 
-import type { ActivityRecord } from '../activityRecord';
+import type { ActivityRecord } from '../records/activityQueries';
 import { formatStart } from './describeActivity';
 import { mapLanguages } from './translations';
 

@@ -1,8 +1,8 @@
 import type { Club } from '@stickside/contract';
 
-import type { ActivityRecord } from '../activityRecord';
-import { buildFixture } from '../buildFixture';
-import { groupLocations } from '../groupLocations';
+import type { ActivityRecord } from '../records/activityQueries';
+import { buildFixture } from '../responses/buildFixture';
+import { groupLocations } from '../responses/groupLocations';
 import type { Translation } from './translations';
 
 type StartFormats = Record<'day' | 'time', Intl.DateTimeFormat>;

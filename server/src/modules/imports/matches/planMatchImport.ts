@@ -1,5 +1,6 @@
 import type { MemberContext } from '../../../http/legacyContext';
-import { notifyMatchChanges } from '../../matches/notifyMatchChanges';
+import { applyActivityChanges } from '../../activities/changes/applyActivityChanges';
+import { pairActivities } from '../../activities/records/ActivityChange';
 import type { ImportPlan } from '../ImportPlan';
 import { loadTeamDirectory } from '../loadTeamDirectory';
 import type { ImportTable } from '../table/buildTable';
@@ -72,10 +73,9 @@ export async function planMatchImport(
     async save() {
       const matchesBefore = await loadAnnouncedMatches(context, outcomes);
       await saveMatches(context, outcomes, locations.newLocations);
-      await notifyMatchChanges(
+      await applyActivityChanges(
         context,
-        matchesBefore,
-        await loadAnnouncedMatches(context, outcomes),
+        pairActivities(matchesBefore, await loadAnnouncedMatches(context, outcomes)),
       );
     },
   };

@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 
 import { writeInBatches } from '../../../db/writeInBatches';
 import type { MemberContext } from '../../../http/legacyContext';
-import { reopenOrphanedTasks } from '../../activities/releaseDuties';
+import { reconcileMemberships } from '../../memberships/reconcileMemberships';
 import type { ClubTeam } from '../loadTeamDirectory';
 import type { MemberValues, ParentLinkKey, RoleKey } from './memberQueries';
 
@@ -23,17 +23,10 @@ async function endRoles(context: MemberContext, endedRoles: RoleKey[]): Promise<
       as ended ("teamId" uuid, "memberId" uuid, role team_role)
     where (team_id, member_id, team_roles.role) = ("teamId", "memberId", ended.role)
   `.execute(db);
-  const assignees = await db
-    .selectFrom('tasks')
-    .innerJoin('activities', 'activities.id', 'tasks.activityId')
-    .select('assigneeId')
-    .distinct()
-    .where('activities.clubId', '=', caller.club.id)
-    .where('endsAt', '>', now)
-    .execute();
-  for (const { assigneeId } of assignees) {
-    if (assigneeId) await reopenOrphanedTasks(context, assigneeId);
-  }
+  await reconcileMemberships(
+    context,
+    endedRoles.map(role => role.memberId),
+  );
 }
 
 export async function saveMembers(

@@ -1,0 +1,88 @@
+import type { AttendanceInput, Club, SavedAttendance } from '@stickside/contract';
+
+import type { MemberContext } from '../../../context';
+import { ApplicationError, assertAllowed, requireFound } from '../../../errors';
+import { getLocalDate } from '../../../localDates';
+import { assertClubMember } from '../../directory/memberQueries';
+import { getAnswerTarget, getStoredAnswer, upsertAnswer, type AnswerTarget } from './answerQueries';
+import type { Participation } from './attendanceFragments';
+import { canAnswerFor, canSetAttendance, findAnswerErrorCode } from './permissions';
+
+/** Returns the list row that `input` changes, or throws the reason why the caller may not. */
+function authorizeAnswer(
+  context: MemberContext,
+  activity: AnswerTarget,
+  input: AttendanceInput,
+): Participation {
+  const { memberId } = input;
+  const description = `${input.itemType} ${input.itemId}`;
+  const teamIds = [activity.teamId, activity.opponentTeamId]
+    .filter(teamId => teamId !== null)
+    .filter(teamId => teamId === (input.teamId ?? teamId));
+  if (input.teamId) requireFound(teamIds[0], `team ${input.teamId} of ${description}`);
+  assertAllowed(
+    teamIds.some(teamId => canAnswerFor(context.caller, { memberId, teamId })),
+    `set attendance for member ${memberId}`,
+  );
+
+  const rows = activity.answers.filter(row => teamIds.includes(row.teamId));
+  const participation = rows.find(row => canSetAttendance(context, activity, row)) ?? rows[0];
+  if (!participation) {
+    throw new ApplicationError('notParticipant', `member ${memberId} is not in ${description}`);
+  }
+  const errorCode = findAnswerErrorCode(context, activity, participation);
+  if (errorCode) {
+    throw new ApplicationError(
+      errorCode,
+      `${description} takes no answer from the caller: ${errorCode}`,
+    );
+  }
+  return participation;
+}
+
+function assertSameDate(club: Club, { localDate }: AnswerTarget, expectedStartsAt: string): void {
+  const expectedDate = getLocalDate(new Date(expectedStartsAt), club.timeZone);
+  if (expectedDate !== localDate) {
+    throw new ApplicationError(
+      'activityMoved',
+      `The activity moved from ${expectedDate} to ${localDate}`,
+    );
+  }
+}
+
+export async function setAttendance(
+  context: MemberContext,
+  input: AttendanceInput,
+): Promise<SavedAttendance> {
+  const { db, club, caller, now } = context;
+  const { itemType, itemId, memberId, state } = input;
+  const activity = await getAnswerTarget(context, { itemType, id: itemId }, memberId);
+  if (activity.answers.length === 0) await assertClubMember(context, memberId);
+  const { teamId, group } = authorizeAnswer(context, activity, input);
+  if (input.expectedStartsAt) assertSameDate(club, activity, input.expectedStartsAt);
+
+  const answer = {
+    activityId: itemId,
+    localDate: activity.localDate,
+    memberId,
+    teamId,
+    participantGroup: group,
+    state,
+    reason: state === 'absent' ? (input.reason ?? null) : null,
+    answeredAt: new Date(now.getTime() - (input.queueDurationMs ?? 0)),
+    sessionId: caller.sessionId,
+    sequenceNumber: input.sequenceNumber ?? null,
+  };
+  const savedRow = await upsertAnswer(db, answer);
+  const row = savedRow ?? (await getStoredAnswer(db, answer));
+  return {
+    id: row.id,
+    itemType,
+    itemId,
+    memberId,
+    state: row.state,
+    reason: row.reason ?? undefined,
+    updatedAt: row.answeredAt.toISOString(),
+    isSuperseded: savedRow === undefined,
+  };
+}

@@ -1,0 +1,29 @@
+import type { ActivityChangeType, NotificationKind } from '@stickside/contract';
+
+import type { Audience } from '../../notifications/audiences';
+import type { ActivityRecord } from '../records/activityQueries';
+import type { Translation } from './translations';
+
+export const unassignmentTypes = [
+  'refereeUnavailable',
+  'substituteUnavailable',
+  'taskReopened',
+] as const;
+
+/** Tells whoever assigns a duty that it has lost its holder. */
+export type UnassignmentType = (typeof unassignmentTypes)[number];
+
+type NoticeSubject =
+  | { type: Exclude<ActivityChangeType, 'newTeam'> | UnassignmentType | 'reminder' }
+  | { type: 'newMeetingTime'; meetAt: string }
+  | { type: 'duty'; formatTitle: (translation: Translation) => string };
+
+/** One fact about `activity` for `audience`. A member's notices combine into one notification. */
+export type ActivityNotice = NoticeSubject & { activity: ActivityRecord; audience: Audience };
+
+export function getNoticeKind({ type }: ActivityNotice): NotificationKind {
+  if (type === 'duty' || type === 'reminder') return type;
+  return unassignmentTypes.some(unassignmentType => unassignmentType === type)
+    ? 'duty'
+    : 'activityChange';
+}

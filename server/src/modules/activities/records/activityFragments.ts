@@ -1,0 +1,134 @@
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import { getFamilyMemberIds, type Caller } from '../../../access/caller';
+import { matchAnyId } from '../../../db/expressions';
+import type { DB } from '../../../db/tables';
+import { selectPrimaryTeam } from '../../directory/memberFragments';
+
+// Each fragment is an expression on the current row of `activities`.
+const activity = expressionBuilder<DB, 'activities'>();
+
+const sideTeamIds = [
+  activity.ref('activities.teamId').$notNull(),
+  activity.ref('activities.opponentTeamId').$notNull(),
+];
+
+/** The side of `teamId`, then that of `opponentTeamId`, where they are set. */
+const sides = activity
+  .selectFrom('teams')
+  .leftJoin('activitySides as side', join =>
+    join.onRef('side.activityId', '=', 'activities.id').onRef('side.teamId', '=', 'teams.id'),
+  )
+  .select('teams.id as teamId')
+  .where('teams.id', 'in', sideTeamIds)
+  .orderBy(eb => eb('teams.id', '<>', eb.ref('activities.teamId')));
+
+export const withSides = jsonArrayFrom(
+  sides.select(['teams.name as teamName', 'teams.shortName as teamShortName', 'side.meetAt']),
+).as('sides');
+
+/** The fields of each side that lists do not show. */
+export const withSideDetails = jsonArrayFrom(
+  sides.select(['teams.pouleId', 'side.note', 'side.codes', 'side.remindedAt']),
+).as('sideDetails');
+
+export const withLocations = jsonArrayFrom(
+  activity
+    .selectFrom('activityLocations as link')
+    .innerJoin('locations', 'locations.id', 'link.locationId')
+    .select(['locations.id', 'name', 'address', 'lat', 'lng'])
+    .select(eb =>
+      jsonObjectFrom(
+        eb
+          .selectFrom('locations as parent')
+          .select(['id', 'name', 'address', 'lat', 'lng'])
+          .whereRef('parent.id', '=', 'locations.parentId'),
+      ).as('parent'),
+    )
+    .whereRef('link.activityId', '=', 'activities.id')
+    .orderBy('link.position'),
+).as('locations');
+
+const assignments = activity
+  .selectFrom('activityAssignments as assignment')
+  .innerJoin('members', 'members.id', 'assignment.memberId')
+  .select(['assignment.memberId', 'members.name', 'assignment.role', 'assignment.teamId'])
+  .whereRef('assignment.activityId', '=', 'activities.id')
+  .orderBy('members.name');
+
+export const withAssignments = jsonArrayFrom(assignments).as('assignments');
+
+/** The assignments with each member's photo and primary team, and whether they coach their side. */
+export const withAssignedMembers = jsonArrayFrom(
+  assignments.select(eb => [
+    'members.id',
+    'members.photoFileId',
+    eb
+      .exists(
+        eb
+          .selectFrom('teamRoles')
+          .select('teamRoles.role')
+          .whereRef('teamRoles.teamId', '=', 'assignment.teamId')
+          .whereRef('teamRoles.memberId', '=', 'members.id')
+          .where('teamRoles.role', '=', 'coach'),
+      )
+      .as('isCoach'),
+    jsonObjectFrom(selectPrimaryTeam(eb.ref('members.id'))).as('team'),
+  ]),
+).as('assignedMembers');
+
+export const withTasks = jsonArrayFrom(
+  activity
+    .selectFrom('tasks')
+    .leftJoin('members', 'members.id', 'tasks.assigneeId')
+    .select([
+      'tasks.id',
+      'tasks.teamId',
+      'tasks.title',
+      'tasks.state',
+      'tasks.assigneeId',
+      'members.name as assigneeName',
+    ])
+    .whereRef('tasks.activityId', '=', 'activities.id')
+    .orderBy('tasks.position'),
+).as('tasks');
+
+export function withFamilyTasks(caller: Caller) {
+  return jsonArrayFrom(
+    activity
+      .selectFrom('tasks')
+      .select(['tasks.assigneeId', 'tasks.title'])
+      .whereRef('tasks.activityId', '=', 'activities.id')
+      .where('tasks.assigneeId', '=', matchAnyId(getFamilyMemberIds(caller)))
+      .orderBy('tasks.position'),
+  ).as('tasks');
+}
+
+/** The later trainings of the same series and team. */
+export const followingTrainings = activity
+  .selectFrom('activities as following')
+  .whereRef('following.seriesId', '=', 'activities.seriesId')
+  .whereRef('following.teamId', '=', 'activities.teamId')
+  .whereRef('following.startsAt', '>', 'activities.startsAt');
+
+export const withFollowingCount = followingTrainings
+  .select(eb => eb.fn.countAll<number>().as('count'))
+  .$asScalar()
+  .as('followingCount');
+
+/** An activity counts as archived when it has teams, and all of them are archived. */
+export const isUnarchived = activity.or([
+  activity('activities.teamId', 'is', null),
+  activity.exists(
+    activity
+      .selectFrom('teams')
+      .select('teams.id')
+      .where('teams.id', 'in', sideTeamIds)
+      .where(eb => eb.not(eb.ref('teams.isArchived'))),
+  ),
+]);
+
+export function hasSide(teamId: string): Expression<SqlBool> {
+  return activity.or({ 'activities.teamId': teamId, 'activities.opponentTeamId': teamId });
+}

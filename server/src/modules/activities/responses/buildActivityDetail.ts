@@ -1,0 +1,81 @@
+import {
+  compareByName,
+  isInTeamAudience,
+  isTeamStaff,
+  isUpcoming,
+  type ActivityDetail,
+  type Participant,
+  type RouteOutput,
+} from '@stickside/contract';
+
+import { addPhotoUrl } from '../../../access/fileUrls';
+import type { CallerContext, MemberContext } from '../../../context';
+import { assertAllowed } from '../../../errors';
+import { canAnswerFor, canSetAttendance, findRecentReminder } from '../attendance/permissions';
+import { canEditActivity, canManageActivity, canReadActivity } from '../permissions';
+import type { ActivitySide } from '../records/activityQueries';
+import { selectSide, type SideKey } from '../selectSide';
+import { buildAgendaItem } from './buildAgendaItem';
+import { getDetailRecord, type DetailRecord } from './responseQueries';
+
+/** Returns the attendance list of `side`, ordered by name. */
+function listParticipants(
+  context: CallerContext,
+  activity: DetailRecord,
+  { teamId }: ActivitySide,
+): Participant[] {
+  const substituteIds = activity.assignments
+    .filter(assignment => assignment.teamId === teamId && assignment.role === 'substitute')
+    .map(assignment => assignment.memberId);
+  return activity.participants
+    .filter(row => row.teamId === teamId)
+    .map(row => ({
+      ...addPhotoUrl(context, row),
+      isSubstitute: substituteIds.includes(row.memberId),
+      reason: canAnswerFor(context.caller, row) ? (row.reason ?? undefined) : undefined,
+      canAnswer: canSetAttendance(context, activity, row),
+    }))
+    .sort(compareByName);
+}
+
+function buildReminderFields(
+  { caller, now }: CallerContext,
+  activity: DetailRecord,
+  side: ActivitySide | undefined,
+): Pick<ActivityDetail, 'canRemind' | 'remindedAt'> {
+  if (!side || !isTeamStaff(caller, side.teamId) || !isUpcoming(activity, now))
+    return { canRemind: false };
+  const remindedAt = findRecentReminder(activity, side.teamId, now);
+  return { canRemind: remindedAt === undefined, remindedAt: remindedAt?.toISOString() };
+}
+
+/** Returns the part of a detail that all activity types share. Throws `forbidden` when it is private. */
+export function buildActivityDetail(
+  context: CallerContext,
+  activity: DetailRecord,
+  side = selectSide(context.caller, activity),
+): ActivityDetail {
+  const { caller } = context;
+  assertAllowed(canReadActivity(caller, activity), `read ${activity.itemType} ${activity.id}`);
+  const showsParticipants = side !== undefined && isInTeamAudience(caller, side.teamId);
+  return {
+    ...buildAgendaItem(context, activity, side),
+    ...buildReminderFields(context, activity, side),
+    locationIds: activity.locations.map(location => location.id),
+    participants: showsParticipants ? listParticipants(context, activity, side) : undefined,
+    canEdit: canEditActivity(caller, activity),
+    canCancel: canManageActivity(caller, activity) && activity.status !== 'played',
+  };
+}
+
+/** Returns the attendance list of one side. Throws `forbidden` outside that team's audience. */
+export async function getAttendanceList(
+  context: MemberContext,
+  key: SideKey,
+): Promise<RouteOutput<'getAttendance'>> {
+  const activity = await getDetailRecord(context, key);
+  const side = selectSide(context.caller, activity, key.teamId);
+  const { participants, attendanceCounts } = buildActivityDetail(context, activity, side);
+  assertAllowed(participants !== undefined, `read the attendance of ${key.itemType} ${key.id}`);
+  return { items: participants, attendanceCounts };
+}

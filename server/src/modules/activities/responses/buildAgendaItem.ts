@@ -1,0 +1,77 @@
+import {
+  isInTeamAudience,
+  type AgendaItem,
+  type AttendanceCounts,
+  type AttendanceEntry,
+  type Duty,
+} from '@stickside/contract';
+
+import { isInFamily, type Caller } from '../../../access/caller';
+import type { CallerContext } from '../../../context';
+import { canSetAttendance } from '../attendance/permissions';
+import type { ActivitySide } from '../records/activityQueries';
+import { selectSide } from '../selectSide';
+import { buildActivitySummary } from './buildActivitySummary';
+import type { AgendaRecord } from './responseQueries';
+
+function listFamilyDuties(caller: Caller, { assignments, tasks }: AgendaRecord): Duty[] {
+  const refereeDuties = assignments
+    .filter(({ role }) => role === 'referee')
+    .map(({ memberId }): Duty => ({ type: 'referee', memberId }));
+  const taskDuties = tasks.flatMap(({ assigneeId, title }): Duty[] =>
+    assigneeId === null ? [] : [{ type: 'task', memberId: assigneeId, title }],
+  );
+  return [...refereeDuties, ...taskDuties].filter(duty => isInFamily(caller, duty.memberId));
+}
+
+/** A member who is on the lists of both sides gets the row of `side`. */
+function listFamilyAttendance(
+  caller: Caller,
+  { answers }: AgendaRecord,
+  side: ActivitySide | undefined,
+): AttendanceEntry[] {
+  return caller.family.flatMap(({ id, name }) => {
+    const rows = answers.filter(({ memberId }) => memberId === id);
+    const row = rows.find(({ teamId }) => teamId === side?.teamId) ?? rows[0];
+    if (!row) return [];
+    return {
+      memberId: id,
+      name,
+      teamId: row.teamId,
+      group: row.group,
+      state: row.state,
+      reason: row.reason ?? undefined,
+    };
+  });
+}
+
+function getAttendanceCounts({ answerCounts }: AgendaRecord, side: ActivitySide): AttendanceCounts {
+  return (
+    answerCounts.find(({ teamId }) => teamId === side.teamId) ?? {
+      present: 0,
+      absent: 0,
+      unknown: 0,
+    }
+  );
+}
+
+/** Returns `activity` with the duties and answers of the caller's family, seen from `side`. */
+export function buildAgendaItem(
+  context: CallerContext,
+  activity: AgendaRecord,
+  side = selectSide(context.caller, activity),
+): AgendaItem {
+  const { caller } = context;
+  const attendance = listFamilyAttendance(caller, activity, side);
+  const duties = listFamilyDuties(caller, activity);
+  const isInAudience = side !== undefined && isInTeamAudience(caller, side.teamId);
+  const showsCounts = isInAudience && activity.status !== 'cancelled';
+  return Object.assign(buildActivitySummary(context, activity, side), {
+    itemId: activity.id,
+    isPersonal: isInAudience || attendance.length > 0 || duties.length > 0,
+    duties,
+    attendance,
+    canAnswer: activity.answers.some(row => canSetAttendance(context, activity, row)),
+    attendanceCounts: showsCounts ? getAttendanceCounts(activity, side) : undefined,
+  });
+}

@@ -1,0 +1,56 @@
+import { getFamilyMemberIds, getPersonalTeamIds } from '../../../access/caller';
+import type { CallerContext } from '../../../context';
+import type { QueryRow } from '../../../db/database';
+import { requireFound } from '../../../errors';
+import { withAnswerCounts, withAnswers, withParticipants } from '../attendance/attendanceFragments';
+import {
+  withAssignedMembers,
+  withFamilyTasks,
+  withFollowingCount,
+} from '../records/activityFragments';
+import {
+  selectActivities,
+  selectActivitySummaries,
+  type ActivityKey,
+} from '../records/activityQueries';
+
+/** The answers of the caller's family, and the answer counts of their teams. */
+function withCallerAnswers({ caller, now }: CallerContext) {
+  return [
+    withAnswers(getFamilyMemberIds(caller), now),
+    withAnswerCounts(getPersonalTeamIds(caller), now),
+  ] as const;
+}
+
+/** Selects the input of `buildAgendaItem`. */
+export function selectAgendaRecords(context: CallerContext) {
+  return selectActivitySummaries(context)
+    .select(withCallerAnswers(context))
+    .select(withFamilyTasks(context.caller));
+}
+
+export type AgendaRecord = QueryRow<typeof selectAgendaRecords>;
+
+/** Selects the input of `buildActivityDetail`, and of each activity type's own detail. */
+export function selectDetailRecords(context: CallerContext) {
+  return selectActivities(context)
+    .select(withCallerAnswers(context))
+    .select([
+      withParticipants(getPersonalTeamIds(context.caller), context.now),
+      withAssignedMembers,
+      withFollowingCount,
+    ]);
+}
+
+export type DetailRecord = QueryRow<typeof selectDetailRecords>;
+
+/** Returns an activity of the club with all that its detail shows, or throws `notFound`. */
+export async function getDetailRecord(
+  context: CallerContext,
+  { itemType, id }: ActivityKey,
+): Promise<DetailRecord> {
+  const activity = await selectDetailRecords(context)
+    .where(eb => eb.and({ id, type: itemType }))
+    .executeTakeFirst();
+  return requireFound(activity, `${itemType} ${id}`);
+}

@@ -1,0 +1,114 @@
+import {
+  compareByName,
+  isTeamManager,
+  type MatchDetail,
+  type MatchMember,
+} from '@stickside/contract';
+
+import type { Caller } from '../../access/caller';
+import { addPhotoUrl } from '../../access/fileUrls';
+import type { CallerContext } from '../../context';
+import { canManageActivity, canReadPrivateDetails } from '../activities/permissions';
+import type { ActivitySide } from '../activities/records/activityQueries';
+import { buildActivityDetail } from '../activities/responses/buildActivityDetail';
+import { buildFixture } from '../activities/responses/buildFixture';
+import { getDetailRecord, type DetailRecord } from '../activities/responses/responseQueries';
+import { getSideDetails, selectSide } from '../activities/selectSide';
+import { listReadableTasks } from '../tasks/permissions';
+import { canEditSide, canReadRefereeCodes } from './permissions';
+
+type RefereeFields = Pick<
+  MatchDetail,
+  'referees' | 'refereeMemberIds' | 'refereeMembers' | 'refereeCodes'
+>;
+type SideFields = Pick<MatchDetail, 'note' | 'codes' | 'substituteIds' | 'substitutes'>;
+
+/** Returns the substitutes of `teamId`, or for null the referees, who belong to neither side. */
+function listAssignedMembers(
+  context: CallerContext,
+  match: DetailRecord,
+  teamId: string | null,
+): MatchMember[] {
+  return match.assignedMembers
+    .filter(member => member.teamId === teamId)
+    .map(member => addPhotoUrl(context, member))
+    .sort(compareByName);
+}
+
+function buildRefereeFields(context: CallerContext, match: DetailRecord): RefereeFields {
+  if (context.caller.memberId === null) return {};
+  const refereeMembers = listAssignedMembers(context, match, null);
+  return {
+    referees: match.refereeNames,
+    refereeMembers,
+    refereeMemberIds: refereeMembers.map(({ id }) => id),
+    refereeCodes: canReadRefereeCodes(context.caller, match) ? match.refereeCodes : undefined,
+  };
+}
+
+function buildSideFields(
+  context: CallerContext,
+  match: DetailRecord,
+  side: ActivitySide,
+): SideFields {
+  if (!canReadPrivateDetails(context.caller, match, side)) return {};
+  const { note, codes } = getSideDetails(match, side.teamId);
+  const substitutes = listAssignedMembers(context, match, side.teamId);
+  return {
+    note: note ?? undefined,
+    codes: codes ?? [],
+    substitutes,
+    substituteIds: substitutes.map(({ id }) => id),
+  };
+}
+
+function findEditablePouleId(
+  caller: Caller,
+  match: DetailRecord,
+  side: ActivitySide,
+): string | undefined {
+  if (match.status !== 'played' || match.isPractice || !canEditSide(caller, side)) return undefined;
+  return getSideDetails(match, side.teamId).pouleId ?? undefined;
+}
+
+/** Returns what the caller may read of `match` and do to it, seen from `side`. */
+export function buildMatchDetail(
+  context: CallerContext,
+  match: DetailRecord,
+  side = selectSide(context.caller, match),
+): MatchDetail {
+  const { club, caller } = context;
+  const canManage = canManageActivity(caller, match);
+  const isCancelled = match.status === 'cancelled';
+  return {
+    ...buildActivityDetail(context, match, side),
+    ...buildRefereeFields(context, match),
+    ...(side && buildSideFields(context, match, side)),
+    tasks: side && listReadableTasks(caller, match, side.teamId),
+    editablePouleId: side && findEditablePouleId(caller, match, side),
+    fixture: buildFixture(club, match),
+    homeTeamId: match.teamId,
+    homeTeamName: match.homeTeamName,
+    opponent: match.opponent ?? '',
+    opponentTeamId: match.opponentTeamId,
+    isHome: match.isHome,
+    isPractice: match.isPractice,
+    sides: match.sides
+      .filter(candidate => canReadPrivateDetails(caller, match, candidate))
+      .map(({ teamId, teamName }) => ({ id: teamId, name: teamName })),
+    canEditSide: side !== undefined && canEditSide(caller, side),
+    canSetReferees: canManage,
+    canSetRefereeCodes: caller.isAdmin,
+    canSetScore: canManage && !isCancelled,
+    canAddTask: side !== undefined && isTeamManager(caller, side.teamId) && !isCancelled,
+  };
+}
+
+export async function getMatchDetail(
+  context: CallerContext,
+  id: string,
+  teamId: string | undefined,
+): Promise<MatchDetail> {
+  const match = await getDetailRecord(context, { itemType: 'match', id });
+  return buildMatchDetail(context, match, selectSide(context.caller, match, teamId));
+}
