@@ -9,6 +9,20 @@ const codegenOptions: Config = {
   includePattern: 'public.*',
   // Matches the type parsers in server/src/db/database.ts.
   typeMapping: { date: 'string', int8: 'number', numeric: 'number' },
+  // PostgreSQL reports every column of a view as nullable.
+  overrides: {
+    columns: {
+      'participations.activity_id': 'string',
+      'participations.is_former': 'boolean',
+      'participations.member_id': 'string',
+      'participations.participant_group': 'ParticipantGroup',
+      'participations.state': 'AttendanceState',
+      'participations.team_id': 'string',
+      'team_audience.member_id': 'string',
+      'team_audience.role': 'TeamRole',
+      'team_audience.team_id': 'string',
+    },
+  },
 };
 
 /** Returns the formatted source of `tableTypesPath` for the migrated database at `databaseUrl`. */
