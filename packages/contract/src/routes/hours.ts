@@ -26,12 +26,14 @@ export const contractBodySchema = z.object({
   /** An uploaded file. Null removes the document. */
   fileId: idSchema.nullable().optional(),
 });
+export type ContractInput = z.output<typeof contractBodySchema>;
 
 export const hourEntryBodySchema = z.object({
   date: dateSchema,
   hours: createHoursSchema(maxHoursPerDay),
   note: allowBlank(createTextSchema(200)).optional(),
 });
+export type HourEntryInput = z.output<typeof hourEntryBodySchema>;
 
 const hoursExportSchema = z.object({
   /** `YYYY-MM` */
@@ -39,6 +41,14 @@ const hoursExportSchema = z.object({
   /** Selects the headers, the delimiter and the decimal mark. Defaults to the admin's language. */
   language: languageSchema.optional(),
 });
+export type HoursExportInput = z.output<typeof hoursExportSchema>;
+
+const signedHoursExportSchema = hoursExportSchema.required().extend({
+  adminId: idSchema,
+  expiresAt: z.coerce.number<number>().int(),
+  signature: z.string().max(100),
+});
+export type SignedHoursExport = z.output<typeof signedHoursExportSchema>;
 
 const contractSchema = z.object({
   id: idSchema,
@@ -190,11 +200,7 @@ export const hoursRoutes = {
     path: '/hours-export/download',
     summary: "Download a month's export from a signed URL",
     access: 'public',
-    query: hoursExportSchema.required().extend({
-      adminId: idSchema,
-      expiresAt: z.coerce.number<number>().int(),
-      signature: z.string().max(100),
-    }),
+    query: signedHoursExportSchema,
     responseMediaType: 'text/csv',
   }),
 };

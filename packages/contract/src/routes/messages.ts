@@ -21,10 +21,12 @@ const messageBodySchema = z.object({
   id: idSchema.optional(),
   body: createTextSchema(maxMessageLength),
 });
+export type MessageInput = z.output<typeof messageBodySchema>;
 
 export const messageReportBodySchema = z.object({
   reason: allowBlank(createTextSchema(500)).optional(),
 });
+export type MessageReportInput = z.output<typeof messageReportBodySchema>;
 
 const messageSchema = z.object({
   id: idSchema,

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { defineRoute } from '../core/defineRoute';
 import { createListSchema } from '../core/fields';
 
-const nationalNewsItemSchema = z.object({
+export const nationalNewsItemSchema = z.object({
   title: z.string(),
   url: z.string(),
   publishedAt: z.string().nullable(),

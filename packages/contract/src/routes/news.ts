@@ -51,6 +51,7 @@ export const newsBodySchema = z.object({
   /** Ignored once `pushSent` is true. */
   sendPush: z.boolean().optional(),
 });
+export type NewsItemInput = z.output<typeof newsBodySchema>;
 
 export const newsRoutes = {
   listNews: defineRoute({

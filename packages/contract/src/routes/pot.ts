@@ -54,6 +54,7 @@ export const potEntryBodySchema = z
     path: ['note'],
     error: 'required',
   });
+export type PotEntryInput = z.output<typeof potEntryBodySchema>;
 
 const potEntrySchema = z.object({
   id: idSchema,

@@ -50,6 +50,7 @@ export const pouleBodySchema = z.object({
   name: nameSchema,
   rankingRule: rankingRuleSchema.optional(),
 });
+export type PouleInput = z.output<typeof pouleBodySchema>;
 
 const matchCountSchema = z.int().min(0).max(maxStandingMatchCount);
 const goalCountSchema = z.int().min(0).max(maxStandingGoalCount);
@@ -73,6 +74,7 @@ export const standingRowBodySchema = z
       context.addIssue({ code: 'custom', path: ['points'], message: `tooLarge:${maxPoints}` });
     }
   });
+export type StandingRowInput = z.output<typeof standingRowBodySchema>;
 
 const standingsBodySchema = z.object({
   items: z

@@ -25,6 +25,7 @@ export const sponsorBodySchema = z.object({
   imageFileId: idSchema,
   linkUrl: webUrlSchema,
 });
+export type SponsorInput = z.output<typeof sponsorBodySchema>;
 
 export const sponsorRoutes = {
   listSponsors: defineRoute({

@@ -1,12 +1,12 @@
 import type { foodRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/legacyContext';
+import type { RouteHandlers } from '../../http/routeHandlers';
 
 export const foodHandlers: RouteHandlers<typeof foodRoutes> = {
-  getFoodOrdering: ({ db, caller }) =>
+  getFoodOrdering: ({ db, club }) =>
     db
       .selectFrom('clubs')
       .select(['foodOrderingUrl as orderingUrl', 'foodVideoId as videoId'])
-      .where('id', '=', caller.club.id)
+      .where('id', '=', club.id)
       .executeTakeFirstOrThrow(),
 };

@@ -1,11 +1,9 @@
-import { sql } from 'kysely';
-
 import type { healthRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/legacyContext';
+import type { RouteHandlers } from '../../http/routeHandlers';
 
 export const healthHandlers: RouteHandlers<typeof healthRoutes> = {
   async getHealth({ db }) {
-    await sql`select 1`.execute(db);
+    await db.selectNoFrom(eb => eb.lit(true).as('isReachable')).execute();
   },
 };

@@ -1,8 +1,9 @@
-import type { Contract } from '@stickside/contract';
+import type { Contract, ContractInput } from '@stickside/contract';
 
+import type { MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import { ApplicationError } from '../../errors';
-import type { MemberContext, RouteContext } from '../../http/legacyContext';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { getContract, lockContract } from './contractQueries';
 
@@ -12,31 +13,39 @@ async function assertNoHours(context: MemberContext, contractId: string): Promis
     throw new ApplicationError('contractHasHours', `contract ${contractId} has hour entries`);
 }
 
-export async function createContract(context: RouteContext<'createContract'>): Promise<Contract> {
-  const { db, caller, body } = context;
-  await assertUsableFile(context, body.fileId, 'contract');
-  const values = { ...body, clubId: caller.club.id };
+export async function createContract(
+  context: MemberContext,
+  input: ContractInput & { id?: string },
+): Promise<Contract> {
+  const { db, club } = context;
+  await assertUsableFile(context, input.fileId, 'contract');
+  const values = { ...input, clubId: club.id };
   const { id } = await insertIdempotently(db, 'contracts', values, ['memberId']);
   return getContract(context, id);
 }
 
-export async function updateContract(context: RouteContext<'updateContract'>): Promise<Contract> {
-  const { db, params, body } = context;
-  const contract = await lockContract(context, params.id);
-  const { memberId = contract.memberId } = body;
-  if (memberId !== contract.memberId) await assertNoHours(context, params.id);
-  await assertUsableFile(context, body.fileId, 'contract');
-  await db
+export async function updateContract(
+  context: MemberContext<Transaction>,
+  contractId: string,
+  changes: Partial<ContractInput>,
+): Promise<Contract> {
+  const contract = await lockContract(context, contractId);
+  const { memberId = contract.memberId } = changes;
+  if (memberId !== contract.memberId) await assertNoHours(context, contractId);
+  await assertUsableFile(context, changes.fileId, 'contract');
+  await context.db
     .updateTable('contracts')
-    .set({ ...body, memberId })
-    .where('id', '=', params.id)
+    .set({ ...changes, memberId })
+    .where('id', '=', contractId)
     .execute();
-  return getContract(context, params.id);
+  return getContract(context, contractId);
 }
 
-export async function deleteContract(context: RouteContext<'deleteContract'>): Promise<void> {
-  const { db, params } = context;
-  await lockContract(context, params.id);
-  await assertNoHours(context, params.id);
-  await db.deleteFrom('contracts').where('id', '=', params.id).execute();
+export async function deleteContract(
+  context: MemberContext<Transaction>,
+  contractId: string,
+): Promise<void> {
+  await lockContract(context, contractId);
+  await assertNoHours(context, contractId);
+  await context.db.deleteFrom('contracts').where('id', '=', contractId).execute();
 }

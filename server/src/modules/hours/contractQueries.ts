@@ -1,48 +1,73 @@
+import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
+
 import { compareNames, type Contract } from '@stickside/contract';
 
-import { definePreparedQuery } from '../../db/database';
-import { requireFound } from '../../errors';
-import type { MemberContext } from '../../http/legacyContext';
+import type { Caller } from '../../access/caller';
+import type { CallerContext, ClubContext, MemberContext } from '../../context';
+import type { QueryRow, Transaction } from '../../db/database';
+import { assertAllowed, requireFound } from '../../errors';
 import { getWeekStartDate } from '../../localDates';
-import { buildFileLink, type FileRow } from '../files/buildFileLink';
-import { canLogHours } from './permissions';
+import { buildFileLink } from '../files/buildFileLink';
 
-type ContractRow = Omit<Contract, 'fileUrl' | 'document' | 'canLogHours'> & {
-  file: FileRow | null;
-};
+/** Whether `contract` is the caller's. An admin can only read the hours of another member. */
+export function canLogHours(caller: Caller, contract: { memberId: string }): boolean {
+  return contract.memberId === caller.memberId;
+}
 
-const selectContracts = definePreparedQuery<
-  [clubId: string, weekStartDate: string, contractId?: string, memberId?: string],
-  ContractRow
->(
-  'selectContracts',
-  `select
-    contracts.id, member_id as "memberId", members.name as "memberName", title,
-    hours_per_week as "hoursPerWeek",
-    (select json_build_object('id', id, 'name', name, 'mediaType', media_type, 'isPublic', is_public)
-      from files where id = contracts.file_id) as file,
-    (select coalesce(sum(hours), 0) from hour_entries
-      where contract_id = contracts.id and date between $2::date and $2::date + 6) as "currentWeekHours",
-    exists (select from hour_entries where contract_id = contracts.id) as "hasHours"
-  from contracts join members on members.id = member_id
-  where contracts.club_id = $1
-    and ($3::uuid is null or contracts.id = $3) and ($4::uuid is null or member_id = $4)`,
-);
-
-/** Returns the club's contracts that match `filter`, by member name and title. */
-export async function loadContracts(
-  context: MemberContext,
-  filter: { id?: string; memberId?: string },
-): Promise<Contract[]> {
-  const { db, caller, now } = context;
-  const weekStartDate = getWeekStartDate(now, caller.club.timeZone);
-  const rows = await selectContracts(db, caller.club.id, weekStartDate, filter.id, filter.memberId);
-  return rows
-    .map(row => {
-      const document = row.file && buildFileLink(context, row.file);
-      const fileUrl = document?.url ?? null;
-      return { ...row, document, fileUrl, canLogHours: canLogHours(caller, row) };
+function selectContracts({ db, club, now }: ClubContext) {
+  const weekStartDate = getWeekStartDate(now, club.timeZone);
+  return db
+    .selectFrom('contracts')
+    .innerJoin('members', 'members.id', 'contracts.memberId')
+    .select(['contracts.id', 'memberId', 'members.name as memberName', 'title', 'hoursPerWeek'])
+    .select(eb => {
+      const entries = eb.selectFrom('hourEntries').whereRef('contractId', '=', 'contracts.id');
+      return [
+        jsonObjectFrom(
+          eb
+            .selectFrom('files')
+            .select(['files.id', 'files.name', 'files.mediaType', 'files.isPublic'])
+            .whereRef('files.id', '=', 'contracts.fileId'),
+        ).as('file'),
+        entries
+          .select(({ fn }) => fn.sum<number | null>('hours').as('totalHours'))
+          .where('date', '>=', weekStartDate)
+          .where('date', '<', sql<string>`${weekStartDate}::date + 7`)
+          .as('currentWeekHours'),
+        eb.exists(entries.select('hourEntries.id')).as('hasHours'),
+      ];
     })
+    .where('contracts.clubId', '=', club.id);
+}
+
+function buildContract(
+  context: CallerContext,
+  { file, ...row }: QueryRow<typeof selectContracts>,
+): Contract {
+  const document = file && buildFileLink(context, file);
+  return {
+    ...row,
+    document,
+    fileUrl: document?.url ?? null,
+    currentWeekHours: row.currentWeekHours ?? 0,
+    hasHours: Boolean(row.hasHours),
+    canLogHours: canLogHours(context.caller, row),
+  };
+}
+
+/** Returns the contracts in `scope`, by member name and title. */
+export async function listContracts(
+  context: MemberContext,
+  scope: 'own' | 'club' = context.caller.isAdmin ? 'club' : 'own',
+): Promise<Contract[]> {
+  const { club, caller } = context;
+  assertAllowed(scope === 'own' || caller.isAdmin, `list the contracts of club ${club.id}`);
+  const rows = await selectContracts(context)
+    .$if(scope === 'own', contracts => contracts.where('memberId', '=', caller.memberId))
+    .execute();
+  return rows
+    .map(row => buildContract(context, row))
     .sort(
       (first, second) =>
         compareNames(first.memberName, second.memberName) ||
@@ -50,21 +75,23 @@ export async function loadContracts(
     );
 }
 
-export async function getContract(context: MemberContext, id: string): Promise<Contract> {
-  const [contract] = await loadContracts(context, { id });
-  return requireFound(contract, `contract ${id}`);
+export async function getContract(context: CallerContext, contractId: string): Promise<Contract> {
+  const row = await selectContracts(context)
+    .where('contracts.id', '=', contractId)
+    .executeTakeFirst();
+  return buildContract(context, requireFound(row, `contract ${contractId}`));
 }
 
-/** Returns the contract's member, who cannot change until the transaction ends. */
+/** Locks a contract of the club and returns its `memberId`, or throws `notFound`. */
 export async function lockContract(
-  { db, caller }: MemberContext,
-  id: string,
+  { db, club }: ClubContext<Transaction>,
+  contractId: string,
 ): Promise<{ memberId: string }> {
   const contract = await db
     .selectFrom('contracts')
     .select('memberId')
-    .where(eb => eb.and({ clubId: caller.club.id, id }))
+    .where(eb => eb.and({ clubId: club.id, id: contractId }))
     .forNoKeyUpdate()
     .executeTakeFirst();
-  return requireFound(contract, `contract ${id}`);
+  return requireFound(contract, `contract ${contractId}`);
 }

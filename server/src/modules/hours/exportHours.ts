@@ -1,15 +1,17 @@
 import { sql } from 'kysely';
 
-import { compareNames, type Language } from '@stickside/contract';
+import { compareNames, type HoursExportInput } from '@stickside/contract';
 
-import type { MemberContext, PublicContext } from '../../http/legacyContext';
+import type { MemberContext } from '../../context';
+import type { Database } from '../../db/database';
 import { getCallerLanguage } from '../directory/memberQueries';
 import { formatHoursCsv } from './formatHoursCsv';
 
-export interface ExportOptions {
-  /** `YYYY-MM` */
-  month: string;
-  language: Language;
+export type ExportOptions = Required<HoursExportInput>;
+
+export interface HoursExport {
+  fileName: string;
+  content: string;
 }
 
 const fileNamePrefixes = { nl: 'uren', en: 'hours' };
@@ -17,31 +19,31 @@ const fileNamePrefixes = { nl: 'uren', en: 'hours' };
 /** Defaults `language` to the caller's. */
 export async function resolveExportOptions(
   context: MemberContext,
-  { month, language }: { month: string; language?: Language },
+  { month, language }: HoursExportInput,
 ): Promise<ExportOptions> {
   return { month, language: language ?? (await getCallerLanguage(context)) };
 }
 
-/** Returns the month's entries as CSV, by member and date, and sets the download's headers. */
+/** Returns the entries of `month` as CSV, by member and date. */
 export async function exportHours(
-  { db, reply }: PublicContext,
+  db: Database,
   clubId: string,
   { month, language }: ExportOptions,
-): Promise<string> {
+): Promise<HoursExport> {
+  const firstDate = `${month}-01`;
   const rows = await db
     .selectFrom('hourEntries')
     .innerJoin('contracts', 'contracts.id', 'contractId')
     .innerJoin('members', 'members.id', 'memberId')
     .select(['date', 'members.name as memberName', 'memberNumber', 'title', 'hours', 'note'])
     .where('contracts.clubId', '=', clubId)
-    .where(sql`to_char(date, 'YYYY-MM')`, '=', month)
+    .where('date', '>=', firstDate)
+    .where('date', '<', sql<string>`${firstDate}::date + interval '1 month'`)
     .orderBy('memberId')
     .orderBy('date')
     .orderBy('sequenceNumber')
     .execute();
   rows.sort((first, second) => compareNames(first.memberName, second.memberName));
   const fileName = `${fileNamePrefixes[language]}-${month}.csv`;
-  reply.type('text/csv; charset=utf-8');
-  reply.header('content-disposition', `attachment; filename="${fileName}"`);
-  return formatHoursCsv(rows, language);
+  return { fileName, content: await formatHoursCsv(rows, language) };
 }

@@ -1,9 +1,21 @@
-import { buildRequestPath, hoursRoutes, type RouteOutput } from '@stickside/contract';
+import {
+  buildRequestPath,
+  hoursRoutes,
+  type HoursExportInput,
+  type RouteOutput,
+  type SignedHoursExport,
+} from '@stickside/contract';
 
-import { isValidSignature, signResource } from '../../access/urlSignatures';
+import { isValidSignature, signResource, type SigningContext } from '../../access/urlSignatures';
+import type { MemberContext } from '../../context';
+import type { Database } from '../../db/database';
 import { ApplicationError, assertAllowed } from '../../errors';
-import type { RouteContext } from '../../http/legacyContext';
-import { exportHours, resolveExportOptions, type ExportOptions } from './exportHours';
+import {
+  exportHours,
+  resolveExportOptions,
+  type ExportOptions,
+  type HoursExport,
+} from './exportHours';
 
 const linkLifetimeMs = 5 * 60 * 1000;
 
@@ -12,10 +24,11 @@ function getResourceId({ adminId, month, language }: ExportOptions & { adminId: 
 }
 
 export async function createHoursExportLink(
-  context: RouteContext<'createHoursExportLink'>,
+  context: MemberContext,
+  input: HoursExportInput,
 ): Promise<RouteOutput<'createHoursExportLink'>> {
-  const { caller, now, body } = context;
-  const claims = { ...(await resolveExportOptions(context, body)), adminId: caller.memberId };
+  const { caller, now } = context;
+  const claims = { ...(await resolveExportOptions(context, input)), adminId: caller.memberId };
   const expiresAtMs = now.getTime() + linkLifetimeMs;
   const query = { ...claims, ...signResource(context, getResourceId(claims), expiresAtMs) };
   return {
@@ -24,24 +37,25 @@ export async function createHoursExportLink(
   };
 }
 
-/** The request has no session, so this checks the admin and the module flag itself. */
-export async function downloadHoursExport(
-  context: RouteContext<'downloadHoursExport'>,
-): Promise<string> {
-  const { db, query } = context;
+/** Checks the signature of `link`, the rights of its `adminId` and `hasHoursModule`, without a session. */
+export async function exportHoursByLink(
+  context: SigningContext & { db: Database },
+  link: SignedHoursExport,
+): Promise<HoursExport> {
+  const { db } = context;
   assertAllowed(
-    isValidSignature(context, getResourceId(query), query),
-    'use an expired or altered export URL',
+    isValidSignature(context, getResourceId(link), link),
+    `export month ${link.month} with an expired or invalid signature`,
   );
   const club = await db
     .selectFrom('members')
     .innerJoin('clubs', 'clubs.id', 'clubId')
     .select(['clubs.id', 'hasHoursModule'])
-    .where(eb => eb.and({ 'members.id': query.adminId, isAdmin: true, status: 'active' }))
+    .where(eb => eb.and({ 'members.id': link.adminId, isAdmin: true, status: 'active' }))
     .executeTakeFirst();
-  assertAllowed(club !== undefined, `export hours as the former admin ${query.adminId}`);
+  assertAllowed(club !== undefined, `export hours as the former admin ${link.adminId}`);
   if (!club.hasHoursModule) {
-    throw new ApplicationError('moduleDisabled', 'The hours module is switched off');
+    throw new ApplicationError('moduleDisabled', `module hours is disabled in club ${club.id}`);
   }
-  return exportHours(context, club.id, query);
+  return exportHours(db, club.id, link);
 }

@@ -1,42 +1,44 @@
+import type { FastifyReply } from 'fastify';
+
 import type { hoursRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import { assertAllowed } from '../../errors';
-import type { RouteHandlers } from '../../http/legacyContext';
+import type { RouteHandlers } from '../../http/routeHandlers';
 import { createContract, deleteContract, updateContract } from './contractChanges';
-import { getContract, loadContracts } from './contractQueries';
-import { loadContractWeeks } from './contractWeeks';
-import { exportHours, resolveExportOptions } from './exportHours';
-import { createHoursExportLink, downloadHoursExport } from './exportLinks';
+import { getContractDetail } from './contractDetail';
+import { listContracts } from './contractQueries';
+import { exportHours, resolveExportOptions, type HoursExport } from './exportHours';
+import { createHoursExportLink, exportHoursByLink } from './exportLinks';
 import { createHourEntry, deleteHourEntry, updateHourEntry } from './hourEntries';
-import { canReadContract } from './permissions';
+
+/** Sets the headers of a CSV download, and returns its `content`. */
+function prepareDownload(reply: FastifyReply, { fileName, content }: HoursExport): string {
+  reply.type('text/csv; charset=utf-8');
+  reply.header('content-disposition', `attachment; filename="${fileName}"`);
+  return content;
+}
 
 export const hoursHandlers: RouteHandlers<typeof hoursRoutes> = {
-  createContract,
-  updateContract: context => runInTransaction(context, updateContract),
-  deleteContract: context => runInTransaction(context, deleteContract),
-  createHourEntry,
-  updateHourEntry,
-  deleteHourEntry,
-  createHoursExportLink,
-  downloadHoursExport,
+  listContracts: async (context, { query }) => ({
+    items: await listContracts(context, query.scope),
+  }),
+  getContract: (context, { params, query }) => getContractDetail(context, params.id, query.cursor),
+  createContract: (context, { body }) => createContract(context, body),
+  updateContract: (context, { params, body }) =>
+    runInTransaction(context, transaction => updateContract(transaction, params.id, body)),
+  deleteContract: (context, { params }) =>
+    runInTransaction(context, transaction => deleteContract(transaction, params.id)),
+  createHourEntry: (context, { params, body }) =>
+    runInTransaction(context, transaction => createHourEntry(transaction, params.id, body)),
+  updateHourEntry: (context, { params, body }) =>
+    runInTransaction(context, transaction => updateHourEntry(transaction, params.id, body)),
+  deleteHourEntry: (context, { params }) => deleteHourEntry(context, params.id),
+  createHoursExportLink: (context, { body }) => createHoursExportLink(context, body),
+  downloadHoursExport: async (context, { query, reply }) =>
+    prepareDownload(reply, await exportHoursByLink(context, query)),
 
-  async listContracts(context) {
-    const { isAdmin, memberId } = context.caller;
-    const { scope = isAdmin ? 'club' : 'own' } = context.query;
-    assertAllowed(scope === 'own' || isAdmin, "list the club's contracts");
-    return { items: await loadContracts(context, scope === 'own' ? { memberId } : {}) };
-  },
-
-  async getContract(context) {
-    const contract = await getContract(context, context.params.id);
-    assertAllowed(canReadContract(context.caller, contract), `read contract ${contract.id}`);
-    const page = await loadContractWeeks(context, contract.id, context.query.cursor);
-    return { ...contract, ...page };
-  },
-
-  async exportHours(context) {
-    const options = await resolveExportOptions(context, context.query);
-    return exportHours(context, context.caller.club.id, options);
+  async exportHours(context, { query, reply }) {
+    const options = await resolveExportOptions(context, query);
+    return prepareDownload(reply, await exportHours(context.db, context.club.id, options));
   },
 };

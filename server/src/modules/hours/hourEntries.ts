@@ -1,60 +1,89 @@
-import type { HourEntry } from '@stickside/contract';
+import { maxHoursPerDay, type HourEntry, type HourEntryInput } from '@stickside/contract';
 
+import type { MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
-import { assertAllowed, requireFound } from '../../errors';
-import type { MemberContext, RouteContext } from '../../http/legacyContext';
-import { lockContract } from './contractQueries';
-import { saveWithinDayLimits } from './dayLimits';
-import { canLogHours } from './permissions';
+import { ApplicationError, assertAllowed, createFieldError, requireFound } from '../../errors';
+import { lockMember } from '../directory/memberQueries';
+import { canLogHours, lockContract } from './contractQueries';
 
-async function getHourEntry({ db, caller }: MemberContext, id: string): Promise<HourEntry> {
-  const entry = await db
+/** Bounds a week's size, since entries of 0 hours never reach `maxHoursPerDay`. */
+const maxEntriesPerDay = 50;
+
+/** Checks `date` over all the caller's contracts. `lockMember` serialises concurrent saves. */
+async function assertWithinDayLimits(
+  { db, caller }: MemberContext<Transaction>,
+  date: string,
+): Promise<void> {
+  const { totalHours, entryCount } = await db
     .selectFrom('hourEntries')
-    .selectAll()
-    .where(eb => eb.and({ clubId: caller.club.id, id }))
+    .innerJoin('contracts', 'contracts.id', 'contractId')
+    .select(({ fn }) => [
+      fn.sum<number>('hours').as('totalHours'),
+      fn.countAll<number>().as('entryCount'),
+    ])
+    .where(eb => eb.and({ memberId: caller.memberId, date }))
+    .executeTakeFirstOrThrow();
+  if (totalHours > maxHoursPerDay) {
+    throw new ApplicationError(
+      'dayHoursExceeded',
+      `date ${date} would total ${totalHours} hours; the limit is ${maxHoursPerDay}`,
+      { limit: maxHoursPerDay },
+    );
+  }
+  if (entryCount > maxEntriesPerDay) throw createFieldError('date', `tooMany:${maxEntriesPerDay}`);
+}
+
+/** Returns an entry of the club, and throws `forbidden` unless its contract is the caller's. */
+async function getOwnHourEntry(
+  { db, club, caller }: MemberContext,
+  entryId: string,
+): Promise<HourEntry> {
+  const row = await db
+    .selectFrom('hourEntries')
+    .innerJoin('contracts', 'contracts.id', 'hourEntries.contractId')
+    .select(['hourEntries.id', 'contractId', 'date', 'hours', 'note', 'memberId'])
+    .where('hourEntries.clubId', '=', club.id)
+    .where('hourEntries.id', '=', entryId)
     .executeTakeFirst();
-  return requireFound(entry, `hour entry ${id}`);
-}
-
-async function authorizeHourChange(context: MemberContext, contractId: string): Promise<void> {
-  const contract = await lockContract(context, contractId);
-  assertAllowed(canLogHours(context.caller, contract), `change hours of contract ${contractId}`);
-}
-
-async function getOwnHourEntry(context: MemberContext, id: string): Promise<HourEntry> {
-  const entry = await getHourEntry(context, id);
-  await authorizeHourChange(context, entry.contractId);
+  const entry = requireFound(row, `hour entry ${entryId}`);
+  assertAllowed(canLogHours(caller, entry), `change hour entry ${entryId}`);
   return entry;
 }
 
-export function createHourEntry(
-  requestContext: RouteContext<'createHourEntry'>,
+export async function createHourEntry(
+  context: MemberContext<Transaction>,
+  contractId: string,
+  input: HourEntryInput & { id?: string },
 ): Promise<HourEntry> {
-  const { caller, params, body } = requestContext;
-  const values = { ...body, clubId: caller.club.id, contractId: params.id };
-  return saveWithinDayLimits(requestContext, async context => {
-    await authorizeHourChange(context, params.id);
-    const { id } = await insertIdempotently(context.db, 'hourEntries', values, ['contractId']);
-    return getHourEntry(context, id);
-  });
+  const { db, club, caller } = context;
+  await lockMember(context, caller.memberId);
+  const contract = await lockContract(context, contractId);
+  assertAllowed(canLogHours(caller, contract), `log hours on contract ${contractId}`);
+  const values = { ...input, clubId: club.id, contractId };
+  const { id } = await insertIdempotently(db, 'hourEntries', values, ['contractId']);
+  const entry = await getOwnHourEntry(context, id);
+  await assertWithinDayLimits(context, entry.date);
+  return entry;
 }
 
-export function updateHourEntry(
-  requestContext: RouteContext<'updateHourEntry'>,
+export async function updateHourEntry(
+  context: MemberContext<Transaction>,
+  entryId: string,
+  changes: Partial<HourEntryInput>,
 ): Promise<HourEntry> {
-  const { params, body } = requestContext;
-  return saveWithinDayLimits(requestContext, async context => {
-    const entry = { ...(await getOwnHourEntry(context, params.id)), ...body };
-    await context.db
-      .updateTable('hourEntries')
-      .set({ date: entry.date, hours: entry.hours, note: entry.note })
-      .where('id', '=', entry.id)
-      .execute();
-    return entry;
-  });
+  await lockMember(context, context.caller.memberId);
+  const entry = { ...(await getOwnHourEntry(context, entryId)), ...changes };
+  await context.db
+    .updateTable('hourEntries')
+    .set({ date: entry.date, hours: entry.hours, note: entry.note })
+    .where('id', '=', entryId)
+    .execute();
+  await assertWithinDayLimits(context, entry.date);
+  return entry;
 }
 
-export async function deleteHourEntry(context: RouteContext<'deleteHourEntry'>): Promise<void> {
-  const entry = await getOwnHourEntry(context, context.params.id);
+export async function deleteHourEntry(context: MemberContext, entryId: string): Promise<void> {
+  const entry = await getOwnHourEntry(context, entryId);
   await context.db.deleteFrom('hourEntries').where('id', '=', entry.id).execute();
 }

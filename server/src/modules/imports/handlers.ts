@@ -1,7 +1,7 @@
 import type { importRoutes } from '@stickside/contract';
 
 import type { RouteHandlers } from '../../http/legacyContext';
-import { assertCanEditStandings } from '../poules/permissions';
+import { assertCanEditStandings } from '../poules/standings';
 import { getPoule } from '../poules/pouleQueries';
 import { matchFormat } from './matches/matchFormat';
 import { planMatchImport } from './matches/planMatchImport';

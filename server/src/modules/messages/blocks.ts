@@ -1,13 +1,11 @@
 import { compareByName, type MemberSummary } from '@stickside/contract';
 
 import { addPhotoUrl } from '../../access/fileUrls';
-import type { MemberContext, RouteContext } from '../../http/legacyContext';
+import type { MemberContext } from '../../context';
 import { assertClubMember } from '../directory/memberQueries';
 import { assertOtherMember } from './permissions';
 
-export async function listBlockedMembers(
-  context: MemberContext,
-): Promise<{ items: MemberSummary[] }> {
+export async function listBlockedMembers(context: MemberContext): Promise<MemberSummary[]> {
   const rows = await context.db
     .selectFrom('memberBlocks')
     .innerJoin('members', 'members.id', 'blockedId')
@@ -15,29 +13,27 @@ export async function listBlockedMembers(
     .where('blockerId', '=', context.caller.memberId)
     .where('status', '<>', 'deleted')
     .execute();
-  const items = rows.map(row => addPhotoUrl(context, row)).sort(compareByName);
-  return { items };
+  return rows.map(row => addPhotoUrl(context, row)).sort(compareByName);
 }
 
-/** The foreign key turns a member of another club into 404. */
-export async function blockMember({
-  db,
-  caller,
-  params,
-}: RouteContext<'blockMember'>): Promise<void> {
-  assertOtherMember(caller, params.id);
+/** A `memberId` of another club violates the foreign key, which is reported as `notFound`. */
+export async function blockMember(
+  { db, club, caller }: MemberContext,
+  memberId: string,
+): Promise<void> {
+  assertOtherMember(caller, memberId);
   await db
     .insertInto('memberBlocks')
-    .values({ clubId: caller.club.id, blockerId: caller.memberId, blockedId: params.id })
+    .values({ clubId: club.id, blockerId: caller.memberId, blockedId: memberId })
     .onConflict(conflict => conflict.doNothing())
     .execute();
 }
 
-export async function unblockMember(context: RouteContext<'unblockMember'>): Promise<void> {
-  const { db, caller, params } = context;
-  await assertClubMember(context, params.id);
+export async function unblockMember(context: MemberContext, memberId: string): Promise<void> {
+  const { db, caller } = context;
+  await assertClubMember(context, memberId);
   await db
     .deleteFrom('memberBlocks')
-    .where(eb => eb.and({ blockerId: caller.memberId, blockedId: params.id }))
+    .where(eb => eb.and({ blockerId: caller.memberId, blockedId: memberId }))
     .execute();
 }

@@ -1,71 +1,95 @@
-import { compareNames, type RouteOutput, type TeamReference } from '@stickside/contract';
+import { sql } from 'kysely';
+import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
-import { definePreparedQuery } from '../../db/database';
-import type { MemberContext, RouteContext } from '../../http/legacyContext';
+import { compareNames, type Conversation, type RouteOutput } from '@stickside/contract';
+
+import type { MemberContext } from '../../context';
+import type { QueryRow } from '../../db/database';
+import { matchAnyRow } from '../../db/expressions';
 import { getAudienceTeam } from '../directory/teamQueries';
 import {
   buildMessage,
   getMessage,
-  isUnblockedSql,
-  messagesSql,
-  newestFirstSql,
-  type MessageRow,
+  selectBlockedMemberIds,
+  selectVisibleMessages,
 } from './messageQueries';
 
-/** The message columns are those of the last message, and null in an empty conversation. */
-type ConversationRow = { team: TeamReference; unreadCount: number } & (
-  MessageRow | Record<keyof MessageRow, null>
-);
+function selectConversations(context: MemberContext) {
+  const { db, club, caller } = context;
+  const teamIds = db
+    .selectFrom('teamAudience')
+    .select('teamId')
+    .where('memberId', '=', caller.memberId);
+  return db
+    .selectFrom('teams')
+    .leftJoin('conversationReads as reads', join =>
+      join.onRef('reads.teamId', '=', 'teams.id').on('reads.memberId', '=', caller.memberId),
+    )
+    .select(eb => [
+      'teams.id',
+      'teams.name',
+      jsonObjectFrom(
+        selectVisibleMessages(context)
+          .where('messages.teamId', '=', eb.ref('teams.id'))
+          .where('isDeleted', 'is', false)
+          .limit(sql.lit(1)),
+      ).as('lastMessage'),
+      eb
+        .selectFrom('messages')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('messages.teamId', '=', 'teams.id')
+        .where('createdAt', '>', eb.fn.coalesce('reads.readUntil', sql<Date>`'-infinity'`))
+        .where('isDeleted', 'is', false)
+        .where('authorId', '<>', caller.memberId)
+        .where('authorId', 'not in', selectBlockedMemberIds(context))
+        .$asScalar()
+        .as('unreadCount'),
+    ])
+    .where('teams.clubId', '=', club.id)
+    .where('isArchived', '=', false)
+    .where('teams.id', '=', matchAnyRow(teamIds));
+}
 
-const selectConversations = definePreparedQuery<
-  [clubId: string, memberId: string],
-  ConversationRow
->(
-  'selectConversations',
-  `select
-    json_build_object('id', teams.id, 'name', teams.name) as team,
-    last_message.*,
-    (select count(*) from messages
-      where team_id = teams.id and created_at > coalesce(reads.read_until, '-infinity')
-        and author_id <> $2 and not is_deleted and ${isUnblockedSql}) as "unreadCount"
-  from teams
-  left join conversation_reads reads on reads.member_id = $2 and reads.team_id = teams.id
-  left join lateral (
-    ${messagesSql} and team_id = teams.id and not is_deleted and ${isUnblockedSql}
-    ${newestFirstSql} limit 1
-  ) last_message on true
-  where teams.club_id = $1 and not is_archived
-    and teams.id = any(array(select team_id from team_audience where member_id = $2))`,
-);
+function buildConversation(
+  context: MemberContext,
+  { id, name, lastMessage, unreadCount }: QueryRow<typeof selectConversations>,
+): Conversation {
+  return {
+    team: { id, name },
+    lastMessage:
+      lastMessage &&
+      buildMessage(context, { ...lastMessage, createdAt: new Date(lastMessage.createdAt) }),
+    unreadCount,
+  };
+}
 
-function compareConversations(first: ConversationRow, second: ConversationRow): number {
-  const ageDifferenceMs = (second.createdAt?.getTime() ?? 0) - (first.createdAt?.getTime() ?? 0);
+function getLastMessageTimeMs({ lastMessage }: Conversation): number {
+  return lastMessage ? Date.parse(lastMessage.createdAt) : 0;
+}
+
+function compareConversations(first: Conversation, second: Conversation): number {
+  const ageDifferenceMs = getLastMessageTimeMs(second) - getLastMessageTimeMs(first);
   return ageDifferenceMs || compareNames(first.team.name, second.team.name);
 }
 
 export async function listConversations(
   context: MemberContext,
 ): Promise<RouteOutput<'listConversations'>> {
-  const { db, caller } = context;
-  const rows = await selectConversations(db, caller.club.id, caller.memberId);
+  const rows = await selectConversations(context).execute();
   return {
-    items: rows.sort(compareConversations).map(row => ({
-      team: row.team,
-      lastMessage: row.id === null ? null : buildMessage(context, row),
-      unreadCount: row.unreadCount,
-    })),
+    items: rows.map(row => buildConversation(context, row)).sort(compareConversations),
     totalUnreadCount: rows.reduce((totalCount, row) => totalCount + row.unreadCount, 0),
   };
 }
 
-/** The read marker only moves forward, so a delayed request cannot make messages unread. */
-export async function markMessagesRead(context: RouteContext<'markMessagesRead'>): Promise<void> {
-  const { db, caller, params } = context;
-  const { teamId, createdAt: readUntil } = await getMessage(context, params.id);
+/** `readUntil` only increases, so a delayed request cannot make messages unread. */
+export async function markMessagesRead(context: MemberContext, messageId: string): Promise<void> {
+  const { db, club, caller } = context;
+  const { teamId, createdAt: readUntil } = await getMessage(context, messageId);
   await getAudienceTeam(context, teamId);
   await db
     .insertInto('conversationReads')
-    .values({ clubId: caller.club.id, memberId: caller.memberId, teamId, readUntil })
+    .values({ clubId: club.id, memberId: caller.memberId, teamId, readUntil })
     .onConflict(conflict =>
       conflict
         .columns(['memberId', 'teamId'])

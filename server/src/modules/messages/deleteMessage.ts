@@ -1,12 +1,16 @@
+import type { MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { assertAllowed } from '../../errors';
-import type { RouteContext } from '../../http/legacyContext';
 import { getMessage } from './messageQueries';
 import { canDeleteMessage } from './permissions';
 import { closeReports } from './reports';
 
-export async function deleteMessage(context: RouteContext<'deleteMessage'>): Promise<void> {
-  const { db, caller, params } = context;
-  const message = await getMessage(context, params.id);
+export async function deleteMessage(
+  context: MemberContext<Transaction>,
+  messageId: string,
+): Promise<void> {
+  const { db, caller } = context;
+  const message = await getMessage(context, messageId);
   const closedReportCount = caller.isAdmin ? await closeReports(context, message.id) : 0;
   const isAdminRetry = caller.isAdmin && message.isDeleted;
   assertAllowed(

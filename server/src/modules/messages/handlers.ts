@@ -2,34 +2,27 @@ import type { messageRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
 import { parseCursor } from '../../db/paging';
-import type { RouteHandlers } from '../../http/legacyContext';
-import { getAudienceTeam } from '../directory/teamQueries';
+import type { RouteHandlers } from '../../http/routeHandlers';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks';
 import { listConversations, markMessagesRead } from './conversations';
 import { deleteMessage } from './deleteMessage';
-import { getMessage, loadMessagePage } from './messageQueries';
-import { closeReports, listReportedMessages, reportMessage } from './reports';
+import { listMessages } from './messageQueries';
+import { dismissMessageReports, listReportedMessages, reportMessage } from './reports';
 import { sendMessage } from './sendMessage';
 
 export const messageHandlers: RouteHandlers<typeof messageRoutes> = {
   listConversations,
-  sendMessage: context => runInTransaction(context, sendMessage),
-  markMessagesRead,
-  deleteMessage: context => runInTransaction(context, deleteMessage),
-  reportMessage,
-  listReportedMessages,
-  listBlockedMembers,
-  blockMember,
-  unblockMember,
-
-  async listMessages(context) {
-    const team = await getAudienceTeam(context, context.params.id);
-    const page = await loadMessagePage(context, team.id, parseCursor(context.query.cursor));
-    return { ...page, team };
-  },
-
-  async dismissMessageReports(context) {
-    const message = await getMessage(context, context.params.id);
-    await closeReports(context, message.id);
-  },
+  listMessages: (context, { params, query }) =>
+    listMessages(context, params.id, parseCursor(query.cursor)),
+  sendMessage: (context, { params, body }) =>
+    runInTransaction(context, transaction => sendMessage(transaction, params.id, body)),
+  markMessagesRead: (context, { params }) => markMessagesRead(context, params.id),
+  deleteMessage: (context, { params }) =>
+    runInTransaction(context, transaction => deleteMessage(transaction, params.id)),
+  reportMessage: (context, { params, body }) => reportMessage(context, params.id, body),
+  listReportedMessages: async context => ({ items: await listReportedMessages(context) }),
+  dismissMessageReports: (context, { params }) => dismissMessageReports(context, params.id),
+  listBlockedMembers: async context => ({ items: await listBlockedMembers(context) }),
+  blockMember: (context, { params }) => blockMember(context, params.id),
+  unblockMember: (context, { params }) => unblockMember(context, params.id),
 };

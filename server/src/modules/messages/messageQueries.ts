@@ -1,54 +1,39 @@
-import type { Message } from '@stickside/contract';
+import { sql } from 'kysely';
+
+import type { Message, RouteOutput } from '@stickside/contract';
 
 import { getMemberPhotoUrl } from '../../access/fileUrls';
-import { definePreparedQuery } from '../../db/database';
+import type { ClubContext, MemberContext } from '../../context';
+import type { QueryRow } from '../../db/database';
 import { slicePage, type PageCursor } from '../../db/paging';
 import { requireFound } from '../../errors';
-import type { MemberContext } from '../../http/legacyContext';
+import { getAudienceTeam } from '../directory/teamQueries';
 import { canDeleteMessage } from './permissions';
 
 const pageSize = 40;
 
-export interface MessageRow {
-  id: string;
-  teamId: string;
-  authorId: string;
-  authorName: string;
-  authorPhotoFileId: string | null;
-  body: string;
-  createdAt: Date;
-  isDeleted: boolean;
+function selectMessages({ db, club }: ClubContext) {
+  return db
+    .selectFrom('messages')
+    .innerJoin('members as authors', 'authors.id', 'messages.authorId')
+    .select(['messages.id', 'messages.teamId', 'body', 'createdAt', 'isDeleted', 'authorId'])
+    .select(['authors.name as authorName', 'authors.photoFileId as authorPhotoFileId'])
+    .where('messages.clubId', '=', club.id);
 }
 
-/** Selects the `MessageRow`s of the club `$1`. */
-export const messagesSql = `
-  select
-    messages.id, team_id as "teamId", body, messages.created_at as "createdAt",
-    is_deleted as "isDeleted", author_id as "authorId", authors.name as "authorName",
-    authors.photo_file_id as "authorPhotoFileId"
-  from messages join members authors on authors.id = author_id
-  where messages.club_id = $1`;
+export type MessageRow = QueryRow<typeof selectMessages>;
 
-/** Holds for a message whose author the member `$2` has not blocked. */
-export const isUnblockedSql =
-  'author_id not in (select blocked_id from member_blocks where blocker_id = $2)';
+export function selectBlockedMemberIds({ db, caller }: MemberContext) {
+  return db.selectFrom('memberBlocks').select('blockedId').where('blockerId', '=', caller.memberId);
+}
 
-export const newestFirstSql = 'order by messages.created_at desc, messages.id desc';
-
-const selectMessage = definePreparedQuery<[clubId: string, messageId: string], MessageRow>(
-  'selectMessage',
-  `${messagesSql} and messages.id = $2`,
-);
-
-const selectMessagePage = definePreparedQuery<
-  [clubId: string, memberId: string, teamId: string, cursorInstant?: Date, cursorId?: string],
-  MessageRow
->(
-  'selectMessagePage',
-  `${messagesSql} and ${isUnblockedSql} and team_id = $3
-    and (messages.created_at, messages.id) < (coalesce($4::timestamptz, 'infinity'), $5::uuid)
-  ${newestFirstSql} limit ${pageSize + 1}`,
-);
+/** Selects the messages whose author the caller has not blocked, newest first. */
+export function selectVisibleMessages(context: MemberContext) {
+  return selectMessages(context)
+    .where('authorId', 'not in', selectBlockedMemberIds(context))
+    .orderBy('messages.createdAt', 'desc')
+    .orderBy('messages.id', 'desc');
+}
 
 export function buildMessage(context: MemberContext, row: MessageRow): Message {
   const isOwn = row.authorId === context.caller.memberId;
@@ -66,25 +51,29 @@ export function buildMessage(context: MemberContext, row: MessageRow): Message {
   };
 }
 
-export async function getMessage(
-  { db, caller }: MemberContext,
-  messageId: string,
-): Promise<MessageRow> {
-  const [row] = await selectMessage(db, caller.club.id, messageId);
+export async function getMessage(context: ClubContext, messageId: string): Promise<MessageRow> {
+  const row = await selectMessages(context).where('messages.id', '=', messageId).executeTakeFirst();
   return requireFound(row, `message ${messageId}`);
 }
 
-/** Returns the messages that precede `cursor`, newest first. */
-export async function loadMessagePage(
+/** Returns a page of the messages that precede `cursor`, newest first. */
+export async function listMessages(
   context: MemberContext,
   teamId: string,
   cursor?: PageCursor,
-): Promise<{ items: Message[]; nextCursor?: string }> {
-  const { club, memberId } = context.caller;
-  const { rows, nextCursor } = slicePage(
-    await selectMessagePage(context.db, club.id, memberId, teamId, cursor?.instant, cursor?.id),
-    pageSize,
-    row => ({ instant: row.createdAt, id: row.id }),
-  );
-  return { items: rows.map(row => buildMessage(context, row)), nextCursor };
+): Promise<RouteOutput<'listMessages'>> {
+  const team = await getAudienceTeam(context, teamId);
+  let messages = selectVisibleMessages(context)
+    .where('teamId', '=', teamId)
+    .limit(sql.lit(pageSize + 1));
+  if (cursor) {
+    messages = messages.where(eb =>
+      eb(eb.refTuple('createdAt', 'messages.id'), '<', eb.tuple(cursor.instant, cursor.id)),
+    );
+  }
+  const { rows, nextCursor } = slicePage(await messages.execute(), pageSize, row => ({
+    instant: row.createdAt,
+    id: row.id,
+  }));
+  return { team, items: rows.map(row => buildMessage(context, row)), nextCursor };
 }

@@ -3,7 +3,7 @@ import { isTeamStaff } from '@stickside/contract';
 import type { Caller } from '../../access/caller';
 import { ApplicationError } from '../../errors';
 
-/** The author and the team's staff. An admin's right depends on a report: see `deleteMessage`. */
+/** Whether the caller is the author or team staff. `deleteMessage` adds an admin's right. */
 export function canDeleteMessage(
   caller: Caller,
   message: { teamId: string; authorId: string },

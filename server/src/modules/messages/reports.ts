@@ -1,7 +1,7 @@
-import { groupBy, type ReportedMessage } from '@stickside/contract';
+import { groupBy, type MessageReportInput, type ReportedMessage } from '@stickside/contract';
 
+import type { ClubContext, MemberContext } from '../../context';
 import { ApplicationError } from '../../errors';
-import type { MemberContext, RouteContext } from '../../http/legacyContext';
 import { getAudienceTeam } from '../directory/teamQueries';
 import { getMessage } from './messageQueries';
 import { assertOtherMember } from './permissions';
@@ -9,20 +9,24 @@ import { assertOtherMember } from './permissions';
 /** Older reports appear as the admins close newer ones. */
 const maxListedReportCount = 500;
 
-export async function reportMessage(context: RouteContext<'reportMessage'>): Promise<void> {
-  const { db, caller, now, params, body } = context;
-  const message = await getMessage(context, params.id);
+export async function reportMessage(
+  context: MemberContext,
+  messageId: string,
+  { reason }: MessageReportInput,
+): Promise<void> {
+  const { db, club, caller, now } = context;
+  const message = await getMessage(context, messageId);
   await getAudienceTeam(context, message.teamId);
   assertOtherMember(caller, message.authorId);
   if (message.isDeleted) throw new ApplicationError('notFound', `message ${message.id} is deleted`);
   await db
     .insertInto('messageReports')
     .values({
-      clubId: caller.club.id,
+      clubId: club.id,
       messageId: message.id,
       reporterId: caller.memberId,
       messageBody: message.body,
-      reason: body.reason,
+      reason,
       createdAt: now,
     })
     .onConflict(conflict => conflict.doNothing())
@@ -30,21 +34,23 @@ export async function reportMessage(context: RouteContext<'reportMessage'>): Pro
 }
 
 /** Deletes the reports of `messageId` and returns their count. */
-export async function closeReports(
-  { db, caller }: MemberContext,
-  messageId: string,
-): Promise<number> {
+export async function closeReports({ db, club }: ClubContext, messageId: string): Promise<number> {
   const { numDeletedRows } = await db
     .deleteFrom('messageReports')
-    .where(eb => eb.and({ clubId: caller.club.id, messageId }))
+    .where(eb => eb.and({ clubId: club.id, messageId }))
     .executeTakeFirstOrThrow();
   return Number(numDeletedRows);
 }
 
-export async function listReportedMessages({
-  db,
-  caller,
-}: MemberContext): Promise<{ items: ReportedMessage[] }> {
+export async function dismissMessageReports(
+  context: ClubContext,
+  messageId: string,
+): Promise<void> {
+  const message = await getMessage(context, messageId);
+  await closeReports(context, message.id);
+}
+
+export async function listReportedMessages({ db, club }: ClubContext): Promise<ReportedMessage[]> {
   const rows = await db
     .selectFrom('messageReports as reports')
     .innerJoin('messages', 'messages.id', 'reports.messageId')
@@ -55,14 +61,13 @@ export async function listReportedMessages({
     .select(['teamId', 'authorId', 'isDeleted', 'messages.createdAt as sentAt'])
     .select(['teams.name as teamName', 'authors.name as authorName'])
     .select('reporters.name as reporterName')
-    .where('reports.clubId', '=', caller.club.id)
+    .where('reports.clubId', '=', club.id)
     .orderBy('reports.createdAt', 'desc')
     .orderBy('messages.createdAt', 'desc')
     .limit(maxListedReportCount)
     .execute();
-  const items = [...groupBy(rows, row => row.messageId).values()].flatMap(reportRows => {
+  return [...groupBy(rows, row => row.messageId).values()].map(reportRows => {
     const [row] = reportRows;
-    if (!row) return [];
     return {
       id: row.messageId,
       team: { id: row.teamId, name: row.teamName },
@@ -77,5 +82,4 @@ export async function listReportedMessages({
       })),
     };
   });
-  return { items };
 }

@@ -1,40 +1,39 @@
 import { sql } from 'kysely';
 
-import type { Message, TeamReference } from '@stickside/contract';
+import type { Message, MessageInput, TeamReference } from '@stickside/contract';
 
+import type { ChangeContext, MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
-import type { RouteContext } from '../../http/legacyContext';
 import { getAudienceTeam, lockTeam } from '../directory/teamQueries';
 import { enqueueNotification } from '../notifications/enqueueNotifications';
 import { buildMessage, getMessage, type MessageRow } from './messageQueries';
 
-type Context = RouteContext<'sendMessage'>;
-
 /**
  * Under the team's lock, each message gets a later `createdAt` than the one before, so none can
- * appear behind a read marker or a page cursor.
+ * precede an existing `readUntil` or page cursor.
  */
 async function insertMessage(
-  context: Context,
+  context: MemberContext<Transaction>,
   teamId: string,
+  input: MessageInput,
 ): ReturnType<typeof insertIdempotently> {
-  const { db, caller, now, body } = context;
+  const { db, club, caller, now } = context;
   await lockTeam(context, teamId);
-  const values = {
-    id: body.id,
-    clubId: caller.club.id,
-    teamId,
-    authorId: caller.memberId,
-    body: body.body,
-    createdAt: sql<Date>`(
-        select greatest(${now}, max(created_at) + interval '1 millisecond')
-        from messages where team_id = ${teamId})`,
-  };
+  const createdAt = db
+    .selectFrom('messages')
+    .select(({ fn }) =>
+      sql<Date>`greatest(${now}, ${fn.max('createdAt')} + interval '1 millisecond')`.as(
+        'createdAt',
+      ),
+    )
+    .where('teamId', '=', teamId);
+  const values = { ...input, clubId: club.id, teamId, authorId: caller.memberId, createdAt };
   return insertIdempotently(db, 'messages', values, ['authorId', 'teamId']);
 }
 
 async function notifyTeam(
-  context: Context,
+  context: ChangeContext,
   team: TeamReference,
   message: MessageRow,
 ): Promise<void> {
@@ -52,9 +51,13 @@ async function notifyTeam(
   });
 }
 
-export async function sendMessage(context: Context): Promise<Message> {
-  const team = await getAudienceTeam(context, context.params.id);
-  const { id, isInserted } = await insertMessage(context, team.id);
+export async function sendMessage(
+  context: MemberContext<Transaction>,
+  teamId: string,
+  input: MessageInput,
+): Promise<Message> {
+  const team = await getAudienceTeam(context, teamId);
+  const { id, isInserted } = await insertMessage(context, team.id, input);
   const row = await getMessage(context, id);
   if (isInserted) await notifyTeam(context, team, row);
   return buildMessage(context, row);

@@ -2,30 +2,17 @@ import type { newsRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
 import { parseCursor } from '../../db/paging';
-import { requireFound } from '../../errors';
-import type { RouteHandlers } from '../../http/legacyContext';
-import { listSponsors } from '../sponsors/sponsorQueries';
-import { getNewsItem, getNewsPage } from './newsQueries';
-import { createNewsItem, updateNewsItem } from './saveNewsItem';
+import type { RouteHandlers } from '../../http/routeHandlers';
+import { getNewsItem } from './getNewsItem';
+import { listNews } from './listNews';
+import { createNewsItem, deleteNewsItem, updateNewsItem } from './newsChanges';
 
 export const newsHandlers: RouteHandlers<typeof newsRoutes> = {
-  async listNews(context) {
-    const cursor = parseCursor(context.query.cursor);
-    const [page, sponsors] = await Promise.all([
-      getNewsPage(context, cursor),
-      listSponsors(context),
-    ]);
-    return { ...page, sponsors, canCreate: context.caller.isAdmin };
-  },
-  getNewsItem: context => getNewsItem(context, context.params.id),
-  createNewsItem: context => runInTransaction(context, createNewsItem),
-  updateNewsItem: context => runInTransaction(context, updateNewsItem),
-  async deleteNewsItem({ db, caller, params }) {
-    const deletedRow = await db
-      .deleteFrom('newsItems')
-      .where(eb => eb.and({ id: params.id, clubId: caller.club.id }))
-      .returning('id')
-      .executeTakeFirst();
-    requireFound(deletedRow, `news item ${params.id}`);
-  },
+  listNews: (context, { query }) => listNews(context, parseCursor(query.cursor)),
+  getNewsItem: (context, { params }) => getNewsItem(context, params.id),
+  createNewsItem: (context, { body }) =>
+    runInTransaction(context, transaction => createNewsItem(transaction, body)),
+  updateNewsItem: (context, { params, body }) =>
+    runInTransaction(context, transaction => updateNewsItem(transaction, params.id, body)),
+  deleteNewsItem: (context, { params }) => deleteNewsItem(context, params.id),
 };

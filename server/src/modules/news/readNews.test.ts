@@ -6,6 +6,8 @@ import { createAdmin } from '@dev/testing/factories/members';
 import { createNewsItem, createSponsor } from '@dev/testing/factories/news';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
+import { buildExcerpt } from './listNews';
+
 const server = setUpTestServer();
 
 describe('GET /news', () => {
@@ -80,5 +82,19 @@ describe('GET /news/:id', () => {
     });
 
     expect(response.status).toBe(404);
+  });
+});
+
+describe('buildExcerpt', () => {
+  it('joins paragraphs', () => {
+    expect(buildExcerpt('First.\n\nSecond.')).toBe('First. Second.');
+  });
+
+  it('cuts a long text after a word', () => {
+    expect(buildExcerpt('hockey '.repeat(40))).toBe(`${'hockey '.repeat(22)}hockey…`);
+  });
+
+  it('does not split a surrogate pair', () => {
+    expect(buildExcerpt(`a${'🏑'.repeat(100)}`)).toBe(`a${'🏑'.repeat(79)}…`);
   });
 });

@@ -1,7 +1,7 @@
-import { isTeamManager, type PotEntry } from '@stickside/contract';
+import { isTeamManager, type PotEntry, type PotEntryInput } from '@stickside/contract';
 
+import type { CallerContext, ClubContext, MemberContext } from '../../context';
 import { ApplicationError, assertAllowed } from '../../errors';
-import type { RouteContext } from '../../http/legacyContext';
 import { assertClubMember } from '../directory/memberQueries';
 import { getAudienceTeam } from '../directory/teamQueries';
 import { isPotMember } from './permissions';
@@ -9,31 +9,36 @@ import { buildPotEntry, findPotEntry } from './potEntries';
 import { listPotMembers } from './potMembers';
 import { getPotPrices } from './potPrices';
 
-type Context = RouteContext<'createPotEntry'>;
+type ResolvedInput = PotEntryInput & { memberId: string };
 
-/** A member who has left takes deposits only, so that their balance can be settled. */
-async function assertPotMember(context: Context, memberId: string): Promise<void> {
-  const { body } = context;
-  const potMembers = await listPotMembers(context, body.teamId);
+/** Throws `notPotMember` unless `memberId` is in the team. A former member can still get a deposit. */
+async function assertPotMember(
+  context: CallerContext,
+  { teamId, memberId, kind }: ResolvedInput,
+): Promise<void> {
+  const potMembers = await listPotMembers(context, teamId);
   const potMember = potMembers.find(member => member.memberId === memberId);
-  if (potMember && (!potMember.hasLeft || body.kind === 'deposit')) return;
+  if (potMember && (!potMember.hasLeft || kind === 'deposit')) return;
   await assertClubMember(context, memberId);
-  throw new ApplicationError('notPotMember', `member ${memberId} is not in team ${body.teamId}`);
+  throw new ApplicationError('notPotMember', `member ${memberId} is not in team ${teamId}`);
 }
 
-async function authorizeEntry(context: Context, memberId: string): Promise<void> {
-  const { caller, body } = context;
-  await getAudienceTeam(context, body.teamId);
-  const isOwnDrink = memberId === caller.memberId && body.kind !== 'deposit';
+async function authorizeEntry(context: MemberContext, input: ResolvedInput): Promise<void> {
+  const { caller } = context;
+  const { teamId, memberId, kind } = input;
+  await getAudienceTeam(context, teamId);
+  const isOwnDrink = memberId === caller.memberId && kind !== 'deposit';
   assertAllowed(
-    isOwnDrink ? isPotMember(caller, body.teamId) : isTeamManager(caller, body.teamId),
-    `log kind ${body.kind} for member ${memberId}`,
+    isOwnDrink ? isPotMember(caller, teamId) : isTeamManager(caller, teamId),
+    `log kind ${kind} for member ${memberId}`,
   );
-  if (memberId !== caller.memberId) await assertPotMember(context, memberId);
+  if (memberId !== caller.memberId) await assertPotMember(context, input);
 }
 
-async function calculateAmount(context: Context): Promise<Pick<PotEntry, 'units' | 'amountCents'>> {
-  const { teamId, kind, units = 1, amountCents = 0 } = context.body;
+async function calculateAmount(
+  context: ClubContext,
+  { teamId, kind, units = 1, amountCents = 0 }: PotEntryInput,
+): Promise<Pick<PotEntry, 'units' | 'amountCents'>> {
   if (kind === 'deposit') return { units: 1, amountCents };
   const prices = await getPotPrices(context, teamId);
   const priceCents = prices[`${kind}Cents`];
@@ -43,16 +48,16 @@ async function calculateAmount(context: Context): Promise<Pick<PotEntry, 'units'
   return { units, amountCents: units * priceCents };
 }
 
-async function insertPotEntry(context: Context): Promise<void> {
-  const { db, caller, now, body } = context;
-  const { id, teamId, kind, note, memberId = caller.memberId } = body;
-  await authorizeEntry(context, memberId);
+async function insertPotEntry(context: MemberContext, input: PotEntryInput): Promise<void> {
+  const { db, club, caller, now } = context;
+  const { id, teamId, kind, note, memberId = caller.memberId } = input;
+  await authorizeEntry(context, { ...input, memberId });
   await db
     .insertInto('potEntries')
     .values({
-      ...(await calculateAmount(context)),
+      ...(await calculateAmount(context, input)),
       id,
-      clubId: caller.club.id,
+      clubId: club.id,
       teamId,
       memberId,
       loggedById: memberId === caller.memberId ? null : caller.memberId,
@@ -64,29 +69,31 @@ async function insertPotEntry(context: Context): Promise<void> {
     .execute();
 }
 
-/** Stores the edited `note` of a retried deposit, for as long as the caller can void `entry`. */
+/** Stores the edited `note` of a retried deposit while `entry.canVoid` is true. */
 async function updateDepositNote(
-  { db, caller, body }: Context,
+  { db, club }: ClubContext,
   entry: PotEntry,
+  { amountCents, note = null }: PotEntryInput,
 ): Promise<PotEntry> {
-  const note = body.note ?? null;
-  const isSameDeposit = entry.kind === 'deposit' && entry.amountCents === body.amountCents;
+  const isSameDeposit = entry.kind === 'deposit' && entry.amountCents === amountCents;
   if (!isSameDeposit || !entry.canVoid || note === entry.note) return entry;
   await db
     .updateTable('potEntries')
     .set({ note })
-    .where(eb => eb.and({ clubId: caller.club.id, id: entry.id }))
+    .where(eb => eb.and({ clubId: club.id, id: entry.id }))
     .execute();
   return { ...entry, note };
 }
 
-/** A retry returns the stored entry, also when its price or its member has gone since. */
-export async function createPotEntry(context: Context): Promise<PotEntry> {
-  const { caller, body } = context;
-  if (!(await findPotEntry(context, body.id))) await insertPotEntry(context);
-  const row = await findPotEntry(context, body.id);
-  if (row?.creatorId !== caller.memberId || row.teamId !== body.teamId) {
-    throw new ApplicationError('conflict', `id ${body.id} belongs to another pot entry`);
+/** A repeated `input.id` returns the stored entry, without checking its price or member again. */
+export async function createPotEntry(
+  context: MemberContext,
+  input: PotEntryInput,
+): Promise<PotEntry> {
+  if (!(await findPotEntry(context, input.id))) await insertPotEntry(context, input);
+  const row = await findPotEntry(context, input.id);
+  if (row?.creatorId !== context.caller.memberId || row.teamId !== input.teamId) {
+    throw new ApplicationError('conflict', `id ${input.id} belongs to another pot entry`);
   }
-  return updateDepositNote(context, buildPotEntry(context, row));
+  return updateDepositNote(context, buildPotEntry(context, row), input);
 }

@@ -1,6 +1,6 @@
 import { isTeamManager, type Pot } from '@stickside/contract';
 
-import type { RouteContext } from '../../http/legacyContext';
+import type { MemberContext } from '../../context';
 import { getAudienceTeam } from '../directory/teamQueries';
 import { isPotMember } from './permissions';
 import { loadPotEntryPage } from './potEntries';
@@ -9,9 +9,9 @@ import { getPotPrices } from './potPrices';
 
 const latestEntryCount = 5;
 
-export async function getPot(context: RouteContext<'getPot'>): Promise<Pot> {
-  const { caller, params } = context;
-  const team = await getAudienceTeam(context, params.id);
+export async function getPot(context: MemberContext, teamId: string): Promise<Pot> {
+  const { caller } = context;
+  const team = await getAudienceTeam(context, teamId);
   const [prices, allMembers, latestPage] = await Promise.all([
     getPotPrices(context, team.id),
     listPotMembers(context, team.id),
@@ -23,7 +23,7 @@ export async function getPot(context: RouteContext<'getPot'>): Promise<Pot> {
     team,
     prices,
     members,
-    // Summed from the same snapshot as the members' balances, so that they always add up.
+    // Summed from the same snapshot as the members' balances, so that it equals their sum.
     balanceCents: members.reduce((totalCents, member) => totalCents + member.balanceCents, 0),
     ownBalanceCents: ownMember?.balanceCents ?? null,
     latestEntries: latestPage.items,

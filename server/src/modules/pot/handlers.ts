@@ -1,34 +1,20 @@
-import { isTeamManager, type potRoutes } from '@stickside/contract';
+import type { potRoutes } from '@stickside/contract';
 
 import { parseCursor } from '../../db/paging';
-import { assertAllowed } from '../../errors';
-import type { RouteHandlers } from '../../http/legacyContext';
-import { getAudienceTeam } from '../directory/teamQueries';
+import type { RouteHandlers } from '../../http/routeHandlers';
 import { createPotEntry } from './createPotEntry';
 import { getPot } from './getPot';
 import { listPots } from './listPots';
-import { loadPotEntryPage } from './potEntries';
-import { savePotPrices } from './potPrices';
+import { listPotEntries } from './potEntries';
+import { setPotPrices } from './potPrices';
 import { voidPotEntry } from './voidPotEntry';
 
-const historyPageSize = 30;
-
 export const potHandlers: RouteHandlers<typeof potRoutes> = {
-  listPots,
-  getPot,
-  createPotEntry,
-  voidPotEntry,
-
-  async listPotEntries(context) {
-    const team = await getAudienceTeam(context, context.params.id);
-    return loadPotEntryPage(context, team.id, historyPageSize, parseCursor(context.query.cursor));
-  },
-
-  async setPotPrices(context) {
-    const { caller, params, body } = context;
-    const team = await getAudienceTeam(context, params.id);
-    assertAllowed(isTeamManager(caller, team.id), `set the prices of team ${team.id}`);
-    await savePotPrices(context, team.id, body);
-    return { ...body, teamId: team.id };
-  },
+  listPots: async context => ({ items: await listPots(context) }),
+  getPot: (context, { params }) => getPot(context, params.id),
+  listPotEntries: (context, { params, query }) =>
+    listPotEntries(context, params.id, parseCursor(query.cursor)),
+  setPotPrices: (context, { params, body }) => setPotPrices(context, params.id, body),
+  createPotEntry: (context, { body }) => createPotEntry(context, body),
+  voidPotEntry: (context, { params }) => voidPotEntry(context, params.id),
 };

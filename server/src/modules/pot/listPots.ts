@@ -1,32 +1,43 @@
-import { compareNames, type PotSummary } from '@stickside/contract';
+import { compareByName, type PotSummary } from '@stickside/contract';
 
-import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/legacyContext';
+import type { MemberContext } from '../../context';
+import { matchAnyRow } from '../../db/expressions';
 import { isPotMember } from './permissions';
 
-const selectPotSummaries = definePreparedQuery<[clubId: string, memberId: string], PotSummary>(
-  'selectPotSummaries',
-  `select
-    json_build_object('id', teams.id, 'name', teams.name) as team,
-    json_build_object('beerCents', beer_cents, 'lemonadeCents', lemonade_cents) as prices,
-    balances.*
-  from teams
-  left join pot_prices on pot_prices.team_id = teams.id
-  cross join lateral (
-    select
-      coalesce(sum(balance_change_cents), 0) as "balanceCents",
-      nullif(sum(balance_change_cents) filter (where member_id = $2), 0) as "ownBalanceCents"
-    from pot_entries where team_id = teams.id
-  ) balances
-  where teams.club_id = $1 and not is_archived
-    and teams.id = any(array(select team_id from team_audience where member_id = $2))`,
-);
-
-export async function listPots({ db, caller }: MemberContext): Promise<{ items: PotSummary[] }> {
-  const rows = await selectPotSummaries(db, caller.club.id, caller.memberId);
-  const items = rows.map(row => ({
-    ...row,
-    ownBalanceCents: row.ownBalanceCents ?? (isPotMember(caller, row.team.id) ? 0 : null),
-  }));
-  return { items: items.sort((first, second) => compareNames(first.team.name, second.team.name)) };
+/** Returns the pots of the active teams whose audience includes the caller, by team name. */
+export async function listPots({ db, club, caller }: MemberContext): Promise<PotSummary[]> {
+  const teamIds = db
+    .selectFrom('teamAudience')
+    .select('teamId')
+    .where('memberId', '=', caller.memberId);
+  const rows = await db
+    .selectFrom('teams')
+    .leftJoin('potPrices', 'potPrices.teamId', 'teams.id')
+    .crossJoinLateral(eb =>
+      eb
+        .selectFrom('potEntries')
+        .select(({ fn }) => {
+          const balanceCents = fn.sum<number | null>('balanceChangeCents');
+          return [
+            balanceCents.as('balanceCents'),
+            balanceCents.filterWhere('memberId', '=', caller.memberId).as('ownBalanceCents'),
+          ];
+        })
+        .whereRef('potEntries.teamId', '=', 'teams.id')
+        .as('balances'),
+    )
+    .select(['teams.id', 'name', 'beerCents', 'lemonadeCents', 'balanceCents', 'ownBalanceCents'])
+    .where('teams.clubId', '=', club.id)
+    .where('isArchived', '=', false)
+    .where('teams.id', '=', matchAnyRow(teamIds))
+    .execute();
+  return rows.sort(compareByName).map(({ id, name, beerCents, lemonadeCents, ...balances }) => {
+    const ownBalanceCents = balances.ownBalanceCents ?? 0;
+    return {
+      team: { id, name },
+      prices: { beerCents, lemonadeCents },
+      balanceCents: balances.balanceCents ?? 0,
+      ownBalanceCents: ownBalanceCents !== 0 || isPotMember(caller, id) ? ownBalanceCents : null,
+    };
+  });
 }

@@ -17,7 +17,7 @@ export function isPotMember(caller: Caller, teamId: string): boolean {
   return hasTeamRole(caller, teamId, potMemberRoles);
 }
 
-/** The entry's member and the team's managers, regardless of the entry's age. */
+/** Whether the caller is the member of `entry` or a manager of its team. Ignores the deadline. */
 export function hasVoidRight(caller: Caller, entry: { teamId: string; memberId: string }): boolean {
   return entry.memberId === caller.memberId || isTeamManager(caller, entry.teamId);
 }

@@ -1,43 +1,43 @@
+import { sql } from 'kysely';
+
 import type { PotEntry, RouteOutput } from '@stickside/contract';
 
-import { definePreparedQuery } from '../../db/database';
+import type { CallerContext, ClubContext, MemberContext } from '../../context';
+import type { QueryRow } from '../../db/database';
 import { slicePage, type PageCursor } from '../../db/paging';
-import type { MemberContext } from '../../http/legacyContext';
+import { getAudienceTeam } from '../directory/teamQueries';
 import { getVoidDeadline, hasVoidRight } from './permissions';
 
-type PotEntryRow = Omit<PotEntry, 'createdAt' | 'canVoid' | 'voidableUntil'> & {
-  createdAt: Date;
-  creatorId: string;
-};
+const historyPageSize = 30;
 
-const potEntriesSql = `
-  select
-    entries.id, team_id as "teamId", member_id as "memberId", kind, units, note, voided,
-    amount_cents as "amountCents", entries.created_at as "createdAt",
-    coalesce(logged_by_id, member_id) as "creatorId",
-    (select name from members where id = member_id and status <> 'deleted') as "memberName",
-    (select name from members where id = logged_by_id and status <> 'deleted') as "loggedByName"
-  from pot_entries entries
-  where club_id = $1`;
+function selectPotEntries({ db, club }: ClubContext) {
+  return db
+    .selectFrom('potEntries')
+    .select([
+      'id',
+      'teamId',
+      'memberId',
+      'kind',
+      'units',
+      'amountCents',
+      'note',
+      'voided',
+      'createdAt',
+    ])
+    .select(eb => {
+      const memberNames = eb.selectFrom('members').select('name').where('status', '<>', 'deleted');
+      return [
+        eb.fn.coalesce('loggedById', 'memberId').as('creatorId'),
+        memberNames.whereRef('members.id', '=', 'potEntries.memberId').as('memberName'),
+        memberNames.whereRef('members.id', '=', 'potEntries.loggedById').as('loggedByName'),
+      ];
+    })
+    .where('clubId', '=', club.id);
+}
 
-const selectPotEntry = definePreparedQuery<[clubId: string, entryId: string], PotEntryRow>(
-  'selectPotEntry',
-  `${potEntriesSql} and id = $2`,
-);
+type PotEntryRow = QueryRow<typeof selectPotEntries>;
 
-const selectPotEntryPage = definePreparedQuery<
-  [clubId: string, teamId: string, limit: number, cursorInstant?: Date, cursorId?: string],
-  PotEntryRow
->(
-  'selectPotEntryPage',
-  `${potEntriesSql} and team_id = $2
-    and (created_at, sequence_number) <
-      (coalesce($4::timestamptz, 'infinity'), (select sequence_number from pot_entries where id = $5))
-  order by created_at desc, sequence_number desc
-  limit $3`,
-);
-
-export function buildPotEntry({ caller, now }: MemberContext, row: PotEntryRow): PotEntry {
+export function buildPotEntry({ caller, now }: CallerContext, row: PotEntryRow): PotEntry {
   const voidDeadline = getVoidDeadline(row);
   const canVoid = !row.voided && now <= voidDeadline && hasVoidRight(caller, row);
   return {
@@ -48,26 +48,47 @@ export function buildPotEntry({ caller, now }: MemberContext, row: PotEntryRow):
   };
 }
 
-export async function findPotEntry(
-  { db, caller }: MemberContext,
+export function findPotEntry(
+  context: ClubContext,
   entryId: string,
 ): Promise<PotEntryRow | undefined> {
-  const [row] = await selectPotEntry(db, caller.club.id, entryId);
-  return row;
+  return selectPotEntries(context).where('id', '=', entryId).executeTakeFirst();
 }
 
 /** Returns up to `pageSize` entries that precede `cursor`, newest first. */
 export async function loadPotEntryPage(
-  context: MemberContext,
+  context: CallerContext,
   teamId: string,
   pageSize: number,
   cursor?: PageCursor,
 ): Promise<RouteOutput<'listPotEntries'>> {
-  const { db, caller } = context;
-  const { rows, nextCursor } = slicePage(
-    await selectPotEntryPage(db, caller.club.id, teamId, pageSize + 1, cursor?.instant, cursor?.id),
-    pageSize,
-    row => ({ instant: row.createdAt, id: row.id }),
-  );
+  let entries = selectPotEntries(context)
+    .where('teamId', '=', teamId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('sequenceNumber', 'desc')
+    .limit(sql.lit(pageSize + 1));
+  if (cursor) {
+    const sequenceNumber = context.db
+      .selectFrom('potEntries')
+      .select('sequenceNumber')
+      .where('id', '=', cursor.id)
+      .$asScalar();
+    entries = entries.where(eb =>
+      eb(eb.refTuple('createdAt', 'sequenceNumber'), '<', eb.tuple(cursor.instant, sequenceNumber)),
+    );
+  }
+  const { rows, nextCursor } = slicePage(await entries.execute(), pageSize, row => ({
+    instant: row.createdAt,
+    id: row.id,
+  }));
   return { items: rows.map(row => buildPotEntry(context, row)), nextCursor };
+}
+
+export async function listPotEntries(
+  context: MemberContext,
+  teamId: string,
+  cursor?: PageCursor,
+): Promise<RouteOutput<'listPotEntries'>> {
+  const team = await getAudienceTeam(context, teamId);
+  return loadPotEntryPage(context, team.id, historyPageSize, cursor);
 }

@@ -1,38 +1,44 @@
-import { compareNames, type PotMember, type TeamRole } from '@stickside/contract';
+import { compareNames, type PotMember } from '@stickside/contract';
 
-import { addPhotoUrl, type PhotoRow } from '../../access/fileUrls';
-import { definePreparedQuery } from '../../db/database';
-import type { MemberContext } from '../../http/legacyContext';
+import { addPhotoUrl } from '../../access/fileUrls';
+import type { CallerContext } from '../../context';
 import { potMemberRoles } from './permissions';
 
-const selectPotMembers = definePreparedQuery<
-  [clubId: string, teamId: string, roles: readonly TeamRole[]],
-  PhotoRow<PotMember>
->(
-  'selectPotMembers',
-  `select
-    member_id as "memberId",
-    case when status <> 'deleted' then name end as name,
-    case when status <> 'deleted' then photo_file_id end as "photoFileId",
-    coalesce(balance_cents, 0) as "balanceCents",
-    roster.member_id is null as "hasLeft",
-    coalesce(is_manager, false) as "isManager"
-  from (
-    select member_id, sum(balance_change_cents) as balance_cents
-    from pot_entries where team_id = $2 group by member_id
-  ) balances
-  full join (
-    select member_id, bool_or(role = 'manager') as is_manager
-    from team_roles where team_id = $2 and role = any($3) group by member_id
-  ) roster using (member_id)
-  join members on members.id = member_id and members.club_id = $1`,
-);
-
-/** Returns the team's members and everyone else who has an entry, lowest balance first. */
-export async function listPotMembers(context: MemberContext, teamId: string): Promise<PotMember[]> {
-  const rows = await selectPotMembers(context.db, context.caller.club.id, teamId, potMemberRoles);
+/** Returns the team's members and every other member who has an entry, lowest balance first. */
+export async function listPotMembers(context: CallerContext, teamId: string): Promise<PotMember[]> {
+  const { db, club } = context;
+  const balances = db
+    .selectFrom('potEntries')
+    .select(({ fn }) => ['memberId', fn.sum<number>('balanceChangeCents').as('balanceCents')])
+    .where('teamId', '=', teamId)
+    .groupBy('memberId');
+  const roster = db
+    .selectFrom('teamRoles')
+    .select(eb => [
+      'memberId',
+      eb.fn.agg<boolean>('bool_or', [eb('role', '=', 'manager')]).as('isManager'),
+    ])
+    .where('teamId', '=', teamId)
+    .where('role', 'in', potMemberRoles)
+    .groupBy('memberId');
+  const rows = await db
+    .selectFrom(balances.as('balances'))
+    .fullJoin(roster.as('roster'), 'roster.memberId', 'balances.memberId')
+    .innerJoin('members', join =>
+      join.on(eb => eb('members.id', '=', eb.fn.coalesce('balances.memberId', 'roster.memberId'))),
+    )
+    .select(eb => [
+      'members.id as memberId',
+      eb.case().when('status', '<>', 'deleted').then(eb.ref('name')).end().as('name'),
+      eb.case().when('status', '<>', 'deleted').then(eb.ref('photoFileId')).end().as('photoFileId'),
+      eb.fn.coalesce('balanceCents', eb.lit(0)).as('balanceCents'),
+      eb('roster.memberId', 'is', null).as('hasLeft'),
+      eb.fn.coalesce('isManager', eb.lit(false)).as('isManager'),
+    ])
+    .where('members.clubId', '=', club.id)
+    .execute();
   return rows
-    .map(row => addPhotoUrl(context, row))
+    .map(row => addPhotoUrl(context, { ...row, hasLeft: Boolean(row.hasLeft) }))
     .sort(
       (first, second) =>
         first.balanceCents - second.balanceCents ||

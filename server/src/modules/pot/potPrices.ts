@@ -1,27 +1,30 @@
-import type { PotPrices } from '@stickside/contract';
+import { isTeamManager, type PotPrices, type RouteOutput } from '@stickside/contract';
 
-import type { MemberContext } from '../../http/legacyContext';
+import type { ClubContext, MemberContext } from '../../context';
+import { assertAllowed } from '../../errors';
+import { getAudienceTeam } from '../directory/teamQueries';
 
-export async function getPotPrices(
-  { db, caller }: MemberContext,
-  teamId: string,
-): Promise<PotPrices> {
+export async function getPotPrices({ db, club }: ClubContext, teamId: string): Promise<PotPrices> {
   const prices = await db
     .selectFrom('potPrices')
     .select(['beerCents', 'lemonadeCents'])
-    .where(eb => eb.and({ clubId: caller.club.id, teamId }))
+    .where(eb => eb.and({ clubId: club.id, teamId }))
     .executeTakeFirst();
   return prices ?? { beerCents: null, lemonadeCents: null };
 }
 
-export async function savePotPrices(
-  { db, caller }: MemberContext,
+export async function setPotPrices(
+  context: MemberContext,
   teamId: string,
   prices: PotPrices,
-): Promise<void> {
+): Promise<RouteOutput<'setPotPrices'>> {
+  const { db, club, caller } = context;
+  await getAudienceTeam(context, teamId);
+  assertAllowed(isTeamManager(caller, teamId), `set the prices of team ${teamId}`);
   await db
     .insertInto('potPrices')
-    .values({ clubId: caller.club.id, teamId, ...prices })
+    .values({ clubId: club.id, teamId, ...prices })
     .onConflict(conflict => conflict.column('teamId').doUpdateSet(prices))
     .execute();
+  return { ...prices, teamId };
 }

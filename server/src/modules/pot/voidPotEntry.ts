@@ -1,13 +1,13 @@
 import type { PotEntry } from '@stickside/contract';
 
+import type { MemberContext } from '../../context';
 import { ApplicationError, assertAllowed, requireFound } from '../../errors';
-import type { RouteContext } from '../../http/legacyContext';
 import { getVoidDeadline, hasVoidRight } from './permissions';
 import { buildPotEntry, findPotEntry } from './potEntries';
 
-export async function voidPotEntry(context: RouteContext<'voidPotEntry'>): Promise<PotEntry> {
-  const { db, caller, now, params } = context;
-  const row = requireFound(await findPotEntry(context, params.id), `pot entry ${params.id}`);
+export async function voidPotEntry(context: MemberContext, entryId: string): Promise<PotEntry> {
+  const { db, caller, now } = context;
+  const row = requireFound(await findPotEntry(context, entryId), `pot entry ${entryId}`);
   assertAllowed(hasVoidRight(caller, row), `void pot entry ${row.id}`);
   const voidDeadline = getVoidDeadline(row);
   if (!row.voided && now > voidDeadline) {

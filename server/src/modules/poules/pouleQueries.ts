@@ -1,49 +1,54 @@
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+
 import { compareByName, type PouleSummary } from '@stickside/contract';
 
-import { definePreparedQuery } from '../../db/database';
-import { buildJsonListSql } from '../../db/sqlFragments';
+import type { ClubContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { requireFound } from '../../errors';
-import type { ClubContext } from '../../http/legacyContext';
 
-const teamsSql = buildJsonListSql(
-  'select id, name from teams where poule_id = poules.id and not is_archived order by name',
-);
-
-const clubPoulesSql = `
-  select id, name, ranking_rule as "rankingRule", ${teamsSql} as teams,
-    (select count(*) from standing_rows where poule_id = poules.id) as "rowCount"
-  from poules where club_id = $1`;
-
-const selectPoules = definePreparedQuery<[clubId: string], PouleSummary>(
-  'selectPoules',
-  clubPoulesSql,
-);
-
-const selectPoule = definePreparedQuery<[clubId: string, pouleId: string], PouleSummary>(
-  'selectPoule',
-  `${clubPoulesSql} and id = $2`,
-);
+function selectPoules({ db, club }: ClubContext) {
+  return db
+    .selectFrom('poules')
+    .select(['id', 'name', 'rankingRule'])
+    .select(eb => [
+      jsonArrayFrom(
+        eb
+          .selectFrom('teams')
+          .select(['teams.id', 'teams.name'])
+          .whereRef('teams.pouleId', '=', 'poules.id')
+          .where('teams.isArchived', '=', false)
+          .orderBy('teams.name'),
+      ).as('teams'),
+      eb
+        .selectFrom('standingRows')
+        .select(eb.fn.countAll<number>().as('count'))
+        .whereRef('standingRows.pouleId', '=', 'poules.id')
+        .$asScalar()
+        .as('rowCount'),
+    ])
+    .where('clubId', '=', club.id);
+}
 
 /** Returns the club's poules in natural order. */
-export async function listPoules({ db, caller }: ClubContext): Promise<PouleSummary[]> {
-  const poules = await selectPoules(db, caller.club.id);
+export async function listPoules(context: ClubContext): Promise<PouleSummary[]> {
+  const poules = await selectPoules(context).execute();
   return poules.sort(compareByName);
 }
 
-export async function getPoule(
-  { db, caller }: ClubContext,
-  pouleId: string,
-): Promise<PouleSummary> {
-  const [poule] = await selectPoule(db, caller.club.id, pouleId);
+export async function getPoule(context: ClubContext, pouleId: string): Promise<PouleSummary> {
+  const poule = await selectPoules(context).where('id', '=', pouleId).executeTakeFirst();
   return requireFound(poule, `poule ${pouleId}`);
 }
 
-/** Returns the poule, and makes other writers of its table wait for the current transaction. */
-export async function lockPoule(context: ClubContext, pouleId: string): Promise<PouleSummary> {
+/** Locks and returns a poule of the club, or throws `notFound`. */
+export async function lockPoule(
+  context: ClubContext<Transaction>,
+  pouleId: string,
+): Promise<PouleSummary> {
   await context.db
     .selectFrom('poules')
     .select('id')
-    .where(eb => eb.and({ clubId: context.caller.club.id, id: pouleId }))
+    .where(eb => eb.and({ clubId: context.club.id, id: pouleId }))
     .forNoKeyUpdate()
     .execute();
   return getPoule(context, pouleId);

@@ -1,6 +1,6 @@
 import type { StandingRow } from '@stickside/contract';
 
-import type { Database } from '../../db/database';
+import type { Database, Transaction } from '../../db/database';
 
 export type UnrankedRow = Omit<StandingRow, 'pouleId' | 'position'>;
 
@@ -18,9 +18,9 @@ export function listStandingRows(db: Database, key: PouleKey): Promise<StandingR
     .execute();
 }
 
-/** Stores `rows` in their order. `db` is a transaction that has called `lockPoule`. */
+/** Stores `rows` with positions from 1. `lockPoule` excludes concurrent writers. */
 export async function replaceStandingRows(
-  db: Database,
+  db: Transaction,
   key: PouleKey,
   rows: UnrankedRow[],
 ): Promise<void> {

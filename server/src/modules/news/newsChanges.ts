@@ -1,0 +1,87 @@
+import type { NewsItem, NewsItemInput } from '@stickside/contract';
+
+import type { ClubContext, MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
+import { insertIdempotently } from '../../db/insertIdempotently';
+import { requireFound } from '../../errors';
+import { assertUsableFile } from '../files/assertUsableFile';
+import { enqueueNotification } from '../notifications/enqueueNotifications';
+import { getNewsItem } from './getNewsItem';
+import { buildExcerpt } from './listNews';
+
+async function replaceAttachments(
+  context: MemberContext<Transaction>,
+  newsItemId: string,
+  fileIds: string[],
+): Promise<void> {
+  const { db, club } = context;
+  await db.deleteFrom('newsAttachments').where('newsItemId', '=', newsItemId).execute();
+  for (const [sortIndex, fileId] of [...new Set(fileIds)].entries()) {
+    await assertUsableFile(context, fileId, 'newsAttachment');
+    await db
+      .insertInto('newsAttachments')
+      .values({ clubId: club.id, newsItemId, fileId, sortIndex })
+      .execute();
+  }
+}
+
+/** Saves the attachments of the locked item `id`. `sendPush` is ignored once `pushSent` is true. */
+async function completeSave(
+  context: MemberContext<Transaction>,
+  id: string,
+  { attachmentFileIds, sendPush }: Partial<NewsItemInput>,
+): Promise<NewsItem> {
+  if (attachmentFileIds) await replaceAttachments(context, id, attachmentFileIds);
+  const item = await getNewsItem(context, id);
+  if (!sendPush || item.pushSent) return item;
+
+  await context.db.updateTable('newsItems').set({ pushSent: true }).where('id', '=', id).execute();
+  const text = { title: item.title, body: buildExcerpt(item.body) || context.club.name };
+  await enqueueNotification(context, {
+    kind: 'news',
+    audience: 'club',
+    target: { type: 'news', id },
+    texts: { en: text, nl: text },
+  });
+  return { ...item, pushSent: true };
+}
+
+export async function createNewsItem(
+  context: MemberContext<Transaction>,
+  input: NewsItemInput & { id?: string },
+): Promise<NewsItem> {
+  const { db, club, caller, now } = context;
+  const { id, title, body, imageFileId } = input;
+  await assertUsableFile(context, imageFileId, 'newsImage');
+  const origin = { clubId: club.id, authorId: caller.memberId, publishedAt: now };
+  const values = { id, title, body, imageFileId, ...origin };
+  const row = await insertIdempotently(db, 'newsItems', values, ['authorId']);
+  return row.isInserted ? completeSave(context, row.id, input) : getNewsItem(context, row.id);
+}
+
+export async function updateNewsItem(
+  context: MemberContext<Transaction>,
+  id: string,
+  changes: Partial<NewsItemInput>,
+): Promise<NewsItem> {
+  const { db, club } = context;
+  const { title, body, imageFileId } = changes;
+  await assertUsableFile(context, imageFileId, 'newsImage');
+  const updatedRow = await db
+    .updateTable('newsItems')
+    // `title` is always assigned, so that the statement is valid and locks the row for any `changes`.
+    .set(eb => ({ title: title ?? eb.ref('title'), body, imageFileId }))
+    .where(eb => eb.and({ id, clubId: club.id }))
+    .returning('id')
+    .executeTakeFirst();
+  return completeSave(context, requireFound(updatedRow, `news item ${id}`).id, changes);
+}
+
+export async function deleteNewsItem({ db, club }: ClubContext, id: string): Promise<void> {
+  const deletedRow = await db
+    .deleteFrom('newsItems')
+    .where(eb => eb.and({ id, clubId: club.id }))
+    .returning('id')
+    .executeTakeFirst();
+  requireFound(deletedRow, `news item ${id}`);
+}
