@@ -7,8 +7,8 @@ import type { Random } from './createRandom';
 export const demoTimeZone = 'Europe/Amsterdam';
 
 /** The demo club while it is being seeded. */
-export interface DemoClub {
-  db: Database;
+export interface DemoClub<Db extends Database = Database> {
+  db: Db;
   now: Date;
   random: Random;
   clubId: string;

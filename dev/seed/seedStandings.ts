@@ -1,3 +1,4 @@
+import type { Transaction } from '@server/db/database';
 import { calculateStandings, type MatchResult } from '@server/modules/poules/ranking';
 import { replaceStandingRows } from '@server/modules/poules/standingQueries';
 
@@ -64,7 +65,11 @@ function addOpponentResults(
   }
 }
 
-async function seedPoule(demo: DemoClub, name: string, teamNames: string[]): Promise<void> {
+async function seedPoule(
+  demo: DemoClub<Transaction>,
+  name: string,
+  teamNames: string[],
+): Promise<void> {
   const { db, clubId, getId } = demo;
   const pouleId = getId(name);
   await db.insertInto('poules').values({ id: pouleId, clubId, name }).execute();
@@ -91,7 +96,7 @@ async function seedPoule(demo: DemoClub, name: string, teamNames: string[]): Pro
 }
 
 /** Inserts the poules of `teamNamesByPouleName`, with standings from their league results. */
-export async function seedStandings(demo: DemoClub): Promise<void> {
+export async function seedStandings(demo: DemoClub<Transaction>): Promise<void> {
   for (const [name, teamNames] of Object.entries(teamNamesByPouleName)) {
     await seedPoule(demo, name, teamNames);
   }

@@ -37,6 +37,7 @@ export async function createStandings(
   rows: UnrankedRow[],
 ): Promise<Selectable<Poules>> {
   const poule = await createPoule(team);
-  await replaceStandingRows(team.club.db, { clubId: team.clubId, pouleId: poule.id }, rows);
+  const key = { clubId: team.clubId, pouleId: poule.id };
+  await team.club.db.transaction().execute(db => replaceStandingRows(db, key, rows));
   return poule;
 }

@@ -17,18 +17,18 @@ async function loadContractWeeks(
 ): Promise<Pick<ContractDetail, 'items' | 'nextCursor'>> {
   const rows = await db
     .selectFrom('hourEntries')
-    .select(({ fn, ref }) => [
-      sql<string>`date_trunc('week', ${ref('date')}::timestamp)::date`.as('startDate'),
-      sql<number>`extract(week from ${fn.min('date')})`.as('weekNumber'),
-      fn.sum<number>('hours').as('totalHours'),
-      fn
+    .select(eb => [
+      sql<string>`date_trunc('week', ${eb.ref('date')}::timestamp)::date`.as('startDate'),
+      eb.fn<number>('date_part', [sql.lit('week'), eb.fn.min('date')]).as('weekNumber'),
+      eb.fn.sum<number>('hours').as('totalHours'),
+      eb.fn
         .jsonAgg(
           jsonBuildObject({
-            id: ref('id'),
-            contractId: ref('contractId'),
-            date: ref('date'),
-            hours: ref('hours'),
-            note: ref('note'),
+            id: eb.ref('id'),
+            contractId: eb.ref('contractId'),
+            date: eb.ref('date'),
+            hours: eb.ref('hours'),
+            note: eb.ref('note'),
           }),
         )
         .orderBy('date', 'desc')

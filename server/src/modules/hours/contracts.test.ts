@@ -14,16 +14,22 @@ describe('reading contracts', () => {
     ['member', undefined, ['Pieter Mulder']],
     ['admin', undefined, ['Henk Jansen', 'Pieter Mulder']],
     ['admin', 'own', ['Henk Jansen']],
-  ] as const)('lists for the %s with scope %s those of %j', async (role, scope, expectedNames) => {
-    const fixture = await createHoursClub(server);
-    await createContract(fixture.admin);
+  ] as const)(
+    'for the %s with scope %s lists the contracts of %j',
+    async (role, scope, expectedNames) => {
+      const fixture = await createHoursClub(server);
+      await createContract(fixture.admin);
 
-    const { body } = await server.request('listContracts', { as: fixture[role], query: { scope } });
+      const { body } = await server.request('listContracts', {
+        as: fixture[role],
+        query: { scope },
+      });
 
-    expect(body.items.map(contract => contract.memberName)).toEqual(expectedNames);
-  });
+      expect(body.items.map(contract => contract.memberName)).toEqual(expectedNames);
+    },
+  );
 
-  it("refuses a member the club's list", async () => {
+  it('returns 403 to a member for scope club', async () => {
     const { member: as } = await createHoursClub(server);
 
     const response = await server.request('listContracts', { as, query: { scope: 'club' } });
@@ -43,16 +49,24 @@ describe('reading contracts', () => {
     expect(responses.map(response => response.status)).toEqual([200, 200, 403, 404]);
   });
 
-  it("totals weeks from Monday to Sunday, in the club's time zone", async () => {
+  async function readAfterLocalMondayMidnight() {
     const { member: as, contract } = await createHoursClub(server);
     await createHourEntry(contract, { date: '2026-12-28', hours: 0.1 });
     await createHourEntry(contract, { date: '2027-01-03', hours: 0.2 });
     await createHourEntry(contract, { date: '2027-01-04', hours: 4 });
     server.clock.setTime('2027-01-03T23:30:00Z');
+    return server.request('getContract', { as, params: { id: contract.id } });
+  }
 
-    const { body } = await server.request('getContract', { as, params: { id: contract.id } });
+  it("calculates currentWeekHours in the club's time zone", async () => {
+    const { body } = await readAfterLocalMondayMidnight();
 
     expect(body.currentWeekHours).toBe(4);
+  });
+
+  it('groups entries by ISO week', async () => {
+    const { body } = await readAfterLocalMondayMidnight();
+
     expect(body.items).toMatchObject([
       { startDate: '2027-01-04', weekNumber: 1, totalHours: 4, entries: [{ date: '2027-01-04' }] },
       { startDate: '2026-12-28', weekNumber: 53, totalHours: 0.3 },
@@ -89,7 +103,7 @@ describe('changing contracts', () => {
     expect(list.body.items).toEqual([retry.body]);
   });
 
-  it('attaches a document that opens without a session', async () => {
+  it('returns a fileUrl that downloads without a session', async () => {
     const { club, admin, contract } = await createHoursClub(server);
     const file = await createFile(club, 'contract');
 
@@ -141,14 +155,22 @@ describe('changing contracts', () => {
     expect((await server.request('listContracts', { as: admin })).body.items).toEqual([]);
   });
 
-  it('refuses to delete or reassign a contract with hours', async () => {
+  it('returns contractHasHours when deleting a contract with hours', async () => {
     const { admin: as, contract } = await createHoursClub(server);
     await createHourEntry(contract);
-    const params = { id: contract.id };
 
-    const deletion = await server.request('deleteContract', { as, params });
-    const move = await server.request('updateContract', { as, params, body: { memberId: as.id } });
+    const response = await server.request('deleteContract', { as, params: { id: contract.id } });
 
-    expect([deletion.body.code, move.body.code]).toEqual(['contractHasHours', 'contractHasHours']);
+    expect(response.body.code).toBe('contractHasHours');
+  });
+
+  it('returns contractHasHours when changing the memberId of a contract with hours', async () => {
+    const { admin: as, contract } = await createHoursClub(server);
+    await createHourEntry(contract);
+    const request = { as, params: { id: contract.id }, body: { memberId: as.id } };
+
+    const response = await server.request('updateContract', request);
+
+    expect(response.body.code).toBe('contractHasHours');
   });
 });

@@ -43,7 +43,7 @@ describe('GET /hours-export', () => {
     expect(csv).toBe(`\uFEFF${header}\r\n${row}\r\n`);
   });
 
-  it("holds only the month's entries of the admin's club", async () => {
+  it("contains only the month's entries of the admin's club", async () => {
     const { admin, contract } = await createHoursClub(server);
     await createHourEntry((await createHoursClub(server)).contract);
     for (const date of ['2027-04-01', '2027-03-31', '2027-03-01', '2027-02-28']) {
@@ -55,7 +55,7 @@ describe('GET /hours-export', () => {
     expect(parseCsv(csv)).toMatchObject([{ Date: '2027-03-01' }, { Date: '2027-03-31' }]);
   });
 
-  it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\n"a",b'])('keeps %j as text', async note => {
+  it.each(['=1+1', '+1', '-1', '@SUM(A1)', '=1+1\n"a",b'])('escapes the formula %j', async note => {
     const { admin, contract } = await createHoursClub(server);
     await createHourEntry(contract, { note });
 
@@ -64,7 +64,7 @@ describe('GET /hours-export', () => {
     expect(parseCsv(csv)).toMatchObject([{ Note: `'${note}` }]);
   });
 
-  it('refuses a member the export and its URL', async () => {
+  it('returns 403 to a member for the export and its URL', async () => {
     const { member: as } = await createHoursClub(server);
 
     const csvResponse = await server.request('exportHours', { as, query: { month } });
@@ -97,7 +97,7 @@ describe('a signed export URL', () => {
     ['month=2027-03', 'month=2027-02'],
     ['expiresAt=1', 'expiresAt=2'],
     ['signature=', 'signature=x'],
-  ])('is refused when %s becomes %s', async (original, replacement) => {
+  ])('returns 403 when %s becomes %s', async (original, replacement) => {
     const url = await createExportUrl((await createHoursClub(server)).admin);
 
     const response = await fetch(url.replace(original, replacement));
@@ -105,7 +105,7 @@ describe('a signed export URL', () => {
     expect(response.status).toBe(403);
   });
 
-  it('is refused when its creator is no longer an admin', async () => {
+  it('returns 403 when its creator is no longer an admin', async () => {
     const { admin } = await createHoursClub(server);
     const url = await createExportUrl(admin);
 
@@ -118,7 +118,7 @@ describe('a signed export URL', () => {
     expect((await fetch(url)).status).toBe(403);
   });
 
-  it('answers 404 once the module is switched off', async () => {
+  it('returns 404 when hasHoursModule is false', async () => {
     const { club, admin } = await createHoursClub(server);
     const url = await createExportUrl(admin);
 

@@ -32,7 +32,7 @@ describe('hour entries', () => {
   });
 
   it.each([{ hours: -1 }, { hours: 24.5 }, { hours: 1.234 }, { date: '2027-02-30' }])(
-    'refuses %j',
+    'returns a field error for %j',
     async fields => {
       const { member, contract } = await createHoursClub(server);
 
@@ -42,7 +42,7 @@ describe('hour entries', () => {
     },
   );
 
-  it('counts a retried entry once', async () => {
+  it('stores a retried entry once', async () => {
     const { member, contract } = await createHoursClub(server);
     const fields = { id: randomUUID(), hours: 20 };
     await postHours(member, contract, fields);
@@ -73,7 +73,7 @@ describe('hour entries', () => {
     expect(responses.filter(({ body }) => body.code === 'dayHoursExceeded')).toHaveLength(9);
   });
 
-  it('refuses the 51st entry of a day', async () => {
+  it('returns tooMany:50 for the 51st entry of a day', async () => {
     const { member, contract } = await createHoursClub(server);
     await Promise.all(Array.from({ length: 50 }, () => createHourEntry(contract, { hours: 0 })));
 
@@ -82,16 +82,25 @@ describe('hour entries', () => {
     expect(body.fieldErrors).toEqual({ date: 'tooMany:50' });
   });
 
-  it('edits an entry without counting its old hours or clearing its note', async () => {
+  it("excludes an edited entry's previous hours from the day limit", async () => {
     const { member, contract } = await createHoursClub(server);
-    const entry = await createHourEntry(contract, { hours: 20, note: 'Tournament' });
+    const entry = await createHourEntry(contract, { hours: 20 });
 
     await patchHours(member, entry, { hours: 24 });
 
-    expect(await listEntries(member, contract)).toMatchObject([{ hours: 24, note: 'Tournament' }]);
+    expect(await listEntries(member, contract)).toMatchObject([{ hours: 24 }]);
   });
 
-  it('keeps an entry unchanged when its new day is full', async () => {
+  it('keeps the note when an edit omits it', async () => {
+    const { member, contract } = await createHoursClub(server);
+    const entry = await createHourEntry(contract, { note: 'Tournament' });
+
+    await patchHours(member, entry, { hours: 3 });
+
+    expect(await listEntries(member, contract)).toMatchObject([{ hours: 3, note: 'Tournament' }]);
+  });
+
+  it('keeps an entry unchanged when its new date would exceed 24 hours', async () => {
     const { member, contract } = await createHoursClub(server);
     await createHourEntry(contract, { date: '2027-03-09', hours: 23 });
     const entry = await createHourEntry(contract);
@@ -111,7 +120,7 @@ describe('hour entries', () => {
     expect(await listEntries(member, contract)).toEqual([]);
   });
 
-  it("refuses changes by anyone but the contract's member", async () => {
+  it("rejects changes by any caller except the contract's member", async () => {
     const { admin, contract } = await createHoursClub(server);
     const other = await createHoursClub(server);
     const entry = await createHourEntry(contract);

@@ -49,7 +49,7 @@ describe('GET /conversations', () => {
 });
 
 describe('GET /teams/:id/messages', () => {
-  it('pages rows with equal timestamps without gaps or repeats', async () => {
+  it('pages rows with equal timestamps without gaps or duplicates', async () => {
     const { team, author, reader } = await createChatTeam(server);
     const rows = await Promise.all(Array.from({ length: 45 }, () => createMessage(team, author)));
     const request = { as: reader, params: { id: team.id } };
@@ -63,7 +63,7 @@ describe('GET /teams/:id/messages', () => {
     expect(lastPage.nextCursor).toBeUndefined();
   });
 
-  it('answers a poll with 304 until a message is deleted', async () => {
+  it('returns 304 for a poll until a message is deleted', async () => {
     const { team, author, reader } = await createChatTeam(server);
     const { id } = await createMessage(team, author);
     const request = { as: reader, params: { id: team.id } };

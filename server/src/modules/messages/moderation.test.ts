@@ -34,30 +34,41 @@ describe('deleting a message', () => {
     ['manager', true, 204],
     ['captain', false, 403],
     ['parent', false, 403],
-  ] as const)('gives a %s canDelete %s and status %d', async (role, canDelete, expectedStatus) => {
-    const { team, deleteMessage, listMessages } = await setUpMessage();
-    const caller = await createTeamMember(team, role);
+  ] as const)(
+    'for role %s returns canDelete %s and status %d',
+    async (role, canDelete, expectedStatus) => {
+      const { team, deleteMessage, listMessages } = await setUpMessage();
+      const caller = await createTeamMember(team, role);
 
-    const messages = await listMessages(caller);
-    const response = await deleteMessage(caller);
+      const messages = await listMessages(caller);
+      const response = await deleteMessage(caller);
 
-    expect(messages).toMatchObject([{ canDelete }]);
-    expect(response.status).toBe(expectedStatus);
-  });
+      expect(messages).toMatchObject([{ canDelete }]);
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 
-  it('refuses an admin while the message has no report', async () => {
+  it('returns 403 to an admin while the message has no report', async () => {
     const { admin, deleteMessage } = await setUpMessage();
 
     expect((await deleteMessage(admin)).status).toBe(403);
   });
 
-  it('lets an admin delete a reported message, which closes its reports', async () => {
+  it('allows an admin to delete a reported message', async () => {
     const { admin, reader, reportMessage, deleteMessage, listMessages } = await setUpMessage();
     await reportMessage(reader);
 
     await deleteMessage(admin);
 
     expect(await listMessages(reader)).toMatchObject([{ isDeleted: true }]);
+  });
+
+  it('closes the reports of a message that an admin deletes', async () => {
+    const { admin, reader, reportMessage, deleteMessage } = await setUpMessage();
+    await reportMessage(reader);
+
+    await deleteMessage(admin);
+
     expect((await listReports(admin)).items).toEqual([]);
   });
 });
@@ -94,19 +105,19 @@ describe('reporting a message', () => {
     expect(await listMessages(reader)).toMatchObject([{ body: 'Rude' }]);
   });
 
-  it('refuses the author', async () => {
+  it('returns selfModeration to the author', async () => {
     const { author, reportMessage } = await setUpMessage();
 
     expect((await reportMessage(author)).body.code).toBe('selfModeration');
   });
 
-  it('refuses a member outside the conversation', async () => {
+  it('returns forbidden to a member outside the conversation', async () => {
     const { admin, reportMessage } = await setUpMessage();
 
     expect((await reportMessage(admin)).body.code).toBe('forbidden');
   });
 
-  it('withholds reports from members', async () => {
+  it('denies members access to reports', async () => {
     const { reader, reportMessage, dismissReports } = await setUpMessage();
     await reportMessage(reader);
 
@@ -114,7 +125,7 @@ describe('reporting a message', () => {
     expect((await dismissReports(reader)).status).toBe(403);
   });
 
-  it("withholds reports from another club's admin", async () => {
+  it("denies another club's admin access to reports", async () => {
     const { reader, reportMessage, deleteMessage, dismissReports } = await setUpMessage();
     const { admin: otherAdmin } = await setUpMessage();
     await reportMessage(reader);
@@ -126,13 +137,20 @@ describe('reporting a message', () => {
 });
 
 describe('blocking an author', () => {
-  it('withholds their messages and unread count from the blocker only', async () => {
-    const { author, reader, listMessages } = await setUpMessage();
+  it('excludes their messages from lastMessage and unreadCount', async () => {
+    const { author, reader } = await setUpMessage();
 
     await server.request('blockMember', { as: reader, params: { id: author.id } });
 
     const { body } = await server.request('listConversations', { as: reader });
     expect(body.items).toMatchObject([{ lastMessage: null, unreadCount: 0 }]);
+  });
+
+  it('omits their messages for the blocker only', async () => {
+    const { author, reader, listMessages } = await setUpMessage();
+
+    await server.request('blockMember', { as: reader, params: { id: author.id } });
+
     expect(await listMessages(reader)).toEqual([]);
     expect(await listMessages(author)).toHaveLength(1);
   });
@@ -150,7 +168,7 @@ describe('blocking an author', () => {
     expect(unblockedList.body.items).toEqual([]);
   });
 
-  it("refuses the caller's own id", async () => {
+  it("returns selfModeration for the caller's own id", async () => {
     const { reader } = await createChatTeam(server);
 
     const { body } = await server.request('blockMember', { as: reader, params: { id: reader.id } });
@@ -158,7 +176,7 @@ describe('blocking an author', () => {
     expect(body.code).toBe('selfModeration');
   });
 
-  it("refuses another club's member", async () => {
+  it("returns notFound for another club's member", async () => {
     const { reader } = await createChatTeam(server);
     const { author } = await createChatTeam(server);
 

@@ -40,20 +40,28 @@ describe('POST /teams/:id/messages', () => {
     expect(new Set(responses.map(response => response.body.createdAt)).size).toBe(20);
   });
 
-  it('posts and notifies once for a request sent twice', async () => {
-    const { team, author, reader } = await createChatTeam(server);
-    await createDevice(author);
-    const token = await createDevice(reader);
+  it('stores one message for a request sent twice', async () => {
+    const { team, author } = await createChatTeam(server);
     const fields = { id: randomUUID() };
 
     const [first, second] = await Promise.all([
       postMessage(author, team, fields),
       postMessage(author, team, fields),
     ]);
-    await server.deliverNotifications();
 
     expect(second.body).toEqual(first.body);
     expect(await listMessages(author, team)).toEqual([first.body]);
+  });
+
+  it('notifies once for a request sent twice', async () => {
+    const { team, author, reader } = await createChatTeam(server);
+    await createDevice(author);
+    const token = await createDevice(reader);
+    const fields = { id: randomUUID() };
+
+    await Promise.all([postMessage(author, team, fields), postMessage(author, team, fields)]);
+    await server.deliverNotifications();
+
     expect(server.pushSender.sentMessages).toMatchObject([
       {
         token,
@@ -98,7 +106,7 @@ describe('POST /teams/:id/messages', () => {
   it.each([
     ['required', ' \n'],
     ['tooLong:2000', 'x'.repeat(2001)],
-  ])('refuses a body with %s', async (expectedCode, body) => {
+  ])('returns field error %s for an invalid body', async (expectedCode, body) => {
     const { team, author } = await createChatTeam(server);
 
     const response = await postMessage(author, team, { body });
@@ -109,7 +117,7 @@ describe('POST /teams/:id/messages', () => {
   it.each([
     ['playerParent', 200],
     ['admin', 403],
-  ] as const)('answers %s with %i', async (actorType, expectedStatus) => {
+  ] as const)('for actor %s returns %i', async (actorType, expectedStatus) => {
     const { team } = await createChatTeam(server);
 
     const response = await postMessage(await createActor(team, actorType), team);

@@ -21,7 +21,7 @@ describe('GET /national-news with a feed', () => {
     server.feedReader.readCount = 0;
   });
 
-  it('answers a member and a guest, with or without a club, from one read', async () => {
+  it('serves a member and a guest, with or without a club, from one read', async () => {
     const member = await createMember(await createClub(server));
 
     const bodies = [
@@ -35,7 +35,7 @@ describe('GET /national-news with a feed', () => {
     expect(server.feedReader.readCount).toBe(1);
   });
 
-  it('refreshes a stale copy once for concurrent requests', async () => {
+  it('refreshes a stale snapshot once for concurrent requests', async () => {
     await readNews();
     server.feedReader.result = newerItems;
     server.clock.advanceMinutes(15);
@@ -47,9 +47,9 @@ describe('GET /national-news with a feed', () => {
   });
 
   it.each([
-    ['fails', new Error('The feed answered with status 500')],
+    ['fails', new Error('The feed returned status 500')],
     ['hangs', pendingRead],
-  ])('serves the last good copy while the feed %s', async (_description, result) => {
+  ])('serves the stored snapshot while the feed %s', async (_description, result) => {
     await readNews();
     server.feedReader.result = result;
     server.clock.advanceMinutes(15);
@@ -60,14 +60,14 @@ describe('GET /national-news with a feed', () => {
     expect(await readNews()).toMatchObject({ items });
   });
 
-  it('answers without items when the first read hangs', async () => {
+  it('returns no items when the first read exceeds firstReadTimeoutMs', async () => {
     server.feedReader.result = pendingRead;
 
     expect(await readNews()).toEqual({ items: [], isConfigured: true, fetchedAt: null });
   });
 
   it('retries within a minute of a failed read', async () => {
-    server.feedReader.result = new Error('The feed answered with status 500');
+    server.feedReader.result = new Error('The feed returned status 500');
     await readNews();
     server.feedReader.result = items;
     server.clock.advanceMinutes(1);
@@ -79,7 +79,7 @@ describe('GET /national-news with a feed', () => {
 describe('GET /national-news without a feed', () => {
   const server = setUpTestServer();
 
-  it('says that no feed is configured', async () => {
+  it('sets isConfigured to false', async () => {
     const { body } = await server.request('listNationalNews', {});
 
     expect(body).toEqual({ items: [], isConfigured: false, fetchedAt: null });

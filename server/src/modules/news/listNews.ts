@@ -13,7 +13,7 @@ const pageSize = 20;
 const bodyPrefixLength = 400;
 const maxExcerptLength = 160;
 
-/** Returns the start of `body` on one line. A longer text is cut after a word and ends in "…". */
+/** Returns the start of `body` on one line. A longer text is truncated after a word, with "…". */
 export function buildExcerpt(body: string): string {
   const text = body.replace(/\s+/g, ' ');
   if (text.length <= maxExcerptLength) return text;

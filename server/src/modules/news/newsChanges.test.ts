@@ -53,7 +53,7 @@ describe('POST /news', () => {
     ]);
   });
 
-  it('makes one item and one push of two concurrent requests with one id', async () => {
+  it('creates one item and one push for two concurrent requests with one id', async () => {
     const overrides = { id: randomUUID(), sendPush: true };
 
     const [first, second] = await Promise.all([publishItem(overrides), publishItem(overrides)]);
@@ -105,7 +105,7 @@ describe('POST /news', () => {
     ['title', 'tooLong:120', 'a'.repeat(121)],
     ['body', 'tooLong:20000', 'a'.repeat(20_001)],
     ['attachmentFileIds', 'tooMany:10', Array.from({ length: 11 }, () => randomUUID())],
-  ])('refuses %s with %s', async (fieldName, expectedCode, value) => {
+  ])('rejects field %s with code %s', async (fieldName, expectedCode, value) => {
     const { body } = await publishItem({ [fieldName]: value });
 
     expect(body.fieldErrors).toEqual({ [fieldName]: expectedCode });
@@ -140,16 +140,19 @@ describe('PATCH /news/:id', () => {
     expect(body).toMatchObject({ body: '', imageUrl: null, attachments: [] });
   });
 
-  it.each([true, false])('pushes once in all after publishing with sendPush %s', async sendPush => {
-    const { body } = await publishItem({ sendPush });
+  it.each([true, false])(
+    'pushes exactly once after publishing with sendPush %s',
+    async sendPush => {
+      const { body } = await publishItem({ sendPush });
 
-    await Promise.all([
-      editItem(body.id, { sendPush: true }),
-      editItem(body.id, { sendPush: true }),
-    ]);
+      await Promise.all([
+        editItem(body.id, { sendPush: true }),
+        editItem(body.id, { sendPush: true }),
+      ]);
 
-    expect(await deliverPushes()).toHaveLength(1);
-  });
+      expect(await deliverPushes()).toHaveLength(1);
+    },
+  );
 });
 
 describe('DELETE /news/:id', () => {
@@ -166,15 +169,18 @@ describe('news permissions', () => {
   it.each([
     ['a member', 403, () => createMember(admin.club)],
     ["another club's admin", 404, async () => createAdmin(await createClub(server))],
-  ])('answers an edit and a deletion by %s with %i', async (_description, status, createCaller) => {
-    const { id } = await createNewsItem(admin.club);
-    const caller = await createCaller();
+  ])(
+    'rejects an edit and a deletion by %s with status %i',
+    async (_description, status, createCaller) => {
+      const { id } = await createNewsItem(admin.club);
+      const caller = await createCaller();
 
-    const responses = [
-      await editItem(id, draft, caller),
-      await server.request('deleteNewsItem', { as: caller, params: { id } }),
-    ];
+      const responses = [
+        await editItem(id, draft, caller),
+        await server.request('deleteNewsItem', { as: caller, params: { id } }),
+      ];
 
-    expect(responses).toMatchObject([{ status }, { status }]);
-  });
+      expect(responses).toMatchObject([{ status }, { status }]);
+    },
+  );
 });

@@ -11,7 +11,7 @@ import { buildExcerpt } from './listNews';
 const server = setUpTestServer();
 
 describe('GET /news', () => {
-  it("gives a guest the club's news, newest first, with its sponsors", async () => {
+  it("returns the club's news, newest first, and its sponsors to a guest", async () => {
     const club = await createClub(server);
     await createNewsItem(club, { title: 'Older' });
     server.clock.advanceMinutes(1);
@@ -49,7 +49,7 @@ describe('GET /news', () => {
     ]);
   });
 
-  it('pages through items that share one instant without a gap or repeat', async () => {
+  it('pages through items that share one instant without gaps or duplicates', async () => {
     const club = await createClub(server);
     const items = await Promise.all(Array.from({ length: 25 }, () => createNewsItem(club)));
 
@@ -64,7 +64,7 @@ describe('GET /news', () => {
 });
 
 describe('GET /news/:id', () => {
-  it('gives a guest the whole text', async () => {
+  it('returns the complete body to a guest', async () => {
     const club = await createClub(server);
     const { id, body } = await createNewsItem(club, { body: '<b>Zoë</b>\n'.repeat(100) });
 
@@ -90,7 +90,7 @@ describe('buildExcerpt', () => {
     expect(buildExcerpt('First.\n\nSecond.')).toBe('First. Second.');
   });
 
-  it('cuts a long text after a word', () => {
+  it('truncates a long text at a word boundary', () => {
     expect(buildExcerpt('hockey '.repeat(40))).toBe(`${'hockey '.repeat(22)}hockey…`);
   });
 

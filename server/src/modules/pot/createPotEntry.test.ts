@@ -30,7 +30,7 @@ async function getPot(as: TestMember, team: TestTeam) {
 }
 
 describe('POST /pot/entries', () => {
-  it('leaves 550 cents after a deposit of 1000 and 3 beers of 150', async () => {
+  it('results in balanceCents 550 after a deposit of 1000 and 3 beers of 150', async () => {
     const { team, manager, player } = await createPotTeam(server);
     await postEntry(manager, team, { kind: 'deposit', amountCents: 1000, memberId: player.id });
 
@@ -55,7 +55,7 @@ describe('POST /pot/entries', () => {
     [{ kind: 'deposit' }, { amountCents: 'required' }],
     [{ kind: 'deposit', amountCents: 0 }, { amountCents: 'required' }],
     [{ kind: 'deposit', amountCents: -500, note: ' ' }, { note: 'required' }],
-  ])('refuses %j', async (fields, fieldErrors) => {
+  ])('returns 422 for %j', async (fields, fieldErrors) => {
     const { team, manager } = await createPotTeam(server);
 
     const response = await postEntry(manager, team, fields);
@@ -63,7 +63,7 @@ describe('POST /pot/entries', () => {
     expect(response).toMatchObject({ status: 422, body: { fieldErrors } });
   });
 
-  it('refuses a drink without a price', async () => {
+  it('returns drinkPriceMissing for a drink without a price', async () => {
     const { team, player } = await createPotTeam(server, { beerCents: null });
 
     const response = await postEntry(player, team);
@@ -71,7 +71,7 @@ describe('POST /pot/entries', () => {
     expect(response.body.code).toBe('drinkPriceMissing');
   });
 
-  it('names the manager who logs for someone else', async () => {
+  it('sets loggedByName when a manager logs for another member', async () => {
     const { team, manager, player } = await createPotTeam(server);
 
     const { body } = await postEntry(manager, team, { memberId: player.id });
@@ -116,20 +116,33 @@ describe('POST /pot/entries', () => {
     expect([teamResponse.status, memberResponse.status]).toEqual([404, 404]);
   });
 
-  it('takes a refund but no drink for a member who has left', async () => {
-    const { team, manager, player } = await createPotTeam(server);
-    await createPotEntry(team, player, { kind: 'deposit', amountCents: 500 });
-    await removeTeamRoles(team, player);
-    const refund = { memberId: player.id, kind: 'deposit', amountCents: -500, note: 'Paid back' };
+  describe('for a member who has left', () => {
+    async function setUpFormerMember() {
+      const { team, manager, player } = await createPotTeam(server);
+      await createPotEntry(team, player, { kind: 'deposit', amountCents: 500 });
+      await removeTeamRoles(team, player);
+      return { team, manager, memberId: player.id };
+    }
 
-    const drinkResponse = await postEntry(manager, team, { memberId: player.id });
-    const refundResponse = await postEntry(manager, team, refund);
+    it('returns notPotMember for a drink', async () => {
+      const { team, manager, memberId } = await setUpFormerMember();
 
-    expect(drinkResponse.body.code).toBe('notPotMember');
-    expect(refundResponse.body).toMatchObject(refund);
+      const { body } = await postEntry(manager, team, { memberId });
+
+      expect(body.code).toBe('notPotMember');
+    });
+
+    it('stores a refund', async () => {
+      const { team, manager, memberId } = await setUpFormerMember();
+      const refund = { memberId, kind: 'deposit', amountCents: -500, note: 'Paid back' };
+
+      const { body } = await postEntry(manager, team, refund);
+
+      expect(body).toMatchObject(refund);
+    });
   });
 
-  it('answers a retry with the stored entry after its price was removed', async () => {
+  it('returns the stored entry for a retry after its price was removed', async () => {
     const { team, manager, player } = await createPotTeam(server);
     const first = await postEntry(player, team);
     await setBeerPrice(manager, team, null);
@@ -143,7 +156,7 @@ describe('POST /pot/entries', () => {
     { amountCents: 1000, expectedNote: 'Bank transfer' },
     { amountCents: 500, expectedNote: 'Cash' },
   ])(
-    'has the note $expectedNote after a retry of a 1000 cent deposit with $amountCents',
+    'stores note $expectedNote after a retry of a 1000 cent deposit with $amountCents',
     async ({ amountCents, expectedNote }) => {
       const { team, manager } = await createPotTeam(server);
       const deposit = { id: randomUUID(), kind: 'deposit', amountCents: 1000, note: 'Cash' };

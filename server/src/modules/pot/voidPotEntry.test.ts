@@ -8,21 +8,27 @@ import { setUpTestServer } from '@dev/testing/setUpTestServer';
 const server = setUpTestServer();
 
 describe('POST /pot/entries/:id/void', () => {
-  it.each(['player', 'manager'] as const)('lets the %s void, keeping the history', async role => {
-    const pot = await createPotTeam(server);
-    const { id } = await createPotEntry(pot.team, pot.player);
+  it.each(['player', 'manager'] as const)(
+    'keeps an entry that the %s voids in the history, outside the balance',
+    async role => {
+      const pot = await createPotTeam(server);
+      const { id } = await createPotEntry(pot.team, pot.player);
 
-    await server.request('voidPotEntry', { as: pot[role], params: { id } });
+      await server.request('voidPotEntry', { as: pot[role], params: { id } });
 
-    const { body } = await server.request('getPot', { as: pot[role], params: { id: pot.team.id } });
-    expect(body.balanceCents).toBe(0);
-    expect(body.latestEntries).toMatchObject([{ id, voided: true, canVoid: false }]);
-  });
+      const { body } = await server.request('getPot', {
+        as: pot[role],
+        params: { id: pot.team.id },
+      });
+      expect(body.balanceCents).toBe(0);
+      expect(body.latestEntries).toMatchObject([{ id, voided: true, canVoid: false }]);
+    },
+  );
 
   it.each([
     { ageMinutes: 1440, status: 200, canVoid: true, voidableUntil: '2027-03-12T12:00:00.000Z' },
     { ageMinutes: 1441, status: 403, canVoid: false, voidableUntil: null },
-  ])('returns $status after $ageMinutes minutes, as canVoid predicts', async testCase => {
+  ])('returns $status after $ageMinutes minutes, consistent with canVoid', async testCase => {
     const { ageMinutes, status, ...expectedFlags } = testCase;
     const { team, manager, player } = await createPotTeam(server);
     const { id } = await createPotEntry(team, player);
@@ -48,7 +54,7 @@ describe('POST /pot/entries/:id/void', () => {
   it.each([
     ['coach', 403],
     ['otherClubAdmin', 404],
-  ] as const)('answers %s with %i', async (actorType, expectedStatus) => {
+  ] as const)('for actor %s returns %i', async (actorType, expectedStatus) => {
     const { team, player } = await createPotTeam(server);
     const { id } = await createPotEntry(team, player);
     const as = await createActor(team, actorType);

@@ -32,7 +32,7 @@ it("lists the club's own poules with their teams and row counts", async () => {
   ]);
 });
 
-it('ranks the table again when the ranking rule changes', async () => {
+it('reorders the table when rankingRule changes', async () => {
   const team = await createClubTeam(server);
   const as = await createAdmin(team.club);
   const { id } = await createStandings(team, [

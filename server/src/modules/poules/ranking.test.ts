@@ -4,13 +4,13 @@ import { buildStandingRow } from '@dev/testing/factories/poules';
 
 import { calculateStandings, rankRows } from './ranking';
 
-/** Converts "A 2-1 B". */
+/** Parses `text` of the form "A 2-1 B". */
 function parseResult(text: string) {
   const [homeTeamName = '', scoreHome, scoreAway, awayTeamName = ''] = text.split(/[ -]/);
   return { homeTeamName, awayTeamName, scoreHome: Number(scoreHome), scoreAway: Number(scoreAway) };
 }
 
-it('gives 3 points for a win and 1 for a draw', () => {
+it('awards 3 points for a win and 1 for a draw', () => {
   const results = ['A 2-1 B', 'B 3-3 A'].map(parseResult);
 
   expect(calculateStandings(['C', 'B', 'A'], results, 'wins')).toMatchObject([
@@ -23,7 +23,7 @@ it('gives 3 points for a win and 1 for a draw', () => {
 it.each([
   ['wins', ['wins', 'goals', 'difference']],
   ['goalDifference', ['goals', 'difference', 'wins']],
-] as const)('separates equal points by the rule %s', (rule, expectedOrder) => {
+] as const)('breaks a tie on points by rule %s', (rule, expectedOrder) => {
   const rows = [
     buildStandingRow('difference', { drawn: 3, goalsFor: 1, goalsAgainst: 1 }),
     buildStandingRow('wins', { won: 1, lost: 2, goalsFor: 9, goalsAgainst: 12 }),
@@ -33,7 +33,7 @@ it.each([
   expect(rankRows(rows, rule).map(row => row.teamName)).toEqual(expectedOrder);
 });
 
-it('separates teams with equal totals by their mutual results', () => {
+it('breaks a tie on all totals by head-to-head results', () => {
   const results = ['B 1-0 A', 'A 1-0 C', 'D 1-0 B'].map(parseResult);
 
   const rows = calculateStandings(['A', 'B', 'C', 'D'], results, 'wins');

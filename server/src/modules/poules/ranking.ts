@@ -48,7 +48,7 @@ function calculateTotals(teamName: string, results: MatchResult[]): TeamTotals {
   return { ...totals, points: calculatePoints(totals) };
 }
 
-/** Orders `rows` by `rule`. Rows that it cannot separate keep their order. */
+/** Orders `rows` by `rule`. Tied rows keep their order. */
 export function rankRows<Row extends TeamTotals>(rows: Row[], rule: RankingRule): Row[] {
   return rows.toSorted((first, second) => compareTotals(first, second, rule));
 }

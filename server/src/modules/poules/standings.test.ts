@@ -1,34 +1,52 @@
 import { describe, expect, it } from 'vitest';
 
 import { createClubTeam, createTeam } from '@dev/testing/factories/clubs';
-import { createAdmin, createTeamMember } from '@dev/testing/factories/members';
+import { createAdmin, createTeamMember, type TestMember } from '@dev/testing/factories/members';
 import { buildStandingRow, createPoule, createStandings } from '@dev/testing/factories/poules';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
+import type { StandingRowInput } from '@stickside/contract';
 
 const server = setUpTestServer();
 
+function putStandings(
+  request: { as: TestMember; params: { id: string } },
+  items: StandingRowInput[],
+) {
+  return server.request('replacePouleStandings', { ...request, body: { items } });
+}
+
 describe('GET /teams/:id/standings', () => {
-  it("gives a guest the table with the id of the club's team", async () => {
+  async function readAsGuest() {
     const team = await createClubTeam(server);
     const poule = await createStandings(team, [
       buildStandingRow('Kievit MO14-1', { won: 2 }),
       buildStandingRow('Duinrand MO14-1', { teamId: team.id }),
     ]);
+    const request = { asGuestOf: team.club, params: { id: team.id } };
+    const { body } = await server.request('getTeamStandings', request);
+    return { team, poule, body };
+  }
 
-    const { body } = await server.request('getTeamStandings', {
-      asGuestOf: team.club,
-      params: { id: team.id },
-    });
+  it("returns the table of the team's poule to a guest", async () => {
+    const { team, poule, body } = await readAsGuest();
 
     expect(body).toMatchObject({
-      canEdit: false,
       team: { id: team.id },
       poule: { id: poule.id, name: poule.name, rankingRule: 'wins' },
-      items: [
-        { position: 1, teamName: 'Kievit MO14-1', teamId: null, played: 2, points: 6 },
-        { position: 2, teamId: team.id },
-      ],
+      items: [{ position: 1, teamName: 'Kievit MO14-1', played: 2, points: 6 }, { position: 2 }],
     });
+  });
+
+  it("sets teamId only in the row of the club's team", async () => {
+    const { team, body } = await readAsGuest();
+
+    expect(body.items).toMatchObject([{ teamId: null }, { teamId: team.id }]);
+  });
+
+  it('sets canEdit to false for a guest', async () => {
+    const { body } = await readAsGuest();
+
+    expect(body.canEdit).toBe(false);
   });
 
   it('returns no poule for a team without one', async () => {
@@ -57,27 +75,41 @@ describe('GET /teams/:id/standings', () => {
 });
 
 describe('permission to edit standings', () => {
-  it.each([
-    ['trainer', 200],
-    ['coach', 200],
-    ['manager', 200],
-    ['captain', 403],
-    ['parent', 403],
-  ] as const)('answers a %s of a team in the poule with %i', async (role, expectedStatus) => {
-    const team = await createClubTeam(server);
-    const params = { id: (await createPoule(team)).id };
-    const as = await createTeamMember(team, role);
+  describe.each([
+    { role: 'trainer', canEdit: true, expectedStatus: 200 },
+    { role: 'coach', canEdit: true, expectedStatus: 200 },
+    { role: 'manager', canEdit: true, expectedStatus: 200 },
+    { role: 'captain', canEdit: false, expectedStatus: 403 },
+    { role: 'parent', canEdit: false, expectedStatus: 403 },
+  ] as const)('for role $role in a team of the poule', ({ role, canEdit, expectedStatus }) => {
+    async function setUpCaller() {
+      const team = await createClubTeam(server);
+      return { team, poule: await createPoule(team), as: await createTeamMember(team, role) };
+    }
 
-    const read = await server.request('getPouleStandings', { as, params });
-    const write = await server.request('replacePouleStandings', {
-      as,
-      params,
-      body: { items: [] },
+    it(`returns ${expectedStatus} for GET /poules/:id/standings`, async () => {
+      const { as, poule } = await setUpCaller();
+
+      const response = await server.request('getPouleStandings', { as, params: { id: poule.id } });
+
+      expect(response.status).toBe(expectedStatus);
     });
-    const standings = await server.request('getTeamStandings', { as, params: { id: team.id } });
 
-    expect([read.status, write.status]).toEqual([expectedStatus, expectedStatus]);
-    expect(standings.body.canEdit).toBe(expectedStatus === 200);
+    it(`returns ${expectedStatus} for PUT /poules/:id/standings`, async () => {
+      const { as, poule } = await setUpCaller();
+
+      const response = await putStandings({ as, params: { id: poule.id } }, []);
+
+      expect(response.status).toBe(expectedStatus);
+    });
+
+    it(`sets canEdit to ${canEdit}`, async () => {
+      const { as, team } = await setUpCaller();
+
+      const { body } = await server.request('getTeamStandings', { as, params: { id: team.id } });
+
+      expect(body.canEdit).toBe(canEdit);
+    });
   });
 
   it('returns 403 for the staff of a team outside the poule', async () => {
@@ -85,11 +117,7 @@ describe('permission to edit standings', () => {
     const params = { id: (await createPoule(team)).id };
     const as = await createTeamMember(await createTeam(team.club, { name: 'Heren 1' }), 'coach');
 
-    const { status } = await server.request('replacePouleStandings', {
-      as,
-      params,
-      body: { items: [] },
-    });
+    const { status } = await putStandings({ as, params }, []);
 
     expect(status).toBe(403);
   });
@@ -102,28 +130,52 @@ describe('PUT /poules/:id/standings', () => {
     return { as: await createAdmin(team.club), params: { id: poule.id } };
   }
 
-  it('derives played and points, keeps a deduction, and ranks the rows', async () => {
-    const request = await setUpRequest();
-    const items = [
-      { teamName: 'Deducted', won: 2, drawn: 0, lost: 0, goalsFor: 9, goalsAgainst: 0, points: 3 },
-      { teamName: 'Leader', won: 1, drawn: 1, lost: 1, goalsFor: 2, goalsAgainst: 2 },
-    ];
+  const leadingRow = {
+    teamName: 'Leader',
+    won: 1,
+    drawn: 1,
+    lost: 1,
+    goalsFor: 2,
+    goalsAgainst: 2,
+  };
+  const deductedRow = {
+    teamName: 'Deducted',
+    won: 2,
+    drawn: 0,
+    lost: 0,
+    goalsFor: 9,
+    goalsAgainst: 0,
+    points: 3,
+  };
 
-    const { body } = await server.request('replacePouleStandings', { ...request, body: { items } });
+  it('derives played and points from won, drawn and lost', async () => {
+    const { body } = await putStandings(await setUpRequest(), [leadingRow]);
+
+    expect(body.items).toMatchObject([{ played: 3, points: 4 }]);
+  });
+
+  it('stores the points of a row with a deduction', async () => {
+    const { body } = await putStandings(await setUpRequest(), [deductedRow]);
+
+    expect(body.items).toMatchObject([{ played: 2, points: 3 }]);
+  });
+
+  it('ranks the rows by points', async () => {
+    const { body } = await putStandings(await setUpRequest(), [deductedRow, leadingRow]);
 
     expect(body.items).toMatchObject([
-      { position: 1, teamName: 'Leader', played: 3, points: 4 },
-      { position: 2, teamName: 'Deducted', played: 2, points: 3 },
+      { position: 1, teamName: 'Leader' },
+      { position: 2, teamName: 'Deducted' },
     ]);
   });
 
   it.each([
     [{ 'items.0.points': 'tooLarge:3' }, [buildStandingRow('Kievit', { won: 1, points: 4 })]],
     [{ 'items.1.teamName': 'duplicate' }, [buildStandingRow('Kievit'), buildStandingRow('kievit')]],
-  ])('refuses rows with %j', async (expectedErrors, items) => {
+  ])('returns fieldErrors %j', async (expectedErrors, items) => {
     const request = await setUpRequest();
 
-    const { body } = await server.request('replacePouleStandings', { ...request, body: { items } });
+    const { body } = await putStandings(request, items);
 
     expect(body.fieldErrors).toEqual(expectedErrors);
   });
@@ -132,10 +184,7 @@ describe('PUT /poules/:id/standings', () => {
     const request = await setUpRequest();
     const items = [buildStandingRow('Kievit', { teamId: (await createClubTeam(server)).id })];
 
-    const { status } = await server.request('replacePouleStandings', {
-      ...request,
-      body: { items },
-    });
+    const { status } = await putStandings(request, items);
 
     const { body } = await server.request('getPouleStandings', request);
     expect(status).toBe(404);

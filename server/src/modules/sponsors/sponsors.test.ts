@@ -44,7 +44,7 @@ describe('sponsors', () => {
     ]);
   });
 
-  it('makes one sponsor of a retried create', async () => {
+  it('creates one sponsor for a repeated id', async () => {
     const id = randomUUID();
     await postSponsor({ id });
 
@@ -53,13 +53,13 @@ describe('sponsors', () => {
     expect(await listSponsors()).toEqual([body]);
   });
 
-  it('refuses a link that is not http(s)', async () => {
+  it('returns invalidUrl for a linkUrl that is not http(s)', async () => {
     const { body } = await postSponsor({ linkUrl: 'ftp://example.org' });
 
     expect(body.fieldErrors).toEqual({ linkUrl: 'invalidUrl' });
   });
 
-  it("refuses a member's photo as the banner", async () => {
+  it("returns 404 for a member's photo as imageFileId", async () => {
     const photo = await createFile(admin.club, 'memberPhoto');
 
     const response = await postSponsor({ imageFileId: photo.id });
@@ -86,15 +86,18 @@ describe('sponsors', () => {
   it.each([
     ['a member', 403, () => createMember(admin.club)],
     ["another club's admin", 404, async () => createAdmin(await createClub(server))],
-  ])('answers an edit and a deletion by %s with %i', async (_description, status, createCaller) => {
-    const params = { id: (await createSponsor(admin.club)).id };
-    const as = await createCaller();
+  ])(
+    'rejects an edit and a deletion by %s with status %i',
+    async (_description, status, createCaller) => {
+      const params = { id: (await createSponsor(admin.club)).id };
+      const as = await createCaller();
 
-    const responses = [
-      await server.request('updateSponsor', { as, params, body: { name: 'Renamed' } }),
-      await server.request('deleteSponsor', { as, params }),
-    ];
+      const responses = [
+        await server.request('updateSponsor', { as, params, body: { name: 'Renamed' } }),
+        await server.request('deleteSponsor', { as, params }),
+      ];
 
-    expect(responses).toMatchObject([{ status }, { status }]);
-  });
+      expect(responses).toMatchObject([{ status }, { status }]);
+    },
+  );
 });
