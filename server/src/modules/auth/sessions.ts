@@ -3,6 +3,7 @@ import { hash, randomBytes } from 'node:crypto';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import type { MemberCaller } from '../../access/caller';
+import { compileOnce, type GetPlaceholder } from '../../db/compileOnce';
 import type { Database } from '../../db/database';
 import { buildClub, clubColumns } from '../directory/clubQueries';
 import { matchFamilyMember } from '../directory/currentMember';
@@ -21,11 +22,8 @@ export async function createSession(db: Database, memberId: string, now: Date): 
   return token;
 }
 
-export async function findSessionCaller(
-  db: Database,
-  token: string,
-): Promise<MemberCaller | undefined> {
-  const row = await db
+const selectSession = compileOnce((db, getPlaceholder: GetPlaceholder<{ tokenHash: string }>) =>
+  db
     .selectFrom('sessions')
     .innerJoin('members', 'members.id', 'sessions.memberId')
     .select(['sessions.id as sessionId', 'sessions.memberId', 'members.isAdmin'])
@@ -50,9 +48,15 @@ export async function findSessionCaller(
           .where('teamRoles.memberId', '=', matchFamilyMember(eb.ref('members.id'))),
       ).as('familyRoles'),
     ])
-    .where('sessions.tokenHash', '=', hashToken(token))
-    .where('members.status', '=', 'active')
-    .executeTakeFirst();
+    .where('sessions.tokenHash', '=', getPlaceholder('tokenHash'))
+    .where('members.status', '=', 'active'),
+);
+
+export async function findSessionCaller(
+  db: Database,
+  token: string,
+): Promise<MemberCaller | undefined> {
+  const [row] = await selectSession(db, { tokenHash: hashToken(token) });
   return row && { ...row, club: buildClub(row.club) };
 }
 

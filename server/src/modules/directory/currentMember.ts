@@ -5,6 +5,7 @@ import type { CurrentMember } from '@stickside/contract';
 
 import { addPhotoUrl } from '../../access/fileUrls';
 import type { SigningContext } from '../../access/urlSignatures';
+import { compileOnce, type GetPlaceholder } from '../../db/compileOnce';
 import type { Database } from '../../db/database';
 import { collectArray } from '../../db/expressions';
 import type { DB } from '../../db/tables';
@@ -19,11 +20,8 @@ export function matchFamilyMember(memberId: Expression<string>): Expression<stri
   return sql`any(${collectArray(childIds)} || ${memberId}::uuid)`;
 }
 
-export async function getCurrentMember(
-  context: SigningContext & { db: Database },
-  memberId: string,
-): Promise<CurrentMember> {
-  const rows = await context.db
+const selectFamily = compileOnce((db, getPlaceholder: GetPlaceholder<{ memberId: string }>) =>
+  db
     .selectFrom('members')
     .select([
       'id',
@@ -47,10 +45,16 @@ export async function getCurrentMember(
           .orderBy('role'),
       ).as('roles'),
     )
-    .where('id', '=', matchFamilyMember(sql.val(memberId)))
+    .where('id', '=', matchFamilyMember(getPlaceholder('memberId')))
     .orderBy('name')
-    .orderBy('id')
-    .execute();
+    .orderBy('id'),
+);
+
+export async function getCurrentMember(
+  context: SigningContext & { db: Database },
+  memberId: string,
+): Promise<CurrentMember> {
+  const rows = await selectFamily(context.db, { memberId });
   const family = rows.map(row => addPhotoUrl(context, row));
   const member = family.find(({ id }) => id === memberId);
   return {

@@ -1,6 +1,6 @@
 import type { Selectable } from 'kysely';
 
-import type { ClubContext } from '../../../context';
+import { compileOnce, type GetPlaceholder } from '../../../db/compileOnce';
 import type { Database } from '../../../db/database';
 import type { Attendance } from '../../../db/tables';
 import { requireFound } from '../../../errors';
@@ -11,64 +11,68 @@ type NewAnswer = Omit<Selectable<Attendance>, 'id'>;
 
 const answerColumns = ['id', 'state', 'reason', 'answeredAt'] as const;
 
-/** Returns what decides whether `memberId` can answer an activity of the club, or throws `notFound`. */
-export async function getAnswerTarget(
-  { db, club, now }: ClubContext,
-  { itemType, id }: ActivityKey,
-  memberId: string,
-) {
-  const activity = await db
-    .selectFrom('activities')
-    .select([
-      'status',
-      'endsAt',
-      'localDate',
-      'teamId',
-      'opponentTeamId',
-      withAnswers([memberId], now),
-    ])
-    .where(eb => eb.and({ id, clubId: club.id, type: itemType }))
-    .executeTakeFirst();
-  return requireFound(activity, `${itemType} ${id}`);
+interface AnswerTargetKey extends ActivityKey {
+  clubId: string;
+  memberId: string;
+  now: Date;
 }
 
-export type AnswerTarget = Awaited<ReturnType<typeof getAnswerTarget>>;
+/** Selects what decides whether `memberId` can answer an activity. */
+export const selectAnswerTarget = compileOnce(
+  (db, getPlaceholder: GetPlaceholder<AnswerTargetKey>) =>
+    db
+      .selectFrom('activities')
+      .select(['status', 'endsAt', 'localDate', 'teamId', 'opponentTeamId'])
+      .select(withAnswers(getPlaceholder('memberId'), getPlaceholder('now')))
+      .where('id', '=', getPlaceholder('id'))
+      .where('clubId', '=', getPlaceholder('clubId'))
+      .where('type', '=', getPlaceholder('itemType')),
+);
+
+export type AnswerTarget = Awaited<ReturnType<typeof selectAnswerTarget>>[number];
 
 /**
- * Saves `answer`, or returns undefined when the stored answer is newer. Answers from one session
+ * Saves an answer, and returns no row when the stored answer is newer. Answers from one session
  * are ordered by `sequenceNumber`, and answers from different sessions by `answeredAt`.
  */
-export function upsertAnswer(db: Database, answer: NewAnswer) {
-  const { teamId, participantGroup, state, reason, answeredAt, sessionId, sequenceNumber } = answer;
+export const upsertAnswer = compileOnce((db, getPlaceholder: GetPlaceholder<NewAnswer>) => {
+  const key = {
+    activityId: getPlaceholder('activityId'),
+    localDate: getPlaceholder('localDate'),
+    memberId: getPlaceholder('memberId'),
+  };
+  const values = {
+    teamId: getPlaceholder('teamId'),
+    participantGroup: getPlaceholder('participantGroup'),
+    state: getPlaceholder('state'),
+    reason: getPlaceholder('reason'),
+    answeredAt: getPlaceholder('answeredAt'),
+    sessionId: getPlaceholder('sessionId'),
+    sequenceNumber: getPlaceholder('sequenceNumber'),
+  };
   return db
     .insertInto('attendance')
-    .values(answer)
+    .values({ ...key, ...values })
     .onConflict(conflict =>
       conflict
         .columns(['activityId', 'localDate', 'memberId'])
-        .doUpdateSet({
-          teamId,
-          participantGroup,
-          state,
-          reason,
-          answeredAt,
-          sessionId,
-          sequenceNumber,
-        })
+        .doUpdateSet(values)
         .where(eb =>
           eb
             .case()
-            .when('attendance.sessionId', '=', sessionId)
+            .when('attendance.sessionId', '=', values.sessionId)
             .then(
-              eb.fn.coalesce(eb('attendance.sequenceNumber', '<=', sequenceNumber), eb.lit(true)),
+              eb.fn.coalesce(
+                eb('attendance.sequenceNumber', '<=', values.sequenceNumber),
+                eb.lit(true),
+              ),
             )
-            .else(eb('attendance.answeredAt', '<=', answeredAt))
+            .else(eb('attendance.answeredAt', '<=', values.answeredAt))
             .end(),
         ),
     )
-    .returning(answerColumns)
-    .executeTakeFirst();
-}
+    .returning(answerColumns);
+});
 
 export async function getStoredAnswer(
   db: Database,

@@ -1,20 +1,24 @@
-import { expressionBuilder } from 'kysely';
-import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { expressionBuilder, sql, type Expression } from 'kysely';
+import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 
+import type { AttendanceState } from '@stickside/contract';
+
+import { getFamilyMemberIds } from '../../../access/caller';
+import type { CallerContext } from '../../../context';
 import type { QueryRow } from '../../../db/database';
 import { collectArray, matchAnyId } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 import { withChildNames } from '../../directory/memberFragments';
 
 /** Selects the attendance lists of the current row of `activities`. Once it has ended, they keep former members. */
-function selectParticipations(now: Date) {
+function selectParticipations(now: Date | Expression<Date>) {
   return expressionBuilder<DB, 'activities'>()
     .selectFrom('participations')
     .whereRef('participations.activityId', '=', 'activities.id')
     .where(eb => eb.not(eb.ref('isFormer')).or('activities.endsAt', '<=', now));
 }
 
-function selectAnswers(now: Date) {
+function selectAnswers(now: Date | Expression<Date>) {
   return selectParticipations(now).select([
     'participations.memberId',
     'participations.teamId',
@@ -27,27 +31,53 @@ function selectAnswers(now: Date) {
 /** A member's row on the attendance list of one side. */
 export type Participation = QueryRow<typeof selectAnswers>;
 
-/** The rows of `memberIds` on the attendance lists of all sides. */
-export function withAnswers(memberIds: string[], now: Date) {
-  return jsonArrayFrom(
-    selectAnswers(now).where('participations.memberId', '=', matchAnyId(memberIds)),
-  ).as('answers');
+/** The rows of `memberId` on the attendance lists of both sides. */
+export function withAnswers(memberId: Expression<string>, now: Expression<Date>) {
+  return jsonArrayFrom(selectAnswers(now).where('participations.memberId', '=', memberId)).as(
+    'answers',
+  );
 }
 
-/** The number of answers in each state, for each side among `teamIds`. Staff are not counted. */
-export function withAnswerCounts(teamIds: string[], now: Date) {
+const participation = expressionBuilder<DB, 'participations'>();
+
+/** Staff are not counted. */
+function countAnswers(state: AttendanceState) {
+  return participation.fn
+    .countAll<number>()
+    .filterWhere('state', '=', sql.lit(state))
+    .filterWhere('participantGroup', '<>', sql.lit('staff'));
+}
+
+const answerCounts = [
+  countAnswers('present').as('present'),
+  countAnswers('absent').as('absent'),
+  countAnswers('unknown').as('unknown'),
+] as const;
+
+const answerList = participation.fn.jsonAgg(
+  jsonBuildObject({
+    memberId: participation.ref('memberId'),
+    group: participation.ref('participantGroup'),
+    state: participation.ref('state'),
+    reason: participation.ref('reason'),
+  }),
+);
+
+/** For each side with a list: the number of answers in each state, and the rows of the caller's family. */
+export function withAttendanceSummaries({ caller, now }: CallerContext) {
   return jsonArrayFrom(
     selectParticipations(now)
-      .select(({ fn }) => [
-        'participations.teamId',
-        fn.countAll<number>().filterWhere('state', '=', 'present').as('present'),
-        fn.countAll<number>().filterWhere('state', '=', 'absent').as('absent'),
-        fn.countAll<number>().filterWhere('state', '=', 'unknown').as('unknown'),
-      ])
-      .where('participations.teamId', '=', matchAnyId(teamIds))
-      .where('participantGroup', '<>', 'staff')
+      .select('participations.teamId')
+      .select(answerCounts)
+      .select(
+        answerList
+          .filterWhere('memberId', '=', matchAnyId(getFamilyMemberIds(caller)))
+          .as('familyAnswers'),
+      )
+      // A guest reads no answers.
+      .where(sql.lit(caller.memberId !== null))
       .groupBy('participations.teamId'),
-  ).as('answerCounts');
+  ).as('attendanceSummaries');
 }
 
 /** The attendance lists of the sides among `teamIds`, with each member's name, photo and roles. */

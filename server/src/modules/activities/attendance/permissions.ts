@@ -22,7 +22,7 @@ export function canAnswerFor(
 export function findAnswerErrorCode(
   { caller, now }: Pick<CallerContext, 'caller' | 'now'>,
   activity: Pick<ActivityRecord, 'status' | 'endsAt'>,
-  participation: Participation,
+  participation: Pick<Participation, 'memberId' | 'teamId'>,
 ): AnswerErrorCode | undefined {
   if (!canAnswerFor(caller, participation)) return 'forbidden';
   if (activity.status === 'cancelled') return 'activityCancelled';

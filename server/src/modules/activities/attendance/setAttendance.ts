@@ -4,7 +4,12 @@ import type { MemberContext } from '../../../context';
 import { ApplicationError, assertAllowed, requireFound } from '../../../errors';
 import { getLocalDate } from '../../../localDates';
 import { assertClubMember } from '../../directory/memberQueries';
-import { getAnswerTarget, getStoredAnswer, upsertAnswer, type AnswerTarget } from './answerQueries';
+import {
+  getStoredAnswer,
+  selectAnswerTarget,
+  upsertAnswer,
+  type AnswerTarget,
+} from './answerQueries';
 import type { Participation } from './attendanceFragments';
 import { canAnswerFor, canSetAttendance, findAnswerErrorCode } from './permissions';
 
@@ -56,7 +61,14 @@ export async function setAttendance(
 ): Promise<SavedAttendance> {
   const { db, club, caller, now } = context;
   const { itemType, itemId, memberId, state } = input;
-  const activity = await getAnswerTarget(context, { itemType, id: itemId }, memberId);
+  const [target] = await selectAnswerTarget(db, {
+    itemType,
+    id: itemId,
+    clubId: club.id,
+    memberId,
+    now,
+  });
+  const activity = requireFound(target, `${itemType} ${itemId}`);
   if (activity.answers.length === 0) await assertClubMember(context, memberId);
   const { teamId, group } = authorizeAnswer(context, activity, input);
   if (input.expectedStartsAt) assertSameDate(club, activity, input.expectedStartsAt);
@@ -73,7 +85,7 @@ export async function setAttendance(
     sessionId: caller.sessionId,
     sequenceNumber: input.sequenceNumber ?? null,
   };
-  const savedRow = await upsertAnswer(db, answer);
+  const [savedRow] = await upsertAnswer(db, answer);
   const row = savedRow ?? (await getStoredAnswer(db, answer));
   return {
     id: row.id,

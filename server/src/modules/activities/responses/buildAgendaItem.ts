@@ -27,32 +27,27 @@ function listFamilyDuties(caller: Caller, { assignments, tasks }: AgendaRecord):
 /** A member who is on the lists of both sides gets the row of `side`. */
 function listFamilyAttendance(
   caller: Caller,
-  { answers }: AgendaRecord,
+  activity: AgendaRecord,
   side: ActivitySide | undefined,
 ): AttendanceEntry[] {
-  return caller.family.flatMap(({ id, name }) => {
-    const rows = answers.filter(({ memberId }) => memberId === id);
-    const row = rows.find(({ teamId }) => teamId === side?.teamId) ?? rows[0];
-    if (!row) return [];
-    return {
-      memberId: id,
-      name,
-      teamId: row.teamId,
-      group: row.group,
-      state: row.state,
-      reason: row.reason ?? undefined,
-    };
+  const summaries = activity.attendanceSummaries.toSorted(
+    (first, second) =>
+      Number(second.teamId === side?.teamId) - Number(first.teamId === side?.teamId),
+  );
+  return caller.family.flatMap(({ id: memberId, name }) => {
+    for (const { teamId, familyAnswers } of summaries) {
+      const answer = familyAnswers?.find(row => row.memberId === memberId);
+      if (!answer) continue;
+      const { group, state, reason } = answer;
+      return { memberId, name, teamId, group, state, reason: reason ?? undefined };
+    }
+    return [];
   });
 }
 
-function getAttendanceCounts({ answerCounts }: AgendaRecord, side: ActivitySide): AttendanceCounts {
-  return (
-    answerCounts.find(({ teamId }) => teamId === side.teamId) ?? {
-      present: 0,
-      absent: 0,
-      unknown: 0,
-    }
-  );
+function getAttendanceCounts(activity: AgendaRecord, side: ActivitySide): AttendanceCounts {
+  const summary = activity.attendanceSummaries.find(({ teamId }) => teamId === side.teamId);
+  return summary ?? { present: 0, absent: 0, unknown: 0 };
 }
 
 /** Returns `activity` with the duties and answers of the caller's family, seen from `side`. */
@@ -71,7 +66,7 @@ export function buildAgendaItem(
     isPersonal: isInAudience || attendance.length > 0 || duties.length > 0,
     duties,
     attendance,
-    canAnswer: activity.answers.some(row => canSetAttendance(context, activity, row)),
+    canAnswer: attendance.some(entry => canSetAttendance(context, activity, entry)),
     attendanceCounts: showsCounts ? getAttendanceCounts(activity, side) : undefined,
   });
 }

@@ -1,8 +1,8 @@
-import { getFamilyMemberIds, getPersonalTeamIds } from '../../../access/caller';
+import { getPersonalTeamIds } from '../../../access/caller';
 import type { CallerContext } from '../../../context';
 import type { QueryRow } from '../../../db/database';
 import { requireFound } from '../../../errors';
-import { withAnswerCounts, withAnswers, withParticipants } from '../attendance/attendanceFragments';
+import { withAttendanceSummaries, withParticipants } from '../attendance/attendanceFragments';
 import {
   withAssignedMembers,
   withFamilyTasks,
@@ -14,18 +14,10 @@ import {
   type ActivityKey,
 } from '../records/activityQueries';
 
-/** The answers of the caller's family, and the answer counts of their teams. */
-function withCallerAnswers({ caller, now }: CallerContext) {
-  return [
-    withAnswers(getFamilyMemberIds(caller), now),
-    withAnswerCounts(getPersonalTeamIds(caller), now),
-  ] as const;
-}
-
 /** Selects the input of `buildAgendaItem`. */
 export function selectAgendaRecords(context: CallerContext) {
   return selectActivitySummaries(context)
-    .select(withCallerAnswers(context))
+    .select(withAttendanceSummaries(context))
     .select(withFamilyTasks(context.caller));
 }
 
@@ -34,7 +26,7 @@ export type AgendaRecord = QueryRow<typeof selectAgendaRecords>;
 /** Selects the input of `buildActivityDetail`, and of each activity type's own detail. */
 export function selectDetailRecords(context: CallerContext) {
   return selectActivities(context)
-    .select(withCallerAnswers(context))
+    .select(withAttendanceSummaries(context))
     .select([
       withParticipants(getPersonalTeamIds(context.caller), context.now),
       withAssignedMembers,
