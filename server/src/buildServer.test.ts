@@ -12,20 +12,25 @@ async function postText(path: string, body: string) {
 }
 
 describe('the server', () => {
-  it('answers /health with 204', async () => {
+  it('returns 204 for /health', async () => {
     const response = await server.request('getHealth', {});
 
     expect(response.status).toBe(204);
   });
 
-  it('allows a page its inline styles, and no scripts, framing or sniffing', async () => {
+  it("limits a page's content security policy to inline styles", async () => {
     const response = await fetch(`${server.url}/account-deletion`);
 
     expect(Object.fromEntries(response.headers)).toMatchObject({
       'content-security-policy':
         "default-src 'none';style-src 'unsafe-inline';frame-ancestors 'none'",
-      'x-content-type-options': 'nosniff',
     });
+  });
+
+  it('disables content type sniffing', async () => {
+    const response = await fetch(`${server.url}/account-deletion`);
+
+    expect(response.headers.get('x-content-type-options')).toBe('nosniff');
   });
 
   it('returns 422 for malformed JSON', async () => {

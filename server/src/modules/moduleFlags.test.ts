@@ -17,8 +17,8 @@ const cases = [
   ...Object.values(foodRoutes).map(route => ({ ...route, flag: 'hasFoodModule' })),
 ].filter(route => route.access !== 'public');
 
-describe('a module that is switched off', () => {
-  it.each(cases)('answers $method $path with 404', async ({ method, path, flag }) => {
+describe('a disabled module', () => {
+  it.each(cases)('responds to $method $path with 404', async ({ method, path, flag }) => {
     const club = await createClub(server, { ...allModules, [flag]: false });
     const admin = await createAdmin(club);
 

@@ -37,7 +37,7 @@ describe('event permissions', () => {
     ['playerParent', { create: 403, read: 200, update: 403, delete: 403 }],
     ['admin', { create: 403, read: 403, update: 403, delete: 403 }],
     ['otherClubAdmin', { create: 404, read: 404, update: 404, delete: 404 }],
-  ] as const)('answers %s with %o', async (actorType, expectedStatuses) => {
+  ] as const)('responds to %s with %o', async (actorType, expectedStatuses) => {
     const { team, body } = await setUpTeam();
     const as = await createActor(team, actorType);
     const params = { id: (await createEvent(team)).id };
@@ -84,7 +84,7 @@ describe('POST /events', () => {
     expect(response.body).toMatchObject({ invitesParents: true, attendanceCounts: { unknown: 2 } });
   });
 
-  it('creates one event and one notification for concurrent retries', async () => {
+  it('returns the same event for concurrent retries', async () => {
     const { as, body } = await setUpTeam();
 
     const responses = await Promise.all(
@@ -92,6 +92,13 @@ describe('POST /events', () => {
     );
 
     expect(responses.map(response => response.body.id)).toEqual([body.id, body.id, body.id]);
+  });
+
+  it('sends one notification for concurrent retries', async () => {
+    const { as, body } = await setUpTeam();
+
+    await Promise.all([1, 2, 3].map(() => server.request('createEvent', { as, body })));
+
     expect(await server.deliverNotifications()).toMatchObject([
       { title: 'New: Team weekend (MO14-1)' },
     ]);
@@ -109,17 +116,25 @@ describe('POST /events', () => {
     expect(response.status).toBe(409);
   });
 
-  it("saves nothing when a location is another club's", async () => {
+  it("returns 404 for another club's location", async () => {
     const { as, body } = await setUpTeam();
     const locationIds = [(await createLocation(await createClub(server))).id];
 
     const response = await server.request('createEvent', { as, body: { ...body, locationIds } });
 
     expect(response.status).toBe(404);
+  });
+
+  it("saves nothing when a location is another club's", async () => {
+    const { as, body } = await setUpTeam();
+    const locationIds = [(await createLocation(await createClub(server))).id];
+
+    await server.request('createEvent', { as, body: { ...body, locationIds } });
+
     expect((await server.request('getEvent', { as, params: { id: body.id } })).status).toBe(404);
   });
 
-  it('refuses an end that is not after the start', async () => {
+  it('rejects an end that is not after the start', async () => {
     const { as, body } = await setUpTeam();
 
     const response = await server.request('createEvent', {
@@ -132,7 +147,7 @@ describe('POST /events', () => {
 });
 
 describe('PATCH /events/:id', () => {
-  it('changes only the fields that are sent, and notifies nobody of new text', async () => {
+  it('changes only the fields that are sent', async () => {
     const { team, as } = await setUpTeam();
     const { id } = await createEvent(team, { description: 'Bring a tent' });
 
@@ -143,6 +158,18 @@ describe('PATCH /events/:id', () => {
     });
 
     expect(body).toMatchObject({ title: 'Quiz', description: 'Bring a tent' });
+  });
+
+  it('notifies nobody of a new title', async () => {
+    const { team, as } = await setUpTeam();
+    const { id } = await createEvent(team, { description: 'Bring a tent' });
+
+    await server.request('updateEvent', {
+      as,
+      params: { id },
+      body: { title: 'Quiz' },
+    });
+
     expect(await server.deliverNotifications()).toEqual([]);
   });
 
@@ -161,7 +188,7 @@ describe('PATCH /events/:id', () => {
     ]);
   });
 
-  it('refuses a start after the stored end', async () => {
+  it('rejects a start after the stored end', async () => {
     const { team, as } = await setUpTeam();
     const { id } = await createEvent(team);
 
@@ -174,7 +201,7 @@ describe('PATCH /events/:id', () => {
     expect(body.fieldErrors).toEqual({ endsAt: 'endBeforeStart' });
   });
 
-  it('refuses a move to a team that the caller does not manage', async () => {
+  it('rejects a move to a team that the caller does not manage', async () => {
     const { team, as } = await setUpTeam();
     const { id } = await createEvent(team);
     const teamId = (await createTeam(team.club, { name: 'MO14-2' })).id;
@@ -186,7 +213,7 @@ describe('PATCH /events/:id', () => {
 });
 
 describe('DELETE /events/:id', () => {
-  it('notifies the team of a coming event, with the agenda as target', async () => {
+  it('notifies the team of an upcoming event, with the agenda as target', async () => {
     const { team, as } = await setUpTeam();
     const { id } = await createEvent(team);
 
@@ -197,13 +224,21 @@ describe('DELETE /events/:id', () => {
     ]);
   });
 
-  it('deletes a past event without a notification', async () => {
+  it('deletes a past event', async () => {
     const { team, as } = await setUpTeam();
     const { id } = await createEvent(team, { startsAt: '2027-03-01T17:00:00Z' });
 
     await server.request('deleteEvent', { as, params: { id } });
 
     expect((await server.request('getEvent', { as, params: { id } })).status).toBe(404);
+  });
+
+  it('notifies nobody of a past event', async () => {
+    const { team, as } = await setUpTeam();
+    const { id } = await createEvent(team, { startsAt: '2027-03-01T17:00:00Z' });
+
+    await server.request('deleteEvent', { as, params: { id } });
+
     expect(await server.deliverNotifications()).toEqual([]);
   });
 });

@@ -110,10 +110,10 @@ describe('GET /home for a member', () => {
     });
   });
 
-  it("shows the caller's own side when two of the club's teams meet", async () => {
+  it("returns the caller's side of an internal match", async () => {
     const { team, player } = await createTeamWithPlayer();
-    const hostTeam = await createTeam(team.club, { name: 'MO14-2' });
-    const match = await createMatch(hostTeam, { opponentTeamId: team.id });
+    const homeTeam = await createTeam(team.club, { name: 'MO14-2' });
+    const match = await createMatch(homeTeam, { opponentTeamId: team.id });
     await createActivitySide(match, { meetAt: '2027-03-12T11:00:00Z' });
     await createActivitySide(match, { meetAt: '2027-03-12T11:30:00Z', teamId: team.id });
 
@@ -135,7 +135,7 @@ describe('GET /home for a member', () => {
     ]);
   });
 
-  it('answers 304 when nothing has changed', async () => {
+  it('returns 304 when nothing has changed', async () => {
     const { player } = await createTeamWithPlayer();
     const { headers } = await server.request('getHome', { as: player });
 
@@ -163,7 +163,7 @@ describe('GET /home for a guest', () => {
     ]);
   });
 
-  it('withholds the reason for cancelling', async () => {
+  it('withholds cancelReason', async () => {
     const team = await createClubTeam(server);
     await createMatch(team, { status: 'cancelled', cancelReason: 'Too few players' });
 

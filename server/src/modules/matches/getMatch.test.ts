@@ -28,12 +28,19 @@ async function setUpMatch() {
 }
 
 describe('GET /matches/:id', () => {
-  it('gives a guest only the public part', async () => {
+  it('gives a guest the public fields', async () => {
     const { team, params } = await setUpMatch();
 
     const { body } = await server.request('getMatch', { asGuestOf: team.club, params });
 
     expect(body).toMatchObject({ opponent: 'Zwaluwen MO14-2', sides: [] });
+  });
+
+  it('withholds the restricted fields from a guest', async () => {
+    const { team, params } = await setUpMatch();
+
+    const { body } = await server.request('getMatch', { asGuestOf: team.club, params });
+
     expect(listRestrictedFields(body)).toEqual([]);
   });
 

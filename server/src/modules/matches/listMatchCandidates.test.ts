@@ -63,7 +63,7 @@ describe('clashes', () => {
     expect(await listClashes()).toEqual([{ type, startsAt: overlappingStart }]);
   });
 
-  it('reports refereeing another match, but not this one', async () => {
+  it('reports a referee assignment in another match only', async () => {
     const { team, match, candidate, listClashes } = await setUpMatch();
     await assignMember(match, candidate, 'referee');
     await assignMember(

@@ -26,8 +26,8 @@ async function setUpMatch() {
   return { homeTeam, awayTeam, match, request };
 }
 
-describe("a match between two of the club's teams", () => {
-  it("opens on the caller's side", async () => {
+describe('an internal match', () => {
+  it("defaults to the caller's side", async () => {
     const { awayTeam, request } = await setUpMatch();
 
     const { body } = await server.request('getMatch', request);
@@ -39,7 +39,7 @@ describe("a match between two of the club's teams", () => {
     });
   });
 
-  it("withholds the other side's private part", async () => {
+  it('grants no edit rights on the other side', async () => {
     const { homeTeam, request } = await setUpMatch();
 
     const { body } = await server.request('getMatch', {
@@ -52,6 +52,16 @@ describe("a match between two of the club's teams", () => {
       canEditSide: false,
       canAddTask: false,
     });
+  });
+
+  it("withholds the other side's private fields", async () => {
+    const { homeTeam, request } = await setUpMatch();
+
+    const { body } = await server.request('getMatch', {
+      ...request,
+      query: { teamId: homeTeam.id },
+    });
+
     expect([body.codes, body.meetAt, body.tasks, body.participants].filter(Boolean)).toEqual([]);
   });
 
@@ -70,19 +80,30 @@ describe("a match between two of the club's teams", () => {
     });
   });
 
-  it("saves a note and a task for the caller's side only", async () => {
+  it("saves a note for the caller's side only", async () => {
     const { homeTeam, request } = await setUpMatch();
     const homePlayer = await createActor(homeTeam, 'player');
 
-    await server.request('createTask', { ...request, body: { title: 'Driver' } });
     const awayResponse = await server.request('updateMatch', {
       ...request,
       body: { note: 'White shirts' },
     });
 
     const { body: homeDetail } = await server.request('getMatch', { ...request, as: homePlayer });
-    expect(awayResponse.body).toMatchObject({ note: 'White shirts', tasks: [{ title: 'Driver' }] });
-    expect([homeDetail.note, homeDetail.tasks]).toEqual([undefined, []]);
+    expect(awayResponse.body).toMatchObject({ note: 'White shirts' });
+    expect(homeDetail.note).toBeUndefined();
+  });
+
+  it("saves a task for the caller's side only", async () => {
+    const { homeTeam, request } = await setUpMatch();
+    const homePlayer = await createActor(homeTeam, 'player');
+
+    await server.request('createTask', { ...request, body: { title: 'Driver' } });
+
+    const awayResponse = await server.request('getMatch', request);
+    const { body: homeDetail } = await server.request('getMatch', { ...request, as: homePlayer });
+    expect(awayResponse.body).toMatchObject({ tasks: [{ title: 'Driver' }] });
+    expect(homeDetail.tasks).toEqual([]);
   });
 
   it('returns 403 when staff change the other side', async () => {
@@ -112,7 +133,7 @@ describe("a match between two of the club's teams", () => {
     );
   });
 
-  it('leaves the Home of a replaced team, task assignees included', async () => {
+  it("is removed from the Home of a replaced team's task assignee", async () => {
     const { homeTeam, awayTeam, match, request } = await setUpMatch();
     await createTask(match, { teamId: awayTeam.id, assigneeId: request.as.id });
     const as = await createActor(homeTeam, 'admin');

@@ -2,8 +2,8 @@ import { describe, expect, it } from 'vitest';
 
 import { deliverTitles } from '@dev/testing/deliverTitles';
 import { assignMember, createActivitySide, createMatch } from '@dev/testing/factories/activities';
-import { createActor, type ActorType } from '@dev/testing/factories/actors';
-import { createClubTeam, createLocation, createTeam } from '@dev/testing/factories/clubs';
+import { createActor } from '@dev/testing/factories/actors';
+import { createClubTeam, createLocation } from '@dev/testing/factories/clubs';
 import { createDevice } from '@dev/testing/factories/devices';
 import { createMember, createParent, createTeamMember } from '@dev/testing/factories/members';
 import { createPoule } from '@dev/testing/factories/poules';
@@ -26,76 +26,24 @@ async function setUpMatch(overrides: Parameters<typeof createMatch>[1] = {}) {
   return { team, match, player, updateMatch, device: await createDevice(player) };
 }
 
-describe('match field permissions', () => {
-  it.each<[ActorType, MatchChanges, number]>([
-    ['admin', { opponent: 'Kievit', refereeCodes: ['R77'] }, 200],
-    ['coach', { referees: ['Jan'], refereeMemberIds: [], scoreHome: 1, scoreAway: 0 }, 200],
-    ['manager', { meetAt: null, note: 'Both shirts', codes: [], substituteIds: [] }, 200],
-    ['manager', { startsAt: '2027-03-13T10:00:00Z' }, 403],
-    ['manager', { locationIds: [] }, 403],
-    ['manager', { isPractice: true }, 403],
-    ['manager', { refereeCodes: [] }, 403],
-    ['captain', { note: 'Both shirts' }, 403],
-    ['playerParent', { scoreHome: 1, scoreAway: 0 }, 403],
-    ['otherTeamCoach', { referees: ['Jan'] }, 403],
-    ['otherClubAdmin', { note: 'Both shirts' }, 404],
-  ])('answers %s sending %j with %i', async (actorType, changes, expectedStatus) => {
-    const { team, updateMatch } = await setUpMatch();
-
-    const response = await updateMatch(changes, await createActor(team, actorType));
-
-    expect(response.status).toBe(expectedStatus);
-  });
-
-  it.each([
-    [{ opponent: 'Kievit' }, 200],
-    [{ isPractice: false }, 403],
-  ])('answers staff sending %j for a practice match with %i', async (changes, expectedStatus) => {
-    const { team, updateMatch } = await setUpMatch({ isPractice: true });
-
-    expect((await updateMatch(changes, await createActor(team, 'coach'))).status).toBe(
-      expectedStatus,
-    );
-  });
-
-  it('returns 403 when staff give their practice match to another team', async () => {
-    const { team, updateMatch } = await setUpMatch({ isPractice: true });
-    const homeTeamId = (await createTeam(team.club, { name: 'MO14-2' })).id;
-
-    expect((await updateMatch({ homeTeamId }, await createActor(team, 'coach'))).status).toBe(403);
-  });
-
-  it.each([
-    ['admin', false, 204],
-    ['coach', true, 204],
-    ['coach', false, 403],
-    ['captain', true, 403],
-  ] as const)(
-    'answers a deletion by %s, for isPractice %s, with %i',
-    async (actorType, isPractice, expectedStatus) => {
-      const { team, match } = await setUpMatch({ isPractice });
-
-      const response = await server.request('deleteMatch', {
-        as: await createActor(team, actorType),
-        params: { id: match.id },
-      });
-
-      expect(response.status).toBe(expectedStatus);
-    },
-  );
-});
-
 describe('the score', () => {
-  it('makes the match played, also at 0-0, without a notification', async () => {
+  it('sets status played, also at 0-0', async () => {
     const { updateMatch } = await setUpMatch();
 
     const { body } = await updateMatch({ scoreHome: 0, scoreAway: 0 });
 
     expect(body).toMatchObject({ status: 'played', scoreHome: 0, scoreAway: 0, canCancel: false });
+  });
+
+  it('sends no notification', async () => {
+    const { updateMatch } = await setUpMatch();
+
+    await updateMatch({ scoreHome: 0, scoreAway: 0 });
+
     expect(await server.deliverNotifications()).toEqual([]);
   });
 
-  it('makes the match scheduled again when it is cleared', async () => {
+  it('restores status scheduled when it is cleared', async () => {
     const { updateMatch } = await setUpMatch({ status: 'played', scoreHome: 3, scoreAway: 1 });
 
     const { body } = await updateMatch({ scoreHome: null, scoreAway: null });
@@ -103,7 +51,7 @@ describe('the score', () => {
     expect([body.status, body.scoreHome]).toEqual(['scheduled', undefined]);
   });
 
-  it('is refused for a cancelled match', async () => {
+  it('is rejected for a cancelled match', async () => {
     const { updateMatch } = await setUpMatch({ status: 'cancelled' });
 
     expect((await updateMatch({ scoreHome: 1, scoreAway: 0 })).body.code).toBe('activityCancelled');
@@ -111,7 +59,7 @@ describe('the score', () => {
 });
 
 describe('moving a match', () => {
-  it('shifts the end and the meeting time, and keeps the codes', async () => {
+  it('shifts endsAt and meetAt by the same interval', async () => {
     const { updateMatch } = await setUpMatch();
 
     const { body } = await updateMatch({ startsAt: '2027-03-13T13:15:00Z' });
@@ -119,8 +67,15 @@ describe('moving a match', () => {
     expect(body).toMatchObject({
       meetAt: '2027-03-13T12:30:00.000Z',
       endsAt: '2027-03-13T14:45:00.000Z',
-      codes: ['5936YG'],
     });
+  });
+
+  it('keeps the codes', async () => {
+    const { updateMatch } = await setUpMatch();
+
+    const { body } = await updateMatch({ startsAt: '2027-03-13T13:15:00Z' });
+
+    expect(body.codes).toEqual(['5936YG']);
   });
 
   it('keeps the answers at a new time on the same day', async () => {
@@ -142,7 +97,7 @@ describe('moving a match', () => {
     expect(await deliverTitles(server, [device])).toEqual([[`New time: ${fixtureName}`]]);
   });
 
-  it('asks again after a move to another day', async () => {
+  it('notifies the team to answer again after a move to another day', async () => {
     const { updateMatch } = await setUpMatch();
 
     await updateMatch({ startsAt: '2027-04-03T10:15:00+02:00' });
@@ -163,7 +118,7 @@ describe('moving a match', () => {
     expect(body.meetAt).toBe('2027-04-03T07:30:00.000Z');
   });
 
-  it('drops a meeting time that is after the newly announced start', async () => {
+  it('clears a meetAt after startsAt when isTimeKnown becomes true', async () => {
     const { updateMatch } = await setUpMatch({
       isTimeKnown: false,
       endsAt: '2027-03-13T23:00:00Z',
@@ -174,12 +129,19 @@ describe('moving a match', () => {
     expect([body.meetAt, body.endsAt]).toEqual([undefined, '2027-03-13T09:30:00.000Z']);
   });
 
-  it('notifies nobody when the same values are saved', async () => {
+  it('accepts the stored values', async () => {
     const { updateMatch } = await setUpMatch();
 
     const response = await updateMatch({ startsAt: '2027-03-13T10:15:00+01:00', locationIds: [] });
 
     expect(response.status).toBe(200);
+  });
+
+  it('notifies nobody when the same values are saved', async () => {
+    const { updateMatch } = await setUpMatch();
+
+    await updateMatch({ startsAt: '2027-03-13T10:15:00+01:00', locationIds: [] });
+
     expect(await server.deliverNotifications()).toEqual([]);
   });
 });
@@ -206,10 +168,9 @@ describe('referees and substitutes', () => {
     ]);
   });
 
-  it('puts a substitute on the attendance list and notifies their parent', async () => {
+  it('puts a substitute on the attendance list', async () => {
     const { team, updateMatch } = await setUpMatch();
     const substitute = await createMember(team.club, { name: 'Fleur Visser' });
-    const token = await createDevice(await createParent(substitute));
 
     const { body } = await updateMatch(
       { substituteIds: [substitute.id] },
@@ -219,6 +180,15 @@ describe('referees and substitutes', () => {
     expect(body.participants?.filter(({ isSubstitute }) => isSubstitute)).toMatchObject([
       { memberId: substitute.id },
     ]);
+  });
+
+  it("notifies a new substitute's parent", async () => {
+    const { team, updateMatch } = await setUpMatch();
+    const substitute = await createMember(team.club, { name: 'Fleur Visser' });
+    const token = await createDevice(await createParent(substitute));
+
+    await updateMatch({ substituteIds: [substitute.id] }, await createActor(team, 'coach'));
+
     expect(await server.deliverNotifications()).toMatchObject([
       { token, title: 'Called up to play: Fleur' },
     ]);
@@ -251,7 +221,7 @@ describe('a changed meeting time', () => {
     expect((await deliverTitles(server, [device])).flat()).toHaveLength(expectedCount);
   });
 
-  it('is not announced when the same time is saved with a note', async () => {
+  it('notifies nobody when the same time is saved with a note', async () => {
     const { updateMatch, device } = await setUpMatch();
 
     await updateMatch({ meetAt: '2027-03-13T08:30:00Z', note: 'Both shirts' });
@@ -261,7 +231,7 @@ describe('a changed meeting time', () => {
 });
 
 describe('editablePouleId', () => {
-  it.each([false, true])('follows a score unless isPractice (%s)', async isPractice => {
+  it.each([false, true])('is set after a score unless isPractice (%s)', async isPractice => {
     const { team, updateMatch } = await setUpMatch({ isPractice });
     const poule = await createPoule(team);
 

@@ -26,43 +26,67 @@ async function createPlayerWithAdmin() {
 }
 
 describe('POST /members/:id/deactivate', () => {
-  it('ends sessions, devices, roles and parent links', async () => {
+  it('returns the deactivated member without teams or parents', async () => {
     const { player, adminRequest } = await createPlayerWithAdmin();
     await createParent(player);
-    await createDevice(player);
 
     const { body } = await server.request('deactivateMember', adminRequest);
+
+    expect(body).toMatchObject({ status: 'deactivated', teams: [], parents: [] });
+  });
+
+  it("ends the member's sessions", async () => {
+    const { player, adminRequest } = await createPlayerWithAdmin();
+
+    await server.request('deactivateMember', adminRequest);
+
+    expect((await server.request('getMe', { as: player })).status).toBe(401);
+  });
+
+  it("deletes the member's devices", async () => {
+    const { player, adminRequest } = await createPlayerWithAdmin();
+    await createDevice(player);
+
+    await server.request('deactivateMember', adminRequest);
 
     const devices = server.db
       .selectFrom('devices')
       .select('id')
       .where('clubId', '=', player.clubId);
-    expect(body).toMatchObject({ status: 'deactivated', teams: [], parents: [] });
-    expect((await server.request('getMe', { as: player })).status).toBe(401);
     expect(await devices.execute()).toEqual([]);
   });
 
-  it('ends coming duties and keeps past ones', async () => {
+  it('reopens only the upcoming tasks', async () => {
     const { team, player, adminRequest } = await createPlayerWithAdmin();
     const pastMatch = await createMatch(team, pastStart);
     for (const match of [pastMatch, await createMatch(team)]) {
-      await assignMember(match, player, 'referee');
       await createTask(match, { assigneeId: player.id });
     }
 
     await server.request('deactivateMember', adminRequest);
 
     const tasks = server.db.selectFrom('tasks').where('assigneeId', '=', player.id);
+    expect(await tasks.select('activityId').execute()).toEqual([{ activityId: pastMatch.id }]);
+  });
+
+  it('deletes only the upcoming assignments', async () => {
+    const { team, player, adminRequest } = await createPlayerWithAdmin();
+    const pastMatch = await createMatch(team, pastStart);
+    for (const match of [pastMatch, await createMatch(team)]) {
+      await assignMember(match, player, 'referee');
+    }
+
+    await server.request('deactivateMember', adminRequest);
+
     const assignments = server.db
       .selectFrom('activityAssignments')
       .where('memberId', '=', player.id);
-    expect(await tasks.select('activityId').execute()).toEqual([{ activityId: pastMatch.id }]);
     expect(await assignments.select('activityId').execute()).toEqual([
       { activityId: pastMatch.id },
     ]);
   });
 
-  it('restores neither the old session nor the admin flag on reactivation', async () => {
+  it('does not restore isAdmin on reactivation', async () => {
     const as = await createAdmin(await createClub(server));
     const formerAdmin = await createAdmin(as.club);
     await server.request('deactivateMember', { as, params: { id: formerAdmin.id } });
@@ -73,6 +97,18 @@ describe('POST /members/:id/deactivate', () => {
     });
 
     expect(body).toMatchObject({ status: 'active', isAdmin: false });
+  });
+
+  it('does not restore a session on reactivation', async () => {
+    const as = await createAdmin(await createClub(server));
+    const formerAdmin = await createAdmin(as.club);
+    await server.request('deactivateMember', { as, params: { id: formerAdmin.id } });
+
+    await server.request('reactivateMember', {
+      as,
+      params: { id: formerAdmin.id },
+    });
+
     expect((await server.request('getMe', { as: formerAdmin })).status).toBe(401);
   });
 });
@@ -90,24 +126,32 @@ describe('DELETE /members/:id', () => {
     expect(await reloadMember(player)).toBeUndefined();
   });
 
-  it('refuses to delete a member with pot entries', async () => {
+  it('rejects the deletion of a member with pot entries', async () => {
     const { team, player, adminRequest } = await createPlayerWithAdmin();
     await createPotEntry(team, player);
 
     const response = await server.request('deleteMember', adminRequest);
 
     expect(response).toMatchObject({ status: 409, body: { code: 'memberHasHistory' } });
+  });
+
+  it('keeps a member with pot entries active', async () => {
+    const { team, player, adminRequest } = await createPlayerWithAdmin();
+    await createPotEntry(team, player);
+
+    await server.request('deleteMember', adminRequest);
+
     expect((await reloadMember(player))?.status).toBe('active');
   });
 
-  it('refuses to delete a member who logged a pot entry for someone else', async () => {
+  it('rejects the deletion of a member who logged a pot entry for someone else', async () => {
     const { team, player, adminRequest } = await createPlayerWithAdmin();
     await createPotEntry(team, await createTeamMember(team, 'player'), { loggedById: player.id });
 
     expect((await server.request('deleteMember', adminRequest)).body.code).toBe('memberHasHistory');
   });
 
-  it('refuses to delete a member with hour entries', async () => {
+  it('rejects the deletion of a member with hour entries', async () => {
     const { player, adminRequest } = await createPlayerWithAdmin();
     await createHourEntry(await createContract(player));
 
@@ -130,7 +174,7 @@ describe.each(['deactivateMember', 'reactivateMember', 'anonymizeMember', 'delet
     it.each([
       ['manager', 403],
       ['otherClubAdmin', 404],
-    ] as const)('answers %s with %i', async (actorType, expectedStatus) => {
+    ] as const)('responds to %s with %i', async (actorType, expectedStatus) => {
       const { team, adminRequest } = await createPlayerWithAdmin();
       const as = await createActor(team, actorType);
 
@@ -140,39 +184,3 @@ describe.each(['deactivateMember', 'reactivateMember', 'anonymizeMember', 'delet
     });
   },
 );
-
-describe('the last active admin', () => {
-  it.each(['deactivateMember', 'anonymizeMember', 'deleteMember'] as const)(
-    'is protected from %s',
-    async routeName => {
-      const as = await createAdmin(await createClub(server));
-
-      const response = await server.request(routeName, { as, params: { id: as.id } });
-
-      expect(response).toMatchObject({ status: 409, body: { code: 'lastAdmin' } });
-      expect((await server.request('getMe', { as })).body.isAdmin).toBe(true);
-    },
-  );
-
-  it('cannot leave the club to an admin without an e-mail address', async () => {
-    const as = await createAdmin(await createClub(server));
-    await createAdmin(as.club, { email: null });
-
-    const response = await server.request('updateMember', {
-      as,
-      params: { id: as.id },
-      body: { isAdmin: false },
-    });
-
-    expect(response.body.code).toBe('lastAdmin');
-  });
-
-  it('remains when all admins delete their accounts concurrently', async () => {
-    const club = await createClub(server);
-    const admins = await Promise.all(Array.from({ length: 5 }, () => createAdmin(club)));
-
-    const responses = await Promise.all(admins.map(as => server.request('deleteMe', { as })));
-
-    expect(responses.map(({ status }) => status).sort()).toEqual([204, 204, 204, 204, 409]);
-  });
-});

@@ -62,7 +62,7 @@ describe('GET /members', () => {
     expect(lastPage.body.nextCursor).toBeUndefined();
   });
 
-  it('refuses a malformed cursor', async () => {
+  it('rejects a malformed cursor', async () => {
     const as = await createMember(await createClub(server));
 
     const { body } = await server.request('listMembers', { as, query: { cursor: 'page-2' } });
@@ -96,7 +96,7 @@ describe('GET /members', () => {
 });
 
 describe('GET /members/:id', () => {
-  it('shows a club member the teams, roles and contact details, and no admin fields', async () => {
+  it('returns exactly the non-admin fields to a club member', async () => {
     const team = await createClubTeam(server);
     const player = await createTeamMember(team, 'captain', { phone, memberNumber: 'A1' });
     await addTeamRole(team, player, 'player');
@@ -141,22 +141,25 @@ describe('GET /members/:id', () => {
     });
   });
 
-  it('sends hidden contact details to the member alone', async () => {
+  it('returns hidden contact details to the member', async () => {
     const club = await createClub(server);
     const member = await createMember(club, { phone, contactHidden: true });
-    const readers = [
-      member,
-      await createParent(member),
-      await createAdmin(club),
-      await createMember(club),
-    ];
 
-    const [ownResponse, ...otherResponses] = await Promise.all(
+    const { body } = await server.request('getMember', { as: member, params: { id: member.id } });
+
+    expect(body).toMatchObject({ phone, email: member.email });
+  });
+
+  it('withholds hidden contact details from every other member', async () => {
+    const club = await createClub(server);
+    const member = await createMember(club, { phone, contactHidden: true });
+    const readers = [await createParent(member), await createAdmin(club), await createMember(club)];
+
+    const responses = await Promise.all(
       readers.map(as => server.request('getMember', { as, params: { id: member.id } })),
     );
 
-    expect(ownResponse?.body).toMatchObject({ phone, email: member.email });
-    for (const { body } of otherResponses) {
+    for (const { body } of responses) {
       expect([body.contactHidden, body.phone, body.email]).toEqual([true, undefined, undefined]);
     }
   });

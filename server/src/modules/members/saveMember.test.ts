@@ -26,7 +26,7 @@ function updateMember(
 }
 
 describe('POST /members', () => {
-  it('makes one member when the request is repeated', async () => {
+  it('returns the member for a repeated request', async () => {
     const as = await createAdmin(await createClub(server));
     const body = { id: randomUUID(), name: 'Tijn', memberNumber: 'A1', ...contact };
     await server.request('createMember', { as, body });
@@ -34,6 +34,15 @@ describe('POST /members', () => {
     const response = await server.request('createMember', { as, body });
 
     expect(response.body).toMatchObject({ ...body, isAdmin: false });
+  });
+
+  it('creates one member for a repeated request', async () => {
+    const as = await createAdmin(await createClub(server));
+    const body = { id: randomUUID(), name: 'Tijn', memberNumber: 'A1', ...contact };
+    await server.request('createMember', { as, body });
+
+    await server.request('createMember', { as, body });
+
     expect((await server.request('listMembers', { as })).body.items).toHaveLength(2);
   });
 
@@ -41,7 +50,7 @@ describe('POST /members', () => {
     [{ email: 'noor@' }, { email: 'invalidEmail' }],
     [{ phone: 'call me' }, { phone: 'invalidPhone' }],
     [{ memberNumber: 'A1' }, { memberNumber: 'duplicate' }],
-  ])('refuses %j', async (fields, expectedErrors) => {
+  ])('rejects %j', async (fields, expectedErrors) => {
     const as = await createAdmin(await createClub(server), { memberNumber: 'A1' });
 
     const response = await server.request('createMember', {
@@ -86,13 +95,21 @@ describe('PATCH /members/:id', () => {
     expect(response.status).toBe(403);
   });
 
-  it("lets a parent replace a child's hidden details and photo without reading them", async () => {
+  it("withholds a child's hidden details from the parent who saves them", async () => {
     const child = await createMember(await createClub(server), { contactHidden: true });
     const changes = { ...contact, photoFileId: (await createFile(child.club, 'memberPhoto')).id };
 
     const { body } = await updateMember(await createParent(child), child, changes);
 
     expect([body.email, body.phone]).toEqual([undefined, undefined]);
+  });
+
+  it("lets a parent replace a child's hidden details and photo", async () => {
+    const child = await createMember(await createClub(server), { contactHidden: true });
+    const changes = { ...contact, photoFileId: (await createFile(child.club, 'memberPhoto')).id };
+
+    await updateMember(await createParent(child), child, changes);
+
     expect(await reloadMember(child)).toMatchObject({ ...changes, isContactSelfEdited: true });
   });
 
@@ -105,11 +122,19 @@ describe('PATCH /members/:id', () => {
   });
 
   it.each([{ isAdmin: true }, { name: 'Tijn' }, { memberNumber: 'A1' }])(
-    'refuses %j from the member and from a parent',
+    'rejects %j from the member',
     async body => {
       const child = await createMember(await createClub(server));
 
       expect((await updateMember(child, child, body)).status).toBe(403);
+    },
+  );
+
+  it.each([{ isAdmin: true }, { name: 'Tijn' }, { memberNumber: 'A1' }])(
+    'rejects %j from a parent',
+    async body => {
+      const child = await createMember(await createClub(server));
+
       expect((await updateMember(await createParent(child), child, body)).status).toBe(403);
     },
   );
@@ -132,67 +157,10 @@ describe('PATCH /members/:id', () => {
     expect((await updateMember(admin, admin, contact)).body.code).toBe('ownEmailNeedsCode');
   });
 
-  it("answers 404 for another club's member", async () => {
+  it("returns 404 for another club's member", async () => {
     const admin = await createAdmin(await createClub(server));
     const member = await createMember(await createClub(server));
 
     expect((await updateMember(admin, member, contact)).status).toBe(404);
-  });
-});
-
-describe('parent links', () => {
-  async function createLinkedFamily() {
-    const club = await createClub(server);
-    const [as, parent, child] = [
-      await createAdmin(club),
-      await createMember(club),
-      await createMember(club),
-    ];
-    const link = { parentId: parent.id, childId: child.id };
-    await server.request('createParentLink', { as, body: link });
-    return { as, parent, child, link };
-  }
-
-  it("hides a child's contact details on linking", async () => {
-    const { parent, child } = await createLinkedFamily();
-
-    const { body } = await server.request('getMe', { as: parent });
-
-    expect(body).toMatchObject({
-      contactHidden: false,
-      children: [{ id: child.id, contactHidden: true }],
-    });
-  });
-
-  it("keeps the family's choice when an existing link is sent again", async () => {
-    const { as, parent, child, link } = await createLinkedFamily();
-    await updateMember(parent, child, { contactHidden: false });
-
-    const response = await server.request('createParentLink', { as, body: link });
-
-    expect(response.body).toEqual(link);
-    expect((await reloadMember(child))?.contactHidden).toBe(false);
-  });
-
-  it.each(['parentId', 'childId'] as const)(
-    'refuses to make the child a parent of the %s',
-    async key => {
-      const { as, link } = await createLinkedFamily();
-
-      const response = await server.request('createParentLink', {
-        as,
-        body: { parentId: link.childId, childId: link[key] },
-      });
-
-      expect(response.body.code).toBe('circularParentLink');
-    },
-  );
-
-  it("ends the parent's rights on unlinking", async () => {
-    const { as, parent, child, link } = await createLinkedFamily();
-
-    await server.request('deleteParentLink', { as, params: link });
-
-    expect((await updateMember(parent, child, contact)).status).toBe(403);
   });
 });

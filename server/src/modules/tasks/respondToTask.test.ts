@@ -23,13 +23,20 @@ describe.each([
   ['declineTask', 'open'],
   ['completeTask', 'done'],
 ] as const)('%s', (routeName, expectedState) => {
-  it(`makes the assignee's task ${expectedState}`, async () => {
+  it(`sets the assignee's task to state ${expectedState}`, async () => {
+    const { assignee, params } = await setUpTask();
+
+    const response = await server.request(routeName, { as: assignee, params });
+
+    expect(response.body.state).toBe(expectedState);
+  });
+
+  it('returns the task as the match detail lists it', async () => {
     const { match, assignee, params } = await setUpTask();
 
     const response = await server.request(routeName, { as: assignee, params });
 
     const { body } = await server.request('getMatch', { as: assignee, params: { id: match.id } });
-    expect(response.body.state).toBe(expectedState);
     expect(body.tasks).toEqual([response.body]);
   });
 
@@ -46,7 +53,7 @@ describe.each([
     ['playerParent', 403],
     ['admin', 403],
     ['otherClubAdmin', 404],
-  ] as const)('answers %s with %i', async (actorType, expectedStatus) => {
+  ] as const)('responds to %s with %i', async (actorType, expectedStatus) => {
     const { team, params } = await setUpTask();
 
     const response = await server.request(routeName, {
@@ -78,7 +85,7 @@ describe('responding to a task', () => {
     ['declineTask', 'done', 'scheduled', 409],
     ['acceptTask', 'assigned', 'cancelled', 409],
   ] as const)(
-    'answers %s, in state %s of a %s match, with %i',
+    'responds to %s, in state %s of a %s match, with %i',
     async (routeName, state, status, expectedStatus) => {
       const { assignee, params } = await setUpTask(state, status);
 

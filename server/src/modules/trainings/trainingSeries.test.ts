@@ -48,12 +48,20 @@ async function listStarts(as: TestMember) {
 }
 
 describe('POST /training-series', () => {
-  it('keeps the wall-clock time over a daylight saving change, and includes repeatUntil', async () => {
+  it('keeps the wall-clock time over a daylight saving change', async () => {
     const { as, body } = await setUpTeam();
 
     await server.request('createTrainingSeries', { as, body });
 
     expect(await listStarts(as)).toEqual(['03-16T18:00', '03-23T18:00', '03-30T17:00']);
+  });
+
+  it('includes the date repeatUntil', async () => {
+    const { as, body } = await setUpTeam();
+
+    const response = await server.request('createTrainingSeries', { as, body });
+
+    expect(response.body.items.at(-1)?.startsAt).toContain(body.repeatUntil);
   });
 
   it('gives each training the locations and trainers', async () => {
@@ -68,14 +76,22 @@ describe('POST /training-series', () => {
     expect(response.body.items).toMatchObject([links, links, links]);
   });
 
-  it('creates one series and one notification when it is sent twice', async () => {
-    const { as, body, player } = await setUpTeam();
-    await createDevice(player);
+  it('returns the same series for a retry', async () => {
+    const { as, body } = await setUpTeam();
 
     const firstResponse = await server.request('createTrainingSeries', { as, body });
     const secondResponse = await server.request('createTrainingSeries', { as, body });
 
     expect(secondResponse.body).toEqual(firstResponse.body);
+  });
+
+  it('sends one notification for a retried request', async () => {
+    const { as, body, player } = await setUpTeam();
+    await createDevice(player);
+
+    await server.request('createTrainingSeries', { as, body });
+    await server.request('createTrainingSeries', { as, body });
+
     expect(await server.deliverNotifications()).toMatchObject([
       { title: 'New: Training MO14-1', body: 'Every week from Tuesday 16 March, 19:00' },
     ]);
@@ -98,7 +114,7 @@ describe('POST /training-series', () => {
   it.each([
     ['2027-03-15', 'endBeforeStart'],
     ['2028-05-09', 'tooMany:60'],
-  ])('refuses to repeat until %s with %s', async (repeatUntil, expectedCode) => {
+  ])('rejects repeatUntil %s with %s', async (repeatUntil, expectedCode) => {
     const { as, body } = await setUpTeam();
 
     const response = await server.request('createTrainingSeries', {
@@ -111,16 +127,23 @@ describe('POST /training-series', () => {
 });
 
 describe('changing a series', () => {
-  it('changes only the selected training by default', async () => {
+  it('returns the number of following trainings in followingCount', async () => {
     const { as, params } = await setUpSeries();
 
     const { body } = await server.request('updateTraining', { as, params, body: laterTimes });
 
     expect(body.followingCount).toBe(1);
+  });
+
+  it('changes only the selected training by default', async () => {
+    const { as, params } = await setUpSeries();
+
+    await server.request('updateTraining', { as, params, body: laterTimes });
+
     expect(await listStarts(as)).toEqual(['03-16T18:00', '03-23T19:00', '03-30T17:00']);
   });
 
-  it('gives the following trainings the new wall-clock time, with one notification', async () => {
+  it('gives the following trainings the new wall-clock time', async () => {
     const { as, params } = await setUpSeries();
 
     await server.request('updateTraining', {
@@ -130,6 +153,17 @@ describe('changing a series', () => {
     });
 
     expect(await listStarts(as)).toEqual(['03-16T18:00', '03-23T19:00', '03-30T18:00']);
+  });
+
+  it('sends one notification for a new time of the following trainings', async () => {
+    const { as, params } = await setUpSeries();
+
+    await server.request('updateTraining', {
+      as,
+      params,
+      body: { ...laterTimes, scope: 'following' },
+    });
+
     expect(await server.deliverNotifications()).toMatchObject([
       { title: 'New time: Training MO14-1', body: 'Every week from Tuesday 23 March, 20:00' },
     ]);
@@ -157,12 +191,19 @@ describe('changing a series', () => {
     expect(await listStarts(as)).toEqual(['03-16T18:00', '03-25T18:00', '04-01T17:00']);
   });
 
-  it('deletes this and the following trainings, with one notification', async () => {
+  it('deletes the series from the selected training with scope following', async () => {
     const { as, params } = await setUpSeries();
 
     await server.request('deleteTraining', { as, params, query: { scope: 'following' } });
 
     expect(await listStarts(as)).toEqual(['03-16T18:00']);
+  });
+
+  it('sends one notification for a deletion with scope following', async () => {
+    const { as, params } = await setUpSeries();
+
+    await server.request('deleteTraining', { as, params, query: { scope: 'following' } });
+
     expect(await server.deliverNotifications()).toMatchObject([
       { title: 'Removed: Training MO14-1' },
     ]);
@@ -184,6 +225,23 @@ describe('changing a series', () => {
     });
 
     expect(response.status).toBe(403);
+  });
+
+  it('deletes nothing when the caller may delete only the selected training', async () => {
+    const { as, params, team } = await setUpSeries();
+    const externalTrainer = await createMember(team.club);
+    await server.request('updateTraining', {
+      as,
+      params,
+      body: { trainerIds: [externalTrainer.id] },
+    });
+
+    await server.request('deleteTraining', {
+      as: externalTrainer,
+      params,
+      query: { scope: 'following' },
+    });
+
     expect(await listTrainings(as)).toHaveLength(3);
   });
 });

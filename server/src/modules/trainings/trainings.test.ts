@@ -23,7 +23,7 @@ describe('training permissions', () => {
     ['otherTeamCoach', [403, 403, 403]],
     ['otherClubAdmin', [404, 404, 404]],
   ] as const)(
-    'answers create, update and delete by %s with %j',
+    'responds to create, update and delete by %s with %j',
     async (actorType, expectedStatuses) => {
       const team = await createClubTeam(server);
       const as = await createActor(team, actorType);
@@ -91,10 +91,10 @@ describe('POST /trainings', () => {
     expect(await deliverTitles(server, [device])).toEqual([['New: Training MO14-1']]);
   });
 
-  it('notifies nobody of a training that has ended', async () => {
+  it('accepts a training that has ended', async () => {
     const team = await createClubTeam(server);
     const as = await createActor(team, 'trainer');
-    const device = await createDevice(await createActor(team, 'player'));
+    await createDevice(await createActor(team, 'player'));
     server.clock.setTime(times.endsAt);
 
     const response = await server.request('createTraining', {
@@ -103,6 +103,19 @@ describe('POST /trainings', () => {
     });
 
     expect(response.status).toBe(200);
+  });
+
+  it('notifies nobody of a training that has ended', async () => {
+    const team = await createClubTeam(server);
+    const as = await createActor(team, 'trainer');
+    const device = await createDevice(await createActor(team, 'player'));
+    server.clock.setTime(times.endsAt);
+
+    await server.request('createTraining', {
+      as,
+      body: { teamId: team.id, ...times },
+    });
+
     expect(await deliverTitles(server, [device])).toEqual([[]]);
   });
 

@@ -41,7 +41,7 @@ async function moveActivity({ id }: TestActivity, startsAt: string) {
 }
 
 describe('GET /attendance', () => {
-  it('leaves staff out of the counts', async () => {
+  it('excludes staff from the counts', async () => {
     const { training, coach } = await createTrainingWithAbsentPlayer();
     await sendAnswer(server, training, coach);
 
@@ -104,7 +104,7 @@ describe('GET /attendance', () => {
     expect(response.body.items[0]?.state).toBe(expectedState);
   });
 
-  it("drops a former player's answer from a future activity", async () => {
+  it("omits a former player's answer from an upcoming activity", async () => {
     const { team, training, player, coach } = await createTrainingWithAbsentPlayer();
     await removeTeamRoles(team, player);
 
@@ -113,7 +113,7 @@ describe('GET /attendance', () => {
     expect(response.body.attendanceCounts?.absent).toBe(0);
   });
 
-  it("keeps a former player's answer in a past activity", async () => {
+  it("keeps a former player's answer in an activity that has ended", async () => {
     const { team, training, player, coach } = await createTrainingWithAbsentPlayer();
     server.clock.setTime(training.endsAt);
     await removeTeamRoles(team, player);

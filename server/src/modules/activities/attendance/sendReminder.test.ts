@@ -30,7 +30,7 @@ describe('POST /reminders', () => {
     ['admin', 403],
     ['otherTeamCoach', 403],
     ['otherClubAdmin', 404],
-  ] as const)('answers %s with %i', async (actorType, expectedStatus) => {
+  ] as const)('responds to %s with %i', async (actorType, expectedStatus) => {
     const { team, training } = await setUpTraining();
 
     const response = await sendReminder(training, await createActor(team, actorType));
@@ -38,7 +38,18 @@ describe('POST /reminders', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
-  it('reaches only those who have not answered, and their parents', async () => {
+  it('counts only the players without an answer in remindedCount', async () => {
+    const { team, training, coach, player } = await setUpTraining();
+    const presentPlayer = await createTeamMember(team, 'player');
+    await sendAnswer(server, training, presentPlayer);
+    await createParent(player);
+
+    const { body } = await sendReminder(training, coach);
+
+    expect(body).toEqual({ remindedCount: 1 });
+  });
+
+  it('notifies only the families of players without an answer', async () => {
     const { team, training, coach, player } = await setUpTraining();
     const presentPlayer = await createTeamMember(team, 'player');
     await sendAnswer(server, training, presentPlayer);
@@ -50,10 +61,9 @@ describe('POST /reminders', () => {
     ];
     const devices = await Promise.all(members.map(member => createDevice(member)));
 
-    const { body } = await sendReminder(training, coach);
+    await sendReminder(training, coach);
 
     const expectedTitle = 'Please answer: Training MO14-1';
-    expect(body).toEqual({ remindedCount: 1 });
     expect(await deliverTitles(server, devices)).toEqual([
       [expectedTitle],
       [expectedTitle],
@@ -73,13 +83,16 @@ describe('POST /reminders', () => {
   it.each([
     [59, 429],
     [60, 200],
-  ])('answers a second reminder after %i minutes with %i', async (minuteCount, expectedStatus) => {
-    const { training, coach } = await setUpTraining();
-    await sendReminder(training, coach);
-    server.clock.advanceMinutes(minuteCount);
+  ])(
+    'responds to a second reminder after %i minutes with %i',
+    async (minuteCount, expectedStatus) => {
+      const { training, coach } = await setUpTraining();
+      await sendReminder(training, coach);
+      server.clock.advanceMinutes(minuteCount);
 
-    expect((await sendReminder(training, coach)).status).toBe(expectedStatus);
-  });
+      expect((await sendReminder(training, coach)).status).toBe(expectedStatus);
+    },
+  );
 
   it('limits each side of a match separately', async () => {
     const { team, coach } = await setUpTraining();
@@ -95,7 +108,7 @@ describe('POST /reminders', () => {
   it.each([
     ['activityCancelled', { status: 'cancelled' }],
     ['activityEnded', { startsAt: '2027-03-01T18:00:00Z' }],
-  ] as const)('refuses with %s', async (expectedCode, overrides) => {
+  ] as const)('rejects with %s', async (expectedCode, overrides) => {
     const { team, coach } = await setUpTraining();
 
     const { body } = await sendReminder(await createTraining(team, overrides), coach);

@@ -54,16 +54,19 @@ describe('PUT /attendance permissions', () => {
     ['manager', 200],
     ['captain', 403],
     ['parent', 403],
-  ] as const)('answers a %s who sets a teammate with %i', async (role, expectedStatus) => {
-    const { team, training, player } = await createTrainingWithPlayer();
-    const caller = await createTeamMember(team, role);
+  ] as const)(
+    "responds to a %s who sets a teammate's answer with %i",
+    async (role, expectedStatus) => {
+      const { team, training, player } = await createTrainingWithPlayer();
+      const caller = await createTeamMember(team, role);
 
-    const response = await sendAnswer(server, training, player, { as: caller });
+      const response = await sendAnswer(server, training, player, { as: caller });
 
-    expect(response.status).toBe(expectedStatus);
-  });
+      expect(response.status).toBe(expectedStatus);
+    },
+  );
 
-  it('gives an admin no right to answer for others', async () => {
+  it('returns 403 when an admin answers for another member', async () => {
     const { team, training, player } = await createTrainingWithPlayer();
     const admin = await createMember(team.club, { isAdmin: true });
 
@@ -92,7 +95,7 @@ describe('PUT /attendance permissions', () => {
     expect(response.status).toBe(404);
   });
 
-  it("refuses a parent's own answer for a training", async () => {
+  it("rejects a parent's own answer for a training", async () => {
     const { training, player } = await createTrainingWithPlayer();
 
     const response = await sendAnswer(server, training, await createParent(player));
@@ -129,7 +132,7 @@ describe('PUT /attendance permissions', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'activityCancelled' } });
   });
 
-  it("refuses a player's answer after the activity has ended", async () => {
+  it("rejects a player's answer after the activity has ended", async () => {
     const { training, player } = await createTrainingWithPlayer();
     server.clock.setTime(training.endsAt);
 
@@ -171,7 +174,7 @@ describe('PUT /attendance replay', () => {
     expect(response.body).toMatchObject({ state: 'present', isSuperseded: false });
   });
 
-  it('replaces an answer from the same device, however long it was queued', async () => {
+  it('replaces an answer from the same device for any queueDurationMs', async () => {
     const { training, player } = await createTrainingWithPlayer();
     await sendAnswer(server, training, player, { state: 'absent' });
 
@@ -189,7 +192,7 @@ describe('PUT /attendance replay', () => {
     expect(response.body.state).toBe('absent');
   });
 
-  it('refuses an answer that was given for another day', async () => {
+  it('rejects an answer that was given for another day', async () => {
     const { training, player } = await createTrainingWithPlayer();
 
     const response = await sendAnswer(server, training, player, {

@@ -48,7 +48,7 @@ describe.each(['cancel', 'restore'] as const)('permission to %s', action => {
     ['playerParent', { match: 403, training: 403, event: 403 }],
     ['otherTeamCoach', { match: 403, training: 403, event: 403 }],
     ['otherClubAdmin', { match: 404, training: 404, event: 404 }],
-  ] as const)('answers %s with %o', async (actorType, expectedStatuses) => {
+  ] as const)('responds to %s with %o', async (actorType, expectedStatuses) => {
     const team = await createClubTeam(server);
     const as = await createActor(team, actorType);
     const [match, training, event] = await Promise.all([
@@ -69,7 +69,7 @@ describe.each(['cancel', 'restore'] as const)('permission to %s', action => {
 });
 
 describe('cancelling', () => {
-  it('returns the cancelled detail with its reason and without counts', async () => {
+  it('returns the cancelled detail with its reason', async () => {
     const { request } = await setUpTraining();
 
     const { body } = await server.request('cancelTraining', {
@@ -78,6 +78,16 @@ describe('cancelling', () => {
     });
 
     expect(body).toMatchObject({ status: 'cancelled', cancelReason: 'Frost', canRemind: false });
+  });
+
+  it('omits attendanceCounts from the cancelled detail', async () => {
+    const { request } = await setUpTraining();
+
+    const { body } = await server.request('cancelTraining', {
+      ...request,
+      body: { reason: 'Frost' },
+    });
+
     expect(body).not.toHaveProperty('attendanceCounts');
   });
 
@@ -91,17 +101,26 @@ describe('cancelling', () => {
     expect(body.status).toBe('cancelled');
   });
 
-  it("notifies in each recipient's language and the club's time zone, except the caller", async () => {
-    const { team, training, trainer, device, request } = await setUpTraining();
-    const dutchDevice = await createDevice(
-      await createTeamMember(team, 'player', { language: 'nl' }),
-    );
+  it('notifies every member except the caller', async () => {
+    const { team, trainer, request } = await setUpTraining();
+    await createDevice(await createTeamMember(team, 'player', { language: 'nl' }));
     await createDevice(trainer);
 
     await server.request('cancelTraining', { ...request, body: { reason: 'Frost' } });
 
     const messages = await server.deliverNotifications();
     expect(messages).toHaveLength(2);
+  });
+
+  it("notifies in each recipient's language, in club time", async () => {
+    const { team, training, device, request } = await setUpTraining();
+    const dutchDevice = await createDevice(
+      await createTeamMember(team, 'player', { language: 'nl' }),
+    );
+
+    await server.request('cancelTraining', { ...request, body: { reason: 'Frost' } });
+
+    const messages = await server.deliverNotifications();
     expect(messages.find(({ token }) => token === device)).toMatchObject({
       title: 'Cancelled: Training MO14-1',
       body: 'Friday 12 March, 19:00\nFrost',
@@ -113,20 +132,27 @@ describe('cancelling', () => {
     });
   });
 
-  it('notifies a member with three roles once under concurrent requests', async () => {
-    const { team, player, request } = await setUpTraining();
-    await addTeamRole(team, player, 'captain');
-    await addTeamRole(team, player, 'manager');
+  it('returns 200 for each of several concurrent requests', async () => {
+    const { request } = await setUpTraining();
 
     const responses = await Promise.all(
       [1, 2, 3, 4].map(() => server.request('cancelTraining', request)),
     );
 
     expect(responses.map(({ status }) => status)).toEqual([200, 200, 200, 200]);
+  });
+
+  it('notifies a member with three roles once under concurrent requests', async () => {
+    const { team, player, request } = await setUpTraining();
+    await addTeamRole(team, player, 'captain');
+    await addTeamRole(team, player, 'manager');
+
+    await Promise.all([1, 2, 3, 4].map(() => server.request('cancelTraining', request)));
+
     expect(await server.deliverNotifications()).toHaveLength(1);
   });
 
-  it('reaches both sides, the referee, the assignee, and the substitute with their parent', async () => {
+  it('notifies the whole audience of an internal match', async () => {
     const { team, trainer, player, device } = await setUpTraining();
     const opponentTeam = await createTeam(team.club, { name: 'MO14-2' });
     const match = await createMatch(team, { opponentTeamId: opponentTeam.id });
@@ -167,7 +193,7 @@ describe('cancelling', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'matchAlreadyPlayed' } });
   });
 
-  it('changes nothing when teamId is not a side of the match', async () => {
+  it('returns 404 when teamId is not a side of the match', async () => {
     const { team, trainer } = await setUpTraining();
     const request = { as: trainer, params: { id: (await createMatch(team)).id } };
     const otherTeam = await createTeam(team.club, { name: 'MO14-2' });
@@ -178,6 +204,18 @@ describe('cancelling', () => {
     });
 
     expect(response.status).toBe(404);
+  });
+
+  it('changes nothing when teamId is not a side of the match', async () => {
+    const { team, trainer } = await setUpTraining();
+    const request = { as: trainer, params: { id: (await createMatch(team)).id } };
+    const otherTeam = await createTeam(team.club, { name: 'MO14-2' });
+
+    await server.request('cancelMatch', {
+      ...request,
+      body: { teamId: otherTeam.id },
+    });
+
     expect((await server.request('getMatch', request)).body.status).toBe('scheduled');
   });
 
@@ -189,7 +227,7 @@ describe('cancelling', () => {
 });
 
 describe('restoring', () => {
-  it('restores the answers and clears the reason', async () => {
+  it('returns the scheduled detail with its answers', async () => {
     const { training, player, request } = await setUpTraining();
     await sendAnswer(server, training, player);
     await server.request('cancelTraining', { ...request, body: { reason: 'Frost' } });
@@ -197,6 +235,15 @@ describe('restoring', () => {
     const { body } = await server.request('restoreTraining', request);
 
     expect(body).toMatchObject({ status: 'scheduled', attendanceCounts: { present: 1 } });
+  });
+
+  it('clears cancelReason', async () => {
+    const { training, player, request } = await setUpTraining();
+    await sendAnswer(server, training, player);
+    await server.request('cancelTraining', { ...request, body: { reason: 'Frost' } });
+
+    const { body } = await server.request('restoreTraining', request);
+
     expect(body).not.toHaveProperty('cancelReason');
   });
 

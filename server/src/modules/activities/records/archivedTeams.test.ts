@@ -24,7 +24,7 @@ async function listActivityIds(
 
 describe("an archived team's activities", () => {
   it.each(['listMatches', 'listTrainings', 'listDayActivities', 'getHome'] as const)(
-    'are left out of %s while they are to come',
+    'are excluded from %s while they are upcoming',
     async routeName => {
       const team = await createArchivedTeam();
       await createMatch(team);
