@@ -8,10 +8,18 @@ import type { Database, Transaction } from './db/database';
  * What a request and a job can both provide. A function that locks rows, or whose statements must
  * commit together, takes its context with `Transaction` as `Db`.
  */
-export interface ClubContext<Db extends Database = Database> {
+export interface BaseContext<Db extends Database = Database> {
   db: Db;
-  club: Club;
   now: Date;
+}
+
+/** For a function that needs the server's secret, but no club or caller. */
+export interface PublicContext<Db extends Database = Database>
+  extends BaseContext<Db>, SigningContext {}
+
+/** For a function that reads or changes the rows of one club. */
+export interface ClubContext<Db extends Database = Database> extends BaseContext<Db> {
+  club: Club;
 }
 
 /** For a function whose result depends on the rights of a member or guest. */

@@ -1,7 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
 import type { FileRow } from '@server/modules/files/buildFileLink';
-import { purposeRules } from '@server/modules/files/purposeRules';
+import { purposeRules } from '@server/modules/files/storeFile';
 import { storeFile, type NewFile } from '@server/modules/files/storeFile';
 import type { FilePurpose } from '@stickside/contract';
 

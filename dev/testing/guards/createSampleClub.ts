@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { purposeRules } from '@server/modules/files/purposeRules';
+import { purposeRules } from '@server/modules/files/storeFile';
 import type { FilePurpose, RouteInput, RouteName } from '@stickside/contract';
 
 import {

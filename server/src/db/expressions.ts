@@ -1,4 +1,4 @@
-import { sql, type Expression, type RawBuilder } from 'kysely';
+import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 
 /**
  * Returns the right operand of `column = any(ids)`, whose text is the same for any number of `ids`.
@@ -19,4 +19,11 @@ export function collectArray<Row>(subquery: Expression<Row>): RawBuilder<Row[key
  */
 export function matchAnyRow<Row>(subquery: Expression<Row>): RawBuilder<Row[keyof Row]> {
   return sql`any(${collectArray(subquery)})`;
+}
+
+/** Returns the number of rows of `query`, which has no selection yet, as a subquery. */
+export function countRows<Tables, TableName extends keyof Tables>(
+  query: SelectQueryBuilder<Tables, TableName, object>,
+): RawBuilder<number> {
+  return sql`${query.select(eb => eb.fn.countAll().as('rowCount'))}`;
 }

@@ -5,11 +5,11 @@ import type { FastifyBaseLogger, FastifyReply } from 'fastify';
 
 import type { ParsedRequest, RouteName, RouteOutput, Routes } from '@stickside/contract';
 
-import type { CallerContext, MemberContext } from '../context';
+import type { CallerContext, MemberContext, PublicContext } from '../context';
 import type { ServerDependencies, UploadedFile } from '../dependencies';
 
 interface ContextByAccess {
-  public: Omit<CallerContext, 'club' | 'caller'>;
+  public: PublicContext;
   club: CallerContext;
   member: MemberContext;
   admin: MemberContext;

@@ -4,5 +4,5 @@ import { deleteUnusedFiles } from '../modules/files/deleteUnusedFiles';
 export async function deleteExpiredRows(db: Database, now: Date): Promise<void> {
   await db.deleteFrom('emailCodes').where('expiresAt', '<=', now).execute();
   await db.deleteFrom('rateLimits').where('windowEndsAt', '<=', now).execute();
-  await deleteUnusedFiles(db, now);
+  await deleteUnusedFiles({ db, now });
 }

@@ -30,6 +30,9 @@ export const storedFileSchema = z.object({
 });
 export type StoredFile = z.infer<typeof storedFileSchema>;
 
+const fileSizeSchema = z.enum(['list', 'full']);
+export type FileSize = z.infer<typeof fileSizeSchema>;
+
 const signatureQuerySchema = z.object({
   /** Milliseconds since the epoch. */
   expiresAt: z.coerce.number<number>().int().optional(),
@@ -63,7 +66,7 @@ export const fileRoutes = {
     summary: 'Download a file. A private one needs a signature, or a session that may read it.',
     access: 'public',
     params: idParamsSchema,
-    query: signatureQuerySchema.extend({ size: z.enum(['list', 'full']).default('full') }),
+    query: signatureQuerySchema.extend({ size: fileSizeSchema.default('full') }),
     responseMediaType: 'application/octet-stream',
   }),
   getPdfViewer: defineRoute({

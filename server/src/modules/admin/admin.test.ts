@@ -40,7 +40,7 @@ describe('GET /admin/overview', () => {
 });
 
 describe('deletion impact', () => {
-  it("counts a team's rows, without the matches that another team keeps", async () => {
+  it("counts a team's rows, except matches with an opponentTeamId", async () => {
     const team = await createClubTeam(server);
     await createTeamMember(team, 'player');
     await createMatch(team);
@@ -61,7 +61,7 @@ describe('deletion impact', () => {
     });
   });
 
-  it('names the history that prevents deleting a member', async () => {
+  it("lists a member's pot entries as blockers", async () => {
     const team = await createClubTeam(server);
     const player = await createTeamMember(team, 'player');
     await createParent(player);
@@ -97,7 +97,7 @@ describe('deletion impact', () => {
     ]);
   });
 
-  it("answers 404 for another club's row", async () => {
+  it("returns 404 for another club's row", async () => {
     const { id } = await createClubTeam(server);
     const as = await createAdmin(await createClub(server));
 

@@ -1,41 +1,42 @@
+import type { SqlBool } from 'kysely';
+
 import { setupStepSchema, type AdminOverview, type SetupStep } from '@stickside/contract';
 
-import { definePreparedQuery } from '../../db/database';
-import { requireFound } from '../../errors';
-import type { MemberContext } from '../../http/legacyContext';
+import type { ClubContext } from '../../context';
+import { countRows } from '../../db/expressions';
 
-interface ClubContents extends Omit<AdminOverview, 'remainingSteps'> {
-  hasMatches: boolean;
-  hasTrainings: boolean;
-  hasNews: boolean;
+function countClubRows({ db, club }: ClubContext) {
+  const teams = db.selectFrom('teams').where('clubId', '=', club.id);
+  const members = db.selectFrom('members').where('clubId', '=', club.id);
+  const locations = db.selectFrom('locations').where('clubId', '=', club.id);
+  const activities = db.selectFrom('activities').select('id').where('clubId', '=', club.id);
+  const newsItems = db.selectFrom('newsItems').select('id').where('clubId', '=', club.id);
+  return db
+    .selectNoFrom(eb => [
+      countRows(teams.where('isArchived', '=', false)).as('teamCount'),
+      countRows(members.where('status', '=', 'active')).as('memberCount'),
+      countRows(locations.where('parentId', 'is', null)).as('locationCount'),
+      eb.exists(activities.where('type', '=', 'match')).as('hasMatches'),
+      eb.exists(activities.where('type', '=', 'training')).as('hasTrainings'),
+      eb.exists(newsItems).as('hasNews'),
+    ])
+    .executeTakeFirstOrThrow();
 }
 
-const selectClubContents = definePreparedQuery<[clubId: string], ClubContents>(
-  'selectClubContents',
-  `select
-    (select count(*) from teams where club_id = $1 and not is_archived) as "teamCount",
-    (select count(*) from members where club_id = $1 and status = 'active') as "memberCount",
-    (select count(*) from locations where club_id = $1 and parent_id is null) as "locationCount",
-    exists (select from activities where club_id = $1 and type = 'match') as "hasMatches",
-    exists (select from activities where club_id = $1 and type = 'training') as "hasTrainings",
-    exists (select from news_items where club_id = $1) as "hasNews"`,
-);
-
-export async function getAdminOverview({ db, caller }: MemberContext): Promise<AdminOverview> {
-  const { club } = caller;
-  const [row] = await selectClubContents(db, club.id);
-  const contents = requireFound(row, `club ${club.id}`);
-  const isDoneByStep: Record<SetupStep, boolean> = {
+export async function getAdminOverview(context: ClubContext): Promise<AdminOverview> {
+  const { club } = context;
+  const { hasMatches, hasTrainings, hasNews, ...counts } = await countClubRows(context);
+  const isDoneByStep: Record<SetupStep, SqlBool> = {
     address: club.address !== null,
     logo: club.logoUrl !== null,
     // A new club already has its first admin.
-    members: contents.memberCount > 1,
-    teams: contents.teamCount > 0,
-    locations: contents.locationCount > 0,
-    matches: contents.hasMatches,
-    trainings: contents.hasTrainings,
-    news: contents.hasNews,
+    members: counts.memberCount > 1,
+    teams: counts.teamCount > 0,
+    locations: counts.locationCount > 0,
+    matches: hasMatches,
+    trainings: hasTrainings,
+    news: hasNews,
   };
   const remainingSteps = setupStepSchema.options.filter(step => !isDoneByStep[step]);
-  return { ...contents, remainingSteps };
+  return { ...counts, remainingSteps };
 }

@@ -1,76 +1,119 @@
-import type { DeletionImpact, DependentKind } from '@stickside/contract';
+import { sql, type Expression } from 'kysely';
+import { jsonBuildObject } from 'kysely/helpers/postgres';
 
-import { definePreparedQuery, type PreparedQuery } from '../../db/database';
+import { dependentKindSchema, type DeletionImpact, type DependentKind } from '@stickside/contract';
+
+import type { ClubContext } from '../../context';
+import { countRows } from '../../db/expressions';
 import { requireFound } from '../../errors';
-import type { MemberContext } from '../../http/legacyContext';
 
-/** The SQL after `from` that selects the rows of each kind. `$1` is the row's id, `$2` its club. */
-type RowSources = Partial<Record<DependentKind, string>>;
+type CountExpressions = Partial<Record<DependentKind, Expression<number>>>;
 
-function buildCountsSql(rowSources: RowSources): string {
-  const entries = Object.entries(rowSources).map(
-    ([kind, source]) =>
-      `json_build_object('kind', '${kind}', 'count', (select count(*) from ${source}))`,
-  );
-  return `json_build_array(${entries.join(', ')})`;
+interface ImpactExpressions {
+  dependents: CountExpressions;
+  blockers: CountExpressions;
 }
 
-function defineImpactQuery(
-  tableName: string,
-  { dependents, blockers }: { dependents: RowSources; blockers: RowSources },
-): PreparedQuery<[id: string, clubId: string], Omit<DeletionImpact, 'canDelete'>> {
-  return definePreparedQuery(
-    `selectDeletionImpact:${tableName}`,
-    `select ${buildCountsSql(dependents)} as dependents, ${buildCountsSql(blockers)} as blockers
-    from ${tableName} where id = $1 and club_id = $2`,
-  );
+function buildTeamImpact({ db }: ClubContext, teamId: string): ImpactExpressions {
+  const activities = db.selectFrom('activities').where('teamId', '=', teamId);
+  const roles = db
+    .selectFrom('teamRoles')
+    .select('teamId')
+    .unionAll(db.selectFrom('archivedTeamRoles').select('teamId'));
+  return {
+    dependents: {
+      roles: countRows(db.selectFrom(roles.as('roles')).where('teamId', '=', teamId)),
+      matches: countRows(
+        activities.where('type', '=', 'match').where('opponentTeamId', 'is', null),
+      ),
+      trainings: countRows(activities.where('type', '=', 'training')),
+      events: countRows(activities.where('type', '=', 'event')),
+      messages: countRows(
+        db.selectFrom('messages').where(eb => eb.and({ teamId, isDeleted: false })),
+      ),
+    },
+    blockers: { potEntries: countRows(db.selectFrom('potEntries').where('teamId', '=', teamId)) },
+  };
 }
 
-const impactQueries = {
-  team: defineImpactQuery('teams', {
+function buildMemberImpact({ db, club }: ClubContext, memberId: string): ImpactExpressions {
+  const parentLinks = db
+    .selectFrom('parentLinks')
+    .where(eb => eb.or({ parentId: memberId, childId: memberId }));
+  const duties = db
+    .selectFrom('tasks')
+    .select('assigneeId as memberId')
+    .unionAll(db.selectFrom('activityAssignments').select('memberId'));
+  const messages = db
+    .selectFrom('messages')
+    .where(eb => eb.and({ authorId: memberId, isDeleted: false }));
+  const contracts = db.selectFrom('contracts').where('memberId', '=', memberId);
+  const potEntries = db
+    .selectFrom('potEntries')
+    .where('clubId', '=', club.id)
+    .where(eb => eb.or({ memberId, loggedById: memberId }));
+  const hourEntries = db
+    .selectFrom('hourEntries')
+    .where('contractId', 'in', contracts.select('id'));
+  return {
     dependents: {
-      roles: '(table team_roles union all table archived_team_roles) roles where team_id = $1',
-      matches: "activities where team_id = $1 and type = 'match' and opponent_team_id is null",
-      trainings: "activities where team_id = $1 and type = 'training'",
-      events: "activities where team_id = $1 and type = 'event'",
-      messages: 'messages where team_id = $1 and not is_deleted',
+      roles: countRows(db.selectFrom('teamRoles').where('memberId', '=', memberId)),
+      parentLinks: countRows(parentLinks),
+      answers: countRows(db.selectFrom('attendance').where('memberId', '=', memberId)),
+      duties: countRows(db.selectFrom(duties.as('duties')).where('memberId', '=', memberId)),
+      messages: countRows(messages),
+      contracts: countRows(contracts),
     },
-    blockers: { potEntries: 'pot_entries where team_id = $1' },
-  }),
-  member: defineImpactQuery('members', {
+    blockers: { potEntries: countRows(potEntries), hourEntries: countRows(hourEntries) },
+  };
+}
+
+function buildLocationImpact({ db, club }: ClubContext, locationId: string): ImpactExpressions {
+  const locations = db.selectFrom('locations').where('locations.clubId', '=', club.id);
+  const linkedActivities = locations
+    .innerJoin('activityLocations', 'activityLocations.locationId', 'locations.id')
+    .select('activityId')
+    .distinct()
+    .where(eb => eb.or({ id: locationId, parentId: locationId }));
+  return {
     dependents: {
-      roles: 'team_roles where member_id = $1',
-      parentLinks: 'parent_links where parent_id = $1 or child_id = $1',
-      answers: 'attendance where member_id = $1',
-      duties: `(select from tasks where assignee_id = $1
-        union all select from activity_assignments where member_id = $1) duties`,
-      messages: 'messages where author_id = $1 and not is_deleted',
-      contracts: 'contracts where member_id = $1',
-    },
-    blockers: {
-      potEntries: 'pot_entries where club_id = $2 and $1 in (member_id, logged_by_id)',
-      hourEntries:
-        'hour_entries where contract_id in (select id from contracts where member_id = $1)',
-    },
-  }),
-  location: defineImpactQuery('locations', {
-    dependents: {
-      subLocations: 'locations where club_id = $2 and parent_id = $1',
-      activityLinks: `(select distinct activity_id
-        from activity_locations join locations on id = location_id
-        where locations.club_id = $2 and $1 in (id, parent_id)) links`,
+      subLocations: countRows(locations.where('parentId', '=', locationId)),
+      activityLinks: countRows(db.selectFrom(linkedActivities.as('linkedActivities'))),
     },
     blockers: {},
-  }),
-};
+  };
+}
 
-/** Counts the rows that depend on a row of the caller's club, or throws 404. */
+const impactSources = {
+  team: { tableName: 'teams', buildImpact: buildTeamImpact },
+  member: { tableName: 'members', buildImpact: buildMemberImpact },
+  location: { tableName: 'locations', buildImpact: buildLocationImpact },
+} as const;
+
+function buildCountList(countsByKind: CountExpressions) {
+  const entries = Object.entries(countsByKind).map(([kind, count]) =>
+    jsonBuildObject({ kind: sql.lit(kind), count }),
+  );
+  return sql<DeletionImpact['dependents']>`json_build_array(${sql.join(entries)})`;
+}
+
+/** Counts the rows that depend on a row of the club, or throws `notFound`. */
 export async function getDeletionImpact(
-  { db, caller }: MemberContext,
-  rowType: keyof typeof impactQueries,
+  context: ClubContext,
+  rowType: keyof typeof impactSources,
   id: string,
 ): Promise<DeletionImpact> {
-  const [row] = await impactQueries[rowType](db, id, caller.club.id);
+  const { tableName, buildImpact } = impactSources[rowType];
+  const impact = buildImpact(context, id);
+  const row = await context.db
+    .selectFrom(tableName)
+    .select([
+      buildCountList(impact.dependents).as('dependents'),
+      buildCountList(impact.blockers).as('blockers'),
+    ])
+    .where('id', '=', id)
+    .where('clubId', '=', context.club.id)
+    .executeTakeFirst();
   const counts = requireFound(row, `${rowType} ${id}`);
   const dependents = counts.dependents.filter(({ count }) => count > 0);
   const blockers = counts.blockers.filter(({ count }) => count > 0);

@@ -1,12 +1,13 @@
-import type { adminRoutes } from '@stickside/contract';
+import { adminRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/legacyContext';
+import type { RouteHandlers } from '../../http/routeHandlers';
 import { getAdminOverview } from './adminOverview';
 import { getDeletionImpact } from './deletionImpact';
 
 export const adminHandlers: RouteHandlers<typeof adminRoutes> = {
   getAdminOverview,
-  getTeamDeletionImpact: context => getDeletionImpact(context, 'team', context.params.id),
-  getMemberDeletionImpact: context => getDeletionImpact(context, 'member', context.params.id),
-  getLocationDeletionImpact: context => getDeletionImpact(context, 'location', context.params.id),
+  getTeamDeletionImpact: (context, { params }) => getDeletionImpact(context, 'team', params.id),
+  getMemberDeletionImpact: (context, { params }) => getDeletionImpact(context, 'member', params.id),
+  getLocationDeletionImpact: (context, { params }) =>
+    getDeletionImpact(context, 'location', params.id),
 };

@@ -5,16 +5,17 @@ import { createFile } from '@dev/testing/factories/files';
 import { createMember, type TestMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
-import { requireFound } from '../../errors';
-import { findSessionCaller } from '../auth/sessions';
+import { authenticateMember } from '../../http/authorizeRequest';
 import { assertUsableFile } from './assertUsableFile';
 
 const server = setUpTestServer();
 
 async function attachPhoto(member: TestMember, uploader: TestMember) {
   const photo = await createFile(uploader.club, 'memberPhoto', { uploaderId: uploader.id });
-  const caller = requireFound(await findSessionCaller(server.db, member.token), 'session');
-  return assertUsableFile({ db: server.db, caller }, photo.id, 'memberPhoto');
+  const headers = { authorization: `Bearer ${member.token}` };
+  const identity = await authenticateMember(server.db, { headers });
+  const context = { db: server.db, now: server.clock.now(), secret: 'secret', ...identity };
+  return assertUsableFile(context, photo.id, 'memberPhoto');
 }
 
 describe('assertUsableFile', () => {
@@ -24,7 +25,7 @@ describe('assertUsableFile', () => {
     await expect(attachPhoto(member, member)).resolves.toBeUndefined();
   });
 
-  it("refuses another member's upload", async () => {
+  it("rejects another member's upload", async () => {
     const member = await createMember(await createClub(server));
     const uploader = await createMember(member.club);
 

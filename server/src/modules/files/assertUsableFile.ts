@@ -4,11 +4,11 @@ import type { MemberContext } from '../../context';
 import { assertAllowed, requireFound } from '../../errors';
 
 /**
- * Throws 404 unless `fileId` was uploaded in the caller's club for `purpose`, so that a private
+ * Throws `notFound` unless `fileId` was uploaded in the club for `purpose`, so that a private
  * file never becomes a public one. An absent or null `fileId` passes.
  */
 export async function assertUsableFile(
-  { db, club, caller }: Pick<MemberContext, 'db' | 'club' | 'caller'>,
+  { db, club, caller }: MemberContext,
   fileId: string | null | undefined,
   purpose: FilePurpose,
 ): Promise<void> {

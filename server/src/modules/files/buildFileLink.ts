@@ -1,4 +1,4 @@
-import { buildRequestPath, type StoredFile } from '@stickside/contract';
+import { buildRequestPath, type FileSize, type StoredFile } from '@stickside/contract';
 
 import { signResource, type SigningContext } from '../../access/urlSignatures';
 import { pdfMediaType } from './convertContent';
@@ -20,7 +20,7 @@ export function buildFileLink(
 ): StoredFile {
   const expiresAtMs = context.now.getTime() + signatureLifetimeMs;
   const signature = isPublic ? {} : signResource(context, id, expiresAtMs);
-  const buildUrl = (pathPattern: string, size?: 'list' | 'full'): string =>
+  const buildUrl = (pathPattern: string, size?: FileSize): string =>
     buildRequestPath(pathPattern, { params: { id }, query: { size, ...signature } });
   const link = { id, name, mediaType, url: buildUrl('/files/:id', 'full') };
   return mediaType === pdfMediaType

@@ -1,15 +1,20 @@
 import { ApplicationError } from '../../errors';
 import { convertImage, type ConvertedContent } from './convertImage';
-import type { PurposeRule } from './purposeRules';
 
 export const pdfMediaType = 'application/pdf';
 
 const acceptedImageMediaTypes = ['image/jpeg', 'image/png', 'image/apng', 'image/webp'];
 
-/** Identifies `content` by its signature and returns what is stored for it, or throws 422 or 413. */
+export interface ContentRule {
+  acceptsPdf: boolean;
+  /** The longest edge of an image's list size. */
+  listSizePixels: number;
+}
+
+/** Detects the type of `content` and returns the columns to store, or throws one of `fileErrors`. */
 export async function convertContent(
   content: Buffer,
-  { acceptsPdf, listSizePixels }: PurposeRule,
+  { acceptsPdf, listSizePixels }: ContentRule,
 ): Promise<ConvertedContent> {
   const { fileTypeFromBuffer } = await import('file-type');
   const fileType = await fileTypeFromBuffer(content).catch(() => undefined);

@@ -1,7 +1,7 @@
 import { ApplicationError } from '../../errors';
 
 const fullSizePixels = 2400;
-/** Admits the photos of a 64-megapixel phone camera. */
+/** Allows the photos of a 64-megapixel phone camera. */
 const maxMegapixels = 65;
 
 export interface ConvertedContent {
@@ -14,7 +14,7 @@ function throwUnreadableImage(error: Error): never {
   throw new ApplicationError('imageUnreadable', `file cannot be decoded: ${error.message}`);
 }
 
-/** Returns upright WebP images that keep transparency. sharp omits EXIF and other metadata. */
+/** Returns auto-oriented WebP images that keep transparency. sharp omits EXIF and other metadata. */
 export async function convertImage(
   original: Buffer,
   listSizePixels: number,
@@ -24,7 +24,7 @@ export async function convertImage(
   sharp.cache(false);
 
   function resizeImage(maxEdgePixels: number): Promise<Buffer> {
-    // The default, `failOn: 'warning'`, refuses the slightly nonconforming JPEGs of some phones.
+    // The default, `failOn: 'warning'`, rejects the slightly nonconforming JPEGs of some phones.
     return sharp(original, { autoOrient: true, failOn: 'error' })
       .resize(maxEdgePixels, maxEdgePixels, { fit: 'inside', withoutEnlargement: true })
       .webp({ quality: 82, effort: 2 })

@@ -1,29 +1,72 @@
-import type { fileRoutes } from '@stickside/contract';
+import { fileRoutes } from '@stickside/contract';
 
-import { assertAllowed } from '../../errors';
-import type { RouteHandlers } from '../../http/legacyContext';
-import { enforceHourlyLimit } from '../auth/rateLimits';
-import { buildFileLink } from './buildFileLink';
-import { getFile } from './getFile';
-import { getPdfViewer } from './pdfViewer/getPdfViewer';
-import { getPdfViewerAsset } from './pdfViewer/pdfjsAssets';
-import { canUploadFile } from './permissions';
-import { storeFile } from './storeFile';
+import { isValidSignature } from '../../access/urlSignatures';
+import { authenticateMember } from '../../http/authorizeRequest';
+import type { RouteHandlers } from '../../http/routeHandlers';
+import {
+  assertCanReadPrivateFile,
+  getFileMetadata,
+  openContentStream,
+  type FileMetadata,
+} from './downloadFile';
+import { readPdfjsAsset } from './pdfViewer/pdfjsAssets';
+import { buildViewerPage, pageSecurityPolicy, workerSecurityPolicy } from './pdfViewer/viewerPage';
+import { uploadFile } from './storeFile';
 
-const maxMemberUploadsPerHour = 20;
-const maxAdminUploadsPerHour = 300;
+const immutableCacheControl = 'public, max-age=31536000, immutable';
+
+function getCacheControl(file: FileMetadata): string {
+  if (file.isPublic) return immutableCacheControl;
+  return file.purpose === 'memberPhoto' ? 'private, max-age=604800' : 'no-store';
+}
+
+/**
+ * Returns an RFC 6266 header. The file name keeps only letters, digits and plain separators, and
+ * gets the extension of `file.mediaType` instead of the upload's.
+ */
+function buildContentDisposition(file: FileMetadata): string {
+  const baseName = file.name.replace(/\.\w{2,4}$/, '').replace(/[^\p{L}\p{M}\p{N} .-]/gu, '_');
+  const extension = file.mediaType.replace(/^.*\//, '');
+  return `inline; filename*=UTF-8''${encodeURIComponent(baseName)}.${extension}`;
+}
 
 export const fileHandlers: RouteHandlers<typeof fileRoutes> = {
-  async uploadFile(context) {
-    const { caller, file } = context;
-    const { purpose } = context.query;
-    assertAllowed(canUploadFile(caller, purpose), `upload a file with purpose ${purpose}`);
-    const maxPerHour = caller.isAdmin ? maxAdminUploadsPerHour : maxMemberUploadsPerHour;
-    await enforceHourlyLimit(context, `upload:${caller.memberId}`, maxPerHour);
-    const newFile = { ...file, purpose, clubId: caller.club.id, uploaderId: caller.memberId };
-    return buildFileLink(context, await storeFile(context, newFile));
+  uploadFile: (context, { query, file }) => uploadFile(context, file, query.purpose),
+
+  async getFile(context, { params, query, headers, reply }) {
+    const { db } = context;
+    const file = await getFileMetadata(db, params.id);
+    if (!file.isPublic && !isValidSignature(context, file.id, query)) {
+      const identity = await authenticateMember(db, { headers });
+      await assertCanReadPrivateFile({ ...context, ...identity }, file);
+    }
+    const { stream, byteCount } = await openContentStream(db, file.id, query.size);
+    reply.headers({
+      'content-type': file.mediaType,
+      'content-length': byteCount,
+      'content-disposition': buildContentDisposition(file),
+      'cache-control': getCacheControl(file),
+      'cross-origin-resource-policy': 'cross-origin',
+      // A file never changes, so its id identifies the content.
+      etag: `"${file.id}-${query.size}"`,
+    });
+    return stream;
   },
-  getFile,
-  getPdfViewer,
-  getPdfViewerAsset,
+
+  getPdfViewer(_context, { query, headers, reply }) {
+    const acceptedLanguage = headers['accept-language']?.startsWith('nl') ? 'nl' : 'en';
+    reply.header('content-security-policy', pageSecurityPolicy);
+    return Promise.resolve(buildViewerPage(query.language ?? acceptedLanguage));
+  },
+
+  async getPdfViewerAsset(_context, { params, reply }) {
+    const { mediaType, content } = await readPdfjsAsset(params.version, params.name);
+    reply.headers({
+      'content-type': mediaType,
+      'cache-control': immutableCacheControl,
+      // A worker takes its policy from its own script's response.
+      'content-security-policy': workerSecurityPolicy,
+    });
+    return content;
+  },
 };

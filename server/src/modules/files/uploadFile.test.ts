@@ -26,7 +26,7 @@ async function downloadMetadata(url = '') {
 }
 
 describe('POST /files', () => {
-  it('gives an image a list size and a full size', async () => {
+  it('stores an image in list size and full size', async () => {
     const { body } = await uploadAsAdmin(
       'newsImage',
       await createImage(3000, 1500).jpeg().toBuffer(),
@@ -36,15 +36,20 @@ describe('POST /files', () => {
     expect(await downloadMetadata(body.url)).toMatchObject({ width: 2400, height: 1200 });
   });
 
-  it('turns a photo upright and strips its EXIF', async () => {
-    const photo = createImage(40, 20)
-      .withMetadata({ orientation: 6 })
-      .withExifMerge({ IFD0: { Artist: 'Noor' } });
+  it('applies the EXIF orientation', async () => {
+    const photo = createImage(40, 20).withMetadata({ orientation: 6 });
 
     const { body } = await uploadAsAdmin('memberPhoto', await photo.jpeg().toBuffer());
 
-    const { width, height, exif } = await downloadMetadata(body.url);
-    expect({ width, height, exif }).toEqual({ width: 20, height: 40, exif: undefined });
+    expect(await downloadMetadata(body.url)).toMatchObject({ width: 20, height: 40 });
+  });
+
+  it('strips EXIF metadata', async () => {
+    const photo = createImage().withExifMerge({ IFD0: { Artist: 'Noor' } });
+
+    const { body } = await uploadAsAdmin('memberPhoto', await photo.jpeg().toBuffer());
+
+    expect((await downloadMetadata(body.url)).exif).toBeUndefined();
   });
 
   it('keeps transparency', async () => {
@@ -56,7 +61,7 @@ describe('POST /files', () => {
     expect(await downloadMetadata(body.thumbnailUrl)).toMatchObject({ hasAlpha: true });
   });
 
-  it('takes the type from the content, not from the name', async () => {
+  it('detects the media type from the content, not from the name', async () => {
     const { body } = await uploadAsAdmin('newsAttachment', samplePdf, 'photo.jpg');
 
     expect(body).toMatchObject({
@@ -82,19 +87,19 @@ describe('POST /files', () => {
     ['SVG', 'imageRequired', 'logo', '<svg xmlns="http://www.w3.org/2000/svg"/>'],
     ['a PDF as an image', 'imageRequired', 'newsImage', samplePdf],
     ['a truncated image', 'imageUnreadable', 'newsImage', smallPng.subarray(0, -24)],
-  ] as const)('refuses %s with %s', async (_description, code, purpose, content) => {
+  ] as const)('rejects %s with %s', async (_description, code, purpose, content) => {
     const response = await uploadAsAdmin(purpose, content);
 
     expect(response).toMatchObject({ status: 422, body: { code } });
   });
 
-  it('refuses a file above 20 MB', async () => {
+  it('returns 413 for a file above 20 MB', async () => {
     const response = await uploadAsAdmin('contract', Buffer.alloc(maxFileBytes + 1));
 
     expect(response).toMatchObject({ status: 413, body: { code: 'fileTooLarge', limit: 20 } });
   });
 
-  it('refuses an image whose header declares more than 65 megapixels', async () => {
+  it('returns 413 for an image whose header declares more than 65 megapixels', async () => {
     const jpeg = await createImage().jpeg().toBuffer();
     const frameHeaderIndex = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
     jpeg.writeUInt16BE(30_000, frameHeaderIndex + 5);
@@ -134,7 +139,7 @@ describe('POST /files', () => {
     ['logo', 403],
     ['sponsor', 403],
     ['contract', 403],
-  ] as const)("answers a non-admin's %s with %i", async (purpose, expectedStatus) => {
+  ] as const)('for a non-admin and purpose %s returns %i', async (purpose, expectedStatus) => {
     const uploadFile = await createUploader(false);
 
     const response = await uploadFile(purpose, smallPng);
@@ -142,7 +147,7 @@ describe('POST /files', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
-  it("refuses a member's 21st upload in an hour", async () => {
+  it("returns 429 for a member's 21st upload in an hour", async () => {
     const uploadFile = await createUploader(false);
     await Promise.all(Array.from({ length: 20 }, () => uploadFile('memberPhoto', smallPng)));
 

@@ -4,9 +4,6 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 
 import { requireFound } from '../../../errors';
-import type { RouteContext } from '../../../http/legacyContext';
-import { immutableCacheControl } from '../responseHeaders';
-import { buildContentSecurityPolicy } from './contentSecurityPolicy';
 
 const requireModule = createRequire(import.meta.url);
 const manifestPath = requireModule.resolve('pdfjs-dist/package.json');
@@ -37,19 +34,17 @@ const assetPathsByName = new Map(
     .map(assetPath => [path.basename(assetPath), assetPath]),
 );
 
-export function getPdfViewerAsset({
-  params,
-  reply,
-}: RouteContext<'getPdfViewerAsset'>): Promise<Buffer> {
+/** Throws `notFound` unless `version` is `pdfjsVersion` and `name` is one of its assets. */
+export async function readPdfjsAsset(
+  version: string,
+  name: string,
+): Promise<{ mediaType: string; content: Buffer }> {
   const assetPath = requireFound(
-    params.version === pdfjsVersion ? assetPathsByName.get(params.name) : undefined,
-    `pdf.js ${params.version} asset ${params.name}`,
+    version === pdfjsVersion ? assetPathsByName.get(name) : undefined,
+    `pdf.js ${version} asset ${name}`,
   );
-  reply.headers({
-    'content-type': mediaTypesByExtension[path.extname(assetPath)] ?? 'application/octet-stream',
-    'cache-control': immutableCacheControl,
-    // A worker takes its policy from its own script's response.
-    'content-security-policy': buildContentSecurityPolicy(),
-  });
-  return readFile(path.join(packageDirectory, assetPath));
+  return {
+    mediaType: mediaTypesByExtension[path.extname(assetPath)] ?? 'application/octet-stream',
+    content: await readFile(path.join(packageDirectory, assetPath)),
+  };
 }

@@ -25,7 +25,7 @@ describe('the PDF viewer', () => {
     ['de-DE', undefined, 'Opening the document'],
     ['nl-NL', 'en', 'Opening the document'],
   ] as const)(
-    'for Accept-Language %s and language %s says "%s"',
+    'for Accept-Language %s and language %s contains "%s"',
     async (acceptLanguage, language, expectedText) => {
       const headers = { 'accept-language': acceptLanguage };
 

@@ -1,7 +1,6 @@
 import type { Language } from '@stickside/contract';
 
-import type { RouteContext } from '../../../http/legacyContext';
-import { buildContentSecurityPolicy } from './contentSecurityPolicy';
+import { createHash } from 'node:crypto';
 import { viewerScript } from './viewerScript';
 
 const textsByLanguage = {
@@ -34,13 +33,33 @@ button:active { opacity: 0.7; }
 @media (prefers-color-scheme: dark) { body { background: #0f172a; color: #cbd5e1; } }
 `;
 
-const contentSecurityPolicy = buildContentSecurityPolicy({
+function buildHashSource(text: string): string {
+  return `'sha256-${createHash('sha256').update(text).digest('base64')}'`;
+}
+
+/**
+ * Returns the policy of the viewer page and its worker: this origin's scripts and downloads,
+ * WebAssembly for the image decoders, and no inline script or style but those in `inline`.
+ */
+function buildContentSecurityPolicy(inline?: { script: string; style: string }): string {
+  return [
+    "default-src 'none'",
+    `script-src 'self' 'wasm-unsafe-eval' ${inline ? buildHashSource(inline.script) : ''}`,
+    `style-src ${inline ? buildHashSource(inline.style) : "'none'"}`,
+    "connect-src 'self'",
+    "base-uri 'none'",
+    "form-action 'none'",
+  ].join('; ');
+}
+
+export const pageSecurityPolicy = buildContentSecurityPolicy({
   script: viewerScript,
   style: viewerStyle,
 });
+export const workerSecurityPolicy = buildContentSecurityPolicy();
 
 /** The page holds nothing from the request or the file: its script reads its own URL. */
-function buildViewerPage(language: Language): string {
+export function buildViewerPage(language: Language): string {
   const texts = textsByLanguage[language];
   return `<!doctype html>
 <html lang="${language}">
@@ -58,10 +77,4 @@ function buildViewerPage(language: Language): string {
 <script type="module">${viewerScript}</script>
 </body>
 </html>`;
-}
-
-export function getPdfViewer({ query, reply }: RouteContext<'getPdfViewer'>): Promise<string> {
-  const acceptedLanguage = reply.request.headers['accept-language']?.startsWith('nl') ? 'nl' : 'en';
-  reply.header('content-security-policy', contentSecurityPolicy);
-  return Promise.resolve(buildViewerPage(query.language ?? acceptedLanguage));
 }

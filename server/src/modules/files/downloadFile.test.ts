@@ -92,7 +92,7 @@ describe('GET /files/:id', () => {
     ['contract', 'admin', 200],
     ['contract', 'otherClubAdmin', 404],
   ] as const)(
-    'answers a %s request of the %s with %i',
+    'for purpose %s and caller %s returns %i',
     async (purpose, callerName, expectedStatus) => {
       const { file, callers } = await setUpPrivateFile(purpose);
 
@@ -123,7 +123,7 @@ describe('GET /files/:id', () => {
     expect(response.headers.get('cache-control')).toMatch(/^private/);
   });
 
-  it('refuses a signed URL after an hour', async () => {
+  it('returns 401 for a signed URL after an hour', async () => {
     const url = await createSignedUrl();
     server.clock.advanceMinutes(60);
 
@@ -132,16 +132,19 @@ describe('GET /files/:id', () => {
     expect(response.status).toBe(401);
   });
 
-  it.each(['expiresAt', 'signature'])('refuses a signed URL with a changed %s', async name => {
-    const url = await createSignedUrl();
-    url.searchParams.set(name, '9000000000000');
+  it.each(['expiresAt', 'signature'])(
+    'returns 401 for a signed URL with a changed %s',
+    async name => {
+      const url = await createSignedUrl();
+      url.searchParams.set(name, '9000000000000');
 
-    const response = await fetch(url);
+      const response = await fetch(url);
 
-    expect(response.status).toBe(401);
-  });
+      expect(response.status).toBe(401);
+    },
+  );
 
-  it("refuses another file's signature", async () => {
+  it("returns 401 for another file's signature", async () => {
     const url = await createSignedUrl();
     url.search = (await createSignedUrl()).search;
 
