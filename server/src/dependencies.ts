@@ -4,6 +4,8 @@ import type { DevicePlatform, NotificationTarget } from '@stickside/contract';
 
 import type { Database } from './db/database';
 
+export type Log = FastifyBaseLogger;
+
 export interface Clock {
   now(): Date;
 }
@@ -67,7 +69,7 @@ export interface JobDependencies {
   db: Database;
   clock: Clock;
   pushSender: PushSender;
-  log: FastifyBaseLogger;
+  log: Log;
 }
 
 export interface ServerDependencies {

@@ -5,10 +5,9 @@ import { z } from 'zod';
 import { devicePlatformSchema, type DevicePlatform } from '@stickside/contract';
 
 import type { JobDependencies } from '../dependencies';
-import { fanOutNotifications } from '../modules/notifications/fanOutNotifications';
-import { addFanOutJob, addSendJob } from '../modules/notifications/pushJobs';
+import { addSendJob } from '../modules/notifications/pushJobs';
 import { sendPendingPushes } from '../modules/notifications/sendPendingPushes';
-import { deleteExpiredRows } from './deleteExpiredRows';
+import { scheduledJobs } from './scheduledJobs';
 
 const sendPayloadSchema = z.object({ platform: devicePlatformSchema });
 
@@ -28,10 +27,9 @@ export function buildRunnerOptions(pgPool: pg.Pool, dependencies: JobDependencie
     // Without batching, a connection lost while a job is released is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: {
-      async fanOutNotifications() {
-        if (await fanOutNotifications(db)) await addFanOutJob(db);
-        for (const platform of devicePlatformSchema.options) await addSendJob(db, platform);
-      },
+      ...Object.fromEntries(
+        scheduledJobs.map(({ name, run }) => [name, () => run({ db, now: clock.now() })]),
+      ),
       async sendPushes(payload) {
         const { platform } = sendPayloadSchema.parse(payload);
         busyPlatforms.add(platform);
@@ -41,7 +39,6 @@ export function buildRunnerOptions(pgPool: pg.Pool, dependencies: JobDependencie
           busyPlatforms.delete(platform);
         }
       },
-      deleteExpiredRows: () => deleteExpiredRows(db, clock.now()),
     },
   };
 }

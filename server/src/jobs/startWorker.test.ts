@@ -55,7 +55,7 @@ function dropOtherConnections({ db }: Pick<TestServer, 'db'>) {
 }
 
 describe('startWorker', () => {
-  it('sends what was published before it started', async () => {
+  it('sends the notifications enqueued before it started', async () => {
     const { databaseUrl, club, tokens } = await setUpClub(3);
     await enqueueTestNotification(club);
 
@@ -82,7 +82,7 @@ describe('startWorker', () => {
     expect(getSentTokens(first, second)).toEqual(tokens);
   });
 
-  it('sends each push once when two instances send at the same time', async () => {
+  it('sends each push once when two instances send concurrently', async () => {
     const { databaseUrl, club, tokens } = await setUpClub(500);
     const first = await startInstance(databaseUrl);
     const block = blockIosSends(first);

@@ -1,23 +1,26 @@
 import { once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 
-import { run } from 'graphile-worker';
+import { parseCronItems, run } from 'graphile-worker';
 import type pg from 'pg';
 
 import { createDatabase, createPool } from '../db/database';
 import type { JobDependencies } from '../dependencies';
 import { addFanOutJob } from '../modules/notifications/pushJobs';
 import { buildRunnerOptions } from './buildRunnerOptions';
+import { scheduledJobs } from './scheduledJobs';
 
 /** One job per platform, and one for the other tasks. */
 const concurrency = 3;
 const restartDelayMs = 1_000;
 
-// The periodic fan-out resumes the work of an instance that crashed.
-const crontab = `
-* * * * * fanOutNotifications ?max=1
-17 * * * * deleteExpiredRows ?max=3
-`;
+const parsedCronItems = parseCronItems(
+  scheduledJobs.map(({ name, schedule, maxAttempts }) => ({
+    task: name,
+    match: schedule,
+    options: { maxAttempts },
+  })),
+);
 
 interface Worker {
   /** Resolves when the running jobs have finished. Pending work stays in the database. */
@@ -31,7 +34,11 @@ async function runJobs(
   stopRequest: Promise<unknown>,
 ): Promise<void> {
   await addFanOutJob(dependencies.db);
-  const runner = await run({ ...buildRunnerOptions(pool, dependencies), concurrency, crontab });
+  const runner = await run({
+    ...buildRunnerOptions(pool, dependencies),
+    concurrency,
+    parsedCronItems,
+  });
   try {
     await Promise.race([stopRequest, runner.promise, once(runner.events, 'worker:getJob:error')]);
   } finally {

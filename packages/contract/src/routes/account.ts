@@ -61,3 +61,5 @@ export const accountRoutes = {
 };
 
 export type AccountChanges = z.output<typeof accountRoutes.updateMe.body>;
+
+export type EmailConfirmation = z.output<typeof accountRoutes.confirmEmailChange.body>;

@@ -54,3 +54,6 @@ export const authRoutes = {
     access: 'member',
   }),
 };
+
+export type SignInCodeRequest = z.output<typeof authRoutes.requestCode.body>;
+export type SignInCredentials = z.output<typeof authRoutes.verifyCode.body>;

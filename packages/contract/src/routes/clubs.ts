@@ -45,6 +45,7 @@ export const clubBodySchema = z
     foodVideoId: allowBlank(youTubeVideoSchema),
   })
   .partial();
+export type ClubChanges = z.output<typeof clubBodySchema>;
 
 const clubSettingsSchema = clubSchema.extend({
   logoFileId: idSchema.nullable(),

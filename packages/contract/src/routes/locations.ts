@@ -68,3 +68,6 @@ export const locationRoutes = {
     params: idParamsSchema,
   }),
 };
+
+export type NewLocation = z.output<typeof locationRoutes.createLocation.body>;
+export type LocationChanges = z.output<typeof locationRoutes.updateLocation.body>;

@@ -54,3 +54,5 @@ export const notificationRoutes = {
     response: notificationSettingsSchema,
   }),
 };
+
+export type DeviceRegistration = z.output<typeof notificationRoutes.registerDevice.body>;

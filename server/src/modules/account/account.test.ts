@@ -53,7 +53,7 @@ describe('PATCH /me', () => {
   it.each([
     ['memberPhoto', 200],
     ['contract', 404],
-  ] as const)('answers a %s file as photo with %i', async (purpose, expectedStatus) => {
+  ] as const)('for a photoFileId with purpose %s returns %i', async (purpose, expectedStatus) => {
     const as = await createMember(await createClub(server));
     const file = await createFile(as.club, purpose);
 
@@ -77,6 +77,13 @@ describe('e-mail change', () => {
     const response = await server.request('confirmEmailChange', { as, body });
 
     expect(response.body.email).toBe(body.email);
+  });
+
+  it('sets isContactSelfEdited', async () => {
+    const { as, body } = await requestEmailChange();
+
+    await server.request('confirmEmailChange', { as, body });
+
     expect((await reloadMember(as))?.isContactSelfEdited).toBe(true);
   });
 
@@ -117,7 +124,7 @@ describe('DELETE /me', () => {
   it.each([
     ['en', 'Former member'],
     ['nl', 'Oud-lid'],
-  ] as const)('leaves an anonymous row (%s)', async (language, name) => {
+  ] as const)('anonymizes the row of a member with language %s', async (language, name) => {
     const as = await createMember(await createClub(server), {
       language,
       phone,
@@ -133,10 +140,17 @@ describe('DELETE /me', () => {
       phone: null,
       memberNumber: null,
     });
+  });
+
+  it('ends the session', async () => {
+    const as = await createMember(await createClub(server));
+
+    await server.request('deleteMe', { as });
+
     expect((await server.request('getMe', { as })).status).toBe(401);
   });
 
-  it('deletes the photo at once', async () => {
+  it('deletes the photo immediately', async () => {
     const club = await createClub(server);
     const as = await createMember(club, {
       photoFileId: (await createFile(club, 'memberPhoto')).id,
@@ -199,7 +213,7 @@ describe('DELETE /me', () => {
   });
 });
 
-it('explains account deletion on a public page in Dutch and English', async () => {
+it('serves the public account deletion page in Dutch and English', async () => {
   const response = await server.request('getAccountDeletionPage', {});
 
   expect(response.headers.get('content-type')).toBe('text/html; charset=utf-8');

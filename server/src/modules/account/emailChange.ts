@@ -1,8 +1,8 @@
-import type { CurrentMember } from '@stickside/contract';
+import type { CurrentMember, EmailConfirmation } from '@stickside/contract';
 
 import type { MemberCaller } from '../../access/caller';
-import type { RouteContext } from '../../http/legacyContext';
-import { sendCodeMail } from '../auth/codeMail';
+import type { MemberContext } from '../../context';
+import { sendCodeMail, type MailServices } from '../auth/codeMail';
 import { issueEmailCode, redeemEmailCode } from '../auth/emailCodes';
 import { enforceHourlyLimit } from '../auth/rateLimits';
 import { getCurrentMember } from '../directory/currentMember';
@@ -16,24 +16,26 @@ function getCodePurpose({ memberId }: MemberCaller): string {
 }
 
 export async function requestEmailChange(
-  context: RouteContext<'requestEmailChange'>,
+  context: MemberContext,
+  email: string,
+  services: MailServices,
 ): Promise<void> {
-  const { email } = context.body;
   const purpose = getCodePurpose(context.caller);
   await enforceHourlyLimit(context, purpose, maxRequestsPerHour);
   const code = await issueEmailCode(context, { email, purpose });
   const language = await getCallerLanguage(context);
-  sendCodeMail(context, { email, code, language });
+  sendCodeMail(services, { email, code, language });
 }
 
 export async function confirmEmailChange(
-  context: RouteContext<'confirmEmailChange'>,
+  context: MemberContext,
+  { email, code }: EmailConfirmation,
 ): Promise<CurrentMember> {
-  const { caller, body } = context;
-  await redeemEmailCode(context, { ...body, purpose: getCodePurpose(caller) }, ({ db }) =>
+  const { caller } = context;
+  await redeemEmailCode(context, { email, code, purpose: getCodePurpose(caller) }, ({ db }) =>
     db
       .updateTable('members')
-      .set({ email: body.email, isContactSelfEdited: true })
+      .set({ email, isContactSelfEdited: true })
       .where(eb => eb.and({ id: caller.memberId, status: 'active' }))
       .execute(),
   );

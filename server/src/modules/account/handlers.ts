@@ -1,7 +1,7 @@
 import type { accountRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/legacyContext';
+import type { RouteHandlers } from '../../http/routeHandlers';
 import { getCurrentMember } from '../directory/currentMember';
 import { runWithAdminGuard } from '../members/adminGuard';
 import { anonymizeMember } from '../members/deleteMember';
@@ -12,14 +12,15 @@ import { confirmEmailChange, requestEmailChange } from './emailChange';
 export const accountHandlers: RouteHandlers<typeof accountRoutes> = {
   getMe: context => getCurrentMember(context, context.caller.memberId),
 
-  async updateMe({ body, ...context }) {
+  async updateMe(context, { body }) {
     const { memberId } = context.caller;
     await runInTransaction(context, transaction => updateMember(transaction, memberId, body));
     return getCurrentMember(context, memberId);
   },
 
-  requestEmailChange,
-  confirmEmailChange,
+  requestEmailChange: (context, { body }, services) =>
+    requestEmailChange(context, body.email, services),
+  confirmEmailChange: (context, { body }) => confirmEmailChange(context, body),
   deleteMe: context =>
     runWithAdminGuard(context, transaction =>
       anonymizeMember(transaction, context.caller.memberId),

@@ -1,7 +1,7 @@
 import { sql, type Expression } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 
-import { dependentKindSchema, type DeletionImpact, type DependentKind } from '@stickside/contract';
+import type { DeletionImpact, DependentKind } from '@stickside/contract';
 
 import type { ClubContext } from '../../context';
 import { countRows } from '../../db/expressions';

@@ -1,8 +1,12 @@
 import type { Language } from '@stickside/contract';
 
-import type { Mail } from '../../dependencies';
-import type { PublicContext } from '../../http/legacyContext';
+import type { Log, Mail, Mailer } from '../../dependencies';
 import { codeLifetimeMinutes } from './emailCodes';
+
+export interface MailServices {
+  mailer: Mailer;
+  log: Log;
+}
 
 const templates: Record<Language, (code: string) => Omit<Mail, 'to'>> = {
   en: code => ({
@@ -21,7 +25,7 @@ Vul de code binnen ${codeLifetimeMinutes} minuten in de app in. Geen code aangev
 
 /** Does not wait for SMTP, so the response time does not reveal whether mail was sent. */
 export function sendCodeMail(
-  { mailer, log }: PublicContext,
+  { mailer, log }: MailServices,
   { email, code, language }: { email: string; code: string; language: Language },
 ): void {
   mailer.sendMail({ to: email, ...templates[language](code) }).catch((error: unknown) => {

@@ -2,10 +2,10 @@ import { createHmac, randomInt } from 'node:crypto';
 
 import { emailCodeLength } from '@stickside/contract';
 
-import { runInTransaction } from '../../db/database';
+import type { PublicContext } from '../../context';
+import { runInTransaction, type Transaction } from '../../db/database';
 import { ApplicationError } from '../../errors';
-import type { PublicContext } from '../../http/legacyContext';
-import { enforceHourlyLimit, incrementHitCount } from './rateLimits';
+import { enforceHourlyLimit, incrementHitCount, lockHitCount } from './rateLimits';
 
 export const codeLifetimeMinutes = 10;
 const maxWrongAttemptsPerCode = 5;
@@ -27,7 +27,7 @@ export async function issueEmailCode(context: PublicContext, key: CodeKey): Prom
   await enforceHourlyLimit(context, `code-requests:${key.email}`, maxCodesPerHour);
   const code = String(randomInt(10 ** emailCodeLength)).padStart(emailCodeLength, '0');
   const values = {
-    codeHash: hashCode(context.config.secret, key, code),
+    codeHash: hashCode(context.secret, key, code),
     wrongAttemptCount: 0,
     expiresAt: new Date(context.now.getTime() + codeLifetimeMinutes * 60_000),
   };
@@ -39,16 +39,16 @@ export async function issueEmailCode(context: PublicContext, key: CodeKey): Prom
   return code;
 }
 
-/** Counts a wrong attempt. The refusal is returned, because throwing would roll that count back. */
-async function findRefusal(
-  context: PublicContext,
+/** Counts a wrong `code`. It returns the error, because throwing would roll that count back. */
+async function recordAttempt(
+  context: PublicContext<Transaction>,
   key: CodeKey,
   code: string,
 ): Promise<ApplicationError | undefined> {
-  const { db, config, now } = context;
+  const { db, secret, now } = context;
   const hourlyKey = `wrong-codes:${key.email}`;
-  // The counter's lock makes concurrent attempts for one address run one at a time.
-  const hourlyWrongAttemptCount = await incrementHitCount(context, hourlyKey, 0);
+  // The counter's lock serializes concurrent attempts for `key.email`.
+  const hourlyWrongAttemptCount = await lockHitCount(context, hourlyKey);
   const storedCode = await db
     .selectFrom('emailCodes')
     .selectAll()
@@ -60,13 +60,13 @@ async function findRefusal(
   ) {
     return new ApplicationError(
       'codeAttemptsExceeded',
-      'Too many wrong codes were sent for this address',
+      `email reached the limit of ${maxWrongAttemptsPerCode} wrong attempts per code or ${maxWrongAttemptsPerHour} per hour`,
     );
   }
   if (!storedCode || storedCode.expiresAt <= now) {
     return new ApplicationError('codeExpired', 'code has expired or was already used');
   }
-  if (storedCode.codeHash === hashCode(config.secret, key, code)) return undefined;
+  if (storedCode.codeHash === hashCode(secret, key, code)) return undefined;
   await incrementHitCount(context, hourlyKey, 1);
   await db
     .updateTable('emailCodes')
@@ -80,22 +80,22 @@ async function findRefusal(
  * Checks `code` and runs `onVerified` in the transaction that consumes it. When `onVerified`
  * throws, the code stays valid.
  */
-export async function redeemEmailCode<Context extends PublicContext, Result>(
-  context: Context,
+export async function redeemEmailCode<Result>(
+  context: PublicContext,
   { code, ...key }: CodeKey & { code: string },
-  onVerified: (transactionContext: Context) => Promise<Result>,
+  onVerified: (transaction: PublicContext<Transaction>) => Promise<Result>,
 ): Promise<Result> {
-  const result = await runInTransaction(context, async transactionContext => {
-    const { db } = transactionContext;
-    const refusal = await findRefusal(transactionContext, key, code);
-    if (refusal) return refusal;
+  const result = await runInTransaction(context, async transaction => {
+    const { db } = transaction;
+    const verificationError = await recordAttempt(transaction, key, code);
+    if (verificationError) return verificationError;
     await db
       .deleteFrom('emailCodes')
       .where(eb => eb.and(key))
       .execute();
-    // The limit protects a mailbox from unsolicited codes; its owner has just used one.
+    // `maxCodesPerHour` limits unsolicited codes, so a redeemed code resets the counter.
     await db.deleteFrom('rateLimits').where('key', '=', `code-requests:${key.email}`).execute();
-    return onVerified(transactionContext);
+    return onVerified(transaction);
   });
   if (result instanceof ApplicationError) throw result;
   return result;

@@ -1,27 +1,31 @@
-import { sql } from 'kysely';
-
+import type { BaseContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { ApplicationError } from '../../errors';
-import type { PublicContext } from '../../http/legacyContext';
 
 const windowDurationMs = 60 * 60 * 1000;
 
-/**
- * Adds `increment` to the hourly counter `key`, which all instances share, and returns its value.
- * In a transaction it also locks the counter.
- */
+/** Adds `increment` to the hourly counter `key`, which all instances share, and returns its value. */
 export async function incrementHitCount(
-  { db, now }: Pick<PublicContext, 'db' | 'now'>,
+  { db, now }: BaseContext,
   key: string,
   increment: number,
 ): Promise<number> {
-  const isWindowOpen = sql`rate_limits.window_ends_at > ${now}`;
   const { hitCount } = await db
     .insertInto('rateLimits')
     .values({ key, hitCount: increment, windowEndsAt: new Date(now.getTime() + windowDurationMs) })
     .onConflict(conflict =>
-      conflict.column('key').doUpdateSet({
-        hitCount: sql`excluded.hit_count + case when ${isWindowOpen} then rate_limits.hit_count else 0 end`,
-        windowEndsAt: sql`case when ${isWindowOpen} then rate_limits.window_ends_at else excluded.window_ends_at end`,
+      conflict.column('key').doUpdateSet(eb => {
+        const whenWindowIsOpen = eb.case().when('rateLimits.windowEndsAt', '>', now);
+        return {
+          hitCount: whenWindowIsOpen
+            .then(eb('rateLimits.hitCount', '+', increment))
+            .else(eb.ref('excluded.hitCount'))
+            .end(),
+          windowEndsAt: whenWindowIsOpen
+            .then(eb.ref('rateLimits.windowEndsAt'))
+            .else(eb.ref('excluded.windowEndsAt'))
+            .end(),
+        };
       }),
     )
     .returning('hitCount')
@@ -29,16 +33,22 @@ export async function incrementHitCount(
   return hitCount;
 }
 
-/** Counts one request under `key`, and throws 429 beyond `maxPerHour`. */
+/** Locks the hourly counter `key`, creating it if necessary, and returns its value. */
+export function lockHitCount(context: BaseContext<Transaction>, key: string): Promise<number> {
+  return incrementHitCount(context, key, 0);
+}
+
+/** Counts one request under `key`, and throws `rateLimited` above `maxPerHour`. */
 export async function enforceHourlyLimit(
-  context: Pick<PublicContext, 'db' | 'now'>,
+  context: BaseContext,
   key: string,
   maxPerHour: number,
 ): Promise<void> {
-  if ((await incrementHitCount(context, key, 1)) > maxPerHour) {
+  const hitCount = await incrementHitCount(context, key, 1);
+  if (hitCount > maxPerHour) {
     throw new ApplicationError(
       'rateLimited',
-      `The limit of ${maxPerHour} requests an hour is reached`,
+      `hitCount=${hitCount} exceeds maxPerHour=${maxPerHour}`,
     );
   }
 }

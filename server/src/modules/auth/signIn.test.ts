@@ -27,7 +27,7 @@ function sendWrongCodes(email: string, code: string, attemptCount: number) {
 }
 
 describe('POST /auth/request-code', () => {
-  it('answers 204 and sends no mail for an unknown address', async () => {
+  it('returns 204 and sends no mail for an unknown address', async () => {
     const response = await server.request('requestCode', { body: { email: createEmailAddress() } });
 
     expect(response.status).toBe(204);
@@ -106,7 +106,7 @@ describe('POST /auth/verify', () => {
     expect(response).toMatchObject({ status: 422, body: { code: 'codeIncorrect' } });
   });
 
-  it('answers a wrong code for an unknown address as it does for a known one', async () => {
+  it('returns codeIncorrect for an unknown address', async () => {
     const email = createEmailAddress();
     await server.request('requestCode', { body: { email } });
 
@@ -115,7 +115,7 @@ describe('POST /auth/verify', () => {
     expect(response).toMatchObject({ status: 422, body: { code: 'codeIncorrect' } });
   });
 
-  it('refuses a code after 10 minutes', async () => {
+  it('returns codeExpired after 10 minutes', async () => {
     const { email, code } = await createMemberWithCode();
     server.clock.advanceMinutes(10);
 
@@ -124,7 +124,7 @@ describe('POST /auth/verify', () => {
     expect(response).toMatchObject({ status: 422, body: { code: 'codeExpired' } });
   });
 
-  it('accepts a code once, also when it is sent twice at the same time', async () => {
+  it('accepts only one of two concurrent requests with the same code', async () => {
     const { email, code } = await createMemberWithCode();
 
     const responses = await Promise.all([verifyCode(email, code), verifyCode(email, code)]);
@@ -132,7 +132,7 @@ describe('POST /auth/verify', () => {
     expect(responses.map(response => response.status).sort()).toEqual([200, 422]);
   });
 
-  it('accepts the right code on the fifth attempt', async () => {
+  it('accepts the correct code on the fifth attempt', async () => {
     const { email, code } = await createMemberWithCode();
     await sendWrongCodes(email, code, 4);
 
@@ -141,7 +141,7 @@ describe('POST /auth/verify', () => {
     expect(response.status).toBe(200);
   });
 
-  it('refuses the right code on the sixth attempt', async () => {
+  it('returns 429 for the correct code on the sixth attempt', async () => {
     const { email, code } = await createMemberWithCode();
     await sendWrongCodes(email, code, 5);
 
@@ -160,7 +160,7 @@ describe('POST /auth/verify', () => {
     expect(response.status).toBe(429);
   });
 
-  it('lifts the limit on wrong attempts after an hour', async () => {
+  it('resets the limit on wrong attempts after an hour', async () => {
     const { email, code } = await createMemberWithCode();
     await sendWrongCodes(email, code, 5);
     await sendWrongCodes(email, await requestCode(email), 5);

@@ -1,36 +1,38 @@
-import type { ClubSettings } from '@stickside/contract';
+import type { ClubChanges, ClubSettings } from '@stickside/contract';
 
+import type { ClubContext, MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { ApplicationError } from '../../errors';
-import type { MemberContext, RouteContext } from '../../http/legacyContext';
-import { getClub, lockClub } from '../directory/clubQueries';
+import { buildClub, clubColumns, lockClub } from '../directory/clubQueries';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { recomputeLocalDates } from './recomputeLocalDates';
 import { resolveTimeZone } from './timeZones';
 
-function assertOwnClub({ caller }: MemberContext, clubId: string): void {
-  if (clubId !== caller.club.id) {
+function assertOwnClub({ club }: ClubContext, clubId: string): void {
+  if (clubId !== club.id) {
     throw new ApplicationError('notFound', `club ${clubId} is not the caller's club`);
   }
 }
 
-export async function getClubSettings(
-  context: RouteContext<'getClubSettings'>,
-): Promise<ClubSettings> {
-  const { db, params } = context;
-  assertOwnClub(context, params.id);
-  const adminFields = await db
+export async function getClubSettings(context: ClubContext, clubId: string): Promise<ClubSettings> {
+  assertOwnClub(context, clubId);
+  const row = await context.db
     .selectFrom('clubs')
-    .select(['logoFileId', 'foodOrderingUrl', 'foodVideoId'])
-    .where('id', '=', params.id)
+    .select([...clubColumns, 'foodOrderingUrl', 'foodVideoId'])
+    .where('id', '=', clubId)
     .executeTakeFirstOrThrow();
-  return { ...(await getClub(db, params.id)), ...adminFields };
+  const { logoFileId, foodOrderingUrl, foodVideoId } = row;
+  return { ...buildClub(row), logoFileId, foodOrderingUrl, foodVideoId };
 }
 
-export async function updateClub(context: RouteContext<'updateClub'>): Promise<ClubSettings> {
-  const { db, params, body } = context;
-  const { modules, ...fields } = body;
-  assertOwnClub(context, params.id);
-  const { id: clubId, timeZone: oldZone } = await lockClub(context);
+export async function updateClub(
+  context: MemberContext<Transaction>,
+  clubId: string,
+  { modules, ...fields }: ClubChanges,
+): Promise<ClubSettings> {
+  const { db } = context;
+  assertOwnClub(context, clubId);
+  const { timeZone: oldZone } = await lockClub(context);
   await assertUsableFile(context, fields.logoFileId, 'logo');
   const newZone = fields.timeZone ? await resolveTimeZone(db, fields.timeZone) : oldZone;
   await db
@@ -44,6 +46,6 @@ export async function updateClub(context: RouteContext<'updateClub'>): Promise<C
     })
     .where('id', '=', clubId)
     .execute();
-  if (newZone !== oldZone) await recomputeLocalDates(db, { clubId, oldZone, newZone });
-  return getClubSettings(context);
+  if (newZone !== oldZone) await recomputeLocalDates(context, { oldZone, newZone });
+  return getClubSettings(context, clubId);
 }

@@ -27,7 +27,7 @@ async function updateClub(club: TestClub, body: RouteInput<'updateClub'>['body']
 }
 
 describe('PATCH /clubs/:id', () => {
-  it('saves the settings that the admin form reads', async () => {
+  it('saves the settings that getClubSettings returns', async () => {
     const club = await createClub(server);
     const settings = {
       name: 'HC Zeewind',
@@ -51,7 +51,7 @@ describe('PATCH /clubs/:id', () => {
     });
   });
 
-  it('offers the time zones of all countries, without legacy aliases', async () => {
+  it('lists the time zones of all countries, without legacy aliases', async () => {
     const admin = await createAdmin(await createClub(server));
 
     const { body } = await server.request('getClubSettings', {
@@ -96,13 +96,13 @@ describe('PATCH /clubs/:id', () => {
     ['foodOrderingUrl', 'javascript:alert(1)', 'invalidUrl'],
     ['timeZone', 'Europe/Duinrand', 'invalidTimeZone'],
     ['name', ' ', 'required'],
-  ])('refuses %s "%s"', async (fieldName, value, expectedCode) => {
+  ])('rejects %s "%s"', async (fieldName, value, expectedCode) => {
     const { body } = await updateClub(await createClub(server), { [fieldName]: value });
 
     expect(body.fieldErrors).toEqual({ [fieldName]: expectedCode });
   });
 
-  it('refuses a private file as logo', async () => {
+  it('rejects a private file as logo', async () => {
     const club = await createClub(server);
     const photo = await createFile(club, 'memberPhoto');
 
@@ -114,7 +114,7 @@ describe('PATCH /clubs/:id', () => {
     ['getClubSettings', 'otherClubAdmin', 404],
     ['updateClub', 'clubMember', 403],
     ['updateClub', 'otherClubAdmin', 404],
-  ] as const)('answers %s by %s with %i', async (routeName, actorType, expectedStatus) => {
+  ] as const)('for %s by %s returns %i', async (routeName, actorType, expectedStatus) => {
     const team = await createClubTeam(server);
     const as = await createActor(team, actorType);
 
@@ -166,7 +166,7 @@ describe('a change of time zone', () => {
 });
 
 describe('GET /club-info', () => {
-  it('gives a guest the club, its nested locations and its sponsors', async () => {
+  it('returns the club, its nested locations and its sponsors to a guest', async () => {
     const club = await createClub(server, { address: 'Duinweg 1' });
     const location = await createLocation(club);
     await createLocation(club, { name: 'Veld 1', parentId: location.id });

@@ -1,7 +1,7 @@
 import type { clubRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/legacyContext';
+import type { RouteHandlers } from '../../http/routeHandlers';
 import { getClub, listClubs } from '../directory/clubQueries';
 import { listLocationTrees } from '../locations/locationQueries';
 import { listSponsors } from '../sponsors/sponsorQueries';
@@ -10,18 +10,18 @@ import { listTimeZones } from './timeZones';
 
 export const clubHandlers: RouteHandlers<typeof clubRoutes> = {
   listClubs: async ({ db }) => ({ items: await listClubs(db) }),
-  getClub: ({ db, params }) => getClub(db, params.id),
+  getClub: ({ db }, { params }) => getClub(db, params.id),
   async getClubInfo(context) {
-    const { club } = context.caller;
     const [locations, sponsors] = await Promise.all([
       listLocationTrees(context),
       listSponsors(context),
     ]);
-    return { club, locations, sponsors };
+    return { club: context.club, locations, sponsors };
   },
-  getClubSettings: async context => ({
-    ...(await getClubSettings(context)),
+  getClubSettings: async (context, { params }) => ({
+    ...(await getClubSettings(context, params.id)),
     timeZones: await listTimeZones(context.db),
   }),
-  updateClub: context => runInTransaction(context, updateClub),
+  updateClub: (context, { params, body }) =>
+    runInTransaction(context, transaction => updateClub(transaction, params.id, body)),
 };

@@ -1,28 +1,68 @@
-import { sql } from 'kysely';
+import { expressionBuilder, sql } from 'kysely';
 
-import type { Database } from '../../db/database';
+import type { ClubContext } from '../../context';
+import type { Transaction } from '../../db/database';
+import type { DB } from '../../db/tables';
+
+interface TimeZoneChange {
+  oldZone: string;
+  newZone: string;
+}
+
+/** Moves each activity with a known time, and its answers, to the date of `startsAt` in `newZone`. */
+async function updateTimedActivities(
+  { db, club }: ClubContext<Transaction>,
+  newZone: string,
+): Promise<void> {
+  const eb = expressionBuilder<DB, 'activities'>();
+  const newDate = sql<string>`(${eb.ref('activities.startsAt')} at time zone ${newZone})::date`;
+  const changesDate = eb.and([
+    eb('activities.clubId', '=', club.id),
+    eb('activities.isTimeKnown', '=', true),
+    eb('activities.localDate', '<>', newDate),
+  ]);
+  // Answers left from an earlier move to `newDate` would collide with the current ones.
+  await db
+    .deleteFrom('attendance')
+    .using('activities')
+    .whereRef('attendance.activityId', '=', 'activities.id')
+    .where(changesDate)
+    .where('attendance.localDate', '=', newDate)
+    .execute();
+  await db
+    .updateTable('attendance')
+    .from('activities')
+    .set({ localDate: newDate })
+    .whereRef('attendance.activityId', '=', 'activities.id')
+    .where(changesDate)
+    .whereRef('attendance.localDate', '=', 'activities.localDate')
+    .execute();
+  await db.updateTable('activities').set({ localDate: newDate }).where(changesDate).execute();
+}
+
+/** Gives each activity without a known time the same wall-clock times in `newZone`. */
+async function updateUntimedActivities(
+  { db, club }: ClubContext<Transaction>,
+  { oldZone, newZone }: TimeZoneChange,
+): Promise<void> {
+  await db
+    .updateTable('activities')
+    .set(eb => ({
+      startsAt: sql`${eb.ref('startsAt')} at time zone ${oldZone} at time zone ${newZone}`,
+      endsAt: sql`${eb.ref('endsAt')} at time zone ${oldZone} at time zone ${newZone}`,
+    }))
+    .where(eb => eb.and({ clubId: club.id, isTimeKnown: false }))
+    .execute();
+}
 
 /**
- * Recomputes `local_date` after the club's zone has changed. A timed activity keeps its instant and
- * its answers; one without a known time keeps its day.
+ * Applies a change of the club's time zone to its activities. One with `isTimeKnown` keeps its
+ * instant and its answers; any other keeps its `localDate`.
  */
 export async function recomputeLocalDates(
-  db: Database,
-  { clubId, oldZone, newZone }: { clubId: string; oldZone: string; newZone: string },
+  context: ClubContext<Transaction>,
+  change: TimeZoneChange,
 ): Promise<void> {
-  const newDate = sql`(starts_at at time zone ${newZone})::date`;
-  const changesDate = sql`activities.club_id = ${clubId} and is_time_known
-    and activities.local_date <> ${newDate}`;
-  // Answers left from an earlier move to that date would collide with the current ones.
-  await sql`delete from attendance using activities
-    where activity_id = activities.id and ${changesDate}
-      and attendance.local_date = ${newDate}`.execute(db);
-  await sql`update attendance set local_date = ${newDate} from activities
-    where activity_id = activities.id and ${changesDate}
-      and attendance.local_date = activities.local_date`.execute(db);
-  await sql`update activities set local_date = ${newDate} where ${changesDate}`.execute(db);
-  await sql`update activities set
-      starts_at = starts_at at time zone ${oldZone} at time zone ${newZone},
-      ends_at = ends_at at time zone ${oldZone} at time zone ${newZone}
-    where club_id = ${clubId} and not is_time_known`.execute(db);
+  await updateTimedActivities(context, change.newZone);
+  await updateUntimedActivities(context, change);
 }

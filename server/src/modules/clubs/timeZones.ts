@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import moment from 'moment-timezone';
 
 import type { Database } from '../../db/database';
@@ -13,15 +12,19 @@ let supportedZoneNames: string[] | undefined;
 /** Lists the zones that both moment and PostgreSQL know. The query reads every zone's file. */
 async function listSupportedZoneNames(db: Database): Promise<string[]> {
   if (!supportedZoneNames) {
-    const { rows } = await sql<{ name: string }>`
-      select name from pg_timezone_names where name = any(${moment.tz.names()}) order by name
-    `.execute(db);
+    const rows = await db
+      .withTables<{ pgTimezoneNames: { name: string } }>()
+      .selectFrom('pgTimezoneNames')
+      .select('name')
+      .where(eb => eb('name', '=', eb.fn.any(eb.val(moment.tz.names()))))
+      .orderBy('name')
+      .execute();
     supportedZoneNames = rows.map(row => row.name);
   }
   return supportedZoneNames;
 }
 
-/** Returns the IANA spelling of `text`, or throws 422. */
+/** Returns the IANA spelling of `text`, or throws `invalidInput`. */
 export async function resolveTimeZone(db: Database, text: string): Promise<string> {
   const zoneNames = await listSupportedZoneNames(db);
   const zoneName = zoneNames.find(name => name.toLowerCase() === text.toLowerCase());

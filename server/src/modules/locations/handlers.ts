@@ -1,20 +1,18 @@
-import type { locationRoutes } from '@stickside/contract';
+import { locationRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
-import type { RouteHandlers } from '../../http/legacyContext';
-import { listLocationTrees } from './locationQueries';
-import { canCreateLocation } from './permissions';
-import { createLocation, deleteLocation, updateLocation } from './saveLocation';
+import type { RouteHandlers } from '../../http/routeHandlers';
+import { listLocations } from './locationQueries';
+import { canCreateLocation, createLocation, deleteLocation, updateLocation } from './saveLocation';
 
 export const locationHandlers: RouteHandlers<typeof locationRoutes> = {
-  async listLocations(context) {
-    const trees = await listLocationTrees(context);
-    return {
-      items: trees.flatMap(({ subLocations, ...location }) => [location, ...subLocations]),
-      canCreate: canCreateLocation(context.caller),
-    };
-  },
-  createLocation: context => runInTransaction(context, createLocation),
-  updateLocation: context => runInTransaction(context, updateLocation),
-  deleteLocation,
+  listLocations: async context => ({
+    items: await listLocations(context),
+    canCreate: canCreateLocation(context.caller),
+  }),
+  createLocation: (context, { body }) =>
+    runInTransaction(context, transaction => createLocation(transaction, body)),
+  updateLocation: (context, { params, body }) =>
+    runInTransaction(context, transaction => updateLocation(transaction, params.id, body)),
+  deleteLocation: (context, { params }) => deleteLocation(context, params.id),
 };

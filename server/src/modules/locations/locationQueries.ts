@@ -1,31 +1,34 @@
 import { compareByName, groupBy, type ClubLocation, type LocationTree } from '@stickside/contract';
 
-import { definePreparedQuery } from '../../db/database';
+import type { ClubContext } from '../../context';
 import { requireFound } from '../../errors';
-import type { ClubContext } from '../../http/legacyContext';
 
-const selectLocations = definePreparedQuery<[clubId: string], ClubLocation>(
-  'selectLocations',
-  'select id, name, address, lat, lng, parent_id as "parentId" from locations where club_id = $1',
-);
-
-/** Returns a location of the caller's club, or throws 404. */
-export async function getLocation({ db, caller }: ClubContext, id: string): Promise<ClubLocation> {
-  const location = await db
+function selectLocations({ db, club }: ClubContext) {
+  return db
     .selectFrom('locations')
-    .selectAll()
-    .where(eb => eb.and({ id, clubId: caller.club.id }))
-    .executeTakeFirst();
-  return requireFound(location, `location ${id}`);
+    .select(['id', 'name', 'address', 'lat', 'lng', 'parentId'])
+    .where('clubId', '=', club.id);
+}
+
+/** Returns a location of the club, or throws `notFound`. */
+export async function getLocation(context: ClubContext, locationId: string): Promise<ClubLocation> {
+  const location = await selectLocations(context).where('id', '=', locationId).executeTakeFirst();
+  return requireFound(location, `location ${locationId}`);
 }
 
 /** Returns the club's top-level locations with their sub-locations, both in natural order. */
-export async function listLocationTrees({ db, caller }: ClubContext): Promise<LocationTree[]> {
-  const locations = await selectLocations(db, caller.club.id);
+export async function listLocationTrees(context: ClubContext): Promise<LocationTree[]> {
+  const locations = await selectLocations(context).execute();
   locations.sort(compareByName);
   const locationsByParentId = groupBy(locations, location => location.parentId);
   return (locationsByParentId.get(null) ?? []).map(location => ({
     ...location,
     subLocations: locationsByParentId.get(location.id) ?? [],
   }));
+}
+
+/** Returns the club's top-level locations, each followed by its sub-locations. */
+export async function listLocations(context: ClubContext): Promise<ClubLocation[]> {
+  const trees = await listLocationTrees(context);
+  return trees.flatMap(({ subLocations, ...location }) => [location, ...subLocations]);
 }

@@ -37,6 +37,11 @@ describe('GET /locations', () => {
       'Veld 10',
       'Turnhal',
     ]);
+  });
+
+  it('returns canCreate false for a guest', async () => {
+    const { body } = await server.request('listLocations', { asGuestOf: await createClub(server) });
+
     expect(body.canCreate).toBe(false);
   });
 });
@@ -48,7 +53,7 @@ describe('POST /locations', () => {
     ['manager', 200],
     ['captain', 403],
     ['parent', 403],
-  ] as const)('answers a %s with %i', async (role, expectedStatus) => {
+  ] as const)('for the role %s returns %i', async (role, expectedStatus) => {
     const as = await createTeamMember(await createClubTeam(server), role);
 
     const response = await server.request('createLocation', { as, body: locationBody });
@@ -56,13 +61,13 @@ describe('POST /locations', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
-  it("answers a trainer's parent with 403", async () => {
+  it("returns 403 for a trainer's parent", async () => {
     const as = await createParent(await createTeamMember(await createClubTeam(server), 'trainer'));
 
     expect((await server.request('createLocation', { as, body: locationBody })).status).toBe(403);
   });
 
-  it('makes one location when the request is repeated', async () => {
+  it('creates one location when the request is repeated', async () => {
     const as = await createAdmin(await createClub(server));
     const body = { ...locationBody, id: randomUUID() };
     await server.request('createLocation', { as, body });
@@ -76,7 +81,7 @@ describe('POST /locations', () => {
   it.each([
     [{ lat: 52.1 }, { lng: 'required' }],
     [{ lat: 91, lng: 4 }, { lat: 'tooLarge:90' }],
-  ])('refuses the coordinates %j', async (coordinates, expectedErrors) => {
+  ])('rejects the coordinates %j', async (coordinates, expectedErrors) => {
     const as = await createAdmin(await createClub(server));
 
     const response = await server.request('createLocation', {
@@ -87,7 +92,7 @@ describe('POST /locations', () => {
     expect(response.body.fieldErrors).toEqual(expectedErrors);
   });
 
-  it('refuses a sub-location of a sub-location', async () => {
+  it('rejects a sub-location of a sub-location', async () => {
     const { as, pitch } = await createLocationWithPitch();
 
     const response = await server.request('createLocation', {
@@ -98,7 +103,7 @@ describe('POST /locations', () => {
     expect(response.body.fieldErrors).toEqual({ parentId: 'nestedLocation' });
   });
 
-  it("answers 404 for another club's parent location", async () => {
+  it("returns 404 for another club's parent location", async () => {
     const { location } = await createLocationWithPitch();
     const as = await createAdmin(await createClub(server));
 
@@ -124,7 +129,7 @@ describe('PATCH /locations/:id', () => {
     expect(body).toMatchObject({ name: location.name, lat: 53, lng: 4.3 });
   });
 
-  it('refuses a parent for a location that has sub-locations', async () => {
+  it('rejects a parent for a location that has sub-locations', async () => {
     const { as, club, location } = await createLocationWithPitch();
     const parentId = (await createLocation(club)).id;
 
@@ -139,14 +144,21 @@ describe('PATCH /locations/:id', () => {
 });
 
 describe('DELETE /locations/:id', () => {
-  it('deletes the sub-locations too, and keeps their activities', async () => {
+  it('deletes the sub-locations', async () => {
+    const { as, location } = await createLocationWithPitch();
+
+    await server.request('deleteLocation', { as, params: { id: location.id } });
+
+    expect((await server.request('listLocations', { as })).body.items).toEqual([]);
+  });
+
+  it('keeps the activities at a deleted sub-location', async () => {
     const { as, club, location, pitch } = await createLocationWithPitch();
     const { team } = await createMatch(await createTeam(club), { locationIds: [pitch.id] });
 
     await server.request('deleteLocation', { as, params: { id: location.id } });
 
     const schedule = await server.request('getTeamSchedule', { as, params: { id: team.id } });
-    expect((await server.request('listLocations', { as })).body.items).toEqual([]);
     expect(schedule.body.items).toMatchObject([{ locations: [] }]);
   });
 });
@@ -156,7 +168,7 @@ it.each([
   ['updateLocation', 'otherClubAdmin', 404],
   ['deleteLocation', 'manager', 403],
   ['deleteLocation', 'otherClubAdmin', 404],
-] as const)('answers %s by %s with %i', async (routeName, actorType, expectedStatus) => {
+] as const)('for %s by %s returns %i', async (routeName, actorType, expectedStatus) => {
   const { club, location } = await createLocationWithPitch();
   const as = await createActor(await createTeam(club), actorType);
 

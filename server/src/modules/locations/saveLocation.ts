@@ -1,13 +1,23 @@
-import type { ClubLocation } from '@stickside/contract';
+import {
+  isTeamStaff,
+  type ClubLocation,
+  type LocationChanges,
+  type NewLocation,
+} from '@stickside/contract';
 
+import type { Caller } from '../../access/caller';
+import type { ClubContext, MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import { assertAllowed, createFieldError } from '../../errors';
-import type { MemberContext, RouteContext } from '../../http/legacyContext';
 import { lockClub } from '../directory/clubQueries';
 import { getLocation } from './locationQueries';
-import { canCreateLocation } from './permissions';
 
-async function hasSubLocations({ db }: MemberContext, locationId: string): Promise<boolean> {
+export function canCreateLocation(caller: Caller): boolean {
+  return caller.isAdmin || caller.familyRoles.some(({ teamId }) => isTeamStaff(caller, teamId));
+}
+
+async function hasSubLocations({ db }: ClubContext, locationId: string): Promise<boolean> {
   const rows = await db
     .selectFrom('locations')
     .select('id')
@@ -18,7 +28,7 @@ async function hasSubLocations({ db }: MemberContext, locationId: string): Promi
 
 /** Requires both coordinates or neither, and at most one level of sub-locations. */
 async function assertValidLocation(
-  context: MemberContext,
+  context: ClubContext<Transaction>,
   { id, parentId, lat = null, lng = null }: Partial<ClubLocation>,
 ): Promise<void> {
   if ((lat === null) !== (lng === null)) {
@@ -34,31 +44,33 @@ async function assertValidLocation(
 }
 
 export async function createLocation(
-  context: RouteContext<'createLocation'>,
+  context: MemberContext<Transaction>,
+  location: NewLocation,
 ): Promise<ClubLocation> {
-  const { db, caller, body } = context;
+  const { db, club, caller } = context;
   assertAllowed(canCreateLocation(caller), 'create a location');
-  await assertValidLocation(context, body);
-  const values = { ...body, clubId: caller.club.id };
+  await assertValidLocation(context, location);
+  const values = { ...location, clubId: club.id };
   const { id } = await insertIdempotently(db, 'locations', values, ['name']);
   return getLocation(context, id);
 }
 
 export async function updateLocation(
-  context: RouteContext<'updateLocation'>,
+  context: ClubContext<Transaction>,
+  locationId: string,
+  changes: LocationChanges,
 ): Promise<ClubLocation> {
-  const { db, params, body } = context;
-  const location = await getLocation(context, params.id);
-  await assertValidLocation(context, { ...location, ...body });
-  await db
+  const location = await getLocation(context, locationId);
+  await assertValidLocation(context, { ...location, ...changes });
+  await context.db
     .updateTable('locations')
-    .set({ name: location.name, ...body })
-    .where('id', '=', location.id)
+    .set({ name: location.name, ...changes })
+    .where('id', '=', locationId)
     .execute();
-  return getLocation(context, location.id);
+  return getLocation(context, locationId);
 }
 
-export async function deleteLocation(context: RouteContext<'deleteLocation'>): Promise<void> {
-  const { id } = await getLocation(context, context.params.id);
+export async function deleteLocation(context: ClubContext, locationId: string): Promise<void> {
+  const { id } = await getLocation(context, locationId);
   await context.db.deleteFrom('locations').where('id', '=', id).execute();
 }

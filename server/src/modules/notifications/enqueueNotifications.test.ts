@@ -20,7 +20,7 @@ async function getNotifiedTokens() {
 }
 
 describe('enqueueNotification', () => {
-  it("reaches the club's members and guests, and no other club", async () => {
+  it("notifies the club's members and guests, and no other club", async () => {
     const club = await createClub(server);
     const expectedTokens = [
       await createDevice(await createMember(club)),
@@ -33,7 +33,7 @@ describe('enqueueNotification', () => {
     expect(await getNotifiedTokens()).toEqual(expectedTokens.sort());
   });
 
-  it("reaches only a team's members and their parents", async () => {
+  it("notifies only a team's members and their parents", async () => {
     const team = await createClubTeam(server);
     const player = await createTeamMember(team, 'player');
     const expectedTokens = [
@@ -63,18 +63,21 @@ describe('enqueueNotification', () => {
     expect(await getNotifiedTokens()).toEqual([token]);
   });
 
-  it.each([true, false])('follows includesParents: %s', async includesParents => {
-    const child = await createMember(await createClub(server));
-    const token = await createDevice(await createParent(child));
+  it.each([true, false])(
+    'notifies a parent according to includesParents=%s',
+    async includesParents => {
+      const child = await createMember(await createClub(server));
+      const token = await createDevice(await createParent(child));
 
-    await enqueueTestNotification(child.club, {
-      audience: { memberIds: [child.id], includesParents },
-    });
+      await enqueueTestNotification(child.club, {
+        audience: { memberIds: [child.id], includesParents },
+      });
 
-    expect(await getNotifiedTokens()).toEqual(includesParents ? [token] : []);
-  });
+      expect(await getNotifiedTokens()).toEqual(includesParents ? [token] : []);
+    },
+  );
 
-  it('leaves out the actor, excluded members and deactivated members', async () => {
+  it('skips the caller, excluded members and deactivated members', async () => {
     const club = await createClub(server);
     const actor = await createMember(club);
     const excludedMember = await createMember(club);

@@ -1,54 +1,83 @@
-import { sql } from 'kysely';
+import { sql, type ExpressionBuilder, type QueryCreator, type Selectable } from 'kysely';
 
 import type { Database } from '../../db/database';
+import { matchAnyRow } from '../../db/expressions';
+import type { DB, PendingNotifications } from '../../db/tables';
 
 const batchSize = 100;
 
-/** Selects each device in the audience of `notification` once. */
-const audienceDevicesSql = sql`
-  select devices.* from devices
-  where notification.is_club_wide and club_id = notification.club_id
-  union all
-  select devices.*
-  from (
-    select unnest(notification.member_ids) as member_id
-  ) audience
-  join sessions using (member_id)
-  join devices on devices.session_id = sessions.id and devices.club_id = notification.club_id`;
+type BatchTables = DB & { batch: Selectable<PendingNotifications> };
+
+/** Selects each device in the audience of a row of `batch` once. */
+function selectAudienceDevices(eb: ExpressionBuilder<BatchTables, 'batch'>) {
+  const clubDevices = eb
+    .selectFrom('devices')
+    .selectAll('devices')
+    .whereRef('devices.clubId', '=', 'batch.clubId');
+  const memberDevices = clubDevices
+    .innerJoin('sessions', 'sessions.id', 'devices.sessionId')
+    .where('sessions.memberId', '=', eb.fn.any('batch.memberIds'));
+  return clubDevices.where(eb.ref('batch.isClubWide')).unionAll(memberDevices);
+}
+
+/** Selects a push for each row of `batch` and each device whose owner has enabled its kind. */
+function selectPushes(db: QueryCreator<BatchTables>) {
+  return db
+    .selectFrom('batch')
+    .crossJoinLateral(eb => selectAudienceDevices(eb).as('device'))
+    .leftJoin('sessions', 'sessions.id', 'device.sessionId')
+    .leftJoin('members', 'members.id', 'sessions.memberId')
+    .leftJoin('notificationSettings as setting', join =>
+      join.onRef('setting.memberId', '=', 'members.id').onRef('setting.kind', '=', 'batch.kind'),
+    )
+    .select(['device.id', 'device.sessionId', 'device.platform', 'batch.target'])
+    .select(eb => {
+      const language = eb.fn.coalesce('members.language', 'device.language');
+      const text = sql`${eb.ref('batch.texts')} -> ${language}::text`;
+      return [sql`${text} ->> 'title'`.as('title'), sql`${text} ->> 'body'`.as('body')];
+    })
+    .where('device.isRejected', 'is', false)
+    .where(eb =>
+      eb.or([
+        eb.and([eb('members.id', 'is', null), eb('device.isNewsEnabled', 'is', true)]),
+        eb.and([
+          eb('members.status', '=', 'active'),
+          eb.not(eb('members.id', '=', eb.fn.any('batch.excludedMemberIds'))),
+          eb('setting.isEnabled', 'is not', false),
+        ]),
+      ]),
+    )
+    .orderBy('batch.id');
+}
 
 /**
  * Atomically replaces the oldest pending notifications with one pending push per device.
- * Returns whether more can remain.
+ * Returns whether the batch was full.
  */
 export async function fanOutNotifications(db: Database): Promise<boolean> {
-  const { rows } = await sql`
-    with batch as (
-      delete from pending_notifications
-      where id = any(array(
-        select id from pending_notifications order by id limit ${batchSize} for update skip locked))
-      returning *
-    ), pushes as (
-      insert into pending_pushes (device_id, session_id, platform, title, body, target)
-      select device.id, device.session_id, device.platform, content.title, content.body,
-        notification.target
-      from batch notification
-      cross join lateral (${audienceDevicesSql}) device
-      left join sessions on sessions.id = device.session_id
-      left join members on members.id = sessions.member_id
-      left join notification_settings setting
-        on setting.member_id = members.id and setting.kind = notification.kind
-      cross join lateral jsonb_to_record(
-        notification.texts -> coalesce(members.language, device.language)::text
-      ) as content (title text, body text)
-      where not device.is_rejected and case
-        when members.id is null then device.is_news_enabled
-        else members.status = 'active'
-          and members.id <> all(notification.excluded_member_ids)
-          and setting.is_enabled is not false
-      end
-      order by notification.id
+  // eslint-disable-next-line no-restricted-syntax -- The statement that locks the rows also deletes them.
+  const oldestIds = db
+    .selectFrom('pendingNotifications')
+    .select('id')
+    .orderBy('id')
+    .limit(sql.lit(batchSize))
+    .forUpdate()
+    .skipLocked();
+  const rows = await db
+    .with('batch', creator =>
+      creator
+        .deleteFrom('pendingNotifications')
+        .where('id', '=', matchAnyRow(oldestIds))
+        .returningAll(),
     )
-    select id from batch
-  `.execute(db);
+    .with('pushes', creator =>
+      creator
+        .insertInto('pendingPushes')
+        .columns(['deviceId', 'sessionId', 'platform', 'target', 'title', 'body'])
+        .expression(selectPushes(creator)),
+    )
+    .selectFrom('batch')
+    .select('id')
+    .execute();
   return rows.length === batchSize;
 }

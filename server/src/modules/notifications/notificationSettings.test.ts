@@ -11,7 +11,7 @@ const server = setUpTestServer();
 const allEnabled = { news: true, activityChange: true, duty: true, reminder: true, message: true };
 
 describe('notification settings', () => {
-  it("enables every kind for a member, whatever another member's settings", async () => {
+  it("enables every kind for a member, regardless of another member's settings", async () => {
     const club = await createClub(server);
     await server.request('updateNotificationSettings', {
       as: await createMember(club),
@@ -36,7 +36,7 @@ describe('notification settings', () => {
   });
 
   it.each(notificationKinds)(
-    'sends every kind but %s when that is switched off',
+    'sends every kind except %s when it is disabled',
     async disabledKind => {
       const member = await createMember(await createClub(server));
       await createDevice(member);

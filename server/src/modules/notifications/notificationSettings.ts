@@ -1,6 +1,6 @@
 import { notificationKinds, type NotificationSettings } from '@stickside/contract';
 
-import type { MemberContext, RouteContext } from '../../http/legacyContext';
+import type { MemberContext } from '../../context';
 
 const defaultSettings: NotificationSettings = {
   news: true,
@@ -23,11 +23,12 @@ export async function getNotificationSettings({
 }
 
 export async function updateNotificationSettings(
-  context: RouteContext<'updateNotificationSettings'>,
+  context: MemberContext,
+  changes: Partial<NotificationSettings>,
 ): Promise<NotificationSettings> {
-  const { db, caller, body } = context;
+  const { db, caller } = context;
   const rows = notificationKinds.flatMap(kind => {
-    const isEnabled = body[kind];
+    const isEnabled = changes[kind];
     return isEnabled === undefined ? [] : { memberId: caller.memberId, kind, isEnabled };
   });
   if (rows.length > 0) {

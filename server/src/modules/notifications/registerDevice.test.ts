@@ -56,7 +56,7 @@ describe('POST /devices', () => {
     expect(response.body).toMatchObject({ ...body, clubId: club.id, isNewsEnabled: true });
   });
 
-  it("keeps a guest's news switched off across registrations", async () => {
+  it("keeps a guest's isNewsEnabled false across registrations", async () => {
     const club = await createClub(server);
     const body = { ...buildDevice(), clubId: club.id };
     await server.request('registerDevice', { body: { ...body, isNewsEnabled: false } });
@@ -85,7 +85,7 @@ describe('POST /devices', () => {
     expect((await server.request('registerDevice', { body })).status).toBe(404);
   });
 
-  it('returns 404 when a member names another club', async () => {
+  it('returns 404 when a member sends another clubId', async () => {
     const member = await createMember(await createClub(server));
     const body = { ...buildDevice(), clubId: (await createClub(server)).id };
 

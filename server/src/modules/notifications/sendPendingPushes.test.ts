@@ -25,7 +25,7 @@ async function countQueuedRows() {
 }
 
 describe('push delivery', () => {
-  it.each([5, 5_000])('costs the request one row and one job for %i devices', async deviceCount => {
+  it.each([5, 5_000])('enqueues one row and one job for %i devices', async deviceCount => {
     const club = await createClub(server);
     await createGuestDevices(club, deviceCount);
     const initialRowCount = await countQueuedRows();
@@ -35,7 +35,7 @@ describe('push delivery', () => {
     expect(await countQueuedRows()).toBe(initialRowCount + 2);
   });
 
-  it('reaches 5,000 devices after an unregistered one, each with its own id', async () => {
+  it('delivers to 5,000 devices after an unregistered one', async () => {
     const club = await createClub(server);
     server.pushSender.failuresByToken.set(await createGuestDevice(club), 'unregistered');
     const expectedTokens = await createGuestDevices(club, 5_000);
@@ -44,6 +44,15 @@ describe('push delivery', () => {
     const messages = await server.deliverNotifications();
 
     expect(messages.map(message => message.token).sort()).toEqual(expectedTokens.sort());
+  });
+
+  it('assigns each push a unique id', async () => {
+    const club = await createClub(server);
+    await createGuestDevices(club, 5_000);
+    await enqueueTestNotification(club);
+
+    const messages = await server.deliverNotifications();
+
     expect(new Set(messages.map(message => message.id)).size).toBe(5_000);
   });
 

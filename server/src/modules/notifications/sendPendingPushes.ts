@@ -1,17 +1,13 @@
 import { sql } from 'kysely';
 
-import type { DevicePlatform } from '@stickside/contract';
+import type { DevicePlatform, NotificationTarget } from '@stickside/contract';
 
-import { runInTransaction, type Database } from '../../db/database';
+import { runInTransaction, type Transaction } from '../../db/database';
+import { matchAnyRow } from '../../db/expressions';
 import type { JobDependencies, PushMessage, PushResult } from '../../dependencies';
 
 /** Also the number of concurrent requests to one platform. */
 const batchSize = 50;
-
-interface ClaimedPush extends PushMessage {
-  /** False when the device was deleted or changed owner after the fan-out. */
-  isDeliverable: boolean;
-}
 
 interface Delivery {
   token: string;
@@ -19,23 +15,29 @@ interface Delivery {
   errorMessage?: string;
 }
 
-async function claimPushes(db: Database, platform: DevicePlatform): Promise<ClaimedPush[]> {
-  const { rows } = await sql<ClaimedPush>`
-    with batch as (
-      delete from pending_pushes
-      where id = any(array(
-        select id from pending_pushes where platform = ${platform}
-        order by id limit ${batchSize} for update skip locked))
-      returning *
+/** Deletes and returns a batch. `token` is null when the device was deleted or changed owner. */
+function claimPushes(db: Transaction, platform: DevicePlatform) {
+  const oldestIds = db
+    .selectFrom('pendingPushes')
+    .select('id')
+    .where('platform', '=', platform)
+    .orderBy('id')
+    .limit(sql.lit(batchSize))
+    .forUpdate()
+    .skipLocked();
+  return db
+    .with('batch', creator =>
+      creator.deleteFrom('pendingPushes').where('id', '=', matchAnyRow(oldestIds)).returningAll(),
     )
-    select message_id as id, batch.platform, token, title, body, target as data,
-      devices.id is not null as is_deliverable
-    from batch
-    left join devices
-      on devices.id = batch.device_id and devices.session_id is not distinct from batch.session_id
-    order by batch.id
-  `.execute(db);
-  return rows;
+    .selectFrom('batch')
+    .leftJoin('devices', join =>
+      join
+        .onRef('devices.id', '=', 'batch.deviceId')
+        .onRef('devices.sessionId', 'is not distinct from', 'batch.sessionId'),
+    )
+    .select(['messageId as id', 'token', 'title', 'body', 'target'])
+    .orderBy('batch.id')
+    .execute();
 }
 
 async function deliverPush(
@@ -75,8 +77,8 @@ async function recordResults({ db, log }: JobDependencies, deliveries: Delivery[
 }
 
 /**
- * Sends the oldest pending pushes of `platform`, and returns whether more can remain. They are
- * claimed in a transaction: other instances skip them, and a crash makes them pending again.
+ * Sends the oldest pending pushes of `platform`, and returns whether the batch was full. They
+ * are claimed in a transaction: other instances skip them, and a crash makes them pending again.
  */
 export async function sendPendingPushes(
   dependencies: JobDependencies,
@@ -84,8 +86,8 @@ export async function sendPendingPushes(
 ): Promise<boolean> {
   const { claimedCount, deliveries } = await runInTransaction(dependencies, async ({ db }) => {
     const pushes = await claimPushes(db, platform);
-    const messages = pushes.flatMap(({ isDeliverable, ...message }) =>
-      isDeliverable ? message : [],
+    const messages = pushes.flatMap(({ token, target, ...push }) =>
+      token === null ? [] : { ...push, platform, token, data: target as NotificationTarget },
     );
     return {
       claimedCount: pushes.length,

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createClub } from '@dev/testing/factories/clubs';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
-import { deleteExpiredRows } from './deleteExpiredRows';
+import { deleteExpiredRows } from './scheduledJobs';
 
 const server = setUpTestServer();
 const past = new Date('2027-01-01T12:00:00Z');
@@ -20,7 +20,7 @@ describe('deleteExpiredRows', () => {
     }));
     await server.db.insertInto('emailCodes').values(codes).execute();
 
-    await deleteExpiredRows(server.db, now);
+    await deleteExpiredRows({ db: server.db, now });
 
     const rows = await server.db.selectFrom('emailCodes').select('expiresAt').execute();
     expect(rows).toEqual([{ expiresAt: future }]);
@@ -34,7 +34,7 @@ describe('deleteExpiredRows', () => {
     }));
     await server.db.insertInto('rateLimits').values(limits).execute();
 
-    await deleteExpiredRows(server.db, now);
+    await deleteExpiredRows({ db: server.db, now });
 
     const rows = await server.db.selectFrom('rateLimits').select('windowEndsAt').execute();
     expect(rows).toEqual([{ windowEndsAt: future }]);
@@ -54,7 +54,7 @@ describe('deleteExpiredRows', () => {
       })
       .execute();
 
-    await deleteExpiredRows(server.db, now);
+    await deleteExpiredRows({ db: server.db, now });
 
     expect(await server.db.selectFrom('files').select('id').execute()).toEqual([]);
   });

@@ -1,0 +1,39 @@
+import { devicePlatformSchema } from '@stickside/contract';
+
+import type { BaseContext } from '../context';
+import { deleteUnusedFiles } from '../modules/files/deleteUnusedFiles';
+import { fanOutNotifications } from '../modules/notifications/fanOutNotifications';
+import { addFanOutJob, addSendJob } from '../modules/notifications/pushJobs';
+
+interface ScheduledJob {
+  /** The task identifier, which queued jobs store. */
+  name: string;
+  /** A cron expression, in UTC. */
+  schedule: string;
+  maxAttempts: number;
+  run: (context: BaseContext) => Promise<void>;
+}
+
+async function processPendingNotifications({ db }: BaseContext): Promise<void> {
+  if (await fanOutNotifications(db)) await addFanOutJob(db);
+  for (const platform of devicePlatformSchema.options) await addSendJob(db, platform);
+}
+
+export async function deleteExpiredRows(context: BaseContext): Promise<void> {
+  const { db, now } = context;
+  await db.deleteFrom('emailCodes').where('expiresAt', '<=', now).execute();
+  await db.deleteFrom('rateLimits').where('windowEndsAt', '<=', now).execute();
+  await deleteUnusedFiles(context);
+}
+
+/** One instance runs each job at each time in its `schedule`. */
+export const scheduledJobs: ScheduledJob[] = [
+  // `addFanOutJob` also queues it on demand. The schedule resumes the work of a crashed instance.
+  {
+    name: 'fanOutNotifications',
+    schedule: '* * * * *',
+    maxAttempts: 1,
+    run: processPendingNotifications,
+  },
+  { name: 'deleteExpiredRows', schedule: '17 * * * *', maxAttempts: 3, run: deleteExpiredRows },
+];
