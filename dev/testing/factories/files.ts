@@ -1,8 +1,7 @@
 import sharp, { type Sharp } from 'sharp';
 
 import type { FileRow } from '@server/modules/files/buildFileLink';
-import { purposeRules } from '@server/modules/files/storeFile';
-import { storeFile, type NewFile } from '@server/modules/files/storeFile';
+import { purposeRules, storeFile, type NewFile } from '@server/modules/files/storeFile';
 import type { FilePurpose } from '@stickside/contract';
 
 import { buildPdf } from '../../seed/buildPdf';

@@ -1,8 +1,8 @@
 import type { importRoutes } from '@stickside/contract';
 
-import type { RouteHandlers } from '../../http/legacyContext';
-import { assertCanEditStandings } from '../poules/standings';
+import type { RouteHandlers } from '../../http/routeHandlers';
 import { getPoule } from '../poules/pouleQueries';
+import { assertCanEditStandings } from '../poules/standings';
 import { matchFormat } from './matches/matchFormat';
 import { planMatchImport } from './matches/planMatchImport';
 import { memberFormat } from './members/memberFormat';
@@ -12,12 +12,25 @@ import { pouleFormat } from './poules/pouleFormat';
 import { runImport } from './runImport';
 
 export const importHandlers: RouteHandlers<typeof importRoutes> = {
-  importMembers: context => runImport(context, memberFormat, planMemberImport),
+  importMembers: (context, { file, query: { dryRun, endMissingRoles } }) =>
+    runImport(context, {
+      file,
+      dryRun,
+      format: memberFormat,
+      createPlan: (transaction, table, language) =>
+        planMemberImport(transaction, table, { language, endMissingRoles }),
+    }),
 
-  importMatches: context => runImport(context, matchFormat, planMatchImport),
+  importMatches: (context, { file, query: { dryRun } }) =>
+    runImport(context, { file, dryRun, format: matchFormat, createPlan: planMatchImport }),
 
-  async importPoule(context) {
-    assertCanEditStandings(context.caller, await getPoule(context, context.params.id));
-    return runImport(context, pouleFormat, planPouleImport);
+  async importPoule(context, { params, file, query: { dryRun } }) {
+    assertCanEditStandings(context.caller, await getPoule(context, params.id));
+    return runImport(context, {
+      file,
+      dryRun,
+      format: pouleFormat,
+      createPlan: (transaction, table) => planPouleImport(transaction, table, params.id),
+    });
   },
 };

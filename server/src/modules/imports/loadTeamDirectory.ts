@@ -1,9 +1,9 @@
 import { groupBy, type Club } from '@stickside/contract';
 
-import type { ClubContext } from '../../http/legacyContext';
+import type { ClubContext } from '../../context';
 import { createTextKey, splitWords } from './table/cellText';
 
-/** Words of a club's name that fixture lists leave out: "HC", "M.H.C.", "Hockeyclub". */
+/** Words of a club's name that fixture lists omit: "HC", "M.H.C.", "Hockeyclub". */
 const genericClubWordPattern = /^([a-z]{0,3}h[cv]|hockey(club|vereniging)?|club|mixed)$/;
 
 export interface ClubTeam {
@@ -16,7 +16,7 @@ export interface TeamDirectory {
   teams: ClubTeam[];
   /** Returns a key that is equal for each spelling of one team's name. */
   createKey: (teamName: string) => string;
-  /** Returns the club's teams that `teamName` can stand for. */
+  /** Returns the club's teams whose name or short name matches `teamName`. */
   findTeams: (teamName: string) => ClubTeam[];
   isOwnClub: (clubName: string) => boolean;
 }
@@ -45,13 +45,13 @@ function listClubKeys({ name, shortName }: Club): string[] {
 }
 
 /** Loads the teams that are not archived. */
-export async function loadTeamDirectory({ db, caller }: ClubContext): Promise<TeamDirectory> {
+export async function loadTeamDirectory({ db, club }: ClubContext): Promise<TeamDirectory> {
   const teams = await db
     .selectFrom('teams')
     .select(['id', 'name', 'shortName', 'category'])
-    .where(eb => eb.and({ clubId: caller.club.id, isArchived: false }))
+    .where(eb => eb.and({ clubId: club.id, isArchived: false }))
     .execute();
-  const clubKeys = listClubKeys(caller.club);
+  const clubKeys = listClubKeys(club);
 
   function createKey(teamName: string): string {
     const key = createNameKey(teamName);

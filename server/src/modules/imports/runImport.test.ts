@@ -51,7 +51,7 @@ describe('saving', () => {
     expect(preview).toMatchObject({ status: 200, body: { createdCount: 1, errors } });
   });
 
-  it('creates a member once when two imports run at the same time', async () => {
+  it('creates a member once when two imports run concurrently', async () => {
     const as = await createClubAdmin();
 
     const responses = await Promise.all(
@@ -161,7 +161,7 @@ describe('file layouts', () => {
   });
 });
 
-describe('refused files', () => {
+describe('rejected files', () => {
   it.each([
     ['fileTooLarge', 5, () => buildCsvFile('x'.repeat(5 * 1024 * 1024 + 1))],
     ['importTooManyRows', 20_000, () => buildCsvFile('Name', 'Fleur\n'.repeat(20_001))],
@@ -175,7 +175,7 @@ describe('refused files', () => {
       50,
       () => buildEditedXlsxFile(xml => xml.replace('"A2"', '"XFD1048576"')),
     ],
-  ])('answers %s with the limit %i', async (code, limit, buildFile) => {
+  ])('returns %s with the limit %i', async (code, limit, buildFile) => {
     const response = await previewFile(await buildFile());
 
     expect(response).toMatchObject({ status: 413, body: { code, limit } });

@@ -1,6 +1,7 @@
+import { createHash } from 'node:crypto';
+
 import type { Language } from '@stickside/contract';
 
-import { createHash } from 'node:crypto';
 import { viewerScript } from './viewerScript';
 
 const textsByLanguage = {

@@ -1,3 +1,7 @@
+import { maxImportRowCount } from '@stickside/contract';
+
+import { ApplicationError } from '../../../errors';
+
 /** The header is among this many leading non-empty rows. */
 export const headerSearchRowCount = 30;
 
@@ -7,4 +11,16 @@ export interface SheetRow {
   rowNumber: number;
   cells: string[];
   hasUnclosedQuote?: boolean;
+}
+
+export function assertRowCount(rowCount: number): void {
+  if (rowCount > maxImportRowCount) {
+    throw new ApplicationError(
+      'importTooManyRows',
+      `rowCount=${rowCount} exceeds ${maxImportRowCount}`,
+      {
+        limit: maxImportRowCount,
+      },
+    );
+  }
 }

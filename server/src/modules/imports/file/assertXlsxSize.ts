@@ -1,5 +1,5 @@
 import { ApplicationError } from '../../../errors';
-import { assertRowCount } from './assertRowCount';
+import { assertRowCount } from './SheetRow';
 
 const maxUnpackedMegabytes = 50;
 /** Deflate expands at most 1,032 times, so one step yields at most about 4 MB. */
@@ -51,7 +51,7 @@ function parseColumnNumber(letters: string): number {
   );
 }
 
-/** Refuses an xlsx file that is small itself, but whose XML or grid of cells would fill memory. */
+/** Throws `importUnpackedTooLarge` when the XML or the cell grid exceeds `maxUnpackedMegabytes`. */
 export async function assertXlsxSize(content: Buffer): Promise<void> {
   const xml = (await unpackEntries(content)).toString('latin1');
   let rowCount = 0;

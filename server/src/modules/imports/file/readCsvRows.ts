@@ -1,5 +1,4 @@
-import { assertRowCount } from './assertRowCount';
-import { headerSearchRowCount, type SheetRow } from './SheetRow';
+import { assertRowCount, headerSearchRowCount, type SheetRow } from './SheetRow';
 
 function countLineBreaks(text: string): number {
   return text.length - text.replaceAll('\n', '').length;

@@ -1,5 +1,5 @@
+import type { UploadedFile } from '../../../dependencies';
 import { ApplicationError } from '../../../errors';
-import type { UploadedFile } from '../../../http/legacyContext';
 import { readCsvRows } from './readCsvRows';
 import { readXlsxRows } from './readXlsxRows';
 import type { SheetRow } from './SheetRow';

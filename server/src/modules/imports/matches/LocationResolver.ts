@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { ClubContext } from '../../../http/legacyContext';
+import type { ClubContext } from '../../../context';
 import { createTextKey } from '../table/cellText';
 import type { MatchEntry } from './readMatchEntries';
 
@@ -22,12 +22,12 @@ export class LocationResolver {
   private readonly locationsById = new Map<string | null | undefined, LocationValues>();
   private readonly locationsByKey = new Map<string, LocationValues>();
 
-  static async load({ db, caller }: ClubContext): Promise<LocationResolver> {
+  static async load({ db, club }: ClubContext): Promise<LocationResolver> {
     const resolver = new LocationResolver();
     const locations = await db
       .selectFrom('locations')
       .select(['id', 'parentId', 'name', 'address'])
-      .where('clubId', '=', caller.club.id)
+      .where('clubId', '=', club.id)
       .orderBy('id')
       .execute();
     for (const location of locations) resolver.addLocation(location);

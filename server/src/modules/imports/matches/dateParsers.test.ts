@@ -34,7 +34,7 @@ it.each([
   ['30-02-2027', 'invalidDate'],
   ['6 March', 'invalidDate'],
   ['06-03-1927', 'invalidDate'],
-] as const)('refuses "%s" with %s', (text, code) => {
+] as const)('rejects "%s" with %s', (text, code) => {
   expect(parseDateTime(text, timeZone)).toEqual(new CellError(code));
 });
 
@@ -52,6 +52,6 @@ it.each([
   expect(parseTime(text)).toBe(expectedTime);
 });
 
-it.each(['24:30', '14:60', '14.3', 'morning'])('refuses the time "%s"', text => {
+it.each(['24:30', '14:60', '14.3', 'morning'])('rejects the time "%s"', text => {
   expect(parseTime(text)).toEqual(new CellError('invalidTime'));
 });

@@ -7,7 +7,7 @@ import type { MatchEntry } from './readMatchEntries';
 
 type Match = MatchEntry | StoredMatch;
 
-interface RecognitionRule {
+interface IdentificationRule {
   listKeys: (match: Match) => string[];
   /** Whether the rule applies only when one row and one stored match have the key. */
   requiresUniqueKey?: boolean;
@@ -29,13 +29,13 @@ export function getSeasonYear(date: string): number {
   return getSeasonStart(new Date(date), 'UTC').getUTCFullYear();
 }
 
-/** The youngest teams enter no scores, so last season's fixtures can still read as unplayed. */
+/** The youngest teams enter no scores, so last season's fixtures can still be `scheduled`. */
 function listPostponementKeys(match: Match): string[] {
   const isPlayed = 'status' in match && match.status === 'played';
   return isPlayed || match.isPractice ? [] : [createTeamsKey(match, getSeasonYear(match.date))];
 }
 
-const recognitionRules: RecognitionRule[] = [
+const identificationRules: IdentificationRule[] = [
   { listKeys: ({ matchNumber }) => (matchNumber ? [createIdentifierKey(matchNumber)] : []) },
   { listKeys: listCodeKeys, requiresUniqueKey: true },
   { listKeys: match => [createTeamsKey(match, match.date, match.time ?? '')] },
@@ -45,7 +45,7 @@ const recognitionRules: RecognitionRule[] = [
 
 function groupByKeys<Item extends Match>(
   matches: Set<Item>,
-  { listKeys }: RecognitionRule,
+  { listKeys }: IdentificationRule,
 ): Map<string, { match: Item }[]> {
   const pairs = [...matches].flatMap(match => listKeys(match).map(key => ({ key, match })));
   return groupBy(pairs, pair => pair.key);
@@ -71,7 +71,7 @@ export function identifyMatches(
     unpairedMatches.delete(stored);
   }
 
-  for (const rule of recognitionRules) {
+  for (const rule of identificationRules) {
     const candidatesByKey = groupByKeys(unpairedMatches, rule);
     for (const [key, keyedEntries] of groupByKeys(unpairedEntries, rule)) {
       const candidates = candidatesByKey.get(key) ?? [];

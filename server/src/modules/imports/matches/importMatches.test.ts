@@ -17,7 +17,8 @@ import {
 } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
-import { defineActivityQuery } from '../../activities/activityQueries';
+import { selectActivities } from '../../activities/records/activityQueries';
+import { getClub } from '../../directory/clubQueries';
 
 const server = setUpTestServer();
 const header = 'Date,Time,Home,Away';
@@ -25,10 +26,6 @@ const storedFixture = {
   opponent: 'Kievit MO14-3',
   startsAt: new Date('2027-03-20T10:00:00+01:00'),
 };
-const selectClubMatches = defineActivityQuery<[string]>(
-  'selectTestMatches',
-  'where club_id = $1 order by starts_at',
-);
 let team: TestTeam;
 let admin: TestMember;
 
@@ -41,8 +38,10 @@ async function importLines(...lines: string[]) {
   return (await server.request('importMatches', { as: admin, file: buildCsvFile(...lines) })).body;
 }
 
-function listMatches() {
-  return selectClubMatches(server.db, team.clubId);
+async function listMatches() {
+  const { db, clock } = server;
+  const club = await getClub(db, team.clubId);
+  return selectActivities({ db, club, now: clock.now() }).orderBy('startsAt').execute();
 }
 
 describe('new matches', () => {
@@ -54,9 +53,8 @@ describe('new matches', () => {
   it("stores an away match with its pitch, its referees and the club's own code", async () => {
     const referee = await createMember(team.club, { name: 'Bram Kok' });
 
-    const result = await importLines(...lines);
+    await importLines(...lines);
 
-    expect(result.newLocationNames).toEqual(['De Wei', 'Veld 4 (De Wei)']);
     expect(await listMatches()).toMatchObject([
       {
         teamId: team.id,
@@ -68,6 +66,12 @@ describe('new matches', () => {
         sides: [{ codes: ['2222BB'] }],
       },
     ]);
+  });
+
+  it('lists a new location and its pitch', async () => {
+    const result = await importLines(...lines);
+
+    expect(result.newLocationNames).toEqual(['De Wei', 'Veld 4 (De Wei)']);
   });
 
   it('changes nothing when the file is imported again', async () => {
@@ -95,7 +99,7 @@ describe('new matches', () => {
     ]);
   });
 
-  it("tells the club's own second team from another club's team of that name", async () => {
+  it("distinguishes the club's own second team from another club's team of that name", async () => {
     const secondTeam = await createTeam(team.club, { name: 'MO14-2' });
 
     await importLines(
@@ -150,7 +154,7 @@ describe('stored matches', () => {
   it.each([
     ['Match number', '88'],
     ['Match code', '1111aa'],
-  ])('recognises a match by its %s alone', async (column, value) => {
+  ])('identifies a match by its %s alone', async (column, value) => {
     const match = await createMatch(team, { matchNumber: '88' });
     await createActivitySide(match, { codes: ['1111AA'] });
 
@@ -159,13 +163,11 @@ describe('stored matches', () => {
     expect(await listMatches()).toMatchObject([{ id: match.id, opponent: 'Kievit MO14-3' }]);
   });
 
-  it('moves a postponed match with its meeting time, and ends its cancellation', async () => {
-    const match = await createMatch(team, { ...storedFixture, status: 'cancelled' });
-    await createActivitySide(match, { meetAt: new Date('2027-03-20T09:30+01:00') });
+  it('reports the previous and new start of a postponed match', async () => {
+    await createMatch(team, { ...storedFixture, status: 'cancelled' });
 
     const result = await importLines(header, postponedLine);
 
-    const [movedMatch] = await listMatches();
     expect(result.updatedSamples).toMatchObject([
       {
         changedFields: ['time', 'status'],
@@ -173,7 +175,23 @@ describe('stored matches', () => {
         startsAt: '2027-04-17T10:00:00.000Z',
       },
     ]);
-    expect(movedMatch).toMatchObject({ id: match.id, status: 'scheduled' });
+  });
+
+  it('reschedules a cancelled match that gets a new date', async () => {
+    const match = await createMatch(team, { ...storedFixture, status: 'cancelled' });
+
+    await importLines(header, postponedLine);
+
+    expect(await listMatches()).toMatchObject([{ id: match.id, status: 'scheduled' }]);
+  });
+
+  it('moves meetAt with a postponed match', async () => {
+    const match = await createMatch(team, storedFixture);
+    await createActivitySide(match, { meetAt: new Date('2027-03-20T09:30+01:00') });
+
+    await importLines(header, postponedLine);
+
+    const [movedMatch] = await listMatches();
     expect(new Date(movedMatch?.sides[0]?.meetAt ?? 0)).toEqual(new Date('2027-04-17T11:30+02:00'));
   });
 
@@ -198,7 +216,7 @@ describe('stored matches', () => {
     expect(result).toMatchObject({ createdCount: 1, unchangedCount: 1 });
   });
 
-  it('erases nothing for empty cells', async () => {
+  it('keeps the stored values for empty cells', async () => {
     const locationIds = [(await createLocation(team.club)).id];
     await createMatch(team, {
       ...storedFixture,
@@ -225,7 +243,7 @@ describe('stored matches', () => {
     expect(await listMatches()).toMatchObject([{ status: 'played', scoreHome: 0, scoreAway: 3 }]);
   });
 
-  it("refuses the number of another team's match", async () => {
+  it("reports matchNumberInUse for the number of another team's match", async () => {
     await createMatch(await createTeam(team.club, { name: 'Heren 1' }), { matchNumber: '88' });
 
     const result = await importLines(`${header},Match number`, `${postponedLine},88`);

@@ -1,6 +1,6 @@
 import { groupBy } from '@stickside/contract';
 
-import type { ClubContext } from '../../../http/legacyContext';
+import type { ClubContext } from '../../../context';
 import { createTextKey } from '../table/cellText';
 
 export interface Referees {
@@ -8,15 +8,15 @@ export interface Referees {
   refereeNames: string[];
 }
 
-/** Returns the referees that a match has after the import. Without `names` they stay. */
+/** Returns the referees that a match has after the import. Empty `names` return `stored`. */
 type RefereeResolver = (names: string[], stored?: Referees) => Referees;
 
-/** A name stands for a member when exactly one has it, or when that member is already assigned. */
-export async function loadRefereeResolver({ db, caller }: ClubContext): Promise<RefereeResolver> {
+/** A name resolves to a member when exactly one has it, or when that member is already assigned. */
+export async function loadRefereeResolver({ db, club }: ClubContext): Promise<RefereeResolver> {
   const members = await db
     .selectFrom('members')
     .select(['id', 'name'])
-    .where(eb => eb.and({ clubId: caller.club.id, status: 'active' }))
+    .where(eb => eb.and({ clubId: club.id, status: 'active' }))
     .execute();
   const membersByName = groupBy(members, member => createTextKey(member.name));
 

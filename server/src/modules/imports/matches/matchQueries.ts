@@ -1,8 +1,10 @@
 import { sql, type Selectable } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
+import type { ClubContext } from '../../../context';
+import type { QueryRow, Transaction } from '../../../db/database';
+import { collectArray } from '../../../db/expressions';
 import type { Activities } from '../../../db/tables';
-import type { ClubContext } from '../../../http/legacyContext';
 import type { TeamDirectory } from '../loadTeamDirectory';
 import type { MatchSide } from './readMatchSide';
 
@@ -28,32 +30,31 @@ export const matchColumns = [
 
 export type MatchColumns = Pick<Selectable<Activities>, 'id' | (typeof matchColumns)[number]>;
 
-export interface StoredMatch extends MatchColumns {
-  locationIds: string[];
-  refereeMemberIds: string[];
-  clubSides: { teamId: string; codes: string[]; meetAt: string | null }[];
-  date: string;
-  /** `HH:mm` in the club's time zone, when the time is known. */
-  time: string | null;
-  home: MatchSide;
-  away: MatchSide;
-}
-
-/** Returns the club's matches. The lock keeps an import from overwriting a simultaneous edit. */
-export async function lockStoredMatches(
-  { db, caller }: ClubContext,
-  directory: TeamDirectory,
-): Promise<StoredMatch[]> {
-  const matches = await db
+function selectStoredMatches({ db, club }: ClubContext) {
+  return db
     .selectFrom('activities')
     .select(['id', 'localDate as date', ...matchColumns])
     .select(eb => [
-      sql<string | null>`case when is_time_known
-        then to_char(starts_at at time zone ${caller.club.timeZone}, 'HH24:MI') end`.as('time'),
-      sql<string[]>`array(select location_id from activity_locations
-        where activity_id = activities.id order by position)`.as('locationIds'),
-      sql<string[]>`array(select member_id from activity_assignments
-        where activity_id = activities.id and role = 'referee')`.as('refereeMemberIds'),
+      eb
+        .case()
+        .when('isTimeKnown', 'is', true)
+        .then(sql<string>`to_char(${eb.ref('startsAt')} at time zone ${club.timeZone}, 'HH24:MI')`)
+        .end()
+        .as('time'),
+      collectArray(
+        eb
+          .selectFrom('activityLocations')
+          .select('locationId')
+          .whereRef('activityId', '=', 'activities.id')
+          .orderBy('position'),
+      ).as('locationIds'),
+      collectArray(
+        eb
+          .selectFrom('activityAssignments')
+          .select('memberId')
+          .whereRef('activityId', '=', 'activities.id')
+          .where('role', '=', 'referee'),
+      ).as('refereeMemberIds'),
       jsonArrayFrom(
         eb
           .selectFrom('activitySides')
@@ -61,11 +62,20 @@ export async function lockStoredMatches(
           .whereRef('activityId', '=', 'activities.id'),
       ).as('clubSides'),
     ])
-    .where(eb => eb.and({ clubId: caller.club.id, type: 'match' }))
-    .orderBy('id')
-    .forNoKeyUpdate()
-    .execute();
+    .where(eb => eb.and({ clubId: club.id, type: 'match' }));
+}
 
+export interface StoredMatch extends QueryRow<typeof selectStoredMatches> {
+  home: MatchSide;
+  away: MatchSide;
+}
+
+/** Returns the club's matches. The lock keeps an import from overwriting a concurrent edit. */
+export async function lockStoredMatches(
+  context: ClubContext<Transaction>,
+  directory: TeamDirectory,
+): Promise<StoredMatch[]> {
+  const matches = await selectStoredMatches(context).orderBy('id').forNoKeyUpdate().execute();
   const createSide = (teamId: string | null, name: string): MatchSide => ({
     name,
     teamId,

@@ -1,12 +1,9 @@
-import type { MemberContext } from '../../../http/legacyContext';
-import { applyActivityChanges } from '../../activities/changes/applyActivityChanges';
-import { pairActivities } from '../../activities/records/ActivityChange';
+import type { ChangeContext } from '../../../context';
 import type { ImportPlan } from '../ImportPlan';
 import { loadTeamDirectory } from '../loadTeamDirectory';
 import type { ImportTable } from '../table/buildTable';
 import { buildMatchOutcome } from './buildMatchOutcome';
 import { getSeasonYear, identifyMatches } from './identifyMatches';
-import { loadAnnouncedMatches } from './loadAnnouncedMatches';
 import { loadRefereeResolver } from './loadRefereeResolver';
 import { LocationResolver } from './LocationResolver';
 import type { MatchField } from './matchFormat';
@@ -15,9 +12,9 @@ import { hasSameTeams, mergeMatch } from './mergeMatch';
 import { readMatchEntries, type MatchEntry } from './readMatchEntries';
 import { saveMatches } from './saveMatches';
 
-const bareTeamKeyPattern = /^[a-z]{1,2}\d[\d ]*$/;
+const unqualifiedTeamKeyPattern = /^[a-z]{1,2}\d[\d ]*$/;
 
-/** Whether the update would overwrite an earlier result, or take the match away from its team. */
+/** Whether the update would overwrite an earlier result, or remove one of the club's teams. */
 function isOtherMatch(entry: MatchEntry, stored: StoredMatch): boolean {
   if (stored.status === 'played') {
     return !hasSameTeams(entry, stored) || getSeasonYear(entry.date) !== getSeasonYear(stored.date);
@@ -29,20 +26,20 @@ function isOtherMatch(entry: MatchEntry, stored: StoredMatch): boolean {
 
 /**
  * A match without a team of the club needs a member as referee. A name without a club, such as
- * "MO14-9", is then still taken for a team that the club should have.
+ * "MO14-9", is `unknownTeam` even with `hasMemberReferee`.
  */
 function validateClubTeam({ row, home, away }: MatchEntry, hasMemberReferee: boolean): void {
   if (home.teamId || away.teamId) return;
-  if (bareTeamKeyPattern.test(away.key)) row.addError('awayTeam', 'unknownTeam');
-  else if (bareTeamKeyPattern.test(home.key)) row.addError('homeTeam', 'unknownTeam');
+  if (unqualifiedTeamKeyPattern.test(away.key)) row.addError('awayTeam', 'unknownTeam');
+  else if (unqualifiedTeamKeyPattern.test(home.key)) row.addError('homeTeam', 'unknownTeam');
   else if (!hasMemberReferee) row.addTextError(`${home.name} – ${away.name}`, 'unknownTeam');
 }
 
 export async function planMatchImport(
-  context: MemberContext,
+  context: ChangeContext,
   table: ImportTable<MatchField>,
 ): Promise<ImportPlan> {
-  const { timeZone } = context.caller.club;
+  const { timeZone } = context.club;
   const directory = await loadTeamDirectory(context);
   const locations = await LocationResolver.load(context);
   const resolveReferees = await loadRefereeResolver(context);
@@ -70,13 +67,6 @@ export async function planMatchImport(
   return {
     outcomes,
     newLocationNames: locations.newLocations.map(location => locations.getFullName(location)),
-    async save() {
-      const matchesBefore = await loadAnnouncedMatches(context, outcomes);
-      await saveMatches(context, outcomes, locations.newLocations);
-      await applyActivityChanges(
-        context,
-        pairActivities(matchesBefore, await loadAnnouncedMatches(context, outcomes)),
-      );
-    },
+    save: () => saveMatches(context, outcomes, locations.newLocations),
   };
 }

@@ -12,7 +12,7 @@ export interface MatchSide {
   key: string;
 }
 
-/** Puts another club's name before a bare "MO14-2", which would read as the club's own team. */
+/** Prefixes `clubName` to a `teamName` such as "MO14-2", which would match the club's own team. */
 function qualifyTeamName(teamName: string, clubName: string): string {
   const shortClubName = shortenClubName(clubName);
   const hasClubName = createTextKey(teamName).includes(createTextKey(shortClubName));

@@ -1,16 +1,21 @@
 import type { ImportChangedField } from '@stickside/contract';
 
+import type { ChangeContext, ClubContext } from '../../../context';
+import type { Transaction } from '../../../db/database';
+import { matchAnyId } from '../../../db/expressions';
 import { writeInBatches } from '../../../db/writeInBatches';
-import type { ClubContext } from '../../../http/legacyContext';
+import { applyActivityChanges } from '../../activities/changes/applyActivityChanges';
+import { pairActivities } from '../../activities/records/ActivityChange';
+import { listActivitiesById, lockActivities } from '../../activities/records/activityQueries';
 import { moveMeetingTime } from '../../matches/matchSchedule';
 import type { MatchOutcome } from './buildMatchOutcome';
 import type { LocationValues } from './LocationResolver';
 import { matchColumns } from './matchQueries';
 
-function saveActivities({ db, caller }: ClubContext, matches: MatchOutcome[]): Promise<void> {
+function saveActivities({ db, club }: ClubContext, matches: MatchOutcome[]): Promise<void> {
   const rows = matches.map(({ columns }) => ({
     ...columns,
-    clubId: caller.club.id,
+    clubId: club.id,
     type: 'match' as const,
   }));
   return writeInBatches(rows, batch =>
@@ -28,7 +33,7 @@ function saveActivities({ db, caller }: ClubContext, matches: MatchOutcome[]): P
 }
 
 /** Saves each side's codes, and shifts its meeting time with the start. */
-function saveSides({ db, caller: { club } }: ClubContext, matches: MatchOutcome[]): Promise<void> {
+function saveSides({ db, club }: ClubContext, matches: MatchOutcome[]): Promise<void> {
   const rows = matches.flatMap(({ entry, stored, columns }) =>
     [columns.teamId, columns.opponentTeamId].flatMap(teamId => {
       const storedSide = stored?.clubSides.find(side => side.teamId === teamId);
@@ -58,54 +63,75 @@ function listStoredIds(matches: MatchOutcome[]): string[] {
 }
 
 async function saveLocationLinks(
-  { db, caller }: ClubContext,
+  { db, club }: ClubContext<Transaction>,
   matches: MatchOutcome[],
 ): Promise<void> {
   const rows = matches.flatMap(({ columns, locationIds }) =>
     locationIds.map((locationId, position) => ({
-      clubId: caller.club.id,
+      clubId: club.id,
       activityId: columns.id,
       locationId,
       position,
     })),
   );
   await writeInBatches(listStoredIds(matches), ids =>
-    db.deleteFrom('activityLocations').where('activityId', 'in', ids),
+    db.deleteFrom('activityLocations').where('activityId', '=', matchAnyId(ids)),
   );
   await writeInBatches(rows, batch => db.insertInto('activityLocations').values(batch));
 }
 
-async function saveReferees({ db, caller }: ClubContext, matches: MatchOutcome[]): Promise<void> {
+async function saveReferees(
+  { db, club }: ClubContext<Transaction>,
+  matches: MatchOutcome[],
+): Promise<void> {
   const role = 'referee' as const;
   const rows = matches.flatMap(({ columns, refereeMemberIds }) =>
     refereeMemberIds.map(memberId => ({
-      clubId: caller.club.id,
+      clubId: club.id,
       activityId: columns.id,
       memberId,
       role,
     })),
   );
   await writeInBatches(listStoredIds(matches), ids =>
-    db.deleteFrom('activityAssignments').where('activityId', 'in', ids).where('role', '=', role),
+    db
+      .deleteFrom('activityAssignments')
+      .where('activityId', '=', matchAnyId(ids))
+      .where('role', '=', role),
   );
   await writeInBatches(rows, batch => db.insertInto('activityAssignments').values(batch));
 }
 
-export async function saveMatches(
-  context: ClubContext,
+async function writeMatches(
+  context: ClubContext<Transaction>,
   matches: MatchOutcome[],
   newLocations: LocationValues[],
 ): Promise<void> {
-  const { db, caller } = context;
-  const changedMatches = matches.filter(match => match.isNew || match.changedFields.length > 0);
-  const selectByField = (field: ImportChangedField): MatchOutcome[] =>
+  const { db, club } = context;
+  const filterByField = (field: ImportChangedField): MatchOutcome[] =>
     matches.filter(match => match.isNew || match.changedFields.includes(field));
   await writeInBatches(
-    newLocations.map(location => ({ ...location, clubId: caller.club.id })),
+    newLocations.map(location => ({ ...location, clubId: club.id })),
     batch => db.insertInto('locations').values(batch),
   );
-  await saveActivities(context, changedMatches);
-  await saveSides(context, changedMatches);
-  await saveLocationLinks(context, selectByField('location'));
-  await saveReferees(context, selectByField('referees'));
+  await saveActivities(context, matches);
+  await saveSides(context, matches);
+  await saveLocationLinks(context, filterByField('location'));
+  await saveReferees(context, filterByField('referees'));
+}
+
+/** Saves the new and changed `matches`, and applies the consequences of the whole batch. */
+export async function saveMatches(
+  context: ChangeContext,
+  matches: MatchOutcome[],
+  newLocations: LocationValues[],
+): Promise<void> {
+  const changedMatches = matches.filter(match => match.isNew || match.changedFields.length > 0);
+  const before = await lockActivities(context, listStoredIds(changedMatches));
+  await writeMatches(context, changedMatches, newLocations);
+  const after = await listActivitiesById(
+    context,
+    changedMatches.map(match => match.columns.id),
+  );
+  await applyActivityChanges(context, pairActivities(before, after));
 }

@@ -112,7 +112,7 @@ export function identifyPeople(
   );
   const entries = [true, false].flatMap(isPrecise => entriesByPrecision.get(isPrecise) ?? []);
 
-  // Exact matches go first, so that a name alone never takes a member whom another row identifies.
+  // Exact matches are assigned first, so that `findByName` skips a member whom another row identifies.
   for (const entry of entries) {
     const candidates = index.findByNumberOrEmail(entry);
     if (candidates.length === 1) assignEntry(entry, candidates);

@@ -52,10 +52,15 @@ describe('new members', () => {
     'Fleur Smit,fleur@example.org,mo 12-01,trainer/coach,,',
   ];
 
-  it('creates each person and team once, with their roles', async () => {
+  it('creates each person and team once', async () => {
     const result = await importLines(...familyLines);
 
     expect(result).toMatchObject({ createdCount: 3, newTeamNames: ['JO8-1', 'MO12-1'] });
+  });
+
+  it('creates the roles of each row', async () => {
+    await importLines(...familyLines);
+
     expect(await listRoles()).toEqual([
       'JO8-1 captain',
       'MO12-1 coach',
@@ -64,7 +69,13 @@ describe('new members', () => {
     ]);
   });
 
-  it("links children to their parent and hides the children's contact details", async () => {
+  it("hides the children's contact details", async () => {
+    await importLines(...familyLines);
+
+    expect((await listMembers()).map(member => member.contactHidden)).toEqual([false, true, true]);
+  });
+
+  it('links children to their parent', async () => {
     await importLines(...familyLines);
 
     const members = await listMembers();
@@ -73,7 +84,6 @@ describe('new members', () => {
       .select('parentId')
       .where('clubId', '=', club.id)
       .execute();
-    expect(members.map(member => member.contactHidden)).toEqual([false, true, true]);
     expect(links).toEqual([{ parentId: members[0]?.id }, { parentId: members[0]?.id }]);
   });
 
@@ -141,7 +151,7 @@ describe('new members', () => {
 });
 
 describe('stored members', () => {
-  it('recognises a member by number, and keeps what an empty cell leaves out', async () => {
+  it('changes only the differing fields of a member identified by number', async () => {
     await createMember(club, { ...fleur, memberNumber: '007', phone: '06 8765 4321' });
 
     const result = await importLines('Member number,Name,Email,Phone', '7,Fleur Kok,,+31687654321');
@@ -159,7 +169,7 @@ describe('stored members', () => {
     expect((await importLines('Member number,Name,Email', line)).createdCount).toBe(1);
   });
 
-  it('reports a name that fits two members', async () => {
+  it('reports a name that matches two members', async () => {
     await createMember(club, { name: fleur.name });
     await createMember(club, { name: fleur.name });
 
@@ -168,7 +178,7 @@ describe('stored members', () => {
     ]);
   });
 
-  it("does not recognise another club's member", async () => {
+  it("does not match another club's member", async () => {
     await createMember(await createClub(server), fleur);
 
     expect((await importLines('Name,Email', 'Fleur Smit,fleur@example.org')).createdCount).toBe(1);
@@ -182,7 +192,7 @@ describe('stored members', () => {
     expect(await listMembers()).toMatchObject([{ email: fleur.email, phone: null }]);
   });
 
-  it('leaves hidden contact details out of the preview', async () => {
+  it('omits hidden contact details from the preview', async () => {
     await createMember(club, { ...fleur, memberNumber: '7', contactHidden: true });
     const file = buildCsvFile('Member number,Name,Email', '7,Fleur Smit,new@example.org');
 
@@ -222,14 +232,21 @@ describe('roles that the file no longer has', () => {
     expect(await listRoles()).toEqual(['MO14-1 captain', 'MO16-1 player']);
   });
 
-  it('ends them on request, and reopens the coming tasks in that team', async () => {
+  it('ends them with endMissingRoles', async () => {
+    await createTeamMember(await createTeam(club), 'captain', fleur);
+
+    await server.request('importMembers', { as: admin, file, query: { endMissingRoles: 'true' } });
+
+    expect(await listRoles()).toEqual(['MO16-1 player']);
+  });
+
+  it('reopens the upcoming tasks of a member whose role ends', async () => {
     const team = await createTeam(club);
     const member = await createTeamMember(team, 'captain', fleur);
     const { id } = await createTask(await createMatch(team), { assigneeId: member.id });
 
     await server.request('importMembers', { as: admin, file, query: { endMissingRoles: 'true' } });
 
-    expect(await listRoles()).toEqual(['MO16-1 player']);
     expect(
       await server.db.selectFrom('tasks').select('state').where('id', '=', id).execute(),
     ).toEqual([{ state: 'open' }]);

@@ -20,10 +20,12 @@ export function createCategoryInferrer(
   storedTeams: { key: string; category: string }[],
   language: Language,
 ): (teamKey: string) => string {
-  const storedSpellings = new Map(storedTeams.map(team => [findCategory(team.key), team.category]));
-  storedSpellings.delete(otherCategory);
+  const storedCategoryNames = new Map(
+    storedTeams.map(team => [findCategory(team.key), team.category]),
+  );
+  storedCategoryNames.delete(otherCategory);
   return teamKey => {
     const category = findCategory(teamKey);
-    return storedSpellings.get(category) ?? category[language];
+    return storedCategoryNames.get(category) ?? category[language];
   };
 }

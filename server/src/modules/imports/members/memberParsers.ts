@@ -3,12 +3,12 @@ import moment from 'moment-timezone';
 import { emailSchema, phoneSchema, teamRoleSchema, type TeamRole } from '@stickside/contract';
 
 import { createListParser, parseName } from '../table/cellParsers';
-import { createSpellingLookup } from '../table/cellText';
+import { createAliasLookup } from '../table/cellText';
 import { CellError, type CellParser } from '../table/ImportRow';
 
 const maxTeamsPerRow = 10;
 
-const listRoleMeanings = createSpellingLookup<TeamRole>({
+const listCandidateRoles = createAliasLookup<TeamRole>({
   player: ['player', 'speler', 'speelster', 'teamspeler', 'keeper', 'keepster', 'goalkeeper'],
   captain: ['captain', 'aanvoerder', 'aanvoerster'],
   trainer: ['trainer', 'trainster', 'hoofdtrainer', 'assistent-trainer', 'assistant trainer'],
@@ -18,7 +18,7 @@ const listRoleMeanings = createSpellingLookup<TeamRole>({
 });
 
 const parseRole: CellParser<TeamRole> = text =>
-  listRoleMeanings(text)[0]?.key ?? new CellError('unknownRole');
+  listCandidateRoles(text)[0]?.key ?? new CellError('unknownRole');
 
 export const parseRoles = createListParser(/[,;/&+\n]/, parseRole, teamRoleSchema.options.length);
 

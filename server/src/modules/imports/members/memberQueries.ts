@@ -1,7 +1,8 @@
 import type { Selectable } from 'kysely';
 
+import type { ClubContext } from '../../../context';
+import type { Transaction } from '../../../db/database';
 import type { Members, ParentLinks, TeamRoles } from '../../../db/tables';
-import type { ClubContext } from '../../../http/legacyContext';
 
 export type MemberValues = Pick<
   Selectable<Members>,
@@ -13,12 +14,12 @@ export type RoleKey = Omit<Selectable<TeamRoles>, 'clubId'>;
 export type StoredRole = RoleKey & { memberName: string; teamName: string };
 export type ParentLinkKey = Omit<Selectable<ParentLinks>, 'clubId'>;
 
-/** Returns the club's members. The lock keeps an import from overwriting a simultaneous edit. */
-export function lockStoredMembers({ db, caller }: ClubContext): Promise<StoredMember[]> {
+/** Returns the club's members. The lock keeps an import from overwriting a concurrent edit. */
+export function lockStoredMembers({ db, club }: ClubContext<Transaction>): Promise<StoredMember[]> {
   return db
     .selectFrom('members')
     .select(['id', 'memberNumber', 'name', 'email', 'phone', 'isContactSelfEdited', 'status'])
-    .where('clubId', '=', caller.club.id)
+    .where('clubId', '=', club.id)
     .where('status', '<>', 'deleted')
     .orderBy('id')
     .forNoKeyUpdate()
@@ -26,23 +27,23 @@ export function lockStoredMembers({ db, caller }: ClubContext): Promise<StoredMe
 }
 
 /** Returns the roles in teams that are not archived. */
-export function listStoredRoles({ db, caller }: ClubContext): Promise<StoredRole[]> {
+export function listStoredRoles({ db, club }: ClubContext): Promise<StoredRole[]> {
   return db
     .selectFrom('teamRoles')
     .innerJoin('teams', 'teams.id', 'teamRoles.teamId')
     .innerJoin('members', 'members.id', 'teamRoles.memberId')
     .select(['teamId', 'memberId', 'role', 'members.name as memberName', 'teams.name as teamName'])
-    .where('teams.clubId', '=', caller.club.id)
+    .where('teams.clubId', '=', club.id)
     .where('teams.isArchived', '=', false)
     .orderBy('teams.name')
     .orderBy('members.name')
     .execute();
 }
 
-export function listStoredParentLinks({ db, caller }: ClubContext): Promise<ParentLinkKey[]> {
+export function listStoredParentLinks({ db, club }: ClubContext): Promise<ParentLinkKey[]> {
   return db
     .selectFrom('parentLinks')
     .select(['parentId', 'childId'])
-    .where('clubId', '=', caller.club.id)
+    .where('clubId', '=', club.id)
     .execute();
 }

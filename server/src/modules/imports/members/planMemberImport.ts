@@ -1,6 +1,6 @@
 import { compareNames, type Language } from '@stickside/contract';
 
-import type { RouteContext } from '../../../http/legacyContext';
+import type { ChangeContext } from '../../../context';
 import { listChangedFields, type ImportPlan } from '../ImportPlan';
 import { loadTeamDirectory } from '../loadTeamDirectory';
 import type { ImportTable } from '../table/buildTable';
@@ -15,11 +15,11 @@ import { readMemberEntries } from './readMemberEntries';
 import { saveMembers } from './saveMembers';
 
 export async function planMemberImport(
-  context: RouteContext<'importMembers'>,
+  context: ChangeContext,
   table: ImportTable<MemberField>,
-  language: Language,
+  { language, endMissingRoles }: { language: Language; endMissingRoles?: boolean },
 ): Promise<ImportPlan> {
-  const parsePhone = await createPhoneParser(context.caller.club.timeZone);
+  const parsePhone = await createPhoneParser(context.club.timeZone);
   const entries = readMemberEntries(table, parsePhone);
   const personByEntry = identifyPeople(entries, await lockStoredMembers(context));
   const listedPeople = [...new Set(entries.flatMap(entry => personByEntry.get(entry) ?? []))];
@@ -29,7 +29,7 @@ export async function planMemberImport(
   const { parents, newLinks } = planParentLinks(activePeople, personByEntry, storedLinks);
   const directory = await loadTeamDirectory(context);
   const { memberships, newTeams } = planMemberships(activePeople, directory, language);
-  // A file that names no team says nothing about roles.
+  // Without `memberships`, no stored role counts as missing.
   const storedRoles = memberships.length > 0 ? await listStoredRoles(context) : [];
   const { newRoles, missingRoles } = planRoles(memberships, storedRoles);
 
@@ -64,7 +64,7 @@ export async function planMemberImport(
         newTeams,
         newRoles,
         newLinks,
-        endedRoles: context.query.endMissingRoles ? missingRoles : [],
+        endedRoles: endMissingRoles ? missingRoles : [],
       }),
   };
 }

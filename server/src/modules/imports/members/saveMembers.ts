@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 
+import type { ChangeContext } from '../../../context';
+import { matchAnyId } from '../../../db/expressions';
 import { writeInBatches } from '../../../db/writeInBatches';
-import type { MemberContext } from '../../../http/legacyContext';
 import { reconcileMemberships } from '../../memberships/reconcileMemberships';
 import type { ClubTeam } from '../loadTeamDirectory';
 import type { MemberValues, ParentLinkKey, RoleKey } from './memberQueries';
@@ -14,29 +15,31 @@ interface MemberChanges {
   newLinks: ParentLinkKey[];
 }
 
-/** Deletes `endedRoles`, and reopens the coming tasks of those who thereby leave a team. */
-async function endRoles(context: MemberContext, endedRoles: RoleKey[]): Promise<void> {
-  const { db, caller, now } = context;
-  await sql`
-    delete from team_roles
-    using jsonb_to_recordset(${JSON.stringify(endedRoles)})
-      as ended ("teamId" uuid, "memberId" uuid, role team_role)
-    where (team_id, member_id, team_roles.role) = ("teamId", "memberId", ended.role)
-  `.execute(db);
-  await reconcileMemberships(
-    context,
-    endedRoles.map(role => role.memberId),
-  );
+async function endRoles(context: ChangeContext, endedRoles: RoleKey[]): Promise<void> {
+  const memberIds = endedRoles.map(({ memberId }) => memberId);
+  const endedKeys = context.db.selectNoFrom([
+    sql<string>`unnest(${endedRoles.map(({ teamId }) => teamId)}::uuid[])`.as('teamId'),
+    sql<string>`unnest(${memberIds}::uuid[])`.as('memberId'),
+    sql<string>`unnest(${endedRoles.map(({ role }) => role)}::text[])`.as('role'),
+  ]);
+  await context.db
+    .deleteFrom('teamRoles')
+    .using(endedKeys.as('ended'))
+    .whereRef('teamRoles.teamId', '=', 'ended.teamId')
+    .whereRef('teamRoles.memberId', '=', 'ended.memberId')
+    .whereRef(eb => eb.cast('teamRoles.role', 'text'), '=', 'ended.role')
+    .execute();
+  await reconcileMemberships(context, [...new Set(memberIds)]);
 }
 
 export async function saveMembers(
-  context: MemberContext,
+  context: ChangeContext,
   { members, newTeams, newRoles, endedRoles, newLinks }: MemberChanges,
 ): Promise<void> {
-  const { db, caller } = context;
+  const { db, club } = context;
   const addClubId = <Row>(row: Row): Row & { clubId: string } => ({
     ...row,
-    clubId: caller.club.id,
+    clubId: club.id,
   });
   await writeInBatches(members.map(addClubId), batch =>
     db
@@ -66,7 +69,8 @@ export async function saveMembers(
   );
   await writeInBatches(
     newLinks.map(link => link.childId),
-    childIds => db.updateTable('members').set({ contactHidden: true }).where('id', 'in', childIds),
+    childIds =>
+      db.updateTable('members').set({ contactHidden: true }).where('id', '=', matchAnyId(childIds)),
   );
   if (endedRoles.length > 0) await endRoles(context, endedRoles);
 }

@@ -91,7 +91,7 @@ it.each([
 it.each([
   ['player', 403],
   ['otherClubAdmin', 404],
-] as const)('answers %s with %i', async (actorType, expectedStatus) => {
+] as const)('for the caller %s returns %i', async (actorType, expectedStatus) => {
   const as = await createActor(team, actorType);
   const file = buildCsvFile(...resultLines);
 

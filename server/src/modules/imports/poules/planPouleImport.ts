@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { RouteContext } from '../../../http/legacyContext';
+import type { ClubContext } from '../../../context';
+import type { Transaction } from '../../../db/database';
 import { lockPoule } from '../../poules/pouleQueries';
 import { listStandingRows, replaceStandingRows } from '../../poules/standingQueries';
 import { listChangedFields, type ImportPlan } from '../ImportPlan';
@@ -11,12 +12,13 @@ import { readResults } from './readResults';
 import { readStandings } from './readStandings';
 
 export async function planPouleImport(
-  context: RouteContext<'importPoule'>,
+  context: ClubContext<Transaction>,
   table: ImportTable<PouleField>,
+  pouleId: string,
 ): Promise<ImportPlan> {
-  const { db, caller, params } = context;
-  const poule = await lockPoule(context, params.id);
-  const pouleKey = { clubId: caller.club.id, pouleId: poule.id };
+  const { db, club } = context;
+  const poule = await lockPoule(context, pouleId);
+  const pouleKey = { clubId: club.id, pouleId };
   const directory = await loadTeamDirectory(context);
   const storedRows = await listStandingRows(db, pouleKey);
   const storedRowsByKey = new Map(storedRows.map(row => [directory.createKey(row.teamName), row]));
@@ -41,11 +43,11 @@ export async function planPouleImport(
     };
   });
 
-  const keptRows = new Set(outcomes.map(outcome => outcome.stored));
+  const retainedRows = new Set(outcomes.map(outcome => outcome.stored));
   const rows = outcomes.map(outcome => outcome.row);
   return {
     outcomes,
-    removedTeamNames: storedRows.filter(row => !keptRows.has(row)).map(row => row.teamName),
+    removedTeamNames: storedRows.filter(row => !retainedRows.has(row)).map(row => row.teamName),
     save: () => replaceStandingRows(db, pouleKey, rows),
   };
 }

@@ -1,7 +1,7 @@
 import { fixtureHeaders } from '../fixtureColumns';
 import type { TableFormat } from '../table/buildTable';
 
-// "P", "G" and "V" each have two meanings. The order of the fields decides which comes first.
+// "P", "G" and "V" are each an alias of two fields. The earlier field has precedence.
 const headersByField = {
   ...fixtureHeaders,
   position: ['Position', 'Positie', 'Pos', 'Rank', 'Plaats', 'Nr'],

@@ -7,7 +7,7 @@ import { parseName } from '../table/cellParsers';
 import type { ImportRow } from '../table/ImportRow';
 import { removeDuplicates } from '../table/removeDuplicates';
 import type { PouleField } from './pouleFormat';
-import type { StandingEntry } from './StandingEntry';
+import type { StandingEntry } from './readStandings';
 
 type Row = ImportRow<PouleField>;
 

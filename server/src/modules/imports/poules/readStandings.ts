@@ -13,9 +13,14 @@ import { createIntegerParser, parseName } from '../table/cellParsers';
 import type { CellParser, ImportRow } from '../table/ImportRow';
 import { removeDuplicates } from '../table/removeDuplicates';
 import type { PouleField } from './pouleFormat';
-import type { StandingEntry } from './StandingEntry';
 
 type Row = ImportRow<PouleField>;
+
+/** A row of the new table, with the number of the file's first row about that team. */
+export interface StandingEntry {
+  rowNumber: number;
+  totals: TeamTotals;
+}
 
 const parseMatchCount = createIntegerParser(0, maxStandingMatchCount);
 const parseGoalCount = createIntegerParser(0, maxStandingGoalCount);
@@ -49,7 +54,7 @@ function readTotals(row: Row): TeamTotals {
   return { ...counts, played, points };
 }
 
-/** Reads a published table. Its own positions stand; `rule` ranks it when it has none. */
+/** Reads a published table. It is ordered by `position`, or by `rule` when no row has one. */
 export function readStandings(
   rows: Row[],
   directory: TeamDirectory,

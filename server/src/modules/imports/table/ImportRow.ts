@@ -1,15 +1,15 @@
 import type { ImportRowError, ImportRowErrorCode } from '@stickside/contract';
 
 import type { SheetRow } from '../file/SheetRow';
-import { cleanCellText } from './cellText';
+import { normalizeCellText } from './cellText';
 import type { Header } from './findHeader';
 
 const maxCellLength = 500;
 const maxReportedValueLength = 100;
-/** Control characters, unpaired surrogates, and what a decoder writes for unreadable bytes. */
+/** Control characters, unpaired surrogates, and the Unicode replacement character. */
 const invalidCharacterPattern = /[\p{Cc}\p{Cs}\ufffd]/u;
 
-/** What a `CellParser` returns for text that it refuses. */
+/** The result of a `CellParser` for invalid text. */
 export class CellError {
   constructor(readonly code: ImportRowErrorCode) {}
 }
@@ -30,11 +30,15 @@ export class ImportRow<Field extends string> {
     this.rowNumber = sheetRow.rowNumber;
   }
 
-  /** Returns the first filled cell among the columns of `field`. */
+  /** Returns the first non-empty cell among the columns of `field`. */
   private findCell(field: Field): { header: string; text: string; rawText: string } {
     const cells = (this.header.columnsByField.get(field) ?? []).map(({ index, header }) => {
       const rawText = this.sheetRow.cells[index] ?? '';
-      return { header, rawText, text: cleanCellText(rawText.trim().slice(0, maxCellLength + 1)) };
+      return {
+        header,
+        rawText,
+        text: normalizeCellText(rawText.trim().slice(0, maxCellLength + 1)),
+      };
     });
     return cells.find(cell => cell.text) ?? cells[0] ?? { header: '', text: '', rawText: '' };
   }

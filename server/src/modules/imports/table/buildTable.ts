@@ -1,8 +1,7 @@
 import type { ImportRowError, Language } from '@stickside/contract';
 
-import { assertRowCount } from '../file/assertRowCount';
-import type { SheetRow } from '../file/SheetRow';
-import { cleanCellText, createTextKey } from './cellText';
+import { assertRowCount, type SheetRow } from '../file/SheetRow';
+import { createTextKey, normalizeCellText } from './cellText';
 import { findHeader, type Header, type HeadersByField } from './findHeader';
 import { ImportRow } from './ImportRow';
 
@@ -41,14 +40,16 @@ function listHeaderErrors<Field extends string>(
   return errors;
 }
 
-/** Leaves out a repeated header, a total, and a row that has values only in ignored columns. */
+/** Skips a repeated header, a total, and a row that has values only in ignored columns. */
 function listDataRows(sheetRows: SheetRow[], header: Header<string>): SheetRow[] {
   const headerText = header.row.cells.join();
   const columns = [...header.columnsByField].flatMap(([field, columns]) => (field ? columns : []));
   return sheetRows.filter(({ rowNumber, cells, hasUnclosedQuote }) => {
     if (rowNumber <= header.row.rowNumber || cells.join() === headerText) return false;
     if (totalLabelPattern.test(cells.find(cell => cell.trim())?.trim() ?? '')) return false;
-    const hasValue = columns.some(({ index }) => createTextKey(cleanCellText(cells[index] ?? '')));
+    const hasValue = columns.some(({ index }) =>
+      createTextKey(normalizeCellText(cells[index] ?? '')),
+    );
     return hasValue || hasUnclosedQuote;
   });
 }

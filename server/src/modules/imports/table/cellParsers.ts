@@ -1,14 +1,14 @@
-import { cleanCellText, createTextKey } from './cellText';
+import { normalizeCellText, createTextKey } from './cellText';
 import { CellError, type CellParser } from './ImportRow';
 
 const exponentPattern = /^-?\d(?:[.,](\d+))?e\+(\d+)$/i;
-const wholeNumberPattern = /^([+-]?(?:\d+|\d{1,3}(?:[., ]\d{3})+))(?:[.,]00?)?$/;
+const integerPattern = /^([+-]?(?:\d+|\d{1,3}(?:[., ]\d{3})+))(?:[.,]00?)?$/;
 
-/** Removes what a spreadsheet's format adds to a whole number. Other text is `undefined`. */
+/** Returns an integer without separators, zero decimals or exponent, or `undefined` for other text. */
 function unformatNumber(formattedText: string): string | undefined {
   const text = formattedText.normalize('NFKC').replace(/^[−–]/, '-');
   if (exponentPattern.test(text)) return String(Number(text.replace(',', '.')));
-  return wholeNumberPattern.exec(text)?.[1]?.replace(/[., ]/g, '');
+  return integerPattern.exec(text)?.[1]?.replace(/[., ]/g, '');
 }
 
 /** Reads text that has at least one letter or digit. */
@@ -21,7 +21,7 @@ export function createTextParser(maxLength: number): CellParser<string> {
 
 export const parseName = createTextParser(100);
 
-/** Reads a member or match number. One that has lost digits, as 1.23E+11 has, is refused. */
+/** Reads a member or match number. An exponent that hides digits (1.23E+11) is `invalidNumber`. */
 export const parseIdentifier: CellParser<string> = (text, rawText) => {
   const [, decimals = '', exponent = 0] = exponentPattern.exec(text) ?? [];
   if (Number(exponent) > decimals.length) return new CellError('invalidNumber');
@@ -53,7 +53,7 @@ export function createListParser<Item>(
 ): CellParser<Item[]> {
   return (_text, rawText) => {
     const items = new Set<Item>();
-    for (const itemText of rawText.split(separatorPattern).map(cleanCellText).filter(Boolean)) {
+    for (const itemText of rawText.split(separatorPattern).map(normalizeCellText).filter(Boolean)) {
       const item = parseItem(itemText, itemText);
       if (item instanceof CellError) return item;
       items.add(item);

@@ -1,8 +1,8 @@
-/** What people and spreadsheets write in a cell that has no value. */
+/** Matches the texts that mark a cell as empty. */
 const placeholderPattern = /^([-–—?]+|n\/a|n\.?v\.?t\.?|#(n\/[ab]|[a-z/0]+[!?]))$/i;
 
 /** Returns a cell's text with single spaces, or '' for a placeholder. */
-export function cleanCellText(cell: string): string {
+export function normalizeCellText(cell: string): string {
   const text = cell
     .normalize('NFC')
     .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e]/g, '')
@@ -22,15 +22,15 @@ export function createTextKey(text: string): string {
   return splitWords(text).join('');
 }
 
-/** Returns a function that lists the keys of `spellingsByKey` that a text can stand for. */
-export function createSpellingLookup<Key extends string>(
-  spellingsByKey: Record<Key, readonly string[]>,
-): (text: string) => { key: Key; spellingIndex: number }[] {
-  const entries = Object.entries<readonly string[]>(spellingsByKey).flatMap(([key, spellings]) =>
-    spellings.map((spelling, spellingIndex) => ({
+/** Returns a function that lists the keys of `aliasesByKey` with an alias that matches `text`. */
+export function createAliasLookup<Key extends string>(
+  aliasesByKey: Record<Key, readonly string[]>,
+): (text: string) => { key: Key; aliasIndex: number }[] {
+  const entries = Object.entries<readonly string[]>(aliasesByKey).flatMap(([key, aliases]) =>
+    aliases.map((alias, aliasIndex) => ({
       key: key as Key,
-      spellingIndex,
-      textKey: createTextKey(spelling),
+      aliasIndex,
+      textKey: createTextKey(alias),
     })),
   );
   return text => {

@@ -1,12 +1,12 @@
 import { groupBy } from '@stickside/contract';
 
 import { headerSearchRowCount, type SheetRow } from '../file/SheetRow';
-import { cleanCellText, createSpellingLookup } from './cellText';
+import { normalizeCellText, createAliasLookup } from './cellText';
 
 const maxColumnCount = 256;
 const maxHeaderLength = 100;
 
-/** Each field's headers: English, Dutch, then other spellings, in order of preference. */
+/** Each field's headers: English, Dutch, then other aliases, in order of preference. */
 export type HeadersByField<Field extends string> = Record<
   Field,
   readonly [english: string, dutch: string, ...string[]]
@@ -27,19 +27,19 @@ function readHeader<Field extends string>(
   row: SheetRow,
   headersByField: HeadersByField<Field>,
 ): Header<Field> {
-  const listMeanings = createSpellingLookup(headersByField);
-  const candidates = row.cells.slice(0, maxColumnCount).flatMap((cell, index) => {
-    const header = cleanCellText(cell.slice(0, maxHeaderLength));
-    return header ? { index, header, meanings: listMeanings(header) } : [];
+  const listCandidateColumns = createAliasLookup(headersByField);
+  const headerCells = row.cells.slice(0, maxColumnCount).flatMap((cell, index) => {
+    const header = normalizeCellText(cell.slice(0, maxHeaderLength));
+    return header ? { index, header, candidates: listCandidateColumns(header) } : [];
   });
-  // An abbreviation such as "G" (gespeeld, gelijk) takes its first meaning that is still free.
+  // An abbreviation such as "G" (gespeeld, gelijk) gets its first candidate that is not in `usedFields`.
   const usedFields = new Set(
-    candidates.flatMap(({ meanings }) => (meanings.length === 1 ? meanings[0]?.key : [])),
+    headerCells.flatMap(({ candidates }) => (candidates.length === 1 ? candidates[0]?.key : [])),
   );
-  const columns = candidates.map(({ index, header, meanings }) => {
-    const meaning = meanings.find(({ key }) => !usedFields.has(key)) ?? meanings[0];
-    usedFields.add(meaning?.key);
-    return { index, header, field: meaning?.key, preference: meaning?.spellingIndex ?? 0 };
+  const columns = headerCells.map(({ index, header, candidates }) => {
+    const candidate = candidates.find(({ key }) => !usedFields.has(key)) ?? candidates[0];
+    usedFields.add(candidate?.key);
+    return { index, header, field: candidate?.key, preference: candidate?.aliasIndex ?? 0 };
   });
   columns.sort((first, second) => first.preference - second.preference);
   return { row, columnsByField: groupBy(columns, column => column.field) };
