@@ -267,6 +267,14 @@ describe('notifications', () => {
     expect(await listDeliveredMessages(token)).toMatchObject([{ data: { type: 'match', id } }]);
   });
 
+  it('notifies a player of a new practice match', async () => {
+    const token = await createDevice(await createTeamMember(team, 'player'));
+
+    await importLines(`${header},Type`, '17-4-2027,12:00,MO14-1,Kievit MO14-3,Friendly');
+
+    expect(await listDeliveredMessages(token)).toMatchObject([{ data: { type: 'match' } }]);
+  });
+
   it('combines a moved match and a referee duty into one notification', async () => {
     const token = await createDevice(await createTeamMember(team, 'coach', { name: 'Bram Kok' }));
     await createMatch(team, storedFixture);
