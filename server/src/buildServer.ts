@@ -8,8 +8,7 @@ import { fastify, type FastifyInstance } from 'fastify';
 
 import type { ServerDependencies } from './dependencies';
 import { handlers } from './handlers';
-import { compressionOptions } from './http/compressionOptions';
-import { helmetOptions } from './http/helmetOptions';
+import { compressionOptions, helmetOptions } from './http/pluginOptions';
 import { registerBodyHooks } from './http/registerBodyHooks';
 import { registerDrainHook } from './http/registerDrainHook';
 import { registerErrorHandlers, sendError } from './http/registerErrorHandlers';

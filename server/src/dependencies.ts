@@ -10,6 +10,8 @@ export interface Clock {
   now(): Date;
 }
 
+export const systemClock: Clock = { now: () => new Date() };
+
 export interface Mail {
   to: string;
   subject: string;
@@ -31,7 +33,7 @@ export interface PushMessage {
 }
 
 /**
- * - `unregistered`: the token is gone for good.
+ * - `unregistered`: the platform has permanently invalidated the token.
  * - `rejected`: the platform does not accept the token, which a misconfiguration also causes.
  * - `failed`: nothing was sent, and the token is not at fault.
  */

@@ -1,10 +1,10 @@
 import { createFeedReader } from './adapters/feedReader';
 import { createPlatformPushSender, listPushWarnings } from './adapters/platformPushSender';
 import { createSmtpMailer } from './adapters/smtpMailer';
-import { systemClock } from './adapters/systemClock';
 import { buildServer } from './buildServer';
 import { createDatabase, requestQueryTimeouts } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
+import { systemClock } from './dependencies';
 import { readEnvironment } from './environment';
 import { startWorker } from './jobs/startWorker';
 import { registerShutdownHandler, runCommand } from './runCommand';

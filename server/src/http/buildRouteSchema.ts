@@ -6,7 +6,7 @@ import { idSchema, type RouteDefinition } from '@stickside/contract';
 export type RequestSchemas = Partial<Record<'params' | 'querystring' | 'body', z.ZodType>>;
 
 const errorResponseSchema = {
-  description: 'A refusal or failure',
+  description: 'An error',
   type: 'object',
   required: ['code', 'message'],
   properties: {

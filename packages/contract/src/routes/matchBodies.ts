@@ -17,7 +17,7 @@ const codesSchema = z.array(createTextSchema(60)).max(maxMatchCodeCount);
 const scoreSchema = z.int().min(0).max(maxScore).nullable();
 
 /** The teams, times and locations. Changing these requires `canEdit`. */
-export const matchFactsSchema = z.object({
+export const matchFixtureSchema = z.object({
   /** The club's own team, wherever it plays. Null for a match between other clubs. */
   homeTeamId: idSchema.nullable().optional(),
   /** Names that side when `homeTeamId` is null. */
@@ -43,7 +43,7 @@ export const matchSideFieldsSchema = z.object({
 });
 
 const matchFieldsSchema = z.object({
-  ...matchFactsSchema.shape,
+  ...matchFixtureSchema.shape,
   ...matchSideFieldsSchema.shape,
   ...sideSelectionSchema.shape,
   referees: z.array(nameSchema).max(maxRefereeCount).optional(),

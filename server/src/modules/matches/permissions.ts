@@ -1,6 +1,6 @@
 import {
   isTeamStaff,
-  matchFactsSchema,
+  matchFixtureSchema,
   matchSideFieldsSchema,
   type MatchChanges,
 } from '@stickside/contract';
@@ -35,7 +35,7 @@ export function authorizeMatchChanges(
 ): void {
   assertAllowed(canManageActivity(caller, match), `change match ${match.id}`);
   assertAllowed(caller.isAdmin || !changes.refereeCodes, `set refereeCodes of match ${match.id}`);
-  if (Object.keys(changes).some(fieldName => fieldName in matchFactsSchema.shape)) {
+  if (Object.keys(changes).some(fieldName => fieldName in matchFixtureSchema.shape)) {
     assertEditable(caller, [match]);
   }
 }

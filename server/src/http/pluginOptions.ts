@@ -1,3 +1,4 @@
+import type { FastifyCompressOptions } from '@fastify/compress';
 import type { FastifyHelmetOptions } from '@fastify/helmet';
 
 /** Every response carries these headers, so they are few. A page with scripts sets its own policy. */
@@ -17,4 +18,11 @@ export const helmetOptions: FastifyHelmetOptions = {
   xFrameOptions: false,
   xPermittedCrossDomainPolicies: false,
   xXssProtection: false,
+};
+
+/** A response below `syncThreshold` is compressed in one call, which costs less than a stream. */
+export const compressionOptions: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  syncThreshold: 128 * 1024,
+  globalDecompression: false,
 };
