@@ -8,6 +8,7 @@ cross join lateral (values (team_id), (opponent_team_id)) side (team_id)
 cross join lateral (
   select
     member_id,
+    -- A member with several groups is a player before staff, and staff (the enum's max) before a parent.
     case
       when bool_or(listed_group = 'player') then 'player'
       else coalesce(max(listed_group), max(answer_group))

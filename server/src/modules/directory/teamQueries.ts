@@ -2,6 +2,7 @@ import { isInTeamAudience, type Team, type TeamDetail } from '@stickside/contrac
 
 import type { ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
+import { matchAnyRow } from '../../db/expressions';
 import { assertAllowed, createFieldError, requireFound } from '../../errors';
 
 /** Returns a team of the club, or throws `notFound`. */
@@ -52,4 +53,17 @@ export async function lockTeam(
     .forNoKeyUpdate()
     .executeTakeFirst();
   return requireFound(team, `team ${teamId}`);
+}
+
+/** Selects the club's active teams whose audience includes the caller. */
+export function selectAudienceTeams({ db, club, caller }: MemberContext) {
+  const teamIds = db
+    .selectFrom('teamAudience')
+    .select('teamId')
+    .where('memberId', '=', caller.memberId);
+  return db
+    .selectFrom('teams')
+    .where('teams.clubId', '=', club.id)
+    .where('teams.isArchived', '=', false)
+    .where('teams.id', '=', matchAnyRow(teamIds));
 }

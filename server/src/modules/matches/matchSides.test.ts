@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createActivitySide, createMatch, createTask } from '@dev/testing/factories/activities';
 import { createActor } from '@dev/testing/factories/actors';
 import { createClubTeam, createTeam } from '@dev/testing/factories/clubs';
+import { createDevice } from '@dev/testing/factories/devices';
 import { addTeamRole, createTeamMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
@@ -131,6 +132,23 @@ describe('an internal match', () => {
     expect((await server.request('getMatch', request)).body.meetAt).toBe(
       '2027-03-13T11:30:00.000Z',
     );
+  });
+
+  it("notifies a replaced team's task assignee of its removal", async () => {
+    const { homeTeam, awayTeam, match, request } = await setUpMatch();
+    await createTask(match, { teamId: awayTeam.id, assigneeId: request.as.id });
+    await createDevice(request.as);
+    const as = await createActor(homeTeam, 'admin');
+
+    await server.request('updateMatch', {
+      ...request,
+      as,
+      body: { opponentTeamId: null, opponent: 'Kievit' },
+    });
+
+    expect(await server.deliverNotifications()).toMatchObject([
+      { title: 'Removed: Duinrand MO14-1 – Duinrand MO14-2' },
+    ]);
   });
 
   it("is removed from the Home of a replaced team's task assignee", async () => {

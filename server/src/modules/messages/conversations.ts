@@ -5,8 +5,7 @@ import { compareNames, type Conversation, type RouteOutput } from '@stickside/co
 
 import type { MemberContext } from '../../context';
 import type { QueryRow } from '../../db/database';
-import { matchAnyRow } from '../../db/expressions';
-import { getAudienceTeam } from '../directory/teamQueries';
+import { getAudienceTeam, selectAudienceTeams } from '../directory/teamQueries';
 import {
   buildMessage,
   getMessage,
@@ -15,13 +14,8 @@ import {
 } from './messageQueries';
 
 function selectConversations(context: MemberContext) {
-  const { db, club, caller } = context;
-  const teamIds = db
-    .selectFrom('teamAudience')
-    .select('teamId')
-    .where('memberId', '=', caller.memberId);
-  return db
-    .selectFrom('teams')
+  const { caller } = context;
+  return selectAudienceTeams(context)
     .leftJoin('conversationReads as reads', join =>
       join.onRef('reads.teamId', '=', 'teams.id').on('reads.memberId', '=', caller.memberId),
     )
@@ -44,10 +38,7 @@ function selectConversations(context: MemberContext) {
         .where('authorId', 'not in', selectBlockedMemberIds(context))
         .$asScalar()
         .as('unreadCount'),
-    ])
-    .where('teams.clubId', '=', club.id)
-    .where('isArchived', '=', false)
-    .where('teams.id', '=', matchAnyRow(teamIds));
+    ]);
 }
 
 function buildConversation(

@@ -1,17 +1,13 @@
 import { compareByName, type PotSummary } from '@stickside/contract';
 
 import type { MemberContext } from '../../context';
-import { matchAnyRow } from '../../db/expressions';
+import { selectAudienceTeams } from '../directory/teamQueries';
 import { isPotMember } from './permissions';
 
 /** Returns the pots of the active teams whose audience includes the caller, by team name. */
-export async function listPots({ db, club, caller }: MemberContext): Promise<PotSummary[]> {
-  const teamIds = db
-    .selectFrom('teamAudience')
-    .select('teamId')
-    .where('memberId', '=', caller.memberId);
-  const rows = await db
-    .selectFrom('teams')
+export async function listPots(context: MemberContext): Promise<PotSummary[]> {
+  const { caller } = context;
+  const rows = await selectAudienceTeams(context)
     .leftJoin('potPrices', 'potPrices.teamId', 'teams.id')
     .crossJoinLateral(eb =>
       eb
@@ -27,9 +23,6 @@ export async function listPots({ db, club, caller }: MemberContext): Promise<Pot
         .as('balances'),
     )
     .select(['teams.id', 'name', 'beerCents', 'lemonadeCents', 'balanceCents', 'ownBalanceCents'])
-    .where('teams.clubId', '=', club.id)
-    .where('isArchived', '=', false)
-    .where('teams.id', '=', matchAnyRow(teamIds))
     .execute();
   return rows.sort(compareByName).map(({ id, name, beerCents, lemonadeCents, ...balances }) => {
     const ownBalanceCents = balances.ownBalanceCents ?? 0;

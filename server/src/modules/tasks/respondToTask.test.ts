@@ -66,6 +66,17 @@ describe.each([
 });
 
 describe('responding to a task', () => {
+  it("notifies the managers when a cancelled match's task is declined", async () => {
+    const { team, assignee, params } = await setUpTask('assigned', 'cancelled');
+    const token = await createDevice(await createActor(team, 'manager'));
+
+    await server.request('declineTask', { as: assignee, params });
+
+    expect(await server.deliverNotifications()).toMatchObject([
+      { token, title: 'Isa Smit declined: Driver' },
+    ]);
+  });
+
   it('notifies only the managers of a declined task, once', async () => {
     const { team, assignee, params } = await setUpTask();
     const token = await createDevice(await createActor(team, 'manager'));

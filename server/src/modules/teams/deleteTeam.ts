@@ -9,6 +9,7 @@ import { lockActivities } from '../activities/records/activityQueries';
 import { getFixtureName } from '../activities/responses/buildFixture';
 import { getDeletionImpact } from '../admin/deletionImpact';
 import { lockTeam } from '../directory/teamQueries';
+import { reconcileMemberships } from '../memberships/reconcileMemberships';
 
 /** Leaves each match between `team` and another of the club's teams to that other team. */
 async function detachInternalMatches(
@@ -54,5 +55,14 @@ export async function deleteTeam(context: ChangeContext, id: string): Promise<vo
   await db.deleteFrom('activities').where('teamId', '=', id).execute();
   // The recipients are resolved from the team's roles, so this precedes the team's deletion.
   await applySavedChanges(context, activities);
+  const roles = await db
+    .deleteFrom('teamRoles')
+    .where('teamId', '=', id)
+    .returning('memberId')
+    .execute();
   await db.deleteFrom('teams').where('id', '=', id).execute();
+  await reconcileMemberships(
+    context,
+    roles.map(role => role.memberId),
+  );
 }

@@ -4,7 +4,12 @@ import type { Audience } from '../../notifications/audiences';
 import { listTeamIds, subtractTeams, type ActivityChange } from '../records/ActivityChange';
 import type { ActivityRecord } from '../records/activityQueries';
 import type { ActivityNotice } from './ActivityNotice';
-import { listDutyNotices } from './listDutyNotices';
+import {
+  listAssignedDutyNotices,
+  listDeclineNotices,
+  listReleasedDutyNotices,
+  listUnassignmentNotices,
+} from './listDutyNotices';
 
 function getActivityState(activity: ActivityRecord | undefined): ActivityState | undefined {
   return (
@@ -54,12 +59,16 @@ function listScheduleNotices({ before, after }: ActivityChange, now: Date): Acti
 
 /** Returns the notices that `change` causes, in order of priority. */
 export function listChangeNotices(change: ActivityChange, now: Date): ActivityNotice[] {
-  const { before, after } = change;
+  const { before, after, cause } = change;
+  if (after && cause === 'declined') return listDeclineNotices(before, after);
   const scheduleNotices = listScheduleNotices(change, now);
   if (!after || !isUpcoming(after, now)) return scheduleNotices;
   return [
-    ...listDutyNotices({ ...change, after }),
-    ...scheduleNotices,
-    ...(before ? listMeetingNotices(before, after) : []),
+    ...listAssignedDutyNotices(before, after),
+    ...(before && scheduleNotices.length === 0
+      ? listMeetingNotices(before, after)
+      : scheduleNotices),
+    ...(cause === 'membershipEnded' ? listUnassignmentNotices(before, after) : []),
+    ...listReleasedDutyNotices(before, after),
   ];
 }

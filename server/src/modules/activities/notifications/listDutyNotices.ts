@@ -1,12 +1,7 @@
 import { getFirstName, groupBy, staffRoles } from '@stickside/contract';
 
 import type { Audience } from '../../notifications/audiences';
-import {
-  listTeamIds,
-  subtractAssignments,
-  subtractTasks,
-  type ActivityChange,
-} from '../records/ActivityChange';
+import { listTeamIds, subtractAssignments, subtractTasks } from '../records/ActivityChange';
 import type { ActivityRecord, Assignment, TaskRecord } from '../records/activityQueries';
 import type { ActivityNotice } from './ActivityNotice';
 import type { DutyChange } from './translations';
@@ -60,52 +55,57 @@ function getAssignerAudience(activity: ActivityRecord, { teamId }: Assignment): 
   return { teamIds, roles: staffRoles, includesAdmins: teamIds.length === 0 };
 }
 
-/** These notices omit the holder's name, because the same transaction can anonymise it. */
-function listUnassignmentNotices(
-  activity: ActivityRecord,
-  assignments: Assignment[],
-  tasks: TaskRecord[],
+/** Tells members of the duties that they hold in `after` and did not hold in `before`. */
+export function listAssignedDutyNotices(
+  before: ActivityRecord | undefined,
+  after: ActivityRecord,
 ): ActivityNotice[] {
-  return [
-    ...assignments
-      .filter(({ role }) => role !== 'trainer')
-      .map((assignment): ActivityNotice => ({
-        type: assignment.role === 'referee' ? 'refereeUnavailable' : 'substituteUnavailable',
-        activity,
-        audience: getAssignerAudience(activity, assignment),
-      })),
-    ...tasks.map((task): ActivityNotice => ({
-      type: 'taskReopened',
-      activity,
-      audience: getManagerAudience(task),
-    })),
-  ];
-}
-
-/** Returns the notices for the duties that gained or lost a holder. */
-export function listDutyNotices({
-  before,
-  after,
-  cause,
-}: ActivityChange & { after: ActivityRecord }): ActivityNotice[] {
-  const endedAssignments = subtractAssignments(before, after);
-  const endedTasks = subtractTasks(before, after);
-  if (cause === 'declined') {
-    return endedTasks.map(task => ({
-      type: 'duty',
-      activity: after,
-      audience: getManagerAudience(task),
-      formatTitle: translation =>
-        translation.formatDeclinedTask(task.assigneeName ?? '', task.title),
-    }));
-  }
   return [
     ...listAssignmentNotices(after, subtractAssignments(after, before), 'assigned'),
     ...listTaskNotices(after, subtractTasks(after, before), 'assigned'),
-    ...(cause === 'membershipEnded'
-      ? listUnassignmentNotices(after, endedAssignments, endedTasks)
-      : []),
-    ...listAssignmentNotices(after, endedAssignments, 'released'),
-    ...listTaskNotices(after, endedTasks, 'released'),
   ];
+}
+
+/** Tells members of the duties that they held in `before` and do not hold in `after`. */
+export function listReleasedDutyNotices(
+  before: ActivityRecord | undefined,
+  after: ActivityRecord,
+): ActivityNotice[] {
+  return [
+    ...listAssignmentNotices(after, subtractAssignments(before, after), 'released'),
+    ...listTaskNotices(after, subtractTasks(before, after), 'released'),
+  ];
+}
+
+/** Tells the assigners of the duties that lost a holder, without a name that may since be anonymised. */
+export function listUnassignmentNotices(
+  before: ActivityRecord | undefined,
+  after: ActivityRecord,
+): ActivityNotice[] {
+  const assignmentNotices = subtractAssignments(before, after)
+    .filter(({ role }) => role !== 'trainer')
+    .map((assignment): ActivityNotice => ({
+      type: assignment.role === 'referee' ? 'refereeUnavailable' : 'substituteUnavailable',
+      activity: after,
+      audience: getAssignerAudience(after, assignment),
+    }));
+  const taskNotices = subtractTasks(before, after).map((task): ActivityNotice => ({
+    type: 'taskReopened',
+    activity: after,
+    audience: getManagerAudience(task),
+  }));
+  return [...assignmentNotices, ...taskNotices];
+}
+
+/** Tells the managers who declined each task that lost its assignee. */
+export function listDeclineNotices(
+  before: ActivityRecord | undefined,
+  after: ActivityRecord,
+): ActivityNotice[] {
+  return subtractTasks(before, after).map(task => ({
+    type: 'duty',
+    activity: after,
+    audience: getManagerAudience(task),
+    formatTitle: translation => translation.formatDeclinedTask(task.assigneeName ?? '', task.title),
+  }));
 }

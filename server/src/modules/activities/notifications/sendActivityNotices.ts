@@ -77,12 +77,16 @@ function buildCancellationSummary(club: Club, activities: ActivityRecord[]): Not
 }
 
 function buildChangeSummary(club: Club, notices: ActivityNotice[]): NotificationContent {
+  const hasOnlyMatches = notices.every(notice => notice.activity.itemType === 'match');
   return {
     kind: notices.every(notice => getNoticeKind(notice) === 'duty') ? 'duty' : 'activityChange',
     target: { type: 'agenda', id: club.id },
     texts: mapLanguages(translation => {
       const titles = new Set(notices.map(notice => formatTitle(club, notice, translation)));
-      return { title: translation.scheduleUpdated, body: joinLines(truncateLines([...titles])) };
+      return {
+        title: hasOnlyMatches ? translation.matchScheduleUpdated : translation.scheduleUpdated,
+        body: joinLines(truncateLines([...titles])),
+      };
     }),
   };
 }
