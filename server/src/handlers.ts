@@ -1,6 +1,6 @@
 import type { Routes } from '@stickside/contract';
 
-import type { RouteHandlers } from './http/legacyContext';
+import type { RouteHandlers } from './http/routeHandlers';
 import { accountHandlers } from './modules/account/handlers';
 import { activityHandlers } from './modules/activities/handlers';
 import { adminHandlers } from './modules/admin/handlers';

@@ -1,8 +1,7 @@
-import type { Club, MemberReference, Principal } from '@stickside/contract';
+import type { MemberReference, Principal } from '@stickside/contract';
 
 /** The sender of a request. A guest has no `memberId`, family or roles. */
 export interface Caller extends Principal {
-  club: Club;
   /** The member, then their linked children. */
   family: MemberReference[];
 }

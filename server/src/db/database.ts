@@ -1,6 +1,5 @@
 import {
   CamelCasePlugin,
-  CompiledQuery,
   Kysely,
   PostgresDialect,
   type Compilable,
@@ -45,32 +44,13 @@ pg.types.setTypeParser(pg.types.builtins.DATE, String);
 pg.types.setTypeParser(pg.types.builtins.INT8, Number);
 pg.types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-export type PreparedQuery<Parameters extends unknown[], Row> = (
-  db: Database,
-  ...parameters: Parameters
-) => Promise<Row[]>;
-
-/**
- * Defines a named prepared statement, which PostgreSQL plans once per connection. It is for busy
- * routes. Rows are returned as selected, so `text` aliases its columns in camel case.
- */
-export function definePreparedQuery<Parameters extends unknown[], Row>(
-  name: string,
-  text: string,
-): PreparedQuery<Parameters, Row> {
-  return async (db, ...parameters) => {
-    const result = await db.withoutPlugins().executeQuery<Row>(CompiledQuery.raw(text, parameters));
-    return result.rows;
-  };
-}
-
-/** Whether PostgreSQL has refused the statement and awaits the next one. */
+/** Whether PostgreSQL has rejected the statement and awaits the next one. */
 function isStatementError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.severity !== 'FATAL';
 }
 
 /**
- * Adds the names of `definePreparedQuery`, which Kysely lacks, and discards a failed connection.
+ * Names each statement, which Kysely does not, and discards a failed connection.
  * After a timeout it can still be in its transaction, where a later write would never commit.
  */
 async function acquireClient(

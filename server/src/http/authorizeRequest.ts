@@ -6,7 +6,7 @@ import { getValidationCode, idSchema, type RouteDefinition } from '@stickside/co
 import type { CallerContext, MemberContext } from '../context';
 import type { Database } from '../db/database';
 import { ApplicationError, assertAllowed } from '../errors';
-import { findSessionCaller } from '../modules/auth/sessions';
+import { findSession } from '../modules/auth/sessions';
 import { getClub } from '../modules/directory/clubQueries';
 
 type Identity = Pick<CallerContext, 'club' | 'caller'>;
@@ -19,10 +19,10 @@ export async function authenticateMember(
   { headers }: Pick<FastifyRequest, 'headers'>,
 ): Promise<Pick<MemberContext, 'club' | 'caller'>> {
   const token = headers.authorization?.replace(/^Bearer /i, '');
-  const caller = token ? await findSessionCaller(db, token) : undefined;
-  if (!caller)
+  const session = token ? await findSession(db, token) : undefined;
+  if (!session)
     throw new ApplicationError('unauthenticated', 'The request has no valid session token');
-  return { caller, club: caller.club };
+  return session;
 }
 
 function findGuestClubId(route: RouteDefinition, request: FastifyRequest): string | undefined {
@@ -32,7 +32,7 @@ function findGuestClubId(route: RouteDefinition, request: FastifyRequest): strin
 
 async function getGuestIdentity(db: Database, clubId: string): Promise<Identity> {
   const club = await getClub(db, clubId);
-  return { club, caller: { club, memberId: null, isAdmin: false, family: [], familyRoles: [] } };
+  return { club, caller: { memberId: null, isAdmin: false, family: [], familyRoles: [] } };
 }
 
 /** Applies the route's access rule and module flag. Returns undefined for a public route. */

@@ -55,8 +55,7 @@ function registerRoute(
         reply,
       };
       const services = { config, mailer, feedReader, log: request.log };
-      const legacyContext = { ...dependencies, ...services, ...parsedRequest, ...context };
-      const result = await handler(legacyContext, parsedRequest, services);
+      const result = await handler(context, parsedRequest, services);
       if (route.responseMediaType && !reply.hasHeader('content-type')) {
         reply.type(route.responseMediaType);
       }

@@ -2,7 +2,7 @@ import { hash, randomBytes } from 'node:crypto';
 
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
-import type { MemberCaller } from '../../access/caller';
+import type { MemberContext } from '../../context';
 import { compileOnce, type GetPlaceholder } from '../../db/compileOnce';
 import type { Database } from '../../db/database';
 import { buildClub, clubColumns } from '../directory/clubQueries';
@@ -52,12 +52,14 @@ const selectSession = compileOnce((db, getPlaceholder: GetPlaceholder<{ tokenHas
     .where('members.status', '=', 'active'),
 );
 
-export async function findSessionCaller(
+export async function findSession(
   db: Database,
   token: string,
-): Promise<MemberCaller | undefined> {
+): Promise<Pick<MemberContext, 'club' | 'caller'> | undefined> {
   const [row] = await selectSession(db, { tokenHash: hashToken(token) });
-  return row && { ...row, club: buildClub(row.club) };
+  if (!row) return undefined;
+  const { club, ...caller } = row;
+  return { club: buildClub(club), caller };
 }
 
 export async function deleteSession(db: Database, sessionId: string): Promise<void> {
