@@ -1,8 +1,8 @@
 import { z } from 'zod';
 
-import { systemClock } from '@server/adapters/systemClock';
 import { createDatabase } from '@server/db/database';
 import { migrateDatabase } from '@server/db/migrateDatabase';
+import { systemClock } from '@server/dependencies';
 import { parseVariables, portSchema } from '@server/environment';
 
 import { ensureLocalDatabase, getDatabaseUrl } from '../database/localDatabases';
