@@ -19,7 +19,7 @@ const storedSession = defineStoredValue({
   defaultValue: null,
 });
 
-/** Holds who is using the app. Without a session the app shows Welcome. */
+/** Holds the current session and its token. Without a session the app shows Welcome. */
 export class SessionManager {
   /** Cached responses no longer belong to the user. */
   readonly identityChanged = new EventChannel();

@@ -6,6 +6,6 @@ it.each([
   ['+31 (0)6 12345678', 'tel:+31612345678'],
   ['0031 (0)6 12345678', 'tel:0031612345678'],
   ['(0)6 12345678', 'tel:0612345678'],
-])('dials %s as %s', (phone, expectedUrl) => {
+])('converts %s to %s', (phone, expectedUrl) => {
   expect(buildPhoneUrl(phone)).toBe(expectedUrl);
 });

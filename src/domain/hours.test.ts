@@ -11,7 +11,7 @@ describe('calculateOvertime', () => {
 });
 
 describe('listRecentMonths', () => {
-  it('skips no short month and crosses the year', () => {
+  it('returns consecutive months from the 31st, across a year boundary', () => {
     expect(listRecentMonths('2027-03-31', 4)).toEqual(['2027-03', '2027-02', '2027-01', '2026-12']);
   });
 });

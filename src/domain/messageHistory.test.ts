@@ -8,7 +8,7 @@ function buildPage(ids: number[], nextCursor?: string) {
 }
 
 describe('mergeLatestPage', () => {
-  it('keeps the messages that new ones push out of the latest page', () => {
+  it('keeps the messages that are older than latestPage', () => {
     const history = mergeLatestPage(buildPage([5, 4, 3], 'before3'), buildPage([6, 5], 'before5'));
 
     expect(history).toEqual(buildPage([6, 5, 4, 3], 'before3'));

@@ -12,7 +12,7 @@ export type NewsRow = { key: string } & (
 
 /**
  * Returns the rows of the news list: the newest item large, and a banner after every five items.
- * The first sponsor changes with `today`, so that each one gets the top position in turn.
+ * The first sponsor changes with `today`, so that the sponsors rotate daily.
  */
 export function buildNewsRows(items: NewsSummary[], sponsors: Sponsor[], today: string): NewsRow[] {
   const dayNumber = moment.utc(today).diff(0, 'days');

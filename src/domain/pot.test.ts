@@ -1,7 +1,7 @@
 import { isVoidable, listDrinks } from './pot';
 
 describe('listDrinks', () => {
-  it('leaves out a drink without a price and keeps a free one', () => {
+  it('omits a drink whose price is null, but not one whose price is 0', () => {
     expect(listDrinks({ beerCents: null, lemonadeCents: 0 })).toEqual([
       { kind: 'lemonade', priceCents: 0 },
     ]);

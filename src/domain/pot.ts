@@ -13,7 +13,7 @@ export function listDrinks(prices: PotPrices): Drink[] {
   });
 }
 
-/** The server grants the right; `now` only ends it for an entry that was cached before its deadline. */
+/** Whether `now` is before `voidableUntil`, which is null when the user may not void the entry. */
 export function isVoidable({ voidableUntil }: Pick<PotEntry, 'voidableUntil'>, now: Date): boolean {
   return voidableUntil !== null && now < new Date(voidableUntil);
 }

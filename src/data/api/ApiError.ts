@@ -44,7 +44,7 @@ function isErrorBody(body: unknown): body is ErrorBody {
 /** Converts an error response. One in another format comes from a proxy or a captive portal. */
 export function createResponseError(status: number, body: unknown): ApiError {
   if (!isErrorBody(body))
-    return new ApiError('unavailable', `Unexpected response, status ${status}`);
+    return new ApiError('unavailable', `The response with status=${status} has no ErrorBody`);
   // A newer server can send a code that this version does not know.
   const fallbackCode = status < 500 ? 'conflict' : 'internal';
   return new ApiError(body.code in errorStatuses ? body.code : fallbackCode, body.message, body);

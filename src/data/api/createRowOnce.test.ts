@@ -71,3 +71,27 @@ describe('createRowOnce', () => {
     expect(await saveTitle('Dinner')).toBe('updated');
   });
 });
+
+describe('createRowOnce without updateRow', () => {
+  const retryPeriodMs = 1_000;
+
+  it.each([
+    ['reuses the id for an equal requestKey after a timeout', 'timeout', 'Beer', 0, true],
+    ['uses a new id for another requestKey', 'timeout', 'Lemonade', 0, false],
+    ['uses a new id after retryPeriodMs', 'timeout', 'Beer', retryPeriodMs, false],
+    ['uses a new id after a non-retryable error', 'forbidden', 'Beer', 0, false],
+    ['uses a new id after a success', undefined, 'Beer', 0, false],
+  ] as const)('%s', async (_name, errorCode, requestKey, nowMs, isRetry) => {
+    const attemptStore = createStore<CreateAttempts>()(() => []);
+    const createRow = jest.fn().mockResolvedValue('created');
+    const options = { attemptStore, createRow, retryPeriodMs };
+    if (errorCode) createRow.mockRejectedValueOnce(new ApiError(errorCode, errorCode));
+    await Promise.allSettled([createRowOnce({ ...options, requestKey: 'Beer', nowMs: 0 })]);
+
+    const result = await createRowOnce({ ...options, requestKey, nowMs });
+
+    const [firstId, secondId] = createRow.mock.calls.flat();
+    expect(secondId === firstId).toBe(isRetry);
+    expect(result.isRetry).toBe(isRetry);
+  });
+});

@@ -1,7 +1,7 @@
+import uuid from 'react-native-uuid';
 import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 
-import { createId } from '../createId';
 import { hasErrorCode, isNonRetryableError } from './ApiError';
 
 /** The create requests that the server may have saved. Equal values have an equal `requestKey`. */
@@ -45,7 +45,7 @@ export async function createRowOnce<Row>({
   const equalAttempt = attempts.find(attempt => attempt.requestKey === requestKey);
   const otherAttempts = attempts.filter(attempt => attempt !== equalAttempt);
   const previousId = (updateRow ? attempts[0] : equalAttempt)?.id;
-  const id = previousId ?? createId();
+  const id = previousId ?? uuid.v4();
 
   function removeAttempt(): void {
     attemptStore.setState(all => all.filter(attempt => attempt.requestKey !== requestKey), true);

@@ -29,13 +29,13 @@ interface FetchedAgenda {
 export class CalendarSync {
   readonly store: StoreApi<SyncState>;
   readonly progressStore = createStore(() => ({ isRunning: false }));
-  /** Sync switched itself off, because the user withdrew calendar access. */
-  readonly accessWithdrawn = new EventChannel();
+  /** Emits after `enabled` became false because the user revoked calendar access. */
+  readonly accessRevoked = new EventChannel();
   /** Never restored from storage: an outdated agenda would remove newer entries. */
   private agenda: FetchedAgenda | null = null;
   private describeItem: ItemDescriber | undefined;
   private isRunQueued = false;
-  /** Without it a run only checks access and completes a pending removal. */
+  /** While false, a run only checks access and completes a pending removal. */
   private isWriteDue = false;
 
   constructor(
@@ -75,7 +75,7 @@ export class CalendarSync {
     this.requestWrite();
   }
 
-  /** Asks for calendar access, and switches sync on when it is granted. */
+  /** Requests calendar access, and enables sync when it is granted. */
   async enable(): Promise<void> {
     const hasAccess = await this.services.calendar.requestAccess().catch(() => false);
     const memberId = this.session.getMemberId();
@@ -88,7 +88,7 @@ export class CalendarSync {
     this.requestWrite();
   }
 
-  /** Switches sync off and removes the calendar. */
+  /** Disables sync and removes the calendar. */
   disable(): void {
     this.store.setState({ ...storedSyncState.defaultValue, isRemovalPending: true });
     void this.enqueueRun();
@@ -141,7 +141,7 @@ export class CalendarSync {
   private handleMissingAccess(): void {
     if (!this.store.getState().enabled) return;
     this.store.setState({ enabled: false, lastResult: { status: 'accessDenied' } });
-    this.accessWithdrawn.emit();
+    this.accessRevoked.emit();
   }
 
   private async writeAgenda(): Promise<void> {
@@ -153,7 +153,7 @@ export class CalendarSync {
     const range = getSyncRange(fetchedAt);
     const entries = buildCalendarEntries(items, range, item => describeItem(item, member));
     await writeEntries(services.calendar, store, entries, range);
-    // The calendar is only as recent as the agenda, however late it is written.
+    // `syncedAt` is the time of the fetch, because the write can happen much later.
     const syncedAt = fetchedAt.toISOString();
     store.setState({ lastResult: { status: 'synced', itemCount: entries.length, syncedAt } });
   }

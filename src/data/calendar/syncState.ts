@@ -11,7 +11,7 @@ const syncResultSchema = z.discriminatedUnion('status', [
 
 const syncStateSchema = z.object({
   enabled: z.boolean(),
-  /** The member who switched sync on. */
+  /** The member who enabled sync. */
   memberId: idSchema.nullable(),
   /** Stays true until the calendar is removed, which can fail and needs calendar access. */
   isRemovalPending: z.boolean(),

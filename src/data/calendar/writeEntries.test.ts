@@ -198,7 +198,7 @@ describe.each(['ios', 'android'] as const)('on %s', platform => {
         expect(await simulation.listAppEvents()).toEqual(expect.arrayContaining(pastEvents));
       }));
 
-    it("a sync leaves the user's own calendar alone, even with copies of the app's events", () =>
+    it("a sync does not modify the default calendar, even with copies of the app's events", () =>
       assertAfterAnySteps(async simulation => {
         const { events, calendars, defaultCalendarId } = simulation.library;
         const copies = simulation.getNativeEvents(simulation.getAppCalendarIds()).map(event => ({

@@ -45,8 +45,8 @@ function createRouteFilter(routeNames: readonly RouteName[]): QueryFilters {
 }
 
 /**
- * Marks the queries of `routeNames` as stale. Those on screen refetch now, and the others when
- * their screen returns.
+ * Marks the queries of `routeNames` as stale. Active queries refetch now, and the others when
+ * their screen is focused.
  */
 export function invalidateRoutes(queryClient: QueryClient, routeNames: readonly RouteName[]): void {
   void queryClient.invalidateQueries(createRouteFilter(routeNames));

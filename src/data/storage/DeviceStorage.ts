@@ -7,10 +7,10 @@ import { parseJson } from '../parseJson';
 
 const keyPrefix = 'stickside.';
 
-/** A small value that survives restarts. */
+/** A small value that is persisted on the device. */
 export interface StoredValue<Value> {
   key: string;
-  /** A missing or damaged value that fails this schema reads as `defaultValue`. */
+  /** A value that is missing or fails this schema reads as `defaultValue`. */
   schema: z.ZodType<Value>;
   defaultValue: NoInfer<Value>;
 }

@@ -12,7 +12,7 @@ export interface TimeRange {
   endsAt: string;
 }
 
-/** Proposes the evening of `day`, or of tomorrow. Later this evening it proposes the next hour. */
+/** Starts at `defaultStartHour` on `day` (default: tomorrow), or at the next hour if that has passed. */
 export function getDefaultTimeRange(now: Date, durationMinutes: number, day?: string): TimeRange {
   const today = getLocalDate(now);
   const earliestHour = day === today ? Math.min(moment(now).hour() + 1, 23) : 0;
@@ -37,7 +37,7 @@ export function alignEndWithStart({ startsAt, endsAt }: TimeRange): string {
   return (isOvernight ? nextDayEnd : sameDayEnd).toISOString();
 }
 
-/** Whether the end needs a date of its own. An evening that runs past midnight does not. */
+/** Whether `endsAt` is on another date and more than `maxOvernightHourCount` after `startsAt`. */
 export function spansSeveralDays({ startsAt, endsAt }: TimeRange): boolean {
   const hourCount = moment(endsAt).diff(startsAt, 'hours', true);
   return hourCount > maxOvernightHourCount && getLocalDate(endsAt) !== getLocalDate(startsAt);

@@ -35,7 +35,7 @@ describe('findOverlaps', () => {
   it.each([
     ['starts when the first ends', buildItem('11:00', '12:00')],
     ['is cancelled', buildItem('10:30', '12:00', { status: 'cancelled' })],
-    ['has no time yet', buildItem('10:30', '12:00', { isTimeKnown: false })],
+    ['has isTimeKnown false', buildItem('10:30', '12:00', { isTimeKnown: false })],
     [
       'was declined',
       buildItem('10:30', '12:00', { attendance: [buildAttendanceEntry({ state: 'absent' })] }),

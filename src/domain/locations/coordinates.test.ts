@@ -28,7 +28,7 @@ describe('parseCoordinates', () => {
     'Sportpark\nhttps://maps.apple.com/place?coordinate=52.1025%2C4.2805&name=Sportpark',
     'geo:52.1025,4.2805;u=35',
     'geo:0,0?q=52.1025,4.2805(Sportpark)',
-  ])('reads %j', text => {
+  ])('parses %j', text => {
     expect(parseCoordinates(text)).toEqual({ lat: 52.1025, lng: 4.2805 });
   });
 
@@ -39,7 +39,7 @@ describe('parseCoordinates', () => {
     `-34°30', -0°15'`,
     '34,5° Z, 0,25° W',
     'geo:-34.5,-0.25',
-  ])('reads south and west in %j', text => {
+  ])('parses south and west in %j', text => {
     expect(parseCoordinates(text)).toEqual({ lat: -34.5, lng: -0.25 });
   });
 
@@ -57,7 +57,7 @@ describe('parseCoordinates', () => {
     'https://maps.app.goo.gl/aB3dE6',
     'https://maps.apple.com/?q=12,+5th+Avenue&sll=52.1,4.2',
     'https://www.google.com/maps/dir/Leiden/Delft/@52.08,4.4,11z',
-  ])('refuses %j', text => {
+  ])('returns undefined for %j', text => {
     expect(parseCoordinates(text)).toBeUndefined();
   });
 });

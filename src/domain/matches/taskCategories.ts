@@ -1,4 +1,4 @@
-/** Task titles are free text in English or Dutch. The first matching pattern wins. */
+/** Task titles are free text in English or Dutch. The first matching pattern applies. */
 const categoryPatterns = [
   ['driver', /\b(driv|car\b|carpool|rijd|chauff|auto\b|vervoer)/i],
   ['snacks', /snack|fruit|lunch|orange|sinaasappel|brood/i],

@@ -76,22 +76,29 @@ function delayWrites({ services: { calendar } }: TestApp) {
 }
 
 describe('the switch', () => {
-  it('leaves the calendar alone while it is off', async () => {
+  it('creates no calendar while it is off', async () => {
     const app = await launchMore();
 
     expect(getSwitch()).not.toBeChecked();
     expect(app.services.calendar.events).toBeNull();
   });
 
-  it("writes Home's agenda without a request, and shows the result", async () => {
+  it("writes Home's agenda without a request", async () => {
     const app = await launchMore([training, match]);
     const requestCount = app.server.requestedRouteNames.length;
 
     await setSwitch('Calendar sync', true);
 
     expect(getTitles(app)).toEqual([trainingTitle, matchTitle]);
-    expect(screen.getByText('2 items, updated just now')).toBeVisible();
     expect(app.server.requestedRouteNames).toHaveLength(requestCount);
+  });
+
+  it('shows the item count after a sync', async () => {
+    await launchMore([training, match]);
+
+    await setSwitch('Calendar sync', true);
+
+    expect(screen.getByText('2 items, updated just now')).toBeVisible();
   });
 
   it('removes the calendar when it is switched off, also during a run', async () => {
@@ -183,25 +190,42 @@ describe('a run', () => {
     expect(getTitles(app)).toEqual([trainingTitle, matchTitle]);
   });
 
-  it('starts when the connection returns, after an offline launch', async () => {
+  it('shows a pending status after an offline launch', async () => {
     const app = await launchMore();
     act(() => app.services.network.setConnected(false));
     await app.restart();
     await openMore();
     await setSwitch('Calendar sync', true);
+
     expect(screen.getByText('Starts as soon as your agenda has loaded')).toBeVisible();
+  });
+
+  it('starts when the connection returns after an offline launch', async () => {
+    const app = await launchMore();
+    act(() => app.services.network.setConnected(false));
+    await app.restart();
+    await openMore();
+    await setSwitch('Calendar sync', true);
 
     act(() => app.services.network.setConnected(true));
 
     expect(await screen.findByText('1 item, updated just now')).toBeVisible();
   });
 
-  it('shows a failure until a refresh succeeds', async () => {
+  it('shows an error when saveEvent rejects', async () => {
     const app = await launchMore();
     jest.spyOn(app.services.calendar, 'saveEvent').mockRejectedValueOnce(new Error('Disk full'));
 
     await setSwitch('Calendar sync', true);
+
     expect(screen.getByText(/^Your calendar wasn't updated/)).toBeVisible();
+  });
+
+  it('clears the error after a successful refresh', async () => {
+    const app = await launchMore();
+    jest.spyOn(app.services.calendar, 'saveEvent').mockRejectedValueOnce(new Error('Disk full'));
+
+    await setSwitch('Calendar sync', true);
     await pullToRefresh();
 
     expect(screen.getByText('1 item, updated just now')).toBeVisible();
@@ -238,13 +262,18 @@ describe('without calendar access', () => {
     return app;
   }
 
-  it("reverts the switch, and leads to the device's settings", async () => {
+  it('reverts the switch with a message', async () => {
+    await launchWithDeniedAccess();
+
+    expect(getSwitch()).not.toBeChecked();
+    expect(screen.getByText(accessMessage)).toBeVisible();
+  });
+
+  it("opens the device's settings", async () => {
     const app = await launchWithDeniedAccess();
 
     await press('Open settings');
 
-    expect(getSwitch()).not.toBeChecked();
-    expect(screen.getByText(accessMessage)).toBeVisible();
     expect(app.services.linkOpener.openedUrls).toEqual(['app-settings:']);
   });
 
@@ -269,7 +298,7 @@ describe('without calendar access', () => {
   it.each([
     ['a launch', (app: TestApp) => app.restart()],
     ['a return to the foreground', returnToForeground],
-  ])('reports withdrawn access on %s', async (_name, resumeApp) => {
+  ])('reports revoked access on %s', async (_name, resumeApp) => {
     const app = await launchWithSync();
     app.services.calendar.isAccessAllowed = false;
 
@@ -290,21 +319,35 @@ describe('the end of a session', () => {
     await press('Sign out');
   }
 
-  it('removes the calendar and switches sync off on sign-out', async () => {
+  it('removes the calendar on sign-out', async () => {
     const app = await launchWithSync();
 
     await signOut(app);
+
     expect(app.services.calendar.events).toBeNull();
+  });
+
+  it('has sync disabled at the next sign-in after a sign-out', async () => {
+    const app = await launchWithSync();
+
+    await signOut(app);
     await signIn(app, memberFixture, [training]);
 
     expect(getSwitch()).not.toBeChecked();
   });
 
-  it('keeps the calendar after a 401, and resumes for the same member', async () => {
+  it('keeps the calendar after a 401', async () => {
     const app = await launchWithSync();
 
     await expireSession(app);
+
     expect(getTitles(app)).toEqual([trainingTitle]);
+  });
+
+  it('resumes when the same member signs in after a 401', async () => {
+    const app = await launchWithSync();
+
+    await expireSession(app);
     await signIn(app, memberFixture, [training, match]);
 
     expect(getTitles(app)).toEqual([trainingTitle, matchTitle]);

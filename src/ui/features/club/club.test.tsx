@@ -20,7 +20,7 @@ describe.each([
   ['Agenda', 'listMatches', 'No matches coming up'],
   ['Results', 'listResults', 'No results yet'],
 ] as const)('the %s tab', (tabName, routeName, emptyText) => {
-  it('says so when there are no matches', async () => {
+  it('shows an empty state when there are no matches', async () => {
     const app = new TestApp();
     app.server.respond(routeName, { items: [] });
 
@@ -146,7 +146,7 @@ describe('the training schedule', () => {
     expect(getListedTeamNames()).toEqual(['Heren 2', 'Heren 10']);
   });
 
-  it('follows today over midnight', async () => {
+  it('selects the new date at midnight', async () => {
     const { services } = await openSchedule();
 
     services.clock.setTime(getLocalInstant('2027-03-12T00:01'));
@@ -169,14 +169,14 @@ describe('the training schedule', () => {
 describe('the club info', () => {
   async function openInfo() {
     const app = new TestApp({ user: 'guest' });
-    const awayGrounds = ['Kievit', 'Meeuwen', 'Reigers'].map(name => ({
+    const awayLocations = ['Kievit', 'Meeuwen', 'Reigers'].map(name => ({
       ...buildLocation(name),
       subLocations: [],
     }));
     const subLocations = [buildLocation('Clubhouse'), buildLocation('Pitch 1')];
     app.server.respond('getClubInfo', {
       club: clubFixture,
-      locations: [...awayGrounds, { ...buildLocation('Sportpark Duinrand'), subLocations }],
+      locations: [...awayLocations, { ...buildLocation('Sportpark Duinrand'), subLocations }],
       sponsors: [
         {
           id: createFixtureId(),
@@ -202,7 +202,7 @@ describe('the club info', () => {
     ]);
   });
 
-  it('lists the ground with sub-locations before the others', async () => {
+  it('lists the location with sub-locations before the others', async () => {
     await openInfo();
 
     expect(screen.getByText('Clubhouse · Pitch 1')).toBeVisible();

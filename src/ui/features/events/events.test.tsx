@@ -56,7 +56,7 @@ async function openNewForm() {
 }
 
 describe('the event detail', () => {
-  it('fills its header from the list while it loads', async () => {
+  it("renders its header from the list's summary while it loads", async () => {
     const event = buildEventDetail({ startsAt: getLocalInstant('2027-04-10T18:00') });
     const { server } = await launchAsManager(event);
     server.hang('getEvent');
@@ -66,6 +66,14 @@ describe('the event detail', () => {
     expect(screen.getByRole('heading', { name: 'Pancake dinner' })).toBeVisible();
     expect(screen.getByText('Sat 10 April · 18:00–19:30')).toBeVisible();
     expect(screen.getByRole('progressbar')).toBeVisible();
+  });
+
+  it('sends one getEvent request for the prefetch and the screen', async () => {
+    const { server } = await launchAsManager();
+    server.hang('getEvent');
+
+    await press(/Pancake dinner/);
+
     expect(server.getRequests('getEvent')).toHaveLength(1);
   });
 
@@ -75,13 +83,19 @@ describe('the event detail', () => {
     expect(screen.getByText('Fri 12 March 19:00 – Sun 14 March 10:00')).toBeVisible();
   });
 
-  it('gives each location its sub-locations and its own Navigate button', async () => {
+  it('lists the sub-locations of a location', async () => {
+    const locations = [{ ...ground, subLocations: [pitch] }, pavilion];
+    await openEvent(buildEventDetail({ locations }));
+
+    expect(screen.getByText('Pitch 1')).toBeVisible();
+  });
+
+  it('has a Navigate button for each location', async () => {
     const locations = [{ ...ground, subLocations: [pitch] }, pavilion];
     const { services } = await openEvent(buildEventDetail({ locations }));
 
     await press('Navigate to Beach pavilion');
 
-    expect(screen.getByText('Pitch 1')).toBeVisible();
     expect(services.linkOpener.openedDestinations).toMatchObject([{ address: 'Strandslag 1' }]);
   });
 
@@ -143,7 +157,7 @@ describe('a new event', () => {
     expect(server.getRequests('createEvent')[0]?.body.invitesParents).toBe(true);
   });
 
-  it('moves an end several days later along with the start', async () => {
+  it('keeps a duration of several days when the start date changes', async () => {
     await openNewForm();
     await pickDateTime(/^End, date/, '2027-03-14');
 
@@ -152,7 +166,7 @@ describe('a new event', () => {
     expect(screen.getByRole('button', { name: 'End, date: Sun 9 May' })).toBeVisible();
   });
 
-  it('refuses an end before the start', async () => {
+  it('rejects an end before the start', async () => {
     const { server } = await openNewForm();
 
     await pickDateTime(/^End, time/, '18:00');
@@ -172,7 +186,7 @@ describe('a new event', () => {
     expect(server.getRequests('createEvent')).toEqual([]);
   });
 
-  it('keeps what was typed when the phone is offline', async () => {
+  it('keeps the field values after an offline save', async () => {
     const { server, services } = await openNewForm();
     act(() => services.network.setConnected(false));
 
@@ -210,13 +224,21 @@ describe('a new event', () => {
 });
 
 describe('editing an event', () => {
-  it('sends only a new title, without a question', async () => {
-    const { server, services } = await openEditForm();
+  it('sends only the changed title', async () => {
+    const { server } = await openEditForm();
 
     await enterText('Title', 'Pizza night');
     await press('Save');
 
     expect(server.getRequests('updateEvent')[0]?.body).toEqual({ title: 'Pizza night' });
+  });
+
+  it('shows no confirmation for a changed title', async () => {
+    const { services } = await openEditForm();
+
+    await enterText('Title', 'Pizza night');
+    await press('Save');
+
     expect(services.dialogs.confirmations).toEqual([]);
   });
 

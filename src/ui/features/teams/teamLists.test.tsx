@@ -73,7 +73,7 @@ describe('the Teams tab', () => {
     expect(screen.getByRole('checkbox')).toHaveAccessibleName(`Follow ${expectedName}`);
   });
 
-  it('says so when a search finds nothing', async () => {
+  it('shows an empty state when a search has no results', async () => {
     await openTeams([seniorTeam]);
 
     await enterText('Search teams', 'Dames');
@@ -121,7 +121,7 @@ describe('continuing as a guest', () => {
     expect(screen.getByRole('button', { name: 'Continue as guest' })).toBeVisible();
   });
 
-  it('says so when the server has no club', async () => {
+  it('shows an empty state when the server has no club', async () => {
     await continueAsGuest([]);
 
     expect(await screen.findByText('No clubs yet')).toBeVisible();

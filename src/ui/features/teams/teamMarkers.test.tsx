@@ -28,7 +28,7 @@ function buildMatch(home: FixtureSide, away: FixtureSide) {
   return buildMatchItem({ fixture: { home, away } });
 }
 
-const derby = buildMatch(
+const internalMatch = buildMatch(
   { teamId: teamFixture.id, name: 'Duinrand D2' },
   { teamId: otherTeam.id, name: 'Duinrand H1' },
 );
@@ -46,9 +46,9 @@ function getMarker(name: string) {
 }
 
 async function launchApp(options = {}, teams = [personalTeamFixture, otherTeam]) {
-  const app = new TestApp({ agenda: [derby], ...options });
+  const app = new TestApp({ agenda: [internalMatch], ...options });
   app.server.respond('listTeams', { items: teams });
-  app.server.respond('getTeamSchedule', { team: otherTeam, items: [derby] });
+  app.server.respond('getTeamSchedule', { team: otherTeam, items: [internalMatch] });
   await app.launch();
   await screen.findAllByText('Duinrand D2');
   return app;
@@ -58,7 +58,7 @@ function respondWithHome(server: TestApp['server'], overrides: object) {
   server.respond('getHome', {
     club: clubFixture,
     member: memberFixture,
-    items: [derby],
+    items: [internalMatch],
     unknownTeamIds: [],
     ...overrides,
   });
@@ -88,12 +88,12 @@ describe('a team name', () => {
   });
 
   it('has no marker when only its name equals that of a marked team', async () => {
-    const namesakes = buildMatch(
+    const sameNameMatch = buildMatch(
       { teamId: null, name: 'Dames 2' },
       { teamId: createFixtureId(), name: 'Heren 1' },
     );
 
-    await launchApp({ agenda: [derby, namesakes], favouriteTeamIds: [otherTeam.id] });
+    await launchApp({ agenda: [internalMatch, sameNameMatch], favouriteTeamIds: [otherTeam.id] });
 
     expect([getMarker('Dames 2'), getMarker('Heren 1')]).toEqual([unmarked, unmarked]);
   });
@@ -141,7 +141,7 @@ describe('starring a team', () => {
     expect(getMarker('Heren 1')).toEqual(unmarked);
   });
 
-  it('works offline and survives a restart', async () => {
+  it('persists across an offline restart', async () => {
     const app = await launchApp();
     await press('Teams');
     act(() => app.services.network.setConnected(false));
@@ -153,7 +153,7 @@ describe('starring a team', () => {
     expect(getMarker('Duinrand H1')).toEqual(favourite);
   });
 
-  it('is refused with a message for the eleventh', async () => {
+  it('shows an error above maxFavouriteTeamCount', async () => {
     await launchApp({ favouriteTeamIds: tenTeamIds }, [otherTeam, ...tenTeams]);
     await press('Teams');
     await enterText('Search teams', 'Heren');
@@ -164,7 +164,7 @@ describe('starring a team', () => {
     expect(getMarker('Heren 1')).toEqual(unmarked);
   });
 
-  it('takes the slot of a favourite that has been deleted', async () => {
+  it('does not count a deleted team towards the limit', async () => {
     const { server } = await launchApp({ favouriteTeamIds: tenTeamIds }, [
       otherTeam,
       ...tenTeams.slice(1),
@@ -180,7 +180,7 @@ describe('starring a team', () => {
 });
 
 describe('a favourite', () => {
-  it('stays when only an outdated team list lacks it', async () => {
+  it('is kept when only an outdated listTeams response omits it', async () => {
     const { server } = await launchApp({ favouriteTeamIds: [otherTeam.id] }, [personalTeamFixture]);
 
     await press('Teams');
@@ -190,7 +190,7 @@ describe('a favourite', () => {
     expect(server.getRequests('getHome')).toHaveLength(2);
   });
 
-  it('survives signing in', async () => {
+  it('persists after signing in', async () => {
     const { server } = await launchApp({ user: 'guest', favouriteTeamIds: [otherTeam.id] });
     server.respond('requestCode', undefined);
     server.respond('verifyCode', { token: 'token', member: memberFixture, club: clubFixture });
@@ -205,7 +205,7 @@ describe('a favourite', () => {
     expect([getMarker('Duinrand D2'), getMarker('Duinrand H1')]).toEqual([personal, favourite]);
   });
 
-  it('survives signing out, which ends the personal marker', async () => {
+  it('persists after signing out, unlike the personal marker', async () => {
     const { server } = await launchApp({ favouriteTeamIds: [otherTeam.id] }, [
       buildTeam(teamFixture),
       otherTeam,
@@ -229,10 +229,10 @@ describe('a change of role', () => {
     const familyRoles = [{ ...memberFixture.familyRoles[0], teamId: team.id }];
     respondWithHome(server, { member: { ...memberFixture, familyRoles } });
     server.respond('listTeams', { items: [buildTeam(teamFixture), team] });
-    server.respond('getTeamSchedule', { team, items: [derby] });
+    server.respond('getTeamSchedule', { team, items: [internalMatch] });
   }
 
-  it('moves the shield when Home is refreshed', async () => {
+  it('updates the personal marker when Home is refreshed', async () => {
     const { server } = await launchApp();
     transferToOtherTeam(server);
 
@@ -241,7 +241,7 @@ describe('a change of role', () => {
     expect([getMarker('Duinrand D2'), getMarker('Duinrand H1')]).toEqual([unmarked, personal]);
   });
 
-  it('moves the shield when the Teams tab is refreshed', async () => {
+  it('updates the personal marker when the Teams tab is refreshed', async () => {
     const { server } = await launchApp();
     await press('Teams');
     transferToOtherTeam(server);
@@ -253,7 +253,7 @@ describe('a change of role', () => {
     );
   });
 
-  it('moves the shield when a team page is refreshed', async () => {
+  it('updates the personal marker when a team page is refreshed', async () => {
     const { server } = await launchApp();
     await press('Teams');
     await press('Heren 1');

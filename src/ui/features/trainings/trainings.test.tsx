@@ -106,20 +106,23 @@ describe('the training detail', () => {
   it.each([
     ['upcoming', '2027-03-12T20:30', true],
     ['past', '2027-03-10T20:30', false],
-  ])('says whether deleting the %s training notifies people', async (_name, end, isAnnounced) => {
-    const training = buildTrainingDetail();
-    const app = new TestApp();
-    await openSchedule(app, training);
-    app.server.respond('getTraining', { ...training, endsAt: getLocalInstant(end) });
-    await press(/Dames 2/);
+  ])(
+    'states in the confirmation whether deleting the %s training notifies people',
+    async (_name, end, isNotified) => {
+      const training = buildTrainingDetail();
+      const app = new TestApp();
+      await openSchedule(app, training);
+      app.server.respond('getTraining', { ...training, endsAt: getLocalInstant(end) });
+      await press(/Dames 2/);
 
-    await press('More actions');
-    await press('Delete training');
+      await press('More actions');
+      await press('Delete training');
 
-    expect(app.services.dialogs.confirmations[0]?.message?.includes('notification')).toBe(
-      isAnnounced,
-    );
-  });
+      expect(app.services.dialogs.confirmations[0]?.message?.includes('notification')).toBe(
+        isNotified,
+      );
+    },
+  );
 });
 
 describe('a new training', () => {
@@ -136,7 +139,7 @@ describe('a new training', () => {
     });
   });
 
-  it('asks before it notifies the team', async () => {
+  it('shows a confirmation before it notifies the team', async () => {
     const { services } = await openNewForm();
 
     await press('Save');
@@ -144,13 +147,13 @@ describe('a new training', () => {
     expect(services.dialogs.confirmations).toMatchObject([{ title: 'Save and notify the team?' }]);
   });
 
-  it('loads no list of a picker that stays closed', async () => {
+  it('requests no options while the pickers are closed', async () => {
     const { server } = await openNewForm();
 
     expect(server.requestedRouteNames.join()).not.toMatch(/listTeams|listMembers|listLocations/);
   });
 
-  it('closes without a question when only its defaults are filled in', async () => {
+  it('closes without a confirmation when only its defaults are filled in', async () => {
     const { services } = await openNewForm();
 
     await press('Back');
@@ -158,7 +161,7 @@ describe('a new training', () => {
     expect(services.dialogs.confirmations).toEqual([]);
   });
 
-  it('ends after midnight when the end time is', async () => {
+  it('ends on the next day when the end time is after midnight', async () => {
     const { server } = await openNewForm();
 
     await pickDateTime(/^Start, time/, '22:00');
@@ -256,7 +259,7 @@ describe('a new weekly series', () => {
     expect(server.getRequests('createTrainingSeries')[2]?.body.repeatUntil).toBe('2027-04-09');
   });
 
-  it('is saved after one question', async () => {
+  it('is saved after one confirmation', async () => {
     const { server, services } = await enterSeries('2027-04-02');
 
     await press('Save');
@@ -270,7 +273,7 @@ describe('a new weekly series', () => {
   it.each([
     ['2027-03-11', 'The end must be after the start.'],
     ['2028-05-05', 'At most 60 are allowed.'],
-  ])('refuses the last day %s', async (lastDay, expectedMessage) => {
+  ])('rejects the last day %s', async (lastDay, expectedMessage) => {
     const { server } = await enterSeries(lastDay);
 
     await press('Save');

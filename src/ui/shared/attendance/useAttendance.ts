@@ -8,7 +8,7 @@ import type { AgendaItem, AttendanceEntry } from '@stickside/contract';
 
 import { useRuntime } from '../runtime';
 
-/** Returns the unsent answers to `itemId`, or to all activities. */
+/** Returns the pending answers to `itemId`, or to all activities. */
 export function usePendingAnswers(itemId?: string): QueuedAnswer[] {
   const { outbox } = useRuntime();
   return useStore(
@@ -19,7 +19,7 @@ export function usePendingAnswers(itemId?: string): QueuedAnswer[] {
   );
 }
 
-/** Returns `activity` with its unsent answers applied, so that a refetch cannot hide them. */
+/** Returns `activity` with its pending answers applied, so that a refetch cannot hide them. */
 export function useAnsweredActivity<Activity extends AnswerableActivity>(
   activity: Activity,
 ): Activity {
@@ -30,7 +30,7 @@ export function useAnsweredActivity<Activity extends AnswerableActivity>(
   );
 }
 
-/** Whether an answer to `itemId` is unsent after a failed attempt, rather than just under way. */
+/** Whether an answer to `itemId` is pending after a failed attempt, and not just in flight. */
 export function useHasDelayedAnswer(itemId: string): boolean {
   const { outbox } = useRuntime();
   const hasPendingAnswer = usePendingAnswers(itemId).length > 0;

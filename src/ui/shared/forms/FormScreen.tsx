@@ -22,7 +22,7 @@ interface FormScreenProps<Input extends FieldValues, Output, Result> extends Omi
   children: ReactNode;
 }
 
-/** A form as a screen. It asks before edits are discarded, and by default goes back once saved. */
+/** A form as a screen. It confirms before discarding changes, and by default goes back once saved. */
 export function FormScreen<Input extends FieldValues, Output, Result>({
   form,
   onSubmit,

@@ -18,7 +18,7 @@ interface FormSheetProps<Input extends FieldValues, Output> extends Pick<
   children: ReactNode;
 }
 
-/** A short form as a sheet. It asks before edits are discarded, and closes once saved. */
+/** A short form as a sheet. It confirms before discarding changes, and closes once saved. */
 export function FormSheet<Input extends FieldValues, Output>({
   title,
   submitLabel,

@@ -14,7 +14,7 @@ export function useIsFavouriteTeam(teamId: string | null): boolean {
   return useStore(favourites.store, () => favourites.getTeamIds().some(id => id === teamId));
 }
 
-/** Personal wins when a team is both. `teamId` is null for another club's team. */
+/** `personal` takes precedence over `favourite`. `teamId` is null for another club's team. */
 export function useTeamMarker(teamId: string | null): TeamMarker | undefined {
   const { session } = useRuntime();
   const isPersonal = useStore(session.store, state =>

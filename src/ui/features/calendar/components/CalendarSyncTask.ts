@@ -6,7 +6,7 @@ import { useRuntime } from '@ui/shared/runtime';
 
 import { describeAgendaItem } from '../describeAgendaItem';
 
-/** Gives calendar sync the user's language, and alerts the user when it switches itself off. */
+/** Gives calendar sync the user's language, and alerts the user when calendar access is revoked. */
 export function CalendarSyncTask(): null {
   const { t } = useTranslation();
   const { calendarSync } = useRuntime();
@@ -15,7 +15,7 @@ export function CalendarSyncTask(): null {
 
   useEffect(
     () =>
-      calendarSync.accessWithdrawn.subscribe(() =>
+      calendarSync.accessRevoked.subscribe(() =>
         confirm({
           title: t('calendar.accessRevoked'),
           message: t('calendar.noAccessHint'),

@@ -34,7 +34,7 @@ export function TrainingSchedule(): ReactNode {
   const { member } = useSession();
   const navigation = useRootNavigation();
   const today = useToday();
-  // Until the user picks a day, the selection follows today over midnight.
+  // `day` defaults to `today`, which changes at midnight.
   const [day = today, setDay] = useState<string>();
   const { query, trainings } = useDayTrainingsQuery(day);
   const canAdd =

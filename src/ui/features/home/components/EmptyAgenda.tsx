@@ -17,16 +17,16 @@ export function EmptyAgenda({
   const navigation = useRootNavigation();
   const { member } = useSession();
   const hasFavourites = useFavouriteTeamIds().length > 0;
-  const showAll = { label: t('home.showAll'), onPress: onShowAll };
-  const pickFavourites = {
+  const showAllAction = { label: t('home.showAll'), onPress: onShowAll };
+  const pickFavouritesAction = {
     label: t('home.pickFavourites'),
     onPress: () => navigation.navigate('Favourites'),
   };
-  const setUpClub = { label: t('admin.setup'), onPress: () => navigation.navigate('Admin') };
-  const nextStep = member?.isAdmin ? setUpClub : pickFavourites;
+  const setUpClubAction = { label: t('admin.setup'), onPress: () => navigation.navigate('Admin') };
+  const defaultAction = member?.isAdmin ? setUpClubAction : pickFavouritesAction;
 
   if (filterValue === 'toAnswer') {
-    return <EmptyState icon="check-all" title={t('home.allAnswered')} action={showAll} />;
+    return <EmptyState icon="check-all" title={t('home.allAnswered')} action={showAllAction} />;
   }
   if (!member && !hasFavourites) {
     return (
@@ -34,7 +34,7 @@ export function EmptyAgenda({
         icon="star-outline"
         title={t('home.noTeams')}
         message={t('home.noTeamsHint')}
-        action={pickFavourites}
+        action={pickFavouritesAction}
       />
     );
   }
@@ -43,7 +43,7 @@ export function EmptyAgenda({
       icon="calendar-blank-outline"
       title={t('home.empty')}
       message={t('home.emptyHint')}
-      action={filterValue === 'all' ? nextStep : showAll}
+      action={filterValue === 'all' ? defaultAction : showAllAction}
     />
   );
 }

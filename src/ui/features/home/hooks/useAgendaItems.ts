@@ -9,9 +9,9 @@ import { useToday } from '@ui/shared/runtime';
 import { useFavouriteTeamIds } from '@ui/shared/teams/useTeamMarker';
 
 interface AgendaItems {
-  /** As the server last sent them. They keep their identity while an answer waits. */
+  /** As the server last sent them. They keep their identity while an answer is pending. */
   items: AgendaItem[];
-  /** The same items with the unsent answers applied. */
+  /** The same items with the pending answers applied. */
   answeredItems: AgendaItem[];
 }
 

@@ -25,7 +25,7 @@ describe('the agenda', () => {
     expect(screen.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
   });
 
-  it('says so when there are no activities', async () => {
+  it('shows an empty state when there are no activities', async () => {
     await launchWithAgenda([]);
 
     expect(await screen.findByText('No activities in the next weeks')).toBeVisible();
@@ -43,7 +43,7 @@ describe('the agenda', () => {
     ).toHaveLength(3);
   });
 
-  it('labels a cancelled activity and takes no answer for it', async () => {
+  it('replaces the answer buttons of a cancelled activity with a tag', async () => {
     await launchWithAgenda([buildTrainingItem({ status: 'cancelled', canAnswer: false })]);
 
     expect(await screen.findByText('Cancelled')).toBeVisible();
@@ -92,7 +92,7 @@ describe('attendance on Home', () => {
     expect(screen.getByText(/1 present/)).toBeVisible();
   });
 
-  it('reverts a refused answer with a toast', async () => {
+  it('reverts a rejected answer with a toast', async () => {
     const { server } = await launchWithAgenda();
     server.fail('setAttendance', 'activityCancelled');
 
@@ -134,7 +134,7 @@ describe("a match's meeting time", () => {
   });
 });
 
-it("leads an admin from an empty agenda to the club's setup", async () => {
+it("opens the club's setup from an admin's empty agenda", async () => {
   const app = new TestApp({ member: { isAdmin: true } });
   app.server.hang('getAdminOverview');
   await app.launch();

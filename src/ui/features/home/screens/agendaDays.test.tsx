@@ -38,7 +38,7 @@ describe("the agenda's days", () => {
     expect(app.server.getRequests('getHome')).toHaveLength(2);
   });
 
-  it('turns Tomorrow into Today at midnight', async () => {
+  it('changes the header Tomorrow to Today at midnight', async () => {
     const { services } = await launchWithAgenda(buildTrainingItem());
 
     services.clock.setTime(getLocalInstant('2027-03-12T00:00'));

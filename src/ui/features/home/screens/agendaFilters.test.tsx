@@ -61,7 +61,7 @@ describe('agenda filters', () => {
     expect(screen.getByRole('button', { name: 'Fleur Visser: Present' })).toBeVisible();
   });
 
-  it('says so when everything is answered', async () => {
+  it('shows an empty state when everything is answered', async () => {
     await launchFamilyAgenda();
     await press('Fleur Visser: Not answered');
 
@@ -70,7 +70,7 @@ describe('agenda filters', () => {
     expect(screen.getByText('Everything is answered')).toBeVisible();
   });
 
-  it('asks a guest without favourites to pick some', async () => {
+  it('shows an empty state to a guest without favourites', async () => {
     await new TestApp({ user: 'guest' }).launch();
 
     expect(screen.getByText('No teams followed — pick favourites')).toBeVisible();
@@ -117,7 +117,7 @@ describe('an agenda of 600 items', () => {
     expect(listCardProps().length).toBeLessThan(30);
   });
 
-  it('renders one row again after a tap', async () => {
+  it('re-renders one row after a tap', async () => {
     await launchLongAgenda();
     const propsBeforeTap = listCardProps();
 

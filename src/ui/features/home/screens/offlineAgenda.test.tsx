@@ -60,12 +60,12 @@ describe('a cold start', () => {
   it.each([
     ['is not JSON', () => '{"clientState":'],
     ['has an outdated shape', (text: string) => text.replaceAll('"attendance"', '"answers"')],
-  ])('keeps the outbox when the stored cache %s', async (_condition, damageText) => {
+  ])('keeps the outbox when the stored cache %s', async (_condition, corruptText) => {
     const app = await launchWithOfflineAnswer();
     await advanceTimers(2_000);
     screen.unmount();
     const { items } = app.services.keyValueStorage;
-    items[queryCacheKey] = damageText(String(items[queryCacheKey]));
+    items[queryCacheKey] = corruptText(String(items[queryCacheKey]));
     consoleSpies.push(jest.spyOn(console, 'error').mockImplementation());
     consoleSpies.push(jest.spyOn(console, 'warn').mockImplementation());
 
@@ -77,7 +77,7 @@ describe('a cold start', () => {
 });
 
 describe('details for offline use', () => {
-  it("fetches the coming week's, and no later ones", async () => {
+  it('prefetches only the details within the next 8 days', async () => {
     const agenda = ['03-17', '03-25'].map(day =>
       buildMatchItem({ startsAt: getLocalInstant(`2027-${day}T10:00`) }),
     );
@@ -91,13 +91,13 @@ describe('details for offline use', () => {
 });
 
 describe('an answer without a connection', () => {
-  it('shows that it is waiting', async () => {
+  it('is labelled as pending', async () => {
     await launchWithOfflineAnswer();
 
     expect(screen.getByText('Waiting to send')).toBeVisible();
   });
 
-  it('survives a restart', async () => {
+  it('persists across a restart', async () => {
     const app = await launchWithOfflineAnswer();
 
     await app.restart();
@@ -105,7 +105,7 @@ describe('an answer without a connection', () => {
     expect(screen.getByRole('button', { name: 'Sanne Visser: Present' })).toBeVisible();
   });
 
-  it('is replayed in order, with the time that it waited', async () => {
+  it('is replayed in order, with its queueDurationMs', async () => {
     const app = await launchWithOfflineAnswer();
     app.services.clock.advanceMinutes(59);
     await press('Fleur Visser: Not answered');
@@ -118,7 +118,7 @@ describe('an answer without a connection', () => {
     );
   });
 
-  it('gives way to a newer answer from another phone, and says so', async () => {
+  it('shows a conflict message when isSuperseded is true', async () => {
     const app = await launchWithOfflineAnswer();
     app.server.respond('setAttendance', ({ body: { itemType, itemId, memberId } }) => ({
       id: itemId,

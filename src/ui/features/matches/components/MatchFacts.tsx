@@ -8,7 +8,7 @@ import { joinDetails, useFormatters } from '@ui/shared/i18n';
 
 import type { MatchSectionProps } from '../hooks/useMatchActions';
 
-/** When and where: the meeting time or else the playing time, the note, and every location. */
+/** The meeting time or else the playing time, the note, and every location. */
 export function MatchFacts({ match, actions }: MatchSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime, formatDate, formatPattern, formatWeekdayAndDate } = useFormatters();

@@ -37,7 +37,7 @@ export function MatchHero({
           <Typography
             variant="display"
             color="onHero"
-            style={status === 'cancelled' && styles.struck}
+            style={status === 'cancelled' && styles.strikethrough}
           >
             {isPlayed ? t('matches.score', { scoreHome, scoreAway }) : formatTime(startsAt)}
           </Typography>
@@ -69,5 +69,5 @@ export function MatchHero({
 const styles = StyleSheet.create({
   centre: { alignItems: 'center', maxWidth: '42%' },
   timeUnknown: { maxWidth: 100 },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
 });

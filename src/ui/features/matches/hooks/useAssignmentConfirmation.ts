@@ -11,7 +11,7 @@ export function useClashLabel(): (clash: Clash) => string {
   return ({ type, startsAt }) => t(`matches.clashes.${type}`, { time: formatTime(startsAt) });
 }
 
-/** Returns a function that builds the question to ask before `assignees` are notified of a duty. */
+/** Returns a function that builds the dialog to show before `assignees` are notified of a duty. */
 export function useAssignmentConfirmation(): (
   assignees: readonly { name: string; clash?: Clash }[],
 ) => ConfirmationOptions | undefined {

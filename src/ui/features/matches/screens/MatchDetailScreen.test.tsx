@@ -22,7 +22,7 @@ function getUpdateBodies(app: TestApp) {
 }
 
 describe('the header', () => {
-  it("is filled from the list's data while the only request is under way", async () => {
+  it("renders the list's summary while getMatch is pending", async () => {
     const app = new TestApp({ agenda: [buildMatchDetail()] });
     app.server.hang('getMatch');
     await app.launch();
@@ -32,6 +32,15 @@ describe('the header', () => {
     expect(screen.getByText('Zwaluwen')).toBeVisible();
     expect(screen.getByText('10:15')).toBeVisible();
     expect(screen.getByRole('progressbar')).toBeVisible();
+  });
+
+  it('shares one getMatch request with the prefetch', async () => {
+    const app = new TestApp({ agenda: [buildMatchDetail()] });
+    app.server.hang('getMatch');
+    await app.launch();
+
+    await press(/Zwaluwen D3/);
+
     expect(app.server.getRequests('getMatch')).toHaveLength(1);
   });
 
@@ -57,7 +66,7 @@ describe('the header', () => {
 });
 
 describe('permissions', () => {
-  it('gives a player no staff actions', async () => {
+  it('shows a player no staff actions', async () => {
     await openMatch();
 
     expect(screen.getByText('No referees assigned yet')).toBeVisible();
@@ -66,8 +75,8 @@ describe('permissions', () => {
     ).toBeNull();
   });
 
-  it('shows a guest the public part and a way to sign in', async () => {
-    const publicPart = {
+  it('shows a guest only the public sections and a Sign in button', async () => {
+    const publicFields = {
       sides: [],
       attendance: [],
       participants: undefined,
@@ -75,7 +84,7 @@ describe('permissions', () => {
       tasks: undefined,
     };
 
-    await openMatch(publicPart, { user: 'guest', favouriteTeamIds: [teamFixture.id] });
+    await openMatch(publicFields, { user: 'guest', favouriteTeamIds: [teamFixture.id] });
 
     expect(screen.queryByRole('heading', { name: /Referees|Attendance|Tasks|codes/ })).toBeNull();
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
@@ -88,7 +97,20 @@ describe('permissions', () => {
     expect(within(chip).getByLabelText(/team/i)).toBeVisible();
   });
 
-  it('switches to the other side of a match between two club teams, and saves for that side', async () => {
+  it('requests the selected side of an internal match', async () => {
+    const otherTeam = { id: createFixtureId(), name: 'Dames 3' };
+    const { app, match } = await openMatch({
+      ...managerPermissions,
+      sides: [teamFixture, otherTeam],
+    });
+    app.server.respond('getMatch', { ...match, team: otherTeam, note: 'Wear white' });
+
+    await press('Dames 3', 'radio');
+
+    expect(app.server.getRequests('getMatch')[1]?.query).toEqual({ teamId: otherTeam.id });
+  });
+
+  it('saves for the selected side of an internal match', async () => {
     const otherTeam = { id: createFixtureId(), name: 'Dames 3' };
     const { app, match } = await openMatch({
       ...managerPermissions,
@@ -100,7 +122,6 @@ describe('permissions', () => {
     await press('Wear white');
     await press('Save');
 
-    expect(app.server.getRequests('getMatch')[1]?.query).toEqual({ teamId: otherTeam.id });
     expect(app.server.getRequests('updateMatch')[0]?.query).toEqual({ teamId: otherTeam.id });
   });
 });
@@ -113,6 +134,11 @@ describe('codes', () => {
 
     expect(app.services.clipboard.text).toBe('902 318');
     expect(screen.getByText('Code copied')).toBeOnTheScreen();
+  });
+
+  it('renders a code as selectable text', async () => {
+    await openMatch({ codes: ['5936YG'], refereeCodes: ['902 318'] });
+
     expect(screen.getByText('5936YG')).toHaveProp('selectable', true);
   });
 
@@ -146,7 +172,7 @@ describe('the meeting time', () => {
   it.each([
     ['08:30', ['Save and notify the team?']],
     ['09:00', []],
-  ])('saved as %s instead of 09:00 asks %j', async (time, expectedTitles) => {
+  ])('saved as %s instead of 09:00 shows the confirmations %j', async (time, expectedTitles) => {
     const { app } = await openMatch({ ...managerPermissions, meetAt });
 
     await press('Meet at 09:00');
@@ -166,7 +192,7 @@ describe('the meeting time', () => {
     expect(getUpdateBodies(app)).toEqual([{ meetAt: null, note: null }]);
   });
 
-  it("shows the server's refusal beside the field and keeps the note", async () => {
+  it("shows the server's fieldErrors without resetting the form", async () => {
     const { app } = await openMatch(managerPermissions);
     app.server.fail('updateMatch', 'invalidInput', {
       fieldErrors: { meetAt: 'meetingAfterStart' },
@@ -182,7 +208,7 @@ describe('the meeting time', () => {
 });
 
 describe('the score', () => {
-  it('is one tap away once the match has started', async () => {
+  it('is saved without the menu or a confirmation once the match has started', async () => {
     const { app } = await openMatch({
       ...managerPermissions,
       startsAt: getLocalInstant('2027-03-11T11:00'),
@@ -300,7 +326,7 @@ describe('referees and substitutes', () => {
     ]);
   });
 
-  it('refuses a seventh referee', async () => {
+  it('rejects a seventh referee', async () => {
     await openPicker('Referees: Edit', { referees: ['A', 'B', 'C', 'D', 'E', 'F'] });
 
     await enterText('Search, or type any name', 'Daan');

@@ -62,17 +62,25 @@ describe("an admin's new league match", () => {
 });
 
 describe('editing', () => {
-  it('sends only the changed field, and asks nothing when nobody is notified', async () => {
-    const { confirmations, getBodies } = await openEditForm({ isAdmin: false });
+  it('sends only the changed field', async () => {
+    const { getBodies } = await openEditForm({ isAdmin: false });
 
     await enterText('Opponent', 'Kievit D1');
     await press('Save');
 
     expect(getBodies()).toEqual([{ opponent: 'Kievit D1' }]);
+  });
+
+  it('shows no confirmation when the change notifies nobody', async () => {
+    const { confirmations } = await openEditForm({ isAdmin: false });
+
+    await enterText('Opponent', 'Kievit D1');
+    await press('Save');
+
     expect(confirmations).toEqual([]);
   });
 
-  it('warns that a move to another day asks everyone again', async () => {
+  it('saves a new date after a warning that the answers are reset', async () => {
     const { confirmations, getBodies } = await openEditForm({ isAdmin: false });
 
     await pickDateTime(/Start, date/, '2027-03-20');

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ActivitySummary } from '@stickside/contract';
 import { FixtureRow } from '@ui/shared/activities/list/FixtureRow';
-import { useActivityDetails } from '@ui/shared/activities/list/useActivityDetails';
+import { useActivitySubtitle } from '@ui/shared/activities/list/useActivitySubtitle';
 import { EmptyState, Tag, Typography } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
 
@@ -17,7 +17,7 @@ function ScheduleRow({ activity }: { activity: ActivitySummary }): ReactNode {
     <FixtureRow
       activity={activity}
       hasDate
-      details={useActivityDetails(activity)}
+      details={useActivitySubtitle(activity)}
       tag={activity.itemType === 'event' && <Tag tone="event" label={t('teams.event')} />}
       trailing={
         showsTime && <Typography weight="semiBold">{formatTime(activity.startsAt)}</Typography>

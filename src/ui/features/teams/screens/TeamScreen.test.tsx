@@ -151,7 +151,7 @@ describe('the standings', () => {
     items: [buildStandingRow({ teamName: 'Duinrand D2', teamId: team.id })],
   };
 
-  it('read a row with its marker and the names of its columns', async () => {
+  it('label a row with its marker and its column names', async () => {
     await openTab('Standings', standings);
 
     expect(screen.getByRole('listitem')).toHaveAccessibleName(
@@ -168,7 +168,7 @@ describe('the standings', () => {
     expect(screen.getByText('25–11')).toBeVisible();
   });
 
-  it('remember Details after a restart', async () => {
+  it('persist Details across a restart', async () => {
     const app = await openTab('Standings', standings);
     await setSwitch('Details', true);
 
@@ -179,7 +179,7 @@ describe('the standings', () => {
     expect(screen.getByRole('switch', { name: 'Details' })).toBeChecked();
   });
 
-  it('say so for a team without a poule', async () => {
+  it('show an empty state for a team without a poule', async () => {
     await openTab('Standings', { poule: null, canEdit: false, items: [] });
 
     expect(screen.getByText('No standings for this team')).toBeVisible();
@@ -221,13 +221,15 @@ describe('the players', () => {
     ]);
   });
 
-  it('have a profile that calls and e-mails', async () => {
+  it.each([
+    [/Call/, 'tel:0612345678'],
+    [/E-mail/, 'mailto:noor@example.org'],
+  ])('have a profile whose %s button opens %s', async (buttonName, expectedUrl) => {
     const { services } = await openProfile();
 
-    await press(/Call/);
-    await press(/E-mail/);
+    await press(buttonName);
 
-    expect(services.linkOpener.openedUrls).toEqual(['tel:0612345678', 'mailto:noor@example.org']);
+    expect(services.linkOpener.openedUrls).toEqual([expectedUrl]);
   });
 
   it.each([

@@ -12,7 +12,7 @@ import { FamilyAnswers } from './FamilyAnswers';
 
 interface ActivityContentProps<Activity> {
   activity: Activity;
-  /** Receives the activity with its unsent answers applied. */
+  /** Receives the activity with its pending answers applied. */
   children: (activity: Activity) => ReactNode;
 }
 

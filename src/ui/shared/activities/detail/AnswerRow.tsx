@@ -35,10 +35,10 @@ export function AnswerRow({
   const minHeight = twoLineHeight * Math.min(useWindowDimensions().fontScale, maxFontScale);
   const hasLargeText = useHasLargeText();
   const [isEditingReason, setIsEditingReason] = useState(false);
-  const isUnsent = usePendingAnswers(activity.id).some(
+  const isPending = usePendingAnswers(activity.id).some(
     ({ memberId }) => memberId === entry.memberId,
   );
-  const isDelayed = useHasDelayedAnswer(activity.id) && isUnsent;
+  const isDelayed = useHasDelayedAnswer(activity.id) && isPending;
   const caption = isDelayed ? t('attendance.pending') : subtitle;
   return (
     <>

@@ -13,7 +13,7 @@ import { RemindButton } from './RemindButton';
 const groupOrder = ['player', 'parent', 'staff'] as const;
 
 interface AttendanceSectionProps {
-  /** With its unsent answers applied, as `ActivityDetailScreen` passes it. */
+  /** With its pending answers applied, as `ActivityDetailScreen` passes it. */
   activity: ActivityDetail;
   /** A row that follows the players, such as "Add substitutes". */
   children?: ReactNode;

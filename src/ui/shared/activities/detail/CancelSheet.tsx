@@ -12,7 +12,7 @@ interface CancelSheetProps {
   onClose: () => void;
 }
 
-/** Asks for the optional reason of a cancellation. */
+/** The form for the optional reason of a cancellation. */
 export function CancelSheet(sheetProps: CancelSheetProps): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(cancelActivityBodySchema, { reason: '' });

@@ -13,7 +13,7 @@ function buildTeammate(name: string, overrides?: Partial<Participant>) {
 }
 
 describe("the family's answers", () => {
-  it('asks a coach whether they come and whether their child plays', async () => {
+  it('titles a staff entry and a player entry differently', async () => {
     const childEntry = buildAttendanceEntry({ memberId: childFixture.id, name: childFixture.name });
 
     await openMatch({ attendance: [buildAttendanceEntry({ group: 'staff' }), childEntry] });
@@ -33,7 +33,7 @@ describe("the family's answers", () => {
     expect(screen.getByText('11 not answered')).toBeVisible();
   });
 
-  it('marks an answer that waits for a connection', async () => {
+  it('labels a pending answer while offline', async () => {
     const { app } = await openMatch({ participants: undefined });
     act(() => app.services.network.setConnected(false));
 
@@ -96,7 +96,7 @@ describe('the attendance list', () => {
     expect(screen.queryByRole('button', { name: /Reason/ })).toBeNull();
   });
 
-  it('says so when the team has no players', async () => {
+  it('shows an empty state when the team has no players', async () => {
     await openMatch({ participants: [] });
 
     expect(screen.getByText(/no players yet/)).toBeVisible();
@@ -138,24 +138,31 @@ describe('the attendance list', () => {
   });
 });
 
-it('navigates to the location whose button is pressed', async () => {
+describe('the locations', () => {
   const destination = { name: 'Sportpark Kievit', address: null, lat: 52.1, lng: 4.3 };
   const subLocations = ['Pitch 2', 'Room 5'].map(name => ({ id: createFixtureId(), name }));
-  const { app } = await openMatch({
-    locations: [
-      { ...destination, id: createFixtureId(), name: 'Car park', lat: 53, subLocations: [] },
-      { ...destination, id: createFixtureId(), subLocations },
-    ],
+  const locations = [
+    { ...destination, id: createFixtureId(), name: 'Car park', lat: 53, subLocations: [] },
+    { ...destination, id: createFixtureId(), subLocations },
+  ];
+
+  it('lists the sub-locations of a location', async () => {
+    await openMatch({ locations });
+
+    expect(screen.getByText('Pitch 2 · Room 5')).toBeVisible();
   });
 
-  await press('Navigate to Sportpark Kievit');
+  it('navigates to the location whose button is pressed', async () => {
+    const { app } = await openMatch({ locations });
 
-  expect(screen.getByText('Pitch 2 · Room 5')).toBeVisible();
-  expect(app.services.linkOpener.openedDestinations).toEqual([destination]);
+    await press('Navigate to Sportpark Kievit');
+
+    expect(app.services.linkOpener.openedDestinations).toEqual([destination]);
+  });
 });
 
 describe('the menu', () => {
-  it('cancels with a reason, after which no answers are taken', async () => {
+  it('cancels with a reason', async () => {
     const { app, match } = await openMatch(managerPermissions);
     app.server.respond('cancelMatch', { ...match, status: 'cancelled', cancelReason: 'Frost' });
 
@@ -165,6 +172,15 @@ describe('the menu', () => {
 
     expect(app.server.getRequests('cancelMatch')).toMatchObject([{ body: { reason: 'Frost' } }]);
     expect(screen.getByText('Frost')).toBeVisible();
+  });
+
+  it('hides the answer buttons after a cancellation', async () => {
+    const { app, match } = await openMatch(managerPermissions);
+    app.server.respond('cancelMatch', { ...match, status: 'cancelled' });
+
+    await pressMenuAction('Cancel match');
+    await press('Cancel match');
+
     expect(screen.getByText(/Answers are kept/)).toBeVisible();
     expect(screen.queryByRole('button', { name: /Sanne Visser/ })).toBeNull();
   });
@@ -179,7 +195,7 @@ describe('the menu', () => {
     expect(screen.getByText('Are you playing?')).toBeVisible();
   });
 
-  it('deletes after a confirmation and goes back without requesting the match again', async () => {
+  it('closes the detail after a confirmed deletion', async () => {
     const { app } = await openMatch({ canEdit: true });
     app.server.respond('deleteMatch', undefined);
     app.server.hang('getHome');
@@ -188,10 +204,19 @@ describe('the menu', () => {
 
     expect(app.services.dialogs.confirmations).toMatchObject([{ isDestructive: true }]);
     expect(screen.queryByRole('heading', { name: 'League match' })).toBeNull();
+  });
+
+  it('does not refetch a deleted match', async () => {
+    const { app } = await openMatch({ canEdit: true });
+    app.server.respond('deleteMatch', undefined);
+    app.server.hang('getHome');
+
+    await pressMenuAction('Delete match');
+
     expect(app.server.getRequests('getMatch')).toHaveLength(1);
   });
 
-  it('disappears when someone else has deleted the activity', async () => {
+  it('is hidden when the refetch fails with notFound', async () => {
     const { app } = await openMatch(managerPermissions);
     app.server.fail('getMatch', 'notFound');
 

@@ -14,7 +14,7 @@ interface TimeRangeFieldsProps<Values extends FieldValues> {
   canSpanDays?: boolean;
 }
 
-/** A start and an end. Moving the start moves the end along. */
+/** A start and an end. A change of the start keeps the duration. */
 export function TimeRangeFields<Values extends FieldValues>({
   control,
   startName,

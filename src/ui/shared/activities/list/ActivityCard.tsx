@@ -17,7 +17,7 @@ import {
 import { joinDetails, useFormatters } from '../../i18n';
 import { spacing } from '../../theme';
 import { ActivityTitle } from './ActivityTitle';
-import { useActivityDetails } from './useActivityDetails';
+import { useActivitySubtitle } from './useActivitySubtitle';
 import { useOpenActivity } from './useOpenActivity';
 
 export const activityTiles = {
@@ -60,7 +60,7 @@ export function ActivityCard({
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const openActivity = useOpenActivity();
-  const details = joinDetails(useActivityDetails(activity), extraDetail);
+  const details = joinDetails(useActivitySubtitle(activity), extraDetail);
   const isCancelled = activity.status === 'cancelled';
   const hasTags = isCancelled || activity.isPractice === true || tags.length > 0;
   return (
@@ -74,7 +74,7 @@ export function ActivityCard({
               weight="semiBold"
               color={isCancelled ? 'textMuted' : 'text'}
               maxFontSizeMultiplier={1.4}
-              style={isCancelled && styles.struck}
+              style={isCancelled && styles.strikethrough}
             >
               {formatTime(activity.startsAt)}
             </Typography>
@@ -109,7 +109,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   timeColumn: { alignItems: 'center' },
-  struck: { textDecorationLine: 'line-through' },
+  strikethrough: { textDecorationLine: 'line-through' },
   texts: { flex: 1, gap: 2 },
   tags: { marginTop: 2 },
 });

@@ -16,7 +16,7 @@ interface FixtureFieldsProps {
   allowsOtherClubs: boolean;
 }
 
-/** Who plays whom, and which side is at home. */
+/** The fields for the two sides and `isHome`. */
 export function FixtureFields({ form, teams, allowsOtherClubs }: FixtureFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { control } = form;

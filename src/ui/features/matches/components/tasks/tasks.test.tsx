@@ -155,7 +155,7 @@ describe('an assignee', () => {
     expect(screen.getByText('Done')).toBeVisible();
   });
 
-  it('is told that accepting needs a connection', async () => {
+  it('sees an offline error when accepting without a connection', async () => {
     const { app } = await openMatch({ tasks: [assignedTask] });
     act(() => app.services.network.setConnected(false));
 

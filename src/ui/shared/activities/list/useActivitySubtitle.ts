@@ -9,7 +9,7 @@ import { joinDetails, useFormatters } from '../../i18n';
 import { useTeamMarker } from '../../teams/useTeamMarker';
 
 /** Returns the line under an activity's title in a list. */
-export function useActivityDetails(activity: ActivitySummary): string {
+export function useActivitySubtitle(activity: ActivitySummary): string {
   const { t } = useTranslation();
   const { formatTime, formatWeekdayAndDate } = useFormatters();
   const isPersonalTeam = useTeamMarker(activity.team?.id ?? null) === 'personal';
