@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { buildMatchDetail } from '@dev/fakeServer/fixtures/matches';
 import { clubFixture, memberFixture } from '@dev/fakeServer/fixtures/session';
-import { pressMenuAction } from '@dev/testing/openMatch';
+import { pressMenuAction } from '@dev/testing/openScreens';
 import { advanceTimers, press, pullToRefresh, TestApp } from '@dev/testing/TestApp';
 import type { MatchDetail } from '@stickside/contract';
 
