@@ -123,13 +123,15 @@ const hermesRules = {
   ],
 };
 
+/** A word in SQL text that is not a type, one of these keywords, a function or inside quotes. */
+const sqlNamePattern =
+  /(?<![:.\w])(?!(array|at|interval|select|time|zone)\b)[a-z]\w*\b(?![.(])(?=([^']*'[^']*')*[^']*$)/i;
+
 const serverRules = {
   'no-restricted-syntax': [
     'error',
     {
-      // An identifier with an underscore is a column or table, unless it is a function's name.
-      selector:
-        "TaggedTemplateExpression[tag.name='sql'] > TemplateLiteral > TemplateElement[value.raw=/\\b(from|into|update|where)\\b|\\b[a-z]+(_[a-z]+)+\\b(?![.(])/i]",
+      selector: `TaggedTemplateExpression[tag.name='sql'] > TemplateLiteral > TemplateElement[value.raw=${sqlNamePattern}]`,
       message:
         'tsc cannot check names in SQL text. Use the query builder, or interpolate eb.ref().',
     },
