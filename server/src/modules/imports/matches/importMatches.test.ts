@@ -63,7 +63,7 @@ describe('new matches', () => {
         startsAt: new Date('2027-04-10T07:30:00Z'),
         locations: [{ name: 'Veld 4', parent: { name: 'De Wei' } }],
         assignments: [{ memberId: referee.id, role: 'referee' }],
-        sides: [{ codes: ['2222BB'] }],
+        sideDetails: [{ codes: ['2222BB'] }],
       },
     ]);
   });
