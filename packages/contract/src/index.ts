@@ -4,6 +4,7 @@ export * from './core/defineRoute';
 export * from './core/fields';
 export * from './core/groupBy';
 export * from './core/names';
+export * from './core/typedText';
 export * from './core/validation';
 export * from './errors';
 export * from './models/activity';

@@ -32,7 +32,7 @@ async function parseEntries(feedText: string): Promise<FeedEntry[]> {
       title: convertHtmlToText(title),
       link:
         link ??
-        (guid?.isPermaLink === false ? undefined : webUrlSchema.safeParse(guid?.value).data),
+        (guid?.isPermaLink !== false && URL.canParse(guid?.value ?? '') ? guid?.value : undefined),
       date: pubDate ?? dc?.dates?.[0],
     }));
   }

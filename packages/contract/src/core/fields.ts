@@ -1,12 +1,24 @@
 import { z } from 'zod';
 
+import {
+  normalizeEmail,
+  normalizeLine,
+  normalizePhone,
+  normalizeWebUrl,
+  removeInvisibleCharacters,
+} from './typedText';
+
 /** NUL and unpaired surrogates, which PostgreSQL cannot store. */
 const unstorableCharacterPattern = /[\0\uD800-\uDFFF]/u;
 
 /** React Native's `URL` is not a standard parser, so app and server share this pattern. */
 const webUrlPattern = /^https?:\/\/[^\s/?#@\\:]+(:\d{1,5})?([/?#]\S*)?$/i;
 
-const phonePattern = /^\+?(?:[ ().-]{0,2}\d){7,15}$/;
+const phonePattern = /^\+?(?:[ ()./-]{0,4}\d){7,15}$/;
+
+function isStorable(text: string): boolean {
+  return !unstorableCharacterPattern.test(text);
+}
 
 function isSupportedYear(isoText: string): boolean {
   return isoText.startsWith('20');
@@ -18,11 +30,20 @@ export function createTextSchema(maxLength: number): z.ZodString {
 }
 
 function createOptionalTextSchema(maxLength: number): z.ZodString {
+  return z.string().trim().max(maxLength).refine(isStorable, 'invalidCharacters');
+}
+
+/** Text that `normalize` rewrites before the checks. Above twice `maxLength` it is only refused. */
+function createNormalizedSchema(
+  maxLength: number,
+  normalize: (text: string) => string,
+): z.ZodString {
   return z
     .string()
-    .trim()
+    .overwrite(text => (text.length > 2 * maxLength ? text.trim() : normalize(text)))
     .max(maxLength)
-    .refine(text => !unstorableCharacterPattern.test(text), 'invalidCharacters');
+    .refine(isStorable, 'invalidCharacters')
+    .min(1);
 }
 
 /** Makes a text field clearable: `null` and blank text both parse to `null`. */
@@ -32,7 +53,7 @@ export function allowBlank<Value>(
   return z
     .string()
     .nullable()
-    .transform(text => (text?.trim() ? text : null))
+    .transform(text => (text && removeInvisibleCharacters(text).trim() ? text : null))
     .pipe(schema.nullable());
 }
 
@@ -51,15 +72,22 @@ export const instantSchema = z.iso
 /** A calendar day as `YYYY-MM-DD`, in the years 2000 to 2099. */
 export const dateSchema = z.iso.date('invalidDate').refine(isSupportedYear, 'invalidDate');
 
-export const emailSchema = createTextSchema(254)
-  .toLowerCase()
-  .regex(z.regexes.email, 'invalidEmail');
+export const emailSchema = createNormalizedSchema(254, normalizeEmail).regex(
+  z.regexes.email,
+  'invalidEmail',
+);
 
-export const phoneSchema = createTextSchema(30).regex(phonePattern, 'invalidPhone');
+export const phoneSchema = createNormalizedSchema(30, normalizePhone).regex(
+  phonePattern,
+  'invalidPhone',
+);
 
-export const webUrlSchema = createTextSchema(2000).regex(webUrlPattern, 'invalidUrl');
+export const webUrlSchema = createNormalizedSchema(2000, normalizeWebUrl).regex(
+  webUrlPattern,
+  'invalidUrl',
+);
 
-export const nameSchema = createTextSchema(100);
+export const nameSchema = createNormalizedSchema(100, normalizeLine);
 export const searchTextSchema = createOptionalTextSchema(100);
 
 export const languageSchema = z.enum(['nl', 'en']);

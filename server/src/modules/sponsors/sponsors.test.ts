@@ -53,6 +53,12 @@ describe('sponsors', () => {
     expect(await listSponsors()).toEqual([body]);
   });
 
+  it('stores a linkUrl without a scheme as https', async () => {
+    const { body } = await postSponsor({ linkUrl: 'www.example.org' });
+
+    expect(body.linkUrl).toBe('https://www.example.org');
+  });
+
   it('returns invalidUrl for a linkUrl that is not http(s)', async () => {
     const { body } = await postSponsor({ linkUrl: 'ftp://example.org' });
 

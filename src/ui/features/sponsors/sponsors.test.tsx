@@ -61,7 +61,7 @@ describe('sponsors', () => {
 
     await press('Save');
 
-    expect(screen.getByText('Enter a link that starts with https://.')).toBeVisible();
+    expect(screen.getByText('Enter a web address like www.example.org.')).toBeVisible();
     expect(screen.getByText('This is required.')).toBeVisible();
   });
 

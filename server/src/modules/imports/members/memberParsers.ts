@@ -1,6 +1,12 @@
 import moment from 'moment-timezone';
 
-import { emailSchema, phoneSchema, teamRoleSchema, type TeamRole } from '@stickside/contract';
+import {
+  emailSchema,
+  normalizePhone,
+  phoneSchema,
+  teamRoleSchema,
+  type TeamRole,
+} from '@stickside/contract';
 
 import { createListParser, parseName } from '../table/cellParsers';
 import { createAliasLookup } from '../table/cellText';
@@ -37,8 +43,7 @@ export async function createPhoneParser(
     .filter(country => isSupportedCountry(country))
     .find(country => moment.tz.zonesForCountry(country).includes(timeZone));
   return text => {
-    // Exports put an apostrophe before "+", so that spreadsheets do not see a formula.
-    const phone = parsePhoneNumberFromString(text.replace(/^'/, ''), {
+    const phone = parsePhoneNumberFromString(normalizePhone(text), {
       defaultCountry,
       extract: false,
     });

@@ -1,13 +1,11 @@
+import { normalizeLine } from '@stickside/contract';
+
 /** Matches the texts that mark a cell as empty. */
 const placeholderPattern = /^([-–—?]+|n\/a|n\.?v\.?t\.?|#(n\/[ab]|[a-z/0]+[!?]))$/i;
 
 /** Returns a cell's text with single spaces, or '' for a placeholder. */
 export function normalizeCellText(cell: string): string {
-  const text = cell
-    .normalize('NFC')
-    .replace(/[\u00ad\u200b\u200e\u200f\u202a-\u202e]/g, '')
-    .replace(/[\s\0]+/g, ' ')
-    .trim();
+  const text = normalizeLine(cell.replaceAll('\0', ' '));
   return ['NaN', 'NULL'].includes(text) || placeholderPattern.test(text) ? '' : text;
 }
 
