@@ -16,6 +16,10 @@ export class FakeMailer implements Mailer {
     return Promise.resolve();
   }
 
+  simulateMail(): Promise<void> {
+    return Promise.resolve();
+  }
+
   /** Returns the code in the latest mail to `email`. */
   getLatestCode(email: string): string {
     const code = this.sentMail.findLast(mail => mail.to === email)?.text.match(/\d{6}/)?.[0];

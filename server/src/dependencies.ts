@@ -18,8 +18,17 @@ export interface Mail {
   text: string;
 }
 
+export interface DeliveryHooks {
+  onAttemptFailed?: (error: unknown) => Promise<void>;
+  /** Called before each retry. True ends the delivery, which then rejects. */
+  isObsolete?: () => Promise<boolean>;
+}
+
 export interface Mailer {
-  sendMail(mail: Mail): Promise<void>;
+  /** Retries a temporary failure for minutes, so a request must not wait for it. */
+  sendMail(mail: Mail, hooks?: DeliveryHooks): Promise<void>;
+  /** Sends nothing, but fails and retries as `sendMail` does while the mail server is failing. */
+  simulateMail(hooks?: DeliveryHooks): Promise<void>;
 }
 
 export interface PushMessage {

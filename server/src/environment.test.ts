@@ -59,6 +59,24 @@ describe('readEnvironment', () => {
     expect(() => readEnvironment({ ...allVariables, [name]: value })).toThrow(`${name}: must be`);
   });
 
+  it.each([
+    ['TRUSTED_PROXIES', '0.0.0.0/0'],
+    ['TRUSTED_PROXIES', '10.0.0.1, ::/0'],
+    ['SMTP_URL', 'smtp://user:pass#word@localhost'],
+    ['SMTP_URL', 'smtp://user:12/34@localhost'],
+    ['MAIL_FROM', 'Stickside <app@>'],
+  ])('names %s when it is %s', (name, value) => {
+    expect(() => readEnvironment({ ...requiredVariables, [name]: value })).toThrow(`${name}: must`);
+  });
+
+  it('rejects VAPID keys of different pairs', () => {
+    const { VAPID_PUBLIC_KEY } = createVapidVariables();
+
+    expect(() => readEnvironment({ ...allVariables, VAPID_PUBLIC_KEY })).toThrow(
+      'VAPID_PUBLIC_KEY: must be the public key of VAPID_PRIVATE_KEY',
+    );
+  });
+
   it('treats an empty variable as unset', () => {
     expect(readEnvironment({ ...requiredVariables, PORT: '' }).PORT).toBe(3000);
   });

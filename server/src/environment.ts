@@ -1,6 +1,8 @@
-import { createPrivateKey } from 'node:crypto';
+import { createECDH, createPrivateKey } from 'node:crypto';
 
 import { z } from 'zod';
+
+import { getSenderDomain } from './adapters/smtpOptions';
 
 export const databaseUrlSchema = z.url({
   protocol: /^postgres(ql)?$/,
@@ -12,11 +14,22 @@ export const portSchema = z.coerce.number(portError).int(portError).min(1).max(6
 
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
+/** An unencoded `/`, `?` or `#` in the password ends the authority before its `@`. */
+function hasEncodedCredentials(url: string): boolean {
+  return !url.includes('@') || /^\w+:\/\/[^/?#]*@/.test(url);
+}
+
 const environmentSchema = z.object({
   DATABASE_URL: databaseUrlSchema,
   SERVER_SECRET: z.string('must be random text of at least 32 characters').min(32),
-  SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'must be an smtp:// or smtps:// URL' }),
-  MAIL_FROM: z.string('must be the sender address of sign-in mail').includes('@'),
+  SMTP_URL: z
+    .url({
+      protocol: /^smtps?$/,
+      error: 'must be an smtp:// or smtps:// URL, with the user and password percent-encoded',
+      abort: true,
+    })
+    .refine(hasEncodedCredentials, 'must have its user and password percent-encoded'),
+  MAIL_FROM: z.string('must be the sender address of sign-in mail').refine(getSenderDomain),
   HOST: z.string().default('0.0.0.0'),
   PORT: portSchema.default(3000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
@@ -26,6 +39,10 @@ const environmentSchema = z.object({
     .refine(
       addresses => addresses.every(address => proxyAddressSchema.safeParse(address).success),
       'must be IP addresses or CIDR ranges, separated by commas',
+    )
+    .refine(
+      addresses => !addresses.some(address => address.endsWith('/0')),
+      "must not contain a /0 range, which lets every client forge its address; list the proxy's own",
     )
     .default([]),
   REQUESTS_PER_MINUTE_PER_IP: z.coerce.number().int().positive().default(12_000),
@@ -50,11 +67,29 @@ const apnsSchema = z.object({
 });
 export type ApnsVariables = z.infer<typeof apnsSchema>;
 
-const vapidSchema = z.object({
-  VAPID_SUBJECT: z.url({ protocol: /^(https|mailto)$/, error: 'must be a mailto: or https: URL' }),
-  VAPID_PUBLIC_KEY: z.string('must be 87 characters of base64url').regex(/^[\w-]{87}$/),
-  VAPID_PRIVATE_KEY: z.string('must be 43 characters of base64url').regex(/^[\w-]{43}$/),
-});
+function isVapidKeyPair(publicKey: string, privateKey: string): boolean {
+  try {
+    const ecdh = createECDH('prime256v1');
+    ecdh.setPrivateKey(privateKey, 'base64url');
+    return ecdh.getPublicKey().equals(Buffer.from(publicKey, 'base64url'));
+  } catch {
+    return false;
+  }
+}
+
+const vapidSchema = z
+  .object({
+    VAPID_SUBJECT: z.url({
+      protocol: /^(https|mailto)$/,
+      error: 'must be a mailto: or https: URL',
+    }),
+    VAPID_PUBLIC_KEY: z.string('must be 87 characters of base64url').regex(/^[\w-]{87}$/),
+    VAPID_PRIVATE_KEY: z.string('must be 43 characters of base64url').regex(/^[\w-]{43}$/),
+  })
+  .refine(keys => isVapidKeyPair(keys.VAPID_PUBLIC_KEY, keys.VAPID_PRIVATE_KEY), {
+    path: ['VAPID_PUBLIC_KEY'],
+    error: 'must be the public key of VAPID_PRIVATE_KEY',
+  });
 export type VapidVariables = z.infer<typeof vapidSchema>;
 
 export interface Environment extends z.infer<typeof environmentSchema> {

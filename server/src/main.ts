@@ -41,6 +41,8 @@ runCommand(async () => {
   const worker = startWorker(environment.DATABASE_URL, { clock, pushSender, log: server.log });
   registerShutdownHandler(async () => {
     await Promise.all([server.close(), worker.stop()]);
-    await Promise.all([mailer.drain(), db.destroy()]);
+    // An undelivered code is refunded in the database, which therefore closes last.
+    await mailer.drain();
+    await db.destroy();
   });
 });

@@ -7,7 +7,10 @@ import { findUnusedPort } from '../../ports';
 import { createRequester, type TestServer } from '../TestServer';
 
 interface ServerProcess {
+  url: string;
   request: TestServer['request'];
+  /** Returns what the process has written to stdout and stderr so far. */
+  getOutput: () => string;
   sendSignal: (signal: NodeJS.Signals) => void;
   /** `output` is everything that the process wrote to stdout and stderr. */
   exit: Promise<{ exitCode: number | null; output: string }>;
@@ -42,8 +45,11 @@ export async function startServerProcess(
     throw new Error(
       `The server exited before listening, with exitCode=${child.exitCode}: ${output}`,
     );
+  const url = `http://127.0.0.1:${port}`;
   return {
-    request: createRequester(`http://127.0.0.1:${port}`),
+    url,
+    request: createRequester(url),
+    getOutput: () => output,
     sendSignal: signal => child.kill(signal),
     exit,
   };

@@ -5,6 +5,11 @@ import { text } from 'node:stream/consumers';
 import { SMTPServer, type SMTPServerOptions } from 'smtp-server';
 import { onTestFinished } from 'vitest';
 
+/** Creates the error with which a handler of the SMTP server replies `responseCode`. */
+export function createSmtpError(responseCode: number): Error {
+  return Object.assign(new Error('Refused'), { responseCode });
+}
+
 /** Starts a loopback SMTP server that collects raw `messages`, until the end of the test. */
 export async function startSmtpServer(
   options?: SMTPServerOptions,

@@ -22,9 +22,10 @@ export async function requestEmailChange(
 ): Promise<void> {
   const purpose = getCodePurpose(context.caller);
   await enforceHourlyLimit(context, purpose, maxRequestsPerHour);
-  const code = await issueEmailCode(context, { email, purpose });
+  const issuedCode = await issueEmailCode(context, { email, purpose });
+  const limits = [...issuedCode.limits, { key: purpose, maxPerHour: maxRequestsPerHour }];
   const language = await getCallerLanguage(context);
-  sendCodeMail(services, { email, code, language });
+  sendCodeMail(context, services, { ...issuedCode, limits }, { email, language });
 }
 
 export async function confirmEmailChange(

@@ -18,13 +18,31 @@ interface CodeKey {
   purpose: string;
 }
 
+export interface IssuedCode {
+  code: string;
+  /** The hourly counters that the request for `code` has incremented. */
+  limits: { key: string; maxPerHour: number }[];
+  /** Whether `code` has been replaced or redeemed. */
+  isObsolete: () => Promise<boolean>;
+}
+
 function hashCode(secret: string, { email, purpose }: CodeKey, code: string): string {
   return createHmac('sha256', secret).update(`${purpose}\n${email}\n${code}`).digest('base64url');
 }
 
+async function isCodeObsolete({ db }: PublicContext, key: CodeKey, codeHash: string) {
+  const storedCode = await db
+    .selectFrom('emailCodes')
+    .select('codeHash')
+    .where(eb => eb.and({ ...key, codeHash }))
+    .executeTakeFirst();
+  return !storedCode;
+}
+
 /** Replaces the code of `key` with a random one, and returns it. */
-export async function issueEmailCode(context: PublicContext, key: CodeKey): Promise<string> {
-  await enforceHourlyLimit(context, `code-requests:${key.email}`, maxCodesPerHour);
+export async function issueEmailCode(context: PublicContext, key: CodeKey): Promise<IssuedCode> {
+  const limit = { key: `code-requests:${key.email}`, maxPerHour: maxCodesPerHour };
+  await enforceHourlyLimit(context, limit.key, limit.maxPerHour);
   const code = String(randomInt(10 ** emailCodeLength)).padStart(emailCodeLength, '0');
   const values = {
     codeHash: hashCode(context.secret, key, code),
@@ -36,7 +54,7 @@ export async function issueEmailCode(context: PublicContext, key: CodeKey): Prom
     .values({ ...key, ...values })
     .onConflict(conflict => conflict.columns(['email', 'purpose']).doUpdateSet(values))
     .execute();
-  return code;
+  return { code, limits: [limit], isObsolete: () => isCodeObsolete(context, key, values.codeHash) };
 }
 
 /** Counts a wrong `code`. It returns the error, because throwing would roll that count back. */

@@ -52,3 +52,19 @@ export async function enforceHourlyLimit(
     );
   }
 }
+
+/** Takes back a request that `enforceHourlyLimit` allowed at `now`, unless a new window has begun. */
+export async function refundHit(
+  { db, now }: BaseContext,
+  key: string,
+  maxPerHour: number,
+): Promise<void> {
+  await db
+    .updateTable('rateLimits')
+    // The hits above `maxPerHour` are refused requests.
+    .set(eb => ({ hitCount: eb(eb.fn<number>('least', ['hitCount', eb.val(maxPerHour)]), '-', 1) }))
+    .where('key', '=', key)
+    .where('hitCount', '>', 0)
+    .where('windowEndsAt', '<=', new Date(now.getTime() + windowDurationMs))
+    .execute();
+}

@@ -48,9 +48,10 @@ export async function requestSignInCode(
   services: MailServices,
 ): Promise<void> {
   // An unknown `email` also gets a code, unsent, so that verification does not reveal it as unknown.
-  const code = await issueEmailCode(context, { email, purpose });
+  const issuedCode = await issueEmailCode(context, { email, purpose });
   const member = await selectCandidates(context.db, email).executeTakeFirst();
-  if (member) sendCodeMail(services, { email, code, language: language ?? member.language });
+  const recipient = member && { email, language: language ?? member.language };
+  sendCodeMail(context, services, issuedCode, recipient);
 }
 
 async function signInMember(
