@@ -39,6 +39,15 @@ it('shows the menu item of an enabled module before Home is refetched', async ()
   expect(screen.getByText('Reported messages')).toBeVisible();
 });
 
+it('sends only the switched module', async () => {
+  const server = await openSettings();
+
+  await setSwitch('Messages', true);
+  await press('Save');
+
+  expect(server.getRequests('updateClub')[0]?.body).toEqual({ modules: { chat: true } });
+});
+
 it('shows the invalid field of a disabled module', async () => {
   await openSettings();
   await setSwitch('Food ordering', true);

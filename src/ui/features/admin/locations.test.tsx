@@ -48,6 +48,19 @@ it('clears both coordinates when the field is emptied', async () => {
   expect(server.getRequests('updateLocation')).toMatchObject([{ body: { lat: null, lng: null } }]);
 });
 
+it.each([
+  ['Name', 'Sporthal Noord', { name: 'Sporthal Noord' }],
+  [/^Coordinates/, '52.2, 4.28', { lat: 52.2, lng: 4.28 }],
+])('sends only the edited field %s', async (label, text, expectedBody) => {
+  const server = await openLocations();
+  await press(location.name);
+
+  await enterText(label, text);
+  await press('Save');
+
+  expect(server.getRequests('updateLocation')[0]?.body).toEqual(expectedBody);
+});
+
 it('adds a sub-location from its parent', async () => {
   const server = await openLocations();
   await press(location.name);

@@ -106,7 +106,7 @@ describe('hour entries', () => {
     expect(server.getRequests('updateHourEntry')).toMatchObject([
       {
         params: { id: hourEntryFixture.id },
-        body: { date: '2027-03-09', hours: 6, note: 'Youth clinic' },
+        body: { hours: 6 },
       },
     ]);
   });
@@ -192,9 +192,7 @@ describe("the club's contracts", () => {
     await enterText('Hours a week', '8');
     await press('Save');
 
-    expect(server.getRequests('updateContract')).toMatchObject([
-      { body: { hoursPerWeek: 8, fileId: contract.document?.id } },
-    ]);
+    expect(server.getRequests('updateContract')[0]?.body).toEqual({ hoursPerWeek: 8 });
   });
 
   it('returns to the list after deleting a contract', async () => {

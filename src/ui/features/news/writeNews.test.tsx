@@ -239,14 +239,14 @@ describe('editing', () => {
     expect(screen.queryByRole('switch')).toBeNull();
   });
 
-  it('sends sendPush=false when `pushSent` is true', async () => {
+  it('omits `sendPush` when `pushSent` is true', async () => {
     const app = await openNewsAsAdmin({ pushSent: true });
     await pressMenuAction('Edit');
     await enterText('Title', 'New turf in May');
 
     await press('Save');
 
-    expect(app.server.getRequests('updateNewsItem')).toMatchObject([{ body: { sendPush: false } }]);
+    expect(app.server.getRequests('updateNewsItem')[0]?.body).toEqual({ title: 'New turf in May' });
   });
 
   it('removes the image and an attachment', async () => {

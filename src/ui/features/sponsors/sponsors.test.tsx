@@ -74,8 +74,8 @@ describe('sponsors', () => {
 
     await press('Save');
 
-    expect(app.server.getRequests('updateSponsor')).toMatchObject([
-      { params: { id: sponsor.id }, body: { name: 'Van Dijk', imageFileId: sponsor.imageFileId } },
+    expect(app.server.getRequests('updateSponsor')).toEqual([
+      expect.objectContaining({ params: { id: sponsor.id }, body: { name: 'Van Dijk' } }),
     ]);
   });
 

@@ -5,7 +5,7 @@ import { createStore } from 'zustand';
 import { createRowOnce, type CreateAttempts, type SaveResult } from '@data/api/createRowOnce';
 import { invalidateRoutes } from '@data/query/routeQueries';
 import type { StoredValue } from '@data/storage/DeviceStorage';
-import { pickChangedFields } from '@domain/pickChangedFields';
+import { createChangeTracker } from '@domain/createChangeTracker';
 import type { RouteName } from '@stickside/contract';
 
 import { useToast } from '../feedback';
@@ -22,7 +22,7 @@ interface AttemptPersistence<Values> {
 interface SaveOptions<Values, Row> {
   /** The row to update. Without it a row is created. */
   id?: string;
-  /** What the form started from. The update of `id` omits the fields that still have these values. */
+  /** For a form that passes no `changes`: what `values` are compared with. It is read once, at mount. */
   initialValues?: NoInfer<Partial<Values>>;
   create: (body: Values & { id: string }) => Promise<Row>;
   /** Without it, each successful save and each change of `values` creates another row. */
@@ -36,9 +36,14 @@ interface SaveOptions<Values, Row> {
   onError?: (error: Error) => void;
 }
 
+interface Submission<Values> {
+  values: Values;
+  changes?: Partial<Values>;
+}
+
 export interface SaveMutation<Values, Row> {
-  /** For a form's `onSubmit`. It rejects when the save fails. */
-  mutateAsync: (values: Values) => Promise<Row>;
+  /** For a form's `onSubmit`. An update sends only `changes`. It rejects when the save fails. */
+  mutateAsync: (values: Values, changes?: Partial<Values>) => Promise<Row>;
   /** For a press handler. */
   mutate: (values: Values) => void;
   isPending: boolean;
@@ -47,7 +52,7 @@ export interface SaveMutation<Values, Row> {
 /** Creates or updates a row. A retry creates no second row, and a failure shows a toast. */
 export function useSaveMutation<Values extends Record<string, unknown>, Row>({
   id,
-  initialValues = {},
+  initialValues,
   create,
   update,
   persistence,
@@ -58,10 +63,17 @@ export function useSaveMutation<Values extends Record<string, unknown>, Row>({
   const { queryClient, services, storage } = useRuntime();
   const { showErrorToast } = useToast();
   const [memoryStore] = useState(() => createStore<CreateAttempts>()(() => []));
+  const [trackChanges] = useState(
+    () => initialValues && createChangeTracker<Values>(initialValues),
+  );
 
-  async function saveRow(values: Values): Promise<SaveResult<Row>> {
+  async function saveRow({
+    values,
+    changes = trackChanges?.(values),
+  }: Submission<Values>): Promise<SaveResult<Row>> {
     if (id && update) {
-      const row = await update(id, pickChangedFields(initialValues, values), values);
+      if (!changes) throw new Error(`The update of id=${id} requires changes or initialValues`);
+      const row = await update(id, changes, values);
       return { row, isRetry: false };
     }
     return createRowOnce({
@@ -74,11 +86,19 @@ export function useSaveMutation<Values extends Record<string, unknown>, Row>({
     });
   }
 
-  const { mutate, mutateAsync, isPending } = useMutation<SaveResult<Row>, Error, Values>({
+  const { mutate, mutateAsync, isPending } = useMutation<
+    SaveResult<Row>,
+    Error,
+    Submission<Values>
+  >({
     mutationFn: saveRow,
-    onSuccess: ({ row, isRetry }, values) => onSuccess?.(row, { values, isRetry }),
+    onSuccess: ({ row, isRetry }, { values }) => onSuccess?.(row, { values, isRetry }),
     onError: onError ?? showErrorToast,
     onSettled: () => invalidateRoutes(queryClient, invalidates),
   });
-  return { mutate, mutateAsync: async values => (await mutateAsync(values)).row, isPending };
+  return {
+    mutate: values => mutate({ values }),
+    mutateAsync: async (values, changes) => (await mutateAsync({ values, changes })).row,
+    isPending,
+  };
 }

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -10,24 +10,39 @@ import {
 import type { z } from 'zod';
 
 import { ApiError } from '@data/api/ApiError';
+import { createChangeTracker } from '@domain/createChangeTracker';
 import { getValidationCode } from '@stickside/contract';
 
 import { useConfirmationDialog, type ConfirmationOptions } from '../feedback';
 
-export type ZodForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output>;
+export type ZodForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
+  /** Returns the fields of `values` that the user has changed since the form opened. */
+  trackChanges: (values: Output) => Partial<Output>;
+};
 
 /** Creates a form that `schema` validates, normally a schema from the contract. */
-export function useZodForm<Input extends FieldValues, Output>(
+export function useZodForm<Input extends FieldValues, Output extends object>(
   schema: z.ZodType<Output, Input>,
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): ZodForm<Input, Output> {
-  return useForm({ resolver: zodResolver(schema, { error: getValidationCode }), defaultValues });
+  const form = useForm({
+    resolver: zodResolver(schema, { error: getValidationCode }),
+    defaultValues,
+  });
+  // Parsed like the submitted values, so that a field that `schema` transforms is not a change.
+  const [trackChanges] = useState(() =>
+    createChangeTracker<Output>(schema.safeParse(defaultValues).data ?? (defaultValues as object)),
+  );
+  return Object.assign(form, { trackChanges });
 }
 
 export interface FormSubmitOptions<Input extends FieldValues, Output, Result> {
   form: ZodForm<Input, Output>;
-  /** Usually a mutation's `mutateAsync`, which also shows the toast when the request fails. */
-  onSubmit: (values: Output) => Promise<Result> | Result;
+  /**
+   * Usually a mutation's `mutateAsync`, which also shows the toast when the request fails.
+   * An update sends only `changes`, so that it keeps what someone else has saved meanwhile.
+   */
+  onSubmit: (values: Output, changes: Partial<Output>) => Promise<Result> | Result;
   /** Returns the dialog to show first, for a save that notifies people. */
   getConfirmation?: (values: Output) => ConfirmationOptions | undefined;
   onSaved?: (result: Result) => void;
@@ -49,7 +64,7 @@ export function useFormSubmit<Input extends FieldValues, Output, Result>({
     const confirmation = getConfirmation?.(values);
     if (confirmation && !(await showConfirmationDialog(confirmation))) return;
     try {
-      const result = await onSubmit(values);
+      const result = await onSubmit(values, form.trackChanges(values));
       onSaved?.(result);
     } catch (error) {
       if (!(error instanceof ApiError)) throw error;

@@ -39,12 +39,10 @@ function useCacheMember(): (member: MemberProfile) => void {
 /** Updates member `memberId`, or creates one when it is undefined. */
 export function useSaveMemberMutation(
   memberId: string | undefined,
-  initialValues: Partial<MemberValues>,
 ): SaveMutation<MemberValues, MemberProfile> {
   const { api } = useRuntime();
   return useSaveMutation({
     id: memberId,
-    initialValues,
     create: body => api.request('createMember', { body }),
     update: (id, body) => api.request('updateMember', { params: { id }, body }),
     invalidates: memberRouteNames,

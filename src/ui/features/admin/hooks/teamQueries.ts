@@ -34,15 +34,14 @@ export function useTeamPlayersQuery(id: string): RouteQuery<'getTeamPlayers'> {
   return useRouteQuery('getTeamPlayers', { params: { id } });
 }
 
-/** Updates `original`, or creates a team when it is undefined. */
+/** Updates team `teamId`, or creates one when it is undefined. */
 export function useSaveTeamMutation(
-  original: TeamDetail | undefined,
+  teamId: string | undefined,
 ): SaveMutation<TeamValues, TeamDetail> {
   const { api } = useRuntime();
   const setRouteData = useSetRouteData();
   return useSaveMutation({
-    id: original?.id,
-    initialValues: original,
+    id: teamId,
     create: body => api.request('createTeam', { body }),
     update: (id, body) => api.request('updateTeam', { params: { id }, body }),
     invalidates: teamRouteNames,

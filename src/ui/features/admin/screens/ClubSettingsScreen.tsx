@@ -1,9 +1,8 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { pickChangedFields } from '@domain/pickChangedFields';
-import { clubBodySchema, type RouteOutput } from '@stickside/contract';
+import { clubBodySchema, clubModulesSchema, type RouteOutput } from '@stickside/contract';
 import { Section } from '@ui/shared/components';
 import { ImageField } from '@ui/shared/files';
 import {
@@ -19,21 +18,20 @@ import { useClubSettingsQuery, useUpdateClubMutation } from '../hooks/clubQuerie
 
 const moduleNames = ['chat', 'hours', 'food'] as const;
 
-function ClubSettingsForm({
-  timeZones,
-  ...loadedSettings
-}: RouteOutput<'getClubSettings'>): ReactNode {
+/** Each module is a top-level field, so that only a changed one is sent. */
+const formSchema = clubBodySchema.omit({ modules: true }).extend(clubModulesSchema.shape);
+
+function ClubSettingsForm({ timeZones, ...settings }: RouteOutput<'getClubSettings'>): ReactNode {
   const { t } = useTranslation();
-  // Fixed at mount: against refetched settings, another admin's edit would count as a changed field.
-  const [settings] = useState(loadedSettings);
   const params = { id: settings.id };
-  const form = useZodForm(clubBodySchema, {
+  const form = useZodForm(formSchema, {
     ...settings,
+    ...settings.modules,
     foodVideoId: settings.foodVideoId && `https://youtu.be/${settings.foodVideoId}`,
   });
   const { control } = form;
   const { errors } = useFormState({ control });
-  const hasFoodModule = useWatch({ control, name: 'modules.food' });
+  const hasFoodModule = useWatch({ control, name: 'food' });
   // An invalid field stays visible while its module is off, because it prevents saving.
   const showsFoodFields = [hasFoodModule, errors.foodOrderingUrl, errors.foodVideoId].some(Boolean);
   const updateMutation = useUpdateClubMutation();
@@ -46,9 +44,10 @@ function ClubSettingsForm({
     <FormScreen
       title={t('admin.club.title')}
       form={form}
-      onSubmit={values =>
-        updateMutation.mutateAsync({ params, body: pickChangedFields(settings, values) })
-      }
+      onSubmit={(_values, { chat, hours, food, ...changes }) => {
+        const modules = (chat ?? hours ?? food) === undefined ? undefined : { chat, hours, food };
+        return updateMutation.mutateAsync({ params, body: { ...changes, modules } });
+      }}
     >
       <TextField control={control} name="name" label={t('common.name')} kind="name" />
       <TextField
@@ -85,7 +84,7 @@ function ClubSettingsForm({
           <ToggleField
             key={name}
             control={control}
-            name={`modules.${name}`}
+            name={name}
             label={t(`admin.club.${name}`)}
             hint={t(`admin.club.${name}Hint`)}
           />

@@ -24,6 +24,8 @@ const formSchema = locationBodySchema.omit({ lat: true, lng: true }).extend({
     .refine(text => text === '' || parseCoordinates(text), 'invalidCoordinates'),
 });
 
+type FormValues = z.output<typeof formSchema>;
+
 interface LocationFormProps extends ScreenProps<'LocationForm'> {
   title: string;
   locations: ClubLocation[];
@@ -49,16 +51,15 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
   const enteredCoordinates = parseCoordinates(coordinatesText);
   const saveMutation = useSaveLocationMutation(id);
 
-  function saveValues({
-    coordinates,
-    ...fields
-  }: z.output<typeof formSchema>): Promise<ClubLocation> {
-    return saveMutation.mutateAsync({
-      ...fields,
-      lat: null,
-      lng: null,
-      ...parseCoordinates(coordinates),
-    });
+  function saveValues(
+    { coordinates, ...fields }: FormValues,
+    { coordinates: changedCoordinates, ...changes }: Partial<FormValues>,
+  ): Promise<ClubLocation> {
+    const position = { lat: null, lng: null, ...parseCoordinates(coordinates) };
+    return saveMutation.mutateAsync(
+      { ...fields, ...position },
+      { ...changes, ...(changedCoordinates !== undefined && position) },
+    );
   }
 
   return (

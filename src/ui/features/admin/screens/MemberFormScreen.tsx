@@ -15,10 +15,9 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
   const { t } = useTranslation();
   const { member } = route.params;
   const isCurrentMember = useCurrentMember().id === member?.id;
-  const initialValues = { ...defaultValues, ...member };
-  const form = useZodForm(memberBodySchema, initialValues);
+  const form = useZodForm(memberBodySchema, { ...defaultValues, ...member });
   const { control } = form;
-  const saveMutation = useSaveMemberMutation(member?.id, initialValues);
+  const saveMutation = useSaveMemberMutation(member?.id);
 
   const contactProps = {
     control,

@@ -23,7 +23,7 @@ export function TeamFormScreen({ navigation, route }: ScreenProps<'TeamForm'>): 
   const form = useZodForm(teamBodySchema, team ?? defaultValues);
   const { control } = form;
   const categoryField = useController({ control, name: 'category' }).field;
-  const saveMutation = useSaveTeamMutation(team);
+  const saveMutation = useSaveTeamMutation(team?.id);
 
   const usedCategories = [...new Set(useAllTeamsQuery().data?.items.map(item => item.category))];
   const categories =

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { memberBodySchema, type MemberProfile } from '@stickside/contract';
@@ -33,14 +32,12 @@ export function ChildContactSheet({
     email: profile?.email ?? '',
     phone: profile?.phone ?? '',
   });
-  const { dirtyFields } = useFormState({ control: form.control });
   return (
     <FormSheet
       title={title}
       form={form}
-      onSubmit={async ({ email, phone }) => {
-        const body = { ...(dirtyFields.email && { email }), ...(dirtyFields.phone && { phone }) };
-        await updateMutation.mutateAsync({ params: { id: child.id }, body });
+      onSubmit={async (_values, changes) => {
+        await updateMutation.mutateAsync({ params: { id: child.id }, body: changes });
         showToast({ message: t('common.saved') });
       }}
       onClose={onClose}

@@ -15,7 +15,7 @@ export function PhoneSheet({ onClose }: { onClose: () => void }): ReactNode {
     <FormSheet
       title={t('profile.changePhone')}
       form={form}
-      onSubmit={body => updateMutation.mutateAsync({ body })}
+      onSubmit={(_values, changes) => updateMutation.mutateAsync({ body: changes })}
       onClose={onClose}
     >
       <TextField
