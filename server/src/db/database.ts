@@ -20,6 +20,8 @@ export type QueryRow<BuildQuery extends (...parameters: never[]) => Compilable> 
   ReturnType<BuildQuery>
 >[number];
 
+const deadlockSqlState = '40P01';
+
 const connectionTimeoutMs = 3_000;
 const defaultQueryTimeoutMs = 30_000;
 /** Frees the locks of an instance that has lost the network in the middle of a transaction. */
@@ -109,10 +111,18 @@ export function createDatabase(
   });
 }
 
-/** Runs `callback` with a copy of `context` whose `db` is a transaction. */
+/**
+ * Runs `callback` with a copy of `context` whose `db` is a transaction. It runs once more when
+ * PostgreSQL rolls it back to resolve a deadlock.
+ */
 export function runInTransaction<Context extends { db: Database }, Result>(
   context: Context,
   callback: (transaction: Omit<Context, 'db'> & { db: Transaction }) => Promise<Result>,
 ): Promise<Result> {
-  return context.db.transaction().execute(db => callback({ ...context, db }));
+  const runAttempt = (): Promise<Result> =>
+    context.db.transaction().execute(db => callback({ ...context, db }));
+  return runAttempt().catch((error: unknown) => {
+    if (error instanceof pg.DatabaseError && error.code === deadlockSqlState) return runAttempt();
+    throw error;
+  });
 }

@@ -25,6 +25,8 @@ describe('getActivityChangeType', () => {
     ['newTime', { isTimeKnown: false }],
     ['newLocation', { locationIds: ['pitch-1'] }],
     ['newTimeAndLocation', { isTimeKnown: false, locationIds: [] }],
+    ['sidesSwapped', { isHome: false }],
+    ['newParentInvitation', { invitesParents: true }],
     ['newTeam', { teamIds: ['team-2'] }],
     [undefined, { locationIds: ['pitch-2', 'pitch-1'] }],
     [undefined, { startsAt: new Date(match.startsAt) }],

@@ -8,6 +8,9 @@ export interface ActivityState {
   itemType: ActivityType;
   status: ActivityStatus;
   isPractice?: boolean;
+  /** Whether the first of `teamIds` plays at home. */
+  isHome?: boolean;
+  invitesParents?: boolean;
   /** The date of `startsAt` in the club's time zone, as `YYYY-MM-DD`. */
   localDate: string;
   startsAt: Instant;
@@ -18,7 +21,10 @@ export interface ActivityState {
   teamIds: readonly string[];
 }
 
-/** `moved` is a change of `localDate`. `newTeam` notifies only the added and removed teams. */
+/**
+ * `moved` is a change of `localDate`. `newTeam` notifies only the added and removed teams, and
+ * `newParentInvitation` only the parents.
+ */
 export type ActivityChangeType =
   | 'created'
   | 'deleted'
@@ -28,7 +34,9 @@ export type ActivityChangeType =
   | 'newTime'
   | 'newLocation'
   | 'newTimeAndLocation'
-  | 'newTeam';
+  | 'newTeam'
+  | 'sidesSwapped'
+  | 'newParentInvitation';
 
 function getTimeMs(instant: Instant): number {
   return typeof instant === 'string' ? Date.parse(instant) : instant.getTime();
@@ -64,6 +72,10 @@ function hasSameTimes(first: ActivityState, second: ActivityState): boolean {
   );
 }
 
+function getHomeTeamId({ isHome = true, teamIds }: ActivityState): string | undefined {
+  return teamIds[isHome ? 0 : 1];
+}
+
 function getEditType(before: ActivityState, after: ActivityState): ActivityChangeType | undefined {
   if (after.status === 'cancelled') return 'cancelled';
   if (before.status === 'cancelled') return 'restored';
@@ -71,7 +83,9 @@ function getEditType(before: ActivityState, after: ActivityState): ActivityChang
   const hasNewLocation = !hasSameIds(before.locationIds, after.locationIds);
   if (!hasSameTimes(before, after)) return hasNewLocation ? 'newTimeAndLocation' : 'newTime';
   if (hasNewLocation) return 'newLocation';
-  return hasSameIds(before.teamIds, after.teamIds) ? undefined : 'newTeam';
+  if (!hasSameIds(before.teamIds, after.teamIds)) return 'newTeam';
+  if (getHomeTeamId(before) !== getHomeTeamId(after)) return 'sidesSwapped';
+  return before.invitesParents === after.invitesParents ? undefined : 'newParentInvitation';
 }
 
 /**

@@ -44,9 +44,12 @@ export async function assertClubMember({ db, club }: ClubContext, memberId: stri
   requireFound(member, `member ${memberId}`);
 }
 
-/** Throws `notFound` unless each of `memberIds` is an active member of the club. */
+/**
+ * Throws `notFound` unless each of `memberIds` is an active member of the club. Its share lock makes
+ * a concurrent change to their memberships wait, so that it sees what this transaction assigns them.
+ */
 export async function assertActiveMembers(
-  { db, club }: ClubContext,
+  { db, club }: ClubContext<Transaction>,
   memberIds: string[],
 ): Promise<void> {
   if (memberIds.length === 0) return;
@@ -55,6 +58,8 @@ export async function assertActiveMembers(
     .select('id')
     .where(eb => eb.and({ clubId: club.id, status: 'active' }))
     .where('id', '=', matchAnyId(memberIds))
+    .orderBy('id')
+    .forShare()
     .execute();
   for (const memberId of memberIds) {
     requireFound(

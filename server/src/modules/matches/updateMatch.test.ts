@@ -105,7 +105,7 @@ describe('moving a match', () => {
     expect(await server.deliverNotifications()).toMatchObject([
       {
         title: `Moved: ${fixtureName}`,
-        body: 'Saturday 3 April, 10:15\nPlease answer again for the new day.',
+        body: 'Saturday 3 April, 10:15\nWas Saturday 13 March, 10:15\nPlease answer again for the new day.',
       },
     ]);
   });

@@ -23,6 +23,7 @@ describe('DELETE /me', () => {
     const training = await createTraining(team);
     await sendAnswer(server, training, member, { state: 'absent', reason: 'Dentist' });
     await sendAnswer(server, training, teammate, { state: 'absent', reason: 'Exams' });
+    server.clock.setTime(training.endsAt);
 
     await server.request('deleteMe', { as: member });
 

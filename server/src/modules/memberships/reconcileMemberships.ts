@@ -1,18 +1,40 @@
+import type { Selectable } from 'kysely';
+
+import { trainerRoles } from '@stickside/contract';
+
 import type { ChangeContext, ClubContext } from '../../context';
-import type { Database, Transaction } from '../../db/database';
+import type { Transaction } from '../../db/database';
 import { matchAnyId } from '../../db/expressions';
-import { openTaskValues } from '../activities/changes/activityWrites';
+import type { TeamRoles } from '../../db/tables';
 import { applySavedChanges } from '../activities/changes/applyActivityChanges';
-import { isUnarchived } from '../activities/records/activityFragments';
+import {
+  selectInvalidAnswers,
+  selectInvalidAssignments,
+  selectInvalidTasks,
+} from '../activities/changes/validityQueries';
+import type { ActivityChange } from '../activities/records/ActivityChange';
 import { lockActivities } from '../activities/records/activityQueries';
 
-async function listParentIds(db: Database, childIds: string[]): Promise<string[]> {
+type EndedRole = Pick<Selectable<TeamRoles>, 'teamId' | 'memberId' | 'role'>;
+
+/**
+ * Locks `memberIds` and their parents, and returns the ids of both. A concurrent assignment holds a
+ * share lock on its member, so it either commits before this or sees the ended membership.
+ */
+async function lockMembersAndParents(db: Transaction, memberIds: string[]): Promise<string[]> {
   const links = await db
     .selectFrom('parentLinks')
     .select('parentId')
-    .where('childId', '=', matchAnyId(childIds))
+    .where('childId', '=', matchAnyId(memberIds))
     .execute();
-  return links.map(link => link.parentId);
+  const members = await db
+    .selectFrom('members')
+    .select('id')
+    .where('id', '=', matchAnyId([...memberIds, ...links.map(link => link.parentId)]))
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  return members.map(member => member.id);
 }
 
 /** Deletes the sessions and devices of those of `memberIds` who are no longer active. */
@@ -27,93 +49,78 @@ async function endSessions(db: Transaction, memberIds: string[]): Promise<void> 
   await db.deleteFrom('sessions').where('id', 'in', sessionIds).execute();
 }
 
-/** Cancelled activities are included, because they can be restored. */
-function selectUnfinishedActivities({ db, now }: ClubContext) {
-  return db
-    .selectFrom('activities')
-    .where('activities.endsAt', '>', now)
-    .where('activities.status', '<>', 'played');
-}
-
-/** An assignment requires an active member, and an activity and side that are not archived. */
-function selectInvalidAssignments(context: ClubContext, memberIds: string[]) {
-  return selectUnfinishedActivities(context)
-    .innerJoin('activityAssignments as assignment', 'assignment.activityId', 'activities.id')
-    .innerJoin('members', 'members.id', 'assignment.memberId')
-    .leftJoin('teams as side', 'side.id', 'assignment.teamId')
-    .select(['assignment.activityId', 'assignment.memberId', 'assignment.role'])
-    .where('assignment.memberId', '=', matchAnyId(memberIds))
-    .where(eb =>
-      eb.or([
-        eb('members.status', '<>', 'active'),
-        eb('side.isArchived', '=', true),
-        eb.not(isUnarchived),
-      ]),
-    );
-}
-
-/** An unfinished task requires an assignee in the audience of its team. */
-function listInvalidTasks(context: ClubContext, memberIds: string[]) {
-  return selectUnfinishedActivities(context)
-    .innerJoin('tasks', 'tasks.activityId', 'activities.id')
-    .select(['tasks.id', 'tasks.activityId'])
-    .where('tasks.assigneeId', '=', matchAnyId(memberIds))
-    .where('tasks.state', '<>', 'done')
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('teamAudience')
-            .select('role')
-            .whereRef('teamAudience.teamId', '=', 'tasks.teamId')
-            .whereRef('teamAudience.memberId', '=', 'tasks.assigneeId'),
-        ),
-      ),
-    )
+/** Lists the activities in which one of `memberIds` has a row that they no longer qualify for. */
+async function listAffectedActivityIds(
+  context: ClubContext,
+  memberIds: string[],
+): Promise<string[]> {
+  const anyMember = matchAnyId(memberIds);
+  const rows = await selectInvalidTasks(context)
+    .select('activities.id')
+    .where('tasks.assigneeId', '=', anyMember)
+    .union([
+      selectInvalidAssignments(context)
+        .where('assignment.memberId', '=', anyMember)
+        .clearSelect()
+        .select('activities.id'),
+      selectInvalidAnswers(context)
+        .where('answer.memberId', '=', anyMember)
+        .clearSelect()
+        .select('activities.id'),
+    ])
     .execute();
-}
-
-async function endDuties(context: ChangeContext, memberIds: string[]): Promise<void> {
-  const { db } = context;
-  const invalidAssignments = selectInvalidAssignments(context, memberIds);
-  const duties = [
-    ...(await invalidAssignments.execute()),
-    ...(await listInvalidTasks(context, memberIds)),
-  ];
-  if (duties.length === 0) return;
-
-  const activities = await lockActivities(
-    context,
-    duties.map(duty => duty.activityId),
-  );
-  // A task can have been reassigned during the wait for the locks, so the selection is repeated.
-  const tasks = await listInvalidTasks(context, memberIds);
-  await db
-    .updateTable('tasks')
-    .set(openTaskValues)
-    .where('id', '=', matchAnyId(tasks.map(task => task.id)))
-    .execute();
-  await db
-    .deleteFrom('activityAssignments')
-    .where(({ eb, refTuple }) =>
-      eb(
-        refTuple('activityId', 'memberId', 'role'),
-        'in',
-        invalidAssignments.$asTuple('activityId', 'memberId', 'role'),
-      ),
-    )
-    .execute();
-  await applySavedChanges(context, activities, 'membershipEnded');
+  return rows.map(row => row.id);
 }
 
 /**
- * Ends the sessions, assignments and tasks that `memberIds` and their parents no longer qualify
- * for, and notifies their holders and assigners. Every path that ends a role, a parent link, a team
- * or an account calls it once, after its own writes.
+ * Lists the upcoming trainings that name a member whose last trainer role in their team is among
+ * `endedRoles`. Any member can give a training, so the current roles alone do not identify these.
+ */
+async function listFormerTrainerAssignments({ db, now }: ClubContext, endedRoles: EndedRole[]) {
+  const formerTrainers = endedRoles.filter(({ role }) => trainerRoles.includes(role));
+  const assignments = await db
+    .selectFrom('activityAssignments as assignment')
+    .innerJoin('activities', 'activities.id', 'assignment.activityId')
+    .leftJoin('teamRoles', join =>
+      join
+        .onRef('teamRoles.teamId', '=', 'assignment.teamId')
+        .onRef('teamRoles.memberId', '=', 'assignment.memberId')
+        .on('teamRoles.role', 'in', trainerRoles),
+    )
+    .select(['assignment.activityId', 'assignment.memberId', 'assignment.teamId'])
+    .where('assignment.memberId', '=', matchAnyId(formerTrainers.map(({ memberId }) => memberId)))
+    .where('assignment.role', '=', 'trainer')
+    .where('activities.endsAt', '>', now)
+    .where('teamRoles.role', 'is', null)
+    .execute();
+  return assignments.filter(({ memberId, teamId }) =>
+    formerTrainers.some(trainer => trainer.memberId === memberId && trainer.teamId === teamId),
+  );
+}
+
+/**
+ * Ends the sessions, duties and answers that `memberIds` and their parents no longer qualify for,
+ * and notifies the duties' holders and assigners. Every path that changes a role or ends a parent
+ * link, a team or an account calls it once, after its own writes. Returns the changed activities.
  */
 export async function reconcileMemberships(
   context: ChangeContext,
   memberIds: string[],
-): Promise<void> {
-  await endSessions(context.db, memberIds);
-  await endDuties(context, [...memberIds, ...(await listParentIds(context.db, memberIds))]);
+  { endedRoles = [] }: { endedRoles?: EndedRole[] } = {},
+): Promise<ActivityChange[]> {
+  const { db } = context;
+  const affectedMemberIds = await lockMembersAndParents(db, memberIds);
+  await endSessions(db, memberIds);
+  const trainerAssignments = await listFormerTrainerAssignments(context, endedRoles);
+  const activities = await lockActivities(context, [
+    ...(await listAffectedActivityIds(context, affectedMemberIds)),
+    ...trainerAssignments.map(assignment => assignment.activityId),
+  ]);
+  for (const { activityId, memberId } of trainerAssignments) {
+    await db
+      .deleteFrom('activityAssignments')
+      .where(eb => eb.and({ activityId, memberId }))
+      .execute();
+  }
+  return applySavedChanges(context, activities);
 }

@@ -149,7 +149,7 @@ describe('PATCH /tasks/:id', () => {
     return { parent, player, request: { as, params: { id } } };
   }
 
-  it('keeps a renamed task accepted', async () => {
+  it('resets a renamed task to state assigned', async () => {
     const { parent, request } = await setUpAcceptedTask();
 
     const { body } = await server.request('updateTask', {
@@ -157,10 +157,10 @@ describe('PATCH /tasks/:id', () => {
       body: { title: 'Snacks', assigneeId: parent.id },
     });
 
-    expect(body).toMatchObject({ title: 'Snacks', state: 'accepted' });
+    expect(body).toMatchObject({ title: 'Snacks', state: 'assigned' });
   });
 
-  it('notifies nobody of a renamed task', async () => {
+  it('notifies the assignee of the new and the old title', async () => {
     const { parent, request } = await setUpAcceptedTask();
 
     await server.request('updateTask', {
@@ -168,7 +168,23 @@ describe('PATCH /tasks/:id', () => {
       body: { title: 'Snacks', assigneeId: parent.id },
     });
 
-    expect(await server.deliverNotifications()).toEqual([]);
+    expect(await server.deliverNotifications()).toMatchObject([
+      {
+        title: 'Task for Marieke: Snacks',
+        body: expect.stringContaining('No longer needed – Task for Marieke: Driver'),
+      },
+    ]);
+  });
+
+  it('keeps a task accepted when its own title and assignee are sent', async () => {
+    const { parent, request } = await setUpAcceptedTask();
+
+    const { body } = await server.request('updateTask', {
+      ...request,
+      body: { title: 'Driver', assigneeId: parent.id },
+    });
+
+    expect(body.state).toBe('accepted');
   });
 
   it('resets a reassigned task to state assigned', async () => {

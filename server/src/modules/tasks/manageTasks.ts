@@ -19,7 +19,7 @@ import { getManagedTeamId } from './permissions';
 import { getTask, lockTask } from './taskQueries';
 
 async function assertAssignable(
-  context: ClubContext,
+  context: ClubContext<Transaction>,
   teamId: string,
   memberId: string,
 ): Promise<void> {

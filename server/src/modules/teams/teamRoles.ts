@@ -3,8 +3,7 @@ import type { Selectable } from 'kysely';
 import { compareByName, type TeamMember } from '@stickside/contract';
 
 import { addPhotoUrl } from '../../access/fileUrls';
-import type { CallerContext, ChangeContext, ClubContext } from '../../context';
-import type { Transaction } from '../../db/database';
+import type { CallerContext, ChangeContext } from '../../context';
 import type { TeamRoles } from '../../db/tables';
 import { ApplicationError } from '../../errors';
 import { lockActiveMember, lockMember } from '../directory/memberQueries';
@@ -40,10 +39,7 @@ export async function listTeamMembers(
   return rows.map(row => addPhotoUrl(context, row)).sort(compareByName);
 }
 
-export async function addTeamRole(
-  context: ClubContext<Transaction>,
-  key: RoleKey,
-): Promise<RoleKey> {
+export async function addTeamRole(context: ChangeContext, key: RoleKey): Promise<RoleKey> {
   const team = await lockTeam(context, key.teamId);
   await lockActiveMember(context, key.memberId);
   if (team.isArchived) throw new ApplicationError('teamArchived', `team ${team.id} is archived`);
@@ -52,6 +48,7 @@ export async function addTeamRole(
     .values({ ...key, clubId: team.clubId })
     .onConflict(conflict => conflict.doNothing())
     .execute();
+  await reconcileMemberships(context, [key.memberId]);
   return key;
 }
 
@@ -62,5 +59,5 @@ export async function removeTeamRole(context: ChangeContext, key: RoleKey): Prom
     .deleteFrom('teamRoles')
     .where(eb => eb.and(key))
     .execute();
-  await reconcileMemberships(context, [key.memberId]);
+  await reconcileMemberships(context, [key.memberId], { endedRoles: [key] });
 }

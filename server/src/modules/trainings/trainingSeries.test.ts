@@ -165,7 +165,10 @@ describe('changing a series', () => {
     });
 
     expect(await server.deliverNotifications()).toMatchObject([
-      { title: 'New time: Training MO14-1', body: 'Every week from Tuesday 23 March, 20:00' },
+      {
+        title: 'New time: Training MO14-1',
+        body: 'Every week from Tuesday 23 March, 20:00–21:00\nWas 19:00–20:30',
+      },
     ]);
   });
 

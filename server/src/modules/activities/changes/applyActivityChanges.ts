@@ -1,48 +1,132 @@
+import { hasEnded } from '@stickside/contract';
+
 import type { ChangeContext } from '../../../context';
-import { matchAnyId } from '../../../db/expressions';
-import type { ActivityNotice } from '../notifications/ActivityNotice';
+import { matchAnyId, matchAnyRow } from '../../../db/expressions';
 import { listChangeNotices } from '../notifications/listChangeNotices';
 import { sendActivityNotices } from '../notifications/sendActivityNotices';
 import { pairActivities, subtractTeams, type ActivityChange } from '../records/ActivityChange';
-import { getActivity, listActivitiesById, type ActivityRecord } from '../records/activityQueries';
+import {
+  listActivitiesById,
+  type ActivityRecord,
+  type TaskRecord,
+} from '../records/activityQueries';
+import { openTaskValues } from './activityWrites';
+import {
+  selectInvalidAnswers,
+  selectInvalidAssignments,
+  selectInvalidTasks,
+} from './validityQueries';
 
-/** Deletes the rows of the sides that `before` has and `after` has not, and returns `after` without them. */
-async function deleteRemovedSides(
-  context: ChangeContext,
-  before: ActivityRecord,
-  after: ActivityRecord,
-): Promise<ActivityRecord> {
-  const removedTeamIds = subtractTeams(before, after);
-  if (removedTeamIds.length === 0) return after;
-  for (const table of ['activitySides', 'activityAssignments', 'tasks'] as const) {
-    await context.db
-      .deleteFrom(table)
-      .where('activityId', '=', after.id)
-      .where('teamId', '=', matchAnyId(removedTeamIds))
-      .execute();
+/** A change to an activity that exists both before and after it. */
+type Edit = Required<Pick<ActivityChange, 'before' | 'after'>>;
+
+async function deleteRemovedSides({ db }: ChangeContext, edits: Edit[]): Promise<void> {
+  for (const { before, after } of edits) {
+    for (const teamId of subtractTeams(before, after)) {
+      for (const table of ['activitySides', 'activityAssignments', 'tasks'] as const) {
+        await db
+          .deleteFrom(table)
+          .where('activityId', '=', after.id)
+          .where('teamId', '=', teamId)
+          .execute();
+      }
+    }
   }
-  return getActivity(context, after);
+}
+
+/** An acceptance holds for one date and title. A done task stays done, unless it moves to the future. */
+function hasOutdatedState(
+  { id, title, state }: TaskRecord,
+  { before, after }: Edit,
+  now: Date,
+): boolean {
+  const isMoved = before.localDate !== after.localDate;
+  const isRenamed = before.tasks.some(task => task.id === id && task.title !== title);
+  if (state === 'done') return isMoved && !hasEnded(after, now);
+  return state === 'accepted' && (isMoved || isRenamed);
+}
+
+async function resetAcceptances({ db, now }: ChangeContext, edits: Edit[]): Promise<void> {
+  const tasks = edits.flatMap(edit =>
+    edit.after.tasks.filter(task => hasOutdatedState(task, edit, now)),
+  );
+  if (tasks.length === 0) return;
+  await db
+    .updateTable('tasks')
+    .set({ state: 'assigned' })
+    .where('id', '=', matchAnyId(tasks.map(task => task.id)))
+    .execute();
+}
+
+/** Removes the assignments, task assignees and answers of members who no longer qualify for them. */
+async function removeInvalidRows(context: ChangeContext, activityIds: string[]): Promise<void> {
+  const { db } = context;
+  const anyActivity = matchAnyId(activityIds);
+  const tasks = selectInvalidTasks(context).where('activities.id', '=', anyActivity);
+  const assignments = selectInvalidAssignments(context).where('activities.id', '=', anyActivity);
+  const answers = selectInvalidAnswers(context).where('activities.id', '=', anyActivity);
+  await db
+    .updateTable('tasks')
+    .set(openTaskValues)
+    .where('id', '=', matchAnyRow(tasks.select('tasks.id')))
+    .execute();
+  await db
+    .deleteFrom('activityAssignments')
+    .where(eb =>
+      eb(
+        eb.refTuple('activityId', 'memberId', 'role'),
+        'in',
+        assignments.$asTuple('activityId', 'memberId', 'role'),
+      ),
+    )
+    .execute();
+  await db
+    .deleteFrom('attendance')
+    .where(eb =>
+      eb(
+        eb.refTuple('activityId', 'localDate', 'memberId'),
+        'in',
+        answers.$asTuple('activityId', 'localDate', 'memberId'),
+      ),
+    )
+    .execute();
+}
+
+/** Removes or resets the rows that no longer hold after `edits`, and returns the resulting activities by id. */
+async function reconcileActivities(
+  context: ChangeContext,
+  edits: Edit[],
+): Promise<Map<string, ActivityRecord>> {
+  if (edits.length === 0) return new Map();
+  const activityIds = edits.map(({ after }) => after.id);
+  await deleteRemovedSides(context, edits);
+  await resetAcceptances(context, edits);
+  await removeInvalidRows(context, activityIds);
+  const activities = await listActivitiesById(context, activityIds);
+  return new Map(activities.map(activity => [activity.id, activity]));
 }
 
 /**
- * Applies the consequences of saved changes: deletes the rows that no longer hold, and sends each
- * affected member one notification. Every path that changes an activity calls it once, with all of
- * its changes ordered by start.
+ * Applies the consequences of saved changes: decides which duties, acceptances and answers still
+ * hold, and sends each affected member one notification. Every path that changes an activity calls
+ * it once, with all of its changes ordered by start. Returns them with their final `after`.
  */
 export async function applyActivityChanges(
   context: ChangeContext,
   changes: ActivityChange[],
-): Promise<void> {
-  const notices: ActivityNotice[] = [];
-  for (const change of changes) {
-    const { before } = change;
-    const after =
-      before && change.after
-        ? await deleteRemovedSides(context, before, change.after)
-        : change.after;
-    notices.push(...listChangeNotices({ ...change, after }, context.now));
-  }
-  await sendActivityNotices(context, notices);
+): Promise<ActivityChange[]> {
+  const edits = changes.flatMap(({ before, after }) => (before && after ? { before, after } : []));
+  const activitiesById = await reconcileActivities(context, edits);
+  const appliedChanges = changes.map(change => ({
+    ...change,
+    saved: change.after,
+    after: change.after && (activitiesById.get(change.after.id) ?? change.after),
+  }));
+  await sendActivityNotices(
+    context,
+    appliedChanges.flatMap(change => listChangeNotices(change, context.now)),
+  );
+  return appliedChanges;
 }
 
 /** Reads each of `previousActivities` again, and applies the changes that were saved since. */
@@ -50,13 +134,13 @@ export async function applySavedChanges(
   context: ChangeContext,
   previousActivities: ActivityRecord[],
   cause?: ActivityChange['cause'],
-): Promise<void> {
+): Promise<ActivityChange[]> {
   const savedActivities = await listActivitiesById(
     context,
     previousActivities.map(({ id }) => id),
   );
   const changes = pairActivities(previousActivities, savedActivities);
-  await applyActivityChanges(
+  return applyActivityChanges(
     context,
     changes.map(change => ({ ...change, cause })),
   );

@@ -14,12 +14,18 @@ export const unassignmentTypes = [
 export type UnassignmentType = (typeof unassignmentTypes)[number];
 
 type NoticeSubject =
-  | { type: Exclude<ActivityChangeType, 'newTeam'> | UnassignmentType | 'reminder' }
-  | { type: 'newMeetingTime'; meetAt: string }
+  | { type: Exclude<ActivityChangeType, 'newTeam' | 'newParentInvitation'> }
+  | { type: UnassignmentType | 'reminder' | 'parentsInvited' | 'parentsUninvited' }
+  | { type: 'newMeetingTime'; meetAt: string; previousMeetAt: string }
   | { type: 'duty'; formatTitle: (translation: Translation) => string };
 
 /** One fact about `activity` for `audience`. A member's notices combine into one notification. */
-export type ActivityNotice = NoticeSubject & { activity: ActivityRecord; audience: Audience };
+export type ActivityNotice = NoticeSubject & {
+  activity: ActivityRecord;
+  /** The activity before the change, for the values that the text shows as replaced. */
+  previous?: ActivityRecord;
+  audience: Audience;
+};
 
 export function getNoticeKind({ type }: ActivityNotice): NotificationKind {
   if (type === 'duty' || type === 'reminder') return type;

@@ -37,24 +37,28 @@ export function formatActivityName(club: Club, activity: ActivityRecord): string
   return activity.title === null ? `Training ${teamName}` : `${activity.title} (${teamName})`;
 }
 
-/** Returns the start in the club's time zone, such as "Saturday 13 March, 10:15". */
-export function formatStart(
+/** Returns a time of day in the club's time zone, such as "09:30". */
+export function formatTime(
   { timeZone }: Club,
-  { startsAt, isTimeKnown }: ActivityRecord,
-  { locale, timeUnknown }: Translation,
+  instant: Date | string,
+  { locale }: Translation,
 ): string {
-  const { day, time } = getStartFormats(locale, timeZone);
-  return `${day.format(startsAt)}, ${isTimeKnown ? time.format(startsAt) : timeUnknown}`;
+  return getStartFormats(locale, timeZone).time.format(new Date(instant));
 }
 
-/** Returns a line such as "Meet at 09:30", in the club's time zone. */
-export function formatMeeting(
-  { timeZone }: Club,
-  meetAt: string,
+/** Returns the start in the club's time zone, such as "Saturday 13 March, 10:15". */
+export function formatStart(
+  club: Club,
+  { startsAt, endsAt, isTimeKnown }: ActivityRecord,
   translation: Translation,
+  { showsDate = true, showsEnd = false } = {},
 ): string {
-  const { time } = getStartFormats(translation.locale, timeZone);
-  return translation.formatMeetingTime(time.format(new Date(meetAt)));
+  const instants = showsEnd ? [startsAt, endsAt] : [startsAt];
+  const time = isTimeKnown
+    ? instants.map(instant => formatTime(club, instant, translation)).join('–')
+    : translation.timeUnknown;
+  const { day } = getStartFormats(translation.locale, club.timeZone);
+  return showsDate ? `${day.format(startsAt)}, ${time}` : time;
 }
 
 export function formatLocations({ locations }: ActivityRecord): string {

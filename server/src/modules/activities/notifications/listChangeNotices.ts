@@ -1,4 +1,10 @@
-import { getActivityChangeType, isUpcoming, type ActivityState } from '@stickside/contract';
+import {
+  getActivityChangeType,
+  isMeetingTimeChange,
+  isUpcoming,
+  type ActivityChangeType,
+  type ActivityState,
+} from '@stickside/contract';
 
 import type { Audience } from '../../notifications/audiences';
 import { listTeamIds, subtractTeams, type ActivityChange } from '../records/ActivityChange';
@@ -9,6 +15,7 @@ import {
   listDeclineNotices,
   listReleasedDutyNotices,
   listUnassignmentNotices,
+  listUnconfirmedTaskNotices,
 } from './listDutyNotices';
 
 function getActivityState(activity: ActivityRecord | undefined): ActivityState | undefined {
@@ -34,41 +41,63 @@ function getActivityAudience(activity: ActivityRecord): Audience {
 function listMeetingNotices(before: ActivityRecord, after: ActivityRecord): ActivityNotice[] {
   return after.sides.flatMap(({ teamId, meetAt }) => {
     const previousMeetAt = before.sides.find(side => side.teamId === teamId)?.meetAt;
-    if (!meetAt || !previousMeetAt || meetAt === previousMeetAt) return [];
+    if (!meetAt || !previousMeetAt || !isMeetingTimeChange(previousMeetAt, meetAt)) return [];
     const memberIds = after.assignments
       .filter(assignment => assignment.teamId === teamId)
       .map(assignment => assignment.memberId);
     const audience = { teamIds: [teamId], memberIds, includesParents: true };
-    return { type: 'newMeetingTime', activity: after, audience, meetAt };
+    return { type: 'newMeetingTime', activity: after, audience, meetAt, previousMeetAt };
   });
 }
 
-function listScheduleNotices({ before, after }: ActivityChange, now: Date): ActivityNotice[] {
-  const type = getActivityChangeType(getActivityState(before), getActivityState(after), now);
+function listParentNotices(before: ActivityRecord, after: ActivityRecord): ActivityNotice[] {
+  if (before.invitesParents === after.invitesParents) return [];
+  const type = after.invitesParents ? 'parentsInvited' : 'parentsUninvited';
+  return [{ type, activity: after, audience: { teamIds: listTeamIds(after), roles: ['parent'] } }];
+}
+
+function listScheduleNotices(
+  { before, after }: ActivityChange,
+  type: ActivityChangeType | undefined,
+): ActivityNotice[] {
   const activity = after ?? before;
   if (!type || !activity) return [];
+  // No duty notice follows a cancellation, so it also reaches the holders of duties that end with it.
+  const audience = getActivityAudience(type === 'cancelled' && before ? before : activity);
   const notices: ActivityNotice[] =
-    type === 'newTeam' ? [] : [{ type, activity, audience: getActivityAudience(activity) }];
+    type === 'newTeam' || type === 'newParentInvitation'
+      ? []
+      : [{ type, activity, previous: before, audience }];
   if (!before || !after) return notices;
   return [
     { type: 'created', activity: after, audience: { teamIds: subtractTeams(after, before) } },
     ...notices,
+    ...listParentNotices(before, after),
     { type: 'deleted', activity: before, audience: { teamIds: subtractTeams(before, after) } },
   ];
 }
 
-/** Returns the notices that `change` causes, in order of priority. */
-export function listChangeNotices(change: ActivityChange, now: Date): ActivityNotice[] {
-  const { before, after, cause } = change;
-  if (after && cause === 'declined') return listDeclineNotices(before, after);
-  const scheduleNotices = listScheduleNotices(change, now);
+/**
+ * Returns the notices that `change` causes, in order of priority. `saved` is the activity as its
+ * editor left it, with the duties that `after` has lost to their holders' memberships.
+ */
+export function listChangeNotices(
+  change: ActivityChange & { saved?: ActivityRecord },
+  now: Date,
+): ActivityNotice[] {
+  const { before, saved, after, cause } = change;
+  if (saved && cause === 'declined') return listDeclineNotices(before, saved);
+  const type = getActivityChangeType(getActivityState(before), getActivityState(after), now);
+  const scheduleNotices = listScheduleNotices(change, type);
   if (!after || !isUpcoming(after, now)) return scheduleNotices;
+  // A meeting time moves with the start, whose own notice covers it.
+  const hasSameStart = before?.startsAt.getTime() === after.startsAt.getTime();
   return [
     ...listAssignedDutyNotices(before, after),
-    ...(before && scheduleNotices.length === 0
-      ? listMeetingNotices(before, after)
-      : scheduleNotices),
-    ...(cause === 'membershipEnded' ? listUnassignmentNotices(before, after) : []),
+    ...scheduleNotices,
+    ...(hasSameStart ? listMeetingNotices(before, after) : []),
+    ...(type === 'moved' || type === 'restored' ? listUnconfirmedTaskNotices(after) : []),
+    ...listUnassignmentNotices(saved, after),
     ...listReleasedDutyNotices(before, after),
   ];
 }

@@ -82,19 +82,33 @@ export function listUnassignmentNotices(
   before: ActivityRecord | undefined,
   after: ActivityRecord,
 ): ActivityNotice[] {
+  const hasRemainingSide = ({ teamId }: Assignment | TaskRecord): boolean =>
+    teamId === null || listTeamIds(after).includes(teamId);
   const assignmentNotices = subtractAssignments(before, after)
     .filter(({ role }) => role !== 'trainer')
+    .filter(hasRemainingSide)
     .map((assignment): ActivityNotice => ({
       type: assignment.role === 'referee' ? 'refereeUnavailable' : 'substituteUnavailable',
       activity: after,
       audience: getAssignerAudience(after, assignment),
     }));
-  const taskNotices = subtractTasks(before, after).map((task): ActivityNotice => ({
-    type: 'taskReopened',
-    activity: after,
-    audience: getManagerAudience(task),
-  }));
+  const taskNotices = subtractTasks(before, after)
+    .filter(hasRemainingSide)
+    .map((task): ActivityNotice => ({
+      type: 'taskReopened',
+      activity: after,
+      audience: getManagerAudience(task),
+    }));
   return [...assignmentNotices, ...taskNotices];
+}
+
+/** Asks the assignees of the tasks that are not accepted to respond. */
+export function listUnconfirmedTaskNotices(activity: ActivityRecord): ActivityNotice[] {
+  return listTaskNotices(
+    activity,
+    activity.tasks.filter(task => task.state === 'assigned'),
+    'unconfirmed',
+  );
 }
 
 /** Tells the managers who declined each task that lost its assignee. */

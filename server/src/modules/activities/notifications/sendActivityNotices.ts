@@ -7,54 +7,46 @@ import {
 } from '../../notifications/enqueueNotifications';
 import type { ActivityRecord } from '../records/activityQueries';
 import { getNoticeKind, type ActivityNotice } from './ActivityNotice';
-import {
-  formatActivityName,
-  formatLocations,
-  formatMeeting,
-  formatStart,
-  joinLines,
-  truncateLines,
-} from './describeActivity';
-import { mapLanguages, type Translation } from './translations';
+import { formatActivityName, formatStart, joinLines, truncateLines } from './describeActivity';
+import { formatNoticeTitle, listNoticeLines } from './describeNotice';
+import { mapLanguages } from './translations';
 
-/** Returns a title such as "Cancelled: Training MO14-1". */
-function formatTitle(club: Club, notice: ActivityNotice, translation: Translation): string {
-  return notice.type === 'duty'
-    ? notice.formatTitle(translation)
-    : `${translation[notice.type]}: ${formatActivityName(club, notice.activity)}`;
+/** A notice that adds or removes the whole activity makes those about its other changes redundant. */
+function isRedundant(notice: ActivityNotice, mainNotice: ActivityNotice): boolean {
+  return (
+    getNoticeKind(notice) !== 'duty' &&
+    [notice, mainNotice].some(({ type }) => type === 'created' || type === 'deleted')
+  );
 }
 
-/** With `isSeries`, the notice's activity also stands for the following trainings of its series. */
-function formatBody(
-  club: Club,
-  notice: ActivityNotice,
-  translation: Translation,
-  isSeries: boolean,
-): string {
-  const { activity, type } = notice;
-  const start = formatStart(club, activity, translation);
-  if (type === 'duty') return joinLines([formatActivityName(club, activity), start]);
-  return joinLines([
-    type === 'newMeetingTime' && formatMeeting(club, notice.meetAt, translation),
-    isSeries ? translation.formatSeriesStart(start) : start,
-    type === 'moved' && translation.answerAgain,
-    type === 'cancelled' || type === 'deleted' ? activity.cancelReason : formatLocations(activity),
-  ]);
-}
-
+/** The first notice gives the title, and the others about the same activity add to the body. */
 function buildActivityContent(
   club: Club,
-  notice: ActivityNotice,
+  [mainNotice, ...otherNotices]: NonEmptyArray<ActivityNotice>,
   { isSeries = false } = {},
 ): NotificationContent {
-  const { itemType, id } = notice.activity;
+  const { itemType, id } = mainNotice.activity;
+  const addedNotices = otherNotices.filter(
+    notice => notice.activity.id === id && !isRedundant(notice, mainNotice),
+  );
   return {
-    kind: getNoticeKind(notice),
-    target: notice.type === 'deleted' ? { type: 'agenda', id: club.id } : { type: itemType, id },
-    texts: mapLanguages(translation => ({
-      title: formatTitle(club, notice, translation),
-      body: formatBody(club, notice, translation, isSeries),
-    })),
+    kind: getNoticeKind(mainNotice),
+    target:
+      mainNotice.type === 'deleted' ? { type: 'agenda', id: club.id } : { type: itemType, id },
+    texts: mapLanguages(translation => {
+      const addedLines = addedNotices.flatMap(notice => [
+        formatNoticeTitle(club, notice, translation),
+        ...(getNoticeKind(notice) === 'duty' ? [] : listNoticeLines(club, notice, translation)),
+      ]);
+      const lines = new Set([
+        ...listNoticeLines(club, mainNotice, translation, isSeries),
+        ...addedLines,
+      ]);
+      return {
+        title: formatNoticeTitle(club, mainNotice, translation),
+        body: joinLines([...lines]),
+      };
+    }),
   };
 }
 
@@ -82,7 +74,7 @@ function buildChangeSummary(club: Club, notices: ActivityNotice[]): Notification
     kind: notices.every(notice => getNoticeKind(notice) === 'duty') ? 'duty' : 'activityChange',
     target: { type: 'agenda', id: club.id },
     texts: mapLanguages(translation => {
-      const titles = new Set(notices.map(notice => formatTitle(club, notice, translation)));
+      const titles = new Set(notices.map(notice => formatNoticeTitle(club, notice, translation)));
       return {
         title: hasOnlyMatches ? translation.matchScheduleUpdated : translation.scheduleUpdated,
         body: joinLines(truncateLines([...titles])),
@@ -91,17 +83,16 @@ function buildChangeSummary(club: Club, notices: ActivityNotice[]): Notification
   };
 }
 
-/** Returns the first notice's content when all concern one activity or series, and otherwise a summary. */
+/** Returns the first activity's content when all concern one activity or series, and otherwise a summary. */
 function combineNotices(club: Club, notices: NonEmptyArray<ActivityNotice>): NotificationContent {
   const [firstNotice] = notices;
   const { id, seriesId } = firstNotice.activity;
   const activities = notices.map(notice => notice.activity);
-  if (activities.every(activity => activity.id === id))
-    return buildActivityContent(club, firstNotice);
+  if (activities.every(activity => activity.id === id)) return buildActivityContent(club, notices);
   if (notices.every(notice => notice.type === 'cancelled'))
     return buildCancellationSummary(club, activities);
   if (seriesId !== null && activities.every(activity => activity.seriesId === seriesId)) {
-    return buildActivityContent(club, firstNotice, { isSeries: true });
+    return buildActivityContent(club, notices, { isSeries: true });
   }
   return buildChangeSummary(club, notices);
 }

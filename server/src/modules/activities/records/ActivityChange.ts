@@ -9,8 +9,8 @@ import type {
 export interface ActivityChange {
   before?: ActivityRecord;
   after?: ActivityRecord;
-  /** Set when duties lose their holders by another cause than an edit by whoever assigns them. */
-  cause?: 'declined' | 'membershipEnded';
+  /** Set when an assignee, and not a manager, reopened a task. */
+  cause?: 'declined';
 }
 
 /** Pairs the two states of each activity by id: first those in `before`, then the new ones. */
@@ -47,14 +47,16 @@ export function subtractAssignments(
   );
 }
 
-/** Returns the unfinished tasks of `activity` whose assignee does not have them in `other`. */
+/** Returns the unfinished tasks of `activity` whose assignee does not have them, with the same title, in `other`. */
 export function subtractTasks(
   activity: ActivityRecord | undefined,
   other: ActivityRecord | undefined,
 ): TaskRecord[] {
   return (activity?.tasks ?? []).filter(
-    ({ id, assigneeId, state }) =>
+    ({ id, assigneeId, title, state }) =>
       (state === 'assigned' || state === 'accepted') &&
-      !other?.tasks.some(task => task.id === id && task.assigneeId === assigneeId),
+      !other?.tasks.some(
+        task => task.id === id && task.assigneeId === assigneeId && task.title === title,
+      ),
   );
 }

@@ -9,7 +9,7 @@ import { selectPrimaryTeam } from '../../directory/memberFragments';
 // Each fragment is an expression on the current row of `activities`.
 const activity = expressionBuilder<DB, 'activities'>();
 
-const sideTeamIds = [
+export const sideTeamIds = [
   activity.ref('activities.teamId').$notNull(),
   activity.ref('activities.opponentTeamId').$notNull(),
 ];
@@ -104,6 +104,18 @@ export function withFamilyTasks(caller: Caller) {
       .orderBy('tasks.position'),
   ).as('tasks');
 }
+
+/** Whether any member has answered for the activity's current date. */
+export const withHasAnswers = activity
+  .exists(
+    activity
+      .selectFrom('attendance')
+      .select('attendance.memberId')
+      .whereRef('attendance.activityId', '=', 'activities.id')
+      .whereRef('attendance.localDate', '=', 'activities.localDate')
+      .where('attendance.state', '<>', 'unknown'),
+  )
+  .as('hasAnswers');
 
 /** The later trainings of the same series and team. */
 export const followingTrainings = activity

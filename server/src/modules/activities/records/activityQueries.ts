@@ -10,6 +10,7 @@ import type { DB } from '../../../db/tables';
 import { requireFound } from '../../../errors';
 import {
   withAssignments,
+  withHasAnswers,
   withLocations,
   withSideDetails,
   withSides,
@@ -50,7 +51,7 @@ function selectAllFields(db: Database) {
       'refereeNames',
       'refereeCodes',
     ])
-    .select([withSideDetails, withTasks]);
+    .select([withSideDetails, withTasks, withHasAnswers]);
 }
 
 /** The fields of an activity that a list shows, before any is withheld from the caller. */

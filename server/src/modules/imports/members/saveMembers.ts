@@ -29,7 +29,7 @@ async function endRoles(context: ChangeContext, endedRoles: RoleKey[]): Promise<
     .whereRef('teamRoles.memberId', '=', 'ended.memberId')
     .whereRef(eb => eb.cast('teamRoles.role', 'text'), '=', 'ended.role')
     .execute();
-  await reconcileMemberships(context, [...new Set(memberIds)]);
+  await reconcileMemberships(context, [...new Set(memberIds)], { endedRoles });
 }
 
 export async function saveMembers(

@@ -12,7 +12,7 @@ export const activityFormTexts = defineTexts({
       created: "The team and the players' parents get one notification.",
       changed: "The team and the players' parents are told what changed. Their answers stay.",
       moved:
-        "The team and the players' parents are told about the new day, and asked to answer again.",
+        "The team and the players' parents are told about the new day. Only answers given for that day count.",
     },
   },
   nl: {
@@ -27,7 +27,7 @@ export const activityFormTexts = defineTexts({
       changed:
         'Het team en de ouders van de spelers horen wat er is gewijzigd. Hun antwoorden blijven staan.',
       moved:
-        'Het team en de ouders van de spelers krijgen de nieuwe dag door, met de vraag om opnieuw te antwoorden.',
+        'Het team en de ouders van de spelers krijgen de nieuwe dag door. Alleen antwoorden voor die dag tellen.',
     },
   },
 });

@@ -1,0 +1,92 @@
+import type { Club } from '@stickside/contract';
+
+import { getDurationMs } from '../records/timeRange';
+import type { ActivityNotice } from './ActivityNotice';
+import { formatActivityName, formatLocations, formatStart, formatTime } from './describeActivity';
+import type { Translation } from './translations';
+
+/** Returns a title such as "Cancelled: Training MO14-1". */
+export function formatNoticeTitle(
+  club: Club,
+  notice: ActivityNotice,
+  translation: Translation,
+): string {
+  return notice.type === 'duty'
+    ? notice.formatTitle(translation)
+    : `${translation[notice.type]}: ${formatActivityName(club, notice.activity)}`;
+}
+
+/** Returns the lines for a value that may have changed: the current one, then "Was …". */
+function listValueLines(
+  value: string,
+  previousValue: string | undefined,
+  translation: Translation,
+): string[] {
+  return previousValue && previousValue !== value
+    ? [value, translation.formatPreviousValue(previousValue)]
+    : [value];
+}
+
+/** The end is shown only when the duration changed, and the previous date only when it differs. */
+function listScheduleLines(
+  club: Club,
+  { activity, previous = activity }: ActivityNotice,
+  translation: Translation,
+): string[] {
+  const showsEnd =
+    activity.isTimeKnown &&
+    previous.isTimeKnown &&
+    getDurationMs(activity) !== getDurationMs(previous);
+  const start = formatStart(club, activity, translation, { showsEnd });
+  if (start === formatStart(club, previous, translation, { showsEnd })) return [start];
+  const showsDate = previous.localDate !== activity.localDate;
+  return listValueLines(
+    start,
+    formatStart(club, previous, translation, { showsEnd, showsDate }),
+    translation,
+  );
+}
+
+/** An answer is stored for one date, so those for the activity's current date count again. */
+function formatAnswerRequest(
+  { type, activity }: ActivityNotice,
+  translation: Translation,
+): string | undefined {
+  if (type !== 'moved' && type !== 'restored') return undefined;
+  if (activity.hasAnswers) return translation.answersCountAgain;
+  return type === 'moved' ? translation.answerAgain : translation.answerForDay;
+}
+
+/** Returns the lines of a notice's body. With `isSeries`, its activity also stands for the following trainings. */
+export function listNoticeLines(
+  club: Club,
+  notice: ActivityNotice,
+  translation: Translation,
+  isSeries = false,
+): string[] {
+  const { activity, previous, type } = notice;
+  const [start = '', ...previousStart] = listScheduleLines(club, notice, translation);
+  if (type === 'duty') return [formatActivityName(club, activity), start];
+  const meetingLines =
+    type === 'newMeetingTime'
+      ? [
+          translation.formatMeetingTime(formatTime(club, notice.meetAt, translation)),
+          translation.formatPreviousValue(formatTime(club, notice.previousMeetAt, translation)),
+        ]
+      : [];
+  const detailLines =
+    type === 'cancelled' || type === 'deleted'
+      ? [activity.cancelReason]
+      : listValueLines(
+          formatLocations(activity),
+          previous && formatLocations(previous),
+          translation,
+        );
+  return [
+    ...meetingLines,
+    isSeries ? translation.formatSeriesStart(start) : start,
+    ...previousStart,
+    formatAnswerRequest(notice, translation),
+    ...detailLines,
+  ].flatMap(line => (line ? [line] : []));
+}
