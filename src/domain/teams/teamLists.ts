@@ -1,6 +1,6 @@
 import { groupBy, matchesSearch, type Team } from '@stickside/contract';
 
-/** Groups the teams whose name, short name or category contains `searchText`, keeping their order. */
+/** Groups the teams whose name, short name or category matches `searchText`, keeping their order. */
 export function buildCategorySections<Item extends Pick<Team, 'name' | 'shortName' | 'category'>>(
   teams: readonly Item[],
   searchText = '',

@@ -1,3 +1,5 @@
+import { normalizeLine } from './typedText';
+
 const naturalCollator = new Intl.Collator('nl', { numeric: true, sensitivity: 'base' });
 
 /** Compares in natural sort order: "Heren 2" before "Heren 10", ignoring case and accents. */
@@ -17,8 +19,19 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
+/**
+ * Returns one or more terms, which a match contains in any order. A number stays with the word
+ * before it, so that "Heren 1" does not find Heren 21.
+ */
+export function splitSearchTerms(searchText: string): string[] {
+  return normalizeLine(searchText.replace(/,/g, ' ')).split(/ (?!\d)/);
+}
+
 export function matchesSearch(text: string, searchText: string): boolean {
-  return normalizeSearchText(text).includes(normalizeSearchText(searchText));
+  const normalizedText = normalizeSearchText(text.replace(/,/g, ''));
+  return splitSearchTerms(searchText).every(term =>
+    normalizedText.includes(normalizeSearchText(term)),
+  );
 }
 
 export function getFirstName(fullName: string): string {

@@ -1,6 +1,6 @@
-import { sql, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 
-import { playerRoles } from '@stickside/contract';
+import { playerRoles, splitSearchTerms } from '@stickside/contract';
 
 import type { ClubContext } from '../../context';
 import { matchAnyRow } from '../../db/expressions';
@@ -11,12 +11,15 @@ function normalizeSearchText(text: Expression<string> | string): Expression<stri
   return sql`normalize_search_text(${text})`;
 }
 
-/** Holds when `normalizedText` contains `search`. The subquery normalises `search` once for all rows. */
+/** Holds when `normalizedText` contains each term of `search`. A subquery runs once for all rows. */
 export function containsSearchText(
   normalizedText: Expression<string>,
   search: string,
 ): Expression<SqlBool> {
-  return sql`strpos(${normalizedText}, (select ${normalizeSearchText(search)})) > 0`;
+  const conditions = splitSearchTerms(search).map(
+    term => sql<SqlBool>`strpos(${normalizedText}, (select ${normalizeSearchText(term)})) > 0`,
+  );
+  return expressionBuilder().and(conditions);
 }
 
 /**

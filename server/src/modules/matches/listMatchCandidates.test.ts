@@ -24,7 +24,7 @@ async function setUpMatch() {
 }
 
 describe('GET /matches/:id/candidates', () => {
-  it.each(['ZOE ozt', 'dames2'])('finds a member by "%s"', async search => {
+  it.each(['ZOE ozt', 'ozt zoe', 'dames2'])('finds a member by "%s"', async search => {
     const { team, candidate, searchCandidates } = await setUpMatch();
     await createMember(team.club, { name: candidate.name, status: 'deactivated' });
 

@@ -20,6 +20,8 @@ describe('GET /members', () => {
     ['Özge Yılmaz', 'ozge yilmaz'],
     ['Søren Łukasz', 'soren luk'],
     ['Rene Smit', 'René'],
+    ['Daan de Wit', 'Daan Wit'],
+    ['Daan de Wit', 'Wit Daan'],
   ])('finds %s by "%s"', async (name, search) => {
     const as = await createMember(await createClub(server));
     await createMember(as.club, { name });
