@@ -34,6 +34,11 @@ describe('createFeedReader', () => {
   it.each([
     ['Thu, 11 Mar 2027 10:00:00 +0100', '2027-03-11T09:00:00.000Z'],
     ['Thu, 11 Mar 2027 10:00:00 CET', '2027-03-11T09:00:00.000Z'],
+    ['Thu, 10 Jun 2027 10:00:00 BST', '2027-06-10T09:00:00.000Z'],
+    ['Thu, 10 Jun 2027 10:00:00 AEST', '2027-06-10T00:00:00.000Z'],
+    ['Thu, 10 Jun 2027 10:00:00 EDT', '2027-06-10T14:00:00.000Z'],
+    ['Thu, 10 Jun 2027 10:00:00 +0530 IST', '2027-06-10T04:30:00.000Z'],
+    ['Thu, 10 Jun 2027 10:00:00 IST', '2027-06-10T10:00:00.000Z'],
     ['gisteren', null],
   ])('reads the RSS date "%s" as %s', async (pubDate, publishedAt) => {
     const items = await readBody(buildRss(`${buildItem('Final')}<pubDate>${pubDate}</pubDate>`));

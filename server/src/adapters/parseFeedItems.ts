@@ -1,6 +1,7 @@
 import { webUrlSchema } from '@stickside/contract';
 
 import type { FeedItem } from '../dependencies';
+import { parseFeedDate } from './parseFeedDate';
 
 const maxItemCount = 50;
 const maxTitleLength = 300;
@@ -66,18 +67,12 @@ function resolveWebUrl(link: string | undefined, baseUrl: string): string | unde
   return webUrlSchema.safeParse(new URL(link, baseUrl).href).data;
 }
 
-function parseInstant(dateText = ''): string | null {
-  // Dutch feeds use these two zone names, which RFC 822 and `Date` lack.
-  const date = new Date(dateText.replace(/ CET$/, ' +0100').replace(/ CEST$/, ' +0200'));
-  return Number.isNaN(date.getTime()) ? null : date.toISOString();
-}
-
 /** Returns the entries that have a title and an http(s) link. Throws on an unknown format. */
 export async function parseFeedItems(feedText: string, baseUrl: string): Promise<FeedItem[]> {
   const entries = await parseEntries(feedText);
   return entries.flatMap(entry => {
     const title = normalizeTitle(entry.title);
     const url = resolveWebUrl(entry.link, baseUrl);
-    return title && url ? { title, url, publishedAt: parseInstant(entry.date) } : [];
+    return title && url ? { title, url, publishedAt: parseFeedDate(entry.date) } : [];
   });
 }
