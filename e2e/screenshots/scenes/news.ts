@@ -109,6 +109,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'news-national-unavailable',
+    user: member,
+    async open(context) {
+      const json = { items: [], isConfigured: true, fetchedAt: null };
+      await context.phone.page.route('**/national-news', route => route.fulfill({ json }));
+      await openNationalNews(context);
+      await context.phone.waitForText(context.t('news.nationalUnavailable'));
+    },
+  },
+  {
     name: 'news-national-unconfigured',
     user: member,
     async open(context) {

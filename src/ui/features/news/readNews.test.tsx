@@ -258,6 +258,16 @@ describe('national news', () => {
     expect(app.services.linkOpener.openedUrls).toEqual([article.url]);
   });
 
+  it('shows the articles of a slow feed without a tap', async () => {
+    const { server } = await openNationalNews({ fetchedAt: null });
+    const fetchedAt = '2027-03-11T09:00:00.000Z';
+    server.respond('listNationalNews', { items: [article], isConfigured: true, fetchedAt });
+
+    await advanceTimers(3_000);
+
+    expect(await screen.findByText('Zoë wins')).toBeVisible();
+  });
+
   it("shows an article's host name", async () => {
     await openNationalNews({ items: [article] });
 
@@ -266,7 +276,7 @@ describe('national news', () => {
 
   it.each([
     [false, "National news isn't set up"],
-    [true, 'No national news right now'],
+    [true, "National news hasn't loaded yet"],
   ])('shows the empty state for isConfigured=%s', async (isConfigured, expectedText) => {
     await openNationalNews({ isConfigured });
 

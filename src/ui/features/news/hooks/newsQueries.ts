@@ -27,8 +27,18 @@ export function useNewsItemQuery(id: string): RouteQuery<'getNewsItem'> {
   return useRouteQuery('getNewsItem', { params: { id } });
 }
 
+const feedPollIntervalMs = 3_000;
+
+/** Polls until the server's first read of the feed has succeeded. */
 export function useNationalNewsQuery(): RouteQuery<'listNationalNews'> {
-  return useRouteQuery('listNationalNews', {});
+  return useRouteQuery(
+    'listNationalNews',
+    {},
+    {
+      refetchInterval: ({ state: { data } }) =>
+        data?.isConfigured && data.fetchedAt === null ? feedPollIntervalMs : false,
+    },
+  );
 }
 
 /** Updates item `itemId`, or publishes one when it is undefined. */

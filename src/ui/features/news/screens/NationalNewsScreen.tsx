@@ -25,9 +25,9 @@ export function NationalNewsScreen(): ReactNode {
             ListEmptyComponent={
               isConfigured ? (
                 <EmptyState
-                  icon="earth"
-                  title={t('news.nationalEmpty')}
-                  message={t('news.nationalEmptyHint')}
+                  icon="alert-circle-outline"
+                  title={t('news.nationalUnavailable')}
+                  message={t('news.nationalUnavailableHint')}
                   action={{ label: t('common.retry'), onPress: () => void newsQuery.refetch() }}
                 />
               ) : (

@@ -30,8 +30,9 @@ export const newsTexts = defineTexts({
     deleteMessage: 'It disappears for everyone, with its attachments.',
     deleted: 'News item deleted',
     national: 'National news',
-    nationalEmpty: 'No national news right now',
-    nationalEmptyHint: 'The source has nothing to show at the moment. Try again later.',
+    nationalUnavailable: "National news hasn't loaded yet",
+    nationalUnavailableHint:
+      "The source is slow or can't be reached. The news appears here as soon as it responds.",
     nationalUnconfigured: "National news isn't set up",
     nationalUnconfiguredHint: 'No news feed is connected yet. Ask your club to add one.',
   },
@@ -65,8 +66,9 @@ export const newsTexts = defineTexts({
     deleteMessage: 'Het verdwijnt voor iedereen, met de bijlagen.',
     deleted: 'Nieuwsbericht verwijderd',
     national: 'Landelijk nieuws',
-    nationalEmpty: 'Nu even geen landelijk nieuws',
-    nationalEmptyHint: 'De bron heeft op dit moment geen berichten. Probeer het later opnieuw.',
+    nationalUnavailable: 'Landelijk nieuws is nog niet geladen',
+    nationalUnavailableHint:
+      'De bron is traag of onbereikbaar. Het nieuws verschijnt hier zodra die reageert.',
     nationalUnconfigured: 'Landelijk nieuws is niet ingesteld',
     nationalUnconfiguredHint:
       'Er is nog geen nieuwsbron gekoppeld. Vraag je club er een toe te voegen.',
