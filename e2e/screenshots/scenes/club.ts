@@ -1,7 +1,7 @@
 import { demoLogins } from '@dev/demoLogins';
 
 import type { Scene } from '../Scene';
-import { openClubTab } from '../sceneSteps';
+import { openClubTab, rewriteResponse } from '../sceneSteps';
 
 export const scenes: Scene[] = [
   {
@@ -36,6 +36,20 @@ export const scenes: Scene[] = [
       await openClubTab(context, 'trainings');
       await context.phone.press(/ 14 /, 'radio');
       await context.phone.waitForText(context.t('club.noTrainings'));
+    },
+  },
+  {
+    name: 'club-info-empty',
+    user: 'guest',
+    async open(context) {
+      await rewriteResponse(context.phone, 'getClubInfo', info => ({
+        ...info,
+        club: { ...info.club, address: null },
+        locations: [],
+        sponsors: [],
+      }));
+      await openClubTab(context, 'info');
+      await context.phone.waitForText(context.t('club.noInfo'));
     },
   },
   {

@@ -176,7 +176,10 @@ describe('the club info', () => {
     const subLocations = [buildLocation('Clubhouse'), buildLocation('Pitch 1')];
     app.server.respond('getClubInfo', {
       club: clubFixture,
-      locations: [...awayLocations, { ...buildLocation('Sportpark Duinrand'), subLocations }],
+      locations: [
+        ...awayLocations,
+        { ...buildLocation('Sportpark Duinrand'), address: 'Zeeweg 12', subLocations },
+      ],
       sponsors: [
         {
           id: createFixtureId(),
@@ -207,6 +210,22 @@ describe('the club info', () => {
 
     expect(screen.getByText('Clubhouse · Pitch 1')).toBeVisible();
     expect(screen.queryByText('Reigers')).toBeNull();
+  });
+
+  it('shows the address of a location with sub-locations', async () => {
+    await openInfo();
+
+    expect(screen.getByText('Zeeweg 12')).toBeVisible();
+  });
+
+  it('shows an empty state for a club without an address, locations or sponsors', async () => {
+    const app = new TestApp({ user: 'guest' });
+    const club = { ...clubFixture, address: null };
+    app.server.respond('getClubInfo', { club, locations: [], sponsors: [] });
+
+    await openClubTab(app, 'Info');
+
+    expect(screen.getByText('No club info yet')).toBeVisible();
   });
 
   it('expands to all locations', async () => {

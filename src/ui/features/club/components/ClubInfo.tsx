@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { sortLocationTrees } from '@domain/locations/locationTrees';
 import type { LocationTree } from '@stickside/contract';
 import { LocationRow } from '@ui/shared/activities/detail';
-import { Button, Section } from '@ui/shared/components';
+import { Button, EmptyState, Section } from '@ui/shared/components';
 import { QueryContent, SectionedList } from '@ui/shared/layout';
 import { SponsorBanner } from '@ui/shared/sponsors/SponsorBanner';
 import { spacing } from '@ui/shared/theme';
@@ -17,7 +17,7 @@ import { ClubCard } from './ClubCard';
 const collapsedLocationCount = 3;
 
 function renderLocation(location: LocationTree): ReactNode {
-  return <LocationRow location={location} />;
+  return <LocationRow location={location} alwaysShowsAddress />;
 }
 
 export function ClubInfo(): ReactNode {
@@ -40,6 +40,13 @@ export function ClubInfo(): ReactNode {
           ListHeaderComponent={
             <View style={styles.header}>
               <ClubCard club={club} />
+              {!club.address && locations.length === 0 && sponsors.length === 0 && (
+                <EmptyState
+                  icon="map-marker-outline"
+                  title={t('club.noInfo')}
+                  message={t('club.noInfoHint')}
+                />
+              )}
             </View>
           }
           ListFooterComponent={

@@ -3,20 +3,34 @@ import { useTranslation } from 'react-i18next';
 
 import type { ActivityLocation } from '@stickside/contract';
 
-import { Button, ListRow } from '../../components';
+import { Button, Caption, ListRow } from '../../components';
 import { useLinkOpener } from '../../feedback';
 import { joinDetails } from '../../i18n';
 
-/** A row for a `RowGroup`: a location, its sub-locations or else its address, and Navigate. */
-export function LocationRow({ location }: { location: ActivityLocation }): ReactNode {
+interface LocationRowProps {
+  location: ActivityLocation;
+  /** By default the sub-locations replace the address. */
+  alwaysShowsAddress?: boolean;
+}
+
+/** A row for a `RowGroup`: a location, its address or sub-locations, and Navigate. */
+export function LocationRow({ location, alwaysShowsAddress }: LocationRowProps): ReactNode {
   const { t } = useTranslation();
   const { openMaps } = useLinkOpener();
   const { name, address, lat, lng, subLocations } = location;
+  const subLocationNames = joinDetails(...subLocations.map(subLocation => subLocation.name));
   return (
     <ListRow
       icon="map-marker-outline"
       title={name}
-      subtitle={joinDetails(...subLocations.map(subLocation => subLocation.name)) || address}
+      subtitle={
+        <>
+          {address && (alwaysShowsAddress === true || !subLocationNames) ? (
+            <Caption>{address}</Caption>
+          ) : null}
+          {subLocationNames ? <Caption>{subLocationNames}</Caption> : null}
+        </>
+      }
       action={
         <Button
           variant="soft"

@@ -17,6 +17,8 @@ export const clubTexts = defineTexts({
     trainingCount_other: '{{count}} trainings',
     noTrainings: 'No trainings on this day',
     noTrainingsHint: 'Pick another day to see who trains then.',
+    noInfo: 'No club info yet',
+    noInfoHint: 'The address, locations and sponsors appear here once an admin has added them.',
     locations: 'Locations',
     showAllLocations: 'Show all {{count}} locations',
     sponsors: 'Our sponsors',
@@ -37,6 +39,9 @@ export const clubTexts = defineTexts({
     trainingCount_other: '{{count}} trainingen',
     noTrainings: 'Geen trainingen op deze dag',
     noTrainingsHint: 'Kies een andere dag om te zien wie er dan traint.',
+    noInfo: 'Nog geen clubinfo',
+    noInfoHint:
+      'Je ziet hier het adres, de locaties en de sponsors zodra een beheerder ze toevoegt.',
     locations: 'Locaties',
     showAllLocations: 'Toon alle {{count}} locaties',
     sponsors: 'Onze sponsors',
