@@ -31,6 +31,13 @@ describe('the Teams tab', () => {
     expect(headings).toEqual(['Teams', 'Your teams', 'Favourites', 'Seniors', 'Girls']);
   });
 
+  it('lists a favourite that became a personal team under Favourites too', async () => {
+    await openTeams([personalTeamFixture], { favouriteTeamIds: [personalTeamFixture.id] });
+
+    expect(screen.getByRole('heading', { name: 'Favourites' })).toBeVisible();
+    expect(screen.getAllByRole('checkbox', { checked: true })).toHaveLength(2);
+  });
+
   it.each([
     ['2027-03-13T10:15', true, 'next Sat 10:15'],
     ['2027-03-18T10:15', true, 'next Thu 18 March'],
@@ -63,6 +70,7 @@ describe('the Teams tab', () => {
   it.each([
     ['mo 141', 'MO14-1'],
     ['HÉREN1', 'Heren 1'],
+    ['1 heren', 'Heren 1'],
     ['h1', 'Heren 1'],
     ['girls', 'MO14-1'],
   ])('finds "%s"', async (searchText, expectedName) => {

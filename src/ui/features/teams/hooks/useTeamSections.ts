@@ -24,9 +24,8 @@ export function useTeamSections(
     const categorySections = buildCategorySections(teams, searchText);
     if (searchText.trim() !== '') return categorySections;
     const personalTeams = teams.filter(team => isPersonalTeam(member, team.id));
-    const favouriteTeams = teams.filter(
-      team => favouriteTeamIds.includes(team.id) && !personalTeams.includes(team),
-    );
+    // A personal team with a star counts towards the limit, so it is listed in both sections.
+    const favouriteTeams = teams.filter(team => favouriteTeamIds.includes(team.id));
     const buildSection = (key: TeamMarker, items: TeamListItem[]): ListSection<ListedTeam> => ({
       key,
       title: t(`teams.sections.${key}`),
