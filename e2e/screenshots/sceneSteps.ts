@@ -11,6 +11,17 @@ export async function openClubTab(
   await phone.openTab(t(`club.tabs.${tab}`));
 }
 
+export async function openTeamTab(
+  { phone, t }: SceneContext,
+  teamName: string,
+  tabName: 'schedule' | 'results' | 'standings' | 'players',
+): Promise<void> {
+  await phone.openTab(t('common.tabs.Teams'));
+  await phone.waitForText(t('teams.sections.favourite'));
+  await phone.getText(teamName).first().click();
+  await phone.openTab(t(`teams.tabs.${tabName}`));
+}
+
 /** Applies `rewriteBody` to each response of the GET route `name` that `phone` receives. */
 export async function rewriteResponse<Name extends RouteName>(
   phone: Phone,

@@ -5,19 +5,9 @@ import { demoLogins } from '@dev/demoLogins';
 import { buildCsvFile } from '../../support/Phone';
 import { continueAsGuest } from '../../support/startSession';
 import type { Scene, SceneContext } from '../Scene';
+import { openTeamTab } from '../sceneSteps';
 
 const parent = demoLogins.parent.name;
-
-async function openTeamTab(
-  { phone, t }: SceneContext,
-  teamName: string,
-  tabName: 'schedule' | 'results' | 'standings' | 'players',
-): Promise<void> {
-  await phone.openTab(t('common.tabs.Teams'));
-  await phone.waitForText(t('teams.sections.favourite'));
-  await phone.getText(teamName).first().click();
-  await phone.openTab(t(`teams.tabs.${tabName}`));
-}
 
 async function openStandingsForm(context: SceneContext): Promise<void> {
   const { phone, t } = context;

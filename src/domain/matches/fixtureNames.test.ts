@@ -1,4 +1,4 @@
-import { formatShortFixture, splitFixtureName } from './fixtureNames';
+import { getShortFixtureSegments, splitFixtureName } from './fixtureNames';
 
 const club = { name: 'HC Duinrand', shortName: 'Duinrand' };
 
@@ -8,6 +8,10 @@ describe('splitFixtureName', () => {
     ['De Meeuwen Heren 2', 'De Meeuwen', 'Heren 2'],
     ['Kievit Veteranen A', 'Kievit', 'Veteranen A'],
     ["Rapid '37 D1", "Rapid '37", 'D1'],
+    ['Hampstead & Westminster Ladies 3', 'Hampstead & Westminster', 'Ladies 3'],
+    ["Old Georgians Men's 2nd XI", 'Old Georgians', "Men's 2nd XI"],
+    ['Surbiton U14 Girls', 'Surbiton', 'U14 Girls'],
+    ['MHC De Reigers MO14 1', 'MHC De Reigers', 'MO14 1'],
     ['The parents', 'The parents', undefined],
   ])("splits another club's team %s", (name, clubName, teamName) => {
     expect(splitFixtureName({ teamId: null, name }, club)).toEqual({ clubName, teamName });
@@ -20,11 +24,24 @@ describe('splitFixtureName', () => {
   });
 });
 
-describe('formatShortFixture', () => {
+describe('getShortFixtureSegments', () => {
   it("names the club's side by team and the opponent by club, in home and away order", () => {
     const home = { teamId: null, name: 'Zwaluwen MO14-2' };
     const away = { teamId: 'team', name: 'Duinrand MO14-1' };
 
-    expect(formatShortFixture({ home, away }, club)).toBe('Zwaluwen – MO14-1');
+    expect(getShortFixtureSegments({ home, away }, club)).toEqual([
+      { text: 'Zwaluwen', isTruncatable: true },
+      { text: '–', isTruncatable: false },
+      { text: 'MO14-1', isTruncatable: false },
+    ]);
+  });
+
+  it('keeps both teams of an internal match whole', () => {
+    const home = { teamId: 'first', name: 'Duinrand MO14-1' };
+    const away = { teamId: 'second', name: 'Duinrand MO14-2' };
+
+    expect(getShortFixtureSegments({ home, away }, club)).toEqual([
+      { text: 'MO14-1 – MO14-2', isTruncatable: false },
+    ]);
   });
 });

@@ -2,11 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { getNameSegments } from '@domain/matches/fixtureNames';
 import type { TeamMarker } from '@domain/teams/teamMarkers';
 import type { TeamReference } from '@stickside/contract';
 
 import { getFittingVariant, Icon, Inline, Typography } from '../components';
+import { useOptionalSession } from '../runtime';
 import { textStyles, useHasLargeText, type ColorName, type TextVariant } from '../theme';
+import { NameLine } from './NameLine';
 import { useTeamMarker } from './useTeamMarker';
 
 const markerIcons = {
@@ -45,7 +48,10 @@ interface TeamNameProps {
   maxFontSizeMultiplier?: number;
 }
 
-/** Draws every team name: bold with a shield or a star for a personal or favourite team. */
+/**
+ * Draws every team name: bold with a shield or a star for a personal or favourite team. Only the
+ * club's part is ever truncated. A title, large text and a name without that part wrap instead.
+ */
 export function TeamName({
   teamId,
   name,
@@ -58,6 +64,14 @@ export function TeamName({
   const hasLargeText = useHasLargeText();
   const isTitle = variant === 'title';
   const unmarkedWeight = isTitle ? 'semiBold' : 'regular';
+  const club = useOptionalSession()?.club;
+  const segments = club && !isTitle && !hasLargeText && getNameSegments({ teamId, name }, club);
+  const textProps = {
+    variant,
+    weight: marker ? 'extraBold' : unmarkedWeight,
+    color: color ?? (isOnHero ? 'onHero' : 'text'),
+    maxFontSizeMultiplier,
+  } as const;
   return (
     <Inline gap="xs" style={styles.shrinking}>
       {marker && (
@@ -68,16 +82,13 @@ export function TeamName({
           color={color}
         />
       )}
-      <Typography
-        variant={variant}
-        weight={marker ? 'extraBold' : unmarkedWeight}
-        color={color ?? (isOnHero ? 'onHero' : 'text')}
-        numberOfLines={isTitle || hasLargeText ? 2 : 1}
-        maxFontSizeMultiplier={maxFontSizeMultiplier}
-        style={styles.shrinking}
-      >
-        {name}
-      </Typography>
+      {segments ? (
+        <NameLine {...textProps} segments={segments} />
+      ) : (
+        <Typography {...textProps} style={styles.shrinking}>
+          {name}
+        </Typography>
+      )}
     </Inline>
   );
 }

@@ -33,7 +33,7 @@ export function HeroSide({ side }: { side: FixtureSide }): ReactNode {
         color="onHero"
         weight={marker ? 'extraBold' : 'regular'}
         align="center"
-        numberOfLines={2}
+        numberOfLines={teamName ? 2 : undefined}
         maxFontSizeMultiplier={maxNameScale}
       >
         {clubName}

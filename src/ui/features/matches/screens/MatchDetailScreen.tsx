@@ -1,10 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatShortFixture } from '@domain/matches/fixtureNames';
+import { getShortFixtureSegments } from '@domain/matches/fixtureNames';
 import { ActivityDetailScreen } from '@ui/shared/activities/detail';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
+import { NameLine } from '@ui/shared/teams/NameLine';
 
 import { MatchHero } from '../components/MatchHero';
 import { MatchSections } from '../components/MatchSections';
@@ -31,7 +32,16 @@ function MatchDetail(params: ScreenProps<'MatchDetail'>['route']['params']): Rea
     <>
       <ActivityDetailScreen
         title={t(summary ? titleKey : 'activities.types.match')}
-        scrolledTitle={summary?.fixture && formatShortFixture(summary.fixture, club)}
+        scrolledTitle={
+          summary?.fixture && (
+            <NameLine
+              role="heading"
+              variant="subheading"
+              color="onHero"
+              segments={getShortFixtureSegments(summary.fixture, club)}
+            />
+          )
+        }
         hero={summary?.fixture && <MatchHero match={summary} fixture={summary.fixture} />}
         query={query}
         menuActions={Object.values(actions)}

@@ -35,7 +35,7 @@ interface ActivityDetailScreenProps<Activity> extends Pick<
   'children'
 > {
   title: string;
-  scrolledTitle?: string;
+  scrolledTitle?: ReactNode;
   hero: ReactNode;
   query: UseQueryResult<Activity>;
   /** Listed before Edit, Cancel, Restore and Delete, which every activity has. */

@@ -25,7 +25,7 @@ export function GoalStepper({ control, name, side }: GoalStepperProps): ReactNod
   const { value: goalCount, onChange } = useController({ control, name }).field;
   return (
     <Card style={styles.card}>
-      <Typography align="center" numberOfLines={2}>
+      <Typography align="center" numberOfLines={teamName ? 2 : undefined}>
         {clubName}
       </Typography>
       {teamName ? <TeamName teamId={side.teamId} name={teamName} /> : null}
