@@ -33,6 +33,7 @@ export async function seedTrainings(demo: DemoClub): Promise<void> {
           type: 'training',
           teamId: getId(team.name),
           seriesId: getId(`${team.name} series`),
+          seriesIndex: weekOffset,
           startsAt,
           endsAt: addMinutes(startsAt, team.isYouth ? 60 : 90),
           ...(isCancelled && { status: 'cancelled', cancelReason: 'Pitch is frozen' }),

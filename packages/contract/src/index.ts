@@ -16,6 +16,7 @@ export * from './models/team';
 export * from './routes';
 export * from './routes/account';
 export * from './routes/activities';
+export { maxActivityLocationCount, type IdListChanges } from './routes/activityFields';
 export * from './routes/admin';
 export * from './routes/attendance';
 export * from './routes/auth';

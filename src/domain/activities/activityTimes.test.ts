@@ -6,6 +6,7 @@ import {
   getDefaultTimeRange,
   getShiftedEnd,
   getWeekStart,
+  resolvePickedEnd,
   spansSeveralDays,
 } from './activityTimes';
 
@@ -36,6 +37,7 @@ it('keeps the duration of several days when the start moves', () => {
 it.each([
   ['keeps a later time on the same day', '19:00', '2027-03-11T20:00', '2027-03-11T20:00'],
   ['moves a time after midnight to the next day', '23:30', '2027-03-11T00:30', '2027-03-12T00:30'],
+  ['moves the end of a long evening', '19:00', '2027-03-11T02:00', '2027-03-12T02:00'],
   ['moves a time before midnight back', '23:00', '2027-03-12T23:45', '2027-03-11T23:45'],
   ['leaves a mistaken earlier time invalid', '19:00', '2027-03-11T18:00', '2027-03-11T18:00'],
 ])('alignEndWithStart %s', (_name, startTime, end, expectedEnd) => {
@@ -64,4 +66,17 @@ it.each([
   ['2027-03-13T17:00', '2027-03-14T10:00', true],
 ])('from %s to %s, spansSeveralDays is %s', (start, end, expected) => {
   expect(spansSeveralDays(buildRange(start, end))).toBe(expected);
+});
+
+it.each([
+  ['moves a time after midnight to the next day', '11T23:00', '11T01:30', '12T01:30'],
+  ['moves a time before midnight back', '12T01:30', '12T23:00', '11T23:00'],
+  ['keeps a picked date', '11T23:00', '13T23:00', '13T23:00'],
+  ['keeps the date of a range of several days', '13T23:00', '13T01:30', '13T01:30'],
+])('resolvePickedEnd %s', (_name, previousEnd, pickedEnd, expectedEnd) => {
+  const range = buildRange('2027-03-11T21:00', `2027-03-${previousEnd}`);
+
+  const endsAt = resolvePickedEnd(range, getLocalInstant(`2027-03-${pickedEnd}`));
+
+  expect(endsAt).toBe(getLocalInstant(`2027-03-${expectedEnd}`));
 });

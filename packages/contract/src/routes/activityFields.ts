@@ -12,7 +12,22 @@ export function createIdListSchema(maxCount: number): z.ZodArray<typeof idSchema
     .overwrite(ids => [...new Set(ids)]);
 }
 
-export const activityLocationIdsSchema = createIdListSchema(50);
+/** Changes a list of ids item by item, so that the other items stay as they are stored. */
+export function createIdListChangesSchema(
+  maxCount: number,
+): z.ZodObject<Record<keyof IdListChanges, z.ZodOptional<z.ZodArray<typeof idSchema>>>> {
+  const idsSchema = createIdListSchema(maxCount).optional();
+  return z.object({ addedIds: idsSchema, removedIds: idsSchema });
+}
+
+export interface IdListChanges {
+  addedIds?: string[];
+  removedIds?: string[];
+}
+
+export const maxActivityLocationCount = 50;
+export const activityLocationIdsSchema = createIdListSchema(maxActivityLocationCount);
+export const activityLocationChangesSchema = createIdListChangesSchema(maxActivityLocationCount);
 
 export const cancelActivityBodySchema = z.object({
   reason: allowBlank(createTextSchema(140)).optional(),

@@ -10,6 +10,7 @@ import {
 } from '../core/fields';
 import { activityDetailSchema } from '../models/activity';
 import {
+  activityLocationChangesSchema,
   activityLocationIdsSchema,
   cancelActivityBodySchema,
   checkTimeOrder,
@@ -59,7 +60,10 @@ export const eventRoutes = {
     path: '/events/:id',
     summary: 'Change a team event',
     access: 'member',
-    body: eventFieldsSchema.partial().superRefine(checkTimeOrder),
+    body: eventFieldsSchema
+      .extend({ locationChanges: activityLocationChangesSchema })
+      .partial()
+      .superRefine(checkTimeOrder),
     ...detailRouteSchemas,
   }),
   deleteEvent: defineRoute({

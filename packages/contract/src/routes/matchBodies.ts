@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { allowBlank, createTextSchema, idSchema, instantSchema, nameSchema } from '../core/fields';
 import {
+  activityLocationChangesSchema,
   activityLocationIdsSchema,
   checkTimeOrder,
   createIdListSchema,
@@ -58,5 +59,8 @@ export const createMatchBodySchema = matchFieldsSchema
   .extend({ id: idSchema.optional() })
   .superRefine(checkTimeOrder);
 
-export const updateMatchBodySchema = matchFieldsSchema.partial().superRefine(checkTimeOrder);
+export const updateMatchBodySchema = matchFieldsSchema
+  .extend({ locationChanges: activityLocationChangesSchema })
+  .partial()
+  .superRefine(checkTimeOrder);
 export type MatchChanges = z.infer<typeof updateMatchBodySchema>;

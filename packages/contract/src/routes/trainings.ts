@@ -13,14 +13,17 @@ import {
 import { activityDetailSchema, activitySummarySchema } from '../models/activity';
 import { memberSummarySchema } from '../models/member';
 import {
+  activityLocationChangesSchema,
   activityLocationIdsSchema,
   cancelActivityBodySchema,
   checkTimeOrder,
+  createIdListChangesSchema,
   createIdListSchema,
   createInstantRangeSchema,
 } from './activityFields';
 
 export const maxSeriesLength = 60;
+export const maxTrainerCount = 20;
 
 const trainingSummarySchema = activitySummarySchema.extend({
   teamId: idSchema,
@@ -36,6 +39,10 @@ const trainingDetailSchema = activityDetailSchema.extend({
   trainers: z.array(memberSummarySchema.extend({ role: z.enum(['trainer', 'coach']) })).optional(),
   /** The number of later trainings in the same weekly series. */
   followingCount: z.int(),
+  /** Whether the caller may use the scope `following`. */
+  canEditFollowing: z.boolean().optional(),
+  /** The following trainings that were changed separately. The scope `following` keeps their changes. */
+  followingExceptions: z.array(z.object({ id: idSchema, startsAt: instantSchema })).optional(),
 });
 export type TrainingDetail = z.infer<typeof trainingDetailSchema>;
 
@@ -48,7 +55,7 @@ const trainingFieldsSchema = z.object({
   startsAt: instantSchema,
   endsAt: instantSchema,
   locationIds: activityLocationIdsSchema.optional(),
-  trainerIds: createIdListSchema(20).optional(),
+  trainerIds: createIdListSchema(maxTrainerCount).optional(),
 });
 
 const createTrainingBodySchema = trainingFieldsSchema
@@ -61,7 +68,13 @@ export const createTrainingSeriesBodySchema = createTrainingBodySchema.safeExten
 });
 
 export const updateTrainingBodySchema = trainingFieldsSchema
-  .extend({ scope: seriesScopeSchema })
+  .extend({
+    scope: seriesScopeSchema,
+    locationChanges: activityLocationChangesSchema,
+    trainerChanges: createIdListChangesSchema(maxTrainerCount),
+    /** Ends the series on this date, or for null with this training. Requires the scope `following`. */
+    repeatUntil: dateSchema.nullable(),
+  })
   .partial()
   .superRefine(checkTimeOrder);
 

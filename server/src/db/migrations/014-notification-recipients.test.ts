@@ -1,10 +1,8 @@
 import { sql } from 'kysely';
-import pg from 'pg';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { readFixture } from '@dev/compatibility/releaseFixtures';
-import { createTemporaryDatabase } from '@dev/database/temporaryDatabase';
 import { FakeClock } from '@dev/FakeClock';
+import { createReleaseDatabase } from '@dev/testing/createReleaseDatabase';
 import { createClubTeam, type TestClub } from '@dev/testing/factories/clubs';
 import { createDevice } from '@dev/testing/factories/devices';
 import { createMember, createParent, createTeamMember } from '@dev/testing/factories/members';
@@ -14,17 +12,6 @@ import { createDatabase } from '../database';
 import { migrateDatabase } from '../migrateDatabase';
 
 const text = { title: 'Cancelled: Training MO14-1', body: 'Frost' };
-
-/** Returns the URL of a database of release 1.0.0. */
-async function createReleaseDatabase() {
-  const database = await createTemporaryDatabase();
-  onTestFinished(database.drop);
-  // The dump clears `search_path`, so it needs a connection of its own.
-  const client = new pg.Client(database.url);
-  await client.connect();
-  await client.query(readFixture('1.0.0', 'database.sql')).finally(() => client.end());
-  return database.url;
-}
 
 /** Each member has one device, whose token is their key in `members`. */
 async function setUpTeam(databaseUrl: string) {

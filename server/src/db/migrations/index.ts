@@ -13,6 +13,7 @@ import { hours } from './012-hours';
 import { messages } from './013-messages';
 import { notificationRecipients } from './014-notification-recipients';
 import { participations } from './015-participations';
+import { seriesExceptions } from './016-series-exceptions';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -31,4 +32,5 @@ export const migrationScripts: Record<string, string> = {
   '013-messages': messages,
   '014-notification-recipients': notificationRecipients,
   '015-participations': participations,
+  '016-series-exceptions': seriesExceptions,
 };

@@ -5,7 +5,11 @@ import { canPlanEvents, type EventChanges, type EventInput } from '@stickside/co
 import type { MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { assertAllowed } from '../../errors';
-import { insertActivity, replaceLocations } from '../activities/changes/activityWrites';
+import {
+  insertActivity,
+  replaceLocations,
+  saveLocations,
+} from '../activities/changes/activityWrites';
 import {
   applyActivityChanges,
   applySavedChanges,
@@ -44,7 +48,7 @@ export async function createEvent(
 export async function updateEvent(
   context: MemberContext<Transaction>,
   id: string,
-  { locationIds, ...fields }: EventChanges,
+  { locationIds, locationChanges, ...fields }: EventChanges,
 ): Promise<void> {
   const before = await lockActivity(context, { itemType: 'event', id });
   assertEditable(context.caller, [before]);
@@ -56,6 +60,6 @@ export async function updateEvent(
     .set({ ...fields, ...mergeTimeRange(before, fields) })
     .where('id', '=', id)
     .execute();
-  await replaceLocations(context, [id], locationIds);
+  await saveLocations(context, id, { locationIds, locationChanges });
   await applySavedChanges(context, [before]);
 }

@@ -7,7 +7,7 @@ import type { Transaction } from '../../db/database';
 import {
   insertActivity,
   replaceAssignments,
-  replaceLocations,
+  saveLocations,
 } from '../activities/changes/activityWrites';
 import {
   applyActivityChanges,
@@ -55,7 +55,7 @@ async function saveMatchChanges(
 
   await moveMeetingTimes(context, before, match);
   if (hasSideChanges(changes)) await saveSideChanges(context, match, side, changes);
-  await replaceLocations(context, [id], changes.locationIds);
+  await saveLocations(context, id, changes);
   await replaceAssignments(
     context,
     [id],

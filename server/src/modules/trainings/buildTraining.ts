@@ -1,12 +1,14 @@
-import type { TrainingDetail, TrainingSummary } from '@stickside/contract';
+import { canPlanTrainings, type TrainingDetail, type TrainingSummary } from '@stickside/contract';
 
 import { addPhotoUrl } from '../../access/fileUrls';
 import type { CallerContext } from '../../context';
 import { requireFound } from '../../errors';
 import type { ActivitySummaryRecord } from '../activities/records/activityQueries';
+import { parseTimeRange } from '../activities/records/timeRange';
 import { buildActivityDetail } from '../activities/responses/buildActivityDetail';
 import { buildActivitySummary } from '../activities/responses/buildActivitySummary';
 import { getDetailRecord, type DetailRecord } from '../activities/responses/responseQueries';
+import { getSchedule, listKeptFields } from './seriesSchedule';
 
 export function getTrainingTeamId(training: ActivitySummaryRecord): string {
   return requireFound(training.teamId, `The team of training ${training.id}`);
@@ -24,15 +26,32 @@ export function buildTrainingSummary(
   });
 }
 
+function listFollowingExceptions(
+  { club }: CallerContext,
+  training: DetailRecord,
+): TrainingDetail['followingExceptions'] {
+  return training.overriddenTrainings
+    .map(following => ({ ...following, ...parseTimeRange(following) }))
+    .filter(following => listKeptFields(getSchedule(training), following, club.timeZone).length > 0)
+    .map(({ id, startsAt }) => ({ id, startsAt: startsAt.toISOString() }));
+}
+
 export function buildTrainingDetail(
   context: CallerContext,
   training: DetailRecord,
 ): TrainingDetail {
   const trainers = context.caller.memberId === null ? undefined : training.assignedMembers;
+  const detail = buildActivityDetail(context, training);
+  const teamId = getTrainingTeamId(training);
+  const canEditFollowing =
+    detail.canEdit &&
+    (canPlanTrainings(context.caller, teamId) || Boolean(training.isFollowingTrainer));
   return {
-    ...buildActivityDetail(context, training),
-    teamId: getTrainingTeamId(training),
+    ...detail,
+    teamId,
     followingCount: training.followingCount,
+    canEditFollowing,
+    followingExceptions: canEditFollowing ? listFollowingExceptions(context, training) : undefined,
     trainerIds: trainers?.map(({ id }) => id),
     trainers: trainers?.map(trainer => ({
       ...addPhotoUrl(context, trainer),

@@ -2,15 +2,13 @@ import { randomUUID } from 'node:crypto';
 
 import {
   canPlanTrainings,
-  maxSeriesLength,
   type TrainingInput,
   type TrainingSeriesInput,
 } from '@stickside/contract';
 
 import type { MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
-import { assertAllowed, createFieldError } from '../../errors';
-import { addLocalDays, countDaysBetween, getLocalDate } from '../../localDates';
+import { assertAllowed } from '../../errors';
 import {
   insertActivity,
   replaceAssignments,
@@ -19,13 +17,9 @@ import {
 import { applyActivityChanges } from '../activities/changes/applyActivityChanges';
 import { pairActivities } from '../activities/records/ActivityChange';
 import { listActivitiesById } from '../activities/records/activityQueries';
-import {
-  createTimeRange,
-  getDurationMs,
-  parseTimeRange,
-  type TimeRange,
-} from '../activities/records/timeRange';
+import { parseTimeRange, type TimeRange } from '../activities/records/timeRange';
 import { assertActiveTeam } from '../directory/teamQueries';
+import { addWeeks, listWeekCounts } from './seriesSchedule';
 
 /** Throws unless the caller may add a training to the schedule of `teamId`. */
 export async function authorizeTrainingTeam(context: MemberContext, teamId: string): Promise<void> {
@@ -33,17 +27,24 @@ export async function authorizeTrainingTeam(context: MemberContext, teamId: stri
   assertAllowed(canPlanTrainings(context.caller, teamId), `plan trainings for team ${teamId}`);
 }
 
-/** Returns the weekly repetitions that follow `first`, up to and including the date `repeatUntil`. */
-function listRepetitions(first: TimeRange, repeatUntil: string, timeZone: string): TimeRange[] {
-  const dayCount = countDaysBetween(getLocalDate(first.startsAt, timeZone), repeatUntil);
-  const repetitionCount = Math.floor(dayCount / 7);
-  if (dayCount < 0) throw createFieldError('repeatUntil', 'endBeforeStart');
-  if (repetitionCount >= maxSeriesLength) {
-    throw createFieldError('repeatUntil', `tooMany:${maxSeriesLength}`);
-  }
-  return Array.from({ length: repetitionCount }, (_item, index) =>
-    createTimeRange(addLocalDays(first.startsAt, 7 * (index + 1), timeZone), getDurationMs(first)),
-  );
+/** Inserts a training for each of `weekCounts` weeks after `first`, and returns their ids. */
+export async function insertRepetitions(
+  { db, club, caller }: MemberContext<Transaction>,
+  first: TimeRange & { teamId: string; seriesId: string; seriesIndex: number },
+  weekCounts: number[],
+): Promise<string[]> {
+  const rows = weekCounts.map(weekCount => ({
+    ...addWeeks(first, weekCount, club.timeZone),
+    id: randomUUID(),
+    type: 'training' as const,
+    clubId: club.id,
+    teamId: first.teamId,
+    seriesId: first.seriesId,
+    seriesIndex: first.seriesIndex + weekCount,
+    createdBy: caller.memberId,
+  }));
+  if (rows.length > 0) await db.insertInto('activities').values(rows).execute();
+  return rows.map(row => row.id);
 }
 
 /** Links the locations and trainers of the inserted trainings `ids`, and applies their creation. */
@@ -79,22 +80,14 @@ export async function createTrainingSeries(
   context: MemberContext<Transaction>,
   input: TrainingSeriesInput,
 ): Promise<string> {
-  const { db, club, caller } = context;
-  const { id = randomUUID(), teamId } = input;
+  const { id = randomUUID(), teamId, repeatUntil } = input;
   await authorizeTrainingTeam(context, teamId);
-  const firstRange = parseTimeRange(input);
-  const values = { type: 'training', teamId, seriesId: id } as const;
-  const repetitions = listRepetitions(firstRange, input.repeatUntil, club.timeZone).map(range => ({
-    ...values,
-    ...range,
-    id: randomUUID(),
-    clubId: club.id,
-    createdBy: caller.memberId,
-  }));
+  const first = { ...parseTimeRange(input), id, teamId, seriesId: id, seriesIndex: 0 };
+  const weekCounts = listWeekCounts(first.startsAt, repeatUntil, context.club.timeZone);
 
-  const isInserted = await insertActivity(context, { ...values, ...firstRange, id });
+  const isInserted = await insertActivity(context, { ...first, type: 'training' });
   if (!isInserted) return id;
-  if (repetitions.length > 0) await db.insertInto('activities').values(repetitions).execute();
-  await completeTrainings(context, [id, ...repetitions.map(repetition => repetition.id)], input);
+  const repetitionIds = await insertRepetitions(context, first, weekCounts);
+  await completeTrainings(context, [id, ...repetitionIds], input);
   return id;
 }

@@ -4,7 +4,7 @@ import type { ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { requireFound } from '../../errors';
 import { assertEditable } from '../activities/permissions';
-import { followingTrainings } from '../activities/records/activityFragments';
+import { followingTrainings } from '../activities/records/seriesFragments';
 import { lockActivities, type ActivityRecord } from '../activities/records/activityQueries';
 
 async function listFollowingIds({ db, club }: ClubContext, id: string): Promise<string[]> {

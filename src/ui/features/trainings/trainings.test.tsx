@@ -249,14 +249,16 @@ describe('a new weekly series', () => {
     expect(server.getRequests('deleteTraining')).toEqual([]);
   });
 
-  it('is replaced when its last day is edited after a failed save', async () => {
+  it('is resized in one request when its last day is edited after a failed save', async () => {
     const { server } = await failToSaveFourTrainings();
     await pickDateTime(/^Last day/, '2027-04-09');
 
     await press('Save');
 
-    expect(server.getRequests('deleteTraining')).toMatchObject([{ query: { scope: 'following' } }]);
-    expect(server.getRequests('createTrainingSeries')[2]?.body.repeatUntil).toBe('2027-04-09');
+    expect(server.getRequests('updateTraining')).toMatchObject([
+      { body: { scope: 'following', repeatUntil: '2027-04-09' } },
+    ]);
+    expect(server.getRequests('deleteTraining')).toEqual([]);
   });
 
   it('is saved after one confirmation', async () => {
@@ -293,7 +295,10 @@ describe('editing a training', () => {
     await press('Done');
     await press('Save');
 
-    expect(server.getRequests('updateTraining')[0]?.body.trainerIds).toEqual([]);
+    expect(server.getRequests('updateTraining')[0]?.body.trainerChanges).toEqual({
+      addedIds: [],
+      removedIds: [trainerFixture.id],
+    });
   });
 
   it('offers no scope for the last training of a series', async () => {
@@ -303,20 +308,56 @@ describe('editing a training', () => {
     expect(screen.queryByRole('radio', { name: 'This and the following' })).toBeNull();
   });
 
-  it.each([
-    ['Only this one', 'single'],
-    ['This and the following', 'following'],
-  ])('sends only the new time for "%s"', async (label, scope) => {
+  it('sends only the new time for "Only this one"', async () => {
     const { server } = await openEditForm(buildTrainingDetail({ followingCount: 4 }));
 
-    await press(label, 'radio');
     await pickDateTime(/^Start, time/, '18:00');
     await press('Save');
 
     expect(server.getRequests('updateTraining')[0]?.body).toEqual({
-      scope,
+      scope: 'single',
       startsAt: getLocalInstant('2027-03-12T18:00'),
       endsAt: getLocalInstant('2027-03-12T19:30'),
     });
+  });
+
+  it('sends the whole unchanged schedule for "This and the following"', async () => {
+    const { server } = await openEditForm(buildTrainingDetail({ followingCount: 4 }));
+
+    await press('This and the following', 'radio');
+    await press('Save');
+
+    expect(server.getRequests('updateTraining')[0]?.body).toEqual({
+      scope: 'following',
+      startsAt: getLocalInstant('2027-03-12T19:00'),
+      endsAt: getLocalInstant('2027-03-12T20:30'),
+      locationChanges: { addedIds: [], removedIds: [] },
+      trainerChanges: { addedIds: [], removedIds: [] },
+    });
+  });
+
+  it('names the followingExceptions in the confirmation', async () => {
+    const followingExceptions = [
+      { id: createFixtureId(), startsAt: getLocalInstant('2027-03-20T09:00') },
+    ];
+    const { services } = await openEditForm(
+      buildTrainingDetail({ followingCount: 4, followingExceptions }),
+    );
+
+    await press('This and the following', 'radio');
+    await press('Save');
+
+    expect(services.dialogs.confirmations[0]?.message).toContain(
+      'The training of Sat 20 March was changed separately and keeps its changes.',
+    );
+  });
+
+  it('offers no series action when canEditFollowing is false', async () => {
+    await openTraining(buildTrainingDetail({ followingCount: 13, canEditFollowing: false }));
+
+    await press('More actions');
+    expect(screen.queryByText(/Delete this and the next/)).toBeNull();
+    await press('Edit training');
+    expect(screen.queryByRole('radio', { name: 'This and the following' })).toBeNull();
   });
 });

@@ -1,10 +1,13 @@
 import type { Insertable } from 'kysely';
 
+import { maxActivityLocationCount, type IdListChanges } from '@stickside/contract';
+
 import type { ClubContext, MemberContext } from '../../../context';
 import type { Transaction } from '../../../db/database';
 import { matchAnyId } from '../../../db/expressions';
 import { insertIdempotently } from '../../../db/insertIdempotently';
 import type { Activities, ActivitySides } from '../../../db/tables';
+import { createFieldError } from '../../../errors';
 import { assertActiveMembers } from '../../directory/memberQueries';
 import type { Assignment } from '../records/activityQueries';
 
@@ -28,6 +31,42 @@ export async function replaceLocations(
     })),
   );
   if (rows.length > 0) await db.insertInto('activityLocations').values(rows).execute();
+}
+
+/** Returns `ids` with `changes` applied. Throws an error on `fieldName` for more than `maxCount` ids. */
+export function applyIdListChanges(
+  ids: string[],
+  { addedIds = [], removedIds = [] }: IdListChanges,
+  { fieldName, maxCount }: { fieldName: string; maxCount: number },
+): string[] {
+  const changedIds = [...new Set([...ids.filter(id => !removedIds.includes(id)), ...addedIds])];
+  if (changedIds.length > maxCount) throw createFieldError(fieldName, `tooMany:${maxCount}`);
+  return changedIds;
+}
+
+/** Saves the whole list `locationIds` of a locked activity, and then the items of `locationChanges`. */
+export async function saveLocations(
+  context: ClubContext<Transaction>,
+  activityId: string,
+  { locationIds, locationChanges }: { locationIds?: string[]; locationChanges?: IdListChanges },
+): Promise<void> {
+  await replaceLocations(context, [activityId], locationIds);
+  if (!locationChanges) return;
+  const links = await context.db
+    .selectFrom('activityLocations')
+    .select('locationId')
+    .where('activityId', '=', activityId)
+    .orderBy('position')
+    .execute();
+  const changedIds = applyIdListChanges(
+    links.map(link => link.locationId),
+    locationChanges,
+    {
+      fieldName: 'locationIds',
+      maxCount: maxActivityLocationCount,
+    },
+  );
+  await replaceLocations(context, [activityId], changedIds);
 }
 
 /**

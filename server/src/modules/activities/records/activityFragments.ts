@@ -117,18 +117,6 @@ export const withHasAnswers = activity
   )
   .as('hasAnswers');
 
-/** The later trainings of the same series and team. */
-export const followingTrainings = activity
-  .selectFrom('activities as following')
-  .whereRef('following.seriesId', '=', 'activities.seriesId')
-  .whereRef('following.teamId', '=', 'activities.teamId')
-  .whereRef('following.startsAt', '>', 'activities.startsAt');
-
-export const withFollowingCount = followingTrainings
-  .select(eb => eb.fn.countAll<number>().as('count'))
-  .$asScalar()
-  .as('followingCount');
-
 /** An activity counts as archived when it has teams, and all of them are archived. */
 export const isUnarchived = activity.or([
   activity('activities.teamId', 'is', null),

@@ -16,6 +16,7 @@ import {
   withSides,
   withTasks,
 } from './activityFragments';
+import { withFollowingCount } from './seriesFragments';
 
 function selectSummaryFields(db: Database) {
   return db
@@ -46,12 +47,14 @@ function selectAllFields(db: Database) {
     .select([
       'localDate',
       'seriesId',
+      'seriesIndex',
+      'seriesOverrides',
       'description',
       'invitesParents',
       'refereeNames',
       'refereeCodes',
     ])
-    .select([withSideDetails, withTasks, withHasAnswers]);
+    .select([withSideDetails, withTasks, withHasAnswers, withFollowingCount]);
 }
 
 /** The fields of an activity that a list shows, before any is withheld from the caller. */

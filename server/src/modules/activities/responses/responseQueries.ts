@@ -3,16 +3,13 @@ import type { CallerContext } from '../../../context';
 import type { QueryRow } from '../../../db/database';
 import { requireFound } from '../../../errors';
 import { withAttendanceSummaries, withParticipants } from '../attendance/attendanceFragments';
-import {
-  withAssignedMembers,
-  withFamilyTasks,
-  withFollowingCount,
-} from '../records/activityFragments';
+import { withAssignedMembers, withFamilyTasks } from '../records/activityFragments';
 import {
   selectActivities,
   selectActivitySummaries,
   type ActivityKey,
 } from '../records/activityQueries';
+import { withIsFollowingTrainer, withOverriddenTrainings } from '../records/seriesFragments';
 
 /** Selects the input of `buildAgendaItem`. */
 export function selectAgendaRecords(context: CallerContext) {
@@ -30,7 +27,8 @@ export function selectDetailRecords(context: CallerContext) {
     .select([
       withParticipants(getPersonalTeamIds(context.caller), context.now),
       withAssignedMembers,
-      withFollowingCount,
+      withOverriddenTrainings,
+      withIsFollowingTrainer(context.caller),
     ]);
 }
 

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 
 import { activityRouteNames } from '@data/query/routeGroups';
+import { itemizeLocationChanges } from '@domain/pickChangedFields';
 import type { createEventBodySchema, EventDetail } from '@stickside/contract';
 import { useCacheDetail } from '@ui/shared/activities/activityQueries';
 import { useRouteQuery, useSaveMutation, type RouteQuery, type SaveMutation } from '@ui/shared/api';
@@ -21,7 +22,11 @@ export function useSaveEventMutation(
     id: original?.id,
     initialValues: original,
     create: body => api.request('createEvent', { body }),
-    update: (id, body) => api.request('updateEvent', { params: { id }, body }),
+    update: (id, changes) =>
+      api.request('updateEvent', {
+        params: { id },
+        body: itemizeLocationChanges(original, changes),
+      }),
     invalidates: activityRouteNames,
     onSuccess: useCacheDetail(),
   });

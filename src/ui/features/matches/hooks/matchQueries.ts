@@ -1,6 +1,7 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
 import { activityRouteNames } from '@data/query/routeGroups';
+import { itemizeLocationChanges } from '@domain/pickChangedFields';
 import type { MatchFormBody } from '@domain/matches/matchForm';
 import type { MatchChanges, MatchDetail } from '@stickside/contract';
 import { useCacheDetail } from '@ui/shared/activities/activityQueries';
@@ -42,7 +43,11 @@ export function useSaveMatchMutation(
     id: original?.id,
     initialValues: original,
     create: body => api.request('createMatch', { body }),
-    update: (id, body) => api.request('updateMatch', { params: { id }, body }),
+    update: (id, changes) =>
+      api.request('updateMatch', {
+        params: { id },
+        body: itemizeLocationChanges(original, changes),
+      }),
     invalidates: activityRouteNames,
     onSuccess: useCacheDetail(),
   });

@@ -28,7 +28,7 @@ export function TrainingForm({ training, teamId, day }: TrainingFormOptions): Re
       ) : (
         <TeamField control={control} name="teamId" label={t('activityForm.team')} teams={teams} />
       )}
-      {training && training.followingCount > 0 && (
+      {training && training.followingCount > 0 && training.canEditFollowing !== false && (
         <ChoiceField
           control={control}
           name="scope"

@@ -1,9 +1,8 @@
 import type { ApiClient } from '@data/api/ApiClient';
 import { activityRouteNames } from '@data/query/routeGroups';
-import { countWeeklyOccurrences } from '@domain/activities/activityTimes';
 import type { TrainingFormValues } from '@domain/activities/trainingFormSchema';
-import { pickChangedFields } from '@domain/pickChangedFields';
-import type { ActivitySummary, TrainingDetail } from '@stickside/contract';
+import { getIdListChanges, pickChangedFields } from '@domain/pickChangedFields';
+import type { ActivitySummary, TrainingChanges, TrainingDetail } from '@stickside/contract';
 import { useCacheDetail } from '@ui/shared/activities/activityQueries';
 import { useRouteQuery, useSaveMutation, type RouteQuery, type SaveMutation } from '@ui/shared/api';
 import { useRuntime } from '@ui/shared/runtime';
@@ -32,22 +31,25 @@ async function createTrainings(
   return series.items[0];
 }
 
-/** Applies `values` to the trainings that an earlier attempt created with other values. */
-async function updateCreatedTrainings(
-  api: ApiClient,
-  id: string,
-  values: TrainingFormValues,
-): Promise<ActivitySummary | undefined> {
-  const { isWeekly, startsAt, repeatUntil } = values;
-  const training = await api.request('updateTraining', {
-    params: { id },
-    body: { ...pickTrainingFields(values), scope: 'following' },
-  });
-  const expectedCount = isWeekly ? countWeeklyOccurrences(startsAt, repeatUntil) : 1;
-  if (training.followingCount + 1 === expectedCount) return training;
-  // An update cannot change the length of a series.
-  await api.request('deleteTraining', { params: { id }, query: { scope: 'following' } });
-  return createTrainings(api, id, values);
+/** Returns the update that gives `values` to the trainings that an earlier attempt created. */
+function buildRetryChanges(values: TrainingFormValues): TrainingChanges {
+  const repeatUntil = values.isWeekly ? values.repeatUntil : null;
+  return { ...pickTrainingFields(values), scope: 'following', repeatUntil };
+}
+
+/** Returns the changed fields. The scope `following` copies the fields that are sent, so it sends all. */
+function buildChanges(original: TrainingDetail, values: TrainingFormValues): TrainingChanges {
+  const { scope } = values;
+  const fields = pickTrainingFields(values);
+  const { startsAt, endsAt, locationIds, trainerIds } =
+    scope === 'following' ? fields : pickChangedFields(original, fields);
+  return {
+    scope,
+    startsAt,
+    endsAt,
+    locationChanges: locationIds && getIdListChanges(original.locationIds, locationIds),
+    trainerChanges: trainerIds && getIdListChanges(original.trainerIds, trainerIds),
+  };
 }
 
 /** Updates `original`, or creates a training or a series when it is undefined. */
@@ -60,9 +62,7 @@ export function useSaveTrainingMutation(
     id: original?.id,
     create: values => createTrainings(api, values.id, values),
     async update(id, _changes, values) {
-      if (!original) return updateCreatedTrainings(api, id, values);
-      const changes = pickChangedFields(original, pickTrainingFields(values));
-      const body = { ...changes, scope: values.scope };
+      const body = original ? buildChanges(original, values) : buildRetryChanges(values);
       const training = await api.request('updateTraining', { params: { id }, body });
       cacheDetail(training);
       return training;

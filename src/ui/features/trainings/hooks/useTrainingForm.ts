@@ -7,6 +7,7 @@ import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
 import { useServices } from '@ui/shared/runtime';
 
 import { useSaveTrainingMutation } from './trainingQueries';
+import { useSeriesConfirmation } from './useSeriesConfirmation';
 
 const defaultDurationMinutes = 90;
 const defaultSeriesLength = 12;
@@ -30,6 +31,7 @@ export function useTrainingForm({
   const { clock } = useServices();
   const { original, getConfirmation, showSavedActivity } = useActivitySaving('training', training);
   const saveMutation = useSaveTrainingMutation(original);
+  const buildSeriesConfirmation = useSeriesConfirmation();
   const defaultRange = getDefaultTimeRange(clock.now(), defaultDurationMinutes, day);
   const form = useZodForm(trainingFormSchema, {
     ...(original ?? { teamId, locationIds: [], trainerIds: [], ...defaultRange }),
@@ -40,7 +42,10 @@ export function useTrainingForm({
 
   return {
     form,
-    getConfirmation,
+    getConfirmation: values =>
+      training && values.scope === 'following'
+        ? buildSeriesConfirmation(training)
+        : getConfirmation(values),
     onSubmit: saveMutation.mutateAsync,
     onSaved: showSavedActivity,
   };

@@ -16,7 +16,7 @@ const formScreenNames = {
 
 interface ActivityMenuProps {
   /** A training with a `followingCount` can be deleted together with the rest of its series. */
-  activity: ActivityDetail & { followingCount?: number };
+  activity: ActivityDetail & { followingCount?: number; canEditFollowing?: boolean };
   title: string;
   actions: MenuActions;
 }
@@ -59,7 +59,7 @@ export function ActivityMenu({ activity, title, actions }: ActivityMenuProps): R
             isDestructive: true,
             onPress: () => confirmDelete(0),
           },
-          canEdit &&
+          (activity.canEditFollowing ?? canEdit) &&
             followingCount > 0 && {
               label: t('activityDetail.deleteFollowing', { count: followingCount }),
               icon: 'calendar-remove-outline',

@@ -2,7 +2,11 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { alignEndWithStart, getShiftedEnd } from '@domain/activities/activityTimes';
+import {
+  alignEndWithStart,
+  getShiftedEnd,
+  resolvePickedEnd,
+} from '@domain/activities/activityTimes';
 
 import { DateTimeField, type FieldProps } from '../../forms';
 
@@ -26,7 +30,9 @@ export function TimeRangeFields<Values extends FieldValues>({
   const { field: endField } = useController({ control, name: endName });
   const range = { startsAt: String(startField.value), endsAt: String(endField.value) };
   const alignEnd = (endsAt: string): void =>
-    endField.onChange(alignEndWithStart({ ...range, endsAt }));
+    endField.onChange(
+      canSpanDays ? resolvePickedEnd(range, endsAt) : alignEndWithStart({ ...range, endsAt }),
+    );
   return (
     <>
       <DateTimeField
@@ -40,7 +46,7 @@ export function TimeRangeFields<Values extends FieldValues>({
         name={endName}
         label={t('activityForm.end')}
         parts={canSpanDays ? undefined : ['time']}
-        onChanged={canSpanDays ? undefined : alignEnd}
+        onChanged={alignEnd}
       />
     </>
   );

@@ -18,6 +18,16 @@ export const trainingTexts = defineTexts({
     scopes: { single: 'Only this one', following: 'This and the following' },
     followingCount_one: '{{count}} more training follows in this weekly series.',
     followingCount_other: '{{count}} more trainings follow in this weekly series.',
+    series: {
+      title_one: 'Change this and the next training?',
+      title_other: 'Change this and the next {{count}} trainings?',
+      message: 'They get this weekday, time, location and trainers.',
+      exceptions_one: 'The training of {{days}} was changed separately and keeps its changes.',
+      exceptions_other:
+        '{{count}} trainings were changed separately and keep their changes: {{days}}',
+      notification:
+        "If a coming training's day, time or location changes, the team and the players' parents get one notification. For a new day they are asked to answer again.",
+    },
   },
   nl: {
     add: 'Training toevoegen',
@@ -36,5 +46,15 @@ export const trainingTexts = defineTexts({
     scopes: { single: 'Alleen deze', following: 'Deze en de volgende' },
     followingCount_one: 'Er volgt nog {{count}} training in deze wekelijkse reeks.',
     followingCount_other: 'Er volgen nog {{count}} trainingen in deze wekelijkse reeks.',
+    series: {
+      title_one: 'Deze en de volgende training wijzigen?',
+      title_other: 'Deze en de volgende {{count}} trainingen wijzigen?',
+      message: 'Ze krijgen deze weekdag, tijd, locatie en trainers.',
+      exceptions_one: 'De training van {{days}} is apart gewijzigd en houdt die wijzigingen.',
+      exceptions_other:
+        '{{count}} trainingen zijn apart gewijzigd en houden die wijzigingen: {{days}}',
+      notification:
+        'Wijzigt de dag, tijd of locatie van een komende training, dan krijgen het team en de ouders van de spelers één melding. Voor een nieuwe dag antwoorden ze opnieuw.',
+    },
   },
 });
