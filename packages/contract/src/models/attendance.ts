@@ -39,6 +39,8 @@ export const participantSchema = attendanceEntrySchema.extend({
   childNames: z.array(z.string()),
   /** Whether the caller may change this answer now. */
   canAnswer: z.boolean(),
+  /** Whether the caller may read and change `reason`. */
+  canReadReason: z.boolean().optional(),
 });
 export type Participant = z.infer<typeof participantSchema>;
 

@@ -4,6 +4,7 @@ import { compileOnce, type GetPlaceholder } from '../../../db/compileOnce';
 import type { Database } from '../../../db/database';
 import type { Attendance } from '../../../db/tables';
 import { requireFound } from '../../../errors';
+import { withAssignments } from '../records/activityFragments';
 import type { ActivityKey } from '../records/activityQueries';
 import { withAnswers } from './attendanceFragments';
 
@@ -23,6 +24,7 @@ export const selectAnswerTarget = compileOnce(
     db
       .selectFrom('activities')
       .select(['status', 'endsAt', 'localDate', 'teamId', 'opponentTeamId'])
+      .select(withAssignments)
       .select(withAnswers(getPlaceholder('memberId'), getPlaceholder('now')))
       .where('id', '=', getPlaceholder('id'))
       .where('clubId', '=', getPlaceholder('clubId'))

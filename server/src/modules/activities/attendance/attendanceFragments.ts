@@ -3,7 +3,7 @@ import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 
 import type { AttendanceState } from '@stickside/contract';
 
-import { getFamilyMemberIds } from '../../../access/caller';
+import { getFamilyMemberIds, getPersonalTeamIds } from '../../../access/caller';
 import type { CallerContext } from '../../../context';
 import type { QueryRow } from '../../../db/database';
 import { collectArray, matchAnyId } from '../../../db/expressions';
@@ -80,8 +80,14 @@ export function withAttendanceSummaries({ caller, now }: CallerContext) {
   ).as('attendanceSummaries');
 }
 
-/** The attendance lists of the sides among `teamIds`, with each member's name, photo and roles. */
-export function withParticipants(teamIds: string[], now: Date) {
+/** The attendance lists of the caller's teams and trainings, with each member's name, photo and roles. */
+export function withParticipants({ caller, now }: CallerContext) {
+  const ownTrainerAssignments = expressionBuilder<DB, 'activities'>()
+    .selectFrom('activityAssignments as own')
+    .select('own.role')
+    .whereRef('own.activityId', '=', 'activities.id')
+    .where('own.memberId', '=', caller.memberId)
+    .where('own.role', '=', 'trainer');
   return jsonArrayFrom(
     selectAnswers(now)
       .innerJoin('members', 'members.id', 'participations.memberId')
@@ -99,6 +105,10 @@ export function withParticipants(teamIds: string[], now: Date) {
             .orderBy('teamAudience.role'),
         ).as('roles'),
       ])
-      .where('participations.teamId', '=', matchAnyId(teamIds)),
+      .where(eb =>
+        eb('participations.teamId', '=', matchAnyId(getPersonalTeamIds(caller))).or(
+          eb.exists(ownTrainerAssignments),
+        ),
+      ),
   ).as('participants');
 }

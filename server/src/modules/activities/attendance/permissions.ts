@@ -1,8 +1,8 @@
-import { hasEnded, isTeamStaff } from '@stickside/contract';
+import { hasEnded, isInTeamAudience, isTeamStaff } from '@stickside/contract';
 
 import { isInFamily, type Caller } from '../../../access/caller';
 import type { CallerContext } from '../../../context';
-import type { ActivityRecord } from '../records/activityQueries';
+import type { ActivityRecord, Assignment } from '../records/activityQueries';
 import { getSideDetails } from '../selectSide';
 import type { Participation } from './attendanceFragments';
 
@@ -10,23 +10,55 @@ const reminderIntervalMs = 60 * 60 * 1000;
 
 type AnswerErrorCode = 'forbidden' | 'activityCancelled' | 'activityEnded';
 
-/** The member, their parents and the team's staff. The same people read an absence reason. */
+type ParticipationKey = Pick<Participation, 'memberId' | 'teamId'>;
+
+interface AssignedActivity {
+  assignments: Pick<Assignment, 'memberId' | 'role'>[];
+}
+
+/** The staff of side `teamId`, and the trainers of a training. They register everyone's attendance. */
+function isActivityStaff(
+  caller: Caller,
+  { assignments }: AssignedActivity,
+  teamId: string,
+): boolean {
+  return (
+    isTeamStaff(caller, teamId) ||
+    assignments.some(({ memberId, role }) => role === 'trainer' && memberId === caller.memberId)
+  );
+}
+
+export function canReadAttendance(
+  caller: Caller,
+  activity: AssignedActivity,
+  teamId: string,
+): boolean {
+  return isInTeamAudience(caller, teamId) || isActivityStaff(caller, activity, teamId);
+}
+
+/** The member, their parents and the team's staff, without a trainer who has no role in the team. */
+export function canReadReason(caller: Caller, { memberId, teamId }: ParticipationKey): boolean {
+  return isInFamily(caller, memberId) || isTeamStaff(caller, teamId);
+}
+
 export function canAnswerFor(
   caller: Caller,
-  { memberId, teamId }: Pick<Participation, 'memberId' | 'teamId'>,
+  activity: AssignedActivity,
+  { memberId, teamId }: ParticipationKey,
 ): boolean {
-  return isInFamily(caller, memberId) || isTeamStaff(caller, teamId);
+  return isInFamily(caller, memberId) || isActivityStaff(caller, activity, teamId);
 }
 
 /** Returns why the caller may not change the answer of `participation` at `now`, or undefined. */
 export function findAnswerErrorCode(
   { caller, now }: Pick<CallerContext, 'caller' | 'now'>,
-  activity: Pick<ActivityRecord, 'status' | 'endsAt'>,
-  participation: Pick<Participation, 'memberId' | 'teamId'>,
+  activity: Pick<ActivityRecord, 'status' | 'endsAt'> & AssignedActivity,
+  participation: ParticipationKey,
 ): AnswerErrorCode | undefined {
-  if (!canAnswerFor(caller, participation)) return 'forbidden';
+  if (!canAnswerFor(caller, activity, participation)) return 'forbidden';
   if (activity.status === 'cancelled') return 'activityCancelled';
-  if (hasEnded(activity, now) && !isTeamStaff(caller, participation.teamId)) return 'activityEnded';
+  if (hasEnded(activity, now) && !isActivityStaff(caller, activity, participation.teamId))
+    return 'activityEnded';
   return undefined;
 }
 

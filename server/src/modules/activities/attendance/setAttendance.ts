@@ -11,7 +11,7 @@ import {
   type AnswerTarget,
 } from './answerQueries';
 import type { Participation } from './attendanceFragments';
-import { canAnswerFor, canSetAttendance, findAnswerErrorCode } from './permissions';
+import { canAnswerFor, canReadReason, canSetAttendance, findAnswerErrorCode } from './permissions';
 
 /** Returns the list row that `input` changes, or throws the reason why the caller may not. */
 function authorizeAnswer(
@@ -26,7 +26,7 @@ function authorizeAnswer(
     .filter(teamId => teamId === (input.teamId ?? teamId));
   if (input.teamId) requireFound(teamIds[0], `team ${input.teamId} of ${description}`);
   assertAllowed(
-    teamIds.some(teamId => canAnswerFor(context.caller, { memberId, teamId })),
+    teamIds.some(teamId => canAnswerFor(context.caller, activity, { memberId, teamId })),
     `set attendance for member ${memberId}`,
   );
 
@@ -70,7 +70,11 @@ export async function setAttendance(
   });
   const activity = requireFound(target, `${itemType} ${itemId}`);
   if (activity.answers.length === 0) await assertClubMember(context, memberId);
-  const { teamId, group } = authorizeAnswer(context, activity, input);
+  const participation = authorizeAnswer(context, activity, input);
+  const { teamId, group } = participation;
+  // A caller who may not read the reason does not change it either.
+  const isReasonReadable = canReadReason(caller, participation);
+  const { reason = null } = isReasonReadable ? input : participation;
   if (input.expectedStartsAt) assertSameDate(club, activity, input.expectedStartsAt);
 
   const answer = {
@@ -80,7 +84,7 @@ export async function setAttendance(
     teamId,
     participantGroup: group,
     state,
-    reason: state === 'absent' ? (input.reason ?? null) : null,
+    reason: state === 'absent' ? reason : null,
     answeredAt: new Date(now.getTime() - (input.queueDurationMs ?? 0)),
     sessionId: caller.sessionId,
     sequenceNumber: input.sequenceNumber ?? null,
@@ -93,7 +97,7 @@ export async function setAttendance(
     itemId,
     memberId,
     state: row.state,
-    reason: row.reason ?? undefined,
+    reason: isReasonReadable ? (row.reason ?? undefined) : undefined,
     updatedAt: row.answeredAt.toISOString(),
     isSuperseded: savedRow === undefined,
   };

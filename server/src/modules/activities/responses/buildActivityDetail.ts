@@ -1,6 +1,5 @@
 import {
   compareByName,
-  isInTeamAudience,
   isTeamStaff,
   isUpcoming,
   type ActivityDetail,
@@ -11,7 +10,12 @@ import {
 import { addPhotoUrl } from '../../../access/fileUrls';
 import type { CallerContext, MemberContext } from '../../../context';
 import { assertAllowed } from '../../../errors';
-import { canAnswerFor, canSetAttendance, findRecentReminder } from '../attendance/permissions';
+import {
+  canReadAttendance,
+  canReadReason,
+  canSetAttendance,
+  findRecentReminder,
+} from '../attendance/permissions';
 import { canEditActivity, canManageActivity, canReadActivity } from '../permissions';
 import type { ActivitySide } from '../records/activityQueries';
 import { selectSide, type SideKey } from '../selectSide';
@@ -32,7 +36,8 @@ function listParticipants(
     .map(row => ({
       ...addPhotoUrl(context, row),
       isSubstitute: substituteIds.includes(row.memberId),
-      reason: canAnswerFor(context.caller, row) ? (row.reason ?? undefined) : undefined,
+      reason: canReadReason(context.caller, row) ? (row.reason ?? undefined) : undefined,
+      canReadReason: canReadReason(context.caller, row),
       canAnswer: canSetAttendance(context, activity, row),
     }))
     .sort(compareByName);
@@ -57,7 +62,7 @@ export function buildActivityDetail(
 ): ActivityDetail {
   const { caller } = context;
   assertAllowed(canReadActivity(caller, activity), `read ${activity.itemType} ${activity.id}`);
-  const showsParticipants = side !== undefined && isInTeamAudience(caller, side.teamId);
+  const showsParticipants = side !== undefined && canReadAttendance(caller, activity, side.teamId);
   return {
     ...buildAgendaItem(context, activity, side),
     ...buildReminderFields(context, activity, side),

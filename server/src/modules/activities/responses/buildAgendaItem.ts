@@ -8,7 +8,7 @@ import {
 
 import { isInFamily, type Caller } from '../../../access/caller';
 import type { CallerContext } from '../../../context';
-import { canSetAttendance } from '../attendance/permissions';
+import { canReadAttendance, canSetAttendance } from '../attendance/permissions';
 import type { ActivitySide } from '../records/activityQueries';
 import { selectSide } from '../selectSide';
 import { buildActivitySummary } from './buildActivitySummary';
@@ -60,7 +60,10 @@ export function buildAgendaItem(
   const attendance = listFamilyAttendance(caller, activity, side);
   const duties = listFamilyDuties(caller, activity);
   const isInAudience = side !== undefined && isInTeamAudience(caller, side.teamId);
-  const showsCounts = isInAudience && activity.status !== 'cancelled';
+  const showsCounts =
+    side !== undefined &&
+    canReadAttendance(caller, activity, side.teamId) &&
+    activity.status !== 'cancelled';
   return Object.assign(buildActivitySummary(context, activity, side), {
     itemId: activity.id,
     isPersonal: isInAudience || attendance.length > 0 || duties.length > 0,

@@ -1,4 +1,3 @@
-import { getPersonalTeamIds } from '../../../access/caller';
 import type { CallerContext } from '../../../context';
 import type { QueryRow } from '../../../db/database';
 import { requireFound } from '../../../errors';
@@ -25,7 +24,7 @@ export function selectDetailRecords(context: CallerContext) {
   return selectActivities(context)
     .select(withAttendanceSummaries(context))
     .select([
-      withParticipants(getPersonalTeamIds(context.caller), context.now),
+      withParticipants(context),
       withAssignedMembers,
       withOverriddenTrainings,
       withIsFollowingTrainer(context.caller),

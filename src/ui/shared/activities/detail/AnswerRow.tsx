@@ -14,7 +14,7 @@ const twoLineHeight = textStyles.body.lineHeight + textStyles.caption.lineHeight
 
 interface AnswerRowProps {
   activity: ActivityDetail;
-  entry: AttendanceEntry;
+  entry: AttendanceEntry & { canReadReason?: boolean };
   canAnswer: boolean;
   photoUrl: string | null | undefined;
   title: string;
@@ -63,7 +63,7 @@ export function AnswerRow({
         onPress={onPress}
         action={
           <>
-            {canAnswer && entry.state === 'absent' && (
+            {canAnswer && entry.canReadReason !== false && entry.state === 'absent' && (
               <IconButton
                 icon={entry.reason ? 'comment-text-outline' : 'comment-plus-outline'}
                 color="textMuted"
