@@ -34,6 +34,7 @@ const serverModules = [
   'poules',
   'clubs',
   'account',
+  'previews',
   'news',
   'nationalNews',
   'pot',

@@ -1,6 +1,6 @@
 import type { AdminOverview, MatchDetail } from '@stickside/contract';
 
-import { adminOverviewFixture } from '../fakeServer/fixtures/admin';
+import { adminOverviewFixture, emptyPreviewFixture } from '../fakeServer/fixtures/admin';
 import { buildMatchDetail } from '../fakeServer/fixtures/matches';
 import { personalTeamFixture } from '../fakeServer/fixtures/teams';
 import { enterText, press, TestApp } from './TestApp';
@@ -11,6 +11,7 @@ export async function openAdmin(
   overview?: Partial<AdminOverview>,
 ): Promise<TestApp> {
   app.server.respond('getAdminOverview', { ...adminOverviewFixture, ...overview });
+  app.server.respond('previewChange', emptyPreviewFixture);
   await app.launch();
   await press('More');
   await press('Admin');

@@ -22,6 +22,7 @@ import { newsHandlers } from './modules/news/handlers';
 import { notificationHandlers } from './modules/notifications/handlers';
 import { potHandlers } from './modules/pot/handlers';
 import { pouleHandlers } from './modules/poules/handlers';
+import { previewHandlers } from './modules/previews/handlers';
 import { sponsorHandlers } from './modules/sponsors/handlers';
 import { taskHandlers } from './modules/tasks/handlers';
 import { teamHandlers } from './modules/teams/handlers';
@@ -31,6 +32,7 @@ export const handlers: RouteHandlers<Routes> = {
   ...accountHandlers,
   ...activityHandlers,
   ...adminHandlers,
+  ...previewHandlers,
   ...authHandlers,
   ...clubHandlers,
   ...eventHandlers,

@@ -48,6 +48,7 @@ export function buildClubSamples({ ids, fileIds, members }: SampleClub): Samples
     getTeamStandings: team,
     getTeamPlayers: team,
     getTeamDeletionImpact: team,
+    previewChange: { body: { change: { type: 'archiveTeam', id: ids.team } } },
     createTeam: { body: { ...teamBody, id } },
     updateTeam: { ...team, body: teamBody },
     deleteTeam: { params: { id: ids.opponentTeam } },

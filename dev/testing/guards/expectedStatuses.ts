@@ -148,6 +148,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   getClubSettings: clubAdmin,
   updateClub: clubAdmin,
   getTeamDeletionImpact: clubAdmin,
+  previewChange: clubAdmin,
   createTeam: clubAdmin,
   updateTeam: clubAdmin,
   deleteTeam: clubAdmin,

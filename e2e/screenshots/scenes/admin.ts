@@ -133,6 +133,16 @@ export const scenes: Scene[] = [
     await context.phone.press(context.t('admin.member.delete'));
     await context.phone.waitForText(context.t('admin.deletion.withDependents'));
   }),
+  defineDemoScene('archive', async context => {
+    await openTeam(context, 'MO14-1');
+    await pressRows(context, context.t('admin.team.archive'));
+    await context.phone.waitForText(context.t('admin.team.archiveTitle', { name: 'MO14-1' }));
+  }),
+  defineDemoScene('delete-pitch', async context => {
+    await pressRows(context, context.t('admin.location.list'), 'Pitch 1');
+    await context.phone.press(context.t('admin.location.delete'));
+    await context.phone.waitForText(/(notification|melding)\.$/);
+  }),
   defineDemoScene('member', context => openMember(context, demoLogins.parent.name)),
   defineDemoScene('member-deactivated', async context => {
     await context.phone.page.route('**/members/*', async route => {

@@ -37,6 +37,7 @@ export * from './routes/news';
 export * from './routes/notifications';
 export * from './routes/pot';
 export * from './routes/poules';
+export * from './routes/previews';
 export * from './routes/sponsors';
 export * from './routes/tasks';
 export * from './routes/teams';

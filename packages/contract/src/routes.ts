@@ -21,6 +21,7 @@ import { newsRoutes } from './routes/news';
 import { notificationRoutes } from './routes/notifications';
 import { potRoutes } from './routes/pot';
 import { pouleRoutes } from './routes/poules';
+import { previewRoutes } from './routes/previews';
 import { sponsorRoutes } from './routes/sponsors';
 import { taskRoutes } from './routes/tasks';
 import { teamRoutes } from './routes/teams';
@@ -31,6 +32,7 @@ export const routes = {
   ...accountRoutes,
   ...activityRoutes,
   ...adminRoutes,
+  ...previewRoutes,
   ...attendanceRoutes,
   ...authRoutes,
   ...clubRoutes,

@@ -45,10 +45,15 @@ export type DependentKind = z.infer<typeof dependentKindSchema>;
 /** Kinds without rows are omitted. */
 const dependentCountsSchema = z.array(z.object({ kind: dependentKindSchema, count: z.int() }));
 
+export const heldDutyTypeSchema = z.enum(['task', 'referee', 'trainer', 'substitute']);
+export type HeldDutyType = z.infer<typeof heldDutyTypeSchema>;
+
 const deletionImpactSchema = z.object({
   canDelete: z.boolean(),
   /** The rows that the deletion cascades to. */
   dependents: dependentCountsSchema,
+  /** The parts of the dependent kind `duties`. */
+  duties: z.array(z.object({ kind: heldDutyTypeSchema, count: z.int() })).optional(),
   /** The rows that prevent the deletion. */
   blockers: dependentCountsSchema,
 });

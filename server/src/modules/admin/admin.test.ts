@@ -1,6 +1,11 @@
 import { describe, expect, it } from 'vitest';
 
-import { createMatch, createTask, createTraining } from '@dev/testing/factories/activities';
+import {
+  assignMember,
+  createMatch,
+  createTask,
+  createTraining,
+} from '@dev/testing/factories/activities';
 import {
   createClub,
   createClubTeam,
@@ -78,6 +83,24 @@ describe('deletion impact', () => {
       dependents: [{ kind: 'roles' }, { kind: 'parentLinks' }, { kind: 'duties' }],
       blockers: [{ kind: 'potEntries', count: 1 }],
     });
+  });
+
+  it("counts a member's tasks and refereeing duties separately", async () => {
+    const team = await createClubTeam(server);
+    const player = await createTeamMember(team, 'player');
+    const match = await createMatch(team);
+    await createTask(match, { assigneeId: player.id });
+    await assignMember(match, player, 'referee');
+
+    const { body } = await server.request('getMemberDeletionImpact', {
+      as: await createAdmin(team.club),
+      params: { id: player.id },
+    });
+
+    expect(body.duties).toEqual([
+      { kind: 'task', count: 1 },
+      { kind: 'referee', count: 1 },
+    ]);
   });
 
   it('counts an activity once when it uses a location and its sub-location', async () => {

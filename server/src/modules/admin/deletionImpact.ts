@@ -1,16 +1,19 @@
 import { sql, type Expression } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
 
-import type { DeletionImpact, DependentKind } from '@stickside/contract';
+import type { DeletionImpact, DependentKind, HeldDutyType } from '@stickside/contract';
 
 import type { ClubContext } from '../../context';
 import { countRows } from '../../db/expressions';
 import { requireFound } from '../../errors';
 
-type CountExpressions = Partial<Record<DependentKind, Expression<number>>>;
+type CountExpressions<Kind extends string = DependentKind> = Partial<
+  Record<Kind, Expression<number>>
+>;
 
 interface ImpactExpressions {
   dependents: CountExpressions;
+  duties?: CountExpressions<HeldDutyType>;
   blockers: CountExpressions;
 }
 
@@ -47,6 +50,7 @@ function buildMemberImpact({ db, club }: ClubContext, memberId: string): ImpactE
   const messages = db
     .selectFrom('messages')
     .where(eb => eb.and({ authorId: memberId, isDeleted: false }));
+  const assignments = db.selectFrom('activityAssignments').where('memberId', '=', memberId);
   const contracts = db.selectFrom('contracts').where('memberId', '=', memberId);
   const potEntries = db
     .selectFrom('potEntries')
@@ -63,6 +67,12 @@ function buildMemberImpact({ db, club }: ClubContext, memberId: string): ImpactE
       duties: countRows(db.selectFrom(duties.as('duties')).where('memberId', '=', memberId)),
       messages: countRows(messages),
       contracts: countRows(contracts),
+    },
+    duties: {
+      task: countRows(db.selectFrom('tasks').where('assigneeId', '=', memberId)),
+      referee: countRows(assignments.where('role', '=', 'referee')),
+      trainer: countRows(assignments.where('role', '=', 'trainer')),
+      substitute: countRows(assignments.where('role', '=', 'substitute')),
     },
     blockers: { potEntries: countRows(potEntries), hourEntries: countRows(hourEntries) },
   };
@@ -90,11 +100,11 @@ const impactSources = {
   location: { tableName: 'locations', buildImpact: buildLocationImpact },
 } as const;
 
-function buildCountList(countsByKind: CountExpressions) {
-  const entries = Object.entries(countsByKind).map(([kind, count]) =>
-    jsonBuildObject({ kind: sql.lit(kind), count }),
+function buildCountList<Kind extends string>(countsByKind: CountExpressions<Kind> = {}) {
+  const entries = Object.entries<Expression<number> | undefined>(countsByKind).flatMap(
+    ([kind, count]) => (count ? jsonBuildObject({ kind: sql.lit(kind), count }) : []),
   );
-  return sql<DeletionImpact['dependents']>`json_build_array(${sql.join(entries)})`;
+  return sql<{ kind: Kind; count: number }[]>`json_build_array(${sql.join(entries)})`;
 }
 
 /** Counts the rows that depend on a row of the club, or throws `notFound`. */
@@ -109,6 +119,7 @@ export async function getDeletionImpact(
     .selectFrom(tableName)
     .select([
       buildCountList(impact.dependents).as('dependents'),
+      buildCountList(impact.duties).as('duties'),
       buildCountList(impact.blockers).as('blockers'),
     ])
     .where('id', '=', id)
@@ -117,5 +128,6 @@ export async function getDeletionImpact(
   const counts = requireFound(row, `${rowType} ${id}`);
   const dependents = counts.dependents.filter(({ count }) => count > 0);
   const blockers = counts.blockers.filter(({ count }) => count > 0);
-  return { canDelete: blockers.length === 0, dependents, blockers };
+  const duties = impact.duties && counts.duties.filter(({ count }) => count > 0);
+  return { canDelete: blockers.length === 0, dependents, duties, blockers };
 }

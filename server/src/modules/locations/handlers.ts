@@ -2,8 +2,9 @@ import { locationRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
+import { deleteLocation } from './deleteLocation';
 import { listLocations } from './locationQueries';
-import { canCreateLocation, createLocation, deleteLocation, updateLocation } from './saveLocation';
+import { canCreateLocation, createLocation, updateLocation } from './saveLocation';
 
 export const locationHandlers: RouteHandlers<typeof locationRoutes> = {
   listLocations: async context => ({
@@ -14,5 +15,6 @@ export const locationHandlers: RouteHandlers<typeof locationRoutes> = {
     runInTransaction(context, transaction => createLocation(transaction, body)),
   updateLocation: (context, { params, body }) =>
     runInTransaction(context, transaction => updateLocation(transaction, params.id, body)),
-  deleteLocation: (context, { params }) => deleteLocation(context, params.id),
+  deleteLocation: (context, { params }) =>
+    runInTransaction(context, transaction => deleteLocation(transaction, params.id)),
 };

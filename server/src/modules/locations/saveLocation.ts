@@ -10,8 +10,10 @@ import type { ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import { assertAllowed, createFieldError } from '../../errors';
+import { applySavedChanges } from '../activities/changes/applyActivityChanges';
 import { lockClub } from '../directory/clubQueries';
 import { getLocation } from './locationQueries';
+import { lockLocationActivities } from './lockLocationActivities';
 
 export function canCreateLocation(caller: Caller): boolean {
   return caller.isAdmin || caller.familyRoles.some(({ teamId }) => isTeamStaff(caller, teamId));
@@ -62,15 +64,13 @@ export async function updateLocation(
 ): Promise<ClubLocation> {
   const location = await getLocation(context, locationId);
   await assertValidLocation(context, { ...location, ...changes });
+  const isMoved = changes.parentId !== undefined && changes.parentId !== location.parentId;
+  const activities = isMoved ? await lockLocationActivities(context, locationId) : [];
   await context.db
     .updateTable('locations')
     .set({ name: location.name, ...changes })
     .where('id', '=', locationId)
     .execute();
+  await applySavedChanges(context, activities);
   return getLocation(context, locationId);
-}
-
-export async function deleteLocation(context: ClubContext, locationId: string): Promise<void> {
-  const { id } = await getLocation(context, locationId);
-  await context.db.deleteFrom('locations').where('id', '=', id).execute();
 }

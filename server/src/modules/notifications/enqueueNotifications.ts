@@ -89,6 +89,9 @@ export async function enqueueNotifications<Item extends Subject>(
   const { db, club, caller } = context;
   if (subjects.length === 0) return;
   const groups = await groupRecipients(context, subjects);
+  for (const memberId of groups.flatMap(group => group.memberIds)) {
+    if (memberId !== caller?.memberId) context.notifiedMemberIds?.add(memberId);
+  }
   const rows = groups.map(({ memberIds, isClubWide, ...group }) => {
     const { kind, target, texts } = buildContent(group.subjects);
     return {

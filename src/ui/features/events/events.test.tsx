@@ -233,6 +233,32 @@ describe('editing an event', () => {
     expect(server.getRequests('updateEvent')[0]?.body).toEqual({ title: 'Pizza night' });
   });
 
+  it('ends on the next day when the end time is after midnight', async () => {
+    const { server } = await openEditForm();
+    await pickDateTime(/^Start, date/, '2027-04-10');
+
+    await pickDateTime(/^Start, time/, '21:00');
+    await pickDateTime(/^End, time/, '01:30');
+    await press('Save');
+
+    expect(server.getRequests('updateEvent')[0]?.body.endsAt).toBe(
+      getLocalInstant('2027-04-11T01:30'),
+    );
+  });
+
+  it('sends an added location without the whole list', async () => {
+    const { server } = await openEditForm();
+    await press(/^Locations/);
+
+    await press(/Beach pavilion/, 'checkbox');
+    await press('Done');
+    await press('Save');
+
+    expect(server.getRequests('updateEvent')[0]?.body).toEqual({
+      locationChanges: { addedIds: [pavilion.id], removedIds: [] },
+    });
+  });
+
   it('shows no confirmation for a changed title', async () => {
     const { services } = await openEditForm();
 

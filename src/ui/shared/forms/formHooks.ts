@@ -44,7 +44,9 @@ export interface FormSubmitOptions<Input extends FieldValues, Output, Result> {
    */
   onSubmit: (values: Output, changes: Partial<Output>) => Promise<Result> | Result;
   /** Returns the dialog to show first, for a save that notifies people. */
-  getConfirmation?: (values: Output) => ConfirmationOptions | undefined;
+  getConfirmation?: (
+    values: Output,
+  ) => Promise<ConfirmationOptions | undefined> | ConfirmationOptions | undefined;
   onSaved?: (result: Result) => void;
   onInvalid?: () => void;
 }
@@ -61,9 +63,9 @@ export function useFormSubmit<Input extends FieldValues, Output, Result>({
   const isSubmitting = useRef(false);
 
   async function saveValues(values: Output): Promise<void> {
-    const confirmation = getConfirmation?.(values);
-    if (confirmation && !(await showConfirmationDialog(confirmation))) return;
     try {
+      const confirmation = await getConfirmation?.(values);
+      if (confirmation && !(await showConfirmationDialog(confirmation))) return;
       const result = await onSubmit(values, form.trackChanges(values));
       onSaved?.(result);
     } catch (error) {

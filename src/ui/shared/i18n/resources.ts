@@ -8,6 +8,7 @@ import { activityFormTexts } from './texts/activityForm';
 import { adminTexts } from './texts/admin';
 import { attendanceTexts } from './texts/attendance';
 import { calendarTexts } from './texts/calendar';
+import { changePreviewTexts } from './texts/changePreview';
 import { clubTexts } from './texts/club';
 import { commonTexts } from './texts/common';
 import { emailCodeTexts } from './texts/emailCode';
@@ -41,6 +42,7 @@ const textsByTopic = {
   admin: adminTexts,
   attendance: attendanceTexts,
   calendar: calendarTexts,
+  changePreview: changePreviewTexts,
   club: clubTexts,
   common: commonTexts,
   emailCode: emailCodeTexts,

@@ -126,6 +126,7 @@ export async function applyActivityChanges(
     context,
     appliedChanges.flatMap(change => listChangeNotices(change, context.now)),
   );
+  for (const { before } of changes) if (before) context.changedActivityIds?.add(before.id);
   return appliedChanges;
 }
 

@@ -22,7 +22,8 @@ function getActivityState(activity: ActivityRecord | undefined): ActivityState |
   return (
     activity && {
       ...activity,
-      locationIds: activity.locations.map(({ id }) => id),
+      // A sub-location under another parent is another location.
+      locationIds: activity.locations.map(({ id, parent }) => [parent?.id, id].join()),
       teamIds: listTeamIds(activity),
     }
   );

@@ -12,10 +12,21 @@ import {
   useDeletionImpactQuery,
   type DeletableKind,
 } from '../hooks/deletionQueries';
+import { useChangePreviewQuery } from '../hooks/previewQueries';
+import { usePreviewParagraphs } from '../hooks/useChangeConfirmation';
+
+/** The deletion of a member starts with their deactivation, which ends their duties. */
+const changeTypes = {
+  team: 'deleteTeam',
+  member: 'deactivateMember',
+  location: 'deleteLocation',
+} as const;
 
 interface DeleteRowProps {
   kind: DeletableKind;
   target: { id: string; name: string };
+  /** The parent of a sub-location, which its activities keep. */
+  parentName?: string;
   /** Runs before `goBack`, so that a form can reset its dirty state. */
   onDeleted?: () => void;
 }
@@ -23,6 +34,7 @@ interface DeleteRowProps {
 function DeleteSheet({
   kind,
   target: { id, name },
+  parentName,
   onDeleted,
   onClose,
 }: DeleteRowProps & { onClose: () => void }): ReactNode {
@@ -30,6 +42,11 @@ function DeleteSheet({
   const navigation = useRootNavigation();
   const { showToast } = useToast();
   const query = useDeletionImpactQuery(kind, id);
+  const previewQuery = useChangePreviewQuery(
+    { type: changeTypes[kind], id },
+    query.data?.canDelete === true,
+  );
+  const listParagraphs = usePreviewParagraphs();
   const deleteMutation = useDeleteMutation(kind, async () => {
     onClose();
     onDeleted?.();
@@ -39,7 +56,10 @@ function DeleteSheet({
     showToast({ message: t('admin.deletion.done', { name }) });
   });
 
-  function renderImpact({ canDelete, dependents, blockers }: DeletionImpact): ReactNode {
+  function renderImpact({ canDelete, dependents, duties, blockers }: DeletionImpact): ReactNode {
+    const dependentRows = duties
+      ? [...dependents.filter(entry => entry.kind !== 'duties'), ...duties]
+      : dependents;
     const activityLinks = dependents.find(entry => entry.kind === 'activityLinks');
     const hasDependents = dependents.some(entry => entry !== activityLinks);
     const dependentsTextKey = hasDependents ? 'withDependents' : 'withoutDependents';
@@ -50,7 +70,7 @@ function DeleteSheet({
           {t(`admin.deletion.${canDelete ? dependentsTextKey : blockersTextKey}`)}
         </Typography>
         <RowGroup>
-          {(canDelete ? dependents : blockers).map(
+          {(canDelete ? dependentRows : blockers).map(
             entry =>
               entry.kind !== 'activityLinks' && (
                 <ListRow
@@ -63,8 +83,20 @@ function DeleteSheet({
         </RowGroup>
         {activityLinks && (
           <Typography>
-            {t('admin.deletion.activityLinks', { count: activityLinks.count })}
+            {t(`admin.deletion.${parentName ? 'subLocationLinks' : 'activityLinks'}`, {
+              count: activityLinks.count,
+              name: parentName,
+            })}
           </Typography>
+        )}
+        {canDelete && (
+          <QueryContent query={previewQuery}>
+            {preview =>
+              listParagraphs(preview).map(paragraph => (
+                <Typography key={paragraph}>{paragraph}</Typography>
+              ))
+            }
+          </QueryContent>
         )}
       </ScrollContent>
     );
@@ -81,7 +113,7 @@ function DeleteSheet({
           <Button
             label={t('admin.deletion.confirm')}
             variant="danger"
-            isLoading={query.isFetching || deleteMutation.isPending}
+            isLoading={query.isFetching || previewQuery.isFetching || deleteMutation.isPending}
             onPress={() => deleteMutation.mutate({ params: { id } })}
           />
         )

@@ -5,17 +5,18 @@ import { z } from 'zod';
 
 import {
   teamRoleSchema,
+  type AdminChange,
   type MemberSummary,
   type TeamReference,
   type TeamRole,
 } from '@stickside/contract';
 import { ListRow, OptionRow, RowGroup } from '@ui/shared/components';
-import { useConfirm } from '@ui/shared/feedback';
 import { FormSheet, useZodForm } from '@ui/shared/forms';
 import { toggleId } from '@ui/shared/pickers';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import { useChangeRolesMutation } from '../hooks/teamQueries';
+import { useChangeConfirmation } from '../hooks/useChangeConfirmation';
 
 export interface Membership {
   team: TeamReference;
@@ -32,7 +33,7 @@ export function EditRolesSheet({
   onClose,
 }: Membership & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const { confirmChange, loadConfirmation } = useChangeConfirmation();
   const form = useZodForm(formSchema, { roles: savedRoles });
   const { field } = useController({ control: form.control, name: 'roles' });
   const changeRolesMutation = useChangeRolesMutation();
@@ -43,25 +44,38 @@ export function EditRolesSheet({
     confirmLabel: t('common.remove'),
     isDestructive: true,
   };
+  const changeConfirmation = {
+    title: t('changePreview.changeRolesTitle', { name: member.name }),
+    confirmLabel: t('common.save'),
+  };
+
+  function getRoleChanges(roles: TeamRole[]): Record<'addedRoles' | 'removedRoles', TeamRole[]> {
+    return {
+      addedRoles: roles.filter(role => !savedRoles.includes(role)),
+      removedRoles: savedRoles.filter(role => !roles.includes(role)),
+    };
+  }
+
+  function buildChange(roles: TeamRole[]): AdminChange {
+    return { type: 'changeRoles', teamId: team.id, memberId: member.id, ...getRoleChanges(roles) };
+  }
 
   function removeFromTeam(): void {
-    changeRolesMutation.mutate(
-      { ...ids, addedRoles: [], removedRoles: savedRoles },
-      { onSuccess: onClose },
-    );
+    changeRolesMutation.mutate({ ...ids, ...getRoleChanges([]) }, { onSuccess: onClose });
   }
 
   return (
     <FormSheet
       title={member.name}
       form={form}
-      getConfirmation={({ roles }) => (roles.length === 0 ? removalConfirmation : undefined)}
+      getConfirmation={({ roles }) =>
+        loadConfirmation(
+          buildChange(roles),
+          roles.length === 0 ? removalConfirmation : changeConfirmation,
+        )
+      }
       onSubmit={({ roles }) =>
-        changeRolesMutation.mutateAsync({
-          ...ids,
-          addedRoles: roles.filter(role => !savedRoles.includes(role)),
-          removedRoles: savedRoles.filter(role => !roles.includes(role)),
-        })
+        changeRolesMutation.mutateAsync({ ...ids, ...getRoleChanges(roles) })
       }
       onClose={onClose}
     >
@@ -81,7 +95,9 @@ export function EditRolesSheet({
           title={t('admin.roles.remove')}
           isDestructive
           hasChevron={false}
-          onPress={() => confirm({ ...removalConfirmation, onConfirm: removeFromTeam })}
+          onPress={() =>
+            confirmChange(buildChange([]), { ...removalConfirmation, onConfirm: removeFromTeam })
+          }
         />
       </RowGroup>
     </FormSheet>

@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import type { MemberProfile } from '@stickside/contract';
 import { ListRow, RowGroup, SectionHeader, Stack, type IconName } from '@ui/shared/components';
-import { useConfirm, useToast } from '@ui/shared/feedback';
+import { useToast } from '@ui/shared/feedback';
 import { useRootNavigation } from '@ui/shared/navigation';
 
 import { useAnonymizeMemberMutation, useDeactivateMemberMutation } from '../hooks/memberQueries';
+import { useChangeConfirmation } from '../hooks/useChangeConfirmation';
 import { DeleteRow } from './DeleteRow';
 
 /** Deactivate, anonymise and delete, in order of increasing data loss. */
 export function MemberRemovalSection({ member }: { member: MemberProfile }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const confirm = useConfirm();
+  const { confirmChange } = useChangeConfirmation();
   const { showToast } = useToast();
   const { id, name } = member;
   const isActive = member.status === 'active';
@@ -28,13 +29,16 @@ export function MemberRemovalSection({ member }: { member: MemberProfile }): Rea
   function renderAction(action: keyof typeof mutations, icon: IconName, hint: string): ReactNode {
     const label = t(`admin.member.${action}`);
     const confirmAction = (): void =>
-      confirm({
-        title: t(`admin.member.${action}Title`, { name }),
-        message: t(`admin.member.${action}Message`),
-        confirmLabel: label,
-        isDestructive: true,
-        onConfirm: () => mutations[action].mutate({ params: { id } }),
-      });
+      confirmChange(
+        { type: 'deactivateMember', id },
+        {
+          title: t(`admin.member.${action}Title`, { name }),
+          message: t(`admin.member.${action}Message`),
+          confirmLabel: label,
+          isDestructive: true,
+          onConfirm: () => mutations[action].mutate({ params: { id } }),
+        },
+      );
     return (
       <ListRow
         icon={icon}

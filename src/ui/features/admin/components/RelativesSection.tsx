@@ -9,12 +9,12 @@ import {
   type ParentLink,
 } from '@stickside/contract';
 import { IconButton, PersonRow } from '@ui/shared/components';
-import { useConfirm } from '@ui/shared/feedback';
 import { FormSheet, useZodForm } from '@ui/shared/forms';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { MemberField } from '@ui/shared/pickers';
 
 import { useCreateParentLinkMutation, useDeleteParentLinkMutation } from '../hooks/memberQueries';
+import { useChangeConfirmation } from '../hooks/useChangeConfirmation';
 import { EditableSection } from './EditableSection';
 
 interface RelativesProps {
@@ -63,20 +63,23 @@ export function RelativesSection(props: RelativesProps): ReactNode {
   const { member, relation } = props;
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const confirm = useConfirm();
+  const { confirmChange } = useChangeConfirmation();
   const [isAdding, setIsAdding] = useState(false);
   const deleteMutation = useDeleteParentLinkMutation();
 
   function renderRelative(relative: MemberSummary): ReactNode {
     const unlinkLabel = t('admin.member.unlinkName', { name: relative.name });
     const unlinkRelative = (): void =>
-      confirm({
-        title: `${unlinkLabel}?`,
-        message: t('admin.member.unlinkMessage'),
-        confirmLabel: t('admin.member.unlink'),
-        isDestructive: true,
-        onConfirm: () => deleteMutation.mutate({ params: buildParentLink(props, relative.id) }),
-      });
+      confirmChange(
+        { type: 'deleteParentLink', ...buildParentLink(props, relative.id) },
+        {
+          title: `${unlinkLabel}?`,
+          message: t('admin.member.unlinkMessage'),
+          confirmLabel: t('admin.member.unlink'),
+          isDestructive: true,
+          onConfirm: () => deleteMutation.mutate({ params: buildParentLink(props, relative.id) }),
+        },
+      );
     return (
       <PersonRow
         key={relative.id}

@@ -9,7 +9,6 @@ import {
   Stack,
   Typography,
 } from '@ui/shared/components';
-import { useConfirm } from '@ui/shared/feedback';
 import { joinDetails } from '@ui/shared/i18n';
 import { DetailScreen } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
@@ -19,10 +18,11 @@ import { DeleteRow } from '../components/DeleteRow';
 import { InactiveNotice } from '../components/InactiveNotice';
 import { RolesSection } from '../components/RolesSection';
 import { useTeamPlayersQuery, useUpdateTeamMutation } from '../hooks/teamQueries';
+import { useChangeConfirmation } from '../hooks/useChangeConfirmation';
 
 export function AdminTeamScreen({ navigation, route }: ScreenProps<'AdminTeam'>): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const { confirmChange } = useChangeConfirmation();
   const params = { id: route.params.team.id };
   const query = useTeamPlayersQuery(params.id);
   const updateMutation = useUpdateTeamMutation();
@@ -30,13 +30,16 @@ export function AdminTeamScreen({ navigation, route }: ScreenProps<'AdminTeam'>)
   const { id, name } = detail ?? route.params.team;
 
   function archiveTeam(): void {
-    confirm({
-      title: t('admin.team.archiveTitle', { name }),
-      message: t('admin.team.archiveMessage'),
-      confirmLabel: t('admin.team.archive'),
-      isDestructive: true,
-      onConfirm: () => updateMutation.mutate({ params, body: { isArchived: true } }),
-    });
+    confirmChange(
+      { type: 'archiveTeam', id },
+      {
+        title: t('admin.team.archiveTitle', { name }),
+        message: t('admin.team.archiveMessage'),
+        confirmLabel: t('admin.team.archive'),
+        isDestructive: true,
+        onConfirm: () => updateMutation.mutate({ params, body: { isArchived: true } }),
+      },
+    );
   }
 
   return (

@@ -15,6 +15,7 @@ import { AdminLocationRow } from '../components/AdminLocationRow';
 import { DeleteRow } from '../components/DeleteRow';
 import { EditableSection } from '../components/EditableSection';
 import { useLocationsQuery, useSaveLocationMutation } from '../hooks/locationQueries';
+import { useChangeConfirmation } from '../hooks/useChangeConfirmation';
 
 const formSchema = locationBodySchema.omit({ lat: true, lng: true }).extend({
   coordinates: z
@@ -34,6 +35,7 @@ interface LocationFormProps extends ScreenProps<'LocationForm'> {
 function LocationForm({ title, locations, navigation, route }: LocationFormProps): ReactNode {
   const { t } = useTranslation();
   const { openMaps } = useLinkOpener();
+  const { loadConfirmation } = useChangeConfirmation();
   const { id } = route.params;
   const location = locations.find(item => item.id === id);
   const subLocations = locations.filter(item => item.parentId === id);
@@ -63,7 +65,22 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
   }
 
   return (
-    <FormScreen title={title} form={form} onSubmit={saveValues}>
+    <FormScreen
+      title={title}
+      getConfirmation={({ parentId: newParentId = null }) =>
+        location && form.getFieldState('parentId').isDirty
+          ? loadConfirmation(
+              { type: 'moveLocation', id: location.id, parentId: newParentId },
+              {
+                title: t('changePreview.moveLocationTitle', { name: location.name }),
+                confirmLabel: t('activityForm.notify.confirm'),
+              },
+            )
+          : undefined
+      }
+      form={form}
+      onSubmit={saveValues}
+    >
       <TextField control={control} name="name" label={t('common.name')} kind="name" />
       {subLocations.length === 0 && parentChoices.length > 0 && (
         <SelectField
@@ -111,7 +128,14 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
         />
       )}
       <RowGroup>
-        {location && <DeleteRow kind="location" target={location} onDeleted={() => form.reset()} />}
+        {location && (
+          <DeleteRow
+            kind="location"
+            target={location}
+            parentName={locations.find(item => item.id === location.parentId)?.name}
+            onDeleted={() => form.reset()}
+          />
+        )}
       </RowGroup>
     </FormScreen>
   );

@@ -68,7 +68,8 @@ export const adminTexts = defineTexts({
       removal: 'No longer playing?',
       archive: 'Archive',
       archiveTitle: 'Archive {{name}}?',
-      archiveMessage: 'The team leaves the lists, and its roles stop until you restore it.',
+      archiveMessage:
+        'The team leaves the lists, and its roles stop until you restore it. Its coming activities lose their referees, trainers, substitutes and task assignees for good.',
       inactive: 'Archived',
       inactiveHint: 'Restoring the team brings its roles back.',
       restore: 'Restore team',
@@ -82,7 +83,7 @@ export const adminTexts = defineTexts({
       noTeams: 'Not in a team.',
       remove: 'Remove from team',
       removeTitle: 'Remove {{name}} from {{teamName}}?',
-      removeMessage: 'Past answers stay. Upcoming tasks become open again.',
+      removeMessage: 'Past answers stay.',
     },
     member: {
       title: 'Member',
@@ -205,6 +206,8 @@ export const adminTexts = defineTexts({
       memberBlockers: 'The history below would be lost. Deactivating or anonymising keeps it.',
       activityLinks_one: '{{count}} activity stays, but loses this location.',
       activityLinks_other: '{{count}} activities stay, but lose this location.',
+      subLocationLinks_one: '{{count}} activity loses this sub-location, and stays at {{name}}.',
+      subLocationLinks_other: '{{count}} activities lose this sub-location, and stay at {{name}}.',
       confirm: 'Delete for good',
       done: '{{name}} has been deleted',
       kinds: {
@@ -215,6 +218,10 @@ export const adminTexts = defineTexts({
         parentLinks: 'Parent links',
         answers: 'Attendance answers',
         duties: 'Duties',
+        task: 'Tasks',
+        referee: 'Refereeing duties',
+        trainer: 'Assignments as trainer',
+        substitute: 'Call-ups as substitute',
         messages: 'Messages',
         contracts: 'Contracts',
         subLocations: 'Sub-locations',
@@ -290,7 +297,8 @@ export const adminTexts = defineTexts({
       removal: 'Stopt het team?',
       archive: 'Archiveren',
       archiveTitle: '{{name}} archiveren?',
-      archiveMessage: 'Het team verdwijnt uit de lijsten en de rollen stoppen tot je het terugzet.',
+      archiveMessage:
+        'Het team verdwijnt uit de lijsten en de rollen stoppen tot je het terugzet. Komende activiteiten raken hun scheidsrechters, trainers, invallers en taakverdeling voorgoed kwijt.',
       inactive: 'Gearchiveerd',
       inactiveHint: 'Zet je het team terug, dan gelden de rollen weer.',
       restore: 'Team terugzetten',
@@ -304,7 +312,7 @@ export const adminTexts = defineTexts({
       noTeams: 'Zit niet in een team.',
       remove: 'Uit team halen',
       removeTitle: '{{name}} uit {{teamName}} halen?',
-      removeMessage: 'Eerdere antwoorden blijven. Komende taken komen weer open te staan.',
+      removeMessage: 'Eerdere antwoorden blijven.',
     },
     member: {
       title: 'Lid',
@@ -429,6 +437,10 @@ export const adminTexts = defineTexts({
         'De geschiedenis hieronder zou verloren gaan. Bij deactiveren of anonimiseren blijft die bewaard.',
       activityLinks_one: '{{count}} activiteit blijft, maar raakt deze locatie kwijt.',
       activityLinks_other: '{{count}} activiteiten blijven, maar raken deze locatie kwijt.',
+      subLocationLinks_one:
+        '{{count}} activiteit raakt deze sublocatie kwijt en blijft op {{name}}.',
+      subLocationLinks_other:
+        '{{count}} activiteiten raken deze sublocatie kwijt en blijven op {{name}}.',
       confirm: 'Definitief verwijderen',
       done: '{{name}} is verwijderd',
       kinds: {
@@ -438,7 +450,11 @@ export const adminTexts = defineTexts({
         roles: 'Teamrollen',
         parentLinks: 'Ouderkoppelingen',
         answers: 'Aan- en afmeldingen',
-        duties: 'Taken',
+        duties: 'Taken en beurten',
+        task: 'Taken',
+        referee: 'Fluitbeurten',
+        trainer: 'Beurten als trainer',
+        substitute: 'Invalbeurten',
         messages: 'Berichten',
         contracts: 'Contracten',
         subLocations: 'Sublocaties',

@@ -1,0 +1,29 @@
+import type { ChangeContext } from '../../context';
+import type { Transaction } from '../../db/database';
+import { applySavedChanges } from '../activities/changes/applyActivityChanges';
+import { getLocation } from './locationQueries';
+import { lockLocationActivities } from './lockLocationActivities';
+
+/** Points the links of sub-location `id` at `parentId`, for activities that would otherwise lose that parent. */
+async function relinkToParent(db: Transaction, id: string, parentId: string): Promise<void> {
+  const activityIdsAtParent = db
+    .selectFrom('activityLocations as link')
+    .innerJoin('locations', 'locations.id', 'link.locationId')
+    .select('link.activityId')
+    .where(eb => eb.or({ 'locations.id': parentId, 'locations.parentId': parentId }))
+    .where('locations.id', '<>', id);
+  await db
+    .updateTable('activityLocations')
+    .set({ locationId: parentId })
+    .where('locationId', '=', id)
+    .where('activityId', 'not in', activityIdsAtParent)
+    .execute();
+}
+
+export async function deleteLocation(context: ChangeContext, locationId: string): Promise<void> {
+  const { id, parentId } = await getLocation(context, locationId);
+  const activities = await lockLocationActivities(context, id);
+  if (parentId) await relinkToParent(context.db, id, parentId);
+  await context.db.deleteFrom('locations').where('id', '=', id).execute();
+  await applySavedChanges(context, activities);
+}
