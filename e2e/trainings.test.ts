@@ -74,3 +74,28 @@ it.each([
   expect(await listTeamNames(phone, 'Monday')).toEqual(['Heren 1']);
   expect(await listTeamNames(phone, 'Tuesday')).toEqual(['Heren 2']);
 });
+
+it('applies the unchanged form of a separately changed training to the following ones', async () => {
+  const team = await createClubTeam(server);
+  const as = await createTeamMember(team, 'trainer');
+  const times = { startsAt: '2027-03-12T18:30:00+01:00', endsAt: '2027-03-12T20:30:00+01:00' };
+  const series = await server.request('createTrainingSeries', {
+    as,
+    body: { ...times, teamId: team.id, repeatUntil: '2027-03-19' },
+  });
+  const [firstId = '', secondId = ''] = series.body.items.map(({ id }) => id);
+  const body = { startsAt: '2027-03-12T19:15:00+01:00' };
+  await server.request('updateTraining', { as, params: { id: firstId }, body });
+  const phone = await openPhone({ as, timezoneId: 'Europe/Amsterdam' });
+
+  await phone.press(/19:15/);
+  await phone.press('More actions');
+  await phone.press('Edit training');
+  await phone.press('This and the following', 'radio');
+  await phone.press('Save');
+  await phone.press('Change trainings');
+
+  await phone.waitForText('Saved');
+  const following = await server.request('getTraining', { as, params: { id: secondId } });
+  expect(following.body.startsAt).toBe('2027-03-19T18:15:00.000Z');
+});

@@ -18,6 +18,14 @@ async function openNewTraining(context: SceneContext): Promise<void> {
   await phone.waitForText('Heren 2');
 }
 
+async function openEditForm(context: SceneContext): Promise<void> {
+  const { phone, t } = context;
+  await openTraining(context, /JO10-2/);
+  await phone.press(t('common.moreActions'));
+  await phone.press(t('activityDetail.training.edit'));
+  await phone.waitForText(/\(Pitch \d\)/);
+}
+
 export const scenes: Scene[] = [
   {
     name: 'trainings-detail',
@@ -42,15 +50,16 @@ export const scenes: Scene[] = [
       await phone.waitForText(/Pieter Mulder/);
     },
   },
+  { name: 'trainings-edit', user: demoLogins.admin.name, open: openEditForm },
   {
-    name: 'trainings-edit',
+    name: 'trainings-series-confirmation',
     user: demoLogins.admin.name,
     async open(context) {
       const { phone, t } = context;
-      await openTraining(context, /JO10-2/);
-      await phone.press(t('common.moreActions'));
-      await phone.press(t('activityDetail.training.edit'));
-      await phone.waitForText(/\(Pitch \d\)/);
+      await openEditForm(context);
+      await phone.press(t('trainings.scopes.following'), 'radio');
+      await phone.press(t('common.save'));
+      await phone.waitForText(new RegExp(t('trainings.series.message')));
     },
   },
   {

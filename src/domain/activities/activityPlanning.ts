@@ -21,6 +21,8 @@ export interface ScheduleFields extends TimeRange {
   isPractice?: boolean;
   homeTeamId?: string | null;
   opponentTeamId?: string | null;
+  // Events
+  invitesParents?: boolean;
 }
 
 interface ActivitySave {

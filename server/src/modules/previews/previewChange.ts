@@ -8,7 +8,6 @@ import {
 import type { ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { matchAnyId } from '../../db/expressions';
-import { runAndRollBack } from '../../db/runAndRollBack';
 import { formatActivityName } from '../activities/notifications/describeActivity';
 import {
   pairActivities,
@@ -88,21 +87,22 @@ function listEndedDuties(
 }
 
 /** Applies `change`, reads its result, and rolls it back. `activityIds` includes the deleted activities. */
-function simulateChange(context: MemberContext, change: AdminChange) {
+async function simulateChange(context: MemberContext, change: AdminChange) {
   const notifiedMemberIds = new Set<string>();
   const changedActivityIds = new Set<string>();
-  return runAndRollBack(
-    { ...context, notifiedMemberIds, changedActivityIds },
-    async transaction => {
-      await applyChange(transaction, change);
-      const activityIds = [...changedActivityIds];
-      return {
-        activityIds,
-        changedActivities: await listActivitiesById(transaction, activityIds),
-        notifiedNames: await listActiveNames(transaction, [...notifiedMemberIds]),
-      };
-    },
-  );
+  const db = await context.db.startTransaction().execute();
+  const transaction = { ...context, db, notifiedMemberIds, changedActivityIds };
+  try {
+    await applyChange(transaction, change);
+    const activityIds = [...changedActivityIds];
+    return {
+      activityIds,
+      changedActivities: await listActivitiesById(transaction, activityIds),
+      notifiedNames: await listActiveNames(transaction, [...notifiedMemberIds]),
+    };
+  } finally {
+    await db.rollback().execute();
+  }
 }
 
 /** Returns the consequences of `change`, as the functions that save it produce them. */

@@ -17,9 +17,9 @@ import {
 import { applyActivityChanges } from '../activities/changes/applyActivityChanges';
 import { pairActivities } from '../activities/records/ActivityChange';
 import { listActivitiesById } from '../activities/records/activityQueries';
-import { parseTimeRange, type TimeRange } from '../activities/records/timeRange';
+import { addWeeks, parseTimeRange, type TimeRange } from '../activities/records/timeRange';
 import { assertActiveTeam } from '../directory/teamQueries';
-import { addWeeks, listWeekCounts } from './seriesSchedule';
+import { listWeekCounts } from './seriesSchedule';
 
 /** Throws unless the caller may add a training to the schedule of `teamId`. */
 export async function authorizeTrainingTeam(context: MemberContext, teamId: string): Promise<void> {

@@ -4,8 +4,8 @@ import type { ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { requireFound } from '../../errors';
 import { assertEditable } from '../activities/permissions';
-import { followingTrainings } from '../activities/records/seriesFragments';
 import { lockActivities, type ActivityRecord } from '../activities/records/activityQueries';
+import { followingTrainings } from '../activities/records/seriesFragments';
 
 async function listFollowingIds({ db, club }: ClubContext, id: string): Promise<string[]> {
   const rows = await db

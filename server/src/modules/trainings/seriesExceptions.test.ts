@@ -49,10 +49,11 @@ async function setUpSeries(repeatUntil = '2027-04-27') {
     body,
     getParams,
     listTrainings,
-    /** Returns the player's notifications. */
+    /** Returns the notifications that this update sends to the player. */
     updateTraining: async (index: number, changes: TrainingChanges) => {
+      const previousCount = (await server.deliverNotifications()).length;
       await server.request('updateTraining', { as, params: getParams(index), body: changes });
-      return server.deliverNotifications();
+      return (await server.deliverNotifications()).slice(previousCount);
     },
     getTraining: async (index: number, caller = as) =>
       (await server.request('getTraining', { as: caller, params: getParams(index) })).body,

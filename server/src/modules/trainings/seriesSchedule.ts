@@ -1,9 +1,9 @@
 import { maxSeriesLength } from '@stickside/contract';
 
 import { createFieldError } from '../../errors';
-import { addLocalDays, countDaysBetween, getLocalDate } from '../../localDates';
+import { countDaysBetween, getLocalDate } from '../../localDates';
 import type { ActivityRecord } from '../activities/records/activityQueries';
-import { createTimeRange, getDurationMs, type TimeRange } from '../activities/records/timeRange';
+import { addWeeks, type TimeRange } from '../activities/records/timeRange';
 
 /** What a training takes from its series, unless it is in the training's `seriesOverrides`. */
 export const seriesFields = ['time', 'locations', 'trainers'] as const;
@@ -21,14 +21,6 @@ export function getSchedule(training: ActivityRecord): TrainingSchedule {
     locationIds: training.locations.map(({ id }) => id),
     trainerIds: training.assignments.map(({ memberId }) => memberId),
   };
-}
-
-/** Returns `range` at the same wall-clock time, `weekCount` weeks later. */
-export function addWeeks(range: TimeRange, weekCount: number, timeZone: string): TimeRange {
-  return createTimeRange(
-    addLocalDays(range.startsAt, 7 * weekCount, timeZone),
-    getDurationMs(range),
-  );
 }
 
 export function countWeeksBetween(first: TrainingSchedule, second: TrainingSchedule): number {

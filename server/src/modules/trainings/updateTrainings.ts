@@ -17,13 +17,12 @@ import {
   listActivitiesById,
   type ActivityRecord,
 } from '../activities/records/activityQueries';
-import { mergeTimeRange } from '../activities/records/timeRange';
+import { addWeeks, mergeTimeRange } from '../activities/records/timeRange';
 import { getTrainingTeamId } from './buildTraining';
 import { authorizeTrainingTeam } from './createTrainings';
 import { lockEditableTrainings } from './lockEditableTrainings';
 import { resizeSeries } from './resizeSeries';
 import {
-  addWeeks,
   countWeeksBetween,
   getSchedule,
   listDifferentFields,

@@ -259,6 +259,20 @@ describe('editing an event', () => {
     });
   });
 
+  it.each([
+    [true, "The players' parents are told that they are invited."],
+    [false, "The players' parents are told that they are no longer invited."],
+  ])('confirms a change of invitesParents to %s', async (invitesParents, message) => {
+    const { services } = await openEvent(buildEventDetail({ invitesParents: !invitesParents }));
+    await press('More actions');
+    await press('Edit event');
+
+    await setSwitch(/parents/i, invitesParents);
+    await press('Save');
+
+    expect(services.dialogs.confirmations).toMatchObject([{ message }]);
+  });
+
   it('shows no confirmation for a changed title', async () => {
     const { services } = await openEditForm();
 
@@ -268,13 +282,15 @@ describe('editing an event', () => {
     expect(services.dialogs.confirmations).toEqual([]);
   });
 
-  it('warns that everyone answers again after a move to another day', async () => {
+  it('says which answers count after a move to another day', async () => {
     const { services } = await openEditForm();
 
     await pickDateTime(/^Start, date/, '2027-03-19');
     await press('Save');
 
-    expect(services.dialogs.confirmations[0]?.message).toMatch(/asked to answer again/);
+    expect(services.dialogs.confirmations[0]?.message).toMatch(
+      /Only answers given for that day count/,
+    );
   });
 });
 

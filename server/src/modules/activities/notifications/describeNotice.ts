@@ -48,7 +48,7 @@ function listScheduleLines(
 }
 
 /** An answer is stored for one date, so those for the activity's current date count again. */
-function formatAnswerRequest(
+export function formatAnswerRequest(
   { type, activity }: ActivityNotice,
   translation: Translation,
 ): string | undefined {

@@ -9,6 +9,7 @@ import type { ActivityRecord } from '../records/activityQueries';
 import { getNoticeKind, type ActivityNotice } from './ActivityNotice';
 import { formatActivityName, formatStart, joinLines, truncateLines } from './describeActivity';
 import { formatNoticeTitle, listNoticeLines } from './describeNotice';
+import { findWeeklyNotice, formatTrainingList } from './describeSeries';
 import { mapLanguages } from './translations';
 
 /** A notice that adds or removes the whole activity makes those about its other changes redundant. */
@@ -47,6 +48,18 @@ function buildActivityContent(
         body: joinLines([...lines]),
       };
     }),
+  };
+}
+
+function buildSeriesContent(
+  club: Club,
+  notices: NonEmptyArray<ActivityNotice>,
+): NotificationContent {
+  const weeklyNotice = findWeeklyNotice(club, notices);
+  if (weeklyNotice) return buildActivityContent(club, [weeklyNotice], { isSeries: true });
+  return {
+    ...buildActivityContent(club, notices),
+    texts: mapLanguages(translation => formatTrainingList(club, notices, translation)),
   };
 }
 
@@ -92,7 +105,7 @@ function combineNotices(club: Club, notices: NonEmptyArray<ActivityNotice>): Not
   if (notices.every(notice => notice.type === 'cancelled'))
     return buildCancellationSummary(club, activities);
   if (seriesId !== null && activities.every(activity => activity.seriesId === seriesId)) {
-    return buildActivityContent(club, notices, { isSeries: true });
+    return buildSeriesContent(club, notices);
   }
   return buildChangeSummary(club, notices);
 }

@@ -13,11 +13,11 @@ export const followingTrainings = activity
   .selectFrom('activities as following')
   .whereRef('following.seriesId', '=', 'activities.seriesId')
   .whereRef('following.teamId', '=', 'activities.teamId')
-  .where(({ eb, refTuple }) =>
+  .where(eb =>
     eb(
-      refTuple('following.seriesIndex', 'following.startsAt'),
+      eb.refTuple('following.seriesIndex', 'following.startsAt'),
       '>',
-      refTuple('activities.seriesIndex', 'activities.startsAt'),
+      eb.refTuple('activities.seriesIndex', 'activities.startsAt'),
     ),
   );
 

@@ -1,4 +1,5 @@
 import { createFieldError } from '../../../errors';
+import { addLocalDays } from '../../../localDates';
 
 export interface TimeRange {
   startsAt: Date;
@@ -15,6 +16,14 @@ export function getDurationMs({ startsAt, endsAt }: TimeRange): number {
 
 export function createTimeRange(startsAt: Date, durationMs: number): TimeRange {
   return { startsAt, endsAt: new Date(startsAt.getTime() + durationMs) };
+}
+
+/** Returns `range` at the same wall-clock time, `weekCount` weeks later. */
+export function addWeeks(range: TimeRange, weekCount: number, timeZone: string): TimeRange {
+  return createTimeRange(
+    addLocalDays(range.startsAt, 7 * weekCount, timeZone),
+    getDurationMs(range),
+  );
 }
 
 /** Applies the defined instants of `changes`. Throws `invalidInput` unless the result ends after its start. */

@@ -1,8 +1,8 @@
 import { keepPreviousData } from '@tanstack/react-query';
 
 import { activityRouteNames } from '@data/query/routeGroups';
-import { itemizeLocationChanges } from '@domain/pickChangedFields';
 import type { MatchFormBody } from '@domain/matches/matchForm';
+import { itemizeLocationChanges } from '@domain/pickChangedFields';
 import type { MatchChanges, MatchDetail } from '@stickside/contract';
 import { useCacheDetail } from '@ui/shared/activities/activityQueries';
 import {

@@ -24,7 +24,7 @@ export function useSeriesConfirmation(): (training: TrainingDetail) => Confirmat
     return {
       title: t('trainings.series.title', { count: followingCount }),
       message: paragraphs.filter(Boolean).join('\n\n'),
-      confirmLabel: t('common.save'),
+      confirmLabel: t('trainings.series.confirm'),
     };
   };
 }

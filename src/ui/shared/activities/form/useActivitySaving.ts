@@ -20,7 +20,7 @@ interface ActivitySaving<Activity> {
 
 export function buildNotifyConfirmation(
   t: TFunction,
-  messageKey: 'created' | 'changed' | 'moved',
+  messageKey: 'created' | 'changed' | 'moved' | 'parentsInvited' | 'parentsUninvited',
 ): ConfirmationOptions {
   return {
     title: t('activityForm.notify.title'),
@@ -44,6 +44,15 @@ export function useActivitySaving<Activity extends ActivityDetail>(
     original,
     getConfirmation(values) {
       const type = getNotificationType({ itemType, original, values, timeZone, now: clock.now() });
+      if (type === 'newParentInvitation') {
+        return {
+          ...buildNotifyConfirmation(
+            t,
+            values.invitesParents ? 'parentsInvited' : 'parentsUninvited',
+          ),
+          title: t('activityForm.notify.parentsTitle'),
+        };
+      }
       return (
         type &&
         buildNotifyConfirmation(t, type === 'created' || type === 'moved' ? type : 'changed')

@@ -21,12 +21,13 @@ export const trainingTexts = defineTexts({
     series: {
       title_one: 'Change this and the next training?',
       title_other: 'Change this and the next {{count}} trainings?',
+      confirm: 'Change trainings',
       message: 'They get this weekday, time, location and trainers.',
       exceptions_one: 'The training of {{days}} was changed separately and keeps its changes.',
       exceptions_other:
         '{{count}} trainings were changed separately and keep their changes: {{days}}',
       notification:
-        "If a coming training's day, time or location changes, the team and the players' parents get one notification. For a new day they are asked to answer again.",
+        "If a coming training's day, time or location changes, the team and the players' parents get one notification. On a new day, only answers given for that day count.",
     },
   },
   nl: {
@@ -49,12 +50,13 @@ export const trainingTexts = defineTexts({
     series: {
       title_one: 'Deze en de volgende training wijzigen?',
       title_other: 'Deze en de volgende {{count}} trainingen wijzigen?',
+      confirm: 'Trainingen wijzigen',
       message: 'Ze krijgen deze weekdag, tijd, locatie en trainers.',
       exceptions_one: 'De training van {{days}} is apart gewijzigd en houdt die wijzigingen.',
       exceptions_other:
         '{{count}} trainingen zijn apart gewijzigd en houden die wijzigingen: {{days}}',
       notification:
-        'Wijzigt de dag, tijd of locatie van een komende training, dan krijgen het team en de ouders van de spelers één melding. Voor een nieuwe dag antwoorden ze opnieuw.',
+        'Wijzigt de dag, tijd of locatie van een komende training, dan krijgen het team en de ouders van de spelers één melding. Op een nieuwe dag tellen alleen de antwoorden voor die dag.',
     },
   },
 });
