@@ -43,6 +43,8 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
   const trainingBody = { ...schedule, trainerIds: [members.staff.id] };
   const eventBody = { ...schedule, title: 'Barbecue' };
   const taskBody = { title: 'Fruit', assigneeId: members.parent.id };
+  const locationChanges = { addedIds: [ids.location], removedIds: [ids.parentLocation] };
+  const trainerChanges = { addedIds: [members.player.id], removedIds: [members.parent.id] };
   return {
     getHome: { query: { teamIds: ids.team } },
     getAttendance: { query: item },
@@ -55,7 +57,7 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
     listResults: {},
     createMatch: { body: { ...matchBody, id } },
     getMatch: match,
-    updateMatch: { ...match, body: matchBody },
+    updateMatch: { ...match, body: { ...matchBody, locationChanges } },
     deleteMatch: match,
     cancelMatch: { ...match, body: side },
     restoreMatch: { ...match, body: side },
@@ -65,14 +67,14 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
     createTraining: { body: { ...trainingBody, id } },
     createTrainingSeries: { body: { ...trainingBody, id, repeatUntil: '2027-04-03' } },
     getTraining: training,
-    updateTraining: { ...training, body: trainingBody },
+    updateTraining: { ...training, body: { ...trainingBody, locationChanges, trainerChanges } },
     deleteTraining: training,
     cancelTraining: training,
     restoreTraining: training,
 
     createEvent: { body: { ...eventBody, id } },
     getEvent: event,
-    updateEvent: { ...event, body: eventBody },
+    updateEvent: { ...event, body: { ...eventBody, locationChanges } },
     deleteEvent: event,
     cancelEvent: event,
     restoreEvent: event,

@@ -99,6 +99,17 @@ describe('POST /admin/change-preview', () => {
     expect(await server.deliverNotifications()).toHaveLength(4);
   });
 
+  it.each([
+    ['archiveTeam', 'team'],
+    ['deleteTeam', 'team'],
+    ['deactivateMember', 'referee'],
+  ] as const)("returns notFound for %s with another club's %s", async (type, rowName) => {
+    const { previewChange } = await setUpMatch();
+    const { id } = (await setUpMatch())[rowName];
+
+    expect(await previewChange({ type, id })).toMatchObject({ code: 'notFound' });
+  });
+
   it('saves and sends nothing', async () => {
     const { team, previewChange } = await setUpMatch();
     const change = { type: 'deleteTeam', id: team.id } as const;

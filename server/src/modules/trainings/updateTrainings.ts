@@ -18,6 +18,7 @@ import {
   type ActivityRecord,
 } from '../activities/records/activityQueries';
 import { addWeeks, mergeTimeRange } from '../activities/records/timeRange';
+import { assertClubMember } from '../directory/memberQueries';
 import { getTrainingTeamId } from './buildTraining';
 import { authorizeTrainingTeam } from './createTrainings';
 import { lockEditableTrainings } from './lockEditableTrainings';
@@ -75,6 +76,9 @@ async function saveTraining(
     .where('id', '=', id)
     .execute();
   await saveLocations(context, id, changes);
+  for (const memberId of changes.trainerChanges?.removedIds ?? []) {
+    await assertClubMember(context, memberId);
+  }
   const trainerIds = changes.trainerChanges
     ? applyIdListChanges(changes.trainerIds ?? before.trainerIds, changes.trainerChanges, {
         fieldName: 'trainerIds',

@@ -7,7 +7,7 @@ import type { Transaction } from '../../../db/database';
 import { matchAnyId } from '../../../db/expressions';
 import { insertIdempotently } from '../../../db/insertIdempotently';
 import type { Activities, ActivitySides } from '../../../db/tables';
-import { createFieldError } from '../../../errors';
+import { createFieldError, requireFound } from '../../../errors';
 import { assertActiveMembers } from '../../directory/memberQueries';
 import type { Assignment } from '../records/activityQueries';
 
@@ -44,6 +44,24 @@ export function applyIdListChanges(
   return changedIds;
 }
 
+/** Throws `notFound` unless the club has each of `locationIds`. */
+async function assertClubLocations(
+  { db, club }: ClubContext,
+  locationIds: string[],
+): Promise<void> {
+  const rows = await db
+    .selectFrom('locations')
+    .select('id')
+    .where('clubId', '=', club.id)
+    .where('id', '=', matchAnyId(locationIds))
+    .execute();
+  for (const id of locationIds)
+    requireFound(
+      rows.find(row => row.id === id),
+      `location ${id}`,
+    );
+}
+
 /** Saves the whole list `locationIds` of a locked activity, and then the items of `locationChanges`. */
 export async function saveLocations(
   context: ClubContext<Transaction>,
@@ -52,6 +70,7 @@ export async function saveLocations(
 ): Promise<void> {
   await replaceLocations(context, [activityId], locationIds);
   if (!locationChanges) return;
+  await assertClubLocations(context, locationChanges.removedIds ?? []);
   const links = await context.db
     .selectFrom('activityLocations')
     .select('locationId')
