@@ -45,6 +45,7 @@ dialog {
   max-width: 260px;
   border: 0;
   border-radius: 14px;
+  white-space: pre-line;
 }
 dialog button {
   min-height: 44px;

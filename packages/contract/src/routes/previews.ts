@@ -6,7 +6,7 @@ import { teamRoleSchema } from '../models/team';
 import { heldDutyTypeSchema } from './admin';
 
 /** The longest list in a preview. Its counts cover the rest. */
-export const maxPreviewItemCount = 5;
+export const maxPreviewItemCount = 3;
 
 const adminChangeSchema = z.discriminatedUnion('type', [
   z.object({
