@@ -37,7 +37,11 @@ function writeJsonFile(fileName: string, value: object): Promise<void> {
 await rm(outputDirectory, { recursive: true, force: true });
 await build({
   absWorkingDir: rootDirectory,
-  entryPoints: ['server/src/main.ts', 'server/src/createClubCommand.ts'],
+  entryPoints: [
+    'server/src/main.ts',
+    'server/src/importWorker.ts',
+    'server/src/createClubCommand.ts',
+  ],
   outdir: outputDirectory,
   bundle: true,
   external: Object.keys(dependencies),

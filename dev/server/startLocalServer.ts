@@ -22,6 +22,8 @@ const localConfig: ServerConfig = {
   signInRequestsPerHourPerIp: 1_000_000,
 };
 
+export const importWorkerUrl = new URL('importWorker.js', import.meta.url);
+
 export interface LocalServerOptions {
   databaseUrl: string;
   clock: Clock;
@@ -51,7 +53,15 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
   const mailer = new FakeMailer();
   const pushSender = new FakePushSender();
   const config = { ...localConfig, ...options.config };
-  const server = await buildServer({ config, db, clock, mailer, pushSender, feedReader });
+  const server = await buildServer({
+    config,
+    db,
+    clock,
+    mailer,
+    pushSender,
+    feedReader,
+    importWorker: { moduleUrl: importWorkerUrl, databaseUrl },
+  });
   const undocumentedRoute = { schema: { hide: true } };
   server.get('/dev/mail', undocumentedRoute, () => ({ items: mailer.sentMail }));
   server.get('/dev/push', undocumentedRoute, () => ({ items: pushSender.sentMessages }));

@@ -48,11 +48,18 @@ export interface TestServer {
   stop: () => Promise<void>;
 }
 
-function buildBody({ body, file }: RequestParts & RequestOptions): Blob | FormData | undefined {
+function buildBody({
+  body,
+  file,
+  fields = {},
+}: RequestParts & RequestOptions): Blob | FormData | undefined {
   if (body !== undefined) return new Blob([JSON.stringify(body)], { type: 'application/json' });
   if (!file) return undefined;
   const form = new FormData();
   form.append('file', new Blob([Buffer.from(file.content)]), file.name);
+  for (const [name, value] of Object.entries(fields)) {
+    if (value !== undefined) form.append(name, JSON.stringify(value));
+  }
   return form;
 }
 

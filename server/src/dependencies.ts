@@ -76,6 +76,12 @@ export interface ServerConfig {
   vapidPublicKey?: string;
 }
 
+export interface ImportWorkerConfig {
+  /** The entry point of the worker thread: `importWorker.ts`, or a module that loads it. */
+  moduleUrl: URL;
+  databaseUrl: string;
+}
+
 export interface JobDependencies {
   db: Database;
   clock: Clock;
@@ -90,6 +96,7 @@ export interface ServerDependencies {
   mailer: Mailer;
   pushSender: PushSender;
   feedReader: FeedReader;
+  importWorker: ImportWorkerConfig;
 }
 
 export interface UploadedFile {

@@ -1,3 +1,5 @@
+import path from 'node:path';
+
 import { createFeedReader } from './adapters/feedReader';
 import { createPlatformPushSender, listPushWarnings } from './adapters/platformPushSender';
 import { createSmtpMailer } from './adapters/smtpMailer';
@@ -31,6 +33,10 @@ runCommand(async () => {
     mailer,
     pushSender,
     feedReader: createFeedReader(),
+    importWorker: {
+      moduleUrl: new URL(`importWorker${path.extname(import.meta.filename)}`, import.meta.url),
+      databaseUrl: environment.DATABASE_URL,
+    },
   });
   await server
     .listen({ host: environment.HOST, port: environment.PORT })

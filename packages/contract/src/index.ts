@@ -10,6 +10,8 @@ export * from './errors';
 export * from './models/activity';
 export * from './models/attendance';
 export * from './models/club';
+export * from './models/importFile';
+export * from './models/importQuestion';
 export * from './models/member';
 export * from './models/notification';
 export * from './models/team';

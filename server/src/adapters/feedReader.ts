@@ -1,5 +1,4 @@
-import { isUtf8 } from 'node:buffer';
-
+import { decodeText } from '../decodeText';
 import type { FeedReader } from '../dependencies';
 import { parseFeedItems } from './parseFeedItems';
 
@@ -17,22 +16,6 @@ async function readLimitedBody(body: AsyncIterable<Uint8Array>): Promise<Buffer>
   return Buffer.concat(chunks);
 }
 
-/** Feeds often declare the wrong encoding, so valid UTF-8 in `bytes` overrides the declaration. */
-async function detectEncoding(bytes: Buffer, contentType: string): Promise<string> {
-  if (isUtf8(bytes)) return 'utf-8';
-  const { default: chardet } = await import('chardet');
-  const declarations = `${contentType} ${bytes.toString('latin1', 0, 100)}`;
-  const declaredEncoding = /(?:charset|encoding)=["']?(?!utf-?8)([\w-]+)/i.exec(declarations)?.[1];
-  return declaredEncoding ?? chardet.detect(bytes) ?? 'windows-1252';
-}
-
-async function decodeFeed(bytes: Buffer, contentType: string): Promise<string> {
-  const { default: iconv } = await import('iconv-lite');
-  const encoding = await detectEncoding(bytes, contentType);
-  // As in browsers, ISO-8859-1 means its superset Windows-1252, which has `€` and curly quotes.
-  return iconv.decode(bytes, encoding.replace(/^iso-8859-1$/i, 'windows-1252'));
-}
-
 /** Reads RSS and Atom over HTTP. `timeoutMs` covers the whole download. */
 export function createFeedReader(timeoutMs = defaultTimeoutMs): FeedReader {
   return {
@@ -43,7 +26,8 @@ export function createFeedReader(timeoutMs = defaultTimeoutMs): FeedReader {
         throw new Error(`The feed request failed with status ${response.status}`);
       }
       const bytes = await readLimitedBody(response.body);
-      const feedText = await decodeFeed(bytes, response.headers.get('content-type') ?? '');
+      // Feeds often declare the wrong encoding, so the response's charset is not used.
+      const feedText = await decodeText(bytes);
       const items = await parseFeedItems(feedText, response.url);
       // The parser is lenient, so a corrupt feed can parse as an empty one.
       if (items.length === 0)

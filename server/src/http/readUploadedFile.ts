@@ -1,11 +1,14 @@
 import { unescape } from 'node:querystring';
+import { buffer } from 'node:stream/consumers';
 
+import type { MultipartValue } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 
 import type { UploadedFile } from '../dependencies';
 import { ApplicationError, createFieldError } from '../errors';
 
 const maxFileNameLength = 200;
+const maxFieldBytes = 1024 * 1024;
 const multipartOverheadBytes = 16 * 1024;
 
 /** The multipart parser's errors carry no status, and would otherwise answer 500. */
@@ -21,24 +24,47 @@ function normalizeFileName(encodedName = ''): string {
   return name.slice(-maxFileNameLength).replace(/\p{C}/gu, '').trim() || 'file';
 }
 
-/** Reads the multipart field `file`, and refuses one above `maxBytes`. */
+function createFileTooLargeError(maxBytes: number): ApplicationError {
+  const limit = maxBytes / (1024 * 1024);
+  return new ApplicationError('fileTooLarge', `file exceeds ${limit} MB`, { limit });
+}
+
+function parseJsonField({ fieldname, value, valueTruncated }: MultipartValue): unknown {
+  if (valueTruncated)
+    throw new ApplicationError('tooLarge', `${fieldname} exceeds maxFieldBytes=${maxFieldBytes}`);
+  try {
+    // The multipart parser has already parsed a field of the type application/json.
+    return typeof value === 'string' ? JSON.parse(value) : value;
+  } catch {
+    throw createFieldError(fieldname, 'invalid');
+  }
+}
+
+/** Reads the multipart field `file` of at most `maxBytes`, and the JSON of `fieldNames`, in any order. */
 export async function readUploadedFile(
   request: FastifyRequest,
   maxBytes: number,
-): Promise<UploadedFile> {
-  const limit = maxBytes / (1024 * 1024);
-  const tooLargeError = new ApplicationError('fileTooLarge', `file exceeds ${limit} MB`, { limit });
-  if (Number(request.headers['content-length']) > maxBytes + multipartOverheadBytes) {
-    throw tooLargeError;
+  fieldNames: string[],
+): Promise<{ file: UploadedFile; fields: Record<string, unknown> }> {
+  const maxBodyBytes = maxBytes + fieldNames.length * maxFieldBytes + multipartOverheadBytes;
+  if (Number(request.headers['content-length']) > maxBodyBytes)
+    throw createFileTooLargeError(maxBytes);
+  const parts = request.parts({
+    limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: maxFieldBytes },
+  });
+  const fields: Record<string, unknown> = {};
+  let file: UploadedFile | undefined;
+  try {
+    for await (const part of parts) {
+      if (part.type === 'file') {
+        file = { name: normalizeFileName(part.filename), content: await buffer(part.file) };
+        if (part.file.truncated) throw createFileTooLargeError(maxBytes);
+      } else if (fieldNames.includes(part.fieldname)) fields[part.fieldname] = parseJsonField(part);
+    }
+  } catch (error) {
+    if (error instanceof ApplicationError) throw error;
+    throwMalformedBody(error as Error);
   }
-  const part = await request
-    .file({
-      limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 },
-      throwFileSizeLimit: false,
-    })
-    .catch(throwMalformedBody);
-  if (!part) throw createFieldError('file', 'required');
-  const content = await part.toBuffer().catch(throwMalformedBody);
-  if (part.file.truncated) throw tooLargeError;
-  return { name: normalizeFileName(part.filename), content };
+  if (!file) throw createFieldError('file', 'required');
+  return { file, fields };
 }

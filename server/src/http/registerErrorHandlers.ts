@@ -33,7 +33,7 @@ function convertDatabaseError({
     : new ApplicationError('internal', 'Internal server error');
 }
 
-function convertError(error: Error & Partial<FastifyError>): ApplicationError {
+export function convertError(error: Error & Partial<FastifyError>): ApplicationError {
   if (error instanceof ApplicationError) return error;
   if (error instanceof pg.DatabaseError) return convertDatabaseError(error);
   if (error instanceof ZodError) {

@@ -1,4 +1,4 @@
-import type { FastifyInstance, FastifySchemaCompiler } from 'fastify';
+import type { FastifyInstance, FastifyRequest, FastifySchemaCompiler } from 'fastify';
 
 import {
   getValidationCode,
@@ -9,8 +9,10 @@ import {
 } from '@stickside/contract';
 
 import type { ServerDependencies } from '../dependencies';
+import { ImportPool } from '../modules/imports/ImportPool';
 import { authorizeRequest } from './authorizeRequest';
 import { buildRouteSchema, getRequestSchemas, type RequestSchemas } from './buildRouteSchema';
+import { ClubWriteLimiter } from './ClubWriteLimiter';
 import { readUploadedFile } from './readUploadedFile';
 import type { RequestServices, RouteHandlers } from './routeHandlers';
 
@@ -20,6 +22,11 @@ type UntypedHandler = (
   services: RequestServices,
 ) => Promise<unknown>;
 
+interface RouteDependencies extends ServerDependencies {
+  importPool: ImportPool;
+  writeLimiter: ClubWriteLimiter;
+}
+
 /** The JSON schemas of a request only document it: zod validates it, after authorization. */
 const skipValidation: FastifySchemaCompiler<unknown> = () => () => true;
 
@@ -27,14 +34,23 @@ function parsePart(schema: RequestSchemas['body'], value: unknown): unknown {
   return schema?.parse(value ?? {}, { error: getValidationCode });
 }
 
+async function parseUpload(request: FastifyRequest, route: RouteDefinition): Promise<object> {
+  if (!route.maxUploadBytes) return {};
+  const fieldNames = Object.keys(route.fields?.shape ?? {});
+  const { file, fields } = await readUploadedFile(request, route.maxUploadBytes, fieldNames);
+  return { file, fields: parsePart(route.fields, fields) };
+}
+
 function registerRoute(
   server: FastifyInstance,
-  dependencies: ServerDependencies,
+  dependencies: RouteDependencies,
   routeName: RouteName,
   handler: UntypedHandler,
 ): void {
   const route: RouteDefinition = routes[routeName];
   const schemas = getRequestSchemas(route);
+  // An upload holds no connection while it is received or queued.
+  const isLimitedWrite = route.method !== 'GET' && !route.maxUploadBytes;
   server.route({
     method: route.method,
     url: route.path,
@@ -42,20 +58,23 @@ function registerRoute(
     validatorCompiler: skipValidation,
     async handler(request, reply) {
       reply.header('cache-control', 'no-store');
-      const { db, clock, config, mailer, feedReader } = dependencies;
+      const { db, clock, config, mailer, feedReader, importPool, writeLimiter } = dependencies;
       const identity = await authorizeRequest(db, route, request);
       const context = { db, now: clock.now(), secret: config.secret, ...identity };
       const parsedRequest = {
         params: parsePart(schemas.params, request.params),
         query: parsePart(schemas.querystring, request.query),
         body: parsePart(schemas.body, request.body),
-        file: route.maxUploadBytes && (await readUploadedFile(request, route.maxUploadBytes)),
+        ...(await parseUpload(request, route)),
         headers: request.headers,
         ipAddress: request.ip,
         reply,
       };
-      const services = { config, mailer, feedReader, log: request.log };
-      const result = await handler(context, parsedRequest, services);
+      const services = { config, mailer, feedReader, importPool, log: request.log };
+      const runHandler = (): Promise<unknown> => handler(context, parsedRequest, services);
+      const result = await (identity && isLimitedWrite
+        ? writeLimiter.runWrite(identity.club.id, runHandler)
+        : runHandler());
       if (route.responseMediaType && !reply.hasHeader('content-type')) {
         reply.type(route.responseMediaType);
       }
@@ -70,7 +89,10 @@ export function registerRoutes(
   dependencies: ServerDependencies,
   handlers: RouteHandlers<Routes>,
 ): void {
+  const importPool = new ImportPool(dependencies.importWorker);
+  server.addHook('onClose', () => importPool.destroy());
+  const routeDependencies = { ...dependencies, importPool, writeLimiter: new ClubWriteLimiter() };
   for (const routeName of Object.keys(routes) as RouteName[]) {
-    registerRoute(server, dependencies, routeName, handlers[routeName] as UntypedHandler);
+    registerRoute(server, routeDependencies, routeName, handlers[routeName] as UntypedHandler);
   }
 }

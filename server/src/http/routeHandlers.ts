@@ -7,6 +7,7 @@ import type { ParsedRequest, RouteName, RouteOutput, Routes } from '@stickside/c
 
 import type { CallerContext, MemberContext, PublicContext } from '../context';
 import type { ServerDependencies, UploadedFile } from '../dependencies';
+import type { ImportPool } from '../modules/imports/ImportPool';
 
 interface ContextByAccess {
   public: PublicContext;
@@ -30,6 +31,7 @@ export interface RequestServices extends Pick<
   ServerDependencies,
   'config' | 'mailer' | 'feedReader'
 > {
+  importPool: ImportPool;
   log: FastifyBaseLogger;
 }
 

@@ -5,6 +5,7 @@ export interface RequestParts {
   params?: Record<string, string>;
   query?: Record<string, QueryValue>;
   body?: unknown;
+  fields?: Record<string, unknown>;
 }
 
 /** Fills the `:name` segments of `pathPattern` from `params` and appends the defined `query` values. */

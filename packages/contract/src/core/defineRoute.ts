@@ -23,6 +23,8 @@ export interface RouteDefinition {
   body?: z.ZodType;
   /** The request is multipart, with one field `file` of at most this size. */
   maxUploadBytes?: number;
+  /** The other fields of the multipart request, each of which holds JSON. */
+  fields?: z.ZodObject;
   /** The JSON response. A route with neither this nor `responseMediaType` returns 204. */
   response?: z.ZodType;
   /** The media type of a response that is not JSON. */
@@ -34,7 +36,7 @@ export function defineRoute<const Route extends RouteDefinition>(route: Route): 
   return route;
 }
 
-type RequestPart = 'params' | 'query' | 'body';
+type RequestPart = 'params' | 'query' | 'body' | 'fields';
 
 /** The parts of `Route` that have a required field. */
 type RequiredPart<Route> = {

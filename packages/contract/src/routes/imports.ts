@@ -2,70 +2,25 @@ import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
 import { idParamsSchema, instantSchema } from '../core/fields';
+import {
+  importColumnSchema,
+  importFieldSchema,
+  importRowErrorSchema,
+  importRowPositionSchema,
+  importSheetSchema,
+} from '../models/importFile';
+import {
+  importAnswersSchema,
+  importOptionSchema,
+  importQuestionGroupSchema,
+  importQuestionSchema,
+} from '../models/importQuestion';
 import { teamRoleSchema } from '../models/team';
 
 export const maxImportFileBytes = 5 * 1024 * 1024;
 export const maxImportRowCount = 20_000;
 /** The maximum number of entries in each list of an `ImportResult`. */
 export const maxImportListLength = 100;
-
-const importRowErrorCodeSchema = z.enum([
-  /** The header lacks a column. `column` is an accepted header for it, in the caller's language. */
-  'missingColumn',
-  /** Two columns have the same header. */
-  'duplicateColumn',
-  /** The file has no rows after the header. */
-  'noRows',
-  /** A quotation mark is not closed, or the row has more cells than the header. */
-  'malformedRow',
-  'required',
-  'tooLong',
-  'invalidCharacters',
-  'invalidEmail',
-  'invalidPhone',
-  'invalidNumber',
-  'invalidScore',
-  'invalidDate',
-  /** The date is valid only in month-first order, which makes the file's other dates ambiguous. */
-  'monthFirstDate',
-  'invalidTime',
-  'endBeforeStart',
-  'unknownRole',
-  /** The row has several teams and several roles; each needs a row of its own. */
-  'ambiguousRole',
-  /** Neither side is a team of the club, and no member referees the match. */
-  'unknownTeam',
-  /** The name matches several of the club's teams. */
-  'ambiguousTeam',
-  /** The row matches several members, and needs a member number. */
-  'ambiguousMember',
-  /** The number or code belongs to another team's match, or to another played match. */
-  'matchNumberInUse',
-  /** The home team equals the away team. */
-  'sameTeam',
-  /** The member is named as their own parent, or as their parent's. */
-  'ownParent',
-  /** An earlier row gives the same member another value in this column. */
-  'conflictingValue',
-  /** An earlier row holds the same match or team with other values. */
-  'duplicateRow',
-  /** Played is not won + drawn + lost, or the points exceed what those results give. */
-  'inconsistentTotal',
-  /** The poule has more than `maxStandingRowCount` teams. */
-  'tooManyTeams',
-]);
-export type ImportRowErrorCode = z.infer<typeof importRowErrorCodeSchema>;
-
-const importRowErrorSchema = z.object({
-  /** The row's number as a spreadsheet shows it. */
-  rowNumber: z.int(),
-  /** The header as the file spells it; empty when the error concerns the whole row. */
-  column: z.string(),
-  code: importRowErrorCodeSchema,
-  /** The cell's text. */
-  value: z.string().optional(),
-});
-export type ImportRowError = z.infer<typeof importRowErrorSchema>;
 
 const importChangedFieldSchema = z.enum([
   'memberNumber',
@@ -86,12 +41,24 @@ const importChangedFieldSchema = z.enum([
 ]);
 export type ImportChangedField = z.infer<typeof importChangedFieldSchema>;
 
-const importSampleSchema = z.object({
-  rowNumber: z.int(),
+/** A value is text as users typed it; for `roles` a team name; for `status` an activity status, `league` or `practice`. */
+const importValueSchema = z.object({ text: z.string(), role: teamRoleSchema.optional() });
+
+/** `time` has no entry: the sample has both starts. */
+const importValueChangeSchema = z.object({
+  field: importChangedFieldSchema,
+  /** Absent for contact details that are hidden from the caller. */
+  oldValues: z.array(importValueSchema).optional(),
+  newValues: z.array(importValueSchema),
+});
+export type ImportValueChange = z.infer<typeof importValueChangeSchema>;
+
+const importSampleSchema = importRowPositionSchema.extend({
   /** A member's name, a match as "home – away", or a team's name. */
   title: z.string(),
   /** Empty for a new row. */
   changedFields: z.array(importChangedFieldSchema),
+  changes: z.array(importValueChangeSchema).optional(),
   startsAt: instantSchema.optional(),
   isTimeKnown: z.boolean().optional(),
   /** The stored start of a match that moves. */
@@ -103,8 +70,42 @@ const importSampleSchema = z.object({
 });
 export type ImportSample = z.infer<typeof importSampleSchema>;
 
-/** The counts are complete; each list stops at `maxImportListLength` entries. */
-const importResultSchema = z.object({
+const importSkippedRowSchema = importRowPositionSchema.extend({
+  reason: z.enum([
+    'unreadable',
+    'footer',
+    'bye',
+    'archivedTeam',
+    /** The answer to another question than `unreadableRow` or `footerRow` was `skip`. */
+    'answer',
+  ]),
+  /** The row's first cells. */
+  text: z.string(),
+});
+export type ImportSkippedRow = z.infer<typeof importSkippedRowSchema>;
+
+const importRoleSchema = z.object({
+  memberName: z.string(),
+  teamName: z.string(),
+  role: teamRoleSchema,
+});
+
+/** The counts are complete; a list of rows or names stops at `maxImportListLength` entries. */
+export const importResultSchema = z.object({
+  /** The data rows of the used sheets. */
+  rowCount: z.int(),
+  /** Empty for a CSV file. */
+  sheets: z.array(importSheetSchema),
+  columns: z.array(importColumnSchema),
+  /** The fields that a column of this import can have. */
+  assignableFields: z.array(importFieldSchema),
+  /** The required fields without a column. */
+  missingFields: z.array(importFieldSchema),
+  questionGroups: z.array(importQuestionGroupSchema),
+  /** Of each group, up to `maxImportListLength` unanswered questions and as many answered ones. */
+  questions: z.array(importQuestionSchema),
+  /** The club's teams, which every `teamName` question accepts besides its own options. */
+  teamOptions: z.array(importOptionSchema),
   createdCount: z.int(),
   updatedCount: z.int(),
   unchangedCount: z.int(),
@@ -121,16 +122,40 @@ const importResultSchema = z.object({
   removedTeamNames: z.array(z.string()),
   /** Stored roles that the file no longer has. They end only with `endMissingRoles`. */
   missingRoleCount: z.int(),
-  missingRoles: z.array(
-    z.object({ memberName: z.string(), teamName: z.string(), role: teamRoleSchema }),
+  missingRoles: z.array(importRoleSchema),
+  /** Roles that end through the answer to a `teamChange` question. */
+  endedRoleCount: z.int(),
+  endedRoles: z.array(importRoleSchema),
+  /** Who gains access to which child: through a new link, or a linked parent's new address. */
+  accessGrantCount: z.int(),
+  accessGrants: z.array(
+    z.object({
+      parentName: z.string(),
+      /** Absent when the parent has none, or it is hidden from the caller. */
+      parentEmail: z.string().optional(),
+      isNewMember: z.boolean(),
+      childName: z.string(),
+    }),
   ),
+  /** Stored locations without an address that get the file's. */
+  addedAddresses: z.array(z.object({ locationName: z.string(), address: z.string() })),
+  /** Values that differ from the file and stay, because they were edited in the app. */
+  retainedEditCount: z.int(),
+  retainedEdits: z.array(
+    importRowPositionSchema.extend({ title: z.string(), field: importChangedFieldSchema }),
+  ),
+  skippedRowCount: z.int(),
+  skippedRows: z.array(importSkippedRowSchema),
+  /** Everything that prevents saving, including each unanswered question. */
   errorCount: z.int(),
   errors: z.array(importRowErrorSchema),
+  /** Those of `errors` that belong to no question. */
+  fileErrors: z.array(importRowErrorSchema),
 });
 export type ImportResult = z.infer<typeof importResultSchema>;
 
 export const importErrors = {
-  /** The body also has `errors` and `errorCount`, as in the preview. */
+  /** The body also has the preview's `errorCount` and `errors`, each with its `question` if it has one. */
   importHasErrors: 422,
   importFileUnreadable: 422,
   /** `limit` is the number of rows. */
@@ -146,6 +171,7 @@ const sharedDefinition = {
   method: 'POST',
   maxUploadBytes: maxImportFileBytes,
   query: importQuerySchema,
+  fields: z.object({ answers: importAnswersSchema.optional() }),
   response: importResultSchema,
 } as const;
 

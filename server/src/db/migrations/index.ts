@@ -14,6 +14,7 @@ import { messages } from './013-messages';
 import { notificationRecipients } from './014-notification-recipients';
 import { participations } from './015-participations';
 import { seriesExceptions } from './016-series-exceptions';
+import { importAnswers } from './022-import-answers';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -33,4 +34,5 @@ export const migrationScripts: Record<string, string> = {
   '014-notification-recipients': notificationRecipients,
   '015-participations': participations,
   '016-series-exceptions': seriesExceptions,
+  '022-import-answers': importAnswers,
 };

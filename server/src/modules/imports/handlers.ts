@@ -3,34 +3,16 @@ import type { importRoutes } from '@stickside/contract';
 import type { RouteHandlers } from '../../http/routeHandlers';
 import { getPoule } from '../poules/pouleQueries';
 import { assertCanEditStandings } from '../poules/standings';
-import { matchFormat } from './matches/matchFormat';
-import { planMatchImport } from './matches/planMatchImport';
-import { memberFormat } from './members/memberFormat';
-import { planMemberImport } from './members/planMemberImport';
-import { planPouleImport } from './poules/planPouleImport';
-import { pouleFormat } from './poules/pouleFormat';
-import { runImport } from './runImport';
 
 export const importHandlers: RouteHandlers<typeof importRoutes> = {
-  importMembers: (context, { file, query: { dryRun, endMissingRoles } }) =>
-    runImport(context, {
-      file,
-      dryRun,
-      format: memberFormat,
-      createPlan: (transaction, table, language) =>
-        planMemberImport(transaction, table, { language, endMissingRoles }),
-    }),
+  importMembers: (context, { file, fields, query }, { importPool }) =>
+    importPool.runImport(context, { kind: 'members', file, ...fields, ...query }),
 
-  importMatches: (context, { file, query: { dryRun } }) =>
-    runImport(context, { file, dryRun, format: matchFormat, createPlan: planMatchImport }),
+  importMatches: (context, { file, fields, query }, { importPool }) =>
+    importPool.runImport(context, { kind: 'matches', file, ...fields, ...query }),
 
-  async importPoule(context, { params, file, query: { dryRun } }) {
-    assertCanEditStandings(context.caller, await getPoule(context, params.id));
-    return runImport(context, {
-      file,
-      dryRun,
-      format: pouleFormat,
-      createPlan: (transaction, table) => planPouleImport(transaction, table, params.id),
-    });
+  async importPoule(context, { params: { id: pouleId }, file, fields, query }, { importPool }) {
+    assertCanEditStandings(context.caller, await getPoule(context, pouleId));
+    return importPool.runImport(context, { kind: 'poule', pouleId, file, ...fields, ...query });
   },
 };

@@ -1,6 +1,7 @@
-import { groupBy, type Club } from '@stickside/contract';
+import { compareByName, groupBy, type Club } from '@stickside/contract';
 
 import type { ClubContext } from '../../context';
+import type { QuestionOption } from './questions/QuestionLog';
 import { createTextKey, splitWords } from './table/cellText';
 
 /** Words of a club's name that fixture lists omit: "HC", "M.H.C.", "Hockeyclub". */
@@ -12,8 +13,14 @@ export interface ClubTeam {
   category: string;
 }
 
+export interface TeamOption extends QuestionOption {
+  team?: ClubTeam;
+}
+
 export interface TeamDirectory {
   teams: ClubTeam[];
+  /** One option for each of `teams`, in natural order. */
+  teamOptions: TeamOption[];
   /** Returns a key that is equal for each spelling of one team's name. */
   createKey: (teamName: string) => string;
   /** Returns the club's teams whose name or short name matches `teamName`. */
@@ -44,6 +51,10 @@ function listClubKeys({ name, shortName }: Club): string[] {
     .sort((first, second) => second.length - first.length);
 }
 
+export function createTeamOption(team: ClubTeam): TeamOption {
+  return { kind: 'team', id: team.id, label: team.name, team };
+}
+
 /** Loads the teams that are not archived. */
 export async function loadTeamDirectory({ db, club }: ClubContext): Promise<TeamDirectory> {
   const teams = await db
@@ -63,6 +74,7 @@ export async function loadTeamDirectory({ db, club }: ClubContext): Promise<Team
   const teamsByShortName = groupBy(teams, team => createKey(team.shortName ?? team.name));
   return {
     teams,
+    teamOptions: teams.toSorted(compareByName).map(createTeamOption),
     createKey,
     findTeams(teamName) {
       const key = createKey(teamName);

@@ -4,6 +4,7 @@ import { ApplicationError } from '../../../errors';
 
 /** The header is among this many leading non-empty rows. */
 export const headerSearchRowCount = 30;
+export const maxColumnCount = 256;
 
 /** A row that is not empty. */
 export interface SheetRow {
@@ -11,6 +12,13 @@ export interface SheetRow {
   rowNumber: number;
   cells: string[];
   hasUnclosedQuote?: boolean;
+}
+
+export interface Sheet {
+  /** Undefined for a CSV file. */
+  name?: string;
+  isHidden: boolean;
+  rows: SheetRow[];
 }
 
 export function assertRowCount(rowCount: number): void {

@@ -1,3 +1,4 @@
+import { decodeText } from '../../../decodeText';
 import { assertRowCount, headerSearchRowCount, type SheetRow } from './SheetRow';
 
 function countLineBreaks(text: string): number {
@@ -5,10 +6,8 @@ function countLineBreaks(text: string): number {
 }
 
 export async function readCsvRows(content: Buffer): Promise<SheetRow[]> {
-  const { default: chardet } = await import('chardet');
-  const { default: iconv } = await import('iconv-lite');
   const { default: Papa } = await import('papaparse');
-  const text = iconv.decode(content, chardet.detect(content) ?? 'utf8').replace(/\r\n?/g, '\n');
+  const text = (await decodeText(content)).replace(/\r\n?/g, '\n');
   const rows: SheetRow[] = [];
   let rowNumber = 0;
   let offset = 0;

@@ -48,7 +48,7 @@ export function buildMatchOutcome(match: PlannedMatch): MatchOutcome {
     ...match,
     changedFields,
     isNew: !stored,
-    rowNumber: entry.row.rowNumber,
+    ...entry.row.position,
     title: `${entry.home.name} – ${entry.away.name}`,
     startsAt: columns.startsAt.toISOString(),
     isTimeKnown: columns.isTimeKnown,

@@ -1,5 +1,6 @@
 import { fixtureHeaders } from '../fixtureColumns';
-import type { TableFormat } from '../table/buildTable';
+import type { TableFormat } from '../table/TableFormat';
+import { valueRules } from '../table/valueRules';
 
 const headersByField = {
   ...fixtureHeaders,
@@ -49,4 +50,12 @@ export type MatchField = keyof typeof headersByField;
 export const matchFormat: TableFormat<MatchField> = {
   headersByField,
   listRequiredFields: () => ['date', 'homeTeam', 'awayTeam'],
+  getValueRules: () => ({
+    date: valueRules.date,
+    time: valueRules.time,
+    endTime: valueRules.time,
+    score: valueRules.score,
+    matchNumber: valueRules.identifier,
+    location: valueRules.properName,
+  }),
 };

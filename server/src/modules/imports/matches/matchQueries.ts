@@ -70,12 +70,20 @@ export interface StoredMatch extends QueryRow<typeof selectStoredMatches> {
   away: MatchSide;
 }
 
-/** Returns the club's matches. The lock keeps an import from overwriting a concurrent edit. */
-export async function lockStoredMatches(
-  context: ClubContext<Transaction>,
+export async function lockClubMatches(context: ClubContext<Transaction>): Promise<void> {
+  await selectStoredMatches(context)
+    .clearSelect()
+    .select('id')
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export async function listStoredMatches(
+  context: ClubContext,
   directory: TeamDirectory,
 ): Promise<StoredMatch[]> {
-  const matches = await selectStoredMatches(context).orderBy('id').forNoKeyUpdate().execute();
+  const matches = await selectStoredMatches(context).orderBy('id').execute();
   const createSide = (teamId: string | null, name: string): MatchSide => ({
     name,
     teamId,

@@ -7,7 +7,7 @@ import { getSeasonYear, identifyMatches } from './identifyMatches';
 import { loadRefereeResolver } from './loadRefereeResolver';
 import { LocationResolver } from './LocationResolver';
 import type { MatchField } from './matchFormat';
-import { lockStoredMatches, type StoredMatch } from './matchQueries';
+import { listStoredMatches, type StoredMatch } from './matchQueries';
 import { hasSameTeams, mergeMatch } from './mergeMatch';
 import { readMatchEntries, type MatchEntry } from './readMatchEntries';
 import { saveMatches } from './saveMatches';
@@ -44,7 +44,7 @@ export async function planMatchImport(
   const locations = await LocationResolver.load(context);
   const resolveReferees = await loadRefereeResolver(context);
   const entries = readMatchEntries(table.rows, directory, timeZone);
-  const storedByEntry = identifyMatches(entries, await lockStoredMatches(context, directory));
+  const storedByEntry = identifyMatches(entries, await listStoredMatches(context, directory));
 
   const outcomes = entries.flatMap(entry => {
     const { row } = entry;

@@ -1,4 +1,5 @@
 import { shortenClubName, type TeamDirectory } from '../loadTeamDirectory';
+import { askTeamName } from '../questions/askTeamName';
 import { parseName } from '../table/cellParsers';
 import { createTextKey } from '../table/cellText';
 import type { ImportRow } from '../table/ImportRow';
@@ -30,9 +31,9 @@ export function readMatchSide(
     parseName(isOtherClub ? qualifyTeamName(text, clubName) : text, rawText),
   );
   if (name === undefined) return undefined;
-  const [team, otherTeam] = directory.findTeams(name);
-  if (otherTeam) row.addError(`${side}Team`, 'ambiguousTeam');
-  return team
-    ? { name: team.name, teamId: team.id, key: team.id }
-    : { name, teamId: null, key: directory.createKey(name) };
+  const candidates = directory.findTeams(name);
+  if (candidates.length === 0) return { name, teamId: null, key: directory.createKey(name) };
+  const question = { name, candidates, field: `${side}Team`, errorCode: 'ambiguousTeam' } as const;
+  const team = candidates.length > 1 ? askTeamName(row, directory, question)?.team : candidates[0];
+  return team && { name: team.name, teamId: team.id, key: team.id };
 }

@@ -1,4 +1,7 @@
-import type { TableFormat } from '../table/buildTable';
+import { parseRoles } from './memberParsers';
+import { CellError } from '../table/ImportRow';
+import type { TableFormat } from '../table/TableFormat';
+import { valueRules } from '../table/valueRules';
 
 /** Returns headers such as "Parent name", "Naam ouder" and "Ouder 1 naam". */
 function listParentHeaders(
@@ -71,4 +74,16 @@ export const memberFormat: TableFormat<MemberField> = {
     if (hasColumn('secondParentEmail')) fields.push('secondParentName');
     return fields;
   },
+  getValueRules: () => ({
+    email: valueRules.email,
+    parentEmail: valueRules.email,
+    secondParentEmail: valueRules.email,
+    phone: valueRules.phone,
+    parentPhone: valueRules.phone,
+    secondParentPhone: valueRules.phone,
+    role: { test: text => !(parseRoles(text, text) instanceof CellError), isConclusive: true },
+    team: valueRules.teamName,
+    memberNumber: valueRules.identifier,
+    parentName: valueRules.personName,
+  }),
 };

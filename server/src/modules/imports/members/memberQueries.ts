@@ -14,15 +14,23 @@ export type RoleKey = Omit<Selectable<TeamRoles>, 'clubId'>;
 export type StoredRole = RoleKey & { memberName: string; teamName: string };
 export type ParentLinkKey = Omit<Selectable<ParentLinks>, 'clubId'>;
 
-/** Returns the club's members. The lock keeps an import from overwriting a concurrent edit. */
-export function lockStoredMembers({ db, club }: ClubContext<Transaction>): Promise<StoredMember[]> {
+export async function lockClubMembers({ db, club }: ClubContext<Transaction>): Promise<void> {
+  await db
+    .selectFrom('members')
+    .select('id')
+    .where('clubId', '=', club.id)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+export function listStoredMembers({ db, club }: ClubContext): Promise<StoredMember[]> {
   return db
     .selectFrom('members')
     .select(['id', 'memberNumber', 'name', 'email', 'phone', 'isContactSelfEdited', 'status'])
     .where('clubId', '=', club.id)
     .where('status', '<>', 'deleted')
     .orderBy('id')
-    .forNoKeyUpdate()
     .execute();
 }
 

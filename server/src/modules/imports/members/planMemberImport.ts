@@ -7,7 +7,7 @@ import type { ImportTable } from '../table/buildTable';
 import { identifyPeople } from './identifyPeople';
 import type { MemberField } from './memberFormat';
 import { createPhoneParser } from './memberParsers';
-import { listStoredParentLinks, listStoredRoles, lockStoredMembers } from './memberQueries';
+import { listStoredParentLinks, listStoredRoles, listStoredMembers } from './memberQueries';
 import { mergeMember } from './mergeMember';
 import { isActive, planParentLinks } from './planParentLinks';
 import { planMemberships, planRoles } from './planRoles';
@@ -21,7 +21,7 @@ export async function planMemberImport(
 ): Promise<ImportPlan> {
   const parsePhone = await createPhoneParser(context.club.timeZone);
   const entries = readMemberEntries(table, parsePhone);
-  const personByEntry = identifyPeople(entries, await lockStoredMembers(context));
+  const personByEntry = identifyPeople(entries, await listStoredMembers(context));
   const listedPeople = [...new Set(entries.flatMap(entry => personByEntry.get(entry) ?? []))];
   const activePeople = listedPeople.filter(isActive);
 
@@ -31,7 +31,9 @@ export async function planMemberImport(
   const { memberships, newTeams } = planMemberships(activePeople, directory, language);
   // Without `memberships`, no stored role counts as missing.
   const storedRoles = memberships.length > 0 ? await listStoredRoles(context) : [];
-  const { newRoles, missingRoles } = planRoles(memberships, storedRoles);
+  const { newRoles, missingRoles: unlistedRoles } = planRoles(memberships, storedRoles);
+  // A skipped row can hold any of `unlistedRoles`.
+  const missingRoles = table.unreadableRows.length > 0 ? [] : unlistedRoles;
 
   const memberIdsWithNewRole = new Set(newRoles.map(role => role.memberId));
   const memberIdsWithNewParent = new Set(newLinks.map(link => link.childId));
@@ -45,8 +47,8 @@ export async function planMemberImport(
       roles: memberIdsWithNewRole.has(id),
       parents: memberIdsWithNewParent.has(id),
     });
-    const rowNumber = (memberEntries[0] ?? parentEntries[0])?.row.rowNumber ?? 0;
-    return { values, rowNumber, title: values.name, isNew: !stored, changedFields };
+    const position = (memberEntries[0] ?? parentEntries[0])?.row.position ?? { rowNumber: 0 };
+    return { ...position, values, title: values.name, isNew: !stored, changedFields };
   });
 
   return {

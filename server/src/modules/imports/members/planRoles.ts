@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { groupBy, type Language, type TeamRole } from '@stickside/contract';
 
 import type { ClubTeam, TeamDirectory } from '../loadTeamDirectory';
+import { askTeamName } from '../questions/askTeamName';
 import type { Person } from './identifyPeople';
 import { createCategoryInferrer } from './inferCategory';
 import type { RoleKey, StoredRole } from './memberQueries';
@@ -31,10 +32,17 @@ export function planMemberships(
     language,
   );
 
-  function resolveTeam(name: string, { row, category }: MemberEntry): ClubTeam {
-    const [storedTeam, ...otherTeams] = directory.findTeams(name);
-    if (otherTeams.length > 0) row.addError('team', 'ambiguousTeam');
-    if (storedTeam) return storedTeam;
+  function resolveTeam(name: string, { row, category }: MemberEntry): ClubTeam | undefined {
+    const candidates = directory.findTeams(name);
+    if (candidates.length > 1) {
+      return askTeamName(row, directory, {
+        name,
+        candidates,
+        field: 'team',
+        errorCode: 'ambiguousTeam',
+      })?.team;
+    }
+    if (candidates[0]) return candidates[0];
     const key = directory.createKey(name);
     const team = newTeamsByKey.get(key) ?? {
       id: randomUUID(),
@@ -47,11 +55,10 @@ export function planMemberships(
 
   const memberships = people.flatMap(({ id: memberId, memberEntries }) =>
     memberEntries.flatMap(entry =>
-      entry.teamNames.map(name => ({
-        memberId,
-        teamId: resolveTeam(name, entry).id,
-        roles: entry.roles,
-      })),
+      entry.teamNames.flatMap(name => {
+        const team = resolveTeam(name, entry);
+        return team ? { memberId, teamId: team.id, roles: entry.roles } : [];
+      }),
     ),
   );
   return { memberships, newTeams: [...newTeamsByKey.values()] };

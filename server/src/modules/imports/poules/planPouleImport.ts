@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { ClubContext } from '../../../context';
 import type { Transaction } from '../../../db/database';
-import { lockPoule } from '../../poules/pouleQueries';
+import { getPoule } from '../../poules/pouleQueries';
 import { listStandingRows, replaceStandingRows } from '../../poules/standingQueries';
 import { listChangedFields, type ImportPlan } from '../ImportPlan';
 import { loadTeamDirectory } from '../loadTeamDirectory';
@@ -17,7 +17,7 @@ export async function planPouleImport(
   pouleId: string,
 ): Promise<ImportPlan> {
   const { db, club } = context;
-  const poule = await lockPoule(context, pouleId);
+  const poule = await getPoule(context, pouleId);
   const pouleKey = { clubId: club.id, pouleId };
   const directory = await loadTeamDirectory(context);
   const storedRows = await listStandingRows(db, pouleKey);

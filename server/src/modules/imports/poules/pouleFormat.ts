@@ -1,5 +1,6 @@
 import { fixtureHeaders } from '../fixtureColumns';
-import type { TableFormat } from '../table/buildTable';
+import type { TableFormat } from '../table/TableFormat';
+import { valueRules } from '../table/valueRules';
 
 // "P", "G" and "V" are each an alias of two fields. The earlier field has precedence.
 const headersByField = {
@@ -42,4 +43,8 @@ export const pouleFormat: TableFormat<PouleField> = {
       ? ['homeTeam', 'awayTeam', 'scoreHome', 'scoreAway']
       : ['homeTeam', 'awayTeam', 'score'];
   },
+  getValueRules: hasColumn =>
+    hasColumn('won')
+      ? { position: valueRules.position }
+      : { date: valueRules.date, score: valueRules.score },
 };

@@ -1,8 +1,14 @@
-import type { ImportRowError, ImportRowErrorCode } from '@stickside/contract';
+import type {
+  ImportRowError,
+  ImportRowErrorCode,
+  ImportRowPosition,
+  ImportSkippedRow,
+} from '@stickside/contract';
 
 import type { SheetRow } from '../file/SheetRow';
-import { normalizeCellText } from './cellText';
-import type { Header } from './findHeader';
+import type { QuestionDefinition, QuestionLog, QuestionOption } from '../questions/QuestionLog';
+import { formatCells, normalizeCellText } from './cellText';
+import type { SheetLayout } from './TableFormat';
 
 const maxCellLength = 500;
 const maxReportedValueLength = 100;
@@ -17,22 +23,37 @@ export class CellError {
 /** Converts a cell that is not empty. `rawText` still has the cell's line breaks. */
 export type CellParser<Value> = (text: string, rawText: string) => Value | CellError;
 
-/** A data row whose cells are read by field. It adds its errors to the file's list. */
+/** A data row whose cells are read by field. A row with errors becomes an `unreadableRow` question. */
 export class ImportRow<Field extends string> {
   readonly rowNumber: number;
-  hasErrors = false;
+  /** Undefined in a CSV file. */
+  readonly sheetName: string | undefined;
+  readonly position: ImportRowPosition;
+  readonly errors: ImportRowError[] = [];
+  skipReason?: ImportSkippedRow['reason'];
 
   constructor(
-    private readonly sheetRow: SheetRow,
-    private readonly header: Header<string>,
-    private readonly errors: ImportRowError[],
+    readonly sheetRow: SheetRow,
+    private readonly sheet: SheetLayout,
+    private readonly questions: QuestionLog,
   ) {
     this.rowNumber = sheetRow.rowNumber;
+    this.sheetName = sheet.name;
+    this.position = { ...sheet.headerPosition, rowNumber: sheetRow.rowNumber };
+  }
+
+  get hasErrors(): boolean {
+    return this.errors.length > 0;
+  }
+
+  /** The row's first cells. */
+  get text(): string {
+    return formatCells(this.sheetRow.cells);
   }
 
   /** Returns the first non-empty cell among the columns of `field`. */
   private findCell(field: Field): { header: string; text: string; rawText: string } {
-    const cells = (this.header.columnsByField.get(field) ?? []).map(({ index, header }) => {
+    const cells = (this.sheet.columnsByField.get(field) ?? []).map(({ index, header }) => {
       const rawText = this.sheetRow.cells[index] ?? '';
       return {
         header,
@@ -41,6 +62,11 @@ export class ImportRow<Field extends string> {
       };
     });
     return cells.find(cell => cell.text) ?? cells[0] ?? { header: '', text: '', rawText: '' };
+  }
+
+  /** Whether the row's sheet has a column for `field`. */
+  hasColumn(field: Field): boolean {
+    return this.sheet.columnsByField.has(field);
   }
 
   hasValue(field: Field): boolean {
@@ -55,8 +81,21 @@ export class ImportRow<Field extends string> {
   /** Without `column` the error concerns the whole row. */
   addTextError(text: string, code: ImportRowErrorCode, column = ''): void {
     const value = text.slice(0, maxReportedValueLength) || undefined;
-    this.errors.push({ rowNumber: this.rowNumber, column, code, value });
-    this.hasErrors = true;
+    this.errors.push({ ...this.position, column, code, value });
+  }
+
+  /** Lists the row among the preview's `skippedRows`. The planner must omit it from its plan. */
+  markSkipped(reason: ImportSkippedRow['reason']): void {
+    this.skipReason = reason;
+  }
+
+  /** Returns the selected one of `options`, or `undefined` while the question is unanswered. */
+  askQuestion<const Option extends QuestionOption>({
+    field,
+    ...definition
+  }: QuestionDefinition<Option> & { field?: Field }): Option | undefined {
+    const columnHeader = field && this.findCell(field).header;
+    return this.questions.askQuestion({ ...definition, columnHeader }, this.position);
   }
 
   /** Returns `undefined` for an empty cell, and for an invalid one after adding its error. */

@@ -9,6 +9,22 @@ export function normalizeCellText(cell: string): string {
   return ['NaN', 'NULL'].includes(text) || placeholderPattern.test(text) ? '' : text;
 }
 
+const maxExcerptLength = 100;
+
+/** Returns the start of `cell`, for a header or a preview. */
+export function getCellExcerpt(cell = ''): string {
+  return cell && normalizeCellText(cell.trim().slice(0, maxExcerptLength));
+}
+
+export function listFilledCells(cells: string[]): string[] {
+  return cells.map(cell => getCellExcerpt(cell)).filter(Boolean);
+}
+
+/** Returns the start of a row as one line. */
+export function formatCells(cells: string[]): string {
+  return listFilledCells(cells).join(', ').slice(0, maxExcerptLength);
+}
+
 /** Returns the runs of letters and of digits in `text`, in lower case and without accents. */
 export function splitWords(text: string): string[] {
   const plainText = text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');

@@ -1,62 +1,89 @@
-import { groupBy } from '@stickside/contract';
+import type { ImportAnswers, ImportField } from '@stickside/contract';
 
-import { headerSearchRowCount, type SheetRow } from '../file/SheetRow';
-import { normalizeCellText, createAliasLookup } from './cellText';
+import { headerSearchRowCount, maxColumnCount, type SheetRow } from '../file/SheetRow';
+import { createQuestionId } from '../questions/QuestionLog';
+import { createAliasLookup, createTextKey, getCellExcerpt, listFilledCells } from './cellText';
+import { listFields, listMissingFields, type TableFormat } from './TableFormat';
 
-const maxColumnCount = 256;
-const maxHeaderLength = 100;
-
-/** Each field's headers: English, Dutch, then other aliases, in order of preference. */
-export type HeadersByField<Field extends string> = Record<
-  Field,
-  readonly [english: string, dutch: string, ...string[]]
->;
-
-interface Column {
+export interface HeaderColumn<Field> {
   index: number;
   header: string;
+  /** The key of the column's question: its header and occurrence, or its index without a header. */
+  key: string;
+  /** The field that a remembered answer or an alias gives. */
+  field?: Field;
+  isRemembered: boolean;
+  /** Whether an earlier column has the same header and field. */
+  isDuplicate: boolean;
+  /** The lowest value is read first among the columns of one field. */
+  preference: number;
 }
 
-export interface Header<Field extends string> {
+export interface Header<Field> {
   row: SheetRow;
-  /** A field can have several columns, such as "Mobile" and "Phone". The preferred one is first. */
-  columnsByField: Map<Field | undefined, Column[]>;
+  columns: HeaderColumn<Field>[];
 }
 
-function readHeader<Field extends string>(
-  row: SheetRow,
-  headersByField: HeadersByField<Field>,
-): Header<Field> {
-  const listCandidateColumns = createAliasLookup(headersByField);
-  const headerCells = row.cells.slice(0, maxColumnCount).flatMap((cell, index) => {
-    const header = normalizeCellText(cell.slice(0, maxHeaderLength));
-    return header ? { index, header, candidates: listCandidateColumns(header) } : [];
-  });
-  // An abbreviation such as "G" (gespeeld, gelijk) gets its first candidate that is not in `usedFields`.
-  const usedFields = new Set(
-    headerCells.flatMap(({ candidates }) => (candidates.length === 1 ? candidates[0]?.key : [])),
-  );
-  const columns = headerCells.map(({ index, header, candidates }) => {
-    const candidate = candidates.find(({ key }) => !usedFields.has(key)) ?? candidates[0];
-    usedFields.add(candidate?.key);
-    return { index, header, field: candidate?.key, preference: candidate?.aliasIndex ?? 0 };
-  });
-  columns.sort((first, second) => first.preference - second.preference);
-  return { row, columnsByField: groupBy(columns, column => column.field) };
+export type HeaderReader<Field> = (row: SheetRow) => Header<Field>;
+
+export function createHeaderReader<Field extends ImportField>(
+  format: TableFormat<Field>,
+  rememberedAnswers: ImportAnswers,
+): HeaderReader<Field> {
+  const listCandidates = createAliasLookup(format.headersByField);
+  const fields = listFields(format);
+  return row => {
+    const headerCells = row.cells.slice(0, maxColumnCount).map(cell => {
+      const header = getCellExcerpt(cell);
+      const candidates = header ? listCandidates(header) : [];
+      return { header, textKey: createTextKey(header) || header, candidates };
+    });
+    // An abbreviation such as "G" (gespeeld, gelijk) gets its first candidate that is not in `usedFields`.
+    const usedFields = new Set(
+      headerCells.flatMap(({ candidates }) => (candidates.length === 1 ? candidates[0]?.key : [])),
+    );
+    const columns: HeaderColumn<Field>[] = [];
+    for (const [index, { header, textKey, candidates }] of headerCells.entries()) {
+      const candidate = candidates.find(({ key }) => !usedFields.has(key)) ?? candidates[0];
+      usedFields.add(candidate?.key);
+      const sameHeaderColumns = columns.filter(
+        column => headerCells[column.index]?.textKey === textKey,
+      );
+      const key = header ? `${textKey} ${sameHeaderColumns.length}` : String(index);
+      const answer = rememberedAnswers[createQuestionId({ type: 'column', key })];
+      const field = answer ? fields.find(field => field === answer) : candidate?.key;
+      columns.push({
+        index,
+        header,
+        key,
+        field,
+        isRemembered: answer !== undefined,
+        isDuplicate:
+          field !== undefined && sameHeaderColumns.some(column => column.field === field),
+        preference: candidate?.aliasIndex ?? maxColumnCount,
+      });
+    }
+    return { row, columns };
+  };
 }
 
-function countFields<Field extends string>({ columnsByField }: Header<Field>): number {
-  return [...columnsByField.keys()].filter(Boolean).length;
+export function countFields<Field>({ columns }: Header<Field>): number {
+  return new Set(columns.flatMap(column => column.field ?? [])).size;
 }
 
-/** Returns the leading row that names the most fields. Unknown columns have the field `undefined`. */
-export function findHeader<Field extends string>(
+/**
+ * Returns the leading row that names the most fields. One field can be a data cell that equals an
+ * alias, so unless it suffices for the format, the first row that is wider than a title is returned.
+ */
+export function findHeader<Field extends ImportField>(
   rows: SheetRow[],
-  headersByField: HeadersByField<Field>,
+  format: TableFormat<Field>,
+  readHeader: HeaderReader<Field>,
 ): Header<Field> {
-  const [header] = rows
-    .slice(0, headerSearchRowCount)
-    .map(row => readHeader(row, headersByField))
-    .sort((first, second) => countFields(second) - countFields(first));
-  return header ?? readHeader({ rowNumber: 1, cells: [] }, headersByField);
+  const headers = rows.slice(0, headerSearchRowCount).map(readHeader);
+  const [best] = headers.toSorted((first, second) => countFields(second) - countFields(first));
+  if (!best) return readHeader({ rowNumber: 1, cells: [] });
+  if (countFields(best) > 1 || listMissingFields(format, best.columns).length === 0) return best;
+  const widths = headers.map(({ row }) => listFilledCells(row.cells).length);
+  return headers[widths.findIndex(width => width > Math.max(...widths) / 2)] ?? best;
 }

@@ -114,6 +114,7 @@ export const importTexts = defineTexts({
       duplicateRow: 'An earlier row has the same match or team with other values.',
       inconsistentTotal: "This doesn't fit the matches won, drawn and lost.",
       tooManyTeams: 'A poule has at most {{limit}} teams.',
+      unansweredQuestion: 'This needs an answer first.',
     },
   },
   nl: {
@@ -235,6 +236,7 @@ export const importTexts = defineTexts({
         'Een eerdere rij heeft dezelfde wedstrijd of hetzelfde team met andere waarden.',
       inconsistentTotal: 'Dit klopt niet met gewonnen, gelijk en verloren.',
       tooManyTeams: 'Een poule heeft maximaal {{limit}} teams.',
+      unansweredQuestion: 'Hier is eerst een antwoord op nodig.',
     },
   },
 });

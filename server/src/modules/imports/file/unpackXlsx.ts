@@ -1,3 +1,5 @@
+import { Unzip, UnzipInflate, zipSync } from 'fflate';
+
 import { ApplicationError } from '../../../errors';
 import { assertRowCount } from './SheetRow';
 
@@ -22,16 +24,17 @@ function assertUnpackedSize(byteCount: number): void {
 }
 
 /** Counts the bytes as they are inflated, because the sizes that an archive declares can be false. */
-async function unpackEntries(content: Buffer): Promise<Buffer> {
-  const { Unzip, UnzipInflate } = await import('fflate');
-  const chunks: Uint8Array[] = [];
+function unpackEntries(content: Buffer): Map<string, Buffer> {
+  const entries = new Map<string, Buffer>();
   let byteCount = 0;
   const archive = new Unzip(entry => {
     assertUnpackedSize(entry.originalSize ?? 0);
-    entry.ondata = (error, chunk) => {
+    const chunks: Uint8Array[] = [];
+    entry.ondata = (error, chunk, isFinal) => {
       if (error) throw error;
       byteCount += chunk.length;
-      if (entry.name.endsWith('.xml')) chunks.push(chunk);
+      chunks.push(chunk);
+      if (isFinal) entries.set(entry.name, Buffer.concat(chunks.splice(0)));
     };
     entry.start();
   });
@@ -41,7 +44,7 @@ async function unpackEntries(content: Buffer): Promise<Buffer> {
     archive.push(content.subarray(offset, end), end >= content.length);
     assertUnpackedSize(byteCount);
   }
-  return Buffer.concat(chunks);
+  return entries;
 }
 
 function parseColumnNumber(letters: string): number {
@@ -51,9 +54,7 @@ function parseColumnNumber(letters: string): number {
   );
 }
 
-/** Throws `importUnpackedTooLarge` when the XML or the cell grid exceeds `maxUnpackedMegabytes`. */
-export async function assertXlsxSize(content: Buffer): Promise<void> {
-  const xml = (await unpackEntries(content)).toString('latin1');
+function countGridCells(xml: string): number {
   let rowCount = 0;
   let columnCount = 0;
   for (const [, tagName, attributes = ''] of xml.matchAll(rowOrCellTagPattern)) {
@@ -66,5 +67,21 @@ export async function assertXlsxSize(content: Buffer): Promise<void> {
       columnCount = Math.max(columnCount, parseColumnNumber(letters));
     }
   }
-  assertUnpackedSize(rowCount * columnCount * bytesPerCell);
+  return rowCount * columnCount;
+}
+
+/**
+ * Returns the workbook as an archive without compression, so that its reader inflates nothing.
+ * Throws `importUnpackedTooLarge` when its entries or cell grids exceed `maxUnpackedMegabytes`.
+ */
+export function unpackXlsx(content: Buffer): Buffer {
+  const entries = unpackEntries(content);
+  if (!entries.has('[Content_Types].xml')) throw new Error('[Content_Types].xml is missing');
+  let cellCount = 0;
+  for (const [name, bytes] of entries) {
+    if (name.endsWith('.xml')) cellCount += countGridCells(bytes.toString('latin1'));
+  }
+  assertUnpackedSize(cellCount * bytesPerCell);
+  const archive = zipSync(Object.fromEntries(entries), { level: 0 });
+  return Buffer.from(archive.buffer, archive.byteOffset, archive.length);
 }
