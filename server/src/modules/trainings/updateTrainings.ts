@@ -6,6 +6,7 @@ import { matchAnyId } from '../../db/expressions';
 import { createFieldError } from '../../errors';
 import {
   applyIdListChanges,
+  assertRemovableIds,
   replaceAssignments,
   replaceLocations,
   saveLocations,
@@ -18,7 +19,6 @@ import {
   type ActivityRecord,
 } from '../activities/records/activityQueries';
 import { addWeeks, mergeTimeRange } from '../activities/records/timeRange';
-import { assertClubMember } from '../directory/memberQueries';
 import { getTrainingTeamId } from './buildTraining';
 import { authorizeTrainingTeam } from './createTrainings';
 import { lockEditableTrainings } from './lockEditableTrainings';
@@ -76,9 +76,7 @@ async function saveTraining(
     .where('id', '=', id)
     .execute();
   await saveLocations(context, id, changes);
-  for (const memberId of changes.trainerChanges?.removedIds ?? []) {
-    await assertClubMember(context, memberId);
-  }
+  await assertRemovableIds(context, 'members', changes.trainerChanges);
   const trainerIds = changes.trainerChanges
     ? applyIdListChanges(changes.trainerIds ?? before.trainerIds, changes.trainerChanges, {
         fieldName: 'trainerIds',

@@ -273,6 +273,24 @@ describe('editing an event', () => {
     expect(services.dialogs.confirmations).toMatchObject([{ message }]);
   });
 
+  it('removes a location that is deselected after a failed save', async () => {
+    const { server } = await openEditForm();
+    server.fail('updateEvent', 'internal');
+    async function togglePavilionAndSave() {
+      await press(/^Locations/);
+      await press(/Beach pavilion/, 'checkbox');
+      await press('Done');
+      await press('Save');
+    }
+    await togglePavilionAndSave();
+
+    await togglePavilionAndSave();
+
+    expect(server.getRequests('updateEvent')[1]?.body).toEqual({
+      locationChanges: { addedIds: [], removedIds: [pavilion.id] },
+    });
+  });
+
   it('shows no confirmation for a changed title', async () => {
     const { services } = await openEditForm();
 

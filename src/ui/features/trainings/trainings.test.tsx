@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
+import { buildParticipant } from '@dev/fakeServer/fixtures/matches';
 import {
   buildClubTeam,
   buildLocation,
@@ -92,6 +93,29 @@ describe('the training detail', () => {
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeVisible();
     expect(screen.queryByRole('heading', { name: /Trainers|Attendance/ })).toBeNull();
     expect(screen.queryByRole('button', { name: 'More actions' })).toBeNull();
+  });
+
+  it('offers no reason button for a participant whose canReadReason is false', async () => {
+    const participants = [
+      buildParticipant({
+        memberId: createFixtureId(),
+        name: 'Isa Smit',
+        state: 'absent',
+        canAnswer: true,
+        canReadReason: false,
+      }),
+      buildParticipant({
+        memberId: createFixtureId(),
+        name: 'Eva Kok',
+        state: 'absent',
+        canAnswer: true,
+        canReadReason: true,
+      }),
+    ];
+
+    await openTraining(buildTrainingDetail({ participants }));
+
+    expect(screen.getByRole('button', { name: /reason/i })).toHaveAccessibleName(/Eva Kok/);
   });
 
   it('deletes this and the following trainings', async () => {

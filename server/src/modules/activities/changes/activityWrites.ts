@@ -7,7 +7,7 @@ import type { Transaction } from '../../../db/database';
 import { matchAnyId } from '../../../db/expressions';
 import { insertIdempotently } from '../../../db/insertIdempotently';
 import type { Activities, ActivitySides } from '../../../db/tables';
-import { createFieldError, requireFound } from '../../../errors';
+import { ApplicationError, createFieldError } from '../../../errors';
 import { assertActiveMembers } from '../../directory/memberQueries';
 import type { Assignment } from '../records/activityQueries';
 
@@ -44,22 +44,20 @@ export function applyIdListChanges(
   return changedIds;
 }
 
-/** Throws `notFound` unless the club has each of `locationIds`. */
-async function assertClubLocations(
+/** Throws `notFound` for an id of another club. The id of a row that has been deleted passes. */
+export async function assertRemovableIds(
   { db, club }: ClubContext,
-  locationIds: string[],
+  tableName: 'locations' | 'members',
+  { removedIds = [] }: IdListChanges = {},
 ): Promise<void> {
-  const rows = await db
-    .selectFrom('locations')
+  if (removedIds.length === 0) return;
+  const row = await db
+    .selectFrom(tableName)
     .select('id')
-    .where('clubId', '=', club.id)
-    .where('id', '=', matchAnyId(locationIds))
-    .execute();
-  for (const id of locationIds)
-    requireFound(
-      rows.find(row => row.id === id),
-      `location ${id}`,
-    );
+    .where('id', '=', matchAnyId(removedIds))
+    .where('clubId', '<>', club.id)
+    .executeTakeFirst();
+  if (row) throw new ApplicationError('notFound', `id ${row.id} is not in the club's ${tableName}`);
 }
 
 /** Saves the whole list `locationIds` of a locked activity, and then the items of `locationChanges`. */
@@ -70,7 +68,7 @@ export async function saveLocations(
 ): Promise<void> {
   await replaceLocations(context, [activityId], locationIds);
   if (!locationChanges) return;
-  await assertClubLocations(context, locationChanges.removedIds ?? []);
+  await assertRemovableIds(context, 'locations', locationChanges);
   const links = await context.db
     .selectFrom('activityLocations')
     .select('locationId')

@@ -71,3 +71,15 @@ it('rejects trainerChanges that exceed maxTrainerCount together with the stored 
 
   expect(body.fieldErrors).toEqual({ trainerIds: 'tooMany:20' });
 });
+
+it('accepts the removal of a location and a trainer that no longer exist', async () => {
+  const request = await setUpTraining();
+  const changes = { removedIds: [randomUUID()] };
+
+  const { status } = await server.request('updateTraining', {
+    ...request,
+    body: { locationChanges: changes, trainerChanges: changes },
+  });
+
+  expect(status).toBe(200);
+});

@@ -1,9 +1,9 @@
 import type { z } from 'zod';
 
 import { activityRouteNames } from '@data/query/routeGroups';
-import { itemizeLocationChanges } from '@domain/pickChangedFields';
 import type { createEventBodySchema, EventDetail } from '@stickside/contract';
 import { useCacheDetail } from '@ui/shared/activities/activityQueries';
+import { useLocationChanges } from '@ui/shared/activities/form/idListHooks';
 import { useRouteQuery, useSaveMutation, type RouteQuery, type SaveMutation } from '@ui/shared/api';
 import { useRuntime } from '@ui/shared/runtime';
 
@@ -18,14 +18,14 @@ export function useSaveEventMutation(
   original: EventDetail | undefined,
 ): SaveMutation<EventValues, EventDetail> {
   const { api } = useRuntime();
+  const itemizeLocations = useLocationChanges(original);
   return useSaveMutation({
     id: original?.id,
-    initialValues: original,
     create: body => api.request('createEvent', { body }),
     update: (id, changes) =>
       api.request('updateEvent', {
         params: { id },
-        body: itemizeLocationChanges(original, changes),
+        body: itemizeLocations(changes),
       }),
     invalidates: activityRouteNames,
     onSuccess: useCacheDetail(),

@@ -2,9 +2,9 @@ import { keepPreviousData } from '@tanstack/react-query';
 
 import { activityRouteNames } from '@data/query/routeGroups';
 import type { MatchFormBody } from '@domain/matches/matchForm';
-import { itemizeLocationChanges } from '@domain/pickChangedFields';
 import type { MatchChanges, MatchDetail } from '@stickside/contract';
 import { useCacheDetail } from '@ui/shared/activities/activityQueries';
+import { useLocationChanges } from '@ui/shared/activities/form/idListHooks';
 import {
   useRouteMutation,
   useRouteQuery,
@@ -39,6 +39,7 @@ export function useSaveMatchMutation(
   original: MatchDetail | undefined,
 ): SaveMutation<MatchFormBody, MatchDetail> {
   const { api } = useRuntime();
+  const itemizeLocations = useLocationChanges(original);
   return useSaveMutation({
     id: original?.id,
     initialValues: original,
@@ -46,7 +47,7 @@ export function useSaveMatchMutation(
     update: (id, changes) =>
       api.request('updateMatch', {
         params: { id },
-        body: itemizeLocationChanges(original, changes),
+        body: itemizeLocations(changes),
       }),
     invalidates: activityRouteNames,
     onSuccess: useCacheDetail(),

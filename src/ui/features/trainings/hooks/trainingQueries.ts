@@ -1,9 +1,9 @@
 import type { ApiClient } from '@data/api/ApiClient';
 import { activityRouteNames } from '@data/query/routeGroups';
 import type { TrainingFormValues } from '@domain/activities/trainingFormSchema';
-import { getIdListChanges, pickChangedFields } from '@domain/pickChangedFields';
 import type { ActivitySummary, TrainingChanges, TrainingDetail } from '@stickside/contract';
 import { useCacheDetail } from '@ui/shared/activities/activityQueries';
+import { useIdListTracker, useLocationChanges } from '@ui/shared/activities/form/idListHooks';
 import { useRouteQuery, useSaveMutation, type RouteQuery, type SaveMutation } from '@ui/shared/api';
 import { useRuntime } from '@ui/shared/runtime';
 
@@ -37,32 +37,31 @@ function buildRetryChanges(values: TrainingFormValues): TrainingChanges {
   return { ...pickTrainingFields(values), scope: 'following', repeatUntil };
 }
 
-/** Returns the changed fields. The scope `following` copies the fields that are sent, so it sends all. */
-function buildChanges(original: TrainingDetail, values: TrainingFormValues): TrainingChanges {
-  const { scope } = values;
-  const fields = pickTrainingFields(values);
-  const { startsAt, endsAt, locationIds, trainerIds } =
-    scope === 'following' ? fields : pickChangedFields(original, fields);
-  return {
-    scope,
-    startsAt,
-    endsAt,
-    locationChanges: locationIds && getIdListChanges(original.locationIds, locationIds),
-    trainerChanges: trainerIds && getIdListChanges(original.trainerIds, trainerIds),
-  };
-}
-
 /** Updates `original`, or creates a training or a series when it is undefined. */
 export function useSaveTrainingMutation(
   original: TrainingDetail | undefined,
 ): SaveMutation<TrainingFormValues, ActivitySummary | undefined> {
   const { api } = useRuntime();
+  const itemizeLocations = useLocationChanges(original);
+  const trackTrainerIds = useIdListTracker(original?.trainerIds);
   const cacheDetail = useCacheDetail();
+
+  /** The scope `following` copies the fields that are sent, so it sends the unchanged ones too. */
+  function buildChanges(
+    changes: Partial<TrainingFormValues>,
+    values: TrainingFormValues,
+  ): TrainingChanges {
+    const { scope } = values;
+    const { startsAt, endsAt, locationIds, trainerIds } = scope === 'following' ? values : changes;
+    const trainerChanges = trainerIds && trackTrainerIds(trainerIds);
+    return itemizeLocations({ scope, startsAt, endsAt, locationIds, trainerChanges });
+  }
+
   return useSaveMutation({
     id: original?.id,
     create: values => createTrainings(api, values.id, values),
-    async update(id, _changes, values) {
-      const body = original ? buildChanges(original, values) : buildRetryChanges(values);
+    async update(id, changes, values) {
+      const body = original ? buildChanges(changes, values) : buildRetryChanges(values);
       const training = await api.request('updateTraining', { params: { id }, body });
       cacheDetail(training);
       return training;
