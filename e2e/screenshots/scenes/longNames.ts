@@ -5,12 +5,13 @@ import type { Scene, SceneContext } from '../Scene';
 import { openTeamTab, rewriteResponse } from '../sceneSteps';
 
 const longNames = [
-  [/Zwaluwen MO14-\d/g, 'MHC De Reigers MO14-1'],
-  [/Kievit MO14-\d/g, 'Oranje-Rood Eindhoven H12'],
-  [/Westerduin MO14-\d/g, 'Oranje-Rood Eindhoven H13'],
-  [/De Meeuwen MO14-\d/g, 'Hampstead & Westminster Ladies 3'],
+  [/Zwaluwen MO14-\d/, 'MHC De Reigers MO14-1'],
+  [/Kievit MO14-\d/, 'Oranje-Rood Eindhoven H12'],
+  [/Westerduin MO14-\d/, 'Oranje-Rood Eindhoven H13'],
+  [/De Meeuwen MO14-\d/, 'Hampstead & Westminster Ladies 3'],
 ] as const;
 
+/** Renames the first team of each opponent, so that the names in a table stay unique. */
 function replaceOpponentNames<Body>(body: Body): Body {
   const json = longNames.reduce(
     (text, [pattern, longName]) => text.replace(pattern, longName),

@@ -8,7 +8,7 @@ import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { useTeamMarker } from '@ui/shared/teams/useTeamMarker';
-import { spacing } from '@ui/shared/theme';
+import { spacing, touchTargetSize } from '@ui/shared/theme';
 
 /** A side has under a third of the width, so a larger name would break inside a word. */
 const maxNameScale = 1.3;
@@ -63,6 +63,7 @@ export function HeroSide({ side }: { side: FixtureSide }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  side: { flex: 1, alignItems: 'center', alignSelf: 'flex-start' },
+  // Yoga adds `minWidth` to the flex basis, so both sides need the one that `Touchable` has.
+  side: { flex: 1, minWidth: touchTargetSize, alignItems: 'center', alignSelf: 'flex-start' },
   crest: { marginBottom: spacing.sm },
 });
