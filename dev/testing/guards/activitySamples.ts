@@ -47,6 +47,7 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
   const trainerChanges = { addedIds: [members.player.id], removedIds: [members.parent.id] };
   return {
     getHome: { query: { teamIds: ids.team } },
+    getWeekDetails: { query: { teamIds: ids.team } },
     getAttendance: { query: item },
     setAttendance: { body: { ...item, memberId: members.player.id, state: 'absent' } },
     sendReminder: { body: item },

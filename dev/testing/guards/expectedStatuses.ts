@@ -42,6 +42,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   getClub: anyone,
   getClubInfo: anyone,
   getHome: anyone,
+  getWeekDetails: anyone,
   listMatches: anyone,
   listResults: anyone,
   listTrainings: anyone,

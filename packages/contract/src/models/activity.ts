@@ -69,6 +69,11 @@ const dutySchema = z.object({
 });
 export type Duty = z.infer<typeof dutySchema>;
 
+const familyEntrySchema = attendanceEntrySchema.extend({
+  /** Only in an internal match: the meeting time of this person's side. */
+  meetAt: instantSchema.optional(),
+});
+
 /** An activity with the duties and answers of the caller and their children. */
 export const agendaItemSchema = activitySummarySchema.extend({
   /** Equal to `id`, under the name that the attendance routes use. */
@@ -77,7 +82,7 @@ export const agendaItemSchema = activitySummarySchema.extend({
   isPersonal: z.boolean(),
   duties: z.array(dutySchema),
   /** The caller and their children, where they are on an attendance list. */
-  attendance: z.array(attendanceEntrySchema),
+  attendance: z.array(familyEntrySchema),
   /** Whether the caller may change the answers in `attendance` now. */
   canAnswer: z.boolean(),
   /** Of `team`. Omitted when the activity is cancelled or the caller may not read it. */

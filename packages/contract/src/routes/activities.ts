@@ -25,7 +25,7 @@ export const activityRoutes = {
     summary: 'Remind those who have not answered, and their parents, at most once an hour',
     access: 'member',
     body: sideSelectionSchema.extend({ itemType: activityTypeSchema, itemId: idSchema }),
-    /** Like `attendanceCounts`, `remindedCount` excludes the staff who are reminded. */
+    /** `remindedCount` counts the list's unanswered rows, staff included, except the caller's own. */
     response: z.object({ remindedCount: z.int() }),
   }),
   listDayActivities: defineRoute({

@@ -16,7 +16,7 @@ import {
   checkTimeOrder,
 } from './activityFields';
 
-const eventDetailSchema = activityDetailSchema.required({ title: true }).extend({
+export const eventDetailSchema = activityDetailSchema.required({ title: true }).extend({
   teamId: idSchema,
   description: z.string().nullable(),
   invitesParents: z.boolean(),

@@ -6,14 +6,26 @@ import { agendaItemSchema } from '../models/activity';
 import { clubSchema } from '../models/club';
 import { currentMemberSchema } from '../models/member';
 import { maxFavouriteTeamCount } from '../models/team';
+import { eventDetailSchema } from './events';
+import { matchDetailSchema } from './matchDetail';
+import { trainingDetailSchema } from './trainings';
 
 /** The agenda runs from today up to and including today plus this many days. */
 export const agendaDayCount = 60;
+
+/** `getWeekDetails` covers today and this many further days. */
+export const weekDetailsDayCount = 7;
 
 const commaSeparatedTeamIdsSchema = z
   .string()
   .transform(text => text.split(',').filter(Boolean))
   .pipe(z.array(idSchema).max(maxFavouriteTeamCount));
+
+const agendaQuerySchema = z.object({
+  teamIds: commaSeparatedTeamIdsSchema.optional(),
+  /** The start of today on the device. Defaults to the start of today in the club's zone. */
+  from: instantSchema.optional(),
+});
 
 export const homeRoutes = {
   getHome: defineRoute({
@@ -21,17 +33,27 @@ export const homeRoutes = {
     path: '/home',
     summary: 'Read the agenda of the caller, their children and the favourite teams in `teamIds`',
     access: 'club',
-    query: z.object({
-      teamIds: commaSeparatedTeamIdsSchema.optional(),
-      /** The start of today on the device. Defaults to the start of today in the club's zone. */
-      from: instantSchema.optional(),
-    }),
+    query: agendaQuerySchema,
     response: createListSchema(agendaItemSchema).extend({
       club: clubSchema,
       /** Null for a guest. */
       member: currentMemberSchema.nullable(),
       /** Those of `teamIds` that are deleted or archived. */
       unknownTeamIds: z.array(idSchema),
+    }),
+  }),
+  getWeekDetails: defineRoute({
+    method: 'GET',
+    path: '/home/details',
+    summary: "Read the details of the agenda's activities of today and the next 7 days",
+    access: 'club',
+    query: agendaQuerySchema,
+    response: z.object({
+      matches: z.array(matchDetailSchema),
+      /** The second side of each internal match in `matches` of which the caller may read both. */
+      otherMatchSides: z.array(matchDetailSchema),
+      trainings: z.array(trainingDetailSchema),
+      events: z.array(eventDetailSchema),
     }),
   }),
 };

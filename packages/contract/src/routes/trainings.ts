@@ -33,7 +33,7 @@ const trainingSummarySchema = activitySummarySchema.extend({
 });
 export type TrainingSummary = z.infer<typeof trainingSummarySchema>;
 
-const trainingDetailSchema = activityDetailSchema.extend({
+export const trainingDetailSchema = activityDetailSchema.extend({
   ...trainingSummarySchema.shape,
   /** `role` is `coach` for a coach of the team, and `trainer` for anyone else. */
   trainers: z.array(memberSummarySchema.extend({ role: z.enum(['trainer', 'coach']) })).optional(),
@@ -43,6 +43,8 @@ const trainingDetailSchema = activityDetailSchema.extend({
   canEditFollowing: z.boolean().optional(),
   /** The following trainings that were changed separately. The scope `following` keeps their changes. */
   followingExceptions: z.array(z.object({ id: idSchema, startsAt: instantSchema })).optional(),
+  /** Whether one of those later trainings is scheduled and has not ended. */
+  hasUpcomingFollowing: z.boolean().optional(),
 });
 export type TrainingDetail = z.infer<typeof trainingDetailSchema>;
 

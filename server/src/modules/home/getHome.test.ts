@@ -194,3 +194,23 @@ describe('GET /home for a guest', () => {
     expect(response.status).toBe(401);
   });
 });
+
+it("returns each child's meeting time in an internal match", async () => {
+  const { team, player } = await createTeamWithPlayer();
+  const opponentTeam = await createTeam(team.club, { name: 'MO14-2' });
+  const parent = await createParent(player);
+  await linkParent(
+    parent,
+    await createTeamMember(opponentTeam, 'player', { name: 'Lotte Visser' }),
+  );
+  const match = await createMatch(team, { opponentTeamId: opponentTeam.id });
+  await createActivitySide(match, { meetAt: '2027-03-12T08:00:00Z' });
+  await createActivitySide(match, { teamId: opponentTeam.id, meetAt: '2027-03-12T08:30:00Z' });
+
+  const { body } = await server.request('getHome', { as: parent });
+
+  expect(body.items[0]?.attendance).toMatchObject([
+    { name: 'Fleur Visser', meetAt: '2027-03-12T08:00:00.000Z' },
+    { name: 'Lotte Visser', meetAt: '2027-03-12T08:30:00.000Z' },
+  ]);
+});

@@ -3,25 +3,34 @@ import { agendaDayCount, type RouteOutput } from '@stickside/contract';
 import type { CallerContext } from '../../context';
 import { addLocalDays, getDayStart } from '../../localDates';
 import { canReadActivity } from '../activities/permissions';
+import type { TimeRange } from '../activities/records/timeRange';
 import { buildAgendaItem } from '../activities/responses/buildAgendaItem';
 import { getCurrentMember } from '../directory/currentMember';
 import { findUnknownTeamIds, listAgendaRecords } from './homeQueries';
 
-interface HomeOptions {
+export interface HomeOptions {
   favouriteTeamIds: string[];
   /** The start of the agenda's first day. Defaults to the start of today in the club's zone. */
   from?: string;
+}
+
+/** Returns the range of the day that starts at `from` and the `dayCount` days after it. */
+export function getAgendaRange(
+  { club, now }: CallerContext,
+  from: HomeOptions['from'],
+  dayCount: number,
+): TimeRange {
+  const startsAt = from ? new Date(from) : getDayStart(now, club.timeZone);
+  return { startsAt, endsAt: addLocalDays(startsAt, dayCount + 1, club.timeZone) };
 }
 
 export async function getHome(
   context: CallerContext,
   { favouriteTeamIds, from }: HomeOptions,
 ): Promise<RouteOutput<'getHome'>> {
-  const { club, caller, now } = context;
-  const startsAt = from ? new Date(from) : getDayStart(now, club.timeZone);
-  const endsAt = addLocalDays(startsAt, agendaDayCount + 1, club.timeZone);
+  const { club, caller } = context;
   const [activities, member, unknownTeamIds] = await Promise.all([
-    listAgendaRecords(context, { startsAt, endsAt }, favouriteTeamIds),
+    listAgendaRecords(context, getAgendaRange(context, from, agendaDayCount), favouriteTeamIds),
     caller.memberId === null ? null : getCurrentMember(context, caller.memberId),
     findUnknownTeamIds(context, favouriteTeamIds),
   ]);

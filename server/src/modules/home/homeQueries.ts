@@ -1,18 +1,23 @@
-import { expressionBuilder } from 'kysely';
+import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
 import { getFamilyMemberIds, getPersonalTeamIds } from '../../access/caller';
 import type { CallerContext, ClubContext } from '../../context';
 import { matchAnyId, matchAnyRow } from '../../db/expressions';
 import type { DB } from '../../db/tables';
 import type { TimeRange } from '../activities/records/timeRange';
-import { selectAgendaRecords, type AgendaRecord } from '../activities/responses/responseQueries';
+import {
+  selectAgendaRecords,
+  selectDetailRecords,
+  type AgendaRecord,
+  type DetailRecord,
+} from '../activities/responses/responseQueries';
 
-/** Lists what overlaps `range`: the family's teams and duties, and the matches of `favouriteTeamIds`. */
-export function listAgendaRecords(
+/** Matches what overlaps `range`: the family's teams and duties, and the matches of `favouriteTeamIds`. */
+function isOnAgenda(
   context: CallerContext,
   range: TimeRange,
   favouriteTeamIds: string[],
-): Promise<AgendaRecord[]> {
+): Expression<SqlBool> {
   const eb = expressionBuilder<DB>();
   const personalTeamIds = getPersonalTeamIds(context.caller);
   const anyFamilyMember = matchAnyId(getFamilyMemberIds(context.caller));
@@ -39,10 +44,33 @@ export function listAgendaRecords(
         .where('memberId', '=', anyFamilyMember),
       eb.selectFrom('tasks').select('activityId as id').where('assigneeId', '=', anyFamilyMember),
     ]);
+  const activity = expressionBuilder<DB, 'activities'>();
+  return activity.and([
+    activity('id', '=', matchAnyRow(activityIds)),
+    activity('endsAt', '>', range.startsAt),
+    activity('startsAt', '<', range.endsAt),
+  ]);
+}
+
+export function listAgendaRecords(
+  context: CallerContext,
+  range: TimeRange,
+  favouriteTeamIds: string[],
+): Promise<AgendaRecord[]> {
   return selectAgendaRecords(context)
-    .where('id', '=', matchAnyRow(activityIds))
-    .where('endsAt', '>', range.startsAt)
-    .where('startsAt', '<', range.endsAt)
+    .where(isOnAgenda(context, range, favouriteTeamIds))
+    .orderBy('startsAt')
+    .orderBy('id')
+    .execute();
+}
+
+export function listAgendaDetailRecords(
+  context: CallerContext,
+  range: TimeRange,
+  favouriteTeamIds: string[],
+): Promise<DetailRecord[]> {
+  return selectDetailRecords(context)
+    .where(isOnAgenda(context, range, favouriteTeamIds))
     .orderBy('startsAt')
     .orderBy('id')
     .execute();

@@ -52,6 +52,7 @@ export function buildTrainingDetail(
     followingCount: training.followingCount,
     canEditFollowing,
     followingExceptions: canEditFollowing ? listFollowingExceptions(context, training) : undefined,
+    hasUpcomingFollowing: training.hasUpcomingFollowing,
     trainerIds: trainers?.map(({ id }) => id),
     trainers: trainers?.map(trainer => ({
       ...addPhotoUrl(context, trainer),

@@ -38,7 +38,7 @@ describe('POST /reminders', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
-  it('counts only the players without an answer in remindedCount', async () => {
+  it('excludes answered players, parents and the caller from remindedCount', async () => {
     const { team, training, coach, player } = await setUpTraining();
     const presentPlayer = await createTeamMember(team, 'player');
     await sendAnswer(server, training, presentPlayer);
@@ -47,6 +47,15 @@ describe('POST /reminders', () => {
     const { body } = await sendReminder(training, coach);
 
     expect(body).toEqual({ remindedCount: 1 });
+  });
+
+  it('includes the reminded staff in remindedCount', async () => {
+    const { team, training, coach } = await setUpTraining();
+    await createTeamMember(team, 'manager');
+
+    const { body } = await sendReminder(training, coach);
+
+    expect(body).toEqual({ remindedCount: 2 });
   });
 
   it('notifies only the families of players without an answer', async () => {

@@ -1,4 +1,4 @@
-import { isCountedGroup, isTeamStaff, isUpcoming } from '@stickside/contract';
+import { isTeamStaff, isUpcoming } from '@stickside/contract';
 
 import type { MemberContext } from '../../../context';
 import type { Transaction } from '../../../db/database';
@@ -35,23 +35,24 @@ function authorizeReminder(
   return side;
 }
 
-/** Reminds the members of one side who have not answered. Returns their number, without staff. */
+/** Reminds the members of one side who have not answered, except the caller. Returns their number. */
 export async function sendReminder(
   context: MemberContext<Transaction>,
   { itemType, id, teamId: requestedTeamId }: SideKey,
 ): Promise<number> {
-  const { db, now } = context;
+  const { db, caller, now } = context;
   const activity = await lockActivity(context, { itemType, id });
   const { teamId } = authorizeReminder(context, activity, requestedTeamId);
   const unansweredRows = await db
     .selectFrom('participations')
-    .select(['memberId', 'participantGroup'])
+    .select('memberId')
     .where(eb => eb.and({ activityId: id, teamId, state: 'unknown', isFormer: false }))
+    .where('memberId', '<>', caller.memberId)
     .execute();
   if (unansweredRows.length > 0) {
     const audience = { memberIds: unansweredRows.map(row => row.memberId), includesParents: true };
     await saveSide(context, { activityId: id, teamId, remindedAt: now });
     await sendActivityNotices(context, [{ type: 'reminder', activity, audience }]);
   }
-  return unansweredRows.filter(row => isCountedGroup(row.participantGroup)).length;
+  return unansweredRows.length;
 }

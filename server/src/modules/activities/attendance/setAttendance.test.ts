@@ -202,3 +202,35 @@ describe('PUT /attendance replay', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'activityMoved' } });
   });
 });
+
+describe('an answer that arrives an hour after the end', () => {
+  async function createEndedTraining() {
+    const rows = await createTrainingWithPlayer();
+    server.clock.setTime(rows.training.endsAt.toISOString());
+    server.clock.advanceMinutes(60);
+    return rows;
+  }
+
+  it.each([
+    [61, 200],
+    [59, 403],
+  ])('after %i minutes in the queue gets status %i', async (minuteCount, expectedStatus) => {
+    const { training, player } = await createEndedTraining();
+
+    const response = await sendAnswer(server, training, player, {
+      queueDurationMs: minuteCount * 60_000,
+    });
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it("does not replace the staff's later answer", async () => {
+    const { team, training, player } = await createEndedTraining();
+    const coach = await createTeamMember(team, 'coach');
+    await sendAnswer(server, training, player, { as: coach, state: 'absent' });
+
+    const { body } = await sendAnswer(server, training, player, { queueDurationMs: 61 * 60_000 });
+
+    expect(body).toMatchObject({ state: 'absent', isSuperseded: true });
+  });
+});

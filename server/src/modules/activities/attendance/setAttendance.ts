@@ -55,22 +55,24 @@ function assertSameDate(club: Club, { localDate }: AnswerTarget, expectedStartsA
   }
 }
 
+/** Saves an answer. The activity's end is compared with the time of the tap, not of the request. */
 export async function setAttendance(
   context: MemberContext,
   input: AttendanceInput,
 ): Promise<SavedAttendance> {
   const { db, club, caller, now } = context;
   const { itemType, itemId, memberId, state } = input;
+  const answeredAt = new Date(now.getTime() - (input.queueDurationMs ?? 0));
   const [target] = await selectAnswerTarget(db, {
     itemType,
     id: itemId,
     clubId: club.id,
     memberId,
-    now,
+    now: answeredAt,
   });
   const activity = requireFound(target, `${itemType} ${itemId}`);
   if (activity.answers.length === 0) await assertClubMember(context, memberId);
-  const participation = authorizeAnswer(context, activity, input);
+  const participation = authorizeAnswer({ ...context, now: answeredAt }, activity, input);
   const { teamId, group } = participation;
   // A caller who may not read the reason does not change it either.
   const isReasonReadable = canReadReason(caller, participation);
@@ -85,7 +87,7 @@ export async function setAttendance(
     participantGroup: group,
     state,
     reason: state === 'absent' ? reason : null,
-    answeredAt: new Date(now.getTime() - (input.queueDurationMs ?? 0)),
+    answeredAt,
     sessionId: caller.sessionId,
     sequenceNumber: input.sequenceNumber ?? null,
   };

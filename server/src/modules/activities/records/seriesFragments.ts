@@ -64,3 +64,15 @@ export function withIsFollowingTrainer({ memberId }: Caller) {
     .where('assignment.memberId', 'is', null);
   return activity.not(activity.exists(otherTrainings)).as('isFollowingTrainer');
 }
+
+export function withHasUpcomingFollowing(now: Date) {
+  return activity
+    .exists(
+      followingTrainings
+        .select('following.id')
+        .where('following.status', '=', 'scheduled')
+        .where('following.endsAt', '>', now),
+    )
+    .$castTo<boolean>()
+    .as('hasUpcomingFollowing');
+}

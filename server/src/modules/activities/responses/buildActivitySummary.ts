@@ -1,14 +1,24 @@
 import type { ActivitySummary, MemberReference } from '@stickside/contract';
 
+import type { Caller } from '../../../access/caller';
 import type { CallerContext } from '../../../context';
 import { canReadPrivateDetails } from '../permissions';
-import type { ActivitySummaryRecord } from '../records/activityQueries';
+import type { ActivitySide, ActivitySummaryRecord } from '../records/activityQueries';
 import { selectSide } from '../selectSide';
 import { buildFixture } from './buildFixture';
 import { groupLocations } from './groupLocations';
 
 function listTrainers({ assignments }: ActivitySummaryRecord): MemberReference[] {
   return assignments.map(({ memberId, name }) => ({ id: memberId, name }));
+}
+
+export function findReadableMeetingTime(
+  caller: Caller,
+  activity: ActivitySummaryRecord,
+  side: ActivitySide | undefined,
+): string | undefined {
+  if (!side?.meetAt || !canReadPrivateDetails(caller, activity, side)) return undefined;
+  return new Date(side.meetAt).toISOString();
 }
 
 /** Returns what `caller` may read of `activity` in a list, seen from `side`. */
@@ -34,7 +44,7 @@ export function buildActivitySummary(
     isPractice: isMatch ? activity.isPractice : undefined,
     scoreHome: activity.scoreHome ?? undefined,
     scoreAway: activity.scoreAway ?? undefined,
-    meetAt: showsPrivateDetails && side?.meetAt ? new Date(side.meetAt).toISOString() : undefined,
+    meetAt: findReadableMeetingTime(caller, activity, side),
     trainers: showsTrainers ? listTrainers(activity) : undefined,
     title: activity.title ?? undefined,
   };

@@ -2,7 +2,6 @@ import {
   isInTeamAudience,
   type AgendaItem,
   type AttendanceCounts,
-  type AttendanceEntry,
   type Duty,
 } from '@stickside/contract';
 
@@ -11,7 +10,7 @@ import type { CallerContext } from '../../../context';
 import { canReadAttendance, canSetAttendance } from '../attendance/permissions';
 import type { ActivitySide } from '../records/activityQueries';
 import { selectSide } from '../selectSide';
-import { buildActivitySummary } from './buildActivitySummary';
+import { buildActivitySummary, findReadableMeetingTime } from './buildActivitySummary';
 import type { AgendaRecord } from './responseQueries';
 
 function listFamilyDuties(caller: Caller, { assignments, tasks }: AgendaRecord): Duty[] {
@@ -29,7 +28,7 @@ function listFamilyAttendance(
   caller: Caller,
   activity: AgendaRecord,
   side: ActivitySide | undefined,
-): AttendanceEntry[] {
+): AgendaItem['attendance'] {
   const summaries = activity.attendanceSummaries.toSorted(
     (first, second) =>
       Number(second.teamId === side?.teamId) - Number(first.teamId === side?.teamId),
@@ -39,7 +38,12 @@ function listFamilyAttendance(
       const answer = familyAnswers?.find(row => row.memberId === memberId);
       if (!answer) continue;
       const { group, state, reason } = answer;
-      return { memberId, name, teamId, group, state, reason: reason ?? undefined };
+      const memberSide = activity.sides.find(candidate => candidate.teamId === teamId);
+      const meetAt =
+        activity.sides.length > 1
+          ? findReadableMeetingTime(caller, activity, memberSide)
+          : undefined;
+      return { memberId, name, teamId, group, state, reason: reason ?? undefined, meetAt };
     }
     return [];
   });

@@ -8,7 +8,11 @@ import {
   selectActivitySummaries,
   type ActivityKey,
 } from '../records/activityQueries';
-import { withIsFollowingTrainer, withOverriddenTrainings } from '../records/seriesFragments';
+import {
+  withHasUpcomingFollowing,
+  withIsFollowingTrainer,
+  withOverriddenTrainings,
+} from '../records/seriesFragments';
 
 /** Selects the input of `buildAgendaItem`. */
 export function selectAgendaRecords(context: CallerContext) {
@@ -27,6 +31,7 @@ export function selectDetailRecords(context: CallerContext) {
       withParticipants(context),
       withAssignedMembers,
       withOverriddenTrainings,
+      withHasUpcomingFollowing(context.now),
       withIsFollowingTrainer(context.caller),
     ]);
 }
