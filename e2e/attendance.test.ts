@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
 
-import { createTraining } from '@dev/testing/factories/activities';
+import { createEvent, createMatch, createTraining } from '@dev/testing/factories/activities';
 import { createClubTeam } from '@dev/testing/factories/clubs';
 import { createEmailAddress, createTeamMember } from '@dev/testing/factories/members';
 
@@ -72,4 +72,26 @@ it("opens an upcoming activity's prefetched detail offline", async () => {
   await phone.press(/Training/);
 
   await expect.poll(() => phone.getText('Isa Smit').count()).toBe(1);
+});
+
+it('sends two reads after a restart, which both return 304', async () => {
+  const team = await createClubTeam(server);
+  await createTeamMember(team, 'captain', { name: 'Isa Smit' });
+  await Promise.all([createTraining(team), createMatch(team), createEvent(team)]);
+  const phone = await openPhone({ as: await createTeamMember(team, 'player') });
+  await phone.waitForCachedText('Isa Smit');
+  await phone.waitForCachedText('getHome');
+  const reads: string[] = [];
+  phone.page.on('response', response => {
+    const request = response.request();
+    if (request.resourceType() === 'fetch' && request.method() === 'GET') {
+      reads.push(`${new URL(response.url()).pathname} ${response.status()}`);
+    }
+  });
+
+  await phone.page.reload();
+
+  await expect
+    .poll(() => reads.toSorted())
+    .toEqual([expect.stringContaining('/home 304'), expect.stringContaining('/home/details 304')]);
 });

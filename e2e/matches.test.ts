@@ -41,7 +41,8 @@ async function openHomeWithMatch() {
 
 async function answerOnDetail(phone: Phone) {
   await phone.press(/Zwaluwen/);
-  await phone.press(/Are you playing/);
+  await phone.waitForText('Are you playing?');
+  await phone.press('Noor Bakker: Not answered');
   await phone.press('Back');
 }
 

@@ -67,6 +67,11 @@ export class TestApp {
     await advanceTimers(50);
   }
 
+  async setConnected(isConnected: boolean): Promise<void> {
+    act(() => this.services.network.setConnected(isConnected));
+    await advanceTimers(50);
+  }
+
   /** Unmounts the app after its cache has been written, and launches it on the same storage. */
   async restart(): Promise<void> {
     await advanceTimers(2_000);

@@ -4,13 +4,17 @@ import type { Unsubscribe } from '@domain/services/deviceServices';
 import type { Services } from '@domain/services/Services';
 
 import { ApiClient } from './api/ApiClient';
+import { ResponseCache } from './api/ResponseCache';
 import { CalendarSync } from './calendar/CalendarSync';
 import { Connectivity } from './Connectivity';
 import { DeviceTime } from './DeviceTime';
 import { Favourites } from './Favourites';
 import { AttendanceOutbox } from './outbox/AttendanceOutbox';
+import { RejectedAnswers } from './outbox/RejectedAnswers';
+import { RemovedReasons } from './outbox/RemovedReasons';
 import { writeAnswerToCache } from './outbox/writeAnswerToCache';
 import { startConflictInvalidation } from './query/activityCache';
+import { AgendaLoader } from './query/AgendaLoader';
 import { createCacheStorage, type CacheStorage } from './query/createCacheStorage';
 import { createQueryClient } from './query/createQueryClient';
 import { invalidateRoutes } from './query/routeQueries';
@@ -24,10 +28,14 @@ export interface Runtime {
   session: SessionManager;
   connectivity: Connectivity;
   api: ApiClient;
+  responseCache: ResponseCache;
   queryClient: QueryClient;
   cacheStorage: CacheStorage;
   favourites: Favourites;
+  agendaLoader: AgendaLoader;
   outbox: AttendanceOutbox;
+  rejectedAnswers: RejectedAnswers;
+  removedReasons: RemovedReasons;
   time: DeviceTime;
   calendarSync: CalendarSync;
 }
@@ -37,29 +45,36 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   const storage = await DeviceStorage.open(services.keyValueStorage);
   const session = await SessionManager.restore(storage, services.tokenStorage);
   const connectivity = new Connectivity();
+  const responseCache = new ResponseCache(storage);
   const api = new ApiClient({
     ...services,
+    responseCache,
     getCredentials: () => session.getCredentials(),
     isOnline: () => connectivity.isOnline(),
   });
   const queryClient = createQueryClient();
   const cacheStorage = createCacheStorage(queryClient, services.keyValueStorage);
   if (session.store.getState()) await cacheStorage.restoreCache();
+  const favourites = new Favourites(storage, () => session.getCredentials().clubId);
   return {
     services,
     storage,
     session,
     connectivity,
     api,
+    responseCache,
     queryClient,
     cacheStorage,
-    favourites: new Favourites(storage, () => session.getCredentials().clubId),
+    favourites,
+    agendaLoader: new AgendaLoader({ api, queryClient, favourites, clock: services.clock }),
     outbox: new AttendanceOutbox({
       storage,
       api,
       clock: services.clock,
       getMemberId: () => session.getMemberId(),
     }),
+    rejectedAnswers: new RejectedAnswers(storage),
+    removedReasons: new RemovedReasons(storage),
     time: new DeviceTime(services),
     calendarSync: new CalendarSync(services, storage, session),
   };
@@ -77,23 +92,30 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     cacheStorage.startPersisting(),
     startConflictInvalidation(queryClient),
     runtime.time.start(),
+    runtime.rejectedAnswers.start(outbox),
     runtime.calendarSync.start(queryClient),
     connectivity.start(services.network, api),
     connectivity.store.subscribe(applyConnectivity),
+    connectivity.store.subscribe(({ isOnline }, previousState) => {
+      if (isOnline && !previousState.isOnline) runtime.agendaLoader.repeatIncompleteRequest();
+    }),
     services.appLifecycle.onForegroundChange(isForeground => {
       focusManager.setFocused(isForeground);
       void outbox.replay();
     }),
     api.sessionRejected.subscribe(() => void session.end('expired')),
     session.identityChanged.subscribe(() => {
-      api.clearResponses();
+      runtime.agendaLoader.discardIncompleteRequest();
+      runtime.responseCache.clear();
+      runtime.removedReasons.clear();
       cacheStorage.clearCache();
     }),
     session.store.subscribe(() => void outbox.replay()),
     runtime.favourites.store.subscribe(() => invalidateRoutes(queryClient, ['getHome'])),
-    outbox.answerSaved.subscribe(({ answer, saved: { state, reason } }) =>
-      writeAnswerToCache(queryClient, { ...answer, state, reason }),
-    ),
+    outbox.answerSaved.subscribe(({ answer, saved: { state, reason } }) => {
+      writeAnswerToCache(queryClient, { ...answer, state, reason });
+      runtime.agendaLoader.repeatIncompleteRequest();
+    }),
   ];
   applyConnectivity();
   return () => {

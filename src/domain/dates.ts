@@ -13,6 +13,16 @@ export function getDateInZone(instant: string, timeZone: string): string {
   return tz(instant, timeZone).format(dayFormat);
 }
 
+/** Returns the wall-clock time of `instant` in `timeZone`, as `YYYY-MM-DDTHH:mm`. */
+export function getWallClockTime(instant: string, timeZone: string): string {
+  return tz(instant, timeZone).format(`${dayFormat}THH:mm`);
+}
+
+/** Whether the device's UTC offset equals that of `timeZone` at `instant`. */
+export function hasDeviceOffset(instant: Date | string, timeZone: string): boolean {
+  return moment(instant).utcOffset() === tz(instant, timeZone).utcOffset();
+}
+
 export function addDays(day: string, dayCount: number): string {
   return moment(day).add(dayCount, 'days').format(dayFormat);
 }

@@ -14,6 +14,15 @@ async function reloadAgenda(
   await phone.page.reload();
 }
 
+async function reloadWithClubZone(phone: Phone, timeZone: string): Promise<void> {
+  await rewriteResponse(phone, 'getHome', home => ({ ...home, club: { ...home.club, timeZone } }));
+  await phone.page.reload();
+}
+
+function addMinutes(instant: string, minuteCount: number): string {
+  return new Date(Date.parse(instant) + minuteCount * 60_000).toISOString();
+}
+
 export const scenes: Scene[] = [
   {
     name: 'home-parent',
@@ -28,6 +37,70 @@ export const scenes: Scene[] = [
       await phone.setConnected(false);
       await phone.press(/^Daan de Wit: /);
       await phone.waitForText(t('attendance.pending'));
+    },
+  },
+  {
+    name: 'home-rejected-answers',
+    user: demoLogins.parent.name,
+    async open({ phone, t }) {
+      await phone.page.route('**/attendance', route =>
+        route.fulfill({ status: 409, json: { code: 'activityMoved', message: 'activityMoved' } }),
+      );
+      await phone.waitForText('Tijn');
+      await phone.setConnected(false);
+      await phone.press(/^Tijn .*: /);
+      await phone.press(/^Fleur .*: /);
+      await phone.setConnected(true);
+      await phone.waitForText(t('attendance.rejectedCount', { count: 2 }));
+    },
+  },
+  {
+    name: 'home-running-event-and-meetings',
+    user: demoLogins.parent.name,
+    async open({ phone, server }) {
+      const now = server.clock.now().toISOString();
+      await reloadAgenda(phone, items => {
+        const event = items.find(item => item.itemType === 'event');
+        const match = items.find(item => item.meetAt !== undefined);
+        if (!event || !match) return [];
+        const entries = new Map(
+          items.flatMap(item => item.attendance).map(entry => [entry.memberId, entry]),
+        );
+        const attendance = [...entries.values()]
+          .slice(0, 2)
+          .map((entry, index) => ({
+            ...entry,
+            meetAt: addMinutes(match.startsAt, 15 * index - 45),
+          }));
+        return [
+          {
+            ...event,
+            title: 'Team weekend',
+            startsAt: addMinutes(now, -2_880),
+            endsAt: addMinutes(now, 240),
+          },
+          { ...match, attendance },
+        ];
+      });
+      await phone.waitForText('Team weekend');
+    },
+  },
+  {
+    name: 'home-other-zone',
+    user: demoLogins.parent.name,
+    async open({ phone, t }) {
+      await reloadWithClubZone(phone, 'Europe/London');
+      await phone.waitForText(t('activities.localTimes'));
+    },
+  },
+  {
+    name: 'home-other-zone-detail',
+    user: demoLogins.parent.name,
+    async open({ phone, t }) {
+      await reloadWithClubZone(phone, 'Europe/London');
+      await phone.press(/Duinrand MO14-1/);
+      await phone.waitForText(t('activityDetail.attendance'));
+      await phone.waitForText(t('activities.localTimes'));
     },
   },
   {

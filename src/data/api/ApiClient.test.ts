@@ -8,6 +8,7 @@ function createClient(token: string | null = 'token') {
   const client = new ApiClient({
     apiBaseUrl: 'https://stickside.test',
     fetch,
+    responseCache: new Map(),
     fileUploader: { uploadFile: jest.fn() },
     getCredentials: () => ({ token, clubId: clubFixture.id }),
     isOnline: () => true,

@@ -13,6 +13,7 @@ import {
 
 import { parseJson } from '../parseJson';
 import { ApiError, createResponseError, hasErrorCode } from './ApiError';
+import type { ResponseCache } from './ResponseCache';
 import { runWithTimeout } from './runWithTimeout';
 
 /** The timeout from the last byte of an upload to the response. */
@@ -26,6 +27,7 @@ export interface Credentials {
 
 interface ApiClientOptions extends Pick<Services, 'apiBaseUrl' | 'fetch' | 'fileUploader'> {
   getCredentials: () => Credentials;
+  responseCache: Pick<ResponseCache, 'get' | 'set'>;
   isOnline: () => boolean;
 }
 
@@ -51,8 +53,6 @@ export class ApiClient {
   readonly sessionRejected = new EventChannel();
   /** A request received no response from the server. */
   readonly serverUnreachable = new EventChannel();
-  /** The latest response of each GET route, which is reused after a 304. */
-  private readonly latestResponses = new Map<RouteName, HttpResponse & { etag: string }>();
 
   constructor(private readonly options: ApiClientOptions) {}
 
@@ -86,10 +86,6 @@ export class ApiClient {
   /** Returns the absolute form of a URL that the server gave relative to its origin. */
   resolveUrl(relativeUrl: string): string {
     return this.options.apiBaseUrl + relativeUrl;
-  }
-
-  clearResponses(): void {
-    this.latestResponses.clear();
   }
 
   private async execute<Name extends RouteName>(
@@ -133,7 +129,9 @@ export class ApiClient {
     { method, url, headers }: HttpRequest,
     body: unknown,
   ): Promise<HttpResponse> {
-    const latestResponse = this.latestResponses.get(name);
+    const { responseCache, getCredentials } = this.options;
+    const { token } = getCredentials();
+    const latestResponse = responseCache.get(name);
     const init = {
       method,
       body: body === undefined ? undefined : JSON.stringify(body),
@@ -148,8 +146,9 @@ export class ApiClient {
       if (response.status === 304 && latestResponse) return latestResponse;
       const result = { status: response.status, bodyText: await response.text() };
       const etag = response.headers.get('etag');
-      if (method === 'GET' && response.ok && etag)
-        this.latestResponses.set(name, { ...result, etag });
+      // A response that arrives after a sign-out must not be stored on the device.
+      if (method === 'GET' && response.ok && etag && token === getCredentials().token)
+        responseCache.set(name, { ...result, etag });
       return result;
     });
   }

@@ -25,7 +25,7 @@ interface OutboxDependencies {
 
 type AnswerKey = Pick<QueuedAnswer, 'ownerId' | 'itemId' | 'memberId'>;
 
-function hasSameKey(first: AnswerKey, second: AnswerKey): boolean {
+export function hasSameKey(first: AnswerKey, second: AnswerKey): boolean {
   return (
     first.ownerId === second.ownerId &&
     first.itemId === second.itemId &&
@@ -41,6 +41,8 @@ export class AttendanceOutbox {
   readonly answerSaved = new EventChannel<{ answer: QueuedAnswer; saved: SavedAttendance }>();
   /** The answer was removed unsaved, after a non-retryable `error`. */
   readonly answerFailed = new EventChannel<{ answer: QueuedAnswer; error: unknown }>();
+  /** A replay has ended, with no pending answers or with a retry scheduled. */
+  readonly replayEnded = new EventChannel();
   private isReplaying = false;
   private isStopped = false;
   private retryTimer: ReturnType<typeof setTimeout> | undefined;
@@ -90,7 +92,24 @@ export class AttendanceOutbox {
       }
     } finally {
       this.isReplaying = false;
+      this.replayEnded.emit();
     }
+  }
+
+  /** Replays now, and resolves to whether the server has accepted every pending answer to `itemId`. */
+  flushAnswers(itemId: string): Promise<boolean> {
+    return new Promise(resolve => {
+      const failedAnswers: QueuedAnswer[] = [];
+      const subscriptions = [
+        this.answerFailed.subscribe(({ answer }) => failedAnswers.push(answer)),
+        this.replayEnded.subscribe(() => {
+          subscriptions.forEach(unsubscribe => unsubscribe());
+          const unsavedAnswers = [...failedAnswers, ...this.getPendingAnswers()];
+          resolve(unsavedAnswers.every(answer => answer.itemId !== itemId));
+        }),
+      ];
+      void this.replay();
+    });
   }
 
   /** Allows sending again after `stop`. */

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import {
+  activitySummarySchema,
   activityTypeSchema,
   attendanceEntrySchema,
   attendanceStateSchema,
@@ -10,10 +11,12 @@ import {
 
 import { defineStoredValue } from '../storage/DeviceStorage';
 
-const queuedAnswerSchema = attendanceEntrySchema.extend({
+export const queuedAnswerSchema = attendanceEntrySchema.extend({
   itemType: activityTypeSchema,
   itemId: idSchema,
   expectedStartsAt: instantSchema,
+  /** Names the activity after a rejection, when it may no longer exist. Release 1.0.0 stored none. */
+  activity: activitySummarySchema.pick({ fixture: true, team: true, title: true }).optional(),
   previousState: attendanceStateSchema,
   /** The member who tapped. The answer is sent only in their session. */
   ownerId: idSchema,

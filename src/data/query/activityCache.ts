@@ -22,6 +22,24 @@ export function createDetailFilter({
   return { queryKey: [detailRouteNames[itemType], { params: { id } }] };
 }
 
+/**
+ * Removes the cached details for which `isMissing` is true, unless they were updated after
+ * `requestedAtMs`. A detail on the focused screen is refetched instead.
+ */
+export function evictDetails(
+  queryClient: QueryClient,
+  requestedAtMs: number,
+  isMissing: (detail: ActivityDetail) => boolean,
+): void {
+  const predicate = (query: Query): boolean =>
+    isRouteQuery(query, Object.values(detailRouteNames)) &&
+    query.state.data !== undefined &&
+    query.state.dataUpdatedAt <= requestedAtMs &&
+    isMissing(query.state.data as ActivityDetail);
+  queryClient.removeQueries({ predicate, type: 'inactive', fetchStatus: 'idle' });
+  void queryClient.invalidateQueries({ predicate }, { cancelRefetch: false });
+}
+
 interface ActivityList {
   items: ActivityCopy[];
 }

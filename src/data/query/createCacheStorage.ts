@@ -7,6 +7,7 @@ import {
 
 import type { Unsubscribe, KeyValueStorage } from '@domain/services/deviceServices';
 
+import { isNonRetryableError } from '../api/ApiError';
 import { deserializeCache, serializeCache } from './cacheSerialization';
 import { persistedRouteNames } from './persistedRoutes';
 import { isRouteQuery } from './routeQueries';
@@ -42,7 +43,9 @@ export function createCacheStorage(
         persister,
         dehydrateOptions: {
           shouldDehydrateQuery: query =>
-            query.state.data !== undefined && isRouteQuery(query, persistedRouteNames),
+            query.state.data !== undefined &&
+            !isNonRetryableError(query.state.error) &&
+            isRouteQuery(query, persistedRouteNames),
         },
       }),
     clearCache() {

@@ -1,41 +1,32 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { getDayStart, getLocalDate } from '@domain/dates';
 import type { Unsubscribe } from '@domain/services/deviceServices';
-import type { Services } from '@domain/services/Services';
 import type { RouteOutput } from '@stickside/contract';
 
-import type { ApiClient } from '../api/ApiClient';
 import type { Favourites } from '../Favourites';
 import type { SessionManager } from '../SessionManager';
+import type { AgendaLoader } from './AgendaLoader';
 import { isRouteQuery, subscribeToFetches, type RouteQueryOptions } from './routeQueries';
 
 /** Omits `from` and `teamIds`, so the cached agenda stays readable after either changes. */
 export const homeQueryKey = ['getHome'];
 
 interface HomeQueryDependencies {
-  services: Pick<Services, 'clock'>;
-  api: ApiClient;
+  agendaLoader: AgendaLoader;
   session: SessionManager;
   favourites: Favourites;
 }
 
 /** Home's response also refreshes the session's roles and modules, and drops deleted favourites. */
 export function getHomeQueryOptions({
-  services,
-  api,
+  agendaLoader,
   session,
   favourites,
 }: HomeQueryDependencies): RouteQueryOptions<'getHome'> {
   return {
     queryKey: homeQueryKey,
     async queryFn() {
-      const home = await api.request('getHome', {
-        query: {
-          teamIds: favourites.getTeamIds().join(',') || undefined,
-          from: getDayStart(getLocalDate(services.clock.now())),
-        },
-      });
+      const home = await agendaLoader.loadHome();
       session.refresh(home);
       favourites.removeTeams(home.unknownTeamIds);
       return home;

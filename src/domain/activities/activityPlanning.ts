@@ -29,7 +29,8 @@ interface ActivitySave {
   itemType: ActivityType;
   /** Undefined for a new activity. */
   original: ScheduleFields | undefined;
-  values: ScheduleFields;
+  /** Undefined for a deletion. */
+  values: ScheduleFields | undefined;
   /** The club's IANA time zone. */
   timeZone: string;
   now: Date;
@@ -57,7 +58,7 @@ export function getNotificationType({
   }
   return getActivityChangeType(
     original && buildState(original),
-    buildState({ ...original, ...values }),
+    values && buildState({ ...original, ...values }),
     now,
   );
 }

@@ -1,11 +1,28 @@
 import { groupBy, hasEnded, type AgendaItem } from '@stickside/contract';
 
-/** Returns `meetAt` for a family in the team or substituting; referees and admins also receive it. */
-export function getFamilyMeetingTime(
+import { getLocalDate } from '../dates';
+import type { TimeRange } from './activityTimes';
+
+export interface FamilyMeeting {
+  meetAt: string;
+  /** Empty when the meeting is for every family member in the activity. */
+  names: string[];
+}
+
+/** Lists the meetings of a family in the team or substituting. Referees and admins also receive `meetAt`. */
+export function listFamilyMeetings(
   { meetAt, attendance = [] }: Partial<AgendaItem>,
   isPersonalTeam: boolean,
-): string | undefined {
-  return isPersonalTeam || attendance.length > 0 ? meetAt : undefined;
+): FamilyMeeting[] {
+  if (attendance.every(entry => entry.meetAt === undefined)) {
+    return meetAt && (isPersonalTeam || attendance.length > 0) ? [{ meetAt, names: [] }] : [];
+  }
+  const entriesByTime = groupBy(attendance, entry => entry.meetAt);
+  return [...entriesByTime].flatMap(([time, entries]) =>
+    time
+      ? { meetAt: time, names: entriesByTime.size > 1 ? entries.map(({ name }) => name) : [] }
+      : [],
+  );
 }
 
 /** Whether `item` belongs on Home. A cached item may have ended, or its team is no longer a favourite. */
@@ -18,6 +35,10 @@ export function isOnAgenda(
     teamId => teamId === item.fixture?.home.teamId || teamId === item.fixture?.away.teamId,
   );
   return (item.isPersonal || isFavourite) && !hasEnded(item, new Date(todayStart));
+}
+
+export function startsBeforeDay({ startsAt }: TimeRange, day: string): boolean {
+  return getLocalDate(startsAt) < day;
 }
 
 export function needsAnswer(item: AgendaItem, now: Date): boolean {

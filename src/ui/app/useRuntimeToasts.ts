@@ -3,9 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { activityRouteNames } from '@data/query/routeGroups';
 import { invalidateRoutes } from '@data/query/routeQueries';
-import { getFirstName } from '@stickside/contract';
+import { getRejectionMessage } from '@ui/shared/attendance/rejectionLabels';
 import { useToast } from '@ui/shared/feedback';
-import { translateError } from '@ui/shared/i18n';
 import { useRuntime } from '@ui/shared/runtime';
 
 /**
@@ -14,23 +13,16 @@ import { useRuntime } from '@ui/shared/runtime';
  */
 export function useRuntimeToasts(): void {
   const { t } = useTranslation();
-  const { outbox, session, queryClient, connectivity } = useRuntime();
+  const { rejectedAnswers, session, queryClient, connectivity } = useRuntime();
   const { showToast, dismissToast } = useToast();
   useEffect(() => {
     const showError = (message: string): void => showToast({ kind: 'error', message });
     const subscriptions = [
-      outbox.answerFailed.subscribe(({ answer, error }) => {
-        showError(
-          t('attendance.rejected', {
-            name: getFirstName(answer.name),
-            reason: translateError(t, error),
-          }),
-        );
-        invalidateRoutes(queryClient, activityRouteNames);
-      }),
-      outbox.answerSaved.subscribe(({ answer, saved }) => {
-        if (saved.state !== answer.state)
-          showError(t('attendance.superseded', { name: getFirstName(answer.name) }));
+      rejectedAnswers.answersRejected.subscribe(answers => {
+        showError(getRejectionMessage(t, answers));
+        // The response to a superseded answer has already updated the cache.
+        if (answers.some(({ cause }) => cause !== 'superseded'))
+          invalidateRoutes(queryClient, activityRouteNames);
       }),
       session.ended.subscribe(reason => {
         if (reason === 'expired') showError(t('errors.unauthenticated'));
@@ -42,5 +34,5 @@ export function useRuntimeToasts(): void {
       }),
     ];
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
-  }, [outbox, session, queryClient, connectivity, showToast, dismissToast, t]);
+  }, [rejectedAnswers, session, queryClient, connectivity, showToast, dismissToast, t]);
 }

@@ -11,10 +11,11 @@ import { describeAgendaItem } from './describeAgendaItem';
 
 const context = {
   t: createI18n('en').t,
+  language: 'en',
   member: { ...memberFixture, children: [childFixture] },
 };
 
-const meetAt = getLocalInstant('2027-03-13T09:30');
+const meetAt = getLocalInstant('2027-03-12T09:30');
 
 const location = {
   id: createFixtureId(),
@@ -92,4 +93,27 @@ it('replaces the meeting time of a cancelled match with the reason', () => {
   const item = buildMatchItem({ meetAt, status: 'cancelled', cancelReason: 'Frost' });
 
   expect(describeAgendaItem(item, context).notes).toBe('Frost');
+});
+
+it.each([
+  ['Sanne: meet 09:30\nFleur: meet Thursday 22:00', getLocalInstant('2027-03-11T22:00')],
+  ['Sanne: meet 09:30', undefined],
+  ['Meet 09:30', meetAt],
+])('writes the notes %j for a family on both sides', (expectedNotes, childMeetAt) => {
+  const childEntry = buildAttendanceEntry({
+    memberId: childFixture.id,
+    name: childFixture.name,
+    teamId: createFixtureId(),
+  });
+  const attendance = [
+    { ...buildAttendanceEntry(), meetAt },
+    { ...childEntry, meetAt: childMeetAt },
+  ];
+  const item = buildMatchItem({
+    startsAt: getLocalInstant('2027-03-12T10:15'),
+    meetAt,
+    attendance,
+  });
+
+  expect(describeAgendaItem(item, context).notes).toBe(expectedNotes);
 });

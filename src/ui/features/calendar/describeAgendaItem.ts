@@ -1,25 +1,19 @@
 import type { TFunction } from 'i18next';
-import moment from 'moment';
 
-import { getFamilyMeetingTime } from '@domain/activities/agenda';
 import type { EntryTexts } from '@domain/calendar/calendarEntries';
 import { isPersonalTeam } from '@domain/teams/teamMarkers';
 import { getFirstName, type AgendaItem, type CurrentMember } from '@stickside/contract';
+import { getActivityName, listMeetingLabels } from '@ui/shared/activities/activityLabels';
 import { getDutyLabel } from '@ui/shared/teams/memberLabels';
 
 interface DescriptionContext {
   t: TFunction;
+  language: string;
   member: CurrentMember;
 }
 
 function joinTexts(separator: string, texts: (string | false | null | undefined)[]): string {
   return texts.filter(Boolean).join(separator);
-}
-
-function getActivityName({ itemType, fixture, team, title }: AgendaItem, t: TFunction): string {
-  if (fixture) return `${fixture.home.name} – ${fixture.away.name}`;
-  if (itemType === 'training') return joinTexts(' ', [t('activities.types.training'), team?.name]);
-  return joinTexts(' · ', [title, team?.name]);
 }
 
 /** A calendar's month view truncates titles, so a cancellation and a refereeing duty come first. */
@@ -33,18 +27,20 @@ function buildTitle(item: AgendaItem, { t, member }: DescriptionContext): string
   const title = joinTexts(': ', [
     item.status === 'cancelled' && t('activities.cancelled'),
     refereeLabels.join(', '),
-    getActivityName(item, t),
+    getActivityName(t, item),
   ]);
   return childNames.length > 0 ? `${title} (${childNames.join(', ')})` : title;
 }
 
-function buildNotes(item: AgendaItem, { t, member }: DescriptionContext): string {
+function buildNotes(item: AgendaItem, { t, language, member }: DescriptionContext): string {
   if (item.status === 'cancelled') return item.cancelReason ?? '';
-  const meetAt = getFamilyMeetingTime(item, isPersonalTeam(member, item.team?.id ?? null));
   return joinTexts('\n', [
     item.isPractice && t('activities.practiceMatch'),
     !item.isTimeKnown && t('activities.timeUnknown'),
-    meetAt && t('activities.meetTime', { time: moment(meetAt).format('HH:mm') }),
+    ...listMeetingLabels(t, item, {
+      language,
+      isPersonalTeam: isPersonalTeam(member, item.team?.id ?? null),
+    }),
     ...item.duties.map(duty => getDutyLabel(t, duty, member)),
     ...item.locations.map(({ name, subLocations }) =>
       joinTexts(': ', [name, subLocations.map(subLocation => subLocation.name).join(', ')]),

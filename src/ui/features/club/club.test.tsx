@@ -244,3 +244,40 @@ describe('the club info', () => {
     expect(services.linkOpener.openedUrls).toEqual(['https://fietsen.example.org']);
   });
 });
+
+describe('offline after midnight', () => {
+  async function restartOfflineTomorrow(app: TestApp) {
+    await app.setConnected(false);
+    app.services.clock.setTime(getLocalInstant('2027-03-12T08:00'));
+    await app.restart();
+    await press('Club');
+  }
+
+  it("lists the cached agenda without yesterday's matches", async () => {
+    const app = new TestApp();
+    const items = ['11', '12'].map(day =>
+      buildMatchItem({ startsAt: getLocalInstant(`2027-03-${day}T19:00`) }),
+    );
+    app.server.respond('listMatches', { items });
+    await openClubTab(app, 'Agenda');
+
+    await restartOfflineTomorrow(app);
+
+    expect(screen.getAllByText('Zwaluwen D3')).toHaveLength(1);
+    expect(screen.getByRole('heading', { name: 'Today' })).toBeVisible();
+  });
+
+  it("lists the new day's trainings", async () => {
+    const app = new TestApp();
+    const training = buildTrainingDetail({ startsAt: getLocalInstant('2027-03-12T19:00') });
+    app.server.respond('listTrainings', ({ query }) => ({
+      items: training.startsAt < query.to ? [training] : [],
+    }));
+    await openClubTab(app, 'Trainings');
+
+    await restartOfflineTomorrow(app);
+    await press('Trainings');
+
+    expect(screen.getByText('Pieter Mulder')).toBeVisible();
+  });
+});

@@ -113,8 +113,7 @@ it('refetches Home once when getHome and getMatch keep differing', async () => {
   server.respond('getMatch', answeredMatch);
 
   await openDetail();
-  // Each step lets Home's effect schedule another prefetch of the detail.
-  for (let index = 0; index < 4; index += 1) await advanceTimers(5_000);
+  await advanceTimers(20_000);
 
   expect(server.getRequests('getHome')).toHaveLength(2);
 });

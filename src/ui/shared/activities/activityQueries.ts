@@ -1,10 +1,25 @@
+import { useMemo } from 'react';
+
 import { createDetailFilter, detailRouteNames } from '@data/query/activityCache';
 import { activityRouteNames } from '@data/query/routeGroups';
 import { getRouteQueryOptions, prefetchRoute } from '@data/query/routeQueries';
-import type { ActivityDetail, ActivitySummary, ActivityType } from '@stickside/contract';
+import { getDayStart } from '@domain/dates';
+import {
+  hasEnded,
+  type ActivityDetail,
+  type ActivitySummary,
+  type ActivityType,
+  type MatchFilter,
+  type RouteOutput,
+} from '@stickside/contract';
 
-import { useRouteMutation, type RouteMutation } from '../api';
-import { useRuntime } from '../runtime';
+import {
+  usePagedRouteQuery,
+  useRouteMutation,
+  type PagedRouteQuery,
+  type RouteMutation,
+} from '../api';
+import { useRuntime, useToday } from '../runtime';
 
 const routeNames = {
   match: { cancel: 'cancelMatch', restore: 'restoreMatch', delete: 'deleteMatch' },
@@ -13,6 +28,27 @@ const routeNames = {
 } as const;
 
 type ActivityRouteNames = (typeof routeNames)[ActivityType];
+
+interface UpcomingMatches {
+  query: PagedRouteQuery<'listMatches'>;
+  matches: RouteOutput<'listMatches'>['items'];
+}
+
+/** Reads the club's matches from the start of the device's day. The cached list stays readable after midnight. */
+export function useUpcomingMatchesQuery(filter: MatchFilter): UpcomingMatches {
+  const from = getDayStart(useToday());
+  const query = usePagedRouteQuery(
+    'listMatches',
+    { query: { filter, from } },
+    { keyInput: { query: { filter } } },
+  );
+  const { data } = query;
+  const matches = useMemo(
+    () => data?.items.filter(match => !hasEnded(match, new Date(from))) ?? [],
+    [data, from],
+  );
+  return { query, matches };
+}
 
 /** Returns a function that writes a mutation's response to the cached detail of the same side. */
 export function useCacheDetail(): (detail: ActivityDetail) => void {

@@ -18,7 +18,9 @@ interface Page {
   nextCursor?: string;
 }
 
-interface PagedQueryOptions {
+interface PagedQueryOptions<Name extends RouteName> {
+  /** Replaces `input` in the query key, so that cached data outlives a change of the omitted fields. */
+  keyInput?: RouteInput<Name>;
   refetchInterval?: number;
   /** Shows the previous result while a new `input`, such as a search text, loads. */
   keepsPreviousData?: boolean;
@@ -32,11 +34,11 @@ function mergePages<Data>({ pages }: InfiniteData<Data & Page>): Data {
 export function usePagedRouteQuery<Name extends RouteName>(
   name: Name,
   input: RouteInput<Name>,
-  { refetchInterval, keepsPreviousData }: PagedQueryOptions = {},
+  { keyInput = input, refetchInterval, keepsPreviousData }: PagedQueryOptions<Name> = {},
 ): PagedRouteQuery<Name> {
   const { api } = useRuntime();
   return useInfiniteQuery({
-    queryKey: [...getRouteQueryKey(name, input), pagedKeySuffix],
+    queryKey: [...getRouteQueryKey(name, keyInput), pagedKeySuffix],
     async queryFn({ pageParam }) {
       const query = { ...(input as RequestParts).query, cursor: pageParam ?? undefined };
       return (await api.request(name, { ...input, query })) as RouteOutput<Name> & Page;

@@ -7,7 +7,7 @@ import type { AgendaItem, AttendanceEntry } from '@stickside/contract';
 
 import { Icon, Touchable, Typography } from '../components';
 import { defineThemedStyles, radii } from '../theme';
-import { useSetAttendance } from './useAttendance';
+import { useToggleAttendance } from './useAttendance';
 
 const stateIcons = {
   unknown: { name: 'help', color: 'textMuted', size: 18 },
@@ -32,7 +32,7 @@ export function AttendanceButton({
 }: AttendanceButtonProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const setAttendance = useSetAttendance();
+  const toggleAttendance = useToggleAttendance();
   const nextState = getNextAttendanceState(entry.state);
   return (
     <View style={styles.column}>
@@ -44,7 +44,7 @@ export function AttendanceButton({
             : undefined
         }
         disabled={!canAnswer}
-        onPress={() => setAttendance(activity, entry, { state: nextState })}
+        onPress={() => toggleAttendance(activity, entry)}
         style={styles.button}
       >
         <View style={[styles.circle, styles[entry.state]]}>

@@ -3,7 +3,11 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { QueuedAnswer } from '@data/outbox/storedOutbox';
-import { applyAnswer, type AnswerableActivity } from '@domain/activities/attendance';
+import {
+  applyAnswer,
+  getNextAttendanceState,
+  type AnswerableActivity,
+} from '@domain/activities/attendance';
 import type { AgendaItem, AttendanceEntry } from '@stickside/contract';
 
 import { useRuntime } from '../runtime';
@@ -46,7 +50,11 @@ type SetAttendance = (
 /** Returns the function that changes an answer. It works offline, through the outbox. */
 export function useSetAttendance(): SetAttendance {
   const { outbox } = useRuntime();
-  return ({ itemType, itemId, startsAt }, { memberId, name, teamId, group, state }, change) =>
+  return (
+    { itemType, itemId, startsAt, fixture, team, title },
+    { memberId, name, teamId, group, state },
+    change,
+  ) =>
     outbox.enqueueAnswer({
       ...change,
       itemType,
@@ -57,5 +65,20 @@ export function useSetAttendance(): SetAttendance {
       group,
       previousState: state,
       expectedStartsAt: startsAt,
+      activity: { fixture, team, title },
     });
+}
+
+/** Returns the function that selects the next state. A return to `absent` restores the reason. */
+export function useToggleAttendance(): (activity: AgendaItem, entry: AttendanceEntry) => void {
+  const { removedReasons } = useRuntime();
+  const setAttendance = useSetAttendance();
+  return (activity, entry) => {
+    const state = getNextAttendanceState(entry.state);
+    const removedReason = removedReasons.swapReason(activity.itemId, entry);
+    setAttendance(activity, entry, {
+      state,
+      reason: state === 'absent' ? removedReason : undefined,
+    });
+  };
 }

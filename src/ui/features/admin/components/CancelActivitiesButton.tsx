@@ -1,24 +1,26 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { ActivitySummary } from '@stickside/contract';
 import { CancelSheet } from '@ui/shared/activities/detail';
 import { Button } from '@ui/shared/components';
 
 import { useCancelActivitiesMutation } from '../hooks/activityQueries';
 
 interface CancelActivitiesButtonProps {
-  ids: string[];
+  activities: ActivitySummary[];
   onCancelled: () => void;
 }
 
-/** Asks for one reason, and cancels the activities `ids` with it. */
+/** Asks for one reason, and cancels `activities` with it. */
 export function CancelActivitiesButton({
-  ids,
+  activities,
   onCancelled,
 }: CancelActivitiesButtonProps): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const cancelMutation = useCancelActivitiesMutation(onCancelled);
+  const ids = activities.map(({ id }) => id);
   const label =
     ids.length > 0
       ? t('admin.cancellation.submit', { count: ids.length })
@@ -34,6 +36,7 @@ export function CancelActivitiesButton({
       />
       {isOpen && (
         <CancelSheet
+          activities={activities}
           title={`${label}?`}
           submitLabel={t('admin.cancellation.confirm')}
           onSubmit={({ reason }) => cancelMutation.mutateAsync({ body: { ids, reason } })}

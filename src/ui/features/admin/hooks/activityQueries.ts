@@ -2,22 +2,13 @@ import { useTranslation } from 'react-i18next';
 
 import { activityRouteNames } from '@data/query/routeGroups';
 import { addDays, getDayStart } from '@domain/dates';
-import type { MatchFilter } from '@stickside/contract';
 import {
-  usePagedRouteQuery,
   useRouteMutation,
   useRouteQuery,
-  type PagedRouteQuery,
   type RouteMutation,
   type RouteQuery,
 } from '@ui/shared/api';
 import { useToast } from '@ui/shared/feedback';
-import { useToday } from '@ui/shared/runtime';
-
-export function useUpcomingMatchesQuery(filter: MatchFilter): PagedRouteQuery<'listMatches'> {
-  const from = getDayStart(useToday());
-  return usePagedRouteQuery('listMatches', { query: { filter, from } });
-}
 
 export function useDayActivitiesQuery(day: string): RouteQuery<'listDayActivities'> {
   return useRouteQuery('listDayActivities', {

@@ -11,7 +11,7 @@ interface DaySelection {
   setDay: (day: string) => void;
   query: RouteQuery<'listDayActivities'>;
   /** Only activities that are on `day` and still scheduled. */
-  selectedIds: string[];
+  selectedActivities: ActivitySummary[];
   areSelected: (activities: ActivitySummary[]) => boolean;
   /** Selects `activities`, or deselects them when all of them are selected. */
   toggleActivities: (activities: ActivitySummary[]) => void;
@@ -22,9 +22,10 @@ export function useDaySelection(): DaySelection {
   const [day, setDay] = useState(useToday());
   const [checkedIds, setCheckedIds] = useState<string[]>([]);
   const query = useDayActivitiesQuery(day);
-  const selectedIds = (query.data?.items ?? [])
-    .filter(({ id, status }) => status === 'scheduled' && checkedIds.includes(id))
-    .map(({ id }) => id);
+  const selectedActivities = (query.data?.items ?? []).filter(
+    ({ id, status }) => status === 'scheduled' && checkedIds.includes(id),
+  );
+  const selectedIds = selectedActivities.map(({ id }) => id);
   const areSelected = (activities: ActivitySummary[]): boolean =>
     activities.every(({ id }) => selectedIds.includes(id));
 
@@ -32,7 +33,7 @@ export function useDaySelection(): DaySelection {
     day,
     setDay,
     query,
-    selectedIds,
+    selectedActivities,
     areSelected,
     toggleActivities(activities) {
       const ids = activities.map(({ id }) => id);

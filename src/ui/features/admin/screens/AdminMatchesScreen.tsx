@@ -2,21 +2,21 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MatchFilter } from '@stickside/contract';
+import { useUpcomingMatchesQuery } from '@ui/shared/activities/activityQueries';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { ChipGroup, Tag } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { AdminList } from '../components/AdminList';
-import { useUpcomingMatchesQuery } from '../hooks/activityQueries';
 
 const filters: MatchFilter[] = ['all', 'home', 'withoutReferee', 'otherClubs'];
 
 export function AdminMatchesScreen({ navigation }: ScreenProps<'AdminMatches'>): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<MatchFilter>('all');
-  const query = useUpcomingMatchesQuery(filter);
-  const sections = useDaySections(query.data?.items ?? []);
+  const { query, matches } = useUpcomingMatchesQuery(filter);
+  const sections = useDaySections(matches);
   const chips = (
     <ChipGroup
       label={t('admin.match.filter')}

@@ -104,7 +104,7 @@ export function CancelActivitiesScreen(): ReactNode {
       }}
       footer={
         <CancelActivitiesButton
-          ids={selection.selectedIds}
+          activities={selection.selectedActivities}
           onCancelled={selection.clearSelection}
         />
       }

@@ -8,7 +8,8 @@ import { describeAgendaItem } from '../describeAgendaItem';
 
 /** Gives calendar sync the user's language, and alerts the user when calendar access is revoked. */
 export function CalendarSyncTask(): null {
-  const { t } = useTranslation();
+  const { t, i18n } = useTranslation();
+  const { language } = i18n;
   const { calendarSync } = useRuntime();
   const confirm = useConfirm();
   const { openAppSettings } = useLinkOpener();
@@ -28,8 +29,10 @@ export function CalendarSyncTask(): null {
   );
 
   useEffect(() => {
-    calendarSync.setItemDescriber((item, member) => describeAgendaItem(item, { t, member }));
-  }, [calendarSync, t]);
+    calendarSync.setItemDescriber((item, member) =>
+      describeAgendaItem(item, { t, language, member }),
+    );
+  }, [calendarSync, t, language]);
 
   return null;
 }

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ActivitySummary } from '@stickside/contract';
+import { useUpcomingMatchesQuery } from '@ui/shared/activities/activityQueries';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
+import { LocalTimeNote } from '@ui/shared/activities/LocalTimeNote';
 import { ChipGroup, EmptyState } from '@ui/shared/components';
 import { QueryList } from '@ui/shared/layout';
 import { spacing } from '@ui/shared/theme';
-
-import { useClubMatchesQuery } from '../hooks/clubQueries';
 
 const filters = ['all', 'home'] as const;
 
@@ -21,8 +21,8 @@ function renderMatch(match: ActivitySummary): ReactNode {
 export function ClubAgenda(): ReactNode {
   const { t } = useTranslation();
   const [filter, setFilter] = useState<(typeof filters)[number]>('all');
-  const query = useClubMatchesQuery(filter);
-  const sections = useDaySections(query.data?.items ?? []);
+  const { query, matches } = useUpcomingMatchesQuery(filter);
+  const sections = useDaySections(matches);
   const showAllAction = { label: t('club.showAllMatches'), onPress: () => setFilter('all') };
   return (
     <>
@@ -42,6 +42,7 @@ export function ClubAgenda(): ReactNode {
         query={query}
         sections={sections}
         renderItem={renderMatch}
+        ListHeaderComponent={<LocalTimeNote />}
         ListEmptyComponent={
           <EmptyState
             icon="calendar-blank-outline"

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { listPermittedTeams } from '@domain/activities/activityPlanning';
 import { canPlanTrainings, type TrainingSummary } from '@stickside/contract';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
+import { LocalTimeNote } from '@ui/shared/activities/LocalTimeNote';
 import { AddButton, EmptyState, SectionHeader } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
 import { QueryList } from '@ui/shared/layout';
@@ -42,6 +43,7 @@ export function TrainingSchedule(): ReactNode {
 
   const header = (
     <View style={styles.header}>
+      <LocalTimeNote />
       <SectionHeader
         title={formatPattern(day, 'dddd')}
         detail={trainings.length > 0 ? t('club.trainingCount', { count: trainings.length }) : ''}

@@ -12,12 +12,6 @@ export function useClubInfoQuery(): RouteQuery<'getClubInfo'> {
   return useRouteQuery('getClubInfo', {});
 }
 
-/** Reads the club's matches from the start of the device's day. */
-export function useClubMatchesQuery(filter: 'all' | 'home'): PagedRouteQuery<'listMatches'> {
-  const from = getDayStart(useToday());
-  return usePagedRouteQuery('listMatches', { query: { filter, from } });
-}
-
 export function useClubResultsQuery(): PagedRouteQuery<'listResults'> {
   return usePagedRouteQuery('listResults', {});
 }
@@ -34,12 +28,17 @@ function compareTrainings(first: TrainingSummary, second: TrainingSummary): numb
   );
 }
 
-/** Returns the trainings that start on the local `day`. */
-export function useDayTrainingsQuery(day: string): DayTrainings {
+function useTrainingListQuery(day: string): PagedRouteQuery<'listTrainings'> {
   // A new time zone moves the boundaries of the day.
   useTimeZone();
-  const query = usePagedRouteQuery('listTrainings', {
+  return usePagedRouteQuery('listTrainings', {
     query: { from: getDayStart(day), to: getDayStart(addDays(day, 1)) },
   });
+}
+
+/** Returns the trainings that start on the local `day`. Also caches tomorrow's, for offline use after midnight. */
+export function useDayTrainingsQuery(day: string): DayTrainings {
+  const query = useTrainingListQuery(day);
+  useTrainingListQuery(addDays(useToday(), 1));
   return { query, trainings: [...(query.data?.items ?? [])].sort(compareTrainings) };
 }

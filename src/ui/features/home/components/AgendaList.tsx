@@ -3,16 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import type { AgendaItem } from '@stickside/contract';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
+import { LocalTimeNote } from '@ui/shared/activities/LocalTimeNote';
 import { ChipGroup } from '@ui/shared/components';
 import { SectionedList } from '@ui/shared/layout';
 import type { RefreshableQuery } from '@ui/shared/layout/usePullToRefresh';
-import { useToday } from '@ui/shared/runtime';
+import { useSession, useToday } from '@ui/shared/runtime';
 
 import { useAgendaFilter } from '../hooks/useAgendaFilter';
 import { useAgendaItems } from '../hooks/useAgendaItems';
 import { useOverlapLabels } from '../hooks/useOverlapLabels';
 import { AgendaRow } from './AgendaRow';
 import { EmptyAgenda } from './EmptyAgenda';
+import { RejectedAnswersCard } from './RejectedAnswersCard';
 
 export function AgendaList({
   cachedItems,
@@ -22,6 +24,7 @@ export function AgendaList({
   query: RefreshableQuery;
 }): ReactNode {
   const { t } = useTranslation();
+  const { member } = useSession();
   const { items, answeredItems } = useAgendaItems(cachedItems);
   const { value, choices, selectValue, filteredItems } = useAgendaFilter(items, answeredItems);
   const overlapLabels = useOverlapLabels(answeredItems);
@@ -49,6 +52,12 @@ export function AgendaList({
         query={query}
         sections={sections}
         renderItem={renderItem}
+        ListHeaderComponent={
+          <>
+            {member && <RejectedAnswersCard ownerId={member.id} />}
+            <LocalTimeNote />
+          </>
+        }
         ListEmptyComponent={
           <EmptyAgenda filterValue={value} onShowAll={() => selectValue('all')} />
         }

@@ -1,11 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { startsBeforeDay } from '@domain/activities/agenda';
 import type { AgendaItem, Duty } from '@stickside/contract';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { useAnsweredActivity, useHasDelayedAnswer } from '@ui/shared/attendance/useAttendance';
 import { Tag } from '@ui/shared/components';
-import { useSession } from '@ui/shared/runtime';
+import { useSession, useToday } from '@ui/shared/runtime';
 import { getDutyLabel } from '@ui/shared/teams/memberLabels';
 
 import { FamilyAttendance } from './FamilyAttendance';
@@ -28,6 +29,7 @@ interface AgendaRowProps {
 export const AgendaRow = memo(function AgendaRow(props: AgendaRowProps): ReactNode {
   const { t } = useTranslation();
   const item = useAnsweredActivity(props.item);
+  const today = useToday();
   const hasDelayedAnswer = useHasDelayedAnswer(item.itemId);
   const presentCount = item.attendanceCounts?.present ?? 0;
   const isOnlyRefereeing =
@@ -42,6 +44,7 @@ export const AgendaRow = memo(function AgendaRow(props: AgendaRowProps): ReactNo
   return (
     <ActivityCard
       activity={item}
+      day={startsBeforeDay(item, today) ? today : undefined}
       tile={isOnlyRefereeing ? 'refereeing' : item.itemType}
       extraDetail={
         presentCount > 0 ? t('attendance.counts.present', { count: presentCount }) : undefined

@@ -1,11 +1,11 @@
 import { useMemo } from 'react';
 
-import { isOnAgenda } from '@domain/activities/agenda';
+import { isOnAgenda, startsBeforeDay } from '@domain/activities/agenda';
 import { applyAnswer } from '@domain/activities/attendance';
 import { getDayStart } from '@domain/dates';
-import type { AgendaItem } from '@stickside/contract';
+import { hasEnded, type AgendaItem } from '@stickside/contract';
 import { usePendingAnswers } from '@ui/shared/attendance/useAttendance';
-import { useToday } from '@ui/shared/runtime';
+import { useNow, useToday } from '@ui/shared/runtime';
 import { useFavouriteTeamIds } from '@ui/shared/teams/useTeamMarker';
 
 interface AgendaItems {
@@ -16,12 +16,18 @@ interface AgendaItems {
 }
 
 export function useAgendaItems(cachedItems: AgendaItem[]): AgendaItems {
-  const todayStart = getDayStart(useToday());
+  const now = useNow();
+  const today = useToday();
+  const todayStart = getDayStart(today);
   const favouriteTeamIds = useFavouriteTeamIds();
   const pendingAnswers = usePendingAnswers();
   const items = useMemo(
-    () => cachedItems.filter(item => isOnAgenda(item, todayStart, favouriteTeamIds)),
-    [cachedItems, todayStart, favouriteTeamIds],
+    () =>
+      cachedItems
+        .filter(item => isOnAgenda(item, todayStart, favouriteTeamIds))
+        // An activity from an earlier day is listed only while it runs.
+        .filter(item => !(hasEnded(item, now) && startsBeforeDay(item, today))),
+    [cachedItems, now, today, todayStart, favouriteTeamIds],
   );
   const answeredItems = useMemo(
     () => items.map(item => pendingAnswers.reduce(applyAnswer<AgendaItem>, item)),

@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 
 import {
+  buildAttendanceEntry,
   buildMatchItem,
   buildTrainingItem,
   getLocalInstant,
 } from '@dev/fakeServer/fixtures/activities';
+import { childFixture, createFixtureId } from '@dev/fakeServer/fixtures/session';
 import { advanceTimers, TestApp } from '@dev/testing/TestApp';
 import type { AgendaItem } from '@stickside/contract';
 
@@ -92,5 +94,61 @@ describe("the agenda's days", () => {
     await returnToForeground(app);
 
     expect(listDaysAndTimes().sort()).toEqual(expectedTexts.sort());
+  });
+});
+
+describe('an event that began before today', () => {
+  function buildEventItem(start: string, end: string) {
+    return buildTrainingItem({
+      itemType: 'event',
+      title: 'Party',
+      startsAt: getLocalInstant(`2027-03-${start}`),
+      endsAt: getLocalInstant(`2027-03-${end}`),
+    });
+  }
+
+  it('is not listed after its end', async () => {
+    await launchWithAgenda(buildEventItem('10T21:00', '11T01:30'));
+
+    expect(screen.queryByText('Party')).toBeNull();
+  });
+
+  it('shows its end time on its last day', async () => {
+    await launchWithAgenda(buildEventItem('09T19:00', '11T16:00'));
+
+    expect(screen.getByText(/^until\s16:00$/)).toBeVisible();
+    expect(screen.getByText('since Tue 9 March')).toBeVisible();
+  });
+
+  it('shows no time before its last day', async () => {
+    await launchWithAgenda(buildEventItem('09T19:00', '13T16:00'));
+
+    expect(screen.queryByText(/19:00|16:00/)).toBeNull();
+    expect(screen.getByText('since Tue 9 March · until Sat 13 March')).toBeVisible();
+  });
+});
+
+describe('meeting times', () => {
+  it('are named for each person in an internal match', async () => {
+    const meetAt = getLocalInstant('2027-03-12T18:15');
+    const childEntry = buildAttendanceEntry({
+      memberId: childFixture.id,
+      name: childFixture.name,
+      teamId: createFixtureId(),
+    });
+    const attendance = [
+      { ...buildAttendanceEntry(), meetAt },
+      { ...childEntry, meetAt: getLocalInstant('2027-03-12T18:30') },
+    ];
+
+    await launchWithAgenda(buildMatchItem({ meetAt, attendance }));
+
+    expect(screen.getByText(/^Sanne: meet 18:15\sFleur: meet 18:30$/)).toBeVisible();
+  });
+
+  it('include the day when it is not that of the start', async () => {
+    await launchWithAgenda(buildMatchItem({ meetAt: getLocalInstant('2027-03-11T23:30') }));
+
+    expect(screen.getByText('Meet Thursday 23:30')).toBeVisible();
   });
 });

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 
 import type { ActivitySummary } from '@stickside/contract';
+import { LocalTimeNote } from '@ui/shared/activities/LocalTimeNote';
 import { QueryList } from '@ui/shared/layout';
 
 import { useTeamActivitiesQuery, type TeamActivitiesRouteName } from '../hooks/teamQueries';
@@ -27,6 +28,7 @@ export function TeamActivityList({
       query={query}
       sections={sections}
       renderItem={renderItem}
+      ListHeaderComponent={routeName === 'getTeamSchedule' ? <LocalTimeNote /> : null}
       ListEmptyComponent={emptyState}
     />
   );

@@ -40,6 +40,7 @@ export function AbsenceReasonSheet({
       <TextField
         control={form.control}
         name="reason"
+        kind="multiline"
         label={t('activityDetail.optionalReason')}
         hint={t('activityDetail.reasonHint')}
         autoFocus

@@ -6,6 +6,7 @@ import type { ActivityDetail } from '@stickside/contract';
 
 import { useAnsweredActivity } from '../../attendance/useAttendance';
 import { DetailScreen, type MenuActions } from '../../layout';
+import { LocalTimeNote } from '../LocalTimeNote';
 import { ActivityMenu } from './ActivityMenu';
 import { CancelledBanner } from './CancelledBanner';
 import { FamilyAnswers } from './FamilyAnswers';
@@ -23,6 +24,7 @@ function ActivityContent<Activity extends ActivityDetail>({
   const answeredActivity = useAnsweredActivity(activity);
   return (
     <>
+      {activity.isTimeKnown && <LocalTimeNote times={activity} />}
       {activity.status === 'cancelled' && <CancelledBanner activity={activity} />}
       <FamilyAnswers activity={answeredActivity} />
       {children(answeredActivity)}

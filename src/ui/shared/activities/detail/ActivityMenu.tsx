@@ -70,6 +70,7 @@ export function ActivityMenu({ activity, title, actions }: ActivityMenuProps): R
       />
       {isCancelling && (
         <CancelSheet
+          activities={[activity]}
           title={`${cancelLabel}?`}
           submitLabel={cancelLabel}
           onSubmit={cancelActivity}

@@ -7,6 +7,7 @@ import type { ActivityDetail, AttendanceEntry } from '@stickside/contract';
 import { AttendanceButton } from '../../attendance/AttendanceButton';
 import { useHasDelayedAnswer, usePendingAnswers } from '../../attendance/useAttendance';
 import { Avatar, IconButton, ListRow, Typography } from '../../components';
+import { joinDetails } from '../../i18n';
 import { maxFontScale, textStyles, useHasLargeText } from '../../theme';
 import { AbsenceReasonSheet } from './AbsenceReasonSheet';
 
@@ -19,10 +20,11 @@ interface AnswerRowProps {
   photoUrl: string | null | undefined;
   title: string;
   subtitle: string;
-  onPress: () => void;
+  /** By default a press expands a row that has a reason. */
+  onPress?: () => void;
 }
 
-/** One person's answer. Its height is constant, so that a tap never moves the rows under it. */
+/** One person's answer. A change of the answer keeps its height, so the rows under it do not move. */
 export function AnswerRow({
   photoUrl,
   title,
@@ -35,11 +37,13 @@ export function AnswerRow({
   const minHeight = twoLineHeight * Math.min(useWindowDimensions().fontScale, maxFontScale);
   const hasLargeText = useHasLargeText();
   const [isEditingReason, setIsEditingReason] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const toggleExpansion = entry.reason ? () => setIsExpanded(!isExpanded) : undefined;
   const isPending = usePendingAnswers(activity.id).some(
     ({ memberId }) => memberId === entry.memberId,
   );
   const isDelayed = useHasDelayedAnswer(activity.id) && isPending;
-  const caption = isDelayed ? t('attendance.pending') : subtitle;
+  const caption = isDelayed ? joinDetails(t('attendance.pending'), entry.reason) : subtitle;
   return (
     <>
       <ListRow
@@ -53,14 +57,14 @@ export function AnswerRow({
               <Typography
                 variant="caption"
                 color={isDelayed ? 'duty' : 'textMuted'}
-                numberOfLines={1}
+                numberOfLines={isExpanded || !canAnswer ? undefined : 1}
               >
                 {caption}
               </Typography>
             )}
           </View>
         }
-        onPress={onPress}
+        onPress={onPress ?? toggleExpansion}
         action={
           <>
             {canAnswer && entry.canReadReason !== false && entry.state === 'absent' && (

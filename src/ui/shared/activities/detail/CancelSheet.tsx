@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { cancelActivityBodySchema } from '@stickside/contract';
+import { cancelActivityBodySchema, type ActivitySummary } from '@stickside/contract';
 
 import { FormSheet, TextField, useZodForm } from '../../forms';
+import { useNotificationText } from './useNotificationText';
 
 interface CancelSheetProps {
+  activities: ActivitySummary[];
   title: string;
   submitLabel: string;
   onSubmit: (body: { reason?: string | null }) => Promise<unknown>;
@@ -13,8 +15,9 @@ interface CancelSheetProps {
 }
 
 /** The form for the optional reason of a cancellation. */
-export function CancelSheet(sheetProps: CancelSheetProps): ReactNode {
+export function CancelSheet({ activities, ...sheetProps }: CancelSheetProps): ReactNode {
   const { t } = useTranslation();
+  const getNotificationText = useNotificationText();
   const form = useZodForm(cancelActivityBodySchema, { reason: '' });
   return (
     <FormSheet {...sheetProps} form={form} isDestructive>
@@ -22,7 +25,7 @@ export function CancelSheet(sheetProps: CancelSheetProps): ReactNode {
         control={form.control}
         name="reason"
         label={t('activityDetail.optionalReason')}
-        hint={t('activityDetail.notifiesEveryone')}
+        hint={getNotificationText(activities, 'cancelled')}
       />
     </FormSheet>
   );

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getNextAttendanceState } from '@domain/activities/attendance';
 import {
   getFirstName,
   isUpcoming,
@@ -9,7 +8,6 @@ import {
   type AttendanceEntry,
 } from '@stickside/contract';
 
-import { useSetAttendance } from '../../attendance/useAttendance';
 import { RowGroup } from '../../components';
 import { joinDetails } from '../../i18n';
 import { useNow, useSession } from '../../runtime';
@@ -19,7 +17,6 @@ import { AnswerRow } from './AnswerRow';
 export function FamilyAnswers({ activity }: { activity: ActivityDetail }): ReactNode {
   const { t } = useTranslation();
   const { member } = useSession();
-  const setAttendance = useSetAttendance();
   const now = useNow();
   if (!member || !activity.canAnswer || !isUpcoming(activity, now)) return null;
   const family = [member, ...member.children];
@@ -33,7 +30,6 @@ export function FamilyAnswers({ activity }: { activity: ActivityDetail }): React
   function getAnswerText({ state, reason }: AttendanceEntry): string {
     return joinDetails(
       t(`attendance.states.${state}`),
-      state === 'present' && t('activityDetail.tapToChange'),
       state === 'absent' && (reason ?? t('activityDetail.noReason')),
     );
   }
@@ -49,9 +45,6 @@ export function FamilyAnswers({ activity }: { activity: ActivityDetail }): React
           photoUrl={family.find(({ id }) => id === entry.memberId)?.photoUrl}
           title={getRowTitle(entry)}
           subtitle={getAnswerText(entry)}
-          onPress={() =>
-            setAttendance(activity, entry, { state: getNextAttendanceState(entry.state) })
-          }
         />
       ))}
     </RowGroup>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -6,6 +6,7 @@ import type { ActivityDetail } from '@stickside/contract';
 
 import { Button } from '../../components';
 import { useConfirm, useToast } from '../../feedback';
+import { useRuntime } from '../../runtime';
 import { touchTargetSize } from '../../theme';
 import { useSendReminderMutation } from '../activityQueries';
 
@@ -13,11 +14,25 @@ export function RemindButton({ activity }: { activity: ActivityDetail }): ReactN
   const { t } = useTranslation();
   const confirm = useConfirm();
   const { showToast } = useToast();
+  const { outbox, session } = useRuntime();
+  const [isFlushing, setIsFlushing] = useState(false);
   const reminderMutation = useSendReminderMutation(activity.itemType, remindedCount =>
     showToast({ message: t('activityDetail.reminded', { count: remindedCount }) }),
   );
-  const { itemType, itemId, team, canRemind, attendanceCounts } = activity;
-  const count = attendanceCounts?.unknown ?? 0;
+  const { itemType, itemId, team, canRemind, participants = [] } = activity;
+  const count = participants.filter(
+    ({ state, memberId }) => state === 'unknown' && memberId !== session.getMemberId(),
+  ).length;
+
+  /** The server reminds whoever has no stored answer, so the queued answers must be saved first. */
+  async function sendReminder(): Promise<void> {
+    setIsFlushing(true);
+    const areAnswersSaved = await outbox.flushAnswers(itemId);
+    setIsFlushing(false);
+    if (areAnswersSaved) reminderMutation.mutate({ body: { itemType, itemId, teamId: team?.id } });
+    else showToast({ kind: 'error', message: t('activityDetail.reminderNotSent') });
+  }
+
   if (!canRemind) return null;
   // The spacer keeps the list in position when the last person is answered for.
   if (count === 0) return <View style={{ height: touchTargetSize }} />;
@@ -27,14 +42,13 @@ export function RemindButton({ activity }: { activity: ActivityDetail }): ReactN
       size="small"
       icon="bell-outline"
       label={t('activityDetail.remind', { count })}
-      isLoading={reminderMutation.isPending}
+      isLoading={isFlushing || reminderMutation.isPending}
       onPress={() =>
         confirm({
           title: t('activityDetail.remindTitle', { count }),
           message: t('activityDetail.remindMessage'),
           confirmLabel: t('activityDetail.sendReminder'),
-          onConfirm: () =>
-            reminderMutation.mutate({ body: { itemType, itemId, teamId: team?.id } }),
+          onConfirm: () => void sendReminder(),
         })
       }
     />

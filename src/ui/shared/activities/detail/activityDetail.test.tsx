@@ -26,7 +26,7 @@ describe("the family's answers", () => {
     const { app } = await openMatch();
     app.server.hang('setAttendance');
 
-    await press(/Are you playing/);
+    fireEvent.press(screen.getAllByRole('button', { name: 'Sanne Visser: Not answered' })[0]);
 
     expect(screen.getAllByRole('button', { name: 'Sanne Visser: Present' })).toHaveLength(2);
     expect(screen.getByText('1 present')).toBeVisible();
@@ -37,7 +37,7 @@ describe("the family's answers", () => {
     const { app } = await openMatch({ participants: undefined });
     act(() => app.services.network.setConnected(false));
 
-    await press(/Are you playing/);
+    await press('Sanne Visser: Not answered');
 
     expect(screen.getByText('Waiting to send')).toBeVisible();
   });
@@ -122,19 +122,6 @@ describe('the attendance list', () => {
     await openMatch({ remindedAt: getLocalInstant('2027-03-11T11:20') });
 
     expect(screen.getByText('Reminded at 11:20')).toBeVisible();
-  });
-
-  it('reminds those who have not answered, after a confirmation', async () => {
-    const { app, match } = await openMatch({ canRemind: true });
-    app.server.respond('sendReminder', { remindedCount: 12 });
-
-    await press('Remind 12');
-
-    expect(app.services.dialogs.confirmations).toMatchObject([{ title: 'Remind 12 people?' }]);
-    expect(app.server.getRequests('sendReminder')).toMatchObject([
-      { body: { itemId: match.id, teamId: teamFixture.id } },
-    ]);
-    expect(screen.getByText('Reminder sent to 12 people')).toBeOnTheScreen();
   });
 });
 

@@ -1,15 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { isUpcoming, type ActivityDetail } from '@stickside/contract';
+import type { ActivityDetail, TrainingDetail } from '@stickside/contract';
 
 import { useConfirm, useToast } from '../../feedback';
 import { useRootNavigation } from '../../navigation';
-import { useServices } from '../../runtime';
 import {
   useCancelActivityMutation,
   useDeleteActivityMutation,
   useRestoreActivityMutation,
 } from '../activityQueries';
+import { useNotificationText } from './useNotificationText';
 
 interface ActivityActions {
   cancelActivity: (body: { reason?: string | null }) => Promise<unknown>;
@@ -19,9 +19,11 @@ interface ActivityActions {
   confirmDelete: (followingCount: number) => void;
 }
 
-export function useActivityActions(activity: ActivityDetail): ActivityActions {
+export function useActivityActions(
+  activity: ActivityDetail & Pick<TrainingDetail, 'hasUpcomingFollowing'>,
+): ActivityActions {
   const { t } = useTranslation();
-  const { clock } = useServices();
+  const getNotificationText = useNotificationText();
   const navigation = useRootNavigation();
   const confirm = useConfirm();
   const { showToast } = useToast();
@@ -43,7 +45,7 @@ export function useActivityActions(activity: ActivityDetail): ActivityActions {
     confirmRestore: () =>
       confirm({
         title: `${t(`activityDetail.${itemType}.restore`)}?`,
-        message: t('activityDetail.notifiesEveryone'),
+        message: getNotificationText([activity], 'scheduled'),
         confirmLabel: t('activityDetail.restore'),
         onConfirm: () =>
           restoreMutation.mutate({ params, ...(sideSelection && { body: sideSelection }) }),
@@ -53,11 +55,13 @@ export function useActivityActions(activity: ActivityDetail): ActivityActions {
         followingCount > 0
           ? t('activityDetail.deleteFollowing', { count: followingCount })
           : t(`activityDetail.${itemType}.delete`);
-      const notifiesTeam = followingCount > 0 || isUpcoming(activity, clock.now());
-      const notice = notifiesTeam ? ` ${t('activityDetail.notifiesEveryone')}` : '';
+      const notificationText =
+        followingCount > 0 && activity.hasUpcomingFollowing
+          ? t('activityDetail.notifiesEveryone')
+          : getNotificationText([activity], 'deleted');
       confirm({
         title: `${label}?`,
-        message: t('activityDetail.deleteMessage') + notice,
+        message: `${t('activityDetail.deleteMessage')} ${notificationText}`,
         confirmLabel: t('common.delete'),
         isDestructive: true,
         onConfirm: () =>

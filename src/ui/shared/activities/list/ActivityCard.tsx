@@ -2,6 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { startsBeforeDay } from '@domain/activities/agenda';
+import { getLocalDate } from '@domain/dates';
 import type { ActivitySummary } from '@stickside/contract';
 
 import {
@@ -32,8 +34,20 @@ export function CancelledTag(): ReactNode {
   return <Tag tone="danger" icon="cancel" label={t('activities.cancelled')} />;
 }
 
+/** Returns the start time on the first day, the end time on the last, and undefined between them. */
+function useTimeLabel(activity: ActivitySummary, day: string): string | undefined {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  if (!activity.isTimeKnown) return undefined;
+  if (!startsBeforeDay(activity, day)) return formatTime(activity.startsAt);
+  if (getLocalDate(activity.endsAt) > day) return undefined;
+  return t('activities.endTime', { time: formatTime(activity.endsAt) });
+}
+
 interface ActivityCardProps {
   activity: ActivitySummary;
+  /** The day under which the card is listed. Defaults to the day of the start. */
+  day?: string;
   tile?: keyof typeof activityTiles;
   /** Replaces the default `ActivityTitle`. */
   title?: ReactNode;
@@ -50,6 +64,7 @@ interface ActivityCardProps {
 /** An activity in a list. A tap opens its detail. */
 export function ActivityCard({
   activity,
+  day = getLocalDate(activity.startsAt),
   tile = activity.itemType,
   title = <ActivityTitle activity={activity} />,
   extraDetail,
@@ -58,9 +73,9 @@ export function ActivityCard({
   action,
 }: ActivityCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatTime } = useFormatters();
+  const timeLabel = useTimeLabel(activity, day);
   const openActivity = useOpenActivity();
-  const details = joinDetails(useActivitySubtitle(activity), extraDetail);
+  const details = joinDetails(useActivitySubtitle(activity, day), extraDetail);
   const isCancelled = activity.status === 'cancelled';
   const hasTags = isCancelled || activity.isPractice === true || tags.length > 0;
   return (
@@ -68,15 +83,15 @@ export function ActivityCard({
       <Touchable onPress={() => openActivity(activity)} style={styles.content}>
         <Stack gap="xs" style={styles.timeColumn}>
           <IconTile {...activityTiles[tile]} />
-          {activity.isTimeKnown && (
+          {timeLabel !== undefined && (
             <Typography
               variant="caption"
               weight="semiBold"
               color={isCancelled ? 'textMuted' : 'text'}
               maxFontSizeMultiplier={1.4}
-              style={isCancelled && styles.strikethrough}
+              style={[styles.time, isCancelled && styles.strikethrough]}
             >
-              {formatTime(activity.startsAt)}
+              {timeLabel}
             </Typography>
           )}
         </Stack>
@@ -109,6 +124,7 @@ const styles = StyleSheet.create({
     paddingRight: spacing.xs,
   },
   timeColumn: { alignItems: 'center' },
+  time: { textAlign: 'center' },
   strikethrough: { textDecorationLine: 'line-through' },
   texts: { flex: 1, gap: 2 },
   tags: { marginTop: 2 },

@@ -7,21 +7,24 @@ export const activityDetailTexts = defineTexts({
       cancel: 'Cancel match',
       restore: 'Restore match',
       delete: 'Delete match',
-      answersKept: 'Answers are kept, and come back if the match is restored.',
+      answersKept:
+        'Answers are kept, but count only if the match goes ahead on the day they were given for.',
     },
     training: {
       edit: 'Edit training',
       cancel: 'Cancel training',
       restore: 'Restore training',
       delete: 'Delete training',
-      answersKept: 'Answers are kept, and come back if the training is restored.',
+      answersKept:
+        'Answers are kept, but count only if the training goes ahead on the day they were given for.',
     },
     event: {
       edit: 'Edit event',
       cancel: 'Cancel event',
       restore: 'Restore event',
       delete: 'Delete event',
-      answersKept: 'Answers are kept, and come back if the event is restored.',
+      answersKept:
+        'Answers are kept, but count only if the event goes ahead on the day they were given for.',
     },
     questions: {
       playing: { self: 'Are you playing?', child: 'Is {{name}} playing?' },
@@ -39,6 +42,7 @@ export const activityDetailTexts = defineTexts({
     noPlayers: 'This team has no players yet. A club admin can add them.',
     noReason: 'no reason given',
     notifiesEveryone: 'Everyone involved gets a notification.',
+    notifiesNobody: 'Nobody gets a notification.',
     optionalReason: 'Reason (optional)',
     parentOf: 'Parent of {{names}}',
     reasonFor: 'Reason for {{name}}',
@@ -47,6 +51,7 @@ export const activityDetailTexts = defineTexts({
     reminded_one: 'Reminder sent to {{count}} person',
     reminded_other: 'Reminder sent to {{count}} people',
     remindedAt: 'Reminded at {{time}}',
+    reminderNotSent: "No reminder was sent, because the answers you entered haven't been saved.",
     remindMessage:
       "Everyone who hasn't answered gets a notification, and so do their parents. You can send one reminder an hour.",
     remindTitle_one: 'Remind {{count}} person?',
@@ -54,7 +59,6 @@ export const activityDetailTexts = defineTexts({
     restore: 'Restore',
     sendReminder: 'Send reminder',
     substitute: 'Substitute',
-    tapToChange: 'tap to change',
     clubTeams_one: 'Team',
     clubTeams_other: 'Teams',
     teamPageHint: 'Schedule, results and standings',
@@ -65,14 +69,16 @@ export const activityDetailTexts = defineTexts({
       cancel: 'Wedstrijd afgelasten',
       restore: 'Wedstrijd herstellen',
       delete: 'Wedstrijd verwijderen',
-      answersKept: 'De antwoorden blijven bewaard en komen terug als de wedstrijd toch doorgaat.',
+      answersKept:
+        'De antwoorden blijven bewaard, maar tellen alleen als de wedstrijd doorgaat op de dag waarvoor ze zijn gegeven.',
     },
     training: {
       edit: 'Training bewerken',
       cancel: 'Training afgelasten',
       restore: 'Training herstellen',
       delete: 'Training verwijderen',
-      answersKept: 'De antwoorden blijven bewaard en komen terug als de training toch doorgaat.',
+      answersKept:
+        'De antwoorden blijven bewaard, maar tellen alleen als de training doorgaat op de dag waarvoor ze zijn gegeven.',
     },
     event: {
       edit: 'Teamactiviteit bewerken',
@@ -80,7 +86,7 @@ export const activityDetailTexts = defineTexts({
       restore: 'Teamactiviteit herstellen',
       delete: 'Teamactiviteit verwijderen',
       answersKept:
-        'De antwoorden blijven bewaard en komen terug als de teamactiviteit toch doorgaat.',
+        'De antwoorden blijven bewaard, maar tellen alleen als de teamactiviteit doorgaat op de dag waarvoor ze zijn gegeven.',
     },
     questions: {
       playing: { self: 'Speel je mee?', child: 'Speelt {{name}}?' },
@@ -98,6 +104,7 @@ export const activityDetailTexts = defineTexts({
     noPlayers: 'Dit team heeft nog geen spelers. Een beheerder kan ze toevoegen.',
     noReason: 'geen reden',
     notifiesEveryone: 'Alle betrokkenen krijgen een melding.',
+    notifiesNobody: 'Niemand krijgt een melding.',
     optionalReason: 'Reden (optioneel)',
     parentOf: 'Ouder van {{names}}',
     reasonFor: 'Reden voor {{name}}',
@@ -106,6 +113,8 @@ export const activityDetailTexts = defineTexts({
     reminded_one: 'Herinnering verstuurd naar {{count}} persoon',
     reminded_other: 'Herinnering verstuurd naar {{count}} personen',
     remindedAt: 'Herinnerd om {{time}}',
+    reminderNotSent:
+      'Er is geen herinnering verstuurd, omdat de antwoorden die je invulde niet zijn opgeslagen.',
     remindMessage:
       'Wie nog niet heeft geantwoord krijgt een melding, en hun ouders ook. Je kunt één herinnering per uur sturen.',
     remindTitle_one: '{{count}} persoon herinneren?',
@@ -113,7 +122,6 @@ export const activityDetailTexts = defineTexts({
     restore: 'Herstel',
     sendReminder: 'Herinnering sturen',
     substitute: 'Invaller',
-    tapToChange: 'tik voor afwezig',
     clubTeams_one: 'Team',
     clubTeams_other: 'Teams',
     teamPageHint: 'Programma, uitslagen en stand',

@@ -1,0 +1,42 @@
+import type { TFunction } from 'i18next';
+import moment from 'moment';
+
+import { listFamilyMeetings } from '@domain/activities/agenda';
+import { getFirstName, type ActivitySummary } from '@stickside/contract';
+
+import { joinDetails } from '../i18n';
+
+/** Returns an activity's name as one line: "Training MO14-1". */
+export function getActivityName(
+  t: TFunction,
+  {
+    itemType,
+    fixture,
+    team,
+    title,
+  }: Pick<ActivitySummary, 'itemType' | 'fixture' | 'team' | 'title'>,
+): string {
+  if (fixture) return `${fixture.home.name} – ${fixture.away.name}`;
+  if (title) return joinDetails(title, team?.name);
+  return [t(`activities.types.${itemType}`), team?.name].filter(Boolean).join(' ');
+}
+
+/** Returns "09:15", or "Friday 22:00" when `meetAt` is not on the day of `startsAt`. */
+export function formatMeetingTime(meetAt: string, startsAt: string, language: string): string {
+  const meeting = moment(meetAt).locale(language);
+  return meeting.format(meeting.isSame(startsAt, 'day') ? 'HH:mm' : 'dddd HH:mm');
+}
+
+/** Returns a line for each of the family's meeting times, with names when they differ. */
+export function listMeetingLabels(
+  t: TFunction,
+  activity: ActivitySummary,
+  { isPersonalTeam, language }: { isPersonalTeam: boolean; language: string },
+): string[] {
+  return listFamilyMeetings(activity, isPersonalTeam).map(({ meetAt, names }) => {
+    const time = formatMeetingTime(meetAt, activity.startsAt, language);
+    return names.length > 0
+      ? t('activities.namedMeetTime', { time, names: names.map(getFirstName).join(', ') })
+      : t('activities.meetTime', { time });
+  });
+}

@@ -1,0 +1,71 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildParticipant } from '@dev/fakeServer/fixtures/matches';
+import { createFixtureId, teamFixture } from '@dev/fakeServer/fixtures/session';
+import { openMatch } from '@dev/testing/openScreens';
+import { advanceTimers, press } from '@dev/testing/TestApp';
+
+/** The user, two players and a coach, none of whom has answered. */
+async function openUnansweredMatch() {
+  const { app, match } = await openMatch({
+    canRemind: true,
+    attendanceCounts: { present: 0, absent: 0, unknown: 2 },
+    participants: [
+      buildParticipant({ group: 'staff' }),
+      buildParticipant({ memberId: createFixtureId(), name: 'Isa Smit' }),
+      buildParticipant({ memberId: createFixtureId(), name: 'Noor Bakker' }),
+      buildParticipant({ memberId: createFixtureId(), name: 'Pieter Mulder', group: 'staff' }),
+    ],
+  });
+  app.server.respond('sendReminder', { remindedCount: 3 });
+  return { app, match };
+}
+
+it('reminds the players and the other staff after a confirmation', async () => {
+  const { app, match } = await openUnansweredMatch();
+
+  await press('Remind 3');
+
+  expect(app.services.dialogs.confirmations).toMatchObject([{ title: 'Remind 3 people?' }]);
+  expect(app.server.getRequests('sendReminder')).toMatchObject([
+    { body: { itemId: match.id, teamId: teamFixture.id } },
+  ]);
+  expect(screen.getByText('Reminder sent to 3 people')).toBeOnTheScreen();
+});
+
+it('sends the reminder only after a queued answer is saved', async () => {
+  const { app } = await openUnansweredMatch();
+  app.server.respond('setAttendance', async ({ body }) => {
+    await new Promise<void>(resolve => setTimeout(resolve, 2_000));
+    return {
+      ...body,
+      id: body.itemId,
+      reason: undefined,
+      updatedAt: '2027-03-11T12:00:00Z',
+      isSuperseded: false,
+    };
+  });
+  await press('Isa Smit: Not answered');
+
+  await press(/^Remind/);
+  const earlyRequests = app.server.getRequests('sendReminder');
+  await advanceTimers(2_000);
+
+  expect(earlyRequests).toEqual([]);
+  expect(app.server.getRequests('sendReminder')).toHaveLength(1);
+});
+
+it.each(['internal', 'activityMoved'] as const)(
+  'sends no reminder when a queued answer fails with %s',
+  async errorCode => {
+    const { app } = await openUnansweredMatch();
+    app.server.fail('setAttendance', 'internal');
+    await press('Isa Smit: Not answered');
+    app.server.fail('setAttendance', errorCode);
+
+    await press(/^Remind/);
+
+    expect(app.server.getRequests('sendReminder')).toEqual([]);
+    expect(screen.getByRole('alert')).toHaveTextContent(/No reminder was sent/);
+  },
+);
