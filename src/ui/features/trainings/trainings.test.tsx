@@ -142,7 +142,7 @@ describe('the training detail', () => {
       await press('More actions');
       await press('Delete training');
 
-      expect(app.services.dialogs.confirmations[0]?.message?.includes('notification')).toBe(
+      expect(app.services.dialogs.confirmations[0]?.message?.includes('Everyone')).toBe(
         isNotified,
       );
     },

@@ -7,14 +7,13 @@ import { LocalTimeNote } from '@ui/shared/activities/LocalTimeNote';
 import { ChipGroup } from '@ui/shared/components';
 import { SectionedList } from '@ui/shared/layout';
 import type { RefreshableQuery } from '@ui/shared/layout/usePullToRefresh';
-import { useSession, useToday } from '@ui/shared/runtime';
+import { useToday } from '@ui/shared/runtime';
 
 import { useAgendaFilter } from '../hooks/useAgendaFilter';
 import { useAgendaItems } from '../hooks/useAgendaItems';
 import { useOverlapLabels } from '../hooks/useOverlapLabels';
 import { AgendaRow } from './AgendaRow';
 import { EmptyAgenda } from './EmptyAgenda';
-import { RejectedAnswersCard } from './RejectedAnswersCard';
 
 export function AgendaList({
   cachedItems,
@@ -24,7 +23,6 @@ export function AgendaList({
   query: RefreshableQuery;
 }): ReactNode {
   const { t } = useTranslation();
-  const { member } = useSession();
   const { items, answeredItems } = useAgendaItems(cachedItems);
   const { value, choices, selectValue, filteredItems } = useAgendaFilter(items, answeredItems);
   const overlapLabels = useOverlapLabels(answeredItems);
@@ -52,12 +50,7 @@ export function AgendaList({
         query={query}
         sections={sections}
         renderItem={renderItem}
-        ListHeaderComponent={
-          <>
-            {member && <RejectedAnswersCard ownerId={member.id} />}
-            <LocalTimeNote />
-          </>
-        }
+        ListHeaderComponent={<LocalTimeNote />}
         ListEmptyComponent={
           <EmptyAgenda filterValue={value} onShowAll={() => selectValue('all')} />
         }

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -37,7 +37,7 @@ export function RejectedAnswersCard({ ownerId }: { ownerId: string }): ReactNode
   );
   if (answers.length === 0) return null;
   return (
-    <View style={styles.card}>
+    <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
       <RowGroup>
         <ListRow
           icon="alert-circle-outline"
@@ -56,8 +56,12 @@ export function RejectedAnswersCard({ ownerId }: { ownerId: string }): ReactNode
           <RejectedAnswerRow key={answer.sequenceNumber} answer={answer} />
         ))}
       </RowGroup>
-    </View>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: spacing.sm } });
+const styles = StyleSheet.create({
+  // A longer card scrolls, so that the agenda stays in view.
+  scrollView: { flexGrow: 0, flexShrink: 0, maxHeight: '40%', marginBottom: spacing.sm },
+  content: { paddingHorizontal: spacing.lg },
+});

@@ -1,11 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { queryCacheKey } from '@data/query/createCacheStorage';
-import {
-  buildAttendanceEntry,
-  buildMatchItem,
-  getLocalInstant,
-} from '@dev/fakeServer/fixtures/activities';
+import { buildAttendanceEntry, buildMatchItem } from '@dev/fakeServer/fixtures/activities';
 import { childFixture } from '@dev/fakeServer/fixtures/session';
 import { advanceTimers, press, pullToRefresh, TestApp } from '@dev/testing/TestApp';
 

@@ -33,7 +33,7 @@ describe('four rejected offline answers', () => {
 
     await launchWithRejectedAnswers();
 
-    expect(announce.mock.calls).toEqual([["4 answers weren't saved. Home shows which."]]);
+    expect(announce.mock.calls).toEqual([["4 answers weren't saved. They are listed on Home."]]);
   });
 
   it('are named on Home after a restart', async () => {

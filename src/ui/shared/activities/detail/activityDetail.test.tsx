@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildAttendanceEntry, getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import { buildParticipant, managerPermissions } from '@dev/fakeServer/fixtures/matches';
-import { childFixture, createFixtureId, teamFixture } from '@dev/fakeServer/fixtures/session';
+import { childFixture, createFixtureId } from '@dev/fakeServer/fixtures/session';
 import { buildPlayerProfile } from '@dev/fakeServer/fixtures/teams';
 import { openMatch, pressMenuAction } from '@dev/testing/openScreens';
 import { enterText, press, pullToRefresh } from '@dev/testing/TestApp';

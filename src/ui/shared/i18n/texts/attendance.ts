@@ -20,7 +20,7 @@ export const attendanceTexts = defineTexts({
     rejected: "{{activity}}: the answer for {{name}} wasn't saved. {{reason}}",
     rejectedCount_one: "{{count}} answer wasn't saved",
     rejectedCount_other: "{{count}} answers weren't saved",
-    rejectedSeveral: "{{count}} answers weren't saved. Home shows which.",
+    rejectedSeveral: "{{count}} answers weren't saved. They are listed on Home.",
     superseded: 'Someone gave a newer answer for {{name}}, so that one stays.',
   },
   nl: {
