@@ -135,6 +135,18 @@ describe('changing a series', () => {
     expect(body.followingCount).toBe(1);
   });
 
+  it.each([
+    ['2027-03-11T12:00:00Z', true],
+    ['2027-04-20T12:00:00Z', false],
+  ])('at %s returns hasUpcomingFollowing=%s', async (now, expectedValue) => {
+    const { as, params } = await setUpSeries();
+    server.clock.setTime(now);
+
+    const { body } = await server.request('getTraining', { as, params });
+
+    expect(body.hasUpcomingFollowing).toBe(expectedValue);
+  });
+
   it('changes only the selected training by default', async () => {
     const { as, params } = await setUpSeries();
 
