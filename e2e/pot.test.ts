@@ -33,7 +33,7 @@ it('acceptance check 7, pot balance: 3 beers at 150 cents after a deposit of 100
   expect(body.balanceCents).toBe(550);
 });
 
-it('counts a drink once when the player retries after a dropped response', async () => {
+it('counts an equal drink after a dropped response as a second drink', async () => {
   const { team, player } = await createPotTeam(server);
   const phone = await openPot(player);
   await phone.page.route(
@@ -45,12 +45,40 @@ it('counts a drink once when the player retries after a dropped response', async
     { times: 1 },
   );
   await phone.press(/^Log 1 beer/);
-  await phone.waitForText(/can't be reached/);
+  await phone.waitForText(/1 beer not confirmed/);
   await phone.setConnected(true);
 
   await phone.press(/^Log 1 beer/);
 
-  await phone.waitForText('1 beer logged once');
+  await phone.waitForText('1 beer logged');
+  const { body } = await server.request('getPot', { as: player, params: { id: team.id } });
+  expect(body.balanceCents).toBe(-300);
+});
+
+it('counts a drink once when the player retries a dropped request', async () => {
+  const { team, player } = await createPotTeam(server);
+  const phone = await openPot(player);
+  await phone.page.route('**/pot/entries', route => route.abort(), { times: 1 });
+  await phone.press(/^Log 1 beer/);
+  await phone.waitForText('Not confirmed');
+  await phone.setConnected(true);
+
+  await phone.press('Try again');
+
+  await phone.waitForText('1 beer logged');
   const { body } = await server.request('getPot', { as: player, params: { id: team.id } });
   expect(body.balanceCents).toBe(-150);
+});
+
+it('refuses a drink whose price has changed, and shows the new price', async () => {
+  const { team, manager, player } = await createPotTeam(server);
+  const params = { id: team.id };
+  const phone = await openPot(player);
+  await phone.waitForText('Balances');
+  await server.request('setPotPrices', { as: manager, params, body: { beerCents: 200 } });
+
+  await phone.press(/^Log 1 beer/);
+
+  await phone.waitForText(/1 beer now costs €\s2.00/);
+  expect((await server.request('getPot', { as: player, params })).body.balanceCents).toBe(0);
 });

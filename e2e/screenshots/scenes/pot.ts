@@ -50,6 +50,18 @@ export const scenes: Scene[] = [
         .evaluate(element => element.scrollIntoView());
     },
   },
+  {
+    name: 'pot-unconfirmed',
+    user: player.name,
+    async open(context) {
+      const { phone, t } = context;
+      await openPot(context);
+      const json = { code: 'internal', message: 'internal' };
+      await phone.page.route('**/pot/entries', route => route.fulfill({ status: 500, json }));
+      await phone.press(new RegExp(`${t('pot.units.beer', { count: 1 })} · €`));
+      await phone.waitForText(t('pot.unconfirmedHint'));
+    },
+  },
   { name: 'pot-teams', user: parent.name, open: openPot },
   {
     name: 'pot-no-prices',

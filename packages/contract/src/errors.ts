@@ -49,6 +49,8 @@ export interface ErrorBody {
   fieldErrors?: Record<string, string>;
   /** The limit that the request exceeded, for the translated text. */
   limit?: number;
+  /** With `drinkPriceChanged`: the current price of one unit. */
+  priceCents?: number;
   /** With `memberChoiceRequired`. */
   members?: MemberChoice[];
 }

@@ -42,6 +42,8 @@ export const potEntryBodySchema = z
     units: z.int().min(1).max(maxDrinkUnits).optional(),
     /** Of a deposit; negative for a refund. A drink's amount comes from the team's prices. */
     amountCents: z.int().min(-maxDepositCents).max(maxDepositCents).optional(),
+    /** Of one unit of a drink, as shown to the user. Another price gets `drinkPriceChanged`. */
+    expectedPriceCents: drinkPriceSchema.unwrap().optional(),
     /** Defaults to the caller. */
     memberId: idSchema.optional(),
     note: potNoteSchema.optional(),
@@ -113,6 +115,7 @@ const potSchema = potSummarySchema.extend({
 export type Pot = z.infer<typeof potSchema>;
 
 export const potErrors = {
+  drinkPriceChanged: 409,
   drinkPriceMissing: 422,
   notPotMember: 422,
   voidPeriodEnded: 403,
@@ -146,10 +149,10 @@ export const potRoutes = {
   setPotPrices: defineRoute({
     method: 'PUT',
     path: '/teams/:id/pot/prices',
-    summary: "Set the prices of a team's future drinks",
+    summary: "Set the prices of a team's future drinks; an omitted price keeps its value",
     access: 'member',
     params: idParamsSchema,
-    body: potPricesSchema,
+    body: potPricesSchema.partial(),
     response: potPricesSchema.extend({ teamId: idSchema }),
   }),
   createPotEntry: defineRoute({

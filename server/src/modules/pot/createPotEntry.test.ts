@@ -40,6 +40,29 @@ describe('POST /pot/entries', () => {
     expect(await getPot(player, team)).toMatchObject({ balanceCents: 550, ownBalanceCents: 550 });
   });
 
+  it('returns drinkPriceChanged and logs nothing for another expectedPriceCents', async () => {
+    const { team, player } = await createPotTeam(server, { beerCents: 200 });
+
+    const response = await postEntry(player, team, { units: 4, expectedPriceCents: 150 });
+
+    expect(response).toMatchObject({
+      status: 409,
+      body: { code: 'drinkPriceChanged', priceCents: 200 },
+    });
+    expect(await getPot(player, team)).toMatchObject({ latestEntries: [] });
+  });
+
+  it('accepts the expectedPriceCents of a saved entry in a retry after a price change', async () => {
+    const { team, manager, player } = await createPotTeam(server);
+    const fields = { id: randomUUID(), units: 4, expectedPriceCents: 150 };
+    await postEntry(player, team, fields);
+    await setBeerPrice(manager, team, 200);
+
+    const { body } = await postEntry(player, team, fields);
+
+    expect(body.amountCents).toBe(600);
+  });
+
   it('ignores a price sent by the client', async () => {
     const { team, player } = await createPotTeam(server);
 

@@ -37,13 +37,20 @@ async function authorizeEntry(context: MemberContext, input: ResolvedInput): Pro
 
 async function calculateAmount(
   context: ClubContext,
-  { teamId, kind, units = 1, amountCents = 0 }: PotEntryInput,
+  { teamId, kind, units = 1, amountCents = 0, expectedPriceCents }: PotEntryInput,
 ): Promise<Pick<PotEntry, 'units' | 'amountCents'>> {
   if (kind === 'deposit') return { units: 1, amountCents };
   const prices = await getPotPrices(context, teamId);
   const priceCents = prices[`${kind}Cents`];
   if (priceCents === null) {
     throw new ApplicationError('drinkPriceMissing', `team ${teamId} has no price for kind ${kind}`);
+  }
+  if (expectedPriceCents !== undefined && expectedPriceCents !== priceCents) {
+    throw new ApplicationError(
+      'drinkPriceChanged',
+      `kind ${kind} has priceCents=${priceCents}, received expectedPriceCents=${expectedPriceCents}`,
+      { priceCents },
+    );
   }
   return { units, amountCents: units * priceCents };
 }

@@ -16,15 +16,15 @@ export async function getPotPrices({ db, club }: ClubContext, teamId: string): P
 export async function setPotPrices(
   context: MemberContext,
   teamId: string,
-  prices: PotPrices,
+  prices: Partial<PotPrices>,
 ): Promise<RouteOutput<'setPotPrices'>> {
   const { db, club, caller } = context;
   await getAudienceTeam(context, teamId);
   assertAllowed(isTeamManager(caller, teamId), `set the prices of team ${teamId}`);
-  await db
+  return db
     .insertInto('potPrices')
     .values({ clubId: club.id, teamId, ...prices })
-    .onConflict(conflict => conflict.column('teamId').doUpdateSet(prices))
-    .execute();
-  return { ...prices, teamId };
+    .onConflict(conflict => conflict.column('teamId').doUpdateSet({ ...prices, teamId }))
+    .returning(['teamId', 'beerCents', 'lemonadeCents'])
+    .executeTakeFirstOrThrow();
 }

@@ -37,6 +37,10 @@ function getSentEntries({ server }: TestApp) {
   return server.getRequests('createPotEntry').map(({ body }) => body);
 }
 
+function countEntryIds(app: TestApp) {
+  return new Set(getSentEntries(app).map(entry => entry.id)).size;
+}
+
 describe('opening the pot from More', () => {
   it('opens the only pot without a picker', async () => {
     await openPot();
@@ -88,7 +92,7 @@ describe('opening the pot from More', () => {
 });
 
 describe('logging drinks', () => {
-  it('logs one unit for each tap, without a price', async () => {
+  it('logs one unit for each tap, at the price on the button', async () => {
     const app = await openPot();
 
     await press(/^Log 1 beer/);
@@ -100,6 +104,7 @@ describe('logging drinks', () => {
       teamId: expect.any(String),
       kind: 'beer',
       units: 1,
+      expectedPriceCents: 150,
     });
     expect(secondEntry?.id).not.toBe(firstEntry?.id);
   });
@@ -115,14 +120,30 @@ describe('logging drinks', () => {
     ]);
   });
 
-  it('ignores a tap while the previous request is pending', async () => {
+  it('logs three entries for three taps while the first request is pending', async () => {
     const app = await openPot();
     app.server.hang('createPotEntry');
 
     await press(/^Log 1 beer/);
     await press(/^Log 1 beer/);
+    await press(/^Log 1 beer/);
 
-    expect(getSentEntries(app)).toHaveLength(1);
+    expect(countEntryIds(app)).toBe(3);
+    expect(screen.queryByText('Not confirmed')).toBeNull();
+  });
+
+  it('shows the new price of a round after `drinkPriceChanged`', async () => {
+    const app = await openPot();
+    await press(/^Log a round/);
+    await press('4', 'radio');
+    app.server.fail('createPotEntry', 'drinkPriceChanged', { priceCents: 200 });
+    app.server.respond('getPot', buildPot({ prices: { beerCents: 200, lemonadeCents: 100 } }));
+
+    await press('Log 4 beers · € 6.00');
+
+    expect(getSentEntries(app)).toMatchObject([{ units: 4, expectedPriceCents: 150 }]);
+    expect(screen.getByRole('alert')).toHaveTextContent('Nothing logged: 1 beer now costs € 2.00.');
+    expect(await screen.findByText('Log 4 beers · € 8.00')).toBeVisible();
   });
 
   it('shows an error for a drink while offline', async () => {
@@ -132,6 +153,7 @@ describe('logging drinks', () => {
     await press(/^Log 1 beer/);
 
     expect(screen.getByRole('alert')).toHaveTextContent(/You're offline/);
+    expect(screen.queryByText('Not confirmed')).toBeNull();
   });
 
   it('limits a round to at least 1 unit', async () => {
@@ -167,55 +189,121 @@ describe('logging drinks', () => {
 });
 
 describe('after a timeout', () => {
-  async function openWithTimedOutBeer() {
-    const app = await openPot();
+  async function pressWithTimeout(app: TestApp, name: string | RegExp) {
     app.server.hang('createPotEntry');
-    await press(/^Log 1 beer/);
+    await press(name);
     await advanceTimers(requestTimeoutMs + probeIntervalMs);
     acceptEntries(app);
+  }
+
+  async function openWithTimedOutBeer() {
+    const app = await openPot();
+    await pressWithTimeout(app, /^Log 1 beer/);
     return app;
   }
 
-  function countEntryIds(app: TestApp) {
-    return new Set(getSentEntries(app).map(entry => entry.id)).size;
+  async function openWithTimedOutDeposit() {
+    const app = await openPot(buildPot({ canManage: true }));
+    await press(/Sofía García/);
+    await enterText('Amount in euros', '10');
+    await pressWithTimeout(app, 'Save');
+    return app;
   }
 
-  it('retries with the same id, also after a restart', async () => {
+  it('logs the next equal drink as a new entry', async () => {
+    const app = await openWithTimedOutBeer();
+
+    await press(/^Log 1 beer/);
+
+    expect(countEntryIds(app)).toBe(2);
+    expect(screen.getByText('Not confirmed')).toBeVisible();
+  });
+
+  it('repeats the id with Try again, also after a restart', async () => {
     const app = await openWithTimedOutBeer();
     await app.restart();
     await navigateToPot();
 
-    await press(/^Log 1 beer/);
+    await press('Try again');
 
-    expect(screen.getByRole('alert')).toHaveTextContent('1 beer logged once');
-    expect(countEntryIds(app)).toBe(1);
+    const [firstEntry, secondEntry] = getSentEntries(app);
+    expect(secondEntry).toEqual(firstEntry);
+    expect(screen.queryByText('Not confirmed')).toBeNull();
   });
 
-  it('uses a new id for another drink', async () => {
-    const app = await openWithTimedOutBeer();
+  it('keeps the entry unconfirmed after Try again while offline', async () => {
+    const { services } = await openWithTimedOutBeer();
+    act(() => services.network.setConnected(false));
 
-    await press(/^Log 1 lemonade/);
+    await press('Try again');
 
-    expect(countEntryIds(app)).toBe(2);
+    expect(screen.getByText('Not confirmed')).toBeVisible();
   });
 
-  it('uses a new id for the same drink after an hour', async () => {
+  it('confirms the entry when `latestEntries` has its id', async () => {
     const app = await openWithTimedOutBeer();
-    app.services.clock.advanceMinutes(60);
-
-    await press(/^Log 1 beer/);
-
-    expect(countEntryIds(app)).toBe(2);
-  });
-
-  it('logs a new entry when the first one was saved and then voided', async () => {
-    const app = await openWithTimedOutBeer();
-    const voidedId = getSentEntries(app)[0]?.id;
-    app.server.respond('createPotEntry', ({ body }) =>
-      buildPotEntry({ ...body, voided: body.id === voidedId }),
+    app.server.respond(
+      'getPot',
+      buildPot({ latestEntries: getSentEntries(app).map(buildPotEntry) }),
     );
 
-    await press(/^Log 1 beer/);
+    await advanceTimers(31_000);
+
+    expect(screen.queryByText('Not confirmed')).toBeNull();
+    expect(screen.getByText('1 beer')).toBeVisible();
+  });
+
+  it('voids a discarded entry', async () => {
+    const app = await openWithTimedOutBeer();
+
+    await press("Don't count");
+
+    expect(app.server.getRequests('voidPotEntry')).toMatchObject([
+      { params: { id: getSentEntries(app)[0]?.id } },
+    ]);
+  });
+
+  it.each([
+    ['notFound', /^1 beer not counted/],
+    ['voidPeriodEnded', /^1 beer logged more than 24 hours ago/],
+  ] as const)('shows the outcome of a discard that gets `%s`', async (code, expectedText) => {
+    const { server } = await openWithTimedOutBeer();
+    server.fail('voidPotEntry', code);
+
+    await press("Don't count");
+
+    expect(screen.getByRole('alert')).toHaveTextContent(expectedText);
+    expect(screen.queryByText('Not confirmed')).toBeNull();
+  });
+
+  it('repeats the id from the open sheet', async () => {
+    const app = await openWithTimedOutDeposit();
+
+    await press('Save');
+
+    const [firstEntry, secondEntry] = getSentEntries(app);
+    expect(secondEntry).toEqual(firstEntry);
+  });
+
+  it('replaces the entry when its amount is corrected in the open sheet', async () => {
+    const app = await openWithTimedOutDeposit();
+
+    await enterText('Amount in euros', '12');
+    await press('Save');
+
+    expect(countEntryIds(app)).toBe(2);
+    expect(app.server.getRequests('voidPotEntry')).toMatchObject([
+      { params: { id: getSentEntries(app)[0]?.id } },
+    ]);
+  });
+
+  it('logs an equal deposit from a new sheet as a new entry', async () => {
+    const app = await openWithTimedOutDeposit();
+    await press('Close');
+
+    await press(/Sofía García/);
+    await enterText('Amount in euros', '10');
+    await press('Save');
 
     expect(countEntryIds(app)).toBe(2);
   });
@@ -271,16 +359,32 @@ describe('prices', () => {
     expect(screen.getByText('A team manager can set them: Sofía García.')).toBeVisible();
   });
 
-  it('saves an empty price as null', async () => {
-    const { server } = await openPot(buildPot({ prices, canManage: true }));
-
+  async function openPrices() {
+    const { server } = await openPot(buildPot({ canManage: true }));
+    await press('More actions');
     await press('Set prices');
+    return server;
+  }
+
+  it('saves an empty price as null', async () => {
+    const server = await openPrices();
+
+    await enterText('Beer price in euros', '');
+    await press('Save');
+
+    expect(server.getRequests('setPotPrices')).toMatchObject([{ body: { beerCents: null } }]);
+  });
+
+  it('sends only the edited price, also after a poll changed the other', async () => {
+    const server = await openPrices();
+    const polledPrices = { beerCents: 200, lemonadeCents: 100 };
+    server.respond('getPot', buildPot({ canManage: true, prices: polledPrices }));
+    await advanceTimers(31_000);
+
     await enterText('Lemonade price in euros', '0,75');
     await press('Save');
 
-    expect(server.getRequests('setPotPrices')).toMatchObject([
-      { body: { beerCents: null, lemonadeCents: 75 } },
-    ]);
+    expect(server.getRequests('setPotPrices')[0]?.body).toEqual({ lemonadeCents: 75 });
   });
 });
 

@@ -12,7 +12,7 @@ import {
 } from '@stickside/contract';
 import { ChoiceField, FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 
-import { useCreateEntryMutation } from '../hooks/potQueries';
+import { useSubmitEntry } from '../hooks/entryQueries';
 import { PotMemberField } from './PotFields';
 
 /** Sets the sign of `amountCents`, because the decimal keypad has no minus key. */
@@ -43,7 +43,7 @@ interface DepositSheetProps {
 
 export function DepositSheet({ pot, memberId = '', onClose }: DepositSheetProps): ReactNode {
   const { t } = useTranslation();
-  const createMutation = useCreateEntryMutation(pot.team.id);
+  const submitEntry = useSubmitEntry(pot.team.id);
   const form = useZodForm(depositSchema, {
     direction: 'deposit',
     memberId,
@@ -53,12 +53,7 @@ export function DepositSheet({ pot, memberId = '', onClose }: DepositSheetProps)
   const { control } = form;
   const direction = useWatch({ control, name: 'direction' });
   return (
-    <FormSheet
-      title={t('pot.depositTitle')}
-      form={form}
-      onSubmit={createMutation.mutateAsync}
-      onClose={onClose}
-    >
+    <FormSheet title={t('pot.depositTitle')} form={form} onSubmit={submitEntry} onClose={onClose}>
       <ChoiceField
         control={control}
         name="direction"

@@ -1,31 +1,32 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
+import uuid from 'react-native-uuid';
 
 import type { Drink } from '@domain/pot';
 import { Caption, Card, Touchable, Typography } from '@ui/shared/components';
 import { spacing, usePalette } from '@ui/shared/theme';
 
-import { useCreateEntryMutation } from '../hooks/potQueries';
+import { useSendEntryMutation } from '../hooks/entryQueries';
 import { usePotFormatters } from '../hooks/usePotFormatters';
 import { EntryTile } from './EntryRow';
 
 /** The width at a `fontScale` of 1. At larger scales each button wraps to its own row. */
 const minWidth = 130;
 
-/** Logs one unit. It ignores taps while its request is pending, so a slow response adds no second unit. */
+/** Logs one unit for each tap, also while an earlier request is pending. */
 export function DrinkButton({ teamId, drink }: { teamId: string; drink: Drink }): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
   const { fontScale } = useWindowDimensions();
   const { formatAmount, formatLogAction } = usePotFormatters();
-  const { mutate, isPending } = useCreateEntryMutation(teamId);
+  const { mutate, isPending } = useSendEntryMutation('create');
+  const values = { teamId, kind: drink.kind, units: 1, expectedPriceCents: drink.priceCents };
   return (
     <Touchable
       aria-label={formatLogAction(drink, 1)}
       aria-busy={isPending}
-      disabled={isPending}
-      onPress={() => mutate({ kind: drink.kind, units: 1 })}
+      onPress={() => mutate({ ...values, id: uuid.v4() })}
       style={{ flexGrow: 1, flexBasis: minWidth * Math.min(fontScale, 2) }}
     >
       <Card style={styles.card}>

@@ -32,7 +32,9 @@ export function PricesSheet({ pot, onClose }: { pot: Pot; onClose: () => void })
     <FormSheet
       title={t('pot.setPrices')}
       form={form}
-      onSubmit={body => setPricesMutation.mutateAsync({ params: { id: pot.team.id }, body })}
+      onSubmit={(_values, body) =>
+        setPricesMutation.mutateAsync({ params: { id: pot.team.id }, body })
+      }
       onClose={onClose}
     >
       <Typography color="textMuted">{t('pot.pricesHint')}</Typography>

@@ -8,7 +8,7 @@ import { potEntryBodySchema, type Pot } from '@stickside/contract';
 import { ChoiceField, FormSheet, useZodForm } from '@ui/shared/forms';
 import { useCurrentMember } from '@ui/shared/runtime';
 
-import { useCreateEntryMutation } from '../hooks/potQueries';
+import { useSubmitEntry } from '../hooks/entryQueries';
 import { usePotFormatters } from '../hooks/usePotFormatters';
 import { PotMemberField, UnitStepper } from './PotFields';
 
@@ -26,7 +26,7 @@ interface RoundSheetProps {
 export function RoundSheet({ pot, defaultDrink, onClose }: RoundSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatLogAction } = usePotFormatters();
-  const createMutation = useCreateEntryMutation(pot.team.id);
+  const submitEntry = useSubmitEntry(pot.team.id);
   const memberId = useCurrentMember().id;
   const form = useZodForm(roundSchema, { kind: defaultDrink.kind, units: 1, memberId });
   const { control } = form;
@@ -40,7 +40,7 @@ export function RoundSheet({ pot, defaultDrink, onClose }: RoundSheetProps): Rea
       title={t('pot.round')}
       form={form}
       submitLabel={formatLogAction(selectedDrink, unitsField.value)}
-      onSubmit={createMutation.mutateAsync}
+      onSubmit={values => submitEntry({ ...values, expectedPriceCents: selectedDrink.priceCents })}
       onClose={onClose}
     >
       <ChoiceField

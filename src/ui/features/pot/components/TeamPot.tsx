@@ -14,6 +14,7 @@ import { DrinkControls } from './DrinkControls';
 import { EntryRow, NoEntries } from './EntryRow';
 import { PotHero } from './PotHero';
 import { PricesSheet } from './PricesSheet';
+import { UnconfirmedEntries } from './UnconfirmedEntries';
 
 export function TeamPot({ team }: { team: TeamReference }): ReactNode {
   const { t } = useTranslation();
@@ -49,6 +50,7 @@ export function TeamPot({ team }: { team: TeamReference }): ReactNode {
       {pot => (
         <>
           <DrinkControls pot={pot} onSetPrices={openPrices} />
+          <UnconfirmedEntries pot={pot} />
           <Section
             title={t('pot.latest')}
             size="large"

@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatMoney } from '@domain/numberFormats';
-import type { Drink } from '@domain/pot';
-import type { PotEntry } from '@stickside/contract';
+import type { Drink, EntryValues } from '@domain/pot';
 import { useLanguage } from '@ui/shared/i18n';
 
 interface PotFormatters {
   formatAmount: (cents: number) => string;
   /** "3 beers", "Deposit" or "Refund" */
-  formatEntry: (entry: PotEntry) => string;
+  formatEntry: (entry: EntryValues) => string;
   /** "Log 3 beers · € 4.50" */
   formatLogAction: (drink: Drink, units: number) => string;
   /** "Your balance € 5.50"; undefined for a parent, who has none. */
@@ -21,7 +20,7 @@ export function usePotFormatters(): PotFormatters {
   const formatAmount = (cents: number): string => formatMoney(cents, language);
   return {
     formatAmount,
-    formatEntry({ kind, units, amountCents }) {
+    formatEntry({ kind, units = 1, amountCents = 0 }) {
       if (kind !== 'deposit') return t(`pot.units.${kind}`, { count: units });
       return t(amountCents < 0 ? 'pot.refund' : 'pot.deposit');
     },
