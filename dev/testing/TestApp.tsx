@@ -46,6 +46,7 @@ export class TestApp {
     );
     this.services.clock.setTime(getLocalInstant('2027-03-11T12:00'));
     this.server.respond('getHealth', undefined);
+    this.server.respond('listPotBalances', { items: [] });
     this.server.respond('getHome', { ...session, items: agenda, unknownTeamIds: [] });
     this.server.respond('setAttendance', ({ body }) => ({
       ...body,

@@ -17,6 +17,7 @@ import { startConflictInvalidation } from './query/activityCache';
 import { AgendaLoader } from './query/AgendaLoader';
 import { createCacheStorage, type CacheStorage } from './query/createCacheStorage';
 import { createQueryClient } from './query/createQueryClient';
+import { startMessageEviction } from './query/messageCache';
 import { invalidateRoutes } from './query/routeQueries';
 import { SessionManager } from './SessionManager';
 import { DeviceStorage } from './storage/DeviceStorage';
@@ -91,6 +92,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
   const subscriptions = [
     cacheStorage.startPersisting(),
     startConflictInvalidation(queryClient),
+    startMessageEviction(queryClient),
     runtime.time.start(),
     runtime.rejectedAnswers.start(outbox),
     runtime.calendarSync.start(queryClient),

@@ -6,6 +6,8 @@ import { getLocalDate } from './dates';
 export interface MessageHistory {
   items: Message[];
   nextCursor?: string;
+  /** The conversation's revision when the first of `items` were fetched. */
+  revision?: string;
 }
 
 export interface MessageRow {
@@ -37,6 +39,21 @@ export function appendOlderPage(
 ): MessageHistory {
   if (history.nextCursor !== cursor) return history;
   return { items: [...history.items, ...page.items], nextCursor: page.nextCursor };
+}
+
+/** Extends `latestPage` with older pages to `messageCount` messages, or until a request fails. */
+export async function reloadHistory(
+  latestPage: MessageHistory,
+  messageCount: number,
+  fetchPage: (cursor: string) => Promise<MessageHistory>,
+): Promise<MessageHistory> {
+  let history = latestPage;
+  while (history.nextCursor && history.items.length < messageCount) {
+    const page = await fetchPage(history.nextCursor).catch(() => undefined);
+    if (!page) break;
+    history = appendOlderPage(history, page, history.nextCursor);
+  }
+  return history;
 }
 
 /** Returns a row for each of `messages`, oldest first. */

@@ -61,6 +61,7 @@ export function buildContentSamples({ ids, fileIds, members }: SampleClub): Samp
     getPdfViewerAsset: { params: { version: pdfjsVersion, name: 'FoxitSymbol.pfb' } },
 
     listPots: {},
+    listPotBalances: { params: { id: memberId } },
     getPot: team,
     listPotEntries: team,
     setPotPrices: { ...team, body: { beerCents: 200, lemonadeCents: null } },

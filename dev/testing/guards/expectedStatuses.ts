@@ -104,6 +104,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
 
   updateMember: ownerAndAdmin,
   getContract: ownerAndAdmin,
+  listPotBalances: ownerAndAdmin,
   getFile: ownerAndAdmin,
 
   sendReminder: staff,

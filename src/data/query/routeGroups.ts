@@ -68,6 +68,7 @@ export const messageRouteNames: RouteGroup = [
 export const potRouteNames: RouteGroup = [
   ...rowCountRouteNames,
   'getPot',
+  'listPotBalances',
   'listPotEntries',
   'listPots',
 ];

@@ -6,11 +6,11 @@ export const devicePlatformSchema = z.enum(['ios', 'android']);
 export type DevicePlatform = z.infer<typeof devicePlatformSchema>;
 
 /**
- * A notification's `data`: the screen to open. `id` is the team's for `conversation`, and the
- * club's for `agenda`, which represents a change to several activities.
+ * A notification's `data`: the screen to open. `id` is the team's for `conversation` and `pot`,
+ * and the club's for `agenda`, which represents a change to several activities.
  */
 export const notificationTargetSchema = z.object({
-  type: z.enum(['news', 'match', 'training', 'event', 'conversation', 'agenda']),
+  type: z.enum(['news', 'match', 'training', 'event', 'conversation', 'pot', 'agenda']),
   id: idSchema,
 });
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;

@@ -83,12 +83,16 @@ const contractWeekSchema = z.object({
   /** By ISO 8601. */
   weekNumber: z.int(),
   totalHours: z.number(),
+  /** The contract's `hoursPerWeek` in that week. */
+  hoursPerWeek: z.number().optional(),
   /** Newest first. */
   entries: z.array(hourEntrySchema),
 });
 export type ContractWeek = z.infer<typeof contractWeekSchema>;
 
 const contractDetailSchema = contractSchema.extend({
+  /** The totals of the last 12 months, newest first. `month` is `YYYY-MM`. */
+  months: z.array(z.object({ month: z.string(), totalHours: z.number() })).optional(),
   /** One page of the weeks that have entries, newest first. */
   items: z.array(contractWeekSchema),
   nextCursor: z.string().optional(),
@@ -133,7 +137,7 @@ export const hoursRoutes = {
   updateContract: defineRoute({
     method: 'PATCH',
     path: '/contracts/:id',
-    summary: 'Edit a contract',
+    summary: 'Edit a contract; a new hoursPerWeek applies from this week',
     access: 'admin',
     module: 'hours',
     params: idParamsSchema,

@@ -73,6 +73,8 @@ const potEntrySchema = z.object({
   loggedByName: z.string().nullable(),
   createdAt: instantSchema,
   voided: z.boolean(),
+  /** Null unless `voided`, and when that member is unknown or has deleted their account. */
+  voidedByName: z.string().nullable().optional(),
   /** Whether the caller may void the entry now, by the server's clock. */
   canVoid: z.boolean(),
   /** The instant at which `canVoid` ends. Null when it is false. */
@@ -114,6 +116,9 @@ const potSchema = potSummarySchema.extend({
 });
 export type Pot = z.infer<typeof potSchema>;
 
+const potBalanceSchema = potSummarySchema.pick({ team: true, balanceCents: true });
+export type PotBalance = z.infer<typeof potBalanceSchema>;
+
 export const potErrors = {
   drinkPriceChanged: 409,
   drinkPriceMissing: 422,
@@ -128,6 +133,14 @@ export const potRoutes = {
     summary: 'List the pots that the caller may read',
     access: 'member',
     response: createListSchema(potSummarySchema),
+  }),
+  listPotBalances: defineRoute({
+    method: 'GET',
+    path: '/members/:id/pot-balances',
+    summary: "List a member's non-zero balances, former teams included; for the member or an admin",
+    access: 'member',
+    params: idParamsSchema,
+    response: createListSchema(potBalanceSchema),
   }),
   getPot: defineRoute({
     method: 'GET',
@@ -166,7 +179,7 @@ export const potRoutes = {
   voidPotEntry: defineRoute({
     method: 'POST',
     path: '/pot/entries/:id/void',
-    summary: 'Void a pot entry within 24 hours',
+    summary: 'Void a pot entry within 24 hours; a refund only as a manager',
     access: 'member',
     params: idParamsSchema,
     response: potEntrySchema,

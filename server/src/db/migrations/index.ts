@@ -14,6 +14,8 @@ import { messages } from './013-messages';
 import { notificationRecipients } from './014-notification-recipients';
 import { participations } from './015-participations';
 import { seriesExceptions } from './016-series-exceptions';
+import { voidsAndDeletions } from './017-voids-and-deletions';
+import { pastContractHours } from './018-past-contract-hours';
 import { importAnswers } from './022-import-answers';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
@@ -34,5 +36,7 @@ export const migrationScripts: Record<string, string> = {
   '014-notification-recipients': notificationRecipients,
   '015-participations': participations,
   '016-series-exceptions': seriesExceptions,
+  '017-voids-and-deletions': voidsAndDeletions,
+  '018-past-contract-hours': pastContractHours,
   '022-import-answers': importAnswers,
 };

@@ -55,7 +55,7 @@ function buildMemberImpact({ db, club }: ClubContext, memberId: string): ImpactE
   const potEntries = db
     .selectFrom('potEntries')
     .where('clubId', '=', club.id)
-    .where(eb => eb.or({ memberId, loggedById: memberId }));
+    .where(eb => eb.or({ memberId, loggedById: memberId, voidedById: memberId }));
   const hourEntries = db
     .selectFrom('hourEntries')
     .where('contractId', 'in', contracts.select('id'));

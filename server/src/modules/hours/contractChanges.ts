@@ -4,6 +4,7 @@ import type { MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import { ApplicationError } from '../../errors';
+import { getWeekStartDate } from '../../localDates';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { getContract, lockContract } from './contractQueries';
 
@@ -24,6 +25,20 @@ export async function createContract(
   return getContract(context, id);
 }
 
+/** Stores the current `hoursPerWeek` for the weeks before this one. A week's first call decides. */
+async function recordPastHours(
+  context: MemberContext<Transaction>,
+  contractId: string,
+): Promise<void> {
+  const { db, club, now } = context;
+  const { hoursPerWeek } = await getContract(context, contractId);
+  await db
+    .insertInto('pastContractHours')
+    .values({ contractId, hoursPerWeek, replacedDate: getWeekStartDate(now, club.timeZone) })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
 export async function updateContract(
   context: MemberContext<Transaction>,
   contractId: string,
@@ -33,6 +48,7 @@ export async function updateContract(
   const { memberId = contract.memberId } = changes;
   if (memberId !== contract.memberId) await assertNoHours(context, contractId);
   await assertUsableFile(context, changes.fileId, 'contract');
+  if (changes.hoursPerWeek !== undefined) await recordPastHours(context, contractId);
   await context.db
     .updateTable('contracts')
     .set({ ...changes, memberId })

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
 import { jsonBuildObject } from 'kysely/helpers/postgres';
+import moment from 'moment-timezone';
 
 import type { ContractDetail } from '@stickside/contract';
 
@@ -8,6 +9,7 @@ import { assertAllowed } from '../../errors';
 import { getContract } from './contractQueries';
 
 const weeksPerPage = 12;
+const monthCount = 12;
 
 /** Returns a page of whole weeks. `cursor` is the Monday of the previous page's oldest week. */
 async function loadContractWeeks(
@@ -45,6 +47,35 @@ async function loadContractWeeks(
   return { items, nextCursor: rows.length > weeksPerPage ? items.at(-1)?.startDate : undefined };
 }
 
+async function listMonthTotals(
+  { db, club, now }: ClubContext,
+  contractId: string,
+): Promise<ContractDetail['months']> {
+  const getMonth = (ageMonths: number): string =>
+    moment.tz(now, club.timeZone).subtract(ageMonths, 'months').format('YYYY-MM');
+  const rows = await db
+    .selectFrom('hourEntries')
+    .select(({ fn }) => [
+      fn<string>('to_char', ['date', sql.lit('YYYY-MM')]).as('month'),
+      fn.sum<number>('hours').as('totalHours'),
+    ])
+    .where('contractId', '=', contractId)
+    .where('date', '>=', `${getMonth(monthCount - 1)}-01`)
+    .groupBy('month')
+    .execute();
+  const months = Array.from({ length: monthCount }, (_value, index) => getMonth(index));
+  return months.map(month => rows.find(row => row.month === month) ?? { month, totalHours: 0 });
+}
+
+function listPastHours({ db }: ClubContext, contractId: string) {
+  return db
+    .selectFrom('pastContractHours')
+    .select(['replacedDate', 'hoursPerWeek'])
+    .where('contractId', '=', contractId)
+    .orderBy('replacedDate')
+    .execute();
+}
+
 /** Throws `forbidden` unless the caller is the contract's member or an admin. */
 export async function getContractDetail(
   context: MemberContext,
@@ -53,5 +84,14 @@ export async function getContractDetail(
 ): Promise<ContractDetail> {
   const contract = await getContract(context, contractId);
   assertAllowed(context.caller.isAdmin || contract.canLogHours, `read contract ${contractId}`);
-  return { ...contract, ...(await loadContractWeeks(context, contractId, cursor)) };
+  const [page, months, pastHours] = await Promise.all([
+    loadContractWeeks(context, contractId, cursor),
+    listMonthTotals(context, contractId),
+    listPastHours(context, contractId),
+  ]);
+  const items = page.items.map(week => {
+    const { hoursPerWeek } = pastHours.find(row => row.replacedDate > week.startDate) ?? contract;
+    return { ...week, hoursPerWeek };
+  });
+  return { ...contract, ...page, items, months };
 }

@@ -73,6 +73,16 @@ describe('reading contracts', () => {
     ]);
   });
 
+  it('totals the hours by month', async () => {
+    const { body } = await readAfterLocalMondayMidnight();
+
+    expect(body.months?.slice(0, 3)).toEqual([
+      { month: '2027-01', totalHours: 4.2 },
+      { month: '2026-12', totalHours: 0.1 },
+      { month: '2026-11', totalHours: 0 },
+    ]);
+  });
+
   it('pages by 12 weeks', async () => {
     const { member, contract } = await createHoursClub(server);
     for (let year = 2010; year < 2023; year++) {
@@ -91,6 +101,25 @@ describe('reading contracts', () => {
 });
 
 describe('changing contracts', () => {
+  it('applies each new hoursPerWeek from the week of its change', async () => {
+    const { admin, contract } = await createHoursClub(server);
+    const request = { as: admin, params: { id: contract.id } };
+    await createHourEntry(contract, { date: '2027-03-07' });
+
+    for (const [date, hoursPerWeek] of [
+      ['2027-03-11', 80],
+      ['2027-03-12', 8],
+      ['2027-03-15', 10],
+    ] as const) {
+      server.clock.setTime(`${date}T12:00:00Z`);
+      await createHourEntry(contract, { date });
+      await server.request('updateContract', { ...request, body: { hoursPerWeek } });
+    }
+
+    const { body } = await server.request('getContract', request);
+    expect(body.items.map(week => week.hoursPerWeek)).toEqual([10, 8, 6]);
+  });
+
   it('creates a retried contract once', async () => {
     const { admin: as } = await createHoursClub(server);
     const body = { id: randomUUID(), memberId: as.id, title: 'Bar', hoursPerWeek: 7.5 };

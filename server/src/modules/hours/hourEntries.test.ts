@@ -42,6 +42,24 @@ describe('hour entries', () => {
     },
   );
 
+  it.each([
+    ['2027-03-12', undefined],
+    ['2027-03-13', { date: 'futureDate' }],
+  ])(
+    "for date %s, just after the club's midnight of 2027-03-12, returns fieldErrors %j",
+    async (date, expectedErrors) => {
+      const { member, contract } = await createHoursClub(server);
+      const entry = await createHourEntry(contract);
+      server.clock.setTime('2027-03-11T23:30:00Z');
+
+      const creation = await postHours(member, contract, { date });
+      const update = await patchHours(member, entry, { date });
+
+      expect(creation.body.fieldErrors).toEqual(expectedErrors);
+      expect(update.body.fieldErrors).toEqual(expectedErrors);
+    },
+  );
+
   it('stores a retried entry once', async () => {
     const { member, contract } = await createHoursClub(server);
     const fields = { id: randomUUID(), hours: 20 };

@@ -4,6 +4,7 @@ import type { MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import { ApplicationError, assertAllowed, createFieldError, requireFound } from '../../errors';
+import { getLocalDate } from '../../localDates';
 import { lockMember } from '../directory/memberQueries';
 import { canLogHours, lockContract } from './contractQueries';
 
@@ -12,9 +13,10 @@ const maxEntriesPerDay = 50;
 
 /** Checks `date` over all the caller's contracts. `lockMember` serialises concurrent saves. */
 async function assertWithinDayLimits(
-  { db, caller }: MemberContext<Transaction>,
+  { db, club, caller, now }: MemberContext<Transaction>,
   date: string,
 ): Promise<void> {
+  if (date > getLocalDate(now, club.timeZone)) throw createFieldError('date', 'futureDate');
   const { totalHours, entryCount } = await db
     .selectFrom('hourEntries')
     .innerJoin('contracts', 'contracts.id', 'contractId')

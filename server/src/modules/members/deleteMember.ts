@@ -6,6 +6,8 @@ import { ApplicationError } from '../../errors';
 import { openTaskValues } from '../activities/changes/activityWrites';
 import { getDeletionImpact } from '../admin/deletionImpact';
 import { lockMember } from '../directory/memberQueries';
+import { deleteAuthorMessages } from '../messages/deleteMessage';
+import { notifyOpenBalances } from '../pot/openBalances';
 import { deactivateMember } from './memberStatus';
 
 const anonymousNames: Record<Language, string> = { en: 'Former member', nl: 'Oud-lid' };
@@ -26,12 +28,12 @@ async function deletePersonalContent(db: Transaction, memberId: string): Promise
     db.updateTable('attendance').set({ reason: null }).where('memberId', '=', memberId),
     db.updateTable('hourEntries').set({ note: null }).where('contractId', 'in', contractIds),
     db.updateTable('messageReports').set({ reason: null }).where('reporterId', '=', memberId),
-    db.deleteFrom('messages').where('authorId', '=', memberId),
     db.deleteFrom('conversationReads').where('memberId', '=', memberId),
     db.deleteFrom('memberBlocks').where(eb => eb.or({ blockerId: memberId, blockedId: memberId })),
     db.deleteFrom('notificationSettings').where('memberId', '=', memberId),
   ];
   for (const statement of statements) await statement.execute();
+  await deleteAuthorMessages(db, memberId);
 }
 
 /** Deletes a member's personal data. The row stays, so that pot entries and hours keep their totals. */
@@ -52,6 +54,7 @@ export async function anonymizeMember(context: ChangeContext, memberId: string):
     .where('id', '=', memberId)
     .execute();
   await deletePersonalContent(db, memberId);
+  await notifyOpenBalances(context, memberId);
   if (photoFileId) await deleteUnusedPhoto(db, photoFileId);
 }
 

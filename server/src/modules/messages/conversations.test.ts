@@ -23,6 +23,36 @@ describe('GET /conversations', () => {
     ]);
   });
 
+  it('stops unreadCount at 100', async () => {
+    const { team, author, reader } = await createChatTeam(server);
+    await Promise.all(Array.from({ length: 101 }, () => createMessage(team, author)));
+
+    const { body } = await server.request('listConversations', { as: reader });
+
+    expect(body.items).toMatchObject([{ unreadCount: 100 }]);
+  });
+
+  it.each(['deleteMessage', 'blockMember', 'deleteMe'] as const)(
+    'changes the revision after %s',
+    async routeName => {
+      const { team, author, reader: as } = await createChatTeam(server);
+      const { id } = await createMessage(team, author);
+      const requests = {
+        deleteMessage: { as: author, params: { id } },
+        blockMember: { as, params: { id: author.id } },
+        deleteMe: { as: author },
+      };
+      const before = await server.request('listMessages', { as, params: { id: team.id } });
+
+      await server.request(routeName, requests[routeName]);
+
+      const after = await server.request('listMessages', { as, params: { id: team.id } });
+      const { body } = await server.request('listConversations', { as });
+      expect(after.body.revision).not.toBe(before.body.revision);
+      expect(body.items).toMatchObject([{ revision: after.body.revision }]);
+    },
+  );
+
   it('counts neither own nor deleted messages as unread', async () => {
     const { team, author, reader } = await createChatTeam(server);
     await createMessage(team, reader);

@@ -1,15 +1,22 @@
 import { sql } from 'kysely';
 import { jsonObjectFrom } from 'kysely/helpers/postgres';
 
-import { compareNames, type Conversation, type RouteOutput } from '@stickside/contract';
+import {
+  compareNames,
+  maxUnreadCount,
+  type Conversation,
+  type RouteOutput,
+} from '@stickside/contract';
 
 import type { MemberContext } from '../../context';
 import type { QueryRow } from '../../db/database';
+import { countRows } from '../../db/expressions';
 import { getAudienceTeam, selectAudienceTeams } from '../directory/teamQueries';
 import {
   buildMessage,
   getMessage,
   selectBlockedMemberIds,
+  selectRevision,
   selectVisibleMessages,
 } from './messageQueries';
 
@@ -28,22 +35,28 @@ function selectConversations(context: MemberContext) {
           .where('isDeleted', 'is', false)
           .limit(sql.lit(1)),
       ).as('lastMessage'),
-      eb
-        .selectFrom('messages')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('messages.teamId', '=', 'teams.id')
-        .where('createdAt', '>', eb.fn.coalesce('reads.readUntil', sql<Date>`'-infinity'`))
-        .where('isDeleted', 'is', false)
-        .where('authorId', '<>', caller.memberId)
-        .where('authorId', 'not in', selectBlockedMemberIds(context))
-        .$asScalar()
-        .as('unreadCount'),
+      selectRevision(context, eb.ref('teams.id')).as('revision'),
+      countRows(
+        context.db.selectFrom(
+          eb
+            .selectFrom('messages')
+            .select('messages.id')
+            .whereRef('messages.teamId', '=', 'teams.id')
+            .where('createdAt', '>', eb.fn.coalesce('reads.readUntil', sql<Date>`'-infinity'`))
+            .where('isDeleted', 'is', false)
+            .where('authorId', '<>', caller.memberId)
+            .where('authorId', 'not in', selectBlockedMemberIds(context))
+            .orderBy('messages.createdAt', 'desc')
+            .limit(sql.lit(maxUnreadCount))
+            .as('unreadMessages'),
+        ),
+      ).as('unreadCount'),
     ]);
 }
 
 function buildConversation(
   context: MemberContext,
-  { id, name, lastMessage, unreadCount }: QueryRow<typeof selectConversations>,
+  { id, name, lastMessage, unreadCount, revision }: QueryRow<typeof selectConversations>,
 ): Conversation {
   return {
     team: { id, name },
@@ -51,6 +64,7 @@ function buildConversation(
       lastMessage &&
       buildMessage(context, { ...lastMessage, createdAt: new Date(lastMessage.createdAt) }),
     unreadCount,
+    revision,
   };
 }
 

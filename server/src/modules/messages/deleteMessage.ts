@@ -5,6 +5,29 @@ import { getMessage } from './messageQueries';
 import { canDeleteMessage } from './permissions';
 import { closeReports } from './reports';
 
+async function incrementRevision(db: Transaction, teamId: string): Promise<void> {
+  await db
+    .insertInto('conversationRevisions')
+    .values({ teamId })
+    .onConflict(conflict =>
+      conflict
+        .column('teamId')
+        .doUpdateSet(eb => ({ revision: eb('conversationRevisions.revision', '+', 1) })),
+    )
+    .execute();
+}
+
+export async function deleteAuthorMessages(db: Transaction, authorId: string): Promise<void> {
+  const rows = await db
+    .deleteFrom('messages')
+    .where('authorId', '=', authorId)
+    .returning('teamId')
+    .execute();
+  // Sorted, so that concurrent calls lock the revisions in the same order.
+  const teamIds = new Set(rows.map(row => row.teamId).sort());
+  for (const teamId of teamIds) await incrementRevision(db, teamId);
+}
+
 export async function deleteMessage(
   context: MemberContext<Transaction>,
   messageId: string,
@@ -22,4 +45,5 @@ export async function deleteMessage(
     .set({ body: '', isDeleted: true })
     .where('id', '=', message.id)
     .execute();
+  if (!message.isDeleted) await incrementRevision(db, message.teamId);
 }

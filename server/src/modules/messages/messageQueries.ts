@@ -1,10 +1,11 @@
-import { sql } from 'kysely';
+import { sql, type Expression, type RawBuilder } from 'kysely';
 
 import type { Message, RouteOutput } from '@stickside/contract';
 
 import { getMemberPhotoUrl } from '../../access/fileUrls';
 import type { ClubContext, MemberContext } from '../../context';
 import type { QueryRow } from '../../db/database';
+import { collectArray } from '../../db/expressions';
 import { slicePage, type PageCursor } from '../../db/paging';
 import { requireFound } from '../../errors';
 import { getAudienceTeam } from '../directory/teamQueries';
@@ -25,6 +26,19 @@ export type MessageRow = QueryRow<typeof selectMessages>;
 
 export function selectBlockedMemberIds({ db, caller }: MemberContext) {
   return db.selectFrom('memberBlocks').select('blockedId').where('blockerId', '=', caller.memberId);
+}
+
+/** Hashes the conversation's deletion counter and the caller's blocks. */
+export function selectRevision(
+  context: MemberContext,
+  teamId: Expression<string> | string,
+): RawBuilder<string> {
+  const revision = context.db
+    .selectFrom('conversationRevisions')
+    .select('revision')
+    .where('conversationRevisions.teamId', '=', teamId);
+  const blockedIds = collectArray(selectBlockedMemberIds(context).orderBy('blockedId'));
+  return sql`md5(concat(${revision}, ${blockedIds}))`;
 }
 
 /** Selects the messages whose author the caller has not blocked, newest first. */
@@ -63,6 +77,10 @@ export async function listMessages(
   cursor?: PageCursor,
 ): Promise<RouteOutput<'listMessages'>> {
   const team = await getAudienceTeam(context, teamId);
+  // Read before the messages, so that a concurrent deletion changes the next response's revision.
+  const { revision } = await context.db
+    .selectNoFrom(selectRevision(context, teamId).as('revision'))
+    .executeTakeFirstOrThrow();
   let messages = selectVisibleMessages(context)
     .where('teamId', '=', teamId)
     .limit(sql.lit(pageSize + 1));
@@ -75,5 +93,5 @@ export async function listMessages(
     instant: row.createdAt,
     id: row.id,
   }));
-  return { team, items: rows.map(row => buildMessage(context, row)), nextCursor };
+  return { team, revision, items: rows.map(row => buildMessage(context, row)), nextCursor };
 }

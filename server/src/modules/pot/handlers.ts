@@ -5,12 +5,16 @@ import type { RouteHandlers } from '../../http/routeHandlers';
 import { createPotEntry } from './createPotEntry';
 import { getPot } from './getPot';
 import { listPots } from './listPots';
+import { listPotBalances } from './openBalances';
 import { listPotEntries } from './potEntries';
 import { setPotPrices } from './potPrices';
 import { voidPotEntry } from './voidPotEntry';
 
 export const potHandlers: RouteHandlers<typeof potRoutes> = {
   listPots: async context => ({ items: await listPots(context) }),
+  listPotBalances: async (context, { params }) => ({
+    items: await listPotBalances(context, params.id),
+  }),
   getPot: (context, { params }) => getPot(context, params.id),
   listPotEntries: (context, { params, query }) =>
     listPotEntries(context, params.id, parseCursor(query.cursor)),

@@ -17,9 +17,13 @@ export function isPotMember(caller: Caller, teamId: string): boolean {
   return hasTeamRole(caller, teamId, potMemberRoles);
 }
 
-/** Whether the caller is the member of `entry` or a manager of its team. Ignores the deadline. */
-export function hasVoidRight(caller: Caller, entry: { teamId: string; memberId: string }): boolean {
-  return entry.memberId === caller.memberId || isTeamManager(caller, entry.teamId);
+/** A manager may void any entry, and its member any except a refund. Ignores the deadline. */
+export function hasVoidRight(
+  caller: Caller,
+  entry: { teamId: string; memberId: string; amountCents: number },
+): boolean {
+  const isRefund = entry.amountCents < 0;
+  return (entry.memberId === caller.memberId && !isRefund) || isTeamManager(caller, entry.teamId);
 }
 
 /** Returns the last instant at which `entry` can be voided. */

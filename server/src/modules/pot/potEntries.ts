@@ -30,6 +30,7 @@ function selectPotEntries({ db, club }: ClubContext) {
         eb.fn.coalesce('loggedById', 'memberId').as('creatorId'),
         memberNames.whereRef('members.id', '=', 'potEntries.memberId').as('memberName'),
         memberNames.whereRef('members.id', '=', 'potEntries.loggedById').as('loggedByName'),
+        memberNames.whereRef('members.id', '=', 'potEntries.voidedById').as('voidedByName'),
       ];
     })
     .where('clubId', '=', club.id);

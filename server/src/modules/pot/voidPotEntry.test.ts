@@ -41,6 +41,32 @@ describe('POST /pot/entries/:id/void', () => {
     expect(response.status).toBe(status);
   });
 
+  it.each([
+    ['player', 403],
+    ['manager', 200],
+  ] as const)('for a refund returns to the %s %i', async (role, expectedStatus) => {
+    const pot = await createPotTeam(server);
+    const { id } = await createPotEntry(pot.team, pot.player, {
+      kind: 'deposit',
+      amountCents: -500,
+      note: 'Cash',
+    });
+
+    const response = await server.request('voidPotEntry', { as: pot[role], params: { id } });
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
+  it('keeps the first caller as voidedByName', async () => {
+    const { team, manager, player } = await createPotTeam(server);
+    const { id } = await createPotEntry(team, player);
+    await server.request('voidPotEntry', { as: manager, params: { id } });
+
+    const { body } = await server.request('voidPotEntry', { as: player, params: { id } });
+
+    expect(body.voidedByName).toBe(manager.name);
+  });
+
   it('accepts a retry after the 24 hours', async () => {
     const { team, player } = await createPotTeam(server);
     const { id } = await createPotEntry(team, player, { voided: true });

@@ -16,6 +16,11 @@ export async function voidPotEntry(context: MemberContext, entryId: string): Pro
       `pot entry ${row.id} could be voided until ${voidDeadline.toISOString()}`,
     );
   }
-  await db.updateTable('potEntries').set({ voided: true }).where('id', '=', row.id).execute();
-  return buildPotEntry(context, { ...row, voided: true });
+  await db
+    .updateTable('potEntries')
+    .set({ voided: true, voidedById: caller.memberId })
+    .where(eb => eb.and({ id: row.id, voided: false }))
+    .execute();
+  const voidedRow = requireFound(await findPotEntry(context, entryId), `pot entry ${entryId}`);
+  return buildPotEntry(context, voidedRow);
 }

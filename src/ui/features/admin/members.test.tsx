@@ -182,6 +182,17 @@ it('returns to the list after anonymising', async () => {
   expect(screen.getByRole('heading', { name: 'Members' })).toBeVisible();
 });
 
+it('names a pot credit in the confirmation for anonymising', async () => {
+  const { server, services } = await openMember();
+  server.respond('listPotBalances', {
+    items: [{ team: { id: 'team', name: 'Dames 2' }, balanceCents: 450 }],
+  });
+
+  await press(/^Anonymise/);
+
+  expect(services.dialogs.confirmations[0]?.message).toMatch(/4.50 of credit .* Dames 2/);
+});
+
 it('sends no `anonymizeMember` when the confirmation is declined', async () => {
   const { server, services } = await openMember();
   services.dialogs.isConfirmed = false;

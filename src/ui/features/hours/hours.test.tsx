@@ -47,6 +47,23 @@ describe("a member's contracts", () => {
     expect(screen.queryByText(/extra/)).toBeNull();
   });
 
+  it('compares a week with its own `hoursPerWeek`', async () => {
+    const items = buildContract().items.map(week => ({ ...week, hoursPerWeek: 4 }));
+
+    await openOwnContract(buildContract({ items }));
+
+    expect(await screen.findByText('3.5 h extra')).toBeVisible();
+  });
+
+  it('shows the total of each month', async () => {
+    const months = [3, 2, 1].map(month => ({ month: `2027-0${month}`, totalHours: 10 * month }));
+    await openOwnContract(buildContract({ months }));
+
+    await press('Earlier months');
+
+    expect(screen.getAllByText(/^[123]0 h$/)).toHaveLength(3);
+  });
+
   it('opens the document in the app', async () => {
     await openOwnContract();
 

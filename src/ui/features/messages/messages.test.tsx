@@ -141,6 +141,38 @@ describe('reading', () => {
     expect(screen.getByText('Older')).toBeVisible();
   });
 
+  it.each(['succeeds', 'fails'])(
+    'removes a deleted message from an older page when its reload %s',
+    async outcome => {
+      const [message, olderMessage] = [buildMessage(), buildMessage({ body: 'Older' })];
+      const { server } = await openConversation([message, olderMessage]);
+      server.respond('listMessages', ({ query }) => {
+        if (!query.cursor) return { team, items: [message], nextCursor: 'older', revision: 'new' };
+        if (outcome === 'fails') throw new TypeError('Network request failed');
+        return { team, items: [{ ...olderMessage, body: '', isDeleted: true }] };
+      });
+
+      await advanceTimers(pollIntervalMs);
+      await advanceTimers(50);
+
+      expect(screen.getByText(message.body)).toBeVisible();
+      expect(screen.queryByText('Older')).toBeNull();
+    },
+  );
+
+  it('shows no cached page offline after `listConversations` had a new `revision`', async () => {
+    const { server, services } = await openConversation();
+    const items = [{ team, lastMessage: null, unreadCount: 0, revision: 'new' }];
+    server.respond('listConversations', { items, totalUnreadCount: 0 });
+    await press('Back');
+    await advanceTimers(15_000);
+    act(() => services.network.setConnected(false));
+
+    await press(/Dames 2/);
+
+    expect(screen.queryByText('See you on Saturday')).toBeNull();
+  });
+
   it('pauses polling in the background and refetches in the foreground', async () => {
     const { server, services } = await openConversation();
 

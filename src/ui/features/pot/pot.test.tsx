@@ -429,6 +429,14 @@ describe('entries', () => {
     expect(screen.getByText(/^Undone/)).toBeVisible();
   });
 
+  it('names the member who voided an entry', async () => {
+    const entry = buildPotEntry({ voided: true, voidedByName: 'Sofía García' });
+
+    await openPot(buildPot({ latestEntries: [entry] }));
+
+    expect(screen.getByText(/^Undone by Sofía García/)).toBeVisible();
+  });
+
   it('loads the next page at the end of the history', async () => {
     const { server } = await openPot(buildPot({ hasMoreEntries: true }));
     server.respond('listPotEntries', ({ query }) =>

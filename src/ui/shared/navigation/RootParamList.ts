@@ -62,7 +62,7 @@ export type RootParamList = {
   AttachmentViewer: { files: StoredFile[]; initialFileId: string };
   NotificationSettings: undefined;
   /** Without `team` the screen lets the user pick one of their teams. */
-  Pot: { team: TeamReference } | undefined;
+  Pot: { team?: TeamReference; teamId?: string } | undefined;
   PotHistory: { team: TeamReference };
   /** `all` is the admins' list. */
   Contracts: { scope: 'own' | 'all' };

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MemberProfile } from '@stickside/contract';
-import { ListRow, RowGroup, SectionHeader, Stack, type IconName } from '@ui/shared/components';
+import { useAccountDeletionDialog } from '@ui/shared/accounts/accountDeletionQueries';
+import { ListRow, RowGroup, SectionHeader, Stack } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
 import { useRootNavigation } from '@ui/shared/navigation';
 
@@ -26,36 +27,48 @@ export function MemberRemovalSection({ member }: { member: MemberProfile }): Rea
     }),
   };
 
-  function renderAction(action: keyof typeof mutations, icon: IconName, hint: string): ReactNode {
-    const label = t(`admin.member.${action}`);
-    const confirmAction = (): void =>
-      confirmChange(
-        { type: 'deactivateMember', id },
-        {
-          title: t(`admin.member.${action}Title`, { name }),
-          message: t(`admin.member.${action}Message`),
-          confirmLabel: label,
-          isDestructive: true,
-          onConfirm: () => mutations[action].mutate({ params: { id } }),
-        },
-      );
-    return (
-      <ListRow
-        icon={icon}
-        title={label}
-        subtitle={hint}
-        hasChevron={false}
-        onPress={confirmAction}
-      />
-    );
+  const change = { type: 'deactivateMember', id } as const;
+  const anonymizeDialog = useAccountDeletionDialog(
+    id,
+    {
+      title: t('admin.member.anonymizeTitle', { name }),
+      message: t('admin.member.anonymizeMessage'),
+      confirmLabel: t('admin.member.anonymize'),
+      onConfirm: () => mutations.anonymize.mutate({ params: { id } }),
+    },
+    dialog => confirmChange(change, dialog),
+  );
+
+  function confirmDeactivation(): void {
+    confirmChange(change, {
+      title: t('admin.member.deactivateTitle', { name }),
+      message: t('admin.member.deactivateMessage'),
+      confirmLabel: t('admin.member.deactivate'),
+      isDestructive: true,
+      onConfirm: () => mutations.deactivate.mutate({ params: { id } }),
+    });
   }
 
   return (
     <Stack>
       {isActive && <SectionHeader title={t('admin.member.removal')} />}
       <RowGroup>
-        {isActive && renderAction('deactivate', 'account-off-outline', t('admin.keepsHistory'))}
-        {renderAction('anonymize', 'incognito', t('admin.member.anonymizeHint'))}
+        {isActive && (
+          <ListRow
+            icon="account-off-outline"
+            title={t('admin.member.deactivate')}
+            subtitle={t('admin.keepsHistory')}
+            hasChevron={false}
+            onPress={confirmDeactivation}
+          />
+        )}
+        <ListRow
+          icon="incognito"
+          title={t('admin.member.anonymize')}
+          subtitle={t('admin.member.anonymizeHint')}
+          hasChevron={false}
+          onPress={anonymizeDialog.showDialog}
+        />
         <DeleteRow kind="member" target={member} />
       </RowGroup>
     </Stack>

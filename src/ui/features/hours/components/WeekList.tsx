@@ -5,12 +5,13 @@ import { StyleSheet } from 'react-native';
 import { addDays } from '@domain/dates';
 import { formatDecimal } from '@domain/numberFormats';
 import type { ContractDetail, ContractWeek, HourEntry } from '@stickside/contract';
-import { Card, EmptyState, IconTile, ListRow, RowGroup } from '@ui/shared/components';
+import { Card, EmptyState, IconTile, ListRow, RowGroup, Stack } from '@ui/shared/components';
 import { FileRow } from '@ui/shared/files';
 import { useFormatters, useLanguage } from '@ui/shared/i18n';
 import { SectionedList, type RecycledListProps } from '@ui/shared/layout';
 import { spacing } from '@ui/shared/theme';
 
+import { MonthTotals } from './MonthTotals';
 import { WeekProgress } from './WeekProgress';
 
 interface WeekListProps extends Pick<RecycledListProps<unknown>, 'query'> {
@@ -34,13 +35,13 @@ export function WeekList({ query, contract, onEditEntry }: WeekListProps): React
     items: [{ ...week, id: week.startDate }],
   }));
 
-  function renderWeek({ totalHours, entries }: ContractWeek): ReactNode {
+  function renderWeek({ totalHours, hoursPerWeek, entries }: ContractWeek): ReactNode {
     return (
       <RowGroup>
         <WeekProgress
           label={t('hours.total')}
           hours={totalHours}
-          contractHours={contract.hoursPerWeek}
+          contractHours={hoursPerWeek ?? contract.hoursPerWeek}
         />
         {entries.map(entry => (
           <ListRow
@@ -62,17 +63,20 @@ export function WeekList({ query, contract, onEditEntry }: WeekListProps): React
       sections={sections}
       renderItem={renderWeek}
       ListHeaderComponent={
-        <Card style={styles.document}>
-          {document ? (
-            <FileRow file={document} />
-          ) : (
-            <ListRow
-              leading={<IconTile icon="file-outline" tone="neutral" />}
-              title={t('hours.noDocument')}
-              subtitle={t('hours.noDocumentHint')}
-            />
-          )}
-        </Card>
+        <Stack style={styles.header}>
+          <Card>
+            {document ? (
+              <FileRow file={document} />
+            ) : (
+              <ListRow
+                leading={<IconTile icon="file-outline" tone="neutral" />}
+                title={t('hours.noDocument')}
+                subtitle={t('hours.noDocumentHint')}
+              />
+            )}
+          </Card>
+          <MonthTotals months={contract.months} />
+        </Stack>
       }
       ListEmptyComponent={
         <EmptyState
@@ -89,4 +93,4 @@ export function WeekList({ query, contract, onEditEntry }: WeekListProps): React
   );
 }
 
-const styles = StyleSheet.create({ document: { marginTop: spacing.md, marginBottom: spacing.sm } });
+const styles = StyleSheet.create({ header: { marginTop: spacing.md, marginBottom: spacing.sm } });

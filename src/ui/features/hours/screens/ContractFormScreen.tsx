@@ -64,6 +64,7 @@ function ContractForm({ contract }: { contract?: Contract }): ReactNode {
         name="hoursPerWeek"
         kind="decimal"
         label={t('hours.hoursPerWeek')}
+        hint={contract && t('hours.hoursPerWeekHint')}
       />
       <DocumentField
         control={control}

@@ -4,8 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { getLocalDate } from '@domain/dates';
 import { getFirstName, type Conversation, type Message } from '@stickside/contract';
-import { Caption, IconTile, Inline, ListRow, Tag, Typography } from '@ui/shared/components';
+import { Caption, IconTile, Inline, ListRow, Typography } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
+import { UnreadTag } from '@ui/shared/messages/UnreadTag';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useToday } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
@@ -50,7 +51,7 @@ export function ConversationRow({ conversation }: { conversation: Conversation }
           >
             {lastMessage ? formatPreview(lastMessage) : t('messages.noMessages')}
           </Typography>
-          {hasUnread && <Tag tone="primary" label={t('messages.unread', { count: unreadCount })} />}
+          {hasUnread && <UnreadTag count={unreadCount} />}
         </Inline>
       }
       hasChevron={false}

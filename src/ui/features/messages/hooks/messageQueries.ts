@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { messageRouteNames } from '@data/query/routeGroups';
+import { reloadHistory, type MessageHistory } from '@domain/messageHistory';
 import type { Message, RouteInput, RouteOutput } from '@stickside/contract';
 import {
   useRouteMutation,
@@ -53,6 +54,25 @@ export function useLoadOlderPageMutation(
       api.request('listMessages', { params: { id: teamId }, query: { cursor } }),
     onSuccess,
     onError: showErrorToast,
+  });
+}
+
+interface ReloadRequest {
+  latestPage: MessageHistory;
+  messageCount: number;
+}
+
+export function useReloadHistoryMutation(
+  teamId: string,
+  onSuccess: (history: MessageHistory, request: ReloadRequest) => void,
+): UseMutationResult<MessageHistory, Error, ReloadRequest> {
+  const { api } = useRuntime();
+  return useMutation<MessageHistory, Error, ReloadRequest>({
+    mutationFn: ({ latestPage, messageCount }) =>
+      reloadHistory(latestPage, messageCount, cursor =>
+        api.request('listMessages', { params: { id: teamId }, query: { cursor } }),
+      ),
+    onSuccess,
   });
 }
 

@@ -1,9 +1,9 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import { appendOlderPage, mergeLatestPage, type MessageHistory } from '@domain/messageHistory';
 import type { Message } from '@stickside/contract';
 
-import { useLoadOlderPageMutation } from './messageQueries';
+import { useLoadOlderPageMutation, useReloadHistoryMutation } from './messageQueries';
 
 export interface LoadedHistory extends MessageHistory {
   isLoadingOlderPage: boolean;
@@ -12,7 +12,7 @@ export interface LoadedHistory extends MessageHistory {
   updateMessages: (update: (messages: Message[]) => Message[]) => void;
 }
 
-/** Joins each polled `latestPage` to the older messages that the screen has loaded. */
+/** Joins each polled `latestPage` to the loaded older messages, which a new `revision` reloads. */
 export function useMessageHistory(teamId: string, latestPage: MessageHistory): LoadedHistory {
   const [history, setHistory] = useState(latestPage);
   const [mergedPage, setMergedPage] = useState(latestPage);
@@ -23,6 +23,18 @@ export function useMessageHistory(teamId: string, latestPage: MessageHistory): L
   const { mutate, isPending } = useLoadOlderPageMutation(teamId, (page, cursor) =>
     setHistory(current => appendOlderPage(current, page, cursor)),
   );
+  const { mutate: reload, isPending: isReloading } = useReloadHistoryMutation(
+    teamId,
+    (reloadedHistory, request) => {
+      setHistory(reloadedHistory);
+      setMergedPage(request.latestPage);
+    },
+  );
+  const needsReload = history.revision !== latestPage.revision && !isPending && !isReloading;
+  const messageCount = history.items.length;
+  useEffect(() => {
+    if (needsReload) reload({ latestPage, messageCount });
+  }, [needsReload, reload, latestPage, messageCount]);
   return {
     ...history,
     isLoadingOlderPage: isPending,

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Tag } from '@ui/shared/components';
+import { ListRow } from '@ui/shared/components';
+import { UnreadTag } from '@ui/shared/messages/UnreadTag';
 import { useRootNavigation } from '@ui/shared/navigation';
 
 import { useUnreadMessageCount } from '../hooks/moreQueries';
@@ -14,9 +15,7 @@ export function MessagesRow(): ReactNode {
     <ListRow
       icon="message-outline"
       title={t('more.messages')}
-      trailing={
-        unreadCount > 0 && <Tag tone="primary" label={t('more.unread', { count: unreadCount })} />
-      }
+      trailing={unreadCount > 0 && <UnreadTag count={unreadCount} />}
       onPress={() => navigation.navigate('Conversations')}
     />
   );

@@ -1,6 +1,6 @@
 import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
 
-import { activityRouteNames, newsRouteNames } from '@data/query/routeGroups';
+import { activityRouteNames, newsRouteNames, potRouteNames } from '@data/query/routeGroups';
 import { invalidateRoutes } from '@data/query/routeQueries';
 import type {
   NotificationKind,
@@ -25,6 +25,7 @@ const routeNamesByTargetType: Record<NotificationTarget['type'], readonly RouteN
   training: activityRouteNames,
   event: activityRouteNames,
   news: newsRouteNames,
+  pot: potRouteNames,
   conversation: ['listConversations', 'listMessages'],
 };
 

@@ -49,7 +49,7 @@ export function EntryRow({ entry, isUnderDayHeader = false }: EntryRowProps): Re
   const isOnline = useIsOnline();
   const { formatTime, formatRelativeDay, formatDate } = useFormatters();
   const { formatAmount, formatEntry } = usePotFormatters();
-  const { kind, amountCents, createdAt, voided, loggedByName } = entry;
+  const { kind, amountCents, createdAt, voided, loggedByName, voidedByName } = entry;
   const isOwn = useCurrentMember().id === entry.memberId;
   const memberName = isOwn ? t('common.you') : (entry.memberName ?? t('pot.deletedMember'));
   const isCredit = kind === 'deposit' && amountCents > 0;
@@ -73,7 +73,7 @@ export function EntryRow({ entry, isUnderDayHeader = false }: EntryRowProps): Re
         </Inline>
       }
       subtitle={joinDetails(
-        voided && t('pot.voided'),
+        voided && (voidedByName ? t('pot.voidedBy', { name: voidedByName }) : t('pot.voided')),
         memberName,
         showsTime ? formatTime(createdAt) : (formatRelativeDay(createdAt) ?? formatDate(createdAt)),
         loggedByName && t('pot.loggedBy', { name: getFirstName(loggedByName) }),

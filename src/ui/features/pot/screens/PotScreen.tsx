@@ -7,11 +7,12 @@ import { useCurrentMember } from '@ui/shared/runtime';
 import { PotPicker } from '../components/PotPicker';
 import { TeamPot } from '../components/TeamPot';
 
-/** Returns the team whose pot `member` may read, when there is exactly one. */
-function findOnlyPotTeam(member: CurrentMember): TeamReference | undefined {
+/** Returns the team whose pot `member` may read, when there is exactly one or `linkedTeamId` selects one. */
+function findOnlyPotTeam(member: CurrentMember, linkedTeamId?: string): TeamReference | undefined {
   const principal = { ...member, memberId: member.id };
-  const [firstRole, ...otherRoles] = member.familyRoles.filter(({ teamId }) =>
-    isInTeamAudience(principal, teamId),
+  const [firstRole, ...otherRoles] = member.familyRoles.filter(
+    ({ teamId }) =>
+      isInTeamAudience(principal, teamId) && (!linkedTeamId || teamId === linkedTeamId),
   );
   if (!firstRole || otherRoles.some(({ teamId }) => teamId !== firstRole.teamId)) return undefined;
   return { id: firstRole.teamId, name: firstRole.teamName };
@@ -19,6 +20,6 @@ function findOnlyPotTeam(member: CurrentMember): TeamReference | undefined {
 
 export function PotScreen({ route }: ScreenProps<'Pot'>): ReactNode {
   const member = useCurrentMember();
-  const team = route.params?.team ?? findOnlyPotTeam(member);
+  const team = route.params?.team ?? findOnlyPotTeam(member, route.params?.teamId);
   return team ? <TeamPot team={team} /> : <PotPicker />;
 }

@@ -188,6 +188,17 @@ describe('deleting the account', () => {
     expect(await services.tokenStorage.readToken()).toBeNull();
   });
 
+  it('names a pot debt in the confirmation', async () => {
+    const { server, services } = await openProfile();
+    server.respond('listPotBalances', {
+      items: [{ team: { id: 'team', name: 'Dames 2' }, balanceCents: -450 }],
+    });
+
+    await press('Delete account');
+
+    expect(services.dialogs.confirmations[0]?.message).toMatch(/4.50 is still owed .* Dames 2/);
+  });
+
   it('shows a toast on Welcome', async () => {
     const { server } = await openProfile();
     server.respond('deleteMe', undefined);

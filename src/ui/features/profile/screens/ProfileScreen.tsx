@@ -1,6 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useAccountDeletionDialog } from '@ui/shared/accounts/accountDeletionQueries';
 import { useHomeQuery } from '@ui/shared/api';
 import { Button, ListRow, RowGroup, Section } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
@@ -19,23 +20,23 @@ function DeleteAccountButton(): ReactNode {
   const confirm = useConfirm();
   const deleteMutation = useDeleteAccountMutation();
   const label = t('profile.deleteAccount');
-
-  function confirmDeletion(): void {
-    confirm({
+  const { showDialog, isLoading } = useAccountDeletionDialog(
+    useCurrentMember().id,
+    {
       title: t('profile.deleteTitle'),
       message: t('profile.deleteMessage'),
       confirmLabel: label,
-      isDestructive: true,
       onConfirm: () => deleteMutation.mutate({}),
-    });
-  }
+    },
+    confirm,
+  );
 
   return (
     <Button
       variant="danger"
       label={label}
-      isLoading={deleteMutation.isPending}
-      onPress={confirmDeletion}
+      isLoading={isLoading || deleteMutation.isPending}
+      onPress={showDialog}
     />
   );
 }
