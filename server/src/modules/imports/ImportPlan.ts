@@ -1,4 +1,4 @@
-import { type ImportChangedField, type ImportResult, type ImportSample } from '@stickside/contract';
+import type { ImportChangedField, ImportResult, ImportSample } from '@stickside/contract';
 
 /** What the import does to one member, match or table row. */
 export interface ImportOutcome extends ImportSample {

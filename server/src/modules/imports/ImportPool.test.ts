@@ -7,8 +7,8 @@ import { buildCsvFile } from '@dev/testing/factories/importFiles';
 import { createAdmin, createMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
-import { ImportPool } from './ImportPool';
 import { authenticateMember } from '../../http/authorizeRequest';
+import { ImportPool } from './ImportPool';
 
 const server = setUpTestServer();
 const file = buildCsvFile('Name,Team', 'Isa Bos,MO14-1');

@@ -34,7 +34,7 @@ function fillMergedCells(rows: SheetRow[], merges: Range[]): void {
 
 function readRows(worksheet: WorkSheet): SheetRow[] {
   // `flatMap` skips the holes that the grid has for empty rows.
-  const grid = (worksheet['!data'] ?? []) as CellObject[][];
+  const grid = worksheet['!data'] ?? [];
   const rows = grid.flatMap((gridCells, index) => {
     const cells = Array.from(gridCells.slice(0, maxColumnCount), formatCell);
     return cells.some(cell => cell.trim()) ? { rowNumber: index + 1, cells } : [];

@@ -1,7 +1,7 @@
-import { parseRoles } from './memberParsers';
 import { CellError } from '../table/ImportRow';
 import type { TableFormat } from '../table/TableFormat';
 import { valueRules } from '../table/valueRules';
+import { parseRoles } from './memberParsers';
 
 /** Returns headers such as "Parent name", "Naam ouder" and "Ouder 1 naam". */
 function listParentHeaders(
