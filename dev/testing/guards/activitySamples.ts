@@ -30,6 +30,10 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
   const training = { params: { id: ids.training } };
   const event = { params: { id: ids.event } };
   const task = { params: { id: ids.task } };
+  const assignments = {
+    refereeMemberIds: [members.admin.id],
+    substituteIds: [members.otherTeamPlayer.id],
+  };
   const matchBody = {
     ...schedule,
     homeTeamId: ids.team,
@@ -37,8 +41,7 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
     opponent: 'MO14-2',
     isHome: true,
     isPractice: true,
-    refereeMemberIds: [members.admin.id],
-    substituteIds: [members.otherTeamPlayer.id],
+    ...assignments,
   };
   const trainingBody = { ...schedule, trainerIds: [members.staff.id] };
   const eventBody = { ...schedule, title: 'Barbecue' };
@@ -62,7 +65,14 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
     deleteMatch: match,
     cancelMatch: { ...match, body: side },
     restoreMatch: { ...match, body: side },
-    listMatchCandidates: { params: match.params },
+    addReferee: { ...match, body: { memberId: members.admin.id } },
+    removeReferee: { ...match, params: { id: ids.match, memberId: members.parent.id } },
+    addRefereeName: { ...match, body: { name: 'J. Visser' } },
+    removeRefereeName: { ...match, query: { ...side, name: 'J. Visser' } },
+    addSubstitute: { ...match, body: { memberId: members.otherTeamPlayer.id } },
+    removeSubstitute: { ...match, params: { id: ids.match, memberId: members.otherTeamPlayer.id } },
+    updateAssignments: { ...match, body: { add: assignments, remove: assignments } },
+    listMatchCandidates: { params: match.params, query: { substituteTeamId: ids.team } },
 
     listTrainings: { query: day },
     createTraining: { body: { ...trainingBody, id } },

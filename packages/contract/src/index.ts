@@ -45,4 +45,5 @@ export * from './routes/tasks';
 export * from './routes/teams';
 export * from './routes/trainings';
 export * from './rules/activityChanges';
+export * from './rules/matchSchedule';
 export * from './rules/teamPermissions';

@@ -50,10 +50,21 @@ const matchFieldsSchema = z.object({
   referees: z.array(nameSchema).max(maxRefereeCount).optional(),
   refereeMemberIds: createIdListSchema(maxRefereeCount).optional(),
   refereeCodes: codesSchema.optional(),
-  /** The goals of the team that plays at home. Null in both scores clears the result. */
+  /**
+   * The goals of the team that plays at home. Null in both scores clears the result. When the
+   * teams change sides, an omitted score follows its team.
+   */
   scoreHome: scoreSchema.optional(),
   scoreAway: scoreSchema.optional(),
 });
+
+/** `referees` holds the names of non-members. */
+export const assignmentListsSchema = matchFieldsSchema.pick({
+  referees: true,
+  refereeMemberIds: true,
+  substituteIds: true,
+});
+export type AssignmentLists = z.infer<typeof assignmentListsSchema>;
 
 export const createMatchBodySchema = matchFieldsSchema
   .extend({ id: idSchema.optional() })

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 
-import { idSchema } from '../core/fields';
+import { idParamsSchema, idSchema } from '../core/fields';
 import { activityDetailSchema } from '../models/activity';
 import { memberSummarySchema } from '../models/member';
 import { teamReferenceSchema } from '../models/team';
-import { clashSchema } from './activityFields';
+import { clashSchema, sideSelectionSchema } from './activityFields';
 import { taskSchema } from './tasks';
 
 const matchMemberSchema = memberSummarySchema.extend({
@@ -48,3 +48,9 @@ export const matchDetailSchema = activityDetailSchema
     editablePouleId: idSchema.optional(),
   });
 export type MatchDetail = z.infer<typeof matchDetailSchema>;
+
+export const matchDetailRouteSchemas = {
+  params: idParamsSchema,
+  query: sideSelectionSchema,
+  response: matchDetailSchema,
+};

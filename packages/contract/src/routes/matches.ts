@@ -5,15 +5,18 @@ import {
   createListSchema,
   createPageSchema,
   idParamsSchema,
+  idSchema,
   instantSchema,
   pageQuerySchema,
   searchTextSchema,
 } from '../core/fields';
 import { activitySummarySchema } from '../models/activity';
 import { cancelActivityBodySchema, sideSelectionSchema } from './activityFields';
+import { matchAssignmentRoutes } from './matchAssignments';
 import { createMatchBodySchema, updateMatchBodySchema } from './matchBodies';
-import { matchCandidateSchema, matchDetailSchema } from './matchDetail';
+import { matchCandidateSchema, matchDetailRouteSchemas, matchDetailSchema } from './matchDetail';
 
+export type { AssignmentChanges } from './matchAssignments';
 export * from './matchBodies';
 export type { MatchCandidate, MatchDetail, MatchMember } from './matchDetail';
 
@@ -26,13 +29,7 @@ export type { MatchCandidate, MatchDetail, MatchMember } from './matchDetail';
 const matchFilterSchema = z.enum(['all', 'home', 'withoutReferee', 'otherClubs']);
 export type MatchFilter = z.infer<typeof matchFilterSchema>;
 
-const detailRouteSchemas = {
-  params: idParamsSchema,
-  query: sideSelectionSchema,
-  response: matchDetailSchema,
-};
-
-export const matchErrors = { matchAlreadyPlayed: 409 };
+export const matchErrors = { matchAlreadyPlayed: 409, substituteOnOtherSide: 409 };
 
 export const matchRoutes = {
   listMatches: defineRoute({
@@ -73,7 +70,7 @@ export const matchRoutes = {
     path: '/matches/:id',
     summary: 'Read the part of a match that the caller may read',
     access: 'club',
-    ...detailRouteSchemas,
+    ...matchDetailRouteSchemas,
   }),
   updateMatch: defineRoute({
     method: 'PATCH',
@@ -81,7 +78,7 @@ export const matchRoutes = {
     summary: 'Change a match; the caller needs the right to each field that is sent',
     access: 'member',
     body: updateMatchBodySchema,
-    ...detailRouteSchemas,
+    ...matchDetailRouteSchemas,
   }),
   deleteMatch: defineRoute({
     method: 'DELETE',
@@ -96,7 +93,7 @@ export const matchRoutes = {
     summary: 'Cancel a match',
     access: 'member',
     body: cancelActivityBodySchema.extend(sideSelectionSchema.shape),
-    ...detailRouteSchemas,
+    ...matchDetailRouteSchemas,
   }),
   restoreMatch: defineRoute({
     method: 'POST',
@@ -104,15 +101,20 @@ export const matchRoutes = {
     summary: 'Restore a cancelled match',
     access: 'member',
     body: sideSelectionSchema,
-    ...detailRouteSchemas,
+    ...matchDetailRouteSchemas,
   }),
+  ...matchAssignmentRoutes,
   listMatchCandidates: defineRoute({
     method: 'GET',
     path: '/matches/:id/candidates',
     summary: "Search the club's members for a referee or substitute, by their name or team",
     access: 'member',
     params: idParamsSchema,
-    query: z.object({ search: searchTextSchema.optional() }),
+    query: z.object({
+      search: searchTextSchema.optional(),
+      /** The side that needs a substitute. The members of the other side are then omitted. */
+      substituteTeamId: idSchema.optional(),
+    }),
     /** `hasMore` is true when more members match than `items` holds. */
     response: createListSchema(matchCandidateSchema).extend({ hasMore: z.boolean() }),
   }),

@@ -1,21 +1,34 @@
-import { matchRoutes } from '@stickside/contract';
+import { matchRoutes, type AssignmentChanges, type MatchDetail } from '@stickside/contract';
 
+import type { MemberContext } from '../../context';
 import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
 import { cancelActivity, restoreActivity } from '../activities/changes/cancellation';
 import { deleteActivity } from '../activities/changes/deleteActivities';
 import { listMatchCandidates } from './listMatchCandidates';
 import { listMatches, listResults } from './listMatches';
+import { updateAssignments } from './matchAssignments';
 import { getMatchDetail } from './matchDetail';
 import { createMatch, updateMatch } from './saveMatch';
 
 const itemType = 'match';
 
+async function handleAssignmentChanges(
+  context: MemberContext,
+  { params: { id }, query: { teamId } }: { params: { id: string }; query: { teamId?: string } },
+  changes: AssignmentChanges,
+): Promise<MatchDetail> {
+  await runInTransaction(context, transaction =>
+    updateAssignments(transaction, { itemType, id, teamId }, changes),
+  );
+  return getMatchDetail(context, id, teamId);
+}
+
 export const matchHandlers: RouteHandlers<typeof matchRoutes> = {
   listMatches: (context, { query }) => listMatches(context, query),
   listResults: (context, { query }) => listResults(context, query.cursor),
   listMatchCandidates: (context, { params, query }) =>
-    listMatchCandidates(context, params.id, query.search),
+    listMatchCandidates(context, params.id, query),
   getMatch: (context, { params, query }) => getMatchDetail(context, params.id, query.teamId),
   async createMatch(context, { body }) {
     const id = await runInTransaction(context, transaction => createMatch(transaction, body));
@@ -28,6 +41,25 @@ export const matchHandlers: RouteHandlers<typeof matchRoutes> = {
     );
     return getMatchDetail(context, id, teamId);
   },
+  updateAssignments: (context, request) => handleAssignmentChanges(context, request, request.body),
+  addReferee: (context, request) =>
+    handleAssignmentChanges(context, request, {
+      add: { refereeMemberIds: [request.body.memberId] },
+    }),
+  removeReferee: (context, request) =>
+    handleAssignmentChanges(context, request, {
+      remove: { refereeMemberIds: [request.params.memberId] },
+    }),
+  addRefereeName: (context, request) =>
+    handleAssignmentChanges(context, request, { add: { referees: [request.body.name] } }),
+  removeRefereeName: (context, request) =>
+    handleAssignmentChanges(context, request, { remove: { referees: [request.query.name] } }),
+  addSubstitute: (context, request) =>
+    handleAssignmentChanges(context, request, { add: { substituteIds: [request.body.memberId] } }),
+  removeSubstitute: (context, request) =>
+    handleAssignmentChanges(context, request, {
+      remove: { substituteIds: [request.params.memberId] },
+    }),
   async cancelMatch(context, { params: { id }, query, body }) {
     const teamId = body.teamId ?? query.teamId;
     await runInTransaction(context, transaction =>

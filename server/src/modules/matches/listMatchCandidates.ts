@@ -9,8 +9,10 @@ import { assertAllowed } from '../../errors';
 import { findClashes } from '../activities/attendance/findClashes';
 import { canManageActivity } from '../activities/permissions';
 import { getActivity } from '../activities/records/activityQueries';
+import { selectSide } from '../activities/selectSide';
 import { selectPrimaryTeam } from '../directory/memberFragments';
 import { memberPageSize, searchMemberIds } from '../directory/searchMembers';
+import { listOtherSideMemberIds } from './substitutes';
 
 async function listMatchMembers(
   context: CallerContext,
@@ -33,13 +35,15 @@ async function listMatchMembers(
 export async function listMatchCandidates(
   context: MemberContext,
   matchId: string,
-  search = '',
+  { search = '', substituteTeamId }: { search?: string; substituteTeamId?: string },
 ): Promise<RouteOutput<'listMatchCandidates'>> {
   const match = await getActivity(context, { itemType: 'match', id: matchId });
   assertAllowed(canManageActivity(context.caller, match), `assign members to match ${match.id}`);
 
+  const side = substituteTeamId && selectSide(context.caller, match, substituteTeamId);
+  const excludedIds = side ? await listOtherSideMemberIds(context, match, side.teamId) : [];
   const matchingIds = await searchMemberIds(context, search);
-  const memberIds = matchingIds.slice(0, memberPageSize);
+  const memberIds = matchingIds.slice(0, memberPageSize).filter(id => !excludedIds.includes(id));
   const [candidates, clashes] = await Promise.all([
     listMatchMembers(context, memberIds),
     findClashes(context, match, { memberIds, compatibleType: 'referees' }),

@@ -32,9 +32,28 @@ export async function mergeMatchTeams(
   return { teamId: homeTeamId, opponentTeamId, homeTeamName: homeTeamId ? null : homeTeamName };
 }
 
-/** Applies the defined scores of `changes`. A match is played exactly while it has a score. */
+/** Whether the home and away team change sides: through `isHome`, or by exchanging the team fields. */
+function areSidesSwapped(match: ActivityRecord, changes: MatchChanges): boolean {
+  const firstTeam = match.teamId ?? match.homeTeamName;
+  const secondTeam = match.opponentTeamId ?? match.opponent;
+  const areTeamsExchanged =
+    firstTeam !== secondTeam &&
+    ((changes.homeTeamId ?? changes.homeTeamName) === secondTeam ||
+      (changes.opponentTeamId ?? changes.opponent) === firstTeam);
+  const { isHome = match.isHome } = changes;
+  const hasNewVenue = isHome !== match.isHome;
+  return hasNewVenue !== areTeamsExchanged;
+}
+
+/**
+ * Applies the defined scores of `changes`; otherwise each team keeps its goals. A match is played
+ * exactly while it has a score.
+ */
 export function mergeMatchResult(match: ActivityRecord, changes: MatchChanges): MatchResult {
-  const { scoreHome = match.scoreHome, scoreAway = match.scoreAway } = changes;
+  const current = areSidesSwapped(match, changes)
+    ? { scoreHome: match.scoreAway, scoreAway: match.scoreHome }
+    : match;
+  const { scoreHome = current.scoreHome, scoreAway = current.scoreAway } = changes;
   if (scoreHome === null && scoreAway === null) {
     return { scoreHome, scoreAway, status: match.status === 'played' ? 'scheduled' : match.status };
   }

@@ -1,40 +1,29 @@
 import moment from 'moment-timezone';
 
-import type { MatchChanges } from '@stickside/contract';
+import { resolveMatchSchedule, type MatchChanges, type MatchSchedule } from '@stickside/contract';
 
-import { addLocalDays, countDaysBetween, getLocalDate } from '../../localDates';
-import {
-  createTimeRange,
-  getDurationMs,
-  mergeTimeRange,
-  type TimeRange,
-} from '../activities/records/timeRange';
+import type { ClubContext } from '../../context';
+import { addLocalDays, countDaysBetween, getDayStart, getLocalDate } from '../../localDates';
+import { mergeTimeRange } from '../activities/records/timeRange';
 
-const defaultDurationMs = 90 * 60 * 1000;
+export type { MatchSchedule };
 
-export interface MatchSchedule extends TimeRange {
-  isTimeKnown: boolean;
-}
-
-/**
- * Returns the stored times of a match without an end time: 90 minutes from `startsAt`. A date-only
- * match runs from 12:00 in `timeZone` to midnight, so that devices in other zones show the same day.
- */
+/** Applies `resolveMatchSchedule` in the IANA zone `timeZone`. */
 export function createMatchSchedule(
   startsAt: Date,
   isTimeKnown: boolean,
   timeZone: string,
+  current?: MatchSchedule,
 ): MatchSchedule {
-  if (isTimeKnown) return { ...createTimeRange(startsAt, defaultDurationMs), isTimeKnown };
-  const noon = moment.tz(startsAt, timeZone).startOf('day').hour(12);
-  return {
-    startsAt: noon.toDate(),
-    endsAt: noon.clone().add(1, 'day').startOf('day').toDate(),
+  return resolveMatchSchedule({
+    startsAt,
     isTimeKnown,
-  };
+    current,
+    getInstantAtHour: hour => moment.tz(startsAt, timeZone).startOf('day').hour(hour).toDate(),
+  });
 }
 
-/** Applies the defined fields of `changes`. A match that had a time keeps its duration. */
+/** Applies the defined fields of `changes`. A date-only match ignores `changes.endsAt`. */
 export function mergeMatchSchedule(
   current: MatchSchedule,
   changes: MatchChanges,
@@ -42,9 +31,18 @@ export function mergeMatchSchedule(
 ): MatchSchedule {
   const { isTimeKnown = current.isTimeKnown } = changes;
   const startsAt = new Date(changes.startsAt ?? current.startsAt);
-  if (!isTimeKnown) return createMatchSchedule(startsAt, isTimeKnown, timeZone);
-  const durationMs = current.isTimeKnown ? getDurationMs(current) : defaultDurationMs;
-  return { ...mergeTimeRange(createTimeRange(startsAt, durationMs), changes), isTimeKnown };
+  const schedule = createMatchSchedule(startsAt, isTimeKnown, timeZone, current);
+  return isTimeKnown ? { ...mergeTimeRange(schedule, changes), isTimeKnown } : schedule;
+}
+
+/** Whether the start changed to one after `now`. A date-only match can start at any time of its day. */
+export function isMovedToFuture(
+  { club, now }: ClubContext,
+  before: MatchSchedule,
+  { startsAt, isTimeKnown }: MatchSchedule,
+): boolean {
+  if (startsAt.getTime() === before.startsAt.getTime()) return false;
+  return (isTimeKnown ? startsAt : getDayStart(startsAt, club.timeZone)) > now;
 }
 
 /** A team meets no later than the start, or the end of the day while the start is unknown. */

@@ -1,12 +1,13 @@
-import type { MatchChanges } from '@stickside/contract';
+import type { MatchChanges, MatchSchedule } from '@stickside/contract';
 
 import type { ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { assertAllowed, createFieldError } from '../../errors';
-import { replaceAssignments, saveSide } from '../activities/changes/activityWrites';
+import { saveSide } from '../activities/changes/activityWrites';
 import type { ActivityRecord, ActivitySide } from '../activities/records/activityQueries';
-import { isValidMeetingTime, moveMeetingTime, type MatchSchedule } from './matchSchedule';
+import { isValidMeetingTime, moveMeetingTime } from './matchSchedule';
 import { canEditSide } from './permissions';
+import { replaceSubstitutes } from './substitutes';
 
 /** Moves the meeting time of each side of `before` to the schedule `after`. */
 export async function moveMeetingTimes(
@@ -46,5 +47,5 @@ export async function saveSideChanges(
     throw createFieldError('meetAt', 'meetingAfterStart');
   }
   await saveSide(context, { activityId: match.id, teamId, meetAt, note, codes });
-  await replaceAssignments(context, [match.id], { role: 'substitute', teamId }, substituteIds);
+  if (substituteIds) await replaceSubstitutes(context, match, teamId, substituteIds);
 }

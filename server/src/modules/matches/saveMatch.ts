@@ -4,6 +4,7 @@ import type { MatchChanges, MatchInput } from '@stickside/contract';
 
 import type { MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
+import { createFieldError } from '../../errors';
 import {
   insertActivity,
   replaceAssignments,
@@ -20,12 +21,12 @@ import {
 } from '../activities/records/activityQueries';
 import { selectSide } from '../activities/selectSide';
 import { mergeMatchResult, mergeMatchTeams } from './matchColumns';
-import { createMatchSchedule, mergeMatchSchedule } from './matchSchedule';
+import { createMatchSchedule, isMovedToFuture, mergeMatchSchedule } from './matchSchedule';
 import { moveMeetingTimes, saveSideChanges } from './matchSides';
 import { authorizeMatchChanges, hasSideChanges } from './permissions';
 
 /** Authorizes and saves `changes`. An error relies on the transaction's rollback. */
-async function saveMatchChanges(
+export async function saveMatchChanges(
   context: MemberContext<Transaction>,
   before: ActivityRecord,
   changes: MatchChanges,
@@ -51,6 +52,9 @@ async function saveMatchChanges(
   // The result needs the same rights, so that staff cannot make it a league match or another team's.
   const match = await getActivity(context, before);
   authorizeMatchChanges(caller, match, changes);
+  if (match.status === 'played' && isMovedToFuture(context, before, match)) {
+    throw createFieldError('startsAt', 'playedInFuture');
+  }
   const side = selectSide(caller, match, changes.teamId);
 
   await moveMeetingTimes(context, before, match);

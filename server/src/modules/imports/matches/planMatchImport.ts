@@ -1,4 +1,5 @@
 import type { ChangeContext } from '../../../context';
+import { getLocalDate } from '../../../localDates';
 import type { ImportPlan } from '../ImportPlan';
 import { loadTeamDirectory } from '../loadTeamDirectory';
 import type { ImportTable } from '../table/buildTable';
@@ -15,8 +16,9 @@ import { saveMatches } from './saveMatches';
 const unqualifiedTeamKeyPattern = /^[a-z]{1,2}\d[\d ]*$/;
 
 /** Whether the update would overwrite an earlier result, or remove one of the club's teams. */
-function isOtherMatch(entry: MatchEntry, stored: StoredMatch): boolean {
+function isOtherMatch(entry: MatchEntry, stored: StoredMatch, today: string): boolean {
   if (stored.status === 'played') {
+    if (entry.date !== stored.date && entry.date > today) return true;
     return !hasSameTeams(entry, stored) || getSeasonYear(entry.date) !== getSeasonYear(stored.date);
   }
   return [stored.teamId, stored.opponentTeamId].some(
@@ -40,6 +42,7 @@ export async function planMatchImport(
   table: ImportTable<MatchField>,
 ): Promise<ImportPlan> {
   const { timeZone } = context.club;
+  const today = getLocalDate(context.now, timeZone);
   const directory = await loadTeamDirectory(context);
   const locations = await LocationResolver.load(context);
   const resolveReferees = await loadRefereeResolver(context);
@@ -51,7 +54,7 @@ export async function planMatchImport(
     const stored = storedByEntry.get(entry);
     const { refereeMemberIds, refereeNames } = resolveReferees(entry.refereeNames, stored);
     validateClubTeam(entry, refereeMemberIds.length > 0);
-    if (!row.hasErrors && stored && isOtherMatch(entry, stored)) {
+    if (!row.hasErrors && stored && isOtherMatch(entry, stored, today)) {
       row.addError('matchNumber', 'matchNumberInUse');
     }
     if (row.hasErrors) return [];

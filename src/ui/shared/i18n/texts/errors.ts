@@ -28,6 +28,8 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     notParticipant: 'This person is no longer on the list.',
     reminderTooSoon: 'A reminder was already sent in the past hour.',
     matchAlreadyPlayed: 'This match has already been played.',
+    substituteOnOtherSide:
+      "Someone who is with the other team in this match can't be your substitute.",
     taskAlreadyDone: 'This task is already done.',
     fileTooLarge: 'That file is too large. The limit is {{limit}} MB.',
     fileTypeUnsupported: 'Choose a JPEG, PNG, WebP or PDF file.',
@@ -80,6 +82,8 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     notParticipant: 'Deze persoon staat niet meer op de lijst.',
     reminderTooSoon: 'Er is het afgelopen uur al een herinnering gestuurd.',
     matchAlreadyPlayed: 'Deze wedstrijd is al gespeeld.',
+    substituteOnOtherSide:
+      'Wie in deze wedstrijd bij het andere team hoort, kan niet bij jullie invallen.',
     taskAlreadyDone: 'Deze taak is al gedaan.',
     fileTooLarge: 'Dat bestand is te groot. De limiet is {{limit}} MB.',
     fileTypeUnsupported: 'Kies een JPEG-, PNG-, WebP- of PDF-bestand.',

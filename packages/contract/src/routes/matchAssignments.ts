@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import { defineRoute } from '../core/defineRoute';
+import { idParamsSchema, idSchema, nameSchema } from '../core/fields';
+import { assignmentListsSchema } from './matchBodies';
+import { matchDetailRouteSchemas } from './matchDetail';
+
+const memberSchema = z.object({ memberId: idSchema });
+const memberParamsSchema = idParamsSchema.extend(memberSchema.shape);
+const refereeNameSchema = z.object({ name: nameSchema });
+
+/** An item that is in both `add` and `remove` is added. */
+const assignmentChangesSchema = z.object({
+  add: assignmentListsSchema.optional(),
+  remove: assignmentListsSchema.optional(),
+});
+export type AssignmentChanges = z.infer<typeof assignmentChangesSchema>;
+
+const assignmentRoute = { access: 'member', ...matchDetailRouteSchemas } as const;
+
+/** These routes leave the other items of each list unchanged, and a repeat changes nothing. */
+export const matchAssignmentRoutes = {
+  addReferee: defineRoute({
+    ...assignmentRoute,
+    method: 'POST',
+    path: '/matches/:id/referees',
+    summary: 'Add a member as referee',
+    body: memberSchema,
+  }),
+  removeReferee: defineRoute({
+    ...assignmentRoute,
+    method: 'DELETE',
+    path: '/matches/:id/referees/:memberId',
+    summary: 'Remove a member as referee',
+    params: memberParamsSchema,
+  }),
+  addRefereeName: defineRoute({
+    ...assignmentRoute,
+    method: 'POST',
+    path: '/matches/:id/referee-names',
+    summary: 'Add a referee who is not a member',
+    body: refereeNameSchema,
+  }),
+  removeRefereeName: defineRoute({
+    ...assignmentRoute,
+    method: 'DELETE',
+    path: '/matches/:id/referee-names',
+    summary: 'Remove a referee who is not a member',
+    query: assignmentRoute.query.extend(refereeNameSchema.shape),
+  }),
+  addSubstitute: defineRoute({
+    ...assignmentRoute,
+    method: 'POST',
+    path: '/matches/:id/substitutes',
+    summary: 'Add a substitute to one side',
+    body: memberSchema,
+  }),
+  removeSubstitute: defineRoute({
+    ...assignmentRoute,
+    method: 'DELETE',
+    path: '/matches/:id/substitutes/:memberId',
+    summary: 'Remove a substitute from one side',
+    params: memberParamsSchema,
+  }),
+  updateAssignments: defineRoute({
+    ...assignmentRoute,
+    method: 'PATCH',
+    path: '/matches/:id/assignments',
+    summary:
+      'Add and remove several referees and substitutes, with one notification for each member',
+    body: assignmentChangesSchema,
+  }),
+};
