@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { createMatch } from '@dev/testing/factories/activities';
 import { createClubTeam } from '@dev/testing/factories/clubs';
-import { createTeamMember } from '@dev/testing/factories/members';
+import { createAdmin, createTeamMember } from '@dev/testing/factories/members';
 
 import { setUpEndToEnd } from './support/setUpEndToEnd';
 
@@ -31,6 +31,28 @@ it('acceptance check 6, task assignment: the assignee sees the duty on Home and 
   expect(body.tasks).toMatchObject([
     { title: 'Driver', assigneeId: assignee.id, state: 'accepted' },
   ]);
+});
+
+it("keeps an admin's referee when a manager adds a member and a typed name", async () => {
+  const team = await createClubTeam(server);
+  const admin = await createAdmin(team.club, { name: 'Willem Zijlstra' });
+  const referee = await createTeamMember(team, 'parent', { name: 'Daan de Wit' });
+  const request = { as: admin, params: { id: (await createMatch(team)).id } };
+  const phone = await openPhone({ as: await createTeamMember(team, 'manager') });
+  await phone.press(/Zwaluwen/);
+  await phone.press('Referees: Add');
+  await server.request('addReferee', { ...request, body: { memberId: admin.id } });
+
+  await phone.press(/Daan de Wit/, 'checkbox');
+  await phone.enterText('Search, or type any name', 'M. el Amrani');
+  await phone.press('Save · 2 selected');
+  await phone.confirmDialog();
+  await phone.getControl('Referees: Edit').waitFor();
+
+  expect((await server.request('getMatch', request)).body).toMatchObject({
+    refereeMemberIds: [referee.id, admin.id],
+    referees: ['M. el Amrani'],
+  });
 });
 
 async function openHomeWithMatch() {

@@ -40,6 +40,7 @@ export async function openMatch(
   const app = new TestApp({ agenda: [match], ...appOptions });
   app.server.respond('getMatch', match);
   app.server.respond('updateMatch', match);
+  app.server.respond('updateAssignments', match);
   await app.launch();
   await press(new RegExp(match.fixture.away.name));
   app.server.hang('getMatch');

@@ -23,6 +23,11 @@ export function hasDeviceOffset(instant: Date | string, timeZone: string): boole
   return moment(instant).utcOffset() === tz(instant, timeZone).utcOffset();
 }
 
+/** Returns the instant of `hour` (0 to 24) on the date of `instant` in the IANA zone `timeZone`. */
+export function getHourInZone(instant: string, hour: number, timeZone: string): Date {
+  return tz(instant, timeZone).startOf('day').hour(hour).toDate();
+}
+
 export function addDays(day: string, dayCount: number): string {
   return moment(day).add(dayCount, 'days').format(dayFormat);
 }

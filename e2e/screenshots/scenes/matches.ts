@@ -64,6 +64,16 @@ export const scenes: Scene[] = [
     await pressMenuAction(context, context.t('matches.actions.referees'));
     await context.phone.waitForText(context.t('matches.clubMembers'));
   }),
+  defineMatchScene('referee-sheet-name', 'manager', 'scheduled', async context => {
+    await pressMenuAction(context, context.t('matches.actions.referees'));
+    await context.phone.enterText(context.t('matches.searchOrType'), 'Q. van Oostveen');
+    await context.phone.waitForText(context.t('matches.noMembers'));
+  }),
+  defineMatchScene('substitute-sheet', 'admin', 'internal', async context => {
+    await pressMenuAction(context, context.t('matches.actions.substitutes'));
+    await context.phone.enterText(context.t('matches.searchMembers'), 'MO14-2');
+    await context.phone.waitForText(context.t('matches.noEligibleMembers'));
+  }),
   defineMatchScene('score-sheet', 'manager', 'played', async context => {
     await pressMenuAction(context, context.t('matches.actions.editScore'));
     await context.phone.waitForText(context.t('matches.clearScore'));

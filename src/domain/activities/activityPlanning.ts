@@ -19,6 +19,7 @@ export interface ScheduleFields extends TimeRange {
   // Matches
   isTimeKnown?: boolean;
   isPractice?: boolean;
+  isHome?: boolean;
   homeTeamId?: string | null;
   opponentTeamId?: string | null;
   // Events

@@ -2,7 +2,12 @@ import { buildMatchDetail } from '@dev/fakeServer/fixtures/matches';
 import { createFixtureId } from '@dev/fakeServer/fixtures/session';
 import { getFieldErrors, getValidationCode } from '@stickside/contract';
 
-import { getMatchFormValues, matchFormSchema, type MatchFormValues } from './matchForm';
+import {
+  getMatchChanges,
+  getMatchFormValues,
+  matchFormSchema,
+  type MatchFormValues,
+} from './matchForm';
 
 function parseForm(overrides: Partial<MatchFormValues>, match = buildMatchDetail()) {
   const values = { ...getMatchFormValues(match), ...overrides };
@@ -24,7 +29,7 @@ it('drops the values of fields that the pairing hides', () => {
   expect(body).toMatchObject({ opponentTeamId: null, homeTeamName: null });
 });
 
-it("keeps the home and away order of other clubs' match that was stored as an away match", () => {
+describe("other clubs' match that was stored as an away match", () => {
   const match = buildMatchDetail({
     homeTeamId: null,
     homeTeamName: 'Kievit D1',
@@ -35,9 +40,27 @@ it("keeps the home and away order of other clubs' match that was stored as an aw
     },
   });
 
-  const { body } = parseForm({}, match);
+  it('keeps its home and away order', () => {
+    const { body } = parseForm({}, match);
 
-  expect(body).toMatchObject({ homeTeamName: 'Zwaluwen D3', opponent: 'Kievit D1', isHome: true });
+    expect(body).toMatchObject({
+      homeTeamName: 'Zwaluwen D3',
+      opponent: 'Kievit D1',
+      isHome: true,
+    });
+  });
+
+  it.each([
+    [{ isPractice: true }, { isPractice: true }],
+    [
+      { opponent: 'Kievit D2' },
+      { homeTeamName: 'Zwaluwen D3', opponent: 'Kievit D2', isHome: true },
+    ],
+  ])('saves the edit %j as %j', (changes, expectedChanges) => {
+    const { body } = parseForm(changes, match);
+
+    expect(getMatchChanges(match, body, changes)).toEqual(expectedChanges);
+  });
 });
 
 it.each<[Partial<MatchFormValues>, object]>([

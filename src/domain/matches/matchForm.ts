@@ -5,12 +5,13 @@ import {
   createMatchBodySchema,
   getValidationCode,
   matchSideFieldsSchema,
+  resolveMatchSchedule,
   type MatchDetail,
   type RouteInput,
 } from '@stickside/contract';
 
 import type { ScheduleFields } from '../activities/activityPlanning';
-import { getShiftedEnd } from '../activities/activityTimes';
+import { getHourInZone } from '../dates';
 
 /** Parses one code per line. An error in any line is reported on the text as a whole. */
 export const codeLinesSchema = z.string().transform((text, context) => {
@@ -111,10 +112,36 @@ export function getMatchFormValues(match: MatchDetail): MatchFormValues {
   };
 }
 
-/** The form has no end field: `original` keeps its duration, and a new match has none yet. */
+/**
+ * Returns the fields to send for `changes`. The form shows other clubs' away match as a home match
+ * with its names exchanged, so a changed name needs the other name and `isHome` too.
+ */
+export function getMatchChanges(
+  original: MatchDetail,
+  { homeTeamName, opponent, isHome }: MatchFormBody,
+  changes: Partial<MatchFormBody>,
+): Partial<MatchFormBody> {
+  const areNamesExchanged = !original.homeTeamId && !original.isHome;
+  return areNamesExchanged && ('homeTeamName' in changes || 'opponent' in changes)
+    ? { ...changes, homeTeamName, opponent, isHome }
+    : changes;
+}
+
+/** Returns `body` with the times that the server stores for it. */
 export function getMatchSchedule(
   original: MatchDetail | undefined,
   body: MatchFormBody,
+  timeZone: string,
 ): ScheduleFields {
-  return { ...body, endsAt: original ? getShiftedEnd(original, body.startsAt) : body.startsAt };
+  const { startsAt, endsAt } = resolveMatchSchedule({
+    startsAt: new Date(body.startsAt),
+    isTimeKnown: body.isTimeKnown ?? true,
+    current: original && {
+      startsAt: new Date(original.startsAt),
+      endsAt: new Date(original.endsAt),
+      isTimeKnown: original.isTimeKnown,
+    },
+    getInstantAtHour: hour => getHourInZone(body.startsAt, hour, timeZone),
+  });
+  return { ...body, startsAt: startsAt.toISOString(), endsAt: endsAt.toISOString() };
 }

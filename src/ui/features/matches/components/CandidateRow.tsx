@@ -3,7 +3,7 @@ import type { ComponentProps, ReactNode } from 'react';
 import type { Clash } from '@stickside/contract';
 import { Avatar, Inline, OptionRow, Tag } from '@ui/shared/components';
 
-import { useClashLabel } from '../hooks/useAssignmentConfirmation';
+import { useClashLabel } from '../hooks/useDutyConfirmation';
 
 interface CandidateRowProps extends Pick<
   ComponentProps<typeof OptionRow>,

@@ -52,7 +52,6 @@ export function useSaveTaskMutation(
   const { api, queryClient } = useRuntime();
   return useSaveMutation({
     id: task?.id,
-    initialValues: task,
     create: body => api.request('createTask', { ...getSideInput(match), body }),
     update: (id, body) => api.request('updateTask', { params: { id }, body }),
     invalidates: activityRouteNames,

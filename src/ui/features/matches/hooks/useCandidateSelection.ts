@@ -3,7 +3,16 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import type { MatchCandidate, MatchDetail } from '@stickside/contract';
+import {
+  createExternalCandidate,
+  includesCandidate,
+  listAssignedCandidates,
+  subtractCandidates,
+  type Candidate,
+  type CandidateRole,
+  type SelectionChanges,
+} from '@domain/matches/candidateSelection';
+import { maxRefereeCount, maxSubstituteCount, type MatchDetail } from '@stickside/contract';
 import type { RouteQuery } from '@ui/shared/api';
 import { useToast } from '@ui/shared/feedback';
 import { useZodForm, type ZodForm } from '@ui/shared/forms';
@@ -12,77 +21,103 @@ import { useDebouncedSearch } from '@ui/shared/pickers';
 
 import { useMatchCandidatesQuery } from './matchQueries';
 
-/** `isExternal` marks a free-text name, whose `id` is not a member id. */
-export type Candidate = MatchCandidate & { isExternal?: boolean };
+const maxCounts = { referee: maxRefereeCount, substitute: maxSubstituteCount };
 
 const selectionFormSchema = z.object({ selection: z.array(z.custom<Candidate>()) });
 type SelectionValues = z.infer<typeof selectionFormSchema>;
-
-export interface CandidateSelectionOptions {
-  match: MatchDetail;
-  initialSelection: Candidate[];
-  excludedIds?: readonly string[];
-  maxCount: number;
-}
 
 interface CandidateSelection {
   form: ZodForm<SelectionValues, SelectionValues>;
   query: RouteQuery<'listMatchCandidates'>;
   sections: ListSection<Candidate>[];
+  /** Includes `typedCandidate`. */
   selection: Candidate[];
+  /** The difference between `selection` and the selection at mount or at any failed save. */
+  changes: SelectionChanges;
+  /** The search text as a referee's name, until the user picks a result of that search. */
+  typedCandidate: Candidate | undefined;
   searchText: string;
   changeSearchText: (text: string) => void;
   toggleCandidate: (candidate: Candidate) => void;
+  addTypedName: () => void;
+  /** Records that `changes` were sent. A request that fails can still have been applied. */
+  recordSubmission: () => void;
 }
 
-export function createExternalCandidate(name: string): Candidate {
-  return { id: `external:${name}`, name, photoUrl: null, team: null, isExternal: true };
-}
-
-export function includesCandidate(candidates: readonly Candidate[], { id }: Candidate): boolean {
-  return candidates.some(candidate => candidate.id === id);
+function listPlayerIds({ participants = [] }: MatchDetail): string[] {
+  return participants
+    .filter(({ group, isSubstitute }) => group === 'player' && !isSubstitute)
+    .map(({ memberId }) => memberId);
 }
 
 /** Searches the club's members on the server, and holds the unsaved selection. */
-export function useCandidateSelection({
-  match,
-  initialSelection,
-  excludedIds = [],
-  maxCount,
-}: CandidateSelectionOptions): CandidateSelection {
+export function useCandidateSelection(match: MatchDetail, role: CandidateRole): CandidateSelection {
   const { t } = useTranslation();
   const { showToast } = useToast();
+  const isReferee = role === 'referee';
+  const [initialSelection] = useState(() => listAssignedCandidates(match, role));
   const form = useZodForm(selectionFormSchema, { selection: initialSelection });
-  const selection = useWatch({ control: form.control, name: 'selection' });
+  const checkedCandidates = useWatch({ control: form.control, name: 'selection' });
   // The selection is pinned on top only when the search changes, so that a tapped row stays in position.
   const [pinnedCandidates, setPinnedCandidates] = useState(initialSelection);
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedSearch(searchText);
-  const query = useMatchCandidatesQuery(match.id, search);
-  const pinnedItems = searchText.trim() ? [] : pinnedCandidates;
-  const resultItems = (query.data?.items ?? []).filter(
-    candidate => !excludedIds.includes(candidate.id) && !includesCandidate(pinnedItems, candidate),
+  const [hasPickedResult, setHasPickedResult] = useState(false);
+  const [submittedCandidates, setSubmittedCandidates] = useState<Candidate[]>([]);
+  const unsubmittedSelection = subtractCandidates(initialSelection, submittedCandidates);
+  const query = useMatchCandidatesQuery(match.id, {
+    search: useDebouncedSearch(searchText),
+    substituteTeamId: isReferee ? undefined : match.team?.id,
+  });
+  const externalCandidate = createExternalCandidate(searchText.trim());
+  const isSearching = externalCandidate.name !== '';
+  const isNewName = isSearching && !includesCandidate(checkedCandidates, externalCandidate);
+  const typedCandidate = isReferee && isNewName && !hasPickedResult ? externalCandidate : undefined;
+  const selection = typedCandidate ? [...checkedCandidates, typedCandidate] : checkedCandidates;
+  const pinnedItems = isSearching ? [] : pinnedCandidates;
+  const excludedIds = isReferee ? [] : listPlayerIds(match);
+  const resultItems = subtractCandidates(query.data?.items ?? [], pinnedItems).filter(
+    ({ id }) => !excludedIds.includes(id),
   );
+  const changes = {
+    added: subtractCandidates(selection, unsubmittedSelection),
+    removed: subtractCandidates([...unsubmittedSelection, ...submittedCandidates], selection),
+  };
 
-  function toggleCandidate(candidate: Candidate): void {
-    const nextSelection = includesCandidate(selection, candidate)
-      ? selection.filter(({ id }) => id !== candidate.id)
-      : [...selection, candidate];
-    if (nextSelection.length > maxCount) {
-      showToast({ kind: 'error', message: t('validation.tooMany', { limit: maxCount }) });
-    } else {
-      form.setValue('selection', nextSelection, { shouldDirty: true });
-    }
+  /** Returns false when the selection is full. */
+  function checkCandidate(candidate: Candidate): boolean {
+    const limit = maxCounts[role];
+    const isFull = checkedCandidates.length >= limit;
+    if (isFull) showToast({ kind: 'error', message: t('validation.tooMany', { limit }) });
+    else form.setValue('selection', [...checkedCandidates, candidate]);
+    return !isFull;
   }
 
   function changeSearchText(text: string): void {
     setSearchText(text);
+    setHasPickedResult(false);
     setPinnedCandidates(form.getValues('selection'));
   }
 
-  const sections = [
-    { key: 'pinned', title: t('matches.selected'), items: pinnedItems },
-    { key: 'results', title: t('matches.clubMembers'), items: resultItems },
-  ];
-  return { form, query, sections, selection, searchText, changeSearchText, toggleCandidate };
+  return {
+    form,
+    query,
+    sections: [
+      { key: 'pinned', title: t('matches.selected'), items: pinnedItems },
+      { key: 'results', title: t('matches.clubMembers'), items: resultItems },
+    ],
+    selection,
+    changes,
+    typedCandidate,
+    searchText,
+    changeSearchText,
+    recordSubmission: () => setSubmittedCandidates([...changes.added, ...changes.removed]),
+    toggleCandidate(candidate) {
+      setHasPickedResult(true);
+      if (!includesCandidate(checkedCandidates, candidate)) checkCandidate(candidate);
+      else form.setValue('selection', subtractCandidates(checkedCandidates, [candidate]));
+    },
+    addTypedName() {
+      if (!isNewName || checkCandidate(externalCandidate)) changeSearchText('');
+    },
+  };
 }

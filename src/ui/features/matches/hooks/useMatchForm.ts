@@ -2,6 +2,7 @@ import { listPermittedTeams } from '@domain/activities/activityPlanning';
 import { getDefaultTimeRange } from '@domain/activities/activityTimes';
 import {
   createMatchFormValues,
+  getMatchChanges,
   getMatchFormValues,
   getMatchSchedule,
   matchFormSchema,
@@ -11,7 +12,7 @@ import {
 import { canPlanPracticeMatches, type MatchDetail, type TeamReference } from '@stickside/contract';
 import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
-import { useCurrentMember, useNow } from '@ui/shared/runtime';
+import { useCurrentMember, useNow, useSession } from '@ui/shared/runtime';
 
 import { useSaveMatchMutation } from './matchQueries';
 
@@ -30,6 +31,7 @@ interface MatchFormState extends FormSubmitOptions<MatchFormValues, MatchFormBod
 export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFormState {
   const member = useCurrentMember();
   const now = useNow();
+  const { timeZone } = useSession().club;
   const { original, getConfirmation, showSavedActivity } = useActivitySaving('match', match);
   const saveMutation = useSaveMatchMutation(original);
   const staffTeams = listPermittedTeams(member, canPlanPracticeMatches);
@@ -51,9 +53,11 @@ export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFor
   return {
     form,
     teams,
-    onSubmit: body =>
-      saveMutation.mutateAsync(original ? body : { ...body, teamId: body.homeTeamId ?? undefined }),
-    getConfirmation: body => getConfirmation(getMatchSchedule(original, body)),
+    onSubmit: (body, changes) =>
+      original
+        ? saveMutation.mutateAsync(body, getMatchChanges(original, body, changes))
+        : saveMutation.mutateAsync({ ...body, teamId: body.homeTeamId ?? undefined }),
+    getConfirmation: body => getConfirmation(getMatchSchedule(original, body, timeZone)),
     onSaved: showSavedActivity,
   };
 }

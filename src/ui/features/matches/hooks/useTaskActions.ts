@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import type { Task } from '@stickside/contract';
+import { listTaskHolders } from '@domain/matches/dutyChanges';
+import type { MatchDetail, Task } from '@stickside/contract';
 import { useConfirm, useToast } from '@ui/shared/feedback';
 
 import { useDeleteTaskMutation, useTaskStateMutation } from './taskQueries';
+import { useDutyConfirmation } from './useDutyConfirmation';
 
 interface TaskActions {
   acceptTask: () => void;
@@ -13,9 +15,10 @@ interface TaskActions {
   isPending: boolean;
 }
 
-export function useTaskActions(task: Task): TaskActions {
+export function useTaskActions(match: MatchDetail, task: Task): TaskActions {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const getDutyConfirmation = useDutyConfirmation(match);
   const { showToast } = useToast();
   const acceptMutation = useTaskStateMutation('acceptTask', () =>
     showToast({ message: t('matches.tasks.acceptedToast') }),
@@ -41,6 +44,7 @@ export function useTaskActions(task: Task): TaskActions {
     confirmRemove: () =>
       confirm({
         title: t('matches.tasks.removeTitle', { title: task.title }),
+        message: getDutyConfirmation({ released: listTaskHolders(task) })?.message,
         confirmLabel: t('common.remove'),
         isDestructive: true,
         onConfirm: () => deleteMutation.mutate(input),

@@ -21,6 +21,10 @@ function getUpdateBodies(app: TestApp) {
   return app.server.getRequests('updateMatch').map(({ body }) => body);
 }
 
+function getAssignmentBodies(app: TestApp) {
+  return app.server.getRequests('updateAssignments').map(({ body }) => body);
+}
+
 describe('the header', () => {
   it("renders the list's summary while getMatch is pending", async () => {
     const app = new TestApp({ agenda: [buildMatchDetail()] });
@@ -189,7 +193,7 @@ describe('the meeting time', () => {
     await setSwitch('Meet before the match', false);
     await press('Save');
 
-    expect(getUpdateBodies(app)).toEqual([{ meetAt: null, note: null }]);
+    expect(getUpdateBodies(app)).toEqual([{ meetAt: null }]);
   });
 
   it("shows the server's fieldErrors without resetting the form", async () => {
@@ -284,7 +288,7 @@ describe('referees and substitutes', () => {
     await press(/^Save/);
 
     expect(app.services.dialogs.confirmations[0]?.message).toContain('Joost: Plays at 10:30');
-    expect(getUpdateBodies(app)).toEqual([{ refereeMemberIds: [clashingMember.id], referees: [] }]);
+    expect(getAssignmentBodies(app)).toEqual([{ add: { refereeMemberIds: [clashingMember.id] } }]);
   });
 
   it('keeps the selection across searches', async () => {
@@ -296,13 +300,12 @@ describe('referees and substitutes', () => {
     await press(/Daan/, 'checkbox');
     await press('Save · 2 selected');
 
-    expect(getUpdateBodies(app)[0]?.refereeMemberIds).toEqual([
-      clashingMember.id,
-      availableMember.id,
+    expect(getAssignmentBodies(app)).toEqual([
+      { add: { refereeMemberIds: [clashingMember.id, availableMember.id] } },
     ]);
   });
 
-  it('replaces a member with a free-text name, which notifies no new referee', async () => {
+  it('replaces a member with a free-text name, which notifies only that member', async () => {
     const app = await openPicker('Referees: Edit', { refereeMembers: [availableMember] });
 
     await press(/Daan/, 'checkbox');
@@ -310,8 +313,55 @@ describe('referees and substitutes', () => {
     await press(/as a non-member/);
     await press(/^Save/);
 
-    expect(getUpdateBodies(app)).toEqual([{ refereeMemberIds: [], referees: ['M. el Amrani'] }]);
+    expect(getAssignmentBodies(app)).toEqual([
+      { add: { referees: ['M. el Amrani'] }, remove: { refereeMemberIds: [availableMember.id] } },
+    ]);
+    expect(app.services.dialogs.confirmations).toMatchObject([
+      { message: 'Daan is no longer needed and gets a notification.' },
+    ]);
+  });
+
+  it('saves a typed name without Add', async () => {
+    const app = await openPicker('Referees: Add');
+
+    await enterText('Search, or type any name', 'M. el Amrani');
+    await press(/^Save/);
+
+    expect(getAssignmentBodies(app)).toEqual([{ add: { referees: ['M. el Amrani'] } }]);
     expect(app.services.dialogs.confirmations).toEqual([]);
+  });
+
+  it('confirms a typed name that also matches a member', async () => {
+    const app = await openPicker('Referees: Add');
+
+    await enterText('Search, or type any name', 'Daan');
+    await press(/^Save/);
+
+    expect(app.services.dialogs.confirmations).toMatchObject([
+      { title: 'Add “Daan” as a non-member?' },
+    ]);
+  });
+
+  it('confirms before discarding a typed name', async () => {
+    const app = await openPicker('Referees: Add');
+
+    await enterText('Search, or type any name', 'M. el Amrani');
+    await press('Close');
+
+    expect(app.services.dialogs.confirmations).toHaveLength(1);
+  });
+
+  it('keeps a typed name that exceeds the limit', async () => {
+    const app = await openPicker('Referees: Add');
+    app.server.fail('updateAssignments', 'invalidInput', {
+      fieldErrors: { referees: 'tooMany:6' },
+    });
+
+    await enterText('Search, or type any name', 'M. el Amrani');
+    await press(/^Save/);
+
+    expect(screen.getByText('At most 6 are allowed.')).toBeOnTheScreen();
+    expect(screen.getByDisplayValue('M. el Amrani')).toBeVisible();
   });
 
   it('lists the matching members before the offer to add a non-member', async () => {
@@ -336,12 +386,34 @@ describe('referees and substitutes', () => {
     expect(screen.getByRole('checkbox', { name: /Daan/ })).not.toBeChecked();
   });
 
+  it('removes a member who is unchecked after a failed save', async () => {
+    const app = await openPicker('Referees: Add');
+    app.server.fail('updateAssignments', 'internal');
+    await press(/Daan/, 'checkbox');
+    await press(/^Save/);
+
+    await press(/Daan/, 'checkbox');
+    await press(/^Save/);
+
+    expect(getAssignmentBodies(app)[1]).toEqual({
+      remove: { refereeMemberIds: [availableMember.id] },
+    });
+  });
+
   it('adds a substitute', async () => {
     const app = await openPicker('Choose substitutes');
 
     await press(/Daan/, 'checkbox');
     await press(/^Save/);
 
-    expect(getUpdateBodies(app)).toEqual([{ substituteIds: [availableMember.id] }]);
+    expect(getAssignmentBodies(app)).toEqual([{ add: { substituteIds: [availableMember.id] } }]);
+  });
+
+  it("requests the substitute candidates of the match's side", async () => {
+    const app = await openPicker('Choose substitutes');
+
+    expect(app.server.getRequests('listMatchCandidates')).toMatchObject([
+      { query: { substituteTeamId: teamFixture.id } },
+    ]);
   });
 });

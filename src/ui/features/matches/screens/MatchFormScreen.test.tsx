@@ -18,7 +18,7 @@ async function openEditForm({ isAdmin }: { isAdmin: boolean }) {
   return { confirmations: app.services.dialogs.confirmations, getBodies };
 }
 
-async function createLeagueMatch() {
+async function fillNewMatchForm() {
   const app = await openAdmin();
   app.server.hang('listMatches');
   app.server.respond('listTeams', { items: [buildClubTeam(teamFixture)] });
@@ -29,6 +29,11 @@ async function createLeagueMatch() {
   await press(/^Team: /);
   await press(/Dames 2/, 'radio');
   await enterText('Opponent', 'Zwaluwen D3');
+  return app;
+}
+
+async function createLeagueMatch() {
+  const app = await fillNewMatchForm();
   await press('Away', 'radio');
   await pickDateTime(/Start, date/, '2027-03-13');
   await pickDateTime(/Start, time/, '10:15');
@@ -61,7 +66,34 @@ describe("an admin's new league match", () => {
   });
 });
 
+describe('a new date-only practice match', () => {
+  it.each([
+    ['2027-03-11', 1],
+    ['2027-03-10', 0],
+  ])('on %s shows %i confirmations in the afternoon of 2027-03-11', async (date, expectedCount) => {
+    const { services } = await fillNewMatchForm();
+    services.clock.setTime(getLocalInstant('2027-03-11T13:00'));
+
+    await press('Practice match', 'radio');
+    await pickDateTime(/Start, date/, date);
+    await setSwitch('Time to be announced', true);
+    await press('Save');
+
+    expect(services.dialogs.confirmations).toHaveLength(expectedCount);
+  });
+});
+
 describe('editing', () => {
+  it('changes Home to Away after a confirmation', async () => {
+    const { confirmations, getBodies } = await openEditForm({ isAdmin: true });
+
+    await press('Away', 'radio');
+    await press('Save');
+
+    expect(confirmations).toMatchObject([{ title: 'Save and notify the team?' }]);
+    expect(getBodies()).toEqual([{ isHome: false }]);
+  });
+
   it('sends only the changed field', async () => {
     const { getBodies } = await openEditForm({ isAdmin: false });
 
@@ -86,7 +118,7 @@ describe('editing', () => {
     await pickDateTime(/Start, date/, '2027-03-20');
     await press('Save');
 
-    expect(confirmations[0]?.message).toMatch(/again/);
+    expect(confirmations[0]?.message).toMatch(/Only answers given for that day count/);
     expect(getBodies()).toEqual([{ startsAt: getLocalInstant('2027-03-20T10:15') }]);
   });
 
@@ -105,6 +137,22 @@ describe('editing', () => {
 
     expect(screen.queryByRole('radio', { name: /League match|Two other clubs/ })).toBeNull();
     expect(screen.queryByLabelText('Referee codes')).toBeNull();
+  });
+
+  it('shows why a played match cannot move to the future', async () => {
+    const { app } = await openMatch({
+      canEdit: true,
+      status: 'played',
+      scoreHome: 2,
+      scoreAway: 1,
+    });
+    app.server.fail('updateMatch', 'invalidInput', { fieldErrors: { startsAt: 'playedInFuture' } });
+    await pressMenuAction('Edit match');
+
+    await pickDateTime(/Start, date/, '2027-03-20');
+    await press('Save');
+
+    expect(screen.getByText(/^Remove the score before moving/)).toBeVisible();
   });
 
   it('requires the home team of a match between other clubs', async () => {

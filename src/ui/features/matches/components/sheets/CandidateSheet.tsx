@@ -3,64 +3,72 @@ import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import type { MatchChanges } from '@stickside/contract';
+import {
+  buildAssignmentChanges,
+  includesCandidate,
+  listAssignedCandidates,
+  type Candidate,
+  type CandidateRole,
+} from '@domain/matches/candidateSelection';
+import { getSelectionDutyChanges } from '@domain/matches/dutyChanges';
+import { matchesSearch } from '@stickside/contract';
 import { Button, Caption, EmptyState, SearchField, Stack } from '@ui/shared/components';
-import { useConfirmDiscard } from '@ui/shared/feedback';
+import { useConfirmDiscard, type ConfirmationOptions } from '@ui/shared/feedback';
 import { useFormSubmit } from '@ui/shared/forms';
 import { joinDetails } from '@ui/shared/i18n';
 import { QueryContent, SectionedList, Sheet } from '@ui/shared/layout';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { spacing } from '@ui/shared/theme';
 
-import { useUpdateMatch } from '../../hooks/matchQueries';
-import { useAssignmentConfirmation } from '../../hooks/useAssignmentConfirmation';
-import {
-  createExternalCandidate,
-  includesCandidate,
-  useCandidateSelection,
-  type Candidate,
-  type CandidateSelectionOptions,
-} from '../../hooks/useCandidateSelection';
+import { useUpdateAssignments } from '../../hooks/matchQueries';
+import { useCandidateSelection } from '../../hooks/useCandidateSelection';
+import { useDutyConfirmation } from '../../hooks/useDutyConfirmation';
 import type { MatchSheetProps } from '../../hooks/useMatchActions';
 import { CandidateRow } from '../CandidateRow';
 
-interface CandidateSheetProps extends MatchSheetProps, CandidateSelectionOptions {
-  title: string;
-  /** Offers to add the search text as the name of someone who is not a member. */
-  allowsExternalNames?: boolean;
-  buildChanges: (selection: Candidate[]) => MatchChanges;
-}
-
 /** Picks the referees or substitutes of a match from the whole club, with clash warnings. */
 export function CandidateSheet({
-  title,
-  allowsExternalNames,
-  buildChanges,
+  match,
+  candidateRole,
   onClose,
-  ...options
-}: CandidateSheetProps): ReactNode {
+}: MatchSheetProps & { candidateRole: CandidateRole }): ReactNode {
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
-  const getAssignmentConfirmation = useAssignmentConfirmation();
-  const updateMatch = useUpdateMatch(options.match);
-  const { form, query, sections, selection, searchText, changeSearchText, toggleCandidate } =
-    useCandidateSelection(options);
-  const { isDirty, isSubmitting } = useFormState({ control: form.control });
-  const addedMembers = selection.filter(
-    candidate => !candidate.isExternal && !includesCandidate(options.initialSelection, candidate),
-  );
+  const getDutyConfirmation = useDutyConfirmation(match);
+  const updateAssignments = useUpdateAssignments(match);
+  const { form, query, sections, selection, changes, typedCandidate, searchText, ...actions } =
+    useCandidateSelection(match, candidateRole);
+  const { isSubmitting } = useFormState({ control: form.control });
   const submitForm = useFormSubmit({
     form,
-    getConfirmation: () => getAssignmentConfirmation(addedMembers),
-    onSubmit: () => updateMatch(buildChanges(selection)),
+    getConfirmation,
+    onSubmit() {
+      actions.recordSubmission();
+      return updateAssignments(buildAssignmentChanges(changes, candidateRole));
+    },
     onSaved: onClose,
   });
+  const isReferee = candidateRole === 'referee';
+  const isDirty = changes.added.length + changes.removed.length > 0;
   const typedName = searchText.trim();
+  const emptyKey = !isReferee && match.opponentTeamId ? 'noEligibleMembers' : 'noMembers';
 
-  function addTypedName(): void {
-    const candidate = createExternalCandidate(typedName);
-    if (!includesCandidate(selection, candidate)) toggleCandidate(candidate);
-    changeSearchText('');
+  function getConfirmation(): ConfirmationOptions | undefined {
+    const dutyConfirmation = getDutyConfirmation(
+      getSelectionDutyChanges(changes, listAssignedCandidates(match, candidateRole)),
+    );
+    const hasSearchResult = query.data?.items.some(({ name, team }) =>
+      [name, team?.name ?? ''].some(text => matchesSearch(text, typedName)),
+    );
+    if (!typedCandidate || !hasSearchResult) return dutyConfirmation;
+    // `typedName` can be an abandoned search instead of a name.
+    return {
+      title: t('matches.externalRefereeTitle', { name: typedName }),
+      message: [t('matches.externalRefereeMessage'), dutyConfirmation?.message]
+        .filter(Boolean)
+        .join('\n'),
+      confirmLabel: t('common.save'),
+    };
   }
 
   function renderCandidate(candidate: Candidate): ReactNode {
@@ -70,7 +78,7 @@ export function CandidateSheet({
         role="checkbox"
         candidate={candidate}
         isSelected={includesCandidate(selection, candidate)}
-        onPress={() => toggleCandidate(candidate)}
+        onPress={() => actions.toggleCandidate(candidate)}
       >
         {team && <TeamName teamId={team.id} name={team.name} variant="caption" />}
         {isExternal && <Caption>{t('matches.externalReferee')}</Caption>}
@@ -84,16 +92,16 @@ export function CandidateSheet({
   );
   return (
     <Sheet
-      title={title}
+      title={t(isReferee ? 'matches.referees' : 'matches.substitutes')}
       isFullHeight
       onClose={isDirty ? () => confirmDiscard(onClose) : onClose}
       footer={<Button label={saveLabel} isLoading={isSubmitting} onPress={submitForm} />}
     >
       <Stack style={styles.toolbar}>
         <SearchField
-          label={t(allowsExternalNames ? 'matches.searchOrType' : 'matches.searchMembers')}
+          label={t(isReferee ? 'matches.searchOrType' : 'matches.searchMembers')}
           value={searchText}
-          onChange={changeSearchText}
+          onChange={actions.changeSearchText}
         />
       </Stack>
       <SectionedList
@@ -101,13 +109,13 @@ export function CandidateSheet({
         renderItem={renderCandidate}
         ListFooterComponent={
           <>
-            {allowsExternalNames && typedName !== '' && (
+            {isReferee && typedName !== '' && (
               <Button
                 variant="soft"
                 size="small"
                 icon="plus"
                 label={t('matches.addExternalReferee', { name: typedName })}
-                onPress={addTypedName}
+                onPress={actions.addTypedName}
               />
             )}
             <QueryContent query={query}>
@@ -115,7 +123,7 @@ export function CandidateSheet({
                 (hasMore || items.length === 0) && (
                   <EmptyState
                     icon="magnify"
-                    message={t(hasMore ? 'matches.moreMembers' : 'matches.noMembers')}
+                    message={t(`matches.${hasMore ? 'moreMembers' : emptyKey}`)}
                   />
                 )
               }

@@ -23,7 +23,7 @@ export function CodesSheet({ match, onClose }: MatchSheetProps): ReactNode {
     <FormSheet
       form={form}
       title={t('matches.actions.codes')}
-      onSubmit={updateMatch}
+      onSubmit={(_values, changes) => updateMatch(changes)}
       onClose={onClose}
     >
       {match.canEditSide && (

@@ -1,23 +1,25 @@
-import type { ComponentType, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 
 import type { MatchSheetName, MatchSheetProps } from '../../hooks/useMatchActions';
-import { RefereeSheet, SubstituteSheet } from './AssignmentSheets';
+import { CandidateSheet } from './CandidateSheet';
 import { CodesSheet } from './CodesSheet';
 import { MeetingSheet } from './MeetingSheet';
 import { ScoreSheet } from './ScoreSheet';
-
-const sheets: Record<MatchSheetName, ComponentType<MatchSheetProps>> = {
-  meeting: MeetingSheet,
-  score: ScoreSheet,
-  referees: RefereeSheet,
-  substitutes: SubstituteSheet,
-  codes: CodesSheet,
-};
 
 export function MatchSheet({
   name,
   ...sheetProps
 }: MatchSheetProps & { name: MatchSheetName }): ReactNode {
-  const SelectedSheet = sheets[name];
-  return <SelectedSheet {...sheetProps} />;
+  switch (name) {
+    case 'meeting':
+      return <MeetingSheet {...sheetProps} />;
+    case 'score':
+      return <ScoreSheet {...sheetProps} />;
+    case 'referees':
+      return <CandidateSheet {...sheetProps} candidateRole="referee" />;
+    case 'substitutes':
+      return <CandidateSheet {...sheetProps} candidateRole="substitute" />;
+    case 'codes':
+      return <CodesSheet {...sheetProps} />;
+  }
 }

@@ -1,5 +1,5 @@
 import moment from 'moment';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -23,13 +23,19 @@ const defaultLeadMinutes = 45;
 
 const meetingFormSchema = matchSideFieldsSchema
   .pick({ note: true })
-  .extend({ hasMeetingTime: z.boolean(), meetAt: instantSchema });
+  .extend({ hasMeetingTime: z.boolean(), meetAt: instantSchema })
+  .transform(({ hasMeetingTime, meetAt, note }) => ({
+    meetAt: hasMeetingTime ? meetAt : null,
+    note,
+  }));
+type Meeting = z.output<typeof meetingFormSchema>;
 
 export function MeetingSheet({ match, onClose }: MatchSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const now = useNow();
   const updateMatch = useUpdateMatch(match);
+  const [initialMeetAt] = useState(match.meetAt);
   const form = useZodForm(meetingFormSchema, {
     hasMeetingTime: match.meetAt !== undefined || (match.isTimeKnown && !match.note),
     meetAt:
@@ -39,10 +45,17 @@ export function MeetingSheet({ match, onClose }: MatchSheetProps): ReactNode {
   const { control } = form;
   const hasMeetingTime = useWatch({ control, name: 'hasMeetingTime' });
 
-  function getConfirmation({ meetAt }: { meetAt: string }): ConfirmationOptions | undefined {
+  function getConfirmation({ meetAt }: Meeting): ConfirmationOptions | undefined {
+    const isEdited = meetAt !== form.formState.defaultValues?.meetAt;
     const notifiesTeam =
-      hasMeetingTime && isMeetingTimeChange(match.meetAt, meetAt) && isUpcoming(match, now);
+      isEdited && isMeetingTimeChange(match.meetAt, meetAt) && isUpcoming(match, now);
     return notifiesTeam ? buildNotifyConfirmation(t, 'changed') : undefined;
+  }
+
+  /** The unedited default time is saved only while the match has no meeting time. */
+  function saveMeeting({ meetAt }: Meeting, changes: Partial<Meeting>): Promise<unknown> {
+    const isFirstMeetingTime = meetAt !== null && !initialMeetAt && !match.meetAt;
+    return updateMatch(isFirstMeetingTime ? { ...changes, meetAt } : changes);
   }
 
   return (
@@ -50,7 +63,7 @@ export function MeetingSheet({ match, onClose }: MatchSheetProps): ReactNode {
       form={form}
       title={t('matches.actions.meeting')}
       getConfirmation={getConfirmation}
-      onSubmit={({ meetAt, note }) => updateMatch({ meetAt: hasMeetingTime ? meetAt : null, note })}
+      onSubmit={saveMeeting}
       onClose={onClose}
     >
       <ToggleField control={control} name="hasMeetingTime" label={t('matches.hasMeetingTime')} />

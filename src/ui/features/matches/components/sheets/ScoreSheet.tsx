@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -13,6 +13,7 @@ import type { MatchSheetProps } from '../../hooks/useMatchActions';
 import { GoalStepper } from './GoalStepper';
 
 const scoreFormSchema = z.object({ scoreHome: z.int(), scoreAway: z.int() });
+type Score = z.infer<typeof scoreFormSchema>;
 
 export function ScoreSheet({ match, onClose }: MatchSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -21,6 +22,7 @@ export function ScoreSheet({ match, onClose }: MatchSheetProps): ReactNode {
   const updateMatch = useUpdateMatch(match);
   const { fixture, scoreHome = 0, scoreAway = 0 } = match;
   const isPlayed = match.status === 'played';
+  const [wasPlayed] = useState(isPlayed);
   const isEarly = Date.parse(match.startsAt) > useNow().getTime() && !isPlayed;
   const form = useZodForm(scoreFormSchema, { scoreHome, scoreAway });
   const clearScore = useFormSubmit({
@@ -40,8 +42,8 @@ export function ScoreSheet({ match, onClose }: MatchSheetProps): ReactNode {
   };
 
   /** Standings are stored rows, so a saved score offers to update them. */
-  async function saveScore(score: z.infer<typeof scoreFormSchema>): Promise<void> {
-    const { editablePouleId: pouleId } = await updateMatch(score);
+  async function saveScore(score: Score, changes: Partial<Score>): Promise<void> {
+    const { editablePouleId: pouleId } = await updateMatch(wasPlayed && isPlayed ? changes : score);
     if (!pouleId) return;
     const onPress = (): void => navigation.navigate('StandingsForm', { pouleId });
     showToast({ message: t('common.saved'), action: { label: t('standings.update'), onPress } });

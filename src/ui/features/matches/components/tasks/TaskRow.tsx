@@ -52,8 +52,10 @@ export function TaskRow({ match, task }: { match: MatchDetail; task: Task }): Re
   const { width, fontScale } = useWindowDimensions();
   const isOwnTask = useSession().member?.id === task.assigneeId;
   const [sheetName, setSheetName] = useState<'menu' | 'form'>();
-  const { acceptTask, completeTask, confirmDecline, confirmRemove, isPending } =
-    useTaskActions(task);
+  const { acceptTask, completeTask, confirmDecline, confirmRemove, isPending } = useTaskActions(
+    match,
+    task,
+  );
   const openForm = (): void => setSheetName('form');
   const closeSheet = (): void => setSheetName(undefined);
   const canAssign = task.canEdit && match.canAddTask;

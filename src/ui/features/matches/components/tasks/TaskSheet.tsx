@@ -2,13 +2,15 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { getTaskDutyChanges } from '@domain/matches/dutyChanges';
+import { pickChangedFields } from '@domain/pickChangedFields';
 import { getFirstName, taskBodySchema, type Task } from '@stickside/contract';
 import { ChipGroup } from '@ui/shared/components';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 import { QueryContent } from '@ui/shared/layout';
 
 import { useSaveTaskMutation, useTaskCandidatesQuery } from '../../hooks/taskQueries';
-import { useAssignmentConfirmation } from '../../hooks/useAssignmentConfirmation';
+import { useDutyConfirmation } from '../../hooks/useDutyConfirmation';
 import type { MatchSheetProps } from '../../hooks/useMatchActions';
 import { AssigneeList } from './AssigneeList';
 
@@ -17,8 +19,9 @@ const suggestionKeys = ['driver', 'snacks', 'laundry'] as const;
 /** Adds a task, or with `task` renames or reassigns it. */
 export function TaskSheet({ match, task, onClose }: MatchSheetProps & { task?: Task }): ReactNode {
   const { t } = useTranslation();
-  const getAssignmentConfirmation = useAssignmentConfirmation();
+  const getDutyConfirmation = useDutyConfirmation(match);
   const query = useTaskCandidatesQuery(match);
+  const [initialTask] = useState(task);
   const saveMutation = useSaveTaskMutation(match, task);
 
   const form = useZodForm(taskBodySchema, {
@@ -28,11 +31,15 @@ export function TaskSheet({ match, task, onClose }: MatchSheetProps & { task?: T
   const [title, assigneeId] = useWatch({ control: form.control, name: ['title', 'assigneeId'] });
   const suggestions: string[] = suggestionKeys.map(key => t(`matches.tasks.suggestions.${key}`));
   const [hasCustomTitle, setHasCustomTitle] = useState(!suggestions.includes(title));
-  const newAssignee = query.data?.items.find(
-    ({ id }) => id === assigneeId && id !== task?.assigneeId,
+  const dutyChanges = getTaskDutyChanges(
+    task,
+    pickChangedFields(initialTask ?? {}, { title: title.trim(), assigneeId }),
+    query.data?.items ?? [],
   );
+  const newAssignee = dutyChanges.assigned?.[0];
 
   function selectTitle(suggestion: string): void {
+    if (suggestion === '' && hasCustomTitle) return;
     setHasCustomTitle(suggestion === '');
     form.setValue('title', suggestion, { shouldDirty: true });
   }
@@ -46,7 +53,7 @@ export function TaskSheet({ match, task, onClose }: MatchSheetProps & { task?: T
           ? t('matches.tasks.assignTo', { name: getFirstName(newAssignee.name) })
           : t(task ? 'common.save' : 'matches.tasks.add')
       }
-      getConfirmation={() => newAssignee && getAssignmentConfirmation([newAssignee])}
+      getConfirmation={() => getDutyConfirmation(dutyChanges)}
       onSubmit={saveMutation.mutateAsync}
       onClose={onClose}
     >

@@ -46,6 +46,17 @@ describe('a manager', () => {
     expect(app.server.getRequests('createTask')).toEqual([]);
   });
 
+  it('keeps a typed title when Other is pressed again', async () => {
+    await openAsManager();
+    await press('Tasks: Add');
+    await press('Other…', 'radio');
+    await enterText('What needs doing?', 'Bar duty');
+
+    await press('Other…', 'radio');
+
+    expect(screen.getByDisplayValue('Bar duty')).toBeVisible();
+  });
+
   it('retries a failed save with the same id and title', async () => {
     const app = await openAsManager();
     app.server.fail('createTask', 'internal');
