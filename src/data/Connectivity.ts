@@ -16,6 +16,11 @@ export class Connectivity {
     return this.store.getState().isOnline;
   }
 
+  /** A write is sent whenever the device has a network, also before the next probe. */
+  hasNetwork(): boolean {
+    return this.isConnected;
+  }
+
   /** Subscribes to `network`. After `serverUnreachable`, requests `getHealth` until it gets a response. */
   start(network: NetworkMonitor, api: ApiClient): Unsubscribe {
     const unsubscribeNetwork = network.onStatusChange(isConnected => {
@@ -27,9 +32,11 @@ export class Connectivity {
       if (this.isConnected)
         this.probeTimer = setTimeout(() => this.probeServer(api), probeIntervalMs);
     });
+    const unsubscribeWrites = api.writeSucceeded.subscribe(() => this.setOnline(this.isConnected));
     return () => {
       unsubscribeNetwork();
       unsubscribeApi();
+      unsubscribeWrites();
       clearTimeout(this.probeTimer);
     };
   }

@@ -51,7 +51,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     ...services,
     responseCache,
     getCredentials: () => session.getCredentials(),
-    isOnline: () => connectivity.isOnline(),
+    hasNetwork: () => connectivity.hasNetwork(),
   });
   const queryClient = createQueryClient();
   const cacheStorage = createCacheStorage(queryClient, services.keyValueStorage);
@@ -106,6 +106,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
       void outbox.replay();
     }),
     api.sessionRejected.subscribe(() => void session.end('expired')),
+    api.moduleDisabled.subscribe(moduleName => session.disableModule(moduleName)),
     session.identityChanged.subscribe(() => {
       runtime.agendaLoader.discardIncompleteRequest();
       runtime.responseCache.clear();

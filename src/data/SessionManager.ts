@@ -79,6 +79,12 @@ export class SessionManager {
     );
   }
 
+  disableModule(moduleName: keyof Club['modules']): void {
+    const club = this.store.getState()?.club;
+    if (club)
+      this.refresh({ club: { ...club, modules: { ...club.modules, [moduleName]: false } } });
+  }
+
   async end(reason: 'signedOut' | 'expired'): Promise<void> {
     this.replaceSession(null, null);
     this.ended.emit(reason);

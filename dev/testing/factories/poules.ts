@@ -1,7 +1,7 @@
 import type { Insertable, Selectable } from 'kysely';
 
 import type { Poules } from '@server/db/tables';
-import { replaceStandingRows, type UnrankedRow } from '@server/modules/poules/standingQueries';
+import type { UnrankedRow } from '@server/modules/poules/standingQueries';
 import { calculatePoints } from '@stickside/contract';
 
 import type { TestTeam } from './clubs';
@@ -38,6 +38,11 @@ export async function createStandings(
 ): Promise<Selectable<Poules>> {
   const poule = await createPoule(team);
   const key = { clubId: team.clubId, pouleId: poule.id };
-  await team.club.db.transaction().execute(db => replaceStandingRows(db, key, rows));
+  for (const [index, row] of rows.entries()) {
+    await team.club.db
+      .insertInto('standingRows')
+      .values({ ...row, ...key, position: index + 1 })
+      .execute();
+  }
   return poule;
 }

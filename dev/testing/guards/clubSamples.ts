@@ -78,6 +78,9 @@ export function buildClubSamples({ ids, fileIds, members }: SampleClub): Samples
     updatePoule: { ...poule, body: { name: 'Poule D' } },
     deletePoule: poule,
     getPouleStandings: poule,
+    createStandingRow: { ...poule, body: { ...totals, teamId: ids.team, id } },
+    updateStandingRow: { params: { id: ids.standingRow }, body: { ...totals, teamId: ids.team } },
+    deleteStandingRow: { params: { id: ids.standingRow } },
     replacePouleStandings: { ...poule, body: { items: [{ ...totals, teamId: ids.team }] } },
 
     importMembers: { file: buildCsvFile('Name,Team', 'Isa Smit,MO14-1') },

@@ -45,7 +45,14 @@ export function buildContentSamples({ ids, fileIds, members }: SampleClub): Samp
     listNews: {},
     getNewsItem: newsItem,
     createNewsItem: { body: { ...newsBody, id } },
-    updateNewsItem: { ...newsItem, body: newsBody },
+    updateNewsItem: {
+      ...newsItem,
+      body: {
+        ...newsBody,
+        addedAttachmentFileIds: [fileIds.newsAttachment],
+        removedAttachmentFileIds: [fileIds.newsAttachment],
+      },
+    },
     deleteNewsItem: newsItem,
     listNationalNews: {},
     getFoodOrdering: {},

@@ -30,7 +30,7 @@ import {
 import { createMessage } from '../factories/messages';
 import { createNewsItem, createSponsor } from '../factories/news';
 import { createPotEntry, createPotPrices } from '../factories/pot';
-import { createPoule } from '../factories/poules';
+import { buildStandingRow, createStandings } from '../factories/poules';
 import type { RequestOptions, TestServer } from '../TestServer';
 
 export const allModules = { hasChatModule: true, hasHoursModule: true, hasFoodModule: true };
@@ -44,6 +44,7 @@ type RowName =
   | 'team'
   | 'opponentTeam'
   | 'poule'
+  | 'standingRow'
   | 'location'
   | 'parentLocation'
   | 'newsItem'
@@ -142,6 +143,7 @@ async function populateClub(club: TestClub): Promise<SampleClub> {
   const fileIds = await createFiles(club);
   const sponsor = await createSponsor(club, { imageFileId: fileIds.sponsor });
   const contract = await createContract(members.player, { fileId: fileIds.contract });
+  const standingRow = { ...buildStandingRow('Kievit MO14-1'), id: randomUUID() };
   await createPotPrices(team);
   const ids = {
     ...(await createActivities(team, members)),
@@ -151,7 +153,8 @@ async function populateClub(club: TestClub): Promise<SampleClub> {
     contract: contract.id,
     emptyContract: (await createContract(members.player)).id,
     opponentTeam: (await createTeam(club, { name: 'MO14-2' })).id,
-    poule: (await createPoule(team)).id,
+    poule: (await createStandings(team, [standingRow])).id,
+    standingRow: standingRow.id,
     location: (await createLocation(club)).id,
     parentLocation: (await createLocation(club)).id,
     newsItem: (await createNewsItem(club, { authorId: members.admin.id })).id,

@@ -141,6 +141,9 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   createLocation: staffAndAdmin,
   getPouleStandings: staffAndAdmin,
   replacePouleStandings: staffAndAdmin,
+  createStandingRow: staffAndAdmin,
+  updateStandingRow: staffAndAdmin,
+  deleteStandingRow: staffAndAdmin,
   importPoule: staffAndAdmin,
 
   getAdminOverview: anyAdmin,

@@ -46,4 +46,5 @@ export * from './routes/teams';
 export * from './routes/trainings';
 export * from './rules/activityChanges';
 export * from './rules/matchSchedule';
+export * from './rules/repeatedWrites';
 export * from './rules/teamPermissions';

@@ -11,7 +11,7 @@ function createClient(token: string | null = 'token') {
     responseCache: new Map(),
     fileUploader: { uploadFile: jest.fn() },
     getCredentials: () => ({ token, clubId: clubFixture.id }),
-    isOnline: () => true,
+    hasNetwork: () => true,
   });
   return { client, fetch };
 }

@@ -15,6 +15,7 @@ import { parseJson } from '../parseJson';
 import { ApiError, createResponseError, hasErrorCode } from './ApiError';
 import type { ResponseCache } from './ResponseCache';
 import { runWithTimeout } from './runWithTimeout';
+import { UnconfirmedWrites } from './UnconfirmedWrites';
 
 /** The timeout from the last byte of an upload to the response. */
 const uploadProcessingTimeoutMs = 60_000;
@@ -28,7 +29,7 @@ export interface Credentials {
 interface ApiClientOptions extends Pick<Services, 'apiBaseUrl' | 'fetch' | 'fileUploader'> {
   getCredentials: () => Credentials;
   responseCache: Pick<ResponseCache, 'get' | 'set'>;
-  isOnline: () => boolean;
+  hasNetwork: () => boolean;
 }
 
 interface HttpRequest {
@@ -53,6 +54,10 @@ export class ApiClient {
   readonly sessionRejected = new EventChannel();
   /** A request received no response from the server. */
   readonly serverUnreachable = new EventChannel();
+  readonly writeSucceeded = new EventChannel();
+  /** The server has refused a route of this module with `moduleDisabled`. */
+  readonly moduleDisabled = new EventChannel<NonNullable<RouteDefinition['module']>>();
+  private readonly unconfirmedWrites = new UnconfirmedWrites();
 
   constructor(private readonly options: ApiClientOptions) {}
 
@@ -67,18 +72,22 @@ export class ApiClient {
     input: RouteInput<Name>,
     file: PickedFile,
     onProgress?: (fraction: number) => void,
+    cancelSignal?: AbortSignal,
   ): Promise<RouteOutput<Name>> {
     return this.execute(name, input, request =>
-      runWithTimeout(getRouteLabel(name), ({ signal, restartTimeout }) =>
-        this.options.fileUploader.uploadFile({
-          ...request,
-          file,
-          signal,
-          onProgress(fraction) {
-            restartTimeout(fraction < 1 ? undefined : uploadProcessingTimeoutMs);
-            onProgress?.(fraction);
-          },
-        }),
+      runWithTimeout(
+        getRouteLabel(name),
+        ({ signal, restartTimeout }) =>
+          this.options.fileUploader.uploadFile({
+            ...request,
+            file,
+            signal,
+            onProgress(fraction) {
+              restartTimeout(fraction < 1 ? undefined : uploadProcessingTimeoutMs);
+              onProgress?.(fraction);
+            },
+          }),
+        cancelSignal,
       ),
     );
   }
@@ -94,18 +103,25 @@ export class ApiClient {
     send: (request: HttpRequest) => Promise<HttpResponse>,
   ): Promise<RouteOutput<Name>> {
     const route: RouteDefinition = routes[name];
-    if (route.method !== 'GET' && !this.options.isOnline()) {
+    if (route.method !== 'GET' && !this.options.hasNetwork()) {
       throw new ApiError('offline', `${name} is blocked while offline`);
     }
     const credentials = this.options.getCredentials();
-    try {
+    const sendRequest = async (): Promise<RouteOutput<Name>> => {
       const { status, bodyText } = await send(this.buildRequest(route, input, credentials));
       const body = parseJson(bodyText);
       const isSuccess = status < 300 && (route.response ? body !== undefined : status === 204);
       if (!isSuccess) throw createResponseError(status, body);
       return body as RouteOutput<Name>;
+    };
+    try {
+      if (route.method === 'GET') return await sendRequest();
+      const requestKey = JSON.stringify([credentials.token, name, input]);
+      const result = await this.unconfirmedWrites.sendWrite(name, requestKey, sendRequest);
+      this.writeSucceeded.emit();
+      return result;
     } catch (error) {
-      this.reportFailure(error, credentials);
+      this.reportFailure(error, route, credentials);
       throw error;
     }
   }
@@ -153,7 +169,9 @@ export class ApiClient {
     });
   }
 
-  private reportFailure(error: unknown, { token }: Credentials): void {
+  private reportFailure(error: unknown, route: RouteDefinition, { token }: Credentials): void {
+    if (hasErrorCode(error, 'moduleDisabled') && route.module)
+      this.moduleDisabled.emit(route.module);
     const isCurrentSession = token !== null && token === this.options.getCredentials().token;
     if (hasErrorCode(error, 'unauthenticated') && isCurrentSession) this.sessionRejected.emit();
     const unreachableCodes = ['timeout', 'networkFailure', 'unavailable'] as const;

@@ -1,17 +1,24 @@
 import type { PickedFile } from '@domain/services/fileServices';
 import { errorStatuses, type ErrorBody, type ErrorCode } from '@stickside/contract';
 
-/** `offline` is a write that was not sent; the other two are requests without a response. */
-export type ApiErrorCode = ErrorCode | 'offline' | 'timeout' | 'networkFailure';
+/**
+ * The server's codes, and those of the client:
+ * - `offline`: a write that was not sent.
+ * - `timeout`, `networkFailure`: a request without a response.
+ * - `uploadCancelled`: an upload whose `signal` was aborted.
+ * - `alreadyApplied`: the retry of a write that had succeeded, whose response body is lost.
+ */
+export type ApiErrorCode =
+  ErrorCode | 'offline' | 'timeout' | 'networkFailure' | 'uploadCancelled' | 'alreadyApplied';
 
-const retryableCodes: readonly ApiErrorCode[] = [
-  'offline',
+const unknownOutcomeCodes: readonly ApiErrorCode[] = [
   'timeout',
   'networkFailure',
-  'rateLimited',
   'internal',
   'unavailable',
 ];
+
+const retryableCodes: readonly ApiErrorCode[] = [...unknownOutcomeCodes, 'offline', 'rateLimited'];
 
 export class ApiError extends Error {
   constructor(
@@ -35,6 +42,11 @@ export function isRetryableError(error: unknown): boolean {
 /** Whether the server rejected the request itself, so that a retry would fail too. */
 export function isNonRetryableError(error: unknown): error is ApiError {
   return error instanceof ApiError && !retryableCodes.includes(error.code);
+}
+
+/** Whether the server may have applied the write that failed with `error`. */
+export function hasUnknownOutcome(error: unknown): boolean {
+  return error instanceof ApiError && unknownOutcomeCodes.includes(error.code);
 }
 
 function isErrorBody(body: unknown): body is ErrorBody {

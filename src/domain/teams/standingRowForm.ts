@@ -2,16 +2,14 @@ import { z } from 'zod';
 
 import {
   calculatePoints,
-  minStandingPoints,
-  standingRowBodySchema,
+  singleStandingRowSchema,
+  type SingleStandingRow,
   type StandingRow,
 } from '@stickside/contract';
 
 export type StandingCountName = 'won' | 'drawn' | 'lost' | 'goalsFor' | 'goalsAgainst';
 
-type StandingRowBody = z.output<typeof standingRowBodySchema>;
-
-type StandingRowValues = Pick<StandingRowBody, 'teamName' | 'teamId'> &
+type StandingRowValues = Pick<SingleStandingRow, 'teamName' | 'teamId'> &
   Record<StandingCountName | 'deductedPoints', string>;
 
 /** An empty field counts as 0. */
@@ -24,29 +22,24 @@ const countTextSchema = z
 /** Parses the typed values to a row whose name and club team are not among `otherRows`. */
 export function createStandingRowSchema(
   otherRows: readonly StandingRow[],
-): z.ZodType<StandingRowBody, StandingRowValues> {
-  const { shape } = standingRowBodySchema;
-  return z
-    .object({
-      teamName: shape.teamName.refine(
-        name => otherRows.every(row => row.teamName.toLowerCase() !== name.toLowerCase()),
-        'duplicate',
-      ),
-      teamId: shape.teamId.refine(
-        id => !id || otherRows.every(row => row.teamId !== id),
-        'duplicate',
-      ),
-      won: countTextSchema.pipe(shape.won),
-      drawn: countTextSchema.pipe(shape.drawn),
-      lost: countTextSchema.pipe(shape.lost),
-      goalsFor: countTextSchema.pipe(shape.goalsFor),
-      goalsAgainst: countTextSchema.pipe(shape.goalsAgainst),
-      deductedPoints: countTextSchema.pipe(z.int().max(-minStandingPoints)),
-    })
-    .transform(({ deductedPoints, ...row }) => ({
-      ...row,
-      points: calculatePoints(row) - deductedPoints,
-    }));
+): z.ZodType<SingleStandingRow, StandingRowValues> {
+  const { shape } = singleStandingRowSchema;
+  return z.object({
+    teamName: shape.teamName.refine(
+      name => otherRows.every(row => row.teamName.toLowerCase() !== name.toLowerCase()),
+      'duplicate',
+    ),
+    teamId: shape.teamId.refine(
+      id => !id || otherRows.every(row => row.teamId !== id),
+      'duplicate',
+    ),
+    won: countTextSchema.pipe(shape.won),
+    drawn: countTextSchema.pipe(shape.drawn),
+    lost: countTextSchema.pipe(shape.lost),
+    goalsFor: countTextSchema.pipe(shape.goalsFor),
+    goalsAgainst: countTextSchema.pipe(shape.goalsAgainst),
+    deductedPoints: countTextSchema.pipe(shape.deductedPoints.unwrap()),
+  });
 }
 
 /** The form edits the deduction instead of the points, so a new win keeps an earlier deduction. */

@@ -55,6 +55,7 @@ const parentLinkSchema = z.object({ parentId: idSchema, childId: idSchema });
 export type ParentLink = z.infer<typeof parentLinkSchema>;
 
 export const memberErrors = {
+  duplicateMember: 409,
   lastAdmin: 409,
   memberDeactivated: 409,
   memberHasHistory: 409,
@@ -90,6 +91,10 @@ export const memberRoutes = {
     path: '/members',
     summary: 'Create a member',
     access: 'admin',
+    query: z.object({
+      /** Answers `duplicateMember` when the club has a member with this `name` and `email`. */
+      rejectDuplicate: z.stringbool().optional(),
+    }),
     body: memberBodySchema.extend({ id: idSchema.optional() }),
     response: memberProfileSchema,
   }),

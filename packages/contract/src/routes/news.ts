@@ -15,6 +15,7 @@ import { sponsorSchema } from './sponsors';
 const maxNewsTitleLength = 120;
 const maxNewsBodyLength = 20_000;
 export const maxNewsAttachmentCount = 10;
+const maxRemovedAttachmentCount = 100;
 
 const commonFieldsSchema = z.object({
   id: idSchema,
@@ -53,6 +54,13 @@ export const newsBodySchema = z.object({
 });
 export type NewsItemInput = z.output<typeof newsBodySchema>;
 
+/** Changes the attachments one by one, and so keeps those that someone else has added or removed. */
+export const newsEditBodySchema = newsBodySchema.extend({
+  addedAttachmentFileIds: newsBodySchema.shape.attachmentFileIds,
+  removedAttachmentFileIds: z.array(idSchema).max(maxRemovedAttachmentCount).optional(),
+});
+export type NewsItemChanges = Partial<z.output<typeof newsEditBodySchema>>;
+
 export const newsRoutes = {
   listNews: defineRoute({
     method: 'GET',
@@ -87,7 +95,7 @@ export const newsRoutes = {
     summary: 'Edit a news item. An item is pushed at most once.',
     access: 'admin',
     params: idParamsSchema,
-    body: newsBodySchema.partial(),
+    body: newsEditBodySchema.partial(),
     response: newsItemSchema,
   }),
   deleteNewsItem: defineRoute({

@@ -30,6 +30,8 @@ const pouleSummarySchema = pouleSchema.extend({
 export type PouleSummary = z.infer<typeof pouleSummarySchema>;
 
 const standingRowSchema = z.object({
+  /** Optional, because a response that 1.0.0 has cached lacks it. */
+  id: idSchema.optional(),
   pouleId: idSchema,
   /** The rank, from 1. */
   position: z.int(),
@@ -56,15 +58,27 @@ const matchCountSchema = z.int().min(0).max(maxStandingMatchCount);
 const goalCountSchema = z.int().min(0).max(maxStandingGoalCount);
 
 /** `played` is the sum of `won`, `drawn` and `lost`, so it is not sent. */
-export const standingRowBodySchema = z
-  .object({
-    teamName: nameSchema,
-    teamId: idSchema.nullable().optional(),
-    won: matchCountSchema,
-    drawn: matchCountSchema,
-    lost: matchCountSchema,
-    goalsFor: goalCountSchema,
-    goalsAgainst: goalCountSchema,
+const standingFieldsSchema = z.object({
+  teamName: nameSchema,
+  /** Without it, a new row whose `teamName` names one of the club's teams is linked to that team. */
+  teamId: idSchema.nullable().optional(),
+  won: matchCountSchema,
+  drawn: matchCountSchema,
+  lost: matchCountSchema,
+  goalsFor: goalCountSchema,
+  goalsAgainst: goalCountSchema,
+});
+
+/** A row that is added or edited on its own. */
+export const singleStandingRowSchema = standingFieldsSchema.extend({
+  /** Subtracted from `calculatePoints`. */
+  deductedPoints: z.int().min(0).max(-minStandingPoints).optional(),
+});
+export type SingleStandingRow = z.output<typeof singleStandingRowSchema>;
+
+/** A row of a table that is replaced whole. */
+export const standingRowBodySchema = standingFieldsSchema
+  .extend({
     /** Defaults to `calculatePoints`. It can be lower, after a deduction. */
     points: z.int().min(minStandingPoints).optional(),
   })
@@ -92,7 +106,7 @@ const standingsBodySchema = z.object({
     }),
 });
 
-const pouleStandingsSchema = createListSchema(standingRowSchema).extend({
+const pouleStandingsSchema = createListSchema(standingRowSchema.required({ id: true })).extend({
   poule: pouleSchema,
   /** The club's teams that play in the poule, to which a row can link. */
   teams: z.array(teamReferenceSchema),
@@ -159,5 +173,30 @@ export const pouleRoutes = {
     params: idParamsSchema,
     body: standingsBodySchema,
     response: pouleStandingsSchema,
+  }),
+  createStandingRow: defineRoute({
+    method: 'POST',
+    path: '/poules/:id/standings',
+    summary: "Add a row to a poule's table and rank it (admins and the staff of its teams)",
+    access: 'member',
+    params: idParamsSchema,
+    body: singleStandingRowSchema.extend({ id: idSchema.optional() }),
+    response: pouleStandingsSchema,
+  }),
+  updateStandingRow: defineRoute({
+    method: 'PATCH',
+    path: '/standing-rows/:id',
+    summary: "Edit one row of a poule's table and rank it (admins and the staff of its teams)",
+    access: 'member',
+    params: idParamsSchema,
+    body: singleStandingRowSchema.partial(),
+    response: pouleStandingsSchema,
+  }),
+  deleteStandingRow: defineRoute({
+    method: 'DELETE',
+    path: '/standing-rows/:id',
+    summary: "Remove one row from a poule's table (admins and the staff of its teams)",
+    access: 'member',
+    params: idParamsSchema,
   }),
 };

@@ -58,7 +58,7 @@ const teamActivitiesSchema = createListSchema(activitySummarySchema).extend({
 
 const teamRoleBodySchema = z.object({ memberId: idSchema, role: teamRoleSchema });
 
-export const teamErrors = { teamArchived: 409, teamHasHistory: 409 };
+export const teamErrors = { teamNameInUse: 409, teamArchived: 409, teamHasHistory: 409 };
 
 export const teamRoutes = {
   listTeams: defineRoute({

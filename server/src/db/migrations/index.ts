@@ -16,6 +16,7 @@ import { participations } from './015-participations';
 import { seriesExceptions } from './016-series-exceptions';
 import { voidsAndDeletions } from './017-voids-and-deletions';
 import { pastContractHours } from './018-past-contract-hours';
+import { rowIdentities } from './019-row-identities';
 import { importAnswers } from './022-import-answers';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
@@ -38,5 +39,6 @@ export const migrationScripts: Record<string, string> = {
   '016-series-exceptions': seriesExceptions,
   '017-voids-and-deletions': voidsAndDeletions,
   '018-past-contract-hours': pastContractHours,
+  '019-row-identities': rowIdentities,
   '022-import-answers': importAnswers,
 };

@@ -5,6 +5,7 @@ import type { Transaction } from '../../db/database';
 import { ApplicationError } from '../../errors';
 import { buildClub, clubColumns, lockClub } from '../directory/clubQueries';
 import { assertUsableFile } from '../files/assertUsableFile';
+import { isRenamed, renameStandingRows } from '../teams/renameStandingRows';
 import { recomputeLocalDates } from './recomputeLocalDates';
 import { resolveTimeZone } from './timeZones';
 
@@ -32,7 +33,8 @@ export async function updateClub(
 ): Promise<ClubSettings> {
   const { db } = context;
   assertOwnClub(context, clubId);
-  const { timeZone: oldZone } = await lockClub(context);
+  const savedClub = await lockClub(context);
+  const oldZone = savedClub.timeZone;
   await assertUsableFile(context, fields.logoFileId, 'logo');
   const newZone = fields.timeZone ? await resolveTimeZone(db, fields.timeZone) : oldZone;
   await db
@@ -46,6 +48,7 @@ export async function updateClub(
     })
     .where('id', '=', clubId)
     .execute();
+  if (isRenamed(savedClub, fields)) await renameStandingRows(context);
   if (newZone !== oldZone) await recomputeLocalDates(context, { oldZone, newZone });
   return getClubSettings(context, clubId);
 }

@@ -1,4 +1,5 @@
 import {
+  compareNames,
   isTeamStaff,
   type ClubLocation,
   type LocationChanges,
@@ -19,13 +20,26 @@ export function canCreateLocation(caller: Caller): boolean {
   return caller.isAdmin || caller.familyRoles.some(({ teamId }) => isTeamStaff(caller, teamId));
 }
 
-async function hasSubLocations({ db }: ClubContext, locationId: string): Promise<boolean> {
-  const rows = await db
+function listSubLocations(
+  { db }: ClubContext,
+  parentId: string,
+): Promise<{ id: string; name: string }[]> {
+  return db
     .selectFrom('locations')
-    .select('id')
-    .where('parentId', '=', locationId)
+    .select(['id', 'name'])
+    .where('parentId', '=', parentId)
     .execute();
-  return rows.length > 0;
+}
+
+/** Requires that the parent of a sub-location has no other one of that `name`. */
+async function assertNameAvailable(
+  context: ClubContext<Transaction>,
+  { id, name, parentId }: NewLocation,
+): Promise<void> {
+  const siblings = parentId ? await listSubLocations(context, parentId) : [];
+  if (siblings.some(sibling => sibling.id !== id && compareNames(sibling.name, name) === 0)) {
+    throw createFieldError('name', 'duplicate');
+  }
 }
 
 /** Requires both coordinates or neither, and at most one level of sub-locations. */
@@ -40,11 +54,13 @@ async function assertValidLocation(
   // Without the lock, two concurrent requests could each add one level.
   await lockClub(context);
   const parent = await getLocation(context, parentId);
-  if (parent.parentId || parentId === id || (id && (await hasSubLocations(context, id)))) {
+  const subLocations = id ? await listSubLocations(context, id) : [];
+  if (parent.parentId || parentId === id || subLocations.length > 0) {
     throw createFieldError('parentId', 'nestedLocation');
   }
 }
 
+/** Staff cannot update a location, so its creator's retry with the same `id` applies corrected values. */
 export async function createLocation(
   context: MemberContext<Transaction>,
   location: NewLocation,
@@ -52,8 +68,16 @@ export async function createLocation(
   const { db, club, caller } = context;
   assertAllowed(canCreateLocation(caller), 'create a location');
   await assertValidLocation(context, location);
-  const values = { ...location, clubId: club.id };
-  const { id } = await insertIdempotently(db, 'locations', values, ['name']);
+  const values = { ...location, clubId: club.id, correctableBy: caller.memberId };
+  const { id, isInserted } = await insertIdempotently(db, 'locations', values, []);
+  await assertNameAvailable(context, { ...location, id });
+  if (!isInserted) {
+    await db
+      .updateTable('locations')
+      .set({ address: null, lat: null, lng: null, parentId: null, ...location })
+      .where(eb => eb.and({ id, correctableBy: caller.memberId }))
+      .execute();
+  }
   return getLocation(context, id);
 }
 
@@ -63,12 +87,16 @@ export async function updateLocation(
   changes: LocationChanges,
 ): Promise<ClubLocation> {
   const location = await getLocation(context, locationId);
-  await assertValidLocation(context, { ...location, ...changes });
-  const isMoved = changes.parentId !== undefined && changes.parentId !== location.parentId;
+  const editedLocation = { ...location, ...changes };
+  await assertValidLocation(context, editedLocation);
+  const isMoved = editedLocation.parentId !== location.parentId;
+  if (isMoved || compareNames(editedLocation.name, location.name) !== 0) {
+    await assertNameAvailable(context, editedLocation);
+  }
   const activities = isMoved ? await lockLocationActivities(context, locationId) : [];
   await context.db
     .updateTable('locations')
-    .set({ name: location.name, ...changes })
+    .set({ ...changes, correctableBy: null })
     .where('id', '=', locationId)
     .execute();
   await applySavedChanges(context, activities);

@@ -8,12 +8,15 @@ import { listMembers } from './listMembers';
 import { getMemberProfile } from './memberProfile';
 import { deactivateMember, reactivateMember } from './memberStatus';
 import { createParentLink, deleteParentLink } from './parentLinks';
-import { createMember, updateMember } from './saveMember';
+import { assertNoDuplicateMember, createMember, updateMember } from './saveMember';
 
 export const memberHandlers: RouteHandlers<typeof memberRoutes> = {
   listMembers: (context, { query }) => listMembers(context, query),
   getMember: (context, { params }) => getMemberProfile(context, params.id),
-  createMember: (context, { body }) => createMember(context, body),
+  async createMember(context, { query, body }) {
+    if (query.rejectDuplicate) await assertNoDuplicateMember(context, body);
+    return createMember(context, body);
+  },
   async updateMember(context, { params, body }) {
     await runWithAdminGuard(context, transaction => updateMember(transaction, params.id, body));
     return getMemberProfile(context, params.id);

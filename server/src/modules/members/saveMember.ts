@@ -4,9 +4,10 @@ import { isInFamily } from '../../access/caller';
 import type { ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
-import { createFieldError } from '../../errors';
+import { ApplicationError, createFieldError } from '../../errors';
 import { lockMember } from '../directory/memberQueries';
 import { assertUsableFile } from '../files/assertUsableFile';
+import { isListedMember } from './memberListQueries';
 import { getMemberProfile } from './memberProfile';
 import {
   assertChangesAllowed,
@@ -28,6 +29,23 @@ async function assertMemberNumberAvailable(
   if (owner && owner.id !== id) throw createFieldError('memberNumber', 'duplicate');
 }
 
+/** Throws when another member has the `name` and `email` of `input`. Two missing addresses are equal. */
+export async function assertNoDuplicateMember(
+  { db, club }: ClubContext,
+  { id, name, email = null }: MemberInput,
+): Promise<void> {
+  const equalMembers = await db
+    .selectFrom('members')
+    .select('id')
+    .where(isListedMember(club, true))
+    .where(eb => eb('searchName', '=', eb.fn<string>('normalize_search_text', [eb.val(name)])))
+    .where('email', 'is not distinct from', email)
+    .execute();
+  if (equalMembers.length > 0 && equalMembers.every(member => member.id !== id)) {
+    throw new ApplicationError('duplicateMember', `A member with name="${name}" has this email`);
+  }
+}
+
 export async function createMember(
   context: MemberContext,
   input: MemberInput,
@@ -36,7 +54,7 @@ export async function createMember(
   await assertMemberNumberAvailable(context, input);
   await assertUsableFile(context, input.photoFileId, 'memberPhoto');
   const values = { ...input, clubId: club.id };
-  const { id } = await insertIdempotently(db, 'members', values, ['name']);
+  const { id } = await insertIdempotently(db, 'members', values, []);
   return getMemberProfile(context, id);
 }
 

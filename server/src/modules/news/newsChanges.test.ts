@@ -184,3 +184,34 @@ describe('news permissions', () => {
     },
   );
 });
+
+describe('changing single attachments', () => {
+  async function createAttachmentIds(fileCount: number) {
+    const files = await Promise.all(
+      Array.from({ length: fileCount }, () => createFile(admin.club, 'newsAttachment')),
+    );
+    return files.map(file => file.id);
+  }
+
+  it('keeps a concurrent addition and removal', async () => {
+    const [keptId, removedId, addedId] = await createAttachmentIds(3);
+    const { id } = (await publishItem({ attachmentFileIds: [keptId, removedId] })).body;
+
+    await Promise.all([
+      editItem(id, { addedAttachmentFileIds: [addedId] }),
+      editItem(id, { removedAttachmentFileIds: [removedId] }),
+    ]);
+
+    const { body } = await server.request('getNewsItem', { as: admin, params: { id } });
+    expect(body.attachments.map(file => file.id)).toEqual([keptId, addedId]);
+  });
+
+  it('rejects an eleventh attachment', async () => {
+    const [addedId, ...attachmentFileIds] = await createAttachmentIds(11);
+    const { id } = (await publishItem({ attachmentFileIds })).body;
+
+    const { body } = await editItem(id, { addedAttachmentFileIds: [addedId] });
+
+    expect(body.fieldErrors).toEqual({ addedAttachmentFileIds: 'tooMany:10' });
+  });
+});

@@ -1,23 +1,26 @@
-import type { NewsItem, NewsItemInput } from '@stickside/contract';
+import {
+  maxNewsAttachmentCount,
+  type NewsItem,
+  type NewsItemChanges,
+  type NewsItemInput,
+} from '@stickside/contract';
 
 import type { ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
-import { requireFound } from '../../errors';
+import { createFieldError, requireFound } from '../../errors';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { enqueueNotification } from '../notifications/enqueueNotifications';
 import { getNewsItem } from './getNewsItem';
 import { buildExcerpt } from './listNews';
 
 async function replaceAttachments(
-  context: MemberContext<Transaction>,
+  { db, club }: ClubContext<Transaction>,
   newsItemId: string,
   fileIds: string[],
 ): Promise<void> {
-  const { db, club } = context;
   await db.deleteFrom('newsAttachments').where('newsItemId', '=', newsItemId).execute();
-  for (const [sortIndex, fileId] of [...new Set(fileIds)].entries()) {
-    await assertUsableFile(context, fileId, 'newsAttachment');
+  for (const [sortIndex, fileId] of fileIds.entries()) {
     await db
       .insertInto('newsAttachments')
       .values({ clubId: club.id, newsItemId, fileId, sortIndex })
@@ -25,13 +28,39 @@ async function replaceAttachments(
   }
 }
 
+/** Applies the added and removed ids to `attachmentFileIds`, or without it to the stored attachments. */
+async function changeAttachments(
+  context: MemberContext<Transaction>,
+  newsItemId: string,
+  {
+    attachmentFileIds,
+    addedAttachmentFileIds = [],
+    removedAttachmentFileIds = [],
+  }: NewsItemChanges,
+): Promise<void> {
+  const changedIds = [...addedAttachmentFileIds, ...removedAttachmentFileIds];
+  if (!attachmentFileIds && changedIds.length === 0) return;
+  for (const fileId of [...(attachmentFileIds ?? []), ...changedIds]) {
+    await assertUsableFile(context, fileId, 'newsAttachment');
+  }
+  const currentIds =
+    attachmentFileIds ?? (await getNewsItem(context, newsItemId)).attachments.map(file => file.id);
+  const fileIds = [...new Set([...currentIds, ...addedAttachmentFileIds])].filter(
+    fileId => !removedAttachmentFileIds.includes(fileId),
+  );
+  if (fileIds.length > maxNewsAttachmentCount) {
+    throw createFieldError('addedAttachmentFileIds', `tooMany:${maxNewsAttachmentCount}`);
+  }
+  await replaceAttachments(context, newsItemId, fileIds);
+}
+
 /** Saves the attachments of the locked item `id`. `sendPush` is ignored once `pushSent` is true. */
 async function completeSave(
   context: MemberContext<Transaction>,
   id: string,
-  { attachmentFileIds, sendPush }: Partial<NewsItemInput>,
+  { sendPush, ...changes }: NewsItemChanges,
 ): Promise<NewsItem> {
-  if (attachmentFileIds) await replaceAttachments(context, id, attachmentFileIds);
+  await changeAttachments(context, id, changes);
   const item = await getNewsItem(context, id);
   if (!sendPush || item.pushSent) return item;
 
@@ -62,7 +91,7 @@ export async function createNewsItem(
 export async function updateNewsItem(
   context: MemberContext<Transaction>,
   id: string,
-  changes: Partial<NewsItemInput>,
+  changes: NewsItemChanges,
 ): Promise<NewsItem> {
   const { db, club } = context;
   const { title, body, imageFileId } = changes;

@@ -4,6 +4,7 @@ import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
 import { createPoule, deletePoule, updatePoule } from './pouleChanges';
 import { listPoules } from './pouleQueries';
+import { createStandingRow, deleteStandingRow, updateStandingRow } from './standingRowChanges';
 import { getPouleStandings, getTeamStandings, replacePouleStandings } from './standings';
 
 export const pouleHandlers: RouteHandlers<typeof pouleRoutes> = {
@@ -18,4 +19,10 @@ export const pouleHandlers: RouteHandlers<typeof pouleRoutes> = {
     runInTransaction(context, transaction =>
       replacePouleStandings(transaction, params.id, body.items),
     ),
+  createStandingRow: (context, { params, body }) =>
+    runInTransaction(context, transaction => createStandingRow(transaction, params.id, body)),
+  updateStandingRow: (context, { params, body }) =>
+    runInTransaction(context, transaction => updateStandingRow(transaction, params.id, body)),
+  deleteStandingRow: (context, { params }) =>
+    runInTransaction(context, transaction => deleteStandingRow(transaction, params.id)),
 };

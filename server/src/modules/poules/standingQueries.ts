@@ -1,4 +1,4 @@
-import type { StandingRow } from '@stickside/contract';
+import type { PouleStandings, StandingRow } from '@stickside/contract';
 
 import type { Database, Transaction } from '../../db/database';
 
@@ -9,7 +9,7 @@ interface PouleKey {
   pouleId: string;
 }
 
-export function listStandingRows(db: Database, key: PouleKey): Promise<StandingRow[]> {
+export function listStandingRows(db: Database, key: PouleKey): Promise<PouleStandings['items']> {
   return db
     .selectFrom('standingRows')
     .selectAll()
@@ -18,19 +18,31 @@ export function listStandingRows(db: Database, key: PouleKey): Promise<StandingR
     .execute();
 }
 
-/** Stores `rows` with positions from 1. `lockPoule` excludes concurrent writers. */
+/**
+ * Stores `rows` with positions from 1. A row without `id` inherits that of the stored row with its
+ * `teamName`, which someone may be editing. `lockPoule` excludes concurrent writers.
+ */
 export async function replaceStandingRows(
   db: Transaction,
   key: PouleKey,
   rows: UnrankedRow[],
 ): Promise<void> {
-  await db
+  const previousRows = await db
     .deleteFrom('standingRows')
     .where(eb => eb.and(key))
+    .returning(['id', 'teamName'])
     .execute();
   if (rows.length === 0) return;
+  const previousIds = new Map(previousRows.map(row => [row.teamName, row.id]));
   await db
     .insertInto('standingRows')
-    .values(rows.map((row, index) => ({ ...row, ...key, position: index + 1 })))
+    .values(
+      rows.map((row, index) => ({
+        ...row,
+        ...key,
+        id: row.id ?? previousIds.get(row.teamName),
+        position: index + 1,
+      })),
+    )
     .execute();
 }

@@ -12,9 +12,10 @@ import type { CallerContext, ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { assertAllowed } from '../../errors';
 import { getTeamDetail } from '../teams/teamDetail';
+import { linkClubTeams } from './linkClubTeams';
 import { getPoule, lockPoule } from './pouleQueries';
 import { rankRows } from './ranking';
-import { listStandingRows, replaceStandingRows } from './standingQueries';
+import { listStandingRows, replaceStandingRows, type UnrankedRow } from './standingQueries';
 
 function canEditStandings(caller: Caller, poule: PouleSummary): boolean {
   return caller.isAdmin || poule.teams.some(team => isTeamStaff(caller, team.id));
@@ -38,7 +39,7 @@ export async function getTeamStandings(
   return { team, poule, items, canEdit: canEditStandings(caller, poule) };
 }
 
-async function loadStandings(
+export async function loadStandings(
   { db, club }: ClubContext,
   poule: PouleSummary,
 ): Promise<PouleStandings> {
@@ -55,6 +56,15 @@ export async function getPouleStandings(
   return loadStandings(context, poule);
 }
 
+export function buildUnrankedRow(row: StandingRowInput & { id?: string }): UnrankedRow {
+  return {
+    ...row,
+    teamId: row.teamId ?? null,
+    played: row.won + row.drawn + row.lost,
+    points: row.points ?? calculatePoints(row),
+  };
+}
+
 export async function replacePouleStandings(
   context: MemberContext<Transaction>,
   pouleId: string,
@@ -63,12 +73,7 @@ export async function replacePouleStandings(
   const { db, club, caller } = context;
   const poule = await lockPoule(context, pouleId);
   assertCanEditStandings(caller, poule);
-  const rows = inputRows.map(row => ({
-    ...row,
-    teamId: row.teamId ?? null,
-    played: row.won + row.drawn + row.lost,
-    points: row.points ?? calculatePoints(row),
-  }));
+  const rows = await linkClubTeams(context, inputRows.map(buildUnrankedRow));
   await replaceStandingRows(db, { clubId: club.id, pouleId }, rankRows(rows, poule.rankingRule));
   return loadStandings(context, poule);
 }

@@ -56,6 +56,24 @@ it('retries a create with the same id', async () => {
   expect(secondRequest).toEqual(firstRequest);
 });
 
+it.each([
+  { isConfirmed: true, expectedQueries: [{ rejectDuplicate: true }, {}] },
+  { isConfirmed: false, expectedQueries: [{ rejectDuplicate: true }] },
+])(
+  'adds a duplicate member only after the warning (isConfirmed=$isConfirmed)',
+  async ({ isConfirmed, expectedQueries }) => {
+    const { server, services } = await openMembers();
+    server.fail('createMember', 'duplicateMember');
+    services.dialogs.isConfirmed = isConfirmed;
+    await press('Add a member');
+    await enterText('Name', member.name);
+
+    await press('Save');
+
+    expect(server.getRequests('createMember').map(({ query }) => query)).toEqual(expectedQueries);
+  },
+);
+
 it('shows a field error for a duplicate member number', async () => {
   const { server } = await openMember();
   server.fail('updateMember', 'invalidInput', { fieldErrors: { memberNumber: 'duplicate' } });

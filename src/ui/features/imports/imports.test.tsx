@@ -39,6 +39,16 @@ describe('the preview', () => {
     expect(server.getRequests('importMembers')).toMatchObject([{ query: { dryRun: true }, file }]);
   });
 
+  it('returns to the start when its upload is cancelled', async () => {
+    const { server } = await openImport();
+    server.hang('importMembers');
+    await press('Choose a file');
+
+    await press('Cancel upload');
+
+    expect(screen.getByRole('button', { name: 'Choose a file' })).toBeVisible();
+  });
+
   it('shows the counts, the new teams and the ignored columns', async () => {
     await previewMembers(
       buildImportResult({

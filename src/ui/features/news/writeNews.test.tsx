@@ -145,6 +145,18 @@ describe('uploading', () => {
     ).toHaveAccessibilityValue({ now: 50 });
   });
 
+  it('cancels a running upload without an error', async () => {
+    const app = await startDraft();
+    app.server.hang('uploadFile');
+    await press('Add a photo');
+
+    await press('Cancel upload');
+
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeEnabled();
+    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByText(/offline/i)).toBeNull();
+  });
+
   it('disables Publish while the upload is pending', async () => {
     const app = await startDraft();
     app.server.hang('uploadFile');
@@ -249,13 +261,30 @@ describe('editing', () => {
     expect(app.server.getRequests('updateNewsItem')[0]?.body).toEqual({ title: 'New turf in May' });
   });
 
+  it('sends only the edited title after a refetch with another text', async () => {
+    const { id } = buildNewsItem();
+    const app = await openNewsAsAdmin({ id });
+    await pressMenuAction('Edit');
+    app.server.respond('getNewsItem', buildNewsItem({ id, canEdit: true, body: 'A newer text.' }));
+    const fetchCount = app.server.getRequests('getNewsItem').length;
+    act(() => app.services.network.setConnected(false));
+    await advanceTimers(31_000);
+    act(() => app.services.network.setConnected(true));
+    await enterText('Title', 'New turf in May');
+    expect(app.server.getRequests('getNewsItem')).toHaveLength(fetchCount + 1);
+
+    await press('Save');
+
+    expect(app.server.getRequests('updateNewsItem')[0]?.body).toEqual({ title: 'New turf in May' });
+  });
+
   it('removes the image and an attachment', async () => {
     const image = buildStoredImage();
-    const keptFile = buildStoredPdf('Kept.pdf');
+    const removedFile = buildStoredPdf();
     const app = await openNewsAsAdmin({
       imageFileId: image.id,
       imageUrl: image.url,
-      attachments: [buildStoredPdf(), keptFile],
+      attachments: [removedFile, buildStoredPdf('Kept.pdf')],
     });
     await pressMenuAction('Edit');
     await press('Remove Image');
@@ -264,7 +293,7 @@ describe('editing', () => {
     await press('Save');
 
     expect(app.server.getRequests('updateNewsItem')).toMatchObject([
-      { body: { imageFileId: null, attachmentFileIds: [keptFile.id] } },
+      { body: { imageFileId: null, removedAttachmentFileIds: [removedFile.id] } },
     ]);
   });
 

@@ -20,30 +20,24 @@ describe('updating standings', () => {
     const standings = { poule, teams: [teamFixture], items };
     app.server.respond('getTeamStandings', { team, poule, items, canEdit: true });
     app.server.respond('getPouleStandings', standings);
-    app.server.respond('replacePouleStandings', ({ body }) => ({
-      ...standings,
-      items: body.items.map((row, index) => buildStandingRow({ ...row, position: index + 1 })),
-    }));
+    app.server.respond('createStandingRow', standings);
+    app.server.respond('updateStandingRow', standings);
+    app.server.respond('deleteStandingRow', undefined);
     await openTeamPage(app);
     await press('Standings');
     await press('Update standings');
     return app;
   }
 
-  function getSavedRows(server: TestApp['server']) {
-    return server.getRequests('replacePouleStandings').at(-1)?.body.items;
-  }
-
-  it('adds 3 points for a win and keeps an earlier deduction', async () => {
+  it('sends only the edited field of the edited row', async () => {
     const { server } = await openForm();
     await press(/Kievit D1/);
 
     await enterText('Won', '7');
     await press('Save');
 
-    expect(getSavedRows(server)).toMatchObject([
-      { won: 7, points: 20 },
-      { won: 6, points: 16 },
+    expect(server.getRequests('updateStandingRow')).toEqual([
+      expect.objectContaining({ params: { id: items[0]?.id }, body: { won: 7 } }),
     ]);
   });
 
@@ -56,24 +50,38 @@ describe('updating standings', () => {
     await press(/Dames 2/, 'radio');
     await press('Save');
 
-    expect(getSavedRows(server)?.[2]).toMatchObject({
+    expect(server.getRequests('createStandingRow')[0]?.body).toMatchObject({
       teamName: 'Duinrand D2',
       teamId: team.id,
       won: 0,
-      points: 0,
+      deductedPoints: 0,
     });
   });
 
-  it('starts each edit from the saved table', async () => {
+  it('retries an added row that a refetch shows after a lost response', async () => {
     const { server } = await openForm();
-    await press(/Kievit D1/);
-    await enterText('Lost', '2');
+    const savedRow = buildStandingRow({ position: 3, teamName: 'Meeuwen D1' });
+    await press('Add a team');
+    await enterText('Team name', savedRow.teamName);
+    server.fail('createStandingRow', 'internal');
+    server.respond('getPouleStandings', { poule, teams: [], items: [...items, savedRow] });
     await press('Save');
 
+    await press('Save');
+
+    const [firstRequest, secondRequest] = server.getRequests('createStandingRow');
+    expect(secondRequest).toEqual(firstRequest);
+  });
+
+  it('removes one row by its id', async () => {
+    const { server } = await openForm();
     await press(/Zwaluwen D3/);
+
     await press('Remove from the table');
 
-    expect(getSavedRows(server)).toMatchObject([{ teamName: 'Kievit D1', lost: 2 }]);
+    expect(server.getRequests('deleteStandingRow')).toMatchObject([
+      { params: { id: items[1]?.id } },
+    ]);
   });
 
   it.each([
@@ -90,7 +98,7 @@ describe('updating standings', () => {
     await press('Save');
 
     expect(screen.getByRole('alert')).toHaveTextContent(expectedError);
-    expect(getSavedRows(server)).toBeUndefined();
+    expect(server.getRequests('updateStandingRow')).toEqual([]);
   });
 
   it('keeps the field values when offline', async () => {

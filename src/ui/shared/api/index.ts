@@ -1,3 +1,4 @@
+export * from './useErrorFeedback';
 export * from './usePagedRouteQuery';
 export * from './useRouteMutation';
 export * from './useRouteQuery';

@@ -1,10 +1,11 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
+import { hasErrorCode, hasUnknownOutcome } from '@data/api/ApiError';
 import { invalidateRoutes } from '@data/query/routeQueries';
 import type { RouteInput, RouteName, RouteOutput } from '@stickside/contract';
 
-import { useToast } from '../feedback/useToast';
 import { useRuntime } from '../runtime';
+import { useErrorFeedback } from './useErrorFeedback';
 
 export type RouteMutation<Name extends RouteName> = UseMutationResult<
   RouteOutput<Name>,
@@ -26,13 +27,16 @@ export function useRouteMutation<Name extends RouteName>(
   { invalidates, onSuccess, onError }: MutationOptions<Name>,
 ): RouteMutation<Name> {
   const { api, queryClient } = useRuntime();
-  const { showErrorToast } = useToast();
   return useMutation({
     mutationFn: (input: RouteInput<Name>) => api.request(name, input),
     async onSuccess(result, input) {
       await onSuccess?.(result, input);
       invalidateRoutes(queryClient, invalidates);
     },
-    onError: onError ?? showErrorToast,
+    ...useErrorFeedback(onError),
+    onSettled(_result, error) {
+      const mayHaveChangedData = hasUnknownOutcome(error) || hasErrorCode(error, 'alreadyApplied');
+      if (mayHaveChangedData) invalidateRoutes(queryClient, invalidates);
+    },
   });
 }

@@ -7,8 +7,8 @@ import { invalidateRoutes } from '@data/query/routeQueries';
 import { createChangeTracker } from '@domain/createChangeTracker';
 import type { RouteName } from '@stickside/contract';
 
-import { useToast } from '../feedback';
 import { useRuntime } from '../runtime';
+import { useErrorFeedback } from './useErrorFeedback';
 
 interface SaveOptions<Values, Row> {
   /** The row to update. Without it a row is created. */
@@ -50,7 +50,6 @@ export function useSaveMutation<Values extends Record<string, unknown>, Row>({
   onError,
 }: SaveOptions<Values, Row>): SaveMutation<Values, Row> {
   const { queryClient } = useRuntime();
-  const { showErrorToast } = useToast();
   const [attemptStore] = useState(() => createStore<CreateAttempts>()(() => []));
   const [trackChanges] = useState(
     () => initialValues && createChangeTracker<Values>(initialValues),
@@ -75,7 +74,7 @@ export function useSaveMutation<Values extends Record<string, unknown>, Row>({
   const { mutate, mutateAsync, isPending } = useMutation<Row, Error, Submission<Values>>({
     mutationFn: saveRow,
     onSuccess: (row, { values }) => onSuccess?.(row, { values }),
-    onError: onError ?? showErrorToast,
+    ...useErrorFeedback(onError),
     onSettled: () => invalidateRoutes(queryClient, invalidates),
   });
   return {

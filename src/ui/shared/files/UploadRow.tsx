@@ -2,7 +2,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { IconTile, ListRow, SegmentedBar, Typography, type IconName } from '../components';
+import {
+  IconButton,
+  IconTile,
+  ListRow,
+  SegmentedBar,
+  Typography,
+  type IconName,
+} from '../components';
 import { spacing } from '../theme';
 import type { FileUpload } from './fileQueries';
 
@@ -13,7 +20,7 @@ interface UploadRowProps extends Pick<FileUpload, 'progress'> {
   action?: ReactNode;
 }
 
-/** The row that starts an upload, and shows its progress while it runs. */
+/** The row that starts an upload, and shows its progress and a cancel button while it runs. */
 export function UploadRow({ label, icon, progress, ...rowProps }: UploadRowProps): ReactNode {
   const { t } = useTranslation();
   if (!progress) {
@@ -46,6 +53,16 @@ export function UploadRow({ label, icon, progress, ...rowProps }: UploadRowProps
         />
       }
       trailing={`${percentage}%`}
+      action={
+        progress.cancelUpload && (
+          <IconButton
+            icon="close"
+            color="textMuted"
+            label={t('files.cancelUpload')}
+            onPress={progress.cancelUpload}
+          />
+        )
+      }
     />
   );
 }

@@ -7,8 +7,10 @@ import { assertFileSize } from '@data/api/ApiError';
 import type { PickedFile } from '@domain/services/fileServices';
 import { maxFileBytes, type FilePurpose, type StoredFile } from '@stickside/contract';
 
+import { useErrorFeedback } from '../api';
 import { useToast } from '../feedback';
 import { useRuntime } from '../runtime';
+import { useUploadCancellation } from './useUploadCancellation';
 
 export const maxFileMegabytes = maxFileBytes / 1024 / 1024;
 
@@ -18,7 +20,7 @@ export interface FileUpload {
   /** Opens the document picker, and uploads the chosen PDF or image. */
   uploadDocument: () => void;
   /** The running upload, with `fraction` from 0 to 1. */
-  progress?: { fileName: string; fraction: number };
+  progress?: { fileName: string; fraction: number; cancelUpload?: () => void };
 }
 
 /** The key names the screen, so that an upload from a closed form does not block the next one. */
@@ -38,17 +40,24 @@ export function useFileUpload(
 ): FileUpload {
   const { t } = useTranslation();
   const { api, services } = useRuntime();
-  const { showToast, showErrorToast } = useToast();
+  const { showToast } = useToast();
+  const { createCancelSignal, cancelUpload } = useUploadCancellation();
   const [fraction, setFraction] = useState(0);
   const uploadMutation = useMutation({
     mutationKey: useUploadMutationKey(),
     mutationFn(file: PickedFile) {
       assertFileSize(file, maxFileBytes);
-      return api.upload('uploadFile', { query: { purpose } }, file, setFraction);
+      setFraction(0);
+      return api.upload(
+        'uploadFile',
+        { query: { purpose } },
+        file,
+        setFraction,
+        createCancelSignal(),
+      );
     },
-    onMutate: () => setFraction(0),
     onSuccess: file => onUploaded(file),
-    onError: showErrorToast,
+    ...useErrorFeedback(),
   });
 
   function uploadSelection(selection: Promise<PickedFile | null>): void {
@@ -62,7 +71,7 @@ export function useFileUpload(
     uploadPhoto: () => uploadSelection(services.filePicker.pickPhoto()),
     uploadDocument: () => uploadSelection(services.filePicker.pickDocument('attachment')),
     progress: uploadMutation.isPending
-      ? { fileName: uploadMutation.variables.name, fraction }
+      ? { fileName: uploadMutation.variables.name, fraction, cancelUpload }
       : undefined,
   };
 }

@@ -4,3 +4,4 @@ export * from './ImageField';
 export * from './UploadRow';
 export * from './fileQueries';
 export * from './WebPageContent';
+export * from './useUploadCancellation';

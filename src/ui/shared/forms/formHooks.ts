@@ -13,7 +13,7 @@ import { ApiError } from '@data/api/ApiError';
 import { createChangeTracker } from '@domain/createChangeTracker';
 import { getValidationCode } from '@stickside/contract';
 
-import { useConfirmationDialog, type ConfirmationOptions } from '../feedback';
+import { useConfirmationDialog, useToast, type ConfirmationOptions } from '../feedback';
 
 export type ZodForm<Input extends FieldValues, Output> = UseFormReturn<Input, unknown, Output> & {
   /** Returns the fields of `values` that the user has changed since the form opened. */
@@ -60,6 +60,7 @@ export function useFormSubmit<Input extends FieldValues, Output, Result>({
   onInvalid,
 }: FormSubmitOptions<Input, Output, Result>): () => void {
   const showConfirmationDialog = useConfirmationDialog();
+  const { dismissErrorToast } = useToast();
   const isSubmitting = useRef(false);
 
   async function saveValues(values: Output): Promise<void> {
@@ -79,6 +80,7 @@ export function useFormSubmit<Input extends FieldValues, Output, Result>({
   return () => {
     if (isSubmitting.current) return;
     isSubmitting.current = true;
+    dismissErrorToast();
     const submitForm = form.handleSubmit(saveValues, onInvalid);
     void submitForm().finally(() => {
       isSubmitting.current = false;

@@ -26,7 +26,7 @@ export function useLocationOptionsQuery(options: {
   return useRouteQuery('listLocations', {}, options);
 }
 
-/** It has no `update`, because staff may create a location but only an admin may update one. */
+/** Only an admin may update a location, so a corrected retry repeats the create. */
 export function useCreateLocationMutation(
   onCreated: (location: ClubLocation) => void,
 ): SaveMutation<RouteInput<'createLocation'>['body'], ClubLocation> {
@@ -34,6 +34,7 @@ export function useCreateLocationMutation(
   const setRouteData = useSetRouteData();
   return useSaveMutation({
     create: body => api.request('createLocation', { body }),
+    update: (id, _changes, values) => api.request('createLocation', { body: { ...values, id } }),
     invalidates: [...rowCountRouteNames, 'getClubInfo', 'listLocations'],
     onSuccess(location) {
       setRouteData(

@@ -1,6 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { activityRouteNames, contractRouteNames, messageRouteNames } from '@data/query/routeGroups';
+import {
+  activityRouteNames,
+  contractRouteNames,
+  messageRouteNames,
+  pouleRouteNames,
+} from '@data/query/routeGroups';
 import { clubSchema, type RouteName } from '@stickside/contract';
 import {
   useRouteMutation,
@@ -12,11 +17,12 @@ import {
 import { useToast } from '@ui/shared/feedback';
 import { useRuntime, useSession } from '@ui/shared/runtime';
 
-/** Fixtures contain the club's name, dates and weeks use its time zone, and its modules gate routes. */
+/** Fixtures and standings contain the club's name, dates and weeks use its time zone, and its modules gate routes. */
 const clubRouteNames: readonly RouteName[] = [
   ...activityRouteNames,
   ...contractRouteNames,
   ...messageRouteNames,
+  ...pouleRouteNames,
   'getClubInfo',
   'getClubSettings',
   'getFoodOrdering',

@@ -1,5 +1,7 @@
+import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
+import { hasErrorCode } from '@data/api/ApiError';
 import { memberRouteNames } from '@data/query/routeGroups';
 import type { memberBodySchema, MemberProfile } from '@stickside/contract';
 import {
@@ -13,6 +15,7 @@ import {
   type RouteQuery,
   type SaveMutation,
 } from '@ui/shared/api';
+import { useConfirmationDialog } from '@ui/shared/feedback';
 import { useRuntime } from '@ui/shared/runtime';
 
 type MemberValues = z.output<typeof memberBodySchema>;
@@ -36,6 +39,27 @@ function useCacheMember(): (member: MemberProfile) => void {
   return member => setRouteData('getMember', { params: { id: member.id } }, member);
 }
 
+/** Returns a function that creates a member, after a warning when one has the same name and address. */
+function useCreateMember(): (body: MemberValues) => Promise<MemberProfile> {
+  const { t } = useTranslation();
+  const { api } = useRuntime();
+  const showConfirmationDialog = useConfirmationDialog();
+  return async body => {
+    try {
+      return await api.request('createMember', { query: { rejectDuplicate: 'true' }, body });
+    } catch (error) {
+      if (!hasErrorCode(error, 'duplicateMember')) throw error;
+      const isConfirmed = await showConfirmationDialog({
+        title: t('admin.member.duplicateTitle', { name: body.name }),
+        message: t(body.email ? 'admin.member.duplicateMessage' : 'errors.duplicateMember'),
+        confirmLabel: t('admin.member.duplicateConfirm'),
+      });
+      if (!isConfirmed) throw error;
+      return api.request('createMember', { body });
+    }
+  };
+}
+
 /** Updates member `memberId`, or creates one when it is undefined. */
 export function useSaveMemberMutation(
   memberId: string | undefined,
@@ -43,7 +67,7 @@ export function useSaveMemberMutation(
   const { api } = useRuntime();
   return useSaveMutation({
     id: memberId,
-    create: body => api.request('createMember', { body }),
+    create: useCreateMember(),
     update: (id, body) => api.request('updateMember', { params: { id }, body }),
     invalidates: memberRouteNames,
     onSuccess: useCacheMember(),

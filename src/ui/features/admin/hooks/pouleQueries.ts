@@ -24,7 +24,10 @@ export function useCacheNewPoule(): (poule: Poule) => void {
   const setRouteData = useSetRouteData();
   return poule =>
     setRouteData('listPoules', {}, list => ({
-      items: [...(list?.items ?? []), { ...poule, teams: [], rowCount: 0 }],
+      items: [
+        ...(list?.items.filter(({ id }) => id !== poule.id) ?? []),
+        { ...poule, teams: [], rowCount: 0 },
+      ],
     }));
 }
 

@@ -5,6 +5,7 @@ import { memberRouteNames, teamRouteNames } from '@data/query/routeGroups';
 import { invalidateRoutes } from '@data/query/routeQueries';
 import type { teamBodySchema, TeamDetail, TeamRole } from '@stickside/contract';
 import {
+  useErrorFeedback,
   useRouteMutation,
   useRouteQuery,
   useSaveMutation,
@@ -13,7 +14,6 @@ import {
   type RouteQuery,
   type SaveMutation,
 } from '@ui/shared/api';
-import { useToast } from '@ui/shared/feedback';
 import { useRuntime } from '@ui/shared/runtime';
 
 type TeamValues = z.output<typeof teamBodySchema>;
@@ -60,7 +60,6 @@ export function useUpdateTeamMutation(): RouteMutation<'updateTeam'> {
 /** Changes the roles of `memberIds` in one team. Each request is idempotent, so a retry is safe. */
 export function useChangeRolesMutation(): UseMutationResult<unknown, Error, RoleChanges> {
   const { api, queryClient } = useRuntime();
-  const { showErrorToast } = useToast();
 
   async function changeMemberRoles(
     memberId: string,
@@ -78,7 +77,7 @@ export function useChangeRolesMutation(): UseMutationResult<unknown, Error, Role
   return useMutation<unknown, Error, RoleChanges>({
     mutationFn: changes =>
       Promise.all(changes.memberIds.map(memberId => changeMemberRoles(memberId, changes))),
-    onError: showErrorToast,
+    ...useErrorFeedback(),
     // Also after an error, because the other requests may have succeeded.
     onSettled: () => invalidateRoutes(queryClient, memberRouteNames),
   });

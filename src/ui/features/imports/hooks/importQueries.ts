@@ -10,6 +10,7 @@ import {
 import { invalidateRoutes } from '@data/query/routeQueries';
 import type { PickedFile } from '@domain/services/fileServices';
 import { maxImportFileBytes, type ImportResult, type RouteName } from '@stickside/contract';
+import { useErrorFeedback } from '@ui/shared/api';
 import type { RootParamList } from '@ui/shared/navigation';
 import { useRuntime } from '@ui/shared/runtime';
 
@@ -19,6 +20,7 @@ export type ImportKind = ImportTarget['kind'];
 type ImportMutation = UseMutationResult<ImportResult, Error, PickedFile>;
 
 interface UploadOptions {
+  createCancelSignal: () => AbortSignal;
   target: ImportTarget;
   onProgress: (fraction: number) => void;
 }
@@ -39,6 +41,7 @@ const invalidatedRouteNames: Record<ImportKind, readonly RouteName[]> = {
 function useImportUpload({
   target,
   onProgress,
+  createCancelSignal,
 }: UploadOptions): (
   file: PickedFile,
   query: { dryRun?: string; endMissingRoles?: string },
@@ -47,9 +50,16 @@ function useImportUpload({
   return (file, query) => {
     assertFileSize(file, maxImportFileBytes);
     onProgress(0);
+    const signal = createCancelSignal();
     return target.kind === 'poule'
-      ? api.upload('importPoule', { params: { id: target.pouleId }, query }, file, onProgress)
-      : api.upload(uploadRouteNames[target.kind], { query }, file, onProgress);
+      ? api.upload(
+          'importPoule',
+          { params: { id: target.pouleId }, query },
+          file,
+          onProgress,
+          signal,
+        )
+      : api.upload(uploadRouteNames[target.kind], { query }, file, onProgress, signal);
   };
 }
 
@@ -67,7 +77,7 @@ export function useSaveImportMutation({
   const uploadFile = useImportUpload(options);
   return useMutation({
     mutationFn: file => uploadFile(file, endsMissingRoles ? { endMissingRoles: 'true' } : {}),
-    onError,
+    ...useErrorFeedback(onError),
     // Also after an error, because the server may have committed a request that timed out.
     onSettled: () => invalidateRoutes(queryClient, invalidatedRouteNames[options.target.kind]),
   });

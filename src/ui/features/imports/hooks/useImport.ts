@@ -5,6 +5,7 @@ import { hasErrorCode } from '@data/api/ApiError';
 import type { PickedFile } from '@domain/services/fileServices';
 import type { ImportResult } from '@stickside/contract';
 import { useToast } from '@ui/shared/feedback';
+import { useUploadCancellation } from '@ui/shared/files';
 import { useRuntime } from '@ui/shared/runtime';
 
 import {
@@ -15,7 +16,7 @@ import {
 
 type ImportState =
   | { step: 'start' }
-  | { step: 'checking' | 'saving'; fileName: string; fraction: number }
+  | { step: 'checking' | 'saving'; fileName: string; fraction: number; cancelUpload?: () => void }
   | { step: 'failed'; fileName: string; error: Error; retryPreview: () => void }
   | { step: 'preview'; fileName: string; result: ImportResult; saveImport: () => void }
   | { step: 'done'; fileName: string; result: ImportResult };
@@ -35,7 +36,8 @@ export function useImport(target: ImportTarget): ImportFlow {
   const [fraction, setFraction] = useState(0);
   const [endsMissingRoles, setEndsMissingRoles] = useState(false);
 
-  const uploadOptions = { target, onProgress: setFraction };
+  const { createCancelSignal, cancelUpload } = useUploadCancellation();
+  const uploadOptions = { target, createCancelSignal, onProgress: setFraction };
   const previewMutation = usePreviewImportMutation(uploadOptions);
   const saveMutation = useSaveImportMutation({
     ...uploadOptions,
@@ -60,10 +62,12 @@ export function useImport(target: ImportTarget): ImportFlow {
   }
 
   function getState(): ImportState {
-    if (previewMutation.isIdle) return { step: 'start' };
+    if (previewMutation.isIdle || hasErrorCode(previewMutation.error, 'uploadCancelled')) {
+      return { step: 'start' };
+    }
     const file = previewMutation.variables;
     const fileName = file.name;
-    if (previewMutation.isPending) return { step: 'checking', fileName, fraction };
+    if (previewMutation.isPending) return { step: 'checking', fileName, fraction, cancelUpload };
     if (previewMutation.isError) {
       return {
         step: 'failed',
@@ -72,7 +76,10 @@ export function useImport(target: ImportTarget): ImportFlow {
         retryPreview: () => previewMutation.mutate(file),
       };
     }
-    if (saveMutation.isPending) return { step: 'saving', fileName, fraction };
+    if (saveMutation.isPending) {
+      // At `fraction` 1 the server has the whole file, and imports it also after an abort.
+      return { step: 'saving', fileName, fraction, ...(fraction < 1 && { cancelUpload }) };
+    }
     if (saveMutation.isSuccess) return { step: 'done', fileName, result: saveMutation.data };
     return {
       step: 'preview',

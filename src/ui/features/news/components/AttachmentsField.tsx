@@ -1,42 +1,53 @@
 import { useState, type ReactNode } from 'react';
+import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { z } from 'zod';
 
-import { maxNewsAttachmentCount, type StoredFile } from '@stickside/contract';
+import {
+  maxNewsAttachmentCount,
+  type newsEditBodySchema,
+  type StoredFile,
+} from '@stickside/contract';
 import { RowGroup } from '@ui/shared/components';
 import { FileRow, maxFileMegabytes, UploadRow, useFileUpload } from '@ui/shared/files';
 import { FieldFrame } from '@ui/shared/forms';
 
 interface AttachmentsFieldProps {
+  control: Control<z.input<typeof newsEditBodySchema>, unknown, unknown>;
   initialFiles: StoredFile[];
-  onChange: (fileIds: string[]) => void;
 }
 
-export function AttachmentsField({ initialFiles, onChange }: AttachmentsFieldProps): ReactNode {
+export function AttachmentsField({ control, initialFiles }: AttachmentsFieldProps): ReactNode {
   const { t } = useTranslation();
   const [files, setFiles] = useState(initialFiles);
+  const { field: addedIds, fieldState } = useController({
+    control,
+    name: 'addedAttachmentFileIds',
+  });
+  const { field: removedIds } = useController({ control, name: 'removedAttachmentFileIds' });
 
-  function changeFiles(newFiles: StoredFile[]): void {
-    setFiles(newFiles);
-    onChange(newFiles.map(file => file.id));
+  function addFile(file: StoredFile): void {
+    setFiles([...files, file]);
+    addedIds.onChange(addedIds.value?.concat(file.id));
   }
 
-  const { uploadDocument, uploadPhoto, progress } = useFileUpload('newsAttachment', file =>
-    changeFiles([...files, file]),
-  );
+  function removeFile(fileId: string): void {
+    setFiles(files.filter(({ id }) => id !== fileId));
+    addedIds.onChange(addedIds.value?.filter(id => id !== fileId));
+    removedIds.onChange(removedIds.value?.concat(fileId));
+  }
+
+  const { uploadDocument, uploadPhoto, progress } = useFileUpload('newsAttachment', addFile);
   const canAddFile = files.length < maxNewsAttachmentCount;
   return (
     <FieldFrame
       label={t('news.attachments')}
       hint={t('news.attachmentsHint', { maxCount: maxNewsAttachmentCount, maxFileMegabytes })}
+      error={fieldState.error}
     >
       <RowGroup>
         {files.map(file => (
-          <FileRow
-            key={file.id}
-            file={file}
-            files={files}
-            onRemove={() => changeFiles(files.filter(({ id }) => id !== file.id))}
-          />
+          <FileRow key={file.id} file={file} files={files} onRemove={() => removeFile(file.id)} />
         ))}
         {canAddFile && (
           <UploadRow

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
 import { newsRouteNames } from '@data/query/routeGroups';
-import type { newsBodySchema, NewsItem } from '@stickside/contract';
+import type { newsEditBodySchema, NewsItem } from '@stickside/contract';
 import {
   usePagedRouteQuery,
   useRouteMutation,
@@ -17,7 +17,7 @@ import {
 import { useToast } from '@ui/shared/feedback';
 import { useRuntime } from '@ui/shared/runtime';
 
-type NewsValues = z.output<typeof newsBodySchema>;
+type NewsValues = z.output<typeof newsEditBodySchema>;
 
 export function useNewsQuery(): PagedRouteQuery<'listNews'> {
   return usePagedRouteQuery('listNews', { query: {} });
@@ -51,7 +51,10 @@ export function useSaveNewsItemMutation(
   const setRouteData = useSetRouteData();
   return useSaveMutation({
     id: itemId,
-    create: body => api.request('createNewsItem', { body }),
+    create: body =>
+      api.request('createNewsItem', {
+        body: { ...body, attachmentFileIds: body.addedAttachmentFileIds },
+      }),
     update: (id, body) => api.request('updateNewsItem', { params: { id }, body }),
     invalidates: newsRouteNames,
     onSuccess(item) {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { newsBodySchema, type NewsItem } from '@stickside/contract';
+import { newsEditBodySchema, type NewsItem } from '@stickside/contract';
 import { Caption } from '@ui/shared/components';
 import { ImageField } from '@ui/shared/files';
 import {
@@ -21,11 +21,12 @@ function NewsForm({ item }: { item?: NewsItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const saveMutation = useSaveNewsItemMutation(item?.id);
-  const form = useZodForm(newsBodySchema, {
+  const form = useZodForm(newsEditBodySchema, {
     title: item?.title ?? '',
     body: item?.body ?? '',
     imageFileId: item?.imageFileId ?? null,
-    attachmentFileIds: item?.attachments.map(file => file.id) ?? [],
+    addedAttachmentFileIds: [],
+    removedAttachmentFileIds: [],
     sendPush: !item,
   });
   const { control } = form;
@@ -59,10 +60,7 @@ function NewsForm({ item }: { item?: NewsItem }): ReactNode {
         label={t('files.image')}
         hint={t('news.imageHint')}
       />
-      <AttachmentsField
-        initialFiles={item?.attachments ?? []}
-        onChange={fileIds => form.setValue('attachmentFileIds', fileIds, { shouldDirty: true })}
-      />
+      <AttachmentsField control={control} initialFiles={item?.attachments ?? []} />
       {item?.pushSent ? (
         <Caption>{t('news.pushAlreadySent')}</Caption>
       ) : (

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -7,13 +7,16 @@ import {
   getStandingRowValues,
   type StandingCountName,
 } from '@domain/teams/standingRowForm';
-import type { PouleStandings, StandingRow } from '@stickside/contract';
+import type { PouleStandings } from '@stickside/contract';
 import { Button, Inline } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 import { TeamField } from '@ui/shared/pickers';
 
-import { useReplaceStandingsMutation } from '../hooks/standingsQueries';
+import {
+  useDeleteStandingRowMutation,
+  useSaveStandingRowMutation,
+} from '../hooks/standingsQueries';
 
 const countFieldLines: StandingCountName[][] = [
   ['won', 'drawn', 'lost'],
@@ -23,29 +26,27 @@ const countFieldLines: StandingCountName[][] = [
 interface StandingRowSheetProps {
   standings: PouleStandings;
   /** Undefined adds a row. */
-  row: StandingRow | undefined;
+  row: PouleStandings['items'][number] | undefined;
   onClose: () => void;
 }
 
-/** Saving sends the whole table with this row replaced, and the server ranks it. */
 export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetProps): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
-  const params = { id: standings.poule.id };
-  const otherRows = standings.items.filter(({ teamName }) => teamName !== row?.teamName);
-  const rowIndex = row ? row.position - 1 : otherRows.length;
+  // Fixed at mount: after a lost response, the refetched table contains the row that is being added.
+  const [otherRows] = useState(() => standings.items.filter(({ id }) => id !== row?.id));
   const form = useZodForm(createStandingRowSchema(otherRows), getStandingRowValues(row));
   const countFieldProps = { control: form.control, kind: 'integer', placeholder: '0' } as const;
-  const replaceMutation = useReplaceStandingsMutation();
+  const saveMutation = useSaveStandingRowMutation(standings.poule.id, row?.id);
+  const deleteMutation = useDeleteStandingRowMutation(onClose);
 
-  function confirmRemoval(name: string): void {
+  function confirmRemoval(id: string, name: string): void {
     confirm({
       title: t('standings.removeRowTitle', { name }),
       message: t('standings.removeRowMessage'),
       confirmLabel: t('common.remove'),
       isDestructive: true,
-      onConfirm: () =>
-        replaceMutation.mutate({ params, body: { items: otherRows } }, { onSuccess: onClose }),
+      onConfirm: () => deleteMutation.mutate({ params: { id } }),
     });
   }
 
@@ -53,10 +54,7 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
     <FormSheet
       title={t(row ? 'standings.editRow' : 'standings.addRow')}
       form={form}
-      onSubmit={editedRow => {
-        const items = [...otherRows.slice(0, rowIndex), editedRow, ...otherRows.slice(rowIndex)];
-        return replaceMutation.mutateAsync({ params, body: { items } });
-      }}
+      onSubmit={saveMutation.mutateAsync}
       onClose={onClose}
     >
       <TextField
@@ -95,8 +93,8 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
           variant="danger"
           size="small"
           label={t('standings.removeRow')}
-          isDisabled={replaceMutation.isPending}
-          onPress={() => confirmRemoval(row.teamName)}
+          isDisabled={deleteMutation.isPending}
+          onPress={() => confirmRemoval(row.id, row.teamName)}
         />
       )}
     </FormSheet>

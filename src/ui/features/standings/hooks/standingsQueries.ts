@@ -1,20 +1,44 @@
+import type { PouleStandings, RouteName, SingleStandingRow } from '@stickside/contract';
 import {
   useRouteMutation,
   useRouteQuery,
+  useSaveMutation,
   useSetRouteData,
   type RouteMutation,
   type RouteQuery,
+  type SaveMutation,
 } from '@ui/shared/api';
+import { useRuntime } from '@ui/shared/runtime';
+
+const standingsRouteNames: readonly RouteName[] = [
+  'getPouleStandings',
+  'getTeamStandings',
+  'listPoules',
+];
 
 export function usePouleStandingsQuery(pouleId: string): RouteQuery<'getPouleStandings'> {
   return useRouteQuery('getPouleStandings', { params: { id: pouleId } }, { staleTime: 0 });
 }
 
-export function useReplaceStandingsMutation(): RouteMutation<'replacePouleStandings'> {
+/** Updates row `rowId`, or adds one to poule `pouleId` when it is undefined. */
+export function useSaveStandingRowMutation(
+  pouleId: string,
+  rowId: string | undefined,
+): SaveMutation<SingleStandingRow, PouleStandings> {
+  const { api } = useRuntime();
   const setRouteData = useSetRouteData();
-  return useRouteMutation('replacePouleStandings', {
-    invalidates: ['getTeamStandings', 'listPoules'],
-    // The next edit sends all rows, so it must start from `standings` and cannot wait for a refetch.
-    onSuccess: (standings, { params }) => setRouteData('getPouleStandings', { params }, standings),
+  const params = { id: pouleId };
+  return useSaveMutation({
+    id: rowId,
+    create: body => api.request('createStandingRow', { params, body }),
+    update: (id, body) => api.request('updateStandingRow', { params: { id }, body }),
+    invalidates: standingsRouteNames,
+    onSuccess: standings => setRouteData('getPouleStandings', { params }, standings),
   });
+}
+
+export function useDeleteStandingRowMutation(
+  onSuccess: () => void,
+): RouteMutation<'deleteStandingRow'> {
+  return useRouteMutation('deleteStandingRow', { invalidates: standingsRouteNames, onSuccess });
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { maxStandingRowCount, type StandingRow } from '@stickside/contract';
+import { maxStandingRowCount, type PouleStandings } from '@stickside/contract';
 import { Button, EmptyState, ListRow, RowGroup } from '@ui/shared/components';
 import { QueryContent, Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
@@ -18,7 +18,7 @@ export function StandingsFormScreen({
   const { pouleId } = route.params;
   const query = usePouleStandingsQuery(pouleId);
   const standings = query.data;
-  const [sheet, setSheet] = useState<{ row?: StandingRow }>();
+  const [sheet, setSheet] = useState<{ row?: PouleStandings['items'][number] }>();
   return (
     <Screen
       header={
@@ -63,7 +63,7 @@ export function StandingsFormScreen({
             <RowGroup>
               {items.map(row => (
                 <ListRow
-                  key={row.teamName}
+                  key={row.id}
                   title={<TeamName teamId={row.teamId} name={row.teamName} />}
                   subtitle={t('standings.rowSummary', row)}
                   trailing={t('standings.points', { count: row.points })}

@@ -4,6 +4,8 @@ import { defineTexts } from '../defineTexts';
 
 export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
   en: {
+    alreadyApplied: 'That had already gone through.',
+    uploadCancelled: 'The upload was cancelled.',
     offline: "You're offline. Try again when you have a connection.",
     timeout: 'That took too long. Check your connection and try again.',
     networkFailure: "Stickside can't be reached. Check your connection and try again.",
@@ -42,6 +44,8 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     importFileUnreadable: "That file can't be read. Save it as CSV or xlsx.",
     importTooManyRows: 'That file has more than {{limit}} rows. Split it up.',
     importUnpackedTooLarge: 'That workbook unpacks to more than {{limit}} MB. Save it as CSV.',
+    duplicateMember: 'There is already a member with this name.',
+    teamNameInUse: 'Another team has this name now. Rename one of the two first.',
     lastAdmin: 'The club needs an admin. Make someone else admin first.',
     memberDeactivated: 'This member has been deactivated.',
     memberHasHistory: 'This member has pot entries or hours. Deactivate them instead.',
@@ -56,6 +60,8 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     teamHasHistory: 'This team has pot entries. Archive it instead.',
   },
   nl: {
+    alreadyApplied: 'Dat was al gelukt.',
+    uploadCancelled: 'Het uploaden is geannuleerd.',
     offline: 'Je bent offline. Probeer het opnieuw zodra je verbinding hebt.',
     timeout: 'Dat duurde te lang. Controleer je verbinding en probeer het opnieuw.',
     networkFailure:
@@ -96,6 +102,8 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     importFileUnreadable: 'Dat bestand is niet leesbaar. Sla het op als CSV of xlsx.',
     importTooManyRows: 'Dat bestand heeft meer dan {{limit}} rijen. Splits het op.',
     importUnpackedTooLarge: 'Die werkmap is uitgepakt groter dan {{limit}} MB. Sla hem op als CSV.',
+    duplicateMember: 'Er is al een lid met deze naam.',
+    teamNameInUse: 'Een ander team heeft nu deze naam. Geef eerst een van de twee een andere naam.',
     lastAdmin: 'De club heeft een beheerder nodig. Maak eerst iemand anders beheerder.',
     memberDeactivated: 'Dit lid is gedeactiveerd.',
     memberHasHistory: 'Dit lid heeft potboekingen of uren. Deactiveer het lid in plaats daarvan.',

@@ -12,6 +12,7 @@ export const fileTexts = defineTexts({
     remove: 'Remove {{name}}',
     replaceDocument: 'Replace document',
     replaceImage: 'Replace image',
+    cancelUpload: 'Cancel upload',
     uploading: 'Uploading {{name}}',
   },
   nl: {
@@ -25,6 +26,7 @@ export const fileTexts = defineTexts({
     remove: '{{name}} verwijderen',
     replaceDocument: 'Document vervangen',
     replaceImage: 'Afbeelding vervangen',
+    cancelUpload: 'Uploaden annuleren',
     uploading: '{{name}} wordt geüpload',
   },
 });

@@ -1,0 +1,25 @@
+import { expect, it } from 'vitest';
+
+import { createSampleClub } from '@dev/testing/guards/createSampleClub';
+import { createSampleRequest, routeNames, sendRequest } from '@dev/testing/guards/sampleRequests';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+import { getRepeatErrorCode, routes } from '@stickside/contract';
+
+const server = setUpTestServer();
+
+/** An e-mailed code is valid once. */
+const singleUseRouteNames = ['verifyCode', 'confirmEmailChange'];
+
+it.each(
+  routeNames.filter(name => routes[name].method !== 'GET' && !singleUseRouteNames.includes(name)),
+)('answers a repeated %s with a success or its repeat error code', async routeName => {
+  const request = await createSampleRequest(server, await createSampleClub(server), routeName);
+  await sendRequest(server, routeName, request);
+
+  const { status, body } = await sendRequest(server, routeName, request);
+
+  expect(status < 300 ? 'success' : body.code).toBeOneOf([
+    'success',
+    getRepeatErrorCode(routeName),
+  ]);
+});
