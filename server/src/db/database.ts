@@ -27,15 +27,21 @@ const defaultQueryTimeoutMs = 30_000;
 /** Frees the locks of an instance that has lost the network in the middle of a transaction. */
 const idleTransactionTimeoutMs = 60_000;
 
-/** A timeout of 0 never expires. */
+/** The client waits this much longer than `statement_timeout`, for a database that hangs. */
+const responseMarginMs = 2_000;
+
+/** Values of `statement_timeout`, with which PostgreSQL cancels a statement. 0 never expires. */
 interface QueryTimeouts {
   queryTimeoutMs?: number;
-  /** For the first query after a connection is acquired: `begin`, or one outside a transaction. */
-  firstQueryTimeoutMs?: number;
+  /** Replaces `queryTimeoutMs` outside a transaction, and for `begin`. */
+  autocommitTimeoutMs?: number;
 }
 
 /** A database that hangs fails a request's first query, well before the app's own timeout. */
-export const requestQueryTimeouts: QueryTimeouts = { firstQueryTimeoutMs: 5_000 };
+export const requestQueryTimeouts: QueryTimeouts = { autocommitTimeoutMs: 5_000 };
+
+/** The statements with which Kysely's driver opens a transaction. */
+const transactionStartPattern = /^(begin$|start transaction)/;
 
 // Queries are short and their rows are cached. PostgreSQL's defaults assume a spinning disk, and
 // so scan whole tables for each row of a list. An `options` parameter in the URL replaces these.
@@ -51,28 +57,45 @@ function isStatementError(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.severity !== 'FATAL';
 }
 
+/** Returns pg's `query_timeout`, which only ends the wait and cancels nothing. */
+function getResponseTimeoutMs(statementTimeoutMs: number): number {
+  return statementTimeoutMs === 0 ? 0 : statementTimeoutMs + responseMarginMs;
+}
+
 /**
- * Names each statement, which Kysely does not, and discards a failed connection.
- * After a timeout it can still be in its transaction, where a later write would never commit.
+ * Names each statement, which Kysely does not, applies the timeouts and discards a failed connection.
+ * Without a response it can still be in its transaction, where a later write would never commit.
  */
 async function acquireClient(
   pool: pg.Pool,
-  firstQueryTimeoutMs: number | undefined,
+  { queryTimeoutMs, autocommitTimeoutMs }: Required<QueryTimeouts>,
 ): Promise<PostgresPoolClient> {
   const client = await pool.connect();
-  let timeoutMs = firstQueryTimeoutMs;
+  let statementTimeoutMs = autocommitTimeoutMs;
   let connectionError: Error | undefined;
 
-  async function query(text: string, values?: unknown[]): Promise<pg.QueryResult> {
+  async function sendStatement(text: string, values?: unknown[]): Promise<pg.QueryResult> {
     if (connectionError) throw connectionError;
-    const config = { name: getStatementName(text), text, values, query_timeout: timeoutMs };
-    timeoutMs = undefined;
+    const config = {
+      name: getStatementName(text),
+      text,
+      values,
+      query_timeout: getResponseTimeoutMs(statementTimeoutMs),
+    };
     try {
       return await client.query(config);
     } catch (error) {
       if (!isStatementError(error)) connectionError = error as Error;
       throw error;
     }
+  }
+
+  async function query(text: string, values?: unknown[]): Promise<Partial<pg.QueryResult>> {
+    if (!transactionStartPattern.test(text)) return sendStatement(text, values);
+    // One message with both statements saves a round trip.
+    await sendStatement(`${text}; set local statement_timeout = ${queryTimeoutMs}`);
+    statementTimeoutMs = queryTimeoutMs;
+    return { rows: [] };
   }
 
   // The cast leaves out Kysely's cursor overload, which only streaming uses.
@@ -86,7 +109,8 @@ export function createPool(databaseUrl: string, queryTimeoutMs = defaultQueryTim
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: connectionTimeoutMs,
-    query_timeout: queryTimeoutMs,
+    statement_timeout: queryTimeoutMs,
+    query_timeout: getResponseTimeoutMs(queryTimeoutMs),
     idle_in_transaction_session_timeout: idleTransactionTimeoutMs,
     options: plannerOptions,
   });
@@ -100,12 +124,16 @@ export function createPool(databaseUrl: string, queryTimeoutMs = defaultQueryTim
 
 export function createDatabase(
   databaseUrl: string,
-  { queryTimeoutMs, firstQueryTimeoutMs }: QueryTimeouts = {},
+  {
+    queryTimeoutMs = defaultQueryTimeoutMs,
+    autocommitTimeoutMs = queryTimeoutMs,
+  }: QueryTimeouts = {},
 ): Database {
-  const pool = createPool(databaseUrl, queryTimeoutMs);
+  const pool = createPool(databaseUrl, autocommitTimeoutMs);
+  const timeouts = { queryTimeoutMs, autocommitTimeoutMs };
   return new Kysely<DB>({
     dialect: new PostgresDialect({
-      pool: { connect: () => acquireClient(pool, firstQueryTimeoutMs), end: () => pool.end() },
+      pool: { connect: () => acquireClient(pool, timeouts), end: () => pool.end() },
     }),
     plugins: [new CamelCasePlugin()],
   });

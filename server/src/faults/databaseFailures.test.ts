@@ -8,7 +8,7 @@ import { startTcpProxy } from '@dev/testing/faults/startTcpProxy';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { startTestServer } from '@dev/testing/TestServer';
 
-import { createDatabase } from '../db/database';
+import { createDatabase, requestQueryTimeouts, type Database } from '../db/database';
 
 const server = setUpTestServer();
 const completeCounts = [seriesLength, seriesLength, seriesLength];
@@ -56,7 +56,7 @@ describe('when PostgreSQL closes its connections during writes', () => {
 });
 
 describe.each(['down', 'unresponsive'] as const)('while PostgreSQL is %s', mode => {
-  // Below `queryTimeoutMs`, because a new request must fail within `firstQueryTimeoutMs`.
+  // Below `queryTimeoutMs`, because a new request must fail just after `autocommitTimeoutMs`.
   const timeout = 25_000;
 
   async function sendRequestsDuringOutage() {
@@ -116,5 +116,50 @@ describe('after a query has timed out in a transaction', () => {
       .where('name', 'like', 'Write%')
       .execute();
     expect(clubs).toEqual([{ name: 'Write 2' }]);
+  });
+});
+
+describe('statement_timeout', () => {
+  function createTestDatabase(timeouts: Parameters<typeof createDatabase>[1]) {
+    const db = createDatabase(server.databaseUrl, timeouts);
+    onTestFinished(() => db.destroy());
+    return db;
+  }
+
+  async function getStatementTimeout(db: Database) {
+    const { rows } = await sql<{ statementTimeout: string }>`show statement_timeout`.execute(db);
+    return rows[0]?.statementTimeout;
+  }
+
+  it('leaves no backend waiting for a lock after an insert has timed out', async () => {
+    const db = createTestDatabase({ autocommitTimeoutMs: 200 });
+
+    const waitingLocks = await server.db.transaction().execute(async lockingTransaction => {
+      await sql`lock table clubs`.execute(lockingTransaction);
+      await expect(createClub({ db, clock: server.clock })).rejects.toThrow('timeout');
+      return sql`select from pg_locks where not granted and relation = 'clubs'::regclass
+        and database = (select oid from pg_database where datname = current_database())`.execute(
+        lockingTransaction,
+      );
+    });
+
+    expect(waitingLocks.rows).toEqual([]);
+  });
+
+  it("is longer only within a request's transaction", async () => {
+    const db = createTestDatabase(requestQueryTimeouts);
+
+    const timeouts = [
+      await db.transaction().execute(getStatementTimeout),
+      await getStatementTimeout(db),
+    ];
+
+    expect(timeouts).toEqual(['30s', '5s']);
+  });
+
+  it('is off with queryTimeoutMs=0, which migrations use', async () => {
+    const db = createTestDatabase({ queryTimeoutMs: 0 });
+
+    expect(await db.transaction().execute(getStatementTimeout)).toBe('0');
   });
 });
