@@ -76,3 +76,25 @@ it('renders an uploaded PDF in the attachment viewer', async () => {
   });
   expect(hasDarkPixels).toBe(true);
 });
+
+it.each([
+  ['no structure', Buffer.from('%PDF-1.4\ngarbage')],
+  [
+    'a corrupt page',
+    Buffer.from(samplePdf.toString('latin1').replace('3 0 obj\n<<', '3 0 obj\n42'), 'latin1'),
+  ],
+])('reports a stored PDF with %s as damaged', async (_description, content) => {
+  const as = await createAdmin(await createClub(server));
+  const { id } = await createFile(as.club, 'newsAttachment');
+  await server.db.updateTable('files').set({ content }).where('id', '=', id).execute();
+  const body = { title: 'New turf', body: 'Pitch 1 is closed.', attachmentFileIds: [id] };
+  await server.request('createNewsItem', { as, body });
+  const phone = await openPhone({ as });
+  await phone.openTab('News');
+  await phone.press(/New turf/);
+
+  await phone.press(/^document\.pdf/);
+
+  const alert = phone.page.frameLocator('iframe').getByRole('alert');
+  expect(await alert.innerText()).toBe('This document is damaged. Ask the club for a new copy.');
+});

@@ -103,3 +103,9 @@ export interface UploadedFile {
   name: string;
   content: Buffer;
 }
+
+export interface StreamedFile {
+  name: string;
+  /** Throws `fileTooLarge` or `invalidInput` after the last chunk of an incomplete file. */
+  chunks: AsyncIterable<Buffer>;
+}

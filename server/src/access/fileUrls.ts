@@ -1,6 +1,6 @@
 import { signResource, type SigningContext } from './urlSignatures';
 
-const weekMs = 7 * 24 * 60 * 60 * 1000;
+const dayMs = 24 * 60 * 60 * 1000;
 
 /** The row from which `addPhotoUrl` builds `Item`. */
 export type PhotoRow<Item> = Omit<Item, 'photoUrl'> & { photoFileId: string | null };
@@ -9,13 +9,16 @@ export function getPublicFileUrl(fileId: string, size: 'list' | 'full'): string 
   return `/files/${fileId}?size=${size}`;
 }
 
-/** Returns a signed URL that stays the same for a week, so that caches and ETags keep working. */
+/**
+ * Returns a signed URL that expires within two days. It stays the same for a UTC day, so that
+ * caches and ETags keep working.
+ */
 export function getMemberPhotoUrl(
   context: SigningContext,
   photoFileId: string | null,
 ): string | null {
   if (!photoFileId) return null;
-  const expiresAtMs = (Math.floor(context.now.getTime() / weekMs) + 2) * weekMs;
+  const expiresAtMs = (Math.floor(context.now.getTime() / dayMs) + 2) * dayMs;
   const { signature } = signResource(context, photoFileId, expiresAtMs);
   return `${getPublicFileUrl(photoFileId, 'list')}&expiresAt=${expiresAtMs}&signature=${signature}`;
 }

@@ -88,6 +88,17 @@ describe.each(listReleaseVersions())('a database of release %s, after migration'
     expect(await response.text()).toBe('%PDF-1.4\n% Contract\n');
   });
 
+  it('stops serving an attachment when it is removed', async () => {
+    const { fileId } = await server.db
+      .deleteFrom('newsAttachments')
+      .returning('fileId')
+      .executeTakeFirstOrThrow();
+
+    const response = await server.request('getFile', { params: { id: fileId } });
+
+    expect(response.status).toBe(404);
+  });
+
   it('delivers the queued notifications', async () => {
     const messages = await server.deliverNotifications();
 

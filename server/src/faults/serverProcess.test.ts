@@ -1,13 +1,16 @@
 import { describe, expect, it, vi } from 'vitest';
 
 import { createClub } from '@dev/testing/factories/clubs';
+import { createFile, samplePdf } from '@dev/testing/factories/files';
 import { createEmailAddress, createMember } from '@dev/testing/factories/members';
 import { interruptWrites, seriesLength } from '@dev/testing/faults/interruptWrites';
 import { startServerProcess } from '@dev/testing/faults/startServerProcess';
 import { startSmtpServer } from '@dev/testing/faults/startSmtpServer';
+import { startStalledUpload } from '@dev/testing/faults/startStalledUpload';
 import { startTcpProxy } from '@dev/testing/faults/startTcpProxy';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import type { TestServer } from '@dev/testing/TestServer';
+import { maxFileBytes } from '@stickside/contract';
 
 const server = setUpTestServer();
 const completeCounts = [seriesLength, seriesLength, seriesLength];
@@ -73,6 +76,20 @@ describe('SIGTERM', () => {
 
     expect(writes.statuses).toEqual([200, 200, 200]);
     expect(await exit).toMatchObject({ exitCode: 0 });
+  });
+
+  it('exits despite a stalled download and a stalled upload', async () => {
+    const { url, sendSignal, exit } = await startProcessWithSmtp();
+    const club = await createClub(server);
+    const content = Buffer.concat([samplePdf], maxFileBytes);
+    const { id } = await createFile(club, 'newsAttachment', { content });
+    await startStalledUpload(url, await createMember(club));
+    const download = await fetch(`${url}/files/${id}`);
+
+    sendSignal('SIGTERM');
+
+    expect(await exit).toMatchObject({ exitCode: 0 });
+    await expect(download.arrayBuffer()).rejects.toThrow();
   });
 
   it('delivers the pending mail before it exits', async () => {

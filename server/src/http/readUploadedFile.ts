@@ -4,7 +4,7 @@ import { buffer } from 'node:stream/consumers';
 import type { MultipartValue } from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
 
-import type { UploadedFile } from '../dependencies';
+import type { StreamedFile, UploadedFile } from '../dependencies';
 import { ApplicationError, createFieldError } from '../errors';
 
 const maxFileNameLength = 200;
@@ -67,4 +67,32 @@ export async function readUploadedFile(
   }
   if (!file) throw createFieldError('file', 'required');
   return { file, fields };
+}
+
+/** Opens the multipart field `file` of at most `maxBytes`, without buffering it. */
+export async function streamUploadedFile(
+  request: FastifyRequest,
+  maxBytes: number,
+): Promise<StreamedFile> {
+  if (Number(request.headers['content-length']) > maxBytes + multipartOverheadBytes) {
+    throw createFileTooLargeError(maxBytes);
+  }
+  const part = await request
+    .file({
+      limits: { fileSize: maxBytes, files: 1, fields: 10, fieldSize: 1024 },
+      throwFileSizeLimit: false,
+    })
+    .catch(throwMalformedBody);
+  if (!part) throw createFieldError('file', 'required');
+  const { file, filename } = part;
+
+  async function* generateChunks(): AsyncGenerator<Buffer> {
+    try {
+      yield* file;
+    } catch (error) {
+      throwMalformedBody(error as Error);
+    }
+    if (file.truncated) throw createFileTooLargeError(maxBytes);
+  }
+  return { name: normalizeFileName(filename), chunks: generateChunks() };
 }

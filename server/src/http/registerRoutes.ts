@@ -13,7 +13,7 @@ import { ImportPool } from '../modules/imports/ImportPool';
 import { authorizeRequest } from './authorizeRequest';
 import { buildRouteSchema, getRequestSchemas, type RequestSchemas } from './buildRouteSchema';
 import { ClubWriteLimiter } from './ClubWriteLimiter';
-import { readUploadedFile } from './readUploadedFile';
+import { readUploadedFile, streamUploadedFile } from './readUploadedFile';
 import type { RequestServices, RouteHandlers } from './routeHandlers';
 
 type UntypedHandler = (
@@ -35,9 +35,12 @@ function parsePart(schema: RequestSchemas['body'], value: unknown): unknown {
 }
 
 async function parseUpload(request: FastifyRequest, route: RouteDefinition): Promise<object> {
-  if (!route.maxUploadBytes) return {};
+  const { maxUploadBytes } = route;
+  if (!maxUploadBytes) return {};
+  if (route.isUploadStreamed)
+    return { streamFile: () => streamUploadedFile(request, maxUploadBytes) };
   const fieldNames = Object.keys(route.fields?.shape ?? {});
-  const { file, fields } = await readUploadedFile(request, route.maxUploadBytes, fieldNames);
+  const { file, fields } = await readUploadedFile(request, maxUploadBytes, fieldNames);
   return { file, fields: parsePart(route.fields, fields) };
 }
 

@@ -6,7 +6,7 @@ import type { FastifyBaseLogger, FastifyReply } from 'fastify';
 import type { ParsedRequest, RouteName, RouteOutput, Routes } from '@stickside/contract';
 
 import type { CallerContext, MemberContext, PublicContext } from '../context';
-import type { ServerDependencies, UploadedFile } from '../dependencies';
+import type { ServerDependencies, StreamedFile, UploadedFile } from '../dependencies';
 import type { ImportPool } from '../modules/imports/ImportPool';
 
 interface ContextByAccess {
@@ -22,10 +22,16 @@ interface HttpExchange {
   reply: FastifyReply;
 }
 
+type UploadRequest<Route> = Route extends { isUploadStreamed: true }
+  ? { streamFile: () => Promise<StreamedFile> }
+  : Route extends { maxUploadBytes: number }
+    ? { file: UploadedFile }
+    : unknown;
+
 /** The validated `params`, `query`, `body` and `file` of the route `Name`. */
 type RouteRequest<Name extends RouteName> = HttpExchange &
   ParsedRequest<Routes[Name]> &
-  (Routes[Name] extends { maxUploadBytes: number } ? { file: UploadedFile } : unknown);
+  UploadRequest<Routes[Name]>;
 
 export interface RequestServices extends Pick<
   ServerDependencies,

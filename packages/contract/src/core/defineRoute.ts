@@ -23,6 +23,8 @@ export interface RouteDefinition {
   body?: z.ZodType;
   /** The request is multipart, with one field `file` of at most this size. */
   maxUploadBytes?: number;
+  /** The server does not read `file` until its handler asks for the stream. Excludes `fields`. */
+  isUploadStreamed?: true;
   /** The other fields of the multipart request, each of which holds JSON. */
   fields?: z.ZodObject;
   /** The JSON response. A route with neither this nor `responseMediaType` returns 204. */

@@ -46,7 +46,8 @@ export const fileErrors = {
   /** The purpose accepts only images, and the content is not JPEG, PNG or WebP. */
   imageRequired: 422,
   imageUnreadable: 422,
-  /** `limit` is in megapixels. */
+  pdfUnreadable: 422,
+  /** `limit` is in megapixels, and depends on the image's encoding. */
   imageTooLarge: 413,
 };
 
@@ -58,6 +59,7 @@ export const fileRoutes = {
     access: 'member',
     query: z.object({ purpose: filePurposeSchema }),
     maxUploadBytes: maxFileBytes,
+    isUploadStreamed: true,
     response: storedFileSchema,
   }),
   getFile: defineRoute({

@@ -17,6 +17,7 @@ import { seriesExceptions } from './016-series-exceptions';
 import { voidsAndDeletions } from './017-voids-and-deletions';
 import { pastContractHours } from './018-past-contract-hours';
 import { rowIdentities } from './019-row-identities';
+import { fileReferences } from './021-file-references';
 import { importAnswers } from './022-import-answers';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
@@ -40,5 +41,6 @@ export const migrationScripts: Record<string, string> = {
   '017-voids-and-deletions': voidsAndDeletions,
   '018-past-contract-hours': pastContractHours,
   '019-row-identities': rowIdentities,
+  '021-file-references': fileReferences,
   '022-import-answers': importAnswers,
 };

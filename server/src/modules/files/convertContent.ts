@@ -1,5 +1,6 @@
 import { ApplicationError } from '../../errors';
-import { convertImage, type ConvertedContent } from './convertImage';
+import { assertPdfStructure } from './assertPdfStructure';
+import { convertImage, readImageHeader, type ConvertedContent } from './convertImage';
 
 export const pdfMediaType = 'application/pdf';
 
@@ -11,15 +12,18 @@ export interface ContentRule {
   listSizePixels: number;
 }
 
-/** Detects the type of `content` and returns the columns to store, or throws one of `fileErrors`. */
-export async function convertContent(
+/** Returns the type of `content` without decoding it, or throws one of `fileErrors`. */
+export async function validateContent(
   content: Buffer,
-  { acceptsPdf, listSizePixels }: ContentRule,
-): Promise<ConvertedContent> {
+  { acceptsPdf }: ContentRule,
+): Promise<'image' | 'pdf'> {
   const { fileTypeFromBuffer } = await import('file-type');
   const fileType = await fileTypeFromBuffer(content).catch(() => undefined);
   const mediaType = fileType?.mime ?? 'an unknown type';
-  if (acceptedImageMediaTypes.includes(mediaType)) return convertImage(content, listSizePixels);
+  if (acceptedImageMediaTypes.includes(mediaType)) {
+    await readImageHeader(content);
+    return 'image';
+  }
   if (!acceptsPdf) {
     throw new ApplicationError(
       'imageRequired',
@@ -30,5 +34,16 @@ export async function convertContent(
     const message = `file must be JPEG, PNG, WebP or PDF, received ${mediaType}`;
     throw new ApplicationError('fileTypeUnsupported', message);
   }
-  return { mediaType, content, listSizeContent: null };
+  assertPdfStructure(content);
+  return 'pdf';
+}
+
+/** Validates `content` and returns the columns to store. */
+export async function convertContent(
+  content: Buffer,
+  rule: ContentRule,
+): Promise<ConvertedContent> {
+  return (await validateContent(content, rule)) === 'image'
+    ? convertImage(content, rule.listSizePixels)
+    : { mediaType: pdfMediaType, content, listSizeContent: null };
 }

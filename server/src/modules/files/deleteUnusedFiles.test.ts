@@ -8,7 +8,8 @@ import { createMember } from '@dev/testing/factories/members';
 import { createNewsItem, createSponsor } from '@dev/testing/factories/news';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
-import { deleteUnusedFiles, fileReferences } from './deleteUnusedFiles';
+import { deleteUnusedFiles } from './deleteUnusedFiles';
+import { fileReferences } from './fileReferences';
 
 const server = setUpTestServer();
 

@@ -9,6 +9,7 @@ import { createAdmin, createMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
+const minutesPerDay = 24 * 60;
 
 async function setUpPrivateFile(purpose: 'contract' | 'memberPhoto') {
   const club = await createClub(server);
@@ -34,15 +35,25 @@ async function createSignedUrl() {
   return new URL(body.url, server.url);
 }
 
+/** A `photoUrl` from midnight UTC has the longest lifetime. */
+async function getHomeWithPhotoAtMidnight() {
+  const minuteOfDay = (server.clock.now().getTime() / 60_000) % minutesPerDay;
+  server.clock.advanceMinutes(minutesPerDay - minuteOfDay);
+  const club = await createClub(server);
+  const photo = await createFile(club, 'memberPhoto');
+  const as = await createMember(club, { photoFileId: photo.id });
+  return { as, home: await server.request('getHome', { as }) };
+}
+
 describe('GET /files/:id', () => {
-  it('serves a public file to a guest, as immutable', async () => {
+  it('serves a public file to a guest, for private caches only', async () => {
     const { id } = await createFile(await createClub(server), 'newsAttachment');
 
     const response = await server.request('getFile', { params: { id } });
 
     expect(response.bytes).toEqual(samplePdf);
     expect(Object.fromEntries(response.headers)).toMatchObject({
-      'cache-control': 'public, max-age=31536000, immutable',
+      'cache-control': 'private, max-age=31536000, immutable',
       'content-type': 'application/pdf',
       'cross-origin-resource-policy': 'cross-origin',
       'x-content-type-options': 'nosniff',
@@ -112,15 +123,29 @@ describe('GET /files/:id', () => {
   });
 
   it("serves a member's photoUrl without a session", async () => {
-    const club = await createClub(server);
-    const photo = await createFile(club, 'memberPhoto');
-    const member = await createMember(club, { photoFileId: photo.id });
-    const { body } = await server.request('getHome', { as: member });
+    const { home } = await getHomeWithPhotoAtMidnight();
 
-    const response = await fetch(server.url + (body.member?.photoUrl ?? ''));
+    const response = await fetch(server.url + (home.body.member?.photoUrl ?? ''));
 
     expect(response.status).toBe(200);
     expect(response.headers.get('cache-control')).toMatch(/^private/);
+  });
+
+  it('returns 401 for a photoUrl after two days', async () => {
+    const { home } = await getHomeWithPhotoAtMidnight();
+    server.clock.advanceMinutes(2 * minutesPerDay);
+
+    const response = await fetch(server.url + (home.body.member?.photoUrl ?? ''));
+
+    expect(response.status).toBe(401);
+  });
+
+  it('keeps the ETag of a Home with a photoUrl within a day', async () => {
+    const { as, home } = await getHomeWithPhotoAtMidnight();
+    const headers = { 'if-none-match': home.headers.get('etag') ?? '' };
+    server.clock.advanceMinutes(20 * 60);
+
+    expect(await server.request('getHome', { as, headers })).toMatchObject({ status: 304 });
   });
 
   it('returns 401 for a signed URL after an hour', async () => {

@@ -5,6 +5,7 @@ import type { FileSize } from '@stickside/contract';
 import type { MemberContext } from '../../context';
 import type { Database, QueryRow } from '../../db/database';
 import { ApplicationError, assertAllowed, requireFound } from '../../errors';
+import { isFileReferenced } from './fileReferences';
 
 const chunkBytes = 256 * 1024;
 
@@ -16,9 +17,15 @@ function selectFileMetadata(db: Database) {
 
 export type FileMetadata = QueryRow<typeof selectFileMetadata>;
 
-/** Returns a file of any club without its content, or throws `notFound`. */
+/**
+ * Returns a file of any club without its content. Throws `notFound` once it has lost its last
+ * reference; an upload that awaits its first is returned, for the form that shows it.
+ */
 export async function getFileMetadata(db: Database, fileId: string): Promise<FileMetadata> {
-  const file = await selectFileMetadata(db).where('id', '=', fileId).executeTakeFirst();
+  const file = await selectFileMetadata(db)
+    .where('id', '=', fileId)
+    .where(eb => eb.or([eb.not('wasReferenced'), isFileReferenced(eb)]))
+    .executeTakeFirst();
   return requireFound(file, `file ${fileId}`);
 }
 

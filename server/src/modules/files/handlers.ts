@@ -11,12 +11,11 @@ import {
 } from './downloadFile';
 import { readPdfjsAsset } from './pdfViewer/pdfjsAssets';
 import { buildViewerPage, pageSecurityPolicy, workerSecurityPolicy } from './pdfViewer/viewerPage';
-import { uploadFile } from './storeFile';
+import { uploadFile } from './uploadFile';
 
-const immutableCacheControl = 'public, max-age=31536000, immutable';
-
+/** No file is `public`, because a shared cache would serve it after its removal. */
 function getCacheControl(file: FileMetadata): string {
-  if (file.isPublic) return immutableCacheControl;
+  if (file.isPublic) return 'private, max-age=31536000, immutable';
   return file.purpose === 'memberPhoto' ? 'private, max-age=604800' : 'no-store';
 }
 
@@ -31,7 +30,7 @@ function buildContentDisposition(file: FileMetadata): string {
 }
 
 export const fileHandlers: RouteHandlers<typeof fileRoutes> = {
-  uploadFile: (context, { query, file }) => uploadFile(context, file, query.purpose),
+  uploadFile: (context, { query, streamFile }) => uploadFile(context, streamFile, query.purpose),
 
   async getFile(context, { params, query, headers, reply }) {
     const { db } = context;
@@ -63,7 +62,7 @@ export const fileHandlers: RouteHandlers<typeof fileRoutes> = {
     const { mediaType, content } = await readPdfjsAsset(params.version, params.name);
     reply.headers({
       'content-type': mediaType,
-      'cache-control': immutableCacheControl,
+      'cache-control': 'public, max-age=31536000, immutable',
       // A worker takes its policy from its own script's response.
       'content-security-policy': workerSecurityPolicy,
     });

@@ -1,14 +1,9 @@
-import type { FilePurpose, StoredFile } from '@stickside/contract';
+import type { FilePurpose } from '@stickside/contract';
 
-import type { BaseContext, MemberContext } from '../../context';
+import type { BaseContext } from '../../context';
 import type { UploadedFile } from '../../dependencies';
-import { assertAllowed } from '../../errors';
-import { enforceHourlyLimit } from '../auth/rateLimits';
-import { buildFileLink, type FileRow } from './buildFileLink';
+import type { FileRow } from './buildFileLink';
 import { convertContent, type ContentRule } from './convertContent';
-
-const maxMemberUploadsPerHour = 20;
-const maxAdminUploadsPerHour = 300;
 
 interface PurposeRule extends ContentRule {
   isPublic: boolean;
@@ -38,21 +33,4 @@ export async function storeFile({ db, now }: BaseContext, file: NewFile): Promis
     .values({ ...file, ...convertedContent, isPublic: rule.isPublic, createdAt: now })
     .returning(['id', 'name', 'mediaType', 'isPublic'])
     .executeTakeFirstOrThrow();
-}
-
-/** Stores the caller's `file`. Every `purpose` except `memberPhoto` requires an admin. */
-export async function uploadFile(
-  context: MemberContext,
-  file: UploadedFile,
-  purpose: FilePurpose,
-): Promise<StoredFile> {
-  const { club, caller } = context;
-  assertAllowed(
-    caller.isAdmin || purpose === 'memberPhoto',
-    `upload a file with purpose ${purpose}`,
-  );
-  const maxPerHour = caller.isAdmin ? maxAdminUploadsPerHour : maxMemberUploadsPerHour;
-  await enforceHourlyLimit(context, `upload:${caller.memberId}`, maxPerHour);
-  const newFile = { ...file, purpose, clubId: club.id, uploaderId: caller.memberId };
-  return buildFileLink(context, await storeFile(context, newFile));
 }

@@ -1,14 +1,18 @@
+import { crc32 } from 'node:zlib';
+
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
 import { createClub } from '@dev/testing/factories/clubs';
 import { createImage, samplePdf } from '@dev/testing/factories/files';
 import { createAdmin, createMember } from '@dev/testing/factories/members';
+import { startStalledUpload } from '@dev/testing/faults/startStalledUpload';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { maxFileBytes, type FilePurpose } from '@stickside/contract';
 
 const server = setUpTestServer();
 const smallPng = await createImage().png().toBuffer();
+const largePng = await createImage(2000, 1500).png().toBuffer();
 
 async function createUploader(isAdmin: boolean) {
   const member = await createMember(await createClub(server), { isAdmin });
@@ -87,6 +91,10 @@ describe('POST /files', () => {
     ['SVG', 'imageRequired', 'logo', '<svg xmlns="http://www.w3.org/2000/svg"/>'],
     ['a PDF as an image', 'imageRequired', 'newsImage', samplePdf],
     ['a truncated image', 'imageUnreadable', 'newsImage', smallPng.subarray(0, -24)],
+    ['a truncated large image', 'imageUnreadable', 'newsImage', largePng.subarray(0, -200)],
+    ['a truncated PDF', 'pdfUnreadable', 'contract', samplePdf.subarray(0, -40)],
+    ['a PDF header alone', 'pdfUnreadable', 'newsAttachment', '%PDF-1.4\ngarbage'],
+    ['a zero-filled PDF', 'pdfUnreadable', 'contract', Buffer.from(samplePdf).fill(0, 9, 200)],
   ] as const)('rejects %s with %s', async (_description, code, purpose, content) => {
     const response = await uploadAsAdmin(purpose, content);
 
@@ -99,15 +107,59 @@ describe('POST /files', () => {
     expect(response).toMatchObject({ status: 413, body: { code: 'fileTooLarge', limit: 20 } });
   });
 
-  it('returns 413 for an image whose header declares more than 65 megapixels', async () => {
-    const jpeg = await createImage().jpeg().toBuffer();
-    const frameHeaderIndex = jpeg.indexOf(Buffer.from([0xff, 0xc0]));
-    jpeg.writeUInt16BE(30_000, frameHeaderIndex + 5);
-    jpeg.writeUInt16BE(30_000, frameHeaderIndex + 7);
+  it.each([
+    [{}, 30_000, 65],
+    [{ progressive: true }, 8_000, 33],
+    [{ progressive: true, chromaSubsampling: '4:4:4' }, 8_000, 16],
+  ])(
+    'returns 413 for a JPEG with %j whose header declares edges of %i pixels',
+    async (options, edgePixels, limit) => {
+      const jpeg = await createImage().jpeg(options).toBuffer();
+      const frameHeaderIndex = jpeg.toString('latin1').search(/\xff[\xc0\xc2]/);
+      jpeg.writeUInt16BE(edgePixels, frameHeaderIndex + 5);
+      jpeg.writeUInt16BE(edgePixels, frameHeaderIndex + 7);
 
-    const response = await uploadAsAdmin('newsImage', jpeg);
+      const response = await uploadAsAdmin('newsImage', jpeg);
 
-    expect(response).toMatchObject({ status: 413, body: { code: 'imageTooLarge', limit: 65 } });
+      expect(response).toMatchObject({ status: 413, body: { code: 'imageTooLarge', limit } });
+    },
+  );
+
+  it.each([
+    [7_000, 7_000, true],
+    [90_000, 700, false],
+  ])(
+    'returns 413 for a PNG that declares %i x %i pixels with progressive=%s',
+    async (width, height, progressive) => {
+      const png = await createImage().png({ progressive }).toBuffer();
+      png.writeUInt32BE(width, 16);
+      png.writeUInt32BE(height, 20);
+      png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+
+      const response = await uploadAsAdmin('newsImage', png);
+
+      expect(response).toMatchObject({ status: 413, body: { code: 'imageTooLarge', limit: 25 } });
+    },
+  );
+
+  it("accepts a phone's 50-megapixel photo", async () => {
+    const photo = await createImage(8160, 6144).jpeg().toBuffer();
+
+    expect(await uploadAsAdmin('memberPhoto', photo)).toMatchObject({ status: 200 });
+  });
+
+  it("accepts an upload while 20 of another member's are stalled", async () => {
+    const member = await createMember(await createClub(server));
+    await Promise.all(Array.from({ length: 20 }, () => startStalledUpload(server.url, member)));
+    const hitCountQuery = server.db
+      .selectFrom('rateLimits')
+      .select('hitCount')
+      .where('key', '=', `upload:${member.id}`);
+    await expect
+      .poll(() => hitCountQuery.execute(), { timeout: 20_000 })
+      .toEqual([{ hitCount: 20 }]);
+
+    expect(await uploadAsAdmin('logo', smallPng)).toMatchObject({ status: 200 });
   });
 
   it.each([

@@ -9,12 +9,16 @@ const textsByLanguage = {
     loading: 'Opening the document…',
     failed: 'This document could not be opened. Check your connection, or close and reopen it.',
     encrypted: 'This document has a password. Ask the club for a copy without one.',
+    damaged: 'This document is damaged. Ask the club for a new copy.',
+    removed: 'This document has been removed.',
     retry: 'Try again',
   },
   nl: {
     loading: 'Document openen…',
     failed: 'Dit document kan niet worden geopend. Controleer je verbinding of open het opnieuw.',
     encrypted: 'Dit document heeft een wachtwoord. Vraag de club om een versie zonder.',
+    damaged: 'Dit document is beschadigd. Vraag de club om een nieuwe versie.',
+    removed: 'Dit document is verwijderd.',
     retry: 'Opnieuw proberen',
   },
 };
@@ -25,7 +29,8 @@ main { display: none; padding: 8px 8px 0; }
 main div { position: relative; margin-bottom: 8px; background: #fff; }
 canvas { position: absolute; width: 100%; height: 100%; }
 section { display: none; padding: 30vh 32px 0; text-align: center; }
-.ready main, .loading #loading, .failed #failed, .encrypted #encrypted { display: block; }
+.ready main, .loading #loading, .failed #failed, .encrypted #encrypted,
+.damaged #damaged, .removed #removed { display: block; }
 button {
   min-height: 48px; padding: 0 24px; border: 0; border-radius: 12px;
   background: #047857; color: #fff; font: inherit; font-weight: 600;
@@ -74,6 +79,8 @@ export function buildViewerPage(language: Language): string {
 <section id="loading" role="status"><p>${texts.loading}</p></section>
 <section id="failed" role="alert"><p>${texts.failed}</p><button>${texts.retry}</button></section>
 <section id="encrypted" role="alert"><p>${texts.encrypted}</p></section>
+<section id="damaged" role="alert"><p>${texts.damaged}</p></section>
+<section id="removed" role="alert"><p>${texts.removed}</p></section>
 <main></main>
 <script type="module">${viewerScript}</script>
 </body>

@@ -10,10 +10,18 @@ const assetBaseUrl = new URL('../../pdfjs/${pdfjsVersion}/', location.href).href
 // About 200 dpi for A4, which stays sharp when zoomed and is within iOS's canvas limit.
 const pixelsPerPage = 4000000;
 const stopCallbacks = new Map();
+// The download is complete before pdf.js parses it, so an exception of its worker is the file's.
+const statesByErrorName = {
+  PasswordException: 'encrypted',
+  InvalidPDFException: 'damaged',
+  UnknownErrorException: 'damaged',
+  NotFoundError: 'removed',
+};
 
 function showError(error) {
-  console.error(error);
-  document.body.className = error?.name === 'PasswordException' ? 'encrypted' : 'failed';
+  const state = statesByErrorName[error?.name];
+  if (!state) console.error(error);
+  document.body.className = state ?? 'failed';
 }
 
 function drawPage(page, container) {
@@ -50,12 +58,18 @@ function addPage(page, pageCount) {
   new IntersectionObserver(updatePage, { rootMargin: '50%' }).observe(container);
 }
 
+async function downloadDocument() {
+  const response = await fetch(location.pathname.slice(0, -'/viewer'.length) + location.search);
+  if (response.ok) return response.arrayBuffer();
+  const errorName = response.status === 404 ? 'NotFoundError' : 'NetworkError';
+  throw new DOMException('The download returned status ' + response.status, errorName);
+}
+
 async function showDocument() {
-  const pdfjs = await import(assetBaseUrl + 'pdf.min.mjs');
+  const [pdfjs, data] = await Promise.all([import(assetBaseUrl + 'pdf.min.mjs'), downloadDocument()]);
   pdfjs.GlobalWorkerOptions.workerSrc = assetBaseUrl + 'pdf.worker.min.mjs';
   const pdf = await pdfjs.getDocument({
-    url: location.pathname.slice(0, -'/viewer'.length) + location.search,
-    disableRange: true,
+    data,
     enableXfa: false,
     useSystemFonts: false,
     cMapUrl: assetBaseUrl,
