@@ -17,8 +17,8 @@ import { seriesExceptions } from './016-series-exceptions';
 import { voidsAndDeletions } from './017-voids-and-deletions';
 import { pastContractHours } from './018-past-contract-hours';
 import { rowIdentities } from './019-row-identities';
-import { fileReferences } from './021-file-references';
-import { importAnswers } from './022-import-answers';
+import { fileReferences } from './020-file-references';
+import { importAnswers } from './021-import-answers';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -41,6 +41,6 @@ export const migrationScripts: Record<string, string> = {
   '017-voids-and-deletions': voidsAndDeletions,
   '018-past-contract-hours': pastContractHours,
   '019-row-identities': rowIdentities,
-  '021-file-references': fileReferences,
-  '022-import-answers': importAnswers,
+  '020-file-references': fileReferences,
+  '021-import-answers': importAnswers,
 };
