@@ -5,6 +5,7 @@ import type {
   locationRoutes,
   memberRoutes,
   pouleRoutes,
+  previewRoutes,
   teamRoutes,
 } from '@stickside/contract';
 
@@ -17,6 +18,7 @@ type ClubRoutes = typeof adminRoutes &
   typeof locationRoutes &
   typeof memberRoutes &
   typeof pouleRoutes &
+  typeof previewRoutes &
   typeof teamRoutes;
 
 const totals = { teamName: 'MO14-1', won: 1, drawn: 0, lost: 0, goalsFor: 2, goalsAgainst: 1 };
