@@ -66,7 +66,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
   server.get('/dev/mail', undocumentedRoute, () => ({ items: mailer.sentMail }));
   server.get('/dev/push', undocumentedRoute, () => ({ items: pushSender.sentMessages }));
   const url = await server.listen({ host, port });
-  const jobDependencies = { clock, pushSender, log: server.log };
+  const jobDependencies = { clock, mailer, pushSender, log: server.log };
   const worker = options.hasWorker ? startWorker(databaseUrl, jobDependencies) : undefined;
 
   async function deliverNotifications(): Promise<PushMessage[]> {

@@ -85,6 +85,7 @@ export interface ImportWorkerConfig {
 export interface JobDependencies {
   db: Database;
   clock: Clock;
+  mailer: Mailer;
   pushSender: PushSender;
   log: Log;
 }

@@ -44,7 +44,12 @@ runCommand(async () => {
       throw new Error('Cannot listen on HOST and PORT', { cause });
     });
   for (const warning of listPushWarnings(environment)) server.log.warn(warning);
-  const worker = startWorker(environment.DATABASE_URL, { clock, pushSender, log: server.log });
+  const worker = startWorker(environment.DATABASE_URL, {
+    clock,
+    mailer,
+    pushSender,
+    log: server.log,
+  });
   registerShutdownHandler(async () => {
     await Promise.all([server.close(), worker.stop()]);
     // An undelivered code is refunded in the database, which therefore closes last.

@@ -5,6 +5,7 @@ import { z } from 'zod';
 import { devicePlatformSchema, type DevicePlatform } from '@stickside/contract';
 
 import type { JobDependencies } from '../dependencies';
+import { sendQueuedMail } from '../modules/auth/mailJobs';
 import { addSendJob } from '../modules/notifications/pushJobs';
 import { sendPendingPushes } from '../modules/notifications/sendPendingPushes';
 import { scheduledJobs } from './scheduledJobs';
@@ -18,18 +19,27 @@ const logLevels = { error: 'error', warning: 'warn', info: 'debug', debug: 'debu
 export function buildRunnerOptions(pgPool: pg.Pool, dependencies: JobDependencies): RunnerOptions {
   const { db, clock, log } = dependencies;
   const busyPlatforms = new Set<DevicePlatform>();
+  let runningMailCount = 0;
   return {
     pgPool,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => log[logLevels[level]](message)),
-    // Keeps a push service that hangs from occupying every job slot.
-    forbiddenFlags: () => [...busyPlatforms],
+    // Keeps a push service or mail server that hangs from occupying every job slot.
+    forbiddenFlags: () => [...busyPlatforms, ...(runningMailCount > 0 ? ['mail'] : [])],
     // Without batching, a connection lost while a job is released is an unhandled rejection.
     preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
     taskList: {
       ...Object.fromEntries(
         scheduledJobs.map(({ name, run }) => [name, () => run({ db, now: clock.now() })]),
       ),
+      async sendMail(payload, { job }) {
+        runningMailCount += 1;
+        try {
+          await sendQueuedMail(dependencies, payload, job.attempts);
+        } finally {
+          runningMailCount -= 1;
+        }
+      },
       async sendPushes(payload) {
         const { platform } = sendPayloadSchema.parse(payload);
         busyPlatforms.add(platform);

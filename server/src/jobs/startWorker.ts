@@ -10,8 +10,8 @@ import { addFanOutJob } from '../modules/notifications/pushJobs';
 import { buildRunnerOptions } from './buildRunnerOptions';
 import { scheduledJobs } from './scheduledJobs';
 
-/** One job per platform, and one for the other tasks. */
-const concurrency = 3;
+/** One job per platform, one for mail, and one for the other tasks. */
+const concurrency = 4;
 const restartDelayMs = 1_000;
 
 const parsedCronItems = parseCronItems(

@@ -31,7 +31,7 @@ interface Recipient {
 }
 
 /** Leaves out an SMTP error's message, which can quote the recipient. */
-function getLogFields(error: unknown): object {
+export function getLogFields(error: unknown): object {
   const { code, command, responseCode } = error as Record<string, unknown>;
   return { code, command, responseCode };
 }

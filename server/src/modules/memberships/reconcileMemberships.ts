@@ -14,6 +14,7 @@ import {
 } from '../activities/changes/validityQueries';
 import type { ActivityChange } from '../activities/records/ActivityChange';
 import { lockActivities } from '../activities/records/activityQueries';
+import { revokeSessions } from '../auth/revokeSessions';
 
 type EndedRole = Pick<Selectable<TeamRoles>, 'teamId' | 'memberId' | 'role'>;
 
@@ -37,16 +38,15 @@ async function lockMembersAndParents(db: Transaction, memberIds: string[]): Prom
   return members.map(member => member.id);
 }
 
-/** Deletes the sessions and devices of those of `memberIds` who are no longer active. */
-async function endSessions(db: Transaction, memberIds: string[]): Promise<void> {
-  const sessionIds = db
-    .selectFrom('sessions')
-    .innerJoin('members', 'members.id', 'sessions.memberId')
-    .select('sessions.id')
-    .where('members.id', '=', matchAnyId(memberIds))
-    .where('members.status', '<>', 'active');
-  await db.deleteFrom('devices').where('sessionId', 'in', sessionIds).execute();
-  await db.deleteFrom('sessions').where('id', 'in', sessionIds).execute();
+async function revokeInactiveSessions(db: Transaction, memberIds: string[]): Promise<void> {
+  const members = await db
+    .selectFrom('members')
+    .select('id')
+    .where('id', '=', matchAnyId(memberIds))
+    .where('status', '<>', 'active')
+    .execute();
+  const inactiveMemberIds = members.map(({ id }) => id);
+  await revokeSessions(db, inactiveMemberIds);
 }
 
 /** Lists the activities in which one of `memberIds` has a row that they no longer qualify for. */
@@ -110,7 +110,7 @@ export async function reconcileMemberships(
 ): Promise<ActivityChange[]> {
   const { db } = context;
   const affectedMemberIds = await lockMembersAndParents(db, memberIds);
-  await endSessions(db, memberIds);
+  await revokeInactiveSessions(db, memberIds);
   const trainerAssignments = await listFormerTrainerAssignments(context, endedRoles);
   const activities = await lockActivities(context, [
     ...(await listAffectedActivityIds(context, affectedMemberIds)),
