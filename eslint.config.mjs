@@ -16,6 +16,7 @@ const appLayers = ['src/domain', 'src/data', 'src/ui/shared', 'src/ui/features',
 /** The server's modules, lowest first. A module imports only the modules before it. */
 const serverModules = [
   'directory',
+  'audit',
   'auth',
   'notifications',
   'files',

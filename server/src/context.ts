@@ -36,6 +36,8 @@ export interface MemberContext<Db extends Database = Database> extends CallerCon
 /** For the consequences of a change. `caller` made the change; a job has no caller. */
 export interface ChangeContext extends ClubContext<Transaction> {
   caller?: Pick<MemberCaller, 'memberId'> & Partial<Pick<MemberCaller, 'sessionId'>>;
+  /** Set while an import saves its rows. */
+  isImport?: boolean;
   /** When set, `enqueueNotifications` adds the ids of its recipients. */
   notifiedMemberIds?: Set<string>;
   /** When set, `applyActivityChanges` adds the ids of the changed and deleted activities. */

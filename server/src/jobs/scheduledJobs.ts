@@ -1,6 +1,7 @@
 import { devicePlatformSchema } from '@stickside/contract';
 
 import type { BaseContext } from '../context';
+import { deleteExpiredAuditEntries } from '../modules/audit/auditEntries';
 import { deleteUnusedFiles } from '../modules/files/deleteUnusedFiles';
 import { fanOutNotifications } from '../modules/notifications/fanOutNotifications';
 import { addFanOutJob, addSendJob } from '../modules/notifications/pushJobs';
@@ -23,6 +24,7 @@ export async function deleteExpiredRows(context: BaseContext): Promise<void> {
   const { db, now } = context;
   await db.deleteFrom('emailCodes').where('expiresAt', '<=', now).execute();
   await db.deleteFrom('rateLimits').where('windowEndsAt', '<=', now).execute();
+  await deleteExpiredAuditEntries(context);
   await deleteUnusedFiles(context);
 }
 

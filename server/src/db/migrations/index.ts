@@ -19,6 +19,7 @@ import { pastContractHours } from './018-past-contract-hours';
 import { rowIdentities } from './019-row-identities';
 import { fileReferences } from './020-file-references';
 import { importAnswers } from './021-import-answers';
+import { auditLog } from './022-audit-log';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -43,4 +44,5 @@ export const migrationScripts: Record<string, string> = {
   '019-row-identities': rowIdentities,
   '020-file-references': fileReferences,
   '021-import-answers': importAnswers,
+  '022-audit-log': auditLog,
 };

@@ -4,6 +4,7 @@ import type { ClubContext, MemberContext } from '../../context';
 import { runInTransaction, type Transaction } from '../../db/database';
 import type { UploadedFile } from '../../dependencies';
 import { ApplicationError } from '../../errors';
+import { recordAuditEntries } from '../audit/auditEntries';
 import { getCallerLanguage } from '../directory/memberQueries';
 import { lockPoule } from '../poules/pouleQueries';
 import { buildImportResult } from './buildImportResult';
@@ -77,7 +78,7 @@ async function runImporter<Field extends ImportField>(
     return buildImportResult(layout, planned).result;
   }
 
-  return runInTransaction(context, async transaction => {
+  return runInTransaction({ ...context, isImport: true }, async transaction => {
     await lockClubImports(transaction);
     await lockRows(transaction);
     const planned = await planReadableRows<Field>(layout, table =>
@@ -92,6 +93,9 @@ async function runImporter<Field extends ImportField>(
     await planned.plan.save();
     await saveRememberedAnswers(transaction, kind, layout.questions);
     await saveRememberedAnswers(transaction, kind, planned.table.questions);
+    await recordAuditEntries(transaction, [
+      { action: `${kind}Imported`, rowCount: result.rowCount },
+    ]);
     return result;
   });
 }
