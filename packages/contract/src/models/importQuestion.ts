@@ -26,6 +26,8 @@ const importQuestionTypeSchema = z.enum([
   'otherSeason',
   /** "Home – away"; `match`. `new`, `same` with the stored `match`, `skip`. */
   'sameMatch',
+  /** The match was deleted in the app. "Home – away"; `match`. `skip`, `new`. */
+  'deletedMatch',
   /** The name; `person`. `new`, `same` with the known `person`, `skip`. */
   'samePerson',
   /** The parent's name; `person` with `childNames`. `new`, `same` with the known `person`, `none` (no link). */

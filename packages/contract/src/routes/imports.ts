@@ -35,7 +35,7 @@ const importChangedFieldSchema = z.enum([
   'referees',
   'codes',
   'score',
-  /** A cancelled match is restored, or a match changes between league and practice. */
+  /** A match is cancelled or restored, or changes between league and practice. */
   'status',
   'standing',
 ]);

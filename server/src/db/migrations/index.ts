@@ -20,6 +20,7 @@ import { rowIdentities } from './019-row-identities';
 import { fileReferences } from './020-file-references';
 import { importAnswers } from './021-import-answers';
 import { auditLog } from './022-audit-log';
+import { importHistory } from './023-import-history';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -45,4 +46,5 @@ export const migrationScripts: Record<string, string> = {
   '020-file-references': fileReferences,
   '021-import-answers': importAnswers,
   '022-audit-log': auditLog,
+  '023-import-history': importHistory,
 };

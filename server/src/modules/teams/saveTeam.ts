@@ -42,6 +42,19 @@ async function assertNameAvailable(
     : new ApplicationError('teamNameInUse', `An active team has the name of team ${team.id}`);
 }
 
+/** Lets imports find a renamed team by the names that it had. */
+async function saveFormerNames(
+  { db, club }: ClubContext<Transaction>,
+  team: { id: string; name: string; shortName: string | null },
+): Promise<void> {
+  const names = [team.name, team.shortName ?? team.name];
+  await db
+    .insertInto('formerTeamNames')
+    .values(names.map(name => ({ clubId: club.id, teamId: team.id, name })))
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
+}
+
 export async function createTeam(
   context: MemberContext<Transaction>,
   input: TeamInput,
@@ -72,7 +85,10 @@ export async function updateTeam(
     .set({ name: team.name, ...changes })
     .where('id', '=', id)
     .execute();
-  if (isRenamed(team, changes)) await renameStandingRows(context, id);
+  if (isRenamed(team, changes)) {
+    await saveFormerNames(context, team);
+    await renameStandingRows(context, id);
+  }
   if (changes.isArchived === true) await archiveTeam(context, id);
   if (changes.isArchived === false) await unarchiveTeam(context, id);
   return getTeamDetail(context, id);

@@ -1,8 +1,9 @@
-import { shortenClubName, type TeamDirectory } from '../loadTeamDirectory';
+import type { TeamDirectory } from '../loadTeamDirectory';
 import { askTeamName } from '../questions/askTeamName';
 import { parseName } from '../table/cellParsers';
 import { createTextKey } from '../table/cellText';
 import type { ImportRow } from '../table/ImportRow';
+import { shortenClubName } from '../teamNames';
 import type { MatchField } from './matchFormat';
 
 export interface MatchSide {

@@ -57,7 +57,7 @@ export function planMemberships(
     memberEntries.flatMap(entry =>
       entry.teamNames.flatMap(name => {
         const team = resolveTeam(name, entry);
-        return team ? { memberId, teamId: team.id, roles: entry.roles } : [];
+        return team && !team.isArchived ? { memberId, teamId: team.id, roles: entry.roles } : [];
       }),
     ),
   );

@@ -35,3 +35,34 @@ export function askTeamName<Field extends string>(
     teamOptions: directory.teamOptions,
   });
 }
+
+interface TeamNameRequest<Field> extends Omit<TeamNameQuestion<Field>, 'candidates' | 'errorCode'> {
+  /** The result for a name that means no known team. Without it, such a name gets a question. */
+  defaultOption?: TeamOption;
+}
+
+/**
+ * Returns what `name` means, or `undefined` while its question is unanswered. A name of exactly one
+ * team needs no question. The team can be archived.
+ */
+export function resolveTeamName<Field extends string>(
+  row: ImportRow<Field>,
+  directory: TeamDirectory,
+  { defaultOption, ...question }: TeamNameRequest<Field>,
+): TeamOption | undefined {
+  const { name } = question;
+  const teams = directory.findTeams(name);
+  if (teams.length > 1) {
+    return askTeamName(row, directory, {
+      ...question,
+      candidates: teams,
+      errorCode: 'ambiguousTeam',
+    });
+  }
+  if (teams[0]) return createTeamOption(teams[0]);
+  const questionKey = { type: 'teamName', key: directory.createKey(name) } as const;
+  const answeredTeam = row.findAnswer(questionKey, directory.allTeamOptions)?.team;
+  if (defaultOption && !answeredTeam) return defaultOption;
+  const candidates = answeredTeam ? [answeredTeam] : directory.findSimilarTeams(name);
+  return askTeamName(row, directory, { ...question, candidates, errorCode: 'unknownTeam' });
+}

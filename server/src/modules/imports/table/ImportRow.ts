@@ -6,7 +6,12 @@ import type {
 } from '@stickside/contract';
 
 import type { SheetRow } from '../file/SheetRow';
-import type { QuestionDefinition, QuestionLog, QuestionOption } from '../questions/QuestionLog';
+import type {
+  QuestionDefinition,
+  QuestionKey,
+  QuestionLog,
+  QuestionOption,
+} from '../questions/QuestionLog';
 import { formatCells, normalizeCellText } from './cellText';
 import type { SheetLayout } from './TableFormat';
 
@@ -69,8 +74,13 @@ export class ImportRow<Field extends string> {
     return this.sheet.columnsByField.has(field);
   }
 
+  /** Returns the cell's text without validating it. */
+  getText(field: Field): string {
+    return this.findCell(field).text;
+  }
+
   hasValue(field: Field): boolean {
-    return this.findCell(field).text !== '';
+    return this.getText(field) !== '';
   }
 
   addError(field: Field, code: ImportRowErrorCode): void {
@@ -96,6 +106,16 @@ export class ImportRow<Field extends string> {
   }: QuestionDefinition<Option> & { field?: Field }): Option | undefined {
     const columnHeader = field && this.findCell(field).header;
     return this.questions.askQuestion({ ...definition, columnHeader }, this.position);
+  }
+
+  /** Returns the one of `options` that was selected by hand or is remembered, without asking. */
+  findAnswer<const Option extends QuestionOption>(
+    questionKey: QuestionKey,
+    options: readonly Option[],
+  ): Option | undefined {
+    return this.questions.hasAnswer(questionKey)
+      ? this.questions.findAnswer(questionKey, options)
+      : undefined;
   }
 
   /** Returns `undefined` for an empty cell, and for an invalid one after adding its error. */
