@@ -27,7 +27,7 @@ async function createEventInApp() {
   await managerPhone.press('Save');
   await managerPhone.confirmDialog();
   await managerPhone.getControl('Navigate to Da Mario').waitFor();
-  return { manager, parent, pushToken };
+  return { manager, managerPhone, parent, pushToken };
 }
 
 it("notifies an invited parent of a manager's new event", async () => {
@@ -47,4 +47,29 @@ it('lets an invited parent answer for the family on Home', async () => {
   await expect
     .poll(() => server.request('getHome', { as: manager }))
     .toMatchObject({ body: { items: [{ attendanceCounts: { present: 2, unknown: 0 } }] } });
+});
+
+it("hides the event's new location from guests", async () => {
+  const { manager } = await createEventInApp();
+
+  const { body } = await server.request('getClubInfo', { asGuestOf: manager.club });
+
+  expect(body.locations).toEqual([]);
+});
+
+it("lets the manager delete the event's location, and then save the event", async () => {
+  const { manager, managerPhone } = await createEventInApp();
+  await managerPhone.press('More actions');
+  await managerPhone.press('Edit event');
+  await managerPhone.press('Locations: Da Mario');
+
+  await managerPhone.press('Edit Da Mario');
+  await managerPhone.press('Delete location');
+  await managerPhone.confirmDialog();
+  await managerPhone.waitForText('Choose locations');
+  await managerPhone.enterText('Title', 'Pasta night');
+  await managerPhone.press('Save');
+
+  await managerPhone.getControl('Pasta night', 'heading').waitFor();
+  expect((await server.request('listLocations', { as: manager })).body.items).toEqual([]);
 });

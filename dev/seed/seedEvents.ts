@@ -15,7 +15,7 @@ export async function seedEvents(demo: DemoClub): Promise<void> {
       startsAt: getLocalInstant(demo, saturdayOffset, '18:00'),
       endsAt: getLocalInstant(demo, saturdayOffset, '20:30'),
     },
-    ['Pitch 1', 'Clubhouse', 'Terrace'],
+    ['Pitch 1', 'Clubhouse', 'Terrace', 'The Visser family'],
   );
   await insertActivity(
     demo,
@@ -27,6 +27,6 @@ export async function seedEvents(demo: DemoClub): Promise<void> {
       startsAt: getLocalInstant(demo, saturdayOffset + 13, '17:00'),
       endsAt: getLocalInstant(demo, saturdayOffset + 15, '10:00'),
     },
-    ['Strandpaviljoen Noord'],
+    ['House B'],
   );
 }

@@ -62,6 +62,15 @@ export const scenes: Scene[] = [
   },
   { name: 'events-locations', user, open: openLocationPicker },
   {
+    name: 'events-edit-location',
+    user,
+    async open(context) {
+      await openLocationPicker(context);
+      await context.phone.press(context.t('pickers.editLocation', { name: 'The Visser family' }));
+      await context.phone.waitForText(context.t('pickers.teamLocationHint'));
+    },
+  },
+  {
     name: 'events-new-location',
     user,
     async open(context) {

@@ -35,13 +35,12 @@ export const activityRouteNames: RouteGroup = [
   'listTaskCandidates',
   // For `nextMatch`.
   'listTeams',
-];
-
-export const locationRouteNames: RouteGroup = [
-  ...activityRouteNames,
+  // A location's activities decide who sees it.
   'getClubInfo',
   'listLocations',
 ];
+
+export const locationRouteNames: RouteGroup = activityRouteNames;
 
 /** Poules and standings. Every tab of the team page has the name of the team's poule. */
 export const pouleRouteNames: RouteGroup = [
@@ -91,8 +90,6 @@ export const teamRouteNames: RouteGroup = [
   ...pouleRouteNames,
   'getMember',
   'listMembers',
-  // For `canCreate`, which depends on the caller's roles.
-  'listLocations',
 ];
 
 /** A member's profile, status, roles and parent links, and the permissions that follow from them. */

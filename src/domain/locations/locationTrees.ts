@@ -18,6 +18,22 @@ export function buildLocationTrees(locations: readonly ClubLocation[]): Location
   );
 }
 
+/**
+ * Returns what an activity's form offers: the locations of `ownerTeamId`, then the club's. Another
+ * team's location stays while it is selected, so that it can be deselected.
+ */
+export function listSelectableTrees(
+  trees: readonly LocationTree[],
+  { ownerTeamId, selectedIds }: { ownerTeamId?: string | null; selectedIds: readonly string[] },
+): LocationTree[] {
+  const isSelectable = ({ id, teamId }: ClubLocation): boolean =>
+    !teamId || teamId === ownerTeamId || selectedIds.includes(id);
+  return trees
+    .map(tree => ({ ...tree, subLocations: tree.subLocations.filter(isSelectable) }))
+    .filter(tree => isSelectable(tree) || tree.subLocations.length > 0)
+    .sort((first, second) => Number(!first.teamId) - Number(!second.teamId));
+}
+
 /** Returns one text per selected top-level location: "Sportpark Duinrand (Pitch 1, Clubhouse)". */
 export function describeLocationSelection(
   trees: readonly LocationTree[],

@@ -16,6 +16,7 @@ export const linking: LinkingOptions<RootParamList> = {
       NewsDetail: 'news/:id',
       Pot: 'pot/:teamId',
       Conversation: 'conversation/:teamId',
+      ReportedMessages: 'reportedMessages',
     },
   },
 };

@@ -22,6 +22,8 @@ const activityLocationSchema = z.object({
   /** The navigation target: the first sub-location with coordinates, else the location itself. */
   lat: z.number().nullable(),
   lng: z.number().nullable(),
+  /** Set for a location that belongs to the event's team. */
+  isTeamOnly: z.boolean().optional(),
   subLocations: z.array(z.object({ id: idSchema, name: z.string() })),
 });
 export type ActivityLocation = z.infer<typeof activityLocationSchema>;

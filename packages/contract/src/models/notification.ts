@@ -7,10 +7,19 @@ export type DevicePlatform = z.infer<typeof devicePlatformSchema>;
 
 /**
  * A notification's `data`: the screen to open. `id` is the team's for `conversation` and `pot`,
- * and the club's for `agenda`, which represents a change to several activities.
+ * and the club's for `reportedMessages` and for `agenda`, which represents a change to several activities.
  */
 export const notificationTargetSchema = z.object({
-  type: z.enum(['news', 'match', 'training', 'event', 'conversation', 'pot', 'agenda']),
+  type: z.enum([
+    'news',
+    'match',
+    'training',
+    'event',
+    'conversation',
+    'pot',
+    'agenda',
+    'reportedMessages',
+  ]),
   id: idSchema,
 });
 export type NotificationTarget = z.infer<typeof notificationTargetSchema>;

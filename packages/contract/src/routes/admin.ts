@@ -21,6 +21,7 @@ const adminOverviewSchema = z.object({
   teamCount: z.int(),
   memberCount: z.int(),
   locationCount: z.int(),
+  reportedMessageCount: z.int().optional(),
 });
 export type AdminOverview = z.infer<typeof adminOverviewSchema>;
 

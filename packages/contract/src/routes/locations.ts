@@ -20,6 +20,8 @@ export const locationBodySchema = z.object({
   lng: z.number().min(-180).max(180).nullable().optional(),
   /** A top-level location, of which this one becomes a sub-location. */
   parentId: idSchema.nullable().optional(),
+  /** Public also while no public activity uses it. Only admins publish, and do so by default. */
+  isPublished: z.boolean().optional(),
 });
 
 const locationSchema = z.object({
@@ -29,6 +31,12 @@ const locationSchema = z.object({
   lat: z.number().nullable(),
   lng: z.number().nullable(),
   parentId: idSchema.nullable(),
+  /** The team that owns the location. Nobody outside that team receives it. */
+  teamId: idSchema.nullable().optional(),
+  isPublished: z.boolean().optional(),
+  /** Whether guests see it: it is published, or a public activity uses it. */
+  isPublic: z.boolean().optional(),
+  canEdit: z.boolean().optional(),
 });
 export type ClubLocation = z.infer<typeof locationSchema>;
 
@@ -39,7 +47,7 @@ export const locationRoutes = {
   listLocations: defineRoute({
     method: 'GET',
     path: '/locations',
-    summary: 'List the locations in natural order, each followed by its sub-locations',
+    summary: 'List the locations that the caller may read, each followed by its sub-locations',
     access: 'club',
     response: createListSchema(locationSchema).extend({ canCreate: z.boolean() }),
   }),
@@ -48,14 +56,18 @@ export const locationRoutes = {
     path: '/locations',
     summary: "Create a location, as admin or as any team's staff",
     access: 'member',
-    body: locationBodySchema.extend({ id: idSchema.optional() }),
+    body: locationBodySchema.extend({
+      id: idSchema.optional(),
+      /** A team that the caller manages, for whose events alone the location is. */
+      teamId: idSchema.nullable().optional(),
+    }),
     response: locationSchema,
   }),
   updateLocation: defineRoute({
     method: 'PATCH',
     path: '/locations/:id',
-    summary: 'Edit a location',
-    access: 'admin',
+    summary: "Edit a location: the club's as admin, a team's as its manager",
+    access: 'member',
     params: idParamsSchema,
     body: locationBodySchema.partial(),
     response: locationSchema,
@@ -64,7 +76,7 @@ export const locationRoutes = {
     method: 'DELETE',
     path: '/locations/:id',
     summary: 'Delete a location with its sub-locations. Its activities stay.',
-    access: 'admin',
+    access: 'member',
     params: idParamsSchema,
   }),
 };

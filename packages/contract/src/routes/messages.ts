@@ -62,14 +62,17 @@ const reportedMessageSchema = z.object({
   /** The message's id. */
   id: idSchema,
   team: teamReferenceSchema,
-  author: memberReferenceSchema,
+  /** Null once the author's account is deleted, which also empties `body`. */
+  author: memberReferenceSchema.nullable(),
   /** The text as it was reported, also when the author or the staff have deleted it since. */
   body: z.string(),
   createdAt: instantSchema,
   isDeleted: z.boolean(),
   reports: z.array(
     z.object({
-      reporter: memberReferenceSchema,
+      id: idSchema,
+      /** Null once an admin has deleted the reporter. */
+      reporter: memberReferenceSchema.nullable(),
       reason: z.string().nullable(),
       createdAt: instantSchema,
     }),
@@ -88,7 +91,11 @@ export const messageRoutes = {
     summary: "List the conversations of the caller's teams, most recent first",
     access: 'member',
     module: 'chat',
-    response: createListSchema(conversationSchema).extend({ totalUnreadCount: z.int() }),
+    response: createListSchema(conversationSchema).extend({
+      totalUnreadCount: z.int(),
+      /** The messages with open reports. Only for an admin. */
+      reportedMessageCount: z.int().optional(),
+    }),
   }),
   listMessages: defineRoute({
     method: 'GET',

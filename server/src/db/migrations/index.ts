@@ -21,6 +21,8 @@ import { fileReferences } from './020-file-references';
 import { importAnswers } from './021-import-answers';
 import { auditLog } from './022-audit-log';
 import { importHistory } from './023-import-history';
+import { privateLocations } from './024-private-locations';
+import { anonymousReports } from './025-anonymous-reports';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -47,4 +49,6 @@ export const migrationScripts: Record<string, string> = {
   '021-import-answers': importAnswers,
   '022-audit-log': auditLog,
   '023-import-history': importHistory,
+  '024-private-locations': privateLocations,
+  '025-anonymous-reports': anonymousReports,
 };

@@ -37,6 +37,7 @@ describe('GET /admin/overview', () => {
 
     expect(body).toEqual({
       remainingSteps: ['logo', 'locations', 'matches', 'news'],
+      reportedMessageCount: 0,
       teamCount: 1,
       memberCount: 2,
       locationCount: 0,

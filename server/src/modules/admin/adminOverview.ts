@@ -4,6 +4,7 @@ import { setupStepSchema, type AdminOverview, type SetupStep } from '@stickside/
 
 import type { ClubContext } from '../../context';
 import { countRows } from '../../db/expressions';
+import { countReportedMessages } from '../messages/reports';
 
 function countClubRows({ db, club }: ClubContext) {
   const teams = db.selectFrom('teams').where('clubId', '=', club.id);
@@ -15,7 +16,9 @@ function countClubRows({ db, club }: ClubContext) {
     .selectNoFrom(eb => [
       countRows(teams.where('isArchived', '=', false)).as('teamCount'),
       countRows(members.where('status', '=', 'active')).as('memberCount'),
-      countRows(locations.where('parentId', 'is', null)).as('locationCount'),
+      countRows(locations.where('parentId', 'is', null).where('teamId', 'is', null)).as(
+        'locationCount',
+      ),
       eb.exists(activities.where('type', '=', 'match')).as('hasMatches'),
       eb.exists(activities.where('type', '=', 'training')).as('hasTrainings'),
       eb.exists(newsItems).as('hasNews'),
@@ -38,5 +41,5 @@ export async function getAdminOverview(context: ClubContext): Promise<AdminOverv
     news: hasNews,
   };
   const remainingSteps = setupStepSchema.options.filter(step => !isDoneByStep[step]);
-  return { ...counts, remainingSteps };
+  return { ...counts, remainingSteps, reportedMessageCount: await countReportedMessages(context) };
 }

@@ -1,6 +1,7 @@
 import { adminRoutes } from '@stickside/contract';
 
 import type { RouteHandlers } from '../../http/routeHandlers';
+import { getLocation } from '../locations/locationQueries';
 import { getAdminOverview } from './adminOverview';
 import { getDeletionImpact } from './deletionImpact';
 
@@ -8,6 +9,8 @@ export const adminHandlers: RouteHandlers<typeof adminRoutes> = {
   getAdminOverview,
   getTeamDeletionImpact: (context, { params }) => getDeletionImpact(context, 'team', params.id),
   getMemberDeletionImpact: (context, { params }) => getDeletionImpact(context, 'member', params.id),
-  getLocationDeletionImpact: (context, { params }) =>
-    getDeletionImpact(context, 'location', params.id),
+  async getLocationDeletionImpact(context, { params }) {
+    const { id } = await getLocation(context, params.id);
+    return getDeletionImpact(context, 'location', id);
+  },
 };

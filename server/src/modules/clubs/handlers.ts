@@ -3,7 +3,7 @@ import type { clubRoutes } from '@stickside/contract';
 import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
 import { getClub, listClubs } from '../directory/clubQueries';
-import { listLocationTrees } from '../locations/locationQueries';
+import { listPublicLocationTrees } from '../locations/locationQueries';
 import { listSponsors } from '../sponsors/sponsorQueries';
 import { getClubSettings, updateClub } from './clubSettings';
 import { listTimeZones } from './timeZones';
@@ -13,7 +13,7 @@ export const clubHandlers: RouteHandlers<typeof clubRoutes> = {
   getClub: ({ db }, { params }) => getClub(db, params.id),
   async getClubInfo(context) {
     const [locations, sponsors] = await Promise.all([
-      listLocationTrees(context),
+      listPublicLocationTrees(context),
       listSponsors(context),
     ]);
     return { club: context.club, locations, sponsors };

@@ -1,7 +1,7 @@
-import type { ChangeContext } from '../../context';
+import type { MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { applySavedChanges } from '../activities/changes/applyActivityChanges';
-import { getLocation } from './locationQueries';
+import { getEditableLocation } from './locationQueries';
 import { lockLocationActivities } from './lockLocationActivities';
 
 /** Points the links of sub-location `id` at `parentId`, for activities that would otherwise lose that parent. */
@@ -20,9 +20,12 @@ async function relinkToParent(db: Transaction, id: string, parentId: string): Pr
     .execute();
 }
 
-export async function deleteLocation(context: ChangeContext, locationId: string): Promise<void> {
-  const { id, parentId } = await getLocation(context, locationId);
-  const activities = await lockLocationActivities(context, id);
+export async function deleteLocation(
+  context: MemberContext<Transaction>,
+  locationId: string,
+): Promise<void> {
+  const activities = await lockLocationActivities(context, locationId);
+  const { id, parentId } = await getEditableLocation(context, locationId);
   if (parentId) await relinkToParent(context.db, id, parentId);
   await context.db.deleteFrom('locations').where('id', '=', id).execute();
   await applySavedChanges(context, activities);

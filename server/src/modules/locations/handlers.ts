@@ -2,9 +2,10 @@ import { locationRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
+import { canCreateLocation } from '../directory/locationAccess';
 import { deleteLocation } from './deleteLocation';
 import { listLocations } from './locationQueries';
-import { canCreateLocation, createLocation, updateLocation } from './saveLocation';
+import { createLocation, updateLocation } from './saveLocation';
 
 export const locationHandlers: RouteHandlers<typeof locationRoutes> = {
   listLocations: async context => ({

@@ -19,6 +19,7 @@ import {
   selectRevision,
   selectVisibleMessages,
 } from './messageQueries';
+import { countReportedMessages } from './reports';
 
 function selectConversations(context: MemberContext) {
   const { caller } = context;
@@ -84,6 +85,7 @@ export async function listConversations(
   return {
     items: rows.map(row => buildConversation(context, row)).sort(compareConversations),
     totalUnreadCount: rows.reduce((totalCount, row) => totalCount + row.unreadCount, 0),
+    reportedMessageCount: context.caller.isAdmin ? await countReportedMessages(context) : undefined,
   };
 }
 

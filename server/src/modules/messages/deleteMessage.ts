@@ -1,5 +1,6 @@
 import type { MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
+import { matchAnyId } from '../../db/expressions';
 import { assertAllowed } from '../../errors';
 import { getMessage } from './messageQueries';
 import { canDeleteMessage } from './permissions';
@@ -17,12 +18,24 @@ async function incrementRevision(db: Transaction, teamId: string): Promise<void>
     .execute();
 }
 
+/** A reported message keeps its row and its reports, without its author and text. */
 export async function deleteAuthorMessages(db: Transaction, authorId: string): Promise<void> {
+  // The update locks the messages, so the next statement sees every report of them.
   const rows = await db
-    .deleteFrom('messages')
+    .updateTable('messages')
+    .set({ authorId: null, body: '', isDeleted: true })
     .where('authorId', '=', authorId)
-    .returning('teamId')
+    .returning(['id', 'teamId'])
     .execute();
+  const messageIds = rows.map(row => row.id);
+  const reports = await db
+    .updateTable('messageReports')
+    .set({ messageBody: '' })
+    .where('messageId', '=', matchAnyId(messageIds))
+    .returning('messageId')
+    .execute();
+  const unreportedIds = messageIds.filter(id => !reports.some(report => report.messageId === id));
+  await db.deleteFrom('messages').where('id', '=', matchAnyId(unreportedIds)).execute();
   // Sorted, so that concurrent calls lock the revisions in the same order.
   const teamIds = new Set(rows.map(row => row.teamId).sort());
   for (const teamId of teamIds) await incrementRevision(db, teamId);

@@ -13,12 +13,17 @@ import { canDeleteMessage } from './permissions';
 
 const pageSize = 40;
 
+/** Omits the rows without an author, which exist only for their reports. */
 function selectMessages({ db, club }: ClubContext) {
   return db
     .selectFrom('messages')
     .innerJoin('members as authors', 'authors.id', 'messages.authorId')
-    .select(['messages.id', 'messages.teamId', 'body', 'createdAt', 'isDeleted', 'authorId'])
-    .select(['authors.name as authorName', 'authors.photoFileId as authorPhotoFileId'])
+    .select(['messages.id', 'messages.teamId', 'body', 'createdAt', 'isDeleted'])
+    .select([
+      'authors.id as authorId',
+      'authors.name as authorName',
+      'authors.photoFileId as authorPhotoFileId',
+    ])
     .where('messages.clubId', '=', club.id);
 }
 

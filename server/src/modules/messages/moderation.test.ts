@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
+import { createDevice } from '@dev/testing/factories/devices';
 import { createAdmin, createTeamMember, type TestMember } from '@dev/testing/factories/members';
 import { createChatTeam, createMessage } from '@dev/testing/factories/messages';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
@@ -134,6 +135,123 @@ describe('reporting a message', () => {
     expect((await dismissReports(otherAdmin)).status).toBe(404);
     expect((await deleteMessage(otherAdmin)).status).toBe(404);
   });
+});
+
+describe('the notification of a report', () => {
+  it('goes to the admins, and opens the reported messages', async () => {
+    const { team, admin, author, reader, reportMessage } = await setUpMessage();
+    const token = await createDevice(admin);
+    await createDevice(author);
+
+    await reportMessage(reader);
+
+    expect(await server.deliverNotifications()).toMatchObject([
+      {
+        token,
+        body: 'A message in MO14-1 is waiting for your review.',
+        data: { type: 'reportedMessages', id: team.clubId },
+      },
+    ]);
+  });
+
+  it('is sent once for concurrent and repeated reports', async () => {
+    const { team, admin, reader, reportMessage } = await setUpMessage();
+    await createDevice(admin);
+    const coach = await createTeamMember(team, 'coach');
+
+    await Promise.all([reader, reader, coach].map(reportMessage));
+
+    expect(await server.deliverNotifications()).toHaveLength(1);
+  });
+
+  it('is not sent to an admin who wrote the message', async () => {
+    const { author, reader, reportMessage } = await setUpMessage();
+    await server.db
+      .updateTable('members')
+      .set({ isAdmin: true })
+      .where('id', '=', author.id)
+      .execute();
+    await createDevice(author);
+
+    await reportMessage(reader);
+
+    expect(await server.deliverNotifications()).toEqual([]);
+  });
+});
+
+describe('reportedMessageCount', () => {
+  it.each(['listConversations', 'getAdminOverview'] as const)(
+    'counts a message with two reports once in %s',
+    async routeName => {
+      const { team, admin, reader, reportMessage } = await setUpMessage();
+      await reportMessage(reader);
+      await reportMessage(await createTeamMember(team, 'coach'));
+
+      const { body } = await server.request(routeName, { as: admin });
+
+      expect(body.reportedMessageCount).toBe(1);
+    },
+  );
+
+  it('is not sent to other members', async () => {
+    const { reader, reportMessage } = await setUpMessage();
+    await reportMessage(reader);
+
+    const { body } = await server.request('listConversations', { as: reader });
+
+    expect(body).not.toHaveProperty('reportedMessageCount');
+  });
+});
+
+describe.each(['deleteMe', 'deleteMember'] as const)(
+  "a report after its author's %s",
+  routeName => {
+    async function deleteReportedAuthor() {
+      const chat = await setUpMessage();
+      await chat.reportMessage(chat.reader);
+      const as = routeName === 'deleteMe' ? chat.author : chat.admin;
+      await server.request(routeName, { as, params: { id: chat.author.id } });
+      return chat;
+    }
+
+    it('stays without the author and the text', async () => {
+      const { team, admin, reader } = await deleteReportedAuthor();
+
+      expect((await listReports(admin)).items).toMatchObject([
+        {
+          team: { id: team.id },
+          author: null,
+          body: '',
+          reports: [{ reporter: { id: reader.id }, reason: 'Unkind' }],
+        },
+      ]);
+    });
+
+    it('leaves no message in the conversation', async () => {
+      const { reader, listMessages } = await deleteReportedAuthor();
+
+      expect(await listMessages(reader)).toEqual([]);
+    });
+
+    it('can be dismissed', async () => {
+      const { admin, dismissReports } = await deleteReportedAuthor();
+
+      await dismissReports(admin);
+
+      expect((await listReports(admin)).items).toEqual([]);
+    });
+  },
+);
+
+it('keeps a report whose reporter an admin deletes', async () => {
+  const { admin, reader, reportMessage } = await setUpMessage();
+  await reportMessage(reader);
+
+  await server.request('deleteMember', { as: admin, params: { id: reader.id } });
+
+  expect((await listReports(admin)).items).toMatchObject([
+    { body: 'Rude', reports: [{ reporter: null, reason: null }] },
+  ]);
 });
 
 describe('blocking an author', () => {

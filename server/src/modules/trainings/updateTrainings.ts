@@ -1,6 +1,6 @@
 import { maxTrainerCount, type TrainingChanges } from '@stickside/contract';
 
-import type { ClubContext, MemberContext } from '../../context';
+import type { MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { matchAnyId } from '../../db/expressions';
 import { createFieldError } from '../../errors';
@@ -64,7 +64,7 @@ async function saveOverrides(db: Transaction, id: string, fields: string[]): Pro
 
 /** Saves `changes` to one training of team `teamId`, and returns the result. */
 async function saveTraining(
-  context: ClubContext<Transaction>,
+  context: MemberContext<Transaction>,
   before: TrainingSchedule,
   teamId: string,
   changes: TrainingChanges,
@@ -89,7 +89,7 @@ async function saveTraining(
 
 /** Copies `fields` of the edited training to each of `following` that does not keep its own. */
 async function copyToFollowing(
-  context: ClubContext<Transaction>,
+  context: MemberContext<Transaction>,
   { before, after }: { before: TrainingSchedule; after: ActivityRecord },
   following: TrainingSchedule[],
   fields: SeriesField[],

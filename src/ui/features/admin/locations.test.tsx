@@ -1,14 +1,15 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildClubLocation } from '@dev/fakeServer/fixtures/admin';
+import { teamFixture } from '@dev/fakeServer/fixtures/session';
 import { openAdmin } from '@dev/testing/openScreens';
-import { enterText, press } from '@dev/testing/TestApp';
+import { enterText, press, setSwitch } from '@dev/testing/TestApp';
 
 const location = buildClubLocation({ lat: 52.1, lng: 4.28 });
 
-async function openLocations() {
+async function openLocations(items = [location]) {
   const { server } = await openAdmin();
-  server.respond('listLocations', { items: [location], canCreate: true });
+  server.respond('listLocations', { items, canCreate: true });
   server.respond('createLocation', location);
   server.respond('updateLocation', location);
   await press(/^Locations/);
@@ -107,4 +108,20 @@ it('returns to the list after deleting an edited location', async () => {
   await press('Delete for good');
 
   expect(screen.getByRole('heading', { name: 'Locations' })).toBeVisible();
+});
+
+it('publishes a location that is not public', async () => {
+  const server = await openLocations([{ ...location, isPublished: false, isPublic: false }]);
+  await press(/Not public/);
+
+  await setSwitch('Publish', true);
+  await press('Save');
+
+  expect(server.getRequests('updateLocation')[0]?.body).toEqual({ isPublished: true });
+});
+
+it("omits the locations of the admin's own team", async () => {
+  await openLocations([{ ...location, teamId: teamFixture.id }]);
+
+  expect(screen.getByText('No locations yet')).toBeVisible();
 });

@@ -361,3 +361,80 @@ describe('the location picker', () => {
     expect(screen.getByRole('button', { name: 'Locations: Da Mario' })).toBeVisible();
   });
 });
+
+describe("a team's location", () => {
+  const sleepover = buildLocation('Sleepover', {
+    address: 'Dorpsstraat 12',
+    teamId: teamFixture.id,
+    isPublic: false,
+    isTeamOnly: true,
+    canEdit: true,
+  });
+  const otherTeamLocation = {
+    ...sleepover,
+    id: createFixtureId(),
+    name: 'Camping',
+    teamId: youthTeam.id,
+  };
+  const event = buildEventDetail({ locations: [sleepover], locationIds: [sleepover.id] });
+
+  async function openTeamPicker() {
+    const app = await openEvent(event);
+    app.server.respond('listLocations', {
+      items: [otherTeamLocation, pavilion, sleepover],
+      canCreate: true,
+    });
+    await press('More actions');
+    await press('Edit event');
+    await press(/^Locations/);
+    return app;
+  }
+
+  it('is marked on the event', async () => {
+    await openEvent(event);
+
+    expect(screen.getByText('Dorpsstraat 12 · only the team sees this')).toBeVisible();
+  });
+
+  it("is offered first, and another team's not at all", async () => {
+    await openTeamPicker();
+
+    const names = screen.getAllByText(/^(Sleepover|Camping|Beach pavilion)$/);
+    expect(names.map(text => text.props.children)).toEqual(['Sleepover', 'Beach pavilion']);
+  });
+
+  it("is created with the event's teamId", async () => {
+    const { server } = await openTeamPicker();
+    server.respond('createLocation', ({ body }) => buildLocation(body.name, body));
+
+    await press('Add a new location');
+    await enterText('Name', 'Da Mario');
+    await press('Add');
+
+    expect(server.getRequests('createLocation')).toMatchObject([
+      { body: { teamId: teamFixture.id, isPublished: false } },
+    ]);
+  });
+
+  it('sends only the edited field', async () => {
+    const { server } = await openTeamPicker();
+    server.respond('updateLocation', sleepover);
+
+    await press('Edit Sleepover');
+    await enterText('Address', 'Dorpsstraat 21');
+    await press('Save');
+
+    expect(server.getRequests('updateLocation')[0]?.body).toEqual({ address: 'Dorpsstraat 21' });
+  });
+
+  it('leaves the selection when it is deleted', async () => {
+    const { server } = await openTeamPicker();
+    server.respond('deleteLocation', undefined);
+
+    await press('Edit Sleepover');
+    await press('Delete location');
+
+    expect(server.getRequests('deleteLocation')).toMatchObject([{ params: { id: sleepover.id } }]);
+    expect(screen.getByText('Choose locations')).toBeVisible();
+  });
+});

@@ -347,3 +347,43 @@ describe.each([
     expect(await screen.findByText('Nothing to review')).toBeVisible();
   });
 });
+
+describe('an open report', () => {
+  async function launchAsAdmin(message = reportedMessageFixture) {
+    const app = new TestApp({ club, member: { isAdmin: true } });
+    app.server.respond('listConversations', {
+      items: [],
+      totalUnreadCount: 0,
+      reportedMessageCount: 2,
+    });
+    app.server.respond('listReportedMessages', { items: [message] });
+    await app.launch();
+    return app;
+  }
+
+  function openNotification({ services }: TestApp) {
+    act(() => services.push.openNotification({ type: 'reportedMessages', id: clubFixture.id }));
+  }
+
+  it('is counted on More', async () => {
+    await launchAsAdmin();
+
+    await press('More');
+
+    expect(screen.getByRole('button', { name: /^Reported messages/ })).toHaveTextContent(/2 open/);
+  });
+
+  it('opens from its notification', async () => {
+    openNotification(await launchAsAdmin());
+
+    expect(await screen.findByText(reportedMessageFixture.body)).toBeVisible();
+  });
+
+  it('explains the missing text when `author` is null', async () => {
+    const message = { ...reportedMessageFixture, author: null, body: '', isDeleted: true };
+
+    openNotification(await launchAsAdmin(message));
+
+    expect(await screen.findByText(/erased with its author's account/)).toBeVisible();
+  });
+});

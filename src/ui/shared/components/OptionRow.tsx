@@ -8,7 +8,10 @@ const icons = {
   checkbox: { selected: 'checkbox-marked', unselected: 'checkbox-blank-outline' },
 } as const;
 
-interface OptionRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'icon'> {
+interface OptionRowProps extends Pick<
+  ListRowProps,
+  'title' | 'subtitle' | 'leading' | 'icon' | 'action'
+> {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
   onPress: () => void;

@@ -2,36 +2,59 @@ import { useState, type ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { buildLocationTrees, describeLocationSelection } from '@domain/locations/locationTrees';
+import {
+  buildLocationTrees,
+  describeLocationSelection,
+  listSelectableTrees,
+} from '@domain/locations/locationTrees';
 
+import { IconButton } from '../components';
 import type { FieldProps } from '../forms';
 import { joinDetails } from '../i18n';
-import { NewLocationSheet } from './NewLocationSheet';
+import { LocationSheet, type LocationDraft } from './LocationSheet';
 import { PickerButton } from './PickerButton';
-import { useLocationOptionsQuery } from './pickerQueries';
+import { useLocationsQuery } from './pickerQueries';
 import { PickerSheet } from './PickerSheet';
 import { toggleId } from './pickerState';
 
-/** Edits the ids of any number of locations and sub-locations. Staff can add a new location. */
+interface LocationsFieldProps<Values extends FieldValues> extends FieldProps<
+  Values,
+  string[] | undefined
+> {
+  /** The team of a private event. Its locations are offered, and a new location becomes its own. */
+  ownerTeamId?: string | null;
+}
+
+/** Edits the ids of any number of locations and sub-locations. Staff add and edit private ones here. */
 export function LocationsField<Values extends FieldValues>({
   control,
   name,
+  ownerTeamId,
   ...buttonProps
-}: FieldProps<Values, string[] | undefined>): ReactNode {
+}: LocationsFieldProps<Values>): ReactNode {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name });
   const [isOpen, setIsOpen] = useState(false);
-  const [newLocationName, setNewLocationName] = useState<string>();
+  const [draft, setDraft] = useState<LocationDraft>();
   const locationIds: string[] = field.value ?? [];
-  const query = useLocationOptionsQuery({ enabled: isOpen || locationIds.length > 0 });
-  const trees = buildLocationTrees(query.data?.items ?? []);
-  const options = trees
+  const query = useLocationsQuery({ enabled: isOpen || locationIds.length > 0 });
+  const allTrees = buildLocationTrees(query.data?.items ?? []);
+  const options = listSelectableTrees(allTrees, { ownerTeamId, selectedIds: locationIds })
     .flatMap(tree => [
       { ...tree, subtitle: tree.address },
       ...tree.subLocations.map(subLocation => ({ ...subLocation, subtitle: tree.name })),
     ])
     .map(option => ({ ...option, keywords: joinDetails(option.name, option.subtitle) }));
-  const createAction = { label: t('pickers.addLocation'), onPress: setNewLocationName };
+  const createAction = {
+    label: t('pickers.addLocation'),
+    onPress: (searchText: string) => setDraft({ name: searchText, teamId: ownerTeamId }),
+  };
+
+  function startEditing(location: LocationDraft): void {
+    setIsOpen(false);
+    // iOS presents the next sheet only after this one has closed.
+    requestAnimationFrame(() => setDraft(location));
+  }
 
   return (
     <>
@@ -41,7 +64,7 @@ export function LocationsField<Values extends FieldValues>({
         placeholder={t('pickers.chooseLocations')}
         selectedNames={
           query.data
-            ? describeLocationSelection(trees, locationIds)
+            ? describeLocationSelection(allTrees, locationIds)
             : locationIds.map(() => undefined)
         }
         onPress={() => setIsOpen(true)}
@@ -53,20 +76,37 @@ export function LocationsField<Values extends FieldValues>({
           query={query}
           options={options}
           selectedIds={locationIds}
-          getRowProps={({ parentId, subtitle }) => ({
-            icon: parentId ? 'subdirectory-arrow-right' : 'map-marker-outline',
-            subtitle,
+          getRowProps={location => ({
+            icon: location.parentId ? 'subdirectory-arrow-right' : 'map-marker-outline',
+            subtitle: joinDetails(
+              location.subtitle,
+              location.isPublic === false &&
+                t(location.teamId ? 'activityDetail.teamOnlyLocation' : 'pickers.notPublic'),
+            ),
+            action: location.isPublic === false && location.canEdit && (
+              <IconButton
+                icon="pencil-outline"
+                color="textMuted"
+                label={t('pickers.editLocation', { name: location.name })}
+                onPress={() => startEditing(location)}
+              />
+            ),
           })}
           createAction={query.data?.canCreate ? createAction : undefined}
           onSelect={location => field.onChange(toggleId(locationIds, location.id))}
           onClose={() => setIsOpen(false)}
         />
       )}
-      {newLocationName !== undefined && (
-        <NewLocationSheet
-          initialName={newLocationName}
-          onCreated={location => field.onChange([...locationIds, location.id])}
-          onClose={() => setNewLocationName(undefined)}
+      {draft && (
+        <LocationSheet
+          location={draft}
+          onCreated={id => field.onChange([...locationIds, id])}
+          onDeleted={deletedId => {
+            const subLocations = allTrees.find(tree => tree.id === deletedId)?.subLocations ?? [];
+            const deletedIds = [deletedId, ...subLocations.map(subLocation => subLocation.id)];
+            field.onChange(locationIds.filter(id => !deletedIds.includes(id)));
+          }}
+          onClose={() => setDraft(undefined)}
         />
       )}
     </>

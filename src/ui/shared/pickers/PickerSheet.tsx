@@ -38,7 +38,7 @@ export interface PickerSheetProps<Option extends PickerOption> {
   /** By default a row shows only the option's `name`. */
   getRowProps?: (
     option: Option,
-  ) => Partial<Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'icon'>>;
+  ) => Partial<Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'icon' | 'action'>>;
   /** For a search on the server. Without it the sheet filters `options` itself. */
   onSearch?: (searchText: string) => void;
   /** Adds a button that closes the sheet, to create an option which is not in the list. */

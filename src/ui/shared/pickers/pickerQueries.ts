@@ -1,12 +1,14 @@
-import { rowCountRouteNames } from '@data/query/routeGroups';
-import type { ClubLocation, RouteInput } from '@stickside/contract';
+import { locationRouteNames } from '@data/query/routeGroups';
+import type { ClubLocation, NewLocation } from '@stickside/contract';
 
 import {
   usePagedRouteQuery,
+  useRouteMutation,
   useRouteQuery,
   useSaveMutation,
   useSetRouteData,
   type PagedRouteQuery,
+  type RouteMutation,
   type RouteQuery,
   type SaveMutation,
 } from '../api';
@@ -20,33 +22,45 @@ export function useMemberOptionsQuery(search: string | undefined): PagedRouteQue
   return usePagedRouteQuery('listMembers', { query: { search } }, { keepsPreviousData: true });
 }
 
-export function useLocationOptionsQuery(options: {
-  enabled: boolean;
-}): RouteQuery<'listLocations'> {
+export function useLocationsQuery(options?: { enabled: boolean }): RouteQuery<'listLocations'> {
   return useRouteQuery('listLocations', {}, options);
 }
 
-/** Only an admin may update a location, so a corrected retry repeats the create. */
-export function useCreateLocationMutation(
-  onCreated: (location: ClubLocation) => void,
-): SaveMutation<RouteInput<'createLocation'>['body'], ClubLocation> {
+/** Updates location `locationId`, or creates one when it is undefined. */
+export function useSaveLocationMutation(
+  locationId: string | undefined,
+  onSaved?: (locationId: string) => void,
+): SaveMutation<NewLocation, ClubLocation> {
   const { api } = useRuntime();
   const setRouteData = useSetRouteData();
   return useSaveMutation({
+    id: locationId,
     create: body => api.request('createLocation', { body }),
-    update: (id, _changes, values) => api.request('createLocation', { body: { ...values, id } }),
-    invalidates: [...rowCountRouteNames, 'getClubInfo', 'listLocations'],
+    update: (id, body) => api.request('updateLocation', { params: { id }, body }),
+    invalidates: locationRouteNames,
     onSuccess(location) {
+      // A field shows the name of its new selection before the list refetches.
       setRouteData(
         'listLocations',
         {},
         list =>
           list && {
             ...list,
-            items: [location, ...list.items.filter(item => item.id !== location.id)],
+            items: list.items.some(item => item.id === location.id)
+              ? list.items.map(item => (item.id === location.id ? location : item))
+              : [location, ...list.items],
           },
       );
-      onCreated(location);
+      onSaved?.(location.id);
     },
+  });
+}
+
+export function useDeleteLocationMutation(
+  onDeleted: (locationId: string) => void,
+): RouteMutation<'deleteLocation'> {
+  return useRouteMutation('deleteLocation', {
+    invalidates: locationRouteNames,
+    onSuccess: (_result, { params }) => onDeleted(params.id),
   });
 }

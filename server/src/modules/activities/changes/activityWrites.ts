@@ -10,14 +10,17 @@ import type { Activities, ActivitySides } from '../../../db/tables';
 import { ApplicationError, createFieldError } from '../../../errors';
 import { assertActiveMembers } from '../../directory/memberQueries';
 import type { Assignment } from '../records/activityQueries';
+import { transferLocations } from './transferLocations';
 
 /** Replaces the locations of each activity. An undefined `locationIds` changes nothing. */
 export async function replaceLocations(
-  { db, club }: ClubContext<Transaction>,
+  context: MemberContext<Transaction>,
   activityIds: string[],
   locationIds: string[] | undefined,
 ): Promise<void> {
   if (!locationIds) return;
+  const { db, club } = context;
+  await transferLocations(context, activityIds, locationIds);
   await db
     .deleteFrom('activityLocations')
     .where('activityId', '=', matchAnyId(activityIds))
@@ -60,14 +63,15 @@ export async function assertRemovableIds(
   if (row) throw new ApplicationError('notFound', `id ${row.id} is not in the club's ${tableName}`);
 }
 
-/** Saves the whole list `locationIds` of a locked activity, and then the items of `locationChanges`. */
+/**
+ * Saves the whole list `locationIds` of a locked activity, with the items of `locationChanges`.
+ * An unchanged list is saved too, so that it follows an event that has moved to another team.
+ */
 export async function saveLocations(
-  context: ClubContext<Transaction>,
+  context: MemberContext<Transaction>,
   activityId: string,
   { locationIds, locationChanges }: { locationIds?: string[]; locationChanges?: IdListChanges },
 ): Promise<void> {
-  await replaceLocations(context, [activityId], locationIds);
-  if (!locationChanges) return;
   await assertRemovableIds(context, 'locations', locationChanges);
   const links = await context.db
     .selectFrom('activityLocations')
@@ -76,12 +80,9 @@ export async function saveLocations(
     .orderBy('position')
     .execute();
   const changedIds = applyIdListChanges(
-    links.map(link => link.locationId),
-    locationChanges,
-    {
-      fieldName: 'locationIds',
-      maxCount: maxActivityLocationCount,
-    },
+    locationIds ?? links.map(link => link.locationId),
+    locationChanges ?? {},
+    { fieldName: 'locationIds', maxCount: maxActivityLocationCount },
   );
   await replaceLocations(context, [activityId], changedIds);
 }

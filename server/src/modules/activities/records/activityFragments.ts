@@ -37,12 +37,12 @@ export const withLocations = jsonArrayFrom(
   activity
     .selectFrom('activityLocations as link')
     .innerJoin('locations', 'locations.id', 'link.locationId')
-    .select(['locations.id', 'name', 'address', 'lat', 'lng'])
+    .select(['locations.id', 'name', 'address', 'lat', 'lng', 'locations.teamId'])
     .select(eb =>
       jsonObjectFrom(
         eb
           .selectFrom('locations as parent')
-          .select(['id', 'name', 'address', 'lat', 'lng'])
+          .select(['id', 'name', 'address', 'lat', 'lng', 'parent.teamId'])
           .whereRef('parent.id', '=', 'locations.parentId'),
       ).as('parent'),
     )

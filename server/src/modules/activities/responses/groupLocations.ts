@@ -16,6 +16,7 @@ export function groupLocations(linkedLocations: LinkedLocation[]): ActivityLocat
       address: location.address,
       lat,
       lng,
+      isTeamOnly: location.teamId ? true : undefined,
       subLocations: subLocations.map(({ id, name }) => ({ id, name })),
     };
   });

@@ -28,6 +28,7 @@ export class LocationResolver {
       .selectFrom('locations')
       .select(['id', 'parentId', 'name', 'address'])
       .where('clubId', '=', club.id)
+      .where('teamId', 'is', null)
       .orderBy('id')
       .execute();
     for (const location of locations) resolver.addLocation(location);

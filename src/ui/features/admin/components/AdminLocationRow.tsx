@@ -9,14 +9,15 @@ import { useRootNavigation } from '@ui/shared/navigation';
 export function AdminLocationRow({ location }: { location: ClubLocation }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { id, name, address, lat, parentId } = location;
+  const { id, name, address, lat, parentId, isPublic } = location;
   return (
     <ListRow
       icon={parentId ? 'subdirectory-arrow-right' : undefined}
-      leading={<IconTile icon="map-marker-outline" />}
+      leading={<IconTile icon={isPublic === false ? 'eye-off-outline' : 'map-marker-outline'} />}
       title={name}
       subtitle={joinDetails(
         address,
+        isPublic === false && t('pickers.notPublic'),
         !parentId && lat === null && t('admin.location.noCoordinates'),
       )}
       onPress={() => navigation.push('LocationForm', { id })}

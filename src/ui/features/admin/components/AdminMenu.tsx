@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AdminOverview } from '@stickside/contract';
 import { AddButton, ListRow, RowGroup, Section } from '@ui/shared/components';
+import { ReportedMessagesRow } from '@ui/shared/messages/ReportedMessagesRow';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
 
@@ -33,13 +34,7 @@ export function AdminMenu({ overview }: { overview: AdminOverview }): ReactNode 
               onPress={() => navigation.navigate('Contracts', { scope: 'all' })}
             />
           )}
-          {modules.chat && (
-            <ListRow
-              icon="message-alert-outline"
-              title={t('admin.menu.reportedMessages')}
-              onPress={() => navigation.navigate('ReportedMessages')}
-            />
-          )}
+          {modules.chat && <ReportedMessagesRow count={overview.reportedMessageCount} />}
         </RowGroup>
       </Section>
       <Section title={t('admin.menu.schedule')}>

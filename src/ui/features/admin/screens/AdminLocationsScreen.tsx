@@ -4,16 +4,17 @@ import { useTranslation } from 'react-i18next';
 import { groupBy, matchesSearch } from '@stickside/contract';
 import { joinDetails } from '@ui/shared/i18n';
 import type { ScreenProps } from '@ui/shared/navigation';
+import { useLocationsQuery } from '@ui/shared/pickers';
 
 import { AdminList } from '../components/AdminList';
 import { AdminLocationRow } from '../components/AdminLocationRow';
-import { useLocationsQuery } from '../hooks/locationQueries';
 
 export function AdminLocationsScreen({ navigation }: ScreenProps<'AdminLocations'>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const query = useLocationsQuery();
-  const sections = [...groupBy(query.data?.items ?? [], ({ id, parentId }) => parentId ?? id)]
+  const clubLocations = query.data?.items.filter(location => !location.teamId) ?? [];
+  const sections = [...groupBy(clubLocations, ({ id, parentId }) => parentId ?? id)]
     .map(([key, items]) => ({ key, items }))
     .filter(({ items }) =>
       items.some(({ name, address }) => matchesSearch(joinDetails(name, address), searchText)),

@@ -7,14 +7,19 @@ import { formatCoordinates, parseCoordinates } from '@domain/locations/coordinat
 import { locationBodySchema, type ClubLocation } from '@stickside/contract';
 import { Button, RowGroup } from '@ui/shared/components';
 import { useLinkOpener } from '@ui/shared/feedback';
-import { FormScreen, PendingFormScreen, TextField, useZodForm } from '@ui/shared/forms';
+import {
+  FormScreen,
+  PendingFormScreen,
+  TextField,
+  ToggleField,
+  useZodForm,
+} from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
-import { SelectField } from '@ui/shared/pickers';
+import { SelectField, useLocationsQuery, useSaveLocationMutation } from '@ui/shared/pickers';
 
 import { AdminLocationRow } from '../components/AdminLocationRow';
 import { DeleteRow } from '../components/DeleteRow';
 import { EditableSection } from '../components/EditableSection';
-import { useLocationsQuery, useSaveLocationMutation } from '../hooks/locationQueries';
 import { useChangeConfirmation } from '../hooks/useChangeConfirmation';
 
 const formSchema = locationBodySchema.omit({ lat: true, lng: true }).extend({
@@ -46,6 +51,7 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
     name: location?.name ?? '',
     address: location?.address ?? '',
     parentId: location?.parentId ?? route.params.parentId ?? null,
+    isPublished: location?.isPublished ?? true,
     coordinates: location ? formatCoordinates(location) : '',
   });
   const { control } = form;
@@ -114,6 +120,12 @@ function LocationForm({ title, locations, navigation, route }: LocationFormProps
           }
         />
       )}
+      <ToggleField
+        control={control}
+        name="isPublished"
+        label={t('admin.location.publish')}
+        hint={t('admin.location.publishHint')}
+      />
       {location && !location.parentId && !parentId && (
         <EditableSection
           title={t('admin.deletion.kinds.subLocations')}
@@ -146,5 +158,6 @@ export function LocationFormScreen(props: ScreenProps<'LocationForm'>): ReactNod
   const title = t(props.route.params.id ? 'admin.location.edit' : 'pickers.newLocation');
   const query = useLocationsQuery();
   if (!query.data) return <PendingFormScreen title={title} query={query} />;
-  return <LocationForm {...props} title={title} locations={query.data.items} />;
+  const clubLocations = query.data.items.filter(location => !location.teamId);
+  return <LocationForm {...props} title={title} locations={clubLocations} />;
 }

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { listPermittedTeams } from '@domain/activities/activityPlanning';
@@ -17,6 +18,7 @@ export function EventForm({ event, teamId, day }: EventFormOptions): ReactNode {
   const onlyTeamId = teams.length === 1 ? teams[0]?.id : undefined;
   const submitOptions = useEventForm({ event, day, teamId: teamId ?? onlyTeamId });
   const { control } = submitOptions.form;
+  const selectedTeamId = useWatch({ control, name: 'teamId' });
 
   return (
     <FormScreen title={t(event ? 'events.edit' : 'events.new')} {...submitOptions}>
@@ -32,7 +34,12 @@ export function EventForm({ event, teamId, day }: EventFormOptions): ReactNode {
         placeholder={t('events.titlePlaceholder')}
       />
       <TimeRangeFields control={control} startName="startsAt" endName="endsAt" canSpanDays />
-      <LocationsField control={control} name="locationIds" label={t('activityForm.locations')} />
+      <LocationsField
+        control={control}
+        name="locationIds"
+        label={t('activityForm.locations')}
+        ownerTeamId={selectedTeamId}
+      />
       <ToggleField
         control={control}
         name="invitesParents"

@@ -48,19 +48,31 @@ export function ReportCard({ message }: { message: ReportedMessage }): ReactNode
         <Inline wraps>
           <TeamName teamId={team.id} name={team.name} variant="caption" />
           <Caption>
-            {joinDetails(author.name, formatDate(createdAt), formatTime(createdAt))}
+            {joinDetails(
+              author?.name ?? t('messages.reports.formerMember'),
+              formatDate(createdAt),
+              formatTime(createdAt),
+            )}
           </Caption>
           {isDeleted && <Tag label={t('messages.deleted')} />}
         </Inline>
-        <Typography selectable weight="medium">
-          {body}
-        </Typography>
+        {author ? (
+          <Typography selectable weight="medium">
+            {body}
+          </Typography>
+        ) : (
+          <Typography color="textMuted">{t('messages.reports.erasedText')}</Typography>
+        )}
       </Stack>
-      {reports.map(({ reporter, reason }) => (
+      {reports.map(({ id: reportId, reporter, reason }) => (
         <ListRow
-          key={reporter.id}
+          key={reportId}
           leading={<IconTile icon="flag" tone="danger" />}
-          title={t('messages.reports.reportedBy', { name: reporter.name })}
+          title={
+            reporter
+              ? t('messages.reports.reportedBy', { name: reporter.name })
+              : t('messages.reports.reportedByFormerMember')
+          }
           subtitle={reason}
         />
       ))}

@@ -2,15 +2,18 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ListRow, RowGroup, Section } from '@ui/shared/components';
+import { ReportedMessagesRow } from '@ui/shared/messages/ReportedMessagesRow';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
 
+import { useReportedMessageCount } from '../hooks/moreQueries';
 import { MessagesRow } from './MessagesRow';
 
 export function ClubSection(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { club, member } = useSession();
+  const reportedMessageCount = useReportedMessageCount();
   return (
     <Section title={t('common.tabs.Club')}>
       <RowGroup>
@@ -43,6 +46,7 @@ export function ClubSection(): ReactNode {
             onPress={() => navigation.navigate('Admin')}
           />
         )}
+        {reportedMessageCount > 0 && <ReportedMessagesRow count={reportedMessageCount} />}
       </RowGroup>
     </Section>
   );

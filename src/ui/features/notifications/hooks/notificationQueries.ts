@@ -27,6 +27,7 @@ const routeNamesByTargetType: Record<NotificationTarget['type'], readonly RouteN
   news: newsRouteNames,
   pot: potRouteNames,
   conversation: ['listConversations', 'listMessages'],
+  reportedMessages: ['getAdminOverview', 'listConversations', 'listReportedMessages'],
 };
 
 export function invalidateTarget(queryClient: QueryClient, { type }: NotificationTarget): void {

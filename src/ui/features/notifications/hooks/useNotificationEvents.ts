@@ -8,7 +8,9 @@ import { useRuntime, useSession } from '@ui/shared/runtime';
 
 import { invalidateTarget } from './notificationQueries';
 
-const memberOnlyTypes: NotificationTarget['type'][] = ['event', 'conversation'];
+/** The targets whose `id` is the club's, and whose screen has no parameter. */
+const clubTargetTypes: NotificationTarget['type'][] = ['agenda', 'reportedMessages'];
+const memberOnlyTypes: NotificationTarget['type'][] = ['event', 'conversation', 'reportedMessages'];
 
 /** Invalidates the queries of each notification's target, and opens the target on a tap. */
 export function useNotificationEvents(): void {
@@ -23,7 +25,7 @@ export function useNotificationEvents(): void {
       showToast({ kind: 'error', message: t('notifications.signInToOpen') });
       return;
     }
-    openPath(type === 'agenda' ? '/agenda' : `/${type}/${id}`);
+    openPath(clubTargetTypes.includes(type) ? `/${type}` : `/${type}/${id}`);
   });
 
   useEffect(() => {

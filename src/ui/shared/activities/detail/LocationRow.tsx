@@ -17,18 +17,20 @@ interface LocationRowProps {
 export function LocationRow({ location, alwaysShowsAddress }: LocationRowProps): ReactNode {
   const { t } = useTranslation();
   const { openMaps } = useLinkOpener();
-  const { name, address, lat, lng, subLocations } = location;
+  const { name, address, lat, lng, subLocations, isTeamOnly } = location;
   const subLocationNames = joinDetails(...subLocations.map(subLocation => subLocation.name));
+  const description = joinDetails(
+    subLocationNames || address,
+    isTeamOnly && t('activityDetail.teamOnlyLocation'),
+  );
   return (
     <ListRow
       icon="map-marker-outline"
       title={name}
       subtitle={
         <>
-          {address && (alwaysShowsAddress === true || !subLocationNames) ? (
-            <Caption>{address}</Caption>
-          ) : null}
-          {subLocationNames ? <Caption>{subLocationNames}</Caption> : null}
+          {address && alwaysShowsAddress && subLocationNames ? <Caption>{address}</Caption> : null}
+          {description ? <Caption>{description}</Caption> : null}
         </>
       }
       action={

@@ -155,6 +155,9 @@ export const adminTexts = defineTexts({
       subCoordinatesHint: 'Leave this empty to use those of the main location.',
       noCoordinates: 'No coordinates',
       checkOnMap: 'Check {{coordinates}} on the map',
+      publish: 'Publish',
+      publishHint:
+        'Everyone sees it in Club info, guests too. When off, that is only while a public activity uses it.',
       addSubLocation: 'Add a sub-location',
       noSubLocations: 'Add pitches, changing rooms or the clubhouse.',
     },
@@ -388,6 +391,9 @@ export const adminTexts = defineTexts({
       subCoordinatesHint: 'Laat dit leeg om die van de hoofdlocatie te gebruiken.',
       noCoordinates: 'Geen coördinaten',
       checkOnMap: 'Bekijk {{coordinates}} op de kaart',
+      publish: 'Publiceren',
+      publishHint:
+        'Iedereen ziet de locatie bij Clubinfo, ook gasten. Staat dit uit, dan alleen zolang er een openbare activiteit is.',
       addSubLocation: 'Sublocatie toevoegen',
       noSubLocations: 'Voeg velden, kleedkamers of het clubhuis toe.',
     },
