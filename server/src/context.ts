@@ -42,4 +42,6 @@ export interface ChangeContext extends ClubContext<Transaction> {
   notifiedMemberIds?: Set<string>;
   /** When set, `applyActivityChanges` adds the ids of the changed and deleted activities. */
   changedActivityIds?: Set<string>;
+  /** When set, `unlinkParents` adds the ids of the children whose address it removes. */
+  removedEmailMemberIds?: Set<string>;
 }

@@ -14,6 +14,7 @@ export const linking: LinkingOptions<RootParamList> = {
       TrainingDetail: 'training/:id',
       EventDetail: 'event/:id',
       NewsDetail: 'news/:id',
+      PlayerProfile: 'member/:id',
       Pot: 'pot/:teamId',
       Conversation: 'conversation/:teamId',
       ReportedMessages: 'reportedMessages',

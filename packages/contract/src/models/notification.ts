@@ -17,6 +17,7 @@ export const notificationTargetSchema = z.object({
     'event',
     'conversation',
     'pot',
+    'member',
     'agenda',
     'reportedMessages',
   ]),

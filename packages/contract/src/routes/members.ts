@@ -45,8 +45,9 @@ const memberProfileSchema = memberListItemSchema.extend({
   canHideContact: z.boolean(),
   /** Whether the caller may change the other fields, the status and the parent links. */
   canEdit: z.boolean(),
-  // Only for admins
+  /** Only for the member, their parents and admins. */
   parents: z.array(memberSummarySchema).optional(),
+  /** Only for admins. */
   children: z.array(memberSummarySchema).optional(),
 });
 export type MemberProfile = z.infer<typeof memberProfileSchema>;
@@ -55,6 +56,7 @@ const parentLinkSchema = z.object({ parentId: idSchema, childId: idSchema });
 export type ParentLink = z.infer<typeof parentLinkSchema>;
 
 export const memberErrors = {
+  hiddenContactNotReplaced: 403,
   duplicateMember: 409,
   lastAdmin: 409,
   memberDeactivated: 409,
@@ -92,7 +94,7 @@ export const memberRoutes = {
     summary: 'Create a member',
     access: 'admin',
     query: z.object({
-      /** Answers `duplicateMember` when the club has a member with this `name` and `email`. */
+      /** Answers `duplicateMember` when the club has a member with this `name`, and this or a hidden `email`. */
       rejectDuplicate: z.stringbool().optional(),
     }),
     body: memberBodySchema.extend({ id: idSchema.optional() }),
@@ -104,7 +106,12 @@ export const memberRoutes = {
     summary: 'Edit a member, as admin or parent. A blank email or phone keeps a hidden value.',
     access: 'member',
     params: idParamsSchema,
-    body: memberBodySchema.extend({ contactHidden: z.boolean() }).partial(),
+    body: memberBodySchema
+      .extend({
+        /** From a parent, `false` needs a new value or `null` for each hidden `email` and `phone`. */
+        contactHidden: z.boolean(),
+      })
+      .partial(),
     response: memberProfileSchema,
   }),
   deactivateMember: defineRoute({
@@ -140,7 +147,7 @@ export const memberRoutes = {
   createParentLink: defineRoute({
     method: 'POST',
     path: '/parent-links',
-    summary: "Link a parent to a child, which hides the child's contact details",
+    summary: "Link a parent to a child, which hides the child's contact details and notifies them",
     access: 'admin',
     body: parentLinkSchema,
     response: parentLinkSchema,
@@ -148,7 +155,7 @@ export const memberRoutes = {
   deleteParentLink: defineRoute({
     method: 'DELETE',
     path: '/parent-links/:parentId/:childId',
-    summary: 'Unlink a parent from a child',
+    summary: "Unlink a parent, and remove the child's address if that parent has or set it",
     access: 'admin',
     params: parentLinkSchema,
   }),

@@ -40,6 +40,8 @@ const changePreviewSchema = z.object({
   /** The members who are notified, in alphabetical order. */
   notifiedNames: z.array(z.string()),
   notifiedCount: z.int(),
+  /** All children who lose their sessions and their address, which a former parent has or set. */
+  removedEmailNames: z.array(z.string()),
 });
 export type ChangePreview = z.infer<typeof changePreviewSchema>;
 
@@ -48,7 +50,7 @@ export const previewRoutes = {
     method: 'POST',
     path: '/admin/change-preview',
     summary:
-      'List the duties that a change would end and the members it would notify. Saves nothing',
+      'List the duties and addresses that a change would remove, and whom it would notify. Saves nothing',
     access: 'admin',
     body: z.object({ change: adminChangeSchema }),
     response: changePreviewSchema,

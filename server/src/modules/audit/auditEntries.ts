@@ -53,6 +53,17 @@ export async function recordAuditEntries(
   await writeInBatches(rows, batch => db.insertInto('auditEntries').values(batch));
 }
 
+export function recordRoleEntries(
+  context: ChangeContext,
+  action: 'roleAdded' | 'roleEnded',
+  roles: { teamId: string; memberId: string; role: TeamRole }[],
+): Promise<void> {
+  return recordAuditEntries(
+    context,
+    roles.map(role => ({ ...role, action })),
+  );
+}
+
 /** Deletes the entries that are more than a year old. */
 export async function deleteExpiredAuditEntries({ db, now }: BaseContext): Promise<void> {
   const retentionStart = new Date(now);

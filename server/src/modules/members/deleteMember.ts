@@ -5,10 +5,11 @@ import type { Transaction } from '../../db/database';
 import { ApplicationError } from '../../errors';
 import { openTaskValues } from '../activities/changes/activityWrites';
 import { getDeletionImpact } from '../admin/deletionImpact';
+import { recordAuditEntries } from '../audit/auditEntries';
 import { lockMember } from '../directory/memberQueries';
 import { deleteAuthorMessages } from '../messages/deleteMessage';
 import { notifyOpenBalances } from '../pot/openBalances';
-import { deactivateMember } from './memberStatus';
+import { endMemberAccess } from './memberStatus';
 
 const anonymousNames: Record<Language, string> = { en: 'Former member', nl: 'Oud-lid' };
 
@@ -36,17 +37,18 @@ async function deletePersonalContent(db: Transaction, memberId: string): Promise
   await deleteAuthorMessages(db, memberId);
 }
 
-/** Deletes a member's personal data. The row stays, so that pot entries and hours keep their totals. */
-export async function anonymizeMember(context: ChangeContext, memberId: string): Promise<void> {
+async function deletePersonalData(context: ChangeContext, memberId: string): Promise<void> {
   const { db } = context;
-  const { language, photoFileId } = await lockMember(context, memberId);
-  await deactivateMember(context, memberId);
+  const member = await lockMember(context, memberId);
+  const { language, photoFileId } = member;
+  await endMemberAccess(context, member);
   await db
     .updateTable('members')
     .set({
       status: 'deleted',
       name: anonymousNames[language],
       email: null,
+      emailSourceId: null,
       phone: null,
       memberNumber: null,
       photoFileId: null,
@@ -56,6 +58,12 @@ export async function anonymizeMember(context: ChangeContext, memberId: string):
   await deletePersonalContent(db, memberId);
   await notifyOpenBalances(context, memberId);
   if (photoFileId) await deleteUnusedPhoto(db, photoFileId);
+}
+
+/** Deletes a member's personal data. The row stays, so that pot entries and hours keep their totals. */
+export async function anonymizeMember(context: ChangeContext, memberId: string): Promise<void> {
+  await deletePersonalData(context, memberId);
+  await recordAuditEntries(context, [{ action: 'memberAnonymized', memberId }]);
 }
 
 /** Deletes a member's row, or throws `memberHasHistory` when pot or hour entries reference it. */
@@ -68,8 +76,9 @@ export async function deleteMember(context: ChangeContext, memberId: string): Pr
       `member ${memberId} has pot entries or hour entries`,
     );
   }
-  await anonymizeMember(context, memberId);
+  await deletePersonalData(context, memberId);
   await db.updateTable('tasks').set(openTaskValues).where('assigneeId', '=', memberId).execute();
   await db.deleteFrom('contracts').where('memberId', '=', memberId).execute();
   await db.deleteFrom('members').where('id', '=', memberId).execute();
+  await recordAuditEntries(context, [{ action: 'memberDeleted', memberId }]);
 }

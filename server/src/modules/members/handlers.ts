@@ -15,7 +15,7 @@ export const memberHandlers: RouteHandlers<typeof memberRoutes> = {
   getMember: (context, { params }) => getMemberProfile(context, params.id),
   async createMember(context, { query, body }) {
     if (query.rejectDuplicate) await assertNoDuplicateMember(context, body);
-    return createMember(context, body);
+    return runInTransaction(context, transaction => createMember(transaction, body));
   },
   async updateMember(context, { params, body }) {
     await runWithAdminGuard(context, transaction => updateMember(transaction, params.id, body));
@@ -26,7 +26,7 @@ export const memberHandlers: RouteHandlers<typeof memberRoutes> = {
     return getMemberProfile(context, params.id);
   },
   async reactivateMember(context, { params }) {
-    await reactivateMember(context, params.id);
+    await runInTransaction(context, transaction => reactivateMember(transaction, params.id));
     return getMemberProfile(context, params.id);
   },
   anonymizeMember: (context, { params }) =>
@@ -36,5 +36,5 @@ export const memberHandlers: RouteHandlers<typeof memberRoutes> = {
   createParentLink: (context, { body }) =>
     runInTransaction(context, transaction => createParentLink(transaction, body)),
   deleteParentLink: (context, { params }) =>
-    runInTransaction(context, transaction => deleteParentLink(transaction, params)),
+    runWithAdminGuard(context, transaction => deleteParentLink(transaction, params)),
 };

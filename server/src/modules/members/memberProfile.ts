@@ -49,8 +49,10 @@ export async function getMemberProfile(
     canEditContact: canEditContact(caller, memberId),
     canHideContact: isInFamily(caller, memberId),
     ...(canReadContact(caller, member) && { email: member.email, phone: member.phone }),
-    ...(caller.isAdmin && {
+    ...((caller.isAdmin || isInFamily(caller, memberId)) && {
       parents: member.parents.map(relative => addPhotoUrl(context, relative)),
+    }),
+    ...(caller.isAdmin && {
       children: member.children.map(relative => addPhotoUrl(context, relative)),
     }),
   };

@@ -1,30 +1,48 @@
-import type { ChangeContext, ClubContext } from '../../context';
+import type { ChangeContext } from '../../context';
+import { recordAuditEntries, recordRoleEntries } from '../audit/auditEntries';
 import { lockMember } from '../directory/memberQueries';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
+import { unlinkParents } from './parentLinks';
 
-/** Ends a member's admin rights, roles and parent links, and all that depends on them. */
-export async function deactivateMember(context: ChangeContext, memberId: string): Promise<void> {
+/** Ends a locked member's sign-in, admin rights, roles and parent links, and all that depends on them. */
+export async function endMemberAccess(
+  context: ChangeContext,
+  { id: memberId, isAdmin }: { id: string; isAdmin: boolean },
+): Promise<void> {
   const { db } = context;
-  await lockMember(context, memberId);
   await db
     .updateTable('members')
     .set({ status: 'deactivated', isAdmin: false })
     .where('id', '=', memberId)
     .execute();
-  await db.deleteFrom('teamRoles').where('memberId', '=', memberId).execute();
-  await db.deleteFrom('archivedTeamRoles').where('memberId', '=', memberId).execute();
-  const links = await db
-    .deleteFrom('parentLinks')
-    .where(eb => eb.or({ parentId: memberId, childId: memberId }))
-    .returning('parentId')
+  if (isAdmin) await recordAuditEntries(context, [{ action: 'adminRevoked', memberId }]);
+  const roles = await db
+    .deleteFrom('teamRoles')
+    .where('memberId', '=', memberId)
+    .returningAll()
     .execute();
+  await recordRoleEntries(context, 'roleEnded', roles);
+  await db.deleteFrom('archivedTeamRoles').where('memberId', '=', memberId).execute();
+  const links = await unlinkParents(context, eb =>
+    eb.or({ parentId: memberId, childId: memberId }),
+  );
   await reconcileMemberships(context, [memberId, ...links.map(link => link.parentId)]);
 }
 
-export async function reactivateMember({ db, club }: ClubContext, memberId: string): Promise<void> {
-  await db
+export async function deactivateMember(context: ChangeContext, memberId: string): Promise<void> {
+  const member = await lockMember(context, memberId);
+  if (member.status === 'deactivated') return;
+  await endMemberAccess(context, member);
+  await recordAuditEntries(context, [{ action: 'memberDeactivated', memberId }]);
+}
+
+export async function reactivateMember(context: ChangeContext, memberId: string): Promise<void> {
+  const member = await lockMember(context, memberId);
+  if (member.status === 'active') return;
+  await context.db
     .updateTable('members')
     .set({ status: 'active' })
-    .where(eb => eb.and({ id: memberId, clubId: club.id, status: 'deactivated' }))
+    .where('id', '=', memberId)
     .execute();
+  await recordAuditEntries(context, [{ action: 'memberReactivated', memberId }]);
 }

@@ -9,7 +9,7 @@ import { ApplicationError, assertAllowed } from '../../errors';
 export type MemberChanges = ProfileChanges & AccountChanges;
 
 export function canReadContact(
-  caller: Caller,
+  caller: Pick<Caller, 'memberId'>,
   member: { id: string; contactHidden: boolean },
 ): boolean {
   return !member.contactHidden || member.id === caller.memberId;
@@ -29,6 +29,18 @@ export function hasChangedField(
   return fieldNames.some(name => changes[name] !== undefined && changes[name] !== member[name]);
 }
 
+/** Throws unless `changes` replaces or clears each contact value that `member` has. */
+function assertContactReplaced(member: Selectable<Members>, changes: MemberChanges): void {
+  for (const field of ['email', 'phone'] as const) {
+    if (member[field] !== null && changes[field] === undefined) {
+      throw new ApplicationError(
+        'hiddenContactNotReplaced',
+        `contactHidden=false requires ${field}, because only member ${member.id} can reveal it`,
+      );
+    }
+  }
+}
+
 export function assertChangesAllowed(
   caller: Caller,
   member: Selectable<Members>,
@@ -40,6 +52,9 @@ export function assertChangesAllowed(
   }
   if (hasChangedField(member, changes, ['contactHidden'])) {
     assertAllowed(isInFamily(caller, member.id), `change contactHidden of member ${member.id}`);
+  }
+  if (changes.contactHidden === false && !canReadContact(caller, member)) {
+    assertContactReplaced(member, changes);
   }
   if (member.id === caller.memberId && hasChangedField(member, changes, ['email'])) {
     throw new ApplicationError(

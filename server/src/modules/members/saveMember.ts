@@ -5,8 +5,10 @@ import type { ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import { ApplicationError, createFieldError } from '../../errors';
+import { recordAuditEntries } from '../audit/auditEntries';
 import { lockMember } from '../directory/memberQueries';
 import { assertUsableFile } from '../files/assertUsableFile';
+import { saveContactChanges } from './contactChanges';
 import { isListedMember } from './memberListQueries';
 import { getMemberProfile } from './memberProfile';
 import {
@@ -29,7 +31,10 @@ async function assertMemberNumberAvailable(
   if (owner && owner.id !== id) throw createFieldError('memberNumber', 'duplicate');
 }
 
-/** Throws when another member has the `name` and `email` of `input`. Two missing addresses are equal. */
+/**
+ * Throws when another member has the `name` and `email` of `input`. Two missing addresses are equal.
+ * A hidden address equals every `email`, so that the response cannot confirm a guess.
+ */
 export async function assertNoDuplicateMember(
   { db, club }: ClubContext,
   { id, name, email = null }: MemberInput,
@@ -39,7 +44,7 @@ export async function assertNoDuplicateMember(
     .select('id')
     .where(isListedMember(club, true))
     .where(eb => eb('searchName', '=', eb.fn<string>('normalize_search_text', [eb.val(name)])))
-    .where('email', 'is not distinct from', email)
+    .where(eb => eb('email', 'is not distinct from', email).or('contactHidden', '=', true))
     .execute();
   if (equalMembers.length > 0 && equalMembers.every(member => member.id !== id)) {
     throw new ApplicationError('duplicateMember', `A member with name="${name}" has this email`);
@@ -47,15 +52,19 @@ export async function assertNoDuplicateMember(
 }
 
 export async function createMember(
-  context: MemberContext,
+  context: MemberContext<Transaction>,
   input: MemberInput,
 ): Promise<MemberProfile> {
-  const { db, club } = context;
+  const { db, club, caller } = context;
   await assertMemberNumberAvailable(context, input);
   await assertUsableFile(context, input.photoFileId, 'memberPhoto');
-  const values = { ...input, clubId: club.id };
-  const { id } = await insertIdempotently(db, 'members', values, []);
-  return getMemberProfile(context, id);
+  const values = { ...input, clubId: club.id, emailSourceId: input.email ? caller.memberId : null };
+  const { id: memberId, isInserted } = await insertIdempotently(db, 'members', values, []);
+  if (isInserted) {
+    await recordAuditEntries(context, [{ action: 'memberCreated', memberId }]);
+    if (input.isAdmin) await recordAuditEntries(context, [{ action: 'adminGranted', memberId }]);
+  }
+  return getMemberProfile(context, memberId);
 }
 
 /** A form shows hidden contact details as empty fields, so saving it must not clear them. */
@@ -71,9 +80,10 @@ export async function updateMember(
 ): Promise<void> {
   const { db, caller } = context;
   const member = await lockMember(context, memberId);
-  const changes = canReadContact(caller, member)
-    ? requestedChanges
-    : omitBlankContact(requestedChanges);
+  const changes =
+    canReadContact(caller, member) || requestedChanges.contactHidden === false
+      ? requestedChanges
+      : omitBlankContact(requestedChanges);
   assertChangesAllowed(caller, member, changes);
   await assertMemberNumberAvailable(context, { ...changes, id: memberId });
   if (changes.photoFileId !== member.photoFileId) {
@@ -82,9 +92,18 @@ export async function updateMember(
   const isContactSelfEdited =
     member.isContactSelfEdited ||
     (isInFamily(caller, memberId) && hasChangedField(member, changes, ['email', 'phone']));
+  const { email, phone, ...otherChanges } = changes;
+  await saveContactChanges(context, [{ memberId, email, phone }]);
   await db
     .updateTable('members')
-    .set({ ...changes, isContactSelfEdited })
+    .set({ ...otherChanges, isContactSelfEdited })
     .where('id', '=', memberId)
     .execute();
+  if (hasChangedField(member, changes, ['name'])) {
+    await recordAuditEntries(context, [{ action: 'memberRenamed', memberId }]);
+  }
+  if (hasChangedField(member, changes, ['isAdmin'])) {
+    const action = changes.isAdmin ? 'adminGranted' : 'adminRevoked';
+    await recordAuditEntries(context, [{ action, memberId }]);
+  }
 }

@@ -2,11 +2,11 @@ import {
   groupBy,
   type Language,
   type NonEmptyArray,
-  type NotificationKind,
   type NotificationTarget,
 } from '@stickside/contract';
 
 import type { ChangeContext, ClubContext } from '../../context';
+import type { NotificationKind } from '../../db/tables';
 import { writeInBatches } from '../../db/writeInBatches';
 import { loadAudienceResolver, type Audience } from './audiences';
 import { addFanOutJob } from './pushJobs';

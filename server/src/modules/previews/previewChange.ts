@@ -51,15 +51,13 @@ function applyChange(context: MemberContext<Transaction>, change: AdminChange): 
   }
 }
 
-/** A member who is no longer active has no session, and so receives no notification. */
-async function listActiveNames({ db }: ClubContext, memberIds: string[]): Promise<string[]> {
+async function listSortedMembers({ db }: ClubContext, memberIds: Set<string>) {
   const members = await db
     .selectFrom('members')
-    .select('name')
-    .where('id', '=', matchAnyId(memberIds))
-    .where('status', '=', 'active')
+    .select(['name', 'status'])
+    .where('id', '=', matchAnyId([...memberIds]))
     .execute();
-  return members.sort(compareByName).map(({ name }) => name);
+  return members.sort(compareByName);
 }
 
 function listEndedDuties(
@@ -90,15 +88,23 @@ function listEndedDuties(
 async function simulateChange(context: MemberContext, change: AdminChange) {
   const notifiedMemberIds = new Set<string>();
   const changedActivityIds = new Set<string>();
+  const removedEmailMemberIds = new Set<string>();
   const db = await context.db.startTransaction().execute();
-  const transaction = { ...context, db, notifiedMemberIds, changedActivityIds };
+  const transaction = {
+    ...context,
+    db,
+    notifiedMemberIds,
+    changedActivityIds,
+    removedEmailMemberIds,
+  };
   try {
     await applyChange(transaction, change);
     const activityIds = [...changedActivityIds];
     return {
       activityIds,
       changedActivities: await listActivitiesById(transaction, activityIds),
-      notifiedNames: await listActiveNames(transaction, [...notifiedMemberIds]),
+      notifiedMembers: await listSortedMembers(transaction, notifiedMemberIds),
+      removedEmailMembers: await listSortedMembers(transaction, removedEmailMemberIds),
     };
   } finally {
     await db.rollback().execute();
@@ -110,7 +116,12 @@ export async function previewChange(
   context: MemberContext,
   change: AdminChange,
 ): Promise<ChangePreview> {
-  const { activityIds, changedActivities, notifiedNames } = await simulateChange(context, change);
+  const { activityIds, changedActivities, notifiedMembers, removedEmailMembers } =
+    await simulateChange(context, change);
+  // A member who is no longer active has no session, and so receives no notification.
+  const notifiedNames = notifiedMembers.flatMap(({ name, status }) =>
+    status === 'active' ? name : [],
+  );
   const activities = await listActivitiesById(context, activityIds);
   const duties = pairActivities(activities, changedActivities)
     .flatMap(activityChange => listEndedDuties(context, activityChange))
@@ -121,5 +132,6 @@ export async function previewChange(
     endedDutyCount: duties.length,
     notifiedNames: notifiedNames.slice(0, maxPreviewItemCount),
     notifiedCount: notifiedNames.length,
+    removedEmailNames: removedEmailMembers.map(({ name }) => name),
   };
 }

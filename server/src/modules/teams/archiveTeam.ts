@@ -1,16 +1,18 @@
-import type { ChangeContext, ClubContext } from '../../context';
-import type { Database, Transaction } from '../../db/database';
+import type { ChangeContext } from '../../context';
+import type { Database } from '../../db/database';
 import { hasSide } from '../activities/records/activityFragments';
+import { recordRoleEntries } from '../audit/auditEntries';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
 
 type RoleTable = 'teamRoles' | 'archivedTeamRoles';
 
 async function moveRoles(
-  db: Transaction,
+  context: ChangeContext,
   teamId: string,
   sourceTable: RoleTable,
   targetTable: RoleTable,
 ): Promise<void> {
+  const { db } = context;
   const roles = await db
     .deleteFrom(sourceTable)
     .where('teamId', '=', teamId)
@@ -22,6 +24,7 @@ async function moveRoles(
     .values(roles)
     .onConflict(conflict => conflict.doNothing())
     .execute();
+  await recordRoleEntries(context, targetTable === 'teamRoles' ? 'roleAdded' : 'roleEnded', roles);
 }
 
 /** Lists the members who have a role in team `teamId`, or an assignment or task in its activities. */
@@ -45,10 +48,10 @@ async function listAffectedMemberIds(db: Database, teamId: string): Promise<stri
 /** Suspends the roles of a team whose `isArchived` is already saved. */
 export async function archiveTeam(context: ChangeContext, teamId: string): Promise<void> {
   const memberIds = await listAffectedMemberIds(context.db, teamId);
-  await moveRoles(context.db, teamId, 'teamRoles', 'archivedTeamRoles');
+  await moveRoles(context, teamId, 'teamRoles', 'archivedTeamRoles');
   await reconcileMemberships(context, memberIds);
 }
 
-export function unarchiveTeam({ db }: ClubContext<Transaction>, teamId: string): Promise<void> {
-  return moveRoles(db, teamId, 'archivedTeamRoles', 'teamRoles');
+export function unarchiveTeam(context: ChangeContext, teamId: string): Promise<void> {
+  return moveRoles(context, teamId, 'archivedTeamRoles', 'teamRoles');
 }

@@ -8,6 +8,7 @@ import { hasSide } from '../activities/records/activityFragments';
 import { lockActivities } from '../activities/records/activityQueries';
 import { getFixtureName } from '../activities/responses/buildFixture';
 import { getDeletionImpact } from '../admin/deletionImpact';
+import { recordRoleEntries } from '../audit/auditEntries';
 import { lockTeam } from '../directory/teamQueries';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
 
@@ -55,11 +56,8 @@ export async function deleteTeam(context: ChangeContext, id: string): Promise<vo
   await db.deleteFrom('activities').where('teamId', '=', id).execute();
   // The recipients are resolved from the team's roles, so this precedes the team's deletion.
   await applySavedChanges(context, activities);
-  const roles = await db
-    .deleteFrom('teamRoles')
-    .where('teamId', '=', id)
-    .returning('memberId')
-    .execute();
+  const roles = await db.deleteFrom('teamRoles').where('teamId', '=', id).returningAll().execute();
+  await recordRoleEntries(context, 'roleEnded', roles);
   await db.deleteFrom('teams').where('id', '=', id).execute();
   await reconcileMemberships(
     context,

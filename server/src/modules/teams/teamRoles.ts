@@ -6,6 +6,7 @@ import { addPhotoUrl } from '../../access/fileUrls';
 import type { CallerContext, ChangeContext } from '../../context';
 import type { TeamRoles } from '../../db/tables';
 import { ApplicationError } from '../../errors';
+import { recordRoleEntries } from '../audit/auditEntries';
 import { lockActiveMember, lockMember } from '../directory/memberQueries';
 import { lockTeam } from '../directory/teamQueries';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
@@ -43,11 +44,13 @@ export async function addTeamRole(context: ChangeContext, key: RoleKey): Promise
   const team = await lockTeam(context, key.teamId);
   await lockActiveMember(context, key.memberId);
   if (team.isArchived) throw new ApplicationError('teamArchived', `team ${team.id} is archived`);
-  await context.db
+  const addedRoles = await context.db
     .insertInto('teamRoles')
     .values({ ...key, clubId: team.clubId })
     .onConflict(conflict => conflict.doNothing())
+    .returningAll()
     .execute();
+  await recordRoleEntries(context, 'roleAdded', addedRoles);
   await reconcileMemberships(context, [key.memberId]);
   return key;
 }
@@ -55,9 +58,11 @@ export async function addTeamRole(context: ChangeContext, key: RoleKey): Promise
 export async function removeTeamRole(context: ChangeContext, key: RoleKey): Promise<void> {
   await lockTeam(context, key.teamId);
   await lockMember(context, key.memberId);
-  await context.db
+  const endedRoles = await context.db
     .deleteFrom('teamRoles')
     .where(eb => eb.and(key))
+    .returningAll()
     .execute();
+  await recordRoleEntries(context, 'roleEnded', endedRoles);
   await reconcileMemberships(context, [key.memberId], { endedRoles: [key] });
 }

@@ -25,6 +25,7 @@ const routeNamesByTargetType: Record<NotificationTarget['type'], readonly RouteN
   training: activityRouteNames,
   event: activityRouteNames,
   news: newsRouteNames,
+  member: ['getMember', 'getHome'],
   pot: potRouteNames,
   conversation: ['listConversations', 'listMessages'],
   reportedMessages: ['getAdminOverview', 'listConversations', 'listReportedMessages'],

@@ -51,6 +51,8 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     memberDeactivated: 'This member has been deactivated.',
     memberHasHistory: 'This member has pot entries or hours. Deactivate them instead.',
     circularParentLink: "Two members can't be each other's parent.",
+    hiddenContactNotReplaced:
+      'This member has a hidden e-mail address, which only they can show. Enter an address to replace it.',
     ownEmailNeedsCode: 'Change your own e-mail address in your profile.',
     selfModeration: "You can't report or block yourself.",
     drinkPriceChanged: 'The price has changed, so nothing was logged.',
@@ -110,6 +112,8 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     memberDeactivated: 'Dit lid is gedeactiveerd.',
     memberHasHistory: 'Dit lid heeft potboekingen of uren. Deactiveer het lid in plaats daarvan.',
     circularParentLink: 'Twee leden kunnen niet elkaars ouder zijn.',
+    hiddenContactNotReplaced:
+      'Dit lid heeft een verborgen e-mailadres en kan dat alleen zelf tonen. Vul een adres in om het te vervangen.',
     ownEmailNeedsCode: 'Je eigen e-mailadres wijzig je in je profiel.',
     selfModeration: 'Je kunt jezelf niet rapporteren of blokkeren.',
     drinkPriceChanged: 'De prijs is gewijzigd, dus er is niets genoteerd.',

@@ -1,0 +1,143 @@
+import { sql, type Selectable } from 'kysely';
+
+import type { ChangeContext } from '../../context';
+import type { Transaction } from '../../db/database';
+import { matchAnyId } from '../../db/expressions';
+import type { Members } from '../../db/tables';
+import { recordAuditEntries, type AuditEntryInput } from '../audit/auditEntries';
+import { applyEmailChanges } from '../auth/applyEmailChanges';
+import { canReadContact } from './permissions';
+
+/** An undefined `email` or `phone` is not changed. */
+export interface ContactChange {
+  memberId: string;
+  email?: string | null;
+  phone?: string | null;
+}
+
+type Contact = Pick<
+  Selectable<Members>,
+  'id' | 'email' | 'phone' | 'emailSourceId' | 'contactHidden'
+>;
+
+interface ContactUpdate {
+  before: Contact;
+  after: Contact;
+  change: ContactChange;
+}
+
+function lockContacts({ db, club }: ChangeContext, memberIds: string[]): Promise<Contact[]> {
+  return db
+    .selectFrom('members')
+    .select(['id', 'email', 'phone', 'emailSourceId', 'contactHidden'])
+    .where('clubId', '=', club.id)
+    .where('id', '=', matchAnyId(memberIds))
+    .where('status', '<>', 'deleted')
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+}
+
+/** Returns the `emailSourceId` of an address that the caller stores for `memberId`. */
+function getEmailSourceId({ caller, isImport }: ChangeContext, memberId: string): string | null {
+  return !caller || isImport || caller.memberId === memberId ? null : caller.memberId;
+}
+
+function mergeContact(
+  context: ChangeContext,
+  before: Contact,
+  { email = before.email, phone }: ContactChange,
+  isVerified: boolean,
+): Contact {
+  const after = { ...before, email };
+  if (email !== before.email) {
+    after.emailSourceId = email && getEmailSourceId(context, before.id);
+    // The reader of the new address can sign in as the member, and would read the hidden number.
+    if (email && before.contactHidden && !isVerified) after.phone = null;
+  }
+  return phone === undefined ? after : { ...after, phone };
+}
+
+/** A value that the caller cannot read always counts as changed, or the log would confirm a guess. */
+function listAuditEntries(
+  { caller }: ChangeContext,
+  { before, change }: ContactUpdate,
+): AuditEntryInput[] {
+  const { memberId, email } = change;
+  const isHidden = caller !== undefined && !canReadContact(caller, before);
+  const isChanged = (field: 'email' | 'phone'): boolean =>
+    change[field] !== undefined && (isHidden || change[field] !== before[field]);
+  const entries: AuditEntryInput[] = [];
+  if (isChanged('email'))
+    entries.push({ action: email ? 'emailChanged' : 'emailRemoved', memberId });
+  if (isChanged('phone')) entries.push({ action: 'phoneChanged', memberId });
+  return entries;
+}
+
+/** Marks each child's address that one of `parentIds` is about to give up as that parent's. */
+async function markSharedEmails(db: Transaction, parentIds: string[]): Promise<void> {
+  await db
+    .updateTable('members as children')
+    .from('parentLinks')
+    .innerJoin('members as parents', 'parents.id', 'parentLinks.parentId')
+    .set(eb => ({ emailSourceId: eb.ref('parents.id') }))
+    .where('parents.id', '=', matchAnyId(parentIds))
+    .whereRef('children.id', '=', 'parentLinks.childId')
+    .whereRef('children.email', '=', 'parents.email')
+    .execute();
+}
+
+async function updateContacts(db: Transaction, contacts: Contact[]): Promise<void> {
+  const values = db.selectNoFrom([
+    sql<string>`unnest(${contacts.map(({ id }) => id)}::uuid[])`.as('id'),
+    sql<string | null>`unnest(${contacts.map(({ email }) => email)}::text[])`.as('email'),
+    sql<string | null>`unnest(${contacts.map(({ phone }) => phone)}::text[])`.as('phone'),
+    sql<string | null>`unnest(${contacts.map(row => row.emailSourceId)}::uuid[])`.as('sourceId'),
+  ]);
+  await db
+    .updateTable('members')
+    .from(values.as('contacts'))
+    .set(eb => ({
+      email: eb.ref('contacts.email'),
+      phone: eb.ref('contacts.phone'),
+      emailSourceId: eb.ref('contacts.sourceId'),
+    }))
+    .whereRef('members.id', '=', 'contacts.id')
+    .execute();
+}
+
+/**
+ * Saves the e-mail addresses and phone numbers of stored members, with the consequences. Every path
+ * that changes one calls it. `isVerified` says that the caller has proved access to both the
+ * previous and the new address; only then do a hidden number and the caller's session remain.
+ */
+export async function saveContactChanges(
+  context: ChangeContext,
+  changes: ContactChange[],
+  { isVerified = false }: { isVerified?: boolean } = {},
+): Promise<void> {
+  if (changes.length === 0) return;
+  const { db, caller } = context;
+  const changesById = new Map(changes.map(change => [change.memberId, change]));
+  const contacts = await lockContacts(context, [...changesById.keys()]);
+  const updates = contacts.map((before): ContactUpdate => {
+    const change = { memberId: before.id, ...changesById.get(before.id) };
+    return { before, change, after: mergeContact(context, before, change, isVerified) };
+  });
+  const emailChanges = updates
+    .filter(({ before, after }) => before.email !== after.email)
+    .map(({ before }) => ({ memberId: before.id, previousEmail: before.email }));
+  await markSharedEmails(
+    db,
+    emailChanges.map(({ memberId }) => memberId),
+  );
+  await updateContacts(
+    db,
+    updates.map(({ after }) => after),
+  );
+  await applyEmailChanges({ ...context, caller: isVerified ? caller : undefined }, emailChanges);
+  await recordAuditEntries(
+    context,
+    updates.flatMap(update => listAuditEntries(context, update)),
+  );
+}
