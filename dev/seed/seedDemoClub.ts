@@ -6,6 +6,7 @@ import { createRandom } from './createRandom';
 import type { DemoClub } from './DemoClub';
 import { demoTeams } from './demoTeams';
 import { seedAttendance } from './seedAttendance';
+import { seedAuditLog } from './seedAuditLog';
 import { seedContracts } from './seedContracts';
 import { seedDuties } from './seedDuties';
 import { seedEvents } from './seedEvents';
@@ -62,6 +63,7 @@ const seedSteps = [
   seedNews,
   seedPots,
   seedContracts,
+  seedAuditLog,
   seedMessages,
 ];
 

@@ -4,6 +4,7 @@ import type { RouteHandlers } from './http/routeHandlers';
 import { accountHandlers } from './modules/account/handlers';
 import { activityHandlers } from './modules/activities/handlers';
 import { adminHandlers } from './modules/admin/handlers';
+import { auditHandlers } from './modules/audit/handlers';
 import { authHandlers } from './modules/auth/handlers';
 import { clubHandlers } from './modules/clubs/handlers';
 import { eventHandlers } from './modules/events/handlers';
@@ -33,6 +34,7 @@ export const handlers: RouteHandlers<Routes> = {
   ...activityHandlers,
   ...adminHandlers,
   ...previewHandlers,
+  ...auditHandlers,
   ...authHandlers,
   ...clubHandlers,
   ...eventHandlers,

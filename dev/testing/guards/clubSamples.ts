@@ -1,5 +1,6 @@
 import type {
   adminRoutes,
+  auditRoutes,
   clubRoutes,
   importRoutes,
   locationRoutes,
@@ -13,6 +14,7 @@ import { buildCsvFile } from '../factories/importFiles';
 import type { SampleClub, Samples } from './createSampleClub';
 
 type ClubRoutes = typeof adminRoutes &
+  typeof auditRoutes &
   typeof clubRoutes &
   typeof importRoutes &
   typeof locationRoutes &
@@ -42,6 +44,7 @@ export function buildClubSamples({ ids, fileIds, members }: SampleClub): Samples
     getClubSettings: club,
     updateClub: { ...club, body: { logoFileId: fileIds.logo } },
     getAdminOverview: {},
+    listAuditEntries: { query: { category: 'roles', search: 'a', cursor: '100' } },
 
     listTeams: {},
     getTeam: team,

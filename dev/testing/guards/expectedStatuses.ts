@@ -147,6 +147,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   importPoule: staffAndAdmin,
 
   getAdminOverview: anyAdmin,
+  listAuditEntries: anyAdmin,
   listDayActivities: anyAdmin,
   createPoule: anyAdmin,
   importMembers: anyAdmin,

@@ -21,6 +21,7 @@ export * from './routes/activities';
 export { maxActivityLocationCount, type IdListChanges } from './routes/activityFields';
 export * from './routes/admin';
 export * from './routes/attendance';
+export * from './routes/audit';
 export * from './routes/auth';
 export * from './routes/clubs';
 export * from './routes/events';

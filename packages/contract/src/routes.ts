@@ -3,6 +3,7 @@ import { accountRoutes } from './routes/account';
 import { activityRoutes } from './routes/activities';
 import { adminRoutes } from './routes/admin';
 import { attendanceRoutes } from './routes/attendance';
+import { auditRoutes } from './routes/audit';
 import { authRoutes } from './routes/auth';
 import { clubRoutes } from './routes/clubs';
 import { eventRoutes } from './routes/events';
@@ -34,6 +35,7 @@ export const routes = {
   ...adminRoutes,
   ...previewRoutes,
   ...attendanceRoutes,
+  ...auditRoutes,
   ...authRoutes,
   ...clubRoutes,
   ...eventRoutes,

@@ -1,9 +1,12 @@
 import { describe, expect, it } from 'vitest';
 
+import { deliverTitles } from '@dev/testing/deliverTitles';
 import { createClub } from '@dev/testing/factories/clubs';
+import { createDevice } from '@dev/testing/factories/devices';
 import {
   createAdmin,
   createMember,
+  createParent,
   reloadMember,
   type TestMember,
 } from '@dev/testing/factories/members';
@@ -46,8 +49,8 @@ describe('parent links', () => {
   });
 
   it('returns an existing link that is sent again', async () => {
-    const { as, parent, child, link } = await createLinkedFamily();
-    await updateMember(parent, child, { contactHidden: false });
+    const { as, child, link } = await createLinkedFamily();
+    await updateMember(child, child, { contactHidden: false });
 
     const response = await server.request('createParentLink', { as, body: link });
 
@@ -55,8 +58,8 @@ describe('parent links', () => {
   });
 
   it('keeps contactHidden when an existing link is sent again', async () => {
-    const { as, parent, child, link } = await createLinkedFamily();
-    await updateMember(parent, child, { contactHidden: false });
+    const { as, child, link } = await createLinkedFamily();
+    await updateMember(child, child, { contactHidden: false });
 
     await server.request('createParentLink', { as, body: link });
 
@@ -83,5 +86,54 @@ describe('parent links', () => {
     await server.request('deleteParentLink', { as, params: link });
 
     expect((await updateMember(parent, child, contact)).status).toBe(403);
+  });
+});
+
+describe('a new parent link', () => {
+  async function createFamily() {
+    const child = await createMember(await createClub(server));
+    const newParent = await createMember(child.club, { name: 'Joost Bakker' });
+    const body = { parentId: newParent.id, childId: child.id };
+    const request = { as: await createAdmin(child.club), body };
+    return { child, newParent, otherParent: await createParent(child), request };
+  }
+
+  it('notifies the child and the other parent once, also when it is sent twice', async () => {
+    const { child, otherParent, newParent, request } = await createFamily();
+    const tokens = await Promise.all(
+      [child, otherParent, newParent].map(member => createDevice(member)),
+    );
+
+    await server.request('createParentLink', request);
+    await server.request('createParentLink', request);
+
+    expect(await deliverTitles(server, tokens)).toEqual([['Parent linked'], ['Parent linked'], []]);
+  });
+
+  it("has a notification that names the parent and opens the child's profile", async () => {
+    const { child, request } = await createFamily();
+    const token = await createDevice(child);
+
+    await server.request('createParentLink', request);
+
+    const messages = await server.deliverNotifications();
+    expect(messages.find(message => message.token === token)).toMatchObject({
+      body: 'Joost Bakker is now linked as a parent of Noor Bakker. Not right? Tell your club.',
+      data: { type: 'member', id: child.id },
+    });
+  });
+
+  it("is in the child's profile for the child, and not for another member", async () => {
+    const { child, request } = await createFamily();
+    const getParents = async (as: TestMember) =>
+      (await server.request('getMember', { as, params: { id: child.id } })).body.parents;
+
+    await server.request('createParentLink', request);
+
+    expect(await getParents(child)).toMatchObject([
+      { name: 'Anouk Bakker' },
+      { name: 'Joost Bakker' },
+    ]);
+    expect(await getParents(await createMember(child.club))).toBeUndefined();
   });
 });
