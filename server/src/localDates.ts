@@ -31,3 +31,9 @@ export function getSeasonStart(now: Date, timeZone: string): Date {
   const start = moment.tz(now, timeZone).month(augustMonthIndex).startOf('month');
   return (start.isAfter(now) ? start.subtract(1, 'year') : start).toDate();
 }
+
+/** Returns the year in which the season of `date`, a `YYYY-MM-DD`, starts. */
+export function getSeasonYear(date: string): number {
+  const day = new Date(date);
+  return day.getUTCFullYear() - (day.getUTCMonth() < augustMonthIndex ? 1 : 0);
+}

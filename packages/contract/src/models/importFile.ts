@@ -115,6 +115,7 @@ const importRowErrorCodeSchema = z.enum([
   'monthFirstDate',
   'invalidTime',
   'endBeforeStart',
+  'invalidHomeOrAway',
   'unknownRole',
   /** The row has several teams and several roles; each needs a row of its own. */
   'ambiguousRole',

@@ -92,7 +92,9 @@ async function runImporter<Field extends ImportField>(
     }
     await planned.plan.save();
     await saveRememberedAnswers(transaction, kind, layout.questions);
-    await saveRememberedAnswers(transaction, kind, planned.table.questions);
+    // A team name also decides the roles in a member import, which only admins may run.
+    if (context.caller.isAdmin)
+      await saveRememberedAnswers(transaction, kind, planned.table.questions);
     await recordAuditEntries(transaction, [
       { action: `${kind}Imported`, rowCount: result.rowCount },
     ]);
@@ -123,7 +125,8 @@ export function runImport(context: MemberContext, request: ImportRequest): Promi
       return runImporter(context, request, {
         format: pouleFormat,
         lockRows: transaction => lockPoule(transaction, request.pouleId),
-        createPlan: (transaction, table) => planPouleImport(transaction, table, request.pouleId),
+        createPlan: (transaction, table, language) =>
+          planPouleImport(transaction, table, request.pouleId, language),
       });
   }
 }

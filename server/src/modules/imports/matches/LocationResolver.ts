@@ -1,15 +1,20 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ClubContext } from '../../../context';
+import { writeInBatches } from '../../../db/writeInBatches';
 import { createTextKey } from '../table/cellText';
-import type { MatchEntry } from './readMatchEntries';
+import type { MatchEntry } from './MatchEntry';
 
-export interface LocationValues {
+interface LocationValues {
   id: string;
   parentId: string | null;
   name: string;
   address: string | null;
 }
+
+type LocationNames = Pick<MatchEntry, 'locationName' | 'pitchName'>;
+
+const pitchSuffixPattern = /^(.+?)(?:,| [-–]) ((?:pitch|veld|field) \w{1,2})$/i;
 
 function createLocationKey({ parentId, name }: Pick<LocationValues, 'parentId' | 'name'>): string {
   return `${parentId ?? ''} ${createTextKey(name)}`;
@@ -19,6 +24,9 @@ function createLocationKey({ parentId, name }: Pick<LocationValues, 'parentId' |
 export class LocationResolver {
   /** Each location comes before its pitches. */
   readonly newLocations: LocationValues[] = [];
+  /** The stored locations that had no address, with that of the file. */
+  readonly updatedLocations: LocationValues[] = [];
+  private readonly newIds = new Set<string>();
   private readonly locationsById = new Map<string | null | undefined, LocationValues>();
   private readonly locationsByKey = new Map<string, LocationValues>();
 
@@ -40,12 +48,17 @@ export class LocationResolver {
     this.locationsByKey.set(createLocationKey(location), location);
   }
 
-  private findOrCreateId(values: Omit<LocationValues, 'id'>): string {
-    const storedLocation = this.locationsByKey.get(createLocationKey(values));
+  private findByName(name: string, parentId: string | null = null): LocationValues | undefined {
+    return this.locationsByKey.get(createLocationKey({ parentId, name }));
+  }
+
+  private findOrCreateId(name: string, parentId: string | null = null): string {
+    const storedLocation = this.findByName(name, parentId);
     if (storedLocation) return storedLocation.id;
-    const location = { ...values, id: randomUUID() };
+    const location = { id: randomUUID(), parentId, name, address: null };
     this.addLocation(location);
     this.newLocations.push(location);
+    this.newIds.add(location.id);
     return location.id;
   }
 
@@ -60,17 +73,70 @@ export class LocationResolver {
     return parent ? `${name} (${parent.name})` : name;
   }
 
-  /** Returns the locations that a match has after the import. */
-  resolveIds({ locationName, pitchName, address }: MatchEntry, storedIds: string[]): string[] {
+  /** Splits "Oak Park - Pitch 2", unless a location has that name. A pitch alone is one of the match's ground. */
+  private resolveNames(
+    { locationName, pitchName }: LocationNames,
+    storedIds: string[],
+  ): LocationNames {
     const name = locationName ?? (pitchName && (this.findRoot(storedIds[0])?.name ?? pitchName));
-    if (!name) return storedIds;
-    const rootId = this.findOrCreateId({ parentId: null, name, address: address ?? null });
-    const idsWithinRoot = storedIds.filter(id => this.findRoot(id)?.id === rootId);
-    if (!pitchName || createTextKey(pitchName) === createTextKey(name)) {
-      return idsWithinRoot.length > 0 ? storedIds : [rootId];
-    }
-    const pitchId = this.findOrCreateId({ parentId: rootId, name: pitchName, address: null });
+    if (!name) return {};
+    if (pitchName && createTextKey(pitchName) !== createTextKey(name))
+      return { locationName: name, pitchName };
+    const [, groundName = name, suffix] = this.findByName(name)
+      ? []
+      : (pitchSuffixPattern.exec(name) ?? []);
+    return { locationName: groundName, pitchName: suffix };
+  }
+
+  /** Whether a match with the locations `storedIds` agrees with `names`. */
+  isAtLocation(names: LocationNames, storedIds: string[]): boolean {
+    const { locationName, pitchName } = this.resolveNames(names, storedIds);
+    if (!locationName) return true;
+    const root = this.findByName(locationName);
+    if (!root) return false;
+    return pitchName
+      ? storedIds.includes(this.findByName(pitchName, root.id)?.id ?? '')
+      : storedIds.some(id => this.findRoot(id) === root);
+  }
+
+  /** Returns the locations that a match has after the import. */
+  resolveIds(names: LocationNames, storedIds: string[]): string[] {
+    const { locationName, pitchName } = this.resolveNames(names, storedIds);
+    if (!locationName || this.isAtLocation(names, storedIds)) return storedIds;
+    const rootId = this.findOrCreateId(locationName);
+    if (!pitchName) return [rootId];
     // The pitch replaces the first location. The others, such as a changing room, stay.
-    return storedIds.includes(pitchId) ? storedIds : [pitchId, ...idsWithinRoot.slice(1)];
+    const idsWithinRoot = storedIds.filter(id => this.findRoot(id)?.id === rootId);
+    return [this.findOrCreateId(pitchName, rootId), ...idsWithinRoot.slice(1)];
+  }
+
+  /** Gives the row's address to its location, unless that has one. */
+  addAddress(entry: MatchEntry): void {
+    if (!entry.address || !entry.locationName) return;
+    const location = this.findByName(this.resolveNames(entry, []).locationName ?? '');
+    if (!location || location.address) return;
+    location.address = entry.address;
+    if (!this.newIds.has(location.id)) this.updatedLocations.push(location);
+  }
+
+  listFullNames(ids: string[]): string[] {
+    return ids
+      .flatMap(id => this.locationsById.get(id) ?? [])
+      .map(location => this.getFullName(location));
+  }
+
+  saveLocations({ db, club }: ClubContext): Promise<void> {
+    const locations = [...this.newLocations, ...this.updatedLocations];
+    return writeInBatches(locations, batch =>
+      db
+        .insertInto('locations')
+        .values(batch.map(location => ({ ...location, clubId: club.id })))
+        .onConflict(conflict =>
+          conflict
+            .column('id')
+            .doUpdateSet(eb => ({ address: eb.ref('excluded.address') }))
+            .where('locations.address', 'is', null),
+        ),
+    );
   }
 }

@@ -1,57 +1,84 @@
 import { groupBy } from '@stickside/contract';
 
-import { getSeasonStart } from '../../../localDates';
+import { getSeasonYear } from '../../../localDates';
 import { createIdentifierKey } from '../table/cellParsers';
+import type { MatchEntry } from './MatchEntry';
 import type { StoredMatch } from './matchQueries';
-import type { MatchEntry } from './readMatchEntries';
 
-type Match = MatchEntry | StoredMatch;
+export type Match = MatchEntry | StoredMatch;
+export type KeyLister = (match: Match) => string[];
 
 interface IdentificationRule {
-  listKeys: (match: Match) => string[];
-  /** Whether the rule applies only when one row and one stored match have the key. */
-  requiresUniqueKey?: boolean;
+  listKeys: KeyLister;
+  /** An exact rule also applies when several matches have the key, and when their codes differ. */
+  isExact?: boolean;
 }
 
-function createTeamsKey({ home, away }: Match, ...parts: (string | number)[]): string {
-  return [home.key, away.key, ...parts].join();
+/** Codes are short enough to repeat within a large club, so each counts only with its team and season. */
+function listCodeKeys({ clubSides, refereeCodes, home, away, date, imported }: Match): string[] {
+  const codeLists = [
+    ...clubSides.map(({ teamId, codes }) => ({ owner: teamId, codes })),
+    { owner: `referee ${home.teamId ?? away.teamId ?? home.key}`, codes: refereeCodes },
+    { owner: imported?.homeKey, codes: imported?.homeCodes },
+    { owner: imported?.awayKey, codes: imported?.awayCodes },
+  ];
+  return codeLists.flatMap(({ owner, codes }) =>
+    (codes ?? []).map(code => [owner, getSeasonYear(date), code.toLowerCase()].join()),
+  );
 }
 
-/** Codes are short enough to repeat within a large club, so each counts only with its team. */
-function listCodeKeys({ clubSides, refereeCodes, home, away }: Match): string[] {
-  return [
-    ...clubSides.flatMap(({ teamId, codes }) => codes.map(code => `${teamId} ${code}`)),
-    ...refereeCodes.map(code => `referee ${home.teamId ?? away.teamId ?? home.key} ${code}`),
-  ].map(key => key.toLowerCase());
-}
-
-export function getSeasonYear(date: string): number {
-  return getSeasonStart(new Date(date), 'UTC').getUTCFullYear();
-}
-
-/** The youngest teams enter no scores, so last season's fixtures can still be `scheduled`. */
-function listPostponementKeys(match: Match): string[] {
-  const isPlayed = 'status' in match && match.status === 'played';
-  return isPlayed || match.isPractice ? [] : [createTeamsKey(match, getSeasonYear(match.date))];
-}
-
+/** The rules on `imported` find a match that got other teams or another day in the app. */
 const identificationRules: IdentificationRule[] = [
-  { listKeys: ({ matchNumber }) => (matchNumber ? [createIdentifierKey(matchNumber)] : []) },
-  { listKeys: listCodeKeys, requiresUniqueKey: true },
-  { listKeys: match => [createTeamsKey(match, match.date, match.time ?? '')] },
-  { listKeys: match => [createTeamsKey(match, match.date)] },
-  { listKeys: listPostponementKeys, requiresUniqueKey: true },
+  {
+    listKeys: ({ matchNumber }) => (matchNumber ? [createIdentifierKey(matchNumber)] : []),
+    isExact: true,
+  },
+  { listKeys: listCodeKeys },
+  {
+    listKeys: ({ imported }) =>
+      imported ? [[imported.homeKey, imported.awayKey, imported.date, imported.time].join()] : [],
+    isExact: true,
+  },
+  {
+    listKeys: ({ home, away, date, time }) => [[home.key, away.key, date, time].join()],
+    isExact: true,
+  },
+  {
+    listKeys: ({ imported }) =>
+      imported ? [[imported.homeKey, imported.awayKey, imported.date].join()] : [],
+  },
+  { listKeys: ({ home, away, date }) => [[home.key, away.key, date].join()] },
 ];
 
-function groupByKeys<Item extends Match>(
-  matches: Set<Item>,
-  { listKeys }: IdentificationRule,
+export function hasOtherNumber({ matchNumber }: MatchEntry, stored: StoredMatch): boolean {
+  if (!matchNumber || !stored.matchNumber) return false;
+  return createIdentifierKey(matchNumber) !== createIdentifierKey(stored.matchNumber);
+}
+
+/** Whether both have a code for one team or for the referees, and they share none. */
+export function hasOtherCode(entry: MatchEntry, stored: StoredMatch): boolean {
+  const isComparable =
+    (entry.refereeCodes !== undefined && stored.refereeCodes.length > 0) ||
+    entry.clubSides.some(({ teamId }) =>
+      stored.clubSides.some(side => side.teamId === teamId && side.codes.length > 0),
+    );
+  if (!isComparable) return false;
+  const storedKeys = listCodeKeys(stored);
+  return !listCodeKeys(entry).some(key => storedKeys.includes(key));
+}
+
+export function groupByKeys<Item extends Match>(
+  matches: Iterable<Item>,
+  listKeys: KeyLister,
 ): Map<string, { match: Item }[]> {
   const pairs = [...matches].flatMap(match => listKeys(match).map(key => ({ key, match })));
   return groupBy(pairs, pair => pair.key);
 }
 
-/** Returns the stored match of each entry that has one. No two entries get the same match. */
+/**
+ * Returns the stored match of each entry whose number, code, or teams and day settle it. No two
+ * entries get the same match.
+ */
 export function identifyMatches(
   entries: MatchEntry[],
   storedMatches: StoredMatch[],
@@ -60,25 +87,19 @@ export function identifyMatches(
   const unpairedEntries = new Set(entries);
   const unpairedMatches = new Set(storedMatches);
 
-  function pairMatch(entry: MatchEntry, stored: StoredMatch): void {
-    const [entryNumber, storedNumber] = [entry, stored].map(
-      ({ matchNumber }) => matchNumber && createIdentifierKey(matchNumber),
-    );
-    if (entryNumber && storedNumber && entryNumber !== storedNumber) return;
-    if (!unpairedEntries.has(entry) || !unpairedMatches.has(stored)) return;
-    storedByEntry.set(entry, stored);
-    unpairedEntries.delete(entry);
-    unpairedMatches.delete(stored);
-  }
-
-  for (const rule of identificationRules) {
-    const candidatesByKey = groupByKeys(unpairedMatches, rule);
-    for (const [key, keyedEntries] of groupByKeys(unpairedEntries, rule)) {
+  for (const { listKeys, isExact } of identificationRules) {
+    const candidatesByKey = groupByKeys(unpairedMatches, listKeys);
+    if (candidatesByKey.size === 0) continue;
+    for (const [key, keyedEntries] of groupByKeys(unpairedEntries, listKeys)) {
       const candidates = candidatesByKey.get(key) ?? [];
-      if (rule.requiresUniqueKey && (keyedEntries.length > 1 || candidates.length > 1)) continue;
-      keyedEntries.forEach((keyedEntry, index) => {
-        const candidate = candidates[index];
-        if (candidate) pairMatch(keyedEntry.match, candidate.match);
+      if (!isExact && (keyedEntries.length > 1 || candidates.length > 1)) continue;
+      keyedEntries.forEach(({ match: entry }, index) => {
+        const stored = candidates[index]?.match;
+        if (!stored || !unpairedEntries.has(entry) || !unpairedMatches.has(stored)) return;
+        if (hasOtherNumber(entry, stored) || (!isExact && hasOtherCode(entry, stored))) return;
+        storedByEntry.set(entry, stored);
+        unpairedEntries.delete(entry);
+        unpairedMatches.delete(stored);
       });
     }
   }

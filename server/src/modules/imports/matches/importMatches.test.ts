@@ -1,48 +1,19 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 
 import { createActivitySide, createMatch } from '@dev/testing/factories/activities';
-import {
-  createClubTeam,
-  createLocation,
-  createTeam,
-  type TestTeam,
-} from '@dev/testing/factories/clubs';
+import { createLocation, createTeam } from '@dev/testing/factories/clubs';
 import { createDevice } from '@dev/testing/factories/devices';
 import { buildCsvFile, buildXlsxFile } from '@dev/testing/factories/importFiles';
-import {
-  createMember,
-  createParent,
-  createTeamMember,
-  type TestMember,
-} from '@dev/testing/factories/members';
-import { setUpTestServer } from '@dev/testing/setUpTestServer';
+import { createMember, createParent, createTeamMember } from '@dev/testing/factories/members';
+import { setUpMatchImport } from '@dev/testing/setUpMatchImport';
 
-import { selectActivities } from '../../activities/records/activityQueries';
-import { getClub } from '../../directory/clubQueries';
-
-const server = setUpTestServer();
+const { server, state, importFile, importLines, previewLines, listMatches } = setUpMatchImport();
 const header = 'Date,Time,Home,Away';
 const storedFixture = {
   opponent: 'Kievit MO14-3',
   startsAt: new Date('2027-03-20T10:00:00+01:00'),
 };
-let team: TestTeam;
-let admin: TestMember;
-
-beforeEach(async () => {
-  team = await createClubTeam(server);
-  admin = await createMember(team.club, { isAdmin: true });
-});
-
-async function importLines(...lines: string[]) {
-  return (await server.request('importMatches', { as: admin, file: buildCsvFile(...lines) })).body;
-}
-
-async function listMatches() {
-  const { db, clock } = server;
-  const club = await getClub(db, team.clubId);
-  return selectActivities({ db, club, now: clock.now() }).orderBy('startsAt').execute();
-}
+const sameMatchAnswers = { sameMatch: 'same' };
 
 describe('new matches', () => {
   const lines = [
@@ -51,13 +22,13 @@ describe('new matches', () => {
   ];
 
   it("stores an away match with its pitch, its referees and the club's own code", async () => {
-    const referee = await createMember(team.club, { name: 'Bram Kok' });
+    const referee = await createMember(state.team.club, { name: 'Bram Kok' });
 
     await importLines(...lines);
 
     expect(await listMatches()).toMatchObject([
       {
-        teamId: team.id,
+        teamId: state.team.id,
         isHome: false,
         opponent: 'Kievit MO14-3',
         startsAt: new Date('2027-04-10T07:30:00Z'),
@@ -87,7 +58,7 @@ describe('new matches', () => {
       [new Date('2027-03-27Z'), null, 'MO14-1', 'Rijnoever MO14-1'],
     );
 
-    await server.request('importMatches', { as: admin, file });
+    await importFile(file);
 
     expect(await listMatches()).toMatchObject([
       { isTimeKnown: true, startsAt: new Date('2027-03-20T09:15Z') },
@@ -100,7 +71,7 @@ describe('new matches', () => {
   });
 
   it("distinguishes the club's own second team from another club's team of that name", async () => {
-    const secondTeam = await createTeam(team.club, { name: 'MO14-2' });
+    const secondTeam = await createTeam(state.team.club, { name: 'MO14-2' });
 
     await importLines(
       `${header},Away club`,
@@ -115,20 +86,16 @@ describe('new matches', () => {
   });
 
   it('stores a match of other clubs that a member referees', async () => {
-    await importLines(`${header},Referee`, `20-3-2027,,Kievit H1,Rijnoever H1,${admin.name}`);
+    await importLines(`${header},Referee`, `20-3-2027,,Kievit H1,Rijnoever H1,${state.admin.name}`);
 
     expect(await listMatches()).toMatchObject([{ teamId: null, homeTeamName: 'Kievit H1' }]);
   });
 
   it('reports both sides when neither is a team of the club', async () => {
-    const { body } = await server.request('importMatches', {
-      as: admin,
-      query: { dryRun: 'true' },
-      file: buildCsvFile(header, '20-3-2027,,Kievit MO14-1,Duinrant MO14-1'),
-    });
+    const { errors } = await previewLines(header, '20-3-2027,,Kievit MO14-1,Rijnoever MO14-1');
 
-    expect(body.errors).toEqual([
-      { rowNumber: 2, column: '', code: 'unknownTeam', value: 'Kievit MO14-1 – Duinrant MO14-1' },
+    expect(errors).toEqual([
+      { rowNumber: 2, column: '', code: 'unknownTeam', value: 'Kievit MO14-1 – Rijnoever MO14-1' },
     ]);
   });
 
@@ -155,7 +122,7 @@ describe('stored matches', () => {
     ['Match number', '88'],
     ['Match code', '1111aa'],
   ])('identifies a match by its %s alone', async (column, value) => {
-    const match = await createMatch(team, { matchNumber: '88' });
+    const match = await createMatch(state.team, { matchNumber: '88' });
     await createActivitySide(match, { codes: ['1111AA'] });
 
     await importLines(`${header},${column}`, `${postponedLine},${value}`);
@@ -164,9 +131,9 @@ describe('stored matches', () => {
   });
 
   it('reports the previous and new start of a postponed match', async () => {
-    await createMatch(team, { ...storedFixture, status: 'cancelled' });
+    await createMatch(state.team, { ...storedFixture, status: 'cancelled' });
 
-    const result = await importLines(header, postponedLine);
+    const result = await importFile(buildCsvFile(header, postponedLine), sameMatchAnswers);
 
     expect(result.updatedSamples).toMatchObject([
       {
@@ -178,18 +145,18 @@ describe('stored matches', () => {
   });
 
   it('reschedules a cancelled match that gets a new date', async () => {
-    const match = await createMatch(team, { ...storedFixture, status: 'cancelled' });
+    const match = await createMatch(state.team, { ...storedFixture, status: 'cancelled' });
 
-    await importLines(header, postponedLine);
+    await importFile(buildCsvFile(header, postponedLine), sameMatchAnswers);
 
     expect(await listMatches()).toMatchObject([{ id: match.id, status: 'scheduled' }]);
   });
 
   it('moves meetAt with a postponed match', async () => {
-    const match = await createMatch(team, storedFixture);
+    const match = await createMatch(state.team, storedFixture);
     await createActivitySide(match, { meetAt: new Date('2027-03-20T09:30+01:00') });
 
-    await importLines(header, postponedLine);
+    await importFile(buildCsvFile(header, postponedLine), sameMatchAnswers);
 
     const [movedMatch] = await listMatches();
     expect(new Date(movedMatch?.sides[0]?.meetAt ?? 0)).toEqual(new Date('2027-04-17T11:30+02:00'));
@@ -200,7 +167,7 @@ describe('stored matches', () => {
     ['a practice match', { isPractice: true }],
     ["last season's match", { startsAt: new Date('2026-03-21T09:00Z') }],
   ] as const)('does not identify %s as the postponed match', async (_description, overrides) => {
-    await createMatch(team, { ...storedFixture, ...overrides });
+    await createMatch(state.team, { ...storedFixture, ...overrides });
 
     expect(await importLines(header, postponedLine)).toMatchObject({
       createdCount: 1,
@@ -209,7 +176,7 @@ describe('stored matches', () => {
   });
 
   it('does not move a match that another row identifies', async () => {
-    await createMatch(team, storedFixture);
+    await createMatch(state.team, storedFixture);
 
     const result = await importLines(header, postponedLine, '20-3-2027,10:00,MO14-1,Kievit MO14-3');
 
@@ -217,8 +184,8 @@ describe('stored matches', () => {
   });
 
   it('keeps the stored values for empty cells', async () => {
-    const locationIds = [(await createLocation(team.club)).id];
-    await createMatch(team, {
+    const locationIds = [(await createLocation(state.team.club)).id];
+    await createMatch(state.team, {
       ...storedFixture,
       locationIds,
       refereeNames: ['J. Visser'],
@@ -236,15 +203,58 @@ describe('stored matches', () => {
   });
 
   it('marks a match with a score as played', async () => {
-    await createMatch(team, storedFixture);
+    await createMatch(state.team, storedFixture);
 
     await importLines(`${header},Uitslag`, '20-3-2027,,MO14-1,Kievit MO14-3,0 - 3');
 
     expect(await listMatches()).toMatchObject([{ status: 'played', scoreHome: 0, scoreAway: 3 }]);
   });
 
+  it('lists the old and new values of each changed field', async () => {
+    const detailHeader = `${header},Location,Referee,Match code,Status`;
+    await importLines(detailHeader, `${postponedLine},De Wei,J. Visser,1111AA,`);
+
+    const result = await previewLines(
+      detailHeader,
+      `${postponedLine},De Hal,M. Bos,2222BB,Afgelast`,
+    );
+
+    expect(result.updatedSamples[0]?.changes).toEqual(
+      [
+        ['location', 'De Wei', 'De Hal'],
+        ['referees', 'J. Visser', 'M. Bos'],
+        ['codes', '1111AA', '2222BB'],
+        ['status', 'scheduled', 'cancelled'],
+      ].map(([field, oldText, newText]) => ({
+        field,
+        oldValues: [{ text: oldText }],
+        newValues: [{ text: newText }],
+      })),
+    );
+  });
+
+  it.each([
+    [null, 'Weidepad 1', 1],
+    ['Dijk 9', 'Dijk 9', 0],
+  ])(
+    'gives a location with the address %s the address %s',
+    async (address, expectedAddress, expectedCount) => {
+      await createLocation(state.team.club, { name: 'De Wei', address });
+
+      const result = await importLines(
+        `${header},Location,Address`,
+        `${postponedLine},De Wei,Weidepad 1`,
+      );
+
+      expect(result.addedAddresses).toHaveLength(expectedCount);
+      expect(await listMatches()).toMatchObject([{ locations: [{ address: expectedAddress }] }]);
+    },
+  );
+
   it("reports matchNumberInUse for the number of another team's match", async () => {
-    await createMatch(await createTeam(team.club, { name: 'Heren 1' }), { matchNumber: '88' });
+    await createMatch(await createTeam(state.team.club, { name: 'Heren 1' }), {
+      matchNumber: '88',
+    });
 
     const result = await importLines(`${header},Match number`, `${postponedLine},88`);
 
@@ -259,16 +269,21 @@ describe('notifications', () => {
   }
 
   it('sends a parent the notification of the one match that moved', async () => {
-    const token = await createDevice(await createParent(await createTeamMember(team, 'player')));
-    const { id } = await createMatch(team, storedFixture);
+    const token = await createDevice(
+      await createParent(await createTeamMember(state.team, 'player')),
+    );
+    const { id } = await createMatch(state.team, storedFixture);
 
-    await importLines(header, '17-4-2027,,MO14-1,Kievit MO14-3', '24-4-2027,,MO14-1,Rijnoever');
+    await importFile(
+      buildCsvFile(header, '17-4-2027,,MO14-1,Kievit MO14-3', '24-4-2027,,MO14-1,Rijnoever'),
+      sameMatchAnswers,
+    );
 
     expect(await listDeliveredMessages(token)).toMatchObject([{ data: { type: 'match', id } }]);
   });
 
   it('notifies a player of a new practice match', async () => {
-    const token = await createDevice(await createTeamMember(team, 'player'));
+    const token = await createDevice(await createTeamMember(state.team, 'player'));
 
     await importLines(`${header},Type`, '17-4-2027,12:00,MO14-1,Kievit MO14-3,Friendly');
 
@@ -276,13 +291,18 @@ describe('notifications', () => {
   });
 
   it('combines a moved match and a referee duty into one notification', async () => {
-    const token = await createDevice(await createTeamMember(team, 'coach', { name: 'Bram Kok' }));
-    await createMatch(team, storedFixture);
+    const token = await createDevice(
+      await createTeamMember(state.team, 'coach', { name: 'Bram Kok' }),
+    );
+    await createMatch(state.team, storedFixture);
 
-    await importLines(
-      `${header},Referee`,
-      '17-4-2027,,MO14-1,Kievit MO14-3,',
-      '24-4-2027,,MO14-1,Rijnoever,Bram Kok',
+    await importFile(
+      buildCsvFile(
+        `${header},Referee`,
+        '17-4-2027,,MO14-1,Kievit MO14-3,',
+        '24-4-2027,,MO14-1,Rijnoever,Bram Kok',
+      ),
+      sameMatchAnswers,
     );
 
     expect(await listDeliveredMessages(token)).toMatchObject([

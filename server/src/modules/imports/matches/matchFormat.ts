@@ -1,4 +1,5 @@
-import { fixtureHeaders } from '../fixtureColumns';
+import { fixtureHeaders } from '../fixtures/fixtureColumns';
+import { statusRule } from '../fixtures/readResult';
 import type { TableFormat } from '../table/TableFormat';
 import { valueRules } from '../table/valueRules';
 
@@ -14,11 +15,24 @@ const headersByField = {
     'Aanvang',
     'Starttijd',
     'Start',
+    'Time of match',
   ],
   endTime: ['End time', 'Eindtijd', 'End', 'Einde'],
+  team: ['Team', 'Team', 'Our team', 'Eigen team'],
+  opponent: ['Opponent', 'Tegenstander', 'Opponents', 'Opposition'],
+  homeOrAway: ['Home/Away', 'Thuis/Uit', 'Home or away', 'Thuis of uit', 'Uit/Thuis', 'H/A', 'T/U'],
   homeClub: ['Home club', 'Thuisclub'],
   awayClub: ['Away club', 'Uitclub', 'Opponent club', 'Tegenstander club'],
-  location: ['Location', 'Locatie', 'Venue', 'Ground', 'Accommodatie', 'Sportpark'],
+  location: [
+    'Location',
+    'Locatie',
+    'Venue',
+    'Ground',
+    'Accommodatie',
+    'Sportpark',
+    'Fixture location',
+    'Place',
+  ],
   address: ['Address', 'Adres'],
   pitch: ['Pitch', 'Veld', 'Field'],
   referees: [
@@ -47,15 +61,29 @@ const headersByField = {
 
 export type MatchField = keyof typeof headersByField;
 
+/** Whether rows give the club's team, its opponent and who plays at home, instead of a home and an away team. */
+export function hasOpponentLayout(hasColumn: (field: MatchField) => boolean): boolean {
+  return (
+    !hasColumn('homeTeam') &&
+    (hasColumn('homeOrAway') || (hasColumn('team') && hasColumn('opponent')))
+  );
+}
+
 export const matchFormat: TableFormat<MatchField> = {
   headersByField,
-  listRequiredFields: () => ['date', 'homeTeam', 'awayTeam'],
+  listRequiredFields(hasColumn) {
+    if (hasOpponentLayout(hasColumn)) return ['date', 'opponent', 'homeOrAway'];
+    return ['date', 'homeTeam', hasColumn('opponent') ? 'opponent' : 'awayTeam'];
+  },
   getValueRules: () => ({
     date: valueRules.date,
     time: valueRules.time,
     endTime: valueRules.time,
     score: valueRules.score,
     matchNumber: valueRules.identifier,
+    status: statusRule,
+    team: valueRules.teamName,
+    homeOrAway: valueRules.homeOrAway,
     location: valueRules.properName,
   }),
 };

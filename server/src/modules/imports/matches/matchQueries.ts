@@ -6,7 +6,9 @@ import type { QueryRow, Transaction } from '../../../db/database';
 import { collectArray } from '../../../db/expressions';
 import type { Activities } from '../../../db/tables';
 import type { TeamDirectory } from '../loadTeamDirectory';
-import type { MatchSide } from './readMatchSide';
+import type { ImportedMatch } from './importedMatchQueries';
+import type { ImportedValues } from './MatchEntry';
+import type { MatchSide } from './readMatchSides';
 
 /** The columns of `activities` that an import sets. */
 export const matchColumns = [
@@ -61,6 +63,13 @@ function selectStoredMatches({ db, club }: ClubContext) {
           .select(['activitySides.teamId', 'codes', 'meetAt'])
           .whereRef('activityId', '=', 'activities.id'),
       ).as('clubSides'),
+      eb
+        .selectFrom('attendance')
+        .select(eb.cast<number>(eb.fn.countAll(), 'integer').as('count'))
+        .whereRef('activityId', '=', 'activities.id')
+        .whereRef('attendance.localDate', '=', 'activities.localDate')
+        .where('activities.status', '<>', 'played')
+        .as('answerCount'),
     ])
     .where(eb => eb.and({ clubId: club.id, type: 'match' }));
 }
@@ -68,6 +77,8 @@ function selectStoredMatches({ db, club }: ClubContext) {
 export interface StoredMatch extends QueryRow<typeof selectStoredMatches> {
   home: MatchSide;
   away: MatchSide;
+  /** Undefined for a match that no import has recorded. */
+  imported?: ImportedValues;
 }
 
 export async function lockClubMatches(context: ClubContext<Transaction>): Promise<void> {
@@ -82,10 +93,13 @@ export async function lockClubMatches(context: ClubContext<Transaction>): Promis
 export async function listStoredMatches(
   context: ClubContext,
   directory: TeamDirectory,
+  importedMatches: ImportedMatch[],
 ): Promise<StoredMatch[]> {
   const matches = await selectStoredMatches(context).orderBy('id').execute();
+  const importedById = new Map(importedMatches.map(({ matchId, values }) => [matchId, values]));
+  const teamNamesById = new Map(directory.allTeamOptions.map(({ id, label }) => [id, label]));
   const createSide = (teamId: string | null, name: string): MatchSide => ({
-    name,
+    name: name || (teamNamesById.get(teamId ?? '') ?? ''),
     teamId,
     key: teamId ?? directory.createKey(name),
   });
@@ -93,6 +107,6 @@ export async function listStoredMatches(
     const side = createSide(match.teamId, match.homeTeamName ?? '');
     const opponent = createSide(match.opponentTeamId, match.opponent ?? '');
     const [home, away] = match.isHome ? [side, opponent] : [opponent, side];
-    return { ...match, home, away };
+    return { ...match, home, away, imported: importedById.get(match.id) };
   });
 }

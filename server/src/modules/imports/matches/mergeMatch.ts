@@ -7,8 +7,8 @@ import {
   mergeMatchSchedule,
   type MatchSchedule,
 } from '../../matches/matchSchedule';
+import type { MatchEntry } from './MatchEntry';
 import type { MatchColumns, StoredMatch } from './matchQueries';
-import type { MatchEntry } from './readMatchEntries';
 
 type TeamColumns = Pick<
   MatchColumns,
@@ -20,17 +20,23 @@ export function hasSameTeams(entry: MatchEntry, stored: StoredMatch): boolean {
   return entry.home.key === stored.home.key && entry.away.key === stored.away.key;
 }
 
+export function hasSwappedTeams(entry: MatchEntry, stored: StoredMatch): boolean {
+  return entry.home.key === stored.away.key || entry.away.key === stored.home.key;
+}
+
 /** A row without a time keeps the stored time only while the day stays the same. */
-function mergeSchedule(
+export function mergeSchedule(
   { date, time, endTime }: MatchEntry,
   stored: StoredMatch | undefined,
   timeZone: string,
 ): MatchSchedule {
+  if (stored?.date === date && (!time || (time === stored.time && !endTime))) {
+    return { startsAt: stored.startsAt, endsAt: stored.endsAt, isTimeKnown: stored.isTimeKnown };
+  }
   const convertToInstant = (localTime: string): string =>
     moment.tz(`${date}T${localTime}`, timeZone).toISOString();
-  const startTime = time ?? (stored?.date === date ? stored.time : null);
-  const isTimeKnown = startTime !== null;
-  const startsAt = convertToInstant(startTime ?? '12:00');
+  const isTimeKnown = time !== undefined;
+  const startsAt = convertToInstant(time ?? '12:00');
   const endsAt = time && endTime && convertToInstant(endTime);
   const current = stored ?? createMatchSchedule(new Date(startsAt), isTimeKnown, timeZone);
   return mergeMatchSchedule(current, { startsAt, endsAt, isTimeKnown }, timeZone);
@@ -52,11 +58,17 @@ function mergeTeams(entry: MatchEntry, stored: StoredMatch | undefined): TeamCol
 }
 
 /** A cancelled match that gets a new day has been rescheduled. */
-function mergeResult({ score, date }: MatchEntry, stored: StoredMatch | undefined): ResultColumns {
+function mergeResult(
+  { score, date, isCancelled }: MatchEntry,
+  stored: StoredMatch | undefined,
+): ResultColumns {
   if (score) return { ...score, status: 'played', cancelReason: null };
-  if (!stored || (stored.status === 'cancelled' && stored.date !== date)) {
-    return { status: 'scheduled', cancelReason: null, scoreHome: null, scoreAway: null };
-  }
+  const noScore = { scoreHome: null, scoreAway: null };
+  if (isCancelled)
+    return { ...noScore, status: 'cancelled', cancelReason: stored?.cancelReason ?? null };
+  const isRestored =
+    stored?.status === 'cancelled' && (stored.date !== date || isCancelled === false);
+  if (!stored || isRestored) return { ...noScore, status: 'scheduled', cancelReason: null };
   const { status, cancelReason, scoreHome, scoreAway } = stored;
   return { status, cancelReason, scoreHome, scoreAway };
 }
@@ -74,6 +86,6 @@ export function mergeMatch(
     id: stored?.id ?? randomUUID(),
     matchNumber: stored?.matchNumber ?? entry.matchNumber ?? null,
     isPractice: entry.isPractice ?? stored?.isPractice ?? false,
-    refereeCodes: entry.refereeCodes.length > 0 ? entry.refereeCodes : (stored?.refereeCodes ?? []),
+    refereeCodes: entry.refereeCodes ?? stored?.refereeCodes ?? [],
   };
 }

@@ -1,75 +1,67 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import type { ChangeContext } from '../../../context';
-import { getLocalDate } from '../../../localDates';
+import { createPlaceholderTest } from '../fixtures/createPlaceholderTest';
 import type { ImportPlan } from '../ImportPlan';
 import { loadTeamDirectory } from '../loadTeamDirectory';
 import type { ImportTable } from '../table/buildTable';
-import { buildMatchOutcome } from './buildMatchOutcome';
-import { getSeasonYear, identifyMatches } from './identifyMatches';
-import { loadRefereeResolver } from './loadRefereeResolver';
+import { buildMatchOutcome, type MatchOutcome } from './buildMatchOutcome';
+import { saveImportedMatches, type ImportedMatch } from './importedMatchQueries';
+import { mergeImportedValues } from './importedValues';
 import { LocationResolver } from './LocationResolver';
+import type { MatchEntry } from './MatchEntry';
 import type { MatchField } from './matchFormat';
-import { listStoredMatches, type StoredMatch } from './matchQueries';
-import { hasSameTeams, mergeMatch } from './mergeMatch';
-import { readMatchEntries, type MatchEntry } from './readMatchEntries';
+import { pairMatches } from './pairMatches';
+import { readMatchEntries } from './readMatchEntries';
+import { listTeamNames } from './readMatchSides';
+import { RefereeResolver } from './RefereeResolver';
 import { saveMatches } from './saveMatches';
 
-const unqualifiedTeamKeyPattern = /^[a-z]{1,2}\d[\d ]*$/;
-
-/** Whether the update would overwrite an earlier result, or remove one of the club's teams. */
-function isOtherMatch(entry: MatchEntry, stored: StoredMatch, today: string): boolean {
-  if (stored.status === 'played') {
-    if (entry.date !== stored.date && entry.date > today) return true;
-    return !hasSameTeams(entry, stored) || getSeasonYear(entry.date) !== getSeasonYear(stored.date);
-  }
-  return [stored.teamId, stored.opponentTeamId].some(
-    teamId => teamId !== null && teamId !== entry.home.teamId && teamId !== entry.away.teamId,
-  );
+function removePlaceholderScore(entry: MatchEntry): MatchEntry {
+  const imported = { ...entry.imported, score: null, hasPlaceholderScore: true };
+  return { ...entry, imported, score: undefined };
 }
 
-/**
- * A match without a team of the club needs a member as referee. A name without a club, such as
- * "MO14-9", is `unknownTeam` even with `hasMemberReferee`.
- */
-function validateClubTeam({ row, home, away }: MatchEntry, hasMemberReferee: boolean): void {
-  if (home.teamId || away.teamId) return;
-  if (unqualifiedTeamKeyPattern.test(away.key)) row.addError('awayTeam', 'unknownTeam');
-  else if (unqualifiedTeamKeyPattern.test(home.key)) row.addError('homeTeam', 'unknownTeam');
-  else if (!hasMemberReferee) row.addTextError(`${home.name} – ${away.name}`, 'unknownTeam');
+function listChangedImports(outcomes: MatchOutcome[]): ImportedMatch[] {
+  return outcomes.flatMap(({ entry, stored, columns }) => {
+    const values = mergeImportedValues(entry.imported, stored?.imported);
+    return isDeepStrictEqual(values, stored?.imported) ? [] : { matchId: columns.id, values };
+  });
 }
 
 export async function planMatchImport(
   context: ChangeContext,
-  table: ImportTable<MatchField>,
+  { rows }: ImportTable<MatchField>,
 ): Promise<ImportPlan> {
-  const { timeZone } = context.club;
-  const today = getLocalDate(context.now, timeZone);
-  const directory = await loadTeamDirectory(context);
+  const directory = await loadTeamDirectory(context, rows.flatMap(listTeamNames));
   const locations = await LocationResolver.load(context);
-  const resolveReferees = await loadRefereeResolver(context);
-  const entries = readMatchEntries(table.rows, directory, timeZone);
-  const storedByEntry = identifyMatches(entries, await listStoredMatches(context, directory));
+  const referees = await RefereeResolver.load(context);
+  const lookups = { directory, locations, referees, timeZone: context.club.timeZone };
+  const entries = readMatchEntries(rows, context.club, directory, referees);
+  const isPlaceholder = createPlaceholderTest(context, entries);
 
-  const outcomes = entries.flatMap(entry => {
-    const { row } = entry;
-    const stored = storedByEntry.get(entry);
-    const { refereeMemberIds, refereeNames } = resolveReferees(entry.refereeNames, stored);
-    validateClubTeam(entry, refereeMemberIds.length > 0);
-    if (!row.hasErrors && stored && isOtherMatch(entry, stored, today)) {
-      row.addError('matchNumber', 'matchNumberInUse');
-    }
-    if (row.hasErrors) return [];
-    return buildMatchOutcome({
-      entry,
-      stored,
-      refereeMemberIds,
-      columns: { ...mergeMatch(entry, stored, timeZone), refereeNames },
-      locationIds: locations.resolveIds(entry, stored?.locationIds ?? []),
-    });
+  const outcomes = (await pairMatches(context, entries, lookups)).map(({ entry, stored }) => {
+    const hasPlaceholder = isPlaceholder(entry, stored?.imported?.hasPlaceholderScore);
+    return buildMatchOutcome(
+      { entry: hasPlaceholder ? removePlaceholderScore(entry) : entry, stored },
+      lookups,
+    );
   });
 
   return {
     outcomes,
     newLocationNames: locations.newLocations.map(location => locations.getFullName(location)),
-    save: () => saveMatches(context, outcomes, locations.newLocations),
+    addedAddresses: locations.updatedLocations.map(({ name, address }) => ({
+      locationName: name,
+      address: address ?? '',
+    })),
+    retainedEdits: outcomes.flatMap(({ entry, title, retainedFields }) =>
+      retainedFields.map(field => ({ ...entry.row.position, title, field })),
+    ),
+    async save() {
+      await locations.saveLocations(context);
+      await saveMatches(context, outcomes);
+      await saveImportedMatches(context, listChangedImports(outcomes));
+    },
   };
 }

@@ -1,45 +1,40 @@
-import { maxMatchCodeCount, maxRefereeCount } from '@stickside/contract';
+import { maxMatchCodeCount, type Club } from '@stickside/contract';
 
-import { readIsPractice, readScore, type Score } from '../fixtureColumns';
+import { isUnannounced, parseTime, parseTimeRange } from '../fixtures/dateParsers';
+import { readIsPractice } from '../fixtures/fixtureColumns';
+import { findStatus, readResult, type FixtureResult } from '../fixtures/readResult';
+import { resolveDateParser, type DateParser } from '../fixtures/resolveDateParser';
 import type { TeamDirectory } from '../loadTeamDirectory';
 import {
   createIdentifierKey,
   createListParser,
   createTextParser,
   parseIdentifier,
-  parseName,
 } from '../table/cellParsers';
-import type { ImportRow } from '../table/ImportRow';
+import type { CellParser, ImportRow } from '../table/ImportRow';
 import { removeDuplicates } from '../table/removeDuplicates';
-import { parseDateTime, parseTime, type LocalDateTime } from './dateParsers';
+import { buildImportedValues } from './importedValues';
+import type { MatchEntry, MatchValues, RowSchedule } from './MatchEntry';
 import type { MatchField } from './matchFormat';
-import { readMatchSide, type MatchSide } from './readMatchSide';
+import { createSidesReader, type RowSides } from './readMatchSides';
+import type { RefereeResolver } from './RefereeResolver';
 
 type Row = ImportRow<MatchField>;
 
-/** A match as one row describes it. An empty cell is `undefined` or an empty list. */
-export interface MatchEntry extends LocalDateTime {
-  row: Row;
-  matchNumber?: string;
-  endTime?: string;
-  home: MatchSide;
-  away: MatchSide;
-  locationName?: string;
-  address?: string;
-  pitchName?: string;
-  refereeNames: string[];
-  /** The codes of the club's own sides. */
-  clubSides: { teamId: string; codes: string[] }[];
-  refereeCodes: string[];
-  score?: Score;
-  isPractice?: boolean;
+const parseCodes = createListParser(/[,;\n]/, createTextParser(60), maxMatchCodeCount);
+
+function createLocationParser(maxLength: number): CellParser<string | undefined> {
+  const parseText = createTextParser(maxLength);
+  return (text, rawText) =>
+    isUnannounced(text) || /^(home|away|thuis|uit)$/i.test(text)
+      ? undefined
+      : parseText(text, rawText);
 }
 
-const parseRefereeNames = createListParser(/[,;/&\n]| en | and /, parseName, maxRefereeCount);
-const parseCodes = createListParser(/[,;\n]/, createTextParser(60), maxMatchCodeCount);
-const parseAddress = createTextParser(200);
+const parseLocationName = createLocationParser(100);
+const parseAddress = createLocationParser(200);
 
-function readClubSides(row: Row, home: MatchSide, away: MatchSide): MatchEntry['clubSides'] {
+function readClubSides(row: Row, { home, away }: RowSides): MatchEntry['clubSides'] {
   // A single code column belongs to the club's team, and to the home team when both are its own.
   const code = row.read('code', parseCodes);
   return [
@@ -48,49 +43,65 @@ function readClubSides(row: Row, home: MatchSide, away: MatchSide): MatchEntry['
   ].flatMap(({ teamId, codes }) => (teamId && codes?.length ? { teamId, codes } : []));
 }
 
-function readMatchEntry(
+function readSchedule(row: Row, parseDate: DateParser): RowSchedule | undefined {
+  const dateTime = row.readRequired('date', parseDate);
+  const range = row.read('time', text => (findStatus(text) ? undefined : parseTimeRange(text)));
+  const time = range?.time ?? dateTime?.time;
+  const endTime = row.read('endTime', parseTime) ?? range?.endTime;
+  if (time && endTime && endTime <= time)
+    row.addError(row.hasValue('endTime') ? 'endTime' : 'time', 'endBeforeStart');
+  return dateTime && { date: dateTime.date, time, endTime };
+}
+
+/** Lists also write "cancelled" in place of the time. Only a status column can say that a match is not cancelled. */
+function readIsCancelled(row: Row, { status }: FixtureResult): boolean | undefined {
+  if (status === 'cancelled' || findStatus(row.getText('time')) === 'cancelled') return true;
+  return row.hasColumn('status') ? false : undefined;
+}
+
+function readDetails(
   row: Row,
-  directory: TeamDirectory,
-  timeZone: string,
-): MatchEntry | undefined {
-  const dateTime = row.readRequired('date', text => parseDateTime(text, timeZone));
-  const time = row.read('time', parseTime) ?? dateTime?.time;
-  const endTime = row.read('endTime', parseTime);
-  if (time && endTime && endTime <= time) row.addError('endTime', 'endBeforeStart');
-  const home = readMatchSide(row, 'home', directory);
-  const away = readMatchSide(row, 'away', directory);
-  if (!dateTime || !home || !away) return undefined;
-  if (home.key === away.key) row.addError('awayTeam', 'sameTeam');
+  sides: RowSides,
+  referees: RefereeResolver,
+): Omit<MatchValues, keyof RowSides | keyof RowSchedule> {
+  const result = readResult(row);
   return {
-    row,
-    date: dateTime.date,
-    time,
-    endTime,
-    home,
-    away,
+    ...result,
     matchNumber: row.read('matchNumber', parseIdentifier),
-    locationName: row.read('location', parseName),
+    locationName: row.read('location', parseLocationName),
     address: row.read('address', parseAddress),
-    pitchName: row.read('pitch', parseName),
+    pitchName: row.read('pitch', parseLocationName),
     refereeNames: (['referees', 'secondReferee'] as const).flatMap(
-      field => row.read(field, parseRefereeNames) ?? [],
+      field => row.read(field, referees.parseNames) ?? [],
     ),
-    clubSides: readClubSides(row, home, away),
-    refereeCodes: row.read('refereeCode', parseCodes) ?? [],
-    score: readScore(row),
+    clubSides: readClubSides(row, sides),
+    refereeCodes: row.read('refereeCode', parseCodes),
+    isCancelled: readIsCancelled(row, result),
     isPractice: readIsPractice(row),
   };
 }
 
-/** Returns an entry for each distinct row without errors. */
+/** Returns an entry for each distinct row that has no errors, is not skipped and awaits no answer. */
 export function readMatchEntries(
   rows: Row[],
+  club: Club,
   directory: TeamDirectory,
-  timeZone: string,
+  referees: RefereeResolver,
 ): MatchEntry[] {
-  const entries = rows.flatMap(row => readMatchEntry(row, directory, timeZone) ?? []);
+  const timeTexts = rows.map(row => row.getText('time'));
+  const parseDate = resolveDateParser(rows, club.timeZone, timeTexts);
+  const readSides = createSidesReader(rows, directory, club.name);
+  const entries = rows.flatMap(row => {
+    const sides = readSides(row);
+    const schedule = parseDate && !row.skipReason ? readSchedule(row, parseDate) : undefined;
+    if (!sides || !schedule) return [];
+    const values = { ...sides, ...schedule, ...readDetails(row, sides, referees) };
+    if (sides.home.key === sides.away.key)
+      row.addError(row.hasColumn('awayTeam') ? 'awayTeam' : 'opponent', 'sameTeam');
+    return row.hasErrors ? [] : { ...values, row, imported: buildImportedValues(values) };
+  });
   return removeDuplicates(
-    entries.filter(entry => !entry.row.hasErrors),
+    entries,
     'homeTeam',
     ({ matchNumber, home, away, date, time }) =>
       matchNumber ? createIdentifierKey(matchNumber) : [home.key, away.key, date, time].join(),

@@ -9,7 +9,6 @@ import { pairActivities } from '../../activities/records/ActivityChange';
 import { listActivitiesById, lockActivities } from '../../activities/records/activityQueries';
 import { moveMeetingTime } from '../../matches/matchSchedule';
 import type { MatchOutcome } from './buildMatchOutcome';
-import type { LocationValues } from './LocationResolver';
 import { matchColumns } from './matchQueries';
 
 function saveActivities({ db, club }: ClubContext, matches: MatchOutcome[]): Promise<void> {
@@ -105,15 +104,9 @@ async function saveReferees(
 async function writeMatches(
   context: ClubContext<Transaction>,
   matches: MatchOutcome[],
-  newLocations: LocationValues[],
 ): Promise<void> {
-  const { db, club } = context;
   const filterByField = (field: ImportChangedField): MatchOutcome[] =>
     matches.filter(match => match.isNew || match.changedFields.includes(field));
-  await writeInBatches(
-    newLocations.map(location => ({ ...location, clubId: club.id })),
-    batch => db.insertInto('locations').values(batch),
-  );
   await saveActivities(context, matches);
   await saveSides(context, matches);
   await saveLocationLinks(context, filterByField('location'));
@@ -121,14 +114,10 @@ async function writeMatches(
 }
 
 /** Saves the new and changed `matches`, and applies the consequences of the whole batch. */
-export async function saveMatches(
-  context: ChangeContext,
-  matches: MatchOutcome[],
-  newLocations: LocationValues[],
-): Promise<void> {
+export async function saveMatches(context: ChangeContext, matches: MatchOutcome[]): Promise<void> {
   const changedMatches = matches.filter(match => match.isNew || match.changedFields.length > 0);
   const before = await lockActivities(context, listStoredIds(changedMatches));
-  await writeMatches(context, changedMatches, newLocations);
+  await writeMatches(context, changedMatches);
   const after = await listActivitiesById(
     context,
     changedMatches.map(match => match.columns.id),

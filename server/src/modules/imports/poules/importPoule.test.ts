@@ -3,8 +3,9 @@ import { beforeEach, expect, it } from 'vitest';
 import { createActor } from '@dev/testing/factories/actors';
 import { createClubTeam, type TestTeam } from '@dev/testing/factories/clubs';
 import { buildCsvFile, buildXlsxFile } from '@dev/testing/factories/importFiles';
-import { createTeamMember, type TestMember } from '@dev/testing/factories/members';
+import { createAdmin, createTeamMember, type TestMember } from '@dev/testing/factories/members';
 import { buildStandingRow, createStandings } from '@dev/testing/factories/poules';
+import { buildAnswers } from '@dev/testing/importAnswers';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
@@ -15,6 +16,11 @@ const resultLines = [
   '6-3-2027;Duinrand MO14-1;Kievit MO14-3;2-1',
   '7-3-2027;kievit mo14-03;Rijnoever MO14-1;0-0',
   '20-3-2027;Rijnoever MO14-1;Duinrand MO14-1;',
+];
+const twoSeasonLines = [
+  'Date,Home,Away,Score',
+  '7-3-2026,Kievit,Zwaluwen,1-0',
+  '6-3-2027,Kievit,Rijnoever,2-1',
 ];
 let team: TestTeam;
 let request: { as: TestMember; params: { id: string } };
@@ -27,6 +33,11 @@ beforeEach(async () => {
 
 async function importLines(...lines: string[]) {
   return (await server.request('importPoule', { ...request, file: buildCsvFile(...lines) })).body;
+}
+
+async function importWithAnswers(answers: Record<string, string>, ...lines: string[]) {
+  const file = buildCsvFile(...lines);
+  return (await server.request('importPoule', { ...request, file, fields: { answers } })).body;
 }
 
 async function listRows() {
@@ -72,6 +83,73 @@ it('ranks an xlsx table without positions, whose Dutch abbreviations repeat', as
     { teamName: 'Rijnoever' },
     { played: 6, won: 1, drawn: 2, lost: 3, points: 5, goalsFor: 7, goalsAgainst: 8 },
   ]);
+});
+
+it.each(['#', ''])('keeps the order of a position column with the header "%s"', async header => {
+  await importLines(
+    tableHeader.replace('Pos', header),
+    '1,Kievit,3,0,3,0,1,1,3',
+    '2,Rijnoever,3,1,0,2,9,2,3',
+  );
+
+  expect(await listRows()).toMatchObject([{ teamName: 'Kievit' }, { teamName: 'Rijnoever' }]);
+});
+
+it('reads a table with a footnote', async () => {
+  await importLines(tableHeader, '1,Kievit *,2,2,0,0,9,0,3*', '* 3 points deducted');
+
+  expect(await listRows()).toMatchObject([{ teamName: 'Kievit', points: 3 }]);
+});
+
+it.each([
+  '7-3-2027,Rijnoever,Kievit,P - P,',
+  '7-3-2027,Rijnoever,Kievit,0-0,Postponed',
+  '27-3-2027,Rijnoever,Kievit,v,',
+  '27-3-2027,Rijnoever,Kievit,0-0,',
+  '7-3-2027,Rijnoever,BYE,5-0,',
+])('does not count the fixture %s', async line => {
+  await importLines('Date,Home,Away,Score,Status', '6-3-2027,Kievit,Rijnoever,2-1,', line);
+
+  expect(await listRows()).toMatchObject([{ played: 1 }, { played: 1 }]);
+});
+
+it('asks about the results of another season', async () => {
+  const { errors } = await importLines(...twoSeasonLines);
+
+  expect(errors).toMatchObject([{ question: { type: 'otherSeason', subject: '2025-26' } }]);
+});
+
+it.each([
+  ['skip', 2],
+  ['import', 3],
+])('with the otherSeason answer %s has %i teams', async (otherSeason, expectedCount) => {
+  await importWithAnswers({ otherSeason }, ...twoSeasonLines);
+
+  expect(await listRows()).toHaveLength(expectedCount);
+});
+
+it("links an unknown name with the club's name to the team of the answer", async () => {
+  const lines = [tableHeader, '1,Duinrand Meisjes 1,2,2,0,0,9,0,6'];
+  const preview = await server.request('importPoule', {
+    ...request,
+    query: { dryRun: 'true' },
+    file: buildCsvFile(...lines),
+  });
+  await importWithAnswers(buildAnswers(preview.body, { 'Duinrand Meisjes 1': team.id }), ...lines);
+
+  expect(await importLines(...lines)).toMatchObject({ questions: [], unchangedCount: 1 });
+  expect(await listRows()).toMatchObject([{ teamId: team.id }]);
+});
+
+it("keeps the new name of a renamed team's row", async () => {
+  await importLines(...resultLines);
+  const as = await createAdmin(team.club);
+  await server.request('updateTeam', { as, params: { id: team.id }, body: { name: 'Tigers' } });
+
+  expect(await importLines(...resultLines)).toMatchObject({
+    unchangedCount: 3,
+    removedTeamNames: [],
+  });
 });
 
 it.each([

@@ -1,45 +1,91 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import type { Language } from '@stickside/contract';
+
 import type { ClubContext } from '../../../context';
 import type { Transaction } from '../../../db/database';
 import { getPoule } from '../../poules/pouleQueries';
+import type { TeamTotals } from '../../poules/ranking';
 import { listStandingRows, replaceStandingRows } from '../../poules/standingQueries';
 import { listChangedFields, type ImportPlan } from '../ImportPlan';
-import { loadTeamDirectory } from '../loadTeamDirectory';
+import { loadTeamDirectory, type TeamDirectory } from '../loadTeamDirectory';
+import { resolveTeamName } from '../questions/askTeamName';
 import type { ImportTable } from '../table/buildTable';
 import { hasResultColumns, type PouleField } from './pouleFormat';
 import { readResults } from './readResults';
-import { readStandings } from './readStandings';
+import { readStandings, type StandingEntry } from './readStandings';
+
+const teamFields = ['team', 'homeTeam', 'awayTeam'] as const;
+
+/** Returns the id of the club's team that a row means. An unknown name that has the club's gets a question. */
+function resolveTeamId({ row, totals }: StandingEntry, directory: TeamDirectory): string | null {
+  const otherClubOption = { kind: 'otherClub' } as const;
+  const option = resolveTeamName(row, directory, {
+    name: totals.teamName,
+    field: 'team',
+    otherOptions: [otherClubOption],
+    defaultOption: directory.hasClubName(totals.teamName) ? undefined : otherClubOption,
+  });
+  return option?.team?.id ?? null;
+}
+
+function describeStanding(row: TeamTotals & { position: number }, language: Language): string {
+  const { position, played, points, goalsFor, goalsAgainst } = row;
+  return {
+    en: `No. ${position}, played ${played}, points ${points}, goals ${goalsFor}-${goalsAgainst}`,
+    nl: `Nr. ${position}, gespeeld ${played}, punten ${points}, doelpunten ${goalsFor}-${goalsAgainst}`,
+  }[language];
+}
 
 export async function planPouleImport(
   context: ClubContext<Transaction>,
   table: ImportTable<PouleField>,
   pouleId: string,
+  language: Language,
 ): Promise<ImportPlan> {
   const { db, club } = context;
-  const poule = await getPoule(context, pouleId);
+  const { rankingRule } = await getPoule(context, pouleId);
   const pouleKey = { clubId: club.id, pouleId };
-  const directory = await loadTeamDirectory(context);
+  const namesInFile = table.rows.flatMap(row => teamFields.map(field => row.getText(field)));
+  const directory = await loadTeamDirectory(context, namesInFile);
   const storedRows = await listStandingRows(db, pouleKey);
   const storedRowsByKey = new Map(storedRows.map(row => [directory.createKey(row.teamName), row]));
+  const keysInFile = new Set(namesInFile.map(directory.createKey));
+  const unlistedRows = new Set(
+    storedRows.filter(row => !keysInFile.has(directory.createKey(row.teamName))),
+  );
 
-  const readEntries = hasResultColumns(table.hasColumn) ? readResults : readStandings;
-  const entries = readEntries(table.rows, directory, poule.rankingRule);
-  const outcomes = entries.map(({ rowNumber, totals }, index) => {
-    const stored = storedRowsByKey.get(directory.createKey(totals.teamName));
-    const [team, otherTeam] = directory.findTeams(totals.teamName);
-    const teamId = stored?.teamId ?? (otherTeam ? null : team?.id) ?? null;
-    const row = { ...totals, teamId, position: index + 1 };
+  const entries = hasResultColumns(table.hasColumn)
+    ? readResults(context, table.rows, directory, rankingRule)
+    : readStandings(table.rows, directory, rankingRule);
+  const outcomes = entries.map((entry, index) => {
+    const sameNameRow = storedRowsByKey.get(directory.createKey(entry.totals.teamName));
+    const teamId = sameNameRow?.teamId ?? resolveTeamId(entry, directory);
+    // The row of a renamed team keeps its new name.
+    const renamedRow = [...unlistedRows].find(
+      row => !sameNameRow && teamId && row.teamId === teamId,
+    );
+    if (renamedRow) unlistedRows.delete(renamedRow);
+    const stored = sameNameRow ?? renamedRow;
+    const teamName = renamedRow?.teamName ?? entry.totals.teamName;
+    const row = { ...entry.totals, teamName, teamId, position: index + 1 };
     const isChanged = !isDeepStrictEqual({ ...stored, ...row }, stored);
     return {
+      ...entry.row.position,
       row,
       stored,
-      rowNumber,
-      title: row.teamName,
+      title: teamName,
       position: row.position,
       points: row.points,
       isNew: !stored,
       changedFields: listChangedFields({ standing: isChanged }),
+      changes: stored && [
+        {
+          field: 'standing' as const,
+          oldValues: [{ text: describeStanding(stored, language) }],
+          newValues: [{ text: describeStanding(row, language) }],
+        },
+      ],
     };
   });
 

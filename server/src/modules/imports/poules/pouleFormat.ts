@@ -1,11 +1,13 @@
-import { fixtureHeaders } from '../fixtureColumns';
+import { fixtureHeaders } from '../fixtures/fixtureColumns';
+import { statusRule } from '../fixtures/readResult';
 import type { TableFormat } from '../table/TableFormat';
 import { valueRules } from '../table/valueRules';
 
 // "P", "G" and "V" are each an alias of two fields. The earlier field has precedence.
 const headersByField = {
   ...fixtureHeaders,
-  position: ['Position', 'Positie', 'Pos', 'Rank', 'Plaats', 'Nr'],
+  awayTeam: [...fixtureHeaders.awayTeam, 'Opponent', 'Tegenstander'],
+  position: ['Position', 'Positie', 'Pos', 'Rank', 'Plaats', 'Nr', 'No', '#'],
   team: ['Team', 'Teamnaam', 'Team name', 'Ploeg', 'Name', 'Naam', 'Club'],
   points: ['Points', 'Punten', 'Pts', 'Pnt', 'Ptn', 'Pt', 'P'],
   played: ['Played', 'Gespeeld', 'Wedstrijden', 'Pld', 'GS', 'P', 'G'],
@@ -46,5 +48,7 @@ export const pouleFormat: TableFormat<PouleField> = {
   getValueRules: hasColumn =>
     hasColumn('won')
       ? { position: valueRules.position }
-      : { date: valueRules.date, score: valueRules.score },
+      : { date: valueRules.date, score: valueRules.score, status: statusRule },
+  findUnnamedField: (values, hasColumn) =>
+    !hasColumn('position') && values.every(valueRules.position.test) ? 'position' : undefined,
 };

@@ -8,24 +8,27 @@ import {
 } from '@stickside/contract';
 
 import { rankRows, type TeamTotals } from '../../poules/ranking';
+import { isBye, parseTeamName, removeFootnoteMark } from '../fixtures/fixtureColumns';
 import type { TeamDirectory } from '../loadTeamDirectory';
-import { createIntegerParser, parseName } from '../table/cellParsers';
+import { createIntegerParser } from '../table/cellParsers';
 import type { CellParser, ImportRow } from '../table/ImportRow';
 import { removeDuplicates } from '../table/removeDuplicates';
 import type { PouleField } from './pouleFormat';
 
 type Row = ImportRow<PouleField>;
 
-/** A row of the new table, with the number of the file's first row about that team. */
+/** A row of the new table, with the file's first row about that team. */
 export interface StandingEntry {
-  rowNumber: number;
+  row: Row;
   totals: TeamTotals;
 }
 
 const parseMatchCount = createIntegerParser(0, maxStandingMatchCount);
 const parseGoalCount = createIntegerParser(0, maxStandingGoalCount);
 const parseGoalDifference = createIntegerParser(-maxStandingGoalCount, maxStandingGoalCount);
-const parsePoints = createIntegerParser(minStandingPoints, Infinity);
+const parsePointCount = createIntegerParser(minStandingPoints, Infinity);
+const parsePoints: CellParser<number> = (text, rawText) =>
+  parsePointCount(removeFootnoteMark(text), rawText);
 const parsePositiveInteger = createIntegerParser(1, Infinity);
 /** Accepts "3." and, for a shared position, "3=". */
 const parsePosition: CellParser<number> = (text, rawText) =>
@@ -34,7 +37,7 @@ const parsePosition: CellParser<number> = (text, rawText) =>
 /** The columns that follow from the others are checked, which exposes a misread header. */
 function readTotals(row: Row): TeamTotals {
   const counts = {
-    teamName: row.readRequired('team', parseName) ?? '',
+    teamName: row.readRequired('team', parseTeamName) ?? '',
     won: row.readRequired('won', parseMatchCount) ?? 0,
     drawn: row.readRequired('drawn', parseMatchCount) ?? 0,
     lost: row.readRequired('lost', parseMatchCount) ?? 0,
@@ -60,7 +63,9 @@ export function readStandings(
   directory: TeamDirectory,
   rule: RankingRule,
 ): StandingEntry[] {
+  for (const row of rows) if (isBye(row.getText('team'))) row.markSkipped('bye');
   const validEntries = rows
+    .filter(row => !row.skipReason)
     .map(row => ({ row, totals: readTotals(row), position: row.read('position', parsePosition) }))
     .filter(entry => !entry.row.hasErrors);
   const entries = removeDuplicates(
@@ -79,5 +84,5 @@ export function readStandings(
         entries.map(entry => ({ ...entry, ...entry.totals })),
         rule,
       );
-  return rankedEntries.map(({ row, totals }) => ({ rowNumber: row.rowNumber, totals }));
+  return rankedEntries.map(({ row, totals }) => ({ row, totals }));
 }

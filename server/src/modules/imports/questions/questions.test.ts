@@ -72,7 +72,7 @@ describe('columns', () => {
   });
 
   it.each([
-    ['matches', 'Date,Home,Away,Fixture Location', '20-3-2027,MO14-1,Kievit,Elm Park', 'location'],
+    ['matches', 'Date,Home,Away,Game Location', '20-3-2027,MO14-1,Kievit,Elm Park', 'location'],
     ['matches', 'Date,Home,Away,Where', '20-3-2027,MO14-1,Kievit,Elm Park', undefined],
     ['matches', 'Date,Time,Home,Away,Meet', '20-3-2027,10:00,MO14-1,Kievit,9:15', undefined],
     ['members', 'Name,Contact', 'Isa Bos,isa@example.org', 'email'],

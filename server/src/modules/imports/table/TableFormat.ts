@@ -11,6 +11,8 @@ export interface TableFormat<Field extends ImportField> {
   listRequiredFields: (hasColumn: (field: Field) => boolean) => Field[];
   /** Returns the rules that recognise a field by its values. Of fields that share a rule, the usual one is first. */
   getValueRules: (hasColumn: (field: Field) => boolean) => Partial<Record<Field, ValueRule>>;
+  /** Returns the field of a first column without a header, if its distinct `values` settle it. */
+  findUnnamedField?: (values: string[], hasColumn: (field: Field) => boolean) => Field | undefined;
 }
 
 /** A sheet whose columns have their fields. */

@@ -64,8 +64,11 @@ export function assignColumns<Field extends ImportField>(
   const hasColumn = (field: Field): boolean =>
     header.columns.some(column => column.field === field);
   const isIncomplete = listMissingFields(format, header.columns).length > 0;
-  const columns = header.columns.flatMap(column => {
+  const columns = header.columns.flatMap(headerColumn => {
+    const column = { ...headerColumn };
     const values = listFirstValues(rows, column.index);
+    if (!column.header && column.index === 0)
+      column.field ??= format.findUnnamedField?.(values, hasColumn);
     if (!column.header && values.length === 0) return [];
     const isUnknown = !column.field && !column.isRemembered && values.length > 0;
     const candidates = isUnknown

@@ -44,11 +44,11 @@ export function createAliasLookup<Key extends string>(
     aliases.map((alias, aliasIndex) => ({
       key: key as Key,
       aliasIndex,
-      textKey: createTextKey(alias),
+      textKey: createTextKey(alias) || alias,
     })),
   );
   return text => {
-    const textKey = createTextKey(text);
+    const textKey = createTextKey(text) || text;
     return entries.filter(entry => entry.textKey === textKey);
   };
 }

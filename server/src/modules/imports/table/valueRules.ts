@@ -26,6 +26,7 @@ export const valueRules = {
     /^([jm]o ?\d\d?-\d\d?|([hdmw]|heren|dames|men'?s?|women'?s?|ladies) ?\d\d?)$/i,
     conclusive,
   ),
+  homeOrAway: createRule(/^(home|away|thuis|uit)$/i, conclusive),
   identifier: createRule(/^(?=.*\d)[A-Z\d]{3,12}$/),
   position: createRule(/^[1-9]\d?[.=]?$/),
   /** Two to five words, of which the first and last have a capital. */

@@ -101,6 +101,7 @@ export const importTexts = defineTexts({
       monthFirstDate: 'This date has the month first. Save all dates with the day first.',
       invalidTime: 'Use a time like 14:30.',
       endBeforeStart: 'The end must be after the start.',
+      invalidHomeOrAway: 'Write Home or Away.',
       unknownRole: 'Use player, captain, trainer, coach, manager or parent.',
       ambiguousRole: 'Give each team and role a row of its own.',
       unknownTeam:
@@ -222,6 +223,7 @@ export const importTexts = defineTexts({
       monthFirstDate: 'In deze datum staat de maand voorop. Sla alle datums op met de dag voorop.',
       invalidTime: 'Gebruik een tijd zoals 14:30.',
       endBeforeStart: 'Het einde moet na het begin liggen.',
+      invalidHomeOrAway: 'Schrijf Thuis of Uit.',
       unknownRole: 'Gebruik speler, aanvoerder, trainer, coach, teammanager of ouder.',
       unknownTeam:
         'Geen van beide teams is van {{clubName}}. Controleer de clubnaam in het bestand of voeg het team eerst toe.',

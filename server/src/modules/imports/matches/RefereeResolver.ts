@@ -1,0 +1,145 @@
+import { createHash } from 'node:crypto';
+
+import { groupBy, maxRefereeCount } from '@stickside/contract';
+
+import type { ClubContext } from '../../../context';
+import type { MemberStatus } from '../../../db/tables';
+import { createListParser, createTextParser, parseName } from '../table/cellParsers';
+import { createTextKey, splitWords } from '../table/cellText';
+import { CellError, type CellParser } from '../table/ImportRow';
+
+export interface Referees {
+  refereeMemberIds: string[];
+  refereeNames: string[];
+}
+
+interface StoredReferees extends Referees {
+  imported?: { refereeHashes: string[] | null };
+}
+
+interface Member {
+  id: string;
+  name: string;
+  status: MemberStatus;
+}
+
+/** `id` is set for a member. */
+interface Referee {
+  id?: string;
+  name: string;
+}
+
+const parseNameGroups = createListParser(
+  /[;/&\n]| en | and /,
+  createTextParser(Infinity),
+  maxRefereeCount,
+);
+const parseNameList = createListParser(/,/, parseName, maxRefereeCount);
+/** Only what follows a surname ends in an initial or an infix: "J.", "Daan de". */
+const givenNamePattern = /^(\p{Lu}\. ?)+$| (van|de[nr]?|te[nr]?|'t|el)$/u;
+
+/** Equal for every order of a name's words. */
+export function hashRefereeName(name: string): string {
+  const key = splitWords(name).sort().join(' ');
+  return createHash('sha256').update(key).digest('base64url').slice(0, 8);
+}
+
+function buildColumns(referees: Referee[]): Referees {
+  return {
+    refereeMemberIds: [...new Set(referees.flatMap(({ id }) => id ?? []))],
+    refereeNames: [...new Set(referees.flatMap(({ id, name }) => (id ? [] : name)))],
+  };
+}
+
+/** Reads referees' names, and finds the members that they mean. */
+export class RefereeResolver {
+  private readonly membersById: Map<string, Member>;
+  private readonly membersByName: Map<string, Member[]>;
+
+  private constructor(members: Member[]) {
+    this.membersById = new Map(members.map(member => [member.id, member]));
+    this.membersByName = groupBy(members, member => createTextKey(member.name));
+  }
+
+  static async load({ db, club }: ClubContext): Promise<RefereeResolver> {
+    const members = await db
+      .selectFrom('members')
+      .select(['id', 'name', 'status'])
+      .where('clubId', '=', club.id)
+      .execute();
+    return new RefereeResolver(members);
+  }
+
+  /** A comma separates two names, or a surname from its given name: "Wit, Daan de" is "Daan de Wit". */
+  private splitAtCommas(text: string): string[] {
+    const parts = text.split(',').map(part => part.trim());
+    const names: string[] = [];
+    for (let index = 0; index < parts.length; index++) {
+      const [part = '', nextPart = ''] = parts.slice(index, index + 2);
+      const joinedName = `${nextPart} ${part}`;
+      const isSurname =
+        this.membersByName.has(createTextKey(joinedName)) || givenNamePattern.test(nextPart);
+      names.push(isSurname ? joinedName : part);
+      if (isSurname) index++;
+    }
+    return names;
+  }
+
+  readonly parseNames: CellParser<string[]> = (text, rawText) => {
+    const groups = parseNameGroups(text, rawText);
+    if (groups instanceof CellError) return groups;
+    return parseNameList(text, groups.flatMap(group => this.splitAtCommas(group)).join());
+  };
+
+  /**
+   * A name means a member who is already assigned, or else the only active member with it. The name
+   * of a deactivated member means nobody, so the match shows its vacancy.
+   */
+  private resolveName(name: string, assignedIds: string[] = []): Referee[] {
+    const members = this.membersByName.get(createTextKey(name)) ?? [];
+    const assignedMember = members.find(({ id }) => assignedIds.includes(id));
+    if (assignedMember) return [assignedMember];
+    const activeMembers = members.filter(member => member.status === 'active');
+    return members.length === 0 || activeMembers.length > 1 ? [{ name }] : activeMembers;
+  }
+
+  listReferees({ refereeMemberIds, refereeNames }: Referees): Referee[] {
+    return [
+      ...refereeMemberIds.flatMap(id => this.membersById.get(id) ?? []),
+      ...refereeNames.map(name => ({ name })),
+    ];
+  }
+
+  /** Returns the referees that `names` mean, or `stored` for an empty cell. */
+  resolveNames(names: string[], stored?: Referees): Referees {
+    if (names.length === 0 && stored) return buildColumns(this.listReferees(stored));
+    return buildColumns(names.flatMap(name => this.resolveName(name, stored?.refereeMemberIds)));
+  }
+
+  /**
+   * Applies to `stored` the names that the file has added and removed since the previous import.
+   * The file's list replaces it when that is its first list, or the app replaced the same referee.
+   * The referees of a match that no import has recorded count as edited in the app.
+   */
+  mergeNames(names: string[], stored: StoredReferees | undefined): Referees {
+    if (!stored || names.length === 0) return this.resolveNames(names, stored);
+    const referees = this.listReferees(stored);
+    if (!stored.imported && referees.length > 0) return buildColumns(referees);
+    const previousHashes = stored.imported?.refereeHashes;
+    if (!previousHashes) return this.resolveNames(names, stored);
+
+    const hashes = names.map(hashRefereeName);
+    const removedHashes = previousHashes.filter(hash => !hashes.includes(hash));
+    const retainedReferees = referees.filter(({ name }) =>
+      removedHashes.every(hash => hash !== hashRefereeName(name)),
+    );
+    const addedReferees = names
+      .filter((_name, index) => !previousHashes.includes(hashes[index] ?? ''))
+      .flatMap(name => this.resolveName(name, stored.refereeMemberIds));
+    const mergedReferees = [...retainedReferees, ...addedReferees];
+    const hasConflict =
+      referees.length - retainedReferees.length < removedHashes.length ||
+      mergedReferees.length > Math.max(maxRefereeCount, referees.length);
+    return hasConflict ? this.resolveNames(names, stored) : buildColumns(mergedReferees);
+  }
+}

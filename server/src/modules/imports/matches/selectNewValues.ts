@@ -1,0 +1,72 @@
+import { formatScore } from '../fixtures/readResult';
+import { hasNewValue } from './importedValues';
+import type { ImportedValues, MatchEntry, RowSchedule } from './MatchEntry';
+import type { StoredMatch } from './matchQueries';
+import { hasSwappedTeams } from './mergeMatch';
+
+/** Whether the row changes one of `names` since the previous import. */
+type ChangeTest = (...names: (keyof ImportedValues)[]) => boolean;
+
+function selectSchedule(
+  { date, time, endTime }: MatchEntry,
+  stored: StoredMatch,
+  isNew: ChangeTest,
+): RowSchedule {
+  const hasSameStart = date === stored.date && time === stored.time;
+  return isNew('date', 'time') || (hasSameStart && isNew('endTime'))
+    ? { date, time, endTime }
+    : { date: stored.date, time: undefined, endTime: undefined };
+}
+
+/**
+ * A file restores only a match that a file cancelled. It does not cancel a match that got a score
+ * or another day in the app.
+ */
+function selectIsCancelled(
+  { isCancelled, date }: MatchEntry,
+  stored: StoredMatch,
+  isNew: ChangeTest,
+): boolean | undefined {
+  if (!isCancelled) return stored.imported?.isCancelled ? isCancelled : undefined;
+  if (stored.status === 'played' && formatScore(stored) !== stored.imported?.score)
+    return undefined;
+  return isNew('date') || (isNew('isCancelled') && date === stored.date) || undefined;
+}
+
+/** Each team keeps its goals in a match whose sides were swapped in the app. */
+function selectScore(
+  entry: MatchEntry,
+  stored: StoredMatch,
+  isNew: ChangeTest,
+): MatchEntry['score'] {
+  const { score } = entry;
+  if (!score || !isNew('score')) return undefined;
+  const isSwapped = !isNew('homeKey', 'awayKey') && hasSwappedTeams(entry, stored);
+  return isSwapped ? { scoreHome: score.scoreAway, scoreAway: score.scoreHome } : score;
+}
+
+/**
+ * Returns `entry` without the values that the previous import already gave for `stored`. Those have
+ * been applied once, and applying them again would undo what was edited in the app since.
+ */
+export function selectNewValues(entry: MatchEntry, stored: StoredMatch): MatchEntry {
+  const isNew: ChangeTest = (...names) => hasNewValue(entry.imported, stored.imported, ...names);
+  const { home, away } = isNew('homeKey', 'awayKey') ? entry : stored;
+  return {
+    ...entry,
+    ...selectSchedule(entry, stored, isNew),
+    ...(!isNew('locationKey', 'pitchKey') && { locationName: undefined, pitchName: undefined }),
+    home,
+    away,
+    clubSides: entry.clubSides.filter(
+      ({ teamId }) =>
+        (teamId === home.teamId || teamId === away.teamId) &&
+        isNew(teamId === entry.home.teamId ? 'homeCodes' : 'awayCodes'),
+    ),
+    address: isNew('locationKey', 'addressKey') ? entry.address : undefined,
+    refereeCodes: isNew('refereeCodes') ? entry.refereeCodes : undefined,
+    score: selectScore(entry, stored, isNew),
+    isCancelled: selectIsCancelled(entry, stored, isNew),
+    isPractice: isNew('isPractice') ? entry.isPractice : undefined,
+  };
+}
