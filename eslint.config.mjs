@@ -31,6 +31,7 @@ const serverModules = [
   'matches',
   'trainings',
   'events',
+  'absences',
   'home',
   'members',
   'teams',

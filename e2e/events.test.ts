@@ -16,6 +16,7 @@ async function createEventInApp() {
   const pushToken = await createDevice(parent);
   const managerPhone = await openPhone({ as: manager });
 
+  await managerPhone.press('Add to your agenda');
   await managerPhone.press('New team event');
   await managerPhone.enterText('Title', 'Pizza night');
   await managerPhone.press(/^Locations: /);

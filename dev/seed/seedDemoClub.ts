@@ -5,6 +5,7 @@ import type { Database } from '@server/db/database';
 import { createRandom } from './createRandom';
 import type { DemoClub } from './DemoClub';
 import { demoTeams } from './demoTeams';
+import { seedAbsences } from './seedAbsences';
 import { seedAttendance } from './seedAttendance';
 import { seedAuditLog } from './seedAuditLog';
 import { seedContracts } from './seedContracts';
@@ -59,6 +60,7 @@ const seedSteps = [
   seedTrainings,
   seedEvents,
   seedAttendance,
+  seedAbsences,
   seedStandings,
   seedNews,
   seedPots,

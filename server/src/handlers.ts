@@ -1,6 +1,7 @@
 import type { Routes } from '@stickside/contract';
 
 import type { RouteHandlers } from './http/routeHandlers';
+import { absenceHandlers } from './modules/absences/handlers';
 import { accountHandlers } from './modules/account/handlers';
 import { activityHandlers } from './modules/activities/handlers';
 import { adminHandlers } from './modules/admin/handlers';
@@ -30,6 +31,7 @@ import { teamHandlers } from './modules/teams/handlers';
 import { trainingHandlers } from './modules/trainings/handlers';
 
 export const handlers: RouteHandlers<Routes> = {
+  ...absenceHandlers,
   ...accountHandlers,
   ...activityHandlers,
   ...adminHandlers,

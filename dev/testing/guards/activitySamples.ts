@@ -1,4 +1,5 @@
 import type {
+  absencePeriodRoutes,
   activityRoutes,
   attendanceRoutes,
   eventRoutes,
@@ -10,7 +11,8 @@ import type {
 
 import type { SampleClub, Samples } from './createSampleClub';
 
-type ActivityRoutes = typeof activityRoutes &
+type ActivityRoutes = typeof absencePeriodRoutes &
+  typeof activityRoutes &
   typeof attendanceRoutes &
   typeof eventRoutes &
   typeof homeRoutes &
@@ -48,7 +50,17 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
   const taskBody = { title: 'Fruit', assigneeId: members.parent.id };
   const locationChanges = { addedIds: [ids.location], removedIds: [ids.parentLocation] };
   const trainerChanges = { addedIds: [members.player.id], removedIds: [members.parent.id] };
+  const absence = {
+    memberIds: [members.player.id],
+    startDate: '2027-04-24',
+    endDate: '2027-05-09',
+  };
   return {
+    listAbsencePeriods: {},
+    createAbsencePeriods: { body: absence },
+    updateAbsencePeriods: { body: { ...absence, ids: [ids.absencePeriod] } },
+    deleteAbsencePeriod: { params: { id: ids.absencePeriod } },
+
     getHome: { query: { teamIds: ids.team } },
     getWeekDetails: { query: { teamIds: ids.team } },
     getAttendance: { query: item },

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { purposeRules } from '@server/modules/files/storeFile';
 import type { FilePurpose, RouteInput, RouteName } from '@stickside/contract';
 
+import { createAbsencePeriod } from '../factories/absences';
 import {
   assignMember,
   createActivitySide,
@@ -40,6 +41,7 @@ type MemberName = 'player' | 'teammate' | 'parent' | 'staff' | 'otherTeamPlayer'
 type ActivityRowName = 'match' | 'training' | 'event' | 'task';
 type RowName =
   | ActivityRowName
+  | 'absencePeriod'
   | 'club'
   | 'team'
   | 'opponentTeam'
@@ -147,6 +149,9 @@ async function populateClub(club: TestClub): Promise<SampleClub> {
   await createPotPrices(team);
   const ids = {
     ...(await createActivities(team, members)),
+    absencePeriod: (
+      await createAbsencePeriod(members.player, { startDate: '2027-07-01', endDate: '2027-07-02' })
+    ).id,
     club: club.id,
     team: team.id,
     sponsor: sponsor.id,

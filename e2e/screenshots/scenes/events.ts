@@ -43,6 +43,7 @@ export const scenes: Scene[] = [
     name: 'events-new',
     user,
     async open({ phone, t }) {
+      await phone.press(t('home.add'));
       await phone.press(t('home.addEvent'));
       await phone.waitForText(t('events.inviteParents'));
     },

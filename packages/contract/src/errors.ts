@@ -1,3 +1,4 @@
+import { absencePeriodErrors } from './routes/absencePeriods';
 import { activityErrors } from './routes/activities';
 import { attendanceErrors } from './routes/attendance';
 import { authErrors, type MemberChoice } from './routes/auth';
@@ -25,6 +26,7 @@ export const errorStatuses = {
   rateLimited: 429,
   internal: 500,
   unavailable: 503,
+  ...absencePeriodErrors,
   ...activityErrors,
   ...attendanceErrors,
   ...authErrors,

@@ -16,6 +16,7 @@ export * from './models/member';
 export * from './models/notification';
 export * from './models/team';
 export * from './routes';
+export * from './routes/absencePeriods';
 export * from './routes/account';
 export * from './routes/activities';
 export { maxActivityLocationCount, type IdListChanges } from './routes/activityFields';

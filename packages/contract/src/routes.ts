@@ -1,4 +1,5 @@
 import type { RequestInput, ResponseBody } from './core/defineRoute';
+import { absencePeriodRoutes } from './routes/absencePeriods';
 import { accountRoutes } from './routes/account';
 import { activityRoutes } from './routes/activities';
 import { adminRoutes } from './routes/admin';
@@ -30,6 +31,7 @@ import { trainingRoutes } from './routes/trainings';
 
 /** Every route of the API, by name. */
 export const routes = {
+  ...absencePeriodRoutes,
   ...accountRoutes,
   ...activityRoutes,
   ...adminRoutes,

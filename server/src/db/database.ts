@@ -139,16 +139,32 @@ export function createDatabase(
   });
 }
 
+async function runAndRollBack<Result>(
+  db: Database,
+  callback: (transaction: Transaction) => Promise<Result>,
+): Promise<Result> {
+  const transaction = await db.startTransaction().execute();
+  try {
+    return await callback(transaction);
+  } finally {
+    await transaction.rollback().execute();
+  }
+}
+
 /**
  * Runs `callback` with a copy of `context` whose `db` is a transaction. It runs once more when
- * PostgreSQL rolls it back to resolve a deadlock.
+ * PostgreSQL rolls it back to resolve a deadlock. With `dryRun` it never commits.
  */
 export function runInTransaction<Context extends { db: Database }, Result>(
   context: Context,
   callback: (transaction: Omit<Context, 'db'> & { db: Transaction }) => Promise<Result>,
+  { dryRun }: { dryRun?: boolean } = {},
 ): Promise<Result> {
+  const runCallback = (db: Transaction): Promise<Result> => callback({ ...context, db });
   const runAttempt = (): Promise<Result> =>
-    context.db.transaction().execute(db => callback({ ...context, db }));
+    dryRun
+      ? runAndRollBack(context.db, runCallback)
+      : context.db.transaction().execute(runCallback);
   return runAttempt().catch((error: unknown) => {
     if (error instanceof pg.DatabaseError && error.code === deadlockSqlState) return runAttempt();
     throw error;

@@ -7,6 +7,7 @@ export const persistedRouteNames: readonly RouteName[] = [
   'getTraining',
   'getEvent',
   'listTeams',
+  'listAbsencePeriods',
   'getClubInfo',
   'listNews',
   'getPot',

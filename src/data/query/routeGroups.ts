@@ -42,6 +42,8 @@ export const activityRouteNames: RouteGroup = [
 
 export const locationRouteNames: RouteGroup = activityRouteNames;
 
+export const absenceRouteNames: RouteGroup = [...activityRouteNames, 'listAbsencePeriods'];
+
 /** Poules and standings. Every tab of the team page has the name of the team's poule. */
 export const pouleRouteNames: RouteGroup = [
   // For `editablePouleId`.

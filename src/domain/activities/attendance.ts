@@ -24,7 +24,9 @@ export function getNextAttendanceState(state: AttendanceState): AttendanceState 
 
 function replaceEntry<Entry extends AttendanceEntry>(entries: Entry[], answer: Answer): Entry[] {
   const { memberId, state, reason } = answer;
-  return entries.map(entry => (entry.memberId === memberId ? { ...entry, state, reason } : entry));
+  return entries.map(entry =>
+    entry.memberId === memberId ? { ...entry, state, reason, awayUntil: undefined } : entry,
+  );
 }
 
 function adjustCounts(activity: AnswerableActivity, answer: Answer): AttendanceCounts | undefined {

@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 
+import { AbsencesScreen } from '@ui/features/absences/screens/AbsencesScreen';
 import { AdminLocationsScreen } from '@ui/features/admin/screens/AdminLocationsScreen';
 import { AdminMatchesScreen } from '@ui/features/admin/screens/AdminMatchesScreen';
 import { AdminMemberScreen } from '@ui/features/admin/screens/AdminMemberScreen';
@@ -75,6 +76,7 @@ const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Nam
   StandingsForm: () => StandingsFormScreen,
   PlayerProfile: () => PlayerProfileScreen,
   Profile: () => ProfileScreen,
+  Absences: () => AbsencesScreen,
   MatchDetail: () => MatchDetailScreen,
   MatchForm: () => MatchFormScreen,
   TrainingDetail: () => TrainingDetailScreen,

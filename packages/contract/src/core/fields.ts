@@ -64,6 +64,9 @@ export const nilUuid = '00000000-0000-0000-0000-000000000000';
 
 export const idParamsSchema = z.object({ id: idSchema });
 
+/** A dry run returns the response of the write, and saves nothing. */
+export const dryRunQuerySchema = z.object({ dryRun: z.stringbool().optional() });
+
 /** An ISO 8601 instant in the years 2000 to 2099. */
 export const instantSchema = z.iso
   .datetime({ offset: true, error: 'invalidDate' })

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../core/fields';
+import { dateSchema, idSchema } from '../core/fields';
 import { teamRoleSchema } from './team';
 
 export const attendanceStateSchema = z.enum(['unknown', 'present', 'absent']);
@@ -27,6 +27,8 @@ export const attendanceEntrySchema = z.object({
   state: attendanceStateSchema,
   /** Readable by the member, their parents and the team's staff. */
   reason: z.string().optional(),
+  /** The end of the absence period that gives `state`. Readable as `reason` is. */
+  awayUntil: dateSchema.optional(),
 });
 export type AttendanceEntry = z.infer<typeof attendanceEntrySchema>;
 

@@ -63,7 +63,7 @@ export function createInstantRangeSchema(
 
 /** A member's participation in another activity that overlaps in time. */
 export const clashSchema = z.object({
-  type: z.enum(['plays', 'trains', 'referees']),
+  type: z.enum(['plays', 'trains', 'referees', 'away']),
   startsAt: instantSchema,
 });
 export type Clash = z.infer<typeof clashSchema>;

@@ -23,6 +23,7 @@ import { auditLog } from './022-audit-log';
 import { importHistory } from './023-import-history';
 import { privateLocations } from './024-private-locations';
 import { anonymousReports } from './025-anonymous-reports';
+import { absencePeriods } from './026-absence-periods';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -51,4 +52,5 @@ export const migrationScripts: Record<string, string> = {
   '023-import-history': importHistory,
   '024-private-locations': privateLocations,
   '025-anonymous-reports': anonymousReports,
+  '026-absence-periods': absencePeriods,
 };

@@ -29,6 +29,8 @@ async function deletePersonalContent(db: Transaction, memberId: string): Promise
     db.updateTable('attendance').set({ reason: null }).where('memberId', '=', memberId),
     db.updateTable('hourEntries').set({ note: null }).where('contractId', 'in', contractIds),
     db.updateTable('messageReports').set({ reason: null }).where('reporterId', '=', memberId),
+    db.deleteFrom('absencePeriods').where('memberId', '=', memberId),
+    db.deleteFrom('absenceDays').where('memberId', '=', memberId),
     db.deleteFrom('conversationReads').where('memberId', '=', memberId),
     db.deleteFrom('memberBlocks').where(eb => eb.or({ blockerId: memberId, blockedId: memberId })),
     db.deleteFrom('notificationSettings').where('memberId', '=', memberId),

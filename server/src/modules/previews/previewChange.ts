@@ -6,7 +6,7 @@ import {
 } from '@stickside/contract';
 
 import type { ClubContext, MemberContext } from '../../context';
-import type { Transaction } from '../../db/database';
+import { runInTransaction, type Transaction } from '../../db/database';
 import { matchAnyId } from '../../db/expressions';
 import { formatActivityName } from '../activities/notifications/describeActivity';
 import {
@@ -84,31 +84,25 @@ function listEndedDuties(
   ];
 }
 
-/** Applies `change`, reads its result, and rolls it back. `activityIds` includes the deleted activities. */
-async function simulateChange(context: MemberContext, change: AdminChange) {
+/** Applies `change` and reads its result. `activityIds` includes the deleted activities. */
+async function simulateChange(context: MemberContext<Transaction>, change: AdminChange) {
   const notifiedMemberIds = new Set<string>();
   const changedActivityIds = new Set<string>();
   const removedEmailMemberIds = new Set<string>();
-  const db = await context.db.startTransaction().execute();
   const transaction = {
     ...context,
-    db,
     notifiedMemberIds,
     changedActivityIds,
     removedEmailMemberIds,
   };
-  try {
-    await applyChange(transaction, change);
-    const activityIds = [...changedActivityIds];
-    return {
-      activityIds,
-      changedActivities: await listActivitiesById(transaction, activityIds),
-      notifiedMembers: await listSortedMembers(transaction, notifiedMemberIds),
-      removedEmailMembers: await listSortedMembers(transaction, removedEmailMemberIds),
-    };
-  } finally {
-    await db.rollback().execute();
-  }
+  await applyChange(transaction, change);
+  const activityIds = [...changedActivityIds];
+  return {
+    activityIds,
+    changedActivities: await listActivitiesById(transaction, activityIds),
+    notifiedMembers: await listSortedMembers(transaction, notifiedMemberIds),
+    removedEmailMembers: await listSortedMembers(transaction, removedEmailMemberIds),
+  };
 }
 
 /** Returns the consequences of `change`, as the functions that save it produce them. */
@@ -117,7 +111,9 @@ export async function previewChange(
   change: AdminChange,
 ): Promise<ChangePreview> {
   const { activityIds, changedActivities, notifiedMembers, removedEmailMembers } =
-    await simulateChange(context, change);
+    await runInTransaction(context, transaction => simulateChange(transaction, change), {
+      dryRun: true,
+    });
   // A member who is no longer active has no session, and so receives no notification.
   const notifiedNames = notifiedMembers.flatMap(({ name, status }) =>
     status === 'active' ? name : [],

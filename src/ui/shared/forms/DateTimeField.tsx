@@ -59,9 +59,14 @@ export function DayField<Values extends FieldValues>({
   name,
   label,
   hint,
-}: FieldProps<Values, string>): ReactNode {
+  onChanged,
+}: FieldProps<Values, string> & { onChanged?: (day: string) => void }): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const day: string = field.value;
+  function changeValue(value: Date): void {
+    field.onChange(getLocalDate(value));
+    onChanged?.(getLocalDate(value));
+  }
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error}>
       <DateTimeButton
@@ -69,7 +74,7 @@ export function DayField<Values extends FieldValues>({
         label={label}
         value={moment(day).toDate()}
         isInvalid={fieldState.invalid}
-        onChange={value => field.onChange(getLocalDate(value))}
+        onChange={changeValue}
       />
     </FieldFrame>
   );

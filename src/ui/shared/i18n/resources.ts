@@ -2,6 +2,7 @@ import { createInstance, type i18n } from 'i18next';
 
 import type { Language } from '@stickside/contract';
 
+import { absenceTexts } from './texts/absences';
 import { activityTexts } from './texts/activities';
 import { activityDetailTexts } from './texts/activityDetail';
 import { activityFormTexts } from './texts/activityForm';
@@ -36,6 +37,7 @@ import { validationTexts } from './texts/validation';
 import { welcomeTexts } from './texts/welcome';
 
 const textsByTopic = {
+  absences: absenceTexts,
   activities: activityTexts,
   activityDetail: activityDetailTexts,
   activityForm: activityFormTexts,

@@ -50,6 +50,7 @@ export type RootParamList = {
   StandingsForm: { pouleId: string };
   PlayerProfile: { id: string; name?: string };
   Profile: undefined;
+  Absences: undefined;
   MatchDetail: ActivityParams;
   MatchForm: ActivityFormParams;
   TrainingDetail: ActivityParams;

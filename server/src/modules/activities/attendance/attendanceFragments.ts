@@ -25,6 +25,7 @@ function selectAnswers(now: Date | Expression<Date>) {
     'participantGroup as group',
     'state',
     'reason',
+    'awayUntil',
   ]);
 }
 
@@ -33,9 +34,9 @@ export type Participation = QueryRow<typeof selectAnswers>;
 
 /** The rows of `memberId` on the attendance lists of both sides. */
 export function withAnswers(memberId: Expression<string>, now: Expression<Date>) {
-  return jsonArrayFrom(selectAnswers(now).where('participations.memberId', '=', memberId)).as(
-    'answers',
-  );
+  return jsonArrayFrom(
+    selectAnswers(now).select('awayDeclaredAt').where('participations.memberId', '=', memberId),
+  ).as('answers');
 }
 
 const participation = expressionBuilder<DB, 'participations'>();
@@ -60,6 +61,7 @@ const answerList = participation.fn.jsonAgg(
     group: participation.ref('participantGroup'),
     state: participation.ref('state'),
     reason: participation.ref('reason'),
+    awayUntil: participation.ref('awayUntil'),
   }),
 );
 
@@ -72,6 +74,8 @@ export function withAttendanceSummaries({ caller, now }: CallerContext) {
       .select(
         answerList
           .filterWhere('memberId', '=', matchAnyId(getFamilyMemberIds(caller)))
+          // `json_agg` of no rows is null.
+          .$castTo<Omit<Participation, 'teamId'>[] | null>()
           .as('familyAnswers'),
       )
       // A guest reads no answers.

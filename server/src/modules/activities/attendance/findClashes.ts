@@ -3,6 +3,7 @@ import { expressionBuilder, sql } from 'kysely';
 import { trainerRoles, type Clash } from '@stickside/contract';
 
 import type { ClubContext } from '../../../context';
+import type { Database } from '../../../db/database';
 import { matchAnyId } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 import type { ActivitySummaryRecord } from '../records/activityQueries';
@@ -52,9 +53,26 @@ function selectOccupations(memberIds: string[]) {
   return participants.unionAll(referees);
 }
 
+/** Selects those of `memberIds` who are away on the date of `matchId`, and have not answered it since. */
+function selectAwayMembers(db: Database, matchId: string, memberIds: string[]) {
+  return db
+    .selectFrom('activities')
+    .innerJoin('absenceDays as day', 'day.localDate', 'activities.localDate')
+    .select('day.memberId')
+    .where('activities.id', '=', matchId)
+    .where('day.memberId', '=', matchAnyId(memberIds))
+    .except(
+      db
+        .selectFrom('participations')
+        .select('memberId')
+        .where(eb => eb.and({ activityId: matchId, state: 'present' })),
+    );
+}
+
 /**
- * Returns the earliest clash with `match` of each of `memberIds`. Taking part in `match` itself as
- * `compatibleType` is no clash, nor is an activity that has no time or that the member is absent from.
+ * Returns the clash with `match` of each of `memberIds`: being away, or else the earliest activity.
+ * Taking part in `match` itself as `compatibleType` is no clash, nor is an activity that has no time
+ * or that the member is absent from.
  */
 export async function findClashes(
   { db, club }: ClubContext,
@@ -62,6 +80,9 @@ export async function findClashes(
   { memberIds, compatibleType }: { memberIds: string[]; compatibleType: Clash['type'] },
 ): Promise<Map<string, Clash>> {
   const clashes = new Map<string, Clash>();
+  for (const { memberId } of await selectAwayMembers(db, match.id, memberIds).execute()) {
+    clashes.set(memberId, { type: 'away', startsAt: match.startsAt.toISOString() });
+  }
   if (!match.isTimeKnown) return clashes;
   const rows = await db
     .selectFrom('activities')

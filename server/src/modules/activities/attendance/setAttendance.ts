@@ -10,7 +10,6 @@ import {
   upsertAnswer,
   type AnswerTarget,
 } from './answerQueries';
-import type { Participation } from './attendanceFragments';
 import { canAnswerFor, canReadReason, canSetAttendance, findAnswerErrorCode } from './permissions';
 
 /** Returns the list row that `input` changes, or throws the reason why the caller may not. */
@@ -18,7 +17,7 @@ function authorizeAnswer(
   context: MemberContext,
   activity: AnswerTarget,
   input: AttendanceInput,
-): Participation {
+): AnswerTarget['answers'][number] {
   const { memberId } = input;
   const description = `${input.itemType} ${input.itemId}`;
   const teamIds = [activity.teamId, activity.opponentTeamId]
@@ -93,14 +92,17 @@ export async function setAttendance(
   };
   const [savedRow] = await upsertAnswer(db, answer);
   const row = savedRow ?? (await getStoredAnswer(db, answer));
+  const { awayDeclaredAt } = participation;
+  const hasNewerPeriod = awayDeclaredAt !== null && new Date(awayDeclaredAt) > row.answeredAt;
+  const result = hasNewerPeriod ? participation : row;
   return {
     id: row.id,
     itemType,
     itemId,
     memberId,
-    state: row.state,
-    reason: isReasonReadable ? (row.reason ?? undefined) : undefined,
+    state: result.state,
+    reason: isReasonReadable ? (result.reason ?? undefined) : undefined,
     updatedAt: row.answeredAt.toISOString(),
-    isSuperseded: savedRow === undefined,
+    isSuperseded: savedRow === undefined || hasNewerPeriod,
   };
 }

@@ -45,12 +45,15 @@ function listTaskNotices(
   });
 }
 
-function getManagerAudience({ teamId }: TaskRecord): Audience {
+function getManagerAudience({ teamId }: Pick<TaskRecord, 'teamId'>): Audience {
   return { teamIds: [teamId], roles: ['manager'] };
 }
 
 /** A referee belongs to neither side, and a match between other clubs has no staff. */
-function getAssignerAudience(activity: ActivityRecord, { teamId }: Assignment): Audience {
+function getAssignerAudience(
+  activity: ActivityRecord,
+  { teamId }: Pick<Assignment, 'teamId'>,
+): Audience {
   const teamIds = teamId === null ? listTeamIds(activity) : [teamId];
   return { teamIds, roles: staffRoles, includesAdmins: teamIds.length === 0 };
 }
@@ -122,4 +125,26 @@ export function listDeclineNotices(
     audience: getManagerAudience(task),
     formatTitle: translation => translation.formatDeclinedTask(task.assigneeName ?? '', task.title),
   }));
+}
+
+interface AwayDuty extends Pick<Assignment, 'name' | 'teamId'> {
+  type: Assignment['role'] | 'task';
+  title: string | null;
+}
+
+/** Tells the assigners of a duty that its holder is away on its date. */
+export function buildAwayNotice(
+  activity: ActivityRecord,
+  { type, title, name, teamId }: AwayDuty,
+): ActivityNotice {
+  return {
+    type: 'duty',
+    activity,
+    audience:
+      type === 'task' && teamId !== null
+        ? getManagerAudience({ teamId })
+        : getAssignerAudience(activity, { teamId }),
+    formatTitle: translation =>
+      translation.formatAwayHolder(name, title ?? translation.dutyTypes[type]),
+  };
 }

@@ -38,6 +38,8 @@ const english = {
   formatSubstituteDuty: (names: string): string => `Called up to play: ${names}`,
   formatTaskDuty: (name: string, task: string): string => `Task for ${name}: ${task}`,
   formatDeclinedTask: (name: string, task: string): string => `${name} declined: ${task}`,
+  dutyTypes: { task: 'Task', referee: 'Referee', substitute: 'Substitute', trainer: 'Trainer' },
+  formatAwayHolder: (name: string, duty: string): string => `${name} is away: ${duty}`,
 };
 
 export type Translation = typeof english;
@@ -77,6 +79,8 @@ const dutch: Translation = {
   formatSubstituteDuty: names => `Invalbeurt voor ${names}`,
   formatTaskDuty: (name, task) => `Taak voor ${name}: ${task}`,
   formatDeclinedTask: (name, task) => `${name} kan niet: ${task}`,
+  dutyTypes: { task: 'Taak', referee: 'Fluitbeurt', substitute: 'Invalbeurt', trainer: 'Trainer' },
+  formatAwayHolder: (name, duty) => `${name} is afwezig: ${duty}`,
 };
 
 /** Calls `translate` with the translation of each language. */

@@ -37,6 +37,7 @@ function listParticipants(
       ...addPhotoUrl(context, row),
       isSubstitute: substituteIds.includes(row.memberId),
       reason: canReadReason(context.caller, row) ? (row.reason ?? undefined) : undefined,
+      awayUntil: canReadReason(context.caller, row) ? (row.awayUntil ?? undefined) : undefined,
       canReadReason: canReadReason(context.caller, row),
       canAnswer: canSetAttendance(context, activity, row),
     }))

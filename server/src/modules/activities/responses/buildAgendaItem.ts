@@ -37,13 +37,22 @@ function listFamilyAttendance(
     for (const { teamId, familyAnswers } of summaries) {
       const answer = familyAnswers?.find(row => row.memberId === memberId);
       if (!answer) continue;
-      const { group, state, reason } = answer;
+      const { group, state, reason, awayUntil } = answer;
       const memberSide = activity.sides.find(candidate => candidate.teamId === teamId);
       const meetAt =
         activity.sides.length > 1
           ? findReadableMeetingTime(caller, activity, memberSide)
           : undefined;
-      return { memberId, name, teamId, group, state, reason: reason ?? undefined, meetAt };
+      return {
+        memberId,
+        name,
+        teamId,
+        group,
+        state,
+        reason: reason ?? undefined,
+        awayUntil: awayUntil ?? undefined,
+        meetAt,
+      };
     }
     return [];
   });

@@ -16,6 +16,13 @@ export function PersonalSection(): ReactNode {
   return (
     <Section title={t('more.yourHockey')}>
       <RowGroup>
+        {member && (
+          <ListRow
+            icon="bag-suitcase-outline"
+            title={t('absences.title')}
+            onPress={() => navigation.navigate('Absences')}
+          />
+        )}
         {member && <CalendarSyncRow />}
         <ListRow
           icon="star-outline"

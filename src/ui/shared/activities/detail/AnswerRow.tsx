@@ -7,7 +7,7 @@ import type { ActivityDetail, AttendanceEntry } from '@stickside/contract';
 import { AttendanceButton } from '../../attendance/AttendanceButton';
 import { useHasDelayedAnswer, usePendingAnswers } from '../../attendance/useAttendance';
 import { Avatar, IconButton, ListRow, Typography } from '../../components';
-import { joinDetails } from '../../i18n';
+import { joinDetails, useFormatters } from '../../i18n';
 import { maxFontScale, textStyles, useHasLargeText } from '../../theme';
 import { AbsenceReasonSheet } from './AbsenceReasonSheet';
 
@@ -33,6 +33,7 @@ export function AnswerRow({
   ...buttonProps
 }: AnswerRowProps): ReactNode {
   const { t } = useTranslation();
+  const { formatDate } = useFormatters();
   const { activity, entry, canAnswer } = buttonProps;
   const minHeight = twoLineHeight * Math.min(useWindowDimensions().fontScale, maxFontScale);
   const hasLargeText = useHasLargeText();
@@ -43,7 +44,11 @@ export function AnswerRow({
     ({ memberId }) => memberId === entry.memberId,
   );
   const isDelayed = useHasDelayedAnswer(activity.id) && isPending;
-  const caption = isDelayed ? joinDetails(t('attendance.pending'), entry.reason) : subtitle;
+  const awayText =
+    entry.awayUntil && t('absences.awayUntil', { date: formatDate(entry.awayUntil) });
+  const caption = isDelayed
+    ? joinDetails(t('attendance.pending'), entry.reason)
+    : joinDetails(awayText, subtitle);
   return (
     <>
       <ListRow

@@ -27,7 +27,8 @@ export function FamilyAnswers({ activity }: { activity: ActivityDetail }): React
     return t(`activityDetail.questions.${verb}.${subject}`, { name: getFirstName(name) });
   }
 
-  function getAnswerText({ state, reason }: AttendanceEntry): string {
+  function getAnswerText({ state, reason, awayUntil }: AttendanceEntry): string {
+    if (awayUntil) return reason ?? '';
     return joinDetails(
       t(`attendance.states.${state}`),
       state === 'absent' && (reason ?? t('activityDetail.noReason')),

@@ -24,6 +24,7 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     codeExpired: 'That code has expired or was already used. Ask for a new one.',
     codeAttemptsExceeded: 'Too many wrong codes. Ask for a new one, or try again in an hour.',
     memberChoiceRequired: 'Choose who is signing in.',
+    tooManyAbsencePeriods: 'You can plan up to {{limit}} away periods for one person.',
     activityCancelled: 'This activity has been cancelled.',
     activityEnded: 'This activity is over. Only staff can still change answers.',
     activityMoved: 'This activity has moved to another day. Please answer again.',
@@ -85,6 +86,7 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     codeAttemptsExceeded:
       'Te vaak een verkeerde code. Vraag een nieuwe aan of probeer het over een uur opnieuw.',
     memberChoiceRequired: 'Kies wie er inlogt.',
+    tooManyAbsencePeriods: 'Je kunt per persoon maximaal {{limit}} periodes doorgeven.',
     activityCancelled: 'Deze activiteit is afgelast.',
     activityEnded: 'Deze activiteit is voorbij. Alleen de begeleiding kan antwoorden nog wijzigen.',
     activityMoved: 'Deze activiteit is naar een andere dag verplaatst. Geef opnieuw antwoord.',

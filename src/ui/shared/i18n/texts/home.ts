@@ -5,6 +5,7 @@ export const homeTexts = defineTexts({
     title: 'Your agenda',
     empty: 'No activities in the next weeks',
     emptyHint: 'Matches, trainings and team events appear here as soon as they are planned.',
+    add: 'Add to your agenda',
     addEvent: 'New team event',
     filter: 'Filter',
     filterAll: 'All',
@@ -24,6 +25,7 @@ export const homeTexts = defineTexts({
     empty: 'Geen activiteiten in de komende weken',
     emptyHint:
       'Wedstrijden, trainingen en teamactiviteiten verschijnen hier zodra ze gepland zijn.',
+    add: 'Aan je agenda toevoegen',
     addEvent: 'Nieuwe teamactiviteit',
     filter: 'Filter',
     filterAll: 'Alles',

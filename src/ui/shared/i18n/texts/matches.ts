@@ -14,6 +14,7 @@ export const matchTexts = defineTexts({
       plays: 'Plays at {{time}}',
       trains: 'Trains at {{time}}',
       referees: 'Referees at {{time}}',
+      away: 'Away',
     },
     duties: {
       title: 'Save and notify?',
@@ -143,6 +144,7 @@ export const matchTexts = defineTexts({
       plays: 'Speelt om {{time}}',
       trains: 'Traint om {{time}}',
       referees: 'Fluit om {{time}}',
+      away: 'Afwezig',
     },
     duties: {
       title: 'Opslaan en melden?',

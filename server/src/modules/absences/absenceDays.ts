@@ -1,0 +1,54 @@
+import { sql } from 'kysely';
+
+import type { BaseContext } from '../../context';
+import type { Database, Transaction } from '../../db/database';
+import { matchAnyId } from '../../db/expressions';
+
+/** Selects one row for each date of each period of `memberIds`. */
+function selectPeriodDays(db: Database, memberIds: string[]) {
+  return db.selectFrom(
+    db
+      .selectFrom('absencePeriods')
+      .select(['memberId', 'endDate', 'reason'])
+      .select(({ ref }) =>
+        sql<string>`${ref('startDate')} + generate_series(0, ${ref('endDate')} - ${ref('startDate')})`.as(
+          'localDate',
+        ),
+      )
+      .where('memberId', '=', matchAnyId(memberIds))
+      .as('day'),
+  );
+}
+
+/** Makes `absenceDays` match the periods of `memberIds`. A day that remains keeps its `declaredAt`. */
+export async function syncAbsenceDays(
+  { db, now }: BaseContext<Transaction>,
+  memberIds: string[],
+): Promise<void> {
+  const days = selectPeriodDays(db, memberIds).select(['memberId', 'localDate']);
+  await db
+    .deleteFrom('absenceDays')
+    .where('memberId', '=', matchAnyId(memberIds))
+    .where(eb =>
+      eb(eb.refTuple('memberId', 'localDate'), 'not in', days.$asTuple('memberId', 'localDate')),
+    )
+    .execute();
+  await db
+    .insertInto('absenceDays')
+    .columns(['memberId', 'localDate', 'endDate', 'reason', 'declaredAt'])
+    .expression(
+      days
+        .select(eb => ['endDate', 'reason', eb.cast(eb.val(now), 'timestamptz').as('declaredAt')])
+        .distinctOn(['memberId', 'localDate'])
+        .orderBy('memberId')
+        .orderBy('localDate')
+        .orderBy('endDate', 'desc'),
+    )
+    .onConflict(conflict =>
+      conflict.columns(['memberId', 'localDate']).doUpdateSet(({ ref }) => ({
+        endDate: ref('excluded.endDate'),
+        reason: ref('excluded.reason'),
+      })),
+    )
+    .execute();
+}

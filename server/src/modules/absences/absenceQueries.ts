@@ -1,0 +1,142 @@
+import { expressionBuilder, sql } from 'kysely';
+
+import type { BaseContext } from '../../context';
+import type { Database, Transaction } from '../../db/database';
+import { matchAnyId, matchAnyRow } from '../../db/expressions';
+import type { DB } from '../../db/tables';
+
+function selectAssignedActivityIds(memberIds: string[]) {
+  return expressionBuilder<DB>()
+    .selectFrom('activityAssignments')
+    .select('activityId as id')
+    .where('memberId', '=', matchAnyId(memberIds));
+}
+
+/** Selects the rows of `memberIds` on attendance lists, each with its activity. */
+function selectParticipations(db: Database, memberIds: string[]) {
+  const anyTeam = matchAnyRow(
+    db.selectFrom('teamAudience').select('teamId').where('memberId', '=', matchAnyId(memberIds)),
+  );
+  const activityIds = db
+    .selectFrom('activities')
+    .select('id')
+    .where(eb => eb('teamId', '=', anyTeam).or('opponentTeamId', '=', anyTeam))
+    .unionAll(selectAssignedActivityIds(memberIds));
+  return db
+    .selectFrom('activities')
+    .crossJoinLateral(eb =>
+      eb
+        .selectFrom('participations')
+        .selectAll('participations')
+        .whereRef('activityId', '=', 'activities.id')
+        .where('memberId', '=', matchAnyId(memberIds))
+        // An offset keeps PostgreSQL from joining the whole view instead of looking up each activity.
+        .offset(sql.lit(0))
+        .as('participation'),
+    )
+    .where('activities.id', '=', matchAnyRow(activityIds));
+}
+
+/** Stores the absences that periods give `memberIds` on ended activities as answers, which no period overrides. */
+export async function storeEndedAbsences(
+  { db, now }: BaseContext<Transaction>,
+  memberIds: string[],
+): Promise<void> {
+  const absentDates = db
+    .selectFrom('absenceDays')
+    .select('localDate')
+    .where('memberId', '=', matchAnyId(memberIds));
+  await db
+    .insertInto('attendance')
+    .columns([
+      'activityId',
+      'localDate',
+      'memberId',
+      'teamId',
+      'participantGroup',
+      'state',
+      'reason',
+      'answeredAt',
+    ])
+    .expression(
+      selectParticipations(db, memberIds)
+        .select([
+          'activityId',
+          'localDate',
+          'memberId',
+          'participation.teamId',
+          'participantGroup',
+          'state',
+          'reason',
+          'awayDeclaredAt',
+        ])
+        .distinctOn(['activityId', 'memberId'])
+        .where('localDate', '=', matchAnyRow(absentDates))
+        .where('endsAt', '<=', now)
+        .where('awayUntil', 'is not', null),
+    )
+    .onConflict(conflict =>
+      conflict.columns(['activityId', 'localDate', 'memberId']).doUpdateSet(({ ref }) => ({
+        state: ref('excluded.state'),
+        reason: ref('excluded.reason'),
+        answeredAt: ref('excluded.answeredAt'),
+      })),
+    )
+    .execute();
+}
+
+/** Returns a key for each absence of `memberIds` from an upcoming activity. */
+export async function listUpcomingAbsenceKeys(
+  { db, now }: BaseContext,
+  memberIds: string[],
+): Promise<string[]> {
+  const rows = await selectParticipations(db, memberIds)
+    .select(['activityId', 'memberId'])
+    .distinct()
+    .where('endsAt', '>', now)
+    .where('status', '=', 'scheduled')
+    .where('state', '=', 'absent')
+    .execute();
+  return rows.map(({ activityId, memberId }) => activityId + memberId);
+}
+
+/** Lists the upcoming duties that `memberIds` hold on their absence days, earliest first. */
+export function listAbsentDuties({ db, now }: BaseContext, memberIds: string[]) {
+  const assignments = db
+    .selectFrom('activityAssignments')
+    .select(eb => [
+      'activityId',
+      'teamId',
+      'memberId',
+      eb.cast<DB['activityAssignments']['role'] | 'task'>('role', 'text').as('type'),
+      sql.lit<string | null>(null).as('title'),
+    ]);
+  const tasks = db
+    .selectFrom('tasks')
+    .select(eb => [
+      'activityId',
+      'teamId',
+      eb.ref('assigneeId').$notNull().as('memberId'),
+      sql.lit('task' as const).as('type'),
+      'title',
+    ])
+    .where('state', '<>', 'done');
+  return db
+    .selectFrom(assignments.unionAll(tasks).as('duty'))
+    .innerJoin('activities', 'activities.id', 'duty.activityId')
+    .innerJoin('members', 'members.id', 'duty.memberId')
+    .innerJoin('absenceDays as day', join =>
+      join
+        .onRef('day.memberId', '=', 'duty.memberId')
+        .onRef('day.localDate', '=', 'activities.localDate'),
+    )
+    .selectAll('duty')
+    .select(['members.name', 'startsAt'])
+    .where('duty.memberId', '=', matchAnyId(memberIds))
+    .where('endsAt', '>', now)
+    .where('activities.status', '=', 'scheduled')
+    .orderBy('startsAt')
+    .execute();
+}
+
+export type AbsentDuty = Awaited<ReturnType<typeof listAbsentDuties>>[number];

@@ -1,0 +1,65 @@
+import type { AbsenceChange } from '@stickside/contract';
+
+import { getFamilyMemberIds } from '../../access/caller';
+import type { ChangeContext, MemberContext } from '../../context';
+import type { Transaction } from '../../db/database';
+import { buildAwayNotice } from '../activities/notifications/listDutyNotices';
+import { sendActivityNotices } from '../activities/notifications/sendActivityNotices';
+import { listActivitiesById } from '../activities/records/activityQueries';
+import { syncAbsenceDays } from './absenceDays';
+import {
+  listAbsentDuties,
+  listUpcomingAbsenceKeys,
+  storeEndedAbsences,
+  type AbsentDuty,
+} from './absenceQueries';
+
+/** Returns the number of recipients. */
+async function notifyAssigners(context: ChangeContext, duties: AbsentDuty[]): Promise<number> {
+  const activities = await listActivitiesById(
+    context,
+    duties.map(duty => duty.activityId),
+  );
+  const notices = activities.flatMap(activity =>
+    duties
+      .filter(duty => duty.activityId === activity.id)
+      .map(duty => buildAwayNotice(activity, duty)),
+  );
+  const notifiedMemberIds = new Set<string>();
+  await sendActivityNotices({ ...context, notifiedMemberIds }, notices);
+  return notifiedMemberIds.size;
+}
+
+/**
+ * Runs `writePeriods`, which changes the periods of the caller's family, and applies its
+ * consequences. Ended activities keep their attendance, and a duty keeps its holder.
+ */
+export async function applyAbsenceChange(
+  context: MemberContext<Transaction>,
+  writePeriods: () => Promise<void>,
+): Promise<Omit<AbsenceChange, 'items'>> {
+  const memberIds = getFamilyMemberIds(context.caller);
+  await storeEndedAbsences(context, memberIds);
+  const previousKeys = await listUpcomingAbsenceKeys(context, memberIds);
+  const previousDuties = await listAbsentDuties(context, memberIds);
+
+  await writePeriods();
+  await syncAbsenceDays(context, memberIds);
+
+  const keys = await listUpcomingAbsenceKeys(context, memberIds);
+  const duties = (await listAbsentDuties(context, memberIds)).filter(
+    ({ activityId, memberId }) =>
+      !previousDuties.some(duty => duty.activityId === activityId && duty.memberId === memberId),
+  );
+  return {
+    absentCount: keys.filter(key => !previousKeys.includes(key)).length,
+    restoredCount: previousKeys.filter(key => !keys.includes(key)).length,
+    duties: duties.map(({ type, title, memberId, startsAt }) => ({
+      type,
+      title: title ?? undefined,
+      memberId,
+      startsAt: startsAt.toISOString(),
+    })),
+    notifiedCount: await notifyAssigners(context, duties),
+  };
+}
