@@ -79,9 +79,9 @@ describe('names, contact details and match codes', () => {
 
 describe('a match code', () => {
   it.each([
-    ['team', 'teammate', ['getMatch']],
+    ['team', 'teammate', ['getWeekDetails', 'getMatch']],
     ['team', 'otherTeamPlayer', []],
-    ['referee', 'admin', ['getMatch']],
+    ['referee', 'admin', ['getWeekDetails', 'getMatch']],
     ['referee', 'staff', []],
   ] as const)(
     'of the %s is returned to the %s by the routes %j',

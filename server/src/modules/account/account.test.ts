@@ -176,7 +176,9 @@ describe('DELETE /me', () => {
   it('deletes absence reasons', async () => {
     const team = await createClubTeam(server);
     const as = await createTeamMember(team, 'player');
-    await sendAnswer(server, await createMatch(team), as, { state: 'absent', reason: 'Dentist' });
+    const match = await createMatch(team);
+    await sendAnswer(server, match, as, { state: 'absent', reason: 'Dentist' });
+    server.clock.setTime(match.endsAt);
 
     await server.request('deleteMe', { as });
 

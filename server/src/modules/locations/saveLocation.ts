@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import {
   canPlanEvents,
   compareNames,
@@ -100,7 +102,9 @@ export async function createLocation(
   const stored = await getLocation(context, id);
   if (isInserted || !stored.canEdit || stored.correctableBy !== caller.memberId) return stored;
   const { name, address = null, lat = null, lng = null, parentId = null } = input;
-  return updateLocation(context, id, { name, address, lat, lng, parentId });
+  const changes = { name, address, lat, lng, parentId };
+  const isUnchanged = isDeepStrictEqual({ ...stored, ...changes }, stored);
+  return isUnchanged ? stored : updateLocation(context, id, changes);
 }
 
 export async function updateLocation(
