@@ -9,7 +9,7 @@ const periods = familyIds.map(memberId => ({ ...holiday, id: createFixtureId(), 
 const change = { items: [], absentCount: 16, restoredCount: 0, duties: [], notifiedCount: 0 };
 
 async function openList(items = periods) {
-  const app = new TestApp();
+  const app = new TestApp({ member: { children: [childFixture] } });
   app.server.respond('listAbsencePeriods', { items });
   app.server.respond('createAbsencePeriods', change);
   app.server.respond('updateAbsencePeriods', { ...change, absentCount: 0, restoredCount: 2 });
@@ -41,7 +41,7 @@ describe('a new absence period', () => {
 
     await press('Away for a period');
 
-    expect(screen.getByRole('heading', { name: 'Who is away?' })).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'When are you away?' })).toBeVisible();
   });
 
   it('shows the number of answers that change before it is saved', async () => {
