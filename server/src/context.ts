@@ -45,3 +45,6 @@ export interface ChangeContext extends ClubContext<Transaction> {
   /** When set, `unlinkParents` adds the ids of the children whose address it removes. */
   removedEmailMemberIds?: Set<string>;
 }
+
+/** For a change that records a member's former values, whose hashes need the server's secret. */
+export interface MemberChangeContext extends ChangeContext, SigningContext {}

@@ -24,6 +24,7 @@ import { importHistory } from './023-import-history';
 import { privateLocations } from './024-private-locations';
 import { anonymousReports } from './025-anonymous-reports';
 import { absencePeriods } from './026-absence-periods';
+import { memberHistory } from './027-member-history';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -53,4 +54,5 @@ export const migrationScripts: Record<string, string> = {
   '024-private-locations': privateLocations,
   '025-anonymous-reports': anonymousReports,
   '026-absence-periods': absencePeriods,
+  '027-member-history': memberHistory,
 };

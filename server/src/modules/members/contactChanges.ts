@@ -1,11 +1,12 @@
 import { sql, type Selectable } from 'kysely';
 
-import type { ChangeContext } from '../../context';
+import type { ChangeContext, MemberChangeContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { matchAnyId } from '../../db/expressions';
 import type { Members } from '../../db/tables';
 import { recordAuditEntries, type AuditEntryInput } from '../audit/auditEntries';
 import { applyEmailChanges } from '../auth/applyEmailChanges';
+import { recordReplacedValues } from '../directory/memberHistory';
 import { canReadContact } from './permissions';
 
 /** An undefined `email` or `phone` is not changed. */
@@ -112,7 +113,7 @@ async function updateContacts(db: Transaction, contacts: Contact[]): Promise<voi
  * previous and the new address; only then do a hidden number and the caller's session remain.
  */
 export async function saveContactChanges(
-  context: ChangeContext,
+  context: MemberChangeContext,
   changes: ContactChange[],
   { isVerified = false }: { isVerified?: boolean } = {},
 ): Promise<void> {
@@ -135,6 +136,7 @@ export async function saveContactChanges(
     db,
     updates.map(({ after }) => after),
   );
+  if (!context.isImport) await recordReplacedValues(context, updates);
   await applyEmailChanges({ ...context, caller: isVerified ? caller : undefined }, emailChanges);
   await recordAuditEntries(
     context,

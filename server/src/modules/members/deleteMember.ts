@@ -1,11 +1,12 @@
 import type { Language } from '@stickside/contract';
 
-import type { ChangeContext } from '../../context';
+import type { MemberChangeContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { ApplicationError } from '../../errors';
 import { openTaskValues } from '../activities/changes/activityWrites';
 import { getDeletionImpact } from '../admin/deletionImpact';
 import { recordAuditEntries } from '../audit/auditEntries';
+import { recordDeletedMember } from '../directory/memberHistory';
 import { lockMember } from '../directory/memberQueries';
 import { deleteAuthorMessages } from '../messages/deleteMessage';
 import { notifyOpenBalances } from '../pot/openBalances';
@@ -39,11 +40,12 @@ async function deletePersonalContent(db: Transaction, memberId: string): Promise
   await deleteAuthorMessages(db, memberId);
 }
 
-async function deletePersonalData(context: ChangeContext, memberId: string): Promise<void> {
+async function deletePersonalData(context: MemberChangeContext, memberId: string): Promise<void> {
   const { db } = context;
   const member = await lockMember(context, memberId);
   const { language, photoFileId } = member;
   await endMemberAccess(context, member);
+  await recordDeletedMember(context, member);
   await db
     .updateTable('members')
     .set({
@@ -63,13 +65,16 @@ async function deletePersonalData(context: ChangeContext, memberId: string): Pro
 }
 
 /** Deletes a member's personal data. The row stays, so that pot entries and hours keep their totals. */
-export async function anonymizeMember(context: ChangeContext, memberId: string): Promise<void> {
+export async function anonymizeMember(
+  context: MemberChangeContext,
+  memberId: string,
+): Promise<void> {
   await deletePersonalData(context, memberId);
   await recordAuditEntries(context, [{ action: 'memberAnonymized', memberId }]);
 }
 
 /** Deletes a member's row, or throws `memberHasHistory` when pot or hour entries reference it. */
-export async function deleteMember(context: ChangeContext, memberId: string): Promise<void> {
+export async function deleteMember(context: MemberChangeContext, memberId: string): Promise<void> {
   const { db } = context;
   const { canDelete } = await getDeletionImpact(context, 'member', memberId);
   if (!canDelete) {

@@ -1,4 +1,4 @@
-import type { ChangeContext } from '../../context';
+import type { ChangeContext, MemberChangeContext } from '../../context';
 import { recordAuditEntries, recordRoleEntries } from '../audit/auditEntries';
 import { lockMember } from '../directory/memberQueries';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
@@ -6,7 +6,7 @@ import { unlinkParents } from './parentLinks';
 
 /** Ends a locked member's sign-in, admin rights, roles and parent links, and all that depends on them. */
 export async function endMemberAccess(
-  context: ChangeContext,
+  context: MemberChangeContext,
   { id: memberId, isAdmin }: { id: string; isAdmin: boolean },
 ): Promise<void> {
   const { db } = context;
@@ -29,7 +29,10 @@ export async function endMemberAccess(
   await reconcileMemberships(context, [memberId, ...links.map(link => link.parentId)]);
 }
 
-export async function deactivateMember(context: ChangeContext, memberId: string): Promise<void> {
+export async function deactivateMember(
+  context: MemberChangeContext,
+  memberId: string,
+): Promise<void> {
   const member = await lockMember(context, memberId);
   if (member.status === 'deactivated') return;
   await endMemberAccess(context, member);

@@ -2,11 +2,12 @@ import { sql, type ExpressionOrFactory, type SqlBool } from 'kysely';
 
 import type { ParentLink } from '@stickside/contract';
 
-import type { ChangeContext } from '../../context';
+import type { ChangeContext, MemberChangeContext } from '../../context';
 import { matchAnyId } from '../../db/expressions';
 import type { DB } from '../../db/tables';
 import { ApplicationError } from '../../errors';
 import { recordAuditEntries } from '../audit/auditEntries';
+import { recordRemovedLinks } from '../directory/memberHistory';
 import { lockActiveMember, lockMember } from '../directory/memberQueries';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
 import { saveContactChanges } from './contactChanges';
@@ -106,7 +107,7 @@ async function listChildIdsWithParentEmail(
  * parent could sign in as the child. The caller then calls `reconcileMemberships`.
  */
 export async function unlinkParents(
-  context: ChangeContext,
+  context: MemberChangeContext,
   filter: ExpressionOrFactory<DB, 'parentLinks', SqlBool>,
 ): Promise<ParentLink[]> {
   const { db } = context;
@@ -116,22 +117,20 @@ export async function unlinkParents(
     .returning(['parentId', 'childId'])
     .execute();
   await recordLinkEntries(context, 'parentUnlinked', links);
+  await recordRemovedLinks(context, links);
   const childIds = await listChildIdsWithParentEmail(context, links);
   await saveContactChanges(
     context,
     childIds.map(memberId => ({ memberId, email: null })),
   );
-  // Without this flag, importing an outdated file would restore the address.
-  await db
-    .updateTable('members')
-    .set({ isContactSelfEdited: true })
-    .where('id', '=', matchAnyId(childIds))
-    .execute();
   for (const childId of childIds) context.removedEmailMemberIds?.add(childId);
   return links;
 }
 
-export async function deleteParentLink(context: ChangeContext, link: ParentLink): Promise<void> {
+export async function deleteParentLink(
+  context: MemberChangeContext,
+  link: ParentLink,
+): Promise<void> {
   for (const id of sortMemberIds(link)) await lockMember(context, id);
   await unlinkParents(context, eb => eb.and(link));
   await reconcileMemberships(context, [link.parentId, link.childId]);

@@ -6,6 +6,7 @@ import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import { ApplicationError, createFieldError } from '../../errors';
 import { recordAuditEntries } from '../audit/auditEntries';
+import { recordReplacedValues } from '../directory/memberHistory';
 import { lockMember } from '../directory/memberQueries';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { saveContactChanges } from './contactChanges';
@@ -93,6 +94,7 @@ export async function updateMember(
     member.isContactSelfEdited ||
     (isInFamily(caller, memberId) && hasChangedField(member, changes, ['email', 'phone']));
   const { email, phone, ...otherChanges } = changes;
+  await recordReplacedValues(context, [{ before: member, after: changes }]);
   await saveContactChanges(context, [{ memberId, email, phone }]);
   await db
     .updateTable('members')

@@ -7,6 +7,7 @@ import type { CallerContext, ChangeContext } from '../../context';
 import type { TeamRoles } from '../../db/tables';
 import { ApplicationError } from '../../errors';
 import { recordRoleEntries } from '../audit/auditEntries';
+import { recordRemovedRoles } from '../directory/memberHistory';
 import { lockActiveMember, lockMember } from '../directory/memberQueries';
 import { lockTeam } from '../directory/teamQueries';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
@@ -64,5 +65,6 @@ export async function removeTeamRole(context: ChangeContext, key: RoleKey): Prom
     .returningAll()
     .execute();
   await recordRoleEntries(context, 'roleEnded', endedRoles);
+  await recordRemovedRoles(context, endedRoles);
   await reconcileMemberships(context, [key.memberId], { endedRoles: [key] });
 }

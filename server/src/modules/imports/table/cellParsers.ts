@@ -28,13 +28,7 @@ export const parseIdentifier: CellParser<string> = (text, rawText) => {
   return parseName(unformatNumber(text) ?? text, rawText);
 };
 
-/** Ignores case, and the leading zeros that a spreadsheet drops. */
-export function createIdentifierKey(identifier: string): string {
-  return identifier
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/^0+(?=.)/, '');
-}
+export { createIdentifierKey } from '../../../textKeys';
 
 export function createIntegerParser(min: number, max: number): CellParser<number> {
   return text => {

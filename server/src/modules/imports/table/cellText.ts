@@ -1,5 +1,9 @@
 import { normalizeLine } from '@stickside/contract';
 
+import { createTextKey } from '../../../textKeys';
+
+export { createTextKey, splitWords } from '../../../textKeys';
+
 /** Matches the texts that mark a cell as empty. */
 const placeholderPattern = /^([-–—?]+|n\/a|n\.?v\.?t\.?|#(n\/[ab]|[a-z/0]+[!?]))$/i;
 
@@ -23,17 +27,6 @@ export function listFilledCells(cells: string[]): string[] {
 /** Returns the start of a row as one line. */
 export function formatCells(cells: string[]): string {
   return listFilledCells(cells).join(', ').slice(0, maxExcerptLength);
-}
-
-/** Returns the runs of letters and of digits in `text`, in lower case and without accents. */
-export function splitWords(text: string): string[] {
-  const plainText = text.normalize('NFKD').replace(/[\u0300-\u036f]/g, '');
-  return plainText.toLowerCase().match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
-}
-
-/** Returns a key that is equal for texts that differ in case, accents, spaces or punctuation. */
-export function createTextKey(text: string): string {
-  return splitWords(text).join('');
 }
 
 /** Returns a function that lists the keys of `aliasesByKey` with an alias that matches `text`. */
