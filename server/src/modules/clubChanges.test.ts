@@ -1,4 +1,3 @@
-import fc from 'fast-check';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { FakeClock } from '@dev/FakeClock';
@@ -13,6 +12,7 @@ import {
   type ClubSnapshot,
 } from '@dev/testing/clubChanges/clubSnapshot';
 import { createChangeClub, type ChangeClub } from '@dev/testing/clubChanges/createChangeClub';
+import { createPicker } from '@dev/testing/createPicker';
 import { sendAnswer } from '@dev/testing/sendAnswer';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { hasEnded } from '@stickside/contract';
@@ -21,11 +21,6 @@ const server = setUpTestServer();
 const seeds = [1, 2, 3, 4, 5, 6, 7, 8];
 const stepCount = 30;
 const stepDurationMs = 6 * 60 * 60 * 1000;
-
-function createPicker(seed: number): PickItem {
-  const numbers = fc.sample(fc.noBias(fc.nat()), { seed, numRuns: 100 * stepCount });
-  return <Item>(items: readonly Item[]) => items[Number(numbers.pop()) % items.length] as Item;
-}
 
 /** Sends random answers and accepts each task. Returns a key for each agreement, with its date. */
 async function sendAgreements(club: ChangeClub, pickItem: PickItem) {

@@ -94,7 +94,7 @@ export async function updateMember(
     member.isContactSelfEdited ||
     (isInFamily(caller, memberId) && hasChangedField(member, changes, ['email', 'phone']));
   const { email, phone, ...otherChanges } = changes;
-  await recordReplacedValues(context, [{ before: member, after: changes }]);
+  await recordReplacedValues(context, [{ before: member, after: otherChanges }]);
   await saveContactChanges(context, [{ memberId, email, phone }]);
   await db
     .updateTable('members')

@@ -1,18 +1,24 @@
 import type { Selectable } from 'kysely';
 
+import type { ParentLink } from '@stickside/contract';
+
 import type { ClubContext } from '../../../context';
 import type { Transaction } from '../../../db/database';
-import type { Members, ParentLinks, TeamRoles } from '../../../db/tables';
+import { collectArray } from '../../../db/expressions';
+import type { DeletedMemberHashes, Members, TeamRoles } from '../../../db/tables';
 
 export type MemberValues = Pick<
   Selectable<Members>,
   'id' | 'memberNumber' | 'name' | 'email' | 'phone'
 >;
 export type StoredMember = MemberValues &
-  Pick<Selectable<Members>, 'isContactSelfEdited' | 'status'>;
+  Pick<Selectable<Members>, 'contactHidden' | 'isContactSelfEdited' | 'isAdmin' | 'status'> & {
+    formerValueHashes: string[];
+  };
 export type RoleKey = Omit<Selectable<TeamRoles>, 'clubId'>;
-export type StoredRole = RoleKey & { memberName: string; teamName: string };
-export type ParentLinkKey = Omit<Selectable<ParentLinks>, 'clubId'>;
+export type NamedRole = RoleKey & { teamName: string };
+export type StoredRole = NamedRole & { state: 'current' | 'archived' | 'removed' };
+export type DeletedMember = Pick<Selectable<DeletedMemberHashes>, 'nameHashes' | 'numberHashes'>;
 
 export async function lockClubMembers({ db, club }: ClubContext<Transaction>): Promise<void> {
   await db
@@ -27,31 +33,55 @@ export async function lockClubMembers({ db, club }: ClubContext<Transaction>): P
 export function listStoredMembers({ db, club }: ClubContext): Promise<StoredMember[]> {
   return db
     .selectFrom('members')
-    .select(['id', 'memberNumber', 'name', 'email', 'phone', 'isContactSelfEdited', 'status'])
+    .select(['id', 'memberNumber', 'name', 'email', 'phone'])
+    .select(['contactHidden', 'isContactSelfEdited', 'isAdmin', 'status'])
+    .select(eb =>
+      collectArray(
+        eb
+          .selectFrom('formerMemberValues')
+          .select('valueHash')
+          .whereRef('memberId', '=', 'members.id'),
+      ).as('formerValueHashes'),
+    )
     .where('clubId', '=', club.id)
     .where('status', '<>', 'deleted')
     .orderBy('id')
     .execute();
 }
 
-/** Returns the roles in teams that are not archived. */
 export function listStoredRoles({ db, club }: ClubContext): Promise<StoredRole[]> {
-  return db
-    .selectFrom('teamRoles')
-    .innerJoin('teams', 'teams.id', 'teamRoles.teamId')
-    .innerJoin('members', 'members.id', 'teamRoles.memberId')
-    .select(['teamId', 'memberId', 'role', 'members.name as memberName', 'teams.name as teamName'])
-    .where('teams.clubId', '=', club.id)
-    .where('teams.isArchived', '=', false)
-    .orderBy('teams.name')
-    .orderBy('members.name')
+  const selectRoles = (
+    table: 'teamRoles' | 'archivedTeamRoles' | 'removedTeamRoles',
+    state: StoredRole['state'],
+  ) =>
+    db
+      .selectFrom(table)
+      .innerJoin('teams', 'teams.id', 'teamId')
+      .select(['teamId', 'memberId', 'role', 'teams.name as teamName'])
+      .select(eb => eb.cast<StoredRole['state']>(eb.val(state), 'text').as('state'))
+      .where('teams.clubId', '=', club.id);
+  return selectRoles('teamRoles', 'current')
+    .unionAll(selectRoles('archivedTeamRoles', 'archived'))
+    .unionAll(selectRoles('removedTeamRoles', 'removed'))
+    .orderBy('role')
     .execute();
 }
 
-export function listStoredParentLinks({ db, club }: ClubContext): Promise<ParentLinkKey[]> {
+export function listParentLinks(
+  { db, club }: ClubContext,
+  table: 'parentLinks' | 'removedParentLinks',
+): Promise<ParentLink[]> {
   return db
-    .selectFrom('parentLinks')
+    .selectFrom(table)
     .select(['parentId', 'childId'])
+    .where('clubId', '=', club.id)
+    .execute();
+}
+
+export function listDeletedMembers({ db, club }: ClubContext): Promise<DeletedMember[]> {
+  return db
+    .selectFrom('deletedMemberHashes')
+    .select(['nameHashes', 'numberHashes'])
     .where('clubId', '=', club.id)
     .execute();
 }

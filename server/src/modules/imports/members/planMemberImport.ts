@@ -1,72 +1,84 @@
-import { compareNames, type Language } from '@stickside/contract';
+import { compareNames, groupBy, type ImportRowPosition, type Language } from '@stickside/contract';
 
-import type { ChangeContext } from '../../../context';
-import { listChangedFields, type ImportPlan } from '../ImportPlan';
-import { loadTeamDirectory } from '../loadTeamDirectory';
+import type { MemberContext } from '../../../context';
+import type { Transaction } from '../../../db/database';
+import type { ImportPlan } from '../ImportPlan';
 import type { ImportTable } from '../table/buildTable';
-import { identifyPeople } from './identifyPeople';
+import { createPhoneParser } from './entries/contactParsers';
+import { createTeamReader } from './entries/createTeamReader';
+import { readMemberEntries } from './entries/readMemberEntries';
+import { identifyMembers } from './identity/identifyMembers';
+import { identifyParents } from './identity/identifyParents';
+import type { Person } from './identity/Person';
+import { loadPersonIndex } from './identity/PersonIndex';
 import type { MemberField } from './memberFormat';
-import { createPhoneParser } from './memberParsers';
-import { listStoredParentLinks, listStoredRoles, listStoredMembers } from './memberQueries';
+import type { MemberPlan } from './MemberPlan';
+import {
+  buildMemberOutcome,
+  describeRoles,
+  listAccessGrants,
+  listRetainedEdits,
+} from './memberPreview';
 import { mergeMember } from './mergeMember';
-import { isActive, planParentLinks } from './planParentLinks';
-import { planMemberships, planRoles } from './planRoles';
-import { readMemberEntries } from './readMemberEntries';
+import { planParentLinks } from './planParentLinks';
+import { planRoles } from './planRoles';
 import { saveMembers } from './saveMembers';
 
+function getPosition({ entries, numberSuccessor }: Person): ImportRowPosition {
+  return (entries[0] ?? numberSuccessor)?.row.position ?? { rowNumber: 0 };
+}
+
 export async function planMemberImport(
-  context: ChangeContext,
+  context: MemberContext<Transaction>,
   table: ImportTable<MemberField>,
-  { language, endMissingRoles }: { language: Language; endMissingRoles?: boolean },
+  { language, endMissingRoles = false }: { language: Language; endMissingRoles?: boolean },
 ): Promise<ImportPlan> {
-  const parsePhone = await createPhoneParser(context.club.timeZone);
-  const entries = readMemberEntries(table, parsePhone);
-  const personByEntry = identifyPeople(entries, await listStoredMembers(context));
-  const listedPeople = [...new Set(entries.flatMap(entry => personByEntry.get(entry) ?? []))];
-  const activePeople = listedPeople.filter(isActive);
+  const { caller, club } = context;
+  const readTeams = await createTeamReader(context, table, language);
+  const entries = readMemberEntries(table, readTeams, await createPhoneParser(club.timeZone));
+  const index = await loadPersonIndex(context);
+  const members = identifyMembers(entries, index, caller).filter(person => person.isActive);
+  const listedLinks = identifyParents(members, index, caller);
+  const newLinks = planParentLinks(listedLinks, index);
+  const currentLinks = listedLinks.filter(({ parent, child }) =>
+    child.linkedParents.includes(parent),
+  );
+  const importedPeople = new Set([
+    ...members,
+    ...[...currentLinks, ...newLinks].map(link => link.parent),
+    ...index.storedPeople.filter(person => person.numberSuccessor),
+  ]);
 
-  const storedLinks = await listStoredParentLinks(context);
-  const { parents, newLinks } = planParentLinks(activePeople, personByEntry, storedLinks);
-  const directory = await loadTeamDirectory(context);
-  const { memberships, newTeams } = planMemberships(activePeople, directory, language);
-  // Without `memberships`, no stored role counts as missing.
-  const storedRoles = memberships.length > 0 ? await listStoredRoles(context) : [];
-  const { newRoles, missingRoles: unlistedRoles } = planRoles(memberships, storedRoles);
-  // A skipped row can hold any of `unlistedRoles`.
-  const missingRoles = table.unreadableRows.length > 0 ? [] : unlistedRoles;
-
-  const memberIdsWithNewRole = new Set(newRoles.map(role => role.memberId));
-  const memberIdsWithNewParent = new Set(newLinks.map(link => link.childId));
-  const outcomes = [...new Set([...activePeople, ...parents])].map(person => {
-    const { id, stored, memberEntries, parentEntries } = person;
-    const values = mergeMember(person, parsePhone);
-    const changedFields = listChangedFields({
-      memberNumber: values.memberNumber !== stored?.memberNumber,
-      name: values.name !== stored?.name,
-      contactDetails: values.email !== stored?.email || values.phone !== stored.phone,
-      roles: memberIdsWithNewRole.has(id),
-      parents: memberIdsWithNewParent.has(id),
-    });
-    const position = (memberEntries[0] ?? parentEntries[0])?.row.position ?? { rowNumber: 0 };
-    return { ...position, values, title: values.name, isNew: !stored, changedFields };
-  });
+  // A file without teams says nothing about roles, and an unreadable row can hold any role.
+  const hasAllRoles =
+    entries.some(entry => entry.teams.length > 0) && table.unreadableRows.length === 0;
+  const rolePlans = [...new Set([...importedPeople, ...index.storedPeople])].map(person =>
+    planRoles(person, hasAllRoles && endMissingRoles),
+  );
+  const newLinksByChild = groupBy(newLinks, link => link.child);
+  const plans = rolePlans
+    .filter(({ person }) => importedPeople.has(person))
+    .map((rolePlan): MemberPlan => ({
+      ...rolePlan,
+      ...mergeMember(rolePlan.person, index, caller),
+      position: getPosition(rolePlan.person),
+      newParents: (newLinksByChild.get(rolePlan.person) ?? []).map(link => link.parent),
+    }))
+    .sort((first, second) => first.position.rowNumber - second.position.rowNumber);
+  const joinedTeams = new Set(plans.flatMap(plan => plan.newRoles.map(role => role.team)));
+  const newTeams = [...joinedTeams].filter(team => team.isNew);
 
   return {
-    outcomes: outcomes.toSorted((first, second) => first.rowNumber - second.rowNumber),
-    missingRoles,
+    outcomes: plans.map(plan => buildMemberOutcome(plan, caller)),
+    missingRoles: hasAllRoles ? describeRoles(rolePlans, 'missingRoles') : [],
+    endedRoles: describeRoles(rolePlans, 'endedRoles'),
+    accessGrants: listAccessGrants(plans, caller),
+    retainedEdits: plans.flatMap(listRetainedEdits),
     newTeamNames: newTeams.map(team => team.name).sort(compareNames),
-    deactivatedMemberNames: listedPeople.flatMap(({ stored }) =>
-      stored?.status === 'deactivated' ? stored.name : [],
-    ),
-    save: () =>
-      saveMembers(context, {
-        members: outcomes.flatMap(outcome =>
-          outcome.changedFields.length > 0 ? outcome.values : [],
-        ),
-        newTeams,
-        newRoles,
-        newLinks,
-        endedRoles: endMissingRoles ? missingRoles : [],
-      }),
+    deactivatedMemberNames: index.storedPeople
+      .filter(person => person.isInFile && !person.isActive)
+      .map(person => person.name)
+      .sort(compareNames),
+    save: () => saveMembers(context, { plans, rolePlans, newTeams }),
   };
 }

@@ -1,32 +1,40 @@
-import type { Person } from './identifyPeople';
-import type { ParentLinkKey } from './memberQueries';
-import type { PersonEntry } from './readMemberEntries';
+import type { ListedLink } from './identity/identifyParents';
+import type { PersonIndex } from './identity/PersonIndex';
 
-export function isActive(person: Person): boolean {
-  return person.stored?.status !== 'deactivated';
+/** A removed parent's address also counts under another name, because the address gives the access. */
+function wasRemoved({ parent, child, email }: ListedLink, index: PersonIndex): boolean {
+  return (
+    child.removedParents.includes(parent) ||
+    (email !== undefined && index.isRemovedParentEmail(child, email))
+  );
 }
 
-/** Returns the active parents that the rows of `children` name, and the links that are new. */
-export function planParentLinks(
-  children: Person[],
-  personByEntry: Map<PersonEntry, Person>,
-  storedLinks: ParentLinkKey[],
-): { parents: Person[]; newLinks: ParentLinkKey[] } {
-  const linkKeys = new Set(storedLinks.map(link => `${link.parentId} ${link.childId}`));
-  const parents: Person[] = [];
-  const newLinks: ParentLinkKey[] = [];
-  for (const child of children) {
-    for (const entry of child.memberEntries.flatMap(memberEntry => memberEntry.parents)) {
-      const parent = personByEntry.get(entry);
-      if (!parent || !isActive(parent)) continue;
-      parents.push(parent);
-      if (parent === child || linkKeys.has(`${child.id} ${parent.id}`)) {
-        entry.row.addError(entry.nameField, 'ownParent');
-      } else if (!linkKeys.has(`${parent.id} ${child.id}`)) {
-        linkKeys.add(`${parent.id} ${child.id}`);
-        newLinks.push({ parentId: parent.id, childId: child.id });
-      }
+function askToRestore({ row, nameField, name, email, phone, parent, child }: ListedLink): boolean {
+  const option = row.askQuestion({
+    type: 'removedParentLink',
+    key: `${parent.optionId} ${child.optionId}`,
+    subject: name,
+    field: nameField,
+    person: { name, email, phone, teamNames: [], childNames: [child.name] },
+    options: [{ kind: 'none', isSuggested: true }, { kind: 'import' }],
+  });
+  return option?.kind === 'import';
+}
+
+/** Returns those of `listedLinks` that the import adds. */
+export function planParentLinks(listedLinks: ListedLink[], index: PersonIndex): ListedLink[] {
+  const newLinksByKey = new Map<string, ListedLink>();
+  for (const link of listedLinks) {
+    const { parent, child } = link;
+    if (!parent.isActive || child.linkedParents.includes(parent)) continue;
+    const isCircular =
+      parent === child ||
+      parent.linkedParents.includes(child) ||
+      newLinksByKey.has(`${child.id} ${parent.id}`);
+    if (isCircular) link.row.addError(link.nameField, 'ownParent');
+    else if (!wasRemoved(link, index) || askToRestore(link)) {
+      newLinksByKey.set(`${parent.id} ${child.id}`, link);
     }
   }
-  return { parents, newLinks };
+  return [...newLinksByKey.values()];
 }

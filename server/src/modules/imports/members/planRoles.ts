@@ -1,90 +1,110 @@
-import { randomUUID } from 'node:crypto';
+import { groupBy, type TeamRole } from '@stickside/contract';
 
-import { groupBy, type Language, type TeamRole } from '@stickside/contract';
+import type { ListedTeam } from './entries/createTeamReader';
+import type { Person } from './identity/Person';
+import type { NamedRole, RoleKey, StoredRole } from './memberQueries';
+import { areRolesAlike } from './roleKinds';
 
-import type { ClubTeam, TeamDirectory } from '../loadTeamDirectory';
-import { askTeamName } from '../questions/askTeamName';
-import type { Person } from './identifyPeople';
-import { createCategoryInferrer } from './inferCategory';
-import type { RoleKey, StoredRole } from './memberQueries';
-import type { MemberEntry } from './readMemberEntries';
+type ListedRole = NamedRole & { team: ListedTeam };
 
-/** A team membership as one row gives it. `roles` is empty for an empty cell. */
-interface Membership {
-  memberId: string;
-  teamId: string;
-  roles: TeamRole[];
+export interface RolePlan {
+  person: Person;
+  currentRoles: StoredRole[];
+  newRoles: ListedRole[];
+  /** The roles that end through the answer to a `teamChange` question. */
+  endedRoles: StoredRole[];
+  /** The other current roles that the file does not have. */
+  missingRoles: StoredRole[];
+  /** `endedRoles`, and also `missingRoles` when the request ends those. */
+  deletedRoles: StoredRole[];
+  /** The recorded removals that this file supersedes, so that a later file can give those roles again. */
+  expiredRemovals: StoredRole[];
+  /** Whether the file has a role that was removed in the app, or whose team is archived. */
+  hasRetainedEdit: boolean;
 }
 
-function createMembershipKey({ memberId, teamId }: Omit<Membership, 'roles'>): string {
-  return `${memberId} ${teamId}`;
+function includesRole(roles: RoleKey[], { teamId, role }: RoleKey): boolean {
+  return roles.some(other => other.teamId === teamId && other.role === role);
 }
 
-/** Resolves the team names in the rows of `people`. An unknown name becomes a new team. */
-export function planMemberships(
-  people: Person[],
-  directory: TeamDirectory,
-  language: Language,
-): { memberships: Membership[]; newTeams: ClubTeam[] } {
-  const newTeamsByKey = new Map<string, ClubTeam>();
-  const inferCategory = createCategoryInferrer(
-    directory.teams.map(({ name, category }) => ({ key: directory.createKey(name), category })),
-    language,
+/** For rows that name a team and no role: the member's roles in that team, or else `player`. */
+function listDefaultRoles({ storedRoles }: Person, teamId: string): TeamRole[] {
+  const rolesByState = groupBy(
+    storedRoles.filter(role => role.teamId === teamId),
+    role => role.state,
   );
-
-  function resolveTeam(name: string, { row, category }: MemberEntry): ClubTeam | undefined {
-    const candidates = directory.findTeams(name);
-    if (candidates.length > 1) {
-      return askTeamName(row, directory, {
-        name,
-        candidates,
-        field: 'team',
-        errorCode: 'ambiguousTeam',
-      })?.team;
-    }
-    if (candidates[0]) return candidates[0];
-    const key = directory.createKey(name);
-    const team = newTeamsByKey.get(key) ?? {
-      id: randomUUID(),
-      name,
-      category: category ?? inferCategory(key),
-    };
-    newTeamsByKey.set(key, team);
-    return team;
-  }
-
-  const memberships = people.flatMap(({ id: memberId, memberEntries }) =>
-    memberEntries.flatMap(entry =>
-      entry.teamNames.flatMap(name => {
-        const team = resolveTeam(name, entry);
-        return team && !team.isArchived ? { memberId, teamId: team.id, roles: entry.roles } : [];
-      }),
-    ),
-  );
-  return { memberships, newTeams: [...newTeamsByKey.values()] };
+  const roles = rolesByState.get('current') ?? rolesByState.get('removed');
+  return roles?.map(({ role }) => role) ?? ['player'];
 }
 
-/** A row without a role keeps the member's roles in that team, and defaults to `player`. */
-export function planRoles(
-  memberships: Membership[],
-  storedRoles: StoredRole[],
-): { newRoles: RoleKey[]; missingRoles: StoredRole[] } {
-  const storedRolesByKey = groupBy(storedRoles, createMembershipKey);
-  const missingRoles = new Set(storedRoles);
-  const newRoles: RoleKey[] = [];
-  for (const [key, group] of groupBy(memberships, createMembershipKey)) {
-    const [{ memberId, teamId }] = group as [Membership];
-    const currentRoles = storedRolesByKey.get(key) ?? [];
-    const listedRoles = new Set(group.flatMap(membership => membership.roles));
-    if (listedRoles.size === 0 && currentRoles.length === 0) listedRoles.add('player');
-    for (const current of currentRoles) {
-      if (listedRoles.size === 0 || listedRoles.has(current.role)) missingRoles.delete(current);
-    }
-    for (const role of listedRoles) {
-      if (!currentRoles.some(current => current.role === role)) {
-        newRoles.push({ memberId, teamId, role });
-      }
-    }
-  }
-  return { newRoles, missingRoles: [...missingRoles] };
+function listFileRoles(person: Person): ListedRole[] {
+  const memberships = person.memberEntries.flatMap(({ teams, roles }) =>
+    roles?.length === 0 ? [] : teams.map(team => ({ team, roles })),
+  );
+  return [...groupBy(memberships, ({ team }) => team)].flatMap(([team, group]) => {
+    const namedRoles = new Set(group.flatMap(({ roles = [] }) => roles));
+    const roles = namedRoles.size > 0 ? [...namedRoles] : listDefaultRoles(person, team.id);
+    return roles.map(role => ({
+      memberId: person.id,
+      teamId: team.id,
+      teamName: team.name,
+      role,
+      team,
+    }));
+  });
+}
+
+/** Returns the roles that end because `person` has like roles in other teams instead. */
+function askTeamChange(
+  person: Person,
+  unlistedRoles: StoredRole[],
+  newRoles: ListedRole[],
+): StoredRole[] {
+  const listedTeamIds = person.memberEntries.flatMap(entry => entry.teams.map(team => team.id));
+  const oldRoles = unlistedRoles.filter(
+    ({ teamId, role }) =>
+      !listedTeamIds.includes(teamId) &&
+      newRoles.some(newRole => areRolesAlike(newRole.role, role)),
+  );
+  if (oldRoles.length === 0) return [];
+  const option = person.memberEntries[0]?.row.askQuestion({
+    type: 'teamChange',
+    key: person.optionId,
+    subject: person.name,
+    field: 'team',
+    teamChange: { oldRoles, newRoles },
+    options: [{ kind: 'move' }, { kind: 'add' }],
+  });
+  return option?.kind === 'move' ? oldRoles : [];
+}
+
+/** With `endsMissingRoles` the old roles end in any case, so a change of team needs no question. */
+export function planRoles(person: Person, endsMissingRoles: boolean): RolePlan {
+  const currentRoles = person.storedRoles.filter(role => role.state === 'current');
+  const removedRoles = person.storedRoles.filter(role => role.state === 'removed');
+  const fileRoles = person.isActive ? listFileRoles(person) : [];
+  const absentRoles = fileRoles.filter(role => !includesRole(currentRoles, role));
+  const newRoles = absentRoles.filter(
+    role => !role.team.isArchived && !includesRole(removedRoles, role),
+  );
+  const hasRetainedEdit = newRoles.length < absentRoles.length;
+  // With a retained edit, the file predates the member's move to their current team.
+  const hasCompleteRoles =
+    !hasRetainedEdit &&
+    !person.hasUnresolvedRow &&
+    !person.memberEntries.some(entry => entry.hasUnresolvedRoles);
+  const listUnlisted = (roles: StoredRole[]): StoredRole[] =>
+    hasCompleteRoles ? roles.filter(role => !includesRole(fileRoles, role)) : [];
+  const unlistedRoles = listUnlisted(currentRoles);
+  const endedRoles = endsMissingRoles ? [] : askTeamChange(person, unlistedRoles, newRoles);
+  return {
+    person,
+    currentRoles,
+    newRoles,
+    endedRoles,
+    missingRoles: unlistedRoles.filter(role => !endedRoles.includes(role)),
+    deletedRoles: endsMissingRoles ? unlistedRoles : endedRoles,
+    expiredRemovals: endsMissingRoles ? listUnlisted(removedRoles) : endedRoles,
+    hasRetainedEdit,
+  };
 }

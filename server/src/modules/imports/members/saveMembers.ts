@@ -1,47 +1,42 @@
 import { sql } from 'kysely';
 
-import type { ChangeContext } from '../../../context';
+import type { ChangeContext, MemberContext } from '../../../context';
+import type { Transaction } from '../../../db/database';
 import { matchAnyId } from '../../../db/expressions';
 import { writeInBatches } from '../../../db/writeInBatches';
+import { recordAuditEntries, recordRoleEntries } from '../../audit/auditEntries';
+import { recordFormerValues } from '../../directory/memberHistory';
+import { saveContactChanges } from '../../members/contactChanges';
+import { linkParents } from '../../members/parentLinks';
 import { reconcileMemberships } from '../../memberships/reconcileMemberships';
 import type { ClubTeam } from '../loadTeamDirectory';
-import type { MemberValues, ParentLinkKey, RoleKey } from './memberQueries';
+import type { MemberPlan } from './MemberPlan';
+import type { RoleKey } from './memberQueries';
+import type { RolePlan } from './planRoles';
 
 interface MemberChanges {
-  members: MemberValues[];
+  plans: MemberPlan[];
+  /** Also covers the stored members who are not in the file. */
+  rolePlans: RolePlan[];
   newTeams: ClubTeam[];
-  newRoles: RoleKey[];
-  endedRoles: RoleKey[];
-  newLinks: ParentLinkKey[];
 }
 
-async function endRoles(context: ChangeContext, endedRoles: RoleKey[]): Promise<void> {
-  const memberIds = endedRoles.map(({ memberId }) => memberId);
-  const endedKeys = context.db.selectNoFrom([
-    sql<string>`unnest(${endedRoles.map(({ teamId }) => teamId)}::uuid[])`.as('teamId'),
-    sql<string>`unnest(${memberIds}::uuid[])`.as('memberId'),
-    sql<string>`unnest(${endedRoles.map(({ role }) => role)}::text[])`.as('role'),
-  ]);
-  await context.db
-    .deleteFrom('teamRoles')
-    .using(endedKeys.as('ended'))
-    .whereRef('teamRoles.teamId', '=', 'ended.teamId')
-    .whereRef('teamRoles.memberId', '=', 'ended.memberId')
-    .whereRef(eb => eb.cast('teamRoles.role', 'text'), '=', 'ended.role')
-    .execute();
-  await reconcileMemberships(context, [...new Set(memberIds)], { endedRoles });
-}
-
-export async function saveMembers(
-  context: ChangeContext,
-  { members, newTeams, newRoles, endedRoles, newLinks }: MemberChanges,
-): Promise<void> {
+/** Inserts the new members, and saves the names and numbers of the stored ones. */
+async function upsertMembers(context: ChangeContext, plans: MemberPlan[]): Promise<void> {
   const { db, club } = context;
-  const addClubId = <Row>(row: Row): Row & { clubId: string } => ({
-    ...row,
-    clubId: club.id,
-  });
-  await writeInBatches(members.map(addClubId), batch =>
+  // A number is unique, so its previous owner releases it before the upsert.
+  const previousOwnerIds = plans.flatMap(({ person }) => (person.numberSuccessor ? person.id : []));
+  await db
+    .updateTable('members')
+    .set({ memberNumber: null })
+    .where('id', '=', matchAnyId(previousOwnerIds))
+    .execute();
+  const rows = plans.flatMap(({ values, person: { stored, wasDeleted } }) =>
+    values.name === stored?.name && values.memberNumber === stored.memberNumber
+      ? []
+      : { ...values, clubId: club.id, contactHidden: wasDeleted },
+  );
+  await writeInBatches(rows, batch =>
     db
       .insertInto('members')
       .values(batch)
@@ -49,28 +44,87 @@ export async function saveMembers(
         conflict.column('id').doUpdateSet(eb => ({
           memberNumber: eb.ref('excluded.memberNumber'),
           name: eb.ref('excluded.name'),
-          email: eb.ref('excluded.email'),
-          phone: eb.ref('excluded.phone'),
         })),
       ),
   );
-  await writeInBatches(newTeams.map(addClubId), batch => db.insertInto('teams').values(batch));
-  await writeInBatches(newRoles.map(addClubId), batch =>
+  await recordAuditEntries(
+    context,
+    plans.flatMap(({ values, person: { id, stored } }) =>
+      values.name === stored?.name
+        ? []
+        : { action: stored ? 'memberRenamed' : 'memberCreated', memberId: id },
+    ),
+  );
+}
+
+async function deleteRoleRows(
+  db: Transaction,
+  table: 'teamRoles' | 'removedTeamRoles',
+  roles: RoleKey[],
+): Promise<void> {
+  const keys = db.selectNoFrom([
+    sql<string>`unnest(${roles.map(({ teamId }) => teamId)}::uuid[])`.as('keyTeamId'),
+    sql<string>`unnest(${roles.map(({ memberId }) => memberId)}::uuid[])`.as('keyMemberId'),
+    sql<string>`unnest(${roles.map(({ role }) => role)}::text[])`.as('keyRole'),
+  ]);
+  await db
+    .deleteFrom(table)
+    .using(keys.as('keys'))
+    .whereRef('teamId', '=', 'keyTeamId')
+    .whereRef('memberId', '=', 'keyMemberId')
+    .whereRef(eb => eb.cast('role', 'text'), '=', 'keyRole')
+    .execute();
+}
+
+async function saveRoles(context: ChangeContext, rolePlans: RolePlan[]): Promise<void> {
+  const { db, club } = context;
+  const newRoles = rolePlans
+    .flatMap(plan => plan.newRoles)
+    .map(({ teamId, memberId, role }) => ({ clubId: club.id, teamId, memberId, role }));
+  const endedRoles = rolePlans.flatMap(plan => plan.deletedRoles);
+  await writeInBatches(newRoles, batch =>
     db
       .insertInto('teamRoles')
       .values(batch)
       .onConflict(conflict => conflict.doNothing()),
   );
-  await writeInBatches(newLinks.map(addClubId), batch =>
-    db
-      .insertInto('parentLinks')
-      .values(batch)
-      .onConflict(conflict => conflict.doNothing()),
+  await deleteRoleRows(db, 'teamRoles', endedRoles);
+  await deleteRoleRows(
+    db,
+    'removedTeamRoles',
+    rolePlans.flatMap(plan => plan.expiredRemovals),
+  );
+  await recordRoleEntries(context, 'roleAdded', newRoles);
+  await recordRoleEntries(context, 'roleEnded', endedRoles);
+  const changedMemberIds = rolePlans.flatMap(({ person, newRoles, deletedRoles }) =>
+    person.stored && newRoles.length + deletedRoles.length > 0 ? person.id : [],
+  );
+  await reconcileMemberships(context, changedMemberIds, { endedRoles });
+}
+
+export async function saveMembers(
+  context: MemberContext<Transaction>,
+  { plans, rolePlans, newTeams }: MemberChanges,
+): Promise<void> {
+  const { db, club } = context;
+  await upsertMembers(context, plans);
+  await saveContactChanges(
+    context,
+    plans.flatMap(plan => plan.contactChange ?? []),
+  );
+  await recordFormerValues(
+    context,
+    plans.flatMap(plan => plan.aliases),
+  );
+  await linkParents(
+    context,
+    plans.flatMap(({ person, newParents }) =>
+      newParents.map(parent => ({ parentId: parent.id, childId: person.id })),
+    ),
   );
   await writeInBatches(
-    newLinks.map(link => link.childId),
-    childIds =>
-      db.updateTable('members').set({ contactHidden: true }).where('id', '=', matchAnyId(childIds)),
+    newTeams.map(({ id, name, category }) => ({ id, clubId: club.id, name, category })),
+    batch => db.insertInto('teams').values(batch),
   );
-  if (endedRoles.length > 0) await endRoles(context, endedRoles);
+  await saveRoles(context, rolePlans);
 }

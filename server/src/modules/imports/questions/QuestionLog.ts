@@ -57,7 +57,7 @@ export interface AnswerSources {
   remembered: ImportAnswers;
 }
 
-const rememberedTypes: ImportQuestionType[] = ['column', 'teamName', 'deletedMatch'];
+const rememberedTypes: ImportQuestionType[] = ['column', 'teamName', 'role', 'deletedMatch'];
 
 /** The hash bounds the id's length, and keeps the file's text out of the stored answers. */
 export function createQuestionId({ type, key }: QuestionKey): string {

@@ -223,6 +223,7 @@ describe('sheets', () => {
   it('reads each selected sheet with its own header', async () => {
     const result = await saveFile('members', buildWorkbookFile({ girls, boys }), {
       sheet: 'import',
+      teamName: 'none',
     });
 
     expect(result.createdSamples).toMatchObject([
@@ -255,7 +256,12 @@ describe('sheets', () => {
     const { sheets } = await previewFile('members', file);
 
     expect(
-      (await saveFile('members', file, { [sheets[1]?.questionId ?? '']: 'import' })).createdCount,
+      (
+        await saveFile('members', file, {
+          [sheets[1]?.questionId ?? '']: 'import',
+          teamName: 'none',
+        })
+      ).createdCount,
     ).toBe(2);
   });
 });

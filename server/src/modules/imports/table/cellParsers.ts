@@ -21,6 +21,10 @@ export function createTextParser(maxLength: number): CellParser<string> {
 
 export const parseName = createTextParser(100);
 
+/** Reads "Wit, Daan de" as "Daan de Wit". A suffix, as in "Daan de Wit, Jr.", is no first name. */
+export const parsePersonName: CellParser<string> = (text, rawText) =>
+  parseName(text.replace(/^([^,]+?) ?, ?(?![js]r\.?$)([^, ][^,]*)$/i, '$2 $1'), rawText);
+
 /** Reads a member or match number. An exponent that hides digits (1.23E+11) is `invalidNumber`. */
 export const parseIdentifier: CellParser<string> = (text, rawText) => {
   const [, decimals = '', exponent = 0] = exponentPattern.exec(text) ?? [];
