@@ -2,9 +2,9 @@ import { compareByName, groupBy } from '@stickside/contract';
 
 import type { ClubContext } from '../../context';
 import { collectArray } from '../../db/expressions';
+import { createTextKey, splitWords } from '../../textKeys';
 import { memoize } from './memoize';
 import type { QuestionOption } from './questions/QuestionLog';
-import { createTextKey, splitWords } from './table/cellText';
 import {
   areNamesSimilar,
   countClubWords,

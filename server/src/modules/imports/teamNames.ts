@@ -1,6 +1,6 @@
 import type { Club } from '@stickside/contract';
 
-import { createTextKey, splitWords } from './table/cellText';
+import { createTextKey, splitWords } from '../../textKeys';
 
 /** Words of a club's name that fixture lists omit: "HC", "M.H.C.", "Hockeyclub". */
 const genericClubWordPattern = /^([a-z]{0,3}h[cv]|(mixed)?hockey(club|vereniging)?|club|mixed)$/;

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { ClubContext } from '../../../context';
 import { writeInBatches } from '../../../db/writeInBatches';
-import { createTextKey } from '../table/cellText';
+import { createTextKey } from '../../../textKeys';
 import type { MatchEntry } from './MatchEntry';
 
 interface LocationValues {

@@ -4,8 +4,8 @@ import { groupBy, maxRefereeCount } from '@stickside/contract';
 
 import type { ClubContext } from '../../../context';
 import type { MemberStatus } from '../../../db/tables';
+import { createTextKey, splitWords } from '../../../textKeys';
 import { createListParser, createTextParser, parseName } from '../table/cellParsers';
-import { createTextKey, splitWords } from '../table/cellText';
 import { CellError, type CellParser } from '../table/ImportRow';
 
 export interface Referees {

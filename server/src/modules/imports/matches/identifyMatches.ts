@@ -1,7 +1,7 @@
 import { groupBy } from '@stickside/contract';
 
 import { getSeasonYear } from '../../../localDates';
-import { createIdentifierKey } from '../table/cellParsers';
+import { createIdentifierKey } from '../../../textKeys';
 import type { MatchEntry } from './MatchEntry';
 import type { StoredMatch } from './matchQueries';
 

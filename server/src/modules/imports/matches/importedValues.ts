@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import { createTextKey } from '../../../textKeys';
 import { formatScore } from '../fixtures/readResult';
-import { createTextKey } from '../table/cellText';
 import type { ImportedValues, MatchValues } from './MatchEntry';
 import type { MatchSide } from './readMatchSides';
 import { hashRefereeName } from './RefereeResolver';

@@ -1,16 +1,12 @@
 import { maxMatchCodeCount, type Club } from '@stickside/contract';
 
+import { createIdentifierKey } from '../../../textKeys';
 import { isUnannounced, parseTime, parseTimeRange } from '../fixtures/dateParsers';
 import { readIsPractice } from '../fixtures/fixtureColumns';
 import { findStatus, readResult, type FixtureResult } from '../fixtures/readResult';
 import { resolveDateParser, type DateParser } from '../fixtures/resolveDateParser';
 import type { TeamDirectory } from '../loadTeamDirectory';
-import {
-  createIdentifierKey,
-  createListParser,
-  createTextParser,
-  parseIdentifier,
-} from '../table/cellParsers';
+import { createListParser, createTextParser, parseIdentifier } from '../table/cellParsers';
 import type { CellParser, ImportRow } from '../table/ImportRow';
 import { removeDuplicates } from '../table/removeDuplicates';
 import { buildImportedValues } from './importedValues';

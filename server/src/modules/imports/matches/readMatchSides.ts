@@ -1,8 +1,8 @@
+import { createTextKey, splitWords } from '../../../textKeys';
 import { isBye, parseTeamName } from '../fixtures/fixtureColumns';
 import type { TeamDirectory, TeamOption } from '../loadTeamDirectory';
 import { resolveTeamName } from '../questions/askTeamName';
 import { parseName } from '../table/cellParsers';
-import { createTextKey, splitWords } from '../table/cellText';
 import { CellError, type CellParser, type ImportRow } from '../table/ImportRow';
 import { shortenClubName } from '../teamNames';
 import { hasOpponentLayout, type MatchField } from './matchFormat';

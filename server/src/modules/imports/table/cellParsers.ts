@@ -1,4 +1,5 @@
-import { normalizeCellText, createTextKey } from './cellText';
+import { createTextKey } from '../../../textKeys';
+import { normalizeCellText } from './cellText';
 import { CellError, type CellParser } from './ImportRow';
 
 const exponentPattern = /^-?\d(?:[.,](\d+))?e\+(\d+)$/i;
@@ -31,8 +32,6 @@ export const parseIdentifier: CellParser<string> = (text, rawText) => {
   if (Number(exponent) > decimals.length) return new CellError('invalidNumber');
   return parseName(unformatNumber(text) ?? text, rawText);
 };
-
-export { createIdentifierKey } from '../../../textKeys';
 
 export function createIntegerParser(min: number, max: number): CellParser<number> {
   return text => {

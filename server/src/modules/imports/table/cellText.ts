@@ -2,8 +2,6 @@ import { normalizeLine } from '@stickside/contract';
 
 import { createTextKey } from '../../../textKeys';
 
-export { createTextKey, splitWords } from '../../../textKeys';
-
 /** Matches the texts that mark a cell as empty. */
 const placeholderPattern = /^([-–—?]+|n\/a|n\.?v\.?t\.?|#(n\/[ab]|[a-z/0]+[!?]))$/i;
 

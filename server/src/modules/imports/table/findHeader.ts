@@ -1,8 +1,9 @@
 import type { ImportAnswers, ImportField } from '@stickside/contract';
 
+import { createTextKey } from '../../../textKeys';
 import { headerSearchRowCount, maxColumnCount, type SheetRow } from '../file/SheetRow';
 import { createQuestionId } from '../questions/QuestionLog';
-import { createAliasLookup, createTextKey, getCellExcerpt, listFilledCells } from './cellText';
+import { createAliasLookup, getCellExcerpt, listFilledCells } from './cellText';
 import { listFields, listMissingFields, type TableFormat } from './TableFormat';
 
 export interface HeaderColumn<Field> {

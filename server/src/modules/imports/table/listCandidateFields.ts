@@ -1,6 +1,6 @@
 import type { ImportField } from '@stickside/contract';
 
-import { splitWords } from './cellText';
+import { splitWords } from '../../../textKeys';
 import { listFields, type TableFormat } from './TableFormat';
 
 /** Words in the headers of common columns that no import stores. */
