@@ -14,7 +14,6 @@ const demoAbsences = [
   { names: ['Yara Öztürk'], firstDay: 1, lastDay: 8, reason: null },
 ];
 
-/** Inserts absence periods, and deletes the answers that would override them. */
 export async function seedAbsences(demo: DemoClub<Transaction>): Promise<void> {
   const { db, clubId, getId } = demo;
   const getDate = (dayOffset: number): string =>
@@ -25,11 +24,6 @@ export async function seedAbsences(demo: DemoClub<Transaction>): Promise<void> {
     await db
       .insertInto('absencePeriods')
       .values(memberIds.map(memberId => ({ ...period, memberId })))
-      .execute();
-    await db
-      .deleteFrom('attendance')
-      .where('memberId', 'in', memberIds)
-      .where(eb => eb.between('localDate', period.startDate, period.endDate))
       .execute();
     await syncAbsenceDays(demo, memberIds);
   }

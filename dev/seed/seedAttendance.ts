@@ -1,6 +1,6 @@
 import { playerRoles, type AttendanceState } from '@stickside/contract';
 
-import { getLocalInstant, type DemoClub } from './DemoClub';
+import { addMinutes, getLocalInstant, type DemoClub } from './DemoClub';
 
 const stateDistribution: AttendanceState[] = [
   ...Array<AttendanceState>(7).fill('present'),
@@ -32,7 +32,7 @@ export async function seedAttendance(demo: DemoClub): Promise<void> {
       participantGroup: 'player' as const,
       state,
       reason,
-      answeredAt: now,
+      answeredAt: addMinutes(now, -60),
     };
   });
   await db

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { defineRoute } from '../core/defineRoute';
 import {
   createListSchema,
+  createTextSchema,
   dateSchema,
   dryRunQuerySchema,
   idParamsSchema,
@@ -94,7 +95,7 @@ export const absencePeriodRoutes = {
     summary: 'Add an absence period for each member. One with the same dates is reused',
     body: absencePeriodBodySchema.extend({
       /** A request with the same value replaces the periods of this one. */
-      requestId: idSchema.optional(),
+      idempotencyKey: createTextSchema(100).optional(),
     }),
   }),
   updateAbsencePeriods: defineRoute({

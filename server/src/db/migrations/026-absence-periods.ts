@@ -6,7 +6,7 @@ create table absence_periods (
   start_date date not null,
   end_date date not null check (end_date >= start_date),
   reason text,
-  request_id uuid,
+  idempotency_key text,
   foreign key (club_id, member_id) references members (club_id, id) on delete cascade
 );
 create index on absence_periods (member_id, end_date);

@@ -31,12 +31,12 @@ describe('POST /absence-periods', () => {
     expect(await listPeriods(parent)).toHaveLength(1);
   });
 
-  it('replaces the periods of an earlier request with the same requestId', async () => {
+  it('replaces the periods of an earlier request with the same idempotencyKey', async () => {
     const { parent, addPeriod } = await createAbsenceScenario(server);
-    const requestId = crypto.randomUUID();
-    await addPeriod({ requestId });
+    const idempotencyKey = crypto.randomUUID();
+    await addPeriod({ idempotencyKey });
 
-    await addPeriod({ requestId, endDate: '2027-03-21' });
+    await addPeriod({ idempotencyKey, endDate: '2027-03-21' });
 
     expect(await listPeriods(parent)).toMatchObject([{ endDate: '2027-03-21' }]);
   });

@@ -16,7 +16,7 @@ import { assertClubMember, lockMember } from '../directory/memberQueries';
 import { applyAbsenceChange } from './applyAbsenceChange';
 
 type Context = MemberContext<Transaction>;
-type PeriodInput = AbsencePeriodInput & { requestId?: string };
+type PeriodInput = AbsencePeriodInput & { idempotencyKey?: string };
 type PeriodValues = Omit<PeriodInput, 'memberIds'>;
 
 const periodColumns = ['id', 'memberId', 'startDate', 'endDate', 'reason'] as const;
@@ -86,7 +86,7 @@ function updatePeriod(
 async function addPeriod(
   context: Context,
   memberId: string,
-  { startDate, endDate, reason, requestId }: PeriodValues,
+  { startDate, endDate, reason, idempotencyKey }: PeriodValues,
 ): Promise<AbsencePeriod> {
   const { db, club } = context;
   await assertFamilyMember(context, memberId);
@@ -111,7 +111,7 @@ async function addPeriod(
     .execute();
   return db
     .insertInto('absencePeriods')
-    .values({ clubId: club.id, memberId, startDate, endDate, reason, requestId })
+    .values({ clubId: club.id, memberId, startDate, endDate, reason, idempotencyKey })
     .returning(periodColumns)
     .executeTakeFirstOrThrow();
 }
@@ -143,8 +143,10 @@ async function replacePeriods(
 
 export async function createPeriods(context: Context, input: PeriodInput): Promise<AbsenceChange> {
   await lockFamily(context);
-  const retriedPeriods = input.requestId
-    ? await selectFamilyPeriods(context).where('requestId', '=', input.requestId).execute()
+  const retriedPeriods = input.idempotencyKey
+    ? await selectFamilyPeriods(context)
+        .where('idempotencyKey', '=', input.idempotencyKey)
+        .execute()
     : [];
   return replacePeriods(context, retriedPeriods, input);
 }

@@ -112,7 +112,7 @@ describe('a new absence period', () => {
     expect(screen.getByText('Choose who is away.')).toBeVisible();
   });
 
-  it('repeats its requestId after a failed save', async () => {
+  it('repeats its idempotencyKey after a failed save', async () => {
     const app = await openNewPeriod();
     app.server.fail('createAbsencePeriods', 'unavailable');
     await press('Save');
@@ -121,7 +121,7 @@ describe('a new absence period', () => {
     await press('Save');
 
     const [first, second] = listSavedBodies(app, 'createAbsencePeriods');
-    expect(second).toHaveProperty('requestId', first.requestId);
+    expect(second).toHaveProperty('idempotencyKey', first.idempotencyKey);
   });
 });
 

@@ -77,13 +77,13 @@ export function AbsenceSheet({ member, group, onClose }: AbsenceSheetProps): Rea
           <DayField control={control} name="endDate" label={t('absences.until')} />
         </View>
       </Inline>
+      {previewValues && <AbsencePreview member={member} group={group} values={previewValues} />}
       <TextField
         control={control}
         name="reason"
         label={t('activityDetail.optionalReason')}
         hint={t('activityDetail.reasonHint')}
       />
-      {previewValues && <AbsencePreview member={member} group={group} values={previewValues} />}
     </FormSheet>
   );
 }

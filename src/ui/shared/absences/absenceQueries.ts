@@ -28,14 +28,14 @@ export function useSaveAbsence(
   group: AbsenceGroup | undefined,
   onSuccess: () => void,
 ): (values: AbsencePeriodInput, changes: Partial<AbsencePeriodInput>) => Promise<unknown> {
-  const [requestId] = useState(() => uuid.v4());
+  const [idempotencyKey] = useState(() => uuid.v4());
   const options = { invalidates: absenceRouteNames, onSuccess };
   const createMutation = useRouteMutation('createAbsencePeriods', options);
   const updateMutation = useRouteMutation('updateAbsencePeriods', options);
   return (values, changes) =>
     group
       ? updateMutation.mutateAsync({ body: { ...changes, ids: group.ids } })
-      : createMutation.mutateAsync({ body: { ...values, requestId } });
+      : createMutation.mutateAsync({ body: { ...values, idempotencyKey } });
 }
 
 export function useDeleteAbsenceMutation(): RouteMutation<'deleteAbsencePeriod'> {

@@ -31,7 +31,7 @@ export const absenceTexts = defineTexts({
     awayUntil: 'Away until {{date}}',
   },
   nl: {
-    title: 'Afwezige periodes',
+    title: 'Afwezigheid',
     add: 'Periode afmelden',
     empty: 'Op vakantie?',
     emptyHint:
