@@ -91,6 +91,12 @@ async function selectSaturdayMatches(context: SceneContext): Promise<void> {
 
 export const scenes: Scene[] = [
   defineDemoScene('menu', ({ phone, t }) => phone.waitForText(t('admin.menu.contracts'))),
+  defineDemoScene('log', async context => {
+    await pressRows(context, context.t('auditLog.hint'));
+    await context.phone.waitForText(
+      context.t('auditLog.actions.emailChanged', { member: demoLogins.player.name }),
+    );
+  }),
   defineDemoScene('club', async context => {
     await pressRows(context, context.t('admin.club.title'));
     await context.phone.waitForText(context.t('admin.club.modules'));

@@ -31,6 +31,25 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'profile-child-unhide',
+    user,
+    async open(context) {
+      const { phone, t } = context;
+      await openProfile(context);
+      await phone.press(t('profile.hideChildContact', { name: 'Fleur' }), 'switch');
+      await phone.waitForText(t('profile.showChildContact'));
+    },
+  },
+  {
+    name: 'profile-child-parents',
+    user,
+    async open(context) {
+      await openProfile(context);
+      await context.phone.getText('Fleur Visser').click();
+      await context.phone.waitForText(context.t('profile.parents'));
+    },
+  },
+  {
     name: 'profile-email-code',
     user,
     async open(context) {

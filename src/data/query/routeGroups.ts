@@ -91,6 +91,7 @@ export const teamRouteNames: RouteGroup = [
   ...potRouteNames,
   ...pouleRouteNames,
   'getMember',
+  'listAuditEntries',
   'listMembers',
 ];
 

@@ -9,6 +9,7 @@ import { AdminMembersScreen } from '@ui/features/admin/screens/AdminMembersScree
 import { AdminScreen } from '@ui/features/admin/screens/AdminScreen';
 import { AdminTeamScreen } from '@ui/features/admin/screens/AdminTeamScreen';
 import { AdminTeamsScreen } from '@ui/features/admin/screens/AdminTeamsScreen';
+import { AuditLogScreen } from '@ui/features/admin/screens/AuditLogScreen';
 import { CancelActivitiesScreen } from '@ui/features/admin/screens/CancelActivitiesScreen';
 import { ClubSettingsScreen } from '@ui/features/admin/screens/ClubSettingsScreen';
 import { LocationFormScreen } from '@ui/features/admin/screens/LocationFormScreen';
@@ -105,6 +106,7 @@ const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Nam
   AdminTeam: () => AdminTeamScreen,
   Poules: () => PoulesScreen,
   TeamForm: () => TeamFormScreen,
+  AuditLog: () => AuditLogScreen,
   AdminMembers: () => AdminMembersScreen,
   AdminMember: () => AdminMemberScreen,
   MemberForm: () => MemberFormScreen,

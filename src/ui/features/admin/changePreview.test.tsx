@@ -44,6 +44,20 @@ describe('a member', () => {
     },
   );
 
+  it.each([/^Unlink Fleur/, /^Deactivate/, /^Anonymise/])(
+    'has the child who loses their address in the confirmation of %s',
+    async label => {
+      const { server, services } = await openMember();
+      server.respond('previewChange', { ...changePreviewFixture, removedEmailNames: ['Fleur'] });
+
+      await press(label);
+
+      expect(services.dialogs.confirmations[0]?.message).toContain(
+        'Fleur is signed out and loses their e-mail address',
+      );
+    },
+  );
+
   it('is not unlinked when previewChange fails', async () => {
     const { server } = await openMember();
     server.fail('previewChange', 'internal');

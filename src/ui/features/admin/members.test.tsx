@@ -100,6 +100,19 @@ it('sends no contact details when hidden ones are left empty', async () => {
   expect(server.getRequests('updateMember')[0]?.body).toEqual({ name: 'Noor de Bakker' });
 });
 
+it.each([
+  [{ contactHidden: true, email: undefined }, /signed out[^]*hidden phone number is erased/],
+  [{ contactHidden: false, email: 'old@example.org' }, /signed out.*old address\.$/],
+])('warns before replacing the address of a member with %j', async (overrides, expectedMessage) => {
+  const { services } = await openMember({ ...member, phone: undefined, ...overrides });
+  await press('Edit member');
+
+  await enterText('E-mail address', 'new@example.org');
+  await press('Save');
+
+  expect(services.dialogs.confirmations[0]?.message).toMatch(expectedMessage);
+});
+
 it('closes the admin screens when the user clears their own `isAdmin`', async () => {
   const { services } = await openMember({ ...member, id: memberFixture.id, isAdmin: true });
   await press('Edit member');

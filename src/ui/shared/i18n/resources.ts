@@ -8,6 +8,7 @@ import { activityDetailTexts } from './texts/activityDetail';
 import { activityFormTexts } from './texts/activityForm';
 import { adminTexts } from './texts/admin';
 import { attendanceTexts } from './texts/attendance';
+import { auditLogTexts } from './texts/auditLog';
 import { calendarTexts } from './texts/calendar';
 import { changePreviewTexts } from './texts/changePreview';
 import { clubTexts } from './texts/club';
@@ -43,6 +44,7 @@ const textsByTopic = {
   activityForm: activityFormTexts,
   admin: adminTexts,
   attendance: attendanceTexts,
+  auditLog: auditLogTexts,
   calendar: calendarTexts,
   changePreview: changePreviewTexts,
   club: clubTexts,

@@ -81,6 +81,7 @@ export type RootParamList = {
   /** `team` fills the header while the members load. */
   AdminTeam: { team: TeamReference };
   TeamForm: { team?: TeamDetail };
+  AuditLog: undefined;
   AdminMembers: undefined;
   AdminMember: { member: MemberSummary };
   MemberForm: { member?: MemberProfile };

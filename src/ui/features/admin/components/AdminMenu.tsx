@@ -35,6 +35,12 @@ export function AdminMenu({ overview }: { overview: AdminOverview }): ReactNode 
             />
           )}
           {modules.chat && <ReportedMessagesRow count={overview.reportedMessageCount} />}
+          <ListRow
+            icon="history"
+            title={t('auditLog.title')}
+            subtitle={t('auditLog.hint')}
+            onPress={() => navigation.navigate('AuditLog')}
+          />
         </RowGroup>
       </Section>
       <Section title={t('admin.menu.schedule')}>

@@ -6,10 +6,14 @@ import { useFormatters } from '@ui/shared/i18n';
 
 import { useChangePreviewMutation } from './previewQueries';
 
-/** Returns a function that words a preview: a paragraph for its duties, and one for its recipients. */
+/** Returns a function that words a preview: a paragraph each for its addresses, duties and recipients. */
 export function usePreviewParagraphs(): (preview: ChangePreview) => string[] {
   const { t } = useTranslation();
   const { formatWeekdayAndDate } = useFormatters();
+
+  function formatRemovedEmails({ removedEmailNames: names }: ChangePreview): string {
+    return t('changePreview.removedEmails', { count: names.length, names: names.join(', ') });
+  }
 
   function formatDuties({ endedDuties, endedDutyCount }: ChangePreview): string {
     const lines = endedDuties.map(({ type, title, memberName, activityName, startsAt }) => {
@@ -31,6 +35,7 @@ export function usePreviewParagraphs(): (preview: ChangePreview) => string[] {
   }
 
   return preview => [
+    ...(preview.removedEmailNames.length > 0 ? [formatRemovedEmails(preview)] : []),
     ...(preview.endedDutyCount > 0 ? [formatDuties(preview)] : []),
     ...(preview.notifiedCount > 0 ? [formatRecipients(preview)] : []),
   ];

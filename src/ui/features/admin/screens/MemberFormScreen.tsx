@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { memberBodySchema, type MemberProfile } from '@stickside/contract';
+import { getEmailConfirmation } from '@ui/shared/accounts/getEmailConfirmation';
 import { Card, ListRow } from '@ui/shared/components';
 import { FormScreen, TextField, ToggleField, useZodForm } from '@ui/shared/forms';
 import type { ScreenProps } from '@ui/shared/navigation';
@@ -46,9 +47,10 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
     <FormScreen
       title={t(member ? 'admin.member.edit' : 'admin.member.new')}
       form={form}
-      getConfirmation={({ isAdmin }) =>
-        isCurrentMember && !isAdmin ? ownAdminConfirmation : undefined
-      }
+      getConfirmation={values => {
+        if (isCurrentMember) return values.isAdmin ? undefined : ownAdminConfirmation;
+        return member && getEmailConfirmation(t, member, values);
+      }}
       onSubmit={saveMutation.mutateAsync}
       onSaved={navigateAfterSave}
     >

@@ -79,6 +79,10 @@ export function useSaveImportMutation({
     mutationFn: file => uploadFile(file, endsMissingRoles ? { endMissingRoles: 'true' } : {}),
     ...useErrorFeedback(onError),
     // Also after an error, because the server may have committed a request that timed out.
-    onSettled: () => invalidateRoutes(queryClient, invalidatedRouteNames[options.target.kind]),
+    onSettled: () =>
+      invalidateRoutes(queryClient, [
+        ...invalidatedRouteNames[options.target.kind],
+        'listAuditEntries',
+      ]),
   });
 }

@@ -12,7 +12,7 @@ import { IdentityRow } from './IdentityRow';
 
 export function ChildCard({ child }: { child: FamilyMember }): ReactNode {
   const { t } = useTranslation();
-  const [isEditing, setIsEditing] = useState(false);
+  const [sheetMode, setSheetMode] = useState<'edit' | 'unhide'>();
   const profile = useChildProfile(child);
   const name = getFirstName(child.name);
   const title = t('profile.childContact', { name });
@@ -24,20 +24,22 @@ export function ChildCard({ child }: { child: FamilyMember }): ReactNode {
           icon="card-account-phone-outline"
           title={title}
           subtitle={joinDetails(profile?.email, profile?.phone)}
-          onPress={() => setIsEditing(true)}
+          onPress={() => setSheetMode('edit')}
         />
         <HideContactRow
           member={child}
           label={t('profile.hideChildContact', { name })}
           subtitle={t('profile.hideChildContactHint')}
+          onUnhide={() => setSheetMode('unhide')}
         />
       </RowGroup>
-      {isEditing && (
+      {sheetMode && (
         <ChildContactSheet
           title={title}
           child={child}
           profile={profile}
-          onClose={() => setIsEditing(false)}
+          isUnhiding={sheetMode === 'unhide'}
+          onClose={() => setSheetMode(undefined)}
         />
       )}
     </>

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { memberBodySchema, type MemberProfile } from '@stickside/contract';
+import { getFirstName, memberBodySchema, type MemberProfile } from '@stickside/contract';
+import { getEmailConfirmation } from '@ui/shared/accounts/getEmailConfirmation';
 import { Typography } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
@@ -15,14 +16,17 @@ interface ChildContactSheetProps {
   child: FamilyMember;
   /** Undefined while the details are hidden or have not loaded. */
   profile: MemberProfile | undefined;
+  /** Also clears `contactHidden`, for which the hidden values must be replaced. */
+  isUnhiding: boolean;
   onClose: () => void;
 }
 
-/** Sends only the edited fields, so an empty field never clears a value that was not shown. */
+/** An empty field keeps a value that was not shown, except the phone number when `isUnhiding`. */
 export function ChildContactSheet({
   title,
   child,
   profile,
+  isUnhiding,
   onClose,
 }: ChildContactSheetProps): ReactNode {
   const { t } = useTranslation();
@@ -36,14 +40,23 @@ export function ChildContactSheet({
     <FormSheet
       title={title}
       form={form}
-      onSubmit={async (_values, changes) => {
-        await updateMutation.mutateAsync({ params: { id: child.id }, body: changes });
+      submitLabel={isUnhiding ? t('profile.showChildContact') : undefined}
+      getConfirmation={values => getEmailConfirmation(t, { ...profile, ...child }, values)}
+      onSubmit={async ({ email, phone }, changes) => {
+        const body = isUnhiding
+          ? { email: email ?? undefined, phone, contactHidden: false }
+          : changes;
+        await updateMutation.mutateAsync({ params: { id: child.id }, body });
         showToast({ message: t('common.saved') });
       }}
       onClose={onClose}
     >
       {child.contactHidden && (
-        <Typography color="textMuted">{t('profile.childHiddenHint')}</Typography>
+        <Typography color="textMuted">
+          {isUnhiding
+            ? t('profile.showChildHint', { name: getFirstName(child.name) })
+            : t('profile.childHiddenHint')}
+        </Typography>
       )}
       {(['email', 'phone'] as const).map(name => (
         <TextField

@@ -8,10 +8,12 @@ interface HideContactRowProps {
   member: FamilyMember;
   label: string;
   subtitle: string;
+  /** Runs instead of the mutation when the switch is turned off. */
+  onUnhide?: () => void;
 }
 
 /** Shows the new `contactHidden` optimistically, and reverts it when the mutation fails. */
-export function HideContactRow({ member, ...textProps }: HideContactRowProps): ReactNode {
+export function HideContactRow({ member, onUnhide, ...textProps }: HideContactRowProps): ReactNode {
   const updateMutation = useUpdateFamilyMemberMutation();
   const pendingChanges = updateMutation.isPending ? updateMutation.variables.body : undefined;
   return (
@@ -20,9 +22,10 @@ export function HideContactRow({ member, ...textProps }: HideContactRowProps): R
       icon="eye-off-outline"
       isOn={pendingChanges?.contactHidden ?? member.contactHidden}
       isDisabled={updateMutation.isPending}
-      onChange={contactHidden =>
-        updateMutation.mutate({ params: { id: member.id }, body: { contactHidden } })
-      }
+      onChange={contactHidden => {
+        if (!contactHidden && onUnhide) onUnhide();
+        else updateMutation.mutate({ params: { id: member.id }, body: { contactHidden } });
+      }}
     />
   );
 }

@@ -2,7 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { Avatar, ListRow, RowGroup, Section, Stack, Typography } from '@ui/shared/components';
+import {
+  Avatar,
+  ListRow,
+  PersonRow,
+  RowGroup,
+  Section,
+  Stack,
+  Typography,
+} from '@ui/shared/components';
 import { DetailScreen } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { formatRoles } from '@ui/shared/teams/memberLabels';
@@ -49,6 +57,24 @@ export function PlayerProfileScreen({
               ))}
             </RowGroup>
           </Section>
+          {profile.parents && profile.parents.length > 0 && (
+            <Section title={t('profile.parents')} size="large">
+              <RowGroup>
+                {profile.parents.map(parent => (
+                  <PersonRow
+                    key={parent.id}
+                    person={parent}
+                    onPress={() =>
+                      navigation.push('PlayerProfile', { id: parent.id, name: parent.name })
+                    }
+                  />
+                ))}
+              </RowGroup>
+              <Typography variant="caption" color="textMuted">
+                {t('profile.parentsHint')}
+              </Typography>
+            </Section>
+          )}
         </>
       )}
     </DetailScreen>

@@ -51,6 +51,7 @@ describe('hiding contact details', () => {
     await openProfile({ contactHidden: true });
 
     await setSwitch("Hide Fleur's details", false);
+    await press('Show these details');
 
     expect(screen.getByRole('switch', { name: "Hide Fleur's details" })).not.toBeChecked();
     expect(screen.getByRole('switch', { name: 'Hide contact details' })).toBeChecked();
@@ -135,11 +136,37 @@ describe("a child's details", () => {
     ]);
   });
 
+  it.each([
+    ['06 1111 2222', '06 1111 2222'],
+    ['', null],
+  ])('are replaced by the phone number "%s" when they are shown', async (text, expectedPhone) => {
+    const { server } = await openProfile();
+    await setSwitch("Hide Fleur's details", false);
+
+    await enterText('Phone number', text);
+    await press('Show these details');
+
+    expect(server.getRequests('updateMember').map(({ body }) => body)).toEqual([
+      { phone: expectedPhone, contactHidden: false },
+    ]);
+  });
+
+  it('get a new address after a warning about the hidden phone number', async () => {
+    const { services } = await openProfile();
+    await press(/Fleur's contact details/);
+
+    await enterText('E-mail address', 'fleur@example.org');
+    await press('Save');
+
+    expect(services.dialogs.confirmations[0]?.message).toContain('hidden phone number is erased');
+  });
+
   it('are fetched when `contactHidden` becomes false', async () => {
     const { server } = await openProfile();
     server.respond('getMember', buildPlayerProfile({ email: 'fleur@example.org', phone: null }));
 
     await setSwitch("Hide Fleur's details", false);
+    await press('Show these details');
 
     expect(await screen.findByText('fleur@example.org')).toBeVisible();
   });

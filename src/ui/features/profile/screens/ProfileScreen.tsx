@@ -19,12 +19,15 @@ function DeleteAccountButton(): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
   const deleteMutation = useDeleteAccountMutation();
+  const { id, children } = useCurrentMember();
   const label = t('profile.deleteAccount');
+  const paragraphs = [t('profile.deleteMessage')];
+  if (children.length > 0) paragraphs.push(t('profile.deleteParentMessage'));
   const { showDialog, isLoading } = useAccountDeletionDialog(
-    useCurrentMember().id,
+    id,
     {
       title: t('profile.deleteTitle'),
-      message: t('profile.deleteMessage'),
+      message: paragraphs.join('\n\n'),
       confirmLabel: label,
       onConfirm: () => deleteMutation.mutate({}),
     },

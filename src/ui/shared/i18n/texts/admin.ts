@@ -97,7 +97,8 @@ export const adminTexts = defineTexts({
       admin: 'Club admin',
       adminHint: 'Can change everything under Admin',
       duplicateTitle: 'Add another {{name}}?',
-      duplicateMessage: 'There is already a member with this name and e-mail address.',
+      duplicateMessage:
+        'There is already a member with this name, whose e-mail address is the same or hidden.',
       duplicateConfirm: 'Add anyway',
       ownAdminTitle: 'Stop being an admin?',
       ownAdminMessage: 'Only another admin can undo this.',
@@ -109,7 +110,8 @@ export const adminTexts = defineTexts({
       contactHiddenHint: "You can replace them, but you can't read them.",
       hidden: 'Hidden',
       hiddenHint: 'Leave this empty to keep what is saved.',
-      linkHint: "A parent answers for the child. The child's contact details become hidden.",
+      linkHint:
+        'A parent answers for the child. The child is notified, and their contact details become hidden.',
       unlink: 'Unlink',
       unlinkName: 'Unlink {{name}}',
       unlinkMessage: 'The parent can no longer answer for the child.',
@@ -332,7 +334,7 @@ export const adminTexts = defineTexts({
       admin: 'Beheerder',
       adminHint: 'Kan alles onder Beheer wijzigen',
       duplicateTitle: 'Nog een {{name}} toevoegen?',
-      duplicateMessage: 'Er is al een lid met deze naam en dit e-mailadres.',
+      duplicateMessage: 'Er is al een lid met deze naam, en met dit of een verborgen e-mailadres.',
       duplicateConfirm: 'Toch toevoegen',
       ownAdminTitle: 'Stoppen als beheerder?',
       ownAdminMessage: 'Alleen een andere beheerder kan dit ongedaan maken.',
@@ -345,7 +347,7 @@ export const adminTexts = defineTexts({
       hidden: 'Verborgen',
       hiddenHint: 'Laat dit leeg om te houden wat is opgeslagen.',
       linkHint:
-        'Een ouder antwoordt voor het kind. De contactgegevens van het kind worden verborgen.',
+        'Een ouder antwoordt voor het kind. Het kind krijgt een melding en de contactgegevens worden verborgen.',
       unlink: 'Ontkoppelen',
       unlinkName: '{{name}} ontkoppelen',
       unlinkMessage: 'De ouder kan dan niet meer voor het kind antwoorden.',

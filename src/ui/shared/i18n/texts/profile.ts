@@ -32,6 +32,18 @@ export const profileTexts = defineTexts({
     childContact: "{{name}}'s contact details",
     childHiddenHint:
       "Hidden details aren't shown here. What you enter replaces them, and an empty field keeps what is there.",
+    showChildHint:
+      "Only {{name}} can show what is hidden now. Enter the details that members may see: they replace the hidden ones. If you leave the phone number empty, it's erased.",
+    showChildContact: 'Show these details',
+    replaceEmailTitle: 'Change the sign-in address?',
+    replaceEmailMessage: '{{name}} is signed out, and can no longer sign in with the old address.',
+    hiddenPhoneErased:
+      'Their hidden phone number is erased, because whoever signs in with the new address could read it.',
+    replaceEmail: 'Change address',
+    parents: 'Linked parents',
+    parentsHint: 'Only the family and club admins see this. Not right? Tell your club.',
+    deleteParentMessage:
+      'A child who signs in with your e-mail address, or with one that you entered, loses it and is signed out.',
     account: 'Account',
     deleteAccount: 'Delete account',
     deleted: 'Your account has been deleted',
@@ -70,6 +82,19 @@ export const profileTexts = defineTexts({
     childContact: 'Gegevens van {{name}}',
     childHiddenHint:
       'Verborgen gegevens zie je hier niet. Wat je invult vervangt ze; bij een leeg veld blijft staan wat er stond.',
+    showChildHint:
+      'Alleen {{name}} kan tonen wat nu verborgen is. Vul de gegevens in die leden mogen zien: die vervangen de verborgen gegevens. Laat je het telefoonnummer leeg, dan wordt het gewist.',
+    showChildContact: 'Deze gegevens tonen',
+    replaceEmailTitle: 'Het inlogadres wijzigen?',
+    replaceEmailMessage: '{{name}} wordt uitgelogd en kan niet meer inloggen met het oude adres.',
+    hiddenPhoneErased:
+      'Het verborgen telefoonnummer wordt gewist, want wie met het nieuwe adres inlogt, zou het kunnen lezen.',
+    replaceEmail: 'Adres wijzigen',
+    parents: 'Gekoppelde ouders',
+    parentsHint:
+      'Alleen het gezin en clubbeheerders zien dit. Klopt het niet? Meld het bij je club.',
+    deleteParentMessage:
+      'Een kind dat inlogt met jouw e-mailadres, of met een adres dat jij hebt ingevuld, raakt dat kwijt en wordt uitgelogd.',
     account: 'Account',
     deleteAccount: 'Account verwijderen',
     deleted: 'Je account is verwijderd',
