@@ -42,7 +42,7 @@ function hasMatchingMember({ db, club }: ClubContext, search: string): Expressio
     .selectFrom('members')
     .select('members.id')
     .where('members.clubId', '=', club.id)
-    .where(({ ref }) => containsSearchText(ref('searchName'), search));
+    .where(member => containsSearchText(member.ref('searchName'), search));
   return eb.or(memberColumns.map(column => eb(column, 'in', memberIds)));
 }
 

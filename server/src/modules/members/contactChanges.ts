@@ -16,10 +16,7 @@ export interface ContactChange {
   phone?: string | null;
 }
 
-type Contact = Pick<
-  Selectable<Members>,
-  'id' | 'email' | 'phone' | 'emailSourceId' | 'contactHidden'
->;
+type Contact = Pick<Selectable<Members>, 'id' | 'email' | 'phone' | 'contactHidden'>;
 
 interface ContactUpdate {
   before: Contact;
@@ -30,7 +27,7 @@ interface ContactUpdate {
 function lockContacts({ db, club }: ChangeContext, memberIds: string[]): Promise<Contact[]> {
   return db
     .selectFrom('members')
-    .select(['id', 'email', 'phone', 'emailSourceId', 'contactHidden'])
+    .select(['id', 'email', 'phone', 'contactHidden'])
     .where('clubId', '=', club.id)
     .where('id', '=', matchAnyId(memberIds))
     .where('status', '<>', 'deleted')
@@ -39,24 +36,13 @@ function lockContacts({ db, club }: ChangeContext, memberIds: string[]): Promise
     .execute();
 }
 
-/** Returns the `emailSourceId` of an address that the caller stores for `memberId`. */
-function getEmailSourceId({ caller, isImport }: ChangeContext, memberId: string): string | null {
-  return !caller || isImport || caller.memberId === memberId ? null : caller.memberId;
-}
-
-function mergeContact(
-  context: ChangeContext,
-  before: Contact,
-  { email = before.email, phone }: ContactChange,
-  isVerified: boolean,
-): Contact {
-  const after = { ...before, email };
-  if (email !== before.email) {
-    after.emailSourceId = email && getEmailSourceId(context, before.id);
-    // The reader of the new address can sign in as the member, and would read the hidden number.
-    if (email && before.contactHidden && !isVerified) after.phone = null;
-  }
-  return phone === undefined ? after : { ...after, phone };
+function mergeContact(before: Contact, change: ContactChange, isVerified: boolean): Contact {
+  const { email = before.email } = change;
+  // The reader of a new address can sign in as the member, and would read the hidden number.
+  const isPhoneErased =
+    before.contactHidden && !isVerified && email !== null && email !== before.email;
+  const { phone = isPhoneErased ? null : before.phone } = change;
+  return { ...before, email, phone };
 }
 
 /** A value that the caller cannot read always counts as changed, or the log would confirm a guess. */
@@ -88,12 +74,17 @@ async function markSharedEmails(db: Transaction, parentIds: string[]): Promise<v
     .execute();
 }
 
-async function updateContacts(db: Transaction, contacts: Contact[]): Promise<void> {
+async function updateContacts(
+  { db, caller, isImport }: ChangeContext,
+  contacts: Contact[],
+): Promise<void> {
+  const authorId = isImport ? undefined : caller?.memberId;
+  const sourceIds = contacts.map(({ id, email }) => (email && authorId !== id ? authorId : null));
   const values = db.selectNoFrom([
     sql<string>`unnest(${contacts.map(({ id }) => id)}::uuid[])`.as('id'),
     sql<string | null>`unnest(${contacts.map(({ email }) => email)}::text[])`.as('email'),
     sql<string | null>`unnest(${contacts.map(({ phone }) => phone)}::text[])`.as('phone'),
-    sql<string | null>`unnest(${contacts.map(row => row.emailSourceId)}::uuid[])`.as('sourceId'),
+    sql<string | null>`unnest(${sourceIds}::uuid[])`.as('sourceId'),
   ]);
   await db
     .updateTable('members')
@@ -101,7 +92,12 @@ async function updateContacts(db: Transaction, contacts: Contact[]): Promise<voi
     .set(eb => ({
       email: eb.ref('contacts.email'),
       phone: eb.ref('contacts.phone'),
-      emailSourceId: eb.ref('contacts.sourceId'),
+      emailSourceId: eb
+        .case()
+        .when('members.email', '=', eb.ref('contacts.email'))
+        .then(eb.ref('members.emailSourceId'))
+        .else(eb.ref('contacts.sourceId'))
+        .end(),
     }))
     .whereRef('members.id', '=', 'contacts.id')
     .execute();
@@ -123,7 +119,7 @@ export async function saveContactChanges(
   const contacts = await lockContacts(context, [...changesById.keys()]);
   const updates = contacts.map((before): ContactUpdate => {
     const change = { memberId: before.id, ...changesById.get(before.id) };
-    return { before, change, after: mergeContact(context, before, change, isVerified) };
+    return { before, change, after: mergeContact(before, change, isVerified) };
   });
   const emailChanges = updates
     .filter(({ before, after }) => before.email !== after.email)
@@ -133,7 +129,7 @@ export async function saveContactChanges(
     emailChanges.map(({ memberId }) => memberId),
   );
   await updateContacts(
-    db,
+    context,
     updates.map(({ after }) => after),
   );
   if (!context.isImport) await recordReplacedValues(context, updates);

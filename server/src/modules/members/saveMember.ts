@@ -68,7 +68,7 @@ export async function createMember(
   return getMemberProfile(context, memberId);
 }
 
-/** A form shows hidden contact details as empty fields, so saving it must not clear them. */
+/** A form shows hidden details as empty fields, so saving it must not clear those that stay hidden. */
 function omitBlankContact(changes: MemberChanges): MemberChanges {
   return { ...changes, email: changes.email ?? undefined, phone: changes.phone ?? undefined };
 }

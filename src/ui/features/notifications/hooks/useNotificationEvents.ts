@@ -10,7 +10,12 @@ import { invalidateTarget } from './notificationQueries';
 
 /** The targets whose `id` is the club's, and whose screen has no parameter. */
 const clubTargetTypes: NotificationTarget['type'][] = ['agenda', 'reportedMessages'];
-const memberOnlyTypes: NotificationTarget['type'][] = ['event', 'conversation', 'reportedMessages'];
+const memberOnlyTypes: NotificationTarget['type'][] = [
+  'event',
+  'conversation',
+  'member',
+  'reportedMessages',
+];
 
 /** Invalidates the queries of each notification's target, and opens the target on a tap. */
 export function useNotificationEvents(): void {

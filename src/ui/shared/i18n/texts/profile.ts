@@ -41,7 +41,8 @@ export const profileTexts = defineTexts({
       'Their hidden phone number is erased, because whoever signs in with the new address could read it.',
     replaceEmail: 'Change address',
     parents: 'Linked parents',
-    parentsHint: 'Only the family and club admins see this. Not right? Tell your club.',
+    parentsHint:
+      'A parent answers for a child, and can replace their details. Not right? Tell your club.',
     deleteParentMessage:
       'A child who signs in with your e-mail address, or with one that you entered, loses it and is signed out.',
     account: 'Account',
@@ -92,7 +93,7 @@ export const profileTexts = defineTexts({
     replaceEmail: 'Adres wijzigen',
     parents: 'Gekoppelde ouders',
     parentsHint:
-      'Alleen het gezin en clubbeheerders zien dit. Klopt het niet? Meld het bij je club.',
+      'Een ouder antwoordt voor een kind en kan de gegevens vervangen. Klopt het niet? Meld het bij je club.',
     deleteParentMessage:
       'Een kind dat inlogt met jouw e-mailadres, of met een adres dat jij hebt ingevuld, raakt dat kwijt en wordt uitgelogd.',
     account: 'Account',
