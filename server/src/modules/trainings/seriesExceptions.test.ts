@@ -214,6 +214,21 @@ describe('a separately changed later training', () => {
     expect(notifications).toHaveLength(1);
     expect(notifications[0]?.body).toMatch(/^Tuesday 6 April, 19:00–20:00/);
   });
+
+  it('is omitted from the list of new and old times', async () => {
+    const { updateTraining } = await setUpSeries('2027-04-20');
+    await updateTraining(2, saturday);
+
+    const [notification] = await updateTraining(0, {
+      ...buildTimes('06', '18:30', '20:15'),
+      scope,
+    });
+
+    expect(notification?.body.split('\n')).toEqual([
+      'Tuesday 6 April, 18:30–20:15 · Pitch 1 · Was 18:30–20:00',
+      'Tuesday 13 April, 18:30–20:15 · Pitch 1 · Was 18:30–20:00',
+    ]);
+  });
 });
 
 describe('a training that is moved past a later one', () => {

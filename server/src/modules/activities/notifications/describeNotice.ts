@@ -28,7 +28,7 @@ function listValueLines(
 }
 
 /** The end is shown only when the duration changed, and the previous date only when it differs. */
-function listScheduleLines(
+export function listScheduleLines(
   club: Club,
   { activity, previous = activity }: ActivityNotice,
   translation: Translation,

@@ -11,7 +11,7 @@ import {
   joinLines,
   truncateLines,
 } from './describeActivity';
-import { formatAnswerRequest, formatNoticeTitle } from './describeNotice';
+import { formatAnswerRequest, formatNoticeTitle, listScheduleLines } from './describeNotice';
 import type { Translation } from './translations';
 
 const sameDayTypes: ActivityNotice['type'][] = ['newTime', 'newLocation', 'newTimeAndLocation'];
@@ -62,15 +62,18 @@ export function formatTrainingList(
 ): NotificationText {
   const [firstNotice] = notices;
   const isUniform = hasOneType(notices);
-  const lines = notices.map(({ type, activity }) =>
-    [
+  const lines = notices.map(notice => {
+    const { type, activity } = notice;
+    const [, previousStart] = listScheduleLines(club, notice, translation);
+    return [
       !isUniform && type !== 'duty' && translation[type],
       formatStart(club, activity, translation, { showsEnd: true }),
       type !== 'deleted' && formatLocations(activity),
+      previousStart,
     ]
       .filter(Boolean)
-      .join(' · '),
-  );
+      .join(' · ');
+  });
   const answerRequests = new Set(
     notices.flatMap(notice => formatAnswerRequest(notice, translation) ?? []),
   );
