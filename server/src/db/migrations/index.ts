@@ -25,6 +25,7 @@ import { privateLocations } from './024-private-locations';
 import { anonymousReports } from './025-anonymous-reports';
 import { absencePeriods } from './026-absence-periods';
 import { memberHistory } from './027-member-history';
+import { formerTrainers } from './028-former-trainers';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -55,4 +56,5 @@ export const migrationScripts: Record<string, string> = {
   '025-anonymous-reports': anonymousReports,
   '026-absence-periods': absencePeriods,
   '027-member-history': memberHistory,
+  '028-former-trainers': formerTrainers,
 };

@@ -7,7 +7,18 @@ import {
 
 import { isInFamily, type Caller } from '../../access/caller';
 import { ApplicationError, assertAllowed } from '../../errors';
-import type { ActivitySide, ActivitySummaryRecord } from './records/activityQueries';
+import type { ActivitySide, ActivitySummaryRecord, Assignment } from './records/activityQueries';
+
+export interface AssignedActivity {
+  assignments: Pick<Assignment, 'memberId' | 'role' | 'isFormer'>[];
+}
+
+export function isAssignedTrainer(caller: Caller, { assignments }: AssignedActivity): boolean {
+  return assignments.some(
+    ({ memberId, role, isFormer }) =>
+      role === 'trainer' && memberId === caller.memberId && !isFormer,
+  );
+}
 
 function isStaffOfEitherSide(caller: Caller, activity: ActivitySummaryRecord): boolean {
   return activity.sides.some(side => isTeamStaff(caller, side.teamId));
@@ -44,7 +55,7 @@ export function canEditActivity(caller: Caller, activity: ActivitySummaryRecord)
     case 'training':
       return (
         activity.sides.some(side => canPlanTrainings(caller, side.teamId)) ||
-        activity.assignments.some(assignment => assignment.memberId === caller.memberId)
+        isAssignedTrainer(caller, activity)
       );
     case 'event':
       return activity.sides.some(side => canPlanEvents(caller, side.teamId));

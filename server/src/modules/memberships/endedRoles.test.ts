@@ -9,10 +9,14 @@ import {
   createTeamMember,
   type TestMember,
 } from '@dev/testing/factories/members';
+import { sendAnswer } from '@dev/testing/sendAnswer';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import type { TeamRole } from '@stickside/contract';
 
 const server = setUpTestServer();
+
+const pastStart = '2027-03-04T18:00:00Z';
+const futureRange = { startsAt: '2027-03-20T09:00:00Z', endsAt: '2027-03-20T10:00:00Z' };
 
 function removeRole(as: TestMember, team: TestTeam, member: TestMember, role: TeamRole) {
   return server.request('removeTeamRole', {
@@ -29,22 +33,55 @@ async function setUpTraining(startsAt?: string) {
   return {
     team,
     trainer,
+    training,
     admin: await createAdmin(team.club),
     request: { as: trainer, params: { id: training.id } },
   };
 }
 
 describe('a trainer whose role ends', () => {
-  it('cannot cancel an upcoming training that named them', async () => {
-    const { team, trainer, admin, request } = await setUpTraining();
+  describe.each([
+    ['an upcoming', undefined],
+    ['a past', pastStart],
+  ])('and who is named by %s training', (_description, startsAt) => {
+    it.each([
+      ['cancelTraining', undefined],
+      ['updateTraining', futureRange],
+      ['deleteTraining', undefined],
+    ] as const)('gets 403 from %s', async (routeName, body) => {
+      const { team, trainer, admin, request } = await setUpTraining(startsAt);
 
+      await removeRole(admin, team, trainer, 'trainer');
+
+      expect((await server.request(routeName, { ...request, body })).status).toBe(403);
+    });
+
+    it('neither reads nor registers its attendance', async () => {
+      const { team, trainer, admin, training, request } = await setUpTraining(startsAt);
+      const player = await createTeamMember(team, 'player');
+
+      await removeRole(admin, team, trainer, 'trainer');
+
+      expect((await server.request('getTraining', request)).body.participants).toBeUndefined();
+      expect((await sendAnswer(server, training, player, { as: trainer })).status).toBe(403);
+    });
+  });
+
+  it('is removed from a past training that moves to the future', async () => {
+    const { team, trainer, admin, request } = await setUpTraining(pastStart);
     await removeRole(admin, team, trainer, 'trainer');
 
-    expect((await server.request('cancelTraining', request)).status).toBe(403);
+    const response = await server.request('updateTraining', {
+      ...request,
+      as: admin,
+      body: futureRange,
+    });
+
+    expect(response.body.trainerIds).toEqual([]);
   });
 
   it('stays the trainer of a past training', async () => {
-    const { team, trainer, admin, request } = await setUpTraining('2027-03-04T18:00:00Z');
+    const { team, trainer, admin, request } = await setUpTraining(pastStart);
 
     await removeRole(admin, team, trainer, 'trainer');
 

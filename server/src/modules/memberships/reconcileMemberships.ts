@@ -73,29 +73,24 @@ async function listAffectedActivityIds(
 }
 
 /**
- * Lists the upcoming trainings that name a member whose last trainer role in their team is among
- * `endedRoles`. Any member can give a training, so the current roles alone do not identify these.
+ * Sets `isFormer` on the trainer assignments of each member whose last trainer role in that team is
+ * among `endedRoles`. Any member can give a training, so the current roles do not identify these.
  */
-async function listFormerTrainerAssignments({ db, now }: ClubContext, endedRoles: EndedRole[]) {
-  const formerTrainers = endedRoles.filter(({ role }) => trainerRoles.includes(role));
-  const assignments = await db
-    .selectFrom('activityAssignments as assignment')
-    .innerJoin('activities', 'activities.id', 'assignment.activityId')
-    .leftJoin('teamRoles', join =>
-      join
-        .onRef('teamRoles.teamId', '=', 'assignment.teamId')
-        .onRef('teamRoles.memberId', '=', 'assignment.memberId')
-        .on('teamRoles.role', 'in', trainerRoles),
-    )
-    .select(['assignment.activityId', 'assignment.memberId', 'assignment.teamId'])
-    .where('assignment.memberId', '=', matchAnyId(formerTrainers.map(({ memberId }) => memberId)))
-    .where('assignment.role', '=', 'trainer')
-    .where('activities.endsAt', '>', now)
-    .where('teamRoles.role', 'is', null)
-    .execute();
-  return assignments.filter(({ memberId, teamId }) =>
-    formerTrainers.some(trainer => trainer.memberId === memberId && trainer.teamId === teamId),
-  );
+async function markFormerTrainers(db: Transaction, endedRoles: EndedRole[]): Promise<void> {
+  const endedTrainerRoles = endedRoles.filter(({ role }) => trainerRoles.includes(role));
+  for (const { teamId, memberId } of endedTrainerRoles) {
+    const remainingRoles = db
+      .selectFrom('teamRoles')
+      .select('role')
+      .where(eb => eb.and({ teamId, memberId }))
+      .where('role', 'in', trainerRoles);
+    await db
+      .updateTable('activityAssignments')
+      .set({ isFormer: true })
+      .where(eb => eb.and({ teamId, memberId, role: 'trainer' }))
+      .where(eb => eb.not(eb.exists(remainingRoles)))
+      .execute();
+  }
 }
 
 /**
@@ -111,16 +106,7 @@ export async function reconcileMemberships(
   const { db } = context;
   const affectedMemberIds = await lockMembersAndParents(db, memberIds);
   await revokeInactiveSessions(db, memberIds);
-  const trainerAssignments = await listFormerTrainerAssignments(context, endedRoles);
-  const activities = await lockActivities(context, [
-    ...(await listAffectedActivityIds(context, affectedMemberIds)),
-    ...trainerAssignments.map(assignment => assignment.activityId),
-  ]);
-  for (const { activityId, memberId } of trainerAssignments) {
-    await db
-      .deleteFrom('activityAssignments')
-      .where(eb => eb.and({ activityId, memberId }))
-      .execute();
-  }
-  return applySavedChanges(context, activities);
+  await markFormerTrainers(db, endedRoles);
+  const activityIds = await listAffectedActivityIds(context, affectedMemberIds);
+  return applySavedChanges(context, await lockActivities(context, activityIds));
 }

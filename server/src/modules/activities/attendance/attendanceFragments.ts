@@ -91,7 +91,8 @@ export function withParticipants({ caller, now }: CallerContext) {
     .select('own.role')
     .whereRef('own.activityId', '=', 'activities.id')
     .where('own.memberId', '=', caller.memberId)
-    .where('own.role', '=', 'trainer');
+    .where('own.role', '=', 'trainer')
+    .where('own.isFormer', '=', false);
   return jsonArrayFrom(
     selectAnswers(now)
       .innerJoin('members', 'members.id', 'participations.memberId')

@@ -2,7 +2,8 @@ import { hasEnded, isInTeamAudience, isTeamStaff } from '@stickside/contract';
 
 import { isInFamily, type Caller } from '../../../access/caller';
 import type { CallerContext } from '../../../context';
-import type { ActivityRecord, Assignment } from '../records/activityQueries';
+import { isAssignedTrainer, type AssignedActivity } from '../permissions';
+import type { ActivityRecord } from '../records/activityQueries';
 import { getSideDetails } from '../selectSide';
 import type { Participation } from './attendanceFragments';
 
@@ -12,20 +13,9 @@ type AnswerErrorCode = 'forbidden' | 'activityCancelled' | 'activityEnded';
 
 type ParticipationKey = Pick<Participation, 'memberId' | 'teamId'>;
 
-interface AssignedActivity {
-  assignments: Pick<Assignment, 'memberId' | 'role'>[];
-}
-
 /** The staff of side `teamId`, and the trainers of a training. They register everyone's attendance. */
-function isActivityStaff(
-  caller: Caller,
-  { assignments }: AssignedActivity,
-  teamId: string,
-): boolean {
-  return (
-    isTeamStaff(caller, teamId) ||
-    assignments.some(({ memberId, role }) => role === 'trainer' && memberId === caller.memberId)
-  );
+function isActivityStaff(caller: Caller, activity: AssignedActivity, teamId: string): boolean {
+  return isTeamStaff(caller, teamId) || isAssignedTrainer(caller, activity);
 }
 
 export function canReadAttendance(

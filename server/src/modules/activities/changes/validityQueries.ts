@@ -15,7 +15,7 @@ function selectUnfinishedActivities({ db, now }: ClubContext) {
 
 /**
  * An assignment requires an active member, and an activity and side that are not archived. A
- * substitute must not be a player or staff of the other side.
+ * substitute must not be a player or staff of the other side, and a trainer must not be a former one.
  */
 export function selectInvalidAssignments(context: ClubContext) {
   return selectUnfinishedActivities(context)
@@ -33,6 +33,7 @@ export function selectInvalidAssignments(context: ClubContext) {
         .where('teamRoles.role', '<>', 'parent');
       return eb.or([
         eb('members.status', '<>', 'active'),
+        eb('assignment.isFormer', '=', true),
         eb('side.isArchived', '=', true),
         eb.not(isUnarchived),
         eb.exists(opposingRoles),

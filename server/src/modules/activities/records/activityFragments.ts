@@ -53,7 +53,13 @@ export const withLocations = jsonArrayFrom(
 const assignments = activity
   .selectFrom('activityAssignments as assignment')
   .innerJoin('members', 'members.id', 'assignment.memberId')
-  .select(['assignment.memberId', 'members.name', 'assignment.role', 'assignment.teamId'])
+  .select([
+    'assignment.memberId',
+    'members.name',
+    'assignment.role',
+    'assignment.teamId',
+    'assignment.isFormer',
+  ])
   .whereRef('assignment.activityId', '=', 'activities.id')
   .orderBy('members.name');
 

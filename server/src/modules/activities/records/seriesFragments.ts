@@ -58,7 +58,8 @@ export function withIsFollowingTrainer({ memberId }: Caller) {
     .leftJoin('activityAssignments as assignment', join =>
       join
         .onRef('assignment.activityId', '=', 'following.id')
-        .on('assignment.memberId', '=', memberId),
+        .on('assignment.memberId', '=', memberId)
+        .on('assignment.isFormer', '=', false),
     )
     .select('following.id')
     .where('assignment.memberId', 'is', null);
