@@ -1,7 +1,13 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
-import { createListSchema, createTextSchema, idParamsSchema, idSchema } from '../core/fields';
+import {
+  createListSchema,
+  createTextSchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+} from '../core/fields';
 import { taskStateSchema } from '../models/activity';
 import { memberSummarySchema } from '../models/member';
 import { clashSchema, sideSelectionSchema } from './activityFields';
@@ -40,6 +46,13 @@ export const taskBodySchema = z.object({
   assigneeId: idSchema.nullable().optional(),
 });
 
+/** The task as shown to the user. Another date or title gets `taskChanged`. */
+const acceptanceBodySchema = z.object({
+  expectedStartsAt: instantSchema.optional(),
+  expectedTitle: taskBodySchema.shape.title.optional(),
+});
+export type AcceptanceBody = z.infer<typeof acceptanceBodySchema>;
+
 const taskActionRoute = {
   method: 'POST',
   access: 'member',
@@ -47,7 +60,7 @@ const taskActionRoute = {
   response: taskSchema,
 } as const;
 
-export const taskErrors = { taskAlreadyDone: 409 };
+export const taskErrors = { taskAlreadyDone: 409, taskChanged: 409 };
 
 export const taskRoutes = {
   createTask: defineRoute({
@@ -89,6 +102,7 @@ export const taskRoutes = {
     ...taskActionRoute,
     path: '/tasks/:id/accept',
     summary: 'Accept a task',
+    body: acceptanceBodySchema,
   }),
   declineTask: defineRoute({
     ...taskActionRoute,

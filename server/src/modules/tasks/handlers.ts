@@ -18,10 +18,14 @@ export const taskHandlers: RouteHandlers<typeof taskRoutes> = {
     runInTransaction(context, transaction => updateTask(transaction, params.id, body)),
   deleteTask: (context, { params }) =>
     runInTransaction(context, transaction => deleteTask(transaction, params.id)),
-  acceptTask: (context, { params }) =>
-    runInTransaction(context, transaction => advanceTask(transaction, params.id, 'accepted')),
+  acceptTask: (context, { params, body }) =>
+    runInTransaction(context, transaction =>
+      advanceTask(transaction, params.id, { ...body, state: 'accepted' }),
+    ),
   completeTask: (context, { params }) =>
-    runInTransaction(context, transaction => advanceTask(transaction, params.id, 'done')),
+    runInTransaction(context, transaction =>
+      advanceTask(transaction, params.id, { state: 'done' }),
+    ),
   declineTask: (context, { params }) =>
     runInTransaction(context, transaction => declineTask(transaction, params.id)),
 };

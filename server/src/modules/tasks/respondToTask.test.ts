@@ -107,6 +107,28 @@ describe('responding to a task', () => {
   );
 
   it.each([
+    [{ startsAt: '2027-03-17T10:00:00Z' }, {}, 'taskChanged'],
+    [{}, { title: 'Laundry' }, 'taskChanged'],
+    [{ startsAt: '2027-03-12T15:00:00Z' }, {}, undefined],
+  ])(
+    'responds to acceptTask, after the match changes %j and the task changes %j, with error code %s',
+    async (matchChanges, taskChanges, expectedCode) => {
+      const { team, match, assignee, params } = await setUpTask();
+      const as = await createTeamMember(team, 'manager', { isAdmin: true });
+      await server.request('updateMatch', { as, params: { id: match.id }, body: matchChanges });
+      await server.request('updateTask', { as, params, body: taskChanges });
+
+      const response = await server.request('acceptTask', {
+        as: assignee,
+        params,
+        body: { expectedStartsAt: match.startsAt.toISOString(), expectedTitle: 'Driver' },
+      });
+
+      expect(response.body.code).toBe(expectedCode);
+    },
+  );
+
+  it.each([
     ['assigned', { canAccept: true, canDecline: true, canComplete: false }],
     ['accepted', { canAccept: false, canDecline: true, canComplete: true }],
     ['done', { canAccept: false, canDecline: false, canComplete: false }],

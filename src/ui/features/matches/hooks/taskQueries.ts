@@ -1,7 +1,9 @@
 import type { QueryClient } from '@tanstack/react-query';
 
+import { isNonRetryableError } from '@data/api/ApiError';
 import { createDetailFilter } from '@data/query/activityCache';
 import { activityRouteNames } from '@data/query/routeGroups';
+import { invalidateRoutes } from '@data/query/routeQueries';
 import type { MatchDetail, RouteInput, Task } from '@stickside/contract';
 import {
   useRouteMutation,
@@ -11,6 +13,7 @@ import {
   type RouteQuery,
   type SaveMutation,
 } from '@ui/shared/api';
+import { useToast } from '@ui/shared/feedback';
 import { useRuntime } from '@ui/shared/runtime';
 
 type TaskStateRouteName = 'acceptTask' | 'declineTask' | 'completeTask';
@@ -59,16 +62,22 @@ export function useSaveTaskMutation(
   });
 }
 
-export function useTaskStateMutation(
-  routeName: TaskStateRouteName,
+export function useTaskStateMutation<Name extends TaskStateRouteName>(
+  routeName: Name,
   onSaved?: () => void,
-): RouteMutation<TaskStateRouteName> {
+): RouteMutation<Name> {
   const { queryClient } = useRuntime();
+  const { showErrorToast } = useToast();
   return useRouteMutation(routeName, {
     invalidates: activityRouteNames,
     onSuccess(task) {
       cacheTask(queryClient, task);
       onSaved?.();
+    },
+    onError(error) {
+      showErrorToast(error);
+      // The cached task offered this action, so a rejection means that it is stale.
+      if (isNonRetryableError(error)) invalidateRoutes(queryClient, activityRouteNames);
     },
   });
 }

@@ -31,7 +31,11 @@ export function useTaskActions(match: MatchDetail, task: Task): TaskActions {
     isPending: [acceptMutation, completeMutation, declineMutation, deleteMutation].some(
       ({ isPending }) => isPending,
     ),
-    acceptTask: () => acceptMutation.mutate(input),
+    acceptTask: () =>
+      acceptMutation.mutate({
+        ...input,
+        body: { expectedStartsAt: match.startsAt, expectedTitle: task.title },
+      }),
     completeTask: () => completeMutation.mutate(input),
     confirmDecline: () =>
       confirm({

@@ -146,6 +146,28 @@ describe('an assignee', () => {
     expect(screen.getByText('Accepted')).toBeVisible();
   });
 
+  it('sends the shown date and title with an acceptance', async () => {
+    const { app, match } = await openMatch({ tasks: [assignedTask] });
+    app.server.respond('acceptTask', acceptedTask);
+
+    await answerTask('Accept');
+
+    expect(app.server.getRequests('acceptTask')).toMatchObject([
+      { body: { expectedStartsAt: match.startsAt, expectedTitle: 'Driver' } },
+    ]);
+  });
+
+  it('sees the renamed task after `taskChanged`', async () => {
+    const { app, match } = await openMatch({ tasks: [assignedTask] });
+    app.server.fail('acceptTask', 'taskChanged');
+    app.server.respond('getMatch', { ...match, tasks: [{ ...assignedTask, title: 'Laundry' }] });
+
+    await answerTask('Accept');
+
+    expect(screen.getByText(/^This task or its day has changed/)).toBeOnTheScreen();
+    expect(screen.getAllByRole('button', { name: 'Accept: Laundry' })).toHaveLength(2);
+  });
+
   it('declines a task after confirming, which reopens it', async () => {
     const { app } = await openMatch({ tasks: [assignedTask] });
     app.server.respond('declineTask', buildTask({ id: assignedTask.id }));
