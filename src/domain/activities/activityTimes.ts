@@ -4,7 +4,7 @@ import { addDays, getLocalDate } from '../dates';
 
 const defaultStartHour = 19;
 
-/** An end time before the start time means "after midnight" only within this many hours. */
+/** Two wall-clock times in reverse order are read as crossing midnight only within this many hours. */
 const maxOvernightHourCount = 12;
 
 export interface TimeRange {
@@ -28,13 +28,26 @@ export function getShiftedEnd(range: TimeRange, startsAt: string): string {
   return moment(startsAt).add(moment(range.endsAt).diff(range.startsAt)).toISOString();
 }
 
+function combineDateAndTime(dateInstant: string, timeInstant: string): moment.Moment {
+  const time = moment(timeInstant);
+  return moment(dateInstant).set({ hour: time.hour(), minute: time.minute() });
+}
+
 /** Puts the wall-clock time of `endsAt` on the day of `startsAt`, or just after that midnight. */
 export function alignEndWithStart({ startsAt, endsAt }: TimeRange): string {
-  const endTime = moment(endsAt);
-  const sameDayEnd = moment(startsAt).set({ hour: endTime.hour(), minute: endTime.minute() });
+  const sameDayEnd = combineDateAndTime(startsAt, endsAt);
   const nextDayEnd = sameDayEnd.clone().add(1, 'day');
   const isOvernight = nextDayEnd.diff(startsAt, 'hours', true) <= maxOvernightHourCount;
   return (isOvernight ? nextDayEnd : sameDayEnd).toISOString();
+}
+
+/** Puts the wall-clock time of `meetAt` on the day of `startsAt`, or just before that day begins. */
+export function alignMeetingWithStart(meetAt: string, startsAt: string): string {
+  const sameDayMeeting = combineDateAndTime(startsAt, meetAt);
+  const previousDayMeeting = sameDayMeeting.clone().subtract(1, 'day');
+  const isOvernight =
+    moment(startsAt).diff(previousDayMeeting, 'hours', true) <= maxOvernightHourCount;
+  return (isOvernight ? previousDayMeeting : sameDayMeeting).toISOString();
 }
 
 /**

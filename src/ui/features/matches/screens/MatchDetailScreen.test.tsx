@@ -186,6 +186,19 @@ describe('the meeting time', () => {
     expect(app.services.dialogs.confirmations.map(({ title }) => title)).toEqual(expectedTitles);
   });
 
+  it.each([
+    ['2027-03-13T01:00', '23:30', '2027-03-12T23:30'],
+    ['2027-03-13T00:30', '00:10', '2027-03-13T00:10'],
+  ])('of a match at %s, picked as %s, is saved as %s', async (start, time, expectedMeeting) => {
+    const { app } = await openMatch({ ...managerPermissions, startsAt: getLocalInstant(start) });
+
+    await press('Add a meeting time or note');
+    await pickDateTime(/^Meet at, time/, time);
+    await press('Save');
+
+    expect(getUpdateBodies(app)).toEqual([{ meetAt: getLocalInstant(expectedMeeting) }]);
+  });
+
   it('can be removed', async () => {
     const { app } = await openMatch({ ...managerPermissions, meetAt });
 

@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { alignMeetingWithStart } from '@domain/activities/activityTimes';
 import {
   instantSchema,
   isMeetingTimeChange,
@@ -52,6 +53,10 @@ export function MeetingSheet({ match, onClose }: MatchSheetProps): ReactNode {
     return notifiesTeam ? buildNotifyConfirmation(t, 'changed') : undefined;
   }
 
+  function alignMeeting(meetAt: string): void {
+    form.setValue('meetAt', alignMeetingWithStart(meetAt, match.startsAt), { shouldDirty: true });
+  }
+
   /** The unedited default time is saved only while the match has no meeting time. */
   function saveMeeting({ meetAt }: Meeting, changes: Partial<Meeting>): Promise<unknown> {
     const isFirstMeetingTime = meetAt !== null && !initialMeetAt && !match.meetAt;
@@ -72,6 +77,7 @@ export function MeetingSheet({ match, onClose }: MatchSheetProps): ReactNode {
           control={control}
           name="meetAt"
           parts={['time']}
+          onChanged={match.isTimeKnown ? alignMeeting : undefined}
           label={t('matches.meeting')}
           hint={
             match.isTimeKnown
