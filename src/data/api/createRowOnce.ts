@@ -18,7 +18,7 @@ interface CreateRowOptions<Row> {
  * first saved it.
  * - With `updateRow`, all attempts share one id, and values that were edited since an earlier
  *   attempt are sent as an update too.
- * - Without it, attempts share an id only if their `requestKey` is equal, and until one succeeds.
+ * - Without it, attempts share an id only if their `requestKey` is equal, and until any succeeds.
  */
 export async function createRowOnce<Row>({
   attemptStore,
@@ -31,17 +31,15 @@ export async function createRowOnce<Row>({
   const otherAttempts = attempts.filter(attempt => attempt !== equalAttempt);
   const id = (updateRow ? attempts[0] : equalAttempt)?.id ?? uuid.v4();
 
-  function removeAttempt(): void {
-    attemptStore.setState(all => all.filter(attempt => attempt.requestKey !== requestKey), true);
-  }
-
   attemptStore.setState([...otherAttempts, { id, requestKey }], true);
   let row = await createRow(id).catch((error: unknown) => {
     const isUnsaved = isNonRetryableError(error) || hasErrorCode(error, 'offline');
-    if (isUnsaved && !equalAttempt) removeAttempt();
+    if (isUnsaved && !equalAttempt) {
+      attemptStore.setState(all => all.filter(attempt => attempt.requestKey !== requestKey), true);
+    }
     throw error;
   });
-  if (!updateRow) removeAttempt();
+  if (!updateRow) attemptStore.setState([], true);
   else if (otherAttempts.length > 0) row = await updateRow(id);
   return row;
 }

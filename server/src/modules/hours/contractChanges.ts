@@ -21,7 +21,7 @@ export async function createContract(
   const { db, club } = context;
   await assertUsableFile(context, input.fileId, 'contract');
   const values = { ...input, clubId: club.id };
-  const { id } = await insertIdempotently(db, 'contracts', values, ['memberId']);
+  const { id } = await insertIdempotently(db, 'contracts', values, []);
   return getContract(context, id);
 }
 

@@ -132,6 +132,15 @@ describe('changing contracts', () => {
     expect(list.body.items).toEqual([retry.body]);
   });
 
+  it('returns the saved contract to a retry with a corrected memberId', async () => {
+    const { admin: as, contract } = await createHoursClub(server);
+    const body = { id: contract.id, memberId: as.id, title: 'Bar', hoursPerWeek: 7.5 };
+
+    const retry = await server.request('createContract', { as, body });
+
+    expect(retry.body).toMatchObject({ id: contract.id, memberId: contract.memberId });
+  });
+
   it('returns a fileUrl that downloads without a session', async () => {
     const { club, admin, contract } = await createHoursClub(server);
     const file = await createFile(club, 'contract');

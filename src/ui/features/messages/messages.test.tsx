@@ -261,6 +261,16 @@ describe('sending', () => {
       expect(new Set(ids).size).toBe(expectedIdCount);
     });
 
+    it('sends the same text with a new id after another message', async () => {
+      const { server } = await openWithFailedSend();
+      server.respond('sendMessage', ({ body }) => buildOwnMessage(body));
+      await sendText('Running late');
+
+      await sendText('On my way');
+
+      expect(new Set(server.getRequests('sendMessage').map(({ body }) => body.id)).size).toBe(3);
+    });
+
     it('asks for confirmation before Back discards the text', async () => {
       const { services } = await openWithFailedSend();
 

@@ -47,6 +47,23 @@ it('shows no error and no offline bar after a successful retry', async () => {
   expect(screen.queryByText(/offline/i)).toBeNull();
 });
 
+it('lists a row whose form is left after a create with an unknown outcome', async () => {
+  const savedLocation = buildClubLocation({ name: 'Sporthal Noord' });
+  const { server } = await openAdmin();
+  server.respond('listLocations', { items: [location], canCreate: true });
+  await press(/^Locations/);
+  await press('Add a location');
+  server.fail('createLocation', 'unavailable');
+  server.respond('listLocations', { items: [location, savedLocation], canCreate: true });
+  await enterText('Name', savedLocation.name);
+  await press('Save');
+
+  await press('Back');
+  await advanceTimers(probeIntervalMs);
+
+  expect(screen.getByRole('button', { name: savedLocation.name })).toBeVisible();
+});
+
 it('refetches the list after a delete with an unknown outcome', async () => {
   const server = await loseDeleteResponse();
   const fetchCount = server.getRequests('listLocations').length;

@@ -4,7 +4,6 @@ import { createStore } from 'zustand';
 
 import { createRowOnce, type CreateAttempts } from '@data/api/createRowOnce';
 import { invalidateRoutes } from '@data/query/routeQueries';
-import { createChangeTracker } from '@domain/createChangeTracker';
 import type { RouteName } from '@stickside/contract';
 
 import { useRuntime } from '../runtime';
@@ -13,8 +12,6 @@ import { useErrorFeedback } from './useErrorFeedback';
 interface SaveOptions<Values, Row> {
   /** The row to update. Without it a row is created. */
   id?: string;
-  /** For a form that passes no `changes`: what `values` are compared with. It is read once, at mount. */
-  initialValues?: NoInfer<Partial<Values>>;
   create: (body: Values & { id: string }) => Promise<Row>;
   /** Without it, each successful save and each change of `values` creates another row. */
   update?: (id: string, changes: Partial<Values>, values: Values) => Promise<Row>;
@@ -42,7 +39,6 @@ export interface SaveMutation<Values, Row> {
 /** Creates or updates a row. A retry creates no second row, and a failure shows a toast. */
 export function useSaveMutation<Values extends Record<string, unknown>, Row>({
   id,
-  initialValues,
   create,
   update,
   invalidates,
@@ -51,16 +47,10 @@ export function useSaveMutation<Values extends Record<string, unknown>, Row>({
 }: SaveOptions<Values, Row>): SaveMutation<Values, Row> {
   const { queryClient } = useRuntime();
   const [attemptStore] = useState(() => createStore<CreateAttempts>()(() => []));
-  const [trackChanges] = useState(
-    () => initialValues && createChangeTracker<Values>(initialValues),
-  );
 
-  async function saveRow({
-    values,
-    changes = trackChanges?.(values),
-  }: Submission<Values>): Promise<Row> {
+  async function saveRow({ values, changes }: Submission<Values>): Promise<Row> {
     if (id && update) {
-      if (!changes) throw new Error(`The update of id=${id} requires changes or initialValues`);
+      if (!changes) throw new Error(`The update of id=${id} requires changes`);
       return update(id, changes, values);
     }
     return createRowOnce({
