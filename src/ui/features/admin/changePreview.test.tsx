@@ -58,6 +58,19 @@ describe('a member', () => {
     },
   );
 
+  it.each([
+    [['Anouk'], 'Anouk gets a notification.'],
+    [['Anouk', 'Noor', 'Sanne'], 'Anouk, Noor and Sanne get a notification.'],
+  ])('has the recipients %j as "%s"', async (notifiedNames, expectedText) => {
+    const { server, services } = await openMember();
+    const notifiedCount = notifiedNames.length;
+    server.respond('previewChange', { ...changePreviewFixture, notifiedNames, notifiedCount });
+
+    await press(/^Unlink Fleur/);
+
+    expect(services.dialogs.confirmations[0]?.message).toContain(`\n${expectedText}`);
+  });
+
   it('is not unlinked when previewChange fails', async () => {
     const { server } = await openMember();
     server.fail('previewChange', 'internal');

@@ -426,7 +426,7 @@ describe('entries', () => {
     await openPot(buildPot({ latestEntries: [entry] }));
 
     expect(screen.getByText('1 beer')).toHaveStyle({ textDecorationLine: 'line-through' });
-    expect(screen.getByText(/^Undone/)).toBeVisible();
+    expect(screen.getByText(/Undone$/)).toBeVisible();
   });
 
   it('names the member who voided an entry', async () => {
@@ -434,7 +434,7 @@ describe('entries', () => {
 
     await openPot(buildPot({ latestEntries: [entry] }));
 
-    expect(screen.getByText(/^Undone by Sofía García/)).toBeVisible();
+    expect(screen.getByText(/Undone by Sofía García$/)).toBeVisible();
   });
 
   it('loads the next page at the end of the history', async () => {

@@ -25,12 +25,18 @@ export function usePreviewParagraphs(): (preview: ChangePreview) => string[] {
     return [t('changePreview.endedDuties', { count: endedDutyCount }), ...lines].join('\n');
   }
 
+  function formatNames(names: string[], otherCount: number): string {
+    if (otherCount > 0)
+      return `${names.join(', ')} ${t('changePreview.more', { count: otherCount })}`;
+    const [finalName = ''] = names.slice(-1);
+    if (names.length === 1) return finalName;
+    return `${names.slice(0, -1).join(', ')} ${t('changePreview.finalName', { name: finalName })}`;
+  }
+
   function formatRecipients({ notifiedNames, notifiedCount }: ChangePreview): string {
-    const otherCount = notifiedCount - notifiedNames.length;
-    const suffix = otherCount > 0 ? ` ${t('changePreview.more', { count: otherCount })}` : '';
     return t('changePreview.notified', {
       count: notifiedCount,
-      names: notifiedNames.join(', ') + suffix,
+      names: formatNames(notifiedNames, notifiedCount - notifiedNames.length),
     });
   }
 

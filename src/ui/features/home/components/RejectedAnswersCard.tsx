@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
 import type { RejectedAnswer } from '@data/outbox/RejectedAnswers';
 import { getFirstName } from '@stickside/contract';
 import { getRejectedActivityName, getRejectionCause } from '@ui/shared/attendance/rejectionLabels';
-import { IconButton, ListRow, RowGroup } from '@ui/shared/components';
+import { Card, IconButton, ListRow } from '@ui/shared/components';
 import { joinDetails, useFormatters } from '@ui/shared/i18n';
 import { useRuntime } from '@ui/shared/runtime';
-import { spacing } from '@ui/shared/theme';
+import { defineThemedStyles, spacing } from '@ui/shared/theme';
 
 function RejectedAnswerRow({ answer }: { answer: RejectedAnswer }): ReactNode {
   const { t } = useTranslation();
@@ -30,6 +30,7 @@ function RejectedAnswerRow({ answer }: { answer: RejectedAnswer }): ReactNode {
 /** The answers of `ownerId` that the server did not save. */
 export function RejectedAnswersCard({ ownerId }: { ownerId: string }): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { rejectedAnswers } = useRuntime();
   const answers = useStore(
     rejectedAnswers.store,
@@ -37,31 +38,34 @@ export function RejectedAnswersCard({ ownerId }: { ownerId: string }): ReactNode
   );
   if (answers.length === 0) return null;
   return (
-    <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
-      <RowGroup>
-        <ListRow
-          icon="alert-circle-outline"
-          isDestructive
-          title={t('attendance.rejectedCount', { count: answers.length })}
-          action={
-            <IconButton
-              icon="close"
-              color="textMuted"
-              label={t('attendance.dismissRejected')}
-              onPress={() => rejectedAnswers.dismissAnswers(ownerId)}
-            />
-          }
-        />
+    <Card style={styles.card}>
+      <ListRow
+        icon="alert-circle-outline"
+        isDestructive
+        title={t('attendance.rejectedCount', { count: answers.length })}
+        action={
+          <IconButton
+            icon="close"
+            color="textMuted"
+            label={t('attendance.dismissRejected')}
+            onPress={() => rejectedAnswers.dismissAnswers(ownerId)}
+          />
+        }
+      />
+      <ScrollView style={styles.scrollView}>
         {answers.map(answer => (
-          <RejectedAnswerRow key={answer.sequenceNumber} answer={answer} />
+          <View key={answer.sequenceNumber} style={styles.row}>
+            <RejectedAnswerRow answer={answer} />
+          </View>
         ))}
-      </RowGroup>
-    </ScrollView>
+      </ScrollView>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  // A longer card scrolls, so that the agenda stays in view.
-  scrollView: { flexGrow: 0, flexShrink: 0, maxHeight: '40%', marginBottom: spacing.sm },
-  content: { paddingHorizontal: spacing.lg },
-});
+const useStyles = defineThemedStyles(palette => ({
+  // A longer list scrolls below the header, so that the agenda stays in view.
+  card: { maxHeight: '40%', marginHorizontal: spacing.lg, marginBottom: spacing.sm },
+  scrollView: { flexGrow: 0 },
+  row: { borderTopWidth: 1, borderColor: palette.border },
+}));

@@ -73,10 +73,10 @@ export function EntryRow({ entry, isUnderDayHeader = false }: EntryRowProps): Re
         </Inline>
       }
       subtitle={joinDetails(
-        voided && (voidedByName ? t('pot.voidedBy', { name: voidedByName }) : t('pot.voided')),
         memberName,
         showsTime ? formatTime(createdAt) : (formatRelativeDay(createdAt) ?? formatDate(createdAt)),
         loggedByName && t('pot.loggedBy', { name: getFirstName(loggedByName) }),
+        voided && (voidedByName ? t('pot.voidedBy', { name: voidedByName }) : t('pot.voided')),
         entry.note,
       )}
       action={

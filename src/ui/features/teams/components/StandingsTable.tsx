@@ -109,6 +109,6 @@ const useStyles = defineThemedStyles(palette => ({
   line: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
   middle: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', rowGap: 2 },
   // On a shared line the name takes nearly all free space; on their own line the statistics do.
-  name: { flexGrow: 100, flexShrink: 1 },
+  name: { paddingEnd: spacing.xs, flexGrow: 100, flexShrink: 1 },
   statistics: { flexGrow: 1, flexDirection: 'row', justifyContent: 'space-between' },
 }));
