@@ -58,7 +58,8 @@ export const scenes: Scene[] = [
       await openPot(context);
       const json = { code: 'internal', message: 'internal' };
       await phone.page.route('**/pot/entries', route => route.fulfill({ status: 500, json }));
-      await phone.press(new RegExp(`${t('pot.units.beer', { count: 1 })} · €`));
+      const drinks = t('pot.units.beer', { count: 1 });
+      await phone.press(new RegExp(t('pot.logDrinks', { drinks, amount: '€' })));
       await phone.waitForText(t('pot.unconfirmedHint'));
     },
   },
