@@ -13,6 +13,7 @@ export class FakePushService implements PushService {
   permission: PushPermission = 'granted';
   /** The result of `requestPermission` while `permission` is `undetermined`. */
   promptResult: PushPermission = 'granted';
+  clearDisplayedCount = 0;
   private readonly opened = new EventChannel<NotificationTarget>();
   private readonly received = new EventChannel<NotificationTarget>();
   /** The notification whose tap launches the app. */
@@ -32,6 +33,11 @@ export class FakePushService implements PushService {
     return this.canRegister
       ? Promise.resolve(this.token)
       : Promise.reject(new Error('canRegister is false'));
+  }
+
+  clearDisplayed(): Promise<void> {
+    this.clearDisplayedCount += 1;
+    return Promise.resolve();
   }
 
   onOpen(listener: (target: NotificationTarget) => void): Unsubscribe {

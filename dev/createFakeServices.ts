@@ -1,3 +1,4 @@
+import type { TokenStorage } from '@domain/services/deviceServices';
 import type { Services } from '@domain/services/Services';
 
 import { FakeCalendarService } from './FakeCalendarService';
@@ -30,6 +31,14 @@ export interface FakeServices extends Services {
   push: FakePushService;
 }
 
+function createFakeKeychainStorage(storage: FakeKeyValueStorage, key: string): TokenStorage {
+  return {
+    readToken: () => storage.getItem(key),
+    writeToken: token => storage.setItem(key, token),
+    clearToken: () => storage.removeItem(key),
+  };
+}
+
 /** Creates a fake phone. Its requests go to `transport`, and fail while `network` is disconnected. */
 export function createFakeServices(
   transport: Pick<Services, 'apiBaseUrl' | 'fetch' | 'fileUploader'>,
@@ -40,6 +49,7 @@ export function createFakeServices(
   return {
     apiBaseUrl: transport.apiBaseUrl,
     appVersion: '1.0.0',
+    deviceName: 'iPhone',
     fetch: (url, init) =>
       network.isConnected
         ? transport.fetch(url, init)
@@ -56,11 +66,8 @@ export function createFakeServices(
     locale: new FakeLocale(),
     network,
     push: new FakePushService(),
-    tokenStorage: {
-      readToken: () => keyValueStorage.getItem(fakeTokenKey),
-      writeToken: token => keyValueStorage.setItem(fakeTokenKey, token),
-      clearToken: () => keyValueStorage.removeItem(fakeTokenKey),
-    },
+    signOutStorage: createFakeKeychainStorage(keyValueStorage, 'fake-keychain-sign-outs'),
+    tokenStorage: createFakeKeychainStorage(keyValueStorage, fakeTokenKey),
     views: fakeNativeViews,
   };
 }

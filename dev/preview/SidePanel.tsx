@@ -20,6 +20,10 @@ function useLatestItems<Item>(path: string): Item[] {
   return items;
 }
 
+function getFirstParagraph(text: string): string {
+  return text.replace(/\n\n.*/s, '').replaceAll('\n', ', ');
+}
+
 function PanelList({ title, items }: { title: string; items: ReactNode[] }): ReactNode {
   return (
     <section>
@@ -69,7 +73,10 @@ export function SidePanel({
           </>
         ))}
       />
-      <PanelList title="Sent mail" items={sentMail.map(({ to, subject }) => `${to}: ${subject}`)} />
+      <PanelList
+        title="Sent mail"
+        items={sentMail.map(({ to, text }) => `${to}: ${getFirstParagraph(text)}`)}
+      />
       <PanelList
         title="Sent notifications"
         items={sentMessages.map(({ title, body, data }) => (

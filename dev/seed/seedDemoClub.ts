@@ -17,6 +17,7 @@ import { seedMembers } from './seedMembers';
 import { seedMessages } from './seedMessages';
 import { seedNews } from './seedNews';
 import { seedPots } from './seedPots';
+import { seedSessions } from './seedSessions';
 import { seedStandings } from './seedStandings';
 import { seedTrainings } from './seedTrainings';
 
@@ -54,6 +55,7 @@ async function seedClubAndTeams({ db, clubId, getId }: DemoClub): Promise<void> 
 const seedSteps = [
   seedClubAndTeams,
   seedMembers,
+  seedSessions,
   seedLocations,
   seedMatches,
   seedDuties,

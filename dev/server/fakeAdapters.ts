@@ -20,9 +20,11 @@ export class FakeMailer implements Mailer {
     return Promise.resolve();
   }
 
-  /** Returns the code in the latest mail to `email`. */
-  getLatestCode(email: string): string {
-    const code = this.sentMail.findLast(mail => mail.to === email)?.text.match(/\d{6}/)?.[0];
+  /** Returns the code in the latest mail to `email`. `label` selects one of a shared address. */
+  getLatestCode(email: string, label?: string): string {
+    const text = this.sentMail.findLast(mail => mail.to === email)?.text;
+    const line = text?.split('\n').find(candidate => !label || candidate.startsWith(`${label}: `));
+    const code = line?.match(/\d{6}$/)?.[0];
     if (!code) throw new Error(`No code was mailed to ${email}`);
     return code;
   }

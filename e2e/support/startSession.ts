@@ -4,13 +4,18 @@ import type { TestServer } from '@dev/testing/TestServer';
 
 import type { Phone } from './Phone';
 
-/** Signs in from Welcome with the code that the server mails to `email`. */
-export async function signIn(phone: Phone, server: TestServer, email: string): Promise<void> {
+/** Signs in from Welcome with the code that the server mails to `email`, beside `label` if given. */
+export async function signIn(
+  phone: Phone,
+  server: TestServer,
+  email: string,
+  label?: string,
+): Promise<void> {
   await phone.press('Sign in');
   await phone.enterText('E-mail address', email);
   await phone.press('Send code');
   await phone.waitForText('Check your e-mail');
-  await phone.enterText('Six-digit code', server.mailer.getLatestCode(email));
+  await phone.enterText('Six-digit code', server.mailer.getLatestCode(email, label));
 }
 
 /** Goes from Welcome to the favourite picker of `clubName`, on a server with one club or several. */

@@ -5,7 +5,7 @@ import { potEntryBodySchema, type PotEntry, type PotEntryInput } from '@sticksid
 
 import { hasErrorCode, isNonRetryableError } from './api/ApiError';
 import type { Runtime } from './Runtime';
-import { defineStoredValue } from './storage/DeviceStorage';
+import { defineStoredValue, type DeviceStorage } from './storage/DeviceStorage';
 
 const pendingEntrySchema = z.object({
   creatorId: z.string(),
@@ -21,6 +21,13 @@ const storedPendingEntries = defineStoredValue({
   schema: z.array(pendingEntrySchema),
   defaultValue: [],
 });
+
+/** Removes the unconfirmed entries of `creatorId` from the device. Those that were saved remain in the pot. */
+export function clearPendingPotEntries(storage: DeviceStorage, creatorId: string): void {
+  storage
+    .getStore(storedPendingEntries)
+    .setState(entries => entries.filter(entry => entry.creatorId !== creatorId), true);
+}
 
 /** Sends the entries of member `creatorId`, and keeps each on the device until its outcome is known. */
 export class PotEntrySender {

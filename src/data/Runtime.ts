@@ -13,6 +13,7 @@ import { AttendanceOutbox } from './outbox/AttendanceOutbox';
 import { RejectedAnswers } from './outbox/RejectedAnswers';
 import { RemovedReasons } from './outbox/RemovedReasons';
 import { writeAnswerToCache } from './outbox/writeAnswerToCache';
+import { PendingSignOuts } from './PendingSignOuts';
 import { startConflictInvalidation } from './query/activityCache';
 import { AgendaLoader } from './query/AgendaLoader';
 import { createCacheStorage, type CacheStorage } from './query/createCacheStorage';
@@ -35,6 +36,7 @@ export interface Runtime {
   favourites: Favourites;
   agendaLoader: AgendaLoader;
   outbox: AttendanceOutbox;
+  pendingSignOuts: PendingSignOuts;
   rejectedAnswers: RejectedAnswers;
   removedReasons: RemovedReasons;
   time: DeviceTime;
@@ -57,6 +59,12 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
   const cacheStorage = createCacheStorage(queryClient, services.keyValueStorage);
   if (session.store.getState()) await cacheStorage.restoreCache();
   const favourites = new Favourites(storage, () => session.getCredentials().clubId);
+  const outbox = new AttendanceOutbox({
+    storage,
+    api,
+    clock: services.clock,
+    getMemberId: () => session.getMemberId(),
+  });
   return {
     services,
     storage,
@@ -68,12 +76,8 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     cacheStorage,
     favourites,
     agendaLoader: new AgendaLoader({ api, queryClient, favourites, clock: services.clock }),
-    outbox: new AttendanceOutbox({
-      storage,
-      api,
-      clock: services.clock,
-      getMemberId: () => session.getMemberId(),
-    }),
+    outbox,
+    pendingSignOuts: await PendingSignOuts.restore({ ...services, api, connectivity, outbox }),
     rejectedAnswers: new RejectedAnswers(storage),
     removedReasons: new RemovedReasons(storage),
     time: new DeviceTime(services),
@@ -97,6 +101,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     runtime.rejectedAnswers.start(outbox),
     runtime.calendarSync.start(queryClient),
     connectivity.start(services.network, api),
+    runtime.pendingSignOuts.start(),
     connectivity.store.subscribe(applyConnectivity),
     connectivity.store.subscribe(({ isOnline }, previousState) => {
       if (isOnline && !previousState.isOnline) runtime.agendaLoader.repeatIncompleteRequest();
@@ -112,6 +117,11 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
       runtime.responseCache.clear();
       runtime.removedReasons.clear();
       cacheStorage.clearCache();
+    }),
+    session.ended.subscribe(() => {
+      services.push
+        .clearDisplayed()
+        .catch((error: unknown) => console.warn('clearDisplayed failed', error));
     }),
     session.store.subscribe(() => void outbox.replay()),
     runtime.favourites.store.subscribe(() => invalidateRoutes(queryClient, ['getHome'])),

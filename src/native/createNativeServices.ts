@@ -14,13 +14,13 @@ import { createCalendarService } from './calendar/createCalendarService';
 import { getApiBaseUrl } from './config';
 import { createLinkOpener } from './device/createLinkOpener';
 import { createNetworkMonitor } from './device/createNetworkMonitor';
-import { appLifecycle, deviceLocale, dialogs } from './device/systemServices';
+import { appLifecycle, deviceLocale, dialogs, getDeviceName } from './device/systemServices';
 import { createFileUploader } from './files/createFileUploader';
 import { pickDocument } from './files/pickDocument';
 import { pickPhoto } from './files/pickPhoto';
 import { startPushService } from './push/startPushService';
+import { createKeychainStorage } from './storage/createKeychainStorage';
 import { createTokenStorage } from './storage/createTokenStorage';
-import { keychainStorage } from './storage/keychainStorage';
 import { nativeViews } from './views/nativeViews';
 
 /** Creates the phone's services and registers their notification handlers. Call it once. */
@@ -32,6 +32,7 @@ export function createNativeServices(): Services {
   return {
     apiBaseUrl: getApiBaseUrl(),
     appVersion: version,
+    deviceName: getDeviceName(),
     fetch: (url, init) => fetch(url, init),
     appLifecycle,
     calendar: createCalendarService({
@@ -52,7 +53,11 @@ export function createNativeServices(): Services {
     locale: deviceLocale,
     network: createNetworkMonitor(NetInfo),
     push: startPushService(platform, installStorage),
-    tokenStorage: createTokenStorage(keychainStorage, installStorage),
+    signOutStorage: createKeychainStorage('app.stickside.signOuts'),
+    tokenStorage: createTokenStorage(
+      createKeychainStorage('app.stickside.session'),
+      installStorage,
+    ),
     views: nativeViews,
   };
 }

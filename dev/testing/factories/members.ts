@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { Insertable, Selectable } from 'kysely';
 
 import type { Members } from '@server/db/tables';
-import { createSession } from '@server/modules/auth/sessions';
+import { createSession, hashToken } from '@server/modules/auth/sessions';
 import type { TeamRole } from '@stickside/contract';
 
 import type { TestClub, TestTeam } from './clubs';
@@ -36,6 +36,21 @@ export async function createMember(
     .returningAll()
     .executeTakeFirstOrThrow();
   return { ...member, club, token: await createSession(club.db, member.id, club.clock.now()) };
+}
+
+/** Signs `member` in on another device. */
+export async function addSession(
+  member: TestMember,
+  deviceName?: string,
+): Promise<{ id: string; token: string }> {
+  const { db, clock } = member.club;
+  const token = await createSession(db, member.id, clock.now(), deviceName);
+  const { id } = await db
+    .selectFrom('sessions')
+    .select('id')
+    .where('tokenHash', '=', hashToken(token))
+    .executeTakeFirstOrThrow();
+  return { id, token };
 }
 
 export function createAdmin(club: TestClub, overrides?: MemberOverrides): Promise<TestMember> {

@@ -5,7 +5,7 @@ import type {
   notificationRoutes,
 } from '@stickside/contract';
 
-import { createEmailAddress } from '../factories/members';
+import { addSession, createEmailAddress } from '../factories/members';
 import type { SampleClub, Samples } from './createSampleClub';
 
 type AccountRoutes = typeof accountRoutes &
@@ -32,6 +32,11 @@ export function buildAccountSamples({ ids, fileIds, members }: SampleClub): Samp
     async confirmEmailChange({ request, mailer }) {
       await request('requestEmailChange', { as: members.player, body: emailChangeBody });
       return { body: { ...emailChangeBody, code: mailer.getLatestCode(emailChangeBody.email) } };
+    },
+    listSessions: {},
+    async revokeSession() {
+      const { id } = await addSession(members.player);
+      return { params: { id } };
     },
     deleteMe: {},
     getAccountDeletionPage: {},

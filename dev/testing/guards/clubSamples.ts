@@ -67,6 +67,7 @@ export function buildClubSamples({ ids, fileIds, members }: SampleClub): Samples
     updateMember: { ...member, body: contactBody },
     deactivateMember: member,
     reactivateMember: member,
+    signOutMember: { params: { id: members.teammate.id } },
     anonymizeMember: member,
     deleteMember: { params: { id: members.teammate.id } },
     createParentLink: { body: parentLink },

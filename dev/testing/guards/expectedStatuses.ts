@@ -71,6 +71,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
 
   signOut: anyMember,
   getMe: anyMember,
+  listSessions: anyMember,
   requestEmailChange: anyMember,
   getNotificationSettings: anyMember,
   updateNotificationSettings: anyMember,
@@ -175,6 +176,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   createMember: clubAdmin,
   deactivateMember: clubAdmin,
   reactivateMember: clubAdmin,
+  signOutMember: clubAdmin,
   anonymizeMember: clubAdmin,
   deleteMember: clubAdmin,
   createParentLink: clubAdmin,
@@ -197,6 +199,8 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
 
   // The code is bound to the player, who requested it.
   confirmEmailChange: defineStatuses(401, 422, 200, 422, 422, 422),
+  // The session is the player's.
+  revokeSession: defineStatuses(401, 404, 200, 404, 404, 404),
   // Each admin is the only admin of their club.
   deleteMe: defineStatuses(401, 200, 200, 200, 409, 409),
   // The player wrote the message.

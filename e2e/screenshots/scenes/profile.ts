@@ -4,9 +4,9 @@ import type { Scene, SceneContext } from '../Scene';
 
 const user = demoLogins.parent.name;
 
-async function openProfile({ phone, t }: SceneContext): Promise<void> {
+async function openProfile({ phone, t }: SceneContext, name: string = user): Promise<void> {
   await phone.openTab(t('common.tabs.More'));
-  await phone.getText(user).click();
+  await phone.getText(name).click();
   await phone.waitForText(t('profile.hideContact'));
 }
 
@@ -47,6 +47,26 @@ export const scenes: Scene[] = [
       await openProfile(context);
       await context.phone.getText('Fleur Visser').click();
       await context.phone.waitForText(context.t('profile.parents'));
+    },
+  },
+  {
+    name: 'profile-sessions',
+    user,
+    async open(context) {
+      const { phone, t } = context;
+      await openProfile(context);
+      await phone.getText(t('profile.sessions.title')).click();
+      await phone.waitForText(t('profile.sessions.current'));
+    },
+  },
+  {
+    name: 'profile-email-shared',
+    user: demoLogins.sharedAddress.name,
+    async open(context) {
+      const { phone, t } = context;
+      await openProfile(context, demoLogins.sharedAddress.name);
+      await phone.getText(t('common.email')).click();
+      await phone.waitForText(t('profile.moveChildren', { names: 'Yara' }));
     },
   },
   {

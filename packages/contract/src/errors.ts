@@ -1,7 +1,7 @@
 import { absencePeriodErrors } from './routes/absencePeriods';
 import { activityErrors } from './routes/activities';
 import { attendanceErrors } from './routes/attendance';
-import { authErrors, type MemberChoice } from './routes/auth';
+import { authErrors } from './routes/auth';
 import { fileErrors } from './routes/files';
 import { hoursErrors } from './routes/hours';
 import { importErrors } from './routes/imports';
@@ -53,6 +53,4 @@ export interface ErrorBody {
   limit?: number;
   /** With `drinkPriceChanged`: the current price of one unit. */
   priceCents?: number;
-  /** With `memberChoiceRequired`. */
-  members?: MemberChoice[];
 }

@@ -95,6 +95,8 @@ describe.each([
       'voidPotEntry',
       'blockMember',
       'deleteTask',
+      'signOutMember',
+      'revokeSession',
       'signOut',
     ] as const;
 

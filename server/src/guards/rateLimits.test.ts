@@ -70,7 +70,7 @@ describe('behind an untrusted proxy', () => {
 describe('the default limits', () => {
   it('allow a sign-in and 20 requests a minute for each of 400 users on one IP address', () => {
     const userCount = 400;
-    // The code request, an incorrect code, the correct code, and the choice of a member.
+    // Two code requests, an incorrect code and the correct code.
     const requestsPerSignIn = 4;
 
     const environment = readEnvironment({

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import { getValidationCode, idSchema, type RouteDefinition } from '@stickside/contract';
 
-import type { CallerContext, MemberContext } from '../context';
+import type { BaseContext, CallerContext, MemberContext } from '../context';
 import type { Database } from '../db/database';
 import { ApplicationError, assertAllowed } from '../errors';
 import { findSession } from '../modules/auth/sessions';
@@ -15,11 +15,11 @@ const guestQuerySchema = z.object({ clubId: idSchema.optional() });
 
 /** Returns the member whose session token is in `headers`, and their club. Throws `unauthenticated`. */
 export async function authenticateMember(
-  db: Database,
+  context: BaseContext,
   { headers }: Pick<FastifyRequest, 'headers'>,
 ): Promise<Pick<MemberContext, 'club' | 'caller'>> {
   const token = headers.authorization?.replace(/^Bearer /i, '');
-  const session = token ? await findSession(db, token) : undefined;
+  const session = token ? await findSession(context, token) : undefined;
   if (!session)
     throw new ApplicationError('unauthenticated', 'The request has no valid session token');
   return session;
@@ -37,15 +37,15 @@ async function getGuestIdentity(db: Database, clubId: string): Promise<Identity>
 
 /** Applies the route's access rule and module flag. Returns undefined for a public route. */
 export async function authorizeRequest(
-  db: Database,
+  context: BaseContext,
   route: RouteDefinition,
   request: FastifyRequest,
 ): Promise<Identity | undefined> {
   if (route.access === 'public') return undefined;
   const guestClubId = findGuestClubId(route, request);
   const { club, caller } = guestClubId
-    ? await getGuestIdentity(db, guestClubId)
-    : await authenticateMember(db, request);
+    ? await getGuestIdentity(context.db, guestClubId)
+    : await authenticateMember(context, request);
   if (route.module && !club.modules[route.module]) {
     throw new ApplicationError('moduleDisabled', `The ${route.module} module is switched off`);
   }

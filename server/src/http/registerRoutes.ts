@@ -1,3 +1,4 @@
+import { normalizeIP } from '@fastify/rate-limit';
 import type { FastifyInstance, FastifyRequest, FastifySchemaCompiler } from 'fastify';
 
 import {
@@ -62,15 +63,16 @@ function registerRoute(
     async handler(request, reply) {
       reply.header('cache-control', 'no-store');
       const { db, clock, config, mailer, feedReader, importPool, writeLimiter } = dependencies;
-      const identity = await authorizeRequest(db, route, request);
-      const context = { db, now: clock.now(), secret: config.secret, ...identity };
+      const now = clock.now();
+      const identity = await authorizeRequest({ db, now }, route, request);
+      const context = { db, now, secret: config.secret, ...identity };
       const parsedRequest = {
         params: parsePart(schemas.params, request.params),
         query: parsePart(schemas.querystring, request.query),
         body: parsePart(schemas.body, request.body),
         ...(await parseUpload(request, route)),
         headers: request.headers,
-        ipAddress: request.ip,
+        getNetwork: () => normalizeIP(request.ip),
         reply,
       };
       const services = { config, mailer, feedReader, importPool, log: request.log };

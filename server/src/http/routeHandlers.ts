@@ -18,7 +18,8 @@ interface ContextByAccess {
 
 interface HttpExchange {
   headers: IncomingHttpHeaders;
-  ipAddress: string;
+  /** Returns the client's IPv4 address, or its IPv6 prefix, whose addresses count as one. */
+  getNetwork: () => string;
   reply: FastifyReply;
 }
 

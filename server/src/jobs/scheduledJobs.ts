@@ -2,6 +2,7 @@ import { devicePlatformSchema } from '@stickside/contract';
 
 import type { BaseContext } from '../context';
 import { deleteExpiredAuditEntries } from '../modules/audit/auditEntries';
+import { deleteExpiredSessions } from '../modules/auth/sessions';
 import { deleteUnusedFiles } from '../modules/files/deleteUnusedFiles';
 import { fanOutNotifications } from '../modules/notifications/fanOutNotifications';
 import { addFanOutJob, addSendJob } from '../modules/notifications/pushJobs';
@@ -25,6 +26,7 @@ export async function deleteExpiredRows(context: BaseContext): Promise<void> {
   await db.deleteFrom('emailCodes').where('expiresAt', '<=', now).execute();
   await db.deleteFrom('rateLimits').where('windowEndsAt', '<=', now).execute();
   await deleteExpiredAuditEntries(context);
+  await deleteExpiredSessions(context);
   await deleteUnusedFiles(context);
 }
 

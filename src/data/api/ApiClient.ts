@@ -61,9 +61,14 @@ export class ApiClient {
 
   constructor(private readonly options: ApiClientOptions) {}
 
-  request<Name extends RouteName>(name: Name, input: RouteInput<Name>): Promise<RouteOutput<Name>> {
+  /** `credentials` replace those of the current session. */
+  request<Name extends RouteName>(
+    name: Name,
+    input: RouteInput<Name>,
+    credentials?: Credentials,
+  ): Promise<RouteOutput<Name>> {
     const { body } = input as RequestParts;
-    return this.execute(name, input, request => this.fetchJson(name, request, body));
+    return this.execute(name, input, request => this.fetchJson(name, request, body), credentials);
   }
 
   /** Sends `file` to a multipart route. The timeout restarts whenever the upload progresses. */
@@ -101,12 +106,12 @@ export class ApiClient {
     name: Name,
     input: RouteInput<Name>,
     send: (request: HttpRequest) => Promise<HttpResponse>,
+    credentials: Credentials = this.options.getCredentials(),
   ): Promise<RouteOutput<Name>> {
     const route: RouteDefinition = routes[name];
     if (route.method !== 'GET' && !this.options.hasNetwork()) {
       throw new ApiError('offline', `${name} is blocked while offline`);
     }
-    const credentials = this.options.getCredentials();
     const sendRequest = async (): Promise<RouteOutput<Name>> => {
       const { status, bodyText } = await send(this.buildRequest(route, input, credentials));
       const body = parseJson(bodyText);

@@ -8,7 +8,7 @@ import {
   type SavedAttendance,
 } from '@stickside/contract';
 
-import type { ApiClient } from '../api/ApiClient';
+import type { ApiClient, Credentials } from '../api/ApiClient';
 import { ApiError, hasErrorCode, isRetryableError } from '../api/ApiError';
 import type { DeviceStorage } from '../storage/DeviceStorage';
 import { storedOutbox, type OutboxState, type QueuedAnswer } from './storedOutbox';
@@ -112,6 +112,13 @@ export class AttendanceOutbox {
     });
   }
 
+  /** Removes the pending answers of `ownerId` without sending them. */
+  discardAnswers(ownerId: string): void {
+    this.store.setState(({ answers }) => ({
+      answers: answers.filter(answer => answer.ownerId !== ownerId),
+    }));
+  }
+
   /** Allows sending again after `stop`. */
   start(): void {
     this.isStopped = false;
@@ -142,25 +149,25 @@ export class AttendanceOutbox {
     return 'removed';
   }
 
-  private sendAnswer(answer: QueuedAnswer): Promise<SavedAttendance> {
+  /** Makes one attempt, without changing the queue. */
+  sendAnswer(answer: QueuedAnswer, credentials?: Credentials): Promise<SavedAttendance> {
     const { api, clock } = this.dependencies;
     const { itemType, itemId, memberId, teamId, state, reason, sequenceNumber, expectedStartsAt } =
       answer;
     const elapsedMs = clock.now().getTime() - answer.tappedAtMs;
     const queueDurationMs = Math.min(Math.max(elapsedMs, 0), maxQueueDurationMs);
-    return api.request('setAttendance', {
-      body: {
-        itemType,
-        itemId,
-        memberId,
-        teamId,
-        state,
-        reason,
-        sequenceNumber,
-        expectedStartsAt,
-        queueDurationMs,
-      },
-    });
+    const body = {
+      itemType,
+      itemId,
+      memberId,
+      teamId,
+      state,
+      reason,
+      sequenceNumber,
+      expectedStartsAt,
+      queueDurationMs,
+    };
+    return api.request('setAttendance', { body }, credentials);
   }
 
   /** Removes `sentAnswer`. An answer that replaced it in flight gets `serverState` as `previousState`. */

@@ -14,6 +14,8 @@ export interface PushService {
    * Android subscribes with the server's `vapidPublicKey`; iOS ignores it.
    */
   register(vapidPublicKey?: string): Promise<string>;
+  /** Removes the app's notifications from the notification centre. */
+  clearDisplayed(): Promise<void>;
   /** Calls `listener` for each tapped notification, including the one that launched the app. */
   onOpen(listener: (target: NotificationTarget) => void): Unsubscribe;
   /** Calls `listener` for each notification that arrives while the app is in the foreground. */

@@ -19,6 +19,8 @@ export interface Services {
   /** The server's origin, without a trailing slash. */
   apiBaseUrl: string;
   appVersion: string;
+  /** The phone's model, which identifies its session in the member's list. */
+  deviceName: string;
   fetch: (url: string, init: RequestInit) => Promise<Response>;
   appLifecycle: AppLifecycle;
   calendar: CalendarService;
@@ -32,6 +34,8 @@ export interface Services {
   locale: DeviceLocale;
   network: NetworkMonitor;
   push: PushService;
+  /** Holds `PendingSignOuts`, which contain tokens. */
+  signOutStorage: TokenStorage;
   tokenStorage: TokenStorage;
   views: NativeViews;
 }

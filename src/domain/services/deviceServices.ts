@@ -54,7 +54,7 @@ export interface LinkOpener {
   openAppSettings(): Promise<void>;
 }
 
-/** Holds the session token in the platform's secure storage. */
+/** Holds one secret, such as the session token, in the platform's secure storage. */
 export interface TokenStorage {
   readToken(): Promise<string | null>;
   writeToken(token: string): Promise<void>;

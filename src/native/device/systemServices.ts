@@ -1,8 +1,17 @@
-import { Alert, AppState } from 'react-native';
+import { Alert, AppState, Platform } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getLocales, getTimeZone } from 'react-native-localize';
 
 import type { AppLifecycle, DeviceLocale, Dialogs } from '@domain/services/deviceServices';
+import { maxDeviceNameLength } from '@stickside/contract';
+
+export function getDeviceName(): string {
+  if (Platform.OS === 'android') {
+    const { Manufacturer, Model } = Platform.constants;
+    return `${Manufacturer} ${Model}`.slice(0, maxDeviceNameLength);
+  }
+  return Platform.OS === 'ios' && Platform.isPad ? 'iPad' : 'iPhone';
+}
 
 export const appLifecycle: AppLifecycle = {
   onForegroundChange(listener) {

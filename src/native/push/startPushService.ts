@@ -24,6 +24,7 @@ export function startPushService(platform: DevicePlatform, storage: KeyValueStor
     platform,
     ...createNotificationEvents(notifee),
     ...createPushPermission(notifee, platform, storage),
+    clearDisplayed: () => notifee.cancelDisplayedNotifications(),
     register: vapidPublicKey =>
       platform === 'ios'
         ? getApnsToken(Settings)

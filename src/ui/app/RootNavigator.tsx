@@ -37,9 +37,9 @@ import { PotHistoryScreen } from '@ui/features/pot/screens/PotHistoryScreen';
 import { PotScreen } from '@ui/features/pot/screens/PotScreen';
 import { PlayerProfileScreen } from '@ui/features/profile/screens/PlayerProfileScreen';
 import { ProfileScreen } from '@ui/features/profile/screens/ProfileScreen';
+import { SessionsScreen } from '@ui/features/profile/screens/SessionsScreen';
 import { SignInCodeScreen } from '@ui/features/signIn/screens/SignInCodeScreen';
 import { SignInEmailScreen } from '@ui/features/signIn/screens/SignInEmailScreen';
-import { SignInMemberScreen } from '@ui/features/signIn/screens/SignInMemberScreen';
 import { SponsorFormScreen } from '@ui/features/sponsors/screens/SponsorFormScreen';
 import { SponsorsScreen } from '@ui/features/sponsors/screens/SponsorsScreen';
 import { StandingsFormScreen } from '@ui/features/standings/screens/StandingsFormScreen';
@@ -71,13 +71,13 @@ const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Nam
   ClubPicker: () => ClubPickerScreen,
   SignInEmail: () => SignInEmailScreen,
   SignInCode: () => SignInCodeScreen,
-  SignInMember: () => SignInMemberScreen,
   Favourites: () => FavouritesScreen,
   Team: () => TeamScreen,
   StandingsForm: () => StandingsFormScreen,
   PlayerProfile: () => PlayerProfileScreen,
   Profile: () => ProfileScreen,
   Absences: () => AbsencesScreen,
+  Sessions: () => SessionsScreen,
   MatchDetail: () => MatchDetailScreen,
   MatchForm: () => MatchFormScreen,
   TrainingDetail: () => TrainingDetailScreen,

@@ -27,7 +27,13 @@ export const currentMemberSchema = memberSummarySchema.extend({
   contactHidden: z.boolean(),
   isAdmin: z.boolean(),
   language: languageSchema,
-  children: z.array(memberSummarySchema.extend({ contactHidden: z.boolean() })),
+  children: z.array(
+    memberSummarySchema.extend({
+      contactHidden: z.boolean(),
+      /** Set when `moveChildren` of `confirmEmailChange` applies to this child. */
+      canMoveEmail: z.boolean().optional(),
+    }),
+  ),
   /** The roles of the member and their children. These teams are the member's personal teams. */
   familyRoles: z.array(familyRoleSchema),
 });

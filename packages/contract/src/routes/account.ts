@@ -1,8 +1,18 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
-import { allowBlank, emailSchema, idSchema, languageSchema, phoneSchema } from '../core/fields';
+import {
+  allowBlank,
+  createListSchema,
+  emailSchema,
+  idParamsSchema,
+  idSchema,
+  instantSchema,
+  languageSchema,
+  phoneSchema,
+} from '../core/fields';
 import { currentMemberSchema } from '../models/member';
+import { devicePlatformSchema } from '../models/notification';
 import { emailCodeSchema } from './auth';
 
 export const accountBodySchema = z
@@ -13,6 +23,19 @@ export const accountBodySchema = z
     photoFileId: idSchema.nullable(),
   })
   .partial();
+
+const sessionSummarySchema = z.object({
+  id: idSchema,
+  isCurrent: z.boolean(),
+  /** As sent to `verifyCode`. */
+  deviceName: z.string().nullable(),
+  /** Omitted until the session has registered a device. */
+  platform: devicePlatformSchema.optional(),
+  createdAt: instantSchema,
+  /** Up to an hour before the session's latest request. */
+  lastSeenAt: instantSchema,
+});
+export type SessionSummary = z.infer<typeof sessionSummarySchema>;
 
 export const accountRoutes = {
   getMe: defineRoute({
@@ -40,10 +63,29 @@ export const accountRoutes = {
   confirmEmailChange: defineRoute({
     method: 'POST',
     path: '/me/email/verify',
-    summary: 'Change the e-mail address to the one that received the code',
+    summary: 'Change the e-mail address to the one that received the code, and end other sessions',
     access: 'member',
-    body: z.object({ email: emailSchema, code: emailCodeSchema }),
+    body: z.object({
+      email: emailSchema,
+      code: emailCodeSchema,
+      /** Also changes the address of the caller's children who have the caller's current one. */
+      moveChildren: z.boolean().optional(),
+    }),
     response: currentMemberSchema,
+  }),
+  listSessions: defineRoute({
+    method: 'GET',
+    path: '/me/sessions',
+    summary: "List the member's sessions: the current one, then the most recently used",
+    access: 'member',
+    response: createListSchema(sessionSummarySchema),
+  }),
+  revokeSession: defineRoute({
+    method: 'DELETE',
+    path: '/me/sessions/:id',
+    summary: "End one of the member's sessions, and its device's notifications",
+    access: 'member',
+    params: idParamsSchema,
   }),
   deleteMe: defineRoute({
     method: 'DELETE',

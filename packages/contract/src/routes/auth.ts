@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
-import { emailSchema, idSchema, languageSchema } from '../core/fields';
+import { createTextSchema, emailSchema, idSchema, languageSchema } from '../core/fields';
 import { clubSchema } from '../models/club';
 import { currentMemberSchema } from '../models/member';
 
@@ -12,37 +12,35 @@ export const emailCodeSchema = z
   .trim()
   .regex(/^\d{6}$/, 'invalidCode');
 
-/** One of the members who share an address; `memberChoiceRequired` lists them in `members`. */
-export interface MemberChoice {
-  id: string;
-  name: string;
-  clubName: string;
-}
+export const maxDeviceNameLength = 100;
 
 export const authErrors = {
   codeIncorrect: 422,
   codeExpired: 422,
   codeAttemptsExceeded: 429,
-  memberChoiceRequired: 409,
 };
 
 export const authRoutes = {
   requestCode: defineRoute({
     method: 'POST',
     path: '/auth/request-code',
-    summary: 'E-mail a sign-in code. The response does not reveal whether the address is known.',
+    summary:
+      'E-mail a sign-in code for each member with the address, without revealing whether there is one',
     access: 'public',
     body: z.object({ email: emailSchema, language: languageSchema.optional() }),
   }),
   verifyCode: defineRoute({
     method: 'POST',
     path: '/auth/verify',
-    summary: 'Exchange a sign-in code for a session token',
+    summary: 'Exchange a sign-in code for a session token of its member',
     access: 'public',
     body: z.object({
       email: emailSchema,
       code: emailCodeSchema,
+      /** When set, the code of any other member gets `forbidden`. */
       memberId: idSchema.optional(),
+      /** Identifies the session in `listSessions`. */
+      deviceName: createTextSchema(maxDeviceNameLength).optional(),
       language: languageSchema.optional(),
     }),
     response: z.object({ token: z.string(), member: currentMemberSchema, club: clubSchema }),

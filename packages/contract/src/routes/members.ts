@@ -130,6 +130,13 @@ export const memberRoutes = {
     params: idParamsSchema,
     response: memberProfileSchema,
   }),
+  signOutMember: defineRoute({
+    method: 'POST',
+    path: '/members/:id/sign-out',
+    summary: "End all sessions of a member, and their devices' notifications",
+    access: 'admin',
+    params: idParamsSchema,
+  }),
   anonymizeMember: defineRoute({
     method: 'POST',
     path: '/members/:id/anonymize',

@@ -26,6 +26,7 @@ import { anonymousReports } from './025-anonymous-reports';
 import { absencePeriods } from './026-absence-periods';
 import { memberHistory } from './027-member-history';
 import { formerTrainers } from './028-former-trainers';
+import { sessionsAndCodes } from './029-sessions-and-codes';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -57,4 +58,5 @@ export const migrationScripts: Record<string, string> = {
   '026-absence-periods': absencePeriods,
   '027-member-history': memberHistory,
   '028-former-trainers': formerTrainers,
+  '029-sessions-and-codes': sessionsAndCodes,
 };

@@ -4,11 +4,14 @@ import { createMatch } from '@dev/testing/factories/activities';
 import { createClub, createClubTeam } from '@dev/testing/factories/clubs';
 import { createFile } from '@dev/testing/factories/files';
 import {
+  addSession,
   createEmailAddress,
   createMember,
   createParent,
   createTeamMember,
+  linkParent,
   reloadMember,
+  type TestMember,
 } from '@dev/testing/factories/members';
 import { createMessage } from '@dev/testing/factories/messages';
 import { createPotEntry } from '@dev/testing/factories/pot';
@@ -87,6 +90,36 @@ describe('e-mail change', () => {
     expect((await reloadMember(as))?.isContactSelfEdited).toBe(true);
   });
 
+  it("ends the member's other sessions", async () => {
+    const { as, body } = await requestEmailChange();
+    await addSession(as);
+
+    await server.request('confirmEmailChange', { as, body });
+
+    const sessions = await server.request('listSessions', { as });
+    expect(sessions.body.items).toMatchObject([{ isCurrent: true }]);
+  });
+
+  it('mails the previous address once, also when the request is repeated', async () => {
+    const { as, body } = await requestEmailChange();
+
+    await server.request('confirmEmailChange', { as, body });
+    await server.request('confirmEmailChange', { as, body });
+    await server.deliverNotifications();
+
+    expect(server.mailer.sentMail.filter(({ to }) => to === as.email)).toHaveLength(1);
+  });
+
+  it('returns the member to both a request and its retry', async () => {
+    const { as, body } = await requestEmailChange();
+
+    const responses = await Promise.all(
+      [1, 2].map(() => server.request('confirmEmailChange', { as, body })),
+    );
+
+    expect(responses.map(response => response.body.email)).toEqual([body.email, body.email]);
+  });
+
   it('keeps the address after a wrong code', async () => {
     const { as, body } = await requestEmailChange();
     const code = body.code === '000000' ? '000001' : '000000';
@@ -117,6 +150,74 @@ describe('e-mail change', () => {
     }
 
     expect(server.mailer.sentMail).toHaveLength(10);
+  });
+});
+
+describe('a change of a shared address', () => {
+  async function createFamily(childOverrides = {}) {
+    const child = await createMember(await createClub(server), {
+      phone,
+      contactHidden: true,
+      ...childOverrides,
+    });
+    return { child, parent: await createParent(child, { email: child.email }) };
+  }
+
+  async function changeEmail(as: TestMember, moveChildren?: boolean) {
+    const email = createEmailAddress();
+    await server.request('requestEmailChange', { as, body: { email } });
+    const code = server.mailer.getLatestCode(email);
+    await server.request('confirmEmailChange', { as, body: { email, code, moveChildren } });
+    return email;
+  }
+
+  it('is offered only for the children who have that address', async () => {
+    const { parent } = await createFamily({ name: 'Fleur' });
+    await linkParent(parent, await createMember(parent.club, { name: 'Tijn' }));
+
+    const { body } = await server.request('getMe', { as: parent });
+
+    expect(body.children.map(child => child.canMoveEmail)).toEqual([true, undefined]);
+  });
+
+  it('moves a child with moveChildren, and keeps the hidden phone number', async () => {
+    const { child, parent } = await createFamily();
+
+    const email = await changeEmail(parent, true);
+
+    expect(await reloadMember(child)).toMatchObject({ email, phone, isContactSelfEdited: true });
+  });
+
+  it("ends a moved child's sessions", async () => {
+    const { child, parent } = await createFamily();
+
+    await changeEmail(parent, true);
+
+    expect((await server.request('getMe', { as: child })).status).toBe(401);
+  });
+
+  it("keeps the child's address and session without moveChildren", async () => {
+    const { child, parent } = await createFamily();
+
+    await changeEmail(parent);
+
+    expect((await server.request('getMe', { as: child })).body.email).toBe(child.email);
+  });
+
+  it('does not move a child with an own address, an admin child or an unlinked member', async () => {
+    const { child: adminChild, parent } = await createFamily({ isAdmin: true });
+    const teenager = await createMember(parent.club);
+    await linkParent(parent, teenager);
+    const members = [
+      adminChild,
+      teenager,
+      await createMember(parent.club, { email: parent.email }),
+    ];
+
+    await changeEmail(parent, true);
+
+    const rows = await Promise.all(members.map(reloadMember));
+    expect(rows.map(row => row?.email)).toEqual(members.map(({ email }) => email));
   });
 });
 

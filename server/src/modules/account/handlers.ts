@@ -8,6 +8,7 @@ import { anonymizeMember } from '../members/deleteMember';
 import { updateMember } from '../members/saveMember';
 import { accountDeletionPage } from './accountDeletionPage';
 import { confirmEmailChange, requestEmailChange } from './emailChange';
+import { listOwnSessions, revokeOwnSession } from './ownSessions';
 
 export const accountHandlers: RouteHandlers<typeof accountRoutes> = {
   getMe: context => getCurrentMember(context, context.caller.memberId),
@@ -18,9 +19,13 @@ export const accountHandlers: RouteHandlers<typeof accountRoutes> = {
     return getCurrentMember(context, memberId);
   },
 
-  requestEmailChange: (context, { body }, services) =>
-    requestEmailChange(context, body.email, services),
-  confirmEmailChange: (context, { body }) => confirmEmailChange(context, body),
+  requestEmailChange: (context, { body, getNetwork }, services) =>
+    requestEmailChange(context, { ...body, network: getNetwork() }, services),
+  confirmEmailChange: (context, { body, getNetwork }) =>
+    confirmEmailChange(context, { ...body, network: getNetwork() }),
+  listSessions: async context => ({ items: await listOwnSessions(context) }),
+  revokeSession: (context, { params }) =>
+    runInTransaction(context, transaction => revokeOwnSession(transaction, params.id)),
   deleteMe: context =>
     runWithAdminGuard(context, transaction =>
       anonymizeMember(transaction, context.caller.memberId),

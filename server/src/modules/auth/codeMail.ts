@@ -2,7 +2,7 @@ import type { Language } from '@stickside/contract';
 
 import type { BaseContext } from '../../context';
 import type { DeliveryHooks, Log, Mail, Mailer } from '../../dependencies';
-import { codeLifetimeMinutes, type IssuedCode } from './emailCodes';
+import { codeLifetimeMinutes, type IssuedCodes } from './emailCodes';
 import { incrementHitCount, refundHit } from './rateLimits';
 
 export interface MailServices {
@@ -10,24 +10,54 @@ export interface MailServices {
   log: Log;
 }
 
-const templates: Record<Language, (code: string) => Omit<Mail, 'to'>> = {
-  en: code => ({
-    subject: `Your Stickside code is ${code}`,
-    text: `Your Stickside code is ${code}
+interface Templates {
+  buildSingleMail: (code: string) => Omit<Mail, 'to'>;
+  buildSharedMail: (codeLines: string) => Omit<Mail, 'to'>;
+}
+
+const templates: Record<Language, Templates> = {
+  en: {
+    buildSingleMail: code => ({
+      subject: `Your Stickside code is ${code}`,
+      text: `Your Stickside code is ${code}
 
 Enter it in the app within ${codeLifetimeMinutes} minutes. Didn't ask for a code? Then you can ignore this e-mail.`,
-  }),
-  nl: code => ({
-    subject: `Je Stickside-code is ${code}`,
-    text: `Je Stickside-code is ${code}
+    }),
+    buildSharedMail: codeLines => ({
+      subject: 'Your Stickside codes',
+      text: `${codeLines}
+
+Each code signs in only the person named beside it. Enter it in the app within ${codeLifetimeMinutes} minutes, and keep the other codes to yourself. Didn't ask for a code? Then you can ignore this e-mail.`,
+    }),
+  },
+  nl: {
+    buildSingleMail: code => ({
+      subject: `Je Stickside-code is ${code}`,
+      text: `Je Stickside-code is ${code}
 
 Vul de code binnen ${codeLifetimeMinutes} minuten in de app in. Geen code aangevraagd? Dan kun je deze e-mail negeren.`,
-  }),
+    }),
+    buildSharedMail: codeLines => ({
+      subject: 'Je Stickside-codes',
+      text: `${codeLines}
+
+Elke code werkt alleen voor degene van wie de naam ernaast staat. Vul de code binnen ${codeLifetimeMinutes} minuten in de app in en houd de andere codes voor jezelf. Geen code aangevraagd? Dan kun je deze e-mail negeren.`,
+    }),
+  },
 };
 
 interface Recipient {
   email: string;
   language: Language;
+  /** Names the member of each code, in order. A mail with one code has no label. */
+  labels?: string[];
+}
+
+function buildCodeMail({ email, language, labels = [] }: Recipient, codes: string[]): Mail {
+  const { buildSingleMail, buildSharedMail } = templates[language];
+  if (codes.length === 1) return { to: email, ...buildSingleMail(codes.join()) };
+  const codeLines = codes.map((code, index) => [labels[index], code].join(': '));
+  return { to: email, ...buildSharedMail(codeLines.join('\n')) };
 }
 
 /** Leaves out an SMTP error's message, which can quote the recipient. */
@@ -36,11 +66,11 @@ export function getLogFields(error: unknown): object {
   return { code, command, responseCode };
 }
 
-/** The code does not count towards `limits` from its first failed attempt until it is sent. */
-async function deliverCode(
+/** The mail does not count towards `limits` from its first failed attempt until it is sent. */
+async function deliverCodes(
   context: BaseContext,
   { mailer, log }: MailServices,
-  { code, limits, isObsolete }: IssuedCode,
+  { codes, limits, isObsolete }: IssuedCodes,
   recipient: Recipient | undefined,
 ): Promise<void> {
   let failureCount = 0;
@@ -54,7 +84,7 @@ async function deliverCode(
     },
   };
   await (recipient
-    ? mailer.sendMail({ to: recipient.email, ...templates[recipient.language](code) }, hooks)
+    ? mailer.sendMail(buildCodeMail(recipient, codes), hooks)
     : mailer.simulateMail(hooks));
   if (failureCount > 0) for (const { key } of limits) await incrementHitCount(context, key, 1);
 }
@@ -66,10 +96,10 @@ async function deliverCode(
 export function sendCodeMail(
   context: BaseContext,
   services: MailServices,
-  issuedCode: IssuedCode,
+  issuedCodes: IssuedCodes,
   recipient: Recipient | undefined,
 ): void {
-  deliverCode(context, services, issuedCode, recipient).catch((error: unknown) => {
+  deliverCodes(context, services, issuedCodes, recipient).catch((error: unknown) => {
     services.log.warn(getLogFields(error), 'The delivery of a code is no longer retried');
   });
 }

@@ -1,5 +1,3 @@
-import { normalizeIP } from '@fastify/rate-limit';
-
 import { authRoutes } from '@stickside/contract';
 
 import type { BaseContext } from '../../context';
@@ -9,25 +7,25 @@ import { enforceHourlyLimit } from './rateLimits';
 import { deleteSession } from './sessions';
 import { requestSignInCode, verifySignInCode } from './signIn';
 
-function enforceIpLimit(
+function enforceNetworkLimit(
   context: BaseContext,
-  ipAddress: string,
+  network: string,
   config: ServerConfig,
 ): Promise<void> {
-  // An IPv6 client has a whole network of addresses, which count as one.
-  const key = `sign-in:${normalizeIP(ipAddress)}`;
-  return enforceHourlyLimit(context, key, config.signInRequestsPerHourPerIp);
+  return enforceHourlyLimit(context, `sign-in:${network}`, config.signInRequestsPerHourPerIp);
 }
 
 export const authHandlers: RouteHandlers<typeof authRoutes> = {
-  async requestCode(context, { body, ipAddress }, { config, mailer, log }) {
-    await enforceIpLimit(context, ipAddress, config);
-    await requestSignInCode(context, body, { mailer, log });
+  async requestCode(context, { body, getNetwork }, { config, mailer, log }) {
+    const network = getNetwork();
+    await enforceNetworkLimit(context, network, config);
+    await requestSignInCode(context, { ...body, network }, { mailer, log });
   },
 
-  async verifyCode(context, { body, ipAddress }, { config }) {
-    await enforceIpLimit(context, ipAddress, config);
-    return verifySignInCode(context, body);
+  async verifyCode(context, { body, getNetwork }, { config }) {
+    const network = getNetwork();
+    await enforceNetworkLimit(context, network, config);
+    return verifySignInCode(context, { ...body, network });
   },
 
   signOut: ({ db, caller }) => deleteSession(db, caller.sessionId),

@@ -4,6 +4,11 @@ import { ApplicationError } from '../../errors';
 
 const windowDurationMs = 60 * 60 * 1000;
 
+export interface HourlyLimit {
+  key: string;
+  maxPerHour: number;
+}
+
 /** Adds `increment` to the hourly counter `key`, which all instances share, and returns its value. */
 export async function incrementHitCount(
   { db, now }: BaseContext,
@@ -36,6 +41,10 @@ export async function incrementHitCount(
 /** Locks the hourly counter `key`, creating it if necessary, and returns its value. */
 export function lockHitCount(context: BaseContext<Transaction>, key: string): Promise<number> {
   return incrementHitCount(context, key, 0);
+}
+
+export async function resetHitCount({ db }: BaseContext, key: string): Promise<void> {
+  await db.deleteFrom('rateLimits').where('key', '=', key).execute();
 }
 
 /** Counts one request under `key`, and throws `rateLimited` above `maxPerHour`. */

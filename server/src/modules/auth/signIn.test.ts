@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { createClub } from '@dev/testing/factories/clubs';
-import { createEmailAddress, createMember } from '@dev/testing/factories/members';
+import { createEmailAddress, createMember, createParent } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
@@ -124,6 +124,19 @@ describe('POST /auth/verify', () => {
     expect(response).toMatchObject({ status: 422, body: { code: 'codeExpired' } });
   });
 
+  it("returns codeExpired after the member's address has changed", async () => {
+    const { member, email, code } = await createMemberWithCode();
+    await server.db
+      .updateTable('members')
+      .set({ email: null })
+      .where('id', '=', member.id)
+      .execute();
+
+    const response = await verifyCode(email, code);
+
+    expect(response).toMatchObject({ status: 422, body: { code: 'codeExpired' } });
+  });
+
   it('accepts only one of two concurrent requests with the same code', async () => {
     const { email, code } = await createMemberWithCode();
 
@@ -172,34 +185,72 @@ describe('POST /auth/verify', () => {
   });
 });
 
-describe('POST /auth/verify with a shared address', () => {
-  it('returns 409 with the members to choose from', async () => {
-    const { member, email, code } = await createMemberWithCode();
-    await createMember(member.club, { email, name: 'Tijn Bakker' });
+describe('a shared address', () => {
+  async function requestFamilyCodes(parentName = 'Anouk Bakker') {
+    const email = createEmailAddress();
+    const child = await createMember(await createClub(server), { email, name: 'Tijn Bakker' });
+    const parent = await createParent(child, { email, name: parentName, isAdmin: true });
+    await requestCode(email);
+    return {
+      email,
+      child,
+      parent,
+      getCode: (label: string) => server.mailer.getLatestCode(email, label),
+    };
+  }
 
-    const response = await verifyCode(email, code);
+  function listMailedLabels() {
+    return server.mailer.sentMail.map(({ text }) => text.match(/^.+(?=: \d{6}$)/gm)?.sort());
+  }
 
-    expect(response).toMatchObject({
-      status: 409,
-      body: { members: [{ name: 'Noor Bakker' }, { name: 'Tijn Bakker' }] },
-    });
+  it('gets one mail with a labelled code for each member', async () => {
+    await requestFamilyCodes();
+
+    expect(listMailedLabels()).toEqual([['Anouk Bakker', 'Tijn Bakker']]);
   });
 
-  it('keeps the code valid for the chosen member', async () => {
-    const { member, email, code } = await createMemberWithCode();
-    const child = await createMember(member.club, { email });
-    await verifyCode(email, code);
+  it('has no code in the subject', async () => {
+    await requestFamilyCodes();
 
-    const response = await verifyCode(email, code, child.id);
-
-    expect(response.body.member.id).toBe(child.id);
+    expect(server.mailer.sentMail[0]?.subject).toBe('Your Stickside codes');
   });
 
-  it('returns 403 for a member with another address', async () => {
-    const { member, email, code } = await createMemberWithCode();
-    const otherMember = await createMember(member.club);
+  it('has the club in each label when the clubs differ', async () => {
+    const email = createEmailAddress();
+    for (const name of ['HC Duinrand', 'MHC Zwaluwen'])
+      await createMember(await createClub(server, { name }), { email });
 
-    const response = await verifyCode(email, code, otherMember.id);
+    await requestCode(email);
+
+    expect(listMailedLabels()).toEqual([
+      ['Noor Bakker (HC Duinrand)', 'Noor Bakker (MHC Zwaluwen)'],
+    ]);
+  });
+
+  it('marks the parent when the child has the same name', async () => {
+    const { email, parent, getCode } = await requestFamilyCodes('Tijn Bakker');
+
+    const response = await verifyCode(email, getCode('Tijn Bakker (parent)'));
+
+    expect(response.body.member.id).toBe(parent.id);
+  });
+
+  it('signs in each member with their own code from one mail', async () => {
+    const { email, child, parent, getCode } = await requestFamilyCodes();
+
+    const childSession = await verifyCode(email, getCode(child.name));
+    const parentSession = await verifyCode(email, getCode(parent.name));
+
+    expect([childSession.body.member.id, parentSession.body.member.id]).toEqual([
+      child.id,
+      parent.id,
+    ]);
+  });
+
+  it("returns 403 for the child's code with the parent's memberId", async () => {
+    const { email, child, parent, getCode } = await requestFamilyCodes();
+
+    const response = await verifyCode(email, getCode(child.name), parent.id);
 
     expect(response.status).toBe(403);
   });

@@ -1,81 +1,107 @@
-import type { RouteOutput, SignInCodeRequest, SignInCredentials } from '@stickside/contract';
+import type { InferResult } from 'kysely';
+
+import type {
+  Language,
+  RouteOutput,
+  SignInCodeRequest,
+  SignInCredentials,
+} from '@stickside/contract';
 
 import type { PublicContext } from '../../context';
 import type { Database, Transaction } from '../../db/database';
-import { ApplicationError } from '../../errors';
+import { ApplicationError, assertAllowed } from '../../errors';
 import { getClub } from '../directory/clubQueries';
 import { getCurrentMember } from '../directory/currentMember';
 import { sendCodeMail, type MailServices } from './codeMail';
-import { issueEmailCode, redeemEmailCode } from './emailCodes';
+import { issueEmailCodes, redeemEmailCode } from './emailCodes';
 import { createSession } from './sessions';
 
 const purpose = 'sign-in';
+
+const parentLabels: Record<Language, string> = { en: 'parent', nl: 'ouder' };
 
 function selectCandidates(db: Database, email: string) {
   return db
     .selectFrom('members')
     .innerJoin('clubs', 'clubs.id', 'members.clubId')
     .select(['members.id', 'members.name', 'clubId', 'language', 'clubs.name as clubName'])
+    .select(eb =>
+      eb
+        .exists(
+          eb.selectFrom('parentLinks').select('childId').whereRef('parentId', '=', 'members.id'),
+        )
+        .as('isParent'),
+    )
     .where('email', '=', email)
     .where('status', '=', 'active')
     .orderBy('members.name');
 }
 
-/** Returns the active member with `email`. `memberId` is required when several members share it. */
-async function resolveCandidate(db: Database, { email, memberId }: SignInCredentials) {
-  const candidates = await selectCandidates(db, email).execute();
-  const [candidate, ...otherCandidates] = candidates.filter(
-    ({ id }) => !memberId || id === memberId,
+type Candidate = InferResult<ReturnType<typeof selectCandidates>>[number];
+
+/** Returns the name of `member`, with the details that distinguish it from the other `candidates`. */
+function buildCodeLabel(member: Candidate, candidates: Candidate[], language: Language): string {
+  const clubMembers = candidates.filter(({ clubId }) => clubId === member.clubId);
+  const hasDuplicateName = clubMembers.some(
+    ({ id, name }) => id !== member.id && name === member.name,
   );
-  if (!candidate) {
-    throw new ApplicationError(
-      'forbidden',
-      `No active member matches email and memberId=${String(memberId)}`,
-    );
-  }
-  if (otherCandidates.length > 0) {
-    const message = `memberId is required, because ${candidates.length} members share email`;
-    throw new ApplicationError('memberChoiceRequired', message, {
-      members: candidates.map(({ id, name, clubName }) => ({ id, name, clubName })),
-    });
-  }
-  return candidate;
+  const details = [
+    ...(clubMembers.length < candidates.length ? [member.clubName] : []),
+    ...(hasDuplicateName && member.isParent ? [parentLabels[language]] : []),
+  ];
+  return details.length > 0 ? `${member.name} (${details.join(', ')})` : member.name;
 }
 
+/** Sends `email` one mail, with a code for each active member who has that address. */
 export async function requestSignInCode(
   context: PublicContext,
-  { email, language }: SignInCodeRequest,
+  { email, network, ...request }: SignInCodeRequest & { network: string },
   services: MailServices,
 ): Promise<void> {
-  // An unknown `email` also gets a code, unsent, so that verification does not reveal it as unknown.
-  const issuedCode = await issueEmailCode(context, { email, purpose });
-  const member = await selectCandidates(context.db, email).executeTakeFirst();
-  const recipient = member && { email, language: language ?? member.language };
-  sendCodeMail(context, services, issuedCode, recipient);
+  const candidates = await selectCandidates(context.db, email).execute();
+  const memberIds = candidates.map(({ id }) => id);
+  const issuedCodes = await issueEmailCodes(context, { email, purpose, network }, memberIds);
+  const [firstCandidate] = candidates;
+  if (!firstCandidate) return sendCodeMail(context, services, issuedCodes, undefined);
+  const language = request.language ?? firstCandidate.language;
+  const labels = candidates.map(member => buildCodeLabel(member, candidates, language));
+  sendCodeMail(context, services, issuedCodes, { email, language, labels });
 }
 
 async function signInMember(
   context: PublicContext<Transaction>,
-  credentials: SignInCredentials,
+  codeMemberId: string | null,
+  { email, memberId, language, deviceName }: SignInCredentials,
 ): Promise<RouteOutput<'verifyCode'>> {
   const { db, now } = context;
-  const { language } = credentials;
-  const { id, clubId } = await resolveCandidate(db, credentials);
+  // The lock makes a concurrent change of the address wait, so that it revokes the new session.
+  const member = await db
+    .selectFrom('members')
+    .select(['id', 'clubId'])
+    .where('id', '=', codeMemberId)
+    .where(eb => eb.and({ email, status: 'active' }))
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+  if (!member) {
+    throw new ApplicationError('codeExpired', 'code belongs to no active member with this email');
+  }
+  const { id, clubId } = member;
+  if (memberId) assertAllowed(memberId === id, `use code for memberId=${memberId}`);
   if (language) await db.updateTable('members').set({ language }).where('id', '=', id).execute();
   return {
-    token: await createSession(db, id, now),
+    token: await createSession(db, id, now, deviceName),
     member: await getCurrentMember(context, id),
     club: await getClub(db, clubId),
   };
 }
 
-/** Exchanges `credentials.code` for a new session. */
+/** Exchanges `credentials.code` for a new session of the member that it was issued for. */
 export function verifySignInCode(
   context: PublicContext,
-  credentials: SignInCredentials,
+  credentials: SignInCredentials & { network: string },
 ): Promise<RouteOutput<'verifyCode'>> {
-  const { email, code } = credentials;
-  return redeemEmailCode(context, { email, purpose, code }, transaction =>
-    signInMember(transaction, credentials),
+  const { email, code, network } = credentials;
+  return redeemEmailCode(context, { email, purpose, network, code }, (transaction, memberId) =>
+    signInMember(transaction, memberId, credentials),
   );
 }

@@ -50,16 +50,30 @@ const selectFamily = compileOnce((db, getPlaceholder: GetPlaceholder<{ memberId:
     .orderBy('id'),
 );
 
+type EmailOwner = Pick<CurrentMember, 'email' | 'isAdmin'>;
+
+/** Whether `child` has the address of `parent`, who may replace it. Only an admin replaces an admin's. */
+export function canMoveEmail(parent: EmailOwner, child: EmailOwner): boolean {
+  return (
+    parent.email !== null && child.email === parent.email && (parent.isAdmin || !child.isAdmin)
+  );
+}
+
 export async function getCurrentMember(
   context: SigningContext & { db: Database },
   memberId: string,
 ): Promise<CurrentMember> {
   const rows = await selectFamily(context.db, { memberId });
   const family = rows.map(row => addPhotoUrl(context, row));
-  const member = family.find(({ id }) => id === memberId);
+  const member = requireFound(
+    family.find(({ id }) => id === memberId),
+    `member ${memberId}`,
+  );
   return {
-    ...requireFound(member, `member ${memberId}`),
-    children: family.filter(({ id }) => id !== memberId),
+    ...member,
+    children: family
+      .filter(({ id }) => id !== memberId)
+      .map(child => (canMoveEmail(member, child) ? { ...child, canMoveEmail: true } : child)),
     familyRoles: family.flatMap(({ roles }) => roles),
   };
 }

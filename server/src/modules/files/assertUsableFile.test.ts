@@ -13,9 +13,9 @@ const server = setUpTestServer();
 async function attachPhoto(member: TestMember, uploader: TestMember) {
   const photo = await createFile(uploader.club, 'memberPhoto', { uploaderId: uploader.id });
   const headers = { authorization: `Bearer ${member.token}` };
-  const identity = await authenticateMember(server.db, { headers });
-  const context = { db: server.db, now: server.clock.now(), secret: 'secret', ...identity };
-  return assertUsableFile(context, photo.id, 'memberPhoto');
+  const context = { db: server.db, now: server.clock.now(), secret: 'secret' };
+  const identity = await authenticateMember(context, { headers });
+  return assertUsableFile({ ...context, ...identity }, photo.id, 'memberPhoto');
 }
 
 describe('assertUsableFile', () => {

@@ -36,7 +36,7 @@ export const fileHandlers: RouteHandlers<typeof fileRoutes> = {
     const { db } = context;
     const file = await getFileMetadata(db, params.id);
     if (!file.isPublic && !isValidSignature(context, file.id, query)) {
-      const identity = await authenticateMember(db, { headers });
+      const identity = await authenticateMember(context, { headers });
       await assertCanReadPrivateFile({ ...context, ...identity }, file);
     }
     const { stream, byteCount } = await openContentStream(db, file.id, query.size);

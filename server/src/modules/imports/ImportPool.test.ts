@@ -19,7 +19,10 @@ describe('limits', () => {
     const pool = new ImportPool({ moduleUrl: importWorkerUrl, databaseUrl }, limits);
     onTestFinished(() => pool.destroy());
     const { token } = await createAdmin(await createClub(server));
-    const identity = await authenticateMember(db, { headers: { authorization: token } });
+    const identity = await authenticateMember(
+      { db, now: clock.now() },
+      { headers: { authorization: token } },
+    );
     return () =>
       pool.runImport({ ...identity, db, now: clock.now(), secret: '' }, { kind: 'members', file });
   }

@@ -6,7 +6,7 @@ import { runWithAdminGuard } from './adminGuard';
 import { anonymizeMember, deleteMember } from './deleteMember';
 import { listMembers } from './listMembers';
 import { getMemberProfile } from './memberProfile';
-import { deactivateMember, reactivateMember } from './memberStatus';
+import { deactivateMember, reactivateMember, signOutMember } from './memberStatus';
 import { createParentLink, deleteParentLink } from './parentLinks';
 import { assertNoDuplicateMember, createMember, updateMember } from './saveMember';
 
@@ -29,6 +29,8 @@ export const memberHandlers: RouteHandlers<typeof memberRoutes> = {
     await runInTransaction(context, transaction => reactivateMember(transaction, params.id));
     return getMemberProfile(context, params.id);
   },
+  signOutMember: (context, { params }) =>
+    runInTransaction(context, transaction => signOutMember(transaction, params.id)),
   anonymizeMember: (context, { params }) =>
     runWithAdminGuard(context, transaction => anonymizeMember(transaction, params.id)),
   deleteMember: (context, { params }) =>

@@ -1,5 +1,6 @@
 import type { ChangeContext, MemberChangeContext } from '../../context';
 import { recordAuditEntries, recordRoleEntries } from '../audit/auditEntries';
+import { revokeSessions } from '../auth/revokeSessions';
 import { lockMember } from '../directory/memberQueries';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
 import { unlinkParents } from './parentLinks';
@@ -48,4 +49,11 @@ export async function reactivateMember(context: ChangeContext, memberId: string)
     .where('id', '=', memberId)
     .execute();
   await recordAuditEntries(context, [{ action: 'memberReactivated', memberId }]);
+}
+
+/** Ends every session of a member, who can sign in again with a new code. */
+export async function signOutMember(context: ChangeContext, memberId: string): Promise<void> {
+  await lockMember(context, memberId);
+  await revokeSessions(context.db, [memberId]);
+  await recordAuditEntries(context, [{ action: 'memberSignedOut', memberId }]);
 }

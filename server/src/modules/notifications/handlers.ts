@@ -2,7 +2,7 @@ import type { IncomingHttpHeaders } from 'node:http';
 
 import { notificationRoutes } from '@stickside/contract';
 
-import type { Database } from '../../db/database';
+import type { BaseContext } from '../../context';
 import { ApplicationError } from '../../errors';
 import { authenticateMember } from '../../http/authorizeRequest';
 import type { RouteHandlers } from '../../http/routeHandlers';
@@ -12,14 +12,14 @@ import { registerDevice, type DeviceOwner } from './registerDevice';
 
 /** Applies the `club` access rule, with a `clubId` that can also come from the body. */
 async function authenticateDeviceOwner(
-  db: Database,
+  context: BaseContext,
   headers: IncomingHttpHeaders,
   clubId: string | undefined,
 ): Promise<DeviceOwner> {
   if (clubId && !headers.authorization) {
-    return { clubId: (await getClub(db, clubId)).id, sessionId: null };
+    return { clubId: (await getClub(context.db, clubId)).id, sessionId: null };
   }
-  const { club, caller } = await authenticateMember(db, { headers });
+  const { club, caller } = await authenticateMember(context, { headers });
   if (clubId && clubId !== club.id) {
     throw new ApplicationError('notFound', `club ${clubId} is not the club of the session`);
   }
@@ -27,9 +27,9 @@ async function authenticateDeviceOwner(
 }
 
 export const notificationHandlers: RouteHandlers<typeof notificationRoutes> = {
-  async registerDevice({ db }, { query, body, headers }) {
-    const owner = await authenticateDeviceOwner(db, headers, body.clubId ?? query.clubId);
-    return registerDevice(db, owner, body);
+  async registerDevice(context, { query, body, headers }) {
+    const owner = await authenticateDeviceOwner(context, headers, body.clubId ?? query.clubId);
+    return registerDevice(context.db, owner, body);
   },
   getPushConfig: (_context, _request, { config }) =>
     Promise.resolve({ vapidPublicKey: config.vapidPublicKey ?? null }),

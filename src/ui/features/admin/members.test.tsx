@@ -37,6 +37,16 @@ it('searches on the server', async () => {
   expect(await screen.findByText(/Nothing found for “Zoë”/)).toBeVisible();
 });
 
+it('signs a member out everywhere', async () => {
+  const { server } = await openMember();
+  server.respond('signOutMember', undefined);
+
+  await press(/Sign out everywhere/);
+
+  expect(server.getRequests('signOutMember')).toMatchObject([{ params: { id: member.id } }]);
+  expect(screen.getByText(`${member.name} has been signed out everywhere`)).toBeVisible();
+});
+
 it('retries a create with the same id', async () => {
   const { server } = await openMembers();
   server.fail('createMember', 'internal');

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
-import { childFixture, clubFixture, memberFixture } from '@dev/fakeServer/fixtures/session';
+import { clubFixture, memberFixture } from '@dev/fakeServer/fixtures/session';
 import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
 
 const session = { token: 'new-token', member: memberFixture, club: clubFixture };
@@ -81,22 +81,11 @@ describe('signing in', () => {
     expect(server.getRequests('requestCode')).toHaveLength(2);
   });
 
-  it('signs in as the selected member of a shared address', async () => {
+  it('sends `deviceName` with the code', async () => {
     const { server } = await submitEmail();
-    const members = [memberFixture, childFixture].map(({ id, name }) => ({
-      id,
-      name,
-      clubName: 'HC Duinrand',
-    }));
-    server.fail('verifyCode', 'memberChoiceRequired', { members });
+
     await enterText('Six-digit code', '123456');
-    server.respond('verifyCode', session);
 
-    await press(/Fleur Visser/);
-
-    expect(server.getRequests('verifyCode')[1]?.body).toMatchObject({
-      code: '123456',
-      memberId: childFixture.id,
-    });
+    expect(server.getRequests('verifyCode')).toMatchObject([{ body: { deviceName: 'iPhone' } }]);
   });
 });

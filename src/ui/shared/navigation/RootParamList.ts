@@ -3,7 +3,6 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   ActivitySummary,
   Club,
-  MemberChoice,
   MemberProfile,
   MemberSummary,
   NewsSummary,
@@ -42,7 +41,6 @@ export type RootParamList = {
   ClubPicker: undefined;
   SignInEmail: undefined;
   SignInCode: { email: string };
-  SignInMember: { email: string; code: string; members: MemberChoice[] };
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   /** With `guestClub`, Continue starts a guest session in that club. */
   Favourites: { guestClub: Club } | undefined;
@@ -51,6 +49,7 @@ export type RootParamList = {
   PlayerProfile: { id: string; name?: string };
   Profile: undefined;
   Absences: undefined;
+  Sessions: undefined;
   MatchDetail: ActivityParams;
   MatchForm: ActivityFormParams;
   TrainingDetail: ActivityParams;

@@ -88,6 +88,10 @@ export function useReactivateMemberMutation(): RouteMutation<'reactivateMember'>
   });
 }
 
+export function useSignOutMemberMutation(onSuccess: () => void): RouteMutation<'signOutMember'> {
+  return useRouteMutation('signOutMember', { invalidates: memberRouteNames, onSuccess });
+}
+
 export function useAnonymizeMemberMutation(
   onSuccess: () => void,
 ): RouteMutation<'anonymizeMember'> {

@@ -13,6 +13,7 @@ import { InactiveNotice } from '../components/InactiveNotice';
 import { MemberRemovalSection } from '../components/MemberRemovalSection';
 import { RelativesSection } from '../components/RelativesSection';
 import { RolesSection } from '../components/RolesSection';
+import { SignOutMemberRow } from '../components/SignOutMemberRow';
 import { useMemberQuery, useReactivateMemberMutation } from '../hooks/memberQueries';
 
 function ContactDetails({ email, phone }: Pick<MemberProfile, 'email' | 'phone'>): ReactNode {
@@ -85,6 +86,7 @@ export function AdminMemberScreen({ navigation, route }: ScreenProps<'AdminMembe
             />
           ) : (
             <>
+              {!isCurrentMember && <SignOutMemberRow member={member} />}
               <RolesSection
                 owner={{ memberId: id }}
                 memberships={member.teams.map(team => ({ team, member, roles: team.roles }))}

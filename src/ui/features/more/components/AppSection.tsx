@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSignOut } from '@ui/shared/accounts/useSignOut';
 import { ListRow, RowGroup, Section } from '@ui/shared/components';
 import { useLinkOpener } from '@ui/shared/feedback';
 import { useRuntime, useSession } from '@ui/shared/runtime';
 
-import { useSignOut } from '../hooks/useSignOut';
 import { LanguageRow } from './LanguageRow';
 
 export function AppSection(): ReactNode {

@@ -32,12 +32,3 @@ export function useUpdateLanguageMutation(): RouteMutation<'updateMe'> {
     onError: () => undefined,
   });
 }
-
-/** Signing out needs the server, which unlinks the device from the member's notifications. */
-export function useSignOutMutation(): RouteMutation<'signOut'> {
-  const { session } = useRuntime();
-  return useRouteMutation('signOut', {
-    invalidates: [],
-    onSuccess: () => session.end('signedOut'),
-  });
-}

@@ -2,12 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { routes } from '@stickside/contract';
-import { Button, Typography } from '@ui/shared/components';
+import { getFirstName, routes } from '@stickside/contract';
+import { Button, RowGroup, ToggleRow, Typography } from '@ui/shared/components';
 import { CodeEntry } from '@ui/shared/emailCode/CodeEntry';
 import { useConfirmDiscard } from '@ui/shared/feedback';
 import { TextField, useFormSubmit, useZodForm } from '@ui/shared/forms';
 import { ScrollContent, Sheet } from '@ui/shared/layout';
+import { useCurrentMember } from '@ui/shared/runtime';
 
 import {
   useConfirmEmailChangeMutation,
@@ -18,9 +19,16 @@ import {
 export function EmailSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const confirmDiscard = useConfirmDiscard();
-  const form = useZodForm(routes.requestEmailChange.body, { email: '' });
+  const member = useCurrentMember();
+  const schema = routes.requestEmailChange.body.refine(body => body.email !== member.email, {
+    path: ['email'],
+    error: 'unchangedEmail',
+  });
+  const form = useZodForm(schema, { email: '' });
   const { isDirty } = useFormState({ control: form.control });
   const [email, setEmail] = useState<string>();
+  const [moveChildren, setMoveChildren] = useState(true);
+  const movableChildren = member.children.filter(child => child.canMoveEmail);
   const requestCodeMutation = useRequestEmailChangeMutation(setEmail);
   const verifyMutation = useConfirmEmailChangeMutation(onClose);
   const submitForm = useFormSubmit({
@@ -43,22 +51,40 @@ export function EmailSheet({ onClose }: { onClose: () => void }): ReactNode {
     >
       <ScrollContent gap="md">
         {email === undefined ? (
-          <TextField
-            control={form.control}
-            name="email"
-            kind="email"
-            label={t('profile.newEmail')}
-            hint={t('profile.newEmailHint')}
-            autoFocus
-            enterKeyHint="send"
-            onSubmitEditing={submitForm}
-          />
+          <>
+            <TextField
+              control={form.control}
+              name="email"
+              kind="email"
+              label={t('profile.newEmail')}
+              hint={t('profile.newEmailHint')}
+              autoFocus
+              enterKeyHint="send"
+              onSubmitEditing={submitForm}
+            />
+            {movableChildren.length > 0 && (
+              <RowGroup>
+                <ToggleRow
+                  label={t('profile.moveChildren', {
+                    names: movableChildren.map(({ name }) => getFirstName(name)).join(', '),
+                  })}
+                  subtitle={t('profile.moveChildrenHint', { count: movableChildren.length })}
+                  isOn={moveChildren}
+                  onChange={setMoveChildren}
+                />
+              </RowGroup>
+            )}
+          </>
         ) : (
           <>
             <Typography color="textMuted">{t('profile.codeIntro', { email })}</Typography>
             <CodeEntry
               verifyMutation={verifyMutation}
-              onSubmit={code => verifyMutation.mutate({ body: { email, code } })}
+              onSubmit={code =>
+                verifyMutation.mutate({
+                  body: { email, code, moveChildren: moveChildren && movableChildren.length > 0 },
+                })
+              }
               onResend={callbacks => requestCodeMutation.mutate({ body: { email } }, callbacks)}
             />
             <Button

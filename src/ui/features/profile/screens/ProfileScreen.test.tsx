@@ -1,8 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { childFixture, createFixtureId, memberFixture } from '@dev/fakeServer/fixtures/session';
+import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
+import {
+  childFixture,
+  clubFixture,
+  createFixtureId,
+  memberFixture,
+} from '@dev/fakeServer/fixtures/session';
 import { buildPlayerProfile } from '@dev/fakeServer/fixtures/teams';
-import { enterText, press, setSwitch, TestApp } from '@dev/testing/TestApp';
+import { advanceTimers, enterText, press, setSwitch, TestApp } from '@dev/testing/TestApp';
 
 async function openProfile(member = {}) {
   const app = new TestApp({ member: { children: [childFixture], ...member } });
@@ -75,8 +81,8 @@ describe('the phone number', () => {
 });
 
 describe('a new e-mail address', () => {
-  async function submitEmail(email = 'new@example.org') {
-    const app = await openProfile();
+  async function enterEmail(email = 'new@example.org', member = {}) {
+    const app = await openProfile(member);
     app.server.respond('requestEmailChange', undefined);
     app.server.respond('confirmEmailChange', ({ body }) => ({
       ...memberFixture,
@@ -84,9 +90,54 @@ describe('a new e-mail address', () => {
     }));
     await press(/E-mail address/);
     await enterText('New e-mail address', email);
+    return app;
+  }
+
+  async function submitEmail(email?: string) {
+    const app = await enterEmail(email);
     await press('Send code');
     return app;
   }
+
+  it('must differ from the current one', async () => {
+    await submitEmail(String(memberFixture.email).toUpperCase());
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/already your address/);
+  });
+
+  it.each([true, false])(
+    'sends the switch for the children as moveChildren=%s',
+    async moveChildren => {
+      const { server } = await enterEmail('new@example.org', {
+        children: [{ ...childFixture, canMoveEmail: true }],
+      });
+
+      await setSwitch('Also change it for Fleur', moveChildren);
+      await press('Send code');
+      await enterText('Six-digit code', '123456');
+
+      expect(server.getRequests('confirmEmailChange')).toMatchObject([{ body: { moveChildren } }]);
+    },
+  );
+
+  it('has no switch for a child with another address', async () => {
+    await enterEmail();
+
+    expect(screen.queryByText(/Also change it/)).toBeNull();
+  });
+
+  it('is reported as changed after a lost response', async () => {
+    const { server } = await submitEmail();
+    const member = { ...memberFixture, email: 'new@example.org' };
+    server.hang('confirmEmailChange');
+    server.respond('getHome', { member, club: clubFixture, items: [], unknownTeamIds: [] });
+
+    await enterText('Six-digit code', '123456');
+    await advanceTimers(19_000);
+
+    expect(screen.getByText('Your e-mail address has been changed')).toBeVisible();
+    expect(screen.queryByLabelText('Six-digit code')).toBeNull();
+  });
 
   it('must be well-formed', async () => {
     await submitEmail('new@');
@@ -118,6 +169,52 @@ describe('a new e-mail address', () => {
     await press('Use another address');
 
     expect(screen.getByLabelText('New e-mail address')).toHaveDisplayValue('typo@example.org');
+  });
+});
+
+describe('the signed-in phones', () => {
+  const currentSession = {
+    id: createFixtureId(),
+    isCurrent: true,
+    deviceName: 'iPhone',
+    createdAt: '2027-03-01T12:00:00Z',
+    lastSeenAt: '2027-03-11T12:00:00Z',
+  };
+  const otherSession = {
+    ...currentSession,
+    id: createFixtureId(),
+    isCurrent: false,
+    deviceName: null,
+    platform: 'android',
+    lastSeenAt: getLocalInstant('2027-03-10T12:00'),
+  } as const;
+
+  async function openSessions() {
+    const app = await openProfile();
+    app.server.respond('listSessions', { items: [currentSession, otherSession] });
+    await press(/Signed-in phones/);
+    return app;
+  }
+
+  it('no longer include a phone that was signed out', async () => {
+    const { server } = await openSessions();
+    server.respond('revokeSession', undefined);
+    server.respond('listSessions', { items: [currentSession] });
+
+    await press('Sign out: Android phone, Last used yesterday');
+
+    expect(server.getRequests('revokeSession')).toMatchObject([
+      { params: { id: otherSession.id } },
+    ]);
+    expect(screen.queryByText('Android phone')).toBeNull();
+  });
+
+  it('return to Welcome when the current phone is signed out', async () => {
+    await openSessions();
+
+    await press('Sign out: iPhone, This phone');
+
+    expect(screen.getByRole('button', { name: 'Continue as guest' })).toBeVisible();
   });
 });
 

@@ -6,6 +6,7 @@ import { useHomeQuery } from '@ui/shared/api';
 import { Button, ListRow, RowGroup, Section } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
 import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
+import type { ScreenProps } from '@ui/shared/navigation';
 import { useCurrentMember } from '@ui/shared/runtime';
 
 import { ChildCard } from '../components/ChildCard';
@@ -45,7 +46,7 @@ function DeleteAccountButton(): ReactNode {
 }
 
 /** Renders the session's member, which needs no request. A `getHome` response refreshes it. */
-export function ProfileScreen(): ReactNode {
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactNode {
   const { t } = useTranslation();
   const member = useCurrentMember();
   const homeQuery = useHomeQuery();
@@ -79,6 +80,14 @@ export function ProfileScreen(): ReactNode {
           </Section>
         )}
         <Section title={t('profile.account')}>
+          <RowGroup>
+            <ListRow
+              icon="cellphone-key"
+              title={t('profile.sessions.title')}
+              subtitle={t('profile.sessions.hint')}
+              onPress={() => navigation.navigate('Sessions')}
+            />
+          </RowGroup>
           <DeleteAccountButton />
         </Section>
       </ScrollContent>

@@ -1,4 +1,3 @@
-import type { RouteInput } from '@stickside/contract';
 import { useRouteMutation, type RouteMutation } from '@ui/shared/api';
 import { useRuntime } from '@ui/shared/runtime';
 
@@ -11,14 +10,13 @@ export function useRequestCodeMutation(
   });
 }
 
-/** Starts the member's session when the code is correct. `onError` replaces the default toast. */
-export function useVerifyCodeMutation(
-  onError?: (error: Error, input: RouteInput<'verifyCode'>) => void,
-): RouteMutation<'verifyCode'> {
+/** Starts the member's session when the code is correct. */
+export function useVerifyCodeMutation(): RouteMutation<'verifyCode'> {
   const { session } = useRuntime();
   return useRouteMutation('verifyCode', {
     invalidates: [],
     onSuccess: result => session.startMemberSession(result),
-    onError,
+    // No toast: `CodeEntry` shows the error under the field.
+    onError: () => undefined,
   });
 }

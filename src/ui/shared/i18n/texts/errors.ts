@@ -23,7 +23,6 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     codeIncorrect: "That code isn't right. Check the latest e-mail and try again.",
     codeExpired: 'That code has expired or was already used. Ask for a new one.',
     codeAttemptsExceeded: 'Too many wrong codes. Ask for a new one, or try again in an hour.',
-    memberChoiceRequired: 'Choose who is signing in.',
     tooManyAbsencePeriods: 'You can plan up to {{limit}} away periods for one person.',
     activityCancelled: 'This activity has been cancelled.',
     activityEnded: 'This activity is over. Only staff can still change answers.',
@@ -86,7 +85,6 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     codeExpired: 'Die code is verlopen of al gebruikt. Vraag een nieuwe aan.',
     codeAttemptsExceeded:
       'Te vaak een verkeerde code. Vraag een nieuwe aan of probeer het over een uur opnieuw.',
-    memberChoiceRequired: 'Kies wie er inlogt.',
     tooManyAbsencePeriods: 'Je kunt per persoon maximaal {{limit}} periodes doorgeven.',
     activityCancelled: 'Deze activiteit is afgelast.',
     activityEnded: 'Deze activiteit is voorbij. Alleen de begeleiding kan antwoorden nog wijzigen.',

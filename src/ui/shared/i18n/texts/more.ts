@@ -24,9 +24,9 @@ export const moreTexts = defineTexts({
     signOutTitle: 'Sign out?',
     signOutMessage: 'You need a new code by e-mail to sign in again.',
     signOutUnsent_one:
-      "{{count}} answer hasn't been sent yet. It waits on this phone until you sign in again.",
+      "{{count}} answer hasn't been sent yet. It is sent once this phone has the app open with a connection.",
     signOutUnsent_other:
-      "{{count}} answers haven't been sent yet. They wait on this phone until you sign in again.",
+      "{{count}} answers haven't been sent yet. They are sent once this phone has the app open with a connection.",
   },
   nl: {
     guestAt: 'Te gast bij {{clubName}}',
@@ -51,8 +51,8 @@ export const moreTexts = defineTexts({
     signOutTitle: 'Uitloggen?',
     signOutMessage: 'Om weer in te loggen heb je een nieuwe code per e-mail nodig.',
     signOutUnsent_one:
-      '{{count}} antwoord is nog niet verstuurd. Het blijft op deze telefoon tot je weer inlogt.',
+      '{{count}} antwoord is nog niet verstuurd. Dat gebeurt zodra de app op deze telefoon open is en verbinding heeft.',
     signOutUnsent_other:
-      '{{count}} antwoorden zijn nog niet verstuurd. Ze blijven op deze telefoon tot je weer inlogt.',
+      '{{count}} antwoorden zijn nog niet verstuurd. Dat gebeurt zodra de app op deze telefoon open is en verbinding heeft.',
   },
 });

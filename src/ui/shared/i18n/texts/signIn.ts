@@ -8,8 +8,7 @@ export const signInTexts = defineTexts({
     codeIntro:
       'If your club knows {{email}}, a six-digit code is on its way. It works for 10 minutes.',
     noCodeHint: 'No e-mail? Look in your spam folder, or ask your club which address it has.',
-    memberTitle: 'Who are you?',
-    memberIntro: 'Several members use this e-mail address.',
+    sharedAddressHint: 'Sharing this address? Use the code beside your own name.',
   },
   nl: {
     emailIntro:
@@ -18,7 +17,6 @@ export const signInTexts = defineTexts({
     codeIntro:
       'Als {{email}} bij je club bekend is, is er een code van zes cijfers onderweg. Die is 10 minuten geldig.',
     noCodeHint: 'Geen e-mail? Kijk bij je spam of vraag je club welk adres er bekend is.',
-    memberTitle: 'Wie ben je?',
-    memberIntro: 'Meerdere leden gebruiken dit e-mailadres.',
+    sharedAddressHint: 'Deel je dit adres? Gebruik dan de code bij je eigen naam.',
   },
 });

@@ -1,18 +1,17 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConfirm } from '@ui/shared/feedback';
-import { useRuntime } from '@ui/shared/runtime';
+import { signOut } from '@data/signOut';
 
-import { useSignOutMutation } from './moreQueries';
+import { useConfirm } from '../feedback';
+import { useRuntime } from '../runtime';
 
 /** Returns a function that signs out after a confirmation, which counts the pending answers. */
 export function useSignOut(): () => void {
   const { t } = useTranslation();
-  const { outbox } = useRuntime();
+  const runtime = useRuntime();
   const confirm = useConfirm();
-  const signOutMutation = useSignOutMutation();
   return () => {
-    const pendingCount = outbox.getPendingAnswers().length;
+    const pendingCount = runtime.outbox.getPendingAnswers().length;
     confirm({
       title: t('more.signOutTitle'),
       message:
@@ -21,7 +20,7 @@ export function useSignOut(): () => void {
           : t('more.signOutMessage'),
       confirmLabel: t('more.signOut'),
       isDestructive: true,
-      onConfirm: () => signOutMutation.mutate({}),
+      onConfirm: () => void signOut(runtime),
     });
   };
 }

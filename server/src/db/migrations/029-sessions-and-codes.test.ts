@@ -1,0 +1,53 @@
+import { sql } from 'kysely';
+import { describe, expect, it, onTestFinished } from 'vitest';
+
+import { fixtureSessionToken } from '@dev/compatibility/releaseFixtures';
+import { createReleaseDatabase } from '@dev/testing/createReleaseDatabase';
+import { startTestServer } from '@dev/testing/TestServer';
+
+import { deleteExpiredRows } from '../../jobs/scheduledJobs';
+import { createDatabase } from '../database';
+import { migrateDatabase } from '../migrateDatabase';
+
+const as = { token: fixtureSessionToken };
+
+/** Migrates sessions that are two years old, and sets the server's clock to the time of the migration. */
+async function migrateOldSessions() {
+  const databaseUrl = await createReleaseDatabase();
+  const db = createDatabase(databaseUrl);
+  onTestFinished(() => db.destroy());
+  const sessions = await db
+    .updateTable('sessions')
+    .set({ createdAt: sql`now() - interval '2 years'` })
+    .returning(['id', sql<Date>`now()`.as('migratedAt')])
+    .execute();
+  await migrateDatabase(databaseUrl);
+  const server = await startTestServer(databaseUrl);
+  onTestFinished(server.stop);
+  server.clock.setTime(sessions[0]?.migratedAt ?? '');
+  return { server, sessionCount: sessions.length };
+}
+
+describe('the sessions of release 1.0.0', () => {
+  it('all remain after the first cleanup', async () => {
+    const { server, sessionCount } = await migrateOldSessions();
+
+    await deleteExpiredRows({ db: server.db, now: server.clock.now() });
+
+    expect(await server.db.selectFrom('sessions').select('id').execute()).toHaveLength(
+      sessionCount,
+    );
+  });
+
+  it.each([
+    [179, 200],
+    [181, 401],
+  ])('get, %i days after the migration, status %i', async (dayCount, expectedStatus) => {
+    const { server } = await migrateOldSessions();
+    server.clock.advanceMinutes(dayCount * 24 * 60);
+
+    const response = await server.request('getMe', { as });
+
+    expect(response.status).toBe(expectedStatus);
+  });
+});

@@ -1,0 +1,30 @@
+import {
+  ACCESSIBLE,
+  getGenericPassword,
+  resetGenericPassword,
+  setGenericPassword,
+  STORAGE_TYPE,
+} from 'react-native-keychain';
+
+import type { TokenStorage } from '@domain/services/deviceServices';
+
+/** Each `service` is a separate keychain item. */
+export function createKeychainStorage(service: string): TokenStorage {
+  return {
+    async readToken() {
+      const credentials = await getGenericPassword({ service });
+      return credentials ? credentials.password : null;
+    },
+    async writeToken(token) {
+      const result = await setGenericPassword('session', token, {
+        service,
+        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+        storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+      });
+      if (!result) throw new Error(`The keychain did not store the token for service "${service}"`);
+    },
+    async clearToken() {
+      await resetGenericPassword({ service });
+    },
+  };
+}
