@@ -68,8 +68,13 @@ export class FakeServer {
     ) as ReceivedRequest<Name>[];
   }
 
-  readonly fetch = async (url: string, init: RequestInit, file?: PickedFile): Promise<Response> => {
-    const { routeName, ...request } = parseRequest(url, init);
+  readonly fetch = async (
+    url: string,
+    init: RequestInit,
+    file?: PickedFile,
+    fields?: [string, string][],
+  ): Promise<Response> => {
+    const { routeName, ...request } = parseRequest(url, init, fields);
     this.requestedRouteNames.push(routeName);
     this.requests.push({ ...request, file });
     const handler = this.handlers.get(routeName);
@@ -77,9 +82,9 @@ export class FakeServer {
   };
 
   readonly fileUploader: FileUploader = {
-    uploadFile: async ({ url, method, signal, file, onProgress }) => {
+    uploadFile: async ({ url, method, signal, file, fields, onProgress }) => {
       onProgress(0.5);
-      const response = await this.fetch(url, { method, signal }, file);
+      const response = await this.fetch(url, { method, signal }, file, fields);
       return { status: response.status, bodyText: await response.text() };
     },
   };

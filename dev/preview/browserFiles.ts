@@ -29,9 +29,10 @@ export const browserFilePicker: FilePicker = {
 };
 
 export const browserFileUploader: FileUploader = {
-  async uploadFile({ method, url, headers, file, signal, onProgress }) {
+  async uploadFile({ method, url, headers, file, fields, signal, onProgress }) {
     const content = await fetch(file.uri);
     const body = new FormData();
+    for (const [name, value] of fields) body.append(name, value);
     body.append('file', await content.blob(), file.name);
     // `fetch` reports no progress, and the server is local.
     onProgress(1);

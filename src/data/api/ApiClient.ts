@@ -48,6 +48,12 @@ function getRouteLabel(name: RouteName): string {
   return `${routes[name].method} ${routes[name].path}`;
 }
 
+function serializeFields({ fields = {} }: RequestParts): [name: string, json: string][] {
+  return Object.entries(fields)
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => [name, JSON.stringify(value)]);
+}
+
 /** Sends the contract's routes. A failure of the network or the server is an `ApiError`. */
 export class ApiClient {
   /** The server no longer accepts the current token. */
@@ -86,6 +92,7 @@ export class ApiClient {
           this.options.fileUploader.uploadFile({
             ...request,
             file,
+            fields: serializeFields(input),
             signal,
             onProgress(fraction) {
               restartTimeout(fraction < 1 ? undefined : uploadProcessingTimeoutMs);

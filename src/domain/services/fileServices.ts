@@ -19,6 +19,8 @@ interface UploadRequest {
   url: string;
   headers: Record<string, string>;
   file: PickedFile;
+  /** The text fields of the multipart request. */
+  fields: [name: string, value: string][];
   signal: AbortSignal;
   /** Receives the fraction of the file that has been sent, from 0 to 1. */
   onProgress: (fraction: number) => void;
@@ -30,6 +32,6 @@ interface UploadResponse {
 }
 
 export interface FileUploader {
-  /** Sends the multipart field `file`. Rejects only on a network failure or an abort. */
+  /** Sends `fields` and the multipart field `file`. Rejects only on a network failure or an abort. */
   uploadFile(request: UploadRequest): Promise<UploadResponse>;
 }

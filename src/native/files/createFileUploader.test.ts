@@ -21,6 +21,7 @@ function startUpload(controller = new AbortController()) {
     url: 'https://club.example/files',
     headers: { authorization: 'Bearer token' },
     file: { uri: 'file:///a.pdf', name: 'a.pdf', mimeType: 'application/pdf', sizeBytes: 8 },
+    fields: [['answers', '{}']],
     signal: controller.signal,
     onProgress,
   });
@@ -32,6 +33,12 @@ describe('createFileUploader', () => {
     const { request } = startUpload();
 
     expect(request.setRequestHeader.mock.calls).toEqual([['authorization', 'Bearer token']]);
+  });
+
+  it('sends `fields` in the form', () => {
+    const { request } = startUpload();
+
+    expect(request.send.mock.calls[0][0].getAll('answers')).toEqual(['{}']);
   });
 
   it('resolves an error status', async () => {

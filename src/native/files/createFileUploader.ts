@@ -3,7 +3,7 @@ import type { FileUploader } from '@domain/services/fileServices';
 /** Uses XMLHttpRequest, because `fetch` reports no upload progress. */
 export function createFileUploader(createRequest: () => XMLHttpRequest): FileUploader {
   return {
-    uploadFile: ({ method, url, headers, file, signal, onProgress }) =>
+    uploadFile: ({ method, url, headers, file, fields, signal, onProgress }) =>
       new Promise((resolve, reject) => {
         const rejectAsAborted = (): void => reject(new Error(`${method} ${url} was aborted`));
         const rejectAsFailed = (): void =>
@@ -26,6 +26,7 @@ export function createFileUploader(createRequest: () => XMLHttpRequest): FileUpl
         };
 
         const form = new FormData();
+        for (const [name, value] of fields) form.append(name, value);
         form.append('file', { uri: file.uri, name: file.name, type: file.mimeType });
         request.open(method, url);
         for (const [name, value] of Object.entries(headers)) request.setRequestHeader(name, value);
