@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
-import { idParamsSchema, instantSchema } from '../core/fields';
+import { idParamsSchema, idSchema, instantSchema } from '../core/fields';
 import {
   importColumnSchema,
   importFieldSchema,
@@ -157,6 +157,8 @@ export type ImportResult = z.infer<typeof importResultSchema>;
 export const importErrors = {
   /** The body also has the preview's `errorCount` and `errors`, each with its `question` if it has one. */
   importHasErrors: 422,
+  /** The club has saved an import with this `importId`, and this request saved nothing. */
+  importAlreadySaved: 409,
   importFileUnreadable: 422,
   /** `limit` is the number of rows. */
   importTooManyRows: 413,
@@ -171,7 +173,7 @@ const sharedDefinition = {
   method: 'POST',
   maxUploadBytes: maxImportFileBytes,
   query: importQuerySchema,
-  fields: z.object({ answers: importAnswersSchema.optional() }),
+  fields: z.object({ answers: importAnswersSchema.optional(), importId: idSchema.optional() }),
   response: importResultSchema,
 } as const;
 

@@ -27,6 +27,7 @@ import { absencePeriods } from './026-absence-periods';
 import { memberHistory } from './027-member-history';
 import { formerTrainers } from './028-former-trainers';
 import { sessionsAndCodes } from './029-sessions-and-codes';
+import { savedImports } from './030-saved-imports';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -59,4 +60,5 @@ export const migrationScripts: Record<string, string> = {
   '027-member-history': memberHistory,
   '028-former-trainers': formerTrainers,
   '029-sessions-and-codes': sessionsAndCodes,
+  '030-saved-imports': savedImports,
 };

@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import iconv from 'iconv-lite';
 import { describe, expect, it } from 'vitest';
@@ -35,6 +37,27 @@ describe('saving', () => {
     await server.request('importMembers', { as, file, query: dryRun });
 
     expect((await server.request('importMembers', { as, file })).body.createdCount).toBe(1);
+  });
+
+  it('returns 409 for the `importId` of a saved import', async () => {
+    const request = { as: await createClubAdmin(), file, fields: { importId: randomUUID() } };
+    await server.request('importMembers', request);
+
+    const response = await server.request('importMembers', request);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'importAlreadySaved' } });
+  });
+
+  it('accepts the `importId` of an import that had errors', async () => {
+    const request = { as: await createClubAdmin(), fields: { importId: randomUUID() } };
+    await server.request('importMembers', {
+      ...request,
+      file: buildCsvFile('Name,Email', 'Bram Kok,bram@'),
+    });
+
+    const response = await server.request('importMembers', { ...request, file });
+
+    expect(response.body.createdCount).toBe(1);
   });
 
   it("returns 422 with the preview's errors and saves no row when one row is invalid", async () => {

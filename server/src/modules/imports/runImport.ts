@@ -20,6 +20,7 @@ import { planReadableRows } from './planReadableRows';
 import { planPouleImport } from './poules/planPouleImport';
 import { pouleFormat } from './poules/pouleFormat';
 import { listRememberedAnswers, saveRememberedAnswers } from './questions/answerQueries';
+import { recordImportId } from './recordImportId';
 import type { ImportTable } from './table/buildTable';
 import { readLayout } from './table/readLayout';
 import type { TableFormat } from './table/TableFormat';
@@ -27,6 +28,7 @@ import type { TableFormat } from './table/TableFormat';
 export type ImportRequest = {
   file: UploadedFile;
   answers?: ImportAnswers;
+  importId?: string;
   /** Returns the result, also with errors, and neither locks nor saves a row. */
   dryRun?: boolean;
 } & (
@@ -59,7 +61,7 @@ async function lockClubImports({ db, club }: ClubContext<Transaction>): Promise<
 
 async function runImporter<Field extends ImportField>(
   context: MemberContext,
-  { kind, file, answers = {}, dryRun }: ImportRequest,
+  { kind, file, answers = {}, importId, dryRun }: ImportRequest,
   { format, lockRows, createPlan }: Importer<Field>,
 ): Promise<ImportResult> {
   const sheets = await readSheets(file);
@@ -80,6 +82,7 @@ async function runImporter<Field extends ImportField>(
 
   return runInTransaction({ ...context, isImport: true }, async transaction => {
     await lockClubImports(transaction);
+    if (importId) await recordImportId(transaction, importId);
     await lockRows(transaction);
     const planned = await planReadableRows<Field>(layout, table =>
       createPlan(transaction, table, language),
