@@ -1,36 +1,26 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
-import { adminOverviewFixture, buildImportResult } from '@dev/fakeServer/fixtures/admin';
+import { adminOverviewFixture } from '@dev/fakeServer/fixtures/admin';
+import {
+  buildImportColumn,
+  buildImportResult,
+  importFileFixture as file,
+} from '@dev/fakeServer/fixtures/imports';
 import { clubFixture } from '@dev/fakeServer/fixtures/session';
 import { pouleFixture } from '@dev/fakeServer/fixtures/teams';
+import { openImport, previewMembers } from '@dev/testing/openImport';
 import { openAdmin } from '@dev/testing/openScreens';
 import { press, setSwitch } from '@dev/testing/TestApp';
 
-const file = { uri: 'file:///club.csv', name: 'club.csv', mimeType: 'text/csv', sizeBytes: 900 };
 const missingRoleResult = buildImportResult({
   missingRoleCount: 1,
   missingRoles: [{ memberName: 'Thijs Vos', teamName: 'Heren 2', role: 'captain' }],
 });
 const invalidRowResult = buildImportResult({
   errorCount: 1,
-  errors: [{ rowNumber: 14, column: 'Email', code: 'invalidEmail', value: 'mila@' }],
+  fileErrors: [{ rowNumber: 14, column: '', code: 'malformedRow' }],
 });
-
-async function openImport(stepName = /^Import members/, result = buildImportResult()) {
-  const app = await openAdmin(undefined, { remainingSteps: ['members', 'matches'] });
-  app.services.filePicker.pickedFile = file;
-  app.server.respond('importMembers', result);
-  app.server.respond('importMatches', result);
-  await press(stepName);
-  return app;
-}
-
-async function previewMembers(result = buildImportResult()) {
-  const app = await openImport(/^Import members/, result);
-  await press('Choose a file');
-  return app;
-}
 
 describe('the preview', () => {
   it('is requested with `dryRun`', async () => {
@@ -57,12 +47,17 @@ describe('the preview', () => {
         unchangedCount: 7,
         newTeamCount: 2,
         newTeamNames: ['MO12-1', 'MO12-2'],
-        ignoredColumns: ['Geboortedatum'],
+        columns: [buildImportColumn({ header: 'Geboortedatum' })],
       }),
     );
 
     expect(screen.getByLabelText('Unchanged: 7')).toBeVisible();
-    for (const text of ['first 1 of 150', 'Mila Dekker', 'MO12-1, MO12-2', 'Geboortedatum']) {
+    for (const text of [
+      'first 1 of 150',
+      'Mila Dekker',
+      'MO12-1, MO12-2',
+      /1 ignored: Geboortedatum/,
+    ]) {
       expect(screen.getByText(text)).toBeVisible();
     }
   });
@@ -91,11 +86,77 @@ describe('the preview', () => {
     ).toBeVisible();
   });
 
+  it.each([
+    {
+      change: {
+        field: 'location',
+        oldValues: [{ text: 'Pitch 1' }],
+        newValues: [{ text: 'Pitch 2' }],
+      },
+      expectedText: 'Location: Pitch 1 → Pitch 2',
+    },
+    {
+      change: { field: 'roles', oldValues: [], newValues: [{ text: 'Heren 2', role: 'coach' }] },
+      expectedText: 'Roles: none → Coach in Heren 2',
+    },
+    {
+      change: {
+        field: 'status',
+        oldValues: [{ text: 'scheduled' }],
+        newValues: [{ text: 'cancelled' }],
+      },
+      expectedText: 'Status: Planned → Cancelled',
+    },
+    {
+      change: { field: 'contactDetails', newValues: [{ text: 'mila@example.org' }] },
+      expectedText: 'Contact details: mila@example.org',
+    },
+  ])('shows the values of a change to `$change.field`', async ({ change, expectedText }) => {
+    const sample = {
+      rowNumber: 2,
+      title: 'A row',
+      changedFields: [change.field],
+      changes: [change],
+    };
+
+    await previewMembers(buildImportResult({ updatedCount: 1, updatedSamples: [sample] }));
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
+  it.each([
+    [
+      'accessGrants',
+      { parentName: 'Karin', parentEmail: 'k@example.org', isNewMember: true, childName: 'Mila' },
+      'Gets access to Mila New member · k@example.org',
+    ],
+    [
+      'endedRoles',
+      { memberName: 'Thijs', teamName: 'Heren 2', role: 'player' },
+      'Player in Heren 2',
+    ],
+    [
+      'retainedEdits',
+      { rowNumber: 2, title: 'H2 – H3', field: 'referees' },
+      'Referees: as changed in the app',
+    ],
+    ['addedAddresses', { locationName: 'De Schelp', address: 'Zeeweg 1' }, 'Zeeweg 1'],
+    [
+      'skippedRows',
+      { rowNumber: 2, text: 'H9 – H3', reason: 'archivedTeam' },
+      'The team is archived',
+    ],
+  ])('lists `%s`', async (key, entry, expectedText) => {
+    await previewMembers(buildImportResult({ [key]: [entry] }));
+
+    expect(screen.getByText(expectedText)).toBeVisible();
+  });
+
   it('lists errors by row number', async () => {
     await previewMembers(invalidRowResult);
 
-    expect(screen.getByText('Row 14 · Email: mila@')).toBeVisible();
-    expect(screen.getByText(/^Use an e-mail address/)).toBeVisible();
+    expect(screen.getByText('Row 14')).toBeVisible();
+    expect(screen.getByText(/^A quotation mark/)).toBeVisible();
   });
 
   it('has no Import button when `errorCount` is above 0', async () => {
@@ -110,7 +171,7 @@ describe('the preview', () => {
 
     await press('Choose another file');
 
-    expect(screen.getByText('Preview of club.csv')).toBeVisible();
+    expect(screen.getByText('club.csv')).toBeVisible();
   });
 
   it('rejects a file above the size limit without uploading it', async () => {
@@ -125,7 +186,7 @@ describe('the preview', () => {
 
   it("includes the club's name in an `unknownTeam` error", async () => {
     const error = { rowNumber: 2, column: '', code: 'unknownTeam' as const };
-    await openImport(/^Import matches/, buildImportResult({ errorCount: 1, errors: [error] }));
+    await openImport(/^Import matches/, buildImportResult({ errorCount: 1, fileErrors: [error] }));
 
     await press('Choose a file');
 
@@ -140,7 +201,7 @@ describe('the preview', () => {
 
     await press('Retry');
 
-    expect(screen.getByText('Preview of club.csv')).toBeVisible();
+    expect(screen.getByText('club.csv')).toBeVisible();
   });
 
   it("shows the positions in a poule's new table instead of row numbers", async () => {
@@ -178,13 +239,17 @@ describe('confirming an import', () => {
     expect(screen.getByText('The import is complete')).toBeVisible();
   });
 
-  it('sends `endMissingRoles` when its switch is on', async () => {
+  it('previews and saves with `endMissingRoles` when its switch is on', async () => {
     const { server } = await previewMembers(missingRoleResult);
 
     await setSwitch('End 1 role that is not in the file', true);
     await press('Import');
 
-    expect(server.getRequests('importMembers')[1]?.query).toEqual({ endMissingRoles: true });
+    expect(server.getRequests('importMembers').map(request => request.query)).toEqual([
+      { dryRun: true },
+      { dryRun: true, endMissingRoles: true },
+      { endMissingRoles: true },
+    ]);
   });
 
   it('resets `endsMissingRoles` when another file is picked', async () => {
@@ -237,6 +302,42 @@ describe('confirming an import', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Something went wrong/);
     expect(screen.getByRole('button', { name: 'Import' })).toBeEnabled();
+  });
+
+  it('repeats `importId` after a response with an unknown outcome', async () => {
+    const { server } = await previewMembers();
+    server.fail('importMembers', 'unavailable');
+    await press('Import');
+
+    await press('Import');
+
+    const [, request, retry] = server.getRequests('importMembers');
+    expect(request?.fields.importId).toEqual(expect.any(String));
+    expect(retry?.fields).toEqual(request?.fields);
+    expect(screen.getByText(/nothing is saved twice/)).toBeVisible();
+  });
+
+  it('allows no change of the request while its outcome is unknown', async () => {
+    const { server } = await previewMembers({
+      ...missingRoleResult,
+      columns: [buildImportColumn()],
+    });
+    server.fail('importMembers', 'unavailable');
+
+    await press('Import');
+
+    expect(screen.queryByRole('switch')).toBeNull();
+    expect(screen.queryByText('Columns')).toBeNull();
+  });
+
+  it("shows the preview's counts as saved after `importAlreadySaved`", async () => {
+    const { server } = await previewMembers(buildImportResult({ createdCount: 3 }));
+    server.fail('importMembers', 'importAlreadySaved');
+
+    await press('Import');
+
+    expect(screen.getByText('The import is complete')).toBeVisible();
+    expect(screen.getByLabelText('New: 3')).toBeVisible();
   });
 
   it('repeats the dry run after an `importHasErrors` response', async () => {

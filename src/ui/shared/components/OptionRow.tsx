@@ -14,11 +14,17 @@ interface OptionRowProps extends Pick<
 > {
   role: 'radio' | 'checkbox';
   isSelected: boolean;
+  indicatorPosition?: 'leading' | 'trailing';
   onPress: () => void;
 }
 
 /** A selectable row of a picker. */
-export function OptionRow({ role, isSelected, ...rowProps }: OptionRowProps): ReactNode {
+export function OptionRow({
+  role,
+  isSelected,
+  indicatorPosition = 'trailing',
+  ...rowProps
+}: OptionRowProps): ReactNode {
   const indicator = isSelected ? (
     <Icon name={icons[role].selected} color="primary" />
   ) : (
@@ -30,7 +36,7 @@ export function OptionRow({ role, isSelected, ...rowProps }: OptionRowProps): Re
       role={role}
       aria-checked={isSelected}
       hasChevron={false}
-      trailing={indicator}
+      {...{ [indicatorPosition]: indicator }}
     />
   );
 }

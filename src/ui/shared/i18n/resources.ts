@@ -20,6 +20,8 @@ import { fileTexts } from './texts/files';
 import { foodTexts } from './texts/food';
 import { homeTexts } from './texts/home';
 import { hoursTexts } from './texts/hours';
+import { importFieldTexts } from './texts/importFields';
+import { importQuestionTexts } from './texts/importQuestions';
 import { importTexts } from './texts/imports';
 import { matchTexts } from './texts/matches';
 import { messageTexts } from './texts/messages';
@@ -56,6 +58,8 @@ const textsByTopic = {
   food: foodTexts,
   home: homeTexts,
   hours: hoursTexts,
+  importFields: importFieldTexts,
+  importQuestions: importQuestionTexts,
   imports: importTexts,
   matches: matchTexts,
   messages: messageTexts,

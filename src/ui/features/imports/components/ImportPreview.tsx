@@ -1,69 +1,111 @@
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import type { ImportResult } from '@stickside/contract';
-import { Card, IconTile, ListRow, Stack, ToggleRow } from '@ui/shared/components';
-import { SectionedList } from '@ui/shared/layout';
-import { spacing } from '@ui/shared/theme';
+import { countRemainingQuestions } from '@domain/imports/answerDraft';
+import { countQuestions } from '@domain/imports/questions';
+import { Button, Caption } from '@ui/shared/components';
+import { UploadRow } from '@ui/shared/files';
+import { joinDetails } from '@ui/shared/i18n';
+import { Screen, TitleHeader } from '@ui/shared/layout';
 
-import { usePreviewSections } from '../hooks/usePreviewSections';
-import { ImportCounts, ImportNotes } from './ImportSummary';
+import type { ImportKind } from '../hooks/importQueries';
+import type { PreviewState } from '../hooks/useImport';
+import { ChangeList } from './ChangeList';
+import { ColumnList } from './ColumnList';
+import { FileNotices } from './FileNotices';
+import { QuestionList } from './QuestionList';
+import { SaveButton } from './SaveButton';
+import { SheetList } from './SheetList';
+import { SubpageMenu, type Subpage } from './SubpageMenu';
 
 interface ImportPreviewProps {
-  result: ImportResult;
-  endsMissingRoles: boolean;
-  onEndsMissingRolesChange: (endsMissingRoles: boolean) => void;
+  kind: ImportKind;
+  state: PreviewState;
+  subpage: Subpage | undefined;
+  onSubpageChange: (subpage: Subpage | undefined) => void;
+  onPickFile: () => void;
 }
 
-function PreviewHeader({
-  result,
-  endsMissingRoles,
-  onEndsMissingRolesChange,
+/** The screen of a checked file: its questions until all are answered, and then its changes. */
+export function ImportPreview({
+  kind,
+  state,
+  subpage,
+  onSubpageChange,
+  onPickFile,
 }: ImportPreviewProps): ReactNode {
   const { t } = useTranslation();
-  if (result.errorCount > 0) {
+  const { importId, file, result, draft, hasUnsentAnswers, progress, sendAnswers } = state;
+  const questionCount = countQuestions(result, 'unanswered');
+  const remainingCount = countRemainingQuestions(draft, result);
+  const canSave = result.errorCount === 0 && !hasUnsentAnswers;
+  const needsOtherFile = !canSave && !hasUnsentAnswers && questionCount === 0;
+  const otherFileProps = { label: t('imports.chooseOtherFile'), onPress: onPickFile };
+  const closeSubpage = (): void => onSubpageChange(undefined);
+
+  function renderContent(): ReactNode {
+    if (subpage === 'answers') return <QuestionList state={state} status="answered" />;
+    if (subpage === 'sheets') return <SheetList state={state} />;
+    if (subpage === 'columns') return <ColumnList state={state} />;
+    const menu = <SubpageMenu state={state} onOpen={onSubpageChange} />;
+    if (canSave) return <ChangeList state={state} menu={menu} />;
+    const notices = (
+      <FileNotices result={result} onOpenColumns={() => onSubpageChange('columns')} />
+    );
+    return <QuestionList state={state} status="unanswered" header={notices} footer={menu} />;
+  }
+
+  function renderFooter(): ReactNode {
+    if (progress)
+      return <UploadRow {...otherFileProps} icon="file-table-outline" progress={progress} />;
+    if (subpage && (questionCount > 0 || !hasUnsentAnswers))
+      return <Button label={t('common.done')} onPress={closeSubpage} />;
+    if (canSave) return <SaveButton kind={kind} state={state} />;
+    if (needsOtherFile) return <Button {...otherFileProps} />;
     return (
-      <Stack style={styles.header}>
-        <Card>
-          <ListRow
-            leading={<IconTile icon="alert-circle-outline" tone="danger" />}
-            title={t('imports.errorCount', { count: result.errorCount })}
-            subtitle={t('imports.errorsHint')}
-          />
-        </Card>
-        <ImportNotes result={{ ignoredColumns: result.ignoredColumns }} />
-      </Stack>
+      <>
+        {remainingCount > 0 && (
+          <Caption align="center">
+            {t('imports.unansweredCount', { count: remainingCount })}
+          </Caption>
+        )}
+        <Button
+          label={t('common.continue')}
+          isDisabled={!hasUnsentAnswers}
+          onPress={() => sendAnswers(closeSubpage)}
+        />
+      </>
     );
   }
-  return (
-    <Stack style={styles.header}>
-      <ImportCounts result={result} />
-      <ImportNotes result={result} />
-      {result.missingRoleCount > 0 && (
-        <Card>
-          <ToggleRow
-            label={t('imports.endRoles', { count: result.missingRoleCount })}
-            subtitle={t('imports.endRolesHint')}
-            isOn={endsMissingRoles}
-            onChange={onEndsMissingRolesChange}
-          />
-        </Card>
-      )}
-    </Stack>
-  );
-}
 
-export function ImportPreview(props: ImportPreviewProps): ReactNode {
-  return (
-    <SectionedList
-      sections={usePreviewSections(props.result, props.endsMissingRoles)}
-      renderItem={({ title, subtitle, trailing }) => (
-        <ListRow title={title} subtitle={subtitle} trailing={trailing} />
+  const header = subpage ? (
+    <TitleHeader title={t(`imports.${subpage}`)} subtitle={file.name} />
+  ) : (
+    <TitleHeader
+      title={t(`imports.${kind}.title`)}
+      subtitle={joinDetails(
+        file.name,
+        result.rowCount > 0 && t('imports.rowCount', { count: result.rowCount }),
+        questionCount > 0 && t('imports.questionCount', { count: questionCount }),
       )}
-      ListHeaderComponent={<PreviewHeader {...props} />}
+      action={
+        !needsOtherFile &&
+        !progress && (
+          <Button
+            label={t('imports.otherFile')}
+            accessibilityLabel={otherFileProps.label}
+            variant="plain"
+            size="small"
+            onPress={onPickFile}
+          />
+        )
+      }
     />
   );
+  return (
+    <Screen header={header} footer={renderFooter()}>
+      {/* The key resets the scroll offset for each preview and subpage. */}
+      <Fragment key={`${importId}/${subpage ?? ''}`}>{renderContent()}</Fragment>
+    </Screen>
+  );
 }
-
-const styles = StyleSheet.create({ header: { paddingVertical: spacing.sm } });

@@ -3,8 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { ImportResult } from '@stickside/contract';
-import { Card, Inline, ListRow, RowGroup, Typography } from '@ui/shared/components';
+import { Card, IconTile, Inline, ListRow, RowGroup, Typography } from '@ui/shared/components';
+import { ScrollContent } from '@ui/shared/layout';
 import { spacing } from '@ui/shared/theme';
+
+import type { ImportKind } from '../hooks/importQueries';
 
 const countColors = [
   ['created', 'primary'],
@@ -40,15 +43,14 @@ export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
   );
 }
 
-/** The new teams and locations, removed teams, deactivated members and ignored columns of `result`. */
-export function ImportNotes({ result }: { result: Partial<ImportResult> }): ReactNode {
+/** The new teams and locations, removed teams and deactivated members of `result`. */
+export function ImportNotes({ result }: { result: ImportResult }): ReactNode {
   const { t } = useTranslation();
   const notes = [
     ['newTeamNames', 'account-group-outline', result.newTeamCount],
     ['newLocationNames', 'map-marker-outline', result.newLocationCount],
     ['removedTeamNames', 'playlist-remove'],
     ['deactivatedMemberNames', 'account-off-outline'],
-    ['ignoredColumns', 'eye-off-outline'],
   ] as const;
   return (
     <RowGroup>
@@ -69,6 +71,45 @@ export function ImportNotes({ result }: { result: Partial<ImportResult> }): Reac
         );
       })}
     </RowGroup>
+  );
+}
+
+interface ImportReportProps {
+  kind: ImportKind;
+  result: ImportResult;
+  endsMissingRoles: boolean;
+}
+
+/** What a saved import did. */
+export function ImportReport({ kind, result, endsMissingRoles }: ImportReportProps): ReactNode {
+  const { t } = useTranslation();
+  const endedRoleCount = result.endedRoleCount + (endsMissingRoles ? result.missingRoleCount : 0);
+  return (
+    <ScrollContent>
+      <RowGroup>
+        <ListRow
+          leading={<IconTile icon="check-circle" />}
+          title={t('imports.done')}
+          subtitle={t(`imports.${kind}.doneHint`)}
+        />
+        {endedRoleCount > 0 && (
+          <ListRow
+            icon="account-minus-outline"
+            title={t('imports.endedRoles')}
+            trailing={String(endedRoleCount)}
+          />
+        )}
+        {result.skippedRowCount > 0 && (
+          <ListRow
+            icon="table-row-remove"
+            title={t('imports.skippedRows')}
+            trailing={String(result.skippedRowCount)}
+          />
+        )}
+      </RowGroup>
+      <ImportCounts result={result} />
+      <ImportNotes result={result} />
+    </ScrollContent>
   );
 }
 

@@ -9,25 +9,32 @@ import {
 } from '@data/query/routeGroups';
 import { invalidateRoutes } from '@data/query/routeQueries';
 import type { PickedFile } from '@domain/services/fileServices';
-import { maxImportFileBytes, type ImportResult, type RouteName } from '@stickside/contract';
-import { useErrorFeedback } from '@ui/shared/api';
+import {
+  maxImportFileBytes,
+  type ImportAnswers,
+  type ImportResult,
+  type RouteName,
+} from '@stickside/contract';
 import type { RootParamList } from '@ui/shared/navigation';
 import { useRuntime } from '@ui/shared/runtime';
 
 export type ImportTarget = RootParamList['Import'];
 export type ImportKind = ImportTarget['kind'];
 
-type ImportMutation = UseMutationResult<ImportResult, Error, PickedFile>;
+export interface ImportRequest {
+  file: PickedFile;
+  answers: ImportAnswers;
+  endsMissingRoles: boolean;
+  /** The server saves at most one import with this id. */
+  importId?: string;
+}
+
+type ImportMutation = UseMutationResult<ImportResult, Error, ImportRequest>;
 
 interface UploadOptions {
   createCancelSignal: () => AbortSignal;
   target: ImportTarget;
   onProgress: (fraction: number) => void;
-}
-
-interface SaveImportOptions extends UploadOptions {
-  endsMissingRoles: boolean;
-  onError: (error: Error, file: PickedFile) => void;
 }
 
 const uploadRouteNames = { members: 'importMembers', matches: 'importMatches' } as const;
@@ -38,46 +45,34 @@ const invalidatedRouteNames: Record<ImportKind, readonly RouteName[]> = {
   poule: pouleRouteNames,
 };
 
-function useImportUpload({
-  target,
-  onProgress,
-  createCancelSignal,
-}: UploadOptions): (
-  file: PickedFile,
-  query: { dryRun?: string; endMissingRoles?: string },
-) => Promise<ImportResult> {
+function useImportUpload(
+  { target, onProgress, createCancelSignal }: UploadOptions,
+  baseQuery: { dryRun?: 'true' },
+): (request: ImportRequest) => Promise<ImportResult> {
   const { api } = useRuntime();
-  return (file, query) => {
+  return ({ file, endsMissingRoles, ...fields }) => {
     assertFileSize(file, maxImportFileBytes);
     onProgress(0);
-    const signal = createCancelSignal();
+    const query = { ...baseQuery, ...(endsMissingRoles && { endMissingRoles: 'true' }) };
+    const uploadArguments = [file, onProgress, createCancelSignal()] as const;
     return target.kind === 'poule'
       ? api.upload(
           'importPoule',
-          { params: { id: target.pouleId }, query },
-          file,
-          onProgress,
-          signal,
+          { params: { id: target.pouleId }, query, fields },
+          ...uploadArguments,
         )
-      : api.upload(uploadRouteNames[target.kind], { query }, file, onProgress, signal);
+      : api.upload(uploadRouteNames[target.kind], { query, fields }, ...uploadArguments);
   };
 }
 
 export function usePreviewImportMutation(options: UploadOptions): ImportMutation {
-  const uploadFile = useImportUpload(options);
-  return useMutation({ mutationFn: file => uploadFile(file, { dryRun: 'true' }) });
+  return useMutation({ mutationFn: useImportUpload(options, { dryRun: 'true' }) });
 }
 
-export function useSaveImportMutation({
-  endsMissingRoles,
-  onError,
-  ...options
-}: SaveImportOptions): ImportMutation {
+export function useSaveImportMutation(options: UploadOptions): ImportMutation {
   const { queryClient } = useRuntime();
-  const uploadFile = useImportUpload(options);
   return useMutation({
-    mutationFn: file => uploadFile(file, endsMissingRoles ? { endMissingRoles: 'true' } : {}),
-    ...useErrorFeedback(onError),
+    mutationFn: useImportUpload(options, {}),
     // Also after an error, because the server may have committed a request that timed out.
     onSettled: () =>
       invalidateRoutes(queryClient, [

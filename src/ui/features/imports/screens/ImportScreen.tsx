@@ -1,10 +1,10 @@
-import type { ReactNode } from 'react';
+import { usePreventRemove } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isNonRetryableError } from '@data/api/ApiError';
-import type { ImportResult } from '@stickside/contract';
-import { Button, Card, EmptyState, IconTile, ListRow, RowGroup } from '@ui/shared/components';
-import { useConfirm } from '@ui/shared/feedback';
+import { Button, Card, EmptyState } from '@ui/shared/components';
+import { useConfirmDiscard } from '@ui/shared/feedback';
 import { UploadRow } from '@ui/shared/files';
 import { translateError } from '@ui/shared/i18n';
 import { Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
@@ -12,8 +12,9 @@ import type { ScreenProps } from '@ui/shared/navigation';
 
 import { ColumnGuide } from '../components/ColumnGuide';
 import { ImportPreview } from '../components/ImportPreview';
-import { ImportCounts, ImportNotes } from '../components/ImportSummary';
-import { useImport } from '../hooks/useImport';
+import { ImportReport } from '../components/ImportSummary';
+import type { Subpage } from '../components/SubpageMenu';
+import { useImport, type ImportState, type PreviewState } from '../hooks/useImport';
 
 interface StepLayout {
   subtitle?: string;
@@ -23,27 +24,19 @@ interface StepLayout {
 
 export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): ReactNode {
   const { t } = useTranslation();
-  const confirm = useConfirm();
+  const confirmDiscard = useConfirmDiscard();
   const { kind } = route.params;
-  const { state, pickFile, endsMissingRoles, setEndsMissingRoles } = useImport(route.params);
+  const { state: importState, pickFile, hasUnsavedAnswers } = useImport(route.params);
+  const [subpage, setSubpage] = useState<Subpage>();
   const title = t(`imports.${kind}.title`);
   const otherFileProps = { label: t('imports.chooseOtherFile'), onPress: pickFile };
 
-  /** Calls `onConfirm`, after a confirmation dialog if the import ends roles or sends notifications. */
-  function confirmImport({ missingRoleCount: count }: ImportResult, onConfirm: () => void): void {
-    const confirmation = { confirmLabel: t('imports.import'), onConfirm };
-    if (endsMissingRoles)
-      confirm({
-        ...confirmation,
-        title: `${t('imports.endRoles', { count })}?`,
-        isDestructive: true,
-      });
-    else if (kind === 'matches')
-      confirm({ ...confirmation, title: `${title}?`, message: t('imports.notifies') });
-    else onConfirm();
-  }
+  usePreventRemove(subpage !== undefined || hasUnsavedAnswers, ({ data }) => {
+    if (subpage) setSubpage(undefined);
+    else confirmDiscard(() => navigation.dispatch(data.action));
+  });
 
-  function getStepLayout(): StepLayout {
+  function getStepLayout(state: Exclude<ImportState, PreviewState>): StepLayout {
     switch (state.step) {
       case 'start':
         return {
@@ -58,7 +51,11 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
           content: (
             <ScrollContent>
               <Card>
-                <UploadRow {...otherFileProps} icon="file-table-outline" progress={state} />
+                <UploadRow
+                  {...otherFileProps}
+                  icon="file-table-outline"
+                  progress={state.progress}
+                />
               </Card>
               <EmptyState icon="timer-sand" message={t(`imports.${state.step}Hint`)} />
             </ScrollContent>
@@ -82,59 +79,33 @@ export function ImportScreen({ navigation, route }: ScreenProps<'Import'>): Reac
           ),
           footer: <Button {...otherFileProps} />,
         };
-      case 'preview': {
-        const isValid = state.result.errorCount === 0;
-        return {
-          subtitle: t('imports.previewOf', { fileName: state.fileName }),
-          content: (
-            <ImportPreview
-              result={state.result}
-              endsMissingRoles={endsMissingRoles}
-              onEndsMissingRolesChange={setEndsMissingRoles}
-            />
-          ),
-          footer: (
-            <>
-              {isValid && (
-                <Button
-                  label={t('imports.import')}
-                  onPress={() => confirmImport(state.result, state.saveImport)}
-                />
-              )}
-              <Button {...otherFileProps} {...(isValid && { variant: 'plain', size: 'small' })} />
-            </>
-          ),
-        };
-      }
       case 'done':
         return {
           subtitle: state.fileName,
           content: (
-            <ScrollContent>
-              <RowGroup>
-                <ListRow
-                  leading={<IconTile icon="check-circle" />}
-                  title={t('imports.done')}
-                  subtitle={t(`imports.${kind}.doneHint`)}
-                />
-                {endsMissingRoles && (
-                  <ListRow
-                    icon="account-minus-outline"
-                    title={t('imports.endedRoles')}
-                    trailing={String(state.result.missingRoleCount)}
-                  />
-                )}
-              </RowGroup>
-              <ImportCounts result={state.result} />
-              <ImportNotes result={state.result} />
-            </ScrollContent>
+            <ImportReport
+              kind={kind}
+              result={state.result}
+              endsMissingRoles={state.endsMissingRoles}
+            />
           ),
           footer: <Button label={t('common.done')} onPress={() => navigation.goBack()} />,
         };
     }
   }
 
-  const { subtitle, content, footer } = getStepLayout();
+  if (importState.step === 'preview') {
+    return (
+      <ImportPreview
+        kind={kind}
+        state={importState}
+        subpage={subpage}
+        onSubpageChange={setSubpage}
+        onPickFile={pickFile}
+      />
+    );
+  }
+  const { subtitle, content, footer } = getStepLayout(importState);
   return (
     <Screen header={<TitleHeader title={title} subtitle={subtitle} />} footer={footer}>
       {content}

@@ -1,0 +1,104 @@
+import { expect, it } from 'vitest';
+
+import { createClub, createTeam, type TestClub } from '@dev/testing/factories/clubs';
+import { createAdmin } from '@dev/testing/factories/members';
+
+import { buildCsvFile, type Phone } from './support/Phone';
+import { setUpEndToEnd } from './support/setUpEndToEnd';
+
+const { server, openPhone } = setUpEndToEnd();
+
+const polishHeaders = 'Zawodnik;Drużyna;Poczta;Rozmiar koszulki;Składka';
+const polishFile = buildCsvFile('zawodnicy.csv', [
+  polishHeaders,
+  'Łukasz Wójcik;Heren 2;lukasz@example.org;L;tak',
+  'Paweł Zieliński;Heren 2;pawel@example.org;M;nie',
+]);
+
+async function previewMemberFile(club: TestClub, file: typeof polishFile) {
+  const phone = await openPhone({ as: await createAdmin(club) });
+  await phone.openTab('More');
+  await phone.press('Admin');
+  await phone.press(/^Members/);
+  await phone.press('Import members');
+  await phone.pickFile('Choose a file', file);
+  return phone;
+}
+
+async function assignColumn(phone: Phone, header: string, fieldLabel: string) {
+  await phone.press(new RegExp(`^What is “${header}”`));
+  await phone.press(fieldLabel, 'radio');
+}
+
+async function importPolishFile() {
+  const club = await createClub(server);
+  await createTeam(club, { name: 'Heren 2' });
+  const phone = await previewMemberFile(club, polishFile);
+  await phone.press('Ignore', 'radio');
+  await assignColumn(phone, 'Zawodnik', 'Full name');
+  await assignColumn(phone, 'Drużyna', 'Team');
+  await assignColumn(phone, 'Poczta', 'E-mail address');
+  await phone.press('Continue');
+  await phone.press('Import');
+  await phone.press('Done');
+  return { club, phone };
+}
+
+function listTeamMembers(club: TestClub) {
+  return server.db
+    .selectFrom('members')
+    .innerJoin('teamRoles', 'teamRoles.memberId', 'members.id')
+    .innerJoin('teams', 'teams.id', 'teamRoles.teamId')
+    .select(['members.name', 'members.email', 'teams.name as teamName'])
+    .where('members.clubId', '=', club.id)
+    .orderBy('members.email')
+    .execute();
+}
+
+it('imports a file with Polish headers from the phone alone', async () => {
+  const { club } = await importPolishFile();
+
+  expect(await listTeamMembers(club)).toEqual([
+    { name: 'Łukasz Wójcik', email: 'lukasz@example.org', teamName: 'Heren 2' },
+    { name: 'Paweł Zieliński', email: 'pawel@example.org', teamName: 'Heren 2' },
+  ]);
+});
+
+it('asks nothing about the next file with the same headers', async () => {
+  const { club, phone } = await importPolishFile();
+  await phone.press('Import members');
+
+  await phone.pickFile(
+    'Choose a file',
+    buildCsvFile('nowi.csv', [polishHeaders, 'Jan Nowak;Heren 2;jan@example.org;S;tak']),
+  );
+  await phone.press('Import');
+
+  await phone.waitForText('The import is complete');
+  expect(await listTeamMembers(club)).toHaveLength(3);
+});
+
+it('reports what the first attempt saved when its response is lost', async () => {
+  const club = await createClub(server);
+  const phone = await previewMemberFile(
+    club,
+    buildCsvFile('members.csv', ['Name,Team', 'Mila Dekker,MO12-1']),
+  );
+  await phone.getControl('Import').waitFor();
+  await phone.page.route(
+    '**/imports/members',
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
+  await phone.press('Import');
+  await phone.waitForText(/nothing is saved twice/);
+
+  await phone.press('Import');
+
+  await phone.waitForText('The import is complete');
+  expect(await phone.getControl('New: 1', 'group').count()).toBe(1);
+  expect(await listTeamMembers(club)).toHaveLength(1);
+});
