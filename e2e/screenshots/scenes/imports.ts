@@ -105,8 +105,12 @@ const peopleResult = buildQuestionResult(
 
 const changeResult = buildImportResult({
   rowCount: 193,
-  columns: [buildImportColumn({ header: 'Geboortedatum' })],
-  unchangedCount: 191,
+  columns: [
+    buildImportColumn({ header: 'Naam', field: 'name' }),
+    buildImportColumn({ header: 'Geboortedatum' }),
+  ],
+  assignableFields: ['name'],
+  unchangedCount: 192,
   updatedCount: 1,
   updatedSamples: [
     {

@@ -23,6 +23,19 @@ describe('setGroupAnswer', () => {
     });
   });
 
+  it('keeps a suggested field', () => {
+    const columnQuestions = [{ id: 'a', suggestedValue: 'time' }, { id: 'b' }].map(overrides =>
+      buildImportQuestion('column', [{ kind: 'field', value: 'time' }, 'ignore'], overrides),
+    );
+
+    const draft = setGroupAnswer({}, { ...group, questions: columnQuestions }, 'ignore');
+
+    expect(getUnsentAnswers(draft, buildQuestionResult(columnQuestions), {})).toEqual({
+      a: 'time',
+      b: 'ignore',
+    });
+  });
+
   it('leaves a question with two options of the kind unanswered', () => {
     const options = ['x', 'y'].map(value => ({ kind: 'same' as const, value }));
     const allQuestions = [...questions, buildImportQuestion('samePerson', options)];

@@ -8,6 +8,7 @@ import type {
 
 import {
   findOptionOfKind,
+  individualKinds,
   listGroupKinds,
   listQuestionGroups,
   type OptionKind,
@@ -40,12 +41,21 @@ export function setAnswer(draft: AnswerDraft, questionId: string, value: string)
   return { ...draft, [questionId]: { value, source: 'question' } };
 }
 
+/** A suggested field or team counts too, so that ignoring the other columns keeps it. */
+function hasOwnChoice(draft: AnswerDraft, question: ImportQuestion): boolean {
+  const kind = getSelectedOption(draft, question)?.kind;
+  return (
+    draft[question.id]?.source === 'question' ||
+    (kind !== undefined && individualKinds.includes(kind))
+  );
+}
+
 /** Returns the questions that a group's answer sets: those without a choice of their own, or else all. */
 export function listGroupTargets(
   draft: AnswerDraft,
   { questions, unlistedCount }: QuestionGroup,
 ): ImportQuestion[] {
-  const remainingQuestions = questions.filter(({ id }) => draft[id]?.source !== 'question');
+  const remainingQuestions = questions.filter(question => !hasOwnChoice(draft, question));
   return remainingQuestions.length + unlistedCount > 0 ? remainingQuestions : questions;
 }
 

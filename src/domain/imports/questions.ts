@@ -19,7 +19,7 @@ export interface QuestionGroup {
 }
 
 /** These name a value that belongs to one question. */
-const individualKinds: OptionKind[] = ['row', 'field', 'team', 'role'];
+export const individualKinds: OptionKind[] = ['row', 'field', 'team', 'role'];
 
 function addTeamOptions(question: ImportQuestion, teamOptions: ImportOption[]): ImportQuestion {
   if (question.type !== 'teamName') return question;

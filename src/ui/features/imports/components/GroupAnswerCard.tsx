@@ -20,10 +20,10 @@ export function GroupAnswerCard({
   const styles = useStyles();
   const totalCount = group.questions.length + group.unlistedCount;
   const targetCount = listGroupTargets(draft, group).length + group.unlistedCount;
-  const label = t(
-    targetCount < totalCount ? 'importQuestions.answerOthers' : 'importQuestions.answerAll',
-    { count: targetCount },
-  );
+  const label =
+    targetCount < totalCount
+      ? t('importQuestions.answerOthers', { count: targetCount })
+      : t('importQuestions.answerAll');
   return (
     <View style={styles.card}>
       <Typography role="heading" variant="subheading">

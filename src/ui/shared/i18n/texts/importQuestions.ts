@@ -50,7 +50,7 @@ export const importQuestionTexts = defineTexts({
     emptyColumn: 'No values',
     hiddenSheet: 'Hidden',
     remembered: 'As last time',
-    answerAll: 'One answer for all {{count}}',
+    answerAll: 'One answer for all',
     answerOthers_one: 'For the remaining one',
     answerOthers_other: 'One answer for the other {{count}}',
     groups: {
@@ -148,7 +148,7 @@ export const importQuestionTexts = defineTexts({
     emptyColumn: 'Geen waarden',
     hiddenSheet: 'Verborgen',
     remembered: 'Zoals vorige keer',
-    answerAll: 'Eén antwoord voor alle {{count}}',
+    answerAll: 'Eén antwoord voor allemaal',
     answerOthers_one: 'Voor de laatste',
     answerOthers_other: 'Eén antwoord voor de andere {{count}}',
     groups: {
