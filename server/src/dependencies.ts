@@ -32,7 +32,7 @@ export interface Mailer {
 }
 
 export interface PushMessage {
-  /** Unique per notification and device. A push that is repeated after a crash keeps its id. */
+  /** Unique per notification and device. A retried push keeps its id. */
   id: string;
   platform: DevicePlatform;
   token: string;
@@ -49,7 +49,7 @@ export interface PushMessage {
 export type PushResult = 'delivered' | 'unregistered' | 'rejected' | 'failed';
 
 export interface PushSender {
-  /** Rejects when the platform is unreachable, times out or refuses the request itself. */
+  /** Rejects with a `PushServiceError` for an error response. Any other error is a transport failure. */
   sendPush(message: PushMessage): Promise<PushResult>;
 }
 

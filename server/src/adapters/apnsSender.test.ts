@@ -1,5 +1,5 @@
 import { createSecureServer, type IncomingHttpHeaders } from 'node:http2';
-import { createServer, type Server } from 'node:net';
+import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
 
 import { describe, expect, it } from 'vitest';
@@ -11,6 +11,7 @@ import {
   createLoopbackCertificate,
   listenOnLoopback,
 } from '@dev/testing/pushFixtures';
+import { startApnsMock } from '@dev/testing/startApnsMock';
 
 import { createApnsSender } from './apnsSender';
 
@@ -18,26 +19,19 @@ const certificate = await createLoopbackCertificate();
 const clock = new FakeClock();
 const message = buildPushMessage('ios', 'ab12'.repeat(16));
 
-async function connectSender(server: Server, requestTimeout = 30_000) {
-  const port = await listenOnLoopback(server);
+function connectSender(port: number, requestTimeout = 30_000) {
   const connection = { address: '127.0.0.1', port, ca: [certificate.cert], requestTimeout };
   return createApnsSender(createApnsVariables(), clock, connection);
 }
 
-async function startApnsMock(status: number, reason?: string) {
-  const requests: { headers: IncomingHttpHeaders; body: string }[] = [];
-  const server = createSecureServer(certificate, (request, response) => {
-    void text(request).then(body => {
-      requests.push({ headers: request.headers, body });
-      response.writeHead(status).end(reason ? JSON.stringify({ reason }) : '');
-    });
-  });
-  return { sender: await connectSender(server), requests };
+async function setUpSender(status: number, reason?: string) {
+  const mock = await startApnsMock(certificate, { status, reason });
+  return { ...mock, sender: await connectSender(mock.port) };
 }
 
 describe('createApnsSender', () => {
   it('reports 200 as delivered', async () => {
-    const { sender } = await startApnsMock(200);
+    const { sender } = await setUpSender(200);
 
     const result = await sender.sendPush(message);
 
@@ -45,7 +39,7 @@ describe('createApnsSender', () => {
   });
 
   it('sends a provider token as authorization', async () => {
-    const { sender, requests } = await startApnsMock(200);
+    const { sender, requests } = await setUpSender(200);
 
     await sender.sendPush(message);
 
@@ -53,7 +47,7 @@ describe('createApnsSender', () => {
   });
 
   it('sends the headers of an alert that expires after 24 hours', async () => {
-    const { sender, requests } = await startApnsMock(200);
+    const { sender, requests } = await setUpSender(200);
 
     await sender.sendPush(message);
 
@@ -67,7 +61,7 @@ describe('createApnsSender', () => {
   });
 
   it('sends the text, the target and the foreground options', async () => {
-    const { sender, requests } = await startApnsMock(200);
+    const { sender, requests } = await setUpSender(200);
 
     await sender.sendPush(message);
 
@@ -85,25 +79,67 @@ describe('createApnsSender', () => {
     [410, 'Unregistered', 'unregistered'],
     [400, 'BadDeviceToken', 'rejected'],
   ])('reports %i %s as %s', async (status, reason, expectedResult) => {
-    const { sender } = await startApnsMock(status, reason);
+    const { sender } = await setUpSender(status, reason);
 
     expect(await sender.sendPush(message)).toBe(expectedResult);
   });
 
   it.each([
-    [503, 'ServiceUnavailable'],
-    [403, 'InvalidProviderToken'],
-  ])('throws the reason of %i %s', async (status, reason) => {
-    const { sender } = await startApnsMock(status, reason);
+    [429, 'TooManyRequests', true],
+    [503, 'ServiceUnavailable', true],
+    [403, 'ExpiredProviderToken', true],
+    [403, 'InvalidProviderToken', false],
+  ])('throws %i %s with isRetryable=%s after one request', async (status, reason, isRetryable) => {
+    const { sender, requests } = await setUpSender(status, reason);
 
-    await expect(sender.sendPush(message)).rejects.toThrow(reason);
+    await expect(sender.sendPush(message)).rejects.toMatchObject({
+      message: `The APNs request failed with status ${status}: ${reason}`,
+      isRetryable,
+    });
+    expect(requests).toHaveLength(1);
+  });
+
+  it('throws a retryable error for 500 InternalServerError', async () => {
+    const { sender } = await setUpSender(500, 'InternalServerError');
+
+    await expect(sender.sendPush(message)).rejects.toMatchObject({ isRetryable: true });
+  });
+
+  it('delivers 50 concurrent pushes on a new connection, which allows one stream', async () => {
+    const { sender, getConnectionCount } = await setUpSender(200);
+
+    const results = await Promise.all(Array.from({ length: 50 }, () => sender.sendPush(message)));
+
+    expect(results).toEqual(Array(50).fill('delivered'));
+    expect(getConnectionCount()).toBe(1);
+  });
+
+  it('replaces an unresponsive connection each time, without a new provider token', async () => {
+    const mock = await startApnsMock(certificate, { status: 200 });
+    const sender = await connectSender(mock.port, 3_000);
+    const sendBatch = async () => {
+      const results = await Promise.allSettled([
+        sender.sendPush(message),
+        sender.sendPush(message),
+      ]);
+      return results.map(({ status }) => status);
+    };
+    await sendBatch();
+
+    for (const expectedConnectionCount of [2, 3]) {
+      mock.dropTraffic();
+
+      expect(await sendBatch()).toEqual(['rejected', 'rejected']);
+      expect(await sendBatch()).toEqual(['fulfilled', 'fulfilled']);
+      expect(mock.getConnectionCount()).toBe(expectedConnectionCount);
+    }
   });
 
   it.each([
     ['TLS handshake', () => createServer()],
     ['request', () => createSecureServer(certificate, () => undefined)],
   ])('times out when the %s gets no response', async (_stage, createUnresponsiveServer) => {
-    const sender = await connectSender(createUnresponsiveServer(), 100);
+    const sender = await connectSender(await listenOnLoopback(createUnresponsiveServer()), 100);
 
     await expect(sender.sendPush(message)).rejects.toThrow('timeout');
   });
@@ -111,7 +147,7 @@ describe('createApnsSender', () => {
   it.each(['🏑', '\u0001'])(
     'truncates oversized text of %j to a payload of at most 4,096 bytes',
     async character => {
-      const { sender, requests } = await startApnsMock(200);
+      const { sender, requests } = await setUpSender(200);
       const longText = character.repeat(5_000);
 
       await sender.sendPush({ ...message, title: longText, body: longText });
@@ -122,7 +158,7 @@ describe('createApnsSender', () => {
   );
 
   it('rejects a token that is not hexadecimal without a request', async () => {
-    const { sender, requests } = await startApnsMock(200);
+    const { sender, requests } = await setUpSender(200);
 
     const result = await sender.sendPush({ ...message, token: 'plain token' });
 

@@ -2,12 +2,15 @@ import type { ProviderOptions, ResponseFailure } from '@parse/node-apn';
 
 import type { Clock, PushMessage, PushResult, PushSender } from '../dependencies';
 import type { ApnsVariables } from '../environment';
-import { pushTimeoutMs, pushTtlSeconds, truncatePushText } from './pushLimits';
+import { isRetryableStatus, PushServiceError } from '../PushServiceError';
+import { ApnsConnection } from './ApnsConnection';
+import { pushTimeoutMs, pushTtlSeconds, rejectAfterTimeout, truncatePushText } from './pushLimits';
 
 /** A token becomes part of the request path, so it must be hexadecimal. */
 const tokenPattern = /^[\da-f]+$/i;
 
 const tokenRejectionReasons = ['BadDeviceToken', 'DeviceTokenNotForTopic'];
+const retryableReasons = ['ExpiredProviderToken', 'IdleTimeout'];
 
 function buildNotificationFields(message: PushMessage, topic: string, now: Date): object {
   const { id, data } = message;
@@ -27,17 +30,25 @@ function buildNotificationFields(message: PushMessage, topic: string, now: Date)
 
 function classifyFailure({ status, response, error }: ResponseFailure): PushResult {
   if (status === 410) return 'unregistered';
-  const reason = response?.reason ?? String(error);
+  const reason = response?.reason ?? error?.message ?? 'no reason';
   if (tokenRejectionReasons.includes(reason)) return 'rejected';
-  throw new Error(`The APNs request failed with status ${status ?? 'none'}: ${reason}`);
+  if (typeof status !== 'number') throw new Error(`The APNs request got no response: ${reason}`);
+  throw new PushServiceError(`The APNs request failed with status ${status}: ${reason}`, {
+    // node-apn signs a new token after ExpiredProviderToken.
+    isRetryable: isRetryableStatus(status) || retryableReasons.includes(reason),
+  });
 }
 
 export async function createApnsSender(
   variables: ApnsVariables,
   clock: Clock,
-  connection: Pick<ProviderOptions, 'address' | 'port' | 'ca' | 'requestTimeout'> = {},
+  {
+    requestTimeout = pushTimeoutMs,
+    ...endpoint
+  }: Pick<ProviderOptions, 'address' | 'port' | 'ca' | 'requestTimeout'> = {},
 ): Promise<PushSender> {
   const { Notification, Provider } = await import('@parse/node-apn');
+  const connection = new ApnsConnection();
   const provider = new Provider({
     token: {
       key: variables.APNS_KEY,
@@ -45,16 +56,28 @@ export async function createApnsSender(
       teamId: variables.APNS_TEAM_ID,
     },
     production: variables.APNS_ENVIRONMENT === 'production',
-    requestTimeout: pushTimeoutMs,
-    connectionRetryLimit: 1,
-    ...connection,
+    requestTimeout,
+    // The queue retries with backoff; node-apn would retry without a delay.
+    connectionRetryLimit: 0,
+    ...connection.sessionOptions,
+    ...endpoint,
   });
   return {
     async sendPush(message) {
       if (!tokenPattern.test(message.token)) return 'rejected';
       const fields = buildNotificationFields(message, variables.APNS_TOPIC, clock.now());
-      const [failure] = (await provider.send(new Notification(fields), message.token)).failed;
-      return failure ? classifyFailure(failure) : 'delivered';
+      // `requestTimeout` does not cover node-apn's wait for the connection to close after a 500.
+      const request = Promise.race([
+        provider.send(new Notification(fields), message.token),
+        rejectAfterTimeout(requestTimeout),
+      ]);
+      try {
+        const [failure] = (await connection.trackRequest(request)).failed;
+        return failure ? classifyFailure(failure) : 'delivered';
+      } catch (error) {
+        if (!(error instanceof PushServiceError)) await connection.reset();
+        throw error;
+      }
     },
   };
 }

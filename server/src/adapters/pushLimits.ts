@@ -1,6 +1,13 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { PushMessage } from '../dependencies';
 
 export const pushTimeoutMs = 10_000;
+
+export async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
+  await setTimeout(timeoutMs, undefined, { ref: false });
+  throw new Error(`The push request exceeded its timeout of ${timeoutMs} ms`);
+}
 
 /** The time for which a push service stores a message for an offline device. */
 export const pushTtlSeconds = 24 * 60 * 60;

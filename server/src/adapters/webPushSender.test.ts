@@ -109,10 +109,30 @@ describe('createWebPushSender', () => {
     expect(await sender.sendPush(message)).toBe('unregistered');
   });
 
-  it('throws with the status of a 503 response', async () => {
-    const { sender, message } = await startWebPushMock(createStatusResponder(503));
+  it.each([
+    [429, true],
+    [500, true],
+    [403, false],
+  ])('throws status %i with isRetryable=%s', async (status, isRetryable) => {
+    const { sender, message } = await startWebPushMock(createStatusResponder(status));
 
-    await expect(sender.sendPush(message)).rejects.toThrow('status 503');
+    await expect(sender.sendPush(message)).rejects.toMatchObject({
+      message: `The Web Push request failed with status ${status}`,
+      isRetryable,
+    });
+  });
+
+  it.each([
+    ['30', 30_000],
+    ['Thu, 11 Mar 2027 12:02:00 GMT', 120_000],
+    ['soon', undefined],
+  ])('reads Retry-After "%s" as retryAfterMs=%s', async (retryAfter, retryAfterMs) => {
+    const headers = { 'Retry-After': retryAfter, Date: 'Thu, 11 Mar 2027 12:00:00 GMT' };
+    const { sender, message } = await startWebPushMock(response =>
+      response.writeHead(429, headers).end(),
+    );
+
+    await expect(sender.sendPush(message)).rejects.toMatchObject({ retryAfterMs });
   });
 
   it.each([

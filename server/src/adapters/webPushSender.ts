@@ -1,12 +1,12 @@
 import type { Agent } from 'node:https';
-import { setTimeout } from 'node:timers/promises';
 
-import type { PushSubscription } from 'web-push';
+import type { PushSubscription, WebPushError } from 'web-push';
 import { z } from 'zod';
 
 import type { PushResult, PushSender } from '../dependencies';
 import type { VapidVariables } from '../environment';
-import { pushTimeoutMs, pushTtlSeconds, truncatePushText } from './pushLimits';
+import { isRetryableStatus, PushServiceError } from '../PushServiceError';
+import { pushTimeoutMs, pushTtlSeconds, rejectAfterTimeout, truncatePushText } from './pushLimits';
 
 const subscriptionSchema = z.object({
   endpoint: z.string(),
@@ -29,15 +29,21 @@ function parseSubscription(token: string, allowedOrigin: string): PushSubscripti
   }
 }
 
-/** web-push's own timeout covers an idle socket, but not a truncated response. */
-async function rejectAfterTimeout(timeoutMs: number): Promise<never> {
-  await setTimeout(timeoutMs, undefined, { ref: false });
-  throw new Error(`The Web Push request exceeded its timeout of ${timeoutMs} ms`);
+/** Reads `Retry-After`: a number of seconds, or a date, which is compared with the response's `Date`. */
+function getRetryAfterMs({ headers }: WebPushError): number | undefined {
+  const { 'retry-after': retryAfter = '', date = '' } = headers;
+  if (/^\d+$/.test(retryAfter)) return Number(retryAfter) * 1000;
+  const delayMs = Date.parse(retryAfter) - Date.parse(date);
+  return Number.isNaN(delayMs) ? undefined : delayMs;
 }
 
-function classifyStatus(statusCode: number): PushResult {
+function classifyResponse(response: WebPushError): PushResult {
+  const { statusCode } = response;
   if (statusCode === 404 || statusCode === 410) return 'unregistered';
-  throw new Error(`The Web Push request failed with status ${statusCode}`);
+  throw new PushServiceError(`The Web Push request failed with status ${statusCode}`, {
+    isRetryable: isRetryableStatus(statusCode),
+    retryAfterMs: getRetryAfterMs(response),
+  });
 }
 
 export function createWebPushSender(
@@ -67,10 +73,11 @@ export function createWebPushSender(
         urgency: 'high',
       });
       try {
+        // web-push's own timeout covers an idle socket, but not a truncated response.
         await Promise.race([request, rejectAfterTimeout(timeoutMs)]);
         return 'delivered';
       } catch (error) {
-        if (error instanceof WebPushError) return classifyStatus(error.statusCode);
+        if (error instanceof WebPushError) return classifyResponse(error);
         throw error;
       }
     },
