@@ -10,6 +10,7 @@ import {
 import type { Clock, FeedReader, PushMessage, ServerConfig } from '@server/dependencies';
 import { buildRunnerOptions } from '@server/jobs/buildRunnerOptions';
 import { startWorker } from '@server/jobs/startWorker';
+import { addFanOutJob } from '@server/modules/notifications/pushJobs';
 
 import { FakeMailer, FakePushSender } from './fakeAdapters';
 
@@ -72,6 +73,8 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
   async function deliverNotifications(): Promise<PushMessage[]> {
     const pool = createPool(databaseUrl);
     try {
+      // Replaces the worker's schedule, so that the retries that are due by `clock` are sent too.
+      await addFanOutJob(db);
       await runOnce(buildRunnerOptions(pool, { ...jobDependencies, db }));
     } finally {
       await pool.end();

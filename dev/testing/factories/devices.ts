@@ -38,7 +38,11 @@ export async function createDevice(
     .select('id')
     .where('memberId', '=', member.id)
     .executeTakeFirstOrThrow();
-  return createGuestDevice(member.club, { sessionId: session.id, ...overrides });
+  return createGuestDevice(member.club, {
+    sessionId: session.id,
+    language: undefined,
+    ...overrides,
+  });
 }
 
 /** Registers `count` guests' iOS devices with one insert, and returns their push tokens. */

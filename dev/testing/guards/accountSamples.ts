@@ -43,6 +43,8 @@ export function buildAccountSamples({ ids, fileIds, members }: SampleClub): Samp
 
     registerDevice: { query: club, body: { ...club, platform: 'ios', token: ids.unused } },
     getPushConfig: {},
+    listNotifications: { query: { language: 'en' } },
+    markNotificationsRead: { body: { ids: [ids.unused], data: { type: 'news', id: ids.unused } } },
     getNotificationSettings: {},
     updateNotificationSettings: { body: { news: false } },
   };

@@ -73,6 +73,8 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   getMe: anyMember,
   listSessions: anyMember,
   requestEmailChange: anyMember,
+  listNotifications: anyMember,
+  markNotificationsRead: anyMember,
   getNotificationSettings: anyMember,
   updateNotificationSettings: anyMember,
   listMembers: anyMember,

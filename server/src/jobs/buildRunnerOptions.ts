@@ -6,7 +6,6 @@ import { devicePlatformSchema, type DevicePlatform } from '@stickside/contract';
 
 import type { JobDependencies } from '../dependencies';
 import { sendQueuedMail } from '../modules/auth/mailJobs';
-import { addSendJob } from '../modules/notifications/pushJobs';
 import { sendPendingPushes } from '../modules/notifications/sendPendingPushes';
 import { scheduledJobs } from './scheduledJobs';
 
@@ -44,7 +43,7 @@ export function buildRunnerOptions(pgPool: pg.Pool, dependencies: JobDependencie
         const { platform } = sendPayloadSchema.parse(payload);
         busyPlatforms.add(platform);
         try {
-          if (await sendPendingPushes(dependencies, platform)) await addSendJob(db, platform);
+          await sendPendingPushes(dependencies, platform);
         } finally {
           busyPlatforms.delete(platform);
         }

@@ -5,6 +5,7 @@ import { deleteExpiredAuditEntries } from '../modules/audit/auditEntries';
 import { deleteExpiredSessions } from '../modules/auth/sessions';
 import { deleteUnusedFiles } from '../modules/files/deleteUnusedFiles';
 import { fanOutNotifications } from '../modules/notifications/fanOutNotifications';
+import { deleteExpiredNotifications } from '../modules/notifications/inboxMaintenance';
 import { addFanOutJob, addSendJob } from '../modules/notifications/pushJobs';
 
 interface ScheduledJob {
@@ -27,6 +28,7 @@ export async function deleteExpiredRows(context: BaseContext): Promise<void> {
   await db.deleteFrom('rateLimits').where('windowEndsAt', '<=', now).execute();
   await deleteExpiredAuditEntries(context);
   await deleteExpiredSessions(context);
+  await deleteExpiredNotifications(context);
   await deleteUnusedFiles(context);
 }
 

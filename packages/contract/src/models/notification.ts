@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema } from '../core/fields';
+import { idSchema, instantSchema } from '../core/fields';
 
 export const devicePlatformSchema = z.enum(['ios', 'android']);
 export type DevicePlatform = z.infer<typeof devicePlatformSchema>;
@@ -37,3 +37,24 @@ export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 
 export type NotificationKind = keyof NotificationSettings;
 export const notificationKinds: NotificationKind[] = notificationSettingsSchema.keyof().options;
+
+/** What a notification reports, where its kind and the type of its target do not tell. */
+const notificationTopicSchema = z.enum(['cancellation', 'time', 'location', 'refereeing']);
+export type NotificationTopic = z.infer<typeof notificationTopicSchema>;
+
+/** The inbox keeps a notification for this many days. */
+export const inboxDayCount = 30;
+
+export const inboxPageSize = 100;
+
+export const inboxEntrySchema = z.object({
+  id: idSchema,
+  title: z.string(),
+  body: z.string(),
+  data: notificationTargetSchema,
+  isRead: z.boolean(),
+  kind: z.enum([...notificationSettingsSchema.keyof().options, 'account']),
+  topic: notificationTopicSchema.nullable(),
+  createdAt: instantSchema,
+});
+export type InboxEntry = z.infer<typeof inboxEntrySchema>;

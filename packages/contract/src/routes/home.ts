@@ -40,6 +40,8 @@ export const homeRoutes = {
       member: currentMemberSchema.nullable(),
       /** Those of `teamIds` that are deleted or archived. */
       unknownTeamIds: z.array(idSchema),
+      /** The `unreadCount` of `listNotifications`. Omitted for a guest. */
+      unreadNotificationCount: z.int().optional(),
     }),
   }),
   getWeekDetails: defineRoute({

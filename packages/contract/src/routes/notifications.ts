@@ -1,8 +1,20 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
-import { createTextSchema, idSchema, languageSchema } from '../core/fields';
-import { devicePlatformSchema, notificationSettingsSchema } from '../models/notification';
+import {
+  createPageSchema,
+  createTextSchema,
+  idSchema,
+  languageSchema,
+  pageQuerySchema,
+} from '../core/fields';
+import {
+  devicePlatformSchema,
+  inboxEntrySchema,
+  inboxPageSize,
+  notificationSettingsSchema,
+  notificationTargetSchema,
+} from '../models/notification';
 
 /** Twice a Web Push subscription, and within PostgreSQL's size limit for an index entry. */
 const maxTokenLength = 850;
@@ -18,7 +30,7 @@ export const notificationRoutes = {
       platform: devicePlatformSchema,
       token: createTextSchema(maxTokenLength),
       clubId: idSchema.optional(),
-      // These two apply while the device is a guest's. An omitted one keeps its stored value.
+      // An omitted one of these two keeps its stored value. `isNewsEnabled` applies to a guest only.
       language: languageSchema.optional(),
       isNewsEnabled: z.boolean().optional(),
     }),
@@ -37,6 +49,28 @@ export const notificationRoutes = {
     summary: 'Read the VAPID public key that Android registers with; null without Web Push',
     access: 'public',
     response: z.object({ vapidPublicKey: z.string().nullable() }),
+  }),
+  listNotifications: defineRoute({
+    method: 'GET',
+    path: '/notifications',
+    summary: "List the member's notifications of the last 30 days, newest first",
+    access: 'member',
+    query: pageQuerySchema.extend({
+      /** Defaults to the language of the session's device, or else the member's. */
+      language: languageSchema.optional(),
+    }),
+    response: createPageSchema(inboxEntrySchema).extend({ unreadCount: z.int() }),
+  }),
+  markNotificationsRead: defineRoute({
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark notifications as read: all, those in `ids`, or the newest with `data`',
+    access: 'member',
+    body: z.object({
+      ids: z.array(idSchema).max(inboxPageSize).optional(),
+      data: notificationTargetSchema.optional(),
+    }),
+    response: z.object({ unreadCount: z.int() }),
   }),
   getNotificationSettings: defineRoute({
     method: 'GET',

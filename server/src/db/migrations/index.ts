@@ -28,6 +28,7 @@ import { memberHistory } from './027-member-history';
 import { formerTrainers } from './028-former-trainers';
 import { sessionsAndCodes } from './029-sessions-and-codes';
 import { savedImports } from './030-saved-imports';
+import { inbox } from './031-inbox';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -61,4 +62,5 @@ export const migrationScripts: Record<string, string> = {
   '028-former-trainers': formerTrainers,
   '029-sessions-and-codes': sessionsAndCodes,
   '030-saved-imports': savedImports,
+  '031-inbox': inbox,
 };

@@ -6,6 +6,7 @@ import { canReadActivity } from '../activities/permissions';
 import type { TimeRange } from '../activities/records/timeRange';
 import { buildAgendaItem } from '../activities/responses/buildAgendaItem';
 import { getCurrentMember } from '../directory/currentMember';
+import { countUnreadNotifications } from '../notifications/inbox';
 import { findUnknownTeamIds, listAgendaRecords } from './homeQueries';
 
 export interface HomeOptions {
@@ -29,13 +30,14 @@ export async function getHome(
   { favouriteTeamIds, from }: HomeOptions,
 ): Promise<RouteOutput<'getHome'>> {
   const { club, caller } = context;
-  const [activities, member, unknownTeamIds] = await Promise.all([
+  const [activities, member, unknownTeamIds, unreadNotificationCount] = await Promise.all([
     listAgendaRecords(context, getAgendaRange(context, from, agendaDayCount), favouriteTeamIds),
     caller.memberId === null ? null : getCurrentMember(context, caller.memberId),
     findUnknownTeamIds(context, favouriteTeamIds),
+    caller.memberId === null ? undefined : countUnreadNotifications(context, caller.memberId),
   ]);
   const items = activities
     .filter(activity => canReadActivity(caller, activity))
     .map(activity => buildAgendaItem(context, activity));
-  return { items, club, member, unknownTeamIds };
+  return { items, club, member, unknownTeamIds, unreadNotificationCount };
 }

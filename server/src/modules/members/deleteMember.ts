@@ -9,6 +9,7 @@ import { recordAuditEntries } from '../audit/auditEntries';
 import { recordDeletedMember } from '../directory/memberHistory';
 import { lockMember } from '../directory/memberQueries';
 import { deleteAuthorMessages } from '../messages/deleteMessage';
+import { deleteNotificationsNaming } from '../notifications/inboxMaintenance';
 import { notifyOpenBalances } from '../pot/openBalances';
 import { endMemberAccess } from './memberStatus';
 
@@ -60,6 +61,7 @@ async function deletePersonalData(context: MemberChangeContext, memberId: string
     .where('id', '=', memberId)
     .execute();
   await deletePersonalContent(db, memberId);
+  await deleteNotificationsNaming(context, memberId);
   await notifyOpenBalances(context, memberId);
   if (photoFileId) await deleteUnusedPhoto(db, photoFileId);
 }

@@ -9,6 +9,7 @@ import { recordAuditEntries } from '../audit/auditEntries';
 import { recordReplacedValues } from '../directory/memberHistory';
 import { lockMember } from '../directory/memberQueries';
 import { assertUsableFile } from '../files/assertUsableFile';
+import { reconcileMemberships } from '../memberships/reconcileMemberships';
 import { saveContactChanges } from './contactChanges';
 import { isListedMember } from './memberListQueries';
 import { getMemberProfile } from './memberProfile';
@@ -107,5 +108,6 @@ export async function updateMember(
   if (hasChangedField(member, changes, ['isAdmin'])) {
     const action = changes.isAdmin ? 'adminGranted' : 'adminRevoked';
     await recordAuditEntries(context, [{ action, memberId }]);
+    if (!changes.isAdmin) await reconcileMemberships(context, [memberId]);
   }
 }

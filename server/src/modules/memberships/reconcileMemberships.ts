@@ -15,6 +15,7 @@ import {
 import type { ActivityChange } from '../activities/records/ActivityChange';
 import { lockActivities } from '../activities/records/activityQueries';
 import { revokeSessions } from '../auth/revokeSessions';
+import { deleteInaccessibleEntries } from '../notifications/inboxMaintenance';
 
 type EndedRole = Pick<Selectable<TeamRoles>, 'teamId' | 'memberId' | 'role'>;
 
@@ -94,9 +95,10 @@ async function markFormerTrainers(db: Transaction, endedRoles: EndedRole[]): Pro
 }
 
 /**
- * Ends the sessions, duties and answers that `memberIds` and their parents no longer qualify for,
- * and notifies the duties' holders and assigners. Every path that changes a role or ends a parent
- * link, a team or an account calls it once, after its own writes. Returns the changed activities.
+ * Ends the sessions, inbox entries, duties and answers that `memberIds` and their parents no longer
+ * qualify for, and notifies the duties' holders and assigners. Every path that changes a role or
+ * ends a parent link, a team or an account calls it once, after its own writes. Returns the changed
+ * activities.
  */
 export async function reconcileMemberships(
   context: ChangeContext,
@@ -106,6 +108,7 @@ export async function reconcileMemberships(
   const { db } = context;
   const affectedMemberIds = await lockMembersAndParents(db, memberIds);
   await revokeInactiveSessions(db, memberIds);
+  await deleteInaccessibleEntries(context, affectedMemberIds);
   await markFormerTrainers(db, endedRoles);
   const activityIds = await listAffectedActivityIds(context, affectedMemberIds);
   return applySavedChanges(context, await lockActivities(context, activityIds));

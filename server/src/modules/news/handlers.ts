@@ -14,5 +14,6 @@ export const newsHandlers: RouteHandlers<typeof newsRoutes> = {
     runInTransaction(context, transaction => createNewsItem(transaction, body)),
   updateNewsItem: (context, { params, body }) =>
     runInTransaction(context, transaction => updateNewsItem(transaction, params.id, body)),
-  deleteNewsItem: (context, { params }) => deleteNewsItem(context, params.id),
+  deleteNewsItem: (context, { params }) =>
+    runInTransaction(context, transaction => deleteNewsItem(transaction, params.id)),
 };

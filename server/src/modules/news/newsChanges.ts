@@ -1,5 +1,6 @@
 import {
   maxNewsAttachmentCount,
+  type Club,
   type NewsItem,
   type NewsItemChanges,
   type NewsItemInput,
@@ -10,7 +11,11 @@ import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import { createFieldError, requireFound } from '../../errors';
 import { assertUsableFile } from '../files/assertUsableFile';
-import { enqueueNotification } from '../notifications/enqueueNotifications';
+import { enqueueNotification, type Notification } from '../notifications/enqueueNotifications';
+import {
+  deleteTargetNotifications,
+  updateTargetNotifications,
+} from '../notifications/inboxMaintenance';
 import { getNewsItem } from './getNewsItem';
 import { buildExcerpt } from './listNews';
 
@@ -54,6 +59,19 @@ async function changeAttachments(
   await replaceAttachments(context, newsItemId, fileIds);
 }
 
+export function buildNewsNotification(
+  club: Club,
+  { id, title, body }: Pick<NewsItem, 'id' | 'title' | 'body'>,
+): Notification {
+  const text = { title, body: buildExcerpt(body) || club.name };
+  return {
+    kind: 'news',
+    audience: 'club',
+    target: { type: 'news', id },
+    texts: { en: text, nl: text },
+  };
+}
+
 /** Saves the attachments of the locked item `id`. `sendPush` is ignored once `pushSent` is true. */
 async function completeSave(
   context: MemberContext<Transaction>,
@@ -62,16 +80,12 @@ async function completeSave(
 ): Promise<NewsItem> {
   await changeAttachments(context, id, changes);
   const item = await getNewsItem(context, id);
+  const notification = buildNewsNotification(context.club, item);
+  if (item.pushSent) await updateTargetNotifications(context, notification);
   if (!sendPush || item.pushSent) return item;
 
   await context.db.updateTable('newsItems').set({ pushSent: true }).where('id', '=', id).execute();
-  const text = { title: item.title, body: buildExcerpt(item.body) || context.club.name };
-  await enqueueNotification(context, {
-    kind: 'news',
-    audience: 'club',
-    target: { type: 'news', id },
-    texts: { en: text, nl: text },
-  });
+  await enqueueNotification(context, notification);
   return { ...item, pushSent: true };
 }
 
@@ -106,11 +120,13 @@ export async function updateNewsItem(
   return completeSave(context, requireFound(updatedRow, `news item ${id}`).id, changes);
 }
 
-export async function deleteNewsItem({ db, club }: ClubContext, id: string): Promise<void> {
+export async function deleteNewsItem(context: ClubContext<Transaction>, id: string): Promise<void> {
+  const { db, club } = context;
   const deletedRow = await db
     .deleteFrom('newsItems')
     .where(eb => eb.and({ id, clubId: club.id }))
     .returning('id')
     .executeTakeFirst();
-  requireFound(deletedRow, `news item ${id}`);
+  const item = requireFound(deletedRow, `news item ${id}`);
+  await deleteTargetNotifications(context, { type: 'news', id: item.id });
 }

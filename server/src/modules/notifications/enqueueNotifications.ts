@@ -3,11 +3,13 @@ import {
   type Language,
   type NonEmptyArray,
   type NotificationTarget,
+  type NotificationTopic,
 } from '@stickside/contract';
 
 import type { ChangeContext, ClubContext } from '../../context';
 import type { NotificationKind } from '../../db/tables';
 import { writeInBatches } from '../../db/writeInBatches';
+import { addToInboxes, type InboxNotification } from './addToInboxes';
 import { loadAudienceResolver, type Audience } from './audiences';
 import { addFanOutJob } from './pushJobs';
 
@@ -19,12 +21,16 @@ export interface NotificationText {
 export interface NotificationContent {
   kind: NotificationKind;
   target: NotificationTarget;
+  /** Selects the icon in the inbox, which otherwise follows from `kind` and `target.type`. */
+  topic?: NotificationTopic;
   texts: Record<Language, NotificationText>;
 }
 
 /** Something to notify `audience` of. The audience `club` is every device of the club, guests' too. */
 interface Subject {
   audience: Audience | 'club';
+  /** The members whose names are in the text. Deleting the account of one deletes the notification. */
+  namedMemberIds?: string[];
 }
 
 export interface Notification extends NotificationContent, Subject {}
@@ -36,14 +42,15 @@ interface RecipientGroup<Item> {
   isClubWide: boolean;
 }
 
+function listMemberAudiences(subjects: Subject[]): Audience[] {
+  return subjects.flatMap(({ audience }) => (audience === 'club' ? [] : audience));
+}
+
 async function groupRecipients<Item extends Subject>(
   context: ClubContext,
   subjects: Item[],
 ): Promise<RecipientGroup<Item>[]> {
-  const listMemberIds = await loadAudienceResolver(
-    context,
-    subjects.flatMap(({ audience }) => (audience === 'club' ? [] : audience)),
-  );
+  const listMemberIds = await loadAudienceResolver(context, listMemberAudiences(subjects));
   const entries = subjects.flatMap((subject, subjectIndex) =>
     subject.audience === 'club'
       ? []
@@ -76,10 +83,29 @@ function replaceLoneSurrogates(_key: string, value: unknown): unknown {
   return typeof value === 'string' ? Buffer.from(value).toString() : value;
 }
 
+export function serializeTexts(texts: NotificationContent['texts']): string {
+  return JSON.stringify(texts, replaceLoneSurrogates);
+}
+
+function buildNotification(
+  { subjects, ...recipients }: RecipientGroup<Subject>,
+  { kind, topic, target, texts }: NotificationContent,
+): InboxNotification {
+  return {
+    ...recipients,
+    kind,
+    topic,
+    target: JSON.stringify(target),
+    texts: serializeTexts(texts),
+    audiences: listMemberAudiences(subjects),
+    namedMemberIds: subjects.flatMap(({ namedMemberIds = [] }) => namedMemberIds),
+  };
+}
+
 /**
  * Stores one notification for each member in the audiences of `subjects`, except the caller.
- * `buildContent` receives the subjects that concern a member, in their order. The worker sends the
- * notifications after the transaction commits.
+ * `buildContent` receives the subjects that concern a member, in their order. When the transaction
+ * commits, the notifications are in the inboxes, and the worker sends their pushes.
  */
 export async function enqueueNotifications<Item extends Subject>(
   context: ChangeContext,
@@ -92,18 +118,17 @@ export async function enqueueNotifications<Item extends Subject>(
   for (const memberId of groups.flatMap(group => group.memberIds)) {
     if (memberId !== caller?.memberId) context.notifiedMemberIds?.add(memberId);
   }
-  const rows = groups.map(({ memberIds, isClubWide, ...group }) => {
-    const { kind, target, texts } = buildContent(group.subjects);
-    return {
-      clubId: club.id,
-      kind,
-      isClubWide,
-      memberIds,
-      excludedMemberIds: caller ? [caller.memberId] : [],
-      target: JSON.stringify(target),
-      texts: JSON.stringify(texts, replaceLoneSurrogates),
-    };
-  });
+  const notifications = groups.map(group => buildNotification(group, buildContent(group.subjects)));
+  await addToInboxes(context, notifications);
+  const rows = notifications.map(({ kind, isClubWide, memberIds, target, texts }) => ({
+    clubId: club.id,
+    kind,
+    isClubWide,
+    memberIds,
+    excludedMemberIds: caller ? [caller.memberId] : [],
+    target,
+    texts,
+  }));
   await writeInBatches(rows, batch => db.insertInto('pendingNotifications').values(batch));
   await addFanOutJob(db);
 }

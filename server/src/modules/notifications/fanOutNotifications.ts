@@ -3,6 +3,7 @@ import { sql, type ExpressionBuilder, type QueryCreator, type Selectable } from 
 import type { Database } from '../../db/database';
 import { matchAnyRow } from '../../db/expressions';
 import type { DB, PendingNotifications } from '../../db/tables';
+import { defaultDeviceLanguage } from './registerDevice';
 
 const batchSize = 100;
 
@@ -32,7 +33,11 @@ function selectPushes(db: QueryCreator<BatchTables>) {
     )
     .select(['device.id', 'device.sessionId', 'device.platform', 'batch.target'])
     .select(eb => {
-      const language = eb.fn.coalesce('members.language', 'device.language');
+      const language = eb.fn.coalesce(
+        'device.language',
+        'members.language',
+        sql.lit(defaultDeviceLanguage),
+      );
       const text = sql`${eb.ref('batch.texts')} -> ${language}::text`;
       return [sql`${text} ->> 'title'`.as('title'), sql`${text} ->> 'body'`.as('body')];
     })

@@ -3,10 +3,12 @@ import type { IncomingHttpHeaders } from 'node:http';
 import { notificationRoutes } from '@stickside/contract';
 
 import type { BaseContext } from '../../context';
+import { parseCursor } from '../../db/paging';
 import { ApplicationError } from '../../errors';
 import { authenticateMember } from '../../http/authorizeRequest';
 import type { RouteHandlers } from '../../http/routeHandlers';
 import { getClub } from '../directory/clubQueries';
+import { listNotifications, markNotificationsRead } from './inbox';
 import { getNotificationSettings, updateNotificationSettings } from './notificationSettings';
 import { registerDevice, type DeviceOwner } from './registerDevice';
 
@@ -33,6 +35,9 @@ export const notificationHandlers: RouteHandlers<typeof notificationRoutes> = {
   },
   getPushConfig: (_context, _request, { config }) =>
     Promise.resolve({ vapidPublicKey: config.vapidPublicKey ?? null }),
+  listNotifications: (context, { query }) =>
+    listNotifications(context, { language: query.language, cursor: parseCursor(query.cursor) }),
+  markNotificationsRead: (context, { body }) => markNotificationsRead(context, body),
   getNotificationSettings,
   updateNotificationSettings: (context, { body }) => updateNotificationSettings(context, body),
 };

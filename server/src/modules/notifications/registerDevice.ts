@@ -1,6 +1,9 @@
-import type { DeviceRegistration, RouteOutput } from '@stickside/contract';
+import type { DeviceRegistration, Language, RouteOutput } from '@stickside/contract';
 
 import type { Database } from '../../db/database';
+
+/** For a guest's device that registered without a language. */
+export const defaultDeviceLanguage: Language = 'nl';
 
 export interface DeviceOwner {
   clubId: string;
@@ -15,10 +18,18 @@ export function registerDevice(
   registration: DeviceRegistration,
 ): Promise<RouteOutput<'registerDevice'>> {
   const values = { ...registration, ...owner, isRejected: false };
+  const memberLanguage = db
+    .selectFrom('sessions')
+    .innerJoin('members', 'members.id', 'sessions.memberId')
+    .select('members.language')
+    .where('sessions.id', '=', owner.sessionId);
   return db
     .insertInto('devices')
     .values(values)
     .onConflict(conflict => conflict.column('token').doUpdateSet(values))
-    .returning(['id', 'clubId', 'platform', 'token', 'language', 'isNewsEnabled'])
+    .returning(['id', 'clubId', 'platform', 'token', 'isNewsEnabled'])
+    .returning(eb =>
+      eb.fn.coalesce('language', memberLanguage, eb.val(defaultDeviceLanguage)).as('language'),
+    )
     .executeTakeFirstOrThrow();
 }

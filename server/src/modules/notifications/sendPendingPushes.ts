@@ -3,97 +3,166 @@ import { sql } from 'kysely';
 import type { DevicePlatform, NotificationTarget } from '@stickside/contract';
 
 import { runInTransaction, type Transaction } from '../../db/database';
-import { matchAnyRow } from '../../db/expressions';
-import type { JobDependencies, PushMessage, PushResult } from '../../dependencies';
+import { matchAnyId, matchAnyRow } from '../../db/expressions';
+import type { JobDependencies, PushResult } from '../../dependencies';
+import { PushServiceError } from '../../PushServiceError';
+import { addRetryJob, addSendJob } from './pushJobs';
+import { getNextAttemptTime, isInRetryWindow } from './pushRetries';
 
 /** Also the number of concurrent requests to one platform. */
 const batchSize = 50;
 
+type ClaimedPush = Awaited<ReturnType<typeof claimPushes>>[number];
+
 interface Delivery {
-  token: string;
+  push: ClaimedPush;
   result: PushResult;
   errorMessage?: string;
+  /** Set when the push stays pending. */
+  retry?: { failureCount: number; firstAttemptAt: Date; nextAttemptAt: Date };
 }
 
-/** Deletes and returns a batch. `token` is null when the device was deleted or changed owner. */
-function claimPushes(db: Transaction, platform: DevicePlatform) {
-  const oldestIds = db
-    .selectFrom('pendingPushes')
+/**
+ * Selects the due pushes, first attempts before retries. A push waits for the retry of an earlier
+ * one with the same device and target, so that "Cancelled" never arrives after "Back on".
+ */
+function selectDuePushIds(db: Transaction, platform: DevicePlatform, now: Date) {
+  return db
+    .selectFrom('pendingPushes as push')
     .select('id')
     .where('platform', '=', platform)
-    .orderBy('id')
+    .where('nextAttemptAt', '<=', now)
+    .where(({ not, exists, selectFrom }) =>
+      not(
+        exists(
+          selectFrom('pendingPushes as earlier')
+            .select('earlier.id')
+            .whereRef('earlier.deviceId', '=', 'push.deviceId')
+            .whereRef('earlier.target', '=', 'push.target')
+            .whereRef('earlier.id', '<', 'push.id')
+            .where('earlier.failureCount', '>', sql.lit(0)),
+        ),
+      ),
+    )
+    .orderBy('nextAttemptAt')
+    .orderBy('id');
+}
+
+/** Locks and returns a batch. `token` is null when the device was deleted or changed owner. */
+function claimPushes(db: Transaction, platform: DevicePlatform, now: Date) {
+  const batchIds = selectDuePushIds(db, platform, now)
     .limit(sql.lit(batchSize))
     .forUpdate()
     .skipLocked();
   return db
-    .with('batch', creator =>
-      creator.deleteFrom('pendingPushes').where('id', '=', matchAnyRow(oldestIds)).returningAll(),
-    )
-    .selectFrom('batch')
+    .selectFrom('pendingPushes')
     .leftJoin('devices', join =>
       join
-        .onRef('devices.id', '=', 'batch.deviceId')
-        .onRef('devices.sessionId', 'is not distinct from', 'batch.sessionId'),
+        .onRef('devices.id', '=', 'pendingPushes.deviceId')
+        .onRef('devices.sessionId', 'is not distinct from', 'pendingPushes.sessionId'),
     )
-    .select(['messageId as id', 'token', 'title', 'body', 'target'])
-    .orderBy('batch.id')
+    .selectAll('pendingPushes')
+    .select('token')
+    .where('pendingPushes.id', '=', matchAnyRow(batchIds))
+    .orderBy('pendingPushes.id')
     .execute();
 }
 
 async function deliverPush(
-  { pushSender }: JobDependencies,
-  message: PushMessage,
+  { pushSender, clock }: JobDependencies,
+  push: ClaimedPush,
 ): Promise<Delivery> {
-  const { token } = message;
+  const { messageId: id, platform, token, title, body } = push;
+  const firstAttemptAt = push.firstAttemptAt ?? clock.now();
+  if (token === null) return { push, result: 'failed' };
+  if (!isInRetryWindow(firstAttemptAt, clock.now())) {
+    return { push, result: 'failed', errorMessage: 'The retry window has ended' };
+  }
   try {
-    return { token, result: await pushSender.sendPush(message) };
+    const data = push.target as NotificationTarget;
+    const result = await pushSender.sendPush({ id, platform, token, title, body, data });
+    return {
+      push,
+      result,
+      ...(result === 'rejected' && { errorMessage: 'The token was rejected' }),
+    };
   } catch (error) {
-    // The error's other properties can hold the token, which must stay out of the log.
-    return { token, result: 'failed', errorMessage: String(error) };
+    const serviceError = error instanceof PushServiceError ? error : undefined;
+    const failureCount = push.failureCount + 1;
+    const nextAttemptAt = getNextAttemptTime(clock.now(), failureCount, serviceError?.retryAfterMs);
+    const isRetried =
+      (serviceError?.isRetryable ?? true) && isInRetryWindow(firstAttemptAt, nextAttemptAt);
+    return {
+      push,
+      result: 'failed',
+      // The error's other properties can hold the token, which must stay out of the log.
+      errorMessage: String(error),
+      retry: isRetried ? { failureCount, firstAttemptAt, nextAttemptAt } : undefined,
+    };
   }
 }
 
-async function recordResults({ db, log }: JobDependencies, deliveries: Delivery[]): Promise<void> {
-  for (const { token, result } of deliveries) {
-    if (result === 'unregistered') {
-      await db.deleteFrom('devices').where('token', '=', token).execute();
-    } else if (result === 'rejected') {
-      await db
-        .updateTable('devices')
-        .set({ isRejected: true })
-        .where('token', '=', token)
-        .execute();
-    }
+async function updateQueue(db: Transaction, deliveries: Delivery[]): Promise<void> {
+  const completedIds = deliveries.flatMap(({ push, retry }) => (retry ? [] : push.id));
+  await db
+    .deleteFrom('pendingPushes')
+    .where(eb => eb('id', '=', eb.fn.any(eb.val(completedIds))))
+    .execute();
+  for (const { push, retry } of deliveries) {
+    if (retry) await db.updateTable('pendingPushes').set(retry).where('id', '=', push.id).execute();
   }
-  const reasons = deliveries.flatMap(({ result, errorMessage }) =>
-    result === 'rejected' ? 'The token was rejected' : (errorMessage ?? []),
-  );
-  if (reasons.length > 0) {
-    log.warn(
-      { droppedCount: reasons.length, reasons: [...new Set(reasons)] },
-      'Pushes were dropped',
+}
+
+async function updateDevices({ db }: JobDependencies, deliveries: Delivery[]): Promise<void> {
+  const matchDevices = (expectedResult: PushResult) =>
+    matchAnyId(
+      deliveries.flatMap(({ push, result }) => (result === expectedResult ? push.deviceId : [])),
     );
-  }
+  await db.deleteFrom('devices').where('id', '=', matchDevices('unregistered')).execute();
+  await db
+    .updateTable('devices')
+    .set({ isRejected: true })
+    .where('id', '=', matchDevices('rejected'))
+    .execute();
+}
+
+function logFailures(
+  { log }: JobDependencies,
+  platform: DevicePlatform,
+  deliveries: Delivery[],
+): void {
+  const failures = deliveries.filter(({ errorMessage }) => errorMessage !== undefined);
+  if (failures.length === 0) return;
+  const retriedCount = failures.filter(({ retry }) => retry).length;
+  const droppedCount = failures.length - retriedCount;
+  const reasons = [...new Set(failures.map(({ errorMessage }) => errorMessage))];
+  log.warn(
+    { platform, droppedCount, retriedCount, reasons },
+    droppedCount > 0 ? 'Pushes were dropped' : 'Pushes will be retried',
+  );
 }
 
 /**
- * Sends the oldest pending pushes of `platform`, and returns whether the batch was full. They
- * are claimed in a transaction: other instances skip them, and a crash makes them pending again.
+ * Sends one batch of the due pushes of `platform`, and queues the job for the next. The batch is
+ * locked in a transaction: other instances skip it, and a crash leaves it pending.
  */
 export async function sendPendingPushes(
   dependencies: JobDependencies,
   platform: DevicePlatform,
-): Promise<boolean> {
-  const { claimedCount, deliveries } = await runInTransaction(dependencies, async ({ db }) => {
-    const pushes = await claimPushes(db, platform);
-    const messages = pushes.flatMap(({ token, target, ...push }) =>
-      token === null ? [] : { ...push, platform, token, data: target as NotificationTarget },
-    );
-    return {
-      claimedCount: pushes.length,
-      deliveries: await Promise.all(messages.map(message => deliverPush(dependencies, message))),
-    };
+): Promise<void> {
+  const { db, clock } = dependencies;
+  const now = clock.now();
+  const deliveries = await runInTransaction(dependencies, async ({ db: transaction }) => {
+    const pushes = await claimPushes(transaction, platform, now);
+    const results = await Promise.all(pushes.map(push => deliverPush(dependencies, push)));
+    await updateQueue(transaction, results);
+    return results;
   });
-  await recordResults({ ...dependencies, log: dependencies.log.child({ platform }) }, deliveries);
-  return claimedCount === batchSize;
+  if (deliveries.length === 0) {
+    await addRetryJob({ db, now }, platform);
+    return;
+  }
+  logFailures(dependencies, platform, deliveries);
+  await updateDevices(dependencies, deliveries);
+  await addSendJob(db, platform);
 }

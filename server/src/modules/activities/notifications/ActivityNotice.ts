@@ -1,4 +1,4 @@
-import type { ActivityChangeType, NotificationKind } from '@stickside/contract';
+import type { ActivityChangeType, NotificationKind, NotificationTopic } from '@stickside/contract';
 
 import type { Audience } from '../../notifications/audiences';
 import type { ActivityRecord } from '../records/activityQueries';
@@ -17,7 +17,13 @@ type NoticeSubject =
   | { type: Exclude<ActivityChangeType, 'newTeam' | 'newParentInvitation'> }
   | { type: UnassignmentType | 'reminder' | 'parentsInvited' | 'parentsUninvited' }
   | { type: 'newMeetingTime'; meetAt: string; previousMeetAt: string }
-  | { type: 'duty'; formatTitle: (translation: Translation) => string };
+  | {
+      type: 'duty';
+      formatTitle: (translation: Translation) => string;
+      /** The members whose names are in the title. */
+      namedMemberIds: string[];
+      topic?: NotificationTopic;
+    };
 
 /** One fact about `activity` for `audience`. A member's notices combine into one notification. */
 export type ActivityNotice = NoticeSubject & {
@@ -32,4 +38,20 @@ export function getNoticeKind({ type }: ActivityNotice): NotificationKind {
   return unassignmentTypes.some(unassignmentType => unassignmentType === type)
     ? 'duty'
     : 'activityChange';
+}
+
+const topicsByNoticeType: Partial<Record<ActivityNotice['type'], NotificationTopic>> = {
+  cancelled: 'cancellation',
+  deleted: 'cancellation',
+  moved: 'time',
+  newTime: 'time',
+  newTimeAndLocation: 'time',
+  newMeetingTime: 'time',
+  newLocation: 'location',
+  sidesSwapped: 'location',
+  refereeUnavailable: 'refereeing',
+};
+
+export function getNoticeTopic(notice: ActivityNotice): NotificationTopic | undefined {
+  return notice.type === 'duty' ? notice.topic : topicsByNoticeType[notice.type];
 }

@@ -16,6 +16,8 @@ function listAssignmentNotices(
     type: 'duty',
     activity,
     audience: { memberIds: holders.map(({ memberId }) => memberId), includesParents: true },
+    namedMemberIds: holders.map(({ memberId }) => memberId),
+    topic: role === 'referee' ? 'refereeing' : undefined,
     formatTitle(translation) {
       const formatDuty =
         role === 'referee' ? translation.formatRefereeDuty : translation.formatSubstituteDuty;
@@ -38,6 +40,7 @@ function listTaskNotices(
       type: 'duty',
       activity,
       audience: { memberIds: [assigneeId], includesParents: true },
+      namedMemberIds: [assigneeId],
       formatTitle: translation =>
         translation.dutyPrefixes[dutyChange] +
         translation.formatTaskDuty(getFirstName(assigneeName), title),
@@ -123,6 +126,7 @@ export function listDeclineNotices(
     type: 'duty',
     activity: after,
     audience: getManagerAudience(task),
+    namedMemberIds: task.assigneeId === null ? [] : [task.assigneeId],
     formatTitle: translation => translation.formatDeclinedTask(task.assigneeName ?? '', task.title),
   }));
 }

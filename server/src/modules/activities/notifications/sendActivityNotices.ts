@@ -6,7 +6,7 @@ import {
   type NotificationContent,
 } from '../../notifications/enqueueNotifications';
 import type { ActivityRecord } from '../records/activityQueries';
-import { getNoticeKind, type ActivityNotice } from './ActivityNotice';
+import { getNoticeKind, getNoticeTopic, type ActivityNotice } from './ActivityNotice';
 import { formatActivityName, formatStart, joinLines, truncateLines } from './describeActivity';
 import { formatNoticeTitle, listNoticeLines } from './describeNotice';
 import { findWeeklyNotice, formatTrainingList } from './describeSeries';
@@ -32,6 +32,7 @@ function buildActivityContent(
   );
   return {
     kind: getNoticeKind(mainNotice),
+    topic: getNoticeTopic(mainNotice),
     target:
       mainNotice.type === 'deleted' ? { type: 'agenda', id: club.id } : { type: itemType, id },
     texts: mapLanguages(translation => {
@@ -66,6 +67,7 @@ function buildSeriesContent(
 function buildCancellationSummary(club: Club, activities: ActivityRecord[]): NotificationContent {
   return {
     kind: 'activityChange',
+    topic: 'cancellation',
     target: { type: 'agenda', id: club.id },
     texts: mapLanguages(translation => {
       const lines = activities.map(
