@@ -16,6 +16,7 @@ import { seedMatches } from './seedMatches';
 import { seedMembers } from './seedMembers';
 import { seedMessages } from './seedMessages';
 import { seedNews } from './seedNews';
+import { seedNotifications } from './seedNotifications';
 import { seedPots } from './seedPots';
 import { seedSessions } from './seedSessions';
 import { seedStandings } from './seedStandings';
@@ -69,6 +70,7 @@ const seedSteps = [
   seedContracts,
   seedAuditLog,
   seedMessages,
+  seedNotifications,
 ];
 
 /** Creates HC Duinrand, a fictional club halfway through its season at `now`. */

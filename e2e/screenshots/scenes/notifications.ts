@@ -25,6 +25,14 @@ async function openSettings({ phone, t }: SceneContext): Promise<void> {
 
 export const scenes: Scene[] = [
   {
+    name: 'notifications-inbox',
+    user,
+    async open({ phone, t }) {
+      await phone.press(new RegExp(`^${t('notifications.title')}, `));
+      await phone.waitForText(t('common.yesterday'));
+    },
+  },
+  {
     name: 'notifications-permission',
     user,
     async open(context) {

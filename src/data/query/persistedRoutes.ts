@@ -6,6 +6,7 @@ export const persistedRouteNames: readonly RouteName[] = [
   'getMatch',
   'getTraining',
   'getEvent',
+  'listNotifications',
   'listTeams',
   'listAbsencePeriods',
   'getClubInfo',

@@ -82,6 +82,9 @@ export const contractRouteNames: RouteGroup = [
 
 export const newsRouteNames: RouteGroup = ['getAdminOverview', 'getNewsItem', 'listNews'];
 
+/** The inbox, and its unread count on Home. */
+export const inboxRouteNames: RouteGroup = ['getHome', 'listNotifications'];
+
 export const sponsorRouteNames: RouteGroup = ['getClubInfo', 'listNews', 'listSponsors'];
 
 /** A team's name, its archived state and its roles. */

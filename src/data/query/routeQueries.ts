@@ -1,13 +1,25 @@
 import type { Query, QueryClient, QueryFilters, QueryKey } from '@tanstack/react-query';
 
 import type { Unsubscribe } from '@domain/services/deviceServices';
-import type { RouteInput, RouteName, RouteOutput } from '@stickside/contract';
+import type { RequestParts, RouteInput, RouteName, RouteOutput } from '@stickside/contract';
 
 import type { ApiClient } from '../api/ApiClient';
 
 export interface RouteQueryOptions<Name extends RouteName> {
   queryKey: QueryKey;
   queryFn: () => Promise<RouteOutput<Name>>;
+}
+
+export interface Page {
+  items: unknown[];
+  nextCursor?: string;
+}
+
+interface PagedRouteQueryOptions<Name extends RouteName> {
+  queryKey: QueryKey;
+  queryFn: (context: { pageParam: string | null }) => Promise<RouteOutput<Name> & Page>;
+  initialPageParam: string | null;
+  getNextPageParam: (page: Page) => string | undefined;
 }
 
 /** The last element of the key of a query whose data is `{ pages, pageParams }`. */
@@ -27,6 +39,23 @@ export function getRouteQueryOptions<Name extends RouteName>(
   input: RouteInput<Name>,
 ): RouteQueryOptions<Name> {
   return { queryKey: getRouteQueryKey(name, input), queryFn: () => api.request(name, input) };
+}
+
+export function getPagedQueryOptions<Name extends RouteName>(
+  api: ApiClient,
+  name: Name,
+  input: RouteInput<Name>,
+  keyInput = input,
+): PagedRouteQueryOptions<Name> {
+  return {
+    queryKey: [...getRouteQueryKey(name, keyInput), pagedKeySuffix],
+    async queryFn({ pageParam }) {
+      const query = { ...(input as RequestParts).query, cursor: pageParam ?? undefined };
+      return (await api.request(name, { ...input, query })) as RouteOutput<Name> & Page;
+    },
+    initialPageParam: null,
+    getNextPageParam: page => page.nextCursor,
+  };
 }
 
 export function isRouteQuery(

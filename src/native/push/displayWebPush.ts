@@ -52,6 +52,8 @@ export async function displayWebPush(
       smallIcon: 'ic_notification',
       color: '#047857',
       showTimestamp: true,
+      // A push that is retried after a lost response has the same `id`, and replaces the first silently.
+      onlyAlertOnce: true,
       pressAction: { id: 'default' },
       // Notifee throws on a style without text.
       ...(body !== '' && { style: { type: AndroidStyle.BIGTEXT, text: body } }),

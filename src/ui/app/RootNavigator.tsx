@@ -24,6 +24,7 @@ import { ContractFormScreen } from '@ui/features/hours/screens/ContractFormScree
 import { ContractScreen } from '@ui/features/hours/screens/ContractScreen';
 import { ContractsScreen } from '@ui/features/hours/screens/ContractsScreen';
 import { ImportScreen } from '@ui/features/imports/screens/ImportScreen';
+import { InboxScreen } from '@ui/features/inbox/screens/InboxScreen';
 import { MatchDetailScreen } from '@ui/features/matches/screens/MatchDetailScreen';
 import { MatchFormScreen } from '@ui/features/matches/screens/MatchFormScreen';
 import { ConversationScreen } from '@ui/features/messages/screens/ConversationScreen';
@@ -88,6 +89,7 @@ const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Nam
   NewsForm: () => NewsFormScreen,
   NationalNews: () => NationalNewsScreen,
   AttachmentViewer: () => AttachmentViewerScreen,
+  Inbox: () => InboxScreen,
   NotificationSettings: () => NotificationSettingsScreen,
   Pot: () => PotScreen,
   PotHistory: () => PotHistoryScreen,

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CalendarSyncTask } from '@ui/features/calendar/components/CalendarSyncTask';
 import { ClubScreen } from '@ui/features/club/screens/ClubScreen';
 import { HomeScreen } from '@ui/features/home/screens/HomeScreen';
+import { InboxPrefetchTask } from '@ui/features/inbox/components/InboxPrefetchTask';
 import { LanguageSyncTask } from '@ui/features/more/components/LanguageSyncTask';
 import { MoreScreen } from '@ui/features/more/screens/MoreScreen';
 import { NewsScreen } from '@ui/features/news/screens/NewsScreen';
@@ -88,6 +89,7 @@ export function TabsScreen(): ReactNode {
       </Tabs.Navigator>
       <LanguageSyncTask />
       <PushTask />
+      <InboxPrefetchTask />
       <CalendarSyncTask />
     </>
   );

@@ -6,17 +6,12 @@ import {
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 
-import { getRouteQueryKey, pagedKeySuffix } from '@data/query/routeQueries';
-import type { RequestParts, RouteInput, RouteName, RouteOutput } from '@stickside/contract';
+import { getPagedQueryOptions, type Page } from '@data/query/routeQueries';
+import type { RouteInput, RouteName, RouteOutput } from '@stickside/contract';
 
 import { useRuntime } from '../runtime';
 
 export type PagedRouteQuery<Name extends RouteName> = UseInfiniteQueryResult<RouteOutput<Name>>;
-
-interface Page {
-  items: unknown[];
-  nextCursor?: string;
-}
 
 interface PagedQueryOptions<Name extends RouteName> {
   /** Replaces `input` in the query key, so that cached data outlives a change of the omitted fields. */
@@ -38,13 +33,7 @@ export function usePagedRouteQuery<Name extends RouteName>(
 ): PagedRouteQuery<Name> {
   const { api } = useRuntime();
   return useInfiniteQuery({
-    queryKey: [...getRouteQueryKey(name, keyInput), pagedKeySuffix],
-    async queryFn({ pageParam }) {
-      const query = { ...(input as RequestParts).query, cursor: pageParam ?? undefined };
-      return (await api.request(name, { ...input, query })) as RouteOutput<Name> & Page;
-    },
-    initialPageParam: null as string | null,
-    getNextPageParam: page => page.nextCursor,
+    ...getPagedQueryOptions(api, name, input, keyInput),
     select: mergePages<RouteOutput<Name>>,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     subscribed: useIsFocused(),

@@ -22,6 +22,7 @@ import { homeTexts } from './texts/home';
 import { hoursTexts } from './texts/hours';
 import { importFieldTexts } from './texts/importFields';
 import { importQuestionTexts } from './texts/importQuestions';
+import { inboxTexts } from './texts/inbox';
 import { importTexts } from './texts/imports';
 import { matchTexts } from './texts/matches';
 import { messageTexts } from './texts/messages';
@@ -60,6 +61,7 @@ const textsByTopic = {
   hours: hoursTexts,
   importFields: importFieldTexts,
   importQuestions: importQuestionTexts,
+  inbox: inboxTexts,
   imports: importTexts,
   matches: matchTexts,
   messages: messageTexts,

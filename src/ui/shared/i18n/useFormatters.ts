@@ -11,7 +11,7 @@ import { useTimeZone, useToday } from '../runtime';
 /** An instant, or a day as `YYYY-MM-DD`. */
 type DateInput = Date | string;
 
-interface Formatters {
+export interface Formatters {
   /** The zone that the results are in. A new zone gives a new `Formatters` object. */
   timeZone: string;
   /** Applies a moment pattern, and capitalises the result. */

@@ -60,6 +60,7 @@ export type RootParamList = {
   NewsForm: { id?: string };
   NationalNews: undefined;
   AttachmentViewer: { files: StoredFile[]; initialFileId: string };
+  Inbox: undefined;
   NotificationSettings: undefined;
   /** Without `team` the screen lets the user pick one of their teams. */
   Pot: { team?: TeamReference; teamId?: string } | undefined;

@@ -7,6 +7,7 @@ import { TitleHeader } from '@ui/shared/layout';
 import { useSession, useToday } from '@ui/shared/runtime';
 
 import { HomeAddButton } from './HomeAddButton';
+import { InboxButton } from './InboxButton';
 
 export function HomeHeader(): ReactNode {
   const { t } = useTranslation();
@@ -20,6 +21,7 @@ export function HomeHeader(): ReactNode {
       action={
         <Inline gap="xs">
           {member && <HomeAddButton member={member} />}
+          {member && <InboxButton />}
           <ClubLogoTile club={club} size={44} />
         </Inline>
       }

@@ -30,6 +30,10 @@ function useAgendaRefresh(): void {
   );
 }
 
+export function useUnreadNotificationCount(): number {
+  return useHomeQuery().data?.unreadNotificationCount ?? 0;
+}
+
 /** Reads the agenda, and keeps it current. */
 export function useAgendaQuery(): RouteQuery<'getHome'> {
   const query = useHomeQuery();

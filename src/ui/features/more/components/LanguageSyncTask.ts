@@ -5,7 +5,7 @@ import { useIsOnline, useOptionalSession } from '@ui/shared/runtime';
 
 import { useUpdateLanguageMutation } from '../hooks/moreQueries';
 
-/** Sends the app's language to the server, which writes e-mails and notifications in it. */
+/** Sends the app's language to the server, which writes e-mails in it. */
 export function LanguageSyncTask(): null {
   const { mutate } = useUpdateLanguageMutation();
   const language = useLanguage();

@@ -1,13 +1,6 @@
-import { useMutation, type QueryClient, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
-import { activityRouteNames, newsRouteNames, potRouteNames } from '@data/query/routeGroups';
-import { invalidateRoutes } from '@data/query/routeQueries';
-import type {
-  NotificationKind,
-  NotificationTarget,
-  RouteInput,
-  RouteName,
-} from '@stickside/contract';
+import type { NotificationKind, RouteInput } from '@stickside/contract';
 import {
   useRouteMutation,
   useRouteQuery,
@@ -18,22 +11,6 @@ import {
 import { useRuntime } from '@ui/shared/runtime';
 
 type DeviceSettings = Omit<RouteInput<'registerDevice'>['body'], 'platform' | 'token'>;
-
-const routeNamesByTargetType: Record<NotificationTarget['type'], readonly RouteName[]> = {
-  agenda: activityRouteNames,
-  match: activityRouteNames,
-  training: activityRouteNames,
-  event: activityRouteNames,
-  news: newsRouteNames,
-  member: ['getMember', 'getHome'],
-  pot: potRouteNames,
-  conversation: ['listConversations', 'listMessages'],
-  reportedMessages: ['getAdminOverview', 'listConversations', 'listReportedMessages'],
-};
-
-export function invalidateTarget(queryClient: QueryClient, { type }: NotificationTarget): void {
-  invalidateRoutes(queryClient, routeNamesByTargetType[type]);
-}
 
 export function useNotificationSettingsQuery(): RouteQuery<'getNotificationSettings'> {
   return useRouteQuery('getNotificationSettings', {});

@@ -1,49 +1,42 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
 
+import { inboxRouteNames } from '@data/query/routeGroups';
+import { invalidateRoutes } from '@data/query/routeQueries';
 import type { NotificationTarget } from '@stickside/contract';
-import { useToast } from '@ui/shared/feedback';
-import { useOpenPath } from '@ui/shared/navigation';
+import {
+  routeNamesByTargetType,
+  useOpenTarget,
+} from '@ui/shared/notifications/notificationTargets';
+import { useMarkReadMutation } from '@ui/shared/notifications/readStateQueries';
 import { useRuntime, useSession } from '@ui/shared/runtime';
 
-import { invalidateTarget } from './notificationQueries';
-
-/** The targets whose `id` is the club's, and whose screen has no parameter. */
-const clubTargetTypes: NotificationTarget['type'][] = ['agenda', 'reportedMessages'];
-const memberOnlyTypes: NotificationTarget['type'][] = [
-  'event',
-  'conversation',
-  'member',
-  'reportedMessages',
-];
-
-/** Invalidates the queries of each notification's target, and opens the target on a tap. */
+/** Refreshes the data that a received push concerns. A tap opens its target, and marks it as read. */
 export function useNotificationEvents(): void {
-  const { t } = useTranslation();
-  const openPath = useOpenPath();
   const { services, queryClient } = useRuntime();
   const { member } = useSession();
-  const { showToast } = useToast();
+  const openTarget = useOpenTarget();
+  const { mutate: markRead } = useMarkReadMutation();
+  const hasInboxEntry = ({ type }: NotificationTarget): boolean =>
+    member !== null && type !== 'conversation';
 
-  const openTarget = useEffectEvent(({ type, id }: NotificationTarget) => {
-    if (!member && memberOnlyTypes.includes(type)) {
-      showToast({ kind: 'error', message: t('notifications.signInToOpen') });
-      return;
-    }
-    openPath(clubTargetTypes.includes(type) ? `/${type}` : `/${type}/${id}`);
+  const handleReceive = useEffectEvent((target: NotificationTarget) => {
+    invalidateRoutes(queryClient, [
+      ...routeNamesByTargetType[target.type],
+      ...(hasInboxEntry(target) ? inboxRouteNames : []),
+    ]);
+  });
+
+  const handleOpen = useEffectEvent((target: NotificationTarget) => {
+    openTarget(target);
+    if (hasInboxEntry(target)) markRead({ body: { data: target } });
   });
 
   useEffect(() => {
-    const unsubscribeReceive = services.push.onReceive(target =>
-      invalidateTarget(queryClient, target),
-    );
-    const unsubscribeOpen = services.push.onOpen(target => {
-      invalidateTarget(queryClient, target);
-      openTarget(target);
-    });
+    const unsubscribeReceive = services.push.onReceive(target => handleReceive(target));
+    const unsubscribeOpen = services.push.onOpen(target => handleOpen(target));
     return () => {
       unsubscribeReceive();
       unsubscribeOpen();
     };
-  }, [services, queryClient]);
+  }, [services]);
 }

@@ -3,8 +3,21 @@ import { useMemo } from 'react';
 import { getLocalDate } from '@domain/dates';
 import { groupBy, type ActivitySummary } from '@stickside/contract';
 
-import { useFormatters } from '../../i18n';
+import { useFormatters, type Formatters } from '../../i18n';
 import type { ListSection } from '../../layout';
+
+export function buildDaySection<Item>(
+  formatters: Formatters,
+  day: string,
+  items: Item[],
+): ListSection<Item> {
+  return {
+    key: day,
+    title: formatters.formatRelativeDay(day) ?? formatters.formatPattern(day, 'dddd'),
+    detail: formatters.formatDate(day),
+    items,
+  };
+}
 
 /**
  * Groups `activities` by their local day, under headers such as "Today 11 March". Those that
@@ -20,11 +33,6 @@ export function useDaySections<Activity extends ActivitySummary>(
       const day = getLocalDate(startsAt);
       return day < firstDay ? firstDay : day;
     });
-    return [...activitiesByDay].map(([day, items]) => ({
-      key: day,
-      title: formatters.formatRelativeDay(day) ?? formatters.formatPattern(day, 'dddd'),
-      detail: formatters.formatDate(day),
-      items,
-    }));
+    return [...activitiesByDay].map(([day, items]) => buildDaySection(formatters, day, items));
   }, [activities, firstDay, formatters]);
 }

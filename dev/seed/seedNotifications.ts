@@ -1,0 +1,76 @@
+import type { ChangeContext } from '@server/context';
+import type { Transaction } from '@server/db/database';
+import { listChangeNotices } from '@server/modules/activities/notifications/listChangeNotices';
+import { sendActivityNotices } from '@server/modules/activities/notifications/sendActivityNotices';
+import {
+  listActivitiesById,
+  type ActivityRecord,
+} from '@server/modules/activities/records/activityQueries';
+import { getClub } from '@server/modules/directory/clubQueries';
+import { buildNewsNotification } from '@server/modules/news/newsChanges';
+import { enqueueNotification } from '@server/modules/notifications/enqueueNotifications';
+
+import { addMinutes, getLocalInstant, type DemoClub } from './DemoClub';
+import { getMatchId } from './seedMatches';
+
+interface PastChange {
+  activityId: string;
+  changedAt: Date;
+  /** Returns the values that the change replaced. */
+  getPreviousValues: (activity: ActivityRecord) => Partial<ActivityRecord>;
+}
+
+function listPastChanges(demo: DemoClub): PastChange[] {
+  return [
+    {
+      activityId: getMatchId(demo, 'MO14-1', 0),
+      changedAt: getLocalInstant(demo, -3, '11:02'),
+      getPreviousValues: () => ({ tasks: [], assignments: [] }),
+    },
+    {
+      activityId: getMatchId(demo, 'MO14-1', 4),
+      changedAt: getLocalInstant(demo, -1, '15:05'),
+      getPreviousValues: () => ({ status: 'scheduled' }),
+    },
+    {
+      activityId: getMatchId(demo, 'JO16-1', 0),
+      changedAt: addMinutes(demo.now, -168),
+      getPreviousValues: () => ({ assignments: [] }),
+    },
+    {
+      activityId: getMatchId(demo, 'MO14-1', 0),
+      changedAt: addMinutes(demo.now, -12),
+      getPreviousValues: ({ startsAt, endsAt }) => ({
+        startsAt: addMinutes(startsAt, -45),
+        endsAt: addMinutes(endsAt, -45),
+      }),
+    },
+  ];
+}
+
+async function notifyOfChange(context: ChangeContext, change: PastChange): Promise<void> {
+  const now = change.changedAt;
+  const notices = (await listActivitiesById(context, [change.activityId])).flatMap(after =>
+    listChangeNotices({ before: { ...after, ...change.getPreviousValues(after) }, after }, now),
+  );
+  await sendActivityNotices({ ...context, now }, notices);
+}
+
+/** Fills the inboxes with the news and some recent changes. Those of the last hours are unread. */
+export async function seedNotifications(demo: DemoClub<Transaction>): Promise<void> {
+  const { db, clubId, now } = demo;
+  const context = { db, now, club: await getClub(db, clubId) };
+  const news = await db.selectFrom('newsItems').selectAll().where('clubId', '=', clubId).execute();
+  for (const item of news) {
+    const notification = buildNewsNotification(context.club, item);
+    await enqueueNotification({ ...context, now: item.publishedAt }, notification);
+  }
+  for (const change of listPastChanges(demo)) await notifyOfChange(context, change);
+  await db.deleteFrom('pendingNotifications').where('clubId', '=', clubId).execute();
+  await db
+    .updateTable('inboxEntries')
+    .set({ isRead: true })
+    .where('memberId', 'in', db.selectFrom('members').select('id').where('clubId', '=', clubId))
+    .where('createdAt', '<', addMinutes(now, -180))
+    .execute();
+}

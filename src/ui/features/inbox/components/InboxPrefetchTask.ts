@@ -1,0 +1,6 @@
+import { useInboxPrefetch } from '../hooks/inboxQueries';
+
+export function InboxPrefetchTask(): null {
+  useInboxPrefetch();
+  return null;
+}
