@@ -43,6 +43,7 @@ export async function notifyLinkedChildren(
       childId,
       parentName: namesById.get(parentId) ?? '',
       childName: namesById.get(childId) ?? '',
+      namedMemberIds: [parentId, childId],
       audience: { memberIds: [childId], includesParents: true, excludedMemberIds: parentIds },
     }));
   });

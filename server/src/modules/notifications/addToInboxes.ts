@@ -2,9 +2,10 @@ import { randomUUID } from 'node:crypto';
 
 import { sql } from 'kysely';
 
-import type { NotificationKind, NotificationTopic } from '@stickside/contract';
+import type { NotificationTopic } from '@stickside/contract';
 
 import type { ChangeContext } from '../../context';
+import type { NotificationKind } from '../../db/tables';
 import { writeInBatches } from '../../db/writeInBatches';
 import type { Audience } from './audiences';
 
