@@ -16,8 +16,10 @@ beforeAll(async () => {
   otherClub = await createSampleClub(server);
 });
 
-/** These routes ignore the session, so their queries are not scoped to a club. */
-const publicRouteStatuses: Partial<Record<RouteName, number>> = {
+const statusOverrides: Partial<Record<RouteName, number>> = {
+  // An unknown id is ignored, because a listed entry can have been deleted since.
+  markNotificationsRead: 200,
+  // These routes ignore the session, so their queries are not scoped to a club.
   getClub: 200,
   getPdfViewer: 200,
   verifyCode: 403,
@@ -52,7 +54,7 @@ describe("another club's id", () => {
       const { status } = await sendRequest(server, routeName, request);
 
       expect(otherId, `The sample of ${routeName} must set ${fieldName}`).toBeTypeOf('string');
-      expect(status).toBe(publicRouteStatuses[routeName] ?? (isClientGeneratedId ? 409 : 404));
+      expect(status).toBe(statusOverrides[routeName] ?? (isClientGeneratedId ? 409 : 404));
       expect(await readTableVersions(server.db)).toEqual(tableVersions);
     },
   );
