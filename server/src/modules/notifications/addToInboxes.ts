@@ -53,10 +53,19 @@ async function insertEntries(
     );
   const entries = db
     .selectFrom(recipients.as('recipient'))
-    .innerJoin('members', 'members.id', 'recipient.memberId')
-    .select(eb => ['recipient.id', 'recipient.memberId', eb.val(now).as('createdAt')])
-    .where(eb => eb.and({ clubId: club.id, status: 'active' }))
-    .where('members.id', 'is distinct from', caller?.memberId ?? null);
+    .select(eb => ['id', 'memberId', eb.val(now).as('createdAt')])
+    .where('memberId', 'is distinct from', caller?.memberId ?? null)
+    // A join would be a quadratic nested loop while the statistics predate a member import.
+    .where(eb =>
+      eb(
+        eb
+          .selectFrom('members')
+          .select(member => member.and({ clubId: club.id, status: 'active' }).as('isActiveInClub'))
+          .whereRef('members.id', '=', 'recipient.memberId'),
+        'is',
+        true,
+      ),
+    );
   await db
     .insertInto('inboxEntries')
     .columns(['notificationId', 'memberId', 'createdAt'])
