@@ -1,6 +1,5 @@
-import { createSecureServer, type IncomingHttpHeaders } from 'node:http2';
+import { createSecureServer } from 'node:http2';
 import { createServer } from 'node:net';
-import { text } from 'node:stream/consumers';
 
 import { describe, expect, it } from 'vitest';
 

@@ -32,10 +32,11 @@ function selectDuePushIds(db: Transaction, platform: DevicePlatform, now: Date) 
     .select('id')
     .where('platform', '=', platform)
     .where('nextAttemptAt', '<=', now)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('pendingPushes as earlier')
+    .where(eb =>
+      eb.not(
+        eb.exists(
+          eb
+            .selectFrom('pendingPushes as earlier')
             .select('earlier.id')
             .whereRef('earlier.deviceId', '=', 'push.deviceId')
             .whereRef('earlier.target', '=', 'push.target')
