@@ -131,7 +131,7 @@ export function listDeclineNotices(
   }));
 }
 
-interface AwayDuty extends Pick<Assignment, 'name' | 'teamId'> {
+interface AwayDuty extends Pick<Assignment, 'memberId' | 'name' | 'teamId'> {
   type: Assignment['role'] | 'task';
   title: string | null;
 }
@@ -139,7 +139,7 @@ interface AwayDuty extends Pick<Assignment, 'name' | 'teamId'> {
 /** Tells the assigners of a duty that its holder is away on its date. */
 export function buildAwayNotice(
   activity: ActivityRecord,
-  { type, title, name, teamId }: AwayDuty,
+  { type, title, memberId, name, teamId }: AwayDuty,
 ): ActivityNotice {
   return {
     type: 'duty',
@@ -148,6 +148,7 @@ export function buildAwayNotice(
       type === 'task' && teamId !== null
         ? getManagerAudience({ teamId })
         : getAssignerAudience(activity, { teamId }),
+    namedMemberIds: [memberId],
     formatTitle: translation =>
       translation.formatAwayHolder(name, title ?? translation.dutyTypes[type]),
   };
