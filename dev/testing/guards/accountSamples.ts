@@ -34,8 +34,10 @@ export function buildAccountSamples({ ids, fileIds, members }: SampleClub): Samp
       return { body: { ...emailChangeBody, code: mailer.getLatestCode(emailChangeBody.email) } };
     },
     listSessions: {},
-    async revokeSession() {
-      const { id } = await addSession(members.player);
+    async revokeSession({ db }) {
+      // `player.club.db` is the committed transaction that created the sample club.
+      const { player } = members;
+      const { id } = await addSession({ ...player, club: { ...player.club, db } });
       return { params: { id } };
     },
     deleteMe: {},
