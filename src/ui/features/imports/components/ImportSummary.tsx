@@ -55,7 +55,7 @@ export function ImportNotes({ result }: { result: ImportResult }): ReactNode {
   return (
     <RowGroup>
       {notes.map(([key, icon, totalCount]) => {
-        const names = result[key] ?? [];
+        const names = result[key];
         const count = totalCount ?? names.length;
         const subtitle = names.join(', ') + (count > names.length ? ', …' : '');
         return (

@@ -45,7 +45,7 @@ export const importTexts = defineTexts({
     savingHint: 'The whole file is saved, or none of it.',
     failed: "The file couldn't be checked",
     done: 'The import is complete',
-    otherFile: 'Other file',
+    otherFile: 'Another file',
     rowCount_one: '{{count}} row',
     rowCount_other: '{{count}} rows',
     questionCount_one: '{{count}} question',
