@@ -15,12 +15,12 @@ const polishFile = buildCsvFile('zawodnicy.csv', [
   'Paweł Zieliński;Heren 2;pawel@example.org;M;nie',
 ]);
 
-async function previewMemberFile(club: TestClub, file: typeof polishFile) {
+async function previewFile(club: TestClub, kind: 'members' | 'matches', file: typeof polishFile) {
   const phone = await openPhone({ as: await createAdmin(club) });
   await phone.openTab('More');
   await phone.press('Admin');
-  await phone.press(/^Members/);
-  await phone.press('Import members');
+  await phone.press(new RegExp(`^${kind}`, 'i'));
+  await phone.press(`Import ${kind}`);
   await phone.pickFile('Choose a file', file);
   return phone;
 }
@@ -33,7 +33,7 @@ async function assignColumn(phone: Phone, header: string, fieldLabel: string) {
 async function importPolishFile() {
   const club = await createClub(server);
   await createTeam(club, { name: 'Heren 2' });
-  const phone = await previewMemberFile(club, polishFile);
+  const phone = await previewFile(club, 'members', polishFile);
   await phone.press('Ignore', 'radio');
   await assignColumn(phone, 'Zawodnik', 'Full name');
   await assignColumn(phone, 'Drużyna', 'Team');
@@ -80,8 +80,9 @@ it('asks nothing about the next file with the same headers', async () => {
 
 it('reports what the first attempt saved when its response is lost', async () => {
   const club = await createClub(server);
-  const phone = await previewMemberFile(
+  const phone = await previewFile(
     club,
+    'members',
     buildCsvFile('members.csv', ['Name,Team', 'Mila Dekker,MO12-1']),
   );
   await phone.getControl('Import').waitFor();
@@ -101,4 +102,14 @@ it('reports what the first attempt saved when its response is lost', async () =>
   await phone.waitForText('The import is complete');
   expect(await phone.getControl('New: 1', 'group').count()).toBe(1);
   expect(await listTeamMembers(club)).toHaveLength(1);
+});
+
+it('shows that a new match is cancelled in the file', async () => {
+  const club = await createClub(server);
+  await createTeam(club, { name: 'Heren 2' });
+  const lines = ['Date,Home team,Away team,Status', '27-03-2027,Heren 2,Kievit H3,Afgelast'];
+
+  const phone = await previewFile(club, 'matches', buildCsvFile('matches.csv', lines));
+
+  expect(await phone.getText(/^Saturday 27 March 2027/).textContent()).toContain('Cancelled');
 });

@@ -61,6 +61,8 @@ const importSampleSchema = importRowPositionSchema.extend({
   changes: z.array(importValueChangeSchema).optional(),
   startsAt: instantSchema.optional(),
   isTimeKnown: z.boolean().optional(),
+  /** Whether a new match is added as cancelled. */
+  isCancelled: z.boolean().optional(),
   /** The stored start of a match that moves. */
   previousStartsAt: instantSchema.optional(),
   wasTimeKnown: z.boolean().optional(),

@@ -133,7 +133,10 @@ export function buildMatchOutcome(pair: MatchPair, lookups: MatchLookups): Match
     startsAt: columns.startsAt.toISOString(),
     isTimeKnown: columns.isTimeKnown,
   };
-  if (!stored) return { ...outcome, changedFields: [], retainedFields: [] };
+  if (!stored) {
+    const isCancelled = columns.status === 'cancelled';
+    return { ...outcome, isCancelled, changedFields: [], retainedFields: [] };
+  }
 
   const after = { ...columns, ...mergeSides(entry, stored), locationIds, refereeMemberIds };
   const changedFields = listDifferences(stored, after);

@@ -89,6 +89,7 @@ export function usePreviewSections(
       startsAt && formatStart(startsAt, sample.isTimeKnown),
       previousStartsAt &&
         t('imports.previousStart', { start: formatStart(previousStartsAt, sample.wasTimeKnown) }),
+      sample.isCancelled && t('activities.cancelled'),
       ...changes.map(change => formatChange(t, change)),
       joinDetails(...otherFields.map(field => t(`imports.fields.${field}`))),
     );
