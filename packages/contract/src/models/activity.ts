@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, instantSchema } from '../core/fields';
+import { dateSchema, idSchema, instantSchema } from '../core/fields';
 import { attendanceCountsSchema, attendanceEntrySchema, participantSchema } from './attendance';
 import { memberReferenceSchema } from './member';
 import { teamReferenceSchema } from './team';
@@ -60,6 +60,8 @@ export const activitySummarySchema = z.object({
   trainers: z.array(memberReferenceSchema).optional(),
   // Events
   title: z.string().optional(),
+  /** The date by which answers are requested. A later answer is still accepted. */
+  answerDeadline: dateSchema.optional(),
 });
 export type ActivitySummary = z.infer<typeof activitySummarySchema>;
 

@@ -29,6 +29,7 @@ import { formerTrainers } from './028-former-trainers';
 import { sessionsAndCodes } from './029-sessions-and-codes';
 import { savedImports } from './030-saved-imports';
 import { inbox } from './031-inbox';
+import { answerDeadlines } from './032-answer-deadlines';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -63,4 +64,5 @@ export const migrationScripts: Record<string, string> = {
   '029-sessions-and-codes': sessionsAndCodes,
   '030-saved-imports': savedImports,
   '031-inbox': inbox,
+  '032-answer-deadlines': answerDeadlines,
 };

@@ -38,6 +38,7 @@ function selectSummaryFields(db: Database) {
       'scoreHome',
       'scoreAway',
       'title',
+      'answerDeadline',
     ])
     .select([withSides, withLocations, withAssignments]);
 }
