@@ -120,6 +120,9 @@ export const importResultSchema = z.object({
   newLocationNames: z.array(z.string()),
   /** Deactivated members in the file. The import does not modify them. */
   deactivatedMemberNames: z.array(z.string()),
+  /** Members with hidden details who get a new address and no number, which erases a stored number. */
+  erasedPhoneCount: z.int(),
+  erasedPhoneNames: z.array(z.string()),
   /** Teams in the poule's stored table that the new table no longer has. */
   removedTeamNames: z.array(z.string()),
   /** Stored roles that the file no longer has. They end only with `endMissingRoles`. */

@@ -10,6 +10,7 @@ type PlanDetails = Pick<
   | 'newTeamNames'
   | 'newLocationNames'
   | 'deactivatedMemberNames'
+  | 'erasedPhoneNames'
   | 'removedTeamNames'
   | 'missingRoles'
   | 'endedRoles'

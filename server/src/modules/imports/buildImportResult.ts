@@ -62,6 +62,8 @@ function summarizePlan(plan: ImportPlan) {
     newLocationNames: truncateList(plan.newLocationNames),
     addedAddresses: truncateList(plan.addedAddresses),
     deactivatedMemberNames: truncateList(plan.deactivatedMemberNames),
+    erasedPhoneCount: plan.erasedPhoneNames?.length ?? 0,
+    erasedPhoneNames: truncateList(plan.erasedPhoneNames),
     removedTeamNames: truncateList(plan.removedTeamNames),
     missingRoleCount: plan.missingRoles?.length ?? 0,
     missingRoles: truncateList(plan.missingRoles),

@@ -28,6 +28,14 @@ function replaceEmail(as: TestMember, { id }: TestMember) {
   return server.request('updateMember', { as, params: { id }, body });
 }
 
+async function confirmOwnEmail(as: TestMember) {
+  const email = createEmailAddress();
+  await server.request('requestEmailChange', { as, body: { email } });
+  const body = { email, code: server.mailer.getLatestCode(email) };
+  await server.request('confirmEmailChange', { as, body });
+  return email;
+}
+
 function deleteLink({ as, link }: Family) {
   return server.request('deleteParentLink', { as, params: link });
 }
@@ -80,6 +88,16 @@ describe('unlinking', () => {
     await deleteLink(family);
 
     expect((await reloadMember(family.child))?.email).toBeNull();
+  });
+
+  it("keeps an address that the child confirmed in place of the parent's former one", async () => {
+    const family = await createFamily({ isAddressShared: true });
+    await confirmOwnEmail(family.parent);
+    const email = await confirmOwnEmail(family.child);
+
+    await deleteLink(family);
+
+    expect((await reloadMember(family.child))?.email).toBe(email);
   });
 
   it('keeps an address that the other parent set afterwards', async () => {

@@ -39,6 +39,13 @@ describe('the preview', () => {
     expect(screen.getByRole('button', { name: 'Choose a file' })).toBeVisible();
   });
 
+  it('names the members whose hidden phone number is erased', async () => {
+    await previewMembers(buildImportResult({ erasedPhoneCount: 1, erasedPhoneNames: ['Mila'] }));
+
+    expect(screen.getByText('A new address erases their hidden phone number')).toBeVisible();
+    expect(screen.getByText('Mila')).toBeVisible();
+  });
+
   it('shows the counts, the new teams and the ignored columns', async () => {
     await previewMembers(
       buildImportResult({

@@ -94,6 +94,13 @@ export function listAccessGrants(
   });
 }
 
+/** Includes members without a stored number, because that fact is hidden too. */
+export function listErasedPhoneNames(plans: MemberPlan[]): string[] {
+  return plans.flatMap(({ person, values, contactChange }) =>
+    person.stored?.contactHidden && contactChange?.email && !contactChange.phone ? values.name : [],
+  );
+}
+
 export function listRetainedEdits(plan: MemberPlan): ImportResult['retainedEdits'] {
   const fields = new Set<ImportChangedField>(
     plan.retainedFields.map(field =>

@@ -17,6 +17,7 @@ import {
   buildMemberOutcome,
   describeRoles,
   listAccessGrants,
+  listErasedPhoneNames,
   listRetainedEdits,
 } from './memberPreview';
 import { mergeMember } from './mergeMember';
@@ -73,6 +74,7 @@ export async function planMemberImport(
     missingRoles: hasAllRoles ? describeRoles(rolePlans, 'missingRoles') : [],
     endedRoles: describeRoles(rolePlans, 'endedRoles'),
     accessGrants: listAccessGrants(plans, caller),
+    erasedPhoneNames: listErasedPhoneNames(plans),
     retainedEdits: plans.flatMap(listRetainedEdits),
     newTeamNames: newTeams.map(team => team.name).sort(compareNames),
     deactivatedMemberNames: index.storedPeople

@@ -43,10 +43,11 @@ export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
   );
 }
 
-/** The new teams and locations, removed teams and deactivated members of `result`. */
+/** The erased phone numbers, new teams and locations, removed teams and deactivated members of `result`. */
 export function ImportNotes({ result }: { result: ImportResult }): ReactNode {
   const { t } = useTranslation();
   const notes = [
+    ['erasedPhoneNames', 'phone-alert-outline', result.erasedPhoneCount],
     ['newTeamNames', 'account-group-outline', result.newTeamCount],
     ['newLocationNames', 'map-marker-outline', result.newLocationCount],
     ['removedTeamNames', 'playlist-remove'],
@@ -63,6 +64,7 @@ export function ImportNotes({ result }: { result: ImportResult }): ReactNode {
             <ListRow
               key={key}
               icon={icon}
+              isDestructive={key === 'erasedPhoneNames'}
               title={t(`imports.${key}`)}
               subtitle={subtitle}
               trailing={String(count)}
