@@ -11,6 +11,7 @@ import {
   FakeLinkOpener,
   FakeLocale,
   FakeNetworkMonitor,
+  FakeShareSheet,
 } from './fakeDeviceServices';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { fakeNativeViews } from './fakeNativeViews';
@@ -29,6 +30,7 @@ export interface FakeServices extends Services {
   locale: FakeLocale;
   network: FakeNetworkMonitor;
   push: FakePushService;
+  shareSheet: FakeShareSheet;
 }
 
 function createFakeKeychainStorage(storage: FakeKeyValueStorage, key: string): TokenStorage {
@@ -66,6 +68,7 @@ export function createFakeServices(
     locale: new FakeLocale(),
     network,
     push: new FakePushService(),
+    shareSheet: new FakeShareSheet(),
     signOutStorage: createFakeKeychainStorage(keyValueStorage, 'fake-keychain-sign-outs'),
     tokenStorage: createFakeKeychainStorage(keyValueStorage, fakeTokenKey),
     views: fakeNativeViews,

@@ -8,6 +8,7 @@ import type {
   LinkOpener,
   MapDestination,
   NetworkMonitor,
+  ShareSheet,
   Unsubscribe,
 } from '@domain/services/deviceServices';
 import type { FilePicker, PickedFile } from '@domain/services/fileServices';
@@ -69,6 +70,15 @@ export class FakeClipboard implements Clipboard {
 
   copyText(text: string): void {
     this.text = text;
+  }
+}
+
+export class FakeShareSheet implements ShareSheet {
+  readonly sharedTexts: string[] = [];
+
+  shareText(text: string): Promise<void> {
+    this.sharedTexts.push(text);
+    return Promise.resolve();
   }
 }
 

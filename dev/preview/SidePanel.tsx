@@ -39,7 +39,7 @@ function PanelList({ title, items }: { title: string; items: ReactNode[] }): Rea
 }
 
 export function SidePanel({
-  services: { network, calendar, push },
+  services: { network, calendar, push, shareSheet },
 }: {
   services: PreviewServices;
 }): ReactNode {
@@ -83,6 +83,7 @@ export function SidePanel({
           <button onClick={() => push.openNotification(data)}>{`${title}: ${body}`}</button>
         ))}
       />
+      <PanelList title="Shared texts" items={shareSheet.sharedTexts} />
       <PanelList
         title="Device calendar"
         items={calendar

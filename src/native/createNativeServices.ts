@@ -14,7 +14,13 @@ import { createCalendarService } from './calendar/createCalendarService';
 import { getApiBaseUrl } from './config';
 import { createLinkOpener } from './device/createLinkOpener';
 import { createNetworkMonitor } from './device/createNetworkMonitor';
-import { appLifecycle, deviceLocale, dialogs, getDeviceName } from './device/systemServices';
+import {
+  appLifecycle,
+  deviceLocale,
+  dialogs,
+  getDeviceName,
+  shareSheet,
+} from './device/systemServices';
 import { createFileUploader } from './files/createFileUploader';
 import { pickDocument } from './files/pickDocument';
 import { pickPhoto } from './files/pickPhoto';
@@ -53,6 +59,7 @@ export function createNativeServices(): Services {
     locale: deviceLocale,
     network: createNetworkMonitor(NetInfo),
     push: startPushService(platform, installStorage),
+    shareSheet,
     signOutStorage: createKeychainStorage('app.stickside.signOuts'),
     tokenStorage: createTokenStorage(
       createKeychainStorage('app.stickside.session'),

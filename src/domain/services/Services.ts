@@ -8,6 +8,7 @@ import type {
   LinkOpener,
   NetworkMonitor,
   KeyValueStorage,
+  ShareSheet,
   TokenStorage,
 } from './deviceServices';
 import type { FilePicker, FileUploader } from './fileServices';
@@ -34,6 +35,7 @@ export interface Services {
   locale: DeviceLocale;
   network: NetworkMonitor;
   push: PushService;
+  shareSheet: ShareSheet;
   /** Holds `PendingSignOuts`, which contain tokens. */
   signOutStorage: TokenStorage;
   tokenStorage: TokenStorage;

@@ -39,6 +39,14 @@ export interface Clipboard {
   copyText(text: string): void;
 }
 
+export interface ShareSheet {
+  /**
+   * Opens the system's share sheet. A dismissal does not reject. Android resolves when the sheet
+   * opens, and iOS may never resolve, so nothing should wait for the result.
+   */
+  shareText(text: string): Promise<void>;
+}
+
 export interface MapDestination {
   name: string;
   address: string | null;

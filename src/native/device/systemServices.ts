@@ -1,8 +1,13 @@
-import { Alert, AppState, Platform } from 'react-native';
+import { Alert, AppState, Platform, Share } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getLocales, getTimeZone } from 'react-native-localize';
 
-import type { AppLifecycle, DeviceLocale, Dialogs } from '@domain/services/deviceServices';
+import type {
+  AppLifecycle,
+  DeviceLocale,
+  Dialogs,
+  ShareSheet,
+} from '@domain/services/deviceServices';
 import { maxDeviceNameLength } from '@stickside/contract';
 
 export function getDeviceName(): string {
@@ -52,4 +57,11 @@ export const dialogs: Dialogs = {
         { cancelable: true, onDismiss: () => resolve(false) },
       );
     }),
+};
+
+export const shareSheet: ShareSheet = {
+  async shareText(text) {
+    // Android ignores the `url` field, so a link is shared as `message` too.
+    await Share.share({ message: text });
+  },
 };

@@ -33,3 +33,12 @@ export function useCopyText(message: string): (text: string) => void {
     showToast({ message });
   };
 }
+
+/** Returns a function that opens the system's share sheet with `text`. A failure shows a toast. */
+export function useShareText(): (text: string) => void {
+  const { t } = useTranslation();
+  const { shareSheet } = useServices();
+  const { showToast } = useToast();
+  const showFailure = (): void => showToast({ kind: 'error', message: t('common.shareFailed') });
+  return text => void shareSheet.shareText(text).catch(showFailure);
+}
