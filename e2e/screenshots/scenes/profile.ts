@@ -4,7 +4,7 @@ import type { Scene, SceneContext } from '../Scene';
 
 const user = demoLogins.parent.name;
 
-async function openProfile({ phone, t }: SceneContext, name: string = user): Promise<void> {
+async function openProfile({ phone, t }: SceneContext, name = user): Promise<void> {
   await phone.openTab(t('common.tabs.More'));
   await phone.getText(name).click();
   await phone.waitForText(t('profile.hideContact'));

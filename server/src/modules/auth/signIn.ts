@@ -62,7 +62,10 @@ export async function requestSignInCode(
   const memberIds = candidates.map(({ id }) => id);
   const issuedCodes = await issueEmailCodes(context, { email, purpose, network }, memberIds);
   const [firstCandidate] = candidates;
-  if (!firstCandidate) return sendCodeMail(context, services, issuedCodes, undefined);
+  if (!firstCandidate) {
+    sendCodeMail(context, services, issuedCodes, undefined);
+    return;
+  }
   const language = request.language ?? firstCandidate.language;
   const labels = candidates.map(member => buildCodeLabel(member, candidates, language));
   sendCodeMail(context, services, issuedCodes, { email, language, labels });
