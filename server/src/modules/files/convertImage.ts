@@ -15,6 +15,9 @@ const maxMegapixels = 65;
 const maxDecoderBytes = 100_000_000;
 /** The rows that libvips holds of an image that it decodes as a stream. */
 const streamedRowCount = 2_500;
+/** Encoders write about 10 scans. The rest allows for the marker's bytes in 20 MB of other data. */
+const maxJpegScanCount = 500;
+const jpegScanMarker = Buffer.from([0xff, 0xda]);
 /** A smaller image needs less memory than a child process does. */
 const maxInProcessPixels = 2_000_000;
 
@@ -44,7 +47,17 @@ function getMegapixelLimit(metadata: Metadata): number {
   return Math.min(maxMegapixels, Math.floor(maxBufferedPixels / 1_000_000));
 }
 
-/** Reads the header only, so `imageTooLarge` is thrown before any pixel is decoded. */
+/** The decoder passes over the whole image for each scan, however few bytes the scan has. */
+function assertJpegScanCount(jpeg: Buffer): void {
+  let markerIndex = -1;
+  for (let scanCount = 0; scanCount <= maxJpegScanCount; scanCount += 1) {
+    markerIndex = jpeg.indexOf(jpegScanMarker, markerIndex + 1);
+    if (markerIndex === -1) return;
+  }
+  throwUnreadableImage({ message: `its scans exceed maxJpegScanCount=${maxJpegScanCount}` });
+}
+
+/** Refuses an image that needs too much memory or time, before any pixel is decoded. */
 export async function readImageHeader(original: Buffer): Promise<Metadata> {
   const sharp = await loadSharp();
   const metadata = await sharp(original, { limitInputPixels: false })
@@ -56,6 +69,7 @@ export async function readImageHeader(original: Buffer): Promise<Metadata> {
     const message = `file has ${width} x ${height} pixels, above the ${limit} megapixels of its encoding`;
     throw new ApplicationError('imageTooLarge', message, { limit });
   }
+  if (metadata.format === 'jpeg' && metadata.isProgressive) assertJpegScanCount(original);
   return metadata;
 }
 

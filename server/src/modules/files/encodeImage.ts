@@ -51,6 +51,7 @@ export async function encodeImage(original: Buffer, maxEdgePixels: number): Prom
 export async function encodeImageInChildProcess(
   original: Buffer,
   maxEdgePixels: number,
+  timeoutMs = encoderTimeoutMs,
 ): Promise<Buffer> {
   const execution = promisify(execFile)(
     process.execPath,
@@ -58,12 +59,15 @@ export async function encodeImageInChildProcess(
     {
       encoding: 'buffer',
       maxBuffer: maxOutputBytes,
-      timeout: encoderTimeoutMs,
+      timeout: timeoutMs,
       env: encoderVariables,
     },
   );
   // A child that exits before it has read its input rejects `execution`.
   execution.child.stdin?.on('error', () => undefined).end(original);
-  const { stdout, stderr } = await execution;
+  const { stdout, stderr } = await execution.catch((error: unknown) => {
+    if (!execution.child.killed) throw error;
+    return throwUnreadableImage({ message: `its conversion exceeded timeoutMs=${timeoutMs}` });
+  });
   return stdout.length > 0 ? stdout : throwUnreadableImage({ message: stderr.toString() });
 }

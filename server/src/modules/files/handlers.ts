@@ -16,7 +16,8 @@ import { uploadFile } from './uploadFile';
 /** No file is `public`, because a shared cache would serve it after its removal. */
 function getCacheControl(file: FileMetadata): string {
   if (file.isPublic) return 'private, max-age=31536000, immutable';
-  return file.purpose === 'memberPhoto' ? 'private, max-age=604800' : 'no-store';
+  // A photo's URL changes every day.
+  return file.purpose === 'memberPhoto' ? 'private, max-age=86400' : 'no-store';
 }
 
 /**

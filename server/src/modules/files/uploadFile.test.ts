@@ -142,6 +142,22 @@ describe('POST /files', () => {
     },
   );
 
+  it.each([
+    [1, 200],
+    [1_000, 422],
+  ])(
+    'for a progressive JPEG with %i copies of its last scan returns %i',
+    async (copyCount, status) => {
+      const jpeg = await createImage().jpeg({ progressive: true }).toBuffer();
+      const scan = Buffer.from(jpeg.subarray(jpeg.lastIndexOf('ffda', undefined, 'hex'), -2));
+      // Without successive approximation, the decoder accepts any number of copies.
+      scan[9] = 0;
+      const parts = [jpeg.subarray(0, -2), ...Array(copyCount).fill(scan), jpeg.subarray(-2)];
+
+      expect(await uploadAsAdmin('memberPhoto', Buffer.concat(parts))).toMatchObject({ status });
+    },
+  );
+
   it("accepts a phone's 50-megapixel photo", async () => {
     const photo = await createImage(8160, 6144).jpeg().toBuffer();
 
