@@ -35,8 +35,8 @@ function notifyAdmins(
   authorId: string,
 ): Promise<void> {
   return enqueueNotification(context, {
-    // An admin who has disabled the kind `message` still has to moderate.
-    kind: 'duty',
+    // No setting disables this kind.
+    kind: 'account',
     audience: { includesAdmins: true, excludedMemberIds: [authorId] },
     target: { type: 'reportedMessages', id: context.club.id },
     texts: {
