@@ -1,4 +1,4 @@
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 
 import { canPlanEvents, isInTeamAudience, isTeamStaff } from '@stickside/contract';
 
@@ -11,26 +11,29 @@ import type { DB } from '../../db/tables';
 // Each fragment is an expression on the current row of `locations`.
 const location = expressionBuilder<DB, 'locations'>();
 
-/** Selects the activities at location `locationId` or at one of its sub-locations. */
-function selectLinkedActivities(locationId: Expression<string>) {
+/**
+ * Selects the activity links of location `locationId` and its sub-locations. The order makes
+ * PostgreSQL use the index, although a club's average location has thousands of links.
+ */
+function selectLinks(locationId: Expression<string>) {
   const treeIds = location
     .selectFrom('locations as tree')
     .select('tree.id')
     .where(eb => eb.or({ 'tree.id': locationId, 'tree.parentId': locationId }));
   return location
     .selectFrom('activityLocations as link')
-    .innerJoin('activities', 'activities.id', 'link.activityId')
-    .select('activities.teamId')
-    .where('link.locationId', '=', matchAnyRow(treeIds));
+    .where('link.locationId', '=', matchAnyRow(treeIds))
+    .orderBy('link.locationId');
 }
 
-/** Every activity is public, except a team's event. */
+/** Every activity is public, except a team's event. `exists` would discard the links' order. */
 function hasPublicActivity(locationId: Expression<string>): Expression<SqlBool> {
-  return location.exists(
-    selectLinkedActivities(locationId).where(eb =>
-      eb.or([eb('activities.type', '<>', 'event'), eb('activities.teamId', 'is', null)]),
-    ),
-  );
+  const firstActivityId = selectLinks(locationId)
+    .innerJoin('activities', 'activities.id', 'link.activityId')
+    .select('activities.id')
+    .where(eb => eb.or([eb('activities.type', '<>', 'event'), eb('activities.teamId', 'is', null)]))
+    .limit(sql.lit(1));
+  return location(firstActivityId, 'is not', null);
 }
 
 const hasPrivateParent = location.exists(
@@ -50,26 +53,34 @@ const isPublic = location.and([
   ]),
 ]);
 
-/** The teams whose events use a private location. Null for a public one, which has many activities. */
-const eventTeamIds = location
-  .case()
-  .when(location.not(isPublic))
-  .then(
-    collectArray(
-      selectLinkedActivities(location.ref('locations.id'))
-        .distinct()
-        .where('activities.teamId', 'is not', null)
-        .$narrowType<{ teamId: string }>(),
+/** The team of each activity at the location. */
+const activityTeamIds = location.fn<string[]>('array_remove', [
+  collectArray(
+    selectLinks(location.ref('locations.id')).select(eb =>
+      eb
+        .selectFrom('activities')
+        .select('activities.teamId')
+        .whereRef('activities.id', '=', 'link.activityId')
+        .as('teamId'),
     ),
-  )
-  .end();
+  ),
+  location.lit(null),
+]);
 
-/** Selects all of the club's locations. Check each row with `canReadLocation` before sending it. */
+/**
+ * Selects all of the club's locations. Check each row with `canReadLocation` before sending it.
+ * Only a private location has `eventTeamIds`, because a public one can have many activities.
+ */
 export function selectLocationRecords({ db, club }: ClubContext) {
+  // `offset 0` keeps PostgreSQL from evaluating `isPublic` again for each reference.
+  const visibility = db.selectNoFrom(isPublic.$castTo<boolean>().as('isPublic')).offset(sql.lit(0));
   return db
     .selectFrom('locations')
-    .selectAll('locations')
-    .select([isPublic.$castTo<boolean>().as('isPublic'), eventTeamIds.as('eventTeamIds')])
+    .crossJoinLateral(visibility.as('visibility'))
+    .selectAll(['locations', 'visibility'])
+    .select(eb =>
+      eb.case().when('isPublic', 'is', false).then(activityTeamIds).end().as('eventTeamIds'),
+    )
     .where('locations.clubId', '=', club.id);
 }
 
