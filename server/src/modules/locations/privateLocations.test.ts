@@ -129,9 +129,12 @@ describe("a team's location", () => {
     expect((await server.request('updateLocation', request)).status).toBe(403);
   });
 
-  it.each(['id', 'parentId'])('returns 404 as the %s of an outsider’s create', async fieldName => {
-    expect((await addLocation(admin, { [fieldName]: id })).status).toBe(404);
-  });
+  it.each(['id', 'parentId'])(
+    'returns 404 as the %s of a create by an outsider',
+    async fieldName => {
+      expect((await addLocation(admin, { [fieldName]: id })).status).toBe(404);
+    },
+  );
 
   it('gives its team to a new sub-location', async () => {
     const { body } = await addLocation(manager, { name: 'Attic', parentId: id });
@@ -264,6 +267,15 @@ describe('a location that staff add without teamId', () => {
 
     const { body } = await server.request('listLocations', { as: manager });
     expect(body.items).toMatchObject([{ teamId: team.id }]);
+  });
+
+  it("does not take another team's sub-location along", async () => {
+    const owner = { teamId: otherTeam.id, isPublished: false };
+    await createLocation(team.club, { ...owner, name: 'Attic', parentId: id });
+
+    await linkLocation(manager, await createEvent(team), id);
+
+    expect(await listNames(manager)).toEqual([sleepover.name]);
   });
 
   it('is public once an admin publishes it', async () => {

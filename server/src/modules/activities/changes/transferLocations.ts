@@ -68,6 +68,7 @@ export async function transferLocations(
       .$if(teamId !== null, query => query.set({ isPublished: false }))
       // A public activity reveals only the sub-locations that it uses.
       .where(eb => (teamId ? eb.or({ id, parentId: id }) : eb('id', '=', id)))
+      .where('teamId', 'is not distinct from', location.teamId)
       .execute();
   }
 }
