@@ -39,7 +39,7 @@ export function LocationSheet({
   return (
     <FormSheet
       title={t(id ? 'admin.location.edit' : 'pickers.newLocation')}
-      submitLabel={t(id ? 'common.save' : 'common.add')}
+      submitLabel={t(id ? 'pickers.saveLocation' : 'common.add')}
       form={form}
       onSubmit={(values, changes) =>
         saveMutation.mutateAsync({ ...values, teamId, isPublished: false }, changes)
