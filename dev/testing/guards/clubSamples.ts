@@ -75,7 +75,7 @@ export function buildClubSamples({ ids, fileIds, members }: SampleClub): Samples
 
     listLocations: {},
     getLocationDeletionImpact: location,
-    createLocation: { body: { ...locationBody, id } },
+    createLocation: { body: { ...locationBody, id, teamId: ids.team } },
     updateLocation: { ...location, body: locationBody },
     deleteLocation: location,
 

@@ -12,7 +12,7 @@ import {
 
 import { listActivitiesById } from '../../modules/activities/records/activityQueries';
 import { getClub } from '../../modules/directory/clubQueries';
-import { selectLocationRecords } from '../../modules/directory/locationAccess';
+import { selectLocationRecords } from '../../modules/directory/locationQueries';
 import { createDatabase } from '../database';
 import { migrateDatabase } from '../migrateDatabase';
 

@@ -1,7 +1,7 @@
 import { adminRoutes } from '@stickside/contract';
 
 import type { RouteHandlers } from '../../http/routeHandlers';
-import { getLocation } from '../locations/locationQueries';
+import { getLocation } from '../locations/readLocations';
 import { getAdminOverview } from './adminOverview';
 import { getDeletionImpact } from './deletionImpact';
 

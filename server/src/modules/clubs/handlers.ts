@@ -3,7 +3,7 @@ import type { clubRoutes } from '@stickside/contract';
 import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
 import { getClub, listClubs } from '../directory/clubQueries';
-import { listPublicLocationTrees } from '../locations/locationQueries';
+import { listPublicLocationTrees } from '../locations/readLocations';
 import { listSponsors } from '../sponsors/sponsorQueries';
 import { getClubSettings, updateClub } from './clubSettings';
 import { listTimeZones } from './timeZones';

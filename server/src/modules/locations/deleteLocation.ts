@@ -1,8 +1,8 @@
 import type { MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { applySavedChanges } from '../activities/changes/applyActivityChanges';
-import { getEditableLocation } from './locationQueries';
 import { lockLocationActivities } from './lockLocationActivities';
+import { getEditableLocation } from './readLocations';
 
 /** Points the links of sub-location `id` at `parentId`, for activities that would otherwise lose that parent. */
 async function relinkToParent(db: Transaction, id: string, parentId: string): Promise<void> {

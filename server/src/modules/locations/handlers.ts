@@ -2,9 +2,9 @@ import { locationRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
-import { canCreateLocation } from '../directory/locationAccess';
+import { canCreateLocation } from '../directory/locationPermissions';
 import { deleteLocation } from './deleteLocation';
-import { listLocations } from './locationQueries';
+import { listLocations } from './readLocations';
 import { createLocation, updateLocation } from './saveLocation';
 
 export const locationHandlers: RouteHandlers<typeof locationRoutes> = {

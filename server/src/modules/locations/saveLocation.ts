@@ -14,10 +14,10 @@ import { insertIdempotently } from '../../db/insertIdempotently';
 import { assertAllowed, createFieldError } from '../../errors';
 import { applySavedChanges } from '../activities/changes/applyActivityChanges';
 import { lockClub } from '../directory/clubQueries';
-import { canCreateLocation } from '../directory/locationAccess';
+import { canCreateLocation } from '../directory/locationPermissions';
 import { assertActiveTeam } from '../directory/teamQueries';
-import { getEditableLocation, getLocation } from './locationQueries';
 import { lockLocationActivities } from './lockLocationActivities';
+import { getEditableLocation, getLocation } from './readLocations';
 
 function listSubLocations({ db }: ClubContext, parentId: string) {
   return db

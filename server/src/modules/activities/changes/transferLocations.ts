@@ -6,10 +6,12 @@ import {
   canEditLocation,
   canReadLocation,
   listAudienceTeamIds,
+} from '../../directory/locationPermissions';
+import {
   lockPrivateLocations,
   selectLocationRecords,
   type LocationRecord,
-} from '../../directory/locationAccess';
+} from '../../directory/locationQueries';
 
 /** Locks and returns the private ones of `locationIds` and of their parents, which an activity shows too. */
 async function listPrivateLocations(

@@ -3,13 +3,12 @@ import { compareByName, groupBy, type ClubLocation, type LocationTree } from '@s
 import type { CallerContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { assertAllowed, requireFound } from '../../errors';
+import { canEditLocation, canReadLocation } from '../directory/locationPermissions';
 import {
-  canEditLocation,
-  canReadLocation,
   lockPrivateLocations,
   selectLocationRecords,
   type LocationRecord,
-} from '../directory/locationAccess';
+} from '../directory/locationQueries';
 
 export type ReadableLocation = LocationRecord & { canEdit: boolean };
 
