@@ -40,7 +40,7 @@ export const activityRouteNames: RouteGroup = [
   'listLocations',
 ];
 
-export const locationRouteNames: RouteGroup = activityRouteNames;
+export const locationRouteNames = activityRouteNames;
 
 export const absenceRouteNames: RouteGroup = [...activityRouteNames, 'listAbsencePeriods'];
 

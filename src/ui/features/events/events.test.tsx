@@ -428,6 +428,19 @@ describe("a team's location", () => {
     expect(server.getRequests('updateLocation')[0]?.body).toEqual({ address: 'Dorpsstraat 21' });
   });
 
+  it('causes no second confirmation when the event is saved after its deletion', async () => {
+    const { server, services } = await openTeamPicker();
+    server.respond('deleteLocation', undefined);
+    server.respond('getEvent', { ...event, locations: [], locationIds: [] });
+    await press('Edit Sleepover');
+    await press('Delete location');
+    services.dialogs.isConfirmed = false;
+
+    await press('Save');
+
+    expect(server.getRequests('updateEvent')).toHaveLength(1);
+  });
+
   it('leaves the selection when it is deleted', async () => {
     const { server } = await openTeamPicker();
     server.respond('deleteLocation', undefined);

@@ -43,7 +43,16 @@ export function useActivitySaving<Activity extends ActivityDetail>(
   return {
     original,
     getConfirmation(values) {
-      const type = getNotificationType({ itemType, original, values, timeZone, now: clock.now() });
+      // Deselecting a location that the activity has lost since the form opened is not a change.
+      const keptIds = [...(activity?.locationIds ?? []), ...(values.locationIds ?? [])];
+      const locationIds = original?.locationIds.filter(id => keptIds.includes(id));
+      const type = getNotificationType({
+        itemType,
+        original: original && { ...original, locationIds },
+        values,
+        timeZone,
+        now: clock.now(),
+      });
       if (type === 'newParentInvitation') {
         return {
           ...buildNotifyConfirmation(
