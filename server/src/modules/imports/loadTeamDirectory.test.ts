@@ -54,6 +54,12 @@ it.each([
   expect((await loadDirectory()).findSimilarTeams(name)).toHaveLength(expectedCount);
 });
 
+it("finds a mixed team after the club's name", async () => {
+  const { id } = await createTeam(team.club, { name: 'Mixed 1' });
+
+  expect((await loadDirectory()).findTeams('Ede Mixed 1')).toMatchObject([{ id }]);
+});
+
 it('finds a renamed team by its former name', async () => {
   await updateTeam({ name: 'MO16-1' });
 

@@ -1,6 +1,6 @@
 import type { Club } from '@stickside/contract';
 
-import { createTextKey, splitWords } from '../../textKeys';
+import { createTextKey } from '../../textKeys';
 
 /** Words of a club's name that fixture lists omit: "HC", "M.H.C.", "Hockeyclub". */
 const genericClubWordPattern = /^([a-z]{0,3}h[cv]|(mixed)?hockey(club|vereniging)?|club|mixed)$/;
@@ -25,8 +25,9 @@ export function countClubWords(words: string[], clubKeys: string[]): number {
     if (start > 0 && !genericClubWordPattern.test(words.slice(0, start).join(''))) continue;
     for (let end = words.length; end > start; end--) {
       if (!clubKeys.includes(words.slice(start, end).join(''))) continue;
+      // "HC" after the club's name belongs to it, but "Mixed" starts a team's name.
       const teamIndex = words.findIndex(
-        (word, index) => index >= end && !genericClubWordPattern.test(word),
+        (word, index) => index >= end && (word === 'mixed' || !genericClubWordPattern.test(word)),
       );
       return teamIndex < 0 ? end : teamIndex;
     }

@@ -2,9 +2,12 @@ import { createHash } from 'node:crypto';
 
 import { groupBy, maxRefereeCount } from '@stickside/contract';
 
-import type { ClubContext } from '../../../context';
 import type { MemberStatus } from '../../../db/tables';
 import { createTextKey, splitWords } from '../../../textKeys';
+import { createValueKey, hashValueKey, type HashingContext } from '../../directory/memberHistory';
+import { isUnannounced } from '../fixtures/dateParsers';
+import { listDeletedMembers, listStoredMembers } from '../members/memberQueries';
+import { memoize } from '../memoize';
 import { createListParser, createTextParser, parseName } from '../table/cellParsers';
 import { CellError, type CellParser } from '../table/ImportRow';
 
@@ -21,6 +24,7 @@ interface Member {
   id: string;
   name: string;
   status: MemberStatus;
+  formerValueHashes: string[];
 }
 
 /** `id` is set for a member. */
@@ -55,19 +59,28 @@ function buildColumns(referees: Referee[]): Referees {
 export class RefereeResolver {
   private readonly membersById: Map<string, Member>;
   private readonly membersByName: Map<string, Member[]>;
+  private readonly membersByFormerHash: Map<string, { member: Member }[]>;
 
-  private constructor(members: Member[]) {
+  private constructor(
+    members: Member[],
+    private readonly deletedNameHashes: Set<string>,
+    private readonly hashMemberName: (name: string) => string,
+  ) {
     this.membersById = new Map(members.map(member => [member.id, member]));
     this.membersByName = groupBy(members, member => createTextKey(member.name));
+    this.membersByFormerHash = groupBy(
+      members.flatMap(member => member.formerValueHashes.map(hash => ({ hash, member }))),
+      ({ hash }) => hash,
+    );
   }
 
-  static async load({ db, club }: ClubContext): Promise<RefereeResolver> {
-    const members = await db
-      .selectFrom('members')
-      .select(['id', 'name', 'status'])
-      .where('clubId', '=', club.id)
-      .execute();
-    return new RefereeResolver(members);
+  static async load(context: HashingContext): Promise<RefereeResolver> {
+    const deletedMembers = await listDeletedMembers(context);
+    return new RefereeResolver(
+      await listStoredMembers(context),
+      new Set(deletedMembers.flatMap(member => member.nameHashes)),
+      memoize(name => hashValueKey(context, createValueKey('name', name))),
+    );
   }
 
   /** A comma separates two names, or a surname from its given name: "Wit, Daan de" is "Daan de Wit". */
@@ -88,24 +101,30 @@ export class RefereeResolver {
   readonly parseNames: CellParser<string[]> = (text, rawText) => {
     const groups = parseNameGroups(text, rawText);
     if (groups instanceof CellError) return groups;
-    return parseNameList(text, groups.flatMap(group => this.splitAtCommas(group)).join());
+    const names = groups.flatMap(group => this.splitAtCommas(group));
+    return parseNameList(text, names.filter(name => !isUnannounced(name)).join());
   };
 
   /**
    * A name means a member who is already assigned, or else the only active member with it. The name
-   * of a deactivated member means nobody, so the match shows its vacancy.
+   * of a deactivated or deleted member means nobody, so the match shows its vacancy.
    */
   private resolveName(name: string, assignedIds: string[] = []): Referee[] {
-    const members = this.membersByName.get(createTextKey(name)) ?? [];
+    const hash = this.hashMemberName(name);
+    const members =
+      this.membersByName.get(createTextKey(name)) ??
+      (this.membersByFormerHash.get(hash) ?? []).map(({ member }) => member);
+    if (members.length === 0) return this.deletedNameHashes.has(hash) ? [] : [{ name }];
     const assignedMember = members.find(({ id }) => assignedIds.includes(id));
     if (assignedMember) return [assignedMember];
     const activeMembers = members.filter(member => member.status === 'active');
-    return members.length === 0 || activeMembers.length > 1 ? [{ name }] : activeMembers;
+    return activeMembers.length > 1 ? [{ name }] : activeMembers;
   }
 
+  /** An anonymised member stays the referee of a past match, with an empty name. */
   listReferees({ refereeMemberIds, refereeNames }: Referees): Referee[] {
     return [
-      ...refereeMemberIds.flatMap(id => this.membersById.get(id) ?? []),
+      ...refereeMemberIds.map(id => this.membersById.get(id) ?? { id, name: '' }),
       ...refereeNames.map(name => ({ name })),
     ];
   }

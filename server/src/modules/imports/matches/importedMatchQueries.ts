@@ -13,11 +13,13 @@ export interface ImportedMatch {
 export async function listImportedMatches({ db, club }: ClubContext): Promise<ImportedMatch[]> {
   const rows = await db
     .selectFrom('importedMatches')
-    .selectAll()
+    .select(['matchId', 'homeKey', 'awayKey', 'date', 'time', 'endTime'])
+    .select(['locationKey', 'pitchKey', 'addressKey', 'homeCodes', 'awayCodes', 'refereeCodes'])
+    .select(['refereeHashes', 'score', 'hasPlaceholderScore', 'isCancelled', 'isPractice'])
     .where('clubId', '=', club.id)
     .orderBy('matchId')
     .execute();
-  return rows.map(({ clubId: _clubId, matchId, ...values }) => ({ matchId, values }));
+  return rows.map(({ matchId, ...values }) => ({ matchId, values }));
 }
 
 export async function saveImportedMatches(

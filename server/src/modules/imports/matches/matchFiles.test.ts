@@ -131,6 +131,7 @@ it("does not take a club whose name contains the club's for the club", async () 
 
 it.each([
   ['Kok, Bram', []],
+  ['Bram Kok, TBC', []],
   ['Kok, Bram; Visser, J.', ['J. Visser']],
   ['Bram Kok, J. Visser', ['J. Visser']],
 ])('assigns the member in the referees "%s"', async (cell, refereeNames) => {

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { ChangeContext } from '../../../context';
+import type { MemberContext } from '../../../context';
+import type { Transaction } from '../../../db/database';
 import { createPlaceholderTest } from '../fixtures/createPlaceholderTest';
 import type { ImportPlan } from '../ImportPlan';
 import { loadTeamDirectory } from '../loadTeamDirectory';
@@ -30,7 +31,7 @@ function listChangedImports(outcomes: MatchOutcome[]): ImportedMatch[] {
 }
 
 export async function planMatchImport(
-  context: ChangeContext,
+  context: MemberContext<Transaction>,
   { rows }: ImportTable<MatchField>,
 ): Promise<ImportPlan> {
   const directory = await loadTeamDirectory(context, rows.flatMap(listTeamNames));

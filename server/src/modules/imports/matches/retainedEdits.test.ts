@@ -133,6 +133,16 @@ describe('a changed file', () => {
     expect(await listMatches()).toMatchObject([{ status: 'scheduled' }]);
   });
 
+  it('gives each team its goals when it swaps the sides of a played match', async () => {
+    await updateMatch(await importRow({ Date: '6-3-2027' }), { scoreHome: 3, scoreAway: 1 });
+
+    await importFile(buildFile({ Date: '6-3-2027', Home: 'Kievit', Away: 'MO14-1' }), {
+      sameMatch: 'same',
+    });
+
+    expect(await listMatches()).toMatchObject([{ isHome: false, scoreHome: 1, scoreAway: 3 }]);
+  });
+
   it('gives each team its goals in a match whose sides were swapped in the app', async () => {
     await updateMatch(await importRow({ Date: '6-3-2027' }), { isHome: false });
 
@@ -155,13 +165,26 @@ it('keeps the referees of a match that no import has recorded', async () => {
   expect(await listMatches()).toMatchObject([{ refereeNames }]);
 });
 
-it('leaves a vacancy for a deactivated referee', async () => {
-  await createMember(state.team.club, { name: 'Bram Kok', status: 'deactivated' });
+it('assigns a renamed member by their former name', async () => {
+  const { id } = await createMember(state.team.club, { name: 'Bram Kok' });
+  await server.request('updateMember', { ...buildRequest(id), body: { name: 'Bram de Kok' } });
 
   await importRow({ Referees: 'Bram Kok' });
 
-  expect(await listMatches()).toMatchObject([{ assignments: [], refereeNames: [] }]);
+  expect(await listMatches()).toMatchObject([{ assignments: [{ memberId: id }] }]);
 });
+
+it.each(['deactivateMember', 'deleteMember'] as const)(
+  'leaves a vacancy after %s',
+  async routeName => {
+    const { id } = await createMember(state.team.club, { name: 'Bram Kok' });
+    await server.request(routeName, buildRequest(id));
+
+    await importRow({ Referees: 'Bram Kok' });
+
+    expect(await listMatches()).toMatchObject([{ assignments: [], refereeNames: [] }]);
+  },
+);
 
 it.each([11, 222, 3333, 44_444, 555_555, 6_666_666])(
   'neither doubles a match nor undoes a random edit with seed %i',

@@ -1,4 +1,4 @@
-import { formatScore } from '../fixtures/readResult';
+import { formatScore, type Score } from '../fixtures/readResult';
 import { hasNewValue } from './importedValues';
 import type { ImportedValues, MatchEntry, RowSchedule } from './MatchEntry';
 import type { StoredMatch } from './matchQueries';
@@ -33,16 +33,18 @@ function selectIsCancelled(
   return isNew('date') || (isNew('isCancelled') && date === stored.date) || undefined;
 }
 
-/** Each team keeps its goals in a match whose sides were swapped in the app. */
-function selectScore(
-  entry: MatchEntry,
-  stored: StoredMatch,
-  isNew: ChangeTest,
-): MatchEntry['score'] {
+function swapScore({ scoreHome, scoreAway }: Score | StoredMatch): Score | undefined {
+  if (scoreHome === null || scoreAway === null) return undefined;
+  return { scoreHome: scoreAway, scoreAway: scoreHome };
+}
+
+/** Each team keeps its goals when the file or the app has swapped the sides. */
+function selectScore(entry: MatchEntry, stored: StoredMatch, isNew: ChangeTest): Score | undefined {
   const { score } = entry;
+  const isSwapped = hasSwappedTeams(entry, stored);
+  if (isSwapped && isNew('homeKey', 'awayKey')) return score ?? swapScore(stored);
   if (!score || !isNew('score')) return undefined;
-  const isSwapped = !isNew('homeKey', 'awayKey') && hasSwappedTeams(entry, stored);
-  return isSwapped ? { scoreHome: score.scoreAway, scoreAway: score.scoreHome } : score;
+  return isSwapped ? swapScore(score) : score;
 }
 
 /**
