@@ -1,3 +1,6 @@
+import type { Selectable } from 'kysely';
+
+import type { Members } from '@server/db/tables';
 import type {
   ImportAnswers,
   ImportOption,
@@ -65,7 +68,7 @@ export class MemberImporter {
   }
 
   /** Lists the members who are neither an admin nor deleted. */
-  listMembers() {
+  listMembers(): Promise<Selectable<Members>[]> {
     return this.server.db
       .selectFrom('members')
       .selectAll()

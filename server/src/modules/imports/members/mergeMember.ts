@@ -59,7 +59,12 @@ function isStoredValue(
 }
 
 /** An empty cell keeps the stored value, and so does a value that was replaced in the app. */
-export function mergeMember(person: Person, index: PersonIndex, caller: Caller): MergedMember {
+function mergeMember(
+  person: Person,
+  index: PersonIndex,
+  caller: Caller,
+  parentEmail?: string,
+): MergedMember {
   const { id: memberId, stored } = person;
   const retainedFields: IdentityField[] = [];
 
@@ -82,7 +87,8 @@ export function mergeMember(person: Person, index: PersonIndex, caller: Caller):
 
   const isSelfEdited = stored?.isContactSelfEdited === true;
   // The caller's own address changes only with a code that is sent to the new one.
-  const email = selectNewValue('email', isSelfEdited || memberId === caller.memberId);
+  const email =
+    selectNewValue('email', isSelfEdited || memberId === caller.memberId) ?? parentEmail;
   const phone = selectNewValue('phone', isSelfEdited);
   const storedNumber = person.numberSuccessor ? null : stored?.memberNumber;
   const values = {
@@ -110,4 +116,35 @@ export function mergeMember(person: Person, index: PersonIndex, caller: Caller):
       ),
     ),
   };
+}
+
+/**
+ * Merges each of `people`. A child who shares an address that their parents give up gets the new one,
+ * also without a row in the file, because the old address could still sign in as the child.
+ */
+export function mergeMembers(
+  people: Person[],
+  index: PersonIndex,
+  caller: Caller,
+): Map<Person, MergedMember> {
+  const mergedByPerson = new Map(
+    people.map(person => [person, mergeMember(person, index, caller)]),
+  );
+  const getEmail = (person: Person): string | null | undefined =>
+    (mergedByPerson.get(person)?.values ?? person.stored)?.email;
+  for (const [parent, { contactChange }] of [...mergedByPerson]) {
+    const oldEmail = parent.stored?.email;
+    if (!oldEmail || !contactChange?.email) continue;
+    for (const child of parent.children) {
+      const sharesOldEmail =
+        child.id !== caller.memberId &&
+        getEmail(child) === oldEmail &&
+        child.linkedParents.includes(parent) &&
+        child.linkedParents.every(linkedParent => getEmail(linkedParent) !== oldEmail);
+      if (sharesOldEmail) {
+        mergedByPerson.set(child, mergeMember(child, index, caller, contactChange.email));
+      }
+    }
+  }
+  return mergedByPerson;
 }

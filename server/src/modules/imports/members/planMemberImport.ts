@@ -20,7 +20,7 @@ import {
   listErasedPhoneNames,
   listRetainedEdits,
 } from './memberPreview';
-import { mergeMember } from './mergeMember';
+import { mergeMembers } from './mergeMember';
 import { planParentLinks } from './planParentLinks';
 import { planRoles } from './planRoles';
 import { saveMembers } from './saveMembers';
@@ -49,6 +49,7 @@ export async function planMemberImport(
     ...[...currentLinks, ...newLinks].map(link => link.parent),
     ...index.storedPeople.filter(person => person.numberSuccessor),
   ]);
+  const mergedByPerson = mergeMembers([...importedPeople], index, caller);
 
   // A file without teams says nothing about roles, and an unreadable row can hold any role.
   const hasAllRoles =
@@ -58,13 +59,12 @@ export async function planMemberImport(
   );
   const newLinksByChild = groupBy(newLinks, link => link.child);
   const plans = rolePlans
-    .filter(({ person }) => importedPeople.has(person))
-    .map((rolePlan): MemberPlan => ({
-      ...rolePlan,
-      ...mergeMember(rolePlan.person, index, caller),
-      position: getPosition(rolePlan.person),
-      newParents: (newLinksByChild.get(rolePlan.person) ?? []).map(link => link.parent),
-    }))
+    .flatMap((rolePlan): MemberPlan[] => {
+      const { person } = rolePlan;
+      const merged = mergedByPerson.get(person);
+      const newParents = (newLinksByChild.get(person) ?? []).map(link => link.parent);
+      return merged ? [{ ...rolePlan, ...merged, newParents, position: getPosition(person) }] : [];
+    })
     .sort((first, second) => first.position.rowNumber - second.position.rowNumber);
   const joinedTeams = new Set(plans.flatMap(plan => plan.newRoles.map(role => role.team)));
   const newTeams = [...joinedTeams].filter(team => team.isNew);

@@ -8,7 +8,7 @@ import { MemberImporter } from '@dev/testing/MemberImporter';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
 const server = setUpTestServer();
-const seeds = [1, 2, 3, 4, 5, 6, 7, 8];
+const seeds = [1, 2, 3, 4, 5, 6, 7, 8, 35];
 const familyCount = 8;
 const roundCount = 4;
 const editsPerRound = 4;
@@ -40,14 +40,16 @@ function buildFamilyLines(pickItem: PickItem, familyIndex: number, hasNumbers: b
   return rows.map((cells, index) => [hasNumbers ? `1${familyIndex}${index}` : '', ...cells].join());
 }
 
-/** The rows are in an order that does not depend on their random ids, except between equal namesakes. */
+/** The order does not depend on the random ids: members are in the order of their creation. */
 async function readSnapshot({ clubId }: TestMember) {
   const selectRows = table => server.db.selectFrom(table).selectAll().where('clubId', '=', clubId);
   const members = await selectRows('members')
-    .orderBy('name')
-    .orderBy('email')
-    .orderBy('memberNumber')
-    .orderBy('id')
+    .orderBy(eb =>
+      eb
+        .selectFrom('auditEntries')
+        .select(eb => eb.fn.min('auditEntries.id').as('id'))
+        .whereRef('memberId', '=', 'members.id'),
+    )
     .execute();
   const teams = await selectRows('teams').orderBy('name').execute();
   const roles = await selectRows('teamRoles').orderBy('role').execute();

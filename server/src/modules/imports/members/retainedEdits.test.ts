@@ -161,6 +161,14 @@ describe.each(['deleteMember', 'anonymizeMember'] as const)('after %s', routeNam
     ]);
   });
 
+  it('recognises the number beside another spelling of the name', async () => {
+    await server.request(routeName, { as: admin, params: { id: childId } });
+
+    const { questions } = await importer.previewFile(['Member number,Name', '1,Isabel Bos']);
+
+    expect(questions).toMatchObject([{ type: 'deletedMember' }]);
+  });
+
   it('hides the contact details of a member who returns', async () => {
     await server.request(routeName, { as: admin, params: { id: parentId } });
 

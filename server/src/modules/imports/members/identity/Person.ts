@@ -56,7 +56,9 @@ export class Person {
 
   /** Returns the stored value, or else the file's first. */
   getValue(field: IdentityField): string | undefined {
-    return this.stored?.[field] ?? this.entries.find(entry => entry[field])?.[field];
+    const findValue = (entries: PersonEntry[]): string | undefined =>
+      entries.find(entry => entry[field])?.[field];
+    return this.stored?.[field] ?? findValue(this.memberEntries) ?? findValue(this.parentEntries);
   }
 
   isContactHiddenFrom(caller: Caller): boolean {

@@ -44,7 +44,10 @@ export class PersonIndex {
       storedPeople,
       ({ stored }) => stored?.formerValueHashes ?? [],
     );
-    this.deletedMembersByHash = groupByHash(deletedMembers, member => member.nameHashes);
+    this.deletedMembersByHash = groupByHash(deletedMembers, member => [
+      ...member.nameHashes,
+      ...member.numberHashes,
+    ]);
     for (const person of storedPeople) this.addValues(person, person.stored ?? {});
   }
 
@@ -58,7 +61,7 @@ export class PersonIndex {
   }
 
   /** Returns the people who have or had the value of `identity` in one of `fields`. */
-  findPeople({ valueKeys }: Identity, fields: IdentityField[]): Person[] {
+  findPeople({ valueKeys }: Pick<Identity, 'valueKeys'>, fields: IdentityField[]): Person[] {
     const people = new Set<Person>();
     for (const key of fields.flatMap(field => valueKeys[field] ?? [])) {
       const maxSize = people.size + maxPeoplePerValue;
@@ -104,14 +107,14 @@ export class PersonIndex {
     };
   }
 
-  /** Whether a deleted member had this `name`, and no other number than `memberNumber`. */
+  /** Whether a deleted member had `memberNumber`, or had `name` and no other number. */
   matchesDeletedMember({ name, memberNumber }: { name: string; memberNumber?: string }): boolean {
     if (this.deletedMembersByHash.size === 0) return false;
     const namesakes = this.deletedMembersByHash.get(this.hashKey(createValueKey('name', name)));
     const numberHash = memberNumber && this.hashKey(createValueKey('memberNumber', memberNumber));
+    if (numberHash && this.deletedMembersByHash.has(numberHash)) return true;
     return (namesakes ?? []).some(
-      ({ item: { numberHashes } }) =>
-        !numberHash || numberHashes.length === 0 || numberHashes.includes(numberHash),
+      ({ item: { numberHashes } }) => !numberHash || numberHashes.length === 0,
     );
   }
 }

@@ -7,7 +7,7 @@ import type { PersonIndex } from './PersonIndex';
 
 export type MemberIdentity = Identity<MemberEntry>;
 
-/** Compares by name. A deleted parent has no link left to compare with, and does not count. */
+/** A deleted parent has no link left to compare with, and does not count. */
 function compareParents(
   index: PersonIndex,
   { entries }: MemberIdentity,
@@ -15,14 +15,25 @@ function compareParents(
 ): Comparison {
   const parents = entries.flatMap(entry => entry.parents);
   const storedParents = [...person.linkedParents, ...person.removedParents];
-  const listedKeys = person.memberEntries
-    .flatMap(entry => entry.parents)
-    .map(({ name }) => createValueKey('name', name));
-  const hasSameParent = parents
-    .map(({ name }) => createValueKey('name', name))
-    .some(
-      key => listedKeys.includes(key) || storedParents.some(parent => index.hasValue(parent, key)),
+  const listedParents = person.memberEntries.flatMap(entry => entry.parents);
+  const hasSameParent = parents.some(({ name, email }) => {
+    const nameKey = createValueKey('name', name);
+    const hasName = (parent: Person): boolean => index.hasValue(parent, nameKey);
+    // With the address of a namesake, the entry is that namesake.
+    const emailOwners = index
+      .findPeople({ valueKeys: { email: email && createValueKey('email', email) } }, ['email'])
+      .filter(owner => owner.stored && hasName(owner));
+    return (
+      storedParents.some(parent =>
+        emailOwners.length > 0 ? emailOwners.includes(parent) : hasName(parent),
+      ) ||
+      listedParents.some(
+        parent =>
+          createValueKey('name', parent.name) === nameKey &&
+          (!email || !parent.email || email === parent.email),
+      )
     );
+  });
   if (hasSameParent) return 'equal';
   if (parents.every(parent => index.matchesDeletedMember(parent))) return 'absent';
   return person.hasParents ? 'different' : 'added';
@@ -45,13 +56,6 @@ function sharesTeam({ entries }: MemberIdentity, person: Person): boolean {
   );
 }
 
-/** Whether `person` can be the parent of the row's child, or the child of the row's deleted member. */
-function canBeRelative(index: PersonIndex, identity: MemberIdentity, person: Person): boolean {
-  return identity.entries.some(entry => entry.parents.length > 0)
-    ? person.children.length > 0
-    : person.hasParents && index.matchesDeletedMember(identity);
-}
-
 function collectEvidence(index: PersonIndex, identity: MemberIdentity, person: Person) {
   const values = index.compareValues(identity, person);
   const parents = compareParents(index, identity, person);
@@ -62,7 +66,13 @@ function collectEvidence(index: PersonIndex, identity: MemberIdentity, person: P
     parents,
     hasSameTeam,
     hasSameDetail: details.includes('equal'),
-    canBeRelative: parents !== 'equal' && canBeRelative(index, identity, person),
+    canBeParent:
+      parents !== 'equal' &&
+      person.children.length > 0 &&
+      identity.entries.some(entry => entry.parents.length > 0),
+    canBeDeleted:
+      identity.entries.some(entry => entry.teams.length > 0) &&
+      index.matchesDeletedMember(identity),
     hasConflict: details.includes('different'),
     hasOnlyName:
       [values.memberNumber, ...details].every(comparison => comparison === 'absent') &&
@@ -90,8 +100,8 @@ function getNamesakeLikelihood(evidence: Evidence, person: Person): Likelihood {
   }
   if (memberNumber === 'different')
     return hasSameDetail && !person.isInFile ? 'likely' : 'different';
-  // A child can have the name and the address of a parent.
-  if (evidence.canBeRelative && !hasSameTeam) return 'possible';
+  // A child can have the details of a parent, and a deleted member those of a namesake.
+  if ((evidence.canBeParent || evidence.canBeDeleted) && !hasSameTeam) return 'possible';
   if (isConfirmed(evidence)) return 'same';
   if (hasConflict) {
     if (person.isInFile) return 'different';

@@ -86,7 +86,11 @@ export function identifyMembers(
   }
 
   const identities = listIdentities(entries, ({ row, parents }) =>
-    [row.sheetName, row.getText('team'), ...parents.map(parent => parent.name)].join(),
+    [
+      row.sheetName,
+      row.getText('team'),
+      ...parents.map(parent => parent.email ?? parent.name),
+    ].join(),
   );
   resolveIdentities(
     identities.filter(identity => !resolveByNumber(identity)),

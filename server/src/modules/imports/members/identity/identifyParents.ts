@@ -73,9 +73,12 @@ function compareParent(index: PersonIndex, identity: ParentIdentity, person: Per
   const values = index.compareValues(identity, person);
   const isRelative = person.children.some(child => identity.children.has(child));
   const getLikelihood = isRelative ? getRelativeLikelihood : getNamesakeLikelihood;
+  const likelihood = getLikelihood(values, identity, person);
+  // A deleted parent's child can have their name and address, and no link that shows it.
+  const canBeDeleted = !isRelative && person.stored && index.matchesDeletedMember(identity);
   return {
     person,
-    likelihood: getLikelihood(values, identity, person),
+    likelihood: likelihood === 'same' && canBeDeleted ? 'possible' : likelihood,
     evidenceCount: [isRelative, values.email === 'equal', values.phone === 'equal'].filter(Boolean)
       .length,
   };

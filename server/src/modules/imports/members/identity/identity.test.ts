@@ -217,6 +217,19 @@ describe('parents', () => {
     ]);
   });
 
+  it.each(['', 'old@example.org'])(
+    'also replaces it on a child whose cell has "%s"',
+    async cell => {
+      const file = [header, `1,Isa Bos,${cell},,Tom Bos,new@example.org,`];
+      await importer.saveFile([header, '1,Isa Bos,old@example.org,,Tom Bos,old@example.org,']);
+      await importer.saveAnsweredFile(file, () => 'same');
+
+      await importer.saveFile(file);
+
+      expect((await importer.listMembers())[0].email).toBe('new@example.org');
+    },
+  );
+
   it("keeps the new address while a sibling's row has the old one", async () => {
     const siblingLine = '2,Mees Bos,,,Tom Bos,old@example.org,';
     await importer.saveFile([header, siblingLine, oldLine]);
@@ -261,6 +274,17 @@ describe('parents', () => {
       ]);
     },
   );
+
+  it("separates two families with equal names by the parents' addresses", async () => {
+    const file = [
+      header,
+      ',Isa Bos,,0687654321,Tom Bos,old@example.org,',
+      ',Isa Bos,,,Tom Bos,new@example.org,',
+    ];
+    await importer.saveFile(file);
+
+    expect(await importer.previewFile(file)).toMatchObject({ questions: [], unchangedCount: 4 });
+  });
 
   it('creates a father with the name of his son', async () => {
     const file = [header, '1,Tom Bos,,,Tom Bos,tom@example.org,'];
