@@ -32,6 +32,7 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
   const training = { params: { id: ids.training } };
   const event = { params: { id: ids.event } };
   const task = { params: { id: ids.task } };
+  const referee = { params: { id: ids.refereedMatch, memberId: members.player.id }, query: side };
   const assignments = {
     refereeMemberIds: [members.admin.id],
     substituteIds: [members.otherTeamPlayer.id],
@@ -79,6 +80,8 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
     restoreMatch: { ...match, body: side },
     addReferee: { ...match, body: { memberId: members.admin.id } },
     removeReferee: { ...match, params: { id: ids.match, memberId: members.parent.id } },
+    acceptRefereeing: referee,
+    declineRefereeing: referee,
     addRefereeName: { ...match, body: { name: 'J. Visser' } },
     removeRefereeName: { ...match, query: { ...side, name: 'J. Visser' } },
     addSubstitute: { ...match, body: { memberId: members.otherTeamPlayer.id } },

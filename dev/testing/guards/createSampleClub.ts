@@ -38,7 +38,7 @@ export const allModules = { hasChatModule: true, hasHoursModule: true, hasFoodMo
 export const sampleMatchCodes = { team: '5936YG', referee: '7741QZ' };
 
 type MemberName = 'player' | 'teammate' | 'parent' | 'staff' | 'otherTeamPlayer' | 'admin';
-type ActivityRowName = 'match' | 'training' | 'event' | 'task';
+type ActivityRowName = 'match' | 'refereedMatch' | 'training' | 'event' | 'task';
 type RowName =
   | ActivityRowName
   | 'absencePeriod'
@@ -117,7 +117,15 @@ async function createActivities(
   await createTraining(team, { status: 'cancelled', cancelReason: `${staff.name} is ill` });
   const event = await createEvent(team, { title: `Dinner with ${parent.name}` });
   const task = await createTask(match, { assigneeId: player.id });
-  return { match: match.id, training: training.id, event: event.id, task: task.id };
+  const refereedMatch = await createMatch(match.team, { startsAt: '2027-03-27T09:00:00Z' });
+  await assignMember(refereedMatch, player, 'referee');
+  return {
+    match: match.id,
+    refereedMatch: refereedMatch.id,
+    training: training.id,
+    event: event.id,
+    task: task.id,
+  };
 }
 
 /** Inserts the rows directly, because converting images would dominate the cost of a club. */

@@ -102,6 +102,8 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   markMessagesRead: team,
   deleteMessage: team,
 
+  acceptRefereeing: owner,
+  declineRefereeing: owner,
   acceptTask: owner,
   declineTask: owner,
   completeTask: owner,

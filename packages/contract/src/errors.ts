@@ -2,6 +2,7 @@ import { absencePeriodErrors } from './routes/absencePeriods';
 import { activityErrors } from './routes/activities';
 import { attendanceErrors } from './routes/attendance';
 import { authErrors } from './routes/auth';
+import { dutyErrors } from './routes/dutyFields';
 import { fileErrors } from './routes/files';
 import { hoursErrors } from './routes/hours';
 import { importErrors } from './routes/imports';
@@ -30,6 +31,7 @@ export const errorStatuses = {
   ...activityErrors,
   ...attendanceErrors,
   ...authErrors,
+  ...dutyErrors,
   ...fileErrors,
   ...hoursErrors,
   ...importErrors,

@@ -25,6 +25,7 @@ export * from './routes/attendance';
 export * from './routes/audit';
 export * from './routes/auth';
 export * from './routes/clubs';
+export * from './routes/dutyFields';
 export * from './routes/events';
 export * from './routes/files';
 export * from './routes/food';

@@ -70,6 +70,8 @@ const dutySchema = z.object({
   memberId: idSchema,
   /** The task's title. */
   title: z.string().optional(),
+  /** `assigned` until the holder accepts. */
+  state: taskStateSchema.optional(),
 });
 export type Duty = z.infer<typeof dutySchema>;
 

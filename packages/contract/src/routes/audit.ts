@@ -18,7 +18,7 @@ export const auditActionsByCategory = {
   contact: ['emailChanged', 'emailRemoved', 'phoneChanged'],
   admins: ['adminGranted', 'adminRevoked'],
   parents: ['parentLinked', 'parentUnlinked'],
-  roles: ['roleAdded', 'roleEnded'],
+  roles: ['roleAdded', 'roleEnded', 'coordinatorGranted', 'coordinatorRevoked'],
   accounts: [
     'memberCreated',
     'memberRenamed',

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
 import { idParamsSchema, idSchema, nameSchema } from '../core/fields';
+import { acceptanceBodySchema, declineBodySchema } from './dutyFields';
 import { assignmentListsSchema } from './matchBodies';
 import { matchDetailRouteSchemas } from './matchDetail';
 
@@ -33,6 +34,22 @@ export const matchAssignmentRoutes = {
     path: '/matches/:id/referees/:memberId',
     summary: 'Remove a member as referee',
     params: memberParamsSchema,
+  }),
+  acceptRefereeing: defineRoute({
+    ...assignmentRoute,
+    method: 'POST',
+    path: '/matches/:id/referees/:memberId/accept',
+    summary: 'Accept to referee a match on its current date',
+    params: memberParamsSchema,
+    body: acceptanceBodySchema,
+  }),
+  declineRefereeing: defineRoute({
+    ...assignmentRoute,
+    method: 'POST',
+    path: '/matches/:id/referees/:memberId/decline',
+    summary: 'Decline to referee a match, which frees the slot and notifies the planners',
+    params: memberParamsSchema,
+    body: declineBodySchema,
   }),
   addRefereeName: defineRoute({
     ...assignmentRoute,

@@ -5,6 +5,7 @@ import { activityDetailSchema } from '../models/activity';
 import { memberSummarySchema } from '../models/member';
 import { teamReferenceSchema } from '../models/team';
 import { clashSchema, sideSelectionSchema } from './activityFields';
+import { dutyDeclineSchema } from './dutyFields';
 import { taskSchema } from './tasks';
 
 const matchMemberSchema = memberSummarySchema.extend({
@@ -12,6 +13,15 @@ const matchMemberSchema = memberSummarySchema.extend({
   team: teamReferenceSchema.nullable(),
 });
 export type MatchMember = z.infer<typeof matchMemberSchema>;
+
+export const refereeStateSchema = z.enum(['assigned', 'accepted']);
+
+const matchRefereeSchema = matchMemberSchema.extend({
+  state: refereeStateSchema.optional(),
+  canAccept: z.boolean().optional(),
+  canDecline: z.boolean().optional(),
+});
+export type MatchReferee = z.infer<typeof matchRefereeSchema>;
 
 export const matchCandidateSchema = matchMemberSchema.extend({ clash: clashSchema.optional() });
 export type MatchCandidate = z.infer<typeof matchCandidateSchema>;
@@ -30,7 +40,9 @@ export const matchDetailSchema = activityDetailSchema
     /** The referees who are not members. */
     referees: z.array(z.string()).optional(),
     refereeMemberIds: z.array(idSchema).optional(),
-    refereeMembers: z.array(matchMemberSchema).optional(),
+    refereeMembers: z.array(matchRefereeSchema).optional(),
+    /** All of them with `canSetReferees`, and otherwise those of the caller's family. */
+    refereeDeclines: z.array(dutyDeclineSchema).optional(),
     refereeCodes: z.array(z.string()).optional(),
     // Of the side in `team`
     note: z.string().optional(),

@@ -18,7 +18,7 @@ import { matchCandidateSchema, matchDetailRouteSchemas, matchDetailSchema } from
 
 export type { AssignmentChanges } from './matchAssignments';
 export * from './matchBodies';
-export type { MatchCandidate, MatchDetail, MatchMember } from './matchDetail';
+export type { MatchCandidate, MatchDetail, MatchMember, MatchReferee } from './matchDetail';
 
 /**
  * - `all`: the matches of the club's teams.

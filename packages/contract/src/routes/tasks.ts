@@ -1,16 +1,11 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
-import {
-  createListSchema,
-  createTextSchema,
-  idParamsSchema,
-  idSchema,
-  instantSchema,
-} from '../core/fields';
+import { createListSchema, createTextSchema, idParamsSchema, idSchema } from '../core/fields';
 import { taskStateSchema } from '../models/activity';
 import { memberSummarySchema } from '../models/member';
 import { clashSchema, sideSelectionSchema } from './activityFields';
+import { acceptanceBodySchema, declineBodySchema, dutyDeclineSchema } from './dutyFields';
 
 /** For each team in a match. */
 export const maxTaskCount = 50;
@@ -23,6 +18,8 @@ export const taskSchema = z.object({
   state: taskStateSchema,
   assigneeId: idSchema.nullable(),
   assigneeName: z.string().nullable(),
+  /** Oldest first. They remain when someone else gets the task. */
+  declines: z.array(dutyDeclineSchema).optional(),
   /** Covers renaming, assigning and deleting. */
   canEdit: z.boolean(),
   canAccept: z.boolean(),
@@ -46,13 +43,6 @@ export const taskBodySchema = z.object({
   assigneeId: idSchema.nullable().optional(),
 });
 
-/** The task as shown to the user. Another date or title gets `taskChanged`. */
-const acceptanceBodySchema = z.object({
-  expectedStartsAt: instantSchema.optional(),
-  expectedTitle: taskBodySchema.shape.title.optional(),
-});
-export type AcceptanceBody = z.infer<typeof acceptanceBodySchema>;
-
 const taskActionRoute = {
   method: 'POST',
   access: 'member',
@@ -60,7 +50,7 @@ const taskActionRoute = {
   response: taskSchema,
 } as const;
 
-export const taskErrors = { taskAlreadyDone: 409, taskChanged: 409 };
+export const taskErrors = { taskAlreadyDone: 409 };
 
 export const taskRoutes = {
   createTask: defineRoute({
@@ -102,12 +92,16 @@ export const taskRoutes = {
     ...taskActionRoute,
     path: '/tasks/:id/accept',
     summary: 'Accept a task',
-    body: acceptanceBodySchema,
+    body: acceptanceBodySchema.extend({
+      /** The title as shown to the user. Another one gets `dutyChanged`. */
+      expectedTitle: taskBodySchema.shape.title.optional(),
+    }),
   }),
   declineTask: defineRoute({
     ...taskActionRoute,
     path: '/tasks/:id/decline',
     summary: 'Decline a task, which reopens it and notifies the managers',
+    body: declineBodySchema,
   }),
   completeTask: defineRoute({
     ...taskActionRoute,

@@ -30,6 +30,7 @@ import { sessionsAndCodes } from './029-sessions-and-codes';
 import { savedImports } from './030-saved-imports';
 import { inbox } from './031-inbox';
 import { answerDeadlines } from './032-answer-deadlines';
+import { dutyResponses } from './033-duty-responses';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -65,4 +66,5 @@ export const migrationScripts: Record<string, string> = {
   '030-saved-imports': savedImports,
   '031-inbox': inbox,
   '032-answer-deadlines': answerDeadlines,
+  '033-duty-responses': dutyResponses,
 };

@@ -9,6 +9,7 @@ import { listMatchCandidates } from './listMatchCandidates';
 import { listMatches, listResults } from './listMatches';
 import { updateAssignments } from './matchAssignments';
 import { getMatchDetail } from './matchDetail';
+import { acceptRefereeing, declineRefereeing } from './referees/respondToRefereeing';
 import { createMatch, updateMatch } from './saveMatch';
 
 const itemType = 'match';
@@ -50,6 +51,18 @@ export const matchHandlers: RouteHandlers<typeof matchRoutes> = {
     handleAssignmentChanges(context, request, {
       remove: { refereeMemberIds: [request.params.memberId] },
     }),
+  async acceptRefereeing(context, { params, query, body }) {
+    await runInTransaction(context, transaction =>
+      acceptRefereeing(transaction, { ...params, ...query }, body),
+    );
+    return getMatchDetail(context, params.id, query.teamId);
+  },
+  async declineRefereeing(context, { params, query, body }) {
+    await runInTransaction(context, transaction =>
+      declineRefereeing(transaction, { ...params, ...query }, body),
+    );
+    return getMatchDetail(context, params.id, query.teamId);
+  },
   addRefereeName: (context, request) =>
     handleAssignmentChanges(context, request, { add: { referees: [request.body.name] } }),
   removeRefereeName: (context, request) =>

@@ -5,11 +5,12 @@ import {
   type MatchMember,
 } from '@stickside/contract';
 
-import type { Caller } from '../../access/caller';
+import { isInFamily, type Caller } from '../../access/caller';
 import { addPhotoUrl } from '../../access/fileUrls';
 import type { CallerContext } from '../../context';
+import { getDutyPermissions, getRefereeDuty, listDeclines } from '../activities/duties/dutyRecords';
 import { canManageActivity, canReadPrivateDetails } from '../activities/permissions';
-import type { ActivitySide } from '../activities/records/activityQueries';
+import type { ActivitySide, Assignment } from '../activities/records/activityQueries';
 import { buildActivityDetail } from '../activities/responses/buildActivityDetail';
 import { buildFixture } from '../activities/responses/buildFixture';
 import { getDetailRecord, type DetailRecord } from '../activities/responses/responseQueries';
@@ -19,7 +20,7 @@ import { canEditSide, canReadRefereeCodes } from './permissions';
 
 type RefereeFields = Pick<
   MatchDetail,
-  'referees' | 'refereeMemberIds' | 'refereeMembers' | 'refereeCodes'
+  'referees' | 'refereeMemberIds' | 'refereeMembers' | 'refereeDeclines' | 'refereeCodes'
 >;
 type SideFields = Pick<MatchDetail, 'note' | 'codes' | 'substituteIds' | 'substitutes'>;
 
@@ -28,7 +29,7 @@ function listAssignedMembers(
   context: CallerContext,
   match: DetailRecord,
   teamId: string | null,
-): MatchMember[] {
+): (MatchMember & Assignment)[] {
   return match.assignedMembers
     .filter(member => member.teamId === teamId)
     .map(member => addPhotoUrl(context, member))
@@ -36,13 +37,21 @@ function listAssignedMembers(
 }
 
 function buildRefereeFields(context: CallerContext, match: DetailRecord): RefereeFields {
-  if (context.caller.memberId === null) return {};
-  const refereeMembers = listAssignedMembers(context, match, null);
+  const { caller, now } = context;
+  if (caller.memberId === null) return {};
+  const isAssigner = canManageActivity(caller, match);
+  const refereeMembers = listAssignedMembers(context, match, null).map(referee => ({
+    ...referee,
+    ...getDutyPermissions(caller, getRefereeDuty(match, referee, now)),
+  }));
   return {
     referees: match.refereeNames,
     refereeMembers,
     refereeMemberIds: refereeMembers.map(({ id }) => id),
-    refereeCodes: canReadRefereeCodes(context.caller, match) ? match.refereeCodes : undefined,
+    refereeDeclines: listDeclines(caller, match.declines, { taskId: null, isAssigner }).filter(
+      ({ memberId }) => isAssigner || isInFamily(caller, memberId),
+    ),
+    refereeCodes: canReadRefereeCodes(caller, match) ? match.refereeCodes : undefined,
   };
 }
 

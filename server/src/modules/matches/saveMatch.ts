@@ -63,7 +63,7 @@ export async function saveMatchChanges(
   await replaceAssignments(
     context,
     [id],
-    { role: 'referee', teamId: null },
+    { role: 'referee', teamId: null, assignedBy: caller.memberId },
     changes.refereeMemberIds,
   );
 }

@@ -13,6 +13,9 @@ export interface Audience {
   /** Adds the parents of `memberIds`. */
   includesParents?: boolean;
   includesAdmins?: boolean;
+  /** Limits `includesAdmins` to these members. */
+  adminIds?: string[];
+  includesRefereeCoordinators?: boolean;
   excludedMemberIds?: string[];
 }
 
@@ -32,13 +35,14 @@ function listParentLinks({ db }: ClubContext, childIds: string[]) {
     .execute();
 }
 
-async function listAdminIds({ db, club }: ClubContext): Promise<string[]> {
-  const admins = await db
+/** Lists the admins and the referee coordinators. */
+function listClubOfficials({ db, club }: ClubContext) {
+  return db
     .selectFrom('members')
-    .select('id')
-    .where(eb => eb.and({ clubId: club.id, isAdmin: true }))
+    .select(['id', 'isAdmin', 'isRefereeCoordinator'])
+    .where('clubId', '=', club.id)
+    .where(eb => eb.or({ isAdmin: true, isRefereeCoordinator: true }))
     .execute();
-  return admins.map(admin => admin.id);
 }
 
 /** Loads the rows that `audiences` refer to, and returns a function that lists the member ids of one. */
@@ -54,9 +58,10 @@ export async function loadAudienceResolver(
     context,
     audiences.flatMap(({ memberIds = [] }) => memberIds),
   );
-  const adminIds = audiences.some(audience => audience.includesAdmins)
-    ? await listAdminIds(context)
-    : [];
+  const hasOfficials = audiences.some(
+    audience => audience.includesAdmins || audience.includesRefereeCoordinators,
+  );
+  const officials = hasOfficials ? await listClubOfficials(context) : [];
   const entriesByTeamId = groupBy(teamEntries, entry => entry.teamId);
   const linksByChildId = groupBy(parentLinks, link => link.childId);
 
@@ -69,11 +74,18 @@ export async function loadAudienceResolver(
     const parentIds = memberIds
       .flatMap(childId => linksByChildId.get(childId) ?? [])
       .map(link => link.parentId);
+    const officialIds = officials
+      .filter(
+        ({ id, isAdmin, isRefereeCoordinator }) =>
+          (isAdmin && audience.includesAdmins && (audience.adminIds?.includes(id) ?? true)) ||
+          (isRefereeCoordinator && audience.includesRefereeCoordinators),
+      )
+      .map(({ id }) => id);
     const recipientIds = new Set([
       ...memberIds,
       ...teamMemberIds,
       ...(audience.includesParents ? parentIds : []),
-      ...(audience.includesAdmins ? adminIds : []),
+      ...officialIds,
     ]);
     return [...recipientIds].filter(memberId => !excludedMemberIds.includes(memberId));
   };

@@ -4,7 +4,7 @@ import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
 import { listTaskCandidates } from './listTaskCandidates';
 import { createTask, deleteTask, updateTask } from './manageTasks';
-import { advanceTask, declineTask } from './respondToTask';
+import { acceptTask, completeTask, declineTask } from './respondToTask';
 
 export const taskHandlers: RouteHandlers<typeof taskRoutes> = {
   listTaskCandidates: async (context, { params, query }) => ({
@@ -19,13 +19,9 @@ export const taskHandlers: RouteHandlers<typeof taskRoutes> = {
   deleteTask: (context, { params }) =>
     runInTransaction(context, transaction => deleteTask(transaction, params.id)),
   acceptTask: (context, { params, body }) =>
-    runInTransaction(context, transaction =>
-      advanceTask(transaction, params.id, { ...body, state: 'accepted' }),
-    ),
+    runInTransaction(context, transaction => acceptTask(transaction, params.id, body)),
   completeTask: (context, { params }) =>
-    runInTransaction(context, transaction =>
-      advanceTask(transaction, params.id, { state: 'done' }),
-    ),
-  declineTask: (context, { params }) =>
-    runInTransaction(context, transaction => declineTask(transaction, params.id)),
+    runInTransaction(context, transaction => completeTask(transaction, params.id)),
+  declineTask: (context, { params, body }) =>
+    runInTransaction(context, transaction => declineTask(transaction, params.id, body)),
 };

@@ -2,6 +2,7 @@ import { isInTeamAudience, isTeamManager, type Task } from '@stickside/contract'
 
 import { isInFamily, type Caller } from '../../access/caller';
 import { assertAllowed } from '../../errors';
+import { getDutyPermissions, getTaskDuty, listDeclines } from '../activities/duties/dutyRecords';
 import type { ActivityRecord, TaskRecord } from '../activities/records/activityQueries';
 import { selectSide } from '../activities/selectSide';
 
@@ -21,15 +22,15 @@ export function getManagedTeamId(
 
 /** Adds what the caller can do next with `task`. */
 export function buildTask(caller: Caller, match: ActivityRecord, task: TaskRecord): Task {
-  const isOwnTask = isInFamily(caller, task.assigneeId);
-  const canProgress = isOwnTask && match.status !== 'cancelled';
+  const canEdit = isTeamManager(caller, task.teamId);
+  const canProgress = isInFamily(caller, task.assigneeId) && match.status !== 'cancelled';
   return {
     ...task,
+    ...getDutyPermissions(caller, getTaskDuty(match, task)),
     matchId: match.id,
-    canEdit: isTeamManager(caller, task.teamId),
-    canAccept: canProgress && task.state === 'assigned',
+    declines: listDeclines(caller, match.declines, { taskId: task.id, isAssigner: canEdit }),
+    canEdit,
     canComplete: canProgress && task.state === 'accepted',
-    canDecline: isOwnTask && task.state !== 'done',
   };
 }
 

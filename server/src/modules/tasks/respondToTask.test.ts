@@ -107,8 +107,8 @@ describe('responding to a task', () => {
   );
 
   it.each([
-    [{ startsAt: '2027-03-17T10:00:00Z' }, {}, 'taskChanged'],
-    [{}, { title: 'Laundry' }, 'taskChanged'],
+    [{ startsAt: '2027-03-17T10:00:00Z' }, {}, 'dutyChanged'],
+    [{}, { title: 'Laundry' }, 'dutyChanged'],
     [{ startsAt: '2027-03-12T15:00:00Z' }, {}, undefined],
   ])(
     'responds to acceptTask, after the match changes %j and the task changes %j, with error code %s',

@@ -1,62 +1,49 @@
-import type { AcceptanceBody, Club, Task } from '@stickside/contract';
+import type { AcceptanceBody, DeclineBody, Task } from '@stickside/contract';
 
-import { isInFamily } from '../../access/caller';
 import type { MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
-import { ApplicationError, assertAllowed } from '../../errors';
-import { getLocalDate } from '../../localDates';
-import { openTaskValues } from '../activities/changes/activityWrites';
-import { applySavedChanges } from '../activities/changes/applyActivityChanges';
+import { ApplicationError } from '../../errors';
+import { getTaskDuty } from '../activities/duties/dutyRecords';
+import { acceptDuty, authorizeHolder, declineDuty } from '../activities/duties/respondToDuty';
 import { assertNotCancelled } from '../activities/permissions';
-import type { TaskRecord } from '../activities/records/activityQueries';
 import { buildTask } from './permissions';
-import { getTask, lockTask, type MatchTask } from './taskQueries';
+import { getTask, lockTask } from './taskQueries';
 
-/** Locks task `id`. Throws `forbidden` unless the caller is its assignee or their parent. */
-async function lockOwnTask(context: MemberContext<Transaction>, id: string): Promise<MatchTask> {
-  const { task, match } = await lockTask(context, id);
-  assertAllowed(isInFamily(context.caller, task.assigneeId), `respond to task ${id}`);
-  return { task, match };
-}
-
-function assertNotDone({ id, state }: TaskRecord): void {
-  if (state === 'done') throw new ApplicationError('taskAlreadyDone', `task ${id} is already done`);
-}
-
-function assertUnchanged(
-  club: Club,
-  { task, match }: MatchTask,
-  { expectedStartsAt, expectedTitle = task.title }: AcceptanceBody,
-): void {
-  const expectedDate = getLocalDate(new Date(expectedStartsAt ?? match.startsAt), club.timeZone);
-  if (expectedDate !== match.localDate || expectedTitle !== task.title) {
-    throw new ApplicationError(
-      'taskChanged',
-      `task ${task.id} is "${task.title}" on ${match.localDate}, expected "${expectedTitle}" on ${expectedDate}`,
-    );
-  }
-}
-
-/** Sets the `state` of the caller's task. Setting it again changes nothing. */
-export async function advanceTask(
+export async function acceptTask(
   context: MemberContext<Transaction>,
   id: string,
-  { state, ...expectedValues }: AcceptanceBody & { state: 'accepted' | 'done' },
+  body: AcceptanceBody & { expectedTitle?: string },
 ): Promise<Task> {
-  const { task, match } = await lockOwnTask(context, id);
-  if (task.state !== state) {
-    assertNotDone(task);
-    assertNotCancelled(match);
-    assertUnchanged(context.club, { task, match }, expectedValues);
-    await context.db.updateTable('tasks').set({ state }).where('id', '=', id).execute();
+  const { task, match } = await lockTask(context, id);
+  const { expectedTitle = task.title } = body;
+  // Accepting authorizes the caller, so it precedes the check. An error rolls it back.
+  await acceptDuty(context, getTaskDuty(match, task), body);
+  if (expectedTitle !== task.title) {
+    throw new ApplicationError(
+      'dutyChanged',
+      `task ${id} has title "${task.title}", expected "${expectedTitle}"`,
+    );
   }
-  return buildTask(context.caller, match, { ...task, state });
+  return buildTask(context.caller, match, { ...task, state: 'accepted' });
 }
 
-export async function declineTask(context: MemberContext<Transaction>, id: string): Promise<Task> {
-  const { task, match } = await lockOwnTask(context, id);
-  assertNotDone(task);
-  await context.db.updateTable('tasks').set(openTaskValues).where('id', '=', id).execute();
-  await applySavedChanges(context, [match], 'declined');
+export async function declineTask(
+  context: MemberContext<Transaction>,
+  id: string,
+  body: DeclineBody,
+): Promise<Task> {
+  const { task, match } = await lockTask(context, id);
+  await declineDuty(context, getTaskDuty(match, task), body);
   return getTask(context, id);
+}
+
+/** Marks the caller's task as done. Marking it again changes nothing. */
+export async function completeTask(context: MemberContext<Transaction>, id: string): Promise<Task> {
+  const { task, match } = await lockTask(context, id);
+  authorizeHolder(context, getTaskDuty(match, task));
+  if (task.state !== 'done') {
+    assertNotCancelled(match);
+    await context.db.updateTable('tasks').set({ state: 'done' }).where('id', '=', id).execute();
+  }
+  return buildTask(context.caller, match, { ...task, state: 'done' });
 }

@@ -13,6 +13,7 @@ import { calendarTexts } from './texts/calendar';
 import { changePreviewTexts } from './texts/changePreview';
 import { clubTexts } from './texts/club';
 import { commonTexts } from './texts/common';
+import { dutyResponseTexts } from './texts/dutyResponse';
 import { emailCodeTexts } from './texts/emailCode';
 import { errorTexts } from './texts/errors';
 import { eventTexts } from './texts/events';
@@ -52,6 +53,7 @@ const textsByTopic = {
   changePreview: changePreviewTexts,
   club: clubTexts,
   common: commonTexts,
+  dutyResponse: dutyResponseTexts,
   emailCode: emailCodeTexts,
   errors: errorTexts,
   events: eventTexts,

@@ -89,12 +89,13 @@ export async function saveLocations(
 
 /**
  * Replaces the members who have `role` for `teamId` in each activity. An undefined `memberIds`
- * changes nothing. A member who has left the club can stay assigned, but cannot be added.
+ * changes nothing. A member who stays keeps their `state` and `assignedBy`. One who has left the
+ * club can stay assigned, but cannot be added.
  */
 export async function replaceAssignments(
   context: ClubContext<Transaction>,
   activityIds: string[],
-  { role, teamId }: Pick<Assignment, 'role' | 'teamId'>,
+  values: Pick<Assignment, 'role' | 'teamId'> & { assignedBy?: string },
   memberIds: string[] | undefined,
 ): Promise<void> {
   if (!memberIds) return;
@@ -102,16 +103,22 @@ export async function replaceAssignments(
   const previousRows = await db
     .deleteFrom('activityAssignments')
     .where('activityId', '=', matchAnyId(activityIds))
-    .where('role', '=', role)
-    .where('teamId', 'is not distinct from', teamId)
-    .returning('memberId')
+    .where('role', '=', values.role)
+    .where('teamId', 'is not distinct from', values.teamId)
+    .returning(['activityId', 'memberId', 'state', 'assignedBy'])
     .execute();
   await assertActiveMembers(
     context,
     memberIds.filter(memberId => !previousRows.some(row => row.memberId === memberId)),
   );
   const rows = activityIds.flatMap(activityId =>
-    memberIds.map(memberId => ({ clubId: club.id, activityId, memberId, role, teamId })),
+    memberIds.map(memberId => ({
+      ...values,
+      ...previousRows.find(row => row.activityId === activityId && row.memberId === memberId),
+      clubId: club.id,
+      activityId,
+      memberId,
+    })),
   );
   if (rows.length > 0) await db.insertInto('activityAssignments').values(rows).execute();
 }

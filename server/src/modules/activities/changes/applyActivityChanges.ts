@@ -4,23 +4,22 @@ import type { ChangeContext } from '../../../context';
 import { matchAnyId, matchAnyRow } from '../../../db/expressions';
 import { listChangeNotices } from '../notifications/listChangeNotices';
 import { sendActivityNotices } from '../notifications/sendActivityNotices';
-import { pairActivities, subtractTeams, type ActivityChange } from '../records/ActivityChange';
 import {
-  listActivitiesById,
-  type ActivityRecord,
-  type TaskRecord,
-} from '../records/activityQueries';
+  pairActivities,
+  subtractTeams,
+  type ActivityChange,
+  type ActivityEdit,
+} from '../records/ActivityChange';
+import { listActivitiesById, type ActivityRecord } from '../records/activityQueries';
 import { openTaskValues } from './activityWrites';
+import { deleteSupersededDeclines, resetAcceptances } from './dutyValidity';
 import {
   selectInvalidAnswers,
   selectInvalidAssignments,
   selectInvalidTasks,
 } from './validityQueries';
 
-/** A change to an activity that exists both before and after it. */
-type Edit = Required<Pick<ActivityChange, 'before' | 'after'>>;
-
-async function deleteRemovedSides({ db }: ChangeContext, edits: Edit[]): Promise<void> {
+async function deleteRemovedSides({ db }: ChangeContext, edits: ActivityEdit[]): Promise<void> {
   for (const { before, after } of edits) {
     for (const teamId of subtractTeams(before, after)) {
       for (const table of ['activitySides', 'activityAssignments', 'tasks'] as const) {
@@ -32,30 +31,6 @@ async function deleteRemovedSides({ db }: ChangeContext, edits: Edit[]): Promise
       }
     }
   }
-}
-
-/** An acceptance holds for one date and title. A done task stays done, unless it moves to the future. */
-function hasOutdatedState(
-  { id, title, state }: TaskRecord,
-  { before, after }: Edit,
-  now: Date,
-): boolean {
-  const isMoved = before.localDate !== after.localDate;
-  const isRenamed = before.tasks.some(task => task.id === id && task.title !== title);
-  if (state === 'done') return isMoved && !hasEnded(after, now);
-  return state === 'accepted' && (isMoved || isRenamed);
-}
-
-async function resetAcceptances({ db, now }: ChangeContext, edits: Edit[]): Promise<void> {
-  const tasks = edits.flatMap(edit =>
-    edit.after.tasks.filter(task => hasOutdatedState(task, edit, now)),
-  );
-  if (tasks.length === 0) return;
-  await db
-    .updateTable('tasks')
-    .set({ state: 'assigned' })
-    .where('id', '=', matchAnyId(tasks.map(task => task.id)))
-    .execute();
 }
 
 /** Removes the assignments, task assignees and answers of members who no longer qualify for them. */
@@ -95,12 +70,13 @@ async function removeInvalidRows(context: ChangeContext, activityIds: string[]):
 /** Removes or resets the rows that no longer hold after `edits`, and returns the resulting activities by id. */
 async function reconcileActivities(
   context: ChangeContext,
-  edits: Edit[],
+  edits: ActivityEdit[],
 ): Promise<Map<string, ActivityRecord>> {
   if (edits.length === 0) return new Map();
   const activityIds = edits.map(({ after }) => after.id);
   await deleteRemovedSides(context, edits);
   await resetAcceptances(context, edits);
+  await deleteSupersededDeclines(context, edits);
   await removeInvalidRows(context, activityIds);
   const activities = await listActivitiesById(context, activityIds);
   return new Map(activities.map(activity => [activity.id, activity]));

@@ -23,6 +23,8 @@ type NoticeSubject =
       /** The members whose names are in the title. */
       namedMemberIds: string[];
       topic?: NotificationTopic;
+      /** The holder's reason for declining. */
+      reason?: string | null;
     };
 
 /** One fact about `activity` for `audience`. A member's notices combine into one notification. */

@@ -66,7 +66,9 @@ export function listNoticeLines(
 ): string[] {
   const { activity, previous, type } = notice;
   const [start = '', ...previousStart] = listScheduleLines(club, notice, translation);
-  if (type === 'duty') return [formatActivityName(club, activity), start];
+  if (type === 'duty') {
+    return [formatActivityName(club, activity), start, ...(notice.reason ? [notice.reason] : [])];
+  }
   const meetingLines =
     type === 'newMeetingTime'
       ? [

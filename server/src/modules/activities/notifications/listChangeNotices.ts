@@ -15,7 +15,7 @@ import {
   listDeclineNotices,
   listReleasedDutyNotices,
   listUnassignmentNotices,
-  listUnconfirmedTaskNotices,
+  listUnconfirmedDutyNotices,
 } from './listDutyNotices';
 
 function getActivityState(activity: ActivityRecord | undefined): ActivityState | undefined {
@@ -87,7 +87,7 @@ export function listChangeNotices(
   now: Date,
 ): ActivityNotice[] {
   const { before, saved, after, cause } = change;
-  if (saved && cause === 'declined') return listDeclineNotices(before, saved);
+  if (before && saved && cause === 'declined') return listDeclineNotices(before, saved);
   const type = getActivityChangeType(getActivityState(before), getActivityState(after), now);
   const scheduleNotices = listScheduleNotices(change, type);
   if (!after || !isUpcoming(after, now)) return scheduleNotices;
@@ -97,7 +97,7 @@ export function listChangeNotices(
     ...listAssignedDutyNotices(before, after),
     ...scheduleNotices,
     ...(hasSameStart ? listMeetingNotices(before, after) : []),
-    ...(type === 'moved' || type === 'restored' ? listUnconfirmedTaskNotices(after) : []),
+    ...(type === 'moved' || type === 'restored' ? listUnconfirmedDutyNotices(after) : []),
     ...listUnassignmentNotices(saved, after),
     ...listReleasedDutyNotices(before, after),
   ];

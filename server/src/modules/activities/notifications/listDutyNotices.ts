@@ -1,8 +1,14 @@
 import { getFirstName, groupBy, staffRoles } from '@stickside/contract';
 
 import type { Audience } from '../../notifications/audiences';
+import { findDecline, findReferee } from '../duties/dutyRecords';
 import { listTeamIds, subtractAssignments, subtractTasks } from '../records/ActivityChange';
-import type { ActivityRecord, Assignment, TaskRecord } from '../records/activityQueries';
+import type {
+  ActivityRecord,
+  Assignment,
+  DeclineRecord,
+  TaskRecord,
+} from '../records/activityQueries';
 import type { ActivityNotice } from './ActivityNotice';
 import type { DutyChange } from './translations';
 
@@ -52,13 +58,24 @@ function getManagerAudience({ teamId }: Pick<TaskRecord, 'teamId'>): Audience {
   return { teamIds: [teamId], roles: ['manager'] };
 }
 
-/** A referee belongs to neither side, and a match between other clubs has no staff. */
+/**
+ * The staff of the assignment's side. For a referee it is the staff of both sides, the coordinators
+ * and the admin who assigned them; every admin when there is no side or `assignedBy` is unknown.
+ */
 function getAssignerAudience(
   activity: ActivityRecord,
-  { teamId }: Pick<Assignment, 'teamId'>,
+  { teamId, memberId }: Pick<Assignment, 'teamId' | 'memberId'>,
 ): Audience {
-  const teamIds = teamId === null ? listTeamIds(activity) : [teamId];
-  return { teamIds, roles: staffRoles, includesAdmins: teamIds.length === 0 };
+  if (teamId !== null) return { teamIds: [teamId], roles: staffRoles };
+  const teamIds = listTeamIds(activity);
+  const assignedBy = findReferee(activity, memberId)?.assignedBy;
+  return {
+    teamIds,
+    roles: staffRoles,
+    includesRefereeCoordinators: true,
+    includesAdmins: true,
+    adminIds: assignedBy && teamIds.length > 0 ? [assignedBy] : undefined,
+  };
 }
 
 /** Tells members of the duties that they hold in `after` and did not hold in `before`. */
@@ -96,7 +113,7 @@ export function listUnassignmentNotices(
     .map((assignment): ActivityNotice => ({
       type: assignment.role === 'referee' ? 'refereeUnavailable' : 'substituteUnavailable',
       activity: after,
-      audience: getAssignerAudience(after, assignment),
+      audience: getAssignerAudience(before ?? after, assignment),
     }));
   const taskNotices = subtractTasks(before, after)
     .filter(hasRemainingSide)
@@ -108,27 +125,46 @@ export function listUnassignmentNotices(
   return [...assignmentNotices, ...taskNotices];
 }
 
-/** Asks the assignees of the tasks that are not accepted to respond. */
-export function listUnconfirmedTaskNotices(activity: ActivityRecord): ActivityNotice[] {
-  return listTaskNotices(
-    activity,
-    activity.tasks.filter(task => task.state === 'assigned'),
-    'unconfirmed',
+/** Asks the holders of the duties that are not accepted to respond. */
+export function listUnconfirmedDutyNotices(activity: ActivityRecord): ActivityNotice[] {
+  const referees = activity.assignments.filter(
+    ({ role, state }) => role === 'referee' && state === 'assigned',
   );
+  const tasks = activity.tasks.filter(({ state }) => state === 'assigned');
+  return [
+    ...listAssignmentNotices(activity, referees, 'unconfirmed'),
+    ...listTaskNotices(activity, tasks, 'unconfirmed'),
+  ];
 }
 
-/** Tells the managers who declined each task that lost its assignee. */
+/** `activity` still has the declined duty. */
+function buildDeclineNotice(
+  activity: ActivityRecord,
+  { taskId, memberId, name, reason }: DeclineRecord,
+): ActivityNotice {
+  const task = activity.tasks.find(({ id }) => id === taskId);
+  return {
+    type: 'duty',
+    activity,
+    audience: task
+      ? getManagerAudience(task)
+      : getAssignerAudience(activity, { teamId: null, memberId }),
+    namedMemberIds: [memberId],
+    topic: task ? undefined : 'refereeing',
+    reason,
+    formatTitle: translation =>
+      translation.formatDeclinedDuty(name, task?.title ?? translation.dutyTypes.referee),
+  };
+}
+
+/** Tells the assigners of each duty that was declined since `before`. */
 export function listDeclineNotices(
-  before: ActivityRecord | undefined,
+  before: ActivityRecord,
   after: ActivityRecord,
 ): ActivityNotice[] {
-  return subtractTasks(before, after).map(task => ({
-    type: 'duty',
-    activity: after,
-    audience: getManagerAudience(task),
-    namedMemberIds: task.assigneeId === null ? [] : [task.assigneeId],
-    formatTitle: translation => translation.formatDeclinedTask(task.assigneeName ?? '', task.title),
-  }));
+  return after.declines
+    .filter(decline => !findDecline(before, decline))
+    .map(decline => buildDeclineNotice(before, decline));
 }
 
 interface AwayDuty extends Pick<Assignment, 'memberId' | 'name' | 'teamId'> {
@@ -147,7 +183,7 @@ export function buildAwayNotice(
     audience:
       type === 'task' && teamId !== null
         ? getManagerAudience({ teamId })
-        : getAssignerAudience(activity, { teamId }),
+        : getAssignerAudience(activity, { teamId, memberId }),
     namedMemberIds: [memberId],
     formatTitle: translation =>
       translation.formatAwayHolder(name, title ?? translation.dutyTypes[type]),

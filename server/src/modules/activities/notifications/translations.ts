@@ -37,7 +37,7 @@ const english = {
   formatRefereeDuty: (names: string): string => `Referee duty for ${names}`,
   formatSubstituteDuty: (names: string): string => `Called up to play: ${names}`,
   formatTaskDuty: (name: string, task: string): string => `Task for ${name}: ${task}`,
-  formatDeclinedTask: (name: string, task: string): string => `${name} declined: ${task}`,
+  formatDeclinedDuty: (name: string, duty: string): string => `${name} declined: ${duty}`,
   dutyTypes: { task: 'Task', referee: 'Referee', substitute: 'Substitute', trainer: 'Trainer' },
   formatAwayHolder: (name: string, duty: string): string => `${name} is away: ${duty}`,
 };
@@ -78,7 +78,7 @@ const dutch: Translation = {
   formatRefereeDuty: names => `Fluitbeurt voor ${names}`,
   formatSubstituteDuty: names => `Invalbeurt voor ${names}`,
   formatTaskDuty: (name, task) => `Taak voor ${name}: ${task}`,
-  formatDeclinedTask: (name, task) => `${name} kan niet: ${task}`,
+  formatDeclinedDuty: (name, duty) => `${name} kan niet: ${duty}`,
   dutyTypes: { task: 'Taak', referee: 'Fluitbeurt', substitute: 'Invalbeurt', trainer: 'Trainer' },
   formatAwayHolder: (name, duty) => `${name} is afwezig: ${duty}`,
 };

@@ -9,9 +9,12 @@ import type {
 export interface ActivityChange {
   before?: ActivityRecord;
   after?: ActivityRecord;
-  /** Set when an assignee, and not a manager, reopened a task. */
+  /** Set when the holder of a duty, and not its assigner, ended it. */
   cause?: 'declined';
 }
+
+/** A change to an activity that exists both before and after it. */
+export type ActivityEdit = Required<Pick<ActivityChange, 'before' | 'after'>>;
 
 /** Pairs the two states of each activity by id: first those in `before`, then the new ones. */
 export function pairActivities(

@@ -59,6 +59,8 @@ const assignments = activity
     'assignment.role',
     'assignment.teamId',
     'assignment.isFormer',
+    'assignment.state',
+    'assignment.assignedBy',
   ])
   .whereRef('assignment.activityId', '=', 'activities.id')
   .orderBy('members.name');
@@ -100,11 +102,22 @@ export const withTasks = jsonArrayFrom(
     .orderBy('tasks.position'),
 ).as('tasks');
 
+/** Who declined a task, or for a null `taskId` to referee, for the activity's current date. */
+export const withDeclines = jsonArrayFrom(
+  activity
+    .selectFrom('dutyDeclines as decline')
+    .innerJoin('members', 'members.id', 'decline.memberId')
+    .select(['decline.taskId', 'decline.memberId', 'members.name', 'decline.reason'])
+    .whereRef('decline.activityId', '=', 'activities.id')
+    .whereRef('decline.localDate', '=', 'activities.localDate')
+    .orderBy('decline.position'),
+).as('declines');
+
 export function withFamilyTasks(caller: Caller) {
   return jsonArrayFrom(
     activity
       .selectFrom('tasks')
-      .select(['tasks.assigneeId', 'tasks.title'])
+      .select(['tasks.assigneeId', 'tasks.title', 'tasks.state'])
       .whereRef('tasks.activityId', '=', 'activities.id')
       .where('tasks.assigneeId', '=', matchAnyId(getFamilyMemberIds(caller)))
       .orderBy('tasks.position'),

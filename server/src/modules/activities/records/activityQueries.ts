@@ -10,6 +10,7 @@ import type { DB } from '../../../db/tables';
 import { requireFound } from '../../../errors';
 import {
   withAssignments,
+  withDeclines,
   withHasAnswers,
   withLocations,
   withSideDetails,
@@ -54,8 +55,9 @@ function selectAllFields(db: Database) {
       'invitesParents',
       'refereeNames',
       'refereeCodes',
+      'requiredRefereeCount',
     ])
-    .select([withSideDetails, withTasks, withHasAnswers, withFollowingCount]);
+    .select([withSideDetails, withTasks, withDeclines, withHasAnswers, withFollowingCount]);
 }
 
 /** The fields of an activity that a list shows, before any is withheld from the caller. */
@@ -67,6 +69,7 @@ export type ActivityRecord = QueryRow<typeof selectAllFields>;
 /** One of the club's teams in an activity. `meetAt` is an ISO 8601 instant with any offset. */
 export type ActivitySide = ActivityRecord['sides'][number];
 export type Assignment = ActivityRecord['assignments'][number];
+export type DeclineRecord = ActivityRecord['declines'][number];
 export type LinkedLocation = ActivityRecord['locations'][number];
 export type TaskRecord = ActivityRecord['tasks'][number];
 

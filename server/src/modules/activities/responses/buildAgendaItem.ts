@@ -16,9 +16,9 @@ import type { AgendaRecord } from './responseQueries';
 function listFamilyDuties(caller: Caller, { assignments, tasks }: AgendaRecord): Duty[] {
   const refereeDuties = assignments
     .filter(({ role }) => role === 'referee')
-    .map(({ memberId }): Duty => ({ type: 'referee', memberId }));
-  const taskDuties = tasks.flatMap(({ assigneeId, title }): Duty[] =>
-    assigneeId === null ? [] : [{ type: 'task', memberId: assigneeId, title }],
+    .map(({ memberId, state }): Duty => ({ type: 'referee', memberId, state }));
+  const taskDuties = tasks.flatMap(({ assigneeId, title, state }): Duty[] =>
+    assigneeId === null ? [] : [{ type: 'task', memberId: assigneeId, title, state }],
   );
   return [...refereeDuties, ...taskDuties].filter(duty => isInFamily(caller, duty.memberId));
 }

@@ -13,6 +13,8 @@ const tilesByAction: Record<AuditEntry['action'], { icon: IconName; tone: Tone }
   phoneChanged: { icon: 'phone-outline', tone: 'neutral' },
   adminGranted: { icon: 'shield-account-outline', tone: 'duty' },
   adminRevoked: { icon: 'shield-off-outline', tone: 'danger' },
+  coordinatorGranted: { icon: 'whistle', tone: 'duty' },
+  coordinatorRevoked: { icon: 'whistle-outline', tone: 'danger' },
   parentLinked: { icon: 'link-variant', tone: 'primary' },
   parentUnlinked: { icon: 'link-variant-off', tone: 'danger' },
   roleAdded: { icon: 'account-multiple-plus-outline', tone: 'primary' },

@@ -1,9 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 
-import { isNonRetryableError } from '@data/api/ApiError';
 import { createDetailFilter } from '@data/query/activityCache';
 import { activityRouteNames } from '@data/query/routeGroups';
-import { invalidateRoutes } from '@data/query/routeQueries';
 import type { MatchDetail, RouteInput, Task } from '@stickside/contract';
 import {
   useRouteMutation,
@@ -13,7 +11,7 @@ import {
   type RouteQuery,
   type SaveMutation,
 } from '@ui/shared/api';
-import { useToast } from '@ui/shared/feedback';
+import { useDutyMutation } from '@ui/shared/duties/dutyResponseQueries';
 import { useRuntime } from '@ui/shared/runtime';
 
 type TaskStateRouteName = 'acceptTask' | 'declineTask' | 'completeTask';
@@ -67,18 +65,9 @@ export function useTaskStateMutation<Name extends TaskStateRouteName>(
   onSaved?: () => void,
 ): RouteMutation<Name> {
   const { queryClient } = useRuntime();
-  const { showErrorToast } = useToast();
-  return useRouteMutation(routeName, {
-    invalidates: activityRouteNames,
-    onSuccess(task) {
-      cacheTask(queryClient, task);
-      onSaved?.();
-    },
-    onError(error) {
-      showErrorToast(error);
-      // The cached task offered this action, so a rejection means that it is stale.
-      if (isNonRetryableError(error)) invalidateRoutes(queryClient, activityRouteNames);
-    },
+  return useDutyMutation(routeName, task => {
+    cacheTask(queryClient, task);
+    onSaved?.();
   });
 }
 

@@ -2,17 +2,15 @@ import { useTranslation } from 'react-i18next';
 
 import { listTaskHolders } from '@domain/matches/dutyChanges';
 import type { MatchDetail, Task } from '@stickside/contract';
+import type { DutyResponder } from '@ui/shared/duties/DutyRow';
 import { useConfirm, useToast } from '@ui/shared/feedback';
 
 import { useDeleteTaskMutation, useTaskStateMutation } from './taskQueries';
 import { useDutyConfirmation } from './useDutyConfirmation';
 
-interface TaskActions {
-  acceptTask: () => void;
+interface TaskActions extends DutyResponder {
   completeTask: () => void;
-  confirmDecline: () => void;
   confirmRemove: () => void;
-  isPending: boolean;
 }
 
 export function useTaskActions(match: MatchDetail, task: Task): TaskActions {
@@ -31,20 +29,14 @@ export function useTaskActions(match: MatchDetail, task: Task): TaskActions {
     isPending: [acceptMutation, completeMutation, declineMutation, deleteMutation].some(
       ({ isPending }) => isPending,
     ),
-    acceptTask: () =>
-      acceptMutation.mutate({
-        ...input,
-        body: { expectedStartsAt: match.startsAt, expectedTitle: task.title },
-      }),
+    acceptDuty: body =>
+      acceptMutation.mutate({ ...input, body: { ...body, expectedTitle: task.title } }),
+    declineDuty: body => declineMutation.mutateAsync({ ...input, body }),
+    declineTexts: {
+      title: t('matches.tasks.declineTitle', { title: task.title }),
+      hint: t('matches.tasks.declineMessage'),
+    },
     completeTask: () => completeMutation.mutate(input),
-    confirmDecline: () =>
-      confirm({
-        title: t('matches.tasks.declineTitle', { title: task.title }),
-        message: t('matches.tasks.declineMessage'),
-        confirmLabel: t('matches.tasks.decline'),
-        isDestructive: true,
-        onConfirm: () => declineMutation.mutate(input),
-      }),
     confirmRemove: () =>
       confirm({
         title: t('matches.tasks.removeTitle', { title: task.title }),

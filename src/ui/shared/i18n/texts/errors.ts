@@ -33,7 +33,7 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     substituteOnOtherSide:
       "Someone who is with the other team in this match can't be your substitute.",
     taskAlreadyDone: 'This task is already done.',
-    taskChanged: 'This task or its day has changed. Check it and answer again.',
+    dutyChanged: 'This duty or its day has changed. Check it and answer again.',
     fileTooLarge: 'That file is too large. The limit is {{limit}} MB.',
     fileTypeUnsupported: 'Choose a JPEG, PNG, WebP or PDF file.',
     imageRequired: 'Choose a JPEG, PNG or WebP image.',
@@ -96,7 +96,7 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     substituteOnOtherSide:
       'Wie in deze wedstrijd bij het andere team hoort, kan niet bij jullie invallen.',
     taskAlreadyDone: 'Deze taak is al gedaan.',
-    taskChanged: 'Deze taak of de dag is gewijzigd. Bekijk de taak en geef opnieuw antwoord.',
+    dutyChanged: 'De taak of de dag is gewijzigd. Kijk wat er anders is en geef opnieuw antwoord.',
     fileTooLarge: 'Dat bestand is te groot. De limiet is {{limit}} MB.',
     fileTypeUnsupported: 'Kies een JPEG-, PNG-, WebP- of PDF-bestand.',
     imageRequired: 'Kies een JPEG-, PNG- of WebP-afbeelding.',

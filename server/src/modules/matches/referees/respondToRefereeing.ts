@@ -1,0 +1,61 @@
+import type { AcceptanceBody, DeclineBody } from '@stickside/contract';
+
+import { isInFamily } from '../../../access/caller';
+import type { MemberContext } from '../../../context';
+import type { Transaction } from '../../../db/database';
+import { assertAllowed, requireFound } from '../../../errors';
+import {
+  findDecline,
+  findReferee,
+  getRefereeDuty,
+  type DutyRecord,
+} from '../../activities/duties/dutyRecords';
+import { acceptDuty, declineDuty } from '../../activities/duties/respondToDuty';
+import { lockActivity, type ActivityRecord } from '../../activities/records/activityQueries';
+import { selectSide } from '../../activities/selectSide';
+
+interface RefereeKey {
+  id: string;
+  memberId: string;
+  /** The side from which the response shows the match. */
+  teamId?: string;
+}
+
+async function lockMatch(
+  context: MemberContext<Transaction>,
+  { id, memberId, teamId }: RefereeKey,
+): Promise<ActivityRecord> {
+  const match = await lockActivity(context, { itemType: 'match', id });
+  assertAllowed(isInFamily(context.caller, memberId), `respond for member ${memberId}`);
+  // An unknown `teamId` must fail before the change commits.
+  selectSide(context.caller, match, teamId);
+  return match;
+}
+
+function findDuty(match: ActivityRecord, memberId: string, now: Date): DutyRecord {
+  const referee = requireFound(
+    findReferee(match, memberId),
+    `referee ${memberId} of match ${match.id}`,
+  );
+  return getRefereeDuty(match, referee, now);
+}
+
+export async function acceptRefereeing(
+  context: MemberContext<Transaction>,
+  key: RefereeKey,
+  body: AcceptanceBody,
+): Promise<void> {
+  const match = await lockMatch(context, key);
+  await acceptDuty(context, findDuty(match, key.memberId, context.now), body);
+}
+
+/** Declining again changes nothing. */
+export async function declineRefereeing(
+  context: MemberContext<Transaction>,
+  key: RefereeKey,
+  body: DeclineBody,
+): Promise<void> {
+  const match = await lockMatch(context, key);
+  if (findDecline(match, { memberId: key.memberId, taskId: null })) return;
+  await declineDuty(context, findDuty(match, key.memberId, context.now), body);
+}
