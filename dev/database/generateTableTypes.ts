@@ -12,6 +12,12 @@ const codegenOptions: Config = {
   // PostgreSQL reports every column of a view as nullable.
   overrides: {
     columns: {
+      'club_participations.activity_id': 'string',
+      'club_participations.member_id': 'string',
+      'club_participations.name': 'string',
+      'club_participations.participant_group': 'ParticipantGroup',
+      'club_participations.search_name': 'string',
+      'club_participations.state': 'AttendanceState',
       'participations.activity_id': 'string',
       'participations.is_former': 'boolean',
       'participations.member_id': 'string',

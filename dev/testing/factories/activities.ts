@@ -2,29 +2,29 @@ import type { Insertable, Selectable } from 'kysely';
 
 import type { Activities, ActivitySides, AssignmentRole, Tasks } from '@server/db/tables';
 
-import type { TestTeam } from './clubs';
+import type { TestClub, TestTeam } from './clubs';
 import type { TestMember } from './members';
 
 const dayMs = 24 * 60 * 60 * 1000;
 const defaultDurationMs = 90 * 60 * 1000;
 
 type ActivityOverrides = Partial<Insertable<Activities>> & { locationIds?: string[] };
+type ActivityValues = ActivityOverrides & Pick<Activities, 'type'>;
 
 export interface TestActivity extends Selectable<Activities> {
   team: TestTeam;
 }
 
 /** By default the activity starts 24 hours from now and lasts 90 minutes. */
-async function createActivity(
-  team: TestTeam,
-  { locationIds = [], ...values }: ActivityOverrides & Pick<Activities, 'type'>,
-): Promise<TestActivity> {
-  const { db, clock, id: clubId } = team.club;
+async function insertActivity(
+  { db, clock, id: clubId }: TestClub,
+  { locationIds = [], ...values }: ActivityValues,
+): Promise<Selectable<Activities>> {
   const startsAt = new Date(values.startsAt ?? clock.now().getTime() + dayMs);
   const endsAt = new Date(startsAt.getTime() + defaultDurationMs);
   const activity = await db
     .insertInto('activities')
-    .values({ clubId, teamId: team.id, startsAt, endsAt, ...values })
+    .values({ clubId, startsAt, endsAt, ...values })
     .returningAll()
     .executeTakeFirstOrThrow();
   for (const [position, locationId] of locationIds.entries()) {
@@ -33,7 +33,11 @@ async function createActivity(
       .values({ clubId, activityId: activity.id, locationId, position })
       .execute();
   }
-  return { ...activity, team };
+  return activity;
+}
+
+async function createActivity(team: TestTeam, values: ActivityValues): Promise<TestActivity> {
+  return { ...(await insertActivity(team.club, { teamId: team.id, ...values })), team };
 }
 
 export function createTraining(
@@ -49,6 +53,13 @@ export function createMatch(team: TestTeam, overrides?: ActivityOverrides): Prom
 
 export function createEvent(team: TestTeam, overrides?: ActivityOverrides): Promise<TestActivity> {
   return createActivity(team, { type: 'event', title: 'Pancake dinner', ...overrides });
+}
+
+export function createClubEvent(
+  club: TestClub,
+  overrides?: ActivityOverrides,
+): Promise<Selectable<Activities>> {
+  return insertActivity(club, { type: 'event', title: 'Club party', ...overrides });
 }
 
 /** Makes `member` a referee, trainer or substitute of `activity`. */

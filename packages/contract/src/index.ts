@@ -48,6 +48,7 @@ export * from './routes/tasks';
 export * from './routes/teams';
 export * from './routes/trainings';
 export * from './rules/activityChanges';
+export * from './rules/events';
 export * from './rules/matchSchedule';
 export * from './rules/repeatedWrites';
 export * from './rules/teamPermissions';

@@ -21,8 +21,9 @@ export type ParticipantGroup = z.infer<typeof participantGroupSchema>;
 export const attendanceEntrySchema = z.object({
   memberId: idSchema,
   name: z.string(),
-  /** The team on whose attendance list the person is. */
-  teamId: idSchema,
+  /** The team on whose attendance list the person is. Null for a club event. */
+  teamId: idSchema.nullable(),
+  /** Everyone at a club event counts as a `player`. */
   group: participantGroupSchema,
   state: attendanceStateSchema,
   /** Readable by the member, their parents and the team's staff. */
@@ -41,8 +42,10 @@ export const participantSchema = attendanceEntrySchema.extend({
   childNames: z.array(z.string()),
   /** Whether the caller may change this answer now. */
   canAnswer: z.boolean(),
-  /** Whether the caller may read and change `reason`. */
+  /** Whether the caller may read and change `reason` and `reply`. */
   canReadReason: z.boolean().optional(),
+  /** The reply to the event's `question`. */
+  reply: z.string().optional(),
 });
 export type Participant = z.infer<typeof participantSchema>;
 

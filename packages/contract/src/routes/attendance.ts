@@ -3,10 +3,11 @@ import { z } from 'zod';
 import { defineRoute } from '../core/defineRoute';
 import {
   allowBlank,
-  createListSchema,
+  createPageSchema,
   createTextSchema,
   idSchema,
   instantSchema,
+  searchTextSchema,
 } from '../core/fields';
 import { activityTypeSchema } from '../models/activity';
 import {
@@ -18,6 +19,7 @@ import {
 export const maxQueueDurationMs = 400 * 24 * 60 * 60 * 1000;
 
 export const absenceReasonSchema = allowBlank(createTextSchema(140));
+export const replySchema = allowBlank(createTextSchema(200));
 
 const attendanceListKeySchema = z.object({
   itemType: activityTypeSchema,
@@ -26,6 +28,15 @@ const attendanceListKeySchema = z.object({
   teamId: idSchema.optional(),
 });
 
+/** These apply only to the list of a club event. */
+const clubListOptionsSchema = z.object({
+  state: attendanceStateSchema.optional(),
+  search: searchTextSchema.optional(),
+  /** The previous page's `nextCursor`, which contains a name. */
+  cursor: createTextSchema(500).optional(),
+});
+export type ClubListOptions = z.infer<typeof clubListOptionsSchema>;
+
 const savedAttendanceSchema = z.object({
   id: idSchema,
   itemType: activityTypeSchema,
@@ -33,6 +44,8 @@ const savedAttendanceSchema = z.object({
   memberId: idSchema,
   state: attendanceStateSchema,
   reason: z.string().optional(),
+  /** The stored reply to the event's `question`. */
+  reply: z.string().optional(),
   updatedAt: instantSchema,
   /** True when the stored answer is newer than the request's, which was therefore not stored. */
   isSuperseded: z.boolean(),
@@ -50,10 +63,10 @@ export const attendanceRoutes = {
   getAttendance: defineRoute({
     method: 'GET',
     path: '/attendance',
-    summary: "Read a team's attendance list for an activity",
+    summary: "Read a team's attendance list for an activity, or a page of a club event's",
     access: 'member',
-    query: attendanceListKeySchema,
-    response: createListSchema(participantSchema).extend({
+    query: attendanceListKeySchema.extend(clubListOptionsSchema.shape),
+    response: createPageSchema(participantSchema).extend({
       attendanceCounts: attendanceCountsSchema.optional(),
     }),
   }),
@@ -66,6 +79,8 @@ export const attendanceRoutes = {
       memberId: idSchema,
       state: attendanceStateSchema,
       reason: absenceReasonSchema.optional(),
+      /** Omitted, it keeps the stored reply. It is ignored when the event has no `question`. */
+      reply: replySchema.optional(),
       /** Send time minus tap time. The server subtracts it from its own clock. */
       queueDurationMs: z.int().min(0).max(maxQueueDurationMs).optional(),
       /** Increases on each device, so that a delayed request cannot overwrite a later one. */

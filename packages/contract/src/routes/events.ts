@@ -4,6 +4,7 @@ import { defineRoute } from '../core/defineRoute';
 import {
   allowBlank,
   createTextSchema,
+  dateSchema,
   idParamsSchema,
   idSchema,
   instantSchema,
@@ -17,20 +18,27 @@ import {
 } from './activityFields';
 
 export const eventDetailSchema = activityDetailSchema.required({ title: true }).extend({
-  teamId: idSchema,
+  /** Null for a club event. */
+  teamId: idSchema.nullable(),
+  question: z.string().optional(),
   description: z.string().nullable(),
   invitesParents: z.boolean(),
 });
 export type EventDetail = z.infer<typeof eventDetailSchema>;
 
 const eventFieldsSchema = z.object({
-  teamId: idSchema,
+  /** Null makes a club event. An event cannot change between the club and a team. */
+  teamId: idSchema.nullable(),
   title: createTextSchema(120),
   description: allowBlank(createTextSchema(2000)).optional(),
   startsAt: instantSchema,
   endsAt: instantSchema,
   locationIds: activityLocationIdsSchema.optional(),
   invitesParents: z.boolean().optional(),
+  /** At the latest the date of `startsAt`, to which a stored deadline moves when it would be later. */
+  answerDeadline: dateSchema.nullable().optional(),
+  /** Only for a team event. */
+  question: allowBlank(createTextSchema(120)).optional(),
 });
 
 export const createEventBodySchema = eventFieldsSchema
@@ -43,7 +51,7 @@ export const eventRoutes = {
   createEvent: defineRoute({
     method: 'POST',
     path: '/events',
-    summary: 'Create a team event',
+    summary: 'Create a team event or a club event',
     access: 'member',
     body: createEventBodySchema,
     response: eventDetailSchema,
@@ -51,17 +59,21 @@ export const eventRoutes = {
   getEvent: defineRoute({
     method: 'GET',
     path: '/events/:id',
-    summary: 'Read a team event',
-    access: 'member',
+    summary: 'Read an event. A guest can read only a club event',
+    access: 'club',
     ...detailRouteSchemas,
   }),
   updateEvent: defineRoute({
     method: 'PATCH',
     path: '/events/:id',
-    summary: 'Change a team event',
+    summary: 'Change an event',
     access: 'member',
     body: eventFieldsSchema
-      .extend({ locationChanges: activityLocationChangesSchema })
+      .extend({
+        locationChanges: activityLocationChangesSchema,
+        /** A changed `question` deletes the replies, unless this marks it as a rewording. */
+        keepsReplies: z.boolean(),
+      })
       .partial()
       .superRefine(checkTimeOrder),
     ...detailRouteSchemas,
@@ -69,14 +81,14 @@ export const eventRoutes = {
   deleteEvent: defineRoute({
     method: 'DELETE',
     path: '/events/:id',
-    summary: 'Delete a team event with its answers',
+    summary: 'Delete an event with its answers',
     access: 'member',
     params: idParamsSchema,
   }),
   cancelEvent: defineRoute({
     method: 'POST',
     path: '/events/:id/cancel',
-    summary: 'Cancel a team event',
+    summary: 'Cancel an event',
     access: 'member',
     body: cancelActivityBodySchema,
     ...detailRouteSchemas,
@@ -84,7 +96,7 @@ export const eventRoutes = {
   restoreEvent: defineRoute({
     method: 'POST',
     path: '/events/:id/restore',
-    summary: 'Restore a cancelled team event',
+    summary: 'Restore a cancelled event',
     access: 'member',
     ...detailRouteSchemas,
   }),

@@ -39,6 +39,8 @@ export const matchRoutes = {
     access: 'club',
     query: pageQuerySchema.extend({
       filter: matchFilterSchema.optional(),
+      /** Lists the club's events among the matches, or without them. */
+      clubEvents: z.enum(['include', 'only']).optional(),
       /** The start of today on the device. Defaults to the start of today in the club's zone. */
       from: instantSchema.optional(),
     }),

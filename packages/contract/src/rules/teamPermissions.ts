@@ -45,8 +45,9 @@ export function canPlanPracticeMatches(principal: Principal, teamId: string): bo
   return principal.isAdmin || isTeamStaff(principal, teamId);
 }
 
-export function canPlanEvents(principal: Principal, teamId: string): boolean {
-  return isTeamManager(principal, teamId);
+/** A null `teamId` stands for the club's own events. */
+export function canPlanEvents(principal: Principal, teamId: string | null): boolean {
+  return teamId === null ? principal.isAdmin : isTeamManager(principal, teamId);
 }
 
 /** Returns the section of a team's member list for a member with `roles`. */

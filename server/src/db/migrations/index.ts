@@ -31,6 +31,7 @@ import { savedImports } from './030-saved-imports';
 import { inbox } from './031-inbox';
 import { answerDeadlines } from './032-answer-deadlines';
 import { dutyResponses } from './033-duty-responses';
+import { questionsAndClubEvents } from './034-questions-and-club-events';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -67,4 +68,5 @@ export const migrationScripts: Record<string, string> = {
   '031-inbox': inbox,
   '032-answer-deadlines': answerDeadlines,
   '033-duty-responses': dutyResponses,
+  '034-questions-and-club-events': questionsAndClubEvents,
 };

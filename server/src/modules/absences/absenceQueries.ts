@@ -4,6 +4,18 @@ import type { BaseContext } from '../../context';
 import type { Database, Transaction } from '../../db/database';
 import { matchAnyId, matchAnyRow } from '../../db/expressions';
 import type { DB } from '../../db/tables';
+import { isClubEventRow } from '../activities/records/activityFragments';
+
+const participationColumns = [
+  'entry.activityId',
+  'entry.memberId',
+  'entry.teamId',
+  'entry.participantGroup',
+  'entry.state',
+  'entry.reason',
+  'entry.awayUntil',
+  'entry.awayDeclaredAt',
+] as const;
 
 function selectAssignedActivityIds(memberIds: string[]) {
   return expressionBuilder<DB>()
@@ -12,24 +24,40 @@ function selectAssignedActivityIds(memberIds: string[]) {
     .where('memberId', '=', matchAnyId(memberIds));
 }
 
+/** Selects the rows of `memberIds` for the current row of `activities`, from either view. */
+function selectEntries(memberIds: string[]) {
+  const eb = expressionBuilder<DB, 'activities'>();
+  const entries = eb
+    .selectFrom('clubParticipations as entry')
+    .select(participationColumns)
+    .unionAll(eb.selectFrom('participations as entry').select(participationColumns));
+  return eb
+    .selectFrom(entries.as('entry'))
+    .select(participationColumns)
+    .whereRef('entry.activityId', '=', 'activities.id')
+    .where('entry.memberId', '=', matchAnyId(memberIds));
+}
+
 /** Selects the rows of `memberIds` on attendance lists, each with its activity. */
 function selectParticipations(db: Database, memberIds: string[]) {
   const anyTeam = matchAnyRow(
     db.selectFrom('teamAudience').select('teamId').where('memberId', '=', matchAnyId(memberIds)),
   );
+  const anyClub = matchAnyRow(
+    db.selectFrom('members').select('clubId').where('id', '=', matchAnyId(memberIds)),
+  );
   const activityIds = db
     .selectFrom('activities')
     .select('id')
     .where(eb => eb('teamId', '=', anyTeam).or('opponentTeamId', '=', anyTeam))
-    .unionAll(selectAssignedActivityIds(memberIds));
+    .unionAll([
+      selectAssignedActivityIds(memberIds),
+      db.selectFrom('activities').select('id').where('clubId', '=', anyClub).where(isClubEventRow),
+    ]);
   return db
     .selectFrom('activities')
-    .crossJoinLateral(eb =>
-      eb
-        .selectFrom('participations')
-        .selectAll('participations')
-        .whereRef('activityId', '=', 'activities.id')
-        .where('memberId', '=', matchAnyId(memberIds))
+    .crossJoinLateral(
+      selectEntries(memberIds)
         // An offset keeps PostgreSQL from joining the whole view instead of looking up each activity.
         .offset(sql.lit(0))
         .as('participation'),

@@ -1,6 +1,7 @@
 import {
   canPlanEvents,
   canPlanTrainings,
+  isClubEvent,
   isInTeamAudience,
   isTeamStaff,
 } from '@stickside/contract';
@@ -24,10 +25,11 @@ function isStaffOfEitherSide(caller: Caller, activity: ActivitySummaryRecord): b
   return activity.sides.some(side => isTeamStaff(caller, side.teamId));
 }
 
-/** Events are private to their team. Anyone may read the public part of a match or training. */
+/** A team's event is private to that team. Anyone may read the public part of any other activity. */
 export function canReadActivity(caller: Caller, activity: ActivitySummaryRecord): boolean {
   return (
     activity.itemType !== 'event' ||
+    isClubEvent(activity) ||
     activity.sides.some(side => isInTeamAudience(caller, side.teamId))
   );
 }
@@ -40,6 +42,7 @@ export function canReadPrivateDetails(
 ): boolean {
   return (
     caller.isAdmin ||
+    (isClubEvent(activity) && caller.memberId !== null) ||
     (side !== undefined && isInTeamAudience(caller, side.teamId)) ||
     activity.assignments.some(
       ({ memberId, role, teamId }) =>
@@ -58,7 +61,7 @@ export function canEditActivity(caller: Caller, activity: ActivitySummaryRecord)
         isAssignedTrainer(caller, activity)
       );
     case 'event':
-      return activity.sides.some(side => canPlanEvents(caller, side.teamId));
+      return canPlanEvents(caller, activity.teamId);
   }
 }
 

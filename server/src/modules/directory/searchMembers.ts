@@ -1,11 +1,35 @@
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 
-import { playerRoles, splitSearchTerms } from '@stickside/contract';
+import { idSchema, nilUuid, playerRoles, splitSearchTerms } from '@stickside/contract';
 
 import type { ClubContext } from '../../context';
 import { matchAnyRow } from '../../db/expressions';
+import { createFieldError } from '../../errors';
 
 export const memberPageSize = 50;
+
+interface MemberSortKey {
+  searchName: string;
+  id: string;
+}
+
+/** A cursor is the `id` of a page's last member, followed by their `searchName`. */
+export function parseMemberCursor(cursor = nilUuid): MemberSortKey {
+  const idResult = idSchema.safeParse(cursor.slice(0, nilUuid.length));
+  if (!idResult.success) throw createFieldError('cursor', 'invalid');
+  return { searchName: cursor.slice(nilUuid.length), id: idResult.data };
+}
+
+/** Cuts `rows`, selected with a limit of `memberPageSize + 1`, to one page and its `nextCursor`. */
+export function sliceMemberPage<Row extends MemberSortKey>(
+  rows: Row[],
+): { rows: Row[]; nextCursor?: string } {
+  const lastRow = rows.length > memberPageSize ? rows[memberPageSize - 1] : undefined;
+  return {
+    rows: rows.slice(0, memberPageSize),
+    nextCursor: lastRow && lastRow.id + lastRow.searchName,
+  };
+}
 
 function normalizeSearchText(text: Expression<string> | string): Expression<string> {
   return sql`normalize_search_text(${text})`;

@@ -1,10 +1,16 @@
 import { randomUUID } from 'node:crypto';
 
-import { canPlanEvents, type EventChanges, type EventInput } from '@stickside/contract';
+import {
+  canPlanEvents,
+  isDeadlineAfterStart,
+  type EventChanges,
+  type EventInput,
+} from '@stickside/contract';
 
 import type { MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
-import { assertAllowed } from '../../errors';
+import { assertAllowed, createFieldError } from '../../errors';
+import { getLocalDate } from '../../localDates';
 import {
   insertActivity,
   replaceLocations,
@@ -19,9 +25,21 @@ import { getActivity, lockActivity } from '../activities/records/activityQueries
 import { mergeTimeRange, parseTimeRange } from '../activities/records/timeRange';
 import { assertActiveTeam } from '../directory/teamQueries';
 
-async function authorizeEventTeam(context: MemberContext, teamId: string): Promise<void> {
-  await assertActiveTeam(context, teamId);
-  assertAllowed(canPlanEvents(context.caller, teamId), `plan events for team ${teamId}`);
+async function authorizeEventTeam(context: MemberContext, teamId: string | null): Promise<void> {
+  if (teamId) await assertActiveTeam(context, teamId);
+  const owner = teamId ? `team ${teamId}` : 'the club';
+  assertAllowed(canPlanEvents(context.caller, teamId), `plan events for ${owner}`);
+}
+
+function assertValidFields(
+  { teamId, answerDeadline, question, invitesParents }: EventChanges,
+  startDate: string,
+): void {
+  if (isDeadlineAfterStart(answerDeadline, startDate)) {
+    throw createFieldError('answerDeadline', 'deadlineAfterStart');
+  }
+  if (teamId === null && question) throw createFieldError('question', 'teamEventsOnly');
+  if (teamId === null && invitesParents) throw createFieldError('invitesParents', 'teamEventsOnly');
 }
 
 /** Creates an event and returns its id. A retry changes nothing. */
@@ -30,9 +48,11 @@ export async function createEvent(
   { id = randomUUID(), locationIds, ...fields }: EventInput,
 ): Promise<string> {
   await authorizeEventTeam(context, fields.teamId);
+  const range = parseTimeRange(fields);
+  assertValidFields(fields, getLocalDate(range.startsAt, context.club.timeZone));
   const isInserted = await insertActivity(context, {
     ...fields,
-    ...parseTimeRange(fields),
+    ...range,
     id,
     type: 'event',
   });
@@ -48,18 +68,34 @@ export async function createEvent(
 export async function updateEvent(
   context: MemberContext<Transaction>,
   id: string,
-  { locationIds, locationChanges, ...fields }: EventChanges,
+  { locationIds, locationChanges, keepsReplies = false, ...fields }: EventChanges,
 ): Promise<void> {
   const before = await lockActivity(context, { itemType: 'event', id });
   assertEditable(context.caller, [before]);
-  if (fields.teamId && fields.teamId !== before.teamId) {
-    await authorizeEventTeam(context, fields.teamId);
+  const {
+    teamId = before.teamId,
+    answerDeadline = before.answerDeadline,
+    question = before.question,
+  } = fields;
+  if (teamId !== before.teamId) {
+    await authorizeEventTeam(context, teamId);
+    if (teamId === null || before.teamId === null) throw createFieldError('teamId', 'invalid');
   }
+  const range = mergeTimeRange(before, fields);
+  const startDate = getLocalDate(range.startsAt, context.club.timeZone);
+  assertValidFields({ ...fields, teamId }, startDate);
   await context.db
     .updateTable('activities')
-    .set({ ...fields, ...mergeTimeRange(before, fields) })
+    .set({
+      ...fields,
+      ...range,
+      answerDeadline: isDeadlineAfterStart(answerDeadline, startDate) ? startDate : answerDeadline,
+    })
     .where('id', '=', id)
     .execute();
+  if (question !== before.question && !(question && keepsReplies)) {
+    await context.db.deleteFrom('eventReplies').where('activityId', '=', id).execute();
+  }
   await saveLocations(context, id, { locationIds, locationChanges });
   await applySavedChanges(context, [before]);
 }

@@ -4,6 +4,7 @@ import { getFamilyMemberIds, getPersonalTeamIds } from '../../access/caller';
 import type { CallerContext, ClubContext } from '../../context';
 import { matchAnyId, matchAnyRow } from '../../db/expressions';
 import type { DB } from '../../db/tables';
+import { isClubEventRow } from '../activities/records/activityFragments';
 import type { TimeRange } from '../activities/records/timeRange';
 import {
   selectAgendaRecords,
@@ -12,7 +13,7 @@ import {
   type DetailRecord,
 } from '../activities/responses/responseQueries';
 
-/** Matches what overlaps `range`: the family's teams and duties, and the matches of `favouriteTeamIds`. */
+/** Matches what overlaps `range`: the family's teams and duties, a member's club events, and the matches of `favouriteTeamIds`. */
 function isOnAgenda(
   context: CallerContext,
   range: TimeRange,
@@ -38,6 +39,10 @@ function isOnAgenda(
     .where(({ eb }) => eb('type', '=', 'match').or('teamId', '=', matchAnyId(personalTeamIds)))
     .unionAll([
       activityIdsInRange.where('opponentTeamId', '=', anyActiveTeam),
+      activityIdsInRange
+        .where('clubId', '=', context.club.id)
+        .where(isClubEventRow)
+        .where(eb.lit(context.caller.memberId !== null)),
       eb
         .selectFrom('activityAssignments')
         .select('activityId as id')

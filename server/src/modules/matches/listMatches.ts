@@ -7,11 +7,12 @@ import { slicePage } from '../../db/paging';
 import type { DB } from '../../db/tables';
 import { assertAllowed } from '../../errors';
 import { getDayStart } from '../../localDates';
-import { isUnarchived } from '../activities/records/activityFragments';
+import { isClubEventRow, isUnarchived } from '../activities/records/activityFragments';
 import {
   compareWithCursor,
   getActivityCursor,
   selectActivitySummaries,
+  type ActivitySummaryRecord,
 } from '../activities/records/activityQueries';
 import { buildActivitySummary } from '../activities/responses/buildActivitySummary';
 
@@ -48,35 +49,62 @@ const conditionsByFilter: Record<MatchFilter, Expression<SqlBool>> = {
 
 interface MatchListOptions {
   filter?: MatchFilter;
+  clubEvents?: 'include' | 'only';
   /** Defaults to the start of today in the club's zone. */
   from?: string;
   cursor?: string;
 }
 
+/** Unlike a match, an event that has started before `dayStart` is listed until it ends. */
+function listClubEvents(
+  context: CallerContext,
+  dayStart: Date,
+  cursor: string | undefined,
+): Promise<ActivitySummaryRecord[]> {
+  return selectActivitySummaries(context)
+    .where(isClubEventRow)
+    .where('endsAt', '>', dayStart)
+    .where(compareWithCursor('>', cursor, new Date(0)))
+    .orderBy('startsAt')
+    .orderBy('id')
+    .limit(sql.lit(pageSize + 1))
+    .execute();
+}
+
+function compareByCursor(first: ActivitySummaryRecord, second: ActivitySummaryRecord): number {
+  return first.startsAt.getTime() - second.startsAt.getTime() || (first.id < second.id ? -1 : 1);
+}
+
 export async function listMatches(
   context: CallerContext,
-  { filter = 'all', from, cursor }: MatchListOptions,
+  { filter = 'all', clubEvents, from, cursor }: MatchListOptions,
 ): Promise<RouteOutput<'listMatches'>> {
   const { club, caller, now } = context;
   assertAllowed(
     filter !== 'withoutReferee' || caller.memberId !== null,
     'filter on referees as a guest',
   );
-  const matches = await selectActivitySummaries(context)
+  const dayStart = from ? new Date(from) : getDayStart(now, club.timeZone);
+  const matchQuery = selectActivitySummaries(context)
     .$if(caller.isAdmin, query => query.select(needsReferee.as('needsReferee')))
     .where('type', '=', 'match')
-    .where(compareWithCursor('>', cursor, from ? new Date(from) : getDayStart(now, club.timeZone)))
+    .where(compareWithCursor('>', cursor, dayStart))
     .where('status', '<>', 'played')
     .where(isUnarchived)
     .where(conditionsByFilter[filter])
     .orderBy('startsAt')
     .orderBy('id')
-    .limit(sql.lit(pageSize + 1))
-    .execute();
-  const { rows, nextCursor } = slicePage(matches, pageSize, getActivityCursor);
+    .limit(sql.lit(pageSize + 1));
+  // One query for both types could not read the matches in the order of their index.
+  const lists = await Promise.all([
+    clubEvents === 'only' ? [] : matchQuery.execute(),
+    clubEvents ? listClubEvents(context, dayStart, cursor) : [],
+  ]);
+  const activities = lists.flat().sort(compareByCursor);
+  const { rows, nextCursor } = slicePage(activities, pageSize, getActivityCursor);
   const items = rows.map(row => ({
     ...buildActivitySummary(context, row),
-    needsReferee: caller.isAdmin ? Boolean(row.needsReferee) : undefined,
+    needsReferee: 'needsReferee' in row ? Boolean(row.needsReferee) : undefined,
   }));
   return { items, nextCursor };
 }

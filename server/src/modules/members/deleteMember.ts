@@ -35,6 +35,7 @@ async function deletePersonalContent(db: Transaction, memberId: string): Promise
     db.deleteFrom('absenceDays').where('memberId', '=', memberId),
     db.deleteFrom('dutyDeclines').where('memberId', '=', memberId),
     db.deleteFrom('conversationReads').where('memberId', '=', memberId),
+    db.deleteFrom('eventReplies').where('memberId', '=', memberId),
     db.deleteFrom('memberBlocks').where(eb => eb.or({ blockerId: memberId, blockedId: memberId })),
     db.deleteFrom('notificationSettings').where('memberId', '=', memberId),
   ];

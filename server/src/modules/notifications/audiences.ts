@@ -16,6 +16,8 @@ export interface Audience {
   /** Limits `includesAdmins` to these members. */
   adminIds?: string[];
   includesRefereeCoordinators?: boolean;
+  /** Adds every active member of the club. */
+  includesAllMembers?: boolean;
   excludedMemberIds?: string[];
 }
 
@@ -45,6 +47,15 @@ function listClubOfficials({ db, club }: ClubContext) {
     .execute();
 }
 
+async function listActiveMemberIds({ db, club }: ClubContext): Promise<string[]> {
+  const members = await db
+    .selectFrom('members')
+    .select('id')
+    .where(eb => eb.and({ clubId: club.id, status: 'active' }))
+    .execute();
+  return members.map(member => member.id);
+}
+
 /** Loads the rows that `audiences` refer to, and returns a function that lists the member ids of one. */
 export async function loadAudienceResolver(
   context: ClubContext,
@@ -62,6 +73,9 @@ export async function loadAudienceResolver(
     audience => audience.includesAdmins || audience.includesRefereeCoordinators,
   );
   const officials = hasOfficials ? await listClubOfficials(context) : [];
+  const allMemberIds = audiences.some(audience => audience.includesAllMembers)
+    ? await listActiveMemberIds(context)
+    : [];
   const entriesByTeamId = groupBy(teamEntries, entry => entry.teamId);
   const linksByChildId = groupBy(parentLinks, link => link.childId);
 
@@ -86,6 +100,7 @@ export async function loadAudienceResolver(
       ...teamMemberIds,
       ...(audience.includesParents ? parentIds : []),
       ...officialIds,
+      ...(audience.includesAllMembers ? allMemberIds : []),
     ]);
     return [...recipientIds].filter(memberId => !excludedMemberIds.includes(memberId));
   };

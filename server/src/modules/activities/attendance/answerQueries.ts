@@ -1,12 +1,15 @@
-import type { Selectable } from 'kysely';
+import { expressionBuilder, type Expression, type Selectable } from 'kysely';
+
+import { isClubEvent } from '@stickside/contract';
 
 import { compileOnce, type GetPlaceholder } from '../../../db/compileOnce';
 import type { Database } from '../../../db/database';
-import type { Attendance } from '../../../db/tables';
+import type { Attendance, DB, EventReplies } from '../../../db/tables';
 import { requireFound } from '../../../errors';
 import { withAssignments } from '../records/activityFragments';
 import type { ActivityKey } from '../records/activityQueries';
 import { withAnswers } from './attendanceFragments';
+import { clubAnswerColumns } from './clubAttendanceFragments';
 
 type NewAnswer = Omit<Selectable<Attendance>, 'id'>;
 
@@ -18,25 +21,59 @@ interface AnswerTargetKey extends ActivityKey {
   now: Date;
 }
 
-/** Selects what decides whether `memberId` can answer an activity. */
-export const selectAnswerTarget = compileOnce(
-  (db, getPlaceholder: GetPlaceholder<AnswerTargetKey>) =>
-    db
-      .selectFrom('activities')
-      .select(['status', 'endsAt', 'localDate', 'teamId', 'opponentTeamId'])
-      .select(withAssignments)
-      .select(withAnswers(getPlaceholder('memberId'), getPlaceholder('now')))
-      .where('id', '=', getPlaceholder('id'))
-      .where('clubId', '=', getPlaceholder('clubId'))
-      .where('type', '=', getPlaceholder('itemType')),
+const selectAnswerTarget = compileOnce((db, getPlaceholder: GetPlaceholder<AnswerTargetKey>) =>
+  db
+    .selectFrom('activities')
+    .select(['status', 'endsAt', 'localDate', 'teamId', 'opponentTeamId'])
+    .select(['type as itemType', 'question'])
+    .select(withAssignments)
+    .select(withAnswers(getPlaceholder('memberId'), getPlaceholder('now')))
+    .where('id', '=', getPlaceholder('id'))
+    .where('clubId', '=', getPlaceholder('clubId'))
+    .where('type', '=', getPlaceholder('itemType')),
 );
 
-export type AnswerTarget = Awaited<ReturnType<typeof selectAnswerTarget>>[number];
+function listClubAnswers(db: Database, { id: activityId, memberId }: AnswerTargetKey) {
+  return db
+    .selectFrom('clubParticipations')
+    .select([...clubAnswerColumns, 'awayDeclaredAt'])
+    .where(eb => eb.and({ activityId, memberId }))
+    .execute();
+}
+
+/** Returns what decides whether `memberId` can answer an activity, or throws `notFound`. */
+export async function getAnswerTarget(db: Database, key: AnswerTargetKey) {
+  const [row] = await selectAnswerTarget(db, key);
+  const target = requireFound(row, `${key.itemType} ${key.id}`);
+  const answers = isClubEvent(target) ? await listClubAnswers(db, key) : target.answers;
+  return { ...target, answers };
+}
+
+export type AnswerTarget = Awaited<ReturnType<typeof getAnswerTarget>>;
+
+type AnswerOrder = {
+  [Name in 'answeredAt' | 'sessionId' | 'sequenceNumber']:
+    Expression<NewAnswer[Name]> | NewAnswer[Name];
+};
 
 /**
- * Saves an answer, and returns no row when the stored answer is newer. Answers from one session
- * are ordered by `sequenceNumber`, and answers from different sessions by `answeredAt`.
+ * Compares the stored row of `table` with a new one. Rows from one session are ordered by
+ * `sequenceNumber`, and rows from different sessions by `answeredAt`.
  */
+function isNotNewerThan(
+  table: 'attendance' | 'eventReplies',
+  { answeredAt, sessionId, sequenceNumber }: AnswerOrder,
+) {
+  const eb = expressionBuilder<DB, typeof table>();
+  return eb
+    .case()
+    .when(`${table}.sessionId`, '=', sessionId)
+    .then(eb.fn.coalesce(eb(`${table}.sequenceNumber`, '<=', sequenceNumber), eb.lit(true)))
+    .else(eb(`${table}.answeredAt`, '<=', answeredAt))
+    .end();
+}
+
+/** Saves an answer, and returns no row when the stored answer is newer. */
 export const upsertAnswer = compileOnce((db, getPlaceholder: GetPlaceholder<NewAnswer>) => {
   const key = {
     activityId: getPlaceholder('activityId'),
@@ -59,19 +96,7 @@ export const upsertAnswer = compileOnce((db, getPlaceholder: GetPlaceholder<NewA
       conflict
         .columns(['activityId', 'localDate', 'memberId'])
         .doUpdateSet(values)
-        .where(eb =>
-          eb
-            .case()
-            .when('attendance.sessionId', '=', values.sessionId)
-            .then(
-              eb.fn.coalesce(
-                eb('attendance.sequenceNumber', '<=', values.sequenceNumber),
-                eb.lit(true),
-              ),
-            )
-            .else(eb('attendance.answeredAt', '<=', values.answeredAt))
-            .end(),
-        ),
+        .where(isNotNewerThan('attendance', values)),
     )
     .returning(answerColumns);
 });
@@ -86,4 +111,32 @@ export async function getStoredAnswer(
     .where(eb => eb.and({ activityId, localDate, memberId }))
     .executeTakeFirst();
   return requireFound(answer, `The answer of member ${memberId} for activity ${activityId}`);
+}
+
+/** Saves `reply`, unless it is undefined or the stored one is newer than `answer`. Returns the stored reply. */
+export async function saveReply(
+  db: Database,
+  { activityId, memberId, answeredAt, sessionId, sequenceNumber }: NewAnswer,
+  reply: EventReplies['reply'] | undefined,
+): Promise<string | undefined> {
+  const key = { activityId, memberId };
+  if (reply !== undefined) {
+    const values = { reply, answeredAt, sessionId, sequenceNumber };
+    await db
+      .insertInto('eventReplies')
+      .values({ ...key, ...values })
+      .onConflict(conflict =>
+        conflict
+          .columns(['activityId', 'memberId'])
+          .doUpdateSet(values)
+          .where(isNotNewerThan('eventReplies', values)),
+      )
+      .execute();
+  }
+  const row = await db
+    .selectFrom('eventReplies')
+    .select('reply')
+    .where(eb => eb.and(key))
+    .executeTakeFirst();
+  return row?.reply ?? undefined;
 }

@@ -49,7 +49,7 @@ function countAnswers(state: AttendanceState) {
     .filterWhere('participantGroup', '<>', sql.lit('staff'));
 }
 
-const answerCounts = [
+export const answerCounts = [
   countAnswers('present').as('present'),
   countAnswers('absent').as('absent'),
   countAnswers('unknown').as('unknown'),
@@ -109,6 +109,13 @@ export function withParticipants({ caller, now }: CallerContext) {
             .whereRef('teamAudience.memberId', '=', 'members.id')
             .orderBy('teamAudience.role'),
         ).as('roles'),
+        eb
+          .selectFrom('eventReplies')
+          .select('reply')
+          .where('activities.question', 'is not', null)
+          .whereRef('eventReplies.activityId', '=', 'activities.id')
+          .whereRef('eventReplies.memberId', '=', 'members.id')
+          .as('reply'),
       ])
       .where(eb =>
         eb('participations.teamId', '=', matchAnyId(getPersonalTeamIds(caller))).or(

@@ -1,21 +1,29 @@
-import { hasEnded, isInTeamAudience, isTeamStaff } from '@stickside/contract';
+import { hasEnded, isInTeamAudience, isTeamStaff, type AttendanceEntry } from '@stickside/contract';
 
 import { isInFamily, type Caller } from '../../../access/caller';
 import type { CallerContext } from '../../../context';
 import { isAssignedTrainer, type AssignedActivity } from '../permissions';
 import type { ActivityRecord } from '../records/activityQueries';
 import { getSideDetails } from '../selectSide';
-import type { Participation } from './attendanceFragments';
 
 const reminderIntervalMs = 60 * 60 * 1000;
 
 type AnswerErrorCode = 'forbidden' | 'activityCancelled' | 'activityEnded';
 
-type ParticipationKey = Pick<Participation, 'memberId' | 'teamId'>;
+type ParticipationKey = Pick<AttendanceEntry, 'memberId' | 'teamId'>;
+
+/** A club event has no side, and so no staff. */
+function isSideStaff(caller: Caller, teamId: string | null): boolean {
+  return teamId !== null && isTeamStaff(caller, teamId);
+}
 
 /** The staff of side `teamId`, and the trainers of a training. They register everyone's attendance. */
-function isActivityStaff(caller: Caller, activity: AssignedActivity, teamId: string): boolean {
-  return isTeamStaff(caller, teamId) || isAssignedTrainer(caller, activity);
+function isActivityStaff(
+  caller: Caller,
+  activity: AssignedActivity,
+  teamId: string | null,
+): boolean {
+  return isSideStaff(caller, teamId) || isAssignedTrainer(caller, activity);
 }
 
 export function canReadAttendance(
@@ -28,7 +36,7 @@ export function canReadAttendance(
 
 /** The member, their parents and the team's staff, without a trainer who has no role in the team. */
 export function canReadReason(caller: Caller, { memberId, teamId }: ParticipationKey): boolean {
-  return isInFamily(caller, memberId) || isTeamStaff(caller, teamId);
+  return isInFamily(caller, memberId) || isSideStaff(caller, teamId);
 }
 
 export function canAnswerFor(

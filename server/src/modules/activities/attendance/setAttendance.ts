@@ -1,12 +1,18 @@
-import type { AttendanceInput, Club, SavedAttendance } from '@stickside/contract';
+import {
+  isClubEvent,
+  type AttendanceInput,
+  type Club,
+  type SavedAttendance,
+} from '@stickside/contract';
 
 import type { MemberContext } from '../../../context';
 import { ApplicationError, assertAllowed, requireFound } from '../../../errors';
 import { getLocalDate } from '../../../localDates';
 import { assertClubMember } from '../../directory/memberQueries';
 import {
+  getAnswerTarget,
   getStoredAnswer,
-  selectAnswerTarget,
+  saveReply,
   upsertAnswer,
   type AnswerTarget,
 } from './answerQueries';
@@ -21,7 +27,7 @@ function authorizeAnswer(
   const { memberId } = input;
   const description = `${input.itemType} ${input.itemId}`;
   const teamIds = [activity.teamId, activity.opponentTeamId]
-    .filter(teamId => teamId !== null)
+    .filter(teamId => teamId !== null || isClubEvent(activity))
     .filter(teamId => teamId === (input.teamId ?? teamId));
   if (input.teamId) requireFound(teamIds[0], `team ${input.teamId} of ${description}`);
   assertAllowed(
@@ -62,18 +68,17 @@ export async function setAttendance(
   const { db, club, caller, now } = context;
   const { itemType, itemId, memberId, state } = input;
   const answeredAt = new Date(now.getTime() - (input.queueDurationMs ?? 0));
-  const [target] = await selectAnswerTarget(db, {
+  const activity = await getAnswerTarget(db, {
     itemType,
     id: itemId,
     clubId: club.id,
     memberId,
     now: answeredAt,
   });
-  const activity = requireFound(target, `${itemType} ${itemId}`);
   if (activity.answers.length === 0) await assertClubMember(context, memberId);
   const participation = authorizeAnswer({ ...context, now: answeredAt }, activity, input);
   const { teamId, group } = participation;
-  // A caller who may not read the reason does not change it either.
+  // A caller who may not read the reason and the reply does not change them either.
   const isReasonReadable = canReadReason(caller, participation);
   const { reason = null } = isReasonReadable ? input : participation;
   if (input.expectedStartsAt) assertSameDate(club, activity, input.expectedStartsAt);
@@ -92,6 +97,8 @@ export async function setAttendance(
   };
   const [savedRow] = await upsertAnswer(db, answer);
   const row = savedRow ?? (await getStoredAnswer(db, answer));
+  const reply =
+    activity.question && isReasonReadable ? await saveReply(db, answer, input.reply) : undefined;
   const { awayDeclaredAt } = participation;
   const hasNewerPeriod = awayDeclaredAt !== null && new Date(awayDeclaredAt) > row.answeredAt;
   const result = hasNewerPeriod ? participation : row;
@@ -102,6 +109,7 @@ export async function setAttendance(
     memberId,
     state: result.state,
     reason: isReasonReadable ? (result.reason ?? undefined) : undefined,
+    reply,
     updatedAt: row.answeredAt.toISOString(),
     isSuperseded: savedRow === undefined || hasNewerPeriod,
   };

@@ -33,7 +33,7 @@ async function deleteRemovedSides({ db }: ChangeContext, edits: ActivityEdit[]):
   }
 }
 
-/** Removes the assignments, task assignees and answers of members who no longer qualify for them. */
+/** Removes the assignments, task assignees, replies and answers of members who no longer qualify for them. */
 async function removeInvalidRows(context: ChangeContext, activityIds: string[]): Promise<void> {
   const { db } = context;
   const anyActivity = matchAnyId(activityIds);
@@ -52,6 +52,19 @@ async function removeInvalidRows(context: ChangeContext, activityIds: string[]):
         eb.refTuple('activityId', 'memberId', 'role'),
         'in',
         assignments.$asTuple('activityId', 'memberId', 'role'),
+      ),
+    )
+    .execute();
+  await db
+    .deleteFrom('eventReplies')
+    .where(eb =>
+      eb(
+        eb.refTuple('activityId', 'memberId'),
+        'in',
+        answers
+          .clearSelect()
+          .select(['answer.activityId', 'answer.memberId'])
+          .$asTuple('activityId', 'memberId'),
       ),
     )
     .execute();

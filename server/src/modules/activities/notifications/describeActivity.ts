@@ -34,7 +34,8 @@ export function formatActivityName(club: Club, activity: ActivityRecord): string
     return `${home.name} – ${away.name}`;
   }
   const teamName = activity.sides.map(side => side.teamName).join();
-  return activity.title === null ? `Training ${teamName}` : `${activity.title} (${teamName})`;
+  if (activity.title === null) return `Training ${teamName}`;
+  return teamName ? `${activity.title} (${teamName})` : activity.title;
 }
 
 /** Returns a time of day in the club's time zone, such as "09:30". */

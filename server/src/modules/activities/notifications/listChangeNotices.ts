@@ -1,5 +1,6 @@
 import {
   getActivityChangeType,
+  isClubEvent,
   isMeetingTimeChange,
   isUpcoming,
   type ActivityChangeType,
@@ -31,6 +32,7 @@ function getActivityState(activity: ActivityRecord | undefined): ActivityState |
 
 /** The teams, and the referees, substitutes, trainers and task assignees, all with their parents. */
 function getActivityAudience(activity: ActivityRecord): Audience {
+  if (isClubEvent(activity)) return { includesAllMembers: true };
   const memberIds = [
     ...activity.assignments.map(assignment => assignment.memberId),
     ...activity.tasks.flatMap(task => task.assigneeId ?? []),

@@ -1,4 +1,4 @@
-import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
+import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import { getFamilyMemberIds, type Caller } from '../../../access/caller';
@@ -146,6 +146,12 @@ export const isUnarchived = activity.or([
       .where('teams.id', 'in', sideTeamIds)
       .where(eb => eb.not(eb.ref('teams.isArchived'))),
   ),
+]);
+
+/** The literal lets a prepared statement use the partial index of club events. */
+export const isClubEventRow = activity.and([
+  activity('activities.type', '=', sql.lit('event')),
+  activity('activities.teamId', 'is', null),
 ]);
 
 export function hasSide(teamId: string): Expression<SqlBool> {

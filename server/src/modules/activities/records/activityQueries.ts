@@ -53,6 +53,7 @@ function selectAllFields(db: Database) {
       'seriesOverrides',
       'description',
       'invitesParents',
+      'question',
       'refereeNames',
       'refereeCodes',
       'requiredRefereeCount',

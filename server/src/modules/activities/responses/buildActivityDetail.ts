@@ -1,8 +1,10 @@
 import {
   compareByName,
+  isClubEvent,
   isTeamStaff,
   isUpcoming,
   type ActivityDetail,
+  type ClubListOptions,
   type Participant,
   type RouteOutput,
 } from '@stickside/contract';
@@ -20,6 +22,7 @@ import { canEditActivity, canManageActivity, canReadActivity } from '../permissi
 import type { ActivitySide } from '../records/activityQueries';
 import { selectSide, type SideKey } from '../selectSide';
 import { buildAgendaItem } from './buildAgendaItem';
+import { listClubParticipants } from './listClubParticipants';
 import { getDetailRecord, type DetailRecord } from './responseQueries';
 
 /** Returns the attendance list of `side`, ordered by name. */
@@ -38,6 +41,7 @@ function listParticipants(
       isSubstitute: substituteIds.includes(row.memberId),
       reason: canReadReason(context.caller, row) ? (row.reason ?? undefined) : undefined,
       awayUntil: canReadReason(context.caller, row) ? (row.awayUntil ?? undefined) : undefined,
+      reply: canReadReason(context.caller, row) ? (row.reply ?? undefined) : undefined,
       canReadReason: canReadReason(context.caller, row),
       canAnswer: canSetAttendance(context, activity, row),
     }))
@@ -64,8 +68,10 @@ export function buildActivityDetail(
   const { caller } = context;
   assertAllowed(canReadActivity(caller, activity), `read ${activity.itemType} ${activity.id}`);
   const showsParticipants = side !== undefined && canReadAttendance(caller, activity, side.teamId);
+  const clubCounts = activity.status === 'cancelled' ? null : activity.clubCounts;
   return {
     ...buildAgendaItem(context, activity, side),
+    ...(clubCounts && { attendanceCounts: clubCounts }),
     ...buildReminderFields(context, activity, side),
     locationIds: activity.locations.map(location => location.id),
     participants: showsParticipants ? listParticipants(context, activity, side) : undefined,
@@ -74,14 +80,20 @@ export function buildActivityDetail(
   };
 }
 
-/** Returns the attendance list of one side. Throws `forbidden` outside that team's audience. */
+/**
+ * Returns the attendance list of one side, or throws `forbidden` outside that team's audience.
+ * For a club event it returns one page, and only to an admin.
+ */
 export async function getAttendanceList(
   context: MemberContext,
-  key: SideKey,
+  key: SideKey & ClubListOptions,
 ): Promise<RouteOutput<'getAttendance'>> {
   const activity = await getDetailRecord(context, key);
   const side = selectSide(context.caller, activity, key.teamId);
   const { participants, attendanceCounts } = buildActivityDetail(context, activity, side);
+  if (isClubEvent(activity) && context.caller.isAdmin) {
+    return { ...(await listClubParticipants(context, activity, key)), attendanceCounts };
+  }
   assertAllowed(participants !== undefined, `read the attendance of ${key.itemType} ${key.id}`);
   return { items: participants, attendanceCounts };
 }

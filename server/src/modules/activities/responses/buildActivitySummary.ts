@@ -47,6 +47,6 @@ export function buildActivitySummary(
     meetAt: findReadableMeetingTime(caller, activity, side),
     trainers: showsTrainers ? listTrainers(activity) : undefined,
     title: activity.title ?? undefined,
-    answerDeadline: activity.answerDeadline ?? undefined,
+    answerDeadline: showsPrivateDetails ? (activity.answerDeadline ?? undefined) : undefined,
   };
 }

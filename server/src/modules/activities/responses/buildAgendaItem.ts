@@ -29,10 +29,12 @@ function listFamilyAttendance(
   activity: AgendaRecord,
   side: ActivitySide | undefined,
 ): AgendaItem['attendance'] {
-  const summaries = activity.attendanceSummaries.toSorted(
-    (first, second) =>
-      Number(second.teamId === side?.teamId) - Number(first.teamId === side?.teamId),
-  );
+  const summaries = activity.clubAnswers
+    ? [{ teamId: null, familyAnswers: activity.clubAnswers }]
+    : activity.attendanceSummaries.toSorted(
+        (first, second) =>
+          Number(second.teamId === side?.teamId) - Number(first.teamId === side?.teamId),
+      );
   return caller.family.flatMap(({ id: memberId, name }) => {
     for (const { teamId, familyAnswers } of summaries) {
       const answer = familyAnswers?.find(row => row.memberId === memberId);

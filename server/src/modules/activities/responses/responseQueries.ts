@@ -2,6 +2,7 @@ import type { CallerContext } from '../../../context';
 import type { QueryRow } from '../../../db/database';
 import { requireFound } from '../../../errors';
 import { withAttendanceSummaries, withParticipants } from '../attendance/attendanceFragments';
+import { withClubAnswers, withClubCounts } from '../attendance/clubAttendanceFragments';
 import { withAssignedMembers, withFamilyTasks } from '../records/activityFragments';
 import {
   selectActivities,
@@ -18,6 +19,7 @@ import {
 export function selectAgendaRecords(context: CallerContext) {
   return selectActivitySummaries(context)
     .select(withAttendanceSummaries(context))
+    .select(withClubAnswers(context.caller))
     .select(withFamilyTasks(context.caller));
 }
 
@@ -29,6 +31,8 @@ export function selectDetailRecords(context: CallerContext) {
     .select(withAttendanceSummaries(context))
     .select([
       withParticipants(context),
+      withClubAnswers(context.caller),
+      withClubCounts(context.caller),
       withAssignedMembers,
       withOverriddenTrainings,
       withHasUpcomingFollowing(context.now),

@@ -1,0 +1,47 @@
+import { expressionBuilder, sql, type Expression } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+
+import { getFamilyMemberIds, type Caller } from '../../../access/caller';
+import { matchAnyId } from '../../../db/expressions';
+import type { DB } from '../../../db/tables';
+import { isClubEventRow } from '../records/activityFragments';
+import { answerCounts } from './attendanceFragments';
+
+// Each fragment is an expression on the current row of `activities`.
+const activity = expressionBuilder<DB, 'activities'>();
+
+export const clubAnswerColumns = [
+  'clubParticipations.memberId',
+  'clubParticipations.teamId',
+  'participantGroup as group',
+  'state',
+  'reason',
+  'awayUntil',
+] as const;
+
+const clubParticipations = activity
+  .selectFrom('clubParticipations')
+  .whereRef('clubParticipations.activityId', '=', 'activities.id');
+
+/** Yields null, without running `subquery`, for a guest and for any activity but a club event. */
+function restrictToClubEvents<Value>({ memberId }: Caller, subquery: Expression<Value>) {
+  return activity
+    .case()
+    .when(isClubEventRow.and(sql.lit(memberId !== null)))
+    .then(subquery)
+    .end();
+}
+
+/** The rows of the caller's family, whose cost does not depend on the size of the club. */
+export function withClubAnswers(caller: Caller) {
+  const answers = clubParticipations
+    .select(clubAnswerColumns)
+    .where('memberId', '=', matchAnyId(getFamilyMemberIds(caller)));
+  return restrictToClubEvents(caller, jsonArrayFrom(answers)).as('clubAnswers');
+}
+
+/** Reads a row for each member of the club, so only a detail selects it. */
+export function withClubCounts(caller: Caller) {
+  const counts = jsonObjectFrom(clubParticipations.select(answerCounts));
+  return restrictToClubEvents(caller, counts).as('clubCounts');
+}
