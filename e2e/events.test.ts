@@ -1,8 +1,14 @@
 import { expect, it } from 'vitest';
 
+import { createClubEvent, createEvent } from '@dev/testing/factories/activities';
 import { createClubTeam } from '@dev/testing/factories/clubs';
 import { createDevice } from '@dev/testing/factories/devices';
-import { createParent, createTeamMember } from '@dev/testing/factories/members';
+import {
+  createAdmin,
+  createMember,
+  createParent,
+  createTeamMember,
+} from '@dev/testing/factories/members';
 
 import { setUpEndToEnd } from './support/setUpEndToEnd';
 
@@ -70,4 +76,53 @@ it("lets the manager delete the event's location", async () => {
 
   await managerPhone.waitForText('Choose locations');
   expect((await server.request('listLocations', { as: manager })).body.items).toEqual([]);
+});
+
+it("shows the manager a parent's reply, which a later tap keeps", async () => {
+  const team = await createClubTeam(server);
+  await createEvent(team, { question: 'Any allergies?' });
+  const phone = await openPhone({ as: await createParent(await createTeamMember(team, 'player')) });
+  await phone.press(/Pancake dinner/);
+  await phone.press(/Reply for Noor/);
+  await phone.enterText(/^Any allergies\?$/, 'No nuts');
+  await phone.press('Save');
+  await phone.press('Back');
+  await phone.press('Noor Bakker: Not answered');
+
+  const managerPhone = await openPhone({ as: await createTeamMember(team, 'manager') });
+  await managerPhone.press(/Pancake dinner/);
+
+  await expect.poll(() => managerPhone.getText('No nuts').count()).toBe(1);
+});
+
+it("shows an admin the child whose parent answered the admin's new club event", async () => {
+  const { club } = await createClubTeam(server);
+  const parent = await createParent(await createMember(club));
+  const adminPhone = await openPhone({ as: await createAdmin(club) });
+  await adminPhone.press('Add to your agenda');
+  await adminPhone.press('New club event');
+  await adminPhone.enterText('Title', 'General meeting');
+  await adminPhone.press('Save');
+  await adminPhone.confirmDialog();
+  await adminPhone.waitForText('3 not answered');
+
+  const parentPhone = await openPhone({ as: parent });
+  await parentPhone.press('Noor Bakker: Not answered');
+  await expect
+    .poll(() => server.request('getHome', { as: parent }))
+    .toMatchObject({ body: { items: [{ attendance: [{}, { state: 'present' }] }] } });
+
+  await adminPhone.press(/See who is coming/);
+  await adminPhone.waitForText('Noor Bakker');
+});
+
+it('lets a guest open a club event from the club agenda', async () => {
+  const { club } = await createClubTeam(server);
+  await createClubEvent(club, { description: 'Everyone is welcome' });
+  const phone = await openPhone({ asGuestOf: club });
+
+  await phone.openTab('Club');
+  await phone.press(/Club party/);
+
+  await expect.poll(() => phone.getText('Everyone is welcome').count()).toBe(1);
 });

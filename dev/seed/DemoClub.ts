@@ -16,10 +16,14 @@ export interface DemoClub<Db extends Database = Database> {
   getId: (name: string) => string;
 }
 
+/** Returns the date in the club's zone, `dayOffset` days from today. */
+export function getDemoDate({ now }: DemoClub, dayOffset: number): string {
+  return moment.tz(now, demoTimeZone).add(dayOffset, 'days').format('YYYY-MM-DD');
+}
+
 /** Returns the instant of `time` (HH:mm) in the club's zone, `dayOffset` days from today. */
-export function getLocalInstant({ now }: DemoClub, dayOffset: number, time: string): Date {
-  const day = moment.tz(now, demoTimeZone).add(dayOffset, 'days').format('YYYY-MM-DD');
-  return moment.tz(`${day}T${time}`, demoTimeZone).toDate();
+export function getLocalInstant(demo: DemoClub, dayOffset: number, time: string): Date {
+  return moment.tz(`${getDemoDate(demo, dayOffset)}T${time}`, demoTimeZone).toDate();
 }
 
 /** Returns the days from today, 1 to 7, until the next `isoWeekday` (Monday is 1). */

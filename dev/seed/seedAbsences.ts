@@ -1,8 +1,7 @@
 import type { Transaction } from '@server/db/database';
-import { getLocalDate } from '@server/localDates';
 import { syncAbsenceDays } from '@server/modules/absences/absenceDays';
 
-import { demoTimeZone, getLocalInstant, type DemoClub } from './DemoClub';
+import { getDemoDate, type DemoClub } from './DemoClub';
 
 const demoAbsences = [
   {
@@ -16,11 +15,14 @@ const demoAbsences = [
 
 export async function seedAbsences(demo: DemoClub<Transaction>): Promise<void> {
   const { db, clubId, getId } = demo;
-  const getDate = (dayOffset: number): string =>
-    getLocalDate(getLocalInstant(demo, dayOffset, '12:00'), demoTimeZone);
   for (const { names, firstDay, lastDay, reason } of demoAbsences) {
     const memberIds = names.map(getId);
-    const period = { clubId, reason, startDate: getDate(firstDay), endDate: getDate(lastDay) };
+    const period = {
+      clubId,
+      reason,
+      startDate: getDemoDate(demo, firstDay),
+      endDate: getDemoDate(demo, lastDay),
+    };
     await db
       .insertInto('absencePeriods')
       .values(memberIds.map(memberId => ({ ...period, memberId })))

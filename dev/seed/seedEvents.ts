@@ -1,16 +1,67 @@
-import { getDaysUntilWeekday, getLocalInstant, type DemoClub } from './DemoClub';
+import {
+  addMinutes,
+  getDaysUntilWeekday,
+  getDemoDate,
+  getLocalInstant,
+  type DemoClub,
+} from './DemoClub';
 import { insertActivity } from './insertActivity';
+
+const dinnerReplies = ['Vegetarian', 'No nuts', 'Gluten-free, we bring our own batter'];
+
+/** Inserts a reply for the first players of MO14-1. */
+async function seedReplies({ db, getId, now }: DemoClub, activityId: string): Promise<void> {
+  const players = await db
+    .selectFrom('teamRoles')
+    .innerJoin('members', 'members.id', 'teamRoles.memberId')
+    .select('memberId')
+    .where(eb => eb.and({ teamId: getId('MO14-1'), role: 'player' }))
+    .orderBy('members.name')
+    .limit(dinnerReplies.length)
+    .execute();
+  const answeredAt = addMinutes(now, -60);
+  await db
+    .insertInto('eventReplies')
+    .values(
+      players.map((player, index) => ({
+        ...player,
+        activityId,
+        answeredAt,
+        reply: dinnerReplies[index],
+      })),
+    )
+    .execute();
+}
+
+/** Inserts an answer for every second member. */
+async function seedClubAnswers({ db, now }: DemoClub, activityId: string): Promise<void> {
+  const rows = await db
+    .selectFrom('clubParticipations')
+    .innerJoin('activities', 'activities.id', 'activityId')
+    .select(['activityId', 'localDate', 'memberId', 'participantGroup'])
+    .where('activityId', '=', activityId)
+    .orderBy('searchName')
+    .execute();
+  const answers = rows
+    .filter((_row, index) => index % 2 === 0)
+    .map((row, index) => ({
+      ...row,
+      state: index % 4 === 0 ? ('absent' as const) : ('present' as const),
+      answeredAt: addMinutes(now, -60),
+    }));
+  await db.insertInto('attendance').values(answers).execute();
+}
 
 export async function seedEvents(demo: DemoClub): Promise<void> {
   const saturdayOffset = getDaysUntilWeekday(demo, 6);
-  await insertActivity(
+  const dinnerId = await insertActivity(
     demo,
     {
       type: 'event',
       teamId: demo.getId('MO14-1'),
       title: 'Pancake dinner',
-      description:
-        'We start with shoot-outs against the parents, then eat together. Tell us about allergies.',
+      description: 'We start with shoot-outs against the parents, then eat together.',
+      question: 'Any allergies or diets?',
       invitesParents: true,
       startsAt: getLocalInstant(demo, saturdayOffset, '18:00'),
       endsAt: getLocalInstant(demo, saturdayOffset, '20:30'),
@@ -24,9 +75,24 @@ export async function seedEvents(demo: DemoClub): Promise<void> {
       teamId: demo.getId('Heren 2'),
       title: 'Team weekend',
       description: 'Two nights by the sea. Bring a sleeping bag and your stick.',
+      answerDeadline: getDemoDate(demo, saturdayOffset + 6),
       startsAt: getLocalInstant(demo, saturdayOffset + 13, '17:00'),
       endsAt: getLocalInstant(demo, saturdayOffset + 15, '10:00'),
     },
     ['House B'],
   );
+  const partyId = await insertActivity(
+    demo,
+    {
+      type: 'event',
+      title: 'Club party',
+      description: 'A barbecue and a band, for all members and their families.',
+      answerDeadline: getDemoDate(demo, saturdayOffset + 16),
+      startsAt: getLocalInstant(demo, saturdayOffset + 21, '19:00'),
+      endsAt: getLocalInstant(demo, saturdayOffset + 21, '23:30'),
+    },
+    ['Clubhouse'],
+  );
+  await seedReplies(demo, dinnerId);
+  await seedClubAnswers(demo, partyId);
 }

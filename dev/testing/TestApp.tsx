@@ -52,6 +52,7 @@ export class TestApp {
       ...body,
       id: body.itemId,
       reason: body.reason ?? undefined,
+      reply: body.reply ?? undefined,
       updatedAt: this.services.clock.now().toISOString(),
       isSuperseded: false,
     }));

@@ -1,7 +1,8 @@
-import type { AdminOverview, MatchDetail } from '@stickside/contract';
+import type { AdminOverview, EventDetail, MatchDetail } from '@stickside/contract';
 
 import { adminOverviewFixture, emptyPreviewFixture } from '../fakeServer/fixtures/admin';
 import { buildMatchDetail } from '../fakeServer/fixtures/matches';
+import { buildEventDetail } from '../fakeServer/fixtures/planning';
 import { personalTeamFixture } from '../fakeServer/fixtures/teams';
 import { enterText, press, TestApp } from './TestApp';
 
@@ -45,6 +46,21 @@ export async function openMatch(
   await press(new RegExp(match.fixture.away.name));
   app.server.hang('getMatch');
   return { app, match };
+}
+
+/** Opens an event from Home. */
+export async function openEventDetail(
+  overrides?: Partial<EventDetail>,
+  appOptions?: ConstructorParameters<typeof TestApp>[0],
+): Promise<TestApp> {
+  const event = buildEventDetail(overrides);
+  const app = new TestApp({ agenda: [event], ...appOptions });
+  app.server.respond('getEvent', event);
+  app.server.respond('updateEvent', event);
+  app.server.respond('listLocations', { items: [], canCreate: true });
+  await app.launch();
+  await press(new RegExp(event.title));
+  return app;
 }
 
 export async function pressMenuAction(label: string): Promise<void> {

@@ -125,8 +125,8 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     }),
     session.store.subscribe(() => void outbox.replay()),
     runtime.favourites.store.subscribe(() => invalidateRoutes(queryClient, ['getHome'])),
-    outbox.answerSaved.subscribe(({ answer, saved: { state, reason } }) => {
-      writeAnswerToCache(queryClient, { ...answer, state, reason });
+    outbox.answerSaved.subscribe(({ answer, saved: { state, reason, reply = '' } }) => {
+      writeAnswerToCache(queryClient, { ...answer, state, reason, reply });
       runtime.agendaLoader.repeatIncompleteRequest();
     }),
   ];

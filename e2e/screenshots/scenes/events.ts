@@ -21,6 +21,13 @@ async function openLocationPicker(context: SceneContext): Promise<void> {
   await context.phone.waitForText(context.t('pickers.addLocation'));
 }
 
+async function openClubEvent({ phone, t }: SceneContext): Promise<void> {
+  await phone.openTab(t('common.tabs.Club'));
+  await phone.press(t('club.filters.events'), 'radio');
+  await phone.press(/Club party/);
+  await phone.waitForText(t('activityDetail.attendance'));
+}
+
 const user = demoLogins.parent.name;
 
 export const scenes: Scene[] = [
@@ -46,6 +53,49 @@ export const scenes: Scene[] = [
       await phone.press(t('home.add'));
       await phone.press(t('home.addEvent'));
       await phone.waitForText(t('events.inviteParents'));
+    },
+  },
+  {
+    name: 'events-reply',
+    user,
+    async open(context) {
+      await openEvent(context);
+      await context.phone.press(new RegExp(context.t('events.replyFor', { name: 'Fleur' })));
+      await context.phone.waitForText(context.t('activityDetail.reasonHint'));
+    },
+  },
+  {
+    name: 'events-question-form',
+    user,
+    async open(context) {
+      const { phone, t } = context;
+      await openEventForm(context);
+      await phone.press(t('events.hasDeadline'), 'switch');
+      await phone.enterText(t('events.question'), 'Can you bring a pan?');
+      await phone.getText(t('events.keepRepliesHint')).scrollIntoViewIfNeeded();
+    },
+  },
+  { name: 'events-club', user, open: openClubEvent },
+  { name: 'events-club-admin', user: demoLogins.admin.name, open: openClubEvent },
+  {
+    name: 'events-club-names',
+    user: demoLogins.admin.name,
+    async open(context) {
+      await openClubEvent(context);
+      await context.phone.press(new RegExp(context.t('events.club.showNames')));
+      await context.phone
+        .getControl(/^\d+\s/, 'radio')
+        .first()
+        .waitFor();
+    },
+  },
+  {
+    name: 'events-club-new',
+    user: demoLogins.admin.name,
+    async open({ phone, t }) {
+      await phone.press(t('home.add'));
+      await phone.press(t('events.club.new'));
+      await phone.waitForText(t('events.club.audience'));
     },
   },
   { name: 'events-form', user, open: openEventForm },

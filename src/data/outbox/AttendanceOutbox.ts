@@ -57,7 +57,7 @@ export class AttendanceOutbox {
     return this.store.getState().answers.filter(answer => answer.ownerId === memberId);
   }
 
-  /** Queues `tap`, which replaces a pending answer for the same person and activity. */
+  /** Queues `tap`, which replaces a pending answer for the same person and activity, and inherits its `reply`. */
   enqueueAnswer(tap: Omit<QueuedAnswer, 'ownerId' | 'tappedAtMs' | 'sequenceNumber'>): void {
     const ownerId = this.dependencies.getMemberId();
     if (!ownerId) throw new Error('enqueueAnswer requires a signed-in member');
@@ -67,11 +67,12 @@ export class AttendanceOutbox {
     const sequenceNumber = Math.max(tappedAtMs, lastSequenceNumber + 1);
     const replacedAnswer = answers.find(answer => hasSameKey(answer, { ...tap, ownerId }));
     const { previousState } = replacedAnswer ?? tap;
+    const reply = tap.reply ?? replacedAnswer?.reply;
     this.store.setState({
       lastSequenceNumber: sequenceNumber,
       answers: [
         ...answers.filter(answer => answer !== replacedAnswer),
-        { ...tap, previousState, ownerId, tappedAtMs, sequenceNumber },
+        { ...tap, reply, previousState, ownerId, tappedAtMs, sequenceNumber },
       ],
     });
     void this.replay();
@@ -160,9 +161,10 @@ export class AttendanceOutbox {
       itemType,
       itemId,
       memberId,
-      teamId,
+      teamId: teamId ?? undefined,
       state,
       reason,
+      reply: answer.reply,
       sequenceNumber,
       expectedStartsAt,
       queueDurationMs,

@@ -16,7 +16,7 @@ const causeSchema = z
   .catch('internal');
 
 const rejectedAnswerSchema = queuedAnswerSchema
-  .omit({ reason: true })
+  .omit({ reason: true, reply: true })
   .extend({ cause: causeSchema });
 export type RejectedAnswer = z.infer<typeof rejectedAnswerSchema>;
 

@@ -31,6 +31,7 @@ export const activityRouteNames: RouteGroup = [
   'getMatch',
   'getTraining',
   'getEvent',
+  'getAttendance',
   'listMatchCandidates',
   'listTaskCandidates',
   // For `nextMatch`.

@@ -1,4 +1,4 @@
-import type { ActivitySummary, AgendaItem } from '@stickside/contract';
+import { isClubEvent, type ActivitySummary, type AgendaItem } from '@stickside/contract';
 
 /** An activity from a list, from Home or from a detail. Only a list omits `attendance`. */
 export type ActivityCopy = ActivitySummary & Partial<AgendaItem>;
@@ -16,6 +16,7 @@ const summaryFieldNames: FieldName[] = [
   'scoreHome',
   'scoreAway',
   'title',
+  'answerDeadline',
 ];
 const sideFieldNames: FieldName[] = ['team', 'meetAt', 'cancelReason'];
 const agendaFieldNames: FieldName[] = ['duties', 'attendance', 'attendanceCounts'];
@@ -24,7 +25,9 @@ const agendaFieldNames: FieldName[] = ['duties', 'attendance', 'attendanceCounts
 function listComparableFields(first: ActivityCopy, second: ActivityCopy): FieldName[] {
   if (first.fixture && first.team?.id !== second.team?.id) return summaryFieldNames;
   if (!first.attendance || !second.attendance) return [...summaryFieldNames, ...sideFieldNames];
-  return [...summaryFieldNames, ...sideFieldNames, ...agendaFieldNames];
+  const fieldNames = [...summaryFieldNames, ...sideFieldNames, ...agendaFieldNames];
+  // Only the detail of a club event has its counts.
+  return isClubEvent(first) ? fieldNames.filter(name => name !== 'attendanceCounts') : fieldNames;
 }
 
 /** A detail's `trainers` have more fields than a list's, so only their ids are comparable. */

@@ -17,6 +17,7 @@ import { MemberFormScreen } from '@ui/features/admin/screens/MemberFormScreen';
 import { PoulesScreen } from '@ui/features/admin/screens/PoulesScreen';
 import { TeamFormScreen } from '@ui/features/admin/screens/TeamFormScreen';
 import { AttachmentViewerScreen } from '@ui/features/attachments/screens/AttachmentViewerScreen';
+import { ClubEventAnswersScreen } from '@ui/features/events/screens/ClubEventAnswersScreen';
 import { EventDetailScreen } from '@ui/features/events/screens/EventDetailScreen';
 import { EventFormScreen } from '@ui/features/events/screens/EventFormScreen';
 import { FoodScreen } from '@ui/features/food/screens/FoodScreen';
@@ -85,6 +86,7 @@ const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Nam
   TrainingForm: () => TrainingFormScreen,
   EventDetail: () => EventDetailScreen,
   EventForm: () => EventFormScreen,
+  ClubEventAnswers: () => ClubEventAnswersScreen,
   NewsDetail: () => NewsDetailScreen,
   NewsForm: () => NewsFormScreen,
   NationalNews: () => NationalNewsScreen,

@@ -34,13 +34,18 @@ interface UpcomingMatches {
   matches: RouteOutput<'listMatches'>['items'];
 }
 
-/** Reads the club's matches from the start of the device's day. The cached list stays readable after midnight. */
-export function useUpcomingMatchesQuery(filter: MatchFilter): UpcomingMatches {
+/**
+ * Reads the club's matches from the start of the device's day, and for `all` also its events.
+ * The cached list stays readable after midnight.
+ */
+export function useUpcomingMatchesQuery(filter: MatchFilter | 'events'): UpcomingMatches {
   const from = getDayStart(useToday());
+  const selection = filter === 'events' ? ({ clubEvents: 'only' } as const) : { filter };
+  const clubEvents = filter === 'all' ? 'include' : undefined;
   const query = usePagedRouteQuery(
     'listMatches',
-    { query: { filter, from } },
-    { keyInput: { query: { filter } } },
+    { query: { clubEvents, ...selection, from } },
+    { keyInput: { query: selection } },
   );
   const { data } = query;
   const matches = useMemo(

@@ -60,7 +60,9 @@ export function DayField<Values extends FieldValues>({
   label,
   hint,
   onChanged,
-}: FieldProps<Values, string> & { onChanged?: (day: string) => void }): ReactNode {
+}: FieldProps<Values, string | null | undefined> & {
+  onChanged?: (day: string) => void;
+}): ReactNode {
   const { field, fieldState } = useController({ control, name });
   const day: string = field.value;
   function changeValue(value: Date): void {

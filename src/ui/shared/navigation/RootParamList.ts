@@ -13,12 +13,13 @@ import type {
 } from '@stickside/contract';
 
 export type ClubTab = 'agenda' | 'results' | 'trainings' | 'info';
+export type ClubAgendaFilter = 'all' | 'home' | 'events';
 
 export type TabParamList = {
   Home: undefined;
   News: undefined;
   Teams: undefined;
-  Club: { tab: ClubTab } | undefined;
+  Club: { tab?: ClubTab; filter?: ClubAgendaFilter } | undefined;
   More: undefined;
 };
 
@@ -55,7 +56,9 @@ export type RootParamList = {
   TrainingDetail: ActivityParams;
   TrainingForm: ActivityFormParams;
   EventDetail: ActivityParams;
-  EventForm: ActivityFormParams;
+  /** A null `teamId` creates a club event. */
+  EventForm: Omit<ActivityFormParams, 'teamId'> & { teamId?: string | null };
+  ClubEventAnswers: { id: string };
   NewsDetail: { id: string; summary?: NewsSummary };
   NewsForm: { id?: string };
   NationalNews: undefined;

@@ -65,6 +65,23 @@ export function AdminMenu({ overview }: { overview: AdminOverview }): ReactNode 
             }
           />
           <ListRow
+            icon="party-popper"
+            title={t('club.filters.events')}
+            subtitle={t('events.club.menuHint')}
+            onPress={() =>
+              navigation.popTo('Tabs', {
+                screen: 'Club',
+                params: { tab: 'agenda', filter: 'events' },
+              })
+            }
+            action={
+              <AddButton
+                label={t('events.club.new')}
+                onPress={() => navigation.navigate('EventForm', { teamId: null })}
+              />
+            }
+          />
+          <ListRow
             icon="snowflake"
             title={t('admin.cancellation.title')}
             subtitle={t('admin.cancellation.hint')}

@@ -16,7 +16,7 @@ export function AdminMatchesScreen({ navigation }: ScreenProps<'AdminMatches'>):
   const { t } = useTranslation();
   const [filter, setFilter] = useState<MatchFilter>('all');
   const { query, matches } = useUpcomingMatchesQuery(filter);
-  const sections = useDaySections(matches);
+  const sections = useDaySections(matches.filter(({ itemType }) => itemType === 'match'));
   const chips = (
     <ChipGroup
       label={t('admin.match.filter')}

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,18 +9,22 @@ import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { LocalTimeNote } from '@ui/shared/activities/LocalTimeNote';
 import { ChipGroup, EmptyState } from '@ui/shared/components';
 import { QueryList } from '@ui/shared/layout';
+import type { ClubAgendaFilter } from '@ui/shared/navigation';
 import { spacing } from '@ui/shared/theme';
 
-const filters = ['all', 'home'] as const;
+import { useClubParams } from '../hooks/useClubParams';
 
-function renderMatch(match: ActivitySummary): ReactNode {
-  return <ActivityCard activity={match} />;
+const filters: ClubAgendaFilter[] = ['all', 'home', 'events'];
+
+function renderActivity(activity: ActivitySummary): ReactNode {
+  return <ActivityCard activity={activity} />;
 }
 
-/** The club's upcoming matches by day. */
+/** The club's upcoming matches and events by day. */
 export function ClubAgenda(): ReactNode {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<(typeof filters)[number]>('all');
+  const [{ filter = 'all' }, setParams] = useClubParams();
+  const setFilter = (value: ClubAgendaFilter): void => setParams({ filter: value });
   const { query, matches } = useUpcomingMatchesQuery(filter);
   const sections = useDaySections(matches);
   const showAllAction = { label: t('club.showAllMatches'), onPress: () => setFilter('all') };
@@ -41,14 +45,14 @@ export function ClubAgenda(): ReactNode {
         hasStickyHeaders
         query={query}
         sections={sections}
-        renderItem={renderMatch}
+        renderItem={renderActivity}
         ListHeaderComponent={<LocalTimeNote />}
         ListEmptyComponent={
           <EmptyState
             icon="calendar-blank-outline"
             title={t(`club.noMatches.${filter}`)}
             message={t('club.noMatchesHint')}
-            action={filter === 'home' ? showAllAction : undefined}
+            action={filter === 'all' ? undefined : showAllAction}
           />
         }
       />

@@ -1,21 +1,16 @@
-import {
-  useNavigation,
-  useRoute,
-  type NavigationProp,
-  type RouteProp,
-} from '@react-navigation/native';
 import type { ComponentType, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { TabStrip } from '@ui/shared/components';
 import { Screen, TitleHeader } from '@ui/shared/layout';
-import type { ClubTab, TabParamList } from '@ui/shared/navigation';
+import type { ClubTab } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
 
 import { ClubAgenda } from '../components/ClubAgenda';
 import { ClubInfo } from '../components/ClubInfo';
 import { ClubResults } from '../components/ClubResults';
 import { TrainingSchedule } from '../components/TrainingSchedule';
+import { useClubParams } from '../hooks/useClubParams';
 
 const tabComponents: Record<ClubTab, ComponentType> = {
   agenda: ClubAgenda,
@@ -29,8 +24,7 @@ const tabs = Object.keys(tabComponents) as ClubTab[];
 export function ClubScreen(): ReactNode {
   const { t } = useTranslation();
   const { club } = useSession();
-  const navigation = useNavigation<NavigationProp<TabParamList, 'Club'>>();
-  const selectedTab = useRoute<RouteProp<TabParamList, 'Club'>>().params?.tab ?? 'agenda';
+  const [{ tab: selectedTab = 'agenda' }, setParams] = useClubParams();
   const TabContent = tabComponents[selectedTab];
   return (
     <Screen
@@ -40,7 +34,7 @@ export function ClubScreen(): ReactNode {
           <TabStrip
             tabs={tabs.map(value => ({ value, label: t(`club.tabs.${value}`) }))}
             value={selectedTab}
-            onChange={tab => navigation.setParams({ tab })}
+            onChange={tab => setParams({ tab })}
           />
         </>
       }

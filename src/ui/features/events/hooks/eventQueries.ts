@@ -1,10 +1,17 @@
 import type { z } from 'zod';
 
 import { activityRouteNames } from '@data/query/routeGroups';
-import type { createEventBodySchema, EventDetail } from '@stickside/contract';
+import type { ClubListOptions, createEventBodySchema, EventDetail } from '@stickside/contract';
 import { useCacheDetail } from '@ui/shared/activities/activityQueries';
 import { useLocationChanges } from '@ui/shared/activities/form/idListHooks';
-import { useRouteQuery, useSaveMutation, type RouteQuery, type SaveMutation } from '@ui/shared/api';
+import {
+  usePagedRouteQuery,
+  useRouteQuery,
+  useSaveMutation,
+  type PagedRouteQuery,
+  type RouteQuery,
+  type SaveMutation,
+} from '@ui/shared/api';
 import { useRuntime } from '@ui/shared/runtime';
 
 export type EventValues = z.output<typeof createEventBodySchema>;
@@ -13,9 +20,21 @@ export function useEventQuery(id: string): RouteQuery<'getEvent'> {
   return useRouteQuery('getEvent', { params: { id } });
 }
 
+export function useClubAnswersQuery(
+  itemId: string,
+  filter: Omit<ClubListOptions, 'cursor'>,
+): PagedRouteQuery<'getAttendance'> {
+  return usePagedRouteQuery(
+    'getAttendance',
+    { query: { itemType: 'event', itemId, ...filter } },
+    { keepsPreviousData: true },
+  );
+}
+
 /** Updates `original`, or creates an event when it is undefined. */
 export function useSaveEventMutation(
   original: EventDetail | undefined,
+  { keepsReplies }: { keepsReplies: boolean },
 ): SaveMutation<EventValues, EventDetail> {
   const { api } = useRuntime();
   const itemizeLocations = useLocationChanges(original);
@@ -25,7 +44,7 @@ export function useSaveEventMutation(
     update: (id, changes) =>
       api.request('updateEvent', {
         params: { id },
-        body: itemizeLocations(changes),
+        body: { ...itemizeLocations(changes), ...(changes.question ? { keepsReplies } : {}) },
       }),
     invalidates: activityRouteNames,
     onSuccess: useCacheDetail(),

@@ -1,34 +1,48 @@
 import type { z } from 'zod';
 
 import { getDefaultTimeRange } from '@domain/activities/activityTimes';
-import { createEventBodySchema, type EventDetail } from '@stickside/contract';
+import { getDateInZone } from '@domain/dates';
+import { createEventBodySchema, isDeadlineAfterStart, type EventDetail } from '@stickside/contract';
 import { useActivitySaving } from '@ui/shared/activities/form/useActivitySaving';
 import { useZodForm, type FormSubmitOptions } from '@ui/shared/forms';
-import { useServices } from '@ui/shared/runtime';
+import { useServices, useSession } from '@ui/shared/runtime';
 
 import { useSaveEventMutation, type EventValues } from './eventQueries';
 
 const defaultDurationMinutes = 120;
 
-type EventInput = z.input<typeof createEventBodySchema>;
+export type EventInput = z.input<typeof createEventBodySchema>;
 
 export interface EventFormOptions {
   /** The event to edit. Without it the form creates one, for `teamId` and on `day`. */
   event?: EventDetail;
-  teamId?: string;
+  /** Null for a club event. */
+  teamId?: string | null;
   day?: string;
 }
 
-export function useEventForm({
-  event,
-  teamId,
-  day,
-}: EventFormOptions): FormSubmitOptions<EventInput, EventValues, EventDetail> {
+function createFormSchema(timeZone: string): typeof createEventBodySchema {
+  return createEventBodySchema.refine(
+    ({ answerDeadline, startsAt }) =>
+      !isDeadlineAfterStart(answerDeadline, getDateInZone(startsAt, timeZone)),
+    { path: ['answerDeadline'], message: 'deadlineAfterStart' },
+  );
+}
+
+export function useEventForm(
+  { event, teamId, day }: EventFormOptions,
+  saveOptions: { keepsReplies: boolean },
+): FormSubmitOptions<EventInput, EventValues, EventDetail> {
   const { clock } = useServices();
-  const { original, getConfirmation, showSavedActivity } = useActivitySaving('event', event);
-  const saveMutation = useSaveEventMutation(original);
+  const { timeZone } = useSession().club;
+  const { original, getConfirmation, showSavedActivity } = useActivitySaving(
+    'event',
+    event,
+    teamId === null ? 'club' : 'team',
+  );
+  const saveMutation = useSaveEventMutation(original, saveOptions);
   const form = useZodForm(
-    createEventBodySchema,
+    createFormSchema(timeZone),
     original ?? {
       teamId,
       title: '',

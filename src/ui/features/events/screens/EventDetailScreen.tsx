@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ActivitySummary } from '@stickside/contract';
+import { isClubEvent, isUpcoming, type ActivitySummary } from '@stickside/contract';
 import {
   ActivityDetailScreen,
   AttendanceSection,
@@ -10,12 +10,29 @@ import {
   LocationRow,
 } from '@ui/shared/activities/detail';
 import { Card, Inline, RowGroup, Section, Typography } from '@ui/shared/components';
+import { useFormatters } from '@ui/shared/i18n';
 import { LinkedText } from '@ui/shared/links/LinkedText';
 import type { ScreenProps } from '@ui/shared/navigation';
+import { useNow, useToday } from '@ui/shared/runtime';
 
+import { ClubAttendanceSection } from '../components/ClubAttendanceSection';
 import { useEventQuery } from '../hooks/eventQueries';
 
+function HeroDeadline({ date }: { date: string }): ReactNode {
+  const { t } = useTranslation();
+  const { formatWeekdayAndDate } = useFormatters();
+  const hasPassed = date < useToday();
+  return (
+    <Typography variant="caption" color="onHero">
+      {t(hasPassed ? 'events.answersWereDue' : 'events.answerBy', {
+        date: formatWeekdayAndDate(date),
+      })}
+    </Typography>
+  );
+}
+
 function EventHero({ event }: { event: ActivitySummary }): ReactNode {
+  const now = useNow();
   return (
     <>
       <Typography role="heading" variant="title" color="onHero">
@@ -25,6 +42,9 @@ function EventHero({ event }: { event: ActivitySummary }): ReactNode {
         {event.team && <HeroTeamLink team={event.team} />}
         <HeroTimeRange range={event} />
       </Inline>
+      {event.answerDeadline !== undefined && isUpcoming(event, now) && (
+        <HeroDeadline date={event.answerDeadline} />
+      )}
     </>
   );
 }
@@ -35,7 +55,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactN
   const summary = query.data ?? route.params.summary;
   return (
     <ActivityDetailScreen
-      title={t('activities.types.event')}
+      title={t(summary && isClubEvent(summary) ? 'events.club.label' : 'activities.types.event')}
       scrolledTitle={summary?.title}
       hero={summary && <EventHero event={summary} />}
       query={query}
@@ -59,7 +79,11 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactN
               </RowGroup>
             </Section>
           )}
-          <AttendanceSection activity={event} />
+          {isClubEvent(event) ? (
+            <ClubAttendanceSection event={event} />
+          ) : (
+            <AttendanceSection activity={event} />
+          )}
         </>
       )}
     </ActivityDetailScreen>

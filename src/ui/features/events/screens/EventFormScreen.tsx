@@ -11,7 +11,7 @@ function EventEditor({ id }: { id: string }): ReactNode {
   const { t } = useTranslation();
   const query = useEventQuery(id);
   if (!query.data) return <PendingFormScreen title={t('events.edit')} query={query} />;
-  return <EventForm event={query.data} />;
+  return <EventForm event={query.data} teamId={query.data.teamId} />;
 }
 
 export function EventFormScreen({ route }: ScreenProps<'EventForm'>): ReactNode {

@@ -13,7 +13,8 @@ export function HomeAddButton({ member }: { member: CurrentMember }): ReactNode 
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const [sheet, setSheet] = useState<'menu' | 'absence'>();
-  const hasMenu = listPermittedTeams(member, canPlanEvents).length > 0;
+  const canPlanTeamEvents = listPermittedTeams(member, canPlanEvents).length > 0;
+  const hasMenu = canPlanTeamEvents || member.isAdmin;
   const closeSheet = (): void => setSheet(undefined);
   return (
     <>
@@ -32,10 +33,15 @@ export function HomeAddButton({ member }: { member: CurrentMember }): ReactNode 
               label: t('absences.add'),
               onPress: () => setSheet('absence'),
             },
-            {
+            canPlanTeamEvents && {
               icon: 'calendar-plus',
               label: t('home.addEvent'),
               onPress: () => navigation.navigate('EventForm', {}),
+            },
+            member.isAdmin && {
+              icon: 'party-popper',
+              label: t('events.club.new'),
+              onPress: () => navigation.navigate('EventForm', { teamId: null }),
             },
           ]}
         />

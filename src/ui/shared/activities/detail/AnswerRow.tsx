@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { ActivityDetail, AttendanceEntry } from '@stickside/contract';
+import { isClubEvent, type ActivityDetail, type AttendanceEntry } from '@stickside/contract';
 
 import { AttendanceButton } from '../../attendance/AttendanceButton';
 import { useHasDelayedAnswer, usePendingAnswers } from '../../attendance/useAttendance';
@@ -15,7 +15,7 @@ const twoLineHeight = textStyles.body.lineHeight + textStyles.caption.lineHeight
 
 interface AnswerRowProps {
   activity: ActivityDetail;
-  entry: AttendanceEntry & { canReadReason?: boolean };
+  entry: AttendanceEntry & { canReadReason?: boolean; reply?: string };
   canAnswer: boolean;
   photoUrl: string | null | undefined;
   title: string;
@@ -44,6 +44,8 @@ export function AnswerRow({
     ({ memberId }) => memberId === entry.memberId,
   );
   const isDelayed = useHasDelayedAnswer(activity.id) && isPending;
+  // A club event has no staff who would read a reason.
+  const takesReason = entry.canReadReason !== false && !isClubEvent(activity);
   const awayText =
     entry.awayUntil && t('absences.awayUntil', { date: formatDate(entry.awayUntil) });
   const caption = isDelayed
@@ -62,7 +64,7 @@ export function AnswerRow({
               <Typography
                 variant="caption"
                 color={isDelayed ? 'duty' : 'textMuted'}
-                numberOfLines={isExpanded || !canAnswer ? undefined : 1}
+                numberOfLines={isExpanded || !canAnswer || entry.reply ? undefined : 1}
               >
                 {caption}
               </Typography>
@@ -72,7 +74,7 @@ export function AnswerRow({
         onPress={onPress ?? toggleExpansion}
         action={
           <>
-            {canAnswer && entry.canReadReason !== false && entry.state === 'absent' && (
+            {canAnswer && takesReason && entry.state === 'absent' && (
               <IconButton
                 icon={entry.reason ? 'comment-text-outline' : 'comment-plus-outline'}
                 color="textMuted"

@@ -3,18 +3,25 @@ import { useTranslation } from 'react-i18next';
 
 import {
   getFirstName,
+  isClubEvent,
   isUpcoming,
   type ActivityDetail,
   type AttendanceEntry,
+  type EventDetail,
 } from '@stickside/contract';
 
 import { RowGroup } from '../../components';
 import { joinDetails } from '../../i18n';
 import { useNow, useSession } from '../../runtime';
 import { AnswerRow } from './AnswerRow';
+import { ReplyRow } from './ReplyRow';
+
+interface FamilyAnswersProps {
+  activity: ActivityDetail & Pick<EventDetail, 'question'>;
+}
 
 /** The answer rows of the user and their children, while `activity` is upcoming. */
-export function FamilyAnswers({ activity }: { activity: ActivityDetail }): ReactNode {
+export function FamilyAnswers({ activity }: FamilyAnswersProps): ReactNode {
   const { t } = useTranslation();
   const { member } = useSession();
   const now = useNow();
@@ -31,13 +38,26 @@ export function FamilyAnswers({ activity }: { activity: ActivityDetail }): React
     if (awayUntil) return reason ?? '';
     return joinDetails(
       t(`attendance.states.${state}`),
-      state === 'absent' && (reason ?? t('activityDetail.noReason')),
+      state === 'absent' && !isClubEvent(activity) && (reason ?? t('activityDetail.noReason')),
+    );
+  }
+
+  function renderReply({ memberId }: AttendanceEntry): ReactNode {
+    const participant = activity.participants?.find(row => row.memberId === memberId);
+    if (!activity.question || !participant) return null;
+    return (
+      <ReplyRow
+        key={`${memberId}/reply`}
+        activity={activity}
+        participant={participant}
+        question={activity.question}
+      />
     );
   }
 
   return (
     <RowGroup>
-      {activity.attendance.map(entry => (
+      {activity.attendance.flatMap(entry => [
         <AnswerRow
           key={entry.memberId}
           activity={activity}
@@ -46,8 +66,9 @@ export function FamilyAnswers({ activity }: { activity: ActivityDetail }): React
           photoUrl={family.find(({ id }) => id === entry.memberId)?.photoUrl}
           title={getRowTitle(entry)}
           subtitle={getAnswerText(entry)}
-        />
-      ))}
+        />,
+        renderReply(entry),
+      ])}
     </RowGroup>
   );
 }

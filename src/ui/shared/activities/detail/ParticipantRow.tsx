@@ -30,6 +30,7 @@ export function ParticipantRow({ activity, participant }: ParticipantRowProps): 
         isSubstitute && t('activityDetail.substitute'),
         group === 'parent' && getParentLabel(t, childNames),
         reason,
+        participant.reply,
       )}
       onPress={() => navigation.navigate('PlayerProfile', { id: memberId, name })}
     />

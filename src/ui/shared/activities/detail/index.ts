@@ -1,5 +1,6 @@
 export * from './ActivityDetailScreen';
 export * from './AttendanceSection';
+export * from './AttendanceSummary';
 export * from './CancelSheet';
 export * from './HeroTeamLink';
 export * from './HeroTimeRange';

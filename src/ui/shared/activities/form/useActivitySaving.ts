@@ -33,6 +33,7 @@ export function buildNotifyConfirmation(
 export function useActivitySaving<Activity extends ActivityDetail>(
   itemType: ActivityType,
   activity: Activity | undefined,
+  audience: 'team' | 'club' = 'team',
 ): ActivitySaving<Activity> {
   const { t } = useTranslation();
   const { clock } = useServices();
@@ -62,10 +63,15 @@ export function useActivitySaving<Activity extends ActivityDetail>(
           title: t('activityForm.notify.parentsTitle'),
         };
       }
-      return (
-        type &&
-        buildNotifyConfirmation(t, type === 'created' || type === 'moved' ? type : 'changed')
-      );
+      if (!type) return undefined;
+      const messageKey = type === 'created' || type === 'moved' ? type : 'changed';
+      const confirmation = buildNotifyConfirmation(t, messageKey);
+      if (audience === 'team') return confirmation;
+      return {
+        ...confirmation,
+        title: t('events.club.notify.title'),
+        message: t(`events.club.notify.${messageKey}`),
+      };
     },
     showSavedActivity(summary) {
       if (original ?? !summary) navigation.goBack();

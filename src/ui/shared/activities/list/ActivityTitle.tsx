@@ -30,7 +30,7 @@ export function ActivityTitle({ activity }: { activity: ActivitySummary }): Reac
   return (
     <>
       <Typography numberOfLines={2}>{title}</Typography>
-      {teamName}
+      {teamName ?? <Typography weight="semiBold">{t('events.club.label')}</Typography>}
     </>
   );
 }

@@ -82,12 +82,12 @@ export const activityDetailTexts = defineTexts({
         'De antwoorden blijven bewaard, maar tellen alleen als de training doorgaat op de dag waarvoor ze zijn gegeven.',
     },
     event: {
-      edit: 'Teamactiviteit bewerken',
-      cancel: 'Teamactiviteit afgelasten',
-      restore: 'Teamactiviteit herstellen',
-      delete: 'Teamactiviteit verwijderen',
+      edit: 'Activiteit bewerken',
+      cancel: 'Activiteit afgelasten',
+      restore: 'Activiteit herstellen',
+      delete: 'Activiteit verwijderen',
       answersKept:
-        'De antwoorden blijven bewaard, maar tellen alleen als de teamactiviteit doorgaat op de dag waarvoor ze zijn gegeven.',
+        'De antwoorden blijven bewaard, maar tellen alleen als de activiteit doorgaat op de dag waarvoor ze zijn gegeven.',
     },
     questions: {
       playing: { self: 'Speel je mee?', child: 'Speelt {{name}}?' },
