@@ -41,12 +41,13 @@ async function insertActivities({ server, team, player, manager }: FixtureContex
   const locationIds = [(await createLocation(team.club)).id];
   const training = await createTraining(team, { startsAt: '2027-03-12T17:00:00Z' });
   const match = await createMatch(team, { startsAt: '2027-03-13T09:30:00Z', locationIds });
-  await createEvent(team, { startsAt: '2027-03-14T16:00:00Z' });
+  const event = await createEvent(team, { startsAt: '2027-03-14T16:00:00Z', question: 'Diet?' });
   await createActivitySide(match, { codes: ['5936YG'] });
   await assignMember(match, manager, 'referee');
   await createTask(match, { assigneeId: (await createParent(player)).id });
   await sendAnswer(server, training, player, { state: 'absent', reason: 'Dentist' });
   await sendAnswer(server, match, player);
+  await sendAnswer(server, event, player, { reply: 'Vegetarian' });
 }
 
 async function insertTeamRows({ server, team, player, manager }: FixtureContext): Promise<void> {
