@@ -1,5 +1,3 @@
-import { createHash } from 'node:crypto';
-
 import { groupBy, maxRefereeCount } from '@stickside/contract';
 
 import type { MemberStatus } from '../../../db/tables';
@@ -42,12 +40,6 @@ const parseNameList = createListParser(/,/, parseName, maxRefereeCount);
 /** Only what follows a surname ends in an initial or an infix: "J.", "Daan de". */
 const givenNamePattern = /^(\p{Lu}\. ?)+$| (van|de[nr]?|te[nr]?|'t|el)$/u;
 
-/** Equal for every order of a name's words. */
-export function hashRefereeName(name: string): string {
-  const key = splitWords(name).sort().join(' ');
-  return createHash('sha256').update(key).digest('base64url').slice(0, 8);
-}
-
 function buildColumns(referees: Referee[]): Referees {
   return {
     refereeMemberIds: [...new Set(referees.flatMap(({ id }) => id ?? []))],
@@ -82,6 +74,10 @@ export class RefereeResolver {
       memoize(name => hashValueKey(context, createValueKey('name', name))),
     );
   }
+
+  /** Equal for every order of a name's words. */
+  readonly hashName = (name: string): string =>
+    this.hashMemberName(splitWords(name).sort().join(' ')).slice(0, 8);
 
   /** A comma separates two names, or a surname from its given name: "Wit, Daan de" is "Daan de Wit". */
   private splitAtCommas(text: string): string[] {
@@ -147,10 +143,10 @@ export class RefereeResolver {
     const previousHashes = stored.imported?.refereeHashes;
     if (!previousHashes) return this.resolveNames(names, stored);
 
-    const hashes = names.map(hashRefereeName);
+    const hashes = names.map(this.hashName);
     const removedHashes = previousHashes.filter(hash => !hashes.includes(hash));
     const retainedReferees = referees.filter(({ name }) =>
-      removedHashes.every(hash => hash !== hashRefereeName(name)),
+      removedHashes.every(hash => hash !== this.hashName(name)),
     );
     const addedReferees = names
       .filter((_name, index) => !previousHashes.includes(hashes[index] ?? ''))

@@ -4,9 +4,12 @@ import { createTextKey } from '../../../textKeys';
 import { formatScore } from '../fixtures/readResult';
 import type { ImportedValues, MatchValues } from './MatchEntry';
 import type { MatchSide } from './readMatchSides';
-import { hashRefereeName } from './RefereeResolver';
+import type { RefereeResolver } from './RefereeResolver';
 
-export function buildImportedValues(values: MatchValues): ImportedValues {
+export function buildImportedValues(
+  values: MatchValues,
+  referees: RefereeResolver,
+): ImportedValues {
   const createKey = (text?: string): string | null => (text ? createTextKey(text) : null);
   const findCodes = ({ teamId }: MatchSide): string[] | null =>
     values.clubSides.find(side => side.teamId === teamId)?.codes ?? null;
@@ -22,7 +25,8 @@ export function buildImportedValues(values: MatchValues): ImportedValues {
     homeCodes: findCodes(values.home),
     awayCodes: findCodes(values.away),
     refereeCodes: values.refereeCodes ?? null,
-    refereeHashes: values.refereeNames.length > 0 ? values.refereeNames.map(hashRefereeName) : null,
+    refereeHashes:
+      values.refereeNames.length > 0 ? values.refereeNames.map(referees.hashName) : null,
     score: values.score ? formatScore(values.score) : null,
     hasPlaceholderScore: false,
     isCancelled: values.isCancelled ?? null,

@@ -94,7 +94,7 @@ export function readMatchEntries(
     const values = { ...sides, ...schedule, ...readDetails(row, sides, referees) };
     if (sides.home.key === sides.away.key)
       row.addError(row.hasColumn('awayTeam') ? 'awayTeam' : 'opponent', 'sameTeam');
-    return row.hasErrors ? [] : { ...values, row, imported: buildImportedValues(values) };
+    return row.hasErrors ? [] : { ...values, row, imported: buildImportedValues(values, referees) };
   });
   return removeDuplicates(
     entries,
