@@ -122,6 +122,17 @@ function getScheduleKey({ startsAt, endsAt, status }: ActivityRow): string {
   return [startsAt.getTime(), endsAt.getTime(), status].join();
 }
 
+/** Lists the children who have a new parent in `after`, and their other parents. */
+function listLinkedMemberIds(before: ClubSnapshot, after: ClubSnapshot): string[] {
+  const newLinks = after.links.filter(
+    link => !addParents(before, [link.childId]).includes(link.parentId),
+  );
+  return addParents(
+    before,
+    newLinks.map(link => link.childId),
+  );
+}
+
 /**
  * Lists the active members whom the difference between two snapshots affects. With
  * `endsMemberships`, the managers of a duty that has lost its holder are among them.
@@ -168,5 +179,7 @@ export function listAffectedMemberIds(
       ...assigners.map(role => role.memberId),
     ];
   });
-  return [...new Set(memberIds)].filter(memberId => isActiveMember(after, memberId));
+  return [...new Set([...memberIds, ...listLinkedMemberIds(before, after)])].filter(memberId =>
+    isActiveMember(after, memberId),
+  );
 }

@@ -24,7 +24,7 @@ export const activityListRouteNames: RouteGroup = [
   'listTrainings',
 ];
 
-/** Matches, trainings and events, with their answers, assignments and tasks. */
+/** Matches, trainings and events, with their locations, answers, assignments and tasks. */
 export const activityRouteNames: RouteGroup = [
   ...rowCountRouteNames,
   ...activityListRouteNames,
@@ -40,8 +40,6 @@ export const activityRouteNames: RouteGroup = [
   'getClubInfo',
   'listLocations',
 ];
-
-export const locationRouteNames = activityRouteNames;
 
 export const absenceRouteNames: RouteGroup = [...activityRouteNames, 'listAbsencePeriods'];
 

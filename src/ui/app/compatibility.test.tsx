@@ -112,7 +112,7 @@ describe.each(listReleaseVersions())('the device storage of release %s', version
     await press('Meer');
     await press('Pot');
 
-    await press(/^Streep 1 biertje/);
+    await press(/^1 biertje strepen/);
 
     const [request] = app.server.getRequests('createPotEntry');
     expect(readFixture(version, 'deviceStorage.json')).not.toContain(request?.body.id ?? '');

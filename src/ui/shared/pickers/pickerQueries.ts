@@ -1,4 +1,4 @@
-import { locationRouteNames } from '@data/query/routeGroups';
+import { activityRouteNames } from '@data/query/routeGroups';
 import type { ClubLocation, NewLocation } from '@stickside/contract';
 
 import {
@@ -37,7 +37,7 @@ export function useSaveLocationMutation(
     id: locationId,
     create: body => api.request('createLocation', { body }),
     update: (id, body) => api.request('updateLocation', { params: { id }, body }),
-    invalidates: locationRouteNames,
+    invalidates: activityRouteNames,
     onSuccess(location) {
       // A field shows the name of its new selection before the list refetches.
       setRouteData(
@@ -60,7 +60,7 @@ export function useDeleteLocationMutation(
   onDeleted: (locationId: string) => void,
 ): RouteMutation<'deleteLocation'> {
   return useRouteMutation('deleteLocation', {
-    invalidates: locationRouteNames,
+    invalidates: activityRouteNames,
     onSuccess: (_result, { params }) => onDeleted(params.id),
   });
 }

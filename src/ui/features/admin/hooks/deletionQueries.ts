@@ -1,4 +1,4 @@
-import { locationRouteNames, memberRouteNames, teamRouteNames } from '@data/query/routeGroups';
+import { activityRouteNames, memberRouteNames, teamRouteNames } from '@data/query/routeGroups';
 import { getRouteQueryKey } from '@data/query/routeQueries';
 import {
   useRouteMutation,
@@ -25,7 +25,7 @@ const routeNamesByKind = {
     impactRouteName: 'getLocationDeletionImpact',
     deleteRouteName: 'deleteLocation',
     detailRouteName: undefined,
-    invalidates: locationRouteNames,
+    invalidates: activityRouteNames,
   },
 } as const;
 

@@ -1,12 +1,7 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 
 import { assertFileSize } from '@data/api/ApiError';
-import {
-  activityRouteNames,
-  locationRouteNames,
-  memberRouteNames,
-  pouleRouteNames,
-} from '@data/query/routeGroups';
+import { activityRouteNames, memberRouteNames, pouleRouteNames } from '@data/query/routeGroups';
 import { invalidateRoutes } from '@data/query/routeQueries';
 import type { PickedFile } from '@domain/services/fileServices';
 import {
@@ -41,7 +36,7 @@ const uploadRouteNames = { members: 'importMembers', matches: 'importMatches' } 
 
 const invalidatedRouteNames: Record<ImportKind, readonly RouteName[]> = {
   members: memberRouteNames,
-  matches: [...activityRouteNames, ...locationRouteNames],
+  matches: activityRouteNames,
   poule: pouleRouteNames,
 };
 
