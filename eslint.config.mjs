@@ -33,6 +33,7 @@ const serverModules = [
   'events',
   'absences',
   'home',
+  'calendarFeed',
   'members',
   'teams',
   'poules',

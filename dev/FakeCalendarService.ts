@@ -1,20 +1,22 @@
-import { overlapsRange } from '@domain/calendar/calendarEntries';
-import type {
-  CalendarEntry,
-  CalendarEvent,
-  CalendarRange,
-  CalendarService,
-} from '@domain/services/CalendarService';
+import type { CalendarEvent, CalendarKey, CalendarService } from '@domain/services/CalendarService';
+import {
+  overlapsRange,
+  type CalendarEntry,
+  type CalendarRange,
+  type MemberReference,
+} from '@stickside/contract';
+
+export const fakeLegacyCalendarId = 'legacy';
 
 export class FakeCalendarService implements CalendarService {
   /** Whether the user grants access. Setting it to false also revokes access. */
   isAccessAllowed = true;
-  /** The events of the app's calendar by event id, or null while that calendar does not exist. */
-  events: Map<string, CalendarEvent> | null = null;
+  /** The events by event id, for each calendar id. A calendar's id is its member's id. */
+  readonly calendars = new Map<string, Map<string, CalendarEvent>>();
   private nextEventNumber = 1;
 
   getAllEvents(): CalendarEvent[] {
-    return [...(this.events?.values() ?? [])];
+    return [...this.calendars.values()].flatMap(events => [...events.values()]);
   }
 
   hasAccess(): Promise<boolean> {
@@ -25,32 +27,41 @@ export class FakeCalendarService implements CalendarService {
     return this.hasAccess();
   }
 
-  async ensureCalendar(): Promise<string> {
+  async findCalendarId({ memberId }: CalendarKey): Promise<string | undefined> {
     await this.assertAccess();
-    this.events ??= new Map();
-    return 'fake-calendar';
+    const calendarId = memberId ?? fakeLegacyCalendarId;
+    return this.calendars.has(calendarId) ? calendarId : undefined;
   }
 
-  async removeCalendar(): Promise<void> {
+  async ensureCalendar({ id }: MemberReference): Promise<string> {
     await this.assertAccess();
-    this.events = null;
+    if (!this.calendars.has(id)) this.calendars.set(id, new Map());
+    return id;
   }
 
-  async listEvents(_calendarId: string, range: CalendarRange): Promise<CalendarEvent[]> {
+  async removeCalendar(key: CalendarKey): Promise<void> {
+    const calendarId = await this.findCalendarId(key);
+    if (calendarId !== undefined) this.calendars.delete(calendarId);
+  }
+
+  async hasEvents(calendarId: string, range: CalendarRange): Promise<boolean> {
+    return (await this.listEvents(calendarId, range)).length > 0;
+  }
+
+  async listEvents(calendarId: string, range: CalendarRange): Promise<CalendarEvent[]> {
     await this.assertAccess();
-    return this.getAllEvents().filter(event => overlapsRange(event, range));
+    const events = this.calendars.get(calendarId)?.values() ?? [];
+    return [...events].filter(event => overlapsRange(event, range));
   }
 
   async saveEvent(calendarId: string, entry: CalendarEntry, knownEventId = ''): Promise<string> {
     await this.assertAccess();
-    if (!this.events) throw new Error(`calendarId "${calendarId}" does not exist`);
+    const events = this.calendars.get(calendarId);
+    if (!events) throw new Error(`calendarId "${calendarId}" does not exist`);
     // As in the native adapter, an event whose `isAllDay` changes gets a new id.
-    if (this.events.get(knownEventId)?.isAllDay !== entry.isAllDay)
-      this.events.delete(knownEventId);
-    const eventId = this.events.has(knownEventId)
-      ? knownEventId
-      : `event-${this.nextEventNumber++}`;
-    this.events.set(eventId, {
+    if (events.get(knownEventId)?.isAllDay !== entry.isAllDay) events.delete(knownEventId);
+    const eventId = events.has(knownEventId) ? knownEventId : `event-${this.nextEventNumber++}`;
+    events.set(eventId, {
       ...entry,
       eventId,
       startsAt: new Date(entry.startsAt).toISOString(),
@@ -59,9 +70,9 @@ export class FakeCalendarService implements CalendarService {
     return eventId;
   }
 
-  async removeEvent(_calendarId: string, eventId: string): Promise<void> {
+  async removeEvent(calendarId: string, eventId: string): Promise<void> {
     await this.assertAccess();
-    this.events?.delete(eventId);
+    this.calendars.get(calendarId)?.delete(eventId);
   }
 
   private async assertAccess(): Promise<void> {

@@ -2,7 +2,8 @@ import { expect, it } from 'vitest';
 
 import { assignMember, createMatch, createTraining } from '@dev/testing/factories/activities';
 import { createClubTeam, createTeam } from '@dev/testing/factories/clubs';
-import { createTeamMember } from '@dev/testing/factories/members';
+import { createParent, createTeamMember } from '@dev/testing/factories/members';
+import { readCalendarFeed } from '@dev/testing/readCalendarFeed';
 
 import type { Phone } from './support/Phone';
 import { setUpEndToEnd } from './support/setUpEndToEnd';
@@ -60,4 +61,41 @@ it('acceptance check 5, calendar denied: the access message shows and the switch
   await phone.waitForText('Stickside has no access to your calendar');
   await expect.poll(() => phone.getControl('Calendar sync', 'switch').isChecked()).toBe(false);
   expect(await phone.getControl('Open settings').isVisible()).toBe(true);
+});
+
+async function copyNewAddress(phone: Phone) {
+  await phone.press(/^Calendar address/);
+  await phone.press('Create address');
+  await phone.press('Copy address');
+  return phone.page.evaluate(() => window.previewServices.clipboard.text);
+}
+
+it("serves the device calendar's entries at the copied address", async () => {
+  const team = await createClubTeam(server);
+  await createTraining(team);
+  await createMatch(team, { startsAt: getInstantAfterDays(30) });
+  const phone = await openPhone({ as: await createParent(await createTeamMember(team, 'player')) });
+  await phone.openTab('More');
+  await phone.press('Calendar sync', 'switch');
+  await phone.waitForText('2 items, updated just now');
+
+  const url = await copyNewAddress(phone);
+
+  const deviceEvents = await getCalendarEvents(phone);
+  expect(await readCalendarFeed(url)).toMatchObject(
+    deviceEvents.map(({ title, startsAt, endsAt }) => ({ title, start: startsAt, end: endsAt })),
+  );
+});
+
+it('returns 404 at the copied address after its revocation', async () => {
+  const player = await createTeamMember(await createClubTeam(server), 'player');
+  const phone = await openPhone({ as: player });
+  await phone.openTab('More');
+  const url = await copyNewAddress(phone);
+
+  await phone.press('Revoke address');
+  await phone.confirmDialog();
+  await phone.waitForText('The address has been revoked');
+
+  expect((await fetch(url)).status).toBe(404);
 });

@@ -114,6 +114,7 @@ export async function insertFixtureRows(server: TestServer): Promise<void> {
   await insertContent(context);
   await insertMessages(context);
   await insertNotifications(context);
+  await server.request('createCalendarFeed', { as: player });
   await server.request('requestCode', { body: { email } });
   await server.db
     .updateTable('sessions')

@@ -8,6 +8,7 @@ import { demoTeams } from './demoTeams';
 import { seedAbsences } from './seedAbsences';
 import { seedAttendance } from './seedAttendance';
 import { seedAuditLog } from './seedAuditLog';
+import { seedCalendarFeed } from './seedCalendarFeed';
 import { seedContracts } from './seedContracts';
 import { seedDuties } from './seedDuties';
 import { seedEvents } from './seedEvents';
@@ -57,6 +58,7 @@ const seedSteps = [
   seedClubAndTeams,
   seedMembers,
   seedSessions,
+  seedCalendarFeed,
   seedLocations,
   seedMatches,
   seedDuties,

@@ -13,7 +13,7 @@ import { registerBodyHooks } from './http/registerBodyHooks';
 import { registerDrainHook } from './http/registerDrainHook';
 import { registerErrorHandlers, sendError } from './http/registerErrorHandlers';
 import { registerRoutes } from './http/registerRoutes';
-import { RequestLogController } from './http/RequestLogController';
+import { removeQueryString, RequestLogController } from './http/RequestLogController';
 
 const maxJsonBodyBytes = 1024 * 1024;
 /** Ends a request whose body has stalled. The largest upload fits at 300 kbit/s. */
@@ -31,8 +31,7 @@ async function buildBaseServer({ config }: ServerDependencies): Promise<FastifyI
     logController: new RequestLogController(),
     logger: {
       level: config.logLevel,
-      // A query string can hold a search for a member or a file's signature.
-      serializers: { req: ({ method, url }) => ({ method, url: url.split('?')[0] }) },
+      serializers: { req: ({ method, url }) => ({ method, url: removeQueryString(url) }) },
     },
   });
   await server.register(helmet, helmetOptions);

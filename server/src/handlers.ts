@@ -7,6 +7,7 @@ import { activityHandlers } from './modules/activities/handlers';
 import { adminHandlers } from './modules/admin/handlers';
 import { auditHandlers } from './modules/audit/handlers';
 import { authHandlers } from './modules/auth/handlers';
+import { calendarFeedHandlers } from './modules/calendarFeed/handlers';
 import { clubHandlers } from './modules/clubs/handlers';
 import { eventHandlers } from './modules/events/handlers';
 import { fileHandlers } from './modules/files/handlers';
@@ -38,6 +39,7 @@ export const handlers: RouteHandlers<Routes> = {
   ...previewHandlers,
   ...auditHandlers,
   ...authHandlers,
+  ...calendarFeedHandlers,
   ...clubHandlers,
   ...eventHandlers,
   ...fileHandlers,

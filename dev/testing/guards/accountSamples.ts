@@ -1,6 +1,7 @@
 import type {
   accountRoutes,
   authRoutes,
+  calendarFeedRoutes,
   healthRoutes,
   notificationRoutes,
 } from '@stickside/contract';
@@ -10,6 +11,7 @@ import type { SampleClub, Samples } from './createSampleClub';
 
 type AccountRoutes = typeof accountRoutes &
   typeof authRoutes &
+  typeof calendarFeedRoutes &
   typeof healthRoutes &
   typeof notificationRoutes;
 
@@ -42,6 +44,14 @@ export function buildAccountSamples({ ids, fileIds, members }: SampleClub): Samp
     },
     deleteMe: {},
     getAccountDeletionPage: {},
+
+    getCalendarFeed: {},
+    createCalendarFeed: {},
+    revokeCalendarFeed: {},
+    async downloadCalendarFeed({ request, url }) {
+      const { body } = await request('createCalendarFeed', { as: members.player });
+      return { query: { token: new URL(body.url, url).searchParams.get('token') ?? '' } };
+    },
 
     registerDevice: { query: club, body: { ...club, platform: 'ios', token: ids.unused } },
     getPushConfig: {},

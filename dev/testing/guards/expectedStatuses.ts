@@ -59,6 +59,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   getPdfViewer: anyone,
   getPdfViewerAsset: anyone,
   downloadHoursExport: anyone,
+  downloadCalendarFeed: anyone,
 
   registerDevice: guestsAndClub,
   getMatch: guestsAndClub,
@@ -72,6 +73,9 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   signOut: anyMember,
   getMe: anyMember,
   listSessions: anyMember,
+  getCalendarFeed: anyMember,
+  createCalendarFeed: anyMember,
+  revokeCalendarFeed: anyMember,
   requestEmailChange: anyMember,
   listNotifications: anyMember,
   markNotificationsRead: anyMember,

@@ -17,6 +17,8 @@ export class FakeCalendarLibrary {
   readonly events = new Map<string, CalendarEventReadable>();
   readonly hiddenCalendarIds = new Set<string>();
   readonly defaultCalendarId: string;
+  /** Whether any of an iPhone's sources accepts a new calendar. Android needs no source. */
+  hasWritableSource = true;
   private readonly isAndroid: boolean;
   private lastId = 0;
 
@@ -45,6 +47,10 @@ export class FakeCalendarLibrary {
   }
 
   saveCalendar({ title, source }: CalendarOptions): Promise<string> {
+    if (!this.isAndroid && !this.hasWritableSource) {
+      const error = new Error('No source accepts a new calendar');
+      return Promise.reject(Object.assign(error, { code: 'no_calendar_source' }));
+    }
     const sourceName = this.isAndroid ? source.name : 'iCloud';
     return Promise.resolve(this.addCalendar({ title, source: sourceName }));
   }

@@ -13,7 +13,15 @@ async function enableCalendarSync(context: SceneContext): Promise<void> {
   await phone.waitForText(new RegExp(t('calendar.justNow')));
 }
 
+async function openCalendarFeed(context: SceneContext): Promise<void> {
+  await openMore(context);
+  await context.phone.press(new RegExp(`^${context.t('calendar.feed.title')}`));
+  await context.phone.waitForText(context.t('calendar.feed.privacyHint'));
+}
+
 export const scenes: Scene[] = [
+  { name: 'more-feed-new', user: demoLogins.player.name, open: openCalendarFeed },
+  { name: 'more-feed-address', user: demoLogins.parent.name, open: openCalendarFeed },
   { name: 'more-member', user: demoLogins.parent.name, open: enableCalendarSync },
   {
     name: 'more-admin',
@@ -75,7 +83,7 @@ export const scenes: Scene[] = [
       await openMore(context);
       await phone.page.evaluate(() => {
         window.previewServices.calendar.ensureCalendar = () =>
-          Promise.reject(new Error('No calendar source'));
+          Promise.reject(new Error('The calendar store is unavailable'));
       });
       await phone.press(t('calendar.title'), 'switch');
       await phone.waitForText(t('calendar.failed'));

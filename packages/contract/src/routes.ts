@@ -6,6 +6,7 @@ import { adminRoutes } from './routes/admin';
 import { attendanceRoutes } from './routes/attendance';
 import { auditRoutes } from './routes/audit';
 import { authRoutes } from './routes/auth';
+import { calendarFeedRoutes } from './routes/calendarFeed';
 import { clubRoutes } from './routes/clubs';
 import { eventRoutes } from './routes/events';
 import { fileRoutes } from './routes/files';
@@ -39,6 +40,7 @@ export const routes = {
   ...attendanceRoutes,
   ...auditRoutes,
   ...authRoutes,
+  ...calendarFeedRoutes,
   ...clubRoutes,
   ...eventRoutes,
   ...fileRoutes,

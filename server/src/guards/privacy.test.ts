@@ -38,8 +38,8 @@ async function findRoutesExposing(texts: string[], as?: { token: string }) {
       as,
       asGuestOf: { id: club.ids.club },
       params,
-      // A signature is a credential of the member who received it.
-      query: { ...query, signature: 'forged' },
+      // A signature or a token is a credential of the member who received it.
+      query: { ...query, signature: 'forged', token: 'forged' },
     });
     const responseText = [...headers, bytes].join();
     if (texts.some(text => responseText.includes(text))) exposingNames.push(routeName);

@@ -2,6 +2,14 @@ import { LogController, type FastifyReply, type FastifyRequest } from 'fastify';
 
 const slowResponseMs = 1_000;
 
+/**
+ * A query string can hold a search for a member, a file's signature or a calendar feed's token. It
+ * is also removed when a client has percent-encoded or replaced its question mark.
+ */
+export function removeQueryString(url: string): string {
+  return url.replace(/[?#;&=%].*/s, '');
+}
+
 function isQuickSuccess({ statusCode, elapsedTime }: FastifyReply): boolean {
   return statusCode < 400 && elapsedTime < slowResponseMs;
 }

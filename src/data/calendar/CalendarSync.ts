@@ -1,15 +1,18 @@
 import type { QueryClient } from '@tanstack/react-query';
+import moment from 'moment';
 import { createStore, type StoreApi } from 'zustand';
 
-import {
-  buildCalendarEntries,
-  getSyncRange,
-  type EntryTexts,
-} from '@domain/calendar/calendarEntries';
 import { EventChannel } from '@domain/EventChannel';
+import { legacyCalendarKey, NoCalendarSourceError } from '@domain/services/CalendarService';
 import type { Unsubscribe } from '@domain/services/deviceServices';
 import type { Services } from '@domain/services/Services';
-import type { AgendaItem, CurrentMember } from '@stickside/contract';
+import {
+  buildCalendarEntries,
+  getCalendarRange,
+  type AgendaItem,
+  type CurrentMember,
+  type Language,
+} from '@stickside/contract';
 
 import { subscribeToHomeFetches } from '../query/homeQuery';
 import type { SessionManager } from '../SessionManager';
@@ -17,15 +20,13 @@ import type { DeviceStorage } from '../storage/DeviceStorage';
 import { storedSyncState, type SyncState } from './syncState';
 import { writeEntries } from './writeEntries';
 
-type ItemDescriber = (item: AgendaItem, member: CurrentMember) => EntryTexts;
-
 interface FetchedAgenda {
   items: AgendaItem[];
   member: CurrentMember;
   fetchedAt: Date;
 }
 
-/** Keeps the app's device calendar equal to the agenda that Home fetches. It sends no requests. */
+/** Keeps the member's device calendar equal to the agenda that Home fetches. It sends no requests. */
 export class CalendarSync {
   readonly store: StoreApi<SyncState>;
   readonly progressStore = createStore(() => ({ isRunning: false }));
@@ -33,7 +34,7 @@ export class CalendarSync {
   readonly accessRevoked = new EventChannel();
   /** Never restored from storage: an outdated agenda would remove newer entries. */
   private agenda: FetchedAgenda | null = null;
-  private describeItem: ItemDescriber | undefined;
+  private language: Language | undefined;
   private isRunQueued = false;
   /** While false, a run only checks access and completes a pending removal. */
   private isWriteDue = false;
@@ -69,9 +70,9 @@ export class CalendarSync {
     return () => subscriptions.forEach(unsubscribe => unsubscribe());
   }
 
-  /** Sets the source of the entries' texts, and rewrites the entries whose texts change. */
-  setItemDescriber(describeItem: ItemDescriber): void {
-    this.describeItem = describeItem;
+  /** Sets the language of the entries, and rewrites those whose texts change. */
+  setLanguage(language: Language): void {
+    this.language = language;
     this.requestWrite();
   }
 
@@ -88,9 +89,17 @@ export class CalendarSync {
     this.requestWrite();
   }
 
-  /** Disables sync and removes the calendar. */
+  /** Disables sync and removes the member's calendar. */
   disable(): void {
-    this.store.setState({ ...storedSyncState.defaultValue, isRemovalPending: true });
+    const { memberId, calendarId, ownsLegacyCalendar, pendingRemovals } = this.store.getState();
+    this.store.setState({
+      ...storedSyncState.defaultValue,
+      pendingRemovals: [
+        ...pendingRemovals,
+        ...(memberId === null ? [] : [{ memberId, calendarId }]),
+        ...(ownsLegacyCalendar ? [legacyCalendarKey] : []),
+      ],
+    });
     void this.enqueueRun();
   }
 
@@ -116,26 +125,36 @@ export class CalendarSync {
     this.progressStore.setState({ isRunning: true });
     while (this.isRunQueued) {
       this.isRunQueued = false;
-      await this.reconcileCalendar().catch(() =>
-        this.store.setState({ lastResult: { status: 'failed' } }),
-      );
+      await this.reconcileCalendar().catch((error: unknown) => {
+        const status = error instanceof NoCalendarSourceError ? 'noSource' : 'failed';
+        this.store.setState({ lastResult: { status } });
+      });
     }
     this.progressStore.setState({ isRunning: false });
   }
 
   private async reconcileCalendar(): Promise<void> {
-    const { calendar } = this.services;
-    const { enabled, isRemovalPending } = this.store.getState();
-    if (!enabled && !isRemovalPending) return;
-    if (!(await calendar.hasAccess())) {
+    const { enabled, pendingRemovals } = this.store.getState();
+    if (!enabled && pendingRemovals.length === 0) return;
+    if (!(await this.services.calendar.hasAccess())) {
       this.handleMissingAccess();
       return;
     }
-    if (this.store.getState().isRemovalPending) {
-      await calendar.removeCalendar();
-      this.store.setState({ isRemovalPending: false, eventMap: {}, lastResult: null });
-    }
+    await this.completePendingRemovals();
     await this.writeAgenda();
+  }
+
+  private async completePendingRemovals(): Promise<void> {
+    for (const key of this.store.getState().pendingRemovals) {
+      await this.services.calendar.removeCalendar(key);
+      // Also clears what a run stored after `disable` was called.
+      this.store.setState(({ pendingRemovals }) => ({
+        pendingRemovals: pendingRemovals.slice(1),
+        calendarId: null,
+        eventMap: {},
+        lastResult: null,
+      }));
+    }
   }
 
   private handleMissingAccess(): void {
@@ -145,14 +164,21 @@ export class CalendarSync {
   }
 
   private async writeAgenda(): Promise<void> {
-    const { agenda, describeItem, services, store } = this;
-    const { enabled, memberId } = store.getState();
-    if (!enabled || !this.isWriteDue || !describeItem || agenda?.member.id !== memberId) return;
+    const { agenda, language, services, store } = this;
+    const { enabled, memberId, pendingRemovals } = store.getState();
+    // A removal that was added during this run has queued another run.
+    if (pendingRemovals.length > 0) return;
+    if (!enabled || !this.isWriteDue || !language || agenda?.member.id !== memberId) return;
     this.isWriteDue = false;
     const { items, member, fetchedAt } = agenda;
-    const range = getSyncRange(fetchedAt);
-    const entries = buildCalendarEntries(items, range, item => describeItem(item, member));
-    await writeEntries(services.calendar, store, entries, range);
+    const range = getCalendarRange(moment(fetchedAt));
+    const entries = buildCalendarEntries(items, range, {
+      member,
+      language,
+      isShared: false,
+      getLocalMoment: instant => moment(instant),
+    });
+    await writeEntries(services.calendar, store, { member, entries, range });
     // `syncedAt` is the time of the fetch, because the write can happen much later.
     const syncedAt = fetchedAt.toISOString();
     store.setState({ lastResult: { status: 'synced', itemCount: entries.length, syncedAt } });

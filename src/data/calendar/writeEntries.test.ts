@@ -1,10 +1,16 @@
 import fc from 'fast-check';
+import moment from 'moment';
 import { createStore } from 'zustand';
 
 import { buildMatchItem } from '@dev/fakeServer/fixtures/activities';
+import { memberFixture } from '@dev/fakeServer/fixtures/session';
 import { FakeCalendarLibrary } from '@dev/testing/native/FakeCalendarLibrary';
-import { buildCalendarEntries, getSyncRange } from '@domain/calendar/calendarEntries';
-import type { AgendaItem, DevicePlatform } from '@stickside/contract';
+import {
+  buildCalendarEntries,
+  getCalendarRange,
+  type AgendaItem,
+  type DevicePlatform,
+} from '@stickside/contract';
 
 import { createCalendarService } from '../../native/calendar/createCalendarService';
 import { storedSyncState } from './syncState';
@@ -39,15 +45,16 @@ class SyncSimulation {
   }
 
   getRange() {
-    return getSyncRange(new Date(2027, 2, 11 + this.dayIndex, 12));
+    return getCalendarRange(moment(new Date(2027, 2, 11 + this.dayIndex, 12)));
   }
 
   getEntries() {
-    return buildCalendarEntries([...this.items.values()], this.getRange(), item => ({
-      title: item.status,
-      location: 'Sportpark Duinrand',
-      notes: item.cancelReason ?? '',
-    }));
+    return buildCalendarEntries([...this.items.values()], this.getRange(), {
+      member: memberFixture,
+      language: 'en',
+      isShared: false,
+      getLocalMoment: instant => moment(instant),
+    });
   }
 
   getAppCalendarIds() {
@@ -69,7 +76,11 @@ class SyncSimulation {
   async runSync(maxWriteCount = Infinity) {
     this.interruptedWriteNumber = this.writeCount + maxWriteCount;
     try {
-      await writeEntries(this.calendar, this.store, this.getEntries(), this.getRange());
+      await writeEntries(this.calendar, this.store, {
+        member: memberFixture,
+        entries: this.getEntries(),
+        range: this.getRange(),
+      });
     } catch (error) {
       if (error !== interruptionError) throw error;
     }

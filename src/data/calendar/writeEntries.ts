@@ -1,38 +1,29 @@
-import moment from 'moment';
 import type { StoreApi } from 'zustand';
 
 import { planCalendarSync } from '@domain/calendar/planCalendarSync';
-import type {
-  CalendarEntry,
-  CalendarRange,
-  CalendarService,
-} from '@domain/services/CalendarService';
+import type { CalendarService } from '@domain/services/CalendarService';
+import type { CalendarEntry } from '@stickside/contract';
 
+import { extendRange, prepareCalendar, type CalendarContent } from './prepareCalendar';
 import type { SyncState } from './syncState';
 
 /** Events this far outside the range are matched too: a postponed match moves its past event. */
 const searchMarginDayCount = 180;
 
-function getSearchRange({ from, to }: CalendarRange): CalendarRange {
-  return {
-    from: moment(from).subtract(searchMarginDayCount, 'days').toISOString(),
-    to: moment(to).add(searchMarginDayCount, 'days').toISOString(),
-  };
-}
-
 /**
- * Makes the app's calendar hold `entries` in `range`. The plan is based on the calendar's actual
+ * Makes the member's calendar hold `content`. The plan is based on the calendar's actual
  * events, so a run also repairs what the user deleted and what an interrupted run left.
  */
 export async function writeEntries(
   calendar: CalendarService,
   store: StoreApi<SyncState>,
-  entries: CalendarEntry[],
-  range: CalendarRange,
+  content: CalendarContent,
 ): Promise<void> {
-  const calendarId = await calendar.ensureCalendar();
+  const { entries, range } = content;
+  const calendarId = await prepareCalendar(calendar, store, content);
+  const searchRange = extendRange(range, searchMarginDayCount);
   const knownEventIds = Object.values(store.getState().eventMap);
-  const events = await calendar.listEvents(calendarId, getSearchRange(range), knownEventIds);
+  const events = await calendar.listEvents(calendarId, searchRange, knownEventIds);
   const { creations, updates, removedEventIds } = planCalendarSync(entries, events, range.from);
 
   /** Stores each id at once: in a hidden Android calendar an event is found only by its id. */

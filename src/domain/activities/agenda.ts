@@ -3,28 +3,6 @@ import { groupBy, hasEnded, type AgendaItem } from '@stickside/contract';
 import { getLocalDate } from '../dates';
 import type { TimeRange } from './activityTimes';
 
-export interface FamilyMeeting {
-  meetAt: string;
-  /** Empty when the meeting is for every family member in the activity. */
-  names: string[];
-}
-
-/** Lists the meetings of a family in the team or substituting. Referees and admins also receive `meetAt`. */
-export function listFamilyMeetings(
-  { meetAt, attendance = [] }: Partial<AgendaItem>,
-  isPersonalTeam: boolean,
-): FamilyMeeting[] {
-  if (attendance.every(entry => entry.meetAt === undefined)) {
-    return meetAt && (isPersonalTeam || attendance.length > 0) ? [{ meetAt, names: [] }] : [];
-  }
-  const entriesByTime = groupBy(attendance, entry => entry.meetAt);
-  return [...entriesByTime].flatMap(([time, entries]) =>
-    time
-      ? { meetAt: time, names: entriesByTime.size > 1 ? entries.map(({ name }) => name) : [] }
-      : [],
-  );
-}
-
 /** Whether `item` belongs on Home. A cached item may have ended, or its team is no longer a favourite. */
 export function isOnAgenda(
   item: AgendaItem,

@@ -1,6 +1,6 @@
-import { groupBy } from '@stickside/contract';
+import { groupBy, type CalendarEntry } from '@stickside/contract';
 
-import type { CalendarEntry, CalendarEvent } from '../services/CalendarService';
+import type { CalendarEvent } from '../services/CalendarService';
 
 interface CalendarPlan {
   creations: CalendarEntry[];

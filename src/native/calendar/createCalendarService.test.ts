@@ -1,6 +1,11 @@
 import { FakeCalendarLibrary } from '@dev/testing/native/FakeCalendarLibrary';
+import { NoCalendarSourceError } from '@domain/services/CalendarService';
 
 import { createCalendarService } from './createCalendarService';
+
+const member = { id: '00000000-0000-4000-8000-0000003f9a1c', name: 'Sanne Visser' };
+const namesake = { ...member, id: '00000000-0000-4000-8000-000000b27e40' };
+const calendarKey = { memberId: member.id, calendarId: null };
 
 const range = { from: '2027-03-01T00:00:00.000Z', to: '2027-11-30T00:00:00.000Z' };
 
@@ -36,7 +41,7 @@ describe.each(['ios', 'android'] as const)('createCalendarService on %s', platfo
   async function setUpCalendar() {
     const library = new FakeCalendarLibrary(platform);
     const { service } = createService(library);
-    return { library, service, calendarId: await service.ensureCalendar() };
+    return { library, service, calendarId: await service.ensureCalendar(member, null) };
   }
 
   async function setUpSavedEvent(savedEntry = entry) {
@@ -167,21 +172,73 @@ describe.each(['ios', 'android'] as const)('createCalendarService on %s', platfo
   it('reuses the calendar after a reinstall', async () => {
     const { library, calendarId } = await setUpCalendar();
 
-    expect(await createService(library).service.ensureCalendar()).toBe(calendarId);
+    expect(await createService(library).service.ensureCalendar(member, null)).toBe(calendarId);
   });
+
+  it('gives a member with the same name another calendar', async () => {
+    const { service, calendarId } = await setUpCalendar();
+
+    expect(await service.ensureCalendar(namesake, null)).not.toBe(calendarId);
+  });
+
+  it("does not remove another member's calendar", async () => {
+    const { library, service } = await setUpCalendar();
+    const otherCalendarId = await service.ensureCalendar(namesake, null);
+
+    await service.removeCalendar(calendarKey);
+
+    expect([...library.calendars.keys()]).toEqual([library.defaultCalendarId, otherCalendarId]);
+  });
+
+  it('reuses the calendar of a renamed member', async () => {
+    const { service, calendarId } = await setUpCalendar();
+
+    expect(await service.ensureCalendar({ ...member, name: 'Suus' }, null)).toBe(calendarId);
+  });
+
+  it('reuses a known calendar that the user has renamed', async () => {
+    const { library, service, calendarId } = await setUpCalendar();
+    Object.assign(library.calendars.get(calendarId) ?? {}, { title: 'Hockey' });
+
+    expect(await service.ensureCalendar(member, calendarId)).toBe(calendarId);
+  });
+
+  if (platform === 'android') {
+    it('ignores a known id that now belongs to another calendar', async () => {
+      const { library, service, calendarId } = await setUpCalendar();
+
+      expect(await service.ensureCalendar(member, library.defaultCalendarId)).toBe(calendarId);
+    });
+  } else {
+    it('rejects with NoCalendarSourceError when no source accepts a calendar', async () => {
+      const library = new FakeCalendarLibrary(platform);
+      library.hasWritableSource = false;
+
+      const creationPromise = createService(library).service.ensureCalendar(member, null);
+
+      await expect(creationPromise).rejects.toThrow(NoCalendarSourceError);
+    });
+  }
 
   it('does not use a read-only calendar with the same title', async () => {
     const library = new FakeCalendarLibrary(platform);
-    const subscribedId = library.addCalendar({ title: 'Stickside', allowsModifications: false });
+    const label = 'Stickside Sanne (3f9a1c)';
+    const subscribedId = library.addCalendar({
+      title: label,
+      source: label,
+      allowsModifications: false,
+    });
 
-    expect(await createService(library).service.ensureCalendar()).not.toBe(subscribedId);
+    expect(await createService(library).service.ensureCalendar(member, null)).not.toBe(
+      subscribedId,
+    );
   });
 
   it("removes only the app's calendar", async () => {
     const { library, service } = await setUpCalendar();
 
-    await service.removeCalendar();
-    await service.removeCalendar();
+    await service.removeCalendar(calendarKey);
+    await service.removeCalendar(calendarKey);
 
     expect([...library.calendars.keys()]).toEqual([library.defaultCalendarId]);
   });
@@ -189,8 +246,8 @@ describe.each(['ios', 'android'] as const)('createCalendarService on %s', platfo
   it('does not load the library without access', async () => {
     const { service, loadLibrary } = createService(new FakeCalendarLibrary(platform), false);
 
-    await expect(service.removeCalendar()).rejects.toThrow('not granted');
-    await expect(service.ensureCalendar()).rejects.toThrow('not granted');
+    await expect(service.removeCalendar(calendarKey)).rejects.toThrow('not granted');
+    await expect(service.ensureCalendar(member, null)).rejects.toThrow('not granted');
     expect(loadLibrary).not.toHaveBeenCalled();
   });
 });

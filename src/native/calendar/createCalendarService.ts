@@ -1,15 +1,18 @@
 import moment from 'moment';
 import type {
   CalendarEventReadable,
-  CalendarOptions,
   default as CalendarEvents,
 } from 'react-native-calendar-events';
 
-import { overlapsRange } from '@domain/calendar/calendarEntries';
-import type { CalendarService } from '@domain/services/CalendarService';
-import type { DevicePlatform } from '@stickside/contract';
+import {
+  NoCalendarSourceError,
+  type CalendarKey,
+  type CalendarService,
+} from '@domain/services/CalendarService';
+import { overlapsRange, type CalendarRange, type DevicePlatform } from '@stickside/contract';
 
 import type { CalendarAccess } from './calendarAccess';
+import { buildCalendarOptions, findCalendar } from './calendarIdentity';
 import { parseEvent, serializeEntry } from './eventSerialization';
 
 type CalendarLibrary = Omit<
@@ -23,17 +26,29 @@ interface CalendarDependencies {
   loadLibrary: () => Promise<CalendarLibrary>;
 }
 
-const calendarName = 'Stickside';
+/** The patched iOS `saveCalendar` rejects with this `code` after it has tried every source. */
+const noSourceErrorCode = 'no_calendar_source';
 
-const calendarOptions: CalendarOptions = {
-  title: calendarName,
-  name: calendarName,
-  color: '#047857',
-  entityType: 'event',
-  accessLevel: 'owner',
-  ownerAccount: calendarName,
-  source: { name: calendarName, isLocalAccount: true },
-};
+function throwCreationError(error: unknown): never {
+  const code = typeof error === 'object' && error !== null && 'code' in error ? error.code : null;
+  if (code !== noSourceErrorCode) throw error;
+  throw new NoCalendarSourceError(`saveCalendar rejected with code "${noSourceErrorCode}"`);
+}
+
+async function fetchEvents(
+  library: CalendarLibrary,
+  calendarId: string,
+  range: CalendarRange,
+): Promise<CalendarEventReadable[]> {
+  // One day wider, because Android compares all-day events in UTC.
+  const events = await library.fetchAllEvents(
+    moment(range.from).subtract(1, 'day').toISOString(),
+    moment(range.to).add(1, 'day').toISOString(),
+    [calendarId],
+  );
+  // iOS lists every calendar when `calendarId` is deleted.
+  return events.filter(event => event.calendar?.id === calendarId);
+}
 
 async function findEvent(
   library: CalendarLibrary,
@@ -63,42 +78,39 @@ export function createCalendarService({
     return loadLibrary();
   }
 
-  /** Searches by name, because the calendar persists after an uninstall. */
-  async function findAppCalendarId(library: CalendarLibrary): Promise<string | undefined> {
-    const calendars = await library.findCalendars();
-    return calendars.find(
-      ({ title, source, allowsModifications }) =>
-        allowsModifications && (platform === 'ios' ? title : source) === calendarName,
-    )?.id;
+  async function findCalendarId(key: CalendarKey): Promise<string | undefined> {
+    const library = await getLibrary();
+    return findCalendar(platform, await library.findCalendars(), key)?.id;
   }
 
   return {
     ...access,
+    findCalendarId,
 
-    async ensureCalendar() {
+    async ensureCalendar(member, knownCalendarId) {
+      const calendarId = await findCalendarId({ memberId: member.id, calendarId: knownCalendarId });
+      if (calendarId !== undefined) return calendarId;
       const library = await getLibrary();
-      return (await findAppCalendarId(library)) ?? library.saveCalendar(calendarOptions);
+      return library.saveCalendar(buildCalendarOptions(platform, member)).catch(throwCreationError);
     },
 
-    async removeCalendar() {
+    async removeCalendar(key) {
       const library = await getLibrary();
-      const calendarId = await findAppCalendarId(library);
+      const calendarId = await findCalendarId(key);
       if (calendarId !== undefined && !(await library.removeCalendar(calendarId))) {
         throw new Error(`removeCalendar resolved false for calendarId "${calendarId}"`);
       }
     },
 
+    async hasEvents(calendarId, range) {
+      const events = await fetchEvents(await getLibrary(), calendarId, range);
+      return events.length > 0;
+    },
+
     async listEvents(calendarId, range, knownEventIds) {
       const library = await getLibrary();
-      // One day wider, because Android compares all-day events in UTC.
-      const listedEvents = await library.fetchAllEvents(
-        moment(range.from).subtract(1, 'day').toISOString(),
-        moment(range.to).add(1, 'day').toISOString(),
-        [calendarId],
-      );
-      // iOS lists every calendar when `calendarId` is deleted.
-      const ownEvents = listedEvents.filter(event => event.calendar?.id === calendarId);
-      const eventsById = new Map(ownEvents.map(event => [event.id, event]));
+      const listedEvents = await fetchEvents(library, calendarId, range);
+      const eventsById = new Map(listedEvents.map(event => [event.id, event]));
       for (const eventId of knownEventIds.filter(id => !eventsById.has(id))) {
         const event = await findEvent(library, calendarId, eventId);
         if (event) eventsById.set(eventId, event);

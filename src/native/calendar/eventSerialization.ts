@@ -1,8 +1,8 @@
 import moment from 'moment';
 import type { CalendarEventReadable, CalendarEventWritable } from 'react-native-calendar-events';
 
-import type { CalendarEntry, CalendarEvent } from '@domain/services/CalendarService';
-import type { DevicePlatform } from '@stickside/contract';
+import type { CalendarEvent } from '@domain/services/CalendarService';
+import type { CalendarEntry, DevicePlatform } from '@stickside/contract';
 
 const notesField = { ios: 'notes', android: 'description' } as const;
 

@@ -17,6 +17,7 @@ import { MemberFormScreen } from '@ui/features/admin/screens/MemberFormScreen';
 import { PoulesScreen } from '@ui/features/admin/screens/PoulesScreen';
 import { TeamFormScreen } from '@ui/features/admin/screens/TeamFormScreen';
 import { AttachmentViewerScreen } from '@ui/features/attachments/screens/AttachmentViewerScreen';
+import { CalendarFeedScreen } from '@ui/features/calendar/screens/CalendarFeedScreen';
 import { ClubEventAnswersScreen } from '@ui/features/events/screens/ClubEventAnswersScreen';
 import { EventDetailScreen } from '@ui/features/events/screens/EventDetailScreen';
 import { EventFormScreen } from '@ui/features/events/screens/EventFormScreen';
@@ -80,6 +81,7 @@ const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Nam
   Profile: () => ProfileScreen,
   Absences: () => AbsencesScreen,
   Sessions: () => SessionsScreen,
+  CalendarFeed: () => CalendarFeedScreen,
   MatchDetail: () => MatchDetailScreen,
   MatchForm: () => MatchFormScreen,
   TrainingDetail: () => TrainingDetailScreen,

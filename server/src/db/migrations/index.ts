@@ -32,6 +32,7 @@ import { inbox } from './031-inbox';
 import { answerDeadlines } from './032-answer-deadlines';
 import { dutyResponses } from './033-duty-responses';
 import { questionsAndClubEvents } from './034-questions-and-club-events';
+import { calendarFeeds } from './035-calendar-feeds';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -69,4 +70,5 @@ export const migrationScripts: Record<string, string> = {
   '032-answer-deadlines': answerDeadlines,
   '033-duty-responses': dutyResponses,
   '034-questions-and-club-events': questionsAndClubEvents,
+  '035-calendar-feeds': calendarFeeds,
 };

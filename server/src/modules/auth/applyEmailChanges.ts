@@ -15,13 +15,13 @@ export interface EmailChange {
 const templates: Record<Language, (names: string, clubName: string) => Omit<Mail, 'to'>> = {
   en: (names, clubName) => ({
     subject: 'An e-mail address in Stickside has changed',
-    text: `This is no longer the e-mail address of ${names} at ${clubName}. Sign-in codes for them no longer come here, and their other phones are signed out.
+    text: `This is no longer the e-mail address of ${names} at ${clubName}. Sign-in codes for them no longer come here, and their other phones are signed out. If they had a calendar address, it has stopped working.
 
 Didn't expect this? Then contact your club straight away.`,
   }),
   nl: (names, clubName) => ({
     subject: 'Een e-mailadres in Stickside is gewijzigd',
-    text: `Dit is niet meer het e-mailadres van ${names} bij ${clubName}. Inlogcodes daarvoor komen hier niet meer aan, en andere telefoons zijn uitgelogd.
+    text: `Dit is niet meer het e-mailadres van ${names} bij ${clubName}. Inlogcodes daarvoor komen hier niet meer aan, en andere telefoons zijn uitgelogd. Een eventueel agenda-adres werkt niet meer.
 
 Had je dit niet verwacht? Neem dan meteen contact op met je club.`,
   }),

@@ -9,8 +9,9 @@ interface SessionFilter {
 }
 
 /**
- * Ends the sessions of `memberIds` from elsewhere, and deletes their devices' push tokens. Every
- * path other than a sign-out on the phone itself and expiry calls it. Returns the session count.
+ * Ends the sessions of `memberIds` from elsewhere, with their devices' push tokens and the members'
+ * calendar feeds, whose address any current or former session can have read. Every path other than
+ * a sign-out on the phone itself and expiry calls it. Returns the session count.
  */
 export async function revokeSessions(
   db: Transaction,
@@ -26,5 +27,7 @@ export async function revokeSessions(
   if (keptSessionId) sessionIds = sessionIds.where('id', '<>', keptSessionId);
   await db.deleteFrom('devices').where('sessionId', 'in', sessionIds).execute();
   const result = await db.deleteFrom('sessions').where('id', 'in', sessionIds).executeTakeFirst();
+  // After the sessions, whose deletion waits for a request that is creating a feed.
+  await db.deleteFrom('calendarFeeds').where('memberId', '=', matchAnyId(memberIds)).execute();
   return Number(result.numDeletedRows);
 }

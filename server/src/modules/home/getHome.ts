@@ -1,4 +1,4 @@
-import { agendaDayCount, type RouteOutput } from '@stickside/contract';
+import { agendaDayCount, type AgendaItem, type RouteOutput } from '@stickside/contract';
 
 import type { CallerContext } from '../../context';
 import { addLocalDays, getDayStart } from '../../localDates';
@@ -25,19 +25,28 @@ export function getAgendaRange(
   return { startsAt, endsAt: addLocalDays(startsAt, dayCount + 1, club.timeZone) };
 }
 
+/** Lists what the caller's agenda holds in `range`. */
+export async function listAgendaItems(
+  context: CallerContext,
+  range: TimeRange,
+  favouriteTeamIds: string[],
+): Promise<AgendaItem[]> {
+  const activities = await listAgendaRecords(context, range, favouriteTeamIds);
+  return activities
+    .filter(activity => canReadActivity(context.caller, activity))
+    .map(activity => buildAgendaItem(context, activity));
+}
+
 export async function getHome(
   context: CallerContext,
   { favouriteTeamIds, from }: HomeOptions,
 ): Promise<RouteOutput<'getHome'>> {
   const { club, caller } = context;
-  const [activities, member, unknownTeamIds, unreadNotificationCount] = await Promise.all([
-    listAgendaRecords(context, getAgendaRange(context, from, agendaDayCount), favouriteTeamIds),
+  const [items, member, unknownTeamIds, unreadNotificationCount] = await Promise.all([
+    listAgendaItems(context, getAgendaRange(context, from, agendaDayCount), favouriteTeamIds),
     caller.memberId === null ? null : getCurrentMember(context, caller.memberId),
     findUnknownTeamIds(context, favouriteTeamIds),
     caller.memberId === null ? undefined : countUnreadNotifications(context, caller.memberId),
   ]);
-  const items = activities
-    .filter(activity => canReadActivity(caller, activity))
-    .map(activity => buildAgendaItem(context, activity));
   return { items, club, member, unknownTeamIds, unreadNotificationCount };
 }

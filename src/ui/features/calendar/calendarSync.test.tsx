@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { queryCacheKey } from '@data/query/createCacheStorage';
+import { fakeLegacyCalendarId } from '@dev/FakeCalendarService';
 import {
   buildMatchItem,
   buildTrainingItem,
@@ -15,6 +16,7 @@ import {
   setSwitch,
   TestApp,
 } from '@dev/testing/TestApp';
+import { NoCalendarSourceError } from '@domain/services/CalendarService';
 import type { AgendaItem } from '@stickside/contract';
 
 const training = buildTrainingItem();
@@ -80,7 +82,7 @@ describe('the switch', () => {
     const app = await launchMore();
 
     expect(getSwitch()).not.toBeChecked();
-    expect(app.services.calendar.events).toBeNull();
+    expect(app.services.calendar.calendars.size).toBe(0);
   });
 
   it("writes Home's agenda without a request", async () => {
@@ -110,7 +112,7 @@ describe('the switch', () => {
     await advanceTimers(3_000);
 
     expect(getSwitch()).not.toBeChecked();
-    expect(app.services.calendar.events).toBeNull();
+    expect(app.services.calendar.calendars.size).toBe(0);
   });
 
   it('repeats a failed removal at the next launch', async () => {
@@ -120,7 +122,7 @@ describe('the switch', () => {
 
     await app.restart();
 
-    expect(app.services.calendar.events).toBeNull();
+    expect(app.services.calendar.calendars.size).toBe(0);
   });
 });
 
@@ -139,7 +141,7 @@ describe('a run', () => {
 
   it('restores a deleted calendar although the agenda is unchanged', async () => {
     const app = await launchWithSync();
-    app.services.calendar.events = null;
+    app.services.calendar.calendars.clear();
 
     await pullToRefresh();
 
@@ -219,6 +221,17 @@ describe('a run', () => {
     await setSwitch('Calendar sync', true);
 
     expect(screen.getByText(/^Your calendar wasn't updated/)).toBeVisible();
+  });
+
+  it('names the cause when ensureCalendar rejects with NoCalendarSourceError', async () => {
+    const app = await launchMore();
+    jest
+      .spyOn(app.services.calendar, 'ensureCalendar')
+      .mockRejectedValue(new NoCalendarSourceError());
+
+    await setSwitch('Calendar sync', true);
+
+    expect(screen.getByText(/^No account on this iPhone allows a new calendar/)).toBeVisible();
   });
 
   it('clears the error after a successful refresh', async () => {
@@ -324,7 +337,7 @@ describe('the end of a session', () => {
 
     await signOut(app);
 
-    expect(app.services.calendar.events).toBeNull();
+    expect(app.services.calendar.calendars.size).toBe(0);
   });
 
   it('has sync disabled at the next sign-in after a sign-out', async () => {
@@ -360,7 +373,7 @@ describe('the end of a session', () => {
     await signIn(app, otherMember, [match]);
 
     expect(getSwitch()).not.toBeChecked();
-    expect(app.services.calendar.events).toBeNull();
+    expect(app.services.calendar.calendars.size).toBe(0);
   });
 
   it('gives the next member no past entries of one who signed out without access', async () => {
@@ -374,5 +387,58 @@ describe('the end of a session', () => {
     await setSwitch('Calendar sync', true);
 
     expect(getTitles(app)).toEqual([matchTitle]);
+  });
+});
+
+describe('the stored state of version 1.0.0', () => {
+  function createUpgradedApp(state: object) {
+    const app = new TestApp({ agenda: [training] });
+    const { id: itemId, startsAt, endsAt } = training;
+    const texts = { title: trainingTitle, location: '', notes: '' };
+    const event = { ...texts, eventId: 'old', itemId, startsAt, endsAt, isAllDay: false };
+    app.services.calendar.calendars.set(fakeLegacyCalendarId, new Map([[event.eventId, event]]));
+    app.services.keyValueStorage.items['stickside.calendarSync'] = JSON.stringify({
+      enabled: false,
+      memberId: null,
+      isRemovalPending: false,
+      eventMap: {},
+      lastResult: null,
+      ...state,
+    });
+    return app;
+  }
+
+  const enabledState = {
+    enabled: true,
+    memberId: memberFixture.id,
+    eventMap: { [training.id]: 'old' },
+  };
+
+  it("continues in the member's calendar", async () => {
+    const app = createUpgradedApp(enabledState);
+
+    await app.launch();
+
+    expect([...app.services.calendar.calendars.keys()]).toEqual([memberFixture.id]);
+    expect(getTitles(app)).toEqual([trainingTitle]);
+  });
+
+  it('completes a pending removal', async () => {
+    const app = createUpgradedApp({ isRemovalPending: true });
+
+    await app.launch();
+
+    expect(app.services.calendar.calendars.size).toBe(0);
+  });
+
+  it('loses its calendar when sync is switched off before the first run', async () => {
+    const app = createUpgradedApp(enabledState);
+    app.server.hang('getHome');
+    await app.launch();
+    await openMore();
+
+    await setSwitch('Calendar sync', false);
+
+    expect(app.services.calendar.calendars.size).toBe(0);
   });
 });

@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 
-import { listFamilyMeetings } from '@domain/activities/agenda';
-import { getFirstName, type ActivitySummary } from '@stickside/contract';
+import { getFirstName, listFamilyMeetings, type ActivitySummary } from '@stickside/contract';
 
 import { joinDetails } from '../i18n';
 

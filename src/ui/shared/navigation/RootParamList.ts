@@ -51,6 +51,7 @@ export type RootParamList = {
   Profile: undefined;
   Absences: undefined;
   Sessions: undefined;
+  CalendarFeed: undefined;
   MatchDetail: ActivityParams;
   MatchForm: ActivityFormParams;
   TrainingDetail: ActivityParams;

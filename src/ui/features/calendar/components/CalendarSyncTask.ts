@@ -2,14 +2,13 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm, useLinkOpener } from '@ui/shared/feedback';
+import { useLanguage } from '@ui/shared/i18n';
 import { useRuntime } from '@ui/shared/runtime';
-
-import { describeAgendaItem } from '../describeAgendaItem';
 
 /** Gives calendar sync the user's language, and alerts the user when calendar access is revoked. */
 export function CalendarSyncTask(): null {
-  const { t, i18n } = useTranslation();
-  const { language } = i18n;
+  const { t } = useTranslation();
+  const language = useLanguage();
   const { calendarSync } = useRuntime();
   const confirm = useConfirm();
   const { openAppSettings } = useLinkOpener();
@@ -28,11 +27,7 @@ export function CalendarSyncTask(): null {
     [calendarSync, confirm, openAppSettings, t],
   );
 
-  useEffect(() => {
-    calendarSync.setItemDescriber((item, member) =>
-      describeAgendaItem(item, { t, language, member }),
-    );
-  }, [calendarSync, t, language]);
+  useEffect(() => calendarSync.setLanguage(language), [calendarSync, language]);
 
   return null;
 }

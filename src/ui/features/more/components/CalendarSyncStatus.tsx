@@ -17,7 +17,8 @@ export function CalendarSyncStatus(): ReactNode {
   const { calendarSync } = useRuntime();
   const lastResult = useStore(calendarSync.store, state => state.lastResult);
   const isRunning = useStore(calendarSync.progressStore, state => state.isRunning);
-  const hasFailed = !isRunning && lastResult?.status === 'failed';
+  const status = lastResult?.status;
+  const hasFailed = !isRunning && (status === 'failed' || status === 'noSource');
 
   function formatSyncTime(syncedAt: string): string {
     if (now.getTime() - Date.parse(syncedAt) < justNowDurationMs) return t('calendar.justNow');
@@ -28,7 +29,7 @@ export function CalendarSyncStatus(): ReactNode {
 
   function getStatusText(): string {
     if (isRunning) return t('calendar.running');
-    if (hasFailed) return t('calendar.failed');
+    if (hasFailed) return t(`calendar.${status}`);
     if (lastResult?.status !== 'synced') return t('calendar.pending');
     return t('calendar.synced', {
       count: lastResult.itemCount,

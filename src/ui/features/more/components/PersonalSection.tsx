@@ -24,6 +24,14 @@ export function PersonalSection(): ReactNode {
           />
         )}
         {member && <CalendarSyncRow />}
+        {member && (
+          <ListRow
+            icon="link-variant"
+            title={t('calendar.feed.title')}
+            subtitle={t('calendar.feed.hint')}
+            onPress={() => navigation.navigate('CalendarFeed')}
+          />
+        )}
         <ListRow
           icon="star-outline"
           title={t('more.favouriteTeams')}

@@ -9,6 +9,7 @@ const privacyPolicyUrl = 'https://example.org/privacy';
 
 const rowTitles = [
   'Calendar sync',
+  'Calendar address',
   'Favourite teams',
   'Pot',
   'Notifications',
@@ -63,6 +64,7 @@ describe('the rows', () => {
 
     expect(getRowTitles()).toEqual([
       'Calendar sync',
+      'Calendar address',
       'Favourite teams',
       'Notifications',
       'National news',

@@ -119,7 +119,7 @@ export const adminTexts = defineTexts({
       signOutHint: 'For a lost or stolen phone',
       signOutTitle: 'Sign {{name}} out everywhere?',
       signOutMessage:
-        'All their phones lose access and stop getting notifications. They can sign in again with a new code.',
+        'All their phones lose access and stop getting notifications, and any calendar address stops working. They can sign in again with a new code.',
       signedOut: '{{name}} has been signed out everywhere',
       removal: 'Leaving the club?',
       deactivate: 'Deactivate',
@@ -361,7 +361,7 @@ export const adminTexts = defineTexts({
       signOutHint: 'Bij een verloren of gestolen telefoon',
       signOutTitle: '{{name}} overal uitloggen?',
       signOutMessage:
-        'Alle telefoons van dit lid verliezen de toegang en krijgen geen meldingen meer. Opnieuw inloggen kan met een nieuwe code.',
+        'Alle telefoons van dit lid verliezen de toegang en krijgen geen meldingen meer, en een eventueel agenda-adres stopt. Opnieuw inloggen kan met een nieuwe code.',
       signedOut: '{{name}} is overal uitgelogd',
       removal: 'Stopt dit lid?',
       deactivate: 'Deactiveren',

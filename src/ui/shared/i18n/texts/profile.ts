@@ -59,7 +59,7 @@ export const profileTexts = defineTexts({
       expiry: "A phone that hasn't used Stickside for 180 days is signed out automatically.",
       revokeTitle: 'Sign out {{name}}?',
       revokeMessage:
-        'That phone loses access to your account and stops getting your notifications.',
+        'That phone loses access to your account and stops getting your notifications. If you have a calendar address, it stops working too.',
       revoked: 'That phone has been signed out',
     },
     deleteAccount: 'Delete account',
@@ -126,7 +126,7 @@ export const profileTexts = defineTexts({
       expiry: 'Een telefoon die Stickside 180 dagen niet gebruikt, wordt vanzelf uitgelogd.',
       revokeTitle: '{{name}} uitloggen?',
       revokeMessage:
-        'Die telefoon kan dan niet meer bij je account en krijgt je meldingen niet meer.',
+        'Die telefoon kan dan niet meer bij je account en krijgt je meldingen niet meer. Heb je een agenda-adres, dan stopt dat ook.',
       revoked: 'Die telefoon is uitgelogd',
     },
     deleteAccount: 'Account verwijderen',

@@ -1,3 +1,6 @@
+import moment from 'moment';
+import { expect, it } from 'vitest';
+
 import {
   buildAttendanceEntry,
   buildMatchItem,
@@ -5,13 +8,13 @@ import {
   getLocalInstant,
 } from '@dev/fakeServer/fixtures/activities';
 import { childFixture, createFixtureId, memberFixture } from '@dev/fakeServer/fixtures/session';
-import { createI18n } from '@ui/shared/i18n/resources';
 
 import { describeAgendaItem } from './describeAgendaItem';
 
 const context = {
-  t: createI18n('en').t,
-  language: 'en',
+  language: 'en' as const,
+  isShared: false,
+  getLocalMoment: (instant: string) => moment(instant),
   member: { ...memberFixture, children: [childFixture] },
 };
 
@@ -116,4 +119,17 @@ it.each([
   });
 
   expect(describeAgendaItem(item, context).notes).toBe(expectedNotes);
+});
+
+it('names the member when `isShared` is true', () => {
+  const item = buildMatchItem({
+    duties: [
+      { type: 'referee', memberId: memberFixture.id },
+      { type: 'task', memberId: memberFixture.id, title: 'Driver' },
+    ],
+  });
+
+  expect(describeAgendaItem(item, { ...context, isShared: true }).notes).toBe(
+    'Sanne referees\nSanne: Driver',
+  );
 });

@@ -1,16 +1,21 @@
+import moment from 'moment';
+import { expect, it } from 'vitest';
+
 import { buildMatchItem, getLocalInstant } from '@dev/fakeServer/fixtures/activities';
-import type { AgendaItem } from '@stickside/contract';
+import { memberFixture } from '@dev/fakeServer/fixtures/session';
 
-import { buildCalendarEntries, getSyncRange } from './calendarEntries';
+import type { AgendaItem } from '../models/activity';
+import { buildCalendarEntries, getCalendarRange } from './calendarEntries';
 
-const range = getSyncRange(new Date('2027-03-11T12:00'));
+const range = getCalendarRange(moment('2027-03-11T12:00'));
 
 function buildEntries(overrides: Partial<AgendaItem>) {
-  return buildCalendarEntries([buildMatchItem(overrides)], range, () => ({
-    title: 'Match',
-    location: '',
-    notes: '',
-  }));
+  return buildCalendarEntries([buildMatchItem(overrides)], range, {
+    member: memberFixture,
+    language: 'en',
+    isShared: false,
+    getLocalMoment: instant => moment(instant),
+  });
 }
 
 it.each([

@@ -1,0 +1,22 @@
+import { hash } from 'node:crypto';
+
+import type { calendarFeedRoutes } from '@stickside/contract';
+
+import { runInTransaction } from '../../db/database';
+import type { RouteHandlers } from '../../http/routeHandlers';
+import { ensureFeedUrl, findFeedUrl, revokeFeed } from './feedAddresses';
+import { getFeedContent } from './getFeedContent';
+import { serializeFeed } from './serializeFeed';
+
+export const calendarFeedHandlers: RouteHandlers<typeof calendarFeedRoutes> = {
+  getCalendarFeed: async context => ({ url: await findFeedUrl(context) }),
+  createCalendarFeed: async context => ({ url: await runInTransaction(context, ensureFeedUrl) }),
+  revokeCalendarFeed: context => revokeFeed(context),
+
+  async downloadCalendarFeed(context, { query, reply }) {
+    const content = await getFeedContent(context, query.token);
+    // The default ETag hashes the body, whose DTSTAMP differs in every response.
+    reply.header('etag', `W/"${hash('sha256', JSON.stringify(content), 'base64url')}"`);
+    return serializeFeed(content, context.now);
+  },
+};
