@@ -87,6 +87,40 @@ describe('the view participations', () => {
   });
 });
 
+describe('the view participations, for a manager', () => {
+  it.each([
+    [[], 0],
+    [['parent'], 0],
+    [['coach'], 1],
+    [['player'], 1],
+  ] as const)('with the other roles %j has %i rows on a training', async (roles, rowCount) => {
+    const team = await createClubTeam(server);
+    const manager = await createTeamMember(team, 'manager');
+    for (const role of roles) await addTeamRole(team, manager, role);
+
+    expect(await listParticipations(await createTraining(team), manager)).toHaveLength(rowCount);
+  });
+
+  it('has a row on a training to which they are assigned', async () => {
+    const team = await createClubTeam(server);
+    const manager = await createTeamMember(team, 'manager');
+    const training = await createTraining(team);
+    await assignMember(training, manager, 'trainer');
+
+    expect(await listParticipations(training, manager)).toHaveLength(1);
+  });
+
+  it('leaves a training on Home, without an answer', async () => {
+    const team = await createClubTeam(server);
+    const manager = await createTeamMember(team, 'manager');
+    const { id } = await createTraining(team);
+
+    const { body } = await server.request('getHome', { as: manager });
+
+    expect(body.items).toMatchObject([{ id, attendance: [], canAnswer: false }]);
+  });
+});
+
 describe('the view participations, for a player who answered and lost the role', () => {
   async function setUpFormerPlayer() {
     const team = await createClubTeam(server);

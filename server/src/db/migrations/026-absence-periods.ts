@@ -56,6 +56,7 @@ cross join lateral (
       null::text as reason, null::timestamptz as answered_at
     from team_audience
     where team_id = side.team_id and (role <> 'parent' or activities.invites_parents)
+      and (role <> 'manager' or activities.type <> 'training')
     union all
     select
       member_id, case role when 'substitute' then 'player'::participant_group else 'staff' end,
