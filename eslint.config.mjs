@@ -32,6 +32,7 @@ const serverModules = [
   'trainings',
   'events',
   'absences',
+  'reminders',
   'home',
   'calendarFeed',
   'members',

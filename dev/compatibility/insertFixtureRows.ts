@@ -9,6 +9,7 @@ import {
   createMatch,
   createTask,
   createTraining,
+  type TestActivity,
 } from '../testing/factories/activities';
 import { createClub, createLocation, createTeam, type TestTeam } from '../testing/factories/clubs';
 import { createDevice } from '../testing/factories/devices';
@@ -37,6 +38,16 @@ interface FixtureContext {
   manager: TestMember;
 }
 
+async function insertReminders(
+  { id: activityId, localDate }: TestActivity,
+  { id: memberId, club }: TestMember,
+): Promise<void> {
+  await club.db.insertInto('reminderRuns').values({ clubId: club.id, localDate }).execute();
+  for (const table of ['answerReminders', 'reportedDropouts'] as const) {
+    await club.db.insertInto(table).values({ activityId, localDate, memberId }).execute();
+  }
+}
+
 async function insertActivities({ server, team, player, manager }: FixtureContext): Promise<void> {
   const locationIds = [(await createLocation(team.club)).id];
   const training = await createTraining(team, { startsAt: '2027-03-12T17:00:00Z' });
@@ -48,6 +59,7 @@ async function insertActivities({ server, team, player, manager }: FixtureContex
   await sendAnswer(server, training, player, { state: 'absent', reason: 'Dentist' });
   await sendAnswer(server, match, player);
   await sendAnswer(server, event, player, { reply: 'Vegetarian' });
+  await insertReminders(match, player);
 }
 
 async function insertTeamRows({ server, team, player, manager }: FixtureContext): Promise<void> {

@@ -9,6 +9,7 @@ import {
 import { getClub } from '@server/modules/directory/clubQueries';
 import { buildNewsNotification } from '@server/modules/news/newsChanges';
 import { enqueueNotification } from '@server/modules/notifications/enqueueNotifications';
+import { sendClubReminders } from '@server/modules/reminders/sendAutomaticReminders';
 
 import { addMinutes, getLocalInstant, type DemoClub } from './DemoClub';
 import { getMatchId } from './seedMatches';
@@ -56,7 +57,7 @@ async function notifyOfChange(context: ChangeContext, change: PastChange): Promi
   await sendActivityNotices({ ...context, now }, notices);
 }
 
-/** Fills the inboxes with the news and some recent changes. Those of the last hours are unread. */
+/** Fills the inboxes with the news, some changes and yesterday's reminders. Those of the last hours are unread. */
 export async function seedNotifications(demo: DemoClub<Transaction>): Promise<void> {
   const { db, clubId, now } = demo;
   const context = { db, now, club: await getClub(db, clubId) };
@@ -66,6 +67,7 @@ export async function seedNotifications(demo: DemoClub<Transaction>): Promise<vo
     await enqueueNotification({ ...context, now: item.publishedAt }, notification);
   }
   for (const change of listPastChanges(demo)) await notifyOfChange(context, change);
+  await sendClubReminders({ ...context, now: getLocalInstant(demo, -1, '18:00') });
   await db.deleteFrom('pendingNotifications').where('clubId', '=', clubId).execute();
   await db
     .updateTable('inboxEntries')

@@ -21,6 +21,11 @@ export function getDayStart(instant: Date, timeZone: string): Date {
   return moment.tz(instant, timeZone).startOf('day').toDate();
 }
 
+/** Returns `hour`:00 on the day of `instant` in `timeZone`. */
+export function setLocalHour(instant: Date, hour: number, timeZone: string): Date {
+  return moment.tz(instant, timeZone).startOf('day').hour(hour).toDate();
+}
+
 /** Returns the Monday of the week of `instant` in `timeZone`, as `YYYY-MM-DD`. */
 export function getWeekStartDate(instant: Date, timeZone: string): string {
   return moment.tz(instant, timeZone).isoWeekday(1).format('YYYY-MM-DD');

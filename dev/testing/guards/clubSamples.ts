@@ -56,6 +56,7 @@ export function buildClubSamples({ ids, fileIds, members }: SampleClub): Samples
     previewChange: { body: { change: { type: 'archiveTeam', id: ids.team } } },
     createTeam: { body: { ...teamBody, id } },
     updateTeam: { ...team, body: teamBody },
+    setReminderScope: { ...team, body: { reminderScope: 'all' } },
     deleteTeam: { params: { id: ids.opponentTeam } },
     addTeamRole: { ...team, body: role },
     removeTeamRole: { params: { ...team.params, ...role } },

@@ -133,6 +133,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   deleteTask: staff,
   setPotPrices: staff,
 
+  setReminderScope: staffAndAdmin,
   createMatch: staffAndAdmin,
   updateMatch: staffAndAdmin,
   deleteMatch: staffAndAdmin,

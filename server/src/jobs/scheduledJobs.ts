@@ -7,6 +7,8 @@ import { deleteUnusedFiles } from '../modules/files/deleteUnusedFiles';
 import { fanOutNotifications } from '../modules/notifications/fanOutNotifications';
 import { deleteExpiredNotifications } from '../modules/notifications/inboxMaintenance';
 import { addFanOutJob, addSendJob } from '../modules/notifications/pushJobs';
+import { deleteExpiredReminders } from '../modules/reminders/reminderQueries';
+import { sendAutomaticReminders } from '../modules/reminders/sendAutomaticReminders';
 
 interface ScheduledJob {
   /** The task identifier, which queued jobs store. */
@@ -29,6 +31,7 @@ export async function deleteExpiredRows(context: BaseContext): Promise<void> {
   await deleteExpiredAuditEntries(context);
   await deleteExpiredSessions(context);
   await deleteExpiredNotifications(context);
+  await deleteExpiredReminders(context);
   await deleteUnusedFiles(context);
 }
 
@@ -40,6 +43,13 @@ export const scheduledJobs: ScheduledJob[] = [
     schedule: '* * * * *',
     maxAttempts: 1,
     run: processPendingNotifications,
+  },
+  // 18:00 differs between clubs' time zones, and the next minute repeats a failed or missed run.
+  {
+    name: 'sendAutomaticReminders',
+    schedule: '* * * * *',
+    maxAttempts: 1,
+    run: sendAutomaticReminders,
   },
   { name: 'deleteExpiredRows', schedule: '17 * * * *', maxAttempts: 3, run: deleteExpiredRows },
 ];

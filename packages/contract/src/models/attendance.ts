@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { dateSchema, idSchema } from '../core/fields';
+import { dateSchema, idSchema, instantSchema } from '../core/fields';
 import { teamRoleSchema } from './team';
 
 export const attendanceStateSchema = z.enum(['unknown', 'present', 'absent']);
@@ -38,6 +38,8 @@ export const participantSchema = attendanceEntrySchema.extend({
   photoUrl: z.string().nullable(),
   roles: z.array(teamRoleSchema),
   isSubstitute: z.boolean(),
+  /** For the team's staff: the latest reminder of a person who has not answered. */
+  remindedAt: instantSchema.optional(),
   /** The names of this person's children who play in the team. */
   childNames: z.array(z.string()),
   /** Whether the caller may change this answer now. */

@@ -64,7 +64,7 @@ const absenceChangeSchema = createListSchema(absencePeriodSchema).extend({
       startsAt: instantSchema,
     }),
   ),
-  /** The members who are notified of `duties`. */
+  /** The members who are notified of `duties`, or of a dropout shortly before a match. */
   notifiedCount: z.int(),
 });
 export type AbsenceChange = z.infer<typeof absenceChangeSchema>;

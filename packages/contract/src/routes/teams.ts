@@ -23,6 +23,12 @@ export const teamBodySchema = z.object({
   pouleId: idSchema.nullable().optional(),
 });
 
+/** The activities whose missing answers get an automatic reminder. `all` includes trainings. */
+export const reminderScopeSchema = z.enum(['off', 'matchesAndEvents', 'all']);
+export type ReminderScope = z.infer<typeof reminderScopeSchema>;
+
+export const reminderScopeBodySchema = z.object({ reminderScope: reminderScopeSchema });
+
 const personalizedTeamSchema = teamSchema.extend({
   /** The roles of the caller and their children in this team. Empty unless it is personal. */
   familyRoles: z.array(z.object({ memberId: idSchema, name: z.string(), role: teamRoleSchema })),
@@ -42,6 +48,8 @@ export const teamDetailSchema = personalizedTeamSchema.extend({
   canAddPracticeMatch: z.boolean(),
   canAddTraining: z.boolean(),
   canOpenPot: z.boolean(),
+  /** Only for those who may change it: the team's staff and the admins. */
+  reminderScope: reminderScopeSchema.optional(),
 });
 export type TeamDetail = z.infer<typeof teamDetailSchema>;
 
@@ -117,6 +125,14 @@ export const teamRoutes = {
     params: idParamsSchema,
     body: teamBodySchema.extend({ isArchived: z.boolean() }).partial(),
     response: teamDetailSchema,
+  }),
+  setReminderScope: defineRoute({
+    method: 'PUT',
+    path: '/teams/:id/reminder-scope',
+    summary: "Choose which of a team's activities get automatic reminders",
+    access: 'member',
+    params: idParamsSchema,
+    body: reminderScopeBodySchema,
   }),
   deleteTeam: defineRoute({
     method: 'DELETE',

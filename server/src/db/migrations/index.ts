@@ -33,6 +33,7 @@ import { answerDeadlines } from './032-answer-deadlines';
 import { dutyResponses } from './033-duty-responses';
 import { questionsAndClubEvents } from './034-questions-and-club-events';
 import { calendarFeeds } from './035-calendar-feeds';
+import { automaticReminders } from './036-automatic-reminders';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -71,4 +72,5 @@ export const migrationScripts: Record<string, string> = {
   '033-duty-responses': dutyResponses,
   '034-questions-and-club-events': questionsAndClubEvents,
   '035-calendar-feeds': calendarFeeds,
+  '036-automatic-reminders': automaticReminders,
 };

@@ -4,6 +4,7 @@ import type { BaseContext } from '../../context';
 import type { Database, Transaction } from '../../db/database';
 import { matchAnyId, matchAnyRow } from '../../db/expressions';
 import type { DB } from '../../db/tables';
+import { isExpectedPlayer, type PlayerKey } from '../activities/attendance/dropouts';
 import { isClubEventRow } from '../activities/records/activityFragments';
 
 const participationColumns = [
@@ -113,6 +114,10 @@ export async function storeEndedAbsences(
     .execute();
 }
 
+export function getAbsenceKey({ activityId, memberId }: Omit<PlayerKey, 'teamId'>): string {
+  return activityId + memberId;
+}
+
 /** Returns a key for each absence of `memberIds` from an upcoming activity. */
 export async function listUpcomingAbsenceKeys(
   { db, now }: BaseContext,
@@ -125,7 +130,28 @@ export async function listUpcomingAbsenceKeys(
     .where('status', '=', 'scheduled')
     .where('state', '=', 'absent')
     .execute();
-  return rows.map(({ activityId, memberId }) => activityId + memberId);
+  return rows.map(getAbsenceKey);
+}
+
+/** Lists the matches in which the absence of one of `memberIds` would be a dropout. */
+export async function listExpectedPlayers(
+  { db, now }: BaseContext,
+  memberIds: string[],
+): Promise<PlayerKey[]> {
+  const rows = await selectParticipations(db, memberIds)
+    .select(['type as itemType', 'status', 'startsAt', 'endsAt', 'isTimeKnown'])
+    .select([
+      'activityId',
+      'memberId',
+      'participation.teamId',
+      'participantGroup as group',
+      'state',
+    ])
+    .where('type', '=', 'match')
+    .where('endsAt', '>', now)
+    .orderBy('startsAt')
+    .execute();
+  return rows.filter(row => isExpectedPlayer(row, row, now));
 }
 
 /** Lists the upcoming duties that `memberIds` hold on their absence days, earliest first. */

@@ -3,19 +3,26 @@ import type { AbsenceChange } from '@stickside/contract';
 import { getFamilyMemberIds } from '../../access/caller';
 import type { ChangeContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
+import { recordDropout, type PlayerKey } from '../activities/attendance/dropouts';
 import { buildAwayNotice } from '../activities/notifications/listDutyNotices';
 import { sendActivityNotices } from '../activities/notifications/sendActivityNotices';
 import { listActivitiesById } from '../activities/records/activityQueries';
 import { syncAbsenceDays } from './absenceDays';
 import {
+  getAbsenceKey,
   listAbsentDuties,
+  listExpectedPlayers,
   listUpcomingAbsenceKeys,
   storeEndedAbsences,
   type AbsentDuty,
 } from './absenceQueries';
 
 /** Returns the number of recipients. */
-async function notifyAssigners(context: ChangeContext, duties: AbsentDuty[]): Promise<number> {
+async function notifyStaff(
+  context: ChangeContext,
+  duties: AbsentDuty[],
+  dropouts: PlayerKey[],
+): Promise<number> {
   const activities = await listActivitiesById(
     context,
     duties.map(duty => duty.activityId),
@@ -25,6 +32,7 @@ async function notifyAssigners(context: ChangeContext, duties: AbsentDuty[]): Pr
       .filter(duty => duty.activityId === activity.id)
       .map(duty => buildAwayNotice(activity, duty)),
   );
+  for (const dropout of dropouts) notices.push(...(await recordDropout(context, dropout)));
   const notifiedMemberIds = new Set<string>();
   await sendActivityNotices({ ...context, notifiedMemberIds }, notices);
   return notifiedMemberIds.size;
@@ -42,6 +50,7 @@ export async function applyAbsenceChange(
   await storeEndedAbsences(context, memberIds);
   const previousKeys = await listUpcomingAbsenceKeys(context, memberIds);
   const previousDuties = await listAbsentDuties(context, memberIds);
+  const expectedPlayers = await listExpectedPlayers(context, memberIds);
 
   await writePeriods();
   await syncAbsenceDays(context, memberIds);
@@ -51,6 +60,7 @@ export async function applyAbsenceChange(
     ({ activityId, memberId }) =>
       !previousDuties.some(duty => duty.activityId === activityId && duty.memberId === memberId),
   );
+  const dropouts = expectedPlayers.filter(player => keys.includes(getAbsenceKey(player)));
   return {
     absentCount: keys.filter(key => !previousKeys.includes(key)).length,
     restoredCount: previousKeys.filter(key => !keys.includes(key)).length,
@@ -60,6 +70,6 @@ export async function applyAbsenceChange(
       memberId,
       startsAt: startsAt.toISOString(),
     })),
-    notifiedCount: await notifyAssigners(context, duties),
+    notifiedCount: await notifyStaff(context, duties, dropouts),
   };
 }

@@ -9,7 +9,7 @@ import { assertAllowed, createFieldError, requireFound } from '../../errors';
 export async function getTeam(
   { db, club }: ClubContext,
   teamId: string,
-): Promise<Team & Pick<TeamDetail, 'pouleName'>> {
+): Promise<Team & Pick<TeamDetail, 'pouleName' | 'reminderScope'>> {
   const team = await db
     .selectFrom('teams')
     .leftJoin('poules', 'poules.id', 'teams.pouleId')

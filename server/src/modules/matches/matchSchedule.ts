@@ -1,9 +1,13 @@
-import moment from 'moment-timezone';
-
 import { resolveMatchSchedule, type MatchChanges, type MatchSchedule } from '@stickside/contract';
 
 import type { ClubContext } from '../../context';
-import { addLocalDays, countDaysBetween, getDayStart, getLocalDate } from '../../localDates';
+import {
+  addLocalDays,
+  countDaysBetween,
+  getDayStart,
+  getLocalDate,
+  setLocalHour,
+} from '../../localDates';
 import { mergeTimeRange } from '../activities/records/timeRange';
 
 export type { MatchSchedule };
@@ -19,7 +23,7 @@ export function createMatchSchedule(
     startsAt,
     isTimeKnown,
     current,
-    getInstantAtHour: hour => moment.tz(startsAt, timeZone).startOf('day').hour(hour).toDate(),
+    getInstantAtHour: hour => setLocalHour(startsAt, hour, timeZone),
   });
 }
 

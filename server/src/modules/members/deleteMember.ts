@@ -34,6 +34,8 @@ async function deletePersonalContent(db: Transaction, memberId: string): Promise
     db.deleteFrom('absencePeriods').where('memberId', '=', memberId),
     db.deleteFrom('absenceDays').where('memberId', '=', memberId),
     db.deleteFrom('dutyDeclines').where('memberId', '=', memberId),
+    db.deleteFrom('answerReminders').where('memberId', '=', memberId),
+    db.deleteFrom('reportedDropouts').where('memberId', '=', memberId),
     db.deleteFrom('conversationReads').where('memberId', '=', memberId),
     db.deleteFrom('eventReplies').where('memberId', '=', memberId),
     db.deleteFrom('memberBlocks').where(eb => eb.or({ blockerId: memberId, blockedId: memberId })),

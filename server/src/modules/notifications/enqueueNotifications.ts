@@ -24,6 +24,8 @@ export interface NotificationContent {
   /** Selects the icon in the inbox, which otherwise follows from `kind` and `target.type`. */
   topic?: NotificationTopic;
   texts: Record<Language, NotificationText>;
+  /** A push that is still pending at this instant is dropped. The inbox keeps the notification. */
+  pushExpiresAt?: Date;
 }
 
 /** Something to notify `audience` of. The audience `club` is every device of the club, guests' too. */
@@ -89,14 +91,15 @@ export function serializeTexts(texts: NotificationContent['texts']): string {
 
 function buildNotification(
   { subjects, ...recipients }: RecipientGroup<Subject>,
-  { kind, topic, target, texts }: NotificationContent,
-): InboxNotification {
+  { kind, topic, target, texts, pushExpiresAt }: NotificationContent,
+): InboxNotification & { expiresAt?: Date } {
   return {
     ...recipients,
     kind,
     topic,
     target: JSON.stringify(target),
     texts: serializeTexts(texts),
+    expiresAt: pushExpiresAt,
     audiences: listMemberAudiences(subjects),
     namedMemberIds: subjects.flatMap(({ namedMemberIds = [] }) => namedMemberIds),
   };
@@ -120,7 +123,7 @@ export async function enqueueNotifications<Item extends Subject>(
   }
   const notifications = groups.map(group => buildNotification(group, buildContent(group.subjects)));
   await addToInboxes(context, notifications);
-  const rows = notifications.map(({ kind, isClubWide, memberIds, target, texts }) => ({
+  const rows = notifications.map(({ kind, isClubWide, memberIds, target, texts, expiresAt }) => ({
     clubId: club.id,
     kind,
     isClubWide,
@@ -128,6 +131,7 @@ export async function enqueueNotifications<Item extends Subject>(
     excludedMemberIds: caller ? [caller.memberId] : [],
     target,
     texts,
+    expiresAt,
   }));
   await writeInBatches(rows, batch => db.insertInto('pendingNotifications').values(batch));
   await addFanOutJob(db);

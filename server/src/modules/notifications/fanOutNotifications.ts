@@ -31,7 +31,7 @@ function selectPushes(db: QueryCreator<BatchTables>) {
     .leftJoin('notificationSettings as setting', join =>
       join.onRef('setting.memberId', '=', 'members.id').onRef('setting.kind', '=', 'batch.kind'),
     )
-    .select(['device.id', 'device.sessionId', 'device.platform', 'batch.target'])
+    .select(['device.id', 'device.sessionId', 'device.platform', 'batch.target', 'batch.expiresAt'])
     .select(eb => {
       const language = eb.fn.coalesce(
         'device.language',
@@ -78,7 +78,7 @@ export async function fanOutNotifications(db: Database): Promise<boolean> {
     .with('pushes', creator =>
       creator
         .insertInto('pendingPushes')
-        .columns(['deviceId', 'sessionId', 'platform', 'target', 'title', 'body'])
+        .columns(['deviceId', 'sessionId', 'platform', 'target', 'expiresAt', 'title', 'body'])
         .expression(selectPushes(creator)),
     )
     .selectFrom('batch')

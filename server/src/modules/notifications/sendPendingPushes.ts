@@ -76,6 +76,10 @@ async function deliverPush(
   const { messageId: id, platform, token, title, body } = push;
   const firstAttemptAt = push.firstAttemptAt ?? clock.now();
   if (token === null) return { push, result: 'failed' };
+  if (push.expiresAt && push.expiresAt <= clock.now()) {
+    const errorMessage = `The push expired at ${push.expiresAt.toISOString()}`;
+    return { push, result: 'failed', errorMessage };
+  }
   if (!isInRetryWindow(firstAttemptAt, clock.now())) {
     return { push, result: 'failed', errorMessage: 'The retry window has ended' };
   }

@@ -4,6 +4,7 @@ import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
 import { deleteTeam } from './deleteTeam';
 import { listTeams } from './listTeams';
+import { setReminderScope } from './reminderScope';
 import { createTeam, updateTeam } from './saveTeam';
 import { listTeamResults, listTeamSchedule } from './teamActivities';
 import { getTeamDetail, getTeamPage } from './teamDetail';
@@ -19,6 +20,8 @@ export const teamHandlers: RouteHandlers<typeof teamRoutes> = {
     runInTransaction(context, transaction => createTeam(transaction, body)),
   updateTeam: (context, { params, body }) =>
     runInTransaction(context, transaction => updateTeam(transaction, params.id, body)),
+  setReminderScope: (context, { params, body }) =>
+    setReminderScope(context, params.id, body.reminderScope),
   deleteTeam: (context, { params }) =>
     runInTransaction(context, transaction => deleteTeam(transaction, params.id)),
   addTeamRole: (context, { params, body }) =>

@@ -9,6 +9,7 @@ import {
 import type { Caller } from '../../access/caller';
 import type { CallerContext } from '../../context';
 import { getTeam } from '../directory/teamQueries';
+import { canSetReminderScope } from './reminderScope';
 
 export function listFamilyRoles(caller: Caller, teamId: string): TeamDetail['familyRoles'] {
   return caller.family.flatMap(({ id, name }) =>
@@ -30,6 +31,8 @@ export async function getTeamDetail(context: CallerContext, teamId: string): Pro
     canAddPracticeMatch: !team.isArchived && canPlanPracticeMatches(caller, teamId),
     canAddTraining: !team.isArchived && canPlanTrainings(caller, teamId),
     canOpenPot: isInTeamAudience(caller, teamId),
+    reminderScope:
+      !team.isArchived && canSetReminderScope(caller, teamId) ? team.reminderScope : undefined,
   };
 }
 

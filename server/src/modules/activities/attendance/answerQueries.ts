@@ -11,9 +11,9 @@ import type { ActivityKey } from '../records/activityQueries';
 import { withAnswers } from './attendanceFragments';
 import { clubAnswerColumns } from './clubAttendanceFragments';
 
-type NewAnswer = Omit<Selectable<Attendance>, 'id'>;
+export type NewAnswer = Omit<Selectable<Attendance>, 'id' | 'wasPresentSince'>;
 
-const answerColumns = ['id', 'state', 'reason', 'answeredAt'] as const;
+const answerColumns = ['id', 'state', 'reason', 'answeredAt', 'wasPresentSince'] as const;
 
 interface AnswerTargetKey extends ActivityKey {
   clubId: string;
@@ -25,7 +25,7 @@ const selectAnswerTarget = compileOnce((db, getPlaceholder: GetPlaceholder<Answe
   db
     .selectFrom('activities')
     .select(['status', 'endsAt', 'localDate', 'teamId', 'opponentTeamId'])
-    .select(['type as itemType', 'question'])
+    .select(['type as itemType', 'question', 'startsAt', 'isTimeKnown'])
     .select(withAssignments)
     .select(withAnswers(getPlaceholder('memberId'), getPlaceholder('now')))
     .where('id', '=', getPlaceholder('id'))
@@ -95,7 +95,14 @@ export const upsertAnswer = compileOnce((db, getPlaceholder: GetPlaceholder<NewA
     .onConflict(conflict =>
       conflict
         .columns(['activityId', 'localDate', 'memberId'])
-        .doUpdateSet(values)
+        .doUpdateSet(eb => ({
+          ...values,
+          wasPresentSince: eb
+            .case()
+            .when('attendance.state', '=', 'present')
+            .then(eb.fn.coalesce('attendance.wasPresentSince', 'attendance.answeredAt'))
+            .end(),
+        }))
         .where(isNotNewerThan('attendance', values)),
     )
     .returning(answerColumns);

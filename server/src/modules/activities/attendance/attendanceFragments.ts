@@ -84,6 +84,16 @@ export function withAttendanceSummaries({ caller, now }: CallerContext) {
   ).as('attendanceSummaries');
 }
 
+/** The latest reminder of the current row of `participations`, while it has no answer. */
+const withRemindedAt = expressionBuilder<DB, 'activities' | 'participations'>()
+  .selectFrom('answerReminders as reminder')
+  .select('reminder.remindedAt')
+  .where('participations.state', '=', sql.lit('unknown'))
+  .whereRef('reminder.activityId', '=', 'activities.id')
+  .whereRef('reminder.localDate', '=', 'activities.localDate')
+  .whereRef('reminder.memberId', '=', 'participations.memberId')
+  .as('remindedAt');
+
 /** The attendance lists of the caller's teams and trainings, with each member's name, photo and roles. */
 export function withParticipants({ caller, now }: CallerContext) {
   const ownTrainerAssignments = expressionBuilder<DB, 'activities'>()
@@ -99,6 +109,7 @@ export function withParticipants({ caller, now }: CallerContext) {
       .select(eb => [
         'members.name',
         'members.photoFileId',
+        withRemindedAt,
         withChildNames(eb.ref('members.id'), eb.ref('participations.teamId')),
         collectArray(
           eb

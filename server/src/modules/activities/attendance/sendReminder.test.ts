@@ -51,11 +51,20 @@ describe('POST /reminders', () => {
 
   it('includes the reminded staff in remindedCount', async () => {
     const { team, training, coach } = await setUpTraining();
-    await createTeamMember(team, 'manager');
+    await createTeamMember(team, 'trainer');
 
     const { body } = await sendReminder(training, coach);
 
     expect(body).toEqual({ remindedCount: 2 });
+  });
+
+  it('does not remind a manager of a training', async () => {
+    const { team, training, coach } = await setUpTraining();
+    const device = await createDevice(await createTeamMember(team, 'manager'));
+
+    await sendReminder(training, coach);
+
+    expect(await deliverTitles(server, [device])).toEqual([[]]);
   });
 
   it('notifies only the families of players without an answer', async () => {
@@ -140,5 +149,35 @@ describe('remindedAt', () => {
     });
 
     expect('remindedAt' in body).toBe(isReadable);
+  });
+});
+
+describe("a participant's remindedAt", () => {
+  async function getRemindedAt({ type, id }: TestActivity, member: TestMember, as: TestMember) {
+    const query = { itemType: type, itemId: id };
+    const { body } = await server.request('getAttendance', { as, query });
+    return body.items.find(row => row.memberId === member.id)?.remindedAt;
+  }
+
+  it.each([
+    ['coach', '2027-03-11T13:00:00.000Z'],
+    ['player', undefined],
+  ] as const)('is for the %s, after a second reminder, %s', async (role, expectedInstant) => {
+    const { training, ...members } = await setUpTraining();
+    await sendReminder(training, members.coach);
+    server.clock.advanceMinutes(60);
+
+    await sendReminder(training, members.coach);
+
+    expect(await getRemindedAt(training, members.player, members[role])).toBe(expectedInstant);
+  });
+
+  it('is omitted once they have answered', async () => {
+    const { training, coach, player } = await setUpTraining();
+    await sendReminder(training, coach);
+
+    await sendAnswer(server, training, player);
+
+    expect(await getRemindedAt(training, player, coach)).toBeUndefined();
   });
 });

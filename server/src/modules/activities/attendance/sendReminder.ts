@@ -43,11 +43,24 @@ export async function sendReminder(
   const { db, caller, now } = context;
   const activity = await lockActivity(context, { itemType, id });
   const { teamId } = authorizeReminder(context, activity, requestedTeamId);
-  const unansweredRows = await db
+  const reminders = db
     .selectFrom('participations')
-    .select('memberId')
+    .select(eb => [
+      'activityId',
+      eb.val(activity.localDate).as('localDate'),
+      'memberId',
+      eb.val(now).as('remindedAt'),
+    ])
     .where(eb => eb.and({ activityId: id, teamId, state: 'unknown', isFormer: false }))
-    .where('memberId', '<>', caller.memberId)
+    .where('memberId', '<>', caller.memberId);
+  const unansweredRows = await db
+    .insertInto('answerReminders')
+    .columns(['activityId', 'localDate', 'memberId', 'remindedAt'])
+    .expression(reminders)
+    .onConflict(conflict =>
+      conflict.columns(['activityId', 'localDate', 'memberId']).doUpdateSet({ remindedAt: now }),
+    )
+    .returning('memberId')
     .execute();
   if (unansweredRows.length > 0) {
     const audience = { memberIds: unansweredRows.map(row => row.memberId), includesParents: true };

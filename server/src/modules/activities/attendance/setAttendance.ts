@@ -6,6 +6,7 @@ import {
 } from '@stickside/contract';
 
 import type { MemberContext } from '../../../context';
+import { runInTransaction } from '../../../db/database';
 import { ApplicationError, assertAllowed, requireFound } from '../../../errors';
 import { getLocalDate } from '../../../localDates';
 import { assertClubMember } from '../../directory/memberQueries';
@@ -16,6 +17,7 @@ import {
   upsertAnswer,
   type AnswerTarget,
 } from './answerQueries';
+import { isExpectedPlayer, upsertDropoutAnswer } from './dropouts';
 import { canAnswerFor, canReadReason, canSetAttendance, findAnswerErrorCode } from './permissions';
 
 /** Returns the list row that `input` changes, or throws the reason why the caller may not. */
@@ -95,7 +97,10 @@ export async function setAttendance(
     sessionId: caller.sessionId,
     sequenceNumber: input.sequenceNumber ?? null,
   };
-  const [savedRow] = await upsertAnswer(db, answer);
+  const [savedRow] =
+    state === 'absent' && isExpectedPlayer(activity, participation, now)
+      ? await runInTransaction(context, transaction => upsertDropoutAnswer(transaction, answer))
+      : await upsertAnswer(db, answer);
   const row = savedRow ?? (await getStoredAnswer(db, answer));
   const reply =
     activity.question && isReasonReadable ? await saveReply(db, answer, input.reply) : undefined;

@@ -47,6 +47,11 @@ export function formatTime(
   return getStartFormats(locale, timeZone).time.format(new Date(instant));
 }
 
+/** Returns `date`, a `YYYY-MM-DD`, as in "Friday 30 April". */
+export function formatDate(date: string, { locale }: Translation): string {
+  return getStartFormats(locale, 'UTC').day.format(new Date(date));
+}
+
 /** Returns the start in the club's time zone, such as "Saturday 13 March, 10:15". */
 export function formatStart(
   club: Club,

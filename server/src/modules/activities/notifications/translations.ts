@@ -29,6 +29,7 @@ const english = {
     assigned: '',
     unconfirmed: 'Please accept or decline – ',
     released: 'No longer needed – ',
+    tomorrow: 'Tomorrow – ',
   },
   formatPreviousValue: (value: string): string => `Was ${value}`,
   formatMeetingTime: (time: string): string => `Meet at ${time}`,
@@ -40,6 +41,13 @@ const english = {
   formatDeclinedDuty: (name: string, duty: string): string => `${name} declined: ${duty}`,
   dutyTypes: { task: 'Task', referee: 'Referee', substitute: 'Substitute', trainer: 'Trainer' },
   formatAwayHolder: (name: string, duty: string): string => `${name} is away: ${duty}`,
+  formatDropout: (name: string): string => `${name} can no longer play`,
+  you: 'you',
+  ownQuestion: 'Are you coming?',
+  formatQuestion: (names: string, count: number): string =>
+    `${count === 1 ? 'Is' : 'Are'} ${names} coming?`,
+  formatDeadline: (date: string): string => `Answer by ${date}`,
+  formatReminderCount: (count: number): string => `${count} reminders`,
 };
 
 export type Translation = typeof english;
@@ -70,7 +78,12 @@ const dutch: Translation = {
   reminder: 'Geef je aanwezigheid door',
   scheduleUpdated: 'Programma bijgewerkt',
   matchScheduleUpdated: 'Wedstrijdprogramma bijgewerkt',
-  dutyPrefixes: { assigned: '', unconfirmed: 'Laat weten of je kunt – ', released: 'Vervalt – ' },
+  dutyPrefixes: {
+    assigned: '',
+    unconfirmed: 'Laat weten of je kunt – ',
+    released: 'Vervalt – ',
+    tomorrow: 'Morgen – ',
+  },
   formatPreviousValue: value => `Was ${value}`,
   formatMeetingTime: time => `Verzamelen om ${time}`,
   formatSeriesStart: start => `Elke week vanaf ${start}`,
@@ -81,6 +94,12 @@ const dutch: Translation = {
   formatDeclinedDuty: (name, duty) => `${name} kan niet: ${duty}`,
   dutyTypes: { task: 'Taak', referee: 'Fluitbeurt', substitute: 'Invalbeurt', trainer: 'Trainer' },
   formatAwayHolder: (name, duty) => `${name} is afwezig: ${duty}`,
+  formatDropout: name => `${name} kan toch niet spelen`,
+  you: 'jij',
+  ownQuestion: 'Ben je erbij?',
+  formatQuestion: (names, count) => `${count === 1 ? 'Is' : 'Zijn'} ${names} erbij?`,
+  formatDeadline: date => `Antwoord uiterlijk ${date}`,
+  formatReminderCount: count => `${count} herinneringen`,
 };
 
 /** Calls `translate` with the translation of each language. */

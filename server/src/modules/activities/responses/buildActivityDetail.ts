@@ -34,11 +34,13 @@ function listParticipants(
   const substituteIds = activity.assignments
     .filter(assignment => assignment.teamId === teamId && assignment.role === 'substitute')
     .map(assignment => assignment.memberId);
+  const isStaff = isTeamStaff(context.caller, teamId);
   return activity.participants
     .filter(row => row.teamId === teamId)
     .map(row => ({
       ...addPhotoUrl(context, row),
       isSubstitute: substituteIds.includes(row.memberId),
+      remindedAt: isStaff && row.remindedAt ? new Date(row.remindedAt).toISOString() : undefined,
       reason: canReadReason(context.caller, row) ? (row.reason ?? undefined) : undefined,
       awayUntil: canReadReason(context.caller, row) ? (row.awayUntil ?? undefined) : undefined,
       reply: canReadReason(context.caller, row) ? (row.reply ?? undefined) : undefined,

@@ -1,0 +1,38 @@
+import { expect, it, onTestFinished } from 'vitest';
+
+import { FakeClock } from '@dev/FakeClock';
+import { createReleaseDatabase } from '@dev/testing/createReleaseDatabase';
+import { createMatch } from '@dev/testing/factories/activities';
+import { createClubTeam } from '@dev/testing/factories/clubs';
+import { createTeamMember } from '@dev/testing/factories/members';
+import { runAsJob } from '@dev/testing/runAsJob';
+
+import { addLocalDays } from '../../localDates';
+import { sendClubReminders } from '../../modules/reminders/sendAutomaticReminders';
+import { createDatabase } from '../database';
+import { migrateDatabase } from '../migrateDatabase';
+
+it('skips the reminders that were due before the migration, and sends the later ones', async () => {
+  const databaseUrl = await createReleaseDatabase();
+  const db = createDatabase(databaseUrl);
+  onTestFinished(() => db.destroy());
+  const clock = new FakeClock();
+  const team = await createClubTeam({ db, clock });
+  await createTeamMember(team, 'player');
+  // The migration reads PostgreSQL's clock, so the dates are relative to the real time.
+  const migratedAt = new Date();
+  const addDays = (dayCount: number) => addLocalDays(migratedAt, dayCount, team.club.timeZone);
+  await createMatch(team, { startsAt: addDays(2) });
+  const laterMatch = await createMatch(team, { startsAt: addDays(5) });
+
+  await migrateDatabase(databaseUrl);
+  for (const dayCount of [0, 1, 2]) {
+    clock.setTime(addDays(dayCount));
+    await runAsJob(team.club, sendClubReminders);
+  }
+
+  const notifications = db.selectFrom('notifications').where('clubId', '=', team.clubId);
+  expect(await notifications.select('target').execute()).toEqual([
+    { target: { type: 'match', id: laterMatch.id } },
+  ]);
+});
