@@ -67,6 +67,17 @@ export const scenes: Scene[] = [
     },
   })),
   {
+    name: 'teams-reminders',
+    user: parent,
+    async open(context) {
+      const { phone, t } = context;
+      await openTeamTab(context, 'MO14-1', 'schedule');
+      await phone.press(t('common.moreActions'));
+      await phone.press(t('teams.reminders'));
+      await phone.waitForText(t('teams.reminderScopes.all'));
+    },
+  },
+  {
     name: 'teams-standings-details',
     user: parent,
     async open(context) {

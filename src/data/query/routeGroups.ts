@@ -43,16 +43,21 @@ export const activityRouteNames: RouteGroup = [
 
 export const absenceRouteNames: RouteGroup = [...activityRouteNames, 'listAbsencePeriods'];
 
-/** Poules and standings. Every tab of the team page has the name of the team's poule. */
-export const pouleRouteNames: RouteGroup = [
-  // For `editablePouleId`.
-  'getMatch',
-  'getPouleStandings',
+/** The routes with the header of the team page. */
+export const teamPageRouteNames: RouteGroup = [
   'getTeam',
   'getTeamPlayers',
   'getTeamResults',
   'getTeamSchedule',
   'getTeamStandings',
+];
+
+/** Poules and standings. Every tab of the team page has the name of the team's poule. */
+export const pouleRouteNames: RouteGroup = [
+  // For `editablePouleId`.
+  'getMatch',
+  'getPouleStandings',
+  ...teamPageRouteNames,
   'listPoules',
   'listTeams',
 ];

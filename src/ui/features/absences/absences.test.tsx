@@ -71,6 +71,15 @@ describe('a new absence period', () => {
     ).toBeVisible();
   });
 
+  it('says that the staff are told of a dropout', async () => {
+    const app = await openList([]);
+    app.server.respond('createAbsencePeriods', { ...change, notifiedCount: 1 });
+
+    await press('Away for a period');
+
+    expect(await screen.findByText('The team staff are told.')).toBeVisible();
+  });
+
   it('saves the selected members, the dates and the reason', async () => {
     const app = await openNewPeriod();
     await press(/^Sanne Visser/, 'checkbox');

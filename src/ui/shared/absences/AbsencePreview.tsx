@@ -53,7 +53,8 @@ export function AbsencePreview({ member, group, values }: AbsencePreviewProps): 
   }
 
   function formatDuties({ duties, notifiedCount }: AbsenceChange): string {
-    if (duties.length === 0) return t('absences.laterActivities');
+    if (duties.length === 0)
+      return t(notifiedCount > 0 ? 'absences.assignerNotified' : 'absences.laterActivities');
     const unlistedCount = duties.length - maxListedDutyCount;
     const sentences = [
       ...duties.slice(0, maxListedDutyCount).map(formatDuty),

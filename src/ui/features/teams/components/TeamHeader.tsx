@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -11,6 +11,7 @@ import { useSession } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { textStyles } from '@ui/shared/theme';
 
+import { ReminderScopeSheet } from './ReminderScopeSheet';
 import { StarButton } from './StarButton';
 
 /** "Fleur's team" when a child has a role, and "Your team" when only the user has one. */
@@ -35,6 +36,7 @@ export function TeamHeader({ team: { id: teamId, name }, detail }: TeamHeaderPro
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const familyText = useFamilyText(detail?.familyRoles ?? []);
+  const [isEditingReminders, setIsEditingReminders] = useState(false);
   const team = { id: teamId, name };
   const menuActions: MenuActions = [
     detail?.canAddEvent && {
@@ -51,6 +53,11 @@ export function TeamHeader({ team: { id: teamId, name }, detail }: TeamHeaderPro
       label: t('teams.addTraining'),
       icon: 'traffic-cone',
       onPress: () => navigation.navigate('TrainingForm', { teamId }),
+    },
+    detail?.reminderScope && {
+      label: t('teams.reminders'),
+      icon: 'bell-outline',
+      onPress: () => setIsEditingReminders(true),
     },
     detail?.canEdit && {
       label: t('teams.manage'),
@@ -82,6 +89,13 @@ export function TeamHeader({ team: { id: teamId, name }, detail }: TeamHeaderPro
       <Typography color="onHeroMuted" style={styles.subtitle}>
         {joinDetails(detail?.category, familyText, detail?.isArchived && t('teams.archived'))}
       </Typography>
+      {isEditingReminders && detail?.reminderScope && (
+        <ReminderScopeSheet
+          teamId={teamId}
+          reminderScope={detail.reminderScope}
+          onClose={() => setIsEditingReminders(false)}
+        />
+      )}
     </HeroHeader>
   );
 }

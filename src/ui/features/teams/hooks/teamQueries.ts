@@ -2,10 +2,16 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getHomeQueryOptions } from '@data/query/homeQuery';
+import { teamPageRouteNames } from '@data/query/routeGroups';
 import { prefetchRoute } from '@data/query/routeQueries';
 import { hasRoleMismatch } from '@domain/teams/teamMarkers';
 import type { TeamDetail } from '@stickside/contract';
-import { useRouteQuery, type RouteQuery } from '@ui/shared/api';
+import {
+  useRouteMutation,
+  useRouteQuery,
+  type RouteMutation,
+  type RouteQuery,
+} from '@ui/shared/api';
 import { useOptionalSession, useRuntime, useSession } from '@ui/shared/runtime';
 import { useFavouriteTeamIds } from '@ui/shared/teams/useTeamMarker';
 
@@ -61,4 +67,8 @@ export function useTeamDetail(routeName: TeamTabRouteName, teamId: string): Team
   const team = query.data?.team;
   useMarkerRefresh(team !== undefined && hasRoleMismatch(member, team), query.dataUpdatedAt);
   return team;
+}
+
+export function useReminderScopeMutation(): RouteMutation<'setReminderScope'> {
+  return useRouteMutation('setReminderScope', { invalidates: teamPageRouteNames });
 }

@@ -87,6 +87,42 @@ describe('the team page', () => {
   });
 });
 
+describe('automatic reminders', () => {
+  async function openReminderSheet() {
+    const app = await openPage({ ...team, reminderScope: 'matchesAndEvents' });
+    await press('More actions');
+    await press('Automatic reminders');
+    return app;
+  }
+
+  it('start from the stored choice', async () => {
+    await openReminderSheet();
+
+    expect(await screen.findByRole('radio', { name: /Matches and events/ })).toBeChecked();
+  });
+
+  it('save the new choice', async () => {
+    const { server } = await openReminderSheet();
+    server.respond('setReminderScope', undefined);
+
+    await press(/Off/, 'radio');
+    await press('Save');
+
+    expect(server.getRequests('setReminderScope')).toMatchObject([
+      { params: { id: team.id }, body: { reminderScope: 'off' } },
+    ]);
+    expect(screen.queryByRole('radio')).toBeNull();
+  });
+
+  it('are not offered without reminderScope', async () => {
+    await openPage({ ...team, canAddEvent: true });
+
+    await press('More actions');
+
+    expect(screen.queryByText('Automatic reminders')).toBeNull();
+  });
+});
+
 describe('the schedule', () => {
   it.each([
     ['a practice match', buildMatchItem({ isPractice: true }), 'Practice'],

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { ActivityDetail, Participant } from '@stickside/contract';
 
-import { joinDetails } from '../../i18n';
+import { joinDetails, useFormatters } from '../../i18n';
 import { useRootNavigation } from '../../navigation';
 import { getParentLabel } from '../../teams/memberLabels';
 import { AnswerRow } from './AnswerRow';
@@ -13,10 +13,20 @@ interface ParticipantRowProps {
   participant: Participant;
 }
 
+/** "Reminded yesterday", until the person has an answer. */
+function useReminderText({ state, remindedAt }: Participant): string | undefined {
+  const { t } = useTranslation();
+  const { formatDate, formatRelativeDay } = useFormatters();
+  if (state !== 'unknown' || !remindedAt) return undefined;
+  const day = formatRelativeDay(remindedAt)?.toLowerCase() ?? formatDate(remindedAt);
+  return t('activityDetail.remindedOn', { day });
+}
+
 export function ParticipantRow({ activity, participant }: ParticipantRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { memberId, name, group, roles, isSubstitute, childNames, reason } = participant;
+  const reminderText = useReminderText(participant);
   const notableRoles = roles.filter(role => role !== 'player' && role !== 'parent');
   return (
     <AnswerRow
@@ -29,6 +39,7 @@ export function ParticipantRow({ activity, participant }: ParticipantRowProps): 
         ...notableRoles.map(role => t(`common.roles.${role}`)),
         isSubstitute && t('activityDetail.substitute'),
         group === 'parent' && getParentLabel(t, childNames),
+        reminderText,
         reason,
         participant.reply,
       )}

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import { buildParticipant } from '@dev/fakeServer/fixtures/matches';
 import { createFixtureId, teamFixture } from '@dev/fakeServer/fixtures/session';
 import { openMatch } from '@dev/testing/openScreens';
@@ -69,3 +70,28 @@ it.each(['internal', 'activityMoved'] as const)(
     expect(screen.getByRole('alert')).toHaveTextContent(/No reminder was sent/);
   },
 );
+
+function openRemindedMatch(remindedAt: string) {
+  const participant = { memberId: createFixtureId(), name: 'Isa Smit' };
+  return openMatch({
+    participants: [buildParticipant({ ...participant, remindedAt: getLocalInstant(remindedAt) })],
+  });
+}
+
+it.each([
+  ['2027-03-10T18:00', 'Reminded yesterday'],
+  ['2027-03-08T18:00', 'Reminded 8 March'],
+])('shows a reminder of %s as "%s"', async (remindedAt, expectedText) => {
+  await openRemindedMatch(remindedAt);
+
+  expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+it("hides a person's reminder when they get an answer", async () => {
+  const { app } = await openRemindedMatch('2027-03-10T18:00');
+  app.server.hang('setAttendance');
+
+  await press('Isa Smit: Not answered');
+
+  expect(screen.queryByText('Reminded yesterday')).toBeNull();
+});

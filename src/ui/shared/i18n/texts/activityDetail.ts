@@ -52,6 +52,7 @@ export const activityDetailTexts = defineTexts({
     reminded_one: 'Reminder sent to {{count}} person',
     reminded_other: 'Reminder sent to {{count}} people',
     remindedAt: 'Reminded at {{time}}',
+    remindedOn: 'Reminded {{day}}',
     reminderNotSent: "No reminder was sent, because the answers you entered haven't been saved.",
     remindMessage:
       "Everyone who hasn't answered gets a notification, and so do their parents. You can send one reminder an hour.",
@@ -115,6 +116,7 @@ export const activityDetailTexts = defineTexts({
     reminded_one: 'Herinnering verstuurd naar {{count}} persoon',
     reminded_other: 'Herinnering verstuurd naar {{count}} personen',
     remindedAt: 'Herinnerd om {{time}}',
+    remindedOn: 'Herinnerd: {{day}}',
     reminderNotSent:
       'Er is geen herinnering verstuurd, omdat de antwoorden die je invulde niet zijn opgeslagen.',
     remindMessage:

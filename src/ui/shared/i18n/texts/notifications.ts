@@ -23,9 +23,9 @@ export const notificationTexts = defineTexts({
     },
     kindHints: {
       activityChange: 'Cancelled and moved activities',
-      duty: 'When it is your turn',
+      duty: 'When it is your turn, or someone drops out',
       news: 'Announcements from the club',
-      reminder: 'When the team needs your answer',
+      reminder: 'A missing answer, or a duty tomorrow',
       message: 'New messages in your teams',
     },
   },
@@ -51,9 +51,9 @@ export const notificationTexts = defineTexts({
     },
     kindHints: {
       activityChange: 'Afgelast, of een andere tijd of locatie',
-      duty: 'Als jij aan de beurt bent',
+      duty: 'Als jij aan de beurt bent, of iemand uitvalt',
       news: 'Mededelingen van de club',
-      reminder: 'Als het team op je antwoord wacht',
+      reminder: 'Als je nog moet antwoorden, of morgen een taak hebt',
       message: 'Nieuwe berichten in je teams',
     },
   },

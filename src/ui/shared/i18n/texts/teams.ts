@@ -36,6 +36,15 @@ export const teamTexts = defineTexts({
     addPracticeMatch: 'Add a practice match',
     addTraining: 'Add a training',
     manage: 'Manage team',
+    reminders: 'Automatic reminders',
+    remindersHint:
+      "Anyone who hasn't answered gets one reminder at 18:00, and so do their parents: three days ahead, or the day before an event's answer-by date.",
+    reminderScopes: {
+      off: 'Off',
+      matchesAndEvents: 'Matches and events',
+      all: 'Matches, events and trainings',
+    },
+    dutyRemindersHint: 'Whoever has a task or referees is always reminded the evening before.',
     tabs: { schedule: 'Schedule', results: 'Results', standings: 'Standings', players: 'Players' },
     event: 'Event',
     noSchedule: 'Nothing planned yet',
@@ -81,6 +90,16 @@ export const teamTexts = defineTexts({
     addPracticeMatch: 'Oefenwedstrijd toevoegen',
     addTraining: 'Training toevoegen',
     manage: 'Team beheren',
+    reminders: 'Automatisch herinneren',
+    remindersHint:
+      'Wie nog niet heeft geantwoord, krijgt om 18:00 één herinnering, en de ouders ook: drie dagen vooraf, of de dag voor de uiterste antwoorddatum.',
+    reminderScopes: {
+      off: 'Uit',
+      matchesAndEvents: 'Wedstrijden en activiteiten',
+      all: 'Wedstrijden, activiteiten en trainingen',
+    },
+    dutyRemindersHint:
+      'Wie een taak of fluitbeurt heeft, krijgt altijd de avond ervoor een herinnering.',
     tabs: { schedule: 'Programma', results: 'Uitslagen', standings: 'Stand', players: 'Spelers' },
     event: 'Teamactiviteit',
     noSchedule: 'Nog niets gepland',
