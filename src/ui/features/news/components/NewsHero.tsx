@@ -28,7 +28,11 @@ export function NewsHero({ item }: { item: NewsItem | NewsSummary }): ReactNode 
   return (
     <>
       {imageUrl ? (
-        <Touchable aria-label={t('news.enlargeImage')} onPress={() => openImage(imageUrl)}>
+        <Touchable
+          aria-label={t('news.enlargeImage')}
+          onPress={() => openImage(imageUrl)}
+          style={styles.imageButton}
+        >
           <ServerImage url={imageUrl} style={styles.image} fallback={logo} />
         </Touchable>
       ) : (
@@ -46,5 +50,7 @@ export function NewsHero({ item }: { item: NewsItem | NewsSummary }): ReactNode 
 
 const styles = StyleSheet.create({
   logo: { alignItems: 'center', paddingTop: spacing.sm, paddingBottom: spacing.lg },
-  image: { aspectRatio: 2, marginBottom: spacing.md, borderRadius: radii.card },
+  // Yoga subtracts a node's own margin from the size that `aspectRatio` gives it.
+  imageButton: { marginBottom: spacing.md },
+  image: { aspectRatio: 2, borderRadius: radii.card },
 });

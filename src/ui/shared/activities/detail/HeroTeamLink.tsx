@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { TeamReference } from '@stickside/contract';
 
@@ -19,15 +19,19 @@ export function HeroTeamLink({ team, variant = 'body' }: HeroTeamLinkProps): Rea
   // The target has its full size, while the layout counts only the text.
   const marginVertical = (textStyles[variant].lineHeight - touchTargetSize) / 2;
   return (
-    <Touchable
-      onPress={() => navigation.navigate('Team', { team })}
-      style={[styles.link, { marginVertical, paddingVertical: -marginVertical }]}
-    >
-      <TeamName teamId={team.id} name={team.name} variant={variant} isOnHero />
-    </Touchable>
+    <View style={styles.container}>
+      <Touchable
+        onPress={() => navigation.navigate('Team', { team })}
+        style={[styles.link, { marginVertical, paddingVertical: -marginVertical }]}
+      >
+        <TeamName teamId={team.id} name={team.name} variant={variant} isOnHero />
+      </Touchable>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  link: { alignSelf: 'flex-start', justifyContent: 'center', maxWidth: '100%' },
+  // Yoga ignores the top margin of a direct child of a wrapping row when it aligns that child.
+  container: { alignSelf: 'flex-start', maxWidth: '100%' },
+  link: { justifyContent: 'center' },
 });
