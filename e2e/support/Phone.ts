@@ -52,6 +52,17 @@ export class Phone {
     await this.press(name, 'tab');
   }
 
+  /** Presses a tab of a detail screen, and waits until its scroll animation ends. */
+  async scrollToSection(tabName: string): Promise<void> {
+    const scroll = await this.page.evaluateHandle(() => ({
+      completion: new Promise<void>(resolve => {
+        document.addEventListener('scrollend', () => resolve(), { capture: true, once: true });
+      }),
+    }));
+    await this.openTab(tabName);
+    await scroll.evaluate(({ completion }) => completion);
+  }
+
   async enterText(label: string | RegExp, text: string): Promise<void> {
     await this.getControl(label, 'textbox')
       .or(this.getControl(label, 'searchbox'))

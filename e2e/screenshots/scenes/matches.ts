@@ -7,6 +7,7 @@ const users = {
   player: 'Noor Bakker',
   parent: 'Anouk Bakker',
   manager: demoLogins.parent.name,
+  coach: demoLogins.trainer.name,
   referee: demoLogins.player.name,
   admin: demoLogins.admin.name,
   otherTeam: demoLogins.manager.name,
@@ -40,9 +41,15 @@ async function pressMenuAction({ phone, t }: SceneContext, label: string): Promi
   await phone.press(label);
 }
 
+async function scrollToTab({ phone, t }: SceneContext, tab: 'attendance' | 'tasks'): Promise<void> {
+  await phone.scrollToSection(t(`matches.tabs.${tab}`));
+}
+
 export const scenes: Scene[] = [
   defineMatchScene('scheduled-manager', 'manager', 'scheduled'),
   defineMatchScene('scheduled-player', 'player', 'scheduled'),
+  defineMatchScene('scheduled-parent', 'parent', 'scheduled'),
+  defineMatchScene('scheduled-coach', 'coach', 'scheduled'),
   defineMatchScene('scheduled-referee', 'referee', 'scheduled'),
   defineMatchScene('scheduled-guest', 'guest', 'scheduled'),
   defineMatchScene('played-player', 'player', 'played'),
@@ -52,6 +59,12 @@ export const scenes: Scene[] = [
   defineMatchScene('internal-admin', 'admin', 'internal'),
   defineMatchScene('scrolled', 'manager', 'scheduled', ({ phone, t }) =>
     phone.getText(t('matches.copy')).scrollIntoViewIfNeeded(),
+  ),
+  defineMatchScene('tab-attendance-coach', 'coach', 'scheduled', context =>
+    scrollToTab(context, 'attendance'),
+  ),
+  defineMatchScene('tab-tasks-player', 'player', 'scheduled', context =>
+    scrollToTab(context, 'tasks'),
   ),
   defineMatchScene('menu', 'manager', 'scheduled', ({ phone, t }) =>
     phone.press(t('common.moreActions')),

@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { createContext, useContext, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type Text } from 'react-native';
 
 import { spacing, useHasLargeText } from '../theme';
 import { Inline, Stack } from './Stack';
 import { Caption, Typography } from './Typography';
+
+/** The ref of each section heading below the provider. */
+export const HeadingRefContext = createContext<Ref<Text>>(null);
 
 interface SectionHeaderProps {
   title: string;
@@ -21,10 +24,12 @@ export function SectionHeader({
   action,
 }: SectionHeaderProps): ReactNode {
   const hasLargeText = useHasLargeText();
+  const headingRef = useContext(HeadingRefContext);
   return (
     <Inline wraps={hasLargeText} style={styles.header}>
       <View style={[styles.texts, hasLargeText && styles.wideTexts]}>
         <Typography
+          ref={headingRef}
           role="heading"
           variant={size === 'large' ? 'heading' : 'subheading'}
           style={styles.title}

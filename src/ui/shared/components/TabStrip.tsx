@@ -11,7 +11,7 @@ const tabRole = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabStripProps<Value> {
   tabs: readonly Choice<Value>[];
-  value: Value;
+  value: Value | undefined;
   onChange: (value: Value) => void;
 }
 
@@ -56,7 +56,7 @@ const useStyles = defineThemedStyles(palette => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     borderBottomWidth: 3,
     borderColor: palette.surface,
   },

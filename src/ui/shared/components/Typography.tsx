@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactNode, RefAttributes } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import {
@@ -26,7 +26,7 @@ export function getFittingVariant(variant: TextVariant, text: ReactNode): TextVa
   return variant === 'title' && isLong ? 'heading' : variant;
 }
 
-interface TypographyProps extends TextProps {
+interface TypographyProps extends TextProps, RefAttributes<Text> {
   variant?: TextVariant;
   color?: ColorName;
   weight?: FontWeight;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -16,10 +16,13 @@ export interface HeroBarProps {
 /** The status bar's inset, then a back button, a title and an action, on a transparent background. */
 export function HeroBar({ title, action }: HeroBarProps): ReactNode {
   const styles = useStyles();
+  const [actionWidth, setActionWidth] = useState(touchTargetSize);
   return (
     <Inline style={[styles.bar, { marginTop: useSafeAreaInsets().top }]}>
       <BackButton color="onHero" />
       <View style={styles.title}>
+        {/* Centres the title beside a wide `action`, as far as the title leaves space. */}
+        <View style={[styles.spacer, { maxWidth: Math.max(0, actionWidth - touchTargetSize) }]} />
         {typeof title === 'string' ? (
           <Typography
             role="heading"
@@ -35,7 +38,12 @@ export function HeroBar({ title, action }: HeroBarProps): ReactNode {
           title
         )}
       </View>
-      <View style={styles.action}>{action}</View>
+      <View
+        onLayout={event => setActionWidth(event.nativeEvent.layout.width)}
+        style={styles.action}
+      >
+        {action}
+      </View>
     </Inline>
   );
 }
@@ -76,6 +84,7 @@ const useStyles = defineThemedStyles(palette => ({
   background: { backgroundColor: palette.hero },
   bar: { height: heroBarHeight, paddingHorizontal: spacing.xs },
   title: { flex: 1, flexDirection: 'row', justifyContent: 'center' },
+  spacer: { flexGrow: 1 },
   titleText: { flexShrink: 1 },
   action: { minWidth: touchTargetSize, flexDirection: 'row' },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },

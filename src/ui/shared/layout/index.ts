@@ -7,4 +7,5 @@ export * from './Screen';
 export * from './ScrollContent';
 export * from './SectionedList';
 export * from './Sheet';
+export * from './TabSection';
 export * from './TitleHeader';

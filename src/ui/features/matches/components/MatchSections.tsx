@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AttendanceSection, SpectatorSection } from '@ui/shared/activities/detail';
 import { Button, IconTile, ListRow, RowGroup } from '@ui/shared/components';
+import { TabSection } from '@ui/shared/layout';
 import { useNow } from '@ui/shared/runtime';
 
 import type { MatchSectionProps } from '../hooks/useMatchActions';
@@ -11,6 +12,8 @@ import { MatchFacts } from './MatchFacts';
 import { RefereeSection, SubstituteSection } from './MemberSections';
 import { TaskRow } from './tasks/TaskRow';
 import { TaskSection } from './tasks/TaskSection';
+
+export const matchTabNames = ['info', 'referees', 'attendance', 'tasks'] as const;
 
 /** The body of the match screen. Each section hides itself from a user who may not read it. */
 export function MatchSections(sectionProps: MatchSectionProps): ReactNode {
@@ -28,18 +31,24 @@ export function MatchSections(sectionProps: MatchSectionProps): ReactNode {
         )}
       </RowGroup>
       <MatchFacts {...sectionProps} />
-      <RefereeSection {...sectionProps} />
-      <AttendanceSection activity={match}>
-        {actions.substitutes && (
-          <ListRow
-            leading={<IconTile icon={actions.substitutes.icon} />}
-            title={actions.substitutes.label}
-            onPress={actions.substitutes.onPress}
-          />
-        )}
-      </AttendanceSection>
+      <TabSection tab="referees">
+        <RefereeSection {...sectionProps} />
+      </TabSection>
+      <TabSection tab="attendance">
+        <AttendanceSection activity={match}>
+          {actions.substitutes && (
+            <ListRow
+              leading={<IconTile icon={actions.substitutes.icon} />}
+              title={actions.substitutes.label}
+              onPress={actions.substitutes.onPress}
+            />
+          )}
+        </AttendanceSection>
+      </TabSection>
       {!match.participants && <SubstituteSection {...sectionProps} />}
-      <TaskSection match={match} />
+      <TabSection tab="tasks">
+        <TaskSection match={match} />
+      </TabSection>
       {match.sides.length === 0 && team && (
         <SpectatorSection
           teams={opponentTeamId ? [team, { id: opponentTeamId, name: opponent }] : [team]}

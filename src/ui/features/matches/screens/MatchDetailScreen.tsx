@@ -8,7 +8,7 @@ import { useSession } from '@ui/shared/runtime';
 import { NameLine } from '@ui/shared/teams/NameLine';
 
 import { MatchHero } from '../components/MatchHero';
-import { MatchSections } from '../components/MatchSections';
+import { MatchSections, matchTabNames } from '../components/MatchSections';
 import { MatchSheet } from '../components/sheets/MatchSheet';
 import { SideSwitch } from '../components/SideSwitch';
 import { useMatchQuery } from '../hooks/matchQueries';
@@ -43,6 +43,7 @@ function MatchDetail(params: ScreenProps<'MatchDetail'>['route']['params']): Rea
           )
         }
         hero={summary?.fixture && <MatchHero match={summary} fixture={summary.fixture} />}
+        tabs={matchTabNames.map(value => ({ value, label: t(`matches.tabs.${value}`) }))}
         query={query}
         menuActions={Object.values(actions)}
       >

@@ -5,6 +5,7 @@ import { isNonRetryableError } from '@data/api/ApiError';
 import type { ActivityDetail } from '@stickside/contract';
 
 import { useAnsweredActivity } from '../../attendance/useAttendance';
+import type { Choice } from '../../components';
 import { DetailScreen, type MenuActions } from '../../layout';
 import { LocalTimeNote } from '../LocalTimeNote';
 import { ActivityMenu } from './ActivityMenu';
@@ -39,6 +40,7 @@ interface ActivityDetailScreenProps<Activity> extends Pick<
   title: string;
   scrolledTitle?: ReactNode;
   hero: ReactNode;
+  tabs?: readonly Choice<string>[];
   query: UseQueryResult<Activity>;
   /** Listed before Edit, Cancel, Restore and Delete, which every activity has. */
   menuActions?: MenuActions;

@@ -2,6 +2,7 @@ import { defineTexts } from '../defineTexts';
 
 export const matchTexts = defineTexts({
   en: {
+    tabs: { info: 'Info', referees: 'Referees', attendance: 'Attendance', tasks: 'Tasks' },
     actions: {
       meeting: 'Meeting time and note',
       score: 'Enter the score',
@@ -131,6 +132,7 @@ export const matchTexts = defineTexts({
     },
   },
   nl: {
+    tabs: { info: 'Info', referees: 'Scheidsrechters', attendance: 'Aanwezigheid', tasks: 'Taken' },
     actions: {
       meeting: 'Verzameltijd en notitie',
       score: 'Uitslag invullen',
