@@ -10,8 +10,8 @@ function selectPeriodDays(db: Database, memberIds: string[]) {
     db
       .selectFrom('absencePeriods')
       .select(['memberId', 'endDate', 'reason'])
-      .select(({ ref }) =>
-        sql<string>`${ref('startDate')} + generate_series(0, ${ref('endDate')} - ${ref('startDate')})`.as(
+      .select(eb =>
+        sql<string>`${eb.ref('startDate')} + generate_series(0, ${eb.ref('endDate')} - ${eb.ref('startDate')})`.as(
           'localDate',
         ),
       )
@@ -45,9 +45,9 @@ export async function syncAbsenceDays(
         .orderBy('endDate', 'desc'),
     )
     .onConflict(conflict =>
-      conflict.columns(['memberId', 'localDate']).doUpdateSet(({ ref }) => ({
-        endDate: ref('excluded.endDate'),
-        reason: ref('excluded.reason'),
+      conflict.columns(['memberId', 'localDate']).doUpdateSet(eb => ({
+        endDate: eb.ref('excluded.endDate'),
+        reason: eb.ref('excluded.reason'),
       })),
     )
     .execute();

@@ -105,10 +105,10 @@ export async function storeEndedAbsences(
         .where('awayUntil', 'is not', null),
     )
     .onConflict(conflict =>
-      conflict.columns(['activityId', 'localDate', 'memberId']).doUpdateSet(({ ref }) => ({
-        state: ref('excluded.state'),
-        reason: ref('excluded.reason'),
-        answeredAt: ref('excluded.answeredAt'),
+      conflict.columns(['activityId', 'localDate', 'memberId']).doUpdateSet(eb => ({
+        state: eb.ref('excluded.state'),
+        reason: eb.ref('excluded.reason'),
+        answeredAt: eb.ref('excluded.answeredAt'),
       })),
     )
     .execute();

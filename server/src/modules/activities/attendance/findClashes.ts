@@ -29,17 +29,19 @@ function selectOccupations(memberIds: string[]) {
     .where('participations.memberId', '=', matchAnyId(memberIds))
     .where('isFormer', '=', false)
     .where('state', '<>', 'absent')
-    .where(({ eb, exists, selectFrom }) => {
-      const trainerRolesInTeam = selectFrom('teamRoles')
+    .where(eb => {
+      const trainerRolesInTeam = eb
+        .selectFrom('teamRoles')
         .select('role')
         .whereRef('teamRoles.teamId', '=', 'participations.teamId')
         .whereRef('teamRoles.memberId', '=', 'participations.memberId')
         .where('role', 'in', trainerRoles);
-      const ownAssignments = selectFrom('activityAssignments as assignment')
+      const ownAssignments = eb
+        .selectFrom('activityAssignments as assignment')
         .select('role')
         .whereRef('assignment.activityId', '=', 'activities.id')
         .whereRef('assignment.memberId', '=', 'participations.memberId');
-      const isTrainer = exists(trainerRolesInTeam).or(exists(ownAssignments));
+      const isTrainer = eb.exists(trainerRolesInTeam).or(eb.exists(ownAssignments));
       return eb('participantGroup', '=', 'player').or(
         eb('activities.type', '=', 'training').and(isTrainer),
       );
