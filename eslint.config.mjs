@@ -28,6 +28,7 @@ const serverModules = [
   'locations',
   'admin',
   'tasks',
+  'rota',
   'matches',
   'trainings',
   'events',

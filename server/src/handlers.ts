@@ -26,6 +26,7 @@ import { notificationHandlers } from './modules/notifications/handlers';
 import { potHandlers } from './modules/pot/handlers';
 import { pouleHandlers } from './modules/poules/handlers';
 import { previewHandlers } from './modules/previews/handlers';
+import { rotaHandlers } from './modules/rota/handlers';
 import { sponsorHandlers } from './modules/sponsors/handlers';
 import { taskHandlers } from './modules/tasks/handlers';
 import { teamHandlers } from './modules/teams/handlers';
@@ -59,6 +60,7 @@ export const handlers: RouteHandlers<Routes> = {
   ...pouleHandlers,
   ...sponsorHandlers,
   ...taskHandlers,
+  ...rotaHandlers,
   ...teamHandlers,
   ...trainingHandlers,
 };

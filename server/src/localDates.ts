@@ -37,6 +37,15 @@ export function getSeasonStart(now: Date, timeZone: string): Date {
   return (start.isAfter(now) ? start.subtract(1, 'year') : start).toDate();
 }
 
+/** Returns the bounds of the season of `date`, an instant or a `YYYY-MM-DD` in `timeZone`. */
+export function getSeasonRange(
+  date: Date | string,
+  timeZone: string,
+): { startsAt: Date; endsAt: Date } {
+  const startsAt = getSeasonStart(moment.tz(date, timeZone).toDate(), timeZone);
+  return { startsAt, endsAt: moment.tz(startsAt, timeZone).add(1, 'year').toDate() };
+}
+
 /** Returns the year in which the season of `date`, a `YYYY-MM-DD`, starts. */
 export function getSeasonYear(date: string): number {
   const day = new Date(date);

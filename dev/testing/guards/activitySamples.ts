@@ -5,6 +5,7 @@ import type {
   eventRoutes,
   homeRoutes,
   matchRoutes,
+  rotaRoutes,
   taskRoutes,
   trainingRoutes,
 } from '@stickside/contract';
@@ -17,6 +18,7 @@ type ActivityRoutes = typeof absencePeriodRoutes &
   typeof eventRoutes &
   typeof homeRoutes &
   typeof matchRoutes &
+  typeof rotaRoutes &
   typeof taskRoutes &
   typeof trainingRoutes;
 
@@ -112,5 +114,14 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
     acceptTask: task,
     declineTask: task,
     completeTask: task,
+    volunteerForTask: { params: { id: ids.volunteerTask } },
+    createEventTask: { ...event, body: { ...taskBody, id } },
+    listEventTaskCandidates: event,
+
+    listTeamTasks: { params: { id: ids.team } },
+    fillRota: {
+      params: { id: ids.team },
+      body: { endDate: '2027-06-30', slots: [{ title: 'Fruit', count: 1, matches: 'all' }] },
+    },
   };
 }

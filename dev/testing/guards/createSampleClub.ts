@@ -38,7 +38,7 @@ export const allModules = { hasChatModule: true, hasHoursModule: true, hasFoodMo
 export const sampleMatchCodes = { team: '5936YG', referee: '7741QZ' };
 
 type MemberName = 'player' | 'teammate' | 'parent' | 'staff' | 'otherTeamPlayer' | 'admin';
-type ActivityRowName = 'match' | 'refereedMatch' | 'training' | 'event' | 'task';
+type ActivityRowName = 'match' | 'refereedMatch' | 'training' | 'event' | 'task' | 'volunteerTask';
 type RowName =
   | ActivityRowName
   | 'absencePeriod'
@@ -117,6 +117,7 @@ async function createActivities(
   await createTraining(team, { status: 'cancelled', cancelReason: `${staff.name} is ill` });
   const event = await createEvent(team, { title: `Dinner with ${parent.name}` });
   const task = await createTask(match, { assigneeId: player.id });
+  const volunteerTask = await createTask(match, { isOpenToVolunteers: true });
   const refereedMatch = await createMatch(match.team, { startsAt: '2027-03-27T09:00:00Z' });
   await assignMember(refereedMatch, player, 'referee');
   return {
@@ -125,6 +126,7 @@ async function createActivities(
     training: training.id,
     event: event.id,
     task: task.id,
+    volunteerTask: volunteerTask.id,
   };
 }
 

@@ -10,6 +10,7 @@ import { matchErrors } from './routes/matches';
 import { memberErrors } from './routes/members';
 import { messageErrors } from './routes/messages';
 import { potErrors } from './routes/pot';
+import { rotaErrors } from './routes/rota';
 import { taskErrors } from './routes/tasks';
 import { teamErrors } from './routes/teams';
 
@@ -39,6 +40,7 @@ export const errorStatuses = {
   ...memberErrors,
   ...messageErrors,
   ...potErrors,
+  ...rotaErrors,
   ...taskErrors,
   ...teamErrors,
 };

@@ -25,6 +25,7 @@ import { notificationRoutes } from './routes/notifications';
 import { potRoutes } from './routes/pot';
 import { pouleRoutes } from './routes/poules';
 import { previewRoutes } from './routes/previews';
+import { rotaRoutes } from './routes/rota';
 import { sponsorRoutes } from './routes/sponsors';
 import { taskRoutes } from './routes/tasks';
 import { teamRoutes } from './routes/teams';
@@ -60,6 +61,7 @@ export const routes = {
   ...pouleRoutes,
   ...sponsorRoutes,
   ...taskRoutes,
+  ...rotaRoutes,
   ...teamRoutes,
   ...trainingRoutes,
 };

@@ -6,7 +6,7 @@ export const devicePlatformSchema = z.enum(['ios', 'android']);
 export type DevicePlatform = z.infer<typeof devicePlatformSchema>;
 
 /**
- * A notification's `data`: the screen to open. `id` is the team's for `conversation` and `pot`,
+ * A notification's `data`: the screen to open. `id` is the team's for `conversation`, `duties` and `pot`,
  * and the club's for `reportedMessages` and for `agenda`, which represents a change to several activities.
  */
 export const notificationTargetSchema = z.object({
@@ -16,6 +16,7 @@ export const notificationTargetSchema = z.object({
     'training',
     'event',
     'conversation',
+    'duties',
     'pot',
     'member',
     'agenda',

@@ -16,6 +16,7 @@ import {
   cancelActivityBodySchema,
   checkTimeOrder,
 } from './activityFields';
+import { taskSchema } from './tasks';
 
 export const eventDetailSchema = activityDetailSchema.required({ title: true }).extend({
   /** Null for a club event. */
@@ -23,6 +24,9 @@ export const eventDetailSchema = activityDetailSchema.required({ title: true }).
   question: z.string().optional(),
   description: z.string().nullable(),
   invitesParents: z.boolean(),
+  /** Omitted for a club event. */
+  tasks: z.array(taskSchema).optional(),
+  canAddTask: z.boolean().optional(),
 });
 export type EventDetail = z.infer<typeof eventDetailSchema>;
 

@@ -8,6 +8,7 @@ import { currentMemberSchema } from '../models/member';
 import { maxFavouriteTeamCount } from '../models/team';
 import { eventDetailSchema } from './events';
 import { matchDetailSchema } from './matchDetail';
+import { declinedTaskSchema } from './tasks';
 import { trainingDetailSchema } from './trainings';
 
 /** The agenda runs from today up to and including today plus this many days. */
@@ -42,6 +43,8 @@ export const homeRoutes = {
       unknownTeamIds: z.array(idSchema),
       /** The `unreadCount` of `listNotifications`. Omitted for a guest. */
       unreadNotificationCount: z.int().optional(),
+      /** For a manager: the declined tasks of upcoming activities that nobody has, ordered by start. */
+      declinedTasks: z.array(declinedTaskSchema).optional(),
     }),
   }),
   getWeekDetails: defineRoute({

@@ -34,6 +34,7 @@ import { dutyResponses } from './033-duty-responses';
 import { questionsAndClubEvents } from './034-questions-and-club-events';
 import { calendarFeeds } from './035-calendar-feeds';
 import { automaticReminders } from './036-automatic-reminders';
+import { taskVolunteers } from './037-task-volunteers';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -73,4 +74,5 @@ export const migrationScripts: Record<string, string> = {
   '034-questions-and-club-events': questionsAndClubEvents,
   '035-calendar-feeds': calendarFeeds,
   '036-automatic-reminders': automaticReminders,
+  '037-task-volunteers': taskVolunteers,
 };

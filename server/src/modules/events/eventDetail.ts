@@ -4,6 +4,7 @@ import type { CallerContext } from '../../context';
 import { ApplicationError, requireFound } from '../../errors';
 import { buildActivityDetail } from '../activities/responses/buildActivityDetail';
 import { getDetailRecord, type DetailRecord } from '../activities/responses/responseQueries';
+import { buildTaskFields } from '../tasks/permissions';
 
 export function buildEventDetail(context: CallerContext, event: DetailRecord): EventDetail {
   return {
@@ -13,6 +14,7 @@ export function buildEventDetail(context: CallerContext, event: DetailRecord): E
     question: event.question ?? undefined,
     description: event.description,
     invitesParents: event.invitesParents,
+    ...buildTaskFields(context, event, event.sides[0]),
   };
 }
 

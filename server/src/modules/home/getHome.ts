@@ -7,6 +7,7 @@ import type { TimeRange } from '../activities/records/timeRange';
 import { buildAgendaItem } from '../activities/responses/buildAgendaItem';
 import { getCurrentMember } from '../directory/currentMember';
 import { countUnreadNotifications } from '../notifications/inbox';
+import { listDeclinedTasks } from '../tasks/listDeclinedTasks';
 import { findUnknownTeamIds, listAgendaRecords } from './homeQueries';
 
 export interface HomeOptions {
@@ -42,11 +43,14 @@ export async function getHome(
   { favouriteTeamIds, from }: HomeOptions,
 ): Promise<RouteOutput<'getHome'>> {
   const { club, caller } = context;
-  const [items, member, unknownTeamIds, unreadNotificationCount] = await Promise.all([
-    listAgendaItems(context, getAgendaRange(context, from, agendaDayCount), favouriteTeamIds),
-    caller.memberId === null ? null : getCurrentMember(context, caller.memberId),
-    findUnknownTeamIds(context, favouriteTeamIds),
-    caller.memberId === null ? undefined : countUnreadNotifications(context, caller.memberId),
-  ]);
-  return { items, club, member, unknownTeamIds, unreadNotificationCount };
+  const [items, member, unknownTeamIds, unreadNotificationCount, declinedTasks] = await Promise.all(
+    [
+      listAgendaItems(context, getAgendaRange(context, from, agendaDayCount), favouriteTeamIds),
+      caller.memberId === null ? null : getCurrentMember(context, caller.memberId),
+      findUnknownTeamIds(context, favouriteTeamIds),
+      caller.memberId === null ? undefined : countUnreadNotifications(context, caller.memberId),
+      listDeclinedTasks(context),
+    ],
+  );
+  return { items, club, member, unknownTeamIds, unreadNotificationCount, declinedTasks };
 }

@@ -1,9 +1,4 @@
-import {
-  compareByName,
-  isTeamManager,
-  type MatchDetail,
-  type MatchMember,
-} from '@stickside/contract';
+import { compareByName, type MatchDetail, type MatchMember } from '@stickside/contract';
 
 import { isInFamily, type Caller } from '../../access/caller';
 import { addPhotoUrl } from '../../access/fileUrls';
@@ -15,7 +10,7 @@ import { buildActivityDetail } from '../activities/responses/buildActivityDetail
 import { buildFixture } from '../activities/responses/buildFixture';
 import { getDetailRecord, type DetailRecord } from '../activities/responses/responseQueries';
 import { getSideDetails, selectSide } from '../activities/selectSide';
-import { listReadableTasks } from '../tasks/permissions';
+import { buildTaskFields } from '../tasks/permissions';
 import { canEditSide, canReadRefereeCodes } from './permissions';
 
 type RefereeFields = Pick<
@@ -93,7 +88,7 @@ export function buildMatchDetail(
     ...buildActivityDetail(context, match, side),
     ...buildRefereeFields(context, match),
     ...(side && buildSideFields(context, match, side)),
-    tasks: side && listReadableTasks(caller, match, side.teamId),
+    ...buildTaskFields(context, match, side),
     editablePouleId: side && findEditablePouleId(caller, match, side),
     fixture: buildFixture(club, match),
     homeTeamId: match.teamId,
@@ -109,7 +104,6 @@ export function buildMatchDetail(
     canSetReferees: canManage,
     canSetRefereeCodes: caller.isAdmin,
     canSetScore: canManage && !isCancelled,
-    canAddTask: side !== undefined && isTeamManager(caller, side.teamId) && !isCancelled,
   };
 }
 

@@ -41,7 +41,7 @@ describe('deleting an account', () => {
     const { team, member, deleteAccount } = await setUpTeam();
     await createTask(await createMatch(team), { assigneeId: member.id });
 
-    expect(await deleteAccount()).toEqual([[`Task open again: ${fixtureName}`], [], []]);
+    expect(await deleteAccount()).toEqual([['Task open again: Driver'], [], []]);
   });
 
   it('of the referee of two other clubs notifies the admins', async () => {

@@ -5,14 +5,30 @@ import type { RouteHandlers } from '../../http/routeHandlers';
 import { listTaskCandidates } from './listTaskCandidates';
 import { createTask, deleteTask, updateTask } from './manageTasks';
 import { acceptTask, completeTask, declineTask } from './respondToTask';
+import { volunteerForTask } from './volunteerForTask';
 
 export const taskHandlers: RouteHandlers<typeof taskRoutes> = {
   listTaskCandidates: async (context, { params, query }) => ({
-    items: await listTaskCandidates(context, params.id, query.teamId),
+    items: await listTaskCandidates(context, {
+      itemType: 'match',
+      id: params.id,
+      teamId: query.teamId,
+    }),
+  }),
+  listEventTaskCandidates: async (context, { params }) => ({
+    items: await listTaskCandidates(context, { itemType: 'event', id: params.id }),
   }),
   createTask: (context, { params, query, body }) =>
     runInTransaction(context, transaction =>
-      createTask(transaction, params.id, { ...body, teamId: body.teamId ?? query.teamId }),
+      createTask(
+        transaction,
+        { itemType: 'match', id: params.id },
+        { ...body, teamId: body.teamId ?? query.teamId },
+      ),
+    ),
+  createEventTask: (context, { params, body }) =>
+    runInTransaction(context, transaction =>
+      createTask(transaction, { itemType: 'event', id: params.id }, body),
     ),
   updateTask: (context, { params, body }) =>
     runInTransaction(context, transaction => updateTask(transaction, params.id, body)),
@@ -20,6 +36,8 @@ export const taskHandlers: RouteHandlers<typeof taskRoutes> = {
     runInTransaction(context, transaction => deleteTask(transaction, params.id)),
   acceptTask: (context, { params, body }) =>
     runInTransaction(context, transaction => acceptTask(transaction, params.id, body)),
+  volunteerForTask: (context, { params, body }) =>
+    runInTransaction(context, transaction => volunteerForTask(transaction, params.id, body)),
   completeTask: (context, { params }) =>
     runInTransaction(context, transaction => completeTask(transaction, params.id)),
   declineTask: (context, { params, body }) =>

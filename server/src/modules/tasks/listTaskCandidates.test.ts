@@ -19,7 +19,7 @@ async function setUpMatch() {
 }
 
 describe('GET /matches/:id/task-candidates', () => {
-  it('orders the distinct candidates by taskCount, then parents first', async () => {
+  it('orders the distinct candidates by taskCount, with those who have a parent last', async () => {
     const { team, match, as, params, player } = await setUpMatch();
     await addTeamRole(team, player, 'captain');
     await createTask(match, { assigneeId: as.id });
@@ -28,8 +28,8 @@ describe('GET /matches/:id/task-candidates', () => {
 
     expect(body.items).toMatchObject([
       { name: 'Marieke Smit', childNames: ['Isa Smit'], taskCount: 0 },
-      { name: 'Isa Smit', childNames: [], taskCount: 0 },
       { name: 'Anouk Bakker', taskCount: 1 },
+      { name: 'Isa Smit', childNames: [], taskCount: 0 },
     ]);
   });
 

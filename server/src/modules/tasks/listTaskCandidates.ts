@@ -1,18 +1,21 @@
-import moment from 'moment-timezone';
-
 import { compareNames, type TaskCandidate } from '@stickside/contract';
 
 import { addPhotoUrl } from '../../access/fileUrls';
 import type { ClubContext, MemberContext } from '../../context';
 import { matchAnyRow } from '../../db/expressions';
-import { getSeasonStart } from '../../localDates';
+import { getSeasonRange } from '../../localDates';
 import { findClashes } from '../activities/attendance/findClashes';
 import { getActivity } from '../activities/records/activityQueries';
+import type { TimeRange } from '../activities/records/timeRange';
+import type { SideKey } from '../activities/selectSide';
 import { withChildNames } from '../directory/memberFragments';
 import { getManagedTeamId } from './permissions';
+import type { TaskActivityRecord } from './taskActivityQueries';
 
-/** Lists the audience of team `teamId`, with each member's task count in the season from `seasonStart`. */
-function listCandidateRows({ db }: ClubContext, teamId: string, seasonStart: Date) {
+type RankedCandidate = TaskCandidate & { hasParent: boolean };
+
+/** Lists the audience of team `teamId`, with each member's task count in `season`. */
+function listCandidateRows({ db }: ClubContext, teamId: string, season: TimeRange) {
   return db
     .selectFrom('members')
     .select(eb => [
@@ -21,14 +24,20 @@ function listCandidateRows({ db }: ClubContext, teamId: string, seasonStart: Dat
       'photoFileId',
       withChildNames(eb.ref('members.id'), teamId),
       eb
+        .exists(
+          eb.selectFrom('parentLinks').select('parentId').whereRef('childId', '=', 'members.id'),
+        )
+        .$castTo<boolean>()
+        .as('hasParent'),
+      eb
         .selectFrom('tasks')
         .innerJoin('activities', 'activities.id', 'tasks.activityId')
         .select(eb.fn.countAll<number>().as('count'))
         .whereRef('tasks.assigneeId', '=', 'members.id')
         .where('tasks.teamId', '=', teamId)
         .where('activities.status', '<>', 'cancelled')
-        .where('activities.startsAt', '>=', seasonStart)
-        .where('activities.startsAt', '<', moment.utc(seasonStart).add(1, 'year').toDate())
+        .where('activities.startsAt', '>=', season.startsAt)
+        .where('activities.startsAt', '<', season.endsAt)
         .$asScalar()
         .as('taskCount'),
     ])
@@ -39,9 +48,15 @@ function listCandidateRows({ db }: ClubContext, teamId: string, seasonStart: Dat
     .execute();
 }
 
-/** Orders by task count. Among equals parents come first, since a youth team's tasks are theirs. */
-function compareCandidates(first: TaskCandidate, second: TaskCandidate): number {
+export function hasDeclinedTask({ declines }: TaskActivityRecord, memberId: string): boolean {
+  return declines.some(decline => decline.taskId !== null && decline.memberId === memberId);
+}
+
+/** Adults precede children, and whoever declined is last. Then the fewest tasks, then parents before staff. */
+function compareCandidates(first: RankedCandidate, second: RankedCandidate): number {
   return (
+    Number(first.hasDeclined) - Number(second.hasDeclined) ||
+    Number(first.hasParent) - Number(second.hasParent) ||
     first.taskCount - second.taskCount ||
     Math.sign(second.childNames.length) - Math.sign(first.childNames.length) ||
     compareNames(first.name, second.name)
@@ -50,21 +65,24 @@ function compareCandidates(first: TaskCandidate, second: TaskCandidate): number 
 
 export async function listTaskCandidates(
   context: MemberContext,
-  matchId: string,
-  requestedTeamId: string | undefined,
+  key: SideKey,
 ): Promise<TaskCandidate[]> {
-  const match = await getActivity(context, { itemType: 'match', id: matchId });
-  const teamId = getManagedTeamId(context.caller, match, requestedTeamId);
+  const activity = await getActivity(context, key);
+  const teamId = getManagedTeamId(context.caller, activity, key.teamId);
   const rows = await listCandidateRows(
     context,
     teamId,
-    getSeasonStart(match.startsAt, context.club.timeZone),
+    getSeasonRange(activity.startsAt, context.club.timeZone),
   );
-  const clashes = await findClashes(context, match, {
+  const clashes = await findClashes(context, activity, {
     memberIds: rows.map(({ id }) => id),
     compatibleType: 'plays',
   });
   return rows
-    .map(row => ({ ...addPhotoUrl(context, row), clash: clashes.get(row.id) }))
+    .map(row => ({
+      ...addPhotoUrl(context, row),
+      clash: clashes.get(row.id),
+      hasDeclined: hasDeclinedTask(activity, row.id),
+    }))
     .sort(compareCandidates);
 }

@@ -13,7 +13,11 @@ import { assertAllowed, createFieldError } from '../../errors';
 import { openTaskValues } from '../activities/changes/activityWrites';
 import { applySavedChanges } from '../activities/changes/applyActivityChanges';
 import { assertNotCancelled } from '../activities/permissions';
-import { lockActivity, type TaskRecord } from '../activities/records/activityQueries';
+import {
+  lockActivity,
+  type ActivityKey,
+  type TaskRecord,
+} from '../activities/records/activityQueries';
 import { assertActiveMembers } from '../directory/memberQueries';
 import { getManagedTeamId } from './permissions';
 import { getTask, lockTask } from './taskQueries';
@@ -32,42 +36,47 @@ async function assertAssignable(
 }
 
 /** Gives a task to `assigneeId`, or reopens it for null. */
-async function assignTask(
+export async function assignTask(
   context: ClubContext<Transaction>,
   { id, teamId, assigneeId }: Pick<TaskRecord, 'id' | 'teamId' | 'assigneeId'>,
 ): Promise<void> {
   if (assigneeId) await assertAssignable(context, teamId, assigneeId);
   await context.db
     .updateTable('tasks')
-    .set(assigneeId ? { assigneeId, state: 'assigned' } : openTaskValues)
+    .set(assigneeId ? { assigneeId, state: 'assigned', isOpenToVolunteers: false } : openTaskValues)
     .where('id', '=', id)
     .execute();
 }
 
-/** Adds a task to match `matchId`. A retry changes nothing. */
+function assertOneRecipient({ assigneeId, isOpenToVolunteers }: TaskChanges): void {
+  if (assigneeId && isOpenToVolunteers) throw createFieldError('isOpenToVolunteers', 'invalid');
+}
+
+/** Adds a task to a match or a team event. A retry changes nothing. */
 export async function createTask(
   context: MemberContext<Transaction>,
-  matchId: string,
+  activityKey: ActivityKey,
   input: TaskInput,
 ): Promise<Task> {
   const { db, club, caller } = context;
-  const { title, assigneeId } = input;
-  const match = await lockActivity(context, { itemType: 'match', id: matchId });
-  const teamId = getManagedTeamId(caller, match, input.teamId);
-  const identity = { activityId: match.id, teamId, createdBy: caller.memberId };
+  const { title, assigneeId, isOpenToVolunteers } = input;
+  const activity = await lockActivity(context, activityKey);
+  const teamId = getManagedTeamId(caller, activity, input.teamId);
+  assertOneRecipient(input);
+  const identity = { activityId: activity.id, teamId, createdBy: caller.memberId };
   const { id, isInserted } = await insertIdempotently(
     db,
     'tasks',
-    { ...identity, id: input.id, clubId: club.id, title, state: 'open' },
+    { ...identity, id: input.id, clubId: club.id, title, state: 'open', isOpenToVolunteers },
     ['activityId', 'teamId', 'createdBy'],
   );
   if (isInserted) {
-    assertNotCancelled(match);
-    if (match.tasks.filter(task => task.teamId === teamId).length >= maxTaskCount) {
+    assertNotCancelled(activity);
+    if (activity.tasks.filter(task => task.teamId === teamId).length >= maxTaskCount) {
       throw createFieldError('title', `tooMany:${maxTaskCount}`);
     }
     if (assigneeId) await assignTask(context, { id, teamId, assigneeId });
-    await applySavedChanges(context, [match]);
+    await applySavedChanges(context, [activity]);
   }
   return getTask(context, id);
 }
@@ -77,18 +86,24 @@ export async function updateTask(
   id: string,
   changes: TaskChanges,
 ): Promise<Task> {
-  const { task, match } = await lockTask(context, id);
+  const { task, activity } = await lockTask(context, id);
   assertAllowed(isTeamManager(context.caller, task.teamId), `change task ${id}`);
-  const { title = task.title, assigneeId = task.assigneeId } = changes;
-  await context.db.updateTable('tasks').set({ title }).where('id', '=', id).execute();
+  assertOneRecipient(changes);
+  const { title = task.title, isOpenToVolunteers } = changes;
+  const { assigneeId = isOpenToVolunteers ? null : task.assigneeId } = changes;
   if (assigneeId !== task.assigneeId) await assignTask(context, { ...task, assigneeId });
-  await applySavedChanges(context, [match]);
+  await context.db
+    .updateTable('tasks')
+    .set({ title, isOpenToVolunteers })
+    .where('id', '=', id)
+    .execute();
+  await applySavedChanges(context, [activity]);
   return getTask(context, id);
 }
 
 export async function deleteTask(context: MemberContext<Transaction>, id: string): Promise<void> {
-  const { task, match } = await lockTask(context, id);
+  const { task, activity } = await lockTask(context, id);
   assertAllowed(isTeamManager(context.caller, task.teamId), `delete task ${id}`);
   await context.db.deleteFrom('tasks').where('id', '=', id).execute();
-  await applySavedChanges(context, [match]);
+  await applySavedChanges(context, [activity]);
 }

@@ -12,35 +12,39 @@ import {
 } from '../activities/records/activityQueries';
 import { buildTask } from './permissions';
 
-export interface MatchTask {
-  match: ActivityRecord;
+export interface ActivityTask {
+  activity: ActivityRecord;
   task: TaskRecord;
 }
 
-async function getMatchKey({ db, club }: ClubContext, taskId: string): Promise<ActivityKey> {
-  const task = await db
+async function getActivityKey({ db, club }: ClubContext, taskId: string): Promise<ActivityKey> {
+  const key = await db
     .selectFrom('tasks')
-    .select('activityId')
-    .where(eb => eb.and({ id: taskId, clubId: club.id }))
+    .innerJoin('activities', 'activities.id', 'tasks.activityId')
+    .select(['activities.id', 'activities.type as itemType'])
+    .where(eb => eb.and({ 'tasks.id': taskId, 'tasks.clubId': club.id }))
     .executeTakeFirst();
-  return { itemType: 'match', id: requireFound(task, `task ${taskId}`).activityId };
+  return requireFound(key, `task ${taskId}`);
 }
 
-function findTask(match: ActivityRecord, id: string): TaskRecord {
+function findTask(activity: ActivityRecord, id: string): TaskRecord {
   return requireFound(
-    match.tasks.find(task => task.id === id),
+    activity.tasks.find(task => task.id === id),
     `task ${id}`,
   );
 }
 
 /** Returns a task of the club, or throws `notFound`. */
 export async function getTask(context: CallerContext, id: string): Promise<Task> {
-  const match = await getActivity(context, await getMatchKey(context, id));
-  return buildTask(context.caller, match, findTask(match, id));
+  const activity = await getActivity(context, await getActivityKey(context, id));
+  return buildTask(context, activity, findTask(activity, id));
 }
 
-/** Locks the task's match, which serialises all changes to its tasks, and returns both. */
-export async function lockTask(context: ClubContext<Transaction>, id: string): Promise<MatchTask> {
-  const match = await lockActivity(context, await getMatchKey(context, id));
-  return { match, task: findTask(match, id) };
+/** Locks the task's activity, which serialises all changes to its tasks, and returns both. */
+export async function lockTask(
+  context: ClubContext<Transaction>,
+  id: string,
+): Promise<ActivityTask> {
+  const activity = await lockActivity(context, await getActivityKey(context, id));
+  return { activity, task: findTask(activity, id) };
 }

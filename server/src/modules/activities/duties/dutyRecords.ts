@@ -47,7 +47,11 @@ export function getRefereeDuty(
 
 export function getDutyPermissions(
   caller: Caller,
-  { activity, holderId, state }: DutyRecord,
+  {
+    activity,
+    holderId,
+    state,
+  }: Pick<DutyRecord, 'holderId' | 'state'> & { activity: Pick<ActivityRecord, 'status'> },
 ): { canAccept: boolean; canDecline: boolean } {
   const isOwnDuty = isInFamily(caller, holderId);
   return {

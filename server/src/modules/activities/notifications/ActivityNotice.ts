@@ -1,14 +1,10 @@
 import type { ActivityChangeType, NotificationKind, NotificationTopic } from '@stickside/contract';
 
 import type { Audience } from '../../notifications/audiences';
-import type { ActivityRecord } from '../records/activityQueries';
+import type { ActivityRecord, TaskRecord } from '../records/activityQueries';
 import type { Translation } from './translations';
 
-export const unassignmentTypes = [
-  'refereeUnavailable',
-  'substituteUnavailable',
-  'taskReopened',
-] as const;
+export const unassignmentTypes = ['refereeUnavailable', 'substituteUnavailable'] as const;
 
 /** Tells whoever assigns a duty that it has lost its holder. */
 export type UnassignmentType = (typeof unassignmentTypes)[number];
@@ -25,6 +21,8 @@ type NoticeSubject =
       topic?: NotificationTopic;
       /** The holder's reason for declining. */
       reason?: string | null;
+      /** The task that its assignee has just been given. */
+      assignedTask?: TaskRecord;
     };
 
 /** One fact about `activity` for `audience`. A member's notices combine into one notification. */

@@ -183,7 +183,7 @@ describe('unlinking a parent', () => {
 
     expect((await server.deliverNotifications()).map(({ title }) => title).sort()).toEqual([
       'No longer needed – Task for Anouk: Driver',
-      'Task open again: Duinrand MO14-1 – Zwaluwen MO14-2',
+      'Task open again: Driver',
     ]);
   });
 });

@@ -18,6 +18,7 @@ import {
   listUnassignmentNotices,
   listUnconfirmedDutyNotices,
 } from './listDutyNotices';
+import { listVolunteerNotices, listVolunteerRequestNotices } from './listVolunteerNotices';
 
 function getActivityState(activity: ActivityRecord | undefined): ActivityState | undefined {
   return (
@@ -90,6 +91,7 @@ export function listChangeNotices(
 ): ActivityNotice[] {
   const { before, saved, after, cause } = change;
   if (before && saved && cause === 'declined') return listDeclineNotices(before, saved);
+  if (before && saved && cause === 'volunteered') return listVolunteerNotices(before, saved);
   const type = getActivityChangeType(getActivityState(before), getActivityState(after), now);
   const scheduleNotices = listScheduleNotices(change, type);
   if (!after || !isUpcoming(after, now)) return scheduleNotices;
@@ -102,5 +104,6 @@ export function listChangeNotices(
     ...(type === 'moved' || type === 'restored' ? listUnconfirmedDutyNotices(after) : []),
     ...listUnassignmentNotices(saved, after),
     ...listReleasedDutyNotices(before, after),
+    ...listVolunteerRequestNotices(before, after),
   ];
 }

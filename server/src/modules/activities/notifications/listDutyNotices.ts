@@ -40,13 +40,15 @@ function listTaskNotices(
   tasks: TaskRecord[],
   dutyChange: DutyChange,
 ): ActivityNotice[] {
-  return tasks.flatMap(({ assigneeId, assigneeName, title }) => {
+  return tasks.flatMap(task => {
+    const { assigneeId, assigneeName, title } = task;
     if (assigneeId === null || assigneeName === null) return [];
     return {
       type: 'duty',
       activity,
       audience: { memberIds: [assigneeId], includesParents: true },
       namedMemberIds: [assigneeId],
+      assignedTask: dutyChange === 'assigned' ? task : undefined,
       formatTitle: translation =>
         translation.dutyPrefixes[dutyChange] +
         translation.formatTaskDuty(getFirstName(assigneeName), title),
@@ -54,7 +56,7 @@ function listTaskNotices(
   });
 }
 
-function getManagerAudience({ teamId }: Pick<TaskRecord, 'teamId'>): Audience {
+export function getManagerAudience({ teamId }: Pick<TaskRecord, 'teamId'>): Audience {
   return { teamIds: [teamId], roles: ['manager'] };
 }
 
@@ -118,9 +120,11 @@ export function listUnassignmentNotices(
   const taskNotices = subtractTasks(before, after)
     .filter(hasRemainingSide)
     .map((task): ActivityNotice => ({
-      type: 'taskReopened',
+      type: 'duty',
       activity: after,
       audience: getManagerAudience(task),
+      namedMemberIds: [],
+      formatTitle: translation => translation.formatReopenedTask(task.title),
     }));
   return [...assignmentNotices, ...taskNotices];
 }

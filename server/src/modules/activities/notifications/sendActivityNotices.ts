@@ -7,10 +7,11 @@ import {
 } from '../../notifications/enqueueNotifications';
 import type { ActivityRecord } from '../records/activityQueries';
 import { getNoticeKind, getNoticeTopic, type ActivityNotice } from './ActivityNotice';
+import { buildTaskSummary } from './buildTaskSummary';
 import { formatActivityName, formatStart, joinLines, truncateLines } from './describeActivity';
 import { formatNoticeTitle, listNoticeLines } from './describeNotice';
 import { findWeeklyNotice, formatTrainingList } from './describeSeries';
-import { mapLanguages } from './translations';
+import { mapLanguages, type Translation } from './translations';
 
 /** A notice that adds or removes the whole activity makes those about its other changes redundant. */
 function isRedundant(notice: ActivityNotice, mainNotice: ActivityNotice): boolean {
@@ -83,13 +84,21 @@ function buildCancellationSummary(club: Club, activities: ActivityRecord[]): Not
   };
 }
 
+/** The title of a duty notice does not identify its activity, so the start follows it. */
+function formatSummaryLine(club: Club, notice: ActivityNotice, translation: Translation): string {
+  const title = formatNoticeTitle(club, notice, translation);
+  return notice.type === 'duty'
+    ? `${title} · ${formatStart(club, notice.activity, translation)}`
+    : title;
+}
+
 function buildChangeSummary(club: Club, notices: ActivityNotice[]): NotificationContent {
   const hasOnlyMatches = notices.every(notice => notice.activity.itemType === 'match');
   return {
     kind: notices.every(notice => getNoticeKind(notice) === 'duty') ? 'duty' : 'activityChange',
     target: { type: 'agenda', id: club.id },
     texts: mapLanguages(translation => {
-      const titles = new Set(notices.map(notice => formatNoticeTitle(club, notice, translation)));
+      const titles = new Set(notices.map(notice => formatSummaryLine(club, notice, translation)));
       return {
         title: hasOnlyMatches ? translation.matchScheduleUpdated : translation.scheduleUpdated,
         body: joinLines(truncateLines([...titles])),
@@ -109,7 +118,7 @@ function combineNotices(club: Club, notices: NonEmptyArray<ActivityNotice>): Not
   if (seriesId !== null && activities.every(activity => activity.seriesId === seriesId)) {
     return buildSeriesContent(club, notices);
   }
-  return buildChangeSummary(club, notices);
+  return buildTaskSummary(club, notices) ?? buildChangeSummary(club, notices);
 }
 
 /** Sends each member one notification, which covers those of `notices` that concern them. */

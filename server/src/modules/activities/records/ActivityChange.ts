@@ -9,8 +9,8 @@ import type {
 export interface ActivityChange {
   before?: ActivityRecord;
   after?: ActivityRecord;
-  /** Set when the holder of a duty, and not its assigner, ended it. */
-  cause?: 'declined';
+  /** Set when the holder of a duty, and not its assigner, ended or took it. */
+  cause?: 'declined' | 'volunteered';
 }
 
 /** A change to an activity that exists both before and after it. */

@@ -95,6 +95,7 @@ export const withTasks = jsonArrayFrom(
       'tasks.teamId',
       'tasks.title',
       'tasks.state',
+      'tasks.isOpenToVolunteers',
       'tasks.assigneeId',
       'members.name as assigneeName',
     ])

@@ -1,0 +1,75 @@
+import { describe, expect, it } from 'vitest';
+
+import { createMatch, createTask } from '@dev/testing/factories/activities';
+import { createRotaScenario } from '@dev/testing/rotaScenario';
+import { setUpTestServer } from '@dev/testing/setUpTestServer';
+
+const server = setUpTestServer();
+
+async function setUpDeclinedTask() {
+  const { team, manager, bakker, smit } = await createRotaScenario(server);
+  const match = await createMatch(team, { startsAt: '2027-06-05T10:00:00Z' });
+  const params = { id: (await createTask(match, { assigneeId: bakker.parent.id })).id };
+  await server.request('declineTask', { as: bakker.parent, params });
+  const getDeclinedTasks = async (as = manager) =>
+    (await server.request('getHome', { as })).body.declinedTasks;
+  return { match, manager, smit, params, getDeclinedTasks };
+}
+
+describe('a declined task', () => {
+  it("is on the manager's Home, also beyond the agenda's range", async () => {
+    const { match, getDeclinedTasks } = await setUpDeclinedTask();
+
+    expect(await getDeclinedTasks()).toMatchObject([
+      {
+        task: { title: 'Driver', declines: [{ name: 'Anouk Bakker' }] },
+        activity: { id: match.id },
+      },
+    ]);
+  });
+
+  it("is not on a parent's Home", async () => {
+    const { smit, getDeclinedTasks } = await setUpDeclinedTask();
+
+    expect(await getDeclinedTasks(smit.parent)).toBeUndefined();
+  });
+
+  it('leaves Home when it is assigned', async () => {
+    const { manager, smit, params, getDeclinedTasks } = await setUpDeclinedTask();
+
+    await server.request('updateTask', {
+      as: manager,
+      params,
+      body: { assigneeId: smit.parent.id },
+    });
+
+    expect(await getDeclinedTasks()).toBeUndefined();
+  });
+
+  it('leaves Home when its match is cancelled', async () => {
+    const { manager, match, getDeclinedTasks } = await setUpDeclinedTask();
+
+    await server.request('cancelMatch', { as: manager, params: { id: match.id } });
+
+    expect(await getDeclinedTasks()).toBeUndefined();
+  });
+
+  it('leaves Home when its match ends', async () => {
+    const { match, getDeclinedTasks } = await setUpDeclinedTask();
+
+    server.clock.setTime(match.endsAt);
+
+    expect(await getDeclinedTasks()).toBeUndefined();
+  });
+
+  it('puts whoever declined last among the candidates', async () => {
+    const { manager, match } = await setUpDeclinedTask();
+
+    const { body } = await server.request('listTaskCandidates', {
+      as: manager,
+      params: { id: match.id },
+    });
+
+    expect(body.items.at(-1)).toMatchObject({ name: 'Anouk Bakker', hasDeclined: true });
+  });
+});

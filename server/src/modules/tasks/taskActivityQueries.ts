@@ -1,0 +1,14 @@
+import type { ClubContext } from '../../context';
+import type { QueryRow } from '../../db/database';
+import { withDeclines, withTasks } from '../activities/records/activityFragments';
+import { selectActivitySummaries } from '../activities/records/activityQueries';
+
+/** Selects the club's activities with what `buildTask` needs, ordered by start. */
+export function selectTaskActivities(context: ClubContext) {
+  return selectActivitySummaries(context)
+    .select([withTasks, withDeclines])
+    .orderBy('startsAt')
+    .orderBy('id');
+}
+
+export type TaskActivityRecord = QueryRow<typeof selectTaskActivities>;
