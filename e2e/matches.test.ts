@@ -20,7 +20,6 @@ it('acceptance check 6, task assignment: the assignee sees the duty on Home and 
   await managerPhone.press('Driver', 'radio');
   await managerPhone.press(/Noor Bakker/, 'radio');
   await managerPhone.press('Assign to Noor');
-  await managerPhone.confirmDialog();
   await managerPhone.waitForText('Asked');
   const assigneePhone = await openPhone({ as: assignee });
   await assigneePhone.press(/Zwaluwen.*You: Driver/);

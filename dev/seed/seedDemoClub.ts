@@ -19,6 +19,7 @@ import { seedMessages } from './seedMessages';
 import { seedNews } from './seedNews';
 import { seedNotifications } from './seedNotifications';
 import { seedPots } from './seedPots';
+import { seedRota } from './seedRota';
 import { seedSessions } from './seedSessions';
 import { seedStandings } from './seedStandings';
 import { seedTrainings } from './seedTrainings';
@@ -64,6 +65,7 @@ const seedSteps = [
   seedDuties,
   seedTrainings,
   seedEvents,
+  seedRota,
   seedAttendance,
   seedAbsences,
   seedStandings,

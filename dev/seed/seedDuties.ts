@@ -17,7 +17,7 @@ export async function seedDuties(demo: DemoClub): Promise<void> {
   const tasks = [
     { title: 'Driver', state: 'assigned', assigneeId: getId(parent.name) },
     { title: 'Driver', state: 'accepted', assigneeId: getId(sharedAddress.name) },
-    { title: 'Snacks', state: 'open' },
+    { title: 'Fruit', state: 'open' },
   ] as const;
   await db
     .insertInto('activityAssignments')

@@ -70,7 +70,7 @@ export const scenes: Scene[] = [
     phone.press(t('common.moreActions')),
   ),
   defineMatchScene('task-sheet', 'manager', 'scheduled', async ({ phone, t }) => {
-    await phone.press(`${t('matches.tasks.heading')}: ${t('common.add')}`);
+    await phone.press(`${t('tasks.heading')}: ${t('common.add')}`);
     await phone.press(/Anouk Bakker/, 'radio');
   }),
   defineMatchScene('referee-sheet', 'manager', 'scheduled', async context => {

@@ -16,6 +16,7 @@ export const persistedRouteNames: readonly RouteName[] = [
   'listConversations',
   'getTeamSchedule',
   'getTeamPlayers',
+  'listTeamTasks',
   'getTeamStandings',
   'getTeamResults',
   'getMember',

@@ -34,6 +34,8 @@ export const activityRouteNames: RouteGroup = [
   'getAttendance',
   'listMatchCandidates',
   'listTaskCandidates',
+  'listEventTaskCandidates',
+  'listTeamTasks',
   // For `nextMatch`.
   'listTeams',
   // A location's activities decide who sees it.

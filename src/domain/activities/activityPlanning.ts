@@ -10,6 +10,7 @@ import {
 } from '@stickside/contract';
 
 import { getDateInZone } from '../dates';
+import { getPrincipal } from '../teams/getPrincipal';
 import type { TimeRange } from './activityTimes';
 
 /** The fields of a detail, or of a form's values, that decide whether a save sends notifications. */
@@ -66,11 +67,11 @@ export function getNotificationType({
 
 /** Returns those of the member's personal teams for which `hasPermission` is true. */
 export function listPermittedTeams(
-  { id, isAdmin, familyRoles }: CurrentMember,
+  member: CurrentMember,
   hasPermission: (principal: Principal, teamId: string) => boolean,
 ): TeamReference[] {
-  const entries = familyRoles
-    .filter(({ teamId }) => hasPermission({ memberId: id, isAdmin, familyRoles }, teamId))
+  const entries = member.familyRoles
+    .filter(({ teamId }) => hasPermission(getPrincipal(member), teamId))
     .map(({ teamId, teamName }) => [teamId, { id: teamId, name: teamName }] as const);
   return [...new Map(entries).values()];
 }

@@ -19,6 +19,7 @@ import { TeamFormScreen } from '@ui/features/admin/screens/TeamFormScreen';
 import { AttachmentViewerScreen } from '@ui/features/attachments/screens/AttachmentViewerScreen';
 import { CalendarFeedScreen } from '@ui/features/calendar/screens/CalendarFeedScreen';
 import { ClubEventAnswersScreen } from '@ui/features/events/screens/ClubEventAnswersScreen';
+import { DutiesScreen } from '@ui/features/duties/screens/DutiesScreen';
 import { EventDetailScreen } from '@ui/features/events/screens/EventDetailScreen';
 import { EventFormScreen } from '@ui/features/events/screens/EventFormScreen';
 import { FoodScreen } from '@ui/features/food/screens/FoodScreen';
@@ -76,6 +77,7 @@ const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Nam
   SignInCode: () => SignInCodeScreen,
   Favourites: () => FavouritesScreen,
   Team: () => TeamScreen,
+  Duties: () => DutiesScreen,
   StandingsForm: () => StandingsFormScreen,
   PlayerProfile: () => PlayerProfileScreen,
   Profile: () => ProfileScreen,

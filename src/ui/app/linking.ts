@@ -15,6 +15,7 @@ export const linking: LinkingOptions<RootParamList> = {
       EventDetail: 'event/:id',
       NewsDetail: 'news/:id',
       PlayerProfile: 'member/:id',
+      Duties: 'duties/:teamId',
       Pot: 'pot/:teamId',
       Conversation: 'conversation/:teamId',
       ReportedMessages: 'reportedMessages',

@@ -5,7 +5,8 @@ import type { Runtime } from '@data/Runtime';
 import type { Session } from '@data/SessionManager';
 import type { StoredValue } from '@data/storage/DeviceStorage';
 import type { Services } from '@domain/services/Services';
-import type { CurrentMember } from '@stickside/contract';
+import { getPrincipal } from '@domain/teams/getPrincipal';
+import type { CurrentMember, Principal } from '@stickside/contract';
 
 export const RuntimeContext = createContext<Runtime | null>(null);
 
@@ -36,6 +37,10 @@ export function useCurrentMember(): CurrentMember {
   const { member } = useSession();
   if (!member) throw new Error('useCurrentMember requires a signed-in member');
   return member;
+}
+
+export function usePrincipal(): Principal {
+  return getPrincipal(useSession().member);
 }
 
 export function useIsOnline(): boolean {

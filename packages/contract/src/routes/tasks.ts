@@ -10,6 +10,8 @@ import { acceptanceBodySchema, declineBodySchema, dutyDeclineSchema } from './du
 /** For each team in an activity. */
 export const maxTaskCount = 50;
 
+export const maxTaskTitleLength = 60;
+
 export const taskSchema = z.object({
   id: idSchema,
   /** A task has either `matchId` or `eventId`. */
@@ -53,7 +55,7 @@ const taskCandidateSchema = memberSummarySchema.extend({
 export type TaskCandidate = z.infer<typeof taskCandidateSchema>;
 
 export const taskBodySchema = z.object({
-  title: createTextSchema(60),
+  title: createTextSchema(maxTaskTitleLength),
   /** Null leaves the task open. */
   assigneeId: idSchema.nullable().optional(),
   /** True gives the task to the first volunteer, in place of an assignee. */

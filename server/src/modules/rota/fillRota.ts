@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import {
   groupBy,
+  isRotaMatch,
   isTeamManager,
   type RotaAssignment,
   type RotaInput,
@@ -35,9 +36,7 @@ async function lockMatches(
     endsAt: getSeasonRange(endDate, club.timeZone).endsAt,
   });
   const isFillable = (activity: TaskActivityRecord): boolean =>
-    activity.itemType === 'match' &&
-    activity.status === 'scheduled' &&
-    activity.startsAt > now &&
+    isRotaMatch(activity, now) &&
     getLocalDate(activity.startsAt, club.timeZone) <= endDate &&
     listTeamIds(activity).includes(teamId);
   const lockedMatches = await lockActivities(

@@ -22,10 +22,10 @@ export async function volunteerForTask(
   if (task.assigneeId !== null) {
     throw new ApplicationError('taskTaken', `task ${id} has assigneeId=${task.assigneeId}`);
   }
-  assertAllowed(task.isOpenToVolunteers, `volunteer for task ${id}`);
-  if (hasEnded(activity, context.now)) {
-    throw new ApplicationError('activityEnded', `${activity.itemType} ${activity.id} has ended`);
-  }
+  assertAllowed(
+    task.isOpenToVolunteers && !hasEnded(activity, context.now),
+    `volunteer for task ${id}`,
+  );
   await assignTask(context, { ...task, assigneeId: memberId });
   const acceptedTask = await acceptTask(context, id, body);
   await applySavedChanges(context, [activity], 'volunteered');

@@ -9,6 +9,8 @@ interface StepperProps extends Pick<ViewProps, 'style'> {
   value: number;
   minValue: number;
   maxValue: number;
+  /** `small` is for a row. */
+  size?: 'large' | 'small';
   decreaseLabel: string;
   increaseLabel: string;
   onChange: (value: number) => void;
@@ -19,17 +21,19 @@ export function Stepper({
   value,
   minValue,
   maxValue,
+  size = 'large',
   decreaseLabel,
   increaseLabel,
   onChange,
   style,
 }: StepperProps): ReactNode {
+  const isSmall = size === 'small';
   function changeValue(newValue: number): void {
     onChange(newValue);
     AccessibilityInfo.announceForAccessibility(String(newValue));
   }
   return (
-    <Inline style={style}>
+    <Inline style={[isSmall && styles.smallStepper, style]}>
       <IconButton
         icon="minus-circle-outline"
         color="primary"
@@ -37,7 +41,12 @@ export function Stepper({
         isDisabled={value <= minValue}
         onPress={() => changeValue(value - 1)}
       />
-      <Typography variant="display" align="center" allowFontScaling={false} style={styles.value}>
+      <Typography
+        variant={isSmall ? 'subheading' : 'display'}
+        align="center"
+        allowFontScaling={false}
+        style={isSmall ? styles.smallValue : styles.value}
+      >
         {value}
       </Typography>
       <IconButton
@@ -51,4 +60,8 @@ export function Stepper({
   );
 }
 
-const styles = StyleSheet.create({ value: { minWidth: 48 } });
+const styles = StyleSheet.create({
+  value: { minWidth: 48 },
+  smallStepper: { gap: 0 },
+  smallValue: { minWidth: 20 },
+});

@@ -12,6 +12,7 @@ export * from './IconTile';
 export * from './ListRow';
 export * from './OptionRow';
 export * from './PitchLines';
+export * from './RowSection';
 export * from './SearchField';
 export * from './Section';
 export * from './SegmentedBar';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../components';
+import { Button, Caption } from '../components';
 import { useConfirmDiscard } from '../feedback';
 import { ScrollContent, Sheet } from '../layout';
 import { useFormSubmit, type FormSubmitOptions } from './formHooks';
@@ -13,7 +13,12 @@ interface FormSheetProps<Input extends FieldValues, Output> extends Pick<
 > {
   title: string;
   submitLabel?: string;
+  /** Says above the button what saving does. */
+  submitHint?: string;
+  isSubmitDisabled?: boolean;
   isDestructive?: boolean;
+  /** Keeps the fields in position while the content under them changes. */
+  isFullHeight?: boolean;
   onClose: () => void;
   children: ReactNode;
 }
@@ -22,7 +27,10 @@ interface FormSheetProps<Input extends FieldValues, Output> extends Pick<
 export function FormSheet<Input extends FieldValues, Output>({
   title,
   submitLabel,
+  submitHint,
+  isSubmitDisabled,
   isDestructive,
+  isFullHeight,
   onClose,
   children,
   ...submitOptions
@@ -35,13 +43,18 @@ export function FormSheet<Input extends FieldValues, Output>({
     <Sheet
       title={title}
       onClose={isDirty ? () => confirmDiscard(onClose) : onClose}
+      isFullHeight={isFullHeight}
       footer={
-        <Button
-          label={submitLabel ?? t('common.save')}
-          variant={isDestructive ? 'danger' : 'primary'}
-          isLoading={isSubmitting}
-          onPress={submitForm}
-        />
+        <>
+          {submitHint ? <Caption aria-live="polite">{submitHint}</Caption> : null}
+          <Button
+            label={submitLabel ?? t('common.save')}
+            variant={isDestructive ? 'danger' : 'primary'}
+            isLoading={isSubmitting}
+            isDisabled={isSubmitDisabled}
+            onPress={submitForm}
+          />
+        </>
       }
     >
       <ScrollContent gap="lg">{children}</ScrollContent>

@@ -13,6 +13,7 @@ import { calendarTexts } from './texts/calendar';
 import { changePreviewTexts } from './texts/changePreview';
 import { clubTexts } from './texts/club';
 import { commonTexts } from './texts/common';
+import { dutyTexts } from './texts/duties';
 import { dutyResponseTexts } from './texts/dutyResponse';
 import { emailCodeTexts } from './texts/emailCode';
 import { errorTexts } from './texts/errors';
@@ -36,6 +37,7 @@ import { profileTexts } from './texts/profile';
 import { signInTexts } from './texts/signIn';
 import { sponsorTexts } from './texts/sponsors';
 import { standingsTexts } from './texts/standings';
+import { taskTexts } from './texts/tasks';
 import { teamTexts } from './texts/teams';
 import { trainingTexts } from './texts/trainings';
 import { validationTexts } from './texts/validation';
@@ -53,6 +55,7 @@ const textsByTopic = {
   changePreview: changePreviewTexts,
   club: clubTexts,
   common: commonTexts,
+  duties: dutyTexts,
   dutyResponse: dutyResponseTexts,
   emailCode: emailCodeTexts,
   errors: errorTexts,
@@ -76,6 +79,7 @@ const textsByTopic = {
   signIn: signInTexts,
   sponsors: sponsorTexts,
   standings: standingsTexts,
+  tasks: taskTexts,
   teams: teamTexts,
   trainings: trainingTexts,
   validation: validationTexts,

@@ -46,6 +46,7 @@ export type RootParamList = {
   /** With `guestClub`, Continue starts a guest session in that club. */
   Favourites: { guestClub: Club } | undefined;
   Team: { team: TeamReference };
+  Duties: { teamId: string };
   StandingsForm: { pouleId: string };
   PlayerProfile: { id: string; name?: string };
   Profile: undefined;

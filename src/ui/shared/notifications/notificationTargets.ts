@@ -13,6 +13,7 @@ export const routeNamesByTargetType: Record<NotificationTarget['type'], readonly
   match: activityRouteNames,
   training: activityRouteNames,
   event: activityRouteNames,
+  duties: activityRouteNames,
   news: newsRouteNames,
   member: ['getMember', 'getHome'],
   pot: potRouteNames,
@@ -25,6 +26,7 @@ const clubTargetTypes: NotificationTarget['type'][] = ['agenda', 'reportedMessag
 const memberOnlyTypes: NotificationTarget['type'][] = [
   'event',
   'conversation',
+  'duties',
   'member',
   'reportedMessages',
 ];

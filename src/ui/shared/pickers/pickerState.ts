@@ -2,17 +2,21 @@ import { useEffect, useState } from 'react';
 
 const debounceMs = 250;
 
-/** Returns the trimmed `searchText` once it has stopped changing, or undefined when it is blank. */
-export function useDebouncedSearch(searchText: string): string | undefined {
-  const search = searchText.trim() || undefined;
-  const [debouncedSearch, setDebouncedSearch] = useState(search);
+/** Returns `value` once it has stopped changing. */
+export function useDebouncedValue<Value>(value: Value): Value {
+  const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
-    const timer = setTimeout(() => setDebouncedSearch(search), debounceMs);
+    const timer = setTimeout(() => setDebouncedValue(value), debounceMs);
     return () => clearTimeout(timer);
-  }, [search]);
+  }, [value]);
 
-  return debouncedSearch;
+  return debouncedValue;
+}
+
+/** Returns the trimmed `searchText` once it has stopped changing, or undefined when it is blank. */
+export function useDebouncedSearch(searchText: string): string | undefined {
+  return useDebouncedValue(searchText.trim() || undefined);
 }
 
 /** Returns `ids` without `id` when it is present, and with `id` appended otherwise. */

@@ -14,6 +14,7 @@ import { useFormatters } from '@ui/shared/i18n';
 import { LinkedText } from '@ui/shared/links/LinkedText';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useNow, useToday } from '@ui/shared/runtime';
+import { TaskSection } from '@ui/shared/tasks/TaskSection';
 
 import { ClubAttendanceSection } from '../components/ClubAttendanceSection';
 import { useEventQuery } from '../hooks/eventQueries';
@@ -79,6 +80,7 @@ export function EventDetailScreen({ route }: ScreenProps<'EventDetail'>): ReactN
               </RowGroup>
             </Section>
           )}
+          <TaskSection activity={event} />
           {isClubEvent(event) ? (
             <ClubAttendanceSection event={event} />
           ) : (

@@ -13,6 +13,7 @@ import { useAgendaFilter } from '../hooks/useAgendaFilter';
 import { useAgendaItems } from '../hooks/useAgendaItems';
 import { useOverlapLabels } from '../hooks/useOverlapLabels';
 import { AgendaRow } from './AgendaRow';
+import { DeclinedTasks } from './DeclinedTasks';
 import { EmptyAgenda } from './EmptyAgenda';
 
 export function AgendaList({
@@ -50,7 +51,12 @@ export function AgendaList({
         query={query}
         sections={sections}
         renderItem={renderItem}
-        ListHeaderComponent={<LocalTimeNote />}
+        ListHeaderComponent={
+          <>
+            <LocalTimeNote />
+            <DeclinedTasks />
+          </>
+        }
         ListEmptyComponent={
           <EmptyAgenda filterValue={value} onShowAll={() => selectValue('all')} />
         }

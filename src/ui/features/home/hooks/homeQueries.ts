@@ -3,6 +3,7 @@ import { useCallback, useEffect } from 'react';
 
 import { homeQueryKey } from '@data/query/homeQuery';
 import { invalidateRoutes } from '@data/query/routeQueries';
+import type { DeclinedTask } from '@stickside/contract';
 import { useHomeQuery, type RouteQuery } from '@ui/shared/api';
 import { useRuntime } from '@ui/shared/runtime';
 
@@ -32,6 +33,10 @@ function useAgendaRefresh(): void {
 
 export function useUnreadNotificationCount(): number {
   return useHomeQuery().data?.unreadNotificationCount ?? 0;
+}
+
+export function useDeclinedTasks(): DeclinedTask[] {
+  return useHomeQuery().data?.declinedTasks ?? [];
 }
 
 /** Reads the agenda, and keeps it current. */

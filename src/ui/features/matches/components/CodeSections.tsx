@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListRow, Typography } from '@ui/shared/components';
+import { Button, ListRow, RowSection, Typography } from '@ui/shared/components';
 import { useCopyText } from '@ui/shared/feedback';
 
 import type { MatchSectionProps } from '../hooks/useMatchActions';
-import { RowSection } from './RowSection';
 
 function CodeRow({ code }: { code: string }): ReactNode {
   const { t } = useTranslation();

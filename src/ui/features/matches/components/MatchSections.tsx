@@ -5,13 +5,13 @@ import { AttendanceSection, SpectatorSection } from '@ui/shared/activities/detai
 import { Button, IconTile, ListRow, RowGroup } from '@ui/shared/components';
 import { TabSection } from '@ui/shared/layout';
 import { useNow } from '@ui/shared/runtime';
+import { TaskRow } from '@ui/shared/tasks/TaskRow';
+import { TaskSection } from '@ui/shared/tasks/TaskSection';
 
 import type { MatchSectionProps } from '../hooks/useMatchActions';
 import { CodeSections } from './CodeSections';
 import { MatchFacts } from './MatchFacts';
 import { RefereeSection, SubstituteSection } from './MemberSections';
-import { TaskRow } from './tasks/TaskRow';
-import { TaskSection } from './tasks/TaskSection';
 
 export const matchTabNames = ['info', 'referees', 'attendance', 'tasks'] as const;
 
@@ -27,7 +27,7 @@ export function MatchSections(sectionProps: MatchSectionProps): ReactNode {
       {/* A task that awaits the user's answer is repeated here, above the long attendance list. */}
       <RowGroup>
         {match.tasks?.map(
-          task => task.canAccept && <TaskRow key={task.id} match={match} task={task} />,
+          task => task.canAccept && <TaskRow key={task.id} activity={match} task={task} />,
         )}
       </RowGroup>
       <MatchFacts {...sectionProps} />
@@ -47,7 +47,7 @@ export function MatchSections(sectionProps: MatchSectionProps): ReactNode {
       </TabSection>
       {!match.participants && <SubstituteSection {...sectionProps} />}
       <TabSection tab="tasks">
-        <TaskSection match={match} />
+        <TaskSection activity={match} />
       </TabSection>
       {match.sides.length === 0 && team && (
         <SpectatorSection

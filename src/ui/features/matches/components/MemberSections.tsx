@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import type { MatchMember } from '@stickside/contract';
 import { activityTiles } from '@ui/shared/activities/list/ActivityCard';
-import { Avatar, IconTile, ListRow, Tag } from '@ui/shared/components';
+import { Avatar, IconTile, ListRow, RowSection, Tag } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import type { MatchSectionProps } from '../hooks/useMatchActions';
-import { RowSection } from './RowSection';
 
 function MemberRow({ member, leading }: { member: MatchMember; leading?: ReactNode }): ReactNode {
   const { t } = useTranslation();

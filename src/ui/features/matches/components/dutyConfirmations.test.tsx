@@ -1,3 +1,5 @@
+import { screen } from '@testing-library/react-native';
+
 import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import { buildCandidate, buildTask, managerPermissions } from '@dev/fakeServer/fixtures/matches';
 import { memberFixture } from '@dev/fakeServer/fixtures/session';
@@ -36,7 +38,6 @@ async function editTask(choiceName: string | RegExp) {
   await press(/Marieke/);
   await press('Edit or reassign');
   await press(choiceName, 'radio');
-  await press(/^(Save|Assign to)/);
 }
 
 describe('on an upcoming match', () => {
@@ -45,12 +46,25 @@ describe('on an upcoming match', () => {
     ['self-assigning', /Sanne/, releaseMessage],
     ['unassigning', 'Nobody yet', releaseMessage],
     ['renaming', 'Laundry', 'Marieke gets a notification and is asked again.'],
-  ])('%s a task names its recipients', async (_description, choiceName, expectedMessage) => {
-    const { getMessages } = await openAsManager();
+  ])(
+    '%s a task names its recipients in the sheet',
+    async (_description, choiceName, expectedMessage) => {
+      await openAsManager();
 
-    await editTask(choiceName);
+      await editTask(choiceName);
 
-    expect(getMessages()).toEqual([expectedMessage]);
+      expect(screen.getByText(expectedMessage)).toBeVisible();
+    },
+  );
+
+  it('assigns a task without a dialog', async () => {
+    const { server, getMessages } = await openAsManager();
+    await editTask(/Daan/);
+
+    await press('Assign to Daan');
+
+    expect(getMessages()).toEqual([]);
+    expect(server.getRequests('updateTask')).toHaveLength(1);
   });
 
   it.each([
@@ -73,13 +87,12 @@ describe.each([
   ['played', playedFields],
   ['ended', endedFields],
 ])('on a match that is %s', (_description, fields) => {
-  it('assigns a task without a confirmation', async () => {
-    const { server, getMessages } = await openAsManager(fields);
+  it('mentions no notification when a task is assigned', async () => {
+    await openAsManager(fields);
 
     await editTask(/Daan/);
 
-    expect(getMessages()).toEqual([]);
-    expect(server.getRequests('updateTask')).toHaveLength(1);
+    expect(screen.queryByText(/gets a notification/)).toBeNull();
   });
 
   it('assigns a referee without a confirmation', async () => {

@@ -33,6 +33,9 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     substituteOnOtherSide:
       "Someone who is with the other team in this match can't be your substitute.",
     taskAlreadyDone: 'This task is already done.',
+    taskTaken: 'Someone else was first and has this task. Thanks for offering!',
+    rotaChanged: 'Something has changed, so nothing was saved. Check the new split.',
+    rotaTooLarge: 'Too many tasks at once. Choose fewer tasks or an earlier date.',
     dutyChanged: 'This duty or its day has changed. Check it and answer again.',
     fileTooLarge: 'That file is too large. The limit is {{limit}} MB.',
     fileTypeUnsupported: 'Choose a JPEG, PNG, WebP or PDF file.',
@@ -96,6 +99,9 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     substituteOnOtherSide:
       'Wie in deze wedstrijd bij het andere team hoort, kan niet bij jullie invallen.',
     taskAlreadyDone: 'Deze taak is al gedaan.',
+    taskTaken: 'Iemand anders was je voor en heeft deze taak. Bedankt voor het aanbod!',
+    rotaChanged: 'Er is iets veranderd, dus er is niets opgeslagen. Bekijk de nieuwe verdeling.',
+    rotaTooLarge: 'Te veel taken in één keer. Kies minder taken of een eerdere datum.',
     dutyChanged: 'De taak of de dag is gewijzigd. Kijk wat er anders is en geef opnieuw antwoord.',
     fileTooLarge: 'Dat bestand is te groot. De limiet is {{limit}} MB.',
     fileTypeUnsupported: 'Kies een JPEG-, PNG-, WebP- of PDF-bestand.',

@@ -13,6 +13,8 @@ import {
 import { getSelectionDutyChanges } from '@domain/matches/dutyChanges';
 import { matchesSearch } from '@stickside/contract';
 import { Button, Caption, EmptyState, SearchField, Stack } from '@ui/shared/components';
+import { CandidateRow } from '@ui/shared/duties/CandidateRow';
+import { useDutyConfirmation } from '@ui/shared/duties/useDutyConfirmation';
 import { useConfirmDiscard, type ConfirmationOptions } from '@ui/shared/feedback';
 import { useFormSubmit } from '@ui/shared/forms';
 import { joinDetails } from '@ui/shared/i18n';
@@ -22,9 +24,7 @@ import { spacing } from '@ui/shared/theme';
 
 import { useUpdateAssignments } from '../../hooks/matchQueries';
 import { useCandidateSelection } from '../../hooks/useCandidateSelection';
-import { useDutyConfirmation } from '../../hooks/useDutyConfirmation';
 import type { MatchSheetProps } from '../../hooks/useMatchActions';
-import { CandidateRow } from '../CandidateRow';
 
 /** Picks the referees or substitutes of a match from the whole club, with clash warnings. */
 export function CandidateSheet({

@@ -1,14 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import {
-  Button,
-  ListRow,
-  RowGroup,
-  Section,
-  Typography,
-  type IconName,
-} from '@ui/shared/components';
+import { Button } from './Button';
+import { RowGroup } from './Card';
+import type { IconName } from './Icon';
+import { ListRow } from './ListRow';
+import { Section } from './Section';
+import { Typography } from './Typography';
 
 interface RowSectionProps {
   title: string;
@@ -17,6 +15,8 @@ interface RowSectionProps {
   emptyMessage: string;
   /** Its button reads Add while there are no rows or with `isAdditive`, and Edit otherwise. */
   action?: { onPress: () => void; isAdditive?: boolean };
+  /** Follows the rows or the empty state. */
+  children?: ReactNode;
 }
 
 /** A titled card of rows, with a one-line empty state. */
@@ -26,6 +26,7 @@ export function RowSection({
   emptyIcon,
   emptyMessage,
   action,
+  children,
 }: RowSectionProps): ReactNode {
   const { t } = useTranslation();
   const isEmpty = rows.length === 0;
@@ -56,6 +57,7 @@ export function RowSection({
             title={<Typography color="textMuted">{emptyMessage}</Typography>}
           />
         )}
+        {children}
       </RowGroup>
     </Section>
   );

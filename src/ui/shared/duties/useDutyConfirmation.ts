@@ -1,10 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { DutyChanges, DutyHolder } from '@domain/matches/dutyChanges';
-import { getFirstName, isUpcoming, type Clash, type MatchDetail } from '@stickside/contract';
-import type { ConfirmationOptions } from '@ui/shared/feedback';
-import { useFormatters } from '@ui/shared/i18n';
-import { useServices, useSession } from '@ui/shared/runtime';
+import { getFirstName, isUpcoming, type Clash, type ActivitySummary } from '@stickside/contract';
+
+import type { ConfirmationOptions } from '../feedback';
+import { useFormatters } from '../i18n';
+import { useServices, useSession } from '../runtime';
 
 const dutyChangeTypes = ['assigned', 'renamed', 'released'] as const;
 
@@ -21,17 +22,17 @@ function formatNames(holders: DutyHolder[]): string {
 
 /**
  * Returns a function that builds the dialog for `changes`, or undefined without a clash or a
- * recipient. The server notifies only while `match` is upcoming, and never the caller.
+ * recipient. The server notifies only while `activity` is upcoming, and never the caller.
  */
 export function useDutyConfirmation(
-  match: MatchDetail,
+  activity: ActivitySummary,
 ): (changes: DutyChanges) => ConfirmationOptions | undefined {
   const { t } = useTranslation();
   const { clock } = useServices();
   const { member } = useSession();
   const getClashLabel = useClashLabel();
   return changes => {
-    if (!isUpcoming(match, clock.now())) return undefined;
+    if (!isUpcoming(activity, clock.now())) return undefined;
     const { assigned = [] } = changes;
     const warnings = assigned.flatMap(({ name, clash }) =>
       clash ? `${getFirstName(name)}: ${getClashLabel(clash)}.` : [],

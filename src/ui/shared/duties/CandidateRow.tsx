@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
 
 import type { Clash } from '@stickside/contract';
-import { Avatar, Inline, OptionRow, Tag } from '@ui/shared/components';
 
-import { useClashLabel } from '../hooks/useDutyConfirmation';
+import { Avatar, Inline, OptionRow, Tag } from '../components';
+import { useClashLabel } from './useDutyConfirmation';
 
 interface CandidateRowProps extends Pick<
   ComponentProps<typeof OptionRow>,

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildCandidate, buildTask } from '@dev/fakeServer/fixtures/matches';
 import { memberFixture } from '@dev/fakeServer/fixtures/session';
-import { openMatch } from '@dev/testing/openScreens';
+import { openEventDetail, openMatch } from '@dev/testing/openScreens';
 import { advanceTimers, enterText, press } from '@dev/testing/TestApp';
 import type { Task } from '@stickside/contract';
 
@@ -22,15 +22,15 @@ describe('a manager', () => {
 
   it('adds a suggested task and assigns it', async () => {
     const app = await openAsManager();
-    app.server.respond('createTask', buildTask({ title: 'Snacks', ...assignment }));
+    app.server.respond('createTask', buildTask({ title: 'Fruit', ...assignment }));
 
     await press('Tasks: Add');
-    await press('Snacks', 'radio');
+    await press('Fruit', 'radio');
     await press(/Parent of Isa · no tasks yet/, 'radio');
     await press('Assign to Marieke');
 
     expect(app.server.getRequests('createTask')).toMatchObject([
-      { body: { title: 'Snacks', assigneeId: candidate.id } },
+      { body: { title: 'Fruit', assigneeId: candidate.id } },
     ]);
     expect(screen.getByText('Asked')).toBeVisible();
   });
@@ -73,6 +73,7 @@ describe('a manager', () => {
       id: firstRequest?.body.id,
       title: 'Bar duty',
       assigneeId: null,
+      isOpenToVolunteers: false,
     });
   });
 
@@ -86,6 +87,21 @@ describe('a manager', () => {
     await press('Assign to Marieke');
 
     expect(screen.getByText('Asked')).toBeVisible();
+  });
+
+  it('gives an open task to the first volunteer', async () => {
+    const task = buildTask({ canEdit: true });
+    const app = await openAsManager([task]);
+    app.server.respond('updateTask', { ...task, isOpenToVolunteers: true });
+
+    await press('Assign: Driver');
+    await press(/The first volunteer/, 'radio');
+    await press('Ask the team');
+
+    expect(app.server.getRequests('updateTask')).toMatchObject([
+      { body: { isOpenToVolunteers: true } },
+    ]);
+    expect(screen.getByText('Volunteer wanted')).toBeVisible();
   });
 
   it('unassigns a task', async () => {
@@ -174,7 +190,8 @@ describe('an assignee', () => {
     app.server.respond('declineTask', buildTask({ id: assignedTask.id, declines }));
 
     await answerTask('Decline');
-    await press('Decline');
+    fireEvent.press(screen.getByLabelText('Decline'));
+    await advanceTimers(50);
 
     expect(screen.getByText('Sanne Visser declined')).toBeVisible();
   });
@@ -198,4 +215,50 @@ describe('an assignee', () => {
     expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
     expect(app.server.getRequests('acceptTask')).toEqual([]);
   });
+});
+
+describe('a volunteer', () => {
+  const task = buildTask({ isOpenToVolunteers: true, canVolunteer: true });
+
+  it('takes the task with one tap', async () => {
+    const { app } = await openMatch({ tasks: [task] });
+    app.server.respond(
+      'volunteerForTask',
+      buildTask({ id: task.id, state: 'accepted', assigneeId: memberFixture.id }),
+    );
+
+    await press("I'll do it: Driver");
+
+    expect(screen.getByText('Assigned to you')).toBeVisible();
+  });
+
+  it('sees who has the task after `taskTaken`', async () => {
+    const { app, match } = await openMatch({ tasks: [task] });
+    app.server.fail('volunteerForTask', 'taskTaken');
+    const takenTask = buildTask({ id: task.id, state: 'accepted', assigneeName: 'Marieke Smit' });
+    app.server.respond('getMatch', { ...match, tasks: [takenTask] });
+
+    await press("I'll do it: Driver");
+
+    expect(screen.getByText(/^Someone else was first/)).toBeOnTheScreen();
+    expect(screen.getByText('Marieke Smit')).toBeVisible();
+  });
+});
+
+it("adds a task to a team event through the event's routes", async () => {
+  const app = await openEventDetail({ canAddTask: true, tasks: [] });
+  app.server.hang('getEvent');
+  app.server.respond('listEventTaskCandidates', {
+    items: [buildCandidate({ name: 'Daan de Wit' })],
+  });
+  app.server.respond(
+    'createEventTask',
+    buildTask({ state: 'assigned', assigneeName: 'Daan de Wit' }),
+  );
+
+  await press('Tasks: Add');
+  await press(/Daan/, 'radio');
+  await press('Assign to Daan');
+
+  expect(screen.getByText('Asked')).toBeVisible();
 });

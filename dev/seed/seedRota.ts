@@ -1,0 +1,83 @@
+import type { Insertable } from 'kysely';
+
+import type { Tasks } from '@server/db/tables';
+
+import { demoLogins } from '../demoLogins';
+import type { DemoClub } from './DemoClub';
+import { getMatchId } from './seedMatches';
+
+const teamName = 'MO14-1';
+const filledRounds = [-3, -2, -1, 1];
+const driverCount = 3;
+
+type DemoTask = Omit<Insertable<Tasks>, 'clubId' | 'teamId'>;
+
+/** Gives the team's parents the drivers and the fruit of `filledRounds` in rotation. */
+async function buildRotaTasks(demo: DemoClub): Promise<DemoTask[]> {
+  const { db, now, getId } = demo;
+  const parents = await db
+    .selectFrom('teamAudience')
+    .innerJoin('members', 'members.id', 'memberId')
+    .select('memberId')
+    .where(eb => eb.and({ teamId: getId(teamName), role: 'parent' }))
+    .where('name', '<>', demoLogins.parent.name)
+    .orderBy('name')
+    .execute();
+  const matches = await db
+    .selectFrom('activities')
+    .select(['id', 'isHome', 'startsAt'])
+    .where(
+      'id',
+      'in',
+      filledRounds.map(round => getMatchId(demo, teamName, round)),
+    )
+    .orderBy('startsAt', 'desc')
+    .execute();
+  return matches
+    .flatMap(match =>
+      [...Array<string>(match.isHome ? 0 : driverCount).fill('Driver'), 'Fruit'].map(title => ({
+        match,
+        title,
+      })),
+    )
+    .map(({ match, title }, index) => ({
+      activityId: match.id,
+      title,
+      assigneeId: parents[index % parents.length]?.memberId,
+      state: match.startsAt < now ? 'done' : 'assigned',
+    }));
+}
+
+/** A season that is partly filled, with a declined task and tasks for volunteers. */
+export async function seedRota(demo: DemoClub): Promise<void> {
+  const { db, clubId, getId } = demo;
+  const teamId = getId(teamName);
+  const activities = db.selectFrom('activities');
+  const event = await activities
+    .select('id')
+    .where(eb => eb.and({ teamId, type: 'event' }))
+    .orderBy('startsAt')
+    .executeTakeFirstOrThrow();
+  const declinedTask = { id: getId('Declined task'), activityId: getMatchId(demo, teamName, 1) };
+  const volunteerValues = { state: 'open', isOpenToVolunteers: true } as const;
+  const tasks: DemoTask[] = [
+    { ...declinedTask, title: 'Driver', state: 'open' },
+    ...(await buildRotaTasks(demo)),
+    { activityId: getMatchId(demo, teamName, 2), title: 'Fruit', ...volunteerValues },
+    { activityId: event.id, title: 'Drinks', ...volunteerValues },
+  ];
+  await db
+    .insertInto('tasks')
+    .values(tasks.map(task => ({ ...task, clubId, teamId })))
+    .execute();
+  await db
+    .insertInto('dutyDeclines')
+    .values({
+      clubId,
+      activityId: declinedTask.activityId,
+      taskId: declinedTask.id,
+      memberId: getId('Marieke Smit'),
+      localDate: activities.select('localDate').where('id', '=', declinedTask.activityId),
+    })
+    .execute();
+}

@@ -1,0 +1,54 @@
+import { demoLogins } from '@dev/demoLogins';
+
+import type { Scene, SceneContext } from '../Scene';
+
+const users = {
+  manager: { user: demoLogins.parent.name, teamName: 'MO14-1' },
+  parent: { user: 'Anouk Bakker', teamName: 'MO14-1' },
+  seniorManager: { user: demoLogins.manager.name, teamName: 'Heren 2' },
+};
+
+function defineDutiesScene(name: string, role: keyof typeof users, runSteps: Scene['open']): Scene {
+  const { user, teamName } = users[role];
+  return {
+    name: `duties-${name}`,
+    user,
+    async open(context) {
+      const { phone, demo, t } = context;
+      await phone.getControl(t('common.tabs.Home'), 'tab').waitFor();
+      await phone.openNotification({ type: 'duties', id: demo.getId(teamName) });
+      await runSteps(context);
+    },
+  };
+}
+
+async function waitForDuties({ phone, t }: SceneContext): Promise<void> {
+  await phone.getControl(t('duties.share')).waitFor();
+}
+
+async function openRota({ phone, t }: SceneContext): Promise<void> {
+  await phone.press(t('duties.rota.title'));
+  await phone.waitForText(/^\d+ (duties|taken)$/);
+}
+
+export const scenes: Scene[] = [
+  defineDutiesScene('manager', 'manager', waitForDuties),
+  defineDutiesScene('parent', 'parent', waitForDuties),
+  defineDutiesScene('families', 'parent', async context => {
+    await waitForDuties(context);
+    await context.phone.openTab(context.t('duties.groupings.family'));
+  }),
+  defineDutiesScene('empty', 'seniorManager', ({ phone, t }) =>
+    phone.waitForText(t('duties.emptyTitle')),
+  ),
+  defineDutiesScene('rota', 'manager', openRota),
+  defineDutiesScene('rota-task', 'manager', async context => {
+    await openRota(context);
+    await context.phone.press(/^Driver/);
+  }),
+  {
+    name: 'duties-declined',
+    user: demoLogins.parent.name,
+    open: ({ phone, t }) => phone.waitForText(t('tasks.declinedHeading')),
+  },
+];
