@@ -13,10 +13,13 @@ export const calendarFeedHandlers: RouteHandlers<typeof calendarFeedRoutes> = {
   createCalendarFeed: async context => ({ url: await runInTransaction(context, ensureFeedUrl) }),
   revokeCalendarFeed: context => revokeFeed(context),
 
-  async downloadCalendarFeed(context, { query, reply }) {
+  async downloadCalendarFeed(context, { query, headers, reply }) {
     const content = await getFeedContent(context, query.token);
     // The default ETag hashes the body, whose DTSTAMP differs in every response.
-    reply.header('etag', `W/"${hash('sha256', JSON.stringify(content), 'base64url')}"`);
-    return serializeFeed(content, context.now);
+    const etag = `W/"${hash('sha256', JSON.stringify(content), 'base64url')}"`;
+    reply.header('etag', etag);
+    if (headers['if-none-match'] !== etag) return serializeFeed(content, context.now);
+    reply.status(304);
+    return '';
   },
 };
