@@ -4,7 +4,7 @@ import type { Language } from '../core/fields';
 import { getFirstName } from '../core/names';
 import type { AgendaItem, Duty } from '../models/activity';
 import type { CurrentMember } from '../models/member';
-import { listFamilyMeetings } from '../rules/familyMeetings';
+import { formatMeetingMoment, listFamilyMeetings } from '../rules/familyMeetings';
 import { entryLabels } from './entryLabels';
 
 export interface EntryContext {
@@ -48,8 +48,7 @@ function describeMeetings(item: AgendaItem, context: EntryContext): string[] {
   const labels = entryLabels[language];
   const isPersonalTeam = member.familyRoles.some(({ teamId }) => teamId === item.team?.id);
   return listFamilyMeetings(item, isPersonalTeam).map(({ meetAt, names }) => {
-    const meeting = getLocalMoment(meetAt).locale(language);
-    const time = meeting.format(meeting.isSame(item.startsAt, 'day') ? 'HH:mm' : 'dddd HH:mm');
+    const time = formatMeetingMoment(getLocalMoment(meetAt).locale(language), item.startsAt);
     return names.length > 0
       ? labels.formatNamedMeeting(names.map(getFirstName).join(', '), time)
       : labels.formatMeeting(time);

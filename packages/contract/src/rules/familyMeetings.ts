@@ -1,3 +1,5 @@
+import type { Moment } from 'moment';
+
 import { groupBy } from '../core/groupBy';
 import type { AgendaItem } from '../models/activity';
 
@@ -21,4 +23,9 @@ export function listFamilyMeetings(
       ? { meetAt: time, names: entriesByTime.size > 1 ? entries.map(({ name }) => name) : [] }
       : [],
   );
+}
+
+/** Returns "09:15", or "Friday 22:00" when `meeting` is not on the day of `startsAt`. */
+export function formatMeetingMoment(meeting: Moment, startsAt: string): string {
+  return meeting.format(meeting.isSame(startsAt, 'day') ? 'HH:mm' : 'dddd HH:mm');
 }

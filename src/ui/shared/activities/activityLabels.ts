@@ -1,7 +1,12 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 
-import { getFirstName, listFamilyMeetings, type ActivitySummary } from '@stickside/contract';
+import {
+  formatMeetingMoment,
+  getFirstName,
+  listFamilyMeetings,
+  type ActivitySummary,
+} from '@stickside/contract';
 
 import { joinDetails } from '../i18n';
 
@@ -20,10 +25,9 @@ export function getActivityName(
   return [t(`activities.types.${itemType}`), team?.name].filter(Boolean).join(' ');
 }
 
-/** Returns "09:15", or "Friday 22:00" when `meetAt` is not on the day of `startsAt`. */
+/** Like `formatMeetingMoment`, in the device's time zone. */
 export function formatMeetingTime(meetAt: string, startsAt: string, language: string): string {
-  const meeting = moment(meetAt).locale(language);
-  return meeting.format(meeting.isSame(startsAt, 'day') ? 'HH:mm' : 'dddd HH:mm');
+  return formatMeetingMoment(moment(meetAt).locale(language), startsAt);
 }
 
 /** Returns a line for each of the family's meeting times, with names when they differ. */

@@ -28,7 +28,7 @@ export const calendarTexts = defineTexts({
         "The next {{dayCount}} days of matches, trainings, events and duties, your children's too.",
       updates: 'Updates by itself',
       updatesHint: 'Moves and cancellations follow, also while Stickside is closed.',
-      privacy: 'Only for who you choose',
+      privacy: 'Only for people you choose',
       privacyHint:
         'Anyone with the address sees when and where you and your children play. It holds no match codes or reasons.',
       create: 'Create address',
