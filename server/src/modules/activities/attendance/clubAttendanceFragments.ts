@@ -34,9 +34,18 @@ function restrictToClubEvents<Value>({ memberId }: Caller, subquery: Expression<
 
 /** The rows of the caller's family, whose cost does not depend on the size of the club. */
 export function withClubAnswers(caller: Caller) {
-  const answers = clubParticipations
-    .select(clubAnswerColumns)
-    .where('memberId', '=', matchAnyId(getFamilyMemberIds(caller)));
+  const answers = activity
+    .selectFrom('members as family')
+    .crossJoinLateral(eb =>
+      clubParticipations
+        .select(clubAnswerColumns)
+        .where('memberId', '=', eb.ref('family.id'))
+        // An offset keeps PostgreSQL from hashing all of the event's answers instead of looking up one.
+        .offset(sql.lit(0))
+        .as('answer'),
+    )
+    .selectAll('answer')
+    .where('family.id', '=', matchAnyId(getFamilyMemberIds(caller)));
   return restrictToClubEvents(caller, jsonArrayFrom(answers)).as('clubAnswers');
 }
 
