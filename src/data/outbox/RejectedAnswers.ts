@@ -43,7 +43,9 @@ export class RejectedAnswers {
         this.addAnswer(answer, error instanceof ApiError ? error.code : 'internal'),
       ),
       outbox.answerSaved.subscribe(({ answer, saved }) => {
-        if (saved.state === answer.state) this.removeAnswers(other => hasSameKey(other, answer));
+        // An answer with the state `unknown` carries only a reply.
+        if (saved.state === answer.state || answer.state === 'unknown')
+          this.removeAnswers(other => hasSameKey(other, answer));
         else this.addAnswer(answer, 'superseded');
       }),
       outbox.replayEnded.subscribe(() => {

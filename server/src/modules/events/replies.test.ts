@@ -91,6 +91,14 @@ describe('PUT /attendance', () => {
     expect(body).toMatchObject({ state: 'absent', reply: 'Vegan', isSuperseded: true });
   });
 
+  it('keeps the stored state for a reply with the state unknown', async () => {
+    const { event, player } = await setUpReply();
+
+    const { body } = await sendAnswer(server, event, player, { state: 'unknown', reply: 'Vegan' });
+
+    expect(body).toMatchObject({ state: 'present', reply: 'Vegan' });
+  });
+
   it('saves the answer without its reply after the question is removed', async () => {
     const { event, player, updateEvent, listStoredReplies } = await setUpReply();
     await updateEvent({ question: null });

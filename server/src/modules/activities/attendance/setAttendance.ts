@@ -62,6 +62,15 @@ function assertSameDate(club: Club, { localDate }: AnswerTarget, expectedStartsA
   }
 }
 
+/** A reply with the state `unknown` comes from a device that has not seen the stored answer. */
+function keepsStoredAnswer(
+  { state, reply }: AttendanceInput,
+  participation: AnswerTarget['answers'][number],
+): boolean {
+  const hasAnswer = participation.state !== 'unknown' && participation.awayUntil === null;
+  return hasAnswer && state === 'unknown' && reply !== undefined;
+}
+
 /** Saves an answer. The activity's end is compared with the time of the tap, not of the request. */
 export async function setAttendance(
   context: MemberContext,
@@ -97,10 +106,11 @@ export async function setAttendance(
     sessionId: caller.sessionId,
     sequenceNumber: input.sequenceNumber ?? null,
   };
-  const [savedRow] =
+  const saveAnswer = (): ReturnType<typeof upsertAnswer> =>
     state === 'absent' && isExpectedPlayer(activity, participation, now)
-      ? await runInTransaction(context, transaction => upsertDropoutAnswer(transaction, answer))
-      : await upsertAnswer(db, answer);
+      ? runInTransaction(context, transaction => upsertDropoutAnswer(transaction, answer))
+      : upsertAnswer(db, answer);
+  const [savedRow] = keepsStoredAnswer(input, participation) ? [] : await saveAnswer();
   const row = savedRow ?? (await getStoredAnswer(db, answer));
   const reply =
     activity.question && isReasonReadable ? await saveReply(db, answer, input.reply) : undefined;
