@@ -21,9 +21,15 @@ async function openLocationPicker(context: SceneContext): Promise<void> {
   await context.phone.waitForText(context.t('pickers.addLocation'));
 }
 
-async function openClubEvent({ phone, t }: SceneContext): Promise<void> {
+async function openClubEvents({ phone, t }: SceneContext): Promise<void> {
   await phone.openTab(t('common.tabs.Club'));
   await phone.press(t('club.filters.events'), 'radio');
+  await phone.getControl(/Club party/).waitFor();
+}
+
+async function openClubEvent(context: SceneContext): Promise<void> {
+  const { phone, t } = context;
+  await openClubEvents(context);
   await phone.press(/Club party/);
   await phone.waitForText(t('activityDetail.attendance'));
 }
@@ -75,6 +81,7 @@ export const scenes: Scene[] = [
       await phone.getText(t('events.keepRepliesHint')).scrollIntoViewIfNeeded();
     },
   },
+  { name: 'events-club-agenda', user, open: openClubEvents },
   { name: 'events-club', user, open: openClubEvent },
   { name: 'events-club-admin', user: demoLogins.admin.name, open: openClubEvent },
   {

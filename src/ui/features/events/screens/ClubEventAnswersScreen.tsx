@@ -38,7 +38,7 @@ export function ClubEventAnswersScreen({
     return (
       <PersonRow
         person={member}
-        subtitle={t(`attendance.states.${state}`)}
+        subtitle={search || state !== selectedState ? t(`attendance.states.${state}`) : undefined}
         onPress={() => navigation.navigate('PlayerProfile', { id, name })}
       />
     );

@@ -55,9 +55,13 @@ export function FamilyAnswers({ activity }: FamilyAnswersProps): ReactNode {
     );
   }
 
-  return (
-    <RowGroup>
-      {activity.attendance.flatMap(entry => [
+  // A card for each person shows whose reply a row has.
+  const groups = activity.question
+    ? activity.attendance.map(entry => [entry])
+    : [activity.attendance];
+  return groups.map((entries, index) => (
+    <RowGroup key={index}>
+      {entries.flatMap(entry => [
         <AnswerRow
           key={entry.memberId}
           activity={activity}
@@ -70,5 +74,5 @@ export function FamilyAnswers({ activity }: FamilyAnswersProps): ReactNode {
         renderReply(entry),
       ])}
     </RowGroup>
-  );
+  ));
 }

@@ -11,10 +11,9 @@ import {
 } from '@stickside/contract';
 
 import { useSetAttendance } from '../../attendance/useAttendance';
-import { Icon, IconTile, ListRow } from '../../components';
+import { Icon, ListRow } from '../../components';
 import { FormSheet, TextField, useZodForm } from '../../forms';
 import { joinDetails } from '../../i18n';
-import { spacing } from '../../theme';
 
 const replyFormSchema = z.object({ reply: replySchema });
 
@@ -66,13 +65,17 @@ export function ReplyRow(props: ReplyRowProps): ReactNode {
   return (
     <>
       <ListRow
-        leading={<IconTile icon="comment-question-outline" tone="event" />}
+        leading={
+          <View style={styles.icon}>
+            <Icon name="comment-question-outline" color="textMuted" />
+          </View>
+        }
         title={question}
         subtitle={replyText}
         aria-label={isEditable ? joinDetails(question, replyText, title) : undefined}
         trailing={
           isEditable && (
-            <View style={styles.editIcon}>
+            <View style={styles.icon}>
               <Icon name="pencil-outline" color={participant.reply ? 'textMuted' : 'primary'} />
             </View>
           )
@@ -85,4 +88,5 @@ export function ReplyRow(props: ReplyRowProps): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ editIcon: { paddingHorizontal: spacing.sm } });
+// The width is that of the avatar and the answer button in the row above.
+const styles = StyleSheet.create({ icon: { width: 36, alignItems: 'center' } });
