@@ -1,5 +1,6 @@
 import type { ChangeContext } from '@server/context';
 import type { Transaction } from '@server/db/database';
+import { recordMoves } from '@server/modules/activities/changes/recordMoves';
 import { listChangeNotices } from '@server/modules/activities/notifications/listChangeNotices';
 import { sendActivityNotices } from '@server/modules/activities/notifications/sendActivityNotices';
 import {
@@ -51,9 +52,12 @@ function listPastChanges(demo: DemoClub): PastChange[] {
 
 async function notifyOfChange(context: ChangeContext, change: PastChange): Promise<void> {
   const now = change.changedAt;
-  const notices = (await listActivitiesById(context, [change.activityId])).flatMap(after =>
-    listChangeNotices({ before: { ...after, ...change.getPreviousValues(after) }, after }, now),
-  );
+  const edits = (await listActivitiesById(context, [change.activityId])).map(after => ({
+    before: { ...after, ...change.getPreviousValues(after) },
+    after,
+  }));
+  const notices = edits.flatMap(edit => listChangeNotices(edit, now));
+  await recordMoves({ ...context, now }, edits);
   await sendActivityNotices({ ...context, now }, notices);
 }
 

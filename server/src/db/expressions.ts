@@ -4,7 +4,7 @@ import { sql, type Expression, type RawBuilder, type SelectQueryBuilder } from '
  * Returns the right operand of `column = any(ids)`, whose text is the same for any number of `ids`.
  * The subquery hides their number, for which PostgreSQL would plan the statement on every execution.
  */
-export function matchAnyId(ids: readonly string[]): RawBuilder<string> {
+export function matchAnyId(ids: readonly string[] | Expression<string[]>): RawBuilder<string> {
   return sql<string>`any((select ${ids}::uuid[])::uuid[])`;
 }
 

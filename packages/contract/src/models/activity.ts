@@ -80,12 +80,23 @@ const familyEntrySchema = attendanceEntrySchema.extend({
   meetAt: instantSchema.optional(),
 });
 
+/** The current positions of a league match's teams, where the standings list them. */
+export const matchPositionsSchema = z.object({
+  home: z.int().optional(),
+  away: z.int().optional(),
+});
+export type MatchPositions = z.infer<typeof matchPositionsSchema>;
+
 /** An activity with the duties and answers of the caller and their children. */
 export const agendaItemSchema = activitySummarySchema.extend({
   /** Equal to `id`, under the name that the attendance routes use. */
   itemId: idSchema,
   /** False for a match that is on the agenda only because its team is a favourite. */
   isPersonal: z.boolean(),
+  /** The previous start, for 7 days after a move. It has no `startsAt` when the time was not known. */
+  movedFrom: z.object({ date: dateSchema, startsAt: instantSchema.optional() }).optional(),
+  /** Only on the Home of a caller without personal teams. */
+  positions: matchPositionsSchema.optional(),
   duties: z.array(dutySchema),
   /** The caller and their children, where they are on an attendance list. */
   attendance: z.array(familyEntrySchema),

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
 import { createListSchema, idSchema, instantSchema } from '../core/fields';
-import { agendaItemSchema } from '../models/activity';
+import { activitySummarySchema, agendaItemSchema, matchPositionsSchema } from '../models/activity';
 import { clubSchema } from '../models/club';
 import { currentMemberSchema } from '../models/member';
 import { maxFavouriteTeamCount } from '../models/team';
@@ -16,6 +16,14 @@ export const agendaDayCount = 60;
 
 /** `getWeekDetails` covers today and this many further days. */
 export const weekDetailsDayCount = 7;
+
+/** Home has the results of today and this many earlier days. */
+export const recentResultDayCount = 7;
+
+const recentResultSchema = activitySummarySchema.extend({
+  positions: matchPositionsSchema.optional(),
+});
+export type RecentResult = z.infer<typeof recentResultSchema>;
 
 const commaSeparatedTeamIdsSchema = z
   .string()
@@ -36,6 +44,10 @@ export const homeRoutes = {
     access: 'club',
     query: agendaQuerySchema,
     response: createListSchema(agendaItemSchema).extend({
+      /** The caller's events that start after the last day of `items`. */
+      laterEvents: z.array(agendaItemSchema).optional(),
+      /** The last week's results of the personal and favourite teams, newest first. */
+      results: z.array(recentResultSchema).optional(),
       club: clubSchema,
       /** Null for a guest. */
       member: currentMemberSchema.nullable(),

@@ -35,6 +35,7 @@ import { questionsAndClubEvents } from './034-questions-and-club-events';
 import { calendarFeeds } from './035-calendar-feeds';
 import { automaticReminders } from './036-automatic-reminders';
 import { taskVolunteers } from './037-task-volunteers';
+import { activityMoves } from './038-activity-moves';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -75,4 +76,5 @@ export const migrationScripts: Record<string, string> = {
   '035-calendar-feeds': calendarFeeds,
   '036-automatic-reminders': automaticReminders,
   '037-task-volunteers': taskVolunteers,
+  '038-activity-moves': activityMoves,
 };

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import {
   assignMember,
   createActivitySide,
+  createClubEvent,
   createEvent,
   createMatch,
   createTask,
@@ -94,7 +95,7 @@ describe('GET /home for a member', () => {
     const response = await server.request('getHome', { as: player });
 
     expect(response.body.items[0]?.duties).toEqual([
-      { type: 'task', memberId: player.id, title: 'Driver' },
+      { type: 'task', memberId: player.id, title: 'Driver', state: 'assigned' },
     ]);
   });
 
@@ -145,6 +146,60 @@ describe('GET /home for a member', () => {
     });
 
     expect(response.status).toBe(304);
+  });
+});
+
+describe('laterEvents', () => {
+  const startsAt = '2027-05-21T17:00:00Z';
+
+  it('begins where items end', async () => {
+    const { team, player } = await createTeamWithPlayer();
+    const lastItem = await createEvent(team, { startsAt: '2027-05-10T23:30:00+02:00' });
+    const laterEvent = await createEvent(team, { startsAt: '2027-05-11T00:00:00+02:00' });
+
+    const { body } = await server.request('getHome', { as: player });
+
+    expect(body).toMatchObject({
+      items: [{ id: lastItem.id }],
+      laterEvents: [{ id: laterEvent.id }],
+    });
+  });
+
+  it("has the family's answers", async () => {
+    const { team, player } = await createTeamWithPlayer();
+    await sendAnswer(server, await createEvent(team, { startsAt }), player);
+
+    const { body } = await server.request('getHome', { as: await createParent(player) });
+
+    expect(body.laterEvents).toMatchObject([
+      { canAnswer: true, attendance: [{ name: 'Fleur Visser', state: 'present' }] },
+    ]);
+  });
+
+  it('has a club event for a member without a team, and not for a guest', async () => {
+    const { club } = await createClubTeam(server);
+    const { id } = await createClubEvent(club, { startsAt });
+
+    const memberHome = await server.request('getHome', { as: await createMember(club) });
+    const guestHome = await server.request('getHome', { asGuestOf: club });
+
+    expect(memberHome.body.laterEvents).toMatchObject([{ id, attendance: [{ state: 'unknown' }] }]);
+    expect(guestHome.body.laterEvents).toEqual([]);
+  });
+
+  it("omits matches, duties, trainings and a favourite team's events", async () => {
+    const { team, player } = await createTeamWithPlayer();
+    const favouriteTeam = await createTeam(team.club, { name: 'Heren 1' });
+    await assignMember(await createMatch(team, { startsAt }), player, 'referee');
+    await createTraining(team, { startsAt });
+    await createEvent(favouriteTeam, { startsAt });
+
+    const { body } = await server.request('getHome', {
+      as: player,
+      query: { teamIds: favouriteTeam.id },
+    });
+
+    expect(body).toMatchObject({ items: [], laterEvents: [] });
   });
 });
 

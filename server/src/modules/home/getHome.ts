@@ -9,6 +9,8 @@ import { getCurrentMember } from '../directory/currentMember';
 import { countUnreadNotifications } from '../notifications/inbox';
 import { listDeclinedTasks } from '../tasks/listDeclinedTasks';
 import { findUnknownTeamIds, listAgendaRecords } from './homeQueries';
+import { listRecentResults } from './listRecentResults';
+import { addPositions } from './positions';
 
 export interface HomeOptions {
   favouriteTeamIds: string[];
@@ -31,11 +33,12 @@ export async function listAgendaItems(
   context: CallerContext,
   range: TimeRange,
   favouriteTeamIds: string[],
+  options?: { includesLaterEvents: boolean },
 ): Promise<AgendaItem[]> {
-  const activities = await listAgendaRecords(context, range, favouriteTeamIds);
+  const activities = await listAgendaRecords(context, range, favouriteTeamIds, options);
   return activities
     .filter(activity => canReadActivity(context.caller, activity))
-    .map(activity => buildAgendaItem(context, activity));
+    .map(activity => addPositions(buildAgendaItem(context, activity), activity.standingRows));
 }
 
 export async function getHome(
@@ -43,14 +46,28 @@ export async function getHome(
   { favouriteTeamIds, from }: HomeOptions,
 ): Promise<RouteOutput<'getHome'>> {
   const { club, caller } = context;
-  const [items, member, unknownTeamIds, unreadNotificationCount, declinedTasks] = await Promise.all(
-    [
-      listAgendaItems(context, getAgendaRange(context, from, agendaDayCount), favouriteTeamIds),
+  const range = getAgendaRange(context, from, agendaDayCount);
+  const includesLaterEvents = caller.memberId !== null;
+  const [agenda, results, member, unknownTeamIds, unreadNotificationCount, declinedTasks] =
+    await Promise.all([
+      listAgendaItems(context, range, favouriteTeamIds, { includesLaterEvents }),
+      listRecentResults(context, range.startsAt, favouriteTeamIds),
       caller.memberId === null ? null : getCurrentMember(context, caller.memberId),
       findUnknownTeamIds(context, favouriteTeamIds),
       caller.memberId === null ? undefined : countUnreadNotifications(context, caller.memberId),
       listDeclinedTasks(context),
-    ],
-  );
-  return { items, club, member, unknownTeamIds, unreadNotificationCount, declinedTasks };
+    ]);
+  const rangeEnd = range.endsAt.toISOString();
+  const items = agenda.filter(item => item.startsAt < rangeEnd);
+  const laterEvents = agenda.slice(items.length);
+  return {
+    items,
+    laterEvents,
+    results,
+    club,
+    member,
+    unknownTeamIds,
+    unreadNotificationCount,
+    declinedTasks,
+  };
 }

@@ -9,15 +9,28 @@ import type { TimeRange } from '../activities/records/timeRange';
 import {
   selectAgendaRecords,
   selectDetailRecords,
-  type AgendaRecord,
   type DetailRecord,
 } from '../activities/responses/responseQueries';
+import { withStandingRows } from './positions';
+
+/** Selects the club's and the personal teams' events that start at or after `startsAt`. */
+function selectEventIdsFrom({ club, caller }: CallerContext, startsAt: Date) {
+  return expressionBuilder<DB>()
+    .selectFrom('activities')
+    .select('id')
+    .where(eb => eb.and({ clubId: club.id, type: 'event' }))
+    .where('startsAt', '>=', startsAt)
+    .where(eb =>
+      eb('teamId', 'is', null).or('teamId', '=', matchAnyId(getPersonalTeamIds(caller))),
+    );
+}
 
 /** Matches what overlaps `range`: the family's teams and duties, a member's club events, and the matches of `favouriteTeamIds`. */
 function isOnAgenda(
   context: CallerContext,
   range: TimeRange,
   favouriteTeamIds: string[],
+  { includesLaterEvents = false } = {},
 ): Expression<SqlBool> {
   const eb = expressionBuilder<DB>();
   const personalTeamIds = getPersonalTeamIds(context.caller);
@@ -50,20 +63,27 @@ function isOnAgenda(
       eb.selectFrom('tasks').select('activityId as id').where('assigneeId', '=', anyFamilyMember),
     ]);
   const activity = expressionBuilder<DB, 'activities'>();
+  const ids = includesLaterEvents
+    ? activityIds.unionAll(selectEventIdsFrom(context, range.endsAt))
+    : activityIds;
+  const startsInRange = activity('startsAt', '<', range.endsAt);
   return activity.and([
-    activity('id', '=', matchAnyRow(activityIds)),
+    activity('id', '=', matchAnyRow(ids)),
     activity('endsAt', '>', range.startsAt),
-    activity('startsAt', '<', range.endsAt),
+    includesLaterEvents ? startsInRange.or('type', '=', 'event') : startsInRange,
   ]);
 }
 
+/** `includesLaterEvents` adds the events that start after `range`, and requires a member. */
 export function listAgendaRecords(
   context: CallerContext,
   range: TimeRange,
   favouriteTeamIds: string[],
-): Promise<AgendaRecord[]> {
+  options?: { includesLaterEvents: boolean },
+) {
   return selectAgendaRecords(context)
-    .where(isOnAgenda(context, range, favouriteTeamIds))
+    .$if(context.caller.familyRoles.length === 0, query => query.select(withStandingRows))
+    .where(isOnAgenda(context, range, favouriteTeamIds, options))
     .orderBy('startsAt')
     .orderBy('id')
     .execute();

@@ -13,6 +13,7 @@ import {
 import { listActivitiesById, type ActivityRecord } from '../records/activityQueries';
 import { openTaskValues } from './activityWrites';
 import { deleteSupersededDeclines, resetAcceptances } from './dutyValidity';
+import { recordMoves } from './recordMoves';
 import {
   selectInvalidAnswers,
   selectInvalidAssignments,
@@ -96,15 +97,16 @@ async function reconcileActivities(
 }
 
 /**
- * Applies the consequences of saved changes: decides which duties, acceptances and answers still
- * hold, and sends each affected member one notification. Every path that changes an activity calls
- * it once, with all of its changes ordered by start. Returns them with their final `after`.
+ * Applies the consequences of saved changes: records moves, decides which duties, acceptances and
+ * answers still hold, and sends each affected member one notification. Every path that changes an
+ * activity calls it once, with all of its changes ordered by start. Returns them with their final `after`.
  */
 export async function applyActivityChanges(
   context: ChangeContext,
   changes: ActivityChange[],
 ): Promise<ActivityChange[]> {
   const edits = changes.flatMap(({ before, after }) => (before && after ? { before, after } : []));
+  await recordMoves(context, edits);
   const activitiesById = await reconcileActivities(context, edits);
   const appliedChanges = changes.map(change => ({
     ...change,

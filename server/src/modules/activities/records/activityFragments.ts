@@ -1,5 +1,5 @@
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
-import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 
 import { getFamilyMemberIds, type Caller } from '../../../access/caller';
 import { matchAnyId } from '../../../db/expressions';
@@ -123,6 +123,23 @@ export function withFamilyTasks(caller: Caller) {
       .where('tasks.assigneeId', '=', matchAnyId(getFamilyMemberIds(caller)))
       .orderBy('tasks.position'),
   ).as('tasks');
+}
+
+const recentMoveDurationMs = 7 * 24 * 60 * 60_000;
+
+const previousStart = jsonBuildObject({
+  date: activity.ref('activities.previousDate').$notNull(),
+  startsAt: activity.ref('activities.previousStartsAt'),
+});
+
+/** The start before the activity's last move, or null when that is older than `recentMoveDurationMs`. */
+export function withMovedFrom(now: Date) {
+  return activity
+    .case()
+    .when('activities.movedAt', '>', new Date(now.getTime() - recentMoveDurationMs))
+    .then(previousStart)
+    .end()
+    .as('movedFrom');
 }
 
 /** Whether any member has answered for the activity's current date. */

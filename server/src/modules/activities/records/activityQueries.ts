@@ -19,7 +19,8 @@ import {
 } from './activityFragments';
 import { withFollowingCount } from './seriesFragments';
 
-function selectSummaryFields(db: Database) {
+/** Has no condition on the club: the caller must add one, or one on the club's teams. */
+export function selectSummaryFields(db: Database) {
   return db
     .selectFrom('activities')
     .select([

@@ -65,6 +65,12 @@ function getAttendanceCounts(activity: AgendaRecord, side: ActivitySide): Attend
   return summary ?? { present: 0, absent: 0, unknown: 0 };
 }
 
+function buildMovedFrom({ movedFrom, status }: AgendaRecord): AgendaItem['movedFrom'] {
+  if (!movedFrom || status !== 'scheduled') return undefined;
+  const { date, startsAt } = movedFrom;
+  return { date, startsAt: startsAt ? new Date(startsAt).toISOString() : undefined };
+}
+
 /** Returns `activity` with the duties and answers of the caller's family, seen from `side`. */
 export function buildAgendaItem(
   context: CallerContext,
@@ -82,6 +88,7 @@ export function buildAgendaItem(
   return Object.assign(buildActivitySummary(context, activity, side), {
     itemId: activity.id,
     isPersonal: isInAudience || attendance.length > 0 || duties.length > 0,
+    movedFrom: buildMovedFrom(activity),
     duties,
     attendance,
     canAnswer: attendance.some(entry => canSetAttendance(context, activity, entry)),

@@ -3,7 +3,7 @@ import type { QueryRow } from '../../../db/database';
 import { requireFound } from '../../../errors';
 import { withAttendanceSummaries, withParticipants } from '../attendance/attendanceFragments';
 import { withClubAnswers, withClubCounts } from '../attendance/clubAttendanceFragments';
-import { withAssignedMembers, withFamilyTasks } from '../records/activityFragments';
+import { withAssignedMembers, withFamilyTasks, withMovedFrom } from '../records/activityFragments';
 import {
   selectActivities,
   selectActivitySummaries,
@@ -19,8 +19,11 @@ import {
 export function selectAgendaRecords(context: CallerContext) {
   return selectActivitySummaries(context)
     .select(withAttendanceSummaries(context))
-    .select(withClubAnswers(context.caller))
-    .select(withFamilyTasks(context.caller));
+    .select([
+      withClubAnswers(context.caller),
+      withFamilyTasks(context.caller),
+      withMovedFrom(context.now),
+    ]);
 }
 
 export type AgendaRecord = QueryRow<typeof selectAgendaRecords>;
@@ -34,6 +37,7 @@ export function selectDetailRecords(context: CallerContext) {
       withClubAnswers(context.caller),
       withClubCounts(context.caller),
       withAssignedMembers,
+      withMovedFrom(context.now),
       withOverriddenTrainings,
       withHasUpcomingFollowing(context.now),
       withIsFollowingTrainer(context.caller),
