@@ -22,7 +22,7 @@ it('acceptance check 6, task assignment: the assignee sees the duty on Home and 
   await managerPhone.press('Assign to Noor');
   await managerPhone.waitForText('Asked');
   const assigneePhone = await openPhone({ as: assignee });
-  await assigneePhone.press(/Zwaluwen.*You: Driver/);
+  await assigneePhone.press(/You: Driver/);
   await assigneePhone.press('Accept: Driver');
   await assigneePhone.waitForText('Accepted');
 

@@ -63,6 +63,7 @@ export async function seedEvents(demo: DemoClub): Promise<void> {
       description: 'We start with shoot-outs against the parents, then eat together.',
       question: 'Any allergies or diets?',
       invitesParents: true,
+      answerDeadline: getDemoDate(demo, saturdayOffset - 1),
       startsAt: getLocalInstant(demo, saturdayOffset, '18:00'),
       endsAt: getLocalInstant(demo, saturdayOffset, '20:30'),
     },
@@ -80,6 +81,19 @@ export async function seedEvents(demo: DemoClub): Promise<void> {
       endsAt: getLocalInstant(demo, saturdayOffset + 15, '10:00'),
     },
     ['House B'],
+  );
+  await insertActivity(
+    demo,
+    {
+      type: 'event',
+      teamId: demo.getId('MO14-1'),
+      title: 'Hockey camp',
+      description: 'We end the season with two nights in tents behind the clubhouse.',
+      answerDeadline: getDemoDate(demo, saturdayOffset + 48),
+      startsAt: getLocalInstant(demo, saturdayOffset + 69, '17:00'),
+      endsAt: getLocalInstant(demo, saturdayOffset + 71, '12:00'),
+    },
+    ['Clubhouse'],
   );
   const partyId = await insertActivity(
     demo,

@@ -43,8 +43,8 @@ function listPastChanges(demo: DemoClub): PastChange[] {
       activityId: getMatchId(demo, 'MO14-1', 0),
       changedAt: addMinutes(demo.now, -12),
       getPreviousValues: ({ startsAt, endsAt }) => ({
-        startsAt: addMinutes(startsAt, -45),
-        endsAt: addMinutes(endsAt, -45),
+        startsAt: addMinutes(startsAt, 45),
+        endsAt: addMinutes(endsAt, 45),
       }),
     },
   ];

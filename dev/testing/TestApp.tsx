@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
-import type { AgendaItem, Club, CurrentMember } from '@stickside/contract';
+import type { AgendaItem, Club, CurrentMember, RecentResult } from '@stickside/contract';
 import { App } from '@ui/app/App';
 
 import { createFakeServices, type FakeServices } from '../createFakeServices';
@@ -23,6 +23,8 @@ interface TestAppOptions {
   club?: Partial<Club>;
   favouriteTeamIds?: string[];
   agenda?: AgendaItem[];
+  laterEvents?: AgendaItem[];
+  results?: RecentResult[];
 }
 
 /** The whole app on a fake phone with a fake server, at noon on Thursday 11 March 2027, local time. */
@@ -34,6 +36,8 @@ export class TestApp {
     user = 'member',
     favouriteTeamIds,
     agenda = [],
+    laterEvents,
+    results,
     ...overrides
   }: TestAppOptions = {}) {
     const session = {
@@ -47,7 +51,13 @@ export class TestApp {
     this.services.clock.setTime(getLocalInstant('2027-03-11T12:00'));
     this.server.respond('getHealth', undefined);
     this.server.respond('listPotBalances', { items: [] });
-    this.server.respond('getHome', { ...session, items: agenda, unknownTeamIds: [] });
+    this.server.respond('getHome', {
+      ...session,
+      items: agenda,
+      laterEvents,
+      results,
+      unknownTeamIds: [],
+    });
     this.server.respond('setAttendance', ({ body }) => ({
       ...body,
       id: body.itemId,

@@ -30,6 +30,35 @@ export const scenes: Scene[] = [
     open: ({ phone }) => phone.waitForText('Tijn'),
   },
   {
+    name: 'home-child',
+    user: demoLogins.parent.name,
+    async open({ phone, t }) {
+      await phone.press('Fleur', 'radio');
+      await phone.waitForText(new RegExp(t('home.nextMatch')));
+    },
+  },
+  {
+    name: 'home-match-day',
+    user: demoLogins.parent.name,
+    async open({ phone, t }) {
+      await rewriteResponse(phone, 'getHome', home => ({
+        ...home,
+        items: home.items.filter(item => item.itemType !== 'training'),
+        results: [],
+      }));
+      await phone.page.reload();
+      await phone.waitForText(new RegExp(t('home.nextMatch')));
+    },
+  },
+  {
+    name: 'home-later',
+    user: demoLogins.parent.name,
+    async open({ phone, t }) {
+      await reloadAgenda(phone, items => items.filter(item => item.title === 'Pancake dinner'));
+      await phone.waitForText(t('home.later'));
+    },
+  },
+  {
     name: 'home-offline',
     user: demoLogins.player.name,
     async open({ phone, t }) {
@@ -66,12 +95,10 @@ export const scenes: Scene[] = [
         const entries = new Map(
           items.flatMap(item => item.attendance).map(entry => [entry.memberId, entry]),
         );
-        const attendance = [...entries.values()]
-          .slice(0, 2)
-          .map((entry, index) => ({
-            ...entry,
-            meetAt: addMinutes(match.startsAt, 15 * index - 45),
-          }));
+        const attendance = [...entries.values()].slice(0, 2).map((entry, index) => ({
+          ...entry,
+          meetAt: addMinutes(match.startsAt, 15 * index - 45),
+        }));
         return [
           {
             ...event,
@@ -98,7 +125,7 @@ export const scenes: Scene[] = [
     user: demoLogins.parent.name,
     async open({ phone, t }) {
       await reloadWithClubZone(phone, 'Europe/London');
-      await phone.press(/Duinrand MO14-1/);
+      await phone.press(new RegExp(t('home.nextMatch'), 'i'));
       await phone.waitForText(t('activityDetail.attendance'));
       await phone.waitForText(t('activities.localTimes'));
     },

@@ -37,7 +37,12 @@ export function writeAnswerToCache(
   updateCachedData<RouteOutput<'getHome'>>(
     queryClient,
     homeFilter,
-    home => home && { ...home, items: home.items.map(item => applyAnswer(item, answer)) },
+    home =>
+      home && {
+        ...home,
+        items: home.items.map(item => applyAnswer(item, answer)),
+        laterEvents: home.laterEvents?.map(event => applyAnswer(event, answer)),
+      },
   );
   updateCachedData<ActivityDetail>(
     queryClient,

@@ -2,7 +2,7 @@ import type { InfiniteData, Query, QueryClient, QueryFilters } from '@tanstack/r
 
 import { hasConflict, type ActivityCopy } from '@domain/activities/activityConflicts';
 import type { Unsubscribe } from '@domain/services/deviceServices';
-import type { ActivityDetail, ActivityType, RouteName } from '@stickside/contract';
+import type { ActivityDetail, ActivityType, RouteName, RouteOutput } from '@stickside/contract';
 
 import { activityListRouteNames } from './routeGroups';
 import { isPagedQuery, isRouteQuery, subscribeToFetches } from './routeQueries';
@@ -48,6 +48,11 @@ function listCachedActivities(query: Query): ActivityCopy[] {
   const { data } = query.state;
   if (data === undefined) return [];
   if (isRouteQuery(query, Object.values(detailRouteNames))) return [data as ActivityDetail];
+  if (isRouteQuery(query, ['getHome'])) {
+    const { items, laterEvents = [], results = [] } = data as RouteOutput<'getHome'>;
+    // A result of today is also in `items`, whose copy has more fields and so comes last.
+    return [...results, ...items, ...laterEvents];
+  }
   if (!isRouteQuery(query, activityListRouteNames)) return [];
   if (!isPagedQuery(query)) return (data as ActivityList).items;
   return (data as InfiniteData<ActivityList>).pages.flatMap(page => page.items);

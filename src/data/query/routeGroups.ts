@@ -56,6 +56,8 @@ export const teamPageRouteNames: RouteGroup = [
 
 /** Poules and standings. Every tab of the team page has the name of the team's poule. */
 export const pouleRouteNames: RouteGroup = [
+  // For `positions`.
+  'getHome',
   // For `editablePouleId`.
   'getMatch',
   'getPouleStandings',

@@ -1,7 +1,12 @@
-import { groupBy, hasEnded, type AgendaItem } from '@stickside/contract';
+import { groupBy, hasEnded, type ActivitySummary, type AgendaItem } from '@stickside/contract';
 
-import { getLocalDate } from '../dates';
+import { addDays, getLocalDate } from '../dates';
 import type { TimeRange } from './activityTimes';
+
+/** Whether one of `teamIds` plays in the match. */
+export function hasAnyTeam({ fixture }: ActivitySummary, teamIds: string[]): boolean {
+  return teamIds.some(teamId => teamId === fixture?.home.teamId || teamId === fixture?.away.teamId);
+}
 
 /** Whether `item` belongs on Home. A cached item may have ended, or its team is no longer a favourite. */
 export function isOnAgenda(
@@ -9,9 +14,7 @@ export function isOnAgenda(
   todayStart: string,
   favouriteTeamIds: string[],
 ): boolean {
-  const isFavourite = favouriteTeamIds.some(
-    teamId => teamId === item.fixture?.home.teamId || teamId === item.fixture?.away.teamId,
-  );
+  const isFavourite = hasAnyTeam(item, favouriteTeamIds);
   return (item.isPersonal || isFavourite) && !hasEnded(item, new Date(todayStart));
 }
 
@@ -19,11 +22,21 @@ export function startsBeforeDay({ startsAt }: TimeRange, day: string): boolean {
   return getLocalDate(startsAt) < day;
 }
 
-export function needsAnswer(item: AgendaItem, now: Date): boolean {
-  return (
-    item.canAnswer &&
-    !hasEnded(item, now) &&
-    item.attendance.some(entry => entry.state === 'unknown')
+export function needsAnswer(item: AgendaItem): boolean {
+  return item.canAnswer && item.attendance.some(entry => entry.state === 'unknown');
+}
+
+/** "To answer" covers today and this many further days. */
+export const answerDayCount = 14;
+
+/** Returns the unanswered `items` whose start or `answerDeadline` is at most `answerDayCount` days ahead. */
+export function listItemsToAnswer(items: AgendaItem[], now: Date): AgendaItem[] {
+  const lastDay = addDays(getLocalDate(now), answerDayCount);
+  return items.filter(
+    item =>
+      needsAnswer(item) &&
+      !hasEnded(item, now) &&
+      (item.answerDeadline ?? getLocalDate(item.startsAt)) <= lastDay,
   );
 }
 

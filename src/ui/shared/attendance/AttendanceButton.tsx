@@ -1,18 +1,30 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getNextAttendanceState } from '@domain/activities/attendance';
 import type { AgendaItem, AttendanceEntry } from '@stickside/contract';
 
 import { Icon, Touchable, Typography } from '../components';
-import { defineThemedStyles, radii } from '../theme';
+import { radii, usePalette } from '../theme';
 import { useToggleAttendance } from './useAttendance';
 
 const stateIcons = {
-  unknown: { name: 'help', color: 'textMuted', size: 18 },
-  present: { name: 'check-bold', color: 'onPrimary', size: 20 },
-  absent: { name: 'close-thick', color: 'onPrimary', size: 18 },
+  unknown: { name: 'help', size: 18 },
+  present: { name: 'check-bold', size: 20 },
+  absent: { name: 'close-thick', size: 18 },
+} as const;
+
+const surfaceColors = {
+  unknown: { circle: 'outline', icon: 'textMuted' },
+  present: { circle: 'present', icon: 'onPrimary' },
+  absent: { circle: 'absent', icon: 'onPrimary' },
+} as const;
+
+const heroColors = {
+  unknown: { circle: 'onHeroMuted', icon: 'onHero' },
+  present: { circle: 'presentOnHero', icon: 'onBrand' },
+  absent: { circle: 'absentOnHero', icon: 'onBrand' },
 } as const;
 
 interface AttendanceButtonProps {
@@ -21,6 +33,7 @@ interface AttendanceButtonProps {
   canAnswer: boolean;
   /** A first name, shown under the icon. */
   caption?: string;
+  isOnHero?: boolean;
 }
 
 /** Shows one person's answer. A tap selects the next state. */
@@ -29,9 +42,15 @@ export function AttendanceButton({
   entry,
   canAnswer,
   caption,
+  isOnHero,
 }: AttendanceButtonProps): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
+  const colors = (isOnHero ? heroColors : surfaceColors)[entry.state];
+  const circleColor = usePalette()[colors.circle];
+  const circleStyle =
+    entry.state === 'unknown'
+      ? { borderWidth: 1, borderColor: circleColor }
+      : { backgroundColor: circleColor };
   const toggleAttendance = useToggleAttendance();
   const nextState = getNextAttendanceState(entry.state);
   return (
@@ -47,12 +66,18 @@ export function AttendanceButton({
         onPress={() => toggleAttendance(activity, entry)}
         style={styles.button}
       >
-        <View style={[styles.circle, styles[entry.state]]}>
-          <Icon {...stateIcons[entry.state]} />
+        <View style={[styles.circle, circleStyle]}>
+          <Icon {...stateIcons[entry.state]} color={colors.icon} />
         </View>
       </Touchable>
       {caption ? (
-        <Typography aria-hidden variant="label" weight="medium" color="textMuted" numberOfLines={1}>
+        <Typography
+          aria-hidden
+          variant="label"
+          weight="medium"
+          color={isOnHero ? 'onHeroMuted' : 'textMuted'}
+          numberOfLines={1}
+        >
           {caption}
         </Typography>
       ) : null}
@@ -60,7 +85,7 @@ export function AttendanceButton({
   );
 }
 
-const useStyles = defineThemedStyles(palette => ({
+const styles = StyleSheet.create({
   column: { alignItems: 'center', maxWidth: 64 },
   button: { alignItems: 'center', justifyContent: 'center' },
   circle: {
@@ -70,7 +95,4 @@ const useStyles = defineThemedStyles(palette => ({
     justifyContent: 'center',
     borderRadius: radii.full,
   },
-  unknown: { borderWidth: 1, borderColor: palette.outline },
-  present: { backgroundColor: palette.present },
-  absent: { backgroundColor: palette.absent },
-}));
+});

@@ -26,6 +26,8 @@ export interface Formatters {
   formatRelativeDay: (date: DateInput) => string | undefined;
   /** The relative day, or else "Sat 13 March". */
   formatDayHeading: (date: DateInput) => string;
+  /** "5th" */
+  formatOrdinal: (position: number) => string;
 }
 
 function capitalizeFirstLetter(text: string): string {
@@ -62,6 +64,7 @@ function createFormatters(
     formatRelativeDay,
     formatWeekdayAndDate,
     formatDayHeading: date => formatRelativeDay(date) ?? formatWeekdayAndDate(date),
+    formatOrdinal: position => moment.localeData(language).ordinal(position),
   };
 }
 

@@ -1,10 +1,10 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getTaskCategory, type TaskCategory } from '@domain/matches/taskCategories';
 import { isDeclinedTask, type ActivitySummary, type Task } from '@stickside/contract';
 
-import { Caption, IconTile, type IconName } from '../components';
+import { getTaskIcon } from '../activities/dutyIcons';
+import { Caption, IconTile } from '../components';
 import { DeclineNotes } from '../duties/DeclineNotes';
 import { DutyButton, DutyRow } from '../duties/DutyRow';
 import type { MenuActions } from '../layout';
@@ -12,18 +12,8 @@ import { useSession } from '../runtime';
 import { TaskSheet } from './TaskSheet';
 import { useTaskActions } from './useTaskActions';
 
-const categoryIcons: Record<TaskCategory, IconName> = {
-  driver: 'car',
-  snacks: 'food-apple',
-  laundry: 'tshirt-crew',
-  drinks: 'cup',
-  umpire: 'whistle',
-  photos: 'camera',
-  other: 'clipboard-account',
-};
-
 export function TaskTile({ title }: { title: string }): ReactNode {
-  return <IconTile icon={categoryIcons[getTaskCategory(title)]} tone="duty" />;
+  return <IconTile icon={getTaskIcon(title)} tone="duty" />;
 }
 
 /** Says who has `task`, or why nobody does. */

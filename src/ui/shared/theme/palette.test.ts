@@ -21,6 +21,8 @@ const textPairs = [
   ),
   { foreground: 'onPrimary', background: 'primary' } as const,
   { foreground: 'onHeroMuted', background: 'hero' } as const,
+  { foreground: 'onBrand', background: 'presentOnHero' } as const,
+  { foreground: 'onBrand', background: 'absentOnHero' } as const,
 ];
 
 describe.each([

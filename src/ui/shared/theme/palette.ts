@@ -1,4 +1,4 @@
-/** The green header and the logo look the same in both themes. */
+/** The green header, the next match's card and the logo look the same in both themes. */
 const brandColors = {
   hero: '#064E3B',
   onHero: '#FFFFFF',
@@ -8,6 +8,9 @@ const brandColors = {
   brand: '#34D399',
   onBrand: '#04231A',
   favouriteOnHero: '#FBBF24',
+  dutyOnHero: '#FBBF24',
+  presentOnHero: '#4ADE80',
+  absentOnHero: '#FB8C8C',
 };
 
 export const lightPalette = {

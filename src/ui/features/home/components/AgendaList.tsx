@@ -1,36 +1,55 @@
-import { useCallback, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { AgendaItem } from '@stickside/contract';
-import { useDaySections } from '@ui/shared/activities/list/useDaySections';
+import type { RouteOutput } from '@stickside/contract';
 import { LocalTimeNote } from '@ui/shared/activities/LocalTimeNote';
 import { ChipGroup } from '@ui/shared/components';
 import { SectionedList } from '@ui/shared/layout';
 import type { RefreshableQuery } from '@ui/shared/layout/usePullToRefresh';
-import { useToday } from '@ui/shared/runtime';
 
 import { useAgendaFilter } from '../hooks/useAgendaFilter';
 import { useAgendaItems } from '../hooks/useAgendaItems';
+import { useHomeSections, type HomeRow } from '../hooks/useHomeSections';
 import { useOverlapLabels } from '../hooks/useOverlapLabels';
+import { useRecentResults } from '../hooks/useRecentResults';
 import { AgendaRow } from './AgendaRow';
 import { DeclinedTasks } from './DeclinedTasks';
 import { EmptyAgenda } from './EmptyAgenda';
+import { RecentResults } from './RecentResults';
 
 export function AgendaList({
-  cachedItems,
+  home,
   query,
 }: {
-  cachedItems: AgendaItem[];
+  home: RouteOutput<'getHome'>;
   query: RefreshableQuery;
 }): ReactNode {
   const { t } = useTranslation();
-  const { items, answeredItems } = useAgendaItems(cachedItems);
-  const { value, choices, selectValue, filteredItems } = useAgendaFilter(items, answeredItems);
+  const { items, answeredItems } = useAgendaItems(home);
+  const { value, choices, selectValue, filteredItems, nextMatchId } = useAgendaFilter(
+    items,
+    answeredItems,
+  );
   const overlapLabels = useOverlapLabels(answeredItems);
-  const sections = useDaySections(filteredItems, useToday());
+  const laterIds = useMemo(
+    () => new Set(home.laterEvents?.map(({ id }) => id)),
+    [home.laterEvents],
+  );
+  const results = useRecentResults(home.results, value);
+  const sections = useHomeSections(filteredItems, laterIds, results);
   const renderItem = useCallback(
-    (item: AgendaItem) => <AgendaRow item={item} overlapLabel={overlapLabels.get(item.id)} />,
-    [overlapLabels],
+    (row: HomeRow) =>
+      'results' in row ? (
+        <RecentResults results={row.results} />
+      ) : (
+        <AgendaRow
+          item={row}
+          isNextMatch={row.id === nextMatchId}
+          hasDate={laterIds.has(row.id)}
+          overlapLabel={overlapLabels.get(row.id)}
+        />
+      ),
+    [nextMatchId, laterIds, overlapLabels],
   );
   return (
     <>
@@ -57,8 +76,11 @@ export function AgendaList({
             <DeclinedTasks />
           </>
         }
-        ListEmptyComponent={
-          <EmptyAgenda filterValue={value} onShowAll={() => selectValue('all')} />
+        // Not `ListEmptyComponent`, because an empty agenda can still have results.
+        ListFooterComponent={
+          filteredItems.length === 0 ? (
+            <EmptyAgenda filterValue={value} onShowAll={() => selectValue('all')} />
+          ) : null
         }
       />
     </>

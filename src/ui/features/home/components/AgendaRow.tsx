@@ -3,24 +3,28 @@ import { useTranslation } from 'react-i18next';
 
 import { startsBeforeDay } from '@domain/activities/agenda';
 import type { AgendaItem, Duty } from '@stickside/contract';
+import { getDutyIcon } from '@ui/shared/activities/dutyIcons';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
-import { useAnsweredActivity, useHasDelayedAnswer } from '@ui/shared/attendance/useAttendance';
+import { useAnsweredActivity } from '@ui/shared/attendance/useAttendance';
 import { Tag } from '@ui/shared/components';
 import { useSession, useToday } from '@ui/shared/runtime';
 import { getDutyLabel } from '@ui/shared/teams/memberLabels';
 
+import { useAgendaTags } from '../hooks/useAgendaTags';
 import { FamilyAttendance } from './FamilyAttendance';
-
-const dutyIcons = { task: 'clipboard-account', referee: 'whistle' } as const;
+import { NextMatchCard } from './NextMatchCard';
 
 function DutyTag({ duty }: { duty: Duty }): ReactNode {
   const { t } = useTranslation();
   const { member } = useSession();
-  return <Tag tone="duty" icon={dutyIcons[duty.type]} label={getDutyLabel(t, duty, member)} />;
+  return <Tag tone="duty" icon={getDutyIcon(duty)} label={getDutyLabel(t, duty, member)} />;
 }
 
 interface AgendaRowProps {
   item: AgendaItem;
+  isNextMatch: boolean;
+  /** For an item that is not listed under its day. */
+  hasDate: boolean;
   /** Names the family members who have an overlapping activity. */
   overlapLabel?: string;
 }
@@ -30,26 +34,24 @@ export const AgendaRow = memo(function AgendaRow(props: AgendaRowProps): ReactNo
   const { t } = useTranslation();
   const item = useAnsweredActivity(props.item);
   const today = useToday();
-  const hasDelayedAnswer = useHasDelayedAnswer(item.itemId);
+  const tags = useAgendaTags(item, props.overlapLabel);
   const presentCount = item.attendanceCounts?.present ?? 0;
+  const presentLabel =
+    presentCount > 0 ? t('attendance.counts.present', { count: presentCount }) : undefined;
+  if (props.isNextMatch) {
+    return <NextMatchCard match={item} presentLabel={presentLabel} tags={tags} />;
+  }
   const isOnlyRefereeing =
     item.attendance.length === 0 && item.duties.some(duty => duty.type === 'referee');
   const duties = item.status === 'cancelled' ? [] : item.duties;
-  const tags = duties.map((duty, index) => <DutyTag key={index} duty={duty} />);
-  if (props.overlapLabel) {
-    tags.push(<Tag key="overlap" tone="danger" icon="alert" label={props.overlapLabel} />);
-  }
-  if (hasDelayedAnswer)
-    tags.push(<Tag key="pending" icon="clock-outline" label={t('attendance.pending')} />);
   return (
     <ActivityCard
       activity={item}
       day={startsBeforeDay(item, today) ? today : undefined}
+      hasDate={props.hasDate}
       tile={isOnlyRefereeing ? 'refereeing' : item.itemType}
-      extraDetail={
-        presentCount > 0 ? t('attendance.counts.present', { count: presentCount }) : undefined
-      }
-      tags={tags}
+      note={presentLabel}
+      tags={[...duties.map((duty, index) => <DutyTag key={index} duty={duty} />), ...tags]}
       action={item.status !== 'cancelled' && <FamilyAttendance item={item} />}
     />
   );

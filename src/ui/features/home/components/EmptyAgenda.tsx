@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { answerDayCount } from '@domain/activities/agenda';
 import { EmptyState } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
@@ -26,7 +27,14 @@ export function EmptyAgenda({
   const defaultAction = member?.isAdmin ? setUpClubAction : pickFavouritesAction;
 
   if (filterValue === 'toAnswer') {
-    return <EmptyState icon="check-all" title={t('home.allAnswered')} action={showAllAction} />;
+    return (
+      <EmptyState
+        icon="check-all"
+        title={t('home.allAnswered')}
+        message={t('home.allAnsweredHint', { dayCount: answerDayCount })}
+        action={showAllAction}
+      />
+    );
   }
   if (!member && !hasFavourites) {
     return (

@@ -12,7 +12,13 @@ import { spacing } from '@ui/shared/theme';
 const minWidthForTwoColumns = 360;
 
 /** One control for each person the user answers for, named unless that is only the user. */
-export function FamilyAttendance({ item }: { item: AgendaItem }): ReactNode {
+export function FamilyAttendance({
+  item,
+  isOnHero,
+}: {
+  item: AgendaItem;
+  isOnHero?: boolean;
+}): ReactNode {
   const { t } = useTranslation();
   const userId = useRuntime().session.getMemberId();
   const { width, fontScale } = useWindowDimensions();
@@ -34,6 +40,7 @@ export function FamilyAttendance({ item }: { item: AgendaItem }): ReactNode {
           entry={entry}
           canAnswer={item.canAnswer}
           caption={getCaption(entry)}
+          isOnHero={isOnHero}
         />
       ))}
     </Inline>

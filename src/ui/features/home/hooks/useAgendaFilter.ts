@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { involvesMember, needsAnswer } from '@domain/activities/agenda';
+import { involvesMember, listItemsToAnswer } from '@domain/activities/agenda';
+import { findNextMatch } from '@domain/activities/nextMatch';
 import { getFirstName, type AgendaItem } from '@stickside/contract';
 import type { Choice } from '@ui/shared/components';
 import { useNow, useSession } from '@ui/shared/runtime';
@@ -13,6 +14,8 @@ interface AgendaFilter {
   choices: Choice<string>[];
   selectValue: (value: string) => void;
   filteredItems: AgendaItem[];
+  /** The selected person's next match, or else the family's. It can be outside `filteredItems`. */
+  nextMatchId: string | undefined;
 }
 
 function useFilterChoices(items: AgendaItem[], unansweredCount: number): Choice<string>[] {
@@ -38,9 +41,20 @@ function useFilterChoices(items: AgendaItem[], unansweredCount: number): Choice<
   return choices;
 }
 
+function useNextMatchId(items: AgendaItem[], filterValue: string): string | undefined {
+  const { member } = useSession();
+  const now = useNow();
+  const isPersonFilter =
+    member && [member, ...member.children].some(({ id }) => id === filterValue);
+  const candidates = isPersonFilter
+    ? items.filter(item => item.attendance.some(({ memberId }) => memberId === filterValue))
+    : items;
+  return findNextMatch(candidates, member, now)?.id;
+}
+
 export function useAgendaFilter(items: AgendaItem[], answeredItems: AgendaItem[]): AgendaFilter {
   const now = useNow();
-  const unansweredIds = answeredItems.filter(item => needsAnswer(item, now)).map(item => item.id);
+  const unansweredIds = listItemsToAnswer(answeredItems, now).map(item => item.id);
   const choices = useFilterChoices(items, unansweredIds.length);
   const [selectedValue, setSelectedValue] = useState('all');
   const value = choices.some(choice => choice.value === selectedValue) ? selectedValue : 'all';
@@ -63,5 +77,6 @@ export function useAgendaFilter(items: AgendaItem[], answeredItems: AgendaItem[]
     return items.filter(item => involvesMember(item, value));
   }, [items, value, listedIds]);
 
-  return { value, choices, selectValue, filteredItems };
+  const nextMatchId = useNextMatchId(items, value);
+  return { value, choices, selectValue, filteredItems, nextMatchId };
 }

@@ -14,9 +14,7 @@ export function HomeScreen(): ReactNode {
   return (
     <Screen header={<HomeHeader />}>
       {member && <RejectedAnswersCard ownerId={member.id} />}
-      <QueryContent query={query}>
-        {home => <AgendaList cachedItems={home.items} query={query} />}
-      </QueryContent>
+      <QueryContent query={query}>{home => <AgendaList home={home} query={query} />}</QueryContent>
     </Screen>
   );
 }

@@ -141,9 +141,9 @@ describe('meeting times', () => {
       { ...childEntry, meetAt: getLocalInstant('2027-03-12T18:30') },
     ];
 
-    await launchWithAgenda(buildMatchItem({ meetAt, attendance }));
+    await launchWithAgenda(buildMatchItem(), buildMatchItem({ meetAt, attendance }));
 
-    expect(screen.getByText(/^Sanne: meet 18:15\sFleur: meet 18:30$/)).toBeVisible();
+    expect(screen.getByText(/^Home match\sSanne: meet 18:15\sFleur: meet 18:30$/)).toBeVisible();
   });
 
   it('include the day when it is not that of the start', async () => {

@@ -16,7 +16,7 @@ import {
   Touchable,
   Typography,
 } from '../../components';
-import { joinDetails, useFormatters } from '../../i18n';
+import { useFormatters } from '../../i18n';
 import { spacing } from '../../theme';
 import { ActivityTitle } from './ActivityTitle';
 import { useActivitySubtitle } from './useActivitySubtitle';
@@ -48,11 +48,11 @@ interface ActivityCardProps {
   activity: ActivitySummary;
   /** The day under which the card is listed. Defaults to the day of the start. */
   day?: string;
+  /** Adds a line with the date, for a card that is not listed under a day. */
+  hasDate?: boolean;
   tile?: keyof typeof activityTiles;
   /** Replaces the default `ActivityTitle`. */
   title?: ReactNode;
-  /** Ends the line under the title. */
-  extraDetail?: string;
   /** A second line under the title. */
   note?: string;
   /** Keyed `Tag` elements, which follow the Cancelled and practice tags. */
@@ -65,17 +65,18 @@ interface ActivityCardProps {
 export function ActivityCard({
   activity,
   day = getLocalDate(activity.startsAt),
+  hasDate,
   tile = activity.itemType,
   title = <ActivityTitle activity={activity} />,
-  extraDetail,
   note,
   tags = [],
   action,
 }: ActivityCardProps): ReactNode {
   const { t } = useTranslation();
+  const { formatWeekdayAndDate } = useFormatters();
   const timeLabel = useTimeLabel(activity, day);
   const openActivity = useOpenActivity();
-  const details = joinDetails(useActivitySubtitle(activity, day), extraDetail);
+  const details = useActivitySubtitle(activity, day);
   const isCancelled = activity.status === 'cancelled';
   const hasTags = isCancelled || activity.isPractice === true || tags.length > 0;
   return (
@@ -97,6 +98,11 @@ export function ActivityCard({
         </Stack>
         <View style={styles.texts}>
           {title}
+          {hasDate && (
+            <Caption weight="semiBold" color="text">
+              {formatWeekdayAndDate(activity.startsAt)}
+            </Caption>
+          )}
           {[details, note].filter(Boolean).map((line, index) => (
             <Caption key={index}>{line}</Caption>
           ))}
