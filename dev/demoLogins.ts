@@ -20,6 +20,11 @@ export const demoLogins = {
     email: 'sofia@example.org',
     description: 'Manages Heren 2 and its pot',
   },
+  coordinator: {
+    name: 'Joost Hendriks',
+    email: 'joost@example.org',
+    description: 'Referee coordinator',
+  },
   admin: { name: 'Henk Jansen', email: 'henk@example.org', description: 'Club admin' },
   sharedAddress: {
     name: 'Emre Öztürk',

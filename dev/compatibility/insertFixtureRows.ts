@@ -55,6 +55,12 @@ async function insertActivities({ server, team, player, manager }: FixtureContex
   const event = await createEvent(team, { startsAt: '2027-03-14T16:00:00Z', question: 'Diet?' });
   await createActivitySide(match, { codes: ['5936YG'] });
   await assignMember(match, manager, 'referee');
+  await assignMember(match, player, 'referee');
+  await server.request('declineRefereeing', {
+    as: player,
+    params: { id: match.id, memberId: player.id },
+    body: { reason: 'Playing' },
+  });
   await createTask(match, { assigneeId: (await createParent(player)).id });
   await sendAnswer(server, training, player, { state: 'absent', reason: 'Dentist' });
   await sendAnswer(server, match, player);

@@ -17,6 +17,7 @@ export async function seedAuditLog(demo: DemoClub): Promise<void> {
   const trainerId = getId(demoLogins.trainer.name);
   const entries: [dayOffset: number, time: string, entry: DemoEntry][] = [
     [-9, '20:05', { action: 'matchesImported', rowCount: 48, isImport: true }],
+    [-9, '20:20', { action: 'coordinatorGranted', memberId: getId(demoLogins.coordinator.name) }],
     [-4, '19:12', { action: 'memberCreated', memberId: childId }],
     [-4, '19:13', { action: 'parentLinked', memberId: childId, parentId }],
     [-4, '21:40', { action: 'phoneChanged', memberId: childId, actorId: parentId }],

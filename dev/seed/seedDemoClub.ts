@@ -19,6 +19,7 @@ import { seedMessages } from './seedMessages';
 import { seedNews } from './seedNews';
 import { seedNotifications } from './seedNotifications';
 import { seedPots } from './seedPots';
+import { seedReferees } from './seedReferees';
 import { seedRota } from './seedRota';
 import { seedSessions } from './seedSessions';
 import { seedStandings } from './seedStandings';
@@ -62,6 +63,7 @@ const seedSteps = [
   seedCalendarFeed,
   seedLocations,
   seedMatches,
+  seedReferees,
   seedDuties,
   seedTrainings,
   seedEvents,

@@ -31,7 +31,7 @@ const lastNames = (
   "Demir,Jovanović,Kowalski,Müller,O'Brien,el Idrissi,Ramdin,da Silva"
 ).split(',');
 
-const { parent, player, trainer, manager, admin, sharedAddress } = demoLogins;
+const { parent, player, trainer, manager, coordinator, admin, sharedAddress } = demoLogins;
 
 const namedMemberships: Membership[] = [
   { name: parent.name, teamName: 'Dames 2', role: 'player' },
@@ -41,8 +41,8 @@ const namedMemberships: Membership[] = [
   { name: 'Noor Bakker', teamName: 'MO14-1', role: 'captain', parentName: 'Anouk Bakker' },
   { name: 'Yara Öztürk', teamName: 'MO14-1', role: 'player', parentName: sharedAddress.name },
   { name: 'Isa Smit', teamName: 'MO14-1', role: 'player', parentName: 'Marieke Smit' },
-  { name: 'Zoë Hendriks', teamName: 'MO14-1', role: 'player', parentName: 'Joost Hendriks' },
-  { name: 'Joost Hendriks', teamName: 'Veteranen A', role: 'player' },
+  { name: 'Zoë Hendriks', teamName: 'MO14-1', role: 'player', parentName: coordinator.name },
+  { name: coordinator.name, teamName: 'Veteranen A', role: 'player' },
   { name: player.name, teamName: 'Heren 2', role: 'player' },
   { name: trainer.name, teamName: 'Heren 2', role: 'trainer' },
   { name: trainer.name, teamName: 'MO14-1', role: 'coach' },
@@ -99,6 +99,7 @@ function buildMember(demo: DemoClub, name: string, isChild: boolean): Insertable
     email: login?.email ?? `${normalizeSearchText(name)}@example.org`,
     phone: `+31 6 1234 ${1000 + demo.random.pickInteger(9000)}`,
     isAdmin: login === admin,
+    isRefereeCoordinator: login === coordinator,
     language: 'en',
   };
 }

@@ -1,6 +1,12 @@
 import type { Insertable, Selectable } from 'kysely';
 
-import type { Activities, ActivitySides, AssignmentRole, Tasks } from '@server/db/tables';
+import type {
+  Activities,
+  ActivityAssignments,
+  ActivitySides,
+  AssignmentRole,
+  Tasks,
+} from '@server/db/tables';
 
 import type { TestClub, TestTeam } from './clubs';
 import type { TestMember } from './members';
@@ -67,11 +73,12 @@ export async function assignMember(
   { id: activityId, clubId, team }: TestActivity,
   member: TestMember,
   role: AssignmentRole,
+  overrides?: Partial<Insertable<ActivityAssignments>>,
 ): Promise<void> {
   const teamId = role === 'referee' ? null : team.id;
   await team.club.db
     .insertInto('activityAssignments')
-    .values({ clubId, activityId, memberId: member.id, role, teamId })
+    .values({ clubId, activityId, memberId: member.id, role, teamId, ...overrides })
     .execute();
 }
 

@@ -74,6 +74,7 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
 
     listMatches: {},
     listResults: {},
+    getRefereePlan: { query: { date: '2027-03-12' } },
     createMatch: { body: { ...matchBody, id } },
     getMatch: match,
     updateMatch: { ...match, body: { ...matchBody, locationChanges } },

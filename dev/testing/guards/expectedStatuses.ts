@@ -166,6 +166,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   importPoule: staffAndAdmin,
 
   getAdminOverview: anyAdmin,
+  getRefereePlan: anyAdmin,
   listAuditEntries: anyAdmin,
   listDayActivities: anyAdmin,
   createPoule: anyAdmin,

@@ -21,6 +21,7 @@ export const persistedRouteNames: readonly RouteName[] = [
   'getTeamResults',
   'getMember',
   'listMatches',
+  'getRefereePlan',
   'listResults',
   'listTrainings',
   'getNewsItem',

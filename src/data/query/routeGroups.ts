@@ -32,6 +32,7 @@ export const activityRouteNames: RouteGroup = [
   'getTraining',
   'getEvent',
   'getAttendance',
+  'getRefereePlan',
   'listMatchCandidates',
   'listTaskCandidates',
   'listEventTaskCandidates',

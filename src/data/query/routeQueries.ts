@@ -69,7 +69,7 @@ export function isPagedQuery({ queryKey }: Pick<Query, 'queryKey'>): boolean {
   return queryKey.at(-1) === pagedKeySuffix;
 }
 
-function createRouteFilter(routeNames: readonly RouteName[]): QueryFilters {
+export function createRouteFilter(routeNames: readonly RouteName[]): QueryFilters {
   return { predicate: query => isRouteQuery(query, routeNames) };
 }
 

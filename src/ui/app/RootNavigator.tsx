@@ -30,6 +30,7 @@ import { ImportScreen } from '@ui/features/imports/screens/ImportScreen';
 import { InboxScreen } from '@ui/features/inbox/screens/InboxScreen';
 import { MatchDetailScreen } from '@ui/features/matches/screens/MatchDetailScreen';
 import { MatchFormScreen } from '@ui/features/matches/screens/MatchFormScreen';
+import { RefereePlannerScreen } from '@ui/features/matches/screens/RefereePlannerScreen';
 import { ConversationScreen } from '@ui/features/messages/screens/ConversationScreen';
 import { ConversationsScreen } from '@ui/features/messages/screens/ConversationsScreen';
 import { ReportedMessagesScreen } from '@ui/features/messages/screens/ReportedMessagesScreen';
@@ -86,6 +87,7 @@ const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Nam
   CalendarFeed: () => CalendarFeedScreen,
   MatchDetail: () => MatchDetailScreen,
   MatchForm: () => MatchFormScreen,
+  RefereePlanner: () => RefereePlannerScreen,
   TrainingDetail: () => TrainingDetailScreen,
   TrainingForm: () => TrainingFormScreen,
   EventDetail: () => EventDetailScreen,

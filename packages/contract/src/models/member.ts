@@ -26,6 +26,7 @@ export const currentMemberSchema = memberSummarySchema.extend({
   phone: z.string().nullable(),
   contactHidden: z.boolean(),
   isAdmin: z.boolean(),
+  isRefereeCoordinator: z.boolean().optional(),
   language: languageSchema,
   children: z.array(
     memberSummarySchema.extend({

@@ -14,6 +14,8 @@ const refereeNameSchema = z.object({ name: nameSchema });
 const assignmentChangesSchema = z.object({
   add: assignmentListsSchema.optional(),
   remove: assignmentListsSchema.optional(),
+  /** Gives `refereeSlotTaken` when the number of referees would rise above `requiredRefereeCount`. */
+  requiresOpenSlot: z.boolean().optional(),
 });
 export type AssignmentChanges = z.infer<typeof assignmentChangesSchema>;
 

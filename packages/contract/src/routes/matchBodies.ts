@@ -10,6 +10,8 @@ import {
 } from './activityFields';
 
 export const maxRefereeCount = 6;
+/** The default and the maximum of a match's `requiredRefereeCount`. */
+export const refereeSlotCount = 2;
 export const maxSubstituteCount = 20;
 export const maxMatchCodeCount = 10;
 export const maxScore = 99;
@@ -43,13 +45,20 @@ export const matchSideFieldsSchema = z.object({
   substituteIds: createIdListSchema(maxSubstituteCount).optional(),
 });
 
+/** Changing these requires `canSetReferees`, and for the codes `canSetRefereeCodes`. */
+export const matchRefereeFieldsSchema = z.object({
+  referees: z.array(nameSchema).max(maxRefereeCount).optional(),
+  refereeMemberIds: createIdListSchema(maxRefereeCount).optional(),
+  /** How many referees the club provides, when it plays at home. */
+  requiredRefereeCount: z.int().min(0).max(refereeSlotCount).optional(),
+  refereeCodes: codesSchema.optional(),
+});
+
 const matchFieldsSchema = z.object({
   ...matchFixtureSchema.shape,
   ...matchSideFieldsSchema.shape,
   ...sideSelectionSchema.shape,
-  referees: z.array(nameSchema).max(maxRefereeCount).optional(),
-  refereeMemberIds: createIdListSchema(maxRefereeCount).optional(),
-  refereeCodes: codesSchema.optional(),
+  ...matchRefereeFieldsSchema.shape,
   /**
    * The goals of the team that plays at home. Null in both scores clears the result. When the
    * teams change sides, an omitted score follows its team.

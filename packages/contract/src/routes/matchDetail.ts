@@ -23,7 +23,13 @@ const matchRefereeSchema = matchMemberSchema.extend({
 });
 export type MatchReferee = z.infer<typeof matchRefereeSchema>;
 
-export const matchCandidateSchema = matchMemberSchema.extend({ clash: clashSchema.optional() });
+export const matchCandidateSchema = matchMemberSchema.extend({
+  clash: clashSchema.optional(),
+  /** The member's refereeing turns in the match's season. Omitted without one in that or the previous season. */
+  turnCount: z.int().optional(),
+  /** Whether the member has declined to referee this match. */
+  hasDeclined: z.boolean().optional(),
+});
 export type MatchCandidate = z.infer<typeof matchCandidateSchema>;
 
 /** An optional field is omitted when it has no value or the caller may not read it. */
@@ -43,6 +49,8 @@ export const matchDetailSchema = activityDetailSchema
     refereeMembers: z.array(matchRefereeSchema).optional(),
     /** All of them with `canSetReferees`, and otherwise those of the caller's family. */
     refereeDeclines: z.array(dutyDeclineSchema).optional(),
+    /** Only for a home match. */
+    requiredRefereeCount: z.int().optional(),
     refereeCodes: z.array(z.string()).optional(),
     // Of the side in `team`
     note: z.string().optional(),

@@ -15,21 +15,27 @@ import { cancelActivityBodySchema, sideSelectionSchema } from './activityFields'
 import { matchAssignmentRoutes } from './matchAssignments';
 import { createMatchBodySchema, updateMatchBodySchema } from './matchBodies';
 import { matchCandidateSchema, matchDetailRouteSchemas, matchDetailSchema } from './matchDetail';
+import { refereePlanRoutes } from './refereePlan';
 
 export type { AssignmentChanges } from './matchAssignments';
 export * from './matchBodies';
 export type { MatchCandidate, MatchDetail, MatchMember, MatchReferee } from './matchDetail';
+export type { PlannedMatch, PlannedReferee, RefereePlan } from './refereePlan';
 
 /**
  * - `all`: the matches of the club's teams.
  * - `home`: those that are played at home.
- * - `withoutReferee`: the scheduled home matches that have no referee.
+ * - `withoutReferee`: the scheduled home matches with fewer referees than they require.
  * - `otherClubs`: the matches between other clubs, which members referee.
  */
 const matchFilterSchema = z.enum(['all', 'home', 'withoutReferee', 'otherClubs']);
 export type MatchFilter = z.infer<typeof matchFilterSchema>;
 
-export const matchErrors = { matchAlreadyPlayed: 409, substituteOnOtherSide: 409 };
+export const matchErrors = {
+  matchAlreadyPlayed: 409,
+  refereeSlotTaken: 409,
+  substituteOnOtherSide: 409,
+};
 
 export const matchRoutes = {
   listMatches: defineRoute({
@@ -46,7 +52,7 @@ export const matchRoutes = {
     }),
     response: createPageSchema(
       activitySummarySchema.extend({
-        /** True for a scheduled home match without a referee. Only admins get it. */
+        /** Whether the filter `withoutReferee` lists it. Only admins get it. */
         needsReferee: z.boolean().optional(),
       }),
     ),
@@ -106,6 +112,7 @@ export const matchRoutes = {
     ...matchDetailRouteSchemas,
   }),
   ...matchAssignmentRoutes,
+  ...refereePlanRoutes,
   listMatchCandidates: defineRoute({
     method: 'GET',
     path: '/matches/:id/candidates',

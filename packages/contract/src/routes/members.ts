@@ -20,6 +20,7 @@ export const memberBodySchema = z.object({
   email: allowBlank(emailSchema).optional(),
   phone: allowBlank(phoneSchema).optional(),
   isAdmin: z.boolean().optional(),
+  isRefereeCoordinator: z.boolean().optional(),
   memberNumber: allowBlank(createTextSchema(50)).optional(),
   photoFileId: idSchema.nullable().optional(),
 });
@@ -28,6 +29,7 @@ const memberListItemSchema = memberSummarySchema.extend({
   teams: z.array(teamReferenceSchema.extend({ roles: z.array(teamRoleSchema) })),
   // Only for admins
   isAdmin: z.boolean().optional(),
+  isRefereeCoordinator: z.boolean().optional(),
   status: z.enum(['active', 'deactivated']).optional(),
   memberNumber: z.string().nullable().optional(),
 });

@@ -6,6 +6,7 @@ import { playerRoles, staffRoles, trainerRoles, type TeamRole } from '../models/
 export interface Principal {
   memberId: string | null;
   isAdmin: boolean;
+  isRefereeCoordinator?: boolean;
   /** The team roles of the member and of their children. */
   familyRoles: Omit<FamilyRole, 'teamName'>[];
 }
@@ -39,6 +40,14 @@ export function isInTeamAudience({ memberId, familyRoles }: Principal, teamId: s
 
 export function canPlanTrainings(principal: Principal, teamId: string): boolean {
   return principal.isAdmin || hasTeamRole(principal, teamId, trainerRoles);
+}
+
+/** Covers the planner, and every match's referees and referee codes. */
+export function canPlanReferees({
+  isAdmin,
+  isRefereeCoordinator = false,
+}: Pick<Principal, 'isAdmin' | 'isRefereeCoordinator'>): boolean {
+  return isAdmin || isRefereeCoordinator;
 }
 
 export function canPlanPracticeMatches(principal: Principal, teamId: string): boolean {

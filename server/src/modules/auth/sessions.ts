@@ -45,6 +45,7 @@ const selectSession = compileOnce((db, getPlaceholder: GetPlaceholder<{ tokenHas
       'sessions.memberId',
       'sessions.lastSeenAt',
       'members.isAdmin',
+      'members.isRefereeCoordinator',
     ])
     .select(eb => [
       jsonObjectFrom(

@@ -31,6 +31,7 @@ const selectFamily = compileOnce((db, getPlaceholder: GetPlaceholder<{ memberId:
       'phone',
       'language',
       'isAdmin',
+      'isRefereeCoordinator',
       'contactHidden',
       'photoFileId',
     ])

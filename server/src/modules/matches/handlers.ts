@@ -9,6 +9,8 @@ import { listMatchCandidates } from './listMatchCandidates';
 import { listMatches, listResults } from './listMatches';
 import { updateAssignments } from './matchAssignments';
 import { getMatchDetail } from './matchDetail';
+import { getRefereePlan } from './referees/getRefereePlan';
+import { listRefereeCandidates } from './referees/listRefereeCandidates';
 import { acceptRefereeing, declineRefereeing } from './referees/respondToRefereeing';
 import { createMatch, updateMatch } from './saveMatch';
 
@@ -29,7 +31,10 @@ export const matchHandlers: RouteHandlers<typeof matchRoutes> = {
   listMatches: (context, { query }) => listMatches(context, query),
   listResults: (context, { query }) => listResults(context, query.cursor),
   listMatchCandidates: (context, { params, query }) =>
-    listMatchCandidates(context, params.id, query),
+    query.substituteTeamId
+      ? listMatchCandidates(context, params.id, query)
+      : listRefereeCandidates(context, params.id, query.search),
+  getRefereePlan: (context, { query }) => getRefereePlan(context, query.date),
   getMatch: (context, { params, query }) => getMatchDetail(context, params.id, query.teamId),
   async createMatch(context, { body }) {
     const id = await runInTransaction(context, transaction => createMatch(transaction, body));

@@ -13,7 +13,7 @@ describe('GET /matches', () => {
   it.each([
     ['all', ['away', 'cancelled', 'home', 'internal', 'memberReferee', 'namedReferee']],
     ['home', ['cancelled', 'home', 'internal', 'memberReferee', 'namedReferee']],
-    ['withoutReferee', ['home', 'internal']],
+    ['withoutReferee', ['home', 'internal', 'memberReferee']],
     ['otherClubs', ['otherClubs']],
   ] as const)('lists for the filter %s the matches %j', async (filter, expectedNames) => {
     const team = await createClubTeam(server);
@@ -25,7 +25,7 @@ describe('GET /matches', () => {
       home: await createMatch(team),
       internal: await createMatch(team, { isHome: false, opponentTeamId: opponentTeam.id }),
       memberReferee: await createMatch(team),
-      namedReferee: await createMatch(team, { refereeNames: ['Jan'] }),
+      namedReferee: await createMatch(team, { refereeNames: ['Jan', 'Piet'] }),
       otherClubs: await createMatch(team, { teamId: null, homeTeamName: 'Kievit H3' }),
       played: await createMatch(team, result),
       yesterday: await createMatch(team, { startsAt: '2027-03-10T19:00:00Z' }),
@@ -64,7 +64,9 @@ describe('GET /matches', () => {
   it.each([
     [{}, true],
     [{ isHome: false }, false],
-    [{ refereeNames: ['Jan'] }, false],
+    [{ refereeNames: ['Jan'] }, true],
+    [{ refereeNames: ['Jan'], requiredRefereeCount: 1 }, false],
+    [{ requiredRefereeCount: 0 }, false],
   ])('gives an admin a match with %j and needsReferee %s', async (overrides, needsReferee) => {
     const team = await createClubTeam(server);
     await createMatch(team, overrides);

@@ -15,6 +15,7 @@ import {
   type ActivitySummaryRecord,
 } from '../activities/records/activityQueries';
 import { buildActivitySummary } from '../activities/responses/buildActivitySummary';
+import { isClubMatch, isHomeMatch, needsReferee } from './matchFragments';
 
 const pageSize = 40;
 
@@ -22,23 +23,6 @@ const pageSize = 40;
 const maxInstant = new Date('2101-01-01T00:00:00Z');
 
 const match = expressionBuilder<DB, 'activities'>();
-
-const isClubMatch = match('teamId', 'is not', null);
-const isHomeMatch = match.and([
-  isClubMatch,
-  match('opponentTeamId', 'is not', null).or(match.ref('isHome')),
-]);
-const refereeAssignments = match
-  .selectFrom('activityAssignments')
-  .select('memberId')
-  .whereRef('activityId', '=', 'activities.id')
-  .where('role', '=', 'referee');
-const needsReferee = match.and([
-  isHomeMatch,
-  match('status', '=', 'scheduled'),
-  match(match.fn('cardinality', ['refereeNames']), '=', 0),
-  match.not(match.exists(refereeAssignments)),
-]);
 
 const conditionsByFilter: Record<MatchFilter, Expression<SqlBool>> = {
   all: isClubMatch,

@@ -7,9 +7,9 @@ import {
 
 import type { MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
-import { createFieldError } from '../../errors';
+import { ApplicationError, createFieldError } from '../../errors';
 import { applySavedChanges } from '../activities/changes/applyActivityChanges';
-import { lockActivity } from '../activities/records/activityQueries';
+import { lockActivity, type ActivityRecord } from '../activities/records/activityQueries';
 import { selectSide, type SideKey } from '../activities/selectSide';
 import { assertClubMember } from '../directory/memberQueries';
 import { saveMatchChanges } from './saveMatch';
@@ -31,16 +31,35 @@ function mergeLists(
   return mergedLists;
 }
 
+function countReferees({ referees, refereeMemberIds }: Required<AssignmentLists>): number {
+  return referees.length + refereeMemberIds.length;
+}
+
 /** Throws when a list of `changed` gains an item past its limit. Both referee lists share one. */
 function assertWithinLimits(current: Required<AssignmentLists>, changed: AssignmentLists): void {
-  const { referees, refereeMemberIds, substituteIds } = { ...current, ...changed };
+  const lists = { ...current, ...changed };
   for (const listName of listNames) {
     const [count, maxCount] =
       listName === 'substituteIds'
-        ? [substituteIds.length, maxSubstituteCount]
-        : [referees.length + refereeMemberIds.length, maxRefereeCount];
+        ? [lists.substituteIds.length, maxSubstituteCount]
+        : [countReferees(lists), maxRefereeCount];
     const hasNewItem = changed[listName]?.some(item => !current[listName].includes(item));
     if (hasNewItem && count > maxCount) throw createFieldError(listName, `tooMany:${maxCount}`);
+  }
+}
+
+/** Throws when `changed` raises the number of referees above the number that `match` requires. */
+function assertOpenSlot(
+  { id, requiredRefereeCount }: ActivityRecord,
+  current: Required<AssignmentLists>,
+  changed: AssignmentLists,
+): void {
+  const refereeCount = countReferees({ ...current, ...changed });
+  if (refereeCount > Math.max(requiredRefereeCount, countReferees(current))) {
+    throw new ApplicationError(
+      'refereeSlotTaken',
+      `match ${id} would have ${refereeCount} referees, requiredRefereeCount=${requiredRefereeCount}`,
+    );
   }
 }
 
@@ -61,6 +80,7 @@ export async function updateAssignments(
   // Saving authorizes the caller, so it precedes the checks. An error rolls it back.
   await saveMatchChanges(context, match, { ...changedLists, teamId });
   assertWithinLimits(currentLists, changedLists);
+  if (changes.requiresOpenSlot) assertOpenSlot(match, currentLists, changedLists);
   const { refereeMemberIds = [], substituteIds = [] } = changes.remove ?? {};
   for (const memberId of [...refereeMemberIds, ...substituteIds]) {
     await assertClubMember(context, memberId);

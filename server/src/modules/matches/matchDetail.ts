@@ -1,4 +1,9 @@
-import { compareByName, type MatchDetail, type MatchMember } from '@stickside/contract';
+import {
+  canPlanReferees,
+  compareByName,
+  type MatchDetail,
+  type MatchMember,
+} from '@stickside/contract';
 
 import { isInFamily, type Caller } from '../../access/caller';
 import { addPhotoUrl } from '../../access/fileUrls';
@@ -11,11 +16,16 @@ import { buildFixture } from '../activities/responses/buildFixture';
 import { getDetailRecord, type DetailRecord } from '../activities/responses/responseQueries';
 import { getSideDetails, selectSide } from '../activities/selectSide';
 import { buildTaskFields } from '../tasks/permissions';
-import { canEditSide, canReadRefereeCodes } from './permissions';
+import { canEditSide, canReadRefereeCodes, canSetReferees } from './permissions';
 
 type RefereeFields = Pick<
   MatchDetail,
-  'referees' | 'refereeMemberIds' | 'refereeMembers' | 'refereeDeclines' | 'refereeCodes'
+  | 'referees'
+  | 'refereeMemberIds'
+  | 'refereeMembers'
+  | 'refereeDeclines'
+  | 'requiredRefereeCount'
+  | 'refereeCodes'
 >;
 type SideFields = Pick<MatchDetail, 'note' | 'codes' | 'substituteIds' | 'substitutes'>;
 
@@ -32,9 +42,10 @@ function listAssignedMembers(
 }
 
 function buildRefereeFields(context: CallerContext, match: DetailRecord): RefereeFields {
-  const { caller, now } = context;
+  const { club, caller, now } = context;
   if (caller.memberId === null) return {};
-  const isAssigner = canManageActivity(caller, match);
+  const isAssigner = canSetReferees(caller, match);
+  const isHomeMatch = buildFixture(club, match).home.teamId !== null;
   const refereeMembers = listAssignedMembers(context, match, null).map(referee => ({
     ...referee,
     ...getDutyPermissions(caller, getRefereeDuty(match, referee, now)),
@@ -46,6 +57,7 @@ function buildRefereeFields(context: CallerContext, match: DetailRecord): Refere
     refereeDeclines: listDeclines(caller, match.declines, { taskId: null, isAssigner }).filter(
       ({ memberId }) => isAssigner || isInFamily(caller, memberId),
     ),
+    requiredRefereeCount: isHomeMatch ? match.requiredRefereeCount : undefined,
     refereeCodes: canReadRefereeCodes(caller, match) ? match.refereeCodes : undefined,
   };
 }
@@ -101,8 +113,8 @@ export function buildMatchDetail(
       .filter(candidate => canReadPrivateDetails(caller, match, candidate))
       .map(({ teamId, teamName }) => ({ id: teamId, name: teamName })),
     canEditSide: side !== undefined && canEditSide(caller, side),
-    canSetReferees: canManage,
-    canSetRefereeCodes: caller.isAdmin,
+    canSetReferees: canSetReferees(caller, match),
+    canSetRefereeCodes: canPlanReferees(caller),
     canSetScore: canManage && !isCancelled,
   };
 }

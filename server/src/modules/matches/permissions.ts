@@ -1,6 +1,8 @@
 import {
+  canPlanReferees,
   isTeamStaff,
   matchFixtureSchema,
+  matchRefereeFieldsSchema,
   matchSideFieldsSchema,
   type MatchChanges,
 } from '@stickside/contract';
@@ -15,10 +17,14 @@ export function canEditSide(caller: Caller, side: ActivitySide): boolean {
   return caller.isAdmin || isTeamStaff(caller, side.teamId);
 }
 
+export function canSetReferees(caller: Caller, match: ActivityRecord): boolean {
+  return canPlanReferees(caller) || canManageActivity(caller, match);
+}
+
 /** A parent reads them for a child who referees, since a child often has no phone. */
 export function canReadRefereeCodes(caller: Caller, { assignments }: ActivityRecord): boolean {
   return (
-    caller.isAdmin ||
+    canPlanReferees(caller) ||
     assignments.some(({ role, memberId }) => role === 'referee' && isInFamily(caller, memberId))
   );
 }
@@ -33,8 +39,17 @@ export function authorizeMatchChanges(
   match: ActivityRecord,
   changes: MatchChanges,
 ): void {
-  assertAllowed(canManageActivity(caller, match), `change match ${match.id}`);
-  assertAllowed(caller.isAdmin || !changes.refereeCodes, `set refereeCodes of match ${match.id}`);
+  const hasOnlyRefereeFields = Object.keys(changes).every(
+    fieldName => fieldName === 'teamId' || fieldName in matchRefereeFieldsSchema.shape,
+  );
+  assertAllowed(
+    hasOnlyRefereeFields ? canSetReferees(caller, match) : canManageActivity(caller, match),
+    `change match ${match.id}`,
+  );
+  assertAllowed(
+    canPlanReferees(caller) || !changes.refereeCodes,
+    `set refereeCodes of match ${match.id}`,
+  );
   if (Object.keys(changes).some(fieldName => fieldName in matchFixtureSchema.shape)) {
     assertEditable(caller, [match]);
   }

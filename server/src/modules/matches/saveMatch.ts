@@ -44,6 +44,7 @@ export async function saveMatchChanges(
       isHome: changes.isHome,
       isPractice: changes.isPractice,
       refereeNames: changes.referees,
+      requiredRefereeCount: changes.requiredRefereeCount,
       refereeCodes: changes.refereeCodes,
     })
     .where('id', '=', id)

@@ -12,7 +12,8 @@ import type { DB } from '../../db/tables';
 export function selectMemberRecords(db: Database) {
   return db
     .selectFrom('members')
-    .select(['id', 'name', 'searchName', 'status', 'photoFileId', 'isAdmin', 'memberNumber'])
+    .select(['id', 'name', 'searchName', 'status', 'photoFileId', 'memberNumber'])
+    .select(['isAdmin', 'isRefereeCoordinator'])
     .select(eb =>
       jsonArrayFrom(
         eb
@@ -44,13 +45,13 @@ export function buildMemberListItem(
   context: CallerContext,
   record: QueryRow<typeof selectMemberRecords>,
 ): MemberListItem {
-  const { id, name, photoFileId, teams, isAdmin, memberNumber } = record;
+  const { id, name, photoFileId, teams, isAdmin, isRefereeCoordinator, memberNumber } = record;
   const status = record.status === 'active' ? 'active' : 'deactivated';
   return {
     id,
     name,
     photoUrl: getMemberPhotoUrl(context, photoFileId),
     teams: teams.toSorted(compareByName),
-    ...(context.caller.isAdmin && { isAdmin, status, memberNumber }),
+    ...(context.caller.isAdmin && { isAdmin, isRefereeCoordinator, status, memberNumber }),
   };
 }

@@ -3,20 +3,22 @@ import { recordAuditEntries, recordRoleEntries } from '../audit/auditEntries';
 import { revokeSessions } from '../auth/revokeSessions';
 import { lockMember } from '../directory/memberQueries';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
+import { noClubRoles, recordClubRoleChanges, type ClubRoles } from './clubRoles';
 import { unlinkParents } from './parentLinks';
 
 /** Ends a locked member's sign-in, admin rights, roles and parent links, and all that depends on them. */
 export async function endMemberAccess(
   context: MemberChangeContext,
-  { id: memberId, isAdmin }: { id: string; isAdmin: boolean },
+  member: ClubRoles & { id: string },
 ): Promise<void> {
   const { db } = context;
+  const memberId = member.id;
   await db
     .updateTable('members')
-    .set({ status: 'deactivated', isAdmin: false })
+    .set({ status: 'deactivated', ...noClubRoles })
     .where('id', '=', memberId)
     .execute();
-  if (isAdmin) await recordAuditEntries(context, [{ action: 'adminRevoked', memberId }]);
+  await recordClubRoleChanges(context, memberId, { before: member, after: noClubRoles });
   const roles = await db
     .deleteFrom('teamRoles')
     .where('memberId', '=', memberId)

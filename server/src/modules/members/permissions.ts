@@ -47,8 +47,10 @@ export function assertChangesAllowed(
   changes: MemberChanges,
 ): void {
   assertAllowed(canEditContact(caller, member.id), `edit member ${member.id}`);
-  if (hasChangedField(member, changes, ['name', 'isAdmin', 'memberNumber'])) {
-    assertAllowed(caller.isAdmin, 'change name, isAdmin or memberNumber');
+  if (
+    hasChangedField(member, changes, ['name', 'isAdmin', 'isRefereeCoordinator', 'memberNumber'])
+  ) {
+    assertAllowed(caller.isAdmin, 'change name, isAdmin, isRefereeCoordinator or memberNumber');
   }
   if (hasChangedField(member, changes, ['contactHidden'])) {
     assertAllowed(isInFamily(caller, member.id), `change contactHidden of member ${member.id}`);

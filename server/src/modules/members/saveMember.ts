@@ -10,6 +10,7 @@ import { recordReplacedValues } from '../directory/memberHistory';
 import { lockMember } from '../directory/memberQueries';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
+import { clubRoleFields, noClubRoles, recordClubRoleChanges } from './clubRoles';
 import { saveContactChanges } from './contactChanges';
 import { isListedMember } from './memberListQueries';
 import { getMemberProfile } from './memberProfile';
@@ -64,7 +65,7 @@ export async function createMember(
   const { id: memberId, isInserted } = await insertIdempotently(db, 'members', values, []);
   if (isInserted) {
     await recordAuditEntries(context, [{ action: 'memberCreated', memberId }]);
-    if (input.isAdmin) await recordAuditEntries(context, [{ action: 'adminGranted', memberId }]);
+    await recordClubRoleChanges(context, memberId, { before: noClubRoles, after: input });
   }
   return getMemberProfile(context, memberId);
 }
@@ -105,9 +106,8 @@ export async function updateMember(
   if (hasChangedField(member, changes, ['name'])) {
     await recordAuditEntries(context, [{ action: 'memberRenamed', memberId }]);
   }
-  if (hasChangedField(member, changes, ['isAdmin'])) {
-    const action = changes.isAdmin ? 'adminGranted' : 'adminRevoked';
-    await recordAuditEntries(context, [{ action, memberId }]);
-    if (!changes.isAdmin) await reconcileMemberships(context, [memberId]);
+  if (hasChangedField(member, changes, clubRoleFields)) {
+    await recordClubRoleChanges(context, memberId, { before: member, after: changes });
+    await reconcileMemberships(context, [memberId]);
   }
 }

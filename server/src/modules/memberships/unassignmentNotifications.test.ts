@@ -32,7 +32,8 @@ describe('deleting an account', () => {
     ['substitute', `Substitute no longer available: ${fixtureName}`],
   ] as const)("of a %s notifies the team's staff", async (role, expectedTitle) => {
     const { team, member, deleteAccount } = await setUpTeam();
-    await assignMember(await createMatch(team), member, role);
+    const assigner = await createTeamMember(team, 'trainer');
+    await assignMember(await createMatch(team), member, role, { assignedBy: assigner.id });
 
     expect(await deleteAccount()).toEqual([[expectedTitle], [expectedTitle], []]);
   });

@@ -77,6 +77,21 @@ describe('responding to a task', () => {
     ]);
   });
 
+  it.each([
+    ['manager', 'No car'],
+    ['playerParent', undefined],
+  ] as const)('shows a %s who declined, with reason %s', async (actorType, reason) => {
+    const { team, match, assignee, params } = await setUpTask();
+    const as = await createActor(team, actorType);
+
+    await server.request('declineTask', { as: assignee, params, body: { reason: 'No car' } });
+
+    const { body } = await server.request('getMatch', { as, params: { id: match.id } });
+    expect(body.tasks?.[0]?.declines).toEqual([
+      { memberId: assignee.id, name: 'Isa Smit', reason },
+    ]);
+  });
+
   it('notifies only the managers of a declined task, once', async () => {
     const { team, assignee, params } = await setUpTask();
     const token = await createDevice(await createActor(team, 'manager'));

@@ -11,7 +11,7 @@ it('filters on home matches that lack a referee', async () => {
   }));
   await press('Matches');
 
-  await press('No referee', 'radio');
+  await press('Needs referees', 'radio');
 
   expect(screen.getByText('Zwaluwen D3')).toBeVisible();
 });
@@ -23,7 +23,7 @@ it('tags only the matches that need a referee', async () => {
 
   await press('Matches');
 
-  expect(screen.getAllByRole('button', { name: /No referee/ })).toHaveLength(1);
+  expect(screen.getAllByRole('button', { name: /Needs referees/ })).toHaveLength(1);
 });
 
 it('refetches the list on Retry', async () => {

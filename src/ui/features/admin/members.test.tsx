@@ -134,6 +134,16 @@ it('closes the admin screens when the user clears their own `isAdmin`', async ()
   expect(screen.getByRole('heading', { name: 'More' })).toBeVisible();
 });
 
+it('makes a member referee coordinator', async () => {
+  const { server } = await openMember();
+  await press('Edit member');
+
+  await setSwitch('Referee coordinator', true);
+  await press('Save');
+
+  expect(server.getRequests('updateMember')[0]?.body).toEqual({ isRefereeCoordinator: true });
+});
+
 it('adds the member to a team', async () => {
   const { server } = await openMember({ ...member, teams: [] });
   server.respond('listTeams', { items: [buildTeam(teamFixture)] });

@@ -34,6 +34,7 @@ import { notificationTexts } from './texts/notifications';
 import { pickerTexts } from './texts/pickers';
 import { potTexts } from './texts/pot';
 import { profileTexts } from './texts/profile';
+import { refereeTexts } from './texts/referees';
 import { signInTexts } from './texts/signIn';
 import { sponsorTexts } from './texts/sponsors';
 import { standingsTexts } from './texts/standings';
@@ -76,6 +77,7 @@ const textsByTopic = {
   pickers: pickerTexts,
   pot: potTexts,
   profile: profileTexts,
+  referees: refereeTexts,
   signIn: signInTexts,
   sponsors: sponsorTexts,
   standings: standingsTexts,

@@ -55,6 +55,7 @@ export type RootParamList = {
   CalendarFeed: undefined;
   MatchDetail: ActivityParams;
   MatchForm: ActivityFormParams;
+  RefereePlanner: undefined;
   TrainingDetail: ActivityParams;
   TrainingForm: ActivityFormParams;
   EventDetail: ActivityParams;

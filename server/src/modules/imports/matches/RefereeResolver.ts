@@ -15,6 +15,7 @@ export interface Referees {
 }
 
 interface StoredReferees extends Referees {
+  declinedRefereeIds: string[];
   imported?: { refereeHashes: string[] | null };
 }
 
@@ -103,16 +104,18 @@ export class RefereeResolver {
 
   /**
    * A name means a member who is already assigned, or else the only active member with it. The name
-   * of a deactivated or deleted member means nobody, so the match shows its vacancy.
+   * of a deactivated or deleted member, or of one who declined, means nobody, so the match shows its
+   * vacancy.
    */
-  private resolveName(name: string, assignedIds: string[] = []): Referee[] {
+  private resolveName(name: string, stored: StoredReferees | undefined): Referee[] {
     const hash = this.hashMemberName(name);
     const members =
       this.membersByName.get(createTextKey(name)) ??
       (this.membersByFormerHash.get(hash) ?? []).map(({ member }) => member);
     if (members.length === 0) return this.deletedNameHashes.has(hash) ? [] : [{ name }];
-    const assignedMember = members.find(({ id }) => assignedIds.includes(id));
+    const assignedMember = members.find(({ id }) => stored?.refereeMemberIds.includes(id));
     if (assignedMember) return [assignedMember];
+    if (members.some(({ id }) => stored?.declinedRefereeIds.includes(id))) return [];
     const activeMembers = members.filter(member => member.status === 'active');
     return activeMembers.length > 1 ? [{ name }] : activeMembers;
   }
@@ -126,9 +129,9 @@ export class RefereeResolver {
   }
 
   /** Returns the referees that `names` mean, or `stored` for an empty cell. */
-  resolveNames(names: string[], stored?: Referees): Referees {
+  resolveNames(names: string[], stored?: StoredReferees): Referees {
     if (names.length === 0 && stored) return buildColumns(this.listReferees(stored));
-    return buildColumns(names.flatMap(name => this.resolveName(name, stored?.refereeMemberIds)));
+    return buildColumns(names.flatMap(name => this.resolveName(name, stored)));
   }
 
   /**
@@ -150,10 +153,11 @@ export class RefereeResolver {
     );
     const addedReferees = names
       .filter((_name, index) => !previousHashes.includes(hashes[index] ?? ''))
-      .flatMap(name => this.resolveName(name, stored.refereeMemberIds));
+      .flatMap(name => this.resolveName(name, stored));
     const mergedReferees = [...retainedReferees, ...addedReferees];
+    const isRemovedInBoth = referees.length - retainedReferees.length < removedHashes.length;
     const hasConflict =
-      referees.length - retainedReferees.length < removedHashes.length ||
+      (isRemovedInBoth && addedReferees.length > 0) ||
       mergedReferees.length > Math.max(maxRefereeCount, referees.length);
     return hasConflict ? this.resolveNames(names, stored) : buildColumns(mergedReferees);
   }

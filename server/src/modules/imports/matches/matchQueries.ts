@@ -57,6 +57,14 @@ function selectStoredMatches({ db, club }: ClubContext) {
           .whereRef('activityId', '=', 'activities.id')
           .where('role', '=', 'referee'),
       ).as('refereeMemberIds'),
+      collectArray(
+        eb
+          .selectFrom('dutyDeclines')
+          .select('memberId')
+          .whereRef('activityId', '=', 'activities.id')
+          .whereRef('dutyDeclines.localDate', '=', 'activities.localDate')
+          .where('taskId', 'is', null),
+      ).as('declinedRefereeIds'),
       jsonArrayFrom(
         eb
           .selectFrom('activitySides')

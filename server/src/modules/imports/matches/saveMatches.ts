@@ -79,32 +79,41 @@ async function saveLocationLinks(
   await writeInBatches(rows, batch => db.insertInto('activityLocations').values(batch));
 }
 
+/** Writes only the differences, so that a referee who stays keeps their acceptance. */
 async function saveReferees(
-  { db, club }: ClubContext<Transaction>,
+  { db, club, caller }: ChangeContext,
   matches: MatchOutcome[],
 ): Promise<void> {
   const role = 'referee' as const;
-  const rows = matches.flatMap(({ columns, refereeMemberIds }) =>
-    refereeMemberIds.map(memberId => ({
-      clubId: club.id,
-      activityId: columns.id,
-      memberId,
-      role,
-    })),
+  const removedKeys = matches.flatMap(({ columns, stored, refereeMemberIds }) =>
+    (stored?.refereeMemberIds ?? [])
+      .filter(memberId => !refereeMemberIds.includes(memberId))
+      .map(memberId => ({ activityId: columns.id, memberId, role })),
   );
-  await writeInBatches(listStoredIds(matches), ids =>
-    db
-      .deleteFrom('activityAssignments')
-      .where('activityId', '=', matchAnyId(ids))
-      .where('role', '=', role),
+  const addedRows = matches.flatMap(({ columns, stored, refereeMemberIds }) =>
+    refereeMemberIds
+      .filter(memberId => !stored?.refereeMemberIds.includes(memberId))
+      .map(memberId => ({
+        clubId: club.id,
+        activityId: columns.id,
+        memberId,
+        role,
+        assignedBy: caller?.memberId,
+      })),
   );
-  await writeInBatches(rows, batch => db.insertInto('activityAssignments').values(batch));
+  await writeInBatches(removedKeys, keys =>
+    db.deleteFrom('activityAssignments').where(eb =>
+      eb(
+        eb.refTuple('activityId', 'memberId', 'role'),
+        'in',
+        keys.map(key => eb.tuple(key.activityId, key.memberId, key.role)),
+      ),
+    ),
+  );
+  await writeInBatches(addedRows, batch => db.insertInto('activityAssignments').values(batch));
 }
 
-async function writeMatches(
-  context: ClubContext<Transaction>,
-  matches: MatchOutcome[],
-): Promise<void> {
+async function writeMatches(context: ChangeContext, matches: MatchOutcome[]): Promise<void> {
   const filterByField = (field: ImportChangedField): MatchOutcome[] =>
     matches.filter(match => match.isNew || match.changedFields.includes(field));
   await saveActivities(context, matches);

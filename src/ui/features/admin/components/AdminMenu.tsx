@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { AdminOverview } from '@stickside/contract';
 import { AddButton, ListRow, RowGroup, Section } from '@ui/shared/components';
+import { RefereePlannerRow } from '@ui/shared/duties/RefereePlannerRow';
 import { ReportedMessagesRow } from '@ui/shared/messages/ReportedMessagesRow';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
@@ -50,6 +51,7 @@ export function AdminMenu({ overview }: { overview: AdminOverview }): ReactNode 
             title={t('admin.match.list')}
             onPress={() => navigation.navigate('AdminMatches')}
           />
+          <RefereePlannerRow />
           <ListRow
             icon="traffic-cone"
             title={t('admin.menu.trainings')}

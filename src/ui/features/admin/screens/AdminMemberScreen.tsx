@@ -49,6 +49,7 @@ export function AdminMemberScreen({ navigation, route }: ScreenProps<'AdminMembe
   const { name, photoUrl } = profile ?? route.params.member;
   const details = joinDetails(
     profile?.isAdmin && t('admin.member.admin'),
+    profile?.isRefereeCoordinator && t('referees.coordinator'),
     profile?.memberNumber && `${t('admin.member.number')} ${profile.memberNumber}`,
   );
 

@@ -10,7 +10,14 @@ import { useCurrentMember } from '@ui/shared/runtime';
 
 import { useSaveMemberMutation } from '../hooks/memberQueries';
 
-const defaultValues = { name: '', email: null, phone: null, memberNumber: null, isAdmin: false };
+const defaultValues = {
+  name: '',
+  email: null,
+  phone: null,
+  memberNumber: null,
+  isAdmin: false,
+  isRefereeCoordinator: false,
+};
 
 export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'>): ReactNode {
   const { t } = useTranslation();
@@ -82,12 +89,20 @@ export function MemberFormScreen({ navigation, route }: ScreenProps<'MemberForm'
         autoCapitalize="characters"
       />
       {member?.status !== 'deactivated' && (
-        <ToggleField
-          control={control}
-          name="isAdmin"
-          label={t('admin.member.admin')}
-          hint={t('admin.member.adminHint')}
-        />
+        <>
+          <ToggleField
+            control={control}
+            name="isAdmin"
+            label={t('admin.member.admin')}
+            hint={t('admin.member.adminHint')}
+          />
+          <ToggleField
+            control={control}
+            name="isRefereeCoordinator"
+            label={t('referees.coordinator')}
+            hint={t('referees.coordinatorHint')}
+          />
+        </>
       )}
     </FormScreen>
   );

@@ -11,7 +11,9 @@ import { TaskSection } from '@ui/shared/tasks/TaskSection';
 import type { MatchSectionProps } from '../hooks/useMatchActions';
 import { CodeSections } from './CodeSections';
 import { MatchFacts } from './MatchFacts';
-import { RefereeSection, SubstituteSection } from './MemberSections';
+import { SubstituteSection } from './MemberSections';
+import { RefereeRow } from './referees/RefereeRow';
+import { RefereeSection } from './referees/RefereeSection';
 
 export const matchTabNames = ['info', 'referees', 'attendance', 'tasks'] as const;
 
@@ -24,8 +26,14 @@ export function MatchSections(sectionProps: MatchSectionProps): ReactNode {
   return (
     <>
       {hasStarted && match.status === 'scheduled' && actions.score && <Button {...actions.score} />}
-      {/* A task that awaits the user's answer is repeated here, above the long attendance list. */}
+      {/* A duty that awaits the user's answer is repeated here, above the long attendance list. */}
       <RowGroup>
+        {match.refereeMembers?.map(
+          referee =>
+            referee.canAccept && (
+              <RefereeRow key={referee.id} match={match} referee={referee} isStandalone />
+            ),
+        )}
         {match.tasks?.map(
           task => task.canAccept && <TaskRow key={task.id} activity={match} task={task} />,
         )}

@@ -2,47 +2,25 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MatchMember } from '@stickside/contract';
-import { activityTiles } from '@ui/shared/activities/list/ActivityCard';
-import { Avatar, IconTile, ListRow, RowSection, Tag } from '@ui/shared/components';
+import { Avatar, ListRow, RowSection, Tag } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import type { MatchSectionProps } from '../hooks/useMatchActions';
 
-function MemberRow({ member, leading }: { member: MatchMember; leading?: ReactNode }): ReactNode {
+function MemberRow({ member }: { member: MatchMember }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { id, name, photoUrl, team } = member;
   const isUser = useSession().member?.id === id;
   return (
     <ListRow
-      leading={leading ?? <Avatar name={name} photoUrl={photoUrl} />}
+      leading={<Avatar name={name} photoUrl={photoUrl} />}
       title={name}
       subtitle={team && <TeamName teamId={team.id} name={team.name} variant="caption" />}
       trailing={isUser && <Tag tone="duty" label={t('common.you')} />}
       onPress={() => navigation.navigate('PlayerProfile', { id, name })}
-    />
-  );
-}
-
-export function RefereeSection({ match, actions }: MatchSectionProps): ReactNode {
-  const { t } = useTranslation();
-  const { refereeMembers, referees = [] } = match;
-  if (!refereeMembers) return null;
-  const tile = <IconTile {...activityTiles.refereeing} />;
-  const rows = [
-    ...refereeMembers.map(member => <MemberRow key={member.id} member={member} leading={tile} />),
-    ...referees.map((name, index) => <ListRow key={index} leading={tile} title={name} />),
-  ];
-  if (rows.length === 0 && match.status !== 'scheduled') return null;
-  return (
-    <RowSection
-      title={t('matches.referees')}
-      rows={rows}
-      emptyIcon="whistle-outline"
-      emptyMessage={t('matches.noReferees')}
-      action={actions.referees}
     />
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { canPlanReferees } from '@stickside/contract';
 import { ListRow, RowGroup, Section } from '@ui/shared/components';
+import { RefereePlannerRow } from '@ui/shared/duties/RefereePlannerRow';
 import { ReportedMessagesRow } from '@ui/shared/messages/ReportedMessagesRow';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
@@ -46,6 +48,7 @@ export function ClubSection(): ReactNode {
             onPress={() => navigation.navigate('Admin')}
           />
         )}
+        {member && canPlanReferees(member) && <RefereePlannerRow />}
         {reportedMessageCount > 0 && <ReportedMessagesRow count={reportedMessageCount} />}
       </RowGroup>
     </Section>

@@ -176,14 +176,14 @@ export const adminTexts = defineTexts({
       filters: {
         all: 'Our teams',
         home: 'Home matches',
-        withoutReferee: 'No referee',
+        withoutReferee: 'Needs referees',
         otherClubs: 'Other clubs',
       },
       empty: {
         all: 'No upcoming matches',
         allHint: "Import the season's fixtures, or add a match.",
         withoutReferee: 'No referees needed',
-        withoutRefereeHint: 'Home matches that lack a referee appear here.',
+        withoutRefereeHint: 'Home matches with too few referees appear here.',
         otherClubs: 'No matches of other clubs',
         otherClubsHint: 'Add one when a member referees it.',
       },
@@ -418,14 +418,14 @@ export const adminTexts = defineTexts({
       filters: {
         all: 'Eigen teams',
         home: 'Thuis',
-        withoutReferee: 'Geen scheidsrechter',
+        withoutReferee: 'Scheidsrechter nodig',
         otherClubs: 'Andere clubs',
       },
       empty: {
         all: 'Geen komende wedstrijden',
         allHint: 'Importeer het programma of voeg een wedstrijd toe.',
         withoutReferee: 'Geen scheidsrechters nodig',
-        withoutRefereeHint: 'Thuiswedstrijden zonder scheidsrechter komen hier te staan.',
+        withoutRefereeHint: 'Thuiswedstrijden met te weinig scheidsrechters komen hier te staan.',
         otherClubs: 'Geen wedstrijden van andere clubs',
         otherClubsHint: 'Voeg er een toe als een lid die fluit.',
       },

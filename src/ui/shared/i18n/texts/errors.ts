@@ -30,6 +30,7 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     notParticipant: 'This person is no longer on the list.',
     reminderTooSoon: 'A reminder was already sent in the past hour.',
     matchAlreadyPlayed: 'This match has already been played.',
+    refereeSlotTaken: 'Someone else has just filled this place.',
     substituteOnOtherSide:
       "Someone who is with the other team in this match can't be your substitute.",
     taskAlreadyDone: 'This task is already done.',
@@ -96,6 +97,7 @@ export const errorTexts = defineTexts<Record<ApiErrorCode, string>>({
     notParticipant: 'Deze persoon staat niet meer op de lijst.',
     reminderTooSoon: 'Er is het afgelopen uur al een herinnering gestuurd.',
     matchAlreadyPlayed: 'Deze wedstrijd is al gespeeld.',
+    refereeSlotTaken: 'Iemand anders heeft deze plek net ingevuld.',
     substituteOnOtherSide:
       'Wie in deze wedstrijd bij het andere team hoort, kan niet bij jullie invallen.',
     taskAlreadyDone: 'Deze taak is al gedaan.',

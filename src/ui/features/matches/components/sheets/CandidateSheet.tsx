@@ -12,19 +12,21 @@ import {
 } from '@domain/matches/candidateSelection';
 import { getSelectionDutyChanges } from '@domain/matches/dutyChanges';
 import { matchesSearch } from '@stickside/contract';
-import { Button, Caption, EmptyState, SearchField, Stack } from '@ui/shared/components';
+import { Button, Caption, SearchField, Stack } from '@ui/shared/components';
 import { CandidateRow } from '@ui/shared/duties/CandidateRow';
 import { useDutyConfirmation } from '@ui/shared/duties/useDutyConfirmation';
 import { useConfirmDiscard, type ConfirmationOptions } from '@ui/shared/feedback';
 import { useFormSubmit } from '@ui/shared/forms';
 import { joinDetails } from '@ui/shared/i18n';
-import { QueryContent, SectionedList, Sheet } from '@ui/shared/layout';
+import { SectionedList, Sheet } from '@ui/shared/layout';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { spacing } from '@ui/shared/theme';
 
 import { useUpdateAssignments } from '../../hooks/matchQueries';
 import { useCandidateSelection } from '../../hooks/useCandidateSelection';
 import type { MatchSheetProps } from '../../hooks/useMatchActions';
+import { CandidateListFooter } from '../CandidateListFooter';
+import { RefereeHistory } from '../referees/RefereeHistory';
 
 /** Picks the referees or substitutes of a match from the whole club, with clash warnings. */
 export function CandidateSheet({
@@ -81,6 +83,7 @@ export function CandidateSheet({
         onPress={() => actions.toggleCandidate(candidate)}
       >
         {team && <TeamName teamId={team.id} name={team.name} variant="caption" />}
+        <RefereeHistory candidate={candidate} />
         {isExternal && <Caption>{t('matches.externalReferee')}</Caption>}
       </CandidateRow>
     );
@@ -108,27 +111,12 @@ export function CandidateSheet({
         sections={sections}
         renderItem={renderCandidate}
         ListFooterComponent={
-          <>
-            {isReferee && typedName !== '' && (
-              <Button
-                variant="soft"
-                size="small"
-                icon="plus"
-                label={t('matches.addExternalReferee', { name: typedName })}
-                onPress={actions.addTypedName}
-              />
-            )}
-            <QueryContent query={query}>
-              {({ items, hasMore }) =>
-                (hasMore || items.length === 0) && (
-                  <EmptyState
-                    icon="magnify"
-                    message={t(`matches.${hasMore ? 'moreMembers' : emptyKey}`)}
-                  />
-                )
-              }
-            </QueryContent>
-          </>
+          <CandidateListFooter
+            query={query}
+            emptyMessage={t(`matches.${emptyKey}`)}
+            typedName={isReferee ? typedName : ''}
+            onAddName={actions.addTypedName}
+          />
         }
       />
     </Sheet>

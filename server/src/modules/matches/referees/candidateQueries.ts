@@ -1,0 +1,91 @@
+import { sql } from 'kysely';
+import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
+import moment from 'moment-timezone';
+
+import { playerRoles } from '@stickside/contract';
+
+import type { ClubContext } from '../../../context';
+import { matchAnyId, matchAnyRow } from '../../../db/expressions';
+import { selectPrimaryTeam } from '../../directory/memberFragments';
+import { memberPageSize } from '../../directory/searchMembers';
+
+/**
+ * Returns the number of turns in the season from `seasonStart`, for each member who has one in that
+ * season or the previous one. A cancelled match does not count.
+ */
+export async function countTurns(
+  { db, club }: ClubContext,
+  seasonStart: Date,
+): Promise<Map<string, number>> {
+  const addYears = (yearCount: number): Date =>
+    moment.tz(seasonStart, club.timeZone).add(yearCount, 'years').toDate();
+  const rows = await db
+    .selectFrom('activities')
+    .innerJoin('activityAssignments', 'activityId', 'activities.id')
+    .select(eb => [
+      'memberId',
+      eb.fn.countAll<number>().filterWhere('startsAt', '>=', seasonStart).as('turnCount'),
+    ])
+    .where(eb => eb.and({ 'activities.clubId': club.id, type: 'match', role: 'referee' }))
+    .where('status', '<>', 'cancelled')
+    .where('startsAt', '>=', addYears(-1))
+    .where('startsAt', '<', addYears(1))
+    .groupBy('memberId')
+    .execute();
+  return new Map(rows.map(row => [row.memberId, row.turnCount]));
+}
+
+export function listTeamNames({ db, club }: ClubContext) {
+  return db
+    .selectFrom('teams')
+    .select(['id', 'name', 'category'])
+    .where(eb => eb.and({ clubId: club.id, isArchived: false }))
+    .execute();
+}
+
+/** Returns the first `memberPageSize` players of `teamIds`, by name. */
+export async function listPlayerIds({ db }: ClubContext, teamIds: string[]): Promise<string[]> {
+  const playerIds = db
+    .selectFrom('teamRoles')
+    .select('memberId')
+    .where('teamId', '=', matchAnyId(teamIds))
+    .where('role', 'in', playerRoles);
+  const players = await db
+    .selectFrom('members')
+    .select('id')
+    .where('id', '=', matchAnyRow(playerIds))
+    .orderBy('searchName')
+    .orderBy('id')
+    .limit(sql.lit(memberPageSize))
+    .execute();
+  return players.map(({ id }) => id);
+}
+
+/** Lists the active ones of `memberIds`, with the input of `estimateAge`. */
+export function listCandidateRows({ db }: ClubContext, memberIds: string[]) {
+  return db
+    .selectFrom('members')
+    .select(eb => [
+      'id',
+      'name',
+      'photoFileId',
+      jsonObjectFrom(selectPrimaryTeam(eb.ref('members.id'))).as('team'),
+      jsonArrayFrom(
+        eb
+          .selectFrom('teamRoles')
+          .innerJoin('teams', 'teams.id', 'teamRoles.teamId')
+          .select(['teams.name', 'teams.category'])
+          .whereRef('teamRoles.memberId', '=', 'members.id')
+          .where('teamRoles.role', 'in', playerRoles),
+      ).as('playerTeams'),
+      eb
+        .exists(
+          eb.selectFrom('parentLinks').select('parentId').whereRef('childId', '=', 'members.id'),
+        )
+        .$castTo<boolean>()
+        .as('hasParent'),
+    ])
+    .where('id', '=', matchAnyId(memberIds))
+    .where('status', '=', 'active')
+    .execute();
+}
