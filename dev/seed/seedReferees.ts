@@ -11,7 +11,7 @@ const { parent, player, coordinator } = demoLogins;
 
 /** These youth teams play at home in every even round. */
 const homeTeamNames = ['MO10-1', 'MO14-1', 'MO14-2', 'JO16-1', 'JO18-1'];
-const playedHomeRounds = [-6, -4, -2];
+const playedHomeRounds = [-8, -6, -2];
 
 /** The players of Heren 1 referee on Saturdays. The next one has every state of a slot. */
 export async function seedReferees(demo: DemoClub): Promise<void> {
