@@ -43,7 +43,7 @@ it("shows the coordinator that a child's parent declined after accepting", async
   await assignMember(await createMatch(team), child, 'referee');
   const phone = await openPhone({ as: await createParent(child) });
 
-  await phone.press(/Fleur referees.*Accept or decline/);
+  await phone.getText('Accept or decline').click();
   await phone.press('Accept: Fleur referees');
   await phone.press(/Fleur Visser.*Confirmed/);
   await phone.press('Decline');

@@ -43,6 +43,12 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'referees-home',
+    user: player.name,
+    open: ({ phone, t }) =>
+      phone.getText(t('dutyResponse.needsAnswer')).first().scrollIntoViewIfNeeded(),
+  },
+  {
     name: 'referees-decline',
     user: player.name,
     async open(context) {

@@ -26,6 +26,11 @@ export function needsAnswer(item: AgendaItem): boolean {
   return item.canAnswer && item.attendance.some(entry => entry.state === 'unknown');
 }
 
+/** Whether the family has yet to accept or decline a task or a refereeing duty in `item`. */
+export function hasUnansweredDuty({ status, duties }: AgendaItem): boolean {
+  return status === 'scheduled' && duties.some(duty => duty.state === 'assigned');
+}
+
 /** "To answer" covers today and this many further days. */
 export const answerDayCount = 14;
 
@@ -34,7 +39,7 @@ export function listItemsToAnswer(items: AgendaItem[], now: Date): AgendaItem[] 
   const lastDay = addDays(getLocalDate(now), answerDayCount);
   return items.filter(
     item =>
-      needsAnswer(item) &&
+      (needsAnswer(item) || hasUnansweredDuty(item)) &&
       !hasEnded(item, now) &&
       (item.answerDeadline ?? getLocalDate(item.startsAt)) <= lastDay,
   );

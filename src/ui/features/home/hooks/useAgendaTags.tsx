@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { needsAnswer } from '@domain/activities/agenda';
+import { hasUnansweredDuty, needsAnswer } from '@domain/activities/agenda';
 import { getLocalDate } from '@domain/dates';
 import type { AgendaItem } from '@stickside/contract';
 import { useHasDelayedAnswer } from '@ui/shared/attendance/useAttendance';
@@ -37,6 +37,11 @@ export function useAgendaTags(item: AgendaItem, overlapLabel: string | undefined
   const hasDelayedAnswer = useHasDelayedAnswer(item.itemId);
   const { movedFrom, startsAt, answerDeadline } = item;
   const tags: ReactElement[] = [];
+  if (hasUnansweredDuty(item)) {
+    tags.push(
+      <Tag key="duty" tone="event" icon="help-circle" label={t('dutyResponse.needsAnswer')} />,
+    );
+  }
   if (movedFrom) tags.push(<MovedTag key="moved" movedFrom={movedFrom} startsAt={startsAt} />);
   if (answerDeadline && needsAnswer(item)) {
     tags.push(<DeadlineTag key="deadline" deadline={answerDeadline} />);

@@ -118,6 +118,21 @@ describe('attendance on Home', () => {
   });
 });
 
+it.each([
+  ['assigned', 'scheduled', 1],
+  ['accepted', 'scheduled', 0],
+  ['assigned', 'cancelled', 0],
+] as const)(
+  'asks a referee in state %s of a %s match to answer %i times',
+  async (state, status, expectedCount) => {
+    const duties = [{ type: 'referee' as const, memberId: createFixtureId(), state }];
+
+    await launchWithAgenda([buildMatchItem({ duties, status })]);
+
+    expect(screen.queryAllByText('Accept or decline')).toHaveLength(expectedCount);
+  },
+);
+
 describe("a match's meeting time", () => {
   const team = { id: createFixtureId(), name: 'Heren 4' };
 
