@@ -17,6 +17,7 @@ import { createFile } from '../testing/factories/files';
 import { createContract, createHourEntry } from '../testing/factories/hours';
 import {
   addTeamRole,
+  createKeeper,
   createParent,
   createTeamMember,
   type TestMember,
@@ -64,6 +65,7 @@ async function insertActivities({ server, team, player, manager }: FixtureContex
   await createTask(match, { assigneeId: (await createParent(player)).id });
   await sendAnswer(server, training, player, { state: 'absent', reason: 'Dentist' });
   await sendAnswer(server, match, player);
+  await sendAnswer(server, match, await createKeeper(team, { name: 'Roos Demir' }));
   await sendAnswer(server, event, player, { reply: 'Vegetarian' });
   await insertReminders(match, player);
 }

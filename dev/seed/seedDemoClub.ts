@@ -22,6 +22,7 @@ import { seedPots } from './seedPots';
 import { seedReferees } from './seedReferees';
 import { seedRota } from './seedRota';
 import { seedSessions } from './seedSessions';
+import { seedSquads } from './seedSquads';
 import { seedStandings } from './seedStandings';
 import { seedTrainings } from './seedTrainings';
 
@@ -69,6 +70,7 @@ const seedSteps = [
   seedEvents,
   seedRota,
   seedAttendance,
+  seedSquads,
   seedAbsences,
   seedStandings,
   seedNews,

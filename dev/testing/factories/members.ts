@@ -85,6 +85,18 @@ export async function createTeamMember(
   return member;
 }
 
+export async function createKeeper(
+  team: TestTeam,
+  overrides?: MemberOverrides,
+): Promise<TestMember> {
+  const keeper = await createTeamMember(team, 'player', overrides);
+  await team.club.db
+    .insertInto('playerDetails')
+    .values({ clubId: team.clubId, teamId: team.id, memberId: keeper.id, isKeeper: true })
+    .execute();
+  return keeper;
+}
+
 export async function linkParent(parent: TestMember, child: TestMember): Promise<void> {
   await child.club.db
     .insertInto('parentLinks')

@@ -54,6 +54,10 @@ export function buildClubSamples({ ids, fileIds, members }: SampleClub): Samples
     getTeamPlayers: team,
     getTeamDeletionImpact: team,
     previewChange: { body: { change: { type: 'archiveTeam', id: ids.team } } },
+    updateTeamPlayers: {
+      ...team,
+      body: { players: [{ memberId: members.player.id, shirtNumber: 9 }] },
+    },
     createTeam: { body: { ...teamBody, id } },
     updateTeam: { ...team, body: teamBody },
     setReminderScope: { ...team, body: { reminderScope: 'all' } },

@@ -142,6 +142,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   createMatch: staffAndAdmin,
   updateMatch: staffAndAdmin,
   deleteMatch: staffAndAdmin,
+  updateTeamPlayers: staffAndAdmin,
   cancelMatch: staffAndAdmin,
   restoreMatch: staffAndAdmin,
   addReferee: staffAndAdmin,

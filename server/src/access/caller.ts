@@ -1,4 +1,4 @@
-import type { MemberReference, Principal } from '@stickside/contract';
+import { isTeamStaff, type MemberReference, type Principal } from '@stickside/contract';
 
 /** The sender of a request. A guest has no `memberId`, family or roles. */
 export interface Caller extends Principal {
@@ -23,4 +23,8 @@ export function getFamilyMemberIds(caller: Caller): string[] {
 /** Returns the teams in which the caller or one of their children has a role. */
 export function getPersonalTeamIds(caller: Caller): string[] {
   return [...new Set(caller.familyRoles.map(familyRole => familyRole.teamId))];
+}
+
+export function getStaffTeamIds(caller: Caller): string[] {
+  return getPersonalTeamIds(caller).filter(teamId => isTeamStaff(caller, teamId));
 }

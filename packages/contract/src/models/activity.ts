@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { dateSchema, idSchema, instantSchema } from '../core/fields';
 import { attendanceCountsSchema, attendanceEntrySchema, participantSchema } from './attendance';
 import { memberReferenceSchema } from './member';
+import { squadSchema } from './squad';
 import { teamReferenceSchema } from './team';
 
 export const activityTypeSchema = z.enum(['match', 'training', 'event']);
@@ -104,6 +105,8 @@ export const agendaItemSchema = activitySummarySchema.extend({
   canAnswer: z.boolean(),
   /** Of `team`. Omitted when the activity is cancelled or the caller may not read it. */
   attendanceCounts: attendanceCountsSchema.optional(),
+  /** For the staff of `team`, in the week before a match. Omitted when the team requires nothing. */
+  squad: squadSchema.optional(),
 });
 export type AgendaItem = z.infer<typeof agendaItemSchema>;
 
@@ -115,6 +118,8 @@ export const activityDetailSchema = agendaItemSchema.extend({
   canEdit: z.boolean(),
   /** Whether the caller may cancel the activity, or restore it when it is cancelled. */
   canCancel: z.boolean(),
+  /** Whether the caller may answer for everyone in `participants`. */
+  canAnswerForAll: z.boolean().optional(),
   /** Whether the caller may send a reminder now. */
   canRemind: z.boolean(),
   /** For staff: the time of the last reminder, while it blocks the next one. */

@@ -40,6 +40,8 @@ export const participantSchema = attendanceEntrySchema.extend({
   isSubstitute: z.boolean(),
   /** For the team's staff: the latest reminder of a person who has not answered. */
   remindedAt: instantSchema.optional(),
+  /** Set for a keeper, and for a substitute who keeps goal in their own team. */
+  isKeeper: z.boolean().optional(),
   /** The names of this person's children who play in the team. */
   childNames: z.array(z.string()),
   /** Whether the caller may change this answer now. */

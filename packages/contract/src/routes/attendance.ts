@@ -47,7 +47,7 @@ const savedAttendanceSchema = z.object({
   /** The stored reply to the event's `question`. */
   reply: z.string().optional(),
   updatedAt: instantSchema,
-  /** True when the stored answer is newer than the request's, which was therefore not stored. */
+  /** True when the stored answer or an absence period takes precedence over the request's. */
   isSuperseded: z.boolean(),
 });
 export type SavedAttendance = z.infer<typeof savedAttendanceSchema>;
@@ -81,6 +81,8 @@ export const attendanceRoutes = {
       reason: absenceReasonSchema.optional(),
       /** Omitted, it keeps the stored reply. It is ignored when the event has no `question`. */
       reply: replySchema.optional(),
+      /** A default replaces no answer or absence period, and an older answer still replaces it. */
+      isDefault: z.boolean().optional(),
       /** Send time minus tap time. The server subtracts it from its own clock. */
       queueDurationMs: z.int().min(0).max(maxQueueDurationMs).optional(),
       /** Increases on each device, so that a delayed request cannot overwrite a later one. */

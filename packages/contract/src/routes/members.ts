@@ -25,8 +25,10 @@ export const memberBodySchema = z.object({
   photoFileId: idSchema.nullable().optional(),
 });
 
+const memberTeamSchema = teamReferenceSchema.extend({ roles: z.array(teamRoleSchema) });
+
 const memberListItemSchema = memberSummarySchema.extend({
-  teams: z.array(teamReferenceSchema.extend({ roles: z.array(teamRoleSchema) })),
+  teams: z.array(memberTeamSchema),
   // Only for admins
   isAdmin: z.boolean().optional(),
   isRefereeCoordinator: z.boolean().optional(),
@@ -37,6 +39,7 @@ export type MemberListItem = z.infer<typeof memberListItemSchema>;
 
 const memberProfileSchema = memberListItemSchema.extend({
   clubId: idSchema,
+  teams: z.array(memberTeamSchema.extend({ shirtNumber: z.int().optional() })),
   contactHidden: z.boolean(),
   /** Like `phone`, omitted for everyone but the member while `contactHidden` is set. */
   email: z.string().nullable().optional(),

@@ -57,8 +57,21 @@ const teamMemberSchema = memberSummarySchema.extend({
   /** Equal to `id`, under the name that the role routes use. */
   memberId: idSchema,
   roles: z.array(teamRoleSchema),
+  // Players
+  shirtNumber: z.int().optional(),
+  isKeeper: z.boolean().optional(),
 });
 export type TeamMember = z.infer<typeof teamMemberSchema>;
+
+export const shirtNumberSchema = z.int().min(0).max(99).nullable();
+
+/** An omitted field keeps its value. */
+const playerChangesSchema = z.object({
+  memberId: idSchema,
+  shirtNumber: shirtNumberSchema.optional(),
+  isKeeper: z.boolean().optional(),
+});
+export type PlayerChanges = z.infer<typeof playerChangesSchema>;
 
 const teamActivitiesSchema = createListSchema(activitySummarySchema).extend({
   team: teamDetailSchema,
@@ -108,6 +121,14 @@ export const teamRoutes = {
     access: 'member',
     params: idParamsSchema,
     response: createListSchema(teamMemberSchema).extend({ team: teamDetailSchema }),
+  }),
+  updateTeamPlayers: defineRoute({
+    method: 'PATCH',
+    path: '/teams/:id/players',
+    summary: "Set the shirt numbers and keepers among a team's players",
+    access: 'member',
+    params: idParamsSchema,
+    body: z.object({ players: z.array(playerChangesSchema).max(500) }),
   }),
   createTeam: defineRoute({
     method: 'POST',

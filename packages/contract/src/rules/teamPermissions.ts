@@ -54,6 +54,11 @@ export function canPlanPracticeMatches(principal: Principal, teamId: string): bo
   return principal.isAdmin || isTeamStaff(principal, teamId);
 }
 
+/** Covers the team's settings, shirt numbers and keepers. */
+export function canEditTeamSettings(principal: Principal, teamId: string): boolean {
+  return principal.isAdmin || isTeamStaff(principal, teamId);
+}
+
 /** A null `teamId` stands for the club's own events. */
 export function canPlanEvents(principal: Principal, teamId: string | null): boolean {
   return teamId === null ? principal.isAdmin : isTeamManager(principal, teamId);

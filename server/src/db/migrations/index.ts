@@ -36,6 +36,7 @@ import { calendarFeeds } from './035-calendar-feeds';
 import { automaticReminders } from './036-automatic-reminders';
 import { taskVolunteers } from './037-task-volunteers';
 import { activityMoves } from './038-activity-moves';
+import { squads } from './039-squads';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -77,4 +78,5 @@ export const migrationScripts: Record<string, string> = {
   '036-automatic-reminders': automaticReminders,
   '037-task-volunteers': taskVolunteers,
   '038-activity-moves': activityMoves,
+  '039-squads': squads,
 };

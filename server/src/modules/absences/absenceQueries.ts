@@ -109,6 +109,7 @@ export async function storeEndedAbsences(
         state: eb.ref('excluded.state'),
         reason: eb.ref('excluded.reason'),
         answeredAt: eb.ref('excluded.answeredAt'),
+        isDefault: false,
       })),
     )
     .execute();

@@ -8,6 +8,7 @@ import { addPhotoUrl } from '../../access/fileUrls';
 import type { MemberContext } from '../../context';
 import type { DB } from '../../db/tables';
 import { requireFound } from '../../errors';
+import { selectPlayerRoles } from '../directory/playerFragments';
 import { buildMemberListItem, isListedMember, selectMemberRecords } from './memberListQueries';
 import { canEditContact, canReadContact } from './permissions';
 
@@ -36,13 +37,23 @@ export async function getMemberProfile(
       'contactHidden',
       jsonArrayFrom(selectRelatives('parentId', 'childId')).as('parents'),
       jsonArrayFrom(selectRelatives('childId', 'parentId')).as('children'),
+      jsonArrayFrom(
+        selectPlayerRoles()
+          .select(['playerRole.teamId', 'shirtNumber'])
+          .where('playerRole.memberId', '=', memberId),
+      ).as('shirts'),
     ])
     .where('id', '=', memberId)
     .where(isListedMember(club, caller.isAdmin))
     .executeTakeFirst();
   const member = requireFound(row, `member ${memberId}`);
+  const listItem = buildMemberListItem(context, member);
   return {
-    ...buildMemberListItem(context, member),
+    ...listItem,
+    teams: listItem.teams.map(team => ({
+      ...team,
+      shirtNumber: member.shirts.find(({ teamId }) => teamId === team.id)?.shirtNumber ?? undefined,
+    })),
     clubId: club.id,
     contactHidden: member.contactHidden,
     canEdit: caller.isAdmin,

@@ -9,6 +9,7 @@ import { createTeam, updateTeam } from './saveTeam';
 import { listTeamResults, listTeamSchedule } from './teamActivities';
 import { getTeamDetail, getTeamPage } from './teamDetail';
 import { addTeamRole, listTeamMembers, removeTeamRole } from './teamRoles';
+import { updatePlayers } from './updatePlayers';
 
 export const teamHandlers: RouteHandlers<typeof teamRoutes> = {
   listTeams: async (context, { query }) => ({ items: await listTeams(context, query) }),
@@ -16,6 +17,8 @@ export const teamHandlers: RouteHandlers<typeof teamRoutes> = {
   getTeamSchedule: (context, { params }) => getTeamPage(context, params.id, listTeamSchedule),
   getTeamResults: (context, { params }) => getTeamPage(context, params.id, listTeamResults),
   getTeamPlayers: (context, { params }) => getTeamPage(context, params.id, listTeamMembers),
+  updateTeamPlayers: (context, { params, body }) =>
+    runInTransaction(context, transaction => updatePlayers(transaction, params.id, body.players)),
   createTeam: (context, { body }) =>
     runInTransaction(context, transaction => createTeam(transaction, body)),
   updateTeam: (context, { params, body }) =>

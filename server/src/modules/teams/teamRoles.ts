@@ -1,6 +1,6 @@
 import type { Selectable } from 'kysely';
 
-import { compareByName, type TeamMember } from '@stickside/contract';
+import { compareByName, playerRoles, type TeamMember } from '@stickside/contract';
 
 import { addPhotoUrl } from '../../access/fileUrls';
 import type { CallerContext, ChangeContext } from '../../context';
@@ -27,18 +27,32 @@ export async function listTeamMembers(
   const rows = await db
     .selectFrom(allRoles.as('roles'))
     .innerJoin('members', 'members.id', 'roles.memberId')
+    .leftJoin('playerDetails as details', join =>
+      join
+        .onRef('details.teamId', '=', 'roles.teamId')
+        .onRef('details.memberId', '=', 'roles.memberId')
+        .on('roles.role', 'in', playerRoles),
+    )
     .select(eb => [
       'id',
       'id as memberId',
       'name',
       'photoFileId',
       eb.fn.jsonAgg('roles.role').orderBy('roles.role').$notNull().as('roles'),
+      eb.fn.max('details.shirtNumber').as('shirtNumber'),
+      eb.fn.agg<boolean | null>('bool_or', ['details.isKeeper']).as('isKeeper'),
     ])
     .where('roles.teamId', '=', teamId)
     .where('roles.clubId', '=', club.id)
     .groupBy('members.id')
     .execute();
-  return rows.map(row => addPhotoUrl(context, row)).sort(compareByName);
+  return rows
+    .map(row => ({
+      ...addPhotoUrl(context, row),
+      shirtNumber: row.shirtNumber ?? undefined,
+      isKeeper: row.isKeeper ?? undefined,
+    }))
+    .sort(compareByName);
 }
 
 export async function addTeamRole(context: ChangeContext, key: RoleKey): Promise<RoleKey> {

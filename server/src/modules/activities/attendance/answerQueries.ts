@@ -73,7 +73,7 @@ function isNotNewerThan(
     .end();
 }
 
-/** Saves an answer, and returns no row when the stored answer is newer. */
+/** Saves an answer, and returns no row when the stored answer takes precedence. */
 export const upsertAnswer = compileOnce((db, getPlaceholder: GetPlaceholder<NewAnswer>) => {
   const key = {
     activityId: getPlaceholder('activityId'),
@@ -88,6 +88,7 @@ export const upsertAnswer = compileOnce((db, getPlaceholder: GetPlaceholder<NewA
     answeredAt: getPlaceholder('answeredAt'),
     sessionId: getPlaceholder('sessionId'),
     sequenceNumber: getPlaceholder('sequenceNumber'),
+    isDefault: getPlaceholder('isDefault'),
   };
   return db
     .insertInto('attendance')
@@ -103,7 +104,16 @@ export const upsertAnswer = compileOnce((db, getPlaceholder: GetPlaceholder<NewA
             .then(eb.fn.coalesce('attendance.wasPresentSince', 'attendance.answeredAt'))
             .end(),
         }))
-        .where(isNotNewerThan('attendance', values)),
+        .where(eb =>
+          eb
+            .case()
+            .when(eb.ref('excluded.isDefault'))
+            .then(eb('attendance.state', '=', 'unknown'))
+            .when(eb('attendance.isDefault', '=', true).and('excluded.state', '<>', 'unknown'))
+            .then(true)
+            .else(isNotNewerThan('attendance', values))
+            .end(),
+        ),
     )
     .returning(answerColumns);
 });

@@ -9,6 +9,7 @@ import type { QueryRow } from '../../../db/database';
 import { collectArray, matchAnyId } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 import { withChildNames } from '../../directory/memberFragments';
+import { isKeeperFor } from '../../directory/playerFragments';
 
 /** Selects the attendance lists of the current row of `activities`. Once it has ended, they keep former members. */
 function selectParticipations(now: Date | Expression<Date>) {
@@ -111,6 +112,7 @@ export function withParticipants({ caller, now }: CallerContext) {
         'members.photoFileId',
         withRemindedAt,
         withChildNames(eb.ref('members.id'), eb.ref('participations.teamId')),
+        isKeeperFor(eb.ref('members.id'), eb.ref('participations.teamId')).as('isKeeper'),
         collectArray(
           eb
             .selectFrom('teamAudience')

@@ -18,7 +18,7 @@ function isSideStaff(caller: Caller, teamId: string | null): boolean {
 }
 
 /** The staff of side `teamId`, and the trainers of a training. They register everyone's attendance. */
-function isActivityStaff(
+export function isActivityStaff(
   caller: Caller,
   activity: AssignedActivity,
   teamId: string | null,

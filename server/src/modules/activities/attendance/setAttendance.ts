@@ -77,7 +77,7 @@ export async function setAttendance(
   input: AttendanceInput,
 ): Promise<SavedAttendance> {
   const { db, club, caller, now } = context;
-  const { itemType, itemId, memberId, state } = input;
+  const { itemType, itemId, memberId, isDefault = false } = input;
   const answeredAt = new Date(now.getTime() - (input.queueDurationMs ?? 0));
   const activity = await getAnswerTarget(db, {
     itemType,
@@ -88,7 +88,9 @@ export async function setAttendance(
   });
   if (activity.answers.length === 0) await assertClubMember(context, memberId);
   const participation = authorizeAnswer({ ...context, now: answeredAt }, activity, input);
-  const { teamId, group } = participation;
+  const { teamId, group, awayDeclaredAt } = participation;
+  // A stored `unknown` overrides no absence period, and gives the response its row.
+  const state = isDefault && awayDeclaredAt !== null ? 'unknown' : input.state;
   // A caller who may not read the reason and the reply does not change them either.
   const isReasonReadable = canReadReason(caller, participation);
   const { reason = null } = isReasonReadable ? input : participation;
@@ -105,6 +107,7 @@ export async function setAttendance(
     answeredAt,
     sessionId: caller.sessionId,
     sequenceNumber: input.sequenceNumber ?? null,
+    isDefault,
   };
   const saveAnswer = (): ReturnType<typeof upsertAnswer> =>
     state === 'absent' && isExpectedPlayer(activity, participation, now)
@@ -114,9 +117,9 @@ export async function setAttendance(
   const row = savedRow ?? (await getStoredAnswer(db, answer));
   const reply =
     activity.question && isReasonReadable ? await saveReply(db, answer, input.reply) : undefined;
-  const { awayDeclaredAt } = participation;
-  const hasNewerPeriod = awayDeclaredAt !== null && new Date(awayDeclaredAt) > row.answeredAt;
-  const result = hasNewerPeriod ? participation : row;
+  const isAway =
+    awayDeclaredAt !== null && (isDefault || new Date(awayDeclaredAt) > row.answeredAt);
+  const result = isAway ? participation : row;
   return {
     id: row.id,
     itemType,
@@ -126,6 +129,6 @@ export async function setAttendance(
     reason: isReasonReadable ? (result.reason ?? undefined) : undefined,
     reply,
     updatedAt: row.answeredAt.toISOString(),
-    isSuperseded: savedRow === undefined || hasNewerPeriod,
+    isSuperseded: savedRow === undefined || isAway,
   };
 }

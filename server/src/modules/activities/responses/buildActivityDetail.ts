@@ -17,6 +17,7 @@ import {
   canReadReason,
   canSetAttendance,
   findRecentReminder,
+  isActivityStaff,
 } from '../attendance/permissions';
 import { canEditActivity, canManageActivity, canReadActivity } from '../permissions';
 import type { ActivitySide } from '../records/activityQueries';
@@ -41,6 +42,7 @@ function listParticipants(
       ...addPhotoUrl(context, row),
       isSubstitute: substituteIds.includes(row.memberId),
       remindedAt: isStaff && row.remindedAt ? new Date(row.remindedAt).toISOString() : undefined,
+      isKeeper: row.isKeeper && row.group === 'player' ? true : undefined,
       reason: canReadReason(context.caller, row) ? (row.reason ?? undefined) : undefined,
       awayUntil: canReadReason(context.caller, row) ? (row.awayUntil ?? undefined) : undefined,
       reply: canReadReason(context.caller, row) ? (row.reply ?? undefined) : undefined,
@@ -77,6 +79,7 @@ export function buildActivityDetail(
     ...buildReminderFields(context, activity, side),
     locationIds: activity.locations.map(location => location.id),
     participants: showsParticipants ? listParticipants(context, activity, side) : undefined,
+    canAnswerForAll: side && isActivityStaff(caller, activity, side.teamId),
     canEdit: canEditActivity(caller, activity),
     canCancel: canManageActivity(caller, activity) && activity.status !== 'played',
   };

@@ -3,6 +3,7 @@ import {
   type AgendaItem,
   type AttendanceCounts,
   type Duty,
+  type Squad,
 } from '@stickside/contract';
 
 import { isInFamily, type Caller } from '../../../access/caller';
@@ -71,6 +72,13 @@ function buildMovedFrom({ movedFrom, status }: AgendaRecord): AgendaItem['movedF
   return { date, startsAt: startsAt ? new Date(startsAt).toISOString() : undefined };
 }
 
+function findSquad({ squads }: AgendaRecord, side: ActivitySide | undefined): Squad | undefined {
+  const squad = squads?.find(({ teamId }) => teamId === side?.teamId);
+  if (!squad || (squad.requiredPlayerCount === null && squad.keepers.length === 0))
+    return undefined;
+  return { requiredPlayerCount: squad.requiredPlayerCount ?? undefined, keepers: squad.keepers };
+}
+
 /** Returns `activity` with the duties and answers of the caller's family, seen from `side`. */
 export function buildAgendaItem(
   context: CallerContext,
@@ -93,5 +101,6 @@ export function buildAgendaItem(
     attendance,
     canAnswer: attendance.some(entry => canSetAttendance(context, activity, entry)),
     attendanceCounts: showsCounts ? getAttendanceCounts(activity, side) : undefined,
+    squad: findSquad(activity, side),
   });
 }
