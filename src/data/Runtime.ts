@@ -14,7 +14,7 @@ import { RejectedAnswers } from './outbox/RejectedAnswers';
 import { RemovedReasons } from './outbox/RemovedReasons';
 import { writeAnswerToCache } from './outbox/writeAnswerToCache';
 import { PendingSignOuts } from './PendingSignOuts';
-import { startConflictInvalidation } from './query/activityCache';
+import { detailRouteNames, startConflictInvalidation } from './query/activityCache';
 import { AgendaLoader } from './query/AgendaLoader';
 import { createCacheStorage, type CacheStorage } from './query/createCacheStorage';
 import { createQueryClient } from './query/createQueryClient';
@@ -125,8 +125,13 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     }),
     session.store.subscribe(() => void outbox.replay()),
     runtime.favourites.store.subscribe(() => invalidateRoutes(queryClient, ['getHome'])),
-    outbox.answerSaved.subscribe(({ answer, saved: { state, reason, reply = '' } }) => {
+    outbox.answerSaved.subscribe(({ answer, saved }) => {
+      const { state, reason, reply = '' } = saved;
       writeAnswerToCache(queryClient, { ...answer, state, reason, reply });
+      // The cached counts may already include the answer that superseded the default.
+      if (answer.isDefault && saved.isSuperseded) {
+        invalidateRoutes(queryClient, ['getHome', detailRouteNames[answer.itemType]]);
+      }
       runtime.agendaLoader.repeatIncompleteRequest();
     }),
   ];

@@ -60,7 +60,7 @@ export function buildClubSamples({ ids, fileIds, members }: SampleClub): Samples
     },
     createTeam: { body: { ...teamBody, id } },
     updateTeam: { ...team, body: teamBody },
-    setReminderScope: { ...team, body: { reminderScope: 'all' } },
+    updateTeamSettings: { ...team, body: { reminderScope: 'all' } },
     deleteTeam: { params: { id: ids.opponentTeam } },
     addTeamRole: { ...team, body: role },
     removeTeamRole: { params: { ...team.params, ...role } },

@@ -138,7 +138,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   deleteTask: staff,
   setPotPrices: staff,
 
-  setReminderScope: staffAndAdmin,
+  updateTeamSettings: staffAndAdmin,
   createMatch: staffAndAdmin,
   updateMatch: staffAndAdmin,
   deleteMatch: staffAndAdmin,

@@ -67,13 +67,13 @@ export const scenes: Scene[] = [
     },
   })),
   {
-    name: 'teams-reminders',
+    name: 'teams-settings',
     user: parent,
     async open(context) {
       const { phone, t } = context;
       await openTeamTab(context, 'MO14-1', 'schedule');
       await phone.press(t('common.moreActions'));
-      await phone.press(t('teams.reminders'));
+      await phone.press(t('teams.settings'));
       await phone.waitForText(t('teams.reminderScopes.all'));
     },
   },

@@ -165,6 +165,7 @@ export class AttendanceOutbox {
       state,
       reason,
       reply: answer.reply,
+      isDefault: answer.isDefault,
       sequenceNumber,
       expectedStartsAt,
       queueDurationMs,

@@ -10,7 +10,7 @@ import { defineStoredValue, type DeviceStorage } from '../storage/DeviceStorage'
 import { hasSameKey, type AttendanceOutbox } from './AttendanceOutbox';
 import { queuedAnswerSchema, type QueuedAnswer } from './storedOutbox';
 
-/** The server's error code, or `superseded` when it has kept a newer answer with another state. */
+/** The server's error code, or `superseded` when it has kept an answer with another state. */
 const causeSchema = z
   .enum([...(Object.keys(errorStatuses) as ErrorCode[]), 'superseded'])
   .catch('internal');

@@ -55,6 +55,13 @@ export const teamPageRouteNames: RouteGroup = [
   'getTeamStandings',
 ];
 
+/** A team's settings, shirt numbers and keepers. */
+export const squadRouteNames: RouteGroup = [
+  ...activityRouteNames,
+  ...teamPageRouteNames,
+  'getMember',
+];
+
 /** Poules and standings. Every tab of the team page has the name of the team's poule. */
 export const pouleRouteNames: RouteGroup = [
   // For `positions`.

@@ -49,6 +49,7 @@ import { SponsorFormScreen } from '@ui/features/sponsors/screens/SponsorFormScre
 import { SponsorsScreen } from '@ui/features/sponsors/screens/SponsorsScreen';
 import { StandingsFormScreen } from '@ui/features/standings/screens/StandingsFormScreen';
 import { FavouritesScreen } from '@ui/features/teams/screens/FavouritesScreen';
+import { PlayersFormScreen } from '@ui/features/teams/screens/PlayersFormScreen';
 import { TeamScreen } from '@ui/features/teams/screens/TeamScreen';
 import { TrainingDetailScreen } from '@ui/features/trainings/screens/TrainingDetailScreen';
 import { TrainingFormScreen } from '@ui/features/trainings/screens/TrainingFormScreen';
@@ -79,6 +80,7 @@ const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Nam
   Favourites: () => FavouritesScreen,
   Team: () => TeamScreen,
   Duties: () => DutiesScreen,
+  PlayersForm: () => PlayersFormScreen,
   StandingsForm: () => StandingsFormScreen,
   PlayerProfile: () => PlayerProfileScreen,
   Profile: () => ProfileScreen,

@@ -25,9 +25,13 @@ export const teamBodySchema = z.object({
 
 /** The activities whose missing answers get an automatic reminder. `all` includes trainings. */
 export const reminderScopeSchema = z.enum(['off', 'matchesAndEvents', 'all']);
-export type ReminderScope = z.infer<typeof reminderScopeSchema>;
 
-export const reminderScopeBodySchema = z.object({ reminderScope: reminderScopeSchema });
+export const teamSettingsSchema = z.object({
+  /** The number of players that a match needs, including the keeper. */
+  requiredPlayerCount: z.int().min(1).max(30).nullable(),
+  reminderScope: reminderScopeSchema,
+});
+export type TeamSettings = z.infer<typeof teamSettingsSchema>;
 
 const personalizedTeamSchema = teamSchema.extend({
   /** The roles of the caller and their children in this team. Empty unless it is personal. */
@@ -48,8 +52,8 @@ export const teamDetailSchema = personalizedTeamSchema.extend({
   canAddPracticeMatch: z.boolean(),
   canAddTraining: z.boolean(),
   canOpenPot: z.boolean(),
-  /** Only for those who may change it: the team's staff and the admins. */
-  reminderScope: reminderScopeSchema.optional(),
+  /** Only for those who may change them: the team's staff and the admins. */
+  settings: teamSettingsSchema.optional(),
 });
 export type TeamDetail = z.infer<typeof teamDetailSchema>;
 
@@ -147,13 +151,13 @@ export const teamRoutes = {
     body: teamBodySchema.extend({ isArchived: z.boolean() }).partial(),
     response: teamDetailSchema,
   }),
-  setReminderScope: defineRoute({
-    method: 'PUT',
-    path: '/teams/:id/reminder-scope',
-    summary: "Choose which of a team's activities get automatic reminders",
+  updateTeamSettings: defineRoute({
+    method: 'PATCH',
+    path: '/teams/:id/settings',
+    summary: "Set a team's required number of players and its automatic reminders",
     access: 'member',
     params: idParamsSchema,
-    body: reminderScopeBodySchema,
+    body: teamSettingsSchema.partial(),
   }),
   deleteTeam: defineRoute({
     method: 'DELETE',

@@ -1,4 +1,9 @@
-import { isInTeamAudience, type Team, type TeamDetail } from '@stickside/contract';
+import {
+  isInTeamAudience,
+  type Team,
+  type TeamDetail,
+  type TeamSettings,
+} from '@stickside/contract';
 
 import type { ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
@@ -9,7 +14,7 @@ import { assertAllowed, createFieldError, requireFound } from '../../errors';
 export async function getTeam(
   { db, club }: ClubContext,
   teamId: string,
-): Promise<Team & Pick<TeamDetail, 'pouleName' | 'reminderScope'>> {
+): Promise<Team & TeamSettings & Pick<TeamDetail, 'pouleName'>> {
   const team = await db
     .selectFrom('teams')
     .leftJoin('poules', 'poules.id', 'teams.pouleId')

@@ -77,7 +77,7 @@ describe('the reminder of a missing answer', () => {
       const { team, player } = await setUpFamily();
       await createActivity(team, getSchedule(20));
 
-      await server.request('setReminderScope', {
+      await server.request('updateTeamSettings', {
         as: await createTeamMember(team, 'coach'),
         params: { id: team.id },
         body: { reminderScope },

@@ -4,12 +4,12 @@ import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
 import { deleteTeam } from './deleteTeam';
 import { listTeams } from './listTeams';
-import { setReminderScope } from './reminderScope';
 import { createTeam, updateTeam } from './saveTeam';
 import { listTeamResults, listTeamSchedule } from './teamActivities';
 import { getTeamDetail, getTeamPage } from './teamDetail';
 import { addTeamRole, listTeamMembers, removeTeamRole } from './teamRoles';
 import { updatePlayers } from './updatePlayers';
+import { updateTeamSettings } from './updateTeamSettings';
 
 export const teamHandlers: RouteHandlers<typeof teamRoutes> = {
   listTeams: async (context, { query }) => ({ items: await listTeams(context, query) }),
@@ -23,8 +23,7 @@ export const teamHandlers: RouteHandlers<typeof teamRoutes> = {
     runInTransaction(context, transaction => createTeam(transaction, body)),
   updateTeam: (context, { params, body }) =>
     runInTransaction(context, transaction => updateTeam(transaction, params.id, body)),
-  setReminderScope: (context, { params, body }) =>
-    setReminderScope(context, params.id, body.reminderScope),
+  updateTeamSettings: (context, { params, body }) => updateTeamSettings(context, params.id, body),
   deleteTeam: (context, { params }) =>
     runInTransaction(context, transaction => deleteTeam(transaction, params.id)),
   addTeamRole: (context, { params, body }) =>

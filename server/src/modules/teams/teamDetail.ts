@@ -1,4 +1,5 @@
 import {
+  canEditTeamSettings,
   canPlanEvents,
   canPlanPracticeMatches,
   canPlanTrainings,
@@ -9,7 +10,6 @@ import {
 import type { Caller } from '../../access/caller';
 import type { CallerContext } from '../../context';
 import { getTeam } from '../directory/teamQueries';
-import { canSetReminderScope } from './reminderScope';
 
 export function listFamilyRoles(caller: Caller, teamId: string): TeamDetail['familyRoles'] {
   return caller.family.flatMap(({ id, name }) =>
@@ -31,8 +31,10 @@ export async function getTeamDetail(context: CallerContext, teamId: string): Pro
     canAddPracticeMatch: !team.isArchived && canPlanPracticeMatches(caller, teamId),
     canAddTraining: !team.isArchived && canPlanTrainings(caller, teamId),
     canOpenPot: isInTeamAudience(caller, teamId),
-    reminderScope:
-      !team.isArchived && canSetReminderScope(caller, teamId) ? team.reminderScope : undefined,
+    settings:
+      !team.isArchived && canEditTeamSettings(caller, teamId)
+        ? { requiredPlayerCount: team.requiredPlayerCount, reminderScope: team.reminderScope }
+        : undefined,
   };
 }
 

@@ -6,7 +6,7 @@ import { getNextAttendanceState } from '@domain/activities/attendance';
 import type { AgendaItem, AttendanceEntry } from '@stickside/contract';
 
 import { Icon, Touchable, Typography } from '../components';
-import { radii, usePalette } from '../theme';
+import { radii, touchTargetSize, usePalette } from '../theme';
 import { useToggleAttendance } from './useAttendance';
 
 const stateIcons = {
@@ -27,6 +27,8 @@ const heroColors = {
   absent: { circle: 'absentOnHero', icon: 'onBrand' },
 } as const;
 
+const markIcons = { ...stateIcons, unknown: { name: 'minus', size: 18 } } as const;
+
 interface AttendanceButtonProps {
   activity: AgendaItem;
   entry: AttendanceEntry;
@@ -36,7 +38,7 @@ interface AttendanceButtonProps {
   isOnHero?: boolean;
 }
 
-/** Shows one person's answer. A tap selects the next state. */
+/** Shows one person's answer. A tap selects the next state. Without `canAnswer` it is a bare mark. */
 export function AttendanceButton({
   activity,
   entry,
@@ -53,23 +55,27 @@ export function AttendanceButton({
       : { backgroundColor: circleColor };
   const toggleAttendance = useToggleAttendance();
   const nextState = getNextAttendanceState(entry.state);
+  const label = `${entry.name}: ${t(`attendance.states.${entry.state}`)}`;
   return (
     <View style={styles.column}>
-      <Touchable
-        aria-label={`${entry.name}: ${t(`attendance.states.${entry.state}`)}`}
-        accessibilityHint={
-          canAnswer
-            ? t('attendance.changeHint', { state: t(`attendance.states.${nextState}`) })
-            : undefined
-        }
-        disabled={!canAnswer}
-        onPress={() => toggleAttendance(activity, entry)}
-        style={styles.button}
-      >
-        <View style={[styles.circle, circleStyle]}>
-          <Icon {...stateIcons[entry.state]} color={colors.icon} />
+      {canAnswer ? (
+        <Touchable
+          aria-label={label}
+          accessibilityHint={t('attendance.changeHint', {
+            state: t(`attendance.states.${nextState}`),
+          })}
+          onPress={() => toggleAttendance(activity, entry)}
+          style={styles.button}
+        >
+          <View style={[styles.circle, circleStyle]}>
+            <Icon {...stateIcons[entry.state]} color={colors.icon} />
+          </View>
+        </Touchable>
+      ) : (
+        <View accessible role="img" aria-label={label} style={[styles.button, styles.mark]}>
+          <Icon {...markIcons[entry.state]} color={colors.circle} />
         </View>
-      </Touchable>
+      )}
       {caption ? (
         <Typography
           aria-hidden
@@ -88,6 +94,7 @@ export function AttendanceButton({
 const styles = StyleSheet.create({
   column: { alignItems: 'center', maxWidth: 64 },
   button: { alignItems: 'center', justifyContent: 'center' },
+  mark: { width: touchTargetSize, height: touchTargetSize },
   circle: {
     width: 36,
     height: 36,

@@ -12,9 +12,14 @@ export function getRejectedActivityName(
   return getActivityName(t, { itemType, team: null, ...activity });
 }
 
-export function getRejectionCause(t: TFunction, { cause, name }: RejectedAnswer): string {
+export function getRejectionCause(
+  t: TFunction,
+  { cause, name, isDefault }: RejectedAnswer,
+): string {
   return cause === 'superseded'
-    ? t('attendance.superseded', { name: getFirstName(name) })
+    ? t(isDefault ? 'attendance.alreadyAnswered' : 'attendance.superseded', {
+        name: getFirstName(name),
+      })
     : t(`errors.${cause}`, { limit: undefined });
 }
 

@@ -18,6 +18,17 @@ interface OptionRowProps extends Pick<
   onPress: () => void;
 }
 
+export function SelectionIndicator({
+  role,
+  isSelected,
+}: Pick<OptionRowProps, 'role' | 'isSelected'>): ReactNode {
+  return isSelected ? (
+    <Icon name={icons[role].selected} color="primary" />
+  ) : (
+    <Icon name={icons[role].unselected} color="outline" />
+  );
+}
+
 /** A selectable row of a picker. */
 export function OptionRow({
   role,
@@ -25,11 +36,7 @@ export function OptionRow({
   indicatorPosition = 'trailing',
   ...rowProps
 }: OptionRowProps): ReactNode {
-  const indicator = isSelected ? (
-    <Icon name={icons[role].selected} color="primary" />
-  ) : (
-    <Icon name={icons[role].unselected} color="outline" />
-  );
+  const indicator = <SelectionIndicator role={role} isSelected={isSelected} />;
   return (
     <ListRow
       {...rowProps}

@@ -1,5 +1,11 @@
 import { useState, type ReactNode } from 'react';
-import { useController, type FieldValues } from 'react-hook-form';
+import {
+  get,
+  useController,
+  useFormState,
+  type FieldError,
+  type FieldValues,
+} from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 
 import { defineThemedStyles, maxFontScale, textStyles, usePalette } from '../theme';
@@ -34,40 +40,56 @@ interface TextFieldProps<Values extends FieldValues>
   kind?: keyof typeof inputKinds;
 }
 
-export function TextField<Values extends FieldValues>({
+type TextControlProps<Values extends FieldValues> = Omit<TextFieldProps<Values>, 'hint'> &
+  Pick<TextInputProps, 'maxLength' | 'selectTextOnFocus' | 'style'>;
+
+/** The input of a `TextField`, for a row that shows the label and the error itself. */
+export function TextControl<Values extends FieldValues>({
   control,
   name,
   label,
-  hint,
   kind = 'text',
+  style,
   ...inputProps
-}: TextFieldProps<Values>): ReactNode {
+}: TextControlProps<Values>): ReactNode {
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
   const { field, fieldState } = useController({ control, name });
   const [isFocused, setIsFocused] = useState(false);
   const value: string | null | undefined = field.value;
   return (
-    <FieldFrame label={label} hint={hint} error={fieldState.error}>
-      <TextInput
-        ref={field.ref}
-        aria-label={label}
-        value={value ?? ''}
-        onChangeText={field.onChange}
-        onFocus={() => setIsFocused(true)}
-        onBlur={() => setIsFocused(false)}
-        maxFontSizeMultiplier={maxFontScale}
-        placeholderTextColor={usePalette().textMuted}
-        style={[
-          boxStyles.box,
-          styles.input,
-          kind === 'multiline' && styles.multiline,
-          isFocused && boxStyles.focused,
-          fieldState.invalid && boxStyles.invalid,
-        ]}
-        {...inputKinds[kind]}
-        {...inputProps}
-      />
+    <TextInput
+      ref={field.ref}
+      aria-label={label}
+      value={value ?? ''}
+      onChangeText={field.onChange}
+      onFocus={() => setIsFocused(true)}
+      onBlur={() => setIsFocused(false)}
+      maxFontSizeMultiplier={maxFontScale}
+      placeholderTextColor={usePalette().textMuted}
+      style={[
+        boxStyles.box,
+        styles.input,
+        kind === 'multiline' && styles.multiline,
+        isFocused && boxStyles.focused,
+        fieldState.invalid && boxStyles.invalid,
+        style,
+      ]}
+      {...inputKinds[kind]}
+      {...inputProps}
+    />
+  );
+}
+
+export function TextField<Values extends FieldValues>({
+  hint,
+  ...controlProps
+}: TextFieldProps<Values>): ReactNode {
+  const { control, name, label } = controlProps;
+  const { errors } = useFormState({ control, name });
+  return (
+    <FieldFrame label={label} hint={hint} error={get(errors, name) as FieldError | undefined}>
+      <TextControl {...controlProps} />
     </FieldFrame>
   );
 }

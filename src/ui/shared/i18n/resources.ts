@@ -37,6 +37,7 @@ import { profileTexts } from './texts/profile';
 import { refereeTexts } from './texts/referees';
 import { signInTexts } from './texts/signIn';
 import { sponsorTexts } from './texts/sponsors';
+import { squadTexts } from './texts/squad';
 import { standingsTexts } from './texts/standings';
 import { taskTexts } from './texts/tasks';
 import { teamTexts } from './texts/teams';
@@ -80,6 +81,7 @@ const textsByTopic = {
   referees: refereeTexts,
   signIn: signInTexts,
   sponsors: sponsorTexts,
+  squad: squadTexts,
   standings: standingsTexts,
   tasks: taskTexts,
   teams: teamTexts,

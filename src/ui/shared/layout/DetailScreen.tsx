@@ -23,6 +23,9 @@ interface DetailScreenProps<Data> extends HeroBarProps {
   tabs?: readonly Choice<string>[];
   query: UseQueryResult<Data>;
   footer?: ReactNode;
+  /** Called when the user pulls to refresh. */
+  onRefresh?: () => void;
+  onTouchStart?: () => void;
   children: (data: Data) => ReactNode;
 }
 
@@ -35,12 +38,14 @@ export function DetailScreen<Data>({
   tabs = [],
   query,
   footer,
+  onRefresh,
+  onTouchStart,
   children,
 }: DetailScreenProps<Data>): ReactNode {
   const styles = useStyles();
   const palette = usePalette();
   const barHeight = useSafeAreaInsets().top + heroBarHeight;
-  const refreshProps = usePullToRefresh(query);
+  const refreshProps = usePullToRefresh(query, onRefresh);
   const [isScrolled, setIsScrolled] = useState(false);
   const [isPinned, setIsPinned] = useState(false);
   const [heroHeight, setHeroHeight] = useState(barHeight);
@@ -84,6 +89,7 @@ export function DetailScreen<Data>({
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
         onScroll={event => handleScroll(event.nativeEvent)}
+        onTouchStart={onTouchStart}
         refreshControl={
           <RefreshControl
             {...refreshProps}

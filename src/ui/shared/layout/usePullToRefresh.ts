@@ -10,13 +10,17 @@ export interface RefreshableQuery {
 }
 
 /** Returns the props of a `RefreshControl` whose `refreshing` ignores background refetches. */
-export function usePullToRefresh(query: RefreshableQuery | undefined): RefreshControlProps {
+export function usePullToRefresh(
+  query: RefreshableQuery | undefined,
+  onRefresh?: () => void,
+): RefreshControlProps {
   const palette = usePalette();
   const isOnline = useIsOnline();
   const { showErrorToast } = useToast();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refetchQuery(): Promise<void> {
+    onRefresh?.();
     setIsRefreshing(true);
     const result = await query?.refetch();
     setIsRefreshing(false);

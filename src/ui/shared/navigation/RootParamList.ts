@@ -47,6 +47,7 @@ export type RootParamList = {
   Favourites: { guestClub: Club } | undefined;
   Team: { team: TeamReference };
   Duties: { teamId: string };
+  PlayersForm: { teamId: string };
   StandingsForm: { pouleId: string };
   PlayerProfile: { id: string; name?: string };
   Profile: undefined;

@@ -14,6 +14,7 @@ import { MatchFacts } from './MatchFacts';
 import { SubstituteSection } from './MemberSections';
 import { RefereeRow } from './referees/RefereeRow';
 import { RefereeSection } from './referees/RefereeSection';
+import { SquadBanner } from './SquadBanner';
 
 export const matchTabNames = ['info', 'referees', 'attendance', 'tasks'] as const;
 
@@ -43,7 +44,7 @@ export function MatchSections(sectionProps: MatchSectionProps): ReactNode {
         <RefereeSection {...sectionProps} />
       </TabSection>
       <TabSection tab="attendance">
-        <AttendanceSection activity={match}>
+        <AttendanceSection activity={match} banner={<SquadBanner {...sectionProps} />}>
           {actions.substitutes && (
             <ListRow
               leading={<IconTile icon={actions.substitutes.icon} />}

@@ -17,6 +17,7 @@ import { formatRoles } from '@ui/shared/teams/memberLabels';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import { ContactActions } from '../components/ContactActions';
+import { ShirtNumbers } from '../components/ShirtNumbers';
 import { useProfileQuery } from '../hooks/profileQueries';
 
 export function PlayerProfileScreen({
@@ -36,6 +37,7 @@ export function PlayerProfileScreen({
           <Typography role="heading" variant="title" color="onHero" align="center">
             {name}
           </Typography>
+          <ShirtNumbers teams={query.data?.teams ?? []} />
         </Stack>
       }
     >

@@ -1,38 +1,39 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { getRosterGroup, type TeamMember } from '@stickside/contract';
-import { EmptyState, PersonRow } from '@ui/shared/components';
+import { compareByName, getRosterGroup, type TeamMember } from '@stickside/contract';
+import { EmptyState } from '@ui/shared/components';
 import { type ListSection, QueryList } from '@ui/shared/layout';
-import { useRootNavigation } from '@ui/shared/navigation';
-import { formatRoles } from '@ui/shared/teams/memberLabels';
 import { useRosterQuery } from '@ui/shared/teams/rosterQueries';
+
+import { RosterRow } from './RosterRow';
+import { SquadSettings } from './SquadSettings';
 
 const rosterGroups = ['player', 'staff', 'parent'] as const;
 
+/** Members without a shirt number come last. */
+function compareByShirtNumber(first: TeamMember, second: TeamMember): number {
+  const getSortKey = ({ shirtNumber }: TeamMember): number =>
+    shirtNumber ?? Number.MAX_SAFE_INTEGER;
+  return getSortKey(first) - getSortKey(second) || compareByName(first, second);
+}
+
 export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const query = useRosterQuery(teamId);
-
-  function buildSections(members: TeamMember[]): ListSection<TeamMember>[] {
-    return rosterGroups.map(key => {
-      const items = members.filter(member => getRosterGroup(member.roles) === key);
-      return { key, title: t(`teams.rosterGroups.${key}`), detail: String(items.length), items };
-    });
-  }
+  const members = [...(query.data?.items ?? [])].sort(compareByShirtNumber);
+  const hasShirtNumbers = members.some(({ shirtNumber }) => shirtNumber !== undefined);
+  const sections = rosterGroups.map((key): ListSection<TeamMember> => {
+    const items = members.filter(member => getRosterGroup(member.roles) === key);
+    return { key, title: t(`teams.rosterGroups.${key}`), detail: String(items.length), items };
+  });
 
   return (
     <QueryList
       query={query}
-      sections={buildSections(query.data?.items ?? [])}
-      renderItem={({ id, name, photoUrl, roles }) => (
-        <PersonRow
-          person={{ name, photoUrl }}
-          subtitle={formatRoles(t, roles)}
-          onPress={() => navigation.navigate('PlayerProfile', { id, name })}
-        />
-      )}
+      sections={sections}
+      renderItem={member => <RosterRow member={member} hasNumberColumn={hasShirtNumbers} />}
+      ListHeaderComponent={query.data && <SquadSettings {...query.data} />}
       ListEmptyComponent={
         <EmptyState
           icon="account-group-outline"

@@ -11,8 +11,8 @@ import { useSession } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { textStyles } from '@ui/shared/theme';
 
-import { ReminderScopeSheet } from './ReminderScopeSheet';
 import { StarButton } from './StarButton';
+import { TeamSettingsSheet } from './TeamSettingsSheet';
 
 /** "Fleur's team" when a child has a role, and "Your team" when only the user has one. */
 function useFamilyText(familyRoles: TeamDetail['familyRoles']): string | undefined {
@@ -36,7 +36,7 @@ export function TeamHeader({ team: { id: teamId, name }, detail }: TeamHeaderPro
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const familyText = useFamilyText(detail?.familyRoles ?? []);
-  const [isEditingReminders, setIsEditingReminders] = useState(false);
+  const [isEditingSettings, setIsEditingSettings] = useState(false);
   const team = { id: teamId, name };
   const menuActions: MenuActions = [
     detail?.canAddEvent && {
@@ -54,10 +54,10 @@ export function TeamHeader({ team: { id: teamId, name }, detail }: TeamHeaderPro
       icon: 'traffic-cone',
       onPress: () => navigation.navigate('TrainingForm', { teamId }),
     },
-    detail?.reminderScope && {
-      label: t('teams.reminders'),
-      icon: 'bell-outline',
-      onPress: () => setIsEditingReminders(true),
+    detail?.settings && {
+      label: t('teams.settings'),
+      icon: 'tune-variant',
+      onPress: () => setIsEditingSettings(true),
     },
     detail?.canEdit && {
       label: t('teams.manage'),
@@ -89,11 +89,11 @@ export function TeamHeader({ team: { id: teamId, name }, detail }: TeamHeaderPro
       <Typography color="onHeroMuted" style={styles.subtitle}>
         {joinDetails(detail?.category, familyText, detail?.isArchived && t('teams.archived'))}
       </Typography>
-      {isEditingReminders && detail?.reminderScope && (
-        <ReminderScopeSheet
+      {isEditingSettings && detail?.settings && (
+        <TeamSettingsSheet
           teamId={teamId}
-          reminderScope={detail.reminderScope}
-          onClose={() => setIsEditingReminders(false)}
+          settings={detail.settings}
+          onClose={() => setIsEditingSettings(false)}
         />
       )}
     </HeroHeader>

@@ -2,7 +2,7 @@ import { keepPreviousData } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
 import { getHomeQueryOptions } from '@data/query/homeQuery';
-import { teamPageRouteNames } from '@data/query/routeGroups';
+import { squadRouteNames } from '@data/query/routeGroups';
 import { prefetchRoute } from '@data/query/routeQueries';
 import { hasRoleMismatch } from '@domain/teams/teamMarkers';
 import type { TeamDetail } from '@stickside/contract';
@@ -69,6 +69,10 @@ export function useTeamDetail(routeName: TeamTabRouteName, teamId: string): Team
   return team;
 }
 
-export function useReminderScopeMutation(): RouteMutation<'setReminderScope'> {
-  return useRouteMutation('setReminderScope', { invalidates: teamPageRouteNames });
+export function useTeamSettingsMutation(): RouteMutation<'updateTeamSettings'> {
+  return useRouteMutation('updateTeamSettings', { invalidates: squadRouteNames });
+}
+
+export function useUpdatePlayersMutation(): RouteMutation<'updateTeamPlayers'> {
+  return useRouteMutation('updateTeamPlayers', { invalidates: squadRouteNames });
 }

@@ -89,9 +89,12 @@ describe('the team page', () => {
 
 describe('automatic reminders', () => {
   async function openReminderSheet() {
-    const app = await openPage({ ...team, reminderScope: 'matchesAndEvents' });
+    const app = await openPage({
+      ...team,
+      settings: { reminderScope: 'matchesAndEvents', requiredPlayerCount: null },
+    });
     await press('More actions');
-    await press('Automatic reminders');
+    await press('Team settings');
     return app;
   }
 
@@ -103,23 +106,23 @@ describe('automatic reminders', () => {
 
   it('save the new choice', async () => {
     const { server } = await openReminderSheet();
-    server.respond('setReminderScope', undefined);
+    server.respond('updateTeamSettings', undefined);
 
     await press(/Off/, 'radio');
     await press('Save');
 
-    expect(server.getRequests('setReminderScope')).toMatchObject([
+    expect(server.getRequests('updateTeamSettings')).toMatchObject([
       { params: { id: team.id }, body: { reminderScope: 'off' } },
     ]);
     expect(screen.queryByRole('radio')).toBeNull();
   });
 
-  it('are not offered without reminderScope', async () => {
+  it('are not offered without settings', async () => {
     await openPage({ ...team, canAddEvent: true });
 
     await press('More actions');
 
-    expect(screen.queryByText('Automatic reminders')).toBeNull();
+    expect(screen.queryByText('Team settings')).toBeNull();
   });
 });
 
@@ -245,11 +248,12 @@ describe('the players', () => {
   it('come before the staff and the parents, each with every role', async () => {
     await openTab('Players', { items });
 
-    const texts = screen.getAllByText(/^(Staff|Parents|Anouk|Bram|Noor|Captain)/);
+    const texts = screen.getAllByText(/^(Staff|Parents|Anouk|Bram|Noor|Captain|Manager)/);
 
     expect(texts.map(text => text.props.children)).toEqual([
       'Noor Bakker',
-      'Captain · Manager',
+      'Manager',
+      'Captain',
       'Staff',
       'Bram Kok',
       'Parents',

@@ -11,6 +11,7 @@ import { LocalTimeNote } from '../LocalTimeNote';
 import { ActivityMenu } from './ActivityMenu';
 import { CancelledBanner } from './CancelledBanner';
 import { FamilyAnswers } from './FamilyAnswers';
+import { GroupingVersionContext, useRegrouping } from './useRegrouping';
 
 interface ActivityContentProps<Activity> {
   activity: Activity;
@@ -53,9 +54,11 @@ export function ActivityDetailScreen<Activity extends ActivityDetail>({
   ...screenProps
 }: ActivityDetailScreenProps<Activity>): ReactNode {
   const { query, title } = screenProps;
+  const { groupingVersion, ...regroupingHandlers } = useRegrouping(query.dataUpdatedAt);
   return (
     <DetailScreen
       {...screenProps}
+      {...regroupingHandlers}
       action={
         query.data &&
         !isNonRetryableError(query.error) && (
@@ -63,7 +66,11 @@ export function ActivityDetailScreen<Activity extends ActivityDetail>({
         )
       }
     >
-      {activity => <ActivityContent activity={activity}>{children}</ActivityContent>}
+      {activity => (
+        <GroupingVersionContext value={groupingVersion}>
+          <ActivityContent activity={activity}>{children}</ActivityContent>
+        </GroupingVersionContext>
+      )}
     </DetailScreen>
   );
 }

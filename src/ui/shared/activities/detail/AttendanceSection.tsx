@@ -1,58 +1,37 @@
-import type { ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ActivityDetail, Participant, ParticipantGroup } from '@stickside/contract';
+import { getLocalDate } from '@domain/dates';
+import type { ActivityDetail } from '@stickside/contract';
 
-import { EmptyState, RowGroup, Section, Typography } from '../../components';
+import { EmptyState, RowGroup, Section } from '../../components';
 import { useFormatters } from '../../i18n';
-import { defineThemedStyles, spacing } from '../../theme';
-import { AttendanceSummary } from './AttendanceSummary';
-import { ParticipantRow } from './ParticipantRow';
+import { AttendanceList } from './AttendanceList';
 import { RemindButton } from './RemindButton';
-
-const groupOrder = ['player', 'parent', 'staff'] as const;
+import { GroupingVersionContext } from './useRegrouping';
 
 interface AttendanceSectionProps {
   /** With its pending answers applied, as `ActivityDetailScreen` passes it. */
   activity: ActivityDetail;
+  /** Between the heading and the list. */
+  banner?: ReactNode;
   /** A row that follows the players, such as "Add substitutes". */
   children?: ReactNode;
 }
 
 /** The team's attendance list. It renders nothing for a user who may not read it. */
-export function AttendanceSection({ activity, children }: AttendanceSectionProps): ReactNode {
+export function AttendanceSection({
+  activity,
+  banner,
+  children,
+}: AttendanceSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
-  const styles = useStyles();
-  const { participants, attendanceCounts, itemType, status, remindedAt } = activity;
+  const groupingVersion = useContext(GroupingVersionContext);
+  const { participants, itemType, status, remindedAt, team, startsAt } = activity;
   if (!participants) return null;
-
-  function renderGroup(group: ParticipantGroup, members: Participant[]): ReactNode[] {
-    return [
-      group !== 'player' && members.length > 0 && (
-        <Typography
-          key={group}
-          role="heading"
-          variant="label"
-          color="textMuted"
-          style={styles.groupHeader}
-        >
-          {t(`activityDetail.groups.${group}`)}
-        </Typography>
-      ),
-      ...members.map(member => (
-        <ParticipantRow key={member.memberId} activity={activity} participant={member} />
-      )),
-    ];
-  }
-
-  const [playerRows, ...otherRows] = groupOrder.map(group =>
-    renderGroup(
-      group,
-      participants.filter(participant => participant.group === group),
-    ),
-  );
-  const hasPlayers = participants.some(({ group }) => group !== 'staff');
+  // Another side or date has its own answers.
+  const listKey = [groupingVersion, team?.id, getLocalDate(startsAt)].join('/');
   return (
     <Section
       size="large"
@@ -60,6 +39,7 @@ export function AttendanceSection({ activity, children }: AttendanceSectionProps
       detail={remindedAt && t('activityDetail.remindedAt', { time: formatTime(remindedAt) })}
       action={<RemindButton activity={activity} />}
     >
+      {banner}
       {status === 'cancelled' ? (
         <RowGroup>
           <EmptyState
@@ -68,25 +48,10 @@ export function AttendanceSection({ activity, children }: AttendanceSectionProps
           />
         </RowGroup>
       ) : (
-        <RowGroup>
-          {hasPlayers ? (
-            attendanceCounts && <AttendanceSummary counts={attendanceCounts} />
-          ) : (
-            <EmptyState icon="account-group-outline" message={t('activityDetail.noPlayers')} />
-          )}
-          {playerRows}
+        <AttendanceList key={listKey} activity={activity} participants={participants}>
           {children}
-          {otherRows}
-        </RowGroup>
+        </AttendanceList>
       )}
     </Section>
   );
 }
-
-const useStyles = defineThemedStyles(palette => ({
-  groupHeader: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: spacing.sm,
-    backgroundColor: palette.subtle,
-  },
-}));

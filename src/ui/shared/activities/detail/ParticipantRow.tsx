@@ -5,6 +5,7 @@ import type { ActivityDetail, Participant } from '@stickside/contract';
 
 import { joinDetails, useFormatters } from '../../i18n';
 import { useRootNavigation } from '../../navigation';
+import { useSession } from '../../runtime';
 import { getParentLabel } from '../../teams/memberLabels';
 import { AnswerRow } from './AnswerRow';
 
@@ -27,6 +28,7 @@ export function ParticipantRow({ activity, participant }: ParticipantRowProps): 
   const navigation = useRootNavigation();
   const { memberId, name, group, roles, isSubstitute, childNames, reason } = participant;
   const reminderText = useReminderText(participant);
+  const isUser = useSession().member?.id === memberId;
   const notableRoles = roles.filter(role => role !== 'player' && role !== 'parent');
   return (
     <AnswerRow
@@ -36,7 +38,9 @@ export function ParticipantRow({ activity, participant }: ParticipantRowProps): 
       photoUrl={participant.photoUrl}
       title={name}
       subtitle={joinDetails(
+        isUser && t('common.you'),
         ...notableRoles.map(role => t(`common.roles.${role}`)),
+        participant.isKeeper && activity.itemType !== 'event' && t('squad.keeper'),
         isSubstitute && t('activityDetail.substitute'),
         group === 'parent' && getParentLabel(t, childNames),
         reminderText,

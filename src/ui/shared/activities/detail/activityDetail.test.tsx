@@ -92,8 +92,8 @@ describe('the attendance list', () => {
       participants: [buildTeammate('Isa Smit', { state: 'absent', canAnswer: false })],
     });
 
-    expect(screen.getByRole('button', { name: 'Isa Smit: Absent' })).toBeDisabled();
-    expect(screen.queryByRole('button', { name: /Reason/ })).toBeNull();
+    expect(screen.getByRole('img', { name: 'Isa Smit: Absent' })).toBeVisible();
+    expect(screen.queryByRole('button', { name: /Reason|Isa Smit: / })).toBeNull();
   });
 
   it('shows an empty state when the team has no players', async () => {

@@ -36,6 +36,7 @@ export const teamTexts = defineTexts({
     addPracticeMatch: 'Add a practice match',
     addTraining: 'Add a training',
     manage: 'Manage team',
+    settings: 'Team settings',
     reminders: 'Automatic reminders',
     remindersHint:
       "Anyone who hasn't answered gets one reminder at 18:00, and so do their parents: three days ahead, or the day before an event's answer-by date.",
@@ -90,6 +91,7 @@ export const teamTexts = defineTexts({
     addPracticeMatch: 'Oefenwedstrijd toevoegen',
     addTraining: 'Training toevoegen',
     manage: 'Team beheren',
+    settings: 'Teaminstellingen',
     reminders: 'Automatisch herinneren',
     remindersHint:
       'Wie nog niet heeft geantwoord, krijgt om 18:00 één herinnering, en de ouders ook: drie dagen vooraf, of de dag voor de uiterste antwoorddatum.',

@@ -20,5 +20,17 @@ it.each([
     params: { id: team.id },
   });
 
-  expect(body.reminderScope).toBe(expectedScope);
+  expect(body.settings?.reminderScope).toBe(expectedScope);
+});
+
+it('keeps the settings that a request omits', async () => {
+  const team = await createClubTeam(server);
+  const request = { as: await createActor(team, 'manager'), params: { id: team.id } };
+
+  for (const body of [{ requiredPlayerCount: 11 }, { reminderScope: 'off' }, {}] as const) {
+    expect((await server.request('updateTeamSettings', { ...request, body })).status).toBe(204);
+  }
+
+  const { body } = await server.request('getTeam', request);
+  expect(body.settings).toEqual({ requiredPlayerCount: 11, reminderScope: 'off' });
 });
