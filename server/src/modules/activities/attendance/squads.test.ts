@@ -81,7 +81,7 @@ describe('the squad of a match', () => {
   it("is of the caller's side in an internal match", async () => {
     const { team, otherTeam, listSquads } = await setUpTeam();
     await createKeeper(otherTeam);
-    await createMatch(otherTeam, { opponentTeamId: team.id, opponent: null });
+    await createMatch(otherTeam, { opponentTeamId: team.id });
 
     expect(await listSquads()).toEqual([{ requiredPlayerCount: 11, keepers: [] }]);
   });

@@ -252,8 +252,8 @@ describe('the players', () => {
 
     expect(texts.map(text => text.props.children)).toEqual([
       'Noor Bakker',
-      'Manager',
       'Captain',
+      'Manager',
       'Staff',
       'Bram Kok',
       'Parents',

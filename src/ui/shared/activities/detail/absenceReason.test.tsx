@@ -38,7 +38,7 @@ it('shows a reason that is no longer editable without a line limit', async () =>
     participants: [buildParticipant({ state: 'absent', reason, canAnswer: false })],
   });
 
-  expect(screen.getByText(reason).props.numberOfLines).toBeUndefined();
+  expect(screen.getByText(`You · ${reason}`).props.numberOfLines).toBeUndefined();
 });
 
 describe('a change to present', () => {
