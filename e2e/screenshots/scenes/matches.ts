@@ -63,6 +63,9 @@ export const scenes: Scene[] = [
   defineMatchScene('tab-attendance-coach', 'coach', 'scheduled', context =>
     scrollToTab(context, 'attendance'),
   ),
+  defineMatchScene('tab-attendance-player', 'player', 'scheduled', context =>
+    scrollToTab(context, 'attendance'),
+  ),
   defineMatchScene('tab-tasks-player', 'player', 'scheduled', context =>
     scrollToTab(context, 'tasks'),
   ),

@@ -157,6 +157,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'teams-players-form',
+    user: parent,
+    async open(context) {
+      await openTeamTab(context, 'MO14-1', 'players');
+      await context.phone.press(context.t('squad.editPlayers'));
+      await context.phone.waitForText(context.t('squad.numberColumn'));
+    },
+  },
+  {
     name: 'teams-player-profile',
     user: demoLogins.player.name,
     async open(context) {
