@@ -71,5 +71,5 @@ it('warns of the squad that a coach has set up, until a substitute keeper is pre
 
   await phone.waitForText('2 of 2, complete');
   await phone.press('Back');
-  await expect.poll(() => phone.getText(/ of 2/).count()).toBe(0);
+  await expect.poll(() => phone.getText('2 of 2, complete').count()).toBe(1);
 });

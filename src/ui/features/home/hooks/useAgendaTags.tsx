@@ -2,8 +2,10 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { hasUnansweredDuty, needsAnswer } from '@domain/activities/agenda';
+import { findSquadStatus } from '@domain/activities/squadStatus';
 import { getLocalDate } from '@domain/dates';
 import type { AgendaItem } from '@stickside/contract';
+import { getSquadLabel, getSquadTile } from '@ui/shared/attendance/squadLabels';
 import { useHasDelayedAnswer } from '@ui/shared/attendance/useAttendance';
 import { Tag } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
@@ -36,6 +38,7 @@ export function useAgendaTags(item: AgendaItem, overlapLabel: string | undefined
   const { t } = useTranslation();
   const hasDelayedAnswer = useHasDelayedAnswer(item.itemId);
   const { movedFrom, startsAt, answerDeadline } = item;
+  const squadStatus = findSquadStatus(item);
   const tags: ReactElement[] = [];
   if (hasUnansweredDuty(item)) {
     tags.push(
@@ -43,6 +46,11 @@ export function useAgendaTags(item: AgendaItem, overlapLabel: string | undefined
     );
   }
   if (movedFrom) tags.push(<MovedTag key="moved" movedFrom={movedFrom} startsAt={startsAt} />);
+  if (squadStatus) {
+    tags.push(
+      <Tag key="squad" {...getSquadTile(squadStatus)} label={getSquadLabel(t, squadStatus)} />,
+    );
+  }
   if (answerDeadline && needsAnswer(item)) {
     tags.push(<DeadlineTag key="deadline" deadline={answerDeadline} />);
   }

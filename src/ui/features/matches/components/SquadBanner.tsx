@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { findSquadStatus } from '@domain/activities/squadStatus';
-import { getSquadLabel } from '@ui/shared/attendance/squadLabels';
+import { getSquadLabel, getSquadTile } from '@ui/shared/attendance/squadLabels';
 import { Button, Icon, Inline, Typography } from '@ui/shared/components';
 import {
   maxFontScale,
@@ -27,12 +27,13 @@ export function SquadBanner({ match, actions }: MatchSectionProps): ReactNode {
   const fontScale = Math.min(useWindowDimensions().fontScale, maxFontScale);
   const status = findSquadStatus(match);
   if (!status) return null;
-  const { foreground, background } = tones[status.isComplete ? 'primary' : 'duty'];
+  const { icon, tone } = getSquadTile(status);
+  const { foreground, background } = tones[tone];
   const minHeight = lineCount * textStyles.body.lineHeight * fontScale;
   return (
     <Inline wraps={hasLargeText} style={[styles.banner, { backgroundColor: palette[background] }]}>
       <Inline style={[styles.message, { minHeight }, hasLargeText && styles.wideMessage]}>
-        <Icon name={status.isComplete ? 'account-check' : 'account-alert'} color={foreground} />
+        <Icon name={icon} color={foreground} />
         <Typography weight="medium" numberOfLines={lineCount} style={styles.message}>
           {getSquadLabel(t, status)}
         </Typography>

@@ -46,4 +46,14 @@ describe('the squad of a match', () => {
 
     expect(screen.getByText('10 of 11')).toBeVisible();
   });
+
+  it('follows a pending answer on Home', async () => {
+    const { app } = await openIncompleteMatch();
+    await app.setConnected(false);
+    await press('Roos Demir: Not answered');
+
+    await press('Back');
+
+    expect(screen.getByText('10 of 11')).toBeVisible();
+  });
 });
