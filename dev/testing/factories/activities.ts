@@ -57,6 +57,17 @@ export function createMatch(team: TestTeam, overrides?: ActivityOverrides): Prom
   return createActivity(team, { type: 'match', opponent: 'Zwaluwen MO14-2', ...overrides });
 }
 
+/** Creates a match that was played at noon UTC on `date`, with a score in home and away order. */
+export function createResult(
+  team: TestTeam,
+  date: string,
+  [scoreHome, scoreAway]: [number, number],
+  overrides?: ActivityOverrides,
+): Promise<TestActivity> {
+  const startsAt = `${date}T12:00:00Z`;
+  return createMatch(team, { startsAt, status: 'played', scoreHome, scoreAway, ...overrides });
+}
+
 export function createEvent(team: TestTeam, overrides?: ActivityOverrides): Promise<TestActivity> {
   return createActivity(team, { type: 'event', title: 'Pancake dinner', ...overrides });
 }

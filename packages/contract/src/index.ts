@@ -15,6 +15,7 @@ export * from './models/importFile';
 export * from './models/importQuestion';
 export * from './models/member';
 export * from './models/notification';
+export * from './models/performance';
 export * from './models/squad';
 export * from './models/team';
 export * from './routes';

@@ -37,6 +37,9 @@ export const activityRouteNames: RouteGroup = [
   'listTaskCandidates',
   'listEventTaskCandidates',
   'listTeamTasks',
+  // For `team.performance`.
+  'getTeamPlayers',
+  'getTeamStandings',
   // For `nextMatch`.
   'listTeams',
   // A location's activities decide who sees it.
@@ -66,7 +69,7 @@ export const squadRouteNames: RouteGroup = [
 export const pouleRouteNames: RouteGroup = [
   // For `positions`.
   'getHome',
-  // For `editablePouleId`.
+  // For `editablePouleId` and `comparison`.
   'getMatch',
   'getPouleStandings',
   ...teamPageRouteNames,

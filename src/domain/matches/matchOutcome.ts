@@ -1,6 +1,4 @@
-import type { ActivitySummary } from '@stickside/contract';
-
-type MatchOutcome = 'won' | 'drawn' | 'lost';
+import { getScoreOutcome, type ActivitySummary, type MatchOutcome } from '@stickside/contract';
 
 type ScoredMatch = Pick<ActivitySummary, 'status' | 'fixture' | 'scoreHome' | 'scoreAway'>;
 
@@ -18,7 +16,5 @@ export function getMatchOutcome(
     teamId ? side.teamId === teamId : side.teamId !== null,
   );
   if (isHome === isAway) return undefined;
-  if (scoreHome === scoreAway) return 'drawn';
-  const hasHomeWon = scoreHome > scoreAway;
-  return hasHomeWon === isHome ? 'won' : 'lost';
+  return isHome ? getScoreOutcome(scoreHome, scoreAway) : getScoreOutcome(scoreAway, scoreHome);
 }

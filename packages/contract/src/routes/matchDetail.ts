@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { idParamsSchema, idSchema } from '../core/fields';
 import { activityDetailSchema } from '../models/activity';
 import { memberSummarySchema } from '../models/member';
+import { matchComparisonSchema } from '../models/performance';
 import { teamReferenceSchema } from '../models/team';
 import { clashSchema, sideSelectionSchema } from './activityFields';
 import { dutyDeclineSchema } from './dutyFields';
@@ -43,6 +44,8 @@ export const matchDetailSchema = activityDetailSchema
     isHome: z.boolean(),
     /** The sides whose private part the caller may read. With two, the app offers a switch. */
     sides: z.array(teamReferenceSchema),
+    /** Omitted for a cancelled match, and for one between other clubs. */
+    comparison: matchComparisonSchema.optional(),
     /** The referees who are not members. */
     referees: z.array(z.string()).optional(),
     refereeMemberIds: z.array(idSchema).optional(),

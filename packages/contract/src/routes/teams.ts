@@ -12,6 +12,7 @@ import {
 } from '../core/fields';
 import { activitySummarySchema } from '../models/activity';
 import { memberSummarySchema } from '../models/member';
+import { teamPerformanceSchema } from '../models/performance';
 import { teamRoleSchema, teamSchema } from '../models/team';
 
 export const shortNameSchema = allowBlank(createTextSchema(30));
@@ -47,6 +48,7 @@ export type TeamListItem = z.infer<typeof teamListItemSchema>;
 /** The header of the team page, which the response of each tab carries as `team`. */
 export const teamDetailSchema = personalizedTeamSchema.extend({
   pouleName: z.string().nullable(),
+  performance: teamPerformanceSchema.optional(),
   canEdit: z.boolean(),
   canAddEvent: z.boolean(),
   canAddPracticeMatch: z.boolean(),

@@ -6,16 +6,22 @@ import type { DetailRecord } from '../activities/responses/responseQueries';
 import { selectSide } from '../activities/selectSide';
 import { buildEventDetail } from '../events/eventDetail';
 import { buildMatchDetail } from '../matches/matchDetail';
+import type { TeamHistory } from '../matches/performance/historyQueries';
+import { listTeamHistories } from '../matches/performance/matchComparison';
 import { buildTrainingDetail } from '../trainings/buildTraining';
 import { getAgendaRange, type HomeOptions } from './getHome';
 import { listAgendaDetailRecords } from './homeQueries';
 
-function buildOtherSides(context: CallerContext, match: DetailRecord): MatchDetail[] {
+function buildOtherSides(
+  context: CallerContext,
+  match: DetailRecord,
+  histories: TeamHistory[],
+): MatchDetail[] {
   const { caller } = context;
   const defaultSide = selectSide(caller, match);
   return match.sides
     .filter(side => side !== defaultSide && canReadPrivateDetails(caller, match, side))
-    .map(side => buildMatchDetail(context, match, side));
+    .map(side => buildMatchDetail(context, match, { side, histories }));
 }
 
 /** Returns the details of the agenda's first week, each as its own route returns it. */
@@ -30,9 +36,10 @@ export async function getWeekDetails(
       record => record.itemType === itemType && canReadActivity(context.caller, record),
     );
   const matches = listRecords('match');
+  const histories = await listTeamHistories(context, matches);
   return {
-    matches: matches.map(match => buildMatchDetail(context, match)),
-    otherMatchSides: matches.flatMap(match => buildOtherSides(context, match)),
+    matches: matches.map(match => buildMatchDetail(context, match, { histories })),
+    otherMatchSides: matches.flatMap(match => buildOtherSides(context, match, histories)),
     trainings: listRecords('training').map(training => buildTrainingDetail(context, training)),
     events: listRecords('event').map(event => buildEventDetail(context, event)),
   };

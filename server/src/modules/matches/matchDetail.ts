@@ -16,6 +16,8 @@ import { buildFixture } from '../activities/responses/buildFixture';
 import { getDetailRecord, type DetailRecord } from '../activities/responses/responseQueries';
 import { getSideDetails, selectSide } from '../activities/selectSide';
 import { buildTaskFields } from '../tasks/permissions';
+import type { TeamHistory } from './performance/historyQueries';
+import { buildComparison, listTeamHistories } from './performance/matchComparison';
 import { canEditSide, canReadRefereeCodes, canSetReferees } from './permissions';
 
 type RefereeFields = Pick<
@@ -91,7 +93,10 @@ function findEditablePouleId(
 export function buildMatchDetail(
   context: CallerContext,
   match: DetailRecord,
-  side = selectSide(context.caller, match),
+  {
+    histories,
+    side = selectSide(context.caller, match),
+  }: { histories: TeamHistory[]; side?: ActivitySide },
 ): MatchDetail {
   const { club, caller } = context;
   const canManage = canManageActivity(caller, match);
@@ -102,6 +107,7 @@ export function buildMatchDetail(
     ...(side && buildSideFields(context, match, side)),
     ...buildTaskFields(context, match, side),
     editablePouleId: side && findEditablePouleId(caller, match, side),
+    comparison: side && buildComparison(context, match, { side, histories }),
     fixture: buildFixture(club, match),
     homeTeamId: match.teamId,
     homeTeamName: match.homeTeamName,
@@ -125,5 +131,7 @@ export async function getMatchDetail(
   teamId: string | undefined,
 ): Promise<MatchDetail> {
   const match = await getDetailRecord(context, { itemType: 'match', id });
-  return buildMatchDetail(context, match, selectSide(context.caller, match, teamId));
+  const side = selectSide(context.caller, match, teamId);
+  const histories = await listTeamHistories(context, [match]);
+  return buildMatchDetail(context, match, { side, histories });
 }

@@ -10,6 +10,7 @@ import {
 import type { Caller } from '../../access/caller';
 import type { CallerContext } from '../../context';
 import { getTeam } from '../directory/teamQueries';
+import { findTeamPerformance } from '../matches/performance/teamPerformance';
 
 export function listFamilyRoles(caller: Caller, teamId: string): TeamDetail['familyRoles'] {
   return caller.family.flatMap(({ id, name }) =>
@@ -22,9 +23,13 @@ export function listFamilyRoles(caller: Caller, teamId: string): TeamDetail['fam
 /** Returns a team of the club with what the caller may do in it, or throws `notFound`. */
 export async function getTeamDetail(context: CallerContext, teamId: string): Promise<TeamDetail> {
   const { caller } = context;
-  const team = await getTeam(context, teamId);
+  const [team, performance] = await Promise.all([
+    getTeam(context, teamId),
+    findTeamPerformance(context, teamId),
+  ]);
   return {
     ...team,
+    performance,
     familyRoles: listFamilyRoles(caller, teamId),
     canEdit: caller.isAdmin,
     canAddEvent: canPlanEvents(caller, teamId),
