@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 
+import { spansSeveralDays, type TimeRange } from '@domain/activities/activityTimes';
 import {
   formatMeetingMoment,
   getFirstName,
@@ -8,7 +9,7 @@ import {
   type ActivitySummary,
 } from '@stickside/contract';
 
-import { joinDetails } from '../i18n';
+import { joinDetails, type Formatters } from '../i18n';
 
 /** Returns an activity's name as one line: "Training MO14-1". */
 export function getActivityName(
@@ -23,6 +24,17 @@ export function getActivityName(
   if (fixture) return `${fixture.home.name} – ${fixture.away.name}`;
   if (title) return joinDetails(title, team?.name);
   return [t(`activities.types.${itemType}`), team?.name].filter(Boolean).join(' ');
+}
+
+/** Returns "Sat 13 March · 18:00–20:30", or both dates for several days. */
+export function formatTimeRange(
+  { formatWeekdayAndDate, formatTime }: Formatters,
+  range: TimeRange,
+): string {
+  const instants = [range.startsAt, range.endsAt];
+  return spansSeveralDays(range)
+    ? instants.map(instant => `${formatWeekdayAndDate(instant)} ${formatTime(instant)}`).join(' – ')
+    : joinDetails(formatWeekdayAndDate(range.startsAt), instants.map(formatTime).join('–'));
 }
 
 /** Like `formatMeetingMoment`, in the device's time zone. */

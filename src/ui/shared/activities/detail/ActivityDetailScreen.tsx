@@ -11,6 +11,7 @@ import { LocalTimeNote } from '../LocalTimeNote';
 import { ActivityMenu } from './ActivityMenu';
 import { CancelledBanner } from './CancelledBanner';
 import { FamilyAnswers } from './FamilyAnswers';
+import { ShareButton } from './ShareButton';
 import { GroupingVersionContext, useRegrouping } from './useRegrouping';
 
 interface ActivityContentProps<Activity> {
@@ -62,7 +63,10 @@ export function ActivityDetailScreen<Activity extends ActivityDetail>({
       action={
         query.data &&
         !isNonRetryableError(query.error) && (
-          <ActivityMenu activity={query.data} title={title} actions={menuActions} />
+          <>
+            {query.data.itemType !== 'training' && <ShareButton activity={query.data} />}
+            <ActivityMenu activity={query.data} title={title} actions={menuActions} />
+          </>
         )
       }
     >

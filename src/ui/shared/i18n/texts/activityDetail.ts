@@ -2,6 +2,9 @@ import { defineTexts } from '../defineTexts';
 
 export const activityDetailTexts = defineTexts({
   en: {
+    share: 'Share',
+    drivers_one: 'Driver: {{names}}',
+    drivers_other: 'Drivers: {{names}}',
     match: {
       edit: 'Edit match',
       cancel: 'Cancel match',
@@ -65,6 +68,9 @@ export const activityDetailTexts = defineTexts({
     teamPageHint: 'Schedule, results and standings',
   },
   nl: {
+    share: 'Delen',
+    drivers_one: 'Chauffeur: {{names}}',
+    drivers_other: 'Chauffeurs: {{names}}',
     match: {
       edit: 'Wedstrijd bewerken',
       cancel: 'Wedstrijd afgelasten',
