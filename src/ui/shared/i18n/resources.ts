@@ -31,6 +31,7 @@ import { messageTexts } from './texts/messages';
 import { moreTexts } from './texts/more';
 import { newsTexts } from './texts/news';
 import { notificationTexts } from './texts/notifications';
+import { performanceTexts } from './texts/performance';
 import { pickerTexts } from './texts/pickers';
 import { potTexts } from './texts/pot';
 import { profileTexts } from './texts/profile';
@@ -75,6 +76,7 @@ const textsByTopic = {
   more: moreTexts,
   news: newsTexts,
   notifications: notificationTexts,
+  performance: performanceTexts,
   pickers: pickerTexts,
   pot: potTexts,
   profile: profileTexts,

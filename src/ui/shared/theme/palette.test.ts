@@ -19,6 +19,7 @@ const textPairs = [
   ...(['text', 'textMuted', 'primary', 'present', 'absent'] as const).flatMap(foreground =>
     (['background', 'surface'] as const).map(background => ({ foreground, background })),
   ),
+  { foreground: 'onBrand', background: 'brand' } as const,
   { foreground: 'onPrimary', background: 'primary' } as const,
   { foreground: 'onHeroMuted', background: 'hero' } as const,
   { foreground: 'onBrand', background: 'presentOnHero' } as const,

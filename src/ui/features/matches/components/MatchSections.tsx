@@ -10,6 +10,7 @@ import { TaskSection } from '@ui/shared/tasks/TaskSection';
 
 import type { MatchSectionProps } from '../hooks/useMatchActions';
 import { CodeSections } from './CodeSections';
+import { ComparisonSection } from './ComparisonSection';
 import { MatchFacts } from './MatchFacts';
 import { SubstituteSection } from './MemberSections';
 import { RefereeRow } from './referees/RefereeRow';
@@ -40,6 +41,7 @@ export function MatchSections(sectionProps: MatchSectionProps): ReactNode {
         )}
       </RowGroup>
       <MatchFacts {...sectionProps} />
+      <ComparisonSection match={match} />
       <TabSection tab="referees">
         <RefereeSection {...sectionProps} />
       </TabSection>

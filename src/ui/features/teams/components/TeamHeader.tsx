@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getFirstName, type TeamDetail, type TeamReference } from '@stickside/contract';
-import { Button, Inline, Typography } from '@ui/shared/components';
+import { Inline, Stack, Typography } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
 import { HeroHeader, MenuButton, type MenuActions } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
@@ -11,8 +11,10 @@ import { useSession } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { textStyles } from '@ui/shared/theme';
 
+import { HeaderPerformance } from './HeaderPerformance';
 import { StarButton } from './StarButton';
 import { TeamSettingsSheet } from './TeamSettingsSheet';
+import { TeamShortcuts } from './TeamShortcuts';
 
 /** "Fleur's team" when a child has a role, and "Your team" when only the user has one. */
 function useFamilyText(familyRoles: TeamDetail['familyRoles']): string | undefined {
@@ -69,26 +71,23 @@ export function TeamHeader({ team: { id: teamId, name }, detail }: TeamHeaderPro
     <HeroHeader
       action={
         <Inline gap="xs">
-          {detail?.canOpenPot && (
-            <Button
-              variant="hero"
-              size="small"
-              icon="glass-mug-variant"
-              label={t('teams.pot')}
-              onPress={() => navigation.navigate('Pot', { team })}
-            />
-          )}
           <StarButton team={team} isOnHero />
           <MenuButton title={name} color="onHero" actions={menuActions} />
         </Inline>
       }
     >
-      <View accessible role="heading">
-        <TeamName teamId={teamId} name={name} variant="title" isOnHero />
-      </View>
-      <Typography color="onHeroMuted" style={styles.subtitle}>
-        {joinDetails(detail?.category, familyText, detail?.isArchived && t('teams.archived'))}
-      </Typography>
+      <Inline>
+        <Stack gap="xs" style={styles.texts}>
+          <View accessible role="heading">
+            <TeamName teamId={teamId} name={name} variant="title" isOnHero />
+          </View>
+          <Typography color="onHeroMuted" style={styles.subtitle}>
+            {joinDetails(detail?.category, familyText, detail?.isArchived && t('teams.archived'))}
+          </Typography>
+        </Stack>
+        {detail?.performance && <HeaderPerformance {...detail.performance} />}
+      </Inline>
+      <TeamShortcuts team={team} />
       {isEditingSettings && detail?.settings && (
         <TeamSettingsSheet
           teamId={teamId}
@@ -100,5 +99,8 @@ export function TeamHeader({ team: { id: teamId, name }, detail }: TeamHeaderPro
   );
 }
 
-// The line keeps its height while it loads, so the tabs do not move.
-const styles = StyleSheet.create({ subtitle: { minHeight: textStyles.body.lineHeight } });
+const styles = StyleSheet.create({
+  texts: { flex: 1 },
+  // The line keeps its height while it loads, so the tabs do not move.
+  subtitle: { minHeight: textStyles.body.lineHeight },
+});
