@@ -1,41 +1,56 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { radii, tones, usePalette, type Tone } from '../theme';
+import { lightPalette, radii, tones, usePalette, type Tone } from '../theme';
 import { ServerImage } from './ServerImage';
 import { Typography } from './Typography';
 
 const sizes = {
+  inline: { diameter: 20, variant: 'label' },
   small: { diameter: 36, variant: 'label' },
   medium: { diameter: 52, variant: 'subheading' },
   large: { diameter: 88, variant: 'title' },
 } as const;
 
+/** `danger` is excluded, because red marks an absence. */
+const nameTones = ['primary', 'duty', 'training', 'event'] as const;
+
 interface AvatarProps {
   name: string;
   photoUrl?: string | null;
   size?: keyof typeof sizes;
-  tone?: Tone;
+  isOnHero?: boolean;
 }
 
-/** Returns "LB" for "Lotte van den Berg", and "ZW" for "Zwaluwen". */
-function getInitials(name: string): string {
+/** Returns "LB" for "Lotte van den Berg", and "ZW" for "Zwaluwen", cut to `maxLength` letters. */
+function getInitials(name: string, maxLength: 1 | 2): string {
   const [firstWord = [], ...otherWords] = name
     .trim()
     .split(/\s+/)
     .map(word => Array.from(word));
-  return [firstWord[0], otherWords.at(-1)?.[0] ?? firstWord[1]].join('').toUpperCase();
+  return [firstWord[0], otherWords.at(-1)?.[0] ?? firstWord[1]]
+    .slice(0, maxLength)
+    .join('')
+    .toUpperCase();
 }
 
-export function Avatar({
-  name,
-  photoUrl,
-  size = 'small',
-  tone = 'neutral',
-}: AvatarProps): ReactNode {
+/** Returns the same tone for the same `name` on every screen and device. */
+function getNameTone(name: string): Tone {
+  if (name === '?') return 'neutral';
+  const hash = Array.from(name.toLowerCase()).reduce(
+    (sum, character) => (sum * 31 + character.charCodeAt(0)) % 65521,
+    0,
+  );
+  return nameTones[hash % nameTones.length] ?? 'neutral';
+}
+
+export function Avatar({ name, photoUrl, size = 'small', isOnHero }: AvatarProps): ReactNode {
   const { diameter, variant } = sizes[size];
-  const { foreground, background } = tones[tone];
-  const backgroundColor = usePalette()[background];
+  const { foreground, background } = tones[getNameTone(name)];
+  const themePalette = usePalette();
+  // The green header looks the same in both themes.
+  const palette = isOnHero ? lightPalette : themePalette;
+  const backgroundColor = palette[background];
   return (
     <View
       aria-hidden
@@ -45,8 +60,12 @@ export function Avatar({
         url={photoUrl}
         style={StyleSheet.absoluteFill}
         fallback={
-          <Typography variant={variant} color={foreground} allowFontScaling={false}>
-            {getInitials(name)}
+          <Typography
+            variant={variant}
+            allowFontScaling={false}
+            style={{ color: palette[foreground] }}
+          >
+            {getInitials(name, size === 'inline' ? 1 : 2)}
           </Typography>
         }
       />

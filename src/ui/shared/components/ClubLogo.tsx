@@ -31,8 +31,9 @@ export function ClubLogo({ club, size }: ClubLogoProps): ReactNode {
 /** The logo on a tile in the colour `hero`. */
 export function ClubLogoTile({ club, size }: ClubLogoProps): ReactNode {
   const styles = useStyles();
+  const borderRadius = Math.min(radii.control, size * 0.3);
   return (
-    <View style={[styles.tile, { width: size, height: size }]}>
+    <View style={[styles.tile, { width: size, height: size, borderRadius }]}>
       <ClubLogo club={club} size={size * 0.7} />
     </View>
   );
@@ -42,7 +43,6 @@ const useStyles = defineThemedStyles(palette => ({
   tile: {
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: radii.control,
     backgroundColor: palette.hero,
   },
 }));

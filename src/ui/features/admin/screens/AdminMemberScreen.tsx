@@ -70,7 +70,7 @@ export function AdminMemberScreen({ navigation, route }: ScreenProps<'AdminMembe
       }
       hero={
         <HeroIdentity
-          image={<Avatar name={name} photoUrl={photoUrl} size="medium" tone="hero" />}
+          image={<Avatar name={name} photoUrl={photoUrl} size="medium" isOnHero />}
           name={name}
           details={details}
         />

@@ -26,7 +26,7 @@ export function HeroSide({ side }: { side: FixtureSide }): ReactNode {
         {teamId ? (
           <ClubLogo club={club} size={52} />
         ) : (
-          <Avatar name={clubName} size="medium" tone="hero" />
+          <Avatar name={clubName} size="medium" isOnHero />
         )}
       </View>
       <Typography

@@ -43,7 +43,7 @@ export function MessageBubble({
       )}
       <View style={[styles.row, isOwn && styles.ownRow, isFirstOfGroup && styles.firstRow]}>
         <View style={!isOwn && styles.avatar}>
-          {showsAuthor && <Avatar name={author.name} photoUrl={author.photoUrl} tone="primary" />}
+          {showsAuthor && <Avatar name={author.name} photoUrl={author.photoUrl} />}
         </View>
         <View
           style={[

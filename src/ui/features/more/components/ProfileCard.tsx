@@ -18,7 +18,7 @@ export function ProfileCard({ member }: { member: CurrentMember }): ReactNode {
       <ListRow
         leading={
           <View style={styles.avatar}>
-            <Avatar name={member.name} photoUrl={member.photoUrl} size="medium" tone="primary" />
+            <Avatar name={member.name} photoUrl={member.photoUrl} size="medium" />
           </View>
         }
         title={<Typography variant="subheading">{member.name}</Typography>}

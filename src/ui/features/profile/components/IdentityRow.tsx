@@ -43,7 +43,7 @@ export function IdentityRow({ member }: { member: FamilyMember }): ReactNode {
   if (progress) return <UploadRow {...chooseAction} progress={progress} />;
   return (
     <ListRow
-      leading={<Avatar name={name} photoUrl={photoUrl} size="medium" tone="primary" />}
+      leading={<Avatar name={name} photoUrl={photoUrl} size="medium" />}
       title={<Typography variant="subheading">{name}</Typography>}
       subtitle={t(contactHidden ? 'profile.contactHidden' : 'profile.contactVisible')}
       onPress={() => navigation.navigate('PlayerProfile', { id, name })}

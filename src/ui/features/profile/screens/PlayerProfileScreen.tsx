@@ -33,7 +33,7 @@ export function PlayerProfileScreen({
       query={query}
       hero={
         <Stack style={styles.hero}>
-          <Avatar name={name} photoUrl={query.data?.photoUrl} size="large" tone="hero" />
+          <Avatar name={name} photoUrl={query.data?.photoUrl} size="large" isOnHero />
           <Typography role="heading" variant="title" color="onHero" align="center">
             {name}
           </Typography>

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   buildMatchItem,
@@ -15,8 +16,10 @@ import {
 } from '@dev/fakeServer/fixtures/teams';
 import { openTeamPage } from '@dev/testing/openScreens';
 import { press, pullToRefresh, setSwitch, TestApp } from '@dev/testing/TestApp';
+import { fontFamilies, lightPalette } from '@ui/shared/theme';
 
 const team = personalTeamFixture;
+const chatClub = { modules: { chat: true, hours: false, food: false } };
 
 async function openTab(
   tabName: 'Schedule' | 'Results' | 'Standings' | 'Players',
@@ -63,6 +66,47 @@ describe('the team page', () => {
     expect(screen.getByRole('button', { name: 'Standings' })).toBeVisible();
     expect(screen.queryByRole('button', { name: 'Players' })).toBeNull();
     expect(screen.queryByRole('button', { name: /^(Pot|More actions)$/ })).toBeNull();
+  });
+
+  it('shows a guest the position and the last results', async () => {
+    const standing = { position: 3, teamCount: 12, won: 1, drawn: 0, lost: 1 };
+
+    await openPage(buildTeam({ performance: { standing, recentOutcomes: ['lost', 'won'] } }), {
+      user: 'guest',
+    });
+
+    expect(screen.getByText('3rd')).toBeVisible();
+    expect(screen.getByText('of 12')).toBeVisible();
+    expect(screen.getByLabelText('Last results, oldest first: Lost, Won')).toBeVisible();
+  });
+
+  it("opens the team's conversation", async () => {
+    const { server } = await openPage(team, { club: chatClub });
+
+    await press('Messages');
+
+    expect(server.getRequests('listMessages')[0]).toMatchObject({ params: { id: team.id } });
+  });
+
+  it('offers no Messages without the chat module', async () => {
+    await openPage(team);
+
+    expect(screen.queryByRole('button', { name: 'Messages' })).toBeNull();
+  });
+
+  it("offers another team's member no private screens", async () => {
+    await openPage(buildTeam(), { club: chatClub });
+
+    expect(screen.queryByRole('button', { name: /^(Duties|Messages|Pot)$/ })).toBeNull();
+  });
+
+  it('shows its links before the first response', async () => {
+    const app = new TestApp();
+    app.server.hang('getTeamSchedule');
+
+    await openTeamPage(app);
+
+    expect(screen.getByRole('button', { name: 'Pot' })).toBeVisible();
   });
 
   it("opens the team's pot", async () => {
@@ -123,6 +167,37 @@ describe('automatic reminders', () => {
     await press('More actions');
 
     expect(screen.queryByText('Team settings')).toBeNull();
+  });
+});
+
+describe('the styles of a result', () => {
+  const items = [buildMatchItem({ status: 'played', scoreHome: 1, scoreAway: 4 })];
+
+  it("makes only the winner's score bold", async () => {
+    await openTab('Results', { items });
+
+    expect(await screen.findByText('4')).toHaveStyle({ fontFamily: fontFamilies.extraBold });
+    expect(screen.getByText('1')).toHaveStyle({ fontFamily: fontFamilies.regular });
+  });
+
+  it("keeps a winning opponent's name muted and regular", async () => {
+    await openTab('Results', { items });
+
+    expect(await screen.findByText('Zwaluwen D3')).toHaveStyle({
+      color: lightPalette.textMuted,
+      fontFamily: fontFamilies.regular,
+    });
+  });
+
+  it('gives an opponent the same colour in the list and on the match', async () => {
+    await openTab('Results', { items });
+    const initial = await screen.findByText('Z', { includeHiddenElements: true });
+    const { color } = StyleSheet.flatten(initial.props.style);
+
+    await press(/Zwaluwen D3/);
+
+    expect(color).not.toBe(lightPalette.textMuted);
+    expect(screen.getByText('ZW', { includeHiddenElements: true })).toHaveStyle({ color });
   });
 });
 

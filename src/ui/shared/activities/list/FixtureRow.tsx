@@ -27,6 +27,8 @@ function DateBlock({ date }: { date: string }): ReactNode {
 interface FixtureRowProps {
   activity: ActivitySummary;
   hasDate?: boolean;
+  /** Replaces the `ActivityTitle`. */
+  title?: ReactNode;
   /** A line under the names. With it the tags always get a line of their own. */
   details?: string;
   /** Follows the Practice and Cancelled tags. */
@@ -39,6 +41,7 @@ interface FixtureRowProps {
 export function FixtureRow({
   activity,
   hasDate,
+  title,
   details,
   tag,
   trailing,
@@ -51,7 +54,7 @@ export function FixtureRow({
       {hasDate && <DateBlock date={activity.startsAt} />}
       <Inline gap="xs" wraps style={styles.texts}>
         <View style={[styles.names, details !== undefined && styles.fullWidth]}>
-          <ActivityTitle activity={activity} />
+          {title ?? <ActivityTitle activity={activity} />}
           {details ? <Caption>{details}</Caption> : null}
         </View>
         {[activity.isPractice, isCancelled, tag].some(Boolean) && (
@@ -72,7 +75,7 @@ const styles = StyleSheet.create({
   dateBlock: { minWidth: spacing.xxl, alignItems: 'center' },
   texts: { flex: 1 },
   // The tags move under the names when less than `flexBasis` would be left beside them.
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 150, gap: 2 },
+  names: { flexGrow: 1, flexShrink: 1, flexBasis: 170, gap: 2 },
   fullWidth: { flexBasis: '100%' },
   tags: { flexShrink: 1 },
   trailing: { minWidth: spacing.lg, alignItems: 'flex-end', gap: 2 },

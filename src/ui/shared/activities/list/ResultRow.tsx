@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { getMatchOutcome } from '@domain/matches/matchOutcome';
 import type { ActivitySummary } from '@stickside/contract';
 
-import { Tag, Typography } from '../../components';
+import { Tag } from '../../components';
+import { outcomeTones } from '../../teams/RecentOutcomes';
 import { FixtureRow } from './FixtureRow';
-
-const outcomeTones = { won: 'primary', drawn: 'neutral', lost: 'danger' } as const;
+import { ResultScore, ResultTeam } from './ResultParts';
 
 interface ResultRowProps {
   match: ActivitySummary;
@@ -20,6 +20,7 @@ interface ResultRowProps {
 /** A past match with its outcome and score. */
 export function ResultRow({ match, teamId, hasDate }: ResultRowProps): ReactNode {
   const { t } = useTranslation();
+  const { fixture, scoreHome = 0, scoreAway = 0 } = match;
   const outcome = getMatchOutcome(match, teamId);
   const outcomeTag = outcome && (
     <Tag tone={outcomeTones[outcome]} label={t(`activities.outcomes.${outcome}`)} />
@@ -28,12 +29,20 @@ export function ResultRow({ match, teamId, hasDate }: ResultRowProps): ReactNode
     <FixtureRow
       activity={match}
       hasDate={hasDate}
+      title={
+        fixture && (
+          <>
+            <ResultTeam side={fixture.home} />
+            <ResultTeam side={fixture.away} />
+          </>
+        )
+      }
       tag={match.status === 'scheduled' ? <Tag label={t('activities.noScore')} /> : outcomeTag}
       trailing={
         match.status === 'played' && (
           <>
-            <Typography weight="extraBold">{match.scoreHome}</Typography>
-            <Typography weight="extraBold">{match.scoreAway}</Typography>
+            <ResultScore score={scoreHome} opposingScore={scoreAway} />
+            <ResultScore score={scoreAway} opposingScore={scoreHome} />
           </>
         )
       }
