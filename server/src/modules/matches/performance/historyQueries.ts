@@ -1,10 +1,10 @@
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-import type { ClubContext } from '../../../context';
-import type { QueryRow } from '../../../db/database';
+import { compileOnce, type GetPlaceholder } from '../../../db/compileOnce';
 import { matchAnyId } from '../../../db/expressions';
 
 interface HistoryFilter {
+  clubId: string;
   teamIds: string[];
   from: Date;
   until: Date;
@@ -14,47 +14,45 @@ interface HistoryFilter {
  * Selects each of the club's teams among `teamIds` with the table of its poule, and with its played
  * matches between `from` and `until`, oldest first.
  */
-export function selectTeamHistories(
-  { db, club }: ClubContext,
-  { teamIds, from, until }: HistoryFilter,
-) {
-  return db
-    .selectFrom('teams')
-    .select(team => [
-      'teams.id as teamId',
-      jsonArrayFrom(
-        team
-          .selectFrom('standingRows as standing')
-          .select(['standing.teamId', 'teamName', 'position', 'played', 'won', 'drawn', 'lost'])
-          .whereRef('standing.pouleId', '=', 'teams.pouleId'),
-      ).as('standingRows'),
-      jsonArrayFrom(
-        team
-          .selectFrom('activities')
-          .select([
-            'activities.id',
-            'startsAt',
-            'teamId',
-            'opponentTeamId',
-            'opponent',
-            'homeTeamName',
-            'isHome',
-            'isPractice',
-            'scoreHome',
-            'scoreAway',
-          ])
-          .where(eb => eb.or({ teamId: eb.ref('teams.id'), opponentTeamId: eb.ref('teams.id') }))
-          .where('endsAt', '>', from)
-          .where('startsAt', '<', until)
-          .where('status', '=', 'played')
-          .$narrowType<{ scoreHome: number; scoreAway: number }>()
-          .orderBy('startsAt')
-          .orderBy('activities.id'),
-      ).as('playedMatches'),
-    ])
-    .where('teams.id', '=', matchAnyId(teamIds))
-    .where('teams.clubId', '=', club.id);
-}
+export const selectTeamHistories = compileOnce(
+  (db, getPlaceholder: GetPlaceholder<HistoryFilter>) =>
+    db
+      .selectFrom('teams')
+      .select(team => [
+        'teams.id as teamId',
+        jsonArrayFrom(
+          team
+            .selectFrom('standingRows as standing')
+            .select(['standing.teamId', 'teamName', 'position', 'played', 'won', 'drawn', 'lost'])
+            .whereRef('standing.pouleId', '=', 'teams.pouleId'),
+        ).as('standingRows'),
+        jsonArrayFrom(
+          team
+            .selectFrom('activities')
+            .select([
+              'activities.id',
+              'startsAt',
+              'teamId',
+              'opponentTeamId',
+              'opponent',
+              'homeTeamName',
+              'isHome',
+              'isPractice',
+              'scoreHome',
+              'scoreAway',
+            ])
+            .where(eb => eb.or({ teamId: eb.ref('teams.id'), opponentTeamId: eb.ref('teams.id') }))
+            .where('endsAt', '>', getPlaceholder('from'))
+            .where('startsAt', '<', getPlaceholder('until'))
+            .where('status', '=', 'played')
+            .$narrowType<{ scoreHome: number; scoreAway: number }>()
+            .orderBy('startsAt')
+            .orderBy('activities.id'),
+        ).as('playedMatches'),
+      ])
+      .where('teams.id', '=', matchAnyId(getPlaceholder('teamIds')))
+      .where('teams.clubId', '=', getPlaceholder('clubId')),
+);
 
-export type TeamHistory = QueryRow<typeof selectTeamHistories>;
+export type TeamHistory = Awaited<ReturnType<typeof selectTeamHistories>>[number];
 export type PlayedMatch = TeamHistory['playedMatches'][number];

@@ -91,7 +91,7 @@ export function buildComparison(
 
 /** Returns the input of `buildComparison` for all of `matches`, from one query. */
 export async function listTeamHistories(
-  context: ClubContext,
+  { db, club }: ClubContext,
   matches: ActivitySummaryRecord[],
 ): Promise<TeamHistory[]> {
   const teamIds = matches.flatMap(match => match.sides.map(side => side.teamId));
@@ -99,5 +99,5 @@ export async function listTeamHistories(
   const startTimes = matches.map(match => match.startsAt.getTime());
   const from = getHistoryStart(new Date(Math.min(...startTimes)));
   const until = new Date(Math.max(...startTimes));
-  return selectTeamHistories(context, { teamIds, from, until }).execute();
+  return selectTeamHistories(db, { clubId: club.id, teamIds, from, until });
 }

@@ -1,5 +1,3 @@
-import moment from 'moment-timezone';
-
 import {
   getScoreOutcome,
   type MatchOutcome,
@@ -8,7 +6,7 @@ import {
 } from '@stickside/contract';
 
 import type { ClubContext } from '../../../context';
-import { getSeasonStart } from '../../../localDates';
+import { getSeasonRange } from '../../../localDates';
 import { selectTeamHistories, type PlayedMatch, type TeamHistory } from './historyQueries';
 
 const recentOutcomeCount = 5;
@@ -50,16 +48,16 @@ export function findStanding(
 
 /** Returns the current form of `teamId`, or undefined when it is not a team of the club. */
 export async function findTeamPerformance(
-  context: ClubContext,
+  { db, club, now }: ClubContext,
   teamId: string,
 ): Promise<TeamPerformance | undefined> {
-  const from = getSeasonStart(context.now, context.club.timeZone);
-  const until = moment.utc(from).add(1, 'year').toDate();
-  const history = await selectTeamHistories(context, {
+  const { startsAt: from, endsAt: until } = getSeasonRange(now, club.timeZone);
+  const [history] = await selectTeamHistories(db, {
+    clubId: club.id,
     teamIds: [teamId],
     from,
     until,
-  }).executeTakeFirst();
+  });
   return (
     history && {
       standing: findStanding(history, row => row.teamId === teamId),
