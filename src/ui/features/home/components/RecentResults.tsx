@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { FixtureSide, RecentResult } from '@stickside/contract';
+import { ResultScore, ResultTeam } from '@ui/shared/activities/list/ResultParts';
 import { useOpenActivity } from '@ui/shared/activities/list/useOpenActivity';
 import { Card, Inline, Touchable, Typography } from '@ui/shared/components';
 import { joinDetails, useFormatters } from '@ui/shared/i18n';
-import { TeamName } from '@ui/shared/teams/TeamName';
 import { useTeamMarker } from '@ui/shared/teams/useTeamMarker';
 import { spacing } from '@ui/shared/theme';
 
 /** In points at the default text size. */
-const baseCardWidth = 224;
+const baseCardWidth = 232;
 
 /** Leaves the edge of the next card visible. */
 const maxCardWidthRatio = 0.8;
@@ -36,16 +36,10 @@ interface ScoreLineProps {
 }
 
 function ScoreLine({ side, score, opposingScore }: ScoreLineProps): ReactNode {
-  const isWinner = score > opposingScore;
   return (
     <Inline style={styles.scoreLine}>
-      <TeamName {...side} />
-      <Typography
-        weight={isWinner ? 'extraBold' : 'regular'}
-        color={isWinner ? 'text' : 'textMuted'}
-      >
-        {score}
-      </Typography>
+      <ResultTeam side={side} />
+      <ResultScore score={score} opposingScore={opposingScore} />
     </Inline>
   );
 }

@@ -5,7 +5,7 @@ import { isInTeamAudience, type TeamReference } from '@stickside/contract';
 import { Icon, Inline, Touchable, Typography } from '@ui/shared/components';
 import type { MenuAction } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
-import { useSession } from '@ui/shared/runtime';
+import { usePrincipal, useSession } from '@ui/shared/runtime';
 import { defineThemedStyles, radii, spacing, useHasLargeText } from '@ui/shared/theme';
 
 /** With large text only the icon is drawn, so that the fixed header leaves space for the list. */
@@ -32,10 +32,16 @@ export function TeamShortcuts({ team }: { team: TeamReference }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useRootNavigation();
-  const { club, member } = useSession();
-  if (!member || !isInTeamAudience({ ...member, memberId: member.id }, team.id)) return null;
+  const { club } = useSession();
+  const principal = usePrincipal();
+  if (!isInTeamAudience(principal, team.id)) return null;
   return (
     <Inline style={styles.row}>
+      <Shortcut
+        icon="clipboard-account-outline"
+        label={t('duties.title')}
+        onPress={() => navigation.navigate('Duties', { teamId: team.id })}
+      />
       {club.modules.chat && (
         <Shortcut
           icon="message-outline"

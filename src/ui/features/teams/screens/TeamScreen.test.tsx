@@ -80,6 +80,14 @@ describe('the team page', () => {
     expect(screen.getByLabelText('Last results, oldest first: Lost, Won')).toBeVisible();
   });
 
+  it("opens the team's duties", async () => {
+    const { server } = await openPage(team);
+
+    await press('Duties');
+
+    expect(server.getRequests('listTeamTasks')).toMatchObject([{ params: { id: team.id } }]);
+  });
+
   it("opens the team's conversation", async () => {
     const { server } = await openPage(team, { club: chatClub });
 
