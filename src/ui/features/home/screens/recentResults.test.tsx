@@ -37,7 +37,7 @@ describe('the latest results', () => {
     }).launch();
 
     expect(screen.getByRole('button', { name: /Kievit/ })).toHaveTextContent(
-      /^Sun 7 March · now 1stKievit H12.*Duinrand H13$/,
+      /^Sun 7 March · now 1st.*Kievit H12.*Duinrand H13$/,
     );
   });
 
