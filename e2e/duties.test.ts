@@ -16,7 +16,7 @@ it('assigns drivers and fruit for ten matches within 12 taps from Home', async (
   await phone.press(/Zwaluwen/);
   await phone.press("The season's duties");
   await phone.press('Fill the season');
-  await phone.waitForText('2 for each family');
+  await phone.waitForText('2 for each family this season');
   await phone.press('Assign 30 duties');
   await phone.waitForText('The duties are shared out');
 

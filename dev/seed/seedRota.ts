@@ -9,8 +9,37 @@ import { getMatchId } from './seedMatches';
 const teamName = 'MO14-1';
 const filledRounds = [-3, -2, -1, 1];
 const driverCount = 3;
+const parentFirstNames = ['Karin', 'Rob', 'Monique', 'Erik', 'Petra', 'Marcel'];
 
 type DemoTask = Omit<Insertable<Tasks>, 'clubId' | 'teamId'>;
+
+/** Gives each player without one a parent, because a rota would ask that player to drive. */
+async function addMissingParents({ db, clubId, getId }: DemoClub): Promise<void> {
+  const players = await db
+    .selectFrom('teamRoles')
+    .innerJoin('members', 'members.id', 'memberId')
+    .select(['id', 'name'])
+    .where(eb => eb.and({ teamId: getId(teamName), role: 'player' }))
+    .where('id', 'not in', db.selectFrom('parentLinks').select('childId'))
+    .orderBy('name')
+    .execute();
+  for (const [index, player] of players.entries()) {
+    const name = player.name.replace(/^\S+/, parentFirstNames[index] ?? 'Kim');
+    await db
+      .insertInto('members')
+      .values({ id: getId(name), clubId, name })
+      .execute();
+    await db
+      .insertInto('parentLinks')
+      .values({ clubId, parentId: getId(name), childId: player.id })
+      .execute();
+    await db
+      .updateTable('members')
+      .set({ contactHidden: true })
+      .where('id', '=', player.id)
+      .execute();
+  }
+}
 
 /** Gives the team's parents the drivers and the fruit of `filledRounds` in rotation. */
 async function buildRotaTasks(demo: DemoClub): Promise<DemoTask[]> {
@@ -52,6 +81,7 @@ async function buildRotaTasks(demo: DemoClub): Promise<DemoTask[]> {
 export async function seedRota(demo: DemoClub): Promise<void> {
   const { db, clubId, getId } = demo;
   const teamId = getId(teamName);
+  await addMissingParents(demo);
   const activities = db.selectFrom('activities');
   const event = await activities
     .select('id')

@@ -19,6 +19,12 @@ export interface FamilyDuties extends TeamFamily {
   duties: { title: string; startsAt: string }[];
 }
 
+/** Returns `teamTasks` with `tasks`, which replace those with the same id. */
+export function mergeTasks(teamTasks: TeamTasks, tasks: Task[]): TeamTasks {
+  const tasksById = new Map([...teamTasks.items, ...tasks].map(task => [task.id, task]));
+  return { ...teamTasks, items: [...tasksById.values()] };
+}
+
 export function groupTasksByActivity({ activities, items }: TeamTasks): ActivityDuties[] {
   const tasksByActivityId = groupBy(items, task => task.matchId ?? task.eventId);
   return activities.map(activity => ({

@@ -89,6 +89,7 @@ export function TaskRow({ activity, task, activityLabel }: TaskRowProps): ReactN
         responder={responder}
         button={buttonProps && <DutyButton title={title} variant="soft" {...buttonProps} />}
         menuActions={menuActions}
+        hasChevron={false}
       />
       {isEditing && (
         <TaskSheet activity={activity} task={task} onClose={() => setIsEditing(false)} />

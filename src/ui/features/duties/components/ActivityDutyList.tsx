@@ -129,7 +129,7 @@ const styles = StyleSheet.create({
     alignContent: 'center',
     alignItems: 'center',
     columnGap: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingVertical: spacing.sm,
   },
   label: { flexShrink: 1 },
 });

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { groupTasksByActivity, groupTasksByFamily } from '@domain/duties/seasonDuties';
-import type { RotaTask, TeamTasks } from '@stickside/contract';
+import { groupTasksByActivity, groupTasksByFamily, mergeTasks } from '@domain/duties/seasonDuties';
+import { findFamily, type RotaTask, type TeamTasks } from '@stickside/contract';
 import { EmptyState, ListRow, RowGroup, Section } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
 
@@ -29,7 +29,9 @@ export function RotaPreview({
         `${formatWeekdayAndDate(match.startsAt)}: ${match.tasks.map(({ title }) => title).join(', ')}`,
     );
   const families = groupTasksByFamily({ ...teamTasks, items: tasks });
-  const counts = families.map(({ duties }) => duties.length);
+  const counts = groupTasksByFamily(mergeTasks(teamTasks, tasks))
+    .filter(({ id }) => findFamily(teamTasks.families, id))
+    .map(({ duties }) => duties.length);
   const range = { minCount: Math.min(...counts), maxCount: Math.max(...counts) };
   const rangeKey = range.minCount === range.maxCount ? 'equalShares' : 'unequalShares';
   return (

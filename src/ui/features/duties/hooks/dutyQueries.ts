@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { activityRouteNames } from '@data/query/routeGroups';
 import { invalidateRoutes } from '@data/query/routeQueries';
+import { mergeTasks } from '@domain/duties/seasonDuties';
 import type { RotaInput, RotaTask } from '@stickside/contract';
 import { useRouteMutation, useRouteQuery, useSetRouteData, type RouteQuery } from '@ui/shared/api';
 import { useToast } from '@ui/shared/feedback';
@@ -40,11 +41,11 @@ export function useFillRota(
   const { mutateAsync } = useRouteMutation('fillRota', {
     invalidates: activityRouteNames,
     onSuccess({ items }) {
-      setRouteData('listTeamTasks', { params }, teamTasks => {
-        if (!teamTasks) return undefined;
-        const otherTasks = teamTasks.items.filter(task => !items.some(({ id }) => id === task.id));
-        return { ...teamTasks, items: [...otherTasks, ...items] };
-      });
+      setRouteData(
+        'listTeamTasks',
+        { params },
+        teamTasks => teamTasks && mergeTasks(teamTasks, items),
+      );
       showToast({ message: t('duties.rota.saved') });
     },
     onError(error) {
