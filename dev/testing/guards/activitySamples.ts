@@ -120,9 +120,20 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
     listEventTaskCandidates: event,
 
     listTeamTasks: { params: { id: ids.team } },
-    fillRota: {
-      params: { id: ids.team },
-      body: { endDate: '2027-06-30', slots: [{ title: 'Fruit', count: 1, matches: 'all' }] },
+    async fillRota(server) {
+      const params = { id: ids.team };
+      const body = {
+        endDate: '2027-06-30',
+        slots: [{ title: 'Fruit', count: 1, matches: 'all' as const }],
+      };
+      const preview = await server.request('fillRota', {
+        as: members.staff,
+        params,
+        query: { dryRun: 'true' },
+        body,
+      });
+      // The first item needs an `assigneeId`, and every member has a clash with the earliest match.
+      return { params, body: { ...body, expectedAssignments: preview.body.items.reverse() } };
     },
   };
 }

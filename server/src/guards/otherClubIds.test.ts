@@ -38,6 +38,7 @@ describe("another club's id", () => {
     'in $fieldName of $routeName modifies no rows',
     async ({ routeName, path, fieldName }) => {
       const isClientGeneratedId = fieldName === 'body.id';
+      const isComparedId = fieldName.startsWith('body.expectedAssignments.');
       const otherRequest = await createSampleRequest(server, otherClub, routeName);
       if (isClientGeneratedId) await sendRequest(server, routeName, otherRequest);
       const otherId = getFieldValue(otherRequest, path);
@@ -54,7 +55,9 @@ describe("another club's id", () => {
       const { status } = await sendRequest(server, routeName, request);
 
       expect(otherId, `The sample of ${routeName} must set ${fieldName}`).toBeTypeOf('string');
-      expect(status).toBe(statusOverrides[routeName] ?? (isClientGeneratedId ? 409 : 404));
+      expect(status).toBe(
+        statusOverrides[routeName] ?? (isClientGeneratedId || isComparedId ? 409 : 404),
+      );
       expect(await readTableVersions(server.db)).toEqual(tableVersions);
     },
   );
