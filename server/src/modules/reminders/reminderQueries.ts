@@ -23,7 +23,7 @@ function getRelativeDate({ club, now }: ClubContext, dayCount: number): string {
   return getLocalDate(addLocalDays(now, dayCount, club.timeZone), club.timeZone);
 }
 
-/** Matches the activities that start in the next `dayCount` days, or earlier. */
+/** Matches the activities that start no later than the date `dayCount` days from today. */
 function startsWithinDays({ club: { timeZone }, now }: ClubContext, dayCount: number) {
   const eb = expressionBuilder<DB, 'activities'>();
   return eb.and([
@@ -58,6 +58,17 @@ export async function claimRun(context: ChangeContext): Promise<boolean> {
   return run !== undefined;
 }
 
+/** Whether the `reminderScope` of the current side includes the current row of `activities`. */
+const isInReminderScope = expressionBuilder<DB, 'activities' | 'participations'>()
+  .selectFrom('teams')
+  .select(eb =>
+    eb('reminderScope', '=', 'all')
+      .or(eb('reminderScope', '=', 'matchesAndEvents').and('activities.type', '<>', 'training'))
+      .as('isIncluded'),
+  )
+  .whereRef('teams.id', '=', 'participations.teamId')
+  .$asScalar();
+
 /**
  * Selects the members who have not answered the current row of `activities`: on the sides whose
  * `reminderScope` includes it, or in the whole club for a club event with a deadline from `today`.
@@ -72,12 +83,10 @@ function selectUnansweredMembers(today: string) {
     .where('activities.answerDeadline', '>=', today);
   return activity
     .selectFrom('participations')
-    .innerJoin('teams', 'teams.id', 'participations.teamId')
     .select('memberId')
     .whereRef('activityId', '=', 'activities.id')
     .where(eb => eb.and({ state: 'unknown', isFormer: false }))
-    .where('reminderScope', '<>', 'off')
-    .where(eb => eb('reminderScope', '=', 'all').or('activities.type', '<>', 'training'))
+    .where(isInReminderScope)
     .union(clubMembers);
 }
 
