@@ -61,6 +61,16 @@ async function notifyOfChange(context: ChangeContext, change: PastChange): Promi
   await sendActivityNotices({ ...context, now }, notices);
 }
 
+/** One team includes its trainings, so that a reminder is due on most days of the week. */
+async function sendPastReminders(context: ChangeContext, demo: DemoClub): Promise<void> {
+  await context.db
+    .updateTable('teams')
+    .set({ reminderScope: 'all' })
+    .where(eb => eb.and({ clubId: demo.clubId, name: 'MO14-1' }))
+    .execute();
+  await sendClubReminders({ ...context, now: getLocalInstant(demo, -1, '18:00') });
+}
+
 /** Fills the inboxes with the news, some changes and yesterday's reminders. Those of the last hours are unread. */
 export async function seedNotifications(demo: DemoClub<Transaction>): Promise<void> {
   const { db, clubId, now } = demo;
@@ -71,7 +81,7 @@ export async function seedNotifications(demo: DemoClub<Transaction>): Promise<vo
     await enqueueNotification({ ...context, now: item.publishedAt }, notification);
   }
   for (const change of listPastChanges(demo)) await notifyOfChange(context, change);
-  await sendClubReminders({ ...context, now: getLocalInstant(demo, -1, '18:00') });
+  await sendPastReminders(context, demo);
   await db.deleteFrom('pendingNotifications').where('clubId', '=', clubId).execute();
   await db
     .updateTable('inboxEntries')

@@ -69,6 +69,10 @@ export const scenes: Scene[] = [
   defineMatchScene('tab-tasks-player', 'player', 'scheduled', context =>
     scrollToTab(context, 'tasks'),
   ),
+  defineMatchScene('reminded', 'manager', 'scheduled', ({ phone, t }) => {
+    const day = t('common.yesterday').toLowerCase();
+    return phone.getText(t('activityDetail.remindedOn', { day })).first().scrollIntoViewIfNeeded();
+  }),
   defineMatchScene('menu', 'manager', 'scheduled', ({ phone, t }) =>
     phone.press(t('common.moreActions')),
   ),
