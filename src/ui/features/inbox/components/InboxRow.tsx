@@ -15,14 +15,18 @@ interface InboxRowProps {
   onPress: () => void;
 }
 
+/** A summary has one line for each activity, and keeps its line breaks. */
+function formatBody({ body, data }: InboxEntry): string {
+  return data.type === 'agenda' ? body : joinDetails(...body.split('\n'));
+}
+
 export function InboxRow({ entry, isHighlighted, onPress }: InboxRowProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { formatTime } = useFormatters();
   // Other bodies are shown in full: their target may be deleted, or unavailable offline.
-  const lines =
-    entry.data.type === 'news' ? [t('notifications.kinds.news')] : entry.body.split('\n');
-  const subtitle = joinDetails(...lines, formatTime(entry.createdAt));
+  const body = entry.data.type === 'news' ? t('notifications.kinds.news') : formatBody(entry);
+  const subtitle = joinDetails(body, formatTime(entry.createdAt));
   return (
     <ListRow
       aria-label={joinDetails(isHighlighted && t('inbox.unread'), entry.title, subtitle)}
