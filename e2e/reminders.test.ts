@@ -19,7 +19,7 @@ it('leads a parent from a reminder to the training, once the coach has included 
   await coachPhone.openTab('Teams');
   await coachPhone.press(/MO14-1.*You coach/);
   await coachPhone.press('More actions');
-  await coachPhone.press('Automatic reminders');
+  await coachPhone.press('Team settings');
   await coachPhone.press('Matches, events and trainings', 'radio');
   await coachPhone.press('Save');
   await coachPhone.getControl('Close').waitFor({ state: 'hidden' });
