@@ -69,10 +69,9 @@ export const scenes: Scene[] = [
   defineMatchScene('tab-tasks-player', 'player', 'scheduled', context =>
     scrollToTab(context, 'tasks'),
   ),
-  defineMatchScene('reminded', 'manager', 'scheduled', ({ phone, t }) => {
-    const day = t('common.yesterday').toLowerCase();
-    return phone.getText(t('activityDetail.remindedOn', { day })).first().scrollIntoViewIfNeeded();
-  }),
+  defineMatchScene('reminded', 'manager', 'scheduled', ({ phone, t }) =>
+    phone.getText(t('activityDetail.remindedYesterday')).first().scrollIntoViewIfNeeded(),
+  ),
   defineMatchScene('menu', 'manager', 'scheduled', ({ phone, t }) =>
     phone.press(t('common.moreActions')),
   ),

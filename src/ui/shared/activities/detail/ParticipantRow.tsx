@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { addDays, getLocalDate } from '@domain/dates';
 import type { ActivityDetail, Participant } from '@stickside/contract';
 
 import { joinDetails, useFormatters } from '../../i18n';
 import { useRootNavigation } from '../../navigation';
-import { useSession } from '../../runtime';
+import { useSession, useToday } from '../../runtime';
 import { getParentLabel } from '../../teams/memberLabels';
 import { AnswerRow } from './AnswerRow';
 
@@ -17,10 +18,13 @@ interface ParticipantRowProps {
 /** "Reminded yesterday", until the person has an answer. */
 function useReminderText({ state, remindedAt }: Participant): string | undefined {
   const { t } = useTranslation();
-  const { formatDate, formatRelativeDay } = useFormatters();
+  const { formatDate } = useFormatters();
+  const today = useToday();
   if (state !== 'unknown' || !remindedAt) return undefined;
-  const day = formatRelativeDay(remindedAt)?.toLowerCase() ?? formatDate(remindedAt);
-  return t('activityDetail.remindedOn', { day });
+  const date = getLocalDate(remindedAt);
+  if (date === today) return t('activityDetail.remindedToday');
+  if (date === addDays(today, -1)) return t('activityDetail.remindedYesterday');
+  return t('activityDetail.remindedOn', { date: formatDate(remindedAt) });
 }
 
 export function ParticipantRow({ activity, participant }: ParticipantRowProps): ReactNode {

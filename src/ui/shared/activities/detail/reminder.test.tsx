@@ -80,7 +80,7 @@ function openRemindedMatch(remindedAt: string) {
 
 it.each([
   ['2027-03-10T18:00', 'Reminded yesterday'],
-  ['2027-03-08T18:00', 'Reminded 8 March'],
+  ['2027-03-08T18:00', 'Reminded on 8 March'],
 ])('shows a reminder of %s as "%s"', async (remindedAt, expectedText) => {
   await openRemindedMatch(remindedAt);
 

@@ -54,7 +54,9 @@ export const activityDetailTexts = defineTexts({
     reminded_one: 'Reminder sent to {{count}} person',
     reminded_other: 'Reminder sent to {{count}} people',
     remindedAt: 'Reminded at {{time}}',
-    remindedOn: 'Reminded {{day}}',
+    remindedToday: 'Reminded today',
+    remindedYesterday: 'Reminded yesterday',
+    remindedOn: 'Reminded on {{date}}',
     reminderNotSent: "No reminder was sent, because the answers you entered haven't been saved.",
     remindMessage:
       "Everyone who hasn't answered gets a notification, and so do their parents. You can send one reminder an hour.",
@@ -120,7 +122,9 @@ export const activityDetailTexts = defineTexts({
     reminded_one: 'Herinnering verstuurd naar {{count}} persoon',
     reminded_other: 'Herinnering verstuurd naar {{count}} personen',
     remindedAt: 'Herinnerd om {{time}}',
-    remindedOn: 'Herinnerd: {{day}}',
+    remindedToday: 'Vandaag herinnerd',
+    remindedYesterday: 'Gisteren herinnerd',
+    remindedOn: 'Herinnerd op {{date}}',
     reminderNotSent:
       'Er is geen herinnering verstuurd, omdat de antwoorden die je invulde niet zijn opgeslagen.',
     remindMessage:
