@@ -20,6 +20,7 @@ const codegenOptions: Config = {
       'club_participations.state': 'AttendanceState',
       'participations.activity_id': 'string',
       'participations.is_former': 'boolean',
+      'participations.is_optional': 'boolean',
       'participations.member_id': 'string',
       'participations.participant_group': 'ParticipantGroup',
       'participations.state': 'AttendanceState',

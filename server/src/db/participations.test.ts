@@ -89,25 +89,40 @@ describe('the view participations', () => {
 
 describe('the view participations, for a manager', () => {
   it.each([
-    [[], 0],
-    [['parent'], 0],
-    [['coach'], 1],
-    [['player'], 1],
-  ] as const)('with the other roles %j has %i rows on a training', async (roles, rowCount) => {
-    const team = await createClubTeam(server);
-    const manager = await createTeamMember(team, 'manager');
-    for (const role of roles) await addTeamRole(team, manager, role);
+    [[], true],
+    [['parent'], true],
+    [['coach'], false],
+    [['player'], false],
+  ] as const)(
+    'with the other roles %j has isOptional=%s on a training',
+    async (roles, isOptional) => {
+      const team = await createClubTeam(server);
+      const manager = await createTeamMember(team, 'manager');
+      for (const role of roles) await addTeamRole(team, manager, role);
 
-    expect(await listParticipations(await createTraining(team), manager)).toHaveLength(rowCount);
-  });
+      expect(await listParticipations(await createTraining(team), manager)).toMatchObject([
+        { isOptional },
+      ]);
+    },
+  );
 
-  it('has a row on a training to which they are assigned', async () => {
+  it('is not optional on a training to which they are assigned', async () => {
     const team = await createClubTeam(server);
     const manager = await createTeamMember(team, 'manager');
     const training = await createTraining(team);
     await assignMember(training, manager, 'trainer');
 
-    expect(await listParticipations(training, manager)).toHaveLength(1);
+    expect(await listParticipations(training, manager)).toMatchObject([{ isOptional: false }]);
+  });
+
+  it('lists an answer that they send for a training', async () => {
+    const team = await createClubTeam(server);
+    const manager = await createTeamMember(team, 'manager');
+
+    await sendAnswer(server, await createTraining(team), manager);
+
+    const { body } = await server.request('getHome', { as: manager });
+    expect(body.items).toMatchObject([{ attendance: [{ state: 'present' }] }]);
   });
 
   it('leaves a training on Home, without an answer', async () => {

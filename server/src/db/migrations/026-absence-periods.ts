@@ -23,13 +23,15 @@ create table absence_days (
 );
 
 -- away_until and away_declared_at are set while an absence day determines the state.
+-- is_optional marks a manager on a training, who can answer but is not listed or asked until then.
 create or replace view participations as
 select
   activities.id as activity_id, side.team_id, participant.member_id, participant_group, is_former,
   case when absence.member_id is null then participant.state else 'absent' end as state,
   case when absence.member_id is null then participant.reason else absence.reason end as reason,
   absence.end_date as away_until,
-  absence.declared_at as away_declared_at
+  absence.declared_at as away_declared_at,
+  is_optional
 from activities
 cross join lateral (values (team_id), (opponent_team_id)) side (team_id)
 cross join lateral (
@@ -43,7 +45,8 @@ cross join lateral (
     max(listed_group) is null as is_former,
     coalesce(max(state), 'unknown') as state,
     max(reason) as reason,
-    max(answered_at) filter (where state <> 'unknown') as answered_at
+    max(answered_at) filter (where state <> 'unknown') as answered_at,
+    bool_and(is_optional) as is_optional
   from (
     select
       member_id,
@@ -53,19 +56,19 @@ cross join lateral (
         else 'staff'
       end as listed_group,
       null::participant_group as answer_group, null::attendance_state as state,
-      null::text as reason, null::timestamptz as answered_at
+      null::text as reason, null::timestamptz as answered_at,
+      role = 'manager' and activities.type = 'training' as is_optional
     from team_audience
     where team_id = side.team_id and (role <> 'parent' or activities.invites_parents)
-      and (role <> 'manager' or activities.type <> 'training')
     union all
     select
       member_id, case role when 'substitute' then 'player'::participant_group else 'staff' end,
-      null, null, null, null
+      null, null, null, null, false
     from activity_assignments where activity_id = activities.id and team_id = side.team_id
     union all
     select
       member_id, null, case team_id when side.team_id then participant_group end,
-      state, reason, answered_at
+      state, reason, answered_at, state = 'unknown'
     from attendance where activity_id = activities.id and local_date = activities.local_date
   ) sources
   group by member_id

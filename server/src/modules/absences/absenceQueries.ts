@@ -31,7 +31,12 @@ function selectEntries(memberIds: string[]) {
   const entries = eb
     .selectFrom('clubParticipations as entry')
     .select(participationColumns)
-    .unionAll(eb.selectFrom('participations as entry').select(participationColumns));
+    .unionAll(
+      eb
+        .selectFrom('participations as entry')
+        .select(participationColumns)
+        .where('isOptional', '=', false),
+    );
   return eb
     .selectFrom(entries.as('entry'))
     .select(participationColumns)

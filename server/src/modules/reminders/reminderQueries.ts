@@ -85,7 +85,7 @@ function selectUnansweredMembers(today: string) {
     .selectFrom('participations')
     .select('memberId')
     .whereRef('activityId', '=', 'activities.id')
-    .where(eb => eb.and({ state: 'unknown', isFormer: false }))
+    .where(eb => eb.and({ state: 'unknown', isFormer: false, isOptional: false }))
     .where(isInReminderScope)
     .union(clubMembers);
 }

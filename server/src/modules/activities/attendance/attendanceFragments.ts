@@ -12,15 +12,16 @@ import { withChildNames } from '../../directory/memberFragments';
 import { isKeeperFor } from '../../directory/playerFragments';
 
 /** Selects the attendance lists of the current row of `activities`. Once it has ended, they keep former members. */
-function selectParticipations(now: Date | Expression<Date>) {
+function selectParticipations(now: Date | Expression<Date>, { includesOptional = false } = {}) {
   return expressionBuilder<DB, 'activities'>()
     .selectFrom('participations')
     .whereRef('participations.activityId', '=', 'activities.id')
-    .where(eb => eb.not(eb.ref('isFormer')).or('activities.endsAt', '<=', now));
+    .where(eb => eb.not(eb.ref('isFormer')).or('activities.endsAt', '<=', now))
+    .$if(!includesOptional, query => query.where(eb => eb.not(eb.ref('isOptional'))));
 }
 
-function selectAnswers(now: Date | Expression<Date>) {
-  return selectParticipations(now).select([
+function selectAnswers(...parameters: Parameters<typeof selectParticipations>) {
+  return selectParticipations(...parameters).select([
     'participations.memberId',
     'participations.teamId',
     'participantGroup as group',
@@ -36,7 +37,9 @@ export type Participation = QueryRow<typeof selectAnswers>;
 /** The rows of `memberId` on the attendance lists of both sides. */
 export function withAnswers(memberId: Expression<string>, now: Expression<Date>) {
   return jsonArrayFrom(
-    selectAnswers(now).select('awayDeclaredAt').where('participations.memberId', '=', memberId),
+    selectAnswers(now, { includesOptional: true })
+      .select('awayDeclaredAt')
+      .where('participations.memberId', '=', memberId),
   ).as('answers');
 }
 

@@ -51,7 +51,9 @@ export async function sendReminder(
       'memberId',
       eb.val(now).as('remindedAt'),
     ])
-    .where(eb => eb.and({ activityId: id, teamId, state: 'unknown', isFormer: false }))
+    .where(eb =>
+      eb.and({ activityId: id, teamId, state: 'unknown', isFormer: false, isOptional: false }),
+    )
     .where('memberId', '<>', caller.memberId);
   const unansweredRows = await db
     .insertInto('answerReminders')
