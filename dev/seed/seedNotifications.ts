@@ -1,10 +1,12 @@
 import type { ChangeContext } from '@server/context';
 import type { Transaction } from '@server/db/database';
 import { recordMoves } from '@server/modules/activities/changes/recordMoves';
+import { listFollowerNotices } from '@server/modules/activities/notifications/followerNotices';
 import { listChangeNotices } from '@server/modules/activities/notifications/listChangeNotices';
 import { sendActivityNotices } from '@server/modules/activities/notifications/sendActivityNotices';
 import {
   listActivitiesById,
+  selectActivities,
   type ActivityRecord,
 } from '@server/modules/activities/records/activityQueries';
 import { getClub } from '@server/modules/directory/clubQueries';
@@ -71,7 +73,16 @@ async function sendPastReminders(context: ChangeContext, demo: DemoClub): Promis
   await sendClubReminders({ ...context, now: getLocalInstant(demo, -1, '18:00') });
 }
 
-/** Fills the inboxes with the news, some changes and yesterday's reminders. Those of the last hours are unread. */
+async function notifyOfLatestResult(context: ChangeContext, teamId: string): Promise<void> {
+  const match = await selectActivities(context)
+    .where(eb => eb.and({ teamId, status: 'played' }))
+    .orderBy('startsAt', 'desc')
+    .executeTakeFirstOrThrow();
+  const now = match.endsAt;
+  await sendActivityNotices({ ...context, now }, listFollowerNotices([], [match], now));
+}
+
+/** Fills the inboxes with the news, a result, some changes and yesterday's reminders. Those of the last hours are unread. */
 export async function seedNotifications(demo: DemoClub<Transaction>): Promise<void> {
   const { db, clubId, now } = demo;
   const context = { db, now, club: await getClub(db, clubId) };
@@ -82,6 +93,7 @@ export async function seedNotifications(demo: DemoClub<Transaction>): Promise<vo
   }
   for (const change of listPastChanges(demo)) await notifyOfChange(context, change);
   await sendPastReminders(context, demo);
+  await notifyOfLatestResult(context, demo.getId('Dames 1'));
   await db.deleteFrom('pendingNotifications').where('clubId', '=', clubId).execute();
   await db
     .updateTable('inboxEntries')

@@ -38,7 +38,7 @@ export interface ChangeContext extends ClubContext<Transaction> {
   caller?: Pick<MemberCaller, 'memberId'> & Partial<Pick<MemberCaller, 'sessionId'>>;
   /** Set while an import saves its rows. */
   isImport?: boolean;
-  /** When set, `enqueueNotifications` adds the ids of its recipients. */
+  /** When set, `enqueueNotifications` adds the ids of its recipients, except those who only follow a team. */
   notifiedMemberIds?: Set<string>;
   /** When set, `applyActivityChanges` adds the ids of the changed and deleted activities. */
   changedActivityIds?: Set<string>;

@@ -53,7 +53,10 @@ export function buildAccountSamples({ ids, fileIds, members }: SampleClub): Samp
       return { query: { token: new URL(body.url, url).searchParams.get('token') ?? '' } };
     },
 
-    registerDevice: { query: club, body: { ...club, platform: 'ios', token: ids.unused } },
+    registerDevice: {
+      query: club,
+      body: { ...club, platform: 'ios', token: ids.unused, favouriteTeamIds: [ids.team] },
+    },
     getPushConfig: {},
     listNotifications: { query: { language: 'en' } },
     markNotificationsRead: { body: { ids: [ids.unused], data: { type: 'news', id: ids.unused } } },

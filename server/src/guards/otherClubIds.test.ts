@@ -30,7 +30,9 @@ const idFields = routeNames.flatMap(routeName =>
   listRequestFields(routeName)
     .filter(({ format }) => format === 'uuid')
     .map(({ path }) => ({ routeName, path, fieldName: path.join('.') }))
-    .filter(({ fieldName }) => routes[routeName].access !== 'club' || fieldName !== 'query.clubId'),
+    .filter(({ fieldName }) => routes[routeName].access !== 'club' || fieldName !== 'query.clubId')
+    // `registerDevice` drops an unknown team id and stores the device, as its own tests check.
+    .filter(({ fieldName }) => !fieldName.startsWith('body.favouriteTeamIds')),
 );
 
 describe("another club's id", () => {

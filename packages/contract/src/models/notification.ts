@@ -40,7 +40,13 @@ export type NotificationKind = keyof NotificationSettings;
 export const notificationKinds: NotificationKind[] = notificationSettingsSchema.keyof().options;
 
 /** What a notification reports, where its kind and the type of its target do not tell. */
-const notificationTopicSchema = z.enum(['cancellation', 'time', 'location', 'refereeing']);
+const notificationTopicSchema = z.enum([
+  'cancellation',
+  'time',
+  'location',
+  'refereeing',
+  'result',
+]);
 export type NotificationTopic = z.infer<typeof notificationTopicSchema>;
 
 /** The inbox keeps a notification for this many days. */

@@ -15,6 +15,7 @@ import {
   notificationSettingsSchema,
   notificationTargetSchema,
 } from '../models/notification';
+import { maxFavouriteTeamCount } from '../models/team';
 
 /** Twice a Web Push subscription, and within PostgreSQL's size limit for an index entry. */
 const maxTokenLength = 850;
@@ -30,9 +31,11 @@ export const notificationRoutes = {
       platform: devicePlatformSchema,
       token: createTextSchema(maxTokenLength),
       clubId: idSchema.optional(),
-      // An omitted one of these two keeps its stored value. `isNewsEnabled` applies to a guest only.
+      // An omitted one of these three keeps its stored value. `isNewsEnabled` applies to a guest only.
       language: languageSchema.optional(),
       isNewsEnabled: z.boolean().optional(),
+      /** The teams whose results and schedule changes the device receives. Unknown ids are dropped. */
+      favouriteTeamIds: z.array(idSchema).max(maxFavouriteTeamCount).optional(),
     }),
     response: z.object({
       id: idSchema,
@@ -41,6 +44,7 @@ export const notificationRoutes = {
       token: z.string(),
       language: languageSchema,
       isNewsEnabled: z.boolean(),
+      favouriteTeamIds: z.array(idSchema),
     }),
   }),
   getPushConfig: defineRoute({

@@ -37,6 +37,7 @@ import { automaticReminders } from './036-automatic-reminders';
 import { taskVolunteers } from './037-task-volunteers';
 import { activityMoves } from './038-activity-moves';
 import { squads } from './039-squads';
+import { followers } from './040-followers';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -79,4 +80,5 @@ export const migrationScripts: Record<string, string> = {
   '037-task-volunteers': taskVolunteers,
   '038-activity-moves': activityMoves,
   '039-squads': squads,
+  '040-followers': followers,
 };

@@ -81,6 +81,7 @@ export async function addToInboxes(
   const { db, club, now } = context;
   const listedNotifications = notifications
     .filter(({ kind }) => kind !== 'message')
+    .filter(({ isClubWide, memberIds }) => isClubWide || memberIds.length > 0)
     .map(notification => ({ ...notification, id: randomUUID() }));
   if (listedNotifications.length === 0) return;
   const rows = listedNotifications.map(({ id, kind, topic, target, texts, ...notification }) => ({

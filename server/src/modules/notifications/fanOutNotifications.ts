@@ -17,11 +17,22 @@ function selectAudienceDevices(eb: ExpressionBuilder<BatchTables, 'batch'>) {
     .whereRef('devices.clubId', '=', 'batch.clubId');
   const memberDevices = clubDevices
     .innerJoin('sessions', 'sessions.id', 'devices.sessionId')
-    .where('sessions.memberId', '=', eb.fn.any('batch.memberIds'));
-  return clubDevices.where(eb.ref('batch.isClubWide')).unionAll(memberDevices);
+    .where('sessions.memberId', '=', eb.fn.any('batch.memberIds'))
+    .where(device => device.not(device('devices.id', '=', eb.fn.any('batch.excludedDeviceIds'))));
+  // The text can include its member's private notices, so the device must still have that session.
+  const followerDevices = clubDevices
+    .where('devices.id', '=', eb.fn.any('batch.followerDeviceIds'))
+    .where('devices.sessionId', 'is not distinct from', device => {
+      const index = device.fn('array_position', ['batch.followerDeviceIds', 'devices.id']);
+      return sql<string | null>`${device.ref('batch.followerSessionIds')}[${index}]`;
+    });
+  return clubDevices
+    .where(eb.ref('batch.isClubWide'))
+    .unionAll(memberDevices)
+    .unionAll(followerDevices);
 }
 
-/** Selects a push for each row of `batch` and each device whose owner has enabled its kind. */
+/** Selects a push for each row of `batch` and each device that follows its team or has its kind enabled. */
 function selectPushes(db: QueryCreator<BatchTables>) {
   return db
     .selectFrom('batch')
@@ -42,16 +53,17 @@ function selectPushes(db: QueryCreator<BatchTables>) {
       return [sql`${text} ->> 'title'`.as('title'), sql`${text} ->> 'body'`.as('body')];
     })
     .where('device.isRejected', 'is', false)
-    .where(eb =>
-      eb.or([
-        eb.and([eb('members.id', 'is', null), eb('device.isNewsEnabled', 'is', true)]),
+    .where(eb => {
+      const isFollower = eb('device.id', '=', eb.fn.any('batch.followerDeviceIds'));
+      return eb.or([
+        eb.and([eb('members.id', 'is', null), isFollower.or('device.isNewsEnabled', 'is', true)]),
         eb.and([
           eb('members.status', '=', 'active'),
           eb.not(eb('members.id', '=', eb.fn.any('batch.excludedMemberIds'))),
-          eb('setting.isEnabled', 'is not', false),
+          isFollower.or('setting.isEnabled', 'is not', false),
         ]),
-      ]),
-    )
+      ]);
+    })
     .orderBy('batch.id');
 }
 

@@ -103,6 +103,16 @@ describe('a failed push', () => {
     expect(await deliverTitlesAfter(2)).toEqual(['Pitch closed', 'Pitch open again']);
   });
 
+  it('about several activities arrives before a later push about one match', async () => {
+    const { member } = await setUpFailedPush(timeoutError);
+    const text = { title: 'Back on', body: '' };
+    const target = { type: 'match', id: member.id } as const;
+    await enqueueTestNotification(member.club, { target, texts: { en: text, nl: text } });
+    await server.deliverNotifications();
+
+    expect(await deliverTitlesAfter(2)).toEqual(['Pitch closed', 'Back on']);
+  });
+
   it('is not retried after its member signs out', async () => {
     const { member } = await setUpFailedPush(timeoutError);
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 
 import { enqueueTestNotification } from '@dev/testing/enqueueTestNotification';
-import { createClub } from '@dev/testing/factories/clubs';
+import { createClub, createClubTeam } from '@dev/testing/factories/clubs';
 import { createDevice } from '@dev/testing/factories/devices';
 import { createMember, type TestMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
@@ -65,6 +65,30 @@ describe('POST /devices', () => {
 
     await enqueueTestNotification(club);
     expect(await server.deliverNotifications()).toEqual([]);
+  });
+
+  it("drops unknown ids and another club's teams from favouriteTeamIds", async () => {
+    const [team, otherTeam] = [await createClubTeam(server), await createClubTeam(server)];
+    const body = { ...buildDevice(), favouriteTeamIds: [team.id, otherTeam.id, randomUUID()] };
+
+    const response = await server.request('registerDevice', { asGuestOf: team.club, body });
+
+    expect(response.body.favouriteTeamIds).toEqual([team.id]);
+  });
+
+  it.each([
+    ['keeps', undefined, 1],
+    ['clears', [], 0],
+  ])('%s the stored teams for favouriteTeamIds=%j', async (_verb, teamIds, expectedCount) => {
+    const { id, clubId } = await createClubTeam(server);
+    const device = { ...buildDevice(), clubId };
+    await server.request('registerDevice', { body: { ...device, favouriteTeamIds: [id] } });
+
+    const { body } = await server.request('registerDevice', {
+      body: { ...device, favouriteTeamIds: teamIds },
+    });
+
+    expect(body.favouriteTeamIds).toHaveLength(expectedCount);
   });
 
   it('returns 401 for an invalid session, even with clubId', async () => {

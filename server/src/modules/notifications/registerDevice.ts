@@ -1,6 +1,7 @@
 import type { DeviceRegistration, Language, RouteOutput } from '@stickside/contract';
 
 import type { Database } from '../../db/database';
+import { collectArray, matchAnyId } from '../../db/expressions';
 
 /** For a guest's device that registered without a language. */
 export const defaultDeviceLanguage: Language = 'nl';
@@ -17,7 +18,17 @@ export function registerDevice(
   owner: DeviceOwner,
   registration: DeviceRegistration,
 ): Promise<RouteOutput<'registerDevice'>> {
-  const values = { ...registration, ...owner, isRejected: false };
+  // A phone can have a favourite that was deleted since, which must not fail its registration.
+  const favouriteTeamIds =
+    registration.favouriteTeamIds &&
+    collectArray(
+      db
+        .selectFrom('teams')
+        .select('teams.id')
+        .where('teams.clubId', '=', owner.clubId)
+        .where('teams.id', '=', matchAnyId(registration.favouriteTeamIds)),
+    );
+  const values = { ...registration, ...owner, favouriteTeamIds, isRejected: false };
   const memberLanguage = db
     .selectFrom('sessions')
     .innerJoin('members', 'members.id', 'sessions.memberId')
@@ -27,7 +38,7 @@ export function registerDevice(
     .insertInto('devices')
     .values(values)
     .onConflict(conflict => conflict.column('token').doUpdateSet(values))
-    .returning(['id', 'clubId', 'platform', 'token', 'isNewsEnabled'])
+    .returning(['id', 'clubId', 'platform', 'token', 'isNewsEnabled', 'favouriteTeamIds'])
     .returning(eb =>
       eb.fn.coalesce('language', memberLanguage, eb.val(defaultDeviceLanguage)).as('language'),
     )

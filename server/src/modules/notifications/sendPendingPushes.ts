@@ -1,9 +1,10 @@
-import { sql } from 'kysely';
+import { sql, type ExpressionBuilder } from 'kysely';
 
 import type { DevicePlatform, NotificationTarget } from '@stickside/contract';
 
 import { runInTransaction, type Transaction } from '../../db/database';
 import { matchAnyId, matchAnyRow } from '../../db/expressions';
+import type { PendingPushes } from '../../db/tables';
 import type { JobDependencies, PushResult } from '../../dependencies';
 import { PushServiceError } from '../../PushServiceError';
 import { addRetryJob, addSendJob } from './pushJobs';
@@ -11,6 +12,9 @@ import { getNextAttemptTime, isInRetryWindow } from './pushRetries';
 
 /** Also the number of concurrent requests to one platform. */
 const batchSize = 50;
+
+/** `agenda` is the target of a summary, which can be about any activity. */
+const activityTargetTypes: NotificationTarget['type'][] = ['agenda', 'match', 'training', 'event'];
 
 type ClaimedPush = Awaited<ReturnType<typeof claimPushes>>[number];
 
@@ -22,9 +26,24 @@ interface Delivery {
   retry?: { failureCount: number; firstAttemptAt: Date; nextAttemptAt: Date };
 }
 
+/** Holds for equal targets, and for a summary and a push about one activity. */
+function areTargetsRelated(
+  eb: ExpressionBuilder<Record<'earlier' | 'push', PendingPushes>, 'earlier' | 'push'>,
+) {
+  const types = [eb.ref('earlier.target'), eb.ref('push.target')].map(
+    target => sql<string>`${target} ->> 'type'`,
+  );
+  return eb('earlier.target', '=', eb.ref('push.target')).or(
+    eb.and([
+      eb.or(types.map(type => eb(type, '=', 'agenda'))),
+      ...types.map(type => eb(type, 'in', activityTargetTypes)),
+    ]),
+  );
+}
+
 /**
  * Selects the due pushes, first attempts before retries. A push waits for the retry of an earlier
- * one with the same device and target, so that "Cancelled" never arrives after "Back on".
+ * one with the same device and a related target, so that "Cancelled" never arrives after "Back on".
  */
 function selectDuePushIds(db: Transaction, platform: DevicePlatform, now: Date) {
   return db
@@ -39,7 +58,7 @@ function selectDuePushIds(db: Transaction, platform: DevicePlatform, now: Date) 
             .selectFrom('pendingPushes as earlier')
             .select('earlier.id')
             .whereRef('earlier.deviceId', '=', 'push.deviceId')
-            .whereRef('earlier.target', '=', 'push.target')
+            .where(areTargetsRelated)
             .whereRef('earlier.id', '<', 'push.id')
             .where('earlier.failureCount', '>', sql.lit(0)),
         ),

@@ -2,6 +2,7 @@ import { hasEnded } from '@stickside/contract';
 
 import type { ChangeContext } from '../../../context';
 import { matchAnyId, matchAnyRow } from '../../../db/expressions';
+import { listFollowerNotices } from '../notifications/followerNotices';
 import { listChangeNotices } from '../notifications/listChangeNotices';
 import { sendActivityNotices } from '../notifications/sendActivityNotices';
 import {
@@ -12,6 +13,7 @@ import {
 } from '../records/ActivityChange';
 import { listActivitiesById, type ActivityRecord } from '../records/activityQueries';
 import { openTaskValues } from './activityWrites';
+import { claimNewResults } from './claimNewResults';
 import { deleteSupersededDeclines, resetAcceptances } from './dutyValidity';
 import { recordMoves } from './recordMoves';
 import {
@@ -98,8 +100,9 @@ async function reconcileActivities(
 
 /**
  * Applies the consequences of saved changes: records moves, decides which duties, acceptances and
- * answers still hold, and sends each affected member one notification. Every path that changes an
- * activity calls it once, with all of its changes ordered by start. Returns them with their final `after`.
+ * answers still hold, and sends each affected member and follower one notification. Every path that
+ * changes an activity calls it once, with all of its changes ordered by start. Returns them with
+ * their final `after`.
  */
 export async function applyActivityChanges(
   context: ChangeContext,
@@ -113,10 +116,11 @@ export async function applyActivityChanges(
     saved: change.after,
     after: change.after && (activitiesById.get(change.after.id) ?? change.after),
   }));
-  await sendActivityNotices(
-    context,
-    appliedChanges.flatMap(change => listChangeNotices(change, context.now)),
-  );
+  const newResults = await claimNewResults(context, appliedChanges);
+  await sendActivityNotices(context, [
+    ...appliedChanges.flatMap(change => listChangeNotices(change, context.now)),
+    ...listFollowerNotices(appliedChanges, newResults, context.now),
+  ]);
   for (const { before } of changes) if (before) context.changedActivityIds?.add(before.id);
   return appliedChanges;
 }

@@ -1,6 +1,7 @@
 import type { ActivityChangeType, NotificationKind, NotificationTopic } from '@stickside/contract';
 
 import type { Audience } from '../../notifications/audiences';
+import { isFollowerAudience, type FollowerAudience } from '../../notifications/followers';
 import type { ActivityRecord, TaskRecord } from '../records/activityQueries';
 import type { Translation } from './translations';
 
@@ -11,7 +12,7 @@ export type UnassignmentType = (typeof unassignmentTypes)[number];
 
 type NoticeSubject =
   | { type: Exclude<ActivityChangeType, 'newTeam' | 'newParentInvitation'> }
-  | { type: UnassignmentType | 'reminder' | 'parentsInvited' | 'parentsUninvited' }
+  | { type: UnassignmentType | 'reminder' | 'result' | 'parentsInvited' | 'parentsUninvited' }
   | { type: 'newMeetingTime'; meetAt: string; previousMeetAt: string }
   | {
       type: 'duty';
@@ -30,8 +31,12 @@ export type ActivityNotice = NoticeSubject & {
   activity: ActivityRecord;
   /** The activity before the change, for the values that the text shows as replaced. */
   previous?: ActivityRecord;
-  audience: Audience;
+  audience: Audience | FollowerAudience;
 };
+
+export function isFollowerNotice({ audience }: ActivityNotice): boolean {
+  return isFollowerAudience(audience);
+}
 
 export function getNoticeKind({ type }: ActivityNotice): NotificationKind {
   if (type === 'duty' || type === 'reminder') return type;
@@ -50,6 +55,7 @@ const topicsByNoticeType: Partial<Record<ActivityNotice['type'], NotificationTop
   newLocation: 'location',
   sidesSwapped: 'location',
   refereeUnavailable: 'refereeing',
+  result: 'result',
 };
 
 export function getNoticeTopic(notice: ActivityNotice): NotificationTopic | undefined {

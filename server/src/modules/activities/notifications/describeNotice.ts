@@ -1,9 +1,25 @@
-import type { Club } from '@stickside/contract';
+import { getScoreOutcome, type Club } from '@stickside/contract';
 
+import type { ActivityRecord } from '../records/activityQueries';
 import { getDurationMs } from '../records/timeRange';
-import type { ActivityNotice } from './ActivityNotice';
-import { formatActivityName, formatLocations, formatStart, formatTime } from './describeActivity';
+import { isFollowerNotice, type ActivityNotice } from './ActivityNotice';
+import {
+  formatActivityName,
+  formatDate,
+  formatLocations,
+  formatStart,
+  formatTime,
+} from './describeActivity';
 import type { Translation } from './translations';
+
+/** Returns "Won 3–1", with the home team's goals first. An internal match has no outcome. */
+function formatResult(match: ActivityRecord, { outcomes, result }: Translation): string {
+  const [homeGoals, awayGoals] = [match.scoreHome ?? 0, match.scoreAway ?? 0];
+  const outcome = match.isHome
+    ? getScoreOutcome(homeGoals, awayGoals)
+    : getScoreOutcome(awayGoals, homeGoals);
+  return `${match.sides.length > 1 ? result : outcomes[outcome]} ${homeGoals}–${awayGoals}`;
+}
 
 /** Returns a title such as "Cancelled: Training MO14-1". */
 export function formatNoticeTitle(
@@ -11,9 +27,10 @@ export function formatNoticeTitle(
   notice: ActivityNotice,
   translation: Translation,
 ): string {
-  return notice.type === 'duty'
-    ? notice.formatTitle(translation)
-    : `${translation[notice.type]}: ${formatActivityName(club, notice.activity)}`;
+  const { type, activity } = notice;
+  if (type === 'duty') return notice.formatTitle(translation);
+  const prefix = type === 'result' ? formatResult(activity, translation) : translation[type];
+  return `${prefix}: ${formatActivityName(club, activity)}`;
 }
 
 /** Returns the lines for a value that may have changed: the current one, then "Was …". */
@@ -49,10 +66,11 @@ export function listScheduleLines(
 
 /** An answer is stored for one date, so those for the activity's current date count again. */
 export function formatAnswerRequest(
-  { type, activity }: ActivityNotice,
+  notice: ActivityNotice,
   translation: Translation,
 ): string | undefined {
-  if (type !== 'moved' && type !== 'restored') return undefined;
+  const { type, activity } = notice;
+  if (isFollowerNotice(notice) || (type !== 'moved' && type !== 'restored')) return undefined;
   if (activity.hasAnswers) return translation.answersCountAgain;
   return type === 'moved' ? translation.answerAgain : translation.answerForDay;
 }
@@ -66,6 +84,7 @@ export function listNoticeLines(
 ): string[] {
   const { activity, previous, type } = notice;
   const [start = '', ...previousStart] = listScheduleLines(club, notice, translation);
+  if (type === 'result') return [formatDate(activity.localDate, translation)];
   if (type === 'duty') {
     return [formatActivityName(club, activity), start, ...(notice.reason ? [notice.reason] : [])];
   }

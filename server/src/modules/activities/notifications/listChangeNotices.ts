@@ -31,6 +31,13 @@ function getActivityState(activity: ActivityRecord | undefined): ActivityState |
   );
 }
 
+export function getChangeType(
+  { before, after }: ActivityChange,
+  now: Date,
+): ActivityChangeType | undefined {
+  return getActivityChangeType(getActivityState(before), getActivityState(after), now);
+}
+
 /** The teams, and the referees, substitutes, trainers and task assignees, all with their parents. */
 function getActivityAudience(activity: ActivityRecord): Audience {
   if (isClubEvent(activity)) return { includesAllMembers: true };
@@ -92,7 +99,7 @@ export function listChangeNotices(
   const { before, saved, after, cause } = change;
   if (before && saved && cause === 'declined') return listDeclineNotices(before, saved);
   if (before && saved && cause === 'volunteered') return listVolunteerNotices(before, saved);
-  const type = getActivityChangeType(getActivityState(before), getActivityState(after), now);
+  const type = getChangeType(change, now);
   const scheduleNotices = listScheduleNotices(change, type);
   if (!after || !isUpcoming(after, now)) return scheduleNotices;
   // A meeting time moves with the start, whose own notice covers it.

@@ -5,12 +5,17 @@ import {
   enqueueNotifications,
   type NotificationContent,
 } from '../../notifications/enqueueNotifications';
-import type { ActivityRecord } from '../records/activityQueries';
-import { getNoticeKind, getNoticeTopic, type ActivityNotice } from './ActivityNotice';
+import {
+  getNoticeKind,
+  getNoticeTopic,
+  isFollowerNotice,
+  type ActivityNotice,
+} from './ActivityNotice';
 import { buildTaskSummary } from './buildTaskSummary';
 import { formatActivityName, formatStart, joinLines, truncateLines } from './describeActivity';
 import { formatNoticeTitle, listNoticeLines } from './describeNotice';
 import { findWeeklyNotice, formatTrainingList } from './describeSeries';
+import { omitDuplicateNotices } from './followerNotices';
 import { mapLanguages, type Translation } from './translations';
 
 /** A notice that adds or removes the whole activity makes those about its other changes redundant. */
@@ -65,7 +70,8 @@ function buildSeriesContent(
   };
 }
 
-function buildCancellationSummary(club: Club, activities: ActivityRecord[]): NotificationContent {
+function buildCancellationSummary(club: Club, notices: ActivityNotice[]): NotificationContent {
+  const activities = notices.map(notice => notice.activity);
   return {
     kind: 'activityChange',
     topic: 'cancellation',
@@ -77,7 +83,9 @@ function buildCancellationSummary(club: Club, activities: ActivityRecord[]): Not
       );
       const reasons = new Set(activities.map(activity => activity.cancelReason));
       return {
-        title: translation.formatCancelledCount(activities.length),
+        title: notices.every(isFollowerNotice)
+          ? translation.formatCancelledMatchCount(activities.length)
+          : translation.formatCancelledCount(activities.length),
         body: joinLines([...reasons, ...truncateLines(lines)]),
       };
     }),
@@ -92,15 +100,27 @@ function formatSummaryLine(club: Club, notice: ActivityNotice, translation: Tran
     : title;
 }
 
+function isResultNotice({ type }: ActivityNotice): boolean {
+  return type === 'result';
+}
+
+function formatSummaryTitle(notices: ActivityNotice[], translation: Translation): string {
+  if (notices.every(isResultNotice)) return translation.formatResultCount(notices.length);
+  if (notices.some(isResultNotice)) return translation.changesAndResults;
+  return notices.every(notice => notice.activity.itemType === 'match')
+    ? translation.matchScheduleUpdated
+    : translation.scheduleUpdated;
+}
+
 function buildChangeSummary(club: Club, notices: ActivityNotice[]): NotificationContent {
-  const hasOnlyMatches = notices.every(notice => notice.activity.itemType === 'match');
   return {
     kind: notices.every(notice => getNoticeKind(notice) === 'duty') ? 'duty' : 'activityChange',
+    topic: notices.every(isResultNotice) ? 'result' : undefined,
     target: { type: 'agenda', id: club.id },
     texts: mapLanguages(translation => {
       const titles = new Set(notices.map(notice => formatSummaryLine(club, notice, translation)));
       return {
-        title: hasOnlyMatches ? translation.matchScheduleUpdated : translation.scheduleUpdated,
+        title: formatSummaryTitle(notices, translation),
         body: joinLines(truncateLines([...titles])),
       };
     }),
@@ -114,19 +134,19 @@ function combineNotices(club: Club, notices: NonEmptyArray<ActivityNotice>): Not
   const activities = notices.map(notice => notice.activity);
   if (activities.every(activity => activity.id === id)) return buildActivityContent(club, notices);
   if (notices.every(notice => notice.type === 'cancelled'))
-    return buildCancellationSummary(club, activities);
+    return buildCancellationSummary(club, notices);
   if (seriesId !== null && activities.every(activity => activity.seriesId === seriesId)) {
     return buildSeriesContent(club, notices);
   }
   return buildTaskSummary(club, notices) ?? buildChangeSummary(club, notices);
 }
 
-/** Sends each member one notification, which covers those of `notices` that concern them. */
+/** Sends each member and follower one notification, which covers those of `notices` that concern them. */
 export function sendActivityNotices(
   context: ChangeContext,
   notices: ActivityNotice[],
 ): Promise<void> {
-  return enqueueNotifications(context, notices, memberNotices =>
-    combineNotices(context.club, memberNotices),
+  return enqueueNotifications(context, notices, recipientNotices =>
+    combineNotices(context.club, omitDuplicateNotices(recipientNotices)),
   );
 }

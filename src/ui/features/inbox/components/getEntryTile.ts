@@ -13,6 +13,7 @@ const tilesByTopic: Record<NotificationTopic, Tile> = {
   time: { icon: 'update', tone: 'training' },
   location: { icon: 'map-marker-outline', tone: 'training' },
   refereeing: activityTiles.refereeing,
+  result: { icon: 'scoreboard-outline', tone: 'primary' },
 };
 
 const tilesByKind: Partial<Record<InboxEntry['kind'], Tile>> = {
