@@ -88,6 +88,10 @@ export const scenes: Scene[] = [
     await context.phone.enterText(context.t('matches.searchOrType'), 'Q. van Oostveen');
     await context.phone.waitForText(context.t('matches.noMembers'));
   }),
+  defineMatchScene('find-players', 'coach', 'scheduled', async ({ phone, t }) => {
+    await phone.press(t('squad.findPlayers'));
+    await phone.waitForText(t('squad.suggested'));
+  }),
   defineMatchScene('substitute-sheet', 'admin', 'internal', async context => {
     await pressMenuAction(context, context.t('matches.actions.substitutes'));
     await context.phone.enterText(context.t('matches.searchMembers'), 'MO14-2');

@@ -162,7 +162,7 @@ export const scenes: Scene[] = [
     async open(context) {
       await openTeamTab(context, 'MO14-1', 'players');
       await context.phone.press(context.t('squad.editPlayers'));
-      await context.phone.waitForText(context.t('squad.numberColumn'));
+      await context.phone.waitForText(context.t('squad.editPlayersHint'));
     },
   },
   {

@@ -30,6 +30,10 @@ export const matchCandidateSchema = matchMemberSchema.extend({
   turnCount: z.int().optional(),
   /** Whether the member has declined to referee this match. */
   hasDeclined: z.boolean().optional(),
+  /** Whether a substitute is free, and plays in another team of the side's category. */
+  isSuggested: z.boolean().optional(),
+  /** Whether a substitute keeps goal. */
+  isKeeper: z.boolean().optional(),
 });
 export type MatchCandidate = z.infer<typeof matchCandidateSchema>;
 

@@ -123,6 +123,8 @@ export const matchRoutes = {
       search: searchTextSchema.optional(),
       /** The side that needs a substitute. The members of the other side are then omitted. */
       substituteTeamId: idSchema.optional(),
+      /** Puts keepers first among the suggested substitutes. */
+      prefersKeepers: z.stringbool().optional(),
     }),
     /** `hasMore` is true when more members match than `items` holds. */
     response: createListSchema(matchCandidateSchema).extend({ hasMore: z.boolean() }),

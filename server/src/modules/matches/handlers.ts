@@ -5,8 +5,8 @@ import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
 import { cancelActivity, restoreActivity } from '../activities/changes/cancellation';
 import { deleteActivity } from '../activities/changes/deleteActivities';
-import { listMatchCandidates } from './listMatchCandidates';
 import { listMatches, listResults } from './listMatches';
+import { listSubstituteCandidates } from './listSubstituteCandidates';
 import { updateAssignments } from './matchAssignments';
 import { getMatchDetail } from './matchDetail';
 import { getRefereePlan } from './referees/getRefereePlan';
@@ -32,7 +32,7 @@ export const matchHandlers: RouteHandlers<typeof matchRoutes> = {
   listResults: (context, { query }) => listResults(context, query.cursor),
   listMatchCandidates: (context, { params, query }) =>
     query.substituteTeamId
-      ? listMatchCandidates(context, params.id, query)
+      ? listSubstituteCandidates(context, params.id, { ...query, teamId: query.substituteTeamId })
       : listRefereeCandidates(context, params.id, query.search),
   getRefereePlan: (context, { query }) => getRefereePlan(context, query.date),
   getMatch: (context, { params, query }) => getMatchDetail(context, params.id, query.teamId),

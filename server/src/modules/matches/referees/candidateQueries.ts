@@ -61,8 +61,8 @@ export async function listPlayerIds({ db }: ClubContext, teamIds: string[]): Pro
   return players.map(({ id }) => id);
 }
 
-/** Lists the active ones of `memberIds`, with the input of `estimateAge`. */
-export function listCandidateRows({ db }: ClubContext, memberIds: string[]) {
+/** Selects the active ones of `memberIds`, with the input of `estimateAge`. */
+export function selectCandidates({ db }: ClubContext, memberIds: string[]) {
   return db
     .selectFrom('members')
     .select(eb => [
@@ -86,6 +86,5 @@ export function listCandidateRows({ db }: ClubContext, memberIds: string[]) {
         .as('hasParent'),
     ])
     .where('id', '=', matchAnyId(memberIds))
-    .where('status', '=', 'active')
-    .execute();
+    .where('status', '=', 'active');
 }

@@ -9,7 +9,7 @@ import { findDecline } from '../../activities/duties/dutyRecords';
 import { getActivity } from '../../activities/records/activityQueries';
 import { memberPageSize, searchMemberIds } from '../../directory/searchMembers';
 import { canSetReferees } from '../permissions';
-import { countTurns, listCandidateRows, listPlayerIds, listTeamNames } from './candidateQueries';
+import { countTurns, selectCandidates, listPlayerIds, listTeamNames } from './candidateQueries';
 import { estimateAge } from './estimateAge';
 
 /** Members who are estimated younger and have never refereed are listed last. */
@@ -67,7 +67,7 @@ export async function listRefereeCandidates(
   const pageIds = [...new Set([...olderPlayerIds, ...matchingIds])].slice(0, memberPageSize);
   const memberIds = search ? pageIds : [...turnCounts.keys(), ...pageIds];
   const [rows, clashes] = await Promise.all([
-    listCandidateRows(context, memberIds),
+    selectCandidates(context, memberIds).execute(),
     findClashes(context, match, { memberIds, compatibleType: 'referees' }),
   ]);
   const candidates = rows.map((row): Candidate => ({

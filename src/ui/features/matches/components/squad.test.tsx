@@ -57,3 +57,18 @@ describe('the squad of a match', () => {
     expect(screen.getByText('10 of 11')).toBeVisible();
   });
 });
+
+it('opens the suggested substitutes from Find players, and asks for keepers when one is missing', async () => {
+  const { app } = await openIncompleteMatch();
+  const candidate = { id: createFixtureId(), name: 'Julia Kok', photoUrl: null, team: null };
+  const items = [{ ...candidate, isSuggested: true, isKeeper: true }];
+  app.server.respond('listMatchCandidates', { items, hasMore: false });
+
+  await press('Find players');
+
+  expect(screen.getByText('Free, in the same category')).toBeVisible();
+  expect(screen.getByRole('checkbox', { name: /Julia Kok/ })).toHaveTextContent(/Keeper/);
+  expect(app.server.getRequests('listMatchCandidates')).toMatchObject([
+    { query: { prefersKeepers: true } },
+  ]);
+});

@@ -3,6 +3,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
+import { findSquadStatus } from '@domain/activities/squadStatus';
 import {
   createExternalCandidate,
   includesCandidate,
@@ -64,9 +65,11 @@ export function useCandidateSelection(match: MatchDetail, role: CandidateRole): 
   const [hasPickedResult, setHasPickedResult] = useState(false);
   const [submittedCandidates, setSubmittedCandidates] = useState<Candidate[]>([]);
   const unsubmittedSelection = subtractCandidates(initialSelection, submittedCandidates);
+  const [needsKeeper] = useState(!isReferee && findSquadStatus(match)?.needsKeeper);
   const query = useMatchCandidatesQuery(match.id, {
     search: useDebouncedSearch(searchText),
     substituteTeamId: isReferee ? undefined : match.team?.id,
+    prefersKeepers: needsKeeper ? 'true' : undefined,
   });
   const externalCandidate = createExternalCandidate(searchText.trim());
   const isSearching = externalCandidate.name !== '';
@@ -78,6 +81,7 @@ export function useCandidateSelection(match: MatchDetail, role: CandidateRole): 
   const resultItems = subtractCandidates(query.data?.items ?? [], pinnedItems).filter(
     ({ id }) => !excludedIds.includes(id),
   );
+  const suggestedItems = resultItems.filter(({ isSuggested }) => isSuggested);
   const changes = {
     added: subtractCandidates(selection, unsubmittedSelection),
     removed: subtractCandidates([...unsubmittedSelection, ...submittedCandidates], selection),
@@ -103,7 +107,12 @@ export function useCandidateSelection(match: MatchDetail, role: CandidateRole): 
     query,
     sections: [
       { key: 'pinned', title: t('matches.selected'), items: pinnedItems },
-      { key: 'results', title: t('matches.clubMembers'), items: resultItems },
+      { key: 'suggested', title: t('squad.suggested'), items: suggestedItems },
+      {
+        key: 'results',
+        title: t('matches.clubMembers'),
+        items: subtractCandidates(resultItems, suggestedItems),
+      },
     ],
     selection,
     changes,

@@ -12,7 +12,7 @@ import {
 } from '@domain/matches/candidateSelection';
 import { getSelectionDutyChanges } from '@domain/matches/dutyChanges';
 import { matchesSearch } from '@stickside/contract';
-import { Button, Caption, SearchField, Stack } from '@ui/shared/components';
+import { Button, Caption, SearchField, Stack, Tag } from '@ui/shared/components';
 import { CandidateRow } from '@ui/shared/duties/CandidateRow';
 import { useDutyConfirmation } from '@ui/shared/duties/useDutyConfirmation';
 import { useConfirmDiscard, type ConfirmationOptions } from '@ui/shared/feedback';
@@ -84,6 +84,7 @@ export function CandidateSheet({
       >
         {team && <TeamName teamId={team.id} name={team.name} variant="caption" />}
         <RefereeHistory candidate={candidate} />
+        {candidate.isKeeper && <Tag tone="training" label={t('squad.keeper')} />}
         {isExternal && <Caption>{t('matches.externalReferee')}</Caption>}
       </CandidateRow>
     );
