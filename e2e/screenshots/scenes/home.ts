@@ -30,6 +30,15 @@ export const scenes: Scene[] = [
     open: ({ phone }) => phone.waitForText('Tijn'),
   },
   {
+    name: 'home-squad',
+    user: demoLogins.trainer.name,
+    open: ({ phone }) =>
+      phone
+        .getText(/(no|geen)\skeeper/)
+        .first()
+        .scrollIntoViewIfNeeded(),
+  },
+  {
     name: 'home-child',
     user: demoLogins.parent.name,
     async open({ phone, t }) {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { getRosterGroup, playerRoles, type TeamMember } from '@stickside/contract';
 import {
@@ -17,6 +17,9 @@ import { joinDetails } from '@ui/shared/i18n';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { formatRoles } from '@ui/shared/teams/memberLabels';
 import { useHasLargeText } from '@ui/shared/theme';
+
+/** In a narrower window, a tag beside the name would break it inside a word. */
+const minWidthForTrailingTags = 360;
 
 function PlayerTags({ player: { roles, isKeeper } }: { player: TeamMember }): ReactNode {
   const { t } = useTranslation();
@@ -40,6 +43,7 @@ export function RosterRow({ member, hasNumberColumn }: RosterRowProps): ReactNod
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const hasLargeText = useHasLargeText();
+  const hasTrailingTags = useWindowDimensions().width >= minWidthForTrailingTags && !hasLargeText;
   const { id, name, photoUrl, roles, shirtNumber, isKeeper } = member;
   const openProfile = (): void => navigation.navigate('PlayerProfile', { id, name });
   if (getRosterGroup(roles) !== 'player') {
@@ -74,12 +78,12 @@ export function RosterRow({ member, hasNumberColumn }: RosterRowProps): ReactNod
       title={name}
       subtitle={
         <Inline gap="xs" wraps>
-          {hasLargeText && tags}
+          {!hasTrailingTags && tags}
           {otherRoles.length > 0 && <Caption>{formatRoles(t, otherRoles)}</Caption>}
         </Inline>
       }
       trailing={
-        !hasLargeText && (
+        hasTrailingTags && (
           <Stack gap="xs" style={styles.tags}>
             {tags}
           </Stack>

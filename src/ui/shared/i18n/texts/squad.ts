@@ -36,10 +36,11 @@ export const squadTexts = defineTexts({
     shirtNumber: 'Nummer {{shirtNumber}}',
     requiredPlayerCount: 'Spelers nodig',
     requiredPlayerCountHint:
-      'Inclusief de keeper. In de week voor een wedstrijd ziet de staf of het er te weinig zijn.',
+      'Inclusief de keeper. In de week voor een wedstrijd ziet de begeleiding of het er te weinig zijn.',
     notSet: 'Niet ingevuld',
     editPlayers: 'Nummers en keepers',
-    editPlayersHint: 'In de week voor een wedstrijd ziet de staf of er een keeper meespeelt.',
+    editPlayersHint:
+      'In de week voor een wedstrijd ziet de begeleiding of er een keeper meespeelt.',
     numberColumn: 'Rugnummer',
     shirtNumberOf: 'Rugnummer van {{name}}',
     keepsGoal: '{{name}} is keeper',
