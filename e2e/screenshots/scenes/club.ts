@@ -13,6 +13,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'club-agenda-from-day',
+    user: demoLogins.parent.name,
+    async open(context) {
+      await openClubTab(context, 'agenda');
+      await context.phone.pickDateTime(context.t('club.goToDay'), '2027-04-17');
+      await context.phone.waitForText('Duinrand MO14-1');
+    },
+  },
+  {
     name: 'club-results',
     user: demoLogins.parent.name,
     async open(context) {

@@ -29,6 +29,8 @@ export interface ImageGalleryProps {
 export interface DateTimeDialogProps {
   mode: 'date' | 'time';
   value: Date;
+  /** The earliest date that can be picked. */
+  minValue?: Date;
   title: string;
   confirmLabel: string;
   cancelLabel: string;

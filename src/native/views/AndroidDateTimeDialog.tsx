@@ -20,6 +20,7 @@ export function AndroidDateTimeDialog(props: DateTimeDialogProps): ReactElement 
     <DateTimePicker
       mode={props.mode}
       value={initialValue}
+      minimumDate={props.minValue}
       is24Hour
       firstDayOfWeek={1}
       positiveButton={{ label: props.confirmLabel }}

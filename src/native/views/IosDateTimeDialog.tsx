@@ -30,6 +30,7 @@ function HeaderButton({ label, color, onPress }: HeaderButtonProps): ReactElemen
 export function IosDateTimeDialog({
   mode,
   value,
+  minValue,
   title,
   confirmLabel,
   cancelLabel,
@@ -72,6 +73,7 @@ export function IosDateTimeDialog({
           <DateTimePicker
             mode={mode}
             value={selectedValue}
+            minimumDate={minValue}
             display="spinner"
             // iOS takes the clock format from the locale; both of these use 24 hours.
             locale={languageCode === 'nl' ? 'nl-NL' : 'en-GB'}

@@ -8,7 +8,7 @@ import {
   buildTrainingDetail,
 } from '@dev/fakeServer/fixtures/planning';
 import { clubFixture, createFixtureId } from '@dev/fakeServer/fixtures/session';
-import { advanceTimers, press, pullToRefresh, TestApp } from '@dev/testing/TestApp';
+import { advanceTimers, pickDateTime, press, pullToRefresh, TestApp } from '@dev/testing/TestApp';
 
 async function openClubTab(app: TestApp, tabName: string) {
   await app.launch();
@@ -76,6 +76,70 @@ it("requests home matches from the start of the device's day", async () => {
   expect(app.server.getRequests('listMatches').at(-1)?.query).toEqual({
     filter: 'home',
     from: getLocalInstant('2027-03-11T00:00'),
+  });
+});
+
+describe('going to a day in the agenda', () => {
+  function buildMatch(day: string) {
+    return buildMatchItem({
+      startsAt: getLocalInstant(`${day}T10:00`),
+      endsAt: getLocalInstant(`${day}T11:30`),
+    });
+  }
+
+  /** The first page ends on 20 March, and further pages never arrive. */
+  async function openAgenda() {
+    const app = new TestApp();
+    const matches = ['2027-03-13', '2027-03-20', '2027-05-15'].map(buildMatch);
+    app.server.respond('listMatches', ({ query: { from = '', cursor } }) => {
+      if (cursor) return new Promise(() => undefined);
+      const items = matches.filter(({ startsAt }) => startsAt >= from);
+      return { items: items.slice(0, 2), nextCursor: items.length > 2 ? 'next' : undefined };
+    });
+    await openClubTab(app, 'Agenda');
+    return app;
+  }
+
+  it('requests a day after the loaded pages', async () => {
+    await openAgenda();
+
+    await pickDateTime('Go to a day', '2027-05-14');
+
+    expect(screen.getByText('From 14 May')).toBeVisible();
+    expect(await screen.findByText('15 May')).toBeVisible();
+    expect(screen.queryByText('13 March')).toBeNull();
+  });
+
+  it('reaches a loaded day offline', async () => {
+    const app = await openAgenda();
+    await app.setConnected(false);
+
+    await pickDateTime('Go to a day', '2027-03-20');
+
+    expect(screen.getByText('20 March')).toBeVisible();
+    expect(screen.queryByText('13 March')).toBeNull();
+  });
+
+  it('keeps the day when the filter changes', async () => {
+    const app = await openAgenda();
+    await pickDateTime('Go to a day', '2027-05-14');
+
+    await press('Home matches', 'radio');
+
+    expect(app.server.getRequests('listMatches').map(({ query }) => query)).toContainEqual({
+      filter: 'home',
+      from: getLocalInstant('2027-05-14T00:00'),
+    });
+  });
+
+  it('returns to today', async () => {
+    await openAgenda();
+    await pickDateTime('Go to a day', '2027-05-14');
+
+    await press('Today');
+
+    expect(screen.getByText('13 March')).toBeVisible();
+    expect(screen.queryByText(/^From /)).toBeNull();
   });
 });
 

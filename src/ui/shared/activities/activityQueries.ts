@@ -29,23 +29,27 @@ const routeNames = {
 
 type ActivityRouteNames = (typeof routeNames)[ActivityType];
 
-interface UpcomingMatches {
+export interface UpcomingMatches {
   query: PagedRouteQuery<'listMatches'>;
   matches: RouteOutput<'listMatches'>['items'];
 }
 
 /**
- * Reads the club's matches from the start of the device's day, and for `all` also its events.
- * The cached list stays readable after midnight.
+ * Reads the club's matches from the start of `firstDay`, and for `all` also its events. Without
+ * `firstDay` it starts today, and the cached list stays readable after midnight.
  */
-export function useUpcomingMatchesQuery(filter: MatchFilter | 'events'): UpcomingMatches {
-  const from = getDayStart(useToday());
+export function useUpcomingMatchesQuery(
+  filter: MatchFilter | 'events',
+  firstDay?: string,
+): UpcomingMatches {
+  const today = useToday();
+  const from = getDayStart(firstDay ?? today);
   const selection = filter === 'events' ? ({ clubEvents: 'only' } as const) : { filter };
   const clubEvents = filter === 'all' ? 'include' : undefined;
   const query = usePagedRouteQuery(
     'listMatches',
     { query: { clubEvents, ...selection, from } },
-    { keyInput: { query: selection } },
+    { keyInput: { query: firstDay ? { ...selection, from } : selection } },
   );
   const { data } = query;
   const matches = useMemo(

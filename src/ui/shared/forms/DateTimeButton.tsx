@@ -1,10 +1,8 @@
 import moment from 'moment';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../i18n';
-import { useServices } from '../runtime';
-import { usePalette } from '../theme';
+import { DateTimePicker } from './DateTimePicker';
 import { FieldButton } from './FieldButton';
 
 interface DateTimeButtonProps {
@@ -31,10 +29,7 @@ export function DateTimeButton({
   isInvalid,
   onChange,
 }: DateTimeButtonProps): ReactNode {
-  const { t, i18n } = useTranslation();
-  const { DateTimeDialog } = useServices().views;
   const { formatWeekdayAndDate, formatTime } = useFormatters();
-  const palette = usePalette();
   const [isOpen, setIsOpen] = useState(false);
   const isDate = mode === 'date';
 
@@ -55,14 +50,10 @@ export function DateTimeButton({
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <DateTimeDialog
+        <DateTimePicker
           mode={mode}
           value={value}
           title={label}
-          confirmLabel={t('common.done')}
-          cancelLabel={t('common.cancel')}
-          languageCode={i18n.language}
-          colors={palette}
           onConfirm={applyPickedValue}
           onCancel={() => setIsOpen(false)}
         />

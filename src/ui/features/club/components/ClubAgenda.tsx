@@ -1,18 +1,18 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import type { ActivitySummary } from '@stickside/contract';
-import { useUpcomingMatchesQuery } from '@ui/shared/activities/activityQueries';
 import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { LocalTimeNote } from '@ui/shared/activities/LocalTimeNote';
 import { ChipGroup, EmptyState } from '@ui/shared/components';
 import { QueryList } from '@ui/shared/layout';
 import type { ClubAgendaFilter } from '@ui/shared/navigation';
-import { spacing } from '@ui/shared/theme';
+import { useToday } from '@ui/shared/runtime';
 
+import { useClubAgenda } from '../hooks/useClubAgenda';
 import { useClubParams } from '../hooks/useClubParams';
+import { AgendaToolbar } from './AgendaToolbar';
 
 const filters: ClubAgendaFilter[] = ['all', 'home', 'events'];
 
@@ -25,12 +25,15 @@ export function ClubAgenda(): ReactNode {
   const { t } = useTranslation();
   const [{ filter = 'all' }, setParams] = useClubParams();
   const setFilter = (value: ClubAgendaFilter): void => setParams({ filter: value });
-  const { query, matches } = useUpcomingMatchesQuery(filter);
-  const sections = useDaySections(matches);
+  const today = useToday();
+  const [pickedDay = today, setPickedDay] = useState<string>();
+  const firstDay = pickedDay > today ? pickedDay : undefined;
+  const { query, matches } = useClubAgenda(filter, firstDay);
+  const sections = useDaySections(matches, firstDay);
   const showAllAction = { label: t('club.showAllMatches'), onPress: () => setFilter('all') };
   return (
     <>
-      <View style={styles.filters}>
+      <AgendaToolbar firstDay={firstDay} onChange={setPickedDay}>
         <ChipGroup
           isScrollable
           label={t('club.filterLabel')}
@@ -38,9 +41,9 @@ export function ClubAgenda(): ReactNode {
           value={filter}
           onChange={setFilter}
         />
-      </View>
+      </AgendaToolbar>
       <QueryList
-        key={filter}
+        key={[filter, firstDay].join()}
         layout="cards"
         hasStickyHeaders
         query={query}
@@ -59,5 +62,3 @@ export function ClubAgenda(): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({ filters: { paddingTop: spacing.sm } });
