@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 
 import { createMatch } from '@dev/testing/factories/activities';
 import { createClub, createClubTeam, createTeam } from '@dev/testing/factories/clubs';
-import { createTeamMember } from '@dev/testing/factories/members';
+import { createAdmin, createTeamMember } from '@dev/testing/factories/members';
 import { createPoule } from '@dev/testing/factories/poules';
 import { createI18n } from '@ui/shared/i18n/resources';
 
@@ -33,6 +33,30 @@ it("acceptance check 1, guest favourites: Home lists the team's matches without 
   await phone.getControl(/Favourite .*Dames 1/).waitFor();
   expect(await phone.getText(/^Kievit/).allTextContents()).toEqual(['Kievit D1']);
   expect(await phone.getControl(/Not answered|Present|Absent/).count()).toBe(0);
+});
+
+it('sends a guest the result of a starred team, and opens its match', async () => {
+  const team = await createClubTeam(server);
+  const { id } = await createMatch(team, { startsAt: '2027-03-11T08:00:00Z' });
+  const phone = await openPhone({ asGuestOf: team.club });
+  await phone.openTab('Teams');
+  const registration = phone.page.waitForResponse(
+    response =>
+      response.url().includes('/devices') &&
+      Boolean(response.request().postData()?.includes(team.id)),
+  );
+  await phone.press('Follow MO14-1', 'checkbox');
+  await registration;
+
+  const body = { scoreHome: 3, scoreAway: 1 };
+  await server.request('updateMatch', { as: await createAdmin(team.club), params: { id }, body });
+
+  const data = { type: 'match', id } as const;
+  expect(await server.deliverNotifications()).toMatchObject([
+    { title: 'Won 3–1: Duinrand MO14-1 – Zwaluwen MO14-2', data },
+  ]);
+  await phone.openNotification(data);
+  await phone.waitForText(/Zwaluwen/);
 });
 
 it('acceptance check 8, hidden contact: others lose the buttons, and the own profile says so', async () => {

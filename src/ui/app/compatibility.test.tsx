@@ -3,18 +3,21 @@ import { screen } from '@testing-library/react-native';
 
 import { listReleaseVersions, readFixture } from '@dev/compatibility/releaseFixtures';
 import { buildPotEntry } from '@dev/fakeServer/fixtures/pot';
+import { buildTeam } from '@dev/fakeServer/fixtures/teams';
 import { enterText, press, TestApp } from '@dev/testing/TestApp';
 
+/** `getHome` never responds, so all rendered data comes from the device storage. */
+function createReleaseApp(version: string) {
+  const app = new TestApp({ user: 'none' });
+  const storedItems = JSON.parse(readFixture(version, 'deviceStorage.json'));
+  Object.assign(app.services.keyValueStorage.items, storedItems);
+  app.services.clock.setTime('2027-03-11T12:05:00Z');
+  app.server.hang('getHome');
+  return app;
+}
+
 describe.each(listReleaseVersions())('the device storage of release %s', version => {
-  /** `getHome` never responds, so all rendered data comes from the device storage. */
-  function createApp() {
-    const app = new TestApp({ user: 'none' });
-    const storedItems = JSON.parse(readFixture(version, 'deviceStorage.json'));
-    Object.assign(app.services.keyValueStorage.items, storedItems);
-    app.services.clock.setTime('2027-03-11T12:05:00Z');
-    app.server.hang('getHome');
-    return app;
-  }
+  const createApp = () => createReleaseApp(version);
 
   it('keeps the session', async () => {
     await createApp().launch();
@@ -116,5 +119,35 @@ describe.each(listReleaseVersions())('the device storage of release %s', version
 
     const [request] = app.server.getRequests('createPotEntry');
     expect(readFixture(version, 'deviceStorage.json')).not.toContain(request?.body.id ?? '');
+  });
+});
+
+describe('a favourite chosen in release 1.0.0', () => {
+  async function openTeams() {
+    const app = createReleaseApp('1.0.0');
+    const favouriteTeam = buildTeam({
+      id: '00000000-0000-4000-8000-000000000002',
+      name: 'Dames 2',
+    });
+    const otherTeam = buildTeam({ name: 'Heren 1' });
+    app.server.respond('listTeams', { items: [favouriteTeam, otherTeam] });
+    await app.launch();
+    await press('Teams');
+    return { app, otherTeam };
+  }
+
+  it('has its notification switch off', async () => {
+    await openTeams();
+
+    expect(screen.getByRole('switch', { name: 'Meldingen voor Dames 2' })).not.toBeChecked();
+  });
+
+  it('is not registered, also when another team is starred', async () => {
+    const { app, otherTeam } = await openTeams();
+
+    await press('Heren 1 volgen', 'checkbox');
+
+    const requests = app.server.getRequests('registerDevice');
+    expect(requests.map(({ body }) => body.favouriteTeamIds)).toEqual([[], [otherTeam.id]]);
   });
 });

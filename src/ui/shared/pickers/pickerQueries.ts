@@ -14,7 +14,7 @@ import {
 } from '../api';
 import { useRuntime } from '../runtime';
 
-export function useTeamOptionsQuery(options: { enabled: boolean }): RouteQuery<'listTeams'> {
+export function useTeamOptionsQuery(options?: { enabled: boolean }): RouteQuery<'listTeams'> {
   return useRouteQuery('listTeams', {}, options);
 }
 

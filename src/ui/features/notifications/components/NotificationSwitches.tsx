@@ -11,6 +11,7 @@ import {
 import { storedIsGuestNewsEnabled } from '../hooks/useDeviceRegistration';
 import { useNotificationKinds, type KindDescription } from '../hooks/useNotificationKinds';
 import { PermissionCard } from './PermissionCard';
+import { TeamSwitches } from './TeamSwitches';
 
 interface KindSwitchProps {
   description: KindDescription;
@@ -49,10 +50,10 @@ export function MemberSettings(): ReactNode {
   const descriptions = useNotificationKinds();
   const settingsQuery = useNotificationSettingsQuery();
   return (
-    <QueryContent query={settingsQuery}>
-      {settings => (
-        <ScrollContent query={settingsQuery} gap="md">
-          <PermissionCard />
+    <ScrollContent query={settingsQuery} gap="md">
+      <PermissionCard />
+      <QueryContent query={settingsQuery}>
+        {settings => (
           <RowGroup>
             {descriptions.map(description => (
               <MemberSwitch
@@ -62,9 +63,10 @@ export function MemberSettings(): ReactNode {
               />
             ))}
           </RowGroup>
-        </ScrollContent>
-      )}
-    </QueryContent>
+        )}
+      </QueryContent>
+      <TeamSwitches />
+    </ScrollContent>
   );
 }
 
@@ -79,6 +81,7 @@ export function GuestSettings(): ReactNode {
           <KindSwitch description={newsDescription} isOn={isOn} onChange={setIsOn} />
         )}
       </RowGroup>
+      <TeamSwitches />
     </ScrollContent>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button, Caption, IconTile, ListRow, RowGroup } from '@ui/shared/components';
 import { ScrollContent, Sheet } from '@ui/shared/layout';
+import { useSession } from '@ui/shared/runtime';
 
 import { useNotificationKinds } from '../hooks/useNotificationKinds';
 
@@ -16,6 +17,7 @@ interface PermissionSheetProps {
 /** The permission rationale. It precedes the system prompt, which can be shown only once. */
 export function PermissionSheet({ onAccept, onClose }: PermissionSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { member } = useSession();
   const examples = useNotificationKinds().slice(0, exampleCount);
   return (
     <Sheet
@@ -30,6 +32,13 @@ export function PermissionSheet({ onAccept, onClose }: PermissionSheetProps): Re
     >
       <ScrollContent gap="md">
         <RowGroup>
+          {!member && (
+            <ListRow
+              leading={<IconTile icon="star-outline" tone="duty" />}
+              title={t('teams.favouritesTitle')}
+              subtitle={t('notifications.teams.hint')}
+            />
+          )}
           {examples.map(({ kind, label, hint, ...tileProps }) => (
             <ListRow
               key={kind}

@@ -4,10 +4,11 @@ import { z } from 'zod';
 import { defineStoredValue } from '@data/storage/DeviceStorage';
 import { useLanguage } from '@ui/shared/i18n';
 import { useIsOnline, useServices, useSession, useStoredValue } from '@ui/shared/runtime';
+import { useSubscribedTeamIds } from '@ui/shared/teams/useSubscribedTeamIds';
 
 import { useRegisterDeviceMutation } from './notificationQueries';
 
-/** A guest's only setting. The device's registration carries it to the server. */
+/** A guest's setting. The device's registration carries it to the server. */
 export const storedIsGuestNewsEnabled = defineStoredValue({
   key: 'isGuestNewsEnabled',
   schema: z.boolean(),
@@ -24,11 +25,12 @@ export function useDeviceRegistration(): void {
   const language = useLanguage();
   const isOnline = useIsOnline();
   const [isNewsEnabled] = useStoredValue(storedIsGuestNewsEnabled);
+  const favouriteTeamIds = useSubscribedTeamIds();
   const { mutate, isError, variables } = useRegisterDeviceMutation();
 
   useEffect(() => {
-    if (isOnline) mutate({ clubId, language, isNewsEnabled });
-  }, [mutate, isOnline, clubId, language, isNewsEnabled]);
+    if (isOnline) mutate({ clubId, language, isNewsEnabled, favouriteTeamIds });
+  }, [mutate, isOnline, clubId, language, isNewsEnabled, favouriteTeamIds]);
 
   useEffect(() => {
     if (!isError) return undefined;

@@ -11,6 +11,7 @@ import { useSession } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { textStyles } from '@ui/shared/theme';
 
+import { BellButton } from './BellButton';
 import { HeaderPerformance } from './HeaderPerformance';
 import { StarButton } from './StarButton';
 import { TeamSettingsSheet } from './TeamSettingsSheet';
@@ -71,6 +72,7 @@ export function TeamHeader({ team: { id: teamId, name }, detail }: TeamHeaderPro
     <HeroHeader
       action={
         <Inline gap="xs">
+          <BellButton team={team} isOnHero />
           <StarButton team={team} isOnHero />
           <MenuButton title={name} color="onHero" actions={menuActions} />
         </Inline>

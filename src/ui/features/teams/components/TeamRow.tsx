@@ -5,6 +5,7 @@ import { useRootNavigation } from '@ui/shared/navigation';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import type { ListedTeam } from '../hooks/useTeamSections';
+import { BellButton } from './BellButton';
 import { StarButton } from './StarButton';
 import { TeamSummary } from './TeamSummary';
 
@@ -16,7 +17,14 @@ export function TeamRow({ team }: { team: ListedTeam }): ReactNode {
     <ListRow
       title={<TeamName teamId={id} name={name} />}
       subtitle={markerSection && <TeamSummary team={team} />}
-      action={markerSection !== 'personal' && <StarButton team={team} />}
+      action={
+        markerSection !== 'personal' && (
+          <>
+            {markerSection === 'favourite' && <BellButton team={team} />}
+            <StarButton team={team} />
+          </>
+        )
+      }
       onPress={() => navigation.navigate('Team', { team: { id, name } })}
     />
   );

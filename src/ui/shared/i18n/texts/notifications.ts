@@ -3,7 +3,7 @@ import { defineTexts } from '../defineTexts';
 export const notificationTexts = defineTexts({
   en: {
     title: 'Notifications',
-    memberIntro: 'Your choices apply on all your phones.',
+    memberIntro: 'These choices apply on all your phones.',
     guestIntro: 'Sign in to also hear about your own teams.',
     rationaleTitle: 'Be the first to know',
     rationaleHint: 'You can change what you get at any time under More.',
@@ -14,6 +14,16 @@ export const notificationTexts = defineTexts({
     undeterminedHint: 'Stickside needs your permission before it can notify you.',
     openSettings: 'Open settings',
     signInToOpen: 'Sign in to open this notification.',
+    teams: {
+      hint: 'Results, and cancelled or moved matches',
+      scope: 'On this phone',
+      pick: 'Pick teams to follow',
+      switchLabel: 'Notifications for {{name}}',
+      enabled: "You'll get the results and match changes of {{name}}.",
+      disabled: 'You now follow {{name}} without notifications.',
+      blocked: 'Notifications are off on this phone.',
+      unblock: 'Turn on',
+    },
     kinds: {
       activityChange: 'Schedule changes',
       duty: 'Tasks and refereeing',
@@ -31,8 +41,8 @@ export const notificationTexts = defineTexts({
   },
   nl: {
     title: 'Meldingen',
-    memberIntro: 'Je keuzes gelden op al je telefoons.',
-    guestIntro: 'Log in voor meldingen over je teams.',
+    memberIntro: 'Deze keuzes gelden op al je telefoons.',
+    guestIntro: 'Log in voor meldingen over je eigen teams.',
     rationaleTitle: 'Hoor het als eerste',
     rationaleHint: 'Onder Meer kies je altijd zelf welke meldingen je krijgt.',
     allow: 'Meldingen aanzetten',
@@ -42,6 +52,16 @@ export const notificationTexts = defineTexts({
     undeterminedHint: 'Stickside heeft je toestemming nodig om meldingen te sturen.',
     openSettings: 'Instellingen openen',
     signInToOpen: 'Log in om deze melding te openen.',
+    teams: {
+      hint: 'Uitslagen, en afgelaste of verplaatste wedstrijden',
+      scope: 'Op deze telefoon',
+      pick: 'Teams kiezen om te volgen',
+      switchLabel: 'Meldingen voor {{name}}',
+      enabled: 'Je krijgt de uitslagen en wijzigingen van {{name}}.',
+      disabled: 'Je volgt {{name}} nu zonder meldingen.',
+      blocked: 'Meldingen staan uit op deze telefoon.',
+      unblock: 'Aanzetten',
+    },
     kinds: {
       activityChange: 'Wijzigingen',
       duty: 'Taken en fluitbeurten',
