@@ -48,7 +48,7 @@ it('warns of the squad that a coach has set up, until a substitute keeper is pre
   await sendAnswer(server, await createMatch(team), await createTeamMember(team, 'player'));
   const phone = await openPhone({ as: coach });
   await phone.openTab('Teams');
-  await phone.enterText('Search teams', 'MO14-1');
+  await phone.enterText(/^Search teams/, 'MO14-1');
   await phone.press(/MO14-1/);
   await phone.openTab('Players');
   await phone.press(/Players needed/);

@@ -4,7 +4,7 @@ import { requestTimeoutMs } from '@data/api/runWithTimeout';
 import { probeIntervalMs } from '@data/Connectivity';
 
 import { FakeClock } from '../FakeClock';
-import { buildMatchItem } from '../fakeServer/fixtures/activities';
+import { buildMatchItem, buildTrainingItem } from '../fakeServer/fixtures/activities';
 import { buildNewsItem } from '../fakeServer/fixtures/news';
 import { buildPot } from '../fakeServer/fixtures/pot';
 import {
@@ -27,7 +27,7 @@ function createApp(): TestApp {
     sponsors: [],
     canCreate: false,
   });
-  server.respond('getTeamSchedule', { team, items: [] });
+  server.respond('getTeamSchedule', { team, items: [], trainings: [buildTrainingItem()] });
   const standings = { team, poule: pouleFixture, canEdit: false, items: [buildStandingRow()] };
   server.respond('getTeamStandings', standings);
   server.respond('getPot', buildPot());
@@ -52,6 +52,7 @@ async function recordMemberItems(): Promise<Record<string, string>> {
   screen.unmount();
   await openTeamPage(app);
   await press(new RegExp(team.name), 'checkbox');
+  await setSwitch('Trainings', true);
   await press('Standings', 'tab');
   await setSwitch('Details', true);
   await app.restart();

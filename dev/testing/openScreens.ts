@@ -25,7 +25,7 @@ export async function openTeamPage(app: TestApp, team = personalTeamFixture): Pr
   await app.launch();
   await press('Teams');
   // A search lists a personal team once.
-  await enterText('Search teams', team.name);
+  await enterText(/^Search teams/, team.name);
   await press(new RegExp(team.name));
 }
 

@@ -58,6 +58,35 @@ export const scenes: Scene[] = [
       await phone.waitForText(t('teams.sections.favourite'));
     },
   },
+  {
+    name: 'teams-list-bell',
+    user: parent,
+    async open({ phone, t }) {
+      await phone.openTab(t('common.tabs.Teams'));
+      await phone.press(t('notifications.teams.switchLabel', { name: 'Dames 1' }), 'switch');
+      await phone.waitForText(t('notifications.teams.enabled', { name: 'Dames 1' }));
+    },
+  },
+  {
+    name: 'teams-search',
+    user: parent,
+    async open({ phone, t }) {
+      await phone.openTab(t('common.tabs.Teams'));
+      await phone.enterText(t('teams.memberSearch.label'), 'da');
+      await phone.waitForText('Daan de Wit');
+    },
+  },
+  {
+    name: 'teams-schedule-trainings',
+    user: parent,
+    async open(context) {
+      const { phone, t } = context;
+      await openTeamTab(context, 'MO14-1', 'schedule');
+      await phone.press(t('teams.follow', { name: 'MO14-1' }), 'checkbox');
+      await phone.press(t('teams.trainings'), 'switch');
+      await phone.waitForText(t('teams.pastWeek'));
+    },
+  },
   ...(['schedule', 'results', 'standings'] as const).map(tabName => ({
     name: `teams-${tabName}`,
     user: parent,

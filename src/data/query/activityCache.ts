@@ -53,6 +53,10 @@ function listCachedActivities(query: Query): ActivityCopy[] {
     // A result of today is also in `items`, whose copy has more fields and so comes last.
     return [...results, ...items, ...laterEvents];
   }
+  if (isRouteQuery(query, ['getTeamSchedule'])) {
+    const { items, trainings = [] } = data as RouteOutput<'getTeamSchedule'>;
+    return [...items, ...trainings];
+  }
   if (!isRouteQuery(query, activityListRouteNames)) return [];
   if (!isPagedQuery(query)) return (data as ActivityList).items;
   return (data as InfiniteData<ActivityList>).pages.flatMap(page => page.items);

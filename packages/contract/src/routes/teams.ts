@@ -107,10 +107,14 @@ export const teamRoutes = {
   getTeamSchedule: defineRoute({
     method: 'GET',
     path: '/teams/:id/schedule',
-    summary: "List a team's upcoming matches and, for its members and their parents, its events",
+    summary:
+      "List a team's upcoming matches, its trainings and, for its members and their parents, its events",
     access: 'club',
     params: idParamsSchema,
-    response: teamActivitiesSchema,
+    response: teamActivitiesSchema.extend({
+      /** From 7 days before today up to the last day of Home's agenda, ordered by start. */
+      trainings: z.array(activitySummarySchema).optional(),
+    }),
   }),
   getTeamResults: defineRoute({
     method: 'GET',

@@ -5,7 +5,7 @@ import type { RouteHandlers } from '../../http/routeHandlers';
 import { deleteTeam } from './deleteTeam';
 import { listTeams } from './listTeams';
 import { createTeam, updateTeam } from './saveTeam';
-import { listTeamResults, listTeamSchedule } from './teamActivities';
+import { getTeamSchedule, listTeamResults } from './teamActivities';
 import { getTeamDetail, getTeamPage } from './teamDetail';
 import { addTeamRole, listTeamMembers, removeTeamRole } from './teamRoles';
 import { updatePlayers } from './updatePlayers';
@@ -14,7 +14,7 @@ import { updateTeamSettings } from './updateTeamSettings';
 export const teamHandlers: RouteHandlers<typeof teamRoutes> = {
   listTeams: async (context, { query }) => ({ items: await listTeams(context, query) }),
   getTeam: (context, { params }) => getTeamDetail(context, params.id),
-  getTeamSchedule: (context, { params }) => getTeamPage(context, params.id, listTeamSchedule),
+  getTeamSchedule: (context, { params }) => getTeamSchedule(context, params.id),
   getTeamResults: (context, { params }) => getTeamPage(context, params.id, listTeamResults),
   getTeamPlayers: (context, { params }) => getTeamPage(context, params.id, listTeamMembers),
   updateTeamPlayers: (context, { params, body }) =>

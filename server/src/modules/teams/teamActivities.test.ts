@@ -44,6 +44,30 @@ describe('GET /teams/:id/schedule', () => {
     ]);
   });
 
+  it("lists the team's trainings from 7 days before today up to 60 days after it", async () => {
+    const team = await createClubTeam(server);
+    const expectedStarts = ['2027-03-04T07:00:00.000Z', '2027-05-10T19:00:00.000Z'];
+    for (const startsAt of ['2027-03-03T19:00:00Z', '2027-05-11T07:00:00Z', ...expectedStarts]) {
+      await createTraining(team, { startsAt });
+    }
+    await createTraining(await createTeam(team.club, { name: 'MO14-2' }));
+
+    const input = { asGuestOf: team.club, params: { id: team.id } };
+    const { body } = await server.request('getTeamSchedule', input);
+
+    expect(body.trainings?.map(({ startsAt }) => startsAt)).toEqual(expectedStarts);
+  });
+
+  it("omits a training's cancelReason for a guest", async () => {
+    const team = await createClubTeam(server);
+    await createTraining(team, { status: 'cancelled', cancelReason: 'Trainer is ill' });
+
+    const input = { asGuestOf: team.club, params: { id: team.id } };
+    const { body } = await server.request('getTeamSchedule', input);
+
+    expect(body.trainings?.map(({ cancelReason }) => cancelReason)).toEqual([undefined]);
+  });
+
   it("lists events only for the team's audience", async () => {
     const team = await createClubTeam(server);
     const parent = await createParent(await createTeamMember(team, 'player'));

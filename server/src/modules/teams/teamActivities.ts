@@ -1,7 +1,7 @@
-import type { ActivitySummary } from '@stickside/contract';
+import { agendaDayCount, type ActivitySummary, type RouteOutput } from '@stickside/contract';
 
 import type { CallerContext } from '../../context';
-import { getSeasonStart } from '../../localDates';
+import { addLocalDays, getDayStart, getSeasonStart } from '../../localDates';
 import { canReadActivity } from '../activities/permissions';
 import { hasSide } from '../activities/records/activityFragments';
 import {
@@ -10,6 +10,10 @@ import {
 } from '../activities/records/activityQueries';
 import { buildActivitySummary } from '../activities/responses/buildActivitySummary';
 import { selectSide } from '../activities/selectSide';
+import { getTeamPage } from './teamDetail';
+
+/** Includes the previous training on today's weekday. */
+const pastTrainingDayCount = 7;
 
 // A match moves from the schedule to the results when it ends or gets a score.
 
@@ -24,7 +28,7 @@ function buildTeamSummaries(
     .map(activity => buildActivitySummary(context, activity, selectSide(caller, activity, teamId)));
 }
 
-export async function listTeamSchedule(
+async function listUpcomingActivities(
   context: CallerContext,
   teamId: string,
 ): Promise<ActivitySummary[]> {
@@ -37,6 +41,35 @@ export async function listTeamSchedule(
     .orderBy('id')
     .execute();
   return buildTeamSummaries(context, teamId, activities);
+}
+
+async function listTeamTrainings(
+  context: CallerContext,
+  teamId: string,
+): Promise<ActivitySummary[]> {
+  const { timeZone } = context.club;
+  const todayStart = getDayStart(context.now, timeZone);
+  const from = addLocalDays(todayStart, -pastTrainingDayCount, timeZone);
+  const trainings = await selectActivitySummaries(context)
+    .where(eb => eb.and({ teamId, type: 'training' }))
+    .where('endsAt', '>', from)
+    .where('startsAt', '>=', from)
+    .where('startsAt', '<', addLocalDays(todayStart, agendaDayCount + 1, timeZone))
+    .orderBy('startsAt')
+    .orderBy('id')
+    .execute();
+  return buildTeamSummaries(context, teamId, trainings);
+}
+
+export async function getTeamSchedule(
+  context: CallerContext,
+  teamId: string,
+): Promise<RouteOutput<'getTeamSchedule'>> {
+  const [page, trainings] = await Promise.all([
+    getTeamPage(context, teamId, listUpcomingActivities),
+    listTeamTrainings(context, teamId),
+  ]);
+  return { ...page, trainings };
 }
 
 export async function listTeamResults(

@@ -76,15 +76,15 @@ describe('the Teams tab', () => {
   ])('finds "%s"', async (searchText, expectedName) => {
     await openTeams([seniorTeam, youthTeam], { favouriteTeamIds: [youthTeam.id] });
 
-    await enterText('Search teams', searchText);
+    await enterText(/^Search teams/, searchText);
 
     expect(screen.getByRole('checkbox')).toHaveAccessibleName(`Follow ${expectedName}`);
   });
 
   it('shows an empty state when a search has no results', async () => {
-    await openTeams([seniorTeam]);
+    await openTeams([seniorTeam], { user: 'guest' });
 
-    await enterText('Search teams', 'Dames');
+    await enterText(/^Search teams/, 'Dames');
 
     expect(await screen.findByText('No teams found')).toBeVisible();
   });

@@ -134,7 +134,7 @@ describe('starring a team', () => {
   it('is undone by a second tap', async () => {
     await launchApp({ favouriteTeamIds: [otherTeam.id] });
     await press('Teams');
-    await enterText('Search teams', 'Heren');
+    await enterText(/^Search teams/, 'Heren');
 
     await press('Follow Heren 1', 'checkbox');
 
@@ -156,7 +156,7 @@ describe('starring a team', () => {
   it('shows an error above maxFavouriteTeamCount', async () => {
     await launchApp({ favouriteTeamIds: tenTeamIds }, [otherTeam, ...tenTeams]);
     await press('Teams');
-    await enterText('Search teams', 'Heren');
+    await enterText(/^Search teams/, 'Heren');
 
     await press('Follow Heren 1', 'checkbox');
 
@@ -171,7 +171,7 @@ describe('starring a team', () => {
     ]);
     respondWithHome(server, { unknownTeamIds: [tenTeamIds[0]] });
     await press('Teams');
-    await enterText('Search teams', 'Heren');
+    await enterText(/^Search teams/, 'Heren');
 
     await press('Follow Heren 1', 'checkbox');
 

@@ -16,6 +16,7 @@ export type PagedRouteQuery<Name extends RouteName> = UseInfiniteQueryResult<Rou
 interface PagedQueryOptions<Name extends RouteName> {
   /** Replaces `input` in the query key, so that cached data outlives a change of the omitted fields. */
   keyInput?: RouteInput<Name>;
+  enabled?: boolean;
   refetchInterval?: number;
   /** Shows the previous result while a new `input`, such as a search text, loads. */
   keepsPreviousData?: boolean;
@@ -29,7 +30,7 @@ function mergePages<Data>({ pages }: InfiniteData<Data & Page>): Data {
 export function usePagedRouteQuery<Name extends RouteName>(
   name: Name,
   input: RouteInput<Name>,
-  { keyInput = input, refetchInterval, keepsPreviousData }: PagedQueryOptions<Name> = {},
+  { keyInput = input, enabled, refetchInterval, keepsPreviousData }: PagedQueryOptions<Name> = {},
 ): PagedRouteQuery<Name> {
   const { api } = useRuntime();
   return useInfiniteQuery({
@@ -37,6 +38,7 @@ export function usePagedRouteQuery<Name extends RouteName>(
     select: mergePages<RouteOutput<Name>>,
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     subscribed: useIsFocused(),
+    enabled,
     refetchInterval,
   });
 }

@@ -22,32 +22,35 @@ export interface RecycledListProps<Item> extends FlashListProps<Item> {
 /** By default FlashList keeps the visible row in position, which hides rows added above it. */
 const fixedScrollOffset = { disabled: true };
 
-/** A virtualised list for unbounded data. Do not nest it in a scroll view. */
-export function RecycledList<Item>({ query, ...listProps }: RecycledListProps<Item>): ReactNode {
+export function loadNextPage(query: ListQuery | undefined): void {
+  if (query?.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
+}
+
+export function ListSpinner(): ReactNode {
   const { t } = useTranslation();
   const palette = usePalette();
+  return (
+    <ActivityIndicator
+      accessible
+      accessibilityLabel={t('common.loading')}
+      color={palette.primary}
+      style={styles.spinner}
+    />
+  );
+}
+
+/** A virtualised list for unbounded data. Do not nest it in a scroll view. */
+export function RecycledList<Item>({ query, ...listProps }: RecycledListProps<Item>): ReactNode {
   const refreshProps = usePullToRefresh(query);
   const paddingBottom = useContext(ContentInsetContext) + spacing.lg;
-  function loadNextPage(): void {
-    if (query?.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage?.();
-  }
   return (
     <FlashList
       contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={fixedScrollOffset}
       refreshControl={query && <RefreshControl {...refreshProps} />}
-      onEndReached={loadNextPage}
-      ListFooterComponent={
-        query?.isFetchingNextPage ? (
-          <ActivityIndicator
-            accessible
-            accessibilityLabel={t('common.loading')}
-            color={palette.primary}
-            style={styles.spinner}
-          />
-        ) : null
-      }
+      onEndReached={() => loadNextPage(query)}
+      ListFooterComponent={query?.isFetchingNextPage ? <ListSpinner /> : null}
       {...listProps}
     />
   );

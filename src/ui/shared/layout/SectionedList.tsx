@@ -33,6 +33,7 @@ interface SectionedListProps<Item> extends Pick<
   | 'ListEmptyComponent'
   | 'ListFooterComponent'
   | 'maintainVisibleContentPosition'
+  | 'onEndReached'
 > {
   sections: readonly ListSection<Item>[];
   renderItem: (item: Item) => ReactNode;
@@ -109,7 +110,7 @@ export function SectionedList<Item extends { id: string }>({
   );
 }
 
-interface QueryListProps<Item> extends SectionedListProps<Item> {
+export interface QueryListProps<Item> extends SectionedListProps<Item> {
   query: ComponentProps<typeof QueryContent>['query'];
 }
 

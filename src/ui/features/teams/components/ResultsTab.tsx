@@ -3,17 +3,21 @@ import { useTranslation } from 'react-i18next';
 
 import { ResultRow } from '@ui/shared/activities/list/ResultRow';
 import { EmptyState } from '@ui/shared/components';
+import { QueryList } from '@ui/shared/layout';
 
-import { TeamActivityList } from './TeamActivityList';
+import { useTeamResultsQuery } from '../hooks/teamQueries';
+import { useMonthSections } from '../hooks/useMonthSections';
 
 export function ResultsTab({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation();
+  const query = useTeamResultsQuery(teamId);
+  const sections = useMonthSections(query.data?.items);
   return (
-    <TeamActivityList
-      routeName="getTeamResults"
-      teamId={teamId}
+    <QueryList
+      query={query}
+      sections={sections}
       renderItem={match => <ResultRow match={match} teamId={teamId} hasDate />}
-      emptyState={
+      ListEmptyComponent={
         <EmptyState
           icon="scoreboard-outline"
           title={t('teams.noResults')}

@@ -1,13 +1,28 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { z } from 'zod';
 
-import type { ActivitySummary } from '@stickside/contract';
+import { defineStoredValue } from '@data/storage/DeviceStorage';
+import { agendaDayCount, type ActivitySummary } from '@stickside/contract';
 import { FixtureRow } from '@ui/shared/activities/list/FixtureRow';
 import { useActivitySubtitle } from '@ui/shared/activities/list/useActivitySubtitle';
-import { EmptyState, Tag, Typography } from '@ui/shared/components';
+import { LocalTimeNote } from '@ui/shared/activities/LocalTimeNote';
+import { Caption, EmptyState, SectionHeader, Tag, Typography } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
+import { QueryList } from '@ui/shared/layout';
+import { useStoredValue } from '@ui/shared/runtime';
+import { spacing } from '@ui/shared/theme';
 
-import { TeamActivityList } from './TeamActivityList';
+import { useTeamScheduleQuery } from '../hooks/teamQueries';
+import { useScheduleSections } from '../hooks/useScheduleSections';
+import { ViewToggle } from './ViewToggle';
+
+const storedShowsTrainings = defineStoredValue({
+  key: 'showsScheduleTrainings',
+  schema: z.boolean(),
+  defaultValue: false,
+});
 
 function ScheduleRow({ activity }: { activity: ActivitySummary }): ReactNode {
   const { t } = useTranslation();
@@ -17,6 +32,12 @@ function ScheduleRow({ activity }: { activity: ActivitySummary }): ReactNode {
     <FixtureRow
       activity={activity}
       hasDate
+      // Without the team's bold name, the matches stand out among the trainings.
+      title={
+        activity.itemType === 'training' ? (
+          <Typography>{t('activities.types.training')}</Typography>
+        ) : undefined
+      }
       details={useActivitySubtitle(activity)}
       tag={activity.itemType === 'event' && <Tag tone="event" label={t('teams.event')} />}
       trailing={
@@ -26,20 +47,56 @@ function ScheduleRow({ activity }: { activity: ActivitySummary }): ReactNode {
   );
 }
 
+function renderActivity(activity: ActivitySummary): ReactNode {
+  return <ScheduleRow activity={activity} />;
+}
+
 export function ScheduleTab({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation();
+  const query = useTeamScheduleQuery(teamId);
+  const [showsTrainings, setShowsTrainings] = useStoredValue(storedShowsTrainings);
+  const { items, trainings } = query.data ?? {};
+  const hasTrainings = Boolean(trainings?.length);
+  const sections = useScheduleSections(items, showsTrainings ? trainings : undefined);
+  const [firstSection, ...otherSections] = sections;
+  // The list's header has the first section's title, so the switch stays mounted when that changes.
+  const header = (firstSection !== undefined || hasTrainings) && (
+    <View style={styles.header}>
+      <LocalTimeNote />
+      <SectionHeader
+        title={firstSection?.title ?? t('teams.tabs.schedule')}
+        action={
+          hasTrainings && (
+            <ViewToggle
+              label={t('teams.trainings')}
+              isOn={showsTrainings}
+              onChange={setShowsTrainings}
+            />
+          )
+        }
+      />
+    </View>
+  );
   return (
-    <TeamActivityList
-      routeName="getTeamSchedule"
-      teamId={teamId}
-      renderItem={activity => <ScheduleRow activity={activity} />}
-      emptyState={
+    <QueryList
+      query={query}
+      sections={firstSection ? [{ ...firstSection, title: undefined }, ...otherSections] : []}
+      renderItem={renderActivity}
+      ListHeaderComponent={header || null}
+      ListFooterComponent={
+        hasTrainings && showsTrainings ? (
+          <Caption>{t('teams.trainingRange', { dayCount: agendaDayCount })}</Caption>
+        ) : null
+      }
+      ListEmptyComponent={
         <EmptyState
           icon="calendar-blank-outline"
-          title={t('teams.noSchedule')}
+          title={t(hasTrainings ? 'club.noMatches.all' : 'teams.noSchedule')}
           message={t('teams.noScheduleHint')}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({ header: { paddingBottom: spacing.sm } });

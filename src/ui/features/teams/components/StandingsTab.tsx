@@ -4,7 +4,7 @@ import { z } from 'zod';
 
 import { defineStoredValue } from '@data/storage/DeviceStorage';
 import type { RouteOutput } from '@stickside/contract';
-import { Button, EmptyState, Inline, Section, Toggle, Typography } from '@ui/shared/components';
+import { Button, EmptyState, Section } from '@ui/shared/components';
 import { QueryContent, ScrollContent } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useStoredValue } from '@ui/shared/runtime';
@@ -12,6 +12,7 @@ import { useStoredValue } from '@ui/shared/runtime';
 import { useTeamStandingsQuery } from '../hooks/teamQueries';
 import { StandingsLegend } from './StandingsLegend';
 import { StandingsTable } from './StandingsTable';
+import { ViewToggle } from './ViewToggle';
 
 const storedShowsDetails = defineStoredValue({
   key: 'showsStandingsDetails',
@@ -47,12 +48,7 @@ function Standings({ poule, items, canEdit }: RouteOutput<'getTeamStandings'>): 
     );
   }
   const detailsToggle = (
-    <Inline>
-      <Typography aria-hidden variant="caption" weight="semiBold" color="textMuted">
-        {t('standings.details')}
-      </Typography>
-      <Toggle label={t('standings.details')} isOn={showsDetails} onChange={setShowsDetails} />
-    </Inline>
+    <ViewToggle label={t('standings.details')} isOn={showsDetails} onChange={setShowsDetails} />
   );
   return (
     <>

@@ -1,23 +1,20 @@
-import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@ui/shared/components';
-import { type ListSection, QueryList } from '@ui/shared/layout';
-
-import type { ListedTeam } from '../hooks/useTeamSections';
+import { QueryList, type QueryListProps } from '@ui/shared/layout';
 
 /** A star can add a row to Favourites, which must not move the rows that are on screen. */
 const anchoredScrollPosition = { disabled: false };
 
-interface TeamListProps {
-  query: UseQueryResult;
-  sections: ListSection<ListedTeam>[];
+interface TeamListProps<Item> extends QueryListProps<Item> {
   searchText: string;
-  renderItem: (team: ListedTeam) => ReactNode;
 }
 
-export function TeamList({ searchText, ...listProps }: TeamListProps): ReactNode {
+export function TeamList<Item extends { id: string }>({
+  searchText,
+  ...listProps
+}: TeamListProps<Item>): ReactNode {
   const { t } = useTranslation();
   const emptyState =
     searchText === '' ? (
@@ -33,9 +30,9 @@ export function TeamList({ searchText, ...listProps }: TeamListProps): ReactNode
     <QueryList
       // Each search starts at the top.
       key={searchText}
-      {...listProps}
       maintainVisibleContentPosition={anchoredScrollPosition}
       ListEmptyComponent={emptyState}
+      {...listProps}
     />
   );
 }

@@ -7,8 +7,10 @@ import { prefetchRoute } from '@data/query/routeQueries';
 import { hasRoleMismatch } from '@domain/teams/teamMarkers';
 import type { TeamDetail } from '@stickside/contract';
 import {
+  usePagedRouteQuery,
   useRouteMutation,
   useRouteQuery,
+  type PagedRouteQuery,
   type RouteMutation,
   type RouteQuery,
 } from '@ui/shared/api';
@@ -42,14 +44,24 @@ export function useTeamsQuery(): RouteQuery<'listTeams'> {
   return query;
 }
 
-export type TeamActivitiesRouteName = 'getTeamSchedule' | 'getTeamResults';
-type TeamTabRouteName = TeamActivitiesRouteName | 'getTeamStandings' | 'getTeamPlayers';
+/** Sends no request while `search` is undefined. */
+export function useMemberSearchQuery(search: string | undefined): PagedRouteQuery<'listMembers'> {
+  return usePagedRouteQuery(
+    'listMembers',
+    { query: { search } },
+    { enabled: search !== undefined, keepsPreviousData: true },
+  );
+}
 
-export function useTeamActivitiesQuery(
-  routeName: TeamActivitiesRouteName,
-  teamId: string,
-): RouteQuery<TeamActivitiesRouteName> {
-  return useRouteQuery(routeName, { params: { id: teamId } });
+type TeamTabRouteName =
+  'getTeamSchedule' | 'getTeamResults' | 'getTeamStandings' | 'getTeamPlayers';
+
+export function useTeamScheduleQuery(teamId: string): RouteQuery<'getTeamSchedule'> {
+  return useRouteQuery('getTeamSchedule', { params: { id: teamId } });
+}
+
+export function useTeamResultsQuery(teamId: string): RouteQuery<'getTeamResults'> {
+  return useRouteQuery('getTeamResults', { params: { id: teamId } });
 }
 
 export function useTeamStandingsQuery(teamId: string): RouteQuery<'getTeamStandings'> {
