@@ -62,7 +62,7 @@ export function RefereePlannerScreen(): ReactNode {
               onChangeDate={setDate}
               onChangeFilter={setFilter}
             />
-            {query.isPlaceholderData ? (
+            {query.isPlaceholderData && query.isFetching ? (
               <Skeleton />
             ) : (
               <ScrollContent key={`${plan.date} ${filter}`} query={query}>

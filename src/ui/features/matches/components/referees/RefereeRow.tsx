@@ -15,7 +15,7 @@ import { useRefereeResponder } from '../../hooks/refereeQueries';
 interface RefereeRowProps {
   match: MatchDetail;
   referee: MatchReferee;
-  /** Outside the Referees section the title names the duty: "You referee". */
+  /** For the top of the screen: the title names the duty, and Decline and Accept are buttons. */
   isStandalone?: boolean;
 }
 
@@ -25,7 +25,7 @@ export function RefereeRow({ match, referee, isStandalone }: RefereeRowProps): R
   const { member } = useSession();
   const showsState = isUpcoming(match, useNow());
   const responder = useRefereeResponder(match, referee.id);
-  const { id, name, team, state = 'assigned' } = referee;
+  const { id, name, team, state = 'assigned', canAccept, canDecline = false } = referee;
   const teamName = team && <TeamName teamId={team.id} name={team.name} variant="caption" />;
   const texts = isStandalone
     ? { title: getDutyLabel(t, { type: 'referee', memberId: id }, member) }
@@ -34,11 +34,18 @@ export function RefereeRow({ match, referee, isStandalone }: RefereeRowProps): R
     <DutyRow
       {...texts}
       leading={<IconTile {...activityTiles.refereeing} />}
-      duty={{ ...referee, state }}
+      duty={{ state, canDecline, canAccept: isStandalone && canAccept }}
       stateLabel={showsState ? t(`referees.states.${state}`) : undefined}
       startsAt={match.startsAt}
       responder={responder}
-      hasChevron={referee.canDecline === true && !referee.canAccept}
+      menuActions={[
+        canAccept && {
+          label: t('dutyResponse.accept'),
+          icon: 'check',
+          onPress: () => responder.acceptDuty({ expectedStartsAt: match.startsAt }),
+        },
+      ]}
+      hasChevron={canDecline && !isStandalone}
       onPress={() => navigation.navigate('PlayerProfile', { id, name })}
     />
   );

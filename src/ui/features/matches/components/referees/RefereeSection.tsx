@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { countOpenSlots } from '@domain/matches/refereeSlots';
 import { isUpcoming, refereeSlotCount, type MatchDetail } from '@stickside/contract';
 import { activityTiles } from '@ui/shared/activities/list/ActivityCard';
-import { IconTile, ListRow, RowSection } from '@ui/shared/components';
+import { IconButton, IconTile, ListRow, RowSection } from '@ui/shared/components';
 import { DeclineNotes } from '@ui/shared/duties/DeclineNotes';
 import { useNow } from '@ui/shared/runtime';
 
@@ -20,25 +20,41 @@ function hasRequirementRow(match: MatchDetail): boolean {
 }
 
 /** Says how many referees a home match lacks or requires, and who declined. */
-function RequirementRow({ match }: { match: MatchDetail }): ReactNode {
+function RequirementRow({ match, actions }: MatchSectionProps): ReactNode {
   const { t } = useTranslation();
   const [isEditing, setIsEditing] = useState(false);
   const { requiredRefereeCount: count } = match;
   const openSlotCount = countOpenSlots(match);
+  const editCount = match.canSetReferees ? () => setIsEditing(true) : undefined;
   const tile = <IconTile icon="whistle-outline" tone="neutral" />;
   const declines = <DeclineNotes declines={match.refereeDeclines} />;
   if (count === undefined) return <ListRow leading={tile} title={declines} />;
-  const texts =
-    openSlotCount > 0
-      ? { title: t('referees.openSlots', { count: openSlotCount }), subtitle: declines }
-      : { title: t('referees.requiredCount', { count }) };
   return (
     <>
-      <ListRow
-        {...texts}
-        leading={tile}
-        onPress={match.canSetReferees ? () => setIsEditing(true) : undefined}
-      />
+      {openSlotCount > 0 ? (
+        <ListRow
+          leading={tile}
+          title={t('referees.openSlots', { count: openSlotCount })}
+          subtitle={declines}
+          onPress={actions.referees?.onPress}
+          action={
+            editCount && (
+              <IconButton
+                icon="dots-horizontal"
+                color="textMuted"
+                label={t('referees.requiredCountTitle')}
+                onPress={editCount}
+              />
+            )
+          }
+        />
+      ) : (
+        <ListRow
+          leading={tile}
+          title={t('referees.requiredCount', { count })}
+          onPress={editCount}
+        />
+      )}
       {isEditing && <RequiredCountSheet match={match} onClose={() => setIsEditing(false)} />}
     </>
   );
@@ -57,8 +73,9 @@ export function RefereeSection({ match, actions }: MatchSectionProps): ReactNode
       <ListRow key={index} leading={<IconTile {...activityTiles.refereeing} />} title={name} />
     )),
   ];
+  const isAdditive = rows.length === 0;
   if (isUpcoming(match, now) && hasRequirementRow(match)) {
-    rows.push(<RequirementRow key="requirement" match={match} />);
+    rows.push(<RequirementRow key="requirement" match={match} actions={actions} />);
   }
   if (rows.length === 0 && match.status !== 'scheduled') return null;
   return (
@@ -67,7 +84,7 @@ export function RefereeSection({ match, actions }: MatchSectionProps): ReactNode
       rows={rows}
       emptyIcon="whistle-outline"
       emptyMessage={t('matches.noReferees')}
-      action={actions.referees}
+      action={actions.referees && { ...actions.referees, isAdditive }}
     />
   );
 }
