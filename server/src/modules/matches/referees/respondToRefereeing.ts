@@ -3,7 +3,7 @@ import type { AcceptanceBody, DeclineBody } from '@stickside/contract';
 import { isInFamily } from '../../../access/caller';
 import type { MemberContext } from '../../../context';
 import type { Transaction } from '../../../db/database';
-import { assertAllowed, requireFound } from '../../../errors';
+import { requireFound } from '../../../errors';
 import {
   findDecline,
   findReferee,
@@ -23,10 +23,9 @@ interface RefereeKey {
 
 async function lockMatch(
   context: MemberContext<Transaction>,
-  { id, memberId, teamId }: RefereeKey,
+  { id, teamId }: RefereeKey,
 ): Promise<ActivityRecord> {
   const match = await lockActivity(context, { itemType: 'match', id });
-  assertAllowed(isInFamily(context.caller, memberId), `respond for member ${memberId}`);
   // An unknown `teamId` must fail before the change commits.
   selectSide(context.caller, match, teamId);
   return match;
@@ -56,6 +55,8 @@ export async function declineRefereeing(
   body: DeclineBody,
 ): Promise<void> {
   const match = await lockMatch(context, key);
-  if (findDecline(match, { memberId: key.memberId, taskId: null })) return;
-  await declineDuty(context, findDuty(match, key.memberId, context.now), body);
+  const { memberId } = key;
+  const hasDeclined = findDecline(match, { memberId, taskId: null }) !== undefined;
+  if (hasDeclined && isInFamily(context.caller, memberId)) return;
+  await declineDuty(context, findDuty(match, memberId, context.now), body);
 }
