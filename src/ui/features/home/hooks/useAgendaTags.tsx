@@ -30,7 +30,7 @@ function DeadlineTag({ deadline }: { deadline: string }): ReactNode {
   const today = useToday();
   if (deadline < today) return <Tag tone="danger" label={t('home.answerOverdue')} />;
   const date = formatRelativeDay(deadline)?.toLowerCase() ?? formatDate(deadline);
-  return <Tag tone="event" label={t('events.answerBy', { date })} />;
+  return <Tag tone="event" label={t('home.answerBy', { date })} />;
 }
 
 /** Returns the keyed tags of `item`, for the next match's card and for every other card. */
