@@ -6,11 +6,17 @@ import { continueAsGuest } from '../../support/startSession';
 import type { Scene } from '../Scene';
 import { rewriteResponse } from '../sceneSteps';
 
+/** Shows only the items that `rewriteItems` returns, and the later events. */
 async function reloadAgenda(
   phone: Phone,
   rewriteItems: (items: AgendaItem[]) => AgendaItem[],
 ): Promise<void> {
-  await rewriteResponse(phone, 'getHome', home => ({ ...home, items: rewriteItems(home.items) }));
+  await rewriteResponse(phone, 'getHome', home => ({
+    ...home,
+    items: rewriteItems(home.items),
+    results: [],
+    declinedTasks: [],
+  }));
   await phone.page.reload();
 }
 
@@ -50,12 +56,7 @@ export const scenes: Scene[] = [
     name: 'home-match-day',
     user: demoLogins.parent.name,
     async open({ phone, t }) {
-      await rewriteResponse(phone, 'getHome', home => ({
-        ...home,
-        items: home.items.filter(item => item.itemType !== 'training'),
-        results: [],
-      }));
-      await phone.page.reload();
+      await reloadAgenda(phone, items => items.filter(item => item.itemType !== 'training'));
       await phone.waitForText(new RegExp(t('home.nextMatch')));
     },
   },

@@ -85,6 +85,18 @@ describe('the switch', () => {
     expect(app.services.calendar.calendars.size).toBe(0);
   });
 
+  it("omits Home's later events", async () => {
+    const startsAt = getLocalInstant('2027-05-21T17:00');
+    const laterEvents = [buildTrainingItem({ itemType: 'event', title: 'Camp', startsAt })];
+    const app = new TestApp({ agenda: [training], laterEvents });
+    await app.launch();
+    await openMore();
+
+    await setSwitch('Calendar sync', true);
+
+    expect(getTitles(app)).toEqual([trainingTitle]);
+  });
+
   it("writes Home's agenda without a request", async () => {
     const app = await launchMore([training, match]);
     const requestCount = app.server.requestedRouteNames.length;
