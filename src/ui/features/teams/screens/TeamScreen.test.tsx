@@ -228,7 +228,7 @@ describe('the schedule', () => {
   it('shows no time for a match that has only a date', async () => {
     await openTab('Schedule', { items: [buildMatchItem({ isTimeKnown: false })] });
 
-    expect(await screen.findByText('Time to be announced')).toBeVisible();
+    expect(await screen.findByText('Time to be announced · Home match')).toBeVisible();
     expect(screen.queryByText(/\d:\d\d/)).toBeNull();
   });
 });
