@@ -133,7 +133,10 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
         body,
       });
       // The first item needs an `assigneeId`, and every member has a clash with the earliest match.
-      return { params, body: { ...body, expectedAssignments: preview.body.items.reverse() } };
+      const expectedAssignments = preview.body.items
+        .map(({ matchId, title, assigneeId }) => ({ matchId, title, assigneeId }))
+        .reverse();
+      return { params, body: { ...body, expectedAssignments } };
     },
   };
 }

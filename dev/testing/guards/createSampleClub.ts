@@ -117,7 +117,7 @@ async function createActivities(
   await createTraining(team, { status: 'cancelled', cancelReason: `${staff.name} is ill` });
   const event = await createEvent(team, { title: `Dinner with ${parent.name}` });
   const task = await createTask(match, { assigneeId: player.id });
-  const volunteerTask = await createTask(match, { isOpenToVolunteers: true });
+  const volunteerTask = await createTask(event, { isOpenToVolunteers: true });
   const refereedMatch = await createMatch(match.team, { startsAt: '2027-03-27T09:00:00Z' });
   await assignMember(refereedMatch, player, 'referee');
   return {

@@ -28,7 +28,7 @@ describe('input that exceeds a limit', () => {
 
         const { body } = await sendRequest(server, routeName, replaceField(sample, path, value));
 
-        expect(body.fieldErrors, routeName).toHaveProperty([path.slice(1).join('.')]);
+        expect(body.fieldErrors ?? {}, routeName).toHaveProperty([path.slice(1).join('.')]);
       }
     }
   });
