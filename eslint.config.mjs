@@ -36,6 +36,7 @@ const serverModules = [
   'reminders',
   'home',
   'calendarFeed',
+  'seasonAttendance',
   'members',
   'teams',
   'poules',

@@ -134,6 +134,16 @@ export async function insertFixtureRows(server: TestServer): Promise<void> {
   await insertContent(context);
   await insertMessages(context);
   await insertNotifications(context);
+  await server.db
+    .insertInto('playerPeriods')
+    .values({
+      clubId: team.clubId,
+      teamId: team.id,
+      memberId: player.id,
+      joinedAt: server.clock.now(),
+    })
+    .onConflict(conflict => conflict.doNothing())
+    .execute();
   await server.request('createCalendarFeed', { as: player });
   await server.request('requestCode', { body: { email } });
   await server.db

@@ -27,6 +27,7 @@ import { potHandlers } from './modules/pot/handlers';
 import { pouleHandlers } from './modules/poules/handlers';
 import { previewHandlers } from './modules/previews/handlers';
 import { rotaHandlers } from './modules/rota/handlers';
+import { seasonAttendanceHandlers } from './modules/seasonAttendance/handlers';
 import { sponsorHandlers } from './modules/sponsors/handlers';
 import { taskHandlers } from './modules/tasks/handlers';
 import { teamHandlers } from './modules/teams/handlers';
@@ -58,6 +59,7 @@ export const handlers: RouteHandlers<Routes> = {
   ...notificationHandlers,
   ...potHandlers,
   ...pouleHandlers,
+  ...seasonAttendanceHandlers,
   ...sponsorHandlers,
   ...taskHandlers,
   ...rotaHandlers,

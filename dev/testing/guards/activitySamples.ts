@@ -1,16 +1,18 @@
-import type {
-  absencePeriodRoutes,
-  activityRoutes,
-  attendanceRoutes,
-  eventRoutes,
-  homeRoutes,
-  matchRoutes,
-  rotaRoutes,
-  taskRoutes,
-  trainingRoutes,
+import {
+  type absencePeriodRoutes,
+  type activityRoutes,
+  type attendanceRoutes,
+  type eventRoutes,
+  type homeRoutes,
+  type matchRoutes,
+  type rotaRoutes,
+  seasonAttendanceRoutes,
+  type taskRoutes,
+  type trainingRoutes,
 } from '@stickside/contract';
 
 import type { SampleClub, Samples } from './createSampleClub';
+import { parseLinkQuery } from './parseLinkQuery';
 
 type ActivityRoutes = typeof absencePeriodRoutes &
   typeof activityRoutes &
@@ -19,6 +21,7 @@ type ActivityRoutes = typeof absencePeriodRoutes &
   typeof homeRoutes &
   typeof matchRoutes &
   typeof rotaRoutes &
+  typeof seasonAttendanceRoutes &
   typeof taskRoutes &
   typeof trainingRoutes;
 
@@ -28,6 +31,10 @@ const times = { startsAt: '2027-03-20T09:00:00Z', endsAt: '2027-03-20T10:30:00Z'
 export function buildActivitySamples({ ids, members }: SampleClub): Samples<ActivityRoutes> {
   const id = ids.unused;
   const side = { teamId: ids.team };
+  const attendanceExport = {
+    params: { id: ids.team },
+    body: { itemType: 'training', language: 'en' },
+  } as const;
   const item = { ...side, itemType: 'match', itemId: ids.match } as const;
   const schedule = { ...side, ...times, locationIds: [ids.location] };
   const match = { params: { id: ids.match }, query: side };
@@ -118,6 +125,16 @@ export function buildActivitySamples({ ids, members }: SampleClub): Samples<Acti
     volunteerForTask: { params: { id: ids.volunteerTask } },
     createEventTask: { ...event, body: { ...taskBody, id } },
     listEventTaskCandidates: event,
+
+    getSeasonAttendance: { params: { id: ids.team }, query: { itemType: 'training' } },
+    createAttendanceExportLink: attendanceExport,
+    async downloadAttendanceExport({ request }) {
+      const { body } = await request('createAttendanceExportLink', {
+        as: members.staff,
+        ...attendanceExport,
+      });
+      return { query: parseLinkQuery(body, seasonAttendanceRoutes.downloadAttendanceExport.query) };
+    },
 
     listTeamTasks: { params: { id: ids.team } },
     async fillRota(server) {

@@ -12,6 +12,7 @@ import {
 
 import { samplePdf } from '../factories/files';
 import type { SampleClub, Samples } from './createSampleClub';
+import { parseLinkQuery } from './parseLinkQuery';
 
 type ContentRoutes = typeof fileRoutes &
   typeof foodRoutes &
@@ -85,15 +86,12 @@ export function buildContentSamples({ ids, fileIds, members }: SampleClub): Samp
     deleteHourEntry: { params: { id: ids.hourEntry } },
     exportHours: { query: exportOptions },
     createHoursExportLink: { body: exportOptions },
-    async downloadHoursExport({ request, url }) {
+    async downloadHoursExport({ request }) {
       const { body } = await request('createHoursExportLink', {
         as: members.admin,
         body: exportOptions,
       });
-      const { searchParams } = new URL(body.url, url);
-      return {
-        query: hoursRoutes.downloadHoursExport.query.parse(Object.fromEntries(searchParams)),
-      };
+      return { query: parseLinkQuery(body, hoursRoutes.downloadHoursExport.query) };
     },
 
     listConversations: {},

@@ -59,6 +59,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   getPdfViewer: anyone,
   getPdfViewerAsset: anyone,
   downloadHoursExport: anyone,
+  downloadAttendanceExport: anyone,
   downloadCalendarFeed: anyone,
 
   registerDevice: guestsAndClub,
@@ -95,6 +96,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   unblockMember: clubMembers,
 
   getAttendance: team,
+  getSeasonAttendance: team,
   setAttendance: team,
   getEvent: team,
   getPot: team,
@@ -123,6 +125,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   getFile: ownerAndAdmin,
 
   sendReminder: staff,
+  createAttendanceExportLink: staff,
   createEvent: staff,
   updateEvent: staff,
   createLocation: staff,

@@ -26,6 +26,7 @@ import { potRoutes } from './routes/pot';
 import { pouleRoutes } from './routes/poules';
 import { previewRoutes } from './routes/previews';
 import { rotaRoutes } from './routes/rota';
+import { seasonAttendanceRoutes } from './routes/seasonAttendance';
 import { sponsorRoutes } from './routes/sponsors';
 import { taskRoutes } from './routes/tasks';
 import { teamRoutes } from './routes/teams';
@@ -59,6 +60,7 @@ export const routes = {
   ...notificationRoutes,
   ...potRoutes,
   ...pouleRoutes,
+  ...seasonAttendanceRoutes,
   ...sponsorRoutes,
   ...taskRoutes,
   ...rotaRoutes,

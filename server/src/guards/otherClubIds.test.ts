@@ -24,6 +24,7 @@ const statusOverrides: Partial<Record<RouteName, number>> = {
   getPdfViewer: 200,
   verifyCode: 403,
   downloadHoursExport: 403,
+  downloadAttendanceExport: 403,
 };
 
 const idFields = routeNames.flatMap(routeName =>

@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import { createClub } from '@dev/testing/factories/clubs';
-import { createMember } from '@dev/testing/factories/members';
+import { createClub, createTeam } from '@dev/testing/factories/clubs';
+import { createMember, createTeamMember } from '@dev/testing/factories/members';
 import {
   allModules,
   createSampleClub,
@@ -14,12 +14,19 @@ import { routes } from '@stickside/contract';
 
 const server = setUpTestServer();
 let club: SampleClub;
+let actors;
 let hiddenContact: string[];
 let namesAndCodes: string[];
 
 beforeAll(async () => {
   club = await createSampleClub(server);
   const { player, teammate } = club.members;
+  const otherTeam = await createTeam({ ...player.club, db: server.db }, { name: 'Veteranen A' });
+  actors = {
+    ...club.members,
+    guest: undefined,
+    otherTeamCoach: await createTeamMember(otherTeam, 'coach'),
+  };
   await server.request('reportMessage', { as: teammate, params: { id: club.ids.message } });
   await server.request('blockMember', { as: teammate, params: { id: player.id } });
   hiddenContact = [player.email, player.phone].map(String);
@@ -89,6 +96,64 @@ describe('a match code', () => {
       expect(await findRoutesExposing([sampleMatchCodes[owner]], club.members[memberName])).toEqual(
         expectedNames,
       );
+    },
+  );
+});
+
+describe('season attendance', () => {
+  const totalsField = '"activityCount"';
+
+  it('is returned to the staff by the team and the profile', async () => {
+    expect((await findRoutesExposing([totalsField], club.members.staff)).sort()).toEqual([
+      'getMember',
+      'getSeasonAttendance',
+    ]);
+  });
+
+  it.each(['guest', 'otherTeamPlayer', 'otherTeamCoach', 'admin'])(
+    'is in no response to the %s',
+    async actorName => {
+      expect(await findRoutesExposing([totalsField], actors[actorName])).toEqual([]);
+    },
+  );
+
+  it('of a player is in neither of those responses to a teammate', async () => {
+    const { player, teammate: as } = club.members;
+
+    const season = await server.request('getSeasonAttendance', {
+      as,
+      params: { id: club.ids.team },
+    });
+    const profile = await server.request('getMember', { as, params: { id: player.id } });
+
+    expect(season.body.items.map(({ memberId }) => memberId)).toEqual([as.id]);
+    expect(profile.body).not.toHaveProperty('seasonTotals');
+  });
+});
+
+describe("a child's parents", () => {
+  function readProfile(member, actorName) {
+    return server.request('getMember', { as: actors[actorName], params: { id: member.id } });
+  }
+
+  it.each(['teammate', 'staff', 'parent', 'admin'])('are listed for the %s', async actorName => {
+    const { player, parent } = club.members;
+
+    const { body } = await readProfile(player, actorName);
+
+    expect(body.parents).toEqual([{ id: parent.id, name: parent.name, photoUrl: null }]);
+  });
+
+  it.each(['guest', 'otherTeamPlayer', 'otherTeamCoach'])(
+    'are linked in neither profile for the %s',
+    async actorName => {
+      const { player, parent } = club.members;
+
+      const childProfile = await readProfile(player, actorName);
+      const parentProfile = await readProfile(parent, actorName);
+
+      expect(JSON.stringify(childProfile.body)).not.toContain(parent.id);
+      expect(JSON.stringify(parentProfile.body)).not.toContain(player.id);
     },
   );
 });

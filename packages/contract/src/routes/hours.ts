@@ -8,10 +8,10 @@ import {
   dateSchema,
   idParamsSchema,
   idSchema,
-  instantSchema,
   languageSchema,
 } from '../core/fields';
 import { storedFileSchema } from './files';
+import { downloadLinkSchema, linkSignatureFields } from './downloadFields';
 
 export const maxHoursPerDay = 24;
 
@@ -45,8 +45,7 @@ export type HoursExportInput = z.output<typeof hoursExportSchema>;
 
 const signedHoursExportSchema = hoursExportSchema.required().extend({
   adminId: idSchema,
-  expiresAt: z.coerce.number<number>().int(),
-  signature: z.string().max(100),
+  ...linkSignatureFields,
 });
 export type SignedHoursExport = z.output<typeof signedHoursExportSchema>;
 
@@ -196,8 +195,7 @@ export const hoursRoutes = {
     access: 'admin',
     module: 'hours',
     body: hoursExportSchema,
-    /** `url` is relative to the server's origin. */
-    response: z.object({ url: z.string(), expiresAt: instantSchema }),
+    response: downloadLinkSchema,
   }),
   downloadHoursExport: defineRoute({
     method: 'GET',

@@ -14,6 +14,7 @@ import {
 } from '../core/fields';
 import { memberSummarySchema } from '../models/member';
 import { teamReferenceSchema, teamRoleSchema } from '../models/team';
+import { teamSeasonTotalsSchema } from './seasonAttendance';
 
 export const memberBodySchema = z.object({
   name: nameSchema,
@@ -50,7 +51,7 @@ const memberProfileSchema = memberListItemSchema.extend({
   canHideContact: z.boolean(),
   /** Whether the caller may change the other fields, the status and the parent links. */
   canEdit: z.boolean(),
-  /** Only for the member, their parents and admins. */
+  /** For the member, their parents, admins, and the audience of a team in which the member plays. */
   parents: z.array(memberSummarySchema).optional(),
   /** Only for admins. */
   children: z.array(memberSummarySchema).optional(),
@@ -91,7 +92,10 @@ export const memberRoutes = {
     summary: "Read a member's profile",
     access: 'member',
     params: idParamsSchema,
-    response: memberProfileSchema,
+    response: memberProfileSchema.extend({
+      /** For each team in which the member plays. Only for them, their parents and its staff. */
+      seasonTotals: z.array(teamSeasonTotalsSchema).optional(),
+    }),
   }),
   createMember: defineRoute({
     method: 'POST',

@@ -38,6 +38,14 @@ export function isInTeamAudience({ memberId, familyRoles }: Principal, teamId: s
   );
 }
 
+/** Whether the season attendance of team `teamId` has rows for the member. */
+export function canOpenSeasonAttendance(principal: Principal, teamId: string): boolean {
+  return (
+    isTeamStaff(principal, teamId) ||
+    principal.familyRoles.some(entry => entry.teamId === teamId && playerRoles.includes(entry.role))
+  );
+}
+
 export function canPlanTrainings(principal: Principal, teamId: string): boolean {
   return principal.isAdmin || hasTeamRole(principal, teamId, trainerRoles);
 }

@@ -38,6 +38,7 @@ import { taskVolunteers } from './037-task-volunteers';
 import { activityMoves } from './038-activity-moves';
 import { squads } from './039-squads';
 import { followers } from './040-followers';
+import { playerPeriods } from './041-player-periods';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -81,4 +82,5 @@ export const migrationScripts: Record<string, string> = {
   '038-activity-moves': activityMoves,
   '039-squads': squads,
   '040-followers': followers,
+  '041-player-periods': playerPeriods,
 };

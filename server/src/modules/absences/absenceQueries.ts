@@ -6,6 +6,7 @@ import { matchAnyId, matchAnyRow } from '../../db/expressions';
 import type { DB } from '../../db/tables';
 import { isExpectedPlayer, type PlayerKey } from '../activities/attendance/dropouts';
 import { isClubEventRow } from '../activities/records/activityFragments';
+import { isBeforeJoining } from '../memberships/playerPeriods';
 
 const participationColumns = [
   'entry.activityId',
@@ -107,6 +108,16 @@ export async function storeEndedAbsences(
         .distinctOn(['activityId', 'memberId'])
         .where('localDate', '=', matchAnyRow(absentDates))
         .where('endsAt', '<=', now)
+        // The season attendance would count a stored answer from before the member joined.
+        .where(eb =>
+          eb.not(
+            isBeforeJoining(
+              eb.ref('participation.memberId'),
+              eb.ref('participation.teamId'),
+              eb.ref('endsAt'),
+            ),
+          ),
+        )
         .where('awayUntil', 'is not', null),
     )
     .onConflict(conflict =>

@@ -4,17 +4,17 @@ import { compareNames, type HoursExportInput } from '@stickside/contract';
 
 import type { MemberContext } from '../../context';
 import type { Database } from '../../db/database';
+import { formatCsv, type CsvFile } from '../../formatCsv';
 import { getCallerLanguage } from '../directory/memberQueries';
-import { formatHoursCsv } from './formatHoursCsv';
 
 export type ExportOptions = Required<HoursExportInput>;
 
-export interface HoursExport {
-  fileName: string;
-  content: string;
-}
-
 const fileNamePrefixes = { nl: 'uren', en: 'hours' };
+
+const headersByLanguage = {
+  nl: ['Datum', 'Naam', 'Lidnummer', 'Contract', 'Uren', 'Notitie'],
+  en: ['Date', 'Name', 'Member number', 'Contract', 'Hours', 'Note'],
+};
 
 /** Defaults `language` to the caller's. */
 export async function resolveExportOptions(
@@ -29,7 +29,7 @@ export async function exportHours(
   db: Database,
   clubId: string,
   { month, language }: ExportOptions,
-): Promise<HoursExport> {
+): Promise<CsvFile> {
   const firstDate = `${month}-01`;
   const rows = await db
     .selectFrom('hourEntries')
@@ -44,6 +44,17 @@ export async function exportHours(
     .orderBy('sequenceNumber')
     .execute();
   rows.sort((first, second) => compareNames(first.memberName, second.memberName));
+  const records = rows.map(row => [
+    row.date,
+    row.memberName,
+    row.memberNumber,
+    row.title,
+    row.hours,
+    row.note,
+  ]);
   const fileName = `${fileNamePrefixes[language]}-${month}.csv`;
-  return { fileName, content: await formatHoursCsv(rows, language) };
+  return {
+    fileName,
+    content: await formatCsv([headersByLanguage[language], ...records], language),
+  };
 }

@@ -1,23 +1,17 @@
 import {
-  buildRequestPath,
   hoursRoutes,
+  type DownloadLink,
   type HoursExportInput,
-  type RouteOutput,
   type SignedHoursExport,
 } from '@stickside/contract';
 
-import { isValidSignature, signResource, type SigningContext } from '../../access/urlSignatures';
+import { createDownloadLink } from '../../access/downloadLinks';
+import { isValidSignature, type SigningContext } from '../../access/urlSignatures';
 import type { MemberContext } from '../../context';
 import type { Database } from '../../db/database';
 import { ApplicationError, assertAllowed } from '../../errors';
-import {
-  exportHours,
-  resolveExportOptions,
-  type ExportOptions,
-  type HoursExport,
-} from './exportHours';
-
-const linkLifetimeMs = 5 * 60 * 1000;
+import type { CsvFile } from '../../formatCsv';
+import { exportHours, resolveExportOptions, type ExportOptions } from './exportHours';
 
 function getResourceId({ adminId, month, language }: ExportOptions & { adminId: string }): string {
   return `hours-export/${adminId}/${month}/${language}`;
@@ -26,22 +20,18 @@ function getResourceId({ adminId, month, language }: ExportOptions & { adminId: 
 export async function createHoursExportLink(
   context: MemberContext,
   input: HoursExportInput,
-): Promise<RouteOutput<'createHoursExportLink'>> {
-  const { caller, now } = context;
+): Promise<DownloadLink> {
+  const { caller } = context;
   const claims = { ...(await resolveExportOptions(context, input)), adminId: caller.memberId };
-  const expiresAtMs = now.getTime() + linkLifetimeMs;
-  const query = { ...claims, ...signResource(context, getResourceId(claims), expiresAtMs) };
-  return {
-    url: buildRequestPath(hoursRoutes.downloadHoursExport.path, { query }),
-    expiresAt: new Date(expiresAtMs).toISOString(),
-  };
+  const { path } = hoursRoutes.downloadHoursExport;
+  return createDownloadLink(context, path, getResourceId(claims), claims);
 }
 
 /** Checks the signature of `link`, the rights of its `adminId` and `hasHoursModule`, without a session. */
 export async function exportHoursByLink(
   context: SigningContext & { db: Database },
   link: SignedHoursExport,
-): Promise<HoursExport> {
+): Promise<CsvFile> {
   const { db } = context;
   assertAllowed(
     isValidSignature(context, getResourceId(link), link),

@@ -1,22 +1,14 @@
-import type { FastifyReply } from 'fastify';
-
 import type { hoursRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
+import { prepareCsvDownload } from '../../http/prepareCsvDownload';
 import type { RouteHandlers } from '../../http/routeHandlers';
 import { createContract, deleteContract, updateContract } from './contractChanges';
 import { getContractDetail } from './contractDetail';
 import { listContracts } from './contractQueries';
-import { exportHours, resolveExportOptions, type HoursExport } from './exportHours';
+import { exportHours, resolveExportOptions } from './exportHours';
 import { createHoursExportLink, exportHoursByLink } from './exportLinks';
 import { createHourEntry, deleteHourEntry, updateHourEntry } from './hourEntries';
-
-/** Sets the headers of a CSV download, and returns its `content`. */
-function prepareDownload(reply: FastifyReply, { fileName, content }: HoursExport): string {
-  reply.type('text/csv; charset=utf-8');
-  reply.header('content-disposition', `attachment; filename="${fileName}"`);
-  return content;
-}
 
 export const hoursHandlers: RouteHandlers<typeof hoursRoutes> = {
   listContracts: async (context, { query }) => ({
@@ -35,10 +27,10 @@ export const hoursHandlers: RouteHandlers<typeof hoursRoutes> = {
   deleteHourEntry: (context, { params }) => deleteHourEntry(context, params.id),
   createHoursExportLink: (context, { body }) => createHoursExportLink(context, body),
   downloadHoursExport: async (context, { query, reply }) =>
-    prepareDownload(reply, await exportHoursByLink(context, query)),
+    prepareCsvDownload(reply, await exportHoursByLink(context, query)),
 
   async exportHours(context, { query, reply }) {
     const options = await resolveExportOptions(context, query);
-    return prepareDownload(reply, await exportHours(context.db, context.club.id, options));
+    return prepareCsvDownload(reply, await exportHours(context.db, context.club.id, options));
   },
 };

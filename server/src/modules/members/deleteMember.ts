@@ -41,6 +41,7 @@ async function deletePersonalContent(db: Transaction, memberId: string): Promise
     db.deleteFrom('memberBlocks').where(eb => eb.or({ blockerId: memberId, blockedId: memberId })),
     db.deleteFrom('notificationSettings').where('memberId', '=', memberId),
     db.deleteFrom('playerDetails').where('memberId', '=', memberId),
+    db.deleteFrom('playerPeriods').where('memberId', '=', memberId),
   ];
   for (const statement of statements) await statement.execute();
   await deleteAuthorMessages(db, memberId);

@@ -2,6 +2,7 @@ import { memberRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
+import { listMemberSeasonTotals } from '../seasonAttendance/seasonAttendance';
 import { runWithAdminGuard } from './adminGuard';
 import { anonymizeMember, deleteMember } from './deleteMember';
 import { listMembers } from './listMembers';
@@ -12,7 +13,11 @@ import { assertNoDuplicateMember, createMember, updateMember } from './saveMembe
 
 export const memberHandlers: RouteHandlers<typeof memberRoutes> = {
   listMembers: (context, { query }) => listMembers(context, query),
-  getMember: (context, { params }) => getMemberProfile(context, params.id),
+  async getMember(context, { params }) {
+    const profile = await getMemberProfile(context, params.id);
+    const seasonTotals = await listMemberSeasonTotals(context, profile);
+    return seasonTotals.length > 0 ? { ...profile, seasonTotals } : profile;
+  },
   async createMember(context, { query, body }) {
     if (query.rejectDuplicate) await assertNoDuplicateMember(context, body);
     return runInTransaction(context, transaction => createMember(transaction, body));

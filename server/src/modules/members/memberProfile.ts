@@ -10,7 +10,7 @@ import type { DB } from '../../db/tables';
 import { requireFound } from '../../errors';
 import { selectPlayerRoles } from '../directory/playerFragments';
 import { buildMemberListItem, isListedMember, selectMemberRecords } from './memberListQueries';
-import { canEditContact, canReadContact } from './permissions';
+import { canEditContact, canReadContact, canReadParents } from './permissions';
 
 type LinkColumn = 'parentId' | 'childId';
 
@@ -60,7 +60,7 @@ export async function getMemberProfile(
     canEditContact: canEditContact(caller, memberId),
     canHideContact: isInFamily(caller, memberId),
     ...(canReadContact(caller, member) && { email: member.email, phone: member.phone }),
-    ...((caller.isAdmin || isInFamily(caller, memberId)) && {
+    ...(canReadParents(caller, member) && {
       parents: member.parents.map(relative => addPhotoUrl(context, relative)),
     }),
     ...(caller.isAdmin && {

@@ -1,6 +1,12 @@
 import type { Selectable } from 'kysely';
 
-import type { AccountChanges, ProfileChanges } from '@stickside/contract';
+import {
+  getRosterGroup,
+  isInTeamAudience,
+  type AccountChanges,
+  type MemberListItem,
+  type ProfileChanges,
+} from '@stickside/contract';
 
 import { isInFamily, type Caller } from '../../access/caller';
 import type { Members } from '../../db/tables';
@@ -13,6 +19,20 @@ export function canReadContact(
   member: { id: string; contactHidden: boolean },
 ): boolean {
   return !member.contactHidden || member.id === caller.memberId;
+}
+
+/** Admins, the member, their parents, and the audience of each team in which the member plays. */
+export function canReadParents(
+  caller: Caller,
+  member: Pick<MemberListItem, 'id' | 'teams'>,
+): boolean {
+  return (
+    caller.isAdmin ||
+    isInFamily(caller, member.id) ||
+    member.teams.some(
+      ({ id, roles }) => getRosterGroup(roles) === 'player' && isInTeamAudience(caller, id),
+    )
+  );
 }
 
 /** Covers replacing the e-mail address, the phone number and the photo. */

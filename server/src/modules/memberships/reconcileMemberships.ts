@@ -16,6 +16,7 @@ import type { ActivityChange } from '../activities/records/ActivityChange';
 import { lockActivities } from '../activities/records/activityQueries';
 import { revokeSessions } from '../auth/revokeSessions';
 import { deleteInaccessibleEntries } from '../notifications/inboxMaintenance';
+import { syncPlayerPeriods } from './playerPeriods';
 
 type EndedRole = Pick<Selectable<TeamRoles>, 'teamId' | 'memberId' | 'role'>;
 
@@ -110,6 +111,7 @@ export async function reconcileMemberships(
   await revokeInactiveSessions(db, memberIds);
   await deleteInaccessibleEntries(context, affectedMemberIds);
   await markFormerTrainers(db, endedRoles);
+  await syncPlayerPeriods(context, memberIds);
   const activityIds = await listAffectedActivityIds(context, affectedMemberIds);
   return applySavedChanges(context, await lockActivities(context, activityIds));
 }

@@ -2,29 +2,32 @@ import type { ChangeContext } from '../../context';
 import type { Database } from '../../db/database';
 import { hasSide } from '../activities/records/activityFragments';
 import { recordRoleEntries } from '../audit/auditEntries';
+import { syncPlayerPeriods } from '../memberships/playerPeriods';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
 
 type RoleTable = 'teamRoles' | 'archivedTeamRoles';
 
+/** Returns the ids of the roles' members. */
 async function moveRoles(
   context: ChangeContext,
   teamId: string,
   sourceTable: RoleTable,
   targetTable: RoleTable,
-): Promise<void> {
+): Promise<string[]> {
   const { db } = context;
   const roles = await db
     .deleteFrom(sourceTable)
     .where('teamId', '=', teamId)
     .returningAll()
     .execute();
-  if (roles.length === 0) return;
+  if (roles.length === 0) return [];
   await db
     .insertInto(targetTable)
     .values(roles)
     .onConflict(conflict => conflict.doNothing())
     .execute();
   await recordRoleEntries(context, targetTable === 'teamRoles' ? 'roleAdded' : 'roleEnded', roles);
+  return roles.map(role => role.memberId);
 }
 
 /** Lists the members who have a role in team `teamId`, or an assignment or task in its activities. */
@@ -52,6 +55,7 @@ export async function archiveTeam(context: ChangeContext, teamId: string): Promi
   await reconcileMemberships(context, memberIds);
 }
 
-export function unarchiveTeam(context: ChangeContext, teamId: string): Promise<void> {
-  return moveRoles(context, teamId, 'archivedTeamRoles', 'teamRoles');
+export async function unarchiveTeam(context: ChangeContext, teamId: string): Promise<void> {
+  const memberIds = await moveRoles(context, teamId, 'archivedTeamRoles', 'teamRoles');
+  await syncPlayerPeriods(context, memberIds);
 }

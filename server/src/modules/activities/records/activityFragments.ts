@@ -172,6 +172,6 @@ export const isClubEventRow = activity.and([
   activity('activities.teamId', 'is', null),
 ]);
 
-export function hasSide(teamId: string): Expression<SqlBool> {
+export function hasSide(teamId: string | Expression<string>): Expression<SqlBool> {
   return activity.or({ 'activities.teamId': teamId, 'activities.opponentTeamId': teamId });
 }

@@ -8,6 +8,7 @@ import { recordAuditEntries, recordRoleEntries } from '../../audit/auditEntries'
 import { recordFormerValues } from '../../directory/memberHistory';
 import { saveContactChanges } from '../../members/contactChanges';
 import { linkParents } from '../../members/parentLinks';
+import { syncPlayerPeriods } from '../../memberships/playerPeriods';
 import { reconcileMemberships } from '../../memberships/reconcileMemberships';
 import type { ClubTeam } from '../loadTeamDirectory';
 import type { MemberPlan } from './MemberPlan';
@@ -100,6 +101,8 @@ async function saveRoles(context: ChangeContext, rolePlans: RolePlan[]): Promise
     person.stored && newRoles.length + deletedRoles.length > 0 ? person.id : [],
   );
   await reconcileMemberships(context, changedMemberIds, { endedRoles });
+  const newMemberIds = rolePlans.flatMap(({ person }) => (person.stored ? [] : person.id));
+  await syncPlayerPeriods(context, newMemberIds);
 }
 
 export async function saveMembers(
