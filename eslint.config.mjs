@@ -98,7 +98,7 @@ const importZones = [
 const queryHookImports = {
   regex: '^@tanstack/react-query$|/api(/|$)',
   importNamePattern:
-    '^use(RouteQuery|PagedRouteQuery|RouteMutation|SaveMutation|SetRouteData|Query|Queries|InfiniteQuery|Mutation|QueryClient)$',
+    '^use(RouteQuery|PagedRouteQuery|RouteMutation|DownloadMutation|SaveMutation|SetRouteData|Query|Queries|InfiniteQuery|Mutation|QueryClient)$',
   message: "Call it in the feature's hooks/<topic>Queries.ts.",
 };
 

@@ -60,6 +60,6 @@ it("opens a member's linked parents from the notification of a link", async () =
 
   await phone.openNotification({ type: 'member', id: child.id });
 
-  await phone.waitForText('Linked parents');
+  await phone.waitForText('Parents');
   expect(await phone.getControl(/Anouk Bakker/).count()).toBe(1);
 });

@@ -5,6 +5,8 @@ import type { ActivityDetail, RouteOutput } from '@stickside/contract';
 
 import { createDetailFilter } from '../query/activityCache';
 import { homeQueryKey } from '../query/homeQuery';
+import { seasonRouteNames } from '../query/routeGroups';
+import { invalidateRoutes } from '../query/routeQueries';
 import type { QueuedAnswer } from './storedOutbox';
 
 /** A request in flight may have read the state before the answer. */
@@ -51,4 +53,5 @@ export function writeAnswerToCache(
   );
   void restartFetches(queryClient, homeFilter);
   void restartFetches(queryClient, detailFilter);
+  invalidateRoutes(queryClient, seasonRouteNames);
 }

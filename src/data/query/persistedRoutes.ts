@@ -20,6 +20,7 @@ export const persistedRouteNames: readonly RouteName[] = [
   'getTeamStandings',
   'getTeamResults',
   'getMember',
+  'getSeasonAttendance',
   'listMatches',
   'getRefereePlan',
   'listResults',

@@ -24,10 +24,14 @@ export const activityListRouteNames: RouteGroup = [
   'listTrainings',
 ];
 
+/** The routes that count a season's answers. */
+export const seasonRouteNames: RouteGroup = ['getSeasonAttendance', 'getMember'];
+
 /** Matches, trainings and events, with their locations, answers, assignments and tasks. */
 export const activityRouteNames: RouteGroup = [
   ...rowCountRouteNames,
   ...activityListRouteNames,
+  ...seasonRouteNames,
   'getMatch',
   'getTraining',
   'getEvent',

@@ -43,6 +43,7 @@ import { PotScreen } from '@ui/features/pot/screens/PotScreen';
 import { PlayerProfileScreen } from '@ui/features/profile/screens/PlayerProfileScreen';
 import { ProfileScreen } from '@ui/features/profile/screens/ProfileScreen';
 import { SessionsScreen } from '@ui/features/profile/screens/SessionsScreen';
+import { SeasonAttendanceScreen } from '@ui/features/seasonAttendance/screens/SeasonAttendanceScreen';
 import { SignInCodeScreen } from '@ui/features/signIn/screens/SignInCodeScreen';
 import { SignInEmailScreen } from '@ui/features/signIn/screens/SignInEmailScreen';
 import { SponsorFormScreen } from '@ui/features/sponsors/screens/SponsorFormScreen';
@@ -80,6 +81,7 @@ const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Nam
   Favourites: () => FavouritesScreen,
   Team: () => TeamScreen,
   Duties: () => DutiesScreen,
+  SeasonAttendance: () => SeasonAttendanceScreen,
   PlayersForm: () => PlayersFormScreen,
   StandingsForm: () => StandingsFormScreen,
   PlayerProfile: () => PlayerProfileScreen,

@@ -1,3 +1,4 @@
+export * from './useDownloadMutation';
 export * from './useErrorFeedback';
 export * from './usePagedRouteQuery';
 export * from './useRouteMutation';

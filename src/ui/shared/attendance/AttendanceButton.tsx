@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { getNextAttendanceState } from '@domain/activities/attendance';
-import type { AgendaItem, AttendanceEntry } from '@stickside/contract';
+import type { AgendaItem, AttendanceEntry, AttendanceState } from '@stickside/contract';
 
 import { Icon, Touchable, Typography } from '../components';
 import { radii, touchTargetSize, usePalette } from '../theme';
@@ -28,6 +28,18 @@ const heroColors = {
 } as const;
 
 const markIcons = { ...stateIcons, unknown: { name: 'minus', size: 18 } } as const;
+
+/** An answer that cannot be changed here. It has no label of its own. */
+export function AttendanceMark({
+  state,
+  isOnHero,
+}: {
+  state: AttendanceState;
+  isOnHero?: boolean;
+}): ReactNode {
+  const colors = isOnHero ? heroColors : surfaceColors;
+  return <Icon {...markIcons[state]} color={colors[state].circle} />;
+}
 
 interface AttendanceButtonProps {
   activity: AgendaItem;
@@ -73,7 +85,7 @@ export function AttendanceButton({
         </Touchable>
       ) : (
         <View accessible role="img" aria-label={label} style={[styles.button, styles.mark]}>
-          <Icon {...markIcons[entry.state]} color={colors.circle} />
+          <AttendanceMark state={entry.state} isOnHero={isOnHero} />
         </View>
       )}
       {caption ? (

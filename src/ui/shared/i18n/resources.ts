@@ -36,6 +36,7 @@ import { pickerTexts } from './texts/pickers';
 import { potTexts } from './texts/pot';
 import { profileTexts } from './texts/profile';
 import { refereeTexts } from './texts/referees';
+import { seasonAttendanceTexts } from './texts/seasonAttendance';
 import { signInTexts } from './texts/signIn';
 import { sponsorTexts } from './texts/sponsors';
 import { squadTexts } from './texts/squad';
@@ -81,6 +82,7 @@ const textsByTopic = {
   pot: potTexts,
   profile: profileTexts,
   referees: refereeTexts,
+  seasonAttendance: seasonAttendanceTexts,
   signIn: signInTexts,
   sponsors: sponsorTexts,
   squad: squadTexts,

@@ -6,6 +6,7 @@ import type {
   MemberProfile,
   MemberSummary,
   NewsSummary,
+  SeasonItemType,
   Sponsor,
   StoredFile,
   TeamDetail,
@@ -48,6 +49,8 @@ export type RootParamList = {
   Team: { team: TeamReference };
   Duties: { teamId: string };
   PlayersForm: { teamId: string };
+  /** With `memberId` it shows only that player. */
+  SeasonAttendance: { team: TeamReference; itemType?: SeasonItemType; memberId?: string };
   StandingsForm: { pouleId: string };
   PlayerProfile: { id: string; name?: string };
   Profile: undefined;

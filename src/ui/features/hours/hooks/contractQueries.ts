@@ -9,6 +9,7 @@ import type {
   hourEntryBodySchema,
 } from '@stickside/contract';
 import {
+  useDownloadMutation,
   usePagedRouteQuery,
   useRouteMutation,
   useRouteQuery,
@@ -18,7 +19,7 @@ import {
   type RouteQuery,
   type SaveMutation,
 } from '@ui/shared/api';
-import { useLinkOpener, useToast } from '@ui/shared/feedback';
+import { useToast } from '@ui/shared/feedback';
 import { useRuntime } from '@ui/shared/runtime';
 
 type ContractValues = z.output<typeof contractBodySchema>;
@@ -88,12 +89,6 @@ export function useDeleteHourEntryMutation(
   return useRouteMutation('deleteHourEntry', { invalidates: contractRouteNames, onSuccess });
 }
 
-/** Opens the export in the browser with a signed URL, so the browser never gets the session token. */
 export function useExportHoursMutation(): RouteMutation<'createHoursExportLink'> {
-  const { api } = useRuntime();
-  const { openUrl } = useLinkOpener();
-  return useRouteMutation('createHoursExportLink', {
-    invalidates: [],
-    onSuccess: ({ url }) => openUrl(api.resolveUrl(url)),
-  });
+  return useDownloadMutation('createHoursExportLink');
 }

@@ -2,21 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import {
-  Avatar,
-  ListRow,
-  PersonRow,
-  RowGroup,
-  Section,
-  Stack,
-  Typography,
-} from '@ui/shared/components';
+import { Avatar, ListRow, RowGroup, Section, Stack, Typography } from '@ui/shared/components';
 import { DetailScreen } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { formatRoles } from '@ui/shared/teams/memberLabels';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import { ContactActions } from '../components/ContactActions';
+import { ParentsSection } from '../components/ParentsSection';
+import { SeasonSections } from '../components/SeasonSections';
 import { ShirtNumbers } from '../components/ShirtNumbers';
 import { useProfileQuery } from '../hooks/profileQueries';
 
@@ -44,6 +38,7 @@ export function PlayerProfileScreen({
       {profile => (
         <>
           <ContactActions profile={profile} />
+          <ParentsSection profile={profile} />
           <Section title={t('common.tabs.Teams')} size="large">
             <RowGroup>
               {profile.teams.length === 0 && (
@@ -59,24 +54,7 @@ export function PlayerProfileScreen({
               ))}
             </RowGroup>
           </Section>
-          {profile.parents && profile.parents.length > 0 && (
-            <Section title={t('profile.parents')} size="large">
-              <RowGroup>
-                {profile.parents.map(parent => (
-                  <PersonRow
-                    key={parent.id}
-                    person={parent}
-                    onPress={() =>
-                      navigation.push('PlayerProfile', { id: parent.id, name: parent.name })
-                    }
-                  />
-                ))}
-              </RowGroup>
-              <Typography variant="caption" color="textMuted">
-                {t('profile.parentsHint')}
-              </Typography>
-            </Section>
-          )}
+          <SeasonSections profile={profile} />
         </>
       )}
     </DetailScreen>

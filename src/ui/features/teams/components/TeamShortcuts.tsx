@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isInTeamAudience, type TeamReference } from '@stickside/contract';
+import { canOpenSeasonAttendance, isInTeamAudience, type TeamReference } from '@stickside/contract';
 import { Icon, Inline, Touchable, Typography } from '@ui/shared/components';
 import type { MenuAction } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
@@ -42,6 +42,13 @@ export function TeamShortcuts({ team }: { team: TeamReference }): ReactNode {
         label={t('duties.title')}
         onPress={() => navigation.navigate('Duties', { teamId: team.id })}
       />
+      {canOpenSeasonAttendance(principal, team.id) && (
+        <Shortcut
+          icon="chart-box-outline"
+          label={t('seasonAttendance.title')}
+          onPress={() => navigation.navigate('SeasonAttendance', { team })}
+        />
+      )}
       {club.modules.chat && (
         <Shortcut
           icon="message-outline"

@@ -43,7 +43,7 @@ export const profileTexts = defineTexts({
     hiddenPhoneErased:
       'Their hidden phone number is erased, because whoever signs in with the new address could read it.',
     replaceEmail: 'Change address',
-    parents: 'Linked parents',
+    parents: 'Parents',
     parentsHint:
       'A parent answers for a child, and can replace their details. Not right? Tell your club.',
     deleteParentMessage:
@@ -110,7 +110,7 @@ export const profileTexts = defineTexts({
     hiddenPhoneErased:
       'Het verborgen telefoonnummer wordt gewist, want wie met het nieuwe adres inlogt, zou het kunnen lezen.',
     replaceEmail: 'Adres wijzigen',
-    parents: 'Gekoppelde ouders',
+    parents: 'Ouders',
     parentsHint:
       'Een ouder antwoordt voor een kind en kan de gegevens vervangen. Klopt het niet? Meld het bij je club.',
     deleteParentMessage:
