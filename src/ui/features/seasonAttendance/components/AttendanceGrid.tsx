@@ -66,7 +66,12 @@ export function AttendanceGrid({
           </Touchable>
         ))}
         {visibleDateCount > 0 && (
-          <DateColumns players={sortedPlayers} activities={activities} layout={layout} />
+          <DateColumns
+            players={sortedPlayers}
+            activities={activities}
+            layout={layout}
+            onPressPlayer={onPressPlayer}
+          />
         )}
       </Card>
       {visibleDateCount > 0 && visibleDateCount < activities.length && (

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { FlatList, Pressable, StyleSheet, View } from 'react-native';
 
 import { getSeasonState, type PlayerSeason, type SeasonActivity } from '@stickside/contract';
 import { AttendanceMark } from '@ui/shared/attendance/AttendanceButton';
@@ -12,13 +12,20 @@ interface DateColumnsProps {
   players: PlayerSeason[];
   activities: SeasonActivity[];
   layout: GridLayout;
+  /** The columns cover the middle of each player's row, so they repeat its action. */
+  onPressPlayer: (player: PlayerSeason) => void;
 }
 
 /**
  * A scrolling column of marks for each activity, over the rows of the grid. It opens at the latest.
  * Screen readers get these states from a player's row, which leads to a list of them.
  */
-export function DateColumns({ players, activities, layout }: DateColumnsProps): ReactNode {
+export function DateColumns({
+  players,
+  activities,
+  layout,
+  onPressPlayer,
+}: DateColumnsProps): ReactNode {
   const { formatPattern } = useFormatters();
   const { rowHeight, dateWidth, totalWidth, visibleDateCount } = layout;
   const cellStyle = [styles.cell, { width: dateWidth, height: rowHeight }];
@@ -45,12 +52,18 @@ export function DateColumns({ players, activities, layout }: DateColumnsProps): 
                 </Typography>
               ))}
             </View>
-            {players.map(({ memberId, states }) => {
-              const state = getSeasonState(states, index);
+            {players.map(player => {
+              const state = getSeasonState(player.states, index);
               return (
-                <View key={memberId} style={cellStyle}>
+                <Pressable
+                  key={player.memberId}
+                  accessible={false}
+                  tabIndex={-1}
+                  onPress={() => onPressPlayer(player)}
+                  style={cellStyle}
+                >
                   {state && <AttendanceMark state={state} />}
-                </View>
+                </Pressable>
               );
             })}
           </View>
