@@ -8,6 +8,11 @@ export function matchAnyId(ids: readonly string[] | Expression<string[]>): RawBu
   return sql<string>`any((select ${ids}::uuid[])::uuid[])`;
 }
 
+/** Hides `instant` from the planner, which would plan a narrow range anew on every execution. */
+export function hideInstant(instant: Date | Expression<Date>): RawBuilder<Date> {
+  return sql<Date>`(select ${instant}::timestamptz)`;
+}
+
 /** Returns the values of a one-column `subquery` as an array, in its order. */
 export function collectArray<Row>(subquery: Expression<Row>): RawBuilder<Row[keyof Row][]> {
   return sql`array${subquery}`;

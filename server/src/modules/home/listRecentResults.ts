@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
+
 import { recentResultDayCount, type RecentResult } from '@stickside/contract';
 
 import { getPersonalTeamIds } from '../../access/caller';
 import type { CallerContext } from '../../context';
 import { compileOnce, type GetPlaceholder } from '../../db/compileOnce';
-import { matchAnyId, matchAnyRow } from '../../db/expressions';
+import { hideInstant, matchAnyId, matchAnyRow } from '../../db/expressions';
 import { addLocalDays } from '../../localDates';
 import { selectSummaryFields } from '../activities/records/activityQueries';
 import { buildActivitySummary } from '../activities/responses/buildActivitySummary';
@@ -28,9 +30,9 @@ const selectResults = compileOnce((db, getPlaceholder: GetPlaceholder<ResultFilt
   return selectSummaryFields(db)
     .select(withStandingRows)
     .where(eb => eb('teamId', '=', anyActiveTeam).or('opponentTeamId', '=', anyActiveTeam))
-    .where('endsAt', '>', getPlaceholder('from'))
-    .where('startsAt', '<=', getPlaceholder('until'))
-    .where('status', '=', 'played')
+    .where('endsAt', '>', hideInstant(getPlaceholder('from')))
+    .where('startsAt', '<=', hideInstant(getPlaceholder('until')))
+    .where('status', '=', sql.lit('played' as const))
     .orderBy('startsAt', 'desc')
     .orderBy('id');
 });
