@@ -199,7 +199,7 @@ export const scenes: Scene[] = [
     user: demoLogins.player.name,
     async open(context) {
       await openTeamTab(context, 'Heren 2', 'players');
-      await context.phone.press(/^Daan de Wit/);
+      await context.phone.press(/Daan de Wit/);
       await context.phone.waitForText(context.t('profile.call'));
     },
   },
@@ -208,7 +208,7 @@ export const scenes: Scene[] = [
     user: parent,
     async open(context) {
       await openTeamTab(context, 'MO14-1', 'players');
-      await context.phone.press(/^Fleur Visser/);
+      await context.phone.press(/Fleur Visser/);
       await context.phone.waitForText(context.t('profile.contactHidden'));
     },
   },

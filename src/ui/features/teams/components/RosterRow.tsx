@@ -13,7 +13,6 @@ import {
   Tag,
   Typography,
 } from '@ui/shared/components';
-import { joinDetails } from '@ui/shared/i18n';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { formatRoles } from '@ui/shared/teams/memberLabels';
 import { useHasLargeText } from '@ui/shared/theme';
@@ -44,7 +43,7 @@ export function RosterRow({ member, hasNumberColumn }: RosterRowProps): ReactNod
   const navigation = useRootNavigation();
   const hasLargeText = useHasLargeText();
   const hasTrailingTags = useWindowDimensions().width >= minWidthForTrailingTags && !hasLargeText;
-  const { id, name, photoUrl, roles, shirtNumber, isKeeper } = member;
+  const { id, name, photoUrl, roles, shirtNumber } = member;
   const openProfile = (): void => navigation.navigate('PlayerProfile', { id, name });
   if (getRosterGroup(roles) !== 'player') {
     return <PersonRow person={member} subtitle={formatRoles(t, roles)} onPress={openProfile} />;
@@ -54,12 +53,6 @@ export function RosterRow({ member, hasNumberColumn }: RosterRowProps): ReactNod
   const tags = <PlayerTags player={member} />;
   return (
     <ListRow
-      aria-label={joinDetails(
-        name,
-        shirtNumber !== undefined && t('squad.shirtNumber', { shirtNumber }),
-        formatRoles(t, roles),
-        isKeeper && t('squad.keeper'),
-      )}
       leading={
         <Inline>
           {hasNumberColumn && (

@@ -29,12 +29,12 @@ describe('the Players tab', () => {
   it('lists the players by shirt number, with their roles', async () => {
     await openPlayers();
 
-    const rows = screen.getAllByRole('button', { name: /Kok/ });
+    const texts = screen.getAllByText(/^(2|10|Player|Captain|Keeper|.* Kok)$/);
 
-    expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
-      'Roos Kok · Number 2 · Player · Keeper',
-      'Noor Kok · Number 10 · Captain',
-      'Eva Kok · Player',
+    expect(texts.map(text => text.props.children)).toEqual([
+      ...[2, 'Roos Kok', 'Keeper'],
+      ...[10, 'Noor Kok', 'Captain'],
+      ...['Eva Kok', 'Player'],
     ]);
   });
 
