@@ -38,6 +38,7 @@ const serverModules = [
   'calendarFeed',
   'seasonAttendance',
   'members',
+  'invitations',
   'teams',
   'poules',
   'clubs',

@@ -12,6 +12,7 @@ import { seedCalendarFeed } from './seedCalendarFeed';
 import { seedContracts } from './seedContracts';
 import { seedDuties } from './seedDuties';
 import { seedEvents } from './seedEvents';
+import { seedInvitations } from './seedInvitations';
 import { homeLocationAddress, seedLocations } from './seedLocations';
 import { seedMatches } from './seedMatches';
 import { seedMembers } from './seedMembers';
@@ -76,6 +77,7 @@ const seedSteps = [
   seedNews,
   seedPots,
   seedContracts,
+  seedInvitations,
   seedAuditLog,
   seedMessages,
   seedNotifications,

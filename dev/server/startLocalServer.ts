@@ -10,6 +10,7 @@ import {
 import type { Clock, FeedReader, PushMessage, ServerConfig } from '@server/dependencies';
 import { buildRunnerOptions } from '@server/jobs/buildRunnerOptions';
 import { startWorker } from '@server/jobs/startWorker';
+import { addInvitationJob } from '@server/modules/invitations/sendNextInvitation';
 import { addFanOutJob } from '@server/modules/notifications/pushJobs';
 
 import { FakeMailer, FakePushSender } from './fakeAdapters';
@@ -21,6 +22,11 @@ const localConfig: ServerConfig = {
   trustedProxies: [],
   requestsPerMinutePerIp: 1_000_000,
   signInRequestsPerHourPerIp: 1_000_000,
+  invitations: {
+    appStoreUrl: 'https://example.org/app-store',
+    playStoreUrl: 'https://example.org/play-store',
+    mailsPerMinute: 1_000,
+  },
 };
 
 export const importWorkerUrl = new URL('importWorker.js', import.meta.url);
@@ -67,7 +73,13 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
   server.get('/dev/mail', undocumentedRoute, () => ({ items: mailer.sentMail }));
   server.get('/dev/push', undocumentedRoute, () => ({ items: pushSender.sentMessages }));
   const url = await server.listen({ host, port });
-  const jobDependencies = { clock, mailer, pushSender, log: server.log };
+  const jobDependencies = {
+    clock,
+    mailer,
+    pushSender,
+    log: server.log,
+    invitationConfig: config.invitations,
+  };
   const worker = options.hasWorker ? startWorker(databaseUrl, jobDependencies) : undefined;
 
   async function deliverNotifications(): Promise<PushMessage[]> {
@@ -75,6 +87,7 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
     try {
       // Replaces the worker's schedule, so that the retries that are due by `clock` are sent too.
       await addFanOutJob(db);
+      await addInvitationJob({ db });
       await runOnce(buildRunnerOptions(pool, { ...jobDependencies, db }));
     } finally {
       await pool.end();

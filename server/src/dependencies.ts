@@ -14,6 +14,8 @@ export const systemClock: Clock = { now: () => new Date() };
 
 export interface Mail {
   to: string;
+  /** Replaces the sender's display name. The sender's address stays. */
+  senderName?: string;
   subject: string;
   text: string;
 }
@@ -64,6 +66,13 @@ export interface FeedReader {
   readFeed(feedUrl: string): Promise<FeedItem[]>;
 }
 
+export interface InvitationConfig {
+  appStoreUrl?: string;
+  playStoreUrl?: string;
+  /** The limit for all clubs and instances together. */
+  mailsPerMinute: number;
+}
+
 export interface ServerConfig {
   /** Keys the hashes of e-mail codes and the signatures of file URLs. */
   secret: string;
@@ -74,6 +83,7 @@ export interface ServerConfig {
   signInRequestsPerHourPerIp: number;
   nationalNewsFeedUrl?: string;
   vapidPublicKey?: string;
+  invitations: InvitationConfig;
 }
 
 export interface ImportWorkerConfig {
@@ -88,6 +98,7 @@ export interface JobDependencies {
   mailer: Mailer;
   pushSender: PushSender;
   log: Log;
+  invitationConfig: InvitationConfig;
 }
 
 export interface ServerDependencies {

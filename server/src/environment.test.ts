@@ -65,6 +65,8 @@ describe('readEnvironment', () => {
     ['SMTP_URL', 'smtp://user:pass#word@localhost'],
     ['SMTP_URL', 'smtp://user:12/34@localhost'],
     ['MAIL_FROM', 'Stickside <app@>'],
+    ['APP_STORE_URL', 'example.org/app'],
+    ['PLAY_STORE_URL', 'http://example.org/app'],
   ])('names %s when it is %s', (name, value) => {
     expect(() => readEnvironment({ ...requiredVariables, [name]: value })).toThrow(`${name}: must`);
   });

@@ -16,6 +16,7 @@ import { healthHandlers } from './modules/health/handlers';
 import { homeHandlers } from './modules/home/handlers';
 import { hoursHandlers } from './modules/hours/handlers';
 import { importHandlers } from './modules/imports/handlers';
+import { invitationHandlers } from './modules/invitations/handlers';
 import { locationHandlers } from './modules/locations/handlers';
 import { matchHandlers } from './modules/matches/handlers';
 import { memberHandlers } from './modules/members/handlers';
@@ -53,6 +54,7 @@ export const handlers: RouteHandlers<Routes> = {
   ...locationHandlers,
   ...matchHandlers,
   ...memberHandlers,
+  ...invitationHandlers,
   ...messageHandlers,
   ...nationalNewsHandlers,
   ...newsHandlers,

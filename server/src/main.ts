@@ -9,6 +9,7 @@ import { migrateDatabase } from './db/migrateDatabase';
 import { systemClock } from './dependencies';
 import { readEnvironment } from './environment';
 import { startWorker } from './jobs/startWorker';
+import { hasStoreLink } from './modules/invitations/invitationMail';
 import { registerShutdownHandler, runCommand } from './runCommand';
 
 runCommand(async () => {
@@ -18,6 +19,11 @@ runCommand(async () => {
   const mailer = createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM);
   const clock = systemClock;
   const pushSender = await createPlatformPushSender(environment, clock);
+  const invitationConfig = {
+    appStoreUrl: environment.APP_STORE_URL,
+    playStoreUrl: environment.PLAY_STORE_URL,
+    mailsPerMinute: environment.INVITATIONS_PER_MINUTE,
+  };
   const server = await buildServer({
     config: {
       secret: environment.SERVER_SECRET,
@@ -27,6 +33,7 @@ runCommand(async () => {
       signInRequestsPerHourPerIp: environment.SIGN_IN_REQUESTS_PER_HOUR_PER_IP,
       nationalNewsFeedUrl: environment.NATIONAL_NEWS_FEED_URL,
       vapidPublicKey: environment.vapid?.VAPID_PUBLIC_KEY,
+      invitations: invitationConfig,
     },
     db,
     clock,
@@ -44,11 +51,15 @@ runCommand(async () => {
       throw new Error('Cannot listen on HOST and PORT', { cause });
     });
   for (const warning of listPushWarnings(environment)) server.log.warn(warning);
+  if (!hasStoreLink(invitationConfig)) {
+    server.log.warn('APP_STORE_URL and PLAY_STORE_URL are unset, so invitations have no link');
+  }
   const worker = startWorker(environment.DATABASE_URL, {
     clock,
     mailer,
     pushSender,
     log: server.log,
+    invitationConfig,
   });
   registerShutdownHandler(async () => {
     await Promise.all([server.close(), worker.stop()]);

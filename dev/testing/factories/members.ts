@@ -31,6 +31,7 @@ export async function createMember(
       name: 'Noor Bakker',
       email: createEmailAddress(),
       language: 'en',
+      hasSignedIn: true,
       ...overrides,
     })
     .returningAll()

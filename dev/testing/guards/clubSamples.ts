@@ -3,6 +3,7 @@ import type {
   auditRoutes,
   clubRoutes,
   importRoutes,
+  invitationRoutes,
   locationRoutes,
   memberRoutes,
   pouleRoutes,
@@ -17,6 +18,7 @@ type ClubRoutes = typeof adminRoutes &
   typeof auditRoutes &
   typeof clubRoutes &
   typeof importRoutes &
+  typeof invitationRoutes &
   typeof locationRoutes &
   typeof memberRoutes &
   typeof pouleRoutes &
@@ -68,7 +70,7 @@ export function buildClubSamples({ ids, fileIds, members }: SampleClub): Samples
     listMembers: {},
     getMember: member,
     getMemberDeletionImpact: member,
-    createMember: { body: { ...contactBody, id, name: 'Isa Smit' } },
+    createMember: { body: { ...contactBody, ...parentLink, id, name: 'Isa Smit' } },
     updateMember: { ...member, body: contactBody },
     deactivateMember: member,
     reactivateMember: member,
@@ -77,6 +79,10 @@ export function buildClubSamples({ ids, fileIds, members }: SampleClub): Samples
     deleteMember: { params: { id: members.teammate.id } },
     createParentLink: { body: parentLink },
     deleteParentLink: { params: parentLink },
+
+    listAdminMembers: { query: { filter: 'all' } },
+    inviteMembers: { body: { memberIds: [members.teammate.id] } },
+    inviteAllMembers: {},
 
     listLocations: {},
     getLocationDeletionImpact: location,

@@ -116,6 +116,21 @@ export const scenes: Scene[] = [
       await context.phone.waitForText(rowText);
     }),
   ),
+  defineDemoScene('invite-all', async context => {
+    const { phone, t } = context;
+    await pressRows(context, t('admin.member.list'));
+    await phone.press(new RegExp(`^${t('invitations.filters.notOnApp')}`), 'radio');
+    await phone.waitForText(t('invitations.onAppShare'));
+  }),
+  defineDemoScene('invite-one', context => openMember(context, 'Mei van Dijk')),
+  defineDemoScene('invite-new-parent', async context => {
+    const { phone, t } = context;
+    await openMember(context, 'Isa Smit');
+    await phone.press(t('admin.parents.add'));
+    await phone.press(new RegExp(`^${t('admin.parents.field', { name: 'Isa Smit' })}`));
+    await phone.press(t('admin.parents.new'));
+    await phone.enterText(t('common.name'), 'Jeroen Smit');
+  }),
   defineDemoScene('team', context => openTeam(context, 'Heren 2')),
   defineDemoScene('team-form', async context => {
     await openTeam(context, 'Heren 2');

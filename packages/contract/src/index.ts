@@ -38,6 +38,7 @@ export * from './routes/health';
 export * from './routes/home';
 export * from './routes/hours';
 export * from './routes/imports';
+export * from './routes/invitations';
 export * from './routes/locations';
 export * from './routes/matches';
 export * from './routes/members';

@@ -15,6 +15,7 @@ import { healthRoutes } from './routes/health';
 import { homeRoutes } from './routes/home';
 import { hoursRoutes } from './routes/hours';
 import { importRoutes } from './routes/imports';
+import { invitationRoutes } from './routes/invitations';
 import { locationRoutes } from './routes/locations';
 import { matchRoutes } from './routes/matches';
 import { memberRoutes } from './routes/members';
@@ -51,6 +52,7 @@ export const routes = {
   ...homeRoutes,
   ...hoursRoutes,
   ...importRoutes,
+  ...invitationRoutes,
   ...locationRoutes,
   ...matchRoutes,
   ...memberRoutes,

@@ -43,6 +43,24 @@ describe('sendMail', () => {
     );
   });
 
+  it.each([
+    ['HC Zeewind', /^From: HC Zeewind <app@example.org>$/m],
+    [
+      'HC <other@example.org>, Zeewind',
+      /^From: "HC <other@example.org>, Zeewind" <app@example.org>$/m,
+    ],
+    [
+      'HC\r\nCc: other',
+      /^From: .+ <app@example.org>\r\nTo: noor@example.org\r\nSubject: .+\r\nMessage-ID/m,
+    ],
+  ])('keeps the name %j as text in the headers', async (name, expectedHeaders) => {
+    const { url, messages } = await startSmtpServer();
+
+    await createMailer(url).sendMail({ ...mail, senderName: name, subject: name });
+
+    expect(messages[0]).toMatch(expectedHeaders);
+  });
+
   it('rejects when the SMTP server returns an error for the recipient', async () => {
     const { url } = await startSmtpServer({
       onRcptTo: (_address, _session, respond) => respond(new Error('Mailbox unavailable')),

@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { createTransport } from 'nodemailer';
 
 import type { DeliveryHooks, Mailer } from '../dependencies';
-import { buildSmtpOptions } from './smtpOptions';
+import { buildSmtpOptions, getSenderAddress } from './smtpOptions';
 
 const defaultTimings = {
   firstRetryDelayMs: 1_000,
@@ -81,8 +81,16 @@ export function createSmtpMailer(
   }
 
   return {
-    sendMail: (mail, hooks) =>
-      runDelivery(signal => recordAttempt(transport.sendMail({ ...mail, signal })), hooks),
+    sendMail({ senderName, ...mail }, hooks) {
+      // Nodemailer encodes the `name` of an address object, whereas it parses a string.
+      const from = senderName
+        ? { name: senderName, address: getSenderAddress(fromAddress) }
+        : fromAddress;
+      return runDelivery(
+        signal => recordAttempt(transport.sendMail({ ...mail, from, signal })),
+        hooks,
+      );
+    },
     simulateMail: hooks => runDelivery(simulateAttempt, hooks),
     async drain() {
       const completion = Promise.allSettled(pendingDeliveries.values());

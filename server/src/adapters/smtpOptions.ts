@@ -5,10 +5,14 @@ import parseAddresses from 'nodemailer/lib/addressparser';
 import { parseConnectionUrl } from 'nodemailer/lib/shared';
 import type { SMTPPoolOptions } from 'nodemailer/lib/smtp-pool';
 
+/** Returns the address of a sender such as `Club <app@example.org>`, or '' without one. */
+export function getSenderAddress(fromAddress: string): string {
+  return parseAddresses(fromAddress, { flatten: true })[0]?.address ?? '';
+}
+
 /** Returns the ASCII domain of a sender such as `Club <app@example.org>`, or '' without one. */
 export function getSenderDomain(fromAddress: string): string {
-  const [sender] = parseAddresses(fromAddress, { flatten: true });
-  return domainToASCII(/@([^@]+)$/.exec(sender?.address ?? '')?.[1] ?? '');
+  return domainToASCII(/@([^@]+)$/.exec(getSenderAddress(fromAddress))?.[1] ?? '');
 }
 
 function isLoopbackHost(host = ''): boolean {

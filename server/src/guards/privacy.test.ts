@@ -157,3 +157,49 @@ describe("a child's parents", () => {
     },
   );
 });
+
+describe('whether a member is on the app', () => {
+  beforeAll(async () => {
+    const { admin, player, parent } = club.members;
+    await server.db
+      .updateTable('members')
+      .set({ hasSignedIn: false })
+      .where('id', 'in', [player.id, parent.id])
+      .execute();
+    await server.request('inviteAllMembers', { as: admin });
+  });
+
+  const adminFieldNames = ['isOnApp', 'notOnApp', 'invitedAt'];
+
+  it("is in the attendance lists of the team's staff", async () => {
+    expect(await findRoutesExposing(['isNotOnApp'], club.members.staff)).toEqual(
+      expect.arrayContaining(['getAttendance', 'getMatch', 'getTraining', 'getEvent']),
+    );
+  });
+
+  it("is in the admin's member list and profile", async () => {
+    expect(await findRoutesExposing(['invitedAt'], club.members.admin)).toEqual([
+      'listAdminMembers',
+      'getMember',
+    ]);
+  });
+
+  it('is in no attendance list of the admin, and comes without the hidden address', async () => {
+    expect(await findRoutesExposing(['isNotOnApp', ...hiddenContact], club.members.admin)).toEqual(
+      [],
+    );
+  });
+
+  it('is in no member list or profile of the staff', async () => {
+    expect(await findRoutesExposing(adminFieldNames, club.members.staff)).toEqual([]);
+  });
+
+  it.each(['guest', 'teammate', 'parent', 'otherTeamPlayer', 'otherTeamCoach'])(
+    'is in no response to the %s',
+    async actorName => {
+      expect(
+        await findRoutesExposing(['isNotOnApp', ...adminFieldNames], actors[actorName]),
+      ).toEqual([]);
+    },
+  );
+});

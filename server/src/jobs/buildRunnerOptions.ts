@@ -6,6 +6,7 @@ import { devicePlatformSchema, type DevicePlatform } from '@stickside/contract';
 
 import type { JobDependencies } from '../dependencies';
 import { sendQueuedMail } from '../modules/auth/mailJobs';
+import { sendNextInvitation } from '../modules/invitations/sendNextInvitation';
 import { sendPendingPushes } from '../modules/notifications/sendPendingPushes';
 import { scheduledJobs } from './scheduledJobs';
 
@@ -19,6 +20,16 @@ export function buildRunnerOptions(pgPool: pg.Pool, dependencies: JobDependencie
   const { db, clock, log } = dependencies;
   const busyPlatforms = new Set<DevicePlatform>();
   let runningMailCount = 0;
+
+  async function runMailTask(sendMail: () => Promise<void>): Promise<void> {
+    runningMailCount += 1;
+    try {
+      await sendMail();
+    } finally {
+      runningMailCount -= 1;
+    }
+  }
+
   return {
     pgPool,
     noHandleSignals: true,
@@ -31,14 +42,9 @@ export function buildRunnerOptions(pgPool: pg.Pool, dependencies: JobDependencie
       ...Object.fromEntries(
         scheduledJobs.map(({ name, run }) => [name, () => run({ db, now: clock.now() })]),
       ),
-      async sendMail(payload, { job }) {
-        runningMailCount += 1;
-        try {
-          await sendQueuedMail(dependencies, payload, job.attempts);
-        } finally {
-          runningMailCount -= 1;
-        }
-      },
+      sendMail: (payload, { job }) =>
+        runMailTask(() => sendQueuedMail(dependencies, payload, job.attempts)),
+      sendInvitation: () => runMailTask(() => sendNextInvitation(dependencies)),
       async sendPushes(payload) {
         const { platform } = sendPayloadSchema.parse(payload);
         busyPlatforms.add(platform);

@@ -4,6 +4,7 @@ import type { BaseContext } from '../context';
 import { deleteExpiredAuditEntries } from '../modules/audit/auditEntries';
 import { deleteExpiredSessions } from '../modules/auth/sessions';
 import { deleteUnusedFiles } from '../modules/files/deleteUnusedFiles';
+import { addInvitationJob } from '../modules/invitations/sendNextInvitation';
 import { fanOutNotifications } from '../modules/notifications/fanOutNotifications';
 import { deleteExpiredNotifications } from '../modules/notifications/inboxMaintenance';
 import { addFanOutJob, addSendJob } from '../modules/notifications/pushJobs';
@@ -51,5 +52,7 @@ export const scheduledJobs: ScheduledJob[] = [
     maxAttempts: 1,
     run: sendAutomaticReminders,
   },
+  // Resumes the invitations that wait for the next minute's quota, or for a retry.
+  { name: 'resumeInvitations', schedule: '* * * * *', maxAttempts: 1, run: addInvitationJob },
   { name: 'deleteExpiredRows', schedule: '17 * * * *', maxAttempts: 3, run: deleteExpiredRows },
 ];

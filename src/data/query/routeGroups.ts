@@ -108,6 +108,12 @@ export const newsRouteNames: RouteGroup = ['getAdminOverview', 'getNewsItem', 'l
 /** The inbox, and its unread count on Home. */
 export const inboxRouteNames: RouteGroup = ['getHome', 'listNotifications'];
 
+export const invitationRouteNames: RouteGroup = [
+  'getMember',
+  'listAdminMembers',
+  'listAuditEntries',
+];
+
 export const sponsorRouteNames: RouteGroup = ['getClubInfo', 'listNews', 'listSponsors'];
 
 /** A team's name, its archived state and its roles. */
@@ -117,6 +123,7 @@ export const teamRouteNames: RouteGroup = [
   ...potRouteNames,
   ...pouleRouteNames,
   'getMember',
+  'listAdminMembers',
   'listAuditEntries',
   'listMembers',
 ];

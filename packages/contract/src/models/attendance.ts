@@ -40,6 +40,8 @@ export const participantSchema = attendanceEntrySchema.extend({
   isSubstitute: z.boolean(),
   /** For the team's staff: the latest reminder of a person who has not answered. */
   remindedAt: instantSchema.optional(),
+  /** For the team's staff: set without an answer, when neither the person nor a parent has signed in. */
+  isNotOnApp: z.boolean().optional(),
   /** Set for a keeper, and for a substitute who keeps goal in their own team. */
   isKeeper: z.boolean().optional(),
   /** The names of this person's children who play in the team. */

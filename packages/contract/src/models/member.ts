@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { idSchema, languageSchema } from '../core/fields';
+import { idSchema, instantSchema, languageSchema } from '../core/fields';
 import { teamRoleSchema } from './team';
 
 export const memberReferenceSchema = z.object({ id: idSchema, name: z.string() });
@@ -10,6 +10,18 @@ export const memberSummarySchema = memberReferenceSchema.extend({
   photoUrl: z.string().nullable(),
 });
 export type MemberSummary = z.infer<typeof memberSummarySchema>;
+
+/** Each field covers the member and their parents. */
+export const appStatusSchema = z.object({
+  /** Whether one of them has ever signed in. */
+  isOnApp: z.boolean(),
+  hasEmail: z.boolean(),
+  /** Whether `isOnApp` is false, and one of their addresses has had no invitation for a week. */
+  canInvite: z.boolean(),
+  /** The latest invitation, while `isOnApp` is false. */
+  invitedAt: instantSchema.optional(),
+});
+export type AppStatus = z.infer<typeof appStatusSchema>;
 
 const familyRoleSchema = z.object({
   teamId: idSchema,

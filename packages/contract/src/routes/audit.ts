@@ -22,6 +22,8 @@ export const auditActionsByCategory = {
   accounts: [
     'memberCreated',
     'memberRenamed',
+    'memberInvited',
+    'membersInvited',
     'memberSignedOut',
     'memberDeactivated',
     'memberReactivated',
@@ -45,7 +47,7 @@ const auditEntrySchema = z.object({
   /** The team's name at `createdAt`. */
   teamName: z.string().optional(),
   role: teamRoleSchema.optional(),
-  /** The data rows of an imported file. */
+  /** The data rows of an imported file, or the number of invited members. */
   rowCount: z.int().optional(),
   /** Whether an import made the change. */
   isImport: z.boolean(),

@@ -12,7 +12,7 @@ import {
   phoneSchema,
   searchTextSchema,
 } from '../core/fields';
-import { memberSummarySchema } from '../models/member';
+import { appStatusSchema, memberSummarySchema } from '../models/member';
 import { teamReferenceSchema, teamRoleSchema } from '../models/team';
 import { teamSeasonTotalsSchema } from './seasonAttendance';
 
@@ -28,7 +28,7 @@ export const memberBodySchema = z.object({
 
 const memberTeamSchema = teamReferenceSchema.extend({ roles: z.array(teamRoleSchema) });
 
-const memberListItemSchema = memberSummarySchema.extend({
+export const memberListItemSchema = memberSummarySchema.extend({
   teams: z.array(memberTeamSchema),
   // Only for admins
   isAdmin: z.boolean().optional(),
@@ -55,6 +55,8 @@ const memberProfileSchema = memberListItemSchema.extend({
   parents: z.array(memberSummarySchema).optional(),
   /** Only for admins. */
   children: z.array(memberSummarySchema).optional(),
+  /** Only for admins, and omitted for a deactivated member. */
+  appStatus: appStatusSchema.optional(),
 });
 export type MemberProfile = z.infer<typeof memberProfileSchema>;
 
@@ -106,7 +108,13 @@ export const memberRoutes = {
       /** Answers `duplicateMember` when the club has a member with this `name`, and this or a hidden `email`. */
       rejectDuplicate: z.stringbool().optional(),
     }),
-    body: memberBodySchema.extend({ id: idSchema.optional() }),
+    body: memberBodySchema.extend({
+      id: idSchema.optional(),
+      /** Links the new member as a parent of this member. */
+      childId: idSchema.optional(),
+      /** Links the new member as a child of this member. */
+      parentId: idSchema.optional(),
+    }),
     response: memberProfileSchema,
   }),
   updateMember: defineRoute({

@@ -39,6 +39,7 @@ import { activityMoves } from './038-activity-moves';
 import { squads } from './039-squads';
 import { followers } from './040-followers';
 import { playerPeriods } from './041-player-periods';
+import { invitations } from './042-invitations';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -83,4 +84,5 @@ export const migrationScripts: Record<string, string> = {
   '039-squads': squads,
   '040-followers': followers,
   '041-player-periods': playerPeriods,
+  '042-invitations': invitations,
 };

@@ -14,7 +14,7 @@ export interface AuditEntryInput {
   /** The team must exist, because the entry stores its name. */
   teamId?: string;
   role?: TeamRole;
-  /** The data rows of an imported file. */
+  /** The data rows of an imported file, or the number of invited members. */
   rowCount?: number;
 }
 

@@ -60,8 +60,10 @@ function buildCodeMail({ email, language, labels = [] }: Recipient, codes: strin
   return { to: email, ...buildSharedMail(codeLines.join('\n')) };
 }
 
+export type MailFailure = Record<'code' | 'command' | 'responseCode', unknown>;
+
 /** Leaves out an SMTP error's message, which can quote the recipient. */
-export function getLogFields(error: unknown): object {
+export function getLogFields(error: unknown): MailFailure {
   const { code, command, responseCode } = error as Record<string, unknown>;
   return { code, command, responseCode };
 }

@@ -2,8 +2,8 @@ import { sql } from 'kysely';
 import { z } from 'zod';
 
 import type { Transaction } from '../../db/database';
-import type { JobDependencies, Mail } from '../../dependencies';
-import { getLogFields } from './codeMail';
+import type { JobDependencies, Mail, Mailer } from '../../dependencies';
+import { getLogFields, type MailFailure } from './codeMail';
 
 /** With graphile-worker's backoff, the attempts span about a day. */
 const maxAttempts = 14;
@@ -21,15 +21,20 @@ export async function addMailJobs(db: Transaction, mails: Mail[]): Promise<void>
     .execute();
 }
 
+/** Sends `mail` without the mailer's retries. Resolves with undefined after a success. */
+export function attemptDelivery(mailer: Mailer, mail: Mail): Promise<MailFailure | undefined> {
+  return mailer
+    .sendMail(mail, { isObsolete: () => Promise.resolve(true) })
+    .then(() => undefined, getLogFields);
+}
+
 /** Makes one attempt, because the queue retries. After `maxAttempts` the mail is discarded. */
 export async function sendQueuedMail(
   { mailer, log }: JobDependencies,
   payload: unknown,
   attemptCount: number,
 ): Promise<void> {
-  const failure = await mailer
-    .sendMail(mailSchema.parse(payload), { isObsolete: () => Promise.resolve(true) })
-    .catch(getLogFields);
+  const failure = await attemptDelivery(mailer, mailSchema.parse(payload));
   if (!failure) return;
   if (attemptCount < maxAttempts) throw new Error(`sendMail failed: ${JSON.stringify(failure)}`);
   log.error(failure, `A queued mail is discarded after maxAttempts=${maxAttempts}`);

@@ -43,6 +43,33 @@ export function lockHitCount(context: BaseContext<Transaction>, key: string): Pr
   return incrementHitCount(context, key, 0);
 }
 
+/** Opens a window of `durationMs` under `key`, unless one is open. `endsAt` is the end of either. */
+export async function acquireWindow(
+  { db, now }: BaseContext<Transaction>,
+  key: string,
+  durationMs: number,
+): Promise<{ isAcquired: boolean; endsAt: Date }> {
+  const windowEndsAt = new Date(now.getTime() + durationMs);
+  const newWindow = await db
+    .insertInto('rateLimits')
+    .values({ key, hitCount: 1, windowEndsAt })
+    .onConflict(conflict =>
+      conflict
+        .column('key')
+        .doUpdateSet({ windowEndsAt })
+        .where('rateLimits.windowEndsAt', '<=', now),
+    )
+    .returning('key')
+    .executeTakeFirst();
+  if (newWindow) return { isAcquired: true, endsAt: windowEndsAt };
+  const openWindow = await db
+    .selectFrom('rateLimits')
+    .select('windowEndsAt')
+    .where('key', '=', key)
+    .executeTakeFirstOrThrow();
+  return { isAcquired: false, endsAt: openWindow.windowEndsAt };
+}
+
 export async function resetHitCount({ db }: BaseContext, key: string): Promise<void> {
   await db.deleteFrom('rateLimits').where('key', '=', key).execute();
 }

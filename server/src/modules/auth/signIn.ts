@@ -90,7 +90,11 @@ async function signInMember(
   }
   const { id, clubId } = member;
   if (memberId) assertAllowed(memberId === id, `use code for memberId=${memberId}`);
-  if (language) await db.updateTable('members').set({ language }).where('id', '=', id).execute();
+  await db
+    .updateTable('members')
+    .set({ language, hasSignedIn: true })
+    .where('id', '=', id)
+    .execute();
   return {
     token: await createSession(db, id, now, deviceName),
     member: await getCurrentMember(context, id),

@@ -45,20 +45,35 @@ function mergeContact(before: Contact, change: ContactChange, isVerified: boolea
   return { ...before, email, phone };
 }
 
-/** A value that the caller cannot read always counts as changed, or the log would confirm a guess. */
-function listAuditEntries(
+/** A value that the caller cannot read always counts as changed, or the result would confirm a guess. */
+function isChanged(
   { caller }: ChangeContext,
   { before, change }: ContactUpdate,
-): AuditEntryInput[] {
-  const { memberId, email } = change;
+  field: 'email' | 'phone',
+): boolean {
   const isHidden = caller !== undefined && !canReadContact(caller, before);
-  const isChanged = (field: 'email' | 'phone'): boolean =>
-    change[field] !== undefined && (isHidden || change[field] !== before[field]);
+  return change[field] !== undefined && (isHidden || change[field] !== before[field]);
+}
+
+function listAuditEntries(context: ChangeContext, update: ContactUpdate): AuditEntryInput[] {
+  const { memberId, email } = update.change;
   const entries: AuditEntryInput[] = [];
-  if (isChanged('email'))
+  if (isChanged(context, update, 'email')) {
     entries.push({ action: email ? 'emailChanged' : 'emailRemoved', memberId });
-  if (isChanged('phone')) entries.push({ action: 'phoneChanged', memberId });
+  }
+  if (isChanged(context, update, 'phone')) entries.push({ action: 'phoneChanged', memberId });
   return entries;
+}
+
+/** Deletes the invitations to replaced addresses, so that a corrected address can be invited at once. */
+async function deleteInvitations(context: ChangeContext, updates: ContactUpdate[]): Promise<void> {
+  const memberIds = updates
+    .filter(update => isChanged(context, update, 'email'))
+    .map(({ before }) => before.id);
+  await context.db
+    .deleteFrom('invitations')
+    .where('memberId', '=', matchAnyId(memberIds))
+    .execute();
 }
 
 /** Marks each child's address that one of `parentIds` is about to give up as that parent's. */
@@ -134,6 +149,7 @@ export async function saveContactChanges(
   );
   if (!context.isImport) await recordReplacedValues(context, updates);
   await applyEmailChanges({ ...context, caller: isVerified ? caller : undefined }, emailChanges);
+  await deleteInvitations(context, updates);
   await recordAuditEntries(
     context,
     updates.flatMap(update => listAuditEntries(context, update)),

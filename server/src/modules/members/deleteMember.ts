@@ -38,6 +38,7 @@ async function deletePersonalContent(db: Transaction, memberId: string): Promise
     db.deleteFrom('reportedDropouts').where('memberId', '=', memberId),
     db.deleteFrom('conversationReads').where('memberId', '=', memberId),
     db.deleteFrom('eventReplies').where('memberId', '=', memberId),
+    db.deleteFrom('invitations').where('memberId', '=', memberId),
     db.deleteFrom('memberBlocks').where(eb => eb.or({ blockerId: memberId, blockedId: memberId })),
     db.deleteFrom('notificationSettings').where('memberId', '=', memberId),
     db.deleteFrom('playerDetails').where('memberId', '=', memberId),

@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type Expression } from 'kysely';
 
 import type { RouteOutput } from '@stickside/contract';
 
@@ -17,17 +17,19 @@ interface MemberListOptions {
   search?: string;
   includeDeactivated?: boolean;
   cursor?: string;
+  /** Limits the list to the members that this subquery selects. */
+  candidateIds?: Expression<{ memberId: string }>;
 }
 
 export async function listMembers(
   context: MemberContext,
-  { search = '', includeDeactivated = false, cursor }: MemberListOptions,
+  { search = '', includeDeactivated = false, cursor, candidateIds }: MemberListOptions,
 ): Promise<RouteOutput<'listMembers'>> {
   const { db, club, caller } = context;
   assertAllowed(caller.isAdmin || !includeDeactivated, 'list deactivated members');
   const { searchName, id } = parseMemberCursor(cursor);
   // This subquery searches the index alone, so only the page's rows are read from the table.
-  const pageIds = db
+  let pageIds = db
     .selectFrom('members')
     .select('id')
     .where(isListedMember(club, includeDeactivated))
@@ -36,6 +38,7 @@ export async function listMembers(
     .orderBy('searchName')
     .orderBy('id')
     .limit(sql.lit(memberPageSize + 1));
+  if (candidateIds) pageIds = pageIds.where('id', '=', matchAnyRow(candidateIds));
   const members = await selectMemberRecords(db)
     .where('id', '=', matchAnyRow(pageIds))
     .orderBy('searchName')

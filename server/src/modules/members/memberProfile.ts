@@ -8,6 +8,7 @@ import { addPhotoUrl } from '../../access/fileUrls';
 import type { MemberContext } from '../../context';
 import type { DB } from '../../db/tables';
 import { requireFound } from '../../errors';
+import { getAppStatuses } from '../directory/appStatusQueries';
 import { selectPlayerRoles } from '../directory/playerFragments';
 import { buildMemberListItem, isListedMember, selectMemberRecords } from './memberListQueries';
 import { canEditContact, canReadContact, canReadParents } from './permissions';
@@ -65,6 +66,7 @@ export async function getMemberProfile(
     }),
     ...(caller.isAdmin && {
       children: member.children.map(relative => addPhotoUrl(context, relative)),
+      appStatus: (await getAppStatuses(context, [memberId])).get(memberId),
     }),
   };
 }

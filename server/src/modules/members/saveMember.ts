@@ -7,13 +7,14 @@ import { insertIdempotently } from '../../db/insertIdempotently';
 import { ApplicationError, createFieldError } from '../../errors';
 import { recordAuditEntries } from '../audit/auditEntries';
 import { recordReplacedValues } from '../directory/memberHistory';
-import { lockMember } from '../directory/memberQueries';
+import { getCallerLanguage, lockMember } from '../directory/memberQueries';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
 import { clubRoleFields, noClubRoles, recordClubRoleChanges } from './clubRoles';
 import { saveContactChanges } from './contactChanges';
 import { isListedMember } from './memberListQueries';
 import { getMemberProfile } from './memberProfile';
+import { createParentLink } from './parentLinks';
 import {
   assertChangesAllowed,
   canReadContact,
@@ -54,18 +55,26 @@ export async function assertNoDuplicateMember(
   }
 }
 
+/** The new member has the caller's language until they sign in. */
 export async function createMember(
   context: MemberContext<Transaction>,
-  input: MemberInput,
+  { childId, parentId, ...input }: MemberInput,
 ): Promise<MemberProfile> {
   const { db, club, caller } = context;
   await assertMemberNumberAvailable(context, input);
   await assertUsableFile(context, input.photoFileId, 'memberPhoto');
-  const values = { ...input, clubId: club.id, emailSourceId: input.email ? caller.memberId : null };
+  const values = {
+    ...input,
+    clubId: club.id,
+    language: await getCallerLanguage(context),
+    emailSourceId: input.email ? caller.memberId : null,
+  };
   const { id: memberId, isInserted } = await insertIdempotently(db, 'members', values, []);
   if (isInserted) {
     await recordAuditEntries(context, [{ action: 'memberCreated', memberId }]);
     await recordClubRoleChanges(context, memberId, { before: noClubRoles, after: input });
+    if (childId) await createParentLink(context, { parentId: memberId, childId });
+    if (parentId) await createParentLink(context, { parentId, childId: memberId });
   }
   return getMemberProfile(context, memberId);
 }

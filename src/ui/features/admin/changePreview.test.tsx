@@ -1,6 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildClubLocation, changePreviewFixture } from '@dev/fakeServer/fixtures/admin';
+import {
+  buildAdminMemberPage,
+  buildClubLocation,
+  changePreviewFixture,
+} from '@dev/fakeServer/fixtures/admin';
 import { childFixture } from '@dev/fakeServer/fixtures/session';
 import { buildPlayerProfile, buildTeam, buildTeamMember } from '@dev/fakeServer/fixtures/teams';
 import { openAdmin } from '@dev/testing/openScreens';
@@ -26,7 +30,7 @@ describe('a member', () => {
   async function openMember() {
     const member = buildPlayerProfile({ status: 'active', parents: [], children: [childFixture] });
     const app = await openAdminWithPreview();
-    app.server.respond('listMembers', { items: [member] });
+    app.server.respond('listAdminMembers', buildAdminMemberPage([member]));
     app.server.respond('getMember', member);
     await press(/^Members/);
     await press(new RegExp(member.name));

@@ -1,7 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildMatchItem } from '@dev/fakeServer/fixtures/activities';
-import { buildClubLocation, clubSettingsFixture } from '@dev/fakeServer/fixtures/admin';
+import {
+  buildAdminMemberPage,
+  buildClubLocation,
+  clubSettingsFixture,
+} from '@dev/fakeServer/fixtures/admin';
 import { buildContract } from '@dev/fakeServer/fixtures/hours';
 import {
   buildPlayerProfile,
@@ -23,7 +27,7 @@ async function openAdminWithFixtures() {
   server.respond('getTeamPlayers', { team, items: [buildTeamMember(member.name, ['player'])] });
   server.respond('updateTeam', team);
   server.respond('removeTeamRole', undefined);
-  server.respond('listMembers', { items: [{ ...member, teams: [team] }] });
+  server.respond('listAdminMembers', buildAdminMemberPage([{ ...member, teams: [team] }]));
   server.respond('getMember', member);
   server.respond('updateMember', member);
   server.respond('listPoules', { items: [{ ...poule, teams: [], rowCount: 0 }] });
@@ -65,9 +69,10 @@ describe('a screen with cached data', () => {
   it('shows a renamed team in the member list', async () => {
     const server = await openAdminWithFixtures();
     await visitScreens(/^Members/);
-    server.respond('listMembers', {
-      items: [{ ...member, teams: [{ ...team, name: 'Heren 9' }] }],
-    });
+    server.respond(
+      'listAdminMembers',
+      buildAdminMemberPage([{ ...member, teams: [{ ...team, name: 'Heren 9' }] }]),
+    );
 
     await press(/^Teams/);
     await press(team.name);
@@ -82,7 +87,7 @@ describe('a screen with cached data', () => {
   it('omits the team of a removed role from the member list', async () => {
     const server = await openAdminWithFixtures();
     await visitScreens(/^Members/);
-    server.respond('listMembers', { items: [member] });
+    server.respond('listAdminMembers', buildAdminMemberPage([member]));
 
     await press(/^Teams/);
     await press(team.name);

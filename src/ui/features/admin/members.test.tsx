@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { buildAdminMemberPage } from '@dev/fakeServer/fixtures/admin';
 import { childFixture, memberFixture, teamFixture } from '@dev/fakeServer/fixtures/session';
 import { buildPlayerProfile, buildTeam } from '@dev/fakeServer/fixtures/teams';
 import { openAdmin } from '@dev/testing/openScreens';
@@ -15,7 +16,9 @@ const member = buildPlayerProfile({
 
 async function openMembers(profile = member) {
   const app = await openAdmin();
-  app.server.respond('listMembers', ({ query }) => ({ items: query.search ? [] : [profile] }));
+  app.server.respond('listAdminMembers', ({ query }) =>
+    buildAdminMemberPage(query.search ? [] : [profile]),
+  );
   app.server.respond('getMember', profile);
   app.server.respond('updateMember', ({ body }) => ({ ...profile, ...body }));
   await press(/^Members/);
@@ -171,6 +174,44 @@ it('links a parent', async () => {
   expect(server.getRequests('createParentLink')).toMatchObject([
     { body: { parentId: parent.id, childId: member.id } },
   ]);
+});
+
+async function openNewParentSheet() {
+  const app = await openMember();
+  app.server.respond('listMembers', { items: [] });
+  await press('Add a parent');
+  await press(/^Parent of Noor Bakker/);
+  await enterText('Search', 'Anouk Bakker');
+  await press('New parent');
+  await advanceTimers(100);
+  await enterText('E-mail address', 'anouk@example.org');
+  return app;
+}
+
+it('creates and links a parent with the searched name, in one request', async () => {
+  const { server } = await openNewParentSheet();
+  server.respond('createMember', buildPlayerProfile({ name: 'Anouk Bakker' }));
+
+  await press('Save');
+
+  expect(server.getRequests('createMember')).toMatchObject([
+    {
+      query: { rejectDuplicate: true },
+      body: { name: 'Anouk Bakker', email: 'anouk@example.org', childId: member.id },
+    },
+  ]);
+});
+
+it('retries a new parent with the same id', async () => {
+  const { server } = await openNewParentSheet();
+  server.fail('createMember', 'internal');
+
+  await press('Save');
+  await press('Save');
+
+  const [firstRequest, secondRequest] = server.getRequests('createMember');
+  expect(firstRequest?.body.id).toBeDefined();
+  expect(secondRequest).toEqual(firstRequest);
 });
 
 it('excludes the member and linked relatives from the relative picker', async () => {

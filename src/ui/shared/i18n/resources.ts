@@ -26,6 +26,7 @@ import { importFieldTexts } from './texts/importFields';
 import { importQuestionTexts } from './texts/importQuestions';
 import { importTexts } from './texts/imports';
 import { inboxTexts } from './texts/inbox';
+import { invitationTexts } from './texts/invitations';
 import { matchTexts } from './texts/matches';
 import { messageTexts } from './texts/messages';
 import { moreTexts } from './texts/more';
@@ -72,6 +73,7 @@ const textsByTopic = {
   importQuestions: importQuestionTexts,
   inbox: inboxTexts,
   imports: importTexts,
+  invitations: invitationTexts,
   matches: matchTexts,
   messages: messageTexts,
   more: moreTexts,

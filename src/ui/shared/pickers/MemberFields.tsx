@@ -6,6 +6,7 @@ import type { MemberReference } from '@stickside/contract';
 import type { FieldProps } from '../forms';
 import { MemberPickerSheet } from './MemberPickerSheet';
 import { PickerButton } from './PickerButton';
+import type { PickerSheetProps } from './PickerSheet';
 import { toggleId } from './pickerState';
 
 interface MemberOptions {
@@ -14,6 +15,7 @@ interface MemberOptions {
   /** Members who cannot be chosen, and are left out of the list. */
   excludedIds?: readonly string[];
   placeholder?: string;
+  createAction?: PickerSheetProps<MemberReference>['createAction'];
 }
 
 interface MemberSelectorProps extends MemberOptions {
@@ -28,6 +30,7 @@ interface MemberSelectorProps extends MemberOptions {
 function MemberSelector({
   knownMembers = [],
   excludedIds,
+  createAction,
   selectedIds,
   isMultiple,
   onSelect,
@@ -56,6 +59,7 @@ function MemberSelector({
           title={buttonProps.label}
           selectedIds={selectedIds}
           excludedIds={excludedIds}
+          createAction={createAction}
           pinnedMembers={pinnedMembers}
           isMultiple={isMultiple}
           onSelect={selectMember}

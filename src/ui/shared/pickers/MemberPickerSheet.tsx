@@ -10,7 +10,7 @@ import { useDebouncedSearch } from './pickerState';
 
 interface MemberPickerSheetProps extends Pick<
   PickerSheetProps<MemberListItem>,
-  'title' | 'selectedIds' | 'isMultiple' | 'onSelect' | 'onClose'
+  'title' | 'selectedIds' | 'isMultiple' | 'createAction' | 'onSelect' | 'onClose'
 > {
   /** Members who cannot be chosen, and are left out of the list. */
   excludedIds?: readonly string[];

@@ -95,6 +95,9 @@ export function PickerSheet<Option extends PickerOption>({
     );
   }
 
+  const noMatchesMessage = createAction
+    ? t('pickers.noMatchesToCreate', { searchText, label: createAction.label })
+    : t('pickers.noMatches', { searchText });
   const list = (
     <SectionedList
       query={query}
@@ -103,7 +106,7 @@ export function PickerSheet<Option extends PickerOption>({
       ListEmptyComponent={
         <EmptyState
           icon="magnify"
-          message={searchText ? t('pickers.noMatches', { searchText }) : t('pickers.noOptions')}
+          message={searchText ? noMatchesMessage : t('pickers.noOptions')}
         />
       }
     />

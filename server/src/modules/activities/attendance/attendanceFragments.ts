@@ -8,6 +8,7 @@ import type { CallerContext } from '../../../context';
 import type { QueryRow } from '../../../db/database';
 import { collectArray, matchAnyId } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
+import { isOnApp } from '../../directory/appStatusQueries';
 import { withChildNames } from '../../directory/memberFragments';
 import { isKeeperFor } from '../../directory/playerFragments';
 
@@ -114,6 +115,11 @@ export function withParticipants({ caller, now }: CallerContext) {
         'members.name',
         'members.photoFileId',
         withRemindedAt,
+        eb('participations.state', '=', sql.lit('unknown'))
+          // Spares the subquery for a member who has signed in themselves.
+          .and('members.hasSignedIn', 'is', false)
+          .and(eb.not(isOnApp(eb.ref('members.id'))))
+          .as('isNotOnApp'),
         withChildNames(eb.ref('members.id'), eb.ref('participations.teamId')),
         isKeeperFor(eb.ref('members.id'), eb.ref('participations.teamId')).as('isKeeper'),
         collectArray(

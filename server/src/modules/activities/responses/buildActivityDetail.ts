@@ -42,6 +42,7 @@ function listParticipants(
       ...addPhotoUrl(context, row),
       isSubstitute: substituteIds.includes(row.memberId),
       remindedAt: isStaff && row.remindedAt ? new Date(row.remindedAt).toISOString() : undefined,
+      isNotOnApp: isStaff && row.isNotOnApp ? true : undefined,
       isKeeper: row.isKeeper && row.group === 'player' ? true : undefined,
       reason: canReadReason(context.caller, row) ? (row.reason ?? undefined) : undefined,
       awayUntil: canReadReason(context.caller, row) ? (row.awayUntil ?? undefined) : undefined,

@@ -6,6 +6,7 @@ import { matchAnyId } from '../../../db/expressions';
 import { writeInBatches } from '../../../db/writeInBatches';
 import { recordAuditEntries, recordRoleEntries } from '../../audit/auditEntries';
 import { recordFormerValues } from '../../directory/memberHistory';
+import { getCallerLanguage } from '../../directory/memberQueries';
 import { saveContactChanges } from '../../members/contactChanges';
 import { linkParents } from '../../members/parentLinks';
 import { syncPlayerPeriods } from '../../memberships/playerPeriods';
@@ -22,8 +23,11 @@ interface MemberChanges {
   newTeams: ClubTeam[];
 }
 
-/** Inserts the new members, and saves the names and numbers of the stored ones. */
-async function upsertMembers(context: ChangeContext, plans: MemberPlan[]): Promise<void> {
+/** Inserts the new members with the caller's language, and saves the names and numbers of the stored ones. */
+async function upsertMembers(
+  context: MemberContext<Transaction>,
+  plans: MemberPlan[],
+): Promise<void> {
   const { db, club } = context;
   // A number is unique, so its previous owner releases it before the upsert.
   const previousOwnerIds = plans.flatMap(({ person }) => (person.numberSuccessor ? person.id : []));
@@ -32,10 +36,11 @@ async function upsertMembers(context: ChangeContext, plans: MemberPlan[]): Promi
     .set({ memberNumber: null })
     .where('id', '=', matchAnyId(previousOwnerIds))
     .execute();
+  const language = await getCallerLanguage(context);
   const rows = plans.flatMap(({ values, person: { stored, wasDeleted } }) =>
     values.name === stored?.name && values.memberNumber === stored.memberNumber
       ? []
-      : { ...values, clubId: club.id, contactHidden: wasDeleted },
+      : { ...values, clubId: club.id, language, contactHidden: wasDeleted },
   );
   await writeInBatches(rows, batch =>
     db

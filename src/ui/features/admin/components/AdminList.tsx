@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -33,8 +33,9 @@ interface AdminListProps<Item> {
   sections: readonly ListSection<Item>[];
   layout?: 'rows' | 'cards';
   renderItem: (item: Item) => ReactNode;
+  ListHeaderComponent?: ReactElement;
   /** Omitted for a list that is empty only when `search` has no result. */
-  emptyState?: { icon: IconName; title: string; message: string };
+  emptyState?: { icon: IconName; title: string; message: string; hasAddAction?: boolean };
   footer?: ReactNode;
 }
 
@@ -70,7 +71,12 @@ export function AdminList<Item extends { id: string }>({
   const emptyContent = search?.value ? (
     <EmptyState icon="magnify" message={t('pickers.noMatches', { searchText: search.value })} />
   ) : (
-    emptyState && <EmptyState {...emptyState} action={addAction} />
+    emptyState && (
+      <EmptyState
+        {...emptyState}
+        action={emptyState.hasAddAction === false ? undefined : addAction}
+      />
+    )
   );
 
   return (

@@ -21,6 +21,8 @@ const tilesByAction: Record<AuditEntry['action'], { icon: IconName; tone: Tone }
   roleEnded: { icon: 'account-multiple-minus-outline', tone: 'danger' },
   memberCreated: { icon: 'account-plus-outline', tone: 'primary' },
   memberRenamed: { icon: 'account-edit-outline', tone: 'neutral' },
+  memberInvited: { icon: 'email-fast-outline', tone: 'primary' },
+  membersInvited: { icon: 'email-fast-outline', tone: 'primary' },
   memberSignedOut: { icon: 'logout', tone: 'neutral' },
   memberDeactivated: { icon: 'account-off-outline', tone: 'danger' },
   memberReactivated: { icon: 'account-check-outline', tone: 'primary' },
@@ -49,13 +51,14 @@ export function AuditEntryRow({ entry }: { entry: AuditEntry }): ReactNode {
         parent: entry.parentName ?? deletedName,
         role: role && t(`common.roles.${role}`),
         team: entry.teamName,
+        rowCount,
       })}
       subtitle={joinDetails(
         t(isImportedRow ? 'auditLog.importActor' : 'auditLog.actor', {
           name: entry.actorName ?? deletedName,
         }),
         formatTime(entry.createdAt),
-        rowCount === undefined ? undefined : t('auditLog.rows', { count: rowCount }),
+        entry.isImport && rowCount !== undefined && t('auditLog.rows', { count: rowCount }),
       )}
       onPress={member ? () => navigation.navigate('AdminMember', { member }) : undefined}
     />

@@ -16,6 +16,7 @@ import { MemberField } from '@ui/shared/pickers';
 import { useCreateParentLinkMutation, useDeleteParentLinkMutation } from '../hooks/memberQueries';
 import { useChangeConfirmation } from '../hooks/useChangeConfirmation';
 import { EditableSection } from './EditableSection';
+import { NewRelativeSheet } from './NewRelativeSheet';
 
 interface RelativesProps {
   member: MemberProfile;
@@ -31,9 +32,10 @@ function buildParentLink({ member, relation }: RelativesProps, relativeId: strin
 }
 
 function LinkRelativeSheet({
+  onCreate,
   onClose,
   ...props
-}: RelativesProps & { onClose: () => void }): ReactNode {
+}: RelativesProps & { onCreate: (name: string) => void; onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const form = useZodForm(formSchema, { relativeId: '' });
   const createMutation = useCreateParentLinkMutation();
@@ -53,6 +55,7 @@ function LinkRelativeSheet({
         label={t(`admin.${props.relation}.field`, { name: props.member.name })}
         hint={t('admin.member.linkHint')}
         excludedIds={[props.member, ...parents, ...children].map(({ id }) => id)}
+        createAction={{ label: t(`admin.${props.relation}.new`), onPress: onCreate }}
       />
     </FormSheet>
   );
@@ -65,7 +68,14 @@ export function RelativesSection(props: RelativesProps): ReactNode {
   const navigation = useRootNavigation();
   const { confirmChange } = useChangeConfirmation();
   const [isAdding, setIsAdding] = useState(false);
+  const [newRelativeName, setNewRelativeName] = useState<string>();
   const deleteMutation = useDeleteParentLinkMutation();
+
+  function startCreation(name: string): void {
+    setIsAdding(false);
+    // iOS presents the next sheet only after this one has closed.
+    requestAnimationFrame(() => setNewRelativeName(name));
+  }
 
   function renderRelative(relative: MemberSummary): ReactNode {
     const unlinkLabel = t('admin.member.unlinkName', { name: relative.name });
@@ -105,7 +115,16 @@ export function RelativesSection(props: RelativesProps): ReactNode {
         addAction={{ label: t(`admin.${relation}.add`), onPress: () => setIsAdding(true) }}
         rows={member[relation]?.map(renderRelative) ?? []}
       />
-      {isAdding && <LinkRelativeSheet {...props} onClose={() => setIsAdding(false)} />}
+      {isAdding && (
+        <LinkRelativeSheet {...props} onCreate={startCreation} onClose={() => setIsAdding(false)} />
+      )}
+      {newRelativeName !== undefined && (
+        <NewRelativeSheet
+          {...props}
+          name={newRelativeName}
+          onClose={() => setNewRelativeName(undefined)}
+        />
+      )}
     </>
   );
 }

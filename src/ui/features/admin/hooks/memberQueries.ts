@@ -3,7 +3,12 @@ import type { z } from 'zod';
 
 import { hasErrorCode } from '@data/api/ApiError';
 import { memberRouteNames } from '@data/query/routeGroups';
-import type { memberBodySchema, MemberProfile } from '@stickside/contract';
+import type {
+  memberBodySchema,
+  MemberFilter,
+  MemberProfile,
+  ParentLink,
+} from '@stickside/contract';
 import {
   usePagedRouteQuery,
   useRouteMutation,
@@ -21,12 +26,11 @@ import { useRuntime } from '@ui/shared/runtime';
 type MemberValues = z.output<typeof memberBodySchema>;
 
 /** Includes deactivated members. */
-export function useAllMembersQuery(search: string | undefined): PagedRouteQuery<'listMembers'> {
-  return usePagedRouteQuery(
-    'listMembers',
-    { query: { search, includeDeactivated: 'true' } },
-    { keepsPreviousData: true },
-  );
+export function useAllMembersQuery(query: {
+  search: string | undefined;
+  filter: MemberFilter;
+}): PagedRouteQuery<'listAdminMembers'> {
+  return usePagedRouteQuery('listAdminMembers', { query }, { keepsPreviousData: true });
 }
 
 export function useMemberQuery(id: string): RouteQuery<'getMember'> {
@@ -40,7 +44,7 @@ function useCacheMember(): (member: MemberProfile) => void {
 }
 
 /** Returns a function that creates a member, after a warning when one has the same name and address. */
-function useCreateMember(): (body: MemberValues) => Promise<MemberProfile> {
+function useCreateMember(): (body: MemberValues & Partial<ParentLink>) => Promise<MemberProfile> {
   const { t } = useTranslation();
   const { api } = useRuntime();
   const showConfirmationDialog = useConfirmationDialog();
@@ -60,14 +64,16 @@ function useCreateMember(): (body: MemberValues) => Promise<MemberProfile> {
   };
 }
 
-/** Updates member `memberId`, or creates one when it is undefined. */
+/** Updates member `memberId`, or creates one, linked to `relative`, when it is undefined. */
 export function useSaveMemberMutation(
   memberId: string | undefined,
+  relative?: Partial<ParentLink>,
 ): SaveMutation<MemberValues, MemberProfile> {
   const { api } = useRuntime();
+  const createMember = useCreateMember();
   return useSaveMutation({
     id: memberId,
-    create: useCreateMember(),
+    create: body => createMember({ ...body, ...relative }),
     update: (id, body) => api.request('updateMember', { params: { id }, body }),
     invalidates: memberRouteNames,
     onSuccess: useCacheMember(),

@@ -8,6 +8,7 @@ import { DetailScreen } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useCurrentMember } from '@ui/shared/runtime';
 
+import { AppStatusRow } from '../components/AppStatusRow';
 import { HeroIdentity } from '../components/HeroIdentity';
 import { InactiveNotice } from '../components/InactiveNotice';
 import { MemberRemovalSection } from '../components/MemberRemovalSection';
@@ -87,7 +88,10 @@ export function AdminMemberScreen({ navigation, route }: ScreenProps<'AdminMembe
             />
           ) : (
             <>
-              {!isCurrentMember && <SignOutMemberRow member={member} />}
+              <AppStatusRow member={member} />
+              {!isCurrentMember && member.appStatus?.isOnApp !== false && (
+                <SignOutMemberRow member={member} />
+              )}
               <RolesSection
                 owner={{ memberId: id }}
                 memberships={member.teams.map(team => ({ team, member, roles: team.roles }))}

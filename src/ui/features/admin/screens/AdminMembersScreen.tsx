@@ -1,37 +1,54 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import type { MemberListItem } from '@stickside/contract';
-import { PersonRow, Tag } from '@ui/shared/components';
+import { memberFilterSchema, type MemberFilter } from '@stickside/contract';
+import { Caption, Stack } from '@ui/shared/components';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useDebouncedSearch } from '@ui/shared/pickers';
-import { TeamNameList } from '@ui/shared/teams/TeamName';
+import { spacing } from '@ui/shared/theme';
 
 import { AdminList } from '../components/AdminList';
+import { AdminMemberRow } from '../components/AdminMemberRow';
+import { AppShareCard } from '../components/AppShareCard';
+import { FilterChips } from '../components/FilterChips';
+import { InviteAllButton } from '../components/InviteAllButton';
 import { useAllMembersQuery } from '../hooks/memberQueries';
 
 export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>): ReactNode {
   const { t } = useTranslation();
+  const [filter, setFilter] = useState<MemberFilter>('all');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
-  const query = useAllMembersQuery(search);
+  const query = useAllMembersQuery({ search, filter });
+  // The share and the invitations concern the whole club, so a search hides them.
+  const clubSummary = search ? undefined : query.data;
 
-  function renderMember(member: MemberListItem): ReactNode {
-    return (
-      <PersonRow
-        person={member}
-        subtitle={<TeamNameList teams={member.teams} />}
-        trailing={
-          <View>
-            {member.isAdmin && <Tag label={t('admin.member.admin')} tone="primary" />}
-            {member.status === 'deactivated' && <Tag label={t('admin.member.inactive')} />}
-          </View>
-        }
-        onPress={() => navigation.navigate('AdminMember', { member })}
-      />
-    );
-  }
+  const chips = (
+    <FilterChips
+      label={t('invitations.filter')}
+      choices={memberFilterSchema.options.map(value => ({
+        value,
+        label: `${t(`invitations.filters.${value}`)} ${query.data?.counts[value] ?? ''}`.trim(),
+      }))}
+      value={filter}
+      onChange={setFilter}
+    />
+  );
+  const listHeader = clubSummary && (
+    <Stack style={styles.listHeader}>
+      <AppShareCard counts={clubSummary.counts} />
+      {filter === 'noEmail' && clubSummary.counts.noEmail > 0 && (
+        <Caption>{t('invitations.noEmailListHint')}</Caption>
+      )}
+    </Stack>
+  );
+  const inviteButton = filter === 'notOnApp' && clubSummary && clubSummary.counts.invitable > 0 && (
+    <InviteAllButton
+      invitableCount={clubSummary.counts.invitable}
+      hasStoreLink={clubSummary.hasStoreLink}
+    />
+  );
 
   return (
     <AdminList
@@ -42,9 +59,24 @@ export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>):
         onPress: () => navigation.navigate('MemberForm', {}),
       }}
       search={{ value: searchText, onChange: setSearchText }}
+      filter={{ value: `${filter} ${search ?? ''}`, control: chips }}
       query={query}
+      ListHeaderComponent={listHeader}
       sections={[{ key: 'members', items: query.data?.items ?? [] }]}
-      renderItem={renderMember}
+      renderItem={member => <AdminMemberRow member={member} />}
+      emptyState={
+        filter === 'all' || query.data?.counts[filter] !== 0
+          ? undefined
+          : {
+              icon: 'check-circle-outline',
+              title: t(`invitations.empty.${filter}.title`),
+              message: t(`invitations.empty.${filter}.message`),
+              hasAddAction: false,
+            }
+      }
+      footer={inviteButton}
     />
   );
 }
+
+const styles = StyleSheet.create({ listHeader: { paddingBottom: spacing.sm } });

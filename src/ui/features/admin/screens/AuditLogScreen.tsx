@@ -1,16 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { getLocalDate } from '@domain/dates';
 import { auditCategorySchema, groupBy } from '@stickside/contract';
-import { ChipGroup } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
 import { useDebouncedSearch } from '@ui/shared/pickers';
-import { spacing } from '@ui/shared/theme';
 
 import { AdminList } from '../components/AdminList';
 import { AuditEntryRow } from '../components/AuditEntryRow';
+import { FilterChips } from '../components/FilterChips';
 import { useAuditEntriesQuery } from '../hooks/auditQueries';
 
 const filters = ['all', ...auditCategorySchema.options] as const;
@@ -24,15 +22,12 @@ export function AuditLogScreen(): ReactNode {
   const query = useAuditEntriesQuery({ search, category: filter === 'all' ? undefined : filter });
   const entriesByDay = groupBy(query.data?.items ?? [], entry => getLocalDate(entry.createdAt));
   const chips = (
-    <View style={styles.chips}>
-      <ChipGroup
-        isScrollable
-        label={t('auditLog.filter')}
-        choices={filters.map(value => ({ value, label: t(`auditLog.categories.${value}`) }))}
-        value={filter}
-        onChange={setFilter}
-      />
-    </View>
+    <FilterChips
+      label={t('auditLog.filter')}
+      choices={filters.map(value => ({ value, label: t(`auditLog.categories.${value}`) }))}
+      value={filter}
+      onChange={setFilter}
+    />
   );
 
   return (
@@ -51,6 +46,3 @@ export function AuditLogScreen(): ReactNode {
     />
   );
 }
-
-// The negative margin cancels the header's padding, so that the chips scroll to the screen's edge.
-const styles = StyleSheet.create({ chips: { marginHorizontal: -spacing.lg } });

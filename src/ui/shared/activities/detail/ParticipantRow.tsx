@@ -15,12 +15,14 @@ interface ParticipantRowProps {
   participant: Participant;
 }
 
-/** "Reminded yesterday", until the person has an answer. */
-function useReminderText({ state, remindedAt }: Participant): string | undefined {
+/** "Not on the app yet" or "Reminded yesterday", until the person has an answer. */
+function useUnansweredText({ state, isNotOnApp, remindedAt }: Participant): string | undefined {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const today = useToday();
-  if (state !== 'unknown' || !remindedAt) return undefined;
+  if (state !== 'unknown') return undefined;
+  if (isNotOnApp) return t('invitations.notOnApp');
+  if (!remindedAt) return undefined;
   const date = getLocalDate(remindedAt);
   if (date === today) return t('activityDetail.remindedToday');
   if (date === addDays(today, -1)) return t('activityDetail.remindedYesterday');
@@ -31,7 +33,7 @@ export function ParticipantRow({ activity, participant }: ParticipantRowProps): 
   const { t } = useTranslation();
   const navigation = useRootNavigation();
   const { memberId, name, group, roles, isSubstitute, childNames, reason } = participant;
-  const reminderText = useReminderText(participant);
+  const unansweredText = useUnansweredText(participant);
   const isUser = useSession().member?.id === memberId;
   const notableRoles = roles.filter(role => role !== 'player' && role !== 'parent');
   return (
@@ -47,7 +49,7 @@ export function ParticipantRow({ activity, participant }: ParticipantRowProps): 
         participant.isKeeper && activity.itemType !== 'event' && t('squad.keeper'),
         isSubstitute && t('activityDetail.substitute'),
         group === 'parent' && getParentLabel(t, childNames),
-        reminderText,
+        unansweredText,
         reason,
         participant.reply,
       )}

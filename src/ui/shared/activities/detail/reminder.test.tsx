@@ -95,3 +95,13 @@ it("hides a person's reminder when they get an answer", async () => {
 
   expect(screen.queryByText('Reminded yesterday')).toBeNull();
 });
+
+it('shows "Not on the app yet" instead of a reminder that the person cannot have read', async () => {
+  const remindedAt = getLocalInstant('2027-03-10T18:00');
+
+  await openMatch({
+    participants: [buildParticipant({ memberId: createFixtureId(), remindedAt, isNotOnApp: true })],
+  });
+
+  expect(screen.getByText('Not on the app yet')).toBeVisible();
+});

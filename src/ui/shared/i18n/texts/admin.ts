@@ -139,12 +139,14 @@ export const adminTexts = defineTexts({
     parents: {
       title: 'Parents',
       add: 'Add a parent',
+      new: 'New parent',
       field: 'Parent of {{name}}',
       empty: 'No parent is linked.',
     },
     children: {
       title: 'Children',
       add: 'Add a child',
+      new: 'New child',
       field: 'Child of {{name}}',
       empty: 'No child is linked.',
     },
@@ -381,12 +383,14 @@ export const adminTexts = defineTexts({
     parents: {
       title: 'Ouders',
       add: 'Ouder toevoegen',
+      new: 'Nieuwe ouder',
       field: 'Ouder van {{name}}',
       empty: 'Geen ouder gekoppeld.',
     },
     children: {
       title: 'Kinderen',
       add: 'Kind toevoegen',
+      new: 'Nieuw kind',
       field: 'Kind van {{name}}',
       empty: 'Geen kind gekoppeld.',
     },

@@ -13,6 +13,8 @@ export const pickerTexts = defineTexts({
     editLocation: 'Edit {{name}}',
     newLocation: 'New location',
     noMatches: 'Nothing found for “{{searchText}}”. Try another spelling.',
+    noMatchesToCreate:
+      'Nothing found for “{{searchText}}”. Try another spelling, or tap “{{label}}”.',
     noOptions: 'There is nothing to choose from yet.',
     noTeam: 'No team',
     notPublic: 'Not public',
@@ -34,6 +36,8 @@ export const pickerTexts = defineTexts({
     editLocation: '{{name}} bewerken',
     newLocation: 'Nieuwe locatie',
     noMatches: 'Niets gevonden voor ‘{{searchText}}’. Probeer een andere spelling.',
+    noMatchesToCreate:
+      'Niets gevonden voor ‘{{searchText}}’. Probeer een andere spelling of tik op ‘{{label}}’.',
     noOptions: 'Er is nog niets om uit te kiezen.',
     noTeam: 'Geen team',
     notPublic: 'Niet openbaar',
