@@ -103,6 +103,18 @@ describe('a failed push', () => {
     expect(await deliverTitlesAfter(2)).toEqual(['Pitch closed', 'Pitch open again']);
   });
 
+  it('arrives before a later push that was pending at its first attempt', async () => {
+    const member = await createMember(await createClub(server));
+    await createDevice(member);
+    vi.spyOn(server.pushSender, 'sendPush').mockRejectedValueOnce(timeoutError);
+    const text = { title: 'Pitch open again', body: '' };
+    await enqueueTestNotification(member.club);
+    await enqueueTestNotification(member.club, { texts: { en: text, nl: text } });
+    await server.deliverNotifications();
+
+    expect(await deliverTitlesAfter(2)).toEqual(['Pitch closed', 'Pitch open again']);
+  });
+
   it('about several activities arrives before a later push about one match', async () => {
     const { member } = await setUpFailedPush(timeoutError);
     const text = { title: 'Back on', body: '' };

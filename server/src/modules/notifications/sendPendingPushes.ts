@@ -1,6 +1,6 @@
 import { sql, type ExpressionBuilder } from 'kysely';
 
-import type { DevicePlatform, NotificationTarget } from '@stickside/contract';
+import { groupBy, type DevicePlatform, type NotificationTarget } from '@stickside/contract';
 
 import { runInTransaction, type Transaction } from '../../db/database';
 import { matchAnyId, matchAnyRow } from '../../db/expressions';
@@ -178,7 +178,9 @@ export async function sendPendingPushes(
   const now = clock.now();
   const deliveries = await runInTransaction(dependencies, async ({ db: transaction }) => {
     const pushes = await claimPushes(transaction, platform, now);
-    const results = await Promise.all(pushes.map(push => deliverPush(dependencies, push)));
+    // Concurrent requests can arrive in any order, so a device's later pushes wait for the next batch.
+    const firstPushes = [...groupBy(pushes, push => push.deviceId).values()].map(([push]) => push);
+    const results = await Promise.all(firstPushes.map(push => deliverPush(dependencies, push)));
     await updateQueue(transaction, results);
     return results;
   });

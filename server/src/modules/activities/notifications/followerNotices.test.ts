@@ -368,14 +368,17 @@ describe('an import', () => {
     ]);
   });
 
-  it('lists a schedule change before the results', async () => {
+  it('lists a schedule change, with its new start, before the results', async () => {
     await importLines(header, '2027-03-20,10:00,Duinrand MO14-1,Kievit MO14-1,');
     await createFollower();
 
     await importLines(header, ...recentResults, '2027-03-20,12:00,Duinrand MO14-1,Kievit MO14-1,');
 
     expect(await server.deliverNotifications()).toMatchObject([
-      { title: 'Schedule changes and results', body: expect.stringMatching(/^New time: /) },
+      {
+        title: 'Schedule changes and results',
+        body: expect.stringMatching(/^New time: .* · Saturday 20 March, 12:00\n/),
+      },
     ]);
   });
 });

@@ -92,10 +92,10 @@ function buildCancellationSummary(club: Club, notices: ActivityNotice[]): Notifi
   };
 }
 
-/** The title of a duty notice does not identify its activity, so the start follows it. */
+/** The start follows a duty's title, which does not identify its activity, and a follower's schedule change. */
 function formatSummaryLine(club: Club, notice: ActivityNotice, translation: Translation): string {
   const title = formatNoticeTitle(club, notice, translation);
-  return notice.type === 'duty'
+  return notice.type === 'duty' || (isFollowerNotice(notice) && !isResultNotice(notice))
     ? `${title} · ${formatStart(club, notice.activity, translation)}`
     : title;
 }
