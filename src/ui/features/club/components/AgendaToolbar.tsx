@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { getDayStart, getLocalDate } from '@domain/dates';
 import { Button, IconButton, Inline, Typography } from '@ui/shared/components';
 import { DateTimePicker } from '@ui/shared/forms/DateTimePicker';
 import { useFormatters } from '@ui/shared/i18n';
 import { useToday } from '@ui/shared/runtime';
-import { spacing } from '@ui/shared/theme';
+import { defineThemedStyles, spacing } from '@ui/shared/theme';
 
 interface AgendaToolbarProps {
   /** Undefined while the agenda starts today. */
@@ -20,6 +20,7 @@ interface AgendaToolbarProps {
 /** Puts a button that picks the agenda's first day beside the filters, and names that day below them. */
 export function AgendaToolbar({ firstDay, onChange, children }: AgendaToolbarProps): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const { formatDate } = useFormatters();
   const today = useToday();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -32,7 +33,7 @@ export function AgendaToolbar({ firstDay, onChange, children }: AgendaToolbarPro
   return (
     <>
       <View style={styles.filterRow}>
-        <View style={styles.filling}>{children}</View>
+        <View style={styles.filters}>{children}</View>
         <IconButton
           icon="calendar-search"
           color="primary"
@@ -42,7 +43,7 @@ export function AgendaToolbar({ firstDay, onChange, children }: AgendaToolbarPro
       </View>
       {firstDay !== undefined && (
         <Inline style={styles.dayRow}>
-          <Typography color="textMuted" style={styles.filling}>
+          <Typography color="textMuted" style={styles.dayText}>
             {t('club.fromDay', { date: formatDate(firstDay) })}
           </Typography>
           <Button
@@ -67,13 +68,15 @@ export function AgendaToolbar({ firstDay, onChange, children }: AgendaToolbarPro
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineThemedStyles(palette => ({
   filterRow: {
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.xs,
     paddingTop: spacing.sm,
     paddingRight: spacing.xs,
   },
+  filters: { flex: 1, borderRightWidth: 1, borderRightColor: palette.border },
   dayRow: { paddingHorizontal: spacing.lg },
-  filling: { flex: 1 },
-});
+  dayText: { flex: 1 },
+}));

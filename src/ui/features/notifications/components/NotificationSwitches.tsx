@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { IconTile, RowGroup, ToggleRow } from '@ui/shared/components';
+import { IconTile, RowGroup, Section, ToggleRow } from '@ui/shared/components';
 import { QueryContent, ScrollContent } from '@ui/shared/layout';
 import { useStoredValue } from '@ui/shared/runtime';
 
@@ -47,24 +48,27 @@ function MemberSwitch({ description, isOn }: Omit<KindSwitchProps, 'onChange'>):
 }
 
 export function MemberSettings(): ReactNode {
+  const { t } = useTranslation();
   const descriptions = useNotificationKinds();
   const settingsQuery = useNotificationSettingsQuery();
   return (
     <ScrollContent query={settingsQuery} gap="md">
       <PermissionCard />
-      <QueryContent query={settingsQuery}>
-        {settings => (
-          <RowGroup>
-            {descriptions.map(description => (
-              <MemberSwitch
-                key={description.kind}
-                description={description}
-                isOn={settings[description.kind]}
-              />
-            ))}
-          </RowGroup>
-        )}
-      </QueryContent>
+      <Section title={t('notifications.memberTitle')} detail={t('notifications.memberScope')}>
+        <QueryContent query={settingsQuery}>
+          {settings => (
+            <RowGroup>
+              {descriptions.map(description => (
+                <MemberSwitch
+                  key={description.kind}
+                  description={description}
+                  isOn={settings[description.kind]}
+                />
+              ))}
+            </RowGroup>
+          )}
+        </QueryContent>
+      </Section>
       <TeamSwitches />
     </ScrollContent>
   );

@@ -14,7 +14,7 @@ export function NotificationSettingsScreen(): ReactNode {
       header={
         <TitleHeader
           title={t('notifications.title')}
-          subtitle={t(member ? 'notifications.memberIntro' : 'notifications.guestIntro')}
+          subtitle={member ? undefined : t('notifications.guestIntro')}
         />
       }
     >

@@ -3,7 +3,8 @@ import { defineTexts } from '../defineTexts';
 export const notificationTexts = defineTexts({
   en: {
     title: 'Notifications',
-    memberIntro: 'These choices apply on all your phones.',
+    memberTitle: 'Your club',
+    memberScope: 'On all your phones',
     guestIntro: 'Sign in to also hear about your own teams.',
     rationaleTitle: 'Be the first to know',
     rationaleHint: 'You can change what you get at any time under More.',
@@ -41,7 +42,8 @@ export const notificationTexts = defineTexts({
   },
   nl: {
     title: 'Meldingen',
-    memberIntro: 'Deze keuzes gelden op al je telefoons.',
+    memberTitle: 'Jouw club',
+    memberScope: 'Op al je telefoons',
     guestIntro: 'Log in voor meldingen over je eigen teams.',
     rationaleTitle: 'Hoor het als eerste',
     rationaleHint: 'Onder Meer kies je altijd zelf welke meldingen je krijgt.',
