@@ -135,6 +135,16 @@ describe('the joining date', () => {
     },
   );
 
+  it("is deleted with the member's account", async () => {
+    const { member, addRole } = await createScenario();
+    await addRole('player');
+
+    await server.request('deleteMe', { as: member });
+
+    const periods = server.db.selectFrom('playerPeriods').where('memberId', '=', member.id);
+    expect(await periods.selectAll().execute()).toEqual([]);
+  });
+
   it('stays when the team is archived and restored', async () => {
     const { addRole, setArchived, completeTraining, readPlayer } = await createScenario();
     await addRole('player');
