@@ -84,6 +84,10 @@ function generateMemberships(random: Random): Membership[] {
   );
 }
 
+export function getDemoEmail(name: string): string {
+  return `${normalizeSearchText(name)}@example.org`;
+}
+
 function buildMember(demo: DemoClub, name: string, isChild: boolean): Insertable<Members> {
   const member = { id: demo.getId(name), clubId: demo.clubId, name };
   if (isChild) {
@@ -96,7 +100,7 @@ function buildMember(demo: DemoClub, name: string, isChild: boolean): Insertable
   const login = Object.values(demoLogins).find(candidate => candidate.name === name);
   return {
     ...member,
-    email: login?.email ?? `${normalizeSearchText(name)}@example.org`,
+    email: login?.email ?? getDemoEmail(name),
     phone: `+31 6 1234 ${1000 + demo.random.pickInteger(9000)}`,
     isAdmin: login === admin,
     isRefereeCoordinator: login === coordinator,

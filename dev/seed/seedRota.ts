@@ -5,6 +5,7 @@ import type { Tasks } from '@server/db/tables';
 import { demoLogins } from '../demoLogins';
 import type { DemoClub } from './DemoClub';
 import { getMatchId } from './seedMatches';
+import { getDemoEmail } from './seedMembers';
 
 const teamName = 'MO14-1';
 const filledRounds = [-3, -2, -1, 1];
@@ -27,7 +28,7 @@ async function addMissingParents({ db, clubId, getId }: DemoClub): Promise<void>
     const name = player.name.replace(/^\S+/, parentFirstNames[index] ?? 'Kim');
     await db
       .insertInto('members')
-      .values({ id: getId(name), clubId, name })
+      .values({ id: getId(name), clubId, name, email: getDemoEmail(name) })
       .execute();
     await db
       .insertInto('parentLinks')
