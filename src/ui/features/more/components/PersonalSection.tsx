@@ -40,7 +40,7 @@ export function PersonalSection(): ReactNode {
         />
         {member && member.familyRoles.length > 0 && (
           <ListRow
-            icon="glass-mug-variant"
+            icon="piggy-bank-outline"
             title={t('more.pot')}
             onPress={() => navigation.navigate('Pot')}
           />

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listDrinks } from '@domain/pot';
-import { EmptyState, ListRow, RowGroup, Typography } from '@ui/shared/components';
+import { EmptyState, IconTile, ListRow, RowGroup, Typography } from '@ui/shared/components';
 import { DetailScreen } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { TeamName } from '@ui/shared/teams/TeamName';
@@ -10,7 +9,6 @@ import { TeamName } from '@ui/shared/teams/TeamName';
 import { usePotsQuery } from '../hooks/potQueries';
 import { usePotFormatters } from '../hooks/usePotFormatters';
 import { Balance } from './BalanceRow';
-import { EntryTile } from './EntryRow';
 
 export function PotPicker(): ReactNode {
   const { t } = useTranslation();
@@ -30,16 +28,16 @@ export function PotPicker(): ReactNode {
       {({ items }) =>
         items.length === 0 ? (
           <EmptyState
-            icon="glass-mug-variant"
+            icon="piggy-bank-outline"
             title={t('pot.noPots')}
             message={t('pot.noPotsHint')}
           />
         ) : (
           <RowGroup>
-            {items.map(({ team, prices, balanceCents, ownBalanceCents }) => (
+            {items.map(({ team, balanceCents, ownBalanceCents }) => (
               <ListRow
                 key={team.id}
-                leading={<EntryTile kind={listDrinks(prices)[0]?.kind ?? 'lemonade'} />}
+                leading={<IconTile icon="piggy-bank-outline" />}
                 title={<TeamName teamId={team.id} name={team.name} />}
                 subtitle={formatOwnBalance(ownBalanceCents)}
                 trailing={<Balance cents={balanceCents} />}
