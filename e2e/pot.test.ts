@@ -1,7 +1,9 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
+import { createTeamMember } from '@dev/testing/factories/members';
 import { createPotTeam } from '@dev/testing/factories/pot';
 
+import type { Phone } from './support/Phone';
 import { setUpEndToEnd } from './support/setUpEndToEnd';
 
 const { server, openPhone } = setUpEndToEnd();
@@ -11,6 +13,17 @@ async function openPot(member: { token: string }) {
   await phone.openTab('More');
   await phone.press('Pot');
   return phone;
+}
+
+async function dropNextResponse(phone: Phone, path: string) {
+  await phone.page.route(
+    url => url.pathname.endsWith(path),
+    async route => {
+      await route.fetch();
+      await route.abort();
+    },
+    { times: 1 },
+  );
 }
 
 it('acceptance check 7, pot balance: 3 beers at 150 cents after a deposit of 1000 leave 550', async () => {
@@ -36,14 +49,7 @@ it('acceptance check 7, pot balance: 3 beers at 150 cents after a deposit of 100
 it('counts an equal drink after a dropped response as a second drink', async () => {
   const { team, player } = await createPotTeam(server);
   const phone = await openPot(player);
-  await phone.page.route(
-    url => url.pathname.endsWith('/pot/entries'),
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await dropNextResponse(phone, '/pot/entries');
   await phone.press(/^Log 1 beer/);
   await phone.waitForText(/1 beer not confirmed/);
   await phone.setConnected(true);
@@ -82,3 +88,46 @@ it('refuses a drink whose price has changed, and shows the new price', async () 
   await phone.waitForText(/1 beer now costs €\s2.00/);
   expect((await server.request('getPot', { as: player, params })).body.balanceCents).toBe(0);
 });
+
+it('logs one drink each for twelve teammates in 16 taps from Home', async () => {
+  const { team, manager } = await createPotTeam(server);
+  const names = Array.from({ length: 12 }, (_, index) => `Player ${index}`);
+  for (const name of names) await createTeamMember(team, 'player', { name });
+  const phone = await openPhone({ as: manager });
+  const pressSpy = vi.spyOn(phone, 'press');
+
+  await phone.openTab('More');
+  await phone.press('Pot');
+  await phone.press(/^Log for the team/);
+  for (const name of names) await phone.press(`${name}: 1 beer more`);
+  await phone.press('Save');
+
+  await phone.waitForText('12 beers logged');
+  const { body } = await server.request('getPot', { as: manager, params: { id: team.id } });
+  expect(body.members.filter(member => member.balanceCents === -150)).toHaveLength(12);
+  expect(pressSpy).toHaveBeenCalledTimes(16);
+});
+
+it.each([
+  ['an equal', [], '2 beers logged', -300],
+  ['an edited', ['Daan de Wit: 1 beer more'], '3 beers logged', -450],
+])(
+  'counts a round once after a dropped response and %s retry',
+  async (_name, editLabels, expectedText, expectedBalanceCents) => {
+    const { team, manager } = await createPotTeam(server);
+    const phone = await openPot(manager);
+    await dropNextResponse(phone, '/pot/rounds');
+    await phone.press(/^Log for the team/);
+    await phone.press('One each');
+    await phone.press('Save');
+    await phone.waitForText(/2 beers not confirmed/);
+    await phone.setConnected(true);
+
+    for (const label of editLabels) await phone.press(label);
+    await phone.press('Save');
+
+    await phone.waitForText(expectedText);
+    const { body } = await server.request('getPot', { as: manager, params: { id: team.id } });
+    expect(body.balanceCents).toBe(expectedBalanceCents);
+  },
+);

@@ -24,7 +24,7 @@ import {
 } from '../testing/factories/members';
 import { createMessage } from '../testing/factories/messages';
 import { createSponsor } from '../testing/factories/news';
-import { createPotEntry, createPotPrices } from '../testing/factories/pot';
+import { createPotEntry, createPotPrices, createPotRound } from '../testing/factories/pot';
 import { buildStandingRow, createStandings } from '../testing/factories/poules';
 import { allModules } from '../testing/guards/createSampleClub';
 import { sendAnswer } from '../testing/sendAnswer';
@@ -75,7 +75,7 @@ async function insertTeamRows({ server, team, player, manager }: FixtureContext)
   await createPotPrices(team);
   await createPotEntry(team, player, { kind: 'deposit', amountCents: 1000 });
   await createPotEntry(team, player, { kind: 'lemonade', units: 3, amountCents: 300 });
-  await createPotEntry(team, manager, { voided: true });
+  await createPotEntry(team, manager, { voided: true, roundId: await createPotRound(team) });
   const formerTeam = await createTeam(team.club, { name: 'MO12-1' });
   await addTeamRole(formerTeam, player, 'player');
   const params = { id: formerTeam.id };

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { StoreApi } from 'zustand';
 
-import { potEntryBodySchema, type PotEntry, type PotEntryInput } from '@stickside/contract';
+import { isRound, type PotInput } from '@domain/pot';
+import { potEntryBodySchema, potRoundBodySchema, type PotEntry } from '@stickside/contract';
 
 import { hasErrorCode, isNonRetryableError } from './api/ApiError';
 import type { Runtime } from './Runtime';
@@ -10,10 +11,10 @@ import { defineStoredValue, type DeviceStorage } from './storage/DeviceStorage';
 const pendingEntrySchema = z.object({
   creatorId: z.string(),
   createdAt: z.string(),
-  body: potEntryBodySchema,
+  body: z.union([potEntryBodySchema, potRoundBodySchema]),
 });
 
-/** A `createPotEntry` request that the server may or may not have saved. */
+/** A `createPotEntry` or `createPotRound` request that the server may or may not have saved. */
 export type PendingPotEntry = z.infer<typeof pendingEntrySchema>;
 
 const storedPendingEntries = defineStoredValue({
@@ -29,7 +30,7 @@ export function clearPendingPotEntries(storage: DeviceStorage, creatorId: string
     .setState(entries => entries.filter(entry => entry.creatorId !== creatorId), true);
 }
 
-/** Sends the entries of member `creatorId`, and keeps each on the device until its outcome is known. */
+/** Sends the entries and rounds of member `creatorId`, and keeps each on the device until its outcome is known. */
 export class PotEntrySender {
   readonly store: StoreApi<PendingPotEntry[]>;
 
@@ -44,14 +45,17 @@ export class PotEntrySender {
     return this.store.getState().some(({ body }) => body.id === entryId);
   }
 
-  /** The server answers a repeated `body.id` with the entry that it has saved. */
-  async sendEntry(body: PotEntryInput): Promise<PotEntry> {
+  /** The server answers a repeated `body.id` with the entries that it has saved. */
+  async sendEntries(body: PotInput): Promise<PotEntry[]> {
+    const { api } = this.runtime;
     const isRetry = this.isPending(body.id);
     if (!isRetry) this.addPendingEntry(body);
     try {
-      const entry = await this.runtime.api.request('createPotEntry', { body });
+      const entries = isRound(body)
+        ? (await api.request('createPotRound', { body })).items
+        : [await api.request('createPotEntry', { body })];
       this.removePendingEntry(body.id);
-      return entry;
+      return entries;
     } catch (error) {
       const isNeverSent = !isRetry && hasErrorCode(error, 'offline');
       if (isNeverSent || isNonRetryableError(error)) this.removePendingEntry(body.id);
@@ -59,10 +63,13 @@ export class PotEntrySender {
     }
   }
 
-  /** Voids entry `id` if the server has saved it. */
-  async discardEntry(id: string): Promise<void> {
+  /** Voids the entries of `body` if the server has saved them. */
+  async discardEntries(body: PotInput): Promise<void> {
+    const { api } = this.runtime;
+    const { id, teamId } = body;
     try {
-      await this.runtime.api.request('voidPotEntry', { params: { id } });
+      if (isRound(body)) await api.request('voidPotRound', { body: { id, teamId } });
+      else await api.request('voidPotEntry', { params: { id } });
       this.removePendingEntry(id);
     } catch (error) {
       if (isNonRetryableError(error)) this.removePendingEntry(id);
@@ -75,7 +82,7 @@ export class PotEntrySender {
     this.store.setState(entries => entries.filter(({ body }) => body.id !== entryId), true);
   }
 
-  private addPendingEntry(body: PotEntryInput): void {
+  private addPendingEntry(body: PotInput): void {
     const createdAt = this.runtime.services.clock.now().toISOString();
     const entry = { creatorId: this.creatorId, createdAt, body };
     this.store.setState(entries => [entry, ...entries], true);

@@ -56,3 +56,13 @@ export function createPotEntry(
     .returningAll()
     .executeTakeFirstOrThrow();
 }
+
+/** Creates a round without entries, and returns its id. */
+export async function createPotRound(team: TestTeam): Promise<string> {
+  const roundId = randomUUID();
+  await team.club.db
+    .insertInto('potRounds')
+    .values({ id: roundId, clubId: team.clubId, teamId: team.id })
+    .execute();
+  return roundId;
+}

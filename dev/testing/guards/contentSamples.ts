@@ -75,6 +75,14 @@ export function buildContentSamples({ ids, fileIds, members }: SampleClub): Samp
     setPotPrices: { ...team, body: { beerCents: 200, lemonadeCents: null } },
     createPotEntry: { body: { id, teamId: ids.team, kind: 'beer', memberId } },
     voidPotEntry: { params: { id: ids.potEntry } },
+    createPotRound: {
+      body: {
+        id,
+        teamId: ids.team,
+        drinks: [{ memberId, kind: 'beer', units: 1, expectedPriceCents: 150 }],
+      },
+    },
+    voidPotRound: { body: { id, teamId: ids.team } },
 
     listContracts: {},
     getContract: contract,

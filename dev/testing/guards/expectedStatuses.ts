@@ -140,6 +140,8 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   updateTask: staff,
   deleteTask: staff,
   setPotPrices: staff,
+  createPotRound: staff,
+  voidPotRound: staff,
 
   updateTeamSettings: staffAndAdmin,
   createMatch: staffAndAdmin,

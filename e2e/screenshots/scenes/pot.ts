@@ -90,6 +90,26 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'pot-team-round',
+    user: manager.name,
+    async open(context) {
+      const { phone, t } = context;
+      await rewriteResponse(phone, 'getPot', pot => ({
+        ...pot,
+        presentMemberIds: pot.members
+          .filter(({ name }, index) => index % 2 === 0 || name === player.name)
+          .map(member => member.memberId),
+      }));
+      await openManagedPot(context);
+      await phone.press(new RegExp(t('pot.teamRound.title')));
+      await phone.press(new RegExp(t('pot.lemonade')), 'radio');
+      const drink = t('pot.units.lemonade', { count: 1 });
+      await phone.press(t('pot.teamRound.increase', { name: player.name, drink }));
+      await phone.press(new RegExp(t('pot.beer')), 'radio');
+      await phone.press(t('pot.teamRound.addAll'));
+    },
+  },
+  {
     name: 'pot-refund',
     user: manager.name,
     async open(context) {

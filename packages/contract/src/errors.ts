@@ -57,4 +57,6 @@ export interface ErrorBody {
   limit?: number;
   /** With `drinkPriceChanged`: the current price of one unit. */
   priceCents?: number;
+  /** With `notPotMember`: the members who are not in the team. */
+  memberIds?: string[];
 }

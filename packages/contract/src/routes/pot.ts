@@ -14,6 +14,7 @@ import {
 import { teamReferenceSchema } from '../models/team';
 
 export const maxDrinkUnits = 24;
+const maxRoundEntryCount = 400;
 export const maxDrinkPriceCents = 10_000;
 export const maxDepositCents = 1_000_000;
 
@@ -58,9 +59,27 @@ export const potEntryBodySchema = z
   });
 export type PotEntryInput = z.output<typeof potEntryBodySchema>;
 
+const roundDrinkSchema = z
+  .object(potEntryBodySchema.shape)
+  .pick({ memberId: true, units: true, expectedPriceCents: true })
+  .required()
+  .extend({ kind: potEntryKindSchema.exclude(['deposit']) });
+export type RoundDrink = z.output<typeof roundDrinkSchema>;
+
+const potRoundKeySchema = z.object(potEntryBodySchema.shape).pick({ id: true, teamId: true });
+export type PotRoundKey = z.output<typeof potRoundKeySchema>;
+
+export const potRoundBodySchema = potRoundKeySchema.extend({
+  /** Each becomes one entry. */
+  drinks: z.array(roundDrinkSchema).min(1).max(maxRoundEntryCount),
+});
+export type PotRoundInput = z.output<typeof potRoundBodySchema>;
+
 const potEntrySchema = z.object({
   id: idSchema,
   teamId: idSchema,
+  /** Null unless `createPotRound` logged the entry. */
+  roundId: idSchema.nullable().optional(),
   memberId: idSchema,
   /** Null when the member has deleted their account. */
   memberName: z.string().nullable(),
@@ -106,6 +125,8 @@ export type PotSummary = z.infer<typeof potSummarySchema>;
 const potSchema = potSummarySchema.extend({
   /** Lowest balance first. */
   members: z.array(potMemberSchema),
+  /** Those who are present at one of the team's activities today. Only with `canManage`. */
+  presentMemberIds: z.array(idSchema).optional(),
   /** Newest first. */
   latestEntries: z.array(potEntrySchema),
   hasMoreEntries: z.boolean(),
@@ -183,5 +204,22 @@ export const potRoutes = {
     access: 'member',
     params: idParamsSchema,
     response: potEntrySchema,
+  }),
+  createPotRound: defineRoute({
+    method: 'POST',
+    path: '/pot/rounds',
+    summary: 'Log drinks for several members, all or none; for a manager',
+    access: 'member',
+    body: potRoundBodySchema,
+    response: createListSchema(potEntrySchema),
+  }),
+  voidPotRound: defineRoute({
+    method: 'POST',
+    path: '/pot/rounds/void',
+    summary:
+      'Void a round within 24 hours, also one whose request has yet to arrive; for a manager',
+    access: 'member',
+    body: potRoundKeySchema,
+    response: createListSchema(potEntrySchema),
   }),
 };

@@ -40,6 +40,7 @@ import { squads } from './039-squads';
 import { followers } from './040-followers';
 import { playerPeriods } from './041-player-periods';
 import { invitations } from './042-invitations';
+import { potRounds } from './043-pot-rounds';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -85,4 +86,5 @@ export const migrationScripts: Record<string, string> = {
   '040-followers': followers,
   '041-player-periods': playerPeriods,
   '042-invitations': invitations,
+  '043-pot-rounds': potRounds,
 };

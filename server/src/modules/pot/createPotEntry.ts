@@ -1,27 +1,14 @@
 import { isTeamManager, type PotEntry, type PotEntryInput } from '@stickside/contract';
 
-import type { CallerContext, ClubContext, MemberContext } from '../../context';
+import type { ClubContext, MemberContext } from '../../context';
 import { ApplicationError, assertAllowed } from '../../errors';
-import { assertClubMember } from '../directory/memberQueries';
 import { getAudienceTeam } from '../directory/teamQueries';
 import { isPotMember } from './permissions';
 import { buildPotEntry, findPotEntry } from './potEntries';
-import { listPotMembers } from './potMembers';
-import { getPotPrices } from './potPrices';
+import { assertPotMembers } from './potMembers';
+import { getPotPrices, requirePrice } from './potPrices';
 
 type ResolvedInput = PotEntryInput & { memberId: string };
-
-/** Throws `notPotMember` unless `memberId` is in the team. A former member can still get a deposit. */
-async function assertPotMember(
-  context: CallerContext,
-  { teamId, memberId, kind }: ResolvedInput,
-): Promise<void> {
-  const potMembers = await listPotMembers(context, teamId);
-  const potMember = potMembers.find(member => member.memberId === memberId);
-  if (potMember && (!potMember.hasLeft || kind === 'deposit')) return;
-  await assertClubMember(context, memberId);
-  throw new ApplicationError('notPotMember', `member ${memberId} is not in team ${teamId}`);
-}
 
 async function authorizeEntry(context: MemberContext, input: ResolvedInput): Promise<void> {
   const { caller } = context;
@@ -32,7 +19,7 @@ async function authorizeEntry(context: MemberContext, input: ResolvedInput): Pro
     isOwnDrink ? isPotMember(caller, teamId) : isTeamManager(caller, teamId),
     `log kind ${kind} for member ${memberId}`,
   );
-  if (memberId !== caller.memberId) await assertPotMember(context, input);
+  if (memberId !== caller.memberId) await assertPotMembers(context, teamId, [input]);
 }
 
 async function calculateAmount(
@@ -41,18 +28,7 @@ async function calculateAmount(
 ): Promise<Pick<PotEntry, 'units' | 'amountCents'>> {
   if (kind === 'deposit') return { units: 1, amountCents };
   const prices = await getPotPrices(context, teamId);
-  const priceCents = prices[`${kind}Cents`];
-  if (priceCents === null) {
-    throw new ApplicationError('drinkPriceMissing', `team ${teamId} has no price for kind ${kind}`);
-  }
-  if (expectedPriceCents !== undefined && expectedPriceCents !== priceCents) {
-    throw new ApplicationError(
-      'drinkPriceChanged',
-      `kind ${kind} has priceCents=${priceCents}, received expectedPriceCents=${expectedPriceCents}`,
-      { priceCents },
-    );
-  }
-  return { units, amountCents: units * priceCents };
+  return { units, amountCents: units * requirePrice(prices, { kind, expectedPriceCents }) };
 }
 
 async function insertPotEntry(context: MemberContext, input: PotEntryInput): Promise<void> {

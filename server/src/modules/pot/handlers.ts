@@ -8,6 +8,7 @@ import { listPots } from './listPots';
 import { listPotBalances } from './openBalances';
 import { listPotEntries } from './potEntries';
 import { setPotPrices } from './potPrices';
+import { createPotRound, voidPotRound } from './potRounds';
 import { voidPotEntry } from './voidPotEntry';
 
 export const potHandlers: RouteHandlers<typeof potRoutes> = {
@@ -21,4 +22,6 @@ export const potHandlers: RouteHandlers<typeof potRoutes> = {
   setPotPrices: (context, { params, body }) => setPotPrices(context, params.id, body),
   createPotEntry: (context, { body }) => createPotEntry(context, body),
   voidPotEntry: (context, { params }) => voidPotEntry(context, params.id),
+  createPotRound: async (context, { body }) => ({ items: await createPotRound(context, body) }),
+  voidPotRound: async (context, { body }) => ({ items: await voidPotRound(context, body) }),
 };

@@ -16,6 +16,7 @@ function selectPotEntries({ db, club }: ClubContext) {
     .select([
       'id',
       'teamId',
+      'roundId',
       'memberId',
       'kind',
       'units',
@@ -54,6 +55,17 @@ export function findPotEntry(
   entryId: string,
 ): Promise<PotEntryRow | undefined> {
   return selectPotEntries(context).where('id', '=', entryId).executeTakeFirst();
+}
+
+export async function listRoundEntries(
+  context: CallerContext,
+  roundId: string,
+): Promise<PotEntry[]> {
+  const rows = await selectPotEntries(context)
+    .where('roundId', '=', roundId)
+    .orderBy('sequenceNumber')
+    .execute();
+  return rows.map(row => buildPotEntry(context, row));
 }
 
 /** Returns up to `pageSize` entries that precede `cursor`, newest first. */

@@ -1,7 +1,9 @@
-import { compareNames, type PotMember } from '@stickside/contract';
+import { compareNames, type PotEntry, type PotMember } from '@stickside/contract';
 
 import { addPhotoUrl } from '../../access/fileUrls';
 import type { CallerContext } from '../../context';
+import { ApplicationError } from '../../errors';
+import { assertClubMember } from '../directory/memberQueries';
 import { potMemberRoles } from './permissions';
 
 /** Returns the team's members and every other member who has an entry, lowest balance first. */
@@ -44,4 +46,24 @@ export async function listPotMembers(context: CallerContext, teamId: string): Pr
         first.balanceCents - second.balanceCents ||
         compareNames(first.name ?? '', second.name ?? ''),
     );
+}
+
+/** Throws `notPotMember` unless each `memberId` is in the team. A former member can still get a deposit. */
+export async function assertPotMembers(
+  context: CallerContext,
+  teamId: string,
+  entries: Pick<PotEntry, 'memberId' | 'kind'>[],
+): Promise<void> {
+  const potMembers = await listPotMembers(context, teamId);
+  const invalidEntries = entries.filter(({ memberId, kind }) => {
+    const potMember = potMembers.find(member => member.memberId === memberId);
+    return !potMember || (potMember.hasLeft && kind !== 'deposit');
+  });
+  const memberIds = [...new Set(invalidEntries.map(entry => entry.memberId))];
+  const [memberId] = memberIds;
+  if (!memberId) return;
+  await assertClubMember(context, memberId);
+  throw new ApplicationError('notPotMember', `member ${memberId} is not in team ${teamId}`, {
+    memberIds,
+  });
 }

@@ -1,7 +1,12 @@
-import { isTeamManager, type PotPrices, type RouteOutput } from '@stickside/contract';
+import {
+  isTeamManager,
+  type DrinkKind,
+  type PotPrices,
+  type RouteOutput,
+} from '@stickside/contract';
 
 import type { ClubContext, MemberContext } from '../../context';
-import { assertAllowed } from '../../errors';
+import { ApplicationError, assertAllowed } from '../../errors';
 import { getAudienceTeam } from '../directory/teamQueries';
 
 export async function getPotPrices({ db, club }: ClubContext, teamId: string): Promise<PotPrices> {
@@ -11,6 +16,25 @@ export async function getPotPrices({ db, club }: ClubContext, teamId: string): P
     .where(eb => eb.and({ clubId: club.id, teamId }))
     .executeTakeFirst();
   return prices ?? { beerCents: null, lemonadeCents: null };
+}
+
+/** Returns the price of one unit of `kind`. Throws when it is null or differs from `expectedPriceCents`. */
+export function requirePrice(
+  prices: PotPrices,
+  { kind, expectedPriceCents }: { kind: DrinkKind; expectedPriceCents?: number },
+): number {
+  const priceCents = prices[`${kind}Cents`];
+  if (priceCents === null) {
+    throw new ApplicationError('drinkPriceMissing', `the team has no price for kind ${kind}`);
+  }
+  if (expectedPriceCents !== undefined && expectedPriceCents !== priceCents) {
+    throw new ApplicationError(
+      'drinkPriceChanged',
+      `kind ${kind} has priceCents=${priceCents}, received expectedPriceCents=${expectedPriceCents}`,
+      { priceCents },
+    );
+  }
+  return priceCents;
 }
 
 export async function setPotPrices(

@@ -3,35 +3,9 @@ import { act, screen } from '@testing-library/react-native';
 import { requestTimeoutMs } from '@data/api/runWithTimeout';
 import { probeIntervalMs } from '@data/Connectivity';
 import { buildPot, buildPotEntry, potManagerFixture } from '@dev/fakeServer/fixtures/pot';
-import { createFixtureId, memberFixture } from '@dev/fakeServer/fixtures/session';
-import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
-
-function acceptEntries({ server }: TestApp) {
-  server.respond('createPotEntry', ({ body }) => buildPotEntry(body));
-}
-
-async function navigateToPot() {
-  await press('More');
-  await press('Pot');
-  await advanceTimers(50);
-}
-
-async function openPot(pot = buildPot(), listedPots = [pot]) {
-  const familyRoles = listedPots.map(({ team }) => ({
-    teamId: team.id,
-    teamName: team.name,
-    memberId: memberFixture.id,
-    role: 'player' as const,
-  }));
-  const app = new TestApp({ member: { familyRoles } });
-  app.server.respond('listPots', { items: listedPots });
-  app.server.respond('getPot', pot);
-  app.server.respond('voidPotEntry', ({ params }) => buildPotEntry({ ...params, voided: true }));
-  acceptEntries(app);
-  await app.launch();
-  await navigateToPot();
-  return app;
-}
+import { createFixtureId } from '@dev/fakeServer/fixtures/session';
+import { acceptEntries, navigateToPot, openPot } from '@dev/testing/openPot';
+import { advanceTimers, enterText, press, type TestApp } from '@dev/testing/TestApp';
 
 function getSentEntries({ server }: TestApp) {
   return server.getRequests('createPotEntry').map(({ body }) => body);

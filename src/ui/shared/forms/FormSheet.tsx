@@ -12,6 +12,8 @@ interface FormSheetProps<Input extends FieldValues, Output> extends Pick<
   'form' | 'onSubmit' | 'getConfirmation'
 > {
   title: string;
+  /** Stays under the title while the fields scroll. */
+  header?: ReactNode;
   submitLabel?: string;
   /** Says above the button what saving does. */
   submitHint?: string;
@@ -26,6 +28,7 @@ interface FormSheetProps<Input extends FieldValues, Output> extends Pick<
 /** A short form as a sheet. It confirms before discarding changes, and closes once saved. */
 export function FormSheet<Input extends FieldValues, Output>({
   title,
+  header,
   submitLabel,
   submitHint,
   isSubmitDisabled,
@@ -57,6 +60,7 @@ export function FormSheet<Input extends FieldValues, Output>({
         </>
       }
     >
+      {header}
       <ScrollContent gap="lg">{children}</ScrollContent>
     </Sheet>
   );

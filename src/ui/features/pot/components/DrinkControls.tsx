@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { listDrinks } from '@domain/pot';
 import { maxDrinkUnits, type Pot } from '@stickside/contract';
-import { Card, EmptyState, IconTile, Inline, ListRow } from '@ui/shared/components';
+import { Card, EmptyState, IconTile, Inline, ListRow, RowGroup } from '@ui/shared/components';
 
 import { DrinkButton } from './DrinkButton';
 import { RoundSheet } from './RoundSheet';
+import { TeamRoundSheet } from './TeamRoundSheet';
 
 interface DrinkControlsProps {
   pot: Pot;
@@ -15,11 +16,12 @@ interface DrinkControlsProps {
 
 export function DrinkControls({ pot, onSetPrices }: DrinkControlsProps): ReactNode {
   const { t } = useTranslation();
-  const [isRoundOpen, setIsRoundOpen] = useState(false);
+  const [sheetName, setSheetName] = useState<'round' | 'teamRound'>();
   const drinks = listDrinks(pot.prices);
   const [defaultDrink] = drinks;
   if (!defaultDrink) return <NoPrices pot={pot} onSetPrices={onSetPrices} />;
   if (!pot.canLogDrink) return null;
+  const sheetProps = { pot, defaultDrink, onClose: () => setSheetName(undefined) };
   return (
     <>
       <Inline wraps>
@@ -27,19 +29,26 @@ export function DrinkControls({ pot, onSetPrices }: DrinkControlsProps): ReactNo
           <DrinkButton key={drink.kind} teamId={pot.team.id} drink={drink} />
         ))}
       </Inline>
-      <Card>
+      <RowGroup>
+        {pot.canManage && (
+          <ListRow
+            leading={<IconTile icon="format-list-checks" />}
+            title={t('pot.teamRound.title')}
+            subtitle={t('pot.teamRound.hint')}
+            onPress={() => setSheetName('teamRound')}
+          />
+        )}
         <ListRow
           leading={<IconTile icon="account-group" tone="event" />}
           title={t('pot.round')}
           subtitle={
             pot.canManage ? t('pot.managerRoundHint') : t('pot.roundHint', { limit: maxDrinkUnits })
           }
-          onPress={() => setIsRoundOpen(true)}
+          onPress={() => setSheetName('round')}
         />
-      </Card>
-      {isRoundOpen && (
-        <RoundSheet pot={pot} defaultDrink={defaultDrink} onClose={() => setIsRoundOpen(false)} />
-      )}
+      </RowGroup>
+      {sheetName === 'round' && <RoundSheet {...sheetProps} />}
+      {sheetName === 'teamRound' && <TeamRoundSheet {...sheetProps} />}
     </>
   );
 }

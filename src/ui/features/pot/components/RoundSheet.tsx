@@ -17,7 +17,7 @@ const roundSchema = z
   .pick({ kind: true, units: true, memberId: true })
   .required();
 
-interface RoundSheetProps {
+export interface RoundSheetProps {
   pot: Pot;
   defaultDrink: Drink;
   onClose: () => void;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { PendingPotEntry } from '@data/PotEntrySender';
+import { calculateTotalCents, isRound } from '@domain/pot';
 import type { Pot } from '@stickside/contract';
 import {
   Button,
@@ -46,18 +47,19 @@ function UnconfirmedRow({ pot, entry }: { pot: Pot; entry: PendingPotEntry }): R
   const retryMutation = useSendEntryMutation('retry');
   const discardMutation = useDiscardEntryMutation();
   const { body, createdAt } = entry;
-  const { units = 1, expectedPriceCents = 0, amountCents = units * expectedPriceCents } = body;
   return (
     <View>
       <ListRow
         leading={<IconTile icon="cloud-alert" tone="danger" />}
         title={formatEntry(body)}
         subtitle={joinDetails(
-          pot.members.find(member => member.memberId === body.memberId)?.name,
+          isRound(body)
+            ? t('pot.teamRound.forTeam')
+            : pot.members.find(member => member.memberId === body.memberId)?.name,
           formatRelativeDay(createdAt) ?? formatDate(createdAt),
           formatTime(createdAt),
         )}
-        trailing={formatAmount(Math.abs(amountCents))}
+        trailing={formatAmount(Math.abs(calculateTotalCents(body)))}
       />
       <Inline wraps style={styles.actions}>
         <Button

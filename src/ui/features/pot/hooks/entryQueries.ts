@@ -8,8 +8,8 @@ import { hasErrorCode } from '@data/api/ApiError';
 import { PotEntrySender, type PendingPotEntry } from '@data/PotEntrySender';
 import { potRouteNames } from '@data/query/routeGroups';
 import { invalidateRoutes } from '@data/query/routeQueries';
-import { isSameEntry, type EntryValues } from '@domain/pot';
-import type { Pot, PotEntry, PotEntryInput } from '@stickside/contract';
+import { hasSameEntries, isRound, type PotInput, type PotValues } from '@domain/pot';
+import type { Pot, PotEntry } from '@stickside/contract';
 import { useToast } from '@ui/shared/feedback';
 import { translateError } from '@ui/shared/i18n';
 import { useCurrentMember, useRuntime } from '@ui/shared/runtime';
@@ -17,7 +17,7 @@ import { useCurrentMember, useRuntime } from '@ui/shared/runtime';
 import { useVoidEntryMutation } from './potQueries';
 import { usePotFormatters } from './usePotFormatters';
 
-type EntryMutation<Result> = UseMutationResult<Result, Error, PotEntryInput>;
+type EntryMutation<Result> = UseMutationResult<Result, Error, PotInput>;
 
 function useEntrySender(): PotEntrySender {
   const runtime = useRuntime();
@@ -25,17 +25,21 @@ function useEntrySender(): PotEntrySender {
   return useMemo(() => new PotEntrySender(runtime, memberId), [runtime, memberId]);
 }
 
-/** Sends an entry and shows a toast with Undo. During a `retry` the entry stays listed as unconfirmed. */
-export function useSendEntryMutation(requestType: 'create' | 'retry'): EntryMutation<PotEntry> {
+/** Sends an entry or a round and shows a toast with Undo. During a `retry` it stays listed as unconfirmed. */
+export function useSendEntryMutation(requestType: 'create' | 'retry'): EntryMutation<PotEntry[]> {
   const { t } = useTranslation();
   const { queryClient } = useRuntime();
   const { showToast } = useToast();
   const { formatAmount, formatEntry } = usePotFormatters();
   const sender = useEntrySender();
   const voidMutation = useVoidEntryMutation();
+  const discardMutation = useDiscardEntryMutation();
 
-  function formatError(error: Error, body: PotEntryInput): string {
-    if (hasErrorCode(error, 'drinkPriceChanged') && error.details.priceCents !== undefined) {
+  function formatError(error: Error, body: PotInput): string {
+    if (isRound(body)) {
+      if (hasErrorCode(error, 'drinkPriceChanged')) return t('pot.teamRound.priceChanged');
+      if (hasErrorCode(error, 'notPotMember')) return t('pot.teamRound.memberLeft');
+    } else if (hasErrorCode(error, 'drinkPriceChanged') && error.details.priceCents !== undefined) {
       return t('pot.priceChanged', {
         drink: formatEntry({ kind: body.kind }),
         amount: formatAmount(error.details.priceCents),
@@ -48,12 +52,18 @@ export function useSendEntryMutation(requestType: 'create' | 'retry'): EntryMuta
 
   return useMutation({
     mutationKey: ['potEntry', requestType],
-    mutationFn: (body: PotEntryInput) => sender.sendEntry(body),
-    onSuccess(entry) {
-      const onPress = (): void => voidMutation.mutate({ params: { id: entry.id } });
+    mutationFn: (body: PotInput) => sender.sendEntries(body),
+    onSuccess(entries, body) {
+      const isVoided = entries.every(entry => entry.voided);
+      const onPress = (): void =>
+        isRound(body)
+          ? discardMutation.mutate(body)
+          : voidMutation.mutate({ params: { id: body.id } });
       showToast({
-        message: t(entry.voided ? 'pot.entryVoided' : 'pot.logged', { entry: formatEntry(entry) }),
-        action: entry.canVoid ? { label: t('pot.undo'), onPress } : undefined,
+        message: t(isVoided ? 'pot.entryVoided' : 'pot.logged', { entry: formatEntry(body) }),
+        action: entries.some(entry => entry.canVoid)
+          ? { label: t('pot.undo'), onPress }
+          : undefined,
       });
     },
     onError: (error, body) => showToast({ kind: 'error', message: formatError(error, body) }),
@@ -68,7 +78,7 @@ export function useDiscardEntryMutation(): EntryMutation<void> {
   const { formatEntry } = usePotFormatters();
   const sender = useEntrySender();
   return useMutation({
-    mutationFn: (body: PotEntryInput) => sender.discardEntry(body.id),
+    mutationFn: (body: PotInput) => sender.discardEntries(body),
     onSuccess: (_result, body) =>
       showToast({ message: t('pot.entryDiscarded', { entry: formatEntry(body) }) }),
     onError(error, body) {
@@ -80,22 +90,25 @@ export function useDiscardEntryMutation(): EntryMutation<void> {
 }
 
 /**
- * Returns a sheet's `onSubmit`, whose calls together create one entry. After an unknown outcome,
- * equal values repeat the request, and edited values replace its entry.
+ * Returns a sheet's `onSubmit`, whose calls together create one entry or round. After an unknown
+ * outcome, equal values repeat the request, and edited values replace its entries.
  */
-export function useSubmitEntry(teamId: string): (values: EntryValues) => Promise<PotEntry> {
+export function useSubmitEntry(teamId: string): (values: PotValues) => Promise<PotEntry[]> {
   const sender = useEntrySender();
   const sendMutation = useSendEntryMutation('create');
   const discardMutation = useDiscardEntryMutation();
-  const unconfirmedBody = useRef<PotEntryInput>(undefined);
+  const unconfirmedAttempt = useRef<{ body: PotInput; isReplaced: boolean }>(undefined);
   return async values => {
-    if (unconfirmedBody.current && !isSameEntry(unconfirmedBody.current, values)) {
-      await discardMutation.mutateAsync(unconfirmedBody.current);
-      unconfirmedBody.current = undefined;
+    const attempt = unconfirmedAttempt.current;
+    if (attempt && (attempt.isReplaced || !hasSameEntries(attempt.body, values))) {
+      // A discard whose response is lost may have voided `body.id`, so that id is never sent again.
+      attempt.isReplaced = true;
+      await discardMutation.mutateAsync(attempt.body);
+      unconfirmedAttempt.current = undefined;
     }
-    const body = { ...values, teamId, id: unconfirmedBody.current?.id ?? uuid.v4() };
+    const body = { ...values, teamId, id: unconfirmedAttempt.current?.body.id ?? uuid.v4() };
     return sendMutation.mutateAsync(body).finally(() => {
-      if (sender.isPending(body.id)) unconfirmedBody.current = body;
+      if (sender.isPending(body.id)) unconfirmedAttempt.current = { body, isReplaced: false };
     });
   };
 }
@@ -105,10 +118,11 @@ export function useUnconfirmedEntries({ team, latestEntries }: Pot): PendingPotE
   const sender = useEntrySender();
   const inFlightIds = useMutationState({
     filters: { mutationKey: ['potEntry', 'create'], status: 'pending' },
-    select: ({ state }) => (state.variables as PotEntryInput).id,
+    select: ({ state }) => (state.variables as PotInput).id,
   });
   useEffect(() => {
-    for (const { id } of latestEntries) {
+    for (const entry of latestEntries) {
+      const id = entry.roundId ?? entry.id;
       if (!inFlightIds.includes(id)) sender.removePendingEntry(id);
     }
   }, [sender, latestEntries, inFlightIds]);

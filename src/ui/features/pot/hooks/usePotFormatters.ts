@@ -1,13 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import { formatMoney } from '@domain/numberFormats';
-import type { Drink, EntryValues } from '@domain/pot';
+import { drinkKinds, isRound, type Drink, type PotValues } from '@domain/pot';
+import { countUnits } from '@domain/potRound';
 import { useLanguage } from '@ui/shared/i18n';
 
 interface PotFormatters {
   formatAmount: (cents: number) => string;
-  /** "3 beers", "Deposit" or "Refund" */
-  formatEntry: (entry: EntryValues) => string;
+  /** "3 beers", "3 beers + 1 lemonade", "Deposit" or "Refund" */
+  formatEntry: (values: PotValues) => string;
   /** "Log 3 beers · € 4.50" */
   formatLogAction: (drink: Drink, units: number) => string;
   /** "Your balance € 5.50"; undefined for a parent, who has none. */
@@ -20,7 +21,15 @@ export function usePotFormatters(): PotFormatters {
   const formatAmount = (cents: number): string => formatMoney(cents, language);
   return {
     formatAmount,
-    formatEntry({ kind, units = 1, amountCents = 0 }) {
+    formatEntry(values) {
+      if (isRound(values)) {
+        return drinkKinds
+          .map(kind => ({ kind, count: countUnits(values.drinks, kind) }))
+          .filter(({ count }) => count > 0)
+          .map(({ kind, count }) => t(`pot.units.${kind}`, { count }))
+          .join(' + ');
+      }
+      const { kind, units = 1, amountCents = 0 } = values;
       if (kind !== 'deposit') return t(`pot.units.${kind}`, { count: units });
       return t(amountCents < 0 ? 'pot.refund' : 'pot.deposit');
     },
