@@ -130,7 +130,7 @@ describe('messages', () => {
 
     await sendMessage(await openConversation(author), messageBody);
 
-    await readerPhone.getControl(/Message from Noor Bakker/).waitFor();
+    await readerPhone.getControl(/Message from Noor Bakker/, 'group').waitFor();
     expect(await readerPhone.getText(messageBody).count()).toBe(1);
   });
 
@@ -139,7 +139,7 @@ describe('messages', () => {
     await createMessage(team, author, { body: messageBody });
     const readerPhone = await openConversation(reader);
 
-    await readerPhone.press(/Message from Noor Bakker/);
+    await readerPhone.longPress(/Message from Noor Bakker/, 'group');
     await readerPhone.press('Report to the admins');
     await readerPhone.press('Report');
     await readerPhone.waitForText('Reported to the club admins');
@@ -193,7 +193,7 @@ describe('messages', () => {
 
     await sendMessage(phone, 'Back again');
 
-    await phone.getControl(/Your message/).waitFor();
+    await phone.getControl(/Your message/, 'group').waitFor();
     await expect.poll(() => isAboveComposer(phone, 'Back again')).toBe(true);
   });
 });

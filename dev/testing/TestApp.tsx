@@ -103,6 +103,11 @@ export async function press(name: string | RegExp, role = 'button'): Promise<voi
   await advanceTimers(50);
 }
 
+export async function longPress(name: string | RegExp, role: string): Promise<void> {
+  fireEvent(await screen.findByRole(role, { name }), 'longPress');
+  await advanceTimers(50);
+}
+
 export async function enterText(label: string | RegExp, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await advanceTimers(50);

@@ -48,6 +48,14 @@ export class Phone {
     await this.getControl(name, role).and(interactiveElements).first().click();
   }
 
+  /** Holds the first matching control until a sheet opens. */
+  async longPress(name: string | RegExp, role: Role): Promise<void> {
+    await this.getControl(name, role).first().hover();
+    await this.page.mouse.down();
+    await this.page.getByRole('dialog').waitFor();
+    await this.page.mouse.up();
+  }
+
   async openTab(name: string): Promise<void> {
     await this.press(name, 'tab');
   }

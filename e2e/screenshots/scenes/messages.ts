@@ -22,7 +22,7 @@ async function openConversation(context: SceneContext): Promise<void> {
 
 async function openMessageMenu(context: SceneContext): Promise<void> {
   await openConversation(context);
-  await context.phone.press(/Emre Öztürk/);
+  await context.phone.longPress(/Emre Öztürk/, 'group');
 }
 
 export const scenes: Scene[] = [

@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import {
@@ -9,7 +9,7 @@ import {
 } from '@dev/fakeServer/fixtures/messages';
 import { clubFixture, teamFixture as team } from '@dev/fakeServer/fixtures/session';
 import { openAdmin } from '@dev/testing/openScreens';
-import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
+import { advanceTimers, enterText, longPress, press, TestApp } from '@dev/testing/TestApp';
 
 const club = { modules: { ...clubFixture.modules, chat: true } };
 const pollIntervalMs = 3_000;
@@ -281,11 +281,56 @@ describe('sending', () => {
   });
 });
 
+describe("a message's bubble", () => {
+  const url = 'https://example.org/menu';
+
+  function runAccessibilityAction(label: string) {
+    const bubble = screen.getByRole('group', { name: /Message from Noor Bakker/ });
+    const actions: { name: string; label: string }[] = bubble.props.accessibilityActions;
+    const actionName = actions.find(action => action.label === label)?.name;
+    fireEvent(bubble, 'accessibilityAction', { nativeEvent: { actionName } });
+    return advanceTimers(50);
+  }
+
+  it('explains the long press after a tap', async () => {
+    await openConversation();
+
+    await press(/Message from Noor Bakker/, 'group');
+
+    expect(screen.getByText('Press and hold a message for options')).toBeVisible();
+  });
+
+  it('opens the menu instead of the link after a long press on a link', async () => {
+    const { services } = await openConversation([buildMessage({ body: `Menu: ${url}` })]);
+
+    await userEvent.longPress(screen.getByRole('link', { name: url }), { duration: 600 });
+
+    expect(screen.getByText('Report to the admins')).toBeVisible();
+    expect(services.linkOpener.openedUrls).toEqual([]);
+  });
+
+  it('opens the menu with a screen reader action', async () => {
+    await openConversation();
+
+    await runAccessibilityAction('Show options');
+
+    expect(screen.getByText('Report to the admins')).toBeVisible();
+  });
+
+  it('opens a link with a screen reader action', async () => {
+    const { services } = await openConversation([buildMessage({ body: `Menu: ${url}` })]);
+
+    await runAccessibilityAction(`Open ${url}`);
+
+    expect(services.linkOpener.openedUrls).toEqual([url]);
+  });
+});
+
 describe("a message's menu", () => {
   it('has no Delete action when `canDelete` is false', async () => {
     await openConversation();
 
-    await press(/Message from Noor Bakker/);
+    await longPress(/Message from Noor Bakker/, 'group');
 
     expect(screen.getByText('Copy text')).toBeVisible();
     expect(screen.queryByText('Delete message')).toBeNull();
@@ -294,7 +339,7 @@ describe("a message's menu", () => {
   it('deletes a message on an older page', async () => {
     await openWithOlderPage(buildMessage({ body: 'Older', canDelete: true }));
 
-    await press(/Message from Noor Bakker/);
+    await longPress(/Message from Noor Bakker/, 'group');
     await press('Delete message');
 
     expect(await screen.findByText('Message deleted')).toBeVisible();
@@ -304,7 +349,7 @@ describe("a message's menu", () => {
   it("removes a blocked author's messages from older pages", async () => {
     await openWithOlderPage();
 
-    await press(/Message from Noor Bakker/);
+    await longPress(/Message from Noor Bakker/, 'group');
     await press('Block Noor Bakker');
 
     expect(await screen.findByText('Noor Bakker is blocked')).toBeVisible();
@@ -315,7 +360,7 @@ describe("a message's menu", () => {
     const message = buildMessage();
     const { server } = await openConversation([message]);
 
-    await press(/Message from Noor Bakker/);
+    await longPress(/Message from Noor Bakker/, 'group');
     await press('Report to the admins');
     await enterText(/^What is wrong/, 'Unkind');
     await press('Report');

@@ -10,12 +10,15 @@ interface LinkedTextProps extends Omit<ComponentProps<typeof Typography>, 'child
   text: string;
   /** On a coloured background, pass the same value as `color`. */
   linkColor?: ColorName;
+  /** A link becomes the touch responder, so a pressable parent does not receive its long press. */
+  onLinkLongPress?: () => void;
 }
 
 /** Selectable text in which web addresses, e-mail addresses and phone numbers are tappable. */
 export function LinkedText({
   text,
   linkColor = 'primary',
+  onLinkLongPress,
   ...textProps
 }: LinkedTextProps): ReactNode {
   const { openUrl } = useLinkOpener();
@@ -31,7 +34,7 @@ export function LinkedText({
             weight="medium"
             color={linkColor}
             onPress={() => openUrl(url)}
-            onLongPress={textProps.onLongPress}
+            onLongPress={onLinkLongPress}
             style={[textProps.style, styles.link]}
           >
             {segmentText}

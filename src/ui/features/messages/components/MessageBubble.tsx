@@ -5,10 +5,15 @@ import { Keyboard, View } from 'react-native';
 
 import type { MessageRow } from '@domain/messageHistory';
 import type { Message } from '@stickside/contract';
-import { Avatar, IconButton, Typography } from '@ui/shared/components';
+import { Avatar, Touchable, Typography } from '@ui/shared/components';
+import { useToast } from '@ui/shared/feedback';
 import { useFormatters } from '@ui/shared/i18n';
 import { LinkedText } from '@ui/shared/links/LinkedText';
 import { defineThemedStyles, radii, spacing } from '@ui/shared/theme';
+
+import { useBubbleAccessibility } from '../hooks/useBubbleAccessibility';
+
+const avatarWidth = 44;
 
 export function getMessageTitle(t: TFunction, { isOwn, author }: Message): string {
   return isOwn ? t('messages.ownMessage') : t('messages.messageOf', { name: author.name });
@@ -22,16 +27,24 @@ export function MessageBubble({
 }: MessageRow & { onOpenMenu: (message: Message) => void }): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { showToast } = useToast();
   const { formatTime, formatDayHeading } = useFormatters();
   const { author, body, createdAt, isOwn, isDeleted } = message;
   const isFilled = isOwn && !isDeleted;
   const filledTextColor = isFilled ? 'onPrimary' : undefined;
   const showsAuthor = isFirstOfGroup && !isOwn;
   const time = formatTime(createdAt);
+  const text = isDeleted ? t('messages.deleted') : body;
+  const accessibilityProps = useBubbleAccessibility(body, openMenu);
 
   function openMenu(): void {
     Keyboard.dismiss();
     onOpenMenu(message);
+  }
+
+  function handlePress(): void {
+    if (Keyboard.isVisible()) Keyboard.dismiss();
+    else showToast({ message: t('messages.longPressHint') });
   }
 
   return (
@@ -45,7 +58,14 @@ export function MessageBubble({
         <View style={!isOwn && styles.avatar}>
           {showsAuthor && <Avatar name={author.name} photoUrl={author.photoUrl} />}
         </View>
-        <View
+        <Touchable
+          role="group"
+          aria-label={`${getMessageTitle(t, message)}, ${time}: ${text}`}
+          {...(!isDeleted && {
+            ...accessibilityProps,
+            onPress: handlePress,
+            onLongPress: openMenu,
+          })}
           style={[
             styles.bubble,
             isFilled && styles.filledBubble,
@@ -58,14 +78,15 @@ export function MessageBubble({
             </Typography>
           )}
           {isDeleted ? (
-            <Typography color="textMuted">{t('messages.deleted')}</Typography>
+            <Typography color="textMuted">{text}</Typography>
           ) : (
             <LinkedText
               text={body}
               color={filledTextColor}
               linkColor={filledTextColor}
+              // Selectable text would handle the long press itself.
               selectable={false}
-              onLongPress={openMenu}
+              onLinkLongPress={openMenu}
             />
           )}
           <Typography
@@ -76,15 +97,7 @@ export function MessageBubble({
           >
             {time}
           </Typography>
-        </View>
-        {!isDeleted && (
-          <IconButton
-            icon="dots-vertical"
-            color="outline"
-            label={t('messages.actions', { message: getMessageTitle(t, message), time })}
-            onPress={openMenu}
-          />
-        )}
+        </Touchable>
       </View>
     </View>
   );
@@ -100,10 +113,10 @@ const useStyles = defineThemedStyles(palette => ({
     borderRadius: radii.control,
     backgroundColor: palette.subtle,
   },
-  row: { flexDirection: 'row', paddingTop: spacing.xs },
-  ownRow: { flexDirection: 'row-reverse' },
+  row: { flexDirection: 'row', paddingTop: spacing.xs, paddingRight: spacing.xl },
+  ownRow: { flexDirection: 'row-reverse', paddingLeft: avatarWidth + spacing.xl, paddingRight: 0 },
   firstRow: { paddingTop: spacing.md },
-  avatar: { width: 44 },
+  avatar: { width: avatarWidth },
   bubble: {
     flexShrink: 1,
     paddingHorizontal: spacing.md,

@@ -16,7 +16,9 @@ export const messageTexts = defineTexts({
     deleted: 'Message deleted',
     messageOf: 'Message from {{name}}',
     ownMessage: 'Your message',
-    actions: 'Actions: {{message}}, {{time}}',
+    openMenu: 'Show options',
+    openLink: 'Open {{link}}',
+    longPressHint: 'Press and hold a message for options',
     copy: 'Copy text',
     copied: 'Text copied',
     delete: 'Delete message',
@@ -39,7 +41,7 @@ export const messageTexts = defineTexts({
     nobodyBlocked: "You haven't blocked anyone.",
     conductTitle: 'Keep it sporting',
     conduct:
-      'Children and parents read along. Tap the dots beside a hurtful message to report it to the club admins or block its author.',
+      'Children and parents read along. Press and hold a hurtful message to report it to the club admins or block its author.',
     conductAndBlocks: 'Conduct and blocking',
     reports: {
       title: 'Reported messages',
@@ -73,7 +75,9 @@ export const messageTexts = defineTexts({
     deleted: 'Bericht verwijderd',
     messageOf: 'Bericht van {{name}}',
     ownMessage: 'Jouw bericht',
-    actions: 'Acties: {{message}}, {{time}}',
+    openMenu: 'Opties tonen',
+    openLink: '{{link}} openen',
+    longPressHint: 'Houd een bericht ingedrukt voor opties',
     copy: 'Tekst kopiëren',
     copied: 'Tekst gekopieerd',
     delete: 'Bericht verwijderen',
@@ -96,7 +100,7 @@ export const messageTexts = defineTexts({
     nobodyBlocked: 'Je hebt niemand geblokkeerd.',
     conductTitle: 'Hou het sportief',
     conduct:
-      'Kinderen en ouders lezen mee. Via de puntjes naast een kwetsend bericht rapporteer je het aan de beheerders of blokkeer je de afzender.',
+      'Kinderen en ouders lezen mee. Houd een kwetsend bericht ingedrukt om het aan de beheerders te rapporteren of de afzender te blokkeren.',
     conductAndBlocks: 'Gedrag en blokkeren',
     reports: {
       title: 'Gerapporteerde berichten',
