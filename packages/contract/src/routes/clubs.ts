@@ -40,12 +40,21 @@ export const clubBodySchema = z
     timeZone: createTextSchema(64),
     privacyPolicyUrl: allowBlank(webUrlSchema),
     modules: clubModulesSchema.partial(),
+    /** A new value must use `https`. */
     foodOrderingUrl: allowBlank(webUrlSchema),
     /** A YouTube link or video id; the id is stored. */
     foodVideoId: allowBlank(youTubeVideoSchema),
   })
   .partial();
 export type ClubChanges = z.output<typeof clubBodySchema>;
+
+/** A release build loads no `http` page. `savedUrl` is exempt, so that it does not block other edits. */
+export function isOrderingUrlAllowed(
+  url: string | null | undefined,
+  savedUrl?: string | null,
+): boolean {
+  return !url || url === savedUrl || url.startsWith('https://');
+}
 
 const clubSettingsSchema = clubSchema.extend({
   logoFileId: idSchema.nullable(),

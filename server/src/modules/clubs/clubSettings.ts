@@ -1,8 +1,8 @@
-import type { ClubChanges, ClubSettings } from '@stickside/contract';
+import { isOrderingUrlAllowed, type ClubChanges, type ClubSettings } from '@stickside/contract';
 
 import type { ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
-import { ApplicationError } from '../../errors';
+import { ApplicationError, createFieldError } from '../../errors';
 import { buildClub, clubColumns, lockClub } from '../directory/clubQueries';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { isRenamed, renameStandingRows } from '../teams/renameStandingRows';
@@ -35,6 +35,10 @@ export async function updateClub(
   assertOwnClub(context, clubId);
   const savedClub = await lockClub(context);
   const oldZone = savedClub.timeZone;
+  const { foodOrderingUrl: savedOrderingUrl } = await getClubSettings(context, clubId);
+  if (!isOrderingUrlAllowed(fields.foodOrderingUrl, savedOrderingUrl)) {
+    throw createFieldError('foodOrderingUrl', 'insecureUrl');
+  }
   await assertUsableFile(context, fields.logoFileId, 'logo');
   const newZone = fields.timeZone ? await resolveTimeZone(db, fields.timeZone) : oldZone;
   await db

@@ -94,12 +94,22 @@ describe('PATCH /clubs/:id', () => {
     ['foodVideoId', `https://example.org/watch?v=${videoId}`, 'invalidVideo'],
     ['foodVideoId', `https://youtu.be/${videoId}x`, 'invalidVideo'],
     ['foodOrderingUrl', 'javascript:alert(1)', 'invalidUrl'],
+    ['foodOrderingUrl', 'HTTP://example.org/order', 'insecureUrl'],
     ['timeZone', 'Europe/Duinrand', 'invalidTimeZone'],
     ['name', ' ', 'required'],
   ])('rejects %s "%s"', async (fieldName, value, expectedCode) => {
     const { body } = await updateClub(await createClub(server), { [fieldName]: value });
 
     expect(body.fieldErrors).toEqual({ [fieldName]: expectedCode });
+  });
+
+  it('accepts an unchanged http foodOrderingUrl', async () => {
+    const foodOrderingUrl = 'http://example.org/order';
+    const club = await createClub(server, { foodOrderingUrl });
+
+    const { body } = await updateClub(club, { foodOrderingUrl, address: 'Zeeweg 1' });
+
+    expect(body).toMatchObject({ foodOrderingUrl, address: 'Zeeweg 1' });
   });
 
   it('rejects a private file as logo', async () => {

@@ -4,9 +4,9 @@ import { clubSettingsFixture } from '@dev/fakeServer/fixtures/admin';
 import { openAdmin } from '@dev/testing/openScreens';
 import { enterText, press, setSwitch } from '@dev/testing/TestApp';
 
-async function openSettings() {
+async function openSettings(overrides = {}) {
   const { server } = await openAdmin();
-  server.respond('getClubSettings', clubSettingsFixture);
+  server.respond('getClubSettings', { ...clubSettingsFixture, ...overrides });
   server.respond('updateClub', clubSettingsFixture);
   await press('Club settings');
   return server;
@@ -57,6 +57,26 @@ it('shows the invalid field of a disabled module', async () => {
   await press('Save');
 
   expect(screen.getByText('Paste a link to a YouTube video.')).toBeVisible();
+});
+
+it('rejects an http ordering page', async () => {
+  const server = await openSettings();
+  await setSwitch('Food ordering', true);
+  await enterText(/^Ordering page/, 'http://example.org/order');
+
+  await press('Save');
+
+  expect(screen.getByText(/only open a link that starts with https/)).toBeVisible();
+  expect(server.getRequests('updateClub')).toEqual([]);
+});
+
+it('saves another field while the stored ordering page uses http', async () => {
+  const server = await openSettings({ foodOrderingUrl: 'http://example.org/order' });
+  await enterText('Address', 'Zeeweg 1');
+
+  await press('Save');
+
+  expect(server.getRequests('updateClub')[0]?.body).toEqual({ address: 'Zeeweg 1' });
 });
 
 it('keeps the field values when saving fails', async () => {

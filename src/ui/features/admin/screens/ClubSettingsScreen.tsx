@@ -1,8 +1,13 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { clubBodySchema, clubModulesSchema, type RouteOutput } from '@stickside/contract';
+import {
+  clubBodySchema,
+  clubModulesSchema,
+  isOrderingUrlAllowed,
+  type RouteOutput,
+} from '@stickside/contract';
 import { Section } from '@ui/shared/components';
 import { ImageField } from '@ui/shared/files';
 import {
@@ -24,7 +29,12 @@ const formSchema = clubBodySchema.omit({ modules: true }).extend(clubModulesSche
 function ClubSettingsForm({ timeZones, ...settings }: RouteOutput<'getClubSettings'>): ReactNode {
   const { t } = useTranslation();
   const params = { id: settings.id };
-  const form = useZodForm(formSchema, {
+  const [initialOrderingUrl] = useState(settings.foodOrderingUrl);
+  const schema = formSchema.refine(
+    values => isOrderingUrlAllowed(values.foodOrderingUrl, initialOrderingUrl),
+    { path: ['foodOrderingUrl'], error: 'insecureUrl' },
+  );
+  const form = useZodForm(schema, {
     ...settings,
     ...settings.modules,
     foodVideoId: settings.foodVideoId && `https://youtu.be/${settings.foodVideoId}`,
@@ -32,6 +42,9 @@ function ClubSettingsForm({ timeZones, ...settings }: RouteOutput<'getClubSettin
   const { control } = form;
   const { errors } = useFormState({ control });
   const hasFoodModule = useWatch({ control, name: 'food' });
+  const orderingUrl = useWatch({ control, name: 'foodOrderingUrl' });
+  const hasInsecureSavedUrl =
+    orderingUrl === initialOrderingUrl && !isOrderingUrlAllowed(orderingUrl);
   // An invalid field stays visible while its module is off, because it prevents saving.
   const showsFoodFields = [hasFoodModule, errors.foodOrderingUrl, errors.foodVideoId].some(Boolean);
   const updateMutation = useUpdateClubMutation();
@@ -97,6 +110,11 @@ function ClubSettingsForm({ timeZones, ...settings }: RouteOutput<'getClubSettin
             control={control}
             name={name}
             label={t(`admin.club.${name}`)}
+            hint={
+              name === 'foodOrderingUrl' && hasInsecureSavedUrl
+                ? t('validation.insecureUrl')
+                : undefined
+            }
             placeholder="https://"
             kind="url"
           />

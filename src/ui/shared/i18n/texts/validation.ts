@@ -27,6 +27,7 @@ export const validationTexts = defineTexts({
     nestedLocation: "A sub-location can't have sub-locations.",
     otherTeamLocation: 'A location here belongs to another team. Add it for this team instead.',
     notInTeam: "Choose a team member or a player's parent.",
+    insecureUrl: 'The app can only open a link that starts with https://.',
     invalidVideo: 'Paste a link to a YouTube video.',
     rangeTooLong: 'Choose a period of at most {{limit}} days.',
     invalidCoordinates:
@@ -61,6 +62,7 @@ export const validationTexts = defineTexts({
     nestedLocation: 'Een sublocatie kan geen sublocaties hebben.',
     otherTeamLocation: 'Een locatie is van een ander team. Voeg die voor dit team opnieuw toe.',
     notInTeam: 'Kies een teamlid of een ouder van een speler.',
+    insecureUrl: 'De app kan alleen een link openen die begint met https://.',
     invalidVideo: 'Plak een link naar een YouTube-video.',
     rangeTooLong: 'Kies een periode van maximaal {{limit}} dagen.',
     invalidCoordinates:
