@@ -19,6 +19,7 @@ import { seedMembers } from './seedMembers';
 import { seedMessages } from './seedMessages';
 import { seedNews } from './seedNews';
 import { seedNotifications } from './seedNotifications';
+import { seedPortraits } from './seedPortraits';
 import { seedPots } from './seedPots';
 import { seedReferees } from './seedReferees';
 import { seedRota } from './seedRota';
@@ -61,6 +62,7 @@ async function seedClubAndTeams({ db, clubId, getId }: DemoClub): Promise<void> 
 const seedSteps = [
   seedClubAndTeams,
   seedMembers,
+  seedPortraits,
   seedSessions,
   seedCalendarFeed,
   seedLocations,

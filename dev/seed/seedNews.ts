@@ -1,6 +1,3 @@
-import { storeFile } from '@server/modules/files/storeFile';
-import type { FilePurpose } from '@stickside/contract';
-
 import { buildPdf } from './buildPdf';
 import { addMinutes, getLocalInstant, type DemoClub } from './DemoClub';
 import { demoDocuments } from './demoDocuments';
@@ -8,22 +5,7 @@ import { demoNews, type DemoNewsItem } from './demoNews';
 import { renderScene } from './drawings/scenes';
 import { drawCrest, renderSvg } from './drawings/shapes';
 import { renderSponsorBanner, sponsorBanners, type SponsorBanner } from './drawings/sponsorBanners';
-
-/** Returns the id of the stored file. */
-async function seedFile(
-  demo: DemoClub,
-  purpose: FilePurpose,
-  name: string,
-  content: Buffer | Promise<Buffer>,
-): Promise<string> {
-  const file = await storeFile(demo, {
-    clubId: demo.clubId,
-    purpose,
-    name,
-    content: await content,
-  });
-  return file.id;
-}
+import { seedFile } from './seedFile';
 
 async function seedLogo(demo: DemoClub): Promise<void> {
   const crest = renderSvg(384, 384, drawCrest(0, 0, 384))
