@@ -1,5 +1,5 @@
 import moment from 'moment';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
 import { Button, Image, Modal, StyleSheet, Text, TextInput, View } from 'react-native';
 
 import type {
@@ -42,8 +42,18 @@ function ImageGallery({ images, initialIndex }: ImageGalleryProps): ReactNode {
   );
 }
 
+export interface DateTimeInputProps extends Pick<DateTimeDialogProps, 'mode'> {
+  label: string;
+  text: string;
+  onChange: (text: string) => void;
+}
+
+function DateTimeTextInput({ label, text, onChange }: DateTimeInputProps): ReactNode {
+  return <TextInput aria-label={label} value={text} onChangeText={onChange} />;
+}
+
 /** Takes the date as YYYY-MM-DD, or the time as HH:mm, in a field named "Picked value". */
-function DateTimeDialog({
+export function DateTimeDialog({
   mode,
   value,
   title,
@@ -52,7 +62,8 @@ function DateTimeDialog({
   cancelLabel,
   onConfirm,
   onCancel,
-}: DateTimeDialogProps): ReactNode {
+  Input = DateTimeTextInput,
+}: DateTimeDialogProps & { Input?: ComponentType<DateTimeInputProps> }): ReactNode {
   const format = mode === 'date' ? 'YYYY-MM-DD' : 'HH:mm';
   const [text, setText] = useState(moment(value).format(format));
   const pickedValue = moment(text, format, true);
@@ -60,13 +71,7 @@ function DateTimeDialog({
     <Modal transparent aria-label={title} onRequestClose={onCancel}>
       <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
         <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
-          <TextInput
-            aria-label="Picked value"
-            placeholder={format}
-            value={text}
-            onChangeText={setText}
-            style={[styles.input, { color: colors.text }]}
-          />
+          <Input label="Picked value" mode={mode} text={text} onChange={setText} />
           <Button
             title={confirmLabel}
             disabled={!pickedValue.isValid()}
@@ -87,5 +92,4 @@ const styles = StyleSheet.create({
   image: { flex: 1 },
   backdrop: { flex: 1, justifyContent: 'center', padding: 32 },
   dialog: { gap: 8, padding: 16, borderRadius: 12 },
-  input: { padding: 8, fontSize: 20, textAlign: 'center' },
 });

@@ -1,13 +1,10 @@
-import type { ReactNode } from 'react';
-
-import type { WebPageProps } from '@domain/services/NativeViews';
 import type { Services } from '@domain/services/Services';
 
 import { createFakeServices, type FakeServices } from '../createFakeServices';
-import { fakeNativeViews } from '../fakeNativeViews';
 import { offlineKey, pushTokenKey } from '../storageItems';
 import { browserDialogs } from './browserDialogs';
 import { browserFilePicker, browserFileUploader } from './browserFiles';
+import { browserViews } from './browserViews';
 
 type BrowserServiceName = 'clock' | 'dialogs' | 'filePicker';
 export type PreviewServices = Omit<FakeServices, BrowserServiceName> &
@@ -18,15 +15,6 @@ declare global {
     /** Lets end-to-end tests control the fake services. */
     previewServices: PreviewServices;
   }
-}
-
-/** Shows the server's own pages, such as the PDF viewer. Other sites block framing. */
-function WebPage(props: WebPageProps): ReactNode {
-  const { url, accessibilityLabel, onLoad } = props;
-  if (!url.startsWith(location.origin)) return <fakeNativeViews.WebPage {...props} />;
-  return (
-    <iframe src={url} title={accessibilityLabel} onLoad={onLoad} style={{ flex: 1, border: 0 }} />
-  );
 }
 
 /** A fake phone whose storage, and whose Offline switch, persist across a reload. */
@@ -56,6 +44,6 @@ export function createPreviewServices(): PreviewServices {
     clock: { now: () => new Date() },
     dialogs: browserDialogs,
     filePicker: browserFilePicker,
-    views: { ...fakeNativeViews, WebPage },
+    views: browserViews,
   };
 }

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { Database } from '@server/db/database';
 
+import { demoOrderingUrl } from '../demoOrderingPage';
 import { createRandom } from './createRandom';
 import type { DemoClub } from './DemoClub';
 import { demoTeams } from './demoTeams';
@@ -40,7 +41,7 @@ async function seedClubAndTeams({ db, clubId, getId }: DemoClub): Promise<void> 
       hasChatModule: true,
       hasHoursModule: true,
       hasFoodModule: true,
-      foodOrderingUrl: 'https://example.org/order',
+      foodOrderingUrl: demoOrderingUrl,
       // A placeholder id: the fictional club has no video.
       foodVideoId: 'DuinrandBar',
     })

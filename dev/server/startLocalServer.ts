@@ -13,6 +13,7 @@ import { startWorker } from '@server/jobs/startWorker';
 import { addInvitationJob } from '@server/modules/invitations/sendNextInvitation';
 import { addFanOutJob } from '@server/modules/notifications/pushJobs';
 
+import { demoOrderingHtml, demoOrderingPath } from '../demoOrderingPage';
 import { FakeMailer, FakePushSender } from './fakeAdapters';
 
 /** Every local client shares one address, so the per-IP limits are raised. */
@@ -72,6 +73,13 @@ export async function startLocalServer(options: LocalServerOptions): Promise<Loc
   const undocumentedRoute = { schema: { hide: true } };
   server.get('/dev/mail', undocumentedRoute, () => ({ items: mailer.sentMail }));
   server.get('/dev/push', undocumentedRoute, () => ({ items: pushSender.sentMessages }));
+  server.get(demoOrderingPath, undocumentedRoute, (_request, reply) =>
+    reply
+      // Without the default `frame-ancestors`, because the preview shows the page in a frame.
+      .header('content-security-policy', "default-src 'none'; style-src 'unsafe-inline'")
+      .type('text/html; charset=utf-8')
+      .send(demoOrderingHtml),
+  );
   const url = await server.listen({ host, port });
   const jobDependencies = {
     clock,

@@ -81,7 +81,7 @@ export class Phone {
   /** Sets a date (YYYY-MM-DD) or a time (HH:mm) through the button with `name`. */
   async pickDateTime(name: string | RegExp, text: string): Promise<void> {
     await this.press(name);
-    await this.enterText('Picked value', text);
+    await this.page.getByLabel('Picked value').fill(text);
     await this.page.getByRole('dialog').last().getByRole('button').first().click();
   }
 
