@@ -26,6 +26,11 @@ export function groupRoundMembers({
   };
 }
 
+/** `members` omits a former member whose balance is zero. */
+export function hasLeftTeam({ members }: Pot, memberId: string): boolean {
+  return members.find(member => member.memberId === memberId)?.hasLeft ?? true;
+}
+
 /** Counts the units of `kind` for `memberId`, or for everyone without it. */
 export function countUnits(drinks: RoundDrink[], kind: DrinkKind, memberId?: string): number {
   return drinks

@@ -126,6 +126,15 @@ it("removes only the former member's drinks after `notPotMember`", async () => {
   expect(screen.getByText('1 beer · € 1.50')).toBeVisible();
 });
 
+it('skips a member who has left in One each', async () => {
+  const app = await enterTwoBeers();
+  await pollPot(app, { members: membersAfterDeparture });
+
+  await press('One each');
+
+  expect(screen.getByText('2 beers · € 3.00')).toBeVisible();
+});
+
 describe('after a timeout', () => {
   it('repeats the request from the open sheet, also when a member has left since', async () => {
     const app = await saveWithTimeout();

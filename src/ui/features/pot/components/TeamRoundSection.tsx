@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countUnits, type RoundMember } from '@domain/potRound';
+import { countUnits, hasLeftTeam, type RoundMember } from '@domain/potRound';
 import { maxDrinkUnits, type DrinkKind, type Pot, type RoundDrink } from '@stickside/contract';
 import { Button, PersonRow, RowGroup, Section, Stepper } from '@ui/shared/components';
 import { joinDetails } from '@ui/shared/i18n';
@@ -30,7 +30,9 @@ export function TeamRoundSection({
 }: TeamRoundSectionProps): ReactNode {
   const { t } = useTranslation();
   if (members.length === 0) return null;
-  const memberIds = members.map(member => member.memberId);
+  const memberIds = members
+    .map(member => member.memberId)
+    .filter(memberId => !hasLeftTeam(roundProps.pot, memberId));
   return (
     <Section
       title={title}
@@ -68,7 +70,7 @@ function MemberRow({
   const { memberId, name } = member;
   const units = countUnits(drinks, kind, memberId);
   const otherDrink = drinks.find(drink => drink.memberId === memberId && drink.kind !== kind);
-  const hasLeft = pot.members.find(current => current.memberId === memberId)?.hasLeft ?? true;
+  const hasLeft = hasLeftTeam(pot, memberId);
   const labelValues = { name, drink: formatEntry({ kind }) };
   return (
     <PersonRow
