@@ -74,10 +74,11 @@ export function DateTimeDialog({
           <Input label="Picked value" mode={mode} text={text} onChange={setText} />
           <Button
             title={confirmLabel}
+            color="#047857"
             disabled={!pickedValue.isValid()}
             onPress={() => onConfirm(pickedValue.toDate())}
           />
-          <Button title={cancelLabel} onPress={onCancel} />
+          <Button title={cancelLabel} color="#475569" onPress={onCancel} />
         </View>
       </View>
     </Modal>

@@ -114,7 +114,7 @@ const useStyles = defineThemedStyles(palette => ({
     backgroundColor: palette.subtle,
   },
   row: { flexDirection: 'row', paddingTop: spacing.xs, paddingRight: spacing.xl },
-  ownRow: { flexDirection: 'row-reverse', paddingLeft: avatarWidth + spacing.xl, paddingRight: 0 },
+  ownRow: { flexDirection: 'row-reverse', paddingLeft: avatarWidth, paddingRight: 0 },
   firstRow: { paddingTop: spacing.md },
   avatar: { width: avatarWidth },
   bubble: {
