@@ -68,6 +68,8 @@ async function runSteps(seed: number) {
     agreementKeys.push(...(await sendAgreements(club, pickItem)));
     const [name, change] = pickItem(Object.entries(clubChanges));
     const before = await readClubSnapshot(club);
+    // An answer can notify the staff of a dropout, which is no result of `change`.
+    await server.db.deleteFrom('pendingNotifications').execute();
     server.pushSender.sentMessages.length = 0;
 
     const { status } = await change.sendRequest({ ...club, snapshot: before, pickItem });
