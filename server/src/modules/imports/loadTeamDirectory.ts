@@ -3,6 +3,7 @@ import { compareByName, groupBy } from '@stickside/contract';
 import type { ClubContext } from '../../context';
 import { collectArray } from '../../db/expressions';
 import { createTextKey, splitWords } from '../../textKeys';
+import { groupByKeys } from './groupByKeys';
 import { memoize } from './memoize';
 import type { QuestionOption } from './questions/QuestionLog';
 import {
@@ -87,19 +88,17 @@ export async function loadTeamDirectory(
   const getTeamWords = memoize(listTeamWords);
 
   const keysInFile = new Set(namesInFile.map(createKey));
-  const inactiveNames = allTeams.flatMap(team => {
-    const names = [
+  const teamsByInactiveName = groupByKeys(allTeams, team =>
+    [
       ...(team.isArchived ? [team.name, team.shortName ?? team.name] : []),
       ...(keysInFile.has(createKey(team.name)) ? [] : team.formerNames),
-    ];
-    return [...new Set(names.map(createKey))].map(key => ({ key, team }));
-  });
-  const inactiveNamesByKey = groupBy(inactiveNames, ({ key }) => key);
+    ].map(createKey),
+  );
   const teamsByName = groupBy(teams, team => createKey(team.name));
   const teamsByShortName = groupBy(teams, team => createKey(team.shortName ?? team.name));
 
   function findByInactiveName(key: string): ClubTeam[] {
-    const matchingTeams = (inactiveNamesByKey.get(key) ?? []).map(({ team }) => team);
+    const matchingTeams = teamsByInactiveName.get(key) ?? [];
     // Imports skip every archived team, so a choice between them needs no question.
     return matchingTeams.every(team => team.isArchived) ? matchingTeams.slice(0, 1) : matchingTeams;
   }

@@ -4,6 +4,7 @@ import type { MemberStatus } from '../../../db/tables';
 import { createTextKey, splitWords } from '../../../textKeys';
 import { createValueKey, hashValueKey, type HashingContext } from '../../directory/memberHistory';
 import { isUnannounced } from '../fixtures/dateParsers';
+import { groupByKeys } from '../groupByKeys';
 import { listDeletedMembers, listStoredMembers } from '../members/memberQueries';
 import { memoize } from '../memoize';
 import { createListParser, createTextParser, parseName } from '../table/cellParsers';
@@ -52,7 +53,7 @@ function buildColumns(referees: Referee[]): Referees {
 export class RefereeResolver {
   private readonly membersById: Map<string, Member>;
   private readonly membersByName: Map<string, Member[]>;
-  private readonly membersByFormerHash: Map<string, { member: Member }[]>;
+  private readonly membersByFormerHash: Map<string, Member[]>;
 
   private constructor(
     members: Member[],
@@ -61,10 +62,7 @@ export class RefereeResolver {
   ) {
     this.membersById = new Map(members.map(member => [member.id, member]));
     this.membersByName = groupBy(members, member => createTextKey(member.name));
-    this.membersByFormerHash = groupBy(
-      members.flatMap(member => member.formerValueHashes.map(hash => ({ hash, member }))),
-      ({ hash }) => hash,
-    );
+    this.membersByFormerHash = groupByKeys(members, member => member.formerValueHashes);
   }
 
   static async load(context: HashingContext): Promise<RefereeResolver> {
@@ -111,7 +109,7 @@ export class RefereeResolver {
     const hash = this.hashMemberName(name);
     const members =
       this.membersByName.get(createTextKey(name)) ??
-      (this.membersByFormerHash.get(hash) ?? []).map(({ member }) => member);
+      this.membersByFormerHash.get(hash) ?? [];
     if (members.length === 0) return this.deletedNameHashes.has(hash) ? [] : [{ name }];
     const assignedMember = members.find(({ id }) => stored?.refereeMemberIds.includes(id));
     if (assignedMember) return [assignedMember];

@@ -1,12 +1,11 @@
-import { groupBy } from '@stickside/contract';
-
 import { getSeasonYear } from '../../../localDates';
 import { createIdentifierKey } from '../../../textKeys';
+import { groupByKeys } from '../groupByKeys';
 import type { MatchEntry } from './MatchEntry';
 import type { StoredMatch } from './matchQueries';
 
 export type Match = MatchEntry | StoredMatch;
-export type KeyLister = (match: Match) => string[];
+type KeyLister = (match: Match) => string[];
 
 interface IdentificationRule {
   listKeys: KeyLister;
@@ -67,14 +66,6 @@ export function hasOtherCode(entry: MatchEntry, stored: StoredMatch): boolean {
   return !listCodeKeys(entry).some(key => storedKeys.includes(key));
 }
 
-export function groupByKeys<Item extends Match>(
-  matches: Iterable<Item>,
-  listKeys: KeyLister,
-): Map<string, { match: Item }[]> {
-  const pairs = [...matches].flatMap(match => listKeys(match).map(key => ({ key, match })));
-  return groupBy(pairs, pair => pair.key);
-}
-
 /**
  * Returns the stored match of each entry whose number, code, or teams and day settle it. No two
  * entries get the same match.
@@ -93,8 +84,8 @@ export function identifyMatches(
     for (const [key, keyedEntries] of groupByKeys(unpairedEntries, listKeys)) {
       const candidates = candidatesByKey.get(key) ?? [];
       if (!isExact && (keyedEntries.length > 1 || candidates.length > 1)) continue;
-      keyedEntries.forEach(({ match: entry }, index) => {
-        const stored = candidates[index]?.match;
+      keyedEntries.forEach((entry, index) => {
+        const stored = candidates[index];
         if (!stored || !unpairedEntries.has(entry) || !unpairedMatches.has(stored)) return;
         if (hasOtherNumber(entry, stored) || (!isExact && hasOtherCode(entry, stored))) return;
         storedByEntry.set(entry, stored);

@@ -2,8 +2,9 @@ import type { ImportMatch } from '@stickside/contract';
 
 import type { ClubContext } from '../../../context';
 import { getSeasonYear } from '../../../localDates';
+import { groupByKeys } from '../groupByKeys';
 import type { QuestionOption } from '../questions/QuestionLog';
-import { groupByKeys, hasOtherCode, hasOtherNumber, type Match } from './identifyMatches';
+import { hasOtherCode, hasOtherNumber, type Match } from './identifyMatches';
 import type { ImportedMatch } from './importedMatchQueries';
 import type { LocationResolver } from './LocationResolver';
 import type { ImportedValues, MatchEntry } from './MatchEntry';
@@ -104,8 +105,7 @@ export function createSameMatchQuestion(
     const getDistance = ({ date }: StoredMatch): number =>
       Math.abs(Date.parse(date) - Date.parse(entry.date));
     const matches = listCandidateKeys(entry)
-      .flatMap(key => candidatesByKey.get(key)?.slice(0, maxComparedCount) ?? [])
-      .map(({ match }) => match);
+      .flatMap(key => candidatesByKey.get(key)?.slice(0, maxComparedCount) ?? []);
     return [...new Set(matches)]
       .filter(stored => !selectedMatches.has(stored) && canBeSameMatch(entry, stored))
       .sort((first, second) => getDistance(first) - getDistance(second))

@@ -1,5 +1,3 @@
-import { groupBy } from '@stickside/contract';
-
 import {
   createValueKey,
   hashValueKey,
@@ -8,6 +6,7 @@ import {
   type IdentityField,
   type IdentityValues,
 } from '../../../directory/memberHistory';
+import { groupByKeys } from '../../groupByKeys';
 import { memoize } from '../../memoize';
 import {
   listDeletedMembers,
@@ -22,16 +21,11 @@ import { Person } from './Person';
 /** Keeps the import linear when thousands of rows share a name or an address. */
 const maxPeoplePerValue = 25;
 
-function groupByHash<Item>(items: Item[], listHashes: (item: Item) => string[]) {
-  const pairs = items.flatMap(item => listHashes(item).map(hash => ({ hash, item })));
-  return groupBy(pairs, pair => pair.hash);
-}
-
 /** Finds people by their stored values, their former values, and those that the file gives them. */
 export class PersonIndex {
   private readonly peopleByValueKey = new Map<string, Set<Person>>();
-  private readonly formerOwnersByHash: Map<string, { item: Person }[]>;
-  private readonly deletedMembersByHash: Map<string, { item: DeletedMember }[]>;
+  private readonly formerOwnersByHash: Map<string, Person[]>;
+  private readonly deletedMembersByHash: Map<string, DeletedMember[]>;
   private readonly hashKey: (valueKey: string) => string;
 
   constructor(
@@ -40,11 +34,11 @@ export class PersonIndex {
     deletedMembers: DeletedMember[],
   ) {
     this.hashKey = memoize(valueKey => hashValueKey(context, valueKey));
-    this.formerOwnersByHash = groupByHash(
+    this.formerOwnersByHash = groupByKeys(
       storedPeople,
       ({ stored }) => stored?.formerValueHashes ?? [],
     );
-    this.deletedMembersByHash = groupByHash(deletedMembers, member => [
+    this.deletedMembersByHash = groupByKeys(deletedMembers, member => [
       ...member.nameHashes,
       ...member.numberHashes,
     ]);
@@ -69,7 +63,7 @@ export class PersonIndex {
         if (people.add(person).size === maxSize) break;
       }
       if (this.formerOwnersByHash.size === 0) continue;
-      for (const { item } of this.formerOwnersByHash.get(this.hashKey(key)) ?? []) people.add(item);
+      for (const owner of this.formerOwnersByHash.get(this.hashKey(key)) ?? []) people.add(owner);
     }
     return [...people];
   }
@@ -114,7 +108,7 @@ export class PersonIndex {
     const numberHash = memberNumber && this.hashKey(createValueKey('memberNumber', memberNumber));
     if (numberHash && this.deletedMembersByHash.has(numberHash)) return true;
     return (namesakes ?? []).some(
-      ({ item: { numberHashes } }) => !numberHash || numberHashes.length === 0,
+      ({ numberHashes }) => !numberHash || numberHashes.length === 0,
     );
   }
 }
