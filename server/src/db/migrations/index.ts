@@ -41,6 +41,7 @@ import { followers } from './040-followers';
 import { playerPeriods } from './041-player-periods';
 import { invitations } from './042-invitations';
 import { potRounds } from './043-pot-rounds';
+import { repeatedImports } from './044-repeated-imports';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -87,4 +88,5 @@ export const migrationScripts: Record<string, string> = {
   '041-player-periods': playerPeriods,
   '042-invitations': invitations,
   '043-pot-rounds': potRounds,
+  '044-repeated-imports': repeatedImports,
 };

@@ -130,6 +130,13 @@ export async function updateLocation(
     .set({ ...changes, correctableBy })
     .where('id', '=', locationId)
     .execute();
+  if (editedLocation.name !== location.name && !location.teamId) {
+    await db
+      .insertInto('formerLocationNames')
+      .values({ locationId, name: location.name })
+      .onConflict(conflict => conflict.doNothing())
+      .execute();
+  }
   await applySavedChanges(context, activities);
   return getLocation(context, locationId);
 }

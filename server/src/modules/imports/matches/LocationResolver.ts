@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { ClubContext } from '../../../context';
+import { matchAnyId } from '../../../db/expressions';
 import { writeInBatches } from '../../../db/writeInBatches';
 import { createTextKey } from '../../../textKeys';
 import type { MatchEntry } from './MatchEntry';
@@ -40,12 +41,26 @@ export class LocationResolver {
       .orderBy('id')
       .execute();
     for (const location of locations) resolver.addLocation(location);
+    const formerNames = await db
+      .selectFrom('formerLocationNames')
+      .select(['locationId', 'name'])
+      .where('locationId', '=', matchAnyId(locations.map(location => location.id)))
+      .orderBy('locationId')
+      .execute();
+    for (const { locationId, name } of formerNames) resolver.addFormerName(locationId, name);
     return resolver;
   }
 
   private addLocation(location: LocationValues): void {
     this.locationsById.set(location.id, location);
     this.locationsByKey.set(createLocationKey(location), location);
+  }
+
+  /** A location that has `name` now takes precedence. */
+  private addFormerName(locationId: string, name: string): void {
+    const location = this.locationsById.get(locationId);
+    if (location && !this.findByName(name, location.parentId))
+      this.locationsByKey.set(createLocationKey({ ...location, name }), location);
   }
 
   private findByName(name: string, parentId: string | null = null): LocationValues | undefined {

@@ -13,6 +13,12 @@ interface IdentificationRule {
   isExact?: boolean;
 }
 
+/** Federations reuse numbers, so each counts only in the season in which a file gave it. */
+export function listNumberKeys({ matchNumber, date, imported }: Match): string[] {
+  const seasonYear = getSeasonYear(imported?.date ?? date);
+  return matchNumber ? [[createIdentifierKey(matchNumber), seasonYear].join()] : [];
+}
+
 /** Codes are short enough to repeat within a large club, so each counts only with its team and season. */
 function listCodeKeys({ clubSides, refereeCodes, home, away, date, imported }: Match): string[] {
   const codeLists = [
@@ -28,10 +34,7 @@ function listCodeKeys({ clubSides, refereeCodes, home, away, date, imported }: M
 
 /** The rules on `imported` find a match that got other teams or another day in the app. */
 const identificationRules: IdentificationRule[] = [
-  {
-    listKeys: ({ matchNumber }) => (matchNumber ? [createIdentifierKey(matchNumber)] : []),
-    isExact: true,
-  },
+  { listKeys: listNumberKeys, isExact: true },
   { listKeys: listCodeKeys },
   {
     listKeys: ({ imported }) =>

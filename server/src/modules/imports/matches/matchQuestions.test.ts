@@ -196,3 +196,29 @@ it.each([
     createdCount,
   });
 });
+
+describe("the number of last season's match", () => {
+  const numberedHeader = `${header},Match number`;
+  const lastSeasonLine = '21-3-2026,10:00,MO14-1,Kievit,88';
+  const otherOpponentLine = '20-3-2027,10:00,MO14-1,Rijnoever,88';
+
+  it('creates a match with other teams', async () => {
+    await importLines(numberedHeader, lastSeasonLine);
+
+    expect(await importLines(numberedHeader, otherOpponentLine)).toMatchObject({ createdCount: 1 });
+  });
+
+  it('can repeat within one file', async () => {
+    const result = await importLines(numberedHeader, lastSeasonLine, otherOpponentLine);
+
+    expect(result).toMatchObject({ createdCount: 2 });
+  });
+
+  it('gets a question with the same teams', async () => {
+    await importLines(numberedHeader, lastSeasonLine);
+
+    const result = await previewLines(numberedHeader, '20-3-2027,10:00,MO14-1,Kievit,88');
+
+    expect(result).toMatchObject({ updatedCount: 0, questions: [{ type: 'sameMatch' }] });
+  });
+});

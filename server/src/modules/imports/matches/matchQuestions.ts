@@ -2,6 +2,7 @@ import type { ImportMatch } from '@stickside/contract';
 
 import type { ClubContext } from '../../../context';
 import { getSeasonYear } from '../../../localDates';
+import { createIdentifierKey } from '../../../textKeys';
 import { groupByKeys } from '../groupByKeys';
 import type { QuestionOption } from '../questions/QuestionLog';
 import { hasOtherCode, hasOtherNumber, type Match } from './identifyMatches';
@@ -70,10 +71,11 @@ export function createDeletedMatchQuestion(
   };
 }
 
-/** A match can have moved within its season, or have other sides on its day. */
-function listCandidateKeys({ home, away, date }: Match): string[] {
+/** A match can have moved within its season or with its number to another, or have other sides on its day. */
+function listCandidateKeys({ home, away, date, matchNumber }: Match): string[] {
   return [
     [home.key, away.key, getSeasonYear(date)].join(),
+    ...(matchNumber ? [[createIdentifierKey(matchNumber), home.key, away.key].join()] : []),
     ...[home, away].flatMap(({ teamId }) => (teamId ? [teamId, date].join() : [])),
   ];
 }
@@ -130,7 +132,7 @@ export function createSameMatchQuestion(
       kind: 'same' as const,
       id: stored.id,
       match: describeStoredMatch(stored, entry),
-      isSuggested: candidates.length === 1 && stored.status === 'cancelled',
+      isSuggested: candidates.length === 1 && stored.status === 'cancelled' && getSeasonYear(stored.date) === getSeasonYear(entry.date),
       stored,
     }));
     const option = entry.row.askQuestion<MatchOption>({

@@ -1,5 +1,5 @@
 import type { ClubContext } from '../../../context';
-import { getLocalDate, getSeasonYear } from '../../../localDates';
+import { getLocalDate } from '../../../localDates';
 import { createSeasonFilter } from '../fixtures/createSeasonFilter';
 import type { TeamDirectory } from '../loadTeamDirectory';
 import { identifyMatches } from './identifyMatches';
@@ -30,14 +30,12 @@ export interface MatchPair {
   stored: StoredMatch | undefined;
 }
 
-/** Whether the update would overwrite an earlier result or season, or remove one of the club's teams. */
+/** Whether the update would overwrite an earlier result, or remove one of the club's teams. */
 function isOtherMatch(entry: MatchEntry, stored: StoredMatch, today: string): boolean {
-  const isOtherSeason = getSeasonYear(entry.date) !== getSeasonYear(stored.date);
   if (stored.status === 'played') {
     if (entry.date !== stored.date && entry.date > today) return true;
-    return !hasSameTeams(entry, stored) || isOtherSeason;
+    return !hasSameTeams(entry, stored);
   }
-  if (isOtherSeason && !hasSameTeams(entry, stored)) return true;
   return [stored.teamId, stored.opponentTeamId].some(
     teamId => teamId !== null && teamId !== entry.home.teamId && teamId !== entry.away.teamId,
   );

@@ -1,6 +1,5 @@
 import { maxMatchCodeCount, type Club } from '@stickside/contract';
 
-import { createIdentifierKey } from '../../../textKeys';
 import { isUnannounced, parseTime, parseTimeRange } from '../fixtures/dateParsers';
 import { readIsPractice } from '../fixtures/fixtureColumns';
 import { findStatus, readResult, type FixtureResult } from '../fixtures/readResult';
@@ -9,6 +8,7 @@ import type { TeamDirectory } from '../loadTeamDirectory';
 import { createListParser, createTextParser, parseIdentifier } from '../table/cellParsers';
 import type { CellParser, ImportRow } from '../table/ImportRow';
 import { removeDuplicates } from '../table/removeDuplicates';
+import { listNumberKeys } from './identifyMatches';
 import { buildImportedValues } from './importedValues';
 import type { MatchEntry, MatchValues, RowSchedule } from './MatchEntry';
 import type { MatchField } from './matchFormat';
@@ -99,8 +99,8 @@ export function readMatchEntries(
   return removeDuplicates(
     entries,
     'homeTeam',
-    ({ matchNumber, home, away, date, time }) =>
-      matchNumber ? createIdentifierKey(matchNumber) : [home.key, away.key, date, time].join(),
+    entry =>
+      listNumberKeys(entry)[0] ?? [entry.home.key, entry.away.key, entry.date, entry.time].join(),
     entry => ({ ...entry, row: undefined }),
   );
 }

@@ -261,3 +261,27 @@ it.each([11, 222, 3333, 44_444, 555_555, 6_666_666])(
     expect(await listMatches()).toEqual(expectedMatches);
   },
 );
+
+describe("a new row with a location's former name", () => {
+  async function createRenamedLocation() {
+    const { id } = await createLocation(state.team.club, { name: 'De Wei' });
+    await server.request('updateLocation', { ...buildRequest(id), body: { name: 'Weipark' } });
+  }
+
+  it('gets the renamed location', async () => {
+    await createRenamedLocation();
+
+    await importRow();
+
+    expect(await listMatches()).toMatchObject([{ locations: [{ name: 'Weipark' }] }]);
+  });
+
+  it('gets the location that has that name now', async () => {
+    await createRenamedLocation();
+    const { id } = await createLocation(state.team.club, { name: 'De Wei' });
+
+    await importRow();
+
+    expect(await listMatches()).toMatchObject([{ locations: [{ id }] }]);
+  });
+});

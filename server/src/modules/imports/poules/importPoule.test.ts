@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 
 import { createActor } from '@dev/testing/factories/actors';
 import { createClubTeam, type TestTeam } from '@dev/testing/factories/clubs';
@@ -176,4 +176,29 @@ it.each([
   const response = await server.request('importPoule', { ...request, as, file });
 
   expect(response.status).toBe(expectedStatus);
+});
+
+describe('a table that was edited in the app', () => {
+  beforeEach(async () => {
+    await importLines(...resultLines);
+    const [firstRow, secondRow] = await listRows();
+    const { as } = request;
+    await server.request('updateStandingRow', { as, params: { id: firstRow.id }, body: { points: 0 } });
+    await server.request('deleteStandingRow', { as, params: { id: secondRow.id } });
+  });
+
+  it('stays after the same file, which lists the edits', async () => {
+    const editedRows = await listRows();
+
+    const result = await importLines(...resultLines);
+
+    expect(result).toMatchObject({ createdCount: 0, updatedCount: 0, retainedEditCount: 2 });
+    expect(await listRows()).toEqual(editedRows);
+  });
+
+  it('is replaced by a file with a new result', async () => {
+    await importLines(...resultLines, '8-3-2027;Rijnoever MO14-1;Kievit MO14-3;1-1');
+
+    expect(await listRows()).toMatchObject([{ points: 3 }, { points: 2 }, { points: 2 }]);
+  });
 });

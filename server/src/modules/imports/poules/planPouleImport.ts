@@ -1,19 +1,19 @@
-import { isDeepStrictEqual } from 'node:util';
+import { hash } from 'node:crypto';
 
 import type { Language } from '@stickside/contract';
 
 import type { ClubContext } from '../../../context';
 import type { Transaction } from '../../../db/database';
 import { getPoule } from '../../poules/pouleQueries';
-import type { TeamTotals } from '../../poules/ranking';
 import { listStandingRows, replaceStandingRows } from '../../poules/standingQueries';
-import { listChangedFields, type ImportPlan } from '../ImportPlan';
+import type { ImportPlan } from '../ImportPlan';
 import { loadTeamDirectory, type TeamDirectory } from '../loadTeamDirectory';
 import { resolveTeamName } from '../questions/askTeamName';
 import type { ImportTable } from '../table/buildTable';
 import { hasResultColumns, type PouleField } from './pouleFormat';
 import { readResults } from './readResults';
 import { readStandings, type StandingEntry } from './readStandings';
+import { planNewTable, planRepeatedTable, type StandingPair } from './tablePlans';
 
 const teamFields = ['team', 'homeTeam', 'awayTeam'] as const;
 
@@ -27,14 +27,6 @@ function resolveTeamId({ row, totals }: StandingEntry, directory: TeamDirectory)
     defaultOption: directory.hasClubName(totals.teamName) ? undefined : otherClubOption,
   });
   return option?.team?.id ?? null;
-}
-
-function describeStanding(row: TeamTotals & { position: number }, language: Language): string {
-  const { position, played, points, goalsFor, goalsAgainst } = row;
-  return {
-    en: `No. ${position}, played ${played}, points ${points}, goals ${goalsFor}-${goalsAgainst}`,
-    nl: `Nr. ${position}, gespeeld ${played}, punten ${points}, doelpunten ${goalsFor}-${goalsAgainst}`,
-  }[language];
 }
 
 export async function planPouleImport(
@@ -58,7 +50,7 @@ export async function planPouleImport(
   const entries = hasResultColumns(table.hasColumn)
     ? readResults(context, table.rows, directory, rankingRule)
     : readStandings(table.rows, directory, rankingRule);
-  const outcomes = entries.map((entry, index) => {
+  const pairs = entries.map((entry, index): StandingPair => {
     const sameNameRow = storedRowsByKey.get(directory.createKey(entry.totals.teamName));
     const teamId = sameNameRow?.teamId ?? resolveTeamId(entry, directory);
     // The row of a renamed team keeps its new name.
@@ -69,31 +61,28 @@ export async function planPouleImport(
     const stored = sameNameRow ?? renamedRow;
     const teamName = renamedRow?.teamName ?? entry.totals.teamName;
     const row = { ...entry.totals, teamName, teamId, position: index + 1 };
-    const isChanged = !isDeepStrictEqual({ ...stored, ...row }, stored);
-    return {
-      ...entry.row.position,
-      row,
-      stored,
-      title: teamName,
-      position: row.position,
-      points: row.points,
-      isNew: !stored,
-      changedFields: listChangedFields({ standing: isChanged }),
-      changes: stored && [
-        {
-          field: 'standing' as const,
-          oldValues: [{ text: describeStanding(stored, language) }],
-          newValues: [{ text: describeStanding(row, language) }],
-        },
-      ],
-    };
+    return { position: entry.row.position, row, stored };
   });
 
-  const retainedRows = new Set(outcomes.map(outcome => outcome.stored));
-  const rows = outcomes.map(outcome => outcome.row);
+  const tableHash = hash('sha256', JSON.stringify(entries.map(entry => entry.totals)));
+  const { importedTableHash } = await db
+    .selectFrom('poules')
+    .select('importedTableHash')
+    .where('id', '=', pouleId)
+    .executeTakeFirstOrThrow();
+  const { rows, ...plan } =
+    tableHash === importedTableHash && storedRows.length > 0
+      ? planRepeatedTable(pairs, storedRows, language)
+      : planNewTable(pairs, storedRows, language);
   return {
-    outcomes,
-    removedTeamNames: storedRows.filter(row => !retainedRows.has(row)).map(row => row.teamName),
-    save: () => replaceStandingRows(db, pouleKey, rows),
+    ...plan,
+    async save() {
+      await replaceStandingRows(db, pouleKey, rows);
+      await db
+        .updateTable('poules')
+        .set({ importedTableHash: tableHash })
+        .where('id', '=', pouleId)
+        .execute();
+    },
   };
 }
