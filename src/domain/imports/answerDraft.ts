@@ -120,7 +120,7 @@ export function getUnsentAnswers(
   return Object.fromEntries([...values].filter(([id, value]) => sentAnswers[id] !== value));
 }
 
-/** Returns the answers about headers, team names and roles, whose ids are equal in every file. */
+/** Returns the answers about headers, team names, roles and statuses, whose ids are equal in every file. */
 export function pickReusableAnswers(
   draft: AnswerDraft,
   { columns, questions }: ImportResult,
@@ -129,7 +129,7 @@ export function pickReusableAnswers(
   const reusableIds = new Set([
     ...columns.filter(column => column.header).map(column => column.questionId),
     ...questions
-      .filter(({ type }) => type === 'teamName' || type === 'role')
+      .filter(({ type }) => type === 'teamName' || type === 'role' || type === 'status')
       .map(question => question.id),
   ]);
   const entries = [...Object.entries(sentAnswers), ...listDraftValues(draft)];

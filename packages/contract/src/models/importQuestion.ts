@@ -20,6 +20,8 @@ const importQuestionTypeSchema = z.enum([
   'teamName',
   /** The role in the file. `role`, `none`. */
   'role',
+  /** The status in the file. `none` (not cancelled), `cancelled`. */
+  'status',
   /** Matches without a team of the club. The first as "home – away". `skip`. */
   'otherClubs',
   /** The season, as "2024-25". `skip`, `import`. */
@@ -87,6 +89,7 @@ export const importOptionSchema = z.object({
     'team',
     'otherClub',
     'role',
+    'cancelled',
     'new',
     'same',
     'none',

@@ -26,6 +26,7 @@ const optionKeys: Partial<Record<`${ImportQuestionType}.${OptionKind}`, OptionKe
   'teamName.new': 'newTeam',
   'teamName.none': 'noTeam',
   'role.none': 'noRole',
+  'status.none': 'notCancelled',
   'sameMatch.new': 'newMatch',
   'sameMatch.same': 'sameMatch',
   'deletedMatch.new': 'addAgain',

@@ -222,3 +222,25 @@ describe("the number of last season's match", () => {
     expect(result).toMatchObject({ updatedCount: 0, questions: [{ type: 'sameMatch' }] });
   });
 });
+
+describe('status', () => {
+  const buildFile = (date: string) =>
+    buildCsvFile(`${header},Status`, `${date},10:00,MO14-1,Club ${date},Frozen off`);
+
+  it('names an unknown status', async () => {
+    expect((await importFile(buildFile('20-3-2027'))).errors).toMatchObject([
+      { column: 'Status', question: { type: 'status', subject: 'Frozen off' } },
+    ]);
+  });
+
+  it.each([
+    ['cancelled', 'cancelled'],
+    ['none', 'scheduled'],
+  ])('applies and remembers the answer %s', async (answer, status) => {
+    await importFile(buildFile('20-3-2027'), { status: answer });
+
+    await importFile(buildFile('27-3-2027'));
+
+    expect(await listMatches()).toMatchObject([{ status }, { status }]);
+  });
+});

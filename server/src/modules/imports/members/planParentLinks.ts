@@ -9,10 +9,10 @@ function wasRemoved({ parent, child, email }: ListedLink, index: PersonIndex): b
   );
 }
 
-function askToRestore({ row, nameField, name, email, phone, parent, child }: ListedLink): boolean {
+function askToRestore({ row, nameField, name, email, phone, parent, child }: ListedLink, index: PersonIndex): boolean {
   const option = row.askQuestion({
     type: 'removedParentLink',
-    key: `${parent.optionId} ${child.optionId}`,
+    key: index.hashKey(`${parent.optionId} ${child.optionId}`),
     subject: name,
     field: nameField,
     person: { name, email, phone, teamNames: [], childNames: [child.name] },
@@ -32,7 +32,7 @@ export function planParentLinks(listedLinks: ListedLink[], index: PersonIndex): 
       parent.linkedParents.includes(child) ||
       newLinksByKey.has(`${child.id} ${parent.id}`);
     if (isCircular) link.row.addError(link.nameField, 'ownParent');
-    else if (!wasRemoved(link, index) || askToRestore(link)) {
+    else if (!wasRemoved(link, index) || askToRestore(link, index)) {
       newLinksByKey.set(`${parent.id} ${child.id}`, link);
     }
   }

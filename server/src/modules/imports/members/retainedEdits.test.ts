@@ -123,6 +123,22 @@ describe('a removed parent link', () => {
     ]);
   });
 
+  it('is not asked about again after the answer none', async () => {
+    await importer.saveAnsweredFile(lines, () => 'none');
+
+    expect(await importer.saveFile(lines)).toMatchObject({ ...noChanges, accessGrantCount: 0 });
+  });
+
+  it('is asked about again when it was restored and removed once more', async () => {
+    const { questions } = await importer.saveAnsweredFile(lines, () => 'none');
+    await importer.saveFile(lines, { answers: { [questions[0].id]: 'import' } });
+    await server.request('deleteParentLink', { as: admin, params: { parentId, childId } });
+
+    expect((await importer.saveFile(lines)).errors).toMatchObject([
+      { question: { type: 'removedParentLink' } },
+    ]);
+  });
+
   it("keeps the parent's address off the child", async () => {
     await importer.saveFile(['Member number,Name,Email', '1,Isa Bos,tom@example.org']);
 
@@ -145,6 +161,22 @@ describe.each(['deleteMember', 'anonymizeMember'] as const)('after %s', routeNam
 
     expect((await importer.saveFile(lines)).errors).toMatchObject([
       { question: { type: 'deletedMember', subject: 'Isa Bos', suggestedValue: 'skip' } },
+    ]);
+  });
+
+  it('remembers the answer skip', async () => {
+    await server.request(routeName, { as: admin, params: { id: childId } });
+    await importer.saveAnsweredFile(lines, () => 'skip');
+
+    expect(await importer.saveFile(lines)).toMatchObject({ ...noChanges, skippedRowCount: 1 });
+  });
+
+  it('does not apply a remembered skip to another name with that number', async () => {
+    await server.request(routeName, { as: admin, params: { id: childId } });
+    await importer.saveAnsweredFile(lines, () => 'skip');
+
+    expect((await importer.saveFile(['Member number,Name', '1,Noor Kok'])).errors).toMatchObject([
+      { question: { type: 'deletedMember' } },
     ]);
   });
 

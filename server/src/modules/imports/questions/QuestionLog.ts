@@ -57,7 +57,9 @@ export interface AnswerSources {
   remembered: ImportAnswers;
 }
 
-const rememberedTypes: ImportQuestionType[] = ['column', 'teamName', 'role', 'deletedMatch'];
+const rememberedTypes: ImportQuestionType[] = ['column', 'teamName', 'role', 'status', 'deletedMatch', 'deletedMember', 'removedParentLink'];
+/** These create a row or give access. They replace a remembered answer, and never apply to a later file. */
+const singleUseKinds: QuestionOption['kind'][] = ['new', 'import'];
 
 /** The hash bounds the id's length, and keeps the file's text out of the stored answers. */
 export function createQuestionId({ type, key }: QuestionKey): string {
@@ -91,10 +93,12 @@ export class QuestionLog {
     options: readonly Option[],
   ): Answer<Option> | undefined {
     const id = createQuestionId(questionKey);
-    const findOption = (answers: ImportAnswers): Option | undefined =>
-      options.find(option => getOptionValue(option) === answers[id]);
-    const submittedOption = findOption(this.sources.submitted);
-    const option = submittedOption ?? findOption(this.sources.remembered);
+    const { submitted, remembered } = this.sources;
+    const submittedOption = options.find(option => getOptionValue(option) === submitted[id]);
+    const rememberedOption = options.find(
+      option => getOptionValue(option) === remembered[id] && !singleUseKinds.includes(option.kind),
+    );
+    const option = submittedOption ?? rememberedOption;
     return option && { option, source: submittedOption ? 'question' : 'remembered' };
   }
 
@@ -104,10 +108,10 @@ export class QuestionLog {
     return id in this.sources.submitted || id in this.sources.remembered;
   }
 
-  /** Stores `option` with the import. `new` is not stored, because it would create a row each time. */
+  /** Stores `option` with the import, if `rememberedTypes` has its type. */
   rememberAnswer(questionKey: QuestionKey, option: QuestionOption): void {
     const { type } = questionKey;
-    if (!rememberedTypes.includes(type) || option.kind === 'new') return;
+    if (!rememberedTypes.includes(type)) return;
     this.answersToRemember.set(createQuestionId(questionKey), {
       type,
       value: getOptionValue(option),

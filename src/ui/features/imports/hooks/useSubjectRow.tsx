@@ -48,6 +48,8 @@ export function useSubjectRow(question: ImportQuestion): ListRowProps | undefine
       return { icon: 'account-group-outline', title: rowCountText };
     case 'role':
       return { icon: 'badge-account-outline', title: rowCountText };
+    case 'status':
+      return { icon: 'stick-and-ball', title: rowCountText };
     case 'footerRow':
       return { icon: 'table-row', title: subject };
     case 'otherClubs':

@@ -26,7 +26,8 @@ export class PersonIndex {
   private readonly peopleByValueKey = new Map<string, Set<Person>>();
   private readonly formerOwnersByHash: Map<string, Person[]>;
   private readonly deletedMembersByHash: Map<string, DeletedMember[]>;
-  private readonly hashKey: (valueKey: string) => string;
+  /** Keyed with the server's secret, so that a stored hash does not confirm a guessed name. */
+  readonly hashKey: (valueKey: string) => string;
 
   constructor(
     context: HashingContext,

@@ -88,7 +88,9 @@ export function askUnmatchedIdentity(
   const { key, name: subject } = identity;
   const wasDeleted = index.matchesDeletedMember(identity);
   if (wasDeleted) {
-    const option = askIdentityQuestion(identity, {
+    // The answer is remembered, and must not apply to a newcomer who gets the same number.
+    const deletedKey = index.hashKey([key, identity.valueKeys.name].join());
+    const option = askIdentityQuestion({ ...identity, key: deletedKey }, {
       type: 'deletedMember',
       subject,
       person: question.person,
