@@ -40,6 +40,12 @@ describe('results', () => {
     },
   );
 
+  it('reads the score of a walkover', async () => {
+    await importRows('6-3-2027,,0-5 w/o,');
+
+    expect(await listMatches()).toMatchObject([{ scoreHome: 0, scoreAway: 5 }]);
+  });
+
   it('counts a 0-0 only up to the last real score of a file with placeholders', async () => {
     await importRows('20-2-2027,,0-0,', '27-2-2027,,1-0,', '6-3-2027,,0-0,', '13-3-2027,,0-0,');
 
@@ -140,4 +146,14 @@ it.each([
   await importLines('Date,Home,Away,Referees', `20-3-2027,MO14-1,Kievit,"${cell}"`);
 
   expect(await listMatches()).toMatchObject([{ assignments: [{ memberId: id }], refereeNames }]);
+});
+
+it('asks about a column "Venue" that says who plays at home', async () => {
+  const { errors } = await importLines('Date,Team,Opposition,Venue', '20-3-2027,MO14-1,Kievit,H');
+
+  expect(errors).toContainEqual(
+    expect.objectContaining({
+      question: expect.objectContaining({ subject: 'Venue', suggestedValue: 'homeOrAway' }),
+    }),
+  );
 });

@@ -75,7 +75,7 @@ export const matchFormat: TableFormat<MatchField> = {
     if (hasOpponentLayout(hasColumn)) return ['date', 'opponent', 'homeOrAway'];
     return ['date', 'homeTeam', hasColumn('opponent') ? 'opponent' : 'awayTeam'];
   },
-  getValueRules: () => ({
+  getValueRules: hasColumn => ({
     date: valueRules.date,
     time: valueRules.time,
     endTime: valueRules.time,
@@ -83,7 +83,7 @@ export const matchFormat: TableFormat<MatchField> = {
     matchNumber: valueRules.identifier,
     status: statusRule,
     team: valueRules.teamName,
-    homeOrAway: valueRules.homeOrAway,
+    ...(!hasColumn('homeTeam') && { homeOrAway: valueRules.homeOrAway }),
     location: valueRules.properName,
   }),
 };

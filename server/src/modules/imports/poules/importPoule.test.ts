@@ -202,3 +202,14 @@ describe('a table that was edited in the app', () => {
     expect(await listRows()).toMatchObject([{ points: 3 }, { points: 2 }, { points: 2 }]);
   });
 });
+
+it('reads a position column without a header above a footnote', async () => {
+  await importLines(
+    ',Team,W,D,L,F,A',
+    '1,Kievit*,0,0,1,0,1',
+    '2,Rijnoever,1,0,0,1,0',
+    '* under appeal,,,,,,',
+  );
+
+  expect(await listRows()).toMatchObject([{ teamName: 'Kievit' }, { teamName: 'Rijnoever' }]);
+});

@@ -2,9 +2,9 @@ import type { ImportColumn, ImportField } from '@stickside/contract';
 
 import type { SheetRow } from '../file/SheetRow';
 import { createQuestionId, type QuestionLog, type QuestionOption } from '../questions/QuestionLog';
-import { getCellExcerpt } from './cellText';
+import { getCellExcerpt, listFilledCells } from './cellText';
 import type { HeaderColumn } from './findHeader';
-import { listCandidateFields, type CandidateField } from './listCandidateFields';
+import { listAlternativeFields, listCandidateFields, type CandidateField } from './listCandidateFields';
 import type { SelectedSheet } from './selectSheets';
 import { listFields, listMissingFields, type TableFormat } from './TableFormat';
 
@@ -67,13 +67,18 @@ export function assignColumns<Field extends ImportField>(
   const columns = header.columns.flatMap(headerColumn => {
     const column = { ...headerColumn };
     const values = listFirstValues(rows, column.index);
-    if (!column.header && column.index === 0)
-      column.field ??= format.findUnnamedField?.(values, hasColumn);
+    if (!column.header && column.index === 0 && format.findUnnamedField) {
+      // A footnote fills only the first cell of its row.
+      const wideRows = rows.filter(row => listFilledCells(row.cells).length > 1);
+      column.field ??= format.findUnnamedField(listFirstValues(wideRows, 0), hasColumn);
+    }
     if (!column.header && values.length === 0) return [];
     const isUnknown = !column.field && !column.isRemembered && values.length > 0;
     const candidates = isUnknown
       ? listCandidateFields({ ...column, values }, format, hasColumn)
       : [];
+    if (isIncomplete && !column.isRemembered)
+      candidates.push(...listAlternativeFields({ ...column, values }, format, hasColumn));
     const needsAnswer =
       candidates.length > 0 ||
       (isUnknown && isIncomplete) ||

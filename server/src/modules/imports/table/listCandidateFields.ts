@@ -2,6 +2,7 @@ import type { ImportField } from '@stickside/contract';
 
 import { splitWords } from '../../../textKeys';
 import { listFields, type TableFormat } from './TableFormat';
+import type { ValueRule } from './valueRules';
 
 /** Words in the headers of common columns that no import stores. */
 const unrelatedHeaderPattern =
@@ -17,6 +18,10 @@ export interface CandidateField<Field> {
 
 function joinWords(text: string): string {
   return ` ${splitWords(text).join(' ')} `;
+}
+
+function matchesRule(values: string[], rule: ValueRule | undefined): boolean {
+  return values.filter(value => rule?.test(value)).length >= values.length * minMatchingFraction;
 }
 
 /**
@@ -36,9 +41,7 @@ export function listCandidateFields<Field extends ImportField>(
       alias => alias.length >= minAliasLength && headerWords.includes(joinWords(alias)),
     );
   const matchingFields = (Object.keys(rules) as Field[]).filter(
-    field =>
-      values.filter(value => rules[field]?.test(value)).length >=
-      values.length * minMatchingFraction,
+    field => matchesRule(values, rules[field]),
   );
   const likelyField =
     matchingFields.findLast(isInHeader) ?? matchingFields.find(field => rules[field]?.isConclusive);
@@ -46,4 +49,17 @@ export function listCandidateFields<Field extends ImportField>(
   return [...matchingFields, ...headerFields]
     .filter(field => !hasColumn(field))
     .map(field => ({ field, isLikely: field === likelyField }));
+}
+
+/** Returns the likely fields of a column whose `values` do not fit the `field` of its header, as "H" and "A" under "Venue". */
+export function listAlternativeFields<Field extends ImportField>(
+  { field, values }: { field?: Field; values: string[] },
+  format: TableFormat<Field>,
+  hasColumn: (field: Field) => boolean,
+): CandidateField<Field>[] {
+  const rule = field && format.getValueRules(hasColumn)[field];
+  if (!rule || matchesRule(values, rule)) return [];
+  return listCandidateFields({ header: '', values }, format, hasColumn).filter(
+    candidate => candidate.isLikely,
+  );
 }

@@ -21,12 +21,12 @@ export const valueRules = {
   date: createRule(/(^|\s)\d{1,4}[-/. ]+(\d\d?|\p{L}{3,9})[-/. ]+\d{2,4}(?!\d)/u, conclusive),
   time: createRule(/^([01]?\d|2[0-3])([:.uh][0-5]\d?(:\d\d)? ?\p{L}{0,3}| ?[ap]m)$/iu, conclusive),
   score: createRule(/^\d\d? ?[-–] ?\d\d?( \(.*\))?$/, conclusive),
-  /** "MO14-1", "H2" or "Dames 3". */
+  /** "MO14-1", "H2", "Dames 3", "Ladies 1st XI" or "U14 Girls". */
   teamName: createRule(
-    /^([jm]o ?\d\d?-\d\d?|([hdmw]|heren|dames|men'?s?|women'?s?|ladies) ?\d\d?)$/i,
+    /^([jm]o ?\d\d?-\d\d?|([hdmw]|heren|dames|men'?s?|women'?s?|ladies) ?\d\d?(s|(st|nd|rd|th)( xi)?)?|u\d\d?s? (boys|girls|mixed)|(boys|girls) u\d\d?s?)$/i,
     conclusive,
   ),
-  homeOrAway: createRule(/^(home|away|thuis|uit)$/i, conclusive),
+  homeOrAway: createRule(/^(home|away|thuis|uit|[hatu])$/i, conclusive),
   identifier: createRule(/^(?=.*\d)[A-Z\d]{3,12}$/),
   position: createRule(/^[1-9]\d?[.=]?$/),
   /** Two to five words, of which the first and last have a capital. */

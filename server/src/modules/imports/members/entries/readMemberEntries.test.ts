@@ -165,3 +165,9 @@ describe('teams', () => {
     expect(errors).toMatchObject([{ question: { type: 'teamName', subject: 'Volunteers' } }]);
   });
 });
+
+it.each(['U14 Girls', 'Ladies 1st XI', "Men's 3s"])('suggests the field team for an unknown column with "%s"', async teamName => {
+  const { questions } = await importer.previewFile(['Name,Age group', `Isa Bos,${teamName}`]);
+
+  expect(questions).toMatchObject([{ type: 'column', suggestedValue: 'team' }]);
+});
