@@ -108,8 +108,7 @@ export class RefereeResolver {
   private resolveName(name: string, stored: StoredReferees | undefined): Referee[] {
     const hash = this.hashMemberName(name);
     const members =
-      this.membersByName.get(createTextKey(name)) ??
-      this.membersByFormerHash.get(hash) ?? [];
+      this.membersByName.get(createTextKey(name)) ?? this.membersByFormerHash.get(hash) ?? [];
     if (members.length === 0) return this.deletedNameHashes.has(hash) ? [] : [{ name }];
     const assignedMember = members.find(({ id }) => stored?.refereeMemberIds.includes(id));
     if (assignedMember) return [assignedMember];

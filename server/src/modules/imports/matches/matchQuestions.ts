@@ -106,8 +106,9 @@ export function createSameMatchQuestion(
   function listCandidates(entry: MatchEntry): StoredMatch[] {
     const getDistance = ({ date }: StoredMatch): number =>
       Math.abs(Date.parse(date) - Date.parse(entry.date));
-    const matches = listCandidateKeys(entry)
-      .flatMap(key => candidatesByKey.get(key)?.slice(0, maxComparedCount) ?? []);
+    const matches = listCandidateKeys(entry).flatMap(
+      key => candidatesByKey.get(key)?.slice(0, maxComparedCount) ?? [],
+    );
     return [...new Set(matches)]
       .filter(stored => !selectedMatches.has(stored) && canBeSameMatch(entry, stored))
       .sort((first, second) => getDistance(first) - getDistance(second))
@@ -132,7 +133,10 @@ export function createSameMatchQuestion(
       kind: 'same' as const,
       id: stored.id,
       match: describeStoredMatch(stored, entry),
-      isSuggested: candidates.length === 1 && stored.status === 'cancelled' && getSeasonYear(stored.date) === getSeasonYear(entry.date),
+      isSuggested:
+        candidates.length === 1 &&
+        stored.status === 'cancelled' &&
+        getSeasonYear(stored.date) === getSeasonYear(entry.date),
       stored,
     }));
     const option = entry.row.askQuestion<MatchOption>({

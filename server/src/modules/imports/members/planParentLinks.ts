@@ -9,7 +9,10 @@ function wasRemoved({ parent, child, email }: ListedLink, index: PersonIndex): b
   );
 }
 
-function askToRestore({ row, nameField, name, email, phone, parent, child }: ListedLink, index: PersonIndex): boolean {
+function askToRestore(
+  { row, nameField, name, email, phone, parent, child }: ListedLink,
+  index: PersonIndex,
+): boolean {
   const option = row.askQuestion({
     type: 'removedParentLink',
     key: index.hashKey(`${parent.optionId} ${child.optionId}`),

@@ -183,7 +183,11 @@ describe('a table that was edited in the app', () => {
     await importLines(...resultLines);
     const [firstRow, secondRow] = await listRows();
     const { as } = request;
-    await server.request('updateStandingRow', { as, params: { id: firstRow.id }, body: { points: 0 } });
+    await server.request('updateStandingRow', {
+      as,
+      params: { id: firstRow.id },
+      body: { points: 0 },
+    });
     await server.request('deleteStandingRow', { as, params: { id: secondRow.id } });
   });
 

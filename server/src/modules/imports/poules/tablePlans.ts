@@ -49,7 +49,11 @@ function buildOutcome({ position, row, stored }: StandingPair, language: Languag
 }
 
 /** Replaces the stored table with that of the file. */
-export function planNewTable(pairs: StandingPair[], storedRows: StoredRow[], language: Language): TablePlan {
+export function planNewTable(
+  pairs: StandingPair[],
+  storedRows: StoredRow[],
+  language: Language,
+): TablePlan {
   const removedRows = storedRows.filter(row => pairs.every(pair => pair.stored !== row));
   return {
     rows: pairs.map(pair => pair.row),
@@ -62,7 +66,11 @@ export function planNewTable(pairs: StandingPair[], storedRows: StoredRow[], lan
  * For a file that gives the same table as the previous import. Every difference is an edit from the
  * app and stays, so the import only links rows to the club's teams.
  */
-export function planRepeatedTable(pairs: StandingPair[], storedRows: StoredRow[], language: Language): TablePlan {
+export function planRepeatedTable(
+  pairs: StandingPair[],
+  storedRows: StoredRow[],
+  language: Language,
+): TablePlan {
   const linkedPairs = pairs.flatMap(({ position, row, stored }) =>
     stored ? { position, stored, row: { ...stored, teamId: row.teamId } } : [],
   );

@@ -57,7 +57,15 @@ export interface AnswerSources {
   remembered: ImportAnswers;
 }
 
-const rememberedTypes: ImportQuestionType[] = ['column', 'teamName', 'role', 'status', 'deletedMatch', 'deletedMember', 'removedParentLink'];
+const rememberedTypes: ImportQuestionType[] = [
+  'column',
+  'teamName',
+  'role',
+  'status',
+  'deletedMatch',
+  'deletedMember',
+  'removedParentLink',
+];
 /** These create a row or give access. They replace a remembered answer, and never apply to a later file. */
 const singleUseKinds: QuestionOption['kind'][] = ['new', 'import'];
 

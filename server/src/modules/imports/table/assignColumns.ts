@@ -4,7 +4,11 @@ import type { SheetRow } from '../file/SheetRow';
 import { createQuestionId, type QuestionLog, type QuestionOption } from '../questions/QuestionLog';
 import { getCellExcerpt, listFilledCells } from './cellText';
 import type { HeaderColumn } from './findHeader';
-import { listAlternativeFields, listCandidateFields, type CandidateField } from './listCandidateFields';
+import {
+  listAlternativeFields,
+  listCandidateFields,
+  type CandidateField,
+} from './listCandidateFields';
 import type { SelectedSheet } from './selectSheets';
 import { listFields, listMissingFields, type TableFormat } from './TableFormat';
 

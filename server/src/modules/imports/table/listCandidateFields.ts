@@ -40,8 +40,8 @@ export function listCandidateFields<Field extends ImportField>(
     format.headersByField[field].some(
       alias => alias.length >= minAliasLength && headerWords.includes(joinWords(alias)),
     );
-  const matchingFields = (Object.keys(rules) as Field[]).filter(
-    field => matchesRule(values, rules[field]),
+  const matchingFields = (Object.keys(rules) as Field[]).filter(field =>
+    matchesRule(values, rules[field]),
   );
   const likelyField =
     matchingFields.findLast(isInHeader) ?? matchingFields.find(field => rules[field]?.isConclusive);

@@ -166,8 +166,11 @@ describe('teams', () => {
   });
 });
 
-it.each(['U14 Girls', 'Ladies 1st XI', "Men's 3s"])('suggests the field team for an unknown column with "%s"', async teamName => {
-  const { questions } = await importer.previewFile(['Name,Age group', `Isa Bos,${teamName}`]);
+it.each(['U14 Girls', 'Ladies 1st XI', "Men's 3s"])(
+  'suggests the field team for an unknown column with "%s"',
+  async teamName => {
+    const { questions } = await importer.previewFile(['Name,Age group', `Isa Bos,${teamName}`]);
 
-  expect(questions).toMatchObject([{ type: 'column', suggestedValue: 'team' }]);
-});
+    expect(questions).toMatchObject([{ type: 'column', suggestedValue: 'team' }]);
+  },
+);

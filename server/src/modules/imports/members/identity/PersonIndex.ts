@@ -108,9 +108,7 @@ export class PersonIndex {
     const namesakes = this.deletedMembersByHash.get(this.hashKey(createValueKey('name', name)));
     const numberHash = memberNumber && this.hashKey(createValueKey('memberNumber', memberNumber));
     if (numberHash && this.deletedMembersByHash.has(numberHash)) return true;
-    return (namesakes ?? []).some(
-      ({ numberHashes }) => !numberHash || numberHashes.length === 0,
-    );
+    return (namesakes ?? []).some(({ numberHashes }) => !numberHash || numberHashes.length === 0);
   }
 }
 

@@ -90,12 +90,15 @@ export function askUnmatchedIdentity(
   if (wasDeleted) {
     // The answer is remembered, and must not apply to a newcomer who gets the same number.
     const deletedKey = index.hashKey([key, identity.valueKeys.name].join());
-    const option = askIdentityQuestion({ ...identity, key: deletedKey }, {
-      type: 'deletedMember',
-      subject,
-      person: question.person,
-      options: [{ kind: 'skip', isSuggested: true }, { kind: 'new' }],
-    });
+    const option = askIdentityQuestion(
+      { ...identity, key: deletedKey },
+      {
+        type: 'deletedMember',
+        subject,
+        person: question.person,
+        options: [{ kind: 'skip', isSuggested: true }, { kind: 'new' }],
+      },
+    );
     if (option?.kind !== 'new') return option;
   }
   if (isAmbiguous) {
