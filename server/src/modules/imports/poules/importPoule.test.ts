@@ -186,7 +186,7 @@ describe('a table that was edited in the app', () => {
     await server.request('updateStandingRow', {
       as,
       params: { id: firstRow.id },
-      body: { points: 0 },
+      body: { deductedPoints: 3 },
     });
     await server.request('deleteStandingRow', { as, params: { id: secondRow.id } });
   });
