@@ -308,7 +308,7 @@ describe('notifications', () => {
     expect(await listDeliveredMessages(token)).toMatchObject([
       {
         title: 'Match schedule updated',
-        body: 'Moved: Duinrand MO14-1 – Kievit MO14-3\nReferee duty for Bram',
+        body: 'Moved: Duinrand MO14-1 – Kievit MO14-3\nReferee duty for Bram · Saturday 24 April, time to be announced',
         data: { type: 'agenda' },
       },
     ]);
