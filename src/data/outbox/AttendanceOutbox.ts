@@ -67,12 +67,12 @@ export class AttendanceOutbox {
     const sequenceNumber = Math.max(tappedAtMs, lastSequenceNumber + 1);
     const replacedAnswer = answers.find(answer => hasSameKey(answer, { ...tap, ownerId }));
     const { previousState } = replacedAnswer ?? tap;
-    const reply = tap.reply ?? replacedAnswer?.reply;
+    const { reply, expectedQuestion } = tap.reply === undefined ? (replacedAnswer ?? tap) : tap;
     this.store.setState({
       lastSequenceNumber: sequenceNumber,
       answers: [
         ...answers.filter(answer => answer !== replacedAnswer),
-        { ...tap, reply, previousState, ownerId, tappedAtMs, sequenceNumber },
+        { ...tap, reply, expectedQuestion, previousState, ownerId, tappedAtMs, sequenceNumber },
       ],
     });
     void this.replay();
@@ -165,6 +165,7 @@ export class AttendanceOutbox {
       state,
       reason,
       reply: answer.reply,
+      expectedQuestion: answer.expectedQuestion,
       isDefault: answer.isDefault,
       sequenceNumber,
       expectedStartsAt,

@@ -18,6 +18,8 @@ export const queuedAnswerSchema = attendanceEntrySchema.extend({
   /** Names the activity after a rejection, when it may no longer exist. Release 1.0.0 stored none. */
   activity: activitySummarySchema.pick({ fixture: true, team: true, title: true }).optional(),
   reply: z.string().optional(),
+  /** The question that `reply` answers. */
+  expectedQuestion: z.string().optional(),
   isDefault: z.boolean().optional(),
   previousState: attendanceStateSchema,
   /** The member who tapped. The answer is sent only in their session. */

@@ -19,6 +19,7 @@ import {
 export const maxQueueDurationMs = 400 * 24 * 60 * 60 * 1000;
 
 export const absenceReasonSchema = allowBlank(createTextSchema(140));
+export const questionSchema = createTextSchema(120);
 export const replySchema = allowBlank(createTextSchema(200));
 
 const attendanceListKeySchema = z.object({
@@ -57,6 +58,7 @@ export const attendanceErrors = {
   activityEnded: 403,
   activityMoved: 409,
   notParticipant: 403,
+  questionChanged: 409,
 };
 
 export const attendanceRoutes = {
@@ -81,6 +83,8 @@ export const attendanceRoutes = {
       reason: absenceReasonSchema.optional(),
       /** Omitted, it keeps the stored reply. It is ignored when the event has no `question`. */
       reply: replySchema.optional(),
+      /** The question that `reply` answers. The request is rejected when the event has another. */
+      expectedQuestion: questionSchema.optional(),
       /** A default replaces no answer or absence period, and an older answer still replaces it. */
       isDefault: z.boolean().optional(),
       /** Send time minus tap time. The server subtracts it from its own clock. */

@@ -16,6 +16,7 @@ import {
   cancelActivityBodySchema,
   checkTimeOrder,
 } from './activityFields';
+import { questionSchema } from './attendance';
 import { taskSchema } from './tasks';
 
 export const eventDetailSchema = activityDetailSchema.required({ title: true }).extend({
@@ -42,7 +43,7 @@ const eventFieldsSchema = z.object({
   /** At the latest the date of `startsAt`, to which a stored deadline moves when it would be later. */
   answerDeadline: dateSchema.nullable().optional(),
   /** Only for a team event. */
-  question: allowBlank(createTextSchema(120)).optional(),
+  question: allowBlank(questionSchema).optional(),
 });
 
 export const createEventBodySchema = eventFieldsSchema

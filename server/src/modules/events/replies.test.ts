@@ -10,6 +10,7 @@ import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import type { RouteInput } from '@stickside/contract';
 
 const server = setUpTestServer();
+const queuedReply = { reply: 'Yes', expectedQuestion: 'Any allergies?' };
 
 /** `player` has replied "No nuts" to tomorrow's event. */
 async function setUpReply() {
@@ -99,11 +100,21 @@ describe('PUT /attendance', () => {
     expect(body).toMatchObject({ state: 'present', reply: 'Vegan' });
   });
 
+  it('returns 409 for a queued reply to a question that has since changed', async () => {
+    const { event, player, updateEvent, listStoredReplies } = await setUpReply();
+    await updateEvent({ question: 'Can you drive?' });
+
+    const response = await sendAnswer(server, event, player, queuedReply);
+
+    expect(response).toMatchObject({ status: 409, body: { code: 'questionChanged' } });
+    expect(await listStoredReplies()).toEqual([]);
+  });
+
   it('saves the answer without its reply after the question is removed', async () => {
     const { event, player, updateEvent, listStoredReplies } = await setUpReply();
     await updateEvent({ question: null });
 
-    const { status } = await sendAnswer(server, event, player, { reply: 'Vegan' });
+    const { status } = await sendAnswer(server, event, player, queuedReply);
 
     expect(status).toBe(200);
     expect(await listStoredReplies()).toEqual([]);

@@ -53,7 +53,7 @@ describe('a reply', () => {
     await app.setConnected(true);
 
     expect(app.server.getRequests('setAttendance')).toMatchObject([
-      { body: { state: 'present', reply: 'No nuts' } },
+      { body: { state: 'present', reply: 'No nuts', expectedQuestion: question } },
     ]);
   });
 

@@ -44,7 +44,7 @@ export function useHasDelayedAnswer(itemId: string): boolean {
 type SetAttendance = (
   activity: AgendaItem,
   entry: AttendanceEntry,
-  change: Pick<QueuedAnswer, 'state' | 'reason' | 'reply' | 'isDefault'>,
+  change: Pick<QueuedAnswer, 'state' | 'reason' | 'reply' | 'expectedQuestion' | 'isDefault'>,
 ) => void;
 
 /** Returns the function that changes an answer. It works offline, through the outbox. */

@@ -62,6 +62,15 @@ function assertSameDate(club: Club, { localDate }: AnswerTarget, expectedStartsA
   }
 }
 
+function assertSameQuestion({ question }: AnswerTarget, expectedQuestion: string): void {
+  if (question !== null && question !== expectedQuestion) {
+    throw new ApplicationError(
+      'questionChanged',
+      `The event has question "${question}", expected "${expectedQuestion}"`,
+    );
+  }
+}
+
 /** A reply with the state `unknown` comes from a device that has not seen the stored answer. */
 function keepsStoredAnswer(
   { state, reply }: AttendanceInput,
@@ -95,6 +104,7 @@ export async function setAttendance(
   const isReasonReadable = canReadReason(caller, participation);
   const { reason = null } = isReasonReadable ? input : participation;
   if (input.expectedStartsAt) assertSameDate(club, activity, input.expectedStartsAt);
+  if (input.reply && input.expectedQuestion) assertSameQuestion(activity, input.expectedQuestion);
 
   const answer = {
     activityId: itemId,

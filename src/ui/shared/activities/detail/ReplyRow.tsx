@@ -38,7 +38,12 @@ function ReplySheet({
       {...sheetProps}
       form={form}
       onSubmit={({ reply }) =>
-        setAttendance(activity, participant, { state, reason, reply: reply ?? '' })
+        setAttendance(activity, participant, {
+          state,
+          reason,
+          reply: reply ?? '',
+          expectedQuestion: question,
+        })
       }
     >
       <TextField
