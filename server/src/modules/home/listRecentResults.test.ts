@@ -101,6 +101,13 @@ describe('positions', () => {
     expect((await getGuestHome(team)).items[0]?.positions).toEqual({ home: 2, away: 3 });
   });
 
+  it("ignore accents and punctuation in the opponent's name, as the match's form does", async () => {
+    const team = await createTeamInSecondPosition();
+    await createMatch(team, { opponent: 'Zwalüwen MO14 2' });
+
+    expect((await getGuestHome(team)).items[0]?.positions).toEqual({ home: 2, away: 3 });
+  });
+
   it('are omitted for a practice match', async () => {
     const team = await createTeamInSecondPosition();
     await createResult(team, { isPractice: true });

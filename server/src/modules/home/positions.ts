@@ -5,28 +5,23 @@ import type { Fixture, FixtureSide, MatchPositions } from '@stickside/contract';
 
 import type { DB } from '../../db/tables';
 import { sideTeamIds } from '../activities/records/activityFragments';
+import { isSameTeam } from '../matches/performance/matchComparison';
 
 /**
- * The standings rows of the two teams in the current row of `activities`. Another club's row is
- * matched by name. A practice match has none, and neither has a team that has not played.
+ * The standings rows of the sides of the current row of `activities`, and of the other clubs in
+ * their poules. A practice match has none, and neither has a team that has not played.
  */
 export const withStandingRows = jsonArrayFrom(
   expressionBuilder<DB, 'activities'>()
     .selectFrom('teams')
     .innerJoin('standingRows as standing', 'standing.pouleId', 'teams.pouleId')
-    .select(['standing.teamId', 'standing.position'])
-    .where(({ eb, and, or, not, fn, lit, ref }) =>
+    .select(['standing.teamId', 'standing.teamName as name', 'standing.position'])
+    .where(({ eb, and, not, lit, ref }) =>
       and([
         eb('teams.id', 'in', sideTeamIds),
         not(ref('activities.isPractice')),
         eb('standing.played', '>', lit(0)),
-        or([
-          eb('standing.teamId', '=', ref('teams.id')),
-          and([
-            eb('standing.teamId', 'is', null),
-            eb(fn('lower', ['standing.teamName']), '=', fn('lower', ['activities.opponent'])),
-          ]),
-        ]),
+        eb('standing.teamId', '=', ref('teams.id')).or('standing.teamId', 'is', null),
       ]),
     ),
 ).as('standingRows');
@@ -34,11 +29,11 @@ export const withStandingRows = jsonArrayFrom(
 /** Returns `match` with its teams' positions in `standingRows`, when there are any. */
 export function addPositions<Match extends { fixture?: Fixture }>(
   match: Match,
-  standingRows: { teamId: string | null; position: number }[] | undefined,
+  standingRows: (FixtureSide & { position: number })[] | undefined,
 ): Match & { positions?: MatchPositions } {
   if (!match.fixture || !standingRows?.length) return match;
-  const findPosition = ({ teamId }: FixtureSide): number | undefined =>
-    standingRows.find(row => row.teamId === teamId)?.position;
+  const findPosition = (side: FixtureSide): number | undefined =>
+    standingRows.find(row => isSameTeam(row, side))?.position;
   const { home, away } = match.fixture;
   return { ...match, positions: { home: findPosition(home), away: findPosition(away) } };
 }

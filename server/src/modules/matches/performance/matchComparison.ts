@@ -22,7 +22,7 @@ function getHistoryStart(startsAt: Date): Date {
 }
 
 /** The club's teams are compared by id, and other teams by name. */
-function isSameTeam(first: FixtureSide, second: FixtureSide): boolean {
+export function isSameTeam(first: FixtureSide, second: FixtureSide): boolean {
   if (first.teamId !== null || second.teamId !== null) return first.teamId === second.teamId;
   return createTextKey(first.name) === createTextKey(second.name);
 }
