@@ -78,21 +78,20 @@ async function buildRotaTasks(demo: DemoClub): Promise<DemoTask[]> {
     }));
 }
 
-/** A season that is partly filled, with a declined task and tasks for volunteers. */
+/** A season that is partly filled, with an open task and tasks for volunteers. */
 export async function seedRota(demo: DemoClub): Promise<void> {
   const { db, clubId, getId } = demo;
   const teamId = getId(teamName);
   await addMissingParents(demo);
-  const activities = db.selectFrom('activities');
-  const event = await activities
+  const event = await db
+    .selectFrom('activities')
     .select('id')
     .where(eb => eb.and({ teamId, type: 'event' }))
     .orderBy('startsAt')
     .executeTakeFirstOrThrow();
-  const declinedTask = { id: getId('Declined task'), activityId: getMatchId(demo, teamName, 1) };
   const volunteerValues = { state: 'open', isOpenToVolunteers: true } as const;
   const tasks: DemoTask[] = [
-    { ...declinedTask, title: 'Driver', state: 'open' },
+    { activityId: getMatchId(demo, teamName, 1), title: 'Driver', state: 'open' },
     ...(await buildRotaTasks(demo)),
     { activityId: getMatchId(demo, teamName, 2), title: 'Fruit', ...volunteerValues },
     { activityId: event.id, title: 'Drinks', ...volunteerValues },
@@ -100,15 +99,5 @@ export async function seedRota(demo: DemoClub): Promise<void> {
   await db
     .insertInto('tasks')
     .values(tasks.map(task => ({ ...task, clubId, teamId })))
-    .execute();
-  await db
-    .insertInto('dutyDeclines')
-    .values({
-      clubId,
-      activityId: declinedTask.activityId,
-      taskId: declinedTask.id,
-      memberId: getId('Marieke Smit'),
-      localDate: activities.select('localDate').where('id', '=', declinedTask.activityId),
-    })
     .execute();
 }

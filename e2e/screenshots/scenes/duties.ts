@@ -5,7 +5,7 @@ import type { Scene, SceneContext } from '../Scene';
 const users = {
   manager: { user: demoLogins.parent.name, teamName: 'MO14-1' },
   parent: { user: 'Anouk Bakker', teamName: 'MO14-1' },
-  seniorManager: { user: demoLogins.manager.name, teamName: 'Heren 2' },
+  player: { user: demoLogins.parent.name, teamName: 'Dames 2' },
 };
 
 function defineDutiesScene(name: string, role: keyof typeof users, runSteps: Scene['open']): Scene {
@@ -38,9 +38,7 @@ export const scenes: Scene[] = [
     await waitForDuties(context);
     await context.phone.openTab(context.t('duties.groupings.family'));
   }),
-  defineDutiesScene('empty', 'seniorManager', ({ phone, t }) =>
-    phone.waitForText(t('duties.emptyTitle')),
-  ),
+  defineDutiesScene('empty', 'player', ({ phone, t }) => phone.waitForText(t('duties.emptyTitle'))),
   defineDutiesScene('rota', 'manager', openRota),
   defineDutiesScene('rota-task', 'manager', async context => {
     await openRota(context);
@@ -48,7 +46,7 @@ export const scenes: Scene[] = [
   }),
   {
     name: 'duties-declined',
-    user: demoLogins.parent.name,
+    user: demoLogins.manager.name,
     open: ({ phone, t }) => phone.waitForText(t('tasks.declinedHeading')),
   },
 ];

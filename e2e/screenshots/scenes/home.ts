@@ -15,7 +15,6 @@ async function reloadAgenda(
     ...home,
     items: rewriteItems(home.items),
     results: [],
-    declinedTasks: [],
   }));
   await phone.page.reload();
 }

@@ -42,7 +42,6 @@ export const scenes: Scene[] = [
     async open({ phone }) {
       await rewriteResponse(phone, 'getHome', home => ({
         ...home,
-        declinedTasks: [],
         results: replaceOpponentNames(home.results ?? []),
         items: replaceOpponentNames(
           home.items.filter(item => item.fixture?.home.name.includes('MO14')),
