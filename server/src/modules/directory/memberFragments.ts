@@ -40,3 +40,10 @@ export function withChildNames(parentId: Expression<string>, teamId: Expression<
       .orderBy('children.name'),
   ).as('childNames');
 }
+
+export function hasParent(memberId: Expression<string>) {
+  const eb = expressionBuilder<DB>();
+  return eb
+    .exists(eb.selectFrom('parentLinks').select('parentId').where('childId', '=', memberId))
+    .$castTo<boolean>();
+}

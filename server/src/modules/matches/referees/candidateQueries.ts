@@ -6,7 +6,7 @@ import { playerRoles } from '@stickside/contract';
 
 import type { ClubContext } from '../../../context';
 import { matchAnyId, matchAnyRow } from '../../../db/expressions';
-import { selectPrimaryTeam } from '../../directory/memberFragments';
+import { hasParent, selectPrimaryTeam } from '../../directory/memberFragments';
 import { memberPageSize } from '../../directory/searchMembers';
 
 /**
@@ -33,6 +33,22 @@ export async function countTurns(
     .groupBy('memberId')
     .execute();
   return new Map(rows.map(row => [row.memberId, row.turnCount]));
+}
+
+/** Returns those of `memberIds` who have declined to referee a match on `localDate`. */
+export async function listDeclinedMemberIds(
+  { db }: ClubContext,
+  memberIds: string[],
+  localDate: string,
+): Promise<string[]> {
+  const declines = await db
+    .selectFrom('dutyDeclines')
+    .select('memberId')
+    .where('memberId', '=', matchAnyId(memberIds))
+    .where('localDate', '=', localDate)
+    .where('taskId', 'is', null)
+    .execute();
+  return declines.map(({ memberId }) => memberId);
 }
 
 export function listTeamNames({ db, club }: ClubContext) {
@@ -78,12 +94,7 @@ export function selectCandidates({ db }: ClubContext, memberIds: string[]) {
           .whereRef('teamRoles.memberId', '=', 'members.id')
           .where('teamRoles.role', 'in', playerRoles),
       ).as('playerTeams'),
-      eb
-        .exists(
-          eb.selectFrom('parentLinks').select('parentId').whereRef('childId', '=', 'members.id'),
-        )
-        .$castTo<boolean>()
-        .as('hasParent'),
+      hasParent(eb.ref('members.id')).as('hasParent'),
     ])
     .where('id', '=', matchAnyId(memberIds))
     .where('status', '=', 'active');

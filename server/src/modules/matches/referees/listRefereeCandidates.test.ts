@@ -63,6 +63,17 @@ it('lists a referee who declined after the free members', async () => {
   ]);
 });
 
+it('lists a referee who declined another match that day after the other free referees', async () => {
+  const { match, createReferee, listCandidates } = await setUpMatch();
+  await createReferee('Bram', thisSeason, thisSeason);
+  const as = await createReferee('Anna', thisSeason);
+  const laterMatch = await createMatch(match.team, { startsAt: '2027-03-13T14:00:00Z' });
+  await assignMember(laterMatch, as, 'referee');
+  await server.request('declineRefereeing', { as, params: { id: laterMatch.id, memberId: as.id } });
+
+  expect((await listCandidates()).map(({ name }) => name)).toEqual(['Bram', 'Anna', 'Willem']);
+});
+
 it('starts with a senior player and ends with an under-10 when nobody has refereed', async () => {
   const { club, listCandidates } = await setUpMatch();
   const seniorTeam = await createTeam(club, { name: 'Dames 1', category: 'Seniors' });

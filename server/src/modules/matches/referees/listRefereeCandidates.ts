@@ -9,13 +9,19 @@ import { findDecline } from '../../activities/duties/dutyRecords';
 import { getActivity } from '../../activities/records/activityQueries';
 import { memberPageSize, searchMemberIds } from '../../directory/searchMembers';
 import { canSetReferees } from '../permissions';
-import { countTurns, selectCandidates, listPlayerIds, listTeamNames } from './candidateQueries';
+import {
+  countTurns,
+  listDeclinedMemberIds,
+  listPlayerIds,
+  listTeamNames,
+  selectCandidates,
+} from './candidateQueries';
 import { estimateAge } from './estimateAge';
 
 /** Members who are estimated younger and have never refereed are listed last. */
 const minRefereeAge = 16;
 
-type Candidate = MatchCandidate & { age: number };
+type Candidate = MatchCandidate & { age: number; hasDeclinedDate: boolean };
 
 const rankOrder = ['freeReferee', 'freeMember', 'clashing', 'declined', 'underage'] as const;
 
@@ -26,12 +32,16 @@ function getRank({ turnCount, clash, hasDeclined, age }: Candidate): (typeof ran
   return turnCount === undefined ? 'freeMember' : 'freeReferee';
 }
 
-/** Within a rank: referees by fewest turns, then members with a team, then the oldest. */
+/**
+ * Within a rank: referees by fewest turns, then members with a team, then the oldest. Whoever
+ * declined another match on the date is last, because declining lowers their `turnCount`.
+ */
 function compareCandidates(first: Candidate, second: Candidate): number {
   const compareBy = (getKey: (candidate: Candidate) => number | boolean): number =>
     Number(getKey(first)) - Number(getKey(second));
   return (
     compareBy(candidate => rankOrder.indexOf(getRank(candidate))) ||
+    compareBy(({ hasDeclinedDate }) => hasDeclinedDate) ||
     compareBy(({ turnCount }) => turnCount ?? Number.MAX_SAFE_INTEGER) ||
     compareBy(({ team }) => team === null) ||
     compareBy(({ age }) => -age) ||
@@ -66,9 +76,10 @@ export async function listRefereeCandidates(
   ]);
   const pageIds = [...new Set([...olderPlayerIds, ...matchingIds])].slice(0, memberPageSize);
   const memberIds = search ? pageIds : [...turnCounts.keys(), ...pageIds];
-  const [rows, clashes] = await Promise.all([
+  const [rows, clashes, declinedMemberIds] = await Promise.all([
     selectCandidates(context, memberIds).execute(),
     findClashes(context, match, { memberIds, compatibleType: 'referees' }),
+    listDeclinedMemberIds(context, memberIds, match.localDate),
   ]);
   const candidates = rows.map((row): Candidate => ({
     ...addPhotoUrl(context, row),
@@ -76,6 +87,7 @@ export async function listRefereeCandidates(
     clash: clashes.get(row.id),
     turnCount: turnCounts.get(row.id),
     hasDeclined: findDecline(match, { memberId: row.id, taskId: null }) !== undefined,
+    hasDeclinedDate: declinedMemberIds.includes(row.id),
   }));
   return {
     items: candidates.sort(compareCandidates),
