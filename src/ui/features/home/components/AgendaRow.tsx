@@ -36,8 +36,11 @@ export const AgendaRow = memo(function AgendaRow(props: AgendaRowProps): ReactNo
   const today = useToday();
   const tags = useAgendaTags(item, props.overlapLabel);
   const presentCount = item.attendanceCounts?.present ?? 0;
+  const hasCountInTag = item.squad?.requiredPlayerCount !== undefined;
   const presentLabel =
-    presentCount > 0 ? t('attendance.counts.present', { count: presentCount }) : undefined;
+    presentCount > 0 && !hasCountInTag
+      ? t('attendance.counts.present', { count: presentCount })
+      : undefined;
   if (props.isNextMatch) {
     return <NextMatchCard match={item} presentLabel={presentLabel} tags={tags} />;
   }

@@ -47,6 +47,15 @@ describe('the squad of a match', () => {
     expect(screen.getByText('10 of 11')).toBeVisible();
   });
 
+  it('replaces the present count on Home', async () => {
+    await openIncompleteMatch();
+
+    await press('Back');
+
+    expect(screen.getByText('9 of 11, no keeper')).toBeVisible();
+    expect(screen.queryByText('9 present')).toBeNull();
+  });
+
   it('follows a pending answer on Home', async () => {
     const { app } = await openIncompleteMatch();
     await app.setConnected(false);
