@@ -22,6 +22,8 @@ export const taskSchema = z.object({
   state: taskStateSchema,
   assigneeId: idSchema.nullable(),
   assigneeName: z.string().nullable(),
+  /** Only for the team's managers and the assignee's family, on an upcoming task. */
+  isAssigneeAway: z.boolean().optional(),
   /** True only while the task is open. */
   isOpenToVolunteers: z.boolean().optional(),
   /** Oldest first. They remain when someone else gets the task. */
@@ -34,11 +36,6 @@ export const taskSchema = z.object({
   canVolunteer: z.boolean().optional(),
 });
 export type Task = z.infer<typeof taskSchema>;
-
-/** Whether `task` has been declined, and nobody has it. */
-export function isDeclinedTask({ state, declines = [] }: Task): boolean {
-  return state === 'open' && declines.length > 0;
-}
 
 export const declinedTaskSchema = z.object({ task: taskSchema, activity: activitySummarySchema });
 export type DeclinedTask = z.infer<typeof declinedTaskSchema>;

@@ -3,6 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createAbsenceScenario } from '@dev/testing/absenceScenario';
 import { assignMember, createTask } from '@dev/testing/factories/activities';
 import { createDevice } from '@dev/testing/factories/devices';
+import { createAdmin } from '@dev/testing/factories/members';
 import { sendAnswer } from '@dev/testing/sendAnswer';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
@@ -54,6 +55,46 @@ describe('a duty in an absence period', () => {
     await editPeriods({ endDate: '2027-04-04' });
 
     expect(await server.deliverNotifications()).toEqual([]);
+  });
+
+  it('is reported when its match moves into the period', async () => {
+    const { team, match, memberIds, addPeriod } = await createDriverScenario();
+    await addPeriod({ memberIds, startDate: '2027-03-27' });
+
+    await server.request('updateMatch', {
+      as: await createAdmin(team.club),
+      params: { id: match.id },
+      body: { startsAt: '2027-03-27T10:00:00Z' },
+    });
+
+    expect(await server.deliverNotifications()).toMatchObject([
+      { body: expect.stringContaining('Sanne Visser is away: Driver') },
+    ]);
+  });
+
+  it('is reported when its match is restored', async () => {
+    const { team, match, memberIds, addPeriod } = await createDriverScenario();
+    const input = { as: await createAdmin(team.club), params: { id: match.id } };
+    await server.request('cancelMatch', input);
+    await addPeriod({ memberIds });
+
+    await server.request('restoreMatch', input);
+
+    expect((await server.deliverNotifications()).at(-1)?.body).toContain(
+      'Sanne Visser is away: Driver',
+    );
+  });
+
+  it("is marked on the manager's list of duties", async () => {
+    const { team, manager, memberIds, addPeriod } = await createDriverScenario();
+    await addPeriod({ memberIds });
+
+    const { body } = await server.request('listTeamTasks', {
+      as: manager,
+      params: { id: team.id },
+    });
+
+    expect(body.items).toMatchObject([{ isAssigneeAway: true }]);
   });
 
   it('is reported for a referee', async () => {

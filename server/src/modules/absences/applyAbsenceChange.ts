@@ -4,17 +4,16 @@ import { getFamilyMemberIds } from '../../access/caller';
 import type { ChangeContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { recordDropout, type PlayerKey } from '../activities/attendance/dropouts';
-import { buildAwayNotice } from '../activities/notifications/listDutyNotices';
+import { listAbsentDutiesByMember, type AbsentDuty } from '../activities/duties/absentDutyQueries';
+import { listAwayNotices } from '../activities/notifications/awayNotices';
 import { sendActivityNotices } from '../activities/notifications/sendActivityNotices';
 import { listActivitiesById } from '../activities/records/activityQueries';
 import { syncAbsenceDays } from './absenceDays';
 import {
   getAbsenceKey,
-  listAbsentDuties,
   listExpectedPlayers,
   listUpcomingAbsenceKeys,
   storeEndedAbsences,
-  type AbsentDuty,
 } from './absenceQueries';
 
 /** Returns the number of recipients. */
@@ -27,11 +26,7 @@ async function notifyStaff(
     context,
     duties.map(duty => duty.activityId),
   );
-  const notices = activities.flatMap(activity =>
-    duties
-      .filter(duty => duty.activityId === activity.id)
-      .map(duty => buildAwayNotice(activity, duty)),
-  );
+  const notices = listAwayNotices(activities, duties);
   for (const dropout of dropouts) notices.push(...(await recordDropout(context, dropout)));
   const notifiedMemberIds = new Set<string>();
   await sendActivityNotices({ ...context, notifiedMemberIds }, notices);
@@ -49,14 +44,14 @@ export async function applyAbsenceChange(
   const memberIds = getFamilyMemberIds(context.caller);
   await storeEndedAbsences(context, memberIds);
   const previousKeys = await listUpcomingAbsenceKeys(context, memberIds);
-  const previousDuties = await listAbsentDuties(context, memberIds);
+  const previousDuties = await listAbsentDutiesByMember(context, memberIds);
   const expectedPlayers = await listExpectedPlayers(context, memberIds);
 
   await writePeriods();
   await syncAbsenceDays(context, memberIds);
 
   const keys = await listUpcomingAbsenceKeys(context, memberIds);
-  const duties = (await listAbsentDuties(context, memberIds)).filter(
+  const duties = (await listAbsentDutiesByMember(context, memberIds)).filter(
     ({ activityId, memberId }) =>
       !previousDuties.some(duty => duty.activityId === activityId && duty.memberId === memberId),
   );

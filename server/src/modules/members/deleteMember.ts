@@ -33,7 +33,9 @@ async function deletePersonalContent(db: Transaction, memberId: string): Promise
     db.updateTable('messageReports').set({ reason: null }).where('reporterId', '=', memberId),
     db.deleteFrom('absencePeriods').where('memberId', '=', memberId),
     db.deleteFrom('absenceDays').where('memberId', '=', memberId),
-    db.deleteFrom('dutyDeclines').where('memberId', '=', memberId),
+    db.deleteFrom('dutyDeclines').where('memberId', '=', memberId).where('taskId', 'is', null),
+    // A task's decline keeps the open task on its managers' Home.
+    db.updateTable('dutyDeclines').set({ reason: null }).where('memberId', '=', memberId),
     db.deleteFrom('answerReminders').where('memberId', '=', memberId),
     db.deleteFrom('reportedDropouts').where('memberId', '=', memberId),
     db.deleteFrom('conversationReads').where('memberId', '=', memberId),

@@ -20,7 +20,7 @@ import { assertActiveMembers } from '../directory/memberQueries';
 import { getTeam } from '../directory/teamQueries';
 import { assignTask } from '../tasks/manageTasks';
 import { listReadableTasks } from '../tasks/permissions';
-import type { TaskActivityRecord } from '../tasks/taskActivityQueries';
+import { keepTeamTasks, type TaskActivityRecord } from '../tasks/taskActivityQueries';
 import { planRota, type PlannedTask } from './planRota';
 import { listFamilyMembers, listTeamActivities } from './rotaQueries';
 
@@ -96,10 +96,6 @@ export async function fillRota(
 ): Promise<RotaTask[]> {
   await getTeam(context, teamId);
   assertAllowed(isTeamManager(context.caller, teamId), `fill the rota of team ${teamId}`);
-  const keepTeamTasks = (activity: TaskActivityRecord): TaskActivityRecord => ({
-    ...activity,
-    tasks: activity.tasks.filter(task => task.teamId === teamId),
-  });
   const listTasks = (match: ActivityRecord): RotaTask[] =>
     (listReadableTasks(context, match, teamId) ?? []).map(task => ({ ...task, matchId: match.id }));
 
@@ -113,8 +109,8 @@ export async function fillRota(
   const plannedTasks = await planRota(context, {
     teamId,
     slots,
-    matches: matches.map(keepTeamTasks),
-    otherActivities: otherActivities.map(keepTeamTasks),
+    matches: matches.map(match => keepTeamTasks(match, teamId)),
+    otherActivities: otherActivities.map(activity => keepTeamTasks(activity, teamId)),
   });
 
   if (expectedAssignments) {

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 
-import { isDeclinedTask, isTeamManager, type DeclinedTask } from '@stickside/contract';
+import { isTeamManager, type DeclinedTask } from '@stickside/contract';
 
 import { getPersonalTeamIds } from '../../access/caller';
 import type { CallerContext } from '../../context';
@@ -10,20 +10,24 @@ import { selectSide } from '../activities/selectSide';
 import { buildTask } from './permissions';
 import { selectTaskActivities } from './taskActivityQueries';
 
-/** A small query that usually finds nothing, which saves Home the building of the large one. */
-async function listActivityIds({ db, now }: CallerContext, teamIds: string[]): Promise<string[]> {
-  const rows = await db
-    .selectFrom('tasks')
-    .innerJoin('dutyDeclines', 'dutyDeclines.taskId', 'tasks.id')
-    .innerJoin('activities', 'activities.id', 'tasks.activityId')
-    .select('activities.id')
-    .where('tasks.teamId', '=', matchAnyId(teamIds))
-    // A generic plan uses the partial index only for a literal.
-    .where('tasks.state', '=', sql.lit('open' as const))
-    .where('activities.status', '=', 'scheduled')
-    .where('activities.endsAt', '>', now)
-    .execute();
-  return rows.map(({ id }) => id);
+/**
+ * A small query that usually finds nothing, which saves Home the building of the large one.
+ * A decline for an earlier date of the activity counts too, because its task is still open.
+ */
+function listDeclinedTaskKeys({ db, now }: CallerContext, teamIds: string[]) {
+  return (
+    db
+      .selectFrom('tasks')
+      .innerJoin('dutyDeclines', 'dutyDeclines.taskId', 'tasks.id')
+      .innerJoin('activities', 'activities.id', 'tasks.activityId')
+      .select(['tasks.id', 'tasks.activityId'])
+      .where('tasks.teamId', '=', matchAnyId(teamIds))
+      // A generic plan uses the partial index only for a literal.
+      .where('tasks.state', '=', sql.lit('open' as const))
+      .where('activities.status', '=', 'scheduled')
+      .where('activities.endsAt', '>', now)
+      .execute()
+  );
 }
 
 /** Lists the declined tasks of upcoming activities that the caller has to fill, or undefined for none. */
@@ -32,17 +36,16 @@ export async function listDeclinedTasks(
 ): Promise<DeclinedTask[] | undefined> {
   const { caller } = context;
   const teamIds = getPersonalTeamIds(caller).filter(teamId => isTeamManager(caller, teamId));
-  const activityIds = teamIds.length > 0 ? await listActivityIds(context, teamIds) : [];
-  if (activityIds.length === 0) return undefined;
+  const taskKeys = teamIds.length > 0 ? await listDeclinedTaskKeys(context, teamIds) : [];
+  if (taskKeys.length === 0) return undefined;
   const activities = await selectTaskActivities(context)
-    .where('id', '=', matchAnyId(activityIds))
+    .where('id', '=', matchAnyId(taskKeys.map(({ activityId }) => activityId)))
     .execute();
   return activities.flatMap(activity =>
     activity.tasks
-      .map(task => buildTask(context, activity, task))
-      .filter(task => task.canEdit && isDeclinedTask(task))
+      .filter(task => taskKeys.some(({ id }) => id === task.id))
       .map(task => ({
-        task,
+        task: buildTask(context, activity, task),
         activity: buildActivitySummary(
           context,
           activity,

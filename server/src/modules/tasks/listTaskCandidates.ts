@@ -8,9 +8,9 @@ import { findClashes } from '../activities/attendance/findClashes';
 import { getActivity } from '../activities/records/activityQueries';
 import type { TimeRange } from '../activities/records/timeRange';
 import type { SideKey } from '../activities/selectSide';
-import { withChildNames } from '../directory/memberFragments';
+import { hasParent, withChildNames } from '../directory/memberFragments';
 import { getManagedTeamId } from './permissions';
-import type { TaskActivityRecord } from './taskActivityQueries';
+import { keepTeamTasks, type TaskActivityRecord } from './taskActivityQueries';
 
 type RankedCandidate = TaskCandidate & { hasParent: boolean };
 
@@ -23,12 +23,7 @@ function listCandidateRows({ db }: ClubContext, teamId: string, season: TimeRang
       'name',
       'photoFileId',
       withChildNames(eb.ref('members.id'), teamId),
-      eb
-        .exists(
-          eb.selectFrom('parentLinks').select('parentId').whereRef('childId', '=', 'members.id'),
-        )
-        .$castTo<boolean>()
-        .as('hasParent'),
+      hasParent(eb.ref('members.id')).as('hasParent'),
       eb
         .selectFrom('tasks')
         .innerJoin('activities', 'activities.id', 'tasks.activityId')
@@ -48,8 +43,14 @@ function listCandidateRows({ db }: ClubContext, teamId: string, season: TimeRang
     .execute();
 }
 
-export function hasDeclinedTask({ declines }: TaskActivityRecord, memberId: string): boolean {
-  return declines.some(decline => decline.taskId !== null && decline.memberId === memberId);
+/** Whether `memberId` has declined one of `tasks`. */
+export function hasDeclinedTask(
+  { tasks, declines }: TaskActivityRecord,
+  memberId: string,
+): boolean {
+  return declines.some(
+    decline => decline.memberId === memberId && tasks.some(({ id }) => id === decline.taskId),
+  );
 }
 
 /** Adults precede children, and whoever declined is last. Then the fewest tasks, then parents before staff. */
@@ -82,7 +83,7 @@ export async function listTaskCandidates(
     .map(row => ({
       ...addPhotoUrl(context, row),
       clash: clashes.get(row.id),
-      hasDeclined: hasDeclinedTask(activity, row.id),
+      hasDeclined: hasDeclinedTask(keepTeamTasks(activity, teamId), row.id),
     }))
     .sort(compareCandidates);
 }

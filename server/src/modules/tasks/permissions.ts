@@ -34,11 +34,16 @@ export function buildTask(
 ): Task {
   const canEdit = isTeamManager(caller, task.teamId);
   const canProgress = isInFamily(caller, task.assigneeId) && activity.status !== 'cancelled';
+  const showsAway =
+    (canEdit || isInFamily(caller, task.assigneeId)) &&
+    task.state !== 'done' &&
+    isUpcoming(activity, now);
   return {
     ...task,
     ...getDutyPermissions(caller, { activity, holderId: task.assigneeId, state: task.state }),
     ...(activity.itemType === 'event' ? { eventId: activity.id } : { matchId: activity.id }),
     declines: listDeclines(caller, activity.declines, { taskId: task.id, isAssigner: canEdit }),
+    isAssigneeAway: showsAway && task.isAssigneeAway ? true : undefined,
     canEdit,
     canComplete: canProgress && task.state === 'accepted',
     canVolunteer: task.isOpenToVolunteers && isUpcoming(activity, now),

@@ -12,3 +12,8 @@ export function selectTaskActivities(context: ClubContext) {
 }
 
 export type TaskActivityRecord = QueryRow<typeof selectTaskActivities>;
+
+/** Returns `activity` without the tasks of the other side of an internal match. */
+export function keepTeamTasks(activity: TaskActivityRecord, teamId: string): TaskActivityRecord {
+  return { ...activity, tasks: activity.tasks.filter(task => task.teamId === teamId) };
+}

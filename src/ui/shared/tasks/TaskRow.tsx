@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isDeclinedTask, type ActivitySummary, type Task } from '@stickside/contract';
+import type { ActivitySummary, Task } from '@stickside/contract';
 
 import { getTaskIcon } from '../activities/dutyIcons';
 import { Caption, IconTile } from '../components';
@@ -20,13 +20,19 @@ export function TaskTile({ title }: { title: string }): ReactNode {
 function TaskAssignee({ task }: { task: Task }): ReactNode {
   const { t } = useTranslation();
   const isOwnTask = useSession().member?.id === task.assigneeId;
-  if (task.state !== 'open')
-    return <Caption>{isOwnTask ? t('tasks.assignedToYou') : task.assigneeName}</Caption>;
+  if (task.state !== 'open') {
+    return (
+      <>
+        <Caption>{isOwnTask ? t('tasks.assignedToYou') : task.assigneeName}</Caption>
+        {task.isAssigneeAway && <Caption color="duty">{t('tasks.assigneeAway')}</Caption>}
+      </>
+    );
+  }
   return (
     <>
       <DeclineNotes declines={task.declines} />
       {task.isOpenToVolunteers && <Caption>{t('tasks.volunteerWanted')}</Caption>}
-      {!task.isOpenToVolunteers && !isDeclinedTask(task) && <Caption>{t('tasks.nobody')}</Caption>}
+      {!task.isOpenToVolunteers && !task.declines?.length && <Caption>{t('tasks.nobody')}</Caption>}
     </>
   );
 }

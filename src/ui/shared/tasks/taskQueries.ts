@@ -4,15 +4,14 @@ import { createDetailFilter } from '@data/query/activityCache';
 import { homeQueryKey } from '@data/query/homeQuery';
 import { activityRouteNames } from '@data/query/routeGroups';
 import { getRouteQueryKey } from '@data/query/routeQueries';
-import {
-  isDeclinedTask,
-  type ActivitySummary,
-  type EventDetail,
-  type MatchDetail,
-  type RouteInput,
-  type RouteOutput,
-  type Task,
-  type TeamTasks,
+import type {
+  ActivitySummary,
+  EventDetail,
+  MatchDetail,
+  RouteInput,
+  RouteOutput,
+  Task,
+  TeamTasks,
 } from '@stickside/contract';
 
 import {
@@ -51,7 +50,7 @@ function updateCachedTasks(
     const declinedTasks = home.declinedTasks.flatMap(entry =>
       entry.task.id === id
         ? update([entry.task])
-            .filter(isDeclinedTask)
+            .filter(({ state }) => state === 'open')
             .map(task => ({ ...entry, task }))
         : entry,
     );

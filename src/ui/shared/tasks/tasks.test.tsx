@@ -35,6 +35,12 @@ describe('a manager', () => {
     expect(screen.getByText('Asked')).toBeVisible();
   });
 
+  it('sees that an assignee is away', async () => {
+    await openAsManager([buildTask({ ...assignment, isAssigneeAway: true })]);
+
+    expect(screen.getByText('Away that day')).toBeVisible();
+  });
+
   it('must name a task that is not a suggested one', async () => {
     const app = await openAsManager();
 

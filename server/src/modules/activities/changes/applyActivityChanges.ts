@@ -2,6 +2,7 @@ import { hasEnded } from '@stickside/contract';
 
 import type { ChangeContext } from '../../../context';
 import { matchAnyId, matchAnyRow } from '../../../db/expressions';
+import { listRescheduledAwayNotices } from '../notifications/awayNotices';
 import { listFollowerNotices } from '../notifications/followerNotices';
 import { listChangeNotices } from '../notifications/listChangeNotices';
 import { sendActivityNotices } from '../notifications/sendActivityNotices';
@@ -119,6 +120,7 @@ export async function applyActivityChanges(
   const newResults = await claimNewResults(context, appliedChanges);
   await sendActivityNotices(context, [
     ...appliedChanges.flatMap(change => listChangeNotices(change, context.now)),
+    ...(await listRescheduledAwayNotices(context, appliedChanges)),
     ...listFollowerNotices(appliedChanges, newResults, context.now),
   ]);
   for (const { before } of changes) if (before) context.changedActivityIds?.add(before.id);

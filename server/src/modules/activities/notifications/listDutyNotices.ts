@@ -64,7 +64,7 @@ export function getManagerAudience({ teamId }: Pick<TaskRecord, 'teamId'>): Audi
  * The staff of the assignment's side. For a referee it is the staff of both sides, the coordinators
  * and the admin who assigned them; every admin when there is no side or `assignedBy` is unknown.
  */
-function getAssignerAudience(
+export function getAssignerAudience(
   activity: ActivityRecord,
   { teamId, memberId }: Pick<Assignment, 'teamId' | 'memberId'>,
 ): Audience {
@@ -169,27 +169,4 @@ export function listDeclineNotices(
   return after.declines
     .filter(decline => !findDecline(before, decline))
     .map(decline => buildDeclineNotice(before, decline));
-}
-
-interface AwayDuty extends Pick<Assignment, 'memberId' | 'name' | 'teamId'> {
-  type: Assignment['role'] | 'task';
-  title: string | null;
-}
-
-/** Tells the assigners of a duty that its holder is away on its date. */
-export function buildAwayNotice(
-  activity: ActivityRecord,
-  { type, title, memberId, name, teamId }: AwayDuty,
-): ActivityNotice {
-  return {
-    type: 'duty',
-    activity,
-    audience:
-      type === 'task' && teamId !== null
-        ? getManagerAudience({ teamId })
-        : getAssignerAudience(activity, { teamId, memberId }),
-    namedMemberIds: [memberId],
-    formatTitle: translation =>
-      translation.formatAwayHolder(name, title ?? translation.dutyTypes[type]),
-  };
 }

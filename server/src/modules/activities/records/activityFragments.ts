@@ -99,6 +99,18 @@ export const withTasks = jsonArrayFrom(
       'tasks.assigneeId',
       'members.name as assigneeName',
     ])
+    .select(eb =>
+      eb
+        .exists(
+          eb
+            .selectFrom('absenceDays as day')
+            .select('day.memberId')
+            .whereRef('day.memberId', '=', 'tasks.assigneeId')
+            .whereRef('day.localDate', '=', 'activities.localDate'),
+        )
+        .$castTo<boolean>()
+        .as('isAssigneeAway'),
+    )
     .whereRef('tasks.activityId', '=', 'activities.id')
     .orderBy('tasks.position'),
 ).as('tasks');

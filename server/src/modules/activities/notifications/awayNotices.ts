@@ -1,0 +1,52 @@
+import type { BaseContext } from '../../../context';
+import { listAbsentDutiesByActivity, type AbsentDuty } from '../duties/absentDutyQueries';
+import type { ActivityChange } from '../records/ActivityChange';
+import type { ActivityRecord } from '../records/activityQueries';
+import type { ActivityNotice } from './ActivityNotice';
+import { getChangeType } from './listChangeNotices';
+import { getAssignerAudience, getManagerAudience } from './listDutyNotices';
+
+function buildAwayNotice(
+  activity: ActivityRecord,
+  { type, title, memberId, name, teamId }: AbsentDuty,
+): ActivityNotice {
+  return {
+    type: 'duty',
+    activity,
+    audience:
+      type === 'task' && teamId !== null
+        ? getManagerAudience({ teamId })
+        : getAssignerAudience(activity, { teamId, memberId }),
+    namedMemberIds: [memberId],
+    topic: type === 'referee' ? 'refereeing' : undefined,
+    formatTitle: translation =>
+      translation.formatAwayHolder(name, title ?? translation.dutyTypes[type]),
+  };
+}
+
+/** Tells the assigners of each of `duties` in `activities` that its holder is away on its date. */
+export function listAwayNotices(
+  activities: ActivityRecord[],
+  duties: AbsentDuty[],
+): ActivityNotice[] {
+  return activities.flatMap(activity =>
+    duties
+      .filter(duty => duty.activityId === activity.id)
+      .map(duty => buildAwayNotice(activity, duty)),
+  );
+}
+
+/** Returns `listAwayNotices` for the matches and events that `changes` move to another date or restore. */
+export async function listRescheduledAwayNotices(
+  context: BaseContext,
+  changes: ActivityChange[],
+): Promise<ActivityNotice[]> {
+  const activities = changes.flatMap(change => {
+    if (!change.after || change.after.itemType === 'training') return [];
+    const type = getChangeType(change, context.now);
+    return type === 'moved' || type === 'restored' ? change.after : [];
+  });
+  if (activities.length === 0) return [];
+  const activityIds = activities.map(({ id }) => id);
+  return listAwayNotices(activities, await listAbsentDutiesByActivity(context, activityIds));
+}
