@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { createAbsencePeriod } from '@dev/testing/factories/absences';
 import { createClub, createTeam } from '@dev/testing/factories/clubs';
 import { createMember, createTeamMember } from '@dev/testing/factories/members';
 import {
@@ -9,6 +10,7 @@ import {
   type SampleClub,
 } from '@dev/testing/guards/createSampleClub';
 import { createSampleRequest, routeNames, sendRequest } from '@dev/testing/guards/sampleRequests';
+import { sendAnswer } from '@dev/testing/sendAnswer';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { routes } from '@stickside/contract';
 
@@ -26,6 +28,7 @@ beforeAll(async () => {
     ...club.members,
     guest: undefined,
     otherTeamCoach: await createTeamMember(otherTeam, 'coach'),
+    coordinator: await createMember(otherTeam.club, { isRefereeCoordinator: true }),
   };
   await server.request('reportMessage', { as: teammate, params: { id: club.ids.message } });
   await server.request('blockMember', { as: teammate, params: { id: player.id } });
@@ -202,4 +205,87 @@ describe('whether a member is on the app', () => {
       ).toEqual([]);
     },
   );
+});
+
+describe('reasons, replies, declines and squads', () => {
+  const attendanceTexts = ['Sprained ankle', 'Skiing trip', '"awayUntil"', 'No peanuts'];
+  const taskTexts = ['Car is broken', '"isAssigneeAway"'];
+  const staffTexts = [...attendanceTexts, ...taskTexts, '"squad"'];
+  const refereeReason = 'Night shift';
+  const declineTexts = ['"declines"', '"refereeDeclines":[{'];
+
+  beforeAll(async () => {
+    const { db } = server;
+    const {
+      ids,
+      members: { player, parent, staff },
+    } = club;
+    await db
+      .updateTable('teams')
+      .set({ requiredPlayerCount: 11 })
+      .where('id', '=', ids.team)
+      .execute();
+    await db
+      .updateTable('activities')
+      .set({ question: 'Any diets?' })
+      .where('id', '=', ids.event)
+      .execute();
+    await createAbsencePeriod(
+      { ...player, club: { ...player.club, db } },
+      { startDate: '2027-03-11', endDate: '2027-03-14', reason: 'Skiing trip' },
+    );
+    await sendAnswer(server, { id: ids.event, type: 'event' }, player, {
+      state: 'absent',
+      reason: 'Sprained ankle',
+      reply: 'No peanuts',
+    });
+    await server.request('createTask', {
+      as: staff,
+      params: { id: ids.match },
+      body: { title: 'Fruit', assigneeId: player.id },
+    });
+    await server.request('declineTask', {
+      as: player,
+      params: { id: ids.task },
+      body: { reason: 'Car is broken' },
+    });
+    await server.request('declineRefereeing', {
+      as: parent,
+      params: { id: ids.match, memberId: parent.id },
+      body: { reason: refereeReason },
+    });
+  });
+
+  it.each([...staffTexts, ...declineTexts, refereeReason])(
+    'include %s for the staff',
+    async text => {
+      expect(await findRoutesExposing([text], club.members.staff)).not.toEqual([]);
+    },
+  );
+
+  it.each(['teammate', 'admin', 'coordinator'])(
+    'of the team are in no response to the %s',
+    async actorName => {
+      expect(await findRoutesExposing(staffTexts, actors[actorName])).toEqual([]);
+    },
+  );
+
+  it.each(['guest', 'otherTeamPlayer', 'otherTeamCoach'])(
+    'are in no response to the %s',
+    async actorName => {
+      const texts = [...staffTexts, ...declineTexts, refereeReason];
+
+      expect(await findRoutesExposing(texts, actors[actorName])).toEqual([]);
+    },
+  );
+
+  it("include a referee's reason for the coordinator", async () => {
+    expect(await findRoutesExposing([refereeReason], actors.coordinator)).toContain(
+      'getRefereePlan',
+    );
+  });
+
+  it("omit a referee's reason for a teammate", async () => {
+    expect(await findRoutesExposing([refereeReason], actors.teammate)).toEqual([]);
+  });
 });
