@@ -10,8 +10,8 @@ import {
   idSchema,
   languageSchema,
 } from '../core/fields';
-import { storedFileSchema } from './files';
 import { downloadLinkSchema, linkSignatureFields } from './downloadFields';
+import { storedFileSchema } from './files';
 
 export const maxHoursPerDay = 24;
 
