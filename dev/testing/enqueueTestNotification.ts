@@ -1,4 +1,3 @@
-import type { Transaction } from '@server/db/database';
 import { getClub } from '@server/modules/directory/clubQueries';
 import {
   enqueueNotification,
@@ -6,6 +5,7 @@ import {
 } from '@server/modules/notifications/enqueueNotifications';
 
 import type { TestClub } from './factories/clubs';
+import { joinTransaction } from './runAsJob';
 
 /** Returns news for the whole club, unless `overrides` differ. */
 function buildNotification(club: TestClub, overrides?: Partial<Notification>): Notification {
@@ -31,9 +31,7 @@ export async function enqueueTestNotification(
     now: club.clock.now(),
     caller: actorId === undefined ? undefined : { memberId: actorId },
   };
-  const enqueue = (db: Transaction): Promise<void> =>
-    enqueueNotification({ ...context, db }, buildNotification(club, overrides));
-  await (club.db.isTransaction
-    ? enqueue(club.db as Transaction)
-    : club.db.transaction().execute(enqueue));
+  await joinTransaction(club.db, db =>
+    enqueueNotification({ ...context, db }, buildNotification(club, overrides)),
+  );
 }

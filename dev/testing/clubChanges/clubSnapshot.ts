@@ -140,7 +140,7 @@ function listLinkedMemberIds(before: ClubSnapshot, after: ClubSnapshot): string[
 export function listAffectedMemberIds(
   before: ClubSnapshot,
   after: ClubSnapshot,
-  { endsMemberships = false },
+  { endsMemberships = false }: { endsMemberships?: boolean },
 ): string[] {
   const memberIds = after.activities.flatMap(activity => {
     const previous = before.activities.find(({ id }) => id === activity.id) ?? activity;

@@ -1,7 +1,7 @@
-import type { Transaction } from '@server/db/database';
 import { syncAbsenceDays } from '@server/modules/absences/absenceDays';
 import type { AbsencePeriod } from '@stickside/contract';
 
+import { joinTransaction } from '../runAsJob';
 import type { TestMember } from './members';
 
 type PeriodValues = Pick<AbsencePeriod, 'startDate' | 'endDate'> & { reason?: string };
@@ -16,6 +16,8 @@ export async function createAbsencePeriod(
     .values({ clubId: club.id, memberId, ...values })
     .returningAll()
     .executeTakeFirstOrThrow();
-  await syncAbsenceDays({ db: db as Transaction, now: clock.now() }, [memberId]);
+  await joinTransaction(db, transaction =>
+    syncAbsenceDays({ db: transaction, now: clock.now() }, [memberId]),
+  );
   return period;
 }

@@ -29,7 +29,7 @@ async function createScenario() {
         `Isa Smit,isa-${team.id}@example.org,${team.name},${role}`,
       ]),
     /** Creates a training, and advances the clock past its end. */
-    async completeTraining() {
+    completeTraining: async () => {
       const training = await createTraining(team);
       server.clock.advanceMinutes(2 * 24 * 60);
       return training;

@@ -29,7 +29,7 @@ async function openNewPeriod() {
 function listSavedBodies(app: TestApp, routeName: 'createAbsencePeriods' | 'updateAbsencePeriods') {
   return app.server
     .getRequests(routeName)
-    .filter(({ query }) => !query?.dryRun)
+    .filter(({ query }) => !query.dryRun)
     .map(({ body }) => body);
 }
 

@@ -87,8 +87,9 @@ export function TextField<Values extends FieldValues>({
 }: TextFieldProps<Values>): ReactNode {
   const { control, name, label } = controlProps;
   const { errors } = useFormState({ control, name });
+  const error: FieldError | undefined = get(errors, name);
   return (
-    <FieldFrame label={label} hint={hint} error={get(errors, name) as FieldError | undefined}>
+    <FieldFrame label={label} hint={hint} error={error}>
       <TextControl {...controlProps} />
     </FieldFrame>
   );

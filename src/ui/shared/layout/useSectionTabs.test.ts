@@ -11,7 +11,7 @@ function renderTabs() {
   const scrollTo = jest.fn();
   const { result } = renderHook(() => useSectionTabs(tabs, 100));
   result.current.scrollViewRef.current = { scrollTo } as unknown as ScrollView;
-  result.current.contentViewRef.current = {} as View;
+  result.current.contentViewRef.current = {} as unknown as View;
   act(() => {
     for (const [tab, top] of Object.entries(headingTops)) {
       const measureLayout = (_ancestor: unknown, onSuccess: (...frame: number[]) => void) =>

@@ -1,5 +1,3 @@
-import { hasEnded } from '@stickside/contract';
-
 import type { ChangeContext } from '../../../context';
 import { matchAnyId, matchAnyRow } from '../../../db/expressions';
 import { listRescheduledAwayNotices } from '../notifications/awayNotices';

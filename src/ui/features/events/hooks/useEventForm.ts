@@ -25,7 +25,7 @@ function createFormSchema(timeZone: string): typeof createEventBodySchema {
   return createEventBodySchema.refine(
     ({ answerDeadline, startsAt }) =>
       !isDeadlineAfterStart(answerDeadline, getDateInZone(startsAt, timeZone)),
-    { path: ['answerDeadline'], message: 'deadlineAfterStart' },
+    { path: ['answerDeadline'], error: 'deadlineAfterStart' },
   );
 }
 
