@@ -61,7 +61,7 @@ export function AbsencePreview({ member, group, values }: AbsencePreviewProps): 
       unlistedCount > 0 && t('absences.moreDuties', { count: unlistedCount }),
       t(notifiedCount > 0 ? 'absences.assignerNotified' : 'absences.findReplacement'),
     ];
-    return sentences.filter(Boolean).join(' ');
+    return sentences.filter(Boolean).join('\n');
   }
 
   const pendingTitle = t(isFetching ? 'absences.checking' : 'absences.allAbsent');
