@@ -16,12 +16,12 @@ export const withStandingRows = jsonArrayFrom(
     .selectFrom('teams')
     .innerJoin('standingRows as standing', 'standing.pouleId', 'teams.pouleId')
     .select(['standing.teamId', 'standing.teamName as name', 'standing.position'])
-    .where(({ eb, and, not, lit, ref }) =>
-      and([
+    .where(eb =>
+      eb.and([
         eb('teams.id', 'in', sideTeamIds),
-        not(ref('activities.isPractice')),
-        eb('standing.played', '>', lit(0)),
-        eb('standing.teamId', '=', ref('teams.id')).or('standing.teamId', 'is', null),
+        eb.not(eb.ref('activities.isPractice')),
+        eb('standing.played', '>', eb.lit(0)),
+        eb('standing.teamId', '=', eb.ref('teams.id')).or('standing.teamId', 'is', null),
       ]),
     ),
 ).as('standingRows');
