@@ -78,13 +78,22 @@ describe('GET /matches/:id', () => {
     ['player', ['canAnswer']],
     [
       'coach',
-      ['canAnswer', 'canCancel', 'canEditSide', 'canRemind', 'canSetReferees', 'canSetScore'],
+      [
+        'canAnswer',
+        'canAnswerForAll',
+        'canCancel',
+        'canEditSide',
+        'canRemind',
+        'canSetReferees',
+        'canSetScore',
+      ],
     ],
     [
       'manager',
       [
         'canAddTask',
         'canAnswer',
+        'canAnswerForAll',
         'canCancel',
         'canEditSide',
         'canRemind',
