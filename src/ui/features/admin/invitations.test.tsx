@@ -22,7 +22,7 @@ async function openNotOnApp(statusOverrides = {}, pageOverrides = {}) {
   app.server.respond('inviteMembers', { invitedCount: 1 });
   app.server.respond('inviteAllMembers', { invitedCount: 35 });
   await press(/^Members/);
-  await press('Not on the app 41', 'radio');
+  await press(/^Not on the app \d+$/, 'radio');
   return { member, server: app.server, dialogs: app.services.dialogs };
 }
 
