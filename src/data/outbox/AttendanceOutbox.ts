@@ -53,8 +53,7 @@ export class AttendanceOutbox {
 
   /** Returns the signed-in member's pending answers, oldest first. */
   getPendingAnswers(): QueuedAnswer[] {
-    const memberId = this.dependencies.getMemberId();
-    return this.store.getState().answers.filter(answer => answer.ownerId === memberId);
+    return this.store.getState().answers.filter(answer => this.isOwnerSignedIn(answer));
   }
 
   /** Queues `tap`, which replaces a pending answer for the same person and activity, and inherits its `reply`. */
@@ -134,14 +133,20 @@ export class AttendanceOutbox {
     return this.isStopped ? undefined : this.getPendingAnswers()[0];
   }
 
+  private isOwnerSignedIn({ ownerId }: QueuedAnswer): boolean {
+    return ownerId === this.dependencies.getMemberId();
+  }
+
+  /** Emits nothing once the owner's session has ended, because listeners store `answer` on the device. */
   private async processAnswer(answer: QueuedAnswer): Promise<'removed' | 'retry'> {
     try {
       const saved = await this.sendAnswer(answer);
-      this.answerSaved.emit({ answer, saved });
+      if (this.isOwnerSignedIn(answer)) this.answerSaved.emit({ answer, saved });
       this.removeAnswer(answer, saved.state);
     } catch (error) {
       // After a 401 the answer is sent in its owner's next session.
       if (isRetryableError(error) || hasErrorCode(error, 'unauthenticated')) return 'retry';
+      if (!this.isOwnerSignedIn(answer)) return 'retry';
       if (!(error instanceof ApiError))
         console.error(`setAttendance failed for itemId=${answer.itemId}`, error);
       this.removeAnswer(answer, answer.previousState);

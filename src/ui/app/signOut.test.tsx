@@ -97,3 +97,25 @@ describe('signing out offline', () => {
     expect(await app.services.tokenStorage.readToken()).toBe('new-token');
   });
 });
+
+describe('signing out while an answer is in flight', () => {
+  it.each([
+    ['rejected', { code: 'forbidden', message: 'forbidden' }, 403],
+    ['superseded', { state: 'absent', reason: null, isSuperseded: true }, 200],
+  ])('stores no personal data when the answer is then %s', async (_outcome, body, status) => {
+    const app = new TestApp({ agenda: [buildMatchItem()] });
+    app.server.respond('signOut', undefined);
+    const fetchSpy = jest.spyOn(app.server, 'fetch');
+    await app.launch();
+    let resolveResponse = (_response: Response) => {};
+    fetchSpy.mockReturnValueOnce(new Promise(resolve => (resolveResponse = resolve)));
+    await press('Sanne Visser: Not answered');
+    await press('More');
+    await press('Sign out');
+
+    resolveResponse(Response.json(body, { status }));
+    await advanceTimers(2_000);
+
+    expect(JSON.stringify(app.services.keyValueStorage.items)).not.toMatch(personalDataPattern);
+  });
+});
