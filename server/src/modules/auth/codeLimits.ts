@@ -1,7 +1,7 @@
 import type { BaseContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { ApplicationError } from '../../errors';
-import { lockHitCount, type HourlyLimit } from './rateLimits';
+import { buildHashedKey, lockHitCount, type HourlyLimit } from './rateLimits';
 
 /** Identifies a request for codes. A new request replaces only the codes with the same key. */
 export interface CodeKey {
@@ -19,8 +19,8 @@ const maxPerHourPerEmail = 3 * maxPerHourPerNetwork;
 /** The network's limit is first, so that what it refuses does not count for the whole address. */
 function buildLimits(counterName: string, { email, network }: CodeKey): HourlyLimit[] {
   return [
-    { key: `${counterName}:${email}:${network}`, maxPerHour: maxPerHourPerNetwork },
-    { key: `${counterName}:${email}`, maxPerHour: maxPerHourPerEmail },
+    { key: buildHashedKey(counterName, [email, network]), maxPerHour: maxPerHourPerNetwork },
+    { key: buildHashedKey(counterName, [email]), maxPerHour: maxPerHourPerEmail },
   ];
 }
 
@@ -31,7 +31,7 @@ export function listRequestLimits(key: CodeKey): HourlyLimit[] {
 /** Limits the wrong attempts of `network` since its latest request. */
 export function getPerRequestAttemptLimit({ email, purpose, network }: CodeKey): HourlyLimit {
   return {
-    key: `code-attempts:${email}:${purpose}:${network}`,
+    key: buildHashedKey('code-attempts', [email, purpose, network]),
     maxPerHour: maxWrongAttemptsPerRequest,
   };
 }

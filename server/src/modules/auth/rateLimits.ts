@@ -1,3 +1,5 @@
+import { hash } from 'node:crypto';
+
 import type { BaseContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { ApplicationError } from '../../errors';
@@ -7,6 +9,11 @@ const windowDurationMs = 60 * 60 * 1000;
 export interface HourlyLimit {
   key: string;
   maxPerHour: number;
+}
+
+/** Builds the key of a counter for personal `values`, which it hashes because it outlives a deleted account. */
+export function buildHashedKey(counterName: string, values: string[]): string {
+  return `${counterName}:${hash('sha256', values.join('\n'), 'base64url')}`;
 }
 
 /** Adds `increment` to the hourly counter `key`, which all instances share, and returns its value. */

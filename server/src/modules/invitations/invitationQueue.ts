@@ -1,9 +1,13 @@
-import { hash } from 'node:crypto';
-
 import type { BaseContext } from '../../context';
 import type { Database, Transaction } from '../../db/database';
 import { matchAnyId } from '../../db/expressions';
-import { acquireWindow, incrementHitCount, lockHitCount, resetHitCount } from '../auth/rateLimits';
+import {
+  acquireWindow,
+  buildHashedKey,
+  incrementHitCount,
+  lockHitCount,
+  resetHitCount,
+} from '../auth/rateLimits';
 import { invitationIntervalMs } from '../directory/appStatusQueries';
 import type { InvitationContent } from './invitationMail';
 
@@ -22,9 +26,8 @@ export interface InvitationClaim extends InvitationContent, ClubAddress {
   invitedAt: Date;
 }
 
-/** The key outlives a deleted account by up to a week, so it holds a hash of `email`. */
 function getAddressKey({ clubId, email }: ClubAddress): string {
-  return `invitation-address:${hash('sha256', `${clubId}\n${email}`, 'base64url')}`;
+  return buildHashedKey('invitation-address', [clubId, email]);
 }
 
 function findDueAddress({ db, now }: BaseContext): Promise<ClubAddress | undefined> {

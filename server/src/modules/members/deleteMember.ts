@@ -39,6 +39,7 @@ async function deletePersonalContent(db: Transaction, memberId: string): Promise
     db.deleteFrom('answerReminders').where('memberId', '=', memberId),
     db.deleteFrom('reportedDropouts').where('memberId', '=', memberId),
     db.deleteFrom('conversationReads').where('memberId', '=', memberId),
+    db.deleteFrom('emailCodes').where('memberId', '=', memberId),
     db.deleteFrom('eventReplies').where('memberId', '=', memberId),
     db.deleteFrom('invitations').where('memberId', '=', memberId),
     db.deleteFrom('memberBlocks').where(eb => eb.or({ blockerId: memberId, blockedId: memberId })),
