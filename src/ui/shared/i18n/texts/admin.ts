@@ -408,7 +408,7 @@ export const adminTexts = defineTexts({
         'Houd de plek in je kaarten-app ingedrukt. Kopieer de coördinaten en plak ze hier.',
       subCoordinatesHint: 'Laat dit leeg om die van de hoofdlocatie te gebruiken.',
       noCoordinates: 'Geen coördinaten',
-      checkOnMap: 'Bekijk {{coordinates}} op de kaart',
+      checkOnMap: '{{coordinates}} op de kaart bekijken',
       publish: 'Publiceren',
       publishHint:
         'Iedereen ziet de locatie bij Clubinfo, ook gasten. Staat dit uit, dan alleen zolang er een openbare activiteit is.',

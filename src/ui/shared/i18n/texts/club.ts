@@ -55,7 +55,7 @@ export const clubTexts = defineTexts({
     noInfoHint:
       'Je ziet hier het adres, de locaties en de sponsors zodra een beheerder ze toevoegt.',
     locations: 'Locaties',
-    showAllLocations: 'Toon alle {{count}} locaties',
+    showAllLocations: 'Alle {{count}} locaties tonen',
     sponsors: 'Onze sponsors',
   },
 });

@@ -9,9 +9,9 @@ export const emailCodeTexts = defineTexts({
     codeResent: 'A new code is on its way',
   },
   nl: {
-    sendCode: 'Stuur code',
+    sendCode: 'Code sturen',
     code: 'Code van zes cijfers',
-    resend: 'Stuur een nieuwe code',
+    resend: 'Nieuwe code sturen',
     resendIn: 'Opnieuw sturen over {{seconds}} s',
     codeResent: 'Er is een nieuwe code onderweg',
   },

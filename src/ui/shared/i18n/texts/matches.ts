@@ -129,7 +129,7 @@ export const matchTexts = defineTexts({
     codeCopied: 'Code gekopieerd',
     codes: 'Wedstrijdcodes',
     codesHint: 'Voor het wedstrijdformulier. Eén code per regel.',
-    copy: 'Kopieer',
+    copy: 'Kopiëren',
     detailsFor: 'Gegevens van',
     earlyScoreMessage: 'Met een uitslag telt de wedstrijd als gespeeld.',
     earlyScoreTitle: 'Deze wedstrijd is nog niet begonnen',

@@ -77,7 +77,7 @@ export const profileTexts = defineTexts({
     noContact: 'Geen contactgegevens',
     noTeams: 'Zit niet in een team',
     notSet: 'Niet ingevuld',
-    choosePhoto: 'Kies een foto',
+    choosePhoto: 'Foto kiezen',
     hideContact: 'Contactgegevens verbergen',
     hideContactHint: 'Ook voor beheerders',
     hideChildContact: 'Gegevens van {{name}} verbergen',
