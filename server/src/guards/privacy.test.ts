@@ -1,8 +1,9 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { createAbsencePeriod } from '@dev/testing/factories/absences';
+import { createFeedUrl } from '@dev/testing/factories/calendarFeeds';
 import { createClub, createTeam } from '@dev/testing/factories/clubs';
-import { createMember, createTeamMember } from '@dev/testing/factories/members';
+import { addSession, createMember, createTeamMember } from '@dev/testing/factories/members';
 import {
   allModules,
   createSampleClub,
@@ -10,6 +11,7 @@ import {
   type SampleClub,
 } from '@dev/testing/guards/createSampleClub';
 import { createSampleRequest, routeNames, sendRequest } from '@dev/testing/guards/sampleRequests';
+import { readCalendarFeed } from '@dev/testing/readCalendarFeed';
 import { sendAnswer } from '@dev/testing/sendAnswer';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { routes } from '@stickside/contract';
@@ -159,6 +161,69 @@ describe("a child's parents", () => {
       expect(JSON.stringify(parentProfile.body)).not.toContain(player.id);
     },
   );
+});
+
+describe("a team's event at a private location", () => {
+  const location = { name: 'Sleepover', address: 'Dorpsstraat 12' };
+  const title = 'Film night';
+  const privateTexts = [...Object.values(location), title];
+
+  beforeAll(async () => {
+    const as = club.members.staff;
+    const { body } = await server.request('createLocation', {
+      as,
+      body: { ...location, teamId: club.ids.team },
+    });
+    await server.request('updateEvent', {
+      as,
+      params: { id: club.ids.event },
+      body: { title, locationIds: [body.id] },
+    });
+  });
+
+  it('is in the agenda, duties and inbox of a teammate', async () => {
+    expect(await findRoutesExposing(privateTexts, club.members.teammate)).toEqual(
+      expect.arrayContaining(['getHome', 'listLocations', 'listTeamTasks', 'listNotifications']),
+    );
+  });
+
+  it.each(['guest', 'otherTeamPlayer', 'otherTeamCoach'])(
+    'is in no response to the %s',
+    async actorName => {
+      expect(await findRoutesExposing(privateTexts, actors[actorName])).toEqual([]);
+    },
+  );
+
+  it('has its location in no response to the admin', async () => {
+    expect(await findRoutesExposing(Object.values(location), club.members.admin)).toEqual([]);
+  });
+
+  it.each([
+    ['teammate', true],
+    ['otherTeamCoach', false],
+    ['admin', false],
+  ])('has its address in the calendar feed of the %s: %s', async (actorName, isExpected) => {
+    const events = await readCalendarFeed(await createFeedUrl(server, actors[actorName]));
+
+    expect(JSON.stringify(events).includes(location.address)).toBe(isExpected);
+  });
+});
+
+describe("the name of a member's signed-in phone", () => {
+  const deviceName = 'Fairphone 5';
+
+  beforeAll(async () => {
+    const { player } = club.members;
+    await addSession({ ...player, club: { ...player.club, db: server.db } }, deviceName);
+  });
+
+  it.each([
+    ['player', ['listSessions']],
+    ['parent', []],
+    ['admin', []],
+  ])('is returned to the %s by the routes %j', async (actorName, expectedNames) => {
+    expect(await findRoutesExposing([deviceName], actors[actorName])).toEqual(expectedNames);
+  });
 });
 
 describe('whether a member is on the app', () => {
