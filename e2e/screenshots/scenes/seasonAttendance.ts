@@ -15,6 +15,16 @@ async function openSeason(context: SceneContext, teamName = 'MO14-1'): Promise<v
 export const scenes: Scene[] = [
   { name: 'season-trainings', user, open: openSeason },
   {
+    name: 'season-scrolled',
+    user,
+    async open(context) {
+      await openSeason(context);
+      // `Phone.getText` skips the date columns, which are `aria-hidden`. The last one is the oldest.
+      const dayLabels = context.phone.page.getByText(/^\d+$/).filter({ visible: true });
+      await dayLabels.last().scrollIntoViewIfNeeded();
+    },
+  },
+  {
     name: 'season-matches',
     user,
     async open(context) {
