@@ -22,7 +22,7 @@ async function openList(items = periods) {
 
 async function openNewPeriod() {
   const app = await openList([]);
-  await press('Away for a period');
+  await press('Add an away period');
   return app;
 }
 
@@ -64,7 +64,7 @@ describe('a new absence period', () => {
       notifiedCount: 1,
     });
 
-    await press('Away for a period');
+    await press('Add an away period');
 
     expect(
       await screen.findByText('You: Driver on 13 March. The team staff are told.'),
@@ -75,7 +75,7 @@ describe('a new absence period', () => {
     const app = await openList([]);
     app.server.respond('createAbsencePeriods', { ...change, notifiedCount: 1 });
 
-    await press('Away for a period');
+    await press('Add an away period');
 
     expect(await screen.findByText('The team staff are told.')).toBeVisible();
   });

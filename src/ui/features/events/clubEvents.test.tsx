@@ -57,7 +57,7 @@ it('creates an event without a team or a question from Admin', async () => {
   server.respond('listLocations', { items: [], canCreate: true });
   server.respond('createEvent', clubEvent);
   server.respond('getEvent', clubEvent);
-  await press('New club event');
+  await press('Add a club event');
   const questionField = screen.queryByLabelText('Question (optional)');
 
   await enterText('Title', 'Club party');

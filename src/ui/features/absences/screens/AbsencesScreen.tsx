@@ -21,7 +21,7 @@ export function AbsencesScreen(): ReactNode {
       header={
         <TitleHeader
           title={t('absences.title')}
-          action={<AddButton label={t('absences.add')} onPress={() => setSheet({})} />}
+          action={<AddButton label={t('absences.addPeriod')} onPress={() => setSheet({})} />}
         />
       }
     >

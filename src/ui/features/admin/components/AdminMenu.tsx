@@ -78,7 +78,7 @@ export function AdminMenu({ overview }: { overview: AdminOverview }): ReactNode 
             }
             action={
               <AddButton
-                label={t('events.club.new')}
+                label={t('events.club.add')}
                 onPress={() => navigation.navigate('EventForm', { teamId: null })}
               />
             }

@@ -4,6 +4,7 @@ export const absenceTexts = defineTexts({
   en: {
     title: 'Away periods',
     add: 'Away for a period',
+    addPeriod: 'Add an away period',
     empty: 'Going on holiday?',
     emptyHint:
       'Add the period once, and you are absent from every match, training and event in it.',
@@ -33,6 +34,7 @@ export const absenceTexts = defineTexts({
   nl: {
     title: 'Afwezigheid',
     add: 'Periode afmelden',
+    addPeriod: 'Periode toevoegen',
     empty: 'Op vakantie?',
     emptyHint:
       'Geef de periode één keer door, en je bent afgemeld voor elke wedstrijd, training en activiteit daarin.',

@@ -31,6 +31,7 @@ export const eventTexts = defineTexts({
     club: {
       label: 'Club event',
       new: 'New club event',
+      add: 'Add a club event',
       menuHint: 'For all members',
       audience: 'For the whole club',
       audienceHint: 'Every member is invited. Guests can read it too.',
@@ -81,6 +82,7 @@ export const eventTexts = defineTexts({
     club: {
       label: 'Clubactiviteit',
       new: 'Nieuwe clubactiviteit',
+      add: 'Clubactiviteit toevoegen',
       menuHint: 'Voor alle leden',
       audience: 'Voor de hele club',
       audienceHint: 'Alle leden zijn uitgenodigd. Gasten kunnen dit ook lezen.',
