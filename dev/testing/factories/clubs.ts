@@ -5,17 +5,21 @@ import type { Clubs, Locations, Teams } from '@server/db/tables';
 import type { Clock } from '@server/dependencies';
 
 /** A club's row, with the `db` and `clock` that the other factories use. */
-export interface TestClub extends Selectable<Clubs> {
+export interface FactoryContext {
   db: Database;
   clock: Clock;
+  /** Whether `db` has the schema of release 1.0.0. The factories then omit newer columns. */
+  isReleaseSchema?: boolean;
 }
+
+export interface TestClub extends Selectable<Clubs>, FactoryContext {}
 
 export interface TestTeam extends Selectable<Teams> {
   club: TestClub;
 }
 
 export async function createClub(
-  { db, clock }: { db: Database; clock: Clock },
+  { db, clock, isReleaseSchema }: FactoryContext,
   overrides: Partial<Insertable<Clubs>> = {},
 ): Promise<TestClub> {
   const club = await db
@@ -23,7 +27,7 @@ export async function createClub(
     .values({ name: 'HC Duinrand', shortName: 'Duinrand', ...overrides })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { ...club, db, clock };
+  return { ...club, db, clock, isReleaseSchema };
 }
 
 export async function createTeam(
@@ -39,7 +43,7 @@ export async function createTeam(
 }
 
 /** Creates a team in a new club. */
-export async function createClubTeam(server: { db: Database; clock: Clock }): Promise<TestTeam> {
+export async function createClubTeam(server: FactoryContext): Promise<TestTeam> {
   return createTeam(await createClub(server));
 }
 

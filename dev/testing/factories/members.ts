@@ -31,7 +31,7 @@ export async function createMember(
       name: 'Noor Bakker',
       email: createEmailAddress(),
       language: 'en',
-      hasSignedIn: true,
+      hasSignedIn: club.isReleaseSchema ? undefined : true,
       ...overrides,
     })
     .returningAll()

@@ -17,7 +17,7 @@ const text = { title: 'Cancelled: Training MO14-1', body: 'Frost' };
 async function setUpTeam(databaseUrl: string) {
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
-  const team = await createClubTeam({ db, clock: new FakeClock() });
+  const team = await createClubTeam({ db, clock: new FakeClock(), isReleaseSchema: true });
   const player = await createTeamMember(team, 'player');
   const referee = await createMember(team.club);
   const members = {

@@ -13,7 +13,7 @@ it('sets isFormer only for an ended training of a member without a trainer role'
   const databaseUrl = await createReleaseDatabase();
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
-  const team = await createClubTeam({ db, clock: new FakeClock() });
+  const team = await createClubTeam({ db, clock: new FakeClock(), isReleaseSchema: true });
   const formerTrainer = await createMember(team.club);
   const coach = await createTeamMember(team, 'coach');
   const endedTraining = await createTraining(team, { startsAt: '2001-03-04T18:00:00Z' });

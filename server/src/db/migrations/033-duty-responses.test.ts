@@ -13,7 +13,7 @@ it('gives a referee of 1.0.0 the state assigned, and no assigner', async () => {
   const databaseUrl = await createReleaseDatabase();
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
-  const team = await createClubTeam({ db, clock: new FakeClock() });
+  const team = await createClubTeam({ db, clock: new FakeClock(), isReleaseSchema: true });
   const match = await createMatch(team);
   await assignMember(match, await createMember(team.club), 'referee');
 

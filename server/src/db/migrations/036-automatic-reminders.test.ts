@@ -17,7 +17,7 @@ it('skips the reminders that were due before the migration, and sends the later 
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
   const clock = new FakeClock();
-  const team = await createClubTeam({ db, clock });
+  const team = await createClubTeam({ db, clock, isReleaseSchema: true });
   await createTeamMember(team, 'player');
   // The migration reads PostgreSQL's clock, so the dates are relative to the real time.
   const migratedAt = new Date();

@@ -15,7 +15,11 @@ it('counts the whole season for a player of 1.0.0, also after a role change', as
   const databaseUrl = await createReleaseDatabase();
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
-  const { team, player } = await createSeasonScenario({ db, clock: new FakeClock() });
+  const { team, player } = await createSeasonScenario({
+    db,
+    clock: new FakeClock(),
+    isReleaseSchema: true,
+  });
   await addTeamRole(team, player, 'captain');
 
   await migrateDatabase(databaseUrl);
