@@ -11,6 +11,7 @@ interface JsonSchema {
   minimum?: number;
   maximum?: number;
   maxLength?: number;
+  maxItems?: number;
   properties?: Record<string, JsonSchema>;
   items?: JsonSchema;
 }

@@ -20,11 +20,11 @@ describe('input that exceeds a limit', () => {
   it('gets a field error for every string and array of a body', async () => {
     for (const routeName of routeNames) {
       const sample = await createSampleRequest(server, club, routeName);
-      for (const { path, type } of listRequestFields(routeName)) {
+      for (const { path, type, maxItems = 500 } of listRequestFields(routeName)) {
         if (path[0] !== 'body' || (type !== 'string' && type !== 'array')) continue;
         const item = getFieldValue(sample, [...path, 0]) ?? 'a';
         const value =
-          type === 'string' ? 'a'.repeat(20_001) : Array.from({ length: 501 }, () => item);
+          type === 'string' ? 'a'.repeat(20_001) : Array.from({ length: maxItems + 1 }, () => item);
 
         const { body } = await sendRequest(server, routeName, replaceField(sample, path, value));
 

@@ -48,7 +48,7 @@ export const invitationRoutes = {
     path: '/invitations',
     summary: 'Queue an invitation for those of memberIds who have appStatus.canInvite',
     access: 'admin',
-    body: z.object({ memberIds: z.array(idSchema).min(1).max(20_000) }),
+    body: z.object({ memberIds: z.array(idSchema).min(1).max(4_000) }),
     response: invitationResultSchema,
   }),
   inviteAllMembers: defineRoute({
