@@ -1,8 +1,5 @@
-import { Transaction } from 'kysely';
-
 import type { ChangeContext } from '@server/context';
-import { runInTransaction, type Database } from '@server/db/database';
-import type { DB } from '@server/db/tables';
+import { runInTransaction, type Database, type Transaction } from '@server/db/database';
 import { buildClub } from '@server/modules/directory/clubQueries';
 
 import type { TestClub } from './factories/clubs';
@@ -15,10 +12,14 @@ export function runAsJob<Result>(
   return runInTransaction({ db: club.db, club: buildClub(club), now: club.clock.now() }, callback);
 }
 
+function isTransaction(db: Database): db is Transaction {
+  return db.isTransaction;
+}
+
 /** Runs `callback` in `db` when that is a transaction, and otherwise in a new one. */
 export function joinTransaction(
   db: Database,
-  callback: (transaction: Transaction<DB>) => Promise<void>,
+  callback: (transaction: Transaction) => Promise<void>,
 ): Promise<void> {
-  return db instanceof Transaction ? callback(db) : db.transaction().execute(callback);
+  return isTransaction(db) ? callback(db) : db.transaction().execute(callback);
 }

@@ -107,7 +107,7 @@ describe('signing out while an answer is in flight', () => {
     app.server.respond('signOut', undefined);
     const fetchSpy = jest.spyOn(app.server, 'fetch');
     await app.launch();
-    let resolveResponse = (_response: Response) => {};
+    let resolveResponse: (response: Response) => void = jest.fn();
     fetchSpy.mockReturnValueOnce(new Promise(resolve => (resolveResponse = resolve)));
     await press('Sanne Visser: Not answered');
     await press('More');

@@ -142,9 +142,7 @@ describe('the training detail', () => {
       await press('More actions');
       await press('Delete training');
 
-      expect(app.services.dialogs.confirmations[0]?.message?.includes('Everyone')).toBe(
-        isNotified,
-      );
+      expect(app.services.dialogs.confirmations[0]?.message?.includes('Everyone')).toBe(isNotified);
     },
   );
 });
