@@ -83,6 +83,8 @@ export interface ServerConfig {
   signInRequestsPerHourPerIp: number;
   nationalNewsFeedUrl?: string;
   vapidPublicKey?: string;
+  /** The server refuses the requests of an app with a lower version. */
+  minimumAppVersion?: string;
   invitations: InvitationConfig;
 }
 

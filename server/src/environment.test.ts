@@ -71,6 +71,21 @@ describe('readEnvironment', () => {
     expect(() => readEnvironment({ ...requiredVariables, [name]: value })).toThrow(`${name}: must`);
   });
 
+  it('reads MINIMUM_APP_VERSION', () => {
+    const environment = readEnvironment({ ...requiredVariables, MINIMUM_APP_VERSION: '1.10.0' });
+
+    expect(environment.MINIMUM_APP_VERSION).toBe('1.10.0');
+  });
+
+  it.each(['1.1', 'v1.1.0', '1.1.0-beta', '1.1.0.0', 'latest'])(
+    'states the expected form when MINIMUM_APP_VERSION is %s',
+    value => {
+      expect(() => readEnvironment({ ...requiredVariables, MINIMUM_APP_VERSION: value })).toThrow(
+        'MINIMUM_APP_VERSION: must be three numbers separated by dots, such as 1.1.0',
+      );
+    },
+  );
+
   it('rejects VAPID keys of different pairs', () => {
     const { VAPID_PUBLIC_KEY } = createVapidVariables();
 

@@ -2,6 +2,8 @@ import { createECDH, createPrivateKey } from 'node:crypto';
 
 import { z } from 'zod';
 
+import { appVersionPattern } from '@stickside/contract';
+
 import { getSenderDomain } from './adapters/smtpOptions';
 
 export const databaseUrlSchema = z.url({
@@ -57,6 +59,10 @@ const environmentSchema = z.object({
   NATIONAL_NEWS_FEED_URL: z.url({ protocol: /^https?$/ }).optional(),
   APP_STORE_URL: storeUrlSchema.optional(),
   PLAY_STORE_URL: storeUrlSchema.optional(),
+  MINIMUM_APP_VERSION: z
+    .string('must be three numbers separated by dots, such as 1.1.0')
+    .regex(appVersionPattern)
+    .optional(),
   INVITATIONS_PER_MINUTE: z.coerce.number().int().positive().default(20),
 });
 

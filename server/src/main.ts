@@ -33,6 +33,7 @@ runCommand(async () => {
       signInRequestsPerHourPerIp: environment.SIGN_IN_REQUESTS_PER_HOUR_PER_IP,
       nationalNewsFeedUrl: environment.NATIONAL_NEWS_FEED_URL,
       vapidPublicKey: environment.vapid?.VAPID_PUBLIC_KEY,
+      minimumAppVersion: environment.MINIMUM_APP_VERSION,
       invitations: invitationConfig,
     },
     db,

@@ -1,5 +1,6 @@
 export * from './calendar/calendarEntries';
 export * from './core/amounts';
+export * from './core/appVersion';
 export * from './core/buildRequestPath';
 export * from './core/defineRoute';
 export * from './core/fields';
