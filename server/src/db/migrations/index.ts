@@ -42,6 +42,7 @@ import { playerPeriods } from './041-player-periods';
 import { invitations } from './042-invitations';
 import { potRounds } from './043-pot-rounds';
 import { repeatedImports } from './044-repeated-imports';
+import { messageRulesAndFeedBackoff } from './045-message-rules-and-feed-backoff';
 
 /** SQL scripts by name, applied in name order. A released script never changes. */
 export const migrationScripts: Record<string, string> = {
@@ -89,4 +90,5 @@ export const migrationScripts: Record<string, string> = {
   '042-invitations': invitations,
   '043-pot-rounds': potRounds,
   '044-repeated-imports': repeatedImports,
+  '045-message-rules-and-feed-backoff': messageRulesAndFeedBackoff,
 };
