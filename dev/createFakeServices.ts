@@ -1,6 +1,7 @@
 import type { TokenStorage } from '@domain/services/deviceServices';
 import type { Services } from '@domain/services/Services';
 
+import manifest from '../package.json';
 import { FakeCalendarService } from './FakeCalendarService';
 import { FakeClock } from './FakeClock';
 import {
@@ -50,7 +51,7 @@ export function createFakeServices(
   const network = new FakeNetworkMonitor();
   return {
     apiBaseUrl: transport.apiBaseUrl,
-    appVersion: '1.0.0',
+    appVersion: manifest.version,
     deviceName: 'iPhone',
     fetch: (url, init) =>
       network.isConnected

@@ -6,6 +6,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import { fastify, type FastifyInstance } from 'fastify';
 
+import manifest from '../package.json';
 import type { ServerDependencies } from './dependencies';
 import { handlers } from './handlers';
 import { compressionOptions, helmetOptions } from './http/pluginOptions';
@@ -49,7 +50,7 @@ async function buildBaseServer({ config }: ServerDependencies): Promise<FastifyI
   await server.register(compress, compressionOptions);
   await server.register(swagger, {
     openapi: {
-      info: { title: 'Stickside API', version: '1.0.0' },
+      info: { title: 'Stickside API', version: manifest.version },
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
   });

@@ -44,9 +44,9 @@ async function selectLanguage(name: string) {
 }
 
 it('shows the app version', async () => {
-  await launchMore();
+  const app = await launchMore();
 
-  expect(screen.getByText('Stickside version 1.0.0')).toBeVisible();
+  expect(screen.getByText(`Stickside version ${app.services.appVersion}`)).toBeVisible();
 });
 
 describe('the rows', () => {
