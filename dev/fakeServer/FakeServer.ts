@@ -1,5 +1,6 @@
 import type { FileUploader, PickedFile } from '@domain/services/fileServices';
 import {
+  appVersionHeader,
   errorStatuses,
   type ErrorBody,
   type ErrorCode,
@@ -33,6 +34,7 @@ export class FakeServer {
   readonly requestedRouteNames: RouteName[] = [];
   private readonly requests: unknown[] = [];
   private readonly handlers = new Map<RouteName, RouteHandler>();
+  private rejection?: { appVersion: string; storeUrls: ErrorBody['storeUrls'] };
 
   /** Responds to `name` with `response`, or with its return value when it is a function. */
   respond<Name extends RouteName>(name: Name, response: RouteOutput<Name> | Responder<Name>): void {
@@ -62,6 +64,15 @@ export class FakeServer {
     );
   }
 
+  /** Responds to every request of `appVersion` with `updateRequired`, without recording it. */
+  rejectVersion(appVersion: string, storeUrls: ErrorBody['storeUrls'] = {}): void {
+    this.rejection = { appVersion, storeUrls };
+  }
+
+  acceptAllVersions(): void {
+    this.rejection = undefined;
+  }
+
   getRequests<Name extends RouteName>(name: Name): ReceivedRequest<Name>[] {
     return this.requests.filter(
       (_request, index) => this.requestedRouteNames[index] === name,
@@ -74,6 +85,8 @@ export class FakeServer {
     file?: PickedFile,
     fields?: [string, string][],
   ): Promise<Response> => {
+    if (this.rejection?.appVersion === new Headers(init.headers).get(appVersionHeader))
+      return createErrorResponse('updateRequired', { storeUrls: this.rejection.storeUrls });
     const { routeName, ...request } = parseRequest(url, init, fields);
     this.requestedRouteNames.push(routeName);
     this.requests.push({ ...request, file });
@@ -82,9 +95,9 @@ export class FakeServer {
   };
 
   readonly fileUploader: FileUploader = {
-    uploadFile: async ({ url, method, signal, file, fields, onProgress }) => {
+    uploadFile: async ({ url, method, headers, signal, file, fields, onProgress }) => {
       onProgress(0.5);
-      const response = await this.fetch(url, { method, signal }, file, fields);
+      const response = await this.fetch(url, { method, headers, signal }, file, fields);
       return { status: response.status, bodyText: await response.text() };
     },
   };

@@ -10,6 +10,7 @@ import manifest from '../package.json';
 import type { ServerDependencies } from './dependencies';
 import { handlers } from './handlers';
 import { compressionOptions, helmetOptions } from './http/pluginOptions';
+import { registerAppVersionHook } from './http/registerAppVersionHook';
 import { registerBodyHooks } from './http/registerBodyHooks';
 import { registerDrainHook } from './http/registerDrainHook';
 import { registerErrorHandlers, sendError } from './http/registerErrorHandlers';
@@ -54,6 +55,7 @@ async function buildBaseServer({ config }: ServerDependencies): Promise<FastifyI
       components: { securitySchemes: { session: { type: 'http', scheme: 'bearer' } } },
     },
   });
+  registerAppVersionHook(server, config);
   registerBodyHooks(server);
   registerDrainHook(server);
   registerErrorHandlers(server);

@@ -22,6 +22,7 @@ import { startMessageEviction } from './query/messageCache';
 import { invalidateRoutes } from './query/routeQueries';
 import { SessionManager } from './SessionManager';
 import { DeviceStorage } from './storage/DeviceStorage';
+import { VersionCheck } from './VersionCheck';
 
 /** The app's long-lived objects. Components reach them through `useRuntime`. */
 export interface Runtime {
@@ -41,6 +42,7 @@ export interface Runtime {
   removedReasons: RemovedReasons;
   time: DeviceTime;
   calendarSync: CalendarSync;
+  versionCheck: VersionCheck;
 }
 
 /** Restores the session, the outbox and the query cache from the device. It uses no network. */
@@ -82,6 +84,7 @@ export async function loadRuntime(services: Services): Promise<Runtime> {
     removedReasons: new RemovedReasons(storage),
     time: new DeviceTime(services),
     calendarSync: new CalendarSync(services, storage, session),
+    versionCheck: new VersionCheck(api),
   };
 }
 
@@ -102,6 +105,10 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     runtime.calendarSync.start(queryClient),
     connectivity.start(services.network, api),
     runtime.pendingSignOuts.start(),
+    runtime.versionCheck.start(services),
+    runtime.versionCheck.store.subscribe(({ isUpdateRequired }) => {
+      if (!isUpdateRequired) void outbox.replay();
+    }),
     connectivity.store.subscribe(applyConnectivity),
     connectivity.store.subscribe(({ isOnline }, previousState) => {
       if (isOnline && !previousState.isOnline) runtime.agendaLoader.repeatIncompleteRequest();

@@ -1,3 +1,4 @@
+import type { DevicePlatform } from './models/notification';
 import { absencePeriodErrors } from './routes/absencePeriods';
 import { activityErrors } from './routes/activities';
 import { attendanceErrors } from './routes/attendance';
@@ -25,6 +26,7 @@ export const errorStatuses = {
   tooLarge: 413,
   fileTooLarge: 413,
   invalidInput: 422,
+  updateRequired: 426,
   rateLimited: 429,
   internal: 500,
   unavailable: 503,
@@ -59,4 +61,6 @@ export interface ErrorBody {
   priceCents?: number;
   /** With `notPotMember`: the members who are not in the team. */
   memberIds?: string[];
+  /** With `updateRequired`: the app's page in each store that the operator has set. */
+  storeUrls?: Partial<Record<DevicePlatform, string>>;
 }

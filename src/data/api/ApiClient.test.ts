@@ -5,15 +5,17 @@ import { requestTimeoutMs } from './runWithTimeout';
 
 function createClient(token: string | null = 'token') {
   const fetch = jest.fn();
+  const uploadFile = jest.fn();
   const client = new ApiClient({
     apiBaseUrl: 'https://stickside.test',
+    appVersion: '1.2.3',
     fetch,
     responseCache: new Map(),
-    fileUploader: { uploadFile: jest.fn() },
+    fileUploader: { uploadFile },
     getCredentials: () => ({ token, clubId: clubFixture.id }),
     hasNetwork: () => true,
   });
-  return { client, fetch };
+  return { client, fetch, uploadFile };
 }
 
 describe('ApiClient', () => {
@@ -24,6 +26,25 @@ describe('ApiClient', () => {
     await client.request('listTeams', {});
 
     expect(fetch.mock.calls[0][0]).toBe(`https://stickside.test/teams?clubId=${clubFixture.id}`);
+  });
+
+  it.each(['token', null])('sends appVersion when the token is %s', async token => {
+    const { client, fetch } = createClient(token);
+    fetch.mockResolvedValue(new Response('{"items":[]}'));
+
+    await client.request('listTeams', {});
+
+    expect(fetch.mock.calls[0][1].headers).toMatchObject({ 'x-app-version': '1.2.3' });
+  });
+
+  it('sends appVersion with an upload', async () => {
+    const { client, uploadFile } = createClient();
+    uploadFile.mockResolvedValue({ status: 200, bodyText: '{}' });
+    const file = { uri: 'file:///a.pdf', name: 'a.pdf', mimeType: 'application/pdf', sizeBytes: 1 };
+
+    await client.upload('uploadFile', { query: { purpose: 'contract' } }, file);
+
+    expect(uploadFile.mock.calls[0][0].headers).toMatchObject({ 'x-app-version': '1.2.3' });
   });
 
   it('revalidates with the ETag and reuses the body after a 304', async () => {

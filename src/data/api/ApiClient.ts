@@ -2,6 +2,7 @@ import { EventChannel } from '@domain/EventChannel';
 import type { PickedFile } from '@domain/services/fileServices';
 import type { Services } from '@domain/services/Services';
 import {
+  appVersionHeader,
   buildRequestPath,
   routes,
   type RequestParts,
@@ -26,7 +27,10 @@ export interface Credentials {
   clubId: string | undefined;
 }
 
-interface ApiClientOptions extends Pick<Services, 'apiBaseUrl' | 'fetch' | 'fileUploader'> {
+interface ApiClientOptions extends Pick<
+  Services,
+  'apiBaseUrl' | 'appVersion' | 'fetch' | 'fileUploader'
+> {
   getCredentials: () => Credentials;
   responseCache: Pick<ResponseCache, 'get' | 'set'>;
   hasNetwork: () => boolean;
@@ -63,6 +67,8 @@ export class ApiClient {
   readonly writeSucceeded = new EventChannel();
   /** The server has refused a route of this module with `moduleDisabled`. */
   readonly moduleDisabled = new EventChannel<NonNullable<RouteDefinition['module']>>();
+  /** The server has refused `appVersion` with this error. */
+  readonly versionRejected = new EventChannel<ApiError>();
   private readonly unconfirmedWrites = new UnconfirmedWrites();
 
   constructor(private readonly options: ApiClientOptions) {}
@@ -148,7 +154,10 @@ export class ApiClient {
     return {
       method: route.method,
       url: this.resolveUrl(buildRequestPath(route.path, { ...parts, query })),
-      headers: token === null ? {} : { authorization: `Bearer ${token}` },
+      headers: {
+        [appVersionHeader]: this.options.appVersion,
+        ...(token !== null && { authorization: `Bearer ${token}` }),
+      },
     };
   }
 
@@ -186,6 +195,7 @@ export class ApiClient {
       this.moduleDisabled.emit(route.module);
     const isCurrentSession = token !== null && token === this.options.getCredentials().token;
     if (hasErrorCode(error, 'unauthenticated') && isCurrentSession) this.sessionRejected.emit();
+    if (hasErrorCode(error, 'updateRequired')) this.versionRejected.emit(error);
     const unreachableCodes = ['timeout', 'networkFailure', 'unavailable'] as const;
     if (unreachableCodes.some(code => hasErrorCode(error, code))) this.serverUnreachable.emit();
   }

@@ -18,7 +18,12 @@ const unknownOutcomeCodes: readonly ApiErrorCode[] = [
   'unavailable',
 ];
 
-const retryableCodes: readonly ApiErrorCode[] = [...unknownOutcomeCodes, 'offline', 'rateLimited'];
+const retryableCodes: readonly ApiErrorCode[] = [
+  ...unknownOutcomeCodes,
+  'offline',
+  'rateLimited',
+  'updateRequired',
+];
 
 export class ApiError extends Error {
   constructor(

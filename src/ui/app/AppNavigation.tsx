@@ -22,18 +22,20 @@ function useNavigationTheme(): Theme {
 }
 
 export function AppNavigation(): ReactNode {
-  const { session, services } = useRuntime();
+  const { session, services, versionCheck } = useRuntime();
   const identity = useStore(session.store, state => state?.member?.id ?? state?.club.id);
+  const isUpdateRequired = useStore(versionCheck.store, state => state.isUpdateRequired);
+  const sessionRouteName = identity === undefined ? 'Welcome' : 'Tabs';
   useRuntimeToasts();
   return (
-    // A new `key` unmounts every screen of the previous user.
+    // A new `key` unmounts every screen of the previous user, or of a refused version.
     <NavigationContainer
-      key={identity}
+      key={isUpdateRequired ? 'AppUpdate' : identity}
       linking={linking}
       theme={useNavigationTheme()}
       onReady={() => services.appLifecycle.hideLaunchScreen()}
     >
-      <RootNavigator hasSession={identity !== undefined} />
+      <RootNavigator initialRouteName={isUpdateRequired ? 'AppUpdate' : sessionRouteName} />
     </NavigationContainer>
   );
 }

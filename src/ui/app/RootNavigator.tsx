@@ -16,6 +16,7 @@ import { LocationFormScreen } from '@ui/features/admin/screens/LocationFormScree
 import { MemberFormScreen } from '@ui/features/admin/screens/MemberFormScreen';
 import { PoulesScreen } from '@ui/features/admin/screens/PoulesScreen';
 import { TeamFormScreen } from '@ui/features/admin/screens/TeamFormScreen';
+import { AppUpdateScreen } from '@ui/features/appUpdate/screens/AppUpdateScreen';
 import { AttachmentViewerScreen } from '@ui/features/attachments/screens/AttachmentViewerScreen';
 import { CalendarFeedScreen } from '@ui/features/calendar/screens/CalendarFeedScreen';
 import { DutiesScreen } from '@ui/features/duties/screens/DutiesScreen';
@@ -75,6 +76,7 @@ const RootStack = createNativeStackNavigator<RootParamList>();
 const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Name>> } = {
   Tabs: () => TabsScreen,
   Welcome: () => WelcomeScreen,
+  AppUpdate: () => AppUpdateScreen,
   ClubPicker: () => ClubPickerScreen,
   SignInEmail: () => SignInEmailScreen,
   SignInCode: () => SignInCodeScreen,
@@ -146,10 +148,10 @@ function renderScreen<Name extends ScreenName>(
   );
 }
 
-export function RootNavigator({ hasSession }: { hasSession: boolean }): ReactNode {
+export function RootNavigator({ initialRouteName }: { initialRouteName: ScreenName }): ReactNode {
   return (
     <RootStack.Navigator
-      initialRouteName={hasSession ? 'Tabs' : 'Welcome'}
+      initialRouteName={initialRouteName}
       screenOptions={{ headerShown: false }}
       screenLayout={renderInErrorBoundary}
     >

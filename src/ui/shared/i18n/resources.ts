@@ -7,6 +7,7 @@ import { activityTexts } from './texts/activities';
 import { activityDetailTexts } from './texts/activityDetail';
 import { activityFormTexts } from './texts/activityForm';
 import { adminTexts } from './texts/admin';
+import { appUpdateTexts } from './texts/appUpdate';
 import { attendanceTexts } from './texts/attendance';
 import { auditLogTexts } from './texts/auditLog';
 import { calendarTexts } from './texts/calendar';
@@ -54,6 +55,7 @@ const textsByTopic = {
   activityDetail: activityDetailTexts,
   activityForm: activityFormTexts,
   admin: adminTexts,
+  appUpdate: appUpdateTexts,
   attendance: attendanceTexts,
   auditLog: auditLogTexts,
   calendar: calendarTexts,

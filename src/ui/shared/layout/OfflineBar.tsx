@@ -1,18 +1,16 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
-import { useStore } from 'zustand';
 
 import { Icon, Inline, Typography } from '../components';
 import { joinDetails } from '../i18n';
-import { useIsOnline, useRuntime } from '../runtime';
+import { useIsOnline, usePendingAnswerCount } from '../runtime';
 import { defineThemedStyles, spacing } from '../theme';
 
 export function OfflineBar({ style }: Pick<ViewProps, 'style'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { outbox } = useRuntime();
-  const pendingCount = useStore(outbox.store, () => outbox.getPendingAnswers().length);
+  const pendingCount = usePendingAnswerCount();
   if (useIsOnline()) return null;
   return (
     <Inline accessible role="status" aria-live="polite" style={[styles.bar, style]}>

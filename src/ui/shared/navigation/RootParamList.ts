@@ -40,6 +40,7 @@ interface ActivityFormParams {
 /** A form without its row or `id` creates one. */
 export type RootParamList = {
   Welcome: undefined;
+  AppUpdate: undefined;
   ClubPicker: undefined;
   SignInEmail: undefined;
   SignInCode: { email: string };
