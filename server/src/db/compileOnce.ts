@@ -13,8 +13,8 @@ class Placeholder<Values> {
 
 /**
  * Returns a function that runs a query with `values` for its placeholders, and builds and compiles
- * it on the first call only. It is for the small queries of the busiest routes, where building and
- * compiling take as much CPU time as the rest of the request.
+ * it on the first call only. It is for the busiest routes, where building and compiling take up to
+ * half of a request's CPU time.
  */
 export function compileOnce<Values, Row>(
   buildQuery: (db: Database, getPlaceholder: GetPlaceholder<Values>) => Compilable<Row>,

@@ -13,6 +13,11 @@ export function hideInstant(instant: Date | Expression<Date>): RawBuilder<Date> 
   return sql<Date>`(select ${instant}::timestamptz)`;
 }
 
+/** Hides `value` from the planner, which would plan anew for each value to leave out a branch. */
+export function hideBoolean(value: Expression<boolean>): RawBuilder<boolean> {
+  return sql<boolean>`(select ${value}::boolean)`;
+}
+
 /** Returns the values of a one-column `subquery` as an array, in its order. */
 export function collectArray<Row>(subquery: Expression<Row>): RawBuilder<Row[keyof Row][]> {
   return sql`array${subquery}`;

@@ -41,8 +41,7 @@ export async function getFeedContent(context: PublicContext, token: string): Pro
   const range = getCalendarRange(moment.tz(context.now, timeZone), pastDayCount);
   const items = await listAgendaItems(
     { ...context, club, caller: buildCaller(member) },
-    { startsAt: new Date(range.from), endsAt: new Date(range.to) },
-    [],
+    { startsAt: new Date(range.from), endsAt: new Date(range.to), favouriteTeamIds: [] },
   );
   return {
     name: getCalendarName(member.name),

@@ -8,7 +8,7 @@ import { buildAgendaItem } from '../activities/responses/buildAgendaItem';
 import { getCurrentMember } from '../directory/currentMember';
 import { countUnreadNotifications } from '../notifications/inbox';
 import { listDeclinedTasks } from '../tasks/listDeclinedTasks';
-import { findUnknownTeamIds, listAgendaRecords } from './homeQueries';
+import { findUnknownTeamIds, listAgendaRecords, type AgendaFilter } from './homeQueries';
 import { listRecentResults } from './listRecentResults';
 import { addPositions } from './positions';
 
@@ -28,14 +28,12 @@ export function getAgendaRange(
   return { startsAt, endsAt: addLocalDays(startsAt, dayCount + 1, club.timeZone) };
 }
 
-/** Lists what the caller's agenda holds in `range`. */
+/** Lists what the caller's agenda holds in the range of `filter`. */
 export async function listAgendaItems(
   context: CallerContext,
-  range: TimeRange,
-  favouriteTeamIds: string[],
-  options?: { includesLaterEvents: boolean },
+  filter: AgendaFilter,
 ): Promise<AgendaItem[]> {
-  const activities = await listAgendaRecords(context, range, favouriteTeamIds, options);
+  const activities = await listAgendaRecords(context, filter);
   return activities
     .filter(activity => canReadActivity(context.caller, activity))
     .map(activity => addPositions(buildAgendaItem(context, activity), activity.standingRows));
@@ -50,7 +48,7 @@ export async function getHome(
   const includesLaterEvents = caller.memberId !== null;
   const [agenda, results, member, unknownTeamIds, unreadNotificationCount, declinedTasks] =
     await Promise.all([
-      listAgendaItems(context, range, favouriteTeamIds, { includesLaterEvents }),
+      listAgendaItems(context, { ...range, favouriteTeamIds, includesLaterEvents }),
       listRecentResults(context, range.startsAt, favouriteTeamIds),
       caller.memberId === null ? null : getCurrentMember(context, caller.memberId),
       findUnknownTeamIds(context, favouriteTeamIds),

@@ -30,7 +30,7 @@ export async function getWeekDetails(
   { favouriteTeamIds, from }: HomeOptions,
 ): Promise<RouteOutput<'getWeekDetails'>> {
   const range = getAgendaRange(context, from, weekDetailsDayCount);
-  const records = await listAgendaDetailRecords(context, range, favouriteTeamIds);
+  const records = await listAgendaDetailRecords(context, { ...range, favouriteTeamIds });
   const listRecords = (itemType: DetailRecord['itemType']): DetailRecord[] =>
     records.filter(
       record => record.itemType === itemType && canReadActivity(context.caller, record),

@@ -1,10 +1,11 @@
 import { expressionBuilder, type Expression, type SqlBool } from 'kysely';
 
-import { getFamilyMemberIds, getPersonalTeamIds } from '../../access/caller';
 import type { CallerContext, ClubContext } from '../../context';
-import { matchAnyId, matchAnyRow } from '../../db/expressions';
+import { compileOnce, type GetPlaceholder } from '../../db/compileOnce';
+import { hideBoolean, matchAnyId, matchAnyRow } from '../../db/expressions';
 import type { DB } from '../../db/tables';
 import { isClubEventRow } from '../activities/records/activityFragments';
+import { getCallerValues } from '../activities/records/callerValues';
 import type { TimeRange } from '../activities/records/timeRange';
 import {
   selectAgendaRecords,
@@ -13,92 +14,111 @@ import {
 } from '../activities/responses/responseQueries';
 import { withStandingRows } from './positions';
 
-/** Selects the club's and the personal teams' events that start at or after `startsAt`. */
-function selectEventIdsFrom({ club, caller }: CallerContext, startsAt: Date) {
+export interface AgendaFilter extends TimeRange {
+  favouriteTeamIds: string[];
+  /** Adds the events that start at or after `endsAt`. It requires a member. */
+  includesLaterEvents?: boolean;
+}
+
+function getAgendaValues(
+  context: CallerContext,
+  { startsAt, endsAt, favouriteTeamIds, includesLaterEvents = false }: AgendaFilter,
+) {
+  const values = getCallerValues(context);
+  const teamIds = [...values.personalTeamIds, ...favouriteTeamIds];
+  const includesStandings = values.personalTeamIds.length === 0;
+  return { ...values, startsAt, endsAt, teamIds, includesLaterEvents, includesStandings };
+}
+
+type AgendaValues = ReturnType<typeof getAgendaValues>;
+
+/** Selects the club's and the personal teams' events that start at or after `endsAt`. */
+function selectLaterEventIds(getPlaceholder: GetPlaceholder<AgendaValues>) {
   return expressionBuilder<DB>()
     .selectFrom('activities')
     .select('id')
-    .where(eb => eb.and({ clubId: club.id, type: 'event' }))
-    .where('startsAt', '>=', startsAt)
+    .where(hideBoolean(getPlaceholder('includesLaterEvents')))
+    .where(eb => eb.and({ clubId: getPlaceholder('clubId'), type: 'event' }))
+    .where('startsAt', '>=', getPlaceholder('endsAt'))
     .where(eb =>
-      eb('teamId', 'is', null).or('teamId', '=', matchAnyId(getPersonalTeamIds(caller))),
+      eb('teamId', 'is', null).or('teamId', '=', matchAnyId(getPlaceholder('personalTeamIds'))),
     );
 }
 
-/** Matches what overlaps `range`: the family's teams and duties, a member's club events, and the matches of `favouriteTeamIds`. */
-function isOnAgenda(
-  context: CallerContext,
-  range: TimeRange,
-  favouriteTeamIds: string[],
-  { includesLaterEvents = false } = {},
-): Expression<SqlBool> {
+/** Matches what overlaps the range: the family's teams and duties, a member's club events, and the favourite teams' matches. */
+function isOnAgenda(getPlaceholder: GetPlaceholder<AgendaValues>): Expression<SqlBool> {
   const eb = expressionBuilder<DB>();
-  const personalTeamIds = getPersonalTeamIds(context.caller);
-  const anyFamilyMember = matchAnyId(getFamilyMemberIds(context.caller));
+  const anyPersonalTeam = matchAnyId(getPlaceholder('personalTeamIds'));
+  const anyFamilyMember = matchAnyId(getPlaceholder('familyMemberIds'));
   const anyActiveTeam = matchAnyRow(
     eb
       .selectFrom('teams')
       .select('id')
-      .where('id', '=', matchAnyId([...personalTeamIds, ...favouriteTeamIds]))
+      .where('id', '=', matchAnyId(getPlaceholder('teamIds')))
       .where('isArchived', '=', false),
   );
   const activityIdsInRange = eb
     .selectFrom('activities')
     .select('id')
-    .where('endsAt', '>', range.startsAt)
-    .where('startsAt', '<', range.endsAt);
+    .where('endsAt', '>', getPlaceholder('startsAt'))
+    .where('startsAt', '<', getPlaceholder('endsAt'));
   const activityIds = activityIdsInRange
     .where('teamId', '=', anyActiveTeam)
-    .where(({ eb }) => eb('type', '=', 'match').or('teamId', '=', matchAnyId(personalTeamIds)))
+    .where(({ eb }) => eb('type', '=', 'match').or('teamId', '=', anyPersonalTeam))
     .unionAll([
       activityIdsInRange.where('opponentTeamId', '=', anyActiveTeam),
       activityIdsInRange
-        .where('clubId', '=', context.club.id)
+        .where('clubId', '=', getPlaceholder('clubId'))
         .where(isClubEventRow)
-        .where(eb.lit(context.caller.memberId !== null)),
+        .where(hideBoolean(getPlaceholder('isMember'))),
       eb
         .selectFrom('activityAssignments')
         .select('activityId as id')
         .where('memberId', '=', anyFamilyMember),
       eb.selectFrom('tasks').select('activityId as id').where('assigneeId', '=', anyFamilyMember),
+      selectLaterEventIds(getPlaceholder),
     ]);
   const activity = expressionBuilder<DB, 'activities'>();
-  const ids = includesLaterEvents
-    ? activityIds.unionAll(selectEventIdsFrom(context, range.endsAt))
-    : activityIds;
-  const startsInRange = activity('startsAt', '<', range.endsAt);
   return activity.and([
-    activity('id', '=', matchAnyRow(ids)),
-    activity('endsAt', '>', range.startsAt),
-    includesLaterEvents ? startsInRange.or('type', '=', 'event') : startsInRange,
+    activity('id', '=', matchAnyRow(activityIds)),
+    activity('endsAt', '>', getPlaceholder('startsAt')),
+    activity('startsAt', '<', getPlaceholder('endsAt')).or(
+      activity('type', '=', 'event').and(hideBoolean(getPlaceholder('includesLaterEvents'))),
+    ),
   ]);
 }
 
-/** `includesLaterEvents` adds the events that start after `range`, and requires a member. */
-export function listAgendaRecords(
-  context: CallerContext,
-  range: TimeRange,
-  favouriteTeamIds: string[],
-  options?: { includesLaterEvents: boolean },
-) {
-  return selectAgendaRecords(context)
-    .$if(context.caller.familyRoles.length === 0, query => query.select(withStandingRows))
-    .where(isOnAgenda(context, range, favouriteTeamIds, options))
+const selectAgenda = compileOnce((db, getPlaceholder: GetPlaceholder<AgendaValues>) =>
+  selectAgendaRecords(db, getPlaceholder)
+    .select(eb =>
+      eb
+        .case()
+        .when(hideBoolean(getPlaceholder('includesStandings')))
+        .then(withStandingRows.expression)
+        .end()
+        .as('standingRows'),
+    )
+    .where(isOnAgenda(getPlaceholder))
     .orderBy('startsAt')
-    .orderBy('id')
-    .execute();
+    .orderBy('id'),
+);
+
+export function listAgendaRecords(context: CallerContext, filter: AgendaFilter) {
+  return selectAgenda(context.db, getAgendaValues(context, filter));
 }
+
+const selectAgendaDetails = compileOnce((db, getPlaceholder: GetPlaceholder<AgendaValues>) =>
+  selectDetailRecords(db, getPlaceholder)
+    .where(isOnAgenda(getPlaceholder))
+    .orderBy('startsAt')
+    .orderBy('id'),
+);
 
 export function listAgendaDetailRecords(
   context: CallerContext,
-  range: TimeRange,
-  favouriteTeamIds: string[],
+  filter: AgendaFilter,
 ): Promise<DetailRecord[]> {
-  return selectDetailRecords(context)
-    .where(isOnAgenda(context, range, favouriteTeamIds))
-    .orderBy('startsAt')
-    .orderBy('id')
-    .execute();
+  return selectAgendaDetails(context.db, getAgendaValues(context, filter));
 }
 
 /** Returns those of `teamIds` that are not active teams of the club. */

@@ -29,7 +29,7 @@ export const withStandingRows = jsonArrayFrom(
 /** Returns `match` with its teams' positions in `standingRows`, when there are any. */
 export function addPositions<Match extends { fixture?: Fixture }>(
   match: Match,
-  standingRows: (FixtureSide & { position: number })[] | undefined,
+  standingRows: (FixtureSide & { position: number })[] | null,
 ): Match & { positions?: MatchPositions } {
   if (!match.fixture || !standingRows?.length) return match;
   const findPosition = (side: FixtureSide): number | undefined =>

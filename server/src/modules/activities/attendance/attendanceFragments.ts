@@ -3,17 +3,16 @@ import { jsonArrayFrom, jsonBuildObject } from 'kysely/helpers/postgres';
 
 import type { AttendanceState } from '@stickside/contract';
 
-import { getFamilyMemberIds, getPersonalTeamIds } from '../../../access/caller';
-import type { CallerContext } from '../../../context';
 import type { QueryRow } from '../../../db/database';
-import { collectArray, matchAnyId } from '../../../db/expressions';
+import { collectArray, hideBoolean, matchAnyId } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 import { isOnApp } from '../../directory/appStatusQueries';
 import { withChildNames } from '../../directory/memberFragments';
 import { isKeeperFor } from '../../directory/playerFragments';
+import type { GetCallerPlaceholder } from '../records/callerValues';
 
 /** Selects the attendance lists of the current row of `activities`. Once it has ended, they keep former members. */
-function selectParticipations(now: Date | Expression<Date>, { includesOptional = false } = {}) {
+function selectParticipations(now: Expression<Date>, { includesOptional = false } = {}) {
   return expressionBuilder<DB, 'activities'>()
     .selectFrom('participations')
     .whereRef('participations.activityId', '=', 'activities.id')
@@ -71,20 +70,20 @@ const answerList = participation.fn.jsonAgg(
 );
 
 /** For each side with a list: the number of answers in each state, and the rows of the caller's family. */
-export function withAttendanceSummaries({ caller, now }: CallerContext) {
+export function withAttendanceSummaries(getPlaceholder: GetCallerPlaceholder) {
   return jsonArrayFrom(
-    selectParticipations(now)
+    selectParticipations(getPlaceholder('now'))
       .select('participations.teamId')
       .select(answerCounts)
       .select(
         answerList
-          .filterWhere('memberId', '=', matchAnyId(getFamilyMemberIds(caller)))
+          .filterWhere('memberId', '=', matchAnyId(getPlaceholder('familyMemberIds')))
           // `json_agg` of no rows is null.
           .$castTo<Omit<Participation, 'teamId'>[] | null>()
           .as('familyAnswers'),
       )
       // A guest reads no answers.
-      .where(sql.lit(caller.memberId !== null))
+      .where(hideBoolean(getPlaceholder('isMember')))
       .groupBy('participations.teamId'),
   ).as('attendanceSummaries');
 }
@@ -100,16 +99,16 @@ const withRemindedAt = expressionBuilder<DB, 'activities' | 'participations'>()
   .as('remindedAt');
 
 /** The attendance lists of the caller's teams and trainings, with each member's name, photo and roles. */
-export function withParticipants({ caller, now }: CallerContext) {
+export function withParticipants(getPlaceholder: GetCallerPlaceholder) {
   const ownTrainerAssignments = expressionBuilder<DB, 'activities'>()
     .selectFrom('activityAssignments as own')
     .select('own.role')
     .whereRef('own.activityId', '=', 'activities.id')
-    .where('own.memberId', '=', caller.memberId)
+    .where('own.memberId', '=', getPlaceholder('memberId'))
     .where('own.role', '=', 'trainer')
     .where('own.isFormer', '=', false);
   return jsonArrayFrom(
-    selectAnswers(now)
+    selectAnswers(getPlaceholder('now'))
       .innerJoin('members', 'members.id', 'participations.memberId')
       .select(eb => [
         'members.name',
@@ -140,7 +139,7 @@ export function withParticipants({ caller, now }: CallerContext) {
           .as('reply'),
       ])
       .where(eb =>
-        eb('participations.teamId', '=', matchAnyId(getPersonalTeamIds(caller))).or(
+        eb('participations.teamId', '=', matchAnyId(getPlaceholder('personalTeamIds'))).or(
           eb.exists(ownTrainerAssignments),
         ),
       ),

@@ -26,11 +26,11 @@ it("reads only the family's rows of a club event with 3,000 answers", async () =
     .values(otherMembers.map(row => ({ ...row, ...answer, answeredAt: clock.now() })))
     .execute();
   await sql`analyze members, attendance`.execute(db);
-  const caller = { memberId: member.id, isAdmin: false, family: [member], familyRoles: [] };
+  const values = { isMember: true, familyMemberIds: [member.id] };
 
   const plan = await db
     .selectFrom('activities')
-    .select(withClubAnswers(caller))
+    .select(withClubAnswers(name => sql.val(values[name])))
     .where('id', '=', activityId)
     .explain('json', sql`analyze`);
 

@@ -1,10 +1,10 @@
 import { expressionBuilder, sql, type Expression } from 'kysely';
 import { jsonArrayFrom, jsonObjectFrom } from 'kysely/helpers/postgres';
 
-import { getFamilyMemberIds, type Caller } from '../../../access/caller';
-import { matchAnyId } from '../../../db/expressions';
+import { hideBoolean, matchAnyId } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 import { isClubEventRow } from '../records/activityFragments';
+import type { GetCallerPlaceholder } from '../records/callerValues';
 import { answerCounts } from './attendanceFragments';
 
 // Each fragment is an expression on the current row of `activities`.
@@ -24,16 +24,19 @@ const clubParticipations = activity
   .whereRef('clubParticipations.activityId', '=', 'activities.id');
 
 /** Yields null, without running `subquery`, for a guest and for any activity but a club event. */
-function restrictToClubEvents<Value>({ memberId }: Caller, subquery: Expression<Value>) {
+function restrictToClubEvents<Value>(
+  getPlaceholder: GetCallerPlaceholder,
+  subquery: Expression<Value>,
+) {
   return activity
     .case()
-    .when(isClubEventRow.and(sql.lit(memberId !== null)))
+    .when(isClubEventRow.and(hideBoolean(getPlaceholder('isMember'))))
     .then(subquery)
     .end();
 }
 
 /** The rows of the caller's family, whose cost does not depend on the size of the club. */
-export function withClubAnswers(caller: Caller) {
+export function withClubAnswers(getPlaceholder: GetCallerPlaceholder) {
   const answers = activity
     .selectFrom('members as family')
     .crossJoinLateral(eb =>
@@ -45,12 +48,12 @@ export function withClubAnswers(caller: Caller) {
         .as('answer'),
     )
     .selectAll('answer')
-    .where('family.id', '=', matchAnyId(getFamilyMemberIds(caller)));
-  return restrictToClubEvents(caller, jsonArrayFrom(answers)).as('clubAnswers');
+    .where('family.id', '=', matchAnyId(getPlaceholder('familyMemberIds')));
+  return restrictToClubEvents(getPlaceholder, jsonArrayFrom(answers)).as('clubAnswers');
 }
 
 /** Reads a row for each member of the club, so only a detail selects it. */
-export function withClubCounts(caller: Caller) {
+export function withClubCounts(getPlaceholder: GetCallerPlaceholder) {
   const counts = jsonObjectFrom(clubParticipations.select(answerCounts));
-  return restrictToClubEvents(caller, counts).as('clubCounts');
+  return restrictToClubEvents(getPlaceholder, counts).as('clubCounts');
 }

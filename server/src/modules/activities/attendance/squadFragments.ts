@@ -1,13 +1,10 @@
 import { expressionBuilder, sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-import { squadDayCount } from '@stickside/contract';
-
-import type { ClubContext } from '../../../context';
 import { matchAnyId } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
-import { addLocalDays, getLocalDate } from '../../../localDates';
 import { hasKeeper, isKeeperFor } from '../../directory/playerFragments';
+import type { GetCallerPlaceholder } from '../records/callerValues';
 
 function selectKeeperAnswers() {
   return expressionBuilder<DB, 'activities' | 'teams'>()
@@ -20,24 +17,23 @@ function selectKeeperAnswers() {
     .where(eb => hasKeeper(eb.ref('teams.id')));
 }
 
-/** The squad of each side among `teamIds`. Null, except for an upcoming match within `squadDayCount`. */
-export function withSquads({ club, now }: ClubContext, teamIds: string[]) {
+/** The squad of each side among `staffTeamIds`. Null, except for an upcoming match until `lastSquadDate`. */
+export function withSquads(getPlaceholder: GetCallerPlaceholder) {
   const eb = expressionBuilder<DB, 'activities'>();
-  const lastDate = getLocalDate(addLocalDays(now, squadDayCount, club.timeZone), club.timeZone);
   const squads = eb
     .selectFrom('teams')
     .select(['teams.id as teamId', 'teams.requiredPlayerCount'])
     .select(jsonArrayFrom(selectKeeperAnswers()).as('keepers'))
     .where('teams.id', 'in', [eb.ref('activities.teamId'), eb.ref('activities.opponentTeamId')])
-    .where('teams.id', '=', matchAnyId(teamIds));
+    .where('teams.id', '=', matchAnyId(getPlaceholder('staffTeamIds')));
   return eb
     .case()
     .when(
       eb.and([
         eb('activities.type', '=', sql.lit('match')),
         eb('activities.status', '=', sql.lit('scheduled')),
-        eb('activities.endsAt', '>', now),
-        eb('activities.localDate', '<=', lastDate),
+        eb('activities.endsAt', '>', getPlaceholder('now')),
+        eb('activities.localDate', '<=', getPlaceholder('lastSquadDate')),
       ]),
     )
     .then(jsonArrayFrom(squads))

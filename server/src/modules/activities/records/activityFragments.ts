@@ -1,10 +1,10 @@
 import { expressionBuilder, sql, type Expression, type SqlBool } from 'kysely';
 import { jsonArrayFrom, jsonBuildObject, jsonObjectFrom } from 'kysely/helpers/postgres';
 
-import { getFamilyMemberIds, type Caller } from '../../../access/caller';
 import { matchAnyId } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 import { selectPrimaryTeam } from '../../directory/memberFragments';
+import type { GetCallerPlaceholder } from './callerValues';
 
 // Each fragment is an expression on the current row of `activities`.
 const activity = expressionBuilder<DB, 'activities'>();
@@ -126,29 +126,27 @@ export const withDeclines = jsonArrayFrom(
     .orderBy('decline.position'),
 ).as('declines');
 
-export function withFamilyTasks(caller: Caller) {
+export function withFamilyTasks(getPlaceholder: GetCallerPlaceholder) {
   return jsonArrayFrom(
     activity
       .selectFrom('tasks')
       .select(['tasks.assigneeId', 'tasks.title', 'tasks.state'])
       .whereRef('tasks.activityId', '=', 'activities.id')
-      .where('tasks.assigneeId', '=', matchAnyId(getFamilyMemberIds(caller)))
+      .where('tasks.assigneeId', '=', matchAnyId(getPlaceholder('familyMemberIds')))
       .orderBy('tasks.position'),
   ).as('tasks');
 }
-
-const recentMoveDurationMs = 7 * 24 * 60 * 60_000;
 
 const previousStart = jsonBuildObject({
   date: activity.ref('activities.previousDate').$notNull(),
   startsAt: activity.ref('activities.previousStartsAt'),
 });
 
-/** The start before the activity's last move, or null when that is older than `recentMoveDurationMs`. */
-export function withMovedFrom(now: Date) {
+/** The start before the activity's last move, or null when that was before `recentMoveStart`. */
+export function withMovedFrom(getPlaceholder: GetCallerPlaceholder) {
   return activity
     .case()
-    .when('activities.movedAt', '>', new Date(now.getTime() - recentMoveDurationMs))
+    .when('activities.movedAt', '>', getPlaceholder('recentMoveStart'))
     .then(previousStart)
     .end()
     .as('movedFrom');

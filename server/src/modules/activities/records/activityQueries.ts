@@ -45,7 +45,8 @@ export function selectSummaryFields(db: Database) {
     .select([withSides, withLocations, withAssignments]);
 }
 
-function selectAllFields(db: Database) {
+/** Has no condition on the club either. */
+export function selectAllFields(db: Database) {
   return selectSummaryFields(db)
     .select([
       'localDate',

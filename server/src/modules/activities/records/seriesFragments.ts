@@ -1,9 +1,9 @@
 import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-import type { Caller } from '../../../access/caller';
 import { collectArray } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
+import type { GetCallerPlaceholder } from './callerValues';
 
 // Each fragment is an expression on the current row of `activities`.
 const activity = expressionBuilder<DB, 'activities'>();
@@ -52,13 +52,13 @@ export const withOverriddenTrainings = jsonArrayFrom(
     .orderBy('following.startsAt'),
 ).as('overriddenTrainings');
 
-/** Whether `caller` is a trainer of each following training. */
-export function withIsFollowingTrainer({ memberId }: Caller) {
+/** Whether the caller is a trainer of each following training. */
+export function withIsFollowingTrainer(getPlaceholder: GetCallerPlaceholder) {
   const otherTrainings = followingTrainings
     .leftJoin('activityAssignments as assignment', join =>
       join
         .onRef('assignment.activityId', '=', 'following.id')
-        .on('assignment.memberId', '=', memberId)
+        .on('assignment.memberId', '=', getPlaceholder('memberId'))
         .on('assignment.isFormer', '=', false),
     )
     .select('following.id')
@@ -66,13 +66,13 @@ export function withIsFollowingTrainer({ memberId }: Caller) {
   return activity.not(activity.exists(otherTrainings)).as('isFollowingTrainer');
 }
 
-export function withHasUpcomingFollowing(now: Date) {
+export function withHasUpcomingFollowing(getPlaceholder: GetCallerPlaceholder) {
   return activity
     .exists(
       followingTrainings
         .select('following.id')
         .where('following.status', '=', 'scheduled')
-        .where('following.endsAt', '>', now),
+        .where('following.endsAt', '>', getPlaceholder('now')),
     )
     .$castTo<boolean>()
     .as('hasUpcomingFollowing');

@@ -1,16 +1,17 @@
-import { getStaffTeamIds } from '../../../access/caller';
 import type { CallerContext } from '../../../context';
-import type { QueryRow } from '../../../db/database';
+import { compileOnce, type GetPlaceholder } from '../../../db/compileOnce';
+import type { Database, QueryRow } from '../../../db/database';
 import { requireFound } from '../../../errors';
 import { withAttendanceSummaries, withParticipants } from '../attendance/attendanceFragments';
 import { withClubAnswers, withClubCounts } from '../attendance/clubAttendanceFragments';
 import { withSquads } from '../attendance/squadFragments';
 import { withAssignedMembers, withFamilyTasks, withMovedFrom } from '../records/activityFragments';
+import { selectAllFields, selectSummaryFields, type ActivityKey } from '../records/activityQueries';
 import {
-  selectActivities,
-  selectActivitySummaries,
-  type ActivityKey,
-} from '../records/activityQueries';
+  getCallerValues,
+  type CallerValues,
+  type GetCallerPlaceholder,
+} from '../records/callerValues';
 import {
   withHasUpcomingFollowing,
   withIsFollowingTrainer,
@@ -18,47 +19,53 @@ import {
 } from '../records/seriesFragments';
 
 /** Selects the input of `buildAgendaItem`. */
-export function selectAgendaRecords(context: CallerContext) {
-  const staffTeamIds = getStaffTeamIds(context.caller);
-  return selectActivitySummaries(context)
-    .select(withAttendanceSummaries(context))
+export function selectAgendaRecords(db: Database, getPlaceholder: GetCallerPlaceholder) {
+  return selectSummaryFields(db)
     .select([
-      withClubAnswers(context.caller),
-      withFamilyTasks(context.caller),
-      withMovedFrom(context.now),
+      withAttendanceSummaries(getPlaceholder),
+      withSquads(getPlaceholder),
+      withClubAnswers(getPlaceholder),
+      withFamilyTasks(getPlaceholder),
+      withMovedFrom(getPlaceholder),
     ])
-    .$if(staffTeamIds.length > 0, query => query.select(withSquads(context, staffTeamIds)));
+    .where('clubId', '=', getPlaceholder('clubId'));
 }
 
 export type AgendaRecord = QueryRow<typeof selectAgendaRecords>;
 
 /** Selects the input of `buildActivityDetail`, and of each activity type's own detail. */
-export function selectDetailRecords(context: CallerContext) {
-  const staffTeamIds = getStaffTeamIds(context.caller);
-  return selectActivities(context)
-    .select(withAttendanceSummaries(context))
-    .$if(staffTeamIds.length > 0, query => query.select(withSquads(context, staffTeamIds)))
+export function selectDetailRecords(db: Database, getPlaceholder: GetCallerPlaceholder) {
+  return selectAllFields(db)
     .select([
-      withParticipants(context),
-      withClubAnswers(context.caller),
-      withClubCounts(context.caller),
+      withAttendanceSummaries(getPlaceholder),
+      withSquads(getPlaceholder),
+      withParticipants(getPlaceholder),
+      withClubAnswers(getPlaceholder),
+      withClubCounts(getPlaceholder),
       withAssignedMembers,
-      withMovedFrom(context.now),
+      withMovedFrom(getPlaceholder),
       withOverriddenTrainings,
-      withHasUpcomingFollowing(context.now),
-      withIsFollowingTrainer(context.caller),
-    ]);
+      withHasUpcomingFollowing(getPlaceholder),
+      withIsFollowingTrainer(getPlaceholder),
+    ])
+    .where('clubId', '=', getPlaceholder('clubId'));
 }
 
 export type DetailRecord = QueryRow<typeof selectDetailRecords>;
+
+const selectDetailRecord = compileOnce(
+  (db, getPlaceholder: GetPlaceholder<CallerValues & ActivityKey>) =>
+    selectDetailRecords(db, getPlaceholder)
+      .where('id', '=', getPlaceholder('id'))
+      .where('type', '=', getPlaceholder('itemType')),
+);
 
 /** Returns an activity of the club with all that its detail shows, or throws `notFound`. */
 export async function getDetailRecord(
   context: CallerContext,
   { itemType, id }: ActivityKey,
 ): Promise<DetailRecord> {
-  const activity = await selectDetailRecords(context)
-    .where(eb => eb.and({ id, type: itemType }))
-    .executeTakeFirst();
+  const values = { ...getCallerValues(context), itemType, id };
+  const [activity] = await selectDetailRecord(context.db, values);
   return requireFound(activity, `${itemType} ${id}`);
 }

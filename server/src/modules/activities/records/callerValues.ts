@@ -1,0 +1,26 @@
+import { squadDayCount } from '@stickside/contract';
+
+import { getFamilyMemberIds, getPersonalTeamIds, getStaffTeamIds } from '../../../access/caller';
+import type { CallerContext } from '../../../context';
+import type { GetPlaceholder } from '../../../db/compileOnce';
+import { addLocalDays, getLocalDate } from '../../../localDates';
+
+const recentMoveDurationMs = 7 * 24 * 60 * 60_000;
+
+/** Returns the parameters of the fragments that depend on the caller or on the time. */
+export function getCallerValues({ club, caller, now }: CallerContext) {
+  return {
+    clubId: club.id,
+    memberId: caller.memberId,
+    isMember: caller.memberId !== null,
+    familyMemberIds: getFamilyMemberIds(caller),
+    personalTeamIds: getPersonalTeamIds(caller),
+    staffTeamIds: getStaffTeamIds(caller),
+    now,
+    recentMoveStart: new Date(now.getTime() - recentMoveDurationMs),
+    lastSquadDate: getLocalDate(addLocalDays(now, squadDayCount, club.timeZone), club.timeZone),
+  };
+}
+
+export type CallerValues = ReturnType<typeof getCallerValues>;
+export type GetCallerPlaceholder = GetPlaceholder<CallerValues>;
