@@ -10,7 +10,7 @@ import {
 
 import type { ClubContext, MemberContext } from '../../../context';
 import type { QueryRow } from '../../../db/database';
-import { collectArray } from '../../../db/expressions';
+import { collectArray, hideInstant } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 import { assertAllowed } from '../../../errors';
 import { addLocalDays, getDayStart, getLocalDate } from '../../../localDates';
@@ -119,8 +119,8 @@ export async function getRefereePlan(
   const dayEnd = addLocalDays(dayStart, 1, club.timeZone);
   const [matches, previousDate, nextDate] = await Promise.all([
     selectPlannedMatches(context)
-      .where('startsAt', '>=', dayStart)
-      .where('startsAt', '<', dayEnd)
+      .where('startsAt', '>=', hideInstant(dayStart))
+      .where('startsAt', '<', hideInstant(dayEnd))
       .execute(),
     findMatchDate(context, '<', dayStart),
     findMatchDate(context, '>=', dayEnd),
