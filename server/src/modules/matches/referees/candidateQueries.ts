@@ -11,7 +11,7 @@ import { memberPageSize } from '../../directory/searchMembers';
 
 /**
  * Returns the number of turns in the season from `seasonStart`, for each member who has one in that
- * season or the previous one. A cancelled match does not count.
+ * season or the previous one, in ascending order. A cancelled match does not count.
  */
 export async function countTurns(
   { db, club }: ClubContext,
@@ -31,6 +31,8 @@ export async function countTurns(
     .where('startsAt', '>=', addYears(-1))
     .where('startsAt', '<', addYears(1))
     .groupBy('memberId')
+    .orderBy('turnCount')
+    .orderBy('memberId')
     .execute();
   return new Map(rows.map(row => [row.memberId, row.turnCount]));
 }

@@ -6,6 +6,8 @@ import { createClubTeam, createTeam } from '@dev/testing/factories/clubs';
 import { createAdmin, createMember, createTeamMember } from '@dev/testing/factories/members';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 
+import { maxListedRefereeCount } from './listRefereeCandidates';
+
 const server = setUpTestServer();
 const thisSeason = { startsAt: '2027-02-06T10:00:00Z' };
 const lastSeason = { startsAt: '2026-05-09T10:00:00Z' };
@@ -21,7 +23,7 @@ async function setUpMatch() {
   }
   const listCandidates = async () =>
     (await server.request('listMatchCandidates', { as, params: { id: match.id } })).body.items;
-  return { club: team.club, match, createReferee, listCandidates };
+  return { as, club: team.club, match, createReferee, listCandidates };
 }
 
 it('starts with those who have refereed, fewest turns this season first', async () => {
@@ -91,4 +93,19 @@ it('finds referees and senior players whose names are beyond the first page', as
   await createReferee('Zoë', thisSeason);
 
   expect((await listCandidates()).slice(0, 2)).toMatchObject([{ name: 'Zoë' }, { name: 'Yara' }]);
+});
+
+it('leaves out the referee with the most turns beyond maxListedRefereeCount', async () => {
+  const { as, match, createReferee } = await setUpMatch();
+  await createReferee('Zoë', thisSeason, thisSeason);
+  await Promise.all(
+    Array.from({ length: maxListedRefereeCount }, () => createReferee('Anna', thisSeason)),
+  );
+
+  const { body } = await server.request('listMatchCandidates', { as, params: { id: match.id } });
+
+  expect(body).toMatchObject({
+    items: Array.from({ length: maxListedRefereeCount }, () => ({ name: 'Anna' })),
+    hasMore: true,
+  });
 });

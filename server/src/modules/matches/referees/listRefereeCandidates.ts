@@ -21,6 +21,8 @@ import { estimateAge } from './estimateAge';
 /** Members who are estimated younger and have never refereed are listed last. */
 const minRefereeAge = 16;
 
+export const maxListedRefereeCount = 150;
+
 type Candidate = MatchCandidate & { age: number; hasDeclinedDate: boolean };
 
 const rankOrder = ['freeReferee', 'freeMember', 'clashing', 'declined', 'underage'] as const;
@@ -59,7 +61,8 @@ async function listOlderPlayerIds(context: ClubContext): Promise<string[]> {
 
 /**
  * Lists the members who match `search`, in the order in which to ask them for match `matchId`.
- * Without a search it lists everyone who has refereed, and one page of other members.
+ * Without a search it lists the `maxListedRefereeCount` referees with the fewest turns, and one page
+ * of other members.
  */
 export async function listRefereeCandidates(
   context: MemberContext,
@@ -75,7 +78,8 @@ export async function listRefereeCandidates(
     search ? [] : listOlderPlayerIds(context),
   ]);
   const pageIds = [...new Set([...olderPlayerIds, ...matchingIds])].slice(0, memberPageSize);
-  const memberIds = search ? pageIds : [...turnCounts.keys(), ...pageIds];
+  const refereeIds = search ? [] : [...turnCounts.keys()];
+  const memberIds = [...refereeIds.slice(0, maxListedRefereeCount), ...pageIds];
   const [rows, clashes, declinedMemberIds] = await Promise.all([
     selectCandidates(context, memberIds).execute(),
     findClashes(context, match, { memberIds, compatibleType: 'referees' }),
@@ -91,6 +95,6 @@ export async function listRefereeCandidates(
   }));
   return {
     items: candidates.sort(compareCandidates),
-    hasMore: matchingIds.length > memberPageSize,
+    hasMore: matchingIds.length > memberPageSize || refereeIds.length > maxListedRefereeCount,
   };
 }
