@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { createClub } from '@dev/testing/factories/clubs';
 import { samplePdf } from '@dev/testing/factories/files';
 import { createHourEntry, createHoursClub } from '@dev/testing/factories/hours';
-import { createAdmin, createMember } from '@dev/testing/factories/members';
+import { addSession, createAdmin, createMember } from '@dev/testing/factories/members';
 import { createChatTeam, createMessage } from '@dev/testing/factories/messages';
 
 import type { Phone } from './support/Phone';
@@ -103,9 +103,10 @@ describe('messages', () => {
     return openFromMore(member, /^Messages/, /MO14-1/);
   }
 
-  async function sendMessage(phone: Phone, text: string) {
+  async function sendFirstMessage(phone: Phone, text: string) {
     await phone.enterText('Message your team', text);
     await phone.press('Send');
+    await phone.press('Accept and send');
   }
 
   async function openLongConversation() {
@@ -128,10 +129,24 @@ describe('messages', () => {
     const { author, reader } = await createChatTeam(server);
     const readerPhone = await openConversation(reader);
 
-    await sendMessage(await openConversation(author), messageBody);
+    await sendFirstMessage(await openConversation(author), messageBody);
 
     await readerPhone.getControl(/Message from Noor Bakker/, 'group').waitFor();
     expect(await readerPhone.getText(messageBody).count()).toBe(1);
+  });
+
+  it("does not ask for the rules again on the member's second phone", async () => {
+    const { author } = await createChatTeam(server);
+    const firstPhone = await openConversation(author);
+    await sendFirstMessage(firstPhone, 'On my way');
+    const secondPhone = await openConversation(await addSession(author));
+    await secondPhone.waitForText('On my way');
+
+    await secondPhone.enterText('Message your team', 'Running late');
+    await secondPhone.press('Send');
+
+    await firstPhone.waitForText('Running late');
+    expect(await secondPhone.getControl('Accept and send').count()).toBe(0);
   });
 
   it('lists a reported message for an admin', async () => {
@@ -191,7 +206,7 @@ describe('messages', () => {
     const phone = await openLongConversation();
     await scrollToFirstMessage(phone);
 
-    await sendMessage(phone, 'Back again');
+    await sendFirstMessage(phone, 'Back again');
 
     await phone.getControl(/Your message/, 'group').waitFor();
     await expect.poll(() => isAboveComposer(phone, 'Back again')).toBe(true);

@@ -104,6 +104,7 @@ export function buildContentSamples({ ids, fileIds, members }: SampleClub): Samp
 
     listConversations: {},
     listMessages: team,
+    acceptMessageRules: {},
     sendMessage: { ...team, body: { id, body: 'Who drives?' } },
     markMessagesRead: message,
     deleteMessage: message,

@@ -88,6 +88,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   listContracts: anyMember,
   listConversations: anyMember,
   listBlockedMembers: anyMember,
+  acceptMessageRules: anyMember,
 
   updateMe: clubMembers,
   getTeamPlayers: clubMembers,

@@ -8,7 +8,7 @@ const { parent, player, admin } = demoLogins;
 async function openConversations({ phone, t }: SceneContext): Promise<void> {
   await phone.openTab(t('common.tabs.More'));
   await phone.press(new RegExp(`^${t('more.messages')}`));
-  await phone.waitForText(t('messages.conductTitle'));
+  await phone.waitForText(t('messages.rules.title'));
 }
 
 async function openConversation(context: SceneContext): Promise<void> {
@@ -42,6 +42,17 @@ export const scenes: Scene[] = [
       await openConversations(context);
       await context.phone.press(/JO10-2/);
       await context.phone.waitForText(context.t('messages.noMessagesHint'));
+    },
+  },
+  {
+    name: 'messages-rules',
+    user: parent.name,
+    async open(context) {
+      const { phone, t } = context;
+      await openConversation(context);
+      await phone.enterText(t('messages.composer'), 'Yes, two kinds!');
+      await phone.press(t('messages.send'));
+      await phone.waitForText(t('messages.rules.accept'));
     },
   },
   { name: 'messages-menu', user: parent.name, open: openMessageMenu },

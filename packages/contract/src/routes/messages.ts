@@ -108,7 +108,16 @@ export const messageRoutes = {
     response: createPageSchema(messageSchema).extend({
       team: teamReferenceSchema,
       revision: revisionSchema,
+      /** Whether the caller has sent `acceptMessageRules`. `sendMessage` does not require it. */
+      hasAcceptedRules: z.boolean().optional(),
     }),
+  }),
+  acceptMessageRules: defineRoute({
+    method: 'POST',
+    path: '/message-rules/accept',
+    summary: 'Record that the caller accepts the rules for messages, for all their teams',
+    access: 'member',
+    module: 'chat',
   }),
   sendMessage: defineRoute({
     method: 'POST',

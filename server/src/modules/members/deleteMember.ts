@@ -67,6 +67,7 @@ async function deletePersonalData(context: MemberChangeContext, memberId: string
       phone: null,
       memberNumber: null,
       photoFileId: null,
+      messageRulesAcceptedAt: null,
     })
     .where('id', '=', memberId)
     .execute();

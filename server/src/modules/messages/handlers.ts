@@ -3,6 +3,7 @@ import type { messageRoutes } from '@stickside/contract';
 import { runInTransaction } from '../../db/database';
 import { parseCursor } from '../../db/paging';
 import type { RouteHandlers } from '../../http/routeHandlers';
+import { acceptMessageRules } from './acceptMessageRules';
 import { blockMember, listBlockedMembers, unblockMember } from './blocks';
 import { listConversations, markMessagesRead } from './conversations';
 import { deleteMessage } from './deleteMessage';
@@ -14,6 +15,7 @@ export const messageHandlers: RouteHandlers<typeof messageRoutes> = {
   listConversations,
   listMessages: (context, { params, query }) =>
     listMessages(context, params.id, parseCursor(query.cursor)),
+  acceptMessageRules,
   sendMessage: (context, { params, body }) =>
     runInTransaction(context, transaction => sendMessage(transaction, params.id, body)),
   markMessagesRead: (context, { params }) => markMessagesRead(context, params.id),

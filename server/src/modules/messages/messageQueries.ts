@@ -83,8 +83,10 @@ export async function listMessages(
 ): Promise<RouteOutput<'listMessages'>> {
   const team = await getAudienceTeam(context, teamId);
   // Read before the messages, so that a concurrent deletion changes the next response's revision.
-  const { revision } = await context.db
-    .selectNoFrom(selectRevision(context, teamId).as('revision'))
+  const { revision, messageRulesAcceptedAt } = await context.db
+    .selectFrom('members')
+    .select(['messageRulesAcceptedAt', selectRevision(context, teamId).as('revision')])
+    .where('id', '=', context.caller.memberId)
     .executeTakeFirstOrThrow();
   let messages = selectVisibleMessages(context)
     .where('teamId', '=', teamId)
@@ -98,5 +100,11 @@ export async function listMessages(
     instant: row.createdAt,
     id: row.id,
   }));
-  return { team, revision, items: rows.map(row => buildMessage(context, row)), nextCursor };
+  return {
+    team,
+    revision,
+    hasAcceptedRules: messageRulesAcceptedAt !== null,
+    items: rows.map(row => buildMessage(context, row)),
+    nextCursor,
+  };
 }

@@ -1,6 +1,6 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, TextInput } from 'react-native';
+import { ActivityIndicator, Keyboard, TextInput } from 'react-native';
 
 import { maxMessageLength } from '@stickside/contract';
 import { Caption, Icon, Inline, Touchable } from '@ui/shared/components';
@@ -8,16 +8,34 @@ import { useFieldBoxStyles } from '@ui/shared/forms';
 import { defineThemedStyles, radii, spacing, textStyles, usePalette } from '@ui/shared/theme';
 
 import { useComposer } from '../hooks/useComposer';
+import { AcceptRulesSheet } from './RulesSheet';
 
 /** The length from which the character count is shown. */
 const characterCountThreshold = 0.9 * maxMessageLength;
 
-export function Composer({ teamId }: { teamId: string }): ReactNode {
+interface ComposerProps {
+  teamId: string;
+  hasAcceptedRules: boolean;
+}
+
+export function Composer({ teamId, hasAcceptedRules }: ComposerProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const boxStyles = useFieldBoxStyles();
   const palette = usePalette();
   const { text, setText, isSending, canSend, sendText } = useComposer(teamId);
+  const [isRulesSheetOpen, setIsRulesSheetOpen] = useState(false);
+
+  function openRulesSheet(): void {
+    Keyboard.dismiss();
+    setIsRulesSheetOpen(true);
+  }
+
+  function sendAfterAcceptance(): void {
+    setIsRulesSheetOpen(false);
+    sendText();
+  }
+
   return (
     <>
       {text.length >= characterCountThreshold && (
@@ -41,7 +59,7 @@ export function Composer({ teamId }: { teamId: string }): ReactNode {
           aria-label={t('messages.send')}
           aria-busy={isSending}
           disabled={!canSend}
-          onPress={sendText}
+          onPress={hasAcceptedRules ? sendText : openRulesSheet}
           style={[styles.button, canSend && styles.enabledButton]}
         >
           {isSending ? (
@@ -51,6 +69,12 @@ export function Composer({ teamId }: { teamId: string }): ReactNode {
           )}
         </Touchable>
       </Inline>
+      {isRulesSheetOpen && (
+        <AcceptRulesSheet
+          onAccepted={sendAfterAcceptance}
+          onClose={() => setIsRulesSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 
 import { messageRouteNames } from '@data/query/routeGroups';
+import { createRouteFilter } from '@data/query/routeQueries';
 import { reloadHistory, type MessageHistory } from '@domain/messageHistory';
 import type { Message, RouteInput, RouteOutput } from '@stickside/contract';
 import {
@@ -100,6 +101,18 @@ export function useSendMessageMutation(
         kind: 'error',
         message: t('messages.sendFailed', { reason: translateError(t, error) }),
       }),
+  });
+}
+
+export function useAcceptRulesMutation(): RouteMutation<'acceptMessageRules'> {
+  const { queryClient } = useRuntime();
+  return useRouteMutation('acceptMessageRules', {
+    invalidates: ['listMessages'],
+    onSuccess: () =>
+      queryClient.setQueriesData<MessagePage>(
+        createRouteFilter(['listMessages']),
+        page => page && { ...page, hasAcceptedRules: true },
+      ),
   });
 }
 

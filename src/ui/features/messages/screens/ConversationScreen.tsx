@@ -2,14 +2,14 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isNonRetryableError } from '@data/api/ApiError';
-import { IconButton } from '@ui/shared/components';
-import { HeroHeader, QueryContent, Screen } from '@ui/shared/layout';
+import { HeroHeader, MenuButton, QueryContent, Screen } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
+import { BlockedMembersSheet } from '../components/BlockedMembersSheet';
 import { Composer } from '../components/Composer';
-import { ConductSheet } from '../components/ConductSheet';
 import { MessageThread } from '../components/MessageThread';
+import { RulesSheet } from '../components/RulesSheet';
 import { useLatestMessagesQuery } from '../hooks/messageQueries';
 
 export function ConversationScreen({ route }: ScreenProps<'Conversation'>): ReactNode {
@@ -17,7 +17,9 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
   const { teamId } = route.params;
   const query = useLatestMessagesQuery(teamId);
   const team = isNonRetryableError(query.error) ? undefined : query.data?.team;
-  const [isConductOpen, setIsConductOpen] = useState(false);
+  const hasAcceptedRules = query.data?.hasAcceptedRules ?? false;
+  const [openSheetName, setOpenSheetName] = useState<'rules' | 'blockedMembers'>();
+  const closeSheet = (): void => setOpenSheetName(undefined);
   // An unblock discards the loaded older pages, which lack that member's messages.
   const [unblockCount, setUnblockCount] = useState(0);
   return (
@@ -33,26 +35,37 @@ export function ConversationScreen({ route }: ScreenProps<'Conversation'>): Reac
             )
           }
           action={
-            <IconButton
-              icon="information-outline"
+            <MenuButton
               color="onHero"
-              label={t('messages.conductAndBlocks')}
-              onPress={() => setIsConductOpen(true)}
+              title={t('messages.title')}
+              actions={[
+                {
+                  label: t('messages.rules.title'),
+                  icon: 'whistle',
+                  onPress: () => setOpenSheetName('rules'),
+                },
+                {
+                  label: t('messages.blockedMembers'),
+                  icon: 'account-cancel-outline',
+                  onPress: () => setOpenSheetName('blockedMembers'),
+                },
+              ]}
             />
           }
         />
       }
-      footer={team && <Composer key={teamId} teamId={teamId} />}
+      footer={team && <Composer key={teamId} teamId={teamId} hasAcceptedRules={hasAcceptedRules} />}
     >
       <QueryContent query={query}>
         {page => (
           <MessageThread key={`${teamId}/${unblockCount}`} teamId={teamId} latestPage={page} />
         )}
       </QueryContent>
-      {isConductOpen && (
-        <ConductSheet
+      {openSheetName === 'rules' && <RulesSheet onClose={closeSheet} />}
+      {openSheetName === 'blockedMembers' && (
+        <BlockedMembersSheet
           onUnblocked={() => setUnblockCount(count => count + 1)}
-          onClose={() => setIsConductOpen(false)}
+          onClose={closeSheet}
         />
       )}
     </Screen>

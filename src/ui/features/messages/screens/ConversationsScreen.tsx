@@ -4,14 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, IconTile, ListRow, RowGroup } from '@ui/shared/components';
 import { QueryContent, Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
 
-import { ConductNote, ConductSheet } from '../components/ConductSheet';
+import { BlockedMembersSheet } from '../components/BlockedMembersSheet';
 import { ConversationRow } from '../components/ConversationRow';
+import { RulesSheet } from '../components/RulesSheet';
 import { useConversationsQuery } from '../hooks/messageQueries';
 
 export function ConversationsScreen(): ReactNode {
   const { t } = useTranslation();
   const query = useConversationsQuery();
-  const [isConductOpen, setIsConductOpen] = useState(false);
+  const [openSheetName, setOpenSheetName] = useState<'rules' | 'blockedMembers'>();
+  const closeSheet = (): void => setOpenSheetName(undefined);
   return (
     <Screen header={<TitleHeader title={t('messages.title')} />}>
       <QueryContent query={query}>
@@ -30,17 +32,23 @@ export function ConversationsScreen(): ReactNode {
               )}
             </RowGroup>
             <RowGroup>
-              <ConductNote />
+              <ListRow
+                leading={<IconTile icon="whistle" tone="duty" />}
+                title={t('messages.rules.title')}
+                subtitle={t('messages.rules.summary')}
+                onPress={() => setOpenSheetName('rules')}
+              />
               <ListRow
                 leading={<IconTile icon="account-cancel-outline" tone="neutral" />}
                 title={t('messages.blockedMembers')}
-                onPress={() => setIsConductOpen(true)}
+                onPress={() => setOpenSheetName('blockedMembers')}
               />
             </RowGroup>
           </ScrollContent>
         )}
       </QueryContent>
-      {isConductOpen && <ConductSheet onClose={() => setIsConductOpen(false)} />}
+      {openSheetName === 'rules' && <RulesSheet onClose={closeSheet} />}
+      {openSheetName === 'blockedMembers' && <BlockedMembersSheet onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -39,10 +39,22 @@ export const messageTexts = defineTexts({
     unblockMember: 'Unblock {{name}}',
     blockedMembers: 'Blocked members',
     nobodyBlocked: "You haven't blocked anyone.",
-    conductTitle: 'Keep it sporting',
-    conduct:
-      'Children and parents read along. Press and hold a hurtful message to report it to the club admins or block its author.',
-    conductAndBlocks: 'Conduct and blocking',
+    rules: {
+      title: 'Rules for messages',
+      summary: 'Children and parents read along.',
+      respect: 'Keep it sporting',
+      respectHint: 'No bullying, threats, swearing or discrimination. No ads or spam either.',
+      children: 'Children read along',
+      childrenHint:
+        'Nothing about sex, violence or drugs, and nothing illegal. That goes for links too.',
+      privacy: 'Keep private things private',
+      privacyHint: "Ask before you share someone's address, phone number or photos.",
+      reporting: 'See something that is not okay?',
+      reportingHint: 'Press and hold the message to report it or block the sender.',
+      enforcement:
+        'If you break the rules, the club can delete your message or close your account.',
+      accept: 'Accept and send',
+    },
     reports: {
       title: 'Reported messages',
       intro: 'Keep a message, or delete it for the whole team.',
@@ -98,10 +110,23 @@ export const messageTexts = defineTexts({
     unblockMember: '{{name}} deblokkeren',
     blockedMembers: 'Geblokkeerde leden',
     nobodyBlocked: 'Je hebt niemand geblokkeerd.',
-    conductTitle: 'Hou het sportief',
-    conduct:
-      'Kinderen en ouders lezen mee. Houd een kwetsend bericht ingedrukt om het aan de beheerders te rapporteren of de afzender te blokkeren.',
-    conductAndBlocks: 'Gedrag en blokkeren',
+    rules: {
+      title: 'Regels voor berichten',
+      summary: 'Kinderen en ouders lezen mee.',
+      respect: 'Hou het sportief',
+      respectHint: 'Niet pesten, dreigen, schelden of discrimineren. Ook geen reclame of spam.',
+      children: 'Kinderen lezen mee',
+      childrenHint:
+        'Niets over seks, geweld of drugs, en niets wat verboden is. Ook niet in een link.',
+      privacy: 'Privé blijft privé',
+      privacyHint: 'Vraag het eerst als je iemands adres, nummer of foto wilt delen.',
+      reporting: 'Zie je iets wat niet oké is?',
+      reportingHint:
+        'Houd het bericht ingedrukt om het te rapporteren of de afzender te blokkeren.',
+      enforcement:
+        'Overtreed je de regels? Dan kan de club je bericht verwijderen of je account sluiten.',
+      accept: 'Accepteren en versturen',
+    },
     reports: {
       title: 'Gerapporteerde berichten',
       intro: 'Laat een bericht staan, of verwijder het voor het hele team.',
