@@ -82,6 +82,8 @@ export interface ServerConfig {
   requestsPerMinutePerIp: number;
   signInRequestsPerHourPerIp: number;
   nationalNewsFeedUrl?: string;
+  /** The publisher's policy, which replaces the built-in page. */
+  privacyPolicyUrl?: string;
   vapidPublicKey?: string;
   /** The server refuses the requests of an app with a lower version. */
   minimumAppVersion?: string;

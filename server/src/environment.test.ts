@@ -65,6 +65,7 @@ describe('readEnvironment', () => {
     ['SMTP_URL', 'smtp://user:pass#word@localhost'],
     ['SMTP_URL', 'smtp://user:12/34@localhost'],
     ['MAIL_FROM', 'Stickside <app@>'],
+    ['PRIVACY_POLICY_URL', '/privacy'],
     ['APP_STORE_URL', 'example.org/app'],
     ['PLAY_STORE_URL', 'http://example.org/app'],
   ])('names %s when it is %s', (name, value) => {

@@ -16,11 +16,11 @@ export const portSchema = z.coerce.number(portError).int(portError).min(1).max(6
 
 const proxyAddressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
 
-const storeUrlSchema = z.url({
+const publicPageUrlSchema = z.url({
   protocol: /^https$/,
   hostname: z.regexes.domain,
   normalize: true,
-  error: "must be the https:// URL of the app's page in the store",
+  error: 'must be the https:// URL of a public web page',
 });
 
 /** An unencoded `/`, `?` or `#` in the password ends the authority before its `@`. */
@@ -57,8 +57,9 @@ const environmentSchema = z.object({
   REQUESTS_PER_MINUTE_PER_IP: z.coerce.number().int().positive().default(12_000),
   SIGN_IN_REQUESTS_PER_HOUR_PER_IP: z.coerce.number().int().positive().default(2_000),
   NATIONAL_NEWS_FEED_URL: z.url({ protocol: /^https?$/ }).optional(),
-  APP_STORE_URL: storeUrlSchema.optional(),
-  PLAY_STORE_URL: storeUrlSchema.optional(),
+  PRIVACY_POLICY_URL: publicPageUrlSchema.optional(),
+  APP_STORE_URL: publicPageUrlSchema.optional(),
+  PLAY_STORE_URL: publicPageUrlSchema.optional(),
   MINIMUM_APP_VERSION: z
     .string('must be three numbers separated by dots, such as 1.1.0')
     .regex(appVersionPattern)

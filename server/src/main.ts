@@ -32,6 +32,7 @@ runCommand(async () => {
       requestsPerMinutePerIp: environment.REQUESTS_PER_MINUTE_PER_IP,
       signInRequestsPerHourPerIp: environment.SIGN_IN_REQUESTS_PER_HOUR_PER_IP,
       nationalNewsFeedUrl: environment.NATIONAL_NEWS_FEED_URL,
+      privacyPolicyUrl: environment.PRIVACY_POLICY_URL,
       vapidPublicKey: environment.vapid?.VAPID_PUBLIC_KEY,
       minimumAppVersion: environment.MINIMUM_APP_VERSION,
       invitations: invitationConfig,

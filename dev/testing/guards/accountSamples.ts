@@ -44,6 +44,7 @@ export function buildAccountSamples({ ids, fileIds, members }: SampleClub): Samp
     },
     deleteMe: {},
     getAccountDeletionPage: {},
+    getPrivacyPage: {},
 
     getCalendarFeed: {},
     createCalendarFeed: {},

@@ -37,6 +37,7 @@ export const expectedStatuses: Record<RouteName, Statuses> = {
   requestCode: anyone,
   verifyCode: anyone,
   getAccountDeletionPage: anyone,
+  getPrivacyPage: anyone,
   getPushConfig: anyone,
   listClubs: anyone,
   getClub: anyone,

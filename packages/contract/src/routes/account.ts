@@ -100,6 +100,14 @@ export const accountRoutes = {
     access: 'public',
     responseMediaType: 'text/html; charset=utf-8',
   }),
+  getPrivacyPage: defineRoute({
+    method: 'GET',
+    path: '/privacy',
+    summary:
+      "Redirect (302) to the publisher's privacy policy or, without one, read the built-in page",
+    access: 'public',
+    responseMediaType: 'text/html; charset=utf-8',
+  }),
 };
 
 export type AccountChanges = z.output<typeof accountRoutes.updateMe.body>;

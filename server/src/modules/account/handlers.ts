@@ -9,6 +9,7 @@ import { updateMember } from '../members/saveMember';
 import { accountDeletionPage } from './accountDeletionPage';
 import { confirmEmailChange, requestEmailChange } from './emailChange';
 import { listOwnSessions, revokeOwnSession } from './ownSessions';
+import { privacyPage } from './privacyPage';
 
 export const accountHandlers: RouteHandlers<typeof accountRoutes> = {
   getMe: context => getCurrentMember(context, context.caller.memberId),
@@ -31,4 +32,10 @@ export const accountHandlers: RouteHandlers<typeof accountRoutes> = {
       anonymizeMember(transaction, context.caller.memberId),
     ),
   getAccountDeletionPage: () => Promise.resolve(accountDeletionPage),
+
+  getPrivacyPage(_context, { reply }, { config }) {
+    if (!config.privacyPolicyUrl) return Promise.resolve(privacyPage);
+    reply.status(302).header('location', config.privacyPolicyUrl);
+    return Promise.resolve('');
+  },
 };

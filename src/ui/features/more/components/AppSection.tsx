@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useOpenPrivacyPolicy } from '@ui/shared/accounts/useOpenPrivacyPolicy';
 import { useSignOut } from '@ui/shared/accounts/useSignOut';
 import { ListRow, RowGroup, Section } from '@ui/shared/components';
-import { useLinkOpener } from '@ui/shared/feedback';
 import { useRuntime, useSession } from '@ui/shared/runtime';
 
 import { LanguageRow } from './LanguageRow';
@@ -12,21 +12,18 @@ export function AppSection(): ReactNode {
   const { t } = useTranslation();
   const { session } = useRuntime();
   const { club, member } = useSession();
-  const { privacyPolicyUrl } = club;
-  const { openUrl } = useLinkOpener();
+  const openPrivacyPolicy = useOpenPrivacyPolicy(club.privacyPolicyUrl);
   const signOut = useSignOut();
   return (
     <Section title={t('more.app')}>
       <RowGroup>
         <LanguageRow />
-        {privacyPolicyUrl !== null && (
-          <ListRow
-            role="link"
-            icon="shield-lock-outline"
-            title={t('more.privacyPolicy')}
-            onPress={() => openUrl(privacyPolicyUrl)}
-          />
-        )}
+        <ListRow
+          role="link"
+          icon="shield-lock-outline"
+          title={t('common.privacyPolicy')}
+          onPress={openPrivacyPolicy}
+        />
       </RowGroup>
       <RowGroup>
         {member ? (

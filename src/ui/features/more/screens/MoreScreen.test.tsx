@@ -53,7 +53,7 @@ describe('the rows', () => {
   it('are all shown, in order, to an admin of a club with every module', async () => {
     await launchMore({
       member: { isAdmin: true },
-      club: { modules: allModules, privacyPolicyUrl },
+      club: { modules: allModules },
     });
 
     expect(getRowTitles()).toEqual(rowTitles);
@@ -69,6 +69,7 @@ describe('the rows', () => {
       'Notifications',
       'National news',
       'Language',
+      'Privacy policy',
       'Sign out',
     ]);
   });
@@ -120,6 +121,15 @@ describe('the rows', () => {
 
     expect(app.services.linkOpener.openedUrls).toEqual([privacyPolicyUrl]);
   });
+
+  it("open the server's privacy page in the app's language when the club has no policy", async () => {
+    const app = await launchMore({ club: { privacyPolicyUrl: null } });
+    await selectLanguage('Nederlands');
+
+    await press('Privacybeleid', 'link');
+
+    expect(app.services.linkOpener.openedUrls).toEqual([`${app.server.apiBaseUrl}/privacy#nl`]);
+  });
 });
 
 describe('a guest', () => {
@@ -131,6 +141,7 @@ describe('a guest', () => {
       'Notifications',
       'National news',
       'Language',
+      'Privacy policy',
     ]);
   });
 

@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Button, Stack, StickAndBall, Typography } from '@ui/shared/components';
+import { useOpenPrivacyPolicy } from '@ui/shared/accounts/useOpenPrivacyPolicy';
+import { Button, Stack, StickAndBall, Touchable, Typography } from '@ui/shared/components';
 import { Screen } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { defineThemedStyles, radii, spacing, usePalette } from '@ui/shared/theme';
@@ -15,6 +16,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   const styles = useStyles();
   const palette = usePalette();
   const { top, bottom } = useSafeAreaInsets();
+  const openPrivacyPolicy = useOpenPrivacyPolicy();
   return (
     <Screen hasHero>
       <View style={styles.background}>
@@ -48,6 +50,11 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
               label={t('welcome.continueAsGuest')}
               onPress={() => navigation.navigate('ClubPicker')}
             />
+            <Touchable role="link" onPress={openPrivacyPolicy} style={styles.link}>
+              <Typography variant="caption" color="onHeroMuted" style={styles.linkText}>
+                {t('common.privacyPolicy')}
+              </Typography>
+            </Touchable>
           </Stack>
         </ScrollView>
       </View>
@@ -64,4 +71,6 @@ const useStyles = defineThemedStyles(palette => ({
     borderRadius: radii.sheet,
     backgroundColor: palette.brand,
   },
+  link: { alignSelf: 'center', justifyContent: 'center' },
+  linkText: { textDecorationLine: 'underline' },
 }));
