@@ -1,9 +1,7 @@
 import { runCommand } from '@server/runCommand';
+import { runCreateClub } from '@server/runCreateClub';
 
-import { prepareDevDatabase } from './devServer';
+import { ensureDevDatabase, prepareDevDatabase } from './devServer';
 
-// Runs the production command, on the dev database unless DATABASE_URL is set.
-runCommand(async () => {
-  process.env.DATABASE_URL ||= await prepareDevDatabase();
-  await import('@server/createClubCommand');
-});
+// DATABASE_URL can name a production database, so only the default one gets the demo club.
+runCommand(() => runCreateClub(process.env.DATABASE_URL ? ensureDevDatabase : prepareDevDatabase));

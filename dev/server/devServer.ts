@@ -18,10 +18,16 @@ const variablesSchema = z.object({
   NATIONAL_NEWS_FEED_URL: z.url().optional(),
 });
 
-/** Creates, migrates and seeds the dev database, each only when needed. Returns its URL. */
-export async function prepareDevDatabase(): Promise<string> {
+/** Creates the dev database unless it exists. Returns its URL. */
+export async function ensureDevDatabase(): Promise<string> {
   const databaseUrl = getDatabaseUrl();
   await ensureLocalDatabase(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+  return databaseUrl;
+}
+
+/** Creates, migrates and seeds the dev database, each only when needed. Returns its URL. */
+export async function prepareDevDatabase(): Promise<string> {
+  const databaseUrl = await ensureDevDatabase();
   await migrateDatabase(databaseUrl);
   const db = createDatabase(databaseUrl);
   try {

@@ -46,28 +46,39 @@ describe('club:create', () => {
     });
   });
 
+  it('creates a missing database, without the demo club', async () => {
+    const database = await createTemporaryDatabase();
+    await database.drop();
+    onTestFinished(database.drop);
+
+    await runCreateClub(database.url, [...clubOptions, '--admin-email', email]);
+
+    const server = await startTestServer(database.url);
+    onTestFinished(server.stop);
+    const { body } = await server.request('listClubs', {});
+    expect(body.items).toMatchObject([{ name: 'HC Zeewind' }]);
+  });
+});
+
+describe("club:create's production entry point", () => {
+  function runEntryPoint(env: NodeJS.ProcessEnv) {
+    const command = ['--import', 'tsx', 'server/src/createClubCommand.ts'];
+    const options = [...clubOptions, '--admin-email', email];
+    return promisify(execFile)(process.execPath, [...command, ...options], { env });
+  }
+
   it('names DATABASE_URL and the cause when the database does not exist', async () => {
     const database = await createTemporaryDatabase();
     await database.drop();
 
-    const result = runCreateClub(database.url, [...clubOptions, '--admin-email', email]);
-
-    await expect(result).rejects.toMatchObject({
+    await expect(runEntryPoint({ DATABASE_URL: database.url })).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringMatching(`DATABASE_URL: .*${database.name}`),
     });
   });
 
-  it('has no default for DATABASE_URL in its production entry point', async () => {
-    const command = ['--import', 'tsx', 'server/src/createClubCommand.ts'];
-
-    const result = promisify(execFile)(
-      process.execPath,
-      [...command, ...clubOptions, '--admin-email', email],
-      { env: {} },
-    );
-
-    await expect(result).rejects.toMatchObject({
+  it('has no default for DATABASE_URL', async () => {
+    await expect(runEntryPoint({})).rejects.toMatchObject({
       code: 1,
       stderr: expect.stringContaining('DATABASE_URL'),
     });

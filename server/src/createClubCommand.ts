@@ -1,48 +1,9 @@
-import { parseArgs } from 'node:util';
-
 import { z } from 'zod';
 
-import { emailSchema, nameSchema } from '@stickside/contract';
-
-import { createDatabase } from './db/database';
-import { migrateDatabase } from './db/migrateDatabase';
 import { databaseUrlSchema, parseVariables } from './environment';
-import { createClub } from './modules/clubs/createClub';
 import { runCommand } from './runCommand';
+import { runCreateClub } from './runCreateClub';
 
-const usage = 'Usage: club:create -- --name NAME --admin-name NAME --admin-email ADDRESS';
+const variablesSchema = z.object({ DATABASE_URL: databaseUrlSchema });
 
-const optionsSchema = z.object({
-  name: nameSchema,
-  'admin-name': nameSchema,
-  'admin-email': emailSchema,
-});
-
-function parseOptions(): z.infer<typeof optionsSchema> {
-  const textOption = { type: 'string' } as const;
-  const { values } = parseArgs({
-    options: { name: textOption, 'admin-name': textOption, 'admin-email': textOption },
-  });
-  const result = optionsSchema.safeParse(values);
-  if (result.success) return result.data;
-  const optionNames = new Set(result.error.issues.map(issue => `--${issue.path.join()}`));
-  throw new Error(`Missing or invalid: ${[...optionNames].join(', ')}\n${usage}`);
-}
-
-runCommand(async () => {
-  const options = parseOptions();
-  const { DATABASE_URL } = parseVariables(
-    z.object({ DATABASE_URL: databaseUrlSchema }),
-    process.env,
-  );
-  await migrateDatabase(DATABASE_URL);
-  const db = createDatabase(DATABASE_URL);
-  const clubId = await createClub(db, {
-    name: options.name,
-    adminName: options['admin-name'],
-    adminEmail: options['admin-email'],
-  });
-  await db.destroy();
-  console.log(`Created ${options.name}. Its admin signs in as ${options['admin-email']}. Club id:`);
-  console.log(clubId);
-});
+runCommand(() => runCreateClub(() => parseVariables(variablesSchema, process.env).DATABASE_URL));
