@@ -62,7 +62,10 @@ export interface FeedItem {
 }
 
 export interface FeedReader {
-  /** Rejects when the feed is slow, unreachable or malformed. */
+  /**
+   * Returns the newest items, newest first. Rejects when the feed is slow, unreachable or malformed,
+   * and with a `FeedResponseError` for an error response.
+   */
   readFeed(feedUrl: string): Promise<FeedItem[]>;
 }
 

@@ -109,6 +109,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'news-national-empty',
+    user: member,
+    async open(context) {
+      const json = { items: [], isConfigured: true, fetchedAt: '2027-03-11T09:00:00.000Z' };
+      await context.phone.page.route('**/national-news', route => route.fulfill({ json }));
+      await openNationalNews(context);
+      await context.phone.waitForText(context.t('news.nationalEmpty'));
+    },
+  },
+  {
     name: 'news-national-unavailable',
     user: member,
     async open(context) {

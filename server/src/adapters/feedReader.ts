@@ -1,9 +1,13 @@
+import serverManifest from '../../package.json';
 import { decodeText } from '../decodeText';
 import type { FeedReader } from '../dependencies';
+import { FeedResponseError } from '../FeedResponseError';
 import { parseFeedItems } from './parseFeedItems';
+import { parseRetryAfter } from './parseRetryAfter';
 
 const maxFeedBytes = 2 * 1024 * 1024;
 const defaultTimeoutMs = 10_000;
+const userAgent = `Stickside/${serverManifest.version} (feed reader)`;
 
 async function readLimitedBody(body: AsyncIterable<Uint8Array>): Promise<Buffer> {
   const chunks: Uint8Array[] = [];
@@ -20,19 +24,19 @@ async function readLimitedBody(body: AsyncIterable<Uint8Array>): Promise<Buffer>
 export function createFeedReader(timeoutMs = defaultTimeoutMs): FeedReader {
   return {
     async readFeed(feedUrl) {
-      const response = await fetch(feedUrl, { signal: AbortSignal.timeout(timeoutMs) });
+      const response = await fetch(feedUrl, {
+        headers: { 'user-agent': userAgent },
+        signal: AbortSignal.timeout(timeoutMs),
+      });
       if (!response.ok || !response.body) {
         await response.body?.cancel();
-        throw new Error(`The feed request failed with status ${response.status}`);
+        const retryAfterMs = parseRetryAfter(Object.fromEntries(response.headers));
+        throw new FeedResponseError(response.status, retryAfterMs);
       }
       const bytes = await readLimitedBody(response.body);
       // Feeds often declare the wrong encoding, so the response's charset is not used.
       const feedText = await decodeText(bytes);
-      const items = await parseFeedItems(feedText, response.url);
-      // The parser is lenient, so a corrupt feed can parse as an empty one.
-      if (items.length === 0)
-        throw new Error(`The feed of ${bytes.length} bytes has no item with a title and a link`);
-      return items;
+      return parseFeedItems(feedText, response.url);
     },
   };
 }

@@ -1,17 +1,14 @@
 import { webUrlSchema } from '@stickside/contract';
 
 import type { FeedItem } from '../dependencies';
-import { parseFeedDate } from './parseFeedDate';
+import { applyXmlBase } from './applyXmlBase';
+import { parseFeedEntries, type FeedEntry } from './parseFeedEntries';
 
 const maxItemCount = 50;
 const maxTitleLength = 300;
 const maxTitleMarkupLength = 2_000;
 
-interface FeedEntry {
-  title?: string;
-  link?: string;
-  date?: string;
-}
+const rootEndTagPattern = /<\/(\w+:)?(rss|feed|rdf)\s*>/i;
 
 const plainTextOptions = {
   wordwrap: null,
@@ -21,41 +18,8 @@ const plainTextOptions = {
   ],
 };
 
-async function parseEntries(feedText: string): Promise<FeedEntry[]> {
-  const { parseFeed } = await import('feedsmith');
-  const { compile } = await import('html-to-text');
-  const extractText = compile(plainTextOptions);
-  const convertHtmlToText = (html = ''): string => extractText(html.slice(0, maxTitleMarkupLength));
-
-  const { format, feed } = parseFeed(feedText, { maxItems: maxItemCount });
-  if (format === 'rss') {
-    return (feed.items ?? []).map(({ title, link, guid, pubDate, dc }) => ({
-      title: convertHtmlToText(title),
-      link:
-        link ??
-        (guid?.isPermaLink !== false && URL.canParse(guid?.value ?? '') ? guid?.value : undefined),
-      date: pubDate ?? dc?.dates?.[0],
-    }));
-  }
-  if (format === 'rdf') {
-    return (feed.items ?? []).map(({ title, link, dc }) => ({
-      title: convertHtmlToText(title),
-      link,
-      date: dc?.dates?.[0],
-    }));
-  }
-  if (format === 'atom') {
-    return (feed.entries ?? []).map(({ title, links, published, updated }) => ({
-      title: title?.type?.includes('html') ? convertHtmlToText(title.value) : title?.value,
-      link: links?.find(({ rel = 'alternate' }) => rel === 'alternate')?.href,
-      date: published ?? updated,
-    }));
-  }
-  throw new Error(`The feed must be RSS or Atom, received ${format}`);
-}
-
 /** Collapses whitespace, and removes the characters that PostgreSQL cannot store. */
-function normalizeTitle(title = ''): string {
+function normalizeTitle(title: string): string {
   return title
     .slice(0, maxTitleLength)
     .replace(/[\s\p{Cc}\p{Cs}]+/gu, ' ')
@@ -67,12 +31,33 @@ function resolveWebUrl(link: string | undefined, baseUrl: string): string | unde
   return webUrlSchema.safeParse(new URL(link, baseUrl).href).data;
 }
 
-/** Returns the entries that have a title and an http(s) link. Throws on an unknown format. */
-export async function parseFeedItems(feedText: string, baseUrl: string): Promise<FeedItem[]> {
-  const entries = await parseEntries(feedText);
-  return entries.flatMap(entry => {
-    const title = normalizeTitle(entry.title);
-    const url = resolveWebUrl(entry.link, baseUrl);
-    return title && url ? { title, url, publishedAt: parseFeedDate(entry.date) } : [];
-  });
+function getPublicationTimeMs({ publishedAt }: FeedEntry): number {
+  return publishedAt ? Date.parse(publishedAt) : 0;
+}
+
+/**
+ * Returns the `maxItemCount` newest entries that have a title and an http(s) link. A feed's order
+ * has no meaning (RFC 4287, section 4.1.1), so it only breaks ties. Undated entries come last.
+ */
+export async function parseFeedItems(feedText: string, feedUrl: string): Promise<FeedItem[]> {
+  const entries = await parseFeedEntries(await applyXmlBase(feedText, feedUrl));
+  // The parser is lenient, so a truncated feed can parse as an empty or a shorter one.
+  if (!rootEndTagPattern.test(feedText)) {
+    throw new Error(`The feed of ${feedText.length} characters lacks its root element's end tag`);
+  }
+  entries.sort((first, second) => getPublicationTimeMs(second) - getPublicationTimeMs(first));
+  const { compile } = await import('html-to-text');
+  const convertHtmlToText = compile(plainTextOptions);
+  const items: FeedItem[] = [];
+  for (const entry of entries) {
+    const markup = entry.title?.slice(0, maxTitleMarkupLength) ?? '';
+    const title = normalizeTitle(entry.isHtmlTitle ? convertHtmlToText(markup) : markup);
+    const url = resolveWebUrl(entry.link, feedUrl);
+    if (title && url) items.push({ title, url, publishedAt: entry.publishedAt });
+    if (items.length === maxItemCount) break;
+  }
+  if (items.length === 0 && entries.length > 0) {
+    throw new Error(`None of the feed's ${entries.length} entries has a title and an http(s) link`);
+  }
+  return items;
 }

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { PushResult, PushSender } from '../dependencies';
 import type { VapidVariables } from '../environment';
 import { isRetryableStatus, PushServiceError } from '../PushServiceError';
+import { parseRetryAfter } from './parseRetryAfter';
 import { pushTimeoutMs, pushTtlSeconds, rejectAfterTimeout, truncatePushText } from './pushLimits';
 
 const subscriptionSchema = z.object({
@@ -29,20 +30,12 @@ function parseSubscription(token: string, allowedOrigin: string): PushSubscripti
   }
 }
 
-/** Reads `Retry-After`: a number of seconds, or a date, which is compared with the response's `Date`. */
-function getRetryAfterMs({ headers }: WebPushError): number | undefined {
-  const { 'retry-after': retryAfter = '', date = '' } = headers;
-  if (/^\d+$/.test(retryAfter)) return Number(retryAfter) * 1000;
-  const delayMs = Date.parse(retryAfter) - Date.parse(date);
-  return Number.isNaN(delayMs) ? undefined : delayMs;
-}
-
 function classifyResponse(response: WebPushError): PushResult {
   const { statusCode } = response;
   if (statusCode === 404 || statusCode === 410) return 'unregistered';
   throw new PushServiceError(`The Web Push request failed with status ${statusCode}`, {
     isRetryable: isRetryableStatus(statusCode),
-    retryAfterMs: getRetryAfterMs(response),
+    retryAfterMs: parseRetryAfter(response.headers),
   });
 }
 

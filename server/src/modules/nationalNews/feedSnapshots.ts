@@ -8,9 +8,12 @@ import { nationalNewsItemSchema, type RouteOutput } from '@stickside/contract';
 import type { Database } from '../../db/database';
 import type { FeedSnapshots } from '../../db/tables';
 import type { FeedReader } from '../../dependencies';
+import { FeedResponseError } from '../../FeedResponseError';
 
 const refreshIntervalMs = 15 * 60_000;
-const retryIntervalMs = 30_000;
+const initialBackoffMs = 30_000;
+const maxBackoffMs = 60 * 60_000;
+const maxRetryAfterMs = 24 * 60 * 60_000;
 const firstReadTimeoutMs = 2_000;
 
 const storedItemsSchema = nationalNewsItemSchema.array();
@@ -32,16 +35,27 @@ function findSnapshot(db: Database, feedUrl: string): Promise<FeedSnapshot | und
     .executeTakeFirst();
 }
 
-/** Returns true for one request among all instances, and schedules the retry in case it fails. */
-async function claimRefresh({ db, now }: FeedContext, feedUrl: string): Promise<boolean> {
-  const nextRefreshAt = new Date(now.getTime() + retryIntervalMs);
+/**
+ * Returns true for one request among all instances. It schedules the retry before the read, so that
+ * the backoff also holds when the instance exits during the read.
+ */
+async function claimRefresh(
+  { db, now }: FeedContext,
+  feedUrl: string,
+  failureCount: number,
+): Promise<boolean> {
+  const backoffMs = Math.min(initialBackoffMs * 2 ** failureCount, maxBackoffMs);
+  const values = {
+    attemptCount: failureCount + 1,
+    nextRefreshAt: new Date(now.getTime() + backoffMs),
+  };
   const claimedRow = await db
     .insertInto('feedSnapshots')
-    .values({ feedUrl, nextRefreshAt })
+    .values({ feedUrl, ...values })
     .onConflict(conflict =>
       conflict
         .column('feedUrl')
-        .doUpdateSet({ nextRefreshAt })
+        .doUpdateSet(values)
         .where('feedSnapshots.nextRefreshAt', '<=', now),
     )
     .returning('feedUrl')
@@ -49,20 +63,48 @@ async function claimRefresh({ db, now }: FeedContext, feedUrl: string): Promise<
   return claimedRow !== undefined;
 }
 
+/** Has no effect when the backoff is longer than `retryAfterMs`. */
+async function postponeRefresh(
+  { db, now }: FeedContext,
+  feedUrl: string,
+  retryAfterMs: number,
+): Promise<void> {
+  const nextRefreshAt = new Date(now.getTime() + Math.min(retryAfterMs, maxRetryAfterMs));
+  await db
+    .updateTable('feedSnapshots')
+    .set({ nextRefreshAt })
+    .where('feedUrl', '=', feedUrl)
+    .where('nextRefreshAt', '<', nextRefreshAt)
+    .execute();
+}
+
+async function storeFeedItems(context: FeedContext, feedUrl: string): Promise<void> {
+  const { db, now, feedReader } = context;
+  const items = await feedReader.readFeed(feedUrl).catch(async (error: unknown) => {
+    if (error instanceof FeedResponseError && error.retryAfterMs) {
+      await postponeRefresh(context, feedUrl, error.retryAfterMs);
+    }
+    throw error;
+  });
+  const nextRefreshAt = new Date(now.getTime() + refreshIntervalMs);
+  await db
+    .updateTable('feedSnapshots')
+    .set({ items: JSON.stringify(items), fetchedAt: now, attemptCount: 0, nextRefreshAt })
+    .where('feedUrl', '=', feedUrl)
+    .execute();
+}
+
 /** Reads the feed into its snapshot. Never rejects: a failure is logged and keeps the snapshot. */
-async function refreshSnapshot(context: FeedContext, feedUrl: string): Promise<void> {
-  const { db, now, feedReader, log } = context;
+async function refreshSnapshot(
+  context: FeedContext,
+  feedUrl: string,
+  failureCount: number,
+): Promise<void> {
   try {
-    if (!(await claimRefresh(context, feedUrl))) return;
-    const items = JSON.stringify(await feedReader.readFeed(feedUrl));
-    await db
-      .updateTable('feedSnapshots')
-      .set({ items, fetchedAt: now, nextRefreshAt: new Date(now.getTime() + refreshIntervalMs) })
-      .where('feedUrl', '=', feedUrl)
-      .execute();
+    if (await claimRefresh(context, feedUrl, failureCount)) await storeFeedItems(context, feedUrl);
   } catch (error) {
-    log.warn(
-      { reason: String(error), retryIntervalMs },
+    context.log.warn(
+      { reason: String(error), attemptCount: failureCount + 1 },
       'Refreshing the national news feed failed',
     );
   }
@@ -75,7 +117,7 @@ async function loadSnapshot(
 ): Promise<FeedSnapshot | undefined> {
   const snapshot = await findSnapshot(context.db, feedUrl);
   if (snapshot && snapshot.nextRefreshAt > context.now) return snapshot;
-  const refresh = refreshSnapshot(context, feedUrl);
+  const refresh = refreshSnapshot(context, feedUrl, snapshot?.attemptCount ?? 0);
   if (snapshot?.fetchedAt) return snapshot;
   await Promise.race([refresh, setTimeout(firstReadTimeoutMs, undefined, { ref: false })]);
   return findSnapshot(context.db, feedUrl);

@@ -268,6 +268,12 @@ describe('national news', () => {
     expect(await screen.findByText('Zoë wins')).toBeVisible();
   });
 
+  it('shows a fetched feed without items as empty', async () => {
+    await openNationalNews({ fetchedAt: '2027-03-11T09:00:00.000Z' });
+
+    expect(screen.getByText('No national news right now')).toBeVisible();
+  });
+
   it("shows an article's host name", async () => {
     await openNationalNews({ items: [article] });
 

@@ -7,13 +7,49 @@ import { QueryContent, RecycledList, Screen, TitleHeader } from '@ui/shared/layo
 import { NationalNewsRow } from '../components/NewsCards';
 import { useNationalNewsQuery } from '../hooks/newsQueries';
 
+interface EmptyFeedProps {
+  isConfigured: boolean;
+  fetchedAt: string | null;
+  onRetry: () => void;
+}
+
+function EmptyFeed({ isConfigured, fetchedAt, onRetry }: EmptyFeedProps): ReactNode {
+  const { t } = useTranslation();
+  if (!isConfigured) {
+    return (
+      <EmptyState
+        icon="earth-off"
+        title={t('news.nationalUnconfigured')}
+        message={t('news.nationalUnconfiguredHint')}
+      />
+    );
+  }
+  if (fetchedAt === null) {
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        title={t('news.nationalUnavailable')}
+        message={t('news.nationalUnavailableHint')}
+        action={{ label: t('common.retry'), onPress: onRetry }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="earth"
+      title={t('news.nationalEmpty')}
+      message={t('news.nationalEmptyHint')}
+    />
+  );
+}
+
 export function NationalNewsScreen(): ReactNode {
   const { t } = useTranslation();
   const newsQuery = useNationalNewsQuery();
   return (
     <Screen header={<TitleHeader title={t('news.national')} />}>
       <QueryContent query={newsQuery}>
-        {({ items, isConfigured }) => (
+        {({ items, ...feedStatus }) => (
           <RecycledList
             query={newsQuery}
             data={items}
@@ -23,20 +59,7 @@ export function NationalNewsScreen(): ReactNode {
               </CardSegment>
             )}
             ListEmptyComponent={
-              isConfigured ? (
-                <EmptyState
-                  icon="alert-circle-outline"
-                  title={t('news.nationalUnavailable')}
-                  message={t('news.nationalUnavailableHint')}
-                  action={{ label: t('common.retry'), onPress: () => void newsQuery.refetch() }}
-                />
-              ) : (
-                <EmptyState
-                  icon="earth-off"
-                  title={t('news.nationalUnconfigured')}
-                  message={t('news.nationalUnconfiguredHint')}
-                />
-              )
+              <EmptyFeed {...feedStatus} onRetry={() => void newsQuery.refetch()} />
             }
           />
         )}

@@ -30,6 +30,8 @@ export const newsTexts = defineTexts({
     deleteMessage: 'It disappears for everyone, with its attachments.',
     deleted: 'News item deleted',
     national: 'National news',
+    nationalEmpty: 'No national news right now',
+    nationalEmptyHint: 'The source has no articles at the moment. Check again later.',
     nationalUnavailable: "National news hasn't loaded yet",
     nationalUnavailableHint:
       "The source is slow or can't be reached. The news appears here as soon as it responds.",
@@ -66,6 +68,8 @@ export const newsTexts = defineTexts({
     deleteMessage: 'Het verdwijnt voor iedereen, met de bijlagen.',
     deleted: 'Nieuwsbericht verwijderd',
     national: 'Landelijk nieuws',
+    nationalEmpty: 'Nu geen landelijk nieuws',
+    nationalEmptyHint: 'De bron heeft op dit moment geen artikelen. Kijk later nog eens.',
     nationalUnavailable: 'Landelijk nieuws is nog niet geladen',
     nationalUnavailableHint:
       'De bron is traag of onbereikbaar. Het nieuws verschijnt hier zodra die reageert.',
