@@ -1,4 +1,4 @@
-import { readFile, rm, writeFile } from 'node:fs/promises';
+import { copyFile, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { build } from 'esbuild';
@@ -55,4 +55,8 @@ const lockfileText = await readFile(path.join(rootDirectory, 'package-lock.json'
 const lockfile = extractLockfile(JSON.parse(lockfileText) as Lockfile, 'server', manifest);
 await writeJsonFile('package.json', manifest);
 await writeJsonFile('package-lock.json', lockfile);
+await copyFile(
+  path.join(rootDirectory, '.env.example'),
+  path.join(outputDirectory, '.env.example'),
+);
 console.log('Built build/server. Deploy that directory, and run `npm ci --omit=dev` in it.');

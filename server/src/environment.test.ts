@@ -1,8 +1,11 @@
+import { readFileSync } from 'node:fs';
+import { parseEnv } from 'node:util';
+
 import { describe, expect, it } from 'vitest';
 
 import { createApnsVariables, createVapidVariables } from '@dev/testing/pushFixtures';
 
-import { readEnvironment } from './environment';
+import { readEnvironment, variableNames } from './environment';
 
 const requiredVariables = {
   DATABASE_URL: 'postgres://stickside@localhost/stickside',
@@ -97,5 +100,33 @@ describe('readEnvironment', () => {
 
   it('treats an empty variable as unset', () => {
     expect(readEnvironment({ ...requiredVariables, PORT: '' }).PORT).toBe(3000);
+  });
+});
+
+describe('.env.example', () => {
+  const exampleText = readFileSync('.env.example', 'utf8');
+
+  function readFilledExample(values: object) {
+    const text = Object.entries(values).reduce(
+      (current, [name, value]) => current.replace(`\n${name}=`, `\n${name}="${String(value)}"`),
+      exampleText,
+    );
+    return readEnvironment({ ...parseEnv(text) });
+  }
+
+  it('lists exactly the variables of the schemas', () => {
+    expect(Object.keys(parseEnv(exampleText)).sort()).toEqual(variableNames.toSorted());
+  });
+
+  it('has no usable SERVER_SECRET', () => {
+    expect(() => readFilledExample({})).toThrow('SERVER_SECRET');
+  });
+
+  it('gives the defaults when only the required variables are filled in', () => {
+    expect(readFilledExample(requiredVariables)).toEqual(readEnvironment(requiredVariables));
+  });
+
+  it('holds a multi-line APNS_KEY', () => {
+    expect(readFilledExample(allVariables)).toMatchObject({ apns, vapid });
   });
 });

@@ -109,6 +109,10 @@ const vapidSchema = z
   });
 export type VapidVariables = z.infer<typeof vapidSchema>;
 
+export const variableNames = [environmentSchema, apnsSchema, vapidSchema].flatMap(schema =>
+  Object.keys(schema.shape),
+);
+
 export interface Environment extends z.infer<typeof environmentSchema> {
   apns?: ApnsVariables;
   vapid?: VapidVariables;
