@@ -11,7 +11,6 @@ import type { DevicePlatform } from '@stickside/contract';
 import { version } from '../../package.json';
 import { calendarAccess } from './calendar/calendarAccess';
 import { createCalendarService } from './calendar/createCalendarService';
-import { getApiBaseUrl } from './config';
 import { createLinkOpener } from './device/createLinkOpener';
 import { createNetworkMonitor } from './device/createNetworkMonitor';
 import {
@@ -24,6 +23,7 @@ import {
 import { createFileUploader } from './files/createFileUploader';
 import { pickDocument } from './files/pickDocument';
 import { pickPhoto } from './files/pickPhoto';
+import { getApiBaseUrl } from './getApiBaseUrl';
 import { startPushService } from './push/startPushService';
 import { createKeychainStorage } from './storage/createKeychainStorage';
 import { createTokenStorage } from './storage/createTokenStorage';
