@@ -15,8 +15,11 @@ function setUpEvents(initialNotification: object | null = null) {
     onBackgroundEvent: jest.fn(),
     getInitialNotification: jest.fn().mockResolvedValue(initialNotification),
   };
+  const onForegroundChange = jest.fn();
   return {
-    events: createNotificationEvents(library),
+    library,
+    events: createNotificationEvents(library, { onForegroundChange }),
+    setForeground: onForegroundChange.mock.calls[0][0],
     emitInForeground: library.onForegroundEvent.mock.calls[0][0],
     emitInBackground: library.onBackgroundEvent.mock.calls[0][0],
     listener: jest.fn(),
@@ -56,6 +59,27 @@ describe('createNotificationEvents', () => {
     await emitInBackground(pressEvent);
 
     events.onOpen(listener);
+    await jest.runAllTimersAsync();
+
+    expect(listener).toHaveBeenCalledTimes(1);
+  });
+
+  it('reports an initial notification that was set while the app ran', async () => {
+    const { library, events, setForeground, listener } = setUpEvents();
+    events.onOpen(listener);
+    library.getInitialNotification.mockResolvedValue({ notification });
+
+    setForeground(true);
+    await jest.runAllTimersAsync();
+
+    expect(listener.mock.calls).toEqual([[target]]);
+  });
+
+  it('does not repeat the initial notification on a return to the foreground', async () => {
+    const { events, setForeground, listener } = setUpEvents({ notification });
+    events.onOpen(listener);
+
+    setForeground(true);
     await jest.runAllTimersAsync();
 
     expect(listener).toHaveBeenCalledTimes(1);

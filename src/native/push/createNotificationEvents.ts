@@ -1,6 +1,7 @@
 import type notifee from '@notifee/react-native';
 import { EventType, type Event, type Notification } from '@notifee/react-native';
 
+import type { AppLifecycle } from '@domain/services/deviceServices';
 import type { PushService } from '@domain/services/PushService';
 import { notificationTargetSchema, type NotificationTarget } from '@stickside/contract';
 
@@ -19,6 +20,7 @@ function emitTarget(listeners: Set<TargetListener>, notification: Notification):
 /** Subscribes to `library` immediately, and buffers taps until `onOpen` has a listener. */
 export function createNotificationEvents(
   library: EventLibrary,
+  appLifecycle: Pick<AppLifecycle, 'onForegroundChange'>,
 ): Pick<PushService, 'onOpen' | 'onReceive'> {
   const openListeners = new Set<TargetListener>();
   const receiveListeners = new Set<TargetListener>();
@@ -58,6 +60,10 @@ export function createNotificationEvents(
   library.onBackgroundEvent(event => {
     handlePress(event);
     return Promise.resolve();
+  });
+  // A tap on a notification of FallbackNotification.kt only sets the initial notification.
+  appLifecycle.onForegroundChange(isForeground => {
+    if (isForeground) void readInitialNotification();
   });
 
   return {

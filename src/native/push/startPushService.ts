@@ -5,7 +5,7 @@ import type { KeyValueStorage } from '@domain/services/deviceServices';
 import type { PushService } from '@domain/services/PushService';
 import type { DevicePlatform } from '@stickside/contract';
 
-import { deviceLocale } from '../device/systemServices';
+import { appLifecycle, deviceLocale } from '../device/systemServices';
 import { createNotificationEvents } from './createNotificationEvents';
 import { createPushPermission } from './createPushPermission';
 import { getApnsToken, getWebPushToken, type WebPushModule } from './deviceTokens';
@@ -22,7 +22,7 @@ export function startPushService(platform: DevicePlatform, storage: KeyValueStor
 
   return {
     platform,
-    ...createNotificationEvents(notifee),
+    ...createNotificationEvents(notifee, appLifecycle),
     ...createPushPermission(notifee, platform, storage),
     clearDisplayed: () => notifee.cancelDisplayedNotifications(),
     register: vapidPublicKey =>
