@@ -85,7 +85,13 @@ export function DateTimeDialog({
   );
 }
 
-export const fakeNativeViews: NativeViews = { WebPage, VideoPlayer, ImageGallery, DateTimeDialog };
+export const fakeNativeViews: NativeViews = {
+  WebPage,
+  hasPdfRenderer: false,
+  VideoPlayer,
+  ImageGallery,
+  DateTimeDialog,
+};
 
 const styles = StyleSheet.create({
   page: { flex: 1, justifyContent: 'center', padding: 24, backgroundColor: '#1E293B' },

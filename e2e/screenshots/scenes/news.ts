@@ -68,6 +68,16 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'news-viewer-pdf-unsupported',
+    user: member,
+    async open(context) {
+      await openNewestItem(context);
+      await context.phone.page.addInitScript('delete Promise.withResolvers');
+      await context.phone.press(/schedule\.pdf/);
+      await context.phone.page.frameLocator('iframe').getByRole('link').waitFor();
+    },
+  },
+  {
     name: 'news-viewer-image',
     user: member,
     async open(context) {

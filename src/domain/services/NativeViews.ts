@@ -5,7 +5,10 @@ export interface WebPageProps {
   url: string;
   accessibilityLabel: string;
   onLoad: () => void;
-  onError: () => void;
+  /** `statusCode` is set when the server answered with an HTTP error. */
+  onError: (statusCode?: number) => void;
+  /** When set, the view stays on `url`, and this receives each link to another web address. */
+  onLinkPress?: (url: string) => void;
 }
 
 export interface VideoPlayerProps {
@@ -43,6 +46,8 @@ export interface DateTimeDialogProps {
 /** Views that are drawn by native-only libraries. */
 export interface NativeViews {
   WebPage: ComponentType<WebPageProps>;
+  /** Whether `WebPage` shows a PDF from the file's own URL. */
+  hasPdfRenderer: boolean;
   VideoPlayer: ComponentType<VideoPlayerProps>;
   ImageGallery: ComponentType<ImageGalleryProps>;
   DateTimeDialog: ComponentType<DateTimeDialogProps>;

@@ -5,8 +5,8 @@ import { WebView } from 'react-native-webview';
 
 import { WebPage } from './WebPage';
 
-function renderPage(url = 'https://club.example/rules') {
-  const callbacks = { onLoad: jest.fn(), onError: jest.fn() };
+function renderPage(url = 'https://club.example/rules', onLinkPress?: jest.Mock) {
+  const callbacks = { onLoad: jest.fn(), onError: jest.fn(), onLinkPress };
   render(<WebPage url={url} accessibilityLabel="Rules" {...callbacks} />);
   return callbacks;
 }
@@ -25,6 +25,30 @@ describe('WebPage', () => {
     expect(onShouldStartLoadWithRequest({ url })).toBe(expectedResult);
   });
 
+  it('passes a link to onLinkPress instead of loading it', () => {
+    const { onLinkPress } = renderPage('https://club.example/rules', jest.fn());
+    const { onShouldStartLoadWithRequest } = screen.UNSAFE_getByType(WebView).props;
+
+    const shouldLoad = onShouldStartLoadWithRequest({ url: 'https://club.example/rules.pdf' });
+
+    expect(shouldLoad).toBe(false);
+    expect(onLinkPress).toHaveBeenCalledWith('https://club.example/rules.pdf');
+  });
+
+  it.each([
+    ['https://club.example/rules', true],
+    ['https://club.example/rules#page2', true],
+    ['intent://scan', false],
+  ])('does not pass %s to onLinkPress', (url, expectedResult) => {
+    const { onLinkPress } = renderPage('https://club.example/rules', jest.fn());
+    const { onShouldStartLoadWithRequest } = screen.UNSAFE_getByType(WebView).props;
+
+    const shouldLoad = onShouldStartLoadWithRequest({ url });
+
+    expect(shouldLoad).toBe(expectedResult);
+    expect(onLinkPress).not.toHaveBeenCalled();
+  });
+
   it('reports an error instead of loading a URL with another scheme', () => {
     const { onError } = renderPage('file:///rules.html');
 
@@ -35,10 +59,10 @@ describe('WebPage', () => {
   it('does not report an HTTP error page as loaded', () => {
     const { onLoad, onError } = renderPage();
 
-    fireEvent(screen.UNSAFE_getByType(WebView), 'httpError');
+    fireEvent(screen.UNSAFE_getByType(WebView), 'httpError', { nativeEvent: { statusCode: 404 } });
     fireEvent(screen.UNSAFE_getByType(WebView), 'load');
 
-    expect(onError).toHaveBeenCalledTimes(1);
+    expect(onError.mock.calls).toEqual([[404]]);
     expect(onLoad).not.toHaveBeenCalled();
   });
 });

@@ -9,17 +9,31 @@ import { InvalidSource } from './InvalidSource';
 const httpUrlPattern = /^https?:\/\//i;
 const inlineFramePattern = /^about:(blank|srcdoc)$/;
 
-export function WebPage({ url, accessibilityLabel, onLoad, onError }: WebPageProps): ReactElement {
+export function WebPage({
+  url,
+  accessibilityLabel,
+  onLoad,
+  onError,
+  onLinkPress,
+}: WebPageProps): ReactElement {
   const failedUrl = useRef<string | null>(null);
 
-  function handleError(): void {
+  function handleError(statusCode?: number): void {
     failedUrl.current = url;
-    onError();
+    onError(statusCode);
   }
 
   function handleLoad(): void {
     // The body of an HTTP error also finishes loading.
     if (failedUrl.current !== url) onLoad();
+  }
+
+  function shouldLoadUrl(requestUrl: string): boolean {
+    if (!httpUrlPattern.test(requestUrl)) return inlineFramePattern.test(requestUrl);
+    // iOS also passes the first URL, and a link within a PDF as that URL with a fragment.
+    if (!onLinkPress || requestUrl.split('#')[0] === url) return true;
+    onLinkPress(requestUrl);
+    return false;
   }
 
   // Android does not pass the first URL to `onShouldStartLoadWithRequest`.
@@ -32,15 +46,13 @@ export function WebPage({ url, accessibilityLabel, onLoad, onError }: WebPagePro
       incognito
       // The library opens a URL outside this list in another app, so the callback filters instead.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={request =>
-        httpUrlPattern.test(request.url) || inlineFramePattern.test(request.url)
-      }
+      onShouldStartLoadWithRequest={request => shouldLoadUrl(request.url)}
       setSupportMultipleWindows={false}
       onLoad={handleLoad}
-      onError={handleError}
-      onHttpError={handleError}
-      onRenderProcessGone={handleError}
-      onContentProcessDidTerminate={handleError}
+      onError={() => handleError()}
+      onHttpError={event => handleError(event.nativeEvent.statusCode)}
+      onRenderProcessGone={() => handleError()}
+      onContentProcessDidTerminate={() => handleError()}
       renderError={() => <View />}
     />
   );

@@ -19,6 +19,8 @@ export function createLazyView<Props extends object>(
 
 export const nativeViews: NativeViews = {
   WebPage: createLazyView(async () => (await import('./WebPage')).WebPage),
+  // Android's web view passes a PDF to the download manager.
+  hasPdfRenderer: Platform.OS === 'ios',
   VideoPlayer: createLazyView(async () => (await import('./VideoPlayer')).VideoPlayer),
   ImageGallery: createLazyView(async () => (await import('./ImageGallery')).ImageGallery),
   DateTimeDialog: createLazyView(async () =>

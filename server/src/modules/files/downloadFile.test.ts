@@ -81,6 +81,16 @@ describe('GET /files/:id', () => {
     expect(response.status).toBe(304);
   });
 
+  it("lets a browser's own viewer embed a PDF, without scripts or a sandbox", async () => {
+    const { id } = await createFile(await createClub(server), 'newsAttachment');
+
+    const { headers } = await server.request('getFile', { params: { id } });
+
+    expect(headers.get('content-security-policy')).toBe(
+      "default-src 'none'; object-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'",
+    );
+  });
+
   it("encodes the download's name and gives it the content's extension", async () => {
     const { id } = await createFile(await createClub(server), 'newsAttachment', {
       name: 'Café"; a/b.html',

@@ -3,6 +3,7 @@ import { fileRoutes } from '@stickside/contract';
 import { isValidSignature } from '../../access/urlSignatures';
 import { authenticateMember } from '../../http/authorizeRequest';
 import type { RouteHandlers } from '../../http/routeHandlers';
+import { pdfMediaType } from './convertContent';
 import {
   assertCanReadPrivateFile,
   getFileMetadata,
@@ -12,6 +13,10 @@ import {
 import { readPdfjsAsset } from './pdfViewer/pdfjsAssets';
 import { buildViewerPage, pageSecurityPolicy, workerSecurityPolicy } from './pdfViewer/viewerPage';
 import { uploadFile } from './uploadFile';
+
+/** The default policy plus `object-src`, which WebKit checks for the <embed> that shows a PDF. */
+const pdfSecurityPolicy =
+  "default-src 'none'; object-src 'self'; style-src 'unsafe-inline'; frame-ancestors 'none'";
 
 /** No file is `public`, because a shared cache would serve it after its removal. */
 function getCacheControl(file: FileMetadata): string {
@@ -50,13 +55,15 @@ export const fileHandlers: RouteHandlers<typeof fileRoutes> = {
       // A file never changes, so its id identifies the content.
       etag: `"${file.id}-${query.size}"`,
     });
+    if (file.mediaType === pdfMediaType) reply.header('content-security-policy', pdfSecurityPolicy);
     return stream;
   },
 
-  getPdfViewer(_context, { query, headers, reply }) {
+  getPdfViewer(_context, { params, query, headers, reply }) {
     const acceptedLanguage = headers['accept-language']?.startsWith('nl') ? 'nl' : 'en';
+    const { language = acceptedLanguage, ...signature } = query;
     reply.header('content-security-policy', pageSecurityPolicy);
-    return Promise.resolve(buildViewerPage(query.language ?? acceptedLanguage));
+    return Promise.resolve(buildViewerPage(language, params.id, signature));
   },
 
   async getPdfViewerAsset(_context, { params, reply }) {

@@ -183,6 +183,35 @@ describe('the attachment viewer', () => {
     expect(screen.getByText(expectedUrl)).toBeVisible();
   });
 
+  it("opens the file's own URL when the web view renders PDFs", async () => {
+    const app = await openItem({
+      attachments: [{ ...buildStoredPdf(), url: '/files/1?signature=a' }],
+    });
+    app.services.views = { ...app.services.views, hasPdfRenderer: true };
+
+    await press(/Schedule\.pdf/);
+
+    expect(screen.getByText('https://stickside.test/files/1?signature=a')).toBeVisible();
+  });
+
+  it('opens a link of the PDF viewer in the browser', async () => {
+    const app = await openItem({ attachments: [buildStoredPdf()] });
+    await press(/Schedule\.pdf/);
+
+    fireEvent(screen.getByLabelText('Schedule.pdf'), 'linkPress', 'https://stickside.test/files/1');
+
+    expect(app.services.linkOpener.openedUrls).toEqual(['https://stickside.test/files/1']);
+  });
+
+  it('reports a PDF as removed when its URL returns 404', async () => {
+    await openItem({ attachments: [buildStoredPdf()] });
+    await press(/Schedule\.pdf/);
+
+    fireEvent(screen.getByLabelText('Schedule.pdf'), 'error', 404);
+
+    expect(screen.getByText('This no longer exists.')).toBeVisible();
+  });
+
   it('reloads a PDF on Retry', async () => {
     await openItem({ attachments: [buildStoredPdf()] });
     await press(/Schedule\.pdf/);

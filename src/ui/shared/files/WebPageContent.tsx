@@ -2,12 +2,13 @@ import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ApiError } from '@data/api/ApiError';
+import type { WebPageProps } from '@domain/services/NativeViews';
 
 import { QueryContent } from '../layout';
 import { useIsOnline, useServices } from '../runtime';
 import { defineThemedStyles } from '../theme';
 
-interface WebPageContentProps {
+interface WebPageContentProps extends Pick<WebPageProps, 'onLinkPress'> {
   /** An absolute URL. */
   url: string;
   /** Names the page for screen readers. */
@@ -15,17 +16,23 @@ interface WebPageContentProps {
 }
 
 /** A web page that fills its parent, with the loading, offline and error states of any screen. */
-export function WebPageContent({ url, label }: WebPageContentProps): ReactNode {
+export function WebPageContent({ url, label, onLinkPress }: WebPageContentProps): ReactNode {
   const styles = useStyles();
   const { WebPage } = useServices().views;
   const isOnline = useIsOnline();
   const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>('loading');
+  const [errorCode, setErrorCode] = useState<'networkFailure' | 'notFound'>('networkFailure');
   // After a failure while offline, the page loads again when the connection returns.
   if (status === 'failed' && !isOnline) setStatus('loading');
 
+  function handleError(statusCode?: number): void {
+    setErrorCode(statusCode === 404 ? 'notFound' : 'networkFailure');
+    setStatus('failed');
+  }
+
   const pendingQuery = {
     data: undefined,
-    error: status === 'failed' ? new ApiError('networkFailure', 'WebPage called onError') : null,
+    error: status === 'failed' ? new ApiError(errorCode, 'WebPage called onError') : null,
     refetch() {
       setStatus('loading');
       return Promise.resolve({ error: null });
@@ -38,7 +45,8 @@ export function WebPageContent({ url, label }: WebPageContentProps): ReactNode {
           url={url}
           accessibilityLabel={label}
           onLoad={() => setStatus(current => (current === 'failed' ? current : 'loaded'))}
-          onError={() => setStatus('failed')}
+          onError={handleError}
+          onLinkPress={onLinkPress}
         />
       )}
       {status !== 'loaded' && (

@@ -13,10 +13,20 @@ describe('the PDF viewer', () => {
   it('allows its own inline script by hash, and no other', async () => {
     const { headers, bytes } = await server.request('getPdfViewer', { params });
 
-    const script = /<script type="module">(.*)<\/script>/s.exec(bytes.toString())?.[1] ?? '';
+    const script = /<script>(.*)<\/script>/s.exec(bytes.toString())?.[1] ?? '';
     const hash = createHash('sha256').update(script).digest('base64');
     expect(headers.get('content-security-policy')).toContain(
       `default-src 'none'; script-src 'self' 'wasm-unsafe-eval' 'sha256-${hash}';`,
+    );
+  });
+
+  it('percent-encodes the signature in its link to the file', async () => {
+    const query = { expiresAt: 1, signature: '"><b>' };
+
+    const { bytes } = await server.request('getPdfViewer', { params, query });
+
+    expect(bytes.toString()).toContain(
+      `<a href="../${params.id}?expiresAt=1&amp;signature=%22%3E%3Cb%3E">`,
     );
   });
 

@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
 
-import type { Language } from '@stickside/contract';
+import { buildRequestPath, type FileSignature, type Language } from '@stickside/contract';
 
 import { viewerScript } from './viewerScript';
 
@@ -11,6 +11,10 @@ const textsByLanguage = {
     encrypted: 'This document has a password. Ask the club for a copy without one.',
     damaged: 'This document is damaged. Ask the club for a new copy.',
     removed: 'This document has been removed.',
+    unsupported: 'The software on this phone is too old to show this document in the app.',
+    updateHint:
+      'On Android, you can also update Chrome and Android System WebView in the Play Store.',
+    openInBrowser: 'Open in your browser',
     retry: 'Try again',
   },
   nl: {
@@ -19,6 +23,10 @@ const textsByLanguage = {
     encrypted: 'Dit document heeft een wachtwoord. Vraag de club om een versie zonder.',
     damaged: 'Dit document is beschadigd. Vraag de club om een nieuwe versie.',
     removed: 'Dit document is verwijderd.',
+    unsupported: 'De software op deze telefoon is te oud om dit document in de app te tonen.',
+    updateHint:
+      'Op Android kun je ook Chrome en Android System WebView bijwerken in de Play Store.',
+    openInBrowser: 'Openen in je browser',
     retry: 'Opnieuw proberen',
   },
 };
@@ -30,12 +38,13 @@ main div { position: relative; margin-bottom: 8px; background: #fff; }
 canvas { position: absolute; width: 100%; height: 100%; }
 section { display: none; padding: 30vh 32px 0; text-align: center; }
 .ready main, .loading #loading, .failed #failed, .encrypted #encrypted,
-.damaged #damaged, .removed #removed { display: block; }
-button {
-  min-height: 48px; padding: 0 24px; border: 0; border-radius: 12px;
-  background: #047857; color: #fff; font: inherit; font-weight: 600;
+.damaged #damaged, .removed #removed, .unsupported #unsupported { display: block; }
+a, button {
+  display: inline-block; padding: 12px 24px; border: 0; border-radius: 12px;
+  background: #047857; color: #fff; font: inherit; font-weight: 600; text-decoration: none;
 }
-button:active { opacity: 0.7; }
+a:active, button:active { opacity: 0.7; }
+button + a { display: block; margin-top: 8px; background: none; color: inherit; text-decoration: underline; }
 @media (prefers-color-scheme: dark) { body { background: #0f172a; color: #cbd5e1; } }
 `;
 
@@ -64,9 +73,16 @@ export const pageSecurityPolicy = buildContentSecurityPolicy({
 });
 export const workerSecurityPolicy = buildContentSecurityPolicy();
 
-/** The page holds nothing from the request or the file: its script reads its own URL. */
-export function buildViewerPage(language: Language): string {
+/** The page holds nothing from the file, and `fileId` and `signature` only percent-encoded. */
+export function buildViewerPage(
+  language: Language,
+  fileId: string,
+  signature: FileSignature,
+): string {
   const texts = textsByLanguage[language];
+  // Relative to /files/:id/viewer, for a proxy that adds a path prefix.
+  const fileUrl = buildRequestPath('../:id', { params: { id: fileId }, query: signature });
+  const fileLink = `<a href="${fileUrl.replaceAll('&', '&amp;')}">${texts.openInBrowser}</a>`;
   return `<!doctype html>
 <html lang="${language}">
 <head>
@@ -75,14 +91,15 @@ export function buildViewerPage(language: Language): string {
 <title>PDF</title>
 <style>${viewerStyle}</style>
 </head>
-<body class="loading">
+<body class="unsupported">
+<script>${viewerScript}</script>
+<section id="unsupported" role="alert"><p>${texts.unsupported}</p>${fileLink}<p>${texts.updateHint}</p></section>
 <section id="loading" role="status"><p>${texts.loading}</p></section>
-<section id="failed" role="alert"><p>${texts.failed}</p><button>${texts.retry}</button></section>
+<section id="failed" role="alert"><p>${texts.failed}</p><button>${texts.retry}</button>${fileLink}</section>
 <section id="encrypted" role="alert"><p>${texts.encrypted}</p></section>
 <section id="damaged" role="alert"><p>${texts.damaged}</p></section>
 <section id="removed" role="alert"><p>${texts.removed}</p></section>
 <main></main>
-<script type="module">${viewerScript}</script>
 </body>
 </html>`;
 }

@@ -1,8 +1,10 @@
 import { pdfjsVersion } from './pdfjsAssets';
 
 /**
- * The module script of the viewer page. It draws to canvases only: no text layer, links, forms or
- * PDF scripts. Only pages near the viewport hold pixels, which bounds a long document's memory.
+ * The script of the viewer page. It draws to canvases only: no text layer, links, forms or PDF
+ * scripts. Only pages near the viewport hold pixels, which bounds a long document's memory.
+ *
+ * The page starts as `unsupported`, and so stays that way in a web view that cannot parse this.
  */
 export const viewerScript = `
 // Relative, so that the page also works behind a proxy that adds a path prefix.
@@ -16,6 +18,9 @@ const statesByErrorName = {
   InvalidPDFException: 'damaged',
   UnknownErrorException: 'damaged',
   NotFoundError: 'removed',
+  // pdf.js uses syntax or a global that this web view lacks.
+  SyntaxError: 'unsupported',
+  ReferenceError: 'unsupported',
 };
 
 function showError(error) {
@@ -59,7 +64,7 @@ function addPage(page, pageCount) {
 }
 
 async function downloadDocument() {
-  const response = await fetch(location.pathname.slice(0, -'/viewer'.length) + location.search);
+  const response = await fetch(document.querySelector('a').href);
   if (response.ok) return response.arrayBuffer();
   const errorName = response.status === 404 ? 'NotFoundError' : 'NetworkError';
   throw new DOMException('The download returned status ' + response.status, errorName);
@@ -83,6 +88,13 @@ async function showDocument() {
   }
 }
 
-document.querySelector('button').addEventListener('click', () => location.reload());
-showDocument().catch(showError);
+// The newest function that pdf.js calls without a polyfill: Chrome 119, Safari 17.4.
+if (Promise.withResolvers) {
+  // The script precedes the sections, so the state changes before any of them is drawn.
+  document.body.className = 'loading';
+  document.addEventListener('DOMContentLoaded', () => {
+    document.querySelector('button').addEventListener('click', () => location.reload());
+    showDocument().catch(showError);
+  });
+}
 `;

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { useLinkOpener } from '@ui/shared/feedback';
 import { WebPageContent } from '@ui/shared/files';
 import { useLanguage } from '@ui/shared/i18n';
 import { HeroHeader, Screen } from '@ui/shared/layout';
@@ -10,7 +11,8 @@ import { ImageViewer } from '../components/ImageViewer';
 
 export function AttachmentViewerScreen({ route }: ScreenProps<'AttachmentViewer'>): ReactNode {
   const { files, initialFileId } = route.params;
-  const { api } = useRuntime();
+  const { api, services } = useRuntime();
+  const { openUrl } = useLinkOpener();
   const language = useLanguage();
   const file = files.find(({ id }) => id === initialFileId);
   if (!file?.viewerUrl) {
@@ -19,12 +21,12 @@ export function AttachmentViewerScreen({ route }: ScreenProps<'AttachmentViewer'
   }
   // A private file's URL already has a query, with its signature.
   const separator = file.viewerUrl.includes('?') ? '&' : '?';
+  const url = services.views.hasPdfRenderer
+    ? file.url
+    : `${file.viewerUrl}${separator}language=${language}`;
   return (
     <Screen hasHero header={<HeroHeader title={file.name} />}>
-      <WebPageContent
-        url={api.resolveUrl(`${file.viewerUrl}${separator}language=${language}`)}
-        label={file.name}
-      />
+      <WebPageContent url={api.resolveUrl(url)} label={file.name} onLinkPress={openUrl} />
     </Screen>
   );
 }
