@@ -49,6 +49,7 @@ const serverModules = [
   'hours',
   'food',
   'health',
+  'errorReports',
   'imports',
 ];
 

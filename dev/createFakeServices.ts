@@ -14,6 +14,7 @@ import {
   FakeNetworkMonitor,
   FakeShareSheet,
 } from './fakeDeviceServices';
+import { FakeErrorReporter } from './FakeErrorReporter';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { fakeNativeViews } from './fakeNativeViews';
 import { FakePushService } from './FakePushService';
@@ -25,6 +26,7 @@ export interface FakeServices extends Services {
   clipboard: FakeClipboard;
   clock: FakeClock;
   dialogs: FakeDialogs;
+  errorReporter: FakeErrorReporter;
   filePicker: FakeFilePicker;
   keyValueStorage: FakeKeyValueStorage;
   linkOpener: FakeLinkOpener;
@@ -63,6 +65,7 @@ export function createFakeServices(
     clipboard: new FakeClipboard(),
     clock: new FakeClock(),
     dialogs: new FakeDialogs(),
+    errorReporter: new FakeErrorReporter(),
     filePicker: new FakeFilePicker(),
     keyValueStorage,
     linkOpener: new FakeLinkOpener(),

@@ -23,6 +23,7 @@ const localConfig: ServerConfig = {
   trustedProxies: [],
   requestsPerMinutePerIp: 1_000_000,
   signInRequestsPerHourPerIp: 1_000_000,
+  errorReportLimits: { perHourPerIp: 1_000_000, perHour: 1_000_000 },
   invitations: {
     appStoreUrl: 'https://example.org/app-store',
     playStoreUrl: 'https://example.org/play-store',

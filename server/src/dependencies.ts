@@ -76,6 +76,12 @@ export interface InvitationConfig {
   mailsPerMinute: number;
 }
 
+/** Counted by each instance. */
+export interface ErrorReportLimits {
+  perHourPerIp: number;
+  perHour: number;
+}
+
 export interface ServerConfig {
   /** Keys the hashes of e-mail codes and the signatures of file URLs. */
   secret: string;
@@ -84,6 +90,7 @@ export interface ServerConfig {
   trustedProxies: string[];
   requestsPerMinutePerIp: number;
   signInRequestsPerHourPerIp: number;
+  errorReportLimits: ErrorReportLimits;
   nationalNewsFeedUrl?: string;
   /** The publisher's policy, which replaces the built-in page. */
   privacyPolicyUrl?: string;

@@ -9,6 +9,7 @@ import { auditHandlers } from './modules/audit/handlers';
 import { authHandlers } from './modules/auth/handlers';
 import { calendarFeedHandlers } from './modules/calendarFeed/handlers';
 import { clubHandlers } from './modules/clubs/handlers';
+import { errorReportHandlers } from './modules/errorReports/handlers';
 import { eventHandlers } from './modules/events/handlers';
 import { fileHandlers } from './modules/files/handlers';
 import { foodHandlers } from './modules/food/handlers';
@@ -44,6 +45,7 @@ export const handlers: RouteHandlers<Routes> = {
   ...authHandlers,
   ...calendarFeedHandlers,
   ...clubHandlers,
+  ...errorReportHandlers,
   ...eventHandlers,
   ...fileHandlers,
   ...foodHandlers,

@@ -8,6 +8,7 @@ import { createDatabase, requestQueryTimeouts } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
 import { systemClock } from './dependencies';
 import { readEnvironment } from './environment';
+import { defaultErrorReportLimits } from './http/errorReportLimits';
 import { startWorker } from './jobs/startWorker';
 import { hasStoreLink } from './modules/invitations/invitationMail';
 import { registerShutdownHandler, runCommand } from './runCommand';
@@ -31,6 +32,7 @@ runCommand(async () => {
       trustedProxies: environment.TRUSTED_PROXIES,
       requestsPerMinutePerIp: environment.REQUESTS_PER_MINUTE_PER_IP,
       signInRequestsPerHourPerIp: environment.SIGN_IN_REQUESTS_PER_HOUR_PER_IP,
+      errorReportLimits: defaultErrorReportLimits,
       nationalNewsFeedUrl: environment.NATIONAL_NEWS_FEED_URL,
       privacyPolicyUrl: environment.PRIVACY_POLICY_URL,
       vapidPublicKey: environment.vapid?.VAPID_PUBLIC_KEY,

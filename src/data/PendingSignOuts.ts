@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { logError } from '@domain/errorLog';
 import type { TokenStorage, Unsubscribe } from '@domain/services/deviceServices';
 
 import type { ApiClient } from './api/ApiClient';
@@ -96,7 +97,7 @@ export class PendingSignOuts {
       if (signOuts.length > 0) await signOutStorage.writeToken(JSON.stringify(signOuts));
       else await signOutStorage.clearToken();
     } catch (error) {
-      console.warn('Writing signOutStorage failed', error);
+      logError('Writing signOutStorage failed', error);
     }
   }
 }

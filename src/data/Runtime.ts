@@ -1,5 +1,6 @@
 import { focusManager, onlineManager, type QueryClient } from '@tanstack/react-query';
 
+import { forwardLoggedErrors, logError } from '@domain/errorLog';
 import type { Unsubscribe } from '@domain/services/deviceServices';
 import type { Services } from '@domain/services/Services';
 
@@ -97,6 +98,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
   }
   outbox.start();
   const subscriptions = [
+    forwardLoggedErrors(services.errorReporter),
     cacheStorage.startPersisting(),
     startConflictInvalidation(queryClient),
     startMessageEviction(queryClient),
@@ -128,7 +130,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     session.ended.subscribe(() => {
       services.push
         .clearDisplayed()
-        .catch((error: unknown) => console.warn('clearDisplayed failed', error));
+        .catch((error: unknown) => logError('clearDisplayed failed', error));
     }),
     session.store.subscribe(() => void outbox.replay()),
     runtime.favourites.store.subscribe(() => invalidateRoutes(queryClient, ['getHome'])),

@@ -1,3 +1,4 @@
+import { logError } from './errorLog';
 import type { Unsubscribe } from './services/deviceServices';
 
 /** Delivers one kind of event to its listeners. */
@@ -17,7 +18,7 @@ export class EventChannel<Event = void> {
       try {
         listener(event);
       } catch (error) {
-        console.error('An EventChannel listener threw an exception', error);
+        logError('An EventChannel listener threw an exception', error);
       }
     }
   }

@@ -3,6 +3,8 @@ import '@dev/testing/native/stubNativeModules';
 import notifee from '@notifee/react-native';
 import { AppRegistry, NativeModules, Platform } from 'react-native';
 
+import { FakeErrorReporter } from '@dev/FakeErrorReporter';
+
 import { createNativeServices } from './createNativeServices';
 
 jest.mock('@react-native-async-storage/async-storage', (): unknown =>
@@ -32,7 +34,7 @@ function createServicesOn(platform: 'ios' | 'android') {
   NativeModules.SourceCode = {
     getConstants: () => ({ scriptURL: 'http://10.0.2.2:8081/index.bundle' }),
   };
-  return createNativeServices();
+  return createNativeServices(new FakeErrorReporter());
 }
 
 describe('createNativeServices', () => {

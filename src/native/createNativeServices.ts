@@ -2,17 +2,17 @@ import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
 import { pick } from '@react-native-documents/picker';
-import { Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
 
+import type { ErrorReporter } from '@domain/services/ErrorReporter';
 import type { Services } from '@domain/services/Services';
-import type { DevicePlatform } from '@stickside/contract';
 
 import { version } from '../../package.json';
 import { calendarAccess } from './calendar/calendarAccess';
 import { createCalendarService } from './calendar/createCalendarService';
 import { createLinkOpener } from './device/createLinkOpener';
 import { createNetworkMonitor } from './device/createNetworkMonitor';
+import { getDevicePlatform } from './device/getDevicePlatform';
 import {
   appLifecycle,
   deviceLocale,
@@ -30,8 +30,8 @@ import { createTokenStorage } from './storage/createTokenStorage';
 import { nativeViews } from './views/nativeViews';
 
 /** Creates the phone's services and registers their notification handlers. Call it once. */
-export function createNativeServices(): Services {
-  const platform: DevicePlatform = Platform.OS === 'ios' ? 'ios' : 'android';
+export function createNativeServices(errorReporter: ErrorReporter): Services {
+  const platform = getDevicePlatform();
   // A separate database, so that clearing the app's keys leaves the adapters' flags intact.
   const installStorage = createAsyncStorage('install');
 
@@ -49,6 +49,7 @@ export function createNativeServices(): Services {
     clipboard: { copyText: text => Clipboard.setString(text) },
     clock: { now: () => new Date() },
     dialogs,
+    errorReporter,
     filePicker: {
       pickDocument: kind => pickDocument(pick, platform, kind),
       pickPhoto: () => pickPhoto(launchImageLibrary),

@@ -2,16 +2,19 @@ import type {
   accountRoutes,
   authRoutes,
   calendarFeedRoutes,
+  errorReportRoutes,
   healthRoutes,
   notificationRoutes,
 } from '@stickside/contract';
 
+import { errorReportFixture } from '../../fakeServer/fixtures/errorReports';
 import { addSession, createEmailAddress } from '../factories/members';
 import type { SampleClub, Samples } from './createSampleClub';
 
 type AccountRoutes = typeof accountRoutes &
   typeof authRoutes &
   typeof calendarFeedRoutes &
+  typeof errorReportRoutes &
   typeof healthRoutes &
   typeof notificationRoutes;
 
@@ -21,6 +24,7 @@ export function buildAccountSamples({ ids, fileIds, members }: SampleClub): Samp
   const club = { clubId: ids.club };
   return {
     getHealth: {},
+    createErrorReport: { body: errorReportFixture },
     requestCode: { body: { email } },
     async verifyCode({ request, mailer }) {
       await request('requestCode', { body: { email } });

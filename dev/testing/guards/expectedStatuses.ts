@@ -34,6 +34,7 @@ const clubAdmin = defineStatuses(401, 403, 403, 403, 200, 404);
 /** The status that each actor gets for the route's sample request about a `SampleClub`. */
 export const expectedStatuses: Record<RouteName, Statuses> = {
   getHealth: anyone,
+  createErrorReport: anyone,
   requestCode: anyone,
   verifyCode: anyone,
   getAccountDeletionPage: anyone,

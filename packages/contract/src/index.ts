@@ -32,6 +32,7 @@ export * from './routes/calendarFeed';
 export * from './routes/clubs';
 export type { DownloadLink } from './routes/downloadFields';
 export * from './routes/dutyFields';
+export * from './routes/errorReports';
 export * from './routes/events';
 export * from './routes/files';
 export * from './routes/food';

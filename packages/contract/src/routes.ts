@@ -8,6 +8,7 @@ import { auditRoutes } from './routes/audit';
 import { authRoutes } from './routes/auth';
 import { calendarFeedRoutes } from './routes/calendarFeed';
 import { clubRoutes } from './routes/clubs';
+import { errorReportRoutes } from './routes/errorReports';
 import { eventRoutes } from './routes/events';
 import { fileRoutes } from './routes/files';
 import { foodRoutes } from './routes/food';
@@ -45,6 +46,7 @@ export const routes = {
   ...authRoutes,
   ...calendarFeedRoutes,
   ...clubRoutes,
+  ...errorReportRoutes,
   ...eventRoutes,
   ...fileRoutes,
   ...foodRoutes,

@@ -1,6 +1,6 @@
 import type { FastifyInstance } from 'fastify';
 
-import { appVersionHeader, appVersionSchema } from '@stickside/contract';
+import { appVersionHeader, appVersionSchema, routes } from '@stickside/contract';
 
 import type { ServerConfig } from '../dependencies';
 import { ApplicationError } from '../errors';
@@ -9,9 +9,9 @@ import { ApplicationError } from '../errors';
 const versionCollator = new Intl.Collator('en', { numeric: true });
 
 /**
- * Refuses a request whose version is below `minimumAppVersion`, and serves one without a valid
- * version. The hook precedes the 401, 404 and 422 responses, after which an app would end its
- * session or discard a queued answer.
+ * Refuses a request whose version is below `minimumAppVersion`, unless it is an error report. A
+ * request without a valid version is served. The hook precedes the 401, 404 and 422 responses,
+ * after which an app would end its session or discard a queued answer.
  */
 export function registerAppVersionHook(server: FastifyInstance, config: ServerConfig): void {
   const { minimumAppVersion, invitations } = config;
@@ -19,7 +19,8 @@ export function registerAppVersionHook(server: FastifyInstance, config: ServerCo
   const storeUrls = { ios: invitations.appStoreUrl, android: invitations.playStoreUrl };
   server.addHook('preParsing', (request, _reply, _payload, done) => {
     const appVersion = appVersionSchema.safeParse(request.headers[appVersionHeader]).data;
-    if (appVersion && versionCollator.compare(appVersion, minimumAppVersion) < 0) {
+    const isOutdated = appVersion && versionCollator.compare(appVersion, minimumAppVersion) < 0;
+    if (isOutdated && request.routeOptions.url !== routes.createErrorReport.path) {
       throw new ApplicationError(
         'updateRequired',
         `appVersion=${appVersion} is below minimumAppVersion=${minimumAppVersion}`,

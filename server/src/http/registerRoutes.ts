@@ -14,6 +14,7 @@ import { ImportPool } from '../modules/imports/ImportPool';
 import { authorizeRequest } from './authorizeRequest';
 import { buildRouteSchema, getRequestSchemas, type RequestSchemas } from './buildRouteSchema';
 import { ClubWriteLimiter } from './ClubWriteLimiter';
+import { buildErrorReportOptions } from './errorReportLimits';
 import { readUploadedFile, streamUploadedFile } from './readUploadedFile';
 import type { RequestServices, RouteHandlers } from './routeHandlers';
 
@@ -60,6 +61,8 @@ function registerRoute(
     url: route.path,
     schema: buildRouteSchema(routeName, route),
     validatorCompiler: skipValidation,
+    ...(routeName === 'createErrorReport' &&
+      buildErrorReportOptions(server, dependencies.config.errorReportLimits)),
     async handler(request, reply) {
       reply.header('cache-control', 'no-store');
       const { db, clock, config, mailer, feedReader, importPool, writeLimiter } = dependencies;

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import moment from 'moment';
 import { createStore, type StoreApi } from 'zustand';
 
+import { logError } from '@domain/errorLog';
 import { EventChannel } from '@domain/EventChannel';
 import { legacyCalendarKey, NoCalendarSourceError } from '@domain/services/CalendarService';
 import type { Unsubscribe } from '@domain/services/deviceServices';
@@ -127,6 +128,7 @@ export class CalendarSync {
       this.isRunQueued = false;
       await this.reconcileCalendar().catch((error: unknown) => {
         const status = error instanceof NoCalendarSourceError ? 'noSource' : 'failed';
+        if (status === 'failed') logError('reconcileCalendar failed', error);
         this.store.setState({ lastResult: { status } });
       });
     }

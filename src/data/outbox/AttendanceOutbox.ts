@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand';
 
+import { logError } from '@domain/errorLog';
 import { EventChannel } from '@domain/EventChannel';
 import type { Clock } from '@domain/services/deviceServices';
 import {
@@ -148,7 +149,7 @@ export class AttendanceOutbox {
       if (isRetryableError(error) || hasErrorCode(error, 'unauthenticated')) return 'retry';
       if (!this.isOwnerSignedIn(answer)) return 'retry';
       if (!(error instanceof ApiError))
-        console.error(`setAttendance failed for itemId=${answer.itemId}`, error);
+        logError(`setAttendance failed for itemType=${answer.itemType}`, error);
       this.removeAnswer(answer, answer.previousState);
       this.answerFailed.emit({ answer, error });
     }

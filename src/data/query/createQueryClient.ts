@@ -1,9 +1,22 @@
-import { QueryClient } from '@tanstack/react-query';
+import { MutationCache, QueryCache, QueryClient } from '@tanstack/react-query';
 
-import { isRetryableError } from '../api/ApiError';
+import { logError } from '@domain/errorLog';
+
+import { ApiError, isRetryableError } from '../api/ApiError';
 
 export function createQueryClient(): QueryClient {
   return new QueryClient({
+    queryCache: new QueryCache({
+      onError(error) {
+        if (!(error instanceof ApiError)) logError('A query failed', error);
+      },
+    }),
+    mutationCache: new MutationCache({
+      onError(error, _variables, _onMutateResult, { meta }) {
+        if (!(error instanceof ApiError) && !meta?.isFailureExpected)
+          logError('A mutation failed', error);
+      },
+    }),
     defaultOptions: {
       queries: {
         staleTime: 30_000,

@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
 
+import { logError } from '@domain/errorLog';
 import type { KeyValueStorage } from '@domain/services/deviceServices';
 
 import { parseJson } from '../parseJson';
@@ -58,6 +59,6 @@ export class DeviceStorage {
   private enqueueWrite(storageKey: string, text: string): void {
     this.pendingWrites = this.pendingWrites
       .then(() => this.storage.setItem(storageKey, text))
-      .catch((error: unknown) => console.warn(`Writing ${storageKey} failed`, error));
+      .catch((error: unknown) => logError(`Writing ${storageKey} failed`, error));
   }
 }

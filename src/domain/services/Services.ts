@@ -11,6 +11,7 @@ import type {
   ShareSheet,
   TokenStorage,
 } from './deviceServices';
+import type { ErrorReporter } from './ErrorReporter';
 import type { FilePicker, FileUploader } from './fileServices';
 import type { NativeViews } from './NativeViews';
 import type { PushService } from './PushService';
@@ -28,6 +29,7 @@ export interface Services {
   clipboard: Clipboard;
   clock: Clock;
   dialogs: Dialogs;
+  errorReporter: ErrorReporter;
   filePicker: FilePicker;
   fileUploader: FileUploader;
   keyValueStorage: KeyValueStorage;

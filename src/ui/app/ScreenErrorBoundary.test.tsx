@@ -33,6 +33,14 @@ describe('a screen that fails to render', () => {
     expect(screen.getByRole('heading', { name: 'More' })).toBeVisible();
   });
 
+  it("is reported with the screen's name", async () => {
+    const app = await openFailingScreen();
+
+    expect(app.services.errorReporter.reports).toEqual([
+      { kind: 'screen', source: 'Food', error: new Error('WebPage failed to render') },
+    ]);
+  });
+
   it('renders again on Retry', async () => {
     const app = await openFailingScreen();
     app.services.views = fakeNativeViews;

@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Stack } from '@ui/shared/components';
+import { useServices } from '@ui/shared/runtime';
 import { defineThemedStyles, spacing } from '@ui/shared/theme';
 
 function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
@@ -25,9 +26,22 @@ function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   );
 }
 
+function ScreenErrorBoundary({ children }: { children: ReactNode }): ReactNode {
+  const { errorReporter } = useServices();
+  const { name } = useRoute();
+  return (
+    <ErrorBoundary
+      FallbackComponent={ErrorScreen}
+      onError={error => void errorReporter.reportError(error, { kind: 'screen', source: name })}
+    >
+      {children}
+    </ErrorBoundary>
+  );
+}
+
 /** A navigator's `screenLayout`: isolates a render error to the screen that threw it. */
 export function renderInErrorBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <ErrorBoundary FallbackComponent={ErrorScreen}>{children}</ErrorBoundary>;
+  return <ScreenErrorBoundary>{children}</ScreenErrorBoundary>;
 }
 
 const useStyles = defineThemedStyles(palette => ({

@@ -129,6 +129,7 @@ describe('the switch', () => {
 
   it('repeats a failed removal at the next launch', async () => {
     const app = await launchWithSync();
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
     jest.spyOn(app.services.calendar, 'removeCalendar').mockRejectedValueOnce(new Error('Busy'));
     await setSwitch('Calendar sync', false);
 
@@ -228,6 +229,7 @@ describe('a run', () => {
 
   it('shows an error when saveEvent rejects', async () => {
     const app = await launchMore();
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
     jest.spyOn(app.services.calendar, 'saveEvent').mockRejectedValueOnce(new Error('Disk full'));
 
     await setSwitch('Calendar sync', true);
@@ -248,6 +250,7 @@ describe('a run', () => {
 
   it('clears the error after a successful refresh', async () => {
     const app = await launchMore();
+    jest.spyOn(console, 'error').mockImplementationOnce(() => undefined);
     jest.spyOn(app.services.calendar, 'saveEvent').mockRejectedValueOnce(new Error('Disk full'));
 
     await setSwitch('Calendar sync', true);

@@ -45,5 +45,7 @@ export function useRegisterDeviceMutation(): UseMutationResult<void, Error, Devi
     },
     // Mutations in one scope run in order, so the latest settings are stored last.
     scope: { id: 'registerDevice' },
+    // `push.register` rejects at every launch without VAPID keys or Google Play services.
+    meta: { isFailureExpected: true },
   });
 }
