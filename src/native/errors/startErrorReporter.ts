@@ -4,8 +4,8 @@ import { Platform } from 'react-native';
 import type { ErrorReporter } from '@domain/services/ErrorReporter';
 
 import { version } from '../../../package.json';
-import { getApiBaseUrl } from '../config';
 import { getDevicePlatform } from '../device/getDevicePlatform';
+import { getApiBaseUrl } from '../getApiBaseUrl';
 import { ServerErrorReporter } from './ServerErrorReporter';
 import { reportUncaughtErrors, reportUnhandledRejections } from './uncaughtErrors';
 
