@@ -17,10 +17,6 @@ const updateRouteNames = {
   event: 'updateEvent',
 } as const;
 
-function advanceClock(minuteCount: number) {
-  server.clock.setTime(new Date(server.clock.now().getTime() + minuteCount * 60_000));
-}
-
 async function setUpActivity(createActivity = createMatch, overrides = {}) {
   const team = await createClubTeam(server);
   const manager = await createTeamMember(team, 'manager', { isAdmin: true });
@@ -63,7 +59,7 @@ describe('movedFrom', () => {
     const { moveTo, getMovedFrom } = await setUpActivity();
     await moveTo(secondStart);
 
-    advanceClock(7 * 24 * 60);
+    server.clock.advanceMinutes(7 * 24 * 60);
 
     expect(await getMovedFrom()).toBeUndefined();
   });
@@ -76,7 +72,7 @@ describe('movedFrom', () => {
   ])('follows %s after %d minutes', async (_description, minuteCount, startsAt, expectedStart) => {
     const { moveTo, getMovedFrom } = await setUpActivity();
     await moveTo(secondStart);
-    advanceClock(minuteCount);
+    server.clock.advanceMinutes(minuteCount);
 
     await moveTo(startsAt);
 
@@ -94,10 +90,20 @@ describe('movedFrom', () => {
   it('keeps the previous date of an untimed match that then gets its time', async () => {
     const { moveTo, getMovedFrom } = await setUpActivity(createMatch, { isTimeKnown: false });
     await moveTo(thirdStart, { isTimeKnown: false });
-    advanceClock(120);
+    server.clock.advanceMinutes(120);
 
     await moveTo(thirdStart, { isTimeKnown: true });
 
     expect(await getMovedFrom()).toEqual({ date: '2027-03-27' });
+  });
+
+  it('stays omitted when a match gets its first time 7 days after its move', async () => {
+    const { moveTo, getMovedFrom } = await setUpActivity(createMatch, { isTimeKnown: false });
+    await moveTo(thirdStart, { isTimeKnown: false });
+    server.clock.advanceMinutes(7 * 24 * 60);
+
+    await moveTo(thirdStart, { isTimeKnown: true });
+
+    expect(await getMovedFrom()).toBeUndefined();
   });
 });

@@ -14,7 +14,8 @@ interface Start {
   startsAt: Date | null;
 }
 
-interface StoredMove extends Start {
+/** The start from which an activity was moved at `movedAt`. */
+interface Move extends Start {
   movedAt: Date;
 }
 
@@ -31,20 +32,21 @@ function isMove(from: Start, to: Start): boolean {
   return from.startsAt === null ? from.date !== to.date : !isSameStart(from, to);
 }
 
-/** Returns the start that the activity was moved from, or undefined when it is at that start again. */
-function findOrigin(
+/** Returns the move to store for an edit, or undefined when the activity is at its origin again. */
+function findMove(
   { before, after }: ActivityEdit,
-  storedMove: StoredMove | undefined,
+  storedMove: Move | undefined,
   now: Date,
-): Start | undefined {
+): Move | undefined {
   const [from, to] = [getStart(before), getStart(after)];
   const isCorrection =
     storedMove !== undefined && now.getTime() - storedMove.movedAt.getTime() < correctionWindowMs;
-  const origin = isMove(from, to) && !isCorrection ? from : storedMove;
-  return origin && isMove(origin, to) ? origin : undefined;
+  const origin = isCorrection ? storedMove : from;
+  const move = isMove(from, to) ? { ...origin, movedAt: now } : storedMove;
+  return move && isMove(move, to) ? move : undefined;
 }
 
-async function loadMoves({ db }: ChangeContext, ids: string[]): Promise<Map<string, StoredMove>> {
+async function loadMoves({ db }: ChangeContext, ids: string[]): Promise<Map<string, Move>> {
   const rows = await db
     .selectFrom('activities')
     .select(['id', 'movedAt', 'previousDate as date', 'previousStartsAt as startsAt'])
@@ -64,11 +66,11 @@ export async function recordMoves(context: ChangeContext, edits: ActivityEdit[])
   if (startEdits.length === 0) return;
   const ids = startEdits.map(({ after }) => after.id);
   const storedMoves = await loadMoves(context, ids);
-  const origins = startEdits.map(edit => findOrigin(edit, storedMoves.get(edit.after.id), now));
-  const dates = origins.map(origin => origin?.date ?? null);
-  const startTimes = origins.map(origin => origin?.startsAt ?? null);
-  const moveTimes = origins.map(origin => (origin ? now : null));
-  const moves = db.selectNoFrom([
+  const moves = startEdits.map(edit => findMove(edit, storedMoves.get(edit.after.id), now));
+  const dates = moves.map(move => move?.date ?? null);
+  const startTimes = moves.map(move => move?.startsAt ?? null);
+  const moveTimes = moves.map(move => move?.movedAt ?? null);
+  const moveRows = db.selectNoFrom([
     sql<string>`unnest(${ids}::uuid[])`.as('id'),
     sql<string | null>`unnest(${dates}::date[])`.as('previousDate'),
     sql<Date | null>`unnest(${startTimes}::timestamptz[])`.as('previousStartsAt'),
@@ -76,7 +78,7 @@ export async function recordMoves(context: ChangeContext, edits: ActivityEdit[])
   ]);
   await db
     .updateTable('activities')
-    .from(moves.as('moves'))
+    .from(moveRows.as('moves'))
     .set(eb => ({
       previousDate: eb.ref('moves.previousDate'),
       previousStartsAt: eb.ref('moves.previousStartsAt'),
