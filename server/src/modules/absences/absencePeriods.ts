@@ -4,6 +4,7 @@ import {
   type AbsenceChange,
   type AbsencePeriod,
   type AbsencePeriodInput,
+  type NonEmptyArray,
 } from '@stickside/contract';
 
 import { getFamilyMemberIds, isInFamily } from '../../access/caller';
@@ -58,7 +59,7 @@ async function assertFamilyMember(context: Context, memberId: string): Promise<v
 async function getFamilyPeriods(
   context: Context,
   ids: string[],
-): Promise<[AbsencePeriod, ...AbsencePeriod[]]> {
+): Promise<NonEmptyArray<AbsencePeriod>> {
   const periods = await selectCurrentPeriods(context).where('id', '=', matchAnyId(ids)).execute();
   for (const { memberId } of periods) await assertFamilyMember(context, memberId);
   return [requireFound(periods[0], `absence period ${ids.join()}`), ...periods.slice(1)];

@@ -1,5 +1,3 @@
-import type { InferResult } from 'kysely';
-
 import type {
   Language,
   RouteOutput,
@@ -8,7 +6,7 @@ import type {
 } from '@stickside/contract';
 
 import type { PublicContext } from '../../context';
-import type { Database, Transaction } from '../../db/database';
+import type { Database, QueryRow, Transaction } from '../../db/database';
 import { ApplicationError, assertAllowed } from '../../errors';
 import { getClub } from '../directory/clubQueries';
 import { getCurrentMember } from '../directory/currentMember';
@@ -37,7 +35,7 @@ function selectCandidates(db: Database, email: string) {
     .orderBy('members.name');
 }
 
-type Candidate = InferResult<ReturnType<typeof selectCandidates>>[number];
+type Candidate = QueryRow<typeof selectCandidates>;
 
 /** Returns the name of `member`, with the details that distinguish it from the other `candidates`. */
 function buildCodeLabel(member: Candidate, candidates: Candidate[], language: Language): string {

@@ -6,9 +6,8 @@ import {
 } from '@stickside/contract';
 
 import { createDownloadLink } from '../../access/downloadLinks';
-import { isValidSignature, type SigningContext } from '../../access/urlSignatures';
-import type { MemberContext } from '../../context';
-import type { Database } from '../../db/database';
+import { isValidSignature } from '../../access/urlSignatures';
+import type { MemberContext, PublicContext } from '../../context';
 import { ApplicationError, assertAllowed } from '../../errors';
 import type { CsvFile } from '../../formatCsv';
 import { exportHours, resolveExportOptions, type ExportOptions } from './exportHours';
@@ -29,7 +28,7 @@ export async function createHoursExportLink(
 
 /** Checks the signature of `link`, the rights of its `adminId` and `hasHoursModule`, without a session. */
 export async function exportHoursByLink(
-  context: SigningContext & { db: Database },
+  context: PublicContext,
   link: SignedHoursExport,
 ): Promise<CsvFile> {
   const { db } = context;

@@ -1,6 +1,7 @@
 import {
   canPlanReferees,
   compareByName,
+  getVenue,
   type MatchDetail,
   type MatchMember,
 } from '@stickside/contract';
@@ -47,7 +48,7 @@ function buildRefereeFields(context: CallerContext, match: DetailRecord): Refere
   const { club, caller, now } = context;
   if (caller.memberId === null) return {};
   const isAssigner = canSetReferees(caller, match);
-  const isHomeMatch = buildFixture(club, match).home.teamId !== null;
+  const isHomeMatch = getVenue(buildFixture(club, match)) === 'home';
   const refereeMembers = listAssignedMembers(context, match, null).map(referee => ({
     ...referee,
     ...getDutyPermissions(caller, getRefereeDuty(match, referee, now)),

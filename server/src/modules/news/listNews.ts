@@ -5,6 +5,7 @@ import type { NewsSummary, RouteOutput } from '@stickside/contract';
 import { getPublicFileUrl } from '../../access/fileUrls';
 import type { CallerContext, ClubContext } from '../../context';
 import type { QueryRow } from '../../db/database';
+import { countRows } from '../../db/expressions';
 import { slicePage, type PageCursor } from '../../db/paging';
 import { listSponsors } from '../sponsors/sponsorQueries';
 
@@ -29,12 +30,9 @@ function selectSummaries({ db, club }: ClubContext, cursor: PageCursor | undefin
     .select(['id', 'clubId', 'title', 'imageFileId', 'publishedAt', 'pushSent'])
     .select(eb => [
       eb.fn<string>('substr', ['body', eb.lit(1), eb.lit(bodyPrefixLength)]).as('bodyPrefix'),
-      eb
-        .selectFrom('newsAttachments')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('newsItemId', '=', 'newsItems.id')
-        .$asScalar()
-        .as('attachmentCount'),
+      countRows(eb.selectFrom('newsAttachments').whereRef('newsItemId', '=', 'newsItems.id')).as(
+        'attachmentCount',
+      ),
     ])
     .where('clubId', '=', club.id)
     .orderBy('publishedAt', 'desc')

@@ -1,5 +1,6 @@
 import type { ClubContext } from '../../context';
 import { addLocalDays, getDayStart } from '../../localDates';
+import { hasSide } from '../activities/records/activityFragments';
 
 /** Returns who is present for the team at an uncancelled activity that overlaps the club's current day. */
 export async function listPresentMemberIds(
@@ -21,7 +22,7 @@ export async function listPresentMemberIds(
     )
     .select('memberId')
     .distinct()
-    .where(eb => eb.or({ teamId, opponentTeamId: teamId }))
+    .where(hasSide(teamId))
     .where('endsAt', '>', dayStart)
     .where('startsAt', '<', addLocalDays(dayStart, 1, club.timeZone))
     .where('status', '<>', 'cancelled')

@@ -13,7 +13,7 @@ import { compileOnce, type GetPlaceholder } from '../../db/compileOnce';
 import type { Database } from '../../db/database';
 import type { DB } from '../../db/tables';
 import { getSeasonStart } from '../../localDates';
-import { hasSide } from '../activities/records/activityFragments';
+import { hasSide, sideTeamIds } from '../activities/records/activityFragments';
 import { isBeforeJoining } from '../memberships/playerPeriods';
 
 const activity = expressionBuilder<DB, 'activities'>();
@@ -72,10 +72,7 @@ function selectOtherSideName(teamId: Expression<string>) {
     .selectFrom('teams')
     .select('teams.name')
     .where('activities.opponentTeamId', 'is not', null)
-    .where('teams.id', 'in', [
-      activity.ref('activities.teamId'),
-      activity.ref('activities.opponentTeamId').$notNull(),
-    ])
+    .where('teams.id', 'in', sideTeamIds)
     .where('teams.id', '<>', teamId);
 }
 

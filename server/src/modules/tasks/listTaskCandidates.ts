@@ -1,8 +1,8 @@
-import { compareNames, type TaskCandidate } from '@stickside/contract';
+import { compareByName, type TaskCandidate } from '@stickside/contract';
 
 import { addPhotoUrl } from '../../access/fileUrls';
 import type { ClubContext, MemberContext } from '../../context';
-import { matchAnyRow } from '../../db/expressions';
+import { countRows, matchAnyRow } from '../../db/expressions';
 import { getSeasonRange } from '../../localDates';
 import { findClashes } from '../activities/attendance/findClashes';
 import { getActivity } from '../activities/records/activityQueries';
@@ -24,17 +24,16 @@ function listCandidateRows({ db }: ClubContext, teamId: string, season: TimeRang
       'photoFileId',
       withChildNames(eb.ref('members.id'), teamId),
       hasParent(eb.ref('members.id')).as('hasParent'),
-      eb
-        .selectFrom('tasks')
-        .innerJoin('activities', 'activities.id', 'tasks.activityId')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('tasks.assigneeId', '=', 'members.id')
-        .where('tasks.teamId', '=', teamId)
-        .where('activities.status', '<>', 'cancelled')
-        .where('activities.startsAt', '>=', season.startsAt)
-        .where('activities.startsAt', '<', season.endsAt)
-        .$asScalar()
-        .as('taskCount'),
+      countRows(
+        eb
+          .selectFrom('tasks')
+          .innerJoin('activities', 'activities.id', 'tasks.activityId')
+          .whereRef('tasks.assigneeId', '=', 'members.id')
+          .where('tasks.teamId', '=', teamId)
+          .where('activities.status', '<>', 'cancelled')
+          .where('activities.startsAt', '>=', season.startsAt)
+          .where('activities.startsAt', '<', season.endsAt),
+      ).as('taskCount'),
     ])
     .where('id', '=', eb =>
       matchAnyRow(eb.selectFrom('teamAudience').select('memberId').where('teamId', '=', teamId)),
@@ -60,7 +59,7 @@ function compareCandidates(first: RankedCandidate, second: RankedCandidate): num
     Number(first.hasParent) - Number(second.hasParent) ||
     first.taskCount - second.taskCount ||
     Math.sign(second.childNames.length) - Math.sign(first.childNames.length) ||
-    compareNames(first.name, second.name)
+    compareByName(first, second)
   );
 }
 

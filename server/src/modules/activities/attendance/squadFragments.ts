@@ -4,6 +4,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { matchAnyId } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 import { hasKeeper, isKeeperFor } from '../../directory/playerFragments';
+import { sideTeamIds } from '../records/activityFragments';
 import type { GetCallerPlaceholder } from '../records/callerValues';
 
 function selectKeeperAnswers() {
@@ -24,7 +25,7 @@ export function withSquads(getPlaceholder: GetCallerPlaceholder) {
     .selectFrom('teams')
     .select(['teams.id as teamId', 'teams.requiredPlayerCount'])
     .select(jsonArrayFrom(selectKeeperAnswers()).as('keepers'))
-    .where('teams.id', 'in', [eb.ref('activities.teamId'), eb.ref('activities.opponentTeamId')])
+    .where('teams.id', 'in', sideTeamIds)
     .where('teams.id', '=', matchAnyId(getPlaceholder('staffTeamIds')));
   return eb
     .case()

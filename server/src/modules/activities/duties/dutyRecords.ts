@@ -18,7 +18,7 @@ export interface DutyRecord {
 }
 
 export function findReferee(
-  { assignments }: ActivityRecord,
+  { assignments }: Pick<ActivityRecord, 'assignments'>,
   memberId: string,
 ): Assignment | undefined {
   return assignments.find(entry => entry.role === 'referee' && entry.memberId === memberId);

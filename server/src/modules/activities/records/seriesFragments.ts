@@ -1,7 +1,7 @@
 import { expressionBuilder } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
-import { collectArray } from '../../../db/expressions';
+import { collectArray, countRows } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 import type { GetCallerPlaceholder } from './callerValues';
 
@@ -21,10 +21,7 @@ export const followingTrainings = activity
     ),
   );
 
-export const withFollowingCount = followingTrainings
-  .select(eb => eb.fn.countAll<number>().as('count'))
-  .$asScalar()
-  .as('followingCount');
+export const withFollowingCount = countRows(followingTrainings).as('followingCount');
 
 /** The following trainings that have `seriesOverrides`. */
 export const withOverriddenTrainings = jsonArrayFrom(

@@ -2,6 +2,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import { compileOnce, type GetPlaceholder } from '../../../db/compileOnce';
 import { matchAnyId } from '../../../db/expressions';
+import { hasSide } from '../../activities/records/activityFragments';
 
 interface HistoryFilter {
   clubId: string;
@@ -41,7 +42,7 @@ export const selectTeamHistories = compileOnce(
               'scoreHome',
               'scoreAway',
             ])
-            .where(eb => eb.or({ teamId: eb.ref('teams.id'), opponentTeamId: eb.ref('teams.id') }))
+            .where(hasSide(team.ref('teams.id')))
             .where('endsAt', '>', getPlaceholder('from'))
             .where('startsAt', '<', getPlaceholder('until'))
             .where('status', '=', 'played')

@@ -11,6 +11,7 @@ import type {
 import type { ClubContext } from '../../../context';
 import { getSeasonStart } from '../../../localDates';
 import { createTextKey } from '../../../textKeys';
+import { listTeamIds } from '../../activities/records/ActivityChange';
 import type { ActivitySide, ActivitySummaryRecord } from '../../activities/records/activityQueries';
 import { buildFixture } from '../../activities/responses/buildFixture';
 import { selectTeamHistories, type PlayedMatch, type TeamHistory } from './historyQueries';
@@ -94,7 +95,7 @@ export async function listTeamHistories(
   { db, club }: ClubContext,
   matches: ActivitySummaryRecord[],
 ): Promise<TeamHistory[]> {
-  const teamIds = matches.flatMap(match => match.sides.map(side => side.teamId));
+  const teamIds = matches.flatMap(listTeamIds);
   if (teamIds.length === 0) return [];
   const startTimes = matches.map(match => match.startsAt.getTime());
   const from = getHistoryStart(new Date(Math.min(...startTimes)));

@@ -14,7 +14,7 @@ import { collectArray, hideInstant } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 import { assertAllowed } from '../../../errors';
 import { addLocalDays, getDayStart, getLocalDate } from '../../../localDates';
-import { listDeclines } from '../../activities/duties/dutyRecords';
+import { findReferee, listDeclines } from '../../activities/duties/dutyRecords';
 import { isUnarchived, withDeclines } from '../../activities/records/activityFragments';
 import { selectActivitySummaries } from '../../activities/records/activityQueries';
 import { buildActivitySummary } from '../../activities/responses/buildActivitySummary';
@@ -70,12 +70,12 @@ function findClash(memberId: string, match: MatchRow, dayMatches: MatchRow[]): C
   }
   if (!match.isTimeKnown) return undefined;
   const otherMatch = dayMatches.find(
-    ({ id, isTimeKnown, startsAt, endsAt, assignments }) =>
-      id !== match.id &&
-      isTimeKnown &&
-      startsAt < match.endsAt &&
-      endsAt > match.startsAt &&
-      assignments.some(entry => entry.role === 'referee' && entry.memberId === memberId),
+    other =>
+      other.id !== match.id &&
+      other.isTimeKnown &&
+      other.startsAt < match.endsAt &&
+      other.endsAt > match.startsAt &&
+      findReferee(other, memberId) !== undefined,
   );
   return otherMatch && { type: 'referees', startsAt: otherMatch.startsAt.toISOString() };
 }
