@@ -9,19 +9,29 @@ import type {
   ActivitySummaryRecord,
 } from './records/activityQueries';
 
+function getSide({ id, sides }: ActivitySummaryRecord, teamId: string): ActivitySide {
+  return requireFound(
+    sides.find(side => side.teamId === teamId),
+    `team ${teamId} of activity ${id}`,
+  );
+}
+
+/** Throws `notFound` when `teamId` is defined and is not a side of `activity`. */
+export function assertKnownSide(activity: ActivitySummaryRecord, teamId: string | undefined): void {
+  if (teamId) getSide(activity, teamId);
+}
+
 /**
- * Returns the side of `requestedTeamId`, or else the side to which the caller is closest.
+ * Returns the side of `requestedTeamId`, or else the side in which the caller has the most rights.
  * A match between other clubs has none.
  */
 export function selectSide(
   caller: Caller,
-  { id, sides, assignments }: ActivitySummaryRecord,
+  activity: ActivitySummaryRecord,
   requestedTeamId?: string,
 ): ActivitySide | undefined {
-  if (requestedTeamId) {
-    const side = sides.find(({ teamId }) => teamId === requestedTeamId);
-    return requireFound(side, `team ${requestedTeamId} of activity ${id}`);
-  }
+  if (requestedTeamId) return getSide(activity, requestedTeamId);
+  const { sides, assignments } = activity;
   if (sides.length <= 1) return sides[0];
   const hasSubstituteInFamily = ({ teamId }: ActivitySide): boolean =>
     assignments.some(entry => entry.teamId === teamId && isInFamily(caller, entry.memberId));

@@ -12,7 +12,7 @@ import { assertAllowed } from '../../errors';
 import { findClashes } from '../activities/attendance/findClashes';
 import { canManageActivity } from '../activities/permissions';
 import { getActivity } from '../activities/records/activityQueries';
-import { selectSide } from '../activities/selectSide';
+import { assertKnownSide } from '../activities/selectSide';
 import { isKeeperFor } from '../directory/playerFragments';
 import { memberPageSize, searchMemberIds } from '../directory/searchMembers';
 import { getTeam } from '../directory/teamQueries';
@@ -80,8 +80,7 @@ export async function listSubstituteCandidates(
 ): Promise<RouteOutput<'listMatchCandidates'>> {
   const match = await getActivity(context, { itemType: 'match', id: matchId });
   assertAllowed(canManageActivity(context.caller, match), `add substitutes to match ${match.id}`);
-  // Throws `notFound` unless `teamId` is a side of `match`.
-  selectSide(context.caller, match, teamId);
+  assertKnownSide(match, teamId);
 
   const team = await getTeam(context, teamId);
   const [categoryIds, matchingIds, excludedIds] = await Promise.all([

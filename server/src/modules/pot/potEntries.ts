@@ -57,6 +57,18 @@ export function findPotEntry(
   return selectPotEntries(context).where('id', '=', entryId).executeTakeFirst();
 }
 
+/** Voids the entries that match `key`. One that is already voided keeps its `voidedById`. */
+export async function voidEntries(
+  { db, caller }: MemberContext,
+  key: { id: string } | { roundId: string },
+): Promise<void> {
+  await db
+    .updateTable('potEntries')
+    .set({ voided: true, voidedById: caller.memberId })
+    .where(eb => eb.and({ ...key, voided: false }))
+    .execute();
+}
+
 export async function listRoundEntries(
   context: CallerContext,
   roundId: string,

@@ -12,7 +12,7 @@ import { runInTransaction, type Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import { ApplicationError, assertAllowed } from '../../errors';
 import { getAudienceTeam } from '../directory/teamQueries';
-import { listRoundEntries } from './potEntries';
+import { listRoundEntries, voidEntries } from './potEntries';
 import { assertPotMembers } from './potMembers';
 import { getPotPrices, requirePrice } from './potPrices';
 
@@ -61,18 +61,13 @@ export function createPotRound(context: MemberContext, input: PotRoundInput): Pr
 /** An unknown `key.id` is stored without entries, so that its delayed `createPotRound` logs nothing. */
 export function voidPotRound(context: MemberContext, key: PotRoundKey): Promise<PotEntry[]> {
   return runInTransaction(context, async transaction => {
-    const { db, caller } = transaction;
     await insertRound(transaction, key);
-    assertAllowed(isTeamManager(caller, key.teamId), `void round ${key.id}`);
+    assertAllowed(isTeamManager(context.caller, key.teamId), `void round ${key.id}`);
     const entries = await listRoundEntries(transaction, key.id);
     if (entries.some(entry => !entry.voided && !entry.canVoid)) {
       throw new ApplicationError('voidPeriodEnded', `the void period of round ${key.id} has ended`);
     }
-    await db
-      .updateTable('potEntries')
-      .set({ voided: true, voidedById: caller.memberId })
-      .where(eb => eb.and({ roundId: key.id, voided: false }))
-      .execute();
+    await voidEntries(transaction, { roundId: key.id });
     return listRoundEntries(transaction, key.id);
   });
 }

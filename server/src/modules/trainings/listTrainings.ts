@@ -4,7 +4,7 @@ import type { RouteOutput, TrainingSummary } from '@stickside/contract';
 
 import type { CallerContext } from '../../context';
 import { slicePage } from '../../db/paging';
-import { isUnarchived } from '../activities/records/activityFragments';
+import { isOnClubSchedule } from '../activities/records/activityFragments';
 import {
   compareWithCursor,
   getActivityCursor,
@@ -23,7 +23,7 @@ export async function listTrainings(
     .where('type', '=', 'training')
     .where(compareWithCursor('>', cursor, new Date(from)))
     .where('startsAt', '<', new Date(to))
-    .where(eb => eb('endsAt', '<=', context.now).or(isUnarchived))
+    .where(isOnClubSchedule(context.now))
     .orderBy('startsAt')
     .orderBy('id')
     .limit(sql.lit(pageSize + 1))

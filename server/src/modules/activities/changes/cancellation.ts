@@ -4,7 +4,7 @@ import { matchAnyId } from '../../../db/expressions';
 import { ApplicationError, assertAllowed, requireFound } from '../../../errors';
 import { canManageActivity } from '../permissions';
 import { lockActivities, lockActivity, type ActivityRecord } from '../records/activityQueries';
-import { selectSide, type SideKey } from '../selectSide';
+import { assertKnownSide, type SideKey } from '../selectSide';
 import { applyActivityChanges } from './applyActivityChanges';
 
 interface CancellationReason {
@@ -21,7 +21,7 @@ async function lockManagedActivity(
     `cancel or restore ${key.itemType} ${key.id}`,
   );
   // An unknown `teamId` must fail here, not while the response to a committed change is built.
-  selectSide(context.caller, activity, key.teamId);
+  assertKnownSide(activity, key.teamId);
   return activity;
 }
 

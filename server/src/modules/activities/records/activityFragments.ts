@@ -176,6 +176,11 @@ export const isUnarchived = activity.or([
   ),
 ]);
 
+/** The club's schedule omits an archived activity until it has ended. */
+export function isOnClubSchedule(now: Date): Expression<SqlBool> {
+  return activity('activities.endsAt', '<=', now).or(isUnarchived);
+}
+
 /** The literal lets a prepared statement use the partial index of club events. */
 export const isClubEventRow = activity.and([
   activity('activities.type', '=', sql.lit('event')),

@@ -1,7 +1,7 @@
 import type { ActivitySummary } from '@stickside/contract';
 
 import type { CallerContext } from '../../../context';
-import { isUnarchived } from '../records/activityFragments';
+import { isOnClubSchedule } from '../records/activityFragments';
 import { selectActivitySummaries } from '../records/activityQueries';
 import { buildActivitySummary } from './buildActivitySummary';
 
@@ -14,7 +14,7 @@ export async function listDayActivities(
     .where('type', 'in', ['match', 'training'])
     .where('startsAt', '>=', new Date(from))
     .where('startsAt', '<', new Date(to))
-    .where(eb => eb('endsAt', '<=', context.now).or(isUnarchived))
+    .where(isOnClubSchedule(context.now))
     .orderBy('startsAt')
     .orderBy('id')
     .execute();

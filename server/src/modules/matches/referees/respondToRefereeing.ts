@@ -12,7 +12,7 @@ import {
 } from '../../activities/duties/dutyRecords';
 import { acceptDuty, declineDuty } from '../../activities/duties/respondToDuty';
 import { lockActivity, type ActivityRecord } from '../../activities/records/activityQueries';
-import { selectSide } from '../../activities/selectSide';
+import { assertKnownSide } from '../../activities/selectSide';
 
 interface RefereeKey {
   id: string;
@@ -27,7 +27,7 @@ async function lockMatch(
 ): Promise<ActivityRecord> {
   const match = await lockActivity(context, { itemType: 'match', id });
   // An unknown `teamId` must fail before the change commits.
-  selectSide(context.caller, match, teamId);
+  assertKnownSide(match, teamId);
   return match;
 }
 
