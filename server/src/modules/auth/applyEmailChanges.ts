@@ -6,7 +6,7 @@ import type { Mail } from '../../dependencies';
 import { addMailJobs } from './mailJobs';
 import { revokeSessions } from './revokeSessions';
 
-export interface EmailChange {
+interface EmailChange {
   memberId: string;
   previousEmail: string | null;
 }

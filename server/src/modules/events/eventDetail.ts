@@ -4,7 +4,7 @@ import type { CallerContext } from '../../context';
 import { ApplicationError, requireFound } from '../../errors';
 import { buildActivityDetail } from '../activities/responses/buildActivityDetail';
 import { getDetailRecord, type DetailRecord } from '../activities/responses/responseQueries';
-import { buildTaskFields } from '../tasks/permissions';
+import { buildTaskFields } from '../tasks/buildTask';
 
 export function buildEventDetail(context: CallerContext, event: DetailRecord): EventDetail {
   return {

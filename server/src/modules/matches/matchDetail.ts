@@ -16,7 +16,7 @@ import { buildActivityDetail } from '../activities/responses/buildActivityDetail
 import { buildFixture } from '../activities/responses/buildFixture';
 import { getDetailRecord, type DetailRecord } from '../activities/responses/responseQueries';
 import { getSideDetails, selectSide } from '../activities/selectSide';
-import { buildTaskFields } from '../tasks/permissions';
+import { buildTaskFields } from '../tasks/buildTask';
 import type { TeamHistory } from './performance/historyQueries';
 import { buildComparison, listTeamHistories } from './performance/matchComparison';
 import { canEditSide, canReadRefereeCodes, canSetReferees } from './permissions';

@@ -10,8 +10,6 @@ import {
 } from '../../localDates';
 import { mergeTimeRange } from '../activities/records/timeRange';
 
-export type { MatchSchedule };
-
 /** Applies `resolveMatchSchedule` in the IANA zone `timeZone`. */
 export function createMatchSchedule(
   startsAt: Date,

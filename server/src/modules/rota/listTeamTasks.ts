@@ -5,7 +5,7 @@ import { getSeasonRange } from '../../localDates';
 import { buildActivitySummary } from '../activities/responses/buildActivitySummary';
 import { selectSide } from '../activities/selectSide';
 import { getAudienceTeam } from '../directory/teamQueries';
-import { listReadableTasks } from '../tasks/permissions';
+import { listReadableTasks } from '../tasks/buildTask';
 import { listTeamFamilies } from './listTeamFamilies';
 import { listTeamActivities } from './rotaQueries';
 

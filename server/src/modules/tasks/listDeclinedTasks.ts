@@ -7,7 +7,7 @@ import type { CallerContext } from '../../context';
 import { matchAnyId } from '../../db/expressions';
 import { buildActivitySummary } from '../activities/responses/buildActivitySummary';
 import { selectSide } from '../activities/selectSide';
-import { buildTask } from './permissions';
+import { buildTask } from './buildTask';
 import { selectTaskActivities } from './taskActivityQueries';
 
 /**

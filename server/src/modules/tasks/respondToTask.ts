@@ -6,7 +6,7 @@ import { ApplicationError } from '../../errors';
 import { getTaskDuty } from '../activities/duties/dutyRecords';
 import { acceptDuty, authorizeHolder, declineDuty } from '../activities/duties/respondToDuty';
 import { assertNotCancelled } from '../activities/permissions';
-import { buildTask } from './permissions';
+import { buildTask } from './buildTask';
 import { getTask, lockTask } from './taskQueries';
 
 export async function acceptTask(

@@ -10,9 +10,9 @@ import {
   type ActivityRecord,
   type TaskRecord,
 } from '../activities/records/activityQueries';
-import { buildTask } from './permissions';
+import { buildTask } from './buildTask';
 
-export interface ActivityTask {
+interface ActivityTask {
   activity: ActivityRecord;
   task: TaskRecord;
 }

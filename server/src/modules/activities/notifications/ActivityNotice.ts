@@ -5,10 +5,10 @@ import { isFollowerAudience, type FollowerAudience } from '../../notifications/f
 import type { ActivityRecord, TaskRecord } from '../records/activityQueries';
 import type { Translation } from './translations';
 
-export const unassignmentTypes = ['refereeUnavailable', 'substituteUnavailable'] as const;
+const unassignmentTypes = ['refereeUnavailable', 'substituteUnavailable'] as const;
 
 /** Tells whoever assigns a duty that it has lost its holder. */
-export type UnassignmentType = (typeof unassignmentTypes)[number];
+type UnassignmentType = (typeof unassignmentTypes)[number];
 
 type NoticeSubject =
   | { type: Exclude<ActivityChangeType, 'newTeam' | 'newParentInvitation'> }

@@ -14,7 +14,7 @@ export function getDurationMs({ startsAt, endsAt }: TimeRange): number {
   return endsAt.getTime() - startsAt.getTime();
 }
 
-export function createTimeRange(startsAt: Date, durationMs: number): TimeRange {
+function createTimeRange(startsAt: Date, durationMs: number): TimeRange {
   return { startsAt, endsAt: new Date(startsAt.getTime() + durationMs) };
 }
 

@@ -2,11 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import moment from 'moment-timezone';
 
-import {
-  createMatchSchedule,
-  mergeMatchSchedule,
-  type MatchSchedule,
-} from '../../matches/matchSchedule';
+import type { MatchSchedule } from '@stickside/contract';
+
+import { createMatchSchedule, mergeMatchSchedule } from '../../matches/matchSchedule';
 import type { MatchEntry } from './MatchEntry';
 import type { MatchColumns, StoredMatch } from './matchQueries';
 
