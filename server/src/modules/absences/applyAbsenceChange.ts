@@ -4,7 +4,7 @@ import { getFamilyMemberIds } from '../../access/caller';
 import type { ChangeContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { recordDropout, type PlayerKey } from '../activities/attendance/dropouts';
-import { listAbsentDutiesByMember, type AbsentDuty } from '../activities/duties/absentDutyQueries';
+import { listAwayDutiesByMember, type AwayDuty } from '../activities/duties/awayDutyQueries';
 import { listAwayNotices } from '../activities/notifications/awayNotices';
 import { sendActivityNotices } from '../activities/notifications/sendActivityNotices';
 import { listActivitiesById } from '../activities/records/activityQueries';
@@ -19,7 +19,7 @@ import {
 /** Returns the number of recipients. */
 async function notifyStaff(
   context: ChangeContext,
-  duties: AbsentDuty[],
+  duties: AwayDuty[],
   dropouts: PlayerKey[],
 ): Promise<number> {
   const activities = await listActivitiesById(
@@ -44,14 +44,14 @@ export async function applyAbsenceChange(
   const memberIds = getFamilyMemberIds(context.caller);
   await storeEndedAbsences(context, memberIds);
   const previousKeys = await listUpcomingAbsenceKeys(context, memberIds);
-  const previousDuties = await listAbsentDutiesByMember(context, memberIds);
+  const previousDuties = await listAwayDutiesByMember(context, memberIds);
   const expectedPlayers = await listExpectedPlayers(context, memberIds);
 
   await writePeriods();
   await syncAbsenceDays(context, memberIds);
 
   const keys = await listUpcomingAbsenceKeys(context, memberIds);
-  const duties = (await listAbsentDutiesByMember(context, memberIds)).filter(
+  const duties = (await listAwayDutiesByMember(context, memberIds)).filter(
     ({ activityId, memberId }) =>
       !previousDuties.some(duty => duty.activityId === activityId && duty.memberId === memberId),
   );

@@ -53,7 +53,7 @@ async function changeEmail(
     `member ${caller.memberId}`,
   );
   const movedMembers = family.filter(
-    relative => relative === member || (moveChildren && canMoveEmail(member, relative)),
+    familyMember => familyMember === member || (moveChildren && canMoveEmail(member, familyMember)),
   );
   await db
     .updateTable('members')

@@ -63,7 +63,7 @@ function buildCodeMail({ email, language, labels = [] }: Recipient, codes: strin
 export type MailFailure = Record<'code' | 'command' | 'responseCode', unknown>;
 
 /** Leaves out an SMTP error's message, which can quote the recipient. */
-export function getLogFields(error: unknown): MailFailure {
+export function buildMailFailure(error: unknown): MailFailure {
   const { code, command, responseCode } = error as Record<string, unknown>;
   return { code, command, responseCode };
 }
@@ -82,7 +82,7 @@ async function deliverCodes(
       failureCount += 1;
       if (failureCount > 1) return;
       for (const { key, maxPerHour } of limits) await refundHit(context, key, maxPerHour);
-      log.error(getLogFields(error), 'Sending a code by e-mail failed');
+      log.error(buildMailFailure(error), 'Sending a code by e-mail failed');
     },
   };
   await (recipient
@@ -102,6 +102,6 @@ export function sendCodeMail(
   recipient: Recipient | undefined,
 ): void {
   deliverCodes(context, services, issuedCodes, recipient).catch((error: unknown) => {
-    services.log.warn(getLogFields(error), 'The delivery of a code is no longer retried');
+    services.log.warn(buildMailFailure(error), 'The delivery of a code is no longer retried');
   });
 }

@@ -3,7 +3,7 @@ import { z } from 'zod';
 
 import type { Transaction } from '../../db/database';
 import type { JobDependencies, Mail, Mailer } from '../../dependencies';
-import { getLogFields, type MailFailure } from './codeMail';
+import { buildMailFailure, type MailFailure } from './codeMail';
 
 /** With graphile-worker's backoff, the attempts span about a day. */
 const maxAttempts = 14;
@@ -25,7 +25,7 @@ export async function addMailJobs(db: Transaction, mails: Mail[]): Promise<void>
 export function attemptDelivery(mailer: Mailer, mail: Mail): Promise<MailFailure | undefined> {
   return mailer
     .sendMail(mail, { isObsolete: () => Promise.resolve(true) })
-    .then(() => undefined, getLogFields);
+    .then(() => undefined, buildMailFailure);
 }
 
 /** Makes one attempt, because the queue retries. After `maxAttempts` the mail is discarded. */

@@ -10,7 +10,7 @@ interface SessionFilter {
 
 /**
  * Ends the sessions of `memberIds` from elsewhere, with their devices' push tokens and the members'
- * calendar feeds, whose address any current or former session can have read. Every path other than
+ * calendar feeds, whose URL any current or former session can have read. Every path other than
  * a sign-out on the phone itself and expiry calls it. Returns the session count.
  */
 export async function revokeSessions(

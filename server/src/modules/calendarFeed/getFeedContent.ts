@@ -14,7 +14,7 @@ import { requireFound } from '../../errors';
 import { getClub } from '../directory/clubQueries';
 import { getCurrentMember } from '../directory/currentMember';
 import { listAgendaItems } from '../home/getHome';
-import { findFeedMemberId } from './feedAddresses';
+import { findFeedMemberId } from './feedUrls';
 
 /** A subscriber deletes the events that leave the feed, so the feed includes recent ones. */
 const pastDayCount = 30;

@@ -4,7 +4,7 @@ import type { calendarFeedRoutes } from '@stickside/contract';
 
 import { runInTransaction } from '../../db/database';
 import type { RouteHandlers } from '../../http/routeHandlers';
-import { ensureFeedUrl, findFeedUrl, revokeFeed } from './feedAddresses';
+import { ensureFeedUrl, findFeedUrl, revokeFeed } from './feedUrls';
 import { getFeedContent } from './getFeedContent';
 import { serializeFeed } from './serializeFeed';
 

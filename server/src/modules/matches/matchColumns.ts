@@ -41,8 +41,8 @@ function areSidesSwapped(match: ActivityRecord, changes: MatchChanges): boolean 
     ((changes.homeTeamId ?? changes.homeTeamName) === secondTeam ||
       (changes.opponentTeamId ?? changes.opponent) === firstTeam);
   const { isHome = match.isHome } = changes;
-  const hasNewVenue = isHome !== match.isHome;
-  return hasNewVenue !== areTeamsExchanged;
+  const isHomeChanged = isHome !== match.isHome;
+  return isHomeChanged !== areTeamsExchanged;
 }
 
 /**

@@ -73,7 +73,7 @@ export function buildNewsNotification(
 }
 
 /** Saves the attachments of the locked item `id`. `sendPush` is ignored once `pushSent` is true. */
-async function completeSave(
+async function saveAttachmentsAndNotify(
   context: MemberContext<Transaction>,
   id: string,
   { sendPush, ...changes }: NewsItemChanges,
@@ -99,7 +99,9 @@ export async function createNewsItem(
   const origin = { clubId: club.id, authorId: caller.memberId, publishedAt: now };
   const values = { id, title, body, imageFileId, ...origin };
   const row = await insertIdempotently(db, 'newsItems', values, ['authorId']);
-  return row.isInserted ? completeSave(context, row.id, input) : getNewsItem(context, row.id);
+  return row.isInserted
+    ? saveAttachmentsAndNotify(context, row.id, input)
+    : getNewsItem(context, row.id);
 }
 
 export async function updateNewsItem(
@@ -117,7 +119,7 @@ export async function updateNewsItem(
     .where(eb => eb.and({ id, clubId: club.id }))
     .returning('id')
     .executeTakeFirst();
-  return completeSave(context, requireFound(updatedRow, `news item ${id}`).id, changes);
+  return saveAttachmentsAndNotify(context, requireFound(updatedRow, `news item ${id}`).id, changes);
 }
 
 export async function deleteNewsItem(context: ClubContext<Transaction>, id: string): Promise<void> {

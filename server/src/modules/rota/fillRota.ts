@@ -20,7 +20,7 @@ import { assertActiveMembers } from '../directory/memberQueries';
 import { getTeam } from '../directory/teamQueries';
 import { listReadableTasks } from '../tasks/buildTask';
 import { assignTask } from '../tasks/manageTasks';
-import { keepTeamTasks, type TaskActivityRecord } from '../tasks/taskActivityQueries';
+import { filterTasksByTeam, type TaskActivityRecord } from '../tasks/taskActivityQueries';
 import { planRota, type PlannedTask } from './planRota';
 import { listFamilyMembers, listTeamActivities } from './rotaQueries';
 
@@ -109,8 +109,8 @@ export async function fillRota(
   const plannedTasks = await planRota(context, {
     teamId,
     slots,
-    matches: matches.map(match => keepTeamTasks(match, teamId)),
-    otherActivities: otherActivities.map(activity => keepTeamTasks(activity, teamId)),
+    matches: matches.map(match => filterTasksByTeam(match, teamId)),
+    otherActivities: otherActivities.map(activity => filterTasksByTeam(activity, teamId)),
   });
 
   if (expectedAssignments) {

@@ -10,7 +10,7 @@ import type { TimeRange } from '../activities/records/timeRange';
 import type { SideKey } from '../activities/selectSide';
 import { hasParent, withChildNames } from '../directory/memberFragments';
 import { getManagedTeamId } from './permissions';
-import { keepTeamTasks, type TaskActivityRecord } from './taskActivityQueries';
+import { filterTasksByTeam, type TaskActivityRecord } from './taskActivityQueries';
 
 type RankedCandidate = TaskCandidate & { hasParent: boolean };
 
@@ -82,7 +82,7 @@ export async function listTaskCandidates(
     .map(row => ({
       ...addPhotoUrl(context, row),
       clash: clashes.get(row.id),
-      hasDeclined: hasDeclinedTask(keepTeamTasks(activity, teamId), row.id),
+      hasDeclined: hasDeclinedTask(filterTasksByTeam(activity, teamId), row.id),
     }))
     .sort(compareCandidates);
 }

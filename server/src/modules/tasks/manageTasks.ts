@@ -48,7 +48,7 @@ export async function assignTask(
     .execute();
 }
 
-function assertOneRecipient({ assigneeId, isOpenToVolunteers }: TaskChanges): void {
+function assertCompatibleFields({ assigneeId, isOpenToVolunteers }: TaskChanges): void {
   if (assigneeId && isOpenToVolunteers) throw createFieldError('isOpenToVolunteers', 'invalid');
 }
 
@@ -62,7 +62,7 @@ export async function createTask(
   const { title, assigneeId, isOpenToVolunteers } = input;
   const activity = await lockActivity(context, activityKey);
   const teamId = getManagedTeamId(caller, activity, input.teamId);
-  assertOneRecipient(input);
+  assertCompatibleFields(input);
   const identity = { activityId: activity.id, teamId, createdBy: caller.memberId };
   const { id, isInserted } = await insertIdempotently(
     db,
@@ -88,7 +88,7 @@ export async function updateTask(
 ): Promise<Task> {
   const { task, activity } = await lockTask(context, id);
   assertAllowed(isTeamManager(context.caller, task.teamId), `change task ${id}`);
-  assertOneRecipient(changes);
+  assertCompatibleFields(changes);
   const { title = task.title, isOpenToVolunteers } = changes;
   const { assigneeId = isOpenToVolunteers ? null : task.assigneeId } = changes;
   if (assigneeId !== task.assigneeId) await assignTask(context, { ...task, assigneeId });

@@ -14,6 +14,9 @@ export function selectTaskActivities(context: ClubContext) {
 export type TaskActivityRecord = QueryRow<typeof selectTaskActivities>;
 
 /** Returns `activity` without the tasks of the other side of an internal match. */
-export function keepTeamTasks(activity: TaskActivityRecord, teamId: string): TaskActivityRecord {
+export function filterTasksByTeam(
+  activity: TaskActivityRecord,
+  teamId: string,
+): TaskActivityRecord {
   return { ...activity, tasks: activity.tasks.filter(task => task.teamId === teamId) };
 }

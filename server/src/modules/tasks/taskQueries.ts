@@ -27,7 +27,7 @@ async function getActivityKey({ db, club }: ClubContext, taskId: string): Promis
   return requireFound(key, `task ${taskId}`);
 }
 
-function findTask(activity: ActivityRecord, id: string): TaskRecord {
+function requireTask(activity: ActivityRecord, id: string): TaskRecord {
   return requireFound(
     activity.tasks.find(task => task.id === id),
     `task ${id}`,
@@ -37,7 +37,7 @@ function findTask(activity: ActivityRecord, id: string): TaskRecord {
 /** Returns a task of the club, or throws `notFound`. */
 export async function getTask(context: CallerContext, id: string): Promise<Task> {
   const activity = await getActivity(context, await getActivityKey(context, id));
-  return buildTask(context, activity, findTask(activity, id));
+  return buildTask(context, activity, requireTask(activity, id));
 }
 
 /** Locks the task's activity, which serialises all changes to its tasks, and returns both. */
@@ -46,5 +46,5 @@ export async function lockTask(
   id: string,
 ): Promise<ActivityTask> {
   const activity = await lockActivity(context, await getActivityKey(context, id));
-  return { activity, task: findTask(activity, id) };
+  return { activity, task: requireTask(activity, id) };
 }

@@ -1,5 +1,5 @@
 import type { BaseContext } from '../../../context';
-import { listAbsentDutiesByActivity, type AbsentDuty } from '../duties/absentDutyQueries';
+import { listAwayDutiesByActivity, type AwayDuty } from '../duties/awayDutyQueries';
 import type { ActivityChange } from '../records/ActivityChange';
 import type { ActivityRecord } from '../records/activityQueries';
 import type { ActivityNotice } from './ActivityNotice';
@@ -8,7 +8,7 @@ import { getAssignerAudience, getManagerAudience } from './listDutyNotices';
 
 function buildAwayNotice(
   activity: ActivityRecord,
-  { type, title, memberId, name, teamId }: AbsentDuty,
+  { type, title, memberId, name, teamId }: AwayDuty,
 ): ActivityNotice {
   return {
     type: 'duty',
@@ -27,7 +27,7 @@ function buildAwayNotice(
 /** Tells the assigners of each of `duties` in `activities` that its holder is away on its date. */
 export function listAwayNotices(
   activities: ActivityRecord[],
-  duties: AbsentDuty[],
+  duties: AwayDuty[],
 ): ActivityNotice[] {
   return activities.flatMap(activity =>
     duties
@@ -48,5 +48,5 @@ export async function listRescheduledAwayNotices(
   });
   if (activities.length === 0) return [];
   const activityIds = activities.map(({ id }) => id);
-  return listAwayNotices(activities, await listAbsentDutiesByActivity(context, activityIds));
+  return listAwayNotices(activities, await listAwayDutiesByActivity(context, activityIds));
 }

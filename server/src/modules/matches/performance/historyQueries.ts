@@ -12,8 +12,8 @@ interface HistoryFilter {
 }
 
 /**
- * Selects each of the club's teams among `teamIds` with the table of its poule, and with its played
- * matches between `from` and `until`, oldest first.
+ * Selects each of the club's teams among `teamIds` with the standings of its poule, and with its
+ * played matches between `from` and `until`, oldest first.
  */
 export const selectTeamHistories = compileOnce(
   (db, getPlaceholder: GetPlaceholder<HistoryFilter>) =>

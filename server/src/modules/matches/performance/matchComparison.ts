@@ -55,7 +55,7 @@ function listSideHistories(match: ActivitySummaryRecord, histories: TeamHistory[
     .map(history => ({ ...history, playedMatches: history.playedMatches.filter(isInRange) }));
 }
 
-/** Returns the form of the teams in `match`, with their previous match seen from `side`. */
+/** Returns the performance of the teams in `match`, with their previous match seen from `side`. */
 export function buildComparison(
   { club, now }: ClubContext,
   match: ActivitySummaryRecord,
@@ -65,8 +65,8 @@ export function buildComparison(
   const ownHistory = sideHistories.find(({ teamId }) => teamId === side.teamId);
   if (!ownHistory || match.status === 'cancelled') return undefined;
   const seasonStart = getSeasonStart(match.startsAt, club.timeZone);
-  // Only the current table is stored. It does not describe the time before a played match.
-  const usesTable =
+  // Only the current standings are stored. They do not describe the time before a played match.
+  const includesStandings =
     match.status === 'scheduled' &&
     !match.isPractice &&
     seasonStart.getTime() === getSeasonStart(now, club.timeZone).getTime();
@@ -74,7 +74,7 @@ export function buildComparison(
   const buildPerformance = (team: FixtureSide): TeamPerformance => {
     const history = sideHistories.find(({ teamId }) => teamId === team.teamId);
     return {
-      standing: usesTable
+      standing: includesStandings
         ? findStanding(history ?? ownHistory, row =>
             isSameTeam({ teamId: row.teamId, name: row.teamName }, team),
           )

@@ -46,7 +46,7 @@ export function findStanding(
   return { position, teamCount: standingRows.length, won, drawn, lost };
 }
 
-/** Returns the current form of `teamId`, or undefined when it is not a team of the club. */
+/** Returns the current performance of `teamId`, or undefined when it is not a team of the club. */
 export async function findTeamPerformance(
   { db, club, now }: ClubContext,
   teamId: string,

@@ -53,7 +53,7 @@ export async function listDeclinedMemberIds(
   return declines.map(({ memberId }) => memberId);
 }
 
-export function listTeamNames({ db, club }: ClubContext) {
+export function listActiveTeams({ db, club }: ClubContext) {
   return db
     .selectFrom('teams')
     .select(['id', 'name', 'category'])

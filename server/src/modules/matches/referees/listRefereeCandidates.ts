@@ -13,7 +13,7 @@ import {
   countTurns,
   listDeclinedMemberIds,
   listPlayerIds,
-  listTeamNames,
+  listActiveTeams,
   selectCandidates,
 } from './candidateQueries';
 import { estimateAge } from './estimateAge';
@@ -52,7 +52,7 @@ function compareCandidates(first: Candidate, second: Candidate): number {
 }
 
 async function listOlderPlayerIds(context: ClubContext): Promise<string[]> {
-  const teams = await listTeamNames(context);
+  const teams = await listActiveTeams(context);
   return listPlayerIds(
     context,
     teams.filter(team => estimateAge([team]) >= minRefereeAge).map(({ id }) => id),

@@ -31,7 +31,7 @@ async function lockMatch(
   return match;
 }
 
-function findDuty(match: ActivityRecord, memberId: string, now: Date): DutyRecord {
+function requireDuty(match: ActivityRecord, memberId: string, now: Date): DutyRecord {
   const referee = requireFound(
     findReferee(match, memberId),
     `referee ${memberId} of match ${match.id}`,
@@ -45,7 +45,7 @@ export async function acceptRefereeing(
   body: AcceptanceBody,
 ): Promise<void> {
   const match = await lockMatch(context, key);
-  await acceptDuty(context, findDuty(match, key.memberId, context.now), body);
+  await acceptDuty(context, requireDuty(match, key.memberId, context.now), body);
 }
 
 /** Declining again changes nothing. */
@@ -58,5 +58,5 @@ export async function declineRefereeing(
   const { memberId } = key;
   const hasDeclined = findDecline(match, { memberId, taskId: null }) !== undefined;
   if (hasDeclined && isInFamily(context.caller, memberId)) return;
-  await declineDuty(context, findDuty(match, memberId, context.now), body);
+  await declineDuty(context, requireDuty(match, memberId, context.now), body);
 }

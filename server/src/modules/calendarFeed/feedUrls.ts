@@ -5,7 +5,7 @@ import type { MemberContext, PublicContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { ApplicationError } from '../../errors';
 
-/** A feed's signature does not expire: the deletion of its row ends the address. */
+/** A feed's signature does not expire: the deletion of its row invalidates the URL. */
 const expiresAt = Number.MAX_SAFE_INTEGER;
 
 const tokenPattern = /^([\da-f-]{36})(.+)$/;

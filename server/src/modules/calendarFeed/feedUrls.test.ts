@@ -94,7 +94,7 @@ describe('/me/calendar-feed', () => {
   });
 });
 
-describe('the address', () => {
+describe('the feed URL', () => {
   const revokingActions: Record<string, SubscriberAction> = {
     'its revocation': ({ member }) => server.request('revokeCalendarFeed', { as: member }),
     'a sign-out from another phone': async ({ member }) =>

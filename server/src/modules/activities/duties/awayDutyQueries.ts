@@ -6,7 +6,7 @@ import { matchAnyId } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 
 /** Selects the upcoming duties that fall on an absence day of their holder, earliest first. */
-function selectAbsentDuties({ db, now }: BaseContext) {
+function selectAwayDuties({ db, now }: BaseContext) {
   const assignments = db
     .selectFrom('activityAssignments')
     .select(eb => [
@@ -42,20 +42,18 @@ function selectAbsentDuties({ db, now }: BaseContext) {
     .orderBy('startsAt');
 }
 
-export type AbsentDuty = QueryRow<typeof selectAbsentDuties>;
+export type AwayDuty = QueryRow<typeof selectAwayDuties>;
 
-export function listAbsentDutiesByMember(
+export function listAwayDutiesByMember(
   context: BaseContext,
   memberIds: string[],
-): Promise<AbsentDuty[]> {
-  return selectAbsentDuties(context).where('duty.memberId', '=', matchAnyId(memberIds)).execute();
+): Promise<AwayDuty[]> {
+  return selectAwayDuties(context).where('duty.memberId', '=', matchAnyId(memberIds)).execute();
 }
 
-export function listAbsentDutiesByActivity(
+export function listAwayDutiesByActivity(
   context: BaseContext,
   activityIds: string[],
-): Promise<AbsentDuty[]> {
-  return selectAbsentDuties(context)
-    .where('duty.activityId', '=', matchAnyId(activityIds))
-    .execute();
+): Promise<AwayDuty[]> {
+  return selectAwayDuties(context).where('duty.activityId', '=', matchAnyId(activityIds)).execute();
 }
