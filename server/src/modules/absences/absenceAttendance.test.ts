@@ -96,7 +96,7 @@ describe('an answer from before the period', () => {
     expect(await getChildRow()).toMatchObject({ state: 'absent' });
   });
 
-  it('returns when the period is removed', async () => {
+  it('is restored when the period is removed', async () => {
     const { match, child, addPeriod, removeFirstPeriod, getChildRow } =
       await createAbsenceScenario(server);
     await sendAnswer(server, match, child);
@@ -130,7 +130,7 @@ describe('an answer from before the period', () => {
 });
 
 describe('an answer from after the period', () => {
-  it('wins', async () => {
+  it('overrides the period', async () => {
     const { match, child, addPeriod, getChildRow } = await createAbsenceScenario(server);
     await addPeriod();
 
@@ -139,7 +139,7 @@ describe('an answer from after the period', () => {
     expect(await getChildRow()).toMatchObject({ state: 'present' });
   });
 
-  it('still wins after the period is extended', async () => {
+  it('overrides the period after its extension', async () => {
     const { match, child, addPeriod, editPeriods, getChildRow } =
       await createAbsenceScenario(server);
     await addPeriod();

@@ -64,7 +64,7 @@ describe('POST /absence-periods', () => {
     [{ endDate: '2027-03-14' }, 'endBeforeStart'],
     [{ startDate: '2027-03-01', endDate: '2027-03-02' }, 'pastDate'],
     [{ endDate: '2028-03-15' }, 'rangeTooLong:366'],
-  ])('refuses %o with %s', async (dates, code) => {
+  ])('rejects %o with %s', async (dates, code) => {
     const { addPeriod } = await createAbsenceScenario(server);
 
     const response = await addPeriod(dates);
@@ -72,7 +72,7 @@ describe('POST /absence-periods', () => {
     expect(response).toMatchObject({ status: 422, body: { fieldErrors: { endDate: code } } });
   });
 
-  it('refuses more than maxAbsencePeriodCount periods', async () => {
+  it('rejects more than maxAbsencePeriodCount periods', async () => {
     const { child, addPeriod } = await createAbsenceScenario(server);
     for (let index = 0; index < maxAbsencePeriodCount; index += 1) {
       await createAbsencePeriod(child, { startDate: '2027-05-01', endDate: '2027-05-01' });
@@ -104,7 +104,7 @@ describe('PATCH /absence-periods', () => {
     ]);
   });
 
-  it('counts the answers that return', async () => {
+  it('counts an activity that leaves the period in restoredCount', async () => {
     const { addPeriod, editPeriods } = await createAbsenceScenario(server);
     await addPeriod();
 

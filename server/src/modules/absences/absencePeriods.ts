@@ -43,7 +43,7 @@ export function listFamilyPeriods(context: MemberContext): Promise<AbsencePeriod
   return selectFamilyPeriods(context).execute();
 }
 
-/** Serialises the changes of two parents to one child's periods. */
+/** Serializes the changes of two parents to one child's periods. */
 async function lockFamily(context: Context): Promise<void> {
   for (const memberId of getFamilyMemberIds(context.caller).toSorted()) {
     await lockMember(context, memberId);

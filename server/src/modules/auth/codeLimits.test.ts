@@ -94,7 +94,7 @@ describe('the limits of a whole e-mail address', () => {
     expect(server.mailer.sentMail).toHaveLength(30);
   });
 
-  it('refuse the correct code after 30 wrong attempts', async () => {
+  it('reject the correct code after 30 wrong attempts', async () => {
     const { email, client } = await createMemberClient();
     const code = await client.receiveCode();
     await exceedFromThreeNetworks(email);

@@ -16,7 +16,7 @@ const maxPerHourPerNetwork = 10;
 /** Exceeds what one network can add in two of its windows, which can overlap one of the address. */
 const maxPerHourPerEmail = 3 * maxPerHourPerNetwork;
 
-/** The network's limit is first, so that what it refuses does not count for the whole address. */
+/** The network's limit is first, so that a request that it rejects does not count for `email`. */
 function buildLimits(counterName: string, { email, network }: CodeKey): HourlyLimit[] {
   return [
     { key: buildHashedKey(counterName, [email, network]), maxPerHour: maxPerHourPerNetwork },

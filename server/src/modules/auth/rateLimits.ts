@@ -96,7 +96,7 @@ export async function enforceHourlyLimit(
   }
 }
 
-/** Takes back a request that `enforceHourlyLimit` allowed at `now`, unless a new window has begun. */
+/** Subtracts a hit that `enforceHourlyLimit` allowed at `now`, unless a new window has begun. */
 export async function refundHit(
   { db, now }: BaseContext,
   key: string,
@@ -104,7 +104,7 @@ export async function refundHit(
 ): Promise<void> {
   await db
     .updateTable('rateLimits')
-    // The hits above `maxPerHour` are refused requests.
+    // The hits above `maxPerHour` are rejected requests.
     .set(eb => ({ hitCount: eb(eb.fn<number>('least', ['hitCount', eb.val(maxPerHour)]), '-', 1) }))
     .where('key', '=', key)
     .where('hitCount', '>', 0)

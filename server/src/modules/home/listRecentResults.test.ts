@@ -101,7 +101,7 @@ describe('positions', () => {
     expect((await getGuestHome(team)).items[0]?.positions).toEqual({ home: 2, away: 3 });
   });
 
-  it("ignore accents and punctuation in the opponent's name, as the match's form does", async () => {
+  it("ignore accents and punctuation in the opponent's name, as the match's comparison does", async () => {
     const team = await createTeamInSecondPosition();
     await createMatch(team, { opponent: 'Zwalüwen MO14 2' });
 

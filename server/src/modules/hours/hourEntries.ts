@@ -11,7 +11,7 @@ import { canLogHours, lockContract } from './contractQueries';
 /** Bounds a week's size, since entries of 0 hours never reach `maxHoursPerDay`. */
 const maxEntriesPerDay = 50;
 
-/** Checks `date` over all the caller's contracts. `lockMember` serialises concurrent saves. */
+/** Checks `date` over all the caller's contracts. `lockMember` serializes concurrent saves. */
 async function assertWithinDayLimits(
   { db, club, caller, now }: MemberContext<Transaction>,
   date: string,

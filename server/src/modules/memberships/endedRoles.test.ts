@@ -99,7 +99,7 @@ describe('a trainer whose role ends', () => {
 });
 
 describe('a task that is assigned while a role ends', () => {
-  it.each(['player', 'parent'] as const)('never stays with the %s', async assigneeType => {
+  it.each(['player', 'parent'] as const)('is not left assigned to the %s', async assigneeType => {
     const team = await createClubTeam(server);
     const as = await createTeamMember(team, 'manager', { isAdmin: true });
     const params = { id: (await createMatch(team)).id };

@@ -28,7 +28,7 @@ describe('GET /news', () => {
     });
   });
 
-  it('summarises an item with its excerpt, list image and attachment count', async () => {
+  it('summarizes an item with its excerpt, list image and attachment count', async () => {
     const admin = await createAdmin(await createClub(server));
     const image = await createFile(admin.club, 'newsImage');
     const attachment = await createFile(admin.club, 'newsAttachment');

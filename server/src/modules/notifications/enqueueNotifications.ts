@@ -41,7 +41,7 @@ type GroupNotification = RecipientGroup<Subject> &
   Omit<NotificationContent, 'target' | 'texts'> &
   Record<'target' | 'texts', string>;
 
-/** Text that was cut inside an emoji has a lone surrogate, which jsonb refuses. UTF-8 encoding replaces it. */
+/** Text that was cut inside an emoji has a lone surrogate, which jsonb rejects. UTF-8 encoding replaces it. */
 function replaceLoneSurrogates(_key: string, value: unknown): unknown {
   return typeof value === 'string' ? Buffer.from(value).toString() : value;
 }

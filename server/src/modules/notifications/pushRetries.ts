@@ -1,6 +1,6 @@
 const initialBackoffMs = 2_000;
 const maxBackoffMs = 60_000;
-const retryWindowMs = 10 * 60_000;
+export const retryWindowMs = 10 * 60_000;
 
 /** Whether a push whose first attempt began at `firstAttemptAt` may still be sent at `instant`. */
 export function isInRetryWindow(firstAttemptAt: Date, instant: Date): boolean {

@@ -8,7 +8,7 @@ import type { PendingPushes } from '../../db/tables';
 import type { JobDependencies, PushResult } from '../../dependencies';
 import { PushServiceError } from '../../PushServiceError';
 import { addRetryJob, addSendJob } from './pushJobs';
-import { getNextAttemptTime, isInRetryWindow } from './pushRetries';
+import { getNextAttemptTime, isInRetryWindow, retryWindowMs } from './pushRetries';
 
 /** Also the number of concurrent requests to one platform. */
 const batchSize = 50;
@@ -100,7 +100,8 @@ async function deliverPush(
     return { push, result: 'failed', errorMessage };
   }
   if (!isInRetryWindow(firstAttemptAt, clock.now())) {
-    return { push, result: 'failed', errorMessage: 'The retry window has ended' };
+    const errorMessage = `The push exceeded retryWindowMs=${retryWindowMs}`;
+    return { push, result: 'failed', errorMessage };
   }
   try {
     const data = push.target as NotificationTarget;

@@ -50,7 +50,7 @@ describe('POST /pot/rounds', () => {
     expect(await getBalance()).toBe(-400);
   });
 
-  it('returns the stored entries for a retry after a price change and a departure', async () => {
+  it('returns the stored entries for a retry after a price change and an ended role', async () => {
     const { team, player, postRound, setPrices } = await createRoundScenario();
     const firstResponse = await postRound();
     await setPrices({ beerCents: 200 });

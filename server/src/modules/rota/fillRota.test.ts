@@ -217,7 +217,7 @@ describe('saving a rota', () => {
     expect(await listTasks()).toEqual([]);
   });
 
-  it('answers the retry after a lost response with the same tasks', async () => {
+  it('returns the same tasks for a retry', async () => {
     const { fillRota, previewRota, listTasks } = await setUpRota(2);
     const slots = [{ ...driverSlot, count: 4 }];
     const body = { slots, expectedAssignments: await previewRota({ slots }) };

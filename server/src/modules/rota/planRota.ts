@@ -46,7 +46,7 @@ function assertWithinLimit(taskCount: number, limit: number): void {
   }
 }
 
-/** Lists the tasks of `match` that `slots` need and nobody has. One that awaits a volunteer stays as it is. */
+/** Lists the new and unassigned tasks that `slots` require in `match`, except those with `isOpenToVolunteers`. */
 function listMissingTasks(match: TaskActivityRecord, slots: RotaSlot[]): PlannedTask[] {
   const slotsByTitleKey = groupBy(slots, ({ title }) => getTaskTitleKey(title));
   const missingTasks = [...slotsByTitleKey].flatMap(([titleKey, titleSlots]) => {
@@ -69,7 +69,7 @@ function listAssigneeIds(families: TeamFamily[]): string[] {
   return families.flatMap(({ assignees }) => assignees.map(({ id }) => id));
 }
 
-/** A family is left out when all of its children are absent, or when it has declined a task of `match`. */
+/** A family is excluded when all of its children are absent, or when it has declined a task of `match`. */
 async function findAvailableMemberIds(
   context: MemberContext,
   match: TaskActivityRecord,

@@ -62,7 +62,7 @@ describe('a declined task', () => {
     ]);
   });
 
-  it('leaves Home when it is assigned', async () => {
+  it('is omitted from Home when it is assigned', async () => {
     const { manager, smit, params, getDeclinedTasks } = await setUpDeclinedTask();
 
     await server.request('updateTask', {
@@ -74,7 +74,7 @@ describe('a declined task', () => {
     expect(await getDeclinedTasks()).toBeUndefined();
   });
 
-  it('leaves Home when its match is cancelled', async () => {
+  it('is omitted from Home when its match is cancelled', async () => {
     const { manager, match, getDeclinedTasks } = await setUpDeclinedTask();
 
     await server.request('cancelMatch', { as: manager, params: { id: match.id } });
@@ -82,7 +82,7 @@ describe('a declined task', () => {
     expect(await getDeclinedTasks()).toBeUndefined();
   });
 
-  it('leaves Home when its match ends', async () => {
+  it('is omitted from Home when its match ends', async () => {
     const { match, getDeclinedTasks } = await setUpDeclinedTask();
 
     server.clock.setTime(match.endsAt);
@@ -90,7 +90,7 @@ describe('a declined task', () => {
     expect(await getDeclinedTasks()).toBeUndefined();
   });
 
-  it('puts whoever declined last among the candidates', async () => {
+  it('sorts the candidate with hasDeclined last', async () => {
     const { manager, match } = await setUpDeclinedTask();
 
     const { body } = await server.request('listTaskCandidates', {

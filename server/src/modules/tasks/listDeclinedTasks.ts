@@ -11,7 +11,7 @@ import { buildTask } from './buildTask';
 import { selectTaskActivities } from './taskActivityQueries';
 
 /**
- * A small query that usually finds nothing, which saves Home the building of the large one.
+ * Usually returns no rows, so that Home skips building the larger `selectTaskActivities`.
  * A decline for an earlier date of the activity counts too, because its task is still open.
  */
 function listDeclinedTaskKeys({ db, now }: CallerContext, teamIds: string[]) {

@@ -52,7 +52,7 @@ export function hasDeclinedTask(
   );
 }
 
-/** Adults precede children, and whoever declined is last. Then the fewest tasks, then parents before staff. */
+/** Sorts ascending by `hasDeclined`, `hasParent` and `taskCount`, then parents before staff. */
 function compareCandidates(first: RankedCandidate, second: RankedCandidate): number {
   return (
     Number(first.hasDeclined) - Number(second.hasDeclined) ||

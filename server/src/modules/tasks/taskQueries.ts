@@ -40,7 +40,7 @@ export async function getTask(context: CallerContext, id: string): Promise<Task>
   return buildTask(context, activity, requireTask(activity, id));
 }
 
-/** Locks the task's activity, which serialises all changes to its tasks, and returns both. */
+/** Locks the task's activity, which serializes all changes to its tasks, and returns both. */
 export async function lockTask(
   context: ClubContext<Transaction>,
   id: string,

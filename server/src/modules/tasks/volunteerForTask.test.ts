@@ -19,7 +19,7 @@ async function setUpTask(overrides: object = { isOpenToVolunteers: true }) {
 }
 
 describe('isOpenToVolunteers', () => {
-  it('asks the team when a task is created with it', async () => {
+  it('notifies the team when a task is created with it', async () => {
     const { match, manager, bakker } = await createRotaScenario(server);
 
     const { body } = await server.request('createTask', {
@@ -32,7 +32,7 @@ describe('isOpenToVolunteers', () => {
     expect(await listInboxTitles(server, bakker.parent)).toEqual(['Volunteer wanted: Fruit']);
   });
 
-  it('asks the team once when it is set twice', async () => {
+  it('notifies the team once when it is set twice', async () => {
     const { bakker, updateTask } = await setUpTask({});
 
     await updateTask({ isOpenToVolunteers: true });
@@ -96,13 +96,13 @@ describe('POST /tasks/:id/volunteer', () => {
     expect(body.tasks).toMatchObject([{ assigneeId: responses[0].body.assigneeId }]);
   });
 
-  it('returns 403 for an open task that the manager has not offered', async () => {
+  it('returns 403 for an open task without isOpenToVolunteers', async () => {
     const { bakker, volunteerAs } = await setUpTask({});
 
     expect((await volunteerAs(bakker.parent)).status).toBe(403);
   });
 
-  it('leaves the task to others when expectedStartsAt is on another date', async () => {
+  it('keeps the task open when expectedStartsAt is on another date', async () => {
     const { bakker, smit, volunteerAs } = await setUpTask();
 
     const { body } = await volunteerAs(bakker.parent, { expectedStartsAt: '2027-03-20T10:00:00Z' });

@@ -110,7 +110,7 @@ describe('a series edit from a separately changed training', () => {
     ]);
   });
 
-  it('makes that training regular again', async () => {
+  it('removes that training from followingExceptions', async () => {
     const { updateTraining, getTraining } = await setUpSeries();
     await updateTraining(1, times);
 

@@ -115,7 +115,7 @@ export function withParticipants(getPlaceholder: GetCallerPlaceholder) {
         'members.photoFileId',
         withRemindedAt,
         eb('participations.state', '=', sql.lit('unknown'))
-          // Spares the subquery for a member who has signed in themselves.
+          // Skips the subquery when the member's own `hasSignedIn` is true.
           .and('members.hasSignedIn', 'is', false)
           .and(eb.not(isOnApp(eb.ref('members.id'))))
           .as('isNotOnApp'),

@@ -113,7 +113,7 @@ describe('a dropout through an answer', () => {
     expect(await listInboxTitles(server, manager)).toEqual([dropoutTitle]);
   });
 
-  it('is not reported after two quick taps', async () => {
+  it('is not reported when absent follows present within a minute', async () => {
     const { match, child, manager } = await setUpMatch();
     await sendAnswer(server, match, child, { queueDurationMs: 800 });
 
@@ -122,7 +122,7 @@ describe('a dropout through an answer', () => {
     expect(await listInboxTitles(server, manager)).toEqual([]);
   });
 
-  it('is not reported after two quick taps that leave the offline queue an hour apart', async () => {
+  it('is not reported when answers from the same minute arrive an hour apart', async () => {
     const { match, child, manager } = await setUpMatch();
     await sendAnswer(server, match, child, { queueDurationMs: hourMs + 800 });
     server.clock.advanceMinutes(60);

@@ -9,7 +9,7 @@ import type { Participation } from './attendanceFragments';
 
 const dropoutWindowMs = 48 * 60 * 60 * 1000;
 
-/** Absent takes two taps, so a shorter presence is only the first of them. */
+/** The tap cycle reaches `absent` through `present`, so a shorter `present` is an intermediate state. */
 const minPresenceDurationMs = 60 * 1000;
 
 type Schedule = Pick<ActivityRecord, 'itemType' | 'status' | 'startsAt' | 'endsAt' | 'isTimeKnown'>;

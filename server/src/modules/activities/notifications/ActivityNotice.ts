@@ -7,7 +7,7 @@ import type { Translation } from './translations';
 
 const unassignmentTypes = ['refereeUnavailable', 'substituteUnavailable'] as const;
 
-/** Tells whoever assigns a duty that it has lost its holder. */
+/** The type of the notice for the assigners of a duty whose holder was removed. */
 type UnassignmentType = (typeof unassignmentTypes)[number];
 
 type NoticeSubject =

@@ -24,7 +24,7 @@ function buildAwayNotice(
   };
 }
 
-/** Tells the assigners of each of `duties` in `activities` that its holder is away on its date. */
+/** Returns a notice for the assigners of each of `duties`, in the order of `activities`. */
 export function listAwayNotices(
   activities: ActivityRecord[],
   duties: AwayDuty[],

@@ -144,7 +144,7 @@ describe('a schedule change', () => {
     ]);
   });
 
-  it('gives the current start of a match that is back on', async () => {
+  it('gives the current start of a restored match', async () => {
     await createFollower();
     const match = await createMatch(state.team, { status: 'cancelled' });
     await updateMatch(match, { startsAt: '2027-03-20T09:00:00Z' });

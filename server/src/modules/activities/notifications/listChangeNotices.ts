@@ -89,8 +89,8 @@ function listScheduleNotices(
 }
 
 /**
- * Returns the notices that `change` causes, in order of priority. `saved` is the activity as its
- * editor left it, with the duties that `after` has lost to their holders' memberships.
+ * Returns the notices that `change` causes, in order of priority. `saved` is `after` as it was
+ * written, still with the duties that `removeInvalidRows` has since removed.
  */
 export function listChangeNotices(
   change: ActivityChange & { saved?: ActivityRecord },

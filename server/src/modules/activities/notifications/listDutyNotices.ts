@@ -80,7 +80,7 @@ export function getAssignerAudience(
   };
 }
 
-/** Tells members of the duties that they hold in `after` and did not hold in `before`. */
+/** Returns the holders' notices for the duties that are in `after` and not in `before`. */
 export function listAssignedDutyNotices(
   before: ActivityRecord | undefined,
   after: ActivityRecord,
@@ -91,7 +91,7 @@ export function listAssignedDutyNotices(
   ];
 }
 
-/** Tells members of the duties that they held in `before` and do not hold in `after`. */
+/** Returns the holders' notices for the duties that are in `before` and not in `after`. */
 export function listReleasedDutyNotices(
   before: ActivityRecord | undefined,
   after: ActivityRecord,
@@ -102,7 +102,10 @@ export function listReleasedDutyNotices(
   ];
 }
 
-/** Tells the assigners of the duties that lost a holder, without a name that may since be anonymised. */
+/**
+ * Returns the assigners' notices for the duties that are in `before` and not in `after`. They omit
+ * the holder's name, which can already be anonymized.
+ */
 export function listUnassignmentNotices(
   before: ActivityRecord | undefined,
   after: ActivityRecord,
@@ -129,7 +132,7 @@ export function listUnassignmentNotices(
   return [...assignmentNotices, ...taskNotices];
 }
 
-/** Asks the holders of the duties that are not accepted to respond. */
+/** Returns the holders' notices for the duties in state `assigned`. */
 export function listUnconfirmedDutyNotices(activity: ActivityRecord): ActivityNotice[] {
   const referees = activity.assignments.filter(
     ({ role, state }) => role === 'referee' && state === 'assigned',
@@ -161,7 +164,7 @@ function buildDeclineNotice(
   };
 }
 
-/** Tells the assigners of each duty that was declined since `before`. */
+/** Returns the assigners' notices for the declines that are in `after` and not in `before`. */
 export function listDeclineNotices(
   before: ActivityRecord,
   after: ActivityRecord,

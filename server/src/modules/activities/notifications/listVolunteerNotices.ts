@@ -3,7 +3,10 @@ import type { ActivityRecord } from '../records/activityQueries';
 import type { ActivityNotice } from './ActivityNotice';
 import { getManagerAudience } from './listDutyNotices';
 
-/** Asks the team to take each task that has opened to volunteers, except those who declined it. */
+/**
+ * Returns a notice for each task whose `isOpenToVolunteers` became true, for its team except the
+ * members who declined it.
+ */
 export function listVolunteerRequestNotices(
   before: ActivityRecord | undefined,
   after: ActivityRecord,
@@ -25,7 +28,7 @@ export function listVolunteerRequestNotices(
     }));
 }
 
-/** Tells the managers, and the volunteer's parents, who took each task that has a new assignee. */
+/** Returns a notice for each task with a new assignee, for the managers and the assignee's parents. */
 export function listVolunteerNotices(
   before: ActivityRecord,
   after: ActivityRecord,

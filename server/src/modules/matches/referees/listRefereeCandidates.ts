@@ -35,8 +35,8 @@ function getRank({ turnCount, clash, hasDeclined, age }: Candidate): (typeof ran
 }
 
 /**
- * Within a rank: referees by fewest turns, then members with a team, then the oldest. Whoever
- * declined another match on the date is last, because declining lowers their `turnCount`.
+ * Within a rank: referees by fewest turns, then members with a team, then the oldest. A candidate
+ * with `hasDeclinedDate` is last, because declining lowers their `turnCount`.
  */
 function compareCandidates(first: Candidate, second: Candidate): number {
   const compareBy = (getKey: (candidate: Candidate) => number | boolean): number =>

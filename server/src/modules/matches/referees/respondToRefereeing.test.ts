@@ -37,7 +37,7 @@ async function setUpReferee(matchOverrides = {}) {
 }
 
 describe('accepting', () => {
-  it('is offered to a referee who is asked, on the match and on Home', async () => {
+  it('is offered to a referee in state assigned, on the match and on Home', async () => {
     const { referee, getMatch } = await setUpReferee();
 
     const { body: home } = await server.request('getHome', { as: referee });
@@ -48,7 +48,7 @@ describe('accepting', () => {
     ]);
   });
 
-  it('confirms the referee, also when it is repeated', async () => {
+  it('sets state accepted, also when the request is repeated', async () => {
     const { accept } = await setUpReferee();
     await accept();
 
@@ -59,7 +59,7 @@ describe('accepting', () => {
     ]);
   });
 
-  it('is refused for a cancelled match', async () => {
+  it('returns activityCancelled for a cancelled match', async () => {
     const { accept } = await setUpReferee({ status: 'cancelled' });
 
     expect((await accept()).body.code).toBe('activityCancelled');
@@ -87,7 +87,7 @@ describe('accepting', () => {
     expect(body.items[0]?.body).toContain('Please accept or decline – Referee duty for Daan');
   });
 
-  it('holds when a second referee is added', async () => {
+  it('keeps state accepted when a second referee is added', async () => {
     const { admin, referee, accept, updateMatch } = await setUpReferee();
     await accept();
 
@@ -104,14 +104,14 @@ describe.each(['accept', 'decline'] as const)('a request to %s', action => {
     expect((await setup[action]({}, await createParent(setup.referee))).status).toBe(200);
   });
 
-  it('is refused for a date that the match no longer has', async () => {
+  it('returns dutyChanged when expectedStartsAt is on another date', async () => {
     const setup = await setUpReferee();
     await setup.updateMatch({ startsAt: nextWeek });
 
     expect((await setup[action]({ expectedStartsAt: startsAt })).body.code).toBe('dutyChanged');
   });
 
-  it('is refused after the match', async () => {
+  it('returns matchAlreadyPlayed after the match', async () => {
     const setup = await setUpReferee({ startsAt: '2027-03-06T10:00:00Z' });
 
     expect((await setup[action]()).body.code).toBe('matchAlreadyPlayed');
@@ -128,7 +128,7 @@ describe.each(['accept', 'decline'] as const)('a request to %s', action => {
 describe('declining', () => {
   const reason = 'Working';
 
-  it('frees the slot, and shows a planner who declined and why', async () => {
+  it('moves the referee from refereeMembers to refereeDeclines, with the reason', async () => {
     const { decline, getMatch } = await setUpReferee();
 
     await decline({ reason });
@@ -168,7 +168,7 @@ describe('declining', () => {
     expect(await listInboxTitles(server, admin)).toEqual(['Eva Smit declined: Referee']);
   });
 
-  it('does not notify an assigner who has lost their rights', async () => {
+  it('does not notify an assigner who is no longer an admin', async () => {
     const { team, admin, decline } = await setUpReferee();
     await server.request('updateMember', {
       as: await createAdmin(team.club),
@@ -181,7 +181,7 @@ describe('declining', () => {
     expect(await listInboxTitles(server, admin)).toEqual([]);
   });
 
-  it('is forgotten when the member is assigned again', async () => {
+  it('is deleted when the member is assigned again', async () => {
     const { referee, decline, updateMatch } = await setUpReferee();
     await decline();
 
@@ -208,7 +208,7 @@ describe('declining', () => {
   });
 });
 
-describe('a referee who is lost', () => {
+describe('a referee who becomes unavailable', () => {
   type Setup = Awaited<ReturnType<typeof setUpReferee>>;
   const days = { startDate: '2027-03-13', endDate: '2027-03-13' };
 
@@ -224,21 +224,24 @@ describe('a referee who is lost', () => {
       async ({ team, referee: { id } }: Setup) =>
         server.request('deactivateMember', { as: await createAdmin(team.club), params: { id } }),
     ],
-  ])('sends "%s" to the assigner, the coordinators and the staff', async (title, loseReferee) => {
-    const setup = await setUpReferee();
-    const { team, admin } = setup;
-    const members = [
-      admin,
-      await createMember(team.club, { isRefereeCoordinator: true }),
-      await createTeamMember(team, 'coach'),
-      await createAdmin(team.club),
-      await createTeamMember(team, 'player'),
-    ];
+  ])(
+    'sends "%s" to the assigner, the coordinators and the staff',
+    async (title, makeUnavailable) => {
+      const setup = await setUpReferee();
+      const { team, admin } = setup;
+      const members = [
+        admin,
+        await createMember(team.club, { isRefereeCoordinator: true }),
+        await createTeamMember(team, 'coach'),
+        await createAdmin(team.club),
+        await createTeamMember(team, 'player'),
+      ];
 
-    await loseReferee(setup);
+      await makeUnavailable(setup);
 
-    const titles = await Promise.all(members.map(member => listInboxTitles(server, member)));
-    const expected = [expect.stringContaining(title)];
-    expect(titles).toEqual([expected, expected, expected, [], []]);
-  });
+      const titles = await Promise.all(members.map(member => listInboxTitles(server, member)));
+      const expected = [expect.stringContaining(title)];
+      expect(titles).toEqual([expected, expected, expected, [], []]);
+    },
+  );
 });
