@@ -36,6 +36,13 @@ describe('appendOlderPage', () => {
     expect(history).toEqual(buildPage([4, 3], 'before3'));
   });
 
+  it("keeps the history's `revision`", () => {
+    const history = { ...buildPage([4], 'before4'), revision: 'first' };
+    const page = { ...buildPage([3]), revision: 'second' };
+
+    expect(appendOlderPage(history, page, 'before4').revision).toBe('first');
+  });
+
   it('ignores a page that does not follow the history', () => {
     const history = buildPage([9], 'before9');
 

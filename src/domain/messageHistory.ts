@@ -38,7 +38,7 @@ export function appendOlderPage(
   cursor: string,
 ): MessageHistory {
   if (history.nextCursor !== cursor) return history;
-  return { items: [...history.items, ...page.items], nextCursor: page.nextCursor };
+  return { ...history, items: [...history.items, ...page.items], nextCursor: page.nextCursor };
 }
 
 /** Extends `latestPage` with older pages to `messageCount` messages, or until a request fails. */
