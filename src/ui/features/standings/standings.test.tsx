@@ -18,6 +18,7 @@ describe('updating standings', () => {
   async function openForm() {
     const app = new TestApp();
     const standings = { poule, teams: [teamFixture], items };
+    app.server.respond('getTeamSchedule', { team, items: [] });
     app.server.respond('getTeamStandings', { team, poule, items, canEdit: true });
     app.server.respond('getPouleStandings', standings);
     app.server.respond('createStandingRow', standings);
@@ -82,6 +83,21 @@ describe('updating standings', () => {
     expect(server.getRequests('deleteStandingRow')).toMatchObject([
       { params: { id: items[1]?.id } },
     ]);
+  });
+
+  it("shows the new position on the team's other tabs after a save", async () => {
+    const { server } = await openForm();
+    const standing = { position: 2, teamCount: 2, won: 7, drawn: 0, lost: 0 };
+    const rankedTeam = { ...team, performance: { standing, recentOutcomes: [] } };
+    server.respond('getTeamSchedule', { team: rankedTeam, items: [] });
+    await press(/Kievit D1/);
+    await enterText('Won', '7');
+    await press('Save');
+
+    await press('Back');
+    await press('Schedule');
+
+    expect(screen.getByText('2nd')).toBeVisible();
   });
 
   it.each([

@@ -1,4 +1,5 @@
-import type { PouleStandings, RouteName, SingleStandingRow } from '@stickside/contract';
+import { pouleRouteNames } from '@data/query/routeGroups';
+import type { PouleStandings, SingleStandingRow } from '@stickside/contract';
 import {
   useRouteMutation,
   useRouteQuery,
@@ -9,12 +10,6 @@ import {
   type SaveMutation,
 } from '@ui/shared/api';
 import { useRuntime } from '@ui/shared/runtime';
-
-const standingsRouteNames: readonly RouteName[] = [
-  'getPouleStandings',
-  'getTeamStandings',
-  'listPoules',
-];
 
 export function usePouleStandingsQuery(pouleId: string): RouteQuery<'getPouleStandings'> {
   return useRouteQuery('getPouleStandings', { params: { id: pouleId } }, { staleTime: 0 });
@@ -32,7 +27,7 @@ export function useSaveStandingRowMutation(
     id: rowId,
     create: body => api.request('createStandingRow', { params, body }),
     update: (id, body) => api.request('updateStandingRow', { params: { id }, body }),
-    invalidates: standingsRouteNames,
+    invalidates: pouleRouteNames,
     onSuccess: standings => setRouteData('getPouleStandings', { params }, standings),
   });
 }
@@ -40,5 +35,5 @@ export function useSaveStandingRowMutation(
 export function useDeleteStandingRowMutation(
   onSuccess: () => void,
 ): RouteMutation<'deleteStandingRow'> {
-  return useRouteMutation('deleteStandingRow', { invalidates: standingsRouteNames, onSuccess });
+  return useRouteMutation('deleteStandingRow', { invalidates: pouleRouteNames, onSuccess });
 }
