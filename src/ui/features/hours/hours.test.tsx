@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildContract, hourEntryFixture } from '@dev/fakeServer/fixtures/hours';
 import { clubFixture, memberFixture } from '@dev/fakeServer/fixtures/session';
-import { enterText, pickDateTime, press, TestApp } from '@dev/testing/TestApp';
+import { advanceTimers, enterText, pickDateTime, press, TestApp } from '@dev/testing/TestApp';
 
 async function openMore(contracts = [buildContract()], isAdmin = false) {
   const app = new TestApp({
@@ -220,6 +220,22 @@ describe("the club's contracts", () => {
     await pressContractAction('Delete contract');
 
     expect(await screen.findByText('No contracts yet')).toBeVisible();
+  });
+
+  it('stays on the list when a deletion succeeds after the user went back', async () => {
+    const responseDelayMs = 1_000;
+    const { server } = await openAllContracts(buildContract({ hasHours: false, items: [] }));
+    server.respond('deleteContract', async () => {
+      await new Promise<void>(resolve => setTimeout(resolve, responseDelayMs));
+      return undefined;
+    });
+    server.respond('listContracts', { items: [] });
+    await pressContractAction('Delete contract');
+    await press('Back');
+
+    await advanceTimers(responseDelayMs);
+
+    expect(screen.getByText('No contracts yet')).toBeVisible();
   });
 
   it('shows an error instead of deleting when `hasHours` is true', async () => {

@@ -14,7 +14,9 @@ export function ContractMenu({ contract }: { contract: Contract }): ReactNode {
   const confirmDelete = useConfirmDelete();
   const { showToast } = useToast();
   const { id, title, memberName, hasHours } = contract;
-  const deleteMutation = useDeleteContractMutation(() => navigation.goBack());
+  const deleteMutation = useDeleteContractMutation(() => {
+    if (navigation.isFocused()) navigation.goBack();
+  });
 
   function deleteContract(): void {
     if (hasHours) {
