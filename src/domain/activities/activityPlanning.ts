@@ -75,3 +75,8 @@ export function listPermittedTeams(
     .map(({ teamId, teamName }) => [teamId, { id: teamId, name: teamName }] as const);
   return [...new Map(entries).values()];
 }
+
+/** Returns the id that a form preselects: that of the only one of `teams`. */
+export function findOnlyTeamId(teams: TeamReference[] | undefined): string | undefined {
+  return teams?.length === 1 ? teams[0]?.id : undefined;
+}

@@ -2,17 +2,16 @@ import { z } from 'zod';
 
 import {
   getTaskTitleKey,
-  getVenue,
   groupBy,
   maxRotaSlotCount,
   maxSlotTaskCount,
   rotaBodySchema,
   rotaSlotSchema,
-  type ActivitySummary,
   type RotaSlot,
   type TeamTasks,
 } from '@stickside/contract';
 
+import { isAwayMatch } from '../matches/matchVenue';
 import { getTaskCategory } from '../matches/taskCategories';
 import { groupTasksByActivity } from './seasonDuties';
 
@@ -35,10 +34,6 @@ export const rotaFormSchema = z.object({
 });
 export type RotaFormValues = z.input<typeof rotaFormSchema>;
 
-export function isAwayMatch({ fixture }: ActivitySummary): boolean {
-  return fixture !== undefined && getVenue(fixture) === 'away';
-}
-
 /** Returns a slot for each task that recurs in the season, with its median count. */
 function listRecurringSlots(teamTasks: TeamTasks): RotaSlot[] {
   const matchSlots = groupTasksByActivity(teamTasks)
@@ -56,7 +51,7 @@ function listRecurringSlots(teamTasks: TeamTasks): RotaSlot[] {
   return [...groupBy(matchSlots, ({ title }) => getTaskTitleKey(title)).values()]
     .filter(slots => slots.length >= minRecurringMatchCount)
     .map(slots => {
-      // A task that only one match of a venue has is an exception there.
+      // A venue counts only when at least two of its matches have the task.
       const [venue = 'all', ...otherVenues] = [...groupBy(slots, slot => slot.matches)]
         .filter(([, venueSlots]) => venueSlots.length > 1)
         .map(([matches]) => matches);

@@ -28,14 +28,22 @@ function addTeamOptions(question: ImportQuestion, teamOptions: ImportOption[]): 
   return { ...question, options: [...question.options, ...otherTeams] };
 }
 
+function countGroupQuestions(
+  { questionCount, unansweredCount }: ImportResult['questionGroups'][number],
+  status: QuestionStatus,
+): number {
+  return status === 'answered' ? questionCount - unansweredCount : unansweredCount;
+}
+
 /** Returns the groups with their questions of `status`. Each question has all its valid options. */
 export function listQuestionGroups(result: ImportResult, status: QuestionStatus): QuestionGroup[] {
   const isAnswered = status === 'answered';
-  return result.questionGroups.flatMap(({ id, type, questionCount, unansweredCount }) => {
+  return result.questionGroups.flatMap(group => {
+    const { id, type } = group;
     const questions = result.questions
       .filter(({ groupId, answer }) => groupId === id && (answer !== undefined) === isAnswered)
       .map(question => addTeamOptions(question, result.teamOptions));
-    const totalCount = isAnswered ? questionCount - unansweredCount : unansweredCount;
+    const totalCount = countGroupQuestions(group, status);
     return totalCount > 0
       ? { id, type, questions, unlistedCount: totalCount - questions.length }
       : [];
@@ -43,11 +51,7 @@ export function listQuestionGroups(result: ImportResult, status: QuestionStatus)
 }
 
 export function countQuestions({ questionGroups }: ImportResult, status: QuestionStatus): number {
-  return questionGroups.reduce(
-    (count, { questionCount, unansweredCount }) =>
-      count + (status === 'answered' ? questionCount - unansweredCount : unansweredCount),
-    0,
-  );
+  return questionGroups.reduce((count, group) => count + countGroupQuestions(group, status), 0);
 }
 
 /** Returns the option that a group's answer selects: the only one of `kind`. */

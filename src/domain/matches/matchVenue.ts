@@ -1,7 +1,11 @@
-import type { ActivitySummary } from '@stickside/contract';
+import { getVenue, type ActivitySummary } from '@stickside/contract';
 
-/** An internal match is at home for both teams. A match between other clubs has no venue. */
+/** Like `getVenue`, but undefined for a match between other clubs and for other activities. */
 export function getMatchVenue({ fixture }: ActivitySummary): 'home' | 'away' | undefined {
-  if (fixture?.home.teamId) return 'home';
-  return fixture?.away.teamId ? 'away' : undefined;
+  if (!fixture || (!fixture.home.teamId && !fixture.away.teamId)) return undefined;
+  return getVenue(fixture);
+}
+
+export function isAwayMatch(activity: ActivitySummary): boolean {
+  return getMatchVenue(activity) === 'away';
 }

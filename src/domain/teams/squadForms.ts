@@ -8,13 +8,7 @@ import {
 } from '@stickside/contract';
 
 import { createChangeTracker } from '../createChangeTracker';
-
-/** An empty field is null. */
-const integerTextSchema = z
-  .string()
-  .trim()
-  .regex(/^\d{0,9}$/, 'invalidInteger')
-  .transform(text => (text === '' ? null : Number(text)));
+import { integerTextSchema } from './integerTextSchema';
 
 export const teamSettingsFormSchema = teamSettingsSchema.extend({
   requiredPlayerCount: integerTextSchema.pipe(teamSettingsSchema.shape.requiredPlayerCount),

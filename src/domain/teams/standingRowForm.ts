@@ -7,17 +7,15 @@ import {
   type StandingRow,
 } from '@stickside/contract';
 
+import { integerTextSchema } from './integerTextSchema';
+
 export type StandingCountName = 'won' | 'drawn' | 'lost' | 'goalsFor' | 'goalsAgainst';
 
 type StandingRowValues = Pick<SingleStandingRow, 'teamName' | 'teamId'> &
   Record<StandingCountName | 'deductedPoints', string>;
 
 /** An empty field counts as 0. */
-const countTextSchema = z
-  .string()
-  .trim()
-  .regex(/^\d{0,9}$/, 'invalidInteger')
-  .transform(Number);
+const countTextSchema = integerTextSchema.transform(count => count ?? 0);
 
 /** Parses the typed values to a row whose name and club team are not among `otherRows`. */
 export function createStandingRowSchema(

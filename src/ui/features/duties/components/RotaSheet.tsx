@@ -3,7 +3,8 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { getDateInZone } from '@domain/dates';
-import { isAwayMatch, proposeSlots, rotaFormSchema } from '@domain/duties/rotaForm';
+import { proposeSlots, rotaFormSchema } from '@domain/duties/rotaForm';
+import { isAwayMatch } from '@domain/matches/matchVenue';
 import { maxTaskTitleLength, type ActivitySummary, type TeamTasks } from '@stickside/contract';
 import { EmptyState } from '@ui/shared/components';
 import { DayField, FormSheet, useZodForm } from '@ui/shared/forms';

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
-import { isAwayMatch } from '@domain/duties/rotaForm';
 import {
   groupTasksByActivity,
   groupTasksByFamily,
   type FamilyDuties,
 } from '@domain/duties/seasonDuties';
 import { splitFixtureName } from '@domain/matches/fixtureNames';
+import { isAwayMatch } from '@domain/matches/matchVenue';
 import {
   getTaskTitleKey,
   groupBy,

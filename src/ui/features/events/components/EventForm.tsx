@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { listPermittedTeams } from '@domain/activities/activityPlanning';
+import { findOnlyTeamId, listPermittedTeams } from '@domain/activities/activityPlanning';
 import { canPlanEvents } from '@stickside/contract';
 import { TimeRangeFields } from '@ui/shared/activities/form/TimeRangeFields';
 import { Card, ListRow, ToggleRow } from '@ui/shared/components';
@@ -17,11 +17,10 @@ import { DeadlineFields } from './DeadlineFields';
 export function EventForm({ event, teamId, day }: EventFormOptions): ReactNode {
   const { t } = useTranslation();
   const teams = listPermittedTeams(useCurrentMember(), canPlanEvents);
-  const onlyTeamId = teams.length === 1 ? teams[0]?.id : undefined;
   const isForClub = teamId === null;
   const [keepsReplies, setKeepsReplies] = useState(true);
   const submitOptions = useEventForm(
-    { event, day, teamId: isForClub ? null : (teamId ?? onlyTeamId) },
+    { event, day, teamId: isForClub ? null : (teamId ?? findOnlyTeamId(teams)) },
     { keepsReplies },
   );
   const { control } = submitOptions.form;

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MatchMember } from '@stickside/contract';
-import { Avatar, ListRow, RowSection, Tag } from '@ui/shared/components';
+import { PersonRow, RowSection, Tag } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useSession } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
@@ -12,12 +12,11 @@ import type { MatchSectionProps } from '../hooks/useMatchActions';
 function MemberRow({ member }: { member: MatchMember }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
-  const { id, name, photoUrl, team } = member;
+  const { id, name, team } = member;
   const isUser = useSession().member?.id === id;
   return (
-    <ListRow
-      leading={<Avatar name={name} photoUrl={photoUrl} />}
-      title={name}
+    <PersonRow
+      person={member}
       subtitle={team && <TeamName teamId={team.id} name={team.name} variant="caption" />}
       trailing={isUser && <Tag tone="duty" label={t('common.you')} />}
       onPress={() => navigation.navigate('PlayerProfile', { id, name })}

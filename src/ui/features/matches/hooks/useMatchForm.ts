@@ -1,4 +1,4 @@
-import { listPermittedTeams } from '@domain/activities/activityPlanning';
+import { findOnlyTeamId, listPermittedTeams } from '@domain/activities/activityPlanning';
 import { getDefaultTimeRange } from '@domain/activities/activityTimes';
 import {
   createMatchFormValues,
@@ -37,13 +37,12 @@ export function useMatchForm({ match, teamId, day }: MatchFormOptions): MatchFor
   const staffTeams = listPermittedTeams(member, canPlanPracticeMatches);
   const isOpponentStaff = staffTeams.some(team => team.id === original?.opponentTeamId);
   const teams = member.isAdmin || isOpponentStaff ? undefined : staffTeams;
-  const onlyTeam = teams?.length === 1 ? teams[0] : undefined;
   const form = useZodForm(
     matchFormSchema,
     original
       ? getMatchFormValues(original)
       : createMatchFormValues({
-          homeTeamId: teamId ?? onlyTeam?.id ?? null,
+          homeTeamId: teamId ?? findOnlyTeamId(teams) ?? null,
           isPractice: !member.isAdmin,
           startsAt: getDefaultTimeRange(now, 0, day).startsAt,
           refereeCodes: member.isAdmin ? '' : undefined,

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { getPrincipal } from '@domain/teams/getPrincipal';
 import { isInTeamAudience, type CurrentMember, type TeamReference } from '@stickside/contract';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { useCurrentMember } from '@ui/shared/runtime';
@@ -9,7 +10,7 @@ import { TeamPot } from '../components/TeamPot';
 
 /** Returns the team whose pot `member` may read, when there is exactly one or `linkedTeamId` selects one. */
 function findOnlyPotTeam(member: CurrentMember, linkedTeamId?: string): TeamReference | undefined {
-  const principal = { ...member, memberId: member.id };
+  const principal = getPrincipal(member);
   const [firstRole, ...otherRoles] = member.familyRoles.filter(
     ({ teamId }) =>
       isInTeamAudience(principal, teamId) && (!linkedTeamId || teamId === linkedTeamId),

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listPermittedTeams } from '@domain/activities/activityPlanning';
+import { findOnlyTeamId, listPermittedTeams } from '@domain/activities/activityPlanning';
 import { canPlanTrainings } from '@stickside/contract';
 import { TimeRangeFields } from '@ui/shared/activities/form/TimeRangeFields';
 import { ChoiceField, FormScreen } from '@ui/shared/forms';
@@ -17,8 +17,7 @@ export function TrainingForm({ training, teamId, day }: TrainingFormOptions): Re
   const { t } = useTranslation();
   const member = useCurrentMember();
   const teams = member.isAdmin ? undefined : listPermittedTeams(member, canPlanTrainings);
-  const onlyTeamId = teams?.length === 1 ? teams[0]?.id : undefined;
-  const submitOptions = useTrainingForm({ training, day, teamId: teamId ?? onlyTeamId });
+  const submitOptions = useTrainingForm({ training, day, teamId: teamId ?? findOnlyTeamId(teams) });
   const { control } = submitOptions.form;
 
   return (

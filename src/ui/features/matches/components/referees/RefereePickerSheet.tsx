@@ -9,12 +9,11 @@ import { CandidateRow } from '@ui/shared/duties/CandidateRow';
 import { SectionedList, Sheet } from '@ui/shared/layout';
 import { useDebouncedSearch } from '@ui/shared/pickers';
 import { useNow } from '@ui/shared/runtime';
-import { TeamName } from '@ui/shared/teams/TeamName';
 import { spacing } from '@ui/shared/theme';
 
 import { useMatchCandidatesQuery } from '../../hooks/matchQueries';
+import { CandidateDetails } from '../CandidateDetails';
 import { CandidateListFooter } from '../CandidateListFooter';
-import { RefereeHistory } from './RefereeHistory';
 
 interface RefereePickerSheetProps {
   title: string;
@@ -47,7 +46,6 @@ export function RefereePickerSheet({
   const typedName = searchText.trim();
 
   function renderCandidate(candidate: MatchCandidate): ReactNode {
-    const { team } = candidate;
     return (
       <CandidateRow
         role="radio"
@@ -55,8 +53,7 @@ export function RefereePickerSheet({
         isSelected={false}
         onPress={() => onSelect(candidate)}
       >
-        {team && <TeamName teamId={team.id} name={team.name} variant="caption" />}
-        <RefereeHistory candidate={candidate} />
+        <CandidateDetails candidate={candidate} />
       </CandidateRow>
     );
   }

@@ -19,14 +19,13 @@ import { useConfirmDiscard, type ConfirmationOptions } from '@ui/shared/feedback
 import { useFormSubmit } from '@ui/shared/forms';
 import { joinDetails } from '@ui/shared/i18n';
 import { SectionedList, Sheet } from '@ui/shared/layout';
-import { TeamName } from '@ui/shared/teams/TeamName';
 import { spacing } from '@ui/shared/theme';
 
 import { useUpdateAssignments } from '../../hooks/matchQueries';
 import { useCandidateSelection } from '../../hooks/useCandidateSelection';
 import type { MatchSheetProps } from '../../hooks/useMatchActions';
+import { CandidateDetails } from '../CandidateDetails';
 import { CandidateListFooter } from '../CandidateListFooter';
-import { RefereeHistory } from '../referees/RefereeHistory';
 
 /** Picks the referees or substitutes of a match from the whole club, with clash warnings. */
 export function CandidateSheet({
@@ -74,7 +73,6 @@ export function CandidateSheet({
   }
 
   function renderCandidate(candidate: Candidate): ReactNode {
-    const { team, isExternal } = candidate;
     return (
       <CandidateRow
         role="checkbox"
@@ -82,10 +80,9 @@ export function CandidateSheet({
         isSelected={includesCandidate(selection, candidate)}
         onPress={() => actions.toggleCandidate(candidate)}
       >
-        {team && <TeamName teamId={team.id} name={team.name} variant="caption" />}
-        <RefereeHistory candidate={candidate} />
+        <CandidateDetails candidate={candidate} />
         {candidate.isKeeper && <Tag tone="training" label={t('squad.keeper')} />}
-        {isExternal && <Caption>{t('matches.externalReferee')}</Caption>}
+        {candidate.isExternal && <Caption>{t('matches.externalReferee')}</Caption>}
       </CandidateRow>
     );
   }

@@ -3,13 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import type { MatchCandidate } from '@stickside/contract';
 import { Caption, Tag } from '@ui/shared/components';
+import { TeamName } from '@ui/shared/teams/TeamName';
 
-/** A candidate's turns this season, and whether they declined. It follows their team's name. */
-export function RefereeHistory({ candidate }: { candidate: MatchCandidate }): ReactNode {
+/** A candidate's team and, for a referee, `turnCount` and `hasDeclined`. */
+export function CandidateDetails({ candidate }: { candidate: MatchCandidate }): ReactNode {
   const { t } = useTranslation();
   const { team, turnCount, hasDeclined } = candidate;
   return (
     <>
+      {team && <TeamName teamId={team.id} name={team.name} variant="caption" />}
       {turnCount !== undefined && (
         <Caption>
           {team && '· '}
