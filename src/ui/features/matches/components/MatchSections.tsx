@@ -12,10 +12,10 @@ import type { MatchSectionProps } from '../hooks/useMatchActions';
 import { CodeSections } from './CodeSections';
 import { ComparisonSection } from './ComparisonSection';
 import { MatchFacts } from './MatchFacts';
-import { SubstituteSection } from './MemberSections';
 import { RefereeRow } from './referees/RefereeRow';
 import { RefereeSection } from './referees/RefereeSection';
 import { SquadBanner } from './SquadBanner';
+import { SubstituteSection } from './SubstituteSection';
 
 export const matchTabNames = ['info', 'referees', 'attendance', 'tasks'] as const;
 

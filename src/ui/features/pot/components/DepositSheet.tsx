@@ -13,7 +13,7 @@ import {
 import { ChoiceField, FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 
 import { useSubmitEntry } from '../hooks/entryQueries';
-import { PotMemberField } from './PotFields';
+import { PotMemberField } from './PotMemberField';
 
 /** Sets the sign of `amountCents`, because the decimal keypad has no minus key. */
 const directions = ['deposit', 'refund'] as const;

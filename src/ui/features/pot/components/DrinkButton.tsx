@@ -9,7 +9,7 @@ import { spacing, usePalette } from '@ui/shared/theme';
 
 import { useSendEntryMutation } from '../hooks/entryQueries';
 import { usePotFormatters } from '../hooks/usePotFormatters';
-import { EntryTile } from './EntryRow';
+import { EntryTile } from './EntryTile';
 
 /** The width at a `fontScale` of 1. At larger scales each button wraps to its own row. */
 const minWidth = 130;

@@ -5,37 +5,14 @@ import { StyleSheet } from 'react-native';
 import { getLocalDate } from '@domain/dates';
 import { isVoidable } from '@domain/pot';
 import { getFirstName, type PotEntry } from '@stickside/contract';
-import {
-  EmptyState,
-  IconButton,
-  IconTile,
-  Inline,
-  ListRow,
-  Typography,
-} from '@ui/shared/components';
+import { IconButton, Inline, ListRow, Typography } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
 import { joinDetails, useFormatters } from '@ui/shared/i18n';
 import { useCurrentMember, useIsOnline, useNow } from '@ui/shared/runtime';
 
 import { useVoidEntryMutation } from '../hooks/potQueries';
 import { usePotFormatters } from '../hooks/usePotFormatters';
-
-const tiles = {
-  beer: { icon: 'glass-mug-variant', tone: 'duty' },
-  lemonade: { icon: 'cup', tone: 'primary' },
-  deposit: { icon: 'cash-plus', tone: 'primary' },
-  refund: { icon: 'cash-minus', tone: 'danger' },
-} as const;
-
-interface EntryTileProps {
-  kind: keyof typeof tiles;
-  isVoided?: boolean;
-}
-
-export function EntryTile({ kind, isVoided }: EntryTileProps): ReactNode {
-  const { icon, tone } = tiles[kind];
-  return <IconTile icon={icon} tone={isVoided ? 'neutral' : tone} />;
-}
+import { EntryTile } from './EntryTile';
 
 interface EntryRowProps {
   entry: PotEntry;
@@ -112,11 +89,6 @@ function VoidButton({ entryId, description }: { entryId: string; description: st
       }
     />
   );
-}
-
-export function NoEntries(): ReactNode {
-  const { t } = useTranslation();
-  return <EmptyState icon="history" title={t('pot.noEntries')} message={t('pot.noEntriesHint')} />;
 }
 
 const styles = StyleSheet.create({

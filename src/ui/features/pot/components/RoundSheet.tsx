@@ -10,7 +10,8 @@ import { useCurrentMember } from '@ui/shared/runtime';
 
 import { useSubmitEntry } from '../hooks/entryQueries';
 import { usePotFormatters } from '../hooks/usePotFormatters';
-import { PotMemberField, UnitStepper } from './PotFields';
+import { PotMemberField } from './PotMemberField';
+import { UnitStepper } from './UnitStepper';
 
 const roundSchema = z
   .object(potEntryBodySchema.shape)

@@ -8,7 +8,8 @@ import { Screen, TitleHeader, type ListSection, QueryList } from '@ui/shared/lay
 import type { ScreenProps } from '@ui/shared/navigation';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
-import { EntryRow, NoEntries } from '../components/EntryRow';
+import { EntryRow } from '../components/EntryRow';
+import { NoEntries } from '../components/NoEntries';
 import { usePotEntriesQuery } from '../hooks/potQueries';
 
 export function PotHistoryScreen({ route }: ScreenProps<'PotHistory'>): ReactNode {
