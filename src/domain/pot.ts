@@ -6,7 +6,7 @@ import type {
   PotRoundInput,
 } from '@stickside/contract';
 
-export type EntryValues = Omit<PotEntryInput, 'id' | 'teamId'>;
+type EntryValues = Omit<PotEntryInput, 'id' | 'teamId'>;
 
 /** The body of a request that logs one entry or a round. */
 export type PotInput = PotEntryInput | PotRoundInput;

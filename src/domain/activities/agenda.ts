@@ -49,7 +49,7 @@ export function involvesMember(item: AgendaItem, memberId: string): boolean {
   return [...item.attendance, ...item.duties].some(entry => entry.memberId === memberId);
 }
 
-/** Returns the family members who have a duty in `item` or have not declined it. */
+/** Returns the family members who have a duty in `item`, or whose state is not `absent`. */
 function listExpectedMemberIds(item: AgendaItem): string[] {
   if (item.status === 'cancelled' || !item.isTimeKnown) return [];
   const entries = [...item.attendance.filter(entry => entry.state !== 'absent'), ...item.duties];

@@ -18,7 +18,7 @@ export interface QuestionGroup {
   unlistedCount: number;
 }
 
-/** These name a value that belongs to one question. */
+/** The kinds whose value is specific to one question, so that a group's answer cannot select them. */
 export const individualKinds: OptionKind[] = ['row', 'field', 'team', 'role'];
 
 function addTeamOptions(question: ImportQuestion, teamOptions: ImportOption[]): ImportQuestion {

@@ -72,6 +72,6 @@ it.each<[Partial<MatchFormValues>, object]>([
   [{ opponent: 'x'.repeat(101) }, { opponent: 'tooLong:100' }],
   [{ codes: `5936YG\n${'x'.repeat(61)}` }, { codes: 'tooLong:60' }],
   [{ codes: Array.from('ABCDEFGHIJK').join('\n') }, { codes: 'tooMany:10' }],
-])('reports invalid values on their fields, case %#', (overrides, expectedErrors) => {
+])('rejects %j with the field errors %j', (overrides, expectedErrors) => {
   expect(parseForm(overrides).fieldErrors).toEqual(expectedErrors);
 });

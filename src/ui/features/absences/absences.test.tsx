@@ -71,7 +71,7 @@ describe('a new absence period', () => {
     ).toBeVisible();
   });
 
-  it('says that the staff are told of a dropout', async () => {
+  it('says that the staff are notified of a dropout', async () => {
     const app = await openList([]);
     app.server.respond('createAbsencePeriods', { ...change, notifiedCount: 1 });
 

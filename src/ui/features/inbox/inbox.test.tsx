@@ -137,7 +137,7 @@ describe('the inbox', () => {
     expect(screen.getByRole('button', { name: /^Cancelled/ })).toBeVisible();
   });
 
-  it("says so when an entry's target is deleted", async () => {
+  it("shows the not-found state when an entry's target is deleted", async () => {
     const { app } = await launchApp();
     app.server.fail('getTraining', 'notFound');
     await openInbox();
@@ -176,7 +176,7 @@ describe('the inbox', () => {
     expect(inbox.entries).toMatchObject([{ isRead: true }]);
   });
 
-  it('explains an empty list', async () => {
+  it('shows an empty state without entries', async () => {
     await launchApp([]);
 
     await openInbox();

@@ -44,8 +44,8 @@ export function RotaSheet({ teamTasks, matches, onClose }: RotaSheetProps): Reac
   });
   const hasSlots = isValid && values.slots.length > 0;
   const valuesKey = JSON.stringify(values);
-  const hasSettled = useDebouncedValue(valuesKey) === valuesKey;
-  const query = useRotaPreviewQuery(teamTasks.team.id, values, hasSlots && hasSettled);
+  const isDebouncing = useDebouncedValue(valuesKey) !== valuesKey;
+  const query = useRotaPreviewQuery(teamTasks.team.id, values, hasSlots && !isDebouncing);
   const fillRota = useFillRota(teamTasks.team.id);
 
   const tasks = query.data?.items ?? [];

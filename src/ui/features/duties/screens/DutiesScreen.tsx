@@ -16,11 +16,7 @@ import { useTeamTasksQuery } from '../hooks/dutyQueries';
 import { dutyGroupings, useDutyLabels, type DutyGrouping } from '../hooks/useDutyLabels';
 
 export function DutiesScreen({ route }: ScreenProps<'Duties'>): ReactNode {
-  // A notification can replace the params of the open screen, which must reset its state.
-  return <TeamDuties key={route.params.teamId} {...route.params} />;
-}
-
-function TeamDuties({ teamId }: { teamId: string }): ReactNode {
+  const { teamId } = route.params;
   const { t } = useTranslation();
   const now = useNow();
   const shareText = useShareText();

@@ -12,7 +12,7 @@ import { useNow } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
 import { defineThemedStyles, radii, spacing, useHasLargeText } from '@ui/shared/theme';
 
-import { useNextMatchFacts, type MatchFact } from '../hooks/useNextMatchFacts';
+import { useNextMatchLines, type InfoLineProps } from '../hooks/useNextMatchLines';
 import { FamilyAttendance } from './FamilyAttendance';
 
 function Overline({ match }: { match: AgendaItem }): ReactNode {
@@ -53,7 +53,7 @@ function FixtureAndTime({ match }: { match: AgendaItem }): ReactNode {
   );
 }
 
-function FactLine({ icon, label, isDuty }: MatchFact): ReactNode {
+function InfoLine({ icon, label, isDuty }: InfoLineProps): ReactNode {
   const styles = useStyles();
   return (
     <Inline>
@@ -76,7 +76,7 @@ interface NextMatchCardProps {
 export function NextMatchCard({ match, presentLabel, tags }: NextMatchCardProps): ReactNode {
   const styles = useStyles();
   const openActivity = useOpenActivity();
-  const facts = useNextMatchFacts(match);
+  const lines = useNextMatchLines(match);
   return (
     <View style={styles.card}>
       <PitchLines />
@@ -86,12 +86,12 @@ export function NextMatchCard({ match, presentLabel, tags }: NextMatchCardProps)
       </Touchable>
       <View style={styles.divider} />
       <Inline gap="xs" style={styles.body}>
-        <Touchable onPress={() => openActivity(match)} style={styles.facts}>
-          {facts.map((fact, index) => (
-            <FactLine key={index} {...fact} />
+        <Touchable onPress={() => openActivity(match)} style={styles.lines}>
+          {lines.map((line, index) => (
+            <InfoLine key={index} {...line} />
           ))}
           {presentLabel !== undefined && (
-            <FactLine icon="account-multiple-outline" label={presentLabel} />
+            <InfoLine icon="account-multiple-outline" label={presentLabel} />
           )}
           {tags.length > 0 && (
             <Inline gap="xs" wraps style={styles.tags}>
@@ -111,7 +111,7 @@ const useStyles = defineThemedStyles(palette => ({
   overline: { textTransform: 'uppercase' },
   divider: { height: 1, marginHorizontal: spacing.md, backgroundColor: palette.heroSoft },
   body: { paddingRight: spacing.sm },
-  facts: {
+  lines: {
     flex: 1,
     alignSelf: 'stretch',
     justifyContent: 'center',

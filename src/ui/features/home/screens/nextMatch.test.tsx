@@ -142,7 +142,7 @@ describe('the choice of the next match', () => {
     expect(getNextMatchCard()).toHaveTextContent(expectedText);
   });
 
-  it('moves on when the running match ends', async () => {
+  it('changes when the running match ends', async () => {
     const agenda = [buildMatch('Zwaluwen', '11T11:30'), buildMatch('Kievit', '13T09:00')];
     const app = new TestApp({ agenda });
     await app.launch();

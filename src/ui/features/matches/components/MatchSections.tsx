@@ -11,7 +11,7 @@ import { TaskSection } from '@ui/shared/tasks/TaskSection';
 import type { MatchSectionProps } from '../hooks/useMatchActions';
 import { CodeSections } from './CodeSections';
 import { ComparisonSection } from './ComparisonSection';
-import { MatchFacts } from './MatchFacts';
+import { InfoSection } from './InfoSection';
 import { RefereeRow } from './referees/RefereeRow';
 import { RefereeSection } from './referees/RefereeSection';
 import { SquadBanner } from './SquadBanner';
@@ -40,7 +40,7 @@ export function MatchSections(sectionProps: MatchSectionProps): ReactNode {
           task => task.canAccept && <TaskRow key={task.id} activity={match} task={task} />,
         )}
       </RowGroup>
-      <MatchFacts {...sectionProps} />
+      <InfoSection {...sectionProps} />
       <ComparisonSection match={match} />
       <TabSection tab="referees">
         <RefereeSection {...sectionProps} />

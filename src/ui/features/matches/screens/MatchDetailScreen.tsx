@@ -15,7 +15,7 @@ import { useMatchQuery } from '../hooks/matchQueries';
 import { useMatchActions, type MatchSheetName } from '../hooks/useMatchActions';
 
 export function MatchDetailScreen({ route }: ScreenProps<'MatchDetail'>): ReactNode {
-  // A notification can replace the params of the open screen, which must reset its state.
+  // `navigate` reuses the top screen of the same name, so another `id` must reset its state.
   return <MatchDetail key={route.params.id} {...route.params} />;
 }
 

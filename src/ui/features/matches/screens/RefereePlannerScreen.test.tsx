@@ -157,7 +157,7 @@ it('marks a match as needing no referees', async () => {
   expect(screen.getAllByText('Not needed')).toHaveLength(2);
 });
 
-it('hides a covered match under Needs referees', async () => {
+it('hides a match without open slots under Needs referees', async () => {
   await openPlanner({ requiredRefereeCount: 1 });
 
   await press('Needs referees 0', 'radio');

@@ -2,7 +2,7 @@ import type { ComponentProps, ReactNode } from 'react';
 
 import { Inline, Toggle, Typography } from '@ui/shared/components';
 
-/** A labelled switch in a section header, which adds to what the section shows. */
+/** A labelled switch in a section header, for the section's optional rows or columns. */
 export function ViewToggle(props: ComponentProps<typeof Toggle>): ReactNode {
   return (
     <Inline>

@@ -17,7 +17,7 @@ interface PlanHeaderProps {
   onChangeFilter: (filter: PlanFilter) => void;
 }
 
-/** The match day with its progress, the steps to its neighbours, and the filter. */
+/** The match day with its filled slot count, buttons to the adjacent match days, and the filter. */
 export function PlanHeader({
   plan,
   filter,
@@ -28,7 +28,8 @@ export function PlanHeader({
   const { formatPattern, formatDate } = useFormatters();
   const { date, previousDate, nextDate, items } = plan;
   const slotCount = items.reduce((sum, match) => sum + match.requiredRefereeCount, 0);
-  const filledCount = items.reduce((sum, match) => sum - countOpenSlots(match), slotCount);
+  const openSlotCount = items.reduce((sum, match) => sum + countOpenSlots(match), 0);
+  const filledCount = slotCount - openSlotCount;
   const openMatchCount = items.filter(match => countOpenSlots(match) > 0).length;
   return (
     <>

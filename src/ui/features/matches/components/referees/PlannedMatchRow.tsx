@@ -16,7 +16,7 @@ import { spacing } from '@ui/shared/theme';
 import { RefereeSlots } from './RefereeSlots';
 import { RequiredCountSheet } from './RequiredCountSheet';
 
-/** A match in the planner: its heading, its slots, and what the planner has to know about them. */
+/** A match in the planner: its heading, its slots, and its referees' clashes and declines. */
 export function PlannedMatchRow({ match }: { match: PlannedMatch }): ReactNode {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();

@@ -13,7 +13,7 @@ const appearances = {
   unused: { icon: 'minus', iconColor: 'textMuted', textColor: 'textMuted', frame: 'unused' },
 } as const;
 
-export type SlotState = keyof typeof appearances;
+type SlotState = keyof typeof appearances;
 
 const iconSize = 18;
 

@@ -9,7 +9,7 @@ import { useSession } from '@ui/shared/runtime';
 import { getDutyLabel } from '@ui/shared/teams/memberLabels';
 import { useTeamMarker } from '@ui/shared/teams/useTeamMarker';
 
-export interface MatchFact {
+export interface InfoLineProps {
   icon: IconName;
   label: string;
   isDuty?: boolean;
@@ -20,27 +20,27 @@ function describeLocation({ name, subLocations: [subLocation] }: ActivityLocatio
 }
 
 /** Returns the lines under the teams on the next match's card. There is always one for the location. */
-export function useNextMatchFacts(match: AgendaItem): MatchFact[] {
+export function useNextMatchLines(match: AgendaItem): InfoLineProps[] {
   const { t, i18n } = useTranslation();
   const { formatOrdinal } = useFormatters();
   const { member } = useSession();
   const isPersonalTeam = useTeamMarker(match.team?.id ?? null) === 'personal';
-  const facts: MatchFact[] = [];
-  if (!match.isTimeKnown) facts.push({ icon: 'clock-outline', label: t('activities.timeUnknown') });
+  const lines: InfoLineProps[] = [];
+  if (!match.isTimeKnown) lines.push({ icon: 'clock-outline', label: t('activities.timeUnknown') });
   for (const label of listMeetingLabels(t, match, { isPersonalTeam, language: i18n.language })) {
-    facts.push({ icon: 'clock-outline', label });
+    lines.push({ icon: 'clock-outline', label });
   }
-  facts.push({
+  lines.push({
     icon: 'map-marker-outline',
     label: joinDetails(...match.locations.map(describeLocation)) || t('home.noLocation'),
   });
   for (const duty of match.duties) {
-    facts.push({ icon: getDutyIcon(duty), label: getDutyLabel(t, duty, member), isDuty: true });
+    lines.push({ icon: getDutyIcon(duty), label: getDutyLabel(t, duty, member), isDuty: true });
   }
   const { home, away } = match.positions ?? {};
   if (home && away) {
     const label = t('home.positions', { home: formatOrdinal(home), away: formatOrdinal(away) });
-    facts.push({ icon: 'format-list-numbered', label });
+    lines.push({ icon: 'format-list-numbered', label });
   }
-  return facts;
+  return lines;
 }

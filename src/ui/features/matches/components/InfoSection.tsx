@@ -9,7 +9,7 @@ import { joinDetails, useFormatters } from '@ui/shared/i18n';
 import type { MatchSectionProps } from '../hooks/useMatchActions';
 
 /** The meeting time or else the playing time, the note, and every location. */
-export function MatchFacts({ match, actions }: MatchSectionProps): ReactNode {
+export function InfoSection({ match, actions }: MatchSectionProps): ReactNode {
   const { t } = useTranslation();
   const { formatTime, formatDate, formatPattern, formatWeekdayAndDate } = useFormatters();
   const { startsAt, endsAt, note, locations } = match;
