@@ -104,6 +104,20 @@ const queryHookImports = {
   message: "Call it in the feature's hooks/<topic>Queries.ts.",
 };
 
+const forbiddenNativeImports = [
+  {
+    name: 'react-native',
+    importNames: ['Modal'],
+    message:
+      'Use Layer: iOS freezes when a Modal closes while it presents another view controller.',
+  },
+  {
+    name: 'react-native',
+    importNames: ['StatusBar'],
+    message: 'Use useStatusBarStyle: StatusBar fails with view-controller-based appearance on iOS.',
+  },
+];
+
 const hermesMessage = 'Hermes does not provide it.';
 
 const hermesRules = {
@@ -177,6 +191,7 @@ export default defineConfig(
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
+      'no-restricted-imports': ['error', { paths: forbiddenNativeImports }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
       'import-x/no-duplicates': ['error', { 'prefer-inline': true }],
       'import-x/order': [
@@ -217,8 +232,14 @@ export default defineConfig(
   {
     files: ['src/ui/**/*.{ts,tsx}'],
     ignores: ['**/*Queries.ts', 'src/ui/shared/api/**', ...testFiles],
-    rules: { 'no-restricted-imports': ['error', { patterns: [queryHookImports] }] },
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { paths: forbiddenNativeImports, patterns: [queryHookImports] },
+      ],
+    },
   },
+  { files: ['dev/testing/forbidNativeComponents.ts'], rules: { 'no-restricted-imports': 'off' } },
   { files: ['index.js', '{src,packages}/**/*.{ts,tsx}'], ignores: testFiles, rules: hermesRules },
   {
     files: ['server/src/**/*.ts'],

@@ -15,10 +15,15 @@ import type { FilePicker, PickedFile } from '@domain/services/fileServices';
 
 export class FakeAppLifecycle implements AppLifecycle {
   readonly foregroundChanged = new EventChannel<boolean>();
+  readonly backPressed = new EventChannel();
   isLaunchScreenVisible = true;
 
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe {
     return this.foregroundChanged.subscribe(listener);
+  }
+
+  interceptBackPress(listener: () => void): Unsubscribe {
+    return this.backPressed.subscribe(listener);
   }
 
   hideLaunchScreen(): void {

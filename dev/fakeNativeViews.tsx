@@ -1,6 +1,6 @@
 import moment from 'moment';
 import { useEffect, useState, type ComponentType, type ReactNode } from 'react';
-import { Button, Image, Modal, StyleSheet, Text, TextInput, View } from 'react-native';
+import { Button, Image, StyleSheet, Text, TextInput, View } from 'react-native';
 
 import type {
   DateTimeDialogProps,
@@ -56,7 +56,6 @@ function DateTimeTextInput({ label, text, onChange }: DateTimeInputProps): React
 export function DateTimeDialog({
   mode,
   value,
-  title,
   colors,
   confirmLabel,
   cancelLabel,
@@ -68,20 +67,18 @@ export function DateTimeDialog({
   const [text, setText] = useState(moment(value).format(format));
   const pickedValue = moment(text, format, true);
   return (
-    <Modal transparent aria-label={title} onRequestClose={onCancel}>
-      <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
-        <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
-          <Input label="Picked value" mode={mode} text={text} onChange={setText} />
-          <Button
-            title={confirmLabel}
-            color="#047857"
-            disabled={!pickedValue.isValid()}
-            onPress={() => onConfirm(pickedValue.toDate())}
-          />
-          <Button title={cancelLabel} color="#475569" onPress={onCancel} />
-        </View>
+    <View style={[styles.backdrop, { backgroundColor: colors.backdrop }]}>
+      <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+        <Input label="Picked value" mode={mode} text={text} onChange={setText} />
+        <Button
+          title={confirmLabel}
+          color="#047857"
+          disabled={!pickedValue.isValid()}
+          onPress={() => onConfirm(pickedValue.toDate())}
+        />
+        <Button title={cancelLabel} color="#475569" onPress={onCancel} />
       </View>
-    </Modal>
+    </View>
   );
 }
 

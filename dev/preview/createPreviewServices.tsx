@@ -39,6 +39,12 @@ export function createPreviewServices(): PreviewServices {
   document.addEventListener('visibilitychange', () =>
     fakes.appLifecycle.foregroundChanged.emit(!document.hidden),
   );
+  // Escape stands in for Android's back button. An open confirmation handles the key itself.
+  document.addEventListener('keydown', event => {
+    if (event.key !== 'Escape' || document.querySelector('dialog')) return;
+    event.preventDefault();
+    fakes.appLifecycle.backPressed.emit();
+  });
   return {
     ...fakes,
     clock: { now: () => new Date() },

@@ -30,8 +30,7 @@ body,
   overflow: hidden;
 }
 #app input,
-#app textarea,
-[role='dialog'] * {
+#app textarea {
   outline: none;
 }
 #panel {
@@ -56,13 +55,12 @@ dialog button {
   html {
     background: #dbe2ea;
   }
-  /* The transform keeps modals, which are fixed children of the body, inside the phone. */
   body {
+    position: relative;
     width: 390px;
     height: min(844px, 100% - 48px);
     margin: 24px;
     outline: 6px solid #0f172a;
-    transform: translateZ(0);
   }
   #panel {
     display: block;

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ScreenStackItem, type ScreenProps } from 'react-native-screens';
 
 import type { AgendaItem, Club, CurrentMember, RecentResult } from '@stickside/contract';
 import { App } from '@ui/app/App';
@@ -123,6 +124,11 @@ export async function pickDateTime(name: string | RegExp, text: string): Promise
   await press(name);
   await enterText('Picked value', text);
   await press('Done');
+}
+
+/** Returns the props that the root stack gives its native screens, the top screen last. */
+export function listStackScreens(): ScreenProps[] {
+  return screen.UNSAFE_getAllByType(ScreenStackItem).map(({ props }) => props);
 }
 
 export async function pullToRefresh(): Promise<void> {

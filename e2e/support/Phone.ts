@@ -10,7 +10,7 @@ interface FilePayload {
   buffer: Buffer;
 }
 
-/** The preview in one browser context, operated as a user would. Locators skip unfocused screens. */
+/** The preview in one browser context, operated as a user would. Locators skip covered content. */
 export class Phone {
   /** Uncaught errors and React's warnings. */
   readonly pageErrors: string[] = [];
@@ -40,12 +40,9 @@ export class Phone {
     await this.getText(text).first().waitFor();
   }
 
-  /** Presses the first matching control, looking only in the open sheet when there is one. */
+  /** Presses the first matching control. */
   async press(name: string | RegExp, role: Role = 'button'): Promise<void> {
-    const interactiveElements = this.page.locator(
-      'body:not(:has([aria-modal])) *, [role="dialog"] *',
-    );
-    await this.getControl(name, role).and(interactiveElements).first().click();
+    await this.getControl(name, role).first().click();
   }
 
   /** Holds the first matching control until a sheet opens. */
@@ -82,7 +79,7 @@ export class Phone {
   async pickDateTime(name: string | RegExp, text: string): Promise<void> {
     await this.press(name);
     await this.page.getByLabel('Picked value').fill(text);
-    await this.page.getByRole('dialog').last().getByRole('button').first().click();
+    await this.page.getByRole('dialog').getByRole('button').first().click();
   }
 
   /** Presses the button with `name`, and picks `file` in the picker that opens. */

@@ -28,7 +28,7 @@ export interface ImageGalleryProps {
   onSwipeToClose: () => void;
 }
 
-/** The platform's picker as a dialog. It is open for as long as it is mounted. */
+/** The platform's picker as a dialog, in a parent that fills the screen. It is open while mounted. */
 export interface DateTimeDialogProps {
   mode: 'date' | 'time';
   value: Date;

@@ -7,6 +7,8 @@ export interface Clock {
 export interface AppLifecycle {
   /** Calls `listener` when the app enters or leaves the foreground. */
   onForegroundChange(listener: (isForeground: boolean) => void): Unsubscribe;
+  /** Makes Android's back button call `listener` instead of navigating, until unsubscribed. */
+  interceptBackPress(listener: () => void): Unsubscribe;
   hideLaunchScreen(): void;
 }
 

@@ -1,4 +1,4 @@
-import { Alert, AppState, Platform, Share } from 'react-native';
+import { Alert, AppState, BackHandler, Platform, Share } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getLocales, getTimeZone } from 'react-native-localize';
 
@@ -27,6 +27,14 @@ export const appLifecycle: AppLifecycle = {
       if (isForeground === wasForeground) return;
       wasForeground = isForeground;
       listener(isForeground);
+    });
+    return () => subscription.remove();
+  },
+  interceptBackPress(listener) {
+    // The newest subscription runs first, and `true` skips the navigator's.
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      listener();
+      return true;
     });
     return () => subscription.remove();
   },

@@ -1,6 +1,6 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState, type ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet, Text, View } from 'react-native';
+import { useRef, useState, type ReactElement } from 'react';
+import { AccessibilityInfo, Pressable, StyleSheet, Text, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { DateTimeDialogProps } from '@domain/services/NativeViews';
@@ -41,49 +41,49 @@ export function IosDateTimeDialog({
 }: DateTimeDialogProps): ReactElement {
   const [selectedValue, setSelectedValue] = useState(value);
   const insets = useSafeAreaInsets();
+  const titleRef = useRef<Text>(null);
+
+  function focusTitle(): void {
+    if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
 
   return (
-    <Modal transparent animationType="fade" onRequestClose={onCancel}>
+    <View style={[styles.container, { backgroundColor: colors.backdrop }]}>
+      <Pressable accessible={false} style={styles.container} onPress={onCancel} />
       <View
-        style={[styles.container, { backgroundColor: colors.backdrop }]}
-        // A flattened view is not the native parent of its children, and receives no escape gesture.
-        collapsable={false}
-        onAccessibilityEscape={onCancel}
+        style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
       >
-        <Pressable accessible={false} style={styles.container} onPress={onCancel} />
-        <View
-          style={[styles.sheet, { backgroundColor: colors.surface, paddingBottom: insets.bottom }]}
-        >
-          <View style={styles.header}>
-            <HeaderButton label={cancelLabel} color={colors.primary} onPress={onCancel} />
-            <Text
-              role="heading"
-              numberOfLines={2}
-              maxFontSizeMultiplier={maxFontScale}
-              style={[styles.label, styles.title, { color: colors.text }]}
-            >
-              {title}
-            </Text>
-            <HeaderButton
-              label={confirmLabel}
-              color={colors.primary}
-              onPress={() => onConfirm(selectedValue)}
-            />
-          </View>
-          <DateTimePicker
-            mode={mode}
-            value={selectedValue}
-            minimumDate={minValue}
-            display="spinner"
-            // iOS takes the clock format from the locale; both of these use 24 hours.
-            locale={languageCode === 'nl' ? 'nl-NL' : 'en-GB'}
-            textColor={colors.text}
-            style={styles.picker}
-            onValueChange={(_event, date) => setSelectedValue(date)}
+        <View style={styles.header}>
+          <HeaderButton label={cancelLabel} color={colors.primary} onPress={onCancel} />
+          <Text
+            ref={titleRef}
+            role="heading"
+            onLayout={focusTitle}
+            numberOfLines={2}
+            maxFontSizeMultiplier={maxFontScale}
+            style={[styles.label, styles.title, { color: colors.text }]}
+          >
+            {title}
+          </Text>
+          <HeaderButton
+            label={confirmLabel}
+            color={colors.primary}
+            onPress={() => onConfirm(selectedValue)}
           />
         </View>
+        <DateTimePicker
+          mode={mode}
+          value={selectedValue}
+          minimumDate={minValue}
+          display="spinner"
+          // iOS takes the clock format from the locale; both of these use 24 hours.
+          locale={languageCode === 'nl' ? 'nl-NL' : 'en-GB'}
+          textColor={colors.text}
+          style={styles.picker}
+          onValueChange={(_event, date) => setSelectedValue(date)}
+        />
       </View>
-    </Modal>
+    </View>
   );
 }
 

@@ -57,6 +57,7 @@ import { TrainingDetailScreen } from '@ui/features/trainings/screens/TrainingDet
 import { TrainingFormScreen } from '@ui/features/trainings/screens/TrainingFormScreen';
 import { ClubPickerScreen } from '@ui/features/welcome/screens/ClubPickerScreen';
 import { WelcomeScreen } from '@ui/features/welcome/screens/WelcomeScreen';
+import { LayerHost } from '@ui/shared/layout';
 import {
   listScreenNames,
   type RootParamList,
@@ -153,7 +154,9 @@ export function RootNavigator({ initialRouteName }: { initialRouteName: ScreenNa
     <RootStack.Navigator
       initialRouteName={initialRouteName}
       screenOptions={{ headerShown: false }}
-      screenLayout={renderInErrorBoundary}
+      screenLayout={({ children, ...layoutProps }) =>
+        renderInErrorBoundary({ ...layoutProps, children: <LayerHost>{children}</LayerHost> })
+      }
     >
       {listScreenNames(screenGetters).map(name => renderScreen(name, screenGetters[name]))}
     </RootStack.Navigator>

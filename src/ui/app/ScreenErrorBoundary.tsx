@@ -4,6 +4,7 @@ import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Stack } from '@ui/shared/components';
+import { useStatusBarStyle } from '@ui/shared/layout';
 import { useServices } from '@ui/shared/runtime';
 import { defineThemedStyles, spacing } from '@ui/shared/theme';
 
@@ -11,6 +12,7 @@ function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
+  useStatusBarStyle({ hasHero: false });
   return (
     <Stack style={styles.screen}>
       <EmptyState

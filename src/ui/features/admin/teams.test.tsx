@@ -1,5 +1,4 @@
-import { fireEvent, screen, within } from '@testing-library/react-native';
-import { Modal } from 'react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   buildPlayerProfile,
@@ -8,7 +7,7 @@ import {
   pouleFixture,
 } from '@dev/fakeServer/fixtures/teams';
 import { openAdmin } from '@dev/testing/openScreens';
-import { advanceTimers, enterText, press } from '@dev/testing/TestApp';
+import { enterText, press } from '@dev/testing/TestApp';
 
 const team = buildTeam();
 const player = buildTeamMember('Thijs Vos', ['player']);
@@ -77,11 +76,9 @@ it('selects a poule that is added from the team form', async () => {
   await press('Edit team');
   server.hang('listPoules');
   await press('Add a poule');
-  const sheet = within(screen.UNSAFE_getByType(Modal));
 
-  fireEvent.changeText(sheet.getByLabelText('Name'), 'Poule F');
-  fireEvent.press(sheet.getByRole('button', { name: 'Save' }));
-  await advanceTimers(50);
+  await enterText('Name', 'Poule F');
+  await press('Save');
 
   expect(screen.getByRole('button', { name: 'Poule: Poule F' })).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native';
 
@@ -24,6 +24,16 @@ interface SearchFieldProps {
 export function SearchField({ label, value, onChange }: SearchFieldProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  // In a `Layer`, `value` arrives one commit after the edit. `TextInput` would restore the previous
+  // text in between, which moves the caret and ends the keyboard's composition.
+  const [edit, setEdit] = useState<{ previousValue: string; text: string }>();
+  if (edit && edit.previousValue !== value) setEdit(undefined);
+
+  function changeText(text: string): void {
+    setEdit({ previousValue: value, text });
+    onChange(text);
+  }
+
   return (
     <Inline style={styles.field}>
       <Icon name="magnify" size={20} />
@@ -32,8 +42,8 @@ export function SearchField({ label, value, onChange }: SearchFieldProps): React
         aria-label={label}
         placeholder={label}
         placeholderTextColor={usePalette().textMuted}
-        value={value}
-        onChangeText={onChange}
+        value={edit?.text ?? value}
+        onChangeText={changeText}
         maxFontSizeMultiplier={maxFontScale}
         maxLength={100}
         autoCapitalize="none"

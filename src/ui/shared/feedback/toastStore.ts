@@ -13,13 +13,11 @@ export interface Toast {
 
 interface ToastState {
   toast: Toast | null;
-  /** The mounted `ToastHost` components. The last one is in front, and shows the toast. */
-  hostIds: string[];
 }
 
 /** Announces and times each toast once, whichever hosts show it. */
 export function createToastStore(): StoreApi<ToastState> {
-  const store = createStore<ToastState>(() => ({ toast: null, hostIds: [] }));
+  const store = createStore<ToastState>(() => ({ toast: null }));
   let timer: ReturnType<typeof setTimeout> | undefined;
   store.subscribe(({ toast }, previousState) => {
     if (toast === previousState.toast) return;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { DateTimeDialogProps } from '@domain/services/NativeViews';
 
+import { Layer } from '../layout';
 import { useServices } from '../runtime';
 import { usePalette } from '../theme';
 
@@ -17,12 +18,14 @@ export function DateTimePicker(props: DateTimePickerProps): ReactNode {
   const { DateTimeDialog } = useServices().views;
   const palette = usePalette();
   return (
-    <DateTimeDialog
-      {...props}
-      confirmLabel={t('common.done')}
-      cancelLabel={t('common.cancel')}
-      languageCode={i18n.language}
-      colors={palette}
-    />
+    <Layer label={props.title} onClose={props.onCancel}>
+      <DateTimeDialog
+        {...props}
+        confirmLabel={t('common.done')}
+        cancelLabel={t('common.cancel')}
+        languageCode={i18n.language}
+        colors={palette}
+      />
+    </Layer>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Touchable, Typography, type IconName } from '../components';
 import { spacing } from '../theme';
@@ -28,14 +28,10 @@ export function FieldButton({
   children,
 }: FieldButtonProps): ReactNode {
   const boxStyles = useFieldBoxStyles();
-  function openPicker(): void {
-    Keyboard.dismiss();
-    onPress();
-  }
   return (
     <Touchable
       aria-label={`${label}: ${valueText || placeholder}`}
-      onPress={openPicker}
+      onPress={onPress}
       style={[boxStyles.box, isInvalid && boxStyles.invalid, styles.button]}
     >
       <View style={styles.value}>

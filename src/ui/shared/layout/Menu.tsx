@@ -28,8 +28,7 @@ export function MenuSheet({
 }: MenuProps & { onClose: () => void }): ReactNode {
   function runAction(action: MenuAction): void {
     onClose();
-    // The action may open another sheet, which iOS presents only after this one has unmounted.
-    requestAnimationFrame(() => action.onPress());
+    action.onPress();
   }
   return (
     <Sheet title={title} onClose={onClose}>

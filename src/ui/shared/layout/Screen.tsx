@@ -1,12 +1,13 @@
 import { TabBarLayoutContext } from '@react-navigation/bottom-tabs';
 import { useIsFocused } from '@react-navigation/native';
 import { useContext, type ReactNode } from 'react';
-import { KeyboardAvoidingView, StatusBar, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 
-import { defineThemedStyles, spacing, useIsDarkTheme } from '../theme';
+import { defineThemedStyles, spacing } from '../theme';
 import { ContentInsetContext, useBottomInset } from './bottomInset';
 import { OfflineBar } from './OfflineBar';
 import { ToastHost } from './ToastHost';
+import { useStatusBarStyle } from './useStatusBarStyle';
 
 interface ScreenProps {
   /** A `TitleHeader` or a `HeroHeader`, and any fixed content under it, such as tabs. The Offline bar follows it. */
@@ -22,16 +23,13 @@ interface ScreenProps {
 export function Screen({ header, hasHero = false, footer, children }: ScreenProps): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
-  const isDarkTheme = useIsDarkTheme();
   const isAboveTabBar = useContext(TabBarLayoutContext) !== undefined;
   const homeBarInset = useBottomInset();
   const bottomInset = isAboveTabBar ? 0 : homeBarInset;
   const contentInset = footer ? 0 : bottomInset;
+  useStatusBarStyle({ hasHero });
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      {isFocused && (
-        <StatusBar barStyle={hasHero || isDarkTheme ? 'light-content' : 'dark-content'} />
-      )}
       {header}
       {header ? <OfflineBar style={styles.offlineBar} /> : null}
       <View style={styles.content}>

@@ -1,13 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, Animated, Pressable, StyleSheet, View, type Text } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { IconButton, Inline, Stack, Typography } from '../components';
 import { useToast } from '../feedback';
 import { defineThemedStyles, radii, spacing } from '../theme';
-import { ContentInsetContext, useBottomInset } from './bottomInset';
+import { useBottomInset } from './bottomInset';
+import { Layer } from './Layer';
 import { ToastHost } from './ToastHost';
 
 const initialTranslateY = 48;
@@ -23,17 +23,12 @@ interface SheetProps {
   children: ReactNode;
 }
 
-/** A bottom sheet. It is open for as long as it is mounted. */
-export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetProps): ReactNode {
+function SheetPanel({ title, onClose, isFullHeight, footer, children }: SheetProps): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  // A tapped notification can open a screen while the sheet is open, and a modal would cover it.
-  const isFocused = useIsFocused();
+  const titleRef = useRef<Text>(null);
   const marginTop = useSafeAreaInsets().top + spacing.xl;
   const paddingBottom = Math.max(useBottomInset(), spacing.md);
-  // The toast of the screen behind would cover the sheet's last row.
-  const { dismissToast } = useToast();
-  useEffect(() => dismissToast(), [dismissToast]);
   const [translateY] = useState(() => new Animated.Value(initialTranslateY));
   useEffect(() => {
     const animation = Animated.timing(translateY, {
@@ -45,53 +40,57 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
     return () => animation.stop();
   }, [translateY]);
 
+  function focusTitle(): void {
+    if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+  }
+
   return (
-    // iOS cannot present a modal while another one animates out, so the modal itself has no animation.
-    <Modal
-      visible={isFocused}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-        <Pressable
-          accessible={false}
-          aria-hidden
-          tabIndex={-1}
-          onPress={onClose}
-          style={StyleSheet.absoluteFill}
-        />
-        <Animated.View
-          onAccessibilityEscape={onClose}
-          // Focus events bubble through a modal, and would scroll the `ScrollContent` behind it.
-          onFocus={event => event.stopPropagation()}
-          style={[
-            styles.sheet,
-            isFullHeight && styles.fullHeight,
-            { marginTop, paddingBottom, transform: [{ translateY }] },
-          ]}
-        >
-          <Inline style={styles.header}>
-            <Typography role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Typography>
-            <IconButton
-              icon="close"
-              color="textMuted"
-              label={t('common.close')}
-              onPress={onClose}
-            />
-          </Inline>
-          <View style={[styles.content, isFullHeight && styles.fullHeight]}>
-            <ContentInsetContext value={0}>{children}</ContentInsetContext>
-            <ToastHost />
-          </View>
-          {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
-        </Animated.View>
-      </KeyboardAvoidingView>
-    </Modal>
+    <View style={styles.backdrop}>
+      <Pressable
+        accessible={false}
+        aria-hidden
+        tabIndex={-1}
+        onPress={onClose}
+        style={StyleSheet.absoluteFill}
+      />
+      <Animated.View
+        style={[
+          styles.sheet,
+          isFullHeight && styles.fullHeight,
+          { marginTop, paddingBottom, transform: [{ translateY }] },
+        ]}
+      >
+        <Inline style={styles.header}>
+          <Typography
+            ref={titleRef}
+            role="heading"
+            variant="heading"
+            onLayout={focusTitle}
+            style={styles.title}
+          >
+            {title}
+          </Typography>
+          <IconButton icon="close" color="textMuted" label={t('common.close')} onPress={onClose} />
+        </Inline>
+        <View style={[styles.content, isFullHeight && styles.fullHeight]}>
+          {children}
+          <ToastHost />
+        </View>
+        {footer ? <Stack style={styles.footer}>{footer}</Stack> : null}
+      </Animated.View>
+    </View>
+  );
+}
+
+/** A bottom sheet. It is open for as long as it is mounted. */
+export function Sheet(props: SheetProps): ReactNode {
+  // The toast of the screen behind would cover the sheet's last row.
+  const { dismissToast } = useToast();
+  useEffect(() => dismissToast(), [dismissToast]);
+  return (
+    <Layer label={props.title} onClose={props.onClose}>
+      <SheetPanel {...props} />
+    </Layer>
   );
 }
 

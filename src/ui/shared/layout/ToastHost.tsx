@@ -1,25 +1,20 @@
-import { useContext, useEffect, useId, type ReactNode } from 'react';
+import { useContext, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Icon, Inline, Touchable, Typography } from '../components';
 import { ToastStoreContext } from '../feedback/toastStore';
 import { defineThemedStyles, radii, spacing } from '../theme';
+import { IsCoveredContext } from './layerContexts';
 
-/** Shows the current toast at the bottom of its parent. Each screen and sheet has one. */
+/** Shows the current toast at the bottom of its screen or sheet, unless a layer covers that. */
 export function ToastHost({ bottomInset = 0 }: { bottomInset?: number }): ReactNode {
   const styles = useStyles();
-  const hostId = useId();
   const store = useContext(ToastStoreContext);
-  const toast = useStore(store, state => (state.hostIds.at(-1) === hostId ? state.toast : null));
+  const toast = useStore(store, state => state.toast);
+  const isCovered = useContext(IsCoveredContext);
 
-  useEffect(() => {
-    store.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
-    return () =>
-      store.setState(({ hostIds }) => ({ hostIds: hostIds.filter(id => id !== hostId) }));
-  }, [store, hostId]);
-
-  if (!toast) return null;
+  if (!toast || isCovered) return null;
   const { message, kind, action } = toast;
   function runAction(): void {
     store.setState({ toast: null });

@@ -8,7 +8,7 @@ export const ContentInsetContext = createContext(0);
 /** Returns the height of the home bar, or 0 while the keyboard covers it. */
 export function useBottomInset(): number {
   const { bottom } = useSafeAreaInsets();
-  const [isKeyboardOpen, setIsKeyboardOpen] = useState(false);
+  const [isKeyboardOpen, setIsKeyboardOpen] = useState(() => Keyboard.isVisible());
   useEffect(() => {
     // Android emits only the "did" events.
     const subscriptions = [

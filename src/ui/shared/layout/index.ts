@@ -1,5 +1,7 @@
 export * from './DetailScreen';
 export * from './HeroHeader';
+export * from './Layer';
+export * from './LayerHost';
 export * from './Menu';
 export * from './QueryContent';
 export * from './RecycledList';
@@ -9,3 +11,4 @@ export * from './SectionedList';
 export * from './Sheet';
 export * from './TabSection';
 export * from './TitleHeader';
+export * from './useStatusBarStyle';

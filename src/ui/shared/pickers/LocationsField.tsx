@@ -52,8 +52,7 @@ export function LocationsField<Values extends FieldValues>({
 
   function startEditing(location: LocationDraft): void {
     setIsOpen(false);
-    // iOS presents the next sheet only after this one has closed.
-    requestAnimationFrame(() => setDraft(location));
+    setDraft(location);
   }
 
   return (

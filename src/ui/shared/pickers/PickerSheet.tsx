@@ -75,8 +75,7 @@ export function PickerSheet<Option extends PickerOption>({
 
   function startCreation(): void {
     onClose();
-    // iOS presents the next sheet only after this one has closed.
-    requestAnimationFrame(() => createAction?.onPress(searchText));
+    createAction?.onPress(searchText);
   }
 
   function renderOption(option: Option): ReactNode {

@@ -50,7 +50,7 @@ function DeleteSheet({
   const deleteMutation = useDeleteMutation(kind, async () => {
     onClose();
     onDeleted?.();
-    // The sheet must unmount, and a form must remove its discard guard, before `goBack`.
+    // A form must remove its discard guard before `goBack`.
     await new Promise(resolve => requestAnimationFrame(resolve));
     navigation.goBack();
     showToast({ message: t('admin.deletion.done', { name }) });

@@ -73,8 +73,7 @@ export function RelativesSection(props: RelativesProps): ReactNode {
 
   function startCreation(name: string): void {
     setIsAdding(false);
-    // iOS presents the next sheet only after this one has closed.
-    requestAnimationFrame(() => setNewRelativeName(name));
+    setNewRelativeName(name);
   }
 
   function renderRelative(relative: MemberSummary): ReactNode {

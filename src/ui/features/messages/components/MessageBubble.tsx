@@ -38,7 +38,6 @@ export function MessageBubble({
   const accessibilityProps = useBubbleAccessibility(body, openMenu);
 
   function openMenu(): void {
-    Keyboard.dismiss();
     onOpenMenu(message);
   }
 
