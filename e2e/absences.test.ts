@@ -19,6 +19,20 @@ it("marks a child absent on Home for the parent's new period", async () => {
   await expect.poll(() => phone.getControl('Fleur Visser: Absent').count()).toBe(1);
 });
 
+it("keeps the sheet's text when a notification is tapped above its date picker", async () => {
+  const { team, parent } = await createAbsenceScenario(server);
+  const training = await createTraining(team);
+  const phone = await openPhone({ as: parent });
+  await phone.press('Away for a period');
+  await phone.enterText(/^Reason/, 'Holiday');
+  await phone.press(/^From/);
+
+  await phone.openNotification({ type: 'training', id: training.id });
+  await phone.press('Back');
+
+  expect(await phone.getControl(/^Reason/, 'textbox').inputValue()).toBe('Holiday');
+});
+
 it('restores the answer when the parent deletes the period', async () => {
   const { parent, addPeriod, getChildRow } = await createAbsenceScenario(server);
   await addPeriod();

@@ -13,6 +13,15 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'absence-date',
+    user: demoLogins.parent.name,
+    async open({ phone, t }) {
+      await phone.press(t('home.add'));
+      await phone.press(t('absences.add'));
+      await phone.press(new RegExp(`^${t('absences.from')}:`));
+    },
+  },
+  {
     name: 'absence-list',
     user: demoLogins.parent.name,
     async open({ phone, t }) {

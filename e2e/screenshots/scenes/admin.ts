@@ -140,6 +140,12 @@ export const scenes: Scene[] = [
     await openTeam(context, 'Heren 2');
     await context.phone.press(context.t('admin.roles.addMembers'));
   }),
+  defineDemoScene('add-role-picker', async context => {
+    await openTeam(context, 'Heren 2');
+    await context.phone.press(context.t('admin.roles.addMembers'));
+    await context.phone.press(new RegExp(`^${context.t('admin.member.list')}:`));
+    await context.phone.press(/./, 'checkbox');
+  }),
   defineDemoScene('edit-roles', async context => {
     await openTeam(context, 'Heren 2');
     await pressRows(context, demoLogins.player.name);
