@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
-import { Keyboard, Modal } from 'react-native';
+import { Keyboard } from 'react-native';
 
 import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import {
@@ -339,9 +339,9 @@ describe('the rules', () => {
   });
 
   it("keep the text and store nothing after Android's back button", async () => {
-    const { server } = await sendFirstMessage();
+    const { server, services } = await sendFirstMessage();
 
-    fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+    act(() => services.appLifecycle.backPressed.emit());
 
     expect(screen.queryByText(firstRule)).toBeNull();
     expect(screen.getByLabelText('Message your team')).toHaveDisplayValue('On my way');

@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Keyboard, TextInput } from 'react-native';
+import { ActivityIndicator, TextInput } from 'react-native';
 
 import { maxMessageLength } from '@stickside/contract';
 import { Caption, Icon, Inline, Touchable } from '@ui/shared/components';
@@ -25,11 +25,6 @@ export function Composer({ teamId, hasAcceptedRules }: ComposerProps): ReactNode
   const palette = usePalette();
   const { text, setText, isSending, canSend, sendText } = useComposer(teamId);
   const [isRulesSheetOpen, setIsRulesSheetOpen] = useState(false);
-
-  function openRulesSheet(): void {
-    Keyboard.dismiss();
-    setIsRulesSheetOpen(true);
-  }
 
   function sendAfterAcceptance(): void {
     setIsRulesSheetOpen(false);
@@ -59,7 +54,7 @@ export function Composer({ teamId, hasAcceptedRules }: ComposerProps): ReactNode
           aria-label={t('messages.send')}
           aria-busy={isSending}
           disabled={!canSend}
-          onPress={hasAcceptedRules ? sendText : openRulesSheet}
+          onPress={hasAcceptedRules ? sendText : () => setIsRulesSheetOpen(true)}
           style={[styles.button, canSend && styles.enabledButton]}
         >
           {isSending ? (
