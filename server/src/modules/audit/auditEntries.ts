@@ -5,6 +5,7 @@ import type { Database } from '../../db/database';
 import { matchAnyId } from '../../db/expressions';
 import type { AuditAction } from '../../db/tables';
 import { writeInBatches } from '../../db/writeInBatches';
+import type { RoleKey } from '../directory/RoleKey';
 
 export interface AuditEntryInput {
   action: AuditAction;
@@ -56,7 +57,7 @@ export async function recordAuditEntries(
 export function recordRoleEntries(
   context: ChangeContext,
   action: 'roleAdded' | 'roleEnded',
-  roles: { teamId: string; memberId: string; role: TeamRole }[],
+  roles: RoleKey[],
 ): Promise<void> {
   return recordAuditEntries(
     context,

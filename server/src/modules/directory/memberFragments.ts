@@ -42,7 +42,6 @@ export function withChildNames(parentId: Expression<string>, teamId: Expression<
 }
 
 export function hasParent(memberId: Expression<string>) {
-  const eb = expressionBuilder<DB>();
   return eb
     .exists(eb.selectFrom('parentLinks').select('parentId').where('childId', '=', memberId))
     .$castTo<boolean>();

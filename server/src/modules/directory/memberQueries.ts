@@ -34,14 +34,27 @@ export async function lockActiveMember(
   }
 }
 
-/** Throws `notFound` unless `memberId` is a current or former member of the club. */
-export async function assertClubMember({ db, club }: ClubContext, memberId: string): Promise<void> {
-  const member = await db
+function assertAllFound(memberIds: string[], members: { id: string }[]): void {
+  const membersById = new Map(members.map(member => [member.id, member]));
+  for (const memberId of memberIds) requireFound(membersById.get(memberId), `member ${memberId}`);
+}
+
+/** Throws `notFound` unless each of `memberIds` is a current or former member of the club. */
+export async function assertClubMembers(
+  { db, club }: ClubContext,
+  memberIds: string[],
+): Promise<void> {
+  const members = await db
     .selectFrom('members')
     .select('id')
-    .where(eb => eb.and({ clubId: club.id, id: memberId }))
-    .executeTakeFirst();
-  requireFound(member, `member ${memberId}`);
+    .where('clubId', '=', club.id)
+    .where('id', '=', matchAnyId(memberIds))
+    .execute();
+  assertAllFound(memberIds, members);
+}
+
+export function assertClubMember(context: ClubContext, memberId: string): Promise<void> {
+  return assertClubMembers(context, [memberId]);
 }
 
 /**
@@ -61,12 +74,7 @@ export async function assertActiveMembers(
     .orderBy('id')
     .forShare()
     .execute();
-  for (const memberId of memberIds) {
-    requireFound(
-      members.find(({ id }) => id === memberId),
-      `member ${memberId}`,
-    );
-  }
+  assertAllFound(memberIds, members);
 }
 
 export async function getCallerLanguage({ db, caller }: MemberContext): Promise<Language> {

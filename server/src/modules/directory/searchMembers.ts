@@ -31,7 +31,7 @@ export function sliceMemberPage<Row extends MemberSortKey>(
   };
 }
 
-function normalizeSearchText(text: Expression<string> | string): Expression<string> {
+export function normalizeSearchText(text: Expression<string> | string): Expression<string> {
   return sql`normalize_search_text(${text})`;
 }
 

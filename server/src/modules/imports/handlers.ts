@@ -1,8 +1,7 @@
 import type { importRoutes } from '@stickside/contract';
 
 import type { RouteHandlers } from '../../http/routeHandlers';
-import { getPoule } from '../poules/pouleQueries';
-import { assertCanEditStandings } from '../poules/standings';
+import { getEditablePoule } from '../poules/permissions';
 
 export const importHandlers: RouteHandlers<typeof importRoutes> = {
   importMembers: (context, { file, fields, query }, { importPool }) =>
@@ -12,7 +11,7 @@ export const importHandlers: RouteHandlers<typeof importRoutes> = {
     importPool.runImport(context, { kind: 'matches', file, ...fields, ...query }),
 
   async importPoule(context, { params: { id: pouleId }, file, fields, query }, { importPool }) {
-    assertCanEditStandings(context.caller, await getPoule(context, pouleId));
+    await getEditablePoule(context, pouleId);
     return importPool.runImport(context, { kind: 'poule', pouleId, file, ...fields, ...query });
   },
 };

@@ -6,26 +6,13 @@ import type { ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { matchAnyId } from '../../db/expressions';
 import { writeInBatches } from '../../db/writeInBatches';
-import { requireFound } from '../../errors';
 import { recordAuditEntries } from '../audit/auditEntries';
 import { isInvitableContact, isOnApp } from '../directory/appStatusQueries';
 import { lockClub } from '../directory/clubQueries';
-import { getCallerLanguage } from '../directory/memberQueries';
+import { assertClubMembers, getCallerLanguage } from '../directory/memberQueries';
 import { addInvitationJob } from './sendNextInvitation';
 
 type MemberSelection = string[] | 'all';
-
-/** Throws `notFound` unless each of `memberIds` is a current or former member of the club. */
-async function assertClubMembers({ db, club }: ClubContext, memberIds: string[]): Promise<void> {
-  const members = await db
-    .selectFrom('members')
-    .select('id')
-    .where('clubId', '=', club.id)
-    .where('id', '=', matchAnyId(memberIds))
-    .execute();
-  const membersById = new Map(members.map(member => [member.id, member]));
-  for (const id of memberIds) requireFound(membersById.get(id), `member ${id}`);
-}
 
 /** Lists the invitable addresses, their own and their parents', of the members who are not on the app. */
 function listContacts({ db, club, now }: ClubContext, selection: MemberSelection) {

@@ -8,6 +8,7 @@ import { getDeletionImpact } from '../admin/deletionImpact';
 import { recordAuditEntries } from '../audit/auditEntries';
 import { recordDeletedMember } from '../directory/memberHistory';
 import { lockMember } from '../directory/memberQueries';
+import { isFileReferenced } from '../files/fileReferences';
 import { deleteAuthorMessages } from '../messages/deleteMessage';
 import { deleteNotificationsNaming } from '../notifications/inboxMaintenance';
 import { notifyOpenBalances } from '../pot/openBalances';
@@ -16,11 +17,10 @@ import { endMemberAccess } from './memberStatus';
 const anonymousNames: Record<Language, string> = { en: 'Former member', nl: 'Oud-lid' };
 
 async function deleteUnusedPhoto(db: Transaction, fileId: string): Promise<void> {
-  const owners = db.selectFrom('members').select('id').where('photoFileId', '=', fileId);
   await db
     .deleteFrom('files')
     .where('id', '=', fileId)
-    .where(eb => eb.not(eb.exists(owners)))
+    .where(eb => eb.not(isFileReferenced(eb)))
     .execute();
 }
 

@@ -8,6 +8,7 @@ import { ApplicationError, createFieldError } from '../../errors';
 import { recordAuditEntries } from '../audit/auditEntries';
 import { recordReplacedValues } from '../directory/memberHistory';
 import { getCallerLanguage, lockMember } from '../directory/memberQueries';
+import { normalizeSearchText } from '../directory/searchMembers';
 import { assertUsableFile } from '../files/assertUsableFile';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
 import { clubRoleFields, noClubRoles, recordClubRoleChanges } from './clubRoles';
@@ -47,7 +48,7 @@ export async function assertNoDuplicateMember(
     .selectFrom('members')
     .select('id')
     .where(isListedMember(club, true))
-    .where(eb => eb('searchName', '=', eb.fn<string>('normalize_search_text', [eb.val(name)])))
+    .where('searchName', '=', normalizeSearchText(name))
     .where(eb => eb('email', 'is not distinct from', email).or('contactHidden', '=', true))
     .execute();
   if (equalMembers.length > 0 && equalMembers.every(member => member.id !== id)) {

@@ -4,6 +4,7 @@ import { compareByName, type PouleSummary } from '@stickside/contract';
 
 import type { ClubContext } from '../../context';
 import type { Transaction } from '../../db/database';
+import { countRows } from '../../db/expressions';
 import { requireFound } from '../../errors';
 
 function selectPoules({ db, club }: ClubContext) {
@@ -19,12 +20,7 @@ function selectPoules({ db, club }: ClubContext) {
           .where('teams.isArchived', '=', false)
           .orderBy('teams.name'),
       ).as('teams'),
-      eb
-        .selectFrom('standingRows')
-        .select(eb.fn.countAll<number>().as('count'))
-        .whereRef('standingRows.pouleId', '=', 'poules.id')
-        .$asScalar()
-        .as('rowCount'),
+      countRows(eb.selectFrom('standingRows').whereRef('pouleId', '=', 'poules.id')).as('rowCount'),
     ])
     .where('clubId', '=', club.id);
 }

@@ -10,17 +10,15 @@ import type { Transaction } from '../../db/database';
 import { insertIdempotently } from '../../db/insertIdempotently';
 import { createFieldError, requireFound } from '../../errors';
 import { linkClubTeams } from './linkClubTeams';
-import { lockPoule } from './pouleQueries';
+import { lockEditablePoule } from './permissions';
 import { rankRows } from './ranking';
 import { listStandingRows, replaceStandingRows, type UnrankedRow } from './standingQueries';
-import { assertCanEditStandings, buildUnrankedRow, loadStandings } from './standings';
+import { buildUnrankedRow, loadStandings } from './standings';
 
 type Context = MemberContext<Transaction>;
 
 async function lockStandings(context: Context, pouleId: string): Promise<PouleStandings> {
-  const poule = await lockPoule(context, pouleId);
-  assertCanEditStandings(context.caller, poule);
-  return loadStandings(context, poule);
+  return loadStandings(context, await lockEditablePoule(context, pouleId));
 }
 
 async function lockStandingsOfRow(context: Context, rowId: string): Promise<PouleStandings> {

@@ -1,29 +1,19 @@
 import {
   calculatePoints,
-  isTeamStaff,
   type PouleStandings,
   type PouleSummary,
   type RouteOutput,
   type StandingRowInput,
 } from '@stickside/contract';
 
-import type { Caller } from '../../access/caller';
 import type { CallerContext, ClubContext, MemberContext } from '../../context';
 import type { Transaction } from '../../db/database';
-import { assertAllowed } from '../../errors';
 import { getTeamDetail } from '../teams/teamDetail';
 import { linkClubTeams } from './linkClubTeams';
-import { getPoule, lockPoule } from './pouleQueries';
+import { canEditStandings, getEditablePoule, lockEditablePoule } from './permissions';
+import { getPoule } from './pouleQueries';
 import { rankRows } from './ranking';
 import { listStandingRows, replaceStandingRows, type UnrankedRow } from './standingQueries';
-
-function canEditStandings(caller: Caller, poule: PouleSummary): boolean {
-  return caller.isAdmin || poule.teams.some(team => isTeamStaff(caller, team.id));
-}
-
-export function assertCanEditStandings(caller: Caller, poule: PouleSummary): void {
-  assertAllowed(canEditStandings(caller, poule), `edit the standings of poule ${poule.id}`);
-}
 
 export async function getTeamStandings(
   context: CallerContext,
@@ -51,9 +41,7 @@ export async function getPouleStandings(
   context: MemberContext,
   pouleId: string,
 ): Promise<PouleStandings> {
-  const poule = await getPoule(context, pouleId);
-  assertCanEditStandings(context.caller, poule);
-  return loadStandings(context, poule);
+  return loadStandings(context, await getEditablePoule(context, pouleId));
 }
 
 export function buildUnrankedRow(row: StandingRowInput & { id?: string }): UnrankedRow {
@@ -70,9 +58,8 @@ export async function replacePouleStandings(
   pouleId: string,
   inputRows: StandingRowInput[],
 ): Promise<PouleStandings> {
-  const { db, club, caller } = context;
-  const poule = await lockPoule(context, pouleId);
-  assertCanEditStandings(caller, poule);
+  const { db, club } = context;
+  const poule = await lockEditablePoule(context, pouleId);
   const rows = await linkClubTeams(context, inputRows.map(buildUnrankedRow));
   await replaceStandingRows(db, { clubId: club.id, pouleId }, rankRows(rows, poule.rankingRule));
   return loadStandings(context, poule);

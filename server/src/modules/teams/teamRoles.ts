@@ -1,18 +1,14 @@
-import type { Selectable } from 'kysely';
-
 import { compareByName, playerRoles, type TeamMember } from '@stickside/contract';
 
 import { addPhotoUrl } from '../../access/fileUrls';
 import type { CallerContext, ChangeContext } from '../../context';
-import type { TeamRoles } from '../../db/tables';
 import { ApplicationError } from '../../errors';
 import { recordRoleEntries } from '../audit/auditEntries';
 import { recordRemovedRoles } from '../directory/memberHistory';
 import { lockActiveMember, lockMember } from '../directory/memberQueries';
+import type { RoleKey } from '../directory/RoleKey';
 import { lockTeam } from '../directory/teamQueries';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
-
-type RoleKey = Omit<Selectable<TeamRoles>, 'clubId'>;
 
 /** Lists everyone with a role in team `teamId`, also when that is archived. */
 export async function listTeamMembers(

@@ -3,7 +3,7 @@ import { jsonArrayFrom } from 'kysely/helpers/postgres';
 
 import type { ClubContext } from '../../../context';
 import type { QueryRow, Transaction } from '../../../db/database';
-import { collectArray } from '../../../db/expressions';
+import { collectArray, countRows } from '../../../db/expressions';
 import type { Activities } from '../../../db/tables';
 import type { TeamDirectory } from '../loadTeamDirectory';
 import type { ImportedMatch } from './importedMatchQueries';
@@ -71,13 +71,13 @@ function selectStoredMatches({ db, club }: ClubContext) {
           .select(['activitySides.teamId', 'codes', 'meetAt'])
           .whereRef('activityId', '=', 'activities.id'),
       ).as('clubSides'),
-      eb
-        .selectFrom('attendance')
-        .select(eb.cast<number>(eb.fn.countAll(), 'integer').as('count'))
-        .whereRef('activityId', '=', 'activities.id')
-        .whereRef('attendance.localDate', '=', 'activities.localDate')
-        .where('activities.status', '<>', 'played')
-        .as('answerCount'),
+      countRows(
+        eb
+          .selectFrom('attendance')
+          .whereRef('activityId', '=', 'activities.id')
+          .whereRef('attendance.localDate', '=', 'activities.localDate')
+          .where('activities.status', '<>', 'played'),
+      ).as('answerCount'),
     ])
     .where(eb => eb.and({ clubId: club.id, type: 'match' }));
 }

@@ -122,7 +122,7 @@ export function createSameMatchQuestion(
       isTimeKnown: stored.isTimeKnown,
       locationName: locations.listFullNames(stored.locationIds)[0],
       isCancelled: stored.status === 'cancelled',
-      answerCount: stored.date === entry.date ? 0 : (stored.answerCount ?? 0),
+      answerCount: stored.date === entry.date ? 0 : stored.answerCount,
     };
   }
 

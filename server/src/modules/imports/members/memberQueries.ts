@@ -5,7 +5,8 @@ import type { ParentLink } from '@stickside/contract';
 import type { ClubContext } from '../../../context';
 import type { Transaction } from '../../../db/database';
 import { collectArray } from '../../../db/expressions';
-import type { DeletedMemberHashes, Members, TeamRoles } from '../../../db/tables';
+import type { DeletedMemberHashes, Members } from '../../../db/tables';
+import type { RoleKey } from '../../directory/RoleKey';
 
 export type MemberValues = Pick<
   Selectable<Members>,
@@ -15,7 +16,6 @@ export type StoredMember = MemberValues &
   Pick<Selectable<Members>, 'contactHidden' | 'isContactSelfEdited' | 'isAdmin' | 'status'> & {
     formerValueHashes: string[];
   };
-export type RoleKey = Omit<Selectable<TeamRoles>, 'clubId'>;
 export type NamedRole = RoleKey & { teamName: string };
 export type StoredRole = NamedRole & { state: 'current' | 'archived' | 'removed' };
 export type DeletedMember = Pick<Selectable<DeletedMemberHashes>, 'nameHashes' | 'numberHashes'>;

@@ -1,8 +1,9 @@
 import { groupBy, type TeamRole } from '@stickside/contract';
 
+import type { RoleKey } from '../../directory/RoleKey';
 import type { ListedTeam } from './entries/createTeamReader';
 import type { Person } from './identity/Person';
-import type { NamedRole, RoleKey, StoredRole } from './memberQueries';
+import type { NamedRole, StoredRole } from './memberQueries';
 import { areRolesAlike } from './roleKinds';
 
 type ListedRole = NamedRole & { team: ListedTeam };

@@ -7,13 +7,13 @@ import { writeInBatches } from '../../../db/writeInBatches';
 import { recordAuditEntries, recordRoleEntries } from '../../audit/auditEntries';
 import { recordFormerValues } from '../../directory/memberHistory';
 import { getCallerLanguage } from '../../directory/memberQueries';
+import type { RoleKey } from '../../directory/RoleKey';
 import { saveContactChanges } from '../../members/contactChanges';
 import { linkParents } from '../../members/parentLinks';
 import { syncPlayerPeriods } from '../../memberships/playerPeriods';
 import { reconcileMemberships } from '../../memberships/reconcileMemberships';
 import type { ClubTeam } from '../loadTeamDirectory';
 import type { MemberPlan } from './MemberPlan';
-import type { RoleKey } from './memberQueries';
 import type { RolePlan } from './planRoles';
 
 interface MemberChanges {
