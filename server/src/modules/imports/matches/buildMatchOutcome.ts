@@ -4,7 +4,7 @@ import { formatScore } from '../fixtures/readResult';
 import { listChangedFields, type ImportOutcome } from '../ImportPlan';
 import type { MatchEntry } from './MatchEntry';
 import type { MatchColumns, StoredMatch } from './matchQueries';
-import { mergeMatch } from './mergeMatch';
+import { hasSameTeams, mergeMatch } from './mergeMatch';
 import type { MatchLookups, MatchPair } from './pairMatches';
 import { formatMatchTitle } from './readMatchSides';
 import { selectNewValues } from './selectNewValues';
@@ -35,7 +35,7 @@ function listDifferences(before: MatchState, after: MatchState): ImportChangedFi
   );
   return listChangedFields({
     matchNumber: hasChanged('matchNumber'),
-    teams: before.home.key !== after.home.key || before.away.key !== after.away.key,
+    teams: !hasSameTeams(before, after),
     time: hasChanged('startsAt', 'endsAt', 'isTimeKnown'),
     location: !hasSameItems(after.locationIds, before.locationIds),
     referees:

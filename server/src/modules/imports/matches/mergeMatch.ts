@@ -8,14 +8,15 @@ import { createMatchSchedule, mergeMatchSchedule } from '../../matches/matchSche
 import type { MatchEntry } from './MatchEntry';
 import type { MatchColumns, StoredMatch } from './matchQueries';
 
+type MatchTeams = Pick<MatchEntry, 'home' | 'away'>;
 type TeamColumns = Pick<
   MatchColumns,
   'teamId' | 'homeTeamName' | 'opponentTeamId' | 'opponent' | 'isHome'
 >;
 type ResultColumns = Pick<MatchColumns, 'status' | 'cancelReason' | 'scoreHome' | 'scoreAway'>;
 
-export function hasSameTeams(entry: MatchEntry, stored: StoredMatch): boolean {
-  return entry.home.key === stored.home.key && entry.away.key === stored.away.key;
+export function hasSameTeams(first: MatchTeams, second: MatchTeams): boolean {
+  return first.home.key === second.home.key && first.away.key === second.away.key;
 }
 
 export function hasSwappedTeams(entry: MatchEntry, stored: StoredMatch): boolean {

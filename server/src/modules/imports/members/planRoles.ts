@@ -2,9 +2,9 @@ import { groupBy, type TeamRole } from '@stickside/contract';
 
 import type { RoleKey } from '../../directory/RoleKey';
 import type { ListedTeam } from './entries/createTeamReader';
+import { hasSameRosterGroup } from './hasSameRosterGroup';
 import type { Person } from './identity/Person';
 import type { NamedRole, StoredRole } from './memberQueries';
-import { areRolesAlike } from './roleKinds';
 
 type ListedRole = NamedRole & { team: ListedTeam };
 
@@ -55,7 +55,7 @@ function listFileRoles(person: Person): ListedRole[] {
   });
 }
 
-/** Returns the roles that end because `person` has like roles in other teams instead. */
+/** Returns the `unlistedRoles` that `newRoles` of the same roster group replace, if the answer is `move`. */
 function askTeamChange(
   person: Person,
   unlistedRoles: StoredRole[],
@@ -65,7 +65,7 @@ function askTeamChange(
   const oldRoles = unlistedRoles.filter(
     ({ teamId, role }) =>
       !listedTeamIds.includes(teamId) &&
-      newRoles.some(newRole => areRolesAlike(newRole.role, role)),
+      newRoles.some(newRole => hasSameRosterGroup(newRole.role, role)),
   );
   if (oldRoles.length === 0) return [];
   const option = person.memberEntries[0]?.row.askQuestion({

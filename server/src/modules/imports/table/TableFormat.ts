@@ -38,3 +38,10 @@ export function listMissingFields<Field extends ImportField>(
   const hasColumn = (field: Field): boolean => columns.some(column => column.field === field);
   return format.listRequiredFields(hasColumn).filter(field => !hasColumn(field));
 }
+
+export function hasRequiredFields<Field extends ImportField>(
+  format: TableFormat<Field>,
+  columns: { field?: Field }[],
+): boolean {
+  return listMissingFields(format, columns).length === 0;
+}

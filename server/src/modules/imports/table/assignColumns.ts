@@ -10,7 +10,7 @@ import {
   type CandidateField,
 } from './listCandidateFields';
 import type { SelectedSheet } from './selectSheets';
-import { listFields, listMissingFields, type TableFormat } from './TableFormat';
+import { hasRequiredFields, listFields, type TableFormat } from './TableFormat';
 
 const testedValueCount = 30;
 const sampleValueCount = 3;
@@ -67,7 +67,7 @@ export function assignColumns<Field extends ImportField>(
 ): AssignedColumn<Field>[] {
   const hasColumn = (field: Field): boolean =>
     header.columns.some(column => column.field === field);
-  const isIncomplete = listMissingFields(format, header.columns).length > 0;
+  const isIncomplete = !hasRequiredFields(format, header.columns);
   const columns = header.columns.flatMap(headerColumn => {
     const column = { ...headerColumn };
     const values = listFirstValues(rows, column.index);

@@ -27,6 +27,11 @@ export function formatCells(cells: string[]): string {
   return listFilledCells(cells).join(', ').slice(0, maxExcerptLength);
 }
 
+/** Like `createTextKey`, but a `text` without letters or digits, such as "#", is its own key. */
+export function createCellKey(text: string): string {
+  return createTextKey(text) || text;
+}
+
 /** Returns a function that lists the keys of `aliasesByKey` with an alias that matches `text`. */
 export function createAliasLookup<Key extends string>(
   aliasesByKey: Record<Key, readonly string[]>,
@@ -35,11 +40,11 @@ export function createAliasLookup<Key extends string>(
     aliases.map((alias, aliasIndex) => ({
       key: key as Key,
       aliasIndex,
-      textKey: createTextKey(alias) || alias,
+      textKey: createCellKey(alias),
     })),
   );
   return text => {
-    const textKey = createTextKey(text) || text;
+    const textKey = createCellKey(text);
     return entries.filter(entry => entry.textKey === textKey);
   };
 }

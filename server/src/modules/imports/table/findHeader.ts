@@ -1,10 +1,9 @@
 import type { ImportAnswers, ImportField } from '@stickside/contract';
 
-import { createTextKey } from '../../../textKeys';
 import { headerSearchRowCount, maxColumnCount, type SheetRow } from '../file/SheetRow';
 import { createQuestionId } from '../questions/QuestionLog';
-import { createAliasLookup, getCellExcerpt, listFilledCells } from './cellText';
-import { listFields, listMissingFields, type TableFormat } from './TableFormat';
+import { createAliasLookup, createCellKey, getCellExcerpt, listFilledCells } from './cellText';
+import { hasRequiredFields, listFields, type TableFormat } from './TableFormat';
 
 export interface HeaderColumn<Field> {
   index: number;
@@ -37,7 +36,7 @@ export function createHeaderReader<Field extends ImportField>(
     const headerCells = row.cells.slice(0, maxColumnCount).map(cell => {
       const header = getCellExcerpt(cell);
       const candidates = header ? listCandidates(header) : [];
-      return { header, textKey: createTextKey(header) || header, candidates };
+      return { header, textKey: createCellKey(header), candidates };
     });
     // An abbreviation such as "G" (gespeeld, gelijk) gets its first candidate that is not in `usedFields`.
     const usedFields = new Set(
@@ -84,7 +83,7 @@ export function findHeader<Field extends ImportField>(
   const headers = rows.slice(0, headerSearchRowCount).map(readHeader);
   const [best] = headers.toSorted((first, second) => countFields(second) - countFields(first));
   if (!best) return readHeader({ rowNumber: 1, cells: [] });
-  if (countFields(best) > 1 || listMissingFields(format, best.columns).length === 0) return best;
+  if (countFields(best) > 1 || hasRequiredFields(format, best.columns)) return best;
   const widths = headers.map(({ row }) => listFilledCells(row.cells).length);
   return headers[widths.findIndex(width => width > Math.max(...widths) / 2)] ?? best;
 }

@@ -10,7 +10,7 @@ import {
   type Header,
   type HeaderReader,
 } from './findHeader';
-import { listMissingFields, type TableFormat } from './TableFormat';
+import { hasRequiredFields, type TableFormat } from './TableFormat';
 
 /** The rows below the likely header that a `headerRow` question also offers. */
 const extraHeaderOptionCount = 2;
@@ -62,7 +62,7 @@ function findDefaultSheet<Field extends ImportField>(
   const visibleSheets = sheets.filter(sheet => !sheet.isHidden);
   if (visibleSheets.length === 1) return visibleSheets[0];
   const [sheet, otherSheet] = visibleSheets.filter(({ header }) => countFields(header) > 0);
-  const isComplete = sheet && listMissingFields(format, sheet.header.columns).length === 0;
+  const isComplete = sheet && hasRequiredFields(format, sheet.header.columns);
   return isComplete && !otherSheet ? sheet : undefined;
 }
 
@@ -89,7 +89,7 @@ export function selectSheets<Field extends ImportField>(
       isHidden,
       isUsed: sheet === defaultSheet,
     };
-    const isComplete = listMissingFields(format, header.columns).length === 0;
+    const isComplete = hasRequiredFields(format, header.columns);
     const options = [{ kind: 'import', isSuggested: isComplete }, { kind: 'skip' }] as const;
     const option =
       defaultSheet || isHidden

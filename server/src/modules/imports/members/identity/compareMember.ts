@@ -1,6 +1,6 @@
 import { createValueKey } from '../../../directory/memberHistory';
 import type { MemberEntry } from '../entries/readMemberEntries';
-import { areRolesAlike } from '../roleKinds';
+import { hasSameRosterGroup } from '../hasSameRosterGroup';
 import type { Candidate, Comparison, Identity, Likelihood } from './Identity';
 import type { Person } from './Person';
 import type { PersonIndex } from './PersonIndex';
@@ -39,7 +39,7 @@ function compareParents(
   return person.hasParents ? 'different' : 'added';
 }
 
-/** A team's coach can have the name of one of its players, so the roles must be alike. */
+/** A team's coach can have the name of one of its players, so the roster group must be equal too. */
 function sharesTeam({ entries }: MemberIdentity, person: Person): boolean {
   const knownRoles = [
     ...person.storedRoles,
@@ -51,7 +51,7 @@ function sharesTeam({ entries }: MemberIdentity, person: Person): boolean {
     knownRoles.some(
       known =>
         teams.some(team => team.id === known.teamId) &&
-        (roles?.some(role => areRolesAlike(role, known.role)) ?? true),
+        (roles?.some(role => hasSameRosterGroup(role, known.role)) ?? true),
     ),
   );
 }
