@@ -31,7 +31,7 @@ describe('a backlog of five invitations', () => {
     expect(sentCounts).toEqual([2, 2, 4, 5]);
   });
 
-  it('is overtaken by a later single invitation', async () => {
+  it('does not delay a later single invitation', async () => {
     const { createInvitee, inviteMembers, deliverInvitations } = await createBacklog();
     await deliverInvitations();
     server.clock.advanceMinutes(1);

@@ -130,7 +130,7 @@ describe("a team's location", () => {
   });
 
   it.each(['id', 'parentId'])(
-    'returns 404 as the %s of a create by an outsider',
+    'returns 404 as the %s of a create by a member outside the team',
     async fieldName => {
       expect((await addLocation(admin, { [fieldName]: id })).status).toBe(404);
     },
@@ -142,7 +142,7 @@ describe("a team's location", () => {
     expect(body).toMatchObject({ teamId: team.id, isPublic: false });
   });
 
-  it("is refused as the parent of the club's location", async () => {
+  it("is rejected as the parent of the club's location", async () => {
     await addManagerRole(team, admin);
     const params = { id: (await createLocation(team.club)).id };
 
@@ -208,14 +208,14 @@ describe("a team's location", () => {
       return server.request('updateEvent', { as: manager, params: { id: event.id }, body });
     }
 
-    it('moves too', async () => {
+    it('is transferred to that team', async () => {
       await moveEvent();
 
       const { body } = await server.request('listLocations', { as: manager });
       expect(body.items).toMatchObject([{ id, teamId: otherTeam.id }]);
     });
 
-    it('refuses the move while another event uses it', async () => {
+    it('rejects the move while another event uses it', async () => {
       await createEvent(team, { locationIds: [id] });
 
       expect((await moveEvent()).body.fieldErrors).toEqual({ locationIds: 'otherTeamLocation' });
@@ -269,7 +269,7 @@ describe('a location that staff add without teamId', () => {
     expect(body.items).toMatchObject([{ teamId: team.id }]);
   });
 
-  it("does not take another team's sub-location along", async () => {
+  it("does not transfer another team's sub-location", async () => {
     const owner = { teamId: otherTeam.id, isPublished: false };
     await createLocation(team.club, { ...owner, name: 'Attic', parentId: id });
 

@@ -30,7 +30,7 @@ export function runWithAdminGuard<Result>(
     if (hadActiveAdmin && !(await hasActiveAdmin(transaction))) {
       throw new ApplicationError(
         'lastAdmin',
-        'The club must keep one active admin with an e-mail address',
+        `club ${context.club.id} must keep one active admin with an e-mail address`,
       );
     }
     return result;

@@ -76,7 +76,7 @@ async function deleteInvitations(context: ChangeContext, updates: ContactUpdate[
     .execute();
 }
 
-/** Marks each child's address that one of `parentIds` is about to give up as that parent's. */
+/** Sets `emailSourceId` of each child who shares the address of one of `parentIds`, before it changes. */
 async function markSharedEmails(db: Transaction, parentIds: string[]): Promise<void> {
   await db
     .updateTable('members as children')

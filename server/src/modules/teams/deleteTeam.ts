@@ -12,7 +12,7 @@ import { recordRoleEntries } from '../audit/auditEntries';
 import { lockTeam } from '../directory/teamQueries';
 import { reconcileMemberships } from '../memberships/reconcileMemberships';
 
-/** Leaves each match between `team` and another of the club's teams to that other team. */
+/** Transfers each internal match of `team` to its other side, with `team` as a free-text opponent. */
 async function detachInternalMatches(
   { db, club }: ClubContext<Transaction>,
   team: Team,

@@ -15,8 +15,6 @@ import { getTeamPage } from './teamDetail';
 /** Includes the previous training on today's weekday. */
 const pastTrainingDayCount = 7;
 
-// A match moves from the schedule to the results when it ends or gets a score.
-
 function buildTeamSummaries(
   context: CallerContext,
   teamId: string,
@@ -28,6 +26,7 @@ function buildTeamSummaries(
     .map(activity => buildActivitySummary(context, activity, selectSide(caller, activity, teamId)));
 }
 
+/** Excludes a match that has ended or has a score, which `listTeamResults` returns. */
 async function listUpcomingActivities(
   context: CallerContext,
   teamId: string,

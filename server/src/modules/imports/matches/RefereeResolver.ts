@@ -102,8 +102,8 @@ export class RefereeResolver {
 
   /**
    * A name means a member who is already assigned, or else the only active member with it. The name
-   * of a deactivated or deleted member, or of one who declined, means nobody, so the match shows its
-   * vacancy.
+   * of a deactivated or deleted member, or of one who declined, resolves to no referee, so the
+   * match still needs one.
    */
   private resolveName(name: string, stored: StoredReferees | undefined): Referee[] {
     const hash = this.hashMemberName(name);

@@ -125,7 +125,7 @@ it.each(['TBD', 'n.n.b.', 'Away'])('creates no location named %s', async name =>
   expect(result).toMatchObject({ createdCount: 1, newLocationNames: [] });
 });
 
-it("does not take a club whose name contains the club's for the club", async () => {
+it("treats a club whose name contains the club's name as another club", async () => {
   await createTeam(state.team.club, { name: 'MO14-2' });
 
   await importLines('Date,Home,Away,Away club', '20-3-2027,MO14-1,MO14-2,HC Oostduinrand');

@@ -63,7 +63,7 @@ describe('sameMatch', () => {
   });
 
   it.each(['Match code', 'Match number'])(
-    'creates a match with another %s unasked',
+    'creates a match with another %s without a question',
     async column => {
       await importLines(`${header},${column}`, `${outdoorLine},1111`);
 

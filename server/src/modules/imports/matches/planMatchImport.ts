@@ -2,7 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 
 import type { MemberContext } from '../../../context';
 import type { Transaction } from '../../../db/database';
-import { createPlaceholderTest } from '../fixtures/createPlaceholderTest';
+import { createPlaceholderPredicate } from '../fixtures/createPlaceholderPredicate';
 import type { ImportPlan } from '../ImportPlan';
 import { loadTeamDirectory } from '../loadTeamDirectory';
 import type { ImportTable } from '../table/buildTable';
@@ -39,7 +39,7 @@ export async function planMatchImport(
   const referees = await RefereeResolver.load(context);
   const lookups = { directory, locations, referees, timeZone: context.club.timeZone };
   const entries = readMatchEntries(rows, context.club, directory, referees);
-  const isPlaceholder = createPlaceholderTest(context, entries);
+  const isPlaceholder = createPlaceholderPredicate(context, entries);
 
   const outcomes = (await pairMatches(context, entries, lookups)).map(({ entry, stored }) => {
     const hasPlaceholder = isPlaceholder(entry, stored?.imported?.hasPlaceholderScore);

@@ -1,7 +1,7 @@
 import { createTextKey, splitWords } from '../../../textKeys';
 import { isBye, parseTeamName } from '../fixtures/fixtureColumns';
 import type { TeamDirectory, TeamOption } from '../loadTeamDirectory';
-import { resolveTeamName } from '../questions/askTeamName';
+import { resolveTeamName } from '../questions/resolveTeamName';
 import { parseName } from '../table/cellParsers';
 import { CellError, type CellParser, type ImportRow } from '../table/ImportRow';
 import { shortenClubName } from '../teamNames';

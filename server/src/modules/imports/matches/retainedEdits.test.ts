@@ -175,7 +175,7 @@ it('assigns a renamed member by their former name', async () => {
 });
 
 it.each(['deactivateMember', 'deleteMember'] as const)(
-  'leaves a vacancy after %s',
+  'assigns no referee after %s',
   async routeName => {
     const { id } = await createMember(state.team.club, { name: 'Bram Kok' });
     await server.request(routeName, buildRequest(id));
@@ -187,7 +187,7 @@ it.each(['deactivateMember', 'deleteMember'] as const)(
 );
 
 it.each([11, 222, 3333, 44_444, 555_555, 6_666_666])(
-  'neither doubles a match nor undoes a random edit with seed %i',
+  'neither duplicates a match nor reverts a random edit with seed %i',
   async seed => {
     const { pickItem, pickInteger } = createRandom(seed);
     const { club } = state.team;

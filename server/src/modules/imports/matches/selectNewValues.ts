@@ -5,12 +5,12 @@ import type { StoredMatch } from './matchQueries';
 import { hasSwappedTeams } from './mergeMatch';
 
 /** Whether the row changes one of `names` since the previous import. */
-type ChangeTest = (...names: (keyof ImportedValues)[]) => boolean;
+type ChangePredicate = (...names: (keyof ImportedValues)[]) => boolean;
 
 function selectSchedule(
   { date, time, endTime }: MatchEntry,
   stored: StoredMatch,
-  isNew: ChangeTest,
+  isNew: ChangePredicate,
 ): RowSchedule {
   const hasSameStart = date === stored.date && time === stored.time;
   return isNew('date', 'time') || (hasSameStart && isNew('endTime'))
@@ -25,7 +25,7 @@ function selectSchedule(
 function selectIsCancelled(
   { isCancelled, date }: MatchEntry,
   stored: StoredMatch,
-  isNew: ChangeTest,
+  isNew: ChangePredicate,
 ): boolean | undefined {
   if (!isCancelled) return stored.imported?.isCancelled ? isCancelled : undefined;
   if (stored.status === 'played' && formatScore(stored) !== stored.imported?.score)
@@ -39,7 +39,11 @@ function swapScore({ scoreHome, scoreAway }: Score | StoredMatch): Score | undef
 }
 
 /** Each team keeps its goals when the file or the app has swapped the sides. */
-function selectScore(entry: MatchEntry, stored: StoredMatch, isNew: ChangeTest): Score | undefined {
+function selectScore(
+  entry: MatchEntry,
+  stored: StoredMatch,
+  isNew: ChangePredicate,
+): Score | undefined {
   const { score } = entry;
   const isSwapped = hasSwappedTeams(entry, stored);
   if (isSwapped && isNew('homeKey', 'awayKey')) return score ?? swapScore(stored);
@@ -52,7 +56,8 @@ function selectScore(entry: MatchEntry, stored: StoredMatch, isNew: ChangeTest):
  * been applied once, and applying them again would undo what was edited in the app since.
  */
 export function selectNewValues(entry: MatchEntry, stored: StoredMatch): MatchEntry {
-  const isNew: ChangeTest = (...names) => hasNewValue(entry.imported, stored.imported, ...names);
+  const isNew: ChangePredicate = (...names) =>
+    hasNewValue(entry.imported, stored.imported, ...names);
   const { home, away } = isNew('homeKey', 'awayKey') ? entry : stored;
   return {
     ...entry,

@@ -119,7 +119,7 @@ function mergeMember(
 }
 
 /**
- * Merges each of `people`. A child who shares an address that their parents give up gets the new one,
+ * Merges each of `people`. A child who shares an address that their parents replace gets the new one,
  * also without a row in the file, because the old address could still sign in as the child.
  */
 export function mergeMembers(

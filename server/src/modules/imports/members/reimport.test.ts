@@ -17,7 +17,7 @@ const header = 'Member number,Name,Email,Phone,Team,Role,Parent name,Parent emai
 const firstNames = ['Sam', 'Robin', 'Kim', 'Jip'];
 const lastNames = ['Bos', 'de Wit', 'Kok'];
 /** The answers that change nothing. Any other question fails the test. */
-const decliningKinds = { deletedMember: 'skip', removedParentLink: 'none', teamName: 'none' };
+const noOpKindsByType = { deletedMember: 'skip', removedParentLink: 'none', teamName: 'none' };
 
 /** Returns the rows of two children, and for some families a row of their parent as a coach. */
 function buildFamilyLines(pickItem: PickItem, familyIndex: number, hasNumbers: boolean) {
@@ -110,12 +110,12 @@ describe.each(seeds)('a list that is imported again after random edits, seed %i'
         await sendRandomEdit(admin, pickItem, roundIndex * editsPerRound + editIndex);
       }
       const before = await readSnapshot(admin);
-      const result = await importer.saveAnsweredFile(lines, ({ type }) => decliningKinds[type]);
+      const result = await importer.saveAnsweredFile(lines, ({ type }) => noOpKindsByType[type]);
       rounds.push({ before, result, after: await readSnapshot(admin) });
     }
   }, 120_000);
 
-  it('doubles nothing and undoes no edit', () => {
+  it('duplicates no row and reverts no edit', () => {
     for (const { before, after } of rounds) expect(after).toEqual(before);
   });
 

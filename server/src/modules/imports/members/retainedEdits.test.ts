@@ -139,7 +139,7 @@ describe('a removed parent link', () => {
     ]);
   });
 
-  it("keeps the parent's address off the child", async () => {
+  it("does not save the parent's address as the child's", async () => {
     await importer.saveFile(['Member number,Name,Email', '1,Isa Bos,tom@example.org']);
 
     expect((await importer.listMembers())[0].email).toBe('isa@example.org');

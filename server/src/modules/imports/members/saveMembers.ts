@@ -16,7 +16,7 @@ import type { ClubTeam } from '../loadTeamDirectory';
 import type { MemberPlan } from './MemberPlan';
 import type { RolePlan } from './planRoles';
 
-interface MemberChanges {
+interface PlannedChanges {
   plans: MemberPlan[];
   /** Also covers the stored members who are not in the file. */
   rolePlans: RolePlan[];
@@ -112,7 +112,7 @@ async function saveRoles(context: ChangeContext, rolePlans: RolePlan[]): Promise
 
 export async function saveMembers(
   context: MemberContext<Transaction>,
-  { plans, rolePlans, newTeams }: MemberChanges,
+  { plans, rolePlans, newTeams }: PlannedChanges,
 ): Promise<void> {
   const { db, club } = context;
   await upsertMembers(context, plans);

@@ -8,7 +8,7 @@ import { getPoule } from '../../poules/pouleQueries';
 import { listStandingRows, replaceStandingRows } from '../../poules/standingQueries';
 import type { ImportPlan } from '../ImportPlan';
 import { loadTeamDirectory, type TeamDirectory } from '../loadTeamDirectory';
-import { resolveTeamName } from '../questions/askTeamName';
+import { resolveTeamName } from '../questions/resolveTeamName';
 import type { ImportTable } from '../table/buildTable';
 import { hasResultColumns, type PouleField } from './pouleFormat';
 import { readResults } from './readResults';
@@ -17,7 +17,7 @@ import { planNewTable, planRepeatedTable, type StandingPair } from './tablePlans
 
 const teamFields = ['team', 'homeTeam', 'awayTeam'] as const;
 
-/** Returns the id of the club's team that a row means. An unknown name that has the club's gets a question. */
+/** Returns the id of the club's team that a row means. An unknown name with the club's name gets a question. */
 function resolveTeamId({ row, totals }: StandingEntry, directory: TeamDirectory): string | null {
   const otherClubOption = { kind: 'otherClub' } as const;
   const option = resolveTeamName(row, directory, {
@@ -61,7 +61,7 @@ export async function planPouleImport(
     const stored = sameNameRow ?? renamedRow;
     const teamName = renamedRow?.teamName ?? entry.totals.teamName;
     const row = { ...entry.totals, teamName, teamId, position: index + 1 };
-    return { position: entry.row.position, row, stored };
+    return { rowPosition: entry.row.position, row, stored };
   });
 
   const tableHash = hash('sha256', JSON.stringify(entries.map(entry => entry.totals)));

@@ -2,7 +2,7 @@ import { maxStandingRowCount, type RankingRule } from '@stickside/contract';
 
 import type { ClubContext } from '../../../context';
 import { calculateStandings } from '../../poules/ranking';
-import { createPlaceholderTest } from '../fixtures/createPlaceholderTest';
+import { createPlaceholderPredicate } from '../fixtures/createPlaceholderPredicate';
 import { createSeasonFilter } from '../fixtures/createSeasonFilter';
 import type { LocalDateTime } from '../fixtures/dateParsers';
 import { isBye, parseTeamName, readIsPractice } from '../fixtures/fixtureColumns';
@@ -37,7 +37,7 @@ function readFixtures(context: ClubContext, rows: Row[]): Fixture[] {
   const fixtures = datedRows
     .filter(({ row, date }) => !date || isSeasonImported(row, date))
     .map(fixture => ({ ...fixture, ...readResult(fixture.row) }));
-  const isPlaceholder = createPlaceholderTest(context, fixtures);
+  const isPlaceholder = createPlaceholderPredicate(context, fixtures);
   return fixtures.map(fixture =>
     isPlaceholder(fixture) ? { ...fixture, score: undefined } : fixture,
   );

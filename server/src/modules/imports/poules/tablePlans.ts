@@ -10,7 +10,7 @@ type StoredRow = PouleStandings['items'][number];
 
 /** A team's row as the file gives it, and as it is stored. */
 export interface StandingPair {
-  position: ImportRowPosition;
+  rowPosition: ImportRowPosition;
   row: TeamTotals & { teamId: string | null; position: number };
   stored: StoredRow | undefined;
 }
@@ -30,9 +30,12 @@ function hasValues(stored: StoredRow | undefined, values: Partial<StoredRow>): b
   return isDeepStrictEqual({ ...stored, ...values }, stored);
 }
 
-function buildOutcome({ position, row, stored }: StandingPair, language: Language): ImportOutcome {
+function buildOutcome(
+  { rowPosition, row, stored }: StandingPair,
+  language: Language,
+): ImportOutcome {
   return {
-    ...position,
+    ...rowPosition,
     title: row.teamName,
     position: row.position,
     points: row.points,
@@ -71,16 +74,16 @@ export function planRepeatedTable(
   storedRows: StoredRow[],
   language: Language,
 ): TablePlan {
-  const linkedPairs = pairs.flatMap(({ position, row, stored }) =>
-    stored ? { position, stored, row: { ...stored, teamId: row.teamId } } : [],
+  const linkedPairs = pairs.flatMap(({ rowPosition, row, stored }) =>
+    stored ? { rowPosition, stored, row: { ...stored, teamId: row.teamId } } : [],
   );
   return {
     rows: storedRows.map(row => linkedPairs.find(pair => pair.stored === row)?.row ?? row),
     outcomes: linkedPairs.map(pair => buildOutcome(pair, language)),
-    retainedEdits: pairs.flatMap(({ position, row, stored }) =>
+    retainedEdits: pairs.flatMap(({ rowPosition, row, stored }) =>
       hasValues(stored, { ...row, teamId: stored?.teamId, position: stored?.position })
         ? []
-        : { ...position, title: row.teamName, field: 'standing' as const },
+        : { ...rowPosition, title: row.teamName, field: 'standing' as const },
     ),
   };
 }

@@ -113,6 +113,7 @@ export class ImportRow<Field extends string> {
     questionKey: QuestionKey,
     options: readonly Option[],
   ): Option | undefined {
+    // `hasAnswer` avoids a search of `options` for every row of a file.
     return this.questions.hasAnswer(questionKey)
       ? this.questions.findAnswer(questionKey, options)
       : undefined;

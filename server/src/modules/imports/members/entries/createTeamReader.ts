@@ -4,7 +4,7 @@ import type { Language } from '@stickside/contract';
 
 import type { ClubContext } from '../../../../context';
 import { loadTeamDirectory, type ClubTeam, type TeamOption } from '../../loadTeamDirectory';
-import { resolveTeamName } from '../../questions/askTeamName';
+import { resolveTeamName } from '../../questions/resolveTeamName';
 import type { ImportTable } from '../../table/buildTable';
 import { createListParser, parseName } from '../../table/cellParsers';
 import type { ImportRow } from '../../table/ImportRow';

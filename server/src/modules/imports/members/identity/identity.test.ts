@@ -294,7 +294,7 @@ describe('parents', () => {
     expect(await importer.listLinks()).toEqual(['tom@example.org > Tom Bos']);
   });
 
-  it('tells a father and son with one name and address apart after one answer', async () => {
+  it('distinguishes a father and son with one name and address after one answer', async () => {
     const file = [header, ',Tom Bos,tom@example.org,,Tom Bos,tom@example.org,'];
     await importer.saveAnsweredFile(file, () => 'new');
 

@@ -17,7 +17,7 @@ interface TeamNameQuestion<Field> extends Pick<QuestionDefinition, 'errorCode' |
 }
 
 /** Asks which team `name` means. All spellings of a name share one question. */
-export function askTeamName<Field extends string>(
+function askTeamName<Field extends string>(
   row: ImportRow<Field>,
   directory: TeamDirectory,
   { name, candidates, otherOptions = [], ...definition }: TeamNameQuestion<Field>,
