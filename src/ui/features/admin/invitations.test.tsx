@@ -36,7 +36,7 @@ describe('the member list', () => {
     expect(filters).toEqual(['all', 'notOnApp', 'noEmail']);
   });
 
-  it('rounds the share of members on the app down', async () => {
+  it('rounds the percentage of members on the app down', async () => {
     await openNotOnApp();
 
     expect(screen.getByText('79%')).toBeVisible();

@@ -6,6 +6,7 @@ import {
   type ImportColumn,
   type ImportField,
   type ImportOption,
+  type ImportPerson,
   type ImportQuestion,
   type ImportQuestionType,
   type ImportRowError,
@@ -85,6 +86,20 @@ export function formatTeamRole(
   { teamName, role }: { teamName: string; role: TeamRole },
 ): string {
   return t('imports.teamRole', { teamName, role: t(`common.roles.${role}`) });
+}
+
+export function formatPersonDetails(
+  t: TFunction,
+  { memberNumber, email, phone, teamNames, childNames }: ImportPerson,
+): string {
+  return joinLines(
+    joinDetails(
+      childNames.length > 0 && t('importQuestions.parentOf', { childNames: childNames.join(', ') }),
+      teamNames.join(', '),
+      memberNumber && t('importQuestions.memberNumber', { memberNumber }),
+    ),
+    joinDetails(email, phone),
+  );
 }
 
 /** Returns "Email: mila@". */

@@ -13,7 +13,7 @@ import {
   type DeletableKind,
 } from '../hooks/deletionQueries';
 import { useChangePreviewQuery } from '../hooks/previewQueries';
-import { usePreviewParagraphs } from '../hooks/useChangeConfirmation';
+import { usePreviewParagraphs } from '../hooks/usePreviewParagraphs';
 
 /** The deletion of a member starts with their deactivation, which ends their duties. */
 const changeTypes = {

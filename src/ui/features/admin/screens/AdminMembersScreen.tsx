@@ -10,7 +10,7 @@ import { spacing } from '@ui/shared/theme';
 
 import { AdminList } from '../components/AdminList';
 import { AdminMemberRow } from '../components/AdminMemberRow';
-import { AppShareCard } from '../components/AppShareCard';
+import { AppAdoptionCard } from '../components/AppAdoptionCard';
 import { FilterChips } from '../components/FilterChips';
 import { InviteAllButton } from '../components/InviteAllButton';
 import { useAllMembersQuery } from '../hooks/memberQueries';
@@ -21,7 +21,7 @@ export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>):
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
   const query = useAllMembersQuery({ search, filter });
-  // The share and the invitations concern the whole club, so a search hides them.
+  // The percentage and the invitations concern the whole club, so a search hides them.
   const clubSummary = search ? undefined : query.data;
 
   const chips = (
@@ -37,7 +37,7 @@ export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>):
   );
   const listHeader = clubSummary && (
     <Stack style={styles.listHeader}>
-      <AppShareCard counts={clubSummary.counts} />
+      <AppAdoptionCard counts={clubSummary.counts} />
       {filter === 'noEmail' && clubSummary.counts.noEmail > 0 && (
         <Caption>{t('invitations.noEmailListHint')}</Caption>
       )}

@@ -3,39 +3,14 @@ import { useTranslation } from 'react-i18next';
 
 import { getLocalDate } from '@domain/dates';
 import type { ImportMatch, ImportOption, ImportPerson, ImportQuestion } from '@stickside/contract';
-import { joinDetails, useFormatters } from '@ui/shared/i18n';
+import { useFormatters } from '@ui/shared/i18n';
 
-import { getOptionLabel, joinLines } from '../importLabels';
+import { formatPersonDetails, getOptionLabel, joinLines } from '../importLabels';
+import { useMatchFormatter } from './useMatchFormatter';
 
 interface OptionTexts {
   title: string;
   subtitle?: string;
-}
-
-export function formatPersonDetails(
-  t: TFunction,
-  { memberNumber, email, phone, teamNames, childNames }: ImportPerson,
-): string {
-  return joinLines(
-    joinDetails(
-      childNames.length > 0 && t('importQuestions.parentOf', { childNames: childNames.join(', ') }),
-      teamNames.join(', '),
-      memberNumber && t('importQuestions.memberNumber', { memberNumber }),
-    ),
-    joinDetails(email, phone),
-  );
-}
-
-export function useMatchFormatter(): (match: ImportMatch) => string {
-  const { t } = useTranslation();
-  const { formatWeekdayAndDate, formatTime } = useFormatters();
-  return ({ startsAt, isTimeKnown, locationName, isCancelled }) =>
-    joinDetails(
-      formatWeekdayAndDate(startsAt),
-      isTimeKnown && formatTime(startsAt),
-      locationName,
-      isCancelled && t('activities.cancelled'),
-    );
 }
 
 function describeKnownPerson(

@@ -6,13 +6,14 @@ import { useSession } from '@ui/shared/runtime';
 
 import {
   formatErrorCell,
+  formatPersonDetails,
   formatSampleValues,
   formatSheetDetails,
   formatTeamRole,
   getErrorMessage,
   joinLines,
 } from '../importLabels';
-import { formatPersonDetails, useMatchFormatter } from './useOptionTexts';
+import { useMatchFormatter } from './useMatchFormatter';
 
 /** Returns the row that shows what the file says, unless the question's title and options suffice. */
 export function useSubjectRow(question: ImportQuestion): ListRowProps | undefined {

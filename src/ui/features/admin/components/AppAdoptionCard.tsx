@@ -5,8 +5,12 @@ import { StyleSheet } from 'react-native';
 import type { MemberCounts } from '@stickside/contract';
 import { Card, Inline, SegmentedBar, Stack, Typography } from '@ui/shared/components';
 
-/** The share of the members who are on the app. It rounds down, so 100% means everyone. */
-export function AppShareCard({ counts: { all, notOnApp } }: { counts: MemberCounts }): ReactNode {
+/** The percentage of the members who are on the app. It rounds down, so 100% means everyone. */
+export function AppAdoptionCard({
+  counts: { all, notOnApp },
+}: {
+  counts: MemberCounts;
+}): ReactNode {
   const { t } = useTranslation();
   const onAppCount = all - notOnApp;
   return (
