@@ -141,6 +141,58 @@ it("links an unknown name with the club's name to the team of the answer", async
   expect(await listRows()).toMatchObject([{ teamId: team.id }]);
 });
 
+describe('a team that two rows can mean', () => {
+  const lines = [tableHeader, '1,Duinrand MO14-1,1,1,0,0,1,0,3', '2,Kievit,1,0,0,1,0,1,0'];
+
+  async function setRowTeam(rowIndex: number, teamId: string | null) {
+    const params = { id: (await listRows())[rowIndex].id };
+    await server.request('updateStandingRow', { as: request.as, params, body: { teamId } });
+  }
+
+  it('is linked to the first of two new rows', async () => {
+    await importWithAnswers(
+      { teamName: team.id },
+      ...lines,
+      '3,Duinrand Meisjes O14-1,1,0,0,1,0,1,0',
+    );
+
+    expect(await listRows()).toMatchObject([
+      { teamId: team.id },
+      { teamId: null },
+      { teamId: null },
+    ]);
+  });
+
+  it('keeps only the link from the app after a changed file', async () => {
+    await importLines(...lines);
+    await setRowTeam(0, null);
+    await setRowTeam(1, team.id);
+
+    await importLines(...lines, '3,Rijnoever,1,0,0,1,0,1,0');
+
+    expect(await listRows()).toMatchObject([
+      { teamId: null },
+      { teamId: team.id },
+      { teamId: null },
+    ]);
+  });
+
+  it('keeps only the link of a row added in the app after the same file', async () => {
+    await importLines(...lines);
+    await setRowTeam(0, null);
+    const body = buildStandingRow('Tigers', { teamId: team.id, lost: 1, goalsAgainst: 9 });
+    await server.request('createStandingRow', { ...request, body });
+
+    await importLines(...lines);
+
+    expect(await listRows()).toMatchObject([
+      { teamId: null },
+      { teamId: null },
+      { teamId: team.id },
+    ]);
+  });
+});
+
 it("keeps the new name of a renamed team's row", async () => {
   await importLines(...resultLines);
   const as = await createAdmin(team.club);

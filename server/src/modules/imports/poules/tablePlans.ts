@@ -51,16 +51,29 @@ function buildOutcome(
   };
 }
 
+/** A team links to one row: one of `remainingRows`, or else the first of `pairs` that means it. */
+function removeDuplicateLinks(pairs: StandingPair[], remainingRows: StoredRow[]): StandingPair[] {
+  const linkedTeamIds = new Set(remainingRows.map(row => row.teamId));
+  return pairs.map(pair => {
+    const { teamId } = pair.row;
+    const isDuplicate = teamId !== pair.stored?.teamId && linkedTeamIds.has(teamId);
+    linkedTeamIds.add(teamId);
+    return isDuplicate ? { ...pair, row: { ...pair.row, teamId: null } } : pair;
+  });
+}
+
 /** Replaces the stored table with that of the file. */
 export function planNewTable(
   pairs: StandingPair[],
   storedRows: StoredRow[],
   language: Language,
 ): TablePlan {
-  const removedRows = storedRows.filter(row => pairs.every(pair => pair.stored !== row));
+  const remainingRows = pairs.flatMap(pair => pair.stored ?? []);
+  const removedRows = storedRows.filter(row => !remainingRows.includes(row));
+  const linkedPairs = removeDuplicateLinks(pairs, remainingRows);
   return {
-    rows: pairs.map(pair => pair.row),
-    outcomes: pairs.map(pair => buildOutcome(pair, language)),
+    rows: linkedPairs.map(pair => pair.row),
+    outcomes: linkedPairs.map(pair => buildOutcome(pair, language)),
     removedTeamNames: removedRows.map(row => row.teamName),
   };
 }
@@ -74,9 +87,10 @@ export function planRepeatedTable(
   storedRows: StoredRow[],
   language: Language,
 ): TablePlan {
-  const linkedPairs = pairs.flatMap(({ rowPosition, row, stored }) =>
+  const storedPairs = pairs.flatMap(({ rowPosition, row, stored }) =>
     stored ? { rowPosition, stored, row: { ...stored, teamId: row.teamId } } : [],
   );
+  const linkedPairs = removeDuplicateLinks(storedPairs, storedRows);
   return {
     rows: storedRows.map(row => linkedPairs.find(pair => pair.stored === row)?.row ?? row),
     outcomes: linkedPairs.map(pair => buildOutcome(pair, language)),
