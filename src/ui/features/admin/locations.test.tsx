@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { buildClubLocation } from '@dev/fakeServer/fixtures/admin';
 import { teamFixture } from '@dev/fakeServer/fixtures/session';
 import { openAdmin } from '@dev/testing/openScreens';
-import { enterText, press, setSwitch } from '@dev/testing/TestApp';
+import { advanceTimers, enterText, press, setSwitch } from '@dev/testing/TestApp';
 
 const location = buildClubLocation({ lat: 52.1, lng: 4.28 });
 
@@ -27,6 +27,24 @@ it('parses the coordinates from a map link', async () => {
   expect(server.getRequests('createLocation')).toMatchObject([
     { body: { name: 'Sporthal Noord', lat: 52.16, lng: 4.49, parentId: null } },
   ]);
+});
+
+it('stays on the list when a save succeeds after the user went back', async () => {
+  const responseDelayMs = 5_000;
+  const server = await openLocations();
+  server.respond('updateLocation', async () => {
+    await new Promise<void>(resolve => setTimeout(resolve, responseDelayMs));
+    return location;
+  });
+  await press(location.name);
+  await enterText('Name', 'Sporthal Noord');
+  await press('Save');
+  await press('Back');
+
+  await advanceTimers(responseDelayMs);
+
+  expect(screen.getByText('Saved')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Add a location' })).toBeVisible();
 });
 
 it('rejects a link without coordinates', async () => {

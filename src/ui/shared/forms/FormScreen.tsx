@@ -52,7 +52,9 @@ export function FormScreen<Input extends FieldValues, Output, Result>({
     getConfirmation,
     onSaved(result) {
       isSaved.current = true;
-      if (onSaved) onSaved(result);
+      // Without focus, navigating would close or replace another screen.
+      if (!navigation.isFocused()) showToast({ message: t('common.saved') });
+      else if (onSaved) onSaved(result);
       else navigation.goBack();
     },
     // The invalid field may be scrolled out of view.

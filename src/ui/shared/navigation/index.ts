@@ -1,3 +1,4 @@
 export type * from './RootParamList';
 export * from './screens';
+export * from './useCloseScreen';
 export * from './useOpenPath';

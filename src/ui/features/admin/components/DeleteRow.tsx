@@ -5,7 +5,7 @@ import type { DeletionImpact } from '@stickside/contract';
 import { Button, ListRow, RowGroup, Typography } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
 import { QueryContent, ScrollContent, Sheet } from '@ui/shared/layout';
-import { useRootNavigation } from '@ui/shared/navigation';
+import { useCloseScreen } from '@ui/shared/navigation';
 
 import {
   useDeleteMutation,
@@ -27,7 +27,7 @@ interface DeleteRowProps {
   target: { id: string; name: string };
   /** The parent of a sub-location, which its activities keep. */
   parentName?: string;
-  /** Runs before `goBack`, so that a form can reset its dirty state. */
+  /** Runs before `closeScreen`, so that a form can reset its dirty state. */
   onDeleted?: () => void;
 }
 
@@ -39,7 +39,7 @@ function DeleteSheet({
   onClose,
 }: DeleteRowProps & { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const closeScreen = useCloseScreen();
   const { showToast } = useToast();
   const query = useDeletionImpactQuery(kind, id);
   const previewQuery = useChangePreviewQuery(
@@ -50,9 +50,9 @@ function DeleteSheet({
   const deleteMutation = useDeleteMutation(kind, async () => {
     onClose();
     onDeleted?.();
-    // A form must remove its discard guard before `goBack`.
+    // A form must remove its discard guard before `closeScreen`.
     await new Promise(resolve => requestAnimationFrame(resolve));
-    navigation.goBack();
+    closeScreen();
     showToast({ message: t('admin.deletion.done', { name }) });
   });
 

@@ -5,7 +5,7 @@ import type { MemberProfile } from '@stickside/contract';
 import { useAccountDeletionDialog } from '@ui/shared/accounts/accountDeletionQueries';
 import { ListRow, RowGroup, SectionHeader, Stack } from '@ui/shared/components';
 import { useToast } from '@ui/shared/feedback';
-import { useRootNavigation } from '@ui/shared/navigation';
+import { useCloseScreen } from '@ui/shared/navigation';
 
 import { useAnonymizeMemberMutation, useDeactivateMemberMutation } from '../hooks/memberQueries';
 import { useChangeConfirmation } from '../hooks/useChangeConfirmation';
@@ -14,7 +14,7 @@ import { DeleteRow } from './DeleteRow';
 /** Deactivate, anonymise and delete, in order of increasing data loss. */
 export function MemberRemovalSection({ member }: { member: MemberProfile }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
+  const closeScreen = useCloseScreen();
   const { confirmChange } = useChangeConfirmation();
   const { showToast } = useToast();
   const { id, name } = member;
@@ -22,7 +22,7 @@ export function MemberRemovalSection({ member }: { member: MemberProfile }): Rea
   const mutations = {
     deactivate: useDeactivateMemberMutation(),
     anonymize: useAnonymizeMemberMutation(() => {
-      navigation.goBack();
+      closeScreen();
       showToast({ message: t('admin.member.anonymized', { name }) });
     }),
   };

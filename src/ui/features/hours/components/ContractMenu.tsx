@@ -4,19 +4,18 @@ import { useTranslation } from 'react-i18next';
 import type { Contract } from '@stickside/contract';
 import { useConfirmDelete, useToast } from '@ui/shared/feedback';
 import { MenuButton } from '@ui/shared/layout';
-import { useRootNavigation } from '@ui/shared/navigation';
+import { useCloseScreen, useRootNavigation } from '@ui/shared/navigation';
 
 import { useDeleteContractMutation } from '../hooks/contractQueries';
 
 export function ContractMenu({ contract }: { contract: Contract }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const closeScreen = useCloseScreen();
   const confirmDelete = useConfirmDelete();
   const { showToast } = useToast();
   const { id, title, memberName, hasHours } = contract;
-  const deleteMutation = useDeleteContractMutation(() => {
-    if (navigation.isFocused()) navigation.goBack();
-  });
+  const deleteMutation = useDeleteContractMutation(closeScreen);
 
   function deleteContract(): void {
     if (hasHours) {

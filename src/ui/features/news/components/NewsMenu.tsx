@@ -4,17 +4,18 @@ import { useTranslation } from 'react-i18next';
 import type { NewsItem } from '@stickside/contract';
 import { useConfirmDelete, useToast } from '@ui/shared/feedback';
 import { MenuButton } from '@ui/shared/layout';
-import { useRootNavigation } from '@ui/shared/navigation';
+import { useCloseScreen, useRootNavigation } from '@ui/shared/navigation';
 
 import { useDeleteNewsItemMutation } from '../hooks/newsQueries';
 
 export function NewsMenu({ item: { id } }: { item: NewsItem }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const closeScreen = useCloseScreen();
   const confirmDelete = useConfirmDelete();
   const { showToast } = useToast();
   const deleteMutation = useDeleteNewsItemMutation(() => {
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     showToast({ message: t('news.deleted') });
   });
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { ActivityDetail, TrainingDetail } from '@stickside/contract';
 
 import { useConfirm, useToast } from '../../feedback';
-import { useRootNavigation } from '../../navigation';
+import { useCloseScreen } from '../../navigation';
 import {
   useCancelActivityMutation,
   useDeleteActivityMutation,
@@ -24,7 +24,7 @@ export function useActivityActions(
 ): ActivityActions {
   const { t } = useTranslation();
   const getNotificationText = useNotificationText();
-  const navigation = useRootNavigation();
+  const closeScreen = useCloseScreen();
   const confirm = useConfirm();
   const { showToast } = useToast();
   const { id, itemType, team } = activity;
@@ -34,7 +34,7 @@ export function useActivityActions(
   const cancelMutation = useCancelActivityMutation(itemType);
   const restoreMutation = useRestoreActivityMutation(itemType);
   const deleteMutation = useDeleteActivityMutation(activity, () => {
-    if (navigation.isFocused()) navigation.goBack();
+    closeScreen();
     showToast({ message: t('activityDetail.deleted') });
   });
 
