@@ -7,7 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Stack } from './Stack';
 import { Typography } from './Typography';
 
-interface EmptyStateProps {
+export interface EmptyStateProps {
   icon: IconName;
   title?: string;
   message?: string;

@@ -8,6 +8,7 @@ export * from './RecycledList';
 export * from './Screen';
 export * from './ScrollContent';
 export * from './SectionedList';
+export * from './SetupEmptyState';
 export * from './Sheet';
 export * from './TabSection';
 export * from './TitleHeader';

@@ -39,6 +39,8 @@ export interface PickerSheetProps<Option extends PickerOption> {
   getRowProps?: (
     option: Option,
   ) => Partial<Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'icon' | 'action'>>;
+  /** Replaces the default text for an empty `options`. */
+  emptyMessage?: string;
   /** For a search on the server. Without it the sheet filters `options` itself. */
   onSearch?: (searchText: string) => void;
   /** Adds a button that closes the sheet, to create an option which is not in the list. */
@@ -56,6 +58,7 @@ export function PickerSheet<Option extends PickerOption>({
   selectedIds = [],
   isMultiple,
   getRowProps,
+  emptyMessage,
   onSearch,
   createAction,
   onSelect,
@@ -105,7 +108,7 @@ export function PickerSheet<Option extends PickerOption>({
       ListEmptyComponent={
         <EmptyState
           icon="magnify"
-          message={searchText ? noMatchesMessage : t('pickers.noOptions')}
+          message={searchText ? noMatchesMessage : (emptyMessage ?? t('pickers.noOptions'))}
         />
       }
     />

@@ -70,6 +70,7 @@ export function TeamField<Values extends FieldValues>({
           title={buttonProps.label}
           options={isOptional ? [noTeamOption, ...options] : options}
           query={teams ? undefined : query}
+          emptyMessage={teams ? undefined : t('pickers.noTeams')}
           selectedIds={[teamId]}
           getRowProps={team => ({ title: <TeamName teamId={team.id} name={team.name} /> })}
           onSelect={selectOption}

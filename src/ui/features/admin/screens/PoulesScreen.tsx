@@ -13,7 +13,8 @@ export function PoulesScreen(): ReactNode {
   const { t } = useTranslation();
   const query = usePoulesQuery();
   const [sheet, setSheet] = useState<{ poule?: Poule }>();
-  const addButton = <AddButton label={t('standings.addPoule')} onPress={() => setSheet({})} />;
+  const addAction = { label: t('standings.addPoule'), onPress: () => setSheet({}) };
+  const addButton = <AddButton {...addAction} />;
   return (
     <Screen header={<TitleHeader title={t('standings.poules')} action={addButton} />}>
       <QueryList
@@ -25,6 +26,7 @@ export function PoulesScreen(): ReactNode {
             icon="podium"
             title={t('standings.noPoules')}
             message={t('standings.noPoulesHint')}
+            action={addAction}
           />
         }
       />

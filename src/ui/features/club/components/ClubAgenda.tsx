@@ -6,8 +6,8 @@ import { ActivityCard } from '@ui/shared/activities/list/ActivityCard';
 import { useDaySections } from '@ui/shared/activities/list/useDaySections';
 import { LocalTimeNote } from '@ui/shared/activities/LocalTimeNote';
 import { ChipGroup, EmptyState } from '@ui/shared/components';
-import { QueryList } from '@ui/shared/layout';
-import type { ClubAgendaFilter } from '@ui/shared/navigation';
+import { QueryList, SetupEmptyState } from '@ui/shared/layout';
+import { useRootNavigation, type ClubAgendaFilter } from '@ui/shared/navigation';
 import { useToday } from '@ui/shared/runtime';
 
 import { useClubAgenda } from '../hooks/useClubAgenda';
@@ -23,6 +23,7 @@ function renderActivity(activity: ActivitySummary): ReactNode {
 /** The club's upcoming matches and events by day. */
 export function ClubAgenda(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const [{ filter = 'all' }, setParams] = useClubParams();
   const setFilter = (value: ClubAgendaFilter): void => setParams({ filter: value });
   const today = useToday();
@@ -31,6 +32,11 @@ export function ClubAgenda(): ReactNode {
   const { query, matches } = useClubAgenda(filter, firstDay);
   const sections = useDaySections(matches, firstDay);
   const showAllAction = { label: t('club.showAllMatches'), onPress: () => setFilter('all') };
+  const emptyStateProps = {
+    icon: 'calendar-blank-outline',
+    title: t(`club.noMatches.${filter}`),
+    message: t('club.noMatchesHint'),
+  } as const;
   return (
     <>
       <AgendaToolbar firstDay={firstDay} onChange={setPickedDay}>
@@ -51,12 +57,17 @@ export function ClubAgenda(): ReactNode {
         renderItem={renderActivity}
         ListHeaderComponent={<LocalTimeNote />}
         ListEmptyComponent={
-          <EmptyState
-            icon="calendar-blank-outline"
-            title={t(`club.noMatches.${filter}`)}
-            message={t('club.noMatchesHint')}
-            action={filter === 'all' ? undefined : showAllAction}
-          />
+          filter === 'all' ? (
+            <SetupEmptyState
+              {...emptyStateProps}
+              adminAction={{
+                label: t('admin.match.add'),
+                onPress: () => navigation.navigate('MatchForm', {}),
+              }}
+            />
+          ) : (
+            <EmptyState {...emptyStateProps} action={showAllAction} />
+          )
         }
       />
     </>

@@ -5,8 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { sortLocationTrees } from '@domain/locations/locationTrees';
 import type { LocationTree } from '@stickside/contract';
 import { LocationRow } from '@ui/shared/activities/detail';
-import { Button, EmptyState, Section } from '@ui/shared/components';
-import { QueryContent, SectionedList } from '@ui/shared/layout';
+import { Button, Section } from '@ui/shared/components';
+import { QueryContent, SectionedList, SetupEmptyState } from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
 import { SponsorBanner } from '@ui/shared/sponsors/SponsorBanner';
 import { spacing } from '@ui/shared/theme';
 
@@ -22,6 +23,7 @@ function renderLocation(location: LocationTree): ReactNode {
 
 export function ClubInfo(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const query = useClubInfoQuery();
   const [visibleCount, setVisibleCount] = useState(collapsedLocationCount);
   return (
@@ -41,10 +43,14 @@ export function ClubInfo(): ReactNode {
             <View style={styles.header}>
               <ClubCard club={club} />
               {!club.address && locations.length === 0 && sponsors.length === 0 && (
-                <EmptyState
+                <SetupEmptyState
                   icon="map-marker-outline"
                   title={t('club.noInfo')}
                   message={t('club.noInfoHint')}
+                  adminAction={{
+                    label: t('admin.steps.address.title'),
+                    onPress: () => navigation.navigate('ClubSettings'),
+                  }}
                 />
               )}
             </View>

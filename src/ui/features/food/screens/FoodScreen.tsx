@@ -2,20 +2,24 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { EmptyState, IconButton } from '@ui/shared/components';
+import { IconButton } from '@ui/shared/components';
 import { useLinkOpener } from '@ui/shared/feedback';
 import { WebPageContent } from '@ui/shared/files';
-import { HeroHeader, QueryContent, Screen, ScrollContent } from '@ui/shared/layout';
+import {
+  HeroHeader,
+  QueryContent,
+  Screen,
+  ScrollContent,
+  SetupEmptyState,
+} from '@ui/shared/layout';
 import { useBottomInset } from '@ui/shared/layout/bottomInset';
 import type { ScreenProps } from '@ui/shared/navigation';
-import { useCurrentMember } from '@ui/shared/runtime';
 
 import { VideoPanel } from '../components/VideoPanel';
 import { useFoodOrderingQuery } from '../hooks/foodQueries';
 
 export function FoodScreen({ navigation }: ScreenProps<'Food'>): ReactNode {
   const { t } = useTranslation();
-  const { isAdmin } = useCurrentMember();
   const { openUrl } = useLinkOpener();
   const paddingBottom = useBottomInset();
   const query = useFoodOrderingQuery();
@@ -47,11 +51,12 @@ export function FoodScreen({ navigation }: ScreenProps<'Food'>): ReactNode {
               </View>
             ) : (
               <ScrollContent query={query}>
-                <EmptyState
+                <SetupEmptyState
                   icon="silverware-fork-knife"
                   title={t('food.notConfigured')}
-                  message={t(isAdmin ? 'food.notConfiguredAdminHint' : 'food.notConfiguredHint')}
-                  action={isAdmin ? adminAction : undefined}
+                  message={t('food.notConfiguredHint')}
+                  adminMessage={t('food.notConfiguredAdminHint')}
+                  adminAction={adminAction}
                 />
               </ScrollContent>
             )}

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AddButton, EmptyState } from '@ui/shared/components';
-import { Screen, TitleHeader, QueryList } from '@ui/shared/layout';
+import { AddButton } from '@ui/shared/components';
+import { QueryList, Screen, SetupEmptyState, TitleHeader } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 
 import { ContractCard } from '../components/ContractCard';
@@ -15,20 +15,17 @@ export function ContractsScreen({ navigation, route }: ScreenProps<'Contracts'>)
   const isAdminList = scope === 'all';
   const query = useContractsQuery(isAdminList ? 'club' : 'own');
   const items = query.data?.items ?? [];
+  const addAction = {
+    label: t('hours.addContract'),
+    onPress: () => navigation.navigate('ContractForm', {}),
+  };
   return (
     <Screen
       header={
         <TitleHeader
           title={t(`hours.${scope}.title`)}
           subtitle={query.data?.items.length === 0 ? undefined : t(`hours.${scope}.intro`)}
-          action={
-            isAdminList && (
-              <AddButton
-                label={t('hours.addContract')}
-                onPress={() => navigation.navigate('ContractForm', {})}
-              />
-            )
-          }
+          action={isAdminList && <AddButton {...addAction} />}
         />
       }
     >
@@ -39,10 +36,12 @@ export function ContractsScreen({ navigation, route }: ScreenProps<'Contracts'>)
         renderItem={contract => <ContractCard contract={contract} showsMember={isAdminList} />}
         ListHeaderComponent={isAdminList && items.length > 0 ? ExportCard : null}
         ListEmptyComponent={
-          <EmptyState
+          <SetupEmptyState
             icon="briefcase-clock-outline"
             title={t(`hours.${scope}.empty`)}
             message={t(`hours.${scope}.emptyHint`)}
+            adminMessage={t('hours.all.emptyHint')}
+            adminAction={addAction}
           />
         }
       />

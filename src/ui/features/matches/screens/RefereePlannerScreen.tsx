@@ -4,7 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { countOpenSlots } from '@domain/matches/refereeSlots';
 import type { PlannedMatch } from '@stickside/contract';
 import { EmptyState, RowGroup, Skeleton } from '@ui/shared/components';
-import { HeroHeader, QueryContent, Screen, ScrollContent } from '@ui/shared/layout';
+import {
+  HeroHeader,
+  QueryContent,
+  Screen,
+  ScrollContent,
+  SetupEmptyState,
+} from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
 
 import { PlanHeader, type PlanFilter } from '../components/referees/PlanHeader';
 import { PlannedMatchRow } from '../components/referees/PlannedMatchRow';
@@ -19,6 +26,7 @@ function MatchList({
   filter: PlanFilter;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const passesFilter = (match: PlannedMatch): boolean =>
     filter === 'all' || countOpenSlots(match) > 0;
   const [initialIds] = useState(() => matches.filter(passesFilter).map(({ id }) => id));
@@ -27,10 +35,14 @@ function MatchList({
   );
   if (matches.length === 0) {
     return (
-      <EmptyState
+      <SetupEmptyState
         icon="whistle-outline"
         title={t('referees.planner.empty')}
         message={t('referees.planner.emptyHint')}
+        adminAction={{
+          label: t('admin.match.add'),
+          onPress: () => navigation.navigate('MatchForm', {}),
+        }}
       />
     );
   }

@@ -1,8 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconTile, ListRow, RowGroup } from '@ui/shared/components';
-import { QueryContent, Screen, ScrollContent, TitleHeader } from '@ui/shared/layout';
+import { IconTile, ListRow, RowGroup } from '@ui/shared/components';
+import {
+  QueryContent,
+  Screen,
+  ScrollContent,
+  SetupEmptyState,
+  TitleHeader,
+} from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
+import { useCurrentMember } from '@ui/shared/runtime';
 
 import { BlockedMembersSheet } from '../components/BlockedMembersSheet';
 import { ConversationRow } from '../components/ConversationRow';
@@ -11,6 +19,8 @@ import { useConversationsQuery } from '../hooks/messageQueries';
 
 export function ConversationsScreen(): ReactNode {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
+  const member = useCurrentMember();
   const query = useConversationsQuery();
   const [openSheetName, setOpenSheetName] = useState<'rules' | 'blockedMembers'>();
   const closeSheet = (): void => setOpenSheetName(undefined);
@@ -24,10 +34,15 @@ export function ConversationsScreen(): ReactNode {
                 <ConversationRow key={conversation.team.id} conversation={conversation} />
               ))}
               {items.length === 0 && (
-                <EmptyState
+                <SetupEmptyState
                   icon="message-outline"
                   title={t('messages.noConversations')}
                   message={t('messages.noConversationsHint')}
+                  adminMessage={t('messages.noConversationsAdminHint')}
+                  adminAction={{
+                    label: t('admin.roles.addToTeam'),
+                    onPress: () => navigation.navigate('AdminMember', { member }),
+                  }}
                 />
               )}
             </RowGroup>

@@ -8,9 +8,10 @@ import { agendaDayCount, type ActivitySummary } from '@stickside/contract';
 import { FixtureRow } from '@ui/shared/activities/list/FixtureRow';
 import { useActivitySubtitle } from '@ui/shared/activities/list/useActivitySubtitle';
 import { LocalTimeNote } from '@ui/shared/activities/LocalTimeNote';
-import { Caption, EmptyState, SectionHeader, Tag, Typography } from '@ui/shared/components';
+import { Caption, SectionHeader, Tag, Typography } from '@ui/shared/components';
 import { useFormatters } from '@ui/shared/i18n';
-import { QueryList } from '@ui/shared/layout';
+import { QueryList, SetupEmptyState } from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
 import { useStoredValue } from '@ui/shared/runtime';
 import { spacing } from '@ui/shared/theme';
 
@@ -53,6 +54,7 @@ function renderActivity(activity: ActivitySummary): ReactNode {
 
 export function ScheduleTab({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const query = useTeamScheduleQuery(teamId);
   const [showsTrainings, setShowsTrainings] = useStoredValue(storedShowsTrainings);
   const { items, trainings } = query.data ?? {};
@@ -89,10 +91,14 @@ export function ScheduleTab({ teamId }: { teamId: string }): ReactNode {
         ) : null
       }
       ListEmptyComponent={
-        <EmptyState
+        <SetupEmptyState
           icon="calendar-blank-outline"
           title={t(hasTrainings ? 'club.noMatches.all' : 'teams.noSchedule')}
           message={t('teams.noScheduleHint')}
+          adminAction={{
+            label: t('teams.addMatch'),
+            onPress: () => navigation.navigate('MatchForm', { teamId }),
+          }}
         />
       }
     />

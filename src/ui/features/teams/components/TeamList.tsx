@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '@ui/shared/components';
-import { QueryList, type QueryListProps } from '@ui/shared/layout';
+import { QueryList, SetupEmptyState, type QueryListProps } from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
 
 /** A star can add a row to Favourites, which must not move the rows that are on screen. */
 const anchoredScrollPosition = { disabled: false };
@@ -16,12 +17,17 @@ export function TeamList<Item extends { id: string }>({
   ...listProps
 }: TeamListProps<Item>): ReactNode {
   const { t } = useTranslation();
+  const navigation = useRootNavigation();
   const emptyState =
     searchText === '' ? (
-      <EmptyState
+      <SetupEmptyState
         icon="account-group-outline"
         title={t('teams.noTeams')}
         message={t('teams.noTeamsHint')}
+        adminAction={{
+          label: t('admin.team.add'),
+          onPress: () => navigation.navigate('TeamForm', {}),
+        }}
       />
     ) : (
       <EmptyState icon="magnify" title={t('teams.noneFound')} message={t('teams.noneFoundHint')} />
