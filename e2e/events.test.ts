@@ -23,7 +23,7 @@ async function createEventInApp() {
   const managerPhone = await openPhone({ as: manager });
 
   await managerPhone.press('Add to your agenda');
-  await managerPhone.press('New team event');
+  await managerPhone.press('Add a team event');
   await managerPhone.enterText('Title', 'Pizza night');
   await managerPhone.press(/^Locations: /);
   await managerPhone.press('Add a new location');
@@ -100,7 +100,7 @@ it("shows an admin the child whose parent answered the admin's new club event", 
   const parent = await createParent(await createMember(club));
   const adminPhone = await openPhone({ as: await createAdmin(club) });
   await adminPhone.press('Add to your agenda');
-  await adminPhone.press('New club event');
+  await adminPhone.press('Add a club event');
   await adminPhone.enterText('Title', 'General meeting');
   await adminPhone.press('Save');
   await adminPhone.confirmDialog();

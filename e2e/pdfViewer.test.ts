@@ -96,7 +96,7 @@ it('renders the document on a retry after pdf.js failed to download', async () =
   await page.route('**/pdf.min.mjs', route => route.abort(), { times: 1 });
   await openViewer(page);
 
-  await page.getByRole('button', { name: 'Try again' }).click();
+  await page.getByRole('button', { name: 'Retry' }).click();
 
   await expect.poll(() => page.locator('[aria-busy="false"] canvas').count()).toBe(1);
 });

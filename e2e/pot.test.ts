@@ -69,7 +69,7 @@ it('counts a drink once when the player retries a dropped request', async () => 
   await phone.waitForText('Not confirmed');
   await phone.setConnected(true);
 
-  await phone.press('Try again');
+  await phone.press('Retry');
 
   await phone.waitForText('1 beer logged');
   const { body } = await server.request('getPot', { as: player, params: { id: team.id } });

@@ -9,7 +9,7 @@ export const scenes: Scene[] = [
     async open({ phone, t }) {
       await phone.press(t('home.add'));
       await phone.press(t('absences.add'));
-      await phone.waitForText(/^\d+ (answers|antwoorden)/);
+      await phone.waitForText(/^\d+ (answers|nieuwe afmeldingen)/);
     },
   },
   {

@@ -57,7 +57,7 @@ export const scenes: Scene[] = [
     user,
     async open({ phone, t }) {
       await phone.press(t('home.add'));
-      await phone.press(t('home.addEvent'));
+      await phone.press(t('teams.addEvent'));
       await phone.waitForText(t('events.inviteParents'));
     },
   },
@@ -101,7 +101,7 @@ export const scenes: Scene[] = [
     user: demoLogins.admin.name,
     async open({ phone, t }) {
       await phone.press(t('home.add'));
-      await phone.press(t('events.club.new'));
+      await phone.press(t('events.club.add'));
       await phone.waitForText(t('events.club.audience'));
     },
   },

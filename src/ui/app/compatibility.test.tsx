@@ -115,7 +115,7 @@ describe.each(listReleaseVersions())('the device storage of release %s', version
     await press('Meer');
     await press('Pot');
 
-    await press(/^1 biertje strepen/);
+    await press(/^1 biertje noteren/);
 
     const [request] = app.server.getRequests('createPotEntry');
     expect(readFixture(version, 'deviceStorage.json')).not.toContain(request?.body.id ?? '');

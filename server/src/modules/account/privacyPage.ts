@@ -12,8 +12,8 @@ export const privacyPage = buildPublicPage({
     <p>Je club gebruikt Stickside om wedstrijden, trainingen en taken te regelen, en bepaalt wie een account krijgt. Je gegevens staan op de server van de uitgever van deze app. Stickside volgt je niet en leest je locatie en contacten niet.</p>
     <h3>Dit wordt opgeslagen</h3>
     <ul>
-      <li><strong>Je account:</strong> naam, e-mailadres, telefoonnummer, lidnummer, foto, taal, teams, rollen, rugnummer en gezinskoppelingen.</li>
-      <li><strong>Wat jij, je ouders of je club invullen:</strong> aanwezigheid, afwezigheid met de reden, antwoorden op vragen, taken, boekingen in de pot, contracten en gewerkte uren.</li>
+      <li><strong>Je account:</strong> naam, e-mailadres, telefoonnummer, lidnummer, foto, taal, teams, rollen, rugnummer en ouderkoppelingen.</li>
+      <li><strong>Wat jij, je ouders of je club invullen:</strong> aanwezigheid, afwezigheid met de reden, reacties op vragen, taken, boekingen in de pot, contracten en gewerkte uren.</li>
       <li><strong>Berichten:</strong> wat je schrijft of rapporteert, tot waar je hebt gelezen, wie je blokkeert en wanneer je de regels hebt geaccepteerd.</li>
       <li><strong>Je telefoon:</strong> het soort toestel, wanneer je de app voor het laatst gebruikte, en het adres en je keuzes voor meldingen.</li>
       <li><strong>Als gast:</strong> alleen het adres van je telefoon voor meldingen, met je club, je taal en je keuzes voor meldingen.</li>
@@ -22,8 +22,8 @@ export const privacyPage = buildPublicPage({
     <h3>Wie ziet wat</h3>
     <ul>
       <li>Leden van je club zien je naam, foto en rollen. Ze zien ook je telefoonnummer en e-mailadres, tenzij je die verbergt. Bij een kind worden ze verborgen zodra er een ouder wordt gekoppeld.</li>
-      <li>Je team en de ouders van de spelers zien je aanwezigheid, taken, de pot en je berichten. Je afmeldreden zien alleen jij, je ouders en de teamstaf.</li>
-      <li>De beheerders van je club beheren je account. Ze zien ook contracten, uren, antwoorden op clubevenementen en gerapporteerde berichten.</li>
+      <li>Je team en de ouders van de spelers zien je aanwezigheid, taken, de pot en je berichten. Je afmeldreden zien alleen jij, je ouders en de teambegeleiding.</li>
+      <li>De beheerders van je club beheren je account. Ze zien ook contracten, uren, antwoorden op clubactiviteiten en gerapporteerde berichten.</li>
       <li>Gasten zien het programma, de uitslagen en het nieuws dat je club publiceert, maar geen ledengegevens.</li>
     </ul>
     <h3>Andere partijen</h3>
@@ -37,7 +37,7 @@ export const privacyPage = buildPublicPage({
     <p>Your club uses Stickside to organise matches, trainings and duties, and decides who gets an account. Your data is kept on the server of this app's publisher. Stickside does not track you, and does not read your location or contacts.</p>
     <h3>What is stored</h3>
     <ul>
-      <li><strong>Your account:</strong> name, e-mail address, phone number, member number, photo, language, teams, roles, shirt number and family links.</li>
+      <li><strong>Your account:</strong> name, e-mail address, phone number, member number, photo, language, teams, roles, shirt number and parent links.</li>
       <li><strong>What you, your parents or your club enter:</strong> attendance, absences with their reason, replies to questions, duties, pot entries, contracts and hours worked.</li>
       <li><strong>Messages:</strong> what you write or report, how far you have read, whom you block and when you accepted the rules.</li>
       <li><strong>Your phone:</strong> the kind of device, when you last used the app, and the address and your choices for notifications.</li>

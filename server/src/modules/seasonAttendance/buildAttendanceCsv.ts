@@ -9,7 +9,7 @@ import { formatCsv, type CsvFile } from '../../formatCsv';
 
 const textsByLanguage = {
   nl: {
-    fileNames: { training: 'aanwezigheid-trainingen', match: 'aanwezigheid-wedstrijden' },
+    fileNames: { training: 'opkomst-trainingen', match: 'opkomst-wedstrijden' },
     name: 'Naam',
     total: 'Totaal',
     percentage: 'Aanwezig (%)',

@@ -141,7 +141,7 @@ describe('a new event', () => {
   it('offers, from Home, only the teams that the user manages', async () => {
     await launchAsManager();
     await press('Add to your agenda');
-    await press('New team event');
+    await press('Add a team event');
 
     await press('Team: Choose a team');
 

@@ -193,23 +193,23 @@ describe('after a timeout', () => {
     expect(screen.getByText('Not confirmed')).toBeVisible();
   });
 
-  it('repeats the id with Try again, also after a restart', async () => {
+  it('repeats the id with Retry, also after a restart', async () => {
     const app = await openWithTimedOutBeer();
     await app.restart();
     await navigateToPot();
 
-    await press('Try again');
+    await press('Retry');
 
     const [firstEntry, secondEntry] = getSentEntries(app);
     expect(secondEntry).toEqual(firstEntry);
     expect(screen.queryByText('Not confirmed')).toBeNull();
   });
 
-  it('keeps the entry unconfirmed after Try again while offline', async () => {
+  it('keeps the entry unconfirmed after Retry while offline', async () => {
     const { services } = await openWithTimedOutBeer();
     act(() => services.network.setConnected(false));
 
-    await press('Try again');
+    await press('Retry');
 
     expect(screen.getByText('Not confirmed')).toBeVisible();
   });

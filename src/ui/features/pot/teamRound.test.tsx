@@ -159,12 +159,12 @@ describe('after a timeout', () => {
     expect(new Set(getSentRounds(app).map(round => round.id)).size).toBe(2);
   });
 
-  it('repeats the request with Try again after a restart', async () => {
+  it('repeats the request with Retry after a restart', async () => {
     const app = await saveWithTimeout();
     await app.restart();
     await navigateToPot();
 
-    await press('Try again');
+    await press('Retry');
 
     const [firstRound, secondRound] = getSentRounds(app);
     expect(secondRound).toEqual(firstRound);

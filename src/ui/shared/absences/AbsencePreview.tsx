@@ -46,7 +46,7 @@ export function AbsencePreview({ member, group, values }: AbsencePreviewProps): 
   }: AbsenceChange['duties'][number]): string {
     const child = member.children.find(({ id }) => id === memberId);
     return t('absences.duty', {
-      name: child ? getFirstName(child.name) : t('absences.you'),
+      name: child ? getFirstName(child.name) : t('common.you'),
       duty: type === 'task' ? title : t(`changePreview.roles.${type}`),
       date: formatDate(startsAt),
     });

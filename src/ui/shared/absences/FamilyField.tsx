@@ -32,7 +32,7 @@ export function FamilyField<Values extends FieldValues>({
             role="checkbox"
             leading={<Avatar name={name} photoUrl={photoUrl} />}
             title={name}
-            subtitle={id === member.id && t('absences.you')}
+            subtitle={id === member.id && t('common.you')}
             isSelected={selectedIds.includes(id)}
             onPress={() => field.onChange(toggleId(selectedIds, id))}
           />

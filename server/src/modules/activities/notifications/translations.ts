@@ -87,7 +87,7 @@ const dutch: Translation = {
   matchScheduleUpdated: 'Wedstrijdprogramma bijgewerkt',
   changesAndResults: 'Wijzigingen en uitslagen',
   outcomes: { won: 'Gewonnen met', drawn: 'Gelijkspel', lost: 'Verloren met' },
-  result: 'Eindstand',
+  result: 'Uitslag',
   dutyPrefixes: {
     assigned: '',
     unconfirmed: 'Laat weten of je kunt – ',
@@ -112,8 +112,8 @@ const dutch: Translation = {
   formatAwayHolder: (name, duty) => `${name} is afwezig: ${duty}`,
   formatDropout: name => `${name} kan toch niet spelen`,
   you: 'jij',
-  ownQuestion: 'Ben je erbij?',
-  formatQuestion: (names, count) => `${count === 1 ? 'Is' : 'Zijn'} ${names} erbij?`,
+  ownQuestion: 'Kom je?',
+  formatQuestion: (names, count) => `${count === 1 ? 'Komt' : 'Komen'} ${names}?`,
   formatDeadline: date => `Antwoord uiterlijk ${date}`,
   formatReminderCount: count => `${count} herinneringen`,
 };

@@ -31,7 +31,7 @@ describe('the PDF viewer', () => {
   });
 
   it.each([
-    ['nl-NL,en', undefined, 'Document openen'],
+    ['nl-NL,en', undefined, 'Het document wordt geopend'],
     ['de-DE', undefined, 'Opening the document'],
     ['nl-NL', 'en', 'Opening the document'],
   ] as const)(

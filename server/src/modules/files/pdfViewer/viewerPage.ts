@@ -15,10 +15,10 @@ const textsByLanguage = {
     updateHint:
       'On Android, you can also update Chrome and Android System WebView in the Play Store.',
     openInBrowser: 'Open in your browser',
-    retry: 'Try again',
+    retry: 'Retry',
   },
   nl: {
-    loading: 'Document openen…',
+    loading: 'Het document wordt geopend…',
     failed: 'Dit document kan niet worden geopend. Controleer je verbinding of open het opnieuw.',
     encrypted: 'Dit document heeft een wachtwoord. Vraag de club om een versie zonder.',
     damaged: 'Dit document is beschadigd. Vraag de club om een nieuwe versie.',

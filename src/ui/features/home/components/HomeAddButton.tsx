@@ -35,12 +35,12 @@ export function HomeAddButton({ member }: { member: CurrentMember }): ReactNode 
             },
             canPlanTeamEvents && {
               icon: 'calendar-plus',
-              label: t('home.addEvent'),
+              label: t('teams.addEvent'),
               onPress: () => navigation.navigate('EventForm', {}),
             },
             member.isAdmin && {
               icon: 'party-popper',
-              label: t('events.club.new'),
+              label: t('events.club.add'),
               onPress: () => navigation.navigate('EventForm', { teamId: null }),
             },
           ]}

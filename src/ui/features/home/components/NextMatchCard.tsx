@@ -25,7 +25,7 @@ function Overline({ match }: { match: AgendaItem }): ReactNode {
       {joinDetails(
         t(isRunning ? 'home.runningMatch' : 'home.nextMatch'),
         venue && t(`activities.venues.${venue}`),
-        match.isPractice && t('activities.practice'),
+        match.isPractice && t('activities.practiceMatch'),
       )}
     </Typography>
   );

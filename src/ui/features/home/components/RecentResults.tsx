@@ -57,7 +57,7 @@ function ResultCard({ result, width }: { result: RecentResult; width?: number })
         <Typography variant="label" color="textMuted" style={styles.overline}>
           {joinDetails(
             formatDayHeading(startsAt),
-            isPractice && t('activities.practice'),
+            isPractice && t('activities.practiceMatch'),
             positionLabel,
           )}
         </Typography>

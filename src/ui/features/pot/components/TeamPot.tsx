@@ -58,7 +58,7 @@ export function TeamPot({ team }: { team: TeamReference }): ReactNode {
             action={
               pot.canManage && (
                 <Button
-                  label={t('pot.deposit')}
+                  label={t('pot.addDeposit')}
                   icon="plus"
                   variant="soft"
                   size="small"

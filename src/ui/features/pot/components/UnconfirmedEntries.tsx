@@ -71,7 +71,7 @@ function UnconfirmedRow({ pot, entry }: { pot: Pot; entry: PendingPotEntry }): R
           onPress={() => discardMutation.mutate(body)}
         />
         <Button
-          label={t('pot.retry')}
+          label={t('common.retry')}
           variant="soft"
           size="small"
           isLoading={retryMutation.isPending}

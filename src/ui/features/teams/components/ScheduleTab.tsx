@@ -40,7 +40,9 @@ function ScheduleRow({ activity }: { activity: ActivitySummary }): ReactNode {
         ) : undefined
       }
       details={useActivitySubtitle(activity)}
-      tag={activity.itemType === 'event' && <Tag tone="event" label={t('teams.event')} />}
+      tag={
+        activity.itemType === 'event' && <Tag tone="event" label={t('activities.types.event')} />
+      }
       trailing={
         showsTime && <Typography weight="semiBold">{formatTime(activity.startsAt)}</Typography>
       }

@@ -211,7 +211,7 @@ describe('the styles of a result', () => {
 
 describe('the schedule', () => {
   it.each([
-    ['a practice match', buildMatchItem({ isPractice: true }), 'Practice'],
+    ['a practice match', buildMatchItem({ isPractice: true }), 'Practice match'],
     ['a cancelled match', buildMatchItem({ status: 'cancelled' }), 'Cancelled'],
     ['an event', buildTrainingItem({ itemType: 'event', title: 'Team dinner' }), 'Team dinner'],
     [

@@ -31,7 +31,7 @@ interface FixtureRowProps {
   title?: ReactNode;
   /** A line under the names. With it the tags always get a line of their own. */
   details?: string;
-  /** Follows the Practice and Cancelled tags. */
+  /** Follows the Practice match and Cancelled tags. */
   tag?: ReactNode;
   /** The score or the time. */
   trailing?: ReactNode;
@@ -59,7 +59,7 @@ export function FixtureRow({
         </View>
         {[activity.isPractice, isCancelled, tag].some(Boolean) && (
           <Inline gap="xs" wraps style={styles.tags}>
-            {activity.isPractice && <Tag label={t('activities.practice')} />}
+            {activity.isPractice && <Tag label={t('activities.practiceMatch')} />}
             {isCancelled && <CancelledTag />}
             {tag}
           </Inline>

@@ -23,7 +23,6 @@ export const activityTexts = defineTexts({
     youReferee: 'You referee',
     childReferees: '{{name}} referees',
     outcomes: { won: 'Won', drawn: 'Drawn', lost: 'Lost' },
-    practice: 'Practice',
     noScore: 'No score yet',
   },
   nl: {
@@ -48,7 +47,6 @@ export const activityTexts = defineTexts({
     youReferee: 'Jij fluit',
     childReferees: '{{name}} fluit',
     outcomes: { won: 'Winst', drawn: 'Gelijk', lost: 'Verlies' },
-    practice: 'Oefenduel',
     noScore: 'Nog geen uitslag',
   },
 });

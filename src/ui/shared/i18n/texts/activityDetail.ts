@@ -71,8 +71,8 @@ export const activityDetailTexts = defineTexts({
   },
   nl: {
     share: 'Delen',
-    drivers_one: 'Chauffeur: {{names}}',
-    drivers_other: 'Chauffeurs: {{names}}',
+    drivers_one: 'Rijden: {{names}}',
+    drivers_other: 'Rijden: {{names}}',
     match: {
       edit: 'Wedstrijd bewerken',
       cancel: 'Wedstrijd afgelasten',
@@ -107,8 +107,8 @@ export const activityDetailTexts = defineTexts({
     deleteFollowing_other: 'Deze en de volgende {{count}} trainingen verwijderen',
     deleteMessage: 'Alle antwoorden worden ook verwijderd. Dit kun je niet ongedaan maken.',
     isAbsent: '{{name}} is afwezig',
-    navigate: 'Route',
-    navigateTo: 'Route naar {{name}}',
+    navigate: 'Navigeren',
+    navigateTo: 'Navigeren naar {{name}}',
     teamOnlyLocation: 'alleen het team ziet dit',
     noPlayers: 'Dit team heeft nog geen spelers. Een beheerder kan ze toevoegen.',
     noReason: 'geen reden',
@@ -118,7 +118,7 @@ export const activityDetailTexts = defineTexts({
     parentOf: 'Ouder van {{names}}',
     reasonFor: 'Reden voor {{name}}',
     reasonHint: 'Alleen het gezin en de teambegeleiding kunnen dit lezen.',
-    remind: '{{count}} herinneren',
+    remind: 'Herinneren ({{count}})',
     reminded_one: 'Herinnering verstuurd naar {{count}} persoon',
     reminded_other: 'Herinnering verstuurd naar {{count}} personen',
     remindedAt: 'Herinnerd om {{time}}',
@@ -128,7 +128,7 @@ export const activityDetailTexts = defineTexts({
     reminderNotSent:
       'Er is geen herinnering verstuurd, omdat de antwoorden die je invulde niet zijn opgeslagen.',
     remindMessage:
-      'Wie nog niet heeft geantwoord krijgt een melding, en hun ouders ook. Je kunt één herinnering per uur sturen.',
+      'Wie nog niet heeft geantwoord, krijgt een melding, en de ouders ook. Je kunt één herinnering per uur sturen.',
     remindTitle_one: '{{count}} persoon herinneren?',
     remindTitle_other: '{{count}} personen herinneren?',
     restore: 'Herstellen',

@@ -14,15 +14,15 @@ export const changePreviewTexts = defineTexts({
     notified_one: '{{names}} gets a notification.',
     notified_other: '{{names}} get a notification.',
     changeRolesTitle: 'Change the roles of {{name}}?',
-    moveLocationTitle: 'Move {{name}} and its coming activities?',
+    moveLocationTitle: 'Move {{name}} and its upcoming activities?',
   },
   nl: {
     removedEmails_one:
       '{{names}} wordt uitgelogd en het e-mailadres vervalt, omdat de ouder het gebruikt of heeft ingevuld. Met een nieuw adres kan het kind weer inloggen.',
     removedEmails_other:
       '{{names}} worden uitgelogd en hun e-mailadressen vervallen, omdat de ouder die gebruikt of heeft ingevuld. Met een nieuw adres kunnen ze weer inloggen.',
-    endedDuties_one: 'Deze komende beurt vervalt:',
-    endedDuties_other: 'Deze {{count}} komende beurten vervallen:',
+    endedDuties_one: 'Deze komende taak vervalt:',
+    endedDuties_other: 'Deze {{count}} komende taken vervallen:',
     roles: { referee: 'Scheidsrechter', trainer: 'Trainer', substitute: 'Invaller' },
     more: 'en nog {{count}}',
     finalName: 'en {{name}}',

@@ -63,7 +63,7 @@ export const dutyTexts = defineTexts({
     noMatches: 'Je kunt het seizoen indelen zodra de wedstrijden van het team in de app staan.',
     otherFamilies: 'Het team',
     ownFamily: 'Jouw taken',
-    share: 'Taken delen',
+    share: 'Takenlijst delen',
     title: 'Taken',
     wholeSeason: 'dit seizoen',
     rota: {

@@ -10,7 +10,7 @@ export const dutyResponseTexts = defineTexts({
   },
   nl: {
     accept: 'Accepteren',
-    decline: 'Weigeren',
+    decline: 'Kan niet',
     declined: '{{name}} kan niet',
     declinedWithReason: '{{name}} kan niet: {{reason}}',
     needsAnswer: 'Laat weten of je kunt',

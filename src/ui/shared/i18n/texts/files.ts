@@ -21,7 +21,7 @@ export const fileTexts = defineTexts({
     chooseImage: 'Afbeelding kiezen',
     image: 'Afbeelding',
     imagePosition: '{{position}} van {{total}}',
-    pdf: 'Pdf-document',
+    pdf: 'PDF-document',
     pickFailed: 'Dat bestand kon niet worden geopend. Kies een ander.',
     remove: '{{name}} verwijderen',
     replaceDocument: 'Document vervangen',

@@ -107,7 +107,7 @@ export const importFieldTexts = defineTexts({
     scoreAway: 'Score uit',
     matchType: 'Soort wedstrijd',
     status: 'Status',
-    position: 'Positie',
+    position: 'Plaats',
     points: 'Punten',
     played: 'Gespeeld',
     won: 'Gewonnen',

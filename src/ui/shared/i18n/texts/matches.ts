@@ -96,7 +96,7 @@ export const matchTexts = defineTexts({
   nl: {
     tabs: { info: 'Info', referees: 'Scheidsrechters', attendance: 'Aanwezigheid', tasks: 'Taken' },
     actions: {
-      meeting: 'Verzameltijd en notitie',
+      meeting: 'Verzameltijd en notitie bewerken',
       score: 'Uitslag invullen',
       editScore: 'Uitslag bewerken',
       referees: 'Scheidsrechters indelen',
@@ -110,7 +110,7 @@ export const matchTexts = defineTexts({
       away: 'Afwezig',
     },
     duties: {
-      title: 'Opslaan en melden?',
+      title: 'Opslaan en een melding sturen?',
       assigned_one: '{{names}} krijgt een melding.',
       assigned_other: '{{names}} krijgen een melding.',
       released_one: '{{names}} is niet meer nodig en krijgt een melding.',
@@ -147,7 +147,7 @@ export const matchTexts = defineTexts({
     noCodes: 'Nog geen codes',
     noMembers: 'Geen clublid of team met die naam.',
     noEligibleMembers:
-      'Niemand gevonden. Spelers en staf van het andere team kunnen niet invallen.',
+      'Niemand gevonden. Spelers en begeleiding van het andere team kunnen niet invallen.',
     noReferees: 'Nog geen scheidsrechters ingedeeld',
     noSubstitutes: 'Geen invallers',
     note: 'Notitie voor het team',
@@ -179,7 +179,7 @@ export const matchTexts = defineTexts({
       opponentPlaceholder: 'Club en team',
       otherClubsHint: 'Voor een wedstrijd die een van onze leden fluit.',
       pairing: 'Wie spelen er?',
-      start: 'Aanvang',
+      start: 'Begin',
       team: 'Team',
       type: 'Soort wedstrijd',
       venue: 'Thuis of uit',

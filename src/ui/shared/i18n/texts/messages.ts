@@ -81,7 +81,7 @@ export const messageTexts = defineTexts({
     noMessages: 'Nog geen berichten',
     noMessagesHint: 'Schrijf het eerste. Het hele team leest mee, ook de ouders van de spelers.',
     unread: '{{countText}} nieuw',
-    earlier: 'Eerdere berichten',
+    earlier: 'Eerdere berichten tonen',
     composer: 'Bericht aan je team',
     send: 'Versturen',
     sendFailed: 'Niet verstuurd. {{reason}}',
@@ -115,7 +115,7 @@ export const messageTexts = defineTexts({
     rules: {
       title: 'Regels voor berichten',
       summary: 'Kinderen en ouders lezen mee.',
-      respect: 'Hou het sportief',
+      respect: 'Houd het sportief',
       respectHint: 'Niet pesten, dreigen, schelden of discrimineren. Ook geen reclame of spam.',
       children: 'Kinderen lezen mee',
       childrenHint:

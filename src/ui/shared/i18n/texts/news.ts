@@ -55,7 +55,7 @@ export const newsTexts = defineTexts({
     bodyHint: 'Links en telefoonnummers worden klikbaar.',
     imageHint: 'Zonder afbeelding is het clublogo te zien.',
     attachmentsHint:
-      'Maximaal {{maxCount}} pdf’s of afbeeldingen, van elk {{maxFileMegabytes}} MB.',
+      "Maximaal {{maxCount}} PDF's of afbeeldingen, van elk {{maxFileMegabytes}} MB.",
     sendPush: 'Pushmelding sturen',
     sendPushHint: 'Naar iedereen die de club volgt',
     pushAlreadySent: 'Er is al een melding verstuurd. Opslaan stuurt er geen tweede.',

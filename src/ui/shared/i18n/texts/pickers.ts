@@ -28,12 +28,12 @@ export const pickerTexts = defineTexts({
   nl: {
     addLocation: 'Nieuwe locatie toevoegen',
     address: 'Adres',
-    addressHint: 'De route leidt naar dit adres.',
+    addressHint: 'De navigatie leidt naar dit adres.',
     choose: 'Kiezen',
-    chooseLocations: 'Kies locaties',
-    chooseTeam: 'Kies een team',
+    chooseLocations: 'Locaties kiezen',
+    chooseTeam: 'Team kiezen',
     deleteLocationMessage:
-      'Activiteiten op deze locatie blijven staan, zonder de locatie. Het team krijgt bericht over de komende.',
+      'Activiteiten op deze locatie blijven staan, zonder de locatie. Het team krijgt een melding over de komende.',
     editLocation: '{{name}} bewerken',
     newLocation: 'Nieuwe locatie',
     noMatches: 'Niets gevonden voor ‘{{searchText}}’. Probeer een andere spelling.',

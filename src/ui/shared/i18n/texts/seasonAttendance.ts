@@ -50,7 +50,7 @@ export const seasonAttendanceTexts = defineTexts({
     player: 'Speler',
     season: 'Seizoen',
     scrollHint: 'Veeg over de datums om terug te gaan in het seizoen.',
-    privacyHint: 'Alleen de speler, de ouders en de teamstaf zien deze cijfers.',
+    privacyHint: 'Alleen de speler, de ouders en de teambegeleiding zien deze cijfers.',
     export: 'Downloaden als spreadsheet',
     emptyTitles: { training: 'Nog geen trainingen geweest', match: 'Nog geen wedstrijden geweest' },
     emptyMessage: 'Na afloop verschijnen ze hier, het hele seizoen lang.',

@@ -74,7 +74,7 @@ export const taskTexts = defineTexts({
     declinedHeading: 'Vervanger nodig',
     declineMessage:
       'De taak komt weer open en de teammanagers krijgen een melding. Alleen zij zien de reden.',
-    declineTitle: '‘{{title}}’ weigeren?',
+    declineTitle: 'Afmelden voor ‘{{title}}’?',
     edit: 'Taak of persoon wijzigen',
     empty: 'Geen taken bij deze wedstrijd',
     emptyEvent: 'Nog geen taken. Wie doet boodschappen, wie ruimt op?',

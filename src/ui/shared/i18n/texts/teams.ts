@@ -53,7 +53,6 @@ export const teamTexts = defineTexts({
     },
     dutyRemindersHint: 'Whoever has a task or referees is always reminded the evening before.',
     tabs: { schedule: 'Schedule', results: 'Results', standings: 'Standings', players: 'Players' },
-    event: 'Event',
     trainings: 'Trainings',
     pastWeek: 'Past week',
     trainingRange: 'Trainings are listed up to {{dayCount}} days ahead.',
@@ -118,7 +117,6 @@ export const teamTexts = defineTexts({
     dutyRemindersHint:
       'Wie een taak of fluitbeurt heeft, krijgt altijd de avond ervoor een herinnering.',
     tabs: { schedule: 'Programma', results: 'Uitslagen', standings: 'Stand', players: 'Spelers' },
-    event: 'Teamactiviteit',
     trainings: 'Trainingen',
     pastWeek: 'Afgelopen week',
     trainingRange: 'Trainingen zie je tot {{dayCount}} dagen vooruit.',

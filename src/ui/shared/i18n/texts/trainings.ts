@@ -27,7 +27,7 @@ export const trainingTexts = defineTexts({
       exceptions_other:
         '{{count}} trainings were changed separately and keep their changes: {{days}}',
       notification:
-        "If a coming training's day, time or location changes, the team and the players' parents get one notification. On a new day, only answers given for that day count.",
+        "If an upcoming training's day, time or location changes, the team and the players' parents get one notification. On a new day, only answers given for that day count.",
     },
   },
   nl: {
@@ -35,7 +35,7 @@ export const trainingTexts = defineTexts({
     new: 'Nieuwe training',
     edit: 'Training bewerken',
     trainers: 'Trainers',
-    chooseTrainers: 'Kies trainers',
+    chooseTrainers: 'Trainers kiezen',
     noTrainers: 'Nog geen trainer',
     privateForGuest: 'Hoor je bij dit team? Log in voor de trainers en de aanwezigheid.',
     privateForMember: 'De aanwezigheid is alleen zichtbaar voor het team.',

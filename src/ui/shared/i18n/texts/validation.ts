@@ -55,7 +55,7 @@ export const validationTexts = defineTexts({
     invalidTimeZone: 'Vul een tijdzone in zoals Europe/Amsterdam.',
     invalidUrl: 'Vul een webadres in zoals www.voorbeeld.nl.',
     endBeforeStart: 'Het einde moet na het begin liggen.',
-    meetingAfterStart: 'De verzameltijd moet voor de aanvang liggen.',
+    meetingAfterStart: 'De verzameltijd moet voor het begin liggen.',
     deadlineAfterStart: 'Kies de dag van de activiteit of een eerdere dag.',
     teamEventsOnly: 'Dit kan alleen bij een teamactiviteit.',
     playedInFuture: 'Verwijder eerst de uitslag om deze wedstrijd naar de toekomst te verplaatsen.',

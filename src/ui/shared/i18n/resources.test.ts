@@ -1,0 +1,36 @@
+import { resources } from './resources';
+
+function listTexts(node: object, keyPrefix = ''): { key: string; text: string }[] {
+  return Object.entries(node).flatMap(([name, value]) =>
+    typeof value === 'string'
+      ? { key: keyPrefix + name, text: value }
+      : listTexts(value, `${keyPrefix}${name}.`),
+  );
+}
+
+function getPlaceholdersByKey(translation: object) {
+  return Object.fromEntries(
+    listTexts(translation).map(({ key, text }) => [key, text.match(/{{\w+}}/g)?.sort()]),
+  );
+}
+
+it('uses the same placeholders in both languages', () => {
+  expect(getPlaceholdersByKey(resources.nl.translation)).toEqual(
+    getPlaceholdersByKey(resources.en.translation),
+  );
+});
+
+it.each([
+  ['oefenwedstrijd', /oefenduel/i],
+  ['activiteit', /evenement/i],
+  ['begeleiding', /staf\b/i],
+  ['uitslag', /eindstand/i],
+  ['kan niet', /weiger/i],
+  ['noteren', /strepen|streep/i],
+  ['gedeactiveerd', /inactief/i],
+  ['herstellen', /terugzet/i],
+])('uses the Dutch term "%s" and never %s', (_term, synonymPattern) => {
+  const dutchTexts = listTexts(resources.nl.translation);
+
+  expect(dutchTexts.filter(({ text }) => synonymPattern.test(text))).toEqual([]);
+});
