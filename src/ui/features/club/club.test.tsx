@@ -292,6 +292,16 @@ describe('the club info', () => {
     expect(screen.getByText('No club info yet')).toBeVisible();
   });
 
+  it('shows the untruncated name of a club without an address', async () => {
+    const app = new TestApp({ user: 'guest' });
+    const club = { ...clubFixture, name: 'Hockey- en Cricketvereniging Duinrand', address: null };
+    app.server.respond('getClubInfo', { club, locations: [], sponsors: [] });
+
+    await openClubTab(app, 'Info');
+
+    expect(screen.getByText(club.name).props.numberOfLines).toBeUndefined();
+  });
+
   it('expands to all locations', async () => {
     await openInfo();
 

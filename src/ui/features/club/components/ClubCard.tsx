@@ -3,10 +3,10 @@ import { View } from 'react-native';
 
 import type { Club } from '@stickside/contract';
 import { LocationRow } from '@ui/shared/activities/detail';
-import { Card, ClubLogo, PitchLines } from '@ui/shared/components';
+import { Card, ClubLogo, ListRow, PitchLines } from '@ui/shared/components';
 import { defineThemedStyles, spacing } from '@ui/shared/theme';
 
-/** The club's logo, and its address with Navigate. */
+/** The club's logo and full name, and its address with Navigate. */
 export function ClubCard({ club }: { club: Club }): ReactNode {
   const styles = useStyles();
   const { id, name, address } = club;
@@ -18,7 +18,9 @@ export function ClubCard({ club }: { club: Club }): ReactNode {
       </View>
       {address ? (
         <LocationRow location={{ id, name, address, lat: null, lng: null, subLocations: [] }} />
-      ) : null}
+      ) : (
+        <ListRow title={name} />
+      )}
     </Card>
   );
 }
