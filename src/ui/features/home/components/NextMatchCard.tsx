@@ -37,7 +37,7 @@ function FixtureAndTime({ match }: { match: AgendaItem }): ReactNode {
   const hasLargeText = useHasLargeText();
   const Container = hasLargeText ? Stack : Inline;
   return (
-    <Container>
+    <Container gap={hasLargeText ? 'sm' : 'lg'}>
       {match.fixture && (
         <Stack gap="xs" style={!hasLargeText && styles.growing}>
           <TeamName {...match.fixture.home} variant="subheading" isOnHero />

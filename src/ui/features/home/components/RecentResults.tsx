@@ -37,7 +37,7 @@ interface ScoreLineProps {
 
 function ScoreLine({ side, score, opposingScore }: ScoreLineProps): ReactNode {
   return (
-    <Inline style={styles.scoreLine}>
+    <Inline gap="lg" style={styles.scoreLine}>
       <ResultTeam side={side} />
       <ResultScore score={score} opposingScore={opposingScore} />
     </Inline>
