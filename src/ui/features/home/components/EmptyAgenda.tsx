@@ -25,6 +25,7 @@ export function EmptyAgenda({
   };
   const setUpClubAction = { label: t('admin.setup'), onPress: () => navigation.navigate('Admin') };
   const defaultAction = member?.isAdmin ? setUpClubAction : pickFavouritesAction;
+  const needsTeamRole = member?.familyRoles.length === 0 && !member.isAdmin;
 
   if (filterValue === 'toAnswer') {
     return (
@@ -50,7 +51,7 @@ export function EmptyAgenda({
     <EmptyState
       icon="calendar-blank-outline"
       title={t('home.empty')}
-      message={t('home.emptyHint')}
+      message={t(needsTeamRole ? 'home.noTeamRoleHint' : 'home.emptyHint')}
       action={filterValue === 'all' ? defaultAction : showAllAction}
     />
   );

@@ -31,6 +31,22 @@ describe('the agenda', () => {
     expect(await screen.findByText('No activities in the next weeks')).toBeVisible();
   });
 
+  it('refers a member without familyRoles to a club admin', async () => {
+    await new TestApp({ member: { familyRoles: [] } }).launch();
+
+    expect(screen.getByText(/^You aren't in a team yet\. Ask a club admin/)).toBeVisible();
+  });
+
+  it.each([
+    ['a player', {}],
+    ['an admin without familyRoles', { member: { isAdmin: true, familyRoles: [] } }],
+  ])('does not refer %s to a club admin', async (_user, options) => {
+    await new TestApp(options).launch();
+
+    expect(screen.getByText('No activities in the next weeks')).toBeVisible();
+    expect(screen.queryByText(/Ask a club admin/)).toBeNull();
+  });
+
   it('groups activities under day headers', async () => {
     await launchWithAgenda(
       ['11', '12', '13'].map(day =>

@@ -16,6 +16,7 @@ export const homeTexts = defineTexts({
     showAll: 'Show all',
     noTeams: 'No teams followed — pick favourites',
     noTeamsHint: 'The matches of your favourite teams appear here.',
+    noTeamRoleHint: "You aren't in a team yet. Ask a club admin to add you, or your child, to one.",
     pickFavourites: 'Pick favourites',
     overlapYou: 'Overlaps',
     overlapNames: 'Overlaps for {{names}}',
@@ -47,6 +48,8 @@ export const homeTexts = defineTexts({
     showAll: 'Alles tonen',
     noTeams: 'Je volgt nog geen teams — kies favorieten',
     noTeamsHint: 'De wedstrijden van je favoriete teams verschijnen hier.',
+    noTeamRoleHint:
+      'Je zit nog niet in een team. Vraag een beheerder om jou of je kind in te delen.',
     pickFavourites: 'Favorieten kiezen',
     overlapYou: 'Overlapt',
     overlapNames: 'Overlapt voor {{names}}',
