@@ -33,6 +33,18 @@ function listSavedBodies(app: TestApp, routeName: 'createAbsencePeriods' | 'upda
     .map(({ body }) => body);
 }
 
+it('capitalises only the first weekday of a period in Dutch', async () => {
+  const app = new TestApp({ member: { children: [childFixture] } });
+  app.services.locale.languageCodes = ['nl'];
+  app.server.respond('listAbsencePeriods', { items: periods });
+  await app.launch();
+
+  await press('Meer');
+  await press(/^Afwezig/);
+
+  expect(screen.getByText('Za 24 april – zo 9 mei')).toBeVisible();
+});
+
 describe('a new absence period', () => {
   it('opens with one tap on Home for a member who plans no events', async () => {
     const app = new TestApp({ member: { roles: [] } });

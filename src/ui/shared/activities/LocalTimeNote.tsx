@@ -15,7 +15,7 @@ type ActivityTimes = Pick<ActivitySummary, 'startsAt' | 'meetAt'>;
 
 function ClubTimes({ startsAt, meetAt }: ActivityTimes): ReactNode {
   const { t, i18n } = useTranslation();
-  const { formatWeekdayAndDate, formatTime } = useFormatters();
+  const { formatInlineWeekdayAndDate, formatTime } = useFormatters();
   const { timeZone } = useSession().club;
   const start = getWallClockTime(startsAt, timeZone);
   const meetingTime =
@@ -23,7 +23,9 @@ function ClubTimes({ startsAt, meetAt }: ActivityTimes): ReactNode {
   return (
     <Typography variant="caption" weight="semiBold">
       {joinDetails(
-        t('activities.clubTime', { start: `${formatWeekdayAndDate(start)} ${formatTime(start)}` }),
+        t('activities.clubTime', {
+          start: `${formatInlineWeekdayAndDate(start)} ${formatTime(start)}`,
+        }),
         meetingTime && t('activities.meetTime', { time: meetingTime }),
       )}
     </Typography>

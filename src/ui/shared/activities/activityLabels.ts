@@ -28,13 +28,15 @@ export function getActivityName(
 
 /** Returns "Sat 13 March · 18:00–20:30", or both dates for several days. */
 export function formatTimeRange(
-  { formatWeekdayAndDate, formatTime }: Formatters,
+  { formatWeekdayAndDate, formatInlineWeekdayAndDate, formatTime }: Formatters,
   range: TimeRange,
 ): string {
-  const instants = [range.startsAt, range.endsAt];
+  const startDate = formatWeekdayAndDate(range.startsAt);
+  const startTime = formatTime(range.startsAt);
+  const endTime = formatTime(range.endsAt);
   return spansSeveralDays(range)
-    ? instants.map(instant => `${formatWeekdayAndDate(instant)} ${formatTime(instant)}`).join(' – ')
-    : joinDetails(formatWeekdayAndDate(range.startsAt), instants.map(formatTime).join('–'));
+    ? `${startDate} ${startTime} – ${formatInlineWeekdayAndDate(range.endsAt)} ${endTime}`
+    : joinDetails(startDate, `${startTime}–${endTime}`);
 }
 
 /** Like `formatMeetingMoment`, in the device's time zone. */

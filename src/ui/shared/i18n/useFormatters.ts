@@ -20,7 +20,11 @@ export interface Formatters {
   formatTime: (instant: DateInput) => string;
   /** "13 March", with the year when it is not this year. */
   formatDate: (date: DateInput) => string;
-  /** "Sat 13 March" */
+  /** "Sat", or "za" in Dutch. For use inside a phrase. */
+  formatInlineWeekday: (date: DateInput) => string;
+  /** "Sat 13 March", or "za 13 maart" in Dutch. For use inside a phrase. */
+  formatInlineWeekdayAndDate: (date: DateInput) => string;
+  /** "Sat 13 March", capitalised in every language. */
   formatWeekdayAndDate: (date: DateInput) => string;
   /** "Today", "Tomorrow" or "Yesterday"; undefined on other days. */
   formatRelativeDay: (date: DateInput) => string | undefined;
@@ -40,15 +44,18 @@ function createFormatters(
   today: string,
   timeZone: string,
 ): Formatters {
+  // Dutch abbreviations end in a full stop ("za."), which labels omit.
   const formatInLanguage = (date: DateInput, pattern: string): string =>
-    moment(date).locale(language).format(pattern);
+    moment(date).locale(language).format(pattern).replaceAll('.', '');
   const formatDate = (date: DateInput): string =>
     formatInLanguage(date, moment(date).isSame(today, 'year') ? 'D MMMM' : 'D MMMM YYYY');
-  // Dutch abbreviations end in a full stop ("za."), which labels omit.
   const formatPattern = (date: DateInput, pattern: string): string =>
-    capitalizeFirstLetter(formatInLanguage(date, pattern).replaceAll('.', ''));
+    capitalizeFirstLetter(formatInLanguage(date, pattern));
+  const formatInlineWeekday = (date: DateInput): string => formatInLanguage(date, 'ddd');
+  const formatInlineWeekdayAndDate = (date: DateInput): string =>
+    `${formatInlineWeekday(date)} ${formatDate(date)}`;
   const formatWeekdayAndDate = (date: DateInput): string =>
-    `${formatPattern(date, 'ddd')} ${formatDate(date)}`;
+    capitalizeFirstLetter(formatInlineWeekdayAndDate(date));
   function formatRelativeDay(date: DateInput): string | undefined {
     const day = getLocalDate(date);
     if (day === today) return t('common.today');
@@ -62,6 +69,8 @@ function createFormatters(
     formatDate,
     formatTime: instant => formatInLanguage(instant, 'HH:mm'),
     formatRelativeDay,
+    formatInlineWeekday,
+    formatInlineWeekdayAndDate,
     formatWeekdayAndDate,
     formatDayHeading: date => formatRelativeDay(date) ?? formatWeekdayAndDate(date),
     formatOrdinal: position => moment.localeData(language).ordinal(position),

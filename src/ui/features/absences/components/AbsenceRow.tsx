@@ -16,12 +16,14 @@ interface AbsenceRowProps {
 
 export function AbsenceRow({ member, group, onPress }: AbsenceRowProps): ReactNode {
   const { t } = useTranslation();
-  const { formatWeekdayAndDate } = useFormatters();
+  const { formatWeekdayAndDate, formatInlineWeekdayAndDate } = useFormatters();
   const confirmDelete = useConfirmDelete();
   const deleteMutation = useDeleteAbsenceMutation();
-  const dates = [...new Set([group.startDate, group.endDate])]
-    .map(formatWeekdayAndDate)
-    .join(' – ');
+  const startLabel = formatWeekdayAndDate(group.startDate);
+  const dates =
+    group.startDate === group.endDate
+      ? startLabel
+      : `${startLabel} – ${formatInlineWeekdayAndDate(group.endDate)}`;
   const names = [member, ...member.children]
     .filter(({ id }) => group.memberIds.includes(id))
     .map(({ name }) => getFirstName(name));

@@ -6,7 +6,7 @@ import { useFormatters } from '@ui/shared/i18n';
 /** Returns a function that formats a preview: a paragraph each for its addresses, duties and recipients. */
 export function usePreviewParagraphs(): (preview: ChangePreview) => string[] {
   const { t } = useTranslation();
-  const { formatWeekdayAndDate } = useFormatters();
+  const { formatInlineWeekdayAndDate } = useFormatters();
 
   function formatRemovedEmails({ removedEmailNames: names }: ChangePreview): string {
     return t('changePreview.removedEmails', { count: names.length, names: names.join(', ') });
@@ -15,7 +15,7 @@ export function usePreviewParagraphs(): (preview: ChangePreview) => string[] {
   function formatDuties({ endedDuties, endedDutyCount }: ChangePreview): string {
     const lines = endedDuties.map(({ type, title, memberName, activityName, startsAt }) => {
       const duty = type === 'task' ? title : t(`changePreview.roles.${type}`);
-      return `• ${memberName}: ${duty}, ${formatWeekdayAndDate(startsAt)} (${activityName})`;
+      return `• ${memberName}: ${duty}, ${formatInlineWeekdayAndDate(startsAt)} (${activityName})`;
     });
     const otherCount = endedDutyCount - lines.length;
     if (otherCount > 0) lines.push(`• ${t('changePreview.more', { count: otherCount })}`);

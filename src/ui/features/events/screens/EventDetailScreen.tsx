@@ -21,12 +21,12 @@ import { useEventQuery } from '../hooks/eventQueries';
 
 function HeroDeadline({ date }: { date: string }): ReactNode {
   const { t } = useTranslation();
-  const { formatWeekdayAndDate } = useFormatters();
+  const { formatInlineWeekdayAndDate } = useFormatters();
   const hasPassed = date < useToday();
   return (
     <Typography variant="caption" color="onHero">
       {t(hasPassed ? 'events.answersWereDue' : 'events.answerBy', {
-        date: formatWeekdayAndDate(date),
+        date: formatInlineWeekdayAndDate(date),
       })}
     </Typography>
   );

@@ -16,11 +16,11 @@ function MovedTag({
   startsAt,
 }: Required<Pick<AgendaItem, 'movedFrom' | 'startsAt'>>): ReactNode {
   const { t } = useTranslation();
-  const { formatTime, formatWeekdayAndDate } = useFormatters();
+  const { formatTime, formatInlineWeekdayAndDate } = useFormatters();
   const start =
     movedFrom.startsAt && getLocalDate(movedFrom.startsAt) === getLocalDate(startsAt)
       ? formatTime(movedFrom.startsAt)
-      : formatWeekdayAndDate(movedFrom.startsAt ?? movedFrom.date);
+      : formatInlineWeekdayAndDate(movedFrom.startsAt ?? movedFrom.date);
   return <Tag tone="training" icon="update" label={t('home.movedFrom', { start })} />;
 }
 

@@ -126,6 +126,15 @@ describe('an event that began before today', () => {
     expect(screen.queryByText(/19:00|16:00/)).toBeNull();
     expect(screen.getByText('since Tue 9 March · until Sat 13 March')).toBeVisible();
   });
+
+  it('has lower-case weekdays inside its Dutch phrases', async () => {
+    const app = new TestApp({ agenda: [buildEventItem('09T19:00', '13T16:00')] });
+    app.services.locale.languageCodes = ['nl'];
+
+    await app.launch();
+
+    expect(screen.getByText('sinds di 9 maart · tot za 13 maart')).toBeVisible();
+  });
 });
 
 describe('meeting times', () => {

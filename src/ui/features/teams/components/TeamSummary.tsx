@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { addDays, getLocalDate } from '@domain/dates';
 import { getFirstName, teamRoleSchema, type TeamListItem } from '@stickside/contract';
 import { Caption } from '@ui/shared/components';
-import { joinDetails, useFormatters, useLanguage } from '@ui/shared/i18n';
+import { joinDetails, useFormatters } from '@ui/shared/i18n';
 import { useSession, useToday } from '@ui/shared/runtime';
 
 /** "Fleur plays, you manage" */
@@ -25,15 +25,13 @@ function useRolesText(familyRoles: TeamListItem['familyRoles']): string {
 /** "next Sat 10:15" within a week, and otherwise "next Sat 20 March". */
 function useNextMatchText(nextMatch: TeamListItem['nextMatch']): string | undefined {
   const { t } = useTranslation();
-  const { formatPattern, formatWeekdayAndDate } = useFormatters();
-  const language = useLanguage();
+  const { formatInlineWeekday, formatDate, formatTime } = useFormatters();
   const today = useToday();
   if (!nextMatch) return undefined;
   const { startsAt, isTimeKnown } = nextMatch;
   const showsTime = isTimeKnown && getLocalDate(startsAt) < addDays(today, 7);
-  const start = showsTime ? formatPattern(startsAt, 'ddd HH:mm') : formatWeekdayAndDate(startsAt);
-  // Dutch weekdays are lower case inside a sentence.
-  return t('teams.nextMatch', { start: language === 'nl' ? start.toLowerCase() : start });
+  const timeOrDate = showsTime ? formatTime(startsAt) : formatDate(startsAt);
+  return t('teams.nextMatch', { start: `${formatInlineWeekday(startsAt)} ${timeOrDate}` });
 }
 
 /** The line under a personal or favourite team. */

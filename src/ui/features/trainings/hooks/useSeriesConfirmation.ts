@@ -9,12 +9,12 @@ const maxListedDayCount = 4;
 /** Returns a function that builds the dialog for saving `training` with the scope `following`. */
 export function useSeriesConfirmation(): (training: TrainingDetail) => ConfirmationOptions {
   const { t } = useTranslation();
-  const { formatWeekdayAndDate } = useFormatters();
+  const { formatInlineWeekdayAndDate } = useFormatters();
   return ({ followingCount, followingExceptions = [] }) => {
     const count = followingExceptions.length;
     const days = followingExceptions
       .slice(0, maxListedDayCount)
-      .map(({ startsAt }) => formatWeekdayAndDate(startsAt));
+      .map(({ startsAt }) => formatInlineWeekdayAndDate(startsAt));
     if (count > maxListedDayCount) days.push('…');
     const paragraphs = [
       t('trainings.series.message'),

@@ -30,7 +30,7 @@ export function useActivitySubtitle(
   day = getLocalDate(activity.startsAt),
 ): string {
   const { t, i18n } = useTranslation();
-  const { formatTime, formatWeekdayAndDate } = useFormatters();
+  const { formatTime, formatInlineWeekdayAndDate } = useFormatters();
   const isPersonalTeam = useTeamMarker(activity.team?.id ?? null) === 'personal';
   const meetingLabels = listMeetingLabels(t, activity, { isPersonalTeam, language: i18n.language });
   const { startsAt, endsAt, scoreHome, scoreAway } = activity;
@@ -41,9 +41,9 @@ export function useActivitySubtitle(
   const lastDayLabel =
     activity.itemType === 'event' &&
     getLocalDate(endsAt) > day &&
-    t('activities.until', { end: formatWeekdayAndDate(endsAt) });
+    t('activities.until', { end: formatInlineWeekdayAndDate(endsAt) });
   if (startsBeforeDay(activity, day)) {
-    const firstDayLabel = t('activities.since', { start: formatWeekdayAndDate(startsAt) });
+    const firstDayLabel = t('activities.since', { start: formatInlineWeekdayAndDate(startsAt) });
     return joinDetails(location, firstDayLabel, lastDayLabel);
   }
   if (meetingLabels.length > 1) return [location, ...meetingLabels].join('\n');
