@@ -172,7 +172,7 @@ export const scenes: Scene[] = [
     user: demoLogins.admin.name,
     async open({ phone, t }) {
       await reloadAgenda(phone, () => []);
-      await phone.waitForText(t('admin.setup'));
+      await phone.waitForText(t('home.manageClub'));
     },
   },
   {

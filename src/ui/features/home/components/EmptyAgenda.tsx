@@ -23,8 +23,11 @@ export function EmptyAgenda({
     label: t('home.pickFavourites'),
     onPress: () => navigation.navigate('Favourites'),
   };
-  const setUpClubAction = { label: t('admin.setup'), onPress: () => navigation.navigate('Admin') };
-  const defaultAction = member?.isAdmin ? setUpClubAction : pickFavouritesAction;
+  const manageClubAction = {
+    label: t('home.manageClub'),
+    onPress: () => navigation.navigate('Admin'),
+  };
+  const defaultAction = member?.isAdmin ? manageClubAction : pickFavouritesAction;
   const needsTeamRole = member?.familyRoles.length === 0 && !member.isAdmin;
 
   if (filterValue === 'toAnswer') {

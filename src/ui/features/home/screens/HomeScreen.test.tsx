@@ -165,12 +165,12 @@ describe("a match's meeting time", () => {
   });
 });
 
-it("opens the club's setup from an admin's empty agenda", async () => {
+it("opens Admin from an admin's empty agenda", async () => {
   const app = new TestApp({ member: { isAdmin: true } });
   app.server.hang('getAdminOverview');
   await app.launch();
 
-  await press('Set up your club');
+  await press('Manage your club');
 
   expect(screen.getByRole('heading', { name: 'Admin' })).toBeVisible();
 });

@@ -18,6 +18,7 @@ export const homeTexts = defineTexts({
     noTeamsHint: 'The matches of your favourite teams appear here.',
     noTeamRoleHint: "You aren't in a team yet. Ask a club admin to add you, or your child, to one.",
     pickFavourites: 'Pick favourites',
+    manageClub: 'Manage your club',
     overlapYou: 'Overlaps',
     overlapNames: 'Overlaps for {{names}}',
     nextMatch: 'Next match',
@@ -51,6 +52,7 @@ export const homeTexts = defineTexts({
     noTeamRoleHint:
       'Je zit nog niet in een team. Vraag een beheerder om jou of je kind in te delen.',
     pickFavourites: 'Favorieten kiezen',
+    manageClub: 'Je club beheren',
     overlapYou: 'Overlapt',
     overlapNames: 'Overlapt voor {{names}}',
     nextMatch: 'Volgende wedstrijd',
