@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 
-import { createMatch } from '@dev/testing/factories/activities';
+import { createEvent, createMatch } from '@dev/testing/factories/activities';
 import { createActor } from '@dev/testing/factories/actors';
 import {
   createClub,
@@ -158,6 +158,43 @@ describe('a change of time zone', () => {
     });
     expect(home.body.items).toMatchObject([{ attendance: [{ state: 'present' }] }]);
   });
+
+  it.each(['answerReminders', 'dutyDeclines', 'reportedDropouts'] as const)(
+    "moves a row of %s to its activity's new local date",
+    async table => {
+      const team = await createClubTeam(server);
+      const { id: memberId, clubId } = await createTeamMember(team, 'player');
+      const match = await createMatch(team, { startsAt: '2027-03-13T01:00:00Z' });
+      const row = { activityId: match.id, localDate: match.localDate, memberId };
+      await server.db
+        .insertInto(table)
+        .values(table === 'dutyDeclines' ? { ...row, clubId } : row)
+        .execute();
+
+      await updateClub(team.club, { timeZone: 'America/New_York' });
+
+      const query = server.db.selectFrom(table).selectAll().where('activityId', '=', match.id);
+      expect(await query.execute()).toMatchObject([{ localDate: '2027-03-12' }]);
+    },
+  );
+
+  it.each([
+    ['2027-03-13', '2027-03-12'],
+    ['2027-03-11', '2027-03-11'],
+    [null, null],
+  ])(
+    'changes answerDeadline %s to %s when the local date becomes 2027-03-12',
+    async (answerDeadline, expectedDeadline) => {
+      const team = await createClubTeam(server);
+      const player = await createTeamMember(team, 'player');
+      const { id } = await createEvent(team, { startsAt: '2027-03-13T01:00:00Z', answerDeadline });
+
+      await updateClub(team.club, { timeZone: 'America/New_York' });
+
+      const { body } = await server.request('getEvent', { as: player, params: { id } });
+      expect(body.answerDeadline ?? null).toBe(expectedDeadline);
+    },
+  );
 
   it('keeps the date of a match without a known time', async () => {
     const team = await createClubTeam(server);

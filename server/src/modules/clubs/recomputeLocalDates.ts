@@ -9,7 +9,10 @@ interface TimeZoneChange {
   newZone: string;
 }
 
-/** Moves each activity with a known time, and its answers, to the date of `startsAt` in `newZone`. */
+/** A row of these tables counts only while its `localDate` equals its activity's. */
+const datedTables = ['attendance', 'answerReminders', 'dutyDeclines', 'reportedDropouts'] as const;
+
+/** Moves each activity with a known time, and its rows of `datedTables`, to its date in `newZone`. */
 async function updateTimedActivities(
   { db, club }: ClubContext<Transaction>,
   newZone: string,
@@ -21,23 +24,35 @@ async function updateTimedActivities(
     eb('activities.isTimeKnown', '=', true),
     eb('activities.localDate', '<>', newDate),
   ]);
-  // Answers left from an earlier move to `newDate` would collide with the current ones.
+  for (const table of datedTables) {
+    // Rows from an earlier move to `newDate` would conflict with the current ones.
+    await db
+      .deleteFrom(table)
+      .using('activities')
+      .whereRef(`${table}.activityId`, '=', 'activities.id')
+      .where(changesDate)
+      .where(`${table}.localDate`, '=', newDate)
+      .execute();
+    await db
+      .updateTable(table)
+      .from('activities')
+      .set({ localDate: newDate })
+      .whereRef(`${table}.activityId`, '=', 'activities.id')
+      .where(changesDate)
+      .whereRef(`${table}.localDate`, '=', 'activities.localDate')
+      .execute();
+  }
+  const answerDeadline = eb
+    .case()
+    .when('answerDeadline', '>', newDate)
+    .then(newDate)
+    .else(eb.ref('answerDeadline'))
+    .end();
   await db
-    .deleteFrom('attendance')
-    .using('activities')
-    .whereRef('attendance.activityId', '=', 'activities.id')
+    .updateTable('activities')
+    .set({ localDate: newDate, answerDeadline })
     .where(changesDate)
-    .where('attendance.localDate', '=', newDate)
     .execute();
-  await db
-    .updateTable('attendance')
-    .from('activities')
-    .set({ localDate: newDate })
-    .whereRef('attendance.activityId', '=', 'activities.id')
-    .where(changesDate)
-    .whereRef('attendance.localDate', '=', 'activities.localDate')
-    .execute();
-  await db.updateTable('activities').set({ localDate: newDate }).where(changesDate).execute();
 }
 
 /** Gives each activity without a known time the same wall-clock times in `newZone`. */
@@ -57,7 +72,7 @@ async function updateUntimedActivities(
 
 /**
  * Applies a change of the club's time zone to its activities. One with `isTimeKnown` keeps its
- * instant and its answers; any other keeps its `localDate`.
+ * instant and its rows of `datedTables`; any other keeps its `localDate`.
  */
 export async function recomputeLocalDates(
   context: ClubContext<Transaction>,
