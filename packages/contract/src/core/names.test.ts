@@ -11,6 +11,15 @@ describe('matchesSearch', () => {
   );
 
   it.each([
+    ['Bjørn Østergaard', 'bjorn oster'],
+    ['Łukasz Wałęsa', 'lukasz walesa'],
+    ['Elif Yılmaz', 'yilmaz'],
+    ['Đorđe Petrović', 'dorde'],
+  ])('finds %s by "%s", as the server does', (text, searchText) => {
+    expect(matchesSearch(text, searchText)).toBe(true);
+  });
+
+  it.each([
     ['Daan Smit', 'Daan Wit'],
     ['MO14-2', 'MO14 1'],
     ['Heren 21', 'Heren 1'],

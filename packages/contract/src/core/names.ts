@@ -11,12 +11,16 @@ export function compareByName(first: { name: string }, second: { name: string })
   return compareNames(first.name, second.name);
 }
 
-/** Removes case, accents, whitespace, hyphens and apostrophes, so that searches ignore them. */
+/** The letters that NFD does not decompose. */
+const baseLetters: Record<string, string> = { ı: 'i', ø: 'o', ł: 'l', đ: 'd' };
+
+/** Removes case, accents, whitespace, hyphens and apostrophes, as the SQL `normalize_search_text` does. */
 export function normalizeSearchText(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]|[\s'’–-]/g, '')
-    .toLowerCase();
+    .toLowerCase()
+    .replace(/[ıøłđ]/g, letter => baseLetters[letter] ?? letter);
 }
 
 /**
