@@ -1,11 +1,10 @@
+import type { FileSize } from '@stickside/contract';
+
 import { signResource, type SigningContext } from './urlSignatures';
 
 const dayMs = 24 * 60 * 60 * 1000;
 
-/** The row from which `addPhotoUrl` builds `Item`. */
-export type PhotoRow<Item> = Omit<Item, 'photoUrl'> & { photoFileId: string | null };
-
-export function getPublicFileUrl(fileId: string, size: 'list' | 'full'): string {
+export function getPublicFileUrl(fileId: string, size: FileSize): string {
   return `/files/${fileId}?size=${size}`;
 }
 

@@ -13,6 +13,12 @@ const networkErrorCodePattern = /^E(CONN|PIPE|TIMEDOUT|NOTFOUND|AI_AGAIN|HOSTUNR
 const connectionFailurePattern =
   /^(Connection terminated|timeout exceeded when|Query read timeout|Client has encountered)/;
 
+function createServerError(isDatabaseUnavailable: boolean): ApplicationError {
+  return isDatabaseUnavailable
+    ? new ApplicationError('unavailable', 'The database is unavailable')
+    : new ApplicationError('internal', 'Internal server error');
+}
+
 function convertDatabaseError({
   code = '',
   constraint = '',
@@ -28,9 +34,7 @@ function convertDatabaseError({
     return new ApplicationError('conflict', `The row already exists (${constraint})`);
   if (code === '23514')
     return new ApplicationError('invalidInput', `The values violate ${constraint}`);
-  return unavailableSqlStatePattern.test(code)
-    ? new ApplicationError('unavailable', 'The database is unavailable')
-    : new ApplicationError('internal', 'Internal server error');
+  return createServerError(unavailableSqlStatePattern.test(code));
 }
 
 export function convertError(error: Error & Partial<FastifyError>): ApplicationError {
@@ -45,10 +49,9 @@ export function convertError(error: Error & Partial<FastifyError>): ApplicationE
   if (statusCode === 413) return new ApplicationError('tooLarge', message);
   if (statusCode === 429) return new ApplicationError('rateLimited', message);
   if (statusCode < 500) return new ApplicationError('invalidInput', message);
-  if (networkErrorCodePattern.test(code) || connectionFailurePattern.test(message)) {
-    return new ApplicationError('unavailable', 'The database is unavailable');
-  }
-  return new ApplicationError('internal', 'Internal server error');
+  return createServerError(
+    networkErrorCodePattern.test(code) || connectionFailurePattern.test(message),
+  );
 }
 
 /** Answers `error` with `{ code, message, fieldErrors? }`. */

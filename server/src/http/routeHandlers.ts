@@ -1,12 +1,12 @@
 import type { IncomingHttpHeaders } from 'node:http';
 import type { Readable } from 'node:stream';
 
-import type { FastifyBaseLogger, FastifyReply } from 'fastify';
+import type { FastifyReply } from 'fastify';
 
 import type { ParsedRequest, RouteName, RouteOutput, Routes } from '@stickside/contract';
 
 import type { CallerContext, MemberContext, PublicContext } from '../context';
-import type { ServerDependencies, StreamedFile, UploadedFile } from '../dependencies';
+import type { Log, ServerDependencies, StreamedFile, UploadedFile } from '../dependencies';
 import type { ImportPool } from '../modules/imports/ImportPool';
 
 interface ContextByAccess {
@@ -39,7 +39,7 @@ export interface RequestServices extends Pick<
   'config' | 'mailer' | 'feedReader'
 > {
   importPool: ImportPool;
-  log: FastifyBaseLogger;
+  log: Log;
 }
 
 type RouteResult<Name extends RouteName> = Routes[Name] extends { responseMediaType: string }

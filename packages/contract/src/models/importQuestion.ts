@@ -137,7 +137,6 @@ export const importQuestionGroupSchema = z.object({
   questionCount: z.int(),
   unansweredCount: z.int(),
 });
-export type ImportQuestionGroup = z.infer<typeof importQuestionGroupSchema>;
 
 /**
  * An option's `value` by question id, or its `value` or `kind` by group id. A question's own answer

@@ -12,7 +12,7 @@ export const auditCategorySchema = z.enum([
   'accounts',
   'imports',
 ]);
-export type AuditCategory = z.infer<typeof auditCategorySchema>;
+type AuditCategory = z.infer<typeof auditCategorySchema>;
 
 export const auditActionsByCategory = {
   contact: ['emailChanged', 'emailRemoved', 'phoneChanged'],

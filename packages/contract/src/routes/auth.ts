@@ -10,7 +10,7 @@ export const emailCodeLength = 6;
 export const emailCodeSchema = z
   .string()
   .trim()
-  .regex(/^\d{6}$/, 'invalidCode');
+  .regex(new RegExp(`^\\d{${emailCodeLength}}$`), 'invalidCode');
 
 export const maxDeviceNameLength = 100;
 

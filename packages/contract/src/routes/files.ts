@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
 import { idParamsSchema, idSchema, languageSchema } from '../core/fields';
+import { linkSignatureFields } from './downloadFields';
 
 export const maxFileBytes = 20 * 1024 * 1024;
 
@@ -33,11 +34,7 @@ export type StoredFile = z.infer<typeof storedFileSchema>;
 const fileSizeSchema = z.enum(['list', 'full']);
 export type FileSize = z.infer<typeof fileSizeSchema>;
 
-const signatureQuerySchema = z.object({
-  /** Milliseconds since the epoch. */
-  expiresAt: z.coerce.number<number>().int().optional(),
-  signature: z.string().max(100).optional(),
-});
+const signatureQuerySchema = z.object(linkSignatureFields).partial();
 export type FileSignature = z.infer<typeof signatureQuerySchema>;
 
 export const fileErrors = {

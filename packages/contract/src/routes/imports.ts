@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
-import { idParamsSchema, idSchema, instantSchema } from '../core/fields';
+import { dryRunQuerySchema, idParamsSchema, idSchema, instantSchema } from '../core/fields';
 import {
   importColumnSchema,
   importFieldSchema,
@@ -171,13 +171,11 @@ export const importErrors = {
   importUnpackedTooLarge: 413,
 };
 
-/** A dry run writes no rows, and returns 200 also when the file has errors. */
-const importQuerySchema = z.object({ dryRun: z.stringbool().optional() });
-
 const sharedDefinition = {
   method: 'POST',
   maxUploadBytes: maxImportFileBytes,
-  query: importQuerySchema,
+  /** A dry run returns 200 also when the file has errors. */
+  query: dryRunQuerySchema,
   fields: z.object({ answers: importAnswersSchema.optional(), importId: idSchema.optional() }),
   response: importResultSchema,
 } as const;
@@ -188,7 +186,7 @@ export const importRoutes = {
     path: '/imports/members',
     summary: 'Import members with their teams, roles and parents from CSV or xlsx',
     access: 'admin',
-    query: importQuerySchema.extend({ endMissingRoles: z.stringbool().optional() }),
+    query: dryRunQuerySchema.extend({ endMissingRoles: z.stringbool().optional() }),
   }),
   importMatches: defineRoute({
     ...sharedDefinition,

@@ -41,7 +41,7 @@ const newsItemSchema = commonFieldsSchema.extend({
 });
 export type NewsItem = z.infer<typeof newsItemSchema>;
 
-export const newsBodySchema = z.object({
+const newsBodySchema = z.object({
   title: createTextSchema(maxNewsTitleLength),
   /** Plain text. It may be empty, for an item that is only a photo or a document. */
   body: allowBlank(createTextSchema(maxNewsBodyLength)).transform(text => text ?? ''),

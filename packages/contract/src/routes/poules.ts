@@ -77,7 +77,7 @@ export const singleStandingRowSchema = standingFieldsSchema.extend({
 export type SingleStandingRow = z.output<typeof singleStandingRowSchema>;
 
 /** A row of a table that is replaced whole. */
-export const standingRowBodySchema = standingFieldsSchema
+const standingRowBodySchema = standingFieldsSchema
   .extend({
     /** Defaults to `calculatePoints`. It can be lower, after a deduction. */
     points: z.int().min(minStandingPoints).optional(),

@@ -1,4 +1,4 @@
-import { fileRoutes } from '@stickside/contract';
+import type { fileRoutes } from '@stickside/contract';
 
 import { isValidSignature } from '../../access/urlSignatures';
 import { authenticateMember } from '../../http/authorizeRequest';

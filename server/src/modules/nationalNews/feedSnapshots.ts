@@ -1,13 +1,12 @@
 import { setTimeout } from 'node:timers/promises';
 
-import type { FastifyBaseLogger } from 'fastify';
 import type { Selectable } from 'kysely';
 
 import { nationalNewsItemSchema, type RouteOutput } from '@stickside/contract';
 
 import type { Database } from '../../db/database';
 import type { FeedSnapshots } from '../../db/tables';
-import type { FeedReader } from '../../dependencies';
+import type { FeedReader, Log } from '../../dependencies';
 import { FeedResponseError } from '../../FeedResponseError';
 
 const refreshIntervalMs = 15 * 60_000;
@@ -22,7 +21,7 @@ interface FeedContext {
   db: Database;
   now: Date;
   feedReader: FeedReader;
-  log: Pick<FastifyBaseLogger, 'warn'>;
+  log: Pick<Log, 'warn'>;
 }
 
 type FeedSnapshot = Selectable<FeedSnapshots>;

@@ -1,4 +1,4 @@
-import { previewRoutes } from '@stickside/contract';
+import type { previewRoutes } from '@stickside/contract';
 
 import type { RouteHandlers } from '../../http/routeHandlers';
 import { previewChange } from './previewChange';
