@@ -48,7 +48,7 @@ it('saves the rota once when its response is lost', async () => {
   expect(body.items).toHaveLength(3);
 });
 
-it("tells the second volunteer for an event's task who has it", async () => {
+it("shows the assignee to the second volunteer for an event's task", async () => {
   const { team, bakker, smit } = await createRotaScenario(server);
   const { id } = await createTask(await createEvent(team), { isOpenToVolunteers: true });
   const phone = await openPhone({ as: smit.parent });

@@ -55,7 +55,7 @@ function listTeamMembers(club: TestClub) {
     .execute();
 }
 
-it('imports a file with Polish headers from the phone alone', async () => {
+it('imports a file with Polish headers through the column questions', async () => {
   const { club } = await importPolishFile();
 
   expect(await listTeamMembers(club)).toEqual([
@@ -64,7 +64,7 @@ it('imports a file with Polish headers from the phone alone', async () => {
   ]);
 });
 
-it('asks nothing about the next file with the same headers', async () => {
+it('has no questions for a second file with the same headers', async () => {
   const { club, phone } = await importPolishFile();
   await phone.press('Import members');
 

@@ -8,7 +8,7 @@ import { setUpEndToEnd } from './support/setUpEndToEnd';
 
 const { server, openPhone } = setUpEndToEnd();
 
-it("leads a parent from Home's bell to a cancellation whose push was never delivered", async () => {
+it('opens a cancellation from the inbox when its push was not delivered', async () => {
   const team = await createClubTeam(server);
   const parent = await createParent(await createTeamMember(team, 'player'));
   await server.request('cancelTraining', {

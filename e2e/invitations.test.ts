@@ -8,7 +8,7 @@ import { signIn } from './support/startSession';
 
 const { server, openPhone } = setUpEndToEnd();
 
-it('gets a child on the app through a parent who is created, invited and signs in', async () => {
+it('counts a child as on the app after a new, invited parent signs in', async () => {
   const child = await createMember(await createClub(server), { email: null, hasSignedIn: false });
   const admin = await createAdmin(child.club);
   const phone = await openPhone({ as: admin });

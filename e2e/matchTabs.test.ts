@@ -34,7 +34,7 @@ it('scrolls a section to just under the tabs', async () => {
   await expect.poll(() => measureHeadingDistance(phone)).toBeCloseTo(65, -1);
 });
 
-it('scrolls a section clear of the Offline bar', async () => {
+it('scrolls a section to below the Offline bar', async () => {
   const phone = await openLongMatch();
   await phone.setConnected(false);
   await phone.waitForText('Offline');

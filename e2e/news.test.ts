@@ -83,7 +83,7 @@ it.each([
     'a corrupt page',
     Buffer.from(samplePdf.toString('latin1').replace('3 0 obj\n<<', '3 0 obj\n42'), 'latin1'),
   ],
-])('reports a stored PDF with %s as damaged', async (_description, content) => {
+])('reports a stored PDF with %s as corrupt', async (_description, content) => {
   const as = await createAdmin(await createClub(server));
   const { id } = await createFile(as.club, 'newsAttachment');
   await server.db.updateTable('files').set({ content }).where('id', '=', id).execute();

@@ -66,7 +66,7 @@ it.each([
 
 it("reports a syntax error in the page's own script as an unsupported web view", async () => {
   const page = await createPage();
-  // The response has no policy, which would refuse the changed script before it is parsed.
+  // The response has no policy, which would block the changed script before it is parsed.
   await page.route('**/viewer?*', async route => {
     const html = await (await route.fetch()).text();
     await route.fulfill({

@@ -76,7 +76,7 @@ it('counts a drink once when the player retries a dropped request', async () => 
   expect(body.balanceCents).toBe(-150);
 });
 
-it('refuses a drink whose price has changed, and shows the new price', async () => {
+it('rejects a drink whose price has changed, and shows the new price', async () => {
   const { team, manager, player } = await createPotTeam(server);
   const params = { id: team.id };
   const phone = await openPot(player);

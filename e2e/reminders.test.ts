@@ -10,7 +10,7 @@ import { setUpEndToEnd } from './support/setUpEndToEnd';
 
 const { server, openPhone } = setUpEndToEnd();
 
-it('leads a parent from a reminder to the training, once the coach has included trainings', async () => {
+it('opens a training from its reminder after the coach includes trainings', async () => {
   const team = await createClubTeam(server);
   const parent = await createParent(await createTeamMember(team, 'player'));
   await createTraining(team);

@@ -59,7 +59,7 @@ it('sends a guest the result of a starred team, and opens its match', async () =
   await phone.waitForText(/Zwaluwen/);
 });
 
-it('acceptance check 8, hidden contact: others lose the buttons, and the own profile says so', async () => {
+it('acceptance check 8, hidden contact: no contact buttons for others, and a label on the own profile', async () => {
   const team = await createClubTeam(server);
   const player = await createTeamMember(team, 'player', { phone: '06 12345678' });
   const teammate = await createTeamMember(team, 'player', { name: 'Isa Smit' });

@@ -22,7 +22,7 @@ export function getDemoDate({ now }: DemoClub, dayOffset: number): string {
 }
 
 /** Returns the instant of `time` (HH:mm) in the club's zone, `dayOffset` days from today. */
-export function getLocalInstant(demo: DemoClub, dayOffset: number, time: string): Date {
+export function getDemoInstant(demo: DemoClub, dayOffset: number, time: string): Date {
   return moment.tz(`${getDemoDate(demo, dayOffset)}T${time}`, demoTimeZone).toDate();
 }
 

@@ -2,7 +2,7 @@ import { writeInBatches } from '@server/db/writeInBatches';
 import { playerRoles, type AttendanceState } from '@stickside/contract';
 
 import { createRandom, type Random } from './createRandom';
-import { addMinutes, getLocalInstant, type DemoClub } from './DemoClub';
+import { addMinutes, getDemoInstant, type DemoClub } from './DemoClub';
 
 const recentStates: AttendanceState[] = [
   ...Array<AttendanceState>(7).fill('present'),
@@ -36,8 +36,8 @@ async function insertAnswers(
     .select(['activities.id as activityId', 'localDate', 'memberId', 'teamRoles.teamId'])
     .where('activities.clubId', '=', clubId)
     .where('role', 'in', playerRoles)
-    .where('startsAt', '>', getLocalInstant(demo, fromDayOffset, '00:00'))
-    .where('startsAt', '<', getLocalInstant(demo, toDayOffset, '00:00'))
+    .where('startsAt', '>', getDemoInstant(demo, fromDayOffset, '00:00'))
+    .where('startsAt', '<', getDemoInstant(demo, toDayOffset, '00:00'))
     .orderBy('members.name')
     .orderBy('startsAt')
     .execute();

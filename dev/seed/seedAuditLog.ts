@@ -3,7 +3,7 @@ import type { Insertable } from 'kysely';
 import type { AuditEntries } from '@server/db/tables';
 
 import { demoLogins } from '../demoLogins';
-import { getLocalInstant, type DemoClub } from './DemoClub';
+import { getDemoInstant, type DemoClub } from './DemoClub';
 
 type DemoEntry = Pick<
   Insertable<AuditEntries>,
@@ -28,7 +28,7 @@ export async function seedAuditLog(demo: DemoClub): Promise<void> {
     clubId,
     actorId: getId(demoLogins.admin.name),
     isImport: false,
-    createdAt: getLocalInstant(demo, dayOffset, time),
+    createdAt: getDemoInstant(demo, dayOffset, time),
     ...entry,
   }));
   await db.insertInto('auditEntries').values(rows).execute();

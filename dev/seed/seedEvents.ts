@@ -2,7 +2,7 @@ import {
   addMinutes,
   getDaysUntilWeekday,
   getDemoDate,
-  getLocalInstant,
+  getDemoInstant,
   type DemoClub,
 } from './DemoClub';
 import { insertActivity } from './insertActivity';
@@ -64,8 +64,8 @@ export async function seedEvents(demo: DemoClub): Promise<void> {
       question: 'Any allergies or diets?',
       invitesParents: true,
       answerDeadline: getDemoDate(demo, saturdayOffset - 1),
-      startsAt: getLocalInstant(demo, saturdayOffset, '18:00'),
-      endsAt: getLocalInstant(demo, saturdayOffset, '20:30'),
+      startsAt: getDemoInstant(demo, saturdayOffset, '18:00'),
+      endsAt: getDemoInstant(demo, saturdayOffset, '20:30'),
     },
     ['Pitch 1', 'Clubhouse', 'Terrace', 'The Visser family'],
   );
@@ -77,8 +77,8 @@ export async function seedEvents(demo: DemoClub): Promise<void> {
       title: 'Team weekend',
       description: 'Two nights by the sea. Bring a sleeping bag and your stick.',
       answerDeadline: getDemoDate(demo, saturdayOffset + 6),
-      startsAt: getLocalInstant(demo, saturdayOffset + 13, '17:00'),
-      endsAt: getLocalInstant(demo, saturdayOffset + 15, '10:00'),
+      startsAt: getDemoInstant(demo, saturdayOffset + 13, '17:00'),
+      endsAt: getDemoInstant(demo, saturdayOffset + 15, '10:00'),
     },
     ['House B'],
   );
@@ -90,8 +90,8 @@ export async function seedEvents(demo: DemoClub): Promise<void> {
       title: 'Hockey camp',
       description: 'We end the season with two nights in tents behind the clubhouse.',
       answerDeadline: getDemoDate(demo, saturdayOffset + 48),
-      startsAt: getLocalInstant(demo, saturdayOffset + 69, '17:00'),
-      endsAt: getLocalInstant(demo, saturdayOffset + 71, '12:00'),
+      startsAt: getDemoInstant(demo, saturdayOffset + 69, '17:00'),
+      endsAt: getDemoInstant(demo, saturdayOffset + 71, '12:00'),
     },
     ['Clubhouse'],
   );
@@ -102,8 +102,8 @@ export async function seedEvents(demo: DemoClub): Promise<void> {
       title: 'Club party',
       description: 'A barbecue and a band, for all members and their families.',
       answerDeadline: getDemoDate(demo, saturdayOffset + 16),
-      startsAt: getLocalInstant(demo, saturdayOffset + 21, '19:00'),
-      endsAt: getLocalInstant(demo, saturdayOffset + 21, '23:30'),
+      startsAt: getDemoInstant(demo, saturdayOffset + 21, '19:00'),
+      endsAt: getDemoInstant(demo, saturdayOffset + 21, '23:30'),
     },
     ['Clubhouse'],
   );

@@ -1,10 +1,10 @@
 import { demoLogins } from '../demoLogins';
-import { getLocalInstant, type DemoClub } from './DemoClub';
+import { getDemoInstant, type DemoClub } from './DemoClub';
 
 /** Lists the players who have no login, other role, parent, child, pot entry or assignment. */
-function listIdlePlayers({ db, clubId, getId }: DemoClub): Promise<{ id: string }[]> {
+function listUnreferencedPlayers({ db, clubId, getId }: DemoClub): Promise<{ id: string }[]> {
   const loginIds = Object.values(demoLogins).map(({ name }) => getId(name));
-  const activeIds = db
+  const referencedIds = db
     .selectFrom('teamRoles')
     .select('memberId')
     .where('role', '<>', 'player')
@@ -17,15 +17,15 @@ function listIdlePlayers({ db, clubId, getId }: DemoClub): Promise<{ id: string 
     .select('id')
     .where('clubId', '=', clubId)
     .where('id', 'not in', loginIds)
-    .where('id', 'not in', activeIds)
+    .where('id', 'not in', referencedIds)
     .orderBy('searchName')
     .execute();
 }
 
-/** Keeps one family of MO14-1 and some players off the app. A few have an invitation, or no address. */
+/** Sets `hasSignedIn`, except for one family of MO14-1 and some players. A few of those are invited. */
 export async function seedInvitations(demo: DemoClub): Promise<void> {
   const { db, clubId, getId } = demo;
-  const playerIds = (await listIdlePlayers(demo)).flatMap(({ id }, index) =>
+  const playerIds = (await listUnreferencedPlayers(demo)).flatMap(({ id }, index) =>
     index % 2 === 0 ? id : [],
   );
   const familyIds = db
@@ -46,7 +46,7 @@ export async function seedInvitations(demo: DemoClub): Promise<void> {
     .selectFrom('members')
     .select(['id', 'clubId', 'email', 'language'])
     .select(eb => [
-      eb.val(getLocalInstant(demo, -9, '20:30')).as('invitedAt'),
+      eb.val(getDemoInstant(demo, -9, '20:30')).as('invitedAt'),
       eb.lit(0).as('batchIndex'),
     ])
     .where(

@@ -1,4 +1,4 @@
-import { addMinutes, getDaysUntilWeekday, getLocalInstant, type DemoClub } from './DemoClub';
+import { addMinutes, getDaysUntilWeekday, getDemoInstant, type DemoClub } from './DemoClub';
 import { demoTeams, getOpponentName, opponentClubNames, type DemoTeam } from './demoTeams';
 import { insertActivity } from './insertActivity';
 
@@ -21,10 +21,10 @@ async function seedMatch(demo: DemoClub, team: DemoTeam, round: number): Promise
   const teamIndex = demoTeams.indexOf(team);
   const dayOffset = getDaysUntilWeekday(demo, team.isYouth ? 6 : 7) + round * 7;
   const isTimeKnown = round < firstRoundWithoutTime;
-  const startsAt = getLocalInstant(demo, dayOffset, isTimeKnown ? team.matchTime : '12:00');
+  const startsAt = getDemoInstant(demo, dayOffset, isTimeKnown ? team.matchTime : '12:00');
   const endsAt = isTimeKnown
     ? addMinutes(startsAt, 90)
-    : getLocalInstant(demo, dayOffset + 1, '00:00');
+    : getDemoInstant(demo, dayOffset + 1, '00:00');
   const opponentIndex = (round + playedRoundCount + teamIndex + 3) % opponentClubNames.length;
   const opponentClubName = String(opponentClubNames[opponentIndex]);
   const isHome = (round + Math.floor(teamIndex / 3)) % 2 === 0;

@@ -1,5 +1,5 @@
 import { buildPdf } from './buildPdf';
-import { addMinutes, getLocalInstant, type DemoClub } from './DemoClub';
+import { addMinutes, getDemoInstant, type DemoClub } from './DemoClub';
 import { demoDocuments } from './demoDocuments';
 import { demoNews, type DemoNewsItem } from './demoNews';
 import { renderScene } from './drawings/scenes';
@@ -55,7 +55,7 @@ async function seedNewsItem(demo: DemoClub, item: DemoNewsItem): Promise<void> {
       body: paragraphs.join('\n\n'),
       imageFileId: image && (await seedFile(demo, 'newsImage', `${image}.png`, renderScene(image))),
       publishedAt:
-        ageDays === 0 ? addMinutes(demo.now, -20) : getLocalInstant(demo, -ageDays, '18:15'),
+        ageDays === 0 ? addMinutes(demo.now, -20) : getDemoInstant(demo, -ageDays, '18:15'),
       pushSent: true,
     })
     .execute();

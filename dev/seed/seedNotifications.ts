@@ -14,7 +14,7 @@ import { buildNewsNotification } from '@server/modules/news/newsChanges';
 import { enqueueNotification } from '@server/modules/notifications/enqueueNotifications';
 import { sendClubReminders } from '@server/modules/reminders/sendAutomaticReminders';
 
-import { addMinutes, getLocalInstant, type DemoClub } from './DemoClub';
+import { addMinutes, getDemoInstant, type DemoClub } from './DemoClub';
 import { getMatchId } from './seedMatches';
 
 interface PastChange {
@@ -28,12 +28,12 @@ function listPastChanges(demo: DemoClub): PastChange[] {
   return [
     {
       activityId: getMatchId(demo, 'MO14-1', 0),
-      changedAt: getLocalInstant(demo, -3, '11:02'),
+      changedAt: getDemoInstant(demo, -3, '11:02'),
       getPreviousValues: () => ({ tasks: [], assignments: [] }),
     },
     {
       activityId: getMatchId(demo, 'MO14-1', 4),
-      changedAt: getLocalInstant(demo, -1, '15:05'),
+      changedAt: getDemoInstant(demo, -1, '15:05'),
       getPreviousValues: () => ({ status: 'scheduled' }),
     },
     {
@@ -70,7 +70,7 @@ async function sendPastReminders(context: ChangeContext, demo: DemoClub): Promis
     .set({ reminderScope: 'all' })
     .where(eb => eb.and({ clubId: demo.clubId, name: 'MO14-1' }))
     .execute();
-  await sendClubReminders({ ...context, now: getLocalInstant(demo, -1, '18:00') });
+  await sendClubReminders({ ...context, now: getDemoInstant(demo, -1, '18:00') });
 }
 
 async function notifyOfLatestResult(context: ChangeContext, teamId: string): Promise<void> {

@@ -5,7 +5,7 @@ import type { Insertable } from 'kysely';
 import type { PotEntries } from '@server/db/tables';
 import { playerRoles } from '@stickside/contract';
 
-import { addMinutes, getDaysUntilWeekday, getLocalInstant, type DemoClub } from './DemoClub';
+import { addMinutes, getDaysUntilWeekday, getDemoInstant, type DemoClub } from './DemoClub';
 import { demoTeams, type DemoTeam } from './demoTeams';
 import { listTeamMemberIds } from './seedMembers';
 
@@ -29,7 +29,7 @@ const historyWeekCount = 7;
 function listTrainingEndTimes(demo: DemoClub, team: DemoTeam): Date[] {
   const firstDayOffset = getDaysUntilWeekday(demo, team.trainingWeekday) - 7 * historyWeekCount;
   return Array.from({ length: historyWeekCount }, (_, weekIndex) =>
-    addMinutes(getLocalInstant(demo, firstDayOffset + 7 * weekIndex, team.trainingTime), 95),
+    addMinutes(getDemoInstant(demo, firstDayOffset + 7 * weekIndex, team.trainingTime), 95),
   ).filter(time => addMinutes(time, 60) < demo.now);
 }
 
@@ -57,14 +57,14 @@ async function buildHistory(
     ...deposit,
     memberId,
     amountCents: random.pickItem(team.isYouth ? [500, 1000] : [500, 1000, 2000, 2500]),
-    createdAt: getLocalInstant(demo, -7 * historyWeekCount - random.pickInteger(4), '19:30'),
+    createdAt: getDemoInstant(demo, -7 * historyWeekCount - random.pickInteger(4), '19:30'),
   }));
   const correction = {
     ...deposit,
     memberId: random.pickItem(playerIds),
     amountCents: -250,
     note: 'Share of the flowers for the bar volunteers',
-    createdAt: getLocalInstant(demo, -9, '12:15'),
+    createdAt: getDemoInstant(demo, -9, '12:15'),
   };
   const drinks = listTrainingEndTimes(demo, team).flatMap(trainingEndTime =>
     playerIds

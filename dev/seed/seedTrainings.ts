@@ -1,6 +1,6 @@
 import { trainerRoles } from '@stickside/contract';
 
-import { addMinutes, getDaysUntilWeekday, getLocalInstant, type DemoClub } from './DemoClub';
+import { addMinutes, getDaysUntilWeekday, getDemoInstant, type DemoClub } from './DemoClub';
 import { demoTeams } from './demoTeams';
 import { insertActivity } from './insertActivity';
 
@@ -25,7 +25,7 @@ export async function seedTrainings(demo: DemoClub): Promise<void> {
   for (const [teamIndex, team] of demoTeams.entries()) {
     for (let weekOffset = -10; weekOffset < 12; weekOffset += 1) {
       const dayOffset = getDaysUntilWeekday(demo, team.trainingWeekday) + weekOffset * 7;
-      const startsAt = getLocalInstant(demo, dayOffset, team.trainingTime);
+      const startsAt = getDemoInstant(demo, dayOffset, team.trainingTime);
       const isCancelled = team.name === 'Heren 2' && weekOffset === 0;
       await insertActivity(
         demo,

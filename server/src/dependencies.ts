@@ -95,7 +95,7 @@ export interface ServerConfig {
   /** The publisher's policy, which replaces the built-in page. */
   privacyPolicyUrl?: string;
   vapidPublicKey?: string;
-  /** The server refuses the requests of an app with a lower version. */
+  /** The server rejects the requests of an app with a lower version. */
   minimumAppVersion?: string;
   invitations: InvitationConfig;
 }

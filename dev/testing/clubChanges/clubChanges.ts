@@ -10,7 +10,7 @@ interface ChangeInput extends ChangeClub {
   pickItem: PickItem;
 }
 
-/** One way to change a club. A request that the server refuses must change nothing. */
+/** One way to change a club. A request that the server rejects must change nothing. */
 interface ClubChange {
   sendRequest: (input: ChangeInput) => Promise<{ status: number }>;
   endsMemberships?: boolean;

@@ -4,7 +4,6 @@ import type { Database } from '@server/db/database';
 import type { Clubs, Locations, Teams } from '@server/db/tables';
 import type { Clock } from '@server/dependencies';
 
-/** A club's row, with the `db` and `clock` that the other factories use. */
 export interface FactoryContext {
   db: Database;
   clock: Clock;
@@ -12,6 +11,7 @@ export interface FactoryContext {
   isReleaseSchema?: boolean;
 }
 
+/** A club's row, with the `db` and `clock` that the other factories use. */
 export interface TestClub extends Selectable<Clubs>, FactoryContext {}
 
 export interface TestTeam extends Selectable<Teams> {

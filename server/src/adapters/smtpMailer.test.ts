@@ -113,19 +113,33 @@ describe('sendMail', () => {
     expect(onAttemptFailed).toHaveBeenCalledOnce();
   });
 
-  it("greets with the sender's domain and decodes the URL's password", async () => {
-    const logins: unknown[] = [];
+  it("sends the sender's domain as the EHLO name", async () => {
+    const ehloNames: string[] = [];
+    const { url } = await startSmtpServer({
+      onMailFrom(_address, { hostNameAppearsAs }, accept) {
+        ehloNames.push(hostNameAppearsAs);
+        accept();
+      },
+    });
+
+    await createMailer(url).sendMail(mail);
+
+    expect(ehloNames).toEqual(['example.org']);
+  });
+
+  it("decodes the URL's password", async () => {
+    const passwords: unknown[] = [];
     const { url } = await startSmtpServer({
       allowInsecureAuth: true,
-      onAuth({ username, password }, { hostNameAppearsAs }, respond) {
-        logins.push({ password, hostNameAppearsAs });
+      onAuth({ username, password }, _session, respond) {
+        passwords.push(password);
         respond(null, { user: username });
       },
     });
 
     await createMailer(url.replace('//', '//app:p%40ss%2F%23@')).sendMail(mail);
 
-    expect(logins).toEqual([{ password: 'p@ss/#', hostNameAppearsAs: 'example.org' }]);
+    expect(passwords).toEqual(['p@ss/#']);
   });
 });
 

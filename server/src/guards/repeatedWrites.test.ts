@@ -12,7 +12,7 @@ const singleUseRouteNames = ['verifyCode'];
 
 it.each(
   routeNames.filter(name => routes[name].method !== 'GET' && !singleUseRouteNames.includes(name)),
-)('answers a repeated %s with a success or its repeat error code', async routeName => {
+)('returns a success or the repeat error code for a repeated %s', async routeName => {
   const request = await createSampleRequest(server, await createSampleClub(server), routeName);
   await sendRequest(server, routeName, request);
 

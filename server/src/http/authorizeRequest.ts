@@ -47,7 +47,10 @@ export async function authorizeRequest(
     ? await getGuestIdentity(context.db, guestClubId)
     : await authenticateMember(context, request);
   if (route.module && !club.modules[route.module]) {
-    throw new ApplicationError('moduleDisabled', `The ${route.module} module is switched off`);
+    throw new ApplicationError(
+      'moduleDisabled',
+      `Module ${route.module} is disabled in club ${club.id}`,
+    );
   }
   assertAllowed(route.access !== 'admin' || caller.isAdmin, `use the admin route ${route.path}`);
   return { club, caller };

@@ -24,7 +24,10 @@ export function buildErrorReportOptions(
       for (const countRequest of limiters) {
         const limit = await countRequest(request);
         if (!limit.isAllowed && limit.isExceeded)
-          throw new ApplicationError('rateLimited', `More than ${limit.max} error reports an hour`);
+          throw new ApplicationError(
+            'rateLimited',
+            `Error reports exceed max=${limit.max} per hour`,
+          );
       }
     },
   };

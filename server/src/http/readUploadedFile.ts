@@ -11,7 +11,7 @@ const maxFileNameLength = 200;
 const maxFieldBytes = 1024 * 1024;
 const multipartOverheadBytes = 16 * 1024;
 
-/** The multipart parser's errors carry no status, and would otherwise answer 500. */
+/** The multipart parser's errors carry no status, and would otherwise become a 500. */
 function throwMalformedBody(error: Error): never {
   throw new ApplicationError('invalidInput', `The multipart body is unreadable: ${error.message}`, {
     fieldErrors: { file: 'invalid' },

@@ -58,7 +58,7 @@ describe('a server with minimumAppVersion 1.10.2', () => {
     expect(await response.json()).toMatchObject({ code: 'updateRequired' });
   });
 
-  it('refuses an upload', async () => {
+  it('returns 426 for an upload', async () => {
     const response = await server.request('uploadFile', {
       query: { purpose: 'contract' },
       file: { name: 'contract.pdf', content: samplePdf },

@@ -9,7 +9,7 @@ import { ApplicationError } from '../errors';
 const versionCollator = new Intl.Collator('en', { numeric: true });
 
 /**
- * Refuses a request whose version is below `minimumAppVersion`, unless it is an error report. A
+ * Rejects a request whose version is below `minimumAppVersion`, unless it is an error report. A
  * request without a valid version is served. The hook precedes the 401, 404 and 422 responses,
  * after which an app would end its session or discard a queued answer.
  */

@@ -18,7 +18,7 @@ function hasTooManyValues(body: unknown): boolean {
 }
 
 export function registerBodyHooks(server: FastifyInstance): void {
-  // Many clients declare a content type on a request without a body, which Fastify would refuse.
+  // Many clients declare a content type on a request without a body, which Fastify would reject.
   server.addHook('onRequest', ({ headers }, _reply, done) => {
     const hasBody = 'transfer-encoding' in headers || Number(headers['content-length']) > 0;
     if (!hasBody) delete headers['content-type'];
@@ -26,7 +26,7 @@ export function registerBodyHooks(server: FastifyInstance): void {
   });
   server.addHook('preValidation', ({ body }, _reply, done) => {
     if (hasTooManyValues(body)) {
-      throw new ApplicationError('tooLarge', `The body has more than ${maxValueCount} values`);
+      throw new ApplicationError('tooLarge', `The body exceeds maxValueCount=${maxValueCount}`);
     }
     done();
   });

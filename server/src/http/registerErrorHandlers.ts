@@ -54,7 +54,7 @@ export function convertError(error: Error & Partial<FastifyError>): ApplicationE
   );
 }
 
-/** Answers `error` with `{ code, message, fieldErrors? }`. */
+/** Sends `error` as `{ code, message, fieldErrors? }`. */
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { code, message, details } = convertError(error);
   const statusCode = errorStatuses[code];

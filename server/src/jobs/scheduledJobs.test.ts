@@ -40,7 +40,7 @@ describe('deleteExpiredRows', () => {
     expect(rows).toEqual([{ windowEndsAt: future }]);
   });
 
-  it('deletes an old upload that nothing uses', async () => {
+  it('deletes an old, unreferenced upload', async () => {
     const club = await createClub(server);
     const file = { name: 'a.pdf', mediaType: 'application/pdf', content: Buffer.from('%PDF') };
     await server.db

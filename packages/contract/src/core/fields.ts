@@ -33,7 +33,7 @@ function createOptionalTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength).refine(isStorable, 'invalidCharacters');
 }
 
-/** Text that `normalize` rewrites before the checks. Above twice `maxLength` it is only refused. */
+/** Text that `normalize` rewrites before the checks. Text above twice `maxLength` skips it. */
 function createNormalizedSchema(
   maxLength: number,
   normalize: (text: string) => string,

@@ -109,7 +109,7 @@ const teamRolesSchema = z.array(z.object({ teamName: z.string(), role: teamRoleS
 export const importQuestionSchema = z.object({
   /** Equal in every request with the same file. */
   id: z.string(),
-  /** Shared by questions that one answer can settle together. */
+  /** Equal for the questions to which one group answer applies. */
   groupId: z.string(),
   type: importQuestionTypeSchema,
   subject: z.string(),

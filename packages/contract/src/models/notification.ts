@@ -39,7 +39,7 @@ export type NotificationSettings = z.infer<typeof notificationSettingsSchema>;
 export type NotificationKind = keyof NotificationSettings;
 export const notificationKinds: NotificationKind[] = notificationSettingsSchema.keyof().options;
 
-/** What a notification reports, where its kind and the type of its target do not tell. */
+/** What a notification reports, where `kind` and `data.type` do not determine it. */
 const notificationTopicSchema = z.enum([
   'cancellation',
   'time',

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { allowBlank, createTextSchema, idSchema, instantSchema } from '../core/fields';
 
-// What refereeing and tasks share.
+// The schemas that the referee routes and the task routes share.
 
 export const dutyErrors = { dutyChanged: 409 };
 

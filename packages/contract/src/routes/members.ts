@@ -105,7 +105,7 @@ export const memberRoutes = {
     summary: 'Create a member',
     access: 'admin',
     query: z.object({
-      /** Answers `duplicateMember` when the club has a member with this `name`, and this or a hidden `email`. */
+      /** Returns `duplicateMember` when the club has a member with this `name`, and this or a hidden `email`. */
       rejectDuplicate: z.stringbool().optional(),
     }),
     body: memberBodySchema.extend({

@@ -47,13 +47,13 @@ it('keeps a location and all its sub-locations public when a training uses one',
   expect(await listMigratedLocations()).toMatchObject(Array(3).fill({ isPublic: true }));
 });
 
-it('leaves an unused location to the admins', async () => {
+it('makes an unused location private, without a teamId', async () => {
   const expectedLocation = { isPublic: false, teamId: null };
 
   expect(await listMigratedLocations()).toMatchObject(Array(3).fill(expectedLocation));
 });
 
-it('gives a location that only events use to their team', async () => {
+it('sets the teamId of a location that only events of one team use', async () => {
   await createEvent(team, { locationIds });
   await createEvent(team, { locationIds });
   const expectedLocation = { isPublic: false, teamId: team.id };

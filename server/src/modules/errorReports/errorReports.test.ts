@@ -100,13 +100,13 @@ describe('the rate limits', () => {
     return statuses;
   }
 
-  it('refuse an address past perHourPerIp, and still accept another', async () => {
+  it('reject an address above perHourPerIp, and still accept another', async () => {
     const statuses = await sendReportsFrom(['192.0.2.1', '192.0.2.1', '192.0.2.1', '192.0.2.2']);
 
     expect(statuses).toEqual([204, 429, 429, 204]);
   });
 
-  it('refuse every address past perHour', async () => {
+  it('reject every address above perHour', async () => {
     const statuses = await sendReportsFrom(['192.0.2.1', '192.0.2.2', '192.0.2.3']);
 
     expect(statuses).toEqual([204, 204, 429]);

@@ -1,6 +1,6 @@
 import { ApplicationError } from '../../errors';
 
-/** The last `startxref` and its marker. A linearized file that is cut short has only offset 0. */
+/** The last `startxref` and its marker. A truncated linearized file has only offset 0. */
 const trailerPattern = /^startxref\s*0*[1-9]\d*\s*%%EOF/;
 const maxTrailerBytes = 128;
 

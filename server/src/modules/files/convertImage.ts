@@ -57,7 +57,7 @@ function assertJpegScanCount(jpeg: Buffer): void {
   throwUnreadableImage({ message: `its scans exceed maxJpegScanCount=${maxJpegScanCount}` });
 }
 
-/** Refuses an image that needs too much memory or time, before any pixel is decoded. */
+/** Rejects an image that needs too much memory or time, before any pixel is decoded. */
 export async function readImageHeader(original: Buffer): Promise<Metadata> {
   const sharp = await loadSharp();
   const metadata = await sharp(original, { limitInputPixels: false })

@@ -14,8 +14,8 @@ import { withTemporaryFile } from './withTemporaryFile';
 const maxMemberUploadsPerHour = 20;
 const maxAdminUploadsPerHour = 300;
 
-// A complete upload waits on disk, and each queue loads one into memory at a time. Validation has
-// its own queue, so that a refusal does not wait for the conversion of other uploads.
+// An upload is buffered on disk, and each queue loads one into memory at a time. Validation has
+// its own queue, so that a rejection does not wait for the conversion of other uploads.
 const validationQueue = fastq.promise((validate: () => Promise<unknown>) => validate(), 1);
 const storageQueue = fastq.promise((store: () => Promise<FileRow>) => store(), 1);
 

@@ -11,7 +11,7 @@ export async function withTemporaryFile<Result>(
   const filePath = path.join(tmpdir(), `stickside-upload-${randomUUID()}`);
   const handle = await open(filePath, 'wx+', 0o600);
   try {
-    // Without a name the file ends with its handle, so a killed process leaves nothing behind.
+    // An unlinked file is deleted when its handle closes, also when the process is killed.
     await unlink(filePath);
     await writeFile(handle, chunks);
     const { size } = await handle.stat();

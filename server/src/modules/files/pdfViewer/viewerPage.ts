@@ -9,7 +9,7 @@ const textsByLanguage = {
     loading: 'Opening the document…',
     failed: 'This document could not be opened. Check your connection, or close and reopen it.',
     encrypted: 'This document has a password. Ask the club for a copy without one.',
-    damaged: 'This document is damaged. Ask the club for a new copy.',
+    corrupt: 'This document is damaged. Ask the club for a new copy.',
     removed: 'This document has been removed.',
     unsupported: 'The software on this phone is too old to show this document in the app.',
     updateHint:
@@ -21,7 +21,7 @@ const textsByLanguage = {
     loading: 'Het document wordt geopend…',
     failed: 'Dit document kan niet worden geopend. Controleer je verbinding of open het opnieuw.',
     encrypted: 'Dit document heeft een wachtwoord. Vraag de club om een versie zonder.',
-    damaged: 'Dit document is beschadigd. Vraag de club om een nieuwe versie.',
+    corrupt: 'Dit document is beschadigd. Vraag de club om een nieuwe versie.',
     removed: 'Dit document is verwijderd.',
     unsupported: 'De software op deze telefoon is te oud om dit document in de app te tonen.',
     updateHint:
@@ -38,7 +38,7 @@ main div { position: relative; margin-bottom: 8px; background: #fff; }
 canvas { position: absolute; width: 100%; height: 100%; }
 section { display: none; padding: 30vh 32px 0; text-align: center; }
 .ready main, .loading #loading, .failed #failed, .encrypted #encrypted,
-.damaged #damaged, .removed #removed, .unsupported #unsupported { display: block; }
+.corrupt #corrupt, .removed #removed, .unsupported #unsupported { display: block; }
 a, button {
   display: inline-block; padding: 12px 24px; border: 0; border-radius: 12px;
   background: #047857; color: #fff; font: inherit; font-weight: 600; text-decoration: none;
@@ -97,7 +97,7 @@ export function buildViewerPage(
 <section id="loading" role="status"><p>${texts.loading}</p></section>
 <section id="failed" role="alert"><p>${texts.failed}</p><button>${texts.retry}</button>${fileLink}</section>
 <section id="encrypted" role="alert"><p>${texts.encrypted}</p></section>
-<section id="damaged" role="alert"><p>${texts.damaged}</p></section>
+<section id="corrupt" role="alert"><p>${texts.corrupt}</p></section>
 <section id="removed" role="alert"><p>${texts.removed}</p></section>
 <main></main>
 </body>

@@ -15,8 +15,8 @@ const stopCallbacks = new Map();
 // The download is complete before pdf.js parses it, so an exception of its worker is the file's.
 const statesByErrorName = {
   PasswordException: 'encrypted',
-  InvalidPDFException: 'damaged',
-  UnknownErrorException: 'damaged',
+  InvalidPDFException: 'corrupt',
+  UnknownErrorException: 'corrupt',
   NotFoundError: 'removed',
   // pdf.js uses syntax or a global that this web view lacks.
   SyntaxError: 'unsupported',
