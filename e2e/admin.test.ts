@@ -1,28 +1,13 @@
-import { execFile } from 'node:child_process';
-import { promisify } from 'node:util';
-
 import moment from 'moment-timezone';
 import { expect, it } from 'vitest';
+
+import { runCreateClubScript } from '@dev/testing/runCreateClubScript';
 
 import { buildCsvFile } from './support/Phone';
 import { setUpEndToEnd } from './support/setUpEndToEnd';
 import { signIn } from './support/startSession';
 
 const { server, openPhone } = setUpEndToEnd();
-
-function runCreateClub(adminEmail: string) {
-  const options = [
-    '--name',
-    'HC Zeewind',
-    '--admin-name',
-    'Willem Smit',
-    '--admin-email',
-    adminEmail,
-  ];
-  return promisify(execFile)('npm', ['run', '--silent', 'club:create', '--', ...options], {
-    env: { ...process.env, DATABASE_URL: server.databaseUrl },
-  });
-}
 
 function listAnswers() {
   return server.db
@@ -36,7 +21,11 @@ function listAnswers() {
 
 it('sets up a new club through the app, after which an imported parent answers for their child', async () => {
   const matchDate = moment.utc(server.clock.now()).add(3, 'days').format('DD-MM-YYYY');
-  await runCreateClub('willem@example.org');
+  await runCreateClubScript(server.databaseUrl, [
+    '--name=HC Zeewind',
+    '--admin-name=Willem Smit',
+    '--admin-email=willem@example.org',
+  ]);
   const adminPhone = await openPhone();
   await signIn(adminPhone, server, 'willem@example.org');
   await adminPhone.openTab('More');

@@ -31,14 +31,7 @@ it('saves the rota once when its response is lost', async () => {
   await phone.press(/Zwaluwen/);
   await phone.press("The season's duties");
   await phone.press('Fill the season');
-  await phone.page.route(
-    /\/rota$/,
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await phone.dropNextResponse(/\/rota$/);
 
   await phone.press('Assign 3 duties');
   await phone.press('Done');

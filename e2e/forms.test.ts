@@ -44,14 +44,7 @@ it('saves one member when the name is corrected after a lost response', async ()
   await phone.press('Admin');
   await phone.press(/^Members/);
   await phone.press('Add a member');
-  await phone.page.route(
-    url => url.searchParams.has('rejectDuplicate'),
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await phone.dropNextResponse(url => url.searchParams.has('rejectDuplicate'));
   await phone.enterText('Name', 'Sophei');
   await phone.press('Save');
   await phone.waitForText(/can't be reached/);

@@ -86,14 +86,7 @@ it('reports what the first attempt saved when its response is lost', async () =>
     buildCsvFile('members.csv', ['Name,Team', 'Mila Dekker,MO12-1']),
   );
   await phone.getControl('Import').waitFor();
-  await phone.page.route(
-    '**/imports/members',
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
+  await phone.dropNextResponse('**/imports/members');
   await phone.press('Import');
   await phone.waitForText(/nothing is saved twice/);
 

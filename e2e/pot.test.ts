@@ -3,7 +3,6 @@ import { expect, it, vi } from 'vitest';
 import { createTeamMember } from '@dev/testing/factories/members';
 import { createPotTeam } from '@dev/testing/factories/pot';
 
-import type { Phone } from './support/Phone';
 import { setUpEndToEnd } from './support/setUpEndToEnd';
 
 const { server, openPhone } = setUpEndToEnd();
@@ -13,17 +12,6 @@ async function openPot(member: { token: string }) {
   await phone.openTab('More');
   await phone.press('Pot');
   return phone;
-}
-
-async function dropNextResponse(phone: Phone, path: string) {
-  await phone.page.route(
-    url => url.pathname.endsWith(path),
-    async route => {
-      await route.fetch();
-      await route.abort();
-    },
-    { times: 1 },
-  );
 }
 
 it('acceptance check 7, pot balance: 3 beers at 150 cents after a deposit of 1000 leave 550', async () => {
@@ -49,7 +37,7 @@ it('acceptance check 7, pot balance: 3 beers at 150 cents after a deposit of 100
 it('counts an equal drink after a dropped response as a second drink', async () => {
   const { team, player } = await createPotTeam(server);
   const phone = await openPot(player);
-  await dropNextResponse(phone, '/pot/entries');
+  await phone.dropNextResponse('**/pot/entries');
   await phone.press(/^Log 1 beer/);
   await phone.waitForText(/1 beer not confirmed/);
   await phone.setConnected(true);
@@ -116,7 +104,7 @@ it.each([
   async (_name, editLabels, expectedText, expectedBalanceCents) => {
     const { team, manager } = await createPotTeam(server);
     const phone = await openPot(manager);
-    await dropNextResponse(phone, '/pot/rounds');
+    await phone.dropNextResponse('**/pot/rounds');
     await phone.press(/^Log for the team/);
     await phone.press('One each');
     await phone.press('Save');

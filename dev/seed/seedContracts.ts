@@ -1,10 +1,9 @@
 import moment from 'moment-timezone';
 
-import { storeFile } from '@server/modules/files/storeFile';
-
 import { demoLogins } from '../demoLogins';
 import { buildPdf } from './buildPdf';
 import { demoTimeZone, type DemoClub } from './DemoClub';
+import { seedFile } from './seedFile';
 
 interface DemoContract {
   memberName: string;
@@ -88,12 +87,12 @@ export async function seedContracts(demo: DemoClub): Promise<void> {
   for (const contract of demoContracts) {
     const { memberName, title, hoursPerWeek } = contract;
     const contractId = getId(title);
-    const { id: fileId } = await storeFile(demo, {
-      clubId,
-      purpose: 'contract',
-      name: `Agreement ${title}.pdf`,
-      content: buildDocument(contract),
-    });
+    const fileId = await seedFile(
+      demo,
+      'contract',
+      `Agreement ${title}.pdf`,
+      buildDocument(contract),
+    );
     await db
       .insertInto('contracts')
       .values({ id: contractId, clubId, memberId: getId(memberName), title, hoursPerWeek, fileId })

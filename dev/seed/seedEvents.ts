@@ -6,31 +6,18 @@ import {
   type DemoClub,
 } from './DemoClub';
 import { insertActivity } from './insertActivity';
+import { listTeamMemberIds } from './seedMembers';
 
 const dinnerReplies = ['Vegetarian', 'No nuts', 'Gluten-free, we bring our own batter'];
 
 /** Inserts a reply for the first players of MO14-1. */
-async function seedReplies({ db, getId, now }: DemoClub, activityId: string): Promise<void> {
-  const players = await db
-    .selectFrom('teamRoles')
-    .innerJoin('members', 'members.id', 'teamRoles.memberId')
-    .select('memberId')
-    .where(eb => eb.and({ teamId: getId('MO14-1'), role: 'player' }))
-    .orderBy('members.name')
-    .limit(dinnerReplies.length)
-    .execute();
-  const answeredAt = addMinutes(now, -60);
-  await db
-    .insertInto('eventReplies')
-    .values(
-      players.map((player, index) => ({
-        ...player,
-        activityId,
-        answeredAt,
-        reply: dinnerReplies[index],
-      })),
-    )
-    .execute();
+async function seedReplies(demo: DemoClub, activityId: string): Promise<void> {
+  const playerIds = await listTeamMemberIds(demo, 'MO14-1', ['player']);
+  const answeredAt = addMinutes(demo.now, -60);
+  const replies = playerIds
+    .slice(0, dinnerReplies.length)
+    .map((memberId, index) => ({ memberId, activityId, answeredAt, reply: dinnerReplies[index] }));
+  await demo.db.insertInto('eventReplies').values(replies).execute();
 }
 
 /** Inserts an answer for every second member. */

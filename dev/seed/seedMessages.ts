@@ -50,7 +50,6 @@ export async function seedMessages(demo: DemoClub): Promise<void> {
       .select(['teamId', 'memberId'])
       .distinct()
       .where('teamId', '=', getId(teamName))
-      .$narrowType<{ teamId: string; memberId: string }>()
       .execute();
     await db
       .insertInto('conversationReads')

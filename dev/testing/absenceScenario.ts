@@ -29,7 +29,7 @@ export async function createAbsenceScenario(server: TestServer): Promise<Absence
   const defaults = { memberIds: [child.id], startDate: '2027-03-15', endDate: '2027-03-28' };
 
   function advanceClock(): void {
-    server.clock.setTime(new Date(server.clock.now().getTime() + 60_000));
+    server.clock.advanceMinutes(1);
   }
 
   async function sendWrite<Result>(

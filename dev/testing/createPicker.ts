@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
-import type { PickItem } from './clubChanges/clubChanges';
+/** Returns the next random one of `items`, which must not be empty. */
+export type PickItem = <Item>(items: readonly Item[]) => Item;
 
 const maxPickCount = 3000;
 

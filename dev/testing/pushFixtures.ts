@@ -1,9 +1,6 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import type { AddressInfo, Server, Socket } from 'node:net';
 
 import { generate } from 'selfsigned';
-import { onTestFinished } from 'vitest';
 import { generateVAPIDKeys } from 'web-push';
 
 import type { PushMessage } from '@server/dependencies';
@@ -41,16 +38,4 @@ export async function createLoopbackCertificate(): Promise<{ key: string; cert: 
     extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
   });
   return { key, cert };
-}
-
-/** Listens on a free loopback port until the test ends, and returns the port. */
-export async function listenOnLoopback(server: Server): Promise<number> {
-  const sockets: Socket[] = [];
-  server.on('connection', socket => sockets.push(socket));
-  await once(server.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => {
-    server.close();
-    for (const socket of sockets) socket.destroy();
-  });
-  return (server.address() as AddressInfo).port;
 }

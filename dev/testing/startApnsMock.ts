@@ -7,7 +7,7 @@ import {
 import { connect, createServer, type Socket } from 'node:net';
 import { text } from 'node:stream/consumers';
 
-import { listenOnLoopback } from './pushFixtures';
+import { listenOnLoopback } from './listenOnLoopback';
 
 interface ApnsResponse {
   status: number;

@@ -102,6 +102,18 @@ export class Phone {
     );
   }
 
+  /** Lets the next request to `url` reach the server, and aborts it before its response. */
+  async dropNextResponse(url: Parameters<Page['route']>[0]): Promise<void> {
+    await this.page.route(
+      url,
+      async route => {
+        await route.fetch();
+        await route.abort();
+      },
+      { times: 1 },
+    );
+  }
+
   async openNotification(target: NotificationTarget): Promise<void> {
     await this.page.evaluate(value => window.previewServices.push.openNotification(value), target);
   }

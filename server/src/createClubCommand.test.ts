@@ -4,23 +4,18 @@ import { promisify } from 'node:util';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createTemporaryDatabase } from '@dev/database/temporaryDatabase';
+import { runCreateClubScript } from '@dev/testing/runCreateClubScript';
 import { startTestServer } from '@dev/testing/TestServer';
 
 const clubOptions = ['--name', 'HC Zeewind', '--admin-name', 'Willem Smit'];
 const email = 'willem@example.org';
-
-function runCreateClub(databaseUrl: string, options: string[]) {
-  return promisify(execFile)('npm', ['run', '--silent', 'club:create', '--', ...options], {
-    env: { ...process.env, DATABASE_URL: databaseUrl },
-  });
-}
 
 describe('club:create', () => {
   it('migrates an empty database, creates an admin who can sign in, and prints the id last', async () => {
     const database = await createTemporaryDatabase();
     onTestFinished(database.drop);
 
-    const { stdout } = await runCreateClub(database.url, [
+    const { stdout } = await runCreateClubScript(database.url, [
       ...clubOptions,
       '--admin-email',
       email.toUpperCase(),
@@ -38,7 +33,7 @@ describe('club:create', () => {
   });
 
   it('names each missing or invalid option and exits with 1', async () => {
-    const result = runCreateClub('', ['--name', 'HC Zeewind', '--admin-email', 'willem']);
+    const result = runCreateClubScript('', ['--name', 'HC Zeewind', '--admin-email', 'willem']);
 
     await expect(result).rejects.toMatchObject({
       code: 1,
@@ -51,7 +46,7 @@ describe('club:create', () => {
     await database.drop();
     onTestFinished(database.drop);
 
-    await runCreateClub(database.url, [...clubOptions, '--admin-email', email]);
+    await runCreateClubScript(database.url, [...clubOptions, '--admin-email', email]);
 
     const server = await startTestServer(database.url);
     onTestFinished(server.stop);

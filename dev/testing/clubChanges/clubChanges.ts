@@ -1,9 +1,7 @@
+import type { PickItem } from '../createPicker';
 import { buildCsvFile } from '../factories/importFiles';
 import type { ClubSnapshot } from './clubSnapshot';
 import type { ChangeClub } from './createChangeClub';
-
-/** Returns the next random one of `items`, which must not be empty. */
-export type PickItem = <Item>(items: readonly Item[]) => Item;
 
 interface ChangeInput extends ChangeClub {
   snapshot: ClubSnapshot;

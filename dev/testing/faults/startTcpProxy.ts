@@ -1,7 +1,6 @@
-import { once } from 'node:events';
-import { connect, createServer, type AddressInfo, type Socket } from 'node:net';
+import { connect, createServer, type Socket } from 'node:net';
 
-import { onTestFinished } from 'vitest';
+import { listenOnLoopback } from '../listenOnLoopback';
 
 /** `down` closes every connection. `unresponsive` keeps them open and discards their data. */
 type ProxyMode = 'forwarding' | 'down' | 'unresponsive';
@@ -40,11 +39,6 @@ export async function startTcpProxy(targetUrl: string): Promise<TcpProxy> {
     forwardData(client, upstream);
     forwardData(upstream, client);
   });
-  await once(listener.listen(0, '127.0.0.1'), 'listening');
-  onTestFinished(() => {
-    setMode('down');
-    listener.close();
-  });
-  url.host = `127.0.0.1:${(listener.address() as AddressInfo).port}`;
+  url.host = `127.0.0.1:${await listenOnLoopback(listener)}`;
   return { url: url.href, setMode };
 }

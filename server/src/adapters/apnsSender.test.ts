@@ -4,11 +4,11 @@ import { createServer } from 'node:net';
 import { describe, expect, it } from 'vitest';
 
 import { FakeClock } from '@dev/FakeClock';
+import { listenOnLoopback } from '@dev/testing/listenOnLoopback';
 import {
   buildPushMessage,
   createApnsVariables,
   createLoopbackCertificate,
-  listenOnLoopback,
 } from '@dev/testing/pushFixtures';
 import { startApnsMock } from '@dev/testing/startApnsMock';
 

@@ -1,20 +1,17 @@
 import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { createServer, type RequestListener } from 'node:http';
-import type { AddressInfo } from 'node:net';
 
 import iconv from 'iconv-lite';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
+
+import { listenOnLoopback } from '@dev/testing/listenOnLoopback';
 
 import { createFeedReader } from './feedReader';
 
 const url = 'https://example.org/1';
 
 async function readLoopbackFeed(listener: RequestListener, timeoutMs?: number) {
-  const server = createServer(listener).listen(0, '127.0.0.1');
-  onTestFinished(() => server.close().closeAllConnections());
-  await once(server, 'listening');
-  const { port } = server.address() as AddressInfo;
+  const port = await listenOnLoopback(createServer(listener));
   return createFeedReader(timeoutMs).readFeed(`http://127.0.0.1:${port}/feed`);
 }
 

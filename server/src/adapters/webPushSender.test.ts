@@ -5,11 +5,11 @@ import { buffer } from 'node:stream/consumers';
 
 import { describe, expect, it } from 'vitest';
 
+import { listenOnLoopback } from '@dev/testing/listenOnLoopback';
 import {
   buildPushMessage,
   createLoopbackCertificate,
   createVapidVariables,
-  listenOnLoopback,
 } from '@dev/testing/pushFixtures';
 
 import { createWebPushSender } from './webPushSender';

@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { FakeClock } from '@dev/FakeClock';
-import { clubChanges, type PickItem } from '@dev/testing/clubChanges/clubChanges';
+import { clubChanges } from '@dev/testing/clubChanges/clubChanges';
 import {
   isActiveMember,
   listActivityTeamIds,
@@ -12,7 +12,7 @@ import {
   type ClubSnapshot,
 } from '@dev/testing/clubChanges/clubSnapshot';
 import { createChangeClub, type ChangeClub } from '@dev/testing/clubChanges/createChangeClub';
-import { createPicker } from '@dev/testing/createPicker';
+import { createPicker, type PickItem } from '@dev/testing/createPicker';
 import { sendAnswer } from '@dev/testing/sendAnswer';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { hasEnded } from '@stickside/contract';

@@ -3,7 +3,6 @@ import { screen } from '@testing-library/react-native';
 import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import { buildParticipant } from '@dev/fakeServer/fixtures/matches';
 import {
-  buildClubTeam,
   buildLocation,
   buildOwnRole,
   buildRosterWithCoach,
@@ -11,6 +10,7 @@ import {
   trainerFixture,
 } from '@dev/fakeServer/fixtures/planning';
 import { createFixtureId, teamFixture } from '@dev/fakeServer/fixtures/session';
+import { buildTeam } from '@dev/fakeServer/fixtures/teams';
 import {
   advanceTimers,
   enterText,
@@ -31,7 +31,7 @@ async function openSchedule(app: TestApp, training = buildTrainingDetail()) {
   server.respond('createTraining', training);
   server.respond('updateTraining', training);
   server.respond('deleteTraining', undefined);
-  server.respond('listTeams', { items: [teamFixture, otherTeam].map(buildClubTeam) });
+  server.respond('listTeams', { items: [teamFixture, otherTeam].map(buildTeam) });
   server.respond('getTeamPlayers', ({ params }) =>
     buildRosterWithCoach(params.id === otherTeam.id ? otherCoach : trainerFixture),
   );

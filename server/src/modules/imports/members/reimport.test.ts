@@ -1,7 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 
-import type { PickItem } from '@dev/testing/clubChanges/clubChanges';
-import { createPicker } from '@dev/testing/createPicker';
+import { createPicker, type PickItem } from '@dev/testing/createPicker';
 import { createClub } from '@dev/testing/factories/clubs';
 import { createAdmin, type TestMember } from '@dev/testing/factories/members';
 import { MemberImporter } from '@dev/testing/MemberImporter';

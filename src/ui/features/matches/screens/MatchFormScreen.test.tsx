@@ -2,8 +2,8 @@ import { screen } from '@testing-library/react-native';
 
 import { getLocalInstant } from '@dev/fakeServer/fixtures/activities';
 import { buildMatchDetail } from '@dev/fakeServer/fixtures/matches';
-import { buildClubTeam } from '@dev/fakeServer/fixtures/planning';
 import { teamFixture } from '@dev/fakeServer/fixtures/session';
+import { buildTeam } from '@dev/fakeServer/fixtures/teams';
 import { openAdmin, openMatch, pressMenuAction } from '@dev/testing/openScreens';
 import { enterText, pickDateTime, press, setSwitch } from '@dev/testing/TestApp';
 
@@ -21,7 +21,7 @@ async function openEditForm({ isAdmin }: { isAdmin: boolean }) {
 async function fillNewMatchForm() {
   const app = await openAdmin();
   app.server.hang('listMatches');
-  app.server.respond('listTeams', { items: [buildClubTeam(teamFixture)] });
+  app.server.respond('listTeams', { items: [buildTeam(teamFixture)] });
   app.server.respond('createMatch', buildMatchDetail());
   app.server.respond('getMatch', buildMatchDetail());
   await press(/^Matches/);
