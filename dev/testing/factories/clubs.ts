@@ -7,8 +7,8 @@ import type { Clock } from '@server/dependencies';
 export interface FactoryContext {
   db: Database;
   clock: Clock;
-  /** Whether `db` has the schema of release 1.0.0. The factories then omit newer columns. */
-  isReleaseSchema?: boolean;
+  /** Set when `db` has the schema of an earlier release. The factories then omit newer columns. */
+  schemaVersion?: '1.0.0';
 }
 
 /** A club's row, with the `db` and `clock` that the other factories use. */
@@ -19,7 +19,7 @@ export interface TestTeam extends Selectable<Teams> {
 }
 
 export async function createClub(
-  { db, clock, isReleaseSchema }: FactoryContext,
+  { db, clock, schemaVersion }: FactoryContext,
   overrides: Partial<Insertable<Clubs>> = {},
 ): Promise<TestClub> {
   const club = await db
@@ -27,7 +27,7 @@ export async function createClub(
     .values({ name: 'HC Duinrand', shortName: 'Duinrand', ...overrides })
     .returningAll()
     .executeTakeFirstOrThrow();
-  return { ...club, db, clock, isReleaseSchema };
+  return { ...club, db, clock, schemaVersion };
 }
 
 export async function createTeam(

@@ -31,7 +31,7 @@ export async function createMember(
       name: 'Noor Bakker',
       email: createEmailAddress(),
       language: 'en',
-      hasSignedIn: club.isReleaseSchema ? undefined : true,
+      hasSignedIn: club.schemaVersion === '1.0.0' ? undefined : true,
       ...overrides,
     })
     .returningAll()

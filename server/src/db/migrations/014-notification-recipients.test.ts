@@ -17,7 +17,7 @@ const text = { title: 'Cancelled: Training MO14-1', body: 'Frost' };
 async function setUpTeam(databaseUrl: string) {
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
-  const team = await createClubTeam({ db, clock: new FakeClock(), isReleaseSchema: true });
+  const team = await createClubTeam({ db, clock: new FakeClock(), schemaVersion: '1.0.0' });
   const player = await createTeamMember(team, 'player');
   const referee = await createMember(team.club);
   const members = {
@@ -60,7 +60,7 @@ describe('a pending notification of release 1.0.0, after migration', () => {
   ] as const)(
     'with hasTeam %s, the members %j and includes_parents %s is sent to %j',
     async (hasTeam, memberKeys, includesParents, expectedTokens) => {
-      const databaseUrl = await createReleaseDatabase();
+      const databaseUrl = await createReleaseDatabase('1.0.0');
       const { team, members } = await setUpTeam(databaseUrl);
       await insertReleaseNotification(team.club, {
         teamIds: hasTeam ? [team.id] : [],

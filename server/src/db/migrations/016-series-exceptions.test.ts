@@ -42,7 +42,7 @@ const seriesByName: Record<string, [string, number, boolean][]> = {
 it.each(Object.entries(seriesByName))(
   'migrates a series of release 1.0.0 with %s',
   async (_name, trainings) => {
-    const databaseUrl = await createReleaseDatabase();
+    const databaseUrl = await createReleaseDatabase('1.0.0');
     const db = createDatabase(databaseUrl);
     onTestFinished(() => db.destroy());
     const team = await createClubTeam({ db, clock: new FakeClock() });

@@ -21,7 +21,7 @@ let team: TestTeam;
 let locationIds: string[];
 
 beforeEach(async () => {
-  databaseUrl = await createReleaseDatabase();
+  databaseUrl = await createReleaseDatabase('1.0.0');
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
   team = await createClubTeam({ db, clock: new FakeClock() });

@@ -10,10 +10,10 @@ import { createDatabase } from '../database';
 import { migrateDatabase } from '../migrateDatabase';
 
 it('sets isFormer only for an ended training of a member without a trainer role', async () => {
-  const databaseUrl = await createReleaseDatabase();
+  const databaseUrl = await createReleaseDatabase('1.0.0');
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
-  const team = await createClubTeam({ db, clock: new FakeClock(), isReleaseSchema: true });
+  const team = await createClubTeam({ db, clock: new FakeClock(), schemaVersion: '1.0.0' });
   const formerTrainer = await createMember(team.club);
   const coach = await createTeamMember(team, 'coach');
   const endedTraining = await createTraining(team, { startsAt: '2001-03-04T18:00:00Z' });

@@ -13,7 +13,7 @@ const as = { token: fixtureSessionToken };
 
 /** Migrates sessions that are two years old, and sets the server's clock to the time of the migration. */
 async function migrateOldSessions() {
-  const databaseUrl = await createReleaseDatabase();
+  const databaseUrl = await createReleaseDatabase('1.0.0');
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
   const sessions = await db

@@ -10,10 +10,10 @@ import { createDatabase } from '../database';
 import { migrateDatabase } from '../migrateDatabase';
 
 it('gives a referee of 1.0.0 the state assigned, and no assigner', async () => {
-  const databaseUrl = await createReleaseDatabase();
+  const databaseUrl = await createReleaseDatabase('1.0.0');
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
-  const team = await createClubTeam({ db, clock: new FakeClock(), isReleaseSchema: true });
+  const team = await createClubTeam({ db, clock: new FakeClock(), schemaVersion: '1.0.0' });
   const match = await createMatch(team);
   await assignMember(match, await createMember(team.club), 'referee');
 

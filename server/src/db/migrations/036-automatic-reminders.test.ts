@@ -13,11 +13,11 @@ import { createDatabase } from '../database';
 import { migrateDatabase } from '../migrateDatabase';
 
 it('skips the reminders that were due before the migration, and sends the later ones', async () => {
-  const databaseUrl = await createReleaseDatabase();
+  const databaseUrl = await createReleaseDatabase('1.0.0');
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
   const clock = new FakeClock();
-  const team = await createClubTeam({ db, clock, isReleaseSchema: true });
+  const team = await createClubTeam({ db, clock, schemaVersion: '1.0.0' });
   await createTeamMember(team, 'player');
   // The migration reads PostgreSQL's clock, so the dates are relative to the real time.
   const migratedAt = new Date();

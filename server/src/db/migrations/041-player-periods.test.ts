@@ -12,13 +12,13 @@ import { createDatabase } from '../database';
 import { migrateDatabase } from '../migrateDatabase';
 
 it('counts the whole season for a player of 1.0.0, also after a role change', async () => {
-  const databaseUrl = await createReleaseDatabase();
+  const databaseUrl = await createReleaseDatabase('1.0.0');
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
   const { team, player } = await createSeasonScenario({
     db,
     clock: new FakeClock(),
-    isReleaseSchema: true,
+    schemaVersion: '1.0.0',
   });
   await addTeamRole(team, player, 'captain');
 

@@ -6,7 +6,7 @@ import { createDatabase } from '../database';
 import { migrateDatabase } from '../migrateDatabase';
 
 it('derives hasSignedIn from a session, a chosen language or own content of release 1.0.0', async () => {
-  const databaseUrl = await createReleaseDatabase();
+  const databaseUrl = await createReleaseDatabase('1.0.0');
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
   const club = await db.selectFrom('clubs').select('id').executeTakeFirstOrThrow();
