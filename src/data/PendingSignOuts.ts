@@ -7,7 +7,7 @@ import type { ApiClient } from './api/ApiClient';
 import { isRetryableError } from './api/ApiError';
 import type { Connectivity } from './Connectivity';
 import type { AttendanceOutbox } from './outbox/AttendanceOutbox';
-import { queuedAnswerSchema } from './outbox/storedOutbox';
+import { pendingAnswerSchema } from './outbox/storedOutbox';
 import { parseJson } from './parseJson';
 
 const retryDelayMs = 30_000;
@@ -15,7 +15,7 @@ const retryDelayMs = 30_000;
 const signOutSchema = z.object({
   token: z.string(),
   /** The answers that were in the outbox at the sign-out. */
-  answers: z.array(queuedAnswerSchema).catch([]),
+  answers: z.array(pendingAnswerSchema).catch([]),
 });
 type PendingSignOut = z.infer<typeof signOutSchema>;
 

@@ -12,7 +12,7 @@ import {
 import type { ApiClient, Credentials } from '../api/ApiClient';
 import { ApiError, hasErrorCode, isRetryableError } from '../api/ApiError';
 import type { DeviceStorage } from '../storage/DeviceStorage';
-import { storedOutbox, type OutboxState, type QueuedAnswer } from './storedOutbox';
+import { storedOutbox, type OutboxState, type PendingAnswer } from './storedOutbox';
 
 const firstRetryDelayMs = 1_000;
 const maxRetryDelayMs = 60_000;
@@ -24,7 +24,7 @@ interface OutboxDependencies {
   getMemberId: () => string | undefined;
 }
 
-type AnswerKey = Pick<QueuedAnswer, 'ownerId' | 'itemId' | 'memberId'>;
+type AnswerKey = Pick<PendingAnswer, 'ownerId' | 'itemId' | 'memberId'>;
 
 export function hasSameKey(first: AnswerKey, second: AnswerKey): boolean {
   return (
@@ -39,9 +39,9 @@ export class AttendanceOutbox {
   readonly store: StoreApi<OutboxState>;
   /** Counts the failed attempts since an answer was last removed. */
   readonly retryStore = createStore(() => ({ failureCount: 0 }));
-  readonly answerSaved = new EventChannel<{ answer: QueuedAnswer; saved: SavedAttendance }>();
+  readonly answerSaved = new EventChannel<{ answer: PendingAnswer; saved: SavedAttendance }>();
   /** The answer was removed unsaved, after a non-retryable `error`. */
-  readonly answerFailed = new EventChannel<{ answer: QueuedAnswer; error: unknown }>();
+  readonly answerFailed = new EventChannel<{ answer: PendingAnswer; error: unknown }>();
   /** A replay has ended, with no pending answers or with a retry scheduled. */
   readonly replayEnded = new EventChannel();
   private isReplaying = false;
@@ -53,12 +53,12 @@ export class AttendanceOutbox {
   }
 
   /** Returns the signed-in member's pending answers, oldest first. */
-  getPendingAnswers(): QueuedAnswer[] {
+  getPendingAnswers(): PendingAnswer[] {
     return this.store.getState().answers.filter(answer => this.isOwnerSignedIn(answer));
   }
 
   /** Queues `tap`, which replaces a pending answer for the same person and activity, and inherits its `reply`. */
-  enqueueAnswer(tap: Omit<QueuedAnswer, 'ownerId' | 'tappedAtMs' | 'sequenceNumber'>): void {
+  enqueueAnswer(tap: Omit<PendingAnswer, 'ownerId' | 'tappedAtMs' | 'sequenceNumber'>): void {
     const ownerId = this.dependencies.getMemberId();
     if (!ownerId) throw new Error('enqueueAnswer requires a signed-in member');
     const { answers, lastSequenceNumber } = this.store.getState();
@@ -100,7 +100,7 @@ export class AttendanceOutbox {
   /** Replays now, and resolves to whether the server has accepted every pending answer to `itemId`. */
   flushAnswers(itemId: string): Promise<boolean> {
     return new Promise(resolve => {
-      const failedAnswers: QueuedAnswer[] = [];
+      const failedAnswers: PendingAnswer[] = [];
       const subscriptions = [
         this.answerFailed.subscribe(({ answer }) => failedAnswers.push(answer)),
         this.replayEnded.subscribe(() => {
@@ -130,16 +130,16 @@ export class AttendanceOutbox {
     clearTimeout(this.retryTimer);
   }
 
-  private getNextAnswer(): QueuedAnswer | undefined {
+  private getNextAnswer(): PendingAnswer | undefined {
     return this.isStopped ? undefined : this.getPendingAnswers()[0];
   }
 
-  private isOwnerSignedIn({ ownerId }: QueuedAnswer): boolean {
+  private isOwnerSignedIn({ ownerId }: PendingAnswer): boolean {
     return ownerId === this.dependencies.getMemberId();
   }
 
   /** Emits nothing once the owner's session has ended, because listeners store `answer` on the device. */
-  private async processAnswer(answer: QueuedAnswer): Promise<'removed' | 'retry'> {
+  private async processAnswer(answer: PendingAnswer): Promise<'removed' | 'retry'> {
     try {
       const saved = await this.sendAnswer(answer);
       if (this.isOwnerSignedIn(answer)) this.answerSaved.emit({ answer, saved });
@@ -157,7 +157,7 @@ export class AttendanceOutbox {
   }
 
   /** Makes one attempt, without changing the queue. */
-  sendAnswer(answer: QueuedAnswer, credentials?: Credentials): Promise<SavedAttendance> {
+  sendAnswer(answer: PendingAnswer, credentials?: Credentials): Promise<SavedAttendance> {
     const { api, clock } = this.dependencies;
     const { itemType, itemId, memberId, teamId, state, reason, sequenceNumber, expectedStartsAt } =
       answer;
@@ -181,7 +181,7 @@ export class AttendanceOutbox {
   }
 
   /** Removes `sentAnswer`. An answer that replaced it in flight gets `serverState` as `previousState`. */
-  private removeAnswer(sentAnswer: QueuedAnswer, serverState: AttendanceState): void {
+  private removeAnswer(sentAnswer: PendingAnswer, serverState: AttendanceState): void {
     this.store.setState(({ answers }) => ({
       answers: answers
         .filter(answer => answer.sequenceNumber !== sentAnswer.sequenceNumber)

@@ -8,14 +8,14 @@ import { errorStatuses, type ErrorCode } from '@stickside/contract';
 import { ApiError } from '../api/ApiError';
 import { defineStoredValue, type DeviceStorage } from '../storage/DeviceStorage';
 import { hasSameKey, type AttendanceOutbox } from './AttendanceOutbox';
-import { queuedAnswerSchema, type QueuedAnswer } from './storedOutbox';
+import { pendingAnswerSchema, type PendingAnswer } from './storedOutbox';
 
 /** The server's error code, or `superseded` when it has kept an answer with another state. */
 const causeSchema = z
   .enum([...(Object.keys(errorStatuses) as ErrorCode[]), 'superseded'])
   .catch('internal');
 
-const rejectedAnswerSchema = queuedAnswerSchema
+const rejectedAnswerSchema = pendingAnswerSchema
   .omit({ reason: true, reply: true })
   .extend({ cause: causeSchema });
 export type RejectedAnswer = z.infer<typeof rejectedAnswerSchema>;
@@ -64,7 +64,7 @@ export class RejectedAnswers {
     this.removeAnswers(answer => answer.ownerId === ownerId);
   }
 
-  private addAnswer(answer: QueuedAnswer, cause: string): void {
+  private addAnswer(answer: PendingAnswer, cause: string): void {
     const rejectedAnswer = rejectedAnswerSchema.parse({ ...answer, cause });
     const otherAnswers = this.store.getState().filter(other => !hasSameKey(other, answer));
     this.store.setState([...otherAnswers, rejectedAnswer], true);

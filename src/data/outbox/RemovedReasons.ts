@@ -31,7 +31,7 @@ export class RemovedReasons {
     );
     const newEntries = entries.filter(entry => entry !== previousEntry);
     if (reason) newEntries.push({ itemId, memberId, reason });
-    if (previousEntry ?? reason) this.store.setState(newEntries.slice(-maxReasonCount), true);
+    if (previousEntry || reason) this.store.setState(newEntries.slice(-maxReasonCount), true);
     return previousEntry?.reason;
   }
 

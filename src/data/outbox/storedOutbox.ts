@@ -11,7 +11,7 @@ import {
 
 import { defineStoredValue } from '../storage/DeviceStorage';
 
-export const queuedAnswerSchema = attendanceEntrySchema.extend({
+export const pendingAnswerSchema = attendanceEntrySchema.extend({
   itemType: activityTypeSchema,
   itemId: idSchema,
   expectedStartsAt: instantSchema,
@@ -27,14 +27,14 @@ export const queuedAnswerSchema = attendanceEntrySchema.extend({
   tappedAtMs: z.number(),
   sequenceNumber: z.int(),
 });
-export type QueuedAnswer = z.infer<typeof queuedAnswerSchema>;
+export type PendingAnswer = z.infer<typeof pendingAnswerSchema>;
 
 const outboxSchema = z.object({
   lastSequenceNumber: z.int().catch(0),
-  // An element that fails `queuedAnswerSchema` is dropped, and the valid ones are kept.
+  // An element that fails `pendingAnswerSchema` is dropped, and the valid ones are kept.
   answers: z
     .array(z.unknown())
-    .transform(values => values.flatMap(value => queuedAnswerSchema.safeParse(value).data ?? [])),
+    .transform(values => values.flatMap(value => pendingAnswerSchema.safeParse(value).data ?? [])),
 });
 export type OutboxState = z.infer<typeof outboxSchema>;
 

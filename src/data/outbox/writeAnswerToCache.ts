@@ -7,7 +7,7 @@ import { createDetailFilter } from '../query/activityCache';
 import { homeQueryKey } from '../query/homeQuery';
 import { seasonRouteNames } from '../query/routeGroups';
 import { invalidateRoutes } from '../query/routeQueries';
-import type { QueuedAnswer } from './storedOutbox';
+import type { PendingAnswer } from './storedOutbox';
 
 /** A request in flight may have read the state before the answer. */
 async function restartFetches(queryClient: QueryClient, filter: QueryFilters): Promise<void> {
@@ -32,7 +32,7 @@ function updateCachedData<Data>(
 /** Writes an answer that the server has confirmed to Home and to the activity's detail. */
 export function writeAnswerToCache(
   queryClient: QueryClient,
-  answer: Answer & Pick<QueuedAnswer, 'itemType'>,
+  answer: Answer & Pick<PendingAnswer, 'itemType'>,
 ): void {
   const homeFilter = { queryKey: homeQueryKey };
   const detailFilter = createDetailFilter({ id: answer.itemId, itemType: answer.itemType });

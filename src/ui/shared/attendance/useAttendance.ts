@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import type { QueuedAnswer } from '@data/outbox/storedOutbox';
+import type { PendingAnswer } from '@data/outbox/storedOutbox';
 import {
   applyAnswer,
   getNextAttendanceState,
@@ -13,12 +13,12 @@ import type { AgendaItem, AttendanceEntry } from '@stickside/contract';
 import { useRuntime } from '../runtime';
 
 /** Returns the pending answers to `itemId`, or to all activities. */
-export function usePendingAnswers(itemId?: string): QueuedAnswer[] {
+export function usePendingAnswers(itemId?: string): PendingAnswer[] {
   const { outbox } = useRuntime();
   return useStore(
     outbox.store,
     useShallow(() =>
-      outbox.getPendingAnswers().filter(answer => answer.itemId === (itemId ?? answer.itemId)),
+      outbox.getPendingAnswers().filter(answer => itemId === undefined || answer.itemId === itemId),
     ),
   );
 }
@@ -44,7 +44,7 @@ export function useHasDelayedAnswer(itemId: string): boolean {
 type SetAttendance = (
   activity: AgendaItem,
   entry: AttendanceEntry,
-  change: Pick<QueuedAnswer, 'state' | 'reason' | 'reply' | 'expectedQuestion' | 'isDefault'>,
+  change: Pick<PendingAnswer, 'state' | 'reason' | 'reply' | 'expectedQuestion' | 'isDefault'>,
 ) => void;
 
 /** Returns the function that changes an answer. It works offline, through the outbox. */

@@ -18,7 +18,7 @@ function createOutdatedApp(options?: ConstructorParameters<typeof TestApp>[0]) {
   return app;
 }
 
-/** Returns an offline app with one queued answer, whose version the server now refuses. */
+/** Returns an offline app with one pending answer, whose version the server now refuses. */
 async function queueAnswer() {
   const app = new TestApp({ agenda: [buildMatchItem()] });
   await app.launch();
@@ -84,7 +84,7 @@ describe('an outdated app', () => {
     expect(screen.getByRole('button')).toHaveAccessibleName('Retry');
   });
 
-  it('counts its queued answers', async () => {
+  it('counts its pending answers', async () => {
     const app = await queueAnswer();
 
     await app.setConnected(true);
@@ -107,7 +107,7 @@ describe('an outdated app', () => {
 });
 
 describe('after the update', () => {
-  it('sends the queued answer', async () => {
+  it('sends the pending answer', async () => {
     const app = await queueAnswer();
 
     await installUpdate(app);
@@ -157,7 +157,7 @@ describe('Retry', () => {
     expect(queryUpdateHeading()).toBeVisible();
   });
 
-  it('opens Home and sends the queued answer after the minimum was lowered', async () => {
+  it('opens Home and sends the pending answer after the minimum was lowered', async () => {
     const app = await queueAnswer();
     await app.setConnected(true);
     app.server.acceptAllVersions();

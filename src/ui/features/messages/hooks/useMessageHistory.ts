@@ -20,7 +20,7 @@ export function useMessageHistory(teamId: string, latestPage: MessageHistory): L
     setMergedPage(latestPage);
     setHistory(current => mergeLatestPage(current, latestPage));
   }
-  const { mutate, isPending } = useLoadOlderPageMutation(teamId, (page, cursor) =>
+  const olderPageMutation = useLoadOlderPageMutation(teamId, (page, cursor) =>
     setHistory(current => appendOlderPage(current, page, cursor)),
   );
   const { mutate: reload, isPending: isReloading } = useReloadHistoryMutation(
@@ -30,16 +30,18 @@ export function useMessageHistory(teamId: string, latestPage: MessageHistory): L
       setMergedPage(request.latestPage);
     },
   );
-  const needsReload = history.revision !== latestPage.revision && !isPending && !isReloading;
+  const isLoadingOlderPage = olderPageMutation.isPending;
+  const needsReload =
+    history.revision !== latestPage.revision && !isLoadingOlderPage && !isReloading;
   const messageCount = history.items.length;
   useEffect(() => {
     if (needsReload) reload({ latestPage, messageCount });
   }, [needsReload, reload, latestPage, messageCount]);
   return {
     ...history,
-    isLoadingOlderPage: isPending,
+    isLoadingOlderPage,
     loadOlderPage() {
-      if (history.nextCursor && !isPending) mutate(history.nextCursor);
+      if (history.nextCursor && !isLoadingOlderPage) olderPageMutation.mutate(history.nextCursor);
     },
     updateMessages: update => setHistory(current => ({ ...current, items: update(current.items) })),
   };

@@ -24,7 +24,7 @@ export function RemindButton({ activity }: { activity: ActivityDetail }): ReactN
     ({ state, memberId }) => state === 'unknown' && memberId !== session.getMemberId(),
   ).length;
 
-  /** The server reminds whoever has no stored answer, so the queued answers must be saved first. */
+  /** The server reminds whoever has no stored answer, so the pending answers must be saved first. */
   async function sendReminder(): Promise<void> {
     setIsFlushing(true);
     const areAnswersSaved = await outbox.flushAnswers(itemId);

@@ -64,7 +64,7 @@ it.each([
   [true, notifiesEveryone],
   [false, notifiesNobody],
 ])(
-  'words the deletion of a series from an ended training with hasUpcomingFollowing=%s',
+  'says who is notified of deleting a series from an ended training with hasUpcomingFollowing=%s',
   async (hasUpcomingFollowing, expectedText) => {
     const training = buildTrainingDetail({
       startsAt: getLocalInstant('2027-03-11T08:00'),

@@ -34,7 +34,7 @@ it('reminds the players and the other staff after a confirmation', async () => {
   expect(screen.getByText('Reminder sent to 3 people')).toBeOnTheScreen();
 });
 
-it('sends the reminder only after a queued answer is saved', async () => {
+it('sends the reminder only after a pending answer is saved', async () => {
   const { app } = await openUnansweredMatch();
   app.server.respond('setAttendance', async ({ body }) => {
     await new Promise<void>(resolve => setTimeout(resolve, 2_000));
@@ -57,7 +57,7 @@ it('sends the reminder only after a queued answer is saved', async () => {
 });
 
 it.each(['internal', 'activityMoved'] as const)(
-  'sends no reminder when a queued answer fails with %s',
+  'sends no reminder when a pending answer fails with %s',
   async errorCode => {
     const { app } = await openUnansweredMatch();
     app.server.fail('setAttendance', 'internal');

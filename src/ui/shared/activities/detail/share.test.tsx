@@ -25,7 +25,7 @@ async function shareMatch(overrides: Partial<MatchDetail>, timeZone = 'Europe/Am
 }
 
 describe('Share', () => {
-  it('gives the teams, date, meeting time, address and drivers of a match', async () => {
+  it('includes the teams, date, meeting time, address and drivers of a match', async () => {
     const lines = await shareMatch({
       meetAt: '2027-03-13T09:15:00Z',
       tasks: [
@@ -55,19 +55,19 @@ describe('Share', () => {
     expect(lines.join()).not.toMatch(/5936YG|902318|7731/);
   });
 
-  it('gives a cancellation without its reason or the travel details', async () => {
+  it('includes a cancellation without its reason or the travel details', async () => {
     const lines = await shareMatch({ status: 'cancelled', cancelReason: 'Funeral' });
 
     expect(lines.slice(2)).toEqual(['Cancelled']);
   });
 
-  it('gives the score of a played match', async () => {
+  it('includes the score of a played match', async () => {
     const lines = await shareMatch({ status: 'played', scoreHome: 3, scoreAway: 1 });
 
     expect(lines.slice(2)).toEqual(['Final score 3–1']);
   });
 
-  it('gives no time while it is unknown', async () => {
+  it('omits the time while it is unknown', async () => {
     const lines = await shareMatch({ isTimeKnown: false });
 
     expect(lines[1]).toBe('Sat 13 March · Time to be announced');
@@ -79,7 +79,7 @@ describe('Share', () => {
     expect(lines[1]).toBe('Sun 14 March · 00:00');
   });
 
-  it('gives the title, times and address of an event', async () => {
+  it('includes the title, times and address of an event', async () => {
     const app = await openEventDetail(schedule);
 
     await press('Share');

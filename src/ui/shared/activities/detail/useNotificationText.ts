@@ -10,7 +10,7 @@ type GetNotificationText = (
   newStatus: 'scheduled' | 'cancelled' | 'deleted',
 ) => string;
 
-/** Returns a function that words whether a change of `activities` to `newStatus` notifies anyone. */
+/** Returns a function whose text says whether a change of `activities` to `newStatus` notifies anyone. */
 export function useNotificationText(): GetNotificationText {
   const { t } = useTranslation();
   const { clock } = useServices();

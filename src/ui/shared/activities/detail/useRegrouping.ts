@@ -2,7 +2,7 @@ import { createContext, useEffect, useState } from 'react';
 
 import { useRuntime } from '../../runtime';
 
-/** A response within this time arrives before the user can have aimed at a row. */
+/** Rows may move for this long after mounting, which is before the user starts a tap. */
 const openingDurationMs = 1_000;
 
 /** The attendance list groups its rows again when this value changes. */

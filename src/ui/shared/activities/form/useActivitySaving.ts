@@ -74,7 +74,7 @@ export function useActivitySaving<Activity extends ActivityDetail>(
       };
     },
     showSavedActivity(summary) {
-      if (original ?? !summary) navigation.goBack();
+      if (original || !summary) navigation.goBack();
       else navigation.replace(detailScreenNames[summary.itemType], { id: summary.id, summary });
       showToast({ message: t('common.saved') });
     },
