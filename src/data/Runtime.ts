@@ -7,6 +7,7 @@ import type { Services } from '@domain/services/Services';
 import { ApiClient } from './api/ApiClient';
 import { ResponseCache } from './api/ResponseCache';
 import { CalendarSync } from './calendar/CalendarSync';
+import { combineSubscriptions } from './combineSubscriptions';
 import { Connectivity } from './Connectivity';
 import { DeviceTime } from './DeviceTime';
 import { Favourites } from './Favourites';
@@ -97,7 +98,7 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     void outbox.replay();
   }
   outbox.start();
-  const subscriptions = [
+  const unsubscribe = combineSubscriptions([
     forwardLoggedErrors(services.errorReporter),
     cacheStorage.startPersisting(),
     startConflictInvalidation(queryClient),
@@ -143,10 +144,10 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
       }
       runtime.agendaLoader.repeatIncompleteRequest();
     }),
-  ];
+  ]);
   applyConnectivity();
   return () => {
     outbox.stop();
-    for (const unsubscribe of subscriptions) unsubscribe();
+    unsubscribe();
   };
 }

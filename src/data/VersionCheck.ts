@@ -4,6 +4,7 @@ import type { Unsubscribe } from '@domain/services/deviceServices';
 import type { Services } from '@domain/services/Services';
 
 import type { ApiClient } from './api/ApiClient';
+import { combineSubscriptions } from './combineSubscriptions';
 
 interface VersionState {
   isUpdateRequired: boolean;
@@ -18,7 +19,7 @@ export class VersionCheck {
   constructor(private readonly api: ApiClient) {}
 
   start({ appLifecycle, push }: Pick<Services, 'appLifecycle' | 'push'>): Unsubscribe {
-    const subscriptions = [
+    return combineSubscriptions([
       this.api.versionRejected.subscribe(({ details: { storeUrls } }) =>
         this.store.setState({ isUpdateRequired: true, storeUrl: storeUrls?.[push.platform] }),
       ),
@@ -26,8 +27,7 @@ export class VersionCheck {
         if (isForeground && this.store.getState().isUpdateRequired)
           this.checkVersion().catch(() => undefined);
       }),
-    ];
-    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    ]);
   }
 
   /** Clears `isUpdateRequired` if the server accepts the version. Otherwise rejects with an `ApiError`. */

@@ -15,6 +15,7 @@ import {
   type Language,
 } from '@stickside/contract';
 
+import { combineSubscriptions } from '../combineSubscriptions';
 import { subscribeToHomeFetches } from '../query/homeQuery';
 import type { SessionManager } from '../SessionManager';
 import type { DeviceStorage } from '../storage/DeviceStorage';
@@ -49,7 +50,7 @@ export class CalendarSync {
   }
 
   start(queryClient: QueryClient): Unsubscribe {
-    const subscriptions = [
+    const unsubscribe = combineSubscriptions([
       subscribeToHomeFetches(queryClient, ({ items, member }) => {
         this.agenda = member && { items, member, fetchedAt: this.services.clock.now() };
         this.requestWrite();
@@ -65,10 +66,10 @@ export class CalendarSync {
       this.services.appLifecycle.onForegroundChange(isForeground => {
         if (isForeground) void this.enqueueRun();
       }),
-    ];
+    ]);
     this.disableForOtherUser();
     void this.enqueueRun();
-    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    return unsubscribe;
   }
 
   /** Sets the language of the entries, and rewrites those whose texts change. */

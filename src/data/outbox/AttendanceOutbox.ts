@@ -11,6 +11,7 @@ import {
 
 import type { ApiClient, Credentials } from '../api/ApiClient';
 import { ApiError, hasErrorCode, isRetryableError } from '../api/ApiError';
+import { combineSubscriptions } from '../combineSubscriptions';
 import type { DeviceStorage } from '../storage/DeviceStorage';
 import { storedOutbox, type OutboxState, type PendingAnswer } from './storedOutbox';
 
@@ -101,14 +102,14 @@ export class AttendanceOutbox {
   flushAnswers(itemId: string): Promise<boolean> {
     return new Promise(resolve => {
       const failedAnswers: PendingAnswer[] = [];
-      const subscriptions = [
+      const unsubscribe = combineSubscriptions([
         this.answerFailed.subscribe(({ answer }) => failedAnswers.push(answer)),
         this.replayEnded.subscribe(() => {
-          subscriptions.forEach(unsubscribe => unsubscribe());
+          unsubscribe();
           const unsavedAnswers = [...failedAnswers, ...this.getPendingAnswers()];
           resolve(unsavedAnswers.every(answer => answer.itemId !== itemId));
         }),
-      ];
+      ]);
       void this.replay();
     });
   }

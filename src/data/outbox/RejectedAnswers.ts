@@ -6,6 +6,7 @@ import type { Unsubscribe } from '@domain/services/deviceServices';
 import { errorStatuses, type ErrorCode } from '@stickside/contract';
 
 import { ApiError } from '../api/ApiError';
+import { combineSubscriptions } from '../combineSubscriptions';
 import { defineStoredValue, type DeviceStorage } from '../storage/DeviceStorage';
 import { hasSameKey, type AttendanceOutbox } from './AttendanceOutbox';
 import { pendingAnswerSchema, type PendingAnswer } from './storedOutbox';
@@ -38,7 +39,7 @@ export class RejectedAnswers {
   }
 
   start(outbox: AttendanceOutbox): Unsubscribe {
-    const subscriptions = [
+    return combineSubscriptions([
       outbox.answerFailed.subscribe(({ answer, error }) =>
         this.addAnswer(answer, error instanceof ApiError ? error.code : 'internal'),
       ),
@@ -52,8 +53,7 @@ export class RejectedAnswers {
         const answers = this.unreportedAnswers.splice(0);
         if (answers.length > 0) this.answersRejected.emit(answers);
       }),
-    ];
-    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    ]);
   }
 
   listAnswers(ownerId: string): RejectedAnswer[] {

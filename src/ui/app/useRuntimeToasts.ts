@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { combineSubscriptions } from '@data/combineSubscriptions';
 import { activityRouteNames } from '@data/query/routeGroups';
 import { invalidateRoutes } from '@data/query/routeQueries';
 import { getRejectionMessage } from '@ui/shared/attendance/rejectionLabels';
@@ -17,7 +18,7 @@ export function useRuntimeToasts(): void {
   const { showToast, dismissToast } = useToast();
   useEffect(() => {
     const showError = (message: string): void => showToast({ kind: 'error', message });
-    const subscriptions = [
+    return combineSubscriptions([
       rejectedAnswers.answersRejected.subscribe(answers => {
         showError(getRejectionMessage(t, answers));
         // The response to a superseded answer has already updated the cache.
@@ -32,7 +33,6 @@ export function useRuntimeToasts(): void {
       connectivity.store.subscribe(() => {
         if (connectivity.isOnline()) dismissToast(toast => toast.message === t('errors.offline'));
       }),
-    ];
-    return () => subscriptions.forEach(unsubscribe => unsubscribe());
+    ]);
   }, [rejectedAnswers, session, queryClient, connectivity, showToast, dismissToast, t]);
 }

@@ -69,9 +69,3 @@ export function useStoredValue<Value>(
   const setValue = useCallback((value: Value) => store.setState(value, true), [store]);
   return [useStore(store), setValue];
 }
-
-/** Returns the number of the signed-in member's answers in the outbox. */
-export function usePendingAnswerCount(): number {
-  const { outbox } = useRuntime();
-  return useStore(outbox.store, () => outbox.getPendingAnswers().length);
-}

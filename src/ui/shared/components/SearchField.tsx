@@ -4,10 +4,10 @@ import { TextInput } from 'react-native';
 
 import {
   defineThemedStyles,
+  inputTextStyle,
   maxFontScale,
   radii,
   spacing,
-  textStyles,
   touchTargetSize,
   usePalette,
 } from '../theme';
@@ -69,8 +69,7 @@ const useStyles = defineThemedStyles(palette => ({
     flex: 1,
     minWidth: 0,
     minHeight: touchTargetSize,
-    fontSize: textStyles.body.fontSize,
-    fontFamily: textStyles.body.fontFamily,
+    ...inputTextStyle,
     color: palette.text,
   },
 }));

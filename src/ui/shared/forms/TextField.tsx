@@ -8,7 +8,7 @@ import {
 } from 'react-hook-form';
 import { TextInput, type TextInputProps } from 'react-native';
 
-import { defineThemedStyles, maxFontScale, textStyles, usePalette } from '../theme';
+import { defineThemedStyles, inputTextStyle, maxFontScale, usePalette } from '../theme';
 import { FieldFrame, useFieldBoxStyles, type FieldProps } from './FieldFrame';
 
 const verbatimInput = { autoCapitalize: 'none', autoCorrect: false } as const;
@@ -97,8 +97,7 @@ export function TextField<Values extends FieldValues>({
 
 const useStyles = defineThemedStyles(palette => ({
   input: {
-    fontSize: textStyles.body.fontSize,
-    fontFamily: textStyles.body.fontFamily,
+    ...inputTextStyle,
     color: palette.text,
   },
   // Past `maxHeight` the field scrolls to its caret, which stays above the keyboard.

@@ -3,6 +3,8 @@ import { useContext, useId, useLayoutEffect, type ReactNode } from 'react';
 import { ErrorBoundary, useErrorBoundary } from 'react-error-boundary';
 import { Keyboard } from 'react-native';
 
+import { upsertById } from '@domain/upsertById';
+
 import { SetLayersContext } from './layerContexts';
 
 interface LayerProps {
@@ -41,11 +43,7 @@ export function Layer({ label, onClose, children }: LayerProps): ReactNode {
       </NavigationContext>
     );
     const entry = { id, label, isVisible, content, onClose };
-    setLayers(layers =>
-      layers.some(layer => layer.id === id)
-        ? layers.map(layer => (layer.id === id ? entry : layer))
-        : [...layers, entry],
-    );
+    setLayers(layers => upsertById(layers, entry));
   }, [setLayers, id, label, isVisible, onClose, navigation, route, showBoundary, children]);
 
   useLayoutEffect(

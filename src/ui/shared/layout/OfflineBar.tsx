@@ -2,15 +2,16 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ViewProps } from 'react-native';
 
+import { usePendingAnswers } from '../attendance/useAttendance';
 import { Icon, Inline, Typography } from '../components';
 import { joinDetails } from '../i18n';
-import { useIsOnline, usePendingAnswerCount } from '../runtime';
+import { useIsOnline } from '../runtime';
 import { defineThemedStyles, spacing } from '../theme';
 
 export function OfflineBar({ style }: Pick<ViewProps, 'style'>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pendingCount = usePendingAnswerCount();
+  const pendingCount = usePendingAnswers().length;
   if (useIsOnline()) return null;
   return (
     <Inline accessible role="status" aria-live="polite" style={[styles.bar, style]}>

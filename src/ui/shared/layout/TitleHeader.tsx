@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton, Inline, Stack, Typography } from '../components';
+import { Caption, IconButton, Inline, Stack, Typography } from '../components';
 import { type ColorName, spacing, touchTargetSize, usePalette } from '../theme';
 
 export function BackButton({ color }: { color?: ColorName }): ReactNode {
@@ -61,11 +61,7 @@ export function TitleHeader({
       <Stack style={styles.content}>
         <Inline style={isTab && styles.tabTitleRow}>
           <View style={styles.texts}>
-            {overline ? (
-              <Typography variant="caption" color="textMuted">
-                {overline}
-              </Typography>
-            ) : null}
+            {overline ? <Caption>{overline}</Caption> : null}
             <Typography role="heading" variant="title" numberOfLines={2}>
               {title}
             </Typography>

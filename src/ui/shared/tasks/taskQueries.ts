@@ -4,6 +4,7 @@ import { createDetailFilter } from '@data/query/activityCache';
 import { homeQueryKey } from '@data/query/homeQuery';
 import { activityRouteNames } from '@data/query/routeGroups';
 import { getRouteQueryKey } from '@data/query/routeQueries';
+import { upsertById } from '@domain/upsertById';
 import type {
   ActivitySummary,
   EventDetail,
@@ -59,11 +60,7 @@ function updateCachedTasks(
 }
 
 function cacheTask(queryClient: QueryClient, activity: ActivitySummary, task: Task): void {
-  updateCachedTasks(queryClient, activity, task, tasks =>
-    tasks.some(({ id }) => id === task.id)
-      ? tasks.map(cachedTask => (cachedTask.id === task.id ? task : cachedTask))
-      : [...tasks, task],
-  );
+  updateCachedTasks(queryClient, activity, task, tasks => upsertById(tasks, task));
 }
 
 export function useTaskCandidatesQuery(

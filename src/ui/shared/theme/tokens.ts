@@ -24,5 +24,11 @@ export const textStyles = {
 };
 export type TextVariant = keyof typeof textStyles;
 
+/** The style `body` for a `TextInput`, which keeps its font's own line height. */
+export const inputTextStyle = {
+  fontSize: textStyles.body.fontSize,
+  fontFamily: textStyles.body.fontFamily,
+};
+
 /** Text and inputs follow the system's text size up to this multiplier. */
 export const maxFontScale = 2;

@@ -4,10 +4,20 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
-import { Button, Card, Icon, IconTile, Inline, Stack, Typography } from '@ui/shared/components';
+import { usePendingAnswers } from '@ui/shared/attendance/useAttendance';
+import {
+  Button,
+  Caption,
+  Card,
+  Icon,
+  IconTile,
+  Inline,
+  Stack,
+  Typography,
+} from '@ui/shared/components';
 import { useLinkOpener } from '@ui/shared/feedback';
 import { Screen } from '@ui/shared/layout';
-import { usePendingAnswerCount, useRuntime } from '@ui/shared/runtime';
+import { useRuntime } from '@ui/shared/runtime';
 import { defineThemedStyles, radii, spacing } from '@ui/shared/theme';
 
 import { useCheckVersionMutation } from '../hooks/versionQueries';
@@ -15,7 +25,7 @@ import { useCheckVersionMutation } from '../hooks/versionQueries';
 function StoredDataCard(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const pendingCount = usePendingAnswerCount();
+  const pendingCount = usePendingAnswers().length;
   return (
     <Card isPadded>
       <Inline gap="md">
@@ -23,9 +33,7 @@ function StoredDataCard(): ReactNode {
         <Stack gap="xs" style={styles.cardText}>
           <Typography weight="medium">{t('appUpdate.dataKept')}</Typography>
           {pendingCount > 0 && (
-            <Typography variant="caption" color="textMuted">
-              {t('appUpdate.pendingCount', { count: pendingCount })}
-            </Typography>
+            <Caption>{t('appUpdate.pendingCount', { count: pendingCount })}</Caption>
           )}
         </Stack>
       </Inline>

@@ -5,7 +5,14 @@ import { ActivityIndicator, TextInput } from 'react-native';
 import { maxMessageLength } from '@stickside/contract';
 import { Caption, Icon, Inline, Touchable } from '@ui/shared/components';
 import { useFieldBoxStyles } from '@ui/shared/forms';
-import { defineThemedStyles, radii, spacing, textStyles, usePalette } from '@ui/shared/theme';
+import {
+  defineThemedStyles,
+  inputTextStyle,
+  maxFontScale,
+  radii,
+  spacing,
+  usePalette,
+} from '@ui/shared/theme';
 
 import { useComposer } from '../hooks/useComposer';
 import { AcceptRulesSheet } from './RulesSheet';
@@ -47,7 +54,7 @@ export function Composer({ teamId, hasAcceptedRules }: ComposerProps): ReactNode
           value={text}
           onChangeText={setText}
           maxLength={maxMessageLength}
-          maxFontSizeMultiplier={2}
+          maxFontSizeMultiplier={maxFontScale}
           style={[boxStyles.box, styles.input]}
         />
         <Touchable
@@ -79,8 +86,7 @@ const useStyles = defineThemedStyles(palette => ({
     flex: 1,
     maxHeight: 128,
     paddingVertical: spacing.md,
-    fontSize: textStyles.body.fontSize,
-    fontFamily: textStyles.body.fontFamily,
+    ...inputTextStyle,
     color: palette.text,
   },
   button: {

@@ -7,7 +7,7 @@ import type { ActivityDetail, Participant } from '@stickside/contract';
 import { joinDetails, useFormatters } from '../../i18n';
 import { useRootNavigation } from '../../navigation';
 import { useSession, useToday } from '../../runtime';
-import { getParentLabel } from '../../teams/memberLabels';
+import { formatRoles, getParentLabel } from '../../teams/memberLabels';
 import { AnswerRow } from './AnswerRow';
 
 interface ParticipantRowProps {
@@ -45,7 +45,7 @@ export function ParticipantRow({ activity, participant }: ParticipantRowProps): 
       title={name}
       subtitle={joinDetails(
         isUser && t('common.you'),
-        ...notableRoles.map(role => t(`common.roles.${role}`)),
+        formatRoles(t, notableRoles),
         participant.isKeeper && activity.itemType !== 'event' && t('squad.keeper'),
         isSubstitute && t('activityDetail.substitute'),
         group === 'parent' && getParentLabel(t, childNames),
