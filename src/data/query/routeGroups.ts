@@ -54,7 +54,7 @@ export const activityRouteNames: RouteGroup = [
 export const absenceRouteNames: RouteGroup = [...activityRouteNames, 'listAbsencePeriods'];
 
 /** The routes with the header of the team page. */
-export const teamPageRouteNames: RouteGroup = [
+const teamPageRouteNames: RouteGroup = [
   'getTeam',
   'getTeamPlayers',
   'getTeamResults',

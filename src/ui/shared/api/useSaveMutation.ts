@@ -18,7 +18,7 @@ interface SaveOptions<Values, Row> {
   /** The routes whose data the save changes. A failed request may have changed it too. */
   invalidates: readonly RouteName[];
   /** The save stays pending until a returned promise settles. */
-  onSuccess?: (row: Row, attempt: { values: Values }) => unknown;
+  onSuccess?: (row: Row, values: Values) => unknown;
   /** Replaces the default toast. */
   onError?: (error: Error) => void;
 }
@@ -63,7 +63,7 @@ export function useSaveMutation<Values extends Record<string, unknown>, Row>({
 
   const { mutate, mutateAsync, isPending } = useMutation<Row, Error, Submission<Values>>({
     mutationFn: saveRow,
-    onSuccess: (row, { values }) => onSuccess?.(row, { values }),
+    onSuccess: (row, { values }) => onSuccess?.(row, values),
     ...useErrorFeedback(onError),
     onSettled: () => invalidateRoutes(queryClient, invalidates),
   });

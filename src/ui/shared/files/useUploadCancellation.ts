@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-export interface UploadCancellation {
+interface UploadCancellation {
   /** Returns the signal for the upload that starts now. */
   createCancelSignal: () => AbortSignal;
   cancelUpload: () => void;

@@ -14,7 +14,7 @@ import { FieldFrame, type FieldProps } from './FieldFrame';
 interface DateTimeFieldProps<Values extends FieldValues> extends FieldProps<Values, string> {
   parts?: readonly ('date' | 'time')[];
   /** Runs after the user has changed the value, for example to move an end along with a start. */
-  onChanged?: (instant: string, previousInstant: string) => void;
+  onChanged?: (instant: string) => void;
 }
 
 /** Edits an ISO 8601 instant. */
@@ -32,7 +32,7 @@ export function DateTimeField<Values extends FieldValues>({
   const instant: string = field.value;
   function changeValue(value: Date): void {
     field.onChange(value.toISOString());
-    onChanged?.(value.toISOString(), instant);
+    onChanged?.(value.toISOString());
   }
   return (
     <FieldFrame label={label} hint={hint} error={fieldState.error}>

@@ -88,7 +88,7 @@ export function useSendMessageMutation(
   return useSaveMutation({
     create: body => api.request('sendMessage', { params: { id: teamId }, body }),
     invalidates: messageRouteNames,
-    onSuccess(message, { values }) {
+    onSuccess(message, values) {
       setRouteData('listMessages', getLatestPageInput(teamId), page =>
         page?.items.every(({ id }) => id !== message.id)
           ? { ...page, items: [message, ...page.items] }
