@@ -1,4 +1,4 @@
-import { resources } from './resources';
+import { createI18n, resources } from './resources';
 
 function listTexts(node: object, keyPrefix = ''): { key: string; text: string }[] {
   return Object.entries(node).flatMap(([name, value]) =>
@@ -10,7 +10,7 @@ function listTexts(node: object, keyPrefix = ''): { key: string; text: string }[
 
 function getPlaceholdersByKey(translation: object) {
   return Object.fromEntries(
-    listTexts(translation).map(({ key, text }) => [key, text.match(/{{\w+}}/g)?.sort()]),
+    listTexts(translation).map(({ key, text }) => [key, text.match(/{{\w+/g)?.sort()]),
   );
 }
 
@@ -33,4 +33,21 @@ it.each([
   const dutchTexts = listTexts(resources.nl.translation);
 
   expect(dutchTexts.filter(({ text }) => synonymPattern.test(text))).toEqual([]);
+});
+
+it.each([
+  'activities.clubTime',
+  'activities.since',
+  'activities.until',
+  'events.answerBy',
+  'events.answersWereDue',
+  'home.movedFrom',
+  'teams.nextMatch',
+  'trainings.series.exceptions',
+] as const)('writes a Dutch weekday in lower case within %s', key => {
+  const date = 'Za 13 maart';
+
+  const text = createI18n('nl').t(key, { date, start: date, end: date, days: date, count: 1 });
+
+  expect(text).toContain('za 13 maart');
 });

@@ -118,5 +118,7 @@ export function createI18n(language: Language): i18n {
     // React Native does not parse HTML, so an escaped value would render as entities.
     interpolation: { escapeValue: false },
   });
+  // Dates are formatted with a capital, which Dutch drops within a sentence: `{{date, lowercase}}`.
+  instance.services.formatter?.add('lowercase', (text: string) => text.toLowerCase());
   return instance;
 }

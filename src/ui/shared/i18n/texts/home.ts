@@ -59,7 +59,7 @@ export const homeTexts = defineTexts({
     runningMatch: 'Nu bezig',
     noLocation: 'Nog geen locatie',
     positions: '{{home}} tegen {{away}}',
-    movedFrom: 'Was {{start}}',
+    movedFrom: 'Was {{start, lowercase}}',
     answerBy: 'Antwoord uiterlijk {{date}}',
     answerOverdue: 'Antwoorddatum voorbij',
     later: 'Later',

@@ -91,7 +91,7 @@ export const teamTexts = defineTexts({
       manager: '{{name}} is teammanager',
       parent: '{{name}} is ouder',
     },
-    nextMatch: 'wedstrijd: {{start}}',
+    nextMatch: 'wedstrijd: {{start, lowercase}}',
     follow: '{{name}} volgen',
     limitReached: 'Je kunt maximaal {{limit}} teams volgen. Haal eerst een ster weg.',
     pickTitle: 'Kies je teams',

@@ -52,9 +52,10 @@ export const trainingTexts = defineTexts({
       title_other: 'Deze en de volgende {{count}} trainingen wijzigen?',
       confirm: 'Trainingen wijzigen',
       message: 'Ze krijgen deze weekdag, tijd, locatie en trainers.',
-      exceptions_one: 'De training van {{days}} is apart gewijzigd en houdt die wijzigingen.',
+      exceptions_one:
+        'De training van {{days, lowercase}} is apart gewijzigd en houdt die wijzigingen.',
       exceptions_other:
-        '{{count}} trainingen zijn apart gewijzigd en houden die wijzigingen: {{days}}',
+        '{{count}} trainingen zijn apart gewijzigd en houden die wijzigingen: {{days, lowercase}}',
       notification:
         'Wijzigt de dag, tijd of locatie van een komende training, dan krijgen het team en de ouders van de spelers één melding. Op een nieuwe dag tellen alleen de antwoorden voor die dag.',
     },
