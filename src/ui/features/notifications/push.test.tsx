@@ -192,14 +192,17 @@ describe('a tapped notification', () => {
     expect(screen.getByText(newsItem.body)).toBeVisible();
   });
 
-  it.each(['event', 'conversation'] as const)('opens no %s for a guest', async type => {
-    const { services } = await launchApp({ user: 'guest' });
+  it.each(['event', 'conversation', 'duties', 'member', 'pot', 'reportedMessages'] as const)(
+    'opens no %s for a guest',
+    async type => {
+      const { services } = await launchApp({ user: 'guest' });
 
-    await emitEvent(() => services.push.openNotification({ type, id: createFixtureId() }));
+      await emitEvent(() => services.push.openNotification({ type, id: createFixtureId() }));
 
-    expect(screen.getByRole('alert')).toHaveTextContent('Sign in to open this notification.');
-    expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
-  });
+      expect(screen.getByRole('alert')).toHaveTextContent('Sign in to open this notification.');
+      expect(screen.queryByRole('button', { name: 'Back' })).toBeNull();
+    },
+  );
 });
 
 describe('a received notification', () => {

@@ -23,13 +23,8 @@ export const routeNamesByTargetType: Record<NotificationTarget['type'], readonly
 
 /** The targets whose `id` is the club's, and whose screen has no parameter. */
 const clubTargetTypes: NotificationTarget['type'][] = ['agenda', 'reportedMessages'];
-const memberOnlyTypes: NotificationTarget['type'][] = [
-  'event',
-  'conversation',
-  'duties',
-  'member',
-  'reportedMessages',
-];
+/** The targets that a guest can open. */
+const guestTargetTypes: NotificationTarget['type'][] = ['agenda', 'match', 'training', 'news'];
 
 /** Returns a function that opens the target of a push or an inbox entry, and refetches its data. */
 export function useOpenTarget(): (target: NotificationTarget) => void {
@@ -39,7 +34,7 @@ export function useOpenTarget(): (target: NotificationTarget) => void {
   const { member } = useSession();
   const { showToast } = useToast();
   return ({ type, id }) => {
-    if (!member && memberOnlyTypes.includes(type)) {
+    if (!member && !guestTargetTypes.includes(type)) {
       showToast({ kind: 'error', message: t('notifications.signInToOpen') });
       return;
     }
