@@ -81,6 +81,18 @@ describe('signing in', () => {
     expect(server.getRequests('requestCode')).toHaveLength(2);
   });
 
+  it('requests no further code while a resend is pending', async () => {
+    const { server, services } = await submitEmail();
+    services.clock.advanceMinutes(1);
+    await advanceTimers(1_000);
+    server.hang('requestCode');
+    await press('Send a new code');
+
+    await press('Send a new code');
+
+    expect(server.getRequests('requestCode')).toHaveLength(2);
+  });
+
   it('sends `deviceName` with the code', async () => {
     const { server } = await submitEmail();
 

@@ -15,8 +15,8 @@ interface CodeEntryProps {
   /** The state of the mutation that `onSubmit` starts. */
   verifyMutation: { error: Error | null; isPending: boolean; reset: () => void };
   onSubmit: (code: string) => void;
-  /** Requests a new code, and calls `onSuccess` once it has been sent. */
-  onResend: (callbacks: { onSuccess: () => void }) => void;
+  /** Requests a new code, with `callbacks` as the options of `mutate`. */
+  onResend: (callbacks: { onSuccess: () => void; onSettled: () => void }) => void;
 }
 
 /** Takes an e-mailed code, submits it at the last digit, and offers a new one after a countdown. */
@@ -25,6 +25,7 @@ export function CodeEntry({ verifyMutation, onSubmit, onResend }: CodeEntryProps
   const { showToast } = useToast();
   const { remainingSeconds, restartCountdown } = useCountdown(resendDelaySeconds);
   const [code, setCode] = useState('');
+  const [isResending, setIsResending] = useState(false);
 
   function changeCode(digits: string): void {
     if (digits === code || verifyMutation.isPending) return;
@@ -37,6 +38,11 @@ export function CodeEntry({ verifyMutation, onSubmit, onResend }: CodeEntryProps
     changeCode('');
     restartCountdown();
     showToast({ message: t('emailCode.codeResent') });
+  }
+
+  function resendCode(): void {
+    setIsResending(true);
+    onResend({ onSuccess: handleResent, onSettled: () => setIsResending(false) });
   }
 
   return (
@@ -58,7 +64,8 @@ export function CodeEntry({ verifyMutation, onSubmit, onResend }: CodeEntryProps
             : t('emailCode.resend')
         }
         isDisabled={remainingSeconds > 0}
-        onPress={() => onResend({ onSuccess: handleResent })}
+        isLoading={isResending}
+        onPress={resendCode}
       />
     </Stack>
   );
