@@ -154,8 +154,8 @@ export function RootNavigator({ initialRouteName }: { initialRouteName: ScreenNa
     <RootStack.Navigator
       initialRouteName={initialRouteName}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children, ...layoutProps }) =>
-        renderInErrorBoundary({ ...layoutProps, children: <LayerHost>{children}</LayerHost> })
+      screenLayout={({ children }) =>
+        renderInErrorBoundary({ children: <LayerHost>{children}</LayerHost> })
       }
     >
       {listScreenNames(screenGetters).map(name => renderScreen(name, screenGetters[name]))}
