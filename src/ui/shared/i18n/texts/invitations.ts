@@ -52,7 +52,7 @@ export const invitationTexts = defineTexts({
     notOnApp: 'Nog niet in de app',
     notInvited: 'Nog niet uitgenodigd',
     noEmailHint: 'Voeg een e-mailadres of een ouder toe om dit lid uit te nodigen.',
-    invitedTag: 'Uitgenodigd {{date}}',
+    invitedTag: 'Gemaild {{date}}',
     invitedOn: 'Uitgenodigd op {{date}}',
     invitedRecently: 'Uitgenodigd op {{date}}. Na een week kan dat opnieuw.',
     invite: 'Uitnodigen',
