@@ -18,7 +18,7 @@ import { FakeErrorReporter } from './FakeErrorReporter';
 import { FakeKeyValueStorage } from './FakeKeyValueStorage';
 import { fakeNativeViews } from './fakeNativeViews';
 import { FakePushService } from './FakePushService';
-import { fakeTokenKey } from './storageItems';
+import { fakeSignOutsKey, fakeTokenKey } from './storageItems';
 
 export interface FakeServices extends Services {
   appLifecycle: FakeAppLifecycle;
@@ -73,7 +73,7 @@ export function createFakeServices(
     network,
     push: new FakePushService(),
     shareSheet: new FakeShareSheet(),
-    signOutStorage: createFakeKeychainStorage(keyValueStorage, 'fake-keychain-sign-outs'),
+    signOutStorage: createFakeKeychainStorage(keyValueStorage, fakeSignOutsKey),
     tokenStorage: createFakeKeychainStorage(keyValueStorage, fakeTokenKey),
     views: fakeNativeViews,
   };

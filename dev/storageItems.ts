@@ -6,6 +6,7 @@ export const offlineKey = 'preview-offline';
 export const pushTokenKey = 'preview-push-token';
 
 export const fakeTokenKey = 'fake-keychain-token';
+export const fakeSignOutsKey = 'fake-keychain-sign-outs';
 
 /** Returns the storage items of a fake phone on which `session` has already started. */
 export function buildSessionItems(

@@ -1,154 +1,20 @@
-import { hashToken } from '@server/modules/auth/sessions';
-import { fanOutNotifications } from '@server/modules/notifications/fanOutNotifications';
-
-import { enqueueTestNotification } from '../testing/enqueueTestNotification';
-import {
-  assignMember,
-  createActivitySide,
-  createEvent,
-  createMatch,
-  createTask,
-  createTraining,
-  type TestActivity,
-} from '../testing/factories/activities';
-import { createClub, createLocation, createTeam, type TestTeam } from '../testing/factories/clubs';
-import { createDevice } from '../testing/factories/devices';
-import { createFile } from '../testing/factories/files';
-import { createContract, createHourEntry } from '../testing/factories/hours';
-import {
-  addTeamRole,
-  createKeeper,
-  createParent,
-  createTeamMember,
-  type TestMember,
-} from '../testing/factories/members';
-import { createMessage } from '../testing/factories/messages';
-import { createSponsor } from '../testing/factories/news';
-import { createPotEntry, createPotPrices, createPotRound } from '../testing/factories/pot';
-import { buildStandingRow, createStandings } from '../testing/factories/poules';
-import { allModules } from '../testing/guards/createSampleClub';
-import { sendAnswer } from '../testing/sendAnswer';
 import type { TestServer } from '../testing/TestServer';
-import { fixtureSessionToken } from './releaseFixtures';
+import { insertActivityRows } from './rows/activityRows';
+import { createFeatureClub } from './rows/FeatureClub';
+import { insertImportRows } from './rows/importRows';
+import { insertCoreClub } from './rows/insertCoreClub';
+import { insertNotificationRows } from './rows/notificationRows';
+import { insertTeamRows } from './rows/teamRows';
 
-interface FixtureContext {
-  server: TestServer;
-  team: TestTeam;
-  player: TestMember;
-  /** Also an admin. */
-  manager: TestMember;
-}
-
-async function insertReminders(
-  { id: activityId, localDate }: TestActivity,
-  { id: memberId, club }: TestMember,
-): Promise<void> {
-  await club.db.insertInto('reminderRuns').values({ clubId: club.id, localDate }).execute();
-  for (const table of ['answerReminders', 'reportedDropouts'] as const) {
-    await club.db.insertInto(table).values({ activityId, localDate, memberId }).execute();
-  }
-}
-
-async function insertActivities({ server, team, player, manager }: FixtureContext): Promise<void> {
-  const locationIds = [(await createLocation(team.club)).id];
-  const training = await createTraining(team, { startsAt: '2027-03-12T17:00:00Z' });
-  const match = await createMatch(team, { startsAt: '2027-03-13T09:30:00Z', locationIds });
-  const event = await createEvent(team, { startsAt: '2027-03-14T16:00:00Z', question: 'Diet?' });
-  await createActivitySide(match, { codes: ['5936YG'] });
-  await assignMember(match, manager, 'referee');
-  await assignMember(match, player, 'referee');
-  await server.request('declineRefereeing', {
-    as: player,
-    params: { id: match.id, memberId: player.id },
-    body: { reason: 'Playing' },
-  });
-  await createTask(match, { assigneeId: (await createParent(player)).id });
-  await sendAnswer(server, training, player, { state: 'absent', reason: 'Dentist' });
-  await sendAnswer(server, match, player);
-  await sendAnswer(server, match, await createKeeper(team, { name: 'Roos Demir' }));
-  await sendAnswer(server, event, player, { reply: 'Vegetarian' });
-  await insertReminders(match, player);
-}
-
-async function insertTeamRows({ server, team, player, manager }: FixtureContext): Promise<void> {
-  await createStandings(team, [buildStandingRow('Duinrand MO14-1', { teamId: team.id, won: 1 })]);
-  await createPotPrices(team);
-  await createPotEntry(team, player, { kind: 'deposit', amountCents: 1000 });
-  await createPotEntry(team, player, { kind: 'lemonade', units: 3, amountCents: 300 });
-  await createPotEntry(team, manager, { voided: true, roundId: await createPotRound(team) });
-  const formerTeam = await createTeam(team.club, { name: 'MO12-1' });
-  await addTeamRole(formerTeam, player, 'player');
-  const params = { id: formerTeam.id };
-  await server.request('updateTeam', { as: manager, params, body: { isArchived: true } });
-}
-
-async function insertContent({ server, team, player, manager }: FixtureContext): Promise<void> {
-  const attachmentFileIds = [(await createFile(team.club, 'newsAttachment')).id];
-  const body = { title: 'New turf', body: 'Pitch 1 is closed.', attachmentFileIds };
-  await server.request('createNewsItem', { as: manager, body });
-  await server.request('listNationalNews', { as: player });
-  await createSponsor(team.club);
-  const content = Buffer.from('%PDF-1.4\n% Contract\n');
-  const contractFile = await createFile(team.club, 'contract', { content });
-  await createHourEntry(await createContract(player, { fileId: contractFile.id }));
-}
-
-async function insertMessages({ server, team, player, manager }: FixtureContext): Promise<void> {
-  const { db } = server;
-  const { id: messageId, clubId, body, createdAt } = await createMessage(team, manager);
-  await db
-    .insertInto('conversationReads')
-    .values({ clubId, memberId: player.id, teamId: team.id, readUntil: createdAt })
-    .execute();
-  await db
-    .insertInto('messageReports')
-    .values({ clubId, messageId, reporterId: player.id, messageBody: body, createdAt })
-    .execute();
-  await db
-    .insertInto('memberBlocks')
-    .values({ clubId, blockerId: player.id, blockedId: manager.id })
-    .execute();
-}
-
-/** Leaves one notification in each stage of the queue. */
-async function insertNotifications({ server: { db }, player }: FixtureContext): Promise<void> {
-  await createDevice(player);
-  await db
-    .insertInto('notificationSettings')
-    .values({ memberId: player.id, kind: 'message', isEnabled: false })
-    .execute();
-  await enqueueTestNotification(player.club);
-  await fanOutNotifications(db);
-  await enqueueTestNotification(player.club);
-}
-
-/** Inserts a row into every table. compatibility.test.ts expects these values of every release. */
+/** Inserts a row into every table. The compatibility tests expect these values of each later release. */
 export async function insertFixtureRows(server: TestServer): Promise<void> {
-  const team = await createTeam(await createClub(server, allModules));
-  const email = 'noor@example.org';
-  const player = await createTeamMember(team, 'player', { name: 'Noor Bakker', email });
-  const manager = await createTeamMember(team, 'manager', { name: 'Sofía García', isAdmin: true });
-  const context = { server, team, player, manager };
-  await insertActivities(context);
-  await insertTeamRows(context);
-  await insertContent(context);
-  await insertMessages(context);
-  await insertNotifications(context);
-  await server.db
-    .insertInto('playerPeriods')
-    .values({
-      clubId: team.clubId,
-      teamId: team.id,
-      memberId: player.id,
-      joinedAt: server.clock.now(),
-    })
-    .onConflict(conflict => conflict.doNothing())
-    .execute();
-  await server.request('createCalendarFeed', { as: player });
-  await server.request('requestCode', { body: { email } });
-  await server.db
-    .updateTable('sessions')
-    .set({ tokenHash: hashToken(fixtureSessionToken) })
-    .where('memberId', '=', player.id)
-    .execute();
+  await insertCoreClub(server);
+  server.clock.setTime('2027-03-01T12:00:00Z');
+  const club = await createFeatureClub(server);
+  // 18:00 in the club's time zone, when the automatic reminders are due.
+  server.clock.setTime('2027-03-10T17:00:00Z');
+  await insertTeamRows(club);
+  await insertActivityRows(club);
+  await insertImportRows(club);
+  await insertNotificationRows(club);
 }

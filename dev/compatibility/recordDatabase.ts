@@ -4,9 +4,10 @@ import { migrateDatabase } from '@server/db/migrateDatabase';
 import { runCommand } from '@server/runCommand';
 
 import { createTemporaryDatabase } from '../database/temporaryDatabase';
+import { fakeFeedUrl } from '../server/selectDevFeed';
 import { startTestServer } from '../testing/TestServer';
 import { insertFixtureRows } from './insertFixtureRows';
-import { writeFixture } from './releaseFixtures';
+import { fixtureSecret, writeFixture } from './releaseFixtures';
 
 /** Empty lines, comments, psql's commands, and timeouts that not every PostgreSQL version has. */
 const omittedLinePattern = /^($|--|\\|SET \w+_timeout)/;
@@ -31,8 +32,8 @@ runCommand(async () => {
   const database = await createTemporaryDatabase();
   try {
     await migrateDatabase(database.url);
-    const nationalNewsFeedUrl = 'https://example.org/hockey.xml';
-    const server = await startTestServer(database.url, { nationalNewsFeedUrl });
+    const config = { secret: fixtureSecret, nationalNewsFeedUrl: fakeFeedUrl };
+    const server = await startTestServer(database.url, config);
     await insertFixtureRows(server).finally(server.stop);
     const dump = dumpDatabase(database.url);
     assertNoEmptyTable(dump);

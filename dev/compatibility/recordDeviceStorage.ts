@@ -1,41 +1,22 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import { requestTimeoutMs } from '@data/api/runWithTimeout';
 import { probeIntervalMs } from '@data/Connectivity';
+import { DeviceStorage } from '@data/storage/DeviceStorage';
 
 import { FakeClock } from '../FakeClock';
-import { buildMatchItem, buildTrainingItem } from '../fakeServer/fixtures/activities';
-import { buildNewsItem } from '../fakeServer/fixtures/news';
-import { buildPot } from '../fakeServer/fixtures/pot';
-import {
-  buildStandingRow,
-  personalTeamFixture as team,
-  pouleFixture,
-} from '../fakeServer/fixtures/teams';
+import { buildAttendanceEntry, buildTrainingItem } from '../fakeServer/fixtures/activities';
+import { createFixtureId, teamFixture } from '../fakeServer/fixtures/session';
+import { fakeSignOutsKey } from '../storageItems';
+import { navigateToPot } from '../testing/openPot';
 import { openTeamPage } from '../testing/openScreens';
-import { advanceTimers, press, setSwitch, TestApp } from '../testing/TestApp';
+import { advanceTimers, enterText, press, setSwitch, TestApp } from '../testing/TestApp';
+import { createRecordedApp } from './createRecordedApp';
 import { writeFixture } from './releaseFixtures';
 
-function createApp(): TestApp {
-  const app = new TestApp({ agenda: [buildMatchItem({ startsAt: '2027-03-13T09:30:00.000Z' })] });
-  const { server, services } = app;
-  // TestApp's own time depends on the machine's time zone.
-  services.clock.setTime(new FakeClock().now());
-  services.push.permission = 'undetermined';
-  server.respond('listNews', {
-    items: [buildNewsItem({ title: 'New turf' })],
-    sponsors: [],
-    canCreate: false,
-  });
-  server.respond('getTeamSchedule', { team, items: [], trainings: [buildTrainingItem()] });
-  const standings = { team, poule: pouleFixture, canEdit: false, items: [buildStandingRow()] };
-  server.respond('getTeamStandings', standings);
-  server.respond('getPot', buildPot());
-  server.hang('createPotEntry');
-  return app;
-}
+type StorageItems = Record<string, string | undefined>;
 
-async function recordGuestItems(): Promise<Record<string, string>> {
+async function recordGuestItems(): Promise<StorageItems> {
   const app = new TestApp({ user: 'guest' });
   await app.launch();
   await press('More');
@@ -45,26 +26,92 @@ async function recordGuestItems(): Promise<Record<string, string>> {
   return app.services.keyValueStorage.items;
 }
 
-async function recordMemberItems(): Promise<Record<string, string>> {
-  const app = createApp();
+/** An earlier member answers and signs out without a network. */
+async function recordPendingSignOut(): Promise<StorageItems> {
+  const entry = buildAttendanceEntry({ memberId: createFixtureId(), name: 'Isa Smit' });
+  const app = new TestApp({
+    member: { id: entry.memberId, name: entry.name },
+    agenda: [buildTrainingItem({ startsAt: '2027-03-17T18:00:00.000Z', attendance: [entry] })],
+  });
+  app.services.clock.setTime(new FakeClock().now());
+  await app.services.tokenStorage.writeToken('signed-out-token');
   await app.launch();
+  await app.setConnected(false);
+  await press('Isa Smit: Not answered');
+  await press('More');
+  await press('Sign out');
+  screen.unmount();
+  return { [fakeSignOutsKey]: app.services.keyValueStorage.items[fakeSignOutsKey] };
+}
+
+async function setPreferences(app: TestApp): Promise<void> {
   await press('Not now');
+  await press('More');
+  await setSwitch('Calendar sync', true);
   screen.unmount();
   await openTeamPage(app);
-  await press(new RegExp(team.name), 'checkbox');
+  await press(new RegExp(teamFixture.name), 'checkbox');
   await setSwitch('Trainings', true);
-  await press('Standings', 'tab');
+  await press('Standings');
   await setSwitch('Details', true);
+}
+
+async function openAndClose(...buttonNames: (string | RegExp)[]): Promise<void> {
+  for (const name of buttonNames) {
+    await press(name);
+    await press('Back');
+  }
+}
+
+/** Starts on the team's page. */
+async function fillQueryCache(app: TestApp): Promise<void> {
+  await openAndClose('Duties', 'Attendance');
   await app.restart();
+  await openAndClose(/^Notifications/);
   await press('News');
   await press('More');
-  await setSwitch(/Calendar/, true);
-  await press('Pot');
+  await openAndClose(/^Away periods/, /^Referees/);
+}
+
+async function addPendingPotEntries(): Promise<void> {
+  await navigateToPot();
   await press(/^Log 1 beer/);
   await advanceTimers(requestTimeoutMs + probeIntervalMs);
-  await app.restart();
-  act(() => app.services.network.setConnected(false));
+  await press(/^Log for the team/);
+  await press('Sofía García: 1 beer more');
+  await press('Save');
+  await advanceTimers(requestTimeoutMs + probeIntervalMs);
+}
+
+async function addRejectedAnswer({ server }: TestApp): Promise<void> {
+  server.fail('setAttendance', 'activityMoved');
+  await press('Fleur Visser: Not answered');
+}
+
+/** Queues a tap, a tap that removes a reason, a default answer and a reply. */
+async function queueAnswers(app: TestApp): Promise<void> {
+  await app.setConnected(false);
   await press('Sanne Visser: Not answered');
+  await press('Fleur Visser: Absent');
+  await press(/Zwaluwen D3/);
+  await press('Mark the rest present');
+  await press('Back');
+  await press(/Pancake dinner/);
+  await press(/Reply for Fleur/);
+  await enterText('Any allergies?', 'No nuts');
+  await press('Save');
+  await press('Back');
+}
+
+async function recordMemberItems(): Promise<StorageItems> {
+  const app = createRecordedApp();
+  await app.launch();
+  await setPreferences(app);
+  await fillQueryCache(app);
+  await addPendingPotEntries();
+  await app.restart();
+  await addRejectedAnswer(app);
+  await queueAnswers(app);
   await press('More');
   await press(/^Language/);
   await press('Nederlands', 'radio');
@@ -73,7 +120,17 @@ async function recordMemberItems(): Promise<Record<string, string>> {
 }
 
 // Only Jest can run the app, so this script has the form of a test.
-it('records the device storage after a guest and a member have set every stored value', async () => {
-  const items = { ...(await recordGuestItems()), ...(await recordMemberItems()) };
+it('records an item for each stored value that the app reads', async () => {
+  const getStore = jest.spyOn(DeviceStorage.prototype, 'getStore');
+
+  const items = {
+    ...(await recordGuestItems()),
+    ...(await recordPendingSignOut()),
+    ...(await recordMemberItems()),
+  };
+
+  const readKeys = new Set(getStore.mock.calls.map(([{ key }]) => `stickside.${key}`));
+  const unsetKeys = [...readKeys].filter(key => /^(null|\[\]|\{\})$/.test(items[key] ?? 'null'));
+  expect(unsetKeys).toEqual([]);
   await writeFixture('deviceStorage.json', JSON.stringify(items, null, 2));
 });

@@ -54,6 +54,15 @@ export async function addSession(
   return { id, token };
 }
 
+export async function setSessionToken(member: TestMember, token: string): Promise<void> {
+  await member.club.db
+    .updateTable('sessions')
+    .set({ tokenHash: hashToken(token) })
+    .where('tokenHash', '=', hashToken(member.token))
+    .execute();
+  member.token = token;
+}
+
 export function createAdmin(club: TestClub, overrides?: MemberOverrides): Promise<TestMember> {
   return createMember(club, { name: 'Willem Smit', isAdmin: true, ...overrides });
 }

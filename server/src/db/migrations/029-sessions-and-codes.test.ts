@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import { fixtureSessionToken } from '@dev/compatibility/releaseFixtures';
+import { fixtureTokens } from '@dev/compatibility/releaseFixtures';
 import { createReleaseDatabase } from '@dev/testing/createReleaseDatabase';
 import { startTestServer } from '@dev/testing/TestServer';
 
@@ -9,7 +9,7 @@ import { deleteExpiredRows } from '../../jobs/scheduledJobs';
 import { createDatabase } from '../database';
 import { migrateDatabase } from '../migrateDatabase';
 
-const as = { token: fixtureSessionToken };
+const as = { token: fixtureTokens.player };
 
 /** Migrates sessions that are two years old, and sets the server's clock to the time of the migration. */
 async function migrateOldSessions() {
