@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 
-import { defineThemedStyles, spacing } from '../theme';
+import { defineThemedStyles, spacing, touchTargetSize } from '../theme';
 import type { Choice } from './ChipGroup';
 import { Touchable } from './Touchable';
 import { Typography } from './Typography';
@@ -34,7 +34,11 @@ export function TabStrip<Value extends string>({
             onPress={() => onChange(tab.value)}
             style={[styles.tab, isSelected && styles.selectedTab]}
           >
-            <Typography weight="semiBold" color={isSelected ? 'primary' : 'textMuted'}>
+            <Typography
+              weight="semiBold"
+              color={isSelected ? 'primary' : 'textMuted'}
+              style={styles.label}
+            >
               {tab.label}
             </Typography>
           </Touchable>
@@ -61,4 +65,6 @@ const useStyles = defineThemedStyles(palette => ({
     borderColor: palette.surface,
   },
   selectedTab: { borderColor: palette.primary },
+  // Yoga grows a tab from its `minWidth` and CSS from its content, so the content fills that width.
+  label: { minWidth: touchTargetSize - 2 * spacing.xs, textAlign: 'center' },
 }));

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { ImportResult } from '@stickside/contract';
 import { Card, IconTile, Inline, ListRow, RowGroup, Typography } from '@ui/shared/components';
@@ -15,8 +15,13 @@ const countColors = [
   ['unchanged', 'textMuted'],
 ] as const;
 
+/** Fits the longest label at a `fontScale` of 1. */
+const minCountWidth = 80;
+const maxCountScale = 1.3;
+
 export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
   const { t } = useTranslation();
+  const flexBasis = minCountWidth * Math.min(useWindowDimensions().fontScale, maxCountScale);
   return (
     <Inline wraps>
       {countColors.map(([key, color]) => {
@@ -28,12 +33,12 @@ export function ImportCounts({ result }: { result: ImportResult }): ReactNode {
             accessible
             role="group"
             aria-label={`${label}: ${count}`}
-            style={styles.count}
+            style={[styles.count, { flexBasis }]}
           >
             <Typography variant="title" color={count > 0 ? color : 'textMuted'}>
               {count}
             </Typography>
-            <Typography variant="label" color="textMuted" maxFontSizeMultiplier={1.3}>
+            <Typography variant="label" color="textMuted" maxFontSizeMultiplier={maxCountScale}>
               {label}
             </Typography>
           </Card>
@@ -116,5 +121,5 @@ export function ImportReport({ kind, result, endsMissingRoles }: ImportReportPro
 }
 
 const styles = StyleSheet.create({
-  count: { flexGrow: 1, minWidth: '30%', alignItems: 'center', paddingVertical: spacing.md },
+  count: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.md },
 });
