@@ -1,47 +1,40 @@
-import { parseArgs } from 'node:util';
-
 import { runCommand } from '@server/runCommand';
 
-import { buildPreview } from '../support/previewBuild';
 import { loadScenes } from './loadScenes';
-import { openScene, sceneVariants, type SceneEnvironment } from './openScene';
-import { startSceneEnvironment } from './startSceneEnvironment';
+import {
+  closeScene,
+  openScene,
+  sceneVariants,
+  type SceneEnvironment,
+  type VariantName,
+} from './openScene';
+import { runInSceneEnvironment } from './runInSceneEnvironment';
+import type { Scene } from './Scene';
+import { selectScenes } from './selectScenes';
+import { waitForStablePage } from './waitForStablePage';
 
-/** Usage: `npm run screenshots -- [--variant light] [scene name prefix ...]` */
-async function captureScenes(environment: SceneEnvironment): Promise<void> {
-  const { values, positionals: prefixes } = parseArgs({
-    allowPositionals: true,
-    options: { variant: { type: 'string', multiple: true } },
-  });
-  const variants = Object.entries(sceneVariants).filter(
-    ([name]) => values.variant?.includes(name) ?? true,
-  );
-  for (const scene of await loadScenes()) {
-    if (prefixes.length > 0 && !prefixes.some(prefix => scene.name.startsWith(prefix))) continue;
-    console.log(scene.name);
-    await Promise.all(
-      variants.map(async ([variantName, options]) => {
-        const { page } = await openScene(environment, scene, { ...options, deviceScaleFactor: 2 });
-        await page.waitForFunction(
-          () =>
-            document.fonts.status === 'loaded' &&
-            [...document.images].every(image => image.complete),
-        );
-        // Sheets slide in from JavaScript, which Playwright's `animations` option does not cover.
-        await page.waitForTimeout(300);
-        await page.screenshot({ path: `build/screenshots/${scene.name}.${variantName}.png` });
-        await page.context().close();
-      }),
-    );
-  }
+async function captureScene(
+  environment: SceneEnvironment,
+  scene: Scene,
+  variantName: VariantName,
+): Promise<void> {
+  const options = { ...sceneVariants[variantName], deviceScaleFactor: 2 };
+  const { page } = await openScene(environment, scene, options);
+  await waitForStablePage(page);
+  await page.screenshot({ path: `build/screenshots/${scene.name}.${variantName}.png` });
+  await closeScene(page);
 }
 
+/** Usage: `npm run screenshots -- [--variant light] [scene name prefix ...]` */
 runCommand(async () => {
-  const previewBuild = await buildPreview();
-  try {
-    const environment = await startSceneEnvironment(previewBuild.directory);
-    await captureScenes(environment).finally(environment.stop);
-  } finally {
-    await previewBuild.remove();
-  }
+  const { scenes, variantNames } = selectScenes(process.argv.slice(2), {
+    scenes: await loadScenes(),
+    variantNames: ['light', 'dark', 'dutch-narrow'],
+  });
+  await runInSceneEnvironment(async environment => {
+    for (const scene of scenes) {
+      console.log(scene.name);
+      await Promise.all(variantNames.map(name => captureScene(environment, scene, name)));
+    }
+  });
 });
