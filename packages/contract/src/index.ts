@@ -60,6 +60,7 @@ export * from './routes/trainings';
 export * from './rules/activityChanges';
 export * from './rules/events';
 export * from './rules/familyMeetings';
+export * from './rules/fixtureNames';
 export * from './rules/matchSchedule';
 export * from './rules/repeatedWrites';
 export * from './rules/rota';

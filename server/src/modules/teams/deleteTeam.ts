@@ -1,4 +1,4 @@
-import type { Team } from '@stickside/contract';
+import { getFixtureName, type Team } from '@stickside/contract';
 
 import type { ChangeContext, ClubContext } from '../../context';
 import type { Transaction } from '../../db/database';
@@ -6,7 +6,6 @@ import { ApplicationError } from '../../errors';
 import { applySavedChanges } from '../activities/changes/applyActivityChanges';
 import { hasSide } from '../activities/records/activityFragments';
 import { lockActivities } from '../activities/records/activityQueries';
-import { getFixtureName } from '../activities/responses/buildFixture';
 import { getDeletionImpact } from '../admin/deletionImpact';
 import { recordRoleEntries } from '../audit/auditEntries';
 import { lockTeam } from '../directory/teamQueries';

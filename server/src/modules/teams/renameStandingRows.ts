@@ -1,6 +1,7 @@
+import { getFixtureName } from '@stickside/contract';
+
 import type { ClubContext } from '../../context';
 import type { Transaction } from '../../db/database';
-import { getFixtureName } from '../activities/responses/buildFixture';
 import { getClub } from '../directory/clubQueries';
 
 interface Names {

@@ -24,7 +24,7 @@ describe('updating standings', () => {
     app.server.respond('createStandingRow', standings);
     app.server.respond('updateStandingRow', standings);
     app.server.respond('deleteStandingRow', undefined);
-    await openTeamPage(app);
+    await openTeamPage(app, { ...team, shortName: 'D2' });
     await press('Standings');
     await press('Update standings');
     return app;
@@ -58,6 +58,23 @@ describe('updating standings', () => {
       deductedPoints: 0,
     });
   });
+
+  it.each([
+    ['', 'Duinrand D2'],
+    ['Duinrand 2', 'Duinrand 2'],
+  ])(
+    'fills only an empty name from the chosen club team: "%s" gives "%s"',
+    async (name, expectedName) => {
+      await openForm();
+      await press('Add a team');
+      await enterText('Team name', name);
+
+      await press(/^Club team/);
+      await press(/Dames 2/, 'radio');
+
+      expect(screen.getByLabelText('Team name')).toHaveDisplayValue(expectedName);
+    },
+  );
 
   it('retries an added row that a refetch shows after a lost response', async () => {
     const { server } = await openForm();

@@ -5,4 +5,4 @@ export * from './PickerSheet';
 export * from './SelectField';
 export * from './TeamField';
 export * from './pickerState';
-export { useLocationsQuery, useSaveLocationMutation } from './pickerQueries';
+export { useLocationsQuery, useSaveLocationMutation, useTeamOptionsQuery } from './pickerQueries';

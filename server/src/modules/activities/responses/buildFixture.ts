@@ -1,13 +1,8 @@
-import type { Club, Fixture, FixtureSide } from '@stickside/contract';
+import { getFixtureName, type Club, type Fixture, type FixtureSide } from '@stickside/contract';
 
 import type { ActivitySummaryRecord } from '../records/activityQueries';
 
 type Named = Pick<Club, 'name' | 'shortName'>;
-
-/** Returns a team's name beside other clubs' teams, such as "Duinrand H2". */
-export function getFixtureName(club: Named, team: Named): string {
-  return `${club.shortName ?? club.name} ${team.shortName ?? team.name}`;
-}
 
 /** Returns the teams of `match` in home and away order. */
 export function buildFixture(club: Named, match: ActivitySummaryRecord): Fixture {

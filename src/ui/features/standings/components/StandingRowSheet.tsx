@@ -7,11 +7,12 @@ import {
   getStandingRowValues,
   type StandingCountName,
 } from '@domain/teams/standingRowForm';
-import type { PouleStandings } from '@stickside/contract';
+import { getFixtureName, type PouleStandings, type TeamReference } from '@stickside/contract';
 import { Button, Inline } from '@ui/shared/components';
 import { useConfirm } from '@ui/shared/feedback';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
-import { TeamField } from '@ui/shared/pickers';
+import { TeamField, useTeamOptionsQuery } from '@ui/shared/pickers';
+import { useSession } from '@ui/shared/runtime';
 
 import {
   useDeleteStandingRowMutation,
@@ -39,6 +40,16 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
   const countFieldProps = { control: form.control, kind: 'integer', placeholder: '0' } as const;
   const saveMutation = useSaveStandingRowMutation(standings.poule.id, row?.id);
   const deleteMutation = useDeleteStandingRowMutation(onClose);
+  const { club } = useSession();
+  const hasClubTeams = standings.teams.length > 0;
+  const teamsQuery = useTeamOptionsQuery({ enabled: hasClubTeams });
+
+  function fillEmptyName(team: TeamReference | null): void {
+    if (!team || form.getValues('teamName').trim() !== '') return;
+    const shortName = teamsQuery.data?.items.find(({ id }) => id === team.id)?.shortName ?? null;
+    const teamName = getFixtureName(club, { name: team.name, shortName });
+    form.setValue('teamName', teamName, { shouldDirty: true, shouldValidate: true });
+  }
 
   function confirmRemoval(id: string, name: string): void {
     confirm({
@@ -78,7 +89,7 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
         label={t('standings.deductedPoints')}
         hint={t('standings.deductedPointsHint')}
       />
-      {standings.teams.length > 0 && (
+      {hasClubTeams && (
         <TeamField
           control={form.control}
           name="teamId"
@@ -86,6 +97,7 @@ export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetPr
           teams={standings.teams}
           isOptional
           noTeamLabel={t('standings.otherClub')}
+          onChanged={fillEmptyName}
         />
       )}
       {row && (
