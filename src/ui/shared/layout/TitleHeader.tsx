@@ -80,7 +80,7 @@ export function TitleHeader({
 }
 
 const styles = StyleSheet.create({
-  bar: { justifyContent: 'space-between', paddingLeft: spacing.xs, paddingRight: spacing.md },
+  bar: { justifyContent: 'space-between', paddingLeft: spacing.xs, paddingRight: spacing.lg },
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
   tabTitleRow: { marginTop: spacing.sm, minHeight: touchTargetSize },
   subtitle: { paddingBottom: spacing.xs },

@@ -20,7 +20,6 @@ import {
 } from '@ui/shared/layout';
 import type { RefreshableQuery } from '@ui/shared/layout/usePullToRefresh';
 import { useRootNavigation } from '@ui/shared/navigation';
-import { spacing } from '@ui/shared/theme';
 
 interface AdminListProps<Item> {
   title: string;
@@ -103,5 +102,5 @@ export function AdminList<Item extends { id: string }>({
 }
 
 const styles = StyleSheet.create({
-  actions: { flex: 1, justifyContent: 'flex-end', paddingRight: spacing.xs },
+  actions: { flex: 1, justifyContent: 'flex-end' },
 });

@@ -48,7 +48,7 @@ export function NewRelativeSheet({
         name="email"
         label={t('common.email')}
         kind="email"
-        hint={t('admin.member.emailHint')}
+        hint={t(relation === 'parents' ? 'admin.member.parentEmailHint' : 'admin.member.emailHint')}
         {...fieldProps}
       />
       <TextField name="phone" label={t('common.phone')} kind="phone" {...fieldProps} />

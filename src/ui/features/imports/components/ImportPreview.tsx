@@ -89,16 +89,7 @@ export function ImportPreview({
         questionCount > 0 && t('imports.questionCount', { count: questionCount }),
       )}
       action={
-        !needsOtherFile &&
-        !progress && (
-          <Button
-            label={t('imports.otherFile')}
-            accessibilityLabel={otherFileProps.label}
-            variant="plain"
-            size="small"
-            onPress={onPickFile}
-          />
-        )
+        !needsOtherFile && !progress && <Button {...otherFileProps} variant="soft" size="small" />
       }
     />
   );

@@ -4,7 +4,7 @@ export const pickerTexts = defineTexts({
   en: {
     addLocation: 'Add a new location',
     address: 'Address',
-    addressHint: 'Navigate leads to this address.',
+    addressHint: 'Directions lead to this address.',
     choose: 'Choose',
     chooseLocations: 'Choose locations',
     chooseTeam: 'Choose a team',
