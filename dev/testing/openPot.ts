@@ -13,14 +13,18 @@ export async function navigateToPot(): Promise<void> {
   await advanceTimers(50);
 }
 
-export async function openPot(pot = buildPot(), listedPots = [pot]): Promise<TestApp> {
+export async function openPot(
+  pot = buildPot(),
+  listedPots = [pot],
+  { isAdmin = false } = {},
+): Promise<TestApp> {
   const familyRoles = listedPots.map(({ team }) => ({
     teamId: team.id,
     teamName: team.name,
     memberId: memberFixture.id,
     role: 'player' as const,
   }));
-  const app = new TestApp({ member: { familyRoles } });
+  const app = new TestApp({ member: { familyRoles, isAdmin } });
   app.server.respond('listPots', { items: listedPots });
   app.server.respond('getPot', pot);
   app.server.respond('voidPotEntry', ({ params }) => buildPotEntry({ ...params, voided: true }));

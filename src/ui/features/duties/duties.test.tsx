@@ -117,6 +117,7 @@ describe('Fill the season', () => {
       slots: [{ title: 'Driver' }, { title: 'Fruit' }],
     });
     expect(screen.getByText('1 for each family this season')).toBeVisible();
+    expect(screen.getAllByText('1 new')).toHaveLength(2);
   });
 
   it('saves the previewed assignments and lists them', async () => {

@@ -32,6 +32,22 @@ describe("a member's contracts", () => {
     expect(await screen.findByText(/Ask a club admin to add your contract/)).toBeVisible();
   });
 
+  it('refers to an admin for a missing document', async () => {
+    await openOwnContract(buildContract({ document: null }));
+
+    expect(await screen.findByText('A club admin can add the signed contract.')).toBeVisible();
+  });
+
+  it('offers an admin the form for a missing document', async () => {
+    await openMore([buildContract({ document: null })], true);
+    await press('Hours registration');
+    await press(/Trainer MO14-1/);
+
+    await press(/Add the signed contract/);
+
+    expect(screen.getByRole('heading', { name: 'Edit contract' })).toBeOnTheScreen();
+  });
+
   it("compares each week with the contract's hours", async () => {
     await openOwnContract();
 

@@ -333,6 +333,15 @@ describe('prices', () => {
     expect(screen.getByText('A team manager can set them: Sofía García.')).toBeVisible();
   });
 
+  it('offers an admin an action while the team has no manager', async () => {
+    const pot = buildPot({ prices, members: [] });
+
+    await openPot(pot, [pot], { isAdmin: true });
+
+    expect(screen.getByRole('button', { name: 'Appoint a manager' })).toBeVisible();
+    expect(screen.queryByText(/Ask a club admin/)).toBeNull();
+  });
+
   async function openPrices() {
     const { server } = await openPot(buildPot({ canManage: true }));
     await press('More actions');

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { groupTasksByFamily } from '@domain/duties/seasonDuties';
 import { findFamily, type TeamTasks } from '@stickside/contract';
-import { EmptyState } from '@ui/shared/components';
 import { SectionedList } from '@ui/shared/layout';
 import type { RefreshableQuery } from '@ui/shared/layout/usePullToRefresh';
 import { usePrincipal } from '@ui/shared/runtime';
+import { NoPlayersState } from '@ui/shared/teams/NoPlayersState';
 
 import { FamilyRow } from './FamilyRow';
 
@@ -37,9 +37,7 @@ export function FamilyDutyList({
         },
       ]}
       renderItem={family => <FamilyRow family={family} />}
-      ListEmptyComponent={
-        <EmptyState icon="account-group-outline" message={t('duties.noFamilies')} />
-      }
+      ListEmptyComponent={<NoPlayersState team={teamTasks.team} />}
     />
   );
 }

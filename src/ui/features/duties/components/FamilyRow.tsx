@@ -7,7 +7,13 @@ import { Avatar, Caption, ListRow, Tag } from '@ui/shared/components';
 
 import { useDutyLabels } from '../hooks/useDutyLabels';
 
-export function FamilyRow({ family }: { family: FamilyDuties }): ReactNode {
+interface FamilyRowProps {
+  family: FamilyDuties;
+  /** Whether `family.duties` holds only the duties that a rota would add. */
+  isPreview?: boolean;
+}
+
+export function FamilyRow({ family, isPreview }: FamilyRowProps): ReactNode {
   const { t } = useTranslation();
   const { listFamilyLines } = useDutyLabels();
   const { name, assignees, children, duties } = family;
@@ -26,7 +32,11 @@ export function FamilyRow({ family }: { family: FamilyDuties }): ReactNode {
           ))}
         </>
       }
-      trailing={<Tag label={t('duties.count', { count: duties.length })} />}
+      trailing={
+        <Tag
+          label={t(isPreview ? 'duties.rota.newCount' : 'duties.count', { count: duties.length })}
+        />
+      }
     />
   );
 }

@@ -49,7 +49,8 @@ export function RotaPreview({
           />
         )}
         {families.map(
-          family => family.duties.length > 0 && <FamilyRow key={family.id} family={family} />,
+          family =>
+            family.duties.length > 0 && <FamilyRow key={family.id} family={family} isPreview />,
         )}
       </RowGroup>
     </Section>

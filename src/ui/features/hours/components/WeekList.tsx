@@ -9,6 +9,8 @@ import { Card, EmptyState, IconTile, ListRow, RowGroup, Stack } from '@ui/shared
 import { FileRow } from '@ui/shared/files';
 import { useFormatters, useLanguage } from '@ui/shared/i18n';
 import { SectionedList, type RecycledListProps } from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
+import { useCurrentMember } from '@ui/shared/runtime';
 import { spacing } from '@ui/shared/theme';
 
 import { MonthTotals } from './MonthTotals';
@@ -24,7 +26,9 @@ export function WeekList({ query, contract, onEditEntry }: WeekListProps): React
   const { t } = useTranslation();
   const language = useLanguage();
   const { formatPattern, formatWeekdayAndDate } = useFormatters();
-  const { document, canLogHours } = contract;
+  const navigation = useRootNavigation();
+  const { isAdmin } = useCurrentMember();
+  const { id, document, canLogHours } = contract;
 
   const sections = contract.items.map(week => ({
     key: week.startDate,
@@ -71,7 +75,8 @@ export function WeekList({ query, contract, onEditEntry }: WeekListProps): React
               <ListRow
                 leading={<IconTile icon="file-outline" tone="neutral" />}
                 title={t('hours.noDocument')}
-                subtitle={t('hours.noDocumentHint')}
+                subtitle={t(isAdmin ? 'hours.noDocumentAdminHint' : 'hours.noDocumentHint')}
+                onPress={isAdmin ? () => navigation.navigate('ContractForm', { id }) : undefined}
               />
             )}
           </Card>

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { listDrinks } from '@domain/pot';
 import { maxDrinkUnits, type Pot } from '@stickside/contract';
 import { Card, EmptyState, IconTile, Inline, ListRow, RowGroup } from '@ui/shared/components';
+import { SetupEmptyState } from '@ui/shared/layout';
+import { useRootNavigation } from '@ui/shared/navigation';
 
 import { DrinkButton } from './DrinkButton';
 import { RoundSheet } from './RoundSheet';
@@ -19,7 +21,13 @@ export function DrinkControls({ pot, onSetPrices }: DrinkControlsProps): ReactNo
   const [sheetName, setSheetName] = useState<'round' | 'teamRound'>();
   const drinks = listDrinks(pot.prices);
   const [defaultDrink] = drinks;
-  if (!defaultDrink) return <NoPrices pot={pot} onSetPrices={onSetPrices} />;
+  if (!defaultDrink) {
+    return (
+      <Card>
+        <NoPrices pot={pot} onSetPrices={onSetPrices} />
+      </Card>
+    );
+  }
   if (!pot.canLogDrink) return null;
   const sheetProps = { pot, defaultDrink, onClose: () => setSheetName(undefined) };
   return (
@@ -55,16 +63,28 @@ export function DrinkControls({ pot, onSetPrices }: DrinkControlsProps): ReactNo
 
 function NoPrices({ pot, onSetPrices }: DrinkControlsProps): ReactNode {
   const { t } = useTranslation();
-  const names = pot.members.flatMap(member => (member.isManager ? member.name : [])).join(', ');
-  const memberHint = names ? t('pot.noPricesHint', { names }) : t('pot.noManagerHint');
-  return (
-    <Card>
+  const navigation = useRootNavigation();
+  const stateProps = { icon: 'tag-outline', title: t('pot.noPrices') } as const;
+  if (pot.canManage) {
+    return (
       <EmptyState
-        icon="tag-outline"
-        title={t('pot.noPrices')}
-        message={pot.canManage ? t('pot.noPricesManagerHint') : memberHint}
-        action={pot.canManage ? { label: t('pot.setPrices'), onPress: onSetPrices } : undefined}
+        {...stateProps}
+        message={t('pot.noPricesManagerHint')}
+        action={{ label: t('pot.setPrices'), onPress: onSetPrices }}
       />
-    </Card>
+    );
+  }
+  const names = pot.members.flatMap(member => (member.isManager ? member.name : [])).join(', ');
+  if (names) return <EmptyState {...stateProps} message={t('pot.noPricesHint', { names })} />;
+  return (
+    <SetupEmptyState
+      {...stateProps}
+      message={t('pot.noManagerHint')}
+      adminMessage={t('pot.noManagerAdminHint')}
+      adminAction={{
+        label: t('pot.appointManager'),
+        onPress: () => navigation.navigate('AdminTeam', { team: pot.team }),
+      }}
+    />
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, IconTile, ListRow, RowGroup, Typography } from '@ui/shared/components';
-import { DetailScreen } from '@ui/shared/layout';
+import { IconTile, ListRow, RowGroup, Typography } from '@ui/shared/components';
+import { DetailScreen, SetupEmptyState } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
+import { useCurrentMember } from '@ui/shared/runtime';
 import { TeamName } from '@ui/shared/teams/TeamName';
 
 import { usePotsQuery } from '../hooks/potQueries';
@@ -13,6 +14,7 @@ import { Balance } from './BalanceRow';
 export function PotPicker(): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const member = useCurrentMember();
   const { formatOwnBalance } = usePotFormatters();
   const query = usePotsQuery();
   return (
@@ -27,10 +29,15 @@ export function PotPicker(): ReactNode {
     >
       {({ items }) =>
         items.length === 0 ? (
-          <EmptyState
+          <SetupEmptyState
             icon="piggy-bank-outline"
             title={t('pot.noPots')}
             message={t('pot.noPotsHint')}
+            adminMessage={t('pot.noPotsAdminHint')}
+            adminAction={{
+              label: t('admin.roles.addToTeam'),
+              onPress: () => navigation.navigate('AdminMember', { member }),
+            }}
           />
         ) : (
           <RowGroup>

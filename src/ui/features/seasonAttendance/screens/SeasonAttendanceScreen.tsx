@@ -7,6 +7,7 @@ import { joinDetails, useLanguage } from '@ui/shared/i18n';
 import { HeroHeader, QueryContent, Screen, ScrollContent } from '@ui/shared/layout';
 import type { ScreenProps } from '@ui/shared/navigation';
 import { usePrincipal } from '@ui/shared/runtime';
+import { NoPlayersState } from '@ui/shared/teams/NoPlayersState';
 
 import { AttendanceChart } from '../components/AttendanceChart';
 import { AttendanceGrid } from '../components/AttendanceGrid';
@@ -28,15 +29,7 @@ export function SeasonAttendanceScreen({
   function renderSeason({ items, activities }: SeasonAttendance): ReactNode {
     const players = items.filter(item => memberId === undefined || item.memberId === memberId);
     const [firstPlayer] = players;
-    if (!firstPlayer) {
-      return (
-        <EmptyState
-          icon="account-group-outline"
-          title={t('seasonAttendance.noPlayersTitle')}
-          message={t('seasonAttendance.noPlayersMessage')}
-        />
-      );
-    }
+    if (!firstPlayer) return <NoPlayersState team={team} />;
     if (players.every(({ activityCount }) => activityCount === 0)) {
       return (
         <EmptyState

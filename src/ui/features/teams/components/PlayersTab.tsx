@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { compareByName, getRosterGroup, type TeamMember } from '@stickside/contract';
-import { QueryList, SetupEmptyState, type ListSection } from '@ui/shared/layout';
-import { useRootNavigation } from '@ui/shared/navigation';
+import { QueryList, type ListSection } from '@ui/shared/layout';
+import { NoPlayersState } from '@ui/shared/teams/NoPlayersState';
 import { useRosterQuery } from '@ui/shared/teams/rosterQueries';
 
 import { RosterRow } from './RosterRow';
@@ -20,7 +20,6 @@ function compareByShirtNumber(first: TeamMember, second: TeamMember): number {
 
 export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
   const { t } = useTranslation();
-  const navigation = useRootNavigation();
   const query = useRosterQuery(teamId);
   const team = query.data?.team;
   const members = [...(query.data?.items ?? [])].sort(compareByShirtNumber);
@@ -36,19 +35,7 @@ export function PlayersTab({ teamId }: { teamId: string }): ReactNode {
       sections={sections}
       renderItem={member => <RosterRow member={member} hasNumberColumn={hasShirtNumbers} />}
       ListHeaderComponent={query.data && <SquadSettings {...query.data} />}
-      ListEmptyComponent={
-        team && (
-          <SetupEmptyState
-            icon="account-group-outline"
-            title={t('teams.noPlayers')}
-            message={t('teams.noPlayersHint')}
-            adminAction={{
-              label: t('admin.roles.addMembers'),
-              onPress: () => navigation.navigate('AdminTeam', { team }),
-            }}
-          />
-        )
-      }
+      ListEmptyComponent={team && <NoPlayersState team={team} />}
     />
   );
 }

@@ -8,8 +8,9 @@ import {
 } from '@domain/activities/attendanceGroups';
 import type { ActivityDetail, AttendanceState, Participant } from '@stickside/contract';
 
-import { EmptyState, PersonRow, RowGroup, Typography } from '../../components';
+import { PersonRow, RowGroup, Typography } from '../../components';
 import { joinDetails } from '../../i18n';
+import { NoPlayersState } from '../../teams/NoPlayersState';
 import { defineThemedStyles, spacing } from '../../theme';
 import { AttendanceSummary } from './AttendanceSummary';
 import { MarkRestButton } from './MarkRestButton';
@@ -63,11 +64,9 @@ export function AttendanceList({
 
   return (
     <RowGroup>
-      {participants.some(({ group }) => group !== 'staff') ? (
-        activity.attendanceCounts && <AttendanceSummary counts={activity.attendanceCounts} />
-      ) : (
-        <EmptyState icon="account-group-outline" message={t('activityDetail.noPlayers')} />
-      )}
+      {participants.some(({ group }) => group !== 'staff')
+        ? activity.attendanceCounts && <AttendanceSummary counts={activity.attendanceCounts} />
+        : activity.team && <NoPlayersState team={activity.team} />}
       {groups.filter(({ name }) => isAnswerGroup(name)).flatMap(renderGroup)}
       {children}
       {groups.filter(({ name }) => !isAnswerGroup(name)).flatMap(renderGroup)}

@@ -99,7 +99,14 @@ describe('the attendance list', () => {
   it('shows an empty state when the team has no players', async () => {
     await openMatch({ participants: [] });
 
-    expect(screen.getByText(/no players yet/)).toBeVisible();
+    expect(screen.getByText('No players yet')).toBeVisible();
+  });
+
+  it('offers an admin an action when the team has no players', async () => {
+    await openMatch({ participants: [] }, { member: { isAdmin: true } });
+
+    expect(screen.getByRole('button', { name: 'Add members' })).toBeVisible();
+    expect(screen.queryByText(/A club admin/)).toBeNull();
   });
 
   it("opens a teammate's profile from their name", async () => {

@@ -5,6 +5,7 @@ export const potTexts = defineTexts({
     title: 'Pot',
     chooseTeam: 'Choose a team',
     noPots: 'No pot yet',
+    noPotsAdminHint: 'Every team has a pot for drinks. Add yourself to your team to take part.',
     noPotsHint: 'Every team has a pot for drinks. Ask a club admin to add you to your team.',
     ownBalance: 'Your balance {{amount}}',
     teamBalance: 'Team balance',
@@ -65,6 +66,8 @@ export const potTexts = defineTexts({
     noPrices: 'No prices yet',
     noPricesManagerHint: 'Set a price for beer or lemonade, and your team can log drinks.',
     noPricesHint: 'A team manager can set them: {{names}}.',
+    appointManager: 'Appoint a manager',
+    noManagerAdminHint: 'A team manager can set them, and this team has none yet.',
     noManagerHint: 'A team manager can set them. Ask a club admin to appoint one.',
     latest: 'Latest',
     history: 'History',
@@ -88,6 +91,7 @@ export const potTexts = defineTexts({
     title: 'Pot',
     chooseTeam: 'Kies een team',
     noPots: 'Nog geen pot',
+    noPotsAdminHint: 'Elk team heeft een pot voor drankjes. Zet jezelf in je team om mee te doen.',
     noPotsHint:
       'Elk team heeft een pot voor drankjes. Vraag een beheerder om je in je team te zetten.',
     ownBalance: 'Jouw saldo {{amount}}',
@@ -152,6 +156,8 @@ export const potTexts = defineTexts({
     noPricesManagerHint:
       'Stel een prijs in voor bier of limonade, dan kan je team drankjes noteren.',
     noPricesHint: 'Een teammanager kan ze instellen: {{names}}.',
+    appointManager: 'Teammanager aanwijzen',
+    noManagerAdminHint: 'Een teammanager kan ze instellen. Dit team heeft er nog geen.',
     noManagerHint: 'Een teammanager kan ze instellen. Vraag een beheerder om er een aan te wijzen.',
     latest: 'Recent',
     history: 'Geschiedenis',

@@ -26,8 +26,6 @@ export const seasonAttendanceTexts = defineTexts({
     export: 'Download as a spreadsheet',
     emptyTitles: { training: 'No trainings to count yet', match: 'No matches to count yet' },
     emptyMessage: "Each one of this season appears here once it's over.",
-    noPlayersTitle: 'No players yet',
-    noPlayersMessage: 'An admin can add players to this team.',
   },
   nl: {
     title: 'Opkomst',
@@ -54,7 +52,5 @@ export const seasonAttendanceTexts = defineTexts({
     export: 'Downloaden als spreadsheet',
     emptyTitles: { training: 'Nog geen trainingen geweest', match: 'Nog geen wedstrijden geweest' },
     emptyMessage: 'Na afloop verschijnen ze hier, het hele seizoen lang.',
-    noPlayersTitle: 'Nog geen spelers',
-    noPlayersMessage: 'Een beheerder kan spelers aan dit team toevoegen.',
   },
 });
