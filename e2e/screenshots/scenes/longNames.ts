@@ -26,7 +26,7 @@ async function openMatch({ phone, demo, t }: SceneContext): Promise<void> {
   await rewriteResponse(phone, 'getMatch', match => ({
     ...match,
     fixture: {
-      home: { teamId: null, name: 'Hampstead & Westminster Ladies 3' },
+      home: { teamId: null, name: 'Amsterdamsche Hockey & Bandy Club Dames 3' },
       away: match.fixture.home.teamId ? match.fixture.home : match.fixture.away,
     },
   }));
@@ -79,7 +79,7 @@ export const scenes: Scene[] = [
       await openMatch(context);
       await context.phone.getText(context.t('activityDetail.navigate')).hover();
       await context.phone.page.mouse.wheel(0, 300);
-      await context.phone.page.getByRole('heading', { name: /Hampstead/ }).waitFor();
+      await context.phone.page.getByRole('heading', { name: /Amsterdamsche/ }).waitFor();
     },
   },
 ];

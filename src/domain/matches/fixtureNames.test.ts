@@ -1,4 +1,4 @@
-import { getShortFixtureSegments, splitFixtureName } from './fixtureNames';
+import { getShortFixtureSegments, splitAtLongWords, splitFixtureName } from './fixtureNames';
 
 const club = { name: 'HC Duinrand', shortName: 'Duinrand' };
 
@@ -42,6 +42,23 @@ describe('getShortFixtureSegments', () => {
 
     expect(getShortFixtureSegments({ home, away }, club)).toEqual([
       { text: 'MO14-1 – MO14-2', isTruncatable: false },
+    ]);
+  });
+});
+
+describe('splitAtLongWords', () => {
+  it.each([
+    ['De Meeuwen', ['De Meeuwen']],
+    ['Hampstead & Westminster', ['Hampstead &', 'Westminster']],
+    ['Klein-Zwitserland', ['Klein-', 'Zwitserland']],
+  ])('splits "%s" into %j', (name, expectedTexts) => {
+    expect(splitAtLongWords(name).map(({ text }) => text)).toEqual(expectedTexts);
+  });
+
+  it('sets isTruncatable only on a segment of one word', () => {
+    expect(splitAtLongWords('Amsterdamsche Hockey Club')).toEqual([
+      { text: 'Amsterdamsche', isTruncatable: true },
+      { text: 'Hockey Club', isTruncatable: false },
     ]);
   });
 });

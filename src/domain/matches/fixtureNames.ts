@@ -15,6 +15,9 @@ const teamNamePattern = new RegExp(
 /** A name up to this length fits a row, or wraps there: an ellipsis would leave too little of it. */
 const maxUntruncatedLength = 16;
 
+/** A word that can be wider than a side of the match header at 320 pt. */
+const longWordPattern = /([^\s-]{11,}-?)/;
+
 export interface NameSegment {
   text: string;
   isTruncatable: boolean;
@@ -48,6 +51,15 @@ export function getNameSegments(side: FixtureSide, club: ClubNames): NameSegment
     { text: clubName, isTruncatable: true },
     { text: teamName, isTruncatable: false },
   ];
+}
+
+/** Gives each long word of `name` its own segment. A segment of one word is truncatable. */
+export function splitAtLongWords(name: string): NameSegment[] {
+  return name
+    .split(longWordPattern)
+    .map(text => text.trim())
+    .filter(Boolean)
+    .map(text => ({ text, isTruncatable: !/[\s-]./.test(text) }));
 }
 
 /** Returns "MO14-1 – Zwaluwen": the club's own sides by team, and the others by truncatable club. */

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { splitFixtureName } from '@domain/matches/fixtureNames';
+import { splitAtLongWords, splitFixtureName } from '@domain/matches/fixtureNames';
 import type { FixtureSide } from '@stickside/contract';
 import { Avatar, ClubLogo, Touchable, Typography } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
@@ -10,7 +10,7 @@ import { TeamName } from '@ui/shared/teams/TeamName';
 import { useTeamMarker } from '@ui/shared/teams/useTeamMarker';
 import { spacing, touchTargetSize } from '@ui/shared/theme';
 
-/** A side has under a third of the width, so a larger name would break inside a word. */
+/** A side has under a third of the width, so most larger names would be truncated. */
 const maxNameScale = 1.3;
 
 /** A crest or initials above a team's name. One of the club's own teams opens its page. */
@@ -20,6 +20,7 @@ export function HeroSide({ side }: { side: FixtureSide }): ReactNode {
   const { teamId } = side;
   const marker = useTeamMarker(teamId);
   const { clubName, teamName } = splitFixtureName(side, club);
+  const maxWrappedLineCount = teamName ? 2 : undefined;
   const content = (
     <>
       <View aria-hidden style={styles.crest}>
@@ -29,15 +30,18 @@ export function HeroSide({ side }: { side: FixtureSide }): ReactNode {
           <Avatar name={clubName} size="medium" isOnHero />
         )}
       </View>
-      <Typography
-        color="onHero"
-        weight={marker ? 'extraBold' : 'regular'}
-        align="center"
-        numberOfLines={teamName ? 2 : undefined}
-        maxFontSizeMultiplier={maxNameScale}
-      >
-        {clubName}
-      </Typography>
+      {splitAtLongWords(clubName).map(({ text, isTruncatable }, index) => (
+        <Typography
+          key={index}
+          color="onHero"
+          weight={marker ? 'extraBold' : 'regular'}
+          align="center"
+          numberOfLines={isTruncatable ? 1 : maxWrappedLineCount}
+          maxFontSizeMultiplier={maxNameScale}
+        >
+          {text}
+        </Typography>
+      ))}
       {teamName ? (
         <TeamName teamId={teamId} name={teamName} isOnHero maxFontSizeMultiplier={maxNameScale} />
       ) : null}

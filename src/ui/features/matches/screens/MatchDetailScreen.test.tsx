@@ -38,6 +38,14 @@ describe('the header', () => {
     expect(screen.getByRole('progressbar')).toBeVisible();
   });
 
+  it('limits a long word of a club name to one line', async () => {
+    const { home } = buildMatchDetail().fixture;
+
+    await openMatch({ fixture: { home, away: { teamId: null, name: 'Amsterdamsche HC D3' } } });
+
+    expect(screen.getByText('Amsterdamsche')).toHaveProp('numberOfLines', 1);
+  });
+
   it('shares one getMatch request with the prefetch', async () => {
     const app = new TestApp({ agenda: [buildMatchDetail()] });
     app.server.hang('getMatch');
