@@ -19,10 +19,12 @@ export function RemindButton({ activity }: { activity: ActivityDetail }): ReactN
   const reminderMutation = useSendReminderMutation(activity.itemType, remindedCount =>
     showToast({ message: t('activityDetail.reminded', { count: remindedCount }) }),
   );
-  const { itemType, itemId, team, canRemind, participants = [] } = activity;
+  const { itemType, itemId, team, canRemind, attendanceCounts, participants = [] } = activity;
   const count = participants.filter(
     ({ state, memberId }) => state === 'unknown' && memberId !== session.getMemberId(),
   ).length;
+  // The summary below the button excludes staff and can include the user, so its count can differ.
+  const showsCount = count === attendanceCounts?.unknown;
 
   /** The server reminds whoever has no stored answer, so the pending answers must be saved first. */
   async function sendReminder(): Promise<void> {
@@ -41,7 +43,7 @@ export function RemindButton({ activity }: { activity: ActivityDetail }): ReactN
       variant="soft"
       size="small"
       icon="bell-outline"
-      label={t('activityDetail.remind', { count })}
+      label={showsCount ? t('activityDetail.remindCount', { count }) : t('activityDetail.remind')}
       isLoading={isFlushing || reminderMutation.isPending}
       onPress={() =>
         confirm({

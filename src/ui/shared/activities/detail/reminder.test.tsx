@@ -25,13 +25,23 @@ async function openUnansweredMatch() {
 it('reminds the players and the other staff after a confirmation', async () => {
   const { app, match } = await openUnansweredMatch();
 
-  await press('Remind 3');
+  await press('Remind');
 
   expect(app.services.dialogs.confirmations).toMatchObject([{ title: 'Remind 3 people?' }]);
   expect(app.server.getRequests('sendReminder')).toMatchObject([
     { body: { itemId: match.id, teamId: teamFixture.id } },
   ]);
   expect(screen.getByText('Reminder sent to 3 people')).toBeOnTheScreen();
+});
+
+it('shows a count on the button when it equals the count of the summary', async () => {
+  await openMatch({
+    canRemind: true,
+    attendanceCounts: { present: 0, absent: 0, unknown: 1 },
+    participants: [buildParticipant({ memberId: createFixtureId(), name: 'Isa Smit' })],
+  });
+
+  expect(screen.getByRole('button', { name: 'Remind 1' })).toBeVisible();
 });
 
 it('sends the reminder only after a pending answer is saved', async () => {

@@ -49,7 +49,8 @@ export const activityDetailTexts = defineTexts({
     parentOf: 'Parent of {{names}}',
     reasonFor: 'Reason for {{name}}',
     reasonHint: "Only the family and the team's staff can read this.",
-    remind: 'Remind {{count}}',
+    remind: 'Remind',
+    remindCount: 'Remind {{count}}',
     reminded_one: 'Reminder sent to {{count}} person',
     reminded_other: 'Reminder sent to {{count}} people',
     remindedAt: 'Reminded at {{time}}',
@@ -58,7 +59,7 @@ export const activityDetailTexts = defineTexts({
     remindedOn: 'Reminded on {{date}}',
     reminderNotSent: "No reminder was sent, because the answers you entered haven't been saved.",
     remindMessage:
-      "Everyone who hasn't answered gets a notification, and so do their parents. You can send one reminder an hour.",
+      "Players and staff who haven't answered get a notification, and so do their parents. You can send one reminder an hour.",
     remindTitle_one: 'Remind {{count}} person?',
     remindTitle_other: 'Remind {{count}} people?',
     restore: 'Restore',
@@ -116,7 +117,8 @@ export const activityDetailTexts = defineTexts({
     parentOf: 'Ouder van {{names}}',
     reasonFor: 'Reden voor {{name}}',
     reasonHint: 'Alleen het gezin en de teambegeleiding kunnen dit lezen.',
-    remind: 'Herinneren ({{count}})',
+    remind: 'Herinneren',
+    remindCount: 'Herinneren ({{count}})',
     reminded_one: 'Herinnering verstuurd naar {{count}} persoon',
     reminded_other: 'Herinnering verstuurd naar {{count}} personen',
     remindedAt: 'Herinnerd om {{time}}',
@@ -126,7 +128,7 @@ export const activityDetailTexts = defineTexts({
     reminderNotSent:
       'Er is geen herinnering verstuurd, omdat de antwoorden die je invulde niet zijn opgeslagen.',
     remindMessage:
-      'Wie nog niet heeft geantwoord, krijgt een melding, en de ouders ook. Je kunt één herinnering per uur sturen.',
+      'Spelers en begeleiders die nog niet hebben geantwoord, krijgen een melding, en de ouders ook. Je kunt één herinnering per uur sturen.',
     remindTitle_one: '{{count}} persoon herinneren?',
     remindTitle_other: '{{count}} personen herinneren?',
     restore: 'Herstellen',
