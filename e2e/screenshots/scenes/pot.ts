@@ -23,7 +23,7 @@ function addVoidStates(pot: Pot, now: Date): Pot {
   const createdAt = now.toISOString();
   const overrides = [
     { createdAt, voided: false, canVoid: true, voidableUntil: '2099-01-01T00:00:00Z' },
-    { createdAt, voided: true, voidedByName: manager.name },
+    { createdAt, voided: true, voidedByName: manager.name, isVoidedByCaller: true },
   ];
   return {
     ...pot,

@@ -90,10 +90,13 @@ const potEntrySchema = z.object({
   note: z.string().nullable(),
   /** The manager who logged the entry for someone else. */
   loggedByName: z.string().nullable(),
+  /** Whether `loggedByName` names the caller. */
+  isLoggedByCaller: z.boolean().optional(),
   createdAt: instantSchema,
   voided: z.boolean(),
   /** Null unless `voided`, and when that member is unknown or has deleted their account. */
   voidedByName: z.string().nullable().optional(),
+  isVoidedByCaller: z.boolean().optional(),
   /** Whether the caller may void the entry now, by the server's clock. */
   canVoid: z.boolean(),
   /** The instant at which `canVoid` ends. Null when it is false. */

@@ -99,7 +99,11 @@ describe('POST /pot/entries', () => {
 
     const { body } = await postEntry(manager, team, { memberId: player.id });
 
-    expect(body).toMatchObject({ memberName: player.name, loggedByName: manager.name });
+    expect(body).toMatchObject({
+      memberName: player.name,
+      loggedByName: manager.name,
+      isLoggedByCaller: true,
+    });
   });
 
   it.each(['player', 'coach'] as const)('limits a %s to their own drinks', async role => {

@@ -22,7 +22,9 @@ function selectPotEntries({ db, club }: ClubContext) {
       'units',
       'amountCents',
       'note',
+      'loggedById',
       'voided',
+      'voidedById',
       'createdAt',
     ])
     .select(eb => {
@@ -45,6 +47,8 @@ export function buildPotEntry({ caller, now }: CallerContext, row: PotEntryRow):
   return {
     ...row,
     createdAt: row.createdAt.toISOString(),
+    isLoggedByCaller: row.loggedById === caller.memberId,
+    isVoidedByCaller: row.voidedById === caller.memberId,
     canVoid,
     voidableUntil: canVoid ? voidDeadline.toISOString() : null,
   };

@@ -67,6 +67,17 @@ describe('POST /pot/entries/:id/void', () => {
     expect(body.voidedByName).toBe(manager.name);
   });
 
+  it('sets isVoidedByCaller only for the member who voided the entry', async () => {
+    const { team, manager, player } = await createPotTeam(server);
+    const { id } = await createPotEntry(team, player);
+
+    const managerResponse = await server.request('voidPotEntry', { as: manager, params: { id } });
+    const playerResponse = await server.request('voidPotEntry', { as: player, params: { id } });
+
+    expect(managerResponse.body.isVoidedByCaller).toBe(true);
+    expect(playerResponse.body.isVoidedByCaller).toBe(false);
+  });
+
   it('accepts a retry after the 24 hours', async () => {
     const { team, player } = await createPotTeam(server);
     const { id } = await createPotEntry(team, player, { voided: true });

@@ -420,6 +420,20 @@ describe('entries', () => {
     expect(screen.getByText(/Undone by Sofía García$/)).toBeVisible();
   });
 
+  it('shows "by you" for an entry that the user logged and voided', async () => {
+    const entry = buildPotEntry({
+      loggedByName: 'Daan de Wit',
+      isLoggedByCaller: true,
+      voided: true,
+      voidedByName: 'Daan de Wit',
+      isVoidedByCaller: true,
+    });
+
+    await openPot(buildPot({ latestEntries: [entry] }));
+
+    expect(screen.getByText(/by you · Undone by you$/)).toBeVisible();
+  });
+
   it('loads the next page at the end of the history', async () => {
     const { server } = await openPot(buildPot({ hasMoreEntries: true }));
     server.respond('listPotEntries', ({ query }) =>

@@ -26,7 +26,9 @@ export function EntryRow({ entry, isUnderDayHeader = false }: EntryRowProps): Re
   const isOnline = useIsOnline();
   const { formatTime, formatRelativeDay, formatDate } = useFormatters();
   const { formatAmount, formatEntry } = usePotFormatters();
-  const { kind, amountCents, createdAt, voided, loggedByName, voidedByName } = entry;
+  const { kind, amountCents, createdAt, voided } = entry;
+  const loggedByName = entry.isLoggedByCaller ? t('pot.selfName') : entry.loggedByName;
+  const voidedByName = entry.isVoidedByCaller ? t('pot.selfName') : entry.voidedByName;
   const isOwn = useCurrentMember().id === entry.memberId;
   const memberName = isOwn ? t('common.you') : (entry.memberName ?? t('pot.deletedMember'));
   const isCredit = kind === 'deposit' && amountCents > 0;
