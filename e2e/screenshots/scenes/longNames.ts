@@ -22,7 +22,8 @@ function replaceOpponentNames<Body>(body: Body): Body {
 
 async function openMatch({ phone, demo, t }: SceneContext): Promise<void> {
   // The week's details would replace the rewritten match.
-  await phone.page.route('**/home/details*', route => route.fulfill({ status: 404, json: {} }));
+  const json = { code: 'notFound', message: 'notFound' };
+  await phone.page.route('**/home/details*', route => route.fulfill({ status: 404, json }));
   await rewriteResponse(phone, 'getMatch', match => ({
     ...match,
     fixture: {
