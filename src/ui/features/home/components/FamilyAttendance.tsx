@@ -49,5 +49,5 @@ export function FamilyAttendance({
 
 const styles = StyleSheet.create({
   controls: { maxWidth: 104, justifyContent: 'flex-end', paddingVertical: spacing.xs },
-  oneColumn: { flexDirection: 'column' },
+  oneColumn: { flexDirection: 'column', paddingVertical: spacing.sm },
 });
