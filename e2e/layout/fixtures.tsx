@@ -1,6 +1,6 @@
 import { flushSync } from 'react-dom';
 import { createRoot } from 'react-dom/client';
-import { Modal, ScrollView, StyleSheet, Switch, Text, TextInput, View } from 'react-native';
+import { ScrollView, StyleSheet, Switch, Text, TextInput, View } from 'react-native';
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row' },
@@ -21,7 +21,6 @@ const collapsedBox = (
 
 const fixtures = {
   collapsedBox,
-  collapsedBoxInModal: <Modal>{collapsedBox}</Modal>,
   marginInWrappingRow: (
     <View style={styles.wrappingRow}>
       <View aria-label="Target" style={[styles.tile, { marginTop: 12 }]} />

@@ -39,8 +39,9 @@ function resolveLinks(node: XmlNode, parentBaseUrl: string): void {
  */
 export async function applyXmlBase(xml: string, documentUrl: string): Promise<string> {
   if (!xml.includes('xml:base')) return xml;
-  const { DomUtils, parseDocument } = await import('htmlparser2');
+  const { parseDocument } = await import('htmlparser2');
+  const { render } = await import('dom-serializer');
   const document = parseDocument(xml, xmlOptions);
   for (const child of document.children) resolveLinks(child, documentUrl);
-  return DomUtils.getOuterHTML(document, xmlOptions);
+  return render(document, xmlOptions);
 }

@@ -7,8 +7,22 @@ import { addLocalDays, getLocalDate } from '../../../localDates';
 
 const recentMoveDurationMs = 7 * 24 * 60 * 60_000;
 
-/** Returns the parameters of the fragments that depend on the caller or on the time. */
-export function getCallerValues({ club, caller, now }: CallerContext) {
+/** The parameters of the fragments that depend on the caller or on the time. */
+export interface CallerValues {
+  clubId: string;
+  memberId: string | null;
+  isMember: boolean;
+  familyMemberIds: string[];
+  personalTeamIds: string[];
+  staffTeamIds: string[];
+  now: Date;
+  recentMoveStart: Date;
+  lastSquadDate: string;
+}
+
+export type GetCallerPlaceholder = GetPlaceholder<CallerValues>;
+
+export function getCallerValues({ club, caller, now }: CallerContext): CallerValues {
   return {
     clubId: club.id,
     memberId: caller.memberId,
@@ -21,6 +35,3 @@ export function getCallerValues({ club, caller, now }: CallerContext) {
     lastSquadDate: getLocalDate(addLocalDays(now, squadDayCount, club.timeZone), club.timeZone),
   };
 }
-
-export type CallerValues = ReturnType<typeof getCallerValues>;
-export type GetCallerPlaceholder = GetPlaceholder<CallerValues>;
