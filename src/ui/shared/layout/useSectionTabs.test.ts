@@ -7,15 +7,16 @@ const tabs = ['first', 'second', 'third', 'fourth'].map(value => ({ value, label
 const headingTops = { second: 620, third: 1400, fourth: 1700 };
 
 /** A page of 2,000 pt in a viewport of 800 pt, under a header of 100 pt. */
-function renderTabs() {
+function renderTabs({ isMeasured = true } = {}) {
   const scrollTo = jest.fn();
   const { result } = renderHook(() => useSectionTabs(tabs, 100));
   result.current.scrollViewRef.current = { scrollTo } as unknown as ScrollView;
   result.current.contentViewRef.current = {} as unknown as View;
   act(() => {
     for (const [tab, top] of Object.entries(headingTops)) {
-      const measureLayout = (_ancestor: unknown, onSuccess: (...frame: number[]) => void) =>
-        onSuccess(0, top);
+      const measureLayout = (_ancestor: unknown, onSuccess: (...frame: number[]) => void) => {
+        if (isMeasured) onSuccess(0, top);
+      };
       result.current.registerHeading(tab, { tab, measureLayout } as unknown as Text);
     }
   });
@@ -60,6 +61,14 @@ describe('useSectionTabs', () => {
     emitScroll(offset);
 
     expect(result.current.activeTab).toBe(expectedTab);
+  });
+
+  it('activates no tab whose heading is not measured yet', () => {
+    const { result, emitScroll } = renderTabs({ isMeasured: false });
+
+    emitScroll(100);
+
+    expect(result.current.activeTab).toBe('first');
   });
 
   it('keeps a pressed tab active when the page ends before its offset', () => {

@@ -88,8 +88,11 @@ export function useSectionTabs(tabs: readonly Choice<string>[], headerHeight: nu
     scrollTargetRef.current = null;
     const maxOffset = Math.floor(event.contentSize.height - event.layoutMeasurement.height);
     const isAtEnd = offset > 0 && Math.ceil(offset) >= maxOffset;
+    const measuredTabs = tabValues.filter(tab => headingTopsRef.current.has(tab));
     setSelectedTab(
-      tabValues.filter(tab => isAtEnd || getTabOffset(tab) <= offset + activationDistance).at(-1),
+      measuredTabs
+        .filter(tab => isAtEnd || getTabOffset(tab) <= offset + activationDistance)
+        .at(-1),
     );
   }
 
