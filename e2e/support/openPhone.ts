@@ -30,6 +30,16 @@ async function loadSessionItems(
   );
 }
 
+/**
+ * Shows each sheet at its final position. Playwright can click before the slide has started, and
+ * the click is lost when the control then moves between `mousedown` and `mouseup`.
+ */
+function disableSheetAnimation(): void {
+  const styleSheet = new CSSStyleSheet();
+  styleSheet.replaceSync('[role="dialog"] > * > * { transform: none !important }');
+  document.adoptedStyleSheets.push(styleSheet);
+}
+
 /** Opens the preview on a phone with a notch, whose clock starts at the server's time. */
 export async function openPhone(
   browser: Browser,
@@ -49,6 +59,7 @@ export async function openPhone(
     storageState: { cookies: [], origins: [{ origin: new URL(previewUrl).origin, localStorage }] },
   });
   await context.clock.setSystemTime(server.clock.now());
+  await context.addInitScript(disableSheetAnimation);
   const phone = new Phone(await context.newPage(), pushToken);
   const devTools = await context.newCDPSession(phone.page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
