@@ -4,10 +4,17 @@ import { StyleSheet, View } from 'react-native';
 import { radii, tones, usePalette, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
 
-export function IconTile({ icon, tone = 'primary' }: { icon: IconName; tone?: Tone }): ReactNode {
+interface IconTileProps {
+  icon: IconName;
+  tone?: Tone;
+  /** `small` is as wide as an `Avatar`, for a row in a list of people. */
+  size?: 'small' | 'medium';
+}
+
+export function IconTile({ icon, tone = 'primary', size = 'medium' }: IconTileProps): ReactNode {
   const { foreground, background } = tones[tone];
   return (
-    <View style={[styles.tile, { backgroundColor: usePalette()[background] }]}>
+    <View style={[styles.tile, styles[size], { backgroundColor: usePalette()[background] }]}>
       <Icon name={icon} color={foreground} />
     </View>
   );
@@ -15,10 +22,10 @@ export function IconTile({ icon, tone = 'primary' }: { icon: IconName; tone?: To
 
 const styles = StyleSheet.create({
   tile: {
-    width: 40,
-    height: 40,
     borderRadius: radii.control,
     alignItems: 'center',
     justifyContent: 'center',
   },
+  small: { width: 36, height: 36 },
+  medium: { width: 40, height: 40 },
 });

@@ -60,7 +60,7 @@ export function AssigneeList({
         {canAskTeam && (
           <OptionRow
             role="radio"
-            leading={<IconTile icon="hand-wave" />}
+            leading={<IconTile icon="hand-wave" size="small" />}
             title={t('tasks.firstVolunteer')}
             subtitle={t('tasks.firstVolunteerHint')}
             isSelected={isOpenToVolunteers}

@@ -26,7 +26,7 @@ describe('a manager', () => {
 
     await press('Tasks: Add');
     await press('Fruit', 'radio');
-    await press(/Parent of Isa · no tasks yet/, 'radio');
+    await press(/Parent of Isa · No tasks yet/, 'radio');
     await press('Assign to Marieke');
 
     expect(app.server.getRequests('createTask')).toMatchObject([

@@ -49,7 +49,7 @@ export function MatchSections(sectionProps: MatchSectionProps): ReactNode {
         <AttendanceSection activity={match} banner={<SquadBanner {...sectionProps} />}>
           {actions.substitutes && (
             <ListRow
-              leading={<IconTile icon={actions.substitutes.icon} />}
+              leading={<IconTile icon={actions.substitutes.icon} size="small" />}
               title={actions.substitutes.label}
               onPress={actions.substitutes.onPress}
             />

@@ -42,10 +42,10 @@ export const messageTexts = defineTexts({
     nobodyBlocked: "You haven't blocked anyone.",
     rules: {
       title: 'Rules for messages',
-      summary: 'Children and parents read along.',
+      summary: 'Children and parents read them too.',
       respect: 'Keep it sporting',
       respectHint: 'No bullying, threats, swearing or discrimination. No ads or spam either.',
-      children: 'Children read along',
+      children: 'Children read this too',
       childrenHint:
         'Nothing about sex, violence or drugs, and nothing illegal. That goes for links too.',
       privacy: 'Keep private things private',
