@@ -46,7 +46,7 @@ export const notificationTexts = defineTexts({
     memberScope: 'Op al je telefoons',
     guestIntro: 'Log in voor meldingen over je eigen teams.',
     rationaleTitle: 'Hoor het als eerste',
-    rationaleHint: 'Onder Meer kies je altijd zelf welke meldingen je krijgt.',
+    rationaleHint: 'Bij Meer kies je altijd zelf welke meldingen je krijgt.',
     allow: 'Meldingen aanzetten',
     notNow: 'Niet nu',
     blocked: 'Uit op deze telefoon',
