@@ -35,6 +35,8 @@ it.concurrent.for(await loadScenes())(
     expect(violations.flatMap(({ id, nodes }) => nodes.map(node => `${id}: ${node.html}`))).toEqual(
       [],
     );
-    expect(pageErrors).toEqual([]);
+    expect(new Set(pageErrors.map(error => error.split('\n')[0]))).toEqual(
+      new Set(scene.expectedErrors),
+    );
   },
 );

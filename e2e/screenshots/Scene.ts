@@ -18,6 +18,8 @@ export interface Scene {
   name: string;
   /** The name of a demo member, or `guest`. Without it the phone is a fresh install. */
   user?: string;
+  /** The first line of each distinct error that the scene causes the app to log. */
+  expectedErrors?: string[];
   /** Goes from the first screen to the scene, and waits for its content. */
   open: (context: SceneContext) => Promise<unknown>;
 }

@@ -77,6 +77,7 @@ export const scenes: Scene[] = [
   },
   {
     name: 'more-calendar-failed',
+    expectedErrors: ['reconcileCalendar failed Error: The calendar store is unavailable'],
     user: demoLogins.player.name,
     async open(context) {
       const { phone, t } = context;
