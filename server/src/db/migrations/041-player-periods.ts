@@ -12,7 +12,8 @@ create table player_periods (
   foreign key (club_id, member_id) references members (club_id, id) on delete cascade
 );
 create index on player_periods (member_id, team_id);
-create unique index on player_periods (team_id, member_id) where left_at is null;
+-- member_id is first, or a lookup of many members would scan this whole index for each of them.
+create unique index on player_periods (member_id, team_id) where left_at is null;
 
 insert into player_periods (club_id, team_id, member_id)
 select club_id, team_id, member_id from team_roles where role in ('player', 'captain')
