@@ -34,15 +34,19 @@ type AgendaValues = ReturnType<typeof getAgendaValues>;
 
 /** Selects the club's and the personal teams' events that start at or after `endsAt`. */
 function selectLaterEventIds(getPlaceholder: GetPlaceholder<AgendaValues>) {
-  return expressionBuilder<DB>()
+  const laterEventIds = expressionBuilder<DB>()
     .selectFrom('activities')
     .select('id')
     .where(hideBoolean(getPlaceholder('includesLaterEvents')))
-    .where(eb => eb.and({ clubId: getPlaceholder('clubId'), type: 'event' }))
     .where('startsAt', '>=', getPlaceholder('endsAt'))
-    .where(eb =>
-      eb('teamId', 'is', null).or('teamId', '=', matchAnyId(getPlaceholder('personalTeamIds'))),
-    );
+    // The indexes of both branches are ordered by `endsAt`.
+    .where('endsAt', '>', getPlaceholder('endsAt'));
+  return [
+    laterEventIds.where('clubId', '=', getPlaceholder('clubId')).where(isClubEventRow),
+    laterEventIds
+      .where('teamId', '=', matchAnyId(getPlaceholder('personalTeamIds')))
+      .where('type', '=', 'event'),
+  ];
 }
 
 /** Matches what overlaps the range: the family's teams and duties, a member's club events, and the favourite teams' matches. */
@@ -76,7 +80,7 @@ function isOnAgenda(getPlaceholder: GetPlaceholder<AgendaValues>): Expression<Sq
         .select('activityId as id')
         .where('memberId', '=', anyFamilyMember),
       eb.selectFrom('tasks').select('activityId as id').where('assigneeId', '=', anyFamilyMember),
-      selectLaterEventIds(getPlaceholder),
+      ...selectLaterEventIds(getPlaceholder),
     ]);
   const activity = expressionBuilder<DB, 'activities'>();
   return activity.and([
