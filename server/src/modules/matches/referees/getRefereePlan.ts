@@ -3,6 +3,7 @@ import moment from 'moment-timezone';
 
 import {
   canPlanReferees,
+  groupBy,
   type Clash,
   type PlannedMatch,
   type RefereePlan,
@@ -14,7 +15,7 @@ import { collectArray, hideInstant } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 import { assertAllowed } from '../../../errors';
 import { addLocalDays, getDayStart, getLocalDate } from '../../../localDates';
-import { findReferee, listDeclines } from '../../activities/duties/dutyRecords';
+import { listDeclines } from '../../activities/duties/dutyRecords';
 import { isUnarchived, withDeclines } from '../../activities/records/activityFragments';
 import { selectActivitySummaries } from '../../activities/records/activityQueries';
 import { buildActivitySummary } from '../../activities/responses/buildActivitySummary';
@@ -64,39 +65,44 @@ async function findMatchDate(
   return match?.localDate ?? null;
 }
 
-function findClash(memberId: string, match: MatchRow, dayMatches: MatchRow[]): Clash | undefined {
+function listTurns(match: MatchRow) {
+  return match.assignments
+    .filter(({ role }) => role === 'referee')
+    .map(({ memberId, name, state }) => ({ memberId, name, state, match }));
+}
+
+type Turn = ReturnType<typeof listTurns>[number];
+
+function findClash({ memberId, match }: Turn, memberTurns: Turn[] = []): Clash | undefined {
   if (match.awayRefereeIds.includes(memberId)) {
     return { type: 'away', startsAt: match.startsAt.toISOString() };
   }
   if (!match.isTimeKnown) return undefined;
-  const otherMatch = dayMatches.find(
-    other =>
+  const otherTurn = memberTurns.find(
+    ({ match: other }) =>
       other.id !== match.id &&
       other.isTimeKnown &&
       other.startsAt < match.endsAt &&
-      other.endsAt > match.startsAt &&
-      findReferee(other, memberId) !== undefined,
+      other.endsAt > match.startsAt,
   );
-  return otherMatch && { type: 'referees', startsAt: otherMatch.startsAt.toISOString() };
+  return otherTurn && { type: 'referees', startsAt: otherTurn.match.startsAt.toISOString() };
 }
 
 function buildPlannedMatch(
   context: MemberContext,
   match: MatchRow,
-  dayMatches: MatchRow[],
+  turnsByMemberId: Map<string, Turn[]>,
 ): PlannedMatch {
   return {
     ...buildActivitySummary(context, match),
     requiredRefereeCount: match.requiredRefereeCount,
     referees: match.refereeNames,
-    refereeMembers: match.assignments
-      .filter(({ role }) => role === 'referee')
-      .map(({ memberId: id, name, state }) => ({
-        id,
-        name,
-        state,
-        clash: findClash(id, match, dayMatches),
-      })),
+    refereeMembers: listTurns(match).map(turn => ({
+      id: turn.memberId,
+      name: turn.name,
+      state: turn.state,
+      clash: findClash(turn, turnsByMemberId.get(turn.memberId)),
+    })),
     refereeDeclines: listDeclines(context.caller, match.declines, {
       taskId: null,
       isAssigner: true,
@@ -125,6 +131,7 @@ export async function getRefereePlan(
     findMatchDate(context, '<', dayStart),
     findMatchDate(context, '>=', dayEnd),
   ]);
-  const items = matches.map(match => buildPlannedMatch(context, match, matches));
+  const turnsByMemberId = groupBy(matches.flatMap(listTurns), turn => turn.memberId);
+  const items = matches.map(match => buildPlannedMatch(context, match, turnsByMemberId));
   return { date, previousDate, nextDate, items };
 }
