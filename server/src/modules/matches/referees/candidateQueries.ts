@@ -12,10 +12,12 @@ import { memberPageSize } from '../../directory/searchMembers';
 /**
  * Returns the number of turns in the season from `seasonStart`, for each member who has one in that
  * season or the previous one, in ascending order. A cancelled match does not count.
+ * `memberIds`, which must be the club's own, restricts the result.
  */
 export async function countTurns(
   { db, club }: ClubContext,
   seasonStart: Date,
+  memberIds?: string[],
 ): Promise<Map<string, number>> {
   const addYears = (yearCount: number): Date =>
     moment.tz(seasonStart, club.timeZone).add(yearCount, 'years').toDate();
@@ -26,7 +28,13 @@ export async function countTurns(
       'memberId',
       eb.fn.countAll<number>().filterWhere('startsAt', '>=', seasonStart).as('turnCount'),
     ])
-    .where(eb => eb.and({ 'activities.clubId': club.id, type: 'match', role: 'referee' }))
+    // With both conditions, PostgreSQL reads every match of the club.
+    .where(eb =>
+      memberIds
+        ? eb('memberId', '=', matchAnyId(memberIds))
+        : eb('activities.clubId', '=', club.id),
+    )
+    .where(eb => eb.and({ type: 'match', role: 'referee' }))
     .where('status', '<>', 'cancelled')
     .where('startsAt', '>=', addYears(-1))
     .where('startsAt', '<', addYears(1))

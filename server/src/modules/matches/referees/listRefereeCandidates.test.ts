@@ -21,8 +21,9 @@ async function setUpMatch() {
     for (const turn of turns) await assignMember(await createMatch(team, turn), member, 'referee');
     return member;
   }
-  const listCandidates = async () =>
-    (await server.request('listMatchCandidates', { as, params: { id: match.id } })).body.items;
+  const listCandidates = async (query = {}) =>
+    (await server.request('listMatchCandidates', { as, params: { id: match.id }, query })).body
+      .items;
   return { as, club: team.club, match, createReferee, listCandidates };
 }
 
@@ -39,6 +40,18 @@ it('starts with those who have refereed, fewest turns this season first', async 
     ['Bram', 2],
     ['Anna', undefined],
     ['Willem', undefined],
+  ]);
+});
+
+it('orders the results of a search by their turns', async () => {
+  const { createReferee, listCandidates } = await setUpMatch();
+  await createReferee('Anna Smit', thisSeason, thisSeason);
+  await createReferee('Bram Smit', thisSeason);
+  await createReferee('Cas Visser', thisSeason);
+
+  expect(await listCandidates({ search: 'smit' })).toMatchObject([
+    { name: 'Bram Smit', turnCount: 1 },
+    { name: 'Anna Smit', turnCount: 2 },
   ]);
 });
 

@@ -72,9 +72,10 @@ export async function listRefereeCandidates(
   const match = await getActivity(context, { itemType: 'match', id: matchId });
   assertAllowed(canSetReferees(context.caller, match), `assign referees to match ${match.id}`);
 
-  const [turnCounts, matchingIds, olderPlayerIds] = await Promise.all([
-    countTurns(context, getSeasonStart(match.startsAt, context.club.timeZone)),
-    searchMemberIds(context, search),
+  const seasonStart = getSeasonStart(match.startsAt, context.club.timeZone);
+  const matchingIds = await searchMemberIds(context, search);
+  const [turnCounts, olderPlayerIds] = await Promise.all([
+    countTurns(context, seasonStart, search ? matchingIds : undefined),
     search ? [] : listOlderPlayerIds(context),
   ]);
   const pageIds = [...new Set([...olderPlayerIds, ...matchingIds])].slice(0, memberPageSize);
