@@ -6,7 +6,7 @@ import { compileOnce, type GetPlaceholder } from '../../../db/compileOnce';
 import type { Database } from '../../../db/database';
 import type { Attendance, DB, EventReplies } from '../../../db/tables';
 import { requireFound } from '../../../errors';
-import { withAssignments } from '../records/activityFragments';
+import { withAssignedRoles } from '../records/activityFragments';
 import type { ActivityKey } from '../records/activityQueries';
 import { withAnswers } from './attendanceFragments';
 import { clubAnswerColumns } from './clubAttendanceFragments';
@@ -26,7 +26,7 @@ const selectAnswerTarget = compileOnce((db, getPlaceholder: GetPlaceholder<Answe
     .selectFrom('activities')
     .select(['status', 'endsAt', 'localDate', 'teamId', 'opponentTeamId'])
     .select(['type as itemType', 'question', 'startsAt', 'isTimeKnown'])
-    .select(withAssignments)
+    .select(withAssignedRoles)
     .select(withAnswers(getPlaceholder('memberId'), getPlaceholder('now')))
     .where('id', '=', getPlaceholder('id'))
     .where('clubId', '=', getPlaceholder('clubId'))

@@ -50,19 +50,17 @@ export const withLocations = jsonArrayFrom(
     .orderBy('link.position'),
 ).as('locations');
 
-const assignments = activity
+const assignedRoles = activity
   .selectFrom('activityAssignments as assignment')
+  .select(['assignment.memberId', 'assignment.role', 'assignment.isFormer'])
+  .whereRef('assignment.activityId', '=', 'activities.id');
+
+/** The fields of the assignments that decide who is a trainer. */
+export const withAssignedRoles = jsonArrayFrom(assignedRoles).as('assignments');
+
+const assignments = assignedRoles
   .innerJoin('members', 'members.id', 'assignment.memberId')
-  .select([
-    'assignment.memberId',
-    'members.name',
-    'assignment.role',
-    'assignment.teamId',
-    'assignment.isFormer',
-    'assignment.state',
-    'assignment.assignedBy',
-  ])
-  .whereRef('assignment.activityId', '=', 'activities.id')
+  .select(['members.name', 'assignment.teamId', 'assignment.state', 'assignment.assignedBy'])
   .orderBy('members.name');
 
 export const withAssignments = jsonArrayFrom(assignments).as('assignments');
