@@ -1,3 +1,5 @@
+import fastq from 'fastq';
+
 import type { Club } from '@stickside/contract';
 
 import type { BaseContext, ChangeContext } from '../../context';
@@ -12,6 +14,9 @@ import { claimAnswerReminders, claimRun, listDutyReminders } from './reminderQue
 // Hours in the club's time zone. A run that an outage delays past `endHour` is skipped.
 const startHour = 18;
 const endHour = 21;
+
+/** One club's texts are built while PostgreSQL runs the statements of the others. */
+const maxConcurrentClubCount = 3;
 
 function isInSendWindow({ timeZone }: Club, now: Date): boolean {
   return (
@@ -40,12 +45,14 @@ export async function sendClubReminders(context: ChangeContext): Promise<void> {
 export async function sendAutomaticReminders(context: BaseContext): Promise<void> {
   const clubs = await listClubs(context.db);
   const failures: string[] = [];
-  for (const club of clubs.filter(club => isInSendWindow(club, context.now))) {
+  const queue = fastq.promise(async (club: Club) => {
     try {
       await runInTransaction({ ...context, club }, sendClubReminders);
     } catch (error) {
       failures.push(`club ${club.id}: ${String(error)}`);
     }
-  }
+  }, maxConcurrentClubCount);
+  const dueClubs = clubs.filter(club => isInSendWindow(club, context.now));
+  await Promise.all(dueClubs.map(club => queue.push(club)));
   if (failures.length > 0) throw new Error(`sendClubReminders failed for ${failures.join('; ')}`);
 }
