@@ -50,7 +50,7 @@ export async function getFeedContent(context: PublicContext, token: string): Pro
       member,
       language: member.language,
       isShared: true,
-      getLocalMoment: instant => moment.tz(instant, timeZone),
+      getLocalMoment: instant => moment.tz(Date.parse(instant), timeZone),
     }),
     cancelledItemIds: items.filter(item => item.status === 'cancelled').map(item => item.id),
   };
