@@ -1,6 +1,7 @@
 import { createInstance, type i18n } from 'i18next';
 
-import type { Language } from '@stickside/contract';
+import { formatDecimal } from '@domain/numberFormats';
+import { languageSchema, type Language } from '@stickside/contract';
 
 import { absenceTexts } from './texts/absences';
 import { activityTexts } from './texts/activities';
@@ -120,5 +121,8 @@ export function createI18n(language: Language): i18n {
   });
   // Dates are formatted with a capital, which Dutch drops within a sentence: `{{date, lowercase}}`.
   instance.services.formatter?.add('lowercase', (text: string) => text.toLowerCase());
+  instance.services.formatter?.add('decimal', (text: string, currentLanguage) =>
+    formatDecimal(Number(text), languageSchema.parse(currentLanguage)),
+  );
   return instance;
 }
