@@ -1,13 +1,19 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { followsRankingRule } from '@domain/teams/followsRankingRule';
 import type { TeamMarker } from '@domain/teams/teamMarkers';
-import type { RankingRule } from '@stickside/contract';
+import type { RankingRule, StandingRow } from '@stickside/contract';
 import { Caption, Inline, Stack } from '@ui/shared/components';
 import { useSession } from '@ui/shared/runtime';
 import { TeamMarkerIcon } from '@ui/shared/teams/TeamName';
 
-export function StandingsLegend({ rankingRule }: { rankingRule: RankingRule }): ReactNode {
+interface StandingsLegendProps {
+  rows: StandingRow[];
+  rankingRule: RankingRule;
+}
+
+export function StandingsLegend({ rows, rankingRule }: StandingsLegendProps): ReactNode {
   const { t } = useTranslation();
   const markers: TeamMarker[] = useSession().member ? ['personal', 'favourite'] : ['favourite'];
   return (
@@ -20,7 +26,9 @@ export function StandingsLegend({ rankingRule }: { rankingRule: RankingRule }): 
           </Inline>
         ))}
       </Inline>
-      <Caption>{t(`standings.rankingNotes.${rankingRule}`)}</Caption>
+      {followsRankingRule(rows, rankingRule) && (
+        <Caption>{t(`standings.rankingNotes.${rankingRule}`)}</Caption>
+      )}
     </Stack>
   );
 }

@@ -54,7 +54,7 @@ function Standings({ poule, items, canEdit }: RouteOutput<'getTeamStandings'>): 
     <>
       <Section title={poule.name} size="large" action={detailsToggle}>
         <StandingsTable rows={items} showsDetails={showsDetails} />
-        <StandingsLegend rankingRule={poule.rankingRule} />
+        <StandingsLegend rows={items} rankingRule={poule.rankingRule} />
       </Section>
       {canEdit && <Button variant="soft" icon="pencil-outline" {...editAction} />}
     </>

@@ -301,6 +301,27 @@ describe('the standings', () => {
     expect(screen.getByRole('switch', { name: 'Details' })).toBeChecked();
   });
 
+  it.each([
+    ['wins', { won: 5, drawn: 5, goalsFor: 30 }, 1],
+    ['wins', { won: 7, goalsFor: 20 }, 0],
+    ['wins', { won: 7, points: 18 }, 1],
+    ['goalDifference', { won: 7, goalsFor: 20 }, 1],
+    ['goalDifference', { won: 5, drawn: 5, goalsFor: 30 }, 0],
+  ] as const)(
+    'state the rule %s only when the order follows it: second row %j',
+    async (rankingRule, secondRow, expectedNoteCount) => {
+      const totals = { points: 20, won: 6, goalsFor: 25 };
+      const items = [
+        buildStandingRow(totals),
+        buildStandingRow({ ...totals, ...secondRow, position: 2, teamName: 'Zwaluwen D3' }),
+      ];
+
+      await openTab('Standings', { ...standings, poule: { ...pouleFixture, rankingRule }, items });
+
+      expect(screen.queryAllByText(/^On equal points/)).toHaveLength(expectedNoteCount);
+    },
+  );
+
   it('show an empty state for a team without a poule', async () => {
     await openTab('Standings', { poule: null, canEdit: false, items: [] });
 
