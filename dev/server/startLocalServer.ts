@@ -24,6 +24,7 @@ const localConfig: ServerConfig = {
   requestsPerMinutePerIp: 1_000_000,
   signInRequestsPerHourPerIp: 1_000_000,
   errorReportLimits: { perHourPerIp: 1_000_000, perHour: 1_000_000 },
+  publisher: { name: 'Example Publisher', email: 'app@example.org' },
   invitations: {
     appStoreUrl: 'https://example.org/app-store',
     playStoreUrl: 'https://example.org/play-store',

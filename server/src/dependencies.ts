@@ -82,6 +82,12 @@ export interface ErrorReportLimits {
   perHour: number;
 }
 
+/** The party that publishes the app and runs the server, as the built-in privacy page names it. */
+export interface Publisher {
+  name: string;
+  email: string;
+}
+
 export interface ServerConfig {
   /** Keys the hashes of e-mail codes and the signatures of file URLs. */
   secret: string;
@@ -92,6 +98,7 @@ export interface ServerConfig {
   signInRequestsPerHourPerIp: number;
   errorReportLimits: ErrorReportLimits;
   nationalNewsFeedUrl?: string;
+  publisher: Publisher;
   /** The publisher's policy, which replaces the built-in page. */
   privacyPolicyUrl?: string;
   vapidPublicKey?: string;

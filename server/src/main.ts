@@ -3,6 +3,7 @@ import path from 'node:path';
 import { createFeedReader } from './adapters/feedReader';
 import { createPlatformPushSender, listPushWarnings } from './adapters/platformPushSender';
 import { createSmtpMailer } from './adapters/smtpMailer';
+import { getSenderAddress, getSenderName } from './adapters/smtpOptions';
 import { buildServer } from './buildServer';
 import { createDatabase, requestQueryTimeouts } from './db/database';
 import { migrateDatabase } from './db/migrateDatabase';
@@ -34,6 +35,10 @@ runCommand(async () => {
       signInRequestsPerHourPerIp: environment.SIGN_IN_REQUESTS_PER_HOUR_PER_IP,
       errorReportLimits: defaultErrorReportLimits,
       nationalNewsFeedUrl: environment.NATIONAL_NEWS_FEED_URL,
+      publisher: {
+        name: getSenderName(environment.MAIL_FROM),
+        email: getSenderAddress(environment.MAIL_FROM),
+      },
       privacyPolicyUrl: environment.PRIVACY_POLICY_URL,
       vapidPublicKey: environment.vapid?.VAPID_PUBLIC_KEY,
       minimumAppVersion: environment.MINIMUM_APP_VERSION,

@@ -3,7 +3,7 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { startSmtpServer } from '@dev/testing/faults/startSmtpServer';
 
-import { buildSmtpOptions, getSenderDomain } from './smtpOptions';
+import { buildSmtpOptions, getSenderDomain, getSenderName } from './smtpOptions';
 
 const fromAddress = 'app@example.org';
 
@@ -54,5 +54,15 @@ describe('getSenderDomain', () => {
     ['app@café.example', 'xn--caf-dma.example'],
   ])('for %s returns %s', (address, expectedDomain) => {
     expect(getSenderDomain(address)).toBe(expectedDomain);
+  });
+});
+
+describe('getSenderName', () => {
+  it.each([
+    ['HC Zeewind <app@example.org>', 'HC Zeewind'],
+    ['"Zeewind, HC" <app@example.org>', 'Zeewind, HC'],
+    ['app@example.org', 'example.org'],
+  ])('reads %s as %s', (sender, expectedName) => {
+    expect(getSenderName(sender)).toBe(expectedName);
   });
 });

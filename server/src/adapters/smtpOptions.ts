@@ -15,6 +15,12 @@ export function getSenderDomain(fromAddress: string): string {
   return domainToASCII(/@([^@]+)$/.exec(getSenderAddress(fromAddress))?.[1] ?? '');
 }
 
+/** Returns the name of a sender such as `Club <app@example.org>`, or its domain without one. */
+export function getSenderName(fromAddress: string): string {
+  const name = parseAddresses(fromAddress, { flatten: true })[0]?.name ?? '';
+  return name === '' ? getSenderDomain(fromAddress) : name;
+}
+
 function isLoopbackHost(host = ''): boolean {
   return /^(localhost|::1)$/i.test(host) || (isIPv4(host) && host.startsWith('127.'));
 }

@@ -104,8 +104,9 @@ export const accountRoutes = {
     method: 'GET',
     path: '/privacy',
     summary:
-      "Redirect (302) to the publisher's privacy policy or, without one, read the built-in page",
+      "Redirect (302) to the publisher's privacy policy or, without one or with `redirected`, read the built-in page",
     access: 'public',
+    query: z.object({ redirected: z.stringbool().optional() }),
     responseMediaType: 'text/html; charset=utf-8',
   }),
 };

@@ -7,9 +7,10 @@ import { runWithAdminGuard } from '../members/adminGuard';
 import { anonymizeMember } from '../members/deleteMember';
 import { updateMember } from '../members/saveMember';
 import { accountDeletionPage } from './accountDeletionPage';
+import { buildPolicyRedirectUrl } from './buildPolicyRedirectUrl';
 import { confirmEmailChange, requestEmailChange } from './emailChange';
 import { listOwnSessions, revokeOwnSession } from './ownSessions';
-import { privacyPage } from './privacyPage';
+import { buildPrivacyPage } from './privacyPage';
 
 export const accountHandlers: RouteHandlers<typeof accountRoutes> = {
   getMe: context => getCurrentMember(context, context.caller.memberId),
@@ -33,9 +34,11 @@ export const accountHandlers: RouteHandlers<typeof accountRoutes> = {
     ),
   getAccountDeletionPage: () => Promise.resolve(accountDeletionPage),
 
-  getPrivacyPage(_context, { reply }, { config }) {
-    if (!config.privacyPolicyUrl) return Promise.resolve(privacyPage);
-    reply.status(302).header('location', config.privacyPolicyUrl);
+  getPrivacyPage(_context, { query, reply }, { config }) {
+    if (!config.privacyPolicyUrl || query.redirected) {
+      return Promise.resolve(buildPrivacyPage(config.publisher));
+    }
+    reply.status(302).header('location', buildPolicyRedirectUrl(config.privacyPolicyUrl));
     return Promise.resolve('');
   },
 };

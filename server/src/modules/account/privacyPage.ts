@@ -1,15 +1,22 @@
 import { routes } from '@stickside/contract';
 
-import { buildPublicPage } from './buildPublicPage';
+import type { Publisher } from '../../dependencies';
+import { buildPublicPage, escapeHtml } from './buildPublicPage';
 
 const accountDeletionPath = routes.getAccountDeletionPage.path;
 
-/** Served while PRIVACY_POLICY_URL is unset. It states only what holds for every installation. */
-export const privacyPage = buildPublicPage({
-  title: 'privacybeleid / privacy policy',
-  dutchHtml: `
+/** Returns the built-in policy. Apart from `publisher`, it holds for every installation. */
+export function buildPrivacyPage(publisher: Publisher): string {
+  const nameHtml = escapeHtml(publisher.name);
+  const emailHtml = escapeHtml(publisher.email);
+  const contactHtml = `<a href="mailto:${emailHtml}">${emailHtml}</a>`;
+  return buildPublicPage({
+    title: 'privacybeleid / privacy policy',
+    dutchHtml: `
     <h2>Privacybeleid</h2>
-    <p>Je club gebruikt Stickside om wedstrijden, trainingen en taken te regelen, en bepaalt wie een account krijgt. Je gegevens staan op de server van de uitgever van deze app. Stickside volgt je niet en leest je locatie en contacten niet.</p>
+    <p>Je club gebruikt Stickside om wedstrijden, trainingen en taken te regelen, en bepaalt wie een account krijgt. Stickside volgt je niet en leest je locatie en contacten niet.</p>
+    <h3>Wie is verantwoordelijk</h3>
+    <p>Je club is verantwoordelijk voor de gegevens van haar leden. De uitgever van deze app, ${nameHtml}, beheert de server waarop ze staan.</p>
     <h3>Dit wordt opgeslagen</h3>
     <ul>
       <li><strong>Je account:</strong> naam, e-mailadres, telefoonnummer, lidnummer, foto, taal, teams, rollen, rugnummer en ouderkoppelingen.</li>
@@ -31,10 +38,12 @@ export const privacyPage = buildPublicPage({
     <h3>Hoe lang</h3>
     <p>Je gegevens blijven totdat jij of je club ze verwijdert. Je IP-adres verdwijnt na ongeveer twee uur, een melding na 30 dagen, een ongebruikte inlog na 180 dagen en een regel in het logboek van de beheerders na een jaar. Back-ups en logboeken van de uitgever kunnen langer bestaan.</p>
     <h3>Wijzigen, verwijderen en vragen</h3>
-    <p>In je profiel wijzig je je contactgegevens en foto, en kun je <a href="${accountDeletionPath}#nl">je account verwijderen</a>. Wil je je gegevens inzien of heb je een vraag? Ga naar de ledenadministratie van je club. De uitgever bereik je via de pagina van de app in de App Store of Google Play.</p>`,
-  englishHtml: `
+    <p>In je profiel wijzig je je contactgegevens en foto, en kun je <a href="${accountDeletionPath}#nl">je account verwijderen</a>. Wil je je gegevens inzien of heb je een vraag? Ga naar de ledenadministratie van je club. De uitgever bereik je via ${contactHtml}.</p>`,
+    englishHtml: `
     <h2>Privacy policy</h2>
-    <p>Your club uses Stickside to organise matches, trainings and duties, and decides who gets an account. Your data is kept on the server of this app's publisher. Stickside does not track you, and does not read your location or contacts.</p>
+    <p>Your club uses Stickside to organise matches, trainings and duties, and decides who gets an account. Stickside does not track you, and does not read your location or contacts.</p>
+    <h3>Who is responsible</h3>
+    <p>Your club is responsible for its members' data. This app's publisher, ${nameHtml}, runs the server on which it is kept.</p>
     <h3>What is stored</h3>
     <ul>
       <li><strong>Your account:</strong> name, e-mail address, phone number, member number, photo, language, teams, roles, shirt number and parent links.</li>
@@ -56,5 +65,6 @@ export const privacyPage = buildPublicPage({
     <h3>For how long</h3>
     <p>Your data stays until you or your club deletes it. Your IP address is deleted after about two hours, a notification after 30 days, an unused sign-in after 180 days and a line in the admins' log after a year. The publisher's backups and logs can last longer.</p>
     <h3>Changing, deleting and asking</h3>
-    <p>In your profile you change your contact details and photo, and can <a href="${accountDeletionPath}#en">delete your account</a>. To see your data or ask a question, contact your club's membership secretary. You can reach the publisher through the app's page in the App Store or Google Play.</p>`,
-});
+    <p>In your profile you change your contact details and photo, and can <a href="${accountDeletionPath}#en">delete your account</a>. To see your data or ask a question, contact your club's membership secretary. You can reach the publisher at ${contactHtml}.</p>`,
+  });
+}
