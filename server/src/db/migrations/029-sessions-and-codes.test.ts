@@ -1,7 +1,7 @@
-import { sql } from 'kysely';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { fixtureTokens } from '@dev/compatibility/releaseFixtures';
+import { setDatabaseTime } from '@dev/database/setDatabaseTime';
 import { createReleaseDatabase } from '@dev/testing/createReleaseDatabase';
 import { startTestServer } from '@dev/testing/TestServer';
 
@@ -10,21 +10,23 @@ import { createDatabase } from '../database';
 import { migrateDatabase } from '../migrateDatabase';
 
 const as = { token: fixtureTokens.player };
+const migratedAt = new Date('2027-03-11T12:00:00Z');
 
-/** Migrates sessions that are two years old, and sets the server's clock to the time of the migration. */
+/** Migrates sessions that are two years old, and sets the server's clock to `migratedAt`. */
 async function migrateOldSessions() {
   const databaseUrl = await createReleaseDatabase('1.0.0');
+  await setDatabaseTime(databaseUrl, migratedAt);
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
   const sessions = await db
     .updateTable('sessions')
-    .set({ createdAt: sql`now() - interval '2 years'` })
-    .returning(['id', sql<Date>`now()`.as('migratedAt')])
+    .set({ createdAt: '2025-03-11T12:00:00Z' })
+    .returning('id')
     .execute();
   await migrateDatabase(databaseUrl);
   const server = await startTestServer(databaseUrl);
   onTestFinished(server.stop);
-  server.clock.setTime(sessions[0]?.migratedAt ?? '');
+  server.clock.setTime(migratedAt);
   return { server, sessionCount: sessions.length };
 }
 

@@ -1,5 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 
+import { setDatabaseTime } from '@dev/database/setDatabaseTime';
 import { FakeClock } from '@dev/FakeClock';
 import { createReleaseDatabase } from '@dev/testing/createReleaseDatabase';
 import { createMatch } from '@dev/testing/factories/activities';
@@ -12,15 +13,16 @@ import { sendClubReminders } from '../../modules/reminders/sendAutomaticReminder
 import { createDatabase } from '../database';
 import { migrateDatabase } from '../migrateDatabase';
 
+const migratedAt = new Date('2027-03-11T12:00:00Z');
+
 it('skips the reminders that were due before the migration, and sends the later ones', async () => {
   const databaseUrl = await createReleaseDatabase('1.0.0');
+  await setDatabaseTime(databaseUrl, migratedAt);
   const db = createDatabase(databaseUrl);
   onTestFinished(() => db.destroy());
   const clock = new FakeClock();
   const team = await createClubTeam({ db, clock, schemaVersion: '1.0.0' });
   await createTeamMember(team, 'player');
-  // The migration reads PostgreSQL's clock, so the dates are relative to the real time.
-  const migratedAt = new Date();
   const addDays = (dayCount: number) => addLocalDays(migratedAt, dayCount, team.club.timeZone);
   await createMatch(team, { startsAt: addDays(2) });
   const laterMatch = await createMatch(team, { startsAt: addDays(5) });
