@@ -17,6 +17,14 @@ export function addLocalDays(instant: Date, dayCount: number, timeZone: string):
   return moment.tz(instant, timeZone).add(dayCount, 'days').toDate();
 }
 
+/** Returns the club's date `dayCount` days from `now`, as `YYYY-MM-DD`. */
+export function getRelativeDate(
+  { club, now }: { club: { timeZone: string }; now: Date },
+  dayCount: number,
+): string {
+  return getLocalDate(addLocalDays(now, dayCount, club.timeZone), club.timeZone);
+}
+
 export function getDayStart(instant: Date, timeZone: string): Date {
   return moment.tz(instant, timeZone).startOf('day').toDate();
 }

@@ -7,11 +7,11 @@ import type {
   AssignmentRole,
   Tasks,
 } from '@server/db/tables';
+import { dayMs } from '@stickside/contract';
 
 import type { TestClub, TestTeam } from './clubs';
 import type { TestMember } from './members';
 
-const dayMs = 24 * 60 * 60 * 1000;
 const defaultDurationMs = 90 * 60 * 1000;
 
 type ActivityOverrides = Partial<Insertable<Activities>> & { locationIds?: string[] };

@@ -3,6 +3,7 @@ export * from './core/amounts';
 export * from './core/appVersion';
 export * from './core/buildRequestPath';
 export * from './core/defineRoute';
+export * from './core/durations';
 export * from './core/fields';
 export * from './core/groupBy';
 export * from './core/names';

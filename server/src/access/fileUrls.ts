@@ -1,8 +1,6 @@
-import type { FileSize } from '@stickside/contract';
+import { dayMs, type FileSize } from '@stickside/contract';
 
 import { signResource, type SigningContext } from './urlSignatures';
-
-const dayMs = 24 * 60 * 60 * 1000;
 
 export function getPublicFileUrl(fileId: string, size: FileSize): string {
   return `/files/${fileId}?size=${size}`;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { defineRoute } from '../core/defineRoute';
+import { dayMs } from '../core/durations';
 import {
   createListSchema,
   createTextSchema,
@@ -13,7 +14,6 @@ import {
 import { heldDutyTypeSchema } from './admin';
 import { absenceReasonSchema } from './attendance';
 
-const dayMs = 24 * 60 * 60 * 1000;
 const maxAbsenceDayCount = 366;
 /** For each member, of the periods that have not ended. */
 export const maxAbsencePeriodCount = 30;

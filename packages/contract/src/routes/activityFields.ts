@@ -1,8 +1,7 @@
 import { z } from 'zod';
 
+import { dayMs } from '../core/durations';
 import { allowBlank, createTextSchema, idSchema, instantSchema } from '../core/fields';
-
-const dayMs = 24 * 60 * 60 * 1000;
 
 /** At most `maxCount` ids. Duplicates are removed. */
 export function createIdListSchema(maxCount: number): z.ZodArray<typeof idSchema> {

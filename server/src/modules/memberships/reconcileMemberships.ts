@@ -1,11 +1,8 @@
-import type { Selectable } from 'kysely';
-
 import { trainerRoles } from '@stickside/contract';
 
 import type { ChangeContext, ClubContext } from '../../context';
 import type { Transaction } from '../../db/database';
 import { matchAnyId } from '../../db/expressions';
-import type { TeamRoles } from '../../db/tables';
 import { applySavedChanges } from '../activities/changes/applyActivityChanges';
 import {
   selectInvalidAnswers,
@@ -15,10 +12,9 @@ import {
 import type { ActivityChange } from '../activities/records/ActivityChange';
 import { lockActivities } from '../activities/records/activityQueries';
 import { revokeSessions } from '../auth/revokeSessions';
+import type { RoleKey } from '../directory/RoleKey';
 import { deleteInaccessibleEntries } from '../notifications/inboxMaintenance';
 import { syncPlayerPeriods } from './playerPeriods';
-
-type EndedRole = Pick<Selectable<TeamRoles>, 'teamId' | 'memberId' | 'role'>;
 
 /**
  * Locks `memberIds` and their parents, and returns the ids of both. A concurrent assignment holds a
@@ -78,7 +74,7 @@ async function listAffectedActivityIds(
  * Sets `isFormer` on the trainer assignments of each member whose last trainer role in that team is
  * among `endedRoles`. Any member can give a training, so the current roles do not identify these.
  */
-async function markFormerTrainers(db: Transaction, endedRoles: EndedRole[]): Promise<void> {
+async function markFormerTrainers(db: Transaction, endedRoles: RoleKey[]): Promise<void> {
   const endedTrainerRoles = endedRoles.filter(({ role }) => trainerRoles.includes(role));
   for (const { teamId, memberId } of endedTrainerRoles) {
     const remainingRoles = db
@@ -104,7 +100,7 @@ async function markFormerTrainers(db: Transaction, endedRoles: EndedRole[]): Pro
 export async function reconcileMemberships(
   context: ChangeContext,
   memberIds: string[],
-  { endedRoles = [] }: { endedRoles?: EndedRole[] } = {},
+  { endedRoles = [] }: { endedRoles?: RoleKey[] } = {},
 ): Promise<ActivityChange[]> {
   const { db } = context;
   const affectedMemberIds = await lockMembersAndParents(db, memberIds);

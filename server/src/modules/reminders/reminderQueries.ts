@@ -4,7 +4,7 @@ import { activityTypeSchema } from '@stickside/contract';
 
 import type { BaseContext, ChangeContext, ClubContext } from '../../context';
 import type { DB } from '../../db/tables';
-import { addLocalDays, getDayStart, getLocalDate } from '../../localDates';
+import { addLocalDays, getDayStart, getLocalDate, getRelativeDate } from '../../localDates';
 
 /** Without a deadline, an answer's reminder is due this many days before its activity. */
 const leadDayCount = 3;
@@ -16,11 +16,6 @@ export interface Reminder {
   memberId: string;
   name: string;
   taskTitle?: string | null;
-}
-
-/** Returns the club's date `dayCount` days from today. */
-function getRelativeDate({ club, now }: ClubContext, dayCount: number): string {
-  return getLocalDate(addLocalDays(now, dayCount, club.timeZone), club.timeZone);
 }
 
 /** Matches the activities that start no later than the date `dayCount` days from today. */

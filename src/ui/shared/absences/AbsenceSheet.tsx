@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { AbsenceGroup } from '@domain/absences/absenceGroups';
 import { addDays } from '@domain/dates';
+import { listFamily } from '@domain/listFamily';
 import {
   absencePeriodBodySchema,
   findAbsenceRangeError,
@@ -39,7 +40,7 @@ export function AbsenceSheet({ member, group, onClose }: AbsenceSheetProps): Rea
     if (message) context.addIssue({ code: 'custom', path: ['endDate'], message });
   });
   const form = useZodForm(schema, {
-    memberIds: group?.memberIds ?? [member, ...member.children].map(({ id }) => id),
+    memberIds: group?.memberIds ?? listFamily(member).map(({ id }) => id),
     startDate: group?.startDate ?? today,
     endDate: group?.endDate ?? addDays(today, defaultDayCount - 1),
     reason: group?.reason ?? '',

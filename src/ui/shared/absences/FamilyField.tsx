@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { listFamily } from '@domain/listFamily';
 import type { CurrentMember } from '@stickside/contract';
 
 import { Avatar, ErrorText, OptionRow, RowGroup, Stack } from '../components';
@@ -26,7 +27,7 @@ export function FamilyField<Values extends FieldValues>({
   return (
     <Stack gap="xs">
       <RowGroup>
-        {[member, ...member.children].map(({ id, name, photoUrl }) => (
+        {listFamily(member).map(({ id, name, photoUrl }) => (
           <OptionRow
             key={id}
             role="checkbox"

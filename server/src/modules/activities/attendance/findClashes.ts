@@ -1,14 +1,12 @@
 import { expressionBuilder, sql } from 'kysely';
 
-import { trainerRoles, type Clash } from '@stickside/contract';
+import { dayMs, trainerRoles, type Clash } from '@stickside/contract';
 
 import type { ClubContext } from '../../../context';
 import type { Database } from '../../../db/database';
 import { matchAnyId } from '../../../db/expressions';
 import type { DB } from '../../../db/tables';
 import type { ActivitySummaryRecord } from '../records/activityQueries';
-
-const dayMs = 24 * 60 * 60 * 1000;
 
 /** Selects how each of `memberIds` is occupied by the current row of `activities`. */
 function selectOccupations(memberIds: string[]) {

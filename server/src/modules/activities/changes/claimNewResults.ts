@@ -2,7 +2,7 @@ import { recentResultDayCount } from '@stickside/contract';
 
 import type { ChangeContext } from '../../../context';
 import { matchAnyId } from '../../../db/expressions';
-import { addLocalDays, getLocalDate } from '../../../localDates';
+import { getRelativeDate } from '../../../localDates';
 import type { ActivityChange } from '../records/ActivityChange';
 import type { ActivityRecord } from '../records/activityQueries';
 
@@ -19,7 +19,7 @@ export async function claimNewResults(
   changes: ActivityChange[],
 ): Promise<ActivityRecord[]> {
   const maxDayCount = isImport ? importedResultDayCount : recentResultDayCount;
-  const firstDate = getLocalDate(addLocalDays(now, -maxDayCount, club.timeZone), club.timeZone);
+  const firstDate = getRelativeDate({ club, now }, -maxDayCount);
   const matches = changes
     .flatMap(({ before, after }) =>
       after?.status === 'played' && before?.status !== 'played' ? after : [],

@@ -3,7 +3,7 @@ import { squadDayCount } from '@stickside/contract';
 import { getFamilyMemberIds, getPersonalTeamIds, getStaffTeamIds } from '../../../access/caller';
 import type { CallerContext } from '../../../context';
 import type { GetPlaceholder } from '../../../db/compileOnce';
-import { addLocalDays, getLocalDate } from '../../../localDates';
+import { getRelativeDate } from '../../../localDates';
 
 const recentMoveDurationMs = 7 * 24 * 60 * 60_000;
 
@@ -32,6 +32,6 @@ export function getCallerValues({ club, caller, now }: CallerContext): CallerVal
     staffTeamIds: getStaffTeamIds(caller),
     now,
     recentMoveStart: new Date(now.getTime() - recentMoveDurationMs),
-    lastSquadDate: getLocalDate(addLocalDays(now, squadDayCount, club.timeZone), club.timeZone),
+    lastSquadDate: getRelativeDate({ club, now }, squadDayCount),
   };
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { AbsenceGroup } from '@domain/absences/absenceGroups';
+import { listFamily } from '@domain/listFamily';
 import { getFirstName, type CurrentMember } from '@stickside/contract';
 import { useDeleteAbsenceMutation } from '@ui/shared/absences/absenceQueries';
 import { IconButton, IconTile, ListRow } from '@ui/shared/components';
@@ -24,7 +25,7 @@ export function AbsenceRow({ member, group, onPress }: AbsenceRowProps): ReactNo
     group.startDate === group.endDate
       ? startLabel
       : `${startLabel} – ${formatInlineWeekdayAndDate(group.endDate)}`;
-  const names = [member, ...member.children]
+  const names = listFamily(member)
     .filter(({ id }) => group.memberIds.includes(id))
     .map(({ name }) => getFirstName(name));
 

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { involvesMember, listItemsToAnswer } from '@domain/activities/agenda';
 import { findNextMatch } from '@domain/activities/nextMatch';
+import { listFamily } from '@domain/listFamily';
 import { getFirstName, type AgendaItem } from '@stickside/contract';
 import type { Choice } from '@ui/shared/components';
 import { useNow, useSession } from '@ui/shared/runtime';
@@ -44,8 +45,7 @@ function useFilterChoices(items: AgendaItem[], unansweredCount: number): Choice<
 function useNextMatchId(items: AgendaItem[], filterValue: string): string | undefined {
   const { member } = useSession();
   const now = useNow();
-  const isPersonFilter =
-    member && [member, ...member.children].some(({ id }) => id === filterValue);
+  const isPersonFilter = member && listFamily(member).some(({ id }) => id === filterValue);
   const candidates = isPersonFilter
     ? items.filter(item => item.attendance.some(({ memberId }) => memberId === filterValue))
     : items;

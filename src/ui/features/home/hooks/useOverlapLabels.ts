@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { findOverlaps, type Overlap } from '@domain/activities/agenda';
+import { listFamily } from '@domain/listFamily';
 import { getFirstName, type AgendaItem } from '@stickside/contract';
 import { useSession } from '@ui/shared/runtime';
 
@@ -10,7 +11,7 @@ export function useOverlapLabels(items: AgendaItem[]): Map<string, string> {
   const { t } = useTranslation();
   const { member } = useSession();
   return useMemo(() => {
-    const family = member ? [member, ...member.children] : [];
+    const family = member ? listFamily(member) : [];
     function buildLabel(overlaps: Overlap[]): string {
       if (family.length === 1) return t('home.overlapYou');
       const people = family.filter(({ id }) => overlaps.some(overlap => overlap.memberId === id));

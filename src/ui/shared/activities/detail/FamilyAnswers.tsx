@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { listFamily } from '@domain/listFamily';
 import {
   getFirstName,
   isClubEvent,
@@ -26,7 +27,7 @@ export function FamilyAnswers({ activity }: FamilyAnswersProps): ReactNode {
   const { member } = useSession();
   const now = useNow();
   if (!member || !activity.canAnswer || !isUpcoming(activity, now)) return null;
-  const family = [member, ...member.children];
+  const family = listFamily(member);
 
   function getRowTitle({ memberId, name, group }: AttendanceEntry): string {
     const verb = activity.itemType === 'match' && group === 'player' ? 'playing' : 'attending';
