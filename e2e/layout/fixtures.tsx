@@ -8,19 +8,17 @@ const styles = StyleSheet.create({
   tile: { width: 300, height: 40 },
 });
 
-/** In a parent with only a `maxHeight`, `flex: 1` gives the content's height in CSS, and 0 in Yoga. */
-const collapsedBox = (
-  <ScrollView>
-    <View style={{ maxHeight: 100 }}>
-      <View aria-label="Target" style={{ flex: 1 }}>
-        <View style={styles.tile} />
-      </View>
-    </View>
-  </ScrollView>
-);
-
 const fixtures = {
-  collapsedBox,
+  // In a parent with only a `maxHeight`, `flex: 1` gives the content's height in CSS, and 0 in Yoga.
+  collapsedBox: (
+    <ScrollView>
+      <View style={{ maxHeight: 100 }}>
+        <View aria-label="Target" style={{ flex: 1 }}>
+          <View style={styles.tile} />
+        </View>
+      </View>
+    </ScrollView>
+  ),
   marginInWrappingRow: (
     <View style={styles.wrappingRow}>
       <View aria-label="Target" style={[styles.tile, { marginTop: 12 }]} />

@@ -5,7 +5,7 @@ import { listBoxes, type Box } from './Box';
 import { buildYogaTree } from './buildYogaTree';
 import { getRootFiber } from './fibers';
 import { normalizeBoxes } from './normalizeBoxes';
-import { readBoxTrees } from './readBoxTrees';
+import { readBoxTree } from './readBoxTree';
 
 const reportedAncestorCount = 4;
 
@@ -38,13 +38,12 @@ function measureDescendants(parent: Box, parentNode: Node): Measurement[] {
 export async function measureBoxes(containerId: string): Promise<Measurement[]> {
   const yoga = await loadYoga();
   // The rest is synchronous, so that both engines lay out the same render.
-  const roots = readBoxTrees(getRootFiber(containerId));
-  if (roots.length === 0) throw new Error(`No box is displayed in containerId "${containerId}"`);
-  normalizeBoxes(roots.flatMap(listBoxes));
-  return roots.flatMap(root => {
-    const rootNode = buildYogaTree(yoga, root);
-    const { width, height } = root.element.getBoundingClientRect();
-    rootNode.calculateLayout(width, height);
-    return measureDescendants(root, rootNode);
-  });
+  const root = readBoxTree(getRootFiber(containerId));
+  if (root.children.length === 0)
+    throw new Error(`No box is displayed in containerId "${containerId}"`);
+  normalizeBoxes(listBoxes(root));
+  const rootNode = buildYogaTree(yoga, root);
+  const { width, height } = root.element.getBoundingClientRect();
+  rootNode.calculateLayout(width, height);
+  return measureDescendants(root, rootNode);
 }
