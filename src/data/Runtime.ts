@@ -110,7 +110,9 @@ export function startRuntime(runtime: Runtime): Unsubscribe {
     runtime.pendingSignOuts.start(),
     runtime.versionCheck.start(services),
     runtime.versionCheck.store.subscribe(({ isUpdateRequired }) => {
-      if (!isUpdateRequired) void outbox.replay();
+      if (isUpdateRequired) return;
+      void outbox.replay();
+      void queryClient.invalidateQueries();
     }),
     connectivity.store.subscribe(applyConnectivity),
     connectivity.store.subscribe(({ isOnline }, previousState) => {

@@ -22,20 +22,18 @@ function useNavigationTheme(): Theme {
 }
 
 export function AppNavigation(): ReactNode {
-  const { session, services, versionCheck } = useRuntime();
+  const { session, services } = useRuntime();
   const identity = useStore(session.store, state => state?.member?.id ?? state?.club.id);
-  const isUpdateRequired = useStore(versionCheck.store, state => state.isUpdateRequired);
-  const sessionRouteName = identity === undefined ? 'Welcome' : 'Tabs';
   useRuntimeToasts();
   return (
-    // A new `key` unmounts every screen of the previous user, or of a refused version.
+    // A new `key` unmounts every screen of the previous user.
     <NavigationContainer
-      key={isUpdateRequired ? 'AppUpdate' : identity}
+      key={identity}
       linking={linking}
       theme={useNavigationTheme()}
       onReady={() => services.appLifecycle.hideLaunchScreen()}
     >
-      <RootNavigator initialRouteName={isUpdateRequired ? 'AppUpdate' : sessionRouteName} />
+      <RootNavigator initialRouteName={identity === undefined ? 'Welcome' : 'Tabs'} />
     </NavigationContainer>
   );
 }

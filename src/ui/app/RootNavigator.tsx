@@ -1,4 +1,7 @@
-import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
 import type { ComponentType, ReactNode } from 'react';
 
 import { AbsencesScreen } from '@ui/features/absences/screens/AbsencesScreen';
@@ -65,6 +68,7 @@ import {
   type ScreenProps,
 } from '@ui/shared/navigation';
 
+import { AppUpdateGuard } from './AppUpdateGuard';
 import { renderInErrorBoundary } from './ScreenErrorBoundary';
 import { TabsScreen } from './TabsScreen';
 
@@ -134,6 +138,12 @@ const screenGetters: { [Name in ScreenName]: () => ComponentType<ScreenProps<Nam
   Import: () => ImportScreen,
 };
 
+const optionsByScreenName: Partial<Record<ScreenName, NativeStackNavigationOptions>> = {
+  AppUpdate: { animation: 'none', gestureEnabled: false },
+  // From iOS 26 a swipe anywhere goes back, which conflicts with the gallery's paging gesture.
+  AttachmentViewer: { fullScreenGestureEnabled: false },
+};
+
 function renderScreen<Name extends ScreenName>(
   name: Name,
   getComponent: (typeof screenGetters)[Name],
@@ -143,8 +153,7 @@ function renderScreen<Name extends ScreenName>(
       key={name}
       name={name}
       getComponent={getComponent}
-      // From iOS 26 a swipe anywhere goes back, which conflicts with the gallery's paging gesture.
-      options={name === 'AttachmentViewer' ? { fullScreenGestureEnabled: false } : undefined}
+      options={optionsByScreenName[name]}
     />
   );
 }
@@ -154,6 +163,7 @@ export function RootNavigator({ initialRouteName }: { initialRouteName: ScreenNa
     <RootStack.Navigator
       initialRouteName={initialRouteName}
       screenOptions={{ headerShown: false }}
+      layout={props => <AppUpdateGuard {...props} />}
       screenLayout={({ children }) =>
         renderInErrorBoundary({ children: <LayerHost>{children}</LayerHost> })
       }

@@ -47,6 +47,10 @@ export function useIsOnline(): boolean {
   return useStore(useRuntime().connectivity.store, state => state.isOnline);
 }
 
+export function useIsUpdateRequired(): boolean {
+  return useStore(useRuntime().versionCheck.store, state => state.isUpdateRequired);
+}
+
 /** Returns the time, and re-renders on each tick of `DeviceTime`. */
 export function useNow(): Date {
   return useStore(useRuntime().time.store, state => state.now);

@@ -1,3 +1,4 @@
+import { usePreventRemove } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -41,16 +42,18 @@ function StoredDataCard(): ReactNode {
   );
 }
 
-/** The only screen while the server refuses the app's version. */
+/** Covers the other screens while the server refuses the app's version. */
 export function AppUpdateScreen(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const { services, versionCheck } = useRuntime();
-  const storeUrl = useStore(versionCheck.store, state => state.storeUrl);
+  const { isUpdateRequired, storeUrl } = useStore(versionCheck.store);
   const { openUrl } = useLinkOpener();
   const checkMutation = useCheckVersionMutation();
   const storeName = t(`appUpdate.storeNames.${services.push.platform}`);
+  // Ignores Android's back button.
+  usePreventRemove(isUpdateRequired, () => undefined);
   return (
     <Screen
       footer={

@@ -3,7 +3,13 @@ import { z } from 'zod';
 
 import { defineStoredValue } from '@data/storage/DeviceStorage';
 import { useLanguage } from '@ui/shared/i18n';
-import { useIsOnline, useServices, useSession, useStoredValue } from '@ui/shared/runtime';
+import {
+  useIsOnline,
+  useIsUpdateRequired,
+  useServices,
+  useSession,
+  useStoredValue,
+} from '@ui/shared/runtime';
 import { useSubscribedTeamIds } from '@ui/shared/teams/useSubscribedTeamIds';
 
 import { useRegisterDeviceMutation } from './notificationQueries';
@@ -24,13 +30,15 @@ export function useDeviceRegistration(): void {
   const clubId = useSession().club.id;
   const language = useLanguage();
   const isOnline = useIsOnline();
+  const isUpdateRequired = useIsUpdateRequired();
   const [isNewsEnabled] = useStoredValue(storedIsGuestNewsEnabled);
   const favouriteTeamIds = useSubscribedTeamIds();
   const { mutate, isError, variables } = useRegisterDeviceMutation();
 
   useEffect(() => {
-    if (isOnline) mutate({ clubId, language, isNewsEnabled, favouriteTeamIds });
-  }, [mutate, isOnline, clubId, language, isNewsEnabled, favouriteTeamIds]);
+    if (isOnline && !isUpdateRequired)
+      mutate({ clubId, language, isNewsEnabled, favouriteTeamIds });
+  }, [mutate, isOnline, isUpdateRequired, clubId, language, isNewsEnabled, favouriteTeamIds]);
 
   useEffect(() => {
     if (!isError) return undefined;
