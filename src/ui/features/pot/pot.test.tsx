@@ -5,7 +5,7 @@ import { probeIntervalMs } from '@data/Connectivity';
 import { buildPot, buildPotEntry, potManagerFixture } from '@dev/fakeServer/fixtures/pot';
 import { createFixtureId } from '@dev/fakeServer/fixtures/session';
 import { acceptEntries, navigateToPot, openPot } from '@dev/testing/openPot';
-import { advanceTimers, enterText, press, type TestApp } from '@dev/testing/TestApp';
+import { advanceTimers, enterText, press, TestApp } from '@dev/testing/TestApp';
 
 function getSentEntries({ server }: TestApp) {
   return server.getRequests('createPotEntry').map(({ body }) => body);
@@ -46,6 +46,21 @@ describe('opening the pot from More', () => {
     await press(/MO14-1/);
 
     expect(server.getRequests('getPot')).toMatchObject([{ params: { id: otherPot.team.id } }]);
+  });
+
+  it.each([
+    ['en', 'More', /− €\s6\.50\s*In the pot/],
+    ['nl', 'Meer', /− €\s6,50\s*In de pot/],
+  ])("labels a team's total in the picker in %s", async (language, tabName, expectedName) => {
+    const app = new TestApp({ member: { familyRoles: [] } });
+    app.services.locale.languageCodes = [language];
+    app.server.respond('listPots', { items: [buildPot()] });
+    await app.launch();
+    await press(tabName);
+
+    await press('Pot');
+
+    expect(await screen.findByRole('button', { name: expectedName })).toBeVisible();
   });
 
   it("hides the manager's controls when `canManage` is false", async () => {

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { IconTile, ListRow, RowGroup, Typography } from '@ui/shared/components';
+import { Caption, IconTile, ListRow, RowGroup, Typography } from '@ui/shared/components';
 import { DetailScreen, SetupEmptyState } from '@ui/shared/layout';
 import { useRootNavigation } from '@ui/shared/navigation';
 import { useCurrentMember } from '@ui/shared/runtime';
@@ -47,7 +48,12 @@ export function PotPicker(): ReactNode {
                 leading={<IconTile icon="piggy-bank-outline" />}
                 title={<TeamName teamId={team.id} name={team.name} />}
                 subtitle={formatOwnBalance(ownBalanceCents)}
-                trailing={<Balance cents={balanceCents} />}
+                trailing={
+                  <View style={styles.total}>
+                    <Balance cents={balanceCents} />
+                    <Caption>{t('pot.total')}</Caption>
+                  </View>
+                }
                 onPress={() => navigation.push('Pot', { team })}
               />
             ))}
@@ -57,3 +63,5 @@ export function PotPicker(): ReactNode {
     </DetailScreen>
   );
 }
+
+const styles = StyleSheet.create({ total: { alignItems: 'flex-end' } });

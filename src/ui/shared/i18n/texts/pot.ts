@@ -9,6 +9,7 @@ export const potTexts = defineTexts({
     noPotsHint: 'Every team has a pot for drinks. Ask a club admin to add you to your team.',
     ownBalance: 'Your balance {{amount}}',
     teamBalance: 'Team balance',
+    total: 'In the pot',
     beer: 'Beer',
     lemonade: 'Lemonade',
     units: {
@@ -97,6 +98,7 @@ export const potTexts = defineTexts({
       'Elk team heeft een pot voor drankjes. Vraag een beheerder om je in je team te zetten.',
     ownBalance: 'Jouw saldo {{amount}}',
     teamBalance: 'Saldo van het team',
+    total: 'In de pot',
     beer: 'Bier',
     lemonade: 'Limonade',
     units: {
