@@ -39,9 +39,9 @@ describe('the Teams tab', () => {
   });
 
   it.each([
-    ['2027-03-13T10:15', true, 'next Sat 10:15'],
-    ['2027-03-18T10:15', true, 'next Thu 18 March'],
-    ['2027-03-13T00:00', false, 'next Sat 13 March'],
+    ['2027-03-13T10:15', true, 'match: Sat 10:15'],
+    ['2027-03-18T10:15', true, 'match: Thu 18 March'],
+    ['2027-03-13T00:00', false, 'match: Sat 13 March'],
   ])("names the family's roles and a match at %s", async (start, isTimeKnown, expectedText) => {
     const familyRoles: TeamListItem['familyRoles'] = [
       { memberId: memberFixture.id, name: memberFixture.name, role: 'manager' },

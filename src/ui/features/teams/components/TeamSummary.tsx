@@ -22,7 +22,7 @@ function useRolesText(familyRoles: TeamListItem['familyRoles']): string {
   return [...new Set(phrases)].join(', ');
 }
 
-/** "next Sat 10:15" within a week, and otherwise "next Sat 20 March". */
+/** "match: Sat 10:15" within a week, and otherwise "match: Sat 20 March". */
 function useNextMatchText(nextMatch: TeamListItem['nextMatch']): string | undefined {
   const { t } = useTranslation();
   const { formatInlineWeekday, formatDate, formatTime } = useFormatters();

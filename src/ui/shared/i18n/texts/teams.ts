@@ -28,7 +28,7 @@ export const teamTexts = defineTexts({
       manager: '{{name}} manages',
       parent: '{{name}} is a parent',
     },
-    nextMatch: 'next {{start}}',
+    nextMatch: 'match: {{start}}',
     follow: 'Follow {{name}}',
     limitReached: 'You can follow up to {{limit}} teams. Remove a star first.',
     pickTitle: 'Pick your teams',
