@@ -21,7 +21,7 @@ export function DateTimePicker(props: DateTimePickerProps): ReactNode {
     <Layer label={props.title} onClose={props.onCancel}>
       <DateTimeDialog
         {...props}
-        confirmLabel={t('common.done')}
+        confirmLabel={t('common.confirmSelection')}
         cancelLabel={t('common.cancel')}
         languageCode={i18n.language}
         colors={palette}

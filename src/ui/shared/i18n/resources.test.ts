@@ -36,6 +36,19 @@ it.each([
 });
 
 it.each([
+  'admin.cancellation.select',
+  'admin.children.new',
+  'admin.parents.new',
+  'common.back',
+  'common.confirmSelection',
+  'common.done',
+  'pot.teamRound.addAll',
+  'tasks.volunteer',
+] as const)('ends the Dutch button %s with an infinitive', key => {
+  expect(createI18n('nl').t(key)).toMatch(/(en|gaan)$/);
+});
+
+it.each([
   'activities.clubTime',
   'activities.since',
   'activities.until',

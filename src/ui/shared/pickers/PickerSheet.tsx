@@ -119,7 +119,7 @@ export function PickerSheet<Option extends PickerOption>({
       title={title}
       onClose={onClose}
       isFullHeight={!isCompact}
-      footer={isMultiple && <Button label={t('common.done')} onPress={onClose} />}
+      footer={isMultiple && <Button label={t('common.confirmSelection')} onPress={onClose} />}
     >
       {isCompact ? (
         <ScrollContent>

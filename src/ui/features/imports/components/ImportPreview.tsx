@@ -59,7 +59,7 @@ export function ImportPreview({
     if (progress)
       return <UploadRow {...otherFileProps} icon="file-table-outline" progress={progress} />;
     if (subpage && (questionCount > 0 || !hasUnsentAnswers))
-      return <Button label={t('common.done')} onPress={closeSubpage} />;
+      return <Button label={t('common.confirmSelection')} onPress={closeSubpage} />;
     if (canSave) return <SaveButton kind={kind} state={state} />;
     if (needsOtherFile) return <Button {...otherFileProps} />;
     return (

@@ -98,7 +98,7 @@ export const taskTexts = defineTexts({
     taskCount_zero: 'Nog geen taken',
     teamNotified: 'Het team krijgt een melding.',
     title: 'Wat moet er gebeuren?',
-    volunteer: 'Ik doe het',
+    volunteer: 'Oppakken',
     volunteeredToast: 'De taak is voor jou. Bedankt!',
     volunteerWanted: 'Vrijwilliger gezocht',
     who: 'Wie?',
