@@ -1,6 +1,7 @@
 import { getFirstName, groupBy, type Club, type NonEmptyArray } from '@stickside/contract';
 
 import {
+  capitalizeFirstLetter,
   formatActivityName,
   formatDate,
   formatLocations,
@@ -75,7 +76,7 @@ function listActivityLines(
   const deadline = subjects.some(({ type }) => type === 'answer') && activity.answerDeadline;
   return [
     formatActivityName(club, activity),
-    formatStart(club, activity, translation),
+    capitalizeFirstLetter(formatStart(club, activity, translation)),
     ...(deadline ? [translation.formatDeadline(formatDate(deadline, translation))] : []),
   ];
 }

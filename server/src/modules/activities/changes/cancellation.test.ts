@@ -128,7 +128,7 @@ describe('cancelling', () => {
     });
     expect(messages.find(({ token }) => token === dutchDevice)).toMatchObject({
       title: 'Afgelast: Training MO14-1',
-      body: 'vrijdag 12 maart, 19:00\nFrost',
+      body: 'Vrijdag 12 maart, 19:00\nFrost',
     });
   });
 

@@ -73,6 +73,11 @@ export function formatLocations({ locations }: ActivityRecord): string {
     .join(' · ');
 }
 
+/** For a date that starts a line: a Dutch weekday is formatted in lower case. */
+export function capitalizeFirstLetter(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Joins the lines that have text. */
 export function joinLines(lines: (string | null | false)[]): string {
   return lines.filter(Boolean).join('\n');

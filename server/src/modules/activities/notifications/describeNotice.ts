@@ -4,6 +4,7 @@ import type { ActivityRecord } from '../records/activityQueries';
 import { getDurationMs } from '../records/timeRange';
 import { isFollowerNotice, type ActivityNotice } from './ActivityNotice';
 import {
+  capitalizeFirstLetter,
   formatActivityName,
   formatDate,
   formatLocations,
@@ -84,9 +85,15 @@ export function listNoticeLines(
 ): string[] {
   const { activity, previous, type } = notice;
   const [start = '', ...previousStart] = listScheduleLines(club, notice, translation);
-  if (type === 'result') return [formatDate(activity.localDate, translation)];
+  const startLine = capitalizeFirstLetter(start);
+  if (type === 'result')
+    return [capitalizeFirstLetter(formatDate(activity.localDate, translation))];
   if (type === 'duty') {
-    return [formatActivityName(club, activity), start, ...(notice.reason ? [notice.reason] : [])];
+    return [
+      formatActivityName(club, activity),
+      startLine,
+      ...(notice.reason ? [notice.reason] : []),
+    ];
   }
   const meetingLines =
     type === 'newMeetingTime'
@@ -105,7 +112,7 @@ export function listNoticeLines(
         );
   return [
     ...meetingLines,
-    isSeries ? translation.formatSeriesStart(start) : start,
+    isSeries ? translation.formatSeriesStart(start) : startLine,
     ...previousStart,
     formatAnswerRequest(notice, translation),
     ...detailLines,

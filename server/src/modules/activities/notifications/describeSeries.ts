@@ -5,6 +5,7 @@ import type { ActivityRecord } from '../records/activityQueries';
 import { addWeeks, getDurationMs } from '../records/timeRange';
 import type { ActivityNotice } from './ActivityNotice';
 import {
+  capitalizeFirstLetter,
   formatActivityName,
   formatLocations,
   formatStart,
@@ -67,7 +68,7 @@ export function formatTrainingList(
     const [, previousStart] = listScheduleLines(club, notice, translation);
     return [
       !isUniform && type !== 'duty' && translation[type],
-      formatStart(club, activity, translation, { showsEnd: true }),
+      capitalizeFirstLetter(formatStart(club, activity, translation, { showsEnd: true })),
       type !== 'deleted' && formatLocations(activity),
       previousStart,
     ]
