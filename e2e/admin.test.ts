@@ -30,7 +30,7 @@ it('sets up a new club through the app, after which an imported parent answers f
   await signIn(adminPhone, server, 'willem@example.org');
   await adminPhone.openTab('More');
   await adminPhone.press('Admin');
-  await adminPhone.waitForText('0 of 8 done');
+  await adminPhone.waitForText('0 of 9 done');
 
   await adminPhone.press(/^Import members/);
   await adminPhone.pickFile(
@@ -64,7 +64,13 @@ it('sets up a new club through the app, after which an imported parent answers f
   await adminPhone.confirmDialog();
   await adminPhone.getControl('Training', 'heading').waitFor();
   await adminPhone.press('Back');
-  await adminPhone.waitForText('5 of 8 done');
+  await adminPhone.waitForText('5 of 9 done');
+
+  await adminPhone.press(/^Invite members/);
+  await adminPhone.press('Invite 2 members');
+  await adminPhone.confirmDialog();
+  await adminPhone.press('Back');
+  await adminPhone.waitForText('6 of 9 done');
 
   const parentPhone = await openPhone();
   await signIn(parentPhone, server, 'karin@example.org');

@@ -109,6 +109,7 @@ export const newsRouteNames: RouteGroup = ['getAdminOverview', 'getNewsItem', 'l
 export const inboxRouteNames: RouteGroup = ['getHome', 'listNotifications'];
 
 export const invitationRouteNames: RouteGroup = [
+  'getAdminOverview',
   'getMember',
   'listAdminMembers',
   'listAuditEntries',

@@ -18,6 +18,8 @@ export type SetupStep = z.infer<typeof setupStepSchema>;
 
 const adminOverviewSchema = z.object({
   remainingSteps: z.array(setupStepSchema),
+  /** The last step. It is not in `setupStepSchema`, because app 1.0.0 throws on an unknown step. */
+  needsInvitations: z.boolean().optional(),
   teamCount: z.int(),
   memberCount: z.int(),
   locationCount: z.int(),

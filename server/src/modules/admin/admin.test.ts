@@ -14,6 +14,7 @@ import {
 } from '@dev/testing/factories/clubs';
 import { createAdmin, createParent, createTeamMember } from '@dev/testing/factories/members';
 import { createPotEntry } from '@dev/testing/factories/pot';
+import { createInvitationScenario } from '@dev/testing/invitationScenario';
 import { setUpTestServer } from '@dev/testing/setUpTestServer';
 import { setupStepSchema } from '@stickside/contract';
 
@@ -26,6 +27,7 @@ describe('GET /admin/overview', () => {
     const { body } = await server.request('getAdminOverview', { as });
 
     expect(body.remainingSteps).toEqual(setupStepSchema.options);
+    expect(body.needsInvitations).toBe(true);
   });
 
   it('omits the steps that are done', async () => {
@@ -37,11 +39,29 @@ describe('GET /admin/overview', () => {
 
     expect(body).toEqual({
       remainingSteps: ['logo', 'locations', 'matches', 'news'],
+      needsInvitations: false,
       reportedMessageCount: 0,
       teamCount: 1,
       memberCount: 2,
       locationCount: 0,
     });
+  });
+
+  it('sets `needsInvitations` while a member can be invited and nobody was', async () => {
+    const { admin } = await createInvitationScenario(server);
+
+    const { body } = await server.request('getAdminOverview', { as: admin });
+
+    expect(body.needsInvitations).toBe(true);
+  });
+
+  it('clears `needsInvitations` after the first invitation', async () => {
+    const { admin, createInvitee, inviteMembers } = await createInvitationScenario(server);
+    await inviteMembers(await createInvitee());
+
+    const { body } = await server.request('getAdminOverview', { as: admin });
+
+    expect(body.needsInvitations).toBe(false);
   });
 });
 

@@ -4,14 +4,18 @@ import { setupStepSchema, type AdminOverview, type SetupStep } from '@stickside/
 
 import type { ClubContext } from '../../context';
 import { countRows } from '../../db/expressions';
+import { selectAppStatuses } from '../directory/appStatusQueries';
 import { countReportedMessages } from '../messages/reports';
 
-function countClubRows({ db, club }: ClubContext) {
+function countClubRows(context: ClubContext) {
+  const { db, club } = context;
   const teams = db.selectFrom('teams').where('clubId', '=', club.id);
   const members = db.selectFrom('members').where('clubId', '=', club.id);
   const locations = db.selectFrom('locations').where('clubId', '=', club.id);
   const activities = db.selectFrom('activities').select('id').where('clubId', '=', club.id);
   const newsItems = db.selectFrom('newsItems').select('id').where('clubId', '=', club.id);
+  const invitations = db.selectFrom('invitations').select('memberId').where('clubId', '=', club.id);
+  const appStatuses = db.selectFrom(selectAppStatuses(context).as('statuses')).select('memberId');
   return db
     .selectNoFrom(eb => [
       countRows(teams.where('isArchived', '=', false)).as('teamCount'),
@@ -22,13 +26,16 @@ function countClubRows({ db, club }: ClubContext) {
       eb.exists(activities.where('type', '=', 'match')).as('hasMatches'),
       eb.exists(activities.where('type', '=', 'training')).as('hasTrainings'),
       eb.exists(newsItems).as('hasNews'),
+      eb.exists(invitations).as('hasInvitations'),
+      eb.exists(appStatuses.where('canInvite', 'is', true)).as('hasInvitableMembers'),
     ])
     .executeTakeFirstOrThrow();
 }
 
 export async function getAdminOverview(context: ClubContext): Promise<AdminOverview> {
   const { club } = context;
-  const { hasMatches, hasTrainings, hasNews, ...counts } = await countClubRows(context);
+  const { hasMatches, hasTrainings, hasNews, hasInvitations, hasInvitableMembers, ...counts } =
+    await countClubRows(context);
   const isDoneByStep: Record<SetupStep, SqlBool> = {
     address: club.address !== null,
     logo: club.logoUrl !== null,
@@ -41,5 +48,12 @@ export async function getAdminOverview(context: ClubContext): Promise<AdminOverv
     news: hasNews,
   };
   const remainingSteps = setupStepSchema.options.filter(step => !isDoneByStep[step]);
-  return { ...counts, remainingSteps, reportedMessageCount: await countReportedMessages(context) };
+  const needsInvitations =
+    !hasInvitations && (!isDoneByStep.members || Boolean(hasInvitableMembers));
+  return {
+    ...counts,
+    remainingSteps,
+    needsInvitations,
+    reportedMessageCount: await countReportedMessages(context),
+  };
 }

@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
+import { adminOverviewFixture } from '@dev/fakeServer/fixtures/admin';
 import { openAdmin } from '@dev/testing/openScreens';
 import { press, TestApp } from '@dev/testing/TestApp';
 
 it('lists only the setup steps in `remainingSteps`', async () => {
   await openAdmin(undefined, { remainingSteps: ['members', 'news'] });
 
-  expect(screen.getByText('6 of 8 done')).toBeVisible();
+  expect(screen.getByText('7 of 9 done')).toBeVisible();
   expect(screen.getByText('Import members')).toBeVisible();
   expect(screen.queryByText('Import matches')).toBeNull();
 });
@@ -16,6 +17,28 @@ it('disables the steps that need a team while the club has none', async () => {
 
   expect(screen.getAllByText('Add teams first')).toHaveLength(2);
   expect(screen.queryByRole('button', { name: /^(Import matches|Plan trainings)/ })).toBeNull();
+});
+
+it('disables the invitation step while the club has no members', async () => {
+  await openAdmin(undefined, { remainingSteps: ['members'], needsInvitations: true });
+
+  expect(screen.getByText('Add members first')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /^Invite members/ })).toBeNull();
+});
+
+it.each([
+  { language: 'en', path: ['More', 'Admin', /^Invite members/], filterName: 'Not on the app' },
+  { language: 'nl', path: ['Meer', 'Beheer', /^Leden uitnodigen/], filterName: 'Niet in de app' },
+])('opens "$filterName" from the invitation step', async ({ language, path, filterName }) => {
+  const app = new TestApp({ member: { isAdmin: true } });
+  app.services.locale.languageCodes = [language];
+  app.server.respond('getAdminOverview', { ...adminOverviewFixture, needsInvitations: true });
+  app.server.hang('listAdminMembers');
+  await app.launch();
+
+  for (const name of path) await press(name);
+
+  expect(screen.getByRole('radio', { name: filterName })).toBeChecked();
 });
 
 it('omits the menu items of disabled modules', async () => {

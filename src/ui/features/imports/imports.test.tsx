@@ -288,7 +288,7 @@ describe('confirming an import', () => {
       await press('Import');
       await press('Done');
 
-      expect(await screen.findByText('7 of 8 done')).toBeVisible();
+      expect(await screen.findByText('8 of 9 done')).toBeVisible();
     },
   );
 

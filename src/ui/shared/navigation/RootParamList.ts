@@ -3,6 +3,7 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type {
   ActivitySummary,
   Club,
+  MemberFilter,
   MemberProfile,
   MemberSummary,
   NewsSummary,
@@ -93,7 +94,7 @@ export type RootParamList = {
   AdminTeam: { team: TeamReference };
   TeamForm: { team?: TeamDetail };
   AuditLog: undefined;
-  AdminMembers: undefined;
+  AdminMembers: { filter: MemberFilter } | undefined;
   AdminMember: { member: MemberSummary };
   MemberForm: { member?: MemberProfile };
   AdminLocations: undefined;

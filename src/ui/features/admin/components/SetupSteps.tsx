@@ -1,20 +1,28 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { setupStepSchema, type SetupStep } from '@stickside/contract';
+import type { AdminOverview, SetupStep } from '@stickside/contract';
 import { IconTile, ListRow, RowGroup, Section, type IconName } from '@ui/shared/components';
 import { useRootNavigation } from '@ui/shared/navigation';
 
-const teamDependentSteps: SetupStep[] = ['matches', 'trainings'];
+type ChecklistStep = SetupStep | 'invitations';
 
-export function SetupSteps({ remainingSteps }: { remainingSteps: SetupStep[] }): ReactNode {
+/** A step is disabled while its prerequisite remains. */
+const prerequisites: Partial<Record<ChecklistStep, 'members' | 'teams'>> = {
+  matches: 'teams',
+  trainings: 'teams',
+  invitations: 'members',
+};
+
+export function SetupSteps({ overview }: { overview: AdminOverview }): ReactNode {
   const { t } = useTranslation();
   const navigation = useRootNavigation();
+  const remainingSteps: ChecklistStep[] = overview.needsInvitations
+    ? [...overview.remainingSteps, 'invitations']
+    : overview.remainingSteps;
   if (remainingSteps.length === 0) return null;
 
-  const stepCount = setupStepSchema.options.length;
-  const blockedSteps = remainingSteps.includes('teams') ? teamDependentSteps : [];
-  const steps: Record<SetupStep, { icon: IconName; onPress: () => void }> = {
+  const steps: Record<ChecklistStep, { icon: IconName; onPress: () => void }> = {
     address: { icon: 'home-outline', onPress: () => navigation.navigate('ClubSettings') },
     logo: { icon: 'image-outline', onPress: () => navigation.navigate('ClubSettings') },
     members: {
@@ -29,7 +37,12 @@ export function SetupSteps({ remainingSteps }: { remainingSteps: SetupStep[] }):
     },
     trainings: { icon: 'traffic-cone', onPress: () => navigation.navigate('TrainingForm', {}) },
     news: { icon: 'newspaper-variant-outline', onPress: () => navigation.navigate('NewsForm', {}) },
+    invitations: {
+      icon: 'email-outline',
+      onPress: () => navigation.navigate('AdminMembers', { filter: 'notOnApp' }),
+    },
   };
+  const stepCount = Object.keys(steps).length;
 
   return (
     <Section
@@ -38,7 +51,8 @@ export function SetupSteps({ remainingSteps }: { remainingSteps: SetupStep[] }):
     >
       <RowGroup>
         {remainingSteps.map(step => {
-          const isBlocked = blockedSteps.includes(step);
+          const prerequisite = prerequisites[step];
+          const isBlocked = prerequisite !== undefined && remainingSteps.includes(prerequisite);
           return (
             <ListRow
               key={step}
@@ -46,7 +60,9 @@ export function SetupSteps({ remainingSteps }: { remainingSteps: SetupStep[] }):
                 <IconTile icon={steps[step].icon} tone={isBlocked ? 'neutral' : 'primary'} />
               }
               title={t(`admin.steps.${step}.title`)}
-              subtitle={t(isBlocked ? 'admin.needsTeams' : `admin.steps.${step}.hint`)}
+              subtitle={t(
+                isBlocked ? `admin.prerequisites.${prerequisite}` : `admin.steps.${step}.hint`,
+              )}
               onPress={isBlocked ? undefined : steps[step].onPress}
             />
           );

@@ -15,9 +15,9 @@ import { FilterChips } from '../components/FilterChips';
 import { InviteAllButton } from '../components/InviteAllButton';
 import { useAllMembersQuery } from '../hooks/memberQueries';
 
-export function AdminMembersScreen({ navigation }: ScreenProps<'AdminMembers'>): ReactNode {
+export function AdminMembersScreen({ navigation, route }: ScreenProps<'AdminMembers'>): ReactNode {
   const { t } = useTranslation();
-  const [filter, setFilter] = useState<MemberFilter>('all');
+  const [filter, setFilter] = useState<MemberFilter>(route.params?.filter ?? 'all');
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedSearch(searchText);
   const query = useAllMembersQuery({ search, filter });

@@ -35,7 +35,7 @@ export function AdminScreen(): ReactNode {
     >
       {overview => (
         <>
-          <SetupSteps remainingSteps={overview.remainingSteps} />
+          <SetupSteps overview={overview} />
           <AdminMenu overview={overview} />
         </>
       )}

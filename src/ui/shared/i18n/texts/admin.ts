@@ -7,7 +7,7 @@ export const adminTexts = defineTexts({
     setupProgress: '{{doneCount}} of {{stepCount}} done',
     shortName: 'Short name (optional)',
     keepsHistory: 'The history stays',
-    needsTeams: 'Add teams first',
+    prerequisites: { members: 'Add members first', teams: 'Add teams first' },
     steps: {
       address: { title: 'Enter the address', hint: 'So that visitors find you' },
       logo: { title: 'Add the logo', hint: 'Shown on Home and with news' },
@@ -17,6 +17,7 @@ export const adminTexts = defineTexts({
       matches: { title: 'Import matches', hint: 'The whole season from one file' },
       trainings: { title: 'Plan trainings', hint: 'A weekly series for each team' },
       news: { title: 'Post the first news', hint: 'Welcome your members' },
+      invitations: { title: 'Invite members', hint: 'An e-mail on how to sign in' },
     },
     menu: {
       people: 'People',
@@ -253,7 +254,7 @@ export const adminTexts = defineTexts({
     setupProgress: '{{doneCount}} van {{stepCount}} klaar',
     shortName: 'Korte naam (optioneel)',
     keepsHistory: 'De geschiedenis blijft bewaard',
-    needsTeams: 'Voeg eerst teams toe',
+    prerequisites: { members: 'Voeg eerst leden toe', teams: 'Voeg eerst teams toe' },
     steps: {
       address: { title: 'Adres invullen', hint: 'Zodat bezoekers je vinden' },
       logo: { title: 'Logo toevoegen', hint: 'Staat op Home en bij nieuws' },
@@ -263,6 +264,7 @@ export const adminTexts = defineTexts({
       matches: { title: 'Wedstrijden importeren', hint: 'Het seizoen uit één bestand' },
       trainings: { title: 'Trainingen plannen', hint: 'Per team een wekelijkse reeks' },
       news: { title: 'Eerste nieuws publiceren', hint: 'Heet je leden welkom' },
+      invitations: { title: 'Leden uitnodigen', hint: 'Een e-mail over het inloggen' },
     },
     menu: {
       people: 'Mensen',
