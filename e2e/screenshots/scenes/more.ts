@@ -51,6 +51,18 @@ export const scenes: Scene[] = [
     },
   },
   {
+    name: 'more-licences',
+    user: 'guest',
+    async open(context) {
+      const { phone, t } = context;
+      await phone.getControl(t('common.tabs.More'), 'tab').waitFor();
+      await phone.page.evaluate(() => (window.previewServices.push.platform = 'android'));
+      await openMore(context);
+      await phone.press(t('more.licences.title'));
+      await phone.waitForText(t('more.licences.openSource'));
+    },
+  },
+  {
     name: 'more-calendar-denied',
     user: demoLogins.player.name,
     async open(context) {

@@ -7,10 +7,11 @@ import { ListRow, RowGroup, Section } from '@ui/shared/components';
 import { useRuntime, useSession } from '@ui/shared/runtime';
 
 import { LanguageRow } from './LanguageRow';
+import { LicencesRow } from './LicencesRow';
 
 export function AppSection(): ReactNode {
   const { t } = useTranslation();
-  const { session } = useRuntime();
+  const { session, services } = useRuntime();
   const { club, member } = useSession();
   const openPrivacyPolicy = useOpenPrivacyPolicy(club.privacyPolicyUrl);
   const signOut = useSignOut();
@@ -24,6 +25,7 @@ export function AppSection(): ReactNode {
           title={t('common.privacyPolicy')}
           onPress={openPrivacyPolicy}
         />
+        {services.push.platform === 'android' && <LicencesRow />}
       </RowGroup>
       <RowGroup>
         {member ? (

@@ -16,6 +16,13 @@ export const moreTexts = defineTexts({
     app: 'App',
     language: 'Language',
     deviceLanguage: 'Same as this phone',
+    licences: {
+      title: 'Licences',
+      notice:
+        'Stickside receives notifications with the library {{name}}. The library and its use are covered by the GNU Lesser General Public License, version 2.1.',
+      openLicence: 'Read the licence',
+      openSource: 'View the source code',
+    },
     leaveGuestMode: 'Leave guest mode',
     leaveGuestModeHint: 'Start again, or choose another club',
     version: 'Stickside version {{version}}',
@@ -42,6 +49,13 @@ export const moreTexts = defineTexts({
     app: 'App',
     language: 'Taal',
     deviceLanguage: 'Zelfde als deze telefoon',
+    licences: {
+      title: 'Licenties',
+      notice:
+        'Stickside ontvangt meldingen met de bibliotheek {{name}}. De bibliotheek en het gebruik ervan vallen onder de GNU Lesser General Public License, versie 2.1.',
+      openLicence: 'Licentie lezen',
+      openSource: 'Broncode bekijken',
+    },
     leaveGuestMode: 'Stoppen als gast',
     leaveGuestModeHint: 'Begin opnieuw of kies een andere club',
     version: 'Stickside versie {{version}}',
