@@ -52,6 +52,16 @@ it('sends one notification when several instances run concurrently', async () =>
   expect(await listInboxTitles(server, player)).toHaveLength(1);
 });
 
+it('capitalises the Dutch weekday that starts a line', async () => {
+  const { player } = await setUpMatch();
+  const token = await createDevice(player, { language: 'nl' });
+
+  await runJob('2027-03-17T18:00:00+01:00');
+
+  const messages = await server.deliverNotifications();
+  expect(messages.find(message => message.token === token)?.body).toMatch(/^Zaterdag 20 maart/m);
+});
+
 it('sends no second notification on one evening', async () => {
   const { team, player } = await setUpMatch();
   await runJob('2027-03-17T18:00:00+01:00');
