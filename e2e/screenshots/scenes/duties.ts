@@ -1,6 +1,7 @@
 import { demoLogins } from '@dev/demoLogins';
 
 import type { Scene, SceneContext } from '../Scene';
+import { openTeamTab, rewriteResponse } from '../sceneSteps';
 
 const users = {
   manager: { user: demoLogins.parent.name, teamName: 'MO14-1' },
@@ -44,6 +45,18 @@ export const scenes: Scene[] = [
     await openRota(context);
     await context.phone.press(/^Driver/);
   }),
+  {
+    name: 'duties-no-players',
+    user: demoLogins.admin.name,
+    async open(context) {
+      const { phone, t } = context;
+      await rewriteResponse(phone, 'listTeamTasks', body => ({ ...body, items: [], families: [] }));
+      await openTeamTab(context, 'Veteranen A', 'schedule');
+      await phone.press(t('duties.title'));
+      await phone.openTab(t('duties.groupings.family'));
+      await phone.waitForText(t('teams.noPlayers'));
+    },
+  },
   {
     name: 'duties-declined',
     user: demoLogins.manager.name,

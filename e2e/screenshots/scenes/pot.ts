@@ -4,7 +4,7 @@ import type { Pot } from '@stickside/contract';
 import type { Scene, SceneContext } from '../Scene';
 import { rewriteResponse } from '../sceneSteps';
 
-const { parent, player, manager } = demoLogins;
+const { admin, parent, player, manager } = demoLogins;
 
 async function openPot({ phone, t }: SceneContext): Promise<void> {
   await phone.openTab(t('common.tabs.More'));
@@ -64,6 +64,16 @@ export const scenes: Scene[] = [
     },
   },
   { name: 'pot-teams', user: parent.name, open: openPot },
+  {
+    name: 'pot-no-teams',
+    user: admin.name,
+    async open({ phone, t }) {
+      await rewriteResponse(phone, 'listPots', () => ({ items: [] }));
+      await phone.openTab(t('common.tabs.More'));
+      await phone.press(t('more.pot'));
+      await phone.waitForText(t('pot.noPots'));
+    },
+  },
   {
     name: 'pot-no-prices',
     user: player.name,

@@ -1,7 +1,7 @@
 import { demoLogins } from '@dev/demoLogins';
 
 import type { Scene, SceneContext } from '../Scene';
-import { openTeamTab } from '../sceneSteps';
+import { openTeamTab, rewriteResponse } from '../sceneSteps';
 
 const user = demoLogins.trainer.name;
 
@@ -37,6 +37,17 @@ export const scenes: Scene[] = [
     name: 'season-player',
     user: demoLogins.player.name,
     open: context => openSeason(context, 'Heren 2'),
+  },
+  {
+    name: 'season-no-players',
+    user: demoLogins.admin.name,
+    async open(context) {
+      const { phone, t } = context;
+      await rewriteResponse(phone, 'getSeasonAttendance', body => ({ ...body, items: [] }));
+      await openTeamTab(context, 'Veteranen A', 'schedule');
+      await phone.press(t('seasonAttendance.title'));
+      await phone.waitForText(t('teams.noPlayers'));
+    },
   },
   {
     name: 'season-profile',

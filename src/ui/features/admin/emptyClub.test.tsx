@@ -1,7 +1,10 @@
 import { screen } from '@testing-library/react-native';
 
-import { clubFixture } from '@dev/fakeServer/fixtures/session';
-import { buildTeam } from '@dev/fakeServer/fixtures/teams';
+import { buildTeamTasks } from '@dev/fakeServer/fixtures/duties';
+import { buildOwnRole } from '@dev/fakeServer/fixtures/planning';
+import { childFixture, clubFixture, memberFixture } from '@dev/fakeServer/fixtures/session';
+import { buildTeam, personalTeamFixture } from '@dev/fakeServer/fixtures/teams';
+import { navigateToPot } from '@dev/testing/openPot';
 import { openAdmin, openTeamPage } from '@dev/testing/openScreens';
 import { press, TestApp } from '@dev/testing/TestApp';
 
@@ -73,6 +76,65 @@ it.each([
   await press(action);
 
   expect(screen.getByRole('heading', { name: expectedTitle })).toBeOnTheScreen();
+});
+
+describe.each([{ path: ['Attendance'] }, { path: ['Duties', 'By family'] }])(
+  'a team without players, at $path',
+  ({ path }) => {
+    async function openAsCoach(isAdmin: boolean) {
+      const app = new TestApp({ member: { isAdmin, familyRoles: [buildOwnRole('coach')] } });
+      app.server.respond('getTeamSchedule', { team: personalTeamFixture, items: [] });
+      app.server.respond('getTeamPlayers', { team: personalTeamFixture, items: [] });
+      app.server.respond('getSeasonAttendance', { activities: [], items: [] });
+      app.server.respond('listTeamTasks', buildTeamTasks());
+      await openTeamPage(app);
+      for (const name of path) await press(name);
+    }
+
+    it("opens the team's members for an admin", async () => {
+      await openAsCoach(true);
+
+      await press('Add members');
+
+      expect(screen.getByRole('heading', { name: 'Members' })).toBeOnTheScreen();
+    });
+
+    it('has no action for another member', async () => {
+      await openAsCoach(false);
+
+      expect(screen.getByText('No players yet')).toBeVisible();
+      expect(screen.queryByRole('button', { name: 'Add members' })).toBeNull();
+    });
+  },
+);
+
+describe('the empty list of pots', () => {
+  async function openPots(isAdmin: boolean) {
+    // A child's staff role adds the Pot row to More, but gives the parent no pot.
+    const familyRoles = [{ ...buildOwnRole('trainer'), memberId: childFixture.id }];
+    const app = new TestApp({ member: { isAdmin, familyRoles } });
+    app.server.respond('listPots', { items: [] });
+    app.server.hang('getMember');
+    await app.launch();
+    await navigateToPot();
+    return app;
+  }
+
+  it("opens an admin's own member screen", async () => {
+    const { server } = await openPots(true);
+
+    await press('Add to a team');
+
+    expect(screen.getByRole('heading', { name: 'Member' })).toBeOnTheScreen();
+    expect(server.getRequests('getMember')).toMatchObject([{ params: { id: memberFixture.id } }]);
+  });
+
+  it('has a hint and no action for another member', async () => {
+    await openPots(false);
+
+    expect(screen.getByText(/Ask a club admin/)).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Add to a team' })).toBeNull();
+  });
 });
 
 it('refers to Admin in a team picker without teams', async () => {

@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 
 import { requestTimeoutMs } from '@data/api/runWithTimeout';
 import { probeIntervalMs } from '@data/Connectivity';
+import { buildOwnRole } from '@dev/fakeServer/fixtures/planning';
 import { buildPot, buildPotEntry, potManagerFixture } from '@dev/fakeServer/fixtures/pot';
 import { createFixtureId } from '@dev/fakeServer/fixtures/session';
 import { acceptEntries, navigateToPot, openPot } from '@dev/testing/openPot';
@@ -52,7 +53,9 @@ describe('opening the pot from More', () => {
     ['en', 'More', /− €\s6\.50\s*In the pot/],
     ['nl', 'Meer', /− €\s6,50\s*In de pot/],
   ])("labels a team's total in the picker in %s", async (language, tabName, expectedName) => {
-    const app = new TestApp({ member: { familyRoles: [] } });
+    const otherTeam = { id: createFixtureId(), name: 'MO14-1' };
+    const familyRoles = [buildOwnRole('player'), buildOwnRole('player', otherTeam)];
+    const app = new TestApp({ member: { familyRoles } });
     app.services.locale.languageCodes = [language];
     app.server.respond('listPots', { items: [buildPot()] });
     await app.launch();
