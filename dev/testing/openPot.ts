@@ -1,3 +1,5 @@
+import type { PotEntryInput } from '@stickside/contract';
+
 import { buildPot, buildPotEntry } from '../fakeServer/fixtures/pot';
 import { memberFixture } from '../fakeServer/fixtures/session';
 import { advanceTimers, press, TestApp } from './TestApp';
@@ -5,6 +7,14 @@ import { advanceTimers, press, TestApp } from './TestApp';
 export function acceptEntries({ server }: TestApp): void {
   server.respond('createPotEntry', ({ body }) => buildPotEntry(body));
   server.respond('createPotRound', ({ body }) => ({ items: body.drinks.map(buildPotEntry) }));
+}
+
+export function getSentEntries({ server }: TestApp): PotEntryInput[] {
+  return server.getRequests('createPotEntry').map(({ body }) => body);
+}
+
+export function countEntryIds(app: TestApp): number {
+  return new Set(getSentEntries(app).map(entry => entry.id)).size;
 }
 
 export async function navigateToPot(): Promise<void> {
