@@ -28,7 +28,7 @@ describe('a screen that fails to render', () => {
     await openFailingScreen();
     expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
 
-    await press('Back');
+    await press('Go back');
 
     expect(screen.getByRole('heading', { name: 'More' })).toBeVisible();
   });

@@ -22,7 +22,7 @@ function ErrorScreen({ resetErrorBoundary }: FallbackProps): ReactNode {
       />
       <Button label={t('common.retry')} onPress={resetErrorBoundary} />
       {navigation.canGoBack() && (
-        <Button variant="soft" label={t('common.back')} onPress={() => navigation.goBack()} />
+        <Button variant="soft" label={t('common.goBack')} onPress={() => navigation.goBack()} />
       )}
     </Stack>
   );

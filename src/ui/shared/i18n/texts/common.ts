@@ -65,7 +65,7 @@ export const commonTexts = defineTexts({
   },
   nl: {
     add: 'Toevoegen',
-    back: 'Teruggaan',
+    back: 'Terug',
     cancel: 'Annuleren',
     clearSearch: 'Zoekopdracht wissen',
     close: 'Sluiten',

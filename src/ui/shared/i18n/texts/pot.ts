@@ -125,7 +125,7 @@ export const potTexts = defineTexts({
       hint: 'Ieder betaalt voor zich',
       present: 'Vandaag aanwezig',
       others: 'Rest van het team',
-      addAll: 'Elk één geven',
+      addAll: 'Uitdelen',
       decrease: '{{name}}: {{drink}} minder',
       increase: '{{name}}: {{drink}} meer',
       empty: 'Tik op + voor elk drankje.',
