@@ -67,10 +67,11 @@ export const scenes: Scene[] = [
   {
     name: 'pot-no-teams',
     user: admin.name,
-    async open({ phone, t }) {
+    async open({ phone, demo, t }) {
       await rewriteResponse(phone, 'listPots', () => ({ items: [] }));
-      await phone.openTab(t('common.tabs.More'));
-      await phone.press(t('more.pot'));
+      await phone.getControl(t('common.tabs.Home'), 'tab').waitFor();
+      // The admin is not in this team, so the notification opens the list.
+      await phone.openNotification({ type: 'pot', id: demo.getId('Heren 2') });
       await phone.waitForText(t('pot.noPots'));
     },
   },
