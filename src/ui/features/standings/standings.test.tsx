@@ -76,6 +76,16 @@ describe('updating standings', () => {
     },
   );
 
+  it('confirms an added row with a toast', async () => {
+    await openForm();
+    await press('Add a team');
+    await enterText('Team name', 'Meeuwen D1');
+
+    await press('Save');
+
+    expect(screen.getByText('Saved')).toBeOnTheScreen();
+  });
+
   it('retries an added row that a refetch shows after a lost response', async () => {
     const { server } = await openForm();
     const savedRow = buildStandingRow({ position: 3, teamName: 'Meeuwen D1' });

@@ -9,7 +9,7 @@ import {
 } from '@domain/teams/standingRowForm';
 import { getFixtureName, type PouleStandings, type TeamReference } from '@stickside/contract';
 import { Button, Inline } from '@ui/shared/components';
-import { useConfirm } from '@ui/shared/feedback';
+import { useConfirm, useToast } from '@ui/shared/feedback';
 import { FormSheet, TextField, useZodForm } from '@ui/shared/forms';
 import { TeamField, useTeamOptionsQuery } from '@ui/shared/pickers';
 import { useSession } from '@ui/shared/runtime';
@@ -34,11 +34,14 @@ interface StandingRowSheetProps {
 export function StandingRowSheet({ standings, row, onClose }: StandingRowSheetProps): ReactNode {
   const { t } = useTranslation();
   const confirm = useConfirm();
+  const { showToast } = useToast();
   // Fixed at mount: after a lost response, the refetched table contains the row that is being added.
   const [otherRows] = useState(() => standings.items.filter(({ id }) => id !== row?.id));
   const form = useZodForm(createStandingRowSchema(otherRows), getStandingRowValues(row));
   const countFieldProps = { control: form.control, kind: 'integer', placeholder: '0' } as const;
-  const saveMutation = useSaveStandingRowMutation(standings.poule.id, row?.id);
+  const saveMutation = useSaveStandingRowMutation(standings.poule.id, row?.id, () =>
+    showToast({ message: t('common.saved') }),
+  );
   const deleteMutation = useDeleteStandingRowMutation(onClose);
   const { club } = useSession();
   const hasClubTeams = standings.teams.length > 0;

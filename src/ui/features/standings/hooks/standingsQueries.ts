@@ -19,6 +19,7 @@ export function usePouleStandingsQuery(pouleId: string): RouteQuery<'getPouleSta
 export function useSaveStandingRowMutation(
   pouleId: string,
   rowId: string | undefined,
+  onSuccess: () => void,
 ): SaveMutation<SingleStandingRow, PouleStandings> {
   const { api } = useRuntime();
   const setRouteData = useSetRouteData();
@@ -28,7 +29,10 @@ export function useSaveStandingRowMutation(
     create: body => api.request('createStandingRow', { params, body }),
     update: (id, body) => api.request('updateStandingRow', { params: { id }, body }),
     invalidates: pouleRouteNames,
-    onSuccess: standings => setRouteData('getPouleStandings', { params }, standings),
+    onSuccess: standings => {
+      setRouteData('getPouleStandings', { params }, standings);
+      onSuccess();
+    },
   });
 }
 
