@@ -103,8 +103,7 @@ export const accountRoutes = {
   getPrivacyPage: defineRoute({
     method: 'GET',
     path: '/privacy',
-    summary:
-      "Redirect (302) to the publisher's privacy policy or, without one or with `redirected`, read the built-in page",
+    summary: "Redirect (302) to the publisher's privacy policy, or read the built-in page",
     access: 'public',
     query: z.object({ redirected: z.stringbool().optional() }),
     responseMediaType: 'text/html; charset=utf-8',

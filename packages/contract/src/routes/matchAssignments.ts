@@ -85,8 +85,7 @@ export const matchAssignmentRoutes = {
     ...assignmentRoute,
     method: 'PATCH',
     path: '/matches/:id/assignments',
-    summary:
-      'Add and remove several referees and substitutes, with one notification for each member',
+    summary: 'Add and remove referees and substitutes, and notify each member once',
     body: assignmentChangesSchema,
   }),
 };

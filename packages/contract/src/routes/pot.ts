@@ -219,8 +219,7 @@ export const potRoutes = {
   voidPotRound: defineRoute({
     method: 'POST',
     path: '/pot/rounds/void',
-    summary:
-      'Void a round within 24 hours, also one whose request has yet to arrive; for a manager',
+    summary: 'Void a round within 24 hours, also before its request arrives; for a manager',
     access: 'member',
     body: potRoundKeySchema,
     response: createListSchema(potEntrySchema),

@@ -49,8 +49,7 @@ export const previewRoutes = {
   previewChange: defineRoute({
     method: 'POST',
     path: '/admin/change-preview',
-    summary:
-      'List the duties and addresses that a change would remove, and whom it would notify. Saves nothing',
+    summary: 'Preview the duties and addresses that a change removes, and whom it notifies',
     access: 'admin',
     body: z.object({ change: adminChangeSchema }),
     response: changePreviewSchema,

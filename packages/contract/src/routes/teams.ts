@@ -107,8 +107,7 @@ export const teamRoutes = {
   getTeamSchedule: defineRoute({
     method: 'GET',
     path: '/teams/:id/schedule',
-    summary:
-      "List a team's upcoming matches, its trainings and, for its members and their parents, its events",
+    summary: "List a team's upcoming matches and trainings and, for its families, its events",
     access: 'club',
     params: idParamsSchema,
     response: teamActivitiesSchema.extend({
