@@ -1,7 +1,8 @@
-import { expect, it } from 'vitest';
+import { expect, it, vi } from 'vitest';
 
 import { createAbsenceScenario } from '@dev/testing/absenceScenario';
 import { createTraining } from '@dev/testing/factories/activities';
+import { createTeamMember, linkParent } from '@dev/testing/factories/members';
 
 import { setUpEndToEnd } from './support/setUpEndToEnd';
 
@@ -17,6 +18,26 @@ it("marks a child absent on Home for the parent's new period", async () => {
   await phone.press('Save');
 
   await expect.poll(() => phone.getControl('Fleur Visser: Absent').count()).toBe(1);
+});
+
+it('marks a family of three away for two weeks in 8 taps from Home', async () => {
+  const { team, parent } = await createAbsenceScenario(server);
+  await linkParent(parent, await createTeamMember(team, 'player', { name: 'Tijn Visser' }));
+  const period = { startDate: '2027-03-15', endDate: '2027-03-28' };
+  const phone = await openPhone({ as: parent });
+  const pressSpy = vi.spyOn(phone, 'press');
+  const pickSpy = vi.spyOn(phone, 'pickDateTime');
+
+  await phone.press('Away for a period');
+  await phone.pickDateTime(/^From/, period.startDate);
+  await phone.pickDateTime(/^Until/, period.endDate);
+  await phone.press('Save');
+  await phone.waitForText('Saved');
+
+  const { body } = await server.request('listAbsencePeriods', { as: parent });
+  expect(body.items).toMatchObject([period, period, period]);
+  // An open picker takes one tap on the day, and one to confirm.
+  expect(pressSpy.mock.calls.length + 2 * pickSpy.mock.calls.length).toBe(8);
 });
 
 it("keeps the sheet's text when a notification is tapped above its date picker", async () => {

@@ -7,7 +7,7 @@ import { setUpEndToEnd } from './support/setUpEndToEnd';
 
 const { server, openPhone } = setUpEndToEnd();
 
-it('assigns drivers and fruit for ten matches within 12 taps from Home', async () => {
+it('assigns drivers and fruit for ten matches in 4 taps from Home', async () => {
   const { team, manager } = await createRotaScenario(server, 10);
   for (let index = 0; index < 13; index++) await createFamily(team, `Jansen ${index}`);
   const phone = await openPhone({ as: manager });
@@ -22,7 +22,7 @@ it('assigns drivers and fruit for ten matches within 12 taps from Home', async (
 
   const { body } = await server.request('listTeamTasks', { as: manager, params: { id: team.id } });
   expect(body.items.filter(({ state }) => state === 'assigned')).toHaveLength(30);
-  expect(pressSpy.mock.calls.length).toBeLessThanOrEqual(12);
+  expect(pressSpy).toHaveBeenCalledTimes(4);
 });
 
 it('saves the rota once when its response is lost', async () => {
