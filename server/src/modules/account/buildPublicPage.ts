@@ -4,11 +4,6 @@ interface PageContent {
   englishHtml: string;
 }
 
-/** Escapes `text` for an element's content or a double-quoted attribute. */
-export function escapeHtml(text: string): string {
-  return text.replace(/[&<>"]/g, character => `&#${character.charCodeAt(0)};`);
-}
-
 /** Returns a web page with the sections `#nl` and `#en`. The arguments are not escaped. */
 export function buildPublicPage({ title, dutchHtml, englishHtml }: PageContent): string {
   return `<!doctype html>

@@ -15,7 +15,7 @@ describe('GET /privacy without privacyPolicyUrl', () => {
   });
 
   it.each([
-    ['escaped name', 'Bal &#38; &#60;Stick&#62;'],
+    ['escaped name', 'Bal &amp; &lt;Stick&gt;'],
     ['address', '<a href="mailto:info@example.org">info@example.org</a>'],
   ])("has the publisher's %s in each language", async (_fieldName, expectedHtml) => {
     const response = await server.request('getPrivacyPage', {});

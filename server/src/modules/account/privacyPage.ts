@@ -1,7 +1,8 @@
 import { routes } from '@stickside/contract';
 
 import type { Publisher } from '../../dependencies';
-import { buildPublicPage, escapeHtml } from './buildPublicPage';
+import { escapeHtml } from '../../escapeHtml';
+import { buildPublicPage } from './buildPublicPage';
 
 const accountDeletionPath = routes.getAccountDeletionPage.path;
 

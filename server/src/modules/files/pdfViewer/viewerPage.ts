@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 
 import { buildRequestPath, type FileSignature, type Language } from '@stickside/contract';
 
+import { escapeHtml } from '../../../escapeHtml';
 import { viewerScript } from './viewerScript';
 
 const textsByLanguage = {
@@ -82,7 +83,7 @@ export function buildViewerPage(
   const texts = textsByLanguage[language];
   // Relative to /files/:id/viewer, for a proxy that adds a path prefix.
   const fileUrl = buildRequestPath('../:id', { params: { id: fileId }, query: signature });
-  const fileLink = `<a href="${fileUrl.replaceAll('&', '&amp;')}">${texts.openInBrowser}</a>`;
+  const fileLink = `<a href="${escapeHtml(fileUrl)}">${texts.openInBrowser}</a>`;
   return `<!doctype html>
 <html lang="${language}">
 <head>
