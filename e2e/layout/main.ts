@@ -13,7 +13,7 @@ import {
 import { runInSceneEnvironment } from '../screenshots/runInSceneEnvironment';
 import type { Scene } from '../screenshots/Scene';
 import { selectScenes } from '../screenshots/selectScenes';
-import { waitForStablePage } from '../screenshots/waitForStablePage';
+import { waitForStablePage } from '../support/waitForStablePage';
 import { findDifferences } from './findDifferences';
 import { formatDifferences } from './formatDifferences';
 import type { Measurement } from './Measurement';

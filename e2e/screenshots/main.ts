@@ -1,5 +1,6 @@
 import { runCommand } from '@server/runCommand';
 
+import { waitForStablePage } from '../support/waitForStablePage';
 import { loadScenes } from './loadScenes';
 import {
   closeScene,
@@ -11,7 +12,6 @@ import {
 import { runInSceneEnvironment } from './runInSceneEnvironment';
 import type { Scene } from './Scene';
 import { selectScenes } from './selectScenes';
-import { waitForStablePage } from './waitForStablePage';
 
 async function captureScene(
   environment: SceneEnvironment,

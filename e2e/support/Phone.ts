@@ -2,6 +2,8 @@ import type { Locator, Page } from 'playwright-core';
 
 import type { NotificationTarget } from '@stickside/contract';
 
+import { waitForStablePage } from './waitForStablePage';
+
 type Role = Parameters<Page['getByRole']>[0];
 
 interface FilePayload {
@@ -59,13 +61,15 @@ export class Phone {
 
   /** Presses a tab of a detail screen, and waits until its scroll animation ends. */
   async scrollToSection(tabName: string): Promise<void> {
-    const scroll = await this.page.evaluateHandle(() => ({
-      completion: new Promise<void>(resolve => {
-        document.addEventListener('scrollend', () => resolve(), { capture: true, once: true });
-      }),
-    }));
+    // react-native-web measures the header and the headings asynchronously.
+    await waitForStablePage(this.page);
+    const scroll = await this.page.evaluateHandle(() => {
+      const state = { hasEnded: false };
+      document.addEventListener('scrollend', () => (state.hasEnded = true), { capture: true });
+      return state;
+    });
     await this.openTab(tabName);
-    await scroll.evaluate(({ completion }) => completion);
+    await this.page.waitForFunction(({ hasEnded }) => hasEnded, scroll);
   }
 
   async enterText(label: string | RegExp, text: string): Promise<void> {
