@@ -253,7 +253,7 @@ describe.each(listReleaseVersions('1.1.0'))('the feature club of release %s', ve
       const messages = await server.deliverNotifications();
 
       expect(messages.filter(({ title }) => title.includes('Kievit D1'))).toMatchObject([
-        { token: 'follower-device', body: expect.stringContaining('10 maart') },
+        { token: 'follower-device', body: 'woensdag 10 maart' },
       ]);
     });
 
